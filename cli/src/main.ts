@@ -1,0 +1,25 @@
+import { messageOf, UserError } from '@rtd/core/base/errors';
+import { readdirSync } from 'node:fs';
+
+/** Each file in commands/ is one, named after it. Only the one asked for is loaded. */
+export interface Command {
+  usage: string;
+  run(args: string[]): Promise<void>;
+}
+
+const names = readdirSync(new URL('commands', import.meta.url)).flatMap((file) => /^(\w+)\.ts$/.exec(file)?.[1] ?? []);
+const load = (name: string): Promise<Command> => import(`./commands/${name}.ts`);
+const [name = 'help', ...args] = process.argv.slice(2);
+
+// A reader such as `head` may close the pipe early.
+process.stdout.on('error', (error: NodeJS.ErrnoException) => process.exit(error.code === 'EPIPE' ? 0 : 1));
+
+try {
+  if (name === 'help' || name === '--help') for (const each of names) console.log((await load(each)).usage);
+  else if (!names.includes(name)) throw new UserError(`Unknown command "${name}". Try ${names.join(', ')}.`);
+  else if (args.includes('--help')) console.log((await load(name)).usage);
+  else await (await load(name)).run(args);
+} catch (error) {
+  console.error(messageOf(error).replace(/\s*\n\s*/g, ' '));
+  process.exitCode = 1;
+}

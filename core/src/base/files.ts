@@ -1,0 +1,34 @@
+import { UserError } from './errors.ts';
+
+/** A file that the user picked. */
+export interface InputFile {
+  name: string;
+  sizeBytes: number;
+  /** From the start, each time it is called. Pieces are cut anywhere. */
+  read(): AsyncIterable<Uint8Array>;
+}
+
+export interface OutputFile {
+  name: string;
+  mimeType: string;
+  content: AsyncIterable<Uint8Array> | Iterable<Uint8Array>;
+}
+
+export const MB = 1_000_000;
+
+export function refuseOversize(file: InputFile, limitMb: number) {
+  if (file.sizeBytes > limitMb * MB) throw new UserError(`${file.name} is over the limit of ${limitMb} MB.`);
+}
+
+/** For small files: screens, tracks, configurations. */
+export async function readText(file: InputFile, limitMb: number): Promise<string> {
+  refuseOversize(file, limitMb);
+  const decoder = new TextDecoder();
+  let text = '';
+  for await (const piece of file.read()) text += decoder.decode(piece, { stream: true });
+  return text + decoder.decode();
+}
+
+export function textFile(name: string, mimeType: string, text: string): OutputFile {
+  return { name, mimeType, content: [new TextEncoder().encode(text)] };
+}

@@ -1,0 +1,78 @@
+import type { Clock } from '../base/clock.ts';
+import { watched, type Watched } from '../base/watched.ts';
+import { perLayout, type Channel } from './channel.ts';
+import type { Sample } from './sample.ts';
+
+export const STALE_AFTER_MS = 3000;
+
+/** The latest value of every channel, the logger's and our own. Gauges and alarms read nothing else. */
+export interface Readings {
+  /** The logger's channels. */
+  measured: Watched<readonly Channel[]>;
+  /** Ours: delta, fuel range, math channels. */
+  computed: Watched<readonly Channel[]>;
+  channel(name: string): Channel | undefined;
+  /** In the channel's own units. NaN when stale, unknown or not yet heard. */
+  value(name: string): number;
+  take(sample: Sample): void;
+  /** Sets one of our own values, which holds until the next call. NaN lists the channel with no value. */
+  publish(channel: Channel, value: number): void;
+  withdraw(name: string): void;
+}
+
+interface Slot {
+  channel: Channel;
+  value: number;
+  heardMs: number;
+}
+
+export function createReadings(clock: Clock): Readings {
+  const measured = watched<readonly Channel[]>([]);
+  const computed = watched<readonly Channel[]>([]);
+  const computedSlots = new Map<string, Slot>();
+  let measuredSlots = new Map<string, Slot>();
+
+  const slotOf = (name: string) => computedSlots.get(name) ?? measuredSlots.get(name);
+  const listComputed = () => computed.set([...computedSlots.values()].map(({ channel }) => channel));
+
+  const slotsFor = perLayout((channels) => {
+    const slots = channels.map((channel): Slot => {
+      const before = measuredSlots.get(channel.name);
+      return before?.channel.units === channel.units ? { ...before, channel } : { channel, value: NaN, heardMs: 0 };
+    });
+    measuredSlots = new Map(slots.map((slot) => [slot.channel.name, slot]));
+    return slots;
+  });
+
+  return {
+    measured,
+    computed,
+    channel: (name) => slotOf(name)?.channel,
+    value(name) {
+      const slot = slotOf(name);
+      return slot && clock.monotonicMs() - slot.heardMs <= STALE_AFTER_MS ? slot.value : NaN;
+    },
+    take({ channels, values }) {
+      const slots = slotsFor(channels);
+      const nowMs = clock.monotonicMs();
+      for (let index = 0; index < slots.length; index++) {
+        if (Number.isNaN(values[index])) continue;
+        slots[index].value = values[index];
+        slots[index].heardMs = nowMs;
+      }
+      measured.set(channels);
+    },
+    publish(channel, value) {
+      const slot = computedSlots.get(channel.name);
+      if (slot?.channel === channel) {
+        slot.value = value;
+      } else {
+        computedSlots.set(channel.name, { channel, value, heardMs: Infinity });
+        listComputed();
+      }
+    },
+    withdraw(name) {
+      if (computedSlots.delete(name)) listComputed();
+    },
+  };
+}
