@@ -1,0 +1,52 @@
+import { createLiveAlarms } from '../alarms/liveAlarms.ts';
+import type { Secrets, Speech } from '../base/ports.ts';
+import type { ServerPorts } from '../base/server.ts';
+import { createReadings } from '../channels/readings.ts';
+import { createSetup } from '../config/setup.ts';
+import { createStreaming, type StreamingPorts } from '../live/streaming.ts';
+import { createConnection, type ConnectionPorts } from '../logger/connection.ts';
+import { createLiveMath } from '../math/liveMath.ts';
+import { createEndurance } from '../pit/endurance.ts';
+import { createFeed } from '../recording/feed.ts';
+import { findInterrupted } from '../recording/interrupted.ts';
+import { createRecorder } from '../recording/recorder.ts';
+import { createLiveTiming, type TimingPorts } from '../timing/liveTiming.ts';
+import type { Storage } from './storage.ts';
+
+export type CockpitPorts = ServerPorts &
+  ConnectionPorts &
+  TimingPorts &
+  StreamingPorts & { secrets: Secrets; speech?: Speech };
+
+/**
+ * Everything that runs in the car, with no screen. Each part takes what it needs from those before it, and samples
+ * reach the parts in this order.
+ */
+export async function startCockpit(storage: Storage, ports: CockpitPorts) {
+  const interrupted = await findInterrupted(storage);
+  const base = { ...ports, ...storage, readings: createReadings(storage.clock) };
+
+  const connection = await createConnection(base);
+  const feed = createFeed({ ...base, connection }, interrupted?.nowMs);
+  const recorder = createRecorder({ ...base, connection, feed }, interrupted?.session);
+  const car = { ...base, connection, feed, recorder };
+  const math = await createLiveMath(car);
+  const timing = await createLiveTiming(car);
+  const timed = { ...car, timing };
+  const endurance = await createEndurance(timed);
+  const race = { ...timed, endurance };
+  const alarms = await createLiveAlarms(race);
+  const setup = await createSetup(race);
+  const whole = { ...race, alarms, setup };
+  const streaming = await createStreaming(whole);
+
+  const parts = { connection, feed, recorder, math, timing, endurance, alarms, setup, streaming };
+  connection.start();
+
+  async function stop() {
+    for (const part of Object.values<{ state: unknown; stop?(): unknown }>(parts)) await part.stop?.();
+  }
+  return { ...base, ...parts, parts, stop };
+}
+
+export type Cockpit = Awaited<ReturnType<typeof startCockpit>>;

@@ -1,0 +1,141 @@
+import { z } from 'zod';
+import { pause, type Clock } from '../base/clock.ts';
+import type { Faults } from '../base/faults.ts';
+import { newId } from '../base/ids.ts';
+import { createListeners, type Subscribe } from '../base/listeners.ts';
+import { watched, type Watched } from '../base/watched.ts';
+import type { Sample } from '../channels/sample.ts';
+import type { Connection } from '../logger/connection.ts';
+import type { Documents } from '../storage/documents.ts';
+import { definePreference, type Preferences } from '../storage/preferences.ts';
+import type { Feed } from './feed.ts';
+import type { Session, SessionStore } from './session.ts';
+import { createSessionWriter, type SessionWriter } from './sessionWriter.ts';
+
+const LEAD_IN_MS = 10_000;
+/** Also the most that a kill can lose. */
+const WRITE_EVERY_MS = 400;
+const RETRY_MS = 2000;
+
+/** A session ends by itself once the car has rested this long. */
+export const restMinutesPreference = definePreference('restMinutes', z.number().min(1), 30);
+
+export interface RunningSession {
+  id: string;
+  startMs: number;
+  startedUtcMs: number;
+}
+
+export interface RecorderState {
+  /** Already set when the other parts are created, if the app was killed in mid-session. */
+  session: RunningSession | null;
+  /** The disk refuses writes. Recording resumes by itself. */
+  isBlocked: boolean;
+}
+
+export type SessionEvent =
+  /** `leadIn` is the first seconds of the session, which the feed has already handed out. */
+  { type: 'started'; session: RunningSession; leadIn: readonly Sample[] } | { type: 'ended'; session: RunningSession };
+
+export interface Recorder {
+  state: Watched<RecorderState>;
+  onSession: Subscribe<SessionEvent>;
+  begin(): void;
+  /** After an end by hand, nothing starts by itself until the car has parked. */
+  end(reason?: 'byHand' | 'rest' | 'otherTrack'): Promise<void>;
+  /** Resolves once the store has been given every sample so far. */
+  flush(): Promise<unknown>;
+  /** Leaves the session open, to be taken up at the next start. */
+  stop(): Promise<unknown>;
+}
+
+interface Needs {
+  clock: Clock;
+  faults: Faults;
+  feed: Feed;
+  connection: Pick<Connection, 'state'>;
+  sessions: SessionStore;
+  documents: Documents;
+  preferences: Preferences;
+}
+
+export function createRecorder(needs: Needs, interrupted?: Session): Recorder {
+  const { clock, faults, feed, connection, sessions, preferences } = needs;
+  const state = watched<RecorderState>({ session: null, isBlocked: false });
+  const events = createListeners<SessionEvent>(faults.in('changing session'));
+  let writer: SessionWriter | undefined;
+  let leadIn: Sample[] = [];
+  let activeMs = interrupted?.endMs ?? 0;
+  let interruptedAtMs = interrupted?.endMs;
+  let writtenMs = -Infinity;
+  let waitsForRest = false;
+
+  function onOutcome(error?: unknown) {
+    if (error) faults.in('recording')(error);
+    state.patch({ isBlocked: Boolean(error) });
+  }
+
+  function open({ id, startMs, startedUtcMs }: RunningSession) {
+    const session = { id, startMs, startedUtcMs };
+    writer = createSessionWriter({ ...needs, onOutcome }, { ...session, source: 'live', status: 'recording' });
+    leadIn.forEach(writer.add);
+    void writer.flush();
+    state.patch({ session });
+    return session;
+  }
+
+  function begin(nowMs = feed.nowMs()) {
+    if (writer) return;
+    leadIn = leadIn.filter(({ tMs }) => nowMs - tMs <= LEAD_IN_MS);
+    const startMs = leadIn[0]?.tMs ?? nowMs;
+    activeMs = nowMs;
+    const session = open({ id: newId(), startMs, startedUtcMs: clock.utcMs() - (nowMs - startMs) });
+    events.emit({ type: 'started', session, leadIn });
+    leadIn = [];
+  }
+
+  async function end(reason = 'byHand') {
+    const [ending, { session }] = [writer, state.get()];
+    if (!ending || !session) return;
+    writer = interruptedAtMs = undefined;
+    waitsForRest = reason === 'byHand';
+    state.patch({ session: null });
+    events.emit({ type: 'ended', session });
+    while (!(await ending.drain())) await pause(clock, RETRY_MS);
+    await sessions.update(session.id, { status: 'complete' }).catch(faults.in('ending a session'));
+  }
+
+  // Samples drive this as well as ticks, since a phone may stop timers in the background.
+  function keepUp(nowMs: number) {
+    if (!writer || writer.isWriting()) return;
+    if (clock.monotonicMs() - writtenMs < (state.get().isBlocked ? RETRY_MS : WRITE_EVERY_MS)) return;
+    writtenMs = clock.monotonicMs();
+    void (nowMs - activeMs > preferences.get(restMinutesPreference) * 60_000 ? end('rest') : writer.flush());
+  }
+
+  feed.onSample((sample) => {
+    const isActive = feed.state.get().isMoving || connection.state.get().isLogging;
+    if (!isActive) waitsForRest = false;
+    else if (!waitsForRest) begin((activeMs = sample.tMs));
+
+    if (writer) {
+      if (interruptedAtMs !== undefined)
+        writer.markGap({ fromMs: interruptedAtMs, toMs: sample.tMs, cause: 'appRestart' });
+      interruptedAtMs = undefined;
+      writer.add(sample);
+      keepUp(sample.tMs);
+    } else {
+      leadIn.push(sample);
+      while (sample.tMs - leadIn[0].tMs > LEAD_IN_MS) leadIn.shift();
+    }
+  });
+  feed.onGap((gap) => {
+    keepUp(gap.toMs);
+    writer?.markGap(gap);
+  });
+  feed.onTick(keepUp);
+  if (interrupted) open(interrupted);
+
+  const flush = async () => writer?.drain();
+  return { state, onSession: events.subscribe, begin: () => begin(), end, flush, stop: flush };
+}

@@ -1,0 +1,40 @@
+import { nodeSqlite } from '@rtd/cli/nodeSqlite';
+import { createListeners } from '@rtd/core/base/listeners';
+import { memorySecrets } from '@rtd/core/base/memorySecrets';
+import { watched } from '@rtd/core/base/watched';
+import { createReadings } from '@rtd/core/channels/readings';
+import { openStorage } from '@rtd/core/cockpit/storage';
+import { createFeed } from '@rtd/core/recording/feed';
+import { findInterrupted } from '@rtd/core/recording/interrupted';
+import { createRecorder } from '@rtd/core/recording/recorder';
+import { testClock } from './testClock.ts';
+
+export const channel = (name, units = '', precision = 2, more = {}) => ({
+  name,
+  units,
+  precision,
+  min: 0,
+  max: 0,
+  rateHz: 10,
+  ...more,
+});
+
+/** Real storage, feed and recorder on frames that the test sends. Pass `sql` and `clock` again to restart the app. */
+export async function testCar({ sql = nodeSqlite(), clock = testClock() } = {}) {
+  const storage = await openStorage(sql, clock);
+  const frames = createListeners();
+  const connection = { state: watched({ phase: 'connected', isLogging: false }), onFrame: frames.subscribe };
+  const spoken = [];
+  const base = {
+    ...storage,
+    connection,
+    readings: createReadings(clock),
+    secrets: memorySecrets(),
+    speech: { say: (words) => spoken.push(words) },
+  };
+  const interrupted = await findInterrupted(storage);
+  const feed = createFeed(base, interrupted?.nowMs);
+  const recorder = createRecorder({ ...base, feed }, interrupted?.session);
+  const send = (channels, values) => frames.emit({ channels, values: Float64Array.from(values) });
+  return { ...base, sql, clock, feed, recorder, spoken, send };
+}
