@@ -1,0 +1,34 @@
+import type { InputFile } from '@rtd/core/base/files';
+import { getDocumentAsync } from 'expo-document-picker';
+import type { Files } from './platform';
+
+const PIECE_BYTES = 512 * 1024;
+const DOWNLOAD_STARTS_WITHIN_MS = 60_000;
+
+export function inputFileOf(file: File): InputFile {
+  return {
+    name: file.name,
+    sizeBytes: file.size,
+    async *read() {
+      for (let at = 0; at < file.size; at += PIECE_BYTES) {
+        yield new Uint8Array(await file.slice(at, at + PIECE_BYTES).arrayBuffer());
+      }
+    },
+  };
+}
+
+export const browserFiles: Files = {
+  async pick({ multiple } = {}) {
+    const { assets } = await getDocumentAsync({ multiple, base64: false });
+    return (assets ?? []).map(({ file }) => inputFileOf(file!));
+  },
+
+  async save({ name, mimeType, content }) {
+    // A browser can move blobs to disk, so a large export does not fill the page's memory.
+    const parts: Blob[] = [];
+    for await (const piece of content) parts.push(new Blob([piece as Uint8Array<ArrayBuffer>]));
+    const href = URL.createObjectURL(new Blob(parts, { type: mimeType }));
+    Object.assign(document.createElement('a'), { href, download: name }).click();
+    setTimeout(() => URL.revokeObjectURL(href), DOWNLOAD_STARTS_WITHIN_MS);
+  },
+};

@@ -1,0 +1,25 @@
+import type { Clock } from '@rtd/core/base/clock';
+import type { InputFile, OutputFile } from '@rtd/core/base/files';
+import type { Secrets, Speech } from '@rtd/core/base/ports';
+import type { ServerPorts } from '@rtd/core/base/server';
+import type { Sql } from '@rtd/core/storage/database';
+
+export interface Files {
+  /** Empty if the user backs out. */
+  pick(options?: { multiple?: boolean }): Promise<InputFile[]>;
+  /** The share sheet on a phone, a download in a browser. If the content throws, nothing is handed over. */
+  save(file: OutputFile): Promise<void>;
+}
+
+/** What a phone or a browser gives every feature. */
+export interface PlatformServices extends ServerPorts {
+  clock: Clock;
+  files: Files;
+  secrets: Secrets;
+  speech?: Speech;
+  openSql(): Promise<Sql>;
+  freeBytes(): Promise<number>;
+  /** Browsers only: asks that our data be spared when space runs low, and tells whether it will be. */
+  askToKeepData?(): Promise<boolean>;
+  restart(): void;
+}

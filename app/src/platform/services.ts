@@ -1,0 +1,32 @@
+import { clockOf } from '@rtd/core/base/clock';
+import { reloadAppAsync } from 'expo';
+import * as picker from 'expo-document-picker';
+import * as fileSystem from 'expo-file-system';
+import * as SecureStore from 'expo-secure-store';
+import * as sharing from 'expo-sharing';
+import * as Speech from 'expo-speech';
+import { openDatabaseAsync } from 'expo-sqlite';
+import blobUtil from 'react-native-blob-util';
+import { expoSpeech } from './expoSpeech';
+import { expoSqlite } from './expoSqlite';
+import { phoneFiles } from './phoneFiles';
+import type { PlatformServices } from './platform';
+
+// Streams reconnect while the phone is locked.
+const KEYCHAIN = { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY };
+
+export const platformServices = (): PlatformServices => ({
+  clock: clockOf(globalThis),
+  fetch: (url, init) => fetch(url, init),
+  files: phoneFiles({ picker, fileSystem, sharing, blobUtil }),
+  speech: expoSpeech(Speech),
+  secrets: {
+    survivesRestart: true,
+    get: (name) => SecureStore.getItemAsync(name, KEYCHAIN),
+    set: (name, value) =>
+      value === null ? SecureStore.deleteItemAsync(name, KEYCHAIN) : SecureStore.setItemAsync(name, value, KEYCHAIN),
+  },
+  openSql: () => expoSqlite(openDatabaseAsync),
+  freeBytes: async () => fileSystem.Paths.availableDiskSpace,
+  restart: () => void reloadAppAsync(),
+});

@@ -1,0 +1,51 @@
+import { use } from 'react';
+import { FeaturesContext } from '../shell/contexts';
+import { openScreen } from '../shell/routes';
+import { Row, Stack } from '../ui/layout';
+import { ListRow } from '../ui/ListRow';
+import { Panel } from '../ui/Panel';
+import { Screen } from '../ui/Screen';
+import { LookPanel } from './LookPanel';
+import { UnitsPanel } from './UnitsPanel';
+
+const COLUMN = { flexGrow: 1, flexShrink: 1, flexBasis: 320 };
+
+export function SettingsScreen() {
+  return (
+    <Screen title="Settings">
+      <Row wrap align="flex-start">
+        <Stack style={COLUMN}>
+          <Pages group="Driving" />
+          <Pages group="Sharing" />
+        </Stack>
+        <Stack style={COLUMN}>
+          <LookPanel />
+          <UnitsPanel />
+        </Stack>
+        <Stack style={COLUMN}>
+          <Pages group="This device" />
+        </Stack>
+      </Row>
+    </Screen>
+  );
+}
+
+function Pages({ group }: { group: string }) {
+  const screens = use(FeaturesContext).flatMap((feature) => feature.screens ?? []);
+  return (
+    <Panel title={group} gap={0}>
+      {screens.map(
+        ({ name, title, inSettings }) =>
+          inSettings?.group === group && (
+            <ListRow
+              key={name}
+              title={title}
+              icon={inSettings.icon}
+              detail={inSettings.detail}
+              onPress={() => openScreen(name)}
+            />
+          ),
+      )}
+    </Panel>
+  );
+}

@@ -1,0 +1,5 @@
+import { Screen } from '../ui/Screen';
+
+export function SetupScreen() {
+  return <Screen title="Setup" />;
+}

@@ -1,0 +1,93 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { DarkTheme, NavigationContainer, useIsFocused, type LinkingOptions } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { AnalysisScreen } from '../analysis/AnalysisScreen';
+import { DashboardScreen } from '../dash/DashboardScreen';
+import { SetupScreen } from '../setup/SetupScreen';
+import { TrackScreen } from '../track/TrackScreen';
+import { Fenced } from '../ui/Fenced';
+import { BackContext } from '../ui/Screen';
+import { useTheme } from '../ui/theme';
+import { FEATURES } from './features';
+import { Frame } from './Frame';
+import { goBack, navigation, place, type RouteList, type TabName } from './routes';
+
+const Stack = createNativeStackNavigator<RouteList>();
+const Tab = createBottomTabNavigator<Record<TabName, undefined>>();
+
+const SCREENS = FEATURES.flatMap(({ screens = [] }) => screens);
+
+const linking: LinkingOptions<RouteList> = {
+  prefixes: ['racetelemetry://'],
+  config: {
+    initialRouteName: 'Tabs',
+    screens: {
+      Tabs: { screens: { Dashboard: '', Track: 'track', Analysis: 'analysis', Setup: 'setup' } },
+      ...Object.fromEntries(SCREENS.map(({ name, path }) => [name, path])),
+    },
+  },
+};
+
+function notePlace() {
+  const [tabs, ...above] = navigation.getRootState()!.routes;
+  const tab = tabs.state?.routes[tabs.state.index ?? 0].name ?? 'Dashboard';
+  const inSettings = above.some(({ name }) => SCREENS.find((each) => each.name === name)?.path.startsWith('settings'));
+  place.patch({ screen: above.at(-1)?.name ?? tab, section: inSettings ? 'Settings' : tab });
+}
+
+export function Navigation() {
+  const background = useTheme().bg;
+  return (
+    <NavigationContainer
+      ref={navigation}
+      linking={linking}
+      theme={{ ...DarkTheme, colors: { ...DarkTheme.colors, background } }}
+      documentTitle={{ formatter: (options, route) => `${options?.title ?? route?.name} · Race Telemetry Dashboard` }}
+      onReady={notePlace}
+      onStateChange={notePlace}
+    >
+      <Frame>
+        <Stack.Navigator screenOptions={{ headerShown: false }}>
+          <Stack.Screen name="Tabs" component={Tabs} />
+          {SCREENS.map(({ name, title, component }) => (
+            <Stack.Screen key={name} name={name} component={component} options={{ title }} layout={onTopOfTabs} />
+          ))}
+        </Stack.Navigator>
+      </Frame>
+    </NavigationContainer>
+  );
+}
+
+const onTopOfTabs = ({ children }: { children: ReactNode }) => (
+  <BackContext value={goBack}>
+    <Fenced>{children}</Fenced>
+  </BackContext>
+);
+
+/** The Frame draws the tab bar, so that it stays in view on every screen. */
+function Tabs() {
+  return (
+    <Tab.Navigator
+      backBehavior="fullHistory"
+      tabBar={() => null}
+      screenOptions={{ headerShown: false }}
+      screenLayout={({ children }) => <TabPage>{children}</TabPage>}
+    >
+      <Tab.Screen name="Dashboard" component={DashboardScreen} />
+      <Tab.Screen name="Track" component={TrackScreen} />
+      <Tab.Screen name="Analysis" component={AnalysisScreen} />
+      <Tab.Screen name="Setup" component={SetupScreen} />
+    </Tab.Navigator>
+  );
+}
+
+/** A tab out of view keeps its state, but is neither drawn nor reached by the keyboard. */
+function TabPage({ children }: { children: ReactNode }) {
+  return (
+    <View style={{ flex: 1, display: useIsFocused() ? 'flex' : 'none' }}>
+      <Fenced>{children}</Fenced>
+    </View>
+  );
+}

@@ -1,0 +1,15 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { lookPreference, ThemeContext, themeOf } from '../ui/theme';
+import { usePreference } from './contexts';
+import { SystemColours } from './SystemColours';
+
+export function Themed({ children }: { children: ReactNode }) {
+  const theme = themeOf(usePreference(lookPreference)[0]);
+  return (
+    <ThemeContext value={theme}>
+      <SystemColours />
+      <View style={{ flex: 1, backgroundColor: theme.bg }}>{children}</View>
+    </ThemeContext>
+  );
+}

@@ -1,0 +1,12 @@
+import { registerRootComponent } from 'expo';
+import { App } from './App';
+import { launch } from './launch';
+import type { Services } from './realServices';
+
+/** The cockpit starts here, outside React, so that no screen's life or death touches the recording. */
+export function start(services: Services) {
+  const launched = launch(services);
+  registerRootComponent(function Root() {
+    return <App services={services} launched={launched} />;
+  });
+}

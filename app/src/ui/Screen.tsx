@@ -1,0 +1,84 @@
+import ArrowLeft from 'lucide-react-native/icons/arrow-left';
+import { createContext, use, type ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { IconButton } from './Button';
+import { Row, Stack } from './layout';
+import { Text } from './Text';
+import { space, touch } from './tokens';
+import { useWindowClass } from './useWindowClass';
+
+/** Set where a screen lies on top of another. */
+export const BackContext = createContext<(() => void) | null>(null);
+
+interface ScreenProps {
+  title: string;
+  subtitle?: string;
+  /** A Chip beside the title. */
+  chip?: ReactNode;
+  actions?: ReactNode;
+  /** Stays in view below the content. */
+  footer?: ReactNode;
+  /** False where the content fills the screen or scrolls by itself. */
+  scroll?: boolean;
+  /** Keeps forms and prose to a readable width. */
+  narrow?: boolean;
+  children?: ReactNode;
+}
+
+export function Screen({ title, subtitle, chip, actions, footer, scroll = true, narrow, children }: ScreenProps) {
+  const goBack = use(BackContext);
+  const { isShort } = useWindowClass();
+  const column = [styles.column, narrow && styles.narrow];
+  const note = subtitle ? (
+    <Text kind="small" numberOfLines={isShort ? 1 : 2} style={styles.shrinks}>
+      {subtitle}
+    </Text>
+  ) : null;
+  return (
+    <Stack gap={0} fill>
+      <Row style={[column, styles.header, !isShort && styles.roomy]}>
+        {goBack && <IconButton label="Back" icon={ArrowLeft} tone="text" onPress={goBack} style={styles.back} />}
+        <Stack gap={0} fill>
+          <Row>
+            <Text kind="title" role="heading" numberOfLines={1} style={styles.shrinks}>
+              {title}
+            </Text>
+            {chip}
+            {isShort && note}
+          </Row>
+          {!isShort && note}
+        </Stack>
+        {actions}
+      </Row>
+      {scroll ? (
+        <ScrollView
+          tabIndex={0}
+          automaticallyAdjustKeyboardInsets
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={[column, styles.content]}
+        >
+          {children}
+        </ScrollView>
+      ) : (
+        <View style={[column, styles.content, styles.fills]}>{children}</View>
+      )}
+      {footer && (
+        <Row wrap justify="flex-end" style={[column, styles.footer]}>
+          {footer}
+        </Row>
+      )}
+    </Stack>
+  );
+}
+
+const styles = StyleSheet.create({
+  column: { width: '100%', alignSelf: 'center', paddingHorizontal: space.m },
+  narrow: { maxWidth: 720 },
+  header: { minHeight: touch.finger },
+  roomy: { marginBottom: space.s },
+  back: { marginHorizontal: -space.s },
+  shrinks: { flexShrink: 1 },
+  content: { flexGrow: 1, gap: space.s, paddingBottom: space.m },
+  fills: { flex: 1 },
+  footer: { paddingVertical: space.s },
+});

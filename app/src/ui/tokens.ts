@@ -1,0 +1,78 @@
+const dark = {
+  bg: '#06080C',
+  surface: '#10151C',
+  raised: '#1B222D',
+  line: '#2A3441',
+  outline: '#66758A',
+  text: '#F4F7FA',
+  muted: '#9BA9BB',
+  accent: '#35D0F7',
+  good: '#2FE584',
+  warn: '#FFC531',
+  bad: '#FF5C61',
+  best: '#CB86FF',
+  alarm: '#D40F28',
+  onAlarm: '#FFFFFF',
+};
+
+export type Colours = typeof dark;
+export type Tone = keyof Colours;
+
+const daylight: Colours = {
+  bg: '#FFFFFF',
+  surface: '#F0F3F6',
+  raised: '#E1E6EC',
+  line: '#C3CBD5',
+  outline: '#6B7788',
+  text: '#05080C',
+  muted: '#3F4A58',
+  accent: '#005A9C',
+  good: '#00682E',
+  warn: '#7F4C00',
+  bad: '#B50E1E',
+  best: '#7020C0',
+  alarm: '#C00A20',
+  onAlarm: '#FFFFFF',
+};
+
+const night: Colours = {
+  bg: '#000000',
+  surface: '#0B0A08',
+  raised: '#171411',
+  line: '#29241E',
+  outline: '#6B6359',
+  text: '#BDB1A1',
+  muted: '#8C8274',
+  accent: '#4596A8',
+  good: '#369F63',
+  warn: '#BD8A22',
+  bad: '#DB524B',
+  best: '#A273D0',
+  alarm: '#700A14',
+  onAlarm: '#E0CFC0',
+};
+
+export const THEMES = { dark, daylight, night };
+export type ThemeName = keyof typeof THEMES;
+
+const COLOUR_BLIND: Record<ThemeName, Pick<Colours, 'good' | 'bad'>> = {
+  dark: { good: '#4DA8FF', bad: '#FF7A3D' },
+  daylight: { good: '#0050C8', bad: '#A33C00' },
+  night: { good: '#4488CC', bad: '#CC6633' },
+};
+
+export function coloursOf(name: ThemeName, colourBlind: boolean): Colours {
+  return colourBlind ? { ...THEMES[name], ...COLOUR_BLIND[name], best: THEMES[name].text } : THEMES[name];
+}
+
+export const space = { xs: 4, s: 8, m: 12, l: 16, xl: 24, xxl: 32 };
+export const RADIUS = 8;
+export const SLANT_DEG = 13;
+export const touch = { finger: 48, glove: 64 };
+
+export const fonts = {
+  regular: 'TitilliumWeb_400Regular',
+  semiBold: 'TitilliumWeb_600SemiBold',
+  bold: 'TitilliumWeb_700Bold',
+  boldItalic: 'TitilliumWeb_700Bold_Italic',
+};
