@@ -1,0 +1,10 @@
+import CircleDot from 'lucide-react-native/icons/circle-dot';
+import CircleOff from 'lucide-react-native/icons/circle-off';
+import { useLive } from '../shell/store';
+import { Badge } from '../ui/Badge';
+
+export function RecordingBadge() {
+  const { session, isBlocked } = useLive((state) => state.recorder);
+  if (isBlocked) return <Badge icon={CircleOff} tone="warn" label="No rec" spoken="Not recording" />;
+  return session && <Badge icon={CircleDot} tone="bad" label="Rec" spoken="Recording" />;
+}

@@ -1,0 +1,29 @@
+import { watched } from '@rtd/core/base/watched';
+import { View } from 'react-native';
+import { useLive } from '../shell/store';
+import { Button } from '../ui/Button';
+import { Notice } from '../ui/Notice';
+import { space } from '../ui/tokens';
+import { useWatched } from '../ui/useWatched';
+import { useSpace } from './useSpace';
+
+const MARGINS = { paddingHorizontal: space.m, paddingBottom: space.s };
+const lowSpaceSeen = watched(false);
+
+export function StorageBanner() {
+  const isBlocked = useLive((state) => state.recorder.isBlocked);
+  const wasSeen = useWatched(lowSpaceSeen);
+  const room = useSpace();
+  if (!isBlocked && (wasSeen || !room?.isLow)) return null;
+  return (
+    <View style={MARGINS}>
+      {isBlocked ? (
+        <Notice tone="bad" title="Not recording: storage is full" detail="It resumes by itself once there is room." />
+      ) : (
+        <Notice tone="warn" title="Storage is low" detail={`There is room for ${room?.timeLeft} of recording.`}>
+          <Button glove label="OK" onPress={() => lowSpaceSeen.set(true)} />
+        </Notice>
+      )}
+    </View>
+  );
+}
