@@ -1,0 +1,47 @@
+import { fileURLToPath } from 'node:url';
+import { UserError } from '@rtd/core/base/errors';
+import { noop } from 'es-toolkit';
+import { runner } from 'node-pg-migrate';
+import pg from 'pg';
+
+export interface DatabaseAddress {
+  databaseUrl: string | undefined;
+  /** Created if it is missing. */
+  schema?: string;
+}
+
+export type Database = pg.Pool;
+
+const CONNECT_WITHIN_MS = 5000;
+const ANSWER_WITHIN_MS = 60_000;
+
+/** Connects, and brings the tables up to date. Processes that start together take turns. */
+export async function openDatabase({ databaseUrl, schema = 'public' }: DatabaseAddress): Promise<Database> {
+  if (!databaseUrl) throw new UserError('DATABASE_URL is not set: see .env.example.');
+  const database = new pg.Pool({
+    connectionString: databaseUrl,
+    options: `-c search_path=${schema}`,
+    application_name: `rtd_${schema}`,
+    connectionTimeoutMillis: CONNECT_WITHIN_MS,
+    query_timeout: ANSWER_WITHIN_MS,
+    keepAlive: true,
+  });
+  // The pool replaces a connection that broke while idle, and a query on a broken one rejects.
+  database.on('error', noop).on('connect', (client) => client.on('error', noop));
+
+  const dbClient = await database.connect().catch((error: NodeJS.ErrnoException) => {
+    throw new UserError(`PostgreSQL cannot be reached at DATABASE_URL (${error.message || error.code}).`);
+  });
+  await runner({
+    dbClient,
+    dir: fileURLToPath(new URL('../migrations', import.meta.url)),
+    direction: 'up',
+    schema,
+    createSchema: schema !== 'public',
+    migrationsTable: 'migrations',
+    advisoryLockMode: 'wait',
+    singleTransaction: true,
+    log: noop,
+  }).finally(() => dbClient.release(true));
+  return database;
+}
