@@ -1,5 +1,64 @@
+import { isEqual } from 'es-toolkit';
 import { watched } from '../base/watched.ts';
+import type { Channel } from '../channels/channel.ts';
+import { STALE_AFTER_MS, type Readings } from '../channels/readings.ts';
+import type { Sample } from '../channels/sample.ts';
+import type { Feed } from '../recording/feed.ts';
+import type { Recorder } from '../recording/recorder.ts';
+import type { SampleReader } from '../recording/session.ts';
+import type { Preferences } from '../storage/preferences.ts';
+import { createEvaluator } from './evaluator.ts';
+import { mathChannelsPreference } from './mathChannel.ts';
+import { withMath } from './mathReader.ts';
+import { planMath, type Step } from './plan.ts';
 
-export function createLiveMath(_needs: object) {
-  return { state: watched({}), stop() {} };
+interface Needs {
+  feed: Feed;
+  recorder: Recorder;
+  readings: Readings;
+  sessions: SampleReader;
+  preferences: Preferences;
+}
+
+/** Puts math channels on gauges and in alarms. `reader` gives stored sessions with theirs. */
+export function createLiveMath({ feed, recorder, readings, sessions, preferences }: Needs) {
+  const definitions = () => preferences.get(mathChannelsPreference);
+  let layout: readonly Channel[] = [];
+  let steps: Step[] = [];
+  let evaluator = createEvaluator(steps);
+
+  function publish(nowMs: number) {
+    evaluator.results.forEach(({ tMs, value }, index) => {
+      readings.publish(steps[index].channel, nowMs - tMs <= STALE_AFTER_MS ? value : NaN);
+    });
+  }
+
+  function replan() {
+    for (const { channel } of steps) readings.withdraw(channel.name);
+    steps = planMath(definitions(), layout);
+    evaluator = createEvaluator(steps);
+    publish(feed.nowMs());
+  }
+
+  function take(sample: Sample) {
+    if (sample.channels !== layout) {
+      // A reconnection brings the same channels in a new list, and must not zero an integral.
+      const isSame = isEqual(sample.channels, layout);
+      layout = sample.channels;
+      if (!isSame) replan();
+    }
+    evaluator.take(sample);
+    publish(sample.tMs);
+  }
+
+  feed.onSample(take);
+  feed.onTick(publish);
+  recorder.onSession((event) => {
+    if (event.type !== 'started') return;
+    evaluator = createEvaluator(steps);
+    event.leadIn.forEach(evaluator.take);
+  });
+  const stop = preferences.onChange((key) => key === mathChannelsPreference.key && replan());
+
+  return { state: watched({}), reader: withMath(sessions, definitions), stop };
 }

@@ -1,0 +1,89 @@
+import { memoize } from 'es-toolkit';
+import { perLayout } from '../channels/channel.ts';
+import { STALE_AFTER_MS } from '../channels/readings.ts';
+import type { Sample } from '../channels/sample.ts';
+import { channelsIn, type Term } from './formula.ts';
+import { inWorkingOrder, recordedInputsOf, type Step } from './plan.ts';
+
+/** A channel's latest value, NaN for a gap. */
+export interface Slot {
+  value: number;
+  tMs: number;
+  /** The last sample brought it. */
+  isNew: boolean;
+}
+
+interface Scope {
+  step: Step;
+  slotOf(name: string): Slot;
+  now: { tMs: number };
+}
+
+const zero = () => 0;
+
+/** Works formulas out sample by sample and never looks ahead, so a gauge, a chart and an export all agree. */
+export function createEvaluator(steps: readonly Step[]) {
+  const now = { tMs: NaN };
+  const slotOf = memoize((_name: string): Slot => ({ value: NaN, tMs: -Infinity, isNew: false }));
+  const recorded = recordedInputsOf(steps);
+  const columnsOf = perLayout((channels) =>
+    recorded.map((name) => ({ slot: slotOf(name), column: channels.findIndex((channel) => channel.name === name) })),
+  );
+  const formulas = inWorkingOrder(steps).map((step) => {
+    const scope = { step, slotOf, now };
+    return { slot: slotOf(step.channel.name), isDue: newsFor(step.term, scope), read: compile(step.term, scope) };
+  });
+
+  function take({ tMs, channels, values }: Sample) {
+    now.tMs = tMs;
+    for (const { slot, column } of columnsOf(channels)) {
+      slot.isNew = column >= 0 && !Number.isNaN(values[column]);
+      if (slot.isNew) fill(slot, tMs, values[column]);
+    }
+    for (const { slot, isDue, read } of formulas) {
+      slot.isNew = isDue();
+      if (slot.isNew) fill(slot, tMs, read());
+    }
+  }
+
+  /** `results` has a slot for each step. */
+  return { take, results: steps.map(({ channel }) => slotOf(channel.name)) };
+}
+
+function fill(slot: Slot, tMs: number, value: number) {
+  slot.tMs = tMs;
+  slot.value = value;
+}
+
+const finite = (value: number) => (Number.isFinite(value) ? value : NaN);
+
+/** Tells whether the last sample brought a new value for anything that the term reads. */
+function newsFor(term: Term, { step, slotOf }: Scope): () => boolean {
+  const inputs = channelsIn(term).map(({ name }) => step.inputs.get(name)!);
+  const varying = inputs.filter((input) => !input.step || recordedInputsOf([input.step]).length > 0);
+  const slots = varying.map(({ channel }) => slotOf(channel.name));
+  return slots.length ? () => slots.some(({ isNew }) => isNew) : () => true;
+}
+
+function compile(term: Term, scope: Scope): () => number {
+  const { step, slotOf, now } = scope;
+  if (term.kind === 'number') return () => finite(term.value);
+  if (term.kind === 'channel') {
+    const { channel, convert } = step.inputs.get(term.name)!;
+    const slot = slotOf(channel.name);
+    return () => (now.tMs - slot.tMs <= STALE_AFTER_MS ? convert(slot.value) : NaN);
+  }
+  const [a, b = zero, c = zero] = term.operands.map((operand) => compile(operand, scope));
+  const { operation } = term;
+  if ('pure' in operation) return () => finite(operation.pure(a(), b(), c()));
+
+  // A filter keeps the pace of its own inputs: stepping it on a faster channel beside it would read as a standstill.
+  const isDue = newsFor(term, scope);
+  const filter = operation.createFilter();
+  let result = NaN;
+  let steppedMs = NaN;
+  return () => {
+    if (isDue() && now.tMs !== steppedMs) result = finite(filter((steppedMs = now.tMs), a(), b()));
+    return result;
+  };
+}
