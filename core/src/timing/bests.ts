@@ -1,0 +1,27 @@
+import { minBy, sumBy } from 'es-toolkit';
+import { courseOf, isClean, scoredMs, type Lap } from './lap.ts';
+
+type Course = Parameters<typeof courseOf>[0];
+
+/** The clean laps of one course and direction: by default, those of the latest lap. */
+export function comparableLaps(laps: readonly Lap[], like: Course | undefined = laps.at(-1)): Lap[] {
+  return laps.filter((lap) => isClean(lap) && lap.trackId === like?.trackId && lap.direction === like.direction);
+}
+
+export const bestLap = (laps: readonly Lap[], like?: Course): Lap | undefined =>
+  minBy(comparableLaps(laps, like), scoredMs);
+
+export interface TheoreticalBest {
+  timeMs: number;
+  sectors: { timeMs: number; lapNumber: number }[];
+}
+
+/** The fastest time through each sector, and the lap that set it. Hitting a cone may have been the faster way. */
+export function theoreticalBest(laps: readonly Lap[], like?: Course): TheoreticalBest | undefined {
+  const split = comparableLaps(laps, like).filter((lap) => lap.sectorMs.length > 0 && lap.cones === 0);
+  const sectors = split[0]?.sectorMs.map((_, sector) => {
+    const fastest = minBy(split, (lap) => lap.sectorMs[sector] + (sector === 0 ? (lap.entry?.doubtMs ?? 0) : 0))!;
+    return { timeMs: fastest.sectorMs[sector], lapNumber: fastest.number };
+  });
+  return sectors && { timeMs: sumBy(sectors, ({ timeMs }) => timeMs), sectors };
+}

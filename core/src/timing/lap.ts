@@ -1,0 +1,69 @@
+import { z } from 'zod';
+
+const LAP_TAGS = ['out', 'in', 'cut', 'estimated', 'invalid'] as const;
+export type LapTag = (typeof LAP_TAGS)[number];
+
+export const directionSchema = z.enum(['forward', 'reverse']);
+/** With or against the heading of the start/finish. */
+export type Direction = z.infer<typeof directionSchema>;
+
+const crossingSchema = z.object({
+  /** From the middle of the line, positive to the right of its heading. */
+  offsetM: z.number(),
+  speedMps: z.number(),
+  /** How wrong the moment may be, where it fell in a gap between fixes. Otherwise 0. */
+  doubtMs: z.number(),
+});
+
+export type Crossing = z.infer<typeof crossingSchema>;
+
+const measuredLapSchema = z.object({
+  /** From 1. What comes before the first crossing is no lap. */
+  number: z.number().int(),
+  /** On the session clock. */
+  startMs: z.number(),
+  endMs: z.number(),
+  /** When half its distance was driven. An edit or a driver belongs to the lap that holds this moment. */
+  halfwayMs: z.number(),
+  /** By GPS time, so not always `endMs − startMs`. Without penalties. */
+  timeMs: z.number(),
+  /** They add up to `timeMs`. Empty where the track has no sectors, or a split was missed. */
+  sectorMs: z.array(z.number()),
+  /** Differs within a session only between point-to-point courses that lie side by side. */
+  trackId: z.string(),
+  direction: directionSchema,
+  /** 0 without GPS. */
+  distanceM: z.number(),
+  /** Fixes are missing for long enough to hide a short cut. */
+  hasGap: z.boolean(),
+  /** The crossings that began and ended it. Absent for runs, and without GPS. */
+  entry: crossingSchema.optional(),
+  exit: crossingSchema.optional(),
+  didNotFinish: z.boolean(),
+});
+
+/** What the samples say of one lap, before it is compared with others. */
+export type MeasuredLap = z.infer<typeof measuredLapSchema>;
+
+export const lapSchema = measuredLapSchema.extend({
+  tags: z.array(z.enum(LAP_TAGS)),
+  /** Not tagged invalid. */
+  valid: z.boolean(),
+  /** The session's fastest clean lap of its course and direction, penalties counted. */
+  isBest: z.boolean(),
+  driver: z.string().nullable(),
+  excluded: z.boolean(),
+  cones: z.number().int(),
+  penaltyMs: z.number(),
+});
+
+/** A complete lap, or a point-to-point run. */
+export type Lap = z.infer<typeof lapSchema>;
+
+/** Only a clean, full, flying lap can be a best or a reference. */
+export const isClean = (lap: Lap) => lap.tags.length === 0 && !lap.excluded && !lap.didNotFinish;
+
+export const scoredMs = (lap: Lap) => lap.timeMs + lap.penaltyMs;
+
+/** Laps may be compared only where this is the same. */
+export const courseOf = (lap: Pick<Lap, 'trackId' | 'direction'>) => `${lap.trackId} ${lap.direction}`;

@@ -1,0 +1,45 @@
+import { z } from 'zod';
+import { defineCollection } from '../storage/documents.ts';
+import { trackSchema } from '../tracks/track.ts';
+import { lapSchema } from './lap.ts';
+
+/** Per session, in order, with the user's edits applied. */
+export const sessionLaps = defineCollection('laps', lapSchema, ({ number }) => String(number));
+
+export const timedTrackSchema = z.object({
+  /** With the heading, outline, length and automatic sectors that the path driven supplied. */
+  track: trackSchema,
+  /** `file`: the line that an imported file stated or implied. `learned`: the path closed a loop. */
+  source: z.enum(['detected', 'chosen', 'file', 'learned']),
+  /** Point-to-point courses that start beside `track`, and are timed with it. */
+  otherCourses: z.array(trackSchema),
+});
+
+/** The track as a session was timed on it, whatever has become of the library since. */
+export type TimedTrack = z.infer<typeof timedTrackSchema>;
+
+/** Per session: one item, or none. */
+export const sessionTrack = defineCollection('timedTrack', timedTrackSchema, () => 'track');
+
+const lapEditSchema = z.object({
+  kind: z.literal('lap'),
+  atMs: z.number(),
+  excluded: z.boolean().optional(),
+  cones: z.number().int().min(0).max(99).optional(),
+  didNotFinish: z.boolean().optional(),
+  driver: z.string().nullable().optional(),
+});
+
+export type LapEdit = Omit<z.infer<typeof lapEditSchema>, 'kind' | 'atMs'>;
+
+const markSchema = z.discriminatedUnion('kind', [
+  lapEditSchema,
+  z.object({ kind: z.literal('driver'), atMs: z.number(), driver: z.string().nullable() }),
+  z.object({ kind: z.literal('pit'), atMs: z.number(), untilMs: z.number() }),
+]);
+
+/** What the fixes cannot tell: an edit, a change of driver, a pit visit. Tied to a moment, so it survives re-timing. */
+export type Mark = z.infer<typeof markSchema>;
+
+/** Per session. */
+export const sessionMarks = defineCollection('lapMarks', markSchema, ({ kind, atMs }) => `${kind} ${atMs}`);

@@ -1,0 +1,57 @@
+/** WGS 84 degrees. */
+export interface LatLon {
+  lat: number;
+  lon: number;
+}
+
+/** Metres east and north of a plane's origin. */
+export interface Point {
+  x: number;
+  y: number;
+}
+
+export const RAD_PER_DEG = Math.PI / 180;
+const M_PER_DEG = 6_371_000 * RAD_PER_DEG;
+
+/** Into −180 to 180. */
+export const wrapDeg = (degrees: number) => degrees - 360 * Math.round(degrees / 360);
+
+/** The ground around one place, taken as flat: true to a few centimetres in a hundred metres, across a circuit. */
+export function planeAt(origin: LatLon) {
+  const mPerDegLon = M_PER_DEG * Math.cos(origin.lat * RAD_PER_DEG);
+  return {
+    toPoint: ({ lat, lon }: LatLon): Point => ({
+      x: wrapDeg(lon - origin.lon) * mPerDegLon,
+      y: (lat - origin.lat) * M_PER_DEG,
+    }),
+    toLatLon: ({ x, y }: Point): LatLon => ({
+      lat: origin.lat + y / M_PER_DEG,
+      lon: wrapDeg(origin.lon + x / mPerDegLon),
+    }),
+  };
+}
+
+export type Plane = ReturnType<typeof planeAt>;
+
+/** Along the great circle, so right at any range. */
+export function distanceM(from: LatLon, to: LatLon): number {
+  const north = Math.sin(((to.lat - from.lat) * RAD_PER_DEG) / 2);
+  const east = Math.sin(((to.lon - from.lon) * RAD_PER_DEG) / 2);
+  const squared = north * north + east * east * Math.cos(from.lat * RAD_PER_DEG) * Math.cos(to.lat * RAD_PER_DEG);
+  return (2 * Math.asin(Math.min(1, Math.sqrt(squared))) * M_PER_DEG) / RAD_PER_DEG;
+}
+
+/** Clockwise from north, 0 to 360, between places on one circuit. */
+export function bearingDeg(from: LatLon, to: LatLon): number {
+  const { x, y } = planeAt(from).toPoint(to);
+  return (Math.atan2(x, y) / RAD_PER_DEG + 360) % 360;
+}
+
+export function moved(from: LatLon, headingDeg: number, metres: number): LatLon {
+  const heading = headingDeg * RAD_PER_DEG;
+  return planeAt(from).toLatLon({ x: metres * Math.sin(heading), y: metres * Math.cos(heading) });
+}
+
+/** A receiver with no fix says 0,0. */
+export const isPlace = (lat: number, lon: number) =>
+  Math.abs(lat) <= 90 && Math.abs(lon) <= 180 && (lat !== 0 || lon !== 0);
