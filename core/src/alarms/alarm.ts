@@ -1,0 +1,32 @@
+import { z } from 'zod';
+import { channelSchema } from '../channels/channel.ts';
+import { defineCollection } from '../storage/documents.ts';
+import { conditionSchema, LEVELS, SIDES } from './rule.ts';
+
+const alarmSchema = z.object({
+  id: z.string(),
+  channel: channelSchema,
+  level: z.enum(LEVELS),
+  side: z.enum(SIDES),
+  /** In the channel's units, like `worst`. */
+  limit: z.number(),
+  /** The reading furthest past the limit: so far, when it is raised, and of the whole spell once it is over. */
+  worst: z.number(),
+  when: conditionSchema.nullable(),
+  /** On the session clock. `endMs` is null if it never cleared. */
+  startMs: z.number(),
+  endMs: z.number().nullable(),
+});
+
+export const raisedAlarmSchema = alarmSchema.extend({
+  isSilenced: z.boolean(),
+  /** Raised by hand to see and hear it. Never stored. */
+  isTrial: z.boolean(),
+});
+
+/** One spell past a rule's warning or alarm limit. */
+export type Alarm = z.infer<typeof alarmSchema>;
+export type RaisedAlarm = z.infer<typeof raisedAlarmSchema>;
+
+/** Kept per session. */
+export const sessionAlarms = defineCollection('alarms', alarmSchema, ({ id }) => id);

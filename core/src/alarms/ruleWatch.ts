@@ -1,0 +1,63 @@
+import { newId } from '../base/ids.ts';
+import type { Channel } from '../channels/channel.ts';
+import { STALE_AFTER_MS } from '../channels/readings.ts';
+import { convert } from '../channels/units.ts';
+import type { Alarm } from './alarm.ts';
+import { isUp, QUIET, stepLatch, type Verdict } from './latch.ts';
+import { sideBreached, type Level, type Rule, type Side } from './rule.ts';
+
+export interface Check {
+  atMs: number;
+  channel: Channel;
+  /** In the channel's units. */
+  rule: Rule;
+  value: number;
+  /** Whether the rule's condition holds; undefined if there is no telling. */
+  applies: boolean | undefined;
+}
+
+export function alarmFrom({ atMs, channel, rule, value }: Check, level: Level, side: Side): Alarm {
+  const limit = rule[side][level]!;
+  return { id: newId(), channel, level, side, limit, worst: value, when: rule.when, startMs: atMs, endMs: null };
+}
+
+/** Follows one level of one channel's rule. `onChange` gets an alarm as it is raised, and again once it has ended. */
+export function watchLevel(level: Level, onChange: (alarm: Alarm) => void) {
+  let latch = QUIET;
+  let heardMs = -Infinity;
+  let alarm: Alarm | undefined;
+
+  function end(endMs: number) {
+    if (alarm) onChange({ ...alarm, endMs });
+    alarm = undefined;
+  }
+
+  function follow(check: Check, side: Side) {
+    if (alarm?.side === side) {
+      const value = convert(check.value, check.channel.units, alarm.channel.units);
+      alarm.worst = side === 'low' ? Math.min(alarm.worst, value) : Math.max(alarm.worst, value);
+    } else {
+      end(check.atMs);
+      alarm = alarmFrom(check, level, side);
+      onChange({ ...alarm });
+    }
+  }
+
+  return {
+    current: () => alarm,
+    take(check: Check) {
+      const { atMs, rule, value, applies } = check;
+      const side = applies === false ? undefined : sideBreached(rule, level, value);
+      const verdict: Verdict = !side ? 'safe' : applies ? 'breached' : 'unknown';
+      if (atMs - heardMs > STALE_AFTER_MS) latch = stepLatch(latch, 'unknown', atMs, rule);
+      heardMs = atMs;
+      latch = stepLatch(latch, verdict, atMs, rule);
+      if (!isUp(latch)) end(atMs);
+      else if (side) follow(check, side);
+    },
+    /** For when the rule is changed or removed. */
+    end,
+  };
+}
+
+export type LevelWatch = ReturnType<typeof watchLevel>;

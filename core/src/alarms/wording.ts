@@ -1,0 +1,43 @@
+import { upperFirst } from 'es-toolkit';
+import type { Channel } from '../channels/channel.ts';
+import { displayOf, type UnitChoice } from '../channels/display.ts';
+import { labelOf } from '../dash/labels.ts';
+import type { Alarm } from './alarm.ts';
+import { LEVELS, SIDES, type Condition, type Rule } from './rule.ts';
+
+const PAST = { low: 'below', high: 'above' };
+const LEVEL_NAMES = { warn: 'warning', alarm: 'alarm' };
+
+/** A limit may be finer than its channel's readings, so it gets one more decimal where it needs it. */
+function limitText(limit: number, channel: Pick<Channel, 'name' | 'units' | 'precision'>, choice: UnitChoice) {
+  const { format, units, isTime } = displayOf({ ...channel, precision: channel.precision + 1 }, choice);
+  return isTime ? format(limit) : `${format(limit).replace(/\.0+$|(\.\d*[1-9])0+$/, '$1')} ${units}`.trim();
+}
+
+function conditionText(when: Condition | null, choice: UnitChoice) {
+  if (!when) return '';
+  const { channel: name, units } = when;
+  const repeatsName = units.toLowerCase() === name.toLowerCase();
+  const limit = limitText(when.value, { name, units: repeatsName ? '' : units, precision: 1 }, choice);
+  return ` while ${labelOf(name)} is ${when.is} ${limit}`;
+}
+
+/** "Oil pressure low", and "Below 15 psi while RPM is above 2000". */
+export function describeAlarm({ channel, side, limit, when }: Alarm, choice: UnitChoice) {
+  return {
+    title: `${labelOf(channel.name)} ${side}`,
+    detail: `${upperFirst(PAST[side])} ${limitText(limit, channel, choice)}${conditionText(when, choice)}`,
+  };
+}
+
+/** "Warning below 25 psi, alarm below 15 psi while RPM is above 2000". The rule is in the channel's units. */
+export function describeRule(rule: Rule, channel: Channel, choice: UnitChoice): string {
+  const levels = LEVELS.flatMap((level) => {
+    const limits = SIDES.flatMap((side) => {
+      const limit = rule[side][level];
+      return limit === null ? [] : `${PAST[side]} ${limitText(limit, channel, choice)}`;
+    });
+    return limits.length ? `${LEVEL_NAMES[level]} ${limits.join(' or ')}` : [];
+  });
+  return upperFirst(levels.join(', ')) + conditionText(rule.when, choice);
+}
