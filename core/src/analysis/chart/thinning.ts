@@ -1,0 +1,126 @@
+import { countBelow, valueAt, type Range, type Series } from '../series.ts';
+
+/** Each level of the pyramid holds the extremes of every eight entries of the one below. */
+const GROUP_BITS = 3;
+const IN_GROUP = (1 << GROUP_BITS) - 1;
+
+interface Level {
+  lows: Float64Array;
+  highs: Float64Array;
+}
+
+/** A series that can be drawn in a time that depends on the chart's width, not on its own length. */
+export interface Pyramid extends Series {
+  levels: Level[];
+}
+
+export interface Frame {
+  across: Range;
+  up: Range;
+  width: number;
+  height: number;
+}
+
+/** SVG path data: a band is filled, anything else stroked. */
+export interface Outline {
+  path: string;
+  isBand: boolean;
+}
+
+const emptyLevel = (length: number): Level => ({
+  lows: new Float64Array(length).fill(Infinity),
+  highs: new Float64Array(length).fill(-Infinity),
+});
+
+/** NaN fails both comparisons, so a gap adds nothing. */
+function widen(into: Level, at: number, from: Level, index: number) {
+  if (from.lows[index] < into.lows[at]) into.lows[at] = from.lows[index];
+  if (from.highs[index] > into.highs[at]) into.highs[at] = from.highs[index];
+}
+
+export function pyramidOf({ x, y }: Series): Pyramid {
+  const levels: Level[] = [{ lows: y, highs: y }];
+  for (let below = levels[0]; below.lows.length > IN_GROUP; below = levels[levels.length - 1]) {
+    const level = emptyLevel((below.lows.length + IN_GROUP) >> GROUP_BITS);
+    for (let index = 0; index < below.lows.length; index++) widen(level, index >> GROUP_BITS, below, index);
+    levels.push(level);
+  }
+  return { x, y, levels };
+}
+
+/** The lowest and highest that the line gets within each column of pixels. */
+function columnsOf(pyramid: Pyramid, across: Range, count: number): Level {
+  const columns = emptyLevel(count);
+  const edges = new Float64Array(count + 1).map((_, edge) => across.from + ((across.to - across.from) * edge) / count);
+  const crossings = edges.map((edge) => valueAt(pyramid, edge));
+  const atEdges = { lows: crossings, highs: crossings };
+  let end = countBelow(pyramid.x, edges[0]);
+  for (let column = 0; column < count; column++) {
+    widen(columns, column, atEdges, column);
+    widen(columns, column, atEdges, column + 1);
+    let from = end;
+    let to = (end = countBelow(pyramid.x, edges[column + 1]));
+    for (let depth = 0; from < to; depth++, from >>= GROUP_BITS, to >>= GROUP_BITS) {
+      while (from < to && from & IN_GROUP) widen(columns, column, pyramid.levels[depth], from++);
+      while (from < to && to & IN_GROUP) widen(columns, column, pyramid.levels[depth], --to);
+    }
+  }
+  return columns;
+}
+
+/** Path data is in tenths of a pixel, since whole numbers are written and parsed several times faster. */
+export const PATH_UNITS = 10;
+
+export const pathPoint = (x: number, y: number) => `${Math.round(x * PATH_UNITS)} ${Math.round(y * PATH_UNITS)} `;
+
+/** Every point where there is room for them, else a band that holds them all. `weight` is in pixels. */
+export function outlineOf(pyramid: Pyramid, frame: Frame, weight: 1 | 2): Outline {
+  const first = Math.max(0, countBelow(pyramid.x, frame.across.from) - 1);
+  const end = countBelow(pyramid.x, frame.across.to) + 1;
+  if (end - first > frame.width) return { path: bandOf(pyramid, frame, weight), isBand: true };
+  return {
+    path: lineOf({ x: pyramid.x.subarray(first, end), y: pyramid.y.subarray(first, end) }, frame),
+    isBand: false,
+  };
+}
+
+export const leftOf = (value: number, { across, width }: Pick<Frame, 'across' | 'width'>) =>
+  ((value - across.from) / (across.to - across.from)) * width;
+
+export const topOf = (value: number, { up, height }: Pick<Frame, 'up' | 'height'>) =>
+  ((up.to - value) / (up.to - up.from)) * height;
+
+export function lineOf({ x, y }: Series, frame: Frame): string {
+  let path = '';
+  for (let index = 0; index < x.length; index++) {
+    if (Number.isNaN(y[index])) continue;
+    const point = pathPoint(leftOf(x[index], frame), topOf(y[index], frame));
+    // A run's first point is written twice, so that a lone one shows as a dot.
+    path += index === 0 || Number.isNaN(y[index - 1]) ? `M${point}L${point}` : point;
+  }
+  return path;
+}
+
+/** Filling is far cheaper than stroking a zigzag, and a band this thick looks just like a stroke. */
+function bandOf(pyramid: Pyramid, frame: Frame, weight: number): string {
+  const count = Math.round(frame.width);
+  const { lows, highs } = columnsOf(pyramid, frame.across, count);
+  let path = '';
+  let upper: string[] = [];
+  let lower: string[] = [];
+  for (let column = 0; column <= count; column++) {
+    if (column < count && lows[column] <= highs[column]) {
+      const other = Math.min(column + weight - 1, count - 1);
+      const top = topOf(Math.max(highs[column], highs[other]), frame);
+      const bottom = topOf(Math.min(lows[column], lows[other]), frame);
+      const padding = (Math.sqrt((bottom - top) ** 2 + weight ** 2) - (bottom - top)) / 2;
+      upper.push(pathPoint(column + weight / 2, top - padding));
+      lower.push(pathPoint(column + weight / 2, bottom + padding));
+    } else if (upper.length > 0) {
+      // The sideways step gives a run of one column a width.
+      path += `M${upper.join('')}h${PATH_UNITS}L${lower.reverse().join('')}h${-PATH_UNITS}Z`;
+      [upper, lower] = [[], []];
+    }
+  }
+  return path;
+}

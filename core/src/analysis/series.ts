@@ -1,0 +1,88 @@
+import { median, range } from 'es-toolkit';
+import type { Trace } from '../channels/sample.ts';
+
+/** A line through points whose `x` never falls. A `y` of NaN breaks it. */
+export interface Series {
+  x: Float64Array;
+  y: Float64Array;
+}
+
+export interface Range {
+  from: number;
+  to: number;
+}
+
+const SHORTEST_GAP_MS = 1500;
+const GAP_PERIODS = 2.5;
+
+export const seriesOf = (x: readonly number[], y: readonly number[]): Series => ({
+  x: Float64Array.from(x),
+  y: Float64Array.from(y),
+});
+
+/** How many of the sorted values lie below this one. */
+export function countBelow(sorted: Float64Array, value: number): number {
+  let low = 0;
+  for (let high = sorted.length; low < high;) {
+    const middle = (low + high) >>> 1;
+    if (sorted[middle] < value) low = middle + 1;
+    else high = middle;
+  }
+  return low;
+}
+
+/** NaN in a gap and beyond the ends. */
+export function valueAt({ x, y }: Series, at: number): number {
+  const next = countBelow(x, at);
+  if (x[next] === at) return y[next];
+  if (next === 0 || next === x.length) return NaN;
+  return y[next - 1] + ((y[next] - y[next - 1]) * (at - x[next - 1])) / (x[next] - x[next - 1]);
+}
+
+/** The part within the range, with a point at each end of it. */
+export function cut(series: Series, { from, to }: Range): Series {
+  const first = countBelow(series.x, from);
+  const end = Math.max(first, countBelow(series.x, to));
+  function between(start: number, all: Float64Array, finish: number) {
+    const part = new Float64Array(end - first + 2);
+    part[0] = start;
+    part.set(all.subarray(first, end), 1);
+    part[part.length - 1] = finish;
+    return part;
+  }
+  return { x: between(from, series.x, to), y: between(valueAt(series, from), series.y, valueAt(series, to)) };
+}
+
+/** The lowest and highest value. With none, `from` is above `to`. */
+export function extentOf(...lists: ArrayLike<number>[]): Range {
+  let from = Infinity;
+  let to = -Infinity;
+  for (const values of lists) {
+    for (let index = 0; index < values.length; index++) {
+      if (values[index] < from) from = values[index];
+      if (values[index] > to) to = values[index];
+    }
+  }
+  return { from, to };
+}
+
+/** The usual distance between neighbours, from a hundred of them. */
+export function usualStep(sorted: Float64Array): number {
+  const ends = range(1, sorted.length, Math.ceil(sorted.length / 100) || 1);
+  return median(ends.map((index) => sorted[index] - sorted[index - 1]));
+}
+
+/** A trace against time, broken wherever the channel fell silent. */
+export function brokenAtGaps({ tMs, values }: Pick<Trace, 'tMs' | 'values'>): Series {
+  const longestStepMs = Math.max(SHORTEST_GAP_MS, GAP_PERIODS * usualStep(tMs));
+  const starts = [0];
+  for (let index = 1; index < tMs.length; index++) if (tMs[index] - tMs[index - 1] > longestStepMs) starts.push(index);
+  const x = new Float64Array(tMs.length + starts.length - 1);
+  const y = new Float64Array(x.length).fill(NaN);
+  starts.forEach((start, breaks) => {
+    x.set(tMs.subarray(start, starts[breaks + 1]), start + breaks);
+    y.set(values.subarray(start, starts[breaks + 1]), start + breaks);
+    if (breaks > 0) x[start + breaks - 1] = (tMs[start - 1] + tMs[start]) / 2;
+  });
+  return { x, y };
+}
