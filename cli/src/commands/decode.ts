@@ -1,0 +1,47 @@
+import { UserError } from '@rtd/core/base/errors';
+import { createCaptureReader } from '@rtd/core/logger/capture';
+import type { Frame } from '@rtd/core/logger/frame';
+import { once } from 'node:events';
+import { parseArgs } from 'node:util';
+
+export const usage = "decode [--json] < CAPTURE\n  The frames in a capture of the logger's bytes, a line each.";
+
+const presentIn = ({ channels, values }: Frame) =>
+  channels.map((channel, index) => ({ ...channel, value: values[index] })).filter(({ value }) => !Number.isNaN(value));
+
+const asJson = (frame: Frame) =>
+  JSON.stringify(Object.fromEntries(presentIn(frame).map(({ name, value }) => [name, value])));
+
+const asText = (frame: Frame) =>
+  presentIn(frame)
+    .map(({ name, value, units }) => `${name} ${value} ${units}`.trim())
+    .join(', ')
+    .replace(/\p{Cc}/gu, '?');
+
+export async function run(args: string[]) {
+  const { values } = parseArgs({ args, options: { json: { type: 'boolean' } } });
+  if (process.stdin.isTTY) throw new UserError('Give decode a capture on standard input: decode < CAPTURE');
+
+  const spell = values.json ? asJson : asText;
+  const lines: string[] = [];
+  const capture = createCaptureReader((frame) => lines.push(`${spell(frame)}\n`));
+  async function print() {
+    if (!process.stdout.write(lines.splice(0).join(''))) await once(process.stdout, 'drain');
+  }
+  for await (const bytes of process.stdin) {
+    capture.take(bytes);
+    await print();
+  }
+  const { frames, messages, unreadableLines, unmatchedFrames } = capture.end();
+  await print();
+
+  if (messages === 0) {
+    throw new UserError(unreadableLines ? 'The capture holds only unreadable data.' : 'The capture is empty.');
+  }
+  if (frames === 0 && unmatchedFrames > 0) {
+    throw new UserError('The capture has no channel list that fits its frames. It must include the reply to getMeta.');
+  }
+  if (unreadableLines + unmatchedFrames > 0) {
+    console.error(`Skipped unreadable lines: ${unreadableLines}. Frames that fit no channel list: ${unmatchedFrames}.`);
+  }
+}

@@ -1,0 +1,28 @@
+import { parseAddress } from '@rtd/core/logger/address';
+import { openLink } from '@rtd/core/logger/openLink';
+import { LinkError } from '@rtd/core/logger/problems';
+import type { LoggerTransport } from '@rtd/core/logger/transport';
+import { once } from 'node:events';
+import { connect } from 'node:net';
+import { promisify } from 'node:util';
+
+const CONNECT_WITHIN_MS = 5000;
+
+/** A Wi-Fi logger at `HOST:PORT`, from Node. */
+export const tcpTransport: LoggerTransport = {
+  open: (address, listener, signal) =>
+    openLink(listener, signal, async ({ onBytes, onLost, defer }) => {
+      const fail = (cause: string) => onLost(new LinkError('unreachable', `Cannot reach ${address}: ${cause}.`));
+      const socket = connect({ ...parseAddress(address), noDelay: true, timeout: CONNECT_WITHIN_MS });
+      defer(() => socket.destroy());
+      socket.on('data', onBytes);
+      socket.on('timeout', () => fail('it did not answer'));
+      socket.on('error', ({ code, message }: NodeJS.ErrnoException) =>
+        fail(code === 'ECONNREFUSED' ? 'the connection was refused' : message),
+      );
+      socket.on('close', () => onLost());
+      await once(socket, 'connect');
+      socket.setTimeout(0);
+      return { write: promisify<Uint8Array, void>(socket.write).bind(socket) };
+    }),
+};

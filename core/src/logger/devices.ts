@@ -1,0 +1,55 @@
+import crc32 from 'crc-32';
+import { z } from 'zod';
+import type { Clock } from '../base/clock.ts';
+import { definePreference, type Preferences } from '../storage/preferences.ts';
+import type { LoggerIdentity } from './identity.ts';
+import { LINK_KINDS } from './transport.ts';
+
+const deviceSchema = z.object({ link: z.enum(LINK_KINDS), address: z.string(), name: z.string() });
+
+const knownLoggerSchema = deviceSchema.extend({
+  model: z.string(),
+  firmware: z.string(),
+  lastConnectedUtcMs: z.number(),
+  autoConnect: z.boolean(),
+  fingerprint: z.number(),
+  route: z.string().optional(),
+});
+
+export type Device = z.infer<typeof deviceSchema>;
+export type KnownLogger = z.infer<typeof knownLoggerSchema>;
+
+/** The last one used comes first. */
+export const knownLoggersPreference = definePreference('knownLoggers', z.array(knownLoggerSchema), []);
+
+/** Where to look while no logger is remembered. Null until the user has said, so that nothing asks for a permission. */
+export const searchLinkPreference = definePreference('searchLink', z.enum(LINK_KINDS).nullable(), null);
+
+export const isSameDevice = (one: Device, other: Device | null) =>
+  one.link === other?.link && one.address === other.address;
+
+/** Tells loggers apart without keeping a serial number. */
+export const fingerprintOf = ({ serial }: Pick<LoggerIdentity, 'serial'>) => crc32.str(serial) >>> 0;
+
+export function createKnownLoggers({ preferences, clock }: { preferences: Preferences; clock: Clock }) {
+  const all = () => preferences.get(knownLoggersPreference);
+  const find = (device: Device) => all().find((known) => isSameDevice(known, device));
+  const without = (device: Device) => all().filter((known) => !isSameDevice(known, device));
+  return {
+    find,
+    last: () => all().at(0),
+    forget: (device: Device) => preferences.set(knownLoggersPreference, without(device)),
+    remember(device: Device, logger: LoggerIdentity, route?: string) {
+      const known: KnownLogger = {
+        ...deviceSchema.parse(device),
+        model: logger.model,
+        firmware: logger.firmware,
+        lastConnectedUtcMs: clock.utcMs(),
+        autoConnect: find(device)?.autoConnect ?? true,
+        fingerprint: fingerprintOf(logger),
+        route,
+      };
+      return preferences.set(knownLoggersPreference, [known, ...without(device)]);
+    },
+  };
+}

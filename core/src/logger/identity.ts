@@ -1,0 +1,68 @@
+import { z } from 'zod';
+import type { Requester } from './client.ts';
+import { LinkError, LoggerRefusal } from './problems.ts';
+
+/** Below it, the same CAN mapping can give another number, so Setup is read-only. */
+export const MINIMUM_FIRMWARE = '2.19.0';
+
+const count = z.number().catch(0);
+const part = <Shape extends z.ZodRawShape>(shape: Shape) =>
+  z.preprocess((given) => (z.object({}).safeParse(given).success ? given : {}), z.looseObject(shape));
+
+/** A missing count is 0. Fields that we do not know are kept, for diagnostics. */
+const capabilitiesSchema = part({
+  flags: z.array(z.string()).catch([]),
+  channels: part({
+    analog: count,
+    imu: count,
+    timer: count,
+    gpio: count,
+    pwm: count,
+    can: count,
+    canChan: count,
+    obd2: count,
+  }),
+  sampleRates: part({ sensor: count, gps: count }),
+  db: part({ tracks: count, sectors: count, script: count }),
+});
+
+export type Capabilities = z.infer<typeof capabilitiesSchema>;
+
+const versionSchema = z.object({
+  name: z.string(),
+  fname: z.string().catch(''),
+  major: count,
+  minor: count,
+  bugfix: count,
+  serial: z.string().catch(''),
+});
+
+export interface LoggerIdentity {
+  /** `RCP_MK3` */
+  modelCode: string;
+  /** `RaceCapture/Pro MK3` */
+  model: string;
+  /** `2.19.0` */
+  firmware: string;
+  /** Stays out of logs, diagnostics and backups. */
+  serial: string;
+  capabilities: Capabilities;
+}
+
+/** For `.catch`, where a logger may lack a command. */
+export function ignoreRefusal(error: unknown) {
+  if (!(error instanceof LoggerRefusal)) throw error;
+}
+
+export async function identify({ request }: Requester): Promise<LoggerIdentity> {
+  const version = versionSchema.safeParse(await request('getVer')).data;
+  if (!version) throw new LinkError('notALogger');
+  const { name, fname, major, minor, bugfix, serial } = version;
+  const capabilities = capabilitiesSchema.parse(await request('getCapabilities').catch(ignoreRefusal));
+  return { modelCode: name, model: fname || name, firmware: `${major}.${minor}.${bugfix}`, serial, capabilities };
+}
+
+export function isFirmwareBefore(firmware: string, other = MINIMUM_FIRMWARE) {
+  const [ours, theirs] = [firmware, other].map((version) => version.split('.').map(Number));
+  return (ours.map((number, place) => number - theirs[place]).find(Boolean) ?? 0) < 0;
+}

@@ -1,0 +1,74 @@
+import { sumBy } from 'es-toolkit';
+import type { LinkCounts } from './counts.ts';
+
+/** A whole configuration in one reply, with full lists and script, is about a fifth of this. */
+export const LONGEST_LINE_CHARS = 500_000;
+const LONGEST_REQUEST_BYTES = 767;
+const MOST_REQUEST_TOKENS = 200;
+const LINE_END = '\r\n';
+
+export interface Message {
+  name: string;
+  body: unknown;
+}
+
+export const encodeMessage = (name: string, body: unknown) =>
+  new TextEncoder().encode(JSON.stringify({ [name]: body }) + LINE_END);
+
+function tokensIn(value: unknown): number {
+  if (Array.isArray(value)) return 1 + sumBy(value, tokensIn);
+  return value && typeof value === 'object' ? 1 + sumBy(Object.values(value), (field) => 1 + tokensIn(field)) : 1;
+}
+
+/** The firmware meets a larger request with silence. */
+export const fitsOneRequest = (name: string, body: unknown) =>
+  encodeMessage(name, body).length <= LONGEST_REQUEST_BYTES + LINE_END.length &&
+  tokensIn({ [name]: body }) <= MOST_REQUEST_TOKENS;
+
+/** The text console's prompt has no line end, so it may stand in front of a message. */
+function parseLine(line: string): Message | undefined {
+  const start = line.indexOf('{');
+  if (start < 0 || line.length > LONGEST_LINE_CHARS) return undefined;
+  try {
+    const [[name, body]] = Object.entries(JSON.parse(line.slice(start)));
+    return { name, body };
+  } catch {
+    return undefined;
+  }
+}
+
+/** Turns bytes, cut anywhere, into one message for each line of JSON. */
+export function createLineReader(
+  onMessage: (message: Message) => void,
+  counts: Pick<LinkCounts, 'bytes' | 'unreadableLines'> = { bytes: 0, unreadableLines: 0 },
+) {
+  const decoder = new TextDecoder();
+  let line = '';
+
+  function extend(text: string) {
+    if (line.length <= LONGEST_LINE_CHARS) line += text;
+  }
+
+  function endLine() {
+    const message = parseLine(line);
+    if (!message && line.trim()) counts.unreadableLines++;
+    line = '';
+    if (message) onMessage(message);
+  }
+
+  return {
+    take(bytes: Uint8Array) {
+      counts.bytes += bytes.length;
+      const parts = decoder.decode(bytes, { stream: true }).split('\n');
+      const unfinished = parts.pop()!;
+      for (const part of parts) {
+        extend(part);
+        endLine();
+      }
+      extend(unfinished);
+    },
+    /** For a capture whose last line has no end. */
+    endLine,
+    isReceiving: (name: string) => line.includes(`{"${name}":`),
+  };
+}

@@ -1,0 +1,50 @@
+import { UserError } from '../base/errors.ts';
+
+const MESSAGES = {
+  denied: 'Bluetooth is not allowed.',
+  off: 'Bluetooth is off.',
+  locationOff: 'Location is off.',
+  several: 'Several loggers are nearby.',
+  unreachable: 'The logger cannot be reached.',
+  notALogger: 'That device is not a logger.',
+  otherLogger: 'A different logger answered.',
+  silent: 'The logger did not answer.',
+  lost: 'The logger is not connected.',
+  unreadable: 'Unreadable data.',
+  mismatch: 'Samples do not match the channels.',
+  noSamples: 'The logger sends no samples.',
+};
+
+export type LinkProblem = keyof typeof MESSAGES;
+
+export const describeProblem = (problem: LinkProblem) => MESSAGES[problem];
+
+/** Its problem picks the advice that the user sees. */
+export class LinkError extends UserError {
+  readonly problem: LinkProblem;
+
+  constructor(problem: LinkProblem, message = describeProblem(problem)) {
+    super(message);
+    this.problem = problem;
+  }
+}
+
+/** A device library's own errors all mean the same to a racer. */
+export const problemOf = (error: unknown) => (error instanceof LinkError ? error.problem : 'unreachable');
+
+const REFUSALS: Record<number, string | undefined> = {
+  0: 'it has no such command',
+  [-1]: 'a value is wrong or missing',
+  [-2]: 'the message is malformed',
+  [-3]: 'it cannot do that over this link',
+};
+
+/** The logger answered with a result code other than 1. */
+export class LoggerRefusal extends UserError {
+  readonly rc: number;
+
+  constructor(command: string, rc: number) {
+    super(`The logger refused ${command}: ${REFUSALS[rc] ?? 'it failed'} (code ${rc}).`);
+    this.rc = rc;
+  }
+}

@@ -1,0 +1,65 @@
+import type { Clock } from '../base/clock.ts';
+import type { Stop } from '../base/listeners.ts';
+import { LinkError } from './problems.ts';
+import type { SearchingTransport, Sighting } from './transport.ts';
+
+const QUICK_RETRY_MS = 5000;
+const QUICK_FOR_MS = 60_000;
+const SLOW_RETRY_MS = 30_000;
+/** Two Wi-Fi beacons, or many BLE advertisements. */
+const LISTEN_MS = 2200;
+
+/** Runs the action at once if the signal has already aborted. */
+export function onAbort(signal: AbortSignal, action: () => void): Stop {
+  if (signal.aborted) action();
+  else signal.addEventListener('abort', action);
+  return () => signal.removeEventListener('abort', action);
+}
+
+export const untilAborted = (signal: AbortSignal) => new Promise<void>((resolve) => onAbort(signal, () => resolve()));
+
+/** Gives the work a signal that also aborts when its time is up. */
+export async function within<T>(
+  clock: Clock,
+  limitMs: number,
+  signal: AbortSignal,
+  work: (signal: AbortSignal) => Promise<T>,
+): Promise<T> {
+  const limited = new AbortController();
+  const stops = [clock.after(limitMs, () => limited.abort()), onAbort(signal, () => limited.abort())];
+  try {
+    return await work(limited.signal);
+  } finally {
+    stops.forEach((stop) => stop());
+  }
+}
+
+/** Listens for the whole spell, since the first to be heard may be the neighbour's. */
+export async function findOnlyLogger(transport: SearchingTransport, clock: Clock, signal: AbortSignal) {
+  const loggers = new Map<string, Sighting>();
+  const note = (sighting: Sighting) => sighting.isLogger && loggers.set(sighting.address, sighting);
+  await within(clock, LISTEN_MS, signal, (listening) => transport.scan(note, listening));
+  if (loggers.size > 1) throw new LinkError('several');
+  return [...loggers.values()].at(0);
+}
+
+/** Tries begin every 5 s for a minute, then every 30 s. */
+export function createRetrySchedule(clock: Clock) {
+  const holds = new Set<symbol>();
+  let quickUntilMs = 0;
+  const restart = () => void (quickUntilMs = clock.monotonicMs() + QUICK_FOR_MS);
+  return {
+    restart,
+    holdQuick(): Stop {
+      const hold = Symbol();
+      holds.add(hold);
+      return () => holds.delete(hold) && restart();
+    },
+    async waitAfter(triedMs: number, signal: AbortSignal) {
+      for (let dueMs = triedMs + QUICK_RETRY_MS; !signal.aborted; dueMs += QUICK_RETRY_MS) {
+        if (dueMs > clock.monotonicMs()) await within(clock, dueMs - clock.monotonicMs(), signal, untilAborted);
+        if (holds.size > 0 || dueMs <= quickUntilMs || Math.round(dueMs - triedMs) >= SLOW_RETRY_MS) return;
+      }
+    },
+  };
+}

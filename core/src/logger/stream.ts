@@ -1,0 +1,77 @@
+import { noop } from 'es-toolkit';
+import type { Clock } from '../base/clock.ts';
+import type { LoggerClient } from './client.ts';
+import type { LinkCounts } from './counts.ts';
+import type { Frame } from './frame.ts';
+import { ignoreRefusal } from './identity.ts';
+import { createLayoutKeeper } from './layoutKeeper.ts';
+import type { LinkProblem } from './problems.ts';
+import { pushOf, saysLogging, statusSchema, type LoggerStatus, type Push } from './status.ts';
+import { CHECK_EVERY_MS, createWatchdog, type LinkHealth } from './watchdog.ts';
+
+/** At any lower rate the logger leaves out samples of its 25 Hz or 10 Hz channels. */
+const STREAM_HZ = 50;
+const STATUS_EVERY_MS = 1000;
+const RESTART_STREAM_EVERY_MS = 2000;
+/** A renamed channel leaves no sign in the frames of classic Bluetooth. */
+const LIST_EVERY_MS = 60_000;
+
+export interface StreamListener {
+  onFrame(frame: Frame): void;
+  onPush(push: Push): void;
+  onStatus(status: LoggerStatus): void;
+  onLogging(isLogging: boolean): void;
+  onProblem(problem: LinkProblem | null): void;
+}
+
+/** Skips its turn while the last is unfinished. Failures are left to the watchdog. */
+function poll(clock: Clock, periodMs: number, ask: () => Promise<unknown>) {
+  let isAsking = false;
+  return clock.every(periodMs, async () => {
+    if (isAsking) return;
+    isAsking = true;
+    await ask().catch(noop);
+    isAsking = false;
+  });
+}
+
+/** Starts the samples and looks after them until the link closes. It closes a link that falls silent. */
+export async function startStream(client: LoggerClient, clock: Clock, counts: LinkCounts, listener: StreamListener) {
+  const { request } = client;
+  const layout = createLayoutKeeper({ request, clock, counts, onFrame: listener.onFrame });
+  const check = createWatchdog();
+  let health: LinkHealth = 'flowing';
+  let messages = 0;
+
+  client.onMessage((message) => {
+    messages++;
+    layout.take(message);
+    if (message.name === 's') return;
+    const [push, isLogging] = [pushOf(message), saysLogging(message)];
+    if (push) listener.onPush(push);
+    if (isLogging !== undefined) listener.onLogging(isLogging);
+  });
+
+  function watch() {
+    health = check({ ...counts, messages });
+    if (client.isActing()) return;
+    if (health === 'silent') void client.close();
+    else if (!layout.isWaiting()) listener.onProblem(health === 'flowing' ? null : health);
+  }
+
+  // Classic Bluetooth refuses this, and always streams.
+  const askForSamples = () =>
+    request('setTelemetry', { rate: STREAM_HZ }, { timeoutMs: 2000, tries: 2 }).catch(ignoreRefusal);
+
+  await layout.start();
+  const streamsUnasked = (await askForSamples()) === undefined;
+  const stops = [
+    layout.stop,
+    clock.every(CHECK_EVERY_MS, watch),
+    poll(clock, STATUS_EVERY_MS, async () => listener.onStatus(statusSchema.parse(await request('getStatus')))),
+    // A logger can restart behind a radio module that keeps the link up.
+    poll(clock, RESTART_STREAM_EVERY_MS, async () => health === 'noSamples' && askForSamples()),
+    poll(clock, LIST_EVERY_MS, async () => streamsUnasked && request('getMeta')),
+  ];
+  void client.closed.then(() => stops.forEach((stop) => stop()));
+}
