@@ -1,29 +1,33 @@
+import { z } from 'zod';
 import type { Subscribe } from '../base/listeners.ts';
 import type { Channel } from '../channels/channel.ts';
 import type { SampleBlock, Trace } from '../channels/sample.ts';
 
-export interface Session {
-  id: string;
-  source: 'live' | 'imported';
+/** A stored format: new fields need defaults. */
+export const sessionSchema = z.object({
+  id: z.string(),
+  source: z.enum(['live', 'imported']),
   /** A session left `recording` by a crash is taken up again. One left `importing` is removed. */
-  status: 'recording' | 'importing' | 'complete';
+  status: z.enum(['recording', 'importing', 'complete']),
   /** The user's own; blank until given. */
-  name: string;
-  notes: string;
-  fileName: string | null;
+  name: z.string().default(''),
+  notes: z.string().default(''),
+  fileName: z.string().nullable().default(null),
   /** The date of the first sample. */
-  startedUtcMs: number;
-  /** When samples were last added. */
-  updatedUtcMs: number;
+  startedUtcMs: z.number(),
+  /** When samples were last written. */
+  updatedUtcMs: z.number(),
   /** The first and last sample, on the session clock. */
-  startMs: number;
-  endMs: number;
+  startMs: z.number(),
+  endMs: z.number(),
   /** Kept up by timing, so that the list of sessions reads no laps. */
-  trackId: string | null;
-  trackName: string | null;
-  lapCount: number;
-  bestLapMs: number | null;
-}
+  trackId: z.string().nullable().default(null),
+  trackName: z.string().nullable().default(null),
+  lapCount: z.number().default(0),
+  bestLapMs: z.number().nullable().default(null),
+});
+
+export type Session = z.infer<typeof sessionSchema>;
 
 export type NewSession = Pick<Session, 'source' | 'status' | 'startedUtcMs' | 'startMs'> & Partial<Session>;
 
@@ -37,7 +41,7 @@ export interface Span {
 export interface SampleReader {
   /** Every channel that the session ever had. */
   channels(sessionId: string): Promise<Channel[]>;
-  /** In time order and bounded memory. With `names`, only those channels are unpacked. */
+  /** In time order and bounded memory. With `names`, a block has only those of them in its layout, in that order. */
   blocks(sessionId: string, span?: Span, names?: readonly string[]): AsyncIterable<SampleBlock>;
   /** One for each name that the session has, in the order asked. */
   traces(sessionId: string, names: readonly string[], span?: Span): Promise<Trace[]>;
@@ -49,7 +53,10 @@ export interface SessionStore extends SampleReader {
   get(sessionId: string): Promise<Session | undefined>;
   create(session: NewSession): Promise<Session>;
   update(sessionId: string, fields: Partial<Omit<Session, 'id'>>): Promise<void>;
-  /** On disk, whole or not at all, when it resolves. Blocks of any size and layout, in time order. Moves `endMs`. */
+  /**
+   * On disk, whole or not at all, when it resolves. Blocks of any size and layout, in time order. Moves `endMs`.
+   * The store may hold on to the block, so do not change it afterwards.
+   */
   append(sessionId: string, block: SampleBlock): Promise<void>;
   /** Hides the session at once. `restore` brings it back until `purge`, which also runs at start-up. */
   remove(sessionId: string): Promise<void>;

@@ -1,4 +1,5 @@
 import documents from './001-documents.ts';
+import sessions from './002-sessions.ts';
 
 /** In order. A released step is never changed: add another. */
-export const MIGRATIONS: readonly string[] = [documents];
+export const MIGRATIONS: readonly string[] = [documents, sessions];
