@@ -65,6 +65,24 @@ export function coloursOf(name: ThemeName, colourBlind: boolean): Colours {
   return colourBlind ? { ...THEMES[name], ...COLOUR_BLIND[name], best: THEMES[name].text } : THEMES[name];
 }
 
+/** A driver's digits need a contrast of 7 on `bg` and `surface`. These replace the colours that fall short. */
+const FOR_DRIVING: Record<ThemeName, Partial<Colours>> = {
+  dark: { bad: '#FF7A7E', alarm: '#AE0A20' },
+  daylight: { good: '#005C28', bad: '#A00C1A', best: '#661CB0', warn: '#714300', alarm: '#AE0A20' },
+  night: { good: '#3DB06E', bad: '#EA7A72', best: '#B38ADB', warn: '#D29D2E' },
+};
+
+const FOR_DRIVING_COLOUR_BLIND: typeof COLOUR_BLIND = {
+  dark: COLOUR_BLIND.dark,
+  daylight: { good: '#0046B4', bad: '#8A3300' },
+  night: { good: '#5E9FDE', bad: '#DE8450' },
+};
+
+export function drivingColoursOf(name: ThemeName, colourBlind: boolean): Colours {
+  const colours = { ...THEMES[name], ...FOR_DRIVING[name] };
+  return colourBlind ? { ...colours, ...FOR_DRIVING_COLOUR_BLIND[name], best: colours.text } : colours;
+}
+
 export const space = { xs: 4, s: 8, m: 12, l: 16, xl: 24, xxl: 32 };
 export const RADIUS = 8;
 export const SLANT_DEG = 13;

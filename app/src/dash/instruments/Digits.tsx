@@ -1,0 +1,71 @@
+import { NO_VALUE } from '@rtd/core/channels/numbers';
+import type { Box } from '@rtd/core/dash/layout';
+import { sumBy } from 'es-toolkit';
+import { useState } from 'react';
+import { StyleSheet, Text } from 'react-native';
+import { useTheme } from '../../ui/theme';
+import { fonts, type Tone } from '../../ui/tokens';
+
+/** Titillium Web, in ems. `middle` is from the top of the line to the middle of a digit. */
+const FONT = { line: 1.52, digitHeight: 0.67, middle: 0.798 };
+
+const widthOfLetter = (letter: string) => (/[\d+−]/.test(letter) ? 0.56 : /[.:\s]/.test(letter) ? 0.27 : 0.66);
+
+export function emsOf(text: string, isItalic = false) {
+  return sumBy([...text], (letter) => widthOfLetter(letter) + (isItalic && /[.:]/.test(letter) ? 0.2 : 0));
+}
+
+export interface DigitsProps {
+  text: string;
+  /** In the parent, which the digits fill as far as their shape allows. */
+  box: Box;
+  /** The widest text to expect. */
+  widest?: string;
+  align?: 'left' | 'center' | 'right';
+  /** Stands on the bottom of the box, where it would otherwise be centred. */
+  isGrounded?: boolean;
+  isItalic?: boolean;
+  tone?: Tone;
+}
+
+/** A big number. Its size is set by the widest text that it has had, so it never jumps to and fro. */
+export function Digits({ text, box, widest = '', align = 'center', isGrounded, isItalic, tone = 'text' }: DigitsProps) {
+  const theme = useTheme();
+  const isBlank = text === NO_VALUE;
+  const [seenEms, setSeenEms] = useState(0);
+  const ems = Math.max(seenEms, emsOf(text, isItalic));
+  if (ems > seenEms && !isBlank) setSeenEms(ems);
+
+  const fitted = Math.min(box.height / FONT.digitHeight, box.width / Math.max(ems, emsOf(widest, isItalic)));
+  const middle = box.top + (isGrounded ? box.height - (fitted * FONT.digitHeight) / 2 : box.height / 2);
+  const fontSize = Math.max(1, Math.floor(isBlank ? fitted * 0.7 : fitted));
+  // Wider than the box, so that rounding can never cut the text short.
+  const slack = fontSize;
+  const place = {
+    left: box.left - { left: 0, center: slack / 2, right: slack }[align],
+    top: middle - fontSize * FONT.middle,
+    width: box.width + slack,
+    height: fontSize * FONT.line,
+    lineHeight: fontSize * FONT.line,
+    fontSize,
+    fontFamily: isItalic && !isBlank ? fonts.boldItalic : fonts.bold,
+    textAlign: align,
+    color: theme[isBlank ? 'muted' : tone],
+  };
+  return (
+    <Text allowFontScaling={false} style={[styles.digits, place]}>
+      {isItalic ? spaced(text, fontSize) : text}
+    </Text>
+  );
+}
+
+/** The italic's points and colons touch their neighbours unless they are given room. */
+function spaced(text: string, fontSize: number) {
+  return text.split(/(\d)([.:])/).map((piece, index) => (
+    <Text key={index} style={{ letterSpacing: [0, 0.08, 0.04][index % 3] * fontSize }}>
+      {piece}
+    </Text>
+  ));
+}
+
+const styles = StyleSheet.create({ digits: { position: 'absolute', pointerEvents: 'none' } });

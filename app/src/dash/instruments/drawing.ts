@@ -1,0 +1,46 @@
+import type { Subscribe } from '@rtd/core/base/listeners';
+import type { Watched } from '@rtd/core/base/watched';
+import { isEqual } from 'es-toolkit';
+import { use, useEffect, useMemo } from 'react';
+import { useSharedValue } from 'react-native-reanimated';
+import { useWatched } from '../../ui/useWatched';
+import { SourcesContext } from './Instruments';
+
+/** Just under six screen frames. Digits that change faster cannot be read. */
+const DIGITS_HOLD_MS = 95;
+
+function held<T>(read: () => T, onFrame: Subscribe<number>, holdMs: number): Watched<T> {
+  let shown = read();
+  let readMs = -Infinity;
+  return {
+    get: () => shown,
+    subscribe: (notify) =>
+      onFrame((nowMs) => {
+        if (nowMs - readMs < holdMs) return;
+        readMs = nowMs;
+        const next = read();
+        if (!isEqual(next, shown)) notify((shown = next));
+      }),
+  };
+}
+
+/** For digits: renders again when the result changes, ten times a second at most. `read` must be stable. */
+export function useHeld<T>(read: () => T, holdMs = DIGITS_HOLD_MS): T {
+  const { onFrame } = use(SourcesContext)!;
+  return useWatched(useMemo(() => held(read, onFrame, holdMs), [read, onFrame, holdMs]));
+}
+
+/** For needles and lights: follows every screen frame without rendering. `read` must be stable. */
+export function useEveryFrame(read: () => number) {
+  const { onFrame } = use(SourcesContext)!;
+  const shared = useSharedValue(read());
+  useEffect(() => {
+    // Reading a shared value back would block on a phone's UI thread.
+    let drawn: number | undefined;
+    return onFrame(() => {
+      const next = read();
+      if (!Object.is(next, drawn)) shared.set((drawn = next));
+    });
+  }, [onFrame, read, shared]);
+  return shared;
+}
