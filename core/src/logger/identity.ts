@@ -47,6 +47,8 @@ export interface LoggerIdentity {
   /** Stays out of logs, diagnostics and backups. */
   serial: string;
   capabilities: Capabilities;
+  /** As the logger gave them, serial included. */
+  replies: { ver: unknown; capabilities: unknown };
 }
 
 /** For `.catch`, where a logger may lack a command. */
@@ -54,13 +56,17 @@ export function ignoreRefusal(error: unknown) {
   if (!(error instanceof LoggerRefusal)) throw error;
 }
 
-export async function identify({ request }: Requester): Promise<LoggerIdentity> {
-  const version = versionSchema.safeParse(await request('getVer')).data;
+export function identityOf(replies: LoggerIdentity['replies']): LoggerIdentity {
+  const version = versionSchema.safeParse(replies.ver).data;
   if (!version) throw new LinkError('notALogger');
   const { name, fname, major, minor, bugfix, serial } = version;
-  const capabilities = capabilitiesSchema.parse(await request('getCapabilities').catch(ignoreRefusal));
-  return { modelCode: name, model: fname || name, firmware: `${major}.${minor}.${bugfix}`, serial, capabilities };
+  const capabilities = capabilitiesSchema.parse(replies.capabilities);
+  const firmware = `${major}.${minor}.${bugfix}`;
+  return { modelCode: name, model: fname || name, firmware, serial, capabilities, replies };
 }
+
+export const identify = async ({ request }: Requester) =>
+  identityOf({ ver: await request('getVer'), capabilities: await request('getCapabilities').catch(ignoreRefusal) });
 
 export function isFirmwareBefore(firmware: string, other = MINIMUM_FIRMWARE) {
   const [ours, theirs] = [firmware, other].map((version) => version.split('.').map(Number));

@@ -12,8 +12,12 @@ export interface Message {
   body: unknown;
 }
 
-export const encodeMessage = (name: string, body: unknown) =>
-  new TextEncoder().encode(JSON.stringify({ [name]: body }) + LINE_END);
+/** A body of bytes is JSON already, and goes as it is: a page of the script may end inside a character. */
+export function encodeMessage(name: string, body: unknown): Uint8Array {
+  const encoder = new TextEncoder();
+  if (!(body instanceof Uint8Array)) return encoder.encode(JSON.stringify({ [name]: body }) + LINE_END);
+  return new Uint8Array([...encoder.encode(`{"${name}":`), ...body, ...encoder.encode(`}${LINE_END}`)]);
+}
 
 function tokensIn(value: unknown): number {
   if (Array.isArray(value)) return 1 + sumBy(value, tokensIn);
@@ -21,9 +25,11 @@ function tokensIn(value: unknown): number {
 }
 
 /** The firmware meets a larger request with silence. */
-export const fitsOneRequest = (name: string, body: unknown) =>
-  encodeMessage(name, body).length <= LONGEST_REQUEST_BYTES + LINE_END.length &&
-  tokensIn({ [name]: body }) <= MOST_REQUEST_TOKENS;
+export function fitsOneRequest(name: string, body: unknown) {
+  const bytes = encodeMessage(name, body);
+  if (bytes.length > LONGEST_REQUEST_BYTES + LINE_END.length) return false;
+  return tokensIn(JSON.parse(new TextDecoder().decode(bytes))) <= MOST_REQUEST_TOKENS;
+}
 
 /** The text console's prompt has no line end, so it may stand in front of a message. */
 function parseLine(line: string): Message | undefined {
