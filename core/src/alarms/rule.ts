@@ -9,7 +9,7 @@ export type Side = (typeof SIDES)[number];
 export type Level = (typeof LEVELS)[number];
 
 const LONGEST_DELAY_MS = 600_000;
-const MOST_RULES = 400;
+export const MOST_RULES = 400;
 
 const limitsSchema = z.object({ warn: z.number().nullable(), alarm: z.number().nullable() });
 const delaySchema = z.number().min(0).max(LONGEST_DELAY_MS);

@@ -37,3 +37,18 @@ export function inUnits(gauge: Gauge, units: string): Gauge {
   const redline = gauge.redline === null ? null : converted(gauge.redline);
   return { ...gauge, units, min: converted(gauge.min), max: converted(gauge.max), redline };
 }
+
+/** Loggers come set to 10,000 rpm, which says nothing of the engine, so a guess at the redline stops at 7,000. */
+export function tachoRange(rpm: Channel) {
+  const max = rpm.max >= 2000 ? rpm.max : 8000;
+  const redline = Math.round((max * 7) / 8 / 500) * 500;
+  return { min: 0, max, redline: max > 10_000 ? redline : Math.min(redline, 7000) };
+}
+
+/** From the first light to the last. */
+export function shiftRange(rpm: Channel) {
+  const { redline } = tachoRange(rpm);
+  return { min: Math.round((redline * 0.65) / 100) * 100, max: redline };
+}
+
+export const G_RANGE = { min: -1.5, max: 1.5 };

@@ -1,0 +1,82 @@
+import { uniqBy } from 'es-toolkit';
+import { z } from 'zod';
+import { MOST_RULES, rulesPreference } from '../alarms/rule.ts';
+import { suggestRules } from '../alarms/suggestions.ts';
+import { UserError } from '../base/errors.ts';
+import type { Faults } from '../base/faults.ts';
+import { unitsPreference } from '../channels/display.ts';
+import type { Connection } from '../logger/connection.ts';
+import type { Recorder } from '../recording/recorder.ts';
+import { definePreference } from '../storage/preferences.ts';
+import { callLaps, type LapCallNeeds } from './lapCalls.ts';
+import { createPeaks } from './peaks.ts';
+import { isReadyMadeId, readyMadeScreens, type ReadyMadeId } from './readyMade.ts';
+import { MOST_SCREENS, pagePreference, screensPreference } from './screens.ts';
+import type { ScreenSet } from './screensFile.ts';
+
+/** Whether the screens that watch the engine bring the suggested rules with them. */
+export const usualAlarmsPreference = definePreference('usualAlarms', z.boolean(), true);
+const WATCH_THE_ENGINE: string[] = ['race', 'engine', 'endurance'];
+
+const pressSchema = z.object({ state: z.literal(1) });
+
+interface Needs extends LapCallNeeds {
+  faults: Faults;
+  connection: Pick<Connection, 'onPush'>;
+  recorder: Pick<Recorder, 'onSession'>;
+}
+
+/** What the dash does whether or not it is on screen. */
+export function createLiveDash(needs: Needs) {
+  const { faults, connection, feed, recorder, readings, preferences } = needs;
+  const peaks = createPeaks(readings);
+
+  const screensFor = (id: ReadyMadeId) =>
+    readyMadeScreens(id, readings.measured.get(), preferences.get(unitsPreference));
+
+  function rulesFor(ids: string[]) {
+    if (!preferences.get(usualAlarmsPreference) || !ids.some((id) => WATCH_THE_ENGINE.includes(id))) return [];
+    return suggestRules(readings.measured.get(), preferences.get(rulesPreference), preferences.get(unitsPreference));
+  }
+
+  /** A channel that already has a rule keeps it. */
+  async function store({ screens, rules: added }: ScreenSet) {
+    const rules = uniqBy([...preferences.get(rulesPreference), ...added], ({ channel }) => channel);
+    if (screens.length > MOST_SCREENS)
+      throw new UserError(`The dash holds ${MOST_SCREENS} screens. Delete some first.`);
+    if (rules.length > MOST_RULES) throw new UserError(`There can be ${MOST_RULES} alarm rules. Delete some first.`);
+    await Promise.all([preferences.set(screensPreference, screens), preferences.set(rulesPreference, rules)]);
+  }
+
+  /** Adds them after the others, and turns to the first. */
+  async function add({ screens, rules }: ScreenSet) {
+    await store({ screens: [...preferences.get(screensPreference), ...screens], rules });
+    if (screens.length) await preferences.set(pagePreference, screens[0].id);
+  }
+
+  function fitWaitingScreens() {
+    const before = preferences.get(screensPreference);
+    const waiting = before.flatMap(({ fitLater }) => fitLater ?? []);
+    if (waiting.length === 0) return;
+    const screens = before.flatMap(({ fitLater = '', ...screen }) => {
+      const [first = screen, ...more] = isReadyMadeId(fitLater) ? screensFor(fitLater) : [];
+      return [{ ...screen, gauges: first.gauges }, ...more];
+    });
+    store({ screens, rules: rulesFor(waiting) }).catch(faults.in('fitting screens'));
+  }
+
+  function turnPage(by: 1 | -1) {
+    const ids = preferences.get(screensPreference).map(({ id }) => id);
+    const next = ids.at((Math.max(0, ids.indexOf(preferences.get(pagePreference))) + by) % ids.length);
+    if (next) preferences.set(pagePreference, next).catch(faults.in('turning the page'));
+  }
+
+  callLaps(needs);
+  feed.onSample(peaks.take);
+  recorder.onSession(({ type }) => type === 'started' && peaks.reset());
+  readings.measured.subscribe(fitWaitingScreens);
+  connection.onPush(({ name, body }) => name === 'button' && pressSchema.safeParse(body).success && turnPage(1));
+
+  const addReadyMade = (id: ReadyMadeId) => add({ screens: screensFor(id), rules: rulesFor([id]) });
+  return { peaks, turnPage, add, addReadyMade };
+}
