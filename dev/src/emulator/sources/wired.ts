@@ -1,0 +1,37 @@
+import { MAX_CHANNELS, type Logger } from '../logger.ts';
+import { probesOf } from '../sensing/probes.ts';
+import type { Senses } from '../sensing/senses.ts';
+import type { Source } from './source.ts';
+import { ticker, type Probe } from './ticker.ts';
+
+export interface Vehicle {
+  /** Time never goes back. It stays at 0 until a client first streams. */
+  sense(driveMs: number): Senses;
+  /** Further channels, given how many the settings make. */
+  scriptChannels?(configuredCount: number): Probe[];
+}
+
+function listen(logger: Logger, senses: Senses) {
+  const { bus, uptimeMs, device } = logger;
+  logger.senses = senses;
+  for (const frame of senses.canFrames ?? []) bus.hear(frame, uptimeMs);
+  bus.poll((mode, pid) => (device.faults.unansweredPids.has(pid) ? undefined : senses.answer?.(mode, pid)), uptimeMs);
+
+  const fixIsDue = logger.tick % (1000 / logger.receiverHz) === 0;
+  if (!senses.fix || !fixIsDue || device.faults.gpsFrozen) return;
+  logger.fix = { ...senses.fix, lat: Math.fround(senses.fix.lat), lon: Math.fround(senses.fix.lon) };
+  logger.laps.follow(logger.fix, uptimeMs);
+}
+
+/** A logger wired into a vehicle: its settings decide which channels there are and how each is worked out. */
+export function wiredTo(vehicle: Vehicle): Source {
+  return {
+    attach(logger) {
+      const extras = vehicle.scriptChannels?.(probesOf(logger, []).length) ?? [];
+      return ticker(probesOf(logger, extras).slice(0, MAX_CHANNELS), {
+        startMs: logger.uptimeMs,
+        sense: () => listen(logger, vehicle.sense(logger.driveMs)),
+      });
+    },
+  };
+}
