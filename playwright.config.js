@@ -1,0 +1,17 @@
+import { defineConfig } from '@playwright/test';
+import { launchOptions, VIEWPORTS } from './test/browser/chromium.ts';
+
+export default defineConfig({
+  testDir: 'test/browser',
+  testMatch: '*.spec.ts',
+  globalSetup: './test/browser/globalSetup.ts',
+  outputDir: '.build/browser-results',
+  reporter: 'list',
+  fullyParallel: true,
+  workers: process.env.CI ? 2 : 1,
+  forbidOnly: Boolean(process.env.CI),
+  // These only bound a failure. No test passes or fails on speed.
+  timeout: 180_000,
+  expect: { timeout: 30_000 },
+  use: { launchOptions, viewport: VIEWPORTS.upright, actionTimeout: 30_000, screenshot: 'only-on-failure' },
+});

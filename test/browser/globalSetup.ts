@@ -1,0 +1,1 @@
+export { exportDevApp as default } from '@rtd/dev/front/expo';
