@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { defineCollection } from '../storage/documents.ts';
-import { trackSchema } from '../tracks/track.ts';
+import { isBareTrack, trackSchema } from '../tracks/track.ts';
 import { lapSchema } from './lap.ts';
 
 /** Per session, in order, with the user's edits applied. */
@@ -17,6 +17,12 @@ export const timedTrackSchema = z.object({
 
 /** The track as a session was timed on it, whatever has become of the library since. */
 export type TimedTrack = z.infer<typeof timedTrackSchema>;
+
+/** Null where the session was timed on a mere line or loop. */
+export const namedTrack = (timed: TimedTrack | null) =>
+  timed && !isBareTrack(timed.track)
+    ? { id: timed.track.id, name: timed.track.name, layout: timed.track.layout }
+    : null;
 
 /** Per session: one item, or none. */
 export const sessionTrack = defineCollection('timedTrack', timedTrackSchema, () => 'track');

@@ -41,11 +41,20 @@ export function distanceM(from: LatLon, to: LatLon): number {
   return (2 * Math.asin(Math.min(1, Math.sqrt(squared))) * M_PER_DEG) / RAD_PER_DEG;
 }
 
+/** The same between places a few kilometres apart at most, for a fraction of the work. */
+export function stepM(from: LatLon, to: LatLon): number {
+  const north = to.lat - from.lat;
+  const east = wrapDeg(to.lon - from.lon) * Math.cos(from.lat * RAD_PER_DEG);
+  return Math.sqrt(north * north + east * east) * M_PER_DEG;
+}
+
 /** Clockwise from north, 0 to 360, between places on one circuit. */
 export function bearingDeg(from: LatLon, to: LatLon): number {
   const { x, y } = planeAt(from).toPoint(to);
   return (Math.atan2(x, y) / RAD_PER_DEG + 360) % 360;
 }
+
+export const isSameWay = (oneDeg: number, otherDeg: number) => Math.abs(wrapDeg(oneDeg - otherDeg)) < 90;
 
 export function moved(from: LatLon, headingDeg: number, metres: number): LatLon {
   const heading = headingDeg * RAD_PER_DEG;

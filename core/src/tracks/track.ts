@@ -46,6 +46,23 @@ export const trackLibrarySchema = z.object({
 
 export type LibraryEdition = z.infer<typeof trackLibrarySchema>;
 
+export type Lines = Pick<Track, 'startFinish' | 'finish'>;
+
+const BARE_NAMES = { loop: 'Unlisted track', line: 'Custom line', file: 'Unlisted track' };
+
+/** A track that is only its lines: a loop that the path closed, a line given by hand, or the one in a file. */
+export function bareTrack(kind: keyof typeof BARE_NAMES, lines: Lines): Track {
+  const id = `${kind}:${lines.startFinish.lat.toFixed(5)},${lines.startFinish.lon.toFixed(5)}`;
+  return { id, name: BARE_NAMES[kind], lengthM: null, sectors: [], outline: [], ...lines };
+}
+
+export const OWN_ID_PREFIX = 'own:';
+
+/** Made or imported by the user. No library id can look like this. */
+export const isOwnTrack = ({ id }: Pick<Track, 'id'>) => id.startsWith(OWN_ID_PREFIX);
+export const isLearnedTrack = ({ id }: Pick<Track, 'id'>) => id.startsWith('loop:');
+export const isBareTrack = ({ id }: Pick<Track, 'id'>) => Object.keys(BARE_NAMES).includes(id.split(':')[0]);
+
 /** "Sonoma Raceway · Indy" */
 export const trackTitle = ({ name, layout }: Pick<Track, 'name' | 'layout'>) => (layout ? `${name} · ${layout}` : name);
 

@@ -1,0 +1,26 @@
+import { UserError } from '@rtd/core/base/errors';
+import { parseTyped } from '@rtd/core/channels/numbers';
+import { lineSchema, type Line, type Lines } from '@rtd/core/tracks/track';
+
+export const LINE_OPTIONS = { line: { type: 'string' }, finish: { type: 'string' } } as const;
+export const LINE_USAGE = '[--line LAT,LON,HEADING [--finish LAT,LON,HEADING]]';
+
+/** Without a heading, the path driven supplies it. */
+function parseLine(option: string, text: string): Line {
+  const [lat, lon, heading, ...extra] = text.split(',').map(parseTyped);
+  const line = lineSchema.safeParse({
+    lat,
+    lon,
+    ...(heading !== undefined && { headingDeg: heading < 0 ? heading + 360 : heading }),
+  });
+  if (line.success && extra.length === 0) return line.data;
+  throw new UserError(
+    `--${option} must be LAT,LON,HEADING in degrees, such as 38.16153,-122.45462,309, not "${text}".`,
+  );
+}
+
+export function linesOf({ line, finish }: { line?: string; finish?: string }): Lines | undefined {
+  if (line === undefined && finish !== undefined) throw new UserError('--finish needs --line for the start.');
+  if (line === undefined) return undefined;
+  return { startFinish: parseLine('line', line), ...(finish !== undefined && { finish: parseLine('finish', finish) }) };
+}

@@ -1,0 +1,91 @@
+import { stepM } from '../tracks/geo.ts';
+import type { Track } from '../tracks/track.ts';
+import type { Fix } from './fix.ts';
+import { courseFor, OpenLap, type DrivenLap, type LapTimer, type TimerOptions } from './openLap.ts';
+import { passInGap, watchStartFinish, type Pass } from './startFinish.ts';
+
+const MOST_OF_A_LAP = 0.75;
+/** A car that has not been this far from the line is wandering, spinning or being pushed about. */
+const AWAY_M = 40;
+/** The opposite straight can pass within the line's width too, but further from its middle. */
+const CLEARLY_NEARER_M = 5;
+
+/** Laps of a circuit: from one crossing of the line to the next in the same direction. */
+export function createCircuitTimer(track: Track, { onLap, after }: TimerOptions): LapTimer {
+  const courses = { forward: courseFor(track, 'forward'), reverse: courseFor(track, 'reverse') };
+  const outlines = { forward: track.outline, reverse: [...track.outline].reverse() };
+  const passBetween = watchStartFinish(track);
+  const lengthM = track.lengthM ?? Infinity;
+  let count = after?.number ?? 0;
+  let previous: Fix | undefined;
+  let open: OpenLap | undefined;
+  /** Begun by a crossing the other way. It takes over if the next crossing goes that way too. */
+  let turned: OpenLap | undefined;
+  /** Set while `open` rests on a doubtful pass, which a sure one soon after overrules. */
+  let doubtful: { closed?: OpenLap } | undefined;
+  let model: DrivenLap | undefined;
+
+  const begin = ({ direction, at, crossing }: Pass) => new OpenLap(courses[direction], at, crossing);
+  const hasBeenAway = (lap: OpenLap) => lap.trail.some((fix) => stepM(lap.start, fix) > AWAY_M);
+
+  function turnOver(ending: OpenLap | undefined, pass: Pass) {
+    open = begin(pass);
+    turned = undefined;
+    doubtful = pass.trust === 'sure' ? undefined : { closed: ending };
+    if (!ending) return;
+    const driven = ending.close(++count, pass.at, pass.crossing);
+    const { hasGap, entry, exit } = driven.lap;
+    if (!hasGap && !entry?.doubtMs && !exit?.doubtMs) model = driven;
+    onLap(driven);
+  }
+
+  function takeSameWay(lap: OpenLap, pass: Pass) {
+    const share = lap.drivenM(pass.at) / lengthM;
+    if (pass.trust !== 'sure') {
+      if (share >= MOST_OF_A_LAP) turnOver(lap, pass);
+    } else if (doubtful && share < 0.5) {
+      if (doubtful.closed) count--;
+      doubtful.closed?.trail.push(...lap.trail);
+      turnOver(doubtful.closed, pass);
+    } else if (hasBeenAway(lap)) turnOver(lap, pass);
+    else turned = undefined;
+  }
+
+  function takeOtherWay(lap: OpenLap, pass: Pass) {
+    const isNearer = Math.abs(pass.crossing.offsetM) + CLEARLY_NEARER_M < Math.abs(lap.entry?.offsetM ?? 0);
+    if (turned && hasBeenAway(turned)) turnOver(turned, pass);
+    else if (count === 0 && isNearer) turnOver(undefined, pass);
+    else turned = begin(pass);
+  }
+
+  function takePass(pass: Pass) {
+    if (!open) {
+      const leavesPits = pass.trust === 'wide' && pass.direction === 'forward' && track.lengthM !== null;
+      if (pass.trust === 'sure' || leavesPits) turnOver(undefined, pass);
+    } else if (pass.direction === open.course.direction) takeSameWay(open, pass);
+    else if (pass.trust === 'sure') takeOtherWay(open, pass);
+  }
+
+  function hiddenPass(from: Fix, to: Fix) {
+    if (to.follows !== 'gap' || !open || !hasBeenAway(open)) return undefined;
+    const { direction } = open.course;
+    return passInGap(from, to, model?.lap.direction === direction ? model.trail : outlines[direction], direction);
+  }
+
+  return {
+    take(fix) {
+      if (previous) {
+        const pass = hiddenPass(previous, fix) ?? passBetween(previous, fix);
+        open?.advance(previous, fix);
+        turned?.advance(previous, fix);
+        if (pass) takePass(pass);
+      } else if (after) {
+        const start = { ...fix, tMs: after.endMs, trueMs: fix.trueMs - (fix.tMs - after.endMs) };
+        open = new OpenLap(courses[after.direction], start, after.exit);
+      }
+      previous = fix;
+    },
+    underWay: () => open,
+    isArmed: () => false,
+  };
+}

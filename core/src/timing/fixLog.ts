@@ -1,0 +1,88 @@
+import { extendTrail, fixBetween, type Fix } from './fix.ts';
+
+const FIELDS = 7;
+const PAGE_FIXES = 2048;
+const FOLLOWS: Fix['follows'][] = ['fix', 'gap', 'jump'];
+
+/** Fixes in time order, packed so that a day of them is a few tens of megabytes. */
+export class FixLog {
+  length = 0;
+  private pages: Float64Array[] = [];
+
+  push(fix: Fix) {
+    const at = (this.length++ % PAGE_FIXES) * FIELDS;
+    if (at === 0) this.pages.push(new Float64Array(PAGE_FIXES * FIELDS));
+    const page = this.pages[this.pages.length - 1];
+    page[at] = fix.tMs;
+    page[at + 1] = fix.trueMs;
+    page[at + 2] = fix.lat;
+    page[at + 3] = fix.lon;
+    page[at + 4] = fix.speedMps;
+    page[at + 5] = fix.odometerM;
+    page[at + 6] = FOLLOWS.indexOf(fix.follows);
+  }
+
+  at(index: number): Fix {
+    const page = this.pages[Math.floor(index / PAGE_FIXES)];
+    const at = (index % PAGE_FIXES) * FIELDS;
+    return {
+      tMs: page[at],
+      trueMs: page[at + 1],
+      lat: page[at + 2],
+      lon: page[at + 3],
+      speedMps: page[at + 4],
+      odometerM: page[at + 5],
+      follows: FOLLOWS[page[at + 6]],
+    };
+  }
+
+  /** The first and last are interpolated onto the lines, where the log reaches past them. */
+  ofLap({ startMs, endMs }: { startMs: number; endMs: number }): Fix[] {
+    const [first, end] = [this.indexAfter(startMs), this.indexAfter(endMs)];
+    const inside = Array.from({ length: end - first }, (_, index) => this.at(first + index));
+    return [...this.around(first, startMs), ...inside.filter(({ tMs }) => tMs < endMs), ...this.around(end, endMs)];
+  }
+
+  trail(): Fix[] {
+    const trail: Fix[] = [];
+    let previous: Fix | undefined;
+    for (let index = 0; index < this.length; index++) {
+      const fix = this.at(index);
+      extendTrail(trail, previous, fix);
+      previous = fix;
+    }
+    return trail;
+  }
+
+  reachesBackTo(tMs: number) {
+    return this.length > 0 && this.at(0).tMs <= tMs;
+  }
+
+  /** Frees memory. Some earlier fixes may stay. */
+  forgetBefore(tMs: number) {
+    while (this.pages.length > 1 && this.pages[1][0] <= tMs) {
+      this.pages.shift();
+      this.length -= PAGE_FIXES;
+    }
+  }
+
+  private indexAfter(tMs: number) {
+    let [low, high] = [0, this.length];
+    while (low < high) {
+      const middle = (low + high) >>> 1;
+      if (this.at(middle).tMs <= tMs) low = middle + 1;
+      else high = middle;
+    }
+    return low;
+  }
+
+  private around(after: number, tMs: number): Fix[] {
+    if (after === 0) return [];
+    const from = this.at(after - 1);
+    if (after === this.length) return from.tMs === tMs ? [from] : [];
+    const to = this.at(after);
+    const share = (tMs - from.tMs) / (to.tMs - from.tMs);
+    const gain = (to.speedMps - from.speedMps) / (to.speedMps + from.speedMps) || 0;
+    return [fixBetween(from, to, share * (1 - gain * (1 - share)), share)];
+  }
+}

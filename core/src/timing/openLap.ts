@@ -1,0 +1,117 @@
+import { routeOf } from '../tracks/route.ts';
+import type { Track } from '../tracks/track.ts';
+import { extendTrail, fixBetween, isStanding, type Fix } from './fix.ts';
+import { gateOf, SURE_WITHIN_M, type Gate } from './gate.ts';
+import type { Crossing, Direction, MeasuredLap } from './lap.ts';
+
+/** No short cut worth taking fits in a gap shorter than this. */
+const HARMLESS_GAP_MS = 5000;
+
+interface Split {
+  gate: Gate;
+  /** Into the lap. NaN without an outline. */
+  dueM: number;
+}
+
+/** One way round one track. */
+export interface Course {
+  trackId: string;
+  direction: Direction;
+  splits: Split[];
+}
+
+export function courseFor({ id, sectors, outline }: Track, direction: Direction): Course {
+  const route = outline.length > 0 ? routeOf(outline) : undefined;
+  const splits = sectors.map((line) => {
+    const alongM = route?.nearest(line).alongM ?? NaN;
+    return { gate: gateOf(line), dueM: direction === 'forward' ? alongM : (route?.lengthM ?? NaN) - alongM };
+  });
+  return { trackId: id, direction, splits: direction === 'forward' ? splits : splits.reverse() };
+}
+
+export interface DrivenLap {
+  lap: MeasuredLap;
+  trail: Fix[];
+}
+
+/** What circuits and point-to-point courses both give. */
+export interface LapTimer {
+  take(fix: Fix): void;
+  underWay(): OpenLap | undefined;
+  isArmed(): boolean;
+}
+
+export interface TimerOptions {
+  /** A number that was given before replaces that lap. */
+  onLap(driven: DrivenLap): void;
+  /** Takes up a session where this lap ended. */
+  after?: MeasuredLap;
+}
+
+/** A lap or run under way. It takes its splits in order. */
+export class OpenLap {
+  readonly course: Course;
+  readonly start: Fix;
+  readonly entry?: Crossing;
+  readonly trail: Fix[];
+  /** Since the start. */
+  readonly splitsMs: number[] = [];
+  private hasGap = false;
+  private hasGuessedSplit = false;
+
+  constructor(course: Course, start: Fix, entry?: Crossing) {
+    this.course = course;
+    this.start = start;
+    this.entry = entry;
+    this.trail = [start];
+  }
+
+  drivenM(fix: Fix) {
+    return fix.odometerM - this.start.odometerM;
+  }
+
+  get hasAllSplits() {
+    return this.splitsMs.length === this.course.splits.length;
+  }
+
+  advance(from: Fix, to: Fix) {
+    extendTrail(this.trail, from, to);
+    if (to.follows !== 'fix') {
+      const wasParked = isStanding(from) && isStanding(to) && to.odometerM - from.odometerM < 50;
+      this.hasGap ||= to.follows === 'jump' || (to.tMs - from.tMs > HARMLESS_GAP_MS && !wasParked);
+    }
+    if (this.hasAllSplits) return;
+    const { gate, dueM } = this.course.splits[this.splitsMs.length];
+    const crossing = gate.crossing(from, to);
+    if (crossing?.direction !== this.course.direction) return;
+    const isDue = Math.abs(this.drivenM(to) - dueM) < 40 + 0.05 * dueM;
+    if (Math.abs(crossing.offsetM) > SURE_WITHIN_M && !isDue) return;
+    this.splitsMs.push(Math.round(fixBetween(from, to, crossing.share).trueMs - this.start.trueMs));
+    this.hasGuessedSplit ||= to.follows !== 'fix';
+  }
+
+  close(number: number, end: Fix, exit?: Crossing): DrivenLap {
+    const { course, start, entry } = this;
+    const trail = [...this.trail.filter(({ tMs }) => tMs < end.tMs), end];
+    const timeMs = Math.round(end.trueMs - start.trueMs);
+    const distanceM = this.drivenM(end);
+    const isSplit = this.hasAllSplits && !this.hasGuessedSplit && this.splitsMs[this.splitsMs.length - 1] < timeMs;
+    const lap = {
+      number,
+      startMs: Math.round(start.tMs),
+      endMs: Math.round(end.tMs),
+      halfwayMs: Math.round(trail.find((fix) => this.drivenM(fix) >= distanceM / 2)!.tMs),
+      timeMs,
+      sectorMs: isSplit ? sectorsOf([...this.splitsMs, timeMs]) : [],
+      trackId: course.trackId,
+      direction: course.direction,
+      distanceM: Math.round(distanceM),
+      hasGap: this.hasGap,
+      ...(entry && exit && { entry, exit }),
+      didNotFinish: false,
+    };
+    return { lap, trail };
+  }
+}
+
+export const sectorsOf = (splitsMs: readonly number[]) => splitsMs.map((ms, index) => ms - (splitsMs[index - 1] ?? 0));

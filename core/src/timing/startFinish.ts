@@ -1,0 +1,76 @@
+import { round } from 'es-toolkit';
+import { routeOf } from '../tracks/route.ts';
+import type { Track } from '../tracks/track.ts';
+import { fixBetween, isStanding, type Fix } from './fix.ts';
+import { gateOf, SURE_WITHIN_M, WIDEST_M } from './gate.ts';
+import type { Crossing, Direction } from './lap.ts';
+
+/** A receiver that has just leapt may leap back. */
+const SHAKY_AFTER_JUMP_MS = 10_000;
+/** The error of a crossing placed inside a gap, as a share of the gap. */
+const DOUBT_SHARE = 0.05;
+
+/** The car went over the start/finish line, or past its end. */
+export interface Pass {
+  at: Fix;
+  crossing: Crossing;
+  direction: Direction;
+  /** `wide` and `shaky` passes end a lap only when one is due. A `shaky` one never begins the first. */
+  trust: 'sure' | 'wide' | 'shaky';
+}
+
+function passAt(at: Fix, offsetM: number, gapMs: number) {
+  const crossing = { offsetM: round(offsetM, 1), speedMps: round(at.speedMps, 1), doubtMs: round(gapMs * DOUBT_SHARE) };
+  return { at, crossing };
+}
+
+export function watchStartFinish({ startFinish, outline }: Track) {
+  const gate = gateOf(startFinish);
+  // On a tight circuit another stretch may run past the end of the line, the same way.
+  const otherStretchesM = outline.slice(1).flatMap((place, index) => {
+    const crossing = gate.crossing(outline[index], place);
+    return crossing?.direction === 'forward' && Math.abs(crossing.offsetM) > SURE_WITHIN_M ? [crossing.offsetM] : [];
+  });
+  let jumpedMs = -Infinity;
+
+  return function passBetween(from: Fix, to: Fix): Pass | undefined {
+    if (to.follows === 'jump') jumpedMs = to.tMs;
+    const crossing = gate.crossing(from, to);
+    if (!crossing) return undefined;
+    const { share, offsetM, direction } = crossing;
+    const isWide = Math.abs(offsetM) > SURE_WITHIN_M;
+    if (otherStretchesM.some((otherM) => Math.abs(offsetM - otherM) < Math.min(Math.abs(offsetM), SURE_WITHIN_M))) {
+      return undefined;
+    }
+    const at = fixBetween(from, to, share);
+    const isShaky = to.follows !== 'fix' || isStanding(at) || to.tMs - jumpedMs < SHAKY_AFTER_JUMP_MS;
+    const pass = passAt(at, offsetM, to.follows === 'fix' ? 0 : to.tMs - from.tMs);
+    return { ...pass, direction, trust: isShaky ? 'shaky' : isWide ? 'wide' : 'sure' };
+  };
+}
+
+/**
+ * The crossing hidden in a gap, found by placing both its ends on a whole lap, since the straight line between them may
+ * miss the gate. A lap that was driven also tells how the time divides; an outline only how the distance does.
+ */
+export function passInGap(from: Fix, to: Fix, lap: Track['outline'] | Fix[], direction: Direction): Pass | undefined {
+  if (lap.length < 2) return undefined;
+  const route = routeOf(lap);
+  const [lost, found] = [route.nearest(from), route.nearest(to)];
+  const [beforeM, afterM] = [route.lengthM - lost.alongM, found.alongM];
+  const gapMs = to.tMs - from.tMs;
+  const fastestMps = Math.max(from.speedMps, to.speedMps, 30) * 1.5;
+  const wentRound = found.alongM < lost.alongM - WIDEST_M && beforeM + afterM <= (fastestMps * gapMs) / 1000;
+  if (!wentRound || Math.max(lost.awayM, found.awayM) > WIDEST_M) return undefined;
+
+  let share: number | undefined;
+  if (isDriven(lap)) {
+    const [lostMs, foundMs] = [lost, found].map((at) => fixBetween(lap[at.index], lap[at.index + 1], at.share).trueMs);
+    const beforeMs = lap[lap.length - 1].trueMs - lostMs;
+    share = beforeMs / (beforeMs + foundMs - lap[0].trueMs || 1);
+  }
+  const at = { ...fixBetween(from, to, beforeM / (beforeM + afterM || 1), share), lat: lap[0].lat, lon: lap[0].lon };
+  return { ...passAt(at, 0, gapMs), direction, trust: 'sure' };
+}
+
+const isDriven = (lap: Track['outline'] | Fix[]): lap is Fix[] => 'trueMs' in lap[0];

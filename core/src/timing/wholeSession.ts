@@ -1,0 +1,107 @@
+import { minBy, sumBy } from 'es-toolkit';
+import { bearingDeg, stepM } from '../tracks/geo.ts';
+import type { TrackLibrary } from '../tracks/library.ts';
+import { bareTrack, isBareTrack, type Line, type Lines, type Track } from '../tracks/track.ts';
+import type { FixLog } from './fixLog.ts';
+import { judgeLaps } from './judge.ts';
+import type { Lap, MeasuredLap } from './lap.ts';
+import { createLapTimer } from './lapTimer.ts';
+import type { TimedTrack } from './stored.ts';
+import { survey } from './survey.ts';
+
+/** What an imported file says of its own timing. */
+export interface TimingHints {
+  startFinish?: Line;
+  finish?: Line;
+  /** Its complete laps, on the session clock. */
+  laps?: { startMs: number; endMs: number }[];
+  /** Every moment at which it says the line was crossed. */
+  crossingsMs?: number[];
+}
+
+export interface TimedSession {
+  timedTrack: TimedTrack | null;
+  laps: readonly Lap[];
+}
+
+interface Options {
+  tracks: Pick<TrackLibrary, 'near'>;
+  hints?: TimingHints;
+  /** Either of these overrides detection. */
+  lines?: Lines;
+  chosen?: Track;
+}
+
+/**
+ * Times a finished recording: at the library's line where the path matches a listed track, else at the file's own line,
+ * else on the loop that the path closes. Without GPS, the file's own laps stand.
+ */
+export async function timeWholeSession(
+  fixes: FixLog,
+  { tracks, hints = {}, lines, chosen }: Options,
+): Promise<TimedSession> {
+  const trail = fixes.trail();
+  const candidates = await tracks.near(trail);
+  const stated = statedLines(fixes, hints);
+  let timedTrack = survey(trail, { candidates, chosen, stated: stated && bareTrack('file', stated) });
+  if (lines) timedTrack = atVenue(survey(trail, { candidates: [], chosen: bareTrack('line', lines) })!, timedTrack);
+  else if (timedTrack?.source === 'file' && !stated?.finish)
+    timedTrack = atVenue(timedTrack, survey(trail, { candidates }));
+
+  const measured: MeasuredLap[] = [];
+  if (timedTrack) {
+    const timer = createLapTimer(timedTrack, { onLap: ({ lap }) => (measured[lap.number - 1] = lap) });
+    for (let index = 0; index < fixes.length; index++) timer.take(fixes.at(index));
+  }
+  const hasPath = trail.length > 2;
+  return {
+    timedTrack,
+    laps: hasPath ? judgeLaps(measured, { track: timedTrack?.track }) : judgeLaps(statedLaps(hints)),
+  };
+}
+
+/** A line of the user's or the file's own does not change where the car was. */
+function atVenue(timed: TimedTrack, detected: TimedTrack | null): TimedTrack {
+  if (!detected || isBareTrack(detected.track)) return timed;
+  const { id, name, layout, pitEntry, pitExit } = detected.track;
+  return { ...timed, track: { ...timed.track, id, name, layout, pitEntry, pitExit } };
+}
+
+function statedLines(
+  fixes: FixLog,
+  { startFinish, finish, laps = [], crossingsMs = [] }: TimingHints,
+): Lines | undefined {
+  if (startFinish) return { startFinish, ...(finish && { finish }) };
+  const [start, end] = [laps.map(({ startMs }) => startMs), laps.map(({ endMs }) => endMs)].map((moments) =>
+    usualPlace(fixes, moments),
+  );
+  const isChain = laps.some((lap, index) => index > 0 && Math.abs(lap.startMs - laps[index - 1].endMs) < 2000);
+  if (start && end && !isChain && stepM(start, end) > 30) return { startFinish: start, finish: end };
+  const line = usualPlace(fixes, crossingsMs) ?? end;
+  return line && { startFinish: line };
+}
+
+/** Where the car was at the most typical of these moments. */
+function usualPlace(fixes: FixLog, momentsMs: number[]): Line | undefined {
+  const lines = momentsMs.slice(0, 50).flatMap((startMs) => {
+    const onward = fixes.ofLap({ startMs, endMs: startMs + 5000 });
+    const further = onward.find((fix) => stepM(onward[0], fix) >= 5);
+    return further ? [{ lat: onward[0].lat, lon: onward[0].lon, headingDeg: bearingDeg(onward[0], further) }] : [];
+  });
+  return minBy(lines, (line) => sumBy(lines, (other) => stepM(line, other)));
+}
+
+const statedLaps = ({ laps = [] }: TimingHints): MeasuredLap[] =>
+  laps.map(({ startMs, endMs }, index) => ({
+    number: index + 1,
+    startMs,
+    endMs,
+    halfwayMs: Math.round((startMs + endMs) / 2),
+    timeMs: Math.round(endMs - startMs),
+    sectorMs: [],
+    trackId: '',
+    direction: 'forward',
+    distanceM: 0,
+    hasGap: false,
+    didNotFinish: false,
+  }));
