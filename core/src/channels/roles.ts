@@ -4,24 +4,113 @@ import type { Channel } from './channel.ts';
 const NAMES = {
   interval: ['interval'],
   utc: ['utc'],
-  latitude: ['latitude', 'gpslatitude', 'gpslat', 'lat'],
-  longitude: ['longitude', 'gpslongitude', 'gpslon', 'gpslong', 'lon', 'long', 'lng'],
-  altitude: ['altitude', 'gpsaltitude', 'gpselevation', 'height', 'elevation'],
-  heading: ['heading', 'gpsheading', 'bearing'],
-  speed: ['speed', 'gpsspeed', 'velocity', 'groundspeed', 'vehiclespeed', 'wheelspeed'],
+  latitude: ['latitude', 'gpslatitude', 'gpslat', 'lat', 'latitudedeg', 'latdeg', 'positionlat'],
+  longitude: [
+    'longitude',
+    'gpslongitude',
+    'gpslon',
+    'gpslong',
+    'lon',
+    'long',
+    'lng',
+    'gpslng',
+    'longitudedeg',
+    'londeg',
+    'positionlong',
+  ],
+  altitude: ['altitude', 'gpsaltitude', 'gpselevation', 'height', 'elevation', 'alt', 'ele'],
+  heading: ['heading', 'gpsheading', 'bearing', 'course'],
+  speed: [
+    'speed',
+    'gpsspeed',
+    'velocity',
+    'velocitykmh',
+    'velocitymph',
+    'velocityknots',
+    'speedkmh',
+    'speedkph',
+    'speedmph',
+    'speedms',
+    'speedmps',
+    'kph',
+    'mph',
+    'groundspeed',
+    'corrspeed',
+    'vehiclespeed',
+    'wheelspeed',
+  ],
   gpsQuality: ['gpsqual'],
-  satellites: ['gpssats', 'satellites', 'sats', 'gpsnsat', 'gpssatsused'],
+  satellites: ['gpssats', 'satellites', 'sats', 'gpsnsat', 'gpssatsused', 'lockedsatellites'],
   lapCount: ['lapcount'],
   currentLap: ['currentlap', 'lapnumber', 'lap'],
   lapTime: ['laptime'],
-  rpm: ['rpm', 'enginerpm', 'enginespeed'],
-  gear: ['gear', 'gearposition'],
-  throttle: ['tps', 'throttle', 'throttlepos', 'throttleposition', 'throttlepedal', 'pedal', 'acceleratorpos'],
-  brake: ['brake', 'brakepress', 'brakepressure', 'brakepressurefront', 'brakepos', 'brakepedal'],
-  steering: ['steering', 'steeringangle'],
-  longitudinalG: ['accelx', 'longitudinalacc', 'longacc', 'gpslonacc', 'gforcelong', 'gforcex'],
-  lateralG: ['accely', 'lateralacc', 'latacc', 'gpslatacc', 'gforcelat', 'gforcey'],
-  coolant: ['coolant', 'enginetemp', 'coolanttemp', 'enginecoolanttemp', 'watertemp', 'ect'],
+  rpm: ['rpm', 'enginerpm', 'enginespeed', 'ecurpm'],
+  gear: ['gear', 'gearposition', 'ecugear'],
+  throttle: [
+    'tps',
+    'throttle',
+    'throttlepos',
+    'throttleposition',
+    'throttlepedal',
+    'pedal',
+    'acceleratorpos',
+    'acceleratorposition',
+    'acceleratorpedalposition',
+    'pedalpos',
+    'pps',
+    'ecutps',
+    'ecuthrottle',
+  ],
+  brake: [
+    'brake',
+    'brakepress',
+    'brakepressure',
+    'brakepressurefront',
+    'brakepos',
+    'brakepedal',
+    'frontbrakepressure',
+    'brakepresfront',
+    'brakepressfront',
+    'brakefront',
+    'brakef',
+    'brakeposition',
+    'brakecalculated',
+  ],
+  steering: ['steering', 'steeringangle', 'steerangle', 'steeringwheelangle', 'steeredangle'],
+  longitudinalG: [
+    'accelx',
+    'longitudinalacc',
+    'longacc',
+    'gpslonacc',
+    'gforcelong',
+    'gforcex',
+    'longitudinalacceleration',
+    'longaccel',
+    'eculongitudinalaccel',
+    'inlineacc',
+    'lonacc',
+  ],
+  lateralG: [
+    'accely',
+    'lateralacc',
+    'gpslatacc',
+    'latacc',
+    'gforcelat',
+    'gforcey',
+    'lateralacceleration',
+    'eculateralaccel',
+    'lataccel',
+  ],
+  coolant: [
+    'coolant',
+    'enginetemp',
+    'coolanttemp',
+    'enginecoolanttemp',
+    'watertemp',
+    'ect',
+    'coolanttemperature',
+    'watertemperature',
+  ],
   oilTemp: ['oiltemp', 'oiltemperature', 'engineoiltemp'],
   oilPressure: ['oilpress', 'oilpressure', 'engineoilpressure'],
   fuelLevel: ['fuellevel', 'fuel'],
@@ -32,10 +121,25 @@ const NAMES = {
 
 export type Role = keyof typeof NAMES;
 
+export const plainName = (name: string) => name.toLowerCase().replace(/[^a-z0-9]/g, '');
+
+/** Phone apps add the source to a name: `Engine Speed *OBD`. */
+const withoutSource = (name: string) => plainName(name.split('*')[0]);
+
+const ROLES = new Map(Object.entries(NAMES).flatMap(([role, names]) => names.map((name) => [name, role as Role])));
+
+/** The role that a channel of this name could play. */
+export const roleOf = (name: string) => ROLES.get(withoutSource(name));
+
 /** The index of the channel that plays this role, or −1. */
 export function indexOfRole(channels: readonly Pick<Channel, 'name'>[], role: Role): number {
-  const names = channels.map(({ name }) => name.toLowerCase().replace(/[^a-z0-9]/g, ''));
-  return NAMES[role].map((name) => names.indexOf(name)).find((index) => index >= 0) ?? -1;
+  let best = { index: -1, rank: Infinity };
+  channels.forEach(({ name }, index) => {
+    const place = NAMES[role].indexOf(withoutSource(name));
+    const rank = 2 * place + Number(/\*(?!gps)/i.test(name));
+    if (place >= 0 && rank < best.rank) best = { index, rank };
+  });
+  return best.index;
 }
 
 export function channelInRole<T extends Pick<Channel, 'name'>>(channels: readonly T[], role: Role): T | undefined {

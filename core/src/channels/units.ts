@@ -12,10 +12,10 @@ const MILE_M = 1609.344;
 const GALLON_L = 3.785411784;
 
 const TABLE: [Quantity, label: string, spellings: string, scale: number, offset?: number][] = [
-  ['speed', 'm/s', 'mps', 1],
+  ['speed', 'm/s', 'mps m/sec meters/second', 1],
   ['speed', 'km/h', 'kph kmh kmph km/hr', 1 / 3.6],
   ['speed', 'mph', 'mi/h', MILE_M / 3600],
-  ['speed', 'knots', 'kts kt', 1852 / 3600],
+  ['speed', 'knots', 'kts kt kn', 1852 / 3600],
   ['distance', 'km', 'kilometers kilometres', 1000],
   ['distance', 'mi', 'mile miles', MILE_M],
   ['length', 'm', 'meters metres', 1],
@@ -32,8 +32,10 @@ const TABLE: [Quantity, label: string, spellings: string, scale: number, offset?
   ['flow', 'L/min', 'lpm', 60],
   ['flow', 'cc/min', 'ml/min', 0.06],
   ['flow', 'gal/h', 'gph gal/hr', GALLON_L],
-  ['time', 'ms', '', 1],
-  ['time', 's', 'sec seconds', 1000],
+  ['time', 'ns', '', 1e-6],
+  ['time', 'µs', 'us micros microseconds', 1e-3],
+  ['time', 'ms', 'msec millis milliseconds', 1],
+  ['time', 's', 'sec secs seconds', 1000],
   ['time', 'min', 'minutes', 60_000],
 ];
 

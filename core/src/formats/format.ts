@@ -1,0 +1,61 @@
+import type { SampleBlock } from '../channels/sample.ts';
+import type { Gap } from '../recording/gaps.ts';
+import type { LatLon } from '../tracks/geo.ts';
+import type { Head } from './reading/head.ts';
+
+/** One file in readers/, listed in catalogue.ts. */
+export interface LogFormat {
+  id: string;
+  name: string;
+  /** Its lap column is empty outside laps, where other formats mean "no new value". */
+  blankMeansNoLap?: boolean;
+  /** Undefined if the file is of another format. */
+  open(head: Head): ReadRows | undefined;
+}
+
+/** Reads the file from its first byte. Whatever it learns beside samples goes into `notes`. */
+export type ReadRows = (pieces: AsyncIterable<Uint8Array>, notes: LogNotes) => AsyncIterable<Rows>;
+
+/** Rows as the file has them: `tMs` is the file's own clock, which may jump. */
+export interface Rows extends SampleBlock {
+  lineNumbers: Uint32Array;
+}
+
+export interface SkippedRow {
+  line: number;
+  reason: string;
+}
+
+export type StatedLine = LatLon & { headingDeg?: number };
+
+/** Filled in as a file is read. */
+export interface LogNotes {
+  skippedRows: number;
+  firstSkipped: SkippedRow[];
+  /** Columns of words, which no channel can hold. */
+  textColumns: string[];
+  /** The first row's time on the file's own clock. */
+  originMs: number;
+  /** The date at which the file's own clock read zero. */
+  zeroUtcMs?: number;
+  /** Beacons, on the file's own clock. */
+  crossingsMs: number[];
+  startFinish?: StatedLine;
+  finish?: StatedLine;
+  /** Counted from the first row. */
+  restarts: Gap[];
+}
+
+export const SKIPPED_ROWS_LISTED = 10;
+
+export function blankNotes(): LogNotes {
+  return { skippedRows: 0, firstSkipped: [], textColumns: [], originMs: NaN, crossingsMs: [], restarts: [] };
+}
+
+export function noteSkipped(notes: LogNotes, line: number, reason: string) {
+  if (++notes.skippedRows <= SKIPPED_ROWS_LISTED) notes.firstSkipped.push({ line, reason });
+}
+
+export async function* mapRows<T>(source: AsyncIterable<T>, change: (rows: T) => T) {
+  for await (const rows of source) yield change(rows);
+}

@@ -1,0 +1,67 @@
+import { Cancelled, UserError } from '../base/errors.ts';
+import { refuseOversize, type InputFile } from '../base/files.ts';
+import type { SampleBlock } from '../channels/sample.ts';
+import { LOG_FORMATS } from './catalogue.ts';
+import { blankNotes, mapRows, type LogFormat, type LogNotes } from './format.ts';
+import { MOST_FILE_MB } from './limits.ts';
+import { readHead, type Head } from './reading/head.ts';
+import { planMending } from './reading/mending.ts';
+import { whyUnreadable } from './reading/refusal.ts';
+import { onOneClock } from './reading/timeline.ts';
+
+/** A file of a known format that has at least one row. */
+export interface Log {
+  file: InputFile;
+  format: LogFormat;
+  fingerprint: string;
+  /**
+   * From the start each time, in bounded memory, with the first row at 0 ms. A channel's precision is that of its
+   * digits so far, and may grow from block to block.
+   */
+  blocks(notes?: LogNotes): AsyncIterable<SampleBlock>;
+}
+
+/** Tells the format by content. Refuses with a UserError that names the file and the cause. */
+export async function openLog(file: InputFile): Promise<Log> {
+  refuseOversize(file, MOST_FILE_MB);
+  try {
+    const head = await readHead(file);
+    const { format, read } = recognise(head);
+    const unmended = (notes = blankNotes()) => onOneClock(read(file.read(), notes), notes);
+    // A RaceCapture log keeps exactly its own channels, so that our export of a session imports as the same session.
+    const startMending = await planMending(await firstBlock(unmended), unmended, format.id !== 'racecapture');
+
+    async function* blocks(notes?: LogNotes) {
+      try {
+        yield* mapRows(unmended(notes), startMending());
+      } catch (error) {
+        throw naming(file, error);
+      }
+    }
+    return { file, format, fingerprint: head.fingerprint, blocks };
+  } catch (error) {
+    throw naming(file, error);
+  }
+}
+
+function recognise(head: Head) {
+  for (const format of LOG_FORMATS) {
+    const read = format.open(head);
+    if (read) return { format, read };
+  }
+  throw new UserError(whyUnreadable(head));
+}
+
+async function firstBlock(blocks: (notes: LogNotes) => AsyncIterable<SampleBlock>) {
+  const notes = blankNotes();
+  for await (const block of blocks(notes)) return block;
+  const [first] = notes.firstSkipped;
+  throw new UserError(
+    first ? `None of its rows can be read (line ${first.line}: ${first.reason}).` : 'It has a header but no data rows.',
+  );
+}
+
+function naming({ name }: InputFile, error: unknown) {
+  const isAboutFile = error instanceof UserError && !(error instanceof Cancelled);
+  return isAboutFile ? new UserError(`${name} cannot be opened. ${error.message}`) : error;
+}

@@ -1,0 +1,76 @@
+import { UserError } from '../../base/errors.ts';
+import { indexOfRole } from '../../channels/roles.ts';
+import { converter } from '../../channels/units.ts';
+import { noteSkipped, type LogFormat } from '../format.ts';
+import { parseNumber, splitCells, type DecimalMark } from '../reading/cells.ts';
+import { EMPTY, isBlank, isComment, readDelimited, type Table } from '../reading/delimited.ts';
+import type { Column } from '../reading/rowBuffer.ts';
+import { syntaxBelow, withoutPadding } from '../reading/sheet.ts';
+import { findTimeColumn, isTimeName } from '../reading/timeColumn.ts';
+
+const DESCRIBED = /\|[^|]*\|\s*"?[-+\d]/;
+
+function isHeader(cells: string[]) {
+  const described = cells.filter((cell) => DESCRIBED.test(cell) && /[^\d\s|.,+-]/.test(cell)).length;
+  return described > 0 && 2 * described >= cells.filter(Boolean).length;
+}
+
+/** `"Speed"|"mph"|0|150|50`, or from the first firmware, `"Speed"|"mph"|50`. */
+function columnOf(cell: string, mark: DecimalMark): Column {
+  const [name, units = '', ...rest] = splitCells(cell.replace(/^#\s*(?=")/, ''), '|');
+  const numbers = rest.map((field) => parseNumber(field, mark)?.value ?? 0);
+  const [min = 0, max = 0, rateHz = 0] = numbers.length === 1 ? [0, 0, numbers[0]] : numbers;
+  return { name, units, min, max, rateHz: Math.max(0, rateHz) };
+}
+
+/** The first firmware wrote no clock, only a row for each tick of its fastest channel. Its `Time` is GPS hhmmss. */
+function timeOf(columns: Column[], sample: string[][], mark: DecimalMark): Table['time'] {
+  const interval = indexOfRole(columns, 'interval');
+  if (interval >= 0) return { column: interval, unitMs: converter(columns[interval].units ?? '', 'ms')?.(1) ?? 1 };
+  const clocks = columns.map((column) => (/^(time|utc)$/i.test(column.units ?? '') ? { name: '' } : column));
+  if (clocks.some(({ name }) => isTimeName(name))) {
+    const time = findTimeColumn(clocks, sample, mark);
+    if (time.sampleMs.filter(Number.isFinite).length >= 0.75 * sample.length) return time;
+  }
+  const rateHz = Math.max(...columns.map((column) => column.rateHz ?? 0));
+  if (rateHz < 0.01) throw new UserError('It has no Interval column and no sample rates, so its rows have no time.');
+  return { column: -1, unitMs: 1000 / rateHz };
+}
+
+export const raceCapture: LogFormat = {
+  id: 'racecapture',
+  name: 'RaceCapture',
+  open(head) {
+    if (!head.text.includes('|')) return undefined;
+    const { rows } = head.sheet();
+    const at = rows.findIndex(isHeader);
+    if (at < 0) return undefined;
+
+    const header = withoutPadding(rows[at]);
+    const syntax = syntaxBelow(head, at + 1, header.length);
+    const columns = header.map((cell) => columnOf(cell, syntax.decimalMark));
+    // From the logger, a row of bare commas is a sample that it failed to write. From a spreadsheet it is an empty row.
+    const isAsLogged = /^"[^"|]*"\|/.test(head.lines[at]) && syntax.separator === ',';
+    const table: Table = {
+      ...syntax,
+      columns,
+      time: timeOf(columns, syntax.sample, syntax.decimalMark),
+      readCell: (cell) => (cell ? parseNumber(cell, syntax.decimalMark) : EMPTY),
+      isAside(cells, lineNumber) {
+        if (isBlank(cells)) return cells.length === 1 || !isAsLogged;
+        if (!isHeader(cells)) return isComment(cells);
+        if (withoutPadding(cells).join() === header.join()) return true;
+        if (cells[0] !== header[0] || !cells.every((cell) => DESCRIBED.test(cell))) return false;
+        throw new UserError(`Line ${lineNumber} starts another log with other channels. Split the file there.`);
+      },
+    };
+
+    return (pieces, notes) => {
+      rows.slice(0, at).forEach((cells, index) => {
+        const numbers = cells.filter((cell) => parseNumber(cell)).length;
+        if (2 * numbers > cells.filter(Boolean).length) noteSkipped(notes, index + 1, 'it comes before the header');
+      });
+      return readDelimited(table, pieces, notes);
+    };
+  },
+};

@@ -1,0 +1,103 @@
+import { countOf } from '../../channels/numbers.ts';
+import { noteSkipped, type LogNotes, type Rows } from '../format.ts';
+import { MOST_LINE_BYTES } from '../limits.ts';
+import { excerpt, splitCells, type Reading } from './cells.ts';
+import type { Head } from './head.ts';
+import { LF, wholeLines } from './lines.ts';
+import { RowBuffer, type Column } from './rowBuffer.ts';
+import { createRowScanner, type RowSyntax } from './rowScanner.ts';
+
+/** How the rows of one delimited file are read. */
+export interface Table extends RowSyntax {
+  head: Head;
+  /** How many lines come before the data. */
+  headerLines: number;
+  /** Fewer than `cellCount` where rows end in spare separators. */
+  columns: readonly Column[];
+  /** The first rows of data. */
+  sample: readonly string[][];
+  /** With no column (−1), rows are `unitMs` apart. */
+  time: { column: number; unitMs: number };
+  /** Tells a line that is no row at all, and so is not counted as skipped. */
+  isAside(cells: string[], lineNumber: number): boolean;
+}
+
+export const EMPTY: Reading = { value: NaN, decimals: 0 };
+
+export const isComment = (cells: readonly string[]) => /^#(?!N\/A$|[A-Z/0]+[!?]$)/.test(cells[0]);
+/** Old editors end a file with a control character. */
+export const isBlank = (cells: readonly string[]) => cells.every((cell) => !cell || cell === '\x1a');
+export const isBlankOrComment = (cells: readonly string[]) => isBlank(cells) || isComment(cells);
+
+export async function* readDelimited(
+  table: Table,
+  pieces: AsyncIterable<Uint8Array>,
+  notes: LogNotes,
+): AsyncIterable<Rows> {
+  const { headerLines, time } = table;
+  const rows = new RowBuffer(table.columns);
+  const scanRow = createRowScanner(table, rows);
+  const decoder = new TextDecoder();
+  let lineNumber = 0;
+  let asides = 0;
+
+  function timeMs() {
+    const count = time.column < 0 ? lineNumber - asides : rows.cells[time.column * rows.capacity + rows.count];
+    return count * time.unitMs;
+  }
+
+  function readAsText(line: Uint8Array, isUnfinished = false) {
+    rows.write([]);
+    if (line.length > MOST_LINE_BYTES) return noteSkipped(notes, lineNumber, `longer than ${MOST_LINE_BYTES} bytes`);
+    const cells = splitCells(decoder.decode(line), table.separator);
+    if (table.isAside(cells, lineNumber)) return void asides++;
+    const readings = cells.map(table.readCell);
+    const fault =
+      faultIn(table, cells, readings) ?? (isUnfinished && isCut(table, cells) && 'the file ends in mid-row');
+    if (fault) return noteSkipped(notes, lineNumber, fault);
+    rows.write(readings);
+    rows.keep(timeMs(), lineNumber);
+  }
+
+  function readLines(bytes: Uint8Array, isUnfinished = false) {
+    for (let start = 0, next; start < bytes.length; start = next) {
+      const isData = ++lineNumber > headerLines;
+      next = isData && !isUnfinished ? scanRow(bytes, start) : -1;
+      if (next >= 0 && next - start <= MOST_LINE_BYTES && isTime(timeMs())) {
+        rows.keep(timeMs(), lineNumber);
+      } else {
+        next = bytes.indexOf(LF, start) + 1;
+        if (isData) readAsText(bytes.subarray(start, next - 1), isUnfinished);
+      }
+    }
+  }
+
+  for await (const { bytes, isUnfinished } of wholeLines(pieces, table.head)) {
+    readLines(bytes, isUnfinished);
+    yield* rows.takeFull();
+  }
+  yield* rows.takeRest();
+}
+
+/** Any real clock is far inside this range, and whole milliseconds are exact within it. */
+const isTime = (ms: number) => ms > -1e14 && ms < 1e14;
+
+function faultIn({ columns, cellCount, time }: Table, cells: string[], readings: (Reading | undefined)[]) {
+  const isPadded = cells.length === cellCount && isBlank(cells.slice(columns.length));
+  if (cells.length !== columns.length && !isPadded) {
+    return `${countOf(cells.length, 'cell')} where the header has ${columns.length}`;
+  }
+  const unread = readings.indexOf(undefined);
+  if (unread >= 0) {
+    return `${excerpt(cells[unread])} under ${columns[unread].name} is not a ${unread === time.column ? 'time' : 'number'}`;
+  }
+  return time.column < 0 || isTime(readings[time.column]!.value * time.unitMs) ? undefined : 'no time';
+}
+
+/** A row cut inside its last cell still has every cell. It shows where that cell is shorter than the column allows. */
+function isCut({ sample, columns, readCell }: Table, cells: string[]) {
+  const column = columns.length - 1;
+  const decimalsIn = (row: string[]) => (row[column] ? (readCell(row[column], column)?.decimals ?? 0) : -1);
+  const usual = new Set(sample.slice(0, -1).map(decimalsIn));
+  return /\d[.,]$/.test(cells[column]) || (sample.length > 10 && usual.size === 1 && decimalsIn(cells) < [...usual][0]);
+}

@@ -1,0 +1,96 @@
+import { UserError } from '../../base/errors.ts';
+import { withUniqueNames, type Channel } from '../../channels/channel.ts';
+import type { Rows } from '../format.ts';
+import { MOST_CHANNELS } from '../limits.ts';
+import { unguarded } from '../spreadsheetText.ts';
+import type { Reading } from './cells.ts';
+
+const CELLS_PER_BLOCK = 200_000;
+const MOST_ROWS_PER_BLOCK = 8000;
+
+/** What a header says of one column. */
+export type Column = Pick<Channel, 'name'> & Partial<Channel>;
+
+/** Gathers rows into blocks, and finds each channel's precision from the digits that it is given. */
+export class RowBuffer {
+  /** Column after column, `capacity` apart. The row being read is at `count`. */
+  cells!: Float64Array;
+  count = 0;
+  readonly capacity: number;
+  readonly precision: Uint8Array;
+  private channels: readonly Channel[];
+  private tMs!: Float64Array;
+  private lineNumbers!: Uint32Array;
+  private full: Rows[] = [];
+
+  constructor(columns: readonly Column[]) {
+    if (columns.length > MOST_CHANNELS) {
+      throw new UserError(`It has ${columns.length} channels, and the limit is ${MOST_CHANNELS}.`);
+    }
+    this.channels = withUniqueNames(columns.map(channelOf));
+    this.precision = Uint8Array.from(this.channels, ({ precision }) => precision);
+    this.capacity = Math.min(Math.floor(CELLS_PER_BLOCK / columns.length), MOST_ROWS_PER_BLOCK);
+    this.startBlock();
+  }
+
+  /** Keeps the row that has been written into `cells`. */
+  keep(timeMs: number, lineNumber: number) {
+    this.tMs[this.count] = timeMs;
+    this.lineNumbers[this.count] = lineNumber;
+    if (++this.count === this.capacity) this.endBlock();
+  }
+
+  /** Overwrites the row being read, which is then to be kept. Readings that are missing become empty cells. */
+  write(readings: readonly (Reading | undefined)[]) {
+    for (let column = 0; column < this.precision.length; column++) {
+      const reading = readings[column];
+      this.cells[column * this.capacity + this.count] = reading ? reading.value : NaN;
+      if (reading && reading.decimals > this.precision[column]) this.precision[column] = reading.decimals;
+    }
+  }
+
+  takeFull(): Rows[] {
+    return this.full.splice(0);
+  }
+
+  takeRest(): Rows[] {
+    if (this.count > 0) this.endBlock();
+    return this.takeFull();
+  }
+
+  private startBlock() {
+    this.cells = new Float64Array(this.capacity * this.channels.length).fill(NaN);
+    this.tMs = new Float64Array(this.capacity);
+    this.lineNumbers = new Uint32Array(this.capacity);
+    this.count = 0;
+  }
+
+  private endBlock() {
+    const { capacity, cells, count, precision } = this;
+    if (this.channels.some((channel, index) => channel.precision !== precision[index])) {
+      this.channels = this.channels.map((channel, index) => ({ ...channel, precision: precision[index] }));
+    }
+    this.full.push({
+      channels: this.channels,
+      tMs: this.tMs.subarray(0, count),
+      lineNumbers: this.lineNumbers.subarray(0, count),
+      columns: this.channels.map((_, index) => cells.subarray(index * capacity, index * capacity + count)),
+    });
+    this.startBlock();
+  }
+}
+
+function channelOf({ name, units = '', ...stated }: Column, index: number): Channel {
+  return {
+    name: unguarded(name) || `Column ${index + 1}`,
+    // Read as UTF-8, a Latin-1 degree or micro sign arrives as the mark for an unknown letter.
+    units: unguarded(units)
+      .replace(/^\ufffds$/, 'µs')
+      .replace(/^\ufffd/, '°'),
+    min: 0,
+    max: 0,
+    precision: 0,
+    rateHz: 0,
+    ...stated,
+  };
+}
