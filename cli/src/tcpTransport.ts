@@ -1,12 +1,10 @@
 import { parseAddress } from '@rtd/core/logger/address';
-import { openLink } from '@rtd/core/logger/openLink';
+import { CONNECT_WITHIN_MS, openLink } from '@rtd/core/logger/openLink';
 import { LinkError } from '@rtd/core/logger/problems';
 import type { LoggerTransport } from '@rtd/core/logger/transport';
 import { once } from 'node:events';
 import { connect } from 'node:net';
 import { promisify } from 'node:util';
-
-const CONNECT_WITHIN_MS = 5000;
 
 /** A Wi-Fi logger at `HOST:PORT`, from Node. */
 export const tcpTransport: LoggerTransport = {

@@ -1,22 +1,70 @@
-import { capitalize } from 'es-toolkit';
+import { trackTitle } from '@rtd/core/tracks/track';
+import Satellite from 'lucide-react-native/icons/satellite';
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { useDriveLock } from '../shell/driveLock';
 import { useLive } from '../shell/store';
+import { Badge } from '../ui/Badge';
 import { Row } from '../ui/layout';
 import { Text } from '../ui/Text';
-import { space } from '../ui/tokens';
+import { fonts, RADIUS, space, touch } from '../ui/tokens';
 import { Touch } from '../ui/Touch';
+import { useWindowClass } from '../ui/useWindowClass';
+import { openConnectionSheet } from './ConnectionSheet';
+import { LinkStatus } from './LinkStatus';
 
 /** `children` are the other features' badges, the lock and the way to Settings. */
 export function ConnectionBar({ children }: { children: ReactNode }) {
-  const phase = useLive((state) => state.connection.phase);
-  const { unlock } = useDriveLock();
+  const { size, isShort } = useWindowClass();
+  const { isLocked, unlock } = useDriveLock();
+  const track = useLive((state) => state.timing.track);
+  const isOneLine = size !== 'compact' || isShort;
   return (
-    <Row role="banner" gap="m" style={{ paddingHorizontal: space.m, minHeight: 40 }}>
-      <Touch onPress={unlock} style={{ flex: 1 }}>
-        <Text kind="strong">{capitalize(phase)}</Text>
+    <Row role="banner" gap={isOneLine ? 'l' : 's'} style={[styles.bar, isShort && styles.low]}>
+      <Touch
+        accessibilityHint={isLocked ? 'Unlocks the dash' : 'Opens the list of loggers'}
+        onPress={isLocked ? unlock : openConnectionSheet}
+        style={styles.status}
+      >
+        <LinkStatus isOneLine={isOneLine} />
+        {isOneLine && track && (
+          <Text kind="small" align="center" numberOfLines={1} allowFontScaling={false} style={styles.track}>
+            {trackTitle(track)}
+          </Text>
+        )}
       </Touch>
+      <GpsBadge showsSatellites={isOneLine} />
       {children}
     </Row>
   );
 }
+
+function GpsBadge({ showsSatellites }: { showsSatellites: boolean }) {
+  const { gps, satellites, isFresh } = useLive((state) => state.feed);
+  // Without samples, nothing is known of the fix.
+  if (!isFresh) return <Badge icon={Satellite} tone="muted" label="" spoken="GPS: no data" />;
+  if (gps === 'none') return <Badge icon={Satellite} tone="muted" label="No fix" spoken="GPS: no fix" />;
+  const fix = gps.toUpperCase();
+  return (
+    <Badge
+      icon={Satellite}
+      tone={gps === '3d' ? 'good' : 'warn'}
+      label={showsSatellites && satellites ? `${fix} · ${satellites}` : fix}
+      spoken={`GPS: ${fix} fix${satellites ? `, ${satellites} satellites` : ''}`}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { paddingHorizontal: space.m, minHeight: touch.finger + space.xs },
+  low: { minHeight: 34 },
+  status: {
+    flex: 1,
+    flexDirection: 'row',
+    alignSelf: 'stretch',
+    alignItems: 'center',
+    gap: space.l,
+    borderRadius: RADIUS,
+  },
+  track: { flex: 1, fontFamily: fonts.semiBold },
+});

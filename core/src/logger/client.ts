@@ -5,7 +5,7 @@ import { createListeners, type Subscribe } from '../base/listeners.ts';
 import { zeroCounts, type LinkCounts } from './counts.ts';
 import { createLineReader, encodeMessage, type Message } from './lines.ts';
 import { LinkError, LoggerRefusal } from './problems.ts';
-import type { Link, LoggerTransport } from './transport.ts';
+import type { Link, LinkListener, LoggerTransport } from './transport.ts';
 
 export interface Patience {
   /** For each try. It starts again while the reply is still arriving. */
@@ -25,7 +25,7 @@ export interface Requester {
   request(name: string, body?: unknown, patience?: Partial<Patience>): Promise<unknown>;
 }
 
-export interface LoggerClient extends Requester, Pick<Link, 'gatt' | 'close'> {
+export interface LoggerClient extends Requester, Pick<Link, 'route' | 'close'> {
   /** For messages that get no reply: `alertmsgAck`, `alertmsgReply`, `sysReset`. */
   send(name: string, body: unknown): Promise<void>;
   /** Everything that the logger says, replies included. */
@@ -35,7 +35,7 @@ export interface LoggerClient extends Requester, Pick<Link, 'gatt' | 'close'> {
   closed: Promise<void>;
 }
 
-interface Opening {
+interface Opening extends Pick<LinkListener, 'onCharacteristics'> {
   transport: LoggerTransport;
   address: string;
   clock: Clock;
@@ -82,7 +82,8 @@ export async function openClient(opening: Opening): Promise<LoggerClient> {
     announceClosed();
   }
 
-  const link = await transport.open(address, { onBytes: lines.take, onClosed }, signal, route);
+  const listener = { onBytes: lines.take, onClosed, onCharacteristics: opening.onCharacteristics };
+  const link = await transport.open(address, listener, signal, route);
 
   async function inTurn<T>(work: () => Promise<T>) {
     await turns.acquire();
@@ -126,7 +127,7 @@ export async function openClient(opening: Opening): Promise<LoggerClient> {
     send: (name, body) => inTurn(() => link.write(encodeMessage(name, body))),
     onMessage: messages.subscribe,
     isActing: () => inFlight !== undefined && !isGetter(inFlight.name),
-    gatt: link.gatt,
+    route: link.route,
     close: () => link.close(),
     closed,
   };

@@ -27,6 +27,8 @@ export interface ConnectionState {
   logger: LoggerIdentity | null;
   /** Why the last try failed, or why a connected logger gives no values. */
   problem: LinkProblem | null;
+  /** After a drop, when the last frame came, on the monotonic clock. */
+  lastDataMs: number | null;
   /** The logger says that it is logging. */
   isLogging: boolean;
 }
@@ -40,14 +42,15 @@ export interface Connection extends Pick<LoggerClient, 'request' | 'send'> {
   onPush: Subscribe<Push>;
   /** Since the app started. */
   counts: Readonly<LinkCounts>;
-  /** The last logger that answered, even if it has gone. */
-  lastMet(): { logger: LoggerIdentity; characteristics?: GattCharacteristic[] } | undefined;
+  /** What was last learnt of a device, even if it has gone or never answered. */
+  lastMet: Readonly<{ logger?: LoggerIdentity; characteristics?: GattCharacteristic[] }>;
   /** Keeps tries 5 s apart until it is stopped, as through a pit stop with the power off. */
   holdQuickRetries(): Stop;
   /** Looks for the last logger used or, with none, for the only one nearby. */
   start(): void;
   /** Keeps trying the device that the user picked, and remembers it once it answers. */
   connect(device: Device): void;
+  setAutoConnect(device: Device, isOn: boolean): Promise<void>;
   forget(device: Device): Promise<void>;
   stop(): Promise<void>;
 }
@@ -58,7 +61,14 @@ interface Needs extends ConnectionPorts {
   preferences: Preferences;
 }
 
-const IDLE: ConnectionState = { phase: 'disconnected', device: null, logger: null, problem: null, isLogging: false };
+const IDLE: ConnectionState = {
+  phase: 'disconnected',
+  device: null,
+  logger: null,
+  problem: null,
+  lastDataMs: null,
+  isLogging: false,
+};
 
 export function createConnection({ transports, clock, faults, preferences }: Needs): Connection {
   const state = watched(IDLE);
@@ -69,11 +79,15 @@ export function createConnection({ transports, clock, faults, preferences }: Nee
   const known = createKnownLoggers({ preferences, clock });
   const retries = createRetrySchedule(clock);
   let connected: LoggerClient | undefined;
-  let lastMet: ReturnType<Connection['lastMet']>;
+  let lastDataMs: number | null = null;
+  const lastMet = {};
   let task = { controller: new AbortController(), done: Promise.resolve() };
 
   const listener: StreamListener = {
-    onFrame: frames.emit,
+    onFrame(frame) {
+      lastDataMs = clock.monotonicMs();
+      frames.emit(frame);
+    },
     onPush: pushes.emit,
     onStatus: status.set,
     onLogging: (isLogging) => state.patch({ isLogging }),
@@ -84,7 +98,15 @@ export function createConnection({ transports, clock, faults, preferences }: Nee
   async function join(device: Device, acceptsAnyLogger: boolean, signal: AbortSignal) {
     const [transport, before, unreadableBefore] = [transports[device.link], known.find(device), counts.unreadableLines];
     if (!transport) throw new LinkError('unreachable');
-    const client = await openClient({ ...device, transport, clock, signal, counts, route: before?.route });
+    const client = await openClient({
+      ...device,
+      transport,
+      clock,
+      signal,
+      counts,
+      route: before?.route,
+      onCharacteristics: (characteristics) => Object.assign(lastMet, { characteristics }),
+    });
     const stopWatching = onAbort(signal, client.close);
     try {
       const logger = await identify(client).catch((error) => {
@@ -94,13 +116,13 @@ export function createConnection({ transports, clock, faults, preferences }: Nee
       // Every logger has the same address on its own network.
       const isStranger = device.link === 'wifi' && before && before.fingerprint !== fingerprintOf(logger);
       if (isStranger && !acceptsAnyLogger) throw new LinkError('otherLogger');
-      lastMet = { logger, characteristics: client.gatt?.characteristics };
+      Object.assign(lastMet, { logger });
       state.patch({ phase: 'connecting', device, problem: null });
       await startStream(client, clock, counts, listener);
       throwIfCancelled(signal);
       connected = client;
       counts.connections++;
-      known.remember(device, logger, client.gatt?.route).catch(faults.in('remembering the logger'));
+      known.remember(device, logger, client.route).catch(faults.in('remembering the logger'));
       state.patch({ phase: 'connected', logger });
       await client.closed;
       if (!signal.aborted) counts.drops++;
@@ -128,7 +150,7 @@ export function createConnection({ transports, clock, faults, preferences }: Nee
         problem = problemOf(error);
         if (!signal.aborted) faults.in('connecting')(error);
       }
-      if (!signal.aborted) state.patch({ phase: 'searching', logger: null, isLogging: false, problem });
+      if (!signal.aborted) state.patch({ phase: 'searching', logger: null, isLogging: false, problem, lastDataMs });
       await retries.waitAfter(triedMs, signal);
     }
   }
@@ -174,10 +196,14 @@ export function createConnection({ transports, clock, faults, preferences }: Nee
     onPush: pushes.subscribe,
     request: async (...request) => client().request(...request),
     send: async (name, body) => client().send(name, body),
-    lastMet: () => lastMet,
+    lastMet,
     holdQuickRetries: retries.holdQuick,
     start,
-    connect: (device) => void switchTo({ phase: 'connecting', device }, (signal) => keepJoined(device, true, signal)),
+    connect({ link, address, name }) {
+      const device = { link, address, name };
+      void switchTo({ phase: 'connecting', device }, (signal) => keepJoined(device, true, signal));
+    },
+    setAutoConnect: known.setAutoConnect,
     async forget(device) {
       if (isSameDevice(device, state.get().device)) await switchTo(IDLE);
       await known.forget(device);

@@ -39,6 +39,11 @@ export function createKnownLoggers({ preferences, clock }: { preferences: Prefer
     find,
     last: () => all().at(0),
     forget: (device: Device) => preferences.set(knownLoggersPreference, without(device)),
+    setAutoConnect: (device: Device, autoConnect: boolean) =>
+      preferences.set(
+        knownLoggersPreference,
+        all().map((known) => (isSameDevice(known, device) ? { ...known, autoConnect } : known)),
+      ),
     remember(device: Device, logger: LoggerIdentity, route?: string) {
       const known: KnownLogger = {
         ...deviceSchema.parse(device),

@@ -1,0 +1,10 @@
+import { Notice } from '../ui/Notice';
+
+export function NoLinkNotice() {
+  return (
+    <Notice
+      title="This browser cannot reach the logger"
+      detail="Use the phone app, or Chrome or Edge for USB and Bluetooth LE. You can still import and analyse logs here."
+    />
+  );
+}

@@ -1,0 +1,110 @@
+import type { Clock } from '@rtd/core/base/clock';
+import { findLoggerPipe, type GattDevice } from '@rtd/core/logger/gatt';
+import { CONNECT_WITHIN_MS, openLink } from '@rtd/core/logger/openLink';
+import { LinkError } from '@rtd/core/logger/problems';
+import { sharedScan } from '@rtd/core/logger/sharedScan';
+import { hasLoggerName, type SearchingTransport } from '@rtd/core/logger/transport';
+import { fromByteArray, toByteArray } from 'base64-js';
+import { noop, once } from 'es-toolkit';
+import type { BleErrorCode, BleManager, ConnectionPriority, ScanMode, State } from 'react-native-ble-plx';
+import { requirePermission, type LinkPermission } from './permission';
+
+export type BleRadio = Pick<
+  BleManager,
+  | 'onStateChange'
+  | 'startDeviceScan'
+  | 'stopDeviceScan'
+  | 'connectToDevice'
+  | 'cancelDeviceConnection'
+  | 'onDeviceDisconnected'
+  | 'requestConnectionPriorityForDevice'
+  | 'discoverAllServicesAndCharacteristicsForDevice'
+  | 'servicesForDevice'
+  | 'characteristicsForDevice'
+  | 'monitorCharacteristicForDevice'
+  | 'writeCharacteristicWithResponseForDevice'
+  | 'writeCharacteristicWithoutResponseForDevice'
+>;
+
+const LARGEST_MTU = 517;
+const QUICKEST_SCAN: ScanMode.LowLatency = 2;
+const QUICKEST_LINK: ConnectionPriority.High = 1;
+const LOCATION_IS_OFF: BleErrorCode.LocationServicesDisabled = 601;
+
+/** An iPhone says Unknown until the user has answered its question. */
+const settledState = (radio: BleRadio) =>
+  new Promise<`${State}`>((resolve) => {
+    const watch = radio.onStateChange((state: `${State}`) => {
+      if (state === 'Unknown' || state === 'Resetting') return;
+      watch.remove();
+      resolve(state);
+    }, true);
+  });
+
+async function explore(radio: BleRadio, id: string): Promise<GattDevice> {
+  const { mtu } = await radio.discoverAllServicesAndCharacteristicsForDevice(id);
+  const services = await radio.servicesForDevice(id);
+  const found = await Promise.all(services.map(({ uuid }) => radio.characteristicsForDevice(id, uuid)));
+  return {
+    mtu,
+    characteristics: found.flat().map((each) => ({
+      service: each.serviceUUID,
+      uuid: each.uuid,
+      notifies: each.isNotifiable || each.isIndicatable,
+      writes: each.isWritableWithResponse ? 'withResponse' : each.isWritableWithoutResponse ? 'withoutResponse' : null,
+    })),
+    async listen({ service, uuid }, onBytes) {
+      const watch = radio.monitorCharacteristicForDevice(id, service, uuid, (_error, changed) => {
+        if (changed?.value) onBytes(toByteArray(changed.value));
+      });
+      return () => watch.remove();
+    },
+    write: ({ service, uuid, writes }, piece) =>
+      writes === 'withResponse'
+        ? radio.writeCharacteristicWithResponseForDevice(id, service, uuid, fromByteArray(piece))
+        : radio.writeCharacteristicWithoutResponseForDevice(id, service, uuid, fromByteArray(piece)),
+  };
+}
+
+/** The radio is made at its first use, because making it is what shows an iPhone's question. */
+export function bleTransport(
+  createRadio: () => BleRadio,
+  clock: Clock,
+  permission?: LinkPermission,
+): SearchingTransport {
+  const radio = once(createRadio);
+
+  async function requireRadio() {
+    await requirePermission(permission);
+    const state = await settledState(radio());
+    if (state !== 'PoweredOn') throw new LinkError(state === 'Unauthorized' ? 'denied' : 'off');
+  }
+
+  const scan = sharedScan(({ onSighting, onFailure }) => {
+    radio()
+      .startDeviceScan(null, { allowDuplicates: true, scanMode: QUICKEST_SCAN }, (error, device) => {
+        if (error) return onFailure(error.errorCode === LOCATION_IS_OFF ? new LinkError('locationOff') : error);
+        const name = device?.localName ?? device?.name;
+        if (device && name) onSighting({ address: device.id, name, isLogger: hasLoggerName(name) });
+      })
+      .catch(onFailure);
+    return () => radio().stopDeviceScan().catch(noop);
+  });
+
+  return {
+    askPermission: permission?.ask ?? (async () => (await settledState(radio())) !== 'Unauthorized'),
+    scan: (onSighting, signal) => requireRadio().then(() => scan(onSighting, signal)),
+    open: (id, listener, signal, route) =>
+      openLink(listener, signal, async (wiring) => {
+        await requireRadio();
+        wiring.defer(() => radio().cancelDeviceConnection(id));
+        // Our timer sleeps with a suspended app, so the request stays open and the logger's return wakes an iPhone.
+        const stopTimer = clock.after(CONNECT_WITHIN_MS, wiring.onLost);
+        await radio().connectToDevice(id, { requestMTU: LARGEST_MTU }).finally(stopTimer);
+        const watch = radio().onDeviceDisconnected(id, () => wiring.onLost());
+        wiring.defer(() => watch.remove());
+        await radio().requestConnectionPriorityForDevice(id, QUICKEST_LINK).catch(noop);
+        return findLoggerPipe(await explore(radio(), id), clock, wiring, route);
+      }),
+  };
+}

@@ -1,0 +1,33 @@
+import CloudDownload from 'lucide-react-native/icons/cloud-download';
+import Flag from 'lucide-react-native/icons/flag';
+import { useMutation } from '@tanstack/react-query';
+import { Button } from '../ui/Button';
+import { ListRow } from '../ui/ListRow';
+import { Panel } from '../ui/Panel';
+import { Page, type StepProps } from './Page';
+
+export function LibraryStep({ onNext, ...page }: StepProps) {
+  const update = useMutation({ mutationFn: async () => {}, onSettled: onNext });
+  return (
+    <Page
+      {...page}
+      title="Update the track library?"
+      detail="The app knows the circuit from the logger’s GPS, and starts timing at the line."
+      actions={
+        <>
+          <Button fill label="Later" onPress={onNext} />
+          <Button fill kind="filled" label="Yes" busy={update.isPending} onPress={() => update.mutate()} />
+        </>
+      }
+    >
+      <Panel>
+        <ListRow icon={Flag} title="Hundreds of tracks are built in" detail="They work with no signal at all." />
+        <ListRow
+          icon={CloudDownload}
+          title="An update brings the newest"
+          detail="It is a small download, and you can also get it from Settings."
+        />
+      </Panel>
+    </Page>
+  );
+}

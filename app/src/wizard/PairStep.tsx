@@ -1,0 +1,60 @@
+import type { LinkKind } from '@rtd/core/logger/transport';
+import { AddressForm } from '../connection/AddressForm';
+import { ChooseButton } from '../connection/DeviceList';
+import { LINKS } from '../connection/links';
+import { LinkStatus } from '../connection/LinkStatus';
+import { NoLinkNotice } from '../connection/NoLinkNotice';
+import { useServices } from '../shell/contexts';
+import { useLive } from '../shell/store';
+import { Button } from '../ui/Button';
+import { Panel } from '../ui/Panel';
+import { Segmented } from '../ui/Segmented';
+import { Steps } from '../ui/Steps';
+import { PAIRING } from './models';
+import { Page, type StepProps } from './Page';
+
+interface PairStepProps extends StepProps {
+  /** Those of the model that this device has. */
+  links: LinkKind[];
+  link: LinkKind | undefined;
+  onLink(link: LinkKind): void;
+}
+
+export function PairStep({ links, link, onLink, onNext, ...page }: PairStepProps) {
+  return (
+    <Page
+      {...page}
+      title="Pair it once"
+      detail="After this, the app connects whenever the logger is switched on."
+      actions={<Button fill kind="filled" label="Next" onPress={onNext} />}
+    >
+      {link ? (
+        <>
+          <Segmented
+            label="Connect by"
+            options={links.map((value) => ({ value, label: LINKS[value].name }))}
+            value={link}
+            onChange={onLink}
+          />
+          <Instructions link={link} />
+        </>
+      ) : (
+        <NoLinkNotice />
+      )}
+    </Page>
+  );
+}
+
+function Instructions({ link }: { link: LinkKind }) {
+  const openSettings = useServices().systemSettings[link === 'wifi' ? 'wifi' : 'bluetooth'];
+  const hasPicked = useLive((state) => state.connection.device?.link === link);
+  return (
+    <Panel gap="l">
+      <Steps steps={PAIRING[link]} />
+      {openSettings && <Button label="Open system settings" onPress={openSettings} />}
+      <ChooseButton link={link} />
+      {link === 'wifi' && <AddressForm />}
+      {hasPicked && <LinkStatus isOneLine />}
+    </Panel>
+  );
+}

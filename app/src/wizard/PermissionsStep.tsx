@@ -1,0 +1,65 @@
+import type { LinkKind } from '@rtd/core/logger/transport';
+import { useMutation, type UseMutationResult } from '@tanstack/react-query';
+import Bluetooth from 'lucide-react-native/icons/bluetooth';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import { ProblemNotice } from '../connection/ProblemNotice';
+import { useServices } from '../shell/contexts';
+import { Button } from '../ui/Button';
+import { Chip } from '../ui/Chip';
+import type { Glyph } from '../ui/Icon';
+import { ListRow } from '../ui/ListRow';
+import { Panel } from '../ui/Panel';
+import { Page, type StepProps } from './Page';
+
+export function PermissionsStep({ link, onNext, ...page }: StepProps & { link: LinkKind | undefined }) {
+  const { transports, askForLocation } = useServices();
+  const askForBluetooth = link && transports[link]?.askPermission;
+  const bluetooth = useMutation({ mutationFn: askForBluetooth });
+  const location = useMutation({ mutationFn: askForLocation });
+
+  async function finish() {
+    // A first refusal stays on this page, so that its explanation is seen.
+    if (askForBluetooth && bluetooth.isIdle && !(await bluetooth.mutateAsync())) return;
+    if (location.isIdle) location.mutate();
+    await onNext();
+  }
+
+  return (
+    <Page
+      {...page}
+      title="Ready to drive"
+      detail="Your sessions stay on this device unless you choose to share them."
+      actions={<Button fill kind="filled" label="Open the dashboard" onPress={finish} />}
+    >
+      <Panel title="Permissions">
+        {askForBluetooth && (
+          <PermissionRow icon={Bluetooth} title="Bluetooth" detail="Needed to reach the logger." question={bluetooth} />
+        )}
+        <PermissionRow
+          icon={MapPin}
+          title="Location"
+          detail="Optional. Finds your track sooner. Without it, the logger’s GPS does the job."
+          question={location}
+        />
+      </Panel>
+      {bluetooth.data === false && <ProblemNotice problem="denied" />}
+    </Page>
+  );
+}
+
+interface PermissionRowProps {
+  icon: Glyph;
+  title: string;
+  detail: string;
+  question: UseMutationResult<boolean, Error, void>;
+}
+
+function PermissionRow({ question: { data: isAllowed, isPending, mutate }, ...row }: PermissionRowProps) {
+  const trailing =
+    isAllowed === undefined ? (
+      <Button label="Allow" aria-label={`Allow ${row.title}`} busy={isPending} onPress={() => mutate()} />
+    ) : (
+      <Chip label={isAllowed ? 'Allowed' : 'Denied'} tone={isAllowed ? 'good' : 'muted'} />
+    );
+  return <ListRow {...row} trailing={trailing} />;
+}

@@ -1,0 +1,84 @@
+import type { BleRadio } from '@rtd/app/src/connection/adapters/ble';
+import { createListeners } from '@rtd/core/base/listeners';
+import type { Link } from '@rtd/core/logger/transport';
+import { fromByteArray, toByteArray } from 'base64-js';
+import type { Characteristic, Device, Service, State } from 'react-native-ble-plx';
+import { hearDevices, type Paddock } from './paddock';
+
+const MTU = 185;
+const PIECE_BYTES = MTU - 3;
+const madeUp = (number: number) => `51a1000${number}-7223-4c0d-9a5e-0123456789ab`;
+const [TO_LOGGER, FROM_LOGGER] = [madeUp(2), madeUp(3)];
+
+/** A battery, a firmware loader, and a serial service that the app has never heard of. */
+const SERVICES: Record<string, Partial<Characteristic>[]> = {
+  '0000180f-0000-1000-8000-00805f9b34fb': [{ uuid: '00002a19-0000-1000-8000-00805f9b34fb', isNotifiable: true }],
+  '0000fe59-0000-1000-8000-00805f9b34fb': [
+    { uuid: '8ec90003-f315-4f60-9fb8-838830daea50', isIndicatable: true, isWritableWithResponse: true },
+  ],
+  [madeUp(1)]: [
+    { uuid: TO_LOGGER, isWritableWithoutResponse: true },
+    { uuid: FROM_LOGGER, isNotifiable: true },
+  ],
+};
+
+/** Stands in for react-native-ble-plx's manager. */
+export function simulatedBleRadio(paddock: Paddock): BleRadio {
+  const links = new Map<string, Link>();
+  const notifications = createListeners<{ id: string; value: string }>();
+  const drops = createListeners<string>();
+  let stopScan = () => {};
+
+  function linkTo(id: string) {
+    const link = links.get(id);
+    if (!link) throw new Error(`Device ${id} is not connected`);
+    return link;
+  }
+  const connected = async (id: string) => linkTo(id) && ({ id, mtu: MTU } as Device);
+
+  function notify(id: string, bytes: Uint8Array) {
+    for (let at = 0; at < bytes.length; at += PIECE_BYTES) {
+      notifications.emit({ id, value: fromByteArray(bytes.subarray(at, at + PIECE_BYTES)) });
+    }
+  }
+
+  return {
+    onStateChange(listener) {
+      void Promise.resolve('PoweredOn' as State).then(listener);
+      return { remove() {} };
+    },
+    async startDeviceScan(_services, _options, listener) {
+      stopScan = hearDevices(paddock, (device) => listener(null, device as Device));
+    },
+    stopDeviceScan: async () => stopScan(),
+    async connectToDevice(id) {
+      const onClosed = () => links.delete(id) && drops.emit(id);
+      links.set(id, await paddock.open(id, (bytes) => notify(id, bytes), onClosed));
+      return connected(id);
+    },
+    async cancelDeviceConnection(id) {
+      await linkTo(id).close();
+      return { id } as Device;
+    },
+    onDeviceDisconnected: (id, listener) => ({
+      remove: drops.subscribe((dropped) => dropped === id && listener(null, { id } as Device)),
+    }),
+    requestConnectionPriorityForDevice: connected,
+    discoverAllServicesAndCharacteristicsForDevice: connected,
+    servicesForDevice: async () => Object.keys(SERVICES).map((uuid) => ({ uuid }) as Service),
+    characteristicsForDevice: async (_id, serviceUUID) =>
+      SERVICES[serviceUUID].map((each) => ({ serviceUUID, isIndicatable: false, ...each }) as Characteristic),
+    monitorCharacteristicForDevice: (id, _service, uuid, listener) => ({
+      remove: notifications.subscribe(
+        (heard) => heard.id === id && uuid === FROM_LOGGER && listener(null, { value: heard.value } as Characteristic),
+      ),
+    }),
+    writeCharacteristicWithResponseForDevice: () => Promise.reject(new Error('Write not permitted')),
+    async writeCharacteristicWithoutResponseForDevice(id, _service, uuid, value) {
+      const piece = toByteArray(value);
+      if (uuid !== TO_LOGGER || piece.length > PIECE_BYTES) throw new Error('Write not permitted');
+      await linkTo(id).write(piece);
+      return { uuid } as Characteristic;
+    },
+  };
+}

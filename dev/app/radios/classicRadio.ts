@@ -1,0 +1,40 @@
+import type { ClassicRadio } from '@rtd/app/src/connection/adapters/classic';
+import { createListeners } from '@rtd/core/base/listeners';
+import type { Link } from '@rtd/core/logger/transport';
+import { toByteArray } from 'base64-js';
+import type { BluetoothDevice, BluetoothDeviceEvent, BluetoothDeviceReadEvent } from 'react-native-bluetooth-classic';
+import type { Paddock } from './paddock';
+
+/** Stands in for react-native-bluetooth-classic, with every logger already paired. */
+export function simulatedClassicRadio(paddock: Paddock): ClassicRadio {
+  const links = new Map<string, Link>();
+  const reads = createListeners<BluetoothDeviceReadEvent>();
+  const drops = createListeners<BluetoothDeviceEvent>();
+  return {
+    isBluetoothEnabled: async () => true,
+    getBondedDevices: async () =>
+      (await paddock.devices()).map(({ id, name }) => ({ address: id, name }) as BluetoothDevice),
+    async connectToDevice(address) {
+      const device = { address } as BluetoothDevice;
+      const event = { device } as unknown as BluetoothDeviceEvent;
+      const onBytes = (bytes: Uint8Array) =>
+        reads.emit({ ...event, data: Array.from(bytes, (byte) => String.fromCharCode(byte)).join('') });
+      links.set(address, await paddock.open(address, onBytes, () => links.delete(address) && drops.emit(event)));
+      return device;
+    },
+    disconnectFromDevice: async (address) =>
+      links
+        .get(address)!
+        .close()
+        .then(() => true),
+    writeToDevice: async (address, base64) =>
+      links
+        .get(address)!
+        .write(toByteArray(String(base64)))
+        .then(() => true),
+    onDeviceRead: (address, listener) => ({
+      remove: reads.subscribe((read) => read.device.address === address && listener(read)),
+    }),
+    onDeviceDisconnected: (listener) => ({ remove: drops.subscribe(listener) }),
+  };
+}

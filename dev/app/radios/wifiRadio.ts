@@ -1,0 +1,63 @@
+import type { TcpSockets } from '@rtd/app/src/connection/adapters/tcpPipe';
+import type { Datagrams } from '@rtd/app/src/connection/adapters/wifi';
+import { LOGGER_PORT, USUAL_ADDRESS } from '@rtd/core/logger/address';
+import { hearDevices, type Paddock } from './paddock';
+
+type Listener = (...details: unknown[]) => void;
+
+function createEvents() {
+  const listeners = new Map<string, Listener>();
+  return {
+    on: (event: string, listener: Listener) => void listeners.set(event, listener),
+    emit: (event: string, ...details: unknown[]) => listeners.get(event)?.(...details),
+  };
+}
+
+const hostOf = ({ id }: { id: string }) => `${id.toLowerCase().replace(/\W/g, '-')}.test`;
+
+/** Stands in for react-native-tcp-socket. No address is ever dialled: the usual one means the first logger. */
+export function simulatedTcpSockets(paddock: Paddock): TcpSockets {
+  async function idAt(host?: string) {
+    const found = (await paddock.devices()).find((device) => host === USUAL_ADDRESS || host === hostOf(device));
+    if (!found) throw new Error('No route to host');
+    return found.id;
+  }
+  return {
+    createConnection({ host }, onConnected) {
+      const { on, emit } = createEvents();
+      const link = idAt(host).then((id) =>
+        paddock.open(
+          id,
+          (bytes) => emit('data', bytes),
+          () => emit('close'),
+        ),
+      );
+      link.then(onConnected, (error) => emit('error', error));
+      const socket = {
+        on,
+        write: (bytes: Uint8Array, _encoding: undefined, done: Listener) =>
+          link.then(({ write }) => write(bytes)).then(done, done),
+        destroy: () =>
+          void link.then(
+            ({ close }) => close(),
+            () => {},
+          ),
+      };
+      return socket as unknown as ReturnType<TcpSockets['createConnection']>;
+    },
+  };
+}
+
+/** Stands in for react-native-udp, and hears each logger's beacon. */
+export function simulatedDatagrams(paddock: Paddock): Datagrams {
+  return {
+    createSocket() {
+      const { on, emit } = createEvents();
+      const close = hearDevices(paddock, (device) => {
+        const beacon = { name: device.name, port: LOGGER_PORT, ip: [hostOf(device)] };
+        emit('message', new TextEncoder().encode(JSON.stringify({ beacon })), { address: hostOf(device) });
+      });
+      return { on, close, bind() {} } as unknown as ReturnType<Datagrams['createSocket']>;
+    },
+  };
+}
