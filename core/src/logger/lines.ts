@@ -32,20 +32,19 @@ export function fitsOneRequest(name: string, body: unknown) {
 }
 
 /** The text console's prompt has no line end, so it may stand in front of a message. */
-function parseLine(line: string): Message | undefined {
+function parseLine(line: string): Record<string, unknown> {
   const start = line.indexOf('{');
-  if (start < 0 || line.length > LONGEST_LINE_CHARS) return undefined;
+  if (start < 0 || line.length > LONGEST_LINE_CHARS) return {};
   try {
-    const [[name, body]] = Object.entries(JSON.parse(line.slice(start)));
-    return { name, body };
+    return JSON.parse(line.slice(start));
   } catch {
-    return undefined;
+    return {};
   }
 }
 
 /** Turns bytes, cut anywhere, into one message for each line of JSON. */
 export function createLineReader(
-  onMessage: (message: Message) => void,
+  onMessage: (message: Message, whole: Record<string, unknown>) => void,
   counts: Pick<LinkCounts, 'bytes' | 'unreadableLines'> = { bytes: 0, unreadableLines: 0 },
 ) {
   const decoder = new TextDecoder();
@@ -56,10 +55,11 @@ export function createLineReader(
   }
 
   function endLine() {
-    const message = parseLine(line);
-    if (!message && line.trim()) counts.unreadableLines++;
+    const whole = parseLine(line);
+    const [name] = Object.keys(whole);
+    if (!name && line.trim()) counts.unreadableLines++;
     line = '';
-    if (message) onMessage(message);
+    if (name) onMessage({ name, body: whole[name] }, whole);
   }
 
   return {

@@ -5,6 +5,7 @@ const MESSAGES = {
   off: 'Bluetooth is off.',
   locationOff: 'Location is off.',
   several: 'Several loggers are nearby.',
+  notChosen: 'The device has not been chosen on this page.',
   unreachable: 'The logger cannot be reached.',
   notALogger: 'That device is not a logger.',
   otherLogger: 'A different logger answered.',
