@@ -3,6 +3,7 @@ import type { Secrets, Speech } from '../base/ports.ts';
 import type { ServerPorts } from '../base/server.ts';
 import { createReadings } from '../channels/readings.ts';
 import { createSetup } from '../config/setup.ts';
+import { createLiveDash } from '../dash/liveDash.ts';
 import { createStreaming, type StreamingPorts } from '../live/streaming.ts';
 import { createConnection, type ConnectionPorts } from '../logger/connection.ts';
 import { createLiveMath } from '../math/liveMath.ts';
@@ -38,6 +39,7 @@ export async function startCockpit(storage: Storage, ports: CockpitPorts) {
   const alarms = await createLiveAlarms(race);
   const setup = await createSetup(race);
   const whole = { ...race, alarms, setup };
+  const dash = createLiveDash(whole);
   const streaming = await createStreaming(whole);
 
   const parts = { connection, feed, recorder, math, timing, endurance, alarms, setup, streaming };
@@ -46,7 +48,7 @@ export async function startCockpit(storage: Storage, ports: CockpitPorts) {
   async function stop() {
     for (const part of Object.values<{ state: unknown; stop?(): unknown }>(parts)) await part.stop?.();
   }
-  return { ...base, ...parts, parts, stop };
+  return { ...base, ...parts, dash, parts, stop };
 }
 
 export type Cockpit = Awaited<ReturnType<typeof startCockpit>>;

@@ -9,8 +9,9 @@ import { loadPreferences } from '../storage/preferences.ts';
 /** Everything that the app keeps, on one SQLite connection. */
 export async function openStorage(sql: Sql, clock: Clock) {
   const database = await openDatabase(sql);
-  const documents = createDocuments(database);
-  const base = { clock, faults: createFaults(clock), database, documents };
+  const faults = createFaults(clock);
+  const documents = createDocuments(database, faults);
+  const base = { clock, faults, database, documents };
   return { ...base, preferences: await loadPreferences(documents), sessions: await openSessionStore(base) };
 }
 

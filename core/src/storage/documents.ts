@@ -1,4 +1,5 @@
 import type { z } from 'zod';
+import type { Faults } from '../base/faults.ts';
 import { createListeners, type Subscribe } from '../base/listeners.ts';
 import type { Database, Sql } from './database.ts';
 
@@ -29,7 +30,23 @@ export interface Documents {
   onChange: Subscribe<{ collection: string; sessionId: string }>;
 }
 
-export function createDocuments(database: Database): Documents {
+export interface DocumentRow {
+  collection: string;
+  id: string;
+  json: string;
+}
+
+export function putDocumentRows(sql: Sql, sessionId: string, rows: readonly DocumentRow[]) {
+  return sql.run(
+    `INSERT INTO documents (session_id, collection, id, json)
+     SELECT ?, value ->> 'collection', value ->> 'id', value ->> 'json' FROM json_each(?) WHERE true
+     ON CONFLICT DO UPDATE SET json = excluded.json`,
+    sessionId,
+    JSON.stringify(rows),
+  );
+}
+
+export function createDocuments(database: Database, faults: Faults): Documents {
   const changes = createListeners<{ collection: string; sessionId: string }>();
 
   function of<T>({ name, schema, idOf }: Collection<T>, sessionId = ''): Shelf<T> {
@@ -41,18 +58,19 @@ export function createDocuments(database: Database): Documents {
         sessionId,
         ...values,
       );
-      return rows.map(({ json }) => schema.parse(JSON.parse(json)));
+      return rows.flatMap(({ json }) => {
+        try {
+          return [schema.parse(JSON.parse(json))];
+        } catch {
+          // One damaged record must not keep the app from starting.
+          faults.in(`reading ${name}`)('A damaged record was passed over.');
+          return [];
+        }
+      });
     }
     // Checked on the way in too, so that nothing is stored that could not be read again.
-    const upsert = (sql: Sql, items: readonly T[]) =>
-      sql.run(
-        `INSERT INTO documents (collection, session_id, id, json)
-         SELECT ?, ?, value ->> 0, value ->> 1 FROM json_each(?) WHERE true
-         ON CONFLICT DO UPDATE SET json = excluded.json`,
-        name,
-        sessionId,
-        JSON.stringify(items.map((item) => [idOf(item), JSON.stringify(schema.parse(item))])),
-      );
+    const rowOf = (item: T) => ({ collection: name, id: idOf(item), json: JSON.stringify(schema.parse(item)) });
+    const upsert = (sql: Sql, items: readonly T[]) => putDocumentRows(sql, sessionId, items.map(rowOf));
     async function change(write: () => Promise<void>) {
       await write();
       changes.emit({ collection: name, sessionId });
