@@ -15,6 +15,12 @@ interface Libraries {
 }
 
 export function phoneFiles({ picker, fileSystem, sharing, blobUtil: { fs } }: Libraries): Files {
+  const folder = `${fs.dirs.CacheDir}/exports`;
+
+  async function clear(path: string) {
+    if (await fs.exists(path)) await fs.unlink(path);
+  }
+
   async function* read(uri: string) {
     const handle = new fileSystem.File(uri).open(fileSystem.FileMode.ReadOnly);
     try {
@@ -36,8 +42,7 @@ export function phoneFiles({ picker, fileSystem, sharing, blobUtil: { fs } }: Li
 
     async save({ name, mimeType, content }) {
       // The receiving app may read long after the sheet closes, so an export is cleared only by the next one.
-      const folder = `${fs.dirs.CacheDir}/exports`;
-      if (await fs.exists(folder)) await fs.unlink(folder);
+      await clear(folder);
       await fs.mkdir(folder);
       const fileName = name.replace(/[/\\:*?"<>|]/g, '_');
       const stream = await fs.writeStream(`${folder}/${fileName}`, 'base64');
@@ -47,6 +52,11 @@ export function phoneFiles({ picker, fileSystem, sharing, blobUtil: { fs } }: Li
         await stream.close();
       }
       await sharing.shareAsync(`file://${folder}/${encodeURIComponent(fileName)}`, { mimeType });
+    },
+
+    async clearCopies() {
+      await clear(folder);
+      await clear(`${fs.dirs.CacheDir}/DocumentPicker`);
     },
   };
 }

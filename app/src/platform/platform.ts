@@ -9,6 +9,8 @@ export interface Files {
   pick(options?: { multiple?: boolean }): Promise<InputFile[]>;
   /** The share sheet on a phone, a download in a browser. If the content throws, nothing is handed over. */
   save(file: OutputFile): Promise<void>;
+  /** Phones only: removes the copies that picking and sharing leave in the app's cache. */
+  clearCopies?(): Promise<void>;
 }
 
 /** What a phone or a browser gives every feature. */
