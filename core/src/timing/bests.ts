@@ -1,14 +1,12 @@
 import { minBy, sumBy } from 'es-toolkit';
-import { courseOf, isClean, scoredMs, type Lap } from './lap.ts';
-
-type Course = Parameters<typeof courseOf>[0];
+import { isClean, isSameCourse, scoredMs, type Lap, type OnCourse } from './lap.ts';
 
 /** The clean laps of one course and direction: by default, those of the latest lap. */
-export function comparableLaps(laps: readonly Lap[], like: Course | undefined = laps.at(-1)): Lap[] {
-  return laps.filter((lap) => isClean(lap) && lap.trackId === like?.trackId && lap.direction === like.direction);
+export function comparableLaps(laps: readonly Lap[], like: OnCourse | undefined = laps.at(-1)): Lap[] {
+  return laps.filter((lap) => isClean(lap) && like && isSameCourse(lap, like));
 }
 
-export const bestLap = (laps: readonly Lap[], like?: Course): Lap | undefined =>
+export const bestLap = (laps: readonly Lap[], like?: OnCourse): Lap | undefined =>
   minBy(comparableLaps(laps, like), scoredMs);
 
 export interface TheoreticalBest {
@@ -17,7 +15,7 @@ export interface TheoreticalBest {
 }
 
 /** The fastest time through each sector, and the lap that set it. Hitting a cone may have been the faster way. */
-export function theoreticalBest(laps: readonly Lap[], like?: Course): TheoreticalBest | undefined {
+export function theoreticalBest(laps: readonly Lap[], like?: OnCourse): TheoreticalBest | undefined {
   const split = comparableLaps(laps, like).filter((lap) => lap.sectorMs.length > 0 && lap.cones === 0);
   const sectors = split[0]?.sectorMs.map((_, sector) => {
     const fastest = minBy(split, (lap) => lap.sectorMs[sector] + (sector === 0 ? (lap.entry?.doubtMs ?? 0) : 0))!;

@@ -66,11 +66,11 @@ export class FixLog {
     }
   }
 
-  private indexAfter(tMs: number) {
+  indexAfter(tMs: number) {
     let [low, high] = [0, this.length];
     while (low < high) {
       const middle = (low + high) >>> 1;
-      if (this.at(middle).tMs <= tMs) low = middle + 1;
+      if (this.pages[Math.floor(middle / PAGE_FIXES)][(middle % PAGE_FIXES) * FIELDS] <= tMs) low = middle + 1;
       else high = middle;
     }
     return low;

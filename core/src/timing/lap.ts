@@ -65,5 +65,9 @@ export const isClean = (lap: Lap) => lap.tags.length === 0 && !lap.excluded && !
 
 export const scoredMs = (lap: Lap) => lap.timeMs + lap.penaltyMs;
 
+export type OnCourse = Pick<Lap, 'trackId' | 'direction'>;
+
 /** Laps may be compared only where this is the same. */
-export const courseOf = (lap: Pick<Lap, 'trackId' | 'direction'>) => `${lap.trackId} ${lap.direction}`;
+export const courseOf = (lap: OnCourse) => `${lap.trackId} ${lap.direction}`;
+
+export const isSameCourse = (one: OnCourse, other: OnCourse) => one.trackId === other.trackId && one.direction === other.direction;

@@ -1,3 +1,4 @@
+import { stepM } from '../tracks/geo.ts';
 import { routeOf } from '../tracks/route.ts';
 import type { Track } from '../tracks/track.ts';
 import { extendTrail, fixBetween, isStanding, type Fix } from './fix.ts';
@@ -105,7 +106,7 @@ export class OpenLap {
       sectorMs: isSplit ? sectorsOf([...this.splitsMs, timeMs]) : [],
       trackId: course.trackId,
       direction: course.direction,
-      distanceM: Math.round(distanceM),
+      distanceM: Math.round(Math.max(distanceM, groundCoveredM(trail))),
       hasGap: this.hasGap,
       ...(entry && exit && { entry, exit }),
       didNotFinish: false,
@@ -113,5 +114,9 @@ export class OpenLap {
     return { lap, trail };
   }
 }
+
+/** A second opinion, since a receiver under trees may understate its speed, and a short lap is taken to be cut. */
+const groundCoveredM = (trail: readonly Fix[]) =>
+  trail.reduce((sum, fix, index) => (index === 0 || isStanding(fix) || fix.follows === 'jump' ? sum : sum + stepM(trail[index - 1], fix)), 0);
 
 export const sectorsOf = (splitsMs: readonly number[]) => splitsMs.map((ms, index) => ms - (splitsMs[index - 1] ?? 0));

@@ -1,0 +1,97 @@
+import { isEqual } from 'es-toolkit';
+import { extendTrail, type Fix } from './fix.ts';
+import { FixLog } from './fixLog.ts';
+import { judgeLaps, type Judging } from './judge.ts';
+import type { Lap, MeasuredLap } from './lap.ts';
+import { createLapTimer } from './lapTimer.ts';
+import type { LapTimer } from './openLap.ts';
+import type { TimedTrack } from './stored.ts';
+import { survey, type TrackOptions } from './survey.ts';
+import type { TimedSession } from './wholeSession.ts';
+
+/** After this many laps the layout is beyond doubt, and the fixes need not be kept for timing them again. */
+export const SETTLED_AFTER_LAPS = 5;
+const SURVEY_EVERY_M = 50;
+/** With no lap in sight, as on the road, only this much of the drive is kept. It holds two laps of any circuit. */
+const LONGEST_SEARCH_M = 60_000;
+
+/**
+ * Times a drive as it happens. It keeps surveying the path until the track is settled, and times the drive again from
+ * the start whenever that changes its mind.
+ */
+export class TimingEngine implements TimedSession {
+  readonly fixes = new FixLog();
+  timedTrack: TimedTrack | null = null;
+  /** A new array whenever it changes. A lap that has not changed stays the same object. */
+  laps: readonly Lap[] = [];
+  timer?: LapTimer;
+
+  private options: TrackOptions;
+  private judging: Judging = {};
+  private measured: MeasuredLap[] = [];
+  private hasNewLap = false;
+  private trail: Fix[] | undefined = [];
+  private previous?: Fix;
+  private surveyAtM = 0;
+
+  /** With `settled`, it carries on from the end of that session's last lap. */
+  constructor(options: TrackOptions, settled?: TimedSession) {
+    this.options = options;
+    if (settled) {
+      this.trail = undefined;
+      this.laps = settled.laps;
+      this.timeOn(settled.timedTrack, settled.laps);
+    } else this.survey();
+  }
+
+  take(fix: Fix) {
+    this.fixes.push(fix);
+    this.timer?.take(fix);
+    if (this.trail) extendTrail(this.trail, this.previous, fix);
+    this.previous = fix;
+    if (this.hasNewLap || fix.odometerM >= this.surveyAtM) this.survey();
+    if (this.hasNewLap) this.judge();
+    if (this.measured.length >= SETTLED_AFTER_LAPS) this.trail = undefined;
+  }
+
+  /** Has no effect once the track is settled. */
+  consider(options: TrackOptions) {
+    this.options = options;
+    this.survey();
+  }
+
+  judge(judging = this.judging) {
+    this.judging = judging;
+    this.hasNewLap = false;
+    const judged = judgeLaps(this.measured, { ...judging, track: this.timedTrack?.track });
+    const laps = judged.map((lap, index) => (isEqual(lap, this.laps[index]) ? this.laps[index] : lap));
+    if (laps.length !== this.laps.length || laps.some((lap, index) => lap !== this.laps[index])) this.laps = laps;
+  }
+
+  /** Keeps memory level through a 24-hour race. The last lap stays, since it may become the reference. */
+  forgetOldFixes() {
+    const keptFromMs = this.trail ? this.trail[0]?.tMs : this.laps.at(-1)?.startMs;
+    this.fixes.forgetBefore(keptFromMs ?? -Infinity);
+  }
+
+  private survey() {
+    if (!this.trail) return;
+    const drivenM = this.previous?.odometerM ?? 0;
+    if (this.measured.length === 0) this.trail = this.trail.filter((fix) => drivenM - fix.odometerM < LONGEST_SEARCH_M);
+    this.surveyAtM = drivenM + SURVEY_EVERY_M + (this.measured.length > 0 ? 2 : 0.2) * this.trail.length;
+    const timedTrack = survey(this.trail, this.options);
+    if (!isEqual(timedTrack, this.timedTrack)) this.timeOn(timedTrack, []);
+  }
+
+  private timeOn(timedTrack: TimedTrack | null, past: readonly MeasuredLap[]) {
+    this.timedTrack = timedTrack;
+    this.measured = [...past];
+    const onLap = ({ lap }: { lap: MeasuredLap }) => {
+      this.measured[lap.number - 1] = lap;
+      this.hasNewLap = true;
+    };
+    this.timer = timedTrack ? createLapTimer(timedTrack, { onLap, after: past.at(-1) }) : undefined;
+    for (let index = 0; index < this.fixes.length; index++) this.timer?.take(this.fixes.at(index));
+    this.judge();
+  }
+}
