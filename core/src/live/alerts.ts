@@ -1,0 +1,21 @@
+import { z } from 'zod';
+import { MESSAGE_LIFE_MS, type Inbox } from './inbox.ts';
+
+const LONGEST_ALERT = 120;
+
+const alertSchema = z.object({ id: z.number(), message: z.string().trim().min(1) });
+
+export type AlertReply = (command: 'alertmsgAck' | 'alertmsgReply', body: object) => void;
+
+/** Takes the body of an `alertmessage`, which logger and Podium send alike, and answers on the link it came by. */
+export function receiveAlert(inbox: Inbox, source: 'logger' | 'podium', body: unknown, reply: AlertReply) {
+  const { data: alert } = alertSchema.safeParse(body);
+  if (!alert) return;
+  inbox.receive({
+    source,
+    text: alert.message.slice(0, LONGEST_ALERT),
+    expiresInMs: MESSAGE_LIFE_MS,
+    onDisplayed: () => reply('alertmsgAck', { id: alert.id }),
+    onAnswer: (message) => reply('alertmsgReply', { priority: 1, message }),
+  });
+}

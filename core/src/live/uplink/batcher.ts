@@ -1,0 +1,72 @@
+import type { Clock } from '../../base/clock.ts';
+import type { Channel } from '../../channels/channel.ts';
+import { blockOf, type Sample } from '../../channels/sample.ts';
+import type { Feed } from '../../recording/feed.ts';
+import type { Recorder, RunningSession } from '../../recording/recorder.ts';
+import { encodeBlock } from '../../recording/store/blockCodec.ts';
+import type { CarLink } from './carLink.ts';
+
+/** Longer batches pack smaller, and reach the pit later. */
+const BATCH_MS = 600;
+const MOST_ROWS = 900;
+
+interface Needs {
+  clock: Clock;
+  feed: Pick<Feed, 'nowMs'>;
+  recorder: Pick<Recorder, 'state'>;
+  link(): CarLink | undefined;
+  deltaMs(): number;
+  /** Samples before `settledMs` may have gone unsent, and are left to the back-fill. */
+  onBreak(): void;
+}
+
+/** Sends the present. It queues nothing: a batch that cannot go at once is skipped. */
+export function createBatcher(needs: Needs) {
+  const { clock, feed, recorder } = needs;
+  let waiting: Sample[] = [];
+  let session: RunningSession | null = null;
+  let run: { link: CarLink; session: RunningSession | null; channels: readonly Channel[] } | undefined;
+  let settledMs = feed.nowMs() - 1;
+  let heardMs = NaN;
+
+  function flush() {
+    const block = blockOf(waiting);
+    const { channels } = block;
+    const link = needs.link();
+    if (link && !link.isCongested()) {
+      if (run?.link !== link || run.session !== session || run.channels !== channels) {
+        const fromMs = run?.session === session ? settledMs + 1 : block.tMs[0];
+        link.tell({ type: 'run', session, channels: [...channels], fromMs });
+        run = { link, session, channels };
+        needs.onBreak();
+      }
+      link.tell({ type: 'batch', deltaMs: Math.round(needs.deltaMs()) }, encodeBlock(block));
+    } else {
+      run = undefined;
+      needs.onBreak();
+    }
+    settledMs = waiting[waiting.length - 1].tMs;
+    waiting = [];
+  }
+
+  return {
+    take(sample: Sample) {
+      // Others may have shared the first sample's moment before we listened, so that moment is left to the back-fill.
+      if (Number.isNaN(heardMs)) settledMs = sample.tMs;
+      heardMs = clock.monotonicMs();
+
+      // A batch is cut only once a later sample has come, so samples that share a moment travel together.
+      const recording = recorder.state.get().session;
+      const [first] = waiting;
+      const isFull = first && (sample.tMs - first.tMs >= BATCH_MS || waiting.length >= MOST_ROWS);
+      if (first && (isFull || sample.channels !== first.channels || recording !== session)) flush();
+      session = recording;
+      if (sample.tMs > settledMs) waiting.push(sample);
+    },
+    step() {
+      if (waiting.length > 0 && clock.monotonicMs() - heardMs >= BATCH_MS) flush();
+    },
+    /** Every sample up to this moment has been sent or skipped. */
+    settledMs: () => settledMs,
+  };
+}

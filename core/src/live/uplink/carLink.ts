@@ -1,0 +1,66 @@
+import { noop } from 'es-toolkit';
+import type { Clock } from '../../base/clock.ts';
+import { Cancelled } from '../../base/errors.ts';
+import type { SentOrder } from '../wire/orders.ts';
+import { DEAD_AFTER_MS, dial, type Closure, type OpenSocket, type Pass } from '../wire/socket.ts';
+import { packUplink, type Holdings, type ToCar, type UplinkMessage } from '../wire/uplink.ts';
+
+/** With this many messages unanswered, more of the present would only queue up and arrive old. */
+const CONGESTED_FROM = 8;
+
+export interface CarLink {
+  /** Resolves once the server has stored it. Rejects with Cancelled if the link ends first. */
+  ask(message: UplinkMessage, payload?: Uint8Array): Promise<Holdings | undefined>;
+  tell(message: UplinkMessage, payload?: Uint8Array): void;
+  isCongested(): boolean;
+  isIdle(): boolean;
+  /** The server has owed an answer for too long. */
+  isDead(): boolean;
+  close(): void;
+}
+
+interface Listener {
+  onWelcome(): void;
+  onOrder(sent: SentOrder): void;
+  /** Not called after `close`. */
+  onClose(closure: Closure): void;
+}
+
+export function dialServer(ports: { clock: Clock; openSocket: OpenSocket }, pass: Pass, listener: Listener): CarLink {
+  const { clock, openSocket } = ports;
+  const unanswered: { resolve(holdings?: Holdings): void; reject(error: Error): void }[] = [];
+  let phase: 'dialling' | 'open' | 'closed' = 'dialling';
+  let waitingSinceMs = clock.monotonicMs();
+
+  const socket = dial<ToCar>(openSocket, pass, '/api/uplink', {
+    onMessage(message) {
+      if (message.type === 'order') return listener.onOrder(message.sent);
+      waitingSinceMs = clock.monotonicMs();
+      if (message.type === 'done') return unanswered.shift()?.resolve(message.holdings);
+      phase = 'open';
+      listener.onWelcome();
+    },
+    onClose: listener.onClose,
+  });
+
+  const ask: CarLink['ask'] = (message, payload) =>
+    new Promise((resolve, reject) => {
+      if (phase !== 'open') throw new Cancelled();
+      socket.send(packUplink(message, payload));
+      if (unanswered.push({ resolve, reject }) === 1) waitingSinceMs = clock.monotonicMs();
+    });
+  const isIdle = () => phase === 'open' && unanswered.length === 0;
+
+  return {
+    ask,
+    tell: (message, payload) => void ask(message, payload).catch(noop),
+    isCongested: () => unanswered.length >= CONGESTED_FROM,
+    isIdle,
+    isDead: () => !isIdle() && clock.monotonicMs() - waitingSinceMs > DEAD_AFTER_MS,
+    close() {
+      phase = 'closed';
+      socket.close();
+      for (const { reject } of unanswered.splice(0)) reject(new Cancelled());
+    },
+  };
+}

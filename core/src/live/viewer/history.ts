@@ -1,0 +1,52 @@
+import type { Channel } from '../../channels/channel.ts';
+import type { SampleBlock } from '../../channels/sample.ts';
+
+export const HISTORY_MS = 10 * 60_000;
+const BUCKET_MS = 500;
+const BUCKETS = HISTORY_MS / BUCKET_MS;
+
+export interface Extremes {
+  min: number;
+  max: number;
+}
+
+const keyOf = ({ name, units }: Channel) => `${name}\n${units}`;
+const slotOf = (bucket: number) => ((bucket % BUCKETS) + BUCKETS) % BUCKETS;
+
+/** Each channel's last ten minutes, as extremes so that no spike is lost. Samples may come twice, and in any order. */
+export function createHistory() {
+  const rings = new Map<string, ((Extremes & { bucket: number }) | undefined)[]>();
+
+  return {
+    clear: () => rings.clear(),
+
+    take({ channels, tMs, columns }: SampleBlock) {
+      channels.forEach((channel, index) => {
+        const ring = rings.get(keyOf(channel)) ?? Array(BUCKETS).fill(undefined);
+        rings.set(keyOf(channel), ring);
+        columns[index].forEach((value, row) => {
+          if (Number.isNaN(value)) return;
+          const bucket = Math.floor(tMs[row] / BUCKET_MS);
+          const held = ring[slotOf(bucket)];
+          if (!held || held.bucket < bucket) ring[slotOf(bucket)] = { bucket, min: value, max: value };
+          else if (held.bucket === bucket)
+            [held.min, held.max] = [Math.min(held.min, value), Math.max(held.max, value)];
+        });
+      });
+    },
+
+    /** The span that ends at `untilMs`, in at most `mostSteps` equal steps. A step without a sample is null. */
+    steps(channel: Channel, untilMs: number, spanMs: number, mostSteps: number): (Extremes | null)[] {
+      const perStep = Math.ceil(spanMs / BUCKET_MS / mostSteps);
+      const steps = Array<Extremes | null>(Math.floor(spanMs / BUCKET_MS / perStep)).fill(null);
+      const firstStep = Math.floor(untilMs / BUCKET_MS / perStep) - steps.length + 1;
+      for (const held of rings.get(keyOf(channel)) ?? []) {
+        const step = held ? Math.floor(held.bucket / perStep) - firstStep : -1;
+        if (!held || !(step in steps)) continue;
+        const { min, max } = steps[step] ?? held;
+        steps[step] = { min: Math.min(min, held.min), max: Math.max(max, held.max) };
+      }
+      return steps;
+    },
+  };
+}

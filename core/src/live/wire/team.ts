@@ -1,0 +1,43 @@
+import { z } from 'zod';
+
+/** One line of a user's text. */
+export const lineOfText = (longest: number, ifBlank: string) =>
+  z
+    .string()
+    .trim()
+    .min(1, ifBlank)
+    .max(longest, `Use ${longest} characters or fewer.`)
+    .regex(/^[^\0-\x1f\x7f]*$/, 'Use one line of plain text.');
+
+/** Crew can watch and send. Viewers can only watch. */
+export const linkRoleSchema = z.enum(['crew', 'viewer']);
+export type LinkRole = z.infer<typeof linkRoleSchema>;
+export type Role = LinkRole | 'car';
+
+export const tokenSchema = z.string().regex(/^[\w-]{32}$/);
+
+/** Starts a team. With `crewToken` it adds a car to that team, or takes the place of the car with that number. */
+export const joinSchema = z.object({
+  joinCode: lineOfText(200, 'Enter the join code from whoever runs the server.'),
+  carNumber: lineOfText(4, 'Enter the number on the car.'),
+  team: z.union([z.object({ name: lineOfText(60, 'Give the team a name.') }), z.object({ crewToken: tokenSchema })]),
+});
+
+export type Join = z.infer<typeof joinSchema>;
+
+export const joinedSchema = z.object({
+  teamName: z.string(),
+  carId: z.string(),
+  carNumber: z.string(),
+  carToken: tokenSchema,
+});
+
+export type Joined = z.infer<typeof joinedSchema>;
+
+/** The token is in the fragment, which a browser never sends, so no proxy can log it. */
+export const wallLink = (serverUrl: string, token: string) => `${serverUrl}/wall#${token}`;
+
+export function parseWallLink(link: string) {
+  const [, serverUrl, token] = /^(https?:\/\/[^#?]+)\/wall\b[^#]*#([\w-]{32})$/.exec(link.trim()) ?? [];
+  return token ? { serverUrl, token } : undefined;
+}

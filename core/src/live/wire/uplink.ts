@@ -1,0 +1,73 @@
+import { attempt } from 'es-toolkit';
+import { z } from 'zod';
+import { UserError } from '../../base/errors.ts';
+import { channelSchema } from '../../channels/channel.ts';
+import { receiptSchema, type SentOrder } from './orders.ts';
+import { pageSchema, type SharedName } from './records.ts';
+import { carStatusSchema } from './status.ts';
+
+const MOST_CHANNELS = 1000;
+
+const momentSchema = z.int().min(-1e13).max(1e13);
+const channelsSchema = z.array(channelSchema).max(MOST_CHANNELS);
+const sessionSchema = z.object({
+  id: z.string().regex(/^[\w-]{1,64}$/),
+  startMs: momentSchema,
+  startedUtcMs: z.number().min(0).max(1e14),
+});
+
+export type SessionOnWire = z.infer<typeof sessionSchema>;
+
+const messageSchema = z.discriminatedUnion('type', [
+  /** Names the batches that follow. Together they cover every moment from `fromMs`. Without a session none is stored. */
+  z.object({
+    type: z.literal('run'),
+    session: sessionSchema.nullable(),
+    channels: channelsSchema,
+    fromMs: momentSchema,
+  }),
+  z.object({ type: z.literal('batch'), deltaMs: z.number().nullable() }),
+  /** Names the fills that follow. */
+  z.object({ type: z.literal('backfill'), session: sessionSchema, channels: channelsSchema }),
+  /** Every sample of a span, from the recording. It has no payload if there is none. */
+  z.object({ type: z.literal('fill'), fromMs: momentSchema, toMs: momentSchema }),
+  z.object({ type: z.literal('holdings'), session: sessionSchema }),
+  z.object({ type: z.literal('page'), session: sessionSchema, page: pageSchema, digest: z.int32() }),
+  z.object({
+    type: z.literal('status'),
+    nowMs: momentSchema,
+    sampleAgeMs: momentSchema.nullable(),
+    changes: carStatusSchema.partial(),
+  }),
+  receiptSchema.extend({ type: z.literal('receipt') }),
+]);
+
+/** From a car to the server, which answers each in turn. */
+export type UplinkMessage = z.infer<typeof messageSchema>;
+
+export interface Holdings {
+  /** In order. Both ends are included. */
+  spans: [fromMs: number, toMs: number][];
+  pages: [name: SharedName, index: number, digest: number][];
+}
+
+export type ToCar = { type: 'welcome' } | { type: 'done'; holdings?: Holdings } | { type: 'order'; sent: SentOrder };
+
+const LINE_END = 10;
+
+/** A line of JSON, then a payload of encoded samples. A batch, which comes twice a second, has only its delta as JSON. */
+export function packUplink(message: UplinkMessage, payload: Uint8Array = new Uint8Array()) {
+  const head = new TextEncoder().encode(`${JSON.stringify(message.type === 'batch' ? message.deltaMs : message)}\n`);
+  const bytes = new Uint8Array(head.length + payload.length);
+  bytes.set(head);
+  bytes.set(payload, head.length);
+  return bytes;
+}
+
+export function unpackUplink(bytes: Uint8Array): { message: UplinkMessage; payload: Uint8Array } {
+  const headEnd = bytes.indexOf(LINE_END) + 1;
+  const [fault, head] = attempt<unknown, Error>(() => JSON.parse(new TextDecoder().decode(bytes.subarray(0, headEnd))));
+  const { data } = messageSchema.safeParse(head instanceof Object ? head : { type: 'batch', deltaMs: head });
+  if (fault || !data) throw new UserError('The server cannot read what this app sends. Update both.');
+  return { message: data, payload: bytes.subarray(headEnd) };
+}

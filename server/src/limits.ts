@@ -1,0 +1,30 @@
+/** Each is well above real use. Rates and sockets are counted by each server process for itself. */
+export const LIMITS = {
+  requestBytes: 4096,
+  requestsPerMinute: 3000,
+  joinsPerMinute: 20,
+  eventsPerMinute: 60,
+  ordersPerMinute: 60,
+
+  sockets: 5000,
+  socketsPerAddress: 500,
+  socketsPerTeam: 250,
+  helloWithinMs: 10_000,
+
+  carsPerTeam: 20,
+  linksPerTeam: 500,
+
+  messageBytes: 1_000_000,
+  /** A car over either rate is slowed, and one that then keeps on sending is dropped. */
+  carMessagesPerSecond: 200,
+  carBytesPerSecond: 2_000_000,
+  carMessagesWaiting: 32,
+
+  /** A viewer this far behind is dropped. */
+  viewerBytesWaiting: 2_000_000,
+};
+
+export type Limits = typeof LIMITS;
+
+/** Route options. The count is by client address. */
+export const perMinute = (max: number) => ({ config: { rateLimit: { max, timeWindow: 60_000 } } });

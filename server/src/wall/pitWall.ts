@@ -1,0 +1,26 @@
+import websocket from '@fastify/websocket';
+import type { FastifyInstance } from 'fastify';
+import { serveArchive } from './archive.ts';
+import { serveCar } from './carSocket.ts';
+import type { Wall } from './context.ts';
+import { createGate } from './gate.ts';
+import { takeOrders } from './orders.ts';
+import { createRelay } from './relay.ts';
+import { manageTeams } from './teams.ts';
+import { serveViewer } from './viewerSocket.ts';
+
+export async function servePitWall(app: FastifyInstance, needs: Omit<Wall, 'relay' | 'log'>) {
+  const wall = { ...needs, log: app.log, relay: createRelay(needs.database) };
+  const gate = createGate(wall);
+  await app.register(websocket, {
+    options: { maxPayload: wall.limits.messageBytes },
+    preClose: async () => gate.closeAll(),
+  });
+  app.addHook('onClose', wall.relay.stop);
+
+  app.get('/api/uplink', { websocket: true }, gate.admit(['car'], serveCar));
+  app.get('/api/wall', { websocket: true }, gate.admit(['crew', 'viewer'], serveViewer));
+  manageTeams(app, wall);
+  takeOrders(app, wall);
+  serveArchive(app, wall);
+}

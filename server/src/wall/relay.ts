@@ -1,0 +1,76 @@
+import { EventEmitter } from 'node:events';
+import { createListeners, type Stop } from '@rtd/core/base/listeners';
+import { asciiJson } from '@rtd/core/live/wire/asciiJson';
+import type { WallEvent } from '@rtd/core/live/wire/downlink';
+import { noop, once } from 'es-toolkit';
+import pg from 'pg';
+import type { Database } from '../database.ts';
+
+/** NOTIFY takes under 8,000 bytes. A longer event goes in parts, which one statement keeps together and in order. */
+const PART = /.{1,7800}/gs;
+const CHECK_EVERY_MS = 5000;
+
+/** Carries events to the sockets of every server process. A topic is a team, a car, a roster or a token's hash. */
+export function createRelay(database: Database) {
+  const topics = new EventEmitter().setMaxListeners(0);
+  const lost = createListeners();
+  let listening: Promise<Stop> | undefined;
+
+  async function listen(): Promise<Stop> {
+    const client = await database.connect();
+    const check = setInterval(() => client.query('SELECT').catch(end), CHECK_EVERY_MS);
+    const end: Stop = once(() => {
+      clearInterval(check);
+      listening = undefined;
+      client.release(true);
+      lost.emit();
+    });
+    let json = '';
+    client.on('error', end).on('notification', ({ payload = '' }) => {
+      const [topic, partsLeft] = payload.split(' ', 2);
+      json += payload.slice(`${topic} ${partsLeft} `.length);
+      if (partsLeft !== '0') return;
+      topics.emit(topic, json);
+      json = '';
+    });
+    try {
+      const { rows } = await client.query('SELECT current_schema');
+      await client.query(`LISTEN ${pg.escapeIdentifier(rows[0].current_schema)}`);
+    } catch (error) {
+      end();
+      throw error;
+    }
+    return end;
+  }
+
+  return {
+    /** Once it resolves, subscribers miss nothing until `onLost`. */
+    ready: () =>
+      (listening ??= listen().catch((error) => {
+        listening = undefined;
+        throw error;
+      })),
+    onLost: lost.subscribe,
+
+    subscribe(topic: string, listener: (json: string) => void): Stop {
+      topics.on(topic, listener);
+      return () => topics.off(topic, listener);
+    },
+
+    async publish(topic: string, event: WallEvent | null) {
+      const parts = asciiJson(event).match(PART)!;
+      await database.query({
+        name: 'publish',
+        text: 'SELECT pg_notify(current_schema, payload) FROM unnest($1::text[]) AS payload',
+        values: [parts.map((part, index) => `${topic} ${parts.length - 1 - index} ${part}`)],
+      });
+    },
+
+    stop: async () => listening?.then((end) => end(), noop),
+  };
+}
+
+export type Relay = ReturnType<typeof createRelay>;
+
+/** Announces that a team's list of cars has changed. */
+export const rosterTopic = (teamId: string) => `roster:${teamId}`;

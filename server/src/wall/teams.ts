@@ -1,0 +1,83 @@
+import { joinSchema, linkRoleSchema, tokenSchema, type Join, type Joined } from '@rtd/core/live/wire/team';
+import type { FastifyInstance } from 'fastify';
+import { z } from 'zod';
+import { perMinute } from '../limits.ts';
+import { Refusal } from '../refusal.ts';
+import { findAccess, hashOf, issueToken, requireBearer, requireToken } from './access.ts';
+import type { Wall } from './context.ts';
+import { rosterTopic } from './relay.ts';
+
+const linkParams = z.object({ role: linkRoleSchema });
+export const idParams = z.object({ id: z.uuid() });
+
+export function manageTeams(app: FastifyInstance, wall: Wall) {
+  const { database, relay, limits } = wall;
+
+  app.post('/api/cars', perMinute(limits.joinsPerMinute), ({ body }) => join(wall, joinSchema.parse(body)));
+
+  /** Gives back the `known` token while it is good, so that sharing twice does not make two links. */
+  app.post('/api/links/:role', async (request) => {
+    const { role } = linkParams.parse(request.params);
+    const { known } = z.object({ known: tokenSchema.optional() }).parse(request.body);
+    const { teamId } = await requireBearer(wall, request, 'car', 'crew');
+    const access = known && (await findAccess(wall, known));
+    const isGood = access && access.teamId === teamId && access.role === role;
+    return { token: isGood ? known : await issueToken(wall, { teamId, role, carId: null }) };
+  });
+
+  app.delete('/api/links/:role', async (request) => {
+    const { role } = linkParams.parse(request.params);
+    const { teamId } = await requireBearer(wall, request, 'car');
+    await database.query('DELETE FROM tokens WHERE team_id = $1 AND role = $2', [teamId, role]);
+    return {};
+  });
+
+  /** Cuts a phone off, and keeps the car's sessions. */
+  app.delete('/api/cars/:id/token', async (request) => {
+    const { id } = idParams.parse(request.params);
+    const { teamId } = await requireBearer(wall, request, 'car', 'crew');
+    await database.query('DELETE FROM tokens WHERE team_id = $1 AND car_id = $2', [teamId, id]);
+    return {};
+  });
+
+  app.delete('/api/team', async (request) => {
+    const { teamId } = await requireBearer(wall, request, 'car');
+    await database.query('DELETE FROM teams WHERE id = $1', [teamId]);
+    return {};
+  });
+
+  app.delete('/api/cars/:id', async (request) => {
+    const { id } = idParams.parse(request.params);
+    const { teamId } = await requireBearer(wall, request, 'car', 'crew');
+    await database.query('DELETE FROM cars WHERE team_id = $1 AND id = $2', [teamId, id]);
+    await relay.publish(rosterTopic(teamId), null);
+    return {};
+  });
+}
+
+async function join(wall: Wall, { joinCode, carNumber, team }: Join): Promise<Joined> {
+  const { database, relay, limits } = wall;
+  // Comparing hashes takes no longer for a nearly right code than for a wrong one.
+  if (!wall.joinCode || hashOf(joinCode) !== hashOf(wall.joinCode)) throw new Refusal(403, 'That join code is wrong.');
+
+  const { rows: teams } = await ('name' in team
+    ? database.query('INSERT INTO teams (name) VALUES ($1) RETURNING id, name', [team.name])
+    : database.query('SELECT id, name FROM teams WHERE id = $1', [
+        (await requireToken(wall, team.crewToken, ['crew'])).teamId,
+      ]));
+  const { id: teamId, name: teamName } = teams[0];
+
+  const { rows: cars } = await database.query(
+    `INSERT INTO cars (team_id, number) SELECT $1, $2
+     WHERE (SELECT count(*) FROM cars WHERE team_id = $1 AND number <> $2) < $3
+     ON CONFLICT (team_id, number) DO UPDATE SET number = excluded.number RETURNING id`,
+    [teamId, carNumber, limits.carsPerTeam],
+  );
+  if (!cars[0]) throw new Refusal(409, `A team can have ${limits.carsPerTeam} cars.`);
+  const carId: string = cars[0].id;
+
+  await database.query('DELETE FROM tokens WHERE car_id = $1', [carId]);
+  const carToken = await issueToken(wall, { teamId, role: 'car', carId });
+  await relay.publish(rosterTopic(teamId), null);
+  return { teamName, carId, carNumber, carToken };
+}

@@ -1,0 +1,48 @@
+import { UserError } from '@rtd/core/base/errors';
+import type { CarOnWire, WallEvent } from '@rtd/core/live/wire/downlink';
+import { PULSE_MS } from '@rtd/core/live/wire/socket';
+import { linkRoleSchema } from '@rtd/core/live/wire/team';
+import type { Wall } from './context.ts';
+import type { Guest } from './gate.ts';
+import { recentOrders } from './orders.ts';
+import { rosterTopic } from './relay.ts';
+
+const PULSE = JSON.stringify({ type: 'pulse' } satisfies WallEvent);
+
+export async function serveViewer(wall: Wall, guest: Guest) {
+  const { socket, teamId, follow, fail } = guest;
+  function send(json: string) {
+    if (socket.bufferedAmount > wall.limits.viewerBytesWaiting) socket.terminate();
+    else socket.send(json);
+  }
+
+  // Events wait behind a snapshot that is being read. One that it already reflects does no harm a second time.
+  let turn = Promise.resolve();
+  const inTurn = (json: () => string | Promise<string>) => void (turn = turn.then(json).then(send).catch(fail));
+  const sendSnapshot = () => inTurn(async () => JSON.stringify(await snapshotFor(wall, guest)));
+
+  follow(teamId, (json) => inTurn(() => json));
+  follow(rosterTopic(teamId), sendSnapshot);
+  sendSnapshot();
+
+  const pulses = setInterval(() => (socket.readyState === socket.OPEN ? send(PULSE) : clearInterval(pulses)), PULSE_MS);
+  pulses.unref();
+  socket.on('message', () => fail(new UserError('A pit wall only listens on this socket.')));
+}
+
+async function snapshotFor(wall: Wall, { teamId, role }: Guest): Promise<WallEvent> {
+  const teams = await wall.database.query('SELECT name FROM teams WHERE id = $1', [teamId]);
+  const cars = await wall.database.query<CarOnWire>(
+    `SELECT id, number, run, report, (extract(epoch FROM now() - reported_at) * 1000)::float8 AS "reportAgeMs",
+       (SELECT id FROM sessions WHERE car_id = cars.id ORDER BY started_utc_ms DESC LIMIT 1) AS "latestSessionId"
+     FROM cars WHERE team_id = $1 ORDER BY joined_at`,
+    [teamId],
+  );
+  return {
+    type: 'snapshot',
+    role: linkRoleSchema.parse(role),
+    teamName: teams.rows[0]?.name,
+    cars: cars.rows,
+    orders: await recentOrders(wall, teamId),
+  };
+}
