@@ -86,3 +86,14 @@ export function brokenAtGaps({ tMs, values }: Pick<Trace, 'tMs' | 'values'>): Se
   });
   return { x, y };
 }
+
+function extremeOf({ x, y }: Series, sign: 1 | -1) {
+  let best = 0;
+  for (let index = 1; index < y.length; index++) {
+    if (Number.isNaN(y[best]) || sign * y[index] > sign * y[best]) best = index;
+  }
+  return { index: best, x: x[best], y: y[best] };
+}
+
+export const highestOf = (series: Series) => extremeOf(series, 1);
+export const lowestOf = (series: Series) => extremeOf(series, -1);

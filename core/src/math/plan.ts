@@ -2,7 +2,6 @@ import { UserError } from '../base/errors.ts';
 import type { Channel } from '../channels/channel.ts';
 import { STALE_AFTER_MS } from '../channels/readings.ts';
 import { converter, unitOf } from '../channels/units.ts';
-import { findChannel } from '../analysis/findChannel.ts';
 import { channelsIn, FormulaError, parseFormula, secondsOf, type ChannelTerm, type Term } from './formula.ts';
 import type { MathChannel } from './mathChannel.ts';
 
@@ -31,13 +30,10 @@ export function createPlanner(definitions: readonly MathChannel[], recorded: rea
   const planned = new Map<MathChannel, Step>();
 
   function sourceOf({ name, at }: ChannelTerm, path: MathChannel[]): Omit<Input, 'convert'> {
-    const isRecorded = recorded.some((each) => isSameName(each.name, name));
-    const definition = isRecorded ? undefined : definitions.find((each) => isSameName(each.name, name));
-    if (!definition) {
-      const channel = findChannel(recorded, name);
-      if (!channel) throw new FormulaError(`Unknown channel "${name}"`, at);
-      return { channel };
-    }
+    const channel = recorded.find((each) => each.name === name) ?? recorded.find((each) => isSameName(each.name, name));
+    if (channel) return { channel };
+    const definition = definitions.find((each) => isSameName(each.name, name));
+    if (!definition) throw new FormulaError(`Unknown channel "${name}"`, at);
     if (path.includes(definition)) {
       const cycle = [...path.slice(path.indexOf(definition)), definition].map((each) => each.name);
       throw new UserError(`The formula goes round in a cycle: ${cycle.join(' uses ')}.`);

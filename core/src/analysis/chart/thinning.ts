@@ -124,3 +124,17 @@ function bandOf(pyramid: Pyramid, frame: Frame, weight: number): string {
   }
   return path;
 }
+
+const AREA_STEP_PX = 3;
+
+/** Path data, to be filled, between a smooth series and zero: above it for side 1, below for −1. */
+export function areaOf(series: Series, frame: Frame, side: 1 | -1): string {
+  const { across, width } = frame;
+  const steps = Math.ceil(width / AREA_STEP_PX);
+  let path = `M${pathPoint(0, topOf(0, frame))}`;
+  for (let step = 0; step <= steps; step++) {
+    const value = valueAt(series, Math.min(across.to, across.from + ((across.to - across.from) * step) / steps));
+    path += pathPoint((width * step) / steps, topOf(value * side > 0 ? value : 0, frame));
+  }
+  return `${path}${pathPoint(width, topOf(0, frame))}Z`;
+}

@@ -1,0 +1,69 @@
+import { compareLaps, usualReference } from '@rtd/core/analysis/comparison';
+import { costliestOf, debriefOf, type CornerLoss, type Debrief } from '@rtd/core/analysis/debrief/debrief';
+import { describeFinding } from '@rtd/core/analysis/debrief/reasons';
+import type { SessionLap } from '@rtd/core/analysis/stretch';
+import { UserError } from '@rtd/core/base/errors';
+import { UNIT_SYSTEMS } from '@rtd/core/channels/display';
+import { countOf, formatDelta, formatLapTime } from '@rtd/core/channels/numbers';
+import { parseArgs } from 'node:util';
+import { LINE_OPTIONS, LINE_USAGE, linesOf } from '../lineOptions.ts';
+import { openLogs } from '../openLogs.ts';
+
+export const usage = `debrief FILE --lap N [--against M] [--imperial] [--json] ${LINE_USAGE}`;
+
+const OPTIONS = {
+  ...LINE_OPTIONS,
+  lap: { type: 'string' },
+  against: { type: 'string' },
+  imperial: { type: 'boolean' },
+  json: { type: 'boolean' },
+} as const;
+
+export async function run(args: string[]) {
+  const { values, positionals } = parseArgs({ args, options: OPTIONS, allowPositionals: true });
+  if (positionals.length === 0 || values.lap === undefined) throw new UserError(`Name a file and a lap: ${usage}`);
+  const { sessions, session, ...log } = await openLogs(positionals, linesOf(values));
+  const laps = log.laps.map((each) => ({ ...each, sessionId: session.id }));
+
+  const lap = lapNumbered(values.lap, laps);
+  const reference = values.against === undefined ? usualReference(lap, laps) : lapNumbered(values.against, laps);
+  if (!reference) throw new UserError(`There is no other lap to compare lap ${lap.number} with.`);
+  const usesBestPasses = lap.isBest && values.against === undefined;
+  const comparison = await compareLaps(sessions, [lap, reference], laps);
+  const debrief = await debriefOf(sessions, comparison, usesBestPasses ? laps : undefined);
+
+  function findingOf({ finding, against }: CornerLoss) {
+    const words = describeFinding(finding, UNIT_SYSTEMS[values.imperial ? 'imperial' : 'metric']);
+    return usesBestPasses ? `${words} (best pass: lap ${against.number})` : words;
+  }
+  if (values.json) {
+    const corners = debrief.losses.map((loss) => {
+      const { corner, lostMs, against } = loss;
+      const [startM, endM] = [corner.startM, corner.endM].map(Math.round);
+      return { name: corner.name, startM, endM, lostMs, finding: findingOf(loss), againstLap: against.number };
+    });
+    console.log(JSON.stringify({ lap: lap.number, gapMs: debrief.gapMs, corners }));
+  } else {
+    const against = usesBestPasses ? 'the best pass through each corner' : `lap ${reference.number}`;
+    console.log(`Lap ${lap.number}, ${formatLapTime(lap.timeMs)}: ${formatDelta(debrief.gapMs)} s against ${against}`);
+    printCorners(debrief, findingOf);
+  }
+}
+
+function lapNumbered(text: string, laps: SessionLap[]) {
+  const lap = laps.find(({ number }) => number === Number(text));
+  if (!lap) throw new UserError(`There is no lap ${text}: the log has ${countOf(laps.length, 'complete lap')}.`);
+  return lap;
+}
+
+function printCorners(debrief: Debrief, findingOf: (loss: CornerLoss) => string) {
+  for (const [title, losses] of Object.entries({
+    'Costliest corners': costliestOf(debrief),
+    'All corners': debrief.losses,
+  })) {
+    if (losses.length > 0) console.log(`\n${title}`);
+    for (const loss of losses) {
+      console.log(`  ${loss.corner.name.padEnd(8)} ${formatDelta(loss.lostMs).padStart(7)} s  ${findingOf(loss)}`);
+    }
+  }
+}

@@ -1,0 +1,98 @@
+import { clamp } from 'es-toolkit';
+import { UserError } from '../base/errors.ts';
+import type { SampleReader } from '../recording/session.ts';
+import type { Fix } from '../timing/fix.ts';
+import { readLapFixes } from '../timing/gpsLog.ts';
+import { courseOf, isClean } from '../timing/lap.ts';
+import { createMatcher } from '../timing/matcher.ts';
+import { referenceLapOf } from '../timing/referenceLap.ts';
+import { distanceM, wrapDeg } from '../tracks/geo.ts';
+import { misfitM, routeOf } from '../tracks/route.ts';
+import { seriesOf, valueAt, type Series } from './series.ts';
+import { isSameStretch, type SessionLap } from './stretch.ts';
+
+const FEWEST_FIXES = 8;
+/** A pit lane may cross the line this far from the circuit. */
+const SAME_LINE_M = 80;
+/** How far two paths may lie apart on average: more where one may hold a pit lane or a short cut. */
+const MOST_MISFIT_M = { otherCourse: 1.5, sameCourse: 4, notClean: 15 };
+
+/** A lap with the path that it took. */
+export interface DrivenLap {
+  lap: SessionLap;
+  /** From line to line. None without GPS. */
+  fixes: Fix[];
+}
+
+/** A lap placed along a reference lap. All three series have a point for each fix that could be placed. */
+export interface AlignedLap extends DrivenLap {
+  /** Metres along the reference, against milliseconds into this lap. */
+  distance: Series;
+  /** The reverse of `distance`. */
+  elapsed: Series;
+  /** Metres a second, against metres along the reference. */
+  speed: Series;
+}
+
+export async function readDrivenLap(reader: SampleReader, lap: SessionLap): Promise<DrivenLap> {
+  const fixes = lap.distanceM > 0 ? await readLapFixes(reader, lap.sessionId, lap) : [];
+  return { lap, fixes: fixes.length >= FEWEST_FIXES ? fixes : [] };
+}
+
+export const lengthOf = ({ distance }: AlignedLap) => distance.y[distance.y.length - 1];
+
+/** Throws a UserError, with the reason, where the two are not laps of one layout. */
+export function alignLap(driven: DrivenLap, reference: DrivenLap): AlignedLap {
+  const { lap, fixes } = driven;
+  const withoutGps = [driven, reference].find((each) => each.fixes.length === 0);
+  if (withoutGps) throw new UserError(`Lap ${withoutGps.lap.number} has no GPS positions to line it up by.`);
+  refuseOtherLayout(driven, reference);
+  const path = referenceLapOf(reference.fixes);
+  const matches = isSameStretch(lap, reference.lap)
+    ? fixes.map(({ odometerM }) => ({ distanceM: odometerM - fixes[0].odometerM, isLost: false }))
+    : fixes.map(createMatcher(path));
+
+  const [elapsedMs, alongM, speedMps] = [[0], [0], [fixes[0].speedMps]];
+  for (let index = 1; index < fixes.length; index++) {
+    const isLast = index === fixes.length - 1;
+    if (matches[index].isLost && !isLast) continue;
+    const placedM = clamp(matches[index].distanceM, alongM[alongM.length - 1], path.lengthM);
+    // The line is known better than any match, and ending on it makes the last delta the gap between the lap times.
+    alongM.push(isLast && !lap.didNotFinish ? path.lengthM : placedM);
+    elapsedMs.push(isLast ? lap.timeMs : Math.min(fixes[index].trueMs - fixes[0].trueMs, lap.timeMs));
+    speedMps.push(fixes[index].speedMps);
+  }
+  const distance = seriesOf(elapsedMs, alongM);
+  return { ...driven, distance, elapsed: { x: distance.y, y: distance.x }, speed: seriesOf(alongM, speedMps) };
+}
+
+function refuseOtherLayout({ lap, fixes }: DrivenLap, reference: DrivenLap) {
+  const isSameSession = lap.sessionId === reference.lap.sessionId;
+  const isSameCourse = courseOf(lap) === courseOf(reference.lap);
+  if (isSameSession && isSameCourse) return;
+  const refusal = (reason: string) => new UserError(`These laps cannot be compared: ${reason}.`);
+  const [own, other] = [routeOf(fixes), routeOf(reference.fixes)];
+
+  const linesApartM = distanceM(fixes[0], reference.fixes[0]);
+  if (linesApartM > other.lengthM) throw refusal('they were driven at different tracks');
+  if (linesApartM > SAME_LINE_M) throw refusal('their start lines are in different places');
+  const turnDeg = wrapDeg(own.lineAt(0).headingDeg - other.lineAt(0).headingDeg);
+  if (lap.entry && Math.abs(turnDeg) > 120) throw refusal('they run in opposite directions');
+  const kind = !isClean(lap) || !isClean(reference.lap) ? 'notClean' : isSameCourse ? 'sameCourse' : 'otherCourse';
+  if (isSameSession || misfitM(own, other) > MOST_MISFIT_M[kind]) throw refusal('they follow different layouts');
+}
+
+/** Milliseconds behind the reference, against milliseconds into the lap. */
+export function deltaOf({ distance: { x, y } }: AlignedLap, reference: AlignedLap): Series {
+  return { x, y: x.map((elapsedMs, index) => elapsedMs - elapsedAt(reference, y[index])) };
+}
+
+/** When a lap first got this far, or at its very end, its time. */
+export const elapsedAt = (aligned: AlignedLap, alongM: number) =>
+  alongM >= lengthOf(aligned) ? aligned.lap.timeMs : valueAt(aligned.elapsed, alongM);
+
+/** A series against time into the lap, put against distance. */
+export function byDistance({ distance }: AlignedLap, { x, y }: Series): Series {
+  const lastMs = distance.x[distance.x.length - 1];
+  return { x: x.map((elapsedMs) => valueAt(distance, clamp(elapsedMs, 0, lastMs))), y };
+}

@@ -1,0 +1,85 @@
+import { clamp } from 'es-toolkit';
+import type { Channel } from '../../channels/channel.ts';
+import { displayOf, type UnitChoice } from '../../channels/display.ts';
+import { formatDelta } from '../../channels/numbers.ts';
+import { labelOf } from '../../dash/labels.ts';
+import { byDistance, deltaOf, elapsedAt, lengthOf } from '../alignment.ts';
+import type { Comparison, Overlay } from '../comparison.ts';
+import type { Corner } from '../debrief/corners.ts';
+import { extentOf, valueAt, type Range, type Series } from '../series.ts';
+import { shownLike } from '../stretch.ts';
+import { padded } from './scale.ts';
+import { pyramidOf, type Pyramid } from './thinning.ts';
+
+export type AxisKind = 'distance' | 'time';
+
+/** What the strips are drawn against: from 0 to `length`, in metres or milliseconds. */
+export interface Axis {
+  kind: AxisKind;
+  length: number;
+  /** Between the time into the chosen lap and a place on the axis. */
+  placeOf(elapsedMs: number): number;
+  elapsedOf(place: number): number;
+}
+
+export interface Strip {
+  label: string;
+  units: string;
+  isDelta: boolean;
+  up: Range;
+  format(shown: number): string;
+  /** One for each lap compared, in the units shown. Null where a lap has none. */
+  lines: (Pyramid | null)[];
+}
+
+/** Without laps or GPS there is no distance, and the axis is time. */
+export function axisOf({ stretches, aligned: [chosen] }: Comparison, wanted: AxisKind): Axis {
+  if (!chosen || wanted === 'time') {
+    const length = Math.max(...stretches.map(({ timeMs }) => timeMs));
+    const within = (ms: number) => clamp(ms, 0, length);
+    return { kind: 'time', length, placeOf: within, elapsedOf: within };
+  }
+  return {
+    kind: 'distance',
+    length: lengthOf(chosen),
+    placeOf: (elapsedMs) => valueAt(chosen.distance, clamp(elapsedMs, 0, chosen.lap.timeMs)),
+    elapsedOf: (alongM) => elapsedAt(chosen, Math.max(0, alongM)),
+  };
+}
+
+export function cornerOnAxis({ startM, endM }: Corner, { aligned: [chosen] }: Comparison, { placeOf }: Axis): Range {
+  return { from: placeOf(elapsedAt(chosen, startM)), to: placeOf(elapsedAt(chosen, endM)) };
+}
+
+export const shownSeriesOf = ({ channel, signals }: Overlay, choice: UnitChoice) =>
+  signals.map((signal) => signal && shownLike(channel, signal, choice));
+
+/** The time delta first, where there is a reference, then a strip for each channel. */
+export function stripsOf(comparison: Comparison, overlays: Overlay[], kind: AxisKind, choice: UnitChoice): Strip[] {
+  const { aligned } = comparison;
+  const isByDistance = axisOf(comparison, kind).kind === 'distance';
+  const linesOf = (all: (Series | null)[]) =>
+    all.map((series, slot) => series && pyramidOf(isByDistance ? byDistance(aligned[slot], series) : series));
+  const valuesIn = (lines: (Series | null)[]) => lines.map((line) => line?.y ?? []);
+
+  const strips = overlays.map((overlay): Strip => {
+    const { units, precision, format, fromShown } = displayOf(overlay.channel, choice);
+    const lines = linesOf(shownSeriesOf(overlay, choice));
+    const up = padded(extentOf(...valuesIn(lines)), 2 * 10 ** -precision);
+    return {
+      label: labelOf(overlay.channel.name),
+      units,
+      isDelta: false,
+      up,
+      lines,
+      format: (shown) => format(fromShown(shown)),
+    };
+  });
+  const reference = aligned[1];
+  if (!reference) return strips;
+
+  const inSeconds = ({ x, y }: Series) => ({ x, y: y.map((ms) => ms / 1000) });
+  const lines = linesOf(aligned.map((lap) => (lap === reference ? null : inSeconds(deltaOf(lap, reference)))));
+  const up = padded(extentOf([0], ...valuesIn(lines)), 0.5);
+  return [{ label: 'Delta', units: 's', isDelta: true, up, lines, format: (s) => formatDelta(s * 1000) }, ...strips];
+}

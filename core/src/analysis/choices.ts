@@ -1,0 +1,59 @@
+import { uniq } from 'es-toolkit';
+import { z } from 'zod';
+import type { Channel } from '../channels/channel.ts';
+import { channelInRole, roleOf, type Role } from '../channels/roles.ts';
+import { definePreference } from '../storage/preferences.ts';
+
+/** Channels that the user picks for one purpose, with the usual ones to offer until they have. */
+function defineChannelChoice(key: string, usual: Role[], usualCount: number) {
+  return { ...definePreference(key, z.array(z.string()), []), usual, usualCount };
+}
+
+export type ChannelChoice = ReturnType<typeof defineChannelChoice>;
+
+export const stripChannels = defineChannelChoice('stripChannels', ['speed', 'throttle', 'brake', 'lateralG', 'rpm'], 3);
+export const mapChannel = defineChannelChoice('mapChannel', ['speed'], 1);
+export const histogramChannel = defineChannelChoice('histogramChannel', ['rpm', 'throttle', 'speed'], 1);
+export const scatterAcross = defineChannelChoice('scatterAcross', ['speed'], 1);
+export const scatterUp = defineChannelChoice('scatterUp', ['rpm', 'lateralG', 'throttle'], 1);
+export const healthChannels = defineChannelChoice(
+  'healthChannels',
+  ['coolant', 'oilTemp', 'oilPressure', 'battery', 'fuelPressure', 'rpm', 'speed'],
+  6,
+);
+
+export const axisPreference = definePreference('chartAxis', z.enum(['distance', 'time']), 'distance');
+
+const BOOKKEEPING: (Role | undefined)[] = [
+  'interval',
+  'utc',
+  'latitude',
+  'longitude',
+  'lapCount',
+  'currentLap',
+  'lapTime',
+];
+
+/** The channel of that name in any letter case, or else what this source calls it: `GPS_Speed` for `Speed`. */
+function findChannel(channels: readonly Channel[], name: string): Channel | undefined {
+  const role = roleOf(name);
+  return (
+    channels.find((channel) => channel.name === name) ??
+    channels.find((channel) => channel.name.toLowerCase() === name.toLowerCase()) ??
+    (role && channelInRole(channels, role))
+  );
+}
+
+/** The remembered channels that this session has, or where it has none of them, the usual ones. */
+export function chosenChannels(channels: readonly Channel[], remembered: readonly string[], choice: ChannelChoice) {
+  const found = uniq(remembered.flatMap((name) => findChannel(channels, name) ?? []));
+  if (found.length > 0) return found;
+  const usual = choice.usual.flatMap((role) => channelInRole(channels, role) ?? []);
+  const others = channels.filter(({ name }) => !BOOKKEEPING.includes(roleOf(name)));
+  return uniq([...usual, ...others]).slice(0, choice.usualCount);
+}
+
+/** What to remember after a pick. Channels that only other sessions have are kept for them. */
+export function rememberedAfter(picked: readonly string[], channels: readonly Channel[], before: readonly string[]) {
+  return [...picked, ...before.filter((name) => !findChannel(channels, name))];
+}

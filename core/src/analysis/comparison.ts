@@ -1,0 +1,88 @@
+import { minBy } from 'es-toolkit';
+import type { Channel } from '../channels/channel.ts';
+import { channelInRole, roleOf } from '../channels/roles.ts';
+import type { SampleReader } from '../recording/session.ts';
+import { bestLap } from '../timing/bests.ts';
+import { readFixes } from '../timing/gpsLog.ts';
+import { courseOf, type Lap } from '../timing/lap.ts';
+import { planeAt, type Plane } from '../tracks/geo.ts';
+import { alignLap, readDrivenLap, type AlignedLap, type DrivenLap } from './alignment.ts';
+import { drivenLineOf, type DrivenLine } from './chart/drivenLine.ts';
+import { cornersOn, layoutOf, type Corner, type Layout } from './debrief/corners.ts';
+import { elapsedIn, isSameStretch, readSignals, type SessionLap, type Signal, type Stretch } from './stretch.ts';
+
+export const MOST_COMPARED = 4;
+
+/** Laps side by side, or a whole session alone. Each list runs: the chosen lap, its reference, any others. */
+export interface Comparison {
+  stretches: Stretch[];
+  /** These two are empty without laps and GPS. */
+  aligned: AlignedLap[];
+  corners: Corner[];
+  layout?: Layout;
+  map?: { plane: Plane; lines: DrivenLine[] };
+}
+
+/** One channel of every stretch compared. */
+export interface Overlay {
+  channel: Channel;
+  signals: (Signal | null)[];
+}
+
+/** The lap to hold this one against: the best of the others, or failing a clean one, the fastest that finished. */
+export function usualReference<T extends Lap>(lap: Lap, laps: readonly T[]): T | undefined {
+  const others = laps.filter((other) => other.number !== lap.number && courseOf(other) === courseOf(lap));
+  const finished = others.filter(({ valid, didNotFinish }) => valid && !didNotFinish);
+  const best = bestLap(finished, lap) ?? minBy(finished, ({ timeMs }) => timeMs);
+  return finished.find((other) => other === best);
+}
+
+/** `laps` are those of the open session, whose best gives the corners their places unless they are `known`. */
+export async function compareLaps(
+  reader: SampleReader,
+  picks: SessionLap[],
+  laps: readonly SessionLap[],
+  known?: readonly Layout[],
+): Promise<Comparison> {
+  const driven = await Promise.all(picks.map((lap) => readDrivenLap(reader, lap)));
+  if (driven.some(({ fixes }) => fixes.length === 0)) return { stretches: picks, aligned: [], corners: [] };
+  const slot = Math.min(1, driven.length - 1);
+  const aligned = driven.map((lap) => alignLap(lap, driven[slot]));
+  const layout = layoutOf(await modelLap(reader, driven[slot], driven, laps), known);
+  const plane = planeAt(driven[0].fixes[0]);
+  const lines = driven.map(({ fixes }) => drivenLineOf(fixes, plane, ({ trueMs }) => trueMs - fixes[0].trueMs));
+  return { stretches: picks, aligned, corners: cornersOn(aligned[slot], layout), layout, map: { plane, lines } };
+}
+
+async function modelLap(reader: SampleReader, reference: DrivenLap, read: DrivenLap[], laps: readonly SessionLap[]) {
+  const own = read.find(({ lap }) => lap.sessionId === laps[0]?.sessionId);
+  const best = own && laps.find((lap) => lap.isBest && courseOf(lap) === courseOf(own.lap));
+  if (!best) return reference;
+  const model = read.find(({ lap }) => isSameStretch(lap, best)) ?? (await readDrivenLap(reader, best));
+  return model.fixes.length ? model : reference;
+}
+
+export async function wholeSession(reader: SampleReader, whole: Stretch): Promise<Comparison> {
+  const trail = (await readFixes(reader, whole.sessionId)).trail();
+  const alone = { stretches: [whole], aligned: [], corners: [] };
+  if (trail.length < 3) return alone;
+  const plane = planeAt(trail[0]);
+  return { ...alone, map: { plane, lines: [drivenLineOf(trail, plane, ({ tMs }) => elapsedIn(whole, tMs))] } };
+}
+
+/** `wanted` are channels of the first stretch. Another source's `GPS_Speed` stands for its `Speed`. */
+export async function readOverlays(reader: SampleReader, stretches: Stretch[], wanted: Channel[]): Promise<Overlay[]> {
+  const lists = await Promise.all(stretches.map(({ sessionId }) => reader.channels(sessionId)));
+  function nameIn(channels: Channel[], { name }: Channel) {
+    if (channels.some((channel) => channel.name === name)) return name;
+    const role = roleOf(name);
+    return role && channelInRole(lists[0], role)?.name === name ? channelInRole(channels, role)?.name : undefined;
+  }
+  const read = await Promise.all(
+    stretches.map((stretch, slot) => {
+      const names = wanted.map((channel) => nameIn(lists[slot], channel));
+      return readSignals(reader, stretch, names);
+    }),
+  );
+  return wanted.map((channel, index) => ({ channel, signals: read.map((signals) => signals[index]) }));
+}

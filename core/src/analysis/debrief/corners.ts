@@ -1,0 +1,78 @@
+import { clamp, sortBy } from 'es-toolkit';
+import { z } from 'zod';
+import { definePreference } from '../../storage/preferences.ts';
+import type { Fix } from '../../timing/fix.ts';
+import { routeOf } from '../../tracks/route.ts';
+import { lengthOf, type AlignedLap, type DrivenLap } from '../alignment.ts';
+import { cut, highestOf } from '../series.ts';
+import { bendSchema, findBends, type Bend } from './bends.ts';
+
+/** A corner's stretch of track opens this long before the reference lap brakes for it. */
+const BEFORE_BRAKING_S = 0.7;
+const ON_LAYOUT_M = 25;
+const SAME_LENGTH = 0.04;
+
+const layoutSchema = z.object({ lengthM: z.number(), bends: z.array(bendSchema) });
+
+export type Layout = z.infer<typeof layoutSchema>;
+
+/** A layout's bends are found once and kept, so that Turn 6 is the same place in every session. */
+export const layoutsPreference = definePreference('cornerLayouts', z.array(layoutSchema), []);
+
+/** A bend with its braking zone and the straight after it, in metres along a reference lap. */
+export interface Corner {
+  bend: Bend;
+  number: number;
+  name: string;
+  startM: number;
+  /** Where the turning begins and ends. */
+  entryM: number;
+  exitM: number;
+  endM: number;
+}
+
+/** The known layout that this lap follows, or else a new one from its shape. */
+export function layoutOf({ lap, fixes }: DrivenLap, known: readonly Layout[] = []): Layout {
+  const { nearest } = routeOf(fixes);
+  const isPassed = (bend: Bend) => nearest(bend).awayM < ON_LAYOUT_M;
+  const isFollowed = ({ lengthM, bends }: Layout) =>
+    Math.abs(lengthM / lap.distanceM - 1) < SAME_LENGTH && bends.every(isPassed);
+  return known.find(isFollowed) ?? { lengthM: lap.distanceM, bends: bendsOrWhole(fixes) };
+}
+
+/** A drag strip has no bends, and its time is still lost somewhere. */
+function bendsOrWhole(fixes: readonly Fix[]): Bend[] {
+  const bends = findBends(fixes);
+  const { lat, lon } = fixes[fixes.length >> 1];
+  return bends.length ? bends : [{ lat, lon, lengthM: 0, name: 'Straight' }];
+}
+
+/** In track order, each starting where the last ended, from line to line. */
+export function cornersOn(reference: AlignedLap, { bends }: Layout): Corner[] {
+  const lengthM = lengthOf(reference);
+  const { nearest } = routeOf(reference.fixes);
+  const placed = bends.map((bend) => {
+    const middleM = reference.distance.y[nearest(bend).index];
+    const [entryM, exitM] = [-0.5, 0.5].map((side) => clamp(middleM + side * bend.lengthM, 0, lengthM));
+    return { bend, middleM, entryM, exitM };
+  });
+  const ordered = sortBy(placed, ['middleM']);
+  const starts = ordered.map(({ middleM, entryM }, index) => {
+    if (index === 0) return 0;
+    const before = ordered[index - 1];
+    const fastest = highestOf(cut(reference.speed, { from: before.middleM, to: middleM }));
+    const openM = Math.min(Math.max(fastest.x - BEFORE_BRAKING_S * fastest.y, before.exitM), entryM);
+    return clamp(openM, before.middleM, middleM);
+  });
+  return ordered.map(({ bend, entryM, exitM }, index) => {
+    const [number, startM, endM] = [index + 1, starts[index], starts[index + 1] ?? lengthM];
+    const name = bend.name || `Turn ${number}`;
+    return { bend, number, name, startM, entryM: Math.max(entryM, startM), exitM: Math.min(exitM, endM), endM };
+  });
+}
+
+/** The length of the lap that a layout was found on tells it from every other. */
+export const withLayout = (layouts: readonly Layout[], layout: Layout) => [
+  layout,
+  ...layouts.filter(({ lengthM }) => lengthM !== layout.lengthM),
+];

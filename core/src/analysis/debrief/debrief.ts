@@ -1,0 +1,120 @@
+import { minBy, sortBy, sumBy, uniq } from 'es-toolkit';
+import { throwIfCancelled, UserError } from '../../base/errors.ts';
+import type { SampleReader } from '../../recording/session.ts';
+import { courseOf, isClean } from '../../timing/lap.ts';
+import { alignLap, elapsedAt, readDrivenLap, type AlignedLap } from '../alignment.ts';
+import type { Comparison } from '../comparison.ts';
+import { valueAt } from '../series.ts';
+import type { SessionLap } from '../stretch.ts';
+import { cornersOn, type Corner } from './corners.ts';
+import { isSeenThrough, passOf, resolutionOf, timeThrough, type Pass } from './pass.ts';
+import { readPedals, type Pedals } from './pedals.ts';
+import { reasonsFor, type Finding } from './reasons.ts';
+
+/** The best pass through a corner is looked for in this many of the driver's fastest laps. */
+const MOST_RIVALS = 50;
+const COSTLIEST = 3;
+
+export interface CornerLoss {
+  corner: Corner;
+  /** Whole milliseconds. Below zero is a gain. */
+  lostMs: number;
+  against: SessionLap;
+  own: Pass;
+  other: Pass;
+  finding: Finding;
+}
+
+export interface Debrief {
+  /** The sum of the losses. */
+  gapMs: number;
+  /** In track order, from line to line. */
+  losses: CornerLoss[];
+}
+
+/** The chosen lap against its reference or, given its session's laps, against its driver's best pass at each corner. */
+export async function debriefOf(
+  reader: SampleReader,
+  { aligned: [lap, reference = lap], corners, layout }: Comparison,
+  bestPassesAmong?: readonly SessionLap[],
+  signal?: AbortSignal,
+): Promise<Debrief> {
+  if (!layout) throw new UserError('These laps have no GPS positions, so their corners cannot be found.');
+  if (!bestPassesAmong)
+    return lossesOf(
+      reader,
+      lap,
+      corners,
+      corners.map(() => reference),
+    );
+  // Measured along the lap itself, the result is the same whichever lap is drawn beside it.
+  const own = alignLap(lap, lap);
+  const ownCorners = cornersOn(own, layout);
+  return lossesOf(reader, own, ownCorners, await bestPassesOf(reader, own, ownCorners, bestPassesAmong, signal));
+}
+
+async function bestPassesOf(
+  reader: SampleReader,
+  own: AlignedLap,
+  corners: Corner[],
+  laps: readonly SessionLap[],
+  signal?: AbortSignal,
+) {
+  const isRival = (lap: SessionLap) =>
+    isClean(lap) && lap.cones === 0 && lap.driver === own.lap.driver && courseOf(lap) === courseOf(own.lap);
+  let holders = corners.map(() => own);
+  for (const lap of sortBy(laps.filter(isRival), ['timeMs']).slice(0, MOST_RIVALS)) {
+    throwIfCancelled(signal);
+    const driven = await readDrivenLap(reader, lap);
+    if (driven.fixes.length === 0) continue;
+    const rival = alignLap(driven, own);
+    holders = corners.map((corner, index) => {
+      const contenders = isSeenThrough(rival, corner) ? [holders[index], rival] : [holders[index]];
+      return minBy(contenders, (contender) => timeThrough(contender, corner.startM, corner.endM))!;
+    });
+  }
+  return holders;
+}
+
+async function lossesOf(reader: SampleReader, lap: AlignedLap, corners: Corner[], rivals: AlignedLap[]) {
+  const pedals = new Map<AlignedLap, Pedals>();
+  for (const each of uniq([lap, ...rivals])) {
+    if (each.lap.didNotFinish)
+      throw new UserError(`Run ${each.lap.number} did not finish, so there is no gap to explain.`);
+    pedals.set(each, await readPedals(reader, each));
+  }
+  const losses = corners.map((corner, index) => {
+    const rival = rivals[index];
+    // A braking point from a pedal comes sooner than one from speed, so both laps are measured the same way.
+    const hasBrakes = pedals.get(lap)?.brake && pedals.get(rival)?.brake;
+    const [own, other] = [lap, rival].map((each) => {
+      const { brake, throttle } = pedals.get(each)!;
+      return passOf(each, { brake: hasBrakes && brake, throttle }, corner, corners[index - 1]);
+    });
+    return { corner, own, other, against: rival.lap, ...verdictOn(corner, lap, rival, own, other) };
+  });
+  return { gapMs: sumBy(losses, ({ lostMs }) => lostMs), losses };
+}
+
+function verdictOn(corner: Corner, lap: AlignedLap, rival: AlignedLap, own: Pass, other: Pass) {
+  // Rounding the delta, not each loss, keeps the sum exact.
+  const behindMs = (atM: number) => Math.round(elapsedAt(lap, atM)) - Math.round(elapsedAt(rival, atM));
+  const lostBetween = (fromM: number, toM: number) => behindMs(toM) - behindMs(fromM);
+  const slowerAt = (atM: number) => valueAt(rival.speed, atM) - valueAt(lap.speed, atM);
+  const lostMs = lostBetween(corner.startM, corner.endM);
+  const resolution = resolutionOf(lap, rival);
+
+  function find(): Finding {
+    if (Math.abs(lostMs) < resolution.timeMs(other.arrivalMps, valueAt(rival.speed, corner.endM)))
+      return { kind: 'level' };
+    if (!isSeenThrough(lap, corner) || !isSeenThrough(rival, corner)) return { kind: 'unseen' };
+    return { kind: 'measured', reasons: reasonsFor({ corner, own, other, resolution, lostBetween, slowerAt }) };
+  }
+  return { lostMs, finding: find() };
+}
+
+/** Up to three, the worst first, and none that could be GPS error. */
+export function costliestOf({ losses }: Debrief): CornerLoss[] {
+  const real = losses.filter(({ lostMs, finding }) => lostMs > 0 && finding.kind !== 'level');
+  return sortBy(real, [({ lostMs }) => -lostMs]).slice(0, COSTLIEST);
+}

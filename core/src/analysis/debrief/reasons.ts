@@ -1,0 +1,84 @@
+import { clamp, sortBy, upperFirst } from 'es-toolkit';
+import { formatMeasure, type UnitChoice } from '../../channels/display.ts';
+import type { Corner } from './corners.ts';
+import type { Pass, Resolution } from './pass.ts';
+
+const MOST_REASONS = 2;
+/** The middle of a corner lasts this long on either side of its slowest point. */
+const MIDDLE_S = 1;
+
+/** Each kind's units, and its words for a worse and a better pass. */
+const WORDS = {
+  arrival: ['m/s', 'arrived # slower', 'arrived # faster'],
+  braking: ['m', 'braked # earlier', 'braked # later'],
+  entry: ['m/s', '# slower on the way in', '# faster on the way in'],
+  apex: ['m/s', '# slower at the apex', '# faster at the apex'],
+  throttle: ['m', 'full throttle # later', 'full throttle # earlier'],
+  exit: ['m/s', '# slower at the exit', '# faster at the exit'],
+  straight: ['m/s', '# slower on the straight after', '# faster on the straight after'],
+} as const;
+
+export interface Reason {
+  kind: keyof typeof WORDS;
+  /** In metres, or metres a second. Above zero is worse than the reference. */
+  amount: number;
+}
+
+export type Finding =
+  /** The time differs by less than the GPS can resolve. */
+  | { kind: 'level' }
+  /** Off the path, or without GPS. */
+  | { kind: 'unseen' }
+  /** The costliest first. */
+  | { kind: 'measured'; reasons: Reason[] };
+
+interface Evidence {
+  corner: Corner;
+  own: Pass;
+  other: Pass;
+  resolution: Resolution;
+  lostBetween(fromM: number, toM: number): number;
+  /** How much slower the lap was, in metres a second. */
+  slowerAt(atM: number): number;
+}
+
+/** The measured differences that point the way the time went, by how much went in their part of the corner. */
+export function reasonsFor({ corner, own, other, resolution, lostBetween, slowerAt }: Evidence): Reason[] {
+  const { startM, exitM, endM } = corner;
+  const [inM, outM] = [-1, 1].map((side) => clamp(other.slowestM + side * MIDDLE_S * other.slowestMps, startM, endM));
+  const sign = Math.sign(lostBetween(startM, endM));
+  const resolved = (kind: Reason['kind'], amount: number, smallest = resolution.speedMps) =>
+    sign * amount >= smallest ? { kind, amount } : undefined;
+
+  const parts = [
+    {
+      lostMs: lostBetween(startM, inM),
+      reason:
+        resolved('braking', other.brakeM - own.brakeM, resolution.placeM(other.arrivalMps)) ??
+        resolved('arrival', slowerAt(startM)) ??
+        resolved('entry', slowerAt((startM + 2 * inM) / 3)),
+    },
+    { lostMs: lostBetween(inM, outM), reason: resolved('apex', other.slowestMps - own.slowestMps) },
+    {
+      lostMs: lostBetween(outM, endM),
+      reason:
+        resolved('throttle', own.fullThrottleM - other.fullThrottleM, resolution.placeM(other.exitMps)) ??
+        resolved('exit', slowerAt(exitM)) ??
+        resolved('straight', slowerAt((exitM + endM) / 2)),
+    },
+  ];
+  return sortBy(parts, [({ lostMs }) => -sign * lostMs])
+    .flatMap(({ reason }) => reason ?? [])
+    .slice(0, MOST_REASONS);
+}
+
+/** "Braked 18 m earlier, 6 km/h slower at the apex" */
+export function describeFinding(finding: Finding, choice: UnitChoice): string {
+  if (finding.kind === 'level') return 'Level, as far as the GPS can tell';
+  if (finding.kind === 'unseen') return 'Left the usual line, stopped or lost GPS here';
+  const phrases = finding.reasons.map(({ kind, amount }) => {
+    const [units, worse, better] = WORDS[kind];
+    return (amount > 0 ? worse : better).replace('#', formatMeasure(Math.abs(amount), units, 0, choice));
+  });
+  return upperFirst(phrases.join(', ')) || 'A little all the way through, with no one cause';
+}

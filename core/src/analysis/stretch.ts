@@ -1,0 +1,58 @@
+import { compact, uniq } from 'es-toolkit';
+import type { Channel } from '../channels/channel.ts';
+import { displayOf, type UnitChoice } from '../channels/display.ts';
+import { converter } from '../channels/units.ts';
+import type { SampleReader, Session } from '../recording/session.ts';
+import type { Lap } from '../timing/lap.ts';
+import { brokenAtGaps, cut, type Series } from './series.ts';
+
+/** Enough for the slowest channel to have a sample on either side of a line crossing. */
+const MARGIN_MS = 3000;
+
+/** A lap, or a whole session. */
+export interface Stretch {
+  sessionId: string;
+  /** On the session clock. */
+  startMs: number;
+  endMs: number;
+  /** How long it truly took, since a logger's clock may run slow. */
+  timeMs: number;
+}
+
+export type SessionLap = Lap & Stretch;
+
+/** One channel against the milliseconds since its stretch began. */
+export interface Signal extends Series {
+  channel: Channel;
+}
+
+export function wholeOf({ id, startMs, endMs }: Pick<Session, 'id' | 'startMs' | 'endMs'>): Stretch {
+  const timeMs = Math.max(1, endMs - startMs);
+  return { sessionId: id, startMs, endMs: startMs + timeMs, timeMs };
+}
+
+export const isSameStretch = (a: Stretch, b: Stretch | undefined) =>
+  a.sessionId === b?.sessionId && a.startMs === b.startMs;
+
+export const elapsedIn = ({ startMs, endMs, timeMs }: Stretch, tMs: number) =>
+  ((tMs - startMs) * timeMs) / (endMs - startMs);
+
+/** One for each name, and null where the session has no such channel. */
+export async function readSignals(reader: SampleReader, stretch: Stretch, names: readonly (string | undefined)[]) {
+  const span = { fromMs: stretch.startMs - MARGIN_MS, toMs: stretch.endMs + MARGIN_MS };
+  const wanted = uniq(compact(names));
+  const traces = wanted.length ? await reader.traces(stretch.sessionId, wanted, span) : [];
+  return names.map((name): Signal | null => {
+    const trace = traces.find(({ channel }) => channel.name === name);
+    if (!trace) return null;
+    const { x, y } = cut(brokenAtGaps(trace), { from: stretch.startMs, to: stretch.endMs });
+    return { channel: trace.channel, x: x.map((tMs) => elapsedIn(stretch, tMs)), y };
+  });
+}
+
+/** A signal in the units that `like` is shown in, whatever it was recorded in. */
+export function shownLike(like: Channel, { channel, x, y }: Signal, choice: UnitChoice): Series {
+  const { units, isTime } = displayOf(like, choice);
+  const toShown = (!isTime && converter(channel.units, units)) || displayOf(channel, choice).toShown;
+  return { x, y: y.map(toShown) };
+}
