@@ -1,0 +1,94 @@
+import { clockOf } from '@rtd/core/base/clock';
+import { messageOf, UserError } from '@rtd/core/base/errors';
+import { countOf } from '@rtd/core/channels/numbers';
+import { adopt } from '@rtd/core/config/files/adopt';
+import { formatRcp, readRcp, savedSetupOf, unitIdOf, type SavedSetup } from '@rtd/core/config/files/rcp';
+import { openConfigLink, type ConfigLink } from '@rtd/core/config/reader';
+import { describeChange, effectsOf } from '@rtd/core/config/review';
+import { carryOut, planWrite } from '@rtd/core/config/writer';
+import { openClient } from '@rtd/core/logger/client';
+import { identify, type LoggerIdentity } from '@rtd/core/logger/identity';
+import { mkdtemp, writeFile } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+import { parseArgs } from 'node:util';
+import { diskFile } from '../diskFile.ts';
+import { tcpTransport } from '../tcpTransport.ts';
+
+export const usage = `config read HOST:PORT --out FILE [--secrets] [--json]
+  Saves a Wi-Fi logger's setup as an .rcp file. Keys, serial and passwords go in only with --secrets.
+config write HOST:PORT FILE [--dry-run] [--snapshot FILE] [--json]
+  Backs the logger up, writes the sections that differ, reads each back, and saves them to flash.`;
+
+const OPTIONS = {
+  out: { type: 'string' },
+  snapshot: { type: 'string' },
+  secrets: { type: 'boolean' },
+  'dry-run': { type: 'boolean' },
+  json: { type: 'boolean' },
+} as const;
+
+type Task = (logger: LoggerIdentity, link: ConfigLink) => Promise<{ facts: object; lines: string[] }>;
+
+const reading =
+  (out: string, withSecrets?: boolean): Task =>
+  async (logger, link) => {
+    const config = await link.read();
+    await writeFile(out, formatRcp(savedSetupOf(logger, config), { withSecrets }), {
+      mode: withSecrets ? 0o600 : 0o666,
+    });
+    const sections = Object.keys(config);
+    return { facts: { sections, file: out }, lines: [`Saved ${countOf(sections.length, 'section')} to ${out}.`] };
+  };
+
+const writing =
+  (saved: SavedSetup, { snapshot, 'dry-run': isDryRun = false }: { snapshot?: string; 'dry-run'?: boolean }): Task =>
+  async (logger, link) => {
+    const held = await link.read();
+    const { config, notes } = adopt(saved, held, { ...logger, unitId: unitIdOf(logger) });
+    const plan = planWrite(logger, held, config);
+    const { review } = plan;
+
+    if (!isDryRun) {
+      snapshot ??= path.join(await mkdtemp(path.join(tmpdir(), 'logger-setup-')), 'before.rcp');
+      await writeFile(snapshot, formatRcp(savedSetupOf(logger, held)));
+      await carryOut(plan, link).catch((error) => {
+        throw new UserError(`${messageOf(error)} Run this again to retry, or write ${snapshot} to restore.`);
+      });
+    }
+
+    const cautions = [...review.flatMap(({ warnings }) => warnings), ...effectsOf(review)];
+    const remarks = [...notes, ...cautions.map(({ title, detail }) => `${title} ${detail}`)];
+    const sections = review.map(({ key, title, changes }) => ({ key, title, changes: changes.map(describeChange) }));
+    const count = countOf(sections.length, 'section');
+    return {
+      facts: { sections, notes: remarks, written: !isDryRun, snapshot },
+      lines: [
+        ...sections.flatMap(({ title, changes }) => [title, ...changes.map((change) => `  ${change}`)]),
+        ...remarks,
+        isDryRun
+          ? `${count} would change. Nothing was sent.`
+          : `${count} written, read back and saved. Backup: ${snapshot}`,
+      ],
+    };
+  };
+
+export async function run(args: string[]) {
+  const { values, positionals } = parseArgs({ args, options: OPTIONS, allowPositionals: true });
+  const [verb, address, file] = positionals;
+  let task: Task;
+  if (verb === 'read' && positionals.length === 2 && values.out) task = reading(values.out, values.secrets);
+  else if (verb === 'write' && positionals.length === 3) task = writing(await readRcp(await diskFile(file)), values);
+  else throw new UserError('Use "config read HOST:PORT --out FILE" or "config write HOST:PORT FILE".');
+
+  const client = await openClient({ transport: tcpTransport, address, clock: clockOf(globalThis) });
+  try {
+    const logger = await identify(client);
+    const { model, firmware, capabilities } = logger;
+    const { facts, lines } = await task(logger, openConfigLink(client, capabilities));
+    if (values.json) console.log(JSON.stringify({ model, firmware, ...facts }));
+    else for (const line of [`${model}, firmware ${firmware}`, ...lines]) console.log(line.replace(/\p{Cc}/gu, '?'));
+  } finally {
+    await client.close();
+  }
+}

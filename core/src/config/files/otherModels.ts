@@ -1,0 +1,61 @@
+import { omit, partition } from 'es-toolkit';
+import { countOf } from '../../channels/numbers.ts';
+import type { Capabilities } from '../../logger/identity.ts';
+import { channelsIn } from '../channelList.ts';
+import { listed } from '../fields.ts';
+import { objectIn, withValue, type JsonObject } from '../json.ts';
+import { entryListOf, type Section } from '../section.ts';
+import { nameOf, ratesUpTo } from '../sections/channel.ts';
+import { gpsSection } from '../sections/gps.ts';
+import { analogSection } from '../sections/inputs.ts';
+
+interface Move {
+  from: Capabilities;
+  to: Capabilities;
+  note(text: string): void;
+}
+
+/** The supply is always the last analog input, however many a model has. */
+function withBatteryLast(inputs: JsonObject, { from, to, note }: Move): JsonObject {
+  const [theirs, ours] = [from, to].map(({ channels }) => String(channels.analog - 1));
+  if (theirs === ours || !from.channels.analog) return inputs;
+  const displaced = objectIn(inputs[ours]);
+  if (displaced.sr) note(`${nameOf(displaced)} is left out: this logger has no input for it.`);
+  return { ...omit(inputs, [theirs, ours]), ...(theirs in inputs && { [ours]: inputs[theirs] }) };
+}
+
+function withRatesInReach(section: Section, value: JsonObject, { from, to, note }: Move) {
+  const [theirs, ours] = [from, to].map(({ sampleRates }) =>
+    section === gpsSection ? sampleRates.gps : sampleRates.sensor,
+  );
+  const tooFast = channelsIn(section, value).filter(({ rateHz }) =>
+    ratesUpTo(theirs).some((rate) => rate.value === rateHz && rate.value > ours),
+  );
+  if (tooFast.length)
+    note(`${listed(tooFast.map(({ name }) => name))}: lowered to ${ours} Hz, this logger's highest rate.`);
+  return tooFast.reduce((lowered, { partPath }) => withValue(lowered, [...partPath, 'sr'], ours), value);
+}
+
+function withListInReach(section: Section, value: JsonObject, { from, to, note }: Move) {
+  if (!section.list) return value;
+  const { key, noun, capacity } = section.list;
+  const entries = entryListOf(section, value);
+  const lacksBus = ({ bus }: JsonObject) =>
+    typeof bus === 'number' && bus >= to.channels.can && bus < from.channels.can;
+  const [stranded, reachable] = partition(entries, lacksBus);
+  const kept = entries.length <= capacity(from) ? reachable.slice(0, capacity(to)) : reachable;
+  if (stranded.length) note(`${listed(stranded.map(nameOf))}: left out, as this logger lacks that CAN bus.`);
+  if (kept.length < reachable.length) {
+    note(`${section.title}: only the first ${countOf(kept.length, noun)} of ${reachable.length} fit this logger.`);
+  }
+  return kept.length < entries.length ? { ...value, [key]: kept } : value;
+}
+
+/**
+ * Applies this logger's limits to a section from another model. Only what was within that model's own limits is
+ * adapted: anything else is a mistake, and stays for the checks to name.
+ */
+export function withinLimits(section: Section, value: JsonObject, move: Move) {
+  const placed = section === analogSection ? withBatteryLast(value, move) : value;
+  return withRatesInReach(section, withListInReach(section, placed, move), move);
+}

@@ -1,0 +1,63 @@
+import { attempt, pickBy, sortBy } from 'es-toolkit';
+import { UserError } from '../../base/errors.ts';
+import { readText, type InputFile } from '../../base/files.ts';
+import { fingerprintOf } from '../../logger/devices.ts';
+import { identityOf, type LoggerIdentity } from '../../logger/identity.ts';
+import { isObject, objectIn, type Json, type JsonObject } from '../json.ts';
+import { withoutSecrets } from '../secrets.ts';
+import type { LoggerConfig } from '../section.ts';
+import { SECTIONS } from '../sections/index.ts';
+
+/** What an .rcp file holds: sections, beside the `ver` and `capabilities` of the logger they came from. */
+export type SavedSetup = LoggerConfig;
+
+const LIMIT_MB = 2;
+const DEEPEST_NESTING = 16;
+
+/** Names a logger without giving away its serial. */
+export const unitIdOf = (logger: Pick<LoggerIdentity, 'serial' | 'modelCode'>) =>
+  `${logger.modelCode}-${fingerprintOf(logger).toString(36)}`;
+
+export const savedSetupOf = (logger: LoggerIdentity, config: LoggerConfig): SavedSetup => ({
+  ...config,
+  ver: { ...objectIn(logger.replies.ver as Json), unit: unitIdOf(logger) },
+  capabilities: objectIn(logger.replies.capabilities as Json),
+});
+
+/** What a saved setup says of its logger. What it leaves out reads as blank or 0. */
+export function sourceOf({ ver = {}, capabilities }: SavedSetup) {
+  const source = identityOf({ ver: { ...ver, name: typeof ver.name === 'string' ? ver.name : '' }, capabilities });
+  return { ...source, unitId: source.serial ? unitIdOf(source) : ver.unit };
+}
+
+const isTooDeep = (value: Json, depthLeft: number): boolean =>
+  typeof value === 'object' &&
+  value !== null &&
+  (depthLeft === 0 || Object.values(value).some((item) => isTooDeep(item, depthLeft - 1)));
+
+/** The parser's own message stays out of the error, since it quotes the file, passwords and all. */
+export async function readJsonFile(file: InputFile, kind: string): Promise<JsonObject> {
+  const text = await readText(file, LIMIT_MB);
+  if (!text.trim()) throw new UserError(`${file.name} is empty.`);
+  const [, parsed] = attempt((): Json => JSON.parse(text));
+  if (!isObject(parsed)) throw new UserError(`${file.name} is not ${kind}: it is not whole, valid JSON in UTF-8.`);
+  if (isTooDeep(parsed, DEEPEST_NESTING)) throw new UserError(`${file.name} is nested over ${DEEPEST_NESTING} deep.`);
+  return parsed;
+}
+
+export async function readRcp(file: InputFile): Promise<SavedSetup> {
+  const content = objectIn((await readJsonFile(file, 'a saved setup')).rcpCfg);
+  const present = SECTIONS.filter(({ key }) => (content[key] ?? null) !== null);
+  if (present.length === 0)
+    throw new UserError(`${file.name} is not a saved setup: it has no sections under "rcpCfg".`);
+  const broken = present.find(({ key }) => !isObject(content[key]));
+  if (broken) throw new UserError(`In ${file.name}, ${broken.key} must be a group of settings.`);
+  return pickBy(content, isObject) as SavedSetup;
+}
+
+/** As the vendor's app writes it: keys sorted, two spaces. */
+export function formatRcp(setup: SavedSetup, { withSecrets = false } = {}) {
+  const sorted = (_: string, value: Json) =>
+    isObject(value) ? Object.fromEntries(sortBy(Object.entries(value), [([key]) => key])) : value;
+  return `${JSON.stringify({ rcpCfg: withSecrets ? setup : withoutSecrets(setup) }, sorted, 2)}\n`;
+}

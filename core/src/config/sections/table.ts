@@ -1,0 +1,37 @@
+import { z } from 'zod';
+import { numberProblem, sameFloat, type Field } from '../fields.ts';
+import { leavesOf, valueAt, type Json } from '../json.ts';
+
+export const TABLE_POINTS = 5;
+export const TABLE_DECIMALS = 2;
+
+const column = z.array(z.union([z.number(), z.nan(), z.null()])).length(TABLE_POINTS);
+const tableSchema = z.object({ raw: column, scal: column });
+
+/** Volts and the value at each. A cell is null or NaN while it is being typed. */
+export type Table = z.infer<typeof tableSchema>;
+
+export const tableIn = (value: Json) => tableSchema.safeParse(value).data;
+
+export const tableField: Field = {
+  kind: 'table',
+  path: ['map'],
+  label: 'Table',
+  problem(value) {
+    const table = tableIn(value);
+    if (!table) return `must have ${TABLE_POINTS} voltages and ${TABLE_POINTS} values`;
+    for (const [index, cell] of [...table.raw, ...table.scal].entries()) {
+      const problem = numberProblem(cell, { decimals: TABLE_DECIMALS, isExact: true });
+      if (problem) return `point ${(index % TABLE_POINTS) + 1} ${problem}`;
+    }
+    if (table.raw.some((volts, index) => index > 0 && volts! <= table.raw[index - 1]!)) {
+      return 'voltages must rise from each point to the next';
+    }
+  },
+  show(value) {
+    const table = tableIn(value);
+    return table?.raw.map((volts, index) => `${volts} V = ${table.scal[index]}`).join(', ') ?? 'Unreadable';
+  },
+  same: (one, other) =>
+    leavesOf(one).every(({ path, value }) => sameFloat(value, valueAt(other, path) ?? null, TABLE_DECIMALS)),
+};
