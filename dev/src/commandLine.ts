@@ -1,12 +1,11 @@
+import { diskFile } from '@rtd/cli/diskFile';
 import { messageOf, UserError } from '@rtd/core/base/errors';
 import type { ParseArgsOptionsConfig } from 'node:util';
 import { simulatedCar } from './car/car.ts';
 import { libraryTrack } from './car/libraryTrack.ts';
 import type { EmulatorOptions } from './emulator/emulator.ts';
 import { MODELS } from './emulator/models.ts';
-
-/** Above this a computer falls behind the stream. */
-const MAX_SPEED = 1000;
+import { replay } from './emulator/sources/replay.ts';
 
 export const EMULATOR_ARGUMENTS = {
   model: { type: 'string' },
@@ -30,13 +29,13 @@ type Typed = Partial<Record<keyof typeof EMULATOR_ARGUMENTS, string>>;
 async function sourceOf({ log, track }: Typed) {
   if (log === undefined) return simulatedCar({ track: track === undefined ? undefined : libraryTrack(track) });
   if (track !== undefined) throw new UserError('Give --log or --track, not both: a log brings its own track.');
-  throw new UserError('Logs cannot be replayed yet.');
+  return replay(await diskFile(log));
 }
 
 export async function emulatorOptionsOf(typed: Typed): Promise<EmulatorOptions> {
   const speed = Number(typed.speed ?? 1);
-  if (!(speed > 0 && speed <= MAX_SPEED)) {
-    throw new UserError(`--speed must be a number above 0, up to ${MAX_SPEED}, not "${typed.speed}".`);
+  if (!(speed > 0 && Number.isFinite(speed))) {
+    throw new UserError(`--speed must be a number above 0, not "${typed.speed}".`);
   }
   return { speed, model: choiceOf('model', typed.model ?? 'pro-mk3', MODELS), source: await sourceOf(typed) };
 }

@@ -17,6 +17,8 @@ export const MAX_CHANNELS = 320;
 
 const BLUETOOTH_PERIOD_MS = 20;
 const DEBUG_BYTES = 1024;
+/** On a computer that slept, or cannot keep up, emulated time slips instead of piling up frames. */
+const LONGEST_BATCH_MS = 600_000;
 
 /** The unit itself: all that outlasts a loss of power. */
 export interface Device {
@@ -55,7 +57,7 @@ export class Logger {
   senses = ON_THE_BENCH;
   fix = NO_FIX;
 
-  #layout: { sampler: Sampler; sinceMs: number; held: Float64Array; indexes: Map<string, number> };
+  #layout!: { sampler: Sampler; sinceMs: number; held: Float64Array; indexes: Map<string, number> };
   #bluetoothFrames = 0;
   #announcedLogging = false;
   #debugText = '';
@@ -68,7 +70,7 @@ export class Logger {
     this.wifiStarted = this.settings.wifi.active;
     this.bus = new Bus(this.settings);
     this.laps = new LapTimer(this.settings, device.flash);
-    this.#layout = this.#attach();
+    this.#attach();
     this.debug(`[system] ${device.model.displayName} ${device.firmware} started`);
   }
 
@@ -89,8 +91,13 @@ export class Logger {
     return this.device.time.startUtcMs + this.bootWorldMs + this.uptimeMs;
   }
 
+  lastValue(channelName: string): number | undefined {
+    return this.#layout.held[this.#layout.indexes.get(channelName) ?? -1];
+  }
+
   /** Takes and sends every sample that has fallen due. */
   catchUp() {
+    this.device.time.holdBackTo(this.bootWorldMs + this.uptimeMs + LONGEST_BATCH_MS);
     const nowMs = this.device.time.nowMs() - this.bootWorldMs;
     const { sampler } = this.#layout;
     while (sampler.nextMs() <= nowMs) {
@@ -121,7 +128,7 @@ export class Logger {
   /** Clients are not told: they must notice and ask again. */
   channelsChanged() {
     this.laps.zeroCounts();
-    this.#layout = this.#attach();
+    this.#attach();
   }
 
   pollFrame(withMeta: boolean) {
@@ -148,7 +155,8 @@ export class Logger {
   #attach() {
     const sampler = this.device.source.attach(this);
     const indexes = new Map(sampler.channels.map(({ name }, index) => [name, index]));
-    return { sampler, sinceMs: this.uptimeMs, held: new Float64Array(sampler.channels.length), indexes };
+    this.#layout = { sampler, sinceMs: this.uptimeMs, held: new Float64Array(sampler.channels.length), indexes };
+    this.#layout.held.set(sampler.poll?.() ?? []);
   }
 
   #publish(row: Row) {

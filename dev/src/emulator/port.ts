@@ -129,9 +129,10 @@ export class Port implements Pipe {
   }
 
   sendFrame(frame: string) {
-    this.send(this.#joinsMidLine ? frame.slice(frame.lastIndexOf('[') + 1) : frame);
-    if (!this.#joinsMidLine) this.#logger.device.framesSent++;
+    if (this.#joinsMidLine) this.send(frame.slice(frame.lastIndexOf('[') + 1));
     this.#joinsMidLine = false;
+    this.send(frame);
+    this.#logger.device.framesSent++;
   }
 
   get #isOpen() {

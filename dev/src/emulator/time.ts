@@ -23,6 +23,10 @@ export class WorldTime {
     this.#pace = { speed, fromWorldMs: this.nowMs(), fromClockMs: this.clock.monotonicMs() };
   }
 
+  holdBackTo(latestMs: number) {
+    this.#pace.fromWorldMs -= Math.max(0, this.nowMs() - latestMs);
+  }
+
   beginDrive() {
     this.driveStartMs = Math.min(this.driveStartMs, this.nowMs());
   }

@@ -9,27 +9,36 @@ function buildOf({ firmware, serial }: Device) {
   return { major, minor, bugfix, serial, git_info: firmware, release_type: 'official' };
 }
 
+const FIX_3D = 2;
+
 /** No cellular module is fitted. */
 const CELLULAR = {
   cell: { init: 0, IMEI: '', sig_str: 0, number: '', state: 'unknown', buff: false },
   telemetry: { status: 0, state: 'idle', dur: 0 },
 };
 
+/** A log or a script has no receiver, so the channels speak first. */
+function gpsStatusOf(logger: Logger) {
+  const { fix } = logger;
+  const lat = logger.lastValue('Latitude') ?? fix.lat;
+  return {
+    init: 1,
+    qual: logger.lastValue('GPSQual') ?? (lat ? FIX_3D : 0),
+    lat: float(lat, 6),
+    lon: float(logger.lastValue('Longitude') ?? fix.lon, 6),
+    sats: logger.lastValue('GPSSats') ?? fix.satellites,
+    DOP: Math.trunc(logger.lastValue('GPSDOP') ?? fix.dop),
+  };
+}
+
 function statusOf(logger: Logger) {
-  const { device, settings, fix, wifiStarted } = logger;
+  const { device, settings, wifiStarted } = logger;
   const { major, minor, bugfix, ...build } = buildOf(device);
   const version = { ver_major: major, ver_minor: minor, ver_bugfix: bugfix };
   const { active, ap, client } = settings.wifi;
   return {
     system: { model: device.model.displayName, ...version, ...build, uptime: logger.uptimeMs },
-    GPS: {
-      init: 1,
-      qual: fix.quality,
-      lat: float(fix.lat, 6),
-      lon: float(fix.lon, 6),
-      sats: fix.satellites,
-      DOP: Math.trunc(fix.dop),
-    },
+    GPS: gpsStatusOf(logger),
     ...(device.model.flags.includes('cell') && CELLULAR),
     ...(device.model.flags.includes('bt') && { bt: { init: 1 } }),
     logging: logger.logging.status(logger.uptimeMs),

@@ -17,6 +17,7 @@ const TO_IMPERIAL = [
 ];
 
 function converted(value: number, filtId: number) {
+  if (filtId === 0) return value;
   const [scale, offset = 0] = TO_IMPERIAL[(filtId - 1) >> 1] ?? [1];
   return filtId % 2 ? value * scale + offset : (value - offset) / scale;
 }

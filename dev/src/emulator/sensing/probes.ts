@@ -5,10 +5,11 @@ import { channelFields, show } from '../settings/fields.ts';
 import type { Probe } from '../sources/ticker.ts';
 import { analogValue, imuValue, pulseValue, pwmValue } from './inputs.ts';
 
-type Wire = [settings: ChannelSettings, read: () => number, inEveryFrame?: boolean];
+type Wire = [settings: ChannelSettings, read: () => number, traits?: Pick<Probe, 'inEveryFrame' | 'exact'>];
 
 const MINUTE_MS = 60_000;
 const GSUM_STRETCH_M = 10;
+const CLOCK = { inEveryFrame: true, exact: true };
 
 const wires = <T extends ChannelSettings>(entries: T[], read: (entry: T, index: number) => number | undefined) =>
   entries.map((entry, index): Wire => [entry, () => read(entry, index) ?? 0]);
@@ -90,16 +91,20 @@ export function probesOf(logger: Logger, scripted: Probe[]): Probe[] {
   const probes = (list: Wire[]) =>
     list
       .filter(([{ sr }]) => sr > 0)
-      .map(([entry, read, inEveryFrame]): Probe => {
+      .map(([entry, read, { inEveryFrame = false, exact = false } = {}]): Probe => {
         const { ut: units, min, max, prec: precision, sr: rateHz } = entry;
         const name = String(show(channelFields(device.model), entry).nm);
-        return { name, units, min, max, precision, rateHz, read, inEveryFrame };
+        return { name, units, min, max, precision, rateHz, read, inEveryFrame, exact };
       });
   return [
     ...probes([
-      [channel('Interval', 'ms', 0, 0, 0, 1), () => logger.uptimeMs, true],
-      [channel('Utc', 'ms', 0, 0, 0, 1), () => (logger.fix.quality ? logger.utcMs : 0), true],
-      [settings.lap.elapsedTime, () => (laps.inLap ? laps.elapsedMs : logger.uptimeMs) / MINUTE_MS, true],
+      [channel('Interval', 'ms', 0, 0, 0, 1), () => logger.uptimeMs, CLOCK],
+      [channel('Utc', 'ms', 0, 0, 0, 1), () => (logger.fix.quality ? logger.utcMs : 0), CLOCK],
+      [
+        settings.lap.elapsedTime,
+        () => (laps.inLap ? laps.elapsedMs : logger.uptimeMs) / MINUTE_MS,
+        { inEveryFrame: true },
+      ],
       ...inputWires(logger),
       ...[...bus.polled, ...bus.mapped].map((each): Wire => [each.entry, () => each.value]),
       ...tpmsWires(logger),

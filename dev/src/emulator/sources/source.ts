@@ -2,6 +2,7 @@ import type { Channel } from '@rtd/core/channels/channel';
 import type { Logger } from '../logger.ts';
 import type { Model } from '../models.ts';
 import type { Settings } from '../settings/factory.ts';
+import type { SentChannel } from '../wire/print.ts';
 
 /** Where samples come from: a vehicle, a log or a script. It runs on drive time, which a power cut does not stop. */
 export interface Source {
@@ -12,7 +13,7 @@ export interface Source {
 }
 
 export interface Sampler {
-  channels: readonly Channel[];
+  channels: readonly SentChannel[];
   /** The uptime of the next sample; Infinity when there are no more. */
   nextMs(): number;
   /** Takes that sample, once the logger's clock has reached it. */
@@ -28,9 +29,10 @@ export interface Row {
   isDue(periodMs: number): boolean;
 }
 
-/** Our text is Unicode, and the logger's is bytes. */
-export const asSent = <T extends Channel>(channel: T): T => ({
+/** A channel of a log or a script: its values go out as they are, and its text as UTF-8. */
+export const asSent = <T extends Channel>(channel: T) => ({
   ...channel,
+  exact: true,
   name: Buffer.from(channel.name).toString('latin1'),
   units: Buffer.from(channel.units).toString('latin1'),
 });

@@ -1,7 +1,7 @@
-import type { Channel } from '@rtd/core/channels/channel';
+import type { SentChannel } from '../wire/print.ts';
 import type { Sampler } from './source.ts';
 
-export interface Probe extends Channel {
+export interface Probe extends SentChannel {
   read(): number;
   inEveryFrame?: boolean;
 }

@@ -1,10 +1,10 @@
 import { MAX_CHANNELS, type Logger } from '../logger.ts';
 import { probesOf } from '../sensing/probes.ts';
-import type { Senses } from '../sensing/senses.ts';
+import type { Fix, Senses } from '../sensing/senses.ts';
 import type { Source } from './source.ts';
 import { ticker, type Probe } from './ticker.ts';
 
-export interface Vehicle {
+interface Vehicle {
   /** Time never goes back. It stays at 0 until a client first streams. */
   sense(driveMs: number): Senses;
   /** Further channels, given how many the settings make. */
@@ -16,11 +16,19 @@ function listen(logger: Logger, senses: Senses) {
   logger.senses = senses;
   for (const frame of senses.canFrames ?? []) bus.hear(frame, uptimeMs);
   bus.poll((mode, pid) => (device.faults.unansweredPids.has(pid) ? undefined : senses.answer?.(mode, pid)), uptimeMs);
+}
 
-  const fixIsDue = logger.tick % (1000 / logger.receiverHz) === 0;
-  if (!senses.fix || !fixIsDue || device.faults.gpsFrozen) return;
-  logger.fix = { ...senses.fix, lat: Math.fround(senses.fix.lat), lon: Math.fround(senses.fix.lon) };
-  logger.laps.follow(logger.fix, uptimeMs);
+/** Takes one fix in each of the receiver's periods. Channels that run faster repeat it. */
+function gpsReceiver(logger: Logger) {
+  let lastPeriod = 0;
+  return (fix: Fix | undefined) => {
+    const period = Math.floor((logger.tick * logger.receiverHz) / 1000);
+    if (period === lastPeriod) return;
+    lastPeriod = period;
+    if (!fix || logger.device.faults.gpsFrozen) return;
+    logger.fix = { ...fix, lat: Math.fround(fix.lat), lon: Math.fround(fix.lon) };
+    logger.laps.follow(logger.fix, logger.uptimeMs);
+  };
 }
 
 /** A logger wired into a vehicle: its settings decide which channels there are and how each is worked out. */
@@ -28,9 +36,13 @@ export function wiredTo(vehicle: Vehicle): Source {
   return {
     attach(logger) {
       const extras = vehicle.scriptChannels?.(probesOf(logger, []).length) ?? [];
+      const receive = gpsReceiver(logger);
       return ticker(probesOf(logger, extras).slice(0, MAX_CHANNELS), {
         startMs: logger.uptimeMs,
-        sense: () => listen(logger, vehicle.sense(logger.driveMs)),
+        sense() {
+          listen(logger, vehicle.sense(logger.driveMs));
+          receive(logger.senses.fix);
+        },
       });
     },
   };

@@ -1,14 +1,25 @@
 import type { Channel } from '@rtd/core/channels/channel';
+import { range } from 'es-toolkit';
 
 const OUT_OF_RANGE = String(0xdeadbeef);
-const SCALES = Array.from({ length: 10 }, (_, decimals) => 10 ** decimals);
+const SCALES = range(10).map((decimals) => 10 ** decimals);
+
+function printFraction(digits: number, decimals: number): string {
+  if (digits === 0) return '.0';
+  return digits % 10 ? `.${String(digits).padStart(decimals, '0')}` : printFraction(digits / 10, decimals - 1);
+}
+
+/** Printing is most of the cost of a long run. */
+const SHORT_FRACTIONS = SCALES.map((scale, decimals) =>
+  range(Math.min(scale, 100)).map((digits) => printFraction(digits, decimals)),
+);
 
 /** A 32-bit float as the firmware prints it, its faults included. */
 export function printFloat(value: number, precision: number): string {
   const size = Math.abs(Math.fround(value));
   if (!(size <= 2 ** 31)) return OUT_OF_RANGE;
   const sign = value < 0 ? '-' : '';
-  let decimals = Math.min(precision, SCALES.length - 1);
+  const decimals = Math.min(precision, SCALES.length - 1);
   let whole = Math.trunc(size);
   const scaled = Math.fround((size - whole) * SCALES[decimals]);
   let fraction = Math.trunc(scaled);
@@ -18,9 +29,7 @@ export function printFloat(value: number, precision: number): string {
   if (rest > 0.5 && ++fraction === SCALES[decimals]) [whole, fraction] = [whole + 1, 0];
   // A tie rounds up with no carry, so 1.95 prints as 1.1.
   if (rest === 0.5 && (fraction === 0 || fraction % 2)) fraction++;
-  if (fraction === 0) return `${sign}${whole}.0`;
-  for (; fraction % 10 === 0; decimals--) fraction /= 10;
-  return `${sign}${whole}.${String(fraction).padStart(decimals, '0')}`;
+  return sign + whole + (SHORT_FRACTIONS[decimals]?.[fraction] ?? printFraction(fraction, decimals));
 }
 
 const { rawJSON } = JSON as JSON & { rawJSON(text: string): object };
@@ -40,12 +49,16 @@ export const metaOf = (channels: readonly Channel[]) =>
     sr: rateHz,
   }));
 
-/** The two clocks are 64-bit integers; every other value is a float. */
-const printValue = (value: number, { units, precision }: Channel) =>
-  precision === 0 && units === 'ms' ? String(Math.round(value)) : printFloat(value, precision);
+export interface SentChannel extends Channel {
+  /** Does not pass through a 32-bit float. */
+  exact?: boolean;
+}
+
+const printValue = (value: number, { exact, precision }: SentChannel) =>
+  exact ? value.toFixed(precision) : printFloat(value, precision);
 
 /** The values that are not NaN, then a mask for every 32 channels. */
-export function sparseFrame(t: number, channels: readonly Channel[], values: Float64Array, withMeta: boolean) {
+export function sparseFrame(t: number, channels: readonly SentChannel[], values: Float64Array, withMeta: boolean) {
   let present = '';
   const masks = new Uint32Array(Math.ceil(channels.length / 32));
   for (let index = 0; index < channels.length; index++) {
@@ -58,7 +71,7 @@ export function sparseFrame(t: number, channels: readonly Channel[], values: Flo
 }
 
 /** A dense frame cannot leave a channel out, so a silenced one is null. */
-export function denseFrame(t: number, channels: readonly Channel[], values: Float64Array, withMeta: boolean) {
+export function denseFrame(t: number, channels: readonly SentChannel[], values: Float64Array, withMeta: boolean) {
   const all = channels.map((channel, at) => (Number.isNaN(values[at]) ? 'null' : printValue(values[at], channel)));
   return `{"s":{"t":${t},"meta":${withMeta ? JSON.stringify(metaOf(channels)) : 0},"d":[${all.join()}]}}\r\n`;
 }
