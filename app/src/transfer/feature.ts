@@ -1,3 +1,4 @@
 import type { Feature } from '../shell/feature';
+import { ImportBanner, ImportOverlay } from './ImportStatus';
 
-export const transferFeature: Feature = {};
+export const transferFeature: Feature = { Banner: ImportBanner, Overlay: ImportOverlay };

@@ -1,1 +1,3 @@
-export const transferServices = () => ({});
+import type { TransferServices } from './fileDrops';
+
+export const transferServices = (): TransferServices => ({});

@@ -8,7 +8,7 @@ import type { Column } from '../reading/rowBuffer.ts';
 import { syntaxBelow, withoutPadding } from '../reading/sheet.ts';
 import { findTimeColumn, isTimeName } from '../reading/timeColumn.ts';
 
-const DESCRIBED = /\|[^|]*\|\s*"?[-+\d]/;
+const DESCRIBED = /\|[^|]*\|[\s"]*[-+\d][\d.,e+\-|\s"]*$/i;
 
 function isHeader(cells: string[]) {
   const described = cells.filter((cell) => DESCRIBED.test(cell) && /[^\d\s|.,+-]/.test(cell)).length;

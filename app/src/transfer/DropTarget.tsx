@@ -1,0 +1,47 @@
+import type { InputFile } from '@rtd/core/base/files';
+import FileUp from 'lucide-react-native/icons/file-up';
+import { useEffect, useEffectEvent, useState } from 'react';
+import { View } from 'react-native';
+import { useCockpit, useServices } from '../shell/contexts';
+import { useDriveLock } from '../shell/driveLock';
+import { EmptyState } from '../ui/EmptyState';
+import { themedStyles } from '../ui/theme';
+import { toastFailure } from '../ui/toast';
+import { RADIUS, space } from '../ui/tokens';
+import { offerFiles } from './importFlow';
+import { READABLE_FORMATS } from './wording';
+
+export function DropTarget() {
+  const styles = useStyles();
+  const cockpit = useCockpit();
+  const { watchDrops } = useServices();
+  const { unlock } = useDriveLock();
+  const [isHovering, setHovering] = useState(false);
+
+  const onDrop = useEffectEvent((files: InputFile[]) => {
+    // Whoever drops a file is not driving.
+    unlock();
+    offerFiles(cockpit, files).catch(toastFailure);
+  });
+  useEffect(() => watchDrops?.({ onHover: setHovering, onDrop: (files) => onDrop(files) }), [watchDrops]);
+
+  if (!isHovering) return null;
+  return (
+    <View style={styles.target}>
+      <EmptyState icon={FileUp} title="Drop to import" detail={READABLE_FORMATS} />
+    </View>
+  );
+}
+
+const useStyles = themedStyles((theme) => ({
+  target: {
+    position: 'absolute',
+    inset: space.m,
+    borderWidth: 2,
+    borderStyle: 'dashed',
+    borderColor: theme.accent,
+    borderRadius: RADIUS,
+    backgroundColor: theme.surface,
+    pointerEvents: 'none',
+  },
+}));

@@ -1,0 +1,36 @@
+import { useDriveLock } from '../shell/driveLock';
+import { Panel } from '../ui/Panel';
+import { Progress } from '../ui/Progress';
+import { space } from '../ui/tokens';
+import { useWatched } from '../ui/useWatched';
+import { DropTarget } from './DropTarget';
+import { importFlow } from './importFlow';
+import { ImportQuestion } from './ImportQuestion';
+import { ImportSummary } from './ImportSummary';
+
+/** While the dash is locked for driving, an import goes on unseen, and its summary waits. */
+function useShownFlow() {
+  const flow = useWatched(importFlow);
+  return useDriveLock().isLocked ? undefined : flow;
+}
+
+export function ImportBanner() {
+  const flow = useShownFlow();
+  if (flow?.phase !== 'running') return null;
+  return (
+    <Panel style={{ marginHorizontal: space.m, marginTop: space.s, paddingVertical: space.s }}>
+      <Progress {...flow} />
+    </Panel>
+  );
+}
+
+export function ImportOverlay() {
+  const flow = useShownFlow();
+  return (
+    <>
+      <DropTarget />
+      {flow?.phase === 'asking' && <ImportQuestion offered={flow.offered} />}
+      {flow?.phase === 'done' && <ImportSummary {...flow} />}
+    </>
+  );
+}

@@ -1,0 +1,102 @@
+import { countOf, formatClock, formatLapTime, formatNumber, formatSplit } from '@rtd/core/channels/numbers';
+import { columnFor } from '@rtd/core/recording/store/blocks';
+import { namedTrack } from '@rtd/core/timing/stored';
+import { trackTitle } from '@rtd/core/tracks/track';
+import { pick, sumBy, uniq } from 'es-toolkit';
+import { parseArgs, stripVTControlCharacters } from 'node:util';
+import { LINE_OPTIONS, LINE_USAGE, linesOf } from '../lineOptions.ts';
+import { openLogs, type OpenedLogs } from '../openLogs.ts';
+
+export const usage = `summary FILE… ${LINE_USAGE} [--json]`;
+
+export async function run(args: string[]) {
+  const { values, positionals } = parseArgs({
+    args,
+    allowPositionals: true,
+    options: { ...LINE_OPTIONS, json: { type: 'boolean' } },
+  });
+  const summary = await summarise(await openLogs(positionals, linesOf(values)));
+  console.log(values.json ? JSON.stringify(summary) : stripVTControlCharacters(forPeople(summary)));
+}
+
+async function summarise(opened: OpenedLogs) {
+  const { session, files, gaps, timedTrack, laps } = opened;
+  return {
+    format: uniq(files.map(({ format }) => format.id)).join('+'),
+    rows: sumBy(files, ({ rows }) => rows),
+    skippedRows: sumBy(files, ({ skippedRows }) => skippedRows),
+    firstSkipped: files.flatMap(({ name, firstSkipped }) => firstSkipped.map((row) => ({ file: name, ...row }))),
+    textColumns: uniq(files.flatMap(({ textColumns }) => textColumns)),
+    durationMs: session.endMs,
+    gaps,
+    track: namedTrack(timedTrack),
+    channels: await valuesSeen(opened),
+    laps: laps.map((lap) => pick(lap, ['number', 'startMs', 'endMs', 'timeMs', 'sectorMs', 'valid', 'isBest', 'tags'])),
+    pitStops: [] as { startMs: number; endMs: number | null; confirmed: boolean }[],
+  };
+}
+
+async function valuesSeen({ sessions, session, channels }: OpenedLogs) {
+  const seen = channels.map(() => ({ count: 0, min: Infinity, max: -Infinity }));
+  for await (const block of sessions.blocks(session.id)) {
+    channels.forEach((channel, index) => {
+      const values = columnFor(block, channel) ?? [];
+      let { count, min, max } = seen[index];
+      for (let row = 0; row < values.length; row++) {
+        if (values[row] < min) min = values[row];
+        if (values[row] > max) max = values[row];
+        if (!Number.isNaN(values[row])) count++;
+      }
+      seen[index] = { count, min, max };
+    });
+  }
+  return channels.map((channel, index) => ({
+    ...pick(channel, ['name', 'units', 'precision', 'rateHz']),
+    ...seen[index],
+  }));
+}
+
+function forPeople(summary: Awaited<ReturnType<typeof summarise>>) {
+  const { format, rows, skippedRows, firstSkipped, textColumns, durationMs, track, channels, laps, pitStops } = summary;
+  return [
+    `${track ? trackTitle(track) : 'No listed track'}, ${formatClock(durationMs)}, ${countOf(laps.length, 'lap')}`,
+    `${format}: ${countOf(channels.length, 'channel')}, ${countOf(rows, 'row')} kept, ${countOf(skippedRows, 'row')} skipped`,
+    ...firstSkipped.map(({ file, line, reason }) => `  ${file}, line ${line}: ${reason}`),
+    ...textColumns.map((name) => `  ${name} holds text, and is left out`),
+    ...table(
+      ['Lap', 'Time', 'Sectors', 'Notes'],
+      laps.map(({ number, timeMs, sectorMs, isBest, tags }) => [
+        `${number}`,
+        formatLapTime(timeMs),
+        sectorMs.map((ms) => formatSplit(ms)).join('  '),
+        isBest ? 'best' : tags.join(' '),
+      ]),
+    ),
+    ...table(
+      ['Pit stop', 'From', 'To'],
+      pitStops.map(({ startMs, endMs, confirmed }) => [
+        confirmed ? 'confirmed' : 'unconfirmed',
+        formatClock(startMs),
+        formatClock(endMs ?? NaN),
+      ]),
+    ),
+    ...table(
+      ['Channel', 'Units', 'Values', 'Min', 'Max'],
+      channels.map(({ name, units, precision, count, min, max }) => [
+        name,
+        units,
+        `${count}`,
+        formatNumber(min, precision),
+        formatNumber(max, precision),
+      ]),
+    ),
+  ].join('\n');
+}
+
+function table(header: string[], rows: string[][]) {
+  const all = [header, ...rows];
+  const widths = header.map((_, column) => Math.max(...all.map((cells) => cells[column].length)));
+  const aligned = (cell: string, column: number) =>
+    column === 0 ? cell.padEnd(widths[0]) : cell.padStart(widths[column]);
+  return rows.length === 0 ? [] : ['', ...all.map((cells) => cells.map(aligned).join('  ').trimEnd())];
+}

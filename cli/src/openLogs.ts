@@ -1,0 +1,17 @@
+import { clockOf } from '@rtd/core/base/clock';
+import { UserError } from '@rtd/core/base/errors';
+import { openStorage } from '@rtd/core/cockpit/storage';
+import { importLogs } from '@rtd/core/formats/importLogs';
+import type { Lines } from '@rtd/core/tracks/track';
+import { diskFile } from './diskFile.ts';
+import { nodeSqlite } from './nodeSqlite.ts';
+
+/** Imports the files just as the app does, as one timed session, into storage that lasts for this command. */
+export async function openLogs(paths: readonly string[], lines?: Lines) {
+  if (paths.length === 0) throw new UserError('Name a log file to read.');
+  const files = await Promise.all(paths.map(diskFile));
+  const storage = await openStorage(nodeSqlite(), clockOf(globalThis));
+  return { ...storage, ...(await importLogs(storage, files, { lines })) };
+}
+
+export type OpenedLogs = Awaited<ReturnType<typeof openLogs>>;

@@ -1,0 +1,106 @@
+import { sumBy } from 'es-toolkit';
+import { z } from 'zod';
+import { throwIfCancelled, type Job } from '../base/errors.ts';
+import { refuseOversize, type InputFile } from '../base/files.ts';
+import type { Channel } from '../channels/channel.ts';
+import type { Storage } from '../cockpit/storage.ts';
+import { sessionGaps, type Gap } from '../recording/gaps.ts';
+import type { Session } from '../recording/session.ts';
+import { defineCollection } from '../storage/documents.ts';
+import { createGpsLog } from '../timing/gpsLog.ts';
+import { saveTiming } from '../timing/saveTiming.ts';
+import { timeWholeSession, type TimedSession } from '../timing/wholeSession.ts';
+import { openTrackLibrary } from '../tracks/library.ts';
+import type { Lines } from '../tracks/track.ts';
+import { joinLogs, type FileReport } from './joinLogs.ts';
+import { MOST_FILE_MB } from './limits.ts';
+import { openLog, type Log } from './openLog.ts';
+import { pacedFile } from './pace.ts';
+import { readHead } from './reading/head.ts';
+
+export interface Imported extends TimedSession {
+  session: Session;
+  /** In time order. */
+  files: FileReport[];
+  channels: Channel[];
+  gaps: Gap[];
+}
+
+export interface ImportOptions extends Job {
+  /** Overrides the detection of the track. */
+  lines?: Lines;
+}
+
+const importedFiles = defineCollection(
+  'importedFiles',
+  z.object({ fingerprint: z.string(), sessionId: z.string() }),
+  ({ fingerprint }) => fingerprint,
+);
+
+/** The rest is timing the laps. */
+const READING_SHARE = 0.95;
+
+/** The session that already holds this file, whatever the file is called now. */
+export async function findImported({ documents, sessions }: Storage, file: InputFile): Promise<Session | undefined> {
+  const known = await documents.of(importedFiles).get((await readHead(file)).fingerprint);
+  return known && sessions.get(known.sessionId);
+}
+
+/** Joins the files into one stored, timed session. If it fails or is cancelled, nothing of it is left. */
+export async function importLogs(
+  storage: Storage,
+  files: readonly InputFile[],
+  options: ImportOptions = {},
+): Promise<Imported> {
+  const { clock, faults, sessions } = storage;
+  for (const file of files) refuseOversize(file, MOST_FILE_MB);
+  const { id } = await sessions.create({
+    source: 'imported',
+    status: 'importing',
+    startedUtcMs: clock.utcMs(),
+    startMs: 0,
+  });
+  try {
+    return await fillSession(storage, id, files, options);
+  } catch (error) {
+    await sessions.purge(id).catch(faults.in('clearing a failed import'));
+    throw error;
+  }
+}
+
+async function fillSession(storage: Storage, id: string, given: readonly InputFile[], options: ImportOptions) {
+  const { documents, sessions } = storage;
+  const { fixes, files, gaps, hints, startedUtcMs } = await storeSamples(storage, id, given, options);
+  const timed = await timeWholeSession(fixes, { tracks: openTrackLibrary(documents), hints, lines: options.lines });
+  await saveTiming(storage, id, timed);
+  await documents.of(sessionGaps, id).replaceAll(gaps);
+
+  throwIfCancelled(options.signal);
+  await documents.of(importedFiles).put(...files.map(({ fingerprint }) => ({ fingerprint, sessionId: id })));
+  const fileName = files.length > 1 ? `${files[0].name} and ${files.length - 1} more` : files[0].name;
+  await sessions.update(id, { status: 'complete', fileName, startedUtcMs });
+  return { ...timed, session: (await sessions.get(id))!, files, gaps, channels: await sessions.channels(id) };
+}
+
+async function storeSamples(
+  { clock, sessions }: Storage,
+  id: string,
+  files: readonly InputFile[],
+  { signal, onProgress }: Job,
+) {
+  const totalBytes = sumBy(files, ({ sizeBytes }) => sizeBytes);
+  // Counting starts with the first block, after the looks ahead that tell each file's format and date.
+  let readBytes = NaN;
+  const logs: Log[] = [];
+  for (const file of files)
+    logs.push(await openLog(pacedFile(file, { clock, signal }, (count) => (readBytes += count))));
+
+  const gps = createGpsLog();
+  const joined = await joinLogs(logs, (block) => {
+    readBytes ||= 0;
+    onProgress?.((READING_SHARE * readBytes) / totalBytes);
+    gps.add(block);
+    return sessions.append(id, block);
+  });
+  return { ...joined, fixes: gps.fixes };
+}

@@ -1,0 +1,96 @@
+import { indexOfRole } from '../channels/roles.ts';
+import type { SampleBlock } from '../channels/sample.ts';
+
+export interface StatedLap {
+  startMs: number;
+  endMs: number;
+}
+
+/** A change in the lap counter. */
+interface Step {
+  atMs: number;
+  from: number;
+  to: number;
+  /** The first value of LapTime from then on, in whatever unit it really has. */
+  lapTime?: number;
+}
+
+const MINUTE_MS = 60_000;
+/** A column that changes more often than this counts something else. */
+const MOST_STEPS = 10_000;
+/** Logged once a second, a step can come this long after the line. */
+const LATEST_STEP_MS = 1000;
+
+/** Reads the laps that one file states in its lap columns. */
+export function createLapColumns(blankMeansNoLap = false) {
+  const steps: Step[] = [];
+  let [lap, firstLap] = [NaN, NaN];
+  /** LapCount counts laps finished. Any other column numbers the lap under way, and has 0 outside one. */
+  let countsFinished = false;
+
+  function add({ channels, tMs, columns }: SampleBlock) {
+    const finished = indexOfRole(channels, 'lapCount');
+    countsFinished = finished >= 0;
+    const counter = columns[countsFinished ? finished : indexOfRole(channels, 'currentLap')];
+    const lapTimes = countsFinished ? columns[indexOfRole(channels, 'lapTime')] : undefined;
+    const elapsedMinutes = countsFinished
+      ? columns[channels.findIndex(({ name }) => name === 'ElapsedTime')]
+      : undefined;
+    for (let row = 0; counter && row < tMs.length && steps.length <= MOST_STEPS; row++) {
+      const now = blankMeansNoLap ? counter[row] || 0 : counter[row];
+      if (now !== lap && !Number.isNaN(now)) {
+        const lateMs = (elapsedMinutes?.[row] ?? 0) * MINUTE_MS;
+        const atMs = Math.round(tMs[row] - (lateMs > 0 && lateMs <= LATEST_STEP_MS ? lateMs : 0));
+        if (Number.isNaN(lap)) firstLap = now;
+        else steps.push({ atMs, from: lap, to: now });
+        lap = now;
+      }
+      if (lapTimes && lapTimes[row] > 0 && steps.length > 0) steps[steps.length - 1].lapTime ??= lapTimes[row];
+    }
+  }
+
+  /** `endMs` is the file's last row. */
+  function stated(endMs: number): { laps: StatedLap[]; crossingsMs: number[] } {
+    if (steps.length > MOST_STEPS) return { laps: [], crossingsMs: [] };
+    const endsRun = ({ to }: Step) => to === 0 && firstLap === 0 && !countsFinished;
+    const isCrossing = (step: Step) => step.to === step.from + 1 || (step.from === 0 && step.to > 0) || endsRun(step);
+    const laps = steps.flatMap((step, index): StatedLap[] => {
+      const before = steps[index - 1] as Step | undefined;
+      if (!isCrossing(step) || (step.from === 0 && !countsFinished)) return [];
+      const sinceMs = step.atMs - (before?.atMs ?? 0);
+      const timeMs = statedTimeMs(step.lapTime, sinceMs, !before) ?? (before && isCrossing(before) ? sinceMs : 0);
+      return timeMs > 0 ? [{ startMs: step.atMs - timeMs, endMs: step.atMs }] : [];
+    });
+    const crossingsMs = steps.filter(isCrossing).map(({ atMs }) => atMs);
+    const opensOnFirstLap = firstLap === (countsFinished ? 0 : 1) && steps.every(({ lapTime }) => !lapTime);
+    return { laps: opensOnFirstLap ? withWholeEnds(laps, endMs) : laps, crossingsMs };
+  }
+
+  return { add, stated };
+}
+
+/** The logger writes minutes whatever its label says, and others do not, so the time since the last step decides. */
+function statedTimeMs(lapTime: number | undefined, sinceMs: number, isFirst: boolean) {
+  if (!lapTime) return undefined;
+  const readings = [MINUTE_MS, 1000, 1].map((unitMs) => Math.round(lapTime * unitMs));
+  // The first lap may have begun before the file did.
+  if (isFirst) return readings.find((timeMs) => timeMs <= sinceMs + 10 * MINUTE_MS);
+  return readings.find((timeMs) => timeMs > sinceMs / 10 && timeMs <= 1.01 * sinceMs + 2 * LATEST_STEP_MS);
+}
+
+/** A file cut at the line has whole laps before its first step and after its last. They show by their length. */
+function withWholeEnds(laps: StatedLap[], endMs: number) {
+  if (laps.length === 0) return laps;
+  const timeOf = (lap: StatedLap) => lap.endMs - lap.startMs;
+  const ifWhole = (end: StatedLap) => (laps.some((lap) => Math.abs(timeOf(end) / timeOf(lap) - 1) <= 0.1) ? [end] : []);
+  return [
+    ...ifWhole({ startMs: 0, endMs: laps[0].startMs }),
+    ...laps,
+    ...ifWhole({ startMs: laps[laps.length - 1].endMs, endMs }),
+  ];
+}
+
+export const lapsBetween = (crossingsMs: readonly number[]): StatedLap[] =>
+  crossingsMs
+    .slice(1)
+    .flatMap((endMs, index) => (endMs > crossingsMs[index] ? { startMs: crossingsMs[index], endMs } : []));

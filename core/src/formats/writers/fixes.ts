@@ -1,0 +1,69 @@
+import { UserError } from '../../base/errors.ts';
+import { indexOfRole, type Role } from '../../channels/roles.ts';
+import { converter } from '../../channels/units.ts';
+import { bearingDeg, distanceM, isPlace, type LatLon } from '../../tracks/geo.ts';
+import { speedFromPositions } from '../reading/speed.ts';
+import { TextBytes } from './textBytes.ts';
+import type { ExportSource } from './writer.ts';
+
+export const GPS_ROLES: Role[] = ['latitude', 'longitude', 'speed', 'heading', 'altitude', 'satellites'];
+/** Over a shorter move, a bearing is mostly the receiver's wander. */
+const SHORTEST_BEARING_M = 2;
+
+/** NaN stands for what the session has not told yet. */
+export interface ExportFix extends LatLon {
+  utcMs: number;
+  speedKmh: number;
+  headingDeg: number;
+  altitudeM: number;
+  satellites: number;
+  /** Of every channel. */
+  latest: Float64Array;
+}
+
+/** For formats with a row for each position. Gives the bytes that `writeFix` makes of each block that has one. */
+export async function* writeFixes(
+  { channels, blocks, zeroUtcMs }: ExportSource,
+  writeFix: (fix: ExportFix, out: TextBytes) => void,
+) {
+  const [lat, lon, speed, heading, altitude, satellites] = GPS_ROLES.map((role) => indexOfRole(channels, role));
+  const toKmh = converter(channels[speed]?.units ?? '', 'km/h');
+  const toMetres = converter(channels[altitude]?.units ?? '', 'm') ?? Number;
+  const trueSpeeds = speedFromPositions();
+  const latest = new Float64Array(channels.length).fill(NaN);
+  const out = new TextBytes();
+  let steeredFrom: LatLon | undefined;
+  let [speedKmh, headingDeg] = [NaN, NaN];
+
+  for await (const block of lat >= 0 && lon >= 0 ? blocks : []) {
+    const { tMs, columns } = block;
+    const speedsKmh = toKmh ? columns[speed].map(toKmh) : trueSpeeds(block);
+    for (let row = 0; row < tMs.length; row++) {
+      for (let index = 0; index < columns.length; index++) {
+        if (!Number.isNaN(columns[index][row])) latest[index] = columns[index][row];
+      }
+      if (speedsKmh[row] >= 0) speedKmh = speedsKmh[row];
+      if (!isPlace(columns[lat][row], columns[lon][row])) continue;
+
+      const place = { lat: latest[lat], lon: latest[lon] };
+      steeredFrom ??= place;
+      if (distanceM(steeredFrom, place) >= SHORTEST_BEARING_M)
+        [headingDeg, steeredFrom] = [bearingDeg(steeredFrom, place), place];
+      writeFix(
+        {
+          lat: place.lat,
+          lon: place.lon,
+          utcMs: Math.round(zeroUtcMs + tMs[row]),
+          speedKmh,
+          headingDeg: ((latest[heading] ?? headingDeg) + 360) % 360,
+          altitudeM: toMetres(latest[altitude] ?? NaN),
+          satellites: latest[satellites] ?? NaN,
+          latest,
+        },
+        out,
+      );
+    }
+    if (steeredFrom) yield out.take();
+  }
+  if (!steeredFrom) throw new UserError('This session has no GPS positions. Export it as CSV instead.');
+}
