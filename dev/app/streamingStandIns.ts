@@ -1,1 +1,7 @@
-export const streamingStandIns = () => ({});
+import type { StreamingPorts } from '@rtd/core/live/streaming';
+import { webSocketPipe } from './webSocketPipe';
+
+/** Development never reaches the real Podium. */
+export const streamingStandIns = (): Pick<StreamingPorts, 'openPodium'> => ({
+  openPodium: (listener, signal) => webSocketPipe.open('/dev/podium', listener, signal),
+});

@@ -1,3 +1,15 @@
 import type { StreamingPorts } from '@rtd/core/live/streaming';
+import { requireOptionalNativeModule } from 'expo';
+import * as battery from 'expo-battery';
+import * as network from 'expo-network';
+import TcpSocket from 'react-native-tcp-socket';
+import { tcpPipe } from '../connection/adapters/tcpPipe';
+import { deviceServices, type Heat } from './deviceServices';
 
-export const liveServices = (): StreamingPorts => ({ openSocket: (url) => new WebSocket(url) });
+const PODIUM_ADDRESS = 'telemetry.podium.live:8080';
+
+export const liveServices = (): StreamingPorts => ({
+  ...deviceServices({ battery, network, heat: requireOptionalNativeModule<Heat>('PhoneHeat') }),
+  // Not bound to Wi-Fi, which may be the logger's and lead nowhere.
+  openPodium: (listener, signal) => tcpPipe(TcpSocket).open(PODIUM_ADDRESS, listener, signal),
+});

@@ -16,11 +16,13 @@ export type Role = LinkRole | 'car';
 
 export const tokenSchema = z.string().regex(/^[\w-]{32}$/);
 
+export const teamNameSchema = lineOfText(60, 'Give the team a name.');
+
 /** Starts a team. With `crewToken` it adds a car to that team, or takes the place of the car with that number. */
 export const joinSchema = z.object({
   joinCode: lineOfText(200, 'Enter the join code from whoever runs the server.'),
   carNumber: lineOfText(4, 'Enter the number on the car.'),
-  team: z.union([z.object({ name: lineOfText(60, 'Give the team a name.') }), z.object({ crewToken: tokenSchema })]),
+  team: z.union([z.object({ name: teamNameSchema }), z.object({ crewToken: tokenSchema })]),
 });
 
 export type Join = z.infer<typeof joinSchema>;

@@ -1,0 +1,109 @@
+import type { SharingState } from '@rtd/core/live/uplink/sharing';
+import { linkRoleSchema, type LinkRole } from '@rtd/core/live/wire/team';
+import QrCode from 'lucide-react-native/icons/qr-code';
+import { useState } from 'react';
+import { useCockpit } from '../shell/contexts';
+import { useLive } from '../shell/store';
+import { Button } from '../ui/Button';
+import { ConfirmButton } from '../ui/ConfirmButton';
+import { Row, Stack } from '../ui/layout';
+import { Notice } from '../ui/Notice';
+import { Panel } from '../ui/Panel';
+import { Screen } from '../ui/Screen';
+import { Text } from '../ui/Text';
+import { toast } from '../ui/toast';
+import { Toggle } from '../ui/Toggle';
+import { CarPlate } from './CarPlate';
+import { JoinForm } from './JoinForm';
+import { LINK_KINDS, LinkSheet } from './LinkSheet';
+import { StreamChip } from './StreamBadge';
+
+const UNENCRYPTED = /^http:\/\/(?!(localhost|127\.0\.0\.1)(:|$))/;
+
+export function PitWallScreen() {
+  const { phase, team, problem } = useLive((state) => state.streaming.wall);
+  return (
+    <Screen
+      title="Pit wall"
+      subtitle="Your crew watches the car and messages the driver, from a link"
+      chip={<StreamChip phase={phase} />}
+      narrow
+    >
+      {phase === 'buffering' && (
+        <Notice
+          tone="warn"
+          title="Waiting for the server"
+          detail={problem ?? 'Nothing is lost. The pit wall fills in from the recording when the signal returns.'}
+        />
+      )}
+      {team ? <Team {...team} isOn={phase !== 'off'} /> : <JoinForm />}
+    </Screen>
+  );
+}
+
+function Team({ teamName, carNumber, serverUrl, isOn }: NonNullable<SharingState['team']> & { isOn: boolean }) {
+  const { streaming, secrets } = useCockpit();
+  const { wall } = streaming;
+  const [shared, setShared] = useState<LinkRole>();
+  return (
+    <>
+      <Panel>
+        <Row gap="m">
+          <CarPlate number={carNumber} />
+          <Stack gap={0} fill>
+            <Text kind="heading">{teamName}</Text>
+            <Text kind="small">{UNENCRYPTED.test(serverUrl) ? `${serverUrl} · not encrypted` : serverUrl}</Text>
+          </Stack>
+        </Row>
+        <Toggle
+          label="Share this car"
+          help="Sends position, channels, laps and alarms, and all of the running session."
+          value={isOn}
+          onChange={wall.setOn}
+        />
+      </Panel>
+      {linkRoleSchema.options.map((role) => (
+        <Panel key={role} title={LINK_KINDS[role].title}>
+          <Text>{LINK_KINDS[role].detail}.</Text>
+          <Row wrap>
+            <Button
+              kind={role === 'crew' ? 'filled' : 'outlined'}
+              icon={QrCode}
+              label={`Show ${role} link`}
+              onPress={() => setShared(role)}
+            />
+            <ConfirmButton
+              label="Revoke"
+              title={`Revoke every ${role} link?`}
+              detail="Whoever is using one is cut off at once. You can then share a new one."
+              action={`Revoke ${role} links`}
+              onConfirm={() => wall.revokeLinks(role).then(() => toast(`The old ${role} links no longer work.`))}
+            />
+          </Row>
+        </Panel>
+      ))}
+      {!secrets.survivesRestart && (
+        <Notice
+          title="Keep the crew link"
+          detail="A browser forgets its team when the page closes. With the crew link you can join again as the same car."
+        />
+      )}
+      <Row wrap>
+        <ConfirmButton
+          label="Leave the team"
+          title="Leave the team?"
+          detail="This phone stops sending. The team keeps what it has, and its links go on working."
+          action="Leave"
+          onConfirm={wall.leave}
+        />
+        <ConfirmButton
+          label="Delete the team’s data"
+          title="Delete the team’s data?"
+          detail="Every car, session, message and link of this team is deleted from the server, for good. Sessions on this phone stay."
+          action="Delete from the server"
+          onConfirm={() => wall.deleteTeam().then(() => toast('The team’s data is deleted.'))}
+        />
+      </Row>
+    </>
+  );
+}

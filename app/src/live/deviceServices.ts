@@ -1,0 +1,47 @@
+import { clockOf, type Clock } from '@rtd/core/base/clock';
+import { watched } from '@rtd/core/base/watched';
+import { UNKNOWN_HEALTH } from '@rtd/core/live/phoneHealth';
+import type { StreamingPorts } from '@rtd/core/live/streaming';
+import { noop } from 'es-toolkit';
+import type * as Battery from 'expo-battery';
+import type * as Network from 'expo-network';
+
+const HEALTH_EVERY_MS = 15_000;
+
+export interface Heat {
+  isHot(): boolean;
+}
+
+interface Libraries {
+  battery: Pick<typeof Battery, 'getPowerStateAsync' | 'BatteryState'>;
+  network: Pick<typeof Network, 'addNetworkStateListener'>;
+  heat?: Heat | null;
+}
+
+export function deviceServices(
+  { battery, network, heat }: Libraries,
+  clock: Clock = clockOf(globalThis),
+): StreamingPorts {
+  const phoneHealth = watched(UNKNOWN_HEALTH);
+
+  // Asked for, since Android announces a battery's level only when it turns low.
+  async function checkHealth() {
+    const { batteryLevel, batteryState } = await battery.getPowerStateAsync();
+    phoneHealth.patch({
+      batteryPct: batteryLevel >= 0 ? Math.round(batteryLevel * 100) : null,
+      isCharging: [battery.BatteryState.CHARGING, battery.BatteryState.FULL].includes(batteryState),
+      isHot: heat?.isHot() ?? false,
+    });
+  }
+  checkHealth().catch(noop);
+  clock.every(HEALTH_EVERY_MS, () => checkHealth().catch(noop));
+
+  return {
+    phoneHealth,
+    openSocket: (url) => new WebSocket(url),
+    onNetworkChange(listener) {
+      const subscription = network.addNetworkStateListener(({ isConnected }) => listener(isConnected !== false));
+      return () => subscription.remove();
+    },
+  };
+}
