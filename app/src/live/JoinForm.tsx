@@ -1,9 +1,10 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { messageOf } from '@rtd/core/base/errors';
 import { serverAddressPreference, serverUrlOf } from '@rtd/core/base/server';
-import { joinForm, type JoinFields } from '@rtd/core/live/joinForm';
+import { joinForm } from '@rtd/core/live/joinForm';
 import type { ComponentProps } from 'react';
 import { Controller, useForm, useWatch } from 'react-hook-form';
+import type { z } from 'zod';
 import { useCockpit } from '../shell/contexts';
 import { Button } from '../ui/Button';
 import { Notice } from '../ui/Notice';
@@ -19,16 +20,19 @@ const TEAMS = [
 export function JoinForm() {
   const cockpit = useCockpit();
   const knownUrl = serverUrlOf(cockpit);
-  const { control, handleSubmit, setValue, setError, formState } = useForm({
+  const { control, handleSubmit, setValue, setError, formState } = useForm<
+    z.input<typeof joinForm>,
+    unknown,
+    z.output<typeof joinForm>
+  >({
     resolver: zodResolver(joinForm),
     defaultValues: {
       isNewTeam: true,
       address: knownUrl ?? '',
       teamName: '',
-      crewLink: '',
       carNumber: '',
       joinCode: '',
-    } as JoinFields,
+    },
   });
   const isNewTeam = useWatch({ control, name: 'isNewTeam' });
 
@@ -49,7 +53,7 @@ export function JoinForm() {
       key={name}
       control={control}
       name={name}
-      render={({ field: { value, onChange }, fieldState: { error } }) => (
+      render={({ field: { value = '', onChange }, fieldState: { error } }) => (
         <TextField
           {...props}
           value={value}

@@ -28,5 +28,3 @@ export const joinForm = z
     const { serverUrl, token } = parseWallLink(form.crewLink)!;
     return { serverUrl, join: { joinCode, carNumber, team: { crewToken: token } } };
   });
-
-export type JoinFields = z.input<typeof joinForm>;
