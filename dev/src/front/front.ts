@@ -13,7 +13,7 @@ export interface FrontOptions extends BridgeOptions {
 }
 
 const SERVER_PATHS = ['/tracks', '/events', '/health', '/api'];
-const METRO_SOCKETS = ['/hot', '/message'];
+const METRO_SOCKETS = ['/hot', '/message', '/expo-dev-plugins'];
 
 /** Any site open in the same browser can send requests to loopback, so both its origin and the host it named count. */
 function refuseOtherSites(server: FastifyInstance) {

@@ -10,6 +10,7 @@ import { asSent, type Sampler, type Source } from './source.ts';
 /** From the first stream to the first row. */
 const LEAD_IN_MS = 100;
 const MOST_DECIMALS = 9;
+const IN_EVERY_ROW = ['Interval', 'Utc', 'ElapsedTime'];
 
 function fileOf(text: string): InputFile {
   const bytes = Buffer.from(text);
@@ -35,6 +36,10 @@ function* rowsAfter(fromMs: number, blocks: SampleBlock[], channels: Channel[]) 
 function replayInto(logger: Logger, blocks: SampleBlock[], channels: Channel[]): Sampler {
   const { time } = logger.device;
   const [latitude, interval] = [indexOfRole(channels, 'latitude'), indexOfRole(channels, 'interval')];
+  // The lowest stream rate that carries every value of each channel.
+  const keptFromHz = channels.map(({ name, rateHz }, index) =>
+    index === latitude ? 0 : IN_EVERY_ROW.includes(name) ? Infinity : rateHz,
+  );
   const rows = rowsAfter(logger.driveMs, blocks, channels);
   let next = rows.next().value;
   let lastMs = -Infinity;
@@ -47,8 +52,10 @@ function replayInto(logger: Logger, blocks: SampleBlock[], channels: Channel[]):
       [next, lastMs] = [rows.next().value, driveMs];
       // The log's own clock stands, unless the power was cut during the replay.
       if (interval >= 0 && logger.bootWorldMs > time.driveStartMs) values[interval] = logger.uptimeMs;
-      const isFirstIn = (periodMs: number) => Math.floor(driveMs / periodMs) > Math.floor(beforeMs / periodMs);
-      return { values, isDue: (periodMs) => Number.isFinite(values[latitude]) || isFirstIn(periodMs) };
+      const isDue = (periodMs: number) =>
+        Math.floor(driveMs / periodMs) > Math.floor(beforeMs / periodMs) ||
+        values.some((value, index) => !Number.isNaN(value) && keptFromHz[index] <= 1000 / periodMs);
+      return { values, isDue };
     },
   };
 }
