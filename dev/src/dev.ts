@@ -28,6 +28,7 @@ async function main() {
   const logger = address === undefined ? createEmulator(await emulatorOptionsOf(forEmulator)) : loggerAt(address);
 
   for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) process.on(signal, () => process.exit());
+  console.log('Bundling the app. Its address will follow.');
   const [app, { serverUrl, podiumUrl }] = await Promise.all([startMetro(exitWith), startBackend()]);
   const { url } = await startFront({ app, loggers: [logger], serverUrl, podiumUrl, port });
   console.log(`\n${logger.name} is waiting. Open ${url}\n`);

@@ -78,8 +78,7 @@ test.each(Object.keys(MODELS))('the car reaches a %s through its settings, so a 
   const [coolant] = (await client.ask('getObd2Cfg')).pids;
   await client.ask('setObd2Cfg', { en: 1, index: 0, pids: [{ ...coolant, nm: 'WaterF', filtId: 1 }], last: true });
   await clock.advance(3000);
-  const { meta, d } = await client.ask('s', { meta: 1 });
-  const idling = Object.fromEntries(meta.map(({ nm }, index) => [nm, d[index]]));
+  const idling = await client.poll();
   expect(idling).toMatchObject({ RPM: 950, OilPress: 32, FuelLevel: 60, WaterF: 172 });
   expect(idling).not.toHaveProperty('IAT');
 });

@@ -111,7 +111,7 @@ export class Logger {
   answer(line: string, port: Port): string | undefined {
     const root = tokenise(line);
     const body = root?.next?.next;
-    if (root?.kind !== 'object' || root.size !== 2 || !root.next || !body) return undefined;
+    if (root?.kind !== 'object' || root.size !== 2 || root.next?.kind !== 'string' || !body) return undefined;
     const name = root.next.text;
     const { commands, faults } = this.device;
 

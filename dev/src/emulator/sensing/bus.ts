@@ -26,7 +26,7 @@ export class Bus {
   mapped: { entry: Mapping; value: number }[] = [];
   polled: { entry: Pid; value: number; misses: number; dueMs: number }[] = [];
   readonly #settings: Settings;
-  #deafUntilMs = 0;
+  #stalledUntilMs?: number;
   #waitingUntilMs = 0;
   #range?: IdRange;
   #captured: CanFrame[] = [];
@@ -36,14 +36,16 @@ export class Bus {
     this.mappingsChanged(-Infinity);
   }
 
+  /** Each place in the lists keeps its old value through a stall, and then starts again from 0. */
   mappingsChanged(nowMs: number) {
-    this.mapped = inUse(this.#settings.canChan).map((entry) => ({ entry, value: 0 }));
-    this.polled = inUse(this.#settings.obd2).map((entry) => ({ entry, value: 0, misses: 0, dueMs: 0 }));
-    this.#deafUntilMs = nowMs + STALL_AFTER_WRITE_MS;
+    const { canChan, obd2 } = this.#settings;
+    this.mapped = inUse(canChan).map((entry, at) => ({ entry, value: this.mapped[at]?.value ?? 0 }));
+    this.polled = inUse(obd2).map((entry, at) => ({ entry, value: this.polled[at]?.value ?? 0, misses: 0, dueMs: 0 }));
+    this.#stalledUntilMs = nowMs + STALL_AFTER_WRITE_MS;
   }
 
   hear(frame: CanFrame, nowMs: number) {
-    if (nowMs < this.#deafUntilMs) return;
+    if (this.#isStalled(nowMs)) return;
     for (const each of this.mapped) if (matches(each.entry, frame)) each.value = canValue(each.entry, frame);
     for (const each of this.polled) {
       if (each.entry.id === frame.id && answers(each.entry, frame)) each.value = canValue(each.entry, frame);
@@ -55,7 +57,7 @@ export class Bus {
 
   /** Asks for the one PID that has waited longest. While it goes unanswered no other is asked. */
   poll(answer: Senses['answer'], nowMs: number) {
-    if (nowMs < Math.max(this.#waitingUntilMs, this.#deafUntilMs)) return;
+    if (this.#isStalled(nowMs) || nowMs < this.#waitingUntilMs) return;
     const asked = this.polled.filter(({ entry }) => entry.sr > 0 && !entry.pass);
     const alive = asked.filter(({ misses }) => misses < MISSES_BEFORE_DROP);
     if (alive.length === 0) for (const each of asked) each.misses = 0;
@@ -77,5 +79,13 @@ export class Bus {
 
   collect() {
     return this.#captured.splice(0);
+  }
+
+  #isStalled(nowMs: number) {
+    if (nowMs >= (this.#stalledUntilMs ?? Infinity)) {
+      for (const each of [...this.mapped, ...this.polled]) each.value = 0;
+      this.#stalledUntilMs = undefined;
+    }
+    return this.#stalledUntilMs !== undefined;
   }
 }
