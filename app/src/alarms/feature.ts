@@ -1,3 +1,25 @@
+import Siren from 'lucide-react-native/icons/siren';
 import type { Feature } from '../shell/feature';
+import { AlarmBadge } from './AlarmBadge';
+import { AlarmBanner } from './AlarmBanner';
+import { AlarmsScreen } from './AlarmsScreen';
 
-export const alarmsFeature: Feature = {};
+declare module '../shell/routes' {
+  interface Routes {
+    Alarms: undefined;
+  }
+}
+
+export const alarmsFeature: Feature = {
+  Banner: AlarmBanner,
+  Badge: AlarmBadge,
+  screens: [
+    {
+      name: 'Alarms',
+      path: 'settings/alarms',
+      title: 'Alarms',
+      component: AlarmsScreen,
+      inSettings: { group: 'Driving', icon: Siren, detail: 'Limits for oil, coolant and any other channel' },
+    },
+  ],
+};

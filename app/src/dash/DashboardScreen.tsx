@@ -1,5 +1,44 @@
-import { Screen } from '../ui/Screen';
+import { useIsFocused } from '@react-navigation/native';
+import { bottomBarPreference, pagePreference, screensPreference } from '@rtd/core/dash/screens';
+import { clamp } from 'es-toolkit';
+import { useState } from 'react';
+import { useWindowDimensions } from 'react-native';
+import { usePreference } from '../shell/contexts';
+import { useDriveLock } from '../shell/driveLock';
+import { BottomBar } from './BottomBar';
+import { EditMode } from './editor/EditMode';
+import { CarInstruments } from './instruments/CarInstruments';
+import { ZoomContext } from './instruments/Tile';
+import { KeepAwake } from './KeepAwake';
+import { Pages } from './Pages';
+import { Welcome } from './Welcome';
+
+const PHONE_WIDTH = 480;
 
 export function DashboardScreen() {
-  return <Screen title="Dashboard" />;
+  const { width, height } = useWindowDimensions();
+  const [hasBottomBar] = usePreference(bottomBarPreference);
+  if (!useIsFocused()) return null;
+  return (
+    <ZoomContext value={clamp(Math.min(width, height) / PHONE_WIDTH, 1, 1.4)}>
+      <CarInstruments>
+        <KeepAwake />
+        <Dash />
+        {hasBottomBar && <BottomBar />}
+      </CarInstruments>
+    </ZoomContext>
+  );
+}
+
+function Dash() {
+  const [screens] = usePreference(screensPreference);
+  const [page] = usePreference(pagePreference);
+  const { isLocked } = useDriveLock();
+  const [isEditing, setEditing] = useState(false);
+  const screen = screens.find(({ id }) => id === page) ?? screens.at(0);
+  if (isEditing && (isLocked || !screen)) setEditing(false);
+
+  if (!screen) return <Welcome />;
+  if (isEditing) return <EditMode screen={screen} onDone={() => setEditing(false)} />;
+  return <Pages screens={screens} screen={screen} onEdit={isLocked ? undefined : () => setEditing(true)} />;
 }

@@ -1,3 +1,21 @@
+import Gauge from 'lucide-react-native/icons/gauge';
 import type { Feature } from '../shell/feature';
+import { DashSettingsScreen } from './DashSettingsScreen';
 
-export const dashFeature: Feature = {};
+declare module '../shell/routes' {
+  interface Routes {
+    DashSettings: undefined;
+  }
+}
+
+export const dashFeature: Feature = {
+  screens: [
+    {
+      name: 'DashSettings',
+      path: 'settings/dash',
+      title: 'Dash',
+      component: DashSettingsScreen,
+      inSettings: { group: 'Driving', icon: Gauge, detail: 'Bottom bar, speech, hidden times, screens file' },
+    },
+  ],
+};

@@ -1,7 +1,8 @@
 import { z } from 'zod';
-import { channelSchema } from '../channels/channel.ts';
+import { newId } from '../base/ids.ts';
+import { channelSchema, type Channel } from '../channels/channel.ts';
 import { defineCollection } from '../storage/documents.ts';
-import { conditionSchema, LEVELS, SIDES } from './rule.ts';
+import { conditionSchema, LEVELS, SIDES, type Level, type Rule, type Side } from './rule.ts';
 
 const alarmSchema = z.object({
   id: z.string(),
@@ -30,3 +31,25 @@ export type RaisedAlarm = z.infer<typeof raisedAlarmSchema>;
 
 /** Kept per session. */
 export const sessionAlarms = defineCollection('alarms', alarmSchema, ({ id }) => id);
+
+interface Breach {
+  atMs: number;
+  channel: Channel;
+  /** In the channel's units. */
+  rule: Rule;
+  level: Level;
+  side: Side;
+}
+
+export function newAlarm({ atMs, channel, rule, level, side }: Breach): Alarm {
+  const limit = rule[side][level]!;
+  return { id: newId(), channel, level, side, limit, worst: limit, when: rule.when, startMs: atMs, endMs: null };
+}
+
+/** There is one trial at a time. */
+export const trialOf = (breach: Breach): RaisedAlarm => ({
+  ...newAlarm(breach),
+  id: 'trial',
+  isSilenced: false,
+  isTrial: true,
+});

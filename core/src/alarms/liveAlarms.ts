@@ -10,10 +10,9 @@ import type { Feed } from '../recording/feed.ts';
 import type { Recorder } from '../recording/recorder.ts';
 import type { Documents } from '../storage/documents.ts';
 import { definePreference, type Preferences } from '../storage/preferences.ts';
-import { sessionAlarms, type Alarm, type RaisedAlarm } from './alarm.ts';
+import { sessionAlarms, trialOf, type Alarm, type RaisedAlarm } from './alarm.ts';
 import { hasLimits, rulesPreference, type Rule } from './rule.ts';
 import { createRuleChecker } from './ruleChecker.ts';
-import { alarmFrom } from './ruleWatch.ts';
 import { describeAlarm } from './wording.ts';
 
 const REPEAT_EVERY_MS = 10_000;
@@ -54,7 +53,11 @@ export function createLiveAlarms(needs: Needs): LiveAlarms {
   let spokenMs = -Infinity;
 
   function publish() {
-    const ranked = orderBy([...open.values()], [isSounding, ({ level }) => level === 'alarm', 'startMs'], ['desc']);
+    const ranked = orderBy(
+      [...open.values()],
+      [isSounding, ({ level }) => level === 'alarm', ({ isTrial }) => !isTrial, 'startMs'],
+      ['desc'],
+    );
     state.set({ raised: uniqBy(ranked, ({ channel }) => channel.name) });
   }
 
@@ -102,8 +105,7 @@ export function createLiveAlarms(needs: Needs): LiveAlarms {
   function tryOut(rule: Rule, channel: Channel) {
     const side = hasLimits(rule.high) ? 'high' : 'low';
     const level = rule[side].alarm === null ? 'warn' : 'alarm';
-    const check = { atMs: feed.nowMs(), channel, rule, value: rule[side][level]!, applies: true };
-    const trial = { ...alarmFrom(check, level, side), id: 'trial', isSilenced: false, isTrial: true };
+    const trial = trialOf({ rule, channel, level, side, atMs: feed.nowMs() });
     open.set(trial.id, trial);
     publish();
     say([trial], [rule]);

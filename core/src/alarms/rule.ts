@@ -79,6 +79,7 @@ export const NOT_A_NUMBER = 'Enter a number.';
 export function ruleProblems(rule: Rule, range = { min: -Infinity, max: Infinity }): RuleProblems {
   const { low, high } = rule;
   const problems: RuleProblems = {};
+  if (isBlank(rule)) return problems;
   if ((high.warn ?? NaN) > (high.alarm ?? NaN) + DUST) problems['high.warn'] = 'Must be at or below the alarm.';
   if ((low.warn ?? NaN) < (low.alarm ?? NaN) - DUST) problems['low.warn'] = 'Must be at or above the alarm.';
   if ((low.warn ?? low.alarm ?? NaN) >= (high.warn ?? high.alarm ?? NaN)) {

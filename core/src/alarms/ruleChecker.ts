@@ -3,23 +3,29 @@ import { perLayout, type Channel } from '../channels/channel.ts';
 import type { Readings } from '../channels/readings.ts';
 import type { Sample } from '../channels/sample.ts';
 import { convert } from '../channels/units.ts';
+import { isLapTiming } from '../dash/times.ts';
 import type { Feed } from '../recording/feed.ts';
+import type { Preferences } from '../storage/preferences.ts';
+import { hideTimesPreference } from '../timing/preferences.ts';
 import type { Alarm } from './alarm.ts';
 import { LEVELS, ruleFor, type Condition, type Rule } from './rule.ts';
 import { watchLevel, type LevelWatch } from './ruleWatch.ts';
+
+interface Needs {
+  readings: Readings;
+  feed: Pick<Feed, 'state' | 'nowMs'>;
+  preferences: Preferences;
+}
 
 interface Entry {
   stored: Rule;
   levels: LevelWatch[];
   /** The rule in the units of the channel as it last came. */
-  fitted?: { channel: Channel; rule: Rule };
+  fitted?: { channel: Channel; rule: Rule; isTiming: boolean };
 }
 
 /** Holds every rule against the readings. `onChange` gets each alarm as it is raised, and again once it has ended. */
-export function createRuleChecker(
-  { readings, feed }: { readings: Readings; feed: Pick<Feed, 'state' | 'nowMs'> },
-  onChange: (alarm: Alarm) => void,
-) {
+export function createRuleChecker({ readings, feed, preferences }: Needs, onChange: (alarm: Alarm) => void) {
   const columnsOf = perLayout((channels) => new Map(channels.map((channel, column) => [channel, column])));
   let entries: Entry[] = [];
 
@@ -58,8 +64,12 @@ export function createRuleChecker(
         const channel = readings.channel(entry.stored.channel);
         const value = channel ? newValue(channel, sample) : NaN;
         if (!channel || !Number.isFinite(value)) continue;
-        if (entry.fitted?.channel !== channel) entry.fitted = { channel, rule: ruleFor([entry.stored], channel) };
-        const check = { atMs, value, channel, rule: entry.fitted.rule, applies: holds(entry.stored.when) };
+        if (entry.fitted?.channel !== channel) {
+          entry.fitted = { channel, rule: ruleFor([entry.stored], channel), isTiming: isLapTiming(channel) };
+        }
+        const { rule, isTiming } = entry.fitted;
+        const applies = !(isTiming && preferences.get(hideTimesPreference)) && holds(rule.when);
+        const check = { atMs, value, channel, rule, applies };
         for (const level of entry.levels) level.take(check);
       }
     },

@@ -1,12 +1,11 @@
-import { newId } from '../base/ids.ts';
 import type { Channel } from '../channels/channel.ts';
 import { STALE_AFTER_MS } from '../channels/readings.ts';
 import { convert } from '../channels/units.ts';
-import type { Alarm } from './alarm.ts';
+import { newAlarm, type Alarm } from './alarm.ts';
 import { isUp, QUIET, stepLatch, type Verdict } from './latch.ts';
 import { sideBreached, type Level, type Rule, type Side } from './rule.ts';
 
-export interface Check {
+interface Check {
   atMs: number;
   channel: Channel;
   /** In the channel's units. */
@@ -14,11 +13,6 @@ export interface Check {
   value: number;
   /** Whether the rule's condition holds; undefined if there is no telling. */
   applies: boolean | undefined;
-}
-
-export function alarmFrom({ atMs, channel, rule, value }: Check, level: Level, side: Side): Alarm {
-  const limit = rule[side][level]!;
-  return { id: newId(), channel, level, side, limit, worst: value, when: rule.when, startMs: atMs, endMs: null };
 }
 
 /** Follows one level of one channel's rule. `onChange` gets an alarm as it is raised, and again once it has ended. */
@@ -38,7 +32,7 @@ export function watchLevel(level: Level, onChange: (alarm: Alarm) => void) {
       alarm.worst = side === 'low' ? Math.min(alarm.worst, value) : Math.max(alarm.worst, value);
     } else {
       end(check.atMs);
-      alarm = alarmFrom(check, level, side);
+      alarm = { ...newAlarm({ ...check, level, side }), worst: check.value };
       onChange({ ...alarm });
     }
   }

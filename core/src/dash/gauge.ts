@@ -3,6 +3,7 @@ import type { Channel } from '../channels/channel.ts';
 import { displayOf, type UnitChoice } from '../channels/display.ts';
 import { convert } from '../channels/units.ts';
 import { gaugeSchema, type Gauge } from './screens.ts';
+import { zonesOf } from './thermal.ts';
 
 /** Stands in for a channel that has not been heard yet, or has gone. */
 export const unheardChannel = (name: string, units = ''): Channel => ({
@@ -28,8 +29,16 @@ export function rangeOf(channel: Channel, choice: UnitChoice): Pick<Gauge, 'unit
   };
 }
 
-export const newGauge = (channel: Channel, choice: UnitChoice, more?: Partial<Gauge>): Gauge =>
-  gaugeSchema.parse({ id: newId(), type: 'digital', channel: channel.name, ...rangeOf(channel, choice), ...more });
+/** The fields that tie a gauge to its channels. */
+export type Binding = Pick<Gauge, 'channel' | 'units' | 'min' | 'max'> & Partial<Gauge>;
+
+export const newGauge = (fields: Binding): Gauge => gaugeSchema.parse({ id: newId(), type: 'digital', ...fields });
+
+/** The channels that a gauge's warnings and alarms belong to. */
+export function watchedBy({ channel, corners }: Gauge): string[] {
+  const zones = zonesOf(corners);
+  return zones.length ? zones : [channel];
+}
 
 /** The same gauge, with its range in the units that its channel now comes in. */
 export function inUnits(gauge: Gauge, units: string): Gauge {
@@ -37,18 +46,3 @@ export function inUnits(gauge: Gauge, units: string): Gauge {
   const redline = gauge.redline === null ? null : converted(gauge.redline);
   return { ...gauge, units, min: converted(gauge.min), max: converted(gauge.max), redline };
 }
-
-/** Loggers come set to 10,000 rpm, which says nothing of the engine, so a guess at the redline stops at 7,000. */
-export function tachoRange(rpm: Channel) {
-  const max = rpm.max >= 2000 ? rpm.max : 8000;
-  const redline = Math.round((max * 7) / 8 / 500) * 500;
-  return { min: 0, max, redline: max > 10_000 ? redline : Math.min(redline, 7000) };
-}
-
-/** From the first light to the last. */
-export function shiftRange(rpm: Channel) {
-  const { redline } = tachoRange(rpm);
-  return { min: Math.round((redline * 0.65) / 100) * 100, max: redline };
-}
-
-export const G_RANGE = { min: -1.5, max: 1.5 };

@@ -77,6 +77,6 @@ export function createLiveDash(needs: Needs) {
   readings.measured.subscribe(fitWaitingScreens);
   connection.onPush(({ name, body }) => name === 'button' && pressSchema.safeParse(body).success && turnPage(1));
 
-  const addReadyMade = (id: ReadyMadeId) => add({ screens: screensFor(id), rules: rulesFor([id]) });
-  return { peaks, turnPage, add, addReadyMade };
+  const readyMade = (id: ReadyMadeId): ScreenSet => ({ screens: screensFor(id), rules: rulesFor([id]) });
+  return { peaks, turnPage, store, add, readyMade };
 }

@@ -1,59 +1,48 @@
-import { chunk, compact } from 'es-toolkit';
+import { chunk } from 'es-toolkit';
 import { newId } from '../base/ids.ts';
 import type { Channel } from '../channels/channel.ts';
 import type { UnitChoice } from '../channels/display.ts';
-import { channelInRole, type Role } from '../channels/roles.ts';
+import type { Role } from '../channels/roles.ts';
 import { TIMING_CHANNELS } from '../timing/channels.ts';
 import { besideTall, inGrid, inRows } from './arrange.ts';
-import { G_RANGE, newGauge, shiftRange, tachoRange, unheardChannel } from './gauge.ts';
+import { enabledOf, ggCircleOn, onChannel, onRole, shiftLightsOn, tachoOn, thermalOn } from './bindings.ts';
+import { newGauge, unheardChannel, type Binding } from './gauge.ts';
 import { CELLS, CORNERS, type DashScreen, type Gauge } from './screens.ts';
-import { findCorners, pressuresOf, zonesOf } from './thermal.ts';
+import { findCorners, pressuresOf } from './thermal.ts';
 
 const { delta, predicted, best, last, lapTime, lapNumber } = TIMING_CHANNELS;
 
-/** Makes gauges from the channels at hand. One for a role that no channel plays is undefined. */
+/** Makes gauges from the channels at hand. */
 function workshop(channels: readonly Channel[], choice: UnitChoice) {
-  const gauge = (channel: Channel, more?: Partial<Gauge>) => newGauge(channel, choice, more);
-  const find = (role: Role) => channelInRole(channels, role);
-  const inRole = (role: Role, more?: Partial<Gauge>) => find(role) && gauge(find(role)!, more);
-  const clocks = [find('interval'), find('utc')];
+  const car = [channels, choice] as const;
   return {
-    /** Without the logger's two clocks, which it always sends. */
-    channels: channels.filter((channel) => !clocks.includes(channel)),
-    gauge,
-    find,
-    inRole,
-    inRoles: (type: string, ...roles: Role[]) => compact(roles.map((role) => inRole(role, { type }))),
-    named: (name: string, more?: Partial<Gauge>) =>
-      gauge(
-        channels.find((each) => each.name === name)!,
-        more,
-      ),
+    car,
+    enabled: enabledOf(channels),
+    on: (channel: Channel, more?: Partial<Gauge>) => newGauge({ ...onChannel(channel, choice), ...more }),
+    inRoles: (type: string, ...roles: Role[]) => roles.flatMap((role) => ifFound(type, onRole(role, ...car))),
   };
 }
 
 type Workshop = ReturnType<typeof workshop>;
 
-function race({ gauge, find, inRole, inRoles }: Workshop) {
-  const rpm = find('rpm');
-  const centre = find('gear') ?? find('speed');
-  const dial = rpm
-    ? gauge(rpm, { type: 'tacho', ...tachoRange(rpm), secondChannel: centre?.name })
-    : (inRole('speed', { type: 'round' }) ?? gauge(lapNumber));
+const ifFound = (type: string, binding: Binding | undefined) => (binding ? [newGauge({ ...binding, type })] : []);
+
+function race({ car, on, inRoles }: Workshop) {
+  const [dial] = [...ifFound('tacho', tachoOn(...car)), ...inRoles('round', 'speed'), on(lapNumber)];
   const vitals = inRoles('digital', 'coolant', 'oilTemp', 'oilPressure', 'fuelLevel', 'battery', 'fuelPressure');
-  return compact([
-    rpm && gauge(rpm, { type: 'shift', span: 4, rows: 0, ...shiftRange(rpm) }),
+  return [
+    ...ifFound('shift', shiftLightsOn(...car)),
     { ...dial, rows: 2 },
-    gauge(delta, { type: 'delta', span: 2, rows: 2 }),
-    gauge(last),
-    gauge(best),
-    ...inRows([...vitals, gauge(lapTime), gauge(predicted)].slice(0, 4)),
-  ]);
+    on(delta, { type: 'delta', span: 2, rows: 2 }),
+    on(last),
+    on(best),
+    ...inRows([...vitals, on(lapTime), on(predicted)].slice(0, 4)),
+  ];
 }
 
-const timer = ({ gauge }: Workshop) => [
-  gauge(delta, { type: 'delta', span: 4, rows: 3 }),
-  ...[lapTime, predicted, last, best].map((channel) => gauge(channel)),
+const timer = ({ on }: Workshop) => [
+  on(delta, { type: 'delta', span: 4, rows: 3 }),
+  ...[lapTime, predicted, last, best].map((channel) => on(channel)),
 ];
 
 const engine = ({ inRoles }: Workshop) =>
@@ -63,25 +52,21 @@ const engine = ({ inRoles }: Workshop) =>
     ...inRoles('gear', 'gear'),
   ]);
 
-function tyres({ channels, named }: Workshop) {
-  const sets = { Tyres: findCorners(channels, 'tyres'), Brakes: findCorners(channels, 'brakes') };
-  const thermals = Object.entries(sets).flatMap(([label, corners]) => {
-    const [first] = zonesOf(corners);
-    return first ? named(first, { type: 'thermal', rows: 3, label, corners }) : [];
-  });
-  return inGrid(thermals.length ? thermals : pressuresOf(sets.Tyres).map((name) => named(name)));
+function tyres({ car, enabled, on }: Workshop) {
+  const thermals = (['tyres', 'brakes'] as const).flatMap((subject) => ifFound('thermal', thermalOn(subject, ...car)));
+  if (thermals.length) return inRows(thermals).map((gauge) => ({ ...gauge, rows: 3 }));
+  const pressures = pressuresOf(findCorners(enabled, 'tyres'));
+  return inGrid(pressures.map((pressure) => on(enabled.find(({ name }) => name === pressure)!)));
 }
 
-function driver({ find, inRole, inRoles }: Workshop) {
-  const lengthwise = find('longitudinalG');
-  const circle = lengthwise && inRole('lateralG', { type: 'gg', secondChannel: lengthwise.name, ...G_RANGE });
+function driver({ car, inRoles }: Workshop) {
+  const tall = [...inRoles('map', 'latitude'), ...ifFound('gg', ggCircleOn(...car))];
   const small = [...inRoles('digital', 'speed'), ...inRoles('gear', 'gear'), ...inRoles('bar', 'throttle', 'brake')];
-  const tall = inRows(compact([inRole('latitude', { type: 'map' }), circle]));
-  return [...tall.map((gauge) => ({ ...gauge, rows: 2 })), ...inRows(small)];
+  return [...inRows(tall).map((gauge) => ({ ...gauge, rows: 2 })), ...inRows(small)];
 }
 
-const paged = ({ gauge }: Workshop, channels: readonly Channel[], perPage: number) =>
-  chunk(channels, perPage).map((page) => inGrid(page.map((channel) => gauge(channel))));
+const paged = ({ enabled, on }: Workshop, perPage: number) =>
+  chunk(enabled, perPage).map((page) => inGrid(page.map((channel) => on(channel))));
 
 interface ReadyMade {
   /** Of its screens. */
@@ -95,8 +80,8 @@ const READY_MADE = {
   engine: { title: 'Engine', pages: (shop) => [engine(shop)] },
   tyres: { title: 'Tyres', pages: (shop) => [tyres(shop)] },
   driver: { title: 'Driver', pages: (shop) => [driver(shop)] },
-  all: { title: 'All', pages: (shop) => paged(shop, shop.channels, CELLS) },
-  enabled: { title: 'Channels', pages: (shop) => paged(shop, shop.channels, 8) },
+  all: { title: 'All', pages: (shop) => paged(shop, CELLS) },
+  enabled: { title: 'Channels', pages: (shop) => paged(shop, 8) },
 } satisfies Record<string, ReadyMade>;
 
 export type ReadyMadeId = keyof typeof READY_MADE;

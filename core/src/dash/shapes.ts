@@ -1,6 +1,7 @@
 import { range, round } from 'es-toolkit';
 
-const LEAN = Math.tan((13 * Math.PI) / 180);
+/** How far the top of a slanted edge lies to the right of its foot, for each unit of height. */
+export const LEAN = Math.tan((13 * Math.PI) / 180);
 
 const point = (x: number, y: number) => `${round(x, 2)},${round(y, 2)}`;
 

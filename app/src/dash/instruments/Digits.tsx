@@ -26,10 +26,13 @@ export interface DigitsProps {
   isGrounded?: boolean;
   isItalic?: boolean;
   tone?: Tone;
+  /** For digits on a colour that is not the theme's. */
+  colour?: string;
 }
 
 /** A big number. Its size is set by the widest text that it has had, so it never jumps to and fro. */
-export function Digits({ text, box, widest = '', align = 'center', isGrounded, isItalic, tone = 'text' }: DigitsProps) {
+export function Digits(props: DigitsProps) {
+  const { text, box, widest = '', align = 'center', isGrounded, isItalic, tone = 'text', colour } = props;
   const theme = useTheme();
   const isBlank = text === NO_VALUE;
   const [seenEms, setSeenEms] = useState(0);
@@ -50,7 +53,7 @@ export function Digits({ text, box, widest = '', align = 'center', isGrounded, i
     fontSize,
     fontFamily: isItalic && !isBlank ? fonts.boldItalic : fonts.bold,
     textAlign: align,
-    color: theme[isBlank ? 'muted' : tone],
+    color: colour ?? theme[isBlank ? 'muted' : tone],
   };
   return (
     <Text allowFontScaling={false} style={[styles.digits, place]}>

@@ -4,7 +4,9 @@ import { createListeners, type Subscribe } from '@rtd/core/base/listeners';
 import type { Readings } from '@rtd/core/channels/readings';
 import type { Peaks } from '@rtd/core/dash/peaks';
 import { createContext, useEffect, useMemo, useState, type ReactNode } from 'react';
-import { DrivingTheme } from './DrivingTheme';
+import { usePreference } from '../../shell/contexts';
+import { lookPreference, ThemeContext } from '../../ui/theme';
+import { drivingThemeOf } from './palettes';
 
 interface Sources {
   readings: Readings;
@@ -25,6 +27,7 @@ export const RaisedContext = createContext<readonly RaisedAlarm[]>([]);
 
 /** Feeds the gauges inside it from one animation-frame loop. They draw the latest values, and skip any in between. */
 export function Instruments({ readings, rules, peaks, hidesTimes, raised, restMs = 0, children }: InstrumentsProps) {
+  const [look] = usePreference(lookPreference);
   const [frames] = useState(() => createListeners<number>());
 
   useEffect(() => {
@@ -45,7 +48,7 @@ export function Instruments({ readings, rules, peaks, hidesTimes, raised, restMs
   return (
     <SourcesContext value={sources}>
       <RaisedContext value={raised}>
-        <DrivingTheme>{children}</DrivingTheme>
+        <ThemeContext value={drivingThemeOf(look)}>{children}</ThemeContext>
       </RaisedContext>
     </SourcesContext>
   );

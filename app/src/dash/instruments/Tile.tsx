@@ -23,15 +23,17 @@ export interface TileProps extends ViewProps {
   /** At the top right. An alarm takes its place. */
   aside?: ReactNode;
   alarm?: { level: Level; side: Side };
+  /** The colours of a warning or alarm, without its words. */
+  level?: Level;
   /** No ground of its own, until there is an alarm. */
   isBare?: boolean;
 }
 
 /** The ground and label of a gauge. A warning or alarm recolours everything inside it. */
-export function Tile({ label, aside, alarm, isBare, style, children, ...view }: TileProps) {
+export function Tile({ label, aside, alarm, level = alarm?.level, isBare, style, children, ...view }: TileProps) {
   const outside = useTheme();
   const { zoom, side, edge, line } = useTileMetrics();
-  const look = alarm?.level ?? (isBare ? 'bare' : undefined);
+  const look = level ?? (isBare ? 'bare' : undefined);
   const theme = look ? tileThemesOf(outside)[look] : outside;
   const ground = { backgroundColor: theme.surface, paddingHorizontal: side, paddingVertical: edge };
   return (
@@ -47,7 +49,7 @@ export function Tile({ label, aside, alarm, isBare, style, children, ...view }: 
           </Row>
         ) : null}
         {children}
-        {alarm && (
+        {level === 'warn' && (
           <View style={[StyleSheet.absoluteFill, styles.rounded, styles.edge, { borderColor: theme.outline }]} />
         )}
       </View>

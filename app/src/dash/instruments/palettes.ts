@@ -15,7 +15,7 @@ export const drivingThemeOf = memoize(
 /** Everything in one ink, so that a gauge's face needs no rules of its own for warnings and alarms. */
 function inked(theme: Theme, surface: string, ink: string): Theme {
   const inks = { text: ink, muted: ink, accent: ink, good: ink, warn: ink, bad: ink, best: ink, outline: ink };
-  return { ...theme, ...inks, surface, line: mix(surface, ink, 0.22) };
+  return { ...theme, ...inks, surface, raised: surface, line: mix(surface, ink, 0.22) };
 }
 
 /** The colours inside a tile. Its ground is `surface`. */
@@ -25,5 +25,5 @@ export const tileThemesOf = memoize((theme: Theme): Record<Level | 'bare', Theme
     theme.name === 'daylight'
       ? inked(theme, THEMES.dark.warn, theme.text)
       : inked(theme, mix(theme.surface, theme.warn, 0.08), theme.warn),
-  alarm: { ...inked(theme, theme.alarm, theme.onAlarm), outline: theme.alarm },
+  alarm: inked(theme, theme.alarm, theme.onAlarm),
 }));

@@ -1,0 +1,75 @@
+import { ruleFor, rulesPreference, withRule, type Rule } from '@rtd/core/alarms/rule';
+import { suggestRules } from '@rtd/core/alarms/suggestions';
+import { describeRule } from '@rtd/core/alarms/wording';
+import type { Channel } from '@rtd/core/channels/channel';
+import { unheardChannel } from '@rtd/core/dash/gauge';
+import { labelOf } from '@rtd/core/dash/labels';
+import { useState, type ReactNode } from 'react';
+import { ChannelSelect, useChannels } from '../dash/editor/ChannelSelect';
+import { useCockpit, usePreference, useUnits } from '../shell/contexts';
+import { Button } from '../ui/Button';
+import { Row } from '../ui/layout';
+import { ListRow } from '../ui/ListRow';
+import { Panel } from '../ui/Panel';
+import { Screen } from '../ui/Screen';
+import { Text } from '../ui/Text';
+import { RuleEditor } from './RuleEditor';
+
+export function AlarmsScreen() {
+  const { alarms, readings, preferences } = useCockpit();
+  const [rules] = usePreference(rulesPreference);
+  const channels = useChannels();
+  const choice = useUnits();
+  const [edited, setEdited] = useState<Channel>();
+  const isHeard = readings.measured.get().length > 0;
+  const suggested = suggestRules(channels, rules, choice);
+  const save = (rule: Rule) => preferences.set(rulesPreference, withRule(preferences.get(rulesPreference), rule));
+
+  function row(stored: Rule, action: (rule: Rule, channel: Channel, title: string) => ReactNode) {
+    const heard = channels.find(({ name }) => name === stored.channel);
+    const channel = heard ?? { ...unheardChannel(stored.channel, stored.units), precision: 1 };
+    const rule = ruleFor([stored], channel);
+    const title = labelOf(channel.name);
+    const isGone = isHeard && !heard;
+    return (
+      <Row key={channel.name}>
+        <ListRow
+          title={isGone ? `${title} (no longer sent)` : title}
+          tone={isGone ? 'warn' : undefined}
+          detail={describeRule(rule, channel, choice)}
+          onPress={rules.includes(stored) ? () => setEdited(channel) : undefined}
+          style={{ flex: 1 }}
+        />
+        {action(rule, channel, title)}
+      </Row>
+    );
+  }
+
+  return (
+    <Screen title="Alarms" subtitle="A rule watches its channel on every screen, with or without a gauge." narrow>
+      <Panel title="Rules">
+        {rules.length === 0 && <Text tone="muted">Nothing is being watched yet.</Text>}
+        {rules.map((stored) =>
+          row(stored, (rule, channel, title) => (
+            <Button label="Try" aria-label={`Try ${title}`} onPress={() => alarms.tryOut(rule, channel)} />
+          )),
+        )}
+        <ChannelSelect label="Add a rule for" value={null} onChange={setEdited} />
+        {!isHeard && <Text kind="small">Connect the logger to see its channels and suggested rules.</Text>}
+      </Panel>
+      {suggested.length > 0 && (
+        <Panel title="Suggested for this car">
+          {suggested.map((stored) =>
+            row(stored, (_rule, _channel, title) => (
+              <Button label="Add" aria-label={`Add ${title}`} onPress={() => save(stored)} />
+            )),
+          )}
+          <Text kind="small">These are starting points. Your engine builder knows the right limits.</Text>
+        </Panel>
+      )}
+      {edited && (
+        <RuleEditor channel={edited} rule={ruleFor(rules, edited)} onSave={save} onClose={() => setEdited(undefined)} />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,37 @@
+import { rulesPreference } from '@rtd/core/alarms/rule';
+import { countOf } from '@rtd/core/channels/numbers';
+import { screensPreference } from '@rtd/core/dash/screens';
+import { readScreensFile, screensFile, type ScreenSet } from '@rtd/core/dash/screensFile';
+import Download from 'lucide-react-native/icons/download';
+import Upload from 'lucide-react-native/icons/upload';
+import { usePreference, useServices } from '../shell/contexts';
+import { Button } from '../ui/Button';
+import { Row } from '../ui/layout';
+import { toast } from '../ui/toast';
+
+export function ScreensFileButtons({ onImport }: { onImport(set: ScreenSet): Promise<unknown> }) {
+  const { files } = useServices();
+  const [screens] = usePreference(screensPreference);
+  const [rules] = usePreference(rulesPreference);
+
+  async function importFile() {
+    const [file] = await files.pick();
+    if (!file) return;
+    const set = await readScreensFile(file);
+    await onImport(set);
+    toast(`Added ${countOf(set.screens.length, 'screen')}.`);
+  }
+
+  return (
+    <Row wrap>
+      <Button
+        label="Export screens"
+        icon={Upload}
+        disabled={screens.length === 0}
+        onPress={() => files.save(screensFile({ screens, rules }))}
+        fill
+      />
+      <Button label="Import screens" icon={Download} onPress={importFile} fill />
+    </Row>
+  );
+}

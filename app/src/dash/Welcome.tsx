@@ -1,0 +1,25 @@
+import type { ReadyMadeId } from '@rtd/core/dash/readyMade';
+import { useCockpit } from '../shell/contexts';
+import { Screen } from '../ui/Screen';
+import { useWatched } from '../ui/useWatched';
+import { useWindowClass } from '../ui/useWindowClass';
+import { CreateFromChannels, Gallery } from './Gallery';
+
+/** The dash before it has any screens. */
+export function Welcome() {
+  const { dash, readings } = useCockpit();
+  const isHeard = useWatched(readings.measured).length > 0;
+  const isCompact = useWindowClass().size === 'compact';
+  const add = (id: ReadyMadeId) => dash.add(dash.readyMade(id));
+  const fromChannels = <CreateFromChannels onAdd={add} />;
+  return (
+    <Screen
+      title="Pick your dash"
+      subtitle={isHeard ? 'Each is fitted to your car. Add more later.' : 'It fits itself once the logger connects.'}
+      actions={!isCompact && fromChannels}
+    >
+      {isCompact && fromChannels}
+      <Gallery onAdd={add} />
+    </Screen>
+  );
+}

@@ -1,0 +1,71 @@
+import { withRule, type Rule } from '@rtd/core/alarms/rule';
+import { nextGauge } from '@rtd/core/dash/bindings';
+import { withItem, withMoved, type DashScreen, type Gauge } from '@rtd/core/dash/screens';
+import Check from 'lucide-react-native/icons/check';
+import Layers from 'lucide-react-native/icons/layers';
+import Plus from 'lucide-react-native/icons/plus';
+import Undo2 from 'lucide-react-native/icons/undo-2';
+import { useState } from 'react';
+import { useUnits } from '../../shell/contexts';
+import { Button, IconButton } from '../../ui/Button';
+import { toastFailure } from '../../ui/toast';
+import { useWindowClass } from '../../ui/useWindowClass';
+import { PageTabs } from '../PageTabs';
+import { useChannels } from './ChannelSelect';
+import { EditGrid } from './EditGrid';
+import { GaugeEditor } from './GaugeEditor';
+import { ScreensSheet } from './ScreensSheet';
+import { useEdits } from './useEdits';
+
+export function EditMode({ screen, onDone }: { screen: DashScreen; onDone(): void }) {
+  const edits = useEdits();
+  const channels = useChannels();
+  const choice = useUnits();
+  const [edited, setEdited] = useState<Gauge>();
+  const [showsScreens, setShowsScreens] = useState(false);
+  const isCompact = useWindowClass().size === 'compact';
+  const { id, title, gauges } = screen;
+
+  const setGauges = (next: Gauge[], rules: Rule[] = []) =>
+    edits.change({
+      screens: withItem(edits.screens, { id, title, gauges: next }),
+      rules: rules.reduce(withRule, edits.rules),
+    });
+  const without = (gone: Gauge) => gauges.filter((gauge) => gauge.id !== gone.id);
+
+  const tools = [
+    { label: 'Undo', icon: Undo2, disabled: !edits.canUndo, onPress: edits.undo },
+    { label: 'Screens', icon: Layers, onPress: () => setShowsScreens(true) },
+    { label: 'Add gauge', icon: Plus, onPress: () => setEdited(nextGauge(gauges, channels, choice)) },
+  ];
+  return (
+    <>
+      <PageTabs current={screen}>
+        {tools.map((tool) =>
+          isCompact ? (
+            <IconButton key={tool.label} tone="accent" {...tool} />
+          ) : (
+            <Button key={tool.label} kind="plain" {...tool} />
+          ),
+        )}
+        <Button kind="plain" label="Done" icon={Check} onPress={onDone} />
+      </PageTabs>
+      <EditGrid
+        gauges={gauges}
+        onEdit={setEdited}
+        onRemove={(gauge) => setGauges(without(gauge))}
+        onMove={(from, to) => setGauges(withMoved(gauges, from, to)).catch(toastFailure)}
+      />
+      {edited && (
+        <GaugeEditor
+          gauge={edited}
+          others={without(edited)}
+          isNew={!gauges.includes(edited)}
+          onSave={(gauge, rules) => setGauges(withItem(gauges, gauge), rules)}
+          onClose={() => setEdited(undefined)}
+        />
+      )}
+      {showsScreens && <ScreensSheet edits={edits} onClose={() => setShowsScreens(false)} />}
+    </>
+  );
+}

@@ -1,0 +1,131 @@
+import type { Rule } from '@rtd/core/alarms/rule';
+import { onChannel } from '@rtd/core/dash/bindings';
+import { LONGEST_TITLE, type Gauge } from '@rtd/core/dash/screens';
+import { RuleFields } from '../../alarms/RuleFields';
+import { useUnits } from '../../shell/contexts';
+import { Row, Stack } from '../../ui/layout';
+import { Segmented } from '../../ui/Segmented';
+import { Select } from '../../ui/Select';
+import { Text } from '../../ui/Text';
+import { TextField } from '../../ui/TextField';
+import { GAUGE_KINDS } from '../gauges/catalogue';
+import { nameOf } from '../gauges/GaugeView';
+import { ChannelSelect, useChannels } from './ChannelSelect';
+import { DraftSheet } from './DraftSheet';
+import { GaugePreview } from './GaugePreview';
+import { MeasureField } from './MeasureField';
+import { useGaugeDraft } from './useGaugeDraft';
+
+const TYPES = [...GAUGE_KINDS].map(([value, { title }]) => ({ value, label: title }));
+const SPANS = [1, 2, 3, 4].map((value) => ({ value, label: String(value) }));
+const ROWS = [{ value: 0, label: 'Strip' }, ...SPANS];
+const COLUMN = { flexGrow: 1, flexShrink: 1, flexBasis: 300 };
+
+interface GaugeEditorProps {
+  gauge: Gauge;
+  /** The rest of its screen. */
+  others: readonly Gauge[];
+  isNew: boolean;
+  onSave(gauge: Gauge, changedRules: Rule[]): unknown;
+  onClose(): void;
+}
+
+export function GaugeEditor({ gauge: original, others, isNew, onSave, onClose }: GaugeEditorProps) {
+  const channels = useChannels();
+  const choice = useUnits();
+  const draft = useGaugeDraft(original, others);
+  const { gauge, channel, problems, changeGauge } = draft;
+  const { fields = [], Options, rangeHelp, canBeStrip } = GAUGE_KINDS.get(gauge.type) ?? {};
+
+  function changeType(type: string) {
+    const plain = { label: '', secondChannel: null, redline: null, corners: {}, rows: gauge.rows || 1 };
+    const keepsLabel = fields.includes('channel') && { label: gauge.label };
+    changeGauge({ type, ...plain, ...keepsLabel, ...GAUGE_KINDS.get(type)?.start?.(channels, choice) });
+  }
+
+  const measure = (label: string, field: 'min' | 'max' | 'redline') => (
+    <MeasureField
+      {...{ label, channel }}
+      value={gauge[field]}
+      error={problems[field]}
+      onChange={(value) => changeGauge({ [field]: value })}
+    />
+  );
+
+  return (
+    <DraftSheet
+      title={isNew ? 'New gauge' : 'Edit gauge'}
+      wide
+      isChanged={draft.isChanged}
+      canSave={Object.keys(problems).length === 0}
+      onSave={() => onSave(gauge, draft.changedRules)}
+      onClose={onClose}
+    >
+      <Row wrap gap="l" align="flex-start">
+        <Stack gap="m" style={COLUMN}>
+          <GaugePreview {...draft.lastSound} />
+          <Row align="flex-start">
+            <Select
+              label="Type"
+              options={TYPES}
+              value={gauge.type}
+              onChange={(type) => type !== gauge.type && changeType(type)}
+              fill
+            />
+            {fields.includes('channel') && (
+              <Stack fill>
+                <ChannelSelect
+                  label="Channel"
+                  value={gauge.channel}
+                  onChange={(picked) =>
+                    picked && picked.name !== gauge.channel && changeGauge(onChannel(picked, choice))
+                  }
+                />
+              </Stack>
+            )}
+          </Row>
+          <Segmented
+            label="Span"
+            options={SPANS}
+            value={gauge.span}
+            onChange={(span) => changeGauge({ span })}
+            error={problems.size}
+          />
+          <Segmented
+            label="Rows"
+            options={canBeStrip ? ROWS : SPANS}
+            value={gauge.rows}
+            onChange={(rows) => changeGauge({ rows })}
+          />
+        </Stack>
+        <Stack gap="m" style={COLUMN}>
+          {fields.includes('range') && (
+            <Row align="flex-start">
+              {measure('Minimum', 'min')}
+              {measure('Maximum', 'max')}
+              {fields.includes('redline') && measure('Redline', 'redline')}
+            </Row>
+          )}
+          {rangeHelp && <Text kind="small">{rangeHelp}</Text>}
+          {fields.includes('limits') && (
+            <RuleFields
+              key={channel.name}
+              channel={channel}
+              rule={draft.rule}
+              problems={problems}
+              onChange={draft.changeRule}
+            />
+          )}
+          {Options && <Options gauge={gauge} onChange={changeGauge} />}
+          <TextField
+            label="Label"
+            placeholder={nameOf({ ...gauge, label: '' })}
+            maxLength={LONGEST_TITLE}
+            value={gauge.label}
+            onChange={(label) => changeGauge({ label })}
+          />
+        </Stack>
+      </Row>
+    </DraftSheet>
+  );
+}

@@ -1,0 +1,35 @@
+import { rulesPreference } from '@rtd/core/alarms/rule';
+import { screensPreference } from '@rtd/core/dash/screens';
+import type { ScreenSet } from '@rtd/core/dash/screensFile';
+import { useState } from 'react';
+import { useCockpit, usePreference } from '../../shell/contexts';
+
+/** Every edit is stored at once, and can be undone until edit mode ends. */
+export function useEdits() {
+  const { store } = useCockpit().dash;
+  const [screens] = usePreference(screensPreference);
+  const [rules] = usePreference(rulesPreference);
+  const [history, setHistory] = useState<(ScreenSet & { run?: string })[]>([]);
+
+  /** Edits in a row with the same `run`, such as the letters of a name, are undone together. */
+  function remember(run?: string) {
+    if (!run || history.at(-1)?.run !== run) setHistory([...history, { screens, rules, run }]);
+  }
+
+  return {
+    screens,
+    rules,
+    remember,
+    change(next: Partial<ScreenSet>, run?: string) {
+      remember(run);
+      return store({ screens, rules, ...next });
+    },
+    canUndo: history.length > 0,
+    undo() {
+      setHistory(history.slice(0, -1));
+      return store(history.at(-1)!);
+    },
+  };
+}
+
+export type Edits = ReturnType<typeof useEdits>;

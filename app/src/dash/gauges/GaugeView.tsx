@@ -1,0 +1,63 @@
+import { watchedBy } from '@rtd/core/dash/gauge';
+import { labelOf } from '@rtd/core/dash/labels';
+import type { Gauge } from '@rtd/core/dash/screens';
+import { pressuresOf } from '@rtd/core/dash/thermal';
+import { memo, use } from 'react';
+import { Fenced } from '../../ui/Fenced';
+import { Stack } from '../../ui/layout';
+import type { Size } from '../../ui/useSize';
+import { SourcesContext } from '../instruments/Instruments';
+import { useAlarmOn, useMeter } from '../instruments/meter';
+import { Caption, Tile } from '../instruments/Tile';
+import { GAUGE_KINDS } from './catalogue';
+
+type GaugeViewProps = Size & { gauge: Gauge; hidesAside?: boolean };
+
+/** What a gauge is called in lists and to a screen reader. */
+export function nameOf({ label, type, channel }: Gauge) {
+  const kind = GAUGE_KINDS.get(type);
+  return label || (kind?.label === undefined ? labelOf(channel) : kind.label || kind.title);
+}
+
+export const GaugeView = memo(function GaugeView(props: GaugeViewProps) {
+  const { type, channel } = props.gauge;
+  return (
+    <Fenced key={`${type} ${channel}`} fallback={() => <Excuse {...props} reason="Could not be drawn" />}>
+      <LiveGauge {...props} />
+    </Fenced>
+  );
+});
+
+function LiveGauge(props: GaugeViewProps) {
+  const { gauge, hidesAside, ...size } = props;
+  const { readings } = use(SourcesContext)!;
+  const kind = GAUGE_KINDS.get(gauge.type);
+  const watched = watchedBy(gauge);
+  const meter = useMeter(watched.find(readings.channel) ?? gauge.channel, gauge);
+  const alarm = useAlarmOn(kind?.fields.includes('limits') ? [...watched, ...pressuresOf(gauge.corners)] : []);
+  if (!kind) return <Excuse {...props} reason="Needs a newer version" />;
+  if (meter.isHidden) return <Excuse {...props} reason="Times hidden" />;
+  if (meter.isGone) return <Excuse {...props} reason={`${gauge.channel} is no longer sent`} />;
+
+  const { Face, Aside, isBare } = kind;
+  const face = { gauge, meter, size };
+  const label = gauge.rows === 0 ? '' : gauge.label || (kind.label ?? meter.label);
+  return (
+    <Tile label={label} aside={Aside && !hidesAside && <Aside {...face} />} alarm={alarm} isBare={isBare} style={size}>
+      <Face key={meter.display.units} {...face} />
+    </Tile>
+  );
+}
+
+function Excuse({ gauge, reason, width, height }: GaugeViewProps & { reason: string }) {
+  const isStrip = gauge.rows === 0;
+  return (
+    <Tile label={isStrip ? '' : nameOf(gauge)} style={[{ width, height }, isStrip && { paddingVertical: 0 }]}>
+      <Stack justify="center" fill>
+        <Caption align="center" numberOfLines={2}>
+          {reason}
+        </Caption>
+      </Stack>
+    </Tile>
+  );
+}

@@ -1,0 +1,77 @@
+import { formatNumber } from '@rtd/core/channels/numbers';
+import { thermalOn } from '@rtd/core/dash/bindings';
+import type { Corner } from '@rtd/core/dash/screens';
+import { segmentRow } from '@rtd/core/dash/shapes';
+import { range } from 'es-toolkit';
+import Svg, { Path } from 'react-native-svg';
+import { Row, Stack } from '../../../ui/layout';
+import { useTheme } from '../../../ui/theme';
+import type { Meter } from '../../instruments/meter';
+import { Caption, useTileMetrics } from '../../instruments/Tile';
+import type { FaceProps, GaugeKind } from '../kind';
+import { CAR_ASPECT, CarPlan } from './CarPlan';
+import { zoneColours } from './heat';
+import { ThermalOptions } from './ThermalOptions';
+import { Wheel } from './Wheel';
+
+const CAR_FROM_WIDTH = 260;
+
+function Face({ gauge, meter, size }: FaceProps) {
+  const { zoom, side, edge, line } = useTileMetrics();
+  const width = size.width - 2 * side;
+  const room = size.height - 2 * edge - line;
+  const hasScale = gauge.showScale && room > 3 * line;
+  const height = room - (hasScale ? line + edge / 2 : 0) - edge / 2;
+  const carWidth = width >= CAR_FROM_WIDTH * zoom ? Math.min(width * 0.2, height * CAR_ASPECT) : 0;
+  const wheelWidth = (width - carWidth) / 2 - (carWidth ? edge : 2);
+  const axleGap = Math.min(height * 0.05, 2 * line);
+  const wheel = { width: wheelWidth, height: Math.min((height - axleGap) / 2, wheelWidth * 1.6) };
+  const wheels = (...corners: Corner[]) => (
+    <Stack style={{ gap: axleGap }}>
+      {corners.map((corner) => (
+        <Wheel key={corner} {...{ gauge, meter, corner }} size={wheel} />
+      ))}
+    </Stack>
+  );
+  return (
+    <>
+      <Row gap={0} justify="space-between" fill>
+        {wheels('FL', 'RL')}
+        {carWidth > 0 && <CarPlan width={carWidth} />}
+        {wheels('FR', 'RR')}
+      </Row>
+      {hasScale && <HeatScale meter={meter} width={width - 64 * zoom} height={8 * zoom} />}
+    </>
+  );
+}
+
+function HeatScale({ meter: { display, min, max }, width, height }: { meter: Meter; width: number; height: number }) {
+  const theme = useTheme();
+  const count = Math.max(2, Math.round(width / height / 1.2));
+  const { path } = segmentRow(width, height, count);
+  const [cold, hot] = [min, max].map((value) => formatNumber(display.toShown(value), 0));
+  return (
+    <Row role="img" aria-label={`Scale from ${cold} to ${hot}`} gap={0} justify="space-between">
+      <Caption>{cold}</Caption>
+      <Svg width={width} height={height}>
+        {range(count).map((index) => (
+          <Path key={index} d={path(index, index + 1)} fill={zoneColours(index / (count - 1), theme).foot} />
+        ))}
+      </Svg>
+      <Caption>{hot}</Caption>
+    </Row>
+  );
+}
+
+const Aside = ({ meter }: FaceProps) => <Caption>{meter.display.units}</Caption>;
+
+export const thermal: GaugeKind = {
+  title: 'Thermal',
+  Face,
+  Aside,
+  label: 'Temperatures',
+  fields: ['range', 'limits'],
+  rangeHelp: 'The coldest and hottest colours. Warnings and alarms apply to every zone.',
+  Options: ThermalOptions,
+  start: (channels, choice) => thermalOn('tyres', channels, choice) ?? thermalOn('brakes', channels, choice),
+};

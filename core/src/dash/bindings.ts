@@ -1,0 +1,64 @@
+import type { Channel } from '../channels/channel.ts';
+import type { UnitChoice } from '../channels/display.ts';
+import { channelInRole, type Role } from '../channels/roles.ts';
+import { TIMING_CHANNELS } from '../timing/channels.ts';
+import { newGauge, rangeOf, type Binding } from './gauge.ts';
+import type { Gauge } from './screens.ts';
+import { findCorners, zonesOf } from './thermal.ts';
+
+// How each sort of gauge finds its channels. Each gives undefined where the car lacks them.
+
+type Car = [channels: readonly Channel[], choice: UnitChoice];
+
+export const onChannel = (channel: Channel, choice: UnitChoice): Binding => ({
+  channel: channel.name,
+  redline: null,
+  ...rangeOf(channel, choice),
+});
+
+export function onRole(role: Role, ...[channels, choice]: Car): Binding | undefined {
+  const channel = channelInRole(channels, role);
+  return channel && onChannel(channel, choice);
+}
+
+export function tachoOn(...[channels, choice]: Car): (Binding & { redline: number }) | undefined {
+  const revs = onRole('rpm', channels, choice);
+  if (!revs) return undefined;
+  const max = revs.max >= 2000 ? revs.max : 8000;
+  const nearTop = Math.round((max * 7) / 8 / 500) * 500;
+  // Loggers come set to 10,000 rpm, which says nothing of the engine.
+  const redline = max > 10_000 ? nearTop : Math.min(nearTop, 7000);
+  const middle = channelInRole(channels, 'gear') ?? channelInRole(channels, 'speed');
+  return { ...revs, min: 0, max, redline, secondChannel: middle?.name ?? null };
+}
+
+export function shiftLightsOn(...car: Car): Binding | undefined {
+  const tacho = tachoOn(...car);
+  if (!tacho) return undefined;
+  const { channel, units, redline } = tacho;
+  return { channel, units, min: Math.round((redline * 0.65) / 100) * 100, max: redline, span: 4, rows: 0 };
+}
+
+export function ggCircleOn(...[channels, choice]: Car): Binding | undefined {
+  const [lateral, lengthwise] = [onRole('lateralG', channels, choice), channelInRole(channels, 'longitudinalG')];
+  return lateral && lengthwise && { ...lateral, secondChannel: lengthwise.name, min: -1.5, max: 1.5 };
+}
+
+export function thermalOn(subject: 'tyres' | 'brakes', ...[channels, choice]: Car): Binding | undefined {
+  const corners = findCorners(channels, subject);
+  const [firstZone] = zonesOf(corners);
+  const first = channels.find(({ name }) => name === firstZone);
+  return first && { ...onChannel(first, choice), corners, label: subject === 'tyres' ? 'Tyres' : 'Brakes' };
+}
+
+/** Without the two clocks that a logger always sends. */
+export function enabledOf(channels: readonly Channel[]): Channel[] {
+  const clocks = [channelInRole(channels, 'interval'), channelInRole(channels, 'utc')];
+  return channels.filter((channel) => !clocks.includes(channel));
+}
+
+/** A digital gauge on the first channel that the screen lacks. */
+export function nextGauge(gauges: readonly Gauge[], ...[channels, choice]: Car): Gauge {
+  const unused = enabledOf(channels).find(({ name }) => gauges.every(({ channel }) => channel !== name));
+  return newGauge(onChannel(unused ?? TIMING_CHANNELS.lapTime, choice));
+}
