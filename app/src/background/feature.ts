@@ -1,3 +1,39 @@
+import type { LinkKind } from '@rtd/core/logger/transport';
+import { once } from 'es-toolkit';
+import BatteryCharging from 'lucide-react-native/icons/battery-charging';
+import { AppState } from 'react-native';
 import type { Feature } from '../shell/feature';
+import { openScreen } from '../shell/routes';
+import { toast } from '../ui/toast';
+import { BackgroundScreen } from './BackgroundScreen';
+import { keepCockpitRunning } from './keepCockpitRunning';
+import { warningFor } from './warnings';
 
-export const backgroundFeature: Feature = {};
+declare module '../shell/routes' {
+  interface Routes {
+    Background: undefined;
+  }
+}
+
+export const backgroundFeature: Feature = {
+  screens: [
+    {
+      name: 'Background',
+      path: 'settings/background',
+      title: 'In the background',
+      component: BackgroundScreen,
+      inSettings: { group: 'This device', icon: BatteryCharging, detail: 'Recording with the screen off' },
+    },
+  ],
+  onStart(cockpit, { background }) {
+    if (!background) return;
+    keepCockpitRunning(cockpit, background, AppState);
+
+    async function warn(link: LinkKind) {
+      const warning = await warningFor(link, background);
+      if (warning) toast(warning.title, { action: { label: 'Fix', onPress: () => openScreen('Background') } });
+    }
+    const warnBeforeTheDrive = once((link: LinkKind) => warn(link).catch(cockpit.faults.in('checking the phone')));
+    cockpit.connection.state.subscribe(({ logger, device }) => logger && device && warnBeforeTheDrive(device.link));
+  },
+};

@@ -3,6 +3,7 @@ import { isSameDevice, knownLoggersPreference } from '@rtd/core/logger/devices';
 import { isFirmwareBefore, MINIMUM_FIRMWARE } from '@rtd/core/logger/identity';
 import { LINK_KINDS } from '@rtd/core/logger/transport';
 import { useState, useSyncExternalStore } from 'react';
+import { BackgroundWarning } from '../background/BackgroundWarning';
 import { useCockpit, usePreference } from '../shell/contexts';
 import { useLive } from '../shell/store';
 import { Button } from '../ui/Button';
@@ -57,6 +58,7 @@ export function ConnectionDetails() {
       ))}
       <Losses />
       <Devices isConnected={logger !== null} />
+      {device && <BackgroundWarning link={device.link} />}
       <Divider />
       <Text kind="label" role="heading" aria-level={3}>
         If it will not connect
@@ -86,8 +88,11 @@ function Devices({ isConnected }: { isConnected: boolean }) {
 function Losses() {
   const { connection, feed } = useCockpit();
   const summary = useSyncExternalStore(feed.onTick, () => {
-    const { bytes, drops, unreadableLines, unmatchedFrames } = connection.counts;
-    return bytes > 0 && `Drops ${drops} · Unreadable lines ${unreadableLines} · Skipped samples ${unmatchedFrames}`;
+    const { drops, unreadableLines, unmatchedFrames } = connection.counts;
+    return (
+      drops + unreadableLines + unmatchedFrames > 0 &&
+      `Drops ${drops} · Unreadable lines ${unreadableLines} · Skipped samples ${unmatchedFrames}`
+    );
   });
   return summary ? <Text kind="small">{summary}</Text> : null;
 }

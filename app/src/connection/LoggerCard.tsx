@@ -20,7 +20,7 @@ export function LoggerCard({ device, known }: { device: Device; known?: KnownLog
   const facts = [
     known && known.model !== device.name && device.name,
     LINKS[device.link].name,
-    known && `Firmware ${known.firmware}`,
+    known && `Firmware\u00A0${known.firmware}`,
     lastUsed && `Last used ${lastUsed}`,
   ];
   return (

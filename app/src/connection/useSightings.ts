@@ -1,5 +1,5 @@
 import { problemOf, type LinkProblem } from '@rtd/core/logger/problems';
-import { untilAborted, within } from '@rtd/core/logger/search';
+import { untilAborted, within } from '@rtd/core/logger/signals';
 import type { SearchingTransport, Sighting } from '@rtd/core/logger/transport';
 import { sortBy } from 'es-toolkit';
 import { useEffect, useState } from 'react';

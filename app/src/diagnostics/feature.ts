@@ -1,3 +1,21 @@
+import Stethoscope from 'lucide-react-native/icons/stethoscope';
 import type { Feature } from '../shell/feature';
+import { DiagnosticsScreen } from './DiagnosticsScreen';
 
-export const diagnosticsFeature: Feature = {};
+declare module '../shell/routes' {
+  interface Routes {
+    Diagnostics: undefined;
+  }
+}
+
+export const diagnosticsFeature: Feature = {
+  screens: [
+    {
+      name: 'Diagnostics',
+      path: 'settings/diagnostics',
+      title: 'Diagnostics',
+      component: DiagnosticsScreen,
+      inSettings: { group: 'This device', icon: Stethoscope, detail: 'Link counts and recent errors, to export' },
+    },
+  ],
+};

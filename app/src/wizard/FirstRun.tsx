@@ -1,16 +1,13 @@
 import { searchLinkPreference } from '@rtd/core/logger/devices';
 import type { LinkKind } from '@rtd/core/logger/transport';
-import { definePreference } from '@rtd/core/storage/preferences';
 import { useState, type ReactNode } from 'react';
-import { z } from 'zod';
 import { useCockpit, usePreference } from '../shell/contexts';
+import { wizardDonePreference } from './done';
 import { LibraryStep } from './LibraryStep';
 import { MODELS, type Model } from './models';
 import { ModelStep } from './ModelStep';
 import { PairStep } from './PairStep';
 import { PermissionsStep } from './PermissionsStep';
-
-const wizardDonePreference = definePreference('wizardDone', z.boolean(), false);
 
 export function FirstRun({ children }: { children: ReactNode }) {
   const [isDone, setDone] = usePreference(wizardDonePreference);

@@ -1,7 +1,9 @@
 import type { LinkKind } from '@rtd/core/logger/transport';
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
+import Bell from 'lucide-react-native/icons/bell';
 import Bluetooth from 'lucide-react-native/icons/bluetooth';
 import MapPin from 'lucide-react-native/icons/map-pin';
+import { BackgroundWarning } from '../background/BackgroundWarning';
 import { ProblemNotice } from '../connection/ProblemNotice';
 import { useServices } from '../shell/contexts';
 import { Button } from '../ui/Button';
@@ -9,18 +11,26 @@ import { Chip } from '../ui/Chip';
 import type { Glyph } from '../ui/Icon';
 import { ListRow } from '../ui/ListRow';
 import { Panel } from '../ui/Panel';
+import { toastFailure } from '../ui/toast';
 import { Page, type StepProps } from './Page';
 
 export function PermissionsStep({ link, onNext, ...page }: StepProps & { link: LinkKind | undefined }) {
-  const { transports, askForLocation } = useServices();
+  const { transports, askForLocation, background } = useServices();
   const askForBluetooth = link && transports[link]?.askPermission;
   const bluetooth = useMutation({ mutationFn: askForBluetooth });
   const location = useMutation({ mutationFn: askForLocation });
+  const notifications = useMutation({ mutationFn: background?.askToNotify });
+
+  // Android shows one question at a time, and drops a second.
+  function askTheRest() {
+    const asked = location.isIdle ? askForLocation() : Promise.resolve();
+    asked.then(() => notifications.isIdle && background?.askToNotify?.()).catch(toastFailure);
+  }
 
   async function finish() {
     // A first refusal stays on this page, so that its explanation is seen.
     if (askForBluetooth && bluetooth.isIdle && !(await bluetooth.mutateAsync())) return;
-    if (location.isIdle) location.mutate();
+    askTheRest();
     await onNext();
   }
 
@@ -41,8 +51,17 @@ export function PermissionsStep({ link, onNext, ...page }: StepProps & { link: L
           detail="Optional. Finds your track sooner. Without it, the logger’s GPS does the job."
           question={location}
         />
+        {background?.askToNotify && (
+          <PermissionRow
+            icon={Bell}
+            title="Notifications"
+            detail="Optional. Shows that recording goes on in the background."
+            question={notifications}
+          />
+        )}
       </Panel>
       {bluetooth.data === false && <ProblemNotice problem="denied" />}
+      {link && <BackgroundWarning link={link} />}
     </Page>
   );
 }

@@ -4,19 +4,20 @@ import type { Faults } from '../base/faults.ts';
 import { createListeners, type Stop, type Subscribe } from '../base/listeners.ts';
 import { watched, type Watched } from '../base/watched.ts';
 import type { Preferences } from '../storage/preferences.ts';
-import { openClient, type LoggerClient } from './client.ts';
+import type { LoggerClient } from './client.ts';
 import { zeroCounts, type LinkCounts } from './counts.ts';
-import { createKnownLoggers, fingerprintOf, isSameDevice, searchLinkPreference, type Device } from './devices.ts';
+import { createKnownLoggers, isSameDevice, searchLinkPreference, type Device } from './devices.ts';
 import type { Frame } from './frame.ts';
-import { identify, type LoggerIdentity } from './identity.ts';
+import type { LoggerIdentity } from './identity.ts';
+import { meet, type LastMet } from './meet.ts';
 import { LinkError, problemOf, type LinkProblem } from './problems.ts';
-import { createRetrySchedule, findOnlyLogger, onAbort } from './search.ts';
+import { createRetrySchedule, findOnlyLogger } from './search.ts';
 import type { LoggerStatus, Push } from './status.ts';
 import { startStream, type StreamListener } from './stream.ts';
-import type { GattCharacteristic, LinkKind, SearchingTransport } from './transport.ts';
+import { hasLoggerName, type LinkKind, type Transports } from './transport.ts';
 
 export interface ConnectionPorts {
-  transports: Partial<Record<LinkKind, SearchingTransport>>;
+  transports: Transports;
 }
 
 export interface ConnectionState {
@@ -42,8 +43,7 @@ export interface Connection extends Pick<LoggerClient, 'request' | 'send'> {
   onPush: Subscribe<Push>;
   /** Since the app started. */
   counts: Readonly<LinkCounts>;
-  /** What was last learnt of a device, even if it has gone or never answered. */
-  lastMet: Readonly<{ logger?: LoggerIdentity; characteristics?: GattCharacteristic[] }>;
+  lastMet: Readonly<LastMet>;
   /** Keeps tries 5 s apart until it is stopped, as through a pit stop with the power off. */
   holdQuickRetries(): Stop;
   /** Looks for the last logger used or, with none, for the only one nearby. */
@@ -70,7 +70,8 @@ const IDLE: ConnectionState = {
   isLogging: false,
 };
 
-export function createConnection({ transports, clock, faults, preferences }: Needs): Connection {
+export function createConnection(needs: Needs): Connection {
+  const { transports, clock, faults, preferences } = needs;
   const state = watched(IDLE);
   const status = watched<LoggerStatus | null>(null);
   const frames = createListeners<Frame>(faults.in('handling a frame'));
@@ -80,7 +81,7 @@ export function createConnection({ transports, clock, faults, preferences }: Nee
   const retries = createRetrySchedule(clock);
   let connected: LoggerClient | undefined;
   let lastDataMs: number | null = null;
-  const lastMet = {};
+  const lastMet: LastMet = {};
   let task = { controller: new AbortController(), done: Promise.resolve() };
 
   const listener: StreamListener = {
@@ -95,28 +96,17 @@ export function createConnection({ transports, clock, faults, preferences }: Nee
   };
 
   /** Resolves when a link that worked has ended. */
-  async function join(device: Device, acceptsAnyLogger: boolean, signal: AbortSignal) {
-    const [transport, before, unreadableBefore] = [transports[device.link], known.find(device), counts.unreadableLines];
-    if (!transport) throw new LinkError('unreachable');
-    const client = await openClient({
-      ...device,
-      transport,
-      clock,
-      signal,
+  async function join(device: Device, isPicked: boolean, signal: AbortSignal) {
+    const { client, logger } = await meet({
+      ...needs,
       counts,
-      route: before?.route,
-      onCharacteristics: (characteristics) => Object.assign(lastMet, { characteristics }),
+      lastMet,
+      device,
+      known: known.find(device),
+      isPicked,
+      signal,
     });
-    const stopWatching = onAbort(signal, client.close);
     try {
-      const logger = await identify(client).catch((error) => {
-        // Joining a running stream tears one line.
-        throw counts.unreadableLines > unreadableBefore + 1 ? new LinkError('unreadable') : error;
-      });
-      // Every logger has the same address on its own network.
-      const isStranger = device.link === 'wifi' && before && before.fingerprint !== fingerprintOf(logger);
-      if (isStranger && !acceptsAnyLogger) throw new LinkError('otherLogger');
-      Object.assign(lastMet, { logger });
       state.patch({ phase: 'connecting', device, problem: null });
       await startStream(client, clock, counts, listener);
       throwIfCancelled(signal);
@@ -128,37 +118,33 @@ export function createConnection({ transports, clock, faults, preferences }: Nee
       if (!signal.aborted) counts.drops++;
     } finally {
       connected = undefined;
-      stopWatching();
       status.set(null);
       await client.close();
     }
   }
 
-  async function keepJoined(target: Device | LinkKind, isPicked: boolean, signal: AbortSignal) {
+  async function keepJoined(link: LinkKind, wanted: Device | null, isPicked: boolean, signal: AbortSignal) {
     retries.restart();
     while (!signal.aborted) {
       const triedMs = clock.monotonicMs();
       let problem: LinkProblem | null = null;
       try {
-        const device = typeof target === 'string' ? await findDevice(target, signal) : target;
+        const device = wanted ?? (await findOnlyLogger(link, transports[link]!, clock, signal));
         if (device) {
           await join(device, isPicked, signal);
-          [target, isPicked] = [device, false];
+          [wanted, isPicked] = [device, false];
           retries.restart();
         }
       } catch (error) {
         problem = problemOf(error);
         if (!signal.aborted) faults.in('connecting')(error);
       }
-      if (!signal.aborted) state.patch({ phase: 'searching', logger: null, isLogging: false, problem, lastDataMs });
+      if (signal.aborted) return;
+      // Someone's watch or headset is not probed over and over.
+      if (problem === 'notALogger' && wanted && !hasLoggerName(wanted.name)) return state.set({ ...IDLE, problem });
+      state.patch({ phase: 'searching', logger: null, isLogging: false, problem, lastDataMs });
       await retries.waitAfter(triedMs, signal);
     }
-  }
-
-  async function findDevice(link: LinkKind, signal: AbortSignal): Promise<Device | undefined> {
-    const found = await findOnlyLogger(transports[link]!, clock, signal);
-    throwIfCancelled(signal);
-    return found && { link, address: found.address, name: found.name };
   }
 
   /** The old task lets go of its link before the new one starts. */
@@ -173,14 +159,15 @@ export function createConnection({ transports, clock, faults, preferences }: Nee
     return task.done;
   }
 
+  function seek(link: LinkKind, device: Device | null, isPicked = false) {
+    const phase = isPicked ? 'connecting' : 'searching';
+    void switchTo({ phase, device }, (signal) => keepJoined(link, device, isPicked, signal));
+  }
+
   function start() {
-    const [last, link] = [known.last(), preferences.get(searchLinkPreference)];
-    if (last && transports[last.link]) {
-      if (last.autoConnect)
-        void switchTo({ phase: 'searching', device: last }, (signal) => keepJoined(last, false, signal));
-    } else if (link && transports[link]) {
-      void switchTo({ phase: 'searching' }, (signal) => keepJoined(link, false, signal));
-    }
+    const [last, link] = [known.all().find((each) => transports[each.link]), preferences.get(searchLinkPreference)];
+    if (last?.autoConnect) seek(last.link, last);
+    if (!last && link && transports[link]) seek(link, null);
   }
 
   function client() {
@@ -199,10 +186,7 @@ export function createConnection({ transports, clock, faults, preferences }: Nee
     lastMet,
     holdQuickRetries: retries.holdQuick,
     start,
-    connect({ link, address, name }) {
-      const device = { link, address, name };
-      void switchTo({ phase: 'connecting', device }, (signal) => keepJoined(device, true, signal));
-    },
+    connect: ({ link, address, name }) => seek(link, { link, address, name }, true),
     setAutoConnect: known.setAutoConnect,
     async forget(device) {
       if (isSameDevice(device, state.get().device)) await switchTo(IDLE);

@@ -37,7 +37,7 @@ export function createKnownLoggers({ preferences, clock }: { preferences: Prefer
   const without = (device: Device) => all().filter((known) => !isSameDevice(known, device));
   return {
     find,
-    last: () => all().at(0),
+    all,
     forget: (device: Device) => preferences.set(knownLoggersPreference, without(device)),
     setAutoConnect: (device: Device, autoConnect: boolean) =>
       preferences.set(

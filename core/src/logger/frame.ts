@@ -9,6 +9,8 @@ export interface Frame {
   values: Float64Array;
 }
 
+/** At any lower rate the logger leaves out samples of its 25 Hz or 10 Hz channels. */
+export const STREAM_HZ = 50;
 /** The firmware's ten mask words stop at 320. */
 export const MOST_CHANNELS = 1000;
 const MASK_BITS = 32;

@@ -1,11 +1,14 @@
 import { isEqual } from 'es-toolkit';
 import type { Channel } from '../channels/channel.ts';
 import type { LinkCounts } from './counts.ts';
-import { decodeDense, decodeSparse, parseChannelList, type Frame } from './frame.ts';
+import { decodeDense, decodeSparse, parseChannelList, STREAM_HZ, type Frame } from './frame.ts';
 import type { Message } from './lines.ts';
 
-/** Every channel is due at least once a second, so twice in this many frames. */
-export const FRAMES_TO_SEE_ALL = 100;
+/** Every channel is due at least once a second, and this many frames take longer than that. */
+function framesToSeeAll(channels: readonly Channel[] = []) {
+  const fastestHz = Math.max(0, ...channels.map(({ rateHz }) => rateHz));
+  return 2 * Math.min(fastestHz || STREAM_HZ, STREAM_HZ);
+}
 
 export interface FrameBody {
   t?: unknown;
@@ -32,6 +35,8 @@ function decode({ meta, d }: FrameBody, channelCount: number) {
  */
 export function createFrameReader(onFrame: (frame: Frame) => void, counts: LinkCounts) {
   let channels: readonly Channel[] | undefined;
+  let fullRound = 0;
+  let partialRun = 0;
   let signsOfChange = 0;
   const held: Frame[] = [];
 
@@ -50,13 +55,14 @@ export function createFrameReader(onFrame: (frame: Frame) => void, counts: LinkC
     const listed = parseChannelList(meta);
     if (isEqual(listed, channels)) return false;
     discard();
-    signsOfChange = 0;
+    signsOfChange = partialRun = 0;
     channels = listed;
+    fullRound = framesToSeeAll(listed);
     return true;
   }
 
-  /** `complete` means that the frame reached the last channel. */
-  function takeFrame(body: FrameBody): 'complete' | 'partial' | 'unmatched' {
+  /** When a channel is taken away every frame still fits, but they all `fallShort` of the last channel. */
+  function takeFrame(body: FrameBody): 'fits' | 'fallShort' | 'unmatched' {
     if (Array.isArray(body.meta)) takeList(body.meta);
     const values = channels && decode(body, channels.length);
     if (values === 'tooWide') {
@@ -67,10 +73,10 @@ export function createFrameReader(onFrame: (frame: Frame) => void, counts: LinkC
       counts.unmatchedFrames++;
       return 'unmatched';
     }
-    const isComplete = !Number.isNaN(values[values.length - 1]);
+    partialRun = Number.isNaN(values[values.length - 1]) ? partialRun + 1 : 0;
     held.push({ channels, values });
-    if (signsOfChange === 0 || isComplete || held.length >= FRAMES_TO_SEE_ALL) release();
-    return isComplete ? 'complete' : 'partial';
+    if (signsOfChange === 0 || partialRun === 0 || held.length >= fullRound) release();
+    return partialRun === fullRound ? 'fallShort' : 'fits';
   }
 
   return {

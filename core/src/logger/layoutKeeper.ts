@@ -3,7 +3,7 @@ import type { Clock } from '../base/clock.ts';
 import type { Requester } from './client.ts';
 import type { LinkCounts } from './counts.ts';
 import type { Frame } from './frame.ts';
-import { createFrameReader, frameBodyOf, FRAMES_TO_SEE_ALL, isWriteReply, type FrameBody } from './frameReader.ts';
+import { createFrameReader, frameBodyOf, isWriteReply, type FrameBody } from './frameReader.ts';
 import type { Message } from './lines.ts';
 
 /** So that a run of writes is followed by one request, not one each. */
@@ -26,8 +26,7 @@ interface Needs extends Requester {
 export function createLayoutKeeper({ request, clock, counts, onFrame }: Needs) {
   const reader = createFrameReader(onFrame, counts);
   let backlog: FrameBody[] | undefined;
-  let lastTick = -Infinity;
-  let partialFrames = 0;
+  let lastTick = NaN;
   let asksMs: number[] = [];
   let cancelAsk = noop;
 
@@ -40,20 +39,25 @@ export function createLayoutKeeper({ request, clock, counts, onFrame }: Needs) {
   }
 
   function takeList(meta: unknown) {
-    const hasChanged = reader.takeList(meta);
-    if (hasChanged) asksMs = [];
-    endBacklog(hasChanged ? 'drop' : 'read');
+    if (!reader.takeList(meta)) return endBacklog('read');
+    asksMs = [];
+    // Even the logger's own list has to be borne out by its frames.
+    reader.suspectChange();
+    endBacklog('drop');
   }
 
-  function askAfter(delayMs: number) {
+  function ask() {
     backlog ??= [];
-    cancelAsk();
-    cancelAsk = delayMs > 0 ? clock.after(delayMs, () => askAfter(0)) : noop;
-    if (delayMs > 0) return;
     request('getMeta').catch(() => {
       reader.suspectChange();
       endBacklog('read');
     });
+  }
+
+  function askAfterWrites() {
+    backlog ??= [];
+    cancelAsk();
+    cancelAsk = clock.after(WRITES_OVER_MS, ask);
   }
 
   function askUnlessInVain() {
@@ -61,13 +65,13 @@ export function createLayoutKeeper({ request, clock, counts, onFrame }: Needs) {
     asksMs = asksMs.filter((askMs) => nowMs - askMs < ASK_AGAIN_AFTER_MS);
     if (asksMs.length >= MOST_ASKS_IN_VAIN) return;
     asksMs.push(nowMs);
-    askAfter(0);
+    ask();
   }
 
   function takeFrame(body: FrameBody) {
-    const tick = Number(typeof body.t === 'number' && body.t);
+    const tick = typeof body.t === 'number' ? body.t : NaN;
     if (Array.isArray(body.meta)) takeList(body.meta);
-    else if (tick < lastTick && !backlog) askUnlessInVain();
+    else if (tick < lastTick && !backlog) ask();
     lastTick = tick;
 
     if (backlog) {
@@ -76,9 +80,8 @@ export function createLayoutKeeper({ request, clock, counts, onFrame }: Needs) {
       return;
     }
     const fit = reader.takeFrame(body);
-    partialFrames = fit === 'partial' ? partialFrames + 1 : 0;
-    // When a channel is taken away every frame still fits, but none reaches the end of the list.
-    if (fit === 'unmatched' || partialFrames === FRAMES_TO_SEE_ALL) askUnlessInVain();
+    if (fit === 'fallShort') ask();
+    if (fit === 'unmatched') askUnlessInVain();
   }
 
   return {
@@ -86,7 +89,7 @@ export function createLayoutKeeper({ request, clock, counts, onFrame }: Needs) {
       const frame = frameBodyOf(message);
       if (frame) takeFrame(frame);
       else if (message.name === 'meta') takeList(message.body);
-      else if (isWriteReply(message)) askAfter(WRITES_OVER_MS);
+      else if (isWriteReply(message)) askAfterWrites();
     },
     /** The first list. Frames that come before it are dropped. */
     async start() {

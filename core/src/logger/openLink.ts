@@ -1,7 +1,7 @@
 import { attemptAsync, noop } from 'es-toolkit';
 import { Cancelled } from '../base/errors.ts';
 import { LinkError } from './problems.ts';
-import { onAbort } from './search.ts';
+import { onAbort } from './signals.ts';
 import type { Link, LinkListener } from './transport.ts';
 
 export const CONNECT_WITHIN_MS = 5000;

@@ -1,7 +1,9 @@
 import type { Clock } from '../base/clock.ts';
 import type { Stop } from '../base/listeners.ts';
+import type { Device } from './devices.ts';
 import { LinkError } from './problems.ts';
-import type { SearchingTransport, Sighting } from './transport.ts';
+import { untilAborted, within } from './signals.ts';
+import type { LinkKind, SearchingTransport, Sighting } from './transport.ts';
 
 const QUICK_RETRY_MS = 5000;
 const QUICK_FOR_MS = 60_000;
@@ -9,35 +11,10 @@ const SLOW_RETRY_MS = 30_000;
 /** Two Wi-Fi beacons, or many BLE advertisements. */
 const LISTEN_MS = 2200;
 
-/** Runs the action at once if the signal has already aborted. */
-export function onAbort(signal: AbortSignal, action: () => void): Stop {
-  if (signal.aborted) action();
-  else signal.addEventListener('abort', action);
-  return () => signal.removeEventListener('abort', action);
-}
-
-export const untilAborted = (signal: AbortSignal) => new Promise<void>((resolve) => onAbort(signal, () => resolve()));
-
-/** Gives the work a signal that also aborts when its time is up. */
-export async function within<T>(
-  clock: Clock,
-  limitMs: number,
-  signal: AbortSignal,
-  work: (signal: AbortSignal) => Promise<T>,
-): Promise<T> {
-  const limited = new AbortController();
-  const stops = [clock.after(limitMs, () => limited.abort()), onAbort(signal, () => limited.abort())];
-  try {
-    return await work(limited.signal);
-  } finally {
-    stops.forEach((stop) => stop());
-  }
-}
-
 /** Listens for the whole spell, since the first to be heard may be the neighbour's. */
-export async function findOnlyLogger(transport: SearchingTransport, clock: Clock, signal: AbortSignal) {
-  const loggers = new Map<string, Sighting>();
-  const note = (sighting: Sighting) => sighting.isLogger && loggers.set(sighting.address, sighting);
+export async function findOnlyLogger(link: LinkKind, transport: SearchingTransport, clock: Clock, signal: AbortSignal) {
+  const loggers = new Map<string, Device>();
+  const note = ({ address, name, isLogger }: Sighting) => isLogger && loggers.set(address, { link, address, name });
   await within(clock, LISTEN_MS, signal, (listening) => transport.scan(note, listening));
   if (loggers.size > 1) throw new LinkError('several');
   return [...loggers.values()].at(0);

@@ -1,5 +1,5 @@
 import type { Stop } from '../base/listeners.ts';
-import { onAbort } from './search.ts';
+import { onAbort } from './signals.ts';
 import type { SearchingTransport, Sighting } from './transport.ts';
 
 interface Watcher {

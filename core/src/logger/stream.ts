@@ -2,15 +2,13 @@ import { noop } from 'es-toolkit';
 import type { Clock } from '../base/clock.ts';
 import type { LoggerClient } from './client.ts';
 import type { LinkCounts } from './counts.ts';
-import type { Frame } from './frame.ts';
+import { STREAM_HZ, type Frame } from './frame.ts';
 import { ignoreRefusal } from './identity.ts';
 import { createLayoutKeeper } from './layoutKeeper.ts';
 import type { LinkProblem } from './problems.ts';
 import { pushOf, saysLogging, statusSchema, type LoggerStatus, type Push } from './status.ts';
 import { CHECK_EVERY_MS, createWatchdog, type LinkHealth } from './watchdog.ts';
 
-/** At any lower rate the logger leaves out samples of its 25 Hz or 10 Hz channels. */
-const STREAM_HZ = 50;
 const STATUS_EVERY_MS = 1000;
 const RESTART_STREAM_EVERY_MS = 2000;
 /** A renamed channel leaves no sign in the frames of classic Bluetooth. */

@@ -47,4 +47,7 @@ export interface SearchingTransport extends LoggerTransport {
   choose?(): Promise<Sighting | null>;
 }
 
+/** A platform has only some of them. */
+export type Transports = Partial<Record<LinkKind, SearchingTransport>>;
+
 export const hasLoggerName = (name: string) => /race\s?capture|^RC[PT](\b|_)/i.test(name);

@@ -1,0 +1,21 @@
+import type { LinkKind } from '@rtd/core/logger/transport';
+
+export interface Activity {
+  link: LinkKind;
+  /** For a notification. */
+  words: string;
+}
+
+/** How a phone is kept from suspending the app. A browser has no such thing. */
+export interface Background {
+  /** Whether this link goes on with the screen off. */
+  carries(link: LinkKind): Promise<boolean>;
+  /** A phone lets this start only while the app is in view. Null lets the app sleep again. */
+  keepRunning(activity: Activity | null): Promise<void>;
+  askToNotify?(): Promise<boolean>;
+  isBatteryLimited?(): Promise<boolean>;
+}
+
+export interface BackgroundServices {
+  background?: Background;
+}

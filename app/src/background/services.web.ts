@@ -1,0 +1,3 @@
+import type { BackgroundServices } from './background';
+
+export const backgroundServices = (): BackgroundServices => ({});

@@ -1,0 +1,62 @@
+import type { Clock } from '../base/clock.ts';
+import { openClient } from './client.ts';
+import type { LinkCounts } from './counts.ts';
+import { fingerprintOf, type Device, type KnownLogger } from './devices.ts';
+import { identify, type LoggerIdentity } from './identity.ts';
+import { LinkError } from './problems.ts';
+import { onAbort, within } from './signals.ts';
+import type { GattCharacteristic, Transports } from './transport.ts';
+
+/** Time enough to answer a pairing question. */
+const OPEN_WITHIN_MS = 30_000;
+
+/** What was last learnt of a device, even one that has gone or never answered. */
+export interface LastMet {
+  logger?: LoggerIdentity;
+  characteristics?: GattCharacteristic[];
+}
+
+interface Meeting {
+  transports: Transports;
+  clock: Clock;
+  counts: LinkCounts;
+  lastMet: LastMet;
+  device: Device;
+  known: KnownLogger | undefined;
+  /** The user has just asked for this device. */
+  isPicked: boolean;
+  /** Also closes the link, later. */
+  signal: AbortSignal;
+}
+
+/** Opens a link and finds out who is there. */
+export async function meet({ transports, clock, counts, lastMet, device, known, isPicked, signal }: Meeting) {
+  const client = await within(clock, OPEN_WITHIN_MS, signal, (opening) =>
+    openClient({
+      transport: transports[device.link]!,
+      address: device.address,
+      route: known?.route,
+      clock,
+      counts,
+      signal: opening,
+      onCharacteristics: (characteristics) => (lastMet.characteristics = characteristics),
+    }),
+  );
+  void client.closed.then(onAbort(signal, client.close));
+
+  const bytesBefore = counts.bytes;
+  let hasSpoken = false;
+  const stopListening = client.onMessage(() => (hasSpoken = true));
+  try {
+    const logger = (lastMet.logger = await identify(client));
+    // Every logger has the same address on its own network.
+    const isStranger = device.link === 'wifi' && known && known.fingerprint !== fingerprintOf(logger);
+    if (isStranger && !isPicked) throw new LinkError('otherLogger');
+    return { client, logger };
+  } catch (error) {
+    await client.close();
+    throw counts.bytes > bytesBefore && !hasSpoken ? new LinkError('unreadable') : error;
+  } finally {
+    stopListening();
+  }
+}
