@@ -6,16 +6,22 @@ export const LOGGER_PORT = 7223;
 /** A logger's address on its own network. */
 export const USUAL_ADDRESS = '192.168.4.1';
 
+const ADDRESS = /^(?:\w+:\/\/)?(?:([\d.,]+)|\[([\da-f]*:[\da-f:]*)\]|([\w.-]+))(?::(\d+))?\/?$/;
+
+/** Some keypads have a comma for a point, and a system would read a leading zero as octal. */
+function tidyIpv4(typed: string) {
+  const numbers = typed.split(/[.,]/).map((number) => parseInt(number, 10));
+  return numbers.length === 4 && numbers.every((number) => number <= 255) ? numbers.join('.') : undefined;
+}
+
 /** `HOST` or `HOST:PORT`, as typed or pasted. */
 export function parseAddress(typed: string): { host: string; port: number } {
-  const [, host, port = LOGGER_PORT] =
-    /^(?:\w+:\/\/)?([\w.-]+|\[[\da-f:]+\])(?::(\d+))?\/?$/.exec(typed.trim().toLowerCase()) ?? [];
-  const numbers = /^[\d.]+$/.test(host) ? host.split('.') : undefined;
-  const isBadNumber = numbers && (numbers.length !== 4 || numbers.some((number) => !number || Number(number) > 255));
-  if (!host || isBadNumber || Number(port) < 1 || Number(port) > 65_535) {
-    throw new UserError(`"${typed}" is not an address such as 192.168.4.1 or 192.168.4.1:${LOGGER_PORT}.`);
+  const [, ipv4, ipv6, name, port = LOGGER_PORT] = ADDRESS.exec(typed.trim().toLowerCase()) ?? [];
+  const host = ipv4 ? tidyIpv4(ipv4) : (ipv6 ?? name);
+  if (!host || Number(port) < 1 || Number(port) > 65_535) {
+    throw new UserError(`"${typed}" is not an address such as ${USUAL_ADDRESS} or ${USUAL_ADDRESS}:${LOGGER_PORT}.`);
   }
-  return { host: host.replace(/[[\]]/g, ''), port: Number(port) };
+  return { host, port: Number(port) };
 }
 
 function spell({ host, port }: { host: string; port: number }) {
