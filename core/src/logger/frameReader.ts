@@ -68,6 +68,7 @@ export function createFrameReader(onFrame: (frame: Frame) => void, counts: LinkC
     if (values === 'tooWide') {
       discard();
       signsOfChange++;
+      partialRun = 0;
     }
     if (!channels || typeof values !== 'object') {
       counts.unmatchedFrames++;

@@ -24,17 +24,13 @@ const SERVICES: Record<string, Partial<Characteristic>[]> = {
 
 /** Stands in for react-native-ble-plx's manager. */
 export function simulatedBleRadio(paddock: Paddock): BleRadio {
-  const links = new Map<string, Link>();
+  const links = new Map<string, Promise<Link>>();
   const notifications = createListeners<{ id: string; value: string }>();
   const drops = createListeners<string>();
   let stopScan = () => {};
 
-  function linkTo(id: string) {
-    const link = links.get(id);
-    if (!link) throw new Error(`Device ${id} is not connected`);
-    return link;
-  }
-  const connected = async (id: string) => linkTo(id) && ({ id, mtu: MTU } as Device);
+  const linkTo = (id: string) => links.get(id) ?? Promise.reject(new Error(`Device ${id} is not connected`));
+  const connected = (id: string) => linkTo(id).then(() => ({ id, mtu: MTU }) as Device);
 
   function notify(id: string, bytes: Uint8Array) {
     for (let at = 0; at < bytes.length; at += PIECE_BYTES) {
@@ -53,11 +49,18 @@ export function simulatedBleRadio(paddock: Paddock): BleRadio {
     stopDeviceScan: async () => stopScan(),
     async connectToDevice(id) {
       const onClosed = () => links.delete(id) && drops.emit(id);
-      links.set(id, await paddock.open(id, (bytes) => notify(id, bytes), onClosed));
+      links.set(
+        id,
+        paddock.open(id, (bytes) => notify(id, bytes), onClosed),
+      );
       return connected(id);
     },
     async cancelDeviceConnection(id) {
-      await linkTo(id).close();
+      // This also cancels a connection that is still being made.
+      linkTo(id).then(
+        ({ close }) => close(),
+        () => {},
+      );
       return { id } as Device;
     },
     onDeviceDisconnected: (id, listener) => ({
@@ -77,7 +80,7 @@ export function simulatedBleRadio(paddock: Paddock): BleRadio {
     async writeCharacteristicWithoutResponseForDevice(id, _service, uuid, value) {
       const piece = toByteArray(value);
       if (uuid !== TO_LOGGER || piece.length > PIECE_BYTES) throw new Error('Write not permitted');
-      await linkTo(id).write(piece);
+      await (await linkTo(id)).write(piece);
       return { uuid } as Characteristic;
     },
   };

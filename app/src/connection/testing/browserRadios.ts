@@ -36,7 +36,7 @@ export function simulatedWebBluetooth(paddock, id, name) {
     service,
     uuid: NORDIC_UART.replace('0001', '0002'),
     properties: { write: true },
-    writeValueWithResponse: (piece) => link.write(piece.subarray(0, 20)),
+    writeValueWithResponse: async (piece) => (await link).write(piece.subarray(0, 20)),
   };
   function notify(bytes) {
     fromLogger.value = new DataView(Uint8Array.of(0, ...bytes).buffer, 1);
@@ -45,10 +45,12 @@ export function simulatedWebBluetooth(paddock, id, name) {
   const device = Object.assign(new EventTarget(), { id, name });
   device.gatt = {
     device,
-    async connect() {
-      link = await paddock.open(id, notify, () => device.dispatchEvent(new Event('gattserverdisconnected')));
-    },
-    disconnect: () => link?.close(),
+    connect: () => (link = paddock.open(id, notify, () => device.dispatchEvent(new Event('gattserverdisconnected')))),
+    disconnect: () =>
+      void link.then(
+        ({ close }) => close(),
+        () => {},
+      ),
     getPrimaryServices: async () => [service],
   };
   return { requestDevice: async () => device };
