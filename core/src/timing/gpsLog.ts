@@ -19,7 +19,7 @@ function columnsOf(channels: readonly Channel[]) {
 }
 
 /** Finds the fixes among samples, which come one by one or in blocks. */
-export function createFixReader(onFix: (fix: Fix) => void) {
+export function createFixReader(onFix?: (fix: Fix) => void) {
   const layoutOf = perLayout(columnsOf);
   const clean = createFixCleaner();
   const held = { speedMps: NaN, speedMs: -Infinity, quality: NaN };
@@ -30,18 +30,18 @@ export function createFixReader(onFix: (fix: Fix) => void) {
   }
 
   function takePosition(tMs: number, lat: number, lon: number, gpsMs: number) {
-    if (held.quality === 0) return;
+    if (held.quality === 0) return undefined;
     const fix = clean({ tMs, lat, lon, speedMps: tMs - held.speedMs <= GAP_AFTER_MS ? held.speedMps : NaN, gpsMs });
-    if (fix) onFix(fix);
+    if (fix) onFix?.(fix);
+    return fix;
   }
 
   return {
     take({ tMs, channels, values }: Sample) {
       const at = layoutOf(channels);
       hold(tMs, at.toMps(values[at.speed]), values[at.quality]);
-      if (Number.isFinite(values[at.latitude])) {
-        takePosition(tMs, values[at.latitude], values[at.longitude], at.toGpsMs(values[at.time]));
-      }
+      if (!Number.isFinite(values[at.latitude])) return undefined;
+      return takePosition(tMs, values[at.latitude], values[at.longitude], at.toGpsMs(values[at.time]));
     },
     add({ tMs, channels, columns }: SampleBlock) {
       const at = layoutOf(channels);
@@ -63,17 +63,22 @@ export function createGpsLog() {
   return { fixes, add: createFixReader((fix) => fixes.push(fix)).add };
 }
 
-export async function readFixes(reader: SampleReader, sessionId: string, span: Span = {}, job: Job = {}) {
+/** A session's samples with only the channels that timing reads. */
+export async function* gpsBlocks(reader: SampleReader, sessionId: string, span: Span = {}, job: Job = {}) {
   const channels = await reader.channels(sessionId);
   const at = columnsOf(channels);
   const names = [at.latitude, at.longitude, at.speed, at.quality, at.time].flatMap((one) => channels[one]?.name ?? []);
-  const { fixes, add } = createGpsLog();
   const { fromMs = 0, toMs = Infinity } = span;
   for await (const block of reader.blocks(sessionId, span, names)) {
     throwIfCancelled(job.signal);
-    add(block);
-    job.onProgress?.((block.tMs[0] - fromMs) / (toMs - fromMs));
+    yield block;
+    job.onProgress?.((block.tMs[0] - fromMs) / (toMs - fromMs) || 0);
   }
+}
+
+export async function readFixes(reader: SampleReader, sessionId: string, span?: Span, job?: Job) {
+  const { fixes, add } = createGpsLog();
+  for await (const block of gpsBlocks(reader, sessionId, span, job)) add(block);
   return fixes;
 }
 

@@ -8,8 +8,6 @@ export interface Judging {
   track?: Track;
   marks?: readonly Mark[];
   conePenaltyMs?: number;
-  /** The best at this track in other sessions. */
-  knownBestMs?: number;
 }
 
 /** Racing lines and speed errors make honest laps differ in length by less than this. */
@@ -24,7 +22,7 @@ export function judgeLaps(measured: readonly MeasuredLap[], judging: Judging = {
     tagPitLane(course);
     tagPitVisits(course, judging.marks ?? []);
     tagDoubtful(course, judging.track);
-    tagInvalid(course, judging.knownBestMs);
+    tagInvalid(course);
     markBest(course);
   }
   return laps;
@@ -108,15 +106,16 @@ function tagDoubtful(laps: Lap[], track: Track | undefined) {
 }
 
 /**
- * Under half the best known lap. A clean lap of full length cannot be, or one red-flag lap would void all later ones.
- * Without GPS nothing shows a lap's length, so it is held against the usual lap.
+ * Under half the best clean lap. The fastest is held against the next only where a third lap can bear that out, or one
+ * red-flag lap would void the lap after it. Without GPS no lap is known to be clean, so the usual lap stands in.
  */
-function tagInvalid(laps: Lap[], knownBestMs = Infinity) {
-  const hasGps = laps.some(({ distanceM }) => distanceM > 0);
-  const timesMs = laps.filter(({ tags }) => tags.length === 0).map(({ timeMs }) => timeMs);
-  const bestMs = hasGps ? timesMs.reduce((least, ms) => Math.min(least, ms), knownBestMs) : median(timesMs);
+function tagInvalid(laps: Lap[]) {
+  const timesMs = laps.flatMap((lap) => (lap.tags.length === 0 && !lap.didNotFinish ? lap.timeMs : []));
+  const [firstMs, secondMs, thirdMs] = timesMs.sort((one, other) => one - other);
+  const fastestMs = thirdMs && firstMs < secondMs / 2 ? secondMs : firstMs;
+  const bestMs = laps.some(({ distanceM }) => distanceM > 0) ? fastestMs : median(timesMs);
   for (const lap of laps) {
-    lap.valid = !(Number.isFinite(bestMs) && lap.timeMs < bestMs / 2);
+    lap.valid = !(lap.timeMs < bestMs / 2);
     if (!lap.valid) tag(lap, 'invalid');
   }
 }

@@ -63,6 +63,8 @@ export type Lap = z.infer<typeof lapSchema>;
 /** Only a clean, full, flying lap can be a best or a reference. */
 export const isClean = (lap: Lap) => lap.tags.length === 0 && !lap.excluded && !lap.didNotFinish;
 
+export const isRun = (lap: Lap) => !lap.entry && lap.distanceM > 0;
+
 export const scoredMs = (lap: Lap) => lap.timeMs + lap.penaltyMs;
 
 export type OnCourse = Pick<Lap, 'trackId' | 'direction'>;
@@ -70,4 +72,7 @@ export type OnCourse = Pick<Lap, 'trackId' | 'direction'>;
 /** Laps may be compared only where this is the same. */
 export const courseOf = (lap: OnCourse) => `${lap.trackId} ${lap.direction}`;
 
-export const isSameCourse = (one: OnCourse, other: OnCourse) => one.trackId === other.trackId && one.direction === other.direction;
+export const isSameCourse = (one: OnCourse, other: OnCourse) =>
+  one.trackId === other.trackId && one.direction === other.direction;
+
+export const holdsMoment = (lap: Lap, atMs: number) => lap.startMs < atMs && atMs <= lap.endMs;

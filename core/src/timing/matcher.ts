@@ -21,7 +21,7 @@ const [ALONG, START, SIDE, SPEED_ERROR, DRIFT_X, DRIFT_Y, WOBBLE_X, WOBBLE_Y] = 
 /** How large each difference usually is, and how far or how long it lasts. */
 export const T = {
   side: 1.6,
-  sideM: 150,
+  sideM: 70,
   speed: 0.3,
   speedS: 2,
   drift: 1.2,

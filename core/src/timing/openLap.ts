@@ -117,6 +117,10 @@ export class OpenLap {
 
 /** A second opinion, since a receiver under trees may understate its speed, and a short lap is taken to be cut. */
 const groundCoveredM = (trail: readonly Fix[]) =>
-  trail.reduce((sum, fix, index) => (index === 0 || isStanding(fix) || fix.follows === 'jump' ? sum : sum + stepM(trail[index - 1], fix)), 0);
+  trail.reduce(
+    (sum, fix, index) =>
+      index === 0 || isStanding(fix) || fix.follows === 'jump' ? sum : sum + stepM(trail[index - 1], fix),
+    0,
+  );
 
 export const sectorsOf = (splitsMs: readonly number[]) => splitsMs.map((ms, index) => ms - (splitsMs[index - 1] ?? 0));

@@ -10,3 +10,15 @@ export type ReferenceScope = z.infer<typeof referenceScopeSchema>;
 export const referenceScopePreference = definePreference('referenceScope', referenceScopeSchema, 'day');
 
 export const conePenaltyPreference = definePreference('conePenaltyS', z.number().min(0).max(60), 2);
+
+/** A stored lap that is the reference wherever it fits the track, whatever the scope. */
+export const pinnedLapPreference = definePreference(
+  'pinnedLap',
+  z.object({ sessionId: z.string(), atMs: z.number() }).nullable(),
+  null,
+);
+
+/** Who is in the car. A new session starts with them. */
+export const driverPreference = definePreference('driver', z.string().nullable(), null);
+/** Every name given so far, the latest first. */
+export const driverNamesPreference = definePreference('driverNames', z.array(z.string()), []);

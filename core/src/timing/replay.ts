@@ -25,7 +25,10 @@ export function createReplay(options: TrackOptions) {
       chosen = { underWay, best, reference };
     }
     const prediction = predict(engine, chosen.reference);
-    return { lap: underWay ? engine.laps.length + 1 : 0, ...(watchGps(sample).quality === '3d' ? prediction : NO_PREDICTION) };
+    return {
+      lap: underWay ? engine.laps.length + 1 : 0,
+      ...(watchGps(sample).quality === '3d' ? prediction : NO_PREDICTION),
+    };
   }
 
   return { engine, take };

@@ -18,6 +18,8 @@ export const timedTrackSchema = z.object({
 /** The track as a session was timed on it, whatever has become of the library since. */
 export type TimedTrack = z.infer<typeof timedTrackSchema>;
 
+export const coursesOf = (timed: TimedTrack | null) => (timed ? [timed.track, ...timed.otherCourses] : []);
+
 /** Null where the session was timed on a mere line or loop. */
 export const namedTrack = (timed: TimedTrack | null) =>
   timed && !isBareTrack(timed.track)
@@ -27,11 +29,13 @@ export const namedTrack = (timed: TimedTrack | null) =>
 /** Per session: one item, or none. */
 export const sessionTrack = defineCollection('timedTrack', timedTrackSchema, () => 'track');
 
+export const MOST_CONES = 99;
+
 const lapEditSchema = z.object({
   kind: z.literal('lap'),
   atMs: z.number(),
   excluded: z.boolean().optional(),
-  cones: z.number().int().min(0).max(99).optional(),
+  cones: z.number().int().min(0).max(MOST_CONES).optional(),
   didNotFinish: z.boolean().optional(),
   driver: z.string().nullable().optional(),
 });

@@ -1,5 +1,5 @@
 import { maxBy, minBy } from 'es-toolkit';
-import { stepM } from '../tracks/geo.ts';
+import { stepM, type LatLon } from '../tracks/geo.ts';
 import { routeOf, strayM } from '../tracks/route.ts';
 import { bareTrack, isLearnedTrack, isOwnTrack, type Track } from '../tracks/track.ts';
 import { fitTrack, passes, SAME_LAYOUT_M, type Fit } from './fitTrack.ts';
@@ -7,7 +7,7 @@ import type { Fix } from './fix.ts';
 import { findLoop } from './loops.ts';
 import type { TimedTrack } from './stored.ts';
 
-const DETECTED_WITHIN_M = 1000;
+export const DETECTED_WITHIN_M = 1000;
 const SIDE_BY_SIDE_M = 100;
 const ON_TRACK_ABOVE_MPS = 10;
 const MOST_LOOPS = 5;
@@ -61,6 +61,10 @@ export function survey(trail: readonly Fix[], options: TrackOptions): TimedTrack
   if (learned) return timedOn(learned.track, 'learned');
   return likely ? timedOn(fitTrack(likely.track, trail).track, 'detected') : null;
 }
+
+/** The track to expect before the car has moved. */
+export const surveyAt = (place: LatLon | undefined, options: TrackOptions) =>
+  survey(place ? [{ ...place, tMs: 0, trueMs: 0, speedMps: 0, odometerM: 0, follows: 'fix' }] : [], options);
 
 /** In metres of misfit. A user's own track wins unless it plainly does not fit. */
 const handicap = (track: Track, { favouriteId }: TrackOptions) =>

@@ -1,0 +1,113 @@
+import { formatLapTime } from '@rtd/core/channels/numbers';
+import { holdsMoment, isRun, scoredMs, type Lap } from '@rtd/core/timing/lap';
+import { pinnedLapPreference } from '@rtd/core/timing/preferences';
+import { MOST_CONES, sessionLaps, type LapEdit } from '@rtd/core/timing/stored';
+import { compact } from 'es-toolkit';
+import Minus from 'lucide-react-native/icons/minus';
+import Plus from 'lucide-react-native/icons/plus';
+import { useState } from 'react';
+import { useCockpit, usePreference } from '../shell/contexts';
+import { useDocuments } from '../shell/stored';
+import { IconButton } from '../ui/Button';
+import { Row, Stack } from '../ui/layout';
+import { ListRow } from '../ui/ListRow';
+import { Sheet } from '../ui/Sheet';
+import { Text } from '../ui/Text';
+import { toast } from '../ui/toast';
+import { Toggle } from '../ui/Toggle';
+import { DriverSheet } from './DriverSheet';
+import { lapNotes } from './laps/lapNotes';
+
+interface LapSheetProps {
+  sessionId: string;
+  lap: Lap;
+  hideTimes?: boolean;
+  onClose(): void;
+}
+
+/** Everything that can be said of one lap of any session. */
+export function LapSheet({ sessionId, lap: opened, hideTimes, onClose }: LapSheetProps) {
+  const { timing } = useCockpit();
+  const lap = useDocuments(sessionLaps, sessionId).data?.find((each) => holdsMoment(each, opened.halfwayMs)) ?? opened;
+  const [pin, setPin] = usePreference(pinnedLapPreference);
+  const [isNaming, setNaming] = useState(false);
+  const name = `${isRun(lap) ? 'Run' : 'Lap'} ${lap.number}`;
+  const edit = (change: LapEdit) => timing.editLap(sessionId, lap, change);
+
+  async function exclude(excluded: boolean) {
+    await edit({ excluded });
+    if (!excluded) return;
+    onClose();
+    toast(`${name} excluded.`, { action: { label: 'Undo', onPress: () => edit({ excluded: false }) } });
+  }
+
+  if (isNaming) {
+    const title = `Who drove ${name.toLowerCase()}?`;
+    return (
+      <DriverSheet
+        title={title}
+        driver={lap.driver}
+        onChange={(driver) => edit({ driver })}
+        onClose={() => setNaming(false)}
+      />
+    );
+  }
+  return (
+    <Sheet
+      title={name}
+      subtitle={compact([!hideTimes && formatLapTime(scoredMs(lap)), lapNotes(lap)]).join(' · ')}
+      onClose={onClose}
+    >
+      <Stack gap={0}>
+        <ListRow title="Driver" detail={lap.driver ?? 'Not named'} onPress={() => setNaming(true)} />
+        <ListRow
+          title="Cones"
+          detail="Each adds its penalty to the time."
+          trailing={
+            <Row>
+              <IconButton
+                label="One cone fewer"
+                icon={Minus}
+                tone="accent"
+                disabled={lap.cones === 0}
+                onPress={() => edit({ cones: lap.cones - 1 })}
+              />
+              <Text kind="title" aria-live="polite">
+                {lap.cones}
+              </Text>
+              <IconButton
+                label="One cone more"
+                icon={Plus}
+                tone="accent"
+                disabled={lap.cones === MOST_CONES}
+                onPress={() => edit({ cones: lap.cones + 1 })}
+              />
+            </Row>
+          }
+        />
+        {isRun(lap) && (
+          <Toggle
+            label="Did not finish"
+            help="Off course, or a gate missed."
+            value={lap.didNotFinish}
+            onChange={(didNotFinish) => edit({ didNotFinish })}
+          />
+        )}
+        {lap.distanceM > 0 && (
+          <Toggle
+            label="Pin as the reference"
+            help="The delta is measured against it whenever you drive this track this way round."
+            value={pin?.sessionId === sessionId && holdsMoment(lap, pin.atMs)}
+            onChange={(isOn) => setPin(isOn ? { sessionId, atMs: lap.halfwayMs } : null)}
+          />
+        )}
+        <Toggle
+          label="Exclude"
+          help="It stays in the list, but counts towards no best."
+          value={lap.excluded}
+          onChange={exclude}
+        />
+      </Stack>
+    </Sheet>
+  );
+}

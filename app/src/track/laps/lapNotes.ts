@@ -1,0 +1,21 @@
+import { countOf } from '@rtd/core/channels/numbers';
+import type { Lap, LapTag } from '@rtd/core/timing/lap';
+import { compact } from 'es-toolkit';
+
+const TAG_NAMES: Record<LapTag, string> = {
+  out: 'Out lap',
+  in: 'In lap',
+  cut: 'Cut',
+  estimated: 'Estimated',
+  invalid: 'Invalid',
+};
+
+/** "Jo · In lap" */
+export const lapNotes = (lap: Lap) =>
+  compact([
+    lap.driver,
+    lap.excluded && 'Excluded',
+    ...lap.tags.map((tag) => TAG_NAMES[tag]),
+    lap.cones > 0 && `${countOf(lap.cones, 'cone')}, +${lap.penaltyMs / 1000} s`,
+    lap.direction === 'reverse' && 'Reverse',
+  ]).join(' · ');

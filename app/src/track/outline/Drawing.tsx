@@ -1,0 +1,115 @@
+import type { Rank } from '@rtd/core/timing/standings';
+import {
+  besideOutline,
+  marksOf,
+  sectorShapesOf,
+  svgPathOf,
+  type Projection,
+  type TrackMark,
+} from '@rtd/core/tracks/drawing';
+import type { LatLon } from '@rtd/core/tracks/geo';
+import { routeOf } from '@rtd/core/tracks/route';
+import type { Track } from '@rtd/core/tracks/track';
+import { clamp, groupBy, range } from 'es-toolkit';
+import { memo } from 'react';
+import Svg, { Circle, G, Path, Rect, Text } from 'react-native-svg';
+import { useTheme } from '../../ui/theme';
+import { fonts } from '../../ui/tokens';
+import type { Size } from '../../ui/useSize';
+import { RANK_TONES } from '../laps/rankTones';
+
+interface Label {
+  place: LatLon;
+  text: string;
+  /** On a solid disc. */
+  strong?: boolean;
+}
+
+export interface DrawingProps {
+  track: Track;
+  /** Colours the first sectors, as `standingsOf(laps).sectorRanks(…)` gives them. */
+  sectorRanks?: readonly Rank[];
+  /** Drawn over the road. A line of many colours is many short lines. */
+  lines?: readonly { places: readonly LatLon[]; colour: string; width?: number }[];
+  /** Put beside the road. By default, the names of the sectors. */
+  labels?: readonly Label[];
+  size: Size;
+  projection: Projection;
+}
+
+const LABELS_FROM = 180;
+
+export const Drawing = memo(function Drawing({
+  track,
+  sectorRanks = [],
+  lines = [],
+  labels,
+  size,
+  projection,
+}: DrawingProps) {
+  const theme = useTheme();
+  const smallest = Math.min(size.width, size.height);
+  const road = clamp(smallest / 45, 3.5, 9);
+  const sectors = sectorShapesOf(track);
+  const names = sectors.map((shape, index) => ({ place: routeOf(shape).spread(3)[1], text: `S${index + 1}` }));
+  const shown: readonly Label[] = labels ?? (sectors.length > 1 && smallest >= LABELS_FROM ? names : []);
+  return (
+    <Svg {...size}>
+      <G fill="none" strokeLinejoin="round" strokeLinecap="round">
+        <Path d={svgPathOf(track.outline, projection)} stroke={theme.bg} strokeWidth={road * 2.4} />
+        {sectors.map((shape, index) => {
+          const stroke = sectorRanks[index] ? theme[RANK_TONES[sectorRanks[index]]] : theme.outline;
+          return <Path key={index} d={svgPathOf(shape, projection)} stroke={stroke} strokeWidth={road} />;
+        })}
+        {Object.entries(groupBy(lines, ({ colour, width }) => `${colour} ${width}`)).map(([key, alike]) => {
+          const path = alike.map(({ places }) => svgPathOf(places, projection)).join('');
+          return <Path key={key} d={path} stroke={alike[0].colour} strokeWidth={alike[0].width ?? road} />;
+        })}
+      </G>
+      {marksOf(track).map((mark) => {
+        const { x, y } = projection.toScreen(mark.line);
+        return (
+          <G key={mark.name} transform={`translate(${x} ${y}) rotate(${mark.line.headingDeg ?? 0}) scale(${road / 6})`}>
+            <Mark {...mark} />
+          </G>
+        );
+      })}
+      {shown.map(({ place, text, strong }, index) => {
+        const { x, y } = projection.toScreen(besideOutline(track.outline, place, (road + 13) / projection.perM));
+        return (
+          <G key={index}>
+            {strong && <Circle cx={x} cy={y} r={11} fill={theme.text} />}
+            <Text
+              x={x}
+              y={y + 4}
+              textAnchor="middle"
+              fontSize={12}
+              fontFamily={fonts.bold}
+              fill={strong ? theme.bg : theme.muted}
+            >
+              {text}
+            </Text>
+          </G>
+        );
+      })}
+    </Svg>
+  );
+});
+
+/** Drawn for a road 6 wide that runs upwards. */
+function Mark({ kind, line }: TrackMark) {
+  const theme = useTheme();
+  if (kind === 'pit') return <Circle r={3.5} fill={theme.warn} stroke={theme.bg} strokeWidth={1.5} />;
+  if (kind === 'split')
+    return <Rect x={-8} y={-2} width={16} height={4} fill={theme.text} stroke={theme.bg} strokeWidth={1.5} />;
+  const squares = range(5).map((column) => `M${4 * column - 10} ${column % 2 ? 0 : -4}h4v4h-4z`);
+  return (
+    <>
+      <Rect x={-11.5} y={-5.5} width={23} height={11} fill={theme.bg} />
+      <Path d={squares.join('')} fill={theme.text} />
+      {kind === 'start' && line.headingDeg !== undefined && (
+        <Path d="M-6.5 -9L0 -20L6.5 -9z" fill={theme.text} stroke={theme.bg} strokeWidth={1.5} />
+      )}
+    </>
+  );
+}
