@@ -3,13 +3,11 @@ import { perLayout, type Channel } from '../channels/channel.ts';
 import { gpsColumnsOf } from '../channels/gps.ts';
 import { indexOfRole } from '../channels/roles.ts';
 import type { Sample, SampleBlock } from '../channels/sample.ts';
+import { hhmmssToMs } from '../formats/reading/moments.ts';
 import type { SampleReader, Span } from '../recording/session.ts';
 import type { Fix } from './fix.ts';
 import { createFixCleaner, GAP_AFTER_MS } from './fixCleaner.ts';
 import { FixLog } from './fixLog.ts';
-
-const hhmmssToMs = (time: number) =>
-  1000 * (3600 * Math.floor(time / 10_000) + 60 * (Math.floor(time / 100) % 100) + (time % 100));
 
 function columnsOf(channels: readonly Channel[]) {
   const utc = indexOfRole(channels, 'utc');

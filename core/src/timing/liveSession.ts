@@ -1,9 +1,10 @@
-import { Mutex } from 'es-toolkit';
+import { Mutex, unionBy } from 'es-toolkit';
 import type { Job } from '../base/errors.ts';
 import type { Faults } from '../base/faults.ts';
 import type { Watched } from '../base/watched.ts';
 import type { Sample } from '../channels/sample.ts';
 import type { Recorder, RunningSession } from '../recording/recorder.ts';
+import { isOwnTrack, type Track } from '../tracks/track.ts';
 import { SETTLED_AFTER_LAPS, TimingEngine } from './engine.ts';
 import type { Fix } from './fix.ts';
 import { createFixReader, gpsBlocks } from './gpsLog.ts';
@@ -23,11 +24,17 @@ function startEngine(options: TrackOptions, settled?: TimedSession) {
   return { engine, reader: createFixReader((fix) => engine.take(fix)) };
 }
 
+const widened = (options: TrackOptions, earlier: readonly Track[]): TrackOptions => ({
+  ...options,
+  candidates: unionBy(options.candidates, earlier, ({ id }) => id),
+});
+
 /** The timing of the session being recorded, and its copy on disk. */
 export function createLiveSession(needs: Needs, { id, startMs, startedUtcMs }: RunningSession, stored?: TimedSession) {
-  const { sessions, recorder, options, faults } = needs;
+  const { sessions, recorder, faults } = needs;
+  let options = needs.options.get();
   const turns = new Mutex();
-  let running = startEngine(options.get(), stored);
+  let running = startEngine(options, stored);
   let judging: Judging = {};
   /** Samples that came while the stored ones were being read. */
   let missed: Sample[] | undefined;
@@ -41,14 +48,18 @@ export function createLiveSession(needs: Needs, { id, startMs, startedUtcMs }: R
       missed = [];
       await recorder.flush();
       const session = await sessions.get(id);
-      const next = startEngine(options.get(), settled);
+      options = widened(
+        needs.options.get(),
+        options.candidates.filter((track) => !isOwnTrack(track)),
+      );
+      const next = startEngine(options, settled);
       const span = { fromMs: settled?.laps.at(-1)?.endMs ?? startMs, toMs: session?.endMs };
       for await (const block of gpsBlocks(sessions, id, span, job)) {
         next.reader.add(block);
         next.engine.forgetOldFixes();
       }
       missed.forEach(next.reader.take);
-      next.engine.consider(options.get());
+      next.engine.consider(options);
       next.engine.judge(judging);
       running = next;
     } finally {
@@ -81,6 +92,12 @@ export function createLiveSession(needs: Needs, { id, startMs, startedUtcMs }: R
     take(sample: Sample): Fix | undefined {
       missed?.push(sample);
       return running.reader.take(sample);
+    },
+    /** Driving away from a track takes neither it nor the user's choice from the laps set there. */
+    consider(around: TrackOptions) {
+      const chosen = running.engine.laps.length > 0 ? options.chosen : around.chosen;
+      options = widened({ ...around, chosen }, options.candidates);
+      running.engine.consider(options);
     },
     judge(change: Judging) {
       judging = { ...judging, ...change };

@@ -87,7 +87,7 @@ export async function createLiveTiming(needs: Needs) {
 
   finder.options.subscribe((options) => {
     shown.expectedTrack = surveyAt(finder.place(), options);
-    if (shown.session?.isRunning) shown.session.engine().consider(options);
+    if (shown.session?.isRunning) shown.session.consider(options);
     board.refresh();
   });
   recorder.onSession((event) => {

@@ -1,0 +1,61 @@
+import { UserError } from '@rtd/core/base/errors';
+import { gpsColumnsOf } from '@rtd/core/channels/gps';
+import { formatDelta, formatLapTime } from '@rtd/core/channels/numbers';
+import { forEachSample } from '@rtd/core/channels/sample';
+import { gpsBlocks, readFixes } from '@rtd/core/timing/gpsLog';
+import { createReplay } from '@rtd/core/timing/replay';
+import type { TrackOptions } from '@rtd/core/timing/survey';
+import { openTrackLibrary } from '@rtd/core/tracks/library';
+import { bareTrack, type Lines } from '@rtd/core/tracks/track';
+import { pick } from 'es-toolkit';
+import { once } from 'node:events';
+import { parseArgs } from 'node:util';
+import { LINE_OPTIONS, LINE_USAGE, linesOf } from '../lineOptions.ts';
+import { openLogs, type OpenedLogs } from '../openLogs.ts';
+
+export const usage = `delta FILE ${LINE_USAGE} [--json]\n  The delta and predicted lap that the dash showed at each row with a position.`;
+
+type Shown = { tMs: number; lap: number; deltaMs: number; predictedMs: number };
+
+// JSON spells NaN as null.
+const asJson = ({ tMs, lap, deltaMs, predictedMs }: Shown) =>
+  JSON.stringify({ tMs, lap, deltaMs: Math.round(deltaMs), predictedMs: Math.round(predictedMs) });
+
+const inColumns = (...cells: string[]) => cells.map((cell) => cell.padStart(11)).join('');
+
+const asText = ({ tMs, lap, deltaMs, predictedMs }: Shown) =>
+  inColumns(formatLapTime(tMs, 2), `${lap}`, formatDelta(deltaMs), formatLapTime(predictedMs, 2));
+
+export async function run(args: string[]) {
+  const options = { ...LINE_OPTIONS, json: { type: 'boolean' } } as const;
+  const { values, positionals } = parseArgs({ args, allowPositionals: true, options });
+  const lines = linesOf(values);
+  const opened = await openLogs(positionals, lines);
+  const replay = createReplay(await knownBeforehand(opened, lines));
+  const spell = values.json ? asJson : asText;
+
+  if (!values.json) console.log(inColumns('Time', 'Lap', 'Delta', 'Predicted'));
+  for await (const block of gpsBlocks(opened.sessions, opened.session.id)) {
+    const { latitude, longitude } = gpsColumnsOf(block.channels);
+    let text = '';
+    forEachSample(block, (sample) => {
+      const shown = replay.take(sample);
+      if (!Number.isNaN(sample.values[latitude] + sample.values[longitude]))
+        text += `${spell({ tMs: sample.tMs, ...shown })}\n`;
+    });
+    if (!process.stdout.write(text)) await once(process.stdout, 'drain');
+  }
+}
+
+/** What the dash would have had as the drive began: the library, and any line that was set. */
+async function knownBeforehand(
+  { sessions, documents, session, timedTrack }: OpenedLogs,
+  lines?: Lines,
+): Promise<TrackOptions> {
+  const hasPositions = gpsColumnsOf(await sessions.channels(session.id)).latitude >= 0;
+  if (!hasPositions) throw new UserError(`${session.fileName} has no GPS positions, so it has no delta.`);
+  const set = lines ?? (timedTrack?.source === 'file' ? pick(timedTrack.track, ['startFinish', 'finish']) : undefined);
+  if (set) return { candidates: [], chosen: bareTrack('line', set) };
+  const fixes = await readFixes(sessions, session.id);
+  return { candidates: await openTrackLibrary(documents).near(fixes.trail()) };
+}

@@ -1,0 +1,34 @@
+import { chunk } from 'es-toolkit';
+import { testCar } from '../../../../test/support/testCar.ts';
+import { watched } from '../../base/watched.ts';
+import { bundledLibrary } from '../../tracks/bundledLibrary.ts';
+import { TIMING_CHANNELS } from '../channels.ts';
+import { createLiveTiming } from '../liveTiming.ts';
+import { CHANNELS, valuesOf } from './drives.ts';
+
+// Loaded up front, since a test's clock does not wait for a file.
+export const LIBRARY = (await bundledLibrary()).tracks;
+export const listed = (id) => LIBRARY.find((track) => track.id === id);
+
+/** A test car with live timing. Pass an earlier one to restart the app on its storage. */
+export async function timedCar({ sql, clock, locate } = {}) {
+  const car = await testCar({ sql, clock });
+  const timing = await createLiveTiming({ ...car, locate, connection: { ...car.connection, status: watched(null) } });
+
+  async function drive(rows) {
+    for (const burst of chunk(rows, 50)) {
+      for (const row of burst) car.send(CHANNELS, valuesOf(row));
+      await car.clock.advance(100);
+    }
+    await car.recorder.flush();
+    await car.clock.advance(100);
+  }
+
+  return {
+    ...car,
+    timing,
+    drive,
+    state: timing.state.get,
+    gauge: (key) => car.readings.value(TIMING_CHANNELS[key].name),
+  };
+}
