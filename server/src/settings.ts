@@ -4,6 +4,10 @@ import { z } from 'zod';
 
 const environmentSchema = z.object({
   DATABASE_URL: z.string().optional(),
+  DATABASE_SCHEMA: z
+    .string()
+    .regex(/^[a-z][a-z0-9_]*$/, 'use small letters, digits and _')
+    .optional(),
   JOIN_CODE: z.string().trim().min(12, 'use 12 characters or more').max(200).optional(),
   HOST: z.string().optional(),
   PORT: z.coerce.number().int().min(0).max(65_535).default(3000),
@@ -17,6 +21,7 @@ export function settingsFrom(environment: NodeJS.ProcessEnv) {
   if (error) throw new UserError(`${error.issues[0].path.join()} is wrong: ${error.issues[0].message}.`);
   return {
     databaseUrl: data.DATABASE_URL,
+    schema: data.DATABASE_SCHEMA,
     joinCode: data.JOIN_CODE,
     host: data.HOST,
     port: data.PORT,

@@ -12,8 +12,8 @@ export type OpenPodium = (listener: LinkListener, signal: AbortSignal) => Promis
 /** `hungUp` is how Podium is said to meet a bad key, but a failing network looks the same. */
 export type Outcome = 'refused' | 'hungUp' | 'lost';
 
-/** Three heartbeats. */
-const ANSWER_WITHIN_MS = 15_000;
+const HEARTBEAT_MS = 5000;
+const ANSWER_WITHIN_MS = 3 * HEARTBEAT_MS;
 const HANGS_UP_WITHIN_MS = 3000;
 const CATCH_UP_HZ = 250;
 
@@ -89,7 +89,7 @@ export function dialPodium({ clock, openPodium, backlog, inbox, auth, onAccepted
     const nowMs = clock.monotonicMs();
     if (!isAccepted) return nowMs - askedMs > ANSWER_WITHIN_MS ? end('lost') : undefined;
     // After the old form of auth there may be no heartbeats. A link that stays up is then the only sign of delivery.
-    if (!confirmsFrames) backlog.confirmSentBefore(ANSWER_WITHIN_MS);
+    if (!confirmsFrames) backlog.confirmSentBefore(HEARTBEAT_MS);
     if (backlog.unconfirmedMs() > ANSWER_WITHIN_MS) return end('lost');
 
     const lines = backlog.takeLines(Math.floor((Math.min(nowMs - sentMs, 1000) * CATCH_UP_HZ) / 1000));
