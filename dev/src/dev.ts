@@ -1,4 +1,5 @@
 import { UserError } from '@rtd/core/base/errors';
+import { existsSync } from 'node:fs';
 import { parseArgs } from 'node:util';
 import { startBackend } from './backend.ts';
 import { EMULATOR_ARGUMENTS, emulatorOptionsOf, exitWith, portOf } from './commandLine.ts';
@@ -27,6 +28,7 @@ async function main() {
   const port = typedPort === undefined ? await freePort(USUAL_PORT) : portOf(typedPort);
   const logger = address === undefined ? createEmulator(await emulatorOptionsOf(forEmulator)) : loggerAt(address);
 
+  if (existsSync('.env')) process.loadEnvFile();
   for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) process.on(signal, () => process.exit());
   console.log('Bundling the app. Its address will follow.');
   const [app, { serverUrl, podiumUrl }] = await Promise.all([startMetro(exitWith), startBackend()]);

@@ -9,6 +9,7 @@ type Start = (options?: RigOptions) => Promise<Rig>;
 
 export const test = base.extend<{ startRig: Start; openApp: Start; failOnPageErrors: void }>({
   /** Starts an emulator and a front for this test alone, and opens nothing. */
+  // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern.
   async startRig({}, provide) {
     const rigs: Rig[] = [];
     await provide(async (options) => {

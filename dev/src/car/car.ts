@@ -10,7 +10,7 @@ import { stepMechanics, warmCar, type CarState } from './mechanics.ts';
 import { noise } from './noise.ts';
 import { loomOf, wireUp } from './wiring.ts';
 
-export interface CarOptions {
+interface CarOptions {
   /** Sonoma Raceway by default. */
   track?: CarTrack;
   seed?: number;

@@ -5,7 +5,7 @@ import type { Emulator } from '../emulator/emulator.ts';
 import type { LinkKind } from '../emulator/port.ts';
 
 /** What the bridge needs of an emulator, or of a real logger on Wi-Fi. */
-export type BridgedLogger = Pick<Emulator, 'name' | 'isOn' | 'connect'>;
+type BridgedLogger = Pick<Emulator, 'name' | 'isOn' | 'connect'>;
 
 export interface BridgeOptions {
   /** Read afresh for each request. A logger's id is its place here: `logger-1`, `logger-2`… */

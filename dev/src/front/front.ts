@@ -25,7 +25,9 @@ function refuseOtherSites(server: FastifyInstance) {
 
 function forward(server: FastifyInstance, prefix: string, target: URL) {
   const upstream = target.origin.replace(/^ws/, 'http');
-  server.register(proxy, { prefix, upstream, rewritePrefix: target.pathname, websocket: true });
+  // Metro takes WebSockets only from its own origin. The page's has been checked by now.
+  const wsClientOptions = { origin: upstream };
+  server.register(proxy, { prefix, upstream, rewritePrefix: target.pathname, websocket: true, wsClientOptions });
 }
 
 function serveApp(server: FastifyInstance, app: FrontOptions['app']) {

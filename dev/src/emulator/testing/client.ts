@@ -33,10 +33,7 @@ export function clientOf(emulator, link = 'wifi') {
     },
     async poll() {
       const { meta, d } = await client.ask('s', { meta: 1 });
-      return decoded(
-        meta.map(({ nm }) => nm),
-        d,
-      );
+      return Object.fromEntries(meta.map(({ nm }, index) => [nm, d[index]]));
     },
   };
   return client;
