@@ -13,12 +13,13 @@ type Car = [channels: readonly Channel[], choice: UnitChoice];
 export const onChannel = (channel: Channel, choice: UnitChoice): Binding => ({
   channel: channel.name,
   redline: null,
+  isRounded: false,
   ...rangeOf(channel, choice),
 });
 
 export function onRole(role: Role, ...[channels, choice]: Car): Binding | undefined {
   const channel = channelInRole(channels, role);
-  return channel && onChannel(channel, choice);
+  return channel && { ...onChannel(channel, choice), isRounded: role === 'speed' };
 }
 
 export function tachoOn(...[channels, choice]: Car): (Binding & { redline: number }) | undefined {

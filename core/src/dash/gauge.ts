@@ -1,3 +1,5 @@
+import { round } from 'es-toolkit';
+import { roundStep } from '../analysis/chart/scale.ts';
 import { newId } from '../base/ids.ts';
 import type { Channel } from '../channels/channel.ts';
 import { displayOf, type UnitChoice } from '../channels/display.ts';
@@ -15,18 +17,16 @@ export const unheardChannel = (name: string, units = ''): Channel => ({
   rateHz: 0,
 });
 
-/** The channel's own range, widened to round numbers in the units it is shown in: 0 to 150 psi is 0 to 11 bar. */
+/** The channel's own range, widened to round numbers if it is shown in other units: 0 to 100 psi is 0 to 7 bar. */
 export function rangeOf(channel: Channel, choice: UnitChoice): Pick<Gauge, 'units' | 'min' | 'max'> {
   const { toShown, fromShown } = displayOf(channel, choice);
+  const { units } = channel;
   const ends = [channel.min, channel.max].map(toShown);
   const [low, high] = Math.abs(ends[0] - ends[1]) > 1e-6 ? [Math.min(...ends), Math.max(...ends)] : [0, 100];
-  const step = 10 ** (Math.floor(Math.log10(high - low)) - 1);
-  const steps = (value: number) => Number((value / step).toFixed(6));
-  return {
-    units: channel.units,
-    min: fromShown(Math.floor(steps(low)) * step),
-    max: fromShown(Math.ceil(steps(high)) * step),
-  };
+  if (toShown(1) === 1) return { units, min: low, max: high };
+  const step = roundStep((high - low) / 30);
+  const steps = (value: number) => round(value / step, 6);
+  return { units, min: fromShown(Math.floor(steps(low)) * step), max: fromShown(Math.ceil(steps(high)) * step) };
 }
 
 /** The fields that tie a gauge to its channels. */

@@ -34,6 +34,8 @@ export const gaugeSchema = z
     min: z.number(),
     max: z.number(),
     redline: z.number().nullable().default(null),
+    /** Whole numbers, in place of the channel's precision. */
+    isRounded: z.boolean().default(false),
     corners: z.partialRecord(z.enum(CORNERS), cornerSchema).default({}),
     /** Zone 1 is the outer edge, not the inner. */
     isFlipped: z.boolean().default(false),

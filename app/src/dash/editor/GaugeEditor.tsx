@@ -8,6 +8,7 @@ import { Segmented } from '../../ui/Segmented';
 import { Select } from '../../ui/Select';
 import { Text } from '../../ui/Text';
 import { TextField } from '../../ui/TextField';
+import { Toggle } from '../../ui/Toggle';
 import { GAUGE_KINDS } from '../gauges/catalogue';
 import { nameOf } from '../gauges/GaugeView';
 import { ChannelSelect, useChannels } from './ChannelSelect';
@@ -117,6 +118,13 @@ export function GaugeEditor({ gauge: original, others, isNew, onSave, onClose }:
             />
           )}
           {Options && <Options gauge={gauge} onChange={changeGauge} />}
+          {fields.includes('rounding') && (
+            <Toggle
+              label="Whole numbers"
+              value={gauge.isRounded}
+              onChange={(isRounded) => changeGauge({ isRounded })}
+            />
+          )}
           <TextField
             label="Label"
             placeholder={nameOf({ ...gauge, label: '' })}

@@ -4,11 +4,10 @@ import type { Gauge } from '@rtd/core/dash/screens';
 import { pressuresOf } from '@rtd/core/dash/thermal';
 import { memo, use } from 'react';
 import { Fenced } from '../../ui/Fenced';
-import { Stack } from '../../ui/layout';
 import type { Size } from '../../ui/useSize';
 import { SourcesContext } from '../instruments/Instruments';
 import { useAlarmOn, useMeter } from '../instruments/meter';
-import { Caption, Tile } from '../instruments/Tile';
+import { Remark, Tile } from '../instruments/Tile';
 import { GAUGE_KINDS } from './catalogue';
 
 type GaugeViewProps = Size & { gauge: Gauge; hidesAside?: boolean };
@@ -53,11 +52,7 @@ function Excuse({ gauge, reason, width, height }: GaugeViewProps & { reason: str
   const isStrip = gauge.rows === 0;
   return (
     <Tile label={isStrip ? '' : nameOf(gauge)} style={[{ width, height }, isStrip && { paddingVertical: 0 }]}>
-      <Stack justify="center" fill>
-        <Caption align="center" numberOfLines={2}>
-          {reason}
-        </Caption>
-      </Stack>
+      <Remark>{reason}</Remark>
     </Tile>
   );
 }

@@ -48,4 +48,4 @@ function Face({ meter, size }: FaceProps) {
   );
 }
 
-export const bar: GaugeKind = { title: 'Bar', Face, Aside: Peak, fields: ['channel', 'range', 'limits'] };
+export const bar: GaugeKind = { title: 'Bar', Face, Aside: Peak, fields: ['channel', 'range', 'rounding', 'limits'] };

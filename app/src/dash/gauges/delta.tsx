@@ -20,11 +20,13 @@ function Face({ meter, size }: FaceProps) {
   const width = size.width - 2 * side;
   const height = Math.round(Math.min(size.height * 0.18, width * 0.12));
   const overhang = Math.ceil(height * 0.16);
-  const top = size.height - overhang - height;
+  const room = size.height - edge - line - 2 * overhang - 1.45 * height;
+  const digitsHeight = Math.min(room, width * 0.27);
+  const digitsTop = edge + line + overhang + (room - digitsHeight) / 2;
+  const top = Math.round(digitsTop + digitsHeight + 0.45 * height);
   const gap = 4 * zoom;
   const half = (width + height * LEAN) / 2 - gap;
   const fill = { count: SEGMENTS_A_SIDE, gap, unlit: 'raised' } as const;
-  const digitsTop = edge + line + size.height * 0.04;
   const centreLine = {
     left: (size.width - 3 * zoom) / 2,
     top: top - overhang,
@@ -35,11 +37,7 @@ function Face({ meter, size }: FaceProps) {
   };
   return (
     <>
-      <Reading
-        meter={meter}
-        box={{ left: side, top: digitsTop, width, height: top - digitsTop - size.height * 0.08 }}
-        isItalic
-      />
+      <Reading meter={meter} box={{ left: side, top: digitsTop, width, height: digitsHeight }} isItalic />
       <SegmentFill
         {...fill}
         box={{ left: side, top, width: half, height }}

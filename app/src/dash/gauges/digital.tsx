@@ -29,5 +29,5 @@ export const digital: GaugeKind = {
   title: 'Digital',
   Face: DigitalFace,
   Aside,
-  fields: ['channel', 'range', 'limits'],
+  fields: ['channel', 'range', 'rounding', 'limits'],
 };

@@ -28,7 +28,7 @@ export interface GaugeKind {
   /** In place of the channel's name. */
   label?: string;
   /** Which of the editor's common fields apply. Only a gauge with `limits` shows warnings and alarms. */
-  fields: readonly ('channel' | 'range' | 'redline' | 'limits')[];
+  fields: readonly ('channel' | 'range' | 'redline' | 'rounding' | 'limits')[];
   canBeStrip?: boolean;
   rangeHelp?: string;
   /** Fields of its own. */

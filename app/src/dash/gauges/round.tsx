@@ -44,4 +44,9 @@ function Face({ meter, size }: FaceProps) {
   );
 }
 
-export const round: GaugeKind = { title: 'Round', Face, Aside: Peak, fields: ['channel', 'range', 'limits'] };
+export const round: GaugeKind = {
+  title: 'Round',
+  Face,
+  Aside: Peak,
+  fields: ['channel', 'range', 'rounding', 'limits'],
+};

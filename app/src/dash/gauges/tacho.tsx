@@ -1,9 +1,10 @@
 import { channelInRole } from '@rtd/core/channels/roles';
 import { tachoOn } from '@rtd/core/dash/bindings';
+import { useMemo } from 'react';
 import { ChannelSelect } from '../editor/ChannelSelect';
 import { Dial, type DialProps } from '../instruments/Dial';
 import { DialScale } from '../instruments/DialScale';
-import { useMeter } from '../instruments/meter';
+import { inWholeNumbers, useMeter } from '../instruments/meter';
 import { Reading } from '../instruments/Reading';
 import { Caption, useTileMetrics } from '../instruments/Tile';
 import { GearDigit } from './gear';
@@ -19,10 +20,11 @@ const boxOn = ({ centre, radius }: Omit<DialProps, 'meter'>, width: number, top:
 
 function Middle({ name, ...dial }: Omit<DialProps, 'meter'> & { name: string }) {
   const meter = useMeter(name);
+  const rounded = useMemo(() => ({ ...meter, display: inWholeNumbers(meter.display) }), [meter]);
   if (channelInRole([meter.channel], 'gear')) return <GearDigit meter={meter} box={boxOn(dial, 0.9, -0.48, 0.34)} />;
   return (
     <>
-      <Reading meter={meter} box={boxOn(dial, 1.12, -0.32, 0.14)} />
+      <Reading meter={channelInRole([meter.channel], 'speed') ? rounded : meter} box={boxOn(dial, 1.06, -0.32, 0.14)} />
       <Caption align="center" style={{ position: 'absolute', ...boxOn(dial, 1, 0.2, 0.5) }}>
         {meter.display.units}
       </Caption>

@@ -52,7 +52,8 @@ export function Dial({ meter, centre, radius }: DialProps) {
       <LitHalf meter={meter} radius={radius} half={0} />
       <LitHalf meter={meter} radius={radius} half={1} />
       <Drawing radius={radius}>
-        <Path d={arcPath(radius * INNER - 2, radius + 2, HALF_SWEEP_DEG, 181)} fill={theme.surface} />
+        {/* Hides the lit segments that wait below the start of the scale. */}
+        <Path d={arcPath(radius * INNER - 2, radius + 2, -181, -HALF_SWEEP_DEG)} fill={theme.surface} />
         {limitBands(meter).map(({ key, from, to, tone }) => (
           <Path
             key={key}

@@ -3,7 +3,7 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { createContext, use, type ReactNode } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 import { Icon } from '../../ui/Icon';
-import { Row } from '../../ui/layout';
+import { Row, Stack } from '../../ui/layout';
 import { Text, type TextProps } from '../../ui/Text';
 import { ThemeContext, useTheme } from '../../ui/theme';
 import { fonts, RADIUS, space } from '../../ui/tokens';
@@ -63,6 +63,15 @@ export function Caption({ size = 12, style, ...props }: TextProps & { size?: num
   const type = { fontFamily: fonts.semiBold, fontSize: size * zoom, lineHeight: Math.max(line, size * zoom * 1.3) };
   return <Text kind="small" numberOfLines={1} allowFontScaling={false} {...props} style={[type, style]} />;
 }
+
+/** In the middle of a tile that has nothing to draw. */
+export const Remark = ({ children }: { children: string }) => (
+  <Stack justify="center" fill>
+    <Caption align="center" numberOfLines={2}>
+      {children}
+    </Caption>
+  </Stack>
+);
 
 const styles = StyleSheet.create({
   tile: { overflow: 'hidden' },

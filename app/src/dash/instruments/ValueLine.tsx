@@ -9,12 +9,13 @@ export function ValueLine({ meter, size, bottom }: { meter: Meter; size: Size; b
   const { units } = meter.display;
   const inner = size.width - 2 * side;
   const unitsWidth = Math.min(units ? (units.length * 8 + 8) * zoom : 0, inner * 0.42);
-  const top = edge + line + Math.max(2, (bottom - edge - line) * 0.14);
+  // Capped by the width, so that short and long values in a row of tiles come out alike.
+  const height = Math.min((bottom - edge - line) * 0.86, inner * 0.25);
   return (
     <>
       <Reading
         meter={meter}
-        box={{ left: side + unitsWidth, top, width: inner - unitsWidth, height: bottom - top }}
+        box={{ left: side + unitsWidth, top: bottom - height, width: inner - unitsWidth, height }}
         align="right"
         isGrounded
       />

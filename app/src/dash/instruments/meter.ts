@@ -1,6 +1,7 @@
 import { ruleFor, type Rule } from '@rtd/core/alarms/rule';
 import type { Channel } from '@rtd/core/channels/channel';
 import { displayOf, type Display } from '@rtd/core/channels/display';
+import { formatNumber } from '@rtd/core/channels/numbers';
 import { inUnits, rangeOf, unheardChannel } from '@rtd/core/dash/gauge';
 import { labelOf } from '@rtd/core/dash/labels';
 import type { Gauge } from '@rtd/core/dash/screens';
@@ -29,6 +30,9 @@ export interface Meter {
   fractionOf(value: number): number;
 }
 
+export const inWholeNumbers = (display: Display): Display =>
+  display.isTime ? display : { ...display, format: (value) => formatNumber(display.toShown(value), 0) };
+
 export function useMeter(name: string, gauge?: Gauge): Meter {
   const { readings, rules, hidesTimes = false } = use(SourcesContext)!;
   const choice = useUnits();
@@ -41,11 +45,12 @@ export function useMeter(name: string, gauge?: Gauge): Meter {
     const { min, max, redline } = gauge
       ? inUnits(gauge, channel.units)
       : { ...rangeOf(channel, choice), redline: null };
+    const display = displayOf(channel, choice);
     const isHidden = hidesTimes && isLapTiming(channel);
     return {
       channel,
       label: gauge?.label || labelOf(name),
-      display: displayOf(channel, choice),
+      display: gauge?.isRounded ? inWholeNumbers(display) : display,
       rule: ruleFor(rules ?? [], channel),
       min,
       max,

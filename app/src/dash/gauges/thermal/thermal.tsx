@@ -1,11 +1,13 @@
 import { formatNumber } from '@rtd/core/channels/numbers';
 import { thermalOn } from '@rtd/core/dash/bindings';
-import type { Corner } from '@rtd/core/dash/screens';
+import { CORNERS } from '@rtd/core/dash/screens';
 import { segmentRow } from '@rtd/core/dash/shapes';
-import { range } from 'es-toolkit';
+import { chunk, range } from 'es-toolkit';
+import { StyleSheet } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { Row, Stack } from '../../../ui/layout';
 import { useTheme } from '../../../ui/theme';
+import type { Size } from '../../../ui/useSize';
 import type { Meter } from '../../instruments/meter';
 import { Caption, useTileMetrics } from '../../instruments/Tile';
 import type { FaceProps, GaugeKind } from '../kind';
@@ -16,30 +18,39 @@ import { Wheel } from './Wheel';
 
 const CAR_FROM_WIDTH = 260;
 
+/** The car stands between the sides, or between the axles where the room is tall, or not at all where it is small. */
+function sizesIn({ width, height }: Size, gap: number, hasCar: boolean) {
+  if (hasCar && height > width * 1.4) {
+    return {
+      carWidth: (height * 0.36 - 2 * gap) * CAR_ASPECT,
+      wheel: { width: width / 2 - gap, height: height * 0.32 },
+    };
+  }
+  const carWidth = hasCar ? Math.min(width * 0.2, height * CAR_ASPECT) : 0;
+  return { carWidth, wheel: { width: (width - carWidth) / 2 - (hasCar ? gap : 2), height: height * 0.48 } };
+}
+
 function Face({ gauge, meter, size }: FaceProps) {
   const { zoom, side, edge, line } = useTileMetrics();
   const width = size.width - 2 * side;
   const room = size.height - 2 * edge - line;
   const hasScale = gauge.showScale && room > 3 * line;
-  const height = room - (hasScale ? line + edge / 2 : 0) - edge / 2;
-  const carWidth = width >= CAR_FROM_WIDTH * zoom ? Math.min(width * 0.2, height * CAR_ASPECT) : 0;
-  const wheelWidth = (width - carWidth) / 2 - (carWidth ? edge : 2);
-  const axleGap = Math.min(height * 0.05, 2 * line);
-  const wheel = { width: wheelWidth, height: Math.min((height - axleGap) / 2, wheelWidth * 1.6) };
-  const wheels = (...corners: Corner[]) => (
-    <Stack style={{ gap: axleGap }}>
-      {corners.map((corner) => (
-        <Wheel key={corner} {...{ gauge, meter, corner }} size={wheel} />
-      ))}
-    </Stack>
-  );
+  const height = room - (hasScale ? line + edge : 0);
+  const { carWidth, wheel } = sizesIn({ width, height }, edge, width >= CAR_FROM_WIDTH * zoom);
   return (
     <>
-      <Row gap={0} justify="space-between" fill>
-        {wheels('FL', 'RL')}
-        {carWidth > 0 && <CarPlan width={carWidth} />}
-        {wheels('FR', 'RR')}
-      </Row>
+      <Stack gap={0} justify="space-between" style={{ height, marginBottom: 'auto' }}>
+        <Stack align="center" justify="center" style={StyleSheet.absoluteFill}>
+          {carWidth > 0 && <CarPlan width={carWidth} />}
+        </Stack>
+        {chunk(CORNERS, 2).map((axle) => (
+          <Row key={axle[0]} gap={0} justify="space-between">
+            {axle.map((corner) => (
+              <Wheel key={corner} {...{ gauge, meter, corner }} size={wheel} />
+            ))}
+          </Row>
+        ))}
+      </Stack>
       {hasScale && <HeatScale meter={meter} width={width - 64 * zoom} height={8 * zoom} />}
     </>
   );
