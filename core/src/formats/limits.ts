@@ -1,10 +1,18 @@
+import { UserError } from '../base/errors.ts';
+
 export const MOST_FILE_MB = 200;
 export const MOST_CHANNELS = 1000;
+export const LONGEST_NAME = 200;
 export const MOST_LINE_BYTES = 100_000;
 /** A file must show its format and its header this early. */
 export const HEAD_BYTES = 256_000;
+export const MOST_PREAMBLE_LINES = 2500;
 export const DEEPEST_XML = 32;
 /** A longer jump in time is a clock being set, not a pause. */
 export const LONGEST_PAUSE_MS = 7 * 86_400_000;
 /** Stands for a break whose length no clock tells. */
 export const UNKNOWN_PAUSE_MS = 5000;
+
+export function refuseTooManyChannels(count: number) {
+  if (count > MOST_CHANNELS) throw new UserError(`It has ${count} channels, and the limit is ${MOST_CHANNELS}.`);
+}

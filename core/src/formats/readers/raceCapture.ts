@@ -2,16 +2,19 @@ import { UserError } from '../../base/errors.ts';
 import { indexOfRole } from '../../channels/roles.ts';
 import { converter } from '../../channels/units.ts';
 import { noteSkipped, type LogFormat } from '../format.ts';
+import { LONGEST_NAME, refuseTooManyChannels } from '../limits.ts';
 import { parseNumber, splitCells, type DecimalMark } from '../reading/cells.ts';
-import { EMPTY, isBlank, isComment, readDelimited, type Table } from '../reading/delimited.ts';
+import { isBlank, isComment, type Table } from '../reading/delimited.ts';
 import type { Column } from '../reading/rowBuffer.ts';
-import { syntaxBelow, withoutPadding } from '../reading/sheet.ts';
+import { withoutPadding } from '../reading/sheet.ts';
+import { syntaxBelow, tableReader } from '../reading/tableReader.ts';
 import { findTimeColumn, isTimeName } from '../reading/timeColumn.ts';
 
-const DESCRIBED = /\|[^|]*\|[\s"]*[-+\d][\d.,e+\-|\s"]*$/i;
+const isDescribed = (cell: string) =>
+  cell.length <= 3 * LONGEST_NAME && /\|[^|]*\|[\s"]*[-+\d][\d.,e+\-|\s"]*$/i.test(cell);
 
 function isHeader(cells: string[]) {
-  const described = cells.filter((cell) => DESCRIBED.test(cell) && /[^\d\s|.,+-]/.test(cell)).length;
+  const described = cells.filter((cell) => isDescribed(cell) && /[^\d\s|.,+-]/.test(cell)).length;
   return described > 0 && 2 * described >= cells.filter(Boolean).length;
 }
 
@@ -47,30 +50,31 @@ export const raceCapture: LogFormat = {
     if (at < 0) return undefined;
 
     const header = withoutPadding(rows[at]);
+    refuseTooManyChannels(header.length);
     const syntax = syntaxBelow(head, at + 1, header.length);
     const columns = header.map((cell) => columnOf(cell, syntax.decimalMark));
     // From the logger, a row of bare commas is a sample that it failed to write. From a spreadsheet it is an empty row.
     const isAsLogged = /^"[^"|]*"\|/.test(head.lines[at]) && syntax.separator === ',';
-    const table: Table = {
+    const read = tableReader({
       ...syntax,
       columns,
       time: timeOf(columns, syntax.sample, syntax.decimalMark),
-      readCell: (cell) => (cell ? parseNumber(cell, syntax.decimalMark) : EMPTY),
+      isDeclared: (column) => isDescribed(header[column]),
       isAside(cells, lineNumber) {
         if (isBlank(cells)) return cells.length === 1 || !isAsLogged;
         if (!isHeader(cells)) return isComment(cells);
         if (withoutPadding(cells).join() === header.join()) return true;
-        if (cells[0] !== header[0] || !cells.every((cell) => DESCRIBED.test(cell))) return false;
+        if (cells[0] !== header[0] || !cells.every(isDescribed)) return false;
         throw new UserError(`Line ${lineNumber} starts another log with other channels. Split the file there.`);
       },
-    };
+    });
 
     return (pieces, notes) => {
       rows.slice(0, at).forEach((cells, index) => {
         const numbers = cells.filter((cell) => parseNumber(cell)).length;
         if (2 * numbers > cells.filter(Boolean).length) noteSkipped(notes, index + 1, 'it comes before the header');
       });
-      return readDelimited(table, pieces, notes);
+      return read(pieces, notes);
     };
   },
 };

@@ -6,6 +6,7 @@ import { unitOf } from '../../channels/units.ts';
 import { POWERS_OF_TEN } from '../../recording/store/seriesCodec.ts';
 import { distanceM, isPlace, type LatLon } from '../../tracks/geo.ts';
 import { mapRows, type LogFormat, type Rows } from '../format.ts';
+import { refuseTooManyChannels } from '../limits.ts';
 import { decimalMarkOf, parseNumber, splitCells } from '../reading/cells.ts';
 import { isBlankOrComment, readDelimited, type Table } from '../reading/delimited.ts';
 import { DAY_MS, hhmmssToMs, parseMoment, unwrapping, utcOf } from '../reading/moments.ts';
@@ -40,6 +41,7 @@ function columnsOf(lines: string[]): Column[] {
   const described = section(lines, 'header').filter(Boolean);
   const short = section(lines, 'column names').join(' ').split(/\s+/).filter(Boolean);
   const names = short.length > 0 ? short : described;
+  refuseTooManyChannels(names.length);
   const unitsIn = (table: typeof STANDARD_UNITS, name: string) => table.find(([is]) => is.test(plainName(name)))?.[1];
 
   // Units are listed for the last columns only. A blank line may be an empty unit or just the end of the section.

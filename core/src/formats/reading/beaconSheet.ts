@@ -13,7 +13,7 @@ export function statedMs(sheet: Sheet, key: string): number[] {
 /** What AiM and MoTeC exports share: a preamble with a local date, one sample rate and the times of lap beacons. */
 export function beaconSheetReader(sheet: Sheet, keys: { date: string; time: string }, beaconsMs: number[]): ReadRows {
   const rateHz = Math.max(0, (statedMs(sheet, 'Sample Rate')[0] ?? 0) / 1000);
-  const columns = columnsOf(sheet).map(({ name, units }) => ({ name, units: units === '#' ? '' : units, rateHz }));
+  const columns = columnsOf(sheet).map((column) => ({ ...column, rateHz }));
   const read = sheetReader(sheet, columns);
   const started = parseMoment(`${sheet.stated(keys.date)[0]} ${sheet.stated(keys.time)[0]}`);
   return (pieces, notes) => {

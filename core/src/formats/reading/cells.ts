@@ -66,7 +66,7 @@ export function decimalMarkOf(cells: readonly string[], separator: string): Deci
   const withComma = cells.filter((cell) => cell.includes(',') && NUMBERS[','].test(cell));
   if (withComma.length === 0) return '.';
   const commas = withComma.filter((cell) => !NUMBERS['.'].test(cell)).length;
-  const points = cells.filter((cell) => NUMBERS['.'].test(cell) && !NUMBERS[','].test(cell)).length;
+  const points = cells.filter((cell) => PLAIN_NUMBER.test(cell) && !NUMBERS[','].test(cell)).length;
   return commas > points || (commas === points && separator !== ',') ? ',' : '.';
 }
 

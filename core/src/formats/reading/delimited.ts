@@ -22,8 +22,6 @@ export interface Table extends RowSyntax {
   isAside(cells: string[], lineNumber: number): boolean;
 }
 
-export const EMPTY: Reading = { value: NaN, decimals: 0 };
-
 export const isComment = (cells: readonly string[]) => /^#(?!N\/A$|[A-Z/0]+[!?]$)/.test(cells[0]);
 /** Old editors end a file with a control character. */
 export const isBlank = (cells: readonly string[]) => cells.every((cell) => !cell || cell === '\x1a');
@@ -47,6 +45,7 @@ export async function* readDelimited(
   }
 
   function readAsText(line: Uint8Array, isUnfinished = false) {
+    if (line.length === 0) return void asides++;
     rows.write([]);
     if (line.length > MOST_LINE_BYTES) return noteSkipped(notes, lineNumber, `longer than ${MOST_LINE_BYTES} bytes`);
     const cells = splitCells(decoder.decode(line), table.separator);

@@ -1,7 +1,7 @@
 import CRC32 from 'crc-32';
 import { once } from 'es-toolkit';
 import type { InputFile } from '../../base/files.ts';
-import { HEAD_BYTES } from '../limits.ts';
+import { HEAD_BYTES, MOST_PREAMBLE_LINES } from '../limits.ts';
 import { separatorOf, splitCells } from './cells.ts';
 
 /** The start of a file, from which its format and its columns are told. */
@@ -12,7 +12,7 @@ export interface Head {
   endsLinesWithCr: boolean;
   /** The same for the same content, under any name. */
   fingerprint: string;
-  /** The lines as a spreadsheet would show them. */
+  /** The first lines as a spreadsheet would show them. */
   sheet(): { separator: string; rows: string[][] };
 }
 
@@ -33,7 +33,7 @@ export async function readHead(file: InputFile): Promise<Head> {
 
   const sheet = once(() => {
     const separator = separatorOf(lines);
-    return { separator, rows: lines.map((line) => splitCells(line, separator)) };
+    return { separator, rows: lines.slice(0, MOST_PREAMBLE_LINES).map((line) => splitCells(line, separator)) };
   });
   return { text, lines, endsLinesWithCr, fingerprint: `${file.sizeBytes}-${CRC32.buf(bytes) >>> 0}`, sheet };
 }

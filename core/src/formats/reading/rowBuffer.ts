@@ -1,7 +1,6 @@
-import { UserError } from '../../base/errors.ts';
 import { withUniqueNames, type Channel } from '../../channels/channel.ts';
 import type { Rows } from '../format.ts';
-import { MOST_CHANNELS } from '../limits.ts';
+import { LONGEST_NAME, refuseTooManyChannels } from '../limits.ts';
 import { unguarded } from '../spreadsheetText.ts';
 import type { Reading } from './cells.ts';
 
@@ -24,9 +23,7 @@ export class RowBuffer {
   private full: Rows[] = [];
 
   constructor(columns: readonly Column[]) {
-    if (columns.length > MOST_CHANNELS) {
-      throw new UserError(`It has ${columns.length} channels, and the limit is ${MOST_CHANNELS}.`);
-    }
+    refuseTooManyChannels(columns.length);
     this.channels = withUniqueNames(columns.map(channelOf));
     this.precision = Uint8Array.from(this.channels, ({ precision }) => precision);
     this.capacity = Math.min(Math.floor(CELLS_PER_BLOCK / columns.length), MOST_ROWS_PER_BLOCK);
@@ -80,11 +77,16 @@ export class RowBuffer {
   }
 }
 
+const tidied = (text: string) =>
+  unguarded(text.slice(0, LONGEST_NAME))
+    .replace(/[\0-\x1f\xa0]/g, ' ')
+    .trim();
+
 function channelOf({ name, units = '', ...stated }: Column, index: number): Channel {
   return {
-    name: unguarded(name) || `Column ${index + 1}`,
+    name: tidied(name) || `Column ${index + 1}`,
     // Read as UTF-8, a Latin-1 degree or micro sign arrives as the mark for an unknown letter.
-    units: unguarded(units)
+    units: tidied(units)
       .replace(/^\ufffds$/, 'µs')
       .replace(/^\ufffd/, '°'),
     min: 0,

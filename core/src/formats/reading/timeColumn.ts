@@ -25,7 +25,7 @@ export interface TimeColumn {
   sampleMs: number[];
 }
 
-/** Of the columns named like a time, the first of those that tell the most rows apart. Another may lend it a date. */
+/** Of the columns named like a time, the one that tells the most rows apart. Another may lend it a date. */
 export function findTimeColumn(columns: readonly Column[], sample: readonly string[][], mark: DecimalMark) {
   const date = sample[0]?.[columns.findIndex(({ name }) => /^(utc|gps|local)?date$/.test(plainName(name)))] ?? '';
   const candidates = columns.flatMap((column, index): TimeColumn[] => {
@@ -36,9 +36,9 @@ export function findTimeColumn(columns: readonly Column[], sample: readonly stri
     const isText = moments.length > values.filter(Number.isFinite).length;
     return [{ column: index, ...(isText ? spelledTime(cells, moments[0], date) : countedTime(column, values)) }];
   });
-  const time = maxBy(candidates, ({ sampleMs }) =>
-    Math.round(Math.log2(new Set(sampleMs.filter(Number.isFinite)).size)),
-  )!;
+  const fineness = ({ sampleMs }: TimeColumn) => Math.round(Math.log2(new Set(sampleMs.filter(Number.isFinite)).size));
+  const isPlainlyNamed = ({ column }: TimeColumn) => /^(t|time|timestamp|elapsed)$/i.test(columns[column].name);
+  const time = maxBy(candidates, (candidate) => 2 * fineness(candidate) + Number(isPlainlyNamed(candidate)))!;
   const row = time.sampleMs.findIndex(Number.isFinite);
   const startedUtcMs = [time, ...candidates]
     .map(({ zeroUtcMs, sampleMs }) => zeroUtcMs + sampleMs[row])

@@ -1,0 +1,103 @@
+import * as fc from 'fast-check';
+import Papa from 'papaparse';
+import { expect, test } from 'vitest';
+import { distanceM } from '../tracks/geo.ts';
+import { CIRCLE_LAP_MS, circleLog, importTexts, placeOnCircle, readAll } from './testing/logs.ts';
+
+const quoted = (text) => `"${text.replaceAll('"', '""')}"`;
+const words = fc.stringMatching(/^[A-Za-z=+@°é-][\w ,;|"()%=/-]{0,8}[\w)%]$/);
+const logs = fc.integer({ min: 1, max: 80 }).chain((length) => {
+  const column = (cell) => fc.array(cell, { minLength: length, maxLength: length });
+  const cells = column(fc.oneof(fc.constant(''), fc.stringMatching(/^-?\d{1,8}(\.\d{1,6})?$/)));
+  return fc
+    .tuple(column(fc.nat(5000)), fc.array(fc.tuple(words, words, cells), { minLength: 1, maxLength: 6 }))
+    .map(([steps, channels]) => {
+      const header = [
+        '"Interval"|"ms"|0|0|1',
+        ...channels.map(([name, units]) => `${quoted(name)}|${quoted(units)}|-1.5|100|25`),
+      ];
+      let tMs = 0;
+      return [header, ...steps.map((step, row) => [(tMs += step), ...channels.map(([, , values]) => values[row])])]
+        .map((row) => `${row}\n`)
+        .join('');
+    });
+});
+
+test('any RaceCapture log comes back from our export with the same rows, values and channels', () =>
+  fc.assert(
+    fc.asyncProperty(logs, async (text) => {
+      const { exportAs } = await importTexts(text);
+      expect(await readAll(await exportAs('racecapture'))).toEqual(await readAll(text));
+    }),
+  ));
+
+test.for(['racecapture', 'csv', 'vbo', 'gpx'])(
+  'our %s export imports with the same rows, date and laps',
+  async (kind) => {
+    const first = await importTexts(circleLog());
+    const again = await importTexts(await first.exportAs(kind));
+    const onceMore = await importTexts(await again.exportAs('racecapture'));
+    for (const { files, session, laps } of [again, onceMore]) {
+      expect([files[0].rows, files[0].skippedRows, session.startedUtcMs]).toEqual([
+        1300,
+        0,
+        first.session.startedUtcMs,
+      ]);
+      expect(laps).toMatchObject(first.laps.map(({ timeMs, endMs }) => ({ timeMs, endMs: expect.closeTo(endMs, -1) })));
+    }
+  },
+);
+
+test('values are written at the channel’s precision', async () => {
+  const { exportAs } = await importTexts('Interval,Oil (bar),Id\n0,3,3735928559\n40,-0.05,\n80,-0.0,1\n');
+  expect(await exportAs('csv')).toBe(
+    '"Time (s)","Interval","Oil (bar)","Id"\n0.000,0,3.00,3735928559\n0.040,40,-0.05,\n0.080,80,0.00,1\n',
+  );
+});
+
+test.for(['racecapture', 'csv'])('in %s, a name like a formula stays text and comes back as it was', async (kind) => {
+  const { exportAs } = await importTexts('"Interval"|"ms"|0|0|1,"=1+1"|"x,@SUM"|0|0|1\n0,1\n');
+  const exported = await exportAs(kind);
+  for (const cell of exported.split('\n')[0].split(',')) expect(cell).not.toMatch(/^"?[=+@-]/);
+  expect((await readAll(exported)).channels.at(-1)).toMatchObject({ name: '=1+1', units: 'x,@SUM' });
+});
+
+test.for([
+  [20, 40],
+  [20, -40],
+  [-20, 40],
+  [-20, -40],
+])('another parser reads our VBO at %d, %d to 0.1 m, across midnight', async ([lat, lon]) => {
+  const { exportAs } = await importTexts(
+    circleLog({ laps: 1, centre: { lat, lon }, startedUtcMs: Date.UTC(2026, 11, 31, 23, 59, 50) }),
+  );
+  const text = await exportAs('vbo');
+  const table = text.split('[column names]')[1].replace('[data]', '');
+  const { data, errors } = Papa.parse(table.trim(), { delimiter: ' ', header: true, skipEmptyLines: true });
+  const missesM = data.map((row, index) =>
+    distanceM({ lat: row.lat / 60, lon: row.long / -60 }, placeOnCircle(index * 100, { lat, lon })),
+  );
+  expect([errors, data.length]).toEqual([[], 500]);
+  expect(Math.max(...missesM)).toBeLessThan(0.1);
+  expect([data[99].time, data[100].time]).toEqual(['235959.900', '000000.000']);
+  expect(text).toMatch(/^File created on 31\/12\/2026 at 23:59:50/);
+  expect((await readAll(text)).tMs.at(-1)).toBe(49_900);
+});
+
+test('chosen laps are exported with three seconds to spare, and time again as they did', async () => {
+  const { exportAs } = await importTexts(circleLog({ laps: 4 }));
+  const { laps, session } = await importTexts(await exportAs('racecapture', [2, 3]));
+  expect(laps.map(({ timeMs }) => timeMs)).toEqual([CIRCLE_LAP_MS, CIRCLE_LAP_MS]);
+  expect(session.endMs).toBeCloseTo(86_000, -3);
+});
+
+test('the lap table has a row for each chosen lap', async () => {
+  const { exportAs } = await importTexts(circleLog());
+  const { data } = Papa.parse(await exportAs('laps', [2]), { header: true, skipEmptyLines: true });
+  expect(data).toMatchObject([{ Lap: '2', Time: '0:40.000', 'Time (s)': '40.000' }]);
+});
+
+test.for(['vbo', 'gpx'])('%s is refused for a session that never had a fix', async (kind) => {
+  const { exportAs } = await importTexts('Time,Latitude,Longitude\n0,0,0\n1,0,0\n');
+  await expect(exportAs(kind)).rejects.toThrow('no GPS positions');
+});

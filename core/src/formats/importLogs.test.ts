@@ -1,0 +1,117 @@
+import { range } from 'es-toolkit';
+import { expect, test } from 'vitest';
+import { Cancelled } from '../base/errors.ts';
+import { formatLapTime } from '../channels/numbers.ts';
+import { findImported, importLogs } from './importLogs.ts';
+import { CIRCLE_LAP_MS, circleLog, fileOf, freshStorage, importTexts } from './testing/logs.ts';
+
+const logOf = (names, rows) =>
+  `${names.map((name) => `"${name}"|""|0|0|1`)}\n${rows.map((cells) => `${cells}\n`).join('')}`;
+const timesOf = (laps) => laps.map(({ timeMs }) => timeMs);
+
+async function rowsLeftIn({ database }) {
+  const tables = ['sessions', 'layouts', 'chunks', 'tail_chunks', 'documents'];
+  return (await Promise.all(tables.map((table) => database.all(`SELECT 1 FROM ${table}`)))).flat();
+}
+
+test('away from any listed track, laps are timed at the line that the lap column implies', async () => {
+  const { laps, timedTrack, sessions } = await importTexts(circleLog());
+  expect(timedTrack.source).toBe('file');
+  expect(laps.map(({ endMs }) => endMs)).toEqual([45_000, 85_000, 125_000].map((ms) => expect.closeTo(ms, -1)));
+  expect(await sessions.list()).toMatchObject([
+    { fileName: 'rc_0.log', lapCount: 3, bestLapMs: CIRCLE_LAP_MS, startedUtcMs: Date.UTC(2026, 5, 21, 12) },
+  ]);
+});
+
+test('without GPS, a sparse log whose lap columns are blank for a minute shows every lap and skips no row', async () => {
+  const rows = range(0, 340_000, 200).map((tMs) => {
+    const count = Math.floor(tMs / 106_800);
+    const hasLapCells = tMs > 60_000 && tMs % 1000 === 0;
+    return [tMs, tMs % 5000 ? '' : 90, ...(hasLapCells ? [count, count && 1.78] : ['', ''])];
+  });
+  const { laps, files } = await importTexts(logOf(['Interval', 'Coolant', 'LapCount', 'LapTime'], rows));
+  expect(timesOf(laps).map((ms) => formatLapTime(ms))).toEqual(['1:46.800', '1:46.800', '1:46.800']);
+  expect(files[0]).toMatchObject({ rows: 1700, skippedRows: 0 });
+});
+
+test.for([
+  ['a file cut at the line has whole first and last laps', [60, 62, 59], 1, [60_000, 62_000, 58_000]],
+  ['a short first or last stretch is no lap', [20, 62, 61, 30], 1, [62_000, 61_000]],
+  ['lap 0 is the way out', [60, 62, 30], 0, [62_000]],
+])('by a Lap column, %s', async ([, seconds, firstLap, expected]) => {
+  const rows = seconds
+    .flatMap((length, index) => Array(length).fill(firstLap + index))
+    .map((lap, row) => `${row},${lap}\n`);
+  expect(timesOf((await importTexts(`Time,Lap\n${rows.join('')}`)).laps)).toEqual(expected);
+});
+
+test('a log at 0,0 opens with no track and no laps', async () => {
+  const { session } = await importTexts(
+    logOf(
+      ['Interval', 'Latitude', 'Longitude'],
+      range(50).map((row) => [row * 100, 0, 0]),
+    ),
+  );
+  expect(session).toMatchObject({ trackName: null, lapCount: 0, endMs: 4900 });
+});
+
+test('logs with other channels and restarted clocks join by date, and absent values stay empty', async () => {
+  const noon = Date.UTC(2026, 5, 21, 12);
+  const part = (name, afterMs) =>
+    logOf(
+      ['Interval', 'Utc', name],
+      [
+        [50, 0, 1],
+        [150, noon + afterMs + 100, 2],
+      ],
+    );
+  const { sessions, session, gaps, files, exportAs } = await importTexts(
+    part('Fuel', 90_000),
+    part('RPM', 0),
+    part('Oil', 20_000),
+    part('RPM', 0),
+  );
+  const traces = await sessions.traces(session.id, ['RPM', 'Oil', 'Fuel']);
+  expect(traces.map(({ tMs }) => [...tMs])).toEqual([
+    [0, 100],
+    [20_000, 20_100],
+    [90_000, 90_100],
+  ]);
+  expect(files.map(({ name }) => name)).toEqual(['rc_1.log', 'rc_2.log', 'rc_0.log']);
+  expect(gaps[1]).toEqual({ fromMs: 20_100, toMs: 90_000, cause: 'betweenFiles' });
+  expect((await exportAs('racecapture')).split('\n')[3]).toBe('20050,0,,1,');
+});
+
+test('logs with no date join in the order of their numbers', async () => {
+  const part = (number) => fileOf(logOf(['Interval', 'Part'], [[0, number]]), `rc_${number}.log`);
+  const { sessions, session } = await importTexts(part(10), part(9));
+  expect([...(await sessions.traces(session.id, ['Part']))[0].values]).toEqual([9, 10]);
+});
+
+test('a 4 MB import shows progress, and cancelling it leaves nothing behind', async () => {
+  const [storage, controller, shown] = [await freshStorage(), new AbortController(), []];
+  function onProgress(fraction) {
+    shown.push(fraction);
+    if (fraction > 0.5) controller.abort();
+  }
+  const importing = importLogs(storage, [fileOf(circleLog({ laps: 190 }))], { signal: controller.signal, onProgress });
+  await expect(importing).rejects.toThrow(Cancelled);
+  expect(new Set(shown).size).toBeGreaterThan(4);
+  expect(shown).toEqual(shown.toSorted());
+  expect(await rowsLeftIn(storage)).toEqual([]);
+});
+
+test('a join that fails on its last file leaves nothing behind', async () => {
+  const storage = await freshStorage();
+  await expect(importLogs(storage, [fileOf(circleLog()), fileOf('', 'rc_2.log')])).rejects.toThrow(/rc_2.log.*empty/);
+  expect(await rowsLeftIn(storage)).toEqual([]);
+});
+
+test('a file is known again under another name, until its session is deleted', async () => {
+  const storage = await importTexts(circleLog());
+  const renamed = fileOf(circleLog(), 'copy.csv');
+  expect((await findImported(storage, renamed)).id).toBe(storage.session.id);
+  expect(await findImported(storage, fileOf(circleLog({ laps: 4 })))).toBeUndefined();
+  await storage.sessions.remove(storage.session.id);
+  expect(await findImported(storage, renamed)).toBeUndefined();
+});

@@ -1,0 +1,67 @@
+import * as fc from 'fast-check';
+import { expect, test } from 'vitest';
+import { UserError } from '../base/errors.ts';
+import { channelSchema } from '../channels/channel.ts';
+import { readAll } from './testing/logs.ts';
+import { SAMPLES } from './testing/samples.ts';
+
+const TROUBLE = [...',;\t \n\r"|.-+#<>$*:\0', 'E+99', '1e999', '9'.repeat(25), '[data]', '__proto__', ''];
+const edits = fc.array(fc.tuple(fc.nat(), fc.nat(12), fc.oneof(fc.constantFrom(...TROUBLE), fc.string())), {
+  maxLength: 6,
+});
+
+function edited(text, [at, removed, added]) {
+  const from = at % (text.length + 1);
+  return text.slice(0, from) + added + text.slice(from + removed);
+}
+
+async function expectSoundOrRefused(content, pieceBytes) {
+  const outcomeOf = (bytes?) =>
+    readAll(content, bytes).catch((error) => (error instanceof UserError ? error.message : Promise.reject(error)));
+  const outcome = await outcomeOf();
+  expect(await outcomeOf(pieceBytes)).toEqual(outcome);
+  if (typeof outcome === 'string') return;
+  const { tMs, channels } = outcome;
+  expect(tMs[0]).toBe(0);
+  expect(tMs.every((atMs, row) => Number.isSafeInteger(atMs) && atMs >= (tMs[row - 1] ?? 0))).toBe(true);
+  expect(
+    new Set(
+      channelSchema
+        .array()
+        .parse(channels)
+        .map(({ name }) => name),
+    ).size,
+  ).toBe(channels.length);
+}
+
+const pieceSizes = fc.integer({ min: 1, max: 200 });
+
+test.for(Object.keys(SAMPLES))('a damaged %s file reads soundly or is refused, however it is cut', (id) =>
+  fc.assert(
+    fc.asyncProperty(edits, pieceSizes, (changes, bytes) =>
+      expectSoundOrRefused(changes.reduce(edited, SAMPLES[id]), bytes),
+    ),
+  ),
+);
+
+test('random bytes read soundly or are refused', () =>
+  fc.assert(
+    fc.asyncProperty(
+      fc.oneof(fc.uint8Array({ maxLength: 300 }), fc.string({ unit: fc.constantFrom(...TROUBLE, 'Time', '1') })),
+      pieceSizes,
+      expectSoundOrRefused,
+    ),
+  ));
+
+test('every spelling of a number reads as JavaScript reads it', () =>
+  fc.assert(
+    fc.asyncProperty(
+      fc.array(fc.stringMatching(/^[+-]?\d{1,18}(\.\d{1,18})?([eE][+-]\d\d)?$/), { minLength: 1 }),
+      async (cells) => {
+        // Twice, since the first cell of a finer precision takes another path than the rest.
+        const twice = [...cells, ...cells];
+        const { values } = await readAll(`Time,Value\n${twice.map((cell, row) => `${row},${cell}\n`).join('')}`);
+        expect(values.Value).toEqual(twice.map((cell) => Number(cell) + 0));
+      },
+    ),
+  ));
