@@ -43,7 +43,8 @@ export function findSheet(head: Head): Sheet | undefined {
   const headers = rows.filter(
     (cells) => cells.length > 1 && !looksLikeData(cells) && cells.some((cell) => isTimeName(columnNamed(cell).name)),
   );
-  const header = maxBy(headers, (cells) => cells.filter(Boolean).length);
+  // A preamble may have a row called Time too, but it is shorter, and holds values.
+  const header = maxBy(headers, (cells) => cells.filter(Boolean).length - 2 * cells.filter(isValue).length);
   if (!header) return undefined;
 
   const at = rows.indexOf(header);

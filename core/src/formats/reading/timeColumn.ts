@@ -10,7 +10,7 @@ const TIME_NAME =
 const ISO_DATE = /^\d{4}-\d\d-\d\d$/;
 const SPREADSHEET_ZERO_UTC_MS = Date.UTC(1899, 11, 30);
 
-export const isTimeName = (name: string) => plainName(name) !== '' && TIME_NAME.test(plainName(name));
+export const isTimeName = (name: string) => !/^(s|us|ns)?$/.test(plainName(name)) && TIME_NAME.test(plainName(name));
 
 export interface TimeColumn {
   column: number;
