@@ -23,7 +23,11 @@ export const channel = (name, units = '', precision = 2, more = {}) => ({
 export async function testCar({ sql = nodeSqlite(), clock = testClock() } = {}) {
   const storage = await openStorage(sql, clock);
   const frames = createListeners();
-  const connection = { state: watched({ phase: 'connected', isLogging: false }), onFrame: frames.subscribe };
+  const connection = {
+    state: watched({ phase: 'connected', isLogging: false }),
+    status: watched(null),
+    onFrame: frames.subscribe,
+  };
   const spoken = [];
   const base = {
     ...storage,
