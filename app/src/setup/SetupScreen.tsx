@@ -1,5 +1,57 @@
-import { Screen } from '../ui/Screen';
+import { useIsFocused } from '@react-navigation/native';
+import { useState } from 'react';
+import { ScrollView } from 'react-native';
+import { openScreen, useParams } from '../shell/routes';
+import { Row, Stack } from '../ui/layout';
+import { useWindowClass } from '../ui/useWindowClass';
+import { Menu } from './Menu';
+import { isOffered, pageOf, PAGES, type Page } from './pages';
+import { PageScroll } from './PageScroll';
+import { SetupFrame } from './SetupFrame';
+import { useDesk } from './useDesk';
 
 export function SetupScreen() {
-  return <Screen title="Setup" />;
+  const { size } = useWindowClass();
+  const [page, setPage] = useState(PAGES[0]);
+  if (size === 'compact') {
+    return (
+      <SetupFrame title="Setup" hasFileActions onOpenPage={openPage}>
+        <PageScroll>
+          <Menu onOpen={openPage} />
+        </PageScroll>
+      </SetupFrame>
+    );
+  }
+  return (
+    <SetupFrame title="Setup" hasFileActions onOpenPage={setPage}>
+      <Row fill align="stretch" gap="m">
+        <ScrollView style={{ flexGrow: 0, flexShrink: 0, width: size === 'wide' ? 250 : 220 }}>
+          <Menu current={page} onOpen={setPage} />
+        </ScrollView>
+        <PageBody key={page.id} page={page} />
+      </Row>
+    </SetupFrame>
+  );
+}
+
+const openPage = ({ id }: Page) => openScreen('SetupPage', { page: id });
+
+/** One page on top of the menu, where the window has no room for both. */
+export function SetupPageScreen() {
+  const page = pageOf(useParams<'SetupPage'>().page);
+  return (
+    <SetupFrame title={page.title} onOpenPage={openPage}>
+      <PageBody key={page.id} page={page} />
+    </SetupFrame>
+  );
+}
+
+/** Pages poll the logger and follow live values, so they are mounted only while in view. */
+function PageBody({ page }: { page: Page }) {
+  const { title, body } = isOffered(page, useDesk()) ? page : PAGES[0];
+  return (
+    <Stack role="region" aria-label={title} fill>
+      {useIsFocused() && body}
+    </Stack>
+  );
 }

@@ -1,4 +1,4 @@
-import { compact, isEqual, uniqBy } from 'es-toolkit';
+import { compact, isEqual, sumBy, uniqBy } from 'es-toolkit';
 import { UserError } from '../base/errors.ts';
 import { countOf } from '../channels/numbers.ts';
 import type { Capabilities } from '../logger/identity.ts';
@@ -145,6 +145,8 @@ export function reviewEdits(held: LoggerConfig, wanted: LoggerConfig, capabiliti
     .map((section) => reviewSection(section, held, wanted, capabilities))
     .filter(({ changes }) => changes.length > 0);
 }
+
+export const countChanges = (review: SectionReview[]) => sumBy(review, ({ changes }) => changes.length);
 
 export const needsRestart = (review: SectionReview[]) =>
   review.some(({ changes }) => changes.some((change) => change.needsRestart));

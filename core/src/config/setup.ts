@@ -1,5 +1,6 @@
 import type { Clock } from '../base/clock.ts';
 import { UserError } from '../base/errors.ts';
+import type { Faults } from '../base/faults.ts';
 import type { Secrets } from '../base/ports.ts';
 import { watched, type Watched } from '../base/watched.ts';
 import type { Connection } from '../logger/connection.ts';
@@ -12,13 +13,14 @@ import { openDesk, type SetupState } from './desk/desk.ts';
 import { createEditing } from './desk/editing.ts';
 import { readOntoDesk } from './desk/reading.ts';
 import { writeFromDesk } from './desk/writing.ts';
-import { unitIdOf } from './files/rcp.ts';
+import { sourceOf, unitIdOf } from './files/rcp.ts';
 import { openConfigLink, type ConfigLink } from './reader.ts';
 import { watchSilence } from './status/silence.ts';
 import { refuseOldFirmware } from './writer.ts';
 
 interface Needs {
   clock: Clock;
+  faults: Faults;
   documents: Documents;
   secrets: Secrets;
   connection: Pick<Connection, 'state' | 'request'>;
@@ -42,7 +44,7 @@ function visitTo(logger: LoggerIdentity, connection: Needs['connection']): Visit
 
 const CLOSED: SetupState = { desk: null, isCurrent: false, reading: null, readError: null, writing: null, silent: [] };
 
-export function createSetup({ connection, feed, ...storage }: Needs) {
+export function createSetup({ connection, feed, faults, ...storage }: Needs) {
   const state = watched(CLOSED);
   const archive = createArchive(storage);
   const needs = { state, archive };
@@ -57,6 +59,7 @@ export function createSetup({ connection, feed, ...storage }: Needs) {
     const isAnother = logger && desk?.logger.unitId !== unitIdOf(logger);
     state.patch({ isCurrent: false, readError: null, desk: isAnother ? null : desk });
     silence.startAgain();
+    if (logger) readIfUpdated(logger).catch(faults.in('looking for a lost setup'));
   });
 
   async function read(from: Visit) {
@@ -67,6 +70,11 @@ export function createSetup({ connection, feed, ...storage }: Needs) {
 
   async function readAgain() {
     if (visit && !state.get().writing) await (visit.read ??= read(visit));
+  }
+
+  async function readIfUpdated(logger: LoggerIdentity) {
+    const latest = await archive.latestSnapshot(unitIdOf(logger));
+    if (latest && sourceOf(latest.setup).firmware !== logger.firmware) await readAgain();
   }
 
   async function openLastLogger() {

@@ -1,4 +1,5 @@
 import { convert } from '../../channels/units.ts';
+import type { JsonObject } from '../json.ts';
 import { BLANK_MAPPING } from './mapping.ts';
 
 /** An answer is `length, 0x41, PID, A, B, …` from the engine's controller. */
@@ -69,3 +70,6 @@ export const STANDARD_PIDS = TABLE.map(([pid, nm, meaning, ut, len, [mult, div, 
 
 /** What a racer watches. No car answers every PID. */
 export const COMMON_PIDS = STANDARD_PIDS.slice(0, 6);
+
+export const asksFor = (entries: JsonObject[], standardPid: number) =>
+  entries.some(({ pid, mode }) => pid === standardPid && mode === BLANK_PID.mode);

@@ -1,7 +1,7 @@
 import { UserError } from '../../base/errors.ts';
 import { countOf } from '../../channels/numbers.ts';
 import { adopt } from '../files/adopt.ts';
-import { putDesk, withDraft, type Desk, type DeskNeeds } from './desk.ts';
+import { editsOn, putDesk, rebased, withDraft, type Desk, type DeskNeeds } from './desk.ts';
 import { overlay, withValue, type Json, type JsonObject, type Path } from '../json.ts';
 import { formatRcp, type SavedSetup } from '../files/rcp.ts';
 import { entryListOf, type Section } from '../section.ts';
@@ -56,12 +56,18 @@ export function createEditing(needs: DeskNeeds) {
 
     undo: (key: string) => change((desk) => withDraft(desk, { ...desk.draft, [key]: desk.held[key] })),
 
-    /** A write that left its mark on the logger stays unfinished, until it is restored. */
-    revert: () =>
-      change((desk) => {
+    /** Gives a function that brings the edits back. A write that left its mark stays unfinished until it is restored. */
+    async revert() {
+      const before = state.get().desk!;
+      await change((desk) => {
         const leftMark = desk.unfinished && (desk.unfinished.isPartial || desk.unfinished.applied.length > 0);
         return withDraft({ ...desk, notes: [], unknown: {}, unfinished: leftMark ? desk.unfinished : null }, desk.held);
-      }),
+      });
+      return () =>
+        change((desk) =>
+          desk.logger.unitId === before.logger.unitId ? rebased(desk, desk.held, editsOn(before)) : desk,
+        );
+    },
 
     dismissNotes: () => change((desk) => ({ ...desk, notes: [] })),
 

@@ -1,0 +1,60 @@
+import { channelsIn, channelsOf } from '@rtd/core/config/channelList';
+import type { Desk } from '@rtd/core/config/desk/desk';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import { Chip } from '../ui/Chip';
+import { Icon } from '../ui/Icon';
+import { Row, Stack } from '../ui/layout';
+import { ListRow } from '../ui/ListRow';
+import { Panel } from '../ui/Panel';
+import { Text } from '../ui/Text';
+import { useTheme } from '../ui/theme';
+import { space } from '../ui/tokens';
+import { isOffered, PAGE_GROUPS, type Page } from './pages';
+import { useDesk } from './useDesk';
+
+export function Menu({ current, onOpen }: { current?: Page; onOpen(page: Page): void }) {
+  const desk = useDesk();
+  const { raised } = useTheme();
+  return (
+    <Stack role="navigation" aria-label="Setup sections">
+      {Object.entries(PAGE_GROUPS).map(([group, all]) => {
+        const pages = all.filter((page) => isOffered(page, desk));
+        return (
+          pages.length > 0 && (
+            <Panel key={group} title={group} gap={0} style={{ paddingBottom: space.xs }}>
+              {pages.map((page) => (
+                <ListRow
+                  key={page.id}
+                  title={page.title}
+                  icon={page.icon}
+                  tone={page === current ? 'accent' : undefined}
+                  aria-current={page === current}
+                  onPress={() => onOpen(page)}
+                  style={[
+                    { marginHorizontal: -space.s, paddingHorizontal: space.s },
+                    page === current && { backgroundColor: raised },
+                  ]}
+                  trailing={
+                    <Row gap="xs">
+                      <Tally page={page} desk={desk} />
+                      {!current && <Icon glyph={ChevronRight} tone="muted" />}
+                    </Row>
+                  }
+                />
+              ))}
+            </Panel>
+          )
+        );
+      })}
+    </Stack>
+  );
+}
+
+function Tally({ page: { id, section }, desk: { draft, review } }: { page: Page; desk: Desk }) {
+  const edited = review.find(({ key }) => key === section?.key);
+  if (edited?.problems.length) return <Chip tone="bad" label="Fix" />;
+  if (edited) return <Chip tone="warn" label={String(edited.changes.length)} />;
+  const channels = section ? channelsIn(section, draft[section.key]) : id === 'channels' ? channelsOf(draft) : [];
+  const count = channels.filter(({ isOn }) => isOn).length;
+  return count > 0 && <Text kind="small">{count} on</Text>;
+}

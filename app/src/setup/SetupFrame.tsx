@@ -1,0 +1,92 @@
+import { useIsFocused } from '@react-navigation/native';
+import { countChanges } from '@rtd/core/config/review';
+import Unplug from 'lucide-react-native/icons/unplug';
+import { useEffect, type ReactNode } from 'react';
+import { openConnectionSheet } from '../connection/ConnectionSheet';
+import { useCockpit } from '../shell/contexts';
+import { useLive } from '../shell/store';
+import { Button } from '../ui/Button';
+import { Chip } from '../ui/Chip';
+import { EmptyState, Failure } from '../ui/EmptyState';
+import { Stack } from '../ui/layout';
+import { Progress } from '../ui/Progress';
+import { Screen } from '../ui/Screen';
+import { toastFailure } from '../ui/toast';
+import { useWatched } from '../ui/useWatched';
+import { useWindowClass } from '../ui/useWindowClass';
+import { FileActions } from './FileActions';
+import type { Page } from './pages';
+import { isReviewing, openReview } from './review/reviewing';
+import { RevertButton } from './review/RevertButton';
+import { ReviewSheet } from './review/ReviewSheet';
+import { useIsConnected } from './useDesk';
+
+interface SetupFrameProps {
+  title: string;
+  hasFileActions?: boolean;
+  onOpenPage(page: Page): void;
+  children: ReactNode;
+}
+
+/** Reads the logger when it comes into view, and keeps Write and Revert at hand while there are edits. */
+export function SetupFrame({ title, hasFileActions, onOpenPage, children }: SetupFrameProps) {
+  const { setup } = useCockpit();
+  const { size, isShort } = useWindowClass();
+  const isFocused = useIsFocused();
+  const isReviewOpen = useWatched(isReviewing);
+  const logger = useLive(({ connection }) => connection.logger);
+  const isWriting = useLive((state) => state.setup.writing !== null);
+  const desk = useLive((state) => state.setup.desk);
+  const changes = countChanges(desk?.review ?? []);
+
+  useEffect(() => {
+    if (isFocused && !isWriting) setup.open().catch(toastFailure);
+  }, [setup, isFocused, isWriting, logger]);
+
+  const isCompact = size === 'compact' && !isShort;
+  const writeButtons = changes > 0 && (
+    <>
+      <RevertButton label="Revert" />
+      <Button kind="filled" label="Write" fill={isCompact} style={{ minWidth: 112 }} onPress={openReview} />
+    </>
+  );
+  return (
+    <Screen
+      title={title}
+      scroll={false}
+      chip={changes > 0 && <Chip tone="warn" label={`${changes} unsaved`} />}
+      actions={
+        <>
+          {desk && hasFileActions && <FileActions />}
+          {!isCompact && writeButtons}
+        </>
+      }
+      footer={isCompact && writeButtons}
+    >
+      {desk ? children : <NoDesk />}
+      {desk && isFocused && isReviewOpen && <ReviewSheet onOpenPage={onOpenPage} />}
+    </Screen>
+  );
+}
+
+function NoDesk() {
+  const { setup } = useCockpit();
+  const { reading, readError } = useLive((state) => state.setup);
+  if (!useIsConnected()) {
+    return (
+      <EmptyState
+        icon={Unplug}
+        title="No logger yet"
+        detail="Connect one to see its settings. After that you can edit them without it."
+      >
+        <Button kind="filled" label="Find a logger" onPress={openConnectionSheet} />
+      </EmptyState>
+    );
+  }
+  if (readError) return <Failure title="Could not read the logger" error={readError} onRetry={setup.readAgain} />;
+  return (
+    <Stack fill justify="center" style={{ width: '100%', maxWidth: 420, alignSelf: 'center' }}>
+      <Progress label="Reading the logger" fraction={reading ?? 0} />
+    </Stack>
+  );
+}

@@ -1,0 +1,109 @@
+import { countOf } from '@rtd/core/channels/numbers';
+import type { JsonObject } from '@rtd/core/config/json';
+import { withEntries } from '@rtd/core/config/presets/presets';
+import { entryListOf, type Section } from '@rtd/core/config/section';
+import { xor } from 'es-toolkit';
+import Ban from 'lucide-react-native/icons/ban';
+import Search from 'lucide-react-native/icons/search';
+import Square from 'lucide-react-native/icons/square';
+import SquareCheck from 'lucide-react-native/icons/square-check';
+import { useState, type ReactNode } from 'react';
+import { FlatList } from 'react-native';
+import { useCockpit } from '../../shell/contexts';
+import { Button } from '../../ui/Button';
+import { Stack } from '../../ui/layout';
+import { ListRow } from '../../ui/ListRow';
+import { Sheet } from '../../ui/Sheet';
+import { Text } from '../../ui/Text';
+import { TextField } from '../../ui/TextField';
+import { useDesk } from '../useDesk';
+
+interface PickListProps {
+  section: Section;
+  title: string;
+  subtitle: string;
+  /** One without an entry cannot be picked, and its detail says why. */
+  offers: { title: string; detail: string; entry?: JsonObject }[];
+  onClose(): void;
+  children?: ReactNode;
+}
+
+/** Picks several entries for one of the logger's lists. */
+export function PickList({ section, offers, children, ...sheet }: PickListProps) {
+  const { setup } = useCockpit();
+  const { draft, logger } = useDesk();
+  const [search, setSearch] = useState('');
+  const [picked, setPicked] = useState<number[]>([]);
+  const { noun, capacity } = section.list!;
+  const room = capacity(logger.capabilities) - entryListOf(section, draft[section.key]).length - picked.length;
+  const wanted = search.trim().toLowerCase();
+  const found = offers
+    .map((offer, index) => ({ ...offer, index }))
+    .filter(({ title, detail }) => `${title} ${detail}`.toLowerCase().includes(wanted));
+  const unpicked = found.flatMap(({ entry, index }) => (entry && !picked.includes(index) ? index : []));
+
+  async function add() {
+    const added = offers.flatMap(({ entry }, index) => (entry && picked.includes(index) ? [entry] : []));
+    await setup.setEntries(section, (entries) => withEntries(section, entries, added));
+    sheet.onClose();
+  }
+
+  return (
+    <Sheet
+      {...sheet}
+      scroll={false}
+      footer={
+        <>
+          <Text kind="small" tone={room < 0 ? 'bad' : 'muted'} fill>
+            {room < 0 ? `${-room} too many` : `Room for ${room} more`}
+          </Text>
+          <Button
+            kind="plain"
+            label={unpicked.length ? 'All' : 'None'}
+            onPress={() => setPicked(unpicked.length ? [...picked, ...unpicked] : [])}
+          />
+          <Button
+            kind="filled"
+            label={`Add ${countOf(picked.length, noun)}`}
+            disabled={picked.length === 0 || room < 0}
+            onPress={add}
+          />
+        </>
+      }
+    >
+      <FlatList
+        data={found}
+        initialNumToRender={16}
+        keyboardShouldPersistTaps="handled"
+        keyExtractor={({ index }) => String(index)}
+        ListHeaderComponent={
+          <Stack>
+            {children}
+            <TextField
+              label="Search"
+              hideLabel
+              placeholder="Search"
+              icon={Search}
+              value={search}
+              onChange={setSearch}
+            />
+            {found.length === 0 && <Text tone="muted">Nothing matches.</Text>}
+          </Stack>
+        }
+        renderItem={({ item: { entry, index, title, detail } }) =>
+          entry ? (
+            <ListRow
+              {...{ title, detail }}
+              role="checkbox"
+              aria-checked={picked.includes(index)}
+              icon={picked.includes(index) ? SquareCheck : Square}
+              onPress={() => setPicked(xor(picked, [index]))}
+            />
+          ) : (
+            <ListRow {...{ title, detail }} icon={Ban} tone="muted" />
+          )
+        }
+      />
+    </Sheet>
+  );
+}

@@ -1,0 +1,50 @@
+import { byteLength } from '@rtd/core/config/fields';
+import { scriptLimitBytes } from '@rtd/core/config/sections/script';
+import { Platform } from 'react-native';
+import { Button } from '../../ui/Button';
+import { Row, Stack } from '../../ui/layout';
+import { SegmentBar } from '../../ui/SegmentBar';
+import { Text } from '../../ui/Text';
+import { TextField } from '../../ui/TextField';
+import { useDesk } from '../useDesk';
+import type { ControlProps } from './control';
+
+export const CODE_TYPE = {
+  fontFamily: Platform.select({ ios: 'Menlo', default: 'monospace' }),
+  fontSize: 14,
+  lineHeight: 20,
+};
+
+export function ScriptEditor({ value, ...props }: ControlProps) {
+  const script = String(value);
+  const limitBytes = scriptLimitBytes(useDesk().logger.capabilities);
+  const bytesLeft = limitBytes - byteLength(script);
+  return (
+    <Stack>
+      <TextField
+        {...props}
+        value={script}
+        multiline
+        autoCapitalize="none"
+        spellCheck={false}
+        textAlignVertical="top"
+        style={[CODE_TYPE, { height: 280 }]}
+      />
+      <Row gap="m">
+        <Stack fill>
+          <SegmentBar fraction={1 - bytesLeft / limitBytes} tone={bytesLeft < 0 ? 'bad' : 'accent'} />
+        </Stack>
+        <Text kind="small" tone={bytesLeft < 0 ? 'bad' : 'muted'}>
+          {Math.abs(bytesLeft)} bytes {bytesLeft < 0 ? 'over' : 'left'}
+        </Text>
+      </Row>
+      {script.includes('\t') && (
+        <Button
+          label="Replace tabs with spaces"
+          disabled={props.disabled}
+          onPress={() => props.onChange(script.replaceAll('\t', '  '))}
+        />
+      )}
+    </Stack>
+  );
+}

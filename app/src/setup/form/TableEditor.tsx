@@ -1,0 +1,42 @@
+import { withValue } from '@rtd/core/config/json';
+import { TABLE_POINTS, tableIn } from '@rtd/core/config/sections/table';
+import { range } from 'es-toolkit';
+import { Field } from '../../ui/Field';
+import { Row, Stack } from '../../ui/layout';
+import { NumberField } from '../../ui/TextField';
+import type { ControlProps } from './control';
+import { TableChart } from './TableChart';
+
+const POINTS = range(TABLE_POINTS);
+
+export function TableEditor({ value, onChange, disabled, label, error }: ControlProps) {
+  const table = tableIn(value) ?? { raw: POINTS, scal: POINTS };
+  const cell = (column: 'raw' | 'scal', point: number) => (
+    <NumberField
+      label={`Point ${point + 1} ${column === 'raw' ? 'volts' : 'value'}`}
+      unit={column === 'raw' ? 'V' : undefined}
+      hideLabel
+      fill
+      disabled={disabled}
+      value={table[column][point]}
+      onChange={(typed) => onChange(withValue(table, [column, point], typed ?? NaN))}
+    />
+  );
+  return (
+    <Field label={label} error={error} help="Straight between the points, and flat past the ends.">
+      <Row wrap gap="m" align="stretch">
+        <Stack style={{ flexGrow: 3, flexBasis: 260 }}>
+          <TableChart table={table} />
+        </Stack>
+        <Stack gap="xs" style={{ flexGrow: 1, flexBasis: 200 }}>
+          {POINTS.map((point) => (
+            <Row key={point} gap="xs">
+              {cell('raw', point)}
+              {cell('scal', point)}
+            </Row>
+          ))}
+        </Stack>
+      </Row>
+    </Field>
+  );
+}

@@ -1,0 +1,88 @@
+import { objectIn, valueAt, withValue, type Path } from '@rtd/core/config/json';
+import { NO_POINT, NO_TRACK } from '@rtd/core/config/sections/tracks';
+import { dropRightWhile, isEqual, range } from 'es-toolkit';
+import Plus from 'lucide-react-native/icons/plus';
+import X from 'lucide-react-native/icons/x';
+import { useState, type ReactNode } from 'react';
+import { Button, IconButton } from '../../ui/Button';
+import { Field } from '../../ui/Field';
+import { Row, Stack } from '../../ui/layout';
+import { Segmented } from '../../ui/Segmented';
+import { NumberField } from '../../ui/TextField';
+import { numberIn, type ControlProps } from './control';
+
+const KINDS = [
+  { value: 0, label: 'Circuit' },
+  { value: 1, label: 'Point to point' },
+];
+
+export function TrackEditor({ value, onChange, disabled, label, error }: ControlProps) {
+  const given = objectIn(value);
+  const padded = Array.isArray(given.sec) ? given.sec : [];
+  // The logger pads the list with zeros, which look just like a point that is yet to be typed.
+  const [rowsAsked, setRowsAsked] = useState(0);
+  const rows = Math.max(rowsAsked, dropRightWhile(padded, (point) => isEqual(point, NO_POINT)).length);
+  const sec = range(rows).map((index) => padded[index] ?? NO_POINT);
+  const track = { sf: given.st ?? NO_POINT, st: given.sf ?? NO_POINT, fin: NO_POINT, ...given, sec };
+
+  const point = (name: string, path: Path, trailing?: ReactNode) => (
+    <Field key={name} label={name}>
+      <Row>
+        {['latitude', 'longitude'].map((axis, index) => (
+          <NumberField
+            key={axis}
+            label={`${name} ${axis}`}
+            unit={index ? '°E' : '°N'}
+            hideLabel
+            fill
+            disabled={disabled}
+            value={numberIn(valueAt(track, [...path, index]))}
+            onChange={(typed) => onChange(withValue(track, [...path, index], typed ?? NaN))}
+          />
+        ))}
+        {trailing}
+      </Row>
+    </Field>
+  );
+
+  function removeSector(index: number) {
+    setRowsAsked(rows - 1);
+    onChange({ ...track, sec: sec.filter((_, other) => other !== index) });
+  }
+
+  return (
+    <Field label={label} hideLabel error={error}>
+      <Stack gap="m">
+        <Segmented
+          label="Kind of course"
+          options={KINDS}
+          value={given.type}
+          disabled={disabled}
+          onChange={(type) => onChange({ ...track, type })}
+        />
+        {given.type === 1 ? [point('Start', ['st']), point('Finish', ['fin'])] : point('Start and finish', ['sf'])}
+        {sec.map((_, index) =>
+          point(
+            `Sector ${index + 1} ends`,
+            ['sec', index],
+            <IconButton
+              label={`Remove sector ${index + 1}`}
+              icon={X}
+              disabled={disabled}
+              onPress={() => removeSector(index)}
+            />,
+          ),
+        )}
+        <Row wrap>
+          <Button
+            kind="plain"
+            label="Add a sector"
+            icon={Plus}
+            disabled={disabled}
+            onPress={() => setRowsAsked(rows + 1)}
+          />
+        </Row>
+      </Stack>
+    </Field>
+  );
+}

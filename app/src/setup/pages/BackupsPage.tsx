@@ -1,0 +1,71 @@
+import { SNAPSHOTS_KEPT, snapshotCollection, type Snapshot } from '@rtd/core/config/desk/archive';
+import { sourceOf } from '@rtd/core/config/files/rcp';
+import { listed } from '@rtd/core/config/fields';
+import { SECTIONS } from '@rtd/core/config/sections/index';
+import { isEqual, partition } from 'es-toolkit';
+import { DateTime } from 'luxon';
+import { useCockpit } from '../../shell/contexts';
+import { useDocuments } from '../../shell/stored';
+import { Button } from '../../ui/Button';
+import { ListRow } from '../../ui/ListRow';
+import { Loaded } from '../../ui/Loaded';
+import { Panel } from '../../ui/Panel';
+import { Text } from '../../ui/Text';
+import { PageScroll } from '../PageScroll';
+import { openReview } from '../review/reviewing';
+import { useDesk, useIsReadOnly } from '../useDesk';
+
+export function BackupsPage() {
+  const { logger } = useDesk();
+  return (
+    <PageScroll>
+      <Loaded query={useDocuments(snapshotCollection)} what="backups">
+        {(snapshots) => {
+          const [own, others] = partition([...snapshots].reverse(), ({ unitId }) => unitId === logger.unitId);
+          return (
+            <>
+              <Panel title="This logger" gap={0}>
+                <Text kind="small">
+                  Its last {SNAPSHOTS_KEPT} setups, kept before and after each write. Restoring shows what would change
+                  first.
+                </Text>
+                {own.map((snapshot, index) => (
+                  <Backup key={snapshot.id} snapshot={snapshot} previous={own[index + 1]} />
+                ))}
+              </Panel>
+              {others.length > 0 && (
+                <Panel title="Other loggers" gap={0}>
+                  {others.map((snapshot) => (
+                    <Backup key={snapshot.id} snapshot={snapshot} />
+                  ))}
+                </Panel>
+              )}
+            </>
+          );
+        }}
+      </Loaded>
+    </PageScroll>
+  );
+}
+
+function Backup({ snapshot, previous }: { snapshot: Snapshot; previous?: Snapshot }) {
+  const { setup } = useCockpit();
+  const { model, firmware } = sourceOf(snapshot.setup);
+  const when = DateTime.fromMillis(snapshot.utcMs).toFormat('d LLL yyyy, HH:mm:ss');
+  const changed = previous ? SECTIONS.filter(({ key }) => !isEqual(previous.setup[key], snapshot.setup[key])) : [];
+  const what = changed.length ? `changes to ${listed(changed.map(({ title }) => title))}` : `${model}, ${firmware}`;
+  return (
+    <ListRow
+      title={when}
+      detail={`${snapshot.origin === 'read' ? 'As found' : 'As written'}: ${what}`}
+      trailing={
+        <Button
+          label="Restore"
+          aria-label={`Restore the backup of ${when}`}
+          disabled={useIsReadOnly()}
+          onPress={() => setup.loadSnapshot(snapshot.id).then(openReview)}
+        />
+      }
+    />
+  );
+}

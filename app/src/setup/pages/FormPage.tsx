@@ -1,0 +1,17 @@
+import type { Section } from '@rtd/core/config/section';
+import type { ReactNode } from 'react';
+import { PartForm } from '../form/PartForm';
+import { PageScroll } from '../PageScroll';
+import { useParts } from '../useDesk';
+
+export function FormPage({ section, above, below }: { section: Section; above?: ReactNode; below?: ReactNode }) {
+  return (
+    <PageScroll>
+      {above}
+      {useParts(section).map((part) => (
+        <PartForm key={part.path.join()} section={section} part={part} />
+      ))}
+      {below}
+    </PageScroll>
+  );
+}

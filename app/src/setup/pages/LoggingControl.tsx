@@ -1,0 +1,35 @@
+import CircleDot from 'lucide-react-native/icons/circle-dot';
+import { useCockpit } from '../../shell/contexts';
+import { useLive } from '../../shell/store';
+import { Button } from '../../ui/Button';
+import { ListRow } from '../../ui/ListRow';
+import { Panel } from '../../ui/Panel';
+import { useIsConnected } from '../useDesk';
+
+const useIsLogging = () => useLive(({ connection }) => connection.isLogging);
+
+export function LoggingButton() {
+  const { connection } = useCockpit();
+  const isLogging = useIsLogging();
+  return (
+    <Button
+      label={isLogging ? 'Stop logging' : 'Start logging'}
+      disabled={!useIsConnected()}
+      onPress={() => connection.request('log', isLogging ? 0 : 1)}
+    />
+  );
+}
+
+export function LoggingControl() {
+  const isLogging = useIsLogging();
+  return (
+    <Panel>
+      <ListRow
+        icon={CircleDot}
+        tone={isLogging ? 'good' : 'muted'}
+        title={isLogging ? 'Logging' : 'Not logging'}
+        trailing={<LoggingButton />}
+      />
+    </Panel>
+  );
+}

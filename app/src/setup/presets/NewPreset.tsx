@@ -1,0 +1,58 @@
+import { newId } from '@rtd/core/base/ids';
+import { countOf } from '@rtd/core/channels/numbers';
+import { presetCollection, presetSchema } from '@rtd/core/config/presets/presets';
+import { entryListOf } from '@rtd/core/config/section';
+import { mappingSection, obd2Section } from '@rtd/core/config/sections/can';
+import { analogSection } from '@rtd/core/config/sections/inputs';
+import { useState } from 'react';
+import { useCockpit } from '../../shell/contexts';
+import { Button } from '../../ui/Button';
+import { Select } from '../../ui/Select';
+import { Sheet } from '../../ui/Sheet';
+import { TextField } from '../../ui/TextField';
+import { useDesk } from '../useDesk';
+import { useSensorInputs } from './SensorSheet';
+
+export function NewPreset({ onClose }: { onClose(): void }) {
+  const { documents } = useCockpit();
+  const { draft } = useDesk();
+  const lists = [mappingSection, obd2Section].map((section) => {
+    const entries = entryListOf(section, draft[section.key] ?? {});
+    return { label: section.title, detail: countOf(entries.length, section.list!.noun), section: section.key, entries };
+  });
+  const sensors = useSensorInputs().map(({ title = '', origin, value }) => ({
+    label: title,
+    detail: origin,
+    section: analogSection.key,
+    entries: [value],
+  }));
+  const sources = [...lists, ...sensors].filter(({ entries }) => entries.length > 0);
+
+  const [id] = useState(newId);
+  const [name, setName] = useState('');
+  const [source, setSource] = useState(0);
+  const { data: preset, error } = presetSchema.safeParse({ id, name, ...sources[source] });
+  const save = () => documents.of(presetCollection).put(preset!).then(onClose);
+  return (
+    <Sheet
+      title="New preset"
+      subtitle="From the setup as it stands, edits included."
+      onClose={onClose}
+      footer={<Button kind="filled" label="Save preset" disabled={!preset} onPress={save} />}
+    >
+      <TextField
+        label="Preset name"
+        value={name}
+        error={name && error?.issues.find(({ path }) => path[0] === 'name')?.message}
+        onChange={setName}
+      />
+      <Select
+        label="Holds"
+        options={sources.map((option, value) => ({ ...option, value }))}
+        error={sources.length ? undefined : 'Set up a sensor, a PID or a mapping first.'}
+        value={source}
+        onChange={setSource}
+      />
+    </Sheet>
+  );
+}

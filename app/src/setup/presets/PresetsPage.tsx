@@ -1,0 +1,168 @@
+import { textFile } from '@rtd/core/base/files';
+import { countOf } from '@rtd/core/channels/numbers';
+import { asksFor, COMMON_PIDS } from '@rtd/core/config/can/pids';
+import { listed } from '@rtd/core/config/fields';
+import type { JsonObject } from '@rtd/core/config/json';
+import { formatPreset, presetCollection, readPreset, withEntries, type Preset } from '@rtd/core/config/presets/presets';
+import { entryListOf, type Section } from '@rtd/core/config/section';
+import { obd2Section } from '@rtd/core/config/sections/can';
+import { nameOf } from '@rtd/core/config/sections/channel';
+import { sectionOf } from '@rtd/core/config/sections/index';
+import { kebabCase } from 'es-toolkit';
+import CircleGauge from 'lucide-react-native/icons/circle-gauge';
+import FileUp from 'lucide-react-native/icons/file-up';
+import Plug from 'lucide-react-native/icons/plug';
+import Plus from 'lucide-react-native/icons/plus';
+import Share from 'lucide-react-native/icons/share';
+import Thermometer from 'lucide-react-native/icons/thermometer';
+import Trash from 'lucide-react-native/icons/trash';
+import { useState } from 'react';
+import { useCockpit, useServices, useUnits } from '../../shell/contexts';
+import { useDocuments } from '../../shell/stored';
+import { Button, IconButton } from '../../ui/Button';
+import { Row } from '../../ui/layout';
+import { ListRow } from '../../ui/ListRow';
+import { Loaded } from '../../ui/Loaded';
+import { Panel } from '../../ui/Panel';
+import { Text } from '../../ui/Text';
+import { toast } from '../../ui/toast';
+import { PageScroll } from '../PageScroll';
+import { useDesk, useIsReadOnly } from '../useDesk';
+import { NewPreset } from './NewPreset';
+import { PressureSensor, Thermistor } from './SensorForms';
+import { SensorSheet, useSensorInputs } from './SensorSheet';
+
+const SHEETS = { pressure: PressureSensor, thermistor: Thermistor, own: NewPreset };
+
+function useAddEntries() {
+  const { setup } = useCockpit();
+  return async (section: Section, added: JsonObject[]) => {
+    await setup.setEntries(section, (entries) => withEntries(section, entries, added));
+    toast(
+      added.length ? `${countOf(added.length, section.list!.noun)} added, ready to write.` : 'The list has them all.',
+    );
+  };
+}
+
+export function PresetsPage() {
+  const { documents } = useCockpit();
+  const { files } = useServices();
+  const { system } = useUnits();
+  const obd2 = useDesk().draft[obd2Section.key];
+  const isReadOnly = useIsReadOnly();
+  const hasInputs = useSensorInputs().length > 0;
+  const addEntries = useAddEntries();
+  const [sheet, setSheet] = useState<keyof typeof SHEETS>();
+  const OpenSheet = sheet && SHEETS[sheet];
+
+  function addCommonPids() {
+    const missing = COMMON_PIDS.filter(({ pid }) => !asksFor(entryListOf(obd2Section, obd2), pid));
+    return addEntries(
+      obd2Section,
+      missing.map((standard) => standard[system]),
+    );
+  }
+
+  async function importPreset() {
+    const [file] = await files.pick();
+    if (file) await documents.of(presetCollection).put(await readPreset(file));
+  }
+
+  return (
+    <PageScroll>
+      <Panel title="Ready-made" gap={0}>
+        {obd2 && (
+          <ListRow
+            icon={Plug}
+            title="Common OBD-II set"
+            detail={`Adds ${listed(COMMON_PIDS.map(({ metric }) => metric.nm))}.`}
+            disabled={isReadOnly}
+            onPress={addCommonPids}
+          />
+        )}
+        {hasInputs && (
+          <>
+            <ListRow
+              icon={CircleGauge}
+              title="Pressure sensor"
+              detail="0.5 to 4.5 V, from its full scale."
+              disabled={isReadOnly}
+              onPress={() => setSheet('pressure')}
+            />
+            <ListRow
+              icon={Thermometer}
+              title="Thermistor"
+              detail="A temperature sensor, from three points."
+              disabled={isReadOnly}
+              onPress={() => setSheet('thermistor')}
+            />
+          </>
+        )}
+      </Panel>
+      <Panel title="Your own">
+        <Loaded query={useDocuments(presetCollection)} what="presets">
+          {(presets) =>
+            presets.length ? (
+              presets.map((preset) => <OwnPreset key={preset.id} preset={preset} />)
+            ) : (
+              <Text tone="muted">
+                Keep a sensor, or a list of PIDs or CAN mappings, to use again or share as a file.
+              </Text>
+            )
+          }
+        </Loaded>
+        <Row wrap>
+          <Button label="New preset" icon={Plus} onPress={() => setSheet('own')} />
+          <Button label="Import preset" icon={FileUp} onPress={importPreset} />
+        </Row>
+      </Panel>
+      {OpenSheet && <OpenSheet onClose={() => setSheet(undefined)} />}
+    </PageScroll>
+  );
+}
+
+function OwnPreset({ preset }: { preset: Preset }) {
+  const { name, entries } = preset;
+  const section = sectionOf(preset.section)!;
+  const shelf = useCockpit().documents.of(presetCollection);
+  const { files } = useServices();
+  const { draft } = useDesk();
+  const hasInputs = useSensorInputs().length > 0;
+  const addEntries = useAddEntries();
+  const [isPlacing, setPlacing] = useState(false);
+  const fits = section.list ? section.key in draft : hasInputs;
+
+  const share = () =>
+    files.save(textFile(`${kebabCase(`${name} preset`)}.json`, 'application/json', formatPreset(preset)));
+
+  async function remove() {
+    await shelf.remove(preset.id);
+    toast(`${name} deleted.`, { action: { label: 'Undo', onPress: () => shelf.put(preset) } });
+  }
+
+  return (
+    <Row gap={0}>
+      <ListRow
+        title={name}
+        detail={section.list ? `${section.title} · ${countOf(entries.length, section.list.noun)}` : 'Analog sensor'}
+        style={{ flex: 1 }}
+      />
+      <Button
+        label="Use"
+        aria-label={`Use ${name}`}
+        disabled={useIsReadOnly() || !fits}
+        onPress={() => (section.list ? addEntries(section, entries) : setPlacing(true))}
+      />
+      <IconButton label={`Share ${name}`} icon={Share} onPress={share} />
+      <IconButton label={`Delete ${name}`} icon={Trash} onPress={remove} />
+      {isPlacing && (
+        <SensorSheet
+          title={name}
+          usualName={nameOf(entries[0])}
+          sensor={entries[0]}
+          onClose={() => setPlacing(false)}
+        />
+      )}
+    </Row>
+  );
+}

@@ -1,0 +1,78 @@
+import type { JsonObject } from '@rtd/core/config/json';
+import { withSensor } from '@rtd/core/config/presets/presets';
+import { analogSection } from '@rtd/core/config/sections/inputs';
+import { useState, type ReactNode } from 'react';
+import { useCockpit } from '../../shell/contexts';
+import { Button } from '../../ui/Button';
+import { Row } from '../../ui/layout';
+import { Select } from '../../ui/Select';
+import { Sheet } from '../../ui/Sheet';
+import { TextField } from '../../ui/TextField';
+import { toast } from '../../ui/toast';
+import { useParts } from '../useDesk';
+
+interface SensorSheetProps {
+  title: string;
+  subtitle?: string;
+  usualName: string;
+  /** Undefined until the facts about it make sense. */
+  sensor: JsonObject | undefined;
+  onClose(): void;
+  children?: ReactNode;
+}
+
+/** The last analog input is always the logger's own supply. */
+export const useSensorInputs = () => useParts(analogSection).slice(0, -1);
+
+/** Puts a sensor's scaling on one of the analog inputs. */
+export function SensorSheet({ usualName, sensor, children, ...sheet }: SensorSheetProps) {
+  const { setup } = useCockpit();
+  const inputs = useSensorInputs();
+  const [index, setIndex] = useState(() =>
+    Math.max(
+      0,
+      inputs.findIndex(({ value }) => !value.sr),
+    ),
+  );
+  const [nm, setName] = useState(usualName);
+  const input = inputs[index];
+  const problem = input.fields.find(({ path }) => path[0] === 'nm')?.problem(nm);
+
+  async function apply() {
+    await setup.update(analogSection, (value) => withSensor(value, String(input.path[0]), { ...sensor, nm }));
+    sheet.onClose();
+    toast(`${nm} is on ${input.origin}, ready to write.`);
+  }
+
+  return (
+    <Sheet
+      {...sheet}
+      footer={
+        <Button
+          kind="filled"
+          label={`Put on ${input.origin}`}
+          fill
+          disabled={!sensor || Boolean(problem)}
+          onPress={apply}
+        />
+      }
+    >
+      <Row gap="m" align="flex-start">
+        <TextField label="Channel name" fill value={nm} error={problem && `Name ${problem}.`} onChange={setName} />
+        <Select
+          label="Wired to"
+          fill
+          options={inputs.map(({ origin = '', title, value }, at) => ({
+            value: at,
+            label: origin,
+            detail: value.sr ? `Replaces ${title}` : 'Free',
+          }))}
+          help={input.value.sr ? `Replaces ${input.title}.` : undefined}
+          value={index}
+          onChange={setIndex}
+        />
+      </Row>
+      {children}
+    </Sheet>
+  );
+}

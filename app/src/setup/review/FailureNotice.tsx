@@ -1,0 +1,29 @@
+import { describeFailure } from '@rtd/core/config/writer';
+import { useCockpit } from '../../shell/contexts';
+import { useLive } from '../../shell/store';
+import { Button } from '../../ui/Button';
+import { Notice } from '../../ui/Notice';
+import { toast } from '../../ui/toast';
+import { useDesk } from '../useDesk';
+import { leaveToNotice, openReview, writeEdits } from './reviewing';
+
+export function FailureNotice() {
+  const { setup } = useCockpit();
+  const { unfinished, review } = useDesk();
+  const isCurrent = useLive((state) => state.setup.isCurrent);
+  const isWriting = useLive((state) => state.setup.writing !== null);
+  if (!unfinished || isWriting) return null;
+
+  function restore() {
+    openReview();
+    return setup.restore().then(() => toast('The logger is as it was before the write.'), leaveToNotice);
+  }
+
+  const { title, detail } = describeFailure(unfinished);
+  return (
+    <Notice tone="bad" title={title} detail={review.length ? `${detail} Your edits are kept.` : detail}>
+      <Button label="Restore" disabled={!isCurrent} onPress={restore} />
+      {review.length > 0 && <Button label="Retry" disabled={!isCurrent} onPress={() => writeEdits(setup)} />}
+    </Notice>
+  );
+}

@@ -1,0 +1,13 @@
+import { useCockpit } from '../../shell/contexts';
+import { Button } from '../../ui/Button';
+import { toast } from '../../ui/toast';
+import { closeReview } from './reviewing';
+
+export function RevertButton({ label }: { label: string }) {
+  const { setup } = useCockpit();
+  async function revert() {
+    closeReview();
+    toast('Edits discarded.', { action: { label: 'Undo', onPress: await setup.revert() } });
+  }
+  return <Button label={label} onPress={revert} />;
+}

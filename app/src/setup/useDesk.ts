@@ -1,0 +1,26 @@
+import type { Path } from '@rtd/core/config/json';
+import type { Section } from '@rtd/core/config/section';
+import { isFirmwareBefore } from '@rtd/core/logger/identity';
+import { isEqual } from 'es-toolkit';
+import { useMemo } from 'react';
+import { useLive } from '../shell/store';
+
+/** For whatever is drawn inside a SetupFrame, which waits for a desk. */
+export const useDesk = () => useLive(({ setup }) => setup.desk)!;
+
+export const useIsReadOnly = () =>
+  useLive(({ setup }) => !setup.desk || setup.writing !== null || isFirmwareBefore(setup.desk.logger.firmware));
+
+export const useIsConnected = () => useLive(({ connection }) => connection.phase === 'connected');
+
+export function useParts(section: Section) {
+  const { draft, logger } = useDesk();
+  const value = draft[section.key];
+  return useMemo(() => (value ? section.parts(value, logger.capabilities) : []), [section, value, logger.capabilities]);
+}
+
+export function usePartReview(section: Section, path: Path) {
+  const review = useDesk().review.find(({ key }) => key === section.key);
+  const isOwn = ({ partPath }: { partPath: Path }) => isEqual(partPath, path);
+  return { changes: review?.changes.filter(isOwn) ?? [], problems: review?.problems.filter(isOwn) ?? [] };
+}
