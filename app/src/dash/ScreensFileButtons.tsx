@@ -1,7 +1,8 @@
 import { rulesPreference } from '@rtd/core/alarms/rule';
+import { textFile } from '@rtd/core/base/files';
 import { countOf } from '@rtd/core/channels/numbers';
 import { screensPreference } from '@rtd/core/dash/screens';
-import { readScreensFile, screensFile, type ScreenSet } from '@rtd/core/dash/screensFile';
+import { readScreensFile, screensText, type ScreenSet } from '@rtd/core/dash/screensFile';
 import Download from 'lucide-react-native/icons/download';
 import Upload from 'lucide-react-native/icons/upload';
 import { usePreference, useServices } from '../shell/contexts';
@@ -28,7 +29,7 @@ export function ScreensFileButtons({ onImport }: { onImport(set: ScreenSet): Pro
         label="Export screens"
         icon={Upload}
         disabled={screens.length === 0}
-        onPress={() => files.save(screensFile({ screens, rules }))}
+        onPress={() => files.save(textFile('dash-screens.json', 'application/json', screensText({ screens, rules })))}
         fill
       />
       <Button label="Import screens" icon={Download} onPress={importFile} fill />

@@ -42,7 +42,9 @@ function race({ car, on, inRoles }: Workshop) {
 
 const timer = ({ on }: Workshop) => [
   on(delta, { type: 'delta', span: 4, rows: 3 }),
-  ...[lapTime, predicted, last, best].map((channel) => on(channel)),
+  on(lapTime, { span: 2 }),
+  on(last),
+  on(best),
 ];
 
 const engine = ({ inRoles }: Workshop) =>

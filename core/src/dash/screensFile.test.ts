@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { screensFile } from './screensFile.ts';
+import { screensText } from './screensFile.ts';
 import { FIRST_VERSION, readScreens } from './testing/screensFiles.ts';
 
 const withoutIds = (set) => JSON.stringify(set, (key, value) => (key === 'id' ? undefined : value));
@@ -22,7 +22,7 @@ test("the first version's file opens with every gauge and rule", async () => {
 
 test('an export reads back the same under new ids, also after a Windows editor has saved it', async () => {
   const set = await readScreens(FIRST_VERSION);
-  const text = new TextDecoder().decode(screensFile(set).content[0]);
+  const text = screensText(set);
   const again = await readScreens(`\ufeff${text.replaceAll('\n', '\r\n')}`);
   expect(withoutIds(again)).toBe(withoutIds(set));
   expect(again.screens[0].id).not.toBe(set.screens[0].id);

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { isBlank, ruleProblems, rulesSchema, type Rule } from '../alarms/rule.ts';
 import { UserError } from '../base/errors.ts';
-import { readText, textFile, type InputFile } from '../base/files.ts';
+import { readText, type InputFile } from '../base/files.ts';
 import { newId } from '../base/ids.ts';
 import { fitsOneScreen, screensSchema, type DashScreen } from './screens.ts';
 
@@ -18,12 +18,7 @@ export interface ScreenSet {
 const headerSchema = z.object({ format: z.literal(FORMAT), version: z.number() });
 const bodySchema = z.object({ screens: screensSchema.min(1), rules: rulesSchema.default([]) });
 
-export const screensFile = (set: ScreenSet) =>
-  textFile(
-    'dash-screens.json',
-    'application/json',
-    JSON.stringify({ format: FORMAT, version: VERSION, ...set }, null, 2),
-  );
+export const screensText = (set: ScreenSet) => JSON.stringify({ format: FORMAT, version: VERSION, ...set }, null, 2);
 
 function jsonIn(text: string): unknown {
   try {

@@ -5,8 +5,8 @@ import { Caption, useTileMetrics } from '../instruments/Tile';
 import type { FaceProps, GaugeKind } from './kind';
 import { Peak } from './Peak';
 
-/** From the top of the dial to the ends of its ring, as a multiple of its radius. */
-const DIAL_HEIGHT = DIAL_REACH + 0.68;
+/** From the top of the dial to the numbers under its ends, as a multiple of its radius. */
+const DIAL_HEIGHT = DIAL_REACH + 0.8;
 /** A smaller dial could not hold digits that a driver can read, so they stand beside it. */
 const HOLDS_VALUE_FROM_RADIUS = 46;
 
@@ -23,9 +23,9 @@ function Face({ meter, size }: FaceProps) {
   };
   const left = centre.x + reach + edge;
   const box = holdsValue
-    ? { left: centre.x - radius * 0.66, top: centre.y - radius * 0.2, width: radius * 1.32, height: radius * 0.4 }
+    ? { left: centre.x - radius * 0.64, top: centre.y - radius * 0.1, width: radius * 1.28, height: radius * 0.4 }
     : { left, top: room.top + room.height * 0.15, width: size.width - side - left, height: room.height * 0.8 };
-  const unitsTop = centre.y + (holdsValue ? radius * 0.52 : radius * 0.1) - line / 2;
+  const unitsTop = centre.y + (holdsValue ? radius * 0.56 : radius * 0.1) - line / 2;
   return (
     <>
       <Dial {...{ meter, centre, radius }} />

@@ -2,7 +2,7 @@ import { ticksOf } from '@rtd/core/analysis/chart/scale';
 import { formatNumber } from '@rtd/core/channels/numbers';
 import { onCircle } from '@rtd/core/dash/shapes';
 import { round } from 'es-toolkit';
-import { degreesAt, type DialProps } from './Dial';
+import { degreesAt, HALF_SWEEP_DEG, type DialProps } from './Dial';
 import { Caption, useTileMetrics } from './Tile';
 
 /** Smaller than this, numbers would crowd the value. */
@@ -21,8 +21,9 @@ export function DialScale({ meter, centre, radius, leavesMiddle }: DialProps & {
     const text = formatNumber(mark / divisor, decimals);
     const deg = degreesAt(fractionOf(value));
     const inset = zoom * (9 + Math.abs(onCircle(2.5 * (text.length - 1), deg).x));
-    const { x, y } = onCircle(radius * 0.8 - inset, deg);
-    if (leavesMiddle && Math.abs(y) < radius * 0.2 + line / 2) return null;
+    const isUnderEnd = leavesMiddle && Math.abs(deg) > HALF_SWEEP_DEG - 1;
+    const { x, y } = isUnderEnd ? onCircle(radius * 0.95, Math.sign(deg) * 139) : onCircle(radius * 0.8 - inset, deg);
+    if (leavesMiddle && Math.abs(y - radius * 0.1) < radius * 0.2 + line / 2) return null;
     return (
       <Caption
         key={mark}

@@ -1,7 +1,7 @@
 import { NO_VALUE } from '@rtd/core/channels/numbers';
 import type { Box } from '@rtd/core/dash/layout';
 import { sumBy } from 'es-toolkit';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { StyleSheet, Text } from 'react-native';
 import { useTheme } from '../../ui/theme';
 import { fonts, type Tone } from '../../ui/tokens';
@@ -30,16 +30,27 @@ export interface DigitsProps {
   colour?: string;
 }
 
-/** A big number. Its size is set by the widest text that it has had, so it never jumps to and fro. */
+const GROWS_BACK_AFTER_MS = 10_000;
+
+/** Rises at once and falls only after a while, so a value that hovers at 9.99 does not jump to and fro. */
+function useWidestLately(ems: number) {
+  const [widest, setWidest] = useState(ems);
+  if (ems > widest) setWidest(ems);
+  useEffect(() => {
+    if (ems >= widest) return;
+    const timer = setTimeout(() => setWidest(ems), GROWS_BACK_AFTER_MS);
+    return () => clearTimeout(timer);
+  }, [ems, widest]);
+  return widest;
+}
+
+/** A big number, sized for the widest text expected. A wider one shrinks it, and is never cut off. */
 export function Digits(props: DigitsProps) {
   const { text, box, widest = '', align = 'center', isGrounded, isItalic, tone = 'text', colour } = props;
   const theme = useTheme();
   const isBlank = text === NO_VALUE;
-  const [seenEms, setSeenEms] = useState(0);
-  const ems = Math.max(seenEms, emsOf(text, isItalic));
-  if (ems > seenEms && !isBlank) setSeenEms(ems);
-
-  const fitted = Math.min(box.height / FONT.digitHeight, box.width / Math.max(ems, emsOf(widest, isItalic)));
+  const ems = useWidestLately(Math.max(emsOf(text, isItalic), emsOf(widest, isItalic)));
+  const fitted = Math.min(box.height / FONT.digitHeight, box.width / ems);
   const middle = box.top + (isGrounded ? box.height - (fitted * FONT.digitHeight) / 2 : box.height / 2);
   const fontSize = Math.max(1, Math.floor(isBlank ? fitted * 0.7 : fitted));
   // Wider than the box, so that rounding can never cut the text short.
