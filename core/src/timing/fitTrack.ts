@@ -1,5 +1,5 @@
 import { round, sortBy, sumBy } from 'es-toolkit';
-import { bearingDeg, isSameWay, stepM, type LatLon } from '../tracks/geo.ts';
+import { bearingDeg, isSameWay, roundedPlace, stepM, type LatLon } from '../tracks/geo.ts';
 import { misfitM, routeOf, type Route } from '../tracks/route.ts';
 import { isLearnedTrack, type Line, type Track } from '../tracks/track.ts';
 import { isStanding, type Fix } from './fix.ts';
@@ -95,8 +95,6 @@ function withHeadings(track: Track, trail: readonly Fix[]): Track {
   return { ...aimed, lengthM, outline, startFinish: { ...track.startFinish, headingDeg } };
 }
 
-const rounded = ({ lat, lon }: LatLon) => ({ lat: round(lat, 6), lon: round(lon, 6) });
-
 /** A layout that the library lacks keeps the venue's name and line, and takes its shape from the lap. */
 function withOutline({ sources: _sources, layout, ...track }: Track, driven: Route): Track {
   const isSplitOnPath = track.sectors.every((line) => driven.nearest(line).awayM <= 2 * SURE_WITHIN_M);
@@ -104,7 +102,7 @@ function withOutline({ sources: _sources, layout, ...track }: Track, driven: Rou
     ...track,
     ...(layout && track.outline.length === 0 && { layout }),
     lengthM: Math.round(driven.lengthM),
-    outline: driven.spread(Math.min(1000, 60 + Math.round(driven.lengthM / OUTLINE_STEP_M))).map(rounded),
+    outline: driven.spread(Math.min(1000, 60 + Math.round(driven.lengthM / OUTLINE_STEP_M))).map(roundedPlace),
     sectors: isSplitOnPath ? track.sectors : [],
   };
 }
@@ -115,7 +113,7 @@ function withSectors(track: Track): Track {
   const route = routeOf(track.outline);
   const thirds = [1, 2]
     .map((third) => (route.lengthM * third) / 3)
-    .map((alongM) => ({ alongM, line: rounded(route.placeAt(alongM)) }));
+    .map((alongM) => ({ alongM, line: roundedPlace(route.placeAt(alongM)) }));
   const given = track.sectors.map((line) => ({ alongM: route.nearest(line).alongM, line }));
   const splits = given.length === 0 ? thirds : track.finish ? given : sortBy(given, ['alongM']);
   return {

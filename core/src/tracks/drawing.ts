@@ -1,34 +1,34 @@
 import { compact, maxBy, sortBy } from 'es-toolkit';
+import { lineIn, type LineKey, type TrackDraft } from './draft.ts';
 import { moved, planeAt, type LatLon, type Point } from './geo.ts';
 import { routeOf } from './route.ts';
-import type { Line, Track } from './track.ts';
+import type { Line } from './track.ts';
 
 export interface TrackMark {
-  kind: 'start' | 'finish' | 'split' | 'pit';
-  name: string;
+  lineKey: LineKey;
   line: Line;
 }
 
-/** Every line of a track. One without a heading is laid square to the outline. */
-export function marksOf(track: Track): TrackMark[] {
+/** Every line of a track, the start last. One without a heading is laid square to the outline. */
+export function marksOf(track: TrackDraft): TrackMark[] {
   const route = track.outline.length > 1 ? routeOf(track.outline) : undefined;
-  const mark = (kind: TrackMark['kind'], name: string, line?: Line) =>
-    line && {
-      kind,
-      name,
-      line: { ...line, headingDeg: line.headingDeg ?? route?.lineAt(route.nearest(line).alongM).headingDeg },
-    };
-  return compact([
-    mark('pit', 'Pit in', track.pitEntry),
-    mark('pit', 'Pit out', track.pitExit),
-    ...track.sectors.map((line, index) => mark('split', `Split ${index + 1}`, line)),
-    mark('finish', 'Finish', track.finish),
-    mark('start', track.finish ? 'Start' : 'Start/finish', track.startFinish),
-  ]);
+  const keys: LineKey[] = ['pitEntry', 'pitExit', ...track.sectors.keys(), 'finish', 'startFinish'];
+  return keys.flatMap((lineKey) => {
+    const line = lineIn(track, lineKey);
+    const headingDeg = line && (line.headingDeg ?? route?.lineAt(route.nearest(line).alongM).headingDeg);
+    return line ? [{ lineKey, line: { ...line, headingDeg } }] : [];
+  });
 }
 
+/** Everything that a map of the track must show. */
+export const placesOn = (track: TrackDraft, lines: readonly { places: readonly LatLon[] }[] = []): LatLon[] => [
+  ...marksOf(track).map(({ line }) => line),
+  ...track.outline,
+  ...lines.flatMap(({ places }) => places),
+];
+
 /** The outline cut at its splits. */
-export function sectorShapesOf({ outline, sectors }: Track): LatLon[][] {
+export function sectorShapesOf({ outline, sectors }: TrackDraft): LatLon[][] {
   if (outline.length < 2) return [];
   const route = routeOf(outline);
   const cuts = sortBy(sectors.map(route.nearest), ['alongM']).map((at) => ({ ...at, place: route.placeAt(at.alongM) }));
@@ -47,34 +47,41 @@ export function besideOutline(outline: readonly LatLon[], place: LatLon, metres:
   return maxBy(sides, (side) => route.nearest(side).awayM)!;
 }
 
-const SMALLEST_VIEW_M = 120;
+const MARGIN_M = 20;
 
-/** Fits places into a box with north up, keeping their proportions. Screen points count from the top left. */
+/** The south-west and north-east corners of a box around at least one place. */
+export function boundsOf(places: readonly LatLon[]): [LatLon, LatLon] {
+  const corner = (pick: typeof Math.min) =>
+    places.reduce((found, { lat, lon }) => ({ lat: pick(found.lat, lat), lon: pick(found.lon, lon) }));
+  return [moved(corner(Math.min), 225, MARGIN_M), moved(corner(Math.max), 45, MARGIN_M)];
+}
+
+/** Screen points count from the top left. */
+export interface Projection {
+  perM: number;
+  toScreen(place: LatLon): Point;
+}
+
+/** Fits places into a box with north up, keeping their proportions. */
 export function fitToBox(
   places: readonly LatLon[],
   { width, height }: { width: number; height: number },
   margin: number,
 ) {
-  const plane = planeAt(places[0]);
-  const points = places.map(plane.toPoint);
-  const [across, up] = (['x', 'y'] as const).map((axis) => {
-    const least = points.reduce((found, point) => Math.min(found, point[axis]), Infinity);
-    const most = points.reduce((found, point) => Math.max(found, point[axis]), -Infinity);
-    return { middle: (least + most) / 2, spanM: Math.max(most - least, SMALLEST_VIEW_M) };
-  });
-  const perM = Math.max(1e-6, Math.min((width - 2 * margin) / across.spanM, (height - 2 * margin) / up.spanM));
+  const [southWest, northEast] = boundsOf(places);
+  const plane = planeAt(southWest);
+  const span = plane.toPoint(northEast);
+  const perM = Math.max(1e-6, Math.min((width - 2 * margin) / span.x, (height - 2 * margin) / span.y));
+  const [left, bottom] = [(width - span.x * perM) / 2, (height + span.y * perM) / 2];
   return {
     perM,
     toScreen(place: LatLon): Point {
       const { x, y } = plane.toPoint(place);
-      return { x: width / 2 + (x - across.middle) * perM, y: height / 2 - (y - up.middle) * perM };
+      return { x: left + x * perM, y: bottom - y * perM };
     },
-    toPlace: ({ x, y }: Point) =>
-      plane.toLatLon({ x: across.middle + (x - width / 2) / perM, y: up.middle - (y - height / 2) / perM }),
+    toPlace: ({ x, y }: Point) => plane.toLatLon({ x: (x - left) / perM, y: (bottom - y) / perM }),
   };
 }
-
-export type Projection = ReturnType<typeof fitToBox>;
 
 export function svgPathOf(places: readonly LatLon[], { toScreen }: Projection): string {
   return places

@@ -1,3 +1,5 @@
+import { round } from 'es-toolkit';
+
 /** WGS 84 degrees. */
 export interface LatLon {
   lat: number;
@@ -60,6 +62,9 @@ export function moved(from: LatLon, headingDeg: number, metres: number): LatLon 
   const heading = headingDeg * RAD_PER_DEG;
   return planeAt(from).toLatLon({ x: metres * Math.sin(heading), y: metres * Math.cos(heading) });
 }
+
+/** To a tenth of a metre. */
+export const roundedPlace = ({ lat, lon }: LatLon): LatLon => ({ lat: round(lat, 6), lon: round(lon, 6) });
 
 /** A receiver with no fix says 0,0. */
 export const isPlace = (lat: number, lon: number) =>

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 export const MOST_SPLITS = 10;
+export const MOST_LIBRARY_TRACKS = 20_000;
 export const MOST_OUTLINE_POINTS = 5000;
 
 const latLonSchema = z.object({ lat: z.number().min(-90).max(90), lon: z.number().min(-180).max(180) });
@@ -41,7 +42,7 @@ export type Track = z.infer<typeof trackSchema>;
 export const trackLibrarySchema = z.object({
   version: z.number().int().min(1),
   credit: z.string().optional(),
-  tracks: z.array(trackSchema).min(1).max(20_000),
+  tracks: z.array(trackSchema).min(1).max(MOST_LIBRARY_TRACKS),
 });
 
 export type LibraryEdition = z.infer<typeof trackLibrarySchema>;

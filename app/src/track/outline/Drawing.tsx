@@ -1,4 +1,5 @@
 import type { Rank } from '@rtd/core/timing/standings';
+import type { LineKey, TrackDraft } from '@rtd/core/tracks/draft';
 import {
   besideOutline,
   marksOf,
@@ -9,7 +10,6 @@ import {
 } from '@rtd/core/tracks/drawing';
 import type { LatLon } from '@rtd/core/tracks/geo';
 import { routeOf } from '@rtd/core/tracks/route';
-import type { Track } from '@rtd/core/tracks/track';
 import { clamp, groupBy, range } from 'es-toolkit';
 import { memo } from 'react';
 import Svg, { Circle, G, Path, Rect, Text } from 'react-native-svg';
@@ -26,7 +26,9 @@ interface Label {
 }
 
 export interface DrawingProps {
-  track: Track;
+  track: TrackDraft;
+  /** Ringed. */
+  selected?: LineKey;
   /** Colours the first sectors, as `standingsOf(laps).sectorRanks(…)` gives them. */
   sectorRanks?: readonly Rank[];
   /** Drawn over the road. A line of many colours is many short lines. */
@@ -41,6 +43,7 @@ const LABELS_FROM = 180;
 
 export const Drawing = memo(function Drawing({
   track,
+  selected,
   sectorRanks = [],
   lines = [],
   labels,
@@ -69,8 +72,12 @@ export const Drawing = memo(function Drawing({
       {marksOf(track).map((mark) => {
         const { x, y } = projection.toScreen(mark.line);
         return (
-          <G key={mark.name} transform={`translate(${x} ${y}) rotate(${mark.line.headingDeg ?? 0}) scale(${road / 6})`}>
+          <G
+            key={mark.lineKey}
+            transform={`translate(${x} ${y}) rotate(${mark.line.headingDeg ?? 0}) scale(${road / 6})`}
+          >
             <Mark {...mark} />
+            {mark.lineKey === selected && <Circle r={15} fill="none" stroke={theme.accent} strokeWidth={2} />}
           </G>
         );
       })}
@@ -97,17 +104,18 @@ export const Drawing = memo(function Drawing({
 });
 
 /** Drawn for a road 6 wide that runs upwards. */
-function Mark({ kind, line }: TrackMark) {
+function Mark({ lineKey, line }: TrackMark) {
   const theme = useTheme();
-  if (kind === 'pit') return <Circle r={3.5} fill={theme.warn} stroke={theme.bg} strokeWidth={1.5} />;
-  if (kind === 'split')
+  if (lineKey === 'pitEntry' || lineKey === 'pitExit')
+    return <Circle r={3.5} fill={theme.warn} stroke={theme.bg} strokeWidth={1.5} />;
+  if (typeof lineKey === 'number')
     return <Rect x={-8} y={-2} width={16} height={4} fill={theme.text} stroke={theme.bg} strokeWidth={1.5} />;
   const squares = range(5).map((column) => `M${4 * column - 10} ${column % 2 ? 0 : -4}h4v4h-4z`);
   return (
     <>
       <Rect x={-11.5} y={-5.5} width={23} height={11} fill={theme.bg} />
       <Path d={squares.join('')} fill={theme.text} />
-      {kind === 'start' && line.headingDeg !== undefined && (
+      {lineKey === 'startFinish' && line.headingDeg !== undefined && (
         <Path d="M-6.5 -9L0 -20L6.5 -9z" fill={theme.text} stroke={theme.bg} strokeWidth={1.5} />
       )}
     </>

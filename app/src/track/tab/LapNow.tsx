@@ -1,0 +1,63 @@
+import { formatDelta, formatLapTime } from '@rtd/core/channels/numbers';
+import { TIMING_CHANNELS } from '@rtd/core/timing/channels';
+import { hideTimesPreference } from '@rtd/core/timing/preferences';
+import { StyleSheet } from 'react-native';
+import { usePreference } from '../../shell/contexts';
+import { useLive } from '../../shell/store';
+import { Row, Stack } from '../../ui/layout';
+import { Panel } from '../../ui/Panel';
+import { Text, type TextProps } from '../../ui/Text';
+import { fonts, space } from '../../ui/tokens';
+
+const useTimingValue = (key: keyof typeof TIMING_CHANNELS) =>
+  useLive(({ latest }) => latest[TIMING_CHANNELS[key].name]) ?? NaN;
+
+/** The lap under way. */
+export function LapNow() {
+  const { currentLap, track, isArmed } = useLive(({ timing }) => timing);
+  const [lapMs, predictedMs, deltaMs] = [
+    useTimingValue('lapTime'),
+    useTimingValue('predicted'),
+    useTimingValue('delta'),
+  ];
+  const [hideTimes] = usePreference(hideTimesPreference);
+  if (hideTimes) return null;
+  const name = `${track?.finish ? 'Run' : 'Lap'} ${currentLap?.number ?? 'time'}`;
+  const deltaTone = deltaMs < 0 ? 'good' : deltaMs >= 0 ? 'bad' : 'muted';
+  return (
+    <Panel style={styles.panel}>
+      <Row>
+        <Figure
+          label={name}
+          value={isArmed ? 'Armed' : formatLapTime(lapMs, 1)}
+          tone={isArmed ? 'good' : lapMs >= 0 ? 'text' : 'muted'}
+        />
+        <Figure
+          label="Predicted"
+          value={formatLapTime(predictedMs, 2)}
+          tone={predictedMs ? 'text' : 'muted'}
+          align="center"
+        />
+        <Figure label="Delta" value={formatDelta(deltaMs)} tone={deltaTone} align="right" style={styles.delta} />
+      </Row>
+    </Panel>
+  );
+}
+
+function Figure({ label, value, ...text }: TextProps & { label: string; value: string }) {
+  return (
+    <Stack role="group" aria-label={label} gap={0} fill>
+      <Text kind="label" align={text.align}>
+        {label}
+      </Text>
+      <Text kind="value" allowFontScaling={false} {...text}>
+        {value}
+      </Text>
+    </Stack>
+  );
+}
+
+const styles = StyleSheet.create({
+  panel: { paddingVertical: space.s },
+  delta: { fontFamily: fonts.boldItalic },
+});

@@ -1,0 +1,50 @@
+import { hideTimesPreference } from '@rtd/core/timing/preferences';
+import { standingsOf } from '@rtd/core/timing/standings';
+import { isLearnedTrack, type Track } from '@rtd/core/tracks/track';
+import MapIcon from 'lucide-react-native/icons/map';
+import Pencil from 'lucide-react-native/icons/pencil';
+import { useMemo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { usePreference } from '../../shell/contexts';
+import { openScreen } from '../../shell/routes';
+import { useLive } from '../../shell/store';
+import { Button } from '../../ui/Button';
+import { Row } from '../../ui/layout';
+import { Panel } from '../../ui/Panel';
+import { space } from '../../ui/tokens';
+import { TrackMap } from '../map/TrackMap';
+import { LiveCar } from './LiveCar';
+
+export function MapPanel({ track, onChangeTrack }: { track: Track; onChangeTrack(): void }) {
+  const { laps, currentLap, driver } = useLive(({ timing }) => timing);
+  const [hideTimes] = usePreference(hideTimesPreference);
+  const sectorRanks = useMemo(
+    () => (currentLap && !hideTimes ? standingsOf(laps).sectorRanks({ ...currentLap, driver }) : undefined),
+    [laps, currentLap, driver, hideTimes],
+  );
+  const edit = () => openScreen('TrackEditor', {});
+  return (
+    <Panel gap={0} style={styles.panel}>
+      <Row wrap justify="space-between" style={styles.actions}>
+        <Button kind="plain" label="Change track" icon={MapIcon} onPress={onChangeTrack} />
+        <Button
+          kind="plain"
+          label={isLearnedTrack(track) ? 'Keep as a track' : 'Edit lines'}
+          icon={Pencil}
+          onPress={edit}
+        />
+      </Row>
+      <View style={styles.map}>
+        <TrackMap track={track} sectorRanks={sectorRanks}>
+          <LiveCar />
+        </TrackMap>
+      </View>
+    </Panel>
+  );
+}
+
+const styles = StyleSheet.create({
+  panel: { flexGrow: 1, paddingTop: 0, paddingBottom: space.s },
+  actions: { marginHorizontal: -space.s },
+  map: { flexGrow: 1, minHeight: 180 },
+});
