@@ -21,6 +21,8 @@ interface LapTableProps {
   laps: readonly Lap[];
   splits?: SplitView;
   newestFirst?: boolean;
+  /** For a mouse. */
+  dense?: boolean;
   /** Laps are listed without their times. */
   hideTimes?: boolean;
   /** Marks a selected lap. */
@@ -29,13 +31,14 @@ interface LapTableProps {
 }
 
 /** Laps with their gaps, splits and the theoretical best. It fills its parent and scrolls by itself. */
-export function LapTable({ laps, splits, newestFirst, hideTimes = false, colourOf, onPress }: LapTableProps) {
+export function LapTable({ laps, splits, newestFirst, dense, hideTimes = false, colourOf, onPress }: LapTableProps) {
   const scale = Math.max(1, useWindowDimensions().fontScale);
   const standings = useMemo(() => standingsOf(laps), [laps]);
   const rows = useMemo(() => (newestFirst ? [...laps].reverse() : laps), [laps, newestFirst]);
   const sectorCount = hideTimes ? 0 : laps.reduce((most, lap) => Math.max(most, lap.sectorMs.length), 0);
   const minWidth = scale * (WIDTHS.lap + WIDTHS.time + WIDTHS.gap + sectorCount * WIDTHS.sector) + 2 * space.s;
-  const height = scale * touch.finger;
+  const height = scale * (dense ? 40 : touch.finger);
+  const firstMarked = rows.findIndex((lap) => colourOf?.(lap));
   const shared = { sectorCount, height, hideTimes, onPress, isCumulative: splits === 'cumulative' };
   return (
     <ScrollView horizontal tabIndex={0} style={styles.fills} contentContainerStyle={[styles.table, { minWidth }]}>
@@ -64,6 +67,7 @@ export function LapTable({ laps, splits, newestFirst, hideTimes = false, colourO
         nestedScrollEnabled
         style={styles.fills}
         data={rows}
+        initialScrollIndex={firstMarked > 5 ? firstMarked - 2 : undefined}
         windowSize={5}
         initialNumToRender={14}
         keyExtractor={({ number }) => String(number)}

@@ -12,20 +12,22 @@ import { Drawing, type DrawingProps } from './outline/Drawing';
 import { PinContext, type Pin } from './outline/pin';
 
 export interface TrackOutlineProps extends Omit<DrawingProps, 'projection' | 'size'> {
+  /** Shows only this part. */
+  focus?: readonly LatLon[];
   onPick?(place: LatLon): void;
   /** `<CarMarker>`s. They move without the track being drawn again. */
   children?: ReactNode;
 }
 
 /** A track as a plain vector drawing, north up. It fills its parent. */
-export function TrackOutline({ onPick, ...layers }: TrackOutlineProps) {
+export function TrackOutline({ focus, onPick, ...layers }: TrackOutlineProps) {
   const { track, lines } = layers;
   const [size, onLayout] = useSize();
   const projection = useMemo(() => {
-    const places = placesOn(track, lines);
+    const places = focus ?? placesOn(track, lines);
     if (!size || places.length === 0) return null;
     return fitToBox(places, size, clamp(Math.min(size.width, size.height) / 9, 10, 44));
-  }, [track, lines, size]);
+  }, [track, lines, focus, size]);
 
   return (
     <View

@@ -32,12 +32,7 @@ export function LapNow() {
           value={isArmed ? 'Armed' : formatLapTime(lapMs, 1)}
           tone={isArmed ? 'good' : lapMs >= 0 ? 'text' : 'muted'}
         />
-        <Figure
-          label="Predicted"
-          value={formatLapTime(predictedMs, 2)}
-          tone={predictedMs ? 'text' : 'muted'}
-          align="center"
-        />
+        <Figure label="Predicted" value={formatLapTime(predictedMs, 2)} tone={deltaTone} align="center" />
         <Figure label="Delta" value={formatDelta(deltaMs)} tone={deltaTone} align="right" style={styles.delta} />
       </Row>
     </Panel>
