@@ -30,6 +30,8 @@ function* stopsNowAndThen(seed: number): Generator<PlannedStop, void> {
 
 /** About 0.4 m. */
 const GPS_DRIFT_DEG = 4e-6;
+/** 28 m, so that the logger's own timer also counts a lap through the pit lane. */
+const START_CIRCLE_DEG = 0.00025;
 
 function sensesOf(car: CarState, driver: Driver, seed: number): Senses {
   const { timeMs, speedMps, place } = driver;
@@ -88,6 +90,7 @@ export function simulatedCar(options: CarOptions = {}): Source & { truth: Truth 
       if (fill) runAllAt(fill.rateHz, settings);
       const points = [track.startFinish, ...track.sectors].map(({ lat, lon }) => ({ lat, lon }));
       settings.track.track.points.splice(0, points.length, ...points);
+      settings.track.rad = START_CIRCLE_DEG;
     },
   };
 }
