@@ -25,6 +25,7 @@ export interface ServerOptions extends DatabaseAddress {
   log?: { write(line: string): void };
 }
 
+const GRACE_MS = 1000;
 const HOUR_MS = 3_600_000;
 const HEADERS = {
   'cache-control': 'no-store',
@@ -63,7 +64,10 @@ export async function startServer(options: ServerOptions) {
 
   async function stop() {
     clearInterval(sweeps);
+    // Requests under way get a moment to finish. Their connections would then idle for over a minute.
+    const grace = setTimeout(() => app.server.closeAllConnections(), GRACE_MS);
     await Promise.all([app.close(), sweeping]);
+    clearTimeout(grace);
     await database.end();
   }
   try {

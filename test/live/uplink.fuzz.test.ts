@@ -6,7 +6,7 @@ import { CLOSE_CODES } from '@rtd/core/live/wire/socket';
 import { packUplink, unpackUplink } from '@rtd/core/live/wire/uplink';
 import { attempt, flattenObject, noop } from 'es-toolkit';
 import { set } from 'es-toolkit/compat';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { testClock } from '../support/testClock.ts';
 import { bareSocket, BATCH, newTeam, RUN, samplesAt, SESSION } from './testing/bareClient.ts';

@@ -1,8 +1,10 @@
+import { reportUsage } from '@rtd/core/live/usage';
 import MonitorDot from 'lucide-react-native/icons/monitor-dot';
 import Radio from 'lucide-react-native/icons/radio';
 import Server from 'lucide-react-native/icons/server';
 import type { Feature } from '../shell/feature';
 import { openScreen } from '../shell/routes';
+import { onImported } from '../transfer/importFlow';
 import { toast } from '../ui/toast';
 import { MessageBanner } from './Message';
 import { PitWallScreen } from './PitWallScreen';
@@ -53,5 +55,6 @@ export const liveFeature: Feature = {
       }),
     );
     wall.onRemoved(() => toast('This phone was taken off the team’s pit wall.', { tone: 'bad' }));
+    onImported(({ laps }) => reportUsage(cockpit, { name: 'session_imported', laps: laps.length }));
   },
 };
