@@ -1,5 +1,61 @@
-import { Screen } from '../ui/Screen';
+import { createPitWall } from '@rtd/core/live/viewer/pitWall';
+import type { Pass } from '@rtd/core/live/wire/socket';
+import { parseWallLink } from '@rtd/core/live/wire/team';
+import Link2Off from 'lucide-react-native/icons/link-2-off';
+import WifiOff from 'lucide-react-native/icons/wifi-off';
+import { useEffect, useState } from 'react';
+import { SafeAreaView } from 'react-native-safe-area-context';
+import { useServices } from '../shell/contexts';
+import { EmptyState, Loading } from '../ui/EmptyState';
+import { useHasOpenSheet } from '../ui/layers';
+import { Toasts } from '../ui/Toasts';
+import { useWatched } from '../ui/useWatched';
+import { WallContext } from './context';
+import { Wall } from './Wall';
 
-export function PitWallApp(_props: { url: string }) {
-  return <Screen title="Pit wall" />;
+/** What a crew or viewer link opens. It stores nothing, and has no cockpit. */
+export function PitWallApp({ url }: { url: string }) {
+  const pass = parseWallLink(url);
+  const hasOpenSheet = useHasOpenSheet();
+  return (
+    <SafeAreaView style={{ flex: 1 }}>
+      {pass ? (
+        <Connected pass={pass} />
+      ) : (
+        <EmptyState
+          icon={Link2Off}
+          tone="warn"
+          title="This link is not whole"
+          detail="Ask the team to send it again, or scan its QR code."
+        />
+      )}
+      {!hasOpenSheet && <Toasts edge="bottom" />}
+    </SafeAreaView>
+  );
+}
+
+function Connected({ pass }: { pass: Pass }) {
+  const services = useServices();
+  const [wall] = useState(() => createPitWall(services, pass));
+  const { phase, problem, team } = useWatched(wall.state);
+  useEffect(() => wall.connect(), [wall]);
+
+  if (team) {
+    return (
+      <WallContext value={wall}>
+        <Wall team={team} />
+      </WallContext>
+    );
+  }
+  if (phase === 'connecting') return <Loading label="Opening the pit wall" />;
+  return phase === 'revoked' ? (
+    <EmptyState icon={Link2Off} tone="warn" title="This link no longer works" detail="Ask the team for a new one." />
+  ) : (
+    <EmptyState
+      icon={WifiOff}
+      tone="warn"
+      title="No answer from the server"
+      detail={problem ?? 'Still trying. Check your signal.'}
+    />
+  );
 }

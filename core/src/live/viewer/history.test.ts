@@ -12,5 +12,5 @@ test('a trace keeps a single dip, leaves a gap empty, and is not overwritten by 
   const history = createHistory();
   history.take(blockOf([600_000, 600_020, 600_040, 602_500], [60, 8, NaN, 59]));
   history.take(blockOf([0, 600_020], [99, 8]));
-  expect(history.steps(oil, 602_900, 3000, 3)).toEqual([{ min: 8, max: 60 }, null, { min: 59, max: 59 }]);
+  expect(history.trace(oil, 602_900, 3000, 3).steps).toEqual([{ min: 8, max: 60 }, null, { min: 59, max: 59 }]);
 });

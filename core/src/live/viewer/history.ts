@@ -5,9 +5,14 @@ export const HISTORY_MS = 10 * 60_000;
 const BUCKET_MS = 500;
 const BUCKETS = HISTORY_MS / BUCKET_MS;
 
-export interface Extremes {
+interface Extremes {
   min: number;
   max: number;
+}
+
+export interface RecentTrace extends Extremes {
+  /** Equal steps of time. One without a sample is null. */
+  steps: (Extremes | null)[];
 }
 
 const keyOf = ({ name, units }: Channel) => `${name}\n${units}`;
@@ -35,8 +40,7 @@ export function createHistory() {
       });
     },
 
-    /** The span that ends at `untilMs`, in at most `mostSteps` equal steps. A step without a sample is null. */
-    steps(channel: Channel, untilMs: number, spanMs: number, mostSteps: number): (Extremes | null)[] {
+    trace(channel: Channel, untilMs: number, spanMs: number, mostSteps: number): RecentTrace {
       const perStep = Math.ceil(spanMs / BUCKET_MS / mostSteps);
       const steps = Array<Extremes | null>(Math.floor(spanMs / BUCKET_MS / perStep)).fill(null);
       const firstStep = Math.floor(untilMs / BUCKET_MS / perStep) - steps.length + 1;
@@ -46,7 +50,8 @@ export function createHistory() {
         const { min, max } = steps[step] ?? held;
         steps[step] = { min: Math.min(min, held.min), max: Math.max(max, held.max) };
       }
-      return steps;
+      const ends = steps.flatMap((step) => (step ? [step.min, step.max] : []));
+      return { steps, min: Math.min(...ends), max: Math.max(...ends) };
     },
   };
 }

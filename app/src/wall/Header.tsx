@@ -1,0 +1,87 @@
+import type { WatchedCar } from '@rtd/core/live/viewer/watchedCar';
+import Activity from 'lucide-react-native/icons/activity';
+import ChartLine from 'lucide-react-native/icons/chart-line';
+import Link from 'lucide-react-native/icons/link';
+import Settings from 'lucide-react-native/icons/settings';
+import { useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { CarPlate } from '../live/CarPlate';
+import { LinkSheet } from '../live/LinkSheet';
+import { IconButton } from '../ui/Button';
+import { Row, Stack } from '../ui/layout';
+import { Text } from '../ui/Text';
+import { space } from '../ui/tokens';
+import { useWatched } from '../ui/useWatched';
+import { useWindowClass } from '../ui/useWindowClass';
+import { AgeBadge, GpsBadge, PhoneBadge, WhereChip } from './CarBadges';
+import { useWall, type Team } from './context';
+import { WallSettings } from './WallSettings';
+
+interface HeaderProps {
+  team: Team;
+  car: WatchedCar;
+  onTraces(): void;
+  onReview(): void;
+}
+
+export function Header({ team, car, onTraces, onReview }: HeaderProps) {
+  const { viewerLink } = useWall();
+  const { status } = useWatched(car.state);
+  const isCompact = useWindowClass().size === 'compact';
+  const [sheet, setSheet] = useState<'share' | 'settings'>();
+  const close = () => setSheet(undefined);
+
+  const badges = (
+    <Row gap="m">
+      <GpsBadge car={car} />
+      <PhoneBadge car={car} />
+      <AgeBadge car={car} />
+    </Row>
+  );
+  const pages = (
+    <>
+      <IconButton label="Traces" icon={Activity} tone="text" onPress={onTraces} />
+      <IconButton label="Analysis" icon={ChartLine} tone="text" onPress={onReview} />
+    </>
+  );
+  return (
+    <Stack role="banner" gap={0} style={styles.header}>
+      <Row gap="m">
+        <CarPlate number={car.number} />
+        <Stack gap={0} fill>
+          <Row gap="m">
+            <Text kind={isCompact ? 'heading' : 'title'} role="heading" numberOfLines={1} style={styles.name}>
+              {team.name}
+            </Text>
+            {!isCompact && <WhereChip car={car} />}
+          </Row>
+          <Text kind="small" numberOfLines={1}>
+            {status?.trackName ?? 'No track yet'} · Pit wall
+          </Text>
+        </Stack>
+        {!isCompact && badges}
+        <Row gap={0} style={styles.buttons}>
+          {!isCompact && pages}
+          <IconButton label="Share link" icon={Link} tone="text" onPress={() => setSheet('share')} />
+          <IconButton label="Settings" icon={Settings} onPress={() => setSheet('settings')} />
+        </Row>
+      </Row>
+      {isCompact && (
+        <Row justify="space-between" gap={0} wrap>
+          {badges}
+          <Row gap={0} style={styles.buttons}>
+            {pages}
+          </Row>
+        </Row>
+      )}
+      {sheet === 'share' && <LinkSheet role="viewer" getLink={viewerLink} onClose={close} />}
+      {sheet === 'settings' && <WallSettings car={car} isCrew={team.role === 'crew'} onClose={close} />}
+    </Stack>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { paddingHorizontal: space.m, paddingVertical: space.s },
+  name: { flexShrink: 1 },
+  buttons: { marginRight: -space.s },
+});

@@ -1,0 +1,66 @@
+import type { Channel } from '@rtd/core/channels/channel';
+import { channelInRole } from '@rtd/core/channels/roles';
+import type { WatchedCar } from '@rtd/core/live/viewer/watchedCar';
+import { isPlace } from '@rtd/core/tracks/geo';
+import { CarMarker, TrackOutline } from '../track/TrackOutline';
+import { Divider, Row, Stack } from '../ui/layout';
+import { Panel } from '../ui/Panel';
+import { Text } from '../ui/Text';
+import { useTheme } from '../ui/theme';
+import { usePolled } from '../ui/usePolled';
+import { useWatched } from '../ui/useWatched';
+import type { CarPanelProps } from './context';
+import { Figure } from './Figure';
+import { useReadout } from './useReadout';
+import { useSectorRanks } from './useSectorRanks';
+
+export function MapPanel({ car, cars, style }: CarPanelProps & { cars: readonly WatchedCar[] }) {
+  const { muted } = useTheme();
+  const { status, channels, records } = useWatched(car.state);
+  const sectorRanks = useSectorRanks(car);
+  const track = records.track[0]?.track;
+  const driving = (['speed', 'rpm', 'gear'] as const).flatMap((role) => channelInRole(channels, role) ?? []);
+  return (
+    <Panel title="Track" gap="xs" style={style}>
+      {track ? (
+        <TrackOutline track={track} sectorRanks={sectorRanks}>
+          {cars.map((other) => other !== car && <Marker key={other.id} car={other} colour={muted} />)}
+          <Marker car={car} />
+        </TrackOutline>
+      ) : (
+        <Stack fill align="center" justify="center" gap={0}>
+          <Text kind="strong">{status?.trackName ?? 'No track yet'}</Text>
+          <Text kind="small" align="center">
+            {status?.trackName
+              ? 'The map appears when the car moves.'
+              : 'The car’s phone finds it by GPS, or learns it from the first laps.'}
+          </Text>
+        </Stack>
+      )}
+      {driving.length > 0 && <Divider />}
+      <Row>
+        {driving.map((channel) => (
+          <Readout key={channel.name} car={car} channel={channel} />
+        ))}
+      </Row>
+    </Panel>
+  );
+}
+
+function Marker({ car, colour }: { car: WatchedCar; colour?: string }) {
+  const { status, channels } = useWatched(car.state);
+  const names = (['latitude', 'longitude'] as const).map((role) => channelInRole(channels, role)?.name ?? '');
+  const [lat, lon] = usePolled(() => names.map(car.readings.value));
+  return (
+    status?.gps !== 'none' && isPlace(lat, lon) && <CarMarker place={{ lat, lon }} label={car.number} colour={colour} />
+  );
+}
+
+function Readout({ car, channel }: { car: WatchedCar; channel: Channel }) {
+  const { display, text } = useReadout(car, channel);
+  return (
+    <Stack fill>
+      <Figure size={30} text={text} after={(display.units || channel.name).toLowerCase()} />
+    </Stack>
+  );
+}

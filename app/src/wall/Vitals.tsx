@@ -1,0 +1,37 @@
+import { channelInRole, type Role } from '@rtd/core/channels/roles';
+import { chunk } from 'es-toolkit';
+import { Row } from '../ui/layout';
+import { Touch } from '../ui/Touch';
+import { useWatched } from '../ui/useWatched';
+import type { CarPanelProps } from './context';
+import { TraceTile } from './TraceTile';
+import { useHistory } from './useHistory';
+
+/** The first four that the car has. */
+const WATCHED: Role[] = [
+  'coolant',
+  'oilTemp',
+  'oilPressure',
+  'battery',
+  'fuelPressure',
+  'fuelLevel',
+  'speed',
+  'rpm',
+  'lateralG',
+  'longitudinalG',
+];
+
+export function Vitals({ car, onPress }: CarPanelProps & { onPress(): void }) {
+  const { channels } = useWatched(car.state);
+  useHistory(car);
+  const vitals = WATCHED.flatMap((role) => channelInRole(channels, role) ?? []).slice(0, 4);
+  return chunk(vitals, 2).map((pair) => (
+    <Row key={pair[0].name}>
+      {pair.map((channel) => (
+        <Touch key={channel.name} onPress={onPress} style={{ flex: 1 }}>
+          <TraceTile car={car} channel={channel} minutes={10} style={{ height: 70 }} />
+        </Touch>
+      ))}
+    </Row>
+  ));
+}

@@ -1,0 +1,44 @@
+import type { Page } from '@playwright/test';
+import { JOIN_CODE, testServer } from '../support/testServer.ts';
+import { test as base, expect, VIEWPORTS } from './rig.ts';
+
+export const test = base.extend<{
+  server: Awaited<ReturnType<typeof testServer>>;
+  otherBrowser: (url: string) => Promise<Page>;
+}>({
+  async server({}, provide) {
+    const server = await testServer();
+    await provide(server);
+    await server.stop();
+  },
+
+  /** A laptop that shares no storage with the car's phone. */
+  async otherBrowser({ browser }, provide) {
+    const [pages, errors] = [[], []];
+    await provide(async (url) => {
+      const page = await browser.newPage({ viewport: VIEWPORTS.laptop });
+      pages.push(page.on('pageerror', (error) => errors.push(error)));
+      await page.goto(url);
+      return page;
+    });
+    await Promise.all(pages.map((page) => page.close()));
+    expect(errors).toEqual([]);
+  },
+});
+
+export const button = (page: Page, name: string) => page.getByRole('button', { name, exact: true });
+
+export async function startTeam(car: Page, name: string, number: string) {
+  await car.goto(new URL('/settings/pit-wall', car.url()).href);
+  await car.getByLabel('Team name').fill(name);
+  await car.getByLabel('Car number').fill(number);
+  await car.getByLabel('Join code').fill(JOIN_CODE);
+  await button(car, 'Start the pit wall').click();
+}
+
+export async function linkFrom(car: Page, role: 'crew' | 'viewer') {
+  await button(car, `Show ${role} link`).click();
+  const link = await car.getByText(/\/wall#/).innerText();
+  await button(car, 'Close').click();
+  return link;
+}
