@@ -20,28 +20,28 @@ import { StreamChip } from './StreamBadge';
 
 const UNENCRYPTED = /^http:\/\/(?!(localhost|127\.0\.0\.1)(:|$))/;
 
+const HELP = {
+  off: 'Would send position, channels, laps and alarms, and all of the running session.',
+  live: 'Sending position, channels, laps and alarms, and all of the running session.',
+  buffering: 'Waiting for the server. What it misses is filled in later, from the recording.',
+};
+
 export function PitWallScreen() {
   const { phase, team, problem } = useLive((state) => state.streaming.wall);
   return (
-    <Screen
-      title="Pit wall"
-      subtitle="Your crew watches the car and messages the driver, from a link"
-      chip={<StreamChip phase={phase} />}
-      narrow
-    >
-      {phase === 'buffering' && (
-        <Notice
-          tone="warn"
-          title="Waiting for the server"
-          detail={problem ?? 'Nothing is lost. The pit wall fills in from the recording when the signal returns.'}
-        />
-      )}
-      {team ? <Team {...team} isOn={phase !== 'off'} /> : <JoinForm />}
+    <Screen title="Pit wall" subtitle="A private live page for your crew" chip={<StreamChip phase={phase} />} narrow>
+      {team ? <Team {...team} isOn={phase !== 'off'} help={problem ?? HELP[phase]} /> : <JoinForm />}
     </Screen>
   );
 }
 
-function Team({ teamName, carNumber, serverUrl, isOn }: NonNullable<SharingState['team']> & { isOn: boolean }) {
+function Team({
+  teamName,
+  carNumber,
+  serverUrl,
+  isOn,
+  help,
+}: NonNullable<SharingState['team']> & { isOn: boolean; help: string }) {
   const { streaming, secrets } = useCockpit();
   const { wall } = streaming;
   const [shared, setShared] = useState<LinkRole>();
@@ -55,12 +55,7 @@ function Team({ teamName, carNumber, serverUrl, isOn }: NonNullable<SharingState
             <Text kind="small">{UNENCRYPTED.test(serverUrl) ? `${serverUrl} · not encrypted` : serverUrl}</Text>
           </Stack>
         </Row>
-        <Toggle
-          label="Share this car"
-          help="Sends position, channels, laps and alarms, and all of the running session."
-          value={isOn}
-          onChange={wall.setOn}
-        />
+        <Toggle label="Share this car" help={help} value={isOn} onChange={wall.setOn} />
       </Panel>
       {linkRoleSchema.options.map((role) => (
         <Panel key={role} title={LINK_KINDS[role].title}>
@@ -104,6 +99,7 @@ function Team({ teamName, carNumber, serverUrl, isOn }: NonNullable<SharingState
           onConfirm={() => wall.deleteTeam().then(() => toast('The team’s data is deleted.'))}
         />
       </Row>
+      {shared && <LinkSheet role={shared} getLink={() => wall.linkFor(shared)} onClose={() => setShared(undefined)} />}
     </>
   );
 }

@@ -62,19 +62,6 @@ export function PodiumScreen() {
           <Button label="Pit wall" onPress={() => openScreen('PitWallSettings')} />
         </Notice>
       )}
-      {obstacle === 'modem' && (
-        <Notice
-          title="The logger streams by itself"
-          detail="Its cellular modem is on, so the phone sends nothing. To stream from the phone, turn cellular off in Setup."
-        />
-      )}
-      {phase === 'buffering' && (
-        <Notice
-          tone="warn"
-          title="Waiting for Podium"
-          detail="The last 10 minutes are kept, and sent when it answers."
-        />
-      )}
       <Panel gap="m">
         <TextField
           label="Device key"
@@ -91,6 +78,19 @@ export function PodiumScreen() {
         <Select label="Rate" options={RATES} value={rateHz} onChange={setRate} help="Frames sent each second." />
         <Toggle label="Stream to Podium" value={isOn} disabled={!openPodium && !isOn} onChange={switchTo} />
       </Panel>
+      {obstacle === 'modem' && (
+        <Notice
+          title="The logger streams by itself"
+          detail="Its cellular modem is on, so the phone sends nothing. To stream from the phone, turn cellular off in Setup."
+        />
+      )}
+      {phase === 'buffering' && (
+        <Notice
+          tone="warn"
+          title="Waiting for Podium"
+          detail="The last 10 minutes are kept, and sent when it answers."
+        />
+      )}
       <Text kind="small">{WARNING}</Text>
       {step === 'warning' && (
         <Confirm

@@ -2,7 +2,7 @@ import { useState, type ComponentProps } from 'react';
 import { Button } from './Button';
 import { Confirm } from './Confirm';
 
-/** A quiet button for a deed that cannot be undone, which asks first. */
+/** A button for a deed that cannot be undone, which asks first. */
 export function ConfirmButton({
   label,
   ...question
@@ -10,7 +10,7 @@ export function ConfirmButton({
   const [isAsking, setAsking] = useState(false);
   return (
     <>
-      <Button kind="plain" label={label} onPress={() => setAsking(true)} />
+      <Button kind="danger" label={label} onPress={() => setAsking(true)} />
       {isAsking && <Confirm danger {...question} onClose={() => setAsking(false)} />}
     </>
   );
