@@ -1,4 +1,4 @@
-import { restMinutesPreference } from '@rtd/core/recording/recorder';
+import { restMinutesPreference } from '@rtd/core/recording/rest';
 import { skipToken, useQuery } from '@tanstack/react-query';
 import CircleDot from 'lucide-react-native/icons/circle-dot';
 import HardDrive from 'lucide-react-native/icons/hard-drive';
@@ -36,7 +36,7 @@ export function RecordingScreen() {
         />
         <Segmented
           label="End a session after resting for"
-          help="Choose a long rest for an endurance race, so that a repair does not split it in two."
+          help="While a race clock runs, no rest ends the session."
           options={RESTS}
           value={restMinutes}
           onChange={setRestMinutes}

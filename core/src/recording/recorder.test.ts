@@ -122,6 +122,18 @@ test('a long rest ends the session, and a shorter one does not', async () => {
   ]);
 });
 
+test('a two-hour repair in a race splits nothing, even if the phone dies during it', async () => {
+  const before = await carWithLogger();
+  await before.drive(5, 80);
+  await before.recorder.keepUntil(8 * 60 * MINUTE);
+  await before.dropLink(60 * MINUTE);
+  before.feed.stop();
+  await before.clock.advance(60 * MINUTE);
+  const car = await carWithLogger(before);
+  await car.drive(5, 80);
+  expect(await car.stored()).toMatchObject([{ status: 'recording', speeds: Array(100).fill(80) }]);
+});
+
 test('after a kill the app carries on in the same session, having lost under a second', async () => {
   const killed = await carWithLogger();
   await killed.drive(20, 80);

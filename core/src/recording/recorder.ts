@@ -1,4 +1,3 @@
-import { z } from 'zod';
 import { pause, type Clock } from '../base/clock.ts';
 import type { Faults } from '../base/faults.ts';
 import { newId } from '../base/ids.ts';
@@ -7,8 +6,9 @@ import { watched, type Watched } from '../base/watched.ts';
 import type { Sample } from '../channels/sample.ts';
 import type { Connection } from '../logger/connection.ts';
 import type { Documents } from '../storage/documents.ts';
-import { definePreference, type Preferences } from '../storage/preferences.ts';
+import type { Preferences } from '../storage/preferences.ts';
 import type { Feed } from './feed.ts';
+import { keptOpenPreference, restEndsMs } from './rest.ts';
 import type { Session, SessionStore } from './session.ts';
 import { createSessionWriter, type SessionWriter } from './sessionWriter.ts';
 
@@ -16,9 +16,6 @@ const LEAD_IN_MS = 10_000;
 /** Also the most that a kill can lose. */
 const WRITE_EVERY_MS = 400;
 const RETRY_MS = 2000;
-
-/** A session ends by itself once the car has rested this long. */
-export const restMinutesPreference = definePreference('restMinutes', z.number().min(1), 30);
 
 export interface RunningSession {
   id: string;
@@ -43,6 +40,8 @@ export interface Recorder {
   begin(): void;
   /** After an end by hand, nothing starts by itself until the car has parked. */
   end(reason?: 'byHand' | 'rest' | 'otherTrack'): Promise<void>;
+  /** The running session will not end for rest before this moment on the session clock. Null lifts that. */
+  keepUntil(untilMs: number | null): Promise<void>;
   /** Resolves once the store has been given every sample so far. */
   flush(): Promise<unknown>;
   /** Leaves the session open, to be taken up at the next start. */
@@ -107,10 +106,11 @@ export function createRecorder(needs: Needs, interrupted?: Session): Recorder {
 
   // Samples drive this as well as ticks, since a phone may stop timers in the background.
   function keepUp(nowMs: number) {
-    if (!writer || writer.isWriting()) return;
+    const { session } = state.get();
+    if (!session || !writer || writer.isWriting()) return;
     if (clock.monotonicMs() - writtenMs < (state.get().isBlocked ? RETRY_MS : WRITE_EVERY_MS)) return;
     writtenMs = clock.monotonicMs();
-    void (nowMs - activeMs > preferences.get(restMinutesPreference) * 60_000 ? end('rest') : writer.flush());
+    void (nowMs > restEndsMs(preferences, session.id, activeMs) ? end('rest') : writer.flush());
   }
 
   feed.onSample((sample) => {
@@ -136,6 +136,11 @@ export function createRecorder(needs: Needs, interrupted?: Session): Recorder {
   feed.onTick(keepUp);
   if (interrupted) open(interrupted);
 
+  function keepUntil(untilMs: number | null) {
+    const { session } = state.get();
+    return preferences.set(keptOpenPreference, session && untilMs !== null ? { sessionId: session.id, untilMs } : null);
+  }
+
   const flush = async () => writer?.drain();
-  return { state, onSession: events.subscribe, begin: () => begin(), end, flush, stop: flush };
+  return { state, onSession: events.subscribe, begin: () => begin(), end, keepUntil, flush, stop: flush };
 }
