@@ -1,5 +1,39 @@
+import ChartLine from 'lucide-react-native/icons/chart-line';
+import { RecordButton } from '../recording/RecordButton';
+import { useSessions } from '../shell/stored';
+import { ImportButton } from '../transfer/ImportButton';
+import { Chip } from '../ui/Chip';
+import { EmptyState } from '../ui/EmptyState';
+import { Loaded } from '../ui/Loaded';
 import { Screen } from '../ui/Screen';
+import { SessionList } from './list/SessionList';
 
 export function AnalysisScreen() {
-  return <Screen title="Analysis" />;
+  const query = useSessions();
+  return (
+    <Screen
+      title="Analysis"
+      chip={<Chip label="Beta" />}
+      actions={query.data?.length !== 0 && <ImportButton />}
+      scroll={false}
+      narrow
+    >
+      <Loaded query={query} what="sessions">
+        {(sessions) =>
+          sessions.length > 0 ? (
+            <SessionList sessions={sessions} />
+          ) : (
+            <EmptyState
+              icon={ChartLine}
+              title="No sessions yet"
+              detail="Every drive records by itself and shows up here. You can also import a log from RaceCapture, VBOX, RaceChrono, AiM, MoTeC and others."
+            >
+              <ImportButton kind="filled" />
+              <RecordButton />
+            </EmptyState>
+          )
+        }
+      </Loaded>
+    </Screen>
+  );
 }

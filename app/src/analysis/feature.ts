@@ -1,3 +1,21 @@
 import type { Feature } from '../shell/feature';
+import { DebriefOffer, startOffering } from './debrief/DebriefOffer';
+import { LapScreen } from './lap/LapScreen';
+import { SessionScreen } from './session/SessionScreen';
 
-export const analysisFeature: Feature = {};
+declare module '../shell/routes' {
+  interface Routes {
+    Session: { sessionId: string };
+    /** Lap 0 is the whole session. */
+    Lap: { sessionId: string; lap: string; corner?: string; against?: string };
+  }
+}
+
+export const analysisFeature: Feature = {
+  screens: [
+    { name: 'Session', path: 'analysis/:sessionId', title: 'Session', component: SessionScreen },
+    { name: 'Lap', path: 'analysis/:sessionId/lap/:lap', title: 'Lap', component: LapScreen },
+  ],
+  Banner: DebriefOffer,
+  onStart: startOffering,
+};

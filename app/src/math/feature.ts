@@ -1,3 +1,25 @@
+import SquareFunction from 'lucide-react-native/icons/square-function';
 import type { Feature } from '../shell/feature';
+import { MathScreen } from './MathScreen';
 
-export const mathFeature: Feature = {};
+declare module '../shell/routes' {
+  interface Routes {
+    MathChannels: undefined;
+  }
+}
+
+export const mathFeature: Feature = {
+  screens: [
+    {
+      name: 'MathChannels',
+      path: 'settings/math',
+      title: 'Math channels',
+      component: MathScreen,
+      inSettings: {
+        group: 'Driving',
+        icon: SquareFunction,
+        detail: 'Your own formulas, for gauges, alarms and charts',
+      },
+    },
+  ],
+};

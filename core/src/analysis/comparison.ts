@@ -1,17 +1,17 @@
-import { minBy } from 'es-toolkit';
+import { minBy, range } from 'es-toolkit';
 import type { Channel } from '../channels/channel.ts';
 import { channelInRole, roleOf } from '../channels/roles.ts';
 import type { SampleReader } from '../recording/session.ts';
-import { bestLap } from '../timing/bests.ts';
 import { readFixes } from '../timing/gpsLog.ts';
-import { courseOf, type Lap } from '../timing/lap.ts';
-import { planeAt, type Plane } from '../tracks/geo.ts';
+import { courseOf, isClean, scoredMs, type Lap } from '../timing/lap.ts';
+
 import { alignLap, readDrivenLap, type AlignedLap, type DrivenLap } from './alignment.ts';
 import { drivenLineOf, type DrivenLine } from './chart/drivenLine.ts';
 import { cornersOn, layoutOf, type Corner, type Layout } from './debrief/corners.ts';
 import { elapsedIn, isSameStretch, readSignals, type SessionLap, type Signal, type Stretch } from './stretch.ts';
 
 export const MOST_COMPARED = 4;
+const MOST_MAPPED_FIXES = 100_000;
 
 /** Laps side by side, or a whole session alone. Each list runs: the chosen lap, its reference, any others. */
 export interface Comparison {
@@ -20,7 +20,8 @@ export interface Comparison {
   aligned: AlignedLap[];
   corners: Corner[];
   layout?: Layout;
-  map?: { plane: Plane; lines: DrivenLine[] };
+  /** Empty without GPS. */
+  lines: DrivenLine[];
 }
 
 /** One channel of every stretch compared. */
@@ -33,8 +34,7 @@ export interface Overlay {
 export function usualReference<T extends Lap>(lap: Lap, laps: readonly T[]): T | undefined {
   const others = laps.filter((other) => other.number !== lap.number && courseOf(other) === courseOf(lap));
   const finished = others.filter(({ valid, didNotFinish }) => valid && !didNotFinish);
-  const best = bestLap(finished, lap) ?? minBy(finished, ({ timeMs }) => timeMs);
-  return finished.find((other) => other === best);
+  return minBy(finished.filter(isClean), scoredMs) ?? minBy(finished, scoredMs);
 }
 
 /** `laps` are those of the open session, whose best gives the corners their places unless they are `known`. */
@@ -45,13 +45,12 @@ export async function compareLaps(
   known?: readonly Layout[],
 ): Promise<Comparison> {
   const driven = await Promise.all(picks.map((lap) => readDrivenLap(reader, lap)));
-  if (driven.some(({ fixes }) => fixes.length === 0)) return { stretches: picks, aligned: [], corners: [] };
+  if (driven.some(({ fixes }) => fixes.length === 0)) return { stretches: picks, aligned: [], corners: [], lines: [] };
   const slot = Math.min(1, driven.length - 1);
   const aligned = driven.map((lap) => alignLap(lap, driven[slot]));
   const layout = layoutOf(await modelLap(reader, driven[slot], driven, laps), known);
-  const plane = planeAt(driven[0].fixes[0]);
-  const lines = driven.map(({ fixes }) => drivenLineOf(fixes, plane, ({ trueMs }) => trueMs - fixes[0].trueMs));
-  return { stretches: picks, aligned, corners: cornersOn(aligned[slot], layout), layout, map: { plane, lines } };
+  const lines = driven.map(({ fixes }) => drivenLineOf(fixes, ({ trueMs }) => trueMs - fixes[0].trueMs));
+  return { stretches: picks, aligned, corners: cornersOn(aligned[slot], layout), layout, lines };
 }
 
 async function modelLap(reader: SampleReader, reference: DrivenLap, read: DrivenLap[], laps: readonly SessionLap[]) {
@@ -63,11 +62,10 @@ async function modelLap(reader: SampleReader, reference: DrivenLap, read: Driven
 }
 
 export async function wholeSession(reader: SampleReader, whole: Stretch): Promise<Comparison> {
-  const trail = (await readFixes(reader, whole.sessionId)).trail();
-  const alone = { stretches: [whole], aligned: [], corners: [] };
-  if (trail.length < 3) return alone;
-  const plane = planeAt(trail[0]);
-  return { ...alone, map: { plane, lines: [drivenLineOf(trail, plane, ({ tMs }) => elapsedIn(whole, tMs))] } };
+  const log = await readFixes(reader, whole.sessionId);
+  const fixes = range(0, log.length, Math.ceil(log.length / MOST_MAPPED_FIXES) || 1).map((index) => log.at(index));
+  const lines = fixes.length > 1 ? [drivenLineOf(fixes, ({ tMs }) => elapsedIn(whole, tMs))] : [];
+  return { stretches: [whole], aligned: [], corners: [], lines };
 }
 
 /** `wanted` are channels of the first stretch. Another source's `GPS_Speed` stands for its `Speed`. */

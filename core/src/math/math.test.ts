@@ -1,4 +1,3 @@
-import { range } from 'es-toolkit';
 import { describe, expect, test } from 'vitest';
 import { channel, testCar } from '../../../test/support/testCar.ts';
 import { createEvaluator } from './evaluator.ts';
@@ -137,7 +136,7 @@ describe('in the car', () => {
       math('Odometer', 'integral(Speed)', inMps),
       math('Lambda', 'AFR / 14.7'),
     ]);
-    for (const _ of range(seconds * 10 + 1)) {
+    for (let tick = 0; tick <= seconds * 10; tick++) {
       car.send([...SPEED], [100]);
       await car.clock.advance(100);
     }

@@ -1,5 +1,4 @@
 import { clamp } from 'es-toolkit';
-import type { Channel } from '../../channels/channel.ts';
 import { displayOf, type UnitChoice } from '../../channels/display.ts';
 import { formatDelta } from '../../channels/numbers.ts';
 import { labelOf } from '../../dash/labels.ts';

@@ -25,6 +25,7 @@ export function createViewport() {
 
   return {
     window: window as Watched<Range>,
+    isZoomed: () => size() < 1,
     fractionAt,
     show,
     showAll: () => show(WHOLE),

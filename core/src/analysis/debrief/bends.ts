@@ -1,4 +1,4 @@
-import { clamp, maxBy, range, sum } from 'es-toolkit';
+import { clamp, maxBy, mean, range, sum } from 'es-toolkit';
 import { z } from 'zod';
 import type { Fix } from '../../timing/fix.ts';
 import { referenceLapOf, valueAlong } from '../../timing/referenceLap.ts';
@@ -9,10 +9,12 @@ import type { Range } from '../series.ts';
 const CHORD = { ofLap: 1 / 160, shortestM: 6, longestM: 28 };
 const STEPS_PER_CHORD = 8;
 /** Turning less than this in a chord is going straight. */
-const STRAIGHT_DEG = 4.5;
+const STRAIGHT_DEG = 3;
 const SLIGHTEST_BEND_DEG = 22;
 /** A bend that opens out this far between two tight parts is two. */
 const OPENS_TO = 0.4;
+/** Quick flicks one after another are driven as one corner: a chicane, esses or a slalom. */
+const FLICK = { mostDeg: 75, mostChords: 8, apartChords: 1.5 };
 
 export const bendSchema = z.object({
   /** Its middle. */
@@ -39,19 +41,21 @@ export function findBends(fixes: readonly Fix[]): Bend[] {
   const chordM = Math.max(clamp(lengthM * CHORD.ofLap, CHORD.shortestM, CHORD.longestM), lengthM / fixes.length);
   const stepM = chordM / STEPS_PER_CHORD;
   const placeM = (step: number) => chordM / 2 + step * stepM;
-  const turnsDeg = range(Math.floor((lengthM - chordM) / stepM))
+  const roughDeg = range(Math.floor((lengthM - chordM) / stepM))
     .map(placeM)
     .map((atM) => wrapDeg(headingDeg(atM, atM + chordM) - headingDeg(atM - chordM, atM)));
+  const half = STEPS_PER_CHORD / 2;
+  const turnsDeg = roughDeg.map((_, step) => mean(roughDeg.slice(Math.max(0, step - half), step + half + 1)));
   const sharpness = turnsDeg.map(Math.abs);
 
-  return turningRuns(turnsDeg)
+  const runs = turningRuns(turnsDeg)
     .flatMap((run) => splitWhereOpen(run, sharpness))
-    .filter((run) => totalDeg(run, sharpness) >= SLIGHTEST_BEND_DEG)
-    .map(({ from, to }) => ({
-      ...plane.toLatLon(pointAt(placeM((from + to - 1) / 2))),
-      lengthM: (to - from) * stepM,
-      name: '',
-    }));
+    .filter((run) => totalDeg(run, sharpness) >= SLIGHTEST_BEND_DEG);
+  return joinFlicks(runs, sharpness).map(({ from, to }) => ({
+    ...plane.toLatLon(pointAt(placeM((from + to - 1) / 2))),
+    lengthM: (to - from) * stepM,
+    name: '',
+  }));
 }
 
 const totalDeg = ({ from, to }: Range, sharpness: number[]) => sum(sharpness.slice(from, to)) / STEPS_PER_CHORD;
@@ -77,4 +81,17 @@ function splitWhereOpen(run: Range, sharpness: number[]): Range[] {
     { ...run, to: at },
     { ...run, from: at },
   ].flatMap((part) => splitWhereOpen(part, sharpness));
+}
+
+function joinFlicks(runs: Range[], sharpness: number[]): Range[] {
+  const isFlick = (run: Range) =>
+    totalDeg(run, sharpness) <= FLICK.mostDeg && run.to - run.from <= FLICK.mostChords * STEPS_PER_CHORD;
+  const joined: Range[] = [];
+  runs.forEach((run, index) => {
+    const before = runs[index - 1];
+    const followsOn = before && run.from - before.to <= FLICK.apartChords * STEPS_PER_CHORD;
+    if (followsOn && isFlick(before) && isFlick(run)) joined[joined.length - 1].to = run.to;
+    else joined.push({ ...run });
+  });
+  return joined;
 }

@@ -1,5 +1,6 @@
-import { clamp, sortBy, upperFirst } from 'es-toolkit';
+import { clamp, sortBy, sumBy, upperFirst } from 'es-toolkit';
 import { formatMeasure, type UnitChoice } from '../../channels/display.ts';
+import { formatNumber } from '../../channels/numbers.ts';
 import type { Corner } from './corners.ts';
 import type { Pass, Resolution } from './pass.ts';
 
@@ -81,4 +82,12 @@ export function describeFinding(finding: Finding, choice: UnitChoice): string {
     return (amount > 0 ? worse : better).replace('#', formatMeasure(Math.abs(amount), units, 0, choice));
   });
   return upperFirst(phrases.join(', ')) || 'A little all the way through, with no one cause';
+}
+
+/** "1.02 s of the 1.78 s gap to lap 2" */
+export function describeGap(gapMs: number, listed: readonly { lostMs: number }[], against: string): string {
+  const seconds = (ms: number) => `${formatNumber(Math.abs(ms) / 1000, 2)} s`;
+  const listedMs = sumBy(listed, ({ lostMs }) => lostMs);
+  if (listedMs > 0 && listedMs <= gapMs) return `${seconds(listedMs)} of the ${seconds(gapMs)} gap to ${against}`;
+  return `${seconds(gapMs)} ${gapMs < 0 ? 'ahead of' : 'behind'} ${against} in all`;
 }

@@ -1,0 +1,156 @@
+import { sizeOf } from '@rtd/core/analysis/chart/scale';
+import type { Strip } from '@rtd/core/analysis/chart/strips';
+import { areaOf, leftOf, outlineOf, topOf } from '@rtd/core/analysis/chart/thinning';
+import { valueAt, type Range } from '@rtd/core/analysis/series';
+import { clamp, sumBy } from 'es-toolkit';
+import { memo, useDeferredValue } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Svg, { G } from 'react-native-svg';
+import { Row } from '../../ui/layout';
+import { Text } from '../../ui/Text';
+import { useTheme } from '../../ui/theme';
+import { space, type Tone } from '../../ui/tokens';
+import { useSize } from '../../ui/useSize';
+import { useWatched } from '../../ui/useWatched';
+import { Filled, GUTTER, Levels, Outlined } from './marks';
+import { onAxis, useAcross, useCursor, useScene } from './scene';
+import { useSlotTones } from './slots';
+
+const HEADER = 24;
+const FOOT = 6;
+const DOT = 9;
+const DIGIT_WIDTH = 8.4;
+
+interface StripProps {
+  strip: Strip;
+  /** Of the area that the lines are drawn in. */
+  width: number;
+  height: number;
+}
+
+export const StripView = memo(function StripView({ strip, width, height: outerHeight }: StripProps) {
+  const [title, onTitleLayout] = useSize();
+  const plot = { strip, width, height: outerHeight - HEADER - FOOT };
+  return (
+    <View style={{ height: outerHeight }}>
+      <Svg aria-hidden width={GUTTER + width} height={outerHeight} style={StyleSheet.absoluteFill}>
+        <G transform={`translate(${GUTTER} ${HEADER})`}>
+          <Levels frame={{ ...plot, up: strip.up }} />
+        </G>
+      </Svg>
+      <View style={[styles.rule, { backgroundColor: useTheme().bg }]} />
+      <Row style={styles.title} onLayout={onTitleLayout}>
+        <Text kind="label" tone="text" numberOfLines={1} allowFontScaling={false} style={styles.name}>
+          {strip.label}
+        </Text>
+        <Text kind="small" allowFontScaling={false}>
+          {strip.units}
+        </Text>
+      </Row>
+      <PannedLines {...plot} />
+      <Readout {...plot} leftmost={2 * space.m + (title?.width ?? 0)} />
+    </View>
+  );
+});
+
+/** Where drawing cannot keep up with a finger, the last lines drawn are slid and stretched until it has. */
+function PannedLines(plot: StripProps) {
+  const { width, height } = plot;
+  const window = useWatched(useScene().viewport.window);
+  const drawn = useDeferredValue(window);
+  const translateX = leftOf((drawn.from + drawn.to) / 2, { across: window, width }) - width / 2;
+  return (
+    <View aria-hidden style={[styles.plot, { width, height }]}>
+      <View style={{ transform: [{ translateX }, { scaleX: sizeOf(drawn) / sizeOf(window) }] }}>
+        <Lines {...plot} window={drawn} />
+      </View>
+    </View>
+  );
+}
+
+/** A lone delta is red where it is behind and green where it is ahead. */
+function useLineTone({ isDelta, lines }: Strip) {
+  const tones = useSlotTones();
+  return (slot: number, value: number): Tone =>
+    isDelta && lines.length === 2 ? (value > 0 ? 'bad' : 'good') : tones[slot];
+}
+
+const Lines = memo(function Lines({ strip, width, height, window }: StripProps & { window: Range }) {
+  const theme = useTheme();
+  const toneOf = useLineTone(strip);
+  const frame = { across: onAxis(window, useScene().axis), up: strip.up, width, height };
+  const [chosen] = strip.lines;
+  const lines = strip.lines.map((line, slot) => {
+    if (!line) return null;
+    const weight = slot === 0 ? 2 : 1;
+    const colour = theme[toneOf(slot, line.y[line.y.length - 1])];
+    return <Outlined key={slot} outline={outlineOf(line, frame, weight)} colour={colour} weight={weight} />;
+  });
+  return (
+    <Svg width={width} height={height}>
+      {strip.isDelta && chosen && (
+        <>
+          <Filled path={areaOf(chosen, frame, 1)} colour={theme.bad} opacity={0.18} />
+          <Filled path={areaOf(chosen, frame, -1)} colour={theme.good} opacity={0.18} />
+        </>
+      )}
+      {lines.reverse()}
+    </Svg>
+  );
+});
+
+/** Each lap's value at the cursor, written beside it, and a dot on the chosen lap's line. */
+function Readout({ strip, width, height, leftmost }: StripProps & { leftmost: number }) {
+  const theme = useTheme();
+  const toneOf = useLineTone(strip);
+  const place = useCursor();
+  const left = leftOf(place, { across: useAcross(), width });
+  const readings = strip.lines.flatMap((line, slot) => {
+    if (!line) return [];
+    const value = valueAt(line, place);
+    return { slot, value, text: strip.format(value), tone: toneOf(slot, value) };
+  });
+  const rightmost = GUTTER + width - sumBy(readings, ({ text }) => text.length * DIGIT_WIDTH + space.s) + space.s;
+  const [first] = readings;
+  return (
+    <>
+      <Row
+        role="group"
+        aria-label={`${strip.label} at the cursor`}
+        style={[styles.readout, { transform: [{ translateX: clamp(GUTTER + left + space.s, leftmost, rightmost) }] }]}
+      >
+        {readings.map(({ slot, text, tone }) => (
+          <Text key={slot} kind="strong" tone={tone} allowFontScaling={false}>
+            {text}
+          </Text>
+        ))}
+      </Row>
+      {Number.isFinite(first?.value) && left >= 0 && left <= width && (
+        <View
+          style={[
+            styles.dot,
+            { backgroundColor: theme[first.tone], borderColor: theme.surface },
+            { transform: [{ translateX: left }, { translateY: topOf(first.value, { up: strip.up, height }) }] },
+          ]}
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  rule: { position: 'absolute', left: 0, right: 0, bottom: 0, height: 1 },
+  title: { position: 'absolute', left: space.m, height: HEADER, maxWidth: '45%' },
+  name: { flexShrink: 1 },
+  readout: { position: 'absolute', height: HEADER },
+  plot: { position: 'absolute', left: GUTTER, top: HEADER, overflow: 'hidden' },
+  dot: {
+    position: 'absolute',
+    left: GUTTER - DOT / 2,
+    top: HEADER - DOT / 2,
+    width: DOT,
+    height: DOT,
+    borderRadius: DOT,
+    borderWidth: 1,
+  },
+});

@@ -1,0 +1,61 @@
+import type { Strip } from '@rtd/core/analysis/chart/strips';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
+import { space } from '../../ui/tokens';
+import { useSize } from '../../ui/useSize';
+import { KEYS_HELP, useChartGestures, useMouseAndKeys } from './input';
+import { GUTTER } from './marks';
+import { AxisRuler, CornerRibbon, CornerShades, CursorLine } from './rulers';
+import { useScene } from './scene';
+import { StripView } from './StripView';
+
+const LOWEST_STRIP = 72;
+
+/** Channels stacked on one axis under one cursor. They share the height, and scroll once there are too many. */
+export function Strips({ strips }: { strips: Strip[] }) {
+  const { corners } = useScene().comparison;
+  const [size, onLayout] = useSize();
+  const width = size ? Math.floor(size.width - GUTTER - space.l) : 1;
+  const height = Math.max(LOWEST_STRIP, Math.floor((size?.height ?? 0) / strips.length));
+  return (
+    <>
+      {corners.length > 0 && <CornerRibbon width={width} />}
+      <ScrollView style={styles.fill} onLayout={onLayout}>
+        {size && (
+          <View>
+            <CornerShades width={width} />
+            <CursorLine width={width} />
+            {strips.map((strip, index) => (
+              <StripView key={index} strip={strip} width={width} height={height} />
+            ))}
+            <Surface width={width} />
+          </View>
+        )}
+      </ScrollView>
+      <AxisRuler width={width} />
+    </>
+  );
+}
+
+function Surface({ width }: { width: number }) {
+  const gesture = useChartGestures(width);
+  const onView = useMouseAndKeys();
+  return (
+    <View
+      ref={onView}
+      role="application"
+      aria-label={`Traces. ${KEYS_HELP}`}
+      tabIndex={0}
+      style={[styles.surface, { width }]}
+    >
+      <GestureDetector gesture={gesture} touchAction="pan-y">
+        <View collapsable={false} style={styles.fill} />
+      </GestureDetector>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  surface: { position: 'absolute', left: GUTTER, top: 0, bottom: 0 },
+});

@@ -1,0 +1,141 @@
+import { clockStep, roundStep, ticksOf } from '@rtd/core/analysis/chart/scale';
+import { cornerOnAxis } from '@rtd/core/analysis/chart/strips';
+import { leftOf } from '@rtd/core/analysis/chart/thinning';
+import { displayOf } from '@rtd/core/channels/display';
+import { formatLapTime, formatNumber } from '@rtd/core/channels/numbers';
+import { clamp } from 'es-toolkit';
+import { Fragment } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Svg, { Polygon } from 'react-native-svg';
+import { useUnits } from '../../shell/contexts';
+import { Slant } from '../../ui/Chip';
+import { Text } from '../../ui/Text';
+import { useTheme } from '../../ui/theme';
+import { fonts, space } from '../../ui/tokens';
+import { Touch } from '../../ui/Touch';
+import { Caption, GUTTER, slantedBox } from './marks';
+import { useAcross, useCursor, useScene } from './scene';
+
+const HEIGHT = 32;
+const CHIP = { top: 8, height: 20, width: 76 };
+const TICK_EVERY_PX = 70;
+const LETTER_WIDTH = 7;
+
+/** The corners in view, with their edges in pixels. */
+function useCornerBoxes(width: number) {
+  const { comparison, axis, costliest } = useScene();
+  const across = useAcross();
+  return comparison.corners.flatMap((corner) => {
+    const { from, to } = cornerOnAxis(corner, comparison, axis);
+    const [left, right] = [from, to].map((place) => clamp(leftOf(place, { across, width }), 0, width));
+    return right - left > 4 ? { corner, left, right, isCostly: costliest.includes(corner.number) } : [];
+  });
+}
+
+/** Names the corners along the top. A tap zooms to one. */
+export function CornerRibbon({ width }: { width: number }) {
+  const theme = useTheme();
+  const { openCorner } = useScene();
+  const boxes = useCornerBoxes(width);
+  return (
+    <View style={styles.ruler}>
+      <Svg aria-hidden width={GUTTER + width + space.s} height={HEIGHT}>
+        {boxes.map(({ corner: { number, bend }, left, right, isCostly }) => (
+          <Fragment key={number}>
+            <Polygon
+              points={slantedBox(GUTTER + left + 1, GUTTER + right - 1, CHIP.top, CHIP.height)}
+              fill={isCostly ? theme.text : theme.raised}
+            />
+            <Caption
+              x={GUTTER + (left + right) / 2}
+              y={CHIP.top + CHIP.height / 2}
+              fontFamily={fonts.bold}
+              fill={isCostly ? theme.bg : theme.muted}
+            >
+              {[bend.name, `T${number}`, `${number}`].find(
+                (name) => name && name.length * LETTER_WIDTH + 4 < right - left,
+              )}
+            </Caption>
+          </Fragment>
+        ))}
+      </Svg>
+      {boxes.map(({ corner, left, right }) => (
+        <Touch
+          key={corner.number}
+          aria-label={`Zoom to ${corner.name}`}
+          hitSlop={{ top: space.s, bottom: space.s }}
+          onPress={() => openCorner(corner)}
+          style={[styles.upright, { left: GUTTER + left, width: right - left }]}
+        />
+      ))}
+    </View>
+  );
+}
+
+/** Lightens the costliest corners behind the strips. */
+export function CornerShades({ width }: { width: number }) {
+  const backgroundColor = useTheme().text;
+  return useCornerBoxes(width).map(
+    ({ corner, left, right, isCostly }) =>
+      isCostly && (
+        <View
+          key={corner.number}
+          style={[
+            styles.upright,
+            { left: GUTTER + left + 1, width: right - left - 2, backgroundColor, opacity: 0.045 },
+          ]}
+        />
+      ),
+  );
+}
+
+export function CursorLine({ width }: { width: number }) {
+  const translateX = leftOf(useCursor(), { across: useAcross(), width });
+  const line = { left: GUTTER - 0.5, width: 1, backgroundColor: useTheme().muted, transform: [{ translateX }] };
+  return translateX >= 0 && translateX <= width && <View style={[styles.upright, line]} />;
+}
+
+/** Metres or feet, as the debrief speaks in, or else the lap's clock. */
+function useAxisWording() {
+  const { toShown, units } = displayOf({ units: 'm', precision: 0 }, useUnits());
+  const inUnits = (shown: number, decimals: number) => `${formatNumber(shown, decimals)} ${units}`;
+  const onClock = (seconds: number, decimals: number) => formatLapTime(seconds * 1000, Math.min(decimals, 3));
+  return useScene().axis.kind === 'distance'
+    ? { toShown, format: inUnits, stepOf: roundStep, cursorDecimals: 0 }
+    : { toShown: (ms: number) => ms / 1000, format: onClock, stepOf: clockStep, cursorDecimals: 2 };
+}
+
+export function AxisRuler({ width }: { width: number }) {
+  const { toShown, format, stepOf, cursorDecimals } = useAxisWording();
+  const { from, to } = useAcross();
+  const frame = { across: { from: toShown(from), to: toShown(to) }, width };
+  const cursor = toShown(useCursor());
+  const chipLeft = clamp(leftOf(cursor, frame), 0, width + space.s - CHIP.width / 2);
+  const { values, decimals } = ticksOf(frame.across, width / TICK_EVERY_PX, stepOf);
+  const isClear = (left: number) => Math.abs(left - chipLeft) > CHIP.width * 0.8 && left < width - space.s;
+  return (
+    <View style={styles.ruler}>
+      <Svg aria-hidden width={GUTTER + width + space.l} height={HEIGHT}>
+        {values
+          .filter((value) => isClear(leftOf(value, frame)))
+          .map((value) => (
+            <Caption key={value} x={GUTTER + leftOf(value, frame)} y={space.xs + CHIP.height / 2}>
+              {format(value, decimals)}
+            </Caption>
+          ))}
+      </Svg>
+      <View role="group" aria-label="Cursor" style={[styles.chip, { transform: [{ translateX: chipLeft }] }]}>
+        <Slant colour={useTheme().text} />
+        <Text kind="small" tone="bg" align="center" allowFontScaling={false} style={{ fontFamily: fonts.bold }}>
+          {format(cursor, cursorDecimals)}
+        </Text>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  ruler: { height: HEIGHT },
+  upright: { position: 'absolute', top: 0, bottom: 0 },
+  chip: { position: 'absolute', ...CHIP, top: space.xs, left: GUTTER - CHIP.width / 2, justifyContent: 'center' },
+});

@@ -1,0 +1,76 @@
+import { layoutsPreference, withLayout, type Layout } from '@rtd/core/analysis/debrief/corners';
+import type { CornerLoss, Debrief } from '@rtd/core/analysis/debrief/debrief';
+import { describeFinding } from '@rtd/core/analysis/debrief/reasons';
+import { formatDelta } from '@rtd/core/channels/numbers';
+import { isEqual } from 'es-toolkit';
+import { useState } from 'react';
+import { View } from 'react-native';
+import { usePreference, useUnits } from '../../shell/contexts';
+import { Button } from '../../ui/Button';
+import { Row, Stack } from '../../ui/layout';
+import { Sheet } from '../../ui/Sheet';
+import { Text } from '../../ui/Text';
+import { TextField } from '../../ui/TextField';
+
+const LONGEST_NAME = 24;
+
+interface CornersSheetProps {
+  debrief: Debrief;
+  layout: Layout;
+  subtitle: string;
+  namesLaps: boolean;
+  onClose(): void;
+}
+
+/** Every corner's share of the gap, and the place to rename them. Names are kept however the sheet is closed. */
+export function CornersSheet({ debrief: { losses }, layout, subtitle, namesLaps, onClose }: CornersSheetProps) {
+  const [layouts, setLayouts] = usePreference(layoutsPreference);
+  const [names, setNames] = useState(layout.bends.map(({ name }) => name));
+
+  function close() {
+    const bends = layout.bends.map((bend, index) => ({ ...bend, name: names[index].trim() }));
+    if (!isEqual(bends, layout.bends)) void setLayouts(withLayout(layouts, { ...layout, bends }));
+    onClose();
+  }
+
+  return (
+    <Sheet
+      title="All corners"
+      subtitle={subtitle}
+      onClose={close}
+      footer={<Button kind="filled" label="Done" onPress={close} />}
+    >
+      <Text kind="small">Type over a name to change it for every session on this layout.</Text>
+      {losses.map((loss) => {
+        const { number, bend } = loss.corner;
+        const at = layout.bends.findIndex((each) => isEqual(each, bend));
+        return (
+          <Row key={number} gap="m">
+            <View style={{ width: 132 }}>
+              <TextField
+                label={`Name of turn ${number}`}
+                hideLabel
+                placeholder={`Turn ${number}`}
+                maxLength={LONGEST_NAME}
+                value={names[at]}
+                onChange={(typed) => setNames(names.map((name, index) => (index === at ? typed : name)))}
+              />
+            </View>
+            <Verdict loss={loss} namesLap={namesLaps} />
+          </Row>
+        );
+      })}
+    </Sheet>
+  );
+}
+
+function Verdict({ loss: { lostMs, finding, against }, namesLap }: { loss: CornerLoss; namesLap: boolean }) {
+  return (
+    <Stack gap={0} fill>
+      <Text kind="heading" tone={finding.kind === 'level' ? 'muted' : lostMs > 0 ? 'bad' : 'good'}>
+        {formatDelta(lostMs)} <Text kind="small">s{namesLap && `, best pass on lap ${against.number}`}</Text>
+      </Text>
+      <Text kind="small">{describeFinding(finding, useUnits())}</Text>
+    </Stack>
+  );
+}

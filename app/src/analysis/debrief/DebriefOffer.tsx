@@ -1,0 +1,57 @@
+import { offerDebriefs } from '@rtd/core/analysis/offer';
+import type { SessionLap } from '@rtd/core/analysis/stretch';
+import { watched } from '@rtd/core/base/watched';
+import { formatLapTime } from '@rtd/core/channels/numbers';
+import type { Cockpit } from '@rtd/core/cockpit/cockpit';
+import { hideTimesPreference } from '@rtd/core/timing/preferences';
+import X from 'lucide-react-native/icons/x';
+import { usePreference } from '../../shell/contexts';
+import { openTab } from '../../shell/routes';
+import { Button, IconButton } from '../../ui/Button';
+import { useHasOpenSheet } from '../../ui/layers';
+import { Row } from '../../ui/layout';
+import { Text } from '../../ui/Text';
+import { themedStyles } from '../../ui/theme';
+import { RADIUS, space } from '../../ui/tokens';
+import { useWatched } from '../../ui/useWatched';
+import { openLap, openSession } from '../session/useSession';
+
+const offered = watched<SessionLap | null>(null);
+
+export const startOffering = (cockpit: Cockpit) => offerDebriefs(cockpit, offered.set);
+
+export function DebriefOffer() {
+  const styles = useStyles();
+  const lap = useWatched(offered);
+  const [hidesTimes] = usePreference(hideTimesPreference);
+  const hasOpenSheet = useHasOpenSheet();
+  if (!lap || hidesTimes || hasOpenSheet) return null;
+
+  function open({ sessionId, number }: SessionLap) {
+    offered.set(null);
+    openTab('Analysis');
+    openSession(sessionId);
+    openLap(sessionId, number);
+  }
+  return (
+    <Row role="status" gap={0} style={styles.offer}>
+      <Text kind="strong" fill>
+        Lap {lap.number} was your best this time out: {formatLapTime(lap.timeMs)}
+      </Text>
+      <Button kind="plain" label="Debrief" onPress={() => open(lap)} />
+      <IconButton label="Not now" icon={X} onPress={() => offered.set(null)} />
+    </Row>
+  );
+}
+
+const useStyles = themedStyles((theme) => ({
+  offer: {
+    marginHorizontal: space.m,
+    marginBottom: space.s,
+    paddingLeft: space.m,
+    borderWidth: 1,
+    borderRadius: RADIUS,
+    borderColor: theme.accent,
+    backgroundColor: theme.surface,
+  },
+}));

@@ -1,0 +1,89 @@
+import type { Comparison } from '@rtd/core/analysis/comparison';
+import { costliestOf, type CornerLoss, type Debrief } from '@rtd/core/analysis/debrief/debrief';
+import { describeGap } from '@rtd/core/analysis/debrief/reasons';
+import type { UseQueryResult } from '@tanstack/react-query';
+import { useState } from 'react';
+import { Button } from '../../ui/Button';
+import { Loading } from '../../ui/EmptyState';
+import { Row, Stack } from '../../ui/layout';
+import { Panel } from '../../ui/Panel';
+import { Text } from '../../ui/Text';
+import { space } from '../../ui/tokens';
+import { CornerCard } from './CornerCard';
+import { CornersSheet } from './CornersSheet';
+
+/** Keeps what is beside it still while the next debrief is worked out. */
+const USUAL_HEIGHT = 164;
+
+interface DebriefPanelProps {
+  query: UseQueryResult<Debrief>;
+  comparison: Comparison;
+  usesBestPasses: boolean;
+  openNumber?: number;
+  onOpen(loss: CornerLoss): unknown;
+}
+
+/** The corners that cost the chosen lap most. */
+export function DebriefPanel({ query, comparison, usesBestPasses, openNumber, onOpen }: DebriefPanelProps) {
+  const [showsAll, setShowsAll] = useState(false);
+  if (!query.isEnabled) return <Remark>Add a second lap to see where the time went.</Remark>;
+  if (query.isError) return <Remark>{query.error.message}</Remark>;
+  if (!query.data || !comparison.layout) {
+    return (
+      <Panel style={{ minHeight: USUAL_HEIGHT }}>
+        <Loading label="Comparing corners" />
+      </Panel>
+    );
+  }
+
+  const costliest = costliestOf(query.data);
+  const [{ lap }, reference] = comparison.aligned;
+  const against = usesBestPasses ? 'the best passes' : `lap ${reference.lap.number}`;
+  return (
+    <Stack role="region" aria-label="Debrief" gap="xs">
+      <Row>
+        <Row wrap fill justify="space-between" style={{ rowGap: 0 }}>
+          <Text kind="label" tone="text" role="heading" aria-level={2}>
+            Where lap {lap.number} lost time
+          </Text>
+          <Text kind="small">{describeGap(query.data.gapMs, costliest, against)}</Text>
+        </Row>
+        <Button
+          kind="plain"
+          label="All corners"
+          onPress={() => setShowsAll(true)}
+          style={{ marginVertical: -space.m }}
+        />
+      </Row>
+      <Row wrap align="stretch">
+        {costliest.map((loss) => (
+          <CornerCard
+            key={loss.corner.number}
+            loss={loss}
+            namesLap={usesBestPasses}
+            isOpen={loss.corner.number === openNumber}
+            onPress={() => onOpen(loss)}
+          />
+        ))}
+      </Row>
+      {costliest.length === 0 && <Remark>No corner lost more time than the GPS can resolve.</Remark>}
+      {showsAll && (
+        <CornersSheet
+          debrief={query.data}
+          layout={comparison.layout}
+          subtitle={`Lap ${lap.number}: ${describeGap(query.data.gapMs, [], against)}`}
+          namesLaps={usesBestPasses}
+          onClose={() => setShowsAll(false)}
+        />
+      )}
+    </Stack>
+  );
+}
+
+function Remark({ children }: { children: string }) {
+  return (
+    <Panel>
+      <Text tone="muted">{children}</Text>
+    </Panel>
+  );
+}

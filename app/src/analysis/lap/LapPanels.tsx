@@ -1,0 +1,83 @@
+import type { CornerLoss } from '@rtd/core/analysis/debrief/debrief';
+import { withLap, type Picks } from '@rtd/core/analysis/picks';
+import type { SessionLap } from '@rtd/core/analysis/stretch';
+import { compact } from 'es-toolkit';
+import { useCallback, useState, useSyncExternalStore, type ReactNode } from 'react';
+import { Segmented } from '../../ui/Segmented';
+import { useWindowClass } from '../../ui/useWindowClass';
+import { SceneContext, type Scene } from '../chart/scene';
+import { DebriefPanel } from '../debrief/DebriefPanel';
+import { NarrowLayout, WideLayout, type Pane } from './layouts';
+import { PickedLapTable } from './LapPickSheet';
+import { useDebrief } from './queries';
+import { usePlayback } from './usePlayback';
+import { useSceneOf, type Focus } from './useSceneOf';
+
+interface LapPanelsProps extends Pick<Scene, 'reader' | 'recorded' | 'comparison' | 'channels'> {
+  laps: readonly SessionLap[];
+  picks: Picks;
+  /** False while the comparison is still that of the last picks. */
+  isCurrent: boolean;
+  initialCorner?: Focus;
+  video?: ReactNode;
+  onPick(picks: Picks): Promise<void>;
+}
+
+export function LapPanels({ laps, picks, isCurrent, initialCorner, video, onPick, ...given }: LapPanelsProps) {
+  const { reader, comparison } = given;
+  const { usesBestPasses } = picks;
+  const { size, isShort } = useWindowClass();
+  const isWide = size === 'wide' && !isShort;
+  const panes = compact<Pane | null>([
+    !isWide && comparison.layout ? 'Debrief' : null,
+    'Traces',
+    'Charts',
+    video ? 'Video' : null,
+  ]);
+  const [wanted, setPane] = useState<Pane>(initialCorner || picks.laps.length < 2 ? 'Traces' : 'Debrief');
+  const pane = panes.includes(wanted) ? wanted : 'Traces';
+
+  const [focus, setFocus] = useState(initialCorner);
+  const openCorner = useCallback(
+    ({ number }: Focus) => {
+      setFocus({ number });
+      setPane((shown) => (shown === 'Video' ? shown : 'Traces'));
+    },
+    [setFocus, setPane],
+  );
+  async function openLoss({ corner, against }: CornerLoss) {
+    if (usesBestPasses) await onPick({ ...picks, laps: withLap(picks, 1, against, laps).laps });
+    openCorner(corner);
+  }
+
+  const query = useDebrief(reader, comparison, usesBestPasses ? laps : undefined);
+  const scene = useSceneOf({ ...given, openCorner }, query.data, isCurrent ? focus : undefined);
+  const isZoomed = useSyncExternalStore(scene.viewport.window.subscribe, scene.viewport.isZoomed);
+  usePlayback(scene);
+
+  const options = panes.map((value) => ({ value, label: value }));
+  const Layout = isWide ? WideLayout : NarrowLayout;
+  return (
+    <SceneContext value={scene}>
+      <Layout
+        pane={pane}
+        video={video}
+        tabs={<Segmented label="View" hideLabel options={options} value={pane} onChange={setPane} />}
+        table={
+          laps.length > 0 && (
+            <PickedLapTable laps={laps} picks={picks} dense onPress={(lap) => onPick(withLap(picks, 0, lap, laps))} />
+          )
+        }
+        debrief={
+          picks.laps.length > 0 && (
+            <DebriefPanel
+              {...{ query, comparison, usesBestPasses }}
+              openNumber={isZoomed ? focus?.number : undefined}
+              onOpen={openLoss}
+            />
+          )
+        }
+      />
+    </SceneContext>
+  );
+}

@@ -1,0 +1,93 @@
+import { WHOLE_SESSION, withLap, withoutSlot, type Picks } from '@rtd/core/analysis/picks';
+import { isSameStretch, type SessionLap } from '@rtd/core/analysis/stretch';
+import { useQuery } from '@tanstack/react-query';
+import { useState } from 'react';
+import { LapTable } from '../../track/LapTable';
+import { Button } from '../../ui/Button';
+import { Loaded } from '../../ui/Loaded';
+import type { Option } from '../../ui/Segmented';
+import { Select } from '../../ui/Select';
+import { Sheet } from '../../ui/Sheet';
+import { useTheme } from '../../ui/theme';
+import { useSlotTones } from '../chart/slots';
+
+export const SLOT_NAMES = ['Chosen lap', 'Reference lap', 'Third lap', 'Fourth lap'];
+
+/** Sessions whose laps can be overlaid, the open one included. */
+export interface OtherSessions {
+  options: (Option<string> & { when: string })[];
+  lapsOf(sessionId: string): Promise<SessionLap[]>;
+}
+
+interface LapPickSheetProps {
+  slot: number;
+  picks: Picks;
+  laps: readonly SessionLap[];
+  otherSessions?: OtherSessions;
+  onPick(picks: Picks): Promise<void>;
+  onClose(): void;
+}
+
+export function LapPickSheet({ slot, picks, laps, otherSessions, onPick, onClose }: LapPickSheetProps) {
+  const ownId = laps[0].sessionId;
+  const [sessionId, setSessionId] = useState(picks.laps[slot]?.sessionId ?? ownId);
+  const others = useQuery({
+    queryKey: ['session', sessionId, 'laps'],
+    queryFn: () => otherSessions!.lapsOf(sessionId),
+    enabled: sessionId !== ownId,
+  });
+  const choose = (next: Picks) => onPick(next).then(onClose);
+  const table = (listed: readonly SessionLap[]) => (
+    <PickedLapTable
+      key={sessionId}
+      laps={listed}
+      picks={picks}
+      onPress={(lap) => choose(withLap(picks, slot, lap, laps))}
+    />
+  );
+  const footer = slot < picks.laps.length && (
+    <>
+      {slot === 0 && <Button label="Whole session" onPress={() => choose(WHOLE_SESSION)} />}
+      {slot === 1 && picks.laps[0].sessionId === ownId && (
+        <Button label="Debrief by best passes" onPress={() => choose({ ...picks, usesBestPasses: true })} />
+      )}
+      {slot > 0 && <Button label="Remove" onPress={() => choose(withoutSlot(picks, slot))} />}
+    </>
+  );
+  return (
+    <Sheet title={SLOT_NAMES[slot]} scroll={false} footer={footer} onClose={onClose}>
+      {slot > 0 && otherSessions && otherSessions.options.length > 1 && (
+        <Select label="Session" options={otherSessions.options} value={sessionId} onChange={setSessionId} />
+      )}
+      {sessionId === ownId ? (
+        table(laps)
+      ) : (
+        <Loaded query={others} what="laps">
+          {table}
+        </Loaded>
+      )}
+    </Sheet>
+  );
+}
+
+interface PickedLapTableProps {
+  laps: readonly SessionLap[];
+  picks: Picks;
+  dense?: boolean;
+  onPress(lap: SessionLap): unknown;
+}
+
+/** One session's laps, with those being compared in their colours. */
+export function PickedLapTable({ laps, picks, dense, onPress }: PickedLapTableProps) {
+  const theme = useTheme();
+  const tones = useSlotTones();
+  const sessionId = laps[0]?.sessionId;
+  return (
+    <LapTable
+      laps={laps}
+      dense={dense}
+      colourOf={(lap) => theme[tones[picks.laps.findIndex((pick) => isSameStretch(pick, { ...lap, sessionId }))]]}
+      onPress={(lap) => onPress({ ...lap, sessionId })}
+    />
+  );
+}

@@ -1,0 +1,115 @@
+import { MOST_COMPARED } from '@rtd/core/analysis/comparison';
+import type { Picks } from '@rtd/core/analysis/picks';
+import type { SessionLap } from '@rtd/core/analysis/stretch';
+import { formatDelta, formatLapTime } from '@rtd/core/channels/numbers';
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import Plus from 'lucide-react-native/icons/plus';
+import { useState, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { IconButton } from '../../ui/Button';
+import { Icon } from '../../ui/Icon';
+import { Row } from '../../ui/layout';
+import { Text } from '../../ui/Text';
+import { themedStyles, useTheme } from '../../ui/theme';
+import { RADIUS, space, touch } from '../../ui/tokens';
+import { Touch } from '../../ui/Touch';
+import { useWindowClass } from '../../ui/useWindowClass';
+import { useSlotTones } from '../chart/slots';
+import { LapPickSheet, SLOT_NAMES, type OtherSessions } from './LapPickSheet';
+
+interface LapPickersProps {
+  picks: Picks;
+  laps: readonly SessionLap[];
+  otherSessions?: OtherSessions;
+  onPick(picks: Picks): Promise<void>;
+}
+
+/** The key to the laps' colours, and the way to change them. */
+export function LapPickers(props: LapPickersProps) {
+  const { picks, laps, otherSessions } = props;
+  const [openSlot, setOpenSlot] = useState<number>();
+  const tones = useSlotTones();
+  const styles = useStyles();
+  const isCompact = useWindowClass().size === 'compact';
+  const reference = picks.laps[1];
+  const sessionOf = ({ sessionId }: SessionLap) =>
+    sessionId !== laps[0].sessionId && otherSessions?.options.find(({ value }) => value === sessionId)?.when;
+  return (
+    <Row wrap>
+      {picks.laps.length === 0 && (
+        <Picker slot={0} label="Whole session" onPress={() => setOpenSlot(0)}>
+          <Text kind="strong">Whole session</Text>
+        </Picker>
+      )}
+      {picks.laps.map((lap, slot) => {
+        const gapMs = lap.timeMs - reference?.timeMs;
+        const note = sessionOf(lap) || (slot === 1 && 'Reference');
+        return (
+          <Picker key={slot} slot={slot} label={`Lap ${lap.number}`} onPress={() => setOpenSlot(slot)}>
+            <Text kind="strong" tone={tones[slot]} numberOfLines={1} style={isCompact && styles.ownLine}>
+              Lap {lap.number}
+              {isCompact && note && <Text kind="small">{`  ${note}`}</Text>}
+            </Text>
+            <Text kind="strong">{formatLapTime(lap.timeMs)}</Text>
+            {reference && slot !== 1 && (
+              <Text kind="small" tone={gapMs > 0 ? 'bad' : 'good'}>
+                {formatDelta(gapMs)}
+              </Text>
+            )}
+            {!isCompact && note && <Text kind="small">{note}</Text>}
+          </Picker>
+        );
+      })}
+      {picks.laps.length > 0 && picks.laps.length < MOST_COMPARED && (
+        <IconButton
+          label="Overlay another lap"
+          icon={Plus}
+          tone="text"
+          style={styles.edged}
+          onPress={() => setOpenSlot(picks.laps.length)}
+        />
+      )}
+      {openSlot !== undefined && <LapPickSheet {...props} slot={openSlot} onClose={() => setOpenSlot(undefined)} />}
+    </Row>
+  );
+}
+
+function Picker({
+  slot,
+  label,
+  onPress,
+  children,
+}: {
+  slot: number;
+  label: string;
+  onPress(): void;
+  children: ReactNode;
+}) {
+  const styles = useStyles();
+  const backgroundColor = useTheme()[useSlotTones()[slot]];
+  const isCompact = useWindowClass().size === 'compact';
+  return (
+    <Touch
+      aria-label={`${SLOT_NAMES[slot]}: ${label}`}
+      onPress={onPress}
+      style={[styles.edged, styles.picker, isCompact && styles.compact]}
+    >
+      {!isCompact && <View style={{ width: 16, height: slot ? 1.5 : 3, backgroundColor }} />}
+      {children}
+      {!isCompact && <Icon glyph={ChevronDown} tone="muted" size={18} />}
+    </Touch>
+  );
+}
+
+const useStyles = themedStyles((theme) => ({
+  edged: { borderWidth: 1, borderColor: theme.line, borderRadius: RADIUS, backgroundColor: theme.surface },
+  picker: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    columnGap: space.s,
+    minHeight: touch.finger,
+    paddingHorizontal: space.m,
+  },
+  compact: { flexGrow: 1, flexBasis: 128, flexWrap: 'wrap', alignContent: 'center' },
+  ownLine: { width: '100%', lineHeight: 18 },
+}));

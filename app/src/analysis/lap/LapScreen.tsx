@@ -1,0 +1,57 @@
+import { describeSession, shortWhen, titleOf } from '@rtd/core/analysis/sessionList';
+import type { Session } from '@rtd/core/recording/session';
+import { hideTimesPreference } from '@rtd/core/timing/preferences';
+import { partition } from 'es-toolkit';
+import { useMemo } from 'react';
+import { useCockpit, usePreference } from '../../shell/contexts';
+import { useParams } from '../../shell/routes';
+import { useSessions } from '../../shell/stored';
+import { ExportButton } from '../session/SessionExport';
+import { readLaps } from '../session/useSession';
+import { WithSession } from '../session/WithSession';
+import { VideoPanel } from '../video/VideoPanel';
+import type { OtherSessions } from './LapPickSheet';
+import { LapWorkspace } from './LapWorkspace';
+
+export function LapScreen() {
+  const { sessionId, lap, corner, against } = useParams<'Lap'>();
+  const { sessions } = useCockpit();
+  const otherSessions = useOtherSessions(sessionId);
+  return (
+    <WithSession id={sessionId}>
+      {(session, laps) => (
+        <LapWorkspace
+          key={[sessionId, lap, corner, laps.length > 0].join()}
+          {...{ session, laps, otherSessions }}
+          reader={sessions}
+          title={titleOf(session)}
+          subtitle={describeSession(session)}
+          actions={<ExportButton session={session} />}
+          initialLap={Number(lap)}
+          initialCorner={corner ? { number: Number(corner), against: Number(against) } : undefined}
+          video={<VideoPanel />}
+        />
+      )}
+    </WithSession>
+  );
+}
+
+/** Those at the same track first. The rest are offered too, since one layout can be filed under two names. */
+function useOtherSessions(sessionId: string): OtherSessions {
+  const { documents } = useCockpit();
+  const [hidesTimes] = usePreference(hideTimesPreference);
+  const all = useSessions().data;
+  return useMemo(() => {
+    const trackId = all?.find(({ id }) => id === sessionId)?.trackId;
+    const timed = (all ?? []).filter(({ lapCount, status }) => lapCount > 0 && !(hidesTimes && status === 'recording'));
+    const options = partition(timed, (session) => session.trackId === trackId)
+      .flat()
+      .map(optionOf);
+    return { options, lapsOf: (id) => readLaps(documents, id) };
+  }, [all, sessionId, hidesTimes, documents]);
+}
+
+function optionOf(session: Session) {
+  const when = shortWhen(session);
+  return { value: session.id, when, label: `${titleOf(session)}, ${when}`, detail: describeSession(session) };
+}

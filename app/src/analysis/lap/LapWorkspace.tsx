@@ -1,0 +1,105 @@
+import { compareLaps } from '@rtd/core/analysis/comparison';
+import { firstChoice, usualPicks, withLap, type Picks } from '@rtd/core/analysis/picks';
+import { wholeOf } from '@rtd/core/analysis/stretch';
+import { mathChannelsPreference } from '@rtd/core/math/mathChannel';
+import { withMath } from '@rtd/core/math/mathReader';
+import type { SampleReader, Session } from '@rtd/core/recording/session';
+import type { Lap } from '@rtd/core/timing/lap';
+import { useMemo, useState, type ReactNode } from 'react';
+import { usePreference } from '../../shell/contexts';
+import { Chip } from '../../ui/Chip';
+import { Loaded } from '../../ui/Loaded';
+import { Screen } from '../../ui/Screen';
+import { useWindowClass } from '../../ui/useWindowClass';
+import { LapPanels } from './LapPanels';
+import { LapPickers } from './LapPickers';
+import type { OtherSessions } from './LapPickSheet';
+import { useChannels, useComparison } from './queries';
+
+interface LapWorkspaceProps {
+  /** Recorded samples. Math channels are added here. */
+  reader: SampleReader;
+  session: Pick<Session, 'id' | 'startMs' | 'endMs'>;
+  laps: readonly Lap[];
+  title?: string;
+  subtitle?: string;
+  actions?: ReactNode;
+  /** The best by default. A number that is no lap opens the whole session. */
+  initialLap?: number;
+  /** Opens on this corner, with the lap that it was held against drawn beside. */
+  initialCorner?: { number: number; against: number };
+  otherSessions?: OtherSessions;
+  video?: ReactNode;
+  /** Goes above the panels. */
+  children?: ReactNode;
+}
+
+/** The lap view. It needs no cockpit, database or navigation, so the pit wall shows it too. */
+export function LapWorkspace(props: LapWorkspaceProps) {
+  const {
+    reader: recorded,
+    session,
+    title = 'Laps',
+    subtitle,
+    actions,
+    initialLap,
+    initialCorner,
+    otherSessions,
+  } = props;
+  const [math] = usePreference(mathChannelsPreference);
+  const reader = useMemo(() => withMath(recorded, () => math), [recorded, math]);
+  const laps = useMemo(() => props.laps.map((lap) => ({ ...lap, sessionId: session.id })), [props.laps, session.id]);
+  // A session that is still recording holds still while it is looked at.
+  const [whole] = useState(() => wholeOf(session));
+  const [picks, setPicks] = useState(() => {
+    const numbered = (wanted?: number) => laps.find(({ number }) => number === wanted);
+    const usual = usualPicks(initialLap === undefined ? firstChoice(laps) : numbered(initialLap), laps);
+    const beside = numbered(initialCorner?.against);
+    return beside ? { ...usual, laps: withLap(usual, 1, beside, laps).laps } : usual;
+  });
+  const comparison = useComparison(reader, whole, picks.laps, laps);
+  const channels = useChannels(reader, picks.laps[0]?.sessionId ?? session.id);
+
+  /** Laps of another layout reject here, which tells the user why and leaves the view as it was. */
+  async function pick(next: Picks) {
+    if (next.laps.length > 1) await compareLaps(reader, next.laps, laps);
+    setPicks(next);
+  }
+
+  const pickers = laps.length > 0 && <LapPickers {...{ picks, laps, otherSessions }} onPick={pick} />;
+  const { size, isShort } = useWindowClass();
+  const hasRoom = (size === 'wide' || isShort) && picks.laps.length <= 2;
+  return (
+    <Screen
+      {...{ title, subtitle: isShort ? undefined : subtitle }}
+      chip={size !== 'compact' && !isShort && <Chip label="Beta" />}
+      scroll={false}
+      actions={
+        <>
+          {hasRoom && pickers}
+          {actions}
+        </>
+      }
+    >
+      {!hasRoom && pickers}
+      {props.children}
+      <Loaded query={channels} what="channels">
+        {(all) => (
+          <Loaded query={comparison} what="the laps">
+            {(loaded) => (
+              <LapPanels
+                {...{ reader, recorded, picks, laps }}
+                channels={all}
+                comparison={loaded}
+                isCurrent={!comparison.isPlaceholderData}
+                initialCorner={initialCorner}
+                video={props.video}
+                onPick={pick}
+              />
+            )}
+          </Loaded>
+        )}
+      </Loaded>
+    </Screen>
+  );
+}

@@ -1,0 +1,110 @@
+import { stripsOf } from '@rtd/core/analysis/chart/strips';
+import { axisPreference, stripChannels } from '@rtd/core/analysis/choices';
+import type { Comparison, Overlay } from '@rtd/core/analysis/comparison';
+import ListPlus from 'lucide-react-native/icons/list-plus';
+import MoveHorizontal from 'lucide-react-native/icons/move-horizontal';
+import Pause from 'lucide-react-native/icons/pause';
+import Play from 'lucide-react-native/icons/play';
+import SquareFunction from 'lucide-react-native/icons/square-function';
+import ZoomIn from 'lucide-react-native/icons/zoom-in';
+import { useMemo, useState, useSyncExternalStore } from 'react';
+import { MathSheet } from '../../math/MathSheet';
+import { usePreference, useUnits } from '../../shell/contexts';
+import { Button, IconButton } from '../../ui/Button';
+import { Row } from '../../ui/layout';
+import { Loaded } from '../../ui/Loaded';
+import { Panel } from '../../ui/Panel';
+import { Segmented } from '../../ui/Segmented';
+import { useWatched } from '../../ui/useWatched';
+import { useWindowClass } from '../../ui/useWindowClass';
+import { ChannelsSheet, useChannelChoice } from '../ChannelChoice';
+import { zoomAtCursor } from '../chart/input';
+import { useScene } from '../chart/scene';
+import { Strips } from '../chart/Strips';
+import { useOverlays } from './queries';
+
+const AXES = [
+  { value: 'distance', label: 'Distance' },
+  { value: 'time', label: 'Time' },
+] as const;
+
+export function Traces() {
+  const { chosen } = useChannelChoice(stripChannels, useScene().channels);
+  return (
+    <Panel fill gap={0} style={{ padding: 0, overflow: 'hidden' }}>
+      <Loaded query={useOverlays(chosen)} what="traces">
+        {(loaded) => <LoadedTraces {...loaded} />}
+      </Loaded>
+    </Panel>
+  );
+}
+
+function LoadedTraces({ comparison, overlays }: { comparison: Comparison; overlays: Overlay[] }) {
+  const { kind } = useScene().axis;
+  const units = useUnits();
+  const strips = useMemo(() => stripsOf(comparison, overlays, kind, units), [comparison, overlays, kind, units]);
+  return <Strips strips={strips} />;
+}
+
+export function TraceTools() {
+  const scene = useScene();
+  const { comparison, axis, viewport, playhead } = scene;
+  const [, setAxis] = usePreference(axisPreference);
+  const isPlaying = useWatched(playhead.isPlaying);
+  const isZoomed = useSyncExternalStore(viewport.window.subscribe, viewport.isZoomed);
+  return (
+    <Row gap={0} wrap justify="space-between">
+      <Row gap={0}>
+        <IconButton
+          label={isPlaying ? 'Pause' : 'Play'}
+          icon={isPlaying ? Pause : Play}
+          tone="accent"
+          onPress={() => playhead.isPlaying.set(!isPlaying)}
+        />
+        <IconButton label="Zoom in" icon={ZoomIn} tone="text" onPress={() => zoomAtCursor(scene, 1)} />
+        <IconButton
+          label="Show all"
+          icon={MoveHorizontal}
+          tone="text"
+          disabled={!isZoomed}
+          onPress={viewport.showAll}
+        />
+        <ChannelsButton />
+      </Row>
+      {comparison.aligned.length > 0 && (
+        <Segmented label="Plot against" hideLabel options={AXES} value={axis.kind} onChange={setAxis} />
+      )}
+    </Row>
+  );
+}
+
+function ChannelsButton() {
+  const { recorded, channels, comparison } = useScene();
+  const choice = useChannelChoice(stripChannels, channels);
+  const [sheet, setSheet] = useState<'channels' | 'math'>();
+  const close = () => setSheet(undefined);
+  const button = { label: 'Channels', icon: ListPlus, onPress: () => setSheet('channels') };
+  return (
+    <>
+      {useWindowClass().size === 'wide' ? (
+        <Button kind="plain" {...button} style={{ marginRight: 8 }} />
+      ) : (
+        <IconButton tone="text" {...button} />
+      )}
+      {sheet === 'channels' && (
+        <ChannelsSheet
+          choice={choice}
+          onClose={close}
+          action={<Button label="New math channel" icon={SquareFunction} onPress={() => setSheet('math')} />}
+        />
+      )}
+      {sheet === 'math' && (
+        <MathSheet
+          sample={{ reader: recorded, stretch: comparison.stretches[0] }}
+          onSaved={(channel) => choice.choose([...choice.chosen, channel])}
+          onClose={close}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,47 @@
+import { elapsedAt } from '@rtd/core/analysis/alignment';
+import { padded } from '@rtd/core/analysis/chart/scale';
+import { axisOf, cornerOnAxis } from '@rtd/core/analysis/chart/strips';
+import { createPlayhead, createViewport } from '@rtd/core/analysis/chart/viewport';
+import { axisPreference } from '@rtd/core/analysis/choices';
+import { costliestOf, type Debrief } from '@rtd/core/analysis/debrief/debrief';
+import { useEffect, useMemo, useRef, useState } from 'react';
+import { usePreference } from '../../shell/contexts';
+import type { Scene } from '../chart/scene';
+
+/** A request to zoom to a corner. Each new object is acted on once. */
+export interface Focus {
+  number: number;
+}
+
+function zoomToCorner({ comparison, axis, viewport, playhead }: Scene, { number }: Focus) {
+  const corner = comparison.corners[number - 1];
+  if (!corner) return;
+  const { from, to } = cornerOnAxis(corner, comparison, axis);
+  viewport.show(padded({ from: from / axis.length, to: to / axis.length }));
+  playhead.seek(elapsedAt(comparison.aligned[0], (corner.entryM + corner.exitM) / 2));
+}
+
+type Given = Pick<Scene, 'reader' | 'recorded' | 'comparison' | 'channels' | 'openCorner'>;
+
+export function useSceneOf(
+  { reader, recorded, comparison, channels, openCorner }: Given,
+  debrief?: Debrief,
+  focus?: Focus,
+): Scene {
+  const [kind] = usePreference(axisPreference);
+  const [viewport] = useState(createViewport);
+  const [playhead] = useState(createPlayhead);
+  const scene = useMemo(() => {
+    const costliest = debrief ? costliestOf(debrief).map(({ corner }) => corner.number) : [];
+    const axis = axisOf(comparison, kind);
+    return { reader, recorded, comparison, channels, axis, viewport, playhead, costliest, openCorner };
+  }, [reader, recorded, comparison, channels, kind, viewport, playhead, debrief, openCorner]);
+
+  const shown = useRef<Focus>(undefined);
+  useEffect(() => {
+    if (!focus || focus === shown.current) return;
+    shown.current = focus;
+    zoomToCorner(scene, focus);
+  }, [scene, focus]);
+  return scene;
+}

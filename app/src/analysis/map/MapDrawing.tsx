@@ -1,0 +1,74 @@
+import { elapsedAt } from '@rtd/core/analysis/alignment';
+import { colouredPieces, placeOn, placesDuring } from '@rtd/core/analysis/chart/drivenLine';
+import { sizeOf } from '@rtd/core/analysis/chart/scale';
+import { routeOf } from '@rtd/core/tracks/route';
+import { bareTrack } from '@rtd/core/tracks/track';
+import { debounce } from 'es-toolkit';
+import { useEffect, useMemo, useState } from 'react';
+import { CarMarker, TrackOutline } from '../../track/TrackOutline';
+import { useTheme } from '../../ui/theme';
+import { onAxis, useCursor, useScene } from '../chart/scene';
+import { useSlotTones } from '../chart/slots';
+import type { Colouring } from './colouring';
+
+const OUTLINE_POINTS = 600;
+const FOCUS = { points: 60, aroundMs: 1500, settlesInMs: 120 };
+
+/** The driven lines, with each lap's car at the cursor. */
+export function MapDrawing({ colouring }: { colouring?: Colouring }) {
+  const theme = useTheme();
+  const tones = useSlotTones();
+  const { comparison, costliest } = useScene();
+
+  const track = useMemo(() => {
+    const [{ timeMs }] = comparison.stretches;
+    const places = placesDuring(comparison.lines[0], { from: 0, to: timeMs }, OUTLINE_POINTS);
+    const startFinish = routeOf(places).lineAt(0);
+    return { ...bareTrack('line', { startFinish }), name: 'the driven line', outline: comparison.layout ? places : [] };
+  }, [comparison]);
+
+  const lines = useMemo(() => {
+    const [own, ...others] = comparison.lines;
+    const thin = others.flatMap((line, index) => colouredPieces(line, () => theme[tones[index + 1]]));
+    return [
+      ...thin.map((piece) => ({ ...piece, width: 1.5 })),
+      ...(colouring ? colouredPieces(own, colouring.colourAt) : []),
+    ];
+  }, [comparison, colouring, theme, tones]);
+
+  const labels = comparison.corners.map(({ number, bend }) => ({
+    place: bend,
+    text: String(number),
+    strong: costliest.includes(number),
+  }));
+  return (
+    <TrackOutline track={track} lines={lines} labels={labels} focus={useFocus()}>
+      <Cars />
+    </TrackOutline>
+  );
+}
+
+/** The ground that the strips show, once they have come to rest. */
+function useFocus() {
+  const { viewport, axis, comparison } = useScene();
+  const [window, setWindow] = useState(viewport.window.get);
+  useEffect(() => viewport.window.subscribe(debounce(setWindow, FOCUS.settlesInMs)), [viewport]);
+  return useMemo(() => {
+    const { from, to } = onAxis(window, axis);
+    const during = { from: axis.elapsedOf(from) - FOCUS.aroundMs, to: axis.elapsedOf(to) + FOCUS.aroundMs };
+    const places = placesDuring(comparison.lines[0], during, FOCUS.points);
+    return sizeOf(window) < 1 && places.length > 0 ? places : undefined;
+  }, [window, axis, comparison]);
+}
+
+function Cars() {
+  const theme = useTheme();
+  const tones = useSlotTones();
+  const { comparison, axis } = useScene();
+  const place = useCursor();
+  const cars = comparison.lines.map((line, slot) => {
+    const elapsedMs = axis.kind === 'time' ? place : elapsedAt(comparison.aligned[slot], place);
+    return <CarMarker key={slot} place={placeOn(line, elapsedMs)} colour={theme[tones[slot]]} />;
+  });
+  return cars.reverse();
+}

@@ -1,0 +1,103 @@
+import { mapChannel } from '@rtd/core/analysis/choices';
+import { labelOf } from '@rtd/core/dash/labels';
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import { useMemo, useState } from 'react';
+import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+import Svg, { Polygon } from 'react-native-svg';
+import { useUnits } from '../../shell/contexts';
+import { Icon } from '../../ui/Icon';
+import { Row } from '../../ui/layout';
+import { Panel } from '../../ui/Panel';
+import { ChoiceSheet } from '../../ui/Select';
+import { Text } from '../../ui/Text';
+import { useTheme } from '../../ui/theme';
+import { space, touch } from '../../ui/tokens';
+import { Touch } from '../../ui/Touch';
+import { useChannelChoice } from '../ChannelChoice';
+import { slantedBox } from '../chart/marks';
+import { useScene } from '../chart/scene';
+import { useOverlays } from '../lap/queries';
+import { byChannel, byTimeLost, type Colouring } from './colouring';
+import { MapDrawing } from './MapDrawing';
+
+const DELTA = { value: null, label: 'Delta', detail: 'Where time was gained and lost' };
+const SWATCH = { width: 5, height: 9 };
+
+/** Absent without GPS. */
+export function MapPanel({ style }: { style: StyleProp<ViewStyle> }) {
+  const { comparison, channels } = useScene();
+  const hasGps = comparison.lines.length > 0;
+  const theme = useTheme();
+  const units = useUnits();
+  const { chosen, single } = useChannelChoice(mapChannel, channels);
+  const [wantsDelta, setWantsDelta] = useState(false);
+  const [isChoosing, setChoosing] = useState(false);
+  const hasDelta = comparison.aligned.length > 1;
+  const showsDelta = hasDelta && wantsDelta;
+  const overlay = useOverlays(hasGps ? chosen : []).data?.overlays[0];
+  const colouring = useMemo(
+    () => (showsDelta ? byTimeLost(comparison, theme) : overlay && byChannel(overlay, units)),
+    [showsDelta, comparison, theme, overlay, units],
+  );
+  if (!hasGps) return null;
+
+  const label = showsDelta ? DELTA.label : labelOf(chosen[0]?.name ?? 'Colour');
+  return (
+    <Panel style={[styles.panel, style]}>
+      <MapDrawing colouring={colouring} />
+      {colouring && <Legend {...colouring} />}
+      <Touch aria-label={`Colour the map by: ${label}`} onPress={() => setChoosing(true)} style={styles.choice}>
+        <Text kind="label" tone="accent">
+          {label}
+        </Text>
+        <Icon glyph={ChevronDown} tone="accent" size={16} />
+      </Touch>
+      {isChoosing && (
+        <ChoiceSheet
+          label="Colour the map by"
+          options={[...(hasDelta ? [DELTA] : []), ...single.options]}
+          value={showsDelta ? null : single.value}
+          onChange={(channel) => {
+            setWantsDelta(!channel);
+            return channel && single.onChange(channel);
+          }}
+          onClose={() => setChoosing(false)}
+        />
+      )}
+    </Panel>
+  );
+}
+
+function Legend({ colours, low, high }: Colouring) {
+  const { width, height } = SWATCH;
+  return (
+    <Row gap="xs" style={styles.legend}>
+      <Text kind="small">{low}</Text>
+      <Svg aria-hidden width={colours.length * width + 2} height={height}>
+        {colours.map((colour, index) => (
+          <Polygon
+            key={index}
+            points={slantedBox(index * width + 1.5, (index + 1) * width + 0.5, 0, height)}
+            fill={colour}
+          />
+        ))}
+      </Svg>
+      <Text kind="small">{high}</Text>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  panel: { padding: 0, overflow: 'hidden' },
+  map: { flex: 1, overflow: 'hidden' },
+  legend: { position: 'absolute', left: space.m, bottom: space.s },
+  choice: {
+    position: 'absolute',
+    right: 0,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.xs,
+    minHeight: touch.finger,
+    paddingHorizontal: space.m,
+  },
+});

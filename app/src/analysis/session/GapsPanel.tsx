@@ -1,0 +1,34 @@
+import { formatClock, formatNumber } from '@rtd/core/channels/numbers';
+import { GAP_CAUSES, sessionGaps } from '@rtd/core/recording/gaps';
+import type { Session } from '@rtd/core/recording/session';
+import { sortBy } from 'es-toolkit';
+import { useState } from 'react';
+import { useDocuments } from '../../shell/stored';
+import { Button } from '../../ui/Button';
+import { Row } from '../../ui/layout';
+import { Panel } from '../../ui/Panel';
+import { Text } from '../../ui/Text';
+
+const PAGE = 20;
+
+/** Absent where the recording is whole. */
+export function GapsPanel({ session }: { session: Session }) {
+  const gaps = sortBy(useDocuments(sessionGaps, session.id).data ?? [], ['fromMs']);
+  const [shown, setShown] = useState(PAGE);
+  if (gaps.length === 0) return null;
+  return (
+    <Panel title="Gaps in the recording">
+      {gaps.slice(0, shown).map(({ fromMs, toMs, cause }) => (
+        <Row key={fromMs} gap="m">
+          <Text kind="strong" tone="warn" fill>
+            {GAP_CAUSES[cause]}
+          </Text>
+          <Text tone="muted">
+            {formatNumber((toMs - fromMs) / 1000, 0)} s, from {formatClock(fromMs - session.startMs)} in
+          </Text>
+        </Row>
+      ))}
+      {gaps.length > shown && <Button kind="plain" label="Show more" onPress={() => setShown(shown + PAGE)} />}
+    </Panel>
+  );
+}

@@ -1,0 +1,49 @@
+import { consistencyOf } from '@rtd/core/analysis/consistency';
+import { countOf, formatDelta, formatLapTime, formatNumber, NO_VALUE } from '@rtd/core/channels/numbers';
+import { bestLap, theoreticalBest } from '@rtd/core/timing/bests';
+import { scoredMs, type Lap } from '@rtd/core/timing/lap';
+import { Row } from '../../ui/layout';
+import { Panel } from '../../ui/Panel';
+import { Text } from '../../ui/Text';
+import type { Tone } from '../../ui/tokens';
+
+export function Headlines({ laps }: { laps: readonly Lap[] }) {
+  const best = bestLap(laps);
+  const ideal = theoreticalBest(laps);
+  const pace = consistencyOf(laps);
+  const sources = ideal?.sectors.map(({ lapNumber }) => lapNumber).join(', ');
+  const paceNote = pace ? `${countOf(pace.count, 'lap')} at racing pace` : 'Needs three racing laps';
+  return (
+    <Row wrap align="stretch">
+      <Headline
+        label="Best lap"
+        tone="best"
+        value={best && formatLapTime(scoredMs(best))}
+        note={best ? `Lap ${best.number}` : 'No clean lap'}
+      />
+      <Headline
+        label="Theoretical best"
+        value={ideal && formatLapTime(ideal.timeMs)}
+        note={ideal && best ? `${formatDelta(ideal.timeMs - scoredMs(best))}, from laps ${sources}` : 'Needs sectors'}
+      />
+      <Headline label="Average" value={pace && formatLapTime(pace.meanMs)} note={paceNote} />
+      <Headline
+        label="Consistency"
+        value={pace && `±${formatNumber(pace.deviationMs / 1000, 2)} s`}
+        note={pace ? 'Around the average' : paceNote}
+      />
+    </Row>
+  );
+}
+
+function Headline({ label, value, note, tone }: { label: string; value?: string; note: string; tone?: Tone }) {
+  return (
+    <Panel role="group" aria-label={label} gap={0} style={{ flexGrow: 1, flexBasis: 140 }}>
+      <Text kind="label">{label}</Text>
+      <Text kind="value" tone={value ? tone : 'muted'}>
+        {value ?? NO_VALUE}
+      </Text>
+      <Text kind="small">{note}</Text>
+    </Panel>
+  );
+}

@@ -1,0 +1,169 @@
+import { sessionAlarms, type Alarm } from '@rtd/core/alarms/alarm';
+import { describeAlarm } from '@rtd/core/alarms/wording';
+import { healthChannels } from '@rtd/core/analysis/choices';
+import { healthRowsOf, readHealth, type HealthRow } from '@rtd/core/analysis/health';
+import { wholeOf } from '@rtd/core/analysis/stretch';
+import type { Channel } from '@rtd/core/channels/channel';
+import { displayOf } from '@rtd/core/channels/display';
+import { countOf, NO_VALUE } from '@rtd/core/channels/numbers';
+import { labelOf } from '@rtd/core/dash/labels';
+import type { Session } from '@rtd/core/recording/session';
+import type { Lap } from '@rtd/core/timing/lap';
+import { useQuery } from '@tanstack/react-query';
+import { groupBy, maxBy } from 'es-toolkit';
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import ListPlus from 'lucide-react-native/icons/list-plus';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import { useState } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useCockpit, useUnits } from '../../shell/contexts';
+import { useDocuments } from '../../shell/stored';
+import { Button, IconButton } from '../../ui/Button';
+import { Icon } from '../../ui/Icon';
+import { Divider, Row, Stack } from '../../ui/layout';
+import { Panel } from '../../ui/Panel';
+import { Text } from '../../ui/Text';
+import { Toggle } from '../../ui/Toggle';
+import { space } from '../../ui/tokens';
+import { ChannelsSheet, useChannelChoice } from '../ChannelChoice';
+import { useChannels } from '../lap/queries';
+
+const PAGE = 20;
+const FIGURES = ['min', 'mean', 'max'] as const;
+
+/** Each channel's minimum, mean and maximum in each lap, with the alarms raised. Only the page in view is read. */
+export function HealthPanel({ session, laps }: { session: Session; laps: readonly Lap[] }) {
+  const choice = useChannelChoice(healthChannels, useChannels(useCockpit().math.reader, session.id).data ?? []);
+  const alarms = useDocuments(sessionAlarms, session.id).data ?? [];
+  const [isChoosing, setChoosing] = useState(false);
+  const [{ first, onlyAlarms }, setView] = useState({ first: 0, onlyAlarms: false });
+  const rows = healthRowsOf(wholeOf(session), laps, alarms).filter((row) => !onlyAlarms || row.alarms.length > 0);
+  const page = rows.slice(first, first + PAGE);
+  const turn = (pages: number) => setView({ first: first + pages * PAGE, onlyAlarms });
+  return (
+    <Panel
+      title="Car health"
+      gap={0}
+      style={styles.panel}
+      aside={<Button kind="plain" label="Channels" icon={ListPlus} onPress={() => setChoosing(true)} />}
+    >
+      {alarms.length > 0 && (
+        <Toggle
+          label="Only laps with alarms"
+          help={`${countOf(alarms.length, 'alarm')} raised`}
+          value={onlyAlarms}
+          onChange={(only) => setView({ first: 0, onlyAlarms: only })}
+        />
+      )}
+      <ScrollView horizontal tabIndex={0} contentContainerStyle={styles.table}>
+        <Headings channels={choice.chosen} />
+        {page.map((row) => (
+          <Figures key={row.fromMs} sessionId={session.id} row={row} channels={choice.chosen} />
+        ))}
+      </ScrollView>
+      {rows.length > PAGE && (
+        <Row justify="center">
+          <IconButton label="Earlier laps" icon={ChevronLeft} disabled={first === 0} onPress={() => turn(-1)} />
+          <Text tone="muted">{`Page ${first / PAGE + 1} of ${Math.ceil(rows.length / PAGE)}`}</Text>
+          <IconButton
+            label="Later laps"
+            icon={ChevronRight}
+            disabled={first + PAGE >= rows.length}
+            onPress={() => turn(1)}
+          />
+        </Row>
+      )}
+      {isChoosing && <ChannelsSheet choice={choice} onClose={() => setChoosing(false)} />}
+    </Panel>
+  );
+}
+
+function Headings({ channels }: { channels: Channel[] }) {
+  const units = useUnits();
+  return (
+    <Row gap={0} style={styles.row}>
+      <View style={styles.lap} />
+      {channels.map((channel) => (
+        <Stack key={channel.name} gap={0} style={styles.channel}>
+          <Text kind="small" align="right" numberOfLines={1}>
+            <Text kind="label" tone="text">
+              {labelOf(channel.name)}
+            </Text>{' '}
+            {displayOf(channel, units).units}
+          </Text>
+          <Row gap={0}>
+            {FIGURES.map((figure) => (
+              <Text key={figure} kind="small" align="right" fill>
+                {figure}
+              </Text>
+            ))}
+          </Row>
+        </Stack>
+      ))}
+    </Row>
+  );
+}
+
+const toneOf = (alarms: Alarm[]) => (alarms.some(({ level }) => level === 'alarm') ? 'bad' : 'warn');
+
+function Figures({ sessionId, row, channels }: { sessionId: string; row: HealthRow; channels: Channel[] }) {
+  const { reader } = useCockpit().math;
+  const units = useUnits();
+  const names = channels.map(({ name }) => name);
+  const { data } = useQuery({
+    queryKey: ['health', sessionId, row.fromMs, row.toMs, names],
+    queryFn: () => readHealth(reader, sessionId, row, names),
+  });
+  function cell(channel: Channel, figure: (typeof FIGURES)[number]) {
+    const side = { min: 'low', mean: null, max: 'high' }[figure];
+    const raised = row.alarms.filter((alarm) => alarm.channel.name === channel.name && alarm.side === side);
+    const text = displayOf(channel, units).format(data?.get(channel.name)?.[figure] ?? NaN);
+    const tone = raised.length ? toneOf(raised) : side && text !== NO_VALUE ? 'text' : 'muted';
+    return (
+      <Text key={figure} kind={raised.length ? 'strong' : 'body'} tone={tone} align="right" numberOfLines={1} fill>
+        {text}
+      </Text>
+    );
+  }
+  return (
+    <View role="group" aria-label={`Health: ${row.label}`}>
+      <Divider />
+      <Row gap={0} style={styles.row}>
+        <Text kind="strong" tone="muted" style={styles.lap}>
+          {row.label}
+        </Text>
+        {channels.map((channel) => (
+          <Row key={channel.name} gap={0} style={styles.channel}>
+            {FIGURES.map((figure) => cell(channel, figure))}
+          </Row>
+        ))}
+      </Row>
+      {Object.entries(groupBy(row.alarms, (alarm) => describeAlarm(alarm, units).title)).map(([title, alike]) => (
+        <Raised key={title} title={title} alarms={alike} />
+      ))}
+    </View>
+  );
+}
+
+function Raised({ title, alarms }: { title: string; alarms: Alarm[] }) {
+  const { channel, worst } = maxBy(alarms, (alarm) => (alarm.side === 'high' ? alarm.worst : -alarm.worst))!;
+  const { format, units } = displayOf(channel, useUnits());
+  return (
+    <Row style={styles.raised}>
+      <Icon glyph={TriangleAlert} tone={toneOf(alarms)} size={16} />
+      <Text kind="small" tone={toneOf(alarms)}>
+        {`${title}${alarms.length > 1 ? `, ${alarms.length} times` : ''}: reached ${format(worst)} ${units}`}
+      </Text>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  panel: { paddingVertical: space.xs },
+  table: { flexGrow: 1, flexDirection: 'column' },
+  row: { paddingVertical: 6 },
+  lap: { width: 64 },
+  channel: { flexGrow: 1, width: 176, maxWidth: 260, paddingLeft: space.xl },
+  raised: { paddingBottom: 6 },
+});

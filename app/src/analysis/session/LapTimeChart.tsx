@@ -1,0 +1,64 @@
+import { padded, roundStep } from '@rtd/core/analysis/chart/scale';
+import { lineOf } from '@rtd/core/analysis/chart/thinning';
+import { extentOf, seriesOf } from '@rtd/core/analysis/series';
+import { formatLapTime } from '@rtd/core/channels/numbers';
+import { isClean, scoredMs, type Lap } from '@rtd/core/timing/lap';
+import { clamp, median } from 'es-toolkit';
+import { Panel } from '../../ui/Panel';
+import { Text } from '../../ui/Text';
+import { useTheme } from '../../ui/theme';
+import { Stroked } from '../chart/marks';
+import { XyChart } from '../chart/XyChart';
+
+/** A pit stop would flatten every racing lap, so slower laps than this sit at the top. */
+const SLOWEST_SHOWN = 1.15;
+
+export function LapTimeChart({ laps }: { laps: readonly Lap[] }) {
+  const theme = useTheme();
+  const secondsOf = (lap: Lap) => scoredMs(lap) / 1000;
+  const times = (laps.some(isClean) ? laps.filter(isClean) : laps).map(secondsOf);
+  const { from, to } = extentOf(times);
+  const up = padded({ from, to: Math.min(to, median(times) * SLOWEST_SHOWN) }, 1);
+  const isUsual = (lap: Lap) => isClean(lap) && secondsOf(lap) <= up.to;
+  const heightOf = (lap: Lap) => clamp(secondsOf(lap), up.from, up.to);
+
+  const line = seriesOf(
+    laps.map(({ number }) => number),
+    laps.map((lap) => (isUsual(lap) ? heightOf(lap) : NaN)),
+  );
+  const dotsOf = (chosen: Lap[]) =>
+    seriesOf(
+      chosen.flatMap(({ number }) => [number, number]),
+      chosen.flatMap((lap) => [heightOf(lap), NaN]),
+    );
+  const weight = laps.length > 60 ? 3 : 8;
+  const note = !laps.every(isUsual) && <Text kind="small">Grey: not clean, or off the scale</Text>;
+  return (
+    <Panel title="Lap times" aside={note} style={{ flexGrow: 1, minHeight: 220 }}>
+      <XyChart
+        label="Lap time against lap number"
+        across={{ from: laps[0].number - 0.5, to: laps[laps.length - 1].number + 0.5 }}
+        up={up}
+        stepAcross={(atLeast) => roundStep(Math.max(1, atLeast))}
+        formatUp={(seconds, decimals) => formatLapTime(seconds * 1000, decimals)}
+      >
+        {(frame) => (
+          <>
+            <Stroked path={lineOf(line, frame)} colour={theme.accent} weight={weight / 4} />
+            <Stroked
+              path={lineOf(dotsOf(laps.filter((lap) => !isUsual(lap))), frame)}
+              colour={theme.outline}
+              weight={weight}
+            />
+            <Stroked path={lineOf(dotsOf(laps.filter(isUsual)), frame)} colour={theme.accent} weight={weight} />
+            <Stroked
+              path={lineOf(dotsOf(laps.filter(({ isBest }) => isBest)), frame)}
+              colour={theme.best}
+              weight={12}
+            />
+          </>
+        )}
+      </XyChart>
+    </Panel>
+  );
+}

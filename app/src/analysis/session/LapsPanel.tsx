@@ -1,0 +1,42 @@
+import type { SessionLap } from '@rtd/core/analysis/stretch';
+import type { Lap } from '@rtd/core/timing/lap';
+import { useState } from 'react';
+import { View } from 'react-native';
+import { LapSheet } from '../../track/LapSheet';
+import { LapTable, SPLIT_VIEWS, type SplitView } from '../../track/LapTable';
+import { Button } from '../../ui/Button';
+import { Panel } from '../../ui/Panel';
+import { Segmented } from '../../ui/Segmented';
+import { Text } from '../../ui/Text';
+import { space, touch } from '../../ui/tokens';
+import { openLap } from './useSession';
+
+const ROWS_IN_VIEW = 8.5;
+const HEAD_AND_FOOT = 94;
+
+export function LapsPanel({ laps, fill }: { laps: SessionLap[]; fill: boolean }) {
+  const [splits, setSplits] = useState<SplitView>('each');
+  const [isEditing, setEditing] = useState(false);
+  const [edited, setEdited] = useState<Lap>();
+  const [{ sessionId }] = laps;
+  const tools = (
+    <>
+      <Button kind="plain" label={isEditing ? 'Done' : 'Edit'} onPress={() => setEditing(!isEditing)} />
+      <Segmented label="Sector splits" hideLabel options={SPLIT_VIEWS} value={splits} onChange={setSplits} />
+    </>
+  );
+  const height = Math.min(laps.length, ROWS_IN_VIEW) * touch.finger + HEAD_AND_FOOT;
+  return (
+    <Panel title="Laps" aside={tools} gap={0} fill={fill} style={{ paddingVertical: space.xs }}>
+      {isEditing && <Text tone="accent">Tap a lap to exclude it, pin it, or set its driver or cones.</Text>}
+      <View style={{ height, marginHorizontal: -space.m }}>
+        <LapTable
+          laps={laps}
+          splits={splits}
+          onPress={isEditing ? setEdited : ({ number }) => openLap(sessionId, number)}
+        />
+      </View>
+      {edited && <LapSheet sessionId={sessionId} lap={edited} onClose={() => setEdited(undefined)} />}
+    </Panel>
+  );
+}

@@ -1,0 +1,96 @@
+import { dayOf, timeOfDay, titleOf } from '@rtd/core/analysis/sessionList';
+import type { Session } from '@rtd/core/recording/session';
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import Share from 'lucide-react-native/icons/share';
+import { useState } from 'react';
+import { useCockpit } from '../../shell/contexts';
+import { Button, IconButton } from '../../ui/Button';
+import { Sheet } from '../../ui/Sheet';
+import { TextField } from '../../ui/TextField';
+import { toast, toastFailure } from '../../ui/toast';
+import { SessionExport } from './SessionExport';
+
+const LONGEST = { name: 80, notes: 10_000 };
+/** Well after the offer to undo has gone. */
+const PURGE_AFTER_MS = 30_000;
+
+interface SessionMenuProps {
+  session: Session;
+  onDeleted?(): void;
+}
+
+/** A button that opens a session's name, notes, export and delete. */
+export function SessionMenu(props: SessionMenuProps) {
+  const [sheet, setSheet] = useState<'details' | 'export'>();
+  const close = () => setSheet(undefined);
+  return (
+    <>
+      <IconButton
+        label={`Edit ${titleOf(props.session)}`}
+        icon={Ellipsis}
+        tone="text"
+        onPress={() => setSheet('details')}
+      />
+      {sheet === 'details' && <DetailsSheet {...props} onExport={() => setSheet('export')} onClose={close} />}
+      {sheet === 'export' && <SessionExport session={props.session} onClose={close} />}
+    </>
+  );
+}
+
+/** What was typed is kept however the sheet is left. */
+function DetailsSheet({
+  session,
+  onDeleted,
+  onExport,
+  onClose,
+}: SessionMenuProps & { onExport(): void; onClose(): void }) {
+  const { sessions, recorder, clock, faults } = useCockpit();
+  const [name, setName] = useState(session.name);
+  const [notes, setNotes] = useState(session.notes);
+  const save = () => sessions.update(session.id, { name: name.trim(), notes: notes.trim() });
+  const done = () => save().then(onClose, toastFailure);
+
+  async function remove() {
+    await save();
+    onClose();
+    if (recorder.state.get().session?.id === session.id) await recorder.end();
+    onDeleted?.();
+    await sessions.remove(session.id);
+    const spare = clock.after(PURGE_AFTER_MS, () => sessions.purge(session.id).catch(faults.in('deleting a session')));
+    function undo() {
+      spare();
+      return sessions.restore(session.id);
+    }
+    toast(`${titleOf(session)} deleted.`, { action: { label: 'Undo', onPress: undo } });
+  }
+
+  const footer = (
+    <>
+      <Button kind="danger" label={session.status === 'recording' ? 'End and delete' : 'Delete'} onPress={remove} />
+      <Button label="Export" icon={Share} onPress={() => save().then(onExport)} />
+      <Button kind="filled" label="Done" onPress={done} />
+    </>
+  );
+  return (
+    <Sheet title="Session" subtitle={`${dayOf(session)}, ${timeOfDay(session)}`} footer={footer} onClose={done}>
+      <TextField
+        label="Name"
+        placeholder={titleOf({ ...session, name: '' })}
+        maxLength={LONGEST.name}
+        value={name}
+        onChange={setName}
+      />
+      <TextField
+        label="Notes"
+        placeholder="Tyres, pressures, weather, what changed"
+        multiline
+        autoCorrect
+        textAlignVertical="top"
+        maxLength={LONGEST.notes}
+        style={{ minHeight: 120 }}
+        value={notes}
+        onChange={setNotes}
+      />
+    </Sheet>
+  );
+}

@@ -1,0 +1,89 @@
+import { describeSession, titleOf } from '@rtd/core/analysis/sessionList';
+import type { SessionLap } from '@rtd/core/analysis/stretch';
+import type { Session } from '@rtd/core/recording/session';
+import ChartLine from 'lucide-react-native/icons/chart-line';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import { openScreen, openTab, useParams } from '../../shell/routes';
+import { Chip } from '../../ui/Chip';
+import { Row, Stack } from '../../ui/layout';
+import { ListRow } from '../../ui/ListRow';
+import { Panel } from '../../ui/Panel';
+import { Screen } from '../../ui/Screen';
+import { Text } from '../../ui/Text';
+import { useWindowClass } from '../../ui/useWindowClass';
+import { GapsPanel } from './GapsPanel';
+import { Headlines } from './Headlines';
+import { HealthPanel } from './HealthPanel';
+import { LapsPanel } from './LapsPanel';
+import { LapTimeChart } from './LapTimeChart';
+import { SessionDebrief } from './SessionDebrief';
+import { ExportButton } from './SessionExport';
+import { SessionMenu } from './SessionMenu';
+import { UntimedSession } from './UntimedSession';
+import { openLap, WHOLE } from './useSession';
+import { WithSession } from './WithSession';
+
+export function SessionScreen() {
+  const { sessionId } = useParams<'Session'>();
+  return (
+    <WithSession key={sessionId} id={sessionId}>
+      {(session, laps) => {
+        const heading = {
+          title: titleOf(session),
+          subtitle: describeSession(session),
+          actions: (
+            <Row gap={0}>
+              <ExportButton session={session} />
+              <SessionMenu session={session} onDeleted={() => openTab('Analysis')} />
+            </Row>
+          ),
+        };
+        if (laps.length === 0) return <UntimedSession session={session} {...heading} />;
+        return (
+          <Screen {...heading} chip={session.status === 'recording' && <Chip label="Recording" tone="bad" />}>
+            <TimedSession session={session} laps={laps} />
+          </Screen>
+        );
+      }}
+    </WithSession>
+  );
+}
+
+function TimedSession({ session, laps }: { session: Session; laps: SessionLap[] }) {
+  const isWide = useWindowClass().size === 'wide';
+  const Columns = isWide ? Row : Stack;
+  const sessionId = session.id;
+  return (
+    <>
+      <Headlines laps={laps} />
+      {laps.length > 1 && <SessionDebrief session={session} laps={laps} />}
+      <Columns align="stretch">
+        <LapsPanel laps={laps} fill={isWide} />
+        <Stack fill={isWide}>
+          {laps.length > 1 && <LapTimeChart laps={laps} />}
+          <Panel gap={0}>
+            <ListRow
+              icon={ChartLine}
+              title="Whole session"
+              detail="Every channel against time"
+              onPress={() => openLap(sessionId, WHOLE)}
+            />
+            <ListRow
+              icon={MapPin}
+              title="Track and lines"
+              detail="Choose the track or move a line, and the laps are timed again"
+              onPress={() => openScreen('TrackEditor', { sessionId })}
+            />
+          </Panel>
+        </Stack>
+      </Columns>
+      {session.notes ? (
+        <Panel title="Notes">
+          <Text selectable>{session.notes}</Text>
+        </Panel>
+      ) : null}
+      <HealthPanel session={session} laps={laps} />
+      <GapsPanel session={session} />
+    </>
+  );
+}

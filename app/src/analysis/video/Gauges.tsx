@@ -1,0 +1,45 @@
+import { extentOf, valueAt } from '@rtd/core/analysis/series';
+import type { Signal } from '@rtd/core/analysis/stretch';
+import { displayOf } from '@rtd/core/channels/display';
+import { channelInRole, type Role } from '@rtd/core/channels/roles';
+import { labelOf } from '@rtd/core/dash/labels';
+import { useMemo } from 'react';
+import { useUnits } from '../../shell/contexts';
+import { Row, Stack } from '../../ui/layout';
+import { SegmentBar } from '../../ui/SegmentBar';
+import { Text } from '../../ui/Text';
+import { useWatched } from '../../ui/useWatched';
+import { useScene } from '../chart/scene';
+import { useOverlays } from '../lap/queries';
+
+const ROLES: Role[] = ['speed', 'rpm', 'throttle', 'brake', 'gear', 'lateralG'];
+const MOST_GAUGES = 4;
+
+/** The chosen lap's main channels at the cursor. */
+export function Gauges() {
+  const { channels } = useScene();
+  const { data } = useOverlays(ROLES.flatMap((role) => channelInRole(channels, role) ?? []).slice(0, MOST_GAUGES));
+  return (
+    <Row gap="m">
+      {data?.overlays.map(({ channel, signals: [own] }) => own && <Gauge key={channel.name} signal={own} />)}
+    </Row>
+  );
+}
+
+function Gauge({ signal }: { signal: Signal }) {
+  const { format, units } = displayOf(signal.channel, useUnits());
+  const { from, to } = useMemo(() => extentOf([0], signal.y), [signal]);
+  const value = valueAt(signal, useWatched(useScene().playhead.elapsedMs));
+  const label = labelOf(signal.channel.name);
+  return (
+    <Stack role="group" aria-label={`${label} gauge`} gap={0} fill>
+      <Text kind="small" numberOfLines={1}>
+        <Text kind="label">{label}</Text> {units.toLowerCase() === label.toLowerCase() ? '' : units}
+      </Text>
+      <Text kind="title" numberOfLines={1}>
+        {format(value)}
+      </Text>
+      <SegmentBar fraction={(value - from) / (to - from)} height={8} />
+    </Stack>
+  );
+}

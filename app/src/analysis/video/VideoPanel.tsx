@@ -1,0 +1,101 @@
+import { sessionVideo } from '@rtd/core/analysis/video';
+import Flag from 'lucide-react-native/icons/flag';
+import FolderOpen from 'lucide-react-native/icons/folder-open';
+import Unlink from 'lucide-react-native/icons/unlink';
+import VideoIcon from 'lucide-react-native/icons/video';
+import { useState } from 'react';
+import { useCockpit, useServices } from '../../shell/contexts';
+import { useDocuments } from '../../shell/stored';
+import { Button, IconButton } from '../../ui/Button';
+import { EmptyState } from '../../ui/EmptyState';
+import { Row } from '../../ui/layout';
+import { Loaded } from '../../ui/Loaded';
+import { Panel } from '../../ui/Panel';
+import { ChoiceSheet } from '../../ui/Select';
+import { Text } from '../../ui/Text';
+import { space } from '../../ui/tokens';
+import { useScene } from '../chart/scene';
+import { useLaps } from '../session/useSession';
+import { Player } from './Player';
+import type { VideoFile } from './videoFiles';
+
+/** The video of the chosen lap's session. */
+export function VideoPanel() {
+  const { comparison, playhead } = useScene();
+  const [{ sessionId }] = comparison.stretches;
+  const { videos } = useServices();
+  const shelf = useCockpit().documents.of(sessionVideo, sessionId);
+  const query = useDocuments(sessionVideo, sessionId);
+  const laps = useLaps(sessionId).data ?? [];
+  const [found, setFound] = useState<VideoFile[]>([]);
+  const video = query.data?.[0];
+
+  const attach = (file: VideoFile) => shelf.put({ ...file, mark: file.name === video?.name ? video.mark : null });
+  async function pick() {
+    const files = await videos.pick();
+    return files.length === 1 ? attach(files[0]) : setFound(files);
+  }
+  function lineUpAgain() {
+    playhead.isPlaying.set(false);
+    return shelf.put({ ...video!, mark: null });
+  }
+
+  const choose = (
+    <Button kind="filled" label={videos.picks === 'folder' ? 'Choose its folder' : 'Choose the video'} onPress={pick} />
+  );
+  function content() {
+    if (!video) {
+      return (
+        <EmptyState
+          icon={VideoIcon}
+          title="No video"
+          detail="Attach this session's video, and it follows the cursor. The file is not copied."
+        >
+          {choose}
+        </EmptyState>
+      );
+    }
+    if (!videos.canReach(video.uri)) {
+      return (
+        <EmptyState
+          icon={FolderOpen}
+          title="Where is the video?"
+          detail={`Choose ${video.name} again, and it is lined up as before.`}
+        >
+          {choose}
+          <Button label="Detach" onPress={() => shelf.replaceAll([])} />
+        </EmptyState>
+      );
+    }
+    return (
+      <>
+        <Row gap={0} style={{ marginVertical: -space.m, marginRight: -space.m }}>
+          <Text kind="small" numberOfLines={1} fill>
+            {video.name}
+          </Text>
+          {video.mark && <IconButton label="Line the video up again" icon={Flag} onPress={lineUpAgain} />}
+          <IconButton label="Choose another video" icon={FolderOpen} onPress={pick} />
+          <IconButton label="Detach the video" icon={Unlink} onPress={() => shelf.replaceAll([])} />
+        </Row>
+        <Player key={video.uri} video={video} laps={laps} onMark={(mark) => shelf.put({ ...video, mark })} />
+      </>
+    );
+  }
+
+  return (
+    <Panel fill>
+      <Loaded query={query} what="the video">
+        {content}
+      </Loaded>
+      {found.length > 0 && (
+        <ChoiceSheet
+          label="Video"
+          options={found.map((file) => ({ value: file, label: file.name }))}
+          value={null}
+          onChange={(file) => file && attach(file)}
+          onClose={() => setFound([])}
+        />
+      )}
+    </Panel>
+  );
+}

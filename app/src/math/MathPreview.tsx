@@ -1,0 +1,62 @@
+import { clockStep, padded } from '@rtd/core/analysis/chart/scale';
+import { outlineOf, pyramidOf } from '@rtd/core/analysis/chart/thinning';
+import { brokenAtGaps } from '@rtd/core/analysis/series';
+import { summaryOf } from '@rtd/core/analysis/spread';
+import type { Stretch } from '@rtd/core/analysis/stretch';
+import { formatClock, formatNumber } from '@rtd/core/channels/numbers';
+import { mathTraces } from '@rtd/core/math/mathReader';
+import type { Step } from '@rtd/core/math/plan';
+import type { SampleReader } from '@rtd/core/recording/session';
+import { keepPreviousData, useQuery } from '@tanstack/react-query';
+import { clamp } from 'es-toolkit';
+import { Outlined } from '../analysis/chart/marks';
+import { XyChart } from '../analysis/chart/XyChart';
+import { Loaded } from '../ui/Loaded';
+import { Text } from '../ui/Text';
+import { useTheme } from '../ui/theme';
+
+/** Recorded data to try a formula on. */
+export interface PreviewSample {
+  reader: SampleReader;
+  stretch: Stretch;
+}
+
+async function tryOut({ reader, stretch: { sessionId, startMs, endMs } }: PreviewSample, step: Step) {
+  const [trace] = await mathTraces(reader, sessionId, [step], { fromMs: startMs, toMs: endMs });
+  const series = brokenAtGaps(trace);
+  return { line: pyramidOf({ x: series.x.map((tMs) => (tMs - startMs) / 1000), y: series.y }), ...summaryOf(series) };
+}
+
+export function MathPreview({ sample, step, formula }: { sample: PreviewSample; step: Step; formula: string }) {
+  const { accent } = useTheme();
+  const query = useQuery({
+    queryKey: ['mathPreview', sample.stretch, formula],
+    queryFn: () => tryOut(sample, step),
+    placeholderData: keepPreviousData,
+    gcTime: 0,
+  });
+  const { units, precision } = step.channel;
+  const format = (value: number) => formatNumber(value, clamp(precision || 0, 0, 6));
+  return (
+    <Loaded query={query} what="the preview">
+      {({ line, min, mean, max }) =>
+        min > max ? (
+          <Text tone="muted">The formula gives no values here.</Text>
+        ) : (
+          <>
+            <Text kind="small">{`Min ${format(min)}, mean ${format(mean)}, max ${format(max)} ${units}`}</Text>
+            <XyChart
+              label="Preview"
+              across={{ from: 0, to: sample.stretch.timeMs / 1000 }}
+              up={padded({ from: min, to: max })}
+              stepAcross={(atLeast) => clockStep(Math.max(1, atLeast))}
+              formatAcross={(seconds) => formatClock(seconds * 1000)}
+            >
+              {(frame) => <Outlined outline={outlineOf(line, frame, 2)} colour={accent} weight={2} />}
+            </XyChart>
+          </>
+        )
+      }
+    </Loaded>
+  );
+}

@@ -1,0 +1,58 @@
+import { wholeOf } from '@rtd/core/analysis/stretch';
+import { mathChannelsPreference, type MathChannel } from '@rtd/core/math/mathChannel';
+import Plus from 'lucide-react-native/icons/plus';
+import SquareFunction from 'lucide-react-native/icons/square-function';
+import { useState } from 'react';
+import { useCockpit, usePreference } from '../shell/contexts';
+import { useSessions } from '../shell/stored';
+import { Button } from '../ui/Button';
+import { EmptyState } from '../ui/EmptyState';
+import { ListRow } from '../ui/ListRow';
+import { Panel } from '../ui/Panel';
+import { Screen } from '../ui/Screen';
+import { useWatched } from '../ui/useWatched';
+import { MathSheet } from './MathSheet';
+
+const PREVIEW_MS = 10 * 60_000;
+
+export function MathScreen() {
+  const { sessions, readings } = useCockpit();
+  const [saved] = usePreference(mathChannelsPreference);
+  const live = useWatched(readings.measured);
+  const latest = useSessions().data?.[0];
+  const stretch = latest && wholeOf({ ...latest, endMs: Math.min(latest.endMs, latest.startMs + PREVIEW_MS) });
+  const [open, setOpen] = useState<{ editing?: MathChannel }>();
+  const add = <Button kind="filled" label="New math channel" icon={Plus} onPress={() => setOpen({})} />;
+  return (
+    <Screen title="Math channels" narrow footer={saved.length > 0 && add}>
+      {saved.length === 0 ? (
+        <EmptyState
+          icon={SquareFunction}
+          title="No math channels"
+          detail="Work out brake balance, fuel used or combined g from the channels you have. The result goes on gauges, in alarms, in charts and in exports."
+        >
+          {add}
+        </EmptyState>
+      ) : (
+        <Panel gap={0}>
+          {saved.map((editing) => (
+            <ListRow
+              key={editing.id}
+              title={editing.name}
+              detail={editing.formula}
+              onPress={() => setOpen({ editing })}
+            />
+          ))}
+        </Panel>
+      )}
+      {open && (
+        <MathSheet
+          {...open}
+          live={live}
+          sample={stretch && { reader: sessions, stretch }}
+          onClose={() => setOpen(undefined)}
+        />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,118 @@
+import { newId } from '@rtd/core/base/ids';
+import type { Channel } from '@rtd/core/channels/channel';
+import { checkDraft } from '@rtd/core/math/draft';
+import { mathChannelsPreference, type MathChannel } from '@rtd/core/math/mathChannel';
+import { useQuery } from '@tanstack/react-query';
+import { isEqual, uniq, uniqBy } from 'es-toolkit';
+import { useState } from 'react';
+import { usePreference, useUnits } from '../shell/contexts';
+import { Button } from '../ui/Button';
+import { Confirm } from '../ui/Confirm';
+import { Row } from '../ui/layout';
+import { Panel } from '../ui/Panel';
+import { Sheet } from '../ui/Sheet';
+import { Text } from '../ui/Text';
+import { NumberField, TextField } from '../ui/TextField';
+import { FormulaField } from './FormulaField';
+import { MathPreview, type PreviewSample } from './MathPreview';
+
+interface MathSheetProps {
+  editing?: MathChannel;
+  sample?: PreviewSample;
+  /** The connected logger's channels. */
+  live?: readonly Channel[];
+  onSaved?(channel: Channel): unknown;
+  onClose(): void;
+}
+
+const blank = (): MathChannel => ({ id: newId(), name: '', formula: '', inputUnits: [], units: '', precision: 2 });
+
+export function MathSheet({ editing, sample, live = [], onSaved, onClose }: MathSheetProps) {
+  const [saved, setSaved] = usePreference(mathChannelsPreference);
+  const [initial] = useState(editing ?? blank);
+  const [draft, setDraft] = useState(initial);
+  const [asking, setAsking] = useState<'discard' | 'delete'>();
+  const stored = useQuery({
+    queryKey: ['session', sample?.stretch.sessionId, 'recordedChannels'],
+    queryFn: () => sample?.reader.channels(sample.stretch.sessionId) ?? [],
+  });
+  const recorded = uniqBy([...(stored.data ?? []), ...live], ({ name }) => name);
+  const { problems, faultAt, step, ready, inputUnits } = checkDraft(draft, saved, recorded, useUnits());
+  const change = (fields: Partial<MathChannel>) => setDraft({ ...draft, ...fields });
+  const readIn = inputUnits.filter(({ units }) => units).map(({ name, units }) => `${name} in ${units}`);
+
+  async function save() {
+    onClose();
+    await setSaved(editing ? saved.map((each) => (each.id === editing.id ? ready! : each)) : [...saved, ready!]);
+    await onSaved?.(step!.channel);
+  }
+  function confirm() {
+    onClose();
+    return asking === 'delete' && setSaved(saved.filter(({ id }) => id !== draft.id));
+  }
+
+  const footer = (
+    <>
+      {editing && <Button kind="danger" label="Delete" onPress={() => setAsking('delete')} />}
+      <Button kind="filled" label="Save" disabled={!ready} onPress={save} />
+    </>
+  );
+  return (
+    <Sheet
+      title={editing ? 'Edit math channel' : 'New math channel'}
+      footer={footer}
+      onClose={() => (isEqual(draft, initial) ? onClose() : setAsking('discard'))}
+    >
+      <TextField
+        label="Name"
+        value={draft.name}
+        error={draft.name || step ? problems.name : undefined}
+        onChange={(name) => change({ name })}
+      />
+      <FormulaField
+        value={draft.formula}
+        onChange={(formula) => change({ formula })}
+        channelNames={uniq([...recorded, ...saved].map(({ name }) => name))}
+        help={readIn.length ? `Reads ${readIn.join(', ')}.` : 'For example: hypot(AccelX, AccelY)'}
+        error={draft.formula ? problems.formula : undefined}
+        faultAt={faultAt}
+      />
+      <Row align="flex-start">
+        <TextField
+          label="Units"
+          fill
+          autoCapitalize="none"
+          value={draft.units}
+          error={problems.units}
+          onChange={(units) => change({ units })}
+        />
+        <NumberField
+          label="Decimals"
+          fill
+          value={draft.precision}
+          error={problems.precision}
+          onChange={(precision) => change({ precision: precision ?? NaN })}
+        />
+      </Row>
+      {sample && (
+        <Panel title="Preview" raised style={{ height: 200 }}>
+          {step ? (
+            <MathPreview sample={sample} step={step} formula={draft.formula} />
+          ) : (
+            <Text tone="muted">The result is drawn here as you type.</Text>
+          )}
+        </Panel>
+      )}
+      {asking && <Confirm {...QUESTIONS[asking]} danger onConfirm={confirm} onClose={() => setAsking(undefined)} />}
+    </Sheet>
+  );
+}
+
+const QUESTIONS = {
+  discard: { title: 'Discard your changes?', detail: 'This math channel has not been saved.', action: 'Discard' },
+  delete: {
+    title: 'Delete this math channel?',
+    detail: 'Gauges, alarms and formulas that use it will have no value.',
+    action: 'Delete channel',
+  },
+};

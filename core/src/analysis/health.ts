@@ -1,0 +1,43 @@
+import type { Alarm } from '../alarms/alarm.ts';
+import type { SampleReader } from '../recording/session.ts';
+import type { Lap } from '../timing/lap.ts';
+import { brokenAtGaps } from './series.ts';
+import { summaryOf } from './spread.ts';
+import type { Stretch } from './stretch.ts';
+
+export interface HealthRow {
+  label: string;
+  fromMs: number;
+  toMs: number;
+  alarms: Alarm[];
+}
+
+/** A row for each lap and for what lies before, between and after, since engines also boil in the paddock. */
+export function healthRowsOf(whole: Stretch, laps: readonly Lap[], alarms: readonly Alarm[]): HealthRow[] {
+  const parts = laps.flatMap(({ number, startMs, endMs }, index) => [
+    { label: index ? 'Between' : 'Before', fromMs: laps[index - 1]?.endMs ?? whole.startMs, toMs: startMs },
+    { label: `Lap ${number}`, fromMs: startMs, toMs: endMs },
+  ]);
+  parts.push({
+    label: laps.length ? 'After' : 'All',
+    fromMs: laps.at(-1)?.endMs ?? whole.startMs,
+    toMs: whole.endMs + 1,
+  });
+  return parts
+    .filter(({ fromMs, toMs }) => toMs > fromMs)
+    .map((part) => ({
+      ...part,
+      alarms: alarms.filter(({ startMs }) => startMs >= part.fromMs && startMs < part.toMs),
+    }));
+}
+
+/** Minimum, mean and maximum by channel name. */
+export async function readHealth(
+  reader: SampleReader,
+  sessionId: string,
+  { fromMs, toMs }: HealthRow,
+  names: string[],
+) {
+  const traces = await reader.traces(sessionId, names, { fromMs, toMs });
+  return new Map(traces.map((trace) => [trace.channel.name, summaryOf(brokenAtGaps(trace))]));
+}
