@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { ScrollView } from 'react-native';
 import { openScreen, useParams } from '../shell/routes';
 import { Row, Stack } from '../ui/layout';
+import { space } from '../ui/tokens';
 import { useWindowClass } from '../ui/useWindowClass';
 import { Menu } from './Menu';
 import { isOffered, pageOf, PAGES, type Page } from './pages';
@@ -11,7 +12,7 @@ import { SetupFrame } from './SetupFrame';
 import { useDesk } from './useDesk';
 
 export function SetupScreen() {
-  const { size } = useWindowClass();
+  const { size, isShort } = useWindowClass();
   const [page, setPage] = useState(PAGES[0]);
   if (size === 'compact') {
     return (
@@ -24,7 +25,7 @@ export function SetupScreen() {
   }
   return (
     <SetupFrame title="Setup" hasFileActions onOpenPage={setPage}>
-      <Row fill align="stretch" gap="m">
+      <Row fill align="stretch" gap="m" style={isShort && { marginTop: space.xs }}>
         <ScrollView style={{ flexGrow: 0, flexShrink: 0, width: size === 'wide' ? 250 : 220 }}>
           <Menu current={page} onOpen={setPage} />
         </ScrollView>

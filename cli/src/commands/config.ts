@@ -17,7 +17,7 @@ import { tcpTransport } from '../tcpTransport.ts';
 
 export const usage = `config read HOST:PORT --out FILE [--secrets] [--json]
   Saves a Wi-Fi logger's setup as an .rcp file. Keys, serial and passwords go in only with --secrets.
-config write HOST:PORT FILE [--dry-run] [--snapshot FILE] [--json]
+config write HOST:PORT FILE [--dry-run] [--snapshot FILE] [--secrets] [--json]
   Backs the logger up, writes the sections that differ, reads each back, and saves them to flash.`;
 
 const OPTIONS = {
@@ -28,21 +28,23 @@ const OPTIONS = {
   json: { type: 'boolean' },
 } as const;
 
+type Options = ReturnType<typeof parseArgs<{ options: typeof OPTIONS }>>['values'];
 type Task = (logger: LoggerIdentity, link: ConfigLink) => Promise<{ facts: object; lines: string[] }>;
+
+const save = (file: string, setup: SavedSetup, withSecrets = false) =>
+  writeFile(file, formatRcp(setup, { withSecrets }), { mode: withSecrets ? 0o600 : 0o666 });
 
 const reading =
   (out: string, withSecrets?: boolean): Task =>
   async (logger, link) => {
     const config = await link.read();
-    await writeFile(out, formatRcp(savedSetupOf(logger, config), { withSecrets }), {
-      mode: withSecrets ? 0o600 : 0o666,
-    });
+    await save(out, savedSetupOf(logger, config), withSecrets);
     const sections = Object.keys(config);
     return { facts: { sections, file: out }, lines: [`Saved ${countOf(sections.length, 'section')} to ${out}.`] };
   };
 
 const writing =
-  (saved: SavedSetup, { snapshot, 'dry-run': isDryRun = false }: { snapshot?: string; 'dry-run'?: boolean }): Task =>
+  (saved: SavedSetup, { snapshot, secrets, 'dry-run': isDryRun = false }: Options): Task =>
   async (logger, link) => {
     const held = await link.read();
     const { config, notes } = adopt(saved, held, { ...logger, unitId: unitIdOf(logger) });
@@ -51,7 +53,7 @@ const writing =
 
     if (!isDryRun) {
       snapshot ??= path.join(await mkdtemp(path.join(tmpdir(), 'logger-setup-')), 'before.rcp');
-      await writeFile(snapshot, formatRcp(savedSetupOf(logger, held)));
+      await save(snapshot, savedSetupOf(logger, held), secrets);
       await carryOut(plan, link).catch((error) => {
         throw new UserError(`${messageOf(error)} Run this again to retry, or write ${snapshot} to restore.`);
       });

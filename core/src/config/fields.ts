@@ -19,7 +19,8 @@ interface Described {
 interface Rules {
   /** Completes "Sample rate …" with what is allowed. */
   problem(value: Json): string | undefined;
-  show(value: Json): string;
+  /** A long value shows just where it differs from the one `beside` it. */
+  show(value: Json, beside?: Json): string;
   /** Allows for what the logger's floats and printing do to a value. */
   same(one: Json, other: Json): boolean;
 }
@@ -133,6 +134,9 @@ interface TextSpec extends Described {
   pattern?: [RegExp, problem: string];
 }
 
+/** Keys that travel in a message beside the settings themselves. */
+export const ENVELOPE_KEYS = ['en', 'chans', 'index', 'last', 'apply'];
+
 /** JSON would carry these as escapes that the logger turns into "?". The last marks bytes that were no text. */
 const UNSENDABLE = /[\p{Cc}\p{Cs}\ufffd]/u;
 
@@ -173,7 +177,7 @@ const LONGEST_KNOWN_TEXT_BYTES = 95;
 export function undescribed({ path, value }: { path: Path; value: Json }): Field[] {
   if (value === null) return [];
   const label = upperFirst(path.map((key) => (typeof key === 'number' ? key + 1 : lowerCase(key))).join(' '));
-  const field = { path, label, group: "In the logger's own words" };
+  const field = { path, label, group: 'Other settings' };
   const isBoolean = typeof value === 'boolean';
   if (label === 'En') return [toggle({ path, label: 'Enabled', isBoolean })];
   if (isBoolean) return [toggle({ ...field, isBoolean })];

@@ -4,7 +4,7 @@ import { countOf } from '../channels/numbers.ts';
 import type { Capabilities } from '../logger/identity.ts';
 import { fitsOneRequest } from '../logger/lines.ts';
 import { channelWarnings } from './channelList.ts';
-import type { Field } from './fields.ts';
+import { ENVELOPE_KEYS, type Field } from './fields.ts';
 import { keysIn, valueAt, type Json, type JsonObject, type Path } from './json.ts';
 import { entryListOf, type LoggerConfig, type Note, type Part, type Section } from './section.ts';
 import { sectionOf, SECTIONS } from './sections/index.ts';
@@ -64,7 +64,14 @@ function changesIn(part: Part, old: Part | undefined): Change[] {
   return part.fields.flatMap(({ path, label, same, show, problem, needsRestart, isWriteOnly }) => {
     const [was, now] = [old, part].map(({ value }) => valueAt(value, path) ?? null);
     if (isEqual(was, now) || (same(now, was) && !problem(now))) return [];
-    return { ...about, label, was: isWriteOnly ? undefined : show(was), now: show(now), needsRestart, isWriteOnly };
+    return {
+      ...about,
+      label,
+      was: isWriteOnly ? undefined : show(was, now),
+      now: show(now, was),
+      needsRestart,
+      isWriteOnly,
+    };
   });
 }
 
@@ -88,8 +95,6 @@ export function messagesFor(section: Section, wanted: JsonObject, held: JsonObje
   const value = settled(section, wanted);
   return section.messages?.(value, settled(section, held)) ?? [value];
 }
-
-const ENVELOPE_KEYS = ['index', 'last', 'apply'];
 
 function problemWith(field: Field, value: Json, old: Json | undefined, keys: Set<string>) {
   const problem = field.problem(value);
@@ -163,7 +168,7 @@ export function effectsOf(review: SectionReview[]): Note[] {
 }
 
 export const describeChange = ({ subject, label, was, now }: Change) =>
-  `${compact([subject, label]).join(', ')}: ${was === undefined ? now : `${was} to ${now}`}`;
+  `${compact([subject, label]).join(', ')}: ${was === undefined ? now : `${was} to ${now}`}`.replaceAll('\n', ', ');
 
 export function refuseProblems(review: SectionReview[]) {
   const [first, ...more] = review.flatMap(({ key, title, problems }) =>

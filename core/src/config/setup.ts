@@ -42,7 +42,14 @@ function visitTo(logger: LoggerIdentity, connection: Needs['connection']): Visit
   return { logger, link: openConfigLink({ request }, logger.capabilities) };
 }
 
-const CLOSED: SetupState = { desk: null, isCurrent: false, reading: null, readError: null, writing: null, silent: [] };
+const CLOSED: SetupState = {
+  desk: null,
+  isCurrent: false,
+  reading: null,
+  readError: null,
+  writing: null,
+  silent: null,
+};
 
 export function createSetup({ connection, feed, faults, ...storage }: Needs) {
   const state = watched(CLOSED);

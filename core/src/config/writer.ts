@@ -81,7 +81,7 @@ function prove(section: Section, readBack: LoggerConfig, { wanted, logger }: Pla
   const what = compact([miss.subject, miss.label]).join(', ');
   const how =
     miss.was === undefined ? `was not ${miss.now.toLowerCase()}` : `reads back as ${miss.was}, not ${miss.now}`;
-  throw new UserError(`${what} ${how}.`);
+  throw new UserError(`${what} ${how}.`.replaceAll('\n', ', '));
 }
 
 interface Watching {

@@ -68,7 +68,11 @@ export function MappingPreview({ part }: { part: Part }) {
     >
       <Stack gap="xs" style={{ flexGrow: 1, flexShrink: 1, flexBasis: 280 }}>
         <BitDiagram places={places} data={data ?? []} />
-        <Text kind="small">The odd one out among the lit bits is the highest.</Text>
+        <Text kind="small">
+          {isSound
+            ? `Highest bit: byte ${places[0].byte}, bit ${places[0].bit}.`
+            : 'Correct the fields to see the bits.'}
+        </Text>
       </Stack>
       <Stack style={{ flexGrow: 1, flexBasis: 210 }}>
         <TextField

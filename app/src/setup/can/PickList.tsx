@@ -2,7 +2,7 @@ import { countOf } from '@rtd/core/channels/numbers';
 import type { JsonObject } from '@rtd/core/config/json';
 import { withEntries } from '@rtd/core/config/presets/presets';
 import { entryListOf, type Section } from '@rtd/core/config/section';
-import { xor } from 'es-toolkit';
+import { sortBy, xor } from 'es-toolkit';
 import Ban from 'lucide-react-native/icons/ban';
 import Search from 'lucide-react-native/icons/search';
 import Square from 'lucide-react-native/icons/square';
@@ -16,6 +16,9 @@ import { ListRow } from '../../ui/ListRow';
 import { Sheet } from '../../ui/Sheet';
 import { Text } from '../../ui/Text';
 import { TextField } from '../../ui/TextField';
+import { toast } from '../../ui/toast';
+import { useWindowClass } from '../../ui/useWindowClass';
+import { useOpenPart } from '../pages/PartBrowser';
 import { useDesk } from '../useDesk';
 
 interface PickListProps {
@@ -34,8 +37,11 @@ export function PickList({ section, offers, children, ...sheet }: PickListProps)
   const { draft, logger } = useDesk();
   const [search, setSearch] = useState('');
   const [picked, setPicked] = useState<number[]>([]);
-  const { noun, capacity } = section.list!;
-  const room = capacity(logger.capabilities) - entryListOf(section, draft[section.key]).length - picked.length;
+  const open = useOpenPart();
+  const isWide = useWindowClass().size === 'wide';
+  const { key, noun, capacity } = section.list!;
+  const count = entryListOf(section, draft[section.key]).length;
+  const room = capacity(logger.capabilities) - count - picked.length;
   const wanted = search.trim().toLowerCase();
   const found = offers
     .map((offer, index) => ({ ...offer, index }))
@@ -46,6 +52,8 @@ export function PickList({ section, offers, children, ...sheet }: PickListProps)
     const added = offers.flatMap(({ entry }, index) => (entry && picked.includes(index) ? [entry] : []));
     await setup.setEntries(section, (entries) => withEntries(section, entries, added));
     sheet.onClose();
+    if (isWide) open({ section, partPath: [key, count] });
+    toast(`${countOf(added.length, noun)} added, ready to write.`);
   }
 
   return (
@@ -72,7 +80,7 @@ export function PickList({ section, offers, children, ...sheet }: PickListProps)
       }
     >
       <FlatList
-        data={found}
+        data={sortBy(found, [({ entry }) => !entry])}
         initialNumToRender={16}
         keyboardShouldPersistTaps="handled"
         keyExtractor={({ index }) => String(index)}

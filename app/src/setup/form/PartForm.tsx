@@ -28,14 +28,22 @@ export function PartForm({ section, part, isFlat, extras }: PartFormProps) {
   const { changes, problems } = usePartReview(section, part.path);
   const problemWith = (field: Field) => problems.find(({ fieldPath }) => isEqual(fieldPath, field.path))?.message;
 
-  function control(field: Field) {
+  function control(field: Field, _: number, group: Field[]) {
     const was = changes.find(({ label }) => label === field.label)?.was;
     return (
-      <View key={field.label} style={{ flexGrow: 1, flexBasis: '40%', minWidth: widthOf(field), maxWidth: '100%' }}>
+      <View
+        key={field.label}
+        style={{
+          flexGrow: 1,
+          flexBasis: group.length === 3 ? '25%' : '40%',
+          minWidth: widthOf(field),
+          maxWidth: '100%',
+        }}
+      >
         <FieldControl
           field={field}
           label={field.label}
-          help={compact([was && `Was ${was}.`, field.help]).join(' ')}
+          help={compact([was && `Was ${was.split('\n')[0]}.`, field.help]).join(' ')}
           error={problemWith(field)}
           disabled={isReadOnly}
           value={valueAt(part.value, field.path)!}

@@ -1,15 +1,18 @@
-import { objectIn, valueAt, withValue, type Path } from '@rtd/core/config/json';
+import { objectIn, valueAt, withValue, type Json, type Path } from '@rtd/core/config/json';
 import { NO_POINT, NO_TRACK } from '@rtd/core/config/sections/tracks';
+import { trackTitle } from '@rtd/core/tracks/track';
 import { dropRightWhile, isEqual, range } from 'es-toolkit';
 import Plus from 'lucide-react-native/icons/plus';
 import X from 'lucide-react-native/icons/x';
 import { useState, type ReactNode } from 'react';
+import { TrackOutline } from '../../track/TrackOutline';
 import { Button, IconButton } from '../../ui/Button';
 import { Field } from '../../ui/Field';
 import { Row, Stack } from '../../ui/layout';
 import { Segmented } from '../../ui/Segmented';
 import { NumberField } from '../../ui/TextField';
 import { numberIn, type ControlProps } from './control';
+import { PickTrack, useKnownTracks } from './libraryTracks';
 
 const KINDS = [
   { value: 0, label: 'Circuit' },
@@ -18,6 +21,7 @@ const KINDS = [
 
 export function TrackEditor({ value, onChange, disabled, label, error }: ControlProps) {
   const given = objectIn(value);
+  const known = useKnownTracks([given]).get(given.id);
   const padded = Array.isArray(given.sec) ? given.sec : [];
   // The logger pads the list with zeros, which look just like a point that is yet to be typed.
   const [rowsAsked, setRowsAsked] = useState(0);
@@ -45,6 +49,11 @@ export function TrackEditor({ value, onChange, disabled, label, error }: Control
     </Field>
   );
 
+  function replace(other: Json) {
+    setRowsAsked(0);
+    onChange(other);
+  }
+
   function removeSector(index: number) {
     setRowsAsked(rows - 1);
     onChange({ ...track, sec: sec.filter((_, other) => other !== index) });
@@ -53,6 +62,18 @@ export function TrackEditor({ value, onChange, disabled, label, error }: Control
   return (
     <Field label={label} hideLabel error={error}>
       <Stack gap="m">
+        {known && (
+          <>
+            <Text kind="strong">{trackTitle(known)}</Text>
+            <Stack style={{ height: 200 }}>
+              <TrackOutline track={known} />
+            </Stack>
+          </>
+        )}
+        <Row wrap>
+          <PickTrack label="Choose a track" onPick={replace} />
+          <Button kind="plain" label="Clear" disabled={disabled} onPress={() => replace(NO_TRACK)} />
+        </Row>
         <Segmented
           label="Kind of course"
           options={KINDS}

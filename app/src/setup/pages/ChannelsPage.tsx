@@ -58,7 +58,7 @@ export function ChannelsPage() {
     <PartBrowser
       rows={sortBy(found, [(channel) => !loggedPlaces.has(placeOf(channel))]).map((channel) => rowOf(channel))}
       empty="No channel that can be set up matches."
-      header={
+      toolbar={
         <TextField
           label="Search channels"
           placeholder="Search channels"
@@ -82,7 +82,7 @@ export function ChannelsPage() {
 }
 
 /** One section's channels, under its own switches and tools. */
-export function SourcePage({ section, children }: { section: Section; children?: ReactNode }) {
+export function SourcePage({ section, toolbar, above }: { section: Section; toolbar?: ReactNode; above?: ReactNode }) {
   const { draft, held } = useDesk();
   const parts = useParts(section);
   const channels = channelsIn(section, draft[section.key], held[section.key]);
@@ -97,9 +97,10 @@ export function SourcePage({ section, children }: { section: Section; children?:
     <PartBrowser
       rows={rows}
       empty={section.list ? `No ${section.list.noun}s yet. Add the first above.` : ''}
+      toolbar={toolbar}
       header={
         <>
-          {children}
+          {above}
           {root && <PartForm section={section} part={root} />}
         </>
       }

@@ -30,6 +30,8 @@ const isSamePlace = (one: Place, other?: Place) =>
 
 interface PartBrowserProps {
   rows: BrowserRow[];
+  /** Stays in view, where the header scrolls away. */
+  toolbar?: ReactNode;
   header?: ReactNode;
   footer?: ReactNode;
   /** Says what to do when there are no rows. */
@@ -37,7 +39,7 @@ interface PartBrowserProps {
 }
 
 /** A list with the chosen part's form beside it or, in a narrower window, in a sheet. */
-export function PartBrowser({ rows, header, footer, empty }: PartBrowserProps) {
+export function PartBrowser({ rows, toolbar, header, footer, empty }: PartBrowserProps) {
   const styles = useStyles();
   const isWide = useWindowClass().size === 'wide';
   const [opened, open] = useState<Place>();
@@ -45,28 +47,33 @@ export function PartBrowser({ rows, header, footer, empty }: PartBrowserProps) {
   return (
     <OpenPartContext value={open}>
       <Row fill align="stretch" gap="m">
-        <FlatList
-          {...FORM_SCROLLING}
-          style={isWide && current ? styles.beside : styles.alone}
-          data={rows}
-          initialNumToRender={16}
-          keyExtractor={(_, index) => String(index)}
-          renderItem={({ item }) => (
-            <PartRow row={item} isCurrent={isSamePlace(item, current)} onPress={() => open(item)} />
-          )}
-          ListHeaderComponent={
-            <Stack style={styles.header}>
-              <Notices />
-              {header}
-              {rows.length === 0 && (
-                <Text tone="muted" align="center" style={styles.empty}>
-                  {empty}
-                </Text>
-              )}
-            </Stack>
-          }
-          ListFooterComponent={<>{footer}</>}
-        />
+        <Stack style={isWide && current ? styles.beside : styles.alone}>
+          {toolbar}
+          <FlatList
+            {...FORM_SCROLLING}
+            data={rows}
+            initialNumToRender={16}
+            windowSize={5}
+            keyExtractor={(_, index) => String(index)}
+            renderItem={({ item }) => (
+              <PartRow row={item} isCurrent={isSamePlace(item, current)} onPress={() => open(item)} />
+            )}
+            ListHeaderComponent={
+              <Stack>
+                <Notices />
+                {header}
+                <Stack>
+                  {rows.length === 0 && (
+                    <Text tone="muted" align="center" style={styles.empty}>
+                      {empty}
+                    </Text>
+                  )}
+                </Stack>
+              </Stack>
+            }
+            ListFooterComponent={<>{footer}</>}
+          />
+        </Stack>
         {current && (
           <PartEditor
             key={`${current.section.key} ${current.partPath}`}
@@ -105,7 +112,7 @@ function PartRow({ row, isCurrent, onPress }: { row: BrowserRow; isCurrent: bool
 const useStyles = themedStyles((theme) => ({
   alone: { flex: 1 },
   beside: { flexGrow: 0, flexShrink: 0, width: '36%' },
-  header: { marginBottom: space.xs },
+
   empty: { padding: space.xl },
   row: {
     marginBottom: space.xs,

@@ -45,7 +45,8 @@ export function StatusPage() {
     feed: useLive(({ feed }) => feed),
     track: useLive(({ timing }) => timing.track),
     streaming: useLive(({ streaming }) => streaming),
-    silent: silentMappings(held, zeroNames).map(({ entry }) => nameOf(entry)),
+    held,
+    zeroNames,
   });
   return (
     <PageScroll>

@@ -1,13 +1,35 @@
-import { trackListSection } from '@rtd/core/config/sections/tracks';
+import { isNoTrack, trackListSection } from '@rtd/core/config/sections/tracks';
+import { trackTitle } from '@rtd/core/tracks/track';
+import { useCockpit } from '../../shell/contexts';
+import { PickTrack, useKnownTracks } from '../form/libraryTracks';
 import { useParts } from '../useDesk';
 import { PartBrowser } from './PartBrowser';
 
 export function TrackListPage() {
-  const rows = useParts(trackListSection).map(({ path, origin = '', fields, value }) => ({
+  const { setup } = useCockpit();
+  const parts = useParts(trackListSection).filter(({ value }) => !isNoTrack(value));
+  const known = useKnownTracks(parts.map(({ value }) => value));
+  const rows = parts.map(({ path, origin = '', fields, value }) => ({
     section: trackListSection,
     partPath: path,
-    title: origin,
+    title: trackTitle(known.get(value.id) ?? { name: origin }),
     detail: fields[0].show(value),
   }));
-  return <PartBrowser rows={rows} empty="No tracks yet." />;
+  return (
+    <PartBrowser
+      rows={rows}
+      empty="No tracks yet. With a list, the logger finds its track and times laps when no phone is in the car."
+      toolbar={
+        <PickTrack
+          label="Add a track"
+          onPick={(added) =>
+            setup.setEntries(trackListSection, (tracks) => [
+              ...tracks.filter((track) => !isNoTrack(track) && track.id !== added.id),
+              added,
+            ])
+          }
+        />
+      }
+    />
+  );
 }

@@ -54,10 +54,15 @@ export interface Page {
   section?: Section;
 }
 
-/** A section that is a list of channels, with any tools above the list. */
-const source = (id: string, section: Section, icon: Glyph, tools?: ReactNode): Page => ({
+/** A section that is a list of channels. */
+const source = (
+  id: string,
+  section: Section,
+  icon: Glyph,
+  around?: { toolbar?: ReactNode; above?: ReactNode },
+): Page => ({
   ...{ id, icon, section, title: section.title },
-  body: <SourcePage section={section}>{tools}</SourcePage>,
+  body: <SourcePage section={section} {...around} />,
 });
 
 const form = (id: string, section: Section, icon: Glyph, around?: { above?: ReactNode; below?: ReactNode }): Page => ({
@@ -77,13 +82,13 @@ export const PAGE_GROUPS: Record<string, Page[]> = {
     source('digital', digitalSection, ToggleRight),
     source('pulse', pulseSection, Gauge),
     source('pwm', pwmSection, AudioWaveform),
-    source('imu', imuSection, Move, <Mounting />),
-    source('tpms', tpmsSection, CircleGauge, <TyrePressures />),
+    source('imu', imuSection, Move, { above: <Mounting /> }),
+    source('tpms', tpmsSection, CircleGauge, { above: <TyrePressures /> }),
   ],
   'From the car': [
-    source('obd2', obd2Section, Plug, <PidTools />),
+    source('obd2', obd2Section, Plug, { toolbar: <PidTools /> }),
     form('can', busSection, Cable),
-    source('mappings', mappingSection, Binary, <MappingTools />),
+    source('mappings', mappingSection, Binary, { toolbar: <MappingTools /> }),
   ],
   Timing: [
     form('gps', gpsSection, Satellite),

@@ -1,6 +1,6 @@
-import { clamp, round, upperFirst, words } from 'es-toolkit';
+import { clamp, range, round, upperFirst, words } from 'es-toolkit';
 import { UserError } from '../../base/errors.ts';
-import { byteLength, cutTo, numberProblem } from '../fields.ts';
+import { byteLength, cutTo, ENVELOPE_KEYS, numberProblem } from '../fields.ts';
 import { NAME_BYTES, UNITS_BYTES } from '../sections/channel.ts';
 import {
   BLANK_MAPPING,
@@ -90,11 +90,16 @@ function parse(text: string) {
 function asRatio(factor: number) {
   const isNear = (mult: number, div: number) => Math.abs(mult / div / factor - 1) < 2e-7;
   if (round(factor, FORMULA_DECIMALS) === factor) return { mult: factor, div: 1 };
-  const dividers = [Math.round(1 / Math.abs(factor)), 10, 100, 1e3, 1e4, 1e5, 1e6, 1e7, 1e8, 1e9];
-  return dividers
-    .map((div) => ({ mult: round(factor * div, FORMULA_DECIMALS), div }))
-    .find(({ mult, div }) => div <= 1e9 && isNear(mult, div));
+  const dividers = range(1, 10).map((power) => 10 ** power);
+  const shifted = dividers.map((div) => ({ mult: round(factor * div, FORMULA_DECIMALS), div }));
+  return [{ mult: Math.sign(factor), div: Math.round(1 / Math.abs(factor)) }, ...shifted].find(
+    ({ mult, div }) => div <= 1e9 && isNear(mult, div),
+  );
 }
+
+/** The logger would take a signal named `offset`, or the unit `min`, for its own key. */
+const unlikeAnyKey = (word: string) =>
+  [...Object.keys(BLANK_MAPPING), ...ENVELOPE_KEYS].includes(word) ? upperFirst(word) : word;
 
 /** Trims the longest words first, so that what tells WheelSpeedFrontLeft from its neighbours stays. */
 function shortName(name: string) {
@@ -150,8 +155,8 @@ function express(signal: Signal, id: number, switches: Signal[], remark: (keywor
 
   const mapping: Mapping = {
     ...BLANK_MAPPING,
-    nm: shortName(signal.name) || BLANK_MAPPING.nm,
-    ut: cutTo(UNITS_BYTES, layout.ut),
+    nm: unlikeAnyKey(shortName(signal.name)) || BLANK_MAPPING.nm,
+    ut: unlikeAnyKey(cutTo(UNITS_BYTES, layout.ut)),
     ...displayOf(layout, isFloat),
     ...{ bm: true, id, subId, bigEndian, offset, len },
     ...ratio,

@@ -35,8 +35,8 @@ export interface SetupState {
   reading: number | null;
   readError: string | null;
   writing: WriteProgress | null;
-  /** Channels that have given nothing but 0. */
-  silent: string[];
+  /** Channels that have given nothing but 0. Null while it is too soon to say. */
+  silent: string[] | null;
 }
 
 export interface DeskNeeds {

@@ -1,9 +1,9 @@
-import { mapValues, omit, partition, pick } from 'es-toolkit';
+import { isEqual, isString, mapValues, omit, partition, pick, uniq } from 'es-toolkit';
 import { UserError } from '../../base/errors.ts';
 import type { Capabilities } from '../../logger/identity.ts';
 import { channelsIn } from '../channelList.ts';
 import { listed } from '../fields.ts';
-import { isObject, objectIn, valueAt, type Json, type JsonObject, type Path } from '../json.ts';
+import { isObject, leavesOf, objectIn, overlay, valueAt, type Json, type JsonObject, type Path } from '../json.ts';
 import { modernised } from './olderFiles.ts';
 import { withinLimits } from './otherModels.ts';
 import { sourceOf, type SavedSetup } from './rcp.ts';
@@ -122,5 +122,15 @@ export function adopt(
     }
   }
   if (absent.length) note(`Left out, as this logger has none: ${listed(absent.map(({ title }) => title))}.`);
-  return { config, notes, unknown: unknownIn(omit(setup, ['ver', 'capabilities']), held) as LoggerConfig };
+
+  const unknown = unknownIn(omit(setup, ['ver', 'capabilities']), held) as LoggerConfig;
+  const unwritable = Object.keys(held).filter(
+    (key) => !sectionOf(key) && setup[key] && !isEqual(overlay(held[key], setup[key]), held[key]),
+  );
+  const unsent = uniq([...unwritable, ...leavesOf(unknown).map(({ path }) => path.filter(isString).join('.'))]);
+  if (unsent.length)
+    note(
+      `Not sent, as no way to set them is known: ${unsent.slice(0, 8).join(', ')}${unsent.length > 8 ? ' and more' : ''}.`,
+    );
+  return { config, notes, unknown };
 }

@@ -1,4 +1,4 @@
-import { mapValues, uniq } from 'es-toolkit';
+import { mapValues, omit, uniq } from 'es-toolkit';
 import { isFirmwareBefore, MINIMUM_FIRMWARE } from '../../logger/identity.ts';
 import { BLANK_MAPPING, changedWithFirmware } from '../can/mapping.ts';
 import { STANDARD_PIDS } from '../can/pids.ts';
@@ -53,7 +53,9 @@ function withAllLapRates(laps: JsonObject, held: JsonObject, isOld: boolean, not
 export function modernised(saved: SavedSetup, firmware: string, held: LoggerConfig, note: (text: string) => void) {
   const setup = { ...saved };
   const isOld = firmware !== '0.0.0' && isFirmwareBefore(firmware);
-  const { connCfg, obd2Cfg, lapCfg } = saved;
+  const { connCfg, gpsCfg, obd2Cfg, lapCfg } = saved;
+  // Distance is now a lap channel, and is on whenever they are.
+  if (gpsCfg) setup.gpsCfg = omit(gpsCfg, ['dist']);
   const { passKey, ...bluetooth } = objectIn(connCfg?.btCfg);
   if (passKey !== undefined) setup.connCfg = { ...connCfg, btCfg: { pass: passKey, ...bluetooth } };
   if (Array.isArray(obd2Cfg?.pids)) {

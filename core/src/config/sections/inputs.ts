@@ -86,6 +86,7 @@ export const pulseSection = defineInputs({
   flag: 'timer',
   origin: (index) => `Pulse ${index + 1}`,
   fields: ({ mode }) => [
+    number({ path: ['st'], label: 'Unused setting', isMoot: true }),
     ...grouped(
       'Sensor',
       choice({ path: ['mode'], label: 'Measures', options: numbered('RPM', 'Hz', 'Period in ms', 'Period in µs') }),

@@ -6,6 +6,7 @@ import { byteLength, type Field } from '../fields.ts';
 import { defineSection } from '../section.ts';
 
 const PAGE_BYTES = 256;
+const EXCERPT_LENGTH = 40;
 export const PAGE_MODE = { more: 1, last: 2 };
 
 /** Of JSON's escapes, the logger understands only those for line ends, quotes and backslashes. */
@@ -27,10 +28,13 @@ const scriptField = (limitBytes: number): Field => ({
     }
     if (byteLength(value) > limitBytes) return `must be at most ${limitBytes} bytes`;
   },
-  show: (value) =>
-    typeof value === 'string' && value
-      ? `${countOf(value.trimEnd().split('\n').length, 'line')}, ${countOf(byteLength(value), 'byte')}`
-      : 'Empty',
+  show(value, beside = '') {
+    if (typeof value !== 'string' || !value) return 'Empty';
+    const [lines, others] = [value, String(beside)].map((script) => script.split('\n'));
+    const first = lines.findIndex((line, index) => line !== others[index]);
+    const excerpt = lines[first]?.trim().slice(0, EXCERPT_LENGTH);
+    return countOf(byteLength(value), 'byte') + (excerpt ? `\nline ${first + 1}: ${excerpt}` : '');
+  },
   same: isEqual,
 });
 

@@ -28,9 +28,12 @@ export const tableField: Field = {
       return 'voltages must rise from each point to the next';
     }
   },
-  show(value) {
-    const table = tableIn(value);
-    return table?.raw.map((volts, index) => `${volts} V = ${table.scal[index]}`).join(', ') ?? 'Unreadable';
+  show(value, beside = null) {
+    const [points, others] = [value, beside].map((table) => {
+      const { raw = [], scal = [] } = tableIn(table) ?? {};
+      return raw.map((volts, index) => `${volts} V = ${scal[index]}`);
+    });
+    return points.filter((point, index) => point !== others[index]).join('\n') || 'Unreadable';
   },
   same: (one, other) =>
     leavesOf(one).every(({ path, value }) => sameFloat(value, valueAt(other, path) ?? null, TABLE_DECIMALS)),

@@ -31,7 +31,7 @@ export const NO_POINT = [0, 0];
 export const NO_TRACK = { id: 0, type: 0, sf: NO_POINT, sec: [] };
 
 /** Without the zeros that the logger pads with, or the points of the other kind of course. */
-export function settleTrack(value: Json): Json {
+function settleTrack(value: Json): Json {
   const track = trackSchema.safeParse(value).data;
   if (!track) return value;
   const rounded = (place: number[]) => place.map((angle) => round(angle, POINT_DECIMALS) + 0);
@@ -40,6 +40,8 @@ export function settleTrack(value: Json): Json {
   const unknown = omit(objectIn(value), ['sf', 'st', 'fin', 'sec']);
   return Object.assign({ id: track.id, type: track.type }, ends, { sec: sectors }, unknown);
 }
+
+export const isNoTrack = (track: Json) => isEqual(settleTrack(track), NO_TRACK);
 
 const trackField = (path: Path, label: string, { db }: Capabilities): Field => ({
   kind: 'track',
@@ -55,7 +57,7 @@ const trackField = (path: Path, label: string, { db }: Capabilities): Field => (
   show(value) {
     const track = trackSchema.safeParse(settleTrack(value)).data;
     if (!track) return 'Unfinished';
-    if (isEqual(track, NO_TRACK)) return 'None';
+    if (isNoTrack(value)) return 'None';
     const ends = track.type === 0 ? track.sf.join(', ') : `${track.st.join(', ')} to ${track.fin.join(', ')}`;
     return `${ends}; ${countOf(track.sec.length + 1, 'sector')}`;
   },
@@ -83,7 +85,7 @@ export const trackSection = defineSection({
         toggle({
           path: ['autoDetect'],
           label: 'Find the track automatically',
-          help: 'At its first fix the logger takes the nearest track in its list, within 5 km.',
+          help: 'At its first fix the logger takes the nearest track in its list, within 5 km. A connected app sends it the track in use.',
         }),
         number({
           path: ['rad'],
@@ -112,7 +114,7 @@ export const trackListSection = defineSection({
   settle: ({ tracks }) => ({
     tracks: objectsIn(tracks)
       .map(settleTrack)
-      .filter((track) => !isEqual(track, NO_TRACK)),
+      .filter((track) => !isNoTrack(track)),
   }),
   parts: ({ tracks }, capabilities) =>
     objectsIn(tracks).map((track, index) => ({

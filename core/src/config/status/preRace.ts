@@ -21,7 +21,9 @@ interface Situation {
   track: Track | null;
   status: LoggerStatus | null;
   modelCode: string;
-  silent: string[];
+  held: LoggerConfig;
+  /** Channels that have read only 0, once that is known. */
+  zeroNames: string[] | null;
   streaming: Pick<StreamingState, 'podium' | 'wall'>;
 }
 
@@ -31,8 +33,8 @@ const LOGGING = { idle: 0, running: 1 };
 const MODEM_CONNECTED = 1;
 
 /** The mappings and PIDs among the channels that have read only 0. */
-export const silentMappings = (config: LoggerConfig, zeroNames: string[]) =>
-  activeMappings(config).filter(({ entry }) => zeroNames.includes(nameOf(entry)));
+export const silentMappings = (config: LoggerConfig, zeroNames: string[] | null) =>
+  activeMappings(config).filter(({ entry }) => zeroNames?.includes(nameOf(entry)));
 
 function gps({ feed }: Situation): Finding {
   const satellites = feed.satellites ? `, ${countOf(feed.satellites, 'satellite')}` : '';
@@ -55,8 +57,10 @@ function card({ modelCode, status }: Situation): Finding {
     : ['attention', `${spellStatus('logging.status', state)}.`];
 }
 
-function channels({ feed, silent }: Situation): Finding {
+function channels({ feed, held, zeroNames }: Situation): Finding {
   if (!feed.isFresh) return ['attention', 'The logger sends no values.'];
+  if (!zeroNames) return ['aside', 'Listening for silent channels…'];
+  const silent = silentMappings(held, zeroNames).map(({ entry }) => nameOf(entry));
   if (silent.length === 0) return ['ready', 'No channel is silent.'];
   return ['attention', `Nothing but 0 from ${silent.length > 4 ? countOf(silent.length, 'channel') : listed(silent)}.`];
 }

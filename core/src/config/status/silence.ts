@@ -1,38 +1,40 @@
 import { isEqual } from 'es-toolkit';
+import type { Channel } from '../../channels/channel.ts';
 import type { Feed } from '../../recording/feed.ts';
 
 /** The logger gives a PID ten tries of half a second before it drops it. */
 const SILENT_AFTER_MS = 10_000;
+/** After a write, old values linger for about 2 s. */
+const LINGER_MS = 3000;
+const REPORT_EVERY_MS = 1000;
 
-/** The logger has no "missing" value: a CAN or OBD-II channel that was never heard reads exactly 0. */
-export function watchSilence(feed: Pick<Feed, 'onSample'>, onChange: (names: string[]) => void) {
-  let zeroSinceMs = new Map<string, number>();
-  let layout: unknown;
-  let unheard: { column: number; name: string }[] = [];
-  let silent: string[] = [];
-  let checkedMs = -Infinity;
+/**
+ * The logger has no "missing" value: a CAN or OBD-II channel that was never heard reads exactly 0. Reports the channels
+ * that have read nothing else, or null while it is too soon to say.
+ */
+export function watchSilence(feed: Pick<Feed, 'onSample'>, onChange: (names: string[] | null) => void) {
+  let watch: { channels: readonly Channel[]; fromMs: number; reportMs: number; isHeard: boolean[] } | undefined;
+  let silent: string[] | null = null;
 
-  function report(names: string[]) {
+  function report(names: typeof silent) {
     if (!isEqual(names, silent)) onChange((silent = names));
   }
 
   const stop = feed.onSample(({ tMs, channels, values }) => {
-    if (channels !== layout) {
-      layout = channels;
-      zeroSinceMs = new Map(channels.map(({ name }) => [name, zeroSinceMs.get(name) ?? tMs]));
-      unheard = channels.map(({ name }, column) => ({ column, name }));
-    }
-    for (const { column, name } of unheard) if (values[column]) zeroSinceMs.set(name, Infinity);
-    if (tMs - checkedMs < 1000) return;
-    checkedMs = tMs;
-    unheard = unheard.filter(({ name }) => zeroSinceMs.get(name) !== Infinity);
-    report(unheard.map(({ name }) => name).filter((name) => tMs - zeroSinceMs.get(name)! >= SILENT_AFTER_MS));
+    if (channels !== watch?.channels)
+      watch = { channels, fromMs: tMs + LINGER_MS, reportMs: tMs + SILENT_AFTER_MS, isHeard: [] };
+    const { fromMs, reportMs, isHeard } = watch;
+    if (tMs < fromMs) return;
+    for (let column = 0; column < values.length; column++) isHeard[column] ||= Boolean(values[column]);
+    if (tMs < reportMs) return;
+    watch.reportMs = tMs + REPORT_EVERY_MS;
+    report(channels.filter((_, column) => !isHeard[column]).map(({ name }) => name));
   });
 
   /** For a new connection or new settings. */
   function startAgain() {
-    [layout, zeroSinceMs] = [undefined, new Map()];
-    report([]);
+    watch = undefined;
+    report(null);
   }
 
   return { startAgain, stop };

@@ -1,0 +1,38 @@
+import { objectIn, type Json, type JsonObject } from '@rtd/core/config/json';
+import { ownTracks } from '@rtd/core/tracks/library';
+import { loggerTrackOf } from '@rtd/core/tracks/loggerTrack';
+import type { Track } from '@rtd/core/tracks/track';
+import { keepPreviousData, useQuery } from '@tanstack/react-query';
+import MapPinned from 'lucide-react-native/icons/map-pinned';
+import { useState } from 'react';
+import { useCockpit } from '../../shell/contexts';
+import { TrackPicker } from '../../track/TrackPicker';
+import { Button } from '../../ui/Button';
+import { useIsReadOnly } from '../useDesk';
+
+/** The logger keeps no names, so its tracks are looked up by the IDs that this app gave them. */
+export function useKnownTracks(held: JsonObject[]) {
+  const { tracks } = useCockpit().timing;
+  const ids = held.map(({ id }) => id);
+  const { data = [] } = useQuery({
+    queryKey: ['documents', ownTracks.name, '', 'on the logger', ids],
+    placeholderData: keepPreviousData,
+    async queryFn() {
+      const found = (await tracks.list()).filter((track) => ids.includes(loggerTrackOf(track).id));
+      return Promise.all(found.map(tracks.withOutline));
+    },
+  });
+  return new Map<Json, Track>(data.map((track) => [loggerTrackOf(track).id, track]));
+}
+
+export function PickTrack({ label, onPick }: { label: string; onPick(track: JsonObject): unknown }) {
+  const [isPicking, setPicking] = useState(false);
+  return (
+    <>
+      <Button label={label} icon={MapPinned} disabled={useIsReadOnly()} onPress={() => setPicking(true)} />
+      {isPicking && (
+        <TrackPicker onPick={(track) => onPick(objectIn(loggerTrackOf(track)))} onClose={() => setPicking(false)} />
+      )}
+    </>
+  );
+}

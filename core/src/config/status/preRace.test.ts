@@ -1,0 +1,52 @@
+import { expect, test } from 'vitest';
+import { BLANK_PID } from '../can/pids.ts';
+import { plainStatus } from './plainStatus.ts';
+import { preRaceChecks } from './preRace.ts';
+
+const streams = (podium, wall, obstacle = null) => ({ podium: { phase: podium, obstacle }, wall: { phase: wall } });
+
+const READY = {
+  feed: { isFresh: true, isMoving: false, gps: '3d', satellites: 11 },
+  track: { name: 'Sample Raceway' },
+  status: { logging: { status: 1 } },
+  modelCode: 'RCP_MK3',
+  held: { obd2Cfg: { en: 1, pids: [{ ...BLANK_PID, nm: 'OilTemp' }] } },
+  zeroNames: ['Speed', 'LapCount'],
+  streaming: streams('off', 'live'),
+};
+
+test('a parked car with a fix, a track, a card and a stream is ready', () => {
+  expect(preRaceChecks(READY).map(({ verdict }) => verdict)).toEqual(Array(5).fill('ready'));
+});
+
+test.each([
+  [{ track: null }, 'Track', /No track/],
+  [{ feed: { ...READY.feed, gps: '2d' } }, 'GPS', /Only a 2D fix/],
+  [{ status: { logging: { status: 3 } } }, 'Card', /No card/],
+  [{ zeroNames: ['OilTemp', 'Speed'] }, 'Channels', /^Nothing but 0 from OilTemp\.$/],
+  [{ streaming: streams('buffering', 'live') }, 'Streaming', /cannot reach Podium/],
+  [{ streaming: streams('off', 'off', 'noKey') }, 'Streaming', /no device key/],
+  [{ status: { telemetry: { status: 3 } } }, 'Streaming', /Key refused/],
+])('%j is the one thing named', (change, subject, finding) => {
+  const open = preRaceChecks({ ...READY, ...change }).filter(({ verdict }) => verdict === 'attention');
+  expect(open).toMatchObject([{ subject, finding: expect.stringMatching(finding) }]);
+});
+
+test('a Track model is not faulted for having no card', () => {
+  const checks = preRaceChecks({ ...READY, modelCode: 'RCT', status: { logging: { status: 3 } } });
+  expect(checks.find(({ subject }) => subject === 'Card').verdict).toBe('aside');
+});
+
+test('status is told in words, and what is not known as it came', () => {
+  expect(plainStatus({ logging: { status: 2, dur: 65_000 }, GPS: { qual: 9 }, ble: { clients: 1 } })).toEqual([
+    {
+      title: 'Logging',
+      rows: [
+        { label: 'State', value: 'Cannot write to the card' },
+        { label: 'Logging for', value: '1:05' },
+      ],
+    },
+    { title: 'GPS', rows: [{ label: 'Fix', value: '9' }] },
+    { title: 'ble', rows: [{ label: 'ble.clients', value: '1' }] },
+  ]);
+});

@@ -1,0 +1,203 @@
+import { afterPowerCycle, writesTo } from '@rtd/core/config/testing/garage';
+import { readFileSync } from 'node:fs';
+import { expect, test, VIEWPORTS } from './rig.ts';
+
+const DBC = `BO_ 513 Engine: 8 ECU
+ SG_ EngineRPM : 7|16@0+ (0.25,0) [0|9000] "rpm" Dash
+ SG_ Odometer : 16|40@1+ (1,0) [0|0] "m" Dash`;
+
+async function openSetup(page) {
+  await expect(page.getByRole('banner')).toContainText('Connected');
+  await page.goto(new URL('setup', page.url()).href);
+  const named = (role, name) => page.getByRole(role, { name, exact: true }).last();
+  const press = (name) => named('button', name).click();
+  const pick = (name) => named('radio', name).click();
+  return {
+    named,
+    press,
+    pick,
+    open: (name) => page.getByRole('navigation', { name: 'Setup sections' }).getByRole('button', { name }).click(),
+    type: (name, text) => page.getByLabel(name, { exact: true }).last().fill(text),
+    flip: (name) => named('switch', name).click(),
+    select: (name, option) => press(new RegExp(`^${name}:`)).then(() => pick(option)),
+    async upload(button, name, text) {
+      const [chooser] = await Promise.all([page.waitForEvent('filechooser'), press(button)]);
+      await chooser.setFiles({ name, mimeType: 'text/plain', buffer: Buffer.from(text) });
+    },
+    async download(button) {
+      const [download] = await Promise.all([page.waitForEvent('download'), press(button)]);
+      return readFileSync(await download.path(), 'utf8');
+    },
+  };
+}
+
+test('acceptance 9: a rejected section is named, and the setup stays dirty', async ({ openApp, page }) => {
+  const { emulator } = await openApp({ model: 'pro-mk2' });
+  const { open, press, select, type, named } = await openSetup(page);
+  await open('Channels');
+  await type('Search channels', 'pwm1');
+  await press(/^PWM1/);
+  await select('Sample rate', '50 Hz');
+  await press('Done');
+
+  const relent = emulator.refuse('pwmCfg');
+  await press('Write');
+  await expect(page.getByRole('dialog')).toContainText(/PWM1Sample rateOff50 Hz/);
+  await press('Write 1 change');
+  await expect(page.getByRole('dialog').getByRole('alert')).toContainText('Could not write PWM outputs');
+
+  await page.reload();
+  await expect(page.getByText('1 unsaved').last()).toBeVisible();
+  relent();
+  await press('Retry');
+  await expect(named('heading', '1 change written')).toBeVisible();
+  expect((await afterPowerCycle(emulator)).pwmCfg[0].sr).toBe(50);
+});
+
+test.describe('on a laptop', () => {
+  test.use({ viewport: VIEWPORTS.laptop });
+
+  test('every section can be edited, written and kept through a power cycle', async ({ openApp, page }) => {
+    test.slow();
+    const { emulator } = await openApp({ model: 'ble' });
+    const { open, press, pick, select, type, flip, named, upload } = await openSetup(page);
+
+    await open('TPMS');
+    await expect(named('button', /^Front left/)).toContainText(/\d\d\.\dpsi/);
+    await type('Id', '5150');
+    await open('CAN mappings');
+    await press('Capture from the bus');
+    await expect(named('textbox', 'Frame bytes')).toHaveValue(/^(\w\w ){7}\w\w$/);
+    emulator.setSpeed(0);
+    await upload('Import DBC', 'car.dbc', DBC);
+    await expect(page.getByRole('dialog')).toContainText(/Odometer.*It has 40 bits/);
+    await named('checkbox', /^EngineRPM/).click();
+    await press('Add 1 mapping');
+    await type('Frame bytes', '02 EF');
+    await expect(named('img', '16 bits marked, in bytes 0 and 1')).toBeVisible();
+    await expect(named('group', 'Decoded')).toHaveText('Raw 751187.75rpm');
+
+    await open('Analog inputs');
+    await type('Name', 'OilPressure1');
+    await expect(page.getByText('Name must be at most 11 characters.')).toBeVisible();
+    await press('Write');
+    await expect(named('button', /^Write \d+ changes/)).toBeDisabled();
+    await press('Fix Analog inputs');
+    await type('Name', 'OilPsi');
+    await pick('Table');
+    await type('Point 5 value', '100');
+
+    await open('Digital inputs');
+    await named('checkbox', 'Enable GPIO2').click();
+    await open('Pulse and RPM');
+    await type('Pulses per turn', '3');
+    await open('Motion sensor');
+    await pick('Back');
+    await open('OBD-II');
+    await press('Standard PIDs');
+    await named('checkbox', /^Ignition advance/).click();
+    await press('Add 1 PID');
+    await open('CAN bus');
+    await select('CAN 1 bit rate', '250 kbit/s');
+    await open('GPS');
+    await pick('Metres');
+    await open('Lap timing');
+    await select('Sample rate', '5 Hz');
+    await open("Logger's track");
+    await pick('Point to point');
+    await type('Finish latitude', '38.25');
+    await open('Track list');
+    await press('Add a track');
+    await type('Search tracks', 'Zandvoort');
+    await press(/Zandvoort/);
+    await open('Logging');
+    await type('Start threshold', '55');
+    await open('Camera control');
+    await flip('Start and stop automatically');
+    await open('Wireless and streaming');
+    await type('Streaming key', 'KEY42');
+    await open('Wi-Fi');
+    await type('Radio channel', '6');
+    await open('Lua script');
+    await type('Script', 'print("90°")');
+    await expect(page.getByText('16114 bytes left')).toBeVisible();
+
+    await press('Write');
+    await expect(page.getByRole('dialog')).toContainText(
+      /channels use CAN 1.*best lap are cleared.*restart is needed/s,
+    );
+    expect(writesTo(emulator)).toEqual([]);
+    await press(/^Write \d+ changes/);
+    await expect(named('heading', /changes written/)).toBeVisible();
+
+    const kept = await afterPowerCycle(emulator);
+    expect([kept.obd2Cfg.pids.at(-1), kept.canChanCfg.chans.at(-1), kept.tpmsCfg.sensors[0]]).toMatchObject([
+      { pid: 14 },
+      { id: 513, bigEndian: true, len: 16 },
+      { id: 5150 },
+    ]);
+    expect(kept).toMatchObject({
+      analogCfg: { 0: { nm: 'OilPsi', scalMod: 2, map: { scal: [0, 1.25, 2.5, 3.75, 100] } } },
+      gpioCfg: { 1: { sr: 10 } },
+      timerCfg: { 0: { ppr: 3 } },
+      imuCfg: { 0: { mode: 2 }, 2: { mode: 1 } },
+      canCfg: { baud: [250_000, 1_000_000] },
+      gpsCfg: { units: { alt: 'm' } },
+      lapCfg: { sessionTime: { sr: 5 } },
+      trackCfg: { track: { type: 1, fin: [38.25, 0] } },
+      trackDb: { tracks: [{ sf: [expect.closeTo(52.39, 1), expect.closeTo(4.54, 1)] }] },
+      sdLogCtrlCfg: { start: { thresh: 55 } },
+      camCtrlCfg: { en: true },
+      connCfg: { telCfg: { deviceId: 'KEY42' } },
+      wifiCfg: { ap: { channel: 6 } },
+      scriptCfg: { data: 'print("90°")' },
+    });
+  });
+
+  test('old firmware is read-only but can be saved, and its setup is offered back after the update', async ({
+    openApp,
+    page,
+  }) => {
+    const { emulator } = await openApp({ firmware: '2.18.0' });
+    const { open, press, named, download, upload } = await openSetup(page);
+    await open('Analog inputs');
+    await expect(page.getByText(/^Read-only: update the firmware/)).toBeVisible();
+    await expect(named('textbox', 'Name')).not.toBeEditable();
+    await press('Save');
+    const saved = await download('Save file');
+    expect(JSON.parse(saved).rcpCfg.analogCfg[0].nm).toBe('OilPress');
+    expect(saved).not.toContain('EMULATED');
+
+    emulator.updateFirmware('2.19.0');
+    await press('Show differences');
+    await expect(page.getByRole('dialog')).toContainText('NameAnalog1OilPress');
+    await press(/^Write \d+ changes/);
+    await press('Done');
+    await upload('Load', 'car.rcp', saved);
+    await expect(page.getByRole('dialog')).toContainText('The logger already has this setup.');
+  });
+
+  test('a sensor preset can be kept, shared as a file and used again', async ({ openApp, page }) => {
+    await openApp();
+    const { open, press, select, type, download, upload } = await openSetup(page);
+    await open('Presets');
+    await press(/^Pressure sensor/);
+    await type('Channel name', 'BrakePress');
+    await type('Full scale', '100');
+    await press('Put on Analog 2');
+    await press('New preset');
+    await type('Preset name', 'Brake sender');
+    await select('Holds', /^BrakePress/);
+    await press('Save preset');
+    const shared = await download('Share Brake sender');
+    await press('Delete Brake sender');
+    await press('Revert');
+
+    await upload('Import preset', 'brake.json', shared);
+    await press('Use Brake sender');
+    await select('Wired to', /^Analog 5/);
+    await press('Put on Analog 5');
+    await press('Write');
+    await expect(page.getByRole('dialog')).toContainText(/NameAnalog5BrakePress.*Per volt125.*Value at 0 V0-12\.5/);
+  });
+});
