@@ -45,7 +45,7 @@ function iPhone(granted) {
 test('an Android phone in a pocket waits for the logger, records, and sleeps once the day is over', async () => {
   const clock = testClock();
   const source = scripted([{ name: 'Speed', units: 'kph', value: 100 }]);
-  const emulator = createEmulator({ clock, source, switchedOff: true });
+  const emulator = createEmulator({ clock, source, switchedOff: true, batchMs: 1000 });
   const { app, background } = androidPhone();
   keepCockpitRunning(await phoneIn(paddockOf({ emulator }), { clock }), background, app);
   const after = (ms) => clock.advance(ms).then(() => app.notification);

@@ -1,4 +1,3 @@
-import { noop } from 'es-toolkit';
 import type { Clock } from '../base/clock.ts';
 import type { Requester } from './client.ts';
 import type { LinkCounts } from './counts.ts';
@@ -28,12 +27,12 @@ export function createLayoutKeeper({ request, clock, counts, onFrame }: Needs) {
   let backlog: FrameBody[] | undefined;
   let lastTick = NaN;
   let asksMs: number[] = [];
-  let cancelAsk = noop;
+  let askAtMs = Infinity;
 
   function endBacklog(fate: 'read' | 'drop') {
     const waiting = backlog ?? [];
     backlog = undefined;
-    cancelAsk();
+    askAtMs = Infinity;
     if (fate === 'read') waiting.forEach(reader.takeFrame);
     else counts.unmatchedFrames += waiting.length;
   }
@@ -48,16 +47,17 @@ export function createLayoutKeeper({ request, clock, counts, onFrame }: Needs) {
 
   function ask() {
     backlog ??= [];
+    askAtMs = Infinity;
     request('getMeta').catch(() => {
       reader.suspectChange();
       endBacklog('read');
     });
   }
 
+  // The next frames make the request, since a phone may stop timers in the background.
   function askAfterWrites() {
     backlog ??= [];
-    cancelAsk();
-    cancelAsk = clock.after(WRITES_OVER_MS, ask);
+    askAtMs = clock.monotonicMs() + WRITES_OVER_MS;
   }
 
   function askUnlessInVain() {
@@ -71,7 +71,7 @@ export function createLayoutKeeper({ request, clock, counts, onFrame }: Needs) {
   function takeFrame(body: FrameBody) {
     const tick = typeof body.t === 'number' ? body.t : NaN;
     if (Array.isArray(body.meta)) takeList(body.meta);
-    else if (tick < lastTick && !backlog) ask();
+    else if (backlog ? clock.monotonicMs() >= askAtMs : tick < lastTick) ask();
     lastTick = tick;
 
     if (backlog) {
@@ -96,7 +96,6 @@ export function createLayoutKeeper({ request, clock, counts, onFrame }: Needs) {
       backlog = [];
       await request('getMeta');
     },
-    isWaiting: () => backlog !== undefined,
-    stop: () => cancelAsk(),
+    isHoldingFrames: () => Boolean(backlog?.length),
   };
 }

@@ -54,7 +54,7 @@ export async function startStream(client: LoggerClient, clock: Clock, counts: Li
     health = check({ ...counts, messages });
     if (client.isActing()) return;
     if (health === 'silent') void client.close();
-    else if (!layout.isWaiting()) listener.onProblem(health === 'flowing' ? null : health);
+    else if (!layout.isHoldingFrames()) listener.onProblem(health === 'flowing' ? null : health);
   }
 
   // Classic Bluetooth refuses this, and always streams.
@@ -64,7 +64,6 @@ export async function startStream(client: LoggerClient, clock: Clock, counts: Li
   await layout.start();
   const streamsUnasked = (await askForSamples()) === undefined;
   const stops = [
-    layout.stop,
     clock.every(CHECK_EVERY_MS, watch),
     poll(clock, STATUS_EVERY_MS, async () => listener.onStatus(statusSchema.parse(await request('getStatus')))),
     // A logger can restart behind a radio module that keeps the link up.

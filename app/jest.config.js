@@ -1,0 +1,24 @@
+const SHIPPED_AS_SOURCE = [
+  '@?react-native',
+  '@?expo',
+  '@react-navigation',
+  'standard-navigation',
+  'react-redux',
+  '@reduxjs',
+  'immer',
+  'lucide-react-native',
+  'nanoid',
+];
+
+module.exports = {
+  testTimeout: 120_000,
+  projects: ['ios', 'android'].map((platform) => ({
+    rootDir: __dirname,
+    preset: `jest-expo/${platform}`,
+    testMatch: ['<rootDir>/src/**/*.phone.test.tsx'],
+    setupFiles: ['<rootDir>/src/testing/nativeModules.ts'],
+    resolver: 'react-native-reanimated/jest/resolver',
+    transform: { '\\.mjs$': require(`jest-expo/${platform}/jest-preset`).transform['\\.[jt]sx?$'] },
+    transformIgnorePatterns: [`/node_modules/(?!(${SHIPPED_AS_SOURCE.join('|')}))`, '/@react-native/babel-preset/'],
+  })),
+};

@@ -1,0 +1,57 @@
+import { screen } from '@testing-library/react-native';
+import { Linking, Platform } from 'react-native';
+import { bleTransport } from './connection/adapters/ble';
+import { FEATURES } from './shell/features';
+import { press, renderApp, wait } from './testing/renderApp';
+
+afterEach(() => jest.clearAllTimers());
+
+async function reachPermissions(model: RegExp) {
+  await press(model);
+  await press('Next');
+  await press('Later');
+}
+
+test('classic Bluetooth is offered on Android alone', async () => {
+  await renderApp();
+  await press(/Pro MK3/);
+  const first = Platform.OS === 'android' ? 'Classic Bluetooth' : 'Wi-Fi';
+  expect(screen.getByRole('radio', { checked: true })).toHaveTextContent(first);
+});
+
+test('refusing Bluetooth brings an explanation and a way to the settings, and does not bar the app', async () => {
+  const refused = { isGranted: async () => false, ask: async () => false };
+  await renderApp((services) => ({ ...services, transports: { ble: bleTransport(null, services.clock, refused) } }));
+  await reachPermissions(/Newer model/);
+  await press('Open the dashboard');
+  expect(screen.getByText(/cannot reach your logger/)).toBeOnTheScreen();
+  await press('Open settings');
+  expect(Linking.openSettings).toHaveBeenCalled();
+
+  await press('Open the dashboard');
+  expect(screen.getByRole('button', { name: /Searching.*Bluetooth is not allowed/ })).toBeOnTheScreen();
+});
+
+test('with location refused, it connects, and every tab and Settings page draws', async () => {
+  const { cockpit } = await renderApp();
+  await reachPermissions(/Pro MK3/);
+  await press('Open the dashboard');
+  await wait(4000);
+  expect(screen.getByRole('button', { name: /Connected.*Pro MK3.*2\.19\.0/ })).toBeOnTheScreen();
+
+  await press(/Unlock the dash/);
+  await press('Create from enabled channels');
+  expect(cockpit.dash.state.get().screens.length).toBeGreaterThan(1);
+
+  for (const tab of [/Track/, /Analysis/, /Setup/]) {
+    await press(tab, 'tab');
+    expect(screen.getByRole('tab', { name: tab })).toBeSelected();
+  }
+  await press('Settings');
+  for (const { title } of FEATURES.flatMap(({ screens = [] }) => screens).filter(({ inSettings }) => inSettings)) {
+    await press(new RegExp(`^${title}`));
+    expect(screen.getAllByRole('heading', { name: title })[0]).toBeOnTheScreen();
+    await press('Back');
+  }
+  expect(cockpit.faults.recent.get()).toEqual([]);
+});

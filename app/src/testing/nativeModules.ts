@@ -1,0 +1,12 @@
+import 'react-native-gesture-handler/jestSetup';
+import { NativeModules } from 'react-native';
+
+// The native halves that a build has, so that the libraries' own JavaScript loads as it does on a phone.
+for (const name of ['RNBackgroundActions', 'TcpSockets', 'ReactNativeBlobUtil']) {
+  NativeModules[name] = { addListener() {}, removeListeners() {}, getConstants: () => ({}) };
+}
+
+jest.mock(
+  'react-native-safe-area-context',
+  () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
+);

@@ -1,0 +1,40 @@
+import { nodeSqlite } from '@rtd/cli/nodeSqlite';
+import { memorySecrets } from '@rtd/core/base/memorySecrets';
+import { createEmulator } from '@rtd/dev/emulator/emulator';
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { pickBy } from 'es-toolkit';
+import { simulatedTransports } from '../../../dev/app/radios/simulatedTransports';
+import { paddockOf } from '../../../test/support/testPaddock';
+import { App } from '../shell/App';
+import { launch } from '../shell/launch';
+import { realServices } from '../shell/realServices';
+
+export const wait = (ms: number) => act(() => jest.advanceTimersByTimeAsync(ms));
+
+export async function press(name: string | RegExp, role = 'button') {
+  await fireEvent.press(screen.getByRole(role, { name }));
+  await wait(100);
+}
+
+/** A fresh install with the simulated car nearby, on Jest's clock. Each link that this platform has is simulated. */
+export async function renderApp(change = (services) => services) {
+  jest.useFakeTimers();
+  const real = realServices();
+  const emulator = createEmulator({ clock: real.clock, batchMs: 200 });
+  const radios = simulatedTransports(paddockOf({ emulator }), real.clock);
+  const services = change({
+    ...real,
+    transports: pickBy(radios, (_radio, link) => real.transports[link]),
+    background: undefined,
+    secrets: memorySecrets(),
+    openSql: async () => nodeSqlite(),
+    freeBytes: async () => 1e10,
+    askForLocation: async () => false,
+    fetch: () => Promise.reject(new Error('Network request failed')),
+  });
+  const launched = launch(services);
+  await render(<App services={services} launched={launched} />);
+  await wait(100);
+  if (launched.get().phase === 'failed') throw launched.get().error;
+  return { emulator, cockpit: launched.get().cockpit };
+}
