@@ -9,6 +9,8 @@ import { App } from '../shell/App';
 import { launch } from '../shell/launch';
 import { realServices } from '../shell/realServices';
 
+const real = realServices();
+
 export const wait = (ms: number) => act(() => jest.advanceTimersByTimeAsync(ms));
 
 export async function press(name: string | RegExp, role = 'button') {
@@ -19,7 +21,6 @@ export async function press(name: string | RegExp, role = 'button') {
 /** A fresh install with the simulated car nearby, on Jest's clock. Each link that this platform has is simulated. */
 export async function renderApp(change = (services) => services) {
   jest.useFakeTimers();
-  const real = realServices();
   const emulator = createEmulator({ clock: real.clock, batchMs: 200 });
   const radios = simulatedTransports(paddockOf({ emulator }), real.clock);
   const services = change({

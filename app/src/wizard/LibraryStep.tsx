@@ -1,13 +1,17 @@
 import CloudDownload from 'lucide-react-native/icons/cloud-download';
 import Flag from 'lucide-react-native/icons/flag';
-import { useMutation } from '@tanstack/react-query';
+import { useLibraryUpdate } from '../track/library/useLibraryUpdate';
 import { Button } from '../ui/Button';
 import { ListRow } from '../ui/ListRow';
 import { Panel } from '../ui/Panel';
 import { Page, type StepProps } from './Page';
 
 export function LibraryStep({ onNext, ...page }: StepProps) {
-  const update = useMutation({ mutationFn: async () => {}, onSettled: onNext });
+  const { update } = useLibraryUpdate();
+  function accept() {
+    update();
+    onNext();
+  }
   return (
     <Page
       {...page}
@@ -16,7 +20,7 @@ export function LibraryStep({ onNext, ...page }: StepProps) {
       actions={
         <>
           <Button fill label="Later" onPress={onNext} />
-          <Button fill kind="filled" label="Yes" busy={update.isPending} onPress={() => update.mutate()} />
+          <Button fill kind="filled" label="Yes" onPress={accept} />
         </>
       }
     >

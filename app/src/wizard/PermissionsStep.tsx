@@ -60,8 +60,7 @@ export function PermissionsStep({ link, onNext, ...page }: StepProps & { link: L
           />
         )}
       </Panel>
-      {bluetooth.data === false && <ProblemNotice problem="denied" />}
-      {link && <BackgroundWarning link={link} />}
+      {bluetooth.data === false ? <ProblemNotice problem="denied" /> : link && <BackgroundWarning link={link} />}
     </Page>
   );
 }
