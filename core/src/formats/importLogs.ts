@@ -52,7 +52,7 @@ export async function importLogs(
   files: readonly InputFile[],
   options: ImportOptions = {},
 ): Promise<Imported> {
-  const { clock, faults, sessions } = storage;
+  const { clock, database, faults, sessions } = storage;
   for (const file of files) refuseOversize(file, MOST_FILE_MB);
   const { id } = await sessions.create({
     source: 'imported',
@@ -61,10 +61,14 @@ export async function importLogs(
     startMs: 0,
   });
   try {
+    // Waiting for the disk after each chunk would be a third of the time. A kill still loses nothing of a recording.
+    await database.exec('PRAGMA synchronous = NORMAL');
     return await fillSession(storage, id, files, options);
   } catch (error) {
     await sessions.purge(id).catch(faults.in('clearing a failed import'));
     throw error;
+  } finally {
+    await database.exec('PRAGMA synchronous = FULL');
   }
 }
 

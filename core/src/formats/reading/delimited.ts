@@ -62,8 +62,9 @@ export async function* readDelimited(
     for (let start = 0, next; start < bytes.length; start = next) {
       const isData = ++lineNumber > headerLines;
       next = isData && !isUnfinished ? scanRow(bytes, start) : -1;
-      if (next >= 0 && next - start <= MOST_LINE_BYTES && isTime(timeMs())) {
-        rows.keep(timeMs(), lineNumber);
+      const atMs = timeMs();
+      if (next >= 0 && next - start <= MOST_LINE_BYTES && isTime(atMs)) {
+        rows.keep(atMs, lineNumber);
       } else {
         next = bytes.indexOf(LF, start) + 1;
         if (isData) readAsText(bytes.subarray(start, next - 1), isUnfinished);

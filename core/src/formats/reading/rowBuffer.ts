@@ -16,7 +16,7 @@ export class RowBuffer {
   cells!: Float64Array;
   count = 0;
   readonly capacity: number;
-  readonly precision: Uint8Array;
+  readonly precision: number[];
   private channels: readonly Channel[];
   private tMs!: Float64Array;
   private lineNumbers!: Uint32Array;
@@ -25,7 +25,7 @@ export class RowBuffer {
   constructor(columns: readonly Column[]) {
     refuseTooManyChannels(columns.length);
     this.channels = withUniqueNames(columns.map(channelOf));
-    this.precision = Uint8Array.from(this.channels, ({ precision }) => precision);
+    this.precision = this.channels.map(({ precision }) => precision);
     this.capacity = Math.min(Math.floor(CELLS_PER_BLOCK / columns.length), MOST_ROWS_PER_BLOCK);
     this.startBlock();
   }

@@ -16,79 +16,81 @@ export interface RowSyntax {
  * precision. The caller then reads that one as text.
  */
 export function createRowScanner({ separator, decimalMark, cellCount, readCell }: RowSyntax, rows: RowBuffer) {
-  const separatorByte = separator.charCodeAt(0);
+  const [separatorCode, pointCode] = [separator.charCodeAt(0) ^ 48, decimalMark.charCodeAt(0) ^ 48];
 
+  // Written for a phone's interpreter, where each step costs and only locals are quick to reach. Every byte is taken
+  // XOR 48, which makes a digit its own value and anything else 10 or more.
   return function scanRow(bytes: Uint8Array, from: number): number {
-    // A phone's interpreter reads a local far faster than anything outside the function.
-    const LF = 10;
-    const CR = 13;
-    const SPACE = 32;
-    const QUOTE = 34;
-    const PLUS = 43;
-    const MINUS = 45;
-    const ZERO = 48;
-    const NINE = 57;
-    const CAPITAL_E = 69;
-    const EXACT_DIGITS = 15;
-    const between = separatorByte;
+    const TEN = 10;
+    const LF = 10 ^ 48;
+    const CR = 13 ^ 48;
+    const SPACE = 32 ^ 48;
+    const QUOTE = 34 ^ 48;
+    const PLUS = 43 ^ 48;
+    const MINUS = 45 ^ 48;
+    const CAPITAL_E = 69 ^ 48;
+    const EXACT_BELOW = 9e15;
+    const between = separatorCode;
     const empty = between === SPACE ? -1 : between;
-    const point = decimalMark === '.' ? 46 : 44;
+    const point = pointCode;
     const last = cellCount - 1;
     const powers = POWERS_OF_TEN;
     const { cells, capacity, precision, count: row } = rows;
 
-    let at = from;
-    for (let column = 0; column <= last; column++, at++) {
-      let byte = bytes[at];
-      if (byte === empty) continue;
+    let at = from - 1;
+    for (let column = 0; column <= last; column++) {
+      let code = bytes[++at] ^ 48;
+      if (code === empty) continue;
 
       const start = at;
-      let isNegative = false;
-      let isQuoted = false;
-      if (byte < ZERO) {
-        while (byte === SPACE || byte === CR) byte = bytes[++at];
-        if (byte === LF) return column === last && between === empty ? at + 1 : -1;
-        if ((isQuoted = byte === QUOTE)) byte = bytes[++at];
-        if ((isNegative = byte === MINUS) || byte === PLUS) byte = bytes[++at];
-      }
-
-      let first = at;
-      let value = 0;
-      let decimals = 0;
-      for (; byte >= ZERO && byte <= NINE; byte = bytes[++at]) value = value * 10 + (byte - ZERO);
-      if (byte === point) {
-        const fraction = ++at;
-        for (byte = bytes[at]; byte >= ZERO && byte <= NINE; byte = bytes[++at]) value = value * 10 + (byte - ZERO);
-        decimals = at - fraction;
-        first++;
-      }
-      let isPlain = at > first && at - first <= EXACT_DIGITS;
-
-      if (byte !== between || isQuoted || column === last) {
-        if (byte === CAPITAL_E && bytes[at + 2] === ZERO && bytes[at + 3] >= ZERO && bytes[at + 3] <= NINE) {
-          const sign = bytes[at + 1] === MINUS ? 1 : bytes[at + 1] === PLUS ? -1 : 0;
-          decimals += sign * (bytes[at + 3] - ZERO);
-          isPlain &&= sign !== 0 && decimals >= 0;
-          byte = bytes[(at += 4)];
+      let sign = 1;
+      let ending = between;
+      if (code >= TEN) {
+        if (code === QUOTE) {
+          ending = QUOTE;
+          code = bytes[++at] ^ 48;
         }
-        if (isQuoted && byte === QUOTE) byte = bytes[++at];
-        else if (isQuoted) isPlain = false;
-        if (column === last) while (byte === SPACE || byte === CR) byte = bytes[++at];
-        isPlain &&= byte === (column === last ? LF : between);
+        if (code === MINUS) sign = -1;
+        if (code === MINUS || code === PLUS) code = bytes[++at] ^ 48;
       }
 
-      if (isPlain) {
-        if (!(decimals <= precision[column])) return -1;
-        cells[column * capacity + row] = (isNegative ? 0 - value : value) / powers[decimals];
-      } else if ((at = scanOtherCell(bytes, start, column)) < 0) {
-        return -1;
+      if (code < TEN) {
+        let value = code;
+        let decimals = 0;
+        while (TEN > (code = bytes[++at] ^ 48)) value = code + value * 10;
+        if (code === point) for (; TEN > (code = bytes[++at] ^ 48); decimals++) value = code + value * 10;
+
+        if (code !== between) {
+          if (code === CAPITAL_E && bytes[at + 2] === 48 && (bytes[at + 3] ^ 48) < TEN) {
+            const direction = bytes[at + 1] ^ 48;
+            decimals += (direction === MINUS ? 1 : direction === PLUS ? -1 : NaN) * (bytes[at + 3] ^ 48);
+            if (decimals >= 0) code = bytes[(at += 4)] ^ 48;
+          }
+          if (code === QUOTE && ending === QUOTE) {
+            ending = between;
+            code = bytes[++at] ^ 48;
+          }
+          if (column === last && ending === between) {
+            while (code === SPACE || code === CR) code = bytes[++at] ^ 48;
+            ending = LF;
+          }
+        }
+        if (code === ending && value < EXACT_BELOW && decimals <= precision[column]) {
+          cells[row + column * capacity] = value && (sign * value) / powers[decimals];
+          continue;
+        }
+      } else if (code === LF && at === start) {
+        return column === last && between === empty ? at + 1 : -1;
       }
+      if ((at = scanOtherCell(bytes, start, column)) < 0) return -1;
     }
-    return bytes[at - 1] === LF ? at : -1;
+    return (bytes[at] ^ 48) === LF ? at + 1 : -1;
   };
 
   /** A time, a word or a number of many digits. Gives the end of the cell. */
-  function scanOtherCell(bytes: Uint8Array, start: number, column: number) {
+  function scanOtherCell(bytes: Uint8Array, from: number, column: number) {
+    let start = from;
+    while (String.fromCharCode(bytes[start]) === ' ') start++;
     let text = '';
     let letter = '';
     for (let isQuoted = false; (letter = String.fromCharCode(bytes[start + text.length])) !== '\n'; text += letter) {

@@ -34,14 +34,13 @@ function createTimeline(notes: LogNotes) {
   let lastUtcMs = NaN;
   let lastMs = 0;
   let shiftMs = 0;
-  /** Falls below zero once a third of the steps go back. */
-  let advances = 0;
+  let [steps, stepsBack] = [0, 0];
 
   return function* place({ channels, columns, tMs: ownMs, lineNumbers }: Rows, nextMs: number) {
     const utcMs = columns[indexOfRole(channels, 'utc')];
     const tMs = new Float64Array(ownMs.length);
     let strays = 0;
-    for (let row = 0; row < ownMs.length; row++) {
+    for (let row = 0, count = ownMs.length; row < count; row++) {
       const stepMs = ownMs[row] - lastOwnMs;
       if (!(stepMs >= 0 && stepMs <= JITTER_MS)) {
         if (isStray(lastOwnMs, ownMs[row], ownMs[row + 1] ?? nextMs)) {
@@ -50,22 +49,24 @@ function createTimeline(notes: LogNotes) {
           strays++;
           continue;
         }
+        if (stepMs < 0) stepsBack++;
         if (Number.isNaN(stepMs)) {
           notes.originMs = ownMs[row];
           shiftMs = -ownMs[row];
         } else if (stepMs < -JITTER_MS || stepMs > LONGEST_PAUSE_MS) {
-          const toMs = lastMs + pauseBetween(lastUtcMs, utcMs?.[row] ?? NaN);
+          const toMs = lastMs + pauseBetween(utcMs?.[row - 1] ?? lastUtcMs, utcMs?.[row] ?? NaN);
           notes.restarts.push({ fromMs: lastMs, toMs, cause: 'loggerRestart' });
           shiftMs = toMs - ownMs[row];
         }
       }
-      if (stepMs > 0) advances++;
-      else if (stepMs < 0) advances -= 2;
       lastOwnMs = ownMs[row];
-      if (utcMs) lastUtcMs = utcMs[row];
-      tMs[row] = lastMs = Math.max(lastMs, Math.round(ownMs[row] + shiftMs));
+      const atMs = Math.round(lastOwnMs + shiftMs);
+      if (atMs > lastMs) lastMs = atMs;
+      tMs[row] = lastMs;
     }
-    if (advances < -2 || notes.restarts.length > MOST_RESTARTS) {
+    lastUtcMs = utcMs?.[utcMs.length - 1] ?? NaN;
+    steps += tMs.length;
+    if (stepsBack > 1 + steps / 3 || notes.restarts.length > MOST_RESTARTS) {
       throw new UserError('Its rows are not in time order. Sort them by time, oldest first.');
     }
     const kept = (values: Float64Array) => (strays ? values.filter((_, row) => !Number.isNaN(tMs[row])) : values);

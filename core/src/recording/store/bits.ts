@@ -19,6 +19,12 @@ export class BitWriter {
   private view = new DataView(this.bytes.buffer);
   private at = 0;
 
+  restart() {
+    this.bytes.fill(0, 0, (this.at >>> 3) + 8);
+    this.at = 0;
+    return this;
+  }
+
   /** Must come before writing: no write checks for room. */
   reserve(byteCount: number) {
     const needed = (this.at >>> 3) + byteCount + 64;

@@ -19,7 +19,11 @@ interface Pattern {
   tMs: Float64Array;
 }
 
+const EVERY_ROW = 1;
+
 const checksumOf = (bytes: Uint8Array) => CRC32.buf(bytes);
+/** One for all blocks, which spares a long import much garbage. */
+const writer = new BitWriter();
 const bitsToCount = (count: number) => 32 - Math.clz32(count - 1);
 
 function patternOf(rows: Int32Array, blockMs: Float64Array): Pattern {
@@ -41,9 +45,11 @@ export function encodeBlock({ tMs: givenMs, columns }: SampleBlock): Uint8Array 
   const tMs = givenMs.map(Math.round);
   const patterns = givenPatterns(tMs);
   const scratchRows = new Int32Array(tMs.length);
-  const patternIndexes = columns.map((column) => findPattern(rowsWithValues(column, scratchRows), patterns, tMs));
+  const patternIndexes = columns.map((column) =>
+    column.includes(NaN) ? findPattern(rowsWithValues(column, scratchRows), patterns, tMs) : EVERY_ROW,
+  );
 
-  const bits = new BitWriter();
+  const bits = writer.restart();
   bits.field(VERSION, 8);
   for (const count of [tMs.length, columns.length, patterns.length - 2]) bits.whole(count);
   if (tMs.length > 0) writeSeries(bits, tMs.slice());
@@ -106,7 +112,6 @@ function rowsWithValues(column: Float64Array, scratch: Int32Array) {
 
 /** Adds the pattern if it is new. */
 function findPattern(rows: Int32Array, patterns: Pattern[], tMs: Float64Array) {
-  if (rows.length === tMs.length) return 1;
   const known = patterns.findIndex((pattern) => areSame(pattern.rows, rows));
   return known >= 0 ? known : patterns.push(patternOf(rows.slice(), tMs)) - 1;
 }
@@ -118,7 +123,8 @@ function areSame(some: Int32Array, others: Int32Array) {
 }
 
 function gather(column: Float64Array, rows: Int32Array, scratch: Float64Array) {
-  for (let index = 0; index < rows.length; index++) scratch[index] = column[rows[index]];
+  if (rows.length === column.length) scratch.set(column);
+  else for (let index = 0; index < rows.length; index++) scratch[index] = column[rows[index]];
   return scratch.subarray(0, rows.length);
 }
 
