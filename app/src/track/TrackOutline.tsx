@@ -26,7 +26,7 @@ export function TrackOutline({ focus, onPick, ...layers }: TrackOutlineProps) {
   const projection = useMemo(() => {
     const places = focus ?? placesOn(track, lines);
     if (!size || places.length === 0) return null;
-    return fitToBox(places, size, clamp(Math.min(size.width, size.height) / 9, 10, 44));
+    return fitToBox(places, size, clamp(Math.min(size.width, size.height) / 14, 8, 44));
   }, [track, lines, focus, size]);
 
   return (

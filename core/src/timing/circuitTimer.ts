@@ -1,14 +1,14 @@
-import { stepM } from '../tracks/geo.ts';
 import type { Track } from '../tracks/track.ts';
 import type { Fix } from './fix.ts';
+import type { Crossing } from './lap.ts';
 import { courseFor, OpenLap, type DrivenLap, type LapTimer, type TimerOptions } from './openLap.ts';
 import { passInGap, watchStartFinish, type Pass } from './startFinish.ts';
 
 const MOST_OF_A_LAP = 0.75;
-/** A car that has not been this far from the line is wandering, spinning or being pushed about. */
-const AWAY_M = 40;
 /** The opposite straight can pass within the line's width too, but further from its middle. */
-const CLEARLY_NEARER_M = 5;
+const OTHER_ROAD_M = 5;
+
+const asideM = (crossing?: Crossing) => Math.abs(crossing?.offsetM ?? 0);
 
 /** Laps of a circuit: from one crossing of the line to the next in the same direction. */
 export function createCircuitTimer(track: Track, { onLap, after }: TimerOptions): LapTimer {
@@ -26,7 +26,6 @@ export function createCircuitTimer(track: Track, { onLap, after }: TimerOptions)
   let model: DrivenLap | undefined;
 
   const begin = ({ direction, at, crossing }: Pass) => new OpenLap(courses[direction], at, crossing);
-  const hasBeenAway = (lap: OpenLap) => lap.trail.some((fix) => stepM(lap.start, fix) > AWAY_M);
 
   function turnOver(ending: OpenLap | undefined, pass: Pass) {
     open = begin(pass);
@@ -47,14 +46,13 @@ export function createCircuitTimer(track: Track, { onLap, after }: TimerOptions)
       if (doubtful.closed) count--;
       doubtful.closed?.trail.push(...lap.trail);
       turnOver(doubtful.closed, pass);
-    } else if (hasBeenAway(lap)) turnOver(lap, pass);
+    } else if (lap.hasBeenAway) turnOver(lap, pass);
     else turned = undefined;
   }
 
   function takeOtherWay(lap: OpenLap, pass: Pass) {
-    const isNearer = Math.abs(pass.crossing.offsetM) + CLEARLY_NEARER_M < Math.abs(lap.entry?.offsetM ?? 0);
-    if (turned && hasBeenAway(turned)) turnOver(turned, pass);
-    else if (count === 0 && isNearer) turnOver(undefined, pass);
+    if (turned && turned.hasBeenAway) turnOver(turned, pass);
+    else if (count === 0 && asideM(lap.entry) - asideM(pass.crossing) > OTHER_ROAD_M) turnOver(undefined, pass);
     else turned = begin(pass);
   }
 
@@ -67,7 +65,7 @@ export function createCircuitTimer(track: Track, { onLap, after }: TimerOptions)
   }
 
   function hiddenPass(from: Fix, to: Fix) {
-    if (to.follows !== 'gap' || !open || !hasBeenAway(open)) return undefined;
+    if (to.follows !== 'gap' || !open || !open.hasBeenAway) return undefined;
     const { direction } = open.course;
     return passInGap(from, to, model?.lap.direction === direction ? model.trail : outlines[direction], direction);
   }
@@ -85,7 +83,7 @@ export function createCircuitTimer(track: Track, { onLap, after }: TimerOptions)
       }
       previous = fix;
     },
-    underWay: () => open,
+    underWay: () => (turned && Math.abs(asideM(turned.entry) - asideM(open?.entry)) < OTHER_ROAD_M ? turned : open),
     isArmed: () => false,
   };
 }

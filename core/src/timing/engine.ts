@@ -1,4 +1,4 @@
-import { isEqual } from 'es-toolkit';
+import { isEqual, uniq } from 'es-toolkit';
 import { extendTrail, type Fix } from './fix.ts';
 import { FixLog } from './fixLog.ts';
 import { judgeLaps, type Judging } from './judge.ts';
@@ -79,7 +79,7 @@ export class TimingEngine implements TimedSession {
     const drivenM = this.previous?.odometerM ?? 0;
     if (this.measured.length === 0) this.trail = this.trail.filter((fix) => drivenM - fix.odometerM < LONGEST_SEARCH_M);
     this.surveyAtM = drivenM + SURVEY_EVERY_M + (this.measured.length > 0 ? 2 : 0.2) * this.trail.length;
-    const timedTrack = survey(this.trail, this.options);
+    const timedTrack = survey(this.previous ? uniq([...this.trail, this.previous]) : [], this.options);
     if (!isEqual(timedTrack, this.timedTrack)) this.timeOn(timedTrack, []);
   }
 

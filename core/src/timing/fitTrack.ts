@@ -15,22 +15,32 @@ const OUTLINE_STEP_M = 8;
 export interface Fit {
   /** With whatever it lacked filled in from the path: headings, outline, length and sectors. */
   track: Track;
-  /** The distance driven in laps of it, and when the last ended. */
+  /** How many laps of it were driven, their distance, and when the last ended. */
+  lapCount: number;
   timedM: number;
   untilMs: number;
   /** Between its own outline and a typical lap, where there are both. */
   misfitM?: number;
 }
 
-/** Tries a track on the path driven so far. */
-export function fitTrack(given: Track, trail: readonly Fix[]): Fit {
+/** Tries a track on the path driven so far. Runs that fit one of `rivals` better are not its own. */
+export function fitTrack(given: Track, trail: readonly Fix[], rivals: readonly Track[] = []): Fit {
   const aimed = withHeadings(given, trail);
-  let laps = lapsOn(aimed, trail);
-  if (laps.length === 0 && !aimed.finish && aimed.lengthM === null && passes(trail, aimed.startFinish)) {
+  let laps = lapsOn(
+    aimed,
+    trail,
+    rivals.map((rival) => withHeadings(rival, trail)),
+  );
+  if (laps.length < 3 && !aimed.finish && aimed.lengthM === null && passes(trail, aimed.startFinish)) {
     // Crossings wide of the line count only where the length of a lap is known.
-    laps = lapsOn({ ...aimed, lengthM: findLoop(trail)?.lengthM ?? null }, trail);
+    const loop = findLoop(trail.filter((fix) => !isStanding(fix)));
+    if (loop) laps = lapsOn({ ...aimed, lengthM: loop.lengthM }, trail);
   }
-  const timed = { timedM: sumBy(laps, ({ lap }) => lap.distanceM), untilMs: laps.at(-1)?.lap.endMs ?? Infinity };
+  const timed = {
+    lapCount: laps.length,
+    timedM: sumBy(laps, ({ lap }) => lap.distanceM),
+    untilMs: laps.at(-1)?.lap.endMs ?? Infinity,
+  };
   const typical = typicalOf(laps);
   if (!typical) return { track: withSectors(aimed), ...timed };
 
@@ -40,13 +50,13 @@ export function fitTrack(given: Track, trail: readonly Fix[]): Fit {
   return { track: withSectors(isMapped ? aimed : withOutline(aimed, driven)), ...timed, misfitM: misfit };
 }
 
-export const passes = (trail: readonly Fix[], place: LatLon) => trail.some((fix) => stepM(place, fix) <= WIDEST_M);
+export const passes = (path: readonly LatLon[], place: LatLon) => path.some((each) => stepM(place, each) <= WIDEST_M);
 
-function lapsOn(track: Track, trail: readonly Fix[]) {
+function lapsOn(track: Track, trail: readonly Fix[], otherCourses: Track[] = []) {
   const laps: DrivenLap[] = [];
-  const timer = createLapTimer({ track }, { onLap: (driven) => (laps[driven.lap.number - 1] = driven) });
+  const timer = createLapTimer({ track, otherCourses }, { onLap: (driven) => (laps[driven.lap.number - 1] = driven) });
   for (const fix of trail) timer.take(fix);
-  return laps.filter(({ lap }) => !lap.didNotFinish);
+  return laps.filter(({ lap }) => lap.trackId === track.id && !lap.didNotFinish);
 }
 
 /** The lap of middling length, among those crossed at speed and on the line if there are any. */
@@ -59,7 +69,7 @@ function typicalOf(laps: DrivenLap[]): DrivenLap | undefined {
   const byLength = sortBy(flying.length > 0 ? flying : whole, [({ lap }) => lap.distanceM]);
   const [shorter, longer] = [byLength[(byLength.length - 1) >> 1], byLength[byLength.length >> 1]];
   // Of two, the shorter may be cut, but one twice as long is two laps.
-  return longer && longer.lap.distanceM < 1.8 * shorter.lap.distanceM ? longer : shorter;
+  return longer && Math.abs(longer.lap.distanceM / shorter.lap.distanceM - 2) < 0.1 ? shorter : longer;
 }
 
 /** The direction of the fastest pass close by, since the paddock and the pit lane may be near too. */
@@ -118,6 +128,7 @@ function withSectors(track: Track): Track {
   const splits = given.length === 0 ? thirds : track.finish ? given : sortBy(given, ['alongM']);
   return {
     ...track,
+    ...(given.length === 0 && { hasAutoSectors: true }),
     sectors: splits.map(({ alongM, line }) => ({ ...line, headingDeg: round(route.lineAt(alongM).headingDeg) })),
   };
 }

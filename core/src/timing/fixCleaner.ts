@@ -1,40 +1,22 @@
 import { isPlace, stepM } from '../tracks/geo.ts';
 import { STANDING_BELOW_MPS, type Fix } from './fix.ts';
+import { createSpeedCheck, createStepCheck, type GpsRow } from './fixChecks.ts';
 import { createGpsClock } from './gpsClock.ts';
 
-/** A row with a position, as it was logged. `speedMps` and `gpsMs` may be NaN. */
-export interface GpsRow {
-  tMs: number;
-  lat: number;
-  lon: number;
-  speedMps: number;
-  gpsMs: number;
-}
-
-/** Longer than a 1 Hz receiver takes to miss a fix. */
-export const GAP_AFTER_MS = 2500;
-const FASTEST_MPS = 150;
-const JUMP_SLACK_M = 20;
-/** A position that leapt is believed once the receiver has kept to it this long. */
-const JUMP_STANDS_AFTER_MS = 2000;
 /** A shorter step is lost in the rounding of positions. */
 const CLEAR_STEP_M = 1.6;
-const STANDING_FIX_EVERY_MS = 500;
+const STANDING_FIX_EVERY_MS = 90;
+/** With no speed to go by, a position held for less than this may only be waiting for a 1 Hz receiver. */
+const HALTED_AFTER_MS = 1500;
 
 /** Turns rows into fixes. It never looks ahead. */
 export function createFixCleaner() {
   const driftAt = createGpsClock();
   const speedOf = createSpeedCheck();
+  const judgeStep = createStepCheck();
   let last: { row: GpsRow; fix: Fix } | undefined;
-  let suspect: { row: GpsRow; sinceMs: number } | undefined;
   let previousRowMs = NaN;
   let mayBeLate = false;
-
-  function isBelievedJump(row: GpsRow) {
-    const continues = suspect && canReach(suspect.row, row, FASTEST_MPS);
-    suspect = { row, sinceMs: continues ? suspect!.sinceMs : row.tMs };
-    return row.tMs - suspect.sinceMs >= JUMP_STANDS_AFTER_MS;
-  }
 
   function accept(row: GpsRow, lateMs: number, speedMps: number, follows: Fix['follows']): Fix {
     const tMs = row.tMs - lateMs;
@@ -42,7 +24,6 @@ export function createFixCleaner() {
     const fix = { tMs, trueMs, lat: row.lat, lon: row.lon, speedMps, odometerM: 0, follows };
     if (last) fix.odometerM = last.fix.odometerM + drivenM(last.fix, fix);
     last = { row, fix };
-    suspect = undefined;
     mayBeLate = lateMs > 0;
     return fix;
   }
@@ -58,21 +39,15 @@ export function createFixCleaner() {
       const isRolling = row.speedMps >= STANDING_BELOW_MPS;
       mayBeLate ||= isRolling && row.speedMps === last.row.speedMps;
       const isAtRest = row.speedMps >= 0 && last.fix.speedMps < 2 * STANDING_BELOW_MPS;
-      if (isRolling || sinceMs < (isAtRest ? STANDING_FIX_EVERY_MS : 1500)) return undefined;
+      if (isRolling || sinceMs < (isAtRest ? STANDING_FIX_EVERY_MS : HALTED_AFTER_MS)) return undefined;
     }
 
-    const isGap = sinceMs > GAP_AFTER_MS;
-    const reachMps = 1.5 * Math.max(last.fix.speedMps, row.speedMps || 0) + 10;
-    if (!canReach(last.row, row, isGap ? FASTEST_MPS : reachMps)) {
-      return isBelievedJump(row) ? accept(row, 0, speedOf(row, true), 'jump') : undefined;
-    }
+    const follows = judgeStep(last.fix, row);
+    if (!follows) return undefined;
     const lateMs = mayBeLate && isNextFix(last.row, row, periodMs) ? periodMs : 0;
-    return accept(row, lateMs, speedOf(row, isGap), isGap ? 'gap' : 'fix');
+    return accept(row, lateMs, speedOf(row, follows !== 'fix'), follows);
   };
 }
-
-const canReach = (from: GpsRow, to: GpsRow, speedMps: number) =>
-  stepM(from, to) <= JUMP_SLACK_M + (speedMps * (to.tMs - from.tMs)) / 1000;
 
 /**
  * A fix that misses its row leaves a repeat there. The rows after it then run one fix late, until one is skipped. The
@@ -88,28 +63,4 @@ function drivenM(from: Fix, to: Fix) {
   const seconds = (to.trueMs - from.trueMs) / 1000;
   const bySpeedM = ((from.speedMps + to.speedMps) / 2) * Math.min(seconds, 15);
   return to.follows === 'gap' ? Math.max(bySpeedM, stepM(from, to)) : bySpeedM;
-}
-
-const SPEED_BASELINE_MS = 500;
-const DISTRUST_AFTER = 6;
-
-/** The speed channel, unless it is missing or keeps disagreeing with the ground covered: stuck, or in other units. */
-function createSpeedCheck() {
-  let anchor: GpsRow | undefined;
-  let groundMps = 0;
-  let doubts = 0;
-  return function speedOf(row: GpsRow, isAfterBreak = false): number {
-    if (!anchor || isAfterBreak) anchor = row;
-    if (row.tMs - anchor.tMs >= SPEED_BASELINE_MS) {
-      groundMps = (1000 * stepM(anchor, row)) / (row.tMs - anchor.tMs);
-      const statedMps = (anchor.speedMps + row.speedMps) / 2;
-      const disagrees = Math.abs(groundMps - statedMps) > 0.3 * groundMps;
-      // At a standstill it is the position that wanders.
-      if (groundMps > (statedMps < STANDING_BELOW_MPS ? 25 : 8)) {
-        doubts = disagrees ? Math.min(doubts + 1, 2 * DISTRUST_AFTER) : Math.max(doubts - 2, 0);
-      } else if (doubts < DISTRUST_AFTER) doubts = 0;
-      anchor = row;
-    }
-    return row.speedMps >= 0 && row.speedMps <= FASTEST_MPS && doubts < DISTRUST_AFTER ? row.speedMps : groundMps;
-  };
 }

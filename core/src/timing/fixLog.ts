@@ -43,15 +43,24 @@ export class FixLog {
     return [...this.around(first, startMs), ...inside.filter(({ tMs }) => tMs < endMs), ...this.around(end, endMs)];
   }
 
-  trail(): Fix[] {
-    const trail: Fix[] = [];
+  /** The drive as consecutive trails of this length. */
+  *trails(lengthM: number): Generator<Fix[], void> {
+    let trail: Fix[] = [];
     let previous: Fix | undefined;
     for (let index = 0; index < this.length; index++) {
       const fix = this.at(index);
       extendTrail(trail, previous, fix);
       previous = fix;
+      if (fix.odometerM - trail[0].odometerM < lengthM) continue;
+      yield trail;
+      trail = [fix];
     }
-    return trail;
+    yield previous && previous !== trail.at(-1) ? [...trail, previous] : trail;
+  }
+
+  trail(): Fix[] {
+    const [whole] = this.trails(Infinity);
+    return whole;
   }
 
   reachesBackTo(tMs: number) {

@@ -6,7 +6,8 @@ import type { Sample, SampleBlock } from '../channels/sample.ts';
 import { hhmmssToMs } from '../formats/reading/moments.ts';
 import type { SampleReader, Span } from '../recording/session.ts';
 import type { Fix } from './fix.ts';
-import { createFixCleaner, GAP_AFTER_MS } from './fixCleaner.ts';
+import { FASTEST_MPS, GAP_AFTER_MS } from './fixChecks.ts';
+import { createFixCleaner } from './fixCleaner.ts';
 import { FixLog } from './fixLog.ts';
 
 function columnsOf(channels: readonly Channel[]) {
@@ -23,7 +24,7 @@ export function createFixReader(onFix?: (fix: Fix) => void) {
   const held = { speedMps: NaN, speedMs: -Infinity, quality: NaN };
 
   function hold(tMs: number, speedMps: number, quality: number) {
-    if (speedMps >= 0) [held.speedMps, held.speedMs] = [speedMps, tMs];
+    if (speedMps >= 0 && speedMps <= FASTEST_MPS) [held.speedMps, held.speedMs] = [speedMps, tMs];
     if (quality >= 0) held.quality = quality;
   }
 

@@ -1,4 +1,4 @@
-import { Mutex, uniq } from 'es-toolkit';
+import { Mutex } from 'es-toolkit';
 import { UserError, type Job } from '../base/errors.ts';
 import type { Preferences } from '../storage/preferences.ts';
 import type { TrackLibrary } from '../tracks/library.ts';
@@ -7,7 +7,7 @@ import { readFixes } from './gpsLog.ts';
 import { judgeLaps } from './judge.ts';
 import { holdsMoment, type Lap } from './lap.ts';
 import type { LiveSession } from './liveSession.ts';
-import { conePenaltyPreference, driverNamesPreference } from './preferences.ts';
+import { conePenaltyPreference, driverNamesPreference, MOST_DRIVERS } from './preferences.ts';
 import { loadTiming, saveTiming, type TimingStorage } from './saveTiming.ts';
 import { sessionMarks, type LapEdit, type Mark } from './stored.ts';
 import { timeWholeSession, type TimedSession } from './wholeSession.ts';
@@ -47,11 +47,9 @@ export function createLapEditor(needs: Needs, live: Live) {
   }
 
   async function rememberName(driver: string | null | undefined) {
-    if (driver)
-      await preferences.set(
-        driverNamesPreference,
-        uniq([driver, ...preferences.get(driverNamesPreference)]).slice(0, 20),
-      );
+    const names = preferences.get(driverNamesPreference);
+    if (!driver || names.includes(driver)) return;
+    await preferences.set(driverNamesPreference, [...names, driver].slice(-MOST_DRIVERS));
   }
 
   return {

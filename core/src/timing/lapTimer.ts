@@ -1,11 +1,8 @@
-import type { Track } from '../tracks/track.ts';
 import { createCircuitTimer } from './circuitTimer.ts';
 import type { LapTimer, TimerOptions } from './openLap.ts';
 import { createRunTimer } from './runTimer.ts';
+import type { TimedTrack } from './stored.ts';
 
-export function createLapTimer(
-  { track, otherCourses = [] }: { track: Track; otherCourses?: readonly Track[] },
-  options: TimerOptions,
-): LapTimer {
+export function createLapTimer({ track, otherCourses }: Omit<TimedTrack, 'source'>, options: TimerOptions): LapTimer {
   return track.finish ? createRunTimer([track, ...otherCourses], options) : createCircuitTimer(track, options);
 }

@@ -15,26 +15,27 @@ export interface Match {
   isLost: boolean;
 }
 
+const LOST: Match = { distanceM: NaN, referenceMs: NaN, offsetM: NaN, isLost: true };
+
 // The filter's states. All but the first two are differences between this lap and the reference.
 const [ALONG, START, SIDE, SPEED_ERROR, DRIFT_X, DRIFT_Y, WOBBLE_X, WOBBLE_Y] = [0, 1, 2, 3, 4, 5, 6, 7];
 
 /** How large each difference usually is, and how far or how long it lasts. */
-export const T = {
-  side: 1.6,
-  sideM: 70,
-  speed: 0.3,
-  speedS: 2,
-  drift: 1.2,
-  driftS: 150,
-  wobble: 0.4,
-  wobbleS: 2,
-  r: 0.06,
-  q: 0.002,
-  share: 0.05,
-  acc: 0.1,
+const USUAL = {
+  side: { metres: 1.8, overM: 45 },
+  speedError: { mps: 0.3, overS: 2 },
+  drift: { metres: 1.4, overS: 150 },
+  wobble: { metres: 0.5, overS: 2 },
 };
+/** Of positions rounded to 32 bits, in square metres. */
+const ROUNDING_VARIANCE = 0.1;
+/** Of the acceleration that goes unseen between two fixes. It matters only near 1 Hz. */
+const ACCELERATION_VARIANCE = 0.1;
+const FAR_OUT_M = 6;
 const LOST_BEYOND_M = 70;
 const FOUND_WITHIN_M = 25;
+/** A car that was lost must follow the reference this far before it is trusted to be back. */
+const FOUND_AFTER_M = 40;
 /** The direction of travel is taken over this much. */
 const COURSE_SPAN_M = 8;
 /** Over the end of the lap the match gives way to plain position, which is what will stop the clock. */
@@ -48,6 +49,7 @@ const HAND_OVER_MS = 1000;
 export function createMatcher(reference: ReferenceLap): (fix: Fix) => Match {
   let filter: Kalman | undefined;
   let previous: Fix | undefined;
+  let trustedFromM = -Infinity;
   let course: { from: Point; odometerM: number; heading: number } | undefined;
 
   return (fix) => {
@@ -73,9 +75,11 @@ export function createMatcher(reference: ReferenceLap): (fix: Fix) => Match {
       Math.cos(course.heading - miss.heading) < -0.7
     ) {
       filter = undefined;
-      return { distanceM: NaN, referenceMs: NaN, offsetM: NaN, isLost: true };
+      trustedFromM = fix.odometerM + FOUND_AFTER_M;
+      return LOST;
     }
     correct(filter, miss);
+    if (fix.odometerM < trustedFromM) return LOST;
     const distanceM = distanceOf(filter, reference, point);
     return {
       distanceM,
@@ -97,10 +101,11 @@ function startFilter(alongM: number, isFlyingStart: boolean) {
 }
 
 function fadeErrors(filter: Kalman, metres: number, seconds: number) {
-  filter.fade(SIDE, Math.exp(-metres / T.sideM), T.side);
-  filter.fade(SPEED_ERROR, Math.exp(-seconds / T.speedS), T.speed);
-  for (const axis of [DRIFT_X, DRIFT_Y]) filter.fade(axis, Math.exp(-seconds / T.driftS), T.drift);
-  for (const axis of [WOBBLE_X, WOBBLE_Y]) filter.fade(axis, Math.exp(-seconds / T.wobbleS), T.wobble);
+  filter.fade(SIDE, Math.exp(-metres / USUAL.side.overM), USUAL.side.metres);
+  filter.fade(SPEED_ERROR, Math.exp(-seconds / USUAL.speedError.overS), USUAL.speedError.mps);
+  for (const axis of [DRIFT_X, DRIFT_Y]) filter.fade(axis, Math.exp(-seconds / USUAL.drift.overS), USUAL.drift.metres);
+  for (const axis of [WOBBLE_X, WOBBLE_Y])
+    filter.fade(axis, Math.exp(-seconds / USUAL.wobble.overS), USUAL.wobble.metres);
 }
 
 function advance(filter: Kalman, reference: ReferenceLap, from: Fix, to: Fix) {
@@ -112,8 +117,12 @@ function advance(filter: Kalman, reference: ReferenceLap, from: Fix, to: Fix) {
     valueAlong(reference, reference.heading, alongM + metres) - valueAlong(reference, reference.heading, alongM);
   filter.combine(ALONG, [1, 0, turn, -seconds, 0, 0, 0, 0]);
   filter.state[ALONG] += metres;
-  filter.addNoise(ALONG, T.q * seconds + T.acc * seconds ** 4);
+  filter.addNoise(ALONG, ACCELERATION_VARIANCE * seconds ** 4);
   fadeErrors(filter, metres, seconds);
+
+  // A receiver that is far out has poor speed too, so more and more of the miss is put down to distance.
+  const unusualM = Math.hypot(filter.state[DRIFT_X], filter.state[DRIFT_Y]) - FAR_OUT_M;
+  if (unusualM > 0) filter.addNoise(ALONG, (unusualM * unusualM * seconds) / 500);
 }
 
 function missAt(reference: ReferenceLap, alongM: number, { x, y }: Point) {
@@ -131,12 +140,12 @@ function correct(filter: Kalman, { east, north, aheadM, leftM }: ReturnType<type
   for (const { weights, value } of measurements) {
     const surprise = value - filter.sumOf(weights);
     // Far more than noise can explain: mostly the receiver has shifted, since a car cannot.
-    const excess = surprise * surprise - 9 * (filter.varianceOf(weights) + T.r);
+    const excess = surprise * surprise - 9 * (filter.varianceOf(weights) + ROUNDING_VARIANCE);
     if (excess > 0) {
       for (const axis of [DRIFT_X, DRIFT_Y]) filter.addNoise(axis, excess);
-      filter.addNoise(ALONG, T.share * excess);
+      filter.addNoise(ALONG, excess / 20);
     }
-    filter.observe(weights, surprise, T.r);
+    filter.observe(weights, surprise, ROUNDING_VARIANCE);
   }
 }
 

@@ -8,9 +8,12 @@ import type { Crossing, Direction, MeasuredLap } from './lap.ts';
 /** No short cut worth taking fits in a gap shorter than this. */
 const HARMLESS_GAP_MS = 5000;
 
+/** A car that has not been this far from the line is wandering, spinning or being pushed about. */
+const AWAY_M = 35;
+
 interface Split {
   gate: Gate;
-  /** Into the lap. NaN without an outline. */
+  /** Into the lap, where a wide crossing counts too. NaN if none does. */
   dueM: number;
 }
 
@@ -19,15 +22,18 @@ export interface Course {
   trackId: string;
   direction: Direction;
   splits: Split[];
+  /** The splits are gates that a run must pass through. */
+  isGated: boolean;
 }
 
-export function courseFor({ id, sectors, outline }: Track, direction: Direction): Course {
-  const route = outline.length > 0 ? routeOf(outline) : undefined;
+export function courseFor({ id, sectors, outline, finish, hasAutoSectors }: Track, direction: Direction): Course {
+  const isGated = Boolean(finish) && !hasAutoSectors;
+  const route = outline.length > 0 && !isGated ? routeOf(outline) : undefined;
   const splits = sectors.map((line) => {
     const alongM = route?.nearest(line).alongM ?? NaN;
     return { gate: gateOf(line), dueM: direction === 'forward' ? alongM : (route?.lengthM ?? NaN) - alongM };
   });
-  return { trackId: id, direction, splits: direction === 'forward' ? splits : splits.reverse() };
+  return { trackId: id, direction, isGated, splits: direction === 'forward' ? splits : splits.reverse() };
 }
 
 export interface DrivenLap {
@@ -69,6 +75,10 @@ export class OpenLap {
 
   drivenM(fix: Fix) {
     return fix.odometerM - this.start.odometerM;
+  }
+
+  get hasBeenAway() {
+    return this.trail.some((fix) => stepM(this.start, fix) > AWAY_M);
   }
 
   get hasAllSplits() {

@@ -20,5 +20,8 @@ export const pinnedLapPreference = definePreference(
 
 /** Who is in the car. A new session starts with them. */
 export const driverPreference = definePreference('driver', z.string().nullable(), null);
-/** Every name given so far, the latest first. */
+
+export const MOST_DRIVERS = 20;
+
+/** In driving order. */
 export const driverNamesPreference = definePreference('driverNames', z.array(z.string()), []);

@@ -10,7 +10,6 @@ import { courseFor, OpenLap, type LapTimer, type TimerOptions } from './openLap.
 const ON_THE_LINE_M = 5;
 /** Further back, or a little past it, the car is armed too. From behind, the clock starts at the line. */
 const ARMED_WITHIN_M = 15;
-const SHORTEST_RUN_M = 40;
 
 interface Ending {
   run: OpenLap;
@@ -68,8 +67,8 @@ function watchCourse(track: Track, onEnd: (ending: Ending) => void) {
 
     const { run } = watch;
     run?.advance(from, to);
-    const finished = run?.hasAllSplits && run.drivenM(to) >= SHORTEST_RUN_M && crossed(finish, from, to);
-    if (finished) end(run, finished);
+    const finished = run && (run.hasAllSplits || !course.isGated) && crossed(finish, from, to);
+    if (finished && run.hasBeenAway) end(run, finished);
   }
 
   return watch;

@@ -27,14 +27,14 @@ function passAt(at: Fix, offsetM: number, gapMs: number) {
 export function watchStartFinish({ startFinish, outline }: Track) {
   const gate = gateOf(startFinish);
   // On a tight circuit another stretch may run past the end of the line, the same way.
-  const otherStretchesM = outline.slice(1).flatMap((place, index) => {
-    const crossing = gate.crossing(outline[index], place);
+  const otherStretchesM = outline.slice(2, -1).flatMap((place, index) => {
+    const crossing = gate.crossing(outline[index + 1], place);
     return crossing?.direction === 'forward' && Math.abs(crossing.offsetM) > SURE_WITHIN_M ? [crossing.offsetM] : [];
   });
   let jumpedMs = -Infinity;
 
   return function passBetween(from: Fix, to: Fix): Pass | undefined {
-    if (to.follows === 'jump') jumpedMs = to.tMs;
+    if (to.follows === 'jump' && !isStanding(to)) jumpedMs = to.tMs;
     const crossing = gate.crossing(from, to);
     if (!crossing) return undefined;
     const { share, offsetM, direction } = crossing;

@@ -1,4 +1,4 @@
-import { maxBy, minBy } from 'es-toolkit';
+import { compact, maxBy, minBy, sortBy, uniqBy, without } from 'es-toolkit';
 import { stepM, type LatLon } from '../tracks/geo.ts';
 import { routeOf, strayM } from '../tracks/route.ts';
 import { bareTrack, isLearnedTrack, isOwnTrack, type Track } from '../tracks/track.ts';
@@ -26,22 +26,12 @@ export interface TrackOptions {
 /** Settles the track, layout and direction from the path driven so far, be it one fix or a whole race. */
 export function survey(trail: readonly Fix[], options: TrackOptions): TimedTrack | null {
   const { candidates, chosen, stated } = options;
-  function timedOn(track: Track, source: TimedTrack['source']): TimedTrack {
-    const beside = candidates.filter(
-      (other) =>
-        track.finish &&
-        other.finish &&
-        other.id !== track.id &&
-        stepM(track.startFinish, other.startFinish) < SIDE_BY_SIDE_M,
+  function timedOn(fitted: Track, source: TimedTrack['source']): TimedTrack {
+    const courses = sideBySide(fitted, options);
+    const [track = fitted, ...otherCourses] = courses.map(
+      (course) => fitTrack(course, trail, without(courses, course)).track,
     );
-    // Courses side by side are told apart by their own shapes, so none may take its shape from the path.
-    const own = beside.length > 0 && [chosen, ...candidates].find((other) => other?.id === track.id);
-    const otherCourses = own ? beside.map((other) => fitTrack(other, []).track) : [];
-    return {
-      track: own ? fitTrack(own, []).track : track,
-      source: isLearnedTrack(track) ? 'learned' : source,
-      otherCourses,
-    };
+    return { track, source: isLearnedTrack(track) ? 'learned' : source, otherCourses };
   }
   if (chosen) return timedOn(fitTrack(chosen, trail).track, 'chosen');
 
@@ -57,9 +47,20 @@ export function survey(trail: readonly Fix[], options: TrackOptions): TimedTrack
   if (lapped) return timedOn(lapped.track, 'detected');
 
   const likely = likeliest(trail, options);
-  const learned = likely?.isOnIt ? undefined : learnLoop(trail);
-  if (learned) return timedOn(learned.track, 'learned');
-  return likely ? timedOn(fitTrack(likely.track, trail).track, 'detected') : null;
+  const learned = learnLoop(trail);
+  // Out of the pits, the path closes its loop before the line has been crossed twice.
+  const isLineDue = likely && learned?.lapCount === 1 && passes(learned.track.outline, likely.startFinish);
+  if (learned && !isLineDue) return timedOn(learned.track, 'learned');
+  return likely ? timedOn(fitTrack(likely, trail).track, 'detected') : null;
+}
+
+/** This course and then those that start beside it, as they were before any fitting. Empty where it is alone. */
+function sideBySide({ id, startFinish, finish }: Track, { candidates, chosen }: TrackOptions) {
+  const courses = uniqBy(compact([chosen, ...candidates]), (course) => course.id).filter(
+    (course) => finish && course.finish && stepM(startFinish, course.startFinish) < SIDE_BY_SIDE_M,
+  );
+  const inOrder = sortBy(courses, [(course) => course.id !== id]);
+  return inOrder.length > 1 && inOrder[0].id === id ? inOrder : [];
 }
 
 /** The track to expect before the car has moved. */
@@ -88,12 +89,9 @@ function likeliest(trail: readonly Fix[], options: TrackOptions) {
     const offM = isMeasured ? strayM(atSpeed, routeOf(track.outline)) : atSpeed.length > 0 ? 30 : 0;
     const isOnIt = isMeasured && offM <= SAME_LAYOUT_M;
     const cost = offM + lineM / 1000 + handicap(track, options);
-    const drivenM = (trail.at(-1)?.odometerM ?? 0) - (trail[0]?.odometerM ?? 0);
-    // Its line would have been crossed twice by now, were the car lapping all of it.
-    const isOverdue = drivenM > 2.5 * (track.lengthM ?? 0);
-    return isOnIt || lineM <= DETECTED_WITHIN_M ? [{ track, cost, isOnIt: isOnIt && !isOverdue }] : [];
+    return isOnIt || lineM <= DETECTED_WITHIN_M ? [{ track, cost }] : [];
   });
-  return minBy(guesses, ({ cost }) => cost);
+  return minBy(guesses, ({ cost }) => cost)?.track;
 }
 
 /** The loop that most was driven on: a warm-up area may come before the course. */

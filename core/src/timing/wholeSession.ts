@@ -1,13 +1,15 @@
-import { minBy, sumBy } from 'es-toolkit';
+import { minBy, pick, sumBy } from 'es-toolkit';
 import { bearingDeg, stepM } from '../tracks/geo.ts';
 import type { TrackLibrary } from '../tracks/library.ts';
 import { bareTrack, isBareTrack, type Line, type Lines, type Track } from '../tracks/track.ts';
+import { fitTrack } from './fitTrack.ts';
+import type { Fix } from './fix.ts';
 import type { FixLog } from './fixLog.ts';
 import { judgeLaps } from './judge.ts';
 import type { Lap, MeasuredLap } from './lap.ts';
 import { createLapTimer } from './lapTimer.ts';
 import type { TimedTrack } from './stored.ts';
-import { survey } from './survey.ts';
+import { survey, surveyAt } from './survey.ts';
 
 /** What an imported file says of its own timing. */
 export interface TimingHints {
@@ -30,7 +32,13 @@ interface Options {
   /** Either of these overrides detection. */
   lines?: Lines;
   chosen?: Track;
+  /** Awaited every so often, so that a long session does not hold up the dash. It may throw to cancel. */
+  giveWay?(): unknown;
 }
+
+const FIXES_AT_A_TIME = 2000;
+/** A long session is surveyed a stretch at a time. One holds two whole laps of the longest circuit. */
+const STRETCH_M = 80_000;
 
 /**
  * Times a finished recording: at the library's line where the path matches a listed track, else at the file's own line,
@@ -38,33 +46,45 @@ interface Options {
  */
 export async function timeWholeSession(
   fixes: FixLog,
-  { tracks, hints = {}, lines, chosen }: Options,
+  { tracks, hints = {}, lines, chosen, giveWay }: Options,
 ): Promise<TimedSession> {
-  const trail = fixes.trail();
-  const candidates = await tracks.near(trail);
   const stated = statedLines(fixes, hints);
-  let timedTrack = survey(trail, { candidates, chosen, stated: stated && bareTrack('file', stated) });
-  if (lines) timedTrack = atVenue(survey(trail, { candidates: [], chosen: bareTrack('line', lines) })!, timedTrack);
-  else if (timedTrack?.source === 'file' && !stated?.finish)
-    timedTrack = atVenue(timedTrack, survey(trail, { candidates }));
+  const given = { chosen: lines ? bareTrack('line', lines) : chosen, stated: stated && bareTrack('file', stated) };
+  let best = { timedTrack: survey([], { ...given, candidates: [] }), timedM: -1 };
+  for (const trail of fixes.trails(STRETCH_M)) {
+    await giveWay?.();
+    const candidates = await tracks.near(trail);
+    const found = survey(trail, { ...given, candidates });
+    const timedM = found ? fitTrack(found.track, trail).timedM : -1;
+    if (found && timedM > best.timedM) best = { timedTrack: atVenue(found, trail, candidates), timedM };
+    if (timedM > STRETCH_M / 2) break;
+  }
 
+  const { timedTrack } = best;
   const measured: MeasuredLap[] = [];
   if (timedTrack) {
     const timer = createLapTimer(timedTrack, { onLap: ({ lap }) => (measured[lap.number - 1] = lap) });
-    for (let index = 0; index < fixes.length; index++) timer.take(fixes.at(index));
+    for (let index = 0; index < fixes.length; index++) {
+      if (index % FIXES_AT_A_TIME === 0) await giveWay?.();
+      timer.take(fixes.at(index));
+    }
   }
-  const hasPath = trail.length > 2;
+  const hasPath = fixes.length > 0 && fixes.at(fixes.length - 1).odometerM > 0;
   return {
     timedTrack,
     laps: hasPath ? judgeLaps(measured, { track: timedTrack?.track }) : judgeLaps(statedLaps(hints)),
   };
 }
 
-/** A line of the user's or the file's own does not change where the car was. */
-function atVenue(timed: TimedTrack, detected: TimedTrack | null): TimedTrack {
-  if (!detected || isBareTrack(detected.track)) return timed;
-  const { id, name, layout, pitEntry, pitExit } = detected.track;
-  return { ...timed, track: { ...timed.track, id, name, layout, pitEntry, pitExit } };
+/** A line that is not the library's does not change where the car was. */
+function atVenue(timed: TimedTrack, trail: Fix[], candidates: readonly Track[]): TimedTrack {
+  if (!isBareTrack(timed.track) || candidates.length === 0) return timed;
+  const detected = survey(trail, { candidates });
+  const layout = detected?.source === 'detected' ? detected.track : undefined;
+  const venue = layout ?? surveyAt(timed.track.startFinish, { candidates })?.track;
+  if (!venue) return timed;
+  const known = { id: venue.id, name: venue.name, ...(layout && pick(layout, ['layout', 'pitEntry', 'pitExit'])) };
+  return { ...timed, track: { ...timed.track, ...known } };
 }
 
 function statedLines(

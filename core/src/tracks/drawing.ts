@@ -38,13 +38,15 @@ export function sectorShapesOf({ outline, sectors }: TrackDraft): LatLon[][] {
   });
 }
 
-/** This far to the side of a place on the outline: whichever side has more room. */
-export function besideOutline(outline: readonly LatLon[], place: LatLon, metres: number): LatLon {
-  if (outline.length < 2) return moved(place, 0, metres);
+/** This far to the side of one of these places on the outline: wherever there is most room. */
+export function besideOutline(outline: readonly LatLon[], places: readonly LatLon[], metres: number): LatLon {
+  if (outline.length < 2) return moved(places[0], 0, metres);
   const route = routeOf(outline);
-  const { headingDeg } = route.lineAt(route.nearest(place).alongM);
-  const sides = [-90, 90].map((turnDeg) => moved(place, headingDeg + turnDeg, metres));
-  return maxBy(sides, (side) => route.nearest(side).awayM)!;
+  const sides = places.flatMap((place) => {
+    const { headingDeg } = route.lineAt(route.nearest(place).alongM);
+    return [-90, 90].map((turnDeg) => moved(place, headingDeg + turnDeg, metres));
+  });
+  return maxBy(sides, (side) => Math.min(route.nearest(side).awayM, 0.9 * metres))!;
 }
 
 const MARGIN_M = 20;
@@ -83,9 +85,20 @@ export function fitToBox(
   };
 }
 
-export function svgPathOf(places: readonly LatLon[], { toScreen }: Projection): string {
-  return places
-    .map(toScreen)
-    .map(({ x, y }, index) => `${index ? 'L' : 'M'}${x.toFixed(1)} ${y.toFixed(1)}`)
-    .join('');
+const CORNER_M = 20;
+
+/** With its corners rounded, since an outline is simplified to few points. */
+export function svgPathOf(places: readonly LatLon[], { toScreen, perM }: Projection): string {
+  const points = places.map(toScreen);
+  const spelled = ({ x, y }: Point) => `${x.toFixed(1)} ${y.toFixed(1)}`;
+  function towards(from: Point, to: Point) {
+    const share = Math.min(0.5, (CORNER_M * perM) / Math.hypot(to.x - from.x, to.y - from.y));
+    return spelled({ x: from.x + share * (to.x - from.x), y: from.y + share * (to.y - from.y) });
+  }
+  const steps = points.map((point, index) => {
+    const [before, after] = [points[index - 1], points[index + 1]];
+    if (!before || !after) return (before ? 'L' : 'M') + spelled(point);
+    return `L${towards(point, before)}Q${spelled(point)} ${towards(point, after)}`;
+  });
+  return steps.join('');
 }

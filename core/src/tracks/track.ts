@@ -26,6 +26,8 @@ export const trackSchema = z.object({
   finish: lineSchema.optional(),
   /** Splits in driving order: two make three sectors. */
   sectors: z.array(lineSchema).max(MOST_SPLITS).default([]),
+  /** Only as timed: the splits are equal thirds that nobody placed. */
+  hasAutoSectors: z.boolean().optional(),
   pitEntry: lineSchema.optional(),
   pitExit: lineSchema.optional(),
   /** It has one source, and no map to check that against. */

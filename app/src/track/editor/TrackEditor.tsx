@@ -70,7 +70,7 @@ export function TrackEditor({ sessionId, trackId, draft: original, path }: Subje
   return (
     <Screen
       title={trackId === 'new' || !original.startFinish ? 'New track' : 'Edit track'}
-      subtitle={faultInDraft(draft) ?? 'Saved as your own track.'}
+      subtitle={faultInDraft(draft) ?? 'It will be saved as your own track.'}
       scroll={false}
       actions={
         <Button

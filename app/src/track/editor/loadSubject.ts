@@ -33,12 +33,12 @@ export async function loadSubject(cockpit: Cockpit, { sessionId, trackId }: Rout
     ? (await readFixes(cockpit.sessions, session.id, { fromMs: toMs - MOST_PATH_MS, toMs })).trail()
     : [];
   const path = trail.filter((fix, index) => !isStanding(fix) || (trail[index + 1] && !isStanding(trail[index + 1])));
-  return { draft: timed && trackId !== 'new' ? draftOf(timed, source) : BLANK_DRAFT, path };
+  return { draft: timed && trackId !== 'new' ? draftOf(timed) : BLANK_DRAFT, path };
 }
 
 /** Keeps the shape that the laps supplied, but not the automatic sectors, which are no lines of the user's. */
-const draftOf = (timed: Track, source?: Track): TrackDraft => ({
+const draftOf = ({ hasAutoSectors, ...timed }: Track): TrackDraft => ({
   ...timed,
   name: isBareTrack(timed) ? '' : timed.name,
-  sectors: source?.sectors.length ? timed.sectors : [],
+  sectors: hasAutoSectors ? [] : timed.sectors,
 });

@@ -10,7 +10,7 @@ import {
 } from '@rtd/core/tracks/drawing';
 import type { LatLon } from '@rtd/core/tracks/geo';
 import { routeOf } from '@rtd/core/tracks/route';
-import { clamp, groupBy, range } from 'es-toolkit';
+import { at, clamp, compact, groupBy, range } from 'es-toolkit';
 import { memo } from 'react';
 import Svg, { Circle, G, Path, Rect, Text } from 'react-native-svg';
 import { useTheme } from '../../ui/theme';
@@ -39,7 +39,19 @@ export interface DrawingProps {
   projection: Projection;
 }
 
-const LABELS_FROM = 180;
+const SECTOR_NAMES_FROM = 180;
+const PIT_NAMES_FROM = 420;
+
+function ownLabels({ pitEntry, pitExit }: TrackDraft, sectors: LatLon[][], smallest: number) {
+  const middleFirst = (shape: LatLon[]) => at(routeOf(shape).spread(11), [5, 4, 6, 3, 7]);
+  const names = sectors.map((shape, index) => ({ places: middleFirst(shape), text: `S${index + 1}` }));
+  const pits = compact([pitEntry && { places: [pitEntry], text: 'IN' }, pitExit && { places: [pitExit], text: 'OUT' }]);
+  const all = [
+    ...(sectors.length > 1 && smallest >= SECTOR_NAMES_FROM ? names : []),
+    ...(smallest >= PIT_NAMES_FROM ? pits : []),
+  ];
+  return all.map((label) => ({ ...label, strong: false }));
+}
 
 export const Drawing = memo(function Drawing({
   track,
@@ -54,8 +66,7 @@ export const Drawing = memo(function Drawing({
   const smallest = Math.min(size.width, size.height);
   const road = clamp(smallest / 45, 3.5, 9);
   const sectors = sectorShapesOf(track);
-  const names = sectors.map((shape, index) => ({ place: routeOf(shape).spread(3)[1], text: `S${index + 1}` }));
-  const shown: readonly Label[] = labels ?? (sectors.length > 1 && smallest >= LABELS_FROM ? names : []);
+  const shown = labels?.map((label) => ({ ...label, places: [label.place] })) ?? ownLabels(track, sectors, smallest);
   return (
     <Svg {...size}>
       <G fill="none" strokeLinejoin="round" strokeLinecap="round">
@@ -81,8 +92,8 @@ export const Drawing = memo(function Drawing({
           </G>
         );
       })}
-      {shown.map(({ place, text, strong }, index) => {
-        const { x, y } = projection.toScreen(besideOutline(track.outline, place, (road + 13) / projection.perM));
+      {shown.map(({ places, text, strong }, index) => {
+        const { x, y } = projection.toScreen(besideOutline(track.outline, places, (1.7 * road + 10) / projection.perM));
         return (
           <G key={index}>
             {strong && <Circle cx={x} cy={y} r={11} fill={theme.text} />}
@@ -113,7 +124,8 @@ function Mark({ lineKey, line }: TrackMark) {
   const squares = range(5).map((column) => `M${4 * column - 10} ${column % 2 ? 0 : -4}h4v4h-4z`);
   return (
     <>
-      <Rect x={-11.5} y={-5.5} width={23} height={11} fill={theme.bg} />
+      <Rect x={-12} y={-6} width={24} height={12} fill={theme.bg} />
+      <Rect x={-10} y={-4} width={20} height={8} fill="none" stroke={theme.text} strokeWidth={0.8} />
       <Path d={squares.join('')} fill={theme.text} />
       {lineKey === 'startFinish' && line.headingDeg !== undefined && (
         <Path d="M-6.5 -9L0 -20L6.5 -9z" fill={theme.text} stroke={theme.bg} strokeWidth={1.5} />

@@ -25,7 +25,7 @@ export function LapNow() {
   const name = `${track?.finish ? 'Run' : 'Lap'} ${currentLap?.number ?? 'time'}`;
   const deltaTone = deltaMs < 0 ? 'good' : deltaMs >= 0 ? 'bad' : 'muted';
   return (
-    <Panel style={styles.panel}>
+    <Panel style={{ padding: space.s, paddingHorizontal: space.m }}>
       <Row>
         <Figure
           label={name}
@@ -53,6 +53,5 @@ function Figure({ label, value, ...text }: TextProps & { label: string; value: s
 }
 
 const styles = StyleSheet.create({
-  panel: { paddingVertical: space.s },
   delta: { fontFamily: fonts.boldItalic },
 });

@@ -9,7 +9,7 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useCockpit, usePreference } from '../../shell/contexts';
 import { useLive } from '../../shell/store';
-import { Button, IconButton } from '../../ui/Button';
+import { Button } from '../../ui/Button';
 import { Divider, Row } from '../../ui/layout';
 import { Panel } from '../../ui/Panel';
 import { Sheet } from '../../ui/Sheet';
@@ -29,7 +29,7 @@ export function LapsPanel() {
   const close = () => setSheet(undefined);
   const against = reference && !hideTimes ? `Against ${formatLapTime(reference.timeMs, 2)}` : 'Reference';
   return (
-    <Panel gap={0} style={styles.panel}>
+    <Panel gap={0} style={{ flexGrow: 1, padding: 0, overflow: 'hidden' }}>
       <Row gap={0} wrap style={styles.actions}>
         <Button
           kind="plain"
@@ -38,12 +38,10 @@ export function LapsPanel() {
           onPress={() => setSheet('reference')}
         />
         <Button kind="plain" label={driver ?? 'Driver'} icon={User} onPress={() => setSheet('driver')} />
-        <IconButton
-          role="switch"
-          aria-checked={isCumulative}
-          label="Cumulative splits"
+        <Button
+          kind="plain"
+          label={isCumulative ? 'Cumulative' : 'Each split'}
           icon={Sigma}
-          tone={isCumulative ? 'accent' : 'muted'}
           onPress={() => setCumulative(!isCumulative)}
           style={styles.last}
         />
@@ -84,7 +82,6 @@ export function LapsPanel() {
 }
 
 const styles = StyleSheet.create({
-  panel: { flexGrow: 1, padding: 0, overflow: 'hidden' },
   actions: { paddingHorizontal: space.xs },
   last: { marginLeft: 'auto' },
   table: { flexGrow: 1, minHeight: 230, justifyContent: 'center' },

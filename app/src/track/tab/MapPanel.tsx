@@ -24,7 +24,7 @@ export function MapPanel({ track, onChangeTrack }: { track: Track; onChangeTrack
   );
   const edit = () => openScreen('TrackEditor', {});
   return (
-    <Panel gap={0} style={styles.panel}>
+    <Panel gap={0} style={{ flexGrow: 1, padding: 0 }}>
       <Row wrap justify="space-between" style={styles.actions}>
         <Button kind="plain" label="Change track" icon={MapIcon} onPress={onChangeTrack} />
         <Button
@@ -44,7 +44,6 @@ export function MapPanel({ track, onChangeTrack }: { track: Track; onChangeTrack
 }
 
 const styles = StyleSheet.create({
-  panel: { flexGrow: 1, paddingTop: 0, paddingBottom: space.s },
-  actions: { marginHorizontal: -space.s },
-  map: { flexGrow: 1, minHeight: 180 },
+  actions: { marginHorizontal: space.xs },
+  map: { flexGrow: 1, minHeight: 190, marginHorizontal: space.m, marginBottom: space.s },
 });
