@@ -268,6 +268,20 @@ test('two cars on two server processes share one wall, and a message reaches onl
   expect(other.spoken).toHaveLength(1);
 });
 
+test('the crew corrects driver and fuel, and sees the car take them', async () => {
+  const car = await joinedCar(await serverFor());
+  const wall = await wallOf(car);
+  await car.driveLive(1000);
+  await wall.send(wall.car.id, { kind: 'driver', name: 'Kim' });
+  await wall.send(wall.car.id, { kind: 'fuel', litres: 35 });
+  await until(() => (car.wall.step(), wall.state.get().orders.filter(({ isDisplayed }) => isDisplayed).length === 2));
+  await car.driveLive(1000);
+  car.phoneHealth.patch({ isHot: true });
+  await car.driveLive(1000);
+  await until(() => statusOn(wall).phone.isHot);
+  expect(statusOn(wall)).toMatchObject({ driver: 'Kim', fuel: { litres: 35 } });
+});
+
 test('a message waits a minute for a car that is out of reach, and is then never shown', async () => {
   const server = await serverFor();
   const car = await joinedCar(server);

@@ -55,6 +55,7 @@ export function PhoneBadge({ car }: CarPanelProps) {
 function whereIs(car: WatchedCar): { label: string; tone: Tone } {
   const { status } = car.state.get();
   if (!status || !car.isPhoneHeard()) return { label: 'No signal', tone: 'warn' };
+  if (status.stop?.confirmed) return { label: 'In the pits', tone: 'accent' };
   if (!status.isLoggerHeard) return { label: 'Logger off', tone: 'warn' };
   return status.isMoving ? { label: 'On track', tone: 'good' } : { label: 'Parked', tone: 'muted' };
 }

@@ -4,11 +4,11 @@ import type { ArchivedSession } from '@rtd/core/live/wire/downlink';
 import { useQuery } from '@tanstack/react-query';
 import ChartLine from 'lucide-react-native/icons/chart-line';
 import Download from 'lucide-react-native/icons/download';
-import History from 'lucide-react-native/icons/calendar-clock';
+import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import { DateTime } from 'luxon';
 import { useState } from 'react';
-import { LapTable } from '../track/LapTable';
+import { LapWorkspace } from '../analysis/lap/LapWorkspace';
 import { ExportSheet } from '../transfer/ExportSheet';
 import { IconButton } from '../ui/Button';
 import { EmptyState } from '../ui/EmptyState';
@@ -38,26 +38,36 @@ export function Review({ car, lap }: CarPanelProps & { lap?: number }) {
     },
   });
   const { data } = query;
+  if (!data) {
+    return (
+      <Screen title="Analysis">
+        <Loaded query={query} what="the session">
+          {() => <EmptyState icon={ChartLine} title="No sessions yet" detail="One begins when the car moves." />}
+        </Loaded>
+      </Screen>
+    );
+  }
 
   const actions = (
     <Row gap={0}>
-      <IconButton label="Load new laps" icon={RefreshCw} onPress={query.refetch} />
-      <IconButton label="Sessions" icon={History} disabled={!data} onPress={() => setSheet('sessions')} />
-      <IconButton label="Download" icon={Download} disabled={!data} onPress={() => setSheet('download')} />
+      <IconButton label="Load new laps" icon={RefreshCw} onPress={() => query.refetch({ throwOnError: true })} />
+      <IconButton label="Sessions" icon={CalendarClock} onPress={() => setSheet('sessions')} />
+      <IconButton label="Download" icon={Download} onPress={() => setSheet('download')} />
     </Row>
   );
   return (
-    <Screen title="Analysis" subtitle={data ? titleOf(data.session) : undefined} actions={actions} scroll={false}>
-      <Loaded query={query} what="the session">
-        {(loaded) =>
-          loaded ? (
-            <LapTable laps={loaded.laps} key={lap} />
-          ) : (
-            <EmptyState icon={ChartLine} title="No sessions yet" detail="One begins when the car moves." />
-          )
-        }
-      </Loaded>
-      {data && sheet === 'sessions' && (
+    <>
+      <LapWorkspace
+        key={data.session.id}
+        title="Analysis"
+        subtitle={titleOf(data.session)}
+        actions={actions}
+        reader={archive.reader}
+        session={data.session}
+        laps={data.laps}
+        initialLap={chosenId ? undefined : lap}
+      />
+      {sheet === 'sessions' && (
         <ChoiceSheet
           label="Sessions"
           options={data.sessions.map((session) => ({ value: session.id, label: titleOf(session) }))}
@@ -66,7 +76,7 @@ export function Review({ car, lap }: CarPanelProps & { lap?: number }) {
           onClose={close}
         />
       )}
-      {data && sheet === 'download' && (
+      {sheet === 'download' && (
         <ExportSheet
           reader={archive.reader}
           session={data.session}
@@ -76,6 +86,6 @@ export function Review({ car, lap }: CarPanelProps & { lap?: number }) {
           onClose={close}
         />
       )}
-    </Screen>
+    </>
   );
 }

@@ -11,24 +11,26 @@ export function Sparkline({ trace: { steps, min, max }, leastRange }: { trace: R
   const { accent } = useTheme();
   const [size, onLayout] = useSize();
   const { width, height } = size ?? { width: 0, height: 0 };
-  const xOf = (step: number) => ((step * (width - 1)) / (steps.length - 1)).toFixed(1);
+  const xOf = (step: number) => ((step * (width - 1)) / steps.length).toFixed(1);
   const yOf = (value: number) =>
     (height / 2 - ((value - (min + max) / 2) * (height - 2 * MARGIN)) / Math.max(leastRange, max - min)).toFixed(1);
 
-  let [line, area] = ['', ''];
+  // The line is the middle of each step, and the band around it reaches every peak and dip.
+  let [line, band, ground] = ['', '', ''];
   for (const [index, step] of steps.entries()) {
     if (!step) continue;
-    const [x, before] = [xOf(index), steps[index - 1]];
-    const ends = before && before.max > step.max ? [step.max, step.min] : [step.min, step.max];
-    const stroke = ends.map((value) => `${x} ${yOf(value)}`).join('L');
-    line += (before ? 'L' : 'M') + stroke;
-    area += `${before ? '' : `M${x} ${height}`}L${stroke}${steps[index + 1] ? '' : `V${height}Z`}`;
+    const [left, right, before] = [xOf(index), xOf(index + 1), steps[index - 1] ?? step];
+    const stroke = `M${left} ${yOf((before.min + before.max) / 2)}L${right} ${yOf((step.min + step.max) / 2)}`;
+    line += stroke;
+    ground += `${stroke}V${height}H${left}Z`;
+    band += `M${left} ${yOf(before.max)}L${right} ${yOf(step.max)}V${yOf(step.min)}L${left} ${yOf(before.min)}Z`;
   }
   return (
     <View aria-hidden style={{ flex: 1, marginTop: MARGIN }} onLayout={onLayout}>
       <Svg width={width} height={height} style={{ position: 'absolute' }}>
-        <Path d={area} fill={accent} fillOpacity={0.14} />
-        <Path d={line} fill="none" stroke={accent} strokeWidth={1.25} strokeLinejoin="round" strokeLinecap="round" />
+        <Path d={ground} fill={accent} fillOpacity={0.1} />
+        <Path d={band} fill={accent} fillOpacity={0.3} />
+        <Path d={line} fill="none" stroke={accent} strokeWidth={1.5} strokeLinecap="round" />
       </Svg>
     </View>
   );

@@ -23,7 +23,7 @@ export function TraceTile({ car, channel, minutes, isDetailed, style }: TraceTil
   const { display, text } = useReadout(car, channel);
   const alarm = useWatched(car.state).status?.alarms.find((raised) => raised.channel.name === channel.name);
   const trace = usePolled(
-    () => car.history.trace(channel, car.nowMs(), minutes * 60_000, isDetailed ? 200 : 60),
+    () => car.history.trace(channel, car.nowMs(), minutes * 60_000, isDetailed ? 120 : 30),
     REDRAW_MS,
   );
   const label = labelOf(channel.name);
@@ -34,7 +34,7 @@ export function TraceTile({ car, channel, minutes, isDetailed, style }: TraceTil
         <Stack justify="flex-end" style={{ flex: isDetailed ? 0.45 : 1.2 }}>
           <Figure size={32} text={text} after={display.units} />
         </Stack>
-        <Sparkline trace={trace} leastRange={5 * 10 ** -channel.precision} />
+        <Sparkline trace={trace} leastRange={10 * 10 ** -channel.precision} />
       </Row>
     </Tile>
   );

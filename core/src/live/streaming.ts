@@ -36,7 +36,7 @@ export async function createStreaming(needs: Needs) {
   const inbox = createInbox(needs);
   const onStarted = () => reportUsage(needs, { name: 'stream_started' });
   const podium = await createPodium({ ...needs, inbox, onStarted });
-  const wall = await createSharing({ ...needs, inbox, onStarted, correct: async () => {} });
+  const wall = await createSharing({ ...needs, inbox, onStarted });
   const streams = [podium, wall];
 
   const stateNow = (): StreamingState => ({

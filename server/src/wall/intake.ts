@@ -23,12 +23,14 @@ export function createIntake(wall: Wall, car: Access & { carId: string }) {
   const { teamId, carId } = car;
   const shelf = createSessionShelf(database, carId);
   let status: CarStatus | undefined;
+  let named: Channel[] = [];
   let run: Run | undefined;
   let nextMs = 0;
   let backfill: (Run & { sessionId: string }) | undefined;
 
   const handlers: Handlers = {
-    async run({ session, channels, fromMs }) {
+    async run({ session, channels = named, fromMs }) {
+      named = channels;
       const sessionId = session && (await shelf.open(session));
       run = {
         sessionId,
@@ -50,7 +52,8 @@ export function createIntake(wall: Wall, car: Access & { carId: string }) {
       if (sessionId) await shelf.addBatch(sessionId, span, layout, payload);
     },
 
-    async backfill({ session, channels }) {
+    async backfill({ session, channels = named }) {
+      named = channels;
       const sessionId = await shelf.open(session);
       backfill = { sessionId, channels, layout: await shelf.addLayout(sessionId, channels) };
     },

@@ -20,13 +20,12 @@ interface Needs {
 }
 
 /**
- * Makes the server's copy of a session equal the phone's, as far as `untilMs`. It goes by what the server says that it
+ * Makes the server's samples of a session equal the phone's, as far as `untilMs`. It goes by what the server says that it
  * holds, so it needs no memory of what was sent, and also repairs a server that was restored from a backup.
  */
 export async function backfill(needs: Needs, session: SessionOnWire, untilMs: number) {
   for (;;) {
     const holdings = (await needs.link.ask({ type: 'holdings', session }))!;
-    await sendPages(needs, session, holdings);
     const missing = missingSpans(holdings, session.startMs, untilMs);
     if (missing.length === 0) return;
     for (const span of missing.reverse()) await fill(needs, session, span);
@@ -42,7 +41,9 @@ function missingSpans({ spans }: Holdings, startMs: number, untilMs: number) {
     .filter(({ fromMs, toMs }) => fromMs <= toMs);
 }
 
-async function sendPages({ link, documents }: Needs, session: SessionOnWire, holdings: Holdings) {
+/** Sends the pages of laps and other records that differ from the server's, newest first. */
+export async function sendRecords({ link, documents }: Needs, session: SessionOnWire) {
+  const holdings = (await link.ask({ type: 'holdings', session }))!;
   for (const name of SHARED_NAMES) {
     const held = new Map(holdings.pages.filter(([of]) => of === name).map(([, index, digest]) => [index, digest]));
     const pages = chunk(await documents.of<unknown>(SHARED[name], session.id).all(), PAGE_ITEMS).slice(0, MOST_PAGES);
@@ -59,7 +60,7 @@ async function fill({ link, sessions }: Needs, session: SessionOnWire, span: Req
   let named: readonly Channel[] | undefined;
 
   async function send(channels: readonly Channel[], toMs: number, payload?: Uint8Array) {
-    if (channels !== named) link.tell({ type: 'backfill', session, channels: [...channels] });
+    if (channels !== named) link.tell({ type: 'backfill', session, channels: link.unlessNamed(channels) });
     named = channels;
     await link.ask({ type: 'fill', fromMs, toMs }, payload);
     fromMs = toMs + 1;

@@ -7,8 +7,9 @@ import { encodeBlock } from '../../recording/store/blockCodec.ts';
 import type { CarLink } from './carLink.ts';
 
 /** Longer batches pack smaller, and reach the pit later. */
-const BATCH_MS = 600;
-const MOST_ROWS = 900;
+const BATCH_MS = 550;
+/** For a burst of frames after a stall. It keeps a batch well under the server's limit. */
+const MOST_CELLS = 60_000;
 
 interface Needs {
   clock: Clock;
@@ -27,7 +28,7 @@ export function createBatcher(needs: Needs) {
   let session: RunningSession | null = null;
   let run: { link: CarLink; session: RunningSession | null; channels: readonly Channel[] } | undefined;
   let settledMs = feed.nowMs() - 1;
-  let heardMs = NaN;
+  let [begunMs, heardMs] = [NaN, NaN];
 
   function flush() {
     const block = blockOf(waiting);
@@ -36,7 +37,7 @@ export function createBatcher(needs: Needs) {
     if (link && !link.isCongested()) {
       if (run?.link !== link || run.session !== session || run.channels !== channels) {
         const fromMs = run?.session === session ? settledMs + 1 : block.tMs[0];
-        link.tell({ type: 'run', session, channels: [...channels], fromMs });
+        link.tell({ type: 'run', session, channels: link.unlessNamed(channels), fromMs });
         run = { link, session, channels };
         needs.onBreak();
       }
@@ -57,11 +58,12 @@ export function createBatcher(needs: Needs) {
 
       // A batch is cut only once a later sample has come, so samples that share a moment travel together.
       const recording = recorder.state.get().session;
-      const [first] = waiting;
-      const isFull = first && (sample.tMs - first.tMs >= BATCH_MS || waiting.length >= MOST_ROWS);
-      if (first && (isFull || sample.channels !== first.channels || recording !== session)) flush();
+      const last = waiting.at(-1);
+      const isDue = heardMs - begunMs >= BATCH_MS || waiting.length * sample.channels.length >= MOST_CELLS;
+      if (last && ((isDue && sample.tMs > last.tMs) || sample.channels !== last.channels || recording !== session))
+        flush();
       session = recording;
-      if (sample.tMs > settledMs) waiting.push(sample);
+      if (sample.tMs > settledMs && waiting.push(sample) === 1) begunMs = heardMs;
     },
     step() {
       if (waiting.length > 0 && clock.monotonicMs() - heardMs >= BATCH_MS) flush();

@@ -1,6 +1,7 @@
-import { noop } from 'es-toolkit';
+import { isEqual, noop } from 'es-toolkit';
 import type { Clock } from '../../base/clock.ts';
 import { Cancelled } from '../../base/errors.ts';
+import type { Channel } from '../../channels/channel.ts';
 import type { SentOrder } from '../wire/orders.ts';
 import { DEAD_AFTER_MS, dial, type Closure, type OpenSocket, type Pass } from '../wire/socket.ts';
 import { packUplink, type Holdings, type ToCar, type UplinkMessage } from '../wire/uplink.ts';
@@ -12,6 +13,8 @@ export interface CarLink {
   /** Resolves once the server has stored it. Rejects with Cancelled if the link ends first. */
   ask(message: UplinkMessage, payload?: Uint8Array): Promise<Holdings | undefined>;
   tell(message: UplinkMessage, payload?: Uint8Array): void;
+  /** For a message that names channels: nothing, if they are those that this link last named. */
+  unlessNamed(channels: readonly Channel[]): Channel[] | undefined;
   isCongested(): boolean;
   isIdle(): boolean;
   /** The server has owed an answer for too long. */
@@ -30,6 +33,7 @@ export function dialServer(ports: { clock: Clock; openSocket: OpenSocket }, pass
   const { clock, openSocket } = ports;
   const unanswered: { resolve(holdings?: Holdings): void; reject(error: Error): void }[] = [];
   let phase: 'dialling' | 'open' | 'closed' = 'dialling';
+  let named: Channel[] | undefined;
   let waitingSinceMs = clock.monotonicMs();
 
   const socket = dial<ToCar>(openSocket, pass, '/api/uplink', {
@@ -54,6 +58,7 @@ export function dialServer(ports: { clock: Clock; openSocket: OpenSocket }, pass
   return {
     ask,
     tell: (message, payload) => void ask(message, payload).catch(noop),
+    unlessNamed: (channels) => (isEqual(channels, named) ? undefined : (named = [...channels])),
     isCongested: () => unanswered.length >= CONGESTED_FROM,
     isIdle,
     isDead: () => !isIdle() && clock.monotonicMs() - waitingSinceMs > DEAD_AFTER_MS,

@@ -1,7 +1,7 @@
 import { noop } from 'es-toolkit';
 import type { Faults } from '../../base/faults.ts';
 import { MESSAGE_LIFE_MS, type Inbox } from '../inbox.ts';
-import type { Order, Receipt, SentOrder } from '../wire/orders.ts';
+import type { Receipt, SentOrder } from '../wire/orders.ts';
 import type { CarLink } from './carLink.ts';
 
 const IDS_KEPT = 200;
@@ -9,11 +9,11 @@ const IDS_KEPT = 200;
 export interface OrderDeskNeeds {
   faults: Faults;
   inbox: Inbox;
-  correct(order: Exclude<Order, { kind: 'message' }>): Promise<void>;
+  endurance: { setDriver(name: string): Promise<unknown>; setFuel(litres: number): Promise<unknown> };
 }
 
 /** Carries out each of the crew's orders once, and keeps its receipts until the server has them. */
-export function createOrderDesk({ faults, inbox, correct }: OrderDeskNeeds) {
+export function createOrderDesk({ faults, inbox, endurance }: OrderDeskNeeds) {
   const receipts: Receipt[] = [];
   let seen: string[] = [];
   let isSending = false;
@@ -23,7 +23,10 @@ export function createOrderDesk({ faults, inbox, correct }: OrderDeskNeeds) {
       if (seen.includes(id)) return;
       seen = [...seen, id].slice(-IDS_KEPT);
       const onDisplayed = () => void receipts.push({ id, answer: null });
-      if (order.kind !== 'message') return void correct(order).then(onDisplayed, faults.in('making a correction'));
+      if (order.kind !== 'message') {
+        const correcting = order.kind === 'driver' ? endurance.setDriver(order.name) : endurance.setFuel(order.litres);
+        return void correcting.then(onDisplayed, faults.in('making a correction'));
+      }
       inbox.receive({
         source: 'wall',
         text: order.text,

@@ -5,7 +5,7 @@ import type { Faults } from '../../base/faults.ts';
 import type { Recorder } from '../../recording/recorder.ts';
 import type { SessionStore } from '../../recording/session.ts';
 import { defineCollection, type Documents } from '../../storage/documents.ts';
-import { backfill } from './backfill.ts';
+import { backfill, sendRecords } from './backfill.ts';
 import type { CarLink } from './carLink.ts';
 
 const PAUSE_AFTER_FAULT_MS = 5000;
@@ -25,27 +25,52 @@ export interface OutboxNeeds {
   documents: Documents;
 }
 
-/** Back-fills the owed sessions, newest first, whenever something may have changed. */
+/** Sends what is stored. A new lap has an errand of its own, so that it never waits for a long back-fill. */
 export function createOutbox(needs: OutboxNeeds, carId: string) {
-  const { clock, faults, recorder, sessions, documents } = needs;
+  const { faults, recorder, sessions, documents } = needs;
   const owed = documents.of(owedSessions);
-  let isDue = true;
-  let isSending = false;
-  let pausedUntilMs = -Infinity;
+  const [records, samples] = [createErrand(needs), createErrand(needs)];
 
-  async function sendAll(link: CarLink, settledMs: number) {
+  async function sendRunningRecords(link: CarLink) {
+    const { session } = recorder.state.get();
+    if (session) await sendRecords({ ...needs, link }, session);
+  }
+
+  async function sendOwed(link: CarLink, settledMs: number) {
     await recorder.flush();
     for (const { sessionId } of (await owed.all()).filter((debt) => debt.carId === carId).reverse()) {
       const session = await sessions.get(sessionId);
       const isRunning = sessionId === recorder.state.get().session?.id || session?.status === 'recording';
       if (session) {
         const { id, startMs, startedUtcMs, endMs } = session;
-        const untilMs = isRunning ? Math.min(endMs, settledMs) : endMs;
-        await backfill({ ...needs, link }, { id, startMs, startedUtcMs }, untilMs);
+        const named = { id, startMs, startedUtcMs };
+        await backfill({ ...needs, link }, named, isRunning ? Math.min(endMs, settledMs) : endMs);
+        if (!isRunning) await sendRecords({ ...needs, link }, named);
       }
       if (!isRunning) await owed.remove(sessionId);
     }
   }
+
+  return {
+    recordsChanged: records.wake,
+    samplesMissed: samples.wake,
+    oweRunningSession() {
+      const { session } = recorder.state.get();
+      if (session) owed.put({ sessionId: session.id, carId }).then(samples.wake, faults.in('sharing a session'));
+    },
+    step(link: CarLink, settledMs: number) {
+      records.runIfDue(() => sendRunningRecords(link));
+      samples.runIfDue(() => sendOwed(link, settledMs));
+    },
+    isIdle: () => records.isIdle() && samples.isIdle(),
+  };
+}
+
+/** Work that runs once after any number of wakes, never beside itself, and again if it fails. */
+function createErrand({ clock, faults }: OutboxNeeds) {
+  let isDue = true;
+  let isRunning = false;
+  let pausedUntilMs = -Infinity;
 
   function onFailure(error: unknown) {
     isDue = true;
@@ -54,21 +79,15 @@ export function createOutbox(needs: OutboxNeeds, carId: string) {
     pausedUntilMs = clock.monotonicMs() + PAUSE_AFTER_FAULT_MS;
   }
 
-  const wake = () => void (isDue = true);
-
   return {
-    wake,
-    oweRunningSession() {
-      const { session } = recorder.state.get();
-      if (session) owed.put({ sessionId: session.id, carId }).then(wake, faults.in('sharing a session'));
-    },
-    step(link: CarLink, settledMs: number) {
-      if (!isDue || isSending || clock.monotonicMs() < pausedUntilMs) return;
-      [isDue, isSending] = [false, true];
-      void sendAll(link, settledMs)
+    wake: () => void (isDue = true),
+    runIfDue(work: () => Promise<void>) {
+      if (!isDue || isRunning || clock.monotonicMs() < pausedUntilMs) return;
+      [isDue, isRunning] = [false, true];
+      void work()
         .catch(onFailure)
-        .finally(() => (isSending = false));
+        .finally(() => (isRunning = false));
     },
-    isIdle: () => !isDue && !isSending,
+    isIdle: () => !isDue && !isRunning,
   };
 }

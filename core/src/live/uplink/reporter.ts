@@ -1,9 +1,10 @@
-import { differenceBy, isEqual, pick, pickBy, uniqBy } from 'es-toolkit';
+import { differenceBy, isEqual, omit, pick, pickBy, uniqBy } from 'es-toolkit';
 import type { RaisedAlarm } from '../../alarms/alarm.ts';
 import type { AlarmsState } from '../../alarms/liveAlarms.ts';
 import type { Clock } from '../../base/clock.ts';
 import type { Watched } from '../../base/watched.ts';
 import { unitsPreference } from '../../channels/display.ts';
+import type { EnduranceState } from '../../pit/raceStatus.ts';
 import type { Feed } from '../../recording/feed.ts';
 import type { Preferences } from '../../storage/preferences.ts';
 import type { TimingState } from '../../timing/timingState.ts';
@@ -22,11 +23,12 @@ export interface ReporterNeeds {
   preferences: Preferences;
   timing: { state: Watched<TimingState> };
   alarms: { state: Watched<AlarmsState> };
+  endurance: { state: Watched<EnduranceState> };
   phoneHealth?: Watched<PhoneHealth>;
 }
 
 /** Tells the pit of each change in the car's state. A new link is told everything. */
-export function createReporter({ clock, feed, preferences, timing, alarms, phoneHealth }: ReporterNeeds) {
+export function createReporter({ clock, feed, preferences, timing, alarms, endurance, phoneHealth }: ReporterNeeds) {
   let told: { link: CarLink; status: CarStatus; atMs: number } | undefined;
   let checkedMs = -Infinity;
   let sampledMs: number | undefined;
@@ -46,6 +48,7 @@ export function createReporter({ clock, feed, preferences, timing, alarms, phone
     const { gps, isMoving, isFresh } = feed.state.get();
     const { track, driver, currentLap, reference } = timing.state.get();
     return {
+      ...omit(endurance.state.get(), ['stops']),
       gps,
       isMoving,
       isLoggerHeard: isFresh,

@@ -21,7 +21,7 @@ export interface SharingState {
   problem: string | null;
 }
 
-export type SharingNeeds = UplinkNeeds & ApiPorts & { secrets: Secrets };
+export type SharingNeeds = UplinkNeeds & Omit<OrderDeskNeeds, 'inbox'> & ApiPorts & { secrets: Secrets };
 
 const teamOf = (membership: Membership | null) =>
   membership && pick(membership, ['teamName', 'carNumber', 'serverUrl']);

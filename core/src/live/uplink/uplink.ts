@@ -38,13 +38,13 @@ export function startUplink(needs: UplinkNeeds & OrderDeskNeeds & Listener, memb
     ...needs,
     link: () => welcomed,
     deltaMs: () => readings.value(TIMING_CHANNELS.delta.name),
-    onBreak: outbox.wake,
+    onBreak: outbox.samplesMissed,
   });
 
   const subscriptions = [
     recorder.state.subscribe(outbox.oweRunningSession),
-    sessions.onChange(outbox.wake),
-    documents.onChange(({ collection }) => SHARED_COLLECTIONS.includes(collection) && outbox.wake()),
+    sessions.onChange(outbox.samplesMissed),
+    documents.onChange(({ collection }) => SHARED_COLLECTIONS.includes(collection) && outbox.recordsChanged()),
   ];
   outbox.oweRunningSession();
 
@@ -55,6 +55,8 @@ export function startUplink(needs: UplinkNeeds & OrderDeskNeeds & Listener, memb
     // A server that keeps refusing what we send is not dialled any faster for having let us in.
     if (!problem) redial.reset();
     problem = null;
+    outbox.recordsChanged();
+    outbox.samplesMissed();
     step();
   }
 

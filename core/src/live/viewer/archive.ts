@@ -1,4 +1,4 @@
-import { pickBy } from 'es-toolkit';
+import { memoize, pickBy } from 'es-toolkit';
 import { strToU8 } from 'fflate';
 import type { Channel } from '../../channels/channel.ts';
 import type { SampleBlock } from '../../channels/sample.ts';
@@ -23,7 +23,15 @@ export function recordsOf(pages: Iterable<Page>) {
 
 /** A team's sessions on the server, read as analysis and export read the phone's own. */
 export function archiveOf(call: Api) {
-  const channels = (sessionId: string) => call<Channel[]>('GET', `sessions/${sessionId}/channels`);
+  const known = new Map<string, Promise<Channel[]>>();
+  const channels = memoize(
+    (sessionId: string) =>
+      call<Channel[]>('GET', `sessions/${sessionId}/channels`).catch((error) => {
+        known.delete(sessionId);
+        throw error;
+      }),
+    { cache: known },
+  );
 
   async function* batches(sessionId: string, { fromMs = -Infinity, toMs = Infinity }: Span) {
     for (let nextMs: number | null = Math.floor(fromMs); nextMs !== null;) {
@@ -61,8 +69,11 @@ export function archiveOf(call: Api) {
   };
   return {
     reader,
-    /** Newest first. */
-    sessions: () => call<ArchivedSession[]>('GET', 'sessions'),
+    /** Newest first. Their channels are read afresh from here on. */
+    sessions() {
+      known.clear();
+      return call<ArchivedSession[]>('GET', 'sessions');
+    },
     pages: (sessionId: string) => call<Page[]>('GET', `sessions/${sessionId}/pages`),
   };
 }

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { litresSchema } from '../../pit/stop.ts';
 import { lineOfText } from './team.ts';
 
 export const LONGEST_MESSAGE = 80;
@@ -7,7 +8,7 @@ export const LONGEST_MESSAGE = 80;
 export const orderSchema = z.discriminatedUnion('kind', [
   z.object({ kind: z.literal('message'), text: lineOfText(LONGEST_MESSAGE, 'Write a message.') }),
   z.object({ kind: z.literal('driver'), name: lineOfText(60, 'Choose a driver.') }),
-  z.object({ kind: z.literal('fuel'), litres: z.number('Enter an amount.').min(0).max(1000) }),
+  z.object({ kind: z.literal('fuel'), litres: litresSchema }),
 ]);
 
 export type Order = z.infer<typeof orderSchema>;

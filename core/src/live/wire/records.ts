@@ -1,9 +1,10 @@
 import { z } from 'zod';
+import { sessionStops } from '../../pit/stop.ts';
 import type { Collection } from '../../storage/documents.ts';
 import { sessionLaps, sessionTrack } from '../../timing/stored.ts';
 
 /** What a session shares with the pit wall, besides its samples. The wall times nothing itself. */
-export const SHARED = { laps: sessionLaps, track: sessionTrack };
+export const SHARED = { laps: sessionLaps, track: sessionTrack, stops: sessionStops };
 
 export type SharedName = keyof typeof SHARED;
 export const SHARED_NAMES = Object.keys(SHARED) as SharedName[];

@@ -1,12 +1,13 @@
 import { z } from 'zod';
 import { raisedAlarmSchema } from '../../alarms/alarm.ts';
 import { unitsPreference } from '../../channels/display.ts';
+import { raceStatusSchema } from '../../pit/raceStatus.ts';
 import { phoneHealthSchema } from '../phoneHealth.ts';
 
 const sectorsSchema = z.array(z.number()).max(50);
 
 /** The car's present state. Each field is sent when it changes. Older apps send it too: new fields need defaults. */
-export const carStatusSchema = z.object({
+export const carStatusSchema = raceStatusSchema.extend({
   gps: z.enum(['none', '2d', '3d']),
   isMoving: z.boolean(),
   isLoggerHeard: z.boolean(),

@@ -4,12 +4,12 @@ import { UserError } from '../../base/errors.ts';
 import { channelSchema } from '../../channels/channel.ts';
 import { receiptSchema, type SentOrder } from './orders.ts';
 import { pageSchema, type SharedName } from './records.ts';
-import { carStatusSchema } from './status.ts';
 
 const MOST_CHANNELS = 1000;
 
 const momentSchema = z.int().min(-1e13).max(1e13);
-const channelsSchema = z.array(channelSchema).max(MOST_CHANNELS);
+/** Left out where they are the last that were named on this socket. */
+const channelsSchema = z.array(channelSchema).max(MOST_CHANNELS).optional();
 const sessionSchema = z.object({
   id: z.string().regex(/^[\w-]{1,64}$/),
   startMs: momentSchema,
@@ -37,7 +37,8 @@ const messageSchema = z.discriminatedUnion('type', [
     type: z.literal('status'),
     nowMs: momentSchema,
     sampleAgeMs: momentSchema.nullable(),
-    changes: carStatusSchema.partial(),
+    /** Fields of the car's status. The server checks the whole once it has added them. */
+    changes: z.record(z.string(), z.unknown()),
   }),
   receiptSchema.extend({ type: z.literal('receipt') }),
 ]);
