@@ -50,7 +50,7 @@ export function chosenChannels(channels: readonly Channel[], remembered: readonl
   if (found.length > 0) return found;
   const usual = choice.usual.flatMap((role) => channelInRole(channels, role) ?? []);
   const others = channels.filter(({ name }) => !BOOKKEEPING.includes(roleOf(name)));
-  return uniq([...usual, ...others]).slice(0, choice.usualCount);
+  return (usual.length ? usual : others).slice(0, choice.usualCount);
 }
 
 /** What to remember after a pick. Channels that only other sessions have are kept for them. */

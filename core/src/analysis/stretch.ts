@@ -3,7 +3,7 @@ import type { Channel } from '../channels/channel.ts';
 import { displayOf, type UnitChoice } from '../channels/display.ts';
 import { converter } from '../channels/units.ts';
 import type { SampleReader, Session } from '../recording/session.ts';
-import type { Lap } from '../timing/lap.ts';
+import { isRun, type Lap } from '../timing/lap.ts';
 import { brokenAtGaps, cut, type Series } from './series.ts';
 
 /** Enough for the slowest channel to have a sample on either side of a line crossing. */
@@ -56,3 +56,6 @@ export function shownLike(like: Channel, { channel, x, y }: Signal, choice: Unit
   const toShown = (!isTime && converter(channel.units, units)) || displayOf(channel, choice).toShown;
   return { x, y: y.map(toShown) };
 }
+
+/** "lap 3", or at a point-to-point course, "run 3". */
+export const nameOf = (lap: Lap) => `${isRun(lap) ? 'run' : 'lap'} ${lap.number}`;

@@ -1,9 +1,9 @@
 import { sizeOf } from '@rtd/core/analysis/chart/scale';
-import type { Strip } from '@rtd/core/analysis/chart/strips';
+import { scaleOf, type Strip } from '@rtd/core/analysis/chart/strips';
 import { areaOf, leftOf, outlineOf, topOf } from '@rtd/core/analysis/chart/thinning';
 import { valueAt, type Range } from '@rtd/core/analysis/series';
 import { clamp, sumBy } from 'es-toolkit';
-import { memo, useDeferredValue } from 'react';
+import { memo, useDeferredValue, useMemo, useSyncExternalStore } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { G } from 'react-native-svg';
 import { Row } from '../../ui/layout';
@@ -26,16 +26,25 @@ interface StripProps {
   /** Of the area that the lines are drawn in. */
   width: number;
   height: number;
+  up: Range;
 }
 
-export const StripView = memo(function StripView({ strip, width, height: outerHeight }: StripProps) {
+function useScale(strip: Strip): Range {
+  const { viewport, axis } = useScene();
+  const { subscribe, get } = viewport.window;
+  const from = useSyncExternalStore(subscribe, () => scaleOf(strip, onAxis(get(), axis)).from);
+  const to = useSyncExternalStore(subscribe, () => scaleOf(strip, onAxis(get(), axis)).to);
+  return useMemo(() => ({ from, to }), [from, to]);
+}
+
+export const StripView = memo(function StripView({ strip, width, height: outerHeight }: Omit<StripProps, 'up'>) {
   const [title, onTitleLayout] = useSize();
-  const plot = { strip, width, height: outerHeight - HEADER - FOOT };
+  const plot = { strip, width, height: outerHeight - HEADER - FOOT, up: useScale(strip) };
   return (
     <View style={{ height: outerHeight }}>
       <Svg aria-hidden width={GUTTER + width} height={outerHeight} style={StyleSheet.absoluteFill}>
         <G transform={`translate(${GUTTER} ${HEADER})`}>
-          <Levels frame={{ ...plot, up: strip.up }} />
+          <Levels frame={plot} />
         </G>
       </Svg>
       <View style={[styles.rule, { backgroundColor: useTheme().bg }]} />
@@ -75,10 +84,10 @@ function useLineTone({ isDelta, lines }: Strip) {
     isDelta && lines.length === 2 ? (value > 0 ? 'bad' : 'good') : tones[slot];
 }
 
-const Lines = memo(function Lines({ strip, width, height, window }: StripProps & { window: Range }) {
+const Lines = memo(function Lines({ strip, width, height, up, window }: StripProps & { window: Range }) {
   const theme = useTheme();
   const toneOf = useLineTone(strip);
-  const frame = { across: onAxis(window, useScene().axis), up: strip.up, width, height };
+  const frame = { across: onAxis(window, useScene().axis), up, width, height };
   const [chosen] = strip.lines;
   const lines = strip.lines.map((line, slot) => {
     if (!line) return null;
@@ -100,7 +109,7 @@ const Lines = memo(function Lines({ strip, width, height, window }: StripProps &
 });
 
 /** Each lap's value at the cursor, written beside it, and a dot on the chosen lap's line. */
-function Readout({ strip, width, height, leftmost }: StripProps & { leftmost: number }) {
+function Readout({ strip, width, height, up, leftmost }: StripProps & { leftmost: number }) {
   const theme = useTheme();
   const toneOf = useLineTone(strip);
   const place = useCursor();
@@ -130,7 +139,7 @@ function Readout({ strip, width, height, leftmost }: StripProps & { leftmost: nu
           style={[
             styles.dot,
             { backgroundColor: theme[first.tone], borderColor: theme.surface },
-            { transform: [{ translateX: left }, { translateY: topOf(first.value, { up: strip.up, height }) }] },
+            { transform: [{ translateX: left }, { translateY: topOf(first.value, { up, height }) }] },
           ]}
         />
       )}

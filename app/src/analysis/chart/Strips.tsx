@@ -1,4 +1,5 @@
 import type { Strip } from '@rtd/core/analysis/chart/strips';
+import { sumBy } from 'es-toolkit';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { space } from '../../ui/tokens';
@@ -9,14 +10,16 @@ import { AxisRuler, CornerRibbon, CornerShades, CursorLine } from './rulers';
 import { useScene } from './scene';
 import { StripView } from './StripView';
 
-const LOWEST_STRIP = 72;
+const LOWEST_STRIP = 68;
 
 /** Channels stacked on one axis under one cursor. They share the height, and scroll once there are too many. */
 export function Strips({ strips }: { strips: Strip[] }) {
   const { corners } = useScene().comparison;
   const [size, onLayout] = useSize();
   const width = size ? Math.floor(size.width - GUTTER - space.l) : 1;
-  const height = Math.max(LOWEST_STRIP, Math.floor((size?.height ?? 0) / strips.length));
+  const spare = Math.max(0, (size?.height ?? 0) - strips.length * LOWEST_STRIP);
+  const heightOf = ({ weight }: Strip) =>
+    LOWEST_STRIP + Math.floor((spare * weight) / sumBy(strips, (each) => each.weight));
   return (
     <>
       {corners.length > 0 && <CornerRibbon width={width} />}
@@ -26,7 +29,7 @@ export function Strips({ strips }: { strips: Strip[] }) {
             <CornerShades width={width} />
             <CursorLine width={width} />
             {strips.map((strip, index) => (
-              <StripView key={index} strip={strip} width={width} height={height} />
+              <StripView key={index} strip={strip} width={width} height={heightOf(strip)} />
             ))}
             <Surface width={width} />
           </View>

@@ -1,6 +1,7 @@
 import { ticksOf } from '@rtd/core/analysis/chart/scale';
 import { PATH_UNITS, topOf, type Frame, type Outline } from '@rtd/core/analysis/chart/thinning';
 import { formatNumber } from '@rtd/core/channels/numbers';
+import { clamp } from 'es-toolkit';
 import { Fragment } from 'react';
 import { Line, Path, Text, type TextProps } from 'react-native-svg';
 import { mix } from '../../ui/colour';
@@ -49,7 +50,9 @@ export type TickFormat = (value: number, decimals: number) => string;
 /** Faint level lines at round values, numbered in the gutter. */
 export function Levels({ frame, format = formatNumber }: { frame: Omit<Frame, 'across'>; format?: TickFormat }) {
   const theme = useTheme();
-  const { values, decimals } = ticksOf(frame.up, Math.min(8, Math.max(2.5, frame.height / LEVEL_EVERY_PX)));
+  const roomy = ticksOf(frame.up, clamp(frame.height / LEVEL_EVERY_PX, 2.5, 8));
+  // One number alone gives no scale.
+  const { values, decimals } = roomy.values.length > 1 ? roomy : ticksOf(frame.up, 5);
   return values.map((value) => {
     const y = Math.round(topOf(value, frame)) + 0.5;
     return (

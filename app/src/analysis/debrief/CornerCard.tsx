@@ -1,5 +1,6 @@
 import type { CornerLoss } from '@rtd/core/analysis/debrief/debrief';
 import { describeFinding } from '@rtd/core/analysis/debrief/reasons';
+import { nameOf } from '@rtd/core/analysis/stretch';
 import { displayOf } from '@rtd/core/channels/display';
 import { formatDelta } from '@rtd/core/channels/numbers';
 import { useUnits } from '../../shell/contexts';
@@ -27,7 +28,7 @@ export function CornerCard({ loss, namesLap, isOpen, onPress }: CornerCardProps)
           {corner.name}
         </Text>
         <Text kind="small" fill numberOfLines={1}>
-          {namesLap && ` vs lap ${against.number}`}
+          {namesLap && ` vs ${nameOf(against)}`}
         </Text>
         <Text kind="title" tone="bad">
           {formatDelta(lostMs)}
@@ -35,7 +36,7 @@ export function CornerCard({ loss, namesLap, isOpen, onPress }: CornerCardProps)
         <Text kind="small">s</Text>
       </Row>
       <Text kind="strong" style={styles.finding}>
-        {describeFinding(finding, useUnits())}
+        {describeFinding(finding, useUnits()).replace(/(\d) /g, '$1\u00a0')}
       </Text>
       <Divider />
       <Stack gap={0} style={styles.speeds}>

@@ -1,6 +1,7 @@
 import { layoutsPreference, withLayout, type Layout } from '@rtd/core/analysis/debrief/corners';
 import type { CornerLoss, Debrief } from '@rtd/core/analysis/debrief/debrief';
 import { describeFinding } from '@rtd/core/analysis/debrief/reasons';
+import { nameOf } from '@rtd/core/analysis/stretch';
 import { formatDelta } from '@rtd/core/channels/numbers';
 import { isEqual } from 'es-toolkit';
 import { useState } from 'react';
@@ -68,7 +69,7 @@ function Verdict({ loss: { lostMs, finding, against }, namesLap }: { loss: Corne
   return (
     <Stack gap={0} fill>
       <Text kind="heading" tone={finding.kind === 'level' ? 'muted' : lostMs > 0 ? 'bad' : 'good'}>
-        {formatDelta(lostMs)} <Text kind="small">s{namesLap && `, best pass on lap ${against.number}`}</Text>
+        {formatDelta(lostMs)} <Text kind="small">s{namesLap && `, best pass on ${nameOf(against)}`}</Text>
       </Text>
       <Text kind="small">{describeFinding(finding, useUnits())}</Text>
     </Stack>

@@ -1,5 +1,5 @@
 import { offerDebriefs } from '@rtd/core/analysis/offer';
-import type { SessionLap } from '@rtd/core/analysis/stretch';
+import { nameOf, type SessionLap } from '@rtd/core/analysis/stretch';
 import { watched } from '@rtd/core/base/watched';
 import { formatLapTime } from '@rtd/core/channels/numbers';
 import type { Cockpit } from '@rtd/core/cockpit/cockpit';
@@ -7,6 +7,7 @@ import { hideTimesPreference } from '@rtd/core/timing/preferences';
 import X from 'lucide-react-native/icons/x';
 import { usePreference } from '../../shell/contexts';
 import { openTab } from '../../shell/routes';
+import { useLive } from '../../shell/store';
 import { Button, IconButton } from '../../ui/Button';
 import { useHasOpenSheet } from '../../ui/layers';
 import { Row } from '../../ui/layout';
@@ -25,7 +26,8 @@ export function DebriefOffer() {
   const lap = useWatched(offered);
   const [hidesTimes] = usePreference(hideTimesPreference);
   const hasOpenSheet = useHasOpenSheet();
-  if (!lap || hidesTimes || hasOpenSheet) return null;
+  const isRacing = useLive(({ endurance }) => endurance.race !== null || Boolean(endurance.stop?.targetMs));
+  if (!lap || hidesTimes || isRacing || hasOpenSheet) return null;
 
   function open({ sessionId, number }: SessionLap) {
     offered.set(null);
@@ -36,7 +38,7 @@ export function DebriefOffer() {
   return (
     <Row role="status" gap={0} style={styles.offer}>
       <Text kind="strong" fill>
-        Lap {lap.number} was your best this time out: {formatLapTime(lap.timeMs)}
+        Best this time out was {nameOf(lap)}: {formatLapTime(lap.timeMs)}
       </Text>
       <Button kind="plain" label="Debrief" onPress={() => open(lap)} />
       <IconButton label="Not now" icon={X} onPress={() => offered.set(null)} />

@@ -1,7 +1,9 @@
 import type { Comparison } from '@rtd/core/analysis/comparison';
 import { costliestOf, type CornerLoss, type Debrief } from '@rtd/core/analysis/debrief/debrief';
 import { describeGap } from '@rtd/core/analysis/debrief/reasons';
+import { nameOf } from '@rtd/core/analysis/stretch';
 import type { UseQueryResult } from '@tanstack/react-query';
+import { upperFirst } from 'es-toolkit';
 import { useState } from 'react';
 import { Button } from '../../ui/Button';
 import { Loading } from '../../ui/EmptyState';
@@ -38,13 +40,13 @@ export function DebriefPanel({ query, comparison, usesBestPasses, openNumber, on
 
   const costliest = costliestOf(query.data);
   const [{ lap }, reference] = comparison.aligned;
-  const against = usesBestPasses ? 'the best passes' : `lap ${reference.lap.number}`;
+  const against = usesBestPasses ? 'the best passes' : nameOf(reference.lap);
   return (
     <Stack role="region" aria-label="Debrief" gap="xs">
       <Row>
         <Row wrap fill justify="space-between" style={{ rowGap: 0 }}>
           <Text kind="label" tone="text" role="heading" aria-level={2}>
-            Where lap {lap.number} lost time
+            Where {nameOf(lap)} lost time
           </Text>
           <Text kind="small">{describeGap(query.data.gapMs, costliest, against)}</Text>
         </Row>
@@ -71,7 +73,7 @@ export function DebriefPanel({ query, comparison, usesBestPasses, openNumber, on
         <CornersSheet
           debrief={query.data}
           layout={comparison.layout}
-          subtitle={`Lap ${lap.number}: ${describeGap(query.data.gapMs, [], against)}`}
+          subtitle={`${upperFirst(nameOf(lap))}: ${describeGap(query.data.gapMs, [], against)}`}
           namesLaps={usesBestPasses}
           onClose={() => setShowsAll(false)}
         />

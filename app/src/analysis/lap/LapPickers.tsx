@@ -1,7 +1,8 @@
 import { MOST_COMPARED } from '@rtd/core/analysis/comparison';
 import type { Picks } from '@rtd/core/analysis/picks';
-import type { SessionLap } from '@rtd/core/analysis/stretch';
+import { nameOf, type SessionLap } from '@rtd/core/analysis/stretch';
 import { formatDelta, formatLapTime } from '@rtd/core/channels/numbers';
+import { upperFirst } from 'es-toolkit';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactNode } from 'react';
@@ -42,12 +43,13 @@ export function LapPickers(props: LapPickersProps) {
         </Picker>
       )}
       {picks.laps.map((lap, slot) => {
+        const name = upperFirst(nameOf(lap));
         const gapMs = lap.timeMs - reference?.timeMs;
         const note = sessionOf(lap) || (slot === 1 && 'Reference');
         return (
-          <Picker key={slot} slot={slot} label={`Lap ${lap.number}`} onPress={() => setOpenSlot(slot)}>
+          <Picker key={slot} slot={slot} label={name} onPress={() => setOpenSlot(slot)}>
             <Text kind="strong" tone={tones[slot]} numberOfLines={1} style={isCompact && styles.ownLine}>
-              Lap {lap.number}
+              {name}
               {isCompact && note && <Text kind="small">{`  ${note}`}</Text>}
             </Text>
             <Text kind="strong">{formatLapTime(lap.timeMs)}</Text>

@@ -4,13 +4,14 @@ import { shownSeriesOf } from '@rtd/core/analysis/chart/strips';
 import { leftOf, topOf, type Frame } from '@rtd/core/analysis/chart/thinning';
 import { histogramChannel, scatterAcross, scatterUp } from '@rtd/core/analysis/choices';
 import type { Overlay } from '@rtd/core/analysis/comparison';
-import { gripOf } from '@rtd/core/analysis/grip';
+import { gripOf, orient } from '@rtd/core/analysis/grip';
 import { extentOf, type Series } from '@rtd/core/analysis/series';
 import { histogramOf } from '@rtd/core/analysis/spread';
 import type { Channel } from '@rtd/core/channels/channel';
 import { displayOf } from '@rtd/core/channels/display';
 import { formatNumber } from '@rtd/core/channels/numbers';
 import { channelInRole } from '@rtd/core/channels/roles';
+import { labelOf } from '@rtd/core/dash/labels';
 import { compact } from 'es-toolkit';
 import { ScrollView, StyleSheet } from 'react-native';
 import { Circle, Rect } from 'react-native-svg';
@@ -154,11 +155,27 @@ function GripPanel() {
   const sensors = compact([channelInRole(channels, 'lateralG'), channelInRole(channels, 'longitudinalG')]);
   const isMeasured = sensors.length === 2;
   const pairsOf = usePairs();
-  const source = `Longitudinal against lateral${isMeasured ? '' : ', from GPS'}`;
+  const { aligned } = comparison;
+  function pairsFrom(overlays: Overlay[]): Pairs {
+    const byGps = aligned.map(({ fixes }) => gripOf(fixes));
+    return isMeasured
+      ? pairsOf(overlays).map((pair, slot) => (pair && byGps[slot] ? orient(pair, byGps[slot]) : pair))
+      : byGps;
+  }
+  const axes = aligned.length
+    ? 'Braking is down'
+    : sensors
+        .map(({ name }) => labelOf(name))
+        .reverse()
+        .join(' against ');
   return (
-    <Panel title="g-g" aside={<Text kind="small">{source}</Text>} style={styles.panel}>
+    <Panel
+      title="g-g"
+      aside={<Text kind="small">{isMeasured ? axes : 'From GPS. Braking is down'}</Text>}
+      style={styles.panel}
+    >
       <Loaded query={useOverlays(sensors)} what="the g-g diagram">
-        {({ overlays }) => <GripCircle pairs={isMeasured ? pairsOf(overlays) : comparison.aligned.map(gripOf)} />}
+        {({ overlays }) => <GripCircle pairs={pairsFrom(overlays)} />}
       </Loaded>
     </Panel>
   );

@@ -23,11 +23,7 @@ export function WideLayout({ pane, tabs, table, debrief, video }: LayoutProps) {
           {pane === 'Video' ? (
             <View style={styles.larger}>{video}</View>
           ) : (
-            table && (
-              <Panel fill style={styles.table}>
-                {table}
-              </Panel>
-            )
+            table && <Panel style={styles.table}>{table}</Panel>
           )}
           <MapPanel style={styles.fill} />
         </Stack>
@@ -50,7 +46,7 @@ export function NarrowLayout({ pane, tabs, debrief, video }: LayoutProps) {
   const tools = (pane === 'Traces' || pane === 'Video') && <TraceTools />;
   return (
     <>
-      <Row wrap justify="space-between" style={styles.tools}>
+      <Row wrap justify="space-between" style={[styles.tools, isShort && styles.underHeader]}>
         {tabs}
         {isShort && tools}
       </Row>
@@ -58,7 +54,7 @@ export function NarrowLayout({ pane, tabs, debrief, video }: LayoutProps) {
       {pane === 'Debrief' && (
         <ScrollView contentContainerStyle={styles.page}>
           {debrief}
-          <MapPanel style={styles.tall} />
+          {!isShort && <MapPanel style={styles.tall} />}
         </ScrollView>
       )}
       {pane === 'Traces' && (
@@ -91,8 +87,9 @@ const styles = StyleSheet.create({
   largest: { flex: 2.2 },
   side: { width: 384 },
   half: { width: '44%' },
-  table: { padding: 0, overflow: 'hidden' },
+  table: { flex: 1.2, padding: 0, overflow: 'hidden' },
   tools: { marginVertical: -space.xs, rowGap: 0 },
+  underHeader: { marginTop: 0 },
   page: { flexGrow: 1, gap: space.s },
   sideways: { flexDirection: 'row' },
   tall: { flexGrow: 1, height: 360 },

@@ -1,6 +1,7 @@
 import { elapsedAt } from '@rtd/core/analysis/alignment';
 import { colouredPieces, placeOn, placesDuring } from '@rtd/core/analysis/chart/drivenLine';
 import { sizeOf } from '@rtd/core/analysis/chart/scale';
+import { isRun } from '@rtd/core/timing/lap';
 import { routeOf } from '@rtd/core/tracks/route';
 import { bareTrack } from '@rtd/core/tracks/track';
 import { debounce } from 'es-toolkit';
@@ -12,7 +13,7 @@ import { useSlotTones } from '../chart/slots';
 import type { Colouring } from './colouring';
 
 const OUTLINE_POINTS = 600;
-const FOCUS = { points: 60, aroundMs: 1500, settlesInMs: 120 };
+const FOCUS = { points: 60, aroundMs: 500, settlesInMs: 120 };
 
 /** The driven lines, with each lap's car at the cursor. */
 export function MapDrawing({ colouring }: { colouring?: Colouring }) {
@@ -23,18 +24,24 @@ export function MapDrawing({ colouring }: { colouring?: Colouring }) {
   const track = useMemo(() => {
     const [{ timeMs }] = comparison.stretches;
     const places = placesDuring(comparison.lines[0], { from: 0, to: timeMs }, OUTLINE_POINTS);
-    const startFinish = routeOf(places).lineAt(0);
-    return { ...bareTrack('line', { startFinish }), name: 'the driven line', outline: comparison.layout ? places : [] };
+    const route = routeOf(places);
+    const [chosen] = comparison.aligned;
+    const finish = chosen && isRun(chosen.lap) ? route.lineAt(route.lengthM) : undefined;
+    const bare = bareTrack('line', { startFinish: route.lineAt(0), finish });
+    return { ...bare, name: 'the driven line', outline: chosen ? places : [] };
   }, [comparison]);
 
+  const focus = useFocus();
+  const isClose = focus !== undefined;
   const lines = useMemo(() => {
     const [own, ...others] = comparison.lines;
-    const thin = others.flatMap((line, index) => colouredPieces(line, () => theme[tones[index + 1]]));
-    return [
-      ...thin.map((piece) => ({ ...piece, width: 1.5 })),
-      ...(colouring ? colouredPieces(own, colouring.colourAt) : []),
-    ];
-  }, [comparison, colouring, theme, tones]);
+    const chosen = colouring ? colouredPieces(own, colouring.colourAt) : [];
+    const thin = others
+      .flatMap((line, index) => colouredPieces(line, () => theme[tones[index + 1]]))
+      .map((piece) => ({ ...piece, width: 1.5 }));
+    // From afar the lines coincide, and would only hide the colours.
+    return isClose ? [...chosen, ...thin] : [...thin, ...chosen];
+  }, [comparison, colouring, theme, tones, isClose]);
 
   const labels = comparison.corners.map(({ number, bend }) => ({
     place: bend,
@@ -42,7 +49,7 @@ export function MapDrawing({ colouring }: { colouring?: Colouring }) {
     strong: costliest.includes(number),
   }));
   return (
-    <TrackOutline track={track} lines={lines} labels={labels} focus={useFocus()}>
+    <TrackOutline track={track} lines={lines} labels={labels} focus={focus}>
       <Cars />
     </TrackOutline>
   );

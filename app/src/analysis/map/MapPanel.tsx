@@ -11,7 +11,7 @@ import { Panel } from '../../ui/Panel';
 import { ChoiceSheet } from '../../ui/Select';
 import { Text } from '../../ui/Text';
 import { useTheme } from '../../ui/theme';
-import { space, touch } from '../../ui/tokens';
+import { RADIUS, space, touch } from '../../ui/tokens';
 import { Touch } from '../../ui/Touch';
 import { useChannelChoice } from '../ChannelChoice';
 import { slantedBox } from '../chart/marks';
@@ -47,10 +47,12 @@ export function MapPanel({ style }: { style: StyleProp<ViewStyle> }) {
       <MapDrawing colouring={colouring} />
       {colouring && <Legend {...colouring} />}
       <Touch aria-label={`Colour the map by: ${label}`} onPress={() => setChoosing(true)} style={styles.choice}>
-        <Text kind="label" tone="accent">
-          {label}
-        </Text>
-        <Icon glyph={ChevronDown} tone="accent" size={16} />
+        <Row gap="xs" style={[styles.chosen, { backgroundColor: theme.raised }]}>
+          <Text kind="label" tone="text">
+            {label}
+          </Text>
+          <Icon glyph={ChevronDown} tone="muted" size={16} />
+        </Row>
       </Touch>
       {isChoosing && (
         <ChoiceSheet
@@ -71,7 +73,7 @@ export function MapPanel({ style }: { style: StyleProp<ViewStyle> }) {
 function Legend({ colours, low, high }: Colouring) {
   const { width, height } = SWATCH;
   return (
-    <Row gap="xs" style={styles.legend}>
+    <Row gap="xs" style={[styles.legend, { backgroundColor: useTheme().surface }]}>
       <Text kind="small">{low}</Text>
       <Svg aria-hidden width={colours.length * width + 2} height={height}>
         {colours.map((colour, index) => (
@@ -89,15 +91,14 @@ function Legend({ colours, low, high }: Colouring) {
 
 const styles = StyleSheet.create({
   panel: { padding: 0, overflow: 'hidden' },
-  map: { flex: 1, overflow: 'hidden' },
-  legend: { position: 'absolute', left: space.m, bottom: space.s },
-  choice: {
+  legend: {
     position: 'absolute',
-    right: 0,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: space.xs,
-    minHeight: touch.finger,
+    left: 0,
+    bottom: 0,
     paddingHorizontal: space.m,
+    paddingVertical: space.xs,
+    borderTopRightRadius: RADIUS,
   },
+  choice: { position: 'absolute', right: space.s, justifyContent: 'center', minHeight: touch.finger },
+  chosen: { paddingHorizontal: space.s, paddingVertical: 6, borderRadius: RADIUS },
 });

@@ -12,7 +12,7 @@ import { space, touch } from '../../ui/tokens';
 import { openLap } from './useSession';
 
 const ROWS_IN_VIEW = 8.5;
-const HEAD_AND_FOOT = 94;
+const HEAD_AND_FOOT = 90;
 
 export function LapsPanel({ laps, fill }: { laps: SessionLap[]; fill: boolean }) {
   const [splits, setSplits] = useState<SplitView>('each');

@@ -25,6 +25,6 @@ export function ticksOf({ from, to }: Range, mostSteps: number, stepOf = roundSt
 /** An axis that holds the extent with a little air, and has a size even where the extent has none. */
 export function padded({ from, to }: Range, smallest = 0): Range {
   if (from > to) return { from: 0, to: 1 };
-  const air = Math.max((to - from) * 0.06, (smallest - (to - from)) / 2) || 1;
+  const air = Math.max((to - from) * 0.04, (smallest - (to - from)) / 2) || 1;
   return { from: from - air, to: to + air };
 }

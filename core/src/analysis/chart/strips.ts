@@ -1,14 +1,15 @@
-import { clamp } from 'es-toolkit';
+import { clamp, compact } from 'es-toolkit';
 import { displayOf, type UnitChoice } from '../../channels/display.ts';
 import { formatDelta } from '../../channels/numbers.ts';
+import { roleOf } from '../../channels/roles.ts';
 import { labelOf } from '../../dash/labels.ts';
 import { byDistance, deltaOf, elapsedAt, lengthOf } from '../alignment.ts';
 import type { Comparison, Overlay } from '../comparison.ts';
 import type { Corner } from '../debrief/corners.ts';
-import { extentOf, valueAt, type Range, type Series } from '../series.ts';
+import { valueAt, type Range, type Series } from '../series.ts';
 import { shownLike } from '../stretch.ts';
-import { padded } from './scale.ts';
-import { pyramidOf, type Pyramid } from './thinning.ts';
+import { padded, roundStep, sizeOf } from './scale.ts';
+import { extentWithin, pyramidOf, type Pyramid } from './thinning.ts';
 
 export type AxisKind = 'distance' | 'time';
 
@@ -25,7 +26,10 @@ export interface Strip {
   label: string;
   units: string;
   isDelta: boolean;
-  up: Range;
+  /** Its share of any spare height. */
+  weight: number;
+  /** The scale never covers less than this, or noise would fill the strip. */
+  smallestRange: number;
   format(shown: number): string;
   /** One for each lap compared, in the units shown. Null where a lap has none. */
   lines: (Pyramid | null)[];
@@ -59,17 +63,16 @@ export function stripsOf(comparison: Comparison, overlays: Overlay[], kind: Axis
   const isByDistance = axisOf(comparison, kind).kind === 'distance';
   const linesOf = (all: (Series | null)[]) =>
     all.map((series, slot) => series && pyramidOf(isByDistance ? byDistance(aligned[slot], series) : series));
-  const valuesIn = (lines: (Series | null)[]) => lines.map((line) => line?.y ?? []);
 
   const strips = overlays.map((overlay): Strip => {
     const { units, precision, format, fromShown } = displayOf(overlay.channel, choice);
     const lines = linesOf(shownSeriesOf(overlay, choice));
-    const up = padded(extentOf(...valuesIn(lines)), 2 * 10 ** -precision);
     return {
       label: labelOf(overlay.channel.name),
       units,
       isDelta: false,
-      up,
+      weight: roleOf(overlay.channel.name) === 'speed' ? 3 : 1,
+      smallestRange: 4 * 10 ** -precision,
       lines,
       format: (shown) => format(fromShown(shown)),
     };
@@ -79,6 +82,23 @@ export function stripsOf(comparison: Comparison, overlays: Overlay[], kind: Axis
 
   const inSeconds = ({ x, y }: Series) => ({ x, y: y.map((ms) => ms / 1000) });
   const lines = linesOf(aligned.map((lap) => (lap === reference ? null : inSeconds(deltaOf(lap, reference)))));
-  const up = padded(extentOf([0], ...valuesIn(lines)), 0.5);
-  return [{ label: 'Delta', units: 's', isDelta: true, up, lines, format: (s) => formatDelta(s * 1000) }, ...strips];
+  return [
+    {
+      label: 'Delta',
+      units: 's',
+      isDelta: true,
+      weight: 1,
+      smallestRange: 0.3,
+      lines,
+      format: (s) => formatDelta(s * 1000),
+    },
+    ...strips,
+  ];
+}
+
+/** A scale for the part in view. It moves in steps, so that it mostly holds still while panning. */
+export function scaleOf({ lines, smallestRange }: Strip, across: Range): Range {
+  const exact = padded(extentWithin(compact(lines), across), smallestRange);
+  const step = roundStep(sizeOf(exact) / 30);
+  return { from: Math.floor(exact.from / step) * step, to: Math.ceil(exact.to / step) * step };
 }

@@ -68,6 +68,15 @@ function columnsOf(pyramid: Pyramid, across: Range, count: number): Level {
   return columns;
 }
 
+/** The lowest and highest that any of the lines gets within the range. */
+export function extentWithin(lines: readonly Pyramid[], across: Range): Range {
+  const columns = lines.map((line) => columnsOf(line, across, 1));
+  return {
+    from: Math.min(...columns.map(({ lows }) => lows[0])),
+    to: Math.max(...columns.map(({ highs }) => highs[0])),
+  };
+}
+
 /** Path data is in tenths of a pixel, since whole numbers are written and parsed several times faster. */
 export const PATH_UNITS = 10;
 

@@ -4,11 +4,12 @@ import { definePreference } from '../../storage/preferences.ts';
 import type { Fix } from '../../timing/fix.ts';
 import { routeOf } from '../../tracks/route.ts';
 import { lengthOf, type AlignedLap, type DrivenLap } from '../alignment.ts';
-import { cut, highestOf } from '../series.ts';
+import { cut, highestOf, type Series } from '../series.ts';
 import { bendSchema, findBends, type Bend } from './bends.ts';
 
 /** A corner's stretch of track opens this long before the reference lap brakes for it. */
-const BEFORE_BRAKING_S = 0.7;
+const BEFORE_BRAKING_S = 1;
+const STILL_AT_TOP_MPS = 0.5;
 const ON_LAYOUT_M = 25;
 const SAME_LENGTH = 0.04;
 
@@ -47,6 +48,13 @@ function bendsOrWhole(fixes: readonly Fix[]): Bend[] {
   return bends.length ? bends : [{ lat, lon, lengthM: 0, name: 'Straight' }];
 }
 
+function beforeSlowing(speed: Series): number {
+  const topMps = highestOf(speed).y;
+  let last = speed.y.length - 1;
+  while (last > 0 && !(speed.y[last] >= topMps - STILL_AT_TOP_MPS)) last--;
+  return speed.x[last] - BEFORE_BRAKING_S * topMps;
+}
+
 /** In track order, each starting where the last ended, from line to line. */
 export function cornersOn(reference: AlignedLap, { bends }: Layout): Corner[] {
   const lengthM = lengthOf(reference);
@@ -60,8 +68,8 @@ export function cornersOn(reference: AlignedLap, { bends }: Layout): Corner[] {
   const starts = ordered.map(({ middleM, entryM }, index) => {
     if (index === 0) return 0;
     const before = ordered[index - 1];
-    const fastest = highestOf(cut(reference.speed, { from: before.middleM, to: middleM }));
-    const openM = Math.min(Math.max(fastest.x - BEFORE_BRAKING_S * fastest.y, before.exitM), entryM);
+    const approachM = beforeSlowing(cut(reference.speed, { from: before.middleM, to: middleM }));
+    const openM = Math.min(Math.max(approachM, before.exitM), entryM);
     return clamp(openM, before.middleM, middleM);
   });
   return ordered.map(({ bend, entryM, exitM }, index) => {

@@ -68,7 +68,8 @@ function slowingOnset(speed: Series) {
     );
   });
   const mps2 = ((2 / 3) * BRAKING.dropMps * top.y) / (lateM - earlyM);
-  return mps2 >= BRAKING.mps2 && top.index > 0 ? earlyM - (lateM - earlyM) / 2 : NaN;
+  const wasSlowingAlready = earlyM - speed.x[0] < lateM - earlyM;
+  return mps2 >= BRAKING.mps2 && !wasSlowingAlready ? earlyM - (lateM - earlyM) / 2 : NaN;
 }
 
 /** Looks from the slowest point on, since a blip for a downshift is not going back to power. */

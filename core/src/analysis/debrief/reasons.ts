@@ -1,4 +1,4 @@
-import { clamp, sortBy, sumBy, upperFirst } from 'es-toolkit';
+import { clamp, compact, orderBy, sumBy, uniq, upperFirst } from 'es-toolkit';
 import { formatMeasure, type UnitChoice } from '../../channels/display.ts';
 import { formatNumber } from '../../channels/numbers.ts';
 import type { Corner } from './corners.ts';
@@ -51,26 +51,25 @@ export function reasonsFor({ corner, own, other, resolution, lostBetween, slower
   const resolved = (kind: Reason['kind'], amount: number, smallest = resolution.speedMps) =>
     sign * amount >= smallest ? { kind, amount } : undefined;
 
+  const apex = resolved('apex', other.slowestMps - own.slowestMps);
+  /** A slow apex shows on both sides of it too, and is then the one reason. */
+  const besideApex = (reason?: Reason) =>
+    apex && reason && sign * (reason.amount - apex.amount) < resolution.speedMps ? apex : reason;
+  const wayIn =
+    resolved('braking', other.brakeM - own.brakeM, resolution.placeM(other.arrivalMps)) ??
+    resolved('arrival', slowerAt(startM)) ??
+    besideApex(resolved('entry', slowerAt((startM + 2 * inM) / 3)));
+  const wayOut =
+    resolved('throttle', own.fullThrottleM - other.fullThrottleM, resolution.placeM(other.exitMps)) ??
+    besideApex(resolved('exit', slowerAt(exitM)) ?? resolved('straight', slowerAt((exitM + endM) / 2)));
+
   const parts = [
-    {
-      lostMs: lostBetween(startM, inM),
-      reason:
-        resolved('braking', other.brakeM - own.brakeM, resolution.placeM(other.arrivalMps)) ??
-        resolved('arrival', slowerAt(startM)) ??
-        resolved('entry', slowerAt((startM + 2 * inM) / 3)),
-    },
-    { lostMs: lostBetween(inM, outM), reason: resolved('apex', other.slowestMps - own.slowestMps) },
-    {
-      lostMs: lostBetween(outM, endM),
-      reason:
-        resolved('throttle', own.fullThrottleM - other.fullThrottleM, resolution.placeM(other.exitMps)) ??
-        resolved('exit', slowerAt(exitM)) ??
-        resolved('straight', slowerAt((exitM + endM) / 2)),
-    },
+    { reason: wayIn, lostMs: lostBetween(startM, inM) },
+    { reason: apex, lostMs: lostBetween(inM, outM) },
+    { reason: wayOut, lostMs: lostBetween(outM, endM) },
   ];
-  return sortBy(parts, [({ lostMs }) => -sign * lostMs])
-    .flatMap(({ reason }) => reason ?? [])
-    .slice(0, MOST_REASONS);
+  const costOf = (reason: Reason) => sign * sumBy(parts, (part) => (part.reason === reason ? part.lostMs : 0));
+  return orderBy(uniq(compact([wayIn, apex, wayOut])), [costOf], ['desc']).slice(0, MOST_REASONS);
 }
 
 /** "Braked 18 m earlier, 6 km/h slower at the apex" */

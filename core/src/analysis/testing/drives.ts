@@ -1,0 +1,59 @@
+import { importLogs } from '../../formats/importLogs.ts';
+import { fileOf, freshStorage } from '../../formats/testing/logs.ts';
+import { FIELD, OVAL_LINES } from '../../timing/testing/drives.ts';
+import { compareLaps } from '../comparison.ts';
+import { debriefOf } from '../debrief/debrief.ts';
+
+const STRAIGHT_M = 600;
+const [TOP_MPS, BRAKING_MPS2, POWER_MPS2] = [40, 8, 4];
+
+/**
+ * Speed and pedals on half an oval, from the middle of one straight to the middle of the next. Unless `style` says
+ * otherwise, the driver is down to 20 m/s just as the bend begins and back on the power just as it ends.
+ */
+function driving(alongM, bendM, { brakesEarlyM = 0, apexMps = 20, powerLateM = 0 } = {}) {
+  const [slowFromM, slowToM] = [STRAIGHT_M / 2 - brakesEarlyM, STRAIGHT_M / 2 + bendM + powerLateM];
+  const gain = Math.max(0, 2 * BRAKING_MPS2 * (slowFromM - alongM), 2 * POWER_MPS2 * (alongM - slowToM));
+  const mps = Math.min(TOP_MPS, Math.sqrt(apexMps ** 2 + gain));
+  const isBraking = alongM < slowFromM && mps < TOP_MPS;
+  return { mps, brake: isBraking ? 60 : 0, throttle: isBraking ? 0 : gain ? 100 : 30 };
+}
+
+function placeOnOval(half, alongM, radiusM) {
+  const turn = Math.max(0, Math.min(Math.PI, (alongM - STRAIGHT_M / 2) / radiusM));
+  const x = Math.min(alongM, STRAIGHT_M / 2, STRAIGHT_M + Math.PI * radiusM - alongM) + radiusM * Math.sin(turn);
+  const side = half % 2 ? -1 : 1;
+  return FIELD.toLatLon({ x: side * x, y: radiusM - side * radiusM * Math.cos(turn) });
+}
+
+const COLUMNS = {
+  '"Speed"|"kph"': ({ mps }) => (mps * 3.6).toFixed(2),
+  '"Brake"|"bar"': ({ brake }) => brake,
+  '"TPS"|"%"': ({ throttle }) => throttle,
+};
+
+/** A noiseless RaceCapture log. Each lap is the styles of its two corners. */
+export function ovalLog(laps, { radiusM = 50, columns = COLUMNS } = {}) {
+  const halfM = STRAIGHT_M + Math.PI * radiusM;
+  const names = ['"Interval"|"ms"', '"Latitude"|"Degrees"', '"Longitude"|"Degrees"', ...Object.keys(columns)];
+  const rows = [names.map((name) => `${name}|0|0|10`)];
+  for (let tMs = 0, drivenM = -halfM; drivenM < 2 * halfM * laps.length + 150; tMs += 2) {
+    const half = Math.floor(drivenM / halfM);
+    const alongM = drivenM - half * halfM;
+    const now = driving(alongM, Math.PI * radiusM, laps[half >> 1]?.[half % 2]);
+    drivenM += now.mps * 0.002;
+    if (tMs % 100) continue;
+    const { lat, lon } = placeOnOval(half, alongM, radiusM);
+    rows.push([tMs, lat.toFixed(7), lon.toFixed(7), ...Object.values(columns).map((read) => read({ ...now, tMs }))]);
+  }
+  return rows.join('\n');
+}
+
+export async function opened(text, { lines = OVAL_LINES, storage } = {}) {
+  const into = storage ?? (await freshStorage());
+  const { session, ...timed } = await importLogs(into, [fileOf(text)], { lines });
+  const laps = timed.laps.map((lap) => ({ ...lap, sessionId: session.id }));
+  const compare = (...picks) => compareLaps(into.sessions, picks, laps);
+  const debrief = async (lap, reference, among) => debriefOf(into.sessions, await compare(lap, reference), among);
+  return { storage: into, reader: into.sessions, session, laps, compare, debrief };
+}
