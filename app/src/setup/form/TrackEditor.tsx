@@ -10,6 +10,7 @@ import { Button, IconButton } from '../../ui/Button';
 import { Field } from '../../ui/Field';
 import { Row, Stack } from '../../ui/layout';
 import { Segmented } from '../../ui/Segmented';
+import { Text } from '../../ui/Text';
 import { NumberField } from '../../ui/TextField';
 import { numberIn, type ControlProps } from './control';
 import { PickTrack, useKnownTracks } from './libraryTracks';
