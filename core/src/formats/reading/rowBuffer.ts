@@ -34,7 +34,9 @@ export class RowBuffer {
   keep(timeMs: number, lineNumber: number) {
     this.tMs[this.count] = timeMs;
     this.lineNumbers[this.count] = lineNumber;
-    if (++this.count === this.capacity) this.endBlock();
+    if (++this.count < this.capacity) return;
+    this.endBlock();
+    this.startBlock();
   }
 
   /** Overwrites the row being read, which is then to be kept. Readings that are missing become empty cells. */
@@ -50,6 +52,7 @@ export class RowBuffer {
     return this.full.splice(0);
   }
 
+  /** No row may follow. */
   takeRest(): Rows[] {
     if (this.count > 0) this.endBlock();
     return this.takeFull();
@@ -73,7 +76,6 @@ export class RowBuffer {
       lineNumbers: this.lineNumbers.subarray(0, count),
       columns: this.channels.map((_, index) => cells.subarray(index * capacity, index * capacity + count)),
     });
-    this.startBlock();
   }
 }
 

@@ -2,7 +2,7 @@ import { range } from 'es-toolkit';
 import { DamagedBlock, WIDEST_FIELD, type BitReader, type BitWriter } from './bits.ts';
 
 /** Each is exact as a double, so a whole number divided by one gives the same value as reading its digits. */
-export const POWERS_OF_TEN = range(23).map((power) => Number(`1e${power}`));
+export const POWERS_OF_TEN = Float64Array.from(range(23), (power) => Number(`1e${power}`));
 
 /** In place of a count of decimals: no such count fits, and the values follow as plain doubles. */
 const AS_DOUBLES = 15;
