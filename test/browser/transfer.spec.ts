@@ -18,12 +18,12 @@ test('acceptance 8: a CSV with 3 laps and 2 malformed rows shows 3 laps and "2 r
   await expect(
     page
       .getByRole('main')
-      .getByText(/3 laps/)
+      .getByText(/3 laps ·/)
       .filter({ visible: true }),
   ).toBeVisible();
 
   await press(page, 'Export');
-  await sheet.getByRole('radio', { name: 'Lap table' }).click();
+  await sheet.getByRole('radio', { name: 'Laps', exact: true }).click();
   const downloading = page.waitForEvent('download');
   await press(sheet, 'Export');
   const table = readFileSync(await (await downloading).path(), 'utf8');
@@ -55,8 +55,8 @@ test('dropped files join into one session, are known again, and an empty one is 
 test('an import shows its progress on another tab, and Cancel leaves nothing', async ({ page }) => {
   // A disk that stalls halfway through the file, until it is let go.
   await page.evaluate(() => {
-    const [{ arrayBuffer }, stall] = [Blob.prototype, Promise.withResolvers()];
-    const { slice } = Blob.prototype;
+    const { arrayBuffer, slice } = Blob.prototype;
+    const stall = Promise.withResolvers();
     window.letDiskGo = stall.resolve;
     File.prototype.slice = function (from, to) {
       const piece = slice.call(this, from, to);

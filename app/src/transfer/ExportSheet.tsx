@@ -25,10 +25,10 @@ const KINDS: Option<ExportKind>[] = [
     label: 'RaceCapture',
     detail: 'Every sample, in the logger’s own CSV. It imports again without loss.',
   },
-  { value: 'csv', label: 'Plain CSV', detail: 'Every sample, with time in seconds, for spreadsheets and scripts.' },
+  { value: 'csv', label: 'CSV', detail: 'Every sample, with time in seconds, for spreadsheets and scripts.' },
   { value: 'vbo', label: 'VBO', detail: 'Every channel at each GPS fix, for software that reads VBOX files.' },
   { value: 'gpx', label: 'GPX', detail: 'The path and speed, for maps and video overlays.' },
-  { value: 'laps', label: 'Lap table', detail: 'Lap and sector times as CSV.' },
+  { value: 'laps', label: 'Laps', detail: 'The table of lap and sector times, as CSV.' },
 ];
 
 const EXTENTS = [

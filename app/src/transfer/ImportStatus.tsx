@@ -18,7 +18,7 @@ export function ImportBanner() {
   const flow = useShownFlow();
   if (flow?.phase !== 'running') return null;
   return (
-    <Panel style={{ marginHorizontal: space.m, marginTop: space.s, paddingVertical: space.s }}>
+    <Panel style={{ marginHorizontal: space.m, marginBottom: space.s, paddingVertical: space.s }}>
       <Progress {...flow} />
     </Panel>
   );

@@ -1,7 +1,7 @@
 import { countOf, formatClock, formatLapTime } from '@rtd/core/channels/numbers';
 import type { Imported } from '@rtd/core/formats/importLogs';
 import type { FileReport } from '@rtd/core/formats/joinLogs';
-import { sumBy, uniq } from 'es-toolkit';
+import { groupBy, sumBy, uniq } from 'es-toolkit';
 import { Button } from '../ui/Button';
 import { Chip } from '../ui/Chip';
 import { Divider, Row, Stack } from '../ui/layout';
@@ -105,8 +105,12 @@ function Figure({ label, value, tone }: { label: string; value: string; tone?: T
 
 function LeftOut({ files }: { files: FileReport[] }) {
   const skipped = sumBy(files, ({ skippedRows }) => skippedRows);
+  const unlisted = skipped - sumBy(files, ({ firstSkipped }) => firstSkipped.length);
   const listed = files.flatMap(({ name, firstSkipped }) =>
-    firstSkipped.map(({ line, reason }) => `${files.length > 1 ? `${name}, line` : 'Line'} ${line}: ${reason}`),
+    Object.entries(groupBy(firstSkipped, ({ reason }) => reason)).map(([reason, rows]) => {
+      const lines = `${rows.length > 1 ? 'Lines' : 'Line'} ${rows.map(({ line }) => line).join(', ')}`;
+      return `${lines}${files.length > 1 ? ` of ${name}` : ''}: ${reason}`;
+    }),
   );
   const textColumns = uniq(files.flatMap((file) => file.textColumns));
   return (
@@ -119,7 +123,7 @@ function LeftOut({ files }: { files: FileReport[] }) {
           {words}
         </Text>
       ))}
-      {skipped > listed.length && <Text kind="small">And {skipped - listed.length} more.</Text>}
+      {unlisted > 0 && <Text kind="small">And {unlisted} more.</Text>}
       {textColumns.length > 0 && <Text kind="small">Columns of text are left out: {textColumns.join(', ')}.</Text>}
     </Stack>
   );

@@ -15,7 +15,7 @@ import type { Lines } from '../tracks/track.ts';
 import { joinLogs, type FileReport } from './joinLogs.ts';
 import { MOST_FILE_MB } from './limits.ts';
 import { openLog, type Log } from './openLog.ts';
-import { pacedFile } from './pace.ts';
+import { pacedFile, startTurn } from './pace.ts';
 import { readHead } from './reading/head.ts';
 
 export interface Imported extends TimedSession {
@@ -73,9 +73,15 @@ export async function importLogs(
 }
 
 async function fillSession(storage: Storage, id: string, given: readonly InputFile[], options: ImportOptions) {
-  const { documents, sessions } = storage;
+  const { clock, documents, sessions } = storage;
   const { fixes, files, gaps, hints, startedUtcMs } = await storeSamples(storage, id, given, options);
-  const timed = await timeWholeSession(fixes, { tracks: openTrackLibrary(documents), hints, lines: options.lines });
+  const giveWay = startTurn({ clock, signal: options.signal });
+  const timed = await timeWholeSession(fixes, {
+    tracks: openTrackLibrary(documents),
+    hints,
+    lines: options.lines,
+    giveWay,
+  });
   await saveTiming(storage, id, timed);
   await documents.of(sessionGaps, id).replaceAll(gaps);
 

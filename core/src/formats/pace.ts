@@ -11,23 +11,27 @@ export interface Pacing {
   signal?: AbortSignal;
 }
 
+/** Gives a function for long work to await often. It pauses once a turn has run long, and throws on Cancel. */
+export function startTurn({ clock, signal }: Pacing) {
+  let startMs = clock.monotonicMs();
+  return async function giveWay() {
+    if (clock.monotonicMs() - startMs > LONGEST_TURN_MS) {
+      await pause(clock, 0);
+      startMs = clock.monotonicMs();
+    }
+    throwIfCancelled(signal);
+  };
+}
+
 /**
- * Hands out each of the source's items in slices, pausing between them when a turn has run long, and stopping on
- * Cancel. Waiting for the source counts as a pause, so a fast computer never needs a timer, which a hidden tab slows.
+ * Hands out each of the source's items in slices, giving way between them. Waiting for the source counts as a pause,
+ * so a fast computer never needs a timer, which a hidden tab would slow.
  */
-export async function* paced<T>(
-  source: AsyncIterable<T>,
-  slicesOf: (item: T) => Iterable<T>,
-  { clock, signal }: Pacing,
-) {
+export async function* paced<T>(source: AsyncIterable<T>, slicesOf: (item: T) => Iterable<T>, pacing: Pacing) {
   for await (const item of source) {
-    let turnStartMs = clock.monotonicMs();
+    const giveWay = startTurn(pacing);
     for (const slice of slicesOf(item)) {
-      if (clock.monotonicMs() - turnStartMs > LONGEST_TURN_MS) {
-        await pause(clock, 0);
-        turnStartMs = clock.monotonicMs();
-      }
-      throwIfCancelled(signal);
+      await giveWay();
       yield slice;
     }
   }
