@@ -9,7 +9,7 @@ import { fonts, type Tone } from '../ui/tokens';
 import { useSize } from '../ui/useSize';
 
 /** Of the small words beside a figure. */
-const LETTER_DP = 8;
+const LETTER_DP = 9;
 
 interface FigureProps {
   text: string;

@@ -56,7 +56,7 @@ export function Header({ team, car, onTraces, onReview }: HeaderProps) {
             {!isCompact && <WhereChip car={car} />}
           </Row>
           <Text kind="small" numberOfLines={1}>
-            {status?.trackName ?? 'No track yet'} · Pit wall
+            Pit wall · {status?.trackName ?? 'No track yet'}
           </Text>
         </Stack>
         {!isCompact && badges}

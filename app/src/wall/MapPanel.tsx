@@ -57,7 +57,7 @@ function Marker({ car, colour }: { car: WatchedCar; colour?: string }) {
 }
 
 function Readout({ car, channel }: { car: WatchedCar; channel: Channel }) {
-  const { display, text } = useReadout(car, channel);
+  const { display, text } = useReadout(car, { ...channel, precision: 0 });
   return (
     <Stack fill>
       <Figure size={30} text={text} after={(display.units || channel.name).toLowerCase()} />

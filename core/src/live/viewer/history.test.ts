@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
 import { createHistory } from './history.ts';
 
-const oil = { name: 'OilPress', units: 'psi' };
+const oil = { name: 'OilPress', units: 'psi', rateHz: 50 };
 const blockOf = (tMs, values) => ({
   channels: [oil],
   tMs: Float64Array.from(tMs),

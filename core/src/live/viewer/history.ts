@@ -41,7 +41,8 @@ export function createHistory() {
     },
 
     trace(channel: Channel, untilMs: number, spanMs: number, mostSteps: number): RecentTrace {
-      const perStep = Math.ceil(spanMs / BUCKET_MS / mostSteps);
+      // A step outlasts a slow channel's period, or its trace would be dotted with gaps.
+      const perStep = Math.ceil(Math.max(spanMs / mostSteps, 1200 / Math.max(1, channel.rateHz)) / BUCKET_MS);
       const steps = Array<Extremes | null>(Math.floor(spanMs / BUCKET_MS / perStep)).fill(null);
       const firstStep = Math.floor(untilMs / BUCKET_MS / perStep) - steps.length + 1;
       for (const held of rings.get(keyOf(channel)) ?? []) {
