@@ -1,4 +1,5 @@
 import { round } from 'es-toolkit';
+import { bearingDeg, isSameWay } from '../tracks/geo.ts';
 import { routeOf } from '../tracks/route.ts';
 import type { Track } from '../tracks/track.ts';
 import { fixBetween, isStanding, type Fix } from './fix.ts';
@@ -26,12 +27,16 @@ function passAt(at: Fix, offsetM: number, gapMs: number) {
 
 export function watchStartFinish({ startFinish, outline }: Track) {
   const gate = gateOf(startFinish);
-  // On a tight circuit another stretch may run past the end of the line, the same way.
-  const otherStretchesM = outline.slice(2, -1).flatMap((place, index) => {
-    const crossing = gate.crossing(outline[index + 1], place);
-    return crossing?.direction === 'forward' && Math.abs(crossing.offsetM) > SURE_WITHIN_M ? [crossing.offsetM] : [];
-  });
+  const route = outline.length > 1 ? routeOf(outline) : undefined;
   let jumpedMs = -Infinity;
+
+  /** On a tight circuit another stretch may run past the end of the line. A pit lane may lie beside one that runs back. */
+  function isOnOtherStretch(at: Fix, travelDeg: number, direction: Direction) {
+    if (!route) return false;
+    const { alongM, awayM } = route.nearest(at);
+    const runsSameWay = isSameWay(route.lineAt(alongM).headingDeg, travelDeg) === (direction === 'forward');
+    return Math.min(alongM, route.lengthM - alongM) > WIDEST_M && awayM < (runsSameWay ? 1 : 0.5) * SURE_WITHIN_M;
+  }
 
   return function passBetween(from: Fix, to: Fix): Pass | undefined {
     if (to.follows === 'jump' && !isStanding(to)) jumpedMs = to.tMs;
@@ -39,10 +44,8 @@ export function watchStartFinish({ startFinish, outline }: Track) {
     if (!crossing) return undefined;
     const { share, offsetM, direction } = crossing;
     const isWide = Math.abs(offsetM) > SURE_WITHIN_M;
-    if (otherStretchesM.some((otherM) => Math.abs(offsetM - otherM) < Math.min(Math.abs(offsetM), SURE_WITHIN_M))) {
-      return undefined;
-    }
     const at = fixBetween(from, to, share);
+    if (isWide && isOnOtherStretch(at, bearingDeg(from, to), direction)) return undefined;
     const isShaky = to.follows !== 'fix' || isStanding(at) || to.tMs - jumpedMs < SHAKY_AFTER_JUMP_MS;
     const pass = passAt(at, offsetM, to.follows === 'fix' ? 0 : to.tMs - from.tMs);
     return { ...pass, direction, trust: isShaky ? 'shaky' : isWide ? 'wide' : 'sure' };

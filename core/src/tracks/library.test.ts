@@ -1,6 +1,7 @@
 import { expect, test } from 'vitest';
 import { fakeLibrarySource } from '../../../test/support/fakeLibrarySource.ts';
 import { testCar } from '../../../test/support/testCar.ts';
+import { clockOf } from '../base/clock.ts';
 import { surveyAt } from '../timing/survey.ts';
 import { lapsOf, timeRows } from '../timing/testing/drives.ts';
 import { LIBRARY, listed } from '../timing/testing/timedCar.ts';
@@ -9,9 +10,11 @@ import { openTrackLibrary, ownTracks } from './library.ts';
 import { serverLibrarySource, updateLibrary } from './libraryUpdate.ts';
 import { routeOf } from './route.ts';
 import { listTracks, searchTracks } from './search.ts';
-import { parseTrackRecords } from './trackFile.ts';
+import { createRecordParser } from './trackFile.ts';
 
 const SONOMA = listed('us-sonoma-raceway-with-7a');
+
+const update = (library, source) => updateLibrary(library, source, clockOf(globalThis));
 
 async function phone() {
   const car = await testCar();
@@ -19,7 +22,7 @@ async function phone() {
 }
 
 test('the library holds 947 valid layouts, whose outlines are as long as they say', () => {
-  const mapped = parseTrackRecords(LIBRARY).filter(({ outline }) => outline.length > 0);
+  const mapped = LIBRARY.map(createRecordParser()).filter(({ outline }) => outline.length > 0);
   expect([LIBRARY.length, mapped.length]).toEqual([947, 824]);
   expect(mapped.filter(({ outline, lengthM }) => Math.abs(routeOf(outline).lengthM / lengthM - 1) > 0.04)).toEqual([]);
 });
@@ -54,11 +57,11 @@ test('a newer library replaces the bundled one, survives a restart and leaves th
   const { library, documents } = await phone();
   const own = { ...SONOMA, id: 'own:mine' };
   await documents.of(ownTracks).put(own);
-  expect(await updateLibrary(library, fakeLibrarySource())).toEqual({ isNew: false, trackCount: 947 });
+  expect(await update(library, fakeLibrarySource())).toEqual({ isNew: false, trackCount: 947 });
 
   const renamed = { ...SONOMA, name: 'Sears Point', outline: SONOMA.outline.slice(1) };
   expect(
-    await updateLibrary(
+    await update(
       library,
       fakeLibrarySource(({ version }) => ({ version: version + 1, tracks: [renamed] })),
     ),
@@ -68,8 +71,7 @@ test('a newer library replaces the bundled one, survives a restart and leaves th
 
 test('a failed or invalid update keeps the stored version, and says why', async () => {
   const { library, ...car } = await phone();
-  const updateBy = (fetch) =>
-    updateLibrary(library, serverLibrarySource({ ...car, homeUrl: 'http://127.0.0.1/', fetch }));
+  const updateBy = (fetch) => update(library, serverLibrarySource({ ...car, homeUrl: 'http://127.0.0.1/', fetch }));
   await expect(updateBy(() => Promise.reject(new TypeError()))).rejects.toThrow('could not be reached');
   await expect(updateBy(async () => new Response('', { status: 503 }))).rejects.toThrow('503');
   await expect(updateBy(async () => new Response('<p>Sign in to the paddock Wi-Fi'))).rejects.toThrow(

@@ -8,12 +8,17 @@ import { isOwnTrack, trackLibrarySchema, trackSchema, type LibraryEdition, type 
 /** The user's own tracks. Library updates never touch them. */
 export const ownTracks = defineCollection('ownTracks', trackSchema, ({ id }) => id);
 
-const downloadedIndex = defineCollection('libraryIndex', trackLibrarySchema, () => 'index');
-const downloadedOutlines = defineCollection(
-  'libraryOutlines',
-  z.object({ id: z.string(), outline: trackSchema.shape.outline }),
-  ({ id }) => id,
+/** An update fills the slot that is not in use, so that one cut short leaves the stored edition whole. */
+const slotSchema = z.enum(['A', 'B']);
+type Slot = z.infer<typeof slotSchema>;
+
+const downloadedIndex = defineCollection(
+  'libraryIndex',
+  trackLibrarySchema.extend({ slot: slotSchema }),
+  () => 'index',
 );
+const outlineSchema = trackSchema.pick({ id: true, outline: true });
+const downloadedOutlines = (slot: Slot) => defineCollection(`libraryOutlines${slot}`, outlineSchema, ({ id }) => id);
 
 /** Part of a long circuit is kilometres from its line. */
 export const isAtVenue = (track: Track, place: LatLon) =>
@@ -21,13 +26,11 @@ export const isAtVenue = (track: Track, place: LatLon) =>
 
 /** The bundled library or a newer download, and the user's own tracks. Nothing is read until it is asked for. */
 export function openTrackLibrary(documents: Documents) {
-  let loading: Promise<LibraryEdition & { isDownloaded: boolean }> | undefined;
+  let loading: ReturnType<typeof load> | undefined;
 
-  async function load() {
+  async function load(): Promise<LibraryEdition & { slot?: Slot }> {
     const [bundled, [downloaded]] = await Promise.all([bundledIndex(), documents.of(downloadedIndex).all()]);
-    const isDownloaded = downloaded?.version > bundled.version;
-    const { version, tracks } = isDownloaded ? downloaded : bundled;
-    return { version, tracks, isDownloaded };
+    return downloaded?.version > bundled.version ? downloaded : bundled;
   }
 
   const edition = () =>
@@ -41,8 +44,9 @@ export function openTrackLibrary(documents: Documents) {
 
   async function withOutline(track: Track): Promise<Track> {
     if (isOwnTrack(track) || track.outline.length > 0) return track;
-    if (!(await edition()).isDownloaded) return { ...track, outline: await bundledOutline(track.id) };
-    return { ...track, ...(await documents.of(downloadedOutlines).get(track.id)) };
+    const { slot } = await edition();
+    if (!slot) return { ...track, outline: await bundledOutline(track.id) };
+    return { ...track, ...(await documents.of(downloadedOutlines(slot)).get(track.id)) };
   }
 
   return {
@@ -58,10 +62,16 @@ export function openTrackLibrary(documents: Documents) {
       return Promise.all(found.map(withOutline));
     },
 
-    /** The index goes last, so that an update cut short leaves the version as it was. */
-    async install({ version, tracks }: LibraryEdition) {
-      await documents.of(downloadedOutlines).replaceAll(tracks.map(({ id, outline }) => ({ id, outline })));
-      await documents.of(downloadedIndex).put({ version, tracks: tracks.map((track) => ({ ...track, outline: [] })) });
+    async install(version: number, batches: AsyncIterable<Track[]>) {
+      const slot = (await edition()).slot === 'A' ? 'B' : 'A';
+      const outlines = documents.of(downloadedOutlines(slot));
+      const tracks: Track[] = [];
+      await outlines.replaceAll([]);
+      for await (const batch of batches) {
+        await outlines.put(...batch);
+        tracks.push(...batch.map((track) => ({ ...track, outline: [] })));
+      }
+      await documents.of(downloadedIndex).put({ version, slot, tracks });
       loading = undefined;
     },
   };

@@ -1,13 +1,13 @@
-import { attempt } from 'es-toolkit';
+import { attempt, chunk } from 'es-toolkit';
 import { z } from 'zod';
-import type { Clock } from '../base/clock.ts';
+import { pause, type Clock } from '../base/clock.ts';
 import { UserError } from '../base/errors.ts';
 import { MB } from '../base/files.ts';
 import { serverUrlOf, type ServerPorts } from '../base/server.ts';
 import type { Preferences } from '../storage/preferences.ts';
 import type { TrackLibrary } from './library.ts';
 import { MOST_LIBRARY_TRACKS, trackLibrarySchema } from './track.ts';
-import { MOST_TRACK_FILE_MB, parseTrackRecords } from './trackFile.ts';
+import { createRecordParser, MOST_TRACK_FILE_MB } from './trackFile.ts';
 
 const GIVE_UP_AFTER_MS = 60_000;
 
@@ -41,13 +41,22 @@ export function serverLibrarySource(
 
 const editionSchema = trackLibrarySchema.extend({ tracks: z.array(z.unknown()).min(1).max(MOST_LIBRARY_TRACKS) });
 
-/** Nothing is stored unless the whole edition is valid, and newer. */
-export async function updateLibrary(library: TrackLibrary, source: TrackLibrarySource) {
+/** A few at a time, so that the dash and the recording keep running. */
+async function* checked(records: unknown[], clock: Clock) {
+  const parse = createRecordParser();
+  for (const some of chunk([...records.entries()], 25)) {
+    await pause(clock, 0);
+    yield some.map(([index, record]) => parse(record, index));
+  }
+}
+
+/** Nothing changes unless the whole edition is valid, and newer. */
+export async function updateLibrary(library: TrackLibrary, source: TrackLibrarySource, clock: Clock) {
   const text = await source.fetchEdition();
   if (text.length > MOST_TRACK_FILE_MB * MB) throw new UserError(`It is over the limit of ${MOST_TRACK_FILE_MB} MB.`);
   const offered = editionSchema.safeParse(attempt(() => JSON.parse(text))[1]).data;
   if (!offered) throw new UserError('What the server sent is not a track library.');
   const isNew = offered.version > (await library.edition()).version;
-  if (isNew) await library.install({ version: offered.version, tracks: parseTrackRecords(offered.tracks) });
+  if (isNew) await library.install(offered.version, checked(offered.tracks, clock));
   return { isNew, trackCount: (await library.edition()).tracks.length };
 }

@@ -16,16 +16,16 @@ const fileSchema = z.object({
 });
 const namedSchema = z.object({ name: z.string().min(1) });
 
-/** Refuses the lot at the first bad record, and names it. */
-export function parseTrackRecords(records: readonly unknown[]): Track[] {
+/** Takes the records of one file in turn. It refuses a bad one by name. */
+export function createRecordParser() {
   const ids = new Set<string>();
-  return records.map((record, index) => {
+  return (record: unknown, index: number): Track => {
     const { data: track, error } = trackSchema.safeParse(record);
     const fault = track ? faultIn(track, ids) : `${error.issues[0].path.join('.')}: ${error.issues[0].message}`;
     if (track && !fault) return track;
     const name = namedSchema.safeParse(record).data?.name.slice(0, 60);
     throw new UserError(`Track ${index + 1}${name ? ` (${name})` : ''} is not valid. ${fault?.replace(/^: /, '')}`);
-  });
+  };
 }
 
 function faultIn({ id, startFinish }: Track, ids: Set<string>) {
@@ -56,7 +56,7 @@ export async function readTrackFile(file: InputFile): Promise<Track[]> {
   if (wrapped?.format === FORMAT && (wrapped.version ?? VERSION) > VERSION) {
     throw new UserError(`${file.name} was saved by a newer version of this app.`);
   }
-  const tracks = parseTrackRecords(wrapped?.tracks ?? [json].flat());
+  const tracks = (wrapped?.tracks ?? [json].flat()).map(createRecordParser());
   if (tracks.length === 0) throw new UserError(`${file.name} holds no tracks.`);
   return tracks.map((track) =>
     isOwnTrack(track) ? track : { ...track, id: (OWN_ID_PREFIX + track.id).slice(0, 200) },

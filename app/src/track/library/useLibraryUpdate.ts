@@ -16,7 +16,8 @@ export function useLibraryUpdate() {
   const cockpit = useCockpit();
   const queries = useQueryClient();
   const { mutate, isPending } = useMutation({
-    mutationFn: () => updateLibrary(cockpit.timing.tracks, serverLibrarySource(cockpit)),
+    scope: { id: 'trackLibrary' },
+    mutationFn: () => updateLibrary(cockpit.timing.tracks, serverLibrarySource(cockpit), cockpit.clock),
     async onSuccess({ isNew, trackCount }) {
       toast(`The track library ${isNew ? 'was updated' : 'is up to date'}: ${countOf(trackCount, 'layout')}.`);
       await cockpit.preferences.set(libraryCheckedPreference, cockpit.clock.utcMs());

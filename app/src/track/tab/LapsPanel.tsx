@@ -21,7 +21,7 @@ import { LapTable } from '../LapTable';
 import { ReferenceChoice } from '../settings/ReferenceChoice';
 
 export function LapsPanel() {
-  const { timing } = useCockpit();
+  const { endurance } = useCockpit();
   const { sessionId, track, laps, driver, reference } = useLive((state) => state.timing);
   const [hideTimes] = usePreference(hideTimesPreference);
   const [isCumulative, setCumulative] = useState(false);
@@ -67,7 +67,7 @@ export function LapsPanel() {
         )}
       </View>
       {sheet === 'driver' && (
-        <DriverSheet title="Who is driving?" driver={driver} onChange={timing.setDriver} onClose={close} />
+        <DriverSheet title="Who is driving?" driver={driver} onChange={endurance.setDriver} onClose={close} />
       )}
       {sheet === 'reference' && (
         <Sheet title="Reference lap" onClose={close}>
