@@ -11,9 +11,17 @@ import type { TimedSession } from './wholeSession.ts';
 
 /** After this many laps the layout is beyond doubt, and the fixes need not be kept for timing them again. */
 export const SETTLED_AFTER_LAPS = 5;
-const SURVEY_EVERY_M = 50;
+const SURVEY_EVERY_M = 100;
 /** With no lap in sight, as on the road, only this much of the drive is kept. It holds two laps of any circuit. */
 const LONGEST_SEARCH_M = 60_000;
+
+const VERDICTS = ['isBest', 'driver', 'excluded', 'cones', 'penaltyMs', 'didNotFinish'] as const;
+
+/** Quick enough to ask of 2,000 laps on the line. A lap that was measured again has a new `sectorMs`. */
+const isUnchanged = (lap: Lap, before: Lap | undefined) =>
+  lap.sectorMs === before?.sectorMs &&
+  lap.tags.join() === before.tags.join() &&
+  VERDICTS.every((key) => lap[key] === before[key]);
 
 /**
  * Times a drive as it happens. It keeps surveying the path until the track is settled, and times the drive again from
@@ -41,7 +49,7 @@ export class TimingEngine implements TimedSession {
       this.trail = undefined;
       this.laps = settled.laps;
       this.timeOn(settled.timedTrack, settled.laps);
-    } else this.survey();
+    } else this.timeOn(survey([], options), []);
   }
 
   take(fix: Fix) {
@@ -64,7 +72,7 @@ export class TimingEngine implements TimedSession {
     this.judging = judging;
     this.hasNewLap = false;
     const judged = judgeLaps(this.measured, { ...judging, track: this.timedTrack?.track });
-    const laps = judged.map((lap, index) => (isEqual(lap, this.laps[index]) ? this.laps[index] : lap));
+    const laps = judged.map((lap, index) => (isUnchanged(lap, this.laps[index]) ? this.laps[index] : lap));
     if (laps.length !== this.laps.length || laps.some((lap, index) => lap !== this.laps[index])) this.laps = laps;
   }
 
@@ -78,7 +86,9 @@ export class TimingEngine implements TimedSession {
     if (!this.trail) return;
     const drivenM = this.previous?.odometerM ?? 0;
     if (this.measured.length === 0) this.trail = this.trail.filter((fix) => drivenM - fix.odometerM < LONGEST_SEARCH_M);
-    this.surveyAtM = drivenM + SURVEY_EVERY_M + (this.measured.length > 0 ? 2 : 0.2) * this.trail.length;
+    // A survey costs more as the trail grows, so it comes less often. Each lap brings one too.
+    const trailM = drivenM - (this.trail[0]?.odometerM ?? 0);
+    this.surveyAtM = drivenM + SURVEY_EVERY_M + trailM / (this.measured.length > 0 ? 1 : 20);
     const timedTrack = survey(this.previous ? uniq([...this.trail, this.previous]) : [], this.options);
     if (!isEqual(timedTrack, this.timedTrack)) this.timeOn(timedTrack, []);
   }

@@ -4,6 +4,10 @@ import type { Line } from '../tracks/track.ts';
 import { isStanding, type Fix } from './fix.ts';
 
 const CELL_M = 40;
+const CELLS_PER_COLUMN = 20_000;
+const NEIGHBOURS = [0, -1, 1].flatMap((east) => [0, -1, 1].map((north) => east * CELLS_PER_COLUMN + north));
+/** Enough for several passes, and a bound on the work where a car circles for ever. */
+const MOST_IN_A_CELL = 30;
 const SAME_ROAD_M = 10;
 /** The car must retrace its path this far, so that merely crossing it closes nothing. */
 const RETRACED_M = 80;
@@ -25,7 +29,8 @@ export function findLoop(trail: readonly Fix[]): Loop | undefined {
   let retracingFromM: number | undefined;
 
   function isRetracing(index: number, earlier: number) {
-    const [fix, before] = [trail[index], trail[earlier]];
+    const fix = trail[index];
+    const before = trail[earlier];
     const lengthM = fix.odometerM - before.odometerM;
     return (
       lengthM >= Math.max(SHORTEST_LOOP_M, (SLOWEST_LAP_MPS * (fix.tMs - before.tMs)) / 1000) &&
@@ -38,11 +43,9 @@ export function findLoop(trail: readonly Fix[]): Loop | undefined {
     const fix = trail[index];
     if (isStanding(fix) || fix.follows !== 'fix') cells.clear();
     const { x, y } = toPoint(fix);
-    const cell = Math.floor(x / CELL_M) * 1e6 + Math.floor(y / CELL_M);
-    const around = [-1e6, 0, 1e6].flatMap((east) =>
-      [-1, 0, 1].flatMap((north) => cells.get(cell + east + north) ?? []),
-    );
-    const earlier = around.find((other) => isRetracing(index, other));
+    const cell = Math.floor(x / CELL_M) * CELLS_PER_COLUMN + Math.floor(y / CELL_M);
+    let earlier: number | undefined;
+    for (const step of NEIGHBOURS) earlier ??= cells.get(cell + step)?.find((other) => isRetracing(index, other));
     retracingFromM = earlier === undefined ? undefined : (retracingFromM ?? fix.odometerM);
     if (earlier !== undefined && fix.odometerM - retracingFromM! >= RETRACED_M) {
       const { lat, lon, odometerM } = trail[earlier - 1];
@@ -51,7 +54,7 @@ export function findLoop(trail: readonly Fix[]): Loop | undefined {
         lengthM: trail[index - 1].odometerM - odometerM,
       };
     }
-    cells.set(cell, [...(cells.get(cell) ?? []).slice(-30), index]);
+    cells.set(cell, [...(cells.get(cell) ?? []).slice(-MOST_IN_A_CELL), index]);
   }
   return undefined;
 }

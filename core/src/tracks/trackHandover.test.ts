@@ -20,11 +20,11 @@ async function carWith(options) {
 
 test('the logger gets the track when it lacks it or the user changes it, and otherwise keeps its laps', async () => {
   const { clock, logger, phone, timing, given } = await carWith({ factorySettings: true });
-  await clock.advance(200_000);
+  await clock.advance(160_000);
   expect(given()).toMatchObject([{ type: 0, sf: [38.161522, -122.454728], sec: { length: 2 } }]);
   logger.dropLinks();
   await clock.advance(20_000);
-  expect([given().length, phone.readings.value('LapCount')]).toEqual([1, 1]);
+  expect([given().length, phone.connection.status.get().track.inLap]).toEqual([1, true]);
 
   await timing.chooseTrack(listed('us-sonoma-raceway-indy'));
   await clock.advance(3000);
