@@ -26,6 +26,7 @@ import { ZoomContext } from './instruments/Tile';
 const CHOICES = [
   { id: 'race', name: 'Race dash', detail: 'Shift lights, gear, delta and the vitals' },
   { id: 'timer', name: 'Full-screen timer', detail: 'The delta, as large as it goes' },
+  { id: 'endurance', name: 'Endurance', detail: 'Stint, race clock and fuel range' },
   { id: 'engine', name: 'Engine', detail: 'Pressures, temperatures and fuel' },
   { id: 'tyres', name: 'Tyres', detail: 'Heat across each tyre, and pressures' },
   { id: 'driver', name: 'Map and g-force', detail: 'Where you are, and the grip in use' },
@@ -42,7 +43,7 @@ export function Gallery({ onAdd }: { onAdd(id: ReadyMadeId): unknown }) {
   const [size, onLayout] = useSize();
   const [bringsAlarms, setBringsAlarms] = usePreference(usualAlarmsPreference);
   const room = (size?.width ?? 0) + space.s;
-  const width = Math.floor(room / clamp(Math.floor(room / NARROWEST_CARD), 1, 3)) - space.s;
+  const width = Math.floor(room / clamp(Math.floor(room / NARROWEST_CARD), 1, 4)) - space.s;
   return (
     <>
       <ZoomContext value={1}>

@@ -19,10 +19,11 @@ export const unheardChannel = (name: string, units = ''): Channel => ({
 
 /** The channel's own range, widened to round numbers if it is shown in other units: 0 to 100 psi is 0 to 7 bar. */
 export function rangeOf(channel: Channel, choice: UnitChoice): Pick<Gauge, 'units' | 'min' | 'max'> {
-  const { toShown, fromShown } = displayOf(channel, choice);
+  const { toShown, fromShown, isTime } = displayOf(channel, choice);
   const { units } = channel;
+  const guessedMax = channel.shownAs === 'clock' ? 7200 : isTime ? 300 : 100;
   const ends = [channel.min, channel.max].map(toShown);
-  const [low, high] = Math.abs(ends[0] - ends[1]) > 1e-6 ? [Math.min(...ends), Math.max(...ends)] : [0, 100];
+  const [low, high] = Math.abs(ends[0] - ends[1]) > 1e-6 ? [Math.min(...ends), Math.max(...ends)] : [0, guessedMax];
   if (toShown(1) === 1) return { units, min: low, max: high };
   const step = roundStep((high - low) / 30);
   const steps = (value: number) => round(value / step, 6);

@@ -3,6 +3,7 @@ import { newId } from '../base/ids.ts';
 import type { Channel } from '../channels/channel.ts';
 import type { UnitChoice } from '../channels/display.ts';
 import type { Role } from '../channels/roles.ts';
+import { PIT_CHANNELS } from '../pit/channels.ts';
 import { TIMING_CHANNELS } from '../timing/channels.ts';
 import { besideTall, inGrid, inRows } from './arrange.ts';
 import { enabledOf, ggCircleOn, onChannel, onRole, shiftLightsOn, tachoOn, thermalOn } from './bindings.ts';
@@ -47,6 +48,16 @@ const timer = ({ on }: Workshop) => [
   on(best),
 ];
 
+function endurance({ on, inRoles }: Workshop) {
+  const { stint, stintLeft, raceLeft, lapsLeft, fuel, windowCloses, fuelPerLap, lastStop } = PIT_CHANNELS;
+  const [main, spare] = [
+    [stint, stintLeft, lapsLeft, windowCloses, raceLeft, fuel],
+    [fuelPerLap, lastStop],
+  ].map((channels) => channels.map((channel) => on(channel)));
+  const small = [...main, ...inRoles('digital', 'coolant', 'oilPressure'), ...spare];
+  return besideTall([on(delta, { type: 'delta' })], small.slice(0, 8));
+}
+
 const engine = ({ inRoles }: Workshop) =>
   besideTall(inRoles('round', 'rpm', 'oilPressure'), [
     ...inRoles('bar', 'coolant', 'oilTemp', 'fuelLevel', 'throttle'),
@@ -79,6 +90,7 @@ interface ReadyMade {
 const READY_MADE = {
   race: { title: 'Race', pages: (shop) => [race(shop)] },
   timer: { title: 'Timer', pages: (shop) => [timer(shop)] },
+  endurance: { title: 'Endurance', pages: (shop) => [endurance(shop)] },
   engine: { title: 'Engine', pages: (shop) => [engine(shop)] },
   tyres: { title: 'Tyres', pages: (shop) => [tyres(shop)] },
   driver: { title: 'Driver', pages: (shop) => [driver(shop)] },

@@ -65,7 +65,7 @@ describe('ready-made screens', () => {
   const usual = named(
     'RPM Speed Gear TPS Brake Coolant OilTemp OilPress FuelLevel FuelPress Battery AccelX AccelY Latitude TireTmpFL1 BrakeTmpFL',
   );
-  test.each(['race', 'timer', 'engine', 'tyres', 'driver', 'all', 'enabled'])(
+  test.each(['race', 'timer', 'endurance', 'engine', 'tyres', 'driver', 'all', 'enabled'])(
     '"%s" fills the page without holes, whichever channels the car has',
     (id) => {
       const fills = (channels, columns) =>

@@ -3,11 +3,12 @@ import { labelOf } from '@rtd/core/dash/labels';
 import type { Gauge } from '@rtd/core/dash/screens';
 import { pressuresOf } from '@rtd/core/dash/thermal';
 import { memo, use } from 'react';
+import { StyleSheet } from 'react-native';
 import { Fenced } from '../../ui/Fenced';
 import type { Size } from '../../ui/useSize';
 import { SourcesContext } from '../instruments/Instruments';
 import { useAlarmOn, useMeter } from '../instruments/meter';
-import { Remark, Tile } from '../instruments/Tile';
+import { Remark, Tile, type TileProps } from '../instruments/Tile';
 import { GAUGE_KINDS } from './catalogue';
 
 type GaugeViewProps = Size & { gauge: Gauge; hidesAside?: boolean };
@@ -18,22 +19,22 @@ export function nameOf({ label, type, channel }: Gauge) {
   return label || (kind?.label === undefined ? labelOf(channel) : kind.label || kind.title);
 }
 
-export const GaugeView = memo(function GaugeView(props: GaugeViewProps) {
-  const { type, channel } = props.gauge;
+export function GaugeView(props: GaugeViewProps) {
+  const { gauge } = props;
+  const hasLimits = GAUGE_KINDS.get(gauge.type)?.fields.includes('limits');
+  const alarm = useAlarmOn(hasLimits ? [...watchedBy(gauge), ...pressuresOf(gauge.corners)] : []);
   return (
-    <Fenced key={`${type} ${channel}`} fallback={() => <Excuse {...props} reason="Could not be drawn" />}>
-      <LiveGauge {...props} />
+    <Fenced key={`${gauge.type} ${gauge.channel}`} fallback={() => <Excuse {...props} reason="Could not be drawn" />}>
+      <LiveGauge {...props} alarm={alarm} />
     </Fenced>
   );
-});
+}
 
-function LiveGauge(props: GaugeViewProps) {
-  const { gauge, hidesAside, ...size } = props;
+const LiveGauge = memo(function LiveGauge(props: GaugeViewProps & Pick<TileProps, 'alarm'>) {
+  const { gauge, hidesAside, alarm, ...size } = props;
   const { readings } = use(SourcesContext)!;
   const kind = GAUGE_KINDS.get(gauge.type);
-  const watched = watchedBy(gauge);
-  const meter = useMeter(watched.find(readings.channel) ?? gauge.channel, gauge);
-  const alarm = useAlarmOn(kind?.fields.includes('limits') ? [...watched, ...pressuresOf(gauge.corners)] : []);
+  const meter = useMeter(watchedBy(gauge).find(readings.channel) ?? gauge.channel, gauge);
   if (!kind) return <Excuse {...props} reason="Needs a newer version" />;
   if (meter.isHidden) return <Excuse {...props} reason="Times hidden" />;
   if (meter.isGone) return <Excuse {...props} reason={`${gauge.channel} is no longer sent`} />;
@@ -42,11 +43,17 @@ function LiveGauge(props: GaugeViewProps) {
   const face = { gauge, meter, size };
   const label = gauge.rows === 0 ? '' : gauge.label || (kind.label ?? meter.label);
   return (
-    <Tile label={label} aside={Aside && !hidesAside && <Aside {...face} />} alarm={alarm} isBare={isBare} style={size}>
+    <Tile
+      label={label}
+      aside={Aside && !hidesAside && <Aside {...face} />}
+      alarm={alarm}
+      isBare={isBare}
+      style={[size, styles.untouched]}
+    >
       <Face key={meter.display.units} {...face} />
     </Tile>
   );
-}
+});
 
 function Excuse({ gauge, reason, width, height }: GaugeViewProps & { reason: string }) {
   const isStrip = gauge.rows === 0;
@@ -56,3 +63,6 @@ function Excuse({ gauge, reason, width, height }: GaugeViewProps & { reason: str
     </Tile>
   );
 }
+
+/** Presses go to the view around the gauge, so nothing has to work out which of its moving parts was hit. */
+const styles = StyleSheet.create({ untouched: { pointerEvents: 'none' } });

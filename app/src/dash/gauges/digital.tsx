@@ -1,5 +1,6 @@
 import { formatDelta } from '@rtd/core/channels/numbers';
 import { gapTone } from '@rtd/core/dash/times';
+import { PIT_CHANNELS } from '@rtd/core/pit/channels';
 import { TIMING_CHANNELS } from '@rtd/core/timing/channels';
 import { courseOf, scoredMs } from '@rtd/core/timing/lap';
 import { useLive } from '../../shell/store';
@@ -8,11 +9,15 @@ import { Caption } from '../instruments/Tile';
 import type { FaceProps, GaugeKind } from './kind';
 import { Peak } from './Peak';
 
+const WITHOUT_PEAKS = new Set(
+  [...Object.values(TIMING_CHANNELS), ...Object.values(PIT_CHANNELS)].map(({ name }) => name),
+);
+
 /** The best lap says which it was, and the last lap how it compares. */
 function Aside(props: FaceProps) {
   const { name } = props.meter.channel;
   const laps = useLive((state) => state.timing.laps);
-  if (!Object.values(TIMING_CHANNELS).some((channel) => channel.name === name)) return <Peak {...props} />;
+  if (!WITHOUT_PEAKS.has(name)) return <Peak {...props} />;
   const last = laps.at(-1);
   const best = last && laps.find((lap) => lap.isBest && courseOf(lap) === courseOf(last));
   if (best && name === TIMING_CHANNELS.best.name) return <Caption size={13}>{`Lap ${best.number}`}</Caption>;

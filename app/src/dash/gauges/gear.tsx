@@ -7,8 +7,10 @@ import type { Meter } from '../instruments/meter';
 import { useTileMetrics } from '../instruments/Tile';
 import type { FaceProps, GaugeKind } from './kind';
 
+const AT_ONCE_MS = 1;
+
 export function GearDigit({ meter, box }: { meter: Meter; box: Box }) {
-  const gear = Math.round(useHeld(meter.read, 0));
+  const gear = Math.round(useHeld(meter.read, AT_ONCE_MS));
   return <Digits text={gear === 0 ? 'N' : gear < 0 ? 'R' : formatNumber(gear, 0)} widest="N" box={box} />;
 }
 

@@ -39,7 +39,9 @@ function Face({ meter: { read, min, max, fractionOf }, size }: FaceProps) {
       return revs >= min ? 1 + Math.floor(fractionOf(revs) * (LIGHTS - 1)) : 0;
     }, [read, min, max, fractionOf, clock]),
   );
-  const uncover = useAnimatedStyle(() => ({ width: lit.get() * pitch }));
+  // A window slides over the lit strip, which slides back to stay still. Neither needs a layout.
+  const slide = useAnimatedStyle(() => ({ transform: [{ translateX: lit.get() * pitch - width }] }));
+  const slideBack = useAnimatedStyle(() => ({ transform: [{ translateX: width - lit.get() * pitch }] }));
   const lights = (strength: number) => (
     <Svg width={width} height={height}>
       {GROUPS.map(({ tone, from, to }) => (
@@ -51,7 +53,9 @@ function Face({ meter: { read, min, max, fractionOf }, size }: FaceProps) {
     <View style={[StyleSheet.absoluteFill, styles.strip, { backgroundColor: theme.bg }]}>
       <View>
         {lights(0.17)}
-        <Animated.View style={[styles.lit, uncover]}>{lights(1)}</Animated.View>
+        <Animated.View style={[styles.lit, slide]}>
+          <Animated.View style={slideBack}>{lights(1)}</Animated.View>
+        </Animated.View>
       </View>
     </View>
   );

@@ -6,18 +6,20 @@ import { useSharedValue } from 'react-native-reanimated';
 import { useWatched } from '../../ui/useWatched';
 import { SourcesContext } from './Instruments';
 
-/** Just under six screen frames. Digits that change faster cannot be read. */
-const DIGITS_HOLD_MS = 95;
+/** Digits that change faster cannot be read. */
+const DIGITS_HOLD_MS = 100;
 
+/** Beats are counted from the same zero everywhere, so all digits change in one frame and share one layout. */
 function held<T>(read: () => T, onFrame: Subscribe<number>, holdMs: number): Watched<T> {
   let shown = read();
-  let readMs = -Infinity;
+  let readAtBeat: number | undefined;
   return {
     get: () => shown,
     subscribe: (notify) =>
       onFrame((nowMs) => {
-        if (nowMs - readMs < holdMs) return;
-        readMs = nowMs;
+        const beat = Math.floor(nowMs / holdMs);
+        if (beat === readAtBeat) return;
+        readAtBeat = beat;
         const next = read();
         if (!isEqual(next, shown)) notify((shown = next));
       }),

@@ -17,7 +17,7 @@ import { Caption, useTileMetrics } from '../../instruments/Tile';
 import type { FaceProps } from '../kind';
 import { zoneColours } from './heat';
 
-const HEAT_HOLD_MS = 240;
+const HEAT_HOLD_MS = 300;
 /** Three digits at the smallest size. */
 const NUMBER_WIDTH = 25;
 
