@@ -49,7 +49,7 @@ export function Frame({ children }: { children: ReactNode }) {
                 <Badge
                   icon={isLocked ? Lock : LockOpen}
                   tone="muted"
-                  label={isLocked ? 'Locked' : hasRail ? 'Lock' : ''}
+                  label={hasRail ? (isLocked ? 'Tap to unlock' : 'Lock') : isLocked ? 'Unlock' : ''}
                   spoken={isLocked ? 'Unlock the dash' : 'Lock the dash'}
                 />
               </Touch>

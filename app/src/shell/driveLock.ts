@@ -1,6 +1,8 @@
 import { watched } from '@rtd/core/base/watched';
+import { screensPreference } from '@rtd/core/dash/screens';
 import type { Feed } from '@rtd/core/recording/feed';
 import { useWatched } from '../ui/useWatched';
+import { usePreference } from './contexts';
 import { place } from './routes';
 import { useLive } from './store';
 
@@ -13,7 +15,8 @@ export const relockWhenParked = (feed: Feed) =>
 /** On the dash of a moving car, the tabs hide and editing locks. */
 export function useDriveLock() {
   const isMoving = useLive((state) => state.feed.isMoving);
-  const isDriving = useWatched(place).screen === 'Dashboard' && isMoving;
+  const hasGauges = usePreference(screensPreference)[0].length > 0;
+  const isDriving = useWatched(place).screen === 'Dashboard' && hasGauges && isMoving;
   const isLocked = !useWatched(unlocked) && isDriving;
   return { isDriving, isLocked, unlock: () => unlocked.set(true), lock: () => unlocked.set(false) };
 }

@@ -1,0 +1,81 @@
+import { simulate } from '../../dev/src/simulate.mjs';
+import { button, openSettingsPage } from './dashSteps.ts';
+import { logFile, pickLogs } from './importSteps.ts';
+import { expect, test } from './rig.ts';
+import { finishWizard } from './wizardSteps.ts';
+
+const sessionRow = (page) => page.getByRole('button', { name: /3 laps/ });
+
+async function openWithSession(openApp, page) {
+  const rig = await openApp({ switchedOff: true });
+  await pickLogs(page, logFile('practice.log', simulate({ laps: 3, hz: 50 }).csv));
+  await page.getByRole('dialog').getByRole('button', { name: 'Close' }).click();
+  await expect(sessionRow(page)).toBeVisible();
+  return rig;
+}
+
+async function deleteAll(page) {
+  await button(page, 'Delete all').click();
+  await button(page, 'Delete everything').click();
+  await finishWizard(page);
+}
+
+test('acceptance 12: after Delete all the Analysis list is empty and the device key is blank', async ({
+  openApp,
+  page,
+}) => {
+  await openWithSession(openApp, page);
+  await openSettingsPage(page, 'Live streaming');
+  await page.getByLabel('Device key').fill('KEY-123');
+  await openSettingsPage(page, 'Your data');
+  await deleteAll(page);
+
+  await page.getByRole('tab', { name: 'Analysis' }).click();
+  await expect(page.getByRole('heading', { name: /No sessions/ })).toBeVisible();
+  await openSettingsPage(page, 'Live streaming');
+  await expect(page.getByLabel('Device key')).toHaveValue('');
+});
+
+test('a backup brings sessions and settings back to an emptied app', async ({ openApp, page }) => {
+  await openWithSession(openApp, page);
+  await button(page, 'Settings').click();
+  await page.getByRole('radio', { name: 'Imperial' }).click();
+  await openSettingsPage(page, 'Your data');
+  const downloading = page.waitForEvent('download');
+  await button(page, 'Save a backup').click();
+  const backup = await (await downloading).path();
+  await deleteAll(page);
+
+  await openSettingsPage(page, 'Your data');
+  const choosing = page.waitForEvent('filechooser');
+  await button(page, 'Restore').click();
+  await (await choosing).setFiles(backup);
+  await Promise.all([page.waitForEvent('load'), button(page, 'Restore and restart').click()]);
+
+  await button(page, 'Settings').click();
+  await expect(page.getByRole('radio', { name: 'Imperial' })).toBeChecked();
+  await page.getByRole('tab', { name: 'Analysis' }).click();
+  await expect(sessionRow(page)).toBeVisible();
+});
+
+test('every screen has an address, Back works, and a second tab waits for the first', async ({
+  openApp,
+  page,
+  context,
+}) => {
+  const { url } = await openApp({ switchedOff: true });
+  await page.getByRole('tab', { name: 'Track' }).click();
+  await openSettingsPage(page, 'About');
+  await expect(page).toHaveURL(/\/settings\/about$/);
+  for (const address of [/\/settings$/, /\/track$/]) {
+    await page.goBack();
+    await expect(page).toHaveURL(address);
+  }
+  await expect(page.getByRole('tab', { name: 'Track', selected: true })).toBeVisible();
+
+  const second = await context.newPage();
+  await second.goto(new URL('/settings/about', url).href);
+  await expect(second.getByRole('heading', { name: 'Open in another tab' })).toBeVisible();
+  await page.close();
+  await expect(second.getByText(/OpenStreetMap contributors/)).toBeVisible();
+});
