@@ -15,9 +15,11 @@ export const LIMITS = {
   linksPerTeam: 500,
 
   messageBytes: 1_000_000,
+  /** Of a car's channel list, and of its status. */
+  descriptionBytes: 250_000,
   /** A car over either rate is slowed, and one that then keeps on sending is dropped. */
   carMessagesPerSecond: 200,
-  carBytesPerSecond: 2_000_000,
+  carBytesPerSecond: 4_000_000,
   carMessagesWaiting: 32,
 
   /** A viewer this far behind is dropped. */

@@ -63,10 +63,17 @@ test('a car’s message may have a megabyte and a thousand channels, and no more
   expect(await Promise.all(messages.map(answerTo))).toEqual(['done', TOO_BIG, 'done', CLOSE_CODES.badMessage]);
 });
 
+test('a channel list may take up to a quarter of a megabyte', async () => {
+  const server = await serverFor();
+  const car = await bareSocket(server, '/api/uplink', (await newTeam(server)).car);
+  const answerTo = (letters) => car.ask({ ...RUN, channels: [channel('x'.repeat(letters))] });
+  expect([await answerTo(249_000), await answerTo(250_000)]).toEqual(['done', CLOSE_CODES.badMessage]);
+});
+
 test('a car that sends on without waiting for answers is dropped', async () => {
   const server = await serverFor({ limits: { carMessagesPerSecond: 1 } });
   const car = await bareSocket(server, '/api/uplink', (await newTeam(server)).car);
-  for (const _ of range(2 * LIMITS.carMessagesWaiting)) car.socket.send(packUplink(RUN));
+  range(2 * LIMITS.carMessagesWaiting).forEach(() => car.socket.send(packUplink(RUN)));
   expect(await car.closed).toBe(CLOSE_CODES.overLimit);
 });
 

@@ -2,7 +2,7 @@ import { clockOf, type Clock } from '@rtd/core/base/clock';
 import { watched } from '@rtd/core/base/watched';
 import { UNKNOWN_HEALTH } from '@rtd/core/live/phoneHealth';
 import type { StreamingPorts } from '@rtd/core/live/streaming';
-import { noop } from 'es-toolkit';
+import { isEqual, noop } from 'es-toolkit';
 import type * as Battery from 'expo-battery';
 import type * as Network from 'expo-network';
 
@@ -40,7 +40,12 @@ export function deviceServices(
     phoneHealth,
     openSocket: (url) => new WebSocket(url),
     onNetworkChange(listener) {
-      const subscription = network.addNetworkStateListener(({ isConnected }) => listener(isConnected !== false));
+      let known: Network.NetworkState | undefined;
+      // Android repeats the state each time the signal's strength moves.
+      const subscription = network.addNetworkStateListener((state) => {
+        if (!isEqual(state, known)) listener(state.isConnected !== false);
+        known = state;
+      });
       return () => subscription.remove();
     },
   };

@@ -1,6 +1,8 @@
 import { createPitWall } from '@rtd/core/live/viewer/pitWall';
 import type { Pass } from '@rtd/core/live/wire/socket';
 import { parseWallLink } from '@rtd/core/live/wire/team';
+import { noop } from 'es-toolkit';
+import { activateKeepAwakeAsync } from 'expo-keep-awake';
 import Link2Off from 'lucide-react-native/icons/link-2-off';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { useEffect, useState } from 'react';
@@ -17,6 +19,14 @@ import { Wall } from './Wall';
 export function PitWallApp({ url }: { url: string }) {
   const pass = parseWallLink(url);
   const hasOpenSheet = useHasOpenSheet();
+  const { restart } = useServices();
+  useEffect(() => {
+    // A browser allows this only over HTTPS.
+    activateKeepAwakeAsync().catch(noop);
+    // A new link differs only after the #, so pasting it into this tab loads nothing by itself.
+    window.addEventListener('hashchange', restart);
+    return () => window.removeEventListener('hashchange', restart);
+  }, [restart]);
   return (
     <SafeAreaView style={{ flex: 1 }}>
       {pass ? (

@@ -1,6 +1,6 @@
 import { UserError } from '@rtd/core/base/errors';
 import type { Channel } from '@rtd/core/channels/channel';
-import type { Run } from '@rtd/core/live/wire/downlink';
+import type { Report, Run, WallEvent } from '@rtd/core/live/wire/downlink';
 import { SHARED } from '@rtd/core/live/wire/records';
 import { carStatusSchema, type CarStatus } from '@rtd/core/live/wire/status';
 import type { Holdings, UplinkMessage } from '@rtd/core/live/wire/uplink';
@@ -18,8 +18,8 @@ type Handlers = {
 };
 
 /** Checks, stores and relays what one car sends on one socket. */
-export function createIntake(wall: Wall, car: Access & { carId: string }) {
-  const { database, relay } = wall;
+export function createIntake(wall: Wall, car: Access & { carId: string }, charge: (bytes: number) => void) {
+  const { database, relay, limits } = wall;
   const { teamId, carId } = car;
   const shelf = createSessionShelf(database, carId);
   let status: CarStatus | undefined;
@@ -27,6 +27,23 @@ export function createIntake(wall: Wall, car: Access & { carId: string }) {
   let run: Run | undefined;
   let nextMs = 0;
   let backfill: (Run & { sessionId: string }) | undefined;
+
+  const publish = async (event: WallEvent) => charge(await relay.publish(teamId, event));
+
+  /** These are kept with the car, and go into every viewer's snapshot. */
+  function withinLimit(description: Run | Report) {
+    const json = JSON.stringify(description);
+    if (json.length > limits.descriptionBytes) throw new UserError('The channel list or status is too long.');
+    return json;
+  }
+
+  /** Unpacks the whole block, so that nothing is stored or relayed that a viewer could not read. */
+  function lastMomentOf(payload: Uint8Array, channels: Channel[], fromMs: number): number {
+    const { tMs } = decodeBlock(payload, channels);
+    charge(tMs.length * (channels.length + 1));
+    if (!(tMs[0] >= fromMs)) throw new UserError('Samples are out of order.');
+    return tMs[tMs.length - 1];
+  }
 
   const handlers: Handlers = {
     async run({ session, channels = named, fromMs }) {
@@ -38,17 +55,17 @@ export function createIntake(wall: Wall, car: Access & { carId: string }) {
         layout: sessionId ? await shelf.addLayout(sessionId, channels) : layoutOf(channels),
       };
       nextMs = fromMs;
-      await database.query('UPDATE cars SET run = $2 WHERE id = $1', [carId, run]);
-      await relay.publish(teamId, { type: 'run', carId, run });
+      await database.query('UPDATE cars SET run = $2 WHERE id = $1', [carId, withinLimit(run)]);
+      await publish({ type: 'run', carId, run });
     },
 
-    async batch({ deltaMs }, payload) {
+    async batch({ deltaMs, lateS }, payload) {
       if (!run) throw new UserError(NO_CHANNELS);
       const { sessionId, layout, channels } = run;
       const span = { fromMs: nextMs, toMs: lastMomentOf(payload, channels, nextMs) };
       nextMs = span.toMs + 1;
       const data = Buffer.from(payload).toString('base64');
-      await relay.publish(teamId, { type: 'batch', carId, deltaMs, layout, data });
+      await publish({ type: 'batch', carId, deltaMs, lateS, layout, data });
       if (sessionId) await shelf.addBatch(sessionId, span, layout, payload);
     },
 
@@ -64,7 +81,7 @@ export function createIntake(wall: Wall, car: Access & { carId: string }) {
       const lastMs = payload.length > 0 ? lastMomentOf(payload, channels, fromMs) : fromMs;
       if (lastMs > toMs) throw new UserError('Samples lie outside their span.');
       await shelf.addBatch(sessionId, { fromMs, toMs }, layout, payload);
-      if (payload.length > 0) await relay.publish(teamId, { type: 'filled', sessionId, toMs });
+      if (payload.length > 0) await publish({ type: 'filled', sessionId, toMs });
     },
 
     holdings: async ({ session }) => shelf.holdings(await shelf.open(session)),
@@ -73,14 +90,17 @@ export function createIntake(wall: Wall, car: Access & { carId: string }) {
       const page = { name, index, items: items.map((item) => checked<unknown>(SHARED[name].schema, item)) };
       const sessionId = await shelf.open(session);
       await shelf.putPage(sessionId, page, digest);
-      await relay.publish(teamId, { type: 'page', sessionId, page });
+      await publish({ type: 'page', sessionId, page });
     },
 
     async status({ changes, nowMs, sampleAgeMs }) {
       status = checked(carStatusSchema, { ...status, ...changes });
       const report = { status, nowMs, sampleAgeMs };
-      await database.query('UPDATE cars SET report = $2, reported_at = now() WHERE id = $1', [carId, report]);
-      await relay.publish(teamId, { type: 'report', carId, report });
+      await database.query('UPDATE cars SET report = $2, reported_at = now() WHERE id = $1', [
+        carId,
+        withinLimit(report),
+      ]);
+      await publish({ type: 'report', carId, report });
     },
 
     receipt: (receipt) => noteReceipt(wall, car, receipt),
@@ -94,11 +114,4 @@ function checked<T>(schema: z.ZodType<T>, value: unknown): T {
   const result = schema.safeParse(value);
   if (!result.success) throw new UserError(`The server cannot read "${result.error.issues[0].path.join('.')}".`);
   return result.data;
-}
-
-/** Unpacks the whole block, so that nothing is stored or relayed that a viewer could not read. */
-function lastMomentOf(payload: Uint8Array, channels: Channel[], fromMs: number): number {
-  const { tMs } = decodeBlock(payload, channels);
-  if (!(tMs[0] >= fromMs)) throw new UserError('Samples are out of order.');
-  return tMs[tMs.length - 1];
 }

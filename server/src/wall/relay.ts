@@ -8,7 +8,7 @@ import type { Database } from '../database.ts';
 
 /** NOTIFY takes under 8,000 bytes. A longer event goes in parts, which one statement keeps together and in order. */
 const PART = /.{1,7800}/gs;
-const CHECK_EVERY_MS = 5000;
+const CHECK = { text: 'SELECT', query_timeout: 10_000 };
 
 /** Carries events to the sockets of every server process. A topic is a team, a car, a roster or a token's hash. */
 export function createRelay(database: Database) {
@@ -18,7 +18,7 @@ export function createRelay(database: Database) {
 
   async function listen(): Promise<Stop> {
     const client = await database.connect();
-    const check = setInterval(() => client.query('SELECT').catch(end), CHECK_EVERY_MS);
+    const check = setInterval(() => client.query(CHECK).catch(end), CHECK.query_timeout);
     const end: Stop = once(() => {
       clearInterval(check);
       listening = undefined;
@@ -57,13 +57,16 @@ export function createRelay(database: Database) {
       return () => topics.off(topic, listener);
     },
 
+    /** Gives the size of the event in bytes. */
     async publish(topic: string, event: WallEvent | null) {
-      const parts = asciiJson(event).match(PART)!;
+      const json = asciiJson(event);
+      const parts = json.match(PART)!;
       await database.query({
         name: 'publish',
         text: 'SELECT pg_notify(current_schema, payload) FROM unnest($1::text[]) AS payload',
         values: [parts.map((part, index) => `${topic} ${parts.length - 1 - index} ${part}`)],
       });
+      return json.length;
     },
 
     stop: async () => listening?.then((end) => end(), noop),

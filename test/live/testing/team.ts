@@ -12,13 +12,25 @@ export async function serverFor(options) {
   return server;
 }
 
-/** A car whose signal the test can cut. `silent` loses everything without telling either end. */
+/**
+ * A car whose signal the test can cut. `silent` loses everything without telling either end, and
+ * `stalled` holds back what the server says.
+ */
 export async function carWithSignal({ signal = 'good', ...phone } = {}) {
+  const heldBack = [];
   function openSocket(url) {
-    if (signal !== 'good') return { send() {}, close() {} };
-    const socket = new WebSocket(url);
-    const send = socket.send.bind(socket);
-    return Object.assign(socket, { send: (data) => signal === 'good' && send(data) });
+    const ours = { send() {}, close() {} };
+    if (signal !== 'good') return ours;
+    const socket = Object.assign(new WebSocket(url), {
+      onopen: () => ours.onopen?.(),
+      onclose: (event) => ours.onclose?.(event),
+      onmessage: (event) =>
+        signal === 'stalled' ? heldBack.push(() => ours.onmessage?.(event)) : ours.onmessage?.(event),
+    });
+    return Object.assign(ours, {
+      send: (data) => signal !== 'silent' && socket.send(data),
+      close: () => socket.close(),
+    });
   }
   const car = await streamingCar({ ...phone, openSocket });
   const { wall } = car.streaming;
@@ -27,9 +39,11 @@ export async function carWithSignal({ signal = 'good', ...phone } = {}) {
     ...car,
     wall,
     settle,
+    heldBack,
     setSignal(next) {
       signal = next;
-      if (next !== 'silent') car.announceNetwork(next === 'good');
+      heldBack.splice(0).forEach((deliver) => deliver());
+      if (next === 'good' || next === 'none') car.announceNetwork(next === 'good');
     },
     /** Waits for the server after each second. */
     async driveLive(ms, values) {

@@ -41,7 +41,8 @@ export function createBatcher(needs: Needs) {
         run = { link, session, channels };
         needs.onBreak();
       }
-      link.tell({ type: 'batch', deltaMs: Math.round(needs.deltaMs()) }, encodeBlock(block));
+      const lateS = Math.round((link.lagMs() + clock.monotonicMs() - heardMs) / 1000);
+      link.tell({ type: 'batch', deltaMs: Math.round(needs.deltaMs()), lateS }, encodeBlock(block));
     } else {
       run = undefined;
       needs.onBreak();

@@ -15,6 +15,8 @@ export interface CarLink {
   tell(message: UplinkMessage, payload?: Uint8Array): void;
   /** For a message that names channels: nothing, if they are those that this link last named. */
   unlessNamed(channels: readonly Channel[]): Channel[] | undefined;
+  /** About how long a message sent now will take. */
+  lagMs(): number;
   isCongested(): boolean;
   isIdle(): boolean;
   /** The server has owed an answer for too long. */
@@ -31,18 +33,27 @@ interface Listener {
 
 export function dialServer(ports: { clock: Clock; openSocket: OpenSocket }, pass: Pass, listener: Listener): CarLink {
   const { clock, openSocket } = ports;
-  const unanswered: { resolve(holdings?: Holdings): void; reject(error: Error): void }[] = [];
+  const unanswered: { askedMs: number; resolve(holdings?: Holdings): void; reject(error: Error): void }[] = [];
   let phase: 'dialling' | 'open' | 'closed' = 'dialling';
   let named: Channel[] | undefined;
   let waitingSinceMs = clock.monotonicMs();
+  let lastAnswered = { askedMs: waitingSinceMs, tookMs: 0 };
+  const since = (thenMs: number) => clock.monotonicMs() - thenMs;
 
   const socket = dial<ToCar>(openSocket, pass, '/api/uplink', {
     onMessage(message) {
-      if (message.type === 'order') return listener.onOrder(message.sent);
+      if (message.type === 'order') {
+        // It left the server after the last answer did, but may since have lain in a stalled link or a sleeping phone.
+        return listener.onOrder({ ...message.sent, ageMs: message.sent.ageMs + since(lastAnswered.askedMs) });
+      }
       waitingSinceMs = clock.monotonicMs();
-      if (message.type === 'done') return unanswered.shift()?.resolve(message.holdings);
-      phase = 'open';
-      listener.onWelcome();
+      if (message.type === 'welcome') {
+        phase = 'open';
+        return listener.onWelcome();
+      }
+      const { askedMs, resolve } = unanswered.shift()!;
+      lastAnswered = { askedMs, tookMs: since(askedMs) };
+      resolve(message.holdings);
     },
     onClose: listener.onClose,
   });
@@ -51,7 +62,8 @@ export function dialServer(ports: { clock: Clock; openSocket: OpenSocket }, pass
     new Promise((resolve, reject) => {
       if (phase !== 'open') throw new Cancelled();
       socket.send(packUplink(message, payload));
-      if (unanswered.push({ resolve, reject }) === 1) waitingSinceMs = clock.monotonicMs();
+      const askedMs = clock.monotonicMs();
+      if (unanswered.push({ askedMs, resolve, reject }) === 1) waitingSinceMs = askedMs;
     });
   const isIdle = () => phase === 'open' && unanswered.length === 0;
 
@@ -59,9 +71,10 @@ export function dialServer(ports: { clock: Clock; openSocket: OpenSocket }, pass
     ask,
     tell: (message, payload) => void ask(message, payload).catch(noop),
     unlessNamed: (channels) => (isEqual(channels, named) ? undefined : (named = [...channels])),
+    lagMs: () => Math.max(lastAnswered.tookMs, ...unanswered.map(({ askedMs }) => since(askedMs))),
     isCongested: () => unanswered.length >= CONGESTED_FROM,
     isIdle,
-    isDead: () => !isIdle() && clock.monotonicMs() - waitingSinceMs > DEAD_AFTER_MS,
+    isDead: () => !isIdle() && since(waitingSinceMs) > DEAD_AFTER_MS,
     close() {
       phase = 'closed';
       socket.close();

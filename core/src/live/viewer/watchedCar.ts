@@ -71,7 +71,8 @@ export function watchCar({ clock, archive, onFailure }: Needs, { id, number }: C
     const block = decodeBatch(batch, run.channels);
     if (block.tMs[0] < lastSampleMs) history.clear();
     lastSampleMs = block.tMs[block.tMs.length - 1];
-    at.sample = at.word = clock.monotonicMs();
+    at.word = clock.monotonicMs();
+    at.sample = at.word - 1000 * batch.lateS;
     at.sessionZero = at.sample - lastSampleMs;
     deltaMs = batch.deltaMs ?? NaN;
     history.take(block);

@@ -39,7 +39,7 @@ export interface BatchOnWire {
 export type WallEvent =
   | { type: 'snapshot'; role: LinkRole; teamName: string; cars: CarOnWire[]; orders: SentOrder[] }
   | { type: 'run'; carId: string; run: Run }
-  | ({ type: 'batch'; carId: string; deltaMs: number | null } & BatchOnWire)
+  | ({ type: 'batch'; carId: string; deltaMs: number | null; lateS: number } & BatchOnWire)
   | { type: 'report'; carId: string; report: Report }
   | { type: 'page'; sessionId: string; page: Page }
   | { type: 'filled'; sessionId: string; toMs: number }

@@ -26,7 +26,8 @@ const messageSchema = z.discriminatedUnion('type', [
     channels: channelsSchema,
     fromMs: momentSchema,
   }),
-  z.object({ type: z.literal('batch'), deltaMs: z.number().nullable() }),
+  /** `lateS` is how old the car expects its last sample to be on arrival. */
+  z.object({ type: z.literal('batch'), deltaMs: z.number().nullable(), lateS: z.int().min(0).default(0) }),
   /** Names the fills that follow. */
   z.object({ type: z.literal('backfill'), session: sessionSchema, channels: channelsSchema }),
   /** Every sample of a span, from the recording. It has no payload if there is none. */
@@ -56,9 +57,10 @@ export type ToCar = { type: 'welcome' } | { type: 'done'; holdings?: Holdings } 
 
 const LINE_END = 10;
 
-/** A line of JSON, then a payload of encoded samples. A batch, which comes twice a second, has only its delta as JSON. */
+/** A line of JSON, then a payload of encoded samples. The usual message, a batch on time, has only its delta as JSON. */
 export function packUplink(message: UplinkMessage, payload: Uint8Array = new Uint8Array()) {
-  const head = new TextEncoder().encode(`${JSON.stringify(message.type === 'batch' ? message.deltaMs : message)}\n`);
+  const json = JSON.stringify(message.type === 'batch' && !message.lateS ? message.deltaMs : message);
+  const head = new TextEncoder().encode(`${json}\n`);
   const bytes = new Uint8Array(head.length + payload.length);
   bytes.set(head);
   bytes.set(payload, head.length);
