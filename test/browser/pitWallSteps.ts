@@ -6,6 +6,7 @@ export const test = base.extend<{
   server: Awaited<ReturnType<typeof testServer>>;
   otherBrowser: (url: string) => Promise<Page>;
 }>({
+  // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern.
   async server({}, provide) {
     const server = await testServer();
     await provide(server);

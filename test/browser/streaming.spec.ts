@@ -5,6 +5,7 @@ import { button } from './pitWallSteps.ts';
 import { expect, test as base } from './rig.ts';
 
 const test = base.extend({
+  // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern.
   async podium({}, provide) {
     const lines = [];
     const standIn = await startPodiumStandIn({ heartbeatMs: 200, onLine: (line) => lines.push(line) });
