@@ -14,7 +14,6 @@ const clock = (name: string): Channel => ({ ...amount(name, 'ms'), shownAs: 'clo
 export const PIT_CHANNELS = {
   pitTime: clock('Pit time'),
   stationary: clock('Stationary time'),
-  /** Rounded up to whole seconds, so that it reads 0:00 only once the car may go. */
   leaveIn: clock('Leave in'),
   lastStop: clock('Last stop'),
   stops: amount('Stops made'),

@@ -60,7 +60,7 @@ function pitLaneOf(stations: Station[], entryPoint?: Point, exitPoint?: Point) {
     const { x, y, left } = round(stations, index);
     return { atM: index * STATION_M, leftM: (point.x - x) * left.x + (point.y - y) * left.y };
   }
-  const entry = locate(entryPoint, -lapM / 4, -lapM / 25);
+  const entry = locate(entryPoint, -lapM / 4, -lapM / 40);
   const exit = locate(exitPoint, -lapM / 100, lapM / 4);
   const entryM = entry?.atM ?? -Math.min(300, lapM / 8);
   const exitM = exit?.atM ?? Math.min(40, lapM / 40);

@@ -89,6 +89,11 @@ export class Driver {
     return this.#visit?.phase === 'halted';
   }
 
+  /** Cuts short the halt under way. */
+  leaveBox() {
+    if (this.#visit?.phase === 'halted') this.#visit.untilMs = this.timeMs;
+  }
+
   step() {
     const { speedMps } = this;
     const { lapM, stretchAt } = this.#course;

@@ -1,0 +1,48 @@
+import { expect, test } from 'vitest';
+import { lengthMs } from './stop.ts';
+import { raceCar, simulatedRace } from './testing/raceCar.ts';
+
+const TARGET_S = 120;
+
+/** The driver waits in the box until told to go. Gives how late the car reached pit exit at each stop. */
+async function obeyCountdown({ limitKmh, setKmh = limitKmh, ...options }) {
+  const car = await raceCar({ rules: { targetStopS: TARGET_S, laneLimitKmh: setKmh } });
+  const stops = [2, 3].map((afterLap) => ({ afterLap, stopS: 2 * TARGET_S }));
+  const race = simulatedRace({ ...options, limitKmh, stops });
+  await race.driveUntil(car, () => {
+    if (car.pitGauge('leaveIn') === 0) race.driver.leaveBox();
+    return race.truth.crossingsMs.length > 4;
+  });
+
+  const truths = race.truth.pitStops;
+  expect(car.status().stops.map((stop) => [stop.confirmed, lengthMs(stop) / 1000])).toEqual(
+    truths.map(({ entryMs, exitMs }) => [true, expect.closeTo((exitMs - entryMs) / 1000, 0)]),
+  );
+  truths.forEach(({ haltMs, leaveMs }, index) => {
+    expect(Math.abs(car.status().stops[index].stationaryMs - (leaveMs - haltMs))).toBeLessThan(1000);
+  });
+  return truths.map(({ entryMs, exitMs }) => (exitMs - entryMs) / 1000 - TARGET_S);
+}
+
+const isOnTime = (lateS) => lateS >= 0 && lateS <= 3;
+
+test.for([
+  { trackId: 'us-sonoma-raceway-with-7a', limitKmh: 35 },
+  { trackId: 'us-thunderhill-raceway-park-east', limitKmh: 60, seed: 7 },
+])('at $limitKmh km/h in a mapped lane, lane time is within 0.5 s and "leave now" is on time', async (options) => {
+  for (const lateS of await obeyCountdown(options)) expect(lateS).toSatisfy(isOnTime);
+});
+
+test.for([
+  { trackId: 'gb-goodwood-circuit', limitKmh: 35 },
+  { trackId: 'gb-thruxton-circuit', limitKmh: 60, seed: 3 },
+])('at $limitKmh km/h in an unknown lane, the first stop errs late and teaches the next', async (options) => {
+  const [firstS, secondS] = await obeyCountdown(options);
+  expect(firstS).toBeGreaterThan(0);
+  expect(secondS).toSatisfy(isOnTime);
+});
+
+test('a limit that was set too low does not send the car out early', async () => {
+  const lateS = await obeyCountdown({ trackId: 'us-thunderhill-raceway-park-east', limitKmh: 60, setKmh: 25 });
+  expect(Math.min(...lateS)).toBeGreaterThan(0);
+});

@@ -1,0 +1,47 @@
+import { fixBetween, type Fix } from '../../timing/fix.ts';
+import type { Gate } from '../../timing/gate.ts';
+import type { PitLane } from './pitLane.ts';
+import { ASIDE_M } from './racingLine.ts';
+import type { Look } from './visit.ts';
+
+const GATE_REACH_M = 30;
+const IN_LANE_AFTER_M = 40;
+const DRIVE_THROUGH_SHARE = 0.4;
+
+/** Where and when the car drove over a pit line. */
+export function crossingOf(gate: Gate, from: Fix, to: Fix): Fix | undefined {
+  const crossing = to.follows === 'jump' ? undefined : gate.crossing(from, to);
+  const counts = crossing?.direction === 'forward' && Math.abs(crossing.offsetM) <= GATE_REACH_M;
+  return counts ? fixBetween(from, to, crossing.share) : undefined;
+}
+
+/**
+ * The drive from the pit entry line to the pit exit line. Both may reach across the circuit, so that every lap makes
+ * one: it is the way between them that tells the lane from the straight.
+ */
+export class Passage {
+  /** At the line, or where the car came down to a pit lane's speed if that was later. */
+  entry: Fix;
+  private readonly lane: PitLane;
+  private readonly dueByM: number;
+  private inLaneM = 0;
+
+  constructor(lane: PitLane, entry: Fix) {
+    this.lane = lane;
+    this.entry = entry;
+    this.dueByM = entry.odometerM + 2 * lane.spanM + 100;
+  }
+
+  see(fix: Fix, look: Look) {
+    const isNearerCircuit = look.awayM < this.lane.awayM(fix);
+    if (look.awayM >= ASIDE_M && !isNearerCircuit && look.speedMps < 0.75 * look.usualMps) this.inLaneM += look.drivenM;
+  }
+
+  get isInLane() {
+    return this.inLaneM >= IN_LANE_AFTER_M;
+  }
+
+  wasMostlyInLane = ({ odometerM }: Fix) => this.inLaneM >= DRIVE_THROUGH_SHARE * (odometerM - this.entry.odometerM);
+
+  hasMissedExit = ({ odometerM }: Fix) => odometerM > this.dueByM;
+}

@@ -1,0 +1,85 @@
+import { z } from 'zod';
+import { defineCollection } from '../../storage/documents.ts';
+import { isStanding, type Fix } from '../../timing/fix.ts';
+import { gateOf } from '../../timing/gate.ts';
+import { bearingDeg, roundedPlace, stepM, type LatLon } from '../../tracks/geo.ts';
+import { routeOf } from '../../tracks/route.ts';
+import { lineSchema, MOST_OUTLINE_POINTS, trackSchema, type Line, type Track } from '../../tracks/track.ts';
+
+/** A shorter way off the racing line was a lay-by. */
+const SHORTEST_LANE_M = 50;
+const ON_PATH_M = 10;
+const BESIDE_CIRCUIT_M = 40;
+
+const learnedLaneSchema = z.object({
+  trackId: z.string(),
+  /** The stop that it was learned from. */
+  stopId: z.string(),
+  entry: lineSchema,
+  exit: lineSchema,
+  /** From entry to the last halt, by way of the paddock if the car went there, and from that halt to exit. */
+  wayIn: trackSchema.shape.outline,
+  wayOut: trackSchema.shape.outline,
+});
+
+export type LearnedLane = z.infer<typeof learnedLaneSchema>;
+
+export const learnedLanes = defineCollection('pitLanes', learnedLaneSchema, ({ trackId }) => trackId);
+
+/** A venue's layouts share their pits. */
+export function learnedAt(track: Track, lanes: readonly LearnedLane[]) {
+  const road = track.outline.length > 1 && routeOf(track.outline);
+  const isBeside = (line: Line) => road && road.nearest(line).awayM <= BESIDE_CIRCUIT_M;
+  return (
+    lanes.find(({ trackId }) => trackId === track.id) ??
+    lanes.findLast(({ entry, exit }) => isBeside(entry) && isBeside(exit))
+  );
+}
+
+/** `path` is the drive from the start of a stop to its end. */
+export function laneDriven(path: readonly Fix[]): Omit<LearnedLane, 'trackId' | 'stopId'> | undefined {
+  const lastHalt = path.findLastIndex(isStanding);
+  if (lastHalt < 0 || path.length > MOST_OUTLINE_POINTS) return undefined;
+  const { lineAt, lengthM } = routeOf(path);
+  const [entry, exit] = [lineAt(0), lineAt(lengthM)];
+  if (stepM(entry, exit) < SHORTEST_LANE_M) return undefined;
+  const places = path.map(roundedPlace);
+  return { entry, exit, wayIn: places.slice(0, lastHalt + 1), wayOut: places.slice(lastHalt) };
+}
+
+/** The track's own pit lines, each with a heading, the way round that it is being driven. */
+function mappedLines({ pitEntry, pitExit, outline }: Track, isReversed: boolean) {
+  function headingAt(line: Line) {
+    if (outline.length < 2) return pitEntry && pitExit && bearingDeg(pitEntry, pitExit);
+    const road = routeOf(outline);
+    return road.lineAt(road.nearest(line).alongM).headingDeg;
+  }
+  return (isReversed ? [pitExit, pitEntry] : [pitEntry, pitExit]).map((line) => {
+    const headingDeg = line && (line.headingDeg ?? headingAt(line));
+    return line && headingDeg !== undefined ? { ...line, headingDeg: headingDeg + (isReversed ? 180 : 0) } : undefined;
+  });
+}
+
+/** The library's or the user's lines come before learned ones. Undefined until both ends are known. */
+export function pitLaneOf(track: Track, learned: LearnedLane | undefined, isReversed: boolean) {
+  const [entry = learned?.entry, exit = learned?.exit] = mappedLines(track, isReversed);
+  if (!entry || !exit) return undefined;
+  const path = learned && routeOf([...learned.wayIn, ...learned.wayOut]);
+  const wayOut = learned && routeOf(learned.wayOut);
+
+  return {
+    entry: gateOf(entry),
+    exit: gateOf(exit),
+    spanM: stepM(entry, exit),
+    /** NaN until the lane has been driven. */
+    awayM: (place: LatLon) => path?.nearest(place).awayM ?? NaN,
+    /** Never more than the car must drive: off the way that it has left by before, a straight line. */
+    toExitM(place: LatLon) {
+      const here = wayOut?.nearest(place);
+      const drivenM = wayOut && here && here.awayM <= ON_PATH_M ? wayOut.nearest(exit).alongM - here.alongM : 0;
+      return Math.max(drivenM, stepM(place, exit));
+    },
+  };
+}
+
+export type PitLane = NonNullable<ReturnType<typeof pitLaneOf>>;
