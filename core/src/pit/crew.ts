@@ -1,11 +1,16 @@
+import type { Job } from '../base/errors.ts';
 import type { Feed } from '../recording/feed.ts';
 import type { Recorder } from '../recording/recorder.ts';
-import type { SessionStore } from '../recording/session.ts';
+import type { Session, SessionStore } from '../recording/session.ts';
+import { readFixes } from '../timing/gpsLog.ts';
 import type { LiveTiming } from '../timing/liveTiming.ts';
+import { loadTiming } from '../timing/saveTiming.ts';
+import { findStops } from './findStops.ts';
 import type { LiveRace } from './liveRace.ts';
 import { createRaceBook, type BookNeeds } from './raceBook.ts';
 import type { Stint } from './raceStatus.ts';
 import { loadRecords } from './records.ts';
+import { pitRulesPreference } from './rules.ts';
 import { driverBefore } from './stints.ts';
 import { isDuring, lengthMs, runningStop, stationaryMs, type PitStop } from './stop.ts';
 import { learnedLanes } from './tracker/pitLane.ts';
@@ -17,7 +22,7 @@ const QUICKEST_CHANGE_MS = 10_000;
 
 /** Everything that the crew does by hand. Stops and stints can be corrected in any session, running or stored. */
 export function createCrew(needs: CrewNeeds, liveRace: () => LiveRace | undefined) {
-  const { documents, feed, recorder, sessions, timing } = needs;
+  const { documents, preferences, feed, recorder, sessions, timing } = needs;
   const liveWith = (sessionId: string) => (liveRace()?.session.id === sessionId ? liveRace() : undefined);
   const bookOf = async (sessionId: string) =>
     liveWith(sessionId)?.book ?? createRaceBook(needs, sessionId, await loadRecords(documents, sessionId));
@@ -32,6 +37,7 @@ export function createCrew(needs: CrewNeeds, liveRace: () => LiveRace | undefine
   async function correctStop(sessionId: string, original: PitStop, changes: Partial<PitStop>, driver?: string | null) {
     const book = await bookOf(sessionId);
     const stop = { ...(book.stopWith(original.id) ?? original), ...changes };
+    stop.isByHand ||= ['startMs', 'endMs', 'confirmed'].some((field) => field in changes);
     if (stop.endMs !== null) {
       Object.assign(stop, { stationaryMs: Math.min(stationaryMs(stop, stop.endMs), lengthMs(stop)), haltedAtMs: null });
     }
@@ -60,6 +66,14 @@ export function createCrew(needs: CrewNeeds, liveRace: () => LiveRace | undefine
       const lane = (await lanes.all()).find(({ stopId }) => stopId === stop.id);
       if (lane) await lanes.remove(lane.trackId);
       return () => Promise.all([correctStop(sessionId, stop, {}, change?.driver), lane && lanes.put(lane)]);
+    },
+
+    /** Searches a stored session with today's rules and pit lines. What the crew entered stays. */
+    async findStopsAgain(session: Session, job: Job) {
+      const fixes = await readFixes(sessions, session.id, { fromMs: session.startMs, toMs: session.endMs }, job);
+      const drive = { ...(await loadTiming(documents, session.id)), session, fixes };
+      const found = await findStops(sessions, drive, preferences.get(pitRulesPreference));
+      await (await bookOf(session.id)).takeFound(found);
     },
 
     /** Who is in the car. Nobody gets in at speed, so out on the circuit this corrects who left the last stop. */

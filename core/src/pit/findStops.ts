@@ -17,14 +17,17 @@ export interface StoredDrive extends TimedSession {
   fixes: FixLog;
 }
 
-/** A stored session's stops. Its speed channel is read only where it has no fixes. */
+/** A stored session's stops, even with the dash's timer turned off. Speed is read only where there are no fixes. */
 export async function findStops(reader: SampleReader, drive: StoredDrive, rules: PitRules): Promise<PitStop[]> {
   const { session, fixes, timedTrack, laps } = drive;
   const found = new Map<string, Sighting>();
-  const tracker = new PitTracker(rules, {
-    onStop: (stop) => found.set(stop.id, stop),
-    onWithdrawn: (id) => found.delete(id),
-  });
+  const tracker = new PitTracker(
+    { ...rules, enabled: true },
+    {
+      onStop: (stop) => found.set(stop.id, stop),
+      onWithdrawn: (id) => found.delete(id),
+    },
+  );
   const typical = typicalLaps(laps);
   tracker.setVenue({
     track: timedTrack?.track,
@@ -55,7 +58,7 @@ export async function findStops(reader: SampleReader, drive: StoredDrive, rules:
 
 /** Finds and stores an imported session's stops and stints. Gives its laps with those in and out tagged. */
 export async function importStops({ sessions, documents, preferences }: Storage, drive: StoredDrive) {
-  const rules = { ...preferences.get(pitRulesPreference), enabled: true };
+  const rules = preferences.get(pitRulesPreference);
   const stops = await findStops(sessions, drive, rules);
   const marks = stopsMade(stops).flatMap((stop): Mark[] => [
     { kind: 'pit', atMs: stop.startMs, untilMs: stop.endMs },

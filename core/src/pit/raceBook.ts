@@ -1,4 +1,4 @@
-import { isEqual, pick, sortBy } from 'es-toolkit';
+import { isEqual, maxBy, pick, remove, sortBy } from 'es-toolkit';
 import { UserError } from '../base/errors.ts';
 import { watched } from '../base/watched.ts';
 import type { Documents } from '../storage/documents.ts';
@@ -62,6 +62,17 @@ export function createRaceBook({ documents, preferences, timing }: BookNeeds, se
     stopWith,
     setStop,
     setDriverFrom,
+
+    async takeFound(found: readonly PitStop[]) {
+      const { stops } = records.get();
+      const fresh = found.filter((stop) => !stops.some((known) => known.isByHand && overlapMs(known, stop)));
+      for (const known of stops.filter(({ isByHand }) => !isByHand)) {
+        const match = maxBy(fresh, (stop) => overlapMs(known, stop));
+        const [again] = remove(fresh, (stop) => stop === match && overlapMs(known, stop) > 0);
+        await setStop(known.id, again && { ...again, ...pick(known, ['id', 'fuel', 'targetMs', 'isDriverChosen']) });
+      }
+      for (const stop of fresh) await setStop(stop.id, stop);
+    },
 
     /** Who drove on from this stop. If it is who came in, their stint goes on. */
     async setDriverAt(stop: PitStop, driver: string | null) {

@@ -25,6 +25,8 @@ export const stopSchema = z.object({
   confirmed: z.boolean(),
   /** The session ended before the car went out again, so it had only parked. */
   isFinal: z.boolean().default(false),
+  /** Its times or its standing are the user's, and outlast a new search of the samples. */
+  isByHand: z.boolean().default(false),
   targetMs: z.number().nullable().default(null),
   /** The crew said who drives on, so nobody is proposed. */
   isDriverChosen: z.boolean().default(false),

@@ -32,17 +32,22 @@ export function burnt({ litresPerHour }: FuelLog, fromMs: number, toMs: number) 
   return { litres: (mean * heardShare * (toMs - fromMs)) / HOUR_MS || 0, heardShare };
 }
 
+export function levelOver({ level, isPercent }: FuelLog, fromMs: number, toMs: number, tankL: number) {
+  const { mean, heardShare } = level.over(fromMs, toMs);
+  return { litres: isPercent ? (mean * tankL) / 100 : mean, heardShare };
+}
+
 export function byFlow(log: FuelLog, laps: readonly Lap[]) {
   const burns = typicalLaps(laps, LAPS_AVERAGED).map(({ startMs, endMs }) => burnt(log, startMs, endMs));
   return agreedOn(burns.flatMap(({ litres, heardShare }) => (heardShare > 0.9 ? litres / heardShare : [])));
 }
 
 /** Fuel sloshes the same way on every lap, so the averages of two laps in a row differ only by what was used. */
-export function byLevel({ level }: FuelLog, laps: readonly Lap[]) {
+export function byLevel(log: FuelLog, laps: readonly Lap[], tankL: number) {
   const levels = typicalLaps(laps, 5 * LAPS_AVERAGED)
-    .map(({ number, startMs, endMs }) => ({ number, ...level.over(startMs, endMs) }))
+    .map(({ number, startMs, endMs }) => ({ number, ...levelOver(log, startMs, endMs, tankL) }))
     .filter(({ heardShare }) => heardShare > 0.9);
-  const freeBelow = FLOAT_FREE_BELOW * Math.max(...levels.map((lap) => lap.mean));
-  const pairs = windowed(levels, 2).filter(([one, next]) => next.number === one.number + 1 && next.mean < freeBelow);
-  return agreedOn(pairs.map(([one, next]) => one.mean - next.mean));
+  const freeBelow = FLOAT_FREE_BELOW * Math.max(...levels.map((lap) => lap.litres));
+  const pairs = windowed(levels, 2).filter(([one, next]) => next.number === one.number + 1 && next.litres < freeBelow);
+  return agreedOn(pairs.map(([one, next]) => one.litres - next.litres));
 }

@@ -5,7 +5,7 @@ import type { FuelOutlook } from '../raceStatus.ts';
 import type { RaceRecords } from '../records.ts';
 import type { RaceSettings } from '../rules.ts';
 import { overlapMs } from '../stop.ts';
-import { burnt, byFlow, byLevel, type Consumption } from './consumption.ts';
+import { burnt, byFlow, byLevel, levelOver, type Consumption } from './consumption.ts';
 import type { FuelLog } from './fuelLog.ts';
 import { ledgerOf } from './ledger.ts';
 
@@ -29,11 +29,12 @@ const SLOSHING_MS = 60_000;
 export const orNull = (value: number) => (Number.isFinite(value) ? value : null);
 
 /** NaN without a level sensor. */
-function measuredLevel({ log, pace, records, sessionStartMs, nowMs }: FuelFacts, perLap: number) {
+function measuredLevel({ log, pace, records, sessionStartMs, nowMs }: FuelFacts, perLap: number, tank: number) {
   const stop = records.stops.findLast(({ confirmed }) => confirmed);
   const outSinceMs = stop ? (stop.endMs ?? nowMs) - SETTLED_MS : sessionStartMs;
   const fromMs = Math.max(outSinceMs, nowMs - (pace.lapMs || SLOSHING_MS));
-  return { mean: log.level.over(fromMs, nowMs).mean, usedSince: (perLap * (nowMs - fromMs)) / 2 / pace.lapMs || 0 };
+  const usedSinceMiddle = (perLap * (nowMs - fromMs)) / 2 / pace.lapMs || 0;
+  return levelOver(log, fromMs, nowMs, tank).litres - usedSinceMiddle;
 }
 
 function usedSince(sinceMs: number, { log, laps, pace, records, nowMs }: FuelFacts, perLap: number) {
@@ -52,11 +53,9 @@ export function fuelOutlook(facts: FuelFacts): { fuel: FuelOutlook; rangeMs: num
   const { log, laps, pace, records, settings, sessionStartMs } = facts;
   const isInPercent = log.isPercent && settings.tankL === null;
   const tank = settings.tankL ?? (isInPercent ? 100 : NaN);
-  const levelScale = log.isPercent ? tank / 100 : 1;
   const ledger = ledgerOf(records, sessionStartMs, settings.tankL ?? NaN);
 
-  const sensed = byLevel(log, laps);
-  const fromLevel = sensed && { perLap: sensed.perLap * levelScale, doubt: sensed.doubt * levelScale };
+  const fromLevel = byLevel(log, laps, tank);
   const planned = settings.plannedPerLapL ?? NaN;
   const { perLap, doubt } = isInPercent
     ? (fromLevel ?? UNKNOWN)
@@ -68,9 +67,9 @@ export function fuelOutlook(facts: FuelFacts): { fuel: FuelOutlook; rangeMs: num
   const lastDipMs = records.dips.at(-1)?.atMs ?? -Infinity;
   const isOverruled = lastDipMs > (records.stops.findLast(({ confirmed }) => confirmed)?.startMs ?? -Infinity);
   const counted = isInPercent ? NaN : ledger.stock.litres - usedSince(ledger.stock.sinceMs, facts, perLap);
-  const level = measuredLevel(facts, perLap);
-  const isMeasured = level.mean >= 0 && !(isOverruled && Number.isFinite(counted));
-  const left = clamp(isMeasured ? level.mean * levelScale - level.usedSince : counted, 0, tank || Infinity);
+  const level = measuredLevel(facts, perLap, tank);
+  const isMeasured = level >= 0 && !(isOverruled && Number.isFinite(counted));
+  const left = clamp(isMeasured ? level : counted, 0, tank || Infinity);
 
   const margin = LEVEL_DOUBT * (tank || left);
   const lapsOn = (amount: number) => Math.max(0, amount - margin) / (perLap + doubt);

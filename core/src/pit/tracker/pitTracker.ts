@@ -54,10 +54,9 @@ export class PitTracker {
     this.listener = listener;
   }
 
-  /** A point-to-point course has no pits. */
   setVenue(venue: Venue) {
     const { track, laps, learned, isReversed = false } = (this.venue = venue);
-    const line = track && !track.finish ? racingLineOf(laps, track.outline) : undefined;
+    const line = track && racingLineOf(laps, track.outline);
     this.circuit = track && line ? { track, line, lane: pitLaneOf(track, learned, isReversed) } : undefined;
     if (!line || laps.length === 0) return;
     for (const { id, fixes } of this.unchecked.splice(0)) {
@@ -117,6 +116,11 @@ export class PitTracker {
     if (this.visit) this.close(this.visit, nowMs, this.visit.endMs === null && this.visit.fastSinceMs === undefined);
   }
 
+  /** Waiting to go out is no stop, and a point-to-point course has no pits. */
+  private get isArmed() {
+    return this.rules.enabled && this.hasDriven && !this.venue.track?.finish;
+  }
+
   private step(now: Moment) {
     const [before = now, entryMps] = [this.last, this.rules.entrySpeedKmh / 3.6];
     this.last = now;
@@ -124,7 +128,7 @@ export class PitTracker {
     if (this.visit && now.tMs - before.tMs > SILENT_AFTER_MS) this.bridgeSilence(this.visit, before);
 
     if (now.speedMps >= entryMps) this.hasDriven = true;
-    else if (!this.visit && this.hasDriven && this.rules.enabled) {
+    else if (!this.visit && this.isArmed) {
       this.visit = new Visit(passedMs(before, now, entryMps));
       this.visit.move(now, now, this.rules);
     }
@@ -173,7 +177,7 @@ export class PitTracker {
     const driven = { drivenM: fix.odometerM - looked.odometerM, drivenMs: fix.tMs - looked.tMs };
     const look = { ...circuit.line(fix), ...driven, speedMps: fix.speedMps };
     passage?.see(fix, look);
-    if (passage?.isInLane && this.hasDriven && this.rules.enabled && !this.visit?.proof) {
+    if (passage?.isInLane && this.isArmed && !this.visit?.proof) {
       this.visit ??= new Visit(passage.entry.tMs);
       this.visit.prove('lane', passage.entry.tMs);
     }

@@ -76,8 +76,9 @@ function firstSteady(inward: readonly Fix[], overMs: number): Fix | undefined {
     while (ahead < inward.length && Math.abs(inward[ahead].tMs - fix.tMs) < overMs) ahead++;
     if (ahead === inward.length || isStanding(fix)) return undefined;
     const changeMps = ({ speedMps }: Fix) => Math.abs(speedMps - inward[ahead].speedMps);
-    if (fix.speedMps <= FASTEST_LANE_MPS && changeMps(fix) < STEADY_WITHIN_MPS) {
-      return inward.slice(index).find((later) => changeMps(later) < STEADY_WITHIN_MPS / 4);
+    const stretch = inward.slice(index, ahead + 1);
+    if (fix.speedMps <= FASTEST_LANE_MPS && stretch.every((each) => changeMps(each) < STEADY_WITHIN_MPS)) {
+      return stretch.find((each) => changeMps(each) < STEADY_WITHIN_MPS / 4);
     }
   }
   return undefined;
