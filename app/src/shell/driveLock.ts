@@ -4,17 +4,22 @@ import type { Feed } from '@rtd/core/recording/feed';
 import { useWatched } from '../ui/useWatched';
 import { usePreference } from './contexts';
 import { place } from './routes';
-import { useLive } from './store';
 
+const moving = watched(false);
 const unlocked = watched(false);
 
-/** An unlock lasts until the car parks. */
-export const relockWhenParked = (feed: Feed) =>
-  feed.state.subscribe(({ isFresh, isMoving }) => isFresh && !isMoving && unlocked.set(false));
+/** A car whose link drops at speed is taken to be moving still. An unlock lasts until the car parks. */
+export function followMotion(feed: Feed) {
+  feed.state.subscribe(({ isFresh, isMoving }) => {
+    if (!isFresh) return;
+    moving.set(isMoving);
+    if (!isMoving) unlocked.set(false);
+  });
+}
 
 /** On the dash of a moving car, the tabs hide and editing locks. */
 export function useDriveLock() {
-  const isMoving = useLive((state) => state.feed.isMoving);
+  const isMoving = useWatched(moving);
   const hasGauges = usePreference(screensPreference)[0].length > 0;
   const isDriving = useWatched(place).screen === 'Dashboard' && hasGauges && isMoving;
   const isLocked = !useWatched(unlocked) && isDriving;

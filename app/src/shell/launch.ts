@@ -4,7 +4,7 @@ import { openStorage } from '@rtd/core/cockpit/storage';
 import { loadPreferences, type Preferences } from '@rtd/core/storage/preferences';
 import type { QueryClient } from '@tanstack/react-query';
 import { Linking } from 'react-native';
-import { relockWhenParked } from './driveLock';
+import { followMotion } from './driveLock';
 import { FEATURES } from './features';
 import type { Services } from './realServices';
 import { createStore } from './store';
@@ -33,7 +33,7 @@ async function run(services: Services): Promise<Running> {
 
   const storage = await openStorage(await services.openSql(), services.clock);
   const cockpit = await startCockpit(storage, services);
-  relockWhenParked(cockpit.feed);
+  followMotion(cockpit.feed);
   for (const feature of FEATURES) feature.onStart?.(cockpit, services);
   const { preferences } = storage;
   return { phase: 'car', cockpit, store: createStore(cockpit), preferences, queries: createQueryClient(storage) };

@@ -74,7 +74,7 @@ export function Screen({ title, subtitle, chip, actions, footer, scroll = true, 
 const styles = StyleSheet.create({
   column: { width: '100%', alignSelf: 'center', paddingHorizontal: space.m },
   narrow: { maxWidth: 720 },
-  header: { minHeight: touch.finger },
+  header: { minHeight: touch.finger, marginBottom: space.xs },
   roomy: { marginBottom: space.s },
   back: { marginHorizontal: -space.s },
   shrinks: { flexShrink: 1 },

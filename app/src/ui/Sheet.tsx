@@ -15,6 +15,8 @@ interface SheetProps {
   title: string;
   subtitle?: string;
   onClose(): void;
+  /** Stays in view above the content. */
+  pinned?: ReactNode;
   /** Buttons, which stay in view. */
   footer?: ReactNode;
   /** False where the content is a list that scrolls by itself. The sheet is then as tall as it can be. */
@@ -24,7 +26,7 @@ interface SheetProps {
 }
 
 /** A sheet on a phone and a dialog on anything larger. It is open while it is mounted. */
-export function Sheet({ title, subtitle, onClose, footer, scroll = true, wide, children }: SheetProps) {
+export function Sheet({ title, subtitle, onClose, pinned, footer, scroll = true, wide, children }: SheetProps) {
   const styles = useStyles();
   const isTop = useIsTopSheet();
   const banners = use(BannersContext);
@@ -57,6 +59,7 @@ export function Sheet({ title, subtitle, onClose, footer, scroll = true, wide, c
               </Stack>
               <IconButton label="Close" icon={X} onPress={onClose} />
             </Row>
+            {pinned && <View style={styles.content}>{pinned}</View>}
             {scroll ? (
               <ScrollView tabIndex={0} keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
                 {children}
