@@ -1,3 +1,39 @@
+import Flag from 'lucide-react-native/icons/flag';
+import TimerReset from 'lucide-react-native/icons/timer-reset';
 import type { Feature } from '../shell/feature';
+import { RaceScreen } from './crew/RaceScreen';
+import { RaceReportScreen } from './report/RaceReportScreen';
+import { PitRulesScreen } from './settings/PitRulesScreen';
+import { RaceSettingsScreen } from './settings/RaceSettingsScreen';
+import { StopOverlay } from './stop/StopOverlay';
 
-export const pitFeature: Feature = {};
+declare module '../shell/routes' {
+  interface Routes {
+    Race: undefined;
+    RaceReport: { sessionId: string };
+    PitRules: undefined;
+    RaceSettings: undefined;
+  }
+}
+
+export const pitFeature: Feature = {
+  screens: [
+    { name: 'Race', path: 'race', title: 'Race', component: RaceScreen },
+    { name: 'RaceReport', path: 'analysis/:sessionId/race', title: 'Race report', component: RaceReportScreen },
+    {
+      name: 'PitRules',
+      path: 'settings/pit-timer',
+      title: 'Pit timer',
+      component: PitRulesScreen,
+      inSettings: { group: 'Driving', icon: TimerReset, detail: 'Speeds, target time and saved rules' },
+    },
+    {
+      name: 'RaceSettings',
+      path: 'settings/race',
+      title: 'Drivers and fuel',
+      component: RaceSettingsScreen,
+      inSettings: { group: 'Driving', icon: Flag, detail: 'Driving order, stint limit and tank' },
+    },
+  ],
+  Overlay: StopOverlay,
+};

@@ -8,7 +8,7 @@ import { loadTiming } from '../timing/saveTiming.ts';
 import { findStops } from './findStops.ts';
 import type { LiveRace } from './liveRace.ts';
 import { createRaceBook, type BookNeeds } from './raceBook.ts';
-import type { Stint } from './raceStatus.ts';
+import type { RaceClock, Stint } from './raceStatus.ts';
 import { loadRecords } from './records.ts';
 import { pitRulesPreference } from './rules.ts';
 import { driverBefore } from './stints.ts';
@@ -105,13 +105,8 @@ export function createCrew(needs: CrewNeeds, liveRace: () => LiveRace | undefine
     /** What the tank holds now. */
     setFuel: (litres: number) => recording().book.addDip({ atMs: feed.nowMs(), litres }),
 
-    /** Starts or corrects the race clock. The session then lasts until the flag, however long the car rests. */
-    async setRaceClock(lengthMs: number, goneMs: number) {
-      const { book } = recording();
-      const startMs = feed.nowMs() - goneMs;
-      await Promise.all([book.setRace({ startMs, endMs: startMs + lengthMs }), recorder.keepUntil(startMs + lengthMs)]);
-    },
-
-    clearRaceClock: () => Promise.all([liveRace()?.book.setRace(null), recorder.keepUntil(null)]),
+    /** While it is set, the session lasts until the flag, however long the car rests. */
+    setRaceClock: (race: RaceClock | null) =>
+      Promise.all([recording().book.setRace(race), recorder.keepUntil(race?.endMs ?? null)]),
   };
 }

@@ -9,7 +9,7 @@ import type { RaceClock } from './raceStatus.ts';
 import { sessionDips, sessionRace, type Dip, type RaceRecords } from './records.ts';
 import { pitRulesPreference } from './rules.ts';
 import { driverAfter, driverBefore, isChangeDue } from './stints.ts';
-import { isDuring, litresSchema, sessionStops, stopsMade, type PitStop } from './stop.ts';
+import { isDuring, litresSchema, overlapMs, sessionStops, stopsMade, type PitStop } from './stop.ts';
 
 export interface BookNeeds {
   documents: Documents;
@@ -35,7 +35,8 @@ export function createRaceBook({ documents, preferences, timing }: BookNeeds, se
     const rules = preferences.get(pitRulesPreference);
     const change = before && changeAt(before);
     if (change) {
-      if (before.confirmed && !after?.confirmed) await setDriverFrom(change.atMs, undefined);
+      const isBackIn = before.endMs !== null && after?.endMs === null && !after.isDriverChosen;
+      if (isBackIn || (before.confirmed && !after?.confirmed)) await setDriverFrom(change.atMs, undefined);
       else if (after?.confirmed && !isDuring(after, change.atMs)) {
         await Promise.all([setDriverFrom(after.startMs, change.driver), setDriverFrom(change.atMs, undefined)]);
       }

@@ -7,7 +7,7 @@ const MOST_HOURS = 48;
 
 const speedKmh = z.number('Enter a speed.').positive('A speed must be above zero.').max(200, 'That is racing speed.');
 const seconds = z.number('Enter a time.').min(0, 'A time cannot be negative.').max(7200, 'Enter two hours at most.');
-const minutes = z
+export const minutesSchema = z
   .number('Enter a time.')
   .positive('A time must be above zero.')
   .max(MOST_HOURS * 60, `Enter ${MOST_HOURS} hours at most.`);
@@ -41,9 +41,9 @@ export const ruleSetsPreference = definePreference(
 const someLitres = litresSchema.positive('An amount must be above zero.').nullable().default(null);
 
 const raceSettingsSchema = z.object({
-  lengthMin: minutes.nullable().default(null),
-  stintLimitMin: minutes.nullable().default(null),
-  stintWarningMin: minutes.default(10),
+  lengthMin: minutesSchema.nullable().default(null),
+  stintLimitMin: minutesSchema.nullable().default(null),
+  stintWarningMin: minutesSchema.default(10),
   tankL: someLitres,
   /** The crew's own figure, used until one has been measured. */
   plannedPerLapL: someLitres,

@@ -84,7 +84,7 @@ test('a stop keeps time through a stalled screen, a dead logger and a moved date
 
 test('after a kill, the stop, driver, stint, race clock and fuel come back', async () => {
   const before = await raceCar({ drivers: ['Jo', 'Kim', 'Sam'], race: { tankL: 60, stintLimitMin: 10 } });
-  await before.endurance.setRaceClock(3_600_000, 0);
+  await before.endurance.setRaceClock({ startMs: 0, endMs: 3_600_000 });
   await before.roll([100, 60], [0, 30]);
   await before.endurance.setFuel(42);
   await before.recorder.stop();

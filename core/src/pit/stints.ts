@@ -5,9 +5,9 @@ import type { DriverChange, RaceRecords } from './records.ts';
 import type { PitRules } from './rules.ts';
 import { isDuring, lengthMs, type PitStop } from './stop.ts';
 
-/** The next in the order. With no list, whoever is in the car. */
+/** The next in the order. With no list it is the same driver, and nobody follows one who has no name. */
 export const driverAfter = (order: readonly string[], driver: string | null) =>
-  order.at((order.findIndex((name) => name === driver) + 1) % order.length) ?? driver;
+  driver && (order.at((order.indexOf(driver) + 1) % order.length) ?? driver);
 
 export const driverBefore = (changes: readonly DriverChange[], atMs: number) =>
   changes.findLast((change) => change.atMs < atMs)?.driver ?? null;

@@ -1,0 +1,36 @@
+import { NO_VALUE } from '@rtd/core/channels/numbers';
+import { compact } from 'es-toolkit';
+import { useUnits } from '../../shell/contexts';
+import { Text } from '../../ui/Text';
+import { Figure, FigurePanel } from '../../wall/Figure';
+import { formatFuel, formatRange, NOT_ENOUGH_DATA } from '../wording';
+import type { RaceTileProps } from './tile';
+
+const FEW_LAPS = 3;
+
+export function FuelTile({ status, style }: RaceTileProps) {
+  const units = useUnits();
+  const { litres, isMeasured, perLapL, lapsLeft, minutesLeft } = status.fuel;
+  const facts = compact([
+    minutesLeft && `${formatRange(minutesLeft.low, minutesLeft.high)} min`,
+    perLapL && `${formatFuel(perLapL, units, 2)} a lap`,
+  ]);
+  return (
+    <FigurePanel
+      title="Fuel range"
+      note={litres === null ? '' : `${isMeasured ? '' : 'about '}${formatFuel(litres, units)}`}
+      footer={<Text kind="small">{facts.join(' · ') || NOT_ENOUGH_DATA}</Text>}
+      style={style}
+    >
+      {lapsLeft ? (
+        <Figure
+          text={formatRange(lapsLeft.low, lapsLeft.high)}
+          after="laps"
+          tone={lapsLeft.low <= FEW_LAPS ? 'warn' : 'text'}
+        />
+      ) : (
+        <Figure text={NO_VALUE} />
+      )}
+    </FigurePanel>
+  );
+}

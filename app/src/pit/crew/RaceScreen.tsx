@@ -1,0 +1,143 @@
+import { formatClock } from '@rtd/core/channels/numbers';
+import { drivenMs } from '@rtd/core/pit/stints';
+import { uniq } from 'es-toolkit';
+import ClipboardList from 'lucide-react-native/icons/clipboard-list';
+import Flag from 'lucide-react-native/icons/flag';
+import Fuel from 'lucide-react-native/icons/fuel';
+import TimerReset from 'lucide-react-native/icons/timer-reset';
+import Users from 'lucide-react-native/icons/users';
+import { useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { useCockpit } from '../../shell/contexts';
+import { openScreen, openTab } from '../../shell/routes';
+import { useLive } from '../../shell/store';
+import { Button } from '../../ui/Button';
+import { Row, Stack } from '../../ui/layout';
+import { ListRow } from '../../ui/ListRow';
+import { Panel } from '../../ui/Panel';
+import { Screen } from '../../ui/Screen';
+import { Text } from '../../ui/Text';
+import { useWindowClass } from '../../ui/useWindowClass';
+import { FuelTile } from '../board/FuelTile';
+import { NextStopTile } from '../board/NextStopTile';
+import { RaceClocks } from '../board/RaceClocks';
+import { StintTile } from '../board/StintTile';
+import { StintTimeline } from '../board/StintTimeline';
+import { useNowMs } from '../useNowMs';
+import { driverName } from '../wording';
+import { DriverButtons } from './DriverButtons';
+import { FuelSheet } from './FuelSheet';
+import { RaceClockSheet } from './RaceClockSheet';
+import { StopList } from './StopList';
+
+/** The crew's page in the car. */
+export function RaceScreen() {
+  const session = useLive(({ recorder }) => recorder.session);
+  const lastSessionId = useLive(({ timing }) => timing.sessionId);
+  const { stops, stints } = useLive(({ endurance }) => endurance);
+  const driver = useLive(({ timing }) => timing.driver);
+  const isRoomy = useWindowClass().size !== 'compact';
+  const Columns = isRoomy ? Row : Stack;
+  return (
+    <Screen title="Race" actions={<Clocks />}>
+      <Board />
+      <Actions />
+      <Columns align={isRoomy ? 'flex-start' : 'stretch'}>
+        <Stack fill={isRoomy}>
+          <Panel title="In the car">
+            <DriverButtons chosen={driver} role="Driving" />
+            <DriverTotals />
+          </Panel>
+          {session && <StopList session={session} stops={stops} stints={stints} />}
+        </Stack>
+        <Panel gap={0} fill={isRoomy}>
+          <ListRow
+            icon={Users}
+            title="Drivers and fuel"
+            detail="Driving order, stint limit and tank"
+            onPress={() => openScreen('RaceSettings')}
+          />
+          <ListRow
+            icon={TimerReset}
+            title="Pit timer"
+            detail="Target time, speed limit and saved rules"
+            onPress={() => openScreen('PitRules')}
+          />
+          {lastSessionId && (
+            <ListRow
+              icon={ClipboardList}
+              title="Race report"
+              detail="Each driver’s pace, time in the pits and fuel"
+              onPress={() => openScreen('RaceReport', { sessionId: lastSessionId })}
+            />
+          )}
+        </Panel>
+      </Columns>
+    </Screen>
+  );
+}
+
+const useNow = () => ({ status: useLive(({ endurance }) => endurance), nowMs: useNowMs(500) });
+
+const Clocks = () => <RaceClocks {...useNow()} />;
+
+function Board() {
+  const { status, nowMs } = useNow();
+  const laps = useLive(({ timing }) => timing.laps);
+  return (
+    <>
+      <Row wrap align="stretch">
+        {[StintTile, FuelTile, NextStopTile].map((Part, index) => (
+          <Part key={index} status={status} nowMs={nowMs} style={styles.tile} />
+        ))}
+      </Row>
+      <StintTimeline {...status} laps={laps} nowMs={nowMs} isLive />
+    </>
+  );
+}
+
+function Actions() {
+  const { startStop, endStop } = useCockpit().endurance;
+  const { stop, race } = useLive(({ endurance }) => endurance);
+  const [sheet, setSheet] = useState<'clock' | 'fuel'>();
+  const close = () => setSheet(undefined);
+  function start() {
+    startStop();
+    openTab('Dashboard');
+  }
+  return (
+    <Row wrap>
+      <Button
+        glove
+        fill
+        icon={TimerReset}
+        label={stop ? 'End stop' : 'Start a stop'}
+        onPress={stop ? endStop : start}
+      />
+      <Button glove fill icon={Fuel} label="Set fuel" onPress={() => setSheet('fuel')} />
+      <Button
+        glove
+        fill
+        icon={Flag}
+        label={race ? 'Race clock' : 'Start the race clock'}
+        onPress={() => setSheet('clock')}
+      />
+      {sheet === 'clock' && <RaceClockSheet onClose={close} />}
+      {sheet === 'fuel' && <FuelSheet onClose={close} />}
+    </Row>
+  );
+}
+
+function DriverTotals() {
+  const { status, nowMs } = useNow();
+  return uniq([...status.drivers, ...status.stints.map(({ driver }) => driver)]).map((driver) => (
+    <Row key={driver ?? ''} role="group" aria-label={`${driverName(driver)}’s total`}>
+      <Text fill numberOfLines={1}>
+        {driverName(driver)}
+      </Text>
+      <Text kind="strong">{formatClock(drivenMs(status.stints, driver, nowMs))}</Text>
+    </Row>
+  ));
+}
+
+const styles = StyleSheet.create({ tile: { flexGrow: 1, flexBasis: 170 } });

@@ -1,0 +1,46 @@
+import { createFuelLog } from '@rtd/core/pit/fuel/fuelLog';
+import { loadRecords } from '@rtd/core/pit/records';
+import { raceReport } from '@rtd/core/pit/report';
+import { racePreference } from '@rtd/core/pit/rules';
+import { sessionStops } from '@rtd/core/pit/stop';
+import type { Session } from '@rtd/core/recording/session';
+import type { Lap } from '@rtd/core/timing/lap';
+import { sessionLaps, sessionMarks } from '@rtd/core/timing/stored';
+import { keepPreviousData, useQuery, useQueryClient } from '@tanstack/react-query';
+import { useCockpit, usePreference } from '../../shell/contexts';
+import { useDocuments } from '../../shell/stored';
+
+/** A session that is being recorded has its fuel channels read again this often at most. */
+const FUEL_FRESH_MS = 300_000;
+
+export function useRaceReport({ id, startMs, endMs: storedEndMs, status }: Session, laps: Lap[]) {
+  const { documents, sessions, feed } = useCockpit();
+  const client = useQueryClient();
+  const [{ tankL, usesFuelSensors }] = usePreference(racePreference);
+  const sources = [useDocuments(sessionStops, id), useDocuments(sessionMarks, id), useDocuments(sessionLaps, id)];
+
+  async function readFuel() {
+    const log = createFuelLog(startMs);
+    if (usesFuelSensors) await log.read(sessions, id);
+    return log;
+  }
+
+  return useQuery({
+    queryKey: ['raceReport', id, usesFuelSensors, ...sources.map(({ dataUpdatedAt }) => dataUpdatedAt)],
+    placeholderData: keepPreviousData,
+    queryFn: async () => ({
+      log: await client.fetchQuery({
+        queryKey: ['fuelLog', id, usesFuelSensors],
+        queryFn: readFuel,
+        staleTime: FUEL_FRESH_MS,
+      }),
+      records: await loadRecords(documents, id),
+      endMs: status === 'recording' ? feed.nowMs() : storedEndMs,
+    }),
+    select: ({ log, records, endMs }) => ({
+      records,
+      endMs,
+      report: raceReport({ session: { startMs, endMs }, laps, records, log, tankL }),
+    }),
+  });
+}
