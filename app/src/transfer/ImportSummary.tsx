@@ -1,6 +1,5 @@
 import { countOf, formatClock, formatLapTime } from '@rtd/core/channels/numbers';
 import type { Imported } from '@rtd/core/formats/importLogs';
-import type { FileReport } from '@rtd/core/formats/joinLogs';
 import { groupBy, sumBy, uniq } from 'es-toolkit';
 import { Button } from '../ui/Button';
 import { Chip } from '../ui/Chip';
@@ -80,7 +79,7 @@ function SessionCard({ imported, hasOwnButton }: { imported: Imported; hasOwnBut
         . {howTimed(imported)}
       </Text>
       <Divider />
-      <LeftOut files={files} />
+      <LeftOut {...imported} />
       {hasOwnButton && (
         <Button
           label="Open session"
@@ -103,7 +102,7 @@ function Figure({ label, value, tone }: { label: string; value: string; tone?: T
   );
 }
 
-function LeftOut({ files }: { files: FileReport[] }) {
+function LeftOut({ files, copies }: Imported) {
   const skipped = sumBy(files, ({ skippedRows }) => skippedRows);
   const unlisted = skipped - sumBy(files, ({ firstSkipped }) => firstSkipped.length);
   const listed = files.flatMap(({ name, firstSkipped }) =>
@@ -124,6 +123,7 @@ function LeftOut({ files }: { files: FileReport[] }) {
         </Text>
       ))}
       {unlisted > 0 && <Text kind="small">And {unlisted} more.</Text>}
+      {copies.length > 0 && <Text kind="small">Copies of another file are left out: {copies.join(', ')}.</Text>}
       {textColumns.length > 0 && <Text kind="small">Columns of text are left out: {textColumns.join(', ')}.</Text>}
     </Stack>
   );

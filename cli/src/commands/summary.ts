@@ -20,19 +20,20 @@ export async function run(args: string[]) {
 }
 
 async function summarise(opened: OpenedLogs) {
-  const { session, files, gaps, timedTrack, laps } = opened;
+  const { session, files, copies, gaps, timedTrack, laps, stops } = opened;
   return {
     format: uniq(files.map(({ format }) => format.id)).join('+'),
     rows: sumBy(files, ({ rows }) => rows),
     skippedRows: sumBy(files, ({ skippedRows }) => skippedRows),
     firstSkipped: files.flatMap(({ name, firstSkipped }) => firstSkipped.map((row) => ({ file: name, ...row }))),
     textColumns: uniq(files.flatMap(({ textColumns }) => textColumns)),
+    copies,
     durationMs: session.endMs,
     gaps,
     track: namedTrack(timedTrack),
     channels: await valuesSeen(opened),
     laps: laps.map((lap) => pick(lap, ['number', 'startMs', 'endMs', 'timeMs', 'sectorMs', 'valid', 'isBest', 'tags'])),
-    pitStops: [] as { startMs: number; endMs: number | null; confirmed: boolean }[],
+    pitStops: stops.map((stop) => pick(stop, ['startMs', 'endMs', 'confirmed', 'stationaryMs', 'lapNumber'])),
   };
 }
 
@@ -62,6 +63,7 @@ function forPeople(summary: Awaited<ReturnType<typeof summarise>>) {
     `${track ? trackTitle(track) : 'No listed track'}, ${formatClock(durationMs)}, ${countOf(laps.length, 'lap')}`,
     `${format}: ${countOf(channels.length, 'channel')}, ${countOf(rows, 'row')} kept, ${countOf(skippedRows, 'row')} skipped`,
     ...firstSkipped.map(({ file, line, reason }) => `  ${file}, line ${line}: ${reason}`),
+    ...summary.copies.map((name) => `  ${name} is a copy of another file, and is left out`),
     ...textColumns.map((name) => `  ${name} holds text, and is left out`),
     ...table(
       ['Lap', 'Time', 'Sectors', 'Notes'],

@@ -80,6 +80,7 @@ const NAMES = {
   longitudinalG: [
     'accelx',
     'longitudinalacc',
+    'longacccalc',
     'longacc',
     'gpslonacc',
     'gforcelong',
@@ -94,6 +95,7 @@ const NAMES = {
     'accely',
     'lateralacc',
     'gpslatacc',
+    'latacccalc',
     'latacc',
     'gforcelat',
     'gforcey',
@@ -123,20 +125,21 @@ export type Role = keyof typeof NAMES;
 
 export const plainName = (name: string) => name.toLowerCase().replace(/[^a-z0-9]/g, '');
 
-/** Phone apps add the source to a name: `Engine Speed *OBD`. */
-const withoutSource = (name: string) => plainName(name.split('*')[0]);
+/** Phone apps add the source to a name: `Engine Speed *OBD`, `rpm-obd`. */
+const SOURCE = /\*(?!gps).*|-(obd|canbus|data)$/i;
+const withoutSource = (name: string) => plainName(name.replace(SOURCE, '').split('*')[0]);
 
 const ROLES = new Map(Object.entries(NAMES).flatMap(([role, names]) => names.map((name) => [name, role as Role])));
 
 /** The role that a channel of this name could play. */
 export const roleOf = (name: string) => ROLES.get(withoutSource(name));
 
-/** The index of the channel that plays this role, or −1. */
+/** The index of the channel that plays this role, or −1. One from a named source comes last. */
 export function indexOfRole(channels: readonly Pick<Channel, 'name'>[], role: Role): number {
   let best = { index: -1, rank: Infinity };
   channels.forEach(({ name }, index) => {
     const place = NAMES[role].indexOf(withoutSource(name));
-    const rank = 2 * place + Number(/\*(?!gps)/i.test(name));
+    const rank = place + (SOURCE.test(name) ? NAMES[role].length : 0);
     if (place >= 0 && rank < best.rank) best = { index, rank };
   });
   return best.index;

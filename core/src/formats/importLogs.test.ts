@@ -65,7 +65,7 @@ test('logs with other channels and restarted clocks join by date, and absent val
         [150, noon + afterMs + 100, 2],
       ],
     );
-  const { sessions, session, gaps, files, exportAs } = await importTexts(
+  const { sessions, session, gaps, files, copies, exportAs } = await importTexts(
     part('Fuel', 90_000),
     part('RPM', 0),
     part('Oil', 20_000),
@@ -78,6 +78,7 @@ test('logs with other channels and restarted clocks join by date, and absent val
     [90_000, 90_100],
   ]);
   expect(files.map(({ name }) => name)).toEqual(['rc_1.log', 'rc_2.log', 'rc_0.log']);
+  expect(copies).toEqual(['rc_3.log']);
   expect(gaps[1]).toEqual({ fromMs: 20_100, toMs: 90_000, cause: 'betweenFiles' });
   expect((await exportAs('racecapture')).split('\n')[3]).toBe('20050,0,,1,');
 });

@@ -4,7 +4,9 @@ import { throwIfCancelled, type Job } from '../base/errors.ts';
 import { refuseOversize, type InputFile } from '../base/files.ts';
 import type { Channel } from '../channels/channel.ts';
 import type { Storage } from '../cockpit/storage.ts';
-import { sessionGaps, type Gap } from '../recording/gaps.ts';
+import { importStops } from '../pit/findStops.ts';
+import type { PitStop } from '../pit/stop.ts';
+import { sessionGaps } from '../recording/gaps.ts';
 import type { Session } from '../recording/session.ts';
 import { defineCollection } from '../storage/documents.ts';
 import { createGpsLog } from '../timing/gpsLog.ts';
@@ -12,18 +14,16 @@ import { saveTiming } from '../timing/saveTiming.ts';
 import { timeWholeSession, type TimedSession } from '../timing/wholeSession.ts';
 import { openTrackLibrary } from '../tracks/library.ts';
 import type { Lines } from '../tracks/track.ts';
-import { joinLogs, type FileReport } from './joinLogs.ts';
+import { joinLogs, type Joined } from './joinLogs.ts';
 import { MOST_FILE_MB } from './limits.ts';
 import { openLog, type Log } from './openLog.ts';
 import { pacedFile, startTurn } from './pace.ts';
 import { readHead } from './reading/head.ts';
 
-export interface Imported extends TimedSession {
+export interface Imported extends TimedSession, Pick<Joined, 'files' | 'copies' | 'gaps'> {
   session: Session;
-  /** In time order. */
-  files: FileReport[];
   channels: Channel[];
-  gaps: Gap[];
+  stops: PitStop[];
 }
 
 export interface ImportOptions extends Job {
@@ -61,7 +61,7 @@ export async function importLogs(
     startMs: 0,
   });
   try {
-    // Waiting for the disk after each chunk would be a third of the time. A kill still loses nothing of a recording.
+    // Waiting for the disk after each chunk would slow a long import. A kill still loses nothing of a recording.
     await database.exec('PRAGMA synchronous = NORMAL');
     return await fillSession(storage, id, files, options);
   } catch (error) {
@@ -74,7 +74,7 @@ export async function importLogs(
 
 async function fillSession(storage: Storage, id: string, given: readonly InputFile[], options: ImportOptions) {
   const { clock, documents, sessions } = storage;
-  const { fixes, files, gaps, hints, startedUtcMs } = await storeSamples(storage, id, given, options);
+  const { fixes, files, copies, gaps, hints, startedUtcMs } = await storeSamples(storage, id, given, options);
   const giveWay = startTurn({ clock, signal: options.signal });
   const timed = await timeWholeSession(fixes, {
     tracks: openTrackLibrary(documents),
@@ -82,14 +82,16 @@ async function fillSession(storage: Storage, id: string, given: readonly InputFi
     lines: options.lines,
     giveWay,
   });
-  await saveTiming(storage, id, timed);
+  const { stops, laps } = await importStops(storage, { ...timed, fixes, session: (await sessions.get(id))! });
+  await saveTiming(storage, id, { ...timed, laps });
   await documents.of(sessionGaps, id).replaceAll(gaps);
 
   throwIfCancelled(options.signal);
   await documents.of(importedFiles).put(...files.map(({ fingerprint }) => ({ fingerprint, sessionId: id })));
   const fileName = files.length > 1 ? `${files[0].name} and ${files.length - 1} more` : files[0].name;
   await sessions.update(id, { status: 'complete', fileName, startedUtcMs });
-  return { ...timed, session: (await sessions.get(id))!, files, gaps, channels: await sessions.channels(id) };
+  const [session, channels] = [(await sessions.get(id))!, await sessions.channels(id)];
+  return { ...timed, laps, stops, session, channels, files, copies, gaps };
 }
 
 async function storeSamples(
@@ -102,8 +104,8 @@ async function storeSamples(
   // Counting starts with the first block, after the looks ahead that tell each file's format and date.
   let readBytes = NaN;
   const logs: Log[] = [];
-  for (const file of files)
-    logs.push(await openLog(pacedFile(file, { clock, signal }, (count) => (readBytes += count))));
+  const onBytes = (count: number) => (readBytes += count);
+  for (const file of files) logs.push(await openLog(pacedFile(file, { clock, signal }, onBytes)));
 
   const gps = createGpsLog();
   const joined = await joinLogs(logs, (block) => {

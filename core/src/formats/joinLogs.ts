@@ -1,4 +1,4 @@
-import { sortBy, uniqBy } from 'es-toolkit';
+import { difference, sortBy, uniqBy } from 'es-toolkit';
 import { indexOfRole } from '../channels/roles.ts';
 import type { SampleBlock } from '../channels/sample.ts';
 import type { Gap } from '../recording/gaps.ts';
@@ -19,7 +19,10 @@ export interface FileReport extends Pick<LogNotes, 'skippedRows' | 'firstSkipped
 
 /** What the files held besides samples, on the session clock. */
 export interface Joined {
+  /** In time order. */
   files: FileReport[];
+  /** The names of files left out for being the same as another. */
+  copies: string[];
   gaps: Gap[];
   hints: TimingHints & { laps: StatedLap[]; crossingsMs: number[] };
   /** Undefined where no file has a date. */
@@ -74,18 +77,19 @@ async function readLog(log: Log, offsetMs: number, onBlock: (block: SampleBlock)
   const beaconsMs = notes.crossingsMs
     .map((atMs) => Math.round(atMs - notes.originMs))
     .filter((atMs) => atMs >= 0 && atMs <= durationMs);
-  const stated =
-    beaconsMs.length > 0 ? { laps: lapsBetween(beaconsMs), crossingsMs: beaconsMs } : lapColumns.stated(durationMs);
+  const stated = beaconsMs.length > 0 ? { laps: lapsBetween(beaconsMs), crossingsMs: beaconsMs } : lapColumns.stated();
   return { notes, rows, durationMs, startedUtcMs, ...stated };
 }
 
-/** Reads the logs one after another onto one clock that starts at 0. A file given twice is read once. */
+/** Reads the logs one after another onto one clock that starts at 0. */
 export async function joinLogs(logs: readonly Log[], onBlock: (block: SampleBlock) => Promise<void>): Promise<Joined> {
-  const joined: Joined = { files: [], gaps: [], hints: { laps: [], crossingsMs: [] } };
+  const distinct = uniqBy(logs, ({ fingerprint }) => fingerprint);
+  const copies = difference(logs, distinct).map(({ file }) => file.name);
+  const joined: Joined = { files: [], copies, gaps: [], hints: { laps: [], crossingsMs: [] } };
   const { files, gaps, hints } = joined;
   let [endMs, endedUtcMs] = [0, NaN];
 
-  for (const { log, startedUtcMs = NaN } of await inTimeOrder(uniqBy(logs, ({ fingerprint }) => fingerprint))) {
+  for (const { log, startedUtcMs = NaN } of await inTimeOrder(distinct)) {
     const offsetMs = files.length === 0 ? 0 : endMs + pauseBetween(endedUtcMs, startedUtcMs);
     if (files.length > 0) gaps.push({ fromMs: endMs, toMs: offsetMs, cause: 'betweenFiles' });
     const { notes, ...read } = await readLog(log, offsetMs, onBlock);

@@ -25,10 +25,12 @@ const LATEST_STEP_MS = 1000;
 export function createLapColumns(blankMeansNoLap = false) {
   const steps: Step[] = [];
   let [lap, firstLap] = [NaN, NaN];
+  let [endMs, rowMs] = [0, 0];
   /** LapCount counts laps finished. Any other column numbers the lap under way, and has 0 outside one. */
   let countsFinished = false;
 
   function add({ channels, tMs, columns }: SampleBlock) {
+    [endMs, rowMs] = [tMs[tMs.length - 1], tMs[tMs.length - 1] - (tMs[tMs.length - 2] ?? endMs)];
     const finished = indexOfRole(channels, 'lapCount');
     countsFinished = finished >= 0;
     const counter = columns[countsFinished ? finished : indexOfRole(channels, 'currentLap')];
@@ -49,8 +51,7 @@ export function createLapColumns(blankMeansNoLap = false) {
     }
   }
 
-  /** `endMs` is the file's last row. */
-  function stated(endMs: number): { laps: StatedLap[]; crossingsMs: number[] } {
+  function stated(): { laps: StatedLap[]; crossingsMs: number[] } {
     if (steps.length > MOST_STEPS) return { laps: [], crossingsMs: [] };
     const endsRun = ({ to }: Step) => to === 0 && firstLap === 0 && !countsFinished;
     const isCrossing = (step: Step) => step.to === step.from + 1 || (step.from === 0 && step.to > 0) || endsRun(step);
@@ -62,8 +63,9 @@ export function createLapColumns(blankMeansNoLap = false) {
       return timeMs > 0 ? [{ startMs: step.atMs - timeMs, endMs: step.atMs }] : [];
     });
     const crossingsMs = steps.filter(isCrossing).map(({ atMs }) => atMs);
-    const opensOnFirstLap = firstLap === (countsFinished ? 0 : 1) && steps.every(({ lapTime }) => !lapTime);
-    return { laps: opensOnFirstLap ? withWholeEnds(laps, endMs) : laps, crossingsMs };
+    const opensOnFirstLap =
+      (firstLap === 1 || (firstLap === 0 && countsFinished)) && steps.every(({ lapTime }) => !lapTime);
+    return { laps: opensOnFirstLap ? withWholeEnds(laps, endMs, rowMs) : laps, crossingsMs };
   }
 
   return { add, stated };
@@ -79,10 +81,13 @@ function statedTimeMs(lapTime: number | undefined, sinceMs: number, isFirst: boo
 }
 
 /** A file cut at the line has whole laps before its first step and after its last. They show by their length. */
-function withWholeEnds(laps: StatedLap[], endMs: number) {
+function withWholeEnds(laps: StatedLap[], endMs: number, rowMs: number) {
   if (laps.length === 0) return laps;
   const timeOf = (lap: StatedLap) => lap.endMs - lap.startMs;
-  const ifWhole = (end: StatedLap) => (laps.some((lap) => Math.abs(timeOf(end) / timeOf(lap) - 1) <= 0.1) ? [end] : []);
+  const ifWhole = (end: StatedLap) =>
+    laps.some((lap) => timeOf(end) > 0 && Math.abs(timeOf(end) - timeOf(lap)) <= 0.1 * timeOf(lap) + rowMs)
+      ? [end]
+      : [];
   return [
     ...ifWhole({ startMs: 0, endMs: laps[0].startMs }),
     ...laps,

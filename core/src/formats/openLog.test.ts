@@ -43,6 +43,7 @@ test.for([
   ['header-only', HEADER, /header but no data/],
   ['headerless', '100,3.5,900\n200,3.5,900\n', /no header/],
   ['timeless', 'Oil,RPM\n3.5,900\n3.5,900\n', /no time column/],
+  ['timeless by its row of units', 'Time [lap],RPM\ns,rpm\n0,900\n', /no time column/],
   ['wholly malformed', `${HEADER}1,2\n`, /line 2: 2 cells where the header has 3/],
   [
     'newest-first',

@@ -28,7 +28,7 @@ interface Fix {
 /** Undefined unless the line is exactly one sentence, with a true checksum. */
 function fieldsOf(line: string): string[] | undefined {
   const star = line.length - 3;
-  if (line.lastIndexOf('$') !== 0 || line[star] !== '*') return undefined;
+  if (line[0] !== '$' || line.includes('$', 1) || line[star] !== '*') return undefined;
   let checksum = 0;
   for (let at = 1; at < star; at++) checksum ^= line.charCodeAt(at);
   return checksum === Number(`0x${line.slice(star + 1)}`) ? line.slice(1, star).split(',') : undefined;

@@ -111,3 +111,16 @@ test('plain CSV leaves out text and says so, and knows the usual words for a val
   expect(values).toEqual({ Time: [0, 1], ABS: [1, 0], Oil: [null, 3.5] });
   expect(textColumns).toEqual(['Note']);
 });
+
+test('in RaceChrono’s VBO, the calculated g and the OBD channels play their roles, with their units', async () => {
+  const header = ['time', 'velocity mph', 'latacc g', 'latacc-calc g', 'speed-obd kmh', 'throttle_pos-obd %'];
+  const names = header.map((line) => line.split(' ')[0]).join(' ');
+  const { channels } = await readAll(
+    `[header]\n${header.join('\n')}\n[column names]\n${names}\n[data]\n120000 1 0 1 1 1`,
+  );
+  expect(['speed', 'lateralG', 'throttle'].map((role) => channelInRole(channels, role))).toMatchObject([
+    { name: 'velocity', units: 'mph' },
+    { name: 'latacc-calc', units: 'g' },
+    { name: 'throttle_pos-obd', units: '%' },
+  ]);
+});

@@ -50,8 +50,11 @@ function columnsOf(lines: string[]): Column[] {
   while (listed.at(-1) === '' && listed.length !== extras) listed.pop();
 
   return names.map((name, index) => {
-    const lastWord = described.length === names.length ? described[index].split(' ').slice(1).pop() : undefined;
-    const stated = listed[index - names.length + listed.length]?.replace('(null)', '');
+    // A line of [header] may end in a unit: `velocity kmh`, `rpm-obd rpm`.
+    const [firstWord, ...more] = described.length === names.length ? described[index].split(' ') : [];
+    const lastWord = more.at(-1);
+    const stated =
+      listed[index - names.length + listed.length]?.replace('(null)', '') || (firstWord === name && lastWord);
     const units =
       unitOf(lastWord ?? '')?.label ?? unitsIn(STANDARD_UNITS, name) ?? (stated || unitsIn(USUAL_UNITS, name));
     return { name, units };

@@ -1,4 +1,5 @@
 import { dropRightWhile, maxBy } from 'es-toolkit';
+import { unitOf } from '../../channels/units.ts';
 import type { ReadRows } from '../format.ts';
 import { refuseTooManyChannels } from '../limits.ts';
 import { parseNumber } from './cells.ts';
@@ -74,7 +75,8 @@ export function columnsOf({ names, captions: [unitsRow] }: Sheet): Column[] {
   return names.map((name, index) => {
     const named = columnNamed(name);
     const units = unitsRow?.[index].replace(/^[([](.*)[)\]]$/, '$1').replace(/^[#-]$/, '');
-    return units && units !== named.units ? { name, units } : named;
+    // Beside other units, what a name has in brackets is part of the name: `Damper (front)` in mm.
+    return !units || units === named.units || unitOf(named.units ?? '') ? named : { name, units };
   });
 }
 

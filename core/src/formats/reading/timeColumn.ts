@@ -1,4 +1,5 @@
 import { maxBy, median, memoize } from 'es-toolkit';
+import { UserError } from '../../base/errors.ts';
 import { plainName } from '../../channels/roles.ts';
 import { converter } from '../../channels/units.ts';
 import { parseNumber, type DecimalMark, type Reading } from './cells.ts';
@@ -38,7 +39,8 @@ export function findTimeColumn(columns: readonly Column[], sample: readonly stri
   });
   const fineness = ({ sampleMs }: TimeColumn) => Math.round(Math.log2(new Set(sampleMs.filter(Number.isFinite)).size));
   const isPlainlyNamed = ({ column }: TimeColumn) => /^(t|time|timestamp|elapsed)$/i.test(columns[column].name);
-  const time = maxBy(candidates, (candidate) => 2 * fineness(candidate) + Number(isPlainlyNamed(candidate)))!;
+  const time = maxBy(candidates, (candidate) => 2 * fineness(candidate) + Number(isPlainlyNamed(candidate)));
+  if (!time) throw new UserError('It has no time column.');
   const row = time.sampleMs.findIndex(Number.isFinite);
   const startedUtcMs = [time, ...candidates]
     .map(({ zeroUtcMs, sampleMs }) => zeroUtcMs + sampleMs[row])

@@ -84,3 +84,18 @@ test('a block at the size limit unpacks, and a few bytes that claim more are ref
   bomb.field(0b11_0000, 12);
   expect(() => decodeBlock(bomb.finish(CRC32.buf), [])).toThrow(UserError);
 });
+
+test('bytes stored by the first release still unpack', () => {
+  const stored =
+    'AYcxJICAAUBjGtOYxjSmMY1pTGMa0whGMYpRjGIUoxjFKEYxipGIUUwYAgIA/z+ACwEJAAAAgSoApQZ1TwAAHgAAAEoAjBRVIiNJRvWVAgtJMurnyvMlyaiALO6WJKOGFQ4AAAABQyD8ASAk79vq/f//BwkAAAA/GC1EVPshCUABAAAAAN2E0RQ=';
+  const tMs = Array.from({ length: 70 }, (_, row) => row * 20 + (row % 3));
+  const block = blockOf(
+    tMs,
+    tMs.map((atMs) => 1782043200000 + atMs),
+    tMs.map((atMs, row) => (row % 5 ? NaN : (atMs * atMs) / 100)),
+    tMs.map((_, row) => (row < 40 ? -3 : 3735928559)),
+    tMs.map((_, row) => (row === 9 ? Math.PI : NaN)),
+    tMs.map(() => NaN),
+  );
+  expect(decodeBlock(Buffer.from(stored, 'base64'), block.channels)).toEqual(block);
+});

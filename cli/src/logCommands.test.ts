@@ -1,0 +1,56 @@
+import { circleLog } from '@rtd/core/formats/testing/logs';
+import { spawnSync } from 'node:child_process';
+import { linkSync, mkdtempSync, readdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+import { beforeEach, expect, test } from 'vitest';
+
+let folder;
+const inFolder = (name) => path.join(folder, name);
+const cli = (command) =>
+  spawnSync(process.execPath, [path.join(import.meta.dirname, 'main.ts'), ...command.split(' ')], {
+    cwd: folder,
+    encoding: 'utf8',
+  });
+
+beforeEach(() => {
+  folder = mkdtempSync(path.join(tmpdir(), 'rtd-cli-'));
+  writeFileSync(inFolder('run.log'), `${circleLog()}12,torn\n`);
+  return () => rmSync(folder, { recursive: true });
+});
+
+test('summary gives programs the rows, the values seen and the laps', () => {
+  const summary = JSON.parse(cli('summary run.log --json').stdout);
+  expect(summary).toMatchObject({
+    format: 'racecapture',
+    rows: 1300,
+    skippedRows: 1,
+    durationMs: 129_900,
+    track: null,
+    pitStops: [],
+  });
+  expect(summary.channels.at(-1)).toMatchObject({ name: 'CurrentLap', precision: 0, count: 1300, min: 0, max: 4 });
+  expect(summary.laps).toMatchObject([1, 2, 3].map((number) => ({ number, timeMs: 40_000, valid: true })));
+});
+
+test('convert writes a file that summary reads for people', () => {
+  expect(cli('convert run.log --to vbo --out run.vbo').stdout).toContain('1 row skipped');
+  expect(cli('summary run.vbo').stdout).toMatch(/3 laps\nvbo: .*1300 rows kept/);
+});
+
+test('convert never overwrites its input, even by another name', () => {
+  linkSync(inFolder('run.log'), inFolder('same.csv'));
+  expect(cli('convert run.log --to csv --out same.csv')).toMatchObject({
+    status: 1,
+    stderr: expect.stringContaining('is an input'),
+  });
+});
+
+test('a convert that fails midway leaves the old file and no other', () => {
+  writeFileSync(inFolder('bench.csv'), 'Time,RPM\n0,900\n');
+  writeFileSync(inFolder('old.gpx'), 'as it was');
+  const { status, stderr } = cli('convert bench.csv --to gpx --out old.gpx');
+  expect([status, stderr]).toEqual([1, 'This session has no GPS positions. Export it as CSV instead.\n']);
+  expect(readdirSync(folder).sort()).toEqual(['bench.csv', 'old.gpx', 'run.log']);
+  expect(readFileSync(inFolder('old.gpx'), 'utf8')).toBe('as it was');
+});
