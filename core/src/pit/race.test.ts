@@ -1,38 +1,7 @@
 import { expect, test } from 'vitest';
-import { lineAt, OVAL_LINES, ovalDrive, ovalLap } from '../timing/testing/drives.ts';
-import { ownTracks } from '../tracks/library.ts';
-import { bareTrack } from '../tracks/track.ts';
 import { lengthMs } from './stop.ts';
+import { driveOval, inLap, lap, OVAL, slowLap } from './testing/oval.ts';
 import { raceCar } from './testing/raceCar.ts';
-
-// The oval's home straight runs east along y = 0, and its pit lane beside it.
-const OVAL = { ...bareTrack('line', OVAL_LINES), id: 'own:oval' };
-const withPitLines = (y = -20) => ({ ...OVAL, pitEntry: lineAt(-400, y, 90), pitExit: lineAt(-100, y, 90) });
-const SHAPE = { halfStraightM: 1200 };
-const lap = (seconds = 100) => ovalLap(seconds, SHAPE);
-
-/** The first bend at this speed, with a wait at its apex. */
-const slowLap = (mps, waitS = 0) =>
-  lap().map(([x, y, usualMps], index) =>
-    index > 0 && index <= 30 ? [x, y, mps, index === 15 ? waitS : 0] : [x, y, usualMps],
-  );
-
-/** 300 m of lane at 10 m/s, with a halt for each wait. */
-function inLap(waitsS, { y = -20, before = lap(), mps = 10 } = {}) {
-  const racingMps = before.at(-1)[2];
-  const halts = waitsS.map((waitS, index) => [-250 + 100 * index, y, mps, waitS]);
-  const lane = [[-480, 0, racingMps], [-400, y, Math.min(30, racingMps)], ...halts, [-100, y, mps], [-40, 0, 30]];
-  return [...before.slice(0, -1), ...lane, [0, 0, 50]];
-}
-
-async function drive(laps, { track = withPitLines(), ...options } = {}) {
-  const car = await raceCar(options);
-  await car.documents.of(ownTracks).put(track);
-  await car.timing.chooseTrack(track);
-  await car.drive(ovalDrive(laps, { ...SHAPE, hz: 5 }));
-  expect(car.faults.recent.get()).toEqual([]);
-  return car;
-}
 
 const listOf = (car) =>
   car
@@ -42,7 +11,7 @@ const listOf = (car) =>
 test('of a hairpin, a yellow, a halt on track and a pit visit, the visit alone is confirmed', async () => {
   const withHairpin = (points) => points.map((point, index) => (index > 40 && index < 50 ? point.with(2, 9) : point));
   const laps = [lap(), lap(), slowLap(6), slowLap(25, 60), inLap([40]), lap(), lap()].map(withHairpin);
-  const car = await drive(laps, { drivers: ['Jo', 'Kim'] });
+  const car = await driveOval(laps, { drivers: ['Jo', 'Kim'] });
 
   expect(listOf(car)).toEqual([
     [false, 42, 0],
@@ -55,7 +24,7 @@ test('of a hairpin, a yellow, a halt on track and a pit visit, the visit alone i
 });
 
 test('a hairpin is no stop on an unknown track either, not even on the first lap', async () => {
-  expect(listOf(await drive([slowLap(9), slowLap(9), slowLap(9)], { track: OVAL }))).toEqual([]);
+  expect(listOf(await driveOval([slowLap(9), slowLap(9), slowLap(9)], { track: OVAL }))).toEqual([]);
 });
 
 test.for([
@@ -66,17 +35,17 @@ test.for([
   ['a red flag on the pit straight is not confirmed', inLap([90], { y: -4 }), [[false, 120, 90]]],
 ])('%s', async ([, visit, expected]) => {
   const [[confirmed, seconds, stoodS]] = expected;
-  const found = listOf(await drive([lap(), lap(), visit, lap()]));
+  const found = listOf(await driveOval([lap(), lap(), visit, lap()]));
   expect(found).toEqual([[confirmed, expect.closeTo(seconds, -0.4), stoodS]]);
 });
 
 test('a spin into the gravel is not a pit stop', async () => {
   const spin = [...lap().slice(0, 31), [600, 160, 50], [560, 185, 20, 45], [540, 160, 8], ...lap().slice(31)];
-  expect(listOf(await drive([lap(), lap(), spin, lap()], { track: OVAL }))).toMatchObject([[false, 49, 45]]);
+  expect(listOf(await driveOval([lap(), lap(), spin, lap()], { track: OVAL }))).toMatchObject([[false, 49, 45]]);
 });
 
 test('a lane learned from the first stop makes a later drive-through a stop', async () => {
-  const car = await drive([lap(), lap(), inLap([30]), lap(), inLap([], { mps: 15 }), lap()], { track: OVAL });
+  const car = await driveOval([lap(), lap(), inLap([30]), lap(), inLap([], { mps: 15 }), lap()], { track: OVAL });
   expect(listOf(car)).toEqual([
     [true, 60, 30],
     [true, 20, 0],
@@ -86,18 +55,18 @@ test('a lane learned from the first stop makes a later drive-through a stop', as
 test('after a change at a stop, each driver has their own reference', async () => {
   const laps = [lap(100), lap(101), inLap([40]), lap(110), lap(106), lap(107)];
   const drivers = ['Jo', 'Kim'];
-  expect((await drive(laps, { drivers })).state().reference).toMatchObject({
+  expect((await driveOval(laps, { drivers })).state().reference).toMatchObject({
     driver: 'Kim',
     timeMs: expect.closeTo(106_000, -2),
   });
 
-  const car = await drive([...laps, inLap([40]), lap(110)], { drivers });
+  const car = await driveOval([...laps, inLap([40]), lap(110)], { drivers });
   expect(car.state().reference).toMatchObject({ driver: 'Jo', timeMs: expect.closeTo(100_000, -2) });
   expect(car.status().stints.map(({ driver }) => driver)).toEqual(['Jo', 'Kim', 'Jo']);
 });
 
 test('a wrong proposal is corrected laps later, back to the stop', async () => {
-  const car = await drive([lap(), inLap([40]), lap(), inLap([]), lap()], { drivers: ['Jo', 'Kim', 'Sam'] });
+  const car = await driveOval([lap(), inLap([40]), lap(), inLap([]), lap()], { drivers: ['Jo', 'Kim', 'Sam'] });
   await car.endurance.setDriver('Sam');
   expect(car.state().laps.map(({ driver }) => driver)).toEqual(['Jo', 'Jo', 'Sam', 'Sam', 'Sam']);
   await car.endurance.setDriver('Jo');
@@ -112,4 +81,21 @@ test('a stint is timed from pit exit, warned of aloud, and added to its driverâ€
     181, -1, 311,
   ]);
   expect(car.spoken).toEqual(['1 minute left in this stint', '1 minute left in this stint', 'Stint limit reached']);
+});
+
+test.for([
+  [
+    'in a slow bend starts no stop',
+    [slowLap(9), slowLap(9), slowLap(9)],
+    (row) => row.tMs > 150_000 && row.mps === 9,
+    [],
+  ],
+  ['in the pit lane ends no stop', [lap(), inLap([90], { mps: 16 }), lap()], (row) => row.mps === 16, [[true, 109]]],
+])('a receiver that freezes for 40 s %s', async ([, laps, isWhereItFreezes, expected]) => {
+  let frozen;
+  function distort(row) {
+    frozen ??= isWhereItFreezes(row) ? row : undefined;
+    return frozen && row.tMs < frozen.tMs + 40_000 ? { ...frozen, tMs: row.tMs } : row;
+  }
+  expect(listOf(await driveOval(laps, { distort })).map((stop) => stop.slice(0, 2))).toEqual(expected);
 });
