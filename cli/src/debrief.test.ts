@@ -1,4 +1,4 @@
-import { ovalLog } from '@rtd/core/analysis/testing/drives';
+import { ovalLog } from '@rtd/core/analysis/testing/ovalLog';
 import { sumBy } from 'es-toolkit';
 import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';

@@ -9,7 +9,8 @@ import { gripOf, orient } from './grip.ts';
 import { usualPicks, withLap } from './picks.ts';
 import { valueAt } from './series.ts';
 import { wholeOf } from './stretch.ts';
-import { opened, ovalLog } from './testing/drives.ts';
+import { opened } from './testing/opened.ts';
+import { ovalLog } from './testing/ovalLog.ts';
 
 async function stripsFor(reader, comparison, name) {
   const wanted = (await reader.channels(comparison.stretches[0].sessionId)).filter((each) => each.name === name);

@@ -10,7 +10,8 @@ import { brokenAtGaps } from './series.ts';
 import { groupSessions } from './sessionList.ts';
 import { histogramOf, summaryOf } from './spread.ts';
 import { wholeOf } from './stretch.ts';
-import { opened, ovalLog } from './testing/drives.ts';
+import { opened } from './testing/opened.ts';
+import { ovalLog } from './testing/ovalLog.ts';
 import { videoStartMs } from './video.ts';
 
 const lap = (number, timeMs, more = {}) => ({ number, timeMs, endMs: 0, penaltyMs: 0, tags: [], ...more });

@@ -5,7 +5,7 @@ import { useVideoPlayer, VideoView, type VideoPlayer } from 'expo-video';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Flag from 'lucide-react-native/icons/flag';
-import { useEffect, useState, useSyncExternalStore } from 'react';
+import { useEffect, useRef, useState, useSyncExternalStore } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button, IconButton } from '../../ui/Button';
 import { Row } from '../../ui/layout';
@@ -27,9 +27,12 @@ interface PlayerProps {
 export function Player({ video: { uri, mark }, laps, onMark }: PlayerProps) {
   const [stretch] = useScene().comparison.stretches;
   const [phase, setPhase] = useState<'loading' | 'ready' | 'failed'>('loading');
+  const view = useRef<VideoView>(null);
   const player = useVideoPlayer(uri, (created) => (created.timeUpdateEventInterval = 0.2));
   useEventListener(player, 'statusChange', ({ status }) => {
-    if (status === 'error' || status === 'readyToPlay') setPhase(status === 'error' ? 'failed' : 'ready');
+    // A browser that lacks the codec, as many do for HEVC, plays the sound alone and reports no error.
+    if (status === 'readyToPlay') setPhase(view.current?.nativeRef.current?.videoWidth === 0 ? 'failed' : 'ready');
+    if (status === 'error') setPhase('failed');
   });
   if (phase === 'failed') {
     const detail = 'It may be damaged, or in a format that this device lacks. MP4 with H.264 plays nearly everywhere.';
@@ -39,7 +42,14 @@ export function Player({ video: { uri, mark }, laps, onMark }: PlayerProps) {
   return (
     <>
       <View style={styles.screen}>
-        <VideoView player={player} nativeControls={!mark} playsInline contentFit="contain" style={styles.picture} />
+        <VideoView
+          ref={view}
+          player={player}
+          nativeControls={!mark}
+          playsInline
+          contentFit="contain"
+          style={styles.picture}
+        />
         {mark && phase === 'ready' && <Following player={player} startMs={videoStartMs(mark, stretch, laps)} />}
       </View>
       {mark ? (

@@ -5,7 +5,8 @@ import { lineAt, simulated } from '../../timing/testing/drives.ts';
 import { deltaOf, elapsedAt } from '../alignment.ts';
 import { compareLaps } from '../comparison.ts';
 import { seriesOf, valueAt } from '../series.ts';
-import { opened, ovalLog } from '../testing/drives.ts';
+import { opened } from '../testing/opened.ts';
+import { ovalLog } from '../testing/ovalLog.ts';
 import { costliestOf } from './debrief.ts';
 import { describeFinding } from './reasons.ts';
 

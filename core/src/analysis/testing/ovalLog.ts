@@ -1,9 +1,6 @@
-import { importLogs } from '../../formats/importLogs.ts';
-import { fileOf, freshStorage } from '../../formats/testing/logs.ts';
-import { FIELD, OVAL_LINES } from '../../timing/testing/drives.ts';
-import { compareLaps } from '../comparison.ts';
-import { debriefOf } from '../debrief/debrief.ts';
+import { planeAt } from '../../tracks/geo.ts';
 
+const FIELD = planeAt({ lat: 45.1, lon: -122.3 });
 const STRAIGHT_M = 600;
 const [TOP_MPS, BRAKING_MPS2, POWER_MPS2] = [40, 8, 4];
 
@@ -47,13 +44,4 @@ export function ovalLog(laps, { radiusM = 50, columns = COLUMNS } = {}) {
     rows.push([tMs, lat.toFixed(7), lon.toFixed(7), ...Object.values(columns).map((read) => read({ ...now, tMs }))]);
   }
   return rows.join('\n');
-}
-
-export async function opened(text, { lines = OVAL_LINES, storage } = {}) {
-  const into = storage ?? (await freshStorage());
-  const { session, ...timed } = await importLogs(into, [fileOf(text)], { lines });
-  const laps = timed.laps.map((lap) => ({ ...lap, sessionId: session.id }));
-  const compare = (...picks) => compareLaps(into.sessions, picks, laps);
-  const debrief = async (lap, reference, among) => debriefOf(into.sessions, await compare(lap, reference), among);
-  return { storage: into, reader: into.sessions, session, laps, compare, debrief };
 }

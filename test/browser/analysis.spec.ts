@@ -1,0 +1,184 @@
+import { ovalLog } from '@rtd/core/analysis/testing/ovalLog';
+import { readFileSync } from 'node:fs';
+import { simulate } from '../../dev/src/simulate.mjs';
+import { hasReferenceData, referencePath } from '../support/referenceData.ts';
+import { button, importAndOpen, openAnalysis, pickFile, traces } from './analysisSteps.ts';
+import { expect, test, VIEWPORTS } from './rig.ts';
+
+const logFile = (name, text) => ({ name, mimeType: 'text/csv', buffer: Buffer.from(text) });
+const group = (page, name) => page.getByRole('group', { name, exact: true });
+const choose = (page, name) => page.getByRole('radio', { name }).click();
+const cursorM = async (page) => parseInt(await group(page, 'Cursor').innerText());
+
+for (const size of ['upright', 'laptop']) {
+  test(`${size}: a log goes from import to debrief, overlay, math channel and export`, async ({ openApp, page }) => {
+    await page.setViewportSize(VIEWPORTS[size]);
+    await openApp({ switchedOff: true });
+    const sonoma = referencePath('logs/racecapture/sonoma.log');
+    await importAndOpen(page, hasReferenceData ? sonoma : logFile('simulated.log', simulate({ laps: 7 }).csv));
+
+    if (hasReferenceData) {
+      await choose(page, 'Cumulative');
+      await expect(button(page, /^Lap 2, 2:06\.3\d+, Best, .*sector 3 2:06\.3/)).toBeVisible();
+    }
+
+    const first = page.getByRole('region', { name: 'Debrief' }).getByRole('button', { name: /^Turn/ }).first();
+    await expect(first).toContainText(/vs lap \d.*\+0\.\d\d.*(earlier|slower|later)/);
+    const [, turn, against] = /(Turn \d+)\s+vs lap (\d)/.exec(await first.innerText());
+    await first.click();
+    await expect(button(page, `Reference lap: Lap ${against}`)).toBeVisible();
+    await expect(button(page, 'Show all')).toBeEnabled();
+    const [corner, chart] = await Promise.all([
+      button(page, `Zoom to ${turn}`).boundingBox(),
+      traces(page).boundingBox(),
+    ]);
+    expect(corner.width / chart.width).toBeGreaterThan(0.8);
+
+    await button(page, 'Overlay another lap').click();
+    await page
+      .getByRole('dialog')
+      .getByRole('button', { name: /^Lap 1,/ })
+      .click();
+    await expect(group(page, 'Speed at the cursor').getByText(/\d\.\d\d$/)).toHaveCount(3);
+
+    await button(page, 'Channels').click();
+    await button(page, 'New math channel').click();
+    await page.getByRole('textbox', { name: 'Name' }).fill('Half speed');
+    await page.getByRole('textbox', { name: 'Formula' }).fill('0.5 * Sped');
+    await expect(page.getByText('Unknown channel "Sped" at character 7.')).toBeVisible();
+    await expect(button(page, 'Save')).toBeDisabled();
+    await page.getByRole('textbox', { name: 'Formula' }).fill('0.5 * Speed');
+    await expect(page.getByRole('img', { name: 'Preview' })).toBeVisible();
+    await button(page, 'Save').click();
+    const valueOf = async (name) => parseFloat(await group(page, `${name} at the cursor`).innerText());
+    expect(await valueOf('Half speed')).toBeCloseTo((await valueOf('Speed')) / 2, 1);
+
+    await button(page, 'Export').click();
+    const saving = page.waitForEvent('download');
+    await page.getByRole('dialog').getByRole('button', { name: 'Export' }).click();
+    expect(readFileSync(await (await saving).path(), 'utf8').split('\n')[0]).toContain('"Half speed"');
+
+    await page.reload();
+    await expect(group(page, 'Half speed at the cursor')).toBeAttached();
+  });
+}
+
+test('sessions are named, found, compared, and deleted with undo', async ({ openApp, page }) => {
+  await page.setViewportSize(VIEWPORTS.laptop);
+  await openApp({ switchedOff: true });
+  await importAndOpen(page, logFile('wide.log', ovalLog([[], []], { radiusM: 80 })));
+  await importAndOpen(page, logFile('morning.log', ovalLog([[], [{ apexMps: 18 }], []])));
+  await importAndOpen(page, logFile('noon.log', ovalLog([[{ apexMps: 19 }], [{ brakesEarlyM: 40 }], []])));
+
+  await expect(group(page, 'Health: Lap 1')).toContainText(/68\.40.*144\.00/);
+
+  await button(page, /^Lap 1,/).click();
+  await button(page, 'All corners').click();
+  await page.getByRole('textbox', { name: 'Name of turn 1' }).fill('Paddock');
+  await button(page, 'Done').click();
+  await expect(button(page, 'Zoom to Paddock')).toBeVisible();
+
+  await button(page, /^Reference lap/).click();
+  for (const file of [/wide\.log/, /morning\.log/]) {
+    await button(page, /^Session:/).click();
+    await choose(page, file);
+    await page
+      .getByRole('dialog')
+      .getByRole('button', { name: /^Lap 1,/ })
+      .click();
+    await expect(page.getByText(/These laps cannot be compared/)).toBeVisible();
+  }
+  await expect(button(page, 'Reference lap: Lap 1')).toBeVisible();
+  await expect(button(page, 'Zoom to Paddock')).toBeVisible();
+
+  await openAnalysis(page);
+  await button(page, /^Edit /)
+    .first()
+    .click();
+  await page.getByRole('textbox', { name: 'Name' }).fill('Qualifying');
+  await page.getByRole('textbox', { name: 'Notes' }).fill('New slicks');
+  await page.keyboard.press('Escape');
+  await page.getByRole('textbox', { name: 'Search sessions' }).fill('slicks');
+  await expect(button(page, /^Edit /)).toHaveCount(1);
+  await button(page, 'Edit Qualifying').click();
+  await button(page, 'Delete').click();
+  await expect(page.getByText('Nothing matches')).toBeVisible();
+  await button(page, 'Undo').click();
+  await expect(button(page, /^Qualifying/)).toBeVisible();
+});
+
+test.describe('with a touch screen', () => {
+  test.use({ hasTouch: true, viewport: VIEWPORTS.laptop });
+
+  test('fingers, wheel and keys drive the charts, and a video follows the cursor', async ({ openApp, page }) => {
+    await openApp({ switchedOff: true });
+    await importAndOpen(page, logFile('oval.log', ovalLog([[], [{ apexMps: 18 }], []])));
+    await button(page, /^Lap 1,/).click();
+    await expect(page.getByRole('region', { name: 'Debrief' })).toBeVisible();
+    const { x, y, width } = await traces(page).boundingBox();
+    const LAP_M = 1200 + 100 * Math.PI;
+    async function expectShareAt(across, share) {
+      await page.mouse.move(x + across * width, y + 60, { steps: 2 });
+      await expect.poll(async () => (await cursorM(page)) / LAP_M).toBeCloseTo(share, 1);
+    }
+
+    await expectShareAt(0.5, 0.5);
+    await page.mouse.wheel(0, -480);
+    await expectShareAt(0.1, 0.4);
+    for (const key of ['Shift+ArrowRight', 'Shift+ArrowRight']) await traces(page).press(key);
+    await expectShareAt(0.5, 0.6);
+    await traces(page).press('0');
+
+    const screen = await page.context().newCDPSession(page);
+    async function touch(from, to) {
+      const send = (type, places) =>
+        screen.send('Input.dispatchTouchEvent', {
+          type,
+          touchPoints: places.map((across) => ({ x: x + across * width, y: y + 90 })),
+        });
+      await send('touchStart', from);
+      for (let step = 1; step <= 8; step++)
+        await send(
+          'touchMove',
+          from.map((at, finger) => at + ((to[finger] - at) * step) / 8),
+        );
+      await send('touchEnd', []);
+    }
+    await touch([0.1], [0.3]);
+    await expect.poll(async () => (await cursorM(page)) / LAP_M).toBeCloseTo(0.3, 1);
+    await expect(button(page, 'Show all')).toBeDisabled();
+    await touch([0.4, 0.6], [0.1, 0.9]);
+    await button(page, 'Show all').click();
+
+    await choose(page, 'Video');
+    await pickFile(page, 'Choose the video', {
+      name: 'cut.mp4',
+      mimeType: 'video/mp4',
+      buffer: Buffer.from('no video'),
+    });
+    await expect(page.getByText('This video cannot be played')).toBeVisible();
+    const FILM = 'test/fixtures/seconds-0-to-30.webm';
+    await pickFile(page, 'Choose another video', FILM);
+    const video = page.locator('video');
+    const videoS = () => video.evaluate(({ currentTime }) => currentTime);
+    await button(page, 'Lap 1 starts here').waitFor();
+    await video.evaluate((element) => (element.currentTime = 5));
+    await button(page, 'Lap 1 starts here').click();
+
+    await choose(page, 'Time');
+    await traces(page).click({ position: { x: width / 10, y: 60 } });
+    const cursorS = async () => Number((await group(page, 'Cursor').innerText()).slice(2));
+    await expect.poll(async () => (await videoS()) - (await cursorS())).toBeCloseTo(5, 1);
+    const pausedS = await videoS();
+    await button(page, 'Play').click();
+    await expect.poll(videoS).toBeGreaterThan(pausedS + 0.5);
+    expect(await cursorS()).toBeGreaterThan(pausedS - 5);
+    await expect(group(page, 'Speed gauge')).toContainText(/\d\d\.\d\d/);
+
+    await page.reload();
+    await choose(page, 'Video');
+    await expect(page.getByText('Where is the video?')).toBeVisible();
+    await pickFile(page, 'Choose the video', FILM);
+    await expect.poll(videoS).toBeCloseTo(5, 1);
+  });
+});
