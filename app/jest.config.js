@@ -10,6 +10,14 @@ const SHIPPED_AS_SOURCE = [
   'nanoid',
 ];
 
+const SOURCE = '\\.[jt]sx?$';
+
+function transformFor(platform) {
+  const [babel, options] = require(`jest-expo/${platform}/jest-preset`).transform[SOURCE];
+  const transformer = [babel, { ...options, plugins: [require.resolve('./src/testing/importAsRequire')] }];
+  return { [SOURCE]: transformer, '\\.mjs$': transformer };
+}
+
 module.exports = {
   testTimeout: 120_000,
   projects: ['ios', 'android'].map((platform) => ({
@@ -18,7 +26,8 @@ module.exports = {
     testMatch: ['<rootDir>/src/**/*.phone.test.tsx'],
     setupFiles: ['<rootDir>/src/testing/nativeModules.ts'],
     resolver: 'react-native-reanimated/jest/resolver',
-    transform: { '\\.mjs$': require(`jest-expo/${platform}/jest-preset`).transform['\\.[jt]sx?$'] },
+    fakeTimers: { enableGlobally: true },
+    transform: transformFor(platform),
     transformIgnorePatterns: [`/node_modules/(?!(${SHIPPED_AS_SOURCE.join('|')}))`, '/@react-native/babel-preset/'],
   })),
 };

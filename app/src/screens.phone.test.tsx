@@ -33,15 +33,16 @@ test('refusing Bluetooth brings an explanation and a way to the settings, and do
 });
 
 test('with location refused, it connects, and every tab and Settings page draws', async () => {
-  const { cockpit } = await renderApp();
+  const { cockpit, emulator } = await renderApp();
+  // A moving car would hide the tabs.
+  emulator.override('Speed', 0);
   await reachPermissions(/Pro MK3/);
   await press('Open the dashboard');
   await wait(4000);
   expect(screen.getByRole('button', { name: /Connected.*Pro MK3.*2\.19\.0/ })).toBeOnTheScreen();
 
-  await press(/Unlock the dash/);
   await press('Create from enabled channels');
-  expect(cockpit.dash.state.get().screens.length).toBeGreaterThan(1);
+  expect(screen.getByRole('tab', { name: 'Channels 2' })).toBeOnTheScreen();
 
   for (const tab of [/Track/, /Analysis/, /Setup/]) {
     await press(tab, 'tab');

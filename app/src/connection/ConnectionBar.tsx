@@ -9,24 +9,30 @@ import { Row } from '../ui/layout';
 import { Text } from '../ui/Text';
 import { fonts, RADIUS, space, touch } from '../ui/tokens';
 import { Touch } from '../ui/Touch';
+import { useSize } from '../ui/useSize';
 import { useWindowClass } from '../ui/useWindowClass';
 import { openConnectionSheet } from './ConnectionSheet';
 import { LinkStatus } from './LinkStatus';
+
+/** In less room, the maker's name gives way to the model's. */
+const FULL_NAME_DP = 170;
 
 /** `children` are the other features' badges, the lock and the way to Settings. */
 export function ConnectionBar({ children }: { children: ReactNode }) {
   const { size, isShort } = useWindowClass();
   const { isLocked, unlock } = useDriveLock();
   const track = useLive((state) => state.timing.track);
+  const [room, onLayout] = useSize();
   const isOneLine = size !== 'compact' || isShort;
   return (
     <Row role="banner" gap={isOneLine ? 'l' : 's'} style={[styles.bar, isShort && styles.low]}>
       <Touch
         accessibilityHint={isLocked ? 'Unlocks the dash' : 'Opens the list of loggers'}
         onPress={isLocked ? unlock : openConnectionSheet}
+        onLayout={onLayout}
         style={styles.status}
       >
-        <LinkStatus isOneLine={isOneLine} />
+        <LinkStatus isOneLine={isOneLine} isCramped={room !== null && room.width < FULL_NAME_DP} />
         {isOneLine && track && (
           <Text kind="small" align="center" numberOfLines={1} allowFontScaling={false} style={styles.track}>
             {trackTitle(track)}

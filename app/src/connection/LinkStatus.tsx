@@ -18,7 +18,7 @@ export const PHASE_TONES: Record<ConnectionState['phase'], Tone> = {
   disconnected: 'muted',
 };
 
-export function LinkStatus({ isOneLine }: { isOneLine?: boolean }) {
+export function LinkStatus({ isOneLine, isCramped }: { isOneLine?: boolean; isCramped?: boolean }) {
   const phase = useLive((state) => state.connection.phase);
   const tone = PHASE_TONES[phase];
   return (
@@ -29,19 +29,19 @@ export function LinkStatus({ isOneLine }: { isOneLine?: boolean }) {
           {capitalize(phase)}
         </Text>
       </Row>
-      <Detail />
+      <Detail isCramped={isCramped} />
     </View>
   );
 }
 
-function Detail() {
+function Detail({ isCramped }: { isCramped?: boolean }) {
   const { phase, device, logger, problem } = useLive((state) => state.connection);
   const age = useDataAge();
   if (needsTheUser(problem)) return <Small tone="warn">{ADVICE[problem].title}</Small>;
   if (logger) {
     return (
       <Row gap={0} style={styles.shrinks}>
-        <Small>{logger.model}</Small>
+        <Small>{isCramped ? logger.model.split('/').at(-1) : logger.model}</Small>
         <Small tone={isFirmwareBefore(logger.firmware) ? 'warn' : 'muted'} style={styles.whole}>
           {`\u00A0· ${logger.firmware}`}
         </Small>

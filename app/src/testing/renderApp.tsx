@@ -3,6 +3,7 @@ import { memorySecrets } from '@rtd/core/base/memorySecrets';
 import { createEmulator } from '@rtd/dev/emulator/emulator';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { pickBy } from 'es-toolkit';
+import { Dimensions } from 'react-native';
 import { simulatedTransports } from '../../../dev/app/radios/simulatedTransports';
 import { paddockOf } from '../../../test/support/testPaddock';
 import { App } from '../shell/App';
@@ -10,6 +11,7 @@ import { launch } from '../shell/launch';
 import { realServices } from '../shell/realServices';
 
 const real = realServices();
+Dimensions.set({ window: { width: 390, height: 844, scale: 3, fontScale: 1 } });
 
 export const wait = (ms: number) => act(() => jest.advanceTimersByTimeAsync(ms));
 
@@ -20,7 +22,6 @@ export async function press(name: string | RegExp, role = 'button') {
 
 /** A fresh install with the simulated car nearby, on Jest's clock. Each link that this platform has is simulated. */
 export async function renderApp(change = (services) => services) {
-  jest.useFakeTimers();
   const emulator = createEmulator({ clock: real.clock, batchMs: 200 });
   const radios = simulatedTransports(paddockOf({ emulator }), real.clock);
   const services = change({

@@ -82,8 +82,8 @@ export function Page({ step, onBack, title, detail, actions, children }: PagePro
             {actions}
           </Row>
         </Stack>
+        <Toasts edge="top" />
       </View>
-      <Toasts edge="top" />
     </SafeAreaView>
   );
 }

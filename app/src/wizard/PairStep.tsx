@@ -30,12 +30,14 @@ export function PairStep({ links, link, onLink, onNext, ...page }: PairStepProps
     >
       {link ? (
         <>
-          <Segmented
-            label="Connect by"
-            options={links.map((value) => ({ value, label: LINKS[value].name }))}
-            value={link}
-            onChange={onLink}
-          />
+          {links.length > 1 && (
+            <Segmented
+              label="Connect by"
+              options={links.map((value) => ({ value, label: LINKS[value].name }))}
+              value={link}
+              onChange={onLink}
+            />
+          )}
           <Instructions link={link} />
         </>
       ) : (
