@@ -35,7 +35,7 @@ test.for([
 
 test.for([
   { trackId: 'gb-goodwood-circuit', limitKmh: 35 },
-  { trackId: 'gb-thruxton-circuit', limitKmh: 60, seed: 3 },
+  { trackId: 'jp-fuji-speedway', limitKmh: 60, seed: 3 },
 ])('at $limitKmh km/h in an unknown lane, the first stop errs late and teaches the next', async (options) => {
   const [firstS, secondS] = await obeyCountdown(options);
   expect(firstS).toBeGreaterThan(0);
