@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
 import { JOIN_CODE, testServer } from '../support/testServer.ts';
+import { button, openSettingsPage } from './dashSteps.ts';
 import { test as base, expect, VIEWPORTS } from './rig.ts';
 
 export const test = base.extend<{
@@ -17,20 +18,18 @@ export const test = base.extend<{
   async otherBrowser({ browser }, provide) {
     const [pages, errors] = [[], []];
     await provide(async (url) => {
-      const page = await browser.newPage({ viewport: VIEWPORTS.laptop });
+      const page = await (await browser.newContext({ viewport: VIEWPORTS.laptop })).newPage();
       pages.push(page.on('pageerror', (error) => errors.push(error)));
       await page.goto(url);
       return page;
     });
-    await Promise.all(pages.map((page) => page.close()));
+    await Promise.all(pages.map((page) => page.context().close()));
     expect(errors).toEqual([]);
   },
 });
 
-export const button = (page: Page, name: string) => page.getByRole('button', { name, exact: true });
-
 export async function startTeam(car: Page, name: string, number: string) {
-  await car.goto(new URL('/settings/pit-wall', car.url()).href);
+  await openSettingsPage(car, 'Pit wall');
   await car.getByLabel('Team name').fill(name);
   await car.getByLabel('Car number').fill(number);
   await car.getByLabel('Join code').fill(JOIN_CODE);

@@ -1,7 +1,7 @@
 import { scripted } from '@rtd/dev/emulator/sources/scripted';
 import { startPodiumStandIn } from '@rtd/dev/podium/standIn';
 import { range, uniqBy } from 'es-toolkit';
-import { button } from './pitWallSteps.ts';
+import { button, openSettingsPage } from './dashSteps.ts';
 import { expect, test as base } from './rig.ts';
 
 const test = base.extend({
@@ -36,8 +36,7 @@ test('acceptance 10: with the network off for two minutes the badge shows Buffer
   const badge = (phase) => page.getByRole('img', { name: `Streaming: ${phase}` });
   const toggle = page.getByRole('switch', { name: 'Stream to Podium' });
   await expect(badge('Off')).toBeVisible();
-  await button(page, 'Settings').click();
-  await page.getByRole('button', { name: 'Live streaming' }).click();
+  await openSettingsPage(page, 'Live streaming');
 
   await page.getByLabel('Device key').fill('bad');
   await toggle.click();
