@@ -46,7 +46,7 @@ test('a lap, an alarm, a stop and an answered message cross between car and wall
   await button(car, 'NO').click();
   await expect(group(wall, text)).toContainText('Answer: NO');
 
-  await button(wall, 'Correct driver or fuel').click();
+  await button(wall, 'Correct driver, fuel').click();
   await wall.getByLabel('Who is driving').fill('Kim');
   await button(wall, 'Set driver').click();
   await expect(group(wall, 'Driver is Kim')).toContainText('Corrected');

@@ -1,5 +1,6 @@
 import { LONGEST_MESSAGE } from '@rtd/core/live/wire/orders';
 import { useMutation } from '@tanstack/react-query';
+import Pencil from 'lucide-react-native/icons/pencil';
 import SendHorizontal from 'lucide-react-native/icons/send-horizontal';
 import { useState } from 'react';
 import { Button, IconButton } from '../ui/Button';
@@ -7,8 +8,9 @@ import { Row, Stack } from '../ui/layout';
 import { Text } from '../ui/Text';
 import { TextField } from '../ui/TextField';
 import { useTheme } from '../ui/theme';
-import { RADIUS } from '../ui/tokens';
+import { RADIUS, space } from '../ui/tokens';
 import { useWall, type CarPanelProps } from './context';
+import { CorrectionSheet } from './CorrectionSheet';
 
 const CANNED = [
   ['Pit now', 'Pit next lap', 'Fuel OK?'],
@@ -18,6 +20,7 @@ const CANNED = [
 export function Composer({ car }: CarPanelProps) {
   const wall = useWall();
   const { accent } = useTheme();
+  const [isCorrecting, setCorrecting] = useState(false);
   const [typed, setTyped] = useState('');
   const {
     mutate: send,
@@ -30,7 +33,18 @@ export function Composer({ car }: CarPanelProps) {
   const sendTyped = () => typed.trim() && !isPending && send(typed);
   return (
     <Stack>
-      <Text kind="label">Send to the car</Text>
+      <Row style={{ marginVertical: -space.s }}>
+        <Text kind="label" fill>
+          Send to the car
+        </Text>
+        <Button
+          kind="plain"
+          label="Driver, fuel"
+          aria-label="Correct driver, fuel"
+          icon={Pencil}
+          onPress={() => setCorrecting(true)}
+        />
+      </Row>
       {CANNED.map((texts) => (
         <Row key={texts[0]} align="stretch">
           {texts.map((text) => (
@@ -64,6 +78,7 @@ export function Composer({ car }: CarPanelProps) {
           style={{ backgroundColor: accent, borderRadius: RADIUS }}
         />
       </Row>
+      {isCorrecting && <CorrectionSheet car={car} onClose={() => setCorrecting(false)} />}
     </Stack>
   );
 }

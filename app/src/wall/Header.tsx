@@ -4,9 +4,10 @@ import ChartLine from 'lucide-react-native/icons/chart-line';
 import Link from 'lucide-react-native/icons/link';
 import Settings from 'lucide-react-native/icons/settings';
 import { useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { CarPlate } from '../live/CarPlate';
 import { LinkSheet } from '../live/LinkSheet';
+import { RaceClocks } from '../pit/board/RaceClocks';
 import { IconButton } from '../ui/Button';
 import { Row, Stack } from '../ui/layout';
 import { Text } from '../ui/Text';
@@ -15,6 +16,7 @@ import { useWatched } from '../ui/useWatched';
 import { useWindowClass } from '../ui/useWindowClass';
 import { AgeBadge, GpsBadge, PhoneBadge, WhereChip } from './CarBadges';
 import { useWall, type Team } from './context';
+import { RacePart } from './Race';
 import { WallSettings } from './WallSettings';
 
 interface HeaderProps {
@@ -24,10 +26,13 @@ interface HeaderProps {
   onReview(): void;
 }
 
+export const useHasRoomForClocks = () => useWindowDimensions().width >= 1200;
+
 export function Header({ team, car, onTraces, onReview }: HeaderProps) {
   const { viewerLink } = useWall();
   const { status } = useWatched(car.state);
   const isCompact = useWindowClass().size === 'compact';
+  const hasRoomForClocks = useHasRoomForClocks();
   const [sheet, setSheet] = useState<'share' | 'settings'>();
   const close = () => setSheet(undefined);
 
@@ -59,6 +64,7 @@ export function Header({ team, car, onTraces, onReview }: HeaderProps) {
             Pit wall · {status?.trackName ?? 'No track yet'}
           </Text>
         </Stack>
+        {hasRoomForClocks && <RacePart as={RaceClocks} car={car} style={styles.clocks} />}
         {!isCompact && badges}
         <Row gap={0} style={styles.buttons}>
           {!isCompact && pages}
@@ -82,6 +88,7 @@ export function Header({ team, car, onTraces, onReview }: HeaderProps) {
 
 const styles = StyleSheet.create({
   header: { paddingHorizontal: space.m, paddingVertical: space.s },
+  clocks: { marginRight: space.xl },
   name: { flexShrink: 1 },
   buttons: { marginRight: -space.s },
 });

@@ -1,0 +1,20 @@
+import { NO_RACE } from '@rtd/core/pit/raceStatus';
+import type { ComponentType } from 'react';
+import { StintTimeline } from '../pit/board/StintTimeline';
+import type { RaceTileProps } from '../pit/board/tile';
+import { usePolled } from '../ui/usePolled';
+import { useWatched } from '../ui/useWatched';
+import type { CarPanelProps } from './context';
+
+/** Runs one of the Race screen's parts on the car's clock, which goes on when the car falls silent. */
+export function RacePart({ as: Part, car, style }: CarPanelProps & { as: ComponentType<RaceTileProps> }) {
+  const { status } = useWatched(car.state);
+  return <Part status={status ?? NO_RACE} nowMs={usePolled(car.nowMs)} style={style} />;
+}
+
+export function Stints({ car }: CarPanelProps) {
+  const { status, records } = useWatched(car.state);
+  const nowMs = usePolled(car.nowMs, 1000);
+  if (!status || Number.isNaN(nowMs)) return null;
+  return <StintTimeline {...status} stops={records.stops} laps={records.laps} nowMs={nowMs} isLive />;
+}
