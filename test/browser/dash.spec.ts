@@ -124,6 +124,7 @@ test('at speed, pages turn in four ways and a long press does nothing; parked, i
   }
 
   park();
+  await button(page, 'Back to the gauges').click();
   await expect(tab(page, 'Dashboard')).toBeVisible();
   await expect(gauge(page, 'Speed')).toContainText('max 80');
   await gauge(page, 'Speed').click();

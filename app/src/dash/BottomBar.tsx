@@ -1,27 +1,53 @@
 import { NO_VALUE } from '@rtd/core/channels/numbers';
 import { TIMING_CHANNELS } from '@rtd/core/timing/channels';
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { usePitCells } from '../pit/usePitCells';
+import { useDriveLock } from '../shell/driveLock';
+import { openScreen } from '../shell/routes';
 import { Row, Stack } from '../ui/layout';
-import { useTheme } from '../ui/theme';
+import { themedStyles } from '../ui/theme';
 import { fonts, space, type Tone } from '../ui/tokens';
+import { Touch } from '../ui/Touch';
 import { useWindowClass } from '../ui/useWindowClass';
 import { useMeter } from './instruments/meter';
 import { useReading } from './instruments/Reading';
 import { Caption } from './instruments/Tile';
 
 export function BottomBar() {
-  const predicted = useMeter(TIMING_CHANNELS.predicted.name);
-  const frame = { borderTopWidth: 1, borderColor: useTheme().line, paddingHorizontal: space.m, paddingVertical: 2 };
+  const { isHidden } = useMeter(TIMING_CHANNELS.predicted.name);
   return (
-    <Row role="region" aria-label="Bottom bar" gap={0} style={frame}>
-      <Cell label="Lap" share={0.55} align="flex-start">
+    <Row role="region" aria-label="Bottom bar" gap={0} style={useStyles().bar}>
+      <Cell label="Lap" share={0.6} align="flex-start">
         <Live name={TIMING_CHANNELS.lapNumber.name} />
       </Cell>
-      <Cell label={predicted.isHidden ? 'Times hidden' : 'Predicted'} share={1.7} align="flex-start">
-        {!predicted.isHidden && <Live name={predicted.channel.name} />}
+      <Cell label={isHidden ? 'Times hidden' : 'Predicted'} share={1.75} align="flex-start">
+        {!isHidden && <Live name={TIMING_CHANNELS.predicted.name} />}
         <Live name={TIMING_CHANNELS.delta.name} isAside />
       </Cell>
+      <PitCells />
     </Row>
+  );
+}
+
+/** They lead to the race screen, except at speed, where a stray touch must not leave the dash. */
+function PitCells() {
+  const { isLocked } = useDriveLock();
+  const most = useWindowClass().size === 'compact' ? 1 : 2;
+  const cells = usePitCells()
+    .slice(0, most)
+    .reverse()
+    .map(({ label, ...value }) => (
+      <Cell key={label} label={label} share={1} align="flex-end">
+        <Value {...value} />
+      </Cell>
+    ));
+  const style = { flex: cells.length, flexDirection: 'row' } as const;
+  if (isLocked) return <View style={style}>{cells}</View>;
+  return (
+    <Touch onPress={() => openScreen('Race')} style={style}>
+      {cells}
+    </Touch>
   );
 }
 
@@ -34,23 +60,18 @@ interface CellProps {
 }
 
 function Cell({ label, share, align, children }: CellProps) {
+  const styles = useStyles();
   const { size, isShort } = useWindowClass();
-  const oneLine = { flexDirection: 'row', alignItems: 'baseline', justifyContent: align, gap: space.s } as const;
+  const shape = isShort || size === 'wide' ? [styles.oneLine, { justifyContent: align }] : { alignItems: align };
   return (
-    <Stack
-      role="group"
-      aria-label={label}
-      gap={0}
-      align={align}
-      style={[{ flex: share }, (isShort || size === 'wide') && oneLine]}
-    >
+    <Stack role="group" aria-label={label} gap={0} style={[{ flex: share }, shape]}>
       <Caption kind="label">{label}</Caption>
       <Row align="baseline">{children}</Row>
     </Stack>
   );
 }
 
-function Value({ text, tone, size = 28 }: { text: string; tone: Tone; size?: number }) {
+function Value({ text, tone = 'text', size = 28 }: { text: string; tone?: Tone; size?: number }) {
   return (
     <Caption size={size} tone={text === NO_VALUE ? 'muted' : tone} style={{ fontFamily: fonts.bold }}>
       {text}
@@ -62,3 +83,8 @@ function Live({ name, isAside }: { name: string; isAside?: boolean }) {
   const reading = useReading(useMeter(name));
   return isAside && reading.text === NO_VALUE ? null : <Value {...reading} size={isAside ? 19 : undefined} />;
 }
+
+const useStyles = themedStyles((theme) => ({
+  bar: { borderTopWidth: 1, borderColor: theme.line, paddingHorizontal: space.m, paddingVertical: 2 },
+  oneLine: { flexDirection: 'row', alignItems: 'baseline', gap: space.s },
+}));

@@ -3,6 +3,7 @@ import { bottomBarPreference, pagePreference, screensPreference } from '@rtd/cor
 import { clamp } from 'es-toolkit';
 import { useState } from 'react';
 import { useWindowDimensions } from 'react-native';
+import { PitBar } from '../pit/PitBar';
 import { usePreference } from '../shell/contexts';
 import { useDriveLock } from '../shell/driveLock';
 import { BottomBar } from './BottomBar';
@@ -20,11 +21,11 @@ export function DashboardScreen() {
   const [hasBottomBar] = usePreference(bottomBarPreference);
   if (!useIsFocused()) return null;
   return (
-    <ZoomContext value={clamp(Math.min(width, height) / PHONE_WIDTH, 1, 1.4)}>
+    <ZoomContext value={clamp(Math.min(width, height) / PHONE_WIDTH, 1, 1.5)}>
       <CarInstruments>
         <KeepAwake />
         <Dash />
-        {hasBottomBar && <BottomBar />}
+        <PitBar>{hasBottomBar && <BottomBar />}</PitBar>
       </CarInstruments>
     </ZoomContext>
   );

@@ -1,6 +1,7 @@
 import type { DashScreen } from '@rtd/core/dash/screens';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import Flag from 'lucide-react-native/icons/flag';
 import Gauge from 'lucide-react-native/icons/gauge';
 import Pencil from 'lucide-react-native/icons/pencil';
 import { Pressable, StyleSheet, View } from 'react-native';
@@ -38,6 +39,7 @@ export function Pages({ screens, screen, onEdit }: PagesProps) {
     <>
       {onEdit && (
         <PageTabs current={screen}>
+          <IconButton label="Race and pit stops" icon={Flag} onPress={() => openScreen('Race')} />
           <IconButton label="Edit the dash" icon={Pencil} onPress={onEdit} />
         </PageTabs>
       )}

@@ -1,9 +1,9 @@
 import type { Channel } from '@rtd/core/channels/channel';
 import { displayOf } from '@rtd/core/channels/display';
 import { labelOf } from '@rtd/core/dash/labels';
+import { useQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { useCockpit, useUnits } from '../../shell/contexts';
-import { useLive } from '../../shell/store';
 import { Select } from '../../ui/Select';
 import { useWatched } from '../../ui/useWatched';
 
@@ -12,6 +12,25 @@ export function useChannels() {
   const { readings } = useCockpit();
   const [measured, computed] = [useWatched(readings.measured), useWatched(readings.computed)];
   return useMemo(() => [...measured, ...computed], [measured, computed]);
+}
+
+const DETAILS_EVERY_MS = 700;
+
+/** What each channel is and reads. Every list on screen shares one slow refresh, as there may be hundreds of rows. */
+function useDetails() {
+  const { readings } = useCockpit();
+  const channels = useChannels();
+  const choice = useUnits();
+  function detailOf(channel: Channel) {
+    const { format, units } = displayOf(channel, choice);
+    const label = labelOf(channel.name);
+    return `${label === channel.name ? '' : `${label} · `}${format(readings.value(channel.name))} ${units}`;
+  }
+  return useQuery({
+    queryKey: ['channel details'],
+    queryFn: () => new Map(channels.map((channel) => [channel.name, detailOf(channel)])),
+    refetchInterval: DETAILS_EVERY_MS,
+  }).data;
 }
 
 interface ChannelSelectProps {
@@ -25,18 +44,8 @@ interface ChannelSelectProps {
 /** A searchable list of channels, with what each reads now. */
 export function ChannelSelect({ label, value, none, onChange }: ChannelSelectProps) {
   const channels = useChannels();
-  const choice = useUnits();
-  const latest = useLive((state) => state.latest);
-  const listed = useMemo(
-    () =>
-      channels.map((channel) => ({ name: channel.name, words: labelOf(channel.name), ...displayOf(channel, choice) })),
-    [channels, choice],
-  );
-  const options = listed.map(({ name, words, format, units }) => ({
-    value: name,
-    label: name,
-    detail: `${words === name ? '' : `${words} · `}${format(latest[name] ?? NaN)} ${units}`,
-  }));
+  const details = useDetails();
+  const options = channels.map(({ name }) => ({ value: name, label: name, detail: details?.get(name) }));
   return (
     <Select
       label={label}

@@ -6,6 +6,7 @@ import { Sheet } from '../../ui/Sheet';
 interface DraftSheetProps {
   title: string;
   wide?: boolean;
+  pinned?: ReactNode;
   isChanged: boolean;
   canSave: boolean;
   /** Buttons before Save. */

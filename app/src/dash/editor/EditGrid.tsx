@@ -49,7 +49,7 @@ export function EditGrid({ gauges, onEdit, onRemove, onMove }: EditGridProps) {
 
   return (
     <View style={styles.page}>
-      <View onLayout={onLayout} style={styles.grid}>
+      <View role="group" aria-label="Gauges" onLayout={onLayout} style={styles.grid}>
         {boxes.map((box, index) => {
           const gauge = gauges[index];
           return (

@@ -6,6 +6,7 @@ import Layers from 'lucide-react-native/icons/layers';
 import Plus from 'lucide-react-native/icons/plus';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import { useState } from 'react';
+import { useNoStopScreen } from '../../pit/stop/useRunningStop';
 import { useUnits } from '../../shell/contexts';
 import { Button, IconButton } from '../../ui/Button';
 import { toastFailure } from '../../ui/toast';
@@ -24,6 +25,7 @@ export function EditMode({ screen, onDone }: { screen: DashScreen; onDone(): voi
   const [edited, setEdited] = useState<Gauge>();
   const [showsScreens, setShowsScreens] = useState(false);
   const isCompact = useWindowClass().size === 'compact';
+  useNoStopScreen();
   const { id, title, gauges } = screen;
 
   const setGauges = (next: Gauge[], rules: Rule[] = []) =>

@@ -1,6 +1,7 @@
 import type { Rule } from '@rtd/core/alarms/rule';
 import { onChannel } from '@rtd/core/dash/bindings';
 import { LONGEST_TITLE, type Gauge } from '@rtd/core/dash/screens';
+import { useWindowDimensions } from 'react-native';
 import { RuleFields } from '../../alarms/RuleFields';
 import { useUnits } from '../../shell/contexts';
 import { Row, Stack } from '../../ui/layout';
@@ -34,6 +35,9 @@ interface GaugeEditorProps {
 export function GaugeEditor({ gauge: original, others, isNew, onSave, onClose }: GaugeEditorProps) {
   const channels = useChannels();
   const choice = useUnits();
+  const { width, height } = useWindowDimensions();
+  // Only a tall phone has room for the preview, the keyboard and the form at once.
+  const pinsPreview = height > 2 * width;
   const draft = useGaugeDraft(original, others);
   const { gauge, channel, problems, changeGauge } = draft;
   const { fields = [], Options, rangeHelp, canBeStrip } = GAUGE_KINDS.get(gauge.type) ?? {};
@@ -53,10 +57,12 @@ export function GaugeEditor({ gauge: original, others, isNew, onSave, onClose }:
     />
   );
 
+  const preview = <GaugePreview {...draft.lastSound} />;
   return (
     <DraftSheet
       title={isNew ? 'New gauge' : 'Edit gauge'}
       wide
+      pinned={pinsPreview && preview}
       isChanged={draft.isChanged}
       canSave={Object.keys(problems).length === 0}
       onSave={() => onSave(gauge, draft.changedRules)}
@@ -64,7 +70,7 @@ export function GaugeEditor({ gauge: original, others, isNew, onSave, onClose }:
     >
       <Row wrap gap="l" align="flex-start">
         <Stack gap="m" style={COLUMN}>
-          <GaugePreview {...draft.lastSound} />
+          {!pinsPreview && preview}
           <Row align="flex-start">
             <Select
               label="Type"

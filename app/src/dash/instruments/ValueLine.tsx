@@ -9,17 +9,19 @@ export function ValueLine({ meter, size, bottom }: { meter: Meter; size: Size; b
   const { units } = meter.display;
   const inner = size.width - 2 * side;
   const unitsWidth = Math.min(units ? (units.length * 8 + 8) * zoom : 0, inner * 0.42);
+  const room = (bottom - edge - line) * 0.86;
   // Capped by the width, so that short and long values in a row of tiles come out alike.
-  const height = Math.min((bottom - edge - line) * 0.86, inner * 0.25);
+  const height = Math.min(room, inner * 0.25);
+  const baseline = bottom - (room - height) * 0.45;
   return (
     <>
       <Reading
         meter={meter}
-        box={{ left: side + unitsWidth, top: bottom - height, width: inner - unitsWidth, height }}
+        box={{ left: side + unitsWidth, top: baseline - height, width: inner - unitsWidth, height }}
         align="right"
         isGrounded
       />
-      <Caption size={14} style={{ position: 'absolute', left: side, top: bottom - 14 * zoom, maxWidth: unitsWidth }}>
+      <Caption size={14} style={{ position: 'absolute', left: side, top: baseline - 14 * zoom, maxWidth: unitsWidth }}>
         {units}
       </Caption>
     </>
