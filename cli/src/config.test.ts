@@ -20,7 +20,7 @@ test('a setup is read, edited, refused while wrong, named where it fails, and wr
       execFile(
         process.execPath,
         [`${import.meta.dirname}/main.ts`, 'config', ...args],
-        { cwd },
+        { cwd, env: { TMPDIR: cwd } },
         (error, stdout, stderr) => resolve({ status: error?.code ?? 0, stdout, stderr }),
       ),
     );
@@ -32,7 +32,7 @@ test('a setup is read, edited, refused while wrong, named where it fails, and wr
   function writeAtRate(sr) {
     file.rcpCfg.gpsCfg.sr = sr;
     writeFileSync(`${cwd}/car.rcp`, JSON.stringify(file));
-    return config('write', address, 'car.rcp', '--snapshot', 'before.rcp', '--json');
+    return config('write', address, 'car.rcp', '--json');
   }
 
   expect(await writeAtRate(20)).toMatchObject({
@@ -48,9 +48,8 @@ test('a setup is read, edited, refused while wrong, named where it fails, and wr
   });
   relent();
 
-  expect(JSON.parse((await writeAtRate(25)).stdout).sections).toEqual([
-    { key: 'gpsCfg', title: 'GPS', changes: ['Sample rate: 10 Hz to 25 Hz'] },
-  ]);
-  expect(JSON.parse(textOf('before.rcp')).rcpCfg.gpsCfg.sr).toBe(10);
+  const { sections, snapshot } = JSON.parse((await writeAtRate(25)).stdout);
+  expect(sections).toEqual([{ key: 'gpsCfg', title: 'GPS', changes: ['Sample rate: 10 Hz to 25 Hz'] }]);
+  expect(JSON.parse(readFileSync(snapshot, 'utf8')).rcpCfg.gpsCfg.sr).toBe(10);
   expect((await afterPowerCycle(emulator)).gpsCfg.sr).toBe(25);
 });

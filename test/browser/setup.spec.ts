@@ -191,6 +191,7 @@ test.describe('on a laptop', () => {
     await press('Save preset');
     const shared = await download('Share Brake sender');
     await press('Delete Brake sender');
+    await expect(page.getByText(/^Keep a sensor/)).toBeVisible();
     await press('Revert');
 
     await upload('Import preset', 'brake.json', shared);

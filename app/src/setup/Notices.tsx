@@ -6,6 +6,7 @@ import { useCockpit } from '../shell/contexts';
 import { useLive } from '../shell/store';
 import { useDocuments } from '../shell/stored';
 import { Button } from '../ui/Button';
+import { ConfirmButton } from '../ui/ConfirmButton';
 import { Notice } from '../ui/Notice';
 import { useWatched } from '../ui/useWatched';
 import { FailureNotice } from './review/FailureNotice';
@@ -17,6 +18,7 @@ export function Notices() {
   const { setup } = useCockpit();
   const { logger, held, lostSetup, notes } = useDesk();
   const readError = useLive((state) => state.setup.readError);
+  const storeError = useLive((state) => state.setup.storeError);
   const isReviewOpen = useWatched(isReviewing);
   const bitOrder = bitOrderWarning(held, logger.firmware);
   return (
@@ -29,6 +31,13 @@ export function Notices() {
         <Notice tone="bad" title="Could not read the logger." detail={readError}>
           <Button label="Try again" onPress={setup.readAgain} />
         </Notice>
+      )}
+      {storeError && (
+        <Notice
+          tone="bad"
+          title="Your edits could not be stored."
+          detail={`Write or Save them before closing the app. ${storeError}`}
+        />
       )}
       {isFirmwareBefore(logger.firmware) && (
         <Notice
@@ -68,7 +77,13 @@ function OtherEdits() {
       title="You have edits for another logger."
       detail={`They are kept for that ${sourceOf(edits).model}, and go to this one only if you ask.`}
     >
-      <Button kind="plain" label="Discard them" onPress={() => setup.discardEditsFor(unitId)} />
+      <ConfirmButton
+        label="Discard them"
+        title="Discard those edits?"
+        detail="They were never saved to that logger."
+        action="Discard edits"
+        onConfirm={() => setup.discardEditsFor(unitId)}
+      />
       <Button label="Use them here" onPress={() => setup.takeOverEdits(unitId).then(openReview)} />
     </Notice>
   ));

@@ -17,12 +17,12 @@ import { tcpTransport } from '../tcpTransport.ts';
 
 export const usage = `config read HOST:PORT --out FILE [--secrets] [--json]
   Saves a Wi-Fi logger's setup as an .rcp file. Keys, serial and passwords go in only with --secrets.
-config write HOST:PORT FILE [--dry-run] [--snapshot FILE] [--secrets] [--json]
+config write HOST:PORT FILE [--dry-run] [--secrets] [--json]
   Backs the logger up, writes the sections that differ, reads each back, and saves them to flash.`;
 
 const OPTIONS = {
   out: { type: 'string' },
-  snapshot: { type: 'string' },
+
   secrets: { type: 'boolean' },
   'dry-run': { type: 'boolean' },
   json: { type: 'boolean' },
@@ -44,15 +44,15 @@ const reading =
   };
 
 const writing =
-  (saved: SavedSetup, { snapshot, secrets, 'dry-run': isDryRun = false }: Options): Task =>
+  (saved: SavedSetup, { secrets, 'dry-run': isDryRun = false }: Options): Task =>
   async (logger, link) => {
     const held = await link.read();
     const { config, notes } = adopt(saved, held, { ...logger, unitId: unitIdOf(logger) });
     const plan = planWrite(logger, held, config);
     const { review } = plan;
 
-    if (!isDryRun) {
-      snapshot ??= path.join(await mkdtemp(path.join(tmpdir(), 'logger-setup-')), 'before.rcp');
+    const snapshot = isDryRun ? null : path.join(await mkdtemp(path.join(tmpdir(), 'logger-setup-')), 'before.rcp');
+    if (snapshot) {
       await save(snapshot, savedSetupOf(logger, held), secrets);
       await carryOut(plan, link).catch((error) => {
         throw new UserError(`${messageOf(error)} Run this again to retry, or write ${snapshot} to restore.`);

@@ -1,4 +1,5 @@
 import { isEqual, lowerCase, round, upperFirst } from 'es-toolkit';
+import { strToU8 } from 'fflate';
 import type { Json, Path } from './json.ts';
 import { isSecretKey } from './secrets.ts';
 
@@ -40,7 +41,7 @@ type Control =
 /** One setting: all that its form control, its check, its line in the review and its read-back need. */
 export type Field = Described & Rules & Control;
 
-export const byteLength = (text: string) => new TextEncoder().encode(text).length;
+export const byteLength = (text: string) => strToU8(text).length;
 export const hex = (value: number) => `0x${value.toString(16).toUpperCase()}`;
 
 export const listed = (words: readonly string[], last = 'and') =>

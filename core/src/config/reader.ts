@@ -2,13 +2,18 @@ import { pickBy } from 'es-toolkit';
 import { UserError, type Job } from '../base/errors.ts';
 import type { Requester } from '../logger/client.ts';
 import { ignoreRefusal, type Capabilities } from '../logger/identity.ts';
-import { problemOf } from '../logger/problems.ts';
+import { LoggerRefusal, problemOf } from '../logger/problems.ts';
 import { isObject } from './json.ts';
 import type { LoggerConfig, Section } from './section.ts';
 import { SECTIONS } from './sections/index.ts';
 import { tpmsSection } from './sections/tpms.ts';
 
 const FIRST_ASK = { tries: 1, timeoutMs: 2000 };
+
+/** Any other refusal would leave a hole in a backup. */
+function ignoreUnknownCommand(error: unknown) {
+  if (!(error instanceof LoggerRefusal && error.rc === 0)) throw error;
+}
 
 /** A logger's settings over one connection. */
 export interface ConfigLink extends Requester {
@@ -38,7 +43,7 @@ export function openConfigLink({ request }: Requester, { flags }: Capabilities):
     const config: LoggerConfig = {};
     for (const [index, { key, wire }] of sections.entries()) {
       onProgress?.(index / sections.length);
-      const reply = await request(wire.get).catch(ignoreRefusal);
+      const reply = await request(wire.get).catch(ignoreUnknownCommand);
       if (isObject(reply)) config[key] = reply;
     }
     if (Object.keys(config).length === 0) throw new UserError('The logger would not tell its settings.');

@@ -61,6 +61,7 @@ function pairParts(before: Part[], after: Part[]) {
 function changesIn(part: Part, old: Part | undefined): Change[] {
   const about = { subject: subjectOf(part), partPath: part.path };
   if (!old) return [{ ...about, label: describeEntry(part), now: 'Added' }];
+  if (old.value === part.value) return [];
   return part.fields.flatMap(({ path, label, same, show, problem, needsRestart, isWriteOnly }) => {
     const [was, now] = [old, part].map(({ value }) => valueAt(value, path) ?? null);
     if (isEqual(was, now) || (same(now, was) && !problem(now))) return [];

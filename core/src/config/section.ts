@@ -61,6 +61,9 @@ export interface Section {
 /** Other firmware has other fields: those that it lacks are dropped, and those that we lack are offered as they came. */
 function asReturned(part: Part, all: Part[]): Part {
   const fields = part.fields.filter((field) => valueAt(part.value, field.path) !== undefined);
+  const isAllDescribed =
+    fields.length === Object.keys(part.value).length && fields.every(({ path }) => path.length === 1);
+  if (isAllDescribed) return { ...part, fields };
   const inner = part.path.length === 0 ? all.filter((other) => other !== part) : [];
   const known = new Set([...fields, ...inner].map(({ path }) => path.join()));
   const others = leavesOf(part.value, (path) => known.has(path.join())).flatMap(undescribed);

@@ -14,15 +14,15 @@ import { afterPowerCycle, inTheGarage, parkedLogger, settingsOf, writesTo } from
 const dirtyTitles = (desk) => desk().review.map(({ title }) => title);
 const THREE = ['Analog inputs', 'CAN mappings', 'Lua script'];
 
-async function editThreeSections(setup) {
-  await setup.set(analogSection, [['0', 'sr'], 50], [['1', 'nm'], 'OilTemp']);
-  await setup.setEntries(mappingSection, () => ['Gear', 'TPS'].map((nm) => ({ ...BLANK_MAPPING, nm })));
-  await setup.set(scriptSection, [['data'], '-- fan\n'.repeat(50)]);
+function editThreeSections(setup) {
+  setup.set(analogSection, [['0', 'sr'], 50], [['1', 'nm'], 'OilTemp']);
+  setup.setEntries(mappingSection, () => ['Gear', 'TPS'].map((nm) => ({ ...BLANK_MAPPING, nm })));
+  setup.set(scriptSection, [['data'], '-- fan\n'.repeat(50)]);
 }
 
 test('a refused section is named, the edits stay dirty, and a retry after a power cycle writes them all', async () => {
   const { setup, desk, emulator, reconnect } = await inTheGarage();
-  await editThreeSections(setup);
+  editThreeSections(setup);
   const relent = emulator.refuse('canChanCfg');
   await expect(setup.write()).rejects.toThrow(/Could not write CAN mappings\..*Applied but not saved: Analog inputs\./);
   await setup.readAgain();
@@ -44,7 +44,7 @@ describe('with a small receive buffer, and the link cut at each message in turn'
     async (cutAt) => {
       const { setup, desk, emulator, reconnect } = await inTheGarage({ receiveBufferBytes: 400 });
       const before = await settingsOf(emulator);
-      await editThreeSections(setup);
+      editThreeSections(setup);
       let count = 0;
       emulator.onRequest(() => writesTo(emulator).length > 0 && count++ === cutAt && emulator.dropLinks());
       await expect(setup.write()).rejects.toThrow(/not connected/);
@@ -64,7 +64,7 @@ describe('with a small receive buffer, and the link cut at each message in turn'
 
 test('a write whose flash failed is still dirty after an app restart, and a retry flashes it', async () => {
   const first = await inTheGarage();
-  await first.setup.set(gpsSection, [['sr'], 25]);
+  first.setup.set(gpsSection, [['sr'], 25]);
   const relent = first.emulator.refuse('flashCfg', -99);
   await expect(first.setup.write()).rejects.toThrow(/Could not save to flash.*Applied but not saved: GPS/);
   relent();
@@ -77,34 +77,34 @@ test('a write whose flash failed is still dirty after an app restart, and a retr
 
 test('cancelling stops at the next message and flashes nothing', async () => {
   const { setup, emulator, desk } = await inTheGarage();
-  await editThreeSections(setup);
+  editThreeSections(setup);
   emulator.onRequest(({ name }) => name === 'setCanChanCfg' && setup.cancelWrite());
-  await expect(setup.write()).rejects.toThrow(/Cancelled\. .*Analog inputs and perhaps part of CAN mappings/);
+  await expect(setup.write()).rejects.toThrow(/Cancelled\. .*Analog inputs\. Part of CAN mappings may/);
   expect(writesTo(emulator)).toHaveLength(3);
-  await setup.revert();
+  setup.revert();
   expect(desk()).toMatchObject({ review: [], unfinished: { applied: ['Analog inputs'] } });
 });
 
 test('edits survive a restart with no logger about, and can be reverted and brought back', async () => {
   const first = await inTheGarage();
-  await first.setup.set(lapSection, [['sector', 'sr'], 5]);
-  await first.setup.set(analogSection, [['0', 'max'], NaN]);
+  first.setup.set(lapSection, [['sector', 'sr'], 5]);
+  first.setup.set(analogSection, [['0', 'max'], NaN]);
   first.emulator.stop();
   const { setup, desk } = await first.restartApp();
   expect(desk().draft.lapCfg).toMatchObject({ lapCount: { sr: 5 }, dist: { sr: 5 } });
   expect(desk().review[0].problems).toMatchObject([{ message: 'Maximum must be a number.' }]);
   await expect(setup.write()).rejects.toThrow(/not connected/);
 
-  const undo = await setup.revert();
+  const undo = setup.revert();
   expect(dirtyTitles(desk)).toEqual([]);
-  await undo();
+  undo();
   expect(dirtyTitles(desk)).toEqual(['Analog inputs', 'Lap timing']);
 });
 
 test('edits go to another logger only when asked', async () => {
   const { setup, desk, loggers, clock, connection, reconnect } = await inTheGarage();
   const { unitId } = desk().logger;
-  await setup.set(gpsSection, [['sr'], 25]);
+  setup.set(gpsSection, [['sr'], 25]);
   loggers.spare = parkedLogger(clock, { serial: 'SPARE' });
   connection.connect({ link: 'classic', address: 'spare', name: 'Spare' });
   await reconnect();
@@ -118,7 +118,7 @@ test('edits go to another logger only when asked', async () => {
 
 test('what another device changed meanwhile survives, and a clash is shown before anything is sent', async () => {
   const { setup, desk, connection, emulator } = await inTheGarage();
-  await setup.set(analogSection, [['0', 'sr'], 50]);
+  setup.set(analogSection, [['0', 'sr'], 50]);
   await connection.request('setAnalogCfg', { 0: { ut: 'bar', sr: 5 } });
   await expect(setup.write()).rejects.toThrow(/changed on the logger/);
   expect(desk().review[0].changes).toMatchObject([{ was: '5 Hz', now: '50 Hz' }]);
@@ -129,8 +129,8 @@ test('what another device changed meanwhile survives, and a clash is shown befor
 describe('when the same logger returns with newer firmware and factory settings', () => {
   async function updated() {
     const garage = await inTheGarage();
-    await garage.setup.set(analogSection, [['0', 'nm'], 'OilPress'], [['0', 'cal'], 1.25]);
-    await garage.setup.set(connectionsSection, [['telCfg', 'deviceId'], 'KEY42']);
+    garage.setup.set(analogSection, [['0', 'nm'], 'OilPress'], [['0', 'cal'], 1.25]);
+    garage.setup.set(connectionsSection, [['telCfg', 'deviceId'], 'KEY42']);
     await garage.setup.write();
     const before = await settingsOf(garage.emulator);
     garage.emulator.updateFirmware('2.20.0');
@@ -156,11 +156,12 @@ describe('when the same logger returns with newer firmware and factory settings'
 
 test('no key, password, PIN or serial reaches the database, or a saved file unless asked', async () => {
   const { setup, database, restartApp } = await inTheGarage({ serial: 'HUSH-serial' });
-  await setup.set(connectionsSection, [['telCfg', 'deviceId'], 'HUSH-key'], [['cellCfg', 'apnPass'], 'HUSH-apn']);
+  setup.set(connectionsSection, [['telCfg', 'deviceId'], 'HUSH-key'], [['cellCfg', 'apnPass'], 'HUSH-apn']);
   await setup.write();
-  await setup.set(connectionsSection, [['btCfg', 'pass'], '9137']);
-  await setup.set(wifiSection, [['ap', 'password'], 'HUSH-wifi'], [['ap', 'channel'], 6]);
+  setup.set(connectionsSection, [['btCfg', 'pass'], '9137']);
+  setup.set(wifiSection, [['ap', 'password'], 'HUSH-wifi'], [['ap', 'channel'], 6]);
 
+  await setup.stop();
   const stored = (await database.all('SELECT id, json FROM documents')).map(({ id, json }) => id + json).join();
   expect(stored).toContain('telemetry.podium.live');
   expect(stored + setup.toRcp()).not.toMatch(/HUSH|"9137"/);
@@ -177,7 +178,7 @@ test('each logger keeps its latest snapshots, with no repeats', async () => {
   await setup.readAgain();
   expect(await maxima()).toEqual([20]);
   for (const max of range(100, 100 + SNAPSHOTS_KEPT)) {
-    await setup.set(analogSection, [['0', 'max'], max]);
+    setup.set(analogSection, [['0', 'max'], max]);
     await setup.write();
   }
   expect(await maxima()).toEqual(range(100, 100 + SNAPSHOTS_KEPT));
@@ -185,7 +186,7 @@ test('each logger keeps its latest snapshots, with no repeats', async () => {
 
 test('what a file holds beyond this logger is kept when it is saved again', async () => {
   const { setup } = await inTheGarage();
-  await setup.load({ gpsCfg: { sr: 25, galileo: 1 }, shiftCfg: { rpm: [6000] } });
+  setup.load({ gpsCfg: { sr: 25, galileo: 1 }, shiftCfg: { rpm: [6000] } });
   expect(JSON.parse(setup.toRcp()).rcpCfg).toMatchObject({ gpsCfg: { sr: 25, galileo: 1 }, shiftCfg: { rpm: [6000] } });
 });
 
@@ -199,7 +200,16 @@ test('a PID that the car never answers is pointed out, and can be turned off', a
   const silent = silentMappings(desk().held, setup.state.get().silent).filter(({ section }) => section === obd2Section);
   expect(silent.map(({ entry }) => entry.nm)).toEqual([second.nm]);
 
-  await setup.set(obd2Section, [[...silent[0].path, 'sr'], 0]);
+  setup.set(obd2Section, [[...silent[0].path, 'sr'], 0]);
   await setup.write();
   expect((await afterPowerCycle(emulator)).obd2Cfg.pids.slice(0, 2)).toEqual([first, { ...second, sr: 0 }]);
+});
+
+test('an edit that cannot be stored is kept in memory, and says so', async () => {
+  const { setup, desk, sql } = await inTheGarage();
+  await sql.exec('PRAGMA query_only = true');
+  setup.set(gpsSection, [['sr'], 25]);
+  await setup.stop();
+  expect(dirtyTitles(desk)).toEqual(['GPS']);
+  expect(setup.state.get().storeError).toMatch(/readonly/);
 });

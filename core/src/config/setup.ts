@@ -47,6 +47,7 @@ const CLOSED: SetupState = {
   isCurrent: false,
   reading: null,
   readError: null,
+  storeError: null,
   writing: null,
   silent: null,
 };
@@ -146,6 +147,7 @@ export function createSetup({ connection, feed, faults, ...storage }: Needs) {
       stopFollowing();
       silence.stop();
       writeInHand.abort();
+      return archive.settled();
     },
   };
 }

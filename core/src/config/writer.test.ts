@@ -159,6 +159,12 @@ describe('a logger that misbehaves', () => {
     expect(outcome).toMatch(/^Could not write GPS\. Sample rate reads back as 10 Hz/);
   });
 
+  test('by failing to tell one section gives no setup with a hole in it', async () => {
+    const { emulator, link } = await onTheBench();
+    emulator.refuse('getLapCfg', -99);
+    await expect(link.read()).rejects.toThrow(/refused getLapCfg/);
+  });
+
   test('by meeting getCfg with silence is read section by section', async () => {
     const { outcome } = await writeGpsRate((request, name, body) =>
       name === 'getCfg' ? Promise.reject(new LinkError('silent')) : request(name, body),

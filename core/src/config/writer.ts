@@ -1,4 +1,4 @@
-import { compact, sumBy } from 'es-toolkit';
+import { compact, partition, sumBy } from 'es-toolkit';
 import { z } from 'zod';
 import { messageOf, throwIfCancelled, UserError } from '../base/errors.ts';
 import { isFirmwareBefore, MINIMUM_FIRMWARE, type LoggerIdentity } from '../logger/identity.ts';
@@ -32,11 +32,17 @@ export const writeFailureSchema = z.object({
 export type WriteFailure = z.infer<typeof writeFailureSchema>;
 
 export function describeFailure({ section, reason, applied, isPartial }: WriteFailure) {
-  const reached = [...applied, ...(section && isPartial ? [`perhaps part of ${section}`] : [])];
-  const outcome = reached.length ? `Applied but not saved: ${listed(reached)}.` : 'Nothing was applied.';
+  const [saved, unsaved] = partition(applied, (title) =>
+    SECTIONS.some((each) => each.title === title && each.savesItself),
+  );
+  const outcome = compact([
+    unsaved.length && `Applied but not saved: ${listed(unsaved)}.`,
+    saved.length && `Applied and saved: ${listed(saved)}.`,
+    section && isPartial && `Part of ${section} may have been applied.`,
+  ]);
   return {
     title: section ? `Could not write ${section}.` : 'Could not save to flash.',
-    detail: `${reason} ${outcome}`,
+    detail: `${reason} ${outcome.join(' ') || 'Nothing was applied.'}`,
   };
 }
 

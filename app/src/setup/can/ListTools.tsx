@@ -24,8 +24,8 @@ function AddBlank({ section, label }: { section: Section; label: string }) {
   const { setup } = useCockpit();
   const open = useOpenPart();
   const { length } = entryListOf(section, useDesk().draft[section.key]);
-  async function add() {
-    await setup.setEntries(section, (entries) => withEntries(section, entries, [{}]));
+  function add() {
+    setup.setEntries(section, (entries) => withEntries(section, entries, [{}]));
     open({ section, partPath: [section.list!.key, length] });
   }
   return <Button label={label} icon={Plus} fill disabled={useIsReadOnly()} onPress={add} />;

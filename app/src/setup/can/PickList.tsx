@@ -48,9 +48,9 @@ export function PickList({ section, offers, children, ...sheet }: PickListProps)
     .filter(({ title, detail }) => `${title} ${detail}`.toLowerCase().includes(wanted));
   const unpicked = found.flatMap(({ entry, index }) => (entry && !picked.includes(index) ? index : []));
 
-  async function add() {
+  function add() {
     const added = offers.flatMap(({ entry }, index) => (entry && picked.includes(index) ? [entry] : []));
-    await setup.setEntries(section, (entries) => withEntries(section, entries, added));
+    setup.setEntries(section, (entries) => withEntries(section, entries, added));
     sheet.onClose();
     if (isWide) open({ section, partPath: [key, count] });
     toast(`${countOf(added.length, noun)} added, ready to write.`);

@@ -8,7 +8,7 @@ import { useCockpit } from '../../shell/contexts';
 import { Divider, Row, Stack } from '../../ui/layout';
 import { Panel } from '../../ui/Panel';
 import { Text } from '../../ui/Text';
-import { toastFailure } from '../../ui/toast';
+
 import { useIsReadOnly, usePartReview } from '../useDesk';
 import { FieldControl, widthOf } from './FieldControl';
 
@@ -47,7 +47,7 @@ export function PartForm({ section, part, isFlat, extras }: PartFormProps) {
           error={problemWith(field)}
           disabled={isReadOnly}
           value={valueAt(part.value, field.path)!}
-          onChange={(value) => setup.set(section, [[...part.path, ...field.path], value]).catch(toastFailure)}
+          onChange={(value) => setup.set(section, [[...part.path, ...field.path], value])}
         />
       </View>
     );

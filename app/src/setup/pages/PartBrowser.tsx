@@ -10,7 +10,7 @@ import { RADIUS, space } from '../../ui/tokens';
 import { useWindowClass } from '../../ui/useWindowClass';
 import { Notices } from '../Notices';
 import { FORM_SCROLLING } from '../PageScroll';
-import { usePartReview } from '../useDesk';
+import { useDesk, usePartReview } from '../useDesk';
 import { PartEditor, type Place } from './PartEditor';
 
 export interface BrowserRow extends Place {
@@ -42,7 +42,12 @@ interface PartBrowserProps {
 export function PartBrowser({ rows, toolbar, header, footer, empty }: PartBrowserProps) {
   const styles = useStyles();
   const isWide = useWindowClass().size === 'wide';
-  const [opened, open] = useState<Place>();
+  const { review } = useDesk();
+  const needsFixing = ({ section, partPath }: Place) =>
+    review.some(
+      ({ key, problems }) => key === section.key && problems.some((each) => isEqual(each.partPath, partPath)),
+    );
+  const [opened, open] = useState<Place | undefined>(() => rows.find(needsFixing));
   const current = opened ?? (isWide ? rows[0] : undefined);
   return (
     <OpenPartContext value={open}>

@@ -36,8 +36,8 @@ const SHEETS = { pressure: PressureSensor, thermistor: Thermistor, own: NewPrese
 
 function useAddEntries() {
   const { setup } = useCockpit();
-  return async (section: Section, added: JsonObject[]) => {
-    await setup.setEntries(section, (entries) => withEntries(section, entries, added));
+  return (section: Section, added: JsonObject[]) => {
+    setup.setEntries(section, (entries) => withEntries(section, entries, added));
     toast(
       added.length ? `${countOf(added.length, section.list!.noun)} added, ready to write.` : 'The list has them all.',
     );

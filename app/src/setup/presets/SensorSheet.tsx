@@ -38,8 +38,8 @@ export function SensorSheet({ usualName, sensor, children, ...sheet }: SensorShe
   const input = inputs[index];
   const problem = input.fields.find(({ path }) => path[0] === 'nm')?.problem(nm);
 
-  async function apply() {
-    await setup.update(analogSection, (value) => withSensor(value, String(input.path[0]), { ...sensor, nm }));
+  function apply() {
+    setup.update(analogSection, (value) => withSensor(value, String(input.path[0]), { ...sensor, nm }));
     sheet.onClose();
     toast(`${nm} is on ${input.origin}, ready to write.`);
   }

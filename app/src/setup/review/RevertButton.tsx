@@ -5,9 +5,9 @@ import { closeReview } from './reviewing';
 
 export function RevertButton({ label }: { label: string }) {
   const { setup } = useCockpit();
-  async function revert() {
+  function revert() {
     closeReview();
-    toast('Edits discarded.', { action: { label: 'Undo', onPress: await setup.revert() } });
+    toast('Edits discarded.', { action: { label: 'Undo', onPress: setup.revert() } });
   }
   return <Button label={label} onPress={revert} />;
 }

@@ -86,6 +86,7 @@ export function createArchive({ documents, secrets, clock }: { documents: Docume
     snapshot && { ...snapshot, setup: overlay(snapshot.setup, (await vault.secretsOf(snapshot.id)) ?? {}) };
 
   return {
+    settled: inTurn(async () => {}),
     snapshot: inTurn(async (id: string) => whole(await snapshots.get(id))),
     /** Of one logger, or of any. */
     latestSnapshot: inTurn(async (unitId?: string) => whole((await snapshotsOf(unitId)).at(-1))),

@@ -34,6 +34,8 @@ export interface SetupState {
   /** From 0 to 1. */
   reading: number | null;
   readError: string | null;
+  /** The latest edit is held in memory only. */
+  storeError: string | null;
   writing: WriteProgress | null;
   /** Channels that have given nothing but 0. Null while it is too soon to say. */
   silent: string[] | null;

@@ -1,4 +1,4 @@
-import { UserError } from '../../base/errors.ts';
+import { messageOf, UserError } from '../../base/errors.ts';
 import { countOf } from '../../channels/numbers.ts';
 import { adopt } from '../files/adopt.ts';
 import { editsOn, putDesk, rebased, withDraft, type Desk, type DeskNeeds } from './desk.ts';
@@ -8,15 +8,18 @@ import { entryListOf, type Section } from '../section.ts';
 import { sectionOf } from '../sections/index.ts';
 import { refuseOldFirmware } from '../writer.ts';
 
-/** Changes to the draft. None reaches the logger; each shows at once, and resolves when it is stored. */
+/** Changes to the draft. None reaches the logger; each shows at once, and is then stored. */
 export function createEditing(needs: DeskNeeds) {
   const { state, archive } = needs;
 
-  async function change(next: (desk: Desk) => Desk) {
+  function change(next: (desk: Desk) => Desk) {
     const { desk, writing } = state.get();
     if (!desk) throw new UserError('Connect a logger first.');
     if (writing) throw new UserError('Wait for the write to finish.');
-    await putDesk(next(desk), needs);
+    putDesk(next(desk), needs).then(
+      () => state.patch({ storeError: null }),
+      (error) => state.patch({ storeError: messageOf(error) }),
+    );
   }
 
   const update = (section: Section, next: (value: JsonObject, desk: Desk) => JsonObject) =>
@@ -57,9 +60,9 @@ export function createEditing(needs: DeskNeeds) {
     undo: (key: string) => change((desk) => withDraft(desk, { ...desk.draft, [key]: desk.held[key] })),
 
     /** Gives a function that brings the edits back. A write that left its mark stays unfinished until it is restored. */
-    async revert() {
+    revert() {
       const before = state.get().desk!;
-      await change((desk) => {
+      change((desk) => {
         const leftMark = desk.unfinished && (desk.unfinished.isPartial || desk.unfinished.applied.length > 0);
         return withDraft({ ...desk, notes: [], unknown: {}, unfinished: leftMark ? desk.unfinished : null }, desk.held);
       });
@@ -74,14 +77,14 @@ export function createEditing(needs: DeskNeeds) {
     async loadSnapshot(id: string) {
       const snapshot = await archive.snapshot(id);
       if (!snapshot) throw new UserError('That backup is gone.');
-      await load(snapshot.setup);
+      load(snapshot.setup);
     },
 
     /** Moves here the edits that were made for another logger. */
     async takeOverEdits(unitId: string) {
       const pending = await archive.pending(unitId);
       if (!pending) return;
-      await load(pending.setup);
+      load(pending.setup);
       if (!pending.unfinished) await archive.dropPending(unitId);
     },
 

@@ -25,13 +25,14 @@ const LONGEST_LIST = 1000;
 const OWN_LENGTH = ['raw', 'scal', 'sec', 'sf', 'st', 'fin'];
 /** They belong to one unit and its mounting. */
 const CALIBRATIONS: Record<string, string | undefined> = { analogCfg: 'cal', imuCfg: 'zeroVal' };
+const TOLD_NOT_SET = /^(timerCfg\.\d+\.st|trackDb\.(size|max))$/;
 const STAGE_ENDS = ['st', 'fin'];
 
 const misshapen = (path: Path, shape: string) => new UserError(`In that setup, ${path.join('.')} must be ${shape}.`);
 
 /** The logger's own keys, in its order, with the file's values where it has them. */
 function layOver(held: Json, given: Json | undefined, path: Path): Json {
-  if (given === undefined || given === null || held === null) return held;
+  if (given === undefined || given === null || held === null || TOLD_NOT_SET.test(path.join('.'))) return held;
   if (isObject(held)) {
     if (!isObject(given)) throw misshapen(path, 'a group of settings');
     const shape = 'sec' in held ? { ...NO_TRACK, ...held, ...pick(given, STAGE_ENDS) } : held;
@@ -59,7 +60,7 @@ export function layOverSection(section: Section, held: JsonObject, given: JsonOb
   const own = entryListOf(section, held);
   const shapeAt = (index: number) => ({ ...(own[index] ?? own[0]), ...(blank ?? NO_TRACK) });
   return {
-    ...(layOver(held, omit(given, [key, 'size', 'max']), [section.key]) as JsonObject),
+    ...(layOver(held, omit(given, [key]), [section.key]) as JsonObject),
     [key]: entries.map((entry, index) => layOver(shapeAt(index), entry, [...path, index])),
   };
 }

@@ -17,8 +17,10 @@ interface Move {
 
 /** The supply is always the last analog input, however many a model has. */
 function withBatteryLast(inputs: JsonObject, { from, to, note }: Move): JsonObject {
-  const [theirs, ours] = [from, to].map(({ channels }) => String(channels.analog - 1));
-  if (theirs === ours || !from.channels.analog) return inputs;
+  const [stated, ours] = [from, to].map(({ channels }) => channels.analog && String(channels.analog - 1));
+  const last = String(Object.keys(inputs).length - 1);
+  const theirs = stated || (objectIn(inputs[last]).nm === 'Battery' && last);
+  if (!theirs || !ours || theirs === ours) return inputs;
   const displaced = objectIn(inputs[ours]);
   if (displaced.sr) note(`${nameOf(displaced)} is left out: this logger has no input for it.`);
   return { ...omit(inputs, [theirs, ours]), ...(theirs in inputs && { [ours]: inputs[theirs] }) };
@@ -28,6 +30,7 @@ function withRatesInReach(section: Section, value: JsonObject, { from, to, note 
   const [theirs, ours] = [from, to].map(({ sampleRates }) =>
     section === gpsSection ? sampleRates.gps : sampleRates.sensor,
   );
+  if (!theirs || !ours) return value;
   const tooFast = channelsIn(section, value).filter(({ rateHz }) =>
     ratesUpTo(theirs).some((rate) => rate.value === rateHz && rate.value > ours),
   );

@@ -131,6 +131,20 @@ interface MappingList extends Pick<Section, 'key' | 'title' | 'flag'> {
 
 function defineMappingList({ switchLabel, origin, sourceFields, ...section }: MappingList) {
   const { key } = section.list;
+
+  // One keystroke leaves the other 99 entries as they were. An entry belongs to one logger, so it is key enough.
+  const described = new WeakMap<JsonObject, Field[]>();
+  function fieldsOf(entry: JsonObject, capabilities: Capabilities) {
+    const fields = described.get(entry) ?? [
+      ...channelFields(entry, capabilities),
+      ...sourceFields(entry, capabilities),
+      ...positionFields(entry),
+      ...formulaFields(entry),
+    ];
+    described.set(entry, fields);
+    return fields;
+  }
+
   return defineSection({
     ...section,
     effects: [
@@ -146,12 +160,7 @@ function defineMappingList({ switchLabel, origin, sourceFields, ...section }: Ma
         title: nameOf(entry),
         listId: nameOf(entry),
         origin: origin(entry),
-        fields: [
-          ...channelFields(entry, capabilities),
-          ...sourceFields(entry, capabilities),
-          ...positionFields(entry),
-          ...formulaFields(entry),
-        ],
+        fields: fieldsOf(entry, capabilities),
       })),
     ],
     // Writing an entry damages the name of the next, so the list always goes whole.

@@ -12,8 +12,9 @@ export const UNITS_BYTES = 7;
 export const USUAL_RATE_HZ = 10;
 export const OFF: Choice = { value: 0, label: 'Off' };
 
+/** All of them where a logger states no limit. */
 export const ratesUpTo = (limitHz: number) =>
-  RATES_HZ.filter((hz) => hz <= limitHz).map((value) => ({ value, label: `${value} Hz` }));
+  RATES_HZ.filter((hz) => hz <= (limitHz || hz)).map((value) => ({ value, label: `${value} Hz` }));
 
 export const isChannel = (entry: JsonObject) => 'nm' in entry && 'sr' in entry;
 export const nameOf = (entry: JsonObject) => (typeof entry.nm === 'string' ? entry.nm : '');
@@ -38,5 +39,6 @@ export function channelFields(entry: JsonObject, { sampleRates }: Capabilities) 
 export function withRoundedRange(entry: JsonObject): JsonObject {
   const { min, max } = entry;
   if (typeof min !== 'number' || typeof max !== 'number') return entry;
-  return { ...entry, min: round(min, precisionOf(entry)) + 0, max: round(max, precisionOf(entry)) + 0 };
+  const [low, high] = [min, max].map((end) => round(end, precisionOf(entry)));
+  return low === min && high === max ? entry : { ...entry, min: low, max: high };
 }

@@ -146,7 +146,9 @@ export const imuSection = defineInputs({
       smoothing,
     ),
   warnings: (wanted, held) => [
-    entriesOf(wanted).some(([index, { chan }]) => chan !== objectIn(held[index]).chan) && {
+    entriesOf(wanted).some(([index, entry]) =>
+      ['chan', 'mode'].some((key) => entry[key] !== objectIn(held[index])[key]),
+    ) && {
       title: 'The axes have moved.',
       detail: 'Calibrate afterwards, with the car still and level.',
     },

@@ -36,7 +36,7 @@ function settleTrack(value: Json): Json {
   if (!track) return value;
   const rounded = (place: number[]) => place.map((angle) => round(angle, POINT_DECIMALS) + 0);
   const ends = track.type === 0 ? { sf: rounded(track.sf) } : { st: rounded(track.st), fin: rounded(track.fin) };
-  const sectors = track.sec.filter((place) => !isEqual(place, NO_POINT)).map(rounded);
+  const sectors = track.sec.map(rounded).filter((place) => !isEqual(place, NO_POINT));
   const unknown = omit(objectIn(value), ['sf', 'st', 'fin', 'sec']);
   return Object.assign({ id: track.id, type: track.type }, ends, { sec: sectors }, unknown);
 }

@@ -77,7 +77,7 @@ export async function inTheGarage(options = {}) {
       await setup.open();
     }
     async function restartApp({ keepsKeychain = false } = {}) {
-      setup.stop();
+      await setup.stop();
       phone.feed.stop();
       await phone.connection.stop();
       return launch(phone.sql, keepsKeychain ? secrets : undefined);
