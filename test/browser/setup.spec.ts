@@ -185,6 +185,7 @@ test.describe('on a laptop', () => {
     await type('Channel name', 'BrakePress');
     await type('Full scale', '100');
     await press('Put on Analog 2');
+    await press('Close');
     await press('New preset');
     await type('Preset name', 'Brake sender');
     await select('Holds', /^BrakePress/);
@@ -198,7 +199,6 @@ test.describe('on a laptop', () => {
     await press('Use Brake sender');
     await select('Wired to', /^Analog 5/);
     await press('Put on Analog 5');
-    await press('Write');
     await expect(page.getByRole('dialog')).toContainText(/NameAnalog5BrakePress.*Per volt125.*Value at 0 V0-12\.5/);
   });
 });

@@ -16,7 +16,6 @@ import { ListRow } from '../../ui/ListRow';
 import { Sheet } from '../../ui/Sheet';
 import { Text } from '../../ui/Text';
 import { TextField } from '../../ui/TextField';
-import { toast } from '../../ui/toast';
 import { useWindowClass } from '../../ui/useWindowClass';
 import { useOpenPart } from '../pages/PartBrowser';
 import { useDesk } from '../useDesk';
@@ -53,7 +52,6 @@ export function PickList({ section, offers, children, ...sheet }: PickListProps)
     setup.setEntries(section, (entries) => withEntries(section, entries, added));
     sheet.onClose();
     if (isWide) open({ section, partPath: [key, count] });
-    toast(`${countOf(added.length, noun)} added, ready to write.`);
   }
 
   return (
@@ -103,6 +101,7 @@ export function PickList({ section, offers, children, ...sheet }: PickListProps)
             <ListRow
               {...{ title, detail }}
               role="checkbox"
+              trailing={false}
               aria-checked={picked.includes(index)}
               icon={picked.includes(index) ? SquareCheck : Square}
               onPress={() => setPicked(xor(picked, [index]))}

@@ -48,7 +48,7 @@ export function FieldControl({ field, ...props }: ControlProps & { field: Field 
     case 'number': {
       if (field.isHex) return <HexField {...props} />;
       const { unit, shownTimes } = field;
-      const shown = typeof value === 'number' && shownTimes !== 1 ? round(value * shownTimes, 4) : numberIn(value);
+      const shown = typeof value === 'number' && shownTimes !== 1 ? round(value * shownTimes, 2) : numberIn(value);
       return (
         <NumberField {...props} unit={unit} value={shown} onChange={(typed) => onChange((typed ?? NaN) / shownTimes)} />
       );

@@ -8,7 +8,6 @@ import { useCockpit } from '../../shell/contexts';
 import { Divider, Row, Stack } from '../../ui/layout';
 import { Panel } from '../../ui/Panel';
 import { Text } from '../../ui/Text';
-
 import { useIsReadOnly, usePartReview } from '../useDesk';
 import { FieldControl, widthOf } from './FieldControl';
 

@@ -27,6 +27,7 @@ import { Panel } from '../../ui/Panel';
 import { Text } from '../../ui/Text';
 import { toast } from '../../ui/toast';
 import { PageScroll } from '../PageScroll';
+import { openReview } from '../review/reviewing';
 import { useDesk, useIsReadOnly } from '../useDesk';
 import { NewPreset } from './NewPreset';
 import { PressureSensor, Thermistor } from './SensorForms';
@@ -38,9 +39,7 @@ function useAddEntries() {
   const { setup } = useCockpit();
   return (section: Section, added: JsonObject[]) => {
     setup.setEntries(section, (entries) => withEntries(section, entries, added));
-    toast(
-      added.length ? `${countOf(added.length, section.list!.noun)} added, ready to write.` : 'The list has them all.',
-    );
+    openReview();
   };
 }
 

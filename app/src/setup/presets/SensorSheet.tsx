@@ -8,7 +8,7 @@ import { Row } from '../../ui/layout';
 import { Select } from '../../ui/Select';
 import { Sheet } from '../../ui/Sheet';
 import { TextField } from '../../ui/TextField';
-import { toast } from '../../ui/toast';
+import { openReview } from '../review/reviewing';
 import { useParts } from '../useDesk';
 
 interface SensorSheetProps {
@@ -41,7 +41,7 @@ export function SensorSheet({ usualName, sensor, children, ...sheet }: SensorShe
   function apply() {
     setup.update(analogSection, (value) => withSensor(value, String(input.path[0]), { ...sensor, nm }));
     sheet.onClose();
-    toast(`${nm} is on ${input.origin}, ready to write.`);
+    openReview();
   }
 
   return (
