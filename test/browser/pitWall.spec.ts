@@ -23,6 +23,8 @@ test('a lap, an alarm, a stop and an answered message cross between car and wall
   await car.getByRole('radio', { name: 'Low', exact: true }).click();
   await car.getByRole('textbox', { name: 'Alarm' }).fill('11.8');
   await button(car, 'Save').click();
+  await openSettingsPage(car, 'Pit timer');
+  await car.getByLabel('Target stop').fill('900');
   await startTeam(car, 'Late Apex Racing', '42');
   const wall = await otherBrowser(await linkFrom(car, 'crew'));
   await expect(wall.getByRole('banner')).toContainText(/Late Apex Racing.*Live/);
@@ -31,6 +33,8 @@ test('a lap, an alarm, a stop and an answered message cross between car and wall
   await expect(wall.getByRole('banner')).toContainText('In the pits', { timeout: 120_000 });
   emulator.setSpeed(1);
   await expect(wall.getByRole('img', { name: /^Map of Sonoma/ })).toContainText('42');
+
+  await expect(group(wall, 'In the pits')).toContainText(/leave in \d+:\d\d.*of 15:00/);
 
   emulator.override('Battery', 11.5);
   await expect(wall.getByRole('alert')).toHaveText('Battery low');
