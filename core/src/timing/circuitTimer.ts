@@ -1,5 +1,6 @@
 import type { Track } from '../tracks/track.ts';
 import type { Fix } from './fix.ts';
+import { FASTEST_MPS } from './fixChecks.ts';
 import type { Crossing } from './lap.ts';
 import { courseFor, OpenLap, type DrivenLap, type LapTimer, type TimerOptions } from './openLap.ts';
 import { passInGap, watchStartFinish, type Pass } from './startFinish.ts';
@@ -30,7 +31,7 @@ export function createCircuitTimer(track: Track, { onLap, after }: TimerOptions)
   function turnOver(ending: OpenLap | undefined, pass: Pass) {
     open = begin(pass);
     turned = undefined;
-    doubtful = pass.trust === 'sure' ? undefined : { closed: ending };
+    doubtful = pass.trust === 'sure' && !ending?.hasJump ? undefined : { closed: ending };
     if (!ending) return;
     const driven = ending.close(++count, pass.at, pass.crossing);
     const { hasGap, entry, exit } = driven.lap;
@@ -67,7 +68,9 @@ export function createCircuitTimer(track: Track, { onLap, after }: TimerOptions)
   function hiddenPass(from: Fix, to: Fix) {
     if (to.follows !== 'gap' || !open || !open.hasBeenAway) return undefined;
     const { direction } = open.course;
-    return passInGap(from, to, model?.lap.direction === direction ? model.trail : outlines[direction], direction);
+    const pass = passInGap(from, to, model?.lap.direction === direction ? model.trail : outlines[direction], direction);
+    if (!pass || (FASTEST_MPS * (pass.at.tMs - open.start.tMs)) / 1000 < (track.lengthM ?? 0)) return undefined;
+    return open.hasJump ? { ...pass, crossing: { ...pass.crossing, doubtMs: to.tMs - from.tMs } } : pass;
   }
 
   return {

@@ -1,3 +1,4 @@
+import { sortBy } from 'es-toolkit';
 import * as fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { lapSchema } from './lap.ts';
@@ -26,7 +27,8 @@ const faults = fc.array(
 
 function spoiled(list) {
   const rows = [...ROWS];
-  for (const { kind, at, count, size } of list)
+  // A frozen receiver repeats what it last gave, so that fault comes after the others.
+  for (const { kind, at, count, size } of sortBy(list, [(fault) => fault.kind === 'frozen']))
     rows.splice(at, count, ...FAULTS[kind](rows.slice(at, at + count), size));
   return rows;
 }

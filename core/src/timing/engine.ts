@@ -33,13 +33,13 @@ export class TimingEngine implements TimedSession {
   /** A new array whenever it changes. A lap that has not changed stays the same object. */
   laps: readonly Lap[] = [];
   timer?: LapTimer;
+  latestFix?: Fix;
 
   private options: TrackOptions;
   private judging: Judging = {};
   private measured: MeasuredLap[] = [];
   private hasNewLap = false;
   private trail: Fix[] | undefined = [];
-  private previous?: Fix;
   private surveyAtM = 0;
 
   /** With `settled`, it carries on from the end of that session's last lap. */
@@ -55,8 +55,8 @@ export class TimingEngine implements TimedSession {
   take(fix: Fix) {
     this.fixes.push(fix);
     this.timer?.take(fix);
-    if (this.trail) extendTrail(this.trail, this.previous, fix);
-    this.previous = fix;
+    if (this.trail) extendTrail(this.trail, this.latestFix, fix);
+    this.latestFix = fix;
     if (this.hasNewLap || fix.odometerM >= this.surveyAtM) this.survey();
     if (this.hasNewLap) this.judge();
     if (this.measured.length >= SETTLED_AFTER_LAPS) this.trail = undefined;
@@ -84,12 +84,12 @@ export class TimingEngine implements TimedSession {
 
   private survey() {
     if (!this.trail) return;
-    const drivenM = this.previous?.odometerM ?? 0;
+    const drivenM = this.latestFix?.odometerM ?? 0;
     if (this.measured.length === 0) this.trail = this.trail.filter((fix) => drivenM - fix.odometerM < LONGEST_SEARCH_M);
     // A survey costs more as the trail grows, so it comes less often. Each lap brings one too.
     const trailM = drivenM - (this.trail[0]?.odometerM ?? 0);
     this.surveyAtM = drivenM + SURVEY_EVERY_M + trailM / (this.measured.length > 0 ? 1 : 20);
-    const timedTrack = survey(this.previous ? uniq([...this.trail, this.previous]) : [], this.options);
+    const timedTrack = survey(this.latestFix ? uniq([...this.trail, this.latestFix]) : [], this.options);
     if (!isEqual(timedTrack, this.timedTrack)) this.timeOn(timedTrack, []);
   }
 

@@ -15,6 +15,8 @@ export const GAP_AFTER_MS = 2500;
 export const FASTEST_MPS = 150;
 /** Stands in where there is no speed to go by. */
 const USUAL_TOP_MPS = 70;
+/** Between fixes the car may average more than its speed at either: this much for each second unseen. */
+const UNSEEN_GAIN_MPS2 = 2;
 /** A step is a leap when it overshoots by this much, and by this long at the car's speed. */
 const LEAP_M = 30;
 const LEAP_S = 1.5;
@@ -31,8 +33,8 @@ export function createStepCheck() {
   return function judgeStep(last: Fix, row: GpsRow): Fix['follows'] | undefined {
     const sinceMs = row.tMs - last.tMs;
     const movedM = stepM(last, row);
-    const topMps =
-      sinceMs > GAP_AFTER_MS ? FASTEST_MPS : Math.max(last.speedMps, row.speedMps > 0 ? row.speedMps : USUAL_TOP_MPS);
+    const endsMps = Math.max(last.speedMps, row.speedMps > 0 ? row.speedMps : USUAL_TOP_MPS);
+    const topMps = Math.min(FASTEST_MPS, endsMps + (UNSEEN_GAIN_MPS2 * sinceMs) / 1000);
     const isLeap =
       movedM - (topMps * sinceMs) / 1000 > Math.max(LEAP_M, LEAP_S * Math.max(last.speedMps, row.speedMps || 0));
     // While a leap waits to be believed, the passing time must not bring it within reach.

@@ -5,6 +5,8 @@ import { createGpsClock } from './gpsClock.ts';
 
 /** A shorter step is lost in the rounding of positions. */
 const CLEAR_STEP_M = 1.6;
+/** Two rows at 5 Hz. After a longer wait the receiver was out, not late. */
+const LATEST_MS = 450;
 const STANDING_FIX_EVERY_MS = 90;
 /** With no speed to go by, a position held for less than this may only be waiting for a 1 Hz receiver. */
 const HALTED_AFTER_MS = 1500;
@@ -44,7 +46,7 @@ export function createFixCleaner() {
 
     const follows = judgeStep(last.fix, row);
     if (!follows) return undefined;
-    const lateMs = mayBeLate && isNextFix(last.row, row, periodMs) ? periodMs : 0;
+    const lateMs = mayBeLate && sinceMs <= LATEST_MS && isNextFix(last.row, row, periodMs) ? periodMs : 0;
     return accept(row, lateMs, speedOf(row, follows !== 'fix'), follows);
   };
 }

@@ -44,6 +44,7 @@ export function createLiveSession(needs: Needs, { id, startMs, startedUtcMs }: R
   /** The old engine keeps the dash alive until the new one has caught up. */
   async function catchUp(settled: TimedSession | undefined, job?: Job) {
     await turns.acquire();
+    const before = options;
     try {
       missed = [];
       await recorder.flush();
@@ -62,6 +63,9 @@ export function createLiveSession(needs: Needs, { id, startMs, startedUtcMs }: R
       next.engine.consider(options);
       next.engine.judge(judging);
       running = next;
+    } catch (error) {
+      options = before;
+      throw error;
     } finally {
       missed = undefined;
       turns.release();

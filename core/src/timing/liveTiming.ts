@@ -53,6 +53,11 @@ export async function createLiveTiming(needs: Needs) {
     return session;
   }
 
+  function putAway() {
+    shown.session = undefined;
+    board.refresh();
+  }
+
   /** A chosen track may be far away and never driven: only one that was driven or detected can be left. */
   function isAtAnotherTrack(place: LatLon) {
     const { track, trackSource, laps } = board.state.get();
@@ -66,8 +71,7 @@ export async function createLiveTiming(needs: Needs) {
     finder.moveTo(place)?.then(() => moveTo(finder.place()!), onFault);
     if (!shown.session || !isAtAnotherTrack(place)) return;
     void recorder.end('otherTrack');
-    shown.session = undefined;
-    board.refresh();
+    putAway();
   }
 
   async function askPhone() {
@@ -77,10 +81,14 @@ export async function createLiveTiming(needs: Needs) {
 
   /** With null, detection takes over again. The session on show is timed again, unless it ended somewhere else. */
   async function chooseTrack(track: Track | null, job?: Job) {
-    const place = finder.place();
+    const place = shown.session?.engine().latestFix;
     if (!shown.session?.isRunning && track && place && !isAtVenue(track, place)) shown.session = undefined;
+    const { chosen = null } = finder.options.get();
     await finder.choose(track);
-    await shown.session?.retime(job);
+    await shown.session?.retime(job).catch(async (error) => {
+      await finder.choose(chosen);
+      throw error;
+    });
     board.refresh();
     handover.userChangedTrack();
   }
@@ -118,9 +126,7 @@ export async function createLiveTiming(needs: Needs) {
   });
   sessions.onChange(async (id) => {
     if (!sessionWith(id)) board.forgetEarlierSessions();
-    else if (shown.session?.isRunning || (await sessions.get(id))) return;
-    else if (sessionWith(id)) shown.session = undefined;
-    board.refresh();
+    else if (!shown.session?.isRunning && !(await sessions.get(id)) && sessionWith(id)) putAway();
   });
   documents.onChange(({ collection }) => collection === ownTracks.name && finder.look().catch(onFault));
 
@@ -147,11 +153,16 @@ export async function createLiveTiming(needs: Needs) {
     tracks,
     /** Where the car, or else the phone, was last. */
     place: finder.place,
+    /** The path driven lately, for a track that has no outline yet. */
+    trail: () => shown.session?.engine().fixes.trail() ?? [],
     chooseTrack,
 
     /** Times any session again on this track, or with null on the one detected. */
-    retime: (sessionId: string, track: Track | null, job?: Job) =>
-      sessionWith(sessionId) ? chooseTrack(track, job) : retimeStored(sessionId, track, job),
+    retime(sessionId: string, track: Track | null, job?: Job) {
+      if (sessionWith(sessionId)?.isRunning) return chooseTrack(track, job);
+      if (sessionWith(sessionId)) putAway();
+      return retimeStored(sessionId, track, job);
+    },
 
     /** Who is in the car from now on. */
     async setDriver(driver: string | null) {

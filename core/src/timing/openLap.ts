@@ -63,6 +63,7 @@ export class OpenLap {
   readonly trail: Fix[];
   /** Since the start. */
   readonly splitsMs: number[] = [];
+  hasJump = false;
   private hasGap = false;
   private hasGuessedSplit = false;
 
@@ -89,7 +90,9 @@ export class OpenLap {
     extendTrail(this.trail, from, to);
     if (to.follows !== 'fix') {
       const wasParked = isStanding(from) && isStanding(to) && to.odometerM - from.odometerM < 50;
-      this.hasGap ||= to.follows === 'jump' || (to.tMs - from.tMs > HARMLESS_GAP_MS && !wasParked);
+      // The fix that ended one gap may have been a stale one, if another gap follows.
+      this.hasGap ||= (to.tMs - from.tMs > HARMLESS_GAP_MS && !wasParked) || Boolean(this.entry?.doubtMs);
+      this.hasJump ||= to.follows === 'jump';
     }
     if (this.hasAllSplits) return;
     const { gate, dueM } = this.course.splits[this.splitsMs.length];
@@ -117,7 +120,7 @@ export class OpenLap {
       trackId: course.trackId,
       direction: course.direction,
       distanceM: Math.round(Math.max(distanceM, groundCoveredM(trail))),
-      hasGap: this.hasGap,
+      hasGap: this.hasGap || this.hasJump,
       ...(entry && exit && { entry, exit }),
       didNotFinish: false,
     };

@@ -74,7 +74,10 @@ export function createReferences(needs: Needs, onFound: () => void) {
     choose(search: ReferenceSearch, drive?: Drive): { info: ReferenceInfo; path?: ReferenceLap } | undefined {
       const { timedTrack, course, driver } = search;
       const settings = [preferences.get(referenceScopePreference), preferences.get(pinnedLapPreference)];
-      const key = [timedTrack, courseOf(course), driver, drive?.session.id, storeVersion, ...settings];
+      const { startFinish, finish, lengthM } = timedTrack.track;
+      // The outline is refined over the first laps, which is no reason to search again.
+      const layout = JSON.stringify([startFinish, finish, Math.round((lengthM ?? 0) / 200)]);
+      const key = [layout, courseOf(course), driver, drive?.session.id, storeVersion, ...settings];
       const earlier = earlierLaps(key, () => findEarlier(search, drive?.session.id));
 
       const own =

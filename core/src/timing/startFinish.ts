@@ -20,8 +20,8 @@ export interface Pass {
   trust: 'sure' | 'wide' | 'shaky';
 }
 
-function passAt(at: Fix, offsetM: number, gapMs: number) {
-  const crossing = { offsetM: round(offsetM, 1), speedMps: round(at.speedMps, 1), doubtMs: round(gapMs * DOUBT_SHARE) };
+function passAt(at: Fix, offsetM: number, doubtMs: number) {
+  const crossing = { offsetM: round(offsetM, 1), speedMps: round(at.speedMps, 1), doubtMs: round(doubtMs) };
   return { at, crossing };
 }
 
@@ -46,8 +46,10 @@ export function watchStartFinish({ startFinish, outline }: Track) {
     const isWide = Math.abs(offsetM) > SURE_WITHIN_M;
     const at = fixBetween(from, to, share);
     if (isWide && isOnOtherStretch(at, bearingDeg(from, to), direction)) return undefined;
-    const isShaky = to.follows !== 'fix' || isStanding(at) || to.tMs - jumpedMs < SHAKY_AFTER_JUMP_MS;
-    const pass = passAt(at, offsetM, to.follows === 'fix' ? 0 : to.tMs - from.tMs);
+    const hasLeapt = to.tMs - jumpedMs < SHAKY_AFTER_JUMP_MS;
+    const isShaky = to.follows !== 'fix' || isStanding(at) || hasLeapt;
+    // The straight line across a gap says only that the line was crossed at some time in it.
+    const pass = passAt(at, offsetM, hasLeapt ? SHAKY_AFTER_JUMP_MS : to.follows === 'gap' ? to.tMs - from.tMs : 0);
     return { ...pass, direction, trust: isShaky ? 'shaky' : isWide ? 'wide' : 'sure' };
   };
 }
@@ -73,7 +75,8 @@ export function passInGap(from: Fix, to: Fix, lap: Track['outline'] | Fix[], dir
     share = beforeMs / (beforeMs + foundMs - lap[0].trueMs || 1);
   }
   const at = { ...fixBetween(from, to, beforeM / (beforeM + afterM || 1), share), lat: lap[0].lat, lon: lap[0].lon };
-  return { ...passAt(at, 0, gapMs), direction, trust: 'sure' };
+  const doubtMs = DOUBT_SHARE * gapMs + (1000 * (lost.awayM + found.awayM)) / Math.max(at.speedMps, 10);
+  return { ...passAt(at, 0, doubtMs), direction, trust: 'sure' };
 }
 
 const isDriven = (lap: Track['outline'] | Fix[]): lap is Fix[] => 'trueMs' in lap[0];

@@ -78,7 +78,10 @@ export function createTimingBoard(needs: BoardNeeds, source: Readonly<Source>) {
     state,
     onLap: lapEvents.subscribe,
     refresh,
-    forgetEarlierSessions: references.forgetEarlier,
+    forgetEarlierSessions() {
+      references.forgetEarlier();
+      refresh();
+    },
     goStale: () => publishProgress(readings, state.get(), NaN),
 
     /** After each sample of a running session. Most change nothing but the clocks. */

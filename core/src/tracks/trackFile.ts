@@ -1,6 +1,6 @@
 import { attempt } from 'es-toolkit';
 import { z } from 'zod';
-import { UserError } from '../base/errors.ts';
+import { messageOf, UserError } from '../base/errors.ts';
 import { readText, textFile, type InputFile } from '../base/files.ts';
 import { isPlace } from './geo.ts';
 import { isOwnTrack, LIBRARY_CREDIT, OWN_ID_PREFIX, trackSchema, type Track } from './track.ts';
@@ -50,8 +50,8 @@ export function trackFileOf(tracks: readonly Track[]) {
 /** Takes our own file, a bare list of tracks or a single one. They all become the user's own. */
 export async function readTrackFile(file: InputFile): Promise<Track[]> {
   const text = await readText(file, MOST_TRACK_FILE_MB);
-  const [, json] = attempt((): unknown => JSON.parse(text));
-  if (!json || typeof json !== 'object') throw new UserError(`${file.name} is not a track file, or was cut short.`);
+  const [error, json] = attempt((): unknown => JSON.parse(text));
+  if (error) throw new UserError(`${file.name} is not a track file, or its JSON is broken: ${messageOf(error)}`);
   const wrapped = fileSchema.safeParse(json).data;
   if (wrapped?.format === FORMAT && (wrapped.version ?? VERSION) > VERSION) {
     throw new UserError(`${file.name} was saved by a newer version of this app.`);

@@ -5,7 +5,7 @@ import { ownTracks } from '@rtd/core/tracks/library';
 import { MOST_SPLITS, type Line, type Track } from '@rtd/core/tracks/track';
 import { range } from 'es-toolkit';
 import MapPin from 'lucide-react-native/icons/map-pin';
-import { useMemo, useRef, useState } from 'react';
+import { useRef, useState } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { useCockpit } from '../../shell/contexts';
 import { goBack, navigation, type Routes } from '../../shell/routes';
@@ -18,11 +18,11 @@ import { Progress } from '../../ui/Progress';
 import { Screen } from '../../ui/Screen';
 import { Segmented } from '../../ui/Segmented';
 import { TextField } from '../../ui/TextField';
-import { useTheme } from '../../ui/theme';
 import { toast } from '../../ui/toast';
 import { space } from '../../ui/tokens';
 import { useWindowClass } from '../../ui/useWindowClass';
 import { TrackMap } from '../map/TrackMap';
+import { useDrivenLine } from '../outline/useDrivenLine';
 import { LiveCar } from '../tab/LiveCar';
 import { TrackPicker } from '../TrackPicker';
 import { useTrackChange } from '../useTrackChange';
@@ -146,11 +146,6 @@ export function TrackEditor({ sessionId, trackId, draft: original, path }: Subje
       )}
     </Screen>
   );
-}
-
-function useDrivenLine(places: Subject['path']) {
-  const colour = useTheme().accent;
-  return useMemo(() => [{ places, colour, width: 1.5 }], [places, colour]);
 }
 
 const styles = StyleSheet.create({

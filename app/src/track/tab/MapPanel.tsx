@@ -1,18 +1,21 @@
 import { hideTimesPreference } from '@rtd/core/timing/preferences';
 import { standingsOf } from '@rtd/core/timing/standings';
 import { isLearnedTrack, type Track } from '@rtd/core/tracks/track';
+import { useQuery } from '@tanstack/react-query';
 import MapIcon from 'lucide-react-native/icons/map';
 import Pencil from 'lucide-react-native/icons/pencil';
 import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { usePreference } from '../../shell/contexts';
+import { useCockpit, usePreference } from '../../shell/contexts';
 import { openScreen } from '../../shell/routes';
 import { useLive } from '../../shell/store';
 import { Button } from '../../ui/Button';
 import { Row } from '../../ui/layout';
 import { Panel } from '../../ui/Panel';
+import { Text } from '../../ui/Text';
 import { space } from '../../ui/tokens';
 import { TrackMap } from '../map/TrackMap';
+import { useDrivenLine } from '../outline/useDrivenLine';
 import { LiveCar } from './LiveCar';
 
 export function MapPanel({ track, onChangeTrack }: { track: Track; onChangeTrack(): void }) {
@@ -22,6 +25,16 @@ export function MapPanel({ track, onChangeTrack }: { track: Track; onChangeTrack
     () => (currentLap && !hideTimes ? standingsOf(laps).sectorRanks({ ...currentLap, driver }) : undefined),
     [laps, currentLap, driver, hideTimes],
   );
+  const { trail } = useCockpit().timing;
+  const isUnmapped = track.outline.length === 0;
+  const driven = useQuery({
+    queryKey: ['trail'],
+    queryFn: trail,
+    enabled: isUnmapped,
+    refetchInterval: 1000,
+    structuralSharing: false,
+  });
+  const lines = useDrivenLine(isUnmapped ? driven.data : undefined);
   const edit = () => openScreen('TrackEditor', {});
   return (
     <Panel gap={0} style={{ flexGrow: 1, padding: 0 }}>
@@ -35,9 +48,10 @@ export function MapPanel({ track, onChangeTrack }: { track: Track; onChangeTrack
         />
       </Row>
       <View style={styles.map}>
-        <TrackMap track={track} sectorRanks={sectorRanks}>
+        <TrackMap track={track} lines={lines} sectorRanks={sectorRanks}>
           <LiveCar />
         </TrackMap>
+        {isUnmapped && <Text kind="small">The outline and sectors come from your first lap.</Text>}
       </View>
     </Panel>
   );
