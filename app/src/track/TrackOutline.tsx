@@ -21,13 +21,13 @@ export interface TrackOutlineProps extends Omit<DrawingProps, 'projection' | 'si
 
 /** A track as a plain vector drawing, north up. It fills its parent. */
 export function TrackOutline({ focus, onPick, ...layers }: TrackOutlineProps) {
-  const { track, lines } = layers;
+  const { track, lines, labels } = layers;
   const [size, onLayout] = useSize();
   const projection = useMemo(() => {
     const places = focus ?? placesOn(track, lines);
     if (!size || places.length === 0) return null;
-    return fitToBox(places, size, clamp(Math.min(size.width, size.height) / 14, 8, 44));
-  }, [track, lines, focus, size]);
+    return fitToBox(places, size, clamp(Math.min(size.width, size.height) / 14, labels ? 28 : 8, 44));
+  }, [track, lines, labels, focus, size]);
 
   return (
     <View

@@ -28,7 +28,7 @@ const faults = fc.array(
 function spoiled(list) {
   const rows = [...ROWS];
   // A frozen receiver repeats what it last gave, so that fault comes after the others.
-  for (const { kind, at, count, size } of sortBy(list, [(fault) => fault.kind === 'frozen']))
+  for (const { kind, at, count, size } of sortBy(list, [(fault) => fault.kind === 'frozen', 'at']))
     rows.splice(at, count, ...FAULTS[kind](rows.slice(at, at + count), size));
   return rows;
 }

@@ -89,9 +89,8 @@ export class OpenLap {
   advance(from: Fix, to: Fix) {
     extendTrail(this.trail, from, to);
     if (to.follows !== 'fix') {
-      const wasParked = isStanding(from) && isStanding(to) && to.odometerM - from.odometerM < 50;
       // The fix that ended one gap may have been a stale one, if another gap follows.
-      this.hasGap ||= (to.tMs - from.tMs > HARMLESS_GAP_MS && !wasParked) || Boolean(this.entry?.doubtMs);
+      this.hasGap ||= !isHarmless(from, to) || Boolean(this.entry?.doubtMs);
       this.hasJump ||= to.follows === 'jump';
     }
     if (this.hasAllSplits) return;
@@ -126,6 +125,13 @@ export class OpenLap {
     };
     return { lap, trail };
   }
+}
+
+/** A gap in which the car stood still, or a short one that it came out of where its speed would have taken it. */
+function isHarmless(from: Fix, to: Fix) {
+  const [gapMs, movedM] = [to.tMs - from.tMs, stepM(from, to)];
+  if (isStanding(from) && isStanding(to)) return movedM < AWAY_M;
+  return gapMs <= HARMLESS_GAP_MS && Math.abs(movedM - ((from.speedMps + to.speedMps) * gapMs) / 2000) < AWAY_M;
 }
 
 /** A second opinion, since a receiver under trees may understate its speed, and a short lap is taken to be cut. */

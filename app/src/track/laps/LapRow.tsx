@@ -50,7 +50,7 @@ export function LapRow({ lap, standing, sectorCount, height, isCumulative, hideT
   const gap = hideTimes ? '' : isBest ? 'Best' : formatDelta(standing.gapMs, standing.gapMs < 100_000 ? 2 : 0);
   const splitsMs = isCumulative ? cumulativeMs(lap.sectorMs) : lap.sectorMs;
   const notes = lapNotes(lap);
-  const splitWords = splitsMs.slice(0, sectorCount).map((ms, sector) => `sector ${sector + 1} ${formatSplit(ms)}`);
+  const splitWords = splitsMs.slice(0, sectorCount).map((ms) => formatSplit(ms));
   const look = [
     columns.row,
     styles.rule,
