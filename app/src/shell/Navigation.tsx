@@ -1,6 +1,13 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
-import { DarkTheme, NavigationContainer, useIsFocused, type LinkingOptions } from '@react-navigation/native';
+import {
+  DarkTheme,
+  getStateFromPath,
+  NavigationContainer,
+  useIsFocused,
+  type LinkingOptions,
+} from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { findKey } from 'es-toolkit';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { AnalysisScreen } from '../analysis/AnalysisScreen';
@@ -19,12 +26,21 @@ const Tab = createBottomTabNavigator<Record<TabName, undefined>>();
 
 const SCREENS = FEATURES.flatMap(({ screens = [] }) => screens);
 
+const TAB_PATHS = { Dashboard: '', Track: 'track', Analysis: 'analysis', Setup: 'setup' };
+
 const linking: LinkingOptions<RouteList> = {
   prefixes: ['racetelemetry://'],
+  // A screen opened by its address lies on the tab that the address starts with.
+  getStateFromPath(path, config) {
+    const state = getStateFromPath(path, config);
+    const tab = findKey(TAB_PATHS, (start) => start === /\w+/.exec(path)?.[0]);
+    if (!tab || !state?.routes[1]) return state;
+    return { index: 1, routes: [{ name: 'Tabs', state: { routes: [{ name: tab }] } }, state.routes[1]] };
+  },
   config: {
     initialRouteName: 'Tabs',
     screens: {
-      Tabs: { screens: { Dashboard: '', Track: 'track', Analysis: 'analysis', Setup: 'setup' } },
+      Tabs: { screens: TAB_PATHS },
       ...Object.fromEntries(SCREENS.map(({ name, path }) => [name, path])),
     },
   },

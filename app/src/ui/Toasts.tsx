@@ -4,14 +4,17 @@ import { Row, Stack } from './layout';
 import { Text } from './Text';
 import { themedStyles, useTheme } from './theme';
 import { dismissToast, toasts } from './toast';
-import { RADIUS, space } from './tokens';
+import { RADIUS, space, touch } from './tokens';
 import { useWatched } from './useWatched';
+
+/** At the bottom they clear a screen's own buttons, and the dash's bar. */
+const CLEAR_OF = { top: space.m, bottom: touch.glove + space.s };
 
 export function Toasts({ edge }: { edge: 'top' | 'bottom' }) {
   const styles = useStyles();
   const theme = useTheme();
   return (
-    <Stack aria-live="polite" style={[styles.area, { [edge]: space.m }]}>
+    <Stack aria-live="polite" style={[styles.area, { [edge]: CLEAR_OF[edge] }]}>
       {useWatched(toasts).map((shown) => (
         <Row key={shown.message} style={[styles.toast, { borderColor: theme[shown.tone ?? 'accent'] }]}>
           <Text kind="strong" fill style={styles.message}>
