@@ -84,6 +84,14 @@ test('acceptance 3: a warning above the maximum disables Save, with the error un
     await expect(field(page, 'Warning')).toHaveValue('180.5');
     await expect(field(page, 'Maximum')).toHaveValue('212');
   });
+
+  await test.step('a limit can be changed, and the change undone', async () => {
+    await field(page, 'Warning').fill('200');
+    await button(page, 'Save').click();
+    await expect(button(page, 'Edit Coolant')).not.toContainText('high');
+    await button(page, 'Undo').click();
+    await expect(button(page, 'Edit Coolant')).toContainText('high');
+  });
 });
 
 test('acceptance 11: a hidden bottom bar stays hidden after a restart', async ({ openApp, page }) => {
@@ -129,10 +137,13 @@ test('at speed, pages turn in four ways and a long press does nothing; parked, i
   await expect(gauge(page, 'Speed')).toContainText('max 80');
   await gauge(page, 'Speed').click();
   await expect(gauge(page, 'Speed')).toContainText('max 0');
-  await page.mouse.down();
+
+  const devTools = await page.context().newCDPSession(page);
+  const finger = (type, ...touchPoints) => devTools.send('Input.dispatchTouchEvent', { type, touchPoints });
+  await finger('touchStart', { x: 150, y: 150 });
   await expect(button(page, 'Done')).toBeVisible();
-  await page.mouse.up();
-  await expect(page.getByRole('dialog')).toBeHidden();
+  await finger('touchEnd');
+  await button(page, 'Done').click();
 });
 
 test('a channel with no gauge alarms on every page, until a gloved tap silences it', async ({ openApp, page }) => {

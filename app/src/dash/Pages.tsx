@@ -4,8 +4,9 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Flag from 'lucide-react-native/icons/flag';
 import Gauge from 'lucide-react-native/icons/gauge';
 import Pencil from 'lucide-react-native/icons/pencil';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { Platform, Pressable, StyleSheet, View, type GestureResponderEvent } from 'react-native';
 import { useCockpit } from '../shell/contexts';
+import { openScreen } from '../shell/routes';
 import { Button, IconButton } from '../ui/Button';
 import { EmptyState } from '../ui/EmptyState';
 import { Icon } from '../ui/Icon';
@@ -28,9 +29,19 @@ interface PagesProps {
   onEdit?(): void;
 }
 
+/** A browser can take the end of a long press for a tap on whatever has appeared under the finger. */
+const holding = (action: () => void) => (event: GestureResponderEvent) => {
+  if (Platform.OS === 'web') {
+    const pressed = event.target as unknown as EventTarget;
+    pressed.addEventListener('touchend', (lift) => lift.preventDefault(), { once: true });
+  }
+  action();
+};
+
 export function Pages({ screens, screen, onEdit }: PagesProps) {
   const { turnPage, peaks } = useCockpit().dash;
   const [boxes, onLayout] = useBoxes(screen.gauges);
+  const onHold = onEdit && holding(onEdit);
   useArrowKeys(turnPage);
   const swipe = useDrag({
     onDrop: ({ dx, dy }) => Math.abs(dx) > Math.max(SWIPE_FROM, Math.abs(dy)) && turnPage(dx < 0 ? 1 : -1),
@@ -54,7 +65,7 @@ export function Pages({ screens, screen, onEdit }: PagesProps) {
                 aria-label={nameOf(gauge)}
                 accessibilityHint="Press to reset its peak. Hold to edit the dash."
                 onPress={onEdit && (() => peaks.reset(gauge.channel))}
-                onLongPress={onEdit}
+                onLongPress={onHold}
                 style={[styles.cell, box]}
               >
                 <GaugeView gauge={gauge} width={box.width} height={box.height} />
@@ -69,10 +80,10 @@ export function Pages({ screens, screen, onEdit }: PagesProps) {
         </View>
         {screens.length > 1 && (
           <>
-            <Touch aria-label="Previous page" onPress={() => turnPage(-1)} onLongPress={onEdit} style={styles.previous}>
+            <Touch aria-label="Previous page" onPress={() => turnPage(-1)} onLongPress={onHold} style={styles.previous}>
               <Icon glyph={ChevronLeft} tone="muted" size={space.l} />
             </Touch>
-            <Touch aria-label="Next page" onPress={() => turnPage(1)} onLongPress={onEdit} style={styles.next}>
+            <Touch aria-label="Next page" onPress={() => turnPage(1)} onLongPress={onHold} style={styles.next}>
               <Icon glyph={ChevronRight} tone="muted" size={space.l} />
             </Touch>
             {!onEdit && <PageMarks screens={screens} screen={screen} />}

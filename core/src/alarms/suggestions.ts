@@ -11,6 +11,7 @@ interface Usual {
   /** Round numbers in each unit that the channel may be shown in. One in any other unit gets no suggestion. */
   limits: Record<string, Limits>;
   raiseAfterMs: number;
+  clearAfterMs?: number;
   needsEngineRunning?: true;
 }
 
@@ -27,12 +28,13 @@ const USUAL: Usual[] = [
     needsEngineRunning: true,
   },
   { role: 'battery', side: 'low', limits: { v: VOLTS, volts: VOLTS }, raiseAfterMs: 5000, needsEngineRunning: true },
-  // Fuel sloshes, so the level must stay low through a whole corner.
+  // Fuel sloshes, so the level must stay low through a whole corner, and high for longer than any straight.
   {
     role: 'fuelLevel',
     side: 'low',
     limits: { '%': [10, null], pct: [10, null], l: [6, null], gal: [1.5, null] },
     raiseAfterMs: 10_000,
+    clearAfterMs: 60_000,
   },
 ];
 
@@ -45,14 +47,14 @@ function engineRunning(channels: readonly Channel[], { system }: UnitChoice): Co
 
 /** Starting points for the usual channels that have no rule yet. */
 export function suggestRules(channels: readonly Channel[], rules: readonly Rule[], choice: UnitChoice): Rule[] {
-  return USUAL.flatMap(({ role, side, limits, raiseAfterMs, needsEngineRunning }) => {
+  return USUAL.flatMap(({ role, side, limits, needsEngineRunning, ...delays }) => {
     const channel = channelInRole(channels, role);
     if (!channel || rules.some((rule) => rule.channel === channel.name)) return [];
     const { units } = displayOf(channel, choice);
     const when = needsEngineRunning ? engineRunning(channels, choice) : null;
     if (!Object.hasOwn(limits, units.toLowerCase()) || (needsEngineRunning && !when)) return [];
     const [warn, alarm] = limits[units.toLowerCase()];
-    const rule = { ...blankRule({ name: channel.name, units }), [side]: { warn, alarm }, raiseAfterMs, when };
+    const rule = { ...blankRule({ name: channel.name, units }), [side]: { warn, alarm }, ...delays, when };
     const problems = ruleProblems(ruleFor([rule], channel), channel.min < channel.max ? channel : undefined);
     return Object.keys(problems).length ? [] : rule;
   });

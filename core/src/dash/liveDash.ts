@@ -1,6 +1,6 @@
 import { uniqBy } from 'es-toolkit';
 import { z } from 'zod';
-import { MOST_RULES, rulesPreference } from '../alarms/rule.ts';
+import { MOST_RULES, rulesPreference, type Rule } from '../alarms/rule.ts';
 import { suggestRules } from '../alarms/suggestions.ts';
 import { UserError } from '../base/errors.ts';
 import type { Faults } from '../base/faults.ts';
@@ -40,19 +40,24 @@ export function createLiveDash(needs: Needs) {
   }
 
   /** A channel that already has a rule keeps it. */
-  async function store({ screens, rules: added }: ScreenSet) {
-    const rules = uniqBy([...preferences.get(rulesPreference), ...added], ({ channel }) => channel);
+  const besideOwn = (added: Rule[]) =>
+    uniqBy([...preferences.get(rulesPreference), ...added], ({ channel }) => channel);
+
+  /** Replaces every screen and rule. */
+  async function store({ screens, rules }: ScreenSet, page = preferences.get(pagePreference)) {
     if (screens.length > MOST_SCREENS)
       throw new UserError(`The dash holds ${MOST_SCREENS} screens. Delete some first.`);
     if (rules.length > MOST_RULES) throw new UserError(`There can be ${MOST_RULES} alarm rules. Delete some first.`);
-    await Promise.all([preferences.set(screensPreference, screens), preferences.set(rulesPreference, rules)]);
+    await Promise.all([
+      preferences.set(screensPreference, screens),
+      preferences.set(rulesPreference, rules),
+      preferences.set(pagePreference, page),
+    ]);
   }
 
   /** Adds them after the others, and turns to the first. */
-  async function add({ screens, rules }: ScreenSet) {
-    await store({ screens: [...preferences.get(screensPreference), ...screens], rules });
-    if (screens.length) await preferences.set(pagePreference, screens[0].id);
-  }
+  const add = ({ screens, rules }: ScreenSet) =>
+    store({ screens: [...preferences.get(screensPreference), ...screens], rules: besideOwn(rules) }, screens.at(0)?.id);
 
   function fitWaitingScreens() {
     const before = preferences.get(screensPreference);
@@ -62,7 +67,7 @@ export function createLiveDash(needs: Needs) {
       const [first = screen, ...more] = isReadyMadeId(fitLater) ? screensFor(fitLater) : [];
       return [{ ...screen, gauges: first.gauges }, ...more];
     });
-    store({ screens, rules: rulesFor(waiting) }).catch(faults.in('fitting screens'));
+    store({ screens, rules: besideOwn(rulesFor(waiting)) }).catch(faults.in('fitting screens'));
   }
 
   function turnPage(by: 1 | -1) {
