@@ -29,7 +29,7 @@ export const ADVICE: Record<LinkProblem, Advice> = {
   several: { title: 'Choose your logger', detail: 'More than one is nearby. The app remembers the one you pick.' },
   notChosen: {
     title: 'Choose your logger',
-    detail: 'A browser asks for the Bluetooth device again each time the page loads.',
+    detail: 'A browser reaches only a device that you choose. For Bluetooth LE it asks again each time the page loads.',
   },
   notALogger: { title: 'Not a logger', detail: 'That device did not answer as a RaceCapture. Pick another.' },
   otherLogger: {

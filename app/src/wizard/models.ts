@@ -38,6 +38,7 @@ export const PAIRING: Record<LinkKind, string[]> = {
     POWER_ON,
     'In this device’s system settings, join the Wi-Fi network that begins with RaceCapture.',
     'If you are told that it has no internet, choose to stay connected.',
+    'Come back here and tap Connect.',
   ],
   serial: [POWER_ON, 'Plug it in by USB, and close any other program that uses it.', 'Choose it below.'],
 };

@@ -7,7 +7,7 @@ import { createLineReader, encodeMessage, type Message } from './lines.ts';
 import { LinkError, LoggerRefusal } from './problems.ts';
 import type { Link, LinkListener, LoggerTransport } from './transport.ts';
 
-export interface Patience {
+interface Patience {
   /** For each try. It starts again while the reply is still arriving. */
   timeoutMs: number;
   tries: number;

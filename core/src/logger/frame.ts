@@ -66,3 +66,11 @@ export function decodeSparse(entries: unknown[], channelCount: number): Decoded 
   if (taken !== valueCount) return 'malformed';
   return lastChannel < channelCount ? values : 'tooWide';
 }
+
+const IN_EVERY_FRAME = ['Interval', 'Utc', 'ElapsedTime'];
+
+/** For each channel, the first with the same rate. The firmware sends such channels together or not at all. */
+export function rateLeaders(channels: readonly Channel[]) {
+  const rates = channels.map(({ name, rateHz }) => (IN_EVERY_FRAME.includes(name) ? name : rateHz));
+  return rates.map((rate) => rates.indexOf(rate));
+}

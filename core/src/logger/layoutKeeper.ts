@@ -1,7 +1,8 @@
 import type { Clock } from '../base/clock.ts';
+import { perLayout, type Channel } from '../channels/channel.ts';
 import type { Requester } from './client.ts';
 import type { LinkCounts } from './counts.ts';
-import type { Frame } from './frame.ts';
+import { rateLeaders, type Frame } from './frame.ts';
 import { createFrameReader, frameBodyOf, isWriteReply, type FrameBody } from './frameReader.ts';
 import type { Message } from './lines.ts';
 
@@ -23,18 +24,36 @@ interface Needs extends Requester {
  * until it comes. If the list is the same, no frame is lost.
  */
 export function createLayoutKeeper({ request, clock, counts, onFrame }: Needs) {
-  const reader = createFrameReader(onFrame, counts);
+  const reader = createFrameReader(passOn, counts);
+  const leadersOf = perLayout(rateLeaders);
+  const outOfStep: Frame[] = [];
+  let askedAbout: readonly Channel[] | undefined;
   let backlog: FrameBody[] | undefined;
   let lastTick = NaN;
   let asksMs: number[] = [];
   let askAtMs = Infinity;
 
+  // Once channels have shifted along, those of one rate no longer come together. That is asked about once for a list.
+  function passOn(frame: Frame) {
+    const { channels, values } = frame;
+    const isWithLeader = (leader: number, index: number) =>
+      Number.isNaN(values[leader]) === Number.isNaN(values[index]);
+    if (outOfStep.length === 0 && (askedAbout === channels || leadersOf(channels).every(isWithLeader)))
+      return onFrame(frame);
+    askedAbout = channels;
+    if (outOfStep.push(frame) === 1) ask();
+  }
+
   function endBacklog(fate: 'read' | 'drop') {
-    const waiting = backlog ?? [];
+    const [decoded, waiting] = [outOfStep.splice(0), backlog ?? []];
     backlog = undefined;
     askAtMs = Infinity;
-    if (fate === 'read') waiting.forEach(reader.takeFrame);
-    else counts.unmatchedFrames += waiting.length;
+    if (fate === 'drop') {
+      counts.unmatchedFrames += decoded.length + waiting.length;
+    } else {
+      decoded.forEach((frame) => onFrame(frame));
+      waiting.forEach(reader.takeFrame);
+    }
   }
 
   function takeList(meta: unknown) {

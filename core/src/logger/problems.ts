@@ -18,13 +18,11 @@ const MESSAGES = {
 
 export type LinkProblem = keyof typeof MESSAGES;
 
-export const describeProblem = (problem: LinkProblem) => MESSAGES[problem];
-
 /** Its problem picks the advice that the user sees. */
 export class LinkError extends UserError {
   readonly problem: LinkProblem;
 
-  constructor(problem: LinkProblem, message = describeProblem(problem)) {
+  constructor(problem: LinkProblem, message = MESSAGES[problem]) {
     super(message);
     this.problem = problem;
   }

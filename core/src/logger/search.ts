@@ -17,6 +17,7 @@ export async function findOnlyLogger(link: LinkKind, transport: SearchingTranspo
   const note = ({ address, name, isLogger }: Sighting) => isLogger && loggers.set(address, { link, address, name });
   await within(clock, LISTEN_MS, signal, (listening) => transport.scan(note, listening));
   if (loggers.size > 1) throw new LinkError('several');
+  if (loggers.size === 0 && transport.choose) throw new LinkError('notChosen');
   return [...loggers.values()].at(0);
 }
 

@@ -10,6 +10,7 @@ import { pushOf, saysLogging, statusSchema, type LoggerStatus, type Push } from 
 import { CHECK_EVERY_MS, createWatchdog, type LinkHealth } from './watchdog.ts';
 
 const STATUS_EVERY_MS = 1000;
+const STATUS_TRIES = 3;
 const RESTART_STREAM_EVERY_MS = 2000;
 /** A renamed channel leaves no sign in the frames of classic Bluetooth. */
 const LIST_EVERY_MS = 60_000;
@@ -30,6 +31,17 @@ function poll(clock: Clock, periodMs: number, ask: () => Promise<unknown>) {
     isAsking = true;
     await ask().catch(noop);
     isAsking = false;
+  });
+}
+
+/** A logger that never answers this is left alone, or every other request would queue behind the wait. */
+function pollStatus({ request }: LoggerClient, clock: Clock, onStatus: StreamListener['onStatus']) {
+  let triesLeft = STATUS_TRIES;
+  return poll(clock, STATUS_EVERY_MS, async () => {
+    if (triesLeft-- <= 0) return;
+    const reply = await request('getStatus', null, { tries: 1 });
+    triesLeft = Infinity;
+    onStatus(statusSchema.parse(reply));
   });
 }
 
@@ -65,7 +77,7 @@ export async function startStream(client: LoggerClient, clock: Clock, counts: Li
   const streamsUnasked = (await askForSamples()) === undefined;
   const stops = [
     clock.every(CHECK_EVERY_MS, watch),
-    poll(clock, STATUS_EVERY_MS, async () => listener.onStatus(statusSchema.parse(await request('getStatus')))),
+    pollStatus(client, clock, listener.onStatus),
     // A logger can restart behind a radio module that keeps the link up.
     poll(clock, RESTART_STREAM_EVERY_MS, async () => health === 'noSamples' && askForSamples()),
     poll(clock, LIST_EVERY_MS, async () => streamsUnasked && request('getMeta')),

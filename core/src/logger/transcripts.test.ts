@@ -5,6 +5,7 @@ import { hasReferenceData, referencePath } from '../../../test/support/reference
 import { testClock } from '../../../test/support/testClock.ts';
 import { createCaptureReader } from './capture.ts';
 import { openClient } from './client.ts';
+import { rateLeaders } from './frame.ts';
 import { identify, isFirmwareBefore } from './identity.ts';
 import { statusSchema } from './status.ts';
 import { byName } from './testing/wire.ts';
@@ -44,6 +45,17 @@ describe.skipIf(!hasReferenceData)('the real firmware', () => {
       }
     }
     expect(checked).toBeGreaterThan(100);
+  });
+
+  test('channels of one rate always come together', () => {
+    const frames = [];
+    const capture = createCaptureReader((frame) => frames.push(frame));
+    for (const step of ['laps.jsonl', 'stream-wide.jsonl', 'stream-usb.jsonl'].flatMap(stepsOf))
+      capture.take(bytesOf(step));
+    expect(frames.length).toBeGreaterThan(100);
+    for (const { channels, values } of frames) {
+      expect(rateLeaders(channels).map((leader) => isNaN(values[leader]))).toEqual([...values].map(isNaN));
+    }
   });
 
   test.each([
