@@ -1,6 +1,7 @@
 import expo from 'eslint-config-expo/flat.js';
 import { defineConfig, globalIgnores } from 'eslint/config';
 import globals from 'globals';
+import { hermes } from './eslint.hermes.js';
 
 const TESTS = ['**/*.test.*', '**/testing/**'];
 const FOLDERS = ['core', 'app', 'server', 'cli', 'dev', 'test', 'bench'];
@@ -38,6 +39,7 @@ export default defineConfig([
   shipped('app', { regex: '^lucide-react-native$', message: 'Import lucide-react-native/icons/NAME.' }),
   shipped('server'),
   shipped('cli'),
+  hermes,
   {
     files: ['core/src/**'],
     ignores: TESTS,

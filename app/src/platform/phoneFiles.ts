@@ -3,6 +3,7 @@ import type * as FileSystem from 'expo-file-system';
 import type * as Sharing from 'expo-sharing';
 import type BlobUtil from 'react-native-blob-util';
 import { fromByteArray } from 'base64-js';
+import { once } from 'es-toolkit';
 import type { Files } from './platform';
 
 const PIECE_BYTES = 256 * 1024;
@@ -15,11 +16,15 @@ interface Libraries {
 }
 
 export function phoneFiles({ picker, fileSystem, sharing, blobUtil: { fs } }: Libraries): Files {
+  const pickedCopies = `${fs.dirs.CacheDir}/DocumentPicker`;
   const folder = `${fs.dirs.CacheDir}/exports`;
 
   async function clear(path: string) {
     if (await fs.exists(path)) await fs.unlink(path);
   }
+
+  // Only those of an earlier run: an import may still be reading a newer one.
+  const clearOldCopies = once(() => clear(pickedCopies));
 
   async function* read(uri: string) {
     const handle = new fileSystem.File(uri).open(fileSystem.FileMode.ReadOnly);
@@ -32,6 +37,7 @@ export function phoneFiles({ picker, fileSystem, sharing, blobUtil: { fs } }: Li
 
   return {
     async pick({ multiple } = {}) {
+      await clearOldCopies();
       const { assets } = await picker.getDocumentAsync({ multiple });
       return (assets ?? []).map(({ name, uri }) => ({
         name,
@@ -56,7 +62,7 @@ export function phoneFiles({ picker, fileSystem, sharing, blobUtil: { fs } }: Li
 
     async clearCopies() {
       await clear(folder);
-      await clear(`${fs.dirs.CacheDir}/DocumentPicker`);
+      await clear(pickedCopies);
     },
   };
 }

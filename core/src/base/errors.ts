@@ -9,7 +9,6 @@ export class Cancelled extends UserError {
   }
 }
 
-/** React Native's AbortSignal has no `throwIfAborted`. */
 export function throwIfCancelled(signal: AbortSignal | undefined) {
   if (signal?.aborted) throw new Cancelled();
 }
