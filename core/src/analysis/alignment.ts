@@ -24,7 +24,7 @@ export interface DrivenLap {
   fixes: Fix[];
 }
 
-/** A lap placed along a reference lap. All three series have a point for each fix that could be placed. */
+/** A lap placed along a reference lap. Its series have a point for each fix that could be placed. */
 export interface AlignedLap extends DrivenLap {
   /** Metres along the reference, against milliseconds into this lap. */
   distance: Series;
@@ -32,6 +32,8 @@ export interface AlignedLap extends DrivenLap {
   elapsed: Series;
   /** Metres a second, against metres along the reference. */
   speed: Series;
+  /** Metres driven, going by speed, against metres along the reference. */
+  odometer: Series;
 }
 
 export async function readDrivenLap(reader: SampleReader, lap: SessionLap): Promise<DrivenLap> {
@@ -52,7 +54,7 @@ export function alignLap(driven: DrivenLap, reference: DrivenLap): AlignedLap {
     ? fixes.map(({ odometerM }) => ({ distanceM: odometerM - fixes[0].odometerM, isLost: false }))
     : fixes.map(createMatcher(path));
 
-  const [elapsedMs, alongM, speedMps] = [[0], [0], [fixes[0].speedMps]];
+  const [elapsedMs, alongM, placed] = [[0], [0], [fixes[0]]];
   for (let index = 1; index < fixes.length; index++) {
     const isLast = index === fixes.length - 1;
     if (matches[index].isLost && !isLast) continue;
@@ -60,10 +62,19 @@ export function alignLap(driven: DrivenLap, reference: DrivenLap): AlignedLap {
     // The line is known better than any match, and ending on it makes the last delta the gap between the lap times.
     alongM.push(isLast && !lap.didNotFinish ? path.lengthM : placedM);
     elapsedMs.push(isLast ? lap.timeMs : Math.min(fixes[index].trueMs - fixes[0].trueMs, lap.timeMs));
-    speedMps.push(fixes[index].speedMps);
+    placed.push(fixes[index]);
   }
   const distance = seriesOf(elapsedMs, alongM);
-  return { ...driven, distance, elapsed: { x: distance.y, y: distance.x }, speed: seriesOf(alongM, speedMps) };
+  const along = (read: (fix: Fix) => number) => ({ x: distance.y, y: Float64Array.from(placed, read) });
+  // Another logger's speed may read a percent or two differently.
+  const scale = lap.sessionId === reference.lap.sessionId ? 1 : reference.lap.distanceM / lap.distanceM;
+  return {
+    ...driven,
+    distance,
+    elapsed: { x: distance.y, y: distance.x },
+    speed: along(({ speedMps }) => speedMps),
+    odometer: along(({ odometerM }) => odometerM * scale),
+  };
 }
 
 function refuseOtherLayout({ lap, fixes }: DrivenLap, reference: DrivenLap) {

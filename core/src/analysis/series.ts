@@ -31,9 +31,8 @@ export function countBelow(sorted: Float64Array, value: number): number {
   return low;
 }
 
-/** NaN in a gap and beyond the ends. */
-export function valueAt({ x, y }: Series, at: number): number {
-  const next = countBelow(x, at);
+/** NaN in a gap and beyond the ends. A caller that already knows `next` saves the search. */
+export function valueAt({ x, y }: Series, at: number, next = countBelow(x, at)): number {
   if (x[next] === at) return y[next];
   if (next === 0 || next === x.length) return NaN;
   return y[next - 1] + ((y[next] - y[next - 1]) * (at - x[next - 1])) / (x[next] - x[next - 1]);

@@ -4,7 +4,7 @@ import { areaOf, leftOf, outlineOf, topOf } from '@rtd/core/analysis/chart/thinn
 import { valueAt, type Range } from '@rtd/core/analysis/series';
 import { clamp, sumBy } from 'es-toolkit';
 import { memo, useDeferredValue, useMemo, useSyncExternalStore } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import Svg, { G } from 'react-native-svg';
 import { Row } from '../../ui/layout';
 import { Text } from '../../ui/Text';
@@ -38,6 +38,7 @@ function useScale(strip: Strip): Range {
 }
 
 export const StripView = memo(function StripView({ strip, width, height: outerHeight }: Omit<StripProps, 'up'>) {
+  const theme = useTheme();
   const [title, onTitleLayout] = useSize();
   const plot = { strip, width, height: outerHeight - HEADER - FOOT, up: useScale(strip) };
   return (
@@ -47,8 +48,8 @@ export const StripView = memo(function StripView({ strip, width, height: outerHe
           <Levels frame={plot} />
         </G>
       </Svg>
-      <View style={[styles.rule, { backgroundColor: useTheme().bg }]} />
-      <Row style={styles.title} onLayout={onTitleLayout}>
+      <View style={[styles.rule, { backgroundColor: theme.bg }]} />
+      <Row style={[styles.title, { backgroundColor: theme.surface }]} onLayout={onTitleLayout}>
         <Text kind="label" tone="text" numberOfLines={1} allowFontScaling={false} style={styles.name}>
           {strip.label}
         </Text>
@@ -62,12 +63,12 @@ export const StripView = memo(function StripView({ strip, width, height: outerHe
   );
 });
 
-/** Where drawing cannot keep up with a finger, the last lines drawn are slid and stretched until it has. */
+/** A browser redraws within the frame. A phone may not, so there the last lines are slid and stretched until it has. */
 function PannedLines(plot: StripProps) {
   const { width, height } = plot;
   const window = useWatched(useScene().viewport.window);
-  const drawn = useDeferredValue(window);
-  const translateX = leftOf((drawn.from + drawn.to) / 2, { across: window, width }) - width / 2;
+  const drawn = useDeferredValue(Platform.OS === 'web' ? null : window) ?? window;
+  const translateX = ((drawn.from - window.from + (drawn.to - window.to)) * width) / (2 * sizeOf(window));
   return (
     <View aria-hidden style={[styles.plot, { width, height }]}>
       <View style={{ transform: [{ translateX }, { scaleX: sizeOf(drawn) / sizeOf(window) }] }}>
@@ -149,7 +150,7 @@ function Readout({ strip, width, height, up, leftmost }: StripProps & { leftmost
 
 const styles = StyleSheet.create({
   rule: { position: 'absolute', left: 0, right: 0, bottom: 0, height: 1 },
-  title: { position: 'absolute', left: space.m, height: HEADER, maxWidth: '45%' },
+  title: { position: 'absolute', left: space.m, top: 3, height: HEADER - 6, maxWidth: '45%' },
   name: { flexShrink: 1 },
   readout: { position: 'absolute', height: HEADER },
   plot: { position: 'absolute', left: GUTTER, top: HEADER, overflow: 'hidden' },

@@ -2,7 +2,7 @@ import { MOST_COMPARED } from '@rtd/core/analysis/comparison';
 import type { Picks } from '@rtd/core/analysis/picks';
 import { nameOf, type SessionLap } from '@rtd/core/analysis/stretch';
 import { formatDelta, formatLapTime } from '@rtd/core/channels/numbers';
-import { upperFirst } from 'es-toolkit';
+import { compact, upperFirst } from 'es-toolkit';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactNode } from 'react';
@@ -43,22 +43,27 @@ export function LapPickers(props: LapPickersProps) {
         </Picker>
       )}
       {picks.laps.map((lap, slot) => {
-        const name = upperFirst(nameOf(lap));
-        const gapMs = lap.timeMs - reference?.timeMs;
+        const gapMs = slot === 1 ? NaN : lap.timeMs - reference?.timeMs;
+        const [name, time] = [upperFirst(nameOf(lap)), formatLapTime(lap.timeMs)];
         const note = sessionOf(lap) || (slot === 1 && 'Reference');
+        const gap = !Number.isNaN(gapMs) && formatDelta(gapMs);
         return (
-          <Picker key={slot} slot={slot} label={name} onPress={() => setOpenSlot(slot)}>
+          <Picker
+            key={slot}
+            slot={slot}
+            label={compact([name, note, time, gap]).join(' ')}
+            onPress={() => setOpenSlot(slot)}
+          >
             <Text kind="strong" tone={tones[slot]} numberOfLines={1} style={isCompact && styles.ownLine}>
               {name}
-              {isCompact && note && <Text kind="small">{`  ${note}`}</Text>}
+              {note && <Text kind="small">{`\u2002${note}`}</Text>}
             </Text>
-            <Text kind="strong">{formatLapTime(lap.timeMs)}</Text>
-            {reference && slot !== 1 && (
+            <Text kind="strong">{time}</Text>
+            {gap && (
               <Text kind="small" tone={gapMs > 0 ? 'bad' : 'good'}>
-                {formatDelta(gapMs)}
+                {gap}
               </Text>
             )}
-            {!isCompact && note && <Text kind="small">{note}</Text>}
           </Picker>
         );
       })}

@@ -211,5 +211,5 @@ function GripCircle({ pairs }: { pairs: Pairs }) {
 
 const styles = StyleSheet.create({
   all: { flexGrow: 1, flexDirection: 'row', flexWrap: 'wrap', alignContent: 'stretch', gap: space.s },
-  panel: { flexGrow: 1, flexShrink: 1, flexBasis: 340, minHeight: 300 },
+  panel: { flexGrow: 1, flexShrink: 1, flexBasis: 340, minHeight: 280 },
 });

@@ -2,6 +2,7 @@ import { describeSession, titleOf } from '@rtd/core/analysis/sessionList';
 import type { SessionLap } from '@rtd/core/analysis/stretch';
 import type { Session } from '@rtd/core/recording/session';
 import ChartLine from 'lucide-react-native/icons/chart-line';
+import Flag from 'lucide-react-native/icons/flag';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import { openScreen, openTab, useParams } from '../../shell/routes';
 import { Chip } from '../../ui/Chip';
@@ -38,7 +39,7 @@ export function SessionScreen() {
             </Row>
           ),
         };
-        if (laps.length === 0) return <UntimedSession session={session} {...heading} />;
+        if (laps.length === 0) return <UntimedSession key={session.status} session={session} {...heading} />;
         return (
           <Screen {...heading} chip={session.status === 'recording' && <Chip label="Recording" tone="bad" />}>
             <TimedSession session={session} laps={laps} />
@@ -67,6 +68,12 @@ function TimedSession({ session, laps }: { session: Session; laps: SessionLap[] 
               title="Whole session"
               detail="Every channel against time"
               onPress={() => openLap(sessionId, WHOLE)}
+            />
+            <ListRow
+              icon={Flag}
+              title="Race report"
+              detail="Stints, stops, each driver’s pace and fuel"
+              onPress={() => openScreen('RaceReport', { sessionId })}
             />
             <ListRow
               icon={MapPin}

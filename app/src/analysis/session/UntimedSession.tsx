@@ -1,8 +1,10 @@
 import { channelInRole } from '@rtd/core/channels/roles';
+import { sessionStops } from '@rtd/core/pit/stop';
 import type { Session } from '@rtd/core/recording/session';
 import { useState, type ReactNode } from 'react';
 import { useCockpit } from '../../shell/contexts';
 import { openScreen } from '../../shell/routes';
+import { useDocuments } from '../../shell/stored';
 import { Button } from '../../ui/Button';
 import { Row } from '../../ui/layout';
 import { Sheet } from '../../ui/Sheet';
@@ -27,10 +29,11 @@ export function UntimedSession({ session, ...heading }: UntimedSessionProps) {
   const { sessions, math } = useCockpit();
   const hidesTimes = useHidesTimes(session);
   const hasGps = channelInRole(useChannels(math.reader, session.id).data ?? [], 'latitude');
+  const hasStops = Boolean(useDocuments(sessionStops, session.id).data?.length) && !hidesTimes;
   const [showsHealth, setShowsHealth] = useState(false);
   return (
     <LapWorkspace {...heading} reader={sessions} session={session} laps={[]} video={<VideoPanel />}>
-      <Row style={{ marginVertical: -space.s }}>
+      <Row wrap style={{ marginVertical: -space.s, rowGap: 0 }}>
         <Text kind="strong" tone="warn" style={{ flexShrink: 1 }}>
           {hidesTimes ? 'Laps are hidden until the session ends.' : 'No laps.'}
         </Text>
@@ -42,6 +45,13 @@ export function UntimedSession({ session, ...heading }: UntimedSessionProps) {
           />
         )}
         <Button kind="plain" label="Health and gaps" onPress={() => setShowsHealth(true)} />
+        {hasStops && (
+          <Button
+            kind="plain"
+            label="Race report"
+            onPress={() => openScreen('RaceReport', { sessionId: session.id })}
+          />
+        )}
       </Row>
       {showsHealth && (
         <Sheet title="Health and gaps" wide onClose={() => setShowsHealth(false)}>

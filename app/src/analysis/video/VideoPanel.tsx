@@ -1,4 +1,4 @@
-import { sessionVideo } from '@rtd/core/analysis/video';
+import { sessionVideo, type Video } from '@rtd/core/analysis/video';
 import Flag from 'lucide-react-native/icons/flag';
 import FolderOpen from 'lucide-react-native/icons/folder-open';
 import Unlink from 'lucide-react-native/icons/unlink';
@@ -35,9 +35,10 @@ export function VideoPanel() {
     const files = await videos.pick();
     return files.length === 1 ? attach(files[0]) : setFound(files);
   }
-  function lineUpAgain() {
+  function setMark(mark: Video['mark']) {
     playhead.isPlaying.set(false);
-    return shelf.put({ ...video!, mark: null });
+    playhead.seek(0);
+    return shelf.put({ ...video!, mark });
   }
 
   const choose = (
@@ -73,11 +74,11 @@ export function VideoPanel() {
           <Text kind="small" numberOfLines={1} fill>
             {video.name}
           </Text>
-          {video.mark && <IconButton label="Line the video up again" icon={Flag} onPress={lineUpAgain} />}
+          {video.mark && <IconButton label="Line the video up again" icon={Flag} onPress={() => setMark(null)} />}
           <IconButton label="Choose another video" icon={FolderOpen} onPress={pick} />
           <IconButton label="Detach the video" icon={Unlink} onPress={() => shelf.replaceAll([])} />
         </Row>
-        <Player key={video.uri} video={video} laps={laps} onMark={(mark) => shelf.put({ ...video, mark })} />
+        <Player key={video.uri} video={video} laps={laps} onMark={setMark} />
       </>
     );
   }

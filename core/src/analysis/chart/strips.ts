@@ -71,7 +71,7 @@ export function stripsOf(comparison: Comparison, overlays: Overlay[], kind: Axis
       label: labelOf(overlay.channel.name),
       units,
       isDelta: false,
-      weight: roleOf(overlay.channel.name) === 'speed' ? 3 : 1,
+      weight: roleOf(overlay.channel.name) === 'speed' ? 2.5 : 1,
       smallestRange: 4 * 10 ** -precision,
       lines,
       format: (shown) => format(fromShown(shown)),

@@ -1,7 +1,7 @@
 import { countBelow, valueAt, type Range, type Series } from '../series.ts';
 
-/** Each level of the pyramid holds the extremes of every eight entries of the one below. */
-const GROUP_BITS = 3;
+/** Each level of the pyramid holds the extremes of every four entries of the one below. */
+const GROUP_BITS = 2;
 const IN_GROUP = (1 << GROUP_BITS) - 1;
 
 interface Level {
@@ -32,38 +32,45 @@ const emptyLevel = (length: number): Level => ({
   highs: new Float64Array(length).fill(-Infinity),
 });
 
-/** NaN fails both comparisons, so a gap adds nothing. */
-function widen(into: Level, at: number, from: Level, index: number) {
-  if (from.lows[index] < into.lows[at]) into.lows[at] = from.lows[index];
-  if (from.highs[index] > into.highs[at]) into.highs[at] = from.highs[index];
-}
-
 export function pyramidOf({ x, y }: Series): Pyramid {
   const levels: Level[] = [{ lows: y, highs: y }];
   for (let below = levels[0]; below.lows.length > IN_GROUP; below = levels[levels.length - 1]) {
-    const level = emptyLevel((below.lows.length + IN_GROUP) >> GROUP_BITS);
-    for (let index = 0; index < below.lows.length; index++) widen(level, index >> GROUP_BITS, below, index);
-    levels.push(level);
+    const { lows, highs } = emptyLevel((below.lows.length + IN_GROUP) >> GROUP_BITS);
+    for (let index = 0; index < below.lows.length; index++) {
+      // NaN fails both comparisons, so a gap adds nothing.
+      if (below.lows[index] < lows[index >> GROUP_BITS]) lows[index >> GROUP_BITS] = below.lows[index];
+      if (below.highs[index] > highs[index >> GROUP_BITS]) highs[index >> GROUP_BITS] = below.highs[index];
+    }
+    levels.push({ lows, highs });
   }
   return { x, y, levels };
 }
 
-/** The lowest and highest that the line gets within each column of pixels. */
+/** The lowest and highest that the line gets within each column of pixels, its edges included. */
 function columnsOf(pyramid: Pyramid, across: Range, count: number): Level {
   const columns = emptyLevel(count);
-  const edges = new Float64Array(count + 1).map((_, edge) => across.from + ((across.to - across.from) * edge) / count);
-  const crossings = edges.map((edge) => valueAt(pyramid, edge));
-  const atEdges = { lows: crossings, highs: crossings };
-  let end = countBelow(pyramid.x, edges[0]);
+  let next = countBelow(pyramid.x, across.from);
+  let entering = valueAt(pyramid, across.from, next);
   for (let column = 0; column < count; column++) {
-    widen(columns, column, atEdges, column);
-    widen(columns, column, atEdges, column + 1);
-    let from = end;
-    let to = (end = countBelow(pyramid.x, edges[column + 1]));
+    const edge = across.from + ((across.to - across.from) * (column + 1)) / count;
+    let from = next;
+    let to = (next = countBelow(pyramid.x, edge));
+    const leaving = valueAt(pyramid, edge, next);
+    let low = Number.isNaN(entering) ? Infinity : entering;
+    let high = Number.isNaN(entering) ? -Infinity : entering;
+    if (leaving < low) low = leaving;
+    if (leaving > high) high = leaving;
     for (let depth = 0; from < to; depth++, from >>= GROUP_BITS, to >>= GROUP_BITS) {
-      while (from < to && from & IN_GROUP) widen(columns, column, pyramid.levels[depth], from++);
-      while (from < to && to & IN_GROUP) widen(columns, column, pyramid.levels[depth], --to);
+      const { lows, highs } = pyramid.levels[depth];
+      while (from < to && (from | to) & IN_GROUP) {
+        const index = from & IN_GROUP ? from++ : --to;
+        if (lows[index] < low) low = lows[index];
+        if (highs[index] > high) high = highs[index];
+      }
     }
+    columns.lows[column] = low;
+    columns.highs[column] = high;
+    entering = leaving;
   }
   return columns;
 }
@@ -115,20 +122,20 @@ function bandOf(pyramid: Pyramid, frame: Frame, weight: number): string {
   const count = Math.round(frame.width);
   const { lows, highs } = columnsOf(pyramid, frame.across, count);
   let path = '';
-  let upper: string[] = [];
-  let lower: string[] = [];
+  let upper = '';
+  let lower = '';
   for (let column = 0; column <= count; column++) {
     if (column < count && lows[column] <= highs[column]) {
       const other = Math.min(column + weight - 1, count - 1);
       const top = topOf(Math.max(highs[column], highs[other]), frame);
       const bottom = topOf(Math.min(lows[column], lows[other]), frame);
       const padding = (Math.sqrt((bottom - top) ** 2 + weight ** 2) - (bottom - top)) / 2;
-      upper.push(pathPoint(column + weight / 2, top - padding));
-      lower.push(pathPoint(column + weight / 2, bottom + padding));
-    } else if (upper.length > 0) {
+      upper += pathPoint(column + weight / 2, top - padding);
+      lower = pathPoint(column + weight / 2, bottom + padding) + lower;
+    } else if (upper) {
       // The sideways step gives a run of one column a width.
-      path += `M${upper.join('')}h${PATH_UNITS}L${lower.reverse().join('')}h${-PATH_UNITS}Z`;
-      [upper, lower] = [[], []];
+      path += `M${upper}h${PATH_UNITS}L${lower}h${-PATH_UNITS}Z`;
+      upper = lower = '';
     }
   }
   return path;

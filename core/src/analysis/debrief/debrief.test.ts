@@ -37,7 +37,7 @@ describe('where the time went', () => {
   ])('%o is found and put in words', async (style, words) => {
     const { losses } = await lapAgainstUsual([style]);
     expect(wordsOf(losses[0])).toMatch(words);
-    expect(wordsOf(losses[1])).toBe('Level, as far as the GPS can tell');
+    expect(wordsOf(losses[1])).toBe('Too close for the GPS to call');
   });
 
   test('a gain is explained too, in the units chosen', async () => {
@@ -54,6 +54,18 @@ describe('where the time went', () => {
 
   test('a difference smaller than GPS error is not claimed', async () => {
     expect(costliestOf(await lapAgainstUsual([{ brakesEarlyM: 0.6 }]))).toEqual([]);
+  });
+
+  test('time that only a wandering GPS lost is not claimed', async () => {
+    // Both laps are driven alike, but in the second the position slides up to 15 m east and back.
+    const rows = ovalLog([[], []])
+      .split('\n')
+      .map((row) => row.split(','));
+    const eastM = (tMs) => 15 * Math.max(0, 1 - Math.abs(tMs - 103_000) / 18_000);
+    for (const row of rows.slice(1)) row[2] = (Number(row[2]) + eastM(row[0]) / 78_490).toFixed(7);
+    const { laps, debrief } = await opened(rows.join('\n'));
+    expect(costliestOf(await debrief(laps[1], laps[0]))).toEqual([]);
+    expect(costliestOf(await debrief(laps[0], laps[1], laps))).toEqual([]);
   });
 
   test('a corner without GPS is given no reason', async () => {

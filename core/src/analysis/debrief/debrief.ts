@@ -1,15 +1,15 @@
-import { minBy, sortBy, sumBy, uniq } from 'es-toolkit';
+import { sortBy, sumBy, uniq } from 'es-toolkit';
 import { throwIfCancelled, UserError } from '../../base/errors.ts';
 import type { SampleReader } from '../../recording/session.ts';
 import { courseOf, isClean } from '../../timing/lap.ts';
 import { alignLap, elapsedAt, readDrivenLap, type AlignedLap } from '../alignment.ts';
 import type { Comparison } from '../comparison.ts';
-import { valueAt } from '../series.ts';
 import type { SessionLap } from '../stretch.ts';
 import { cornersOn, type Corner } from './corners.ts';
-import { isSeenThrough, passOf, resolutionOf, timeThrough, type Pass } from './pass.ts';
+import { isSeenThrough, passOf, timeThrough, type Pass } from './pass.ts';
 import { readPedals, type Pedals } from './pedals.ts';
-import { reasonsFor, type Finding } from './reasons.ts';
+import { findingFor, type Finding } from './reasons.ts';
+import { resolutionOf } from './resolution.ts';
 
 /** The best pass through a corner is looked for in this many of the driver's fastest laps. */
 const MOST_RIVALS = 50;
@@ -68,9 +68,11 @@ async function bestPassesOf(
     const driven = await readDrivenLap(reader, lap);
     if (driven.fixes.length === 0) continue;
     const rival = alignLap(driven, own);
+    const { wanders, resolves } = resolutionOf(own, rival, corners);
     holders = corners.map((corner, index) => {
-      const contenders = isSeenThrough(rival, corner) ? [holders[index], rival] : [holders[index]];
-      return minBy(contenders, (contender) => timeThrough(contender, corner.startM, corner.endM))!;
+      const timeOf = (contender: AlignedLap) => timeThrough(contender, corner.startM, corner.endM);
+      const isSound = isSeenThrough(rival, corner) && (!wanders || resolves(timeOf(own) - timeOf(rival), corner));
+      return isSound && timeOf(rival) < timeOf(holders[index]) ? rival : holders[index];
     });
   }
   return holders;
@@ -91,26 +93,21 @@ async function lossesOf(reader: SampleReader, lap: AlignedLap, corners: Corner[]
       const { brake, throttle } = pedals.get(each)!;
       return passOf(each, { brake: hasBrakes && brake, throttle }, corner, corners[index - 1]);
     });
-    return { corner, own, other, against: rival.lap, ...verdictOn(corner, lap, rival, own, other) };
+    // Rounding the delta, not each loss, keeps the sum exact.
+    const behindMs = (atM: number) => Math.round(elapsedAt(lap, atM)) - Math.round(elapsedAt(rival, atM));
+    const lostMs = behindMs(corner.endM) - behindMs(corner.startM);
+    const finding = findingFor({
+      corner,
+      lap,
+      rival,
+      own,
+      other,
+      lostMs,
+      resolution: resolutionOf(lap, rival, corners),
+    });
+    return { corner, own, other, against: rival.lap, lostMs, finding };
   });
   return { gapMs: sumBy(losses, ({ lostMs }) => lostMs), losses };
-}
-
-function verdictOn(corner: Corner, lap: AlignedLap, rival: AlignedLap, own: Pass, other: Pass) {
-  // Rounding the delta, not each loss, keeps the sum exact.
-  const behindMs = (atM: number) => Math.round(elapsedAt(lap, atM)) - Math.round(elapsedAt(rival, atM));
-  const lostBetween = (fromM: number, toM: number) => behindMs(toM) - behindMs(fromM);
-  const slowerAt = (atM: number) => valueAt(rival.speed, atM) - valueAt(lap.speed, atM);
-  const lostMs = lostBetween(corner.startM, corner.endM);
-  const resolution = resolutionOf(lap, rival);
-
-  function find(): Finding {
-    if (Math.abs(lostMs) < resolution.timeMs(other.arrivalMps, valueAt(rival.speed, corner.endM)))
-      return { kind: 'level' };
-    if (!isSeenThrough(lap, corner) || !isSeenThrough(rival, corner)) return { kind: 'unseen' };
-    return { kind: 'measured', reasons: reasonsFor({ corner, own, other, resolution, lostBetween, slowerAt }) };
-  }
-  return { lostMs, finding: find() };
 }
 
 /** Up to three, the worst first, and none that could be GPS error. */

@@ -1,5 +1,5 @@
 import { elapsedAt, type AlignedLap } from '../alignment.ts';
-import { countBelow, cut, highestOf, lowestOf, usualStep, valueAt, type Series } from '../series.ts';
+import { countBelow, cut, highestOf, lowestOf, valueAt, type Series } from '../series.ts';
 import type { Corner } from './corners.ts';
 import type { Pedals } from './pedals.ts';
 
@@ -78,17 +78,3 @@ function fullThrottleOnset(throttle: Series, slowestM: number) {
   const hasLifted = throttle.y.subarray(0, full).some((travel) => travel < THROTTLE.lifted);
   return hasLifted ? crossingBefore(throttle, full, THROTTLE.full) : NaN;
 }
-
-/** The smallest differences between two laps that are more than their GPS's own error. */
-export function resolutionOf(...laps: AlignedLap[]) {
-  const periodS = Math.max(...laps.map(({ elapsed }) => usualStep(elapsed.y))) / 1000;
-  // Only phones give fewer than four fixes a second, and theirs are also the least exact.
-  const { errorM, speedMps } = periodS > 0.25 ? { errorM: 3, speedMps: 1.1 } : { errorM: 0.8, speedMps: 0.55 };
-  return {
-    speedMps,
-    placeM: (atMps: number) => Math.max(4 * errorM, 1.5 * periodS * atMps),
-    timeMs: (...atMps: number[]) => 1000 * Math.hypot(...atMps.map((mps) => errorM / Math.max(mps, 10))),
-  };
-}
-
-export type Resolution = ReturnType<typeof resolutionOf>;

@@ -1,8 +1,11 @@
 import { clamp, compact, orderBy, sumBy, uniq, upperFirst } from 'es-toolkit';
 import { formatMeasure, type UnitChoice } from '../../channels/display.ts';
 import { formatNumber } from '../../channels/numbers.ts';
+import type { AlignedLap } from '../alignment.ts';
+import { valueAt } from '../series.ts';
 import type { Corner } from './corners.ts';
-import type { Pass, Resolution } from './pass.ts';
+import { isSeenThrough, timeThrough, type Pass } from './pass.ts';
+import { longerBy, type Resolution } from './resolution.ts';
 
 const MOST_REASONS = 2;
 /** The middle of a corner lasts this long on either side of its slowest point. */
@@ -17,6 +20,7 @@ const WORDS = {
   throttle: ['m', 'full throttle # later', 'full throttle # earlier'],
   exit: ['m/s', '# slower at the exit', '# faster at the exit'],
   straight: ['m/s', '# slower on the straight after', '# faster on the straight after'],
+  line: ['m', 'took a line # longer', 'took a line # shorter'],
 } as const;
 
 export interface Reason {
@@ -38,16 +42,25 @@ interface Evidence {
   own: Pass;
   other: Pass;
   resolution: Resolution;
-  lostBetween(fromM: number, toM: number): number;
-  /** How much slower the lap was, in metres a second. */
-  slowerAt(atM: number): number;
+  lap: AlignedLap;
+  rival: AlignedLap;
+  lostMs: number;
+}
+
+export function findingFor(evidence: Evidence): Finding {
+  const { corner, lap, rival, lostMs, resolution } = evidence;
+  if (!resolution.resolves(lostMs, corner)) return { kind: 'level' };
+  if (!isSeenThrough(lap, corner) || !isSeenThrough(rival, corner)) return { kind: 'unseen' };
+  return { kind: 'measured', reasons: reasonsFor(evidence) };
 }
 
 /** The measured differences that point the way the time went, by how much went in their part of the corner. */
-export function reasonsFor({ corner, own, other, resolution, lostBetween, slowerAt }: Evidence): Reason[] {
+function reasonsFor({ corner, lap, rival, own, other, lostMs, resolution }: Evidence): Reason[] {
+  const lostBetween = (fromM: number, toM: number) => timeThrough(lap, fromM, toM) - timeThrough(rival, fromM, toM);
+  const slowerAt = (atM: number) => valueAt(rival.speed, atM) - valueAt(lap.speed, atM);
   const { startM, exitM, endM } = corner;
   const [inM, outM] = [-1, 1].map((side) => clamp(other.slowestM + side * MIDDLE_S * other.slowestMps, startM, endM));
-  const sign = Math.sign(lostBetween(startM, endM));
+  const sign = Math.sign(lostMs);
   const resolved = (kind: Reason['kind'], amount: number, smallest = resolution.speedMps) =>
     sign * amount >= smallest ? { kind, amount } : undefined;
 
@@ -63,18 +76,21 @@ export function reasonsFor({ corner, own, other, resolution, lostBetween, slower
     resolved('throttle', own.fullThrottleM - other.fullThrottleM, resolution.placeM(other.exitMps)) ??
     besideApex(resolved('exit', slowerAt(exitM)) ?? resolved('straight', slowerAt((exitM + endM) / 2)));
 
+  const line = resolution.wanders ? undefined : resolved('line', longerBy(lap, rival, corner), resolution.placeM(0));
+
   const parts = [
     { reason: wayIn, lostMs: lostBetween(startM, inM) },
     { reason: apex, lostMs: lostBetween(inM, outM) },
     { reason: wayOut, lostMs: lostBetween(outM, endM) },
+    { reason: line, lostMs: (1000 * (line?.amount ?? 0)) / other.exitMps },
   ];
   const costOf = (reason: Reason) => sign * sumBy(parts, (part) => (part.reason === reason ? part.lostMs : 0));
-  return orderBy(uniq(compact([wayIn, apex, wayOut])), [costOf], ['desc']).slice(0, MOST_REASONS);
+  return orderBy(uniq(compact(parts.map(({ reason }) => reason))), [costOf], ['desc']).slice(0, MOST_REASONS);
 }
 
 /** "Braked 18 m earlier, 6 km/h slower at the apex" */
 export function describeFinding(finding: Finding, choice: UnitChoice): string {
-  if (finding.kind === 'level') return 'Level, as far as the GPS can tell';
+  if (finding.kind === 'level') return 'Too close for the GPS to call';
   if (finding.kind === 'unseen') return 'Left the usual line, stopped or lost GPS here';
   const phrases = finding.reasons.map(({ kind, amount }) => {
     const [units, worse, better] = WORDS[kind];
