@@ -1,3 +1,4 @@
+import { clamp } from 'es-toolkit';
 import { fixBetween, type Fix } from '../../timing/fix.ts';
 import type { Gate } from '../../timing/gate.ts';
 import type { PitLane } from './pitLane.ts';
@@ -5,7 +6,7 @@ import { ASIDE_M } from './racingLine.ts';
 import type { Look } from './visit.ts';
 
 const GATE_REACH_M = 30;
-const IN_LANE_AFTER_M = 40;
+const IN_LANE_AFTER_M = { least: 50, most: 150 };
 const DRIVE_THROUGH_SHARE = 0.4;
 
 /** Where and when the car drove over a pit line. */
@@ -37,9 +38,9 @@ export class Passage {
     if (look.awayM >= ASIDE_M && !isNearerCircuit && look.speedMps < 0.75 * look.usualMps) this.inLaneM += look.drivenM;
   }
 
-  get isInLane() {
-    return this.inLaneM >= IN_LANE_AFTER_M;
-  }
+  /** A drifting receiver strays for a while, but seldom from the entry line on. */
+  isInLane = ({ odometerM }: Fix) =>
+    this.inLaneM >= clamp(0.7 * (odometerM - this.entry.odometerM), IN_LANE_AFTER_M.least, IN_LANE_AFTER_M.most);
 
   wasMostlyInLane = ({ odometerM }: Fix) => this.inLaneM >= DRIVE_THROUGH_SHARE * (odometerM - this.entry.odometerM);
 
