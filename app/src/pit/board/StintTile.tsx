@@ -7,8 +7,10 @@ import { Figure, FigurePanel } from '../../wall/Figure';
 import { stintTone } from '../wording';
 import type { RaceTileProps } from './tile';
 
-export function StintTile({ status: { stints, stintLimitMs }, nowMs, style }: RaceTileProps) {
-  const stint = stints.at(-1);
+export function StintTile({ status: { stints, stintLimitMs, nextDriver }, nowMs, style }: RaceTileProps) {
+  const last = stints.at(-1);
+  // A driver who has got in has a stint that begins at pit exit.
+  const stint = last?.endMs ? { number: last.number + 1, driver: nextDriver, startMs: nowMs, endMs: null } : last;
   const drivenMs = stint ? Math.max(0, lengthMs(stint, nowMs)) : NaN;
   const leftMs = (stintLimitMs ?? NaN) - drivenMs;
   const tone = stintTone(leftMs);

@@ -8,6 +8,7 @@ import { clamp, compact, range } from 'es-toolkit';
 import { memo } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { Slant } from '../../ui/Chip';
+import { mix } from '../../ui/colour';
 import { Panel } from '../../ui/Panel';
 import { Text } from '../../ui/Text';
 import { useTheme } from '../../ui/theme';
@@ -46,6 +47,7 @@ export function StintTimeline({ stints, plan = [], stops, laps, race, nowMs, isL
 
   const leastTickMin = (1.3 * LABEL_WIDTH * spanMs) / width / 60_000;
   const tickMin = TICKS_MIN.find((minutes) => minutes >= leastTickMin) ?? 1440 * Math.ceil(leastTickMin / 1440);
+  const untilMs = isLive ? (plan[0]?.startMs ?? nowMs) : nowMs;
   const made = stops.filter(({ confirmed, startMs }) => confirmed && startMs >= fromMs);
   const hasRoom = (index: number) =>
     index === 0 || xOf(made[index].startMs) - xOf(made[index - 1].startMs) > 0.7 * LABEL_WIDTH;
@@ -59,6 +61,11 @@ export function StintTimeline({ stints, plan = [], stops, laps, race, nowMs, isL
       style={style}
     >
       <View onLayout={onLayout} style={styles.chart}>
+        {untilMs > nowMs && (
+          <View style={[styles.band, { left: xOf(nowMs), width: Math.max(0, xOf(untilMs) - xOf(nowMs) - 2) + LEAN }]}>
+            <Slant colour={mix(theme.surface, theme.accent, 0.2)} />
+          </View>
+        )}
         {[...stints, ...plan].map((stint, index) => (
           <Block
             key={index}
@@ -72,7 +79,7 @@ export function StintTimeline({ stints, plan = [], stops, laps, race, nowMs, isL
           <View key={stop.id} style={StyleSheet.absoluteFill}>
             <View
               style={[
-                styles.stop,
+                styles.band,
                 { left: xOf(stop.startMs) - 1, width: Math.max(2, xOf(stop.endMs) - xOf(stop.startMs)) + LEAN },
               ]}
             >
@@ -149,7 +156,7 @@ const styles = StyleSheet.create({
   block: { position: 'absolute', ...BAR, justifyContent: 'center', paddingHorizontal: LEAN + space.xs },
   narrow: { alignItems: 'center', paddingHorizontal: 0 },
   facts: { marginTop: -space.xs },
-  stop: { position: 'absolute', ...BAR },
+  band: { position: 'absolute', ...BAR },
   label: { position: 'absolute', width: LABEL_WIDTH, textAlign: 'center' },
   now: {
     position: 'absolute',

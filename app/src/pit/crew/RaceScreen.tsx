@@ -43,36 +43,38 @@ export function RaceScreen() {
       <Board />
       <Actions />
       <Columns align={isRoomy ? 'flex-start' : 'stretch'}>
-        <Stack fill={isRoomy}>
-          <Panel title="In the car">
-            <DriverButtons chosen={driver} role="Driving" />
-            <DriverTotals />
-          </Panel>
-          {session && <StopList session={session} stops={stops} stints={stints} />}
-        </Stack>
-        <Panel gap={0} fill={isRoomy}>
-          <ListRow
-            icon={Users}
-            title="Drivers and fuel"
-            detail="Driving order, stint limit and tank"
-            onPress={() => openScreen('RaceSettings')}
-          />
-          <ListRow
-            icon={TimerReset}
-            title="Pit timer"
-            detail="Target time, speed limit and saved rules"
-            onPress={() => openScreen('PitRules')}
-          />
-          {lastSessionId && (
-            <ListRow
-              icon={ClipboardList}
-              title="Race report"
-              detail="Each driver’s pace, time in the pits and fuel"
-              onPress={() => openScreen('RaceReport', { sessionId: lastSessionId })}
-            />
-          )}
+        <Panel title="In the car" fill={isRoomy}>
+          <DriverButtons chosen={driver} role="Driving" />
+          <DriverTotals />
         </Panel>
+        {session && (
+          <Stack fill={isRoomy}>
+            <StopList session={session} stops={stops} stints={stints} />
+          </Stack>
+        )}
       </Columns>
+      <Panel gap={0}>
+        <ListRow
+          icon={Users}
+          title="Drivers and fuel"
+          detail="Driving order, stint limit and tank"
+          onPress={() => openScreen('RaceSettings')}
+        />
+        <ListRow
+          icon={TimerReset}
+          title="Pit timer"
+          detail="Target time, speed limit and saved rules"
+          onPress={() => openScreen('PitRules')}
+        />
+        {lastSessionId && (
+          <ListRow
+            icon={ClipboardList}
+            title="Race report"
+            detail="Each driver’s pace, time in the pits and fuel"
+            onPress={() => openScreen('RaceReport', { sessionId: lastSessionId })}
+          />
+        )}
+      </Panel>
     </Screen>
   );
 }

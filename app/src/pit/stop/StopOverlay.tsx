@@ -22,6 +22,8 @@ import { useRunningStop, type RunningStopProps } from './useRunningStop';
 const VITALS: Role[] = ['coolant', 'oilPressure', 'oilTemp', 'battery'];
 const MOST_VITALS = 3;
 const TABLET_FROM = 560;
+/** On a lower screen, a message takes the buttons' room until it is answered. */
+const ROOM_FOR_ALL_FROM = 600;
 
 /** A confirmed stop takes over the dash, and no other screen. */
 export function StopOverlay() {
@@ -67,7 +69,7 @@ function StopScreen({ stop, session }: RunningStopProps) {
           <Along fill align="stretch">
             <Countdown stop={stop} style={{ flex: 9 }} />
             {hasMessage ? (
-              <MessagePanel style={isWide && { flex: 6 }} />
+              <MessagePanel style={isWide && { flex: 8 }} />
             ) : (
               <LaneSpeed style={{ flex: isRolling ? 7 : 3 }} />
             )}
@@ -79,7 +81,7 @@ function StopScreen({ stop, session }: RunningStopProps) {
               </Across>
             )}
           </Along>
-          <StopControls stop={stop} session={session} isWide={isWide} />
+          {!(hasMessage && size.height < ROOM_FOR_ALL_FROM) && <StopControls {...{ stop, session, isWide }} />}
         </ZoomContext>
       )}
     </Stack>

@@ -1,4 +1,3 @@
-import { clamp } from 'es-toolkit';
 import { fixBetween, type Fix } from '../../timing/fix.ts';
 import type { Gate } from '../../timing/gate.ts';
 import type { PitLane } from './pitLane.ts';
@@ -6,7 +5,7 @@ import { ASIDE_M } from './racingLine.ts';
 import type { Look } from './visit.ts';
 
 const GATE_REACH_M = 30;
-const IN_LANE_AFTER_M = { least: 50, most: 150 };
+const IN_LANE_AFTER_M = 50;
 const DRIVE_THROUGH_SHARE = 0.4;
 
 /** Where and when the car drove over a pit line. */
@@ -38,9 +37,9 @@ export class Passage {
     if (look.awayM >= ASIDE_M && !isNearerCircuit && look.speedMps < 0.75 * look.usualMps) this.inLaneM += look.drivenM;
   }
 
-  /** A drifting receiver strays for a while, but seldom from the entry line on. */
-  isInLane = ({ odometerM }: Fix) =>
-    this.inLaneM >= clamp(0.7 * (odometerM - this.entry.odometerM), IN_LANE_AFTER_M.least, IN_LANE_AFTER_M.most);
+  get isInLane() {
+    return this.inLaneM >= IN_LANE_AFTER_M;
+  }
 
   wasMostlyInLane = ({ odometerM }: Fix) => this.inLaneM >= DRIVE_THROUGH_SHARE * (odometerM - this.entry.odometerM);
 

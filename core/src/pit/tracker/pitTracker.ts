@@ -177,7 +177,7 @@ export class PitTracker {
     const driven = { drivenM: fix.odometerM - looked.odometerM, drivenMs: fix.tMs - looked.tMs };
     const look = { ...circuit.line(fix), ...driven, speedMps: fix.speedMps };
     passage?.see(fix, look);
-    if (passage?.isInLane(fix) && this.isArmed && !this.visit?.proof) {
+    if (passage?.isInLane && this.isArmed && !this.visit?.proof) {
       this.visit ??= new Visit(passage.entry.tMs);
       this.visit.prove('lane', passage.entry.tMs);
     }
