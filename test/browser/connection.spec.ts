@@ -1,16 +1,11 @@
-import AxeBuilder from '@axe-core/playwright';
 import { scripted } from '@rtd/dev/emulator/sources/scripted';
 import { readFileSync } from 'node:fs';
 import { button, gauge, openSettingsPage } from './dashSteps.ts';
-import { expect, test } from './rig.ts';
+import { expect, expectAccessible, test } from './rig.ts';
 import { finishWizard } from './wizardSteps.ts';
 
 const bar = (page) => page.getByRole('banner');
 const parked = () => scripted([{ name: 'Coolant', units: 'C', precision: 0, value: 90 }]);
-
-async function expectAccessible(page) {
-  expect((await new AxeBuilder({ page }).withTags(['wcag2a', 'wcag2aa']).analyze()).violations).toEqual([]);
-}
 
 test('acceptance 1: after the wizard, the bar shows Connected with model and firmware', async ({ openApp, page }) => {
   const { emulator } = await openApp({ model: 'ble', source: parked() });

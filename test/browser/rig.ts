@@ -1,4 +1,5 @@
-import { test as base, expect } from '@playwright/test';
+import AxeBuilder from '@axe-core/playwright';
+import { test as base, expect, type Page } from '@playwright/test';
 import { startRig, type Rig, type RigOptions } from '@rtd/dev/front/rig';
 import { finishWizard } from './wizardSteps.ts';
 
@@ -40,3 +41,8 @@ export const test = base.extend<{ startRig: Start; openApp: Start; failOnPageErr
     { auto: true },
   ],
 });
+
+export async function expectAccessible(page: Page) {
+  const { violations } = await new AxeBuilder({ page }).withTags(['wcag2a', 'wcag2aa']).analyze();
+  expect(violations.map(({ id, nodes }) => `${id}: ${nodes[0].html}`)).toEqual([]);
+}
