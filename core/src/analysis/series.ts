@@ -20,10 +20,9 @@ export const seriesOf = (x: readonly number[], y: readonly number[]): Series => 
   y: Float64Array.from(y),
 });
 
-/** How many of the sorted values lie below this one. */
-export function countBelow(sorted: Float64Array, value: number): number {
-  let low = 0;
-  for (let high = sorted.length; low < high;) {
+/** How many of the sorted values lie below this one, where that is known to be from `low` to `high`. */
+export function countBelow(sorted: Float64Array, value: number, low = 0, high = sorted.length): number {
+  while (low < high) {
     const middle = (low + high) >>> 1;
     if (sorted[middle] < value) low = middle + 1;
     else high = middle;

@@ -54,7 +54,9 @@ function columnsOf(pyramid: Pyramid, across: Range, count: number): Level {
   for (let column = 0; column < count; column++) {
     const edge = across.from + ((across.to - across.from) * (column + 1)) / count;
     let from = next;
-    let to = (next = countBelow(pyramid.x, edge));
+    let reach = 16;
+    while (pyramid.x[from + reach] < edge) reach *= 4;
+    let to = (next = countBelow(pyramid.x, edge, from, Math.min(from + reach, pyramid.x.length)));
     const leaving = valueAt(pyramid, edge, next);
     let low = Number.isNaN(entering) ? Infinity : entering;
     let high = Number.isNaN(entering) ? -Infinity : entering;
