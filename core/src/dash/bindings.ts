@@ -5,6 +5,7 @@ import { TIMING_CHANNELS } from '../timing/channels.ts';
 import { newGauge, rangeOf, type Binding } from './gauge.ts';
 import type { Gauge } from './screens.ts';
 import { findCorners, zonesOf } from './thermal.ts';
+import { isLapTiming } from './times.ts';
 
 // How each sort of gauge finds its channels. Each gives undefined where the car lacks them.
 
@@ -58,8 +59,10 @@ export function enabledOf(channels: readonly Channel[]): Channel[] {
   return channels.filter((channel) => !clocks.includes(channel));
 }
 
-/** A digital gauge on the first channel that the screen lacks. */
+/** A digital gauge on the first sensor that the screen lacks. */
 export function nextGauge(gauges: readonly Gauge[], ...[channels, choice]: Car): Gauge {
-  const unused = enabledOf(channels).find(({ name }) => gauges.every(({ channel }) => channel !== name));
+  const unused = enabledOf(channels).find(
+    (each) => !isLapTiming(each) && gauges.every(({ channel }) => channel !== each.name),
+  );
   return newGauge(onChannel(unused ?? TIMING_CHANNELS.lapTime, choice));
 }

@@ -20,7 +20,7 @@ const CAR_FROM_WIDTH = 260;
 
 /** The car stands between the sides, or between the axles where the room is tall, or not at all where it is small. */
 function sizesIn({ width, height }: Size, gap: number, hasCar: boolean) {
-  if (hasCar && height > width * 1.4) {
+  if (hasCar && height > width * 1.15) {
     return {
       carWidth: (height * 0.36 - 2 * gap) * CAR_ASPECT,
       wheel: { width: width / 2 - gap, height: height * 0.32 },

@@ -1,0 +1,57 @@
+import { clockOf } from '@rtd/core/base/clock';
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { range } from 'es-toolkit';
+import { getAnimatedStyle } from 'react-native-reanimated';
+import savedScreens from '../../../test/fixtures/dash-screens-v1.json';
+import { channel, testCar } from '../../../test/support/testCar';
+import { PreferencesContext } from '../shell/contexts';
+import { press, renderApp, wait } from '../testing/renderApp';
+import { GaugeView } from './gauges/GaugeView';
+import { Instruments } from './instruments/Instruments';
+
+afterEach(() => jest.clearAllTimers());
+
+test('after five seconds of 100 Hz arrive at once, the next frame has the newest value, and all are stored', async () => {
+  const car = await testCar({ clock: clockOf(globalThis) });
+  const channels = [channel('OilPress', 'psi', 0)];
+  await render(
+    <PreferencesContext value={car.preferences}>
+      <Instruments readings={car.readings} raised={[]}>
+        <GaugeView gauge={savedScreens.screens[1].gauges[0]} width={180} height={180} />
+      </Instruments>
+    </PreferencesContext>,
+  );
+  car.recorder.begin();
+  const [steady, burst] = [Array(100).fill(50), [...range(499).map((index) => index % 90), 100]];
+  for (const psi of steady) {
+    await act(() => car.send(channels, [psi]));
+    await wait(10);
+  }
+  const needle = () => getAnimatedStyle(screen.getByTestId('needle')).transform[0].rotate;
+  expect(needle()).toBe('0deg');
+
+  for (const psi of burst) car.send(channels, [psi]);
+  await act(() => jest.advanceTimersToNextFrame());
+  expect(needle()).toBe('125deg');
+  await wait(120);
+  expect(screen.getByText('6.9')).toBeOnTheScreen();
+
+  await car.recorder.flush();
+  const [stored] = await car.sessions.traces(car.recorder.state.get().session.id, ['OilPress']);
+  expect([...stored.values]).toEqual([...steady, ...burst]);
+});
+
+test('every type of gauge draws, and so does its editor', async () => {
+  const { cockpit, emulator } = await renderApp();
+  emulator.override('Speed', 0);
+  for (const step of [/Pro MK3/, 'Next', 'Later', 'Open the dashboard']) await press(step);
+  await wait(4000);
+  await act(() => cockpit.dash.add(savedScreens));
+  await press('Edit the dash');
+  await fireEvent(screen.getByLabelText('Gauges'), 'layout', { nativeEvent: { layout: { width: 366, height: 600 } } });
+  expect(screen.getByRole('button', { name: 'Edit Rev counter' })).toHaveTextContent(/\d{3}rpm/);
+  await press('Car', 'tab');
+  await press('Edit Tyres');
+  expect(screen.getByRole('switch', { name: 'Flip zones' })).toBeChecked();
+  expect(cockpit.faults.recent.get()).toEqual([]);
+});
