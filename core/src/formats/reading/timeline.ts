@@ -13,13 +13,13 @@ const MOST_RESTARTS = 1000;
 
 /** Puts rows on a clock of whole milliseconds that starts at zero and never steps back. */
 export async function* onOneClock(source: AsyncIterable<Rows>, notes: LogNotes): AsyncIterable<SampleBlock> {
-  const place = createTimeline(notes);
+  const timeline = new Timeline(notes);
   let held: Rows | undefined;
   for await (const rows of source) {
-    if (held) yield* place(held, rows.tMs[0]);
+    if (held) yield* timeline.place(held, rows.tMs[0]);
     held = rows;
   }
-  if (held) yield* place(held, NaN);
+  if (held) yield* timeline.place(held, NaN);
 }
 
 /** One row whose time fits neither neighbour, while they fit each other. NaN stands for no neighbour. */
@@ -29,50 +29,73 @@ function isStray(beforeMs: number, ownMs: number, afterMs: number) {
   return afterMs >= beforeMs && (ownMs < beforeMs - JITTER_MS || ownMs > afterMs + JITTER_MS);
 }
 
-function createTimeline(notes: LogNotes) {
-  let lastOwnMs = NaN;
-  let lastUtcMs = NaN;
-  let lastMs = 0;
-  let shiftMs = 0;
-  let [steps, stepsBack] = [0, 0];
+class Timeline {
+  private notes: LogNotes;
+  private lastOwnMs = NaN;
+  private lastMs = 0;
+  private shiftMs = 0;
+  private steps = 0;
+  private stepsBack = 0;
+  private before?: Rows;
 
-  return function* place({ channels, columns, tMs: ownMs, lineNumbers }: Rows, nextMs: number) {
-    const utcMs = columns[indexOfRole(channels, 'utc')];
-    const tMs = new Float64Array(ownMs.length);
-    let strays = 0;
-    for (let row = 0, count = ownMs.length; row < count; row++) {
-      const stepMs = ownMs[row] - lastOwnMs;
-      if (!(stepMs >= 0 && stepMs <= JITTER_MS)) {
-        if (isStray(lastOwnMs, ownMs[row], ownMs[row + 1] ?? nextMs)) {
-          noteSkipped(notes, lineNumbers[row], 'its time does not fit the rows around it');
-          tMs[row] = NaN;
-          strays++;
-          continue;
-        }
-        if (stepMs < 0) stepsBack++;
-        if (Number.isNaN(stepMs)) {
-          notes.originMs = ownMs[row];
-          shiftMs = -ownMs[row];
-        } else if (stepMs < -JITTER_MS || stepMs > LONGEST_PAUSE_MS) {
-          const toMs = lastMs + pauseBetween(utcMs?.[row - 1] ?? lastUtcMs, utcMs?.[row] ?? NaN);
-          notes.restarts.push({ fromMs: lastMs, toMs, cause: 'loggerRestart' });
-          shiftMs = toMs - ownMs[row];
-        }
-      }
-      lastOwnMs = ownMs[row];
-      const atMs = Math.round(lastOwnMs + shiftMs);
-      if (atMs > lastMs) lastMs = atMs;
-      tMs[row] = lastMs;
-    }
-    lastUtcMs = utcMs?.[utcMs.length - 1] ?? NaN;
-    steps += tMs.length;
-    if (stepsBack > 1 + steps / 3 || notes.restarts.length > MOST_RESTARTS) {
+  constructor(notes: LogNotes) {
+    this.notes = notes;
+  }
+
+  /** `nextMs` is the time of the row that follows these. Gives no block if every row was a stray. */
+  place(rows: Rows, nextMs: number): SampleBlock[] {
+    const tMs = this.timesOf(rows, nextMs);
+    this.before = rows;
+    this.steps += tMs.length;
+    if (this.stepsBack > 1 + this.steps / 3 || this.notes.restarts.length > MOST_RESTARTS) {
       throw new UserError('Its rows are not in time order. Sort them by time, oldest first.');
     }
-    const kept = (values: Float64Array) => (strays ? values.filter((_, row) => !Number.isNaN(tMs[row])) : values);
-    if (strays < tMs.length) yield { channels, tMs: kept(tMs), columns: columns.map(kept) };
-  };
+    const hasStrays = tMs.includes(NaN);
+    const kept = (values: Float64Array) => (hasStrays ? values.filter((_, row) => !Number.isNaN(tMs[row])) : values);
+    const block = { channels: rows.channels, tMs: kept(tMs), columns: rows.columns.map(kept) };
+    return block.tMs.length > 0 ? [block] : [];
+  }
+
+  /** NaN for a stray. */
+  private timesOf(rows: Rows, nextMs: number) {
+    const tMs = rows.tMs.slice();
+    for (let row = 0, count = tMs.length; row < count; row++) {
+      const ownMs = tMs[row];
+      const stepMs = ownMs - this.lastOwnMs;
+      if ((stepMs >= 0 && stepMs <= JITTER_MS) || this.followJump(rows, row, tMs[row + 1] ?? nextMs)) {
+        const atMs = Math.round(ownMs + this.shiftMs);
+        this.lastOwnMs = ownMs;
+        tMs[row] = atMs > this.lastMs ? (this.lastMs = atMs) : this.lastMs;
+      } else {
+        tMs[row] = NaN;
+      }
+    }
+    return tMs;
+  }
+
+  /** Tells whether the row is kept. */
+  private followJump(rows: Rows, row: number, afterMs: number) {
+    const { notes, lastOwnMs, lastMs } = this;
+    const ownMs = rows.tMs[row];
+    if (isStray(lastOwnMs, ownMs, afterMs)) {
+      noteSkipped(notes, rows.lineNumbers[row], 'its time does not fit the rows around it');
+      return false;
+    }
+    const stepMs = ownMs - lastOwnMs;
+    if (stepMs < 0) this.stepsBack++;
+    if (Number.isNaN(stepMs)) {
+      notes.originMs = ownMs;
+      this.shiftMs = -ownMs;
+    } else if (stepMs < -JITTER_MS || stepMs > LONGEST_PAUSE_MS) {
+      const toMs = lastMs + pauseBetween(utcAt(row > 0 ? rows : this.before!, row - 1), utcAt(rows, row));
+      notes.restarts.push({ fromMs: lastMs, toMs, cause: 'loggerRestart' });
+      this.shiftMs = toMs - ownMs;
+    }
+    return true;
+  }
 }
+
+const utcAt = ({ channels, columns }: Rows, row: number) => columns[indexOfRole(channels, 'utc')]?.at(row) ?? NaN;
 
 /** The time that a logger was off, by the dates on either side where they make sense. */
 export function pauseBetween(stoppedUtcMs: number, resumedUtcMs: number): number {
