@@ -1,9 +1,8 @@
-import AxeBuilder from '@axe-core/playwright';
 import { scripted } from '@rtd/dev/emulator/sources/scripted';
 import { range } from 'es-toolkit';
 import { readFileSync } from 'node:fs';
 import { button, dashScreen, gauge, importScreens, openSettingsPage } from './dashSteps.ts';
-import { expect, test, VIEWPORTS } from './rig.ts';
+import { expect, expectAccessible, test, VIEWPORTS } from './rig.ts';
 
 const TWELVE_CHANNELS = [
   { name: 'Speed', units: 'kph', precision: 0, max: 250 },
@@ -30,11 +29,6 @@ async function drag(page, from, to) {
   const { x, y, width, height } = await to.boundingBox();
   await page.mouse.move(x + width / 2, y + height / 2, { steps: 5 });
   await page.mouse.up();
-}
-
-async function expectAccessible(page) {
-  const { violations } = await new AxeBuilder({ page }).withTags(['wcag2a', 'wcag2aa']).analyze();
-  expect(violations.map(({ id, nodes }) => `${id}: ${nodes[0].html}`)).toEqual([]);
 }
 
 test('acceptance 2: twelve enabled channels make two screens, of 8 and 4 gauges', async ({ openApp, page }) => {
