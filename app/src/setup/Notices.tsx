@@ -36,7 +36,7 @@ export function Notices() {
         <Notice
           tone="bad"
           title="Your edits could not be stored."
-          detail={`Write or Save them before closing the app. ${storeError}`}
+          detail={`Save them to a file before closing the app. ${storeError}`}
         />
       )}
       {isFirmwareBefore(logger.firmware) && (

@@ -81,7 +81,7 @@ export const numbered = (...labels: string[]): Choice[] => labels.map((label, va
 const LARGEST = 2_000_000_000;
 const FLOAT32_STEP = 2 ** -23;
 
-export interface NumberLimits {
+interface NumberLimits {
   min?: number;
   max?: number;
   /** How many the logger prints. Left out for a whole number. */

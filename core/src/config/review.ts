@@ -21,7 +21,7 @@ export interface Change {
   isWriteOnly?: boolean;
 }
 
-export interface Problem {
+interface Problem {
   subject?: string;
   /** Names the field and what it allows. */
   message: string;

@@ -25,7 +25,7 @@ export interface Part {
   listId?: string;
 }
 
-export interface Surroundings {
+interface Surroundings {
   capabilities: Capabilities;
   /** Every section, with the edits. */
   config: LoggerConfig;

@@ -3,6 +3,7 @@ import { ownTracks } from '@rtd/core/tracks/library';
 import { loggerTrackOf } from '@rtd/core/tracks/loggerTrack';
 import type { Track } from '@rtd/core/tracks/track';
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
+import { groupBy } from 'es-toolkit';
 import MapPinned from 'lucide-react-native/icons/map-pinned';
 import { useState } from 'react';
 import { useCockpit } from '../../shell/contexts';
@@ -19,7 +20,11 @@ export function useKnownTracks(held: JsonObject[]) {
     placeholderData: keepPreviousData,
     async queryFn() {
       const found = (await tracks.list()).filter((track) => ids.includes(loggerTrackOf(track).id));
-      return Promise.all(found.map(tracks.withOutline));
+      // Layouts with the same points are one track to the logger, so only their venue can be named.
+      const named = Object.values(groupBy(found, (track) => loggerTrackOf(track).id)).map((alike) =>
+        alike.length === 1 ? alike[0] : { ...(alike.find(({ primary }) => primary) ?? alike[0]), layout: undefined },
+      );
+      return Promise.all(named.map(tracks.withOutline));
     },
   });
   return new Map<Json, Track>(data.map((track) => [loggerTrackOf(track).id, track]));

@@ -14,7 +14,7 @@ export const BLANK_PID = {
   pass: false,
 };
 
-export type PidEntry = typeof BLANK_PID;
+type PidEntry = typeof BLANK_PID;
 
 type Row = [pid: number, nm: string, meaning: string, ut: string, len: number, Formula, Display];
 type Formula = [mult: number, div: number, add: number];

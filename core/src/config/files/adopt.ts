@@ -12,7 +12,7 @@ import { entryListOf, type LoggerConfig, type Section } from '../section.ts';
 import { sectionOf, SECTIONS } from '../sections/index.ts';
 import { NO_TRACK } from '../sections/tracks.ts';
 
-export interface Adopted {
+interface Adopted {
   config: LoggerConfig;
   /** What was changed or left out on the way. */
   notes: string[];

@@ -21,7 +21,7 @@ export const parkedLogger = (clock, options = {}) =>
 export const writesTo = (emulator) =>
   emulator.requests.filter(({ name }) => /^(set.*Cfg|addTrackDb|flashCfg)$/.test(name));
 
-export const rcpFile = (rcpCfg) => fileOf(JSON.stringify({ rcpCfg }), 'car.rcp');
+const rcpFile = (rcpCfg) => fileOf(JSON.stringify({ rcpCfg }), 'car.rcp');
 
 export function edited(config, edit) {
   const copy = cloneDeep(config);
@@ -30,7 +30,7 @@ export function edited(config, edit) {
 }
 
 /** A plain cable to an emulator, as the command line has. */
-export async function plugInto(emulator, kind = 'usb') {
+async function plugInto(emulator, kind = 'usb') {
   const open = async (_, listener) => {
     const pipe = emulator.connect(kind, listener);
     return { write: async (bytes) => pipe.write(bytes), close: async () => pipe.close() };
