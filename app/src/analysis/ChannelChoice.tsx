@@ -43,7 +43,7 @@ export function useChannelChoice(choice: ChannelChoice, channels: Channel[]) {
   };
 }
 
-export const channelOption = (channel: Channel, units: UnitChoice) => ({
+const channelOption = (channel: Channel, units: UnitChoice) => ({
   value: channel,
   label: labelOf(channel.name),
   detail: displayOf(channel, units).units,

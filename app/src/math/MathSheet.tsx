@@ -31,7 +31,7 @@ export function MathSheet({ editing, sample, live = [], onSaved, onClose }: Math
   const [saved, setSaved] = usePreference(mathChannelsPreference);
   const [initial] = useState(editing ?? blank);
   const [draft, setDraft] = useState(initial);
-  const [asking, setAsking] = useState<'discard' | 'delete'>();
+  const [isLeaving, setLeaving] = useState(false);
   const stored = useQuery({
     queryKey: ['session', sample?.stretch.sessionId, 'recordedChannels'],
     queryFn: () => sample?.reader.channels(sample.stretch.sessionId) ?? [],
@@ -46,14 +46,22 @@ export function MathSheet({ editing, sample, live = [], onSaved, onClose }: Math
     await setSaved(editing ? saved.map((each) => (each.id === editing.id ? ready! : each)) : [...saved, ready!]);
     await onSaved?.(step!.channel);
   }
-  function confirm() {
+  function remove() {
     onClose();
-    return asking === 'delete' && setSaved(saved.filter(({ id }) => id !== draft.id));
+    return setSaved(saved.filter(({ id }) => id !== draft.id));
   }
 
   const footer = (
     <>
-      {editing && <Button kind="danger" label="Delete" onPress={() => setAsking('delete')} />}
+      {editing && (
+        <ConfirmButton
+          label="Delete"
+          title="Delete this math channel?"
+          detail="Gauges, alarms and formulas that use it will have no value."
+          action="Delete channel"
+          onConfirm={remove}
+        />
+      )}
       <Button kind="filled" label="Save" disabled={!ready} onPress={save} />
     </>
   );
@@ -61,7 +69,7 @@ export function MathSheet({ editing, sample, live = [], onSaved, onClose }: Math
     <Sheet
       title={editing ? 'Edit math channel' : 'New math channel'}
       footer={footer}
-      onClose={() => (isEqual(draft, initial) ? onClose() : setAsking('discard'))}
+      onClose={() => (isEqual(draft, initial) ? onClose() : setLeaving(true))}
     >
       <TextField
         label="Name"
@@ -103,16 +111,16 @@ export function MathSheet({ editing, sample, live = [], onSaved, onClose }: Math
           )}
         </Panel>
       )}
-      {asking && <Confirm {...QUESTIONS[asking]} danger onConfirm={confirm} onClose={() => setAsking(undefined)} />}
+      {isLeaving && (
+        <Confirm
+          title="Discard your changes?"
+          detail="This math channel has not been saved."
+          action="Discard"
+          danger
+          onConfirm={onClose}
+          onClose={() => setLeaving(false)}
+        />
+      )}
     </Sheet>
   );
 }
-
-const QUESTIONS = {
-  discard: { title: 'Discard your changes?', detail: 'This math channel has not been saved.', action: 'Discard' },
-  delete: {
-    title: 'Delete this math channel?',
-    detail: 'Gauges, alarms and formulas that use it will have no value.',
-    action: 'Delete channel',
-  },
-};

@@ -6,7 +6,7 @@ import { valueAt, type Series } from './series.ts';
 const G_MPS2 = 9.80665;
 
 /** Both against milliseconds into the lap. Turning right and speeding up are positive. */
-export type Grip = readonly [lateral: Series, longitudinal: Series];
+type Grip = readonly [lateral: Series, longitudinal: Series];
 
 /** From GPS alone, each value taken over one second. */
 export function gripOf(fixes: readonly Fix[]): Grip {

@@ -25,6 +25,7 @@ test('a formula reads a channel in the units on screen when it was written, what
 test.each([
   [{ name: ' ' }, 'name'],
   [{ name: 'speed' }, 'name'],
+  [{ name: 'Lap delta' }, 'name'],
   [{ name: 'a|b' }, 'name'],
   [{ name: 'x'.repeat(41) }, 'name'],
   [{ units: 'x'.repeat(13) }, 'units'],

@@ -1,9 +1,13 @@
 import { UserError } from '../base/errors.ts';
 import type { Channel } from '../channels/channel.ts';
 import { displayOf, type UnitChoice } from '../channels/display.ts';
+import { PIT_CHANNELS } from '../pit/channels.ts';
+import { TIMING_CHANNELS } from '../timing/channels.ts';
 import { FormulaError } from './formula.ts';
 import { mathChannelSchema, MOST_MATH_CHANNELS, type MathChannel } from './mathChannel.ts';
 import { createPlanner, isSameName, type Step } from './plan.ts';
+
+const APP_CHANNELS = [...Object.values(TIMING_CHANNELS), ...Object.values(PIT_CHANNELS)];
 
 interface Checked {
   problems: Partial<Record<keyof MathChannel, string>>;
@@ -37,7 +41,7 @@ export function checkDraft(
 
   const parsed = mathChannelSchema.safeParse({ ...named, inputUnits: checked.inputUnits });
   for (const { path, message } of parsed.error?.issues ?? []) problems[path[0] as keyof MathChannel] ??= message;
-  if ([...recorded, ...others].some(({ name }) => isSameName(name, named.name))) {
+  if ([...recorded, ...others, ...APP_CHANNELS].some(({ name }) => isSameName(name, named.name))) {
     problems.name = 'Another channel has this name.';
   }
   if (others.length >= MOST_MATH_CHANNELS) problems.name = `There is room for ${MOST_MATH_CHANNELS} math channels.`;

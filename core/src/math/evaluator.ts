@@ -84,6 +84,6 @@ function compile(term: Term, scope: Scope): () => number {
   let steppedMs = NaN;
   return () => {
     if (isDue() && now.tMs !== steppedMs) result = finite(filter((steppedMs = now.tMs), a(), b()));
-    return result;
+    return now.tMs - steppedMs <= STALE_AFTER_MS ? result : NaN;
   };
 }

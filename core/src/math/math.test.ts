@@ -60,6 +60,15 @@ describe('formulas', () => {
     ).toEqual([101, 102, NaN]);
   });
 
+  test('a smoothed sensor that dies is a gap, not its last value', () => {
+    expect(
+      resultsOf('A + smooth("Oil Temp", 1)', [
+        [0, 1, 100],
+        [3001, 3],
+      ]),
+    ).toEqual([101, NaN]);
+  });
+
   test('smoothing is the mean of the last seconds', () => {
     expect(
       resultsOf(

@@ -1,9 +1,9 @@
 import { STALE_AFTER_MS } from '../channels/readings.ts';
 
 /** NaN stands for a gap, and a gap in gives a gap out. */
-export type Pure = (a: number, b: number, c: number) => number;
+type Pure = (a: number, b: number, c: number) => number;
 /** Called once for each new value of its arguments, in time order. */
-export type Filter = (tMs: number, value: number, second: number) => number;
+type Filter = (tMs: number, value: number, second: number) => number;
 
 export type Operation = { arity: [fewest: number, most: number] } & ({ pure: Pure } | { createFilter(): Filter });
 

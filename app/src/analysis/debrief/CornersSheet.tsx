@@ -47,7 +47,7 @@ export function CornersSheet({ debrief: { losses }, layout, subtitle, namesLaps,
         const at = layout.bends.findIndex((each) => isEqual(each, bend));
         return (
           <Row key={number} gap="m">
-            <View style={{ width: 132 }}>
+            <View style={{ width: 124 }}>
               <TextField
                 label={`Name of turn ${number}`}
                 hideLabel

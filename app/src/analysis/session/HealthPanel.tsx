@@ -7,6 +7,7 @@ import type { Channel } from '@rtd/core/channels/channel';
 import { displayOf } from '@rtd/core/channels/display';
 import { countOf, NO_VALUE } from '@rtd/core/channels/numbers';
 import { labelOf } from '@rtd/core/dash/labels';
+import { mathChannelsPreference } from '@rtd/core/math/mathChannel';
 import type { Session } from '@rtd/core/recording/session';
 import type { Lap } from '@rtd/core/timing/lap';
 import { useQuery } from '@tanstack/react-query';
@@ -17,7 +18,7 @@ import ListPlus from 'lucide-react-native/icons/list-plus';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { useCockpit, useUnits } from '../../shell/contexts';
+import { useCockpit, usePreference, useUnits } from '../../shell/contexts';
 import { useDocuments } from '../../shell/stored';
 import { Button, IconButton } from '../../ui/Button';
 import { Icon } from '../../ui/Icon';
@@ -110,9 +111,10 @@ const toneOf = (alarms: Alarm[]) => (alarms.some(({ level }) => level === 'alarm
 function Figures({ sessionId, row, channels }: { sessionId: string; row: HealthRow; channels: Channel[] }) {
   const { reader } = useCockpit().math;
   const units = useUnits();
+  const [math] = usePreference(mathChannelsPreference);
   const names = channels.map(({ name }) => name);
   const { data } = useQuery({
-    queryKey: ['health', sessionId, row.fromMs, row.toMs, names],
+    queryKey: ['health', sessionId, row.fromMs, row.toMs, names, math],
     queryFn: () => readHealth(reader, sessionId, row, names),
   });
   function cell(channel: Channel, figure: (typeof FIGURES)[number]) {

@@ -11,7 +11,7 @@ import { shownLike } from '../stretch.ts';
 import { padded, roundStep, sizeOf } from './scale.ts';
 import { extentWithin, pyramidOf, type Pyramid } from './thinning.ts';
 
-export type AxisKind = 'distance' | 'time';
+type AxisKind = 'distance' | 'time';
 
 /** What the strips are drawn against: from 0 to `length`, in metres or milliseconds. */
 export interface Axis {

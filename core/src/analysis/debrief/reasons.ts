@@ -23,7 +23,7 @@ const WORDS = {
   line: ['m', 'took a line # longer', 'took a line # shorter'],
 } as const;
 
-export interface Reason {
+interface Reason {
   kind: keyof typeof WORDS;
   /** In metres, or metres a second. Above zero is worse than the reference. */
   amount: number;
