@@ -58,6 +58,7 @@ test('with two loggers nearby it asks, warns of old firmware, remembers and forg
 test('on a small phone in a moving car, a tap on the bar first unlocks the dash', async ({ openApp, page }) => {
   await page.setViewportSize({ width: 360, height: 740 });
   await openApp({ source: scripted([{ name: 'Speed', units: 'kph', value: 80 }]) });
+  await button(page, 'Create from enabled channels').click();
   await expect(bar(page)).toContainText('Locked');
   await expect(bar(page).getByText('Connected')).toBeInViewport({ ratio: 1 });
   await expect(bar(page).getByText('Locked')).toBeInViewport({ ratio: 1 });
