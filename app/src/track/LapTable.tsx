@@ -56,7 +56,7 @@ export function LapTable({ laps, splits, newestFirst, dense, hideTimes = false, 
         {range(sectorCount).map((sector) => (
           <View key={sector} style={columns.sector}>
             <Text kind="label" style={columns.inset}>
-              S{sector + 1}
+              {shared.isCumulative && sector > 0 ? `S1–${sector + 1}` : `S${sector + 1}`}
             </Text>
           </View>
         ))}

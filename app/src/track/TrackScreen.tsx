@@ -21,7 +21,7 @@ import { NoTrack } from './tab/NoTrack';
 import { trackDetail, TrackPicker } from './TrackPicker';
 import { useTrackChange } from './useTrackChange';
 
-const SOURCES = { detected: 'Detected', chosen: 'Your choice', learned: 'Learned', file: '' };
+const SOURCES = { detected: 'Detected', chosen: 'Chosen', learned: 'Learned', file: '' };
 
 export function TrackScreen() {
   const track = useLive(({ timing }) => timing.track);

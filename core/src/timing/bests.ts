@@ -9,7 +9,7 @@ export function comparableLaps(laps: readonly Lap[], like: OnCourse | undefined 
 export const bestLap = (laps: readonly Lap[], like?: OnCourse): Lap | undefined =>
   minBy(comparableLaps(laps, like), scoredMs);
 
-export interface TheoreticalBest {
+interface TheoreticalBest {
   timeMs: number;
   sectors: { timeMs: number; lapNumber: number }[];
 }

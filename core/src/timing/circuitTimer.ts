@@ -31,7 +31,7 @@ export function createCircuitTimer(track: Track, { onLap, after }: TimerOptions)
   function turnOver(ending: OpenLap | undefined, pass: Pass) {
     open = begin(pass);
     turned = undefined;
-    doubtful = pass.trust === 'sure' && !ending?.hasJump ? undefined : { closed: ending };
+    doubtful = pass.trust === 'sure' && !ending?.hasGap ? undefined : { closed: ending };
     if (!ending) return;
     const driven = ending.close(++count, pass.at, pass.crossing);
     const { hasGap, entry, exit } = driven.lap;
@@ -70,7 +70,8 @@ export function createCircuitTimer(track: Track, { onLap, after }: TimerOptions)
     const { direction } = open.course;
     const pass = passInGap(from, to, model?.lap.direction === direction ? model.trail : outlines[direction], direction);
     if (!pass || (FASTEST_MPS * (pass.at.tMs - open.start.tMs)) / 1000 < (track.lengthM ?? 0)) return undefined;
-    return open.hasJump ? { ...pass, crossing: { ...pass.crossing, doubtMs: to.tMs - from.tMs } } : pass;
+    const isFromDoubtfulFix = open.hasGap || from.follows !== 'fix';
+    return isFromDoubtfulFix ? { ...pass, crossing: { ...pass.crossing, doubtMs: to.tMs - from.tMs } } : pass;
   }
 
   return {

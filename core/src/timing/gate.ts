@@ -7,7 +7,7 @@ export const SURE_WITHIN_M = 15;
 /** Pit lanes and drifting receivers pass this far out. Such a crossing counts only where one is due. */
 export const WIDEST_M = 60;
 
-export interface GateCrossing {
+interface GateCrossing {
   /** Of the way from the first place to the second. */
   share: number;
   /** Positive to the right of the line's heading. */

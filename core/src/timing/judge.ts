@@ -12,6 +12,8 @@ export interface Judging {
 
 /** Racing lines and speed errors make honest laps differ in length by less than this. */
 const cutBelowM = (usualM: number) => usualM * 0.98 - 20;
+/** A lap that began in a gap can be a normal lap, if its start is known better than this. */
+const MOST_DOUBT_MS = 2000;
 /** No pit lane allows more. */
 const PIT_LANE_MPS = 100 / 3.6;
 
@@ -97,8 +99,8 @@ function tagDoubtful(laps: Lap[], track: Track | undefined) {
   // Until laps can outvote it, the mapped length has a say. A racing line is a little shorter than a centre line.
   if (lengthsM.length < 3 && track?.id === laps[0].trackId && track.lengthM) lengthsM.push(0.97 * track.lengthM);
   const shortestM = cutBelowM(median(lengthsM));
-  for (const lap of laps) if (lap.hasGap || lap.exit?.doubtMs) tag(lap, 'estimated');
   for (const lap of laps) {
+    if (lap.hasGap || lap.exit?.doubtMs || (lap.entry?.doubtMs ?? 0) > MOST_DOUBT_MS) tag(lap, 'estimated');
     // A pit lane may be the shorter way, and the distance driven in a gap is a guess.
     const isRough = lap.tags.length > 0 || lap.entry?.doubtMs;
     if (!lap.hasGap && !lap.didNotFinish && lap.distanceM < (isRough ? 0.8 : 1) * shortestM) tag(lap, 'cut');
@@ -120,7 +122,7 @@ function tagInvalid(laps: Lap[]) {
   }
 }
 
-/** A lap that began in a gap is a normal lap, unless its doubt is all that makes it the fastest. */
+/** A lap that began in a gap is estimated after all, if its doubt is all that makes it the fastest. */
 function markBest(laps: Lap[]) {
   const clean = laps.filter(isClean);
   const best = minBy(clean, (lap) => scoredMs(lap) + (lap.entry?.doubtMs ?? 0));

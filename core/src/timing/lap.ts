@@ -3,7 +3,7 @@ import { z } from 'zod';
 const LAP_TAGS = ['out', 'in', 'cut', 'estimated', 'invalid'] as const;
 export type LapTag = (typeof LAP_TAGS)[number];
 
-export const directionSchema = z.enum(['forward', 'reverse']);
+const directionSchema = z.enum(['forward', 'reverse']);
 /** With or against the heading of the start/finish. */
 export type Direction = z.infer<typeof directionSchema>;
 
@@ -34,7 +34,7 @@ const measuredLapSchema = z.object({
   direction: directionSchema,
   /** 0 without GPS. */
   distanceM: z.number(),
-  /** Fixes are missing for long enough to hide a short cut. */
+  /** The position leapt, or fixes are missing for long enough to hide a short cut. */
   hasGap: z.boolean(),
   /** The crossings that began and ended it. Absent for runs, and without GPS. */
   entry: crossingSchema.optional(),

@@ -2,7 +2,6 @@ import type { Job } from '../base/errors.ts';
 import { createListeners } from '../base/listeners.ts';
 import type { Feed } from '../recording/feed.ts';
 import type { Recorder, RunningSession } from '../recording/recorder.ts';
-import { stepM, type LatLon } from '../tracks/geo.ts';
 import { isAtVenue, openTrackLibrary, ownTracks } from '../tracks/library.ts';
 import type { Track } from '../tracks/track.ts';
 import { createTrackHandover, type HandoverNeeds } from '../tracks/trackHandover.ts';
@@ -18,24 +17,23 @@ import {
 } from './preferences.ts';
 import { loadTiming } from './saveTiming.ts';
 import { sessionMarks, type TimedTrack } from './stored.ts';
-import { DETECTED_WITHIN_M, surveyAt } from './survey.ts';
+import { surveyAt } from './survey.ts';
 import { createTimingBoard, type BoardNeeds } from './timingBoard.ts';
 import { createTrackFinder } from './trackFinder.ts';
+import { followWhereabouts, type Locate } from './whereabouts.ts';
 import type { TimedSession } from './wholeSession.ts';
 
 export interface TimingPorts {
-  /** Where the phone is. Null unless the user has allowed it; it never asks. */
-  locate?(): Promise<LatLon | null>;
+  locate?: Locate;
 }
 
 type Needs = TimingPorts & BoardNeeds & HandoverNeeds & { feed: Feed; recorder: Recorder };
 
-const LOCATE_EVERY_MS = 30_000;
 const SETTINGS = [conePenaltyPreference, driverPreference, pinnedLapPreference, referenceScopePreference];
 
 /** Finds the track and times the session being recorded. */
 export async function createLiveTiming(needs: Needs) {
-  const { clock, faults, feed, recorder, sessions, documents, preferences, locate } = needs;
+  const { faults, feed, recorder, sessions, documents, preferences } = needs;
   const tracks = openTrackLibrary(documents);
   const finder = createTrackFinder({ ...needs, tracks });
   const shown: { session?: LiveSession; expectedTrack: TimedTrack | null } = { expectedTrack: null };
@@ -45,7 +43,8 @@ export async function createLiveTiming(needs: Needs) {
   const handover = createTrackHandover(needs, board.state.get);
   const fixes = createListeners<Fix>(faults.in('handling a fix'));
   const betweenSessions = createFixReader();
-  const onFault = faults.in('finding the track');
+  const whereabouts = followWhereabouts({ ...needs, finder, state: board.state, onOtherTrack });
+  const lookAgain = () => finder.look().catch(faults.in('finding the track'));
 
   function open(running: RunningSession, stored?: TimedSession) {
     const session = (shown.session = createLiveSession({ ...needs, options: finder.options }, running, stored));
@@ -58,25 +57,9 @@ export async function createLiveTiming(needs: Needs) {
     board.refresh();
   }
 
-  /** A chosen track may be far away and never driven: only one that was driven or detected can be left. */
-  function isAtAnotherTrack(place: LatLon) {
-    const { track, trackSource, laps } = board.state.get();
-    const hasLeft = track && (laps.length > 0 || trackSource === 'detected') && !isAtVenue(track, place);
-    return (
-      hasLeft && finder.options.get().candidates.some((other) => stepM(other.startFinish, place) <= DETECTED_WITHIN_M)
-    );
-  }
-
-  function moveTo(place: LatLon) {
-    finder.moveTo(place)?.then(() => moveTo(finder.place()!), onFault);
-    if (!shown.session || !isAtAnotherTrack(place)) return;
+  function onOtherTrack() {
     void recorder.end('otherTrack');
     putAway();
-  }
-
-  async function askPhone() {
-    const place = feed.state.get().gps === 'none' && (await locate?.());
-    if (place && feed.state.get().gps === 'none' && !shown.session?.isRunning) moveTo(place);
   }
 
   /** With null, detection takes over again. The session on show is timed again, unless it ended somewhere else. */
@@ -116,7 +99,7 @@ export async function createLiveTiming(needs: Needs) {
     if (session) board.follow(session, sample.tMs, feed.state.get().gps === '3d');
     if (!fix) return;
     fixes.emit(fix);
-    moveTo(fix);
+    whereabouts.moveTo(fix);
   });
   feed.state.subscribe(({ isFresh }) => isFresh || board.goStale());
   preferences.onChange((key) => {
@@ -128,20 +111,19 @@ export async function createLiveTiming(needs: Needs) {
     if (!sessionWith(id)) board.forgetEarlierSessions();
     else if (!shown.session?.isRunning && !(await sessions.get(id)) && sessionWith(id)) putAway();
   });
-  documents.onChange(({ collection }) => collection === ownTracks.name && finder.look().catch(onFault));
+  documents.onChange(({ collection }) => collection === ownTracks.name && lookAgain());
 
   const interrupted = recorder.state.get().session;
   if (interrupted) {
     const stored = await loadTiming(documents, interrupted.id);
     const session = open(interrupted, stored);
     session.judge({ marks: await documents.of(sessionMarks, interrupted.id).all() });
-    const isThere = stored.timedTrack && stored.laps.length > 0;
-    const looking = (isThere && finder.moveTo(stored.timedTrack!.track.startFinish)) || finder.look();
+    const lappedAt = stored.laps.length > 0 && stored.timedTrack?.track.startFinish;
+    const looking = (lappedAt && finder.moveTo(lappedAt)) || finder.look();
     looking.then(session.resume).then(board.refresh, faults.in('resuming the laps'));
-  } else finder.look().then(askPhone).catch(onFault);
+  } else void lookAgain();
   board.refresh();
   board.goStale();
-  const stopAsking = clock.every(LOCATE_EVERY_MS, () => askPhone().catch(onFault));
 
   return {
     ...editor,
@@ -172,7 +154,7 @@ export async function createLiveTiming(needs: Needs) {
     },
 
     stop() {
-      stopAsking();
+      whereabouts.stop();
       return shown.session?.saved();
     },
   };

@@ -63,8 +63,7 @@ export class OpenLap {
   readonly trail: Fix[];
   /** Since the start. */
   readonly splitsMs: number[] = [];
-  hasJump = false;
-  private hasGap = false;
+  hasGap = false;
   private hasGuessedSplit = false;
 
   constructor(course: Course, start: Fix, entry?: Crossing) {
@@ -90,8 +89,7 @@ export class OpenLap {
     extendTrail(this.trail, from, to);
     if (to.follows !== 'fix') {
       // The fix that ended one gap may have been a stale one, if another gap follows.
-      this.hasGap ||= !isHarmless(from, to) || Boolean(this.entry?.doubtMs);
-      this.hasJump ||= to.follows === 'jump';
+      this.hasGap ||= to.follows === 'jump' || !isHarmless(from, to) || Boolean(this.entry?.doubtMs);
     }
     if (this.hasAllSplits) return;
     const { gate, dueM } = this.course.splits[this.splitsMs.length];
@@ -119,7 +117,7 @@ export class OpenLap {
       trackId: course.trackId,
       direction: course.direction,
       distanceM: Math.round(Math.max(distanceM, groundCoveredM(trail))),
-      hasGap: this.hasGap || this.hasJump,
+      hasGap: this.hasGap,
       ...(entry && exit && { entry, exit }),
       didNotFinish: false,
     };

@@ -5,7 +5,6 @@ import { definePreference } from '../storage/preferences.ts';
 export const hideTimesPreference = definePreference('hideTimes', z.boolean(), false);
 
 const referenceScopeSchema = z.enum(['session', 'day', 'allTime']);
-export type ReferenceScope = z.infer<typeof referenceScopeSchema>;
 
 export const referenceScopePreference = definePreference('referenceScope', referenceScopeSchema, 'day');
 

@@ -29,7 +29,7 @@ export function LapNow() {
       <Row>
         <Figure
           label={name}
-          value={isArmed ? 'Armed' : formatLapTime(lapMs, 1)}
+          value={isArmed ? 'Armed' : formatLapTime(lapMs, lapMs < 600_000 ? 1 : 0)}
           tone={isArmed ? 'good' : lapMs >= 0 ? 'text' : 'muted'}
         />
         <Figure label="Predicted" value={formatLapTime(predictedMs, 2)} tone={deltaTone} align="center" />
@@ -41,11 +41,11 @@ export function LapNow() {
 
 function Figure({ label, value, ...text }: TextProps & { label: string; value: string }) {
   return (
-    <Stack role="group" aria-label={label} gap={0} fill>
+    <Stack role="group" aria-label={label} gap={0} style={{ flex: text.align === 'center' ? 1.2 : 1 }}>
       <Text kind="label" align={text.align}>
         {label}
       </Text>
-      <Text kind="value" allowFontScaling={false} {...text}>
+      <Text kind="value" numberOfLines={1} allowFontScaling={false} {...text}>
         {value}
       </Text>
     </Stack>

@@ -9,7 +9,7 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useCockpit, usePreference } from '../../shell/contexts';
 import { useLive } from '../../shell/store';
-import { Button } from '../../ui/Button';
+import { Button, IconButton } from '../../ui/Button';
 import { Divider, Row } from '../../ui/layout';
 import { Panel } from '../../ui/Panel';
 import { Sheet } from '../../ui/Sheet';
@@ -38,9 +38,11 @@ export function LapsPanel() {
           onPress={() => setSheet('reference')}
         />
         <Button kind="plain" label={driver ?? 'Driver'} icon={User} onPress={() => setSheet('driver')} />
-        <Button
-          kind="plain"
-          label={isCumulative ? 'Cumulative' : 'Each split'}
+        <IconButton
+          role="switch"
+          aria-checked={isCumulative}
+          label="Cumulative splits"
+          tone={isCumulative ? 'accent' : 'muted'}
           icon={Sigma}
           onPress={() => setCumulative(!isCumulative)}
           style={styles.last}
