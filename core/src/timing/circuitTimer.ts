@@ -70,7 +70,7 @@ export function createCircuitTimer(track: Track, { onLap, after }: TimerOptions)
     const { direction } = open.course;
     const pass = passInGap(from, to, model?.lap.direction === direction ? model.trail : outlines[direction], direction);
     if (!pass || (FASTEST_MPS * (pass.at.tMs - open.start.tMs)) / 1000 < (track.lengthM ?? 0)) return undefined;
-    const isFromDoubtfulFix = open.hasGap || from.follows !== 'fix';
+    const isFromDoubtfulFix = open.hasGap || open.entry?.doubtMs || from.follows !== 'fix';
     return isFromDoubtfulFix ? { ...pass, crossing: { ...pass.crossing, doubtMs: to.tMs - from.tMs } } : pass;
   }
 
