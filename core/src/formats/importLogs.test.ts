@@ -116,3 +116,16 @@ test('a file is known again under another name, until its session is deleted', a
   await storage.sessions.remove(storage.session.id);
   expect(await findImported(storage, renamed)).toBeUndefined();
 });
+
+test('every value of a log of many blocks is stored, though its precision grows midway', async () => {
+  const oil = range(40_000).map((row) => (row % 3 === 0 ? '' : row < 20_000 ? row : row / 8));
+  const { sessions, session } = await importTexts(
+    logOf(
+      ['Interval', 'Oil'],
+      oil.map((value, row) => [row, value]),
+    ),
+  );
+  const [{ channel, values }] = await sessions.traces(session.id, ['Oil']);
+  expect(values.join()).toBe(oil.filter((value) => value !== '').join());
+  expect(channel.precision).toBe(3);
+});

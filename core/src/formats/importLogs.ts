@@ -19,6 +19,7 @@ import { MOST_FILE_MB } from './limits.ts';
 import { openLog, type Log } from './openLog.ts';
 import { pacedFile, startTurn } from './pace.ts';
 import { readHead } from './reading/head.ts';
+import { discardBlock } from './reading/rowBuffer.ts';
 
 export interface Imported extends TimedSession, Pick<Joined, 'files' | 'copies' | 'gaps'> {
   session: Session;
@@ -108,11 +109,12 @@ async function storeSamples(
   for (const file of files) logs.push(await openLog(pacedFile(file, { clock, signal }, onBytes)));
 
   const gps = createGpsLog();
-  const joined = await joinLogs(logs, (block) => {
+  const joined = await joinLogs(logs, async (block) => {
     readBytes ||= 0;
     onProgress?.((READING_SHARE * readBytes) / totalBytes);
     gps.add(block);
-    return sessions.append(id, block);
+    await sessions.append(id, block);
+    discardBlock(block);
   });
   return { ...joined, fixes: gps.fixes };
 }

@@ -53,10 +53,7 @@ export interface SessionStore extends SampleReader {
   get(sessionId: string): Promise<Session | undefined>;
   create(session: NewSession): Promise<Session>;
   update(sessionId: string, fields: Partial<Omit<Session, 'id'>>): Promise<void>;
-  /**
-   * On disk, whole or not at all, when it resolves. Blocks of any size and layout, in time order. Moves `endMs`.
-   * The store may hold on to the block, so do not change it afterwards.
-   */
+  /** On disk, whole or not at all, when it resolves. Blocks of any size and layout, in time order. Moves `endMs`. */
   append(sessionId: string, block: SampleBlock): Promise<void>;
   /** Hides the session at once. `restore` brings it back until `purge`, which also runs at start-up. */
   remove(sessionId: string): Promise<void>;

@@ -1,4 +1,5 @@
 import { withUniqueNames, type Channel } from '../../channels/channel.ts';
+import type { SampleBlock } from '../../channels/sample.ts';
 import type { Rows } from '../format.ts';
 import { LONGEST_NAME, refuseTooManyChannels } from '../limits.ts';
 import { unguarded } from '../spreadsheetText.ts';
@@ -9,6 +10,13 @@ const MOST_ROWS_PER_BLOCK = 8000;
 
 /** What a header says of one column. */
 export type Column = Pick<Channel, 'name'> & Partial<Channel>;
+
+let spareCells: ArrayBufferLike | undefined;
+
+/** Lets a later block be read into this one's memory, which spares a long import most of its garbage. */
+export function discardBlock({ columns }: SampleBlock) {
+  spareCells = columns.find(({ buffer }) => buffer.byteLength === 8 * CELLS_PER_BLOCK)?.buffer;
+}
 
 /** Gathers rows into blocks, and finds each channel's precision from the digits that it is given. */
 export class RowBuffer {
@@ -59,7 +67,9 @@ export class RowBuffer {
   }
 
   private startBlock() {
-    this.cells = new Float64Array(this.capacity * this.channels.length).fill(NaN);
+    const memory = spareCells ?? new ArrayBuffer(8 * CELLS_PER_BLOCK);
+    spareCells = undefined;
+    this.cells = new Float64Array(memory, 0, this.capacity * this.channels.length).fill(NaN);
     this.tMs = new Float64Array(this.capacity);
     this.lineNumbers = new Uint32Array(this.capacity);
     this.count = 0;

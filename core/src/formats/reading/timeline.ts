@@ -36,7 +36,7 @@ class Timeline {
   private shiftMs = 0;
   private steps = 0;
   private stepsBack = 0;
-  private before?: Rows;
+  private endedUtcMs = NaN;
 
   constructor(notes: LogNotes) {
     this.notes = notes;
@@ -45,7 +45,7 @@ class Timeline {
   /** `nextMs` is the time of the row that follows these. Gives no block if every row was a stray. */
   place(rows: Rows, nextMs: number): SampleBlock[] {
     const tMs = this.timesOf(rows, nextMs);
-    this.before = rows;
+    this.endedUtcMs = utcAt(rows, tMs.length - 1);
     this.steps += tMs.length;
     if (this.stepsBack > 1 + this.steps / 3 || this.notes.restarts.length > MOST_RESTARTS) {
       throw new UserError('Its rows are not in time order. Sort them by time, oldest first.');
@@ -87,7 +87,7 @@ class Timeline {
       notes.originMs = ownMs;
       this.shiftMs = -ownMs;
     } else if (stepMs < -JITTER_MS || stepMs > LONGEST_PAUSE_MS) {
-      const toMs = lastMs + pauseBetween(utcAt(row > 0 ? rows : this.before!, row - 1), utcAt(rows, row));
+      const toMs = lastMs + pauseBetween(row > 0 ? utcAt(rows, row - 1) : this.endedUtcMs, utcAt(rows, row));
       notes.restarts.push({ fromMs: lastMs, toMs, cause: 'loggerRestart' });
       this.shiftMs = toMs - ownMs;
     }
@@ -95,7 +95,7 @@ class Timeline {
   }
 }
 
-const utcAt = ({ channels, columns }: Rows, row: number) => columns[indexOfRole(channels, 'utc')]?.at(row) ?? NaN;
+const utcAt = ({ channels, columns }: Rows, row: number) => columns[indexOfRole(channels, 'utc')]?.[row] ?? NaN;
 
 /** The time that a logger was off, by the dates on either side where they make sense. */
 export function pauseBetween(stoppedUtcMs: number, resumedUtcMs: number): number {

@@ -87,7 +87,7 @@ export async function openChunkWriter(needs: ChunkNeeds & { clock: Clock }, sess
     } else {
       const values = valuesOf(block, endRow + rows);
       await database.run('INSERT INTO tail_chunks VALUES (?, ?, ?, ?, ?, ?, ?)', ...values, clock.utcMs());
-      tail.push(block);
+      tail.push({ ...block, tMs: block.tMs.slice(), columns: block.columns.map((column) => column.slice()) });
     }
     endRow += rows;
     endMs = block.tMs[rows - 1];
