@@ -23,6 +23,7 @@ function Timer({ stop, session }: RunningStopProps) {
   const { laneMs, leaveInMs, isLit } = useStopClock(stop);
   const { confirm, remove } = useStopActions(session.id);
   const isRoomy = useWindowClass().size !== 'compact';
+  const button = !isRoomy && { paddingHorizontal: space.s };
   const countdown = leaveInMs > 0 ? `Leave in ${formatClock(leaveInMs)}` : 'Leave now';
   return (
     <Row role="region" aria-label="Pit timer" align="stretch" style={styles.bar}>
@@ -35,7 +36,7 @@ function Timer({ stop, session }: RunningStopProps) {
             <Caption size={isRoomy ? 44 : 32} tone="text" style={styles.digits}>
               {formatClock(laneMs)}
             </Caption>
-            {stop.targetMs !== null && (
+            {stop.targetMs !== null && (stop.confirmed || isRoomy) && (
               <Caption size={isRoomy ? 20 : 14}>
                 {stop.confirmed ? countdown : `of ${formatClock(stop.targetMs)}`}
               </Caption>
@@ -47,8 +48,14 @@ function Timer({ stop, session }: RunningStopProps) {
         <Button glove label="Open" icon={Maximize} onPress={() => setStopScreenOpen(stop, true)} />
       ) : (
         <>
-          <Button glove label="Confirm" icon={isRoomy ? Check : undefined} onPress={() => confirm(stop)} />
-          <Button glove label="Remove" icon={isRoomy ? X : undefined} onPress={() => remove(stop)} />
+          <Button
+            glove
+            label="Confirm"
+            icon={isRoomy ? Check : undefined}
+            style={button}
+            onPress={() => confirm(stop)}
+          />
+          <Button glove label="Remove" icon={isRoomy ? X : undefined} style={button} onPress={() => remove(stop)} />
         </>
       )}
     </Row>

@@ -99,5 +99,3 @@ export async function createEndurance(needs: Needs) {
 
   return { ...createCrew(needs, () => live), state };
 }
-
-export type Endurance = Awaited<ReturnType<typeof createEndurance>>;

@@ -12,7 +12,7 @@ import { PitTracker } from './tracker/pitTracker.ts';
 import { typicalLaps } from './tracker/racingLine.ts';
 import { SILENT_AFTER_MS } from './tracker/visit.ts';
 
-export interface StoredDrive extends TimedSession {
+interface StoredDrive extends TimedSession {
   session: { id: string; endMs: number };
   fixes: FixLog;
 }

@@ -7,7 +7,8 @@ import { importTexts } from '../formats/testing/logs.ts';
 import { readFixes } from '../timing/gpsLog.ts';
 import { findStops } from './findStops.ts';
 import { pitRulesSchema } from './rules.ts';
-import { overlapMs } from './stop.ts';
+import { lengthMs, overlapMs, stopsMade } from './stop.ts';
+import { raceCar } from './testing/raceCar.ts';
 
 const recordings = hasReferenceData ? JSON.parse(readFileSync(referencePath('logs/expected.json'), 'utf8')) : [];
 const withHalts = recordings.filter(({ pitVisits, otherStopsS }) => pitVisits.length + otherStopsS.length > 0);
@@ -22,17 +23,21 @@ function withHeader(path) {
   return ['"Interval"|"ms"|0|0|1,"Latitude"|""|0|0|1,"Longitude"|""|0|0|1,"Speed"|"mph"|0|0|1', ...lines].join('\n');
 }
 
+async function importRecording({ file, format }) {
+  const path = referencePath('logs', file);
+  return importTexts(format === 'gps-csv' ? withHeader(path) : await diskFile(path));
+}
+
 describe.skipIf(!hasReferenceData)('real logs', () => {
   test.for(withHalts)('in $file, each mid-race visit and nothing else is one confirmed stop', async (recording) => {
-    const path = referencePath('logs', recording.file);
-    const imported = await importTexts(recording.format === 'gps-csv' ? withHeader(path) : await diskFile(path));
+    const imported = await importRecording(recording);
     const { sessions, session, timedTrack } = imported;
     const unmapped = timedTrack && { track: { ...timedTrack.track, pitEntry: undefined, pitExit: undefined } };
     const drive = { ...imported, fixes: await readFixes(sessions, session.id) };
     const visits = recording.pitVisits.filter(({ kind }) => kind === 'mid');
 
     for (const stops of [
-      await findStops(sessions, drive, pitRulesSchema.parse({})),
+      imported.stops,
       await findStops(sessions, drive, pitRulesSchema.parse({ minStopS: 300 })),
       await findStops(sessions, { ...drive, timedTrack: unmapped }, pitRulesSchema.parse({})),
     ]) {
@@ -45,6 +50,18 @@ describe.skipIf(!hasReferenceData)('real logs', () => {
       });
     }
   });
+
+  const races = withHalts.filter(({ pitVisits }) => pitVisits.some(({ kind }) => kind === 'mid'));
+
+  test.for(races)('$file gives the same stops live as imported', async (recording) => {
+    const { sessions, session, stops } = await importRecording(recording);
+    const fixes = (await readFixes(sessions, session.id)).ofLap(session);
+    const car = await raceCar();
+    const sinceMs = 1000 * (recording.pitVisits[0].endS - 100);
+    await car.drive(fixes.filter(({ tMs }) => tMs > sinceMs).map((fix) => ({ ...fix, mps: fix.speedMps })));
+    const secondsOf = (list) => stopsMade(list).map((stop) => lengthMs(stop) / 1000);
+    expect(secondsOf(car.status().stops)).toEqual(secondsOf(stops).map((seconds) => expect.closeTo(seconds, -1)));
+  });
 });
 
 test('a log with speed alone has its stops found, in mph as in km/h', async () => {
@@ -55,8 +72,7 @@ test('a log with speed alone has its stops found, in mph as in km/h', async () =
     const kmhAt = (second) => (second >= 20 && second < 65 ? 30 : second >= 100 && second < 160 ? 0 : 55);
     const rows = Array.from({ length: 1800 }, (_, step) => `${step * 100},${(kmhAt(step / 10) * perKmh).toFixed(2)}`);
     const imported = await importTexts([`"Interval"|"ms"|0|0|10,"Speed"|"${units}"|0|0|10`, ...rows].join('\n'));
-    const fixes = await readFixes(imported.sessions, imported.session.id);
-    expect(await findStops(imported.sessions, { ...imported, fixes }, pitRulesSchema.parse({}))).toMatchObject([
+    expect(imported.stops).toMatchObject([
       { startMs: expect.closeTo(20_000, -2.5), endMs: expect.closeTo(65_000, -2.5), confirmed: false },
       { startMs: expect.closeTo(100_000, -2.5), endMs: expect.closeTo(160_000, -2.5), confirmed: true },
     ]);

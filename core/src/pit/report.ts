@@ -8,6 +8,9 @@ import type { RaceRecords } from './records.ts';
 import { drivenMs, lapsIn, stintsOf } from './stints.ts';
 import { isDuring, lengthMs, stopsMade, type PitStop } from './stop.ts';
 
+/** A logger that ran for longer before the first lap had nobody in the car. */
+const LONGEST_WAIT_MS = 30 * 60_000;
+
 /** On clean laps. NaN where there are too few to say. */
 function paceOn(laps: readonly Lap[]) {
   const clean = laps.filter(isClean);
@@ -39,7 +42,8 @@ interface Race {
 
 export function raceReport({ session, laps, records, log, tankL }: Race) {
   const stops = stopsMade(records.stops);
-  const stints = stintsOf(session, records).map((stint) => {
+  const startMs = laps[0]?.startMs - session.startMs > LONGEST_WAIT_MS ? laps[0].startMs : session.startMs;
+  const stints = stintsOf({ ...session, startMs }, records).map((stint) => {
     const driven = lapsIn(stint, laps);
     const sensed = byFlow(log, driven) ?? byLevel(log, driven, tankL ?? NaN);
     return { ...stint, ...paceOn(driven), fuelPerLapL: sensed?.perLap ?? refilledL(stint, stops) / driven.length };

@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 import { lengthMs } from './stop.ts';
-import { raceCar, simulatedRace } from './testing/raceCar.ts';
+import { raceCar, SENSORS, simulatedRace } from './testing/raceCar.ts';
 
 const TARGET_S = 120;
 
@@ -45,4 +45,22 @@ test.for([
 test('a limit that was set too low does not send the car out early', async () => {
   const lateS = await obeyCountdown({ trackId: 'us-thunderhill-raceway-park-east', limitKmh: 60, setKmh: 25 });
   expect(Math.min(...lateS)).toBeGreaterThan(0);
+});
+
+test('an app that is killed in the box still sends the car out on time, and ends the stop at pit exit', async () => {
+  const before = await raceCar({ rules: { targetStopS: TARGET_S, laneLimitKmh: 35 } });
+  const race = simulatedRace({ stops: [{ afterLap: 5, stopS: 2 * TARGET_S }], sensor: SENSORS.flow });
+  await race.driveUntil(before, () => before.pitGauge('stationary') > 20_000);
+  const { perLapL } = before.status().fuel;
+  await before.recorder.stop();
+  before.feed.stop();
+
+  const car = await raceCar(before);
+  await race.driveUntil(car, () => car.pitGauge('leaveIn') === 0);
+  race.driver.leaveBox();
+  await race.driveLaps(car, 5);
+  const [{ entryMs, exitMs }] = race.truth.pitStops;
+  expect((exitMs - entryMs) / 1000 - TARGET_S).toSatisfy(isOnTime);
+  expect(car.status().stops.map((stop) => lengthMs(stop))).toEqual([expect.closeTo(exitMs - entryMs, -3)]);
+  expect(car.status().fuel.perLapL / perLapL).toBeCloseTo(1, 1);
 });

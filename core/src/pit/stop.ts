@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { defineCollection } from '../storage/documents.ts';
 import type { Lap } from '../timing/lap.ts';
 
-export const MOST_LITRES = 1000;
+const MOST_LITRES = 1000;
 
 export const litresSchema = z
   .number('Enter an amount.')

@@ -134,7 +134,10 @@ const Block = memo(function Block({ stint, laps, look, left, width }: BlockProps
   const driven = lapsIn(stint, laps);
   const best = width > 170 && bestLap(driven);
   const name = stint.driver ?? `Stint ${stint.number}`;
-  const facts = compact([countOf(driven.length, 'lap'), best && `best ${formatLapTime(best.timeMs, 2)}`]).join(' · ');
+  const facts = compact([
+    driven.length && countOf(driven.length, 'lap'),
+    best && `best ${formatLapTime(best.timeMs, 2)}`,
+  ]).join(' · ');
   const isNarrow = width < 76;
   return (
     <View style={[styles.block, isNarrow && styles.narrow, { left, width }]}>

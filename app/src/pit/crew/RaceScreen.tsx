@@ -1,5 +1,6 @@
 import { formatClock } from '@rtd/core/channels/numbers';
 import { drivenMs } from '@rtd/core/pit/stints';
+import { hideTimesPreference } from '@rtd/core/timing/preferences';
 import { uniq } from 'es-toolkit';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import Flag from 'lucide-react-native/icons/flag';
@@ -8,7 +9,7 @@ import TimerReset from 'lucide-react-native/icons/timer-reset';
 import Users from 'lucide-react-native/icons/users';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { useCockpit } from '../../shell/contexts';
+import { useCockpit, usePreference } from '../../shell/contexts';
 import { openScreen, openTab } from '../../shell/routes';
 import { useLive } from '../../shell/store';
 import { Button } from '../../ui/Button';
@@ -86,6 +87,7 @@ const Clocks = () => <RaceClocks {...useNow()} />;
 function Board() {
   const { status, nowMs } = useNow();
   const laps = useLive(({ timing }) => timing.laps);
+  const [hidesTimes] = usePreference(hideTimesPreference);
   return (
     <>
       <Row wrap align="stretch">
@@ -93,7 +95,7 @@ function Board() {
           <Part key={index} status={status} nowMs={nowMs} style={styles.tile} />
         ))}
       </Row>
-      <StintTimeline {...status} laps={laps} nowMs={nowMs} isLive />
+      <StintTimeline {...status} laps={hidesTimes ? [] : laps} nowMs={nowMs} isLive />
     </>
   );
 }

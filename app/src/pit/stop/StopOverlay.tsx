@@ -22,7 +22,7 @@ import { useRunningStop, type RunningStopProps } from './useRunningStop';
 const VITALS: Role[] = ['coolant', 'oilPressure', 'oilTemp', 'battery'];
 const MOST_VITALS = 3;
 const TABLET_FROM = 560;
-/** On a lower screen, a message takes the buttons' room until it is answered. */
+/** On a lower screen, a message takes the buttons' room until it is answered, and a speed of 0 is left out. */
 const ROOM_FOR_ALL_FROM = 600;
 
 /** A confirmed stop takes over the dash, and no other screen. */
@@ -56,6 +56,7 @@ function StopScreen({ stop, session }: RunningStopProps) {
   const hasMessage = useLive(({ streaming }) => streaming.message !== null) && !isRolling;
   const vitals = useVitals();
   const isWide = size !== null && size.width > size.height;
+  const isLow = size !== null && size.height < ROOM_FOR_ALL_FROM;
   const [Along, Across] = isWide ? [Row, Stack] : [Stack, Row];
   return (
     <Stack
@@ -71,17 +72,17 @@ function StopScreen({ stop, session }: RunningStopProps) {
             {hasMessage ? (
               <MessagePanel style={isWide && { flex: 8 }} />
             ) : (
-              <LaneSpeed style={{ flex: isRolling ? 7 : 3 }} />
+              (isRolling || isWide || !isLow) && <LaneSpeed style={{ flex: isRolling ? 7 : 3 }} />
             )}
             {vitals.length > 0 && (
-              <Across align="stretch" style={isWide ? { flex: 3.5 } : { height: size.height / 8 }}>
+              <Across align="stretch" style={isWide ? { flex: 3.5 } : { height: Math.max(56, size.height / 8) }}>
                 {vitals.map((name) => (
                   <ChannelTile key={name} name={name} style={{ flex: 1 }} />
                 ))}
               </Across>
             )}
           </Along>
-          {!(hasMessage && size.height < ROOM_FOR_ALL_FROM) && <StopControls {...{ stop, session, isWide }} />}
+          {!(hasMessage && isLow) && <StopControls {...{ stop, session, isWide }} />}
         </ZoomContext>
       )}
     </Stack>

@@ -9,7 +9,7 @@ import { burnt, byFlow, byLevel, levelOver, type Consumption } from './consumpti
 import type { FuelLog } from './fuelLog.ts';
 import { ledgerOf } from './ledger.ts';
 
-export interface FuelFacts {
+interface FuelFacts {
   log: FuelLog;
   laps: readonly Lap[];
   pace: Pace;
@@ -26,7 +26,7 @@ const LEVEL_DOUBT = 0.02;
 const SETTLED_MS = 6000;
 const SLOSHING_MS = 60_000;
 
-export const orNull = (value: number) => (Number.isFinite(value) ? value : null);
+const orNull = (value: number) => (Number.isFinite(value) ? value : null);
 
 /** NaN without a level sensor. */
 function measuredLevel({ log, pace, records, sessionStartMs, nowMs }: FuelFacts, perLap: number, tank: number) {
@@ -66,9 +66,10 @@ export function fuelOutlook(facts: FuelFacts): { fuel: FuelOutlook; rangeMs: num
   // The crew's word overrules the sensor until the next stop.
   const lastDipMs = records.dips.at(-1)?.atMs ?? -Infinity;
   const isOverruled = lastDipMs > (records.stops.findLast(({ confirmed }) => confirmed)?.startMs ?? -Infinity);
-  const counted = isInPercent ? NaN : ledger.stock.litres - usedSince(ledger.stock.sinceMs, facts, perLap);
   const level = measuredLevel(facts, perLap, tank);
-  const isMeasured = level >= 0 && !(isOverruled && Number.isFinite(counted));
+  const isCounted = !isInPercent && (isOverruled || Number.isNaN(level));
+  const counted = isCounted ? ledger.stock.litres - usedSince(ledger.stock.sinceMs, facts, perLap) : NaN;
+  const isMeasured = Number.isNaN(counted) && !Number.isNaN(level);
   const left = clamp(isMeasured ? level : counted, 0, tank || Infinity);
 
   const margin = LEVEL_DOUBT * (tank || left);

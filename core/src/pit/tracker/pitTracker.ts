@@ -11,7 +11,7 @@ import { racingLineOf, thinned } from './racingLine.ts';
 import { edgeMs, FASTEST_LANE_MPS, RecentDrive } from './recentDrive.ts';
 import { isOddlySlow, passedMs, SILENT_AFTER_MS, Visit, type Moment } from './visit.ts';
 
-export interface Venue {
+interface Venue {
   track?: Track | null;
   /** The fixes of `typicalLaps`. */
   laps: Fix[][];
@@ -19,7 +19,7 @@ export interface Venue {
   learned?: LearnedLane;
 }
 
-export interface PitListener {
+interface PitListener {
   /** A stop has appeared or changed. */
   onStop(stop: Sighting): void;
   /** What had appeared was no stop after all. */
