@@ -8,6 +8,9 @@ const SHIPPED_AS_SOURCE = [
   'immer',
   'lucide-react-native',
   'nanoid',
+  'htmlparser2',
+  'dom(elementtype|handler|utils|-serializer)',
+  'entities',
 ];
 
 const SOURCE = '\\.[jt]sx?$';

@@ -59,9 +59,9 @@ test('on a small phone in a moving car, a tap on the bar first unlocks the dash'
   await page.setViewportSize({ width: 360, height: 740 });
   await openApp({ source: scripted([{ name: 'Speed', units: 'kph', value: 80 }]) });
   await button(page, 'Create from enabled channels').click();
-  await expect(bar(page)).toContainText('Locked');
+  await expect(bar(page)).toContainText('Unlock');
   await expect(bar(page).getByText('Connected')).toBeInViewport({ ratio: 1 });
-  await expect(bar(page).getByText('Locked')).toBeInViewport({ ratio: 1 });
+  await expect(bar(page).getByText('Unlock')).toBeInViewport({ ratio: 1 });
   await bar(page).getByText('Connected').click();
   await expect(page.getByRole('tab', { name: 'Track' })).toBeVisible();
   await expect(page.getByRole('dialog')).toBeHidden();
