@@ -2,7 +2,7 @@ import { messageOf } from '@rtd/core/base/errors';
 import { startServer } from '@rtd/server/server';
 import { startPodiumStandIn } from './podium/standIn.ts';
 
-export const DEV_JOIN_CODE = 'paddock-pass';
+const DEV_JOIN_CODE = 'paddock-pass';
 
 interface Options {
   /** Keeps development's tables apart from any others in the database. */
@@ -14,8 +14,8 @@ interface Options {
 export async function startBackend({ schema = 'rtd_dev', say = console.log }: Options = {}) {
   const podium = await startPodiumStandIn();
   const databaseUrl = process.env.DATABASE_URL;
-  const server = await startServer({ databaseUrl, schema, joinCode: DEV_JOIN_CODE }).catch((error) =>
-    say(`Running without the pit wall and track updates. ${messageOf(error)}`),
+  const server = await startServer({ databaseUrl, schema, joinCode: DEV_JOIN_CODE }).catch(
+    (error) => void say(`Running without the pit wall and track updates. ${messageOf(error)}`),
   );
   if (server) say(`Pit wall join code: ${DEV_JOIN_CODE}`);
 

@@ -12,7 +12,7 @@ import { serveTracks } from './tracks.ts';
 import { servePitWall } from './wall/pitWall.ts';
 import { serveWebBuild } from './web.ts';
 
-export interface ServerOptions extends DatabaseAddress {
+interface ServerOptions extends DatabaseAddress {
   /** Without one, no car can join. */
   joinCode?: string;
   host?: string;

@@ -1,64 +1,50 @@
-import { displayOf } from '@rtd/core/channels/display';
-import { orderSchema, type Order } from '@rtd/core/live/wire/orders';
+import { litresSchema } from '@rtd/core/pit/stop';
 import { useState } from 'react';
-import { useUnits } from '../shell/contexts';
-import { Button } from '../ui/Button';
-import { Divider, Row } from '../ui/layout';
-import { Sheet } from '../ui/Sheet';
-import { NumberField, TextField } from '../ui/TextField';
+import { DraftSheet } from '../dash/editor/DraftSheet';
+import { MeasureField } from '../dash/editor/MeasureField';
+import { LITRES } from '../pit/measures';
+import { Segmented } from '../ui/Segmented';
+import { Text } from '../ui/Text';
+import { TextField } from '../ui/TextField';
 import { useWatched } from '../ui/useWatched';
 import { useWall, type CarPanelProps } from './context';
 
 export function CorrectionSheet({ car, onClose }: CarPanelProps & { onClose(): void }) {
   const wall = useWall();
-  const { driver, drivers = [] } = useWatched(car.state).status ?? {};
-  const volume = displayOf({ units: 'L', precision: 1 }, useUnits());
+  const { drivers = [], fuel } = useWatched(car.state).status ?? {};
   const [name, setName] = useState('');
-  const [amount, setAmount] = useState<number | null>(null);
-  const [problems, setProblems] = useState<Partial<Record<Order['kind'], string>>>({});
+  const [litres, setLitres] = useState<number | null>(null);
+  const { error } = litresSchema
+    .max(fuel?.tankL ?? Infinity, 'The tank holds less.')
+    .nullable()
+    .safeParse(litres);
+  const isChanged = name.trim() !== '' || litres !== null;
 
-  async function send(order: Order) {
-    const problem = orderSchema.safeParse(order).error?.issues[0].message;
-    setProblems({ [order.kind]: problem });
-    if (problem) return;
-    await wall.send(car.id, order);
-    const isOtherTyped = order.kind === 'driver' ? amount !== null : name !== '';
-    if (!isOtherTyped) onClose();
-    else if (order.kind === 'driver') setName('');
-    else setAmount(null);
+  async function send() {
+    if (name.trim()) await wall.send(car.id, { kind: 'driver', name });
+    if (litres !== null) await wall.send(car.id, { kind: 'fuel', litres });
   }
 
+  const known = drivers.map((driver) => ({ value: driver, label: driver }));
   return (
-    <Sheet
+    <DraftSheet
       title="Correct driver or fuel"
-      subtitle="The car’s phone takes it, with no tap from the driver"
+      isChanged={isChanged}
+      canSave={isChanged && !error}
+      onSave={send}
       onClose={onClose}
     >
-      <TextField
-        label="Who is driving"
-        placeholder={driver ?? undefined}
-        value={name}
-        error={problems.driver}
-        onChange={setName}
-      />
-      <Row wrap>
-        <Button label="Set driver" onPress={() => send({ kind: 'driver', name })} />
-        {drivers.map(
-          (other) =>
-            other !== driver && <Button key={other} kind="plain" label={other} onPress={() => setName(other)} />,
-        )}
-      </Row>
-      <Divider />
-      <NumberField
+      <Text tone="muted">The car takes it with no tap from the driver. Leave blank what is right.</Text>
+      <TextField label="Who is driving" maxLength={60} value={name} onChange={setName} />
+      {known.length > 0 && <Segmented label="Drivers" hideLabel options={known} value={name} onChange={setName} />}
+      <MeasureField
         label="Fuel in the tank now"
-        unit={volume.units}
-        value={amount}
-        error={problems.fuel}
-        onChange={setAmount}
+        channel={LITRES}
+        fill={false}
+        value={litres}
+        error={error?.issues[0].message}
+        onChange={setLitres}
       />
-      <Row>
-        <Button label="Set fuel" onPress={() => send({ kind: 'fuel', litres: volume.fromShown(amount ?? NaN) })} />
-      </Row>
-    </Sheet>
+    </DraftSheet>
   );
 }

@@ -37,46 +37,48 @@ export function Header({ team, car, onTraces, onReview }: HeaderProps) {
   const close = () => setSheet(undefined);
 
   const badges = (
-    <Row gap="m">
-      <GpsBadge car={car} />
+    <Row gap={isCompact ? 's' : 'm'} wrap style={styles.shrinks}>
+      {isCompact ? <WhereChip car={car} /> : <GpsBadge car={car} />}
       <PhoneBadge car={car} />
       <AgeBadge car={car} />
     </Row>
   );
-  const pages = (
-    <>
-      <IconButton label="Traces" icon={Activity} tone="text" onPress={onTraces} />
-      <IconButton label="Analysis" icon={ChartLine} tone="text" onPress={onReview} />
-    </>
-  );
+  const settings = <IconButton label="Settings" icon={Settings} onPress={() => setSheet('settings')} />;
   return (
     <Stack role="banner" gap={0} style={styles.header}>
       <Row gap="m">
         <CarPlate number={car.number} />
         <Stack gap={0} fill>
           <Row gap="m">
-            <Text kind={isCompact ? 'heading' : 'title'} role="heading" numberOfLines={1} style={styles.name}>
+            <Text
+              kind={isCompact ? 'heading' : 'title'}
+              role="heading"
+              aria-level={1}
+              numberOfLines={1}
+              style={styles.shrinks}
+            >
               {team.name}
             </Text>
             {!isCompact && <WhereChip car={car} />}
           </Row>
           <Text kind="small" numberOfLines={1}>
-            Pit wall · {status?.trackName ?? 'No track yet'}
+            {status?.driver ?? 'Pit wall'} · {status?.trackName ?? 'No track yet'}
           </Text>
         </Stack>
         {hasRoomForClocks && <RacePart as={RaceClocks} car={car} style={styles.clocks} />}
         {!isCompact && badges}
         <Row gap={0} style={styles.buttons}>
-          {!isCompact && pages}
+          {!isCompact && <IconButton label="Traces" icon={Activity} tone="text" onPress={onTraces} />}
+          <IconButton label="Analysis" icon={ChartLine} tone="text" onPress={onReview} />
           <IconButton label="Share link" icon={Link} tone="text" onPress={() => setSheet('share')} />
-          <IconButton label="Settings" icon={Settings} onPress={() => setSheet('settings')} />
+          {!isCompact && settings}
         </Row>
       </Row>
       {isCompact && (
-        <Row justify="space-between" gap={0} wrap>
+        <Row justify="space-between" gap={0}>
           {badges}
           <Row gap={0} style={styles.buttons}>
-            {pages}
+            {settings}
           </Row>
         </Row>
       )}
@@ -89,6 +91,6 @@ export function Header({ team, car, onTraces, onReview }: HeaderProps) {
 const styles = StyleSheet.create({
   header: { paddingHorizontal: space.m, paddingVertical: space.s },
   clocks: { marginRight: space.xl },
-  name: { flexShrink: 1 },
+  shrinks: { flexShrink: 1 },
   buttons: { marginRight: -space.s },
 });

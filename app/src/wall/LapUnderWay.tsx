@@ -12,7 +12,7 @@ import type { CarPanelProps } from './context';
 import { Figure, FigurePanel } from './Figure';
 import { useSectorRanks } from './useSectorRanks';
 
-const DELTA_BOX = { left: 0, top: 0, width: 132, height: 34 };
+const DELTA_BOX = { left: 0, top: 1, width: 132, height: 34 };
 
 export function LapUnderWay({ car }: CarPanelProps) {
   const { lap, reference } = useWatched(car.state).status ?? {};

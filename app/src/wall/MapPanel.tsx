@@ -1,12 +1,14 @@
 import type { Channel } from '@rtd/core/channels/channel';
 import { channelInRole } from '@rtd/core/channels/roles';
 import type { WatchedCar } from '@rtd/core/live/viewer/watchedCar';
-import { isPlace } from '@rtd/core/tracks/geo';
+import { isPlace, type LatLon } from '@rtd/core/tracks/geo';
+import { useState } from 'react';
 import { CarMarker, TrackOutline } from '../track/TrackOutline';
 import { Divider, Row, Stack } from '../ui/layout';
 import { Panel } from '../ui/Panel';
 import { Text } from '../ui/Text';
 import { useTheme } from '../ui/theme';
+import type { Tone } from '../ui/tokens';
 import { usePolled } from '../ui/usePolled';
 import { useWatched } from '../ui/useWatched';
 import type { CarPanelProps } from './context';
@@ -15,7 +17,6 @@ import { useReadout } from './useReadout';
 import { useSectorRanks } from './useSectorRanks';
 
 export function MapPanel({ car, cars, style }: CarPanelProps & { cars: readonly WatchedCar[] }) {
-  const { muted } = useTheme();
   const { status, channels, records } = useWatched(car.state);
   const sectorRanks = useSectorRanks(car);
   const track = records.track[0]?.track;
@@ -24,8 +25,8 @@ export function MapPanel({ car, cars, style }: CarPanelProps & { cars: readonly 
     <Panel title="Track" gap="xs" style={style}>
       {track ? (
         <TrackOutline track={track} sectorRanks={sectorRanks}>
-          {cars.map((other) => other !== car && <Marker key={other.id} car={other} colour={muted} />)}
-          <Marker car={car} />
+          {cars.map((other) => other !== car && <Marker key={other.id} car={other} tone="muted" />)}
+          <Marker car={car} tone="accent" />
         </TrackOutline>
       ) : (
         <Stack fill align="center" justify="center" gap={0}>
@@ -47,13 +48,16 @@ export function MapPanel({ car, cars, style }: CarPanelProps & { cars: readonly 
   );
 }
 
-function Marker({ car, colour }: { car: WatchedCar; colour?: string }) {
+/** A car that falls silent stays where it was last seen, in amber: that is where to send help. */
+function Marker({ car, tone }: { car: WatchedCar; tone: Tone }) {
+  const theme = useTheme();
   const { status, channels } = useWatched(car.state);
   const names = (['latitude', 'longitude'] as const).map((role) => channelInRole(channels, role)?.name ?? '');
   const [lat, lon] = usePolled(() => names.map(car.readings.value));
-  return (
-    status?.gps !== 'none' && isPlace(lat, lon) && <CarMarker place={{ lat, lon }} label={car.number} colour={colour} />
-  );
+  const [place, setPlace] = useState<LatLon>();
+  const isSeen = status?.gps !== 'none' && isPlace(lat, lon);
+  if (isSeen && (lat !== place?.lat || lon !== place.lon)) setPlace({ lat, lon });
+  return place && <CarMarker place={place} label={car.number} colour={theme[isSeen ? tone : 'warn']} />;
 }
 
 function Readout({ car, channel }: { car: WatchedCar; channel: Channel }) {

@@ -19,7 +19,7 @@ export const joinForm = z
     car.extend({ isNewTeam: z.literal(true), address: serverAddressSchema, teamName: teamNameSchema }),
     car.extend({
       isNewTeam: z.literal(false),
-      crewLink: z.string().refine(parseWallLink, 'Paste the whole crew link.'),
+      crewLink: z.string().default('').refine(parseWallLink, 'Paste the whole crew link.'),
     }),
   ])
   .transform(({ joinCode, carNumber, ...form }): { serverUrl: string; join: Join } => {

@@ -19,7 +19,7 @@ const sessionSchema = z.object({
 export type SessionOnWire = z.infer<typeof sessionSchema>;
 
 const messageSchema = z.discriminatedUnion('type', [
-  /** Names the batches that follow. Together they cover every moment from `fromMs`. Without a session none is stored. */
+  /** Names the batches that follow, which cover every moment from `fromMs`. Without a session none is stored. */
   z.object({
     type: z.literal('run'),
     session: sessionSchema.nullable(),
