@@ -46,7 +46,7 @@ export interface LogNotes {
   restarts: Gap[];
 }
 
-export const SKIPPED_ROWS_LISTED = 10;
+const SKIPPED_ROWS_LISTED = 10;
 
 export function blankNotes(): LogNotes {
   return { skippedRows: 0, firstSkipped: [], textColumns: [], originMs: NaN, crossingsMs: [], restarts: [] };
