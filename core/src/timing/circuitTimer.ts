@@ -6,6 +6,8 @@ import { courseFor, OpenLap, type DrivenLap, type LapTimer, type TimerOptions } 
 import { passInGap, watchStartFinish, type Pass } from './startFinish.ts';
 
 const MOST_OF_A_LAP = 0.75;
+/** A position that slips back just after the line crosses it again within this. */
+const LONGEST_SLIP_MS = 10_000;
 /** The opposite straight can pass within the line's width too, but further from its middle. */
 const OTHER_ROAD_M = 5;
 
@@ -17,6 +19,7 @@ export function createCircuitTimer(track: Track, { onLap, after }: TimerOptions)
   const outlines = { forward: track.outline, reverse: [...track.outline].reverse() };
   const passBetween = watchStartFinish(track);
   const lengthM = track.lengthM ?? Infinity;
+  const soonestMs = (1000 * (track.lengthM ?? 0)) / FASTEST_MPS;
   let count = after?.number ?? 0;
   let previous: Fix | undefined;
   let open: OpenLap | undefined;
@@ -47,7 +50,8 @@ export function createCircuitTimer(track: Track, { onLap, after }: TimerOptions)
       if (doubtful.closed) count--;
       doubtful.closed?.trail.push(...lap.trail);
       turnOver(doubtful.closed, pass);
-    } else if (lap.hasBeenAway) turnOver(lap, pass);
+    } else if (lap.hasBeenAway && pass.at.tMs - lap.start.tMs >= Math.min(soonestMs, LONGEST_SLIP_MS))
+      turnOver(lap, pass);
     else turned = undefined;
   }
 
@@ -69,7 +73,7 @@ export function createCircuitTimer(track: Track, { onLap, after }: TimerOptions)
     if (to.follows !== 'gap' || !open || !open.hasBeenAway) return undefined;
     const { direction } = open.course;
     const pass = passInGap(from, to, model?.lap.direction === direction ? model.trail : outlines[direction], direction);
-    if (!pass || (FASTEST_MPS * (pass.at.tMs - open.start.tMs)) / 1000 < (track.lengthM ?? 0)) return undefined;
+    if (!pass || pass.at.tMs - open.start.tMs < soonestMs) return undefined;
     const isFromDoubtfulFix = open.hasGap || open.entry?.doubtMs || from.follows !== 'fix';
     return isFromDoubtfulFix ? { ...pass, crossing: { ...pass.crossing, doubtMs: to.tMs - from.tMs } } : pass;
   }
