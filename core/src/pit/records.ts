@@ -34,11 +34,11 @@ export async function loadChanges(documents: Documents, sessionId: string): Prom
 }
 
 export async function loadRecords(documents: Documents, sessionId: string): Promise<RaceRecords> {
-  const [race = null] = await documents.of(sessionRace, sessionId).all();
-  return {
-    stops: sortBy(await documents.of(sessionStops, sessionId).all(), ['startMs']),
-    changes: await loadChanges(documents, sessionId),
-    dips: await documents.of(sessionDips, sessionId).all(),
-    race,
-  };
+  const [stops, changes, dips, [race = null]] = await Promise.all([
+    documents.of(sessionStops, sessionId).all(),
+    loadChanges(documents, sessionId),
+    documents.of(sessionDips, sessionId).all(),
+    documents.of(sessionRace, sessionId).all(),
+  ]);
+  return { stops: sortBy(stops, ['startMs']), changes, dips, race };
 }

@@ -71,7 +71,7 @@ test('a stored race is renamed and searched again, and keeps what the crew enter
   await car.endurance.correctStop(session.id, stops[1], { endMs: stops[1].startMs + 33_000 });
 
   // Pit exit moves 100 m up the lane, which takes 10 s off a stop.
-  await car.useTrack(withPitLines(-200));
+  await car.raceOn(withPitLines(-200));
   await car.endurance.findStopsAgain(session, {});
   const again = await report();
   expect(again.stops.map((stop) => [Math.round(lengthMs(stop) / 1000), stop.fuel?.addedL])).toEqual([

@@ -2,13 +2,11 @@ import { createFuelLog } from '@rtd/core/pit/fuel/fuelLog';
 import { loadRecords } from '@rtd/core/pit/records';
 import { raceReport } from '@rtd/core/pit/report';
 import { racePreference } from '@rtd/core/pit/rules';
-import { sessionStops } from '@rtd/core/pit/stop';
 import type { Session } from '@rtd/core/recording/session';
 import type { Lap } from '@rtd/core/timing/lap';
-import { sessionLaps, sessionMarks } from '@rtd/core/timing/stored';
-import { keepPreviousData, useQuery, useQueryClient } from '@tanstack/react-query';
+import { useQuery, useQueryClient } from '@tanstack/react-query';
+import { useEffect } from 'react';
 import { useCockpit, usePreference } from '../../shell/contexts';
-import { useDocuments } from '../../shell/stored';
 
 /** A session that is being recorded has its fuel channels read again this often at most. */
 const FUEL_FRESH_MS = 300_000;
@@ -17,7 +15,6 @@ export function useRaceReport({ id, startMs, endMs: storedEndMs, status }: Sessi
   const { documents, sessions, feed } = useCockpit();
   const client = useQueryClient();
   const [{ tankL, usesFuelSensors }] = usePreference(racePreference);
-  const sources = [useDocuments(sessionStops, id), useDocuments(sessionMarks, id), useDocuments(sessionLaps, id)];
 
   async function readFuel() {
     const log = createFuelLog(startMs);
@@ -25,14 +22,19 @@ export function useRaceReport({ id, startMs, endMs: storedEndMs, status }: Sessi
     return log;
   }
 
+  useEffect(
+    () => documents.onChange(({ sessionId }) => client.invalidateQueries({ queryKey: ['raceReport', sessionId] })),
+    [client, documents],
+  );
+
   return useQuery({
-    queryKey: ['raceReport', id, usesFuelSensors, ...sources.map(({ dataUpdatedAt }) => dataUpdatedAt)],
-    placeholderData: keepPreviousData,
+    queryKey: ['raceReport', id, usesFuelSensors],
     queryFn: async () => ({
       log: await client.fetchQuery({
-        queryKey: ['fuelLog', id, usesFuelSensors],
+        queryKey: ['fuelLog', id, status, usesFuelSensors],
         queryFn: readFuel,
         staleTime: FUEL_FRESH_MS,
+        gcTime: FUEL_FRESH_MS,
       }),
       records: await loadRecords(documents, id),
       endMs: status === 'recording' ? feed.nowMs() : storedEndMs,

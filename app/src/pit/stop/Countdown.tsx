@@ -14,6 +14,9 @@ import { BigDigits } from './BigDigits';
 import { Lit } from './Lit';
 import { useStopClock } from './useRunningStop';
 
+/** On a lower tile, the digits need all the room. */
+const DETAILS_FROM = 175;
+
 /** The time until the car may leave its box, or without a target the time in the pit lane. */
 export function Countdown({ stop, style }: { stop: PitStop; style: StyleProp<ViewStyle> }) {
   const { laneMs, stoodMs, leaveInMs, isLit } = useStopClock(stop);
@@ -22,6 +25,7 @@ export function Countdown({ stop, style }: { stop: PitStop; style: StyleProp<Vie
   const { targetMs, allowanceMs } = stop;
   const isFlat = size !== null && size.width > 1.7 * size.height;
   const [Along, Across] = isFlat ? [Row, Stack] : [Stack, Row];
+  const hasRoom = (size?.height ?? 0) >= DETAILS_FROM;
   const mayGo = leaveInMs === 0;
   const title = targetMs === null ? 'In pit lane' : mayGo ? 'Leave now' : 'Leave the box in';
   const text = mayGo ? 'GO' : formatClock(targetMs === null ? laneMs : leaveInMs);
@@ -33,13 +37,17 @@ export function Countdown({ stop, style }: { stop: PitStop; style: StyleProp<Vie
         </Caption>
         <Along fill gap="m" align="stretch">
           <BigDigits role="timer" label={title} text={text} widest="0:00" isItalic tone={mayGo ? 'good' : 'text'} />
-          <Across gap={0} justify={isFlat ? 'space-evenly' : 'space-between'} align="flex-start">
-            {targetMs !== null && <Fact label="In pit lane" ms={laneMs} after={`of ${formatClock(targetMs)}`} />}
-            <Fact label="Stationary" ms={stoodMs} />
-            {targetMs === null && <Fact label="Last pit" ms={lastMs} />}
-          </Across>
+          {hasRoom && (
+            <Across gap={0} justify={isFlat ? 'space-evenly' : 'space-between'} align="flex-start">
+              {targetMs !== null && <Fact label="In pit lane" ms={laneMs} after={`of ${formatClock(targetMs)}`} />}
+              <Fact label="Stationary" ms={stoodMs} />
+              {targetMs === null && <Fact label="Last pit" ms={lastMs} />}
+            </Across>
+          )}
         </Along>
-        {targetMs !== null && <Progress {...{ laneMs, targetMs, allowanceMs }} height={(size?.height ?? 0) / 11} />}
+        {hasRoom && targetMs !== null && (
+          <Progress {...{ laneMs, targetMs, allowanceMs }} height={(size?.height ?? 0) / 11} />
+        )}
       </Tile>
     </Lit>
   );

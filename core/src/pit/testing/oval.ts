@@ -30,12 +30,12 @@ export function inLap(waitsS, { y = -20, before = lap(), mps = 10 } = {}) {
 
 export async function driveOval(laps, { track = withPitLines(), ...options } = {}) {
   const car = await raceCar(options);
-  async function useTrack(own) {
+  async function raceOn(own) {
     await car.documents.of(ownTracks).put(own);
     await car.timing.chooseTrack(own);
   }
-  await useTrack(track);
+  await raceOn(track);
   await car.drive(ovalDrive(laps, { ...SHAPE, hz: 5 }).map(options.distort ?? ((row) => row)));
   expect(car.faults.recent.get()).toEqual([]);
-  return { ...car, useTrack };
+  return { ...car, raceOn };
 }
