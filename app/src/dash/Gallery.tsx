@@ -43,7 +43,7 @@ export function Gallery({ onAdd }: { onAdd(id: ReadyMadeId): unknown }) {
   const [size, onLayout] = useSize();
   const [bringsAlarms, setBringsAlarms] = usePreference(usualAlarmsPreference);
   const room = (size?.width ?? 0) + space.s;
-  const width = Math.floor(room / clamp(Math.floor(room / NARROWEST_CARD), 1, 4)) - space.s;
+  const width = Math.floor(room / clamp(Math.floor(room / NARROWEST_CARD), 1, 3)) - space.s;
   return (
     <>
       <ZoomContext value={1}>

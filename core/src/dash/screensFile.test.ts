@@ -31,7 +31,7 @@ test('an export reads back the same under new ids, also after a Windows editor h
 test.each([
   ['', 'is not a screens file'],
   ['{"gpsCfg":{}}', 'is not a screens file'],
-  [FIRST_VERSION.slice(0, 900), 'cut short'],
+  [FIRST_VERSION.slice(0, 900), 'is damaged'],
   [FIRST_VERSION.replace('"version": 1', '"version": 2'), 'needs a newer version'],
   [FIRST_VERSION.replace('"span": 4', '"span": 5'), 'screens.0.gauges.0.span'],
   [FIRST_VERSION.replace('"max": 7000', '"max": 100'), 'Must be above the minimum'],

@@ -1,3 +1,4 @@
+import { attempt } from 'es-toolkit';
 import { z } from 'zod';
 import { isBlank, ruleProblems, rulesSchema, type Rule } from '../alarms/rule.ts';
 import { UserError } from '../base/errors.ts';
@@ -20,14 +21,6 @@ const bodySchema = z.object({ screens: screensSchema.min(1), rules: rulesSchema.
 
 export const screensText = (set: ScreenSet) => JSON.stringify({ format: FORMAT, version: VERSION, ...set }, null, 2);
 
-function jsonIn(text: string): unknown {
-  try {
-    return JSON.parse(text);
-  } catch {
-    return undefined;
-  }
-}
-
 function faultIn({ screens, rules }: ScreenSet) {
   const crowded = screens.find(({ gauges }) => !fitsOneScreen(gauges));
   if (crowded) return `The gauges of "${crowded.title}" do not fit one screen.`;
@@ -39,9 +32,12 @@ function faultIn({ screens, rules }: ScreenSet) {
 
 /** Everything gets a new id, so that a file can be added beside the screens it was saved from. */
 export async function readScreensFile(file: InputFile): Promise<ScreenSet> {
-  const json = jsonIn(await readText(file, LIMIT_MB));
+  const text = await readText(file, LIMIT_MB);
+  const [syntax, json] = attempt<unknown, SyntaxError>(() => JSON.parse(text));
+  if (syntax) throw new UserError(`${file.name} is not a screens file, or is damaged. ${syntax.message}`);
   const header = headerSchema.safeParse(json);
-  if (!header.success) throw new UserError(`${file.name} is not a screens file, or is cut short.`);
+  if (!header.success)
+    throw new UserError(`${file.name} is not a screens file: it lacks the format's name and version.`);
   if (header.data.version > VERSION) throw new UserError(`${file.name} needs a newer version of this app.`);
 
   const { data, error } = bodySchema.safeParse(json);
