@@ -65,7 +65,7 @@ export const bottomBarPreference = definePreference('bottomBar', z.boolean(), tr
 export const fitsOneScreen = (gauges: readonly Gauge[]) =>
   gauges.length <= MOST_GAUGES && sumBy(gauges, ({ span, rows }) => span * rows) <= CELLS;
 
-export type GaugeProblems = Partial<Record<'min' | 'max' | 'redline' | 'size', string>>;
+type GaugeProblems = Partial<Record<'min' | 'max' | 'redline' | 'size', string>>;
 
 /** What stops a gauge being saved beside the others on its screen, by field. */
 export function gaugeProblems(gauge: Gauge, others: readonly Gauge[]): GaugeProblems {
