@@ -76,23 +76,20 @@ export async function createEndurance(needs: Needs) {
     live?.stops.tracker.finish(feed.nowMs());
     follow(type === 'started' ? openLiveRace(needs, session) : undefined);
   });
-  timing.onFix((fix) => live?.stops.tracker.takeFix(fix));
+  timing.onFix((fix) => live?.stops.takeFix(fix));
   feed.onSample((sample) => {
     live?.stops.take(sample);
     live?.log.take(sample);
     keepUp(sample.tMs);
   });
   feed.onTick(keepUp);
-  timing.state.subscribe(() => {
-    live?.stops.followVenue();
-    assess();
-  });
+  timing.state.subscribe(assess);
   preferences.onChange((key) => {
     if (key === pitRulesPreference.key) live?.stops.followRules();
     assess();
   });
   documents.onChange(({ collection, sessionId }) => {
-    if (collection === learnedLanes.name) live?.stops.followVenue(true);
+    if (collection === learnedLanes.name) live?.stops.followLanes();
     if (collection !== sessionMarks.name || live?.session.id !== sessionId) return;
     followDrivers(live).catch(faults.in('reading the drivers'));
   });

@@ -1,39 +1,22 @@
-import { isEqual } from 'es-toolkit';
-import type { Faults } from '../base/faults.ts';
 import { perLayout } from '../channels/channel.ts';
 import { gpsColumnsOf } from '../channels/gps.ts';
 import type { Sample } from '../channels/sample.ts';
-import type { Recorder } from '../recording/recorder.ts';
-import type { SampleReader } from '../recording/session.ts';
-import type { Documents } from '../storage/documents.ts';
 import type { Preferences } from '../storage/preferences.ts';
-import type { Fix } from '../timing/fix.ts';
-import { readLapFixes } from '../timing/gpsLog.ts';
-import type { LiveTiming } from '../timing/liveTiming.ts';
+import { createLiveVenue, type VenueNeeds } from './liveVenue.ts';
 import type { RaceBook } from './raceBook.ts';
 import { pitRulesPreference } from './rules.ts';
 import { runningStop, stopOf, type PitStop } from './stop.ts';
-import { learnedAt, learnedLanes } from './tracker/pitLane.ts';
+import { learnedLanes } from './tracker/pitLane.ts';
 import { PitTracker } from './tracker/pitTracker.ts';
-import { typicalLaps } from './tracker/racingLine.ts';
 
-export interface LiveStopsNeeds {
-  faults: Faults;
-  documents: Documents;
-  preferences: Preferences;
-  sessions: SampleReader;
-  recorder: Pick<Recorder, 'flush'>;
-  timing: Pick<LiveTiming, 'state'>;
-}
+export type LiveStopsNeeds = VenueNeeds & { preferences: Preferences };
 
 /** Runs the pit tracker on the session being recorded, and enters what it finds in that session's book. */
 export function createLiveStops(needs: LiveStopsNeeds, sessionId: string, book: RaceBook) {
-  const { faults, documents, preferences, sessions, recorder, timing } = needs;
+  const { faults, documents, preferences, timing } = needs;
   const onFault = faults.in('saving a pit stop');
   const speedColumnOf = perLayout(gpsColumnsOf);
   const targetMs = () => 1000 * (preferences.get(pitRulesPreference).targetStopS ?? 0) || null;
-  let lapFixes = new Map<number, Fix[]>();
-  let surveyed: unknown;
 
   const tracker = new PitTracker(preferences.get(pitRulesPreference), {
     onStop(seen) {
@@ -49,33 +32,9 @@ export function createLiveStops(needs: LiveStopsNeeds, sessionId: string, book: 
   const interrupted = runningStop(book.records.get().stops);
   if (interrupted) tracker.resume(interrupted);
 
-  async function survey() {
-    const { track, laps } = timing.state.get();
-    const typical = typicalLaps(laps);
-    const wanted = [track, ...typical.map(({ startMs }) => startMs)];
-    if (isEqual(wanted, surveyed)) return;
-    surveyed = wanted;
-    await recorder.flush();
-    const read = new Map<number, Fix[]>();
-    for (const lap of typical) {
-      read.set(lap.startMs, lapFixes.get(lap.startMs) ?? (await readLapFixes(sessions, sessionId, lap)));
-    }
-    const learned = track ? learnedAt(track, await documents.of(learnedLanes).all()) : undefined;
-    if (surveyed !== wanted) return;
-    lapFixes = read;
-    tracker.setVenue({ track, learned, laps: [...read.values()], isReversed: typical.at(-1)?.direction === 'reverse' });
-  }
-
-  /** After a change of track or laps. `isLaneChanged` makes it look even if they are as they were. */
-  function followVenue(isLaneChanged = false) {
-    if (isLaneChanged) surveyed = undefined;
-    survey().catch(faults.in('reading the racing line'));
-  }
-  followVenue();
-
   return {
     tracker,
-    followVenue,
+    ...createLiveVenue(needs, sessionId, tracker),
 
     take({ tMs, channels, values }: Sample) {
       const { speed, toMps } = speedColumnOf(channels);

@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
 import { lengthMs } from './stop.ts';
 import { driveOval, inLap, lap, OVAL, slowLap } from './testing/oval.ts';
-import { raceCar } from './testing/raceCar.ts';
+import { raceCar, simulatedRace } from './testing/raceCar.ts';
 
 const listOf = (car) =>
   car
@@ -98,4 +98,12 @@ test.for([
     return frozen && row.tMs < frozen.tMs + 40_000 ? { ...frozen, tMs: row.tMs } : row;
   }
   expect(listOf(await driveOval(laps, { distort })).map((stop) => stop.slice(0, 2))).toEqual(expected);
+});
+
+test('a stop is confirmed even while the disk takes no samples', async () => {
+  const car = await raceCar();
+  car.sessions.append = () => new Promise(() => {});
+  const race = simulatedRace({ stops: [{ afterLap: 2, stopS: 30 }] });
+  await race.driveLaps(car, 2);
+  expect(car.status().stops).toMatchObject([{ confirmed: true }]);
 });

@@ -107,7 +107,7 @@ export function StintTimeline({ stints, plan = [], stops, laps, race, nowMs, isL
             allowFontScaling={false}
             style={[styles.label, { bottom: 0, left: labelAt(xOf(fromMs + minutes * 60_000)) }]}
           >
-            {minutes === 0 ? '0' : tickMin >= 60 ? `${minutes / 60} h` : `${minutes} min`}
+            {minutes === 0 ? '0' : tickMin >= 30 && minutes >= 60 ? `${minutes / 60} h` : `${minutes} min`}
           </Text>
         ))}
       </View>

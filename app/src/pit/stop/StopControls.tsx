@@ -34,7 +34,7 @@ export function StopControls({ stop, session, isWide }: RunningStopProps & { isW
       <DriverButtons first={cameIn} chosen={goesOut} role="Goes out" fill={isWide} />
       <Row>
         <Button glove fill={!isWide} label="Fuel" onPress={() => edit(stop)} />
-        <Button glove fill={!isWide} label="End stop" onPress={end} />
+        <Button glove fill={!isWide} label="End stop" onPress={end} style={{ flexShrink: 1 }} />
         <IconButton glove label="Race and pit stops" icon={Flag} onPress={() => openScreen('Race')} />
         <IconButton glove label="Back to the gauges" icon={Minimize} onPress={() => setStopScreenOpen(stop, false)} />
       </Row>
