@@ -22,7 +22,7 @@ const FUNCTIONS = [
   ['sqrt(x)', 'Also x^2, exp, ln and log10'],
   ['round(x)', 'Also floor, ceil and sign'],
   ['sin(x)', 'In radians. Also cos, tan, atan, atan2 and pi'],
-].map(([label, detail]) => ({ value: label.slice(0, label.indexOf('(') + 1), label, detail }));
+].map(([label, detail]) => ({ value: label.replace(/\(.*/, '()'), label, detail }));
 
 interface FormulaFieldProps {
   value: string;
@@ -41,7 +41,7 @@ export function FormulaField({ channelNames, faultAt, ...field }: FormulaFieldPr
     inserting === 'Function' ? FUNCTIONS : channelNames.map((label) => ({ value: spellChannel(label), label }));
   function insert(text: string) {
     onChange(value.slice(0, caret) + text + value.slice(caret));
-    setCaret(caret + text.length);
+    setCaret(Math.min(caret, value.length) + text.replace(/\)$/, '').length);
   }
   return (
     <Stack gap={0}>

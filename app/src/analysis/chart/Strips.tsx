@@ -23,7 +23,7 @@ export function Strips({ strips }: { strips: Strip[] }) {
   return (
     <>
       {corners.length > 0 && <CornerRibbon width={width} />}
-      <ScrollView style={styles.fill} onLayout={onLayout}>
+      <ScrollView nestedScrollEnabled style={styles.fill} onLayout={onLayout}>
         {size && (
           <View>
             <CornerShades width={width} />

@@ -51,8 +51,8 @@ function Speeds({ label, ownMps, otherMps }: { label: string; ownMps: number; ot
   const styles = useStyles();
   const { format, units } = displayOf({ units: 'm/s', precision: 1 }, useUnits());
   return (
-    <Row align="baseline">
-      <Text tone="muted" fill>
+    <Row gap="xs" align="baseline">
+      <Text tone="muted" numberOfLines={1} fill>
         {label}
       </Text>
       <Text kind="strong" tone="accent">
@@ -70,7 +70,8 @@ function Speeds({ label, ownMps, otherMps }: { label: string; ownMps: number; ot
 const useStyles = themedStyles((theme) => ({
   card: {
     flexGrow: 1,
-    flexBasis: 185,
+    flexShrink: 1,
+    flexBasis: 240,
     paddingHorizontal: space.m,
     paddingVertical: 6,
     borderRadius: RADIUS,
@@ -82,5 +83,5 @@ const useStyles = themedStyles((theme) => ({
   name: { fontSize: 19, flexShrink: 1 },
   finding: { flexGrow: 1, lineHeight: 19, marginBottom: 6 },
   speeds: { marginTop: space.xs },
-  other: { minWidth: 38 },
+  other: { minWidth: 40 },
 }));

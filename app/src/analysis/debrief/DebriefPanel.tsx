@@ -11,6 +11,7 @@ import { Row, Stack } from '../../ui/layout';
 import { Panel } from '../../ui/Panel';
 import { Text } from '../../ui/Text';
 import { space } from '../../ui/tokens';
+import { useWindowClass } from '../../ui/useWindowClass';
 import { CornerCard } from './CornerCard';
 import { CornersSheet } from './CornersSheet';
 
@@ -27,6 +28,7 @@ interface DebriefPanelProps {
 
 /** The corners that cost the chosen lap most. */
 export function DebriefPanel({ query, comparison, usesBestPasses, openNumber, onOpen }: DebriefPanelProps) {
+  const isCompact = useWindowClass().size === 'compact';
   const [showsAll, setShowsAll] = useState(false);
   if (!query.isEnabled) return <Remark>Add a second lap to see where the time went.</Remark>;
   if (query.isError) return <Remark>{query.error.message}</Remark>;
@@ -57,7 +59,7 @@ export function DebriefPanel({ query, comparison, usesBestPasses, openNumber, on
           style={{ marginVertical: -space.m }}
         />
       </Row>
-      <Row wrap align="stretch">
+      <Row wrap={isCompact} align="stretch">
         {costliest.map((loss) => (
           <CornerCard
             key={loss.corner.number}

@@ -117,6 +117,13 @@ const useStyles = themedStyles((theme) => ({
     minHeight: touch.finger,
     paddingHorizontal: space.m,
   },
-  compact: { flexGrow: 1, flexBasis: 128, flexWrap: 'wrap', alignContent: 'center' },
+  compact: {
+    flexGrow: 1,
+    flexBasis: 112,
+    paddingHorizontal: space.s,
+    columnGap: space.xs,
+    flexWrap: 'wrap',
+    alignContent: 'center',
+  },
   ownLine: { width: '100%', lineHeight: 18 },
 }));

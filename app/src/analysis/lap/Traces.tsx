@@ -1,6 +1,8 @@
 import { stripsOf } from '@rtd/core/analysis/chart/strips';
 import { axisPreference, stripChannels } from '@rtd/core/analysis/choices';
 import type { Comparison, Overlay } from '@rtd/core/analysis/comparison';
+import { upperFirst } from 'es-toolkit';
+import Swap from 'lucide-react-native/icons/repeat-2';
 import ListPlus from 'lucide-react-native/icons/list-plus';
 import MoveHorizontal from 'lucide-react-native/icons/move-horizontal';
 import Pause from 'lucide-react-native/icons/pause';
@@ -8,6 +10,7 @@ import Play from 'lucide-react-native/icons/play';
 import SquareFunction from 'lucide-react-native/icons/square-function';
 import ZoomIn from 'lucide-react-native/icons/zoom-in';
 import { useMemo, useState, useSyncExternalStore } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { MathSheet } from '../../math/MathSheet';
 import { usePreference, useUnits } from '../../shell/contexts';
 import { Button, IconButton } from '../../ui/Button';
@@ -15,13 +18,16 @@ import { Row } from '../../ui/layout';
 import { Loaded } from '../../ui/Loaded';
 import { Panel } from '../../ui/Panel';
 import { Segmented } from '../../ui/Segmented';
+import { space } from '../../ui/tokens';
 import { useWatched } from '../../ui/useWatched';
-import { useWindowClass } from '../../ui/useWindowClass';
 import { ChannelsSheet, useChannelChoice } from '../ChannelChoice';
 import { zoomAtCursor } from '../chart/input';
 import { useScene } from '../chart/scene';
 import { Strips } from '../chart/Strips';
 import { useOverlays } from './queries';
+
+/** In a narrower window the tools shed their words. */
+const ROOMY_FROM = 1200;
 
 const AXES = [
   { value: 'distance', label: 'Distance' },
@@ -51,6 +57,8 @@ export function TraceTools() {
   const { comparison, axis, viewport, playhead } = scene;
   const [, setAxis] = usePreference(axisPreference);
   const isPlaying = useWatched(playhead.isPlaying);
+  const hasRoom = useWindowDimensions().width >= ROOMY_FROM;
+  const otherAxis = axis.kind === 'time' ? 'distance' : 'time';
   const isZoomed = useSyncExternalStore(viewport.window.subscribe, viewport.isZoomed);
   return (
     <Row gap={0} wrap justify="space-between">
@@ -69,16 +77,25 @@ export function TraceTools() {
           disabled={!isZoomed}
           onPress={viewport.showAll}
         />
-        <ChannelsButton />
+        <ChannelsButton hasRoom={hasRoom} />
       </Row>
-      {comparison.aligned.length > 0 && (
-        <Segmented label="Plot against" hideLabel options={AXES} value={axis.kind} onChange={setAxis} />
-      )}
+      {comparison.aligned.length > 0 &&
+        (hasRoom ? (
+          <Segmented label="Plot against" hideLabel options={AXES} value={axis.kind} onChange={setAxis} />
+        ) : (
+          <Button
+            kind="plain"
+            icon={Swap}
+            label={upperFirst(axis.kind)}
+            aria-label={`By ${axis.kind}. Change to ${otherAxis}`}
+            onPress={() => setAxis(otherAxis)}
+          />
+        ))}
     </Row>
   );
 }
 
-function ChannelsButton() {
+function ChannelsButton({ hasRoom }: { hasRoom: boolean }) {
   const { recorded, channels, comparison } = useScene();
   const choice = useChannelChoice(stripChannels, channels);
   const [sheet, setSheet] = useState<'channels' | 'math'>();
@@ -86,8 +103,8 @@ function ChannelsButton() {
   const button = { label: 'Channels', icon: ListPlus, onPress: () => setSheet('channels') };
   return (
     <>
-      {useWindowClass().size === 'wide' ? (
-        <Button kind="plain" {...button} style={{ marginRight: 8 }} />
+      {hasRoom ? (
+        <Button kind="plain" {...button} style={{ marginRight: space.s }} />
       ) : (
         <IconButton tone="text" {...button} />
       )}

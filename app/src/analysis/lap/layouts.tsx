@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Row, Stack } from '../../ui/layout';
 import { Panel } from '../../ui/Panel';
 import { space } from '../../ui/tokens';
@@ -8,6 +8,8 @@ import { useScene } from '../chart/scene';
 import { MapPanel } from '../map/MapPanel';
 import { Spreads } from './Spreads';
 import { Traces, TraceTools } from './Traces';
+
+const SHORTEST_FOR_BOTH = 760;
 
 export type Pane = 'Debrief' | 'Traces' | 'Charts' | 'Video';
 
@@ -57,19 +59,12 @@ export function NarrowLayout({ pane, tabs, debrief, video }: LayoutProps) {
           {!isShort && <MapPanel style={styles.tall} />}
         </ScrollView>
       )}
-      {pane === 'Traces' && (
-        <Stack fill style={isShort && styles.sideways}>
-          <MapPanel style={styles.fill} />
-          <View style={styles.largest}>
-            <Traces />
-          </View>
-        </Stack>
-      )}
+      {pane === 'Traces' && <TracesWithMap />}
       {pane === 'Video' && (
         <ScrollView contentContainerStyle={styles.page}>
           <Stack style={isShort && styles.sideways}>
             <View style={isShort ? styles.fill : styles.video}>{video}</View>
-            <MapPanel style={isShort ? styles.besideVideo : styles.underVideo} />
+            <MapPanel style={isShort ? styles.besideVideo : styles.smallMap} />
           </Stack>
           <View style={styles.tall}>
             <Traces />
@@ -81,11 +76,32 @@ export function NarrowLayout({ pane, tabs, debrief, video }: LayoutProps) {
   );
 }
 
+/** On a small phone the traces come first, and the map is scrolled to. */
+function TracesWithMap() {
+  const { isShort } = useWindowClass();
+  const isSmall = useWindowDimensions().height < SHORTEST_FOR_BOTH && !isShort;
+  return isSmall ? (
+    <ScrollView contentContainerStyle={styles.page}>
+      <View style={styles.tall}>
+        <Traces />
+      </View>
+      <MapPanel style={styles.smallMap} />
+    </ScrollView>
+  ) : (
+    <Stack fill style={isShort && styles.sideways}>
+      <MapPanel style={styles.fill} />
+      <View style={styles.largest}>
+        <Traces />
+      </View>
+    </Stack>
+  );
+}
+
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   larger: { flex: 1.7 },
   largest: { flex: 2.2 },
-  side: { width: 384 },
+  side: { width: '33%', minWidth: 356, maxWidth: 480 },
   half: { width: '44%' },
   table: { flex: 1.2, padding: 0, overflow: 'hidden' },
   tools: { marginVertical: -space.xs, rowGap: 0 },
@@ -94,6 +110,6 @@ const styles = StyleSheet.create({
   sideways: { flexDirection: 'row' },
   tall: { flexGrow: 1, height: 360 },
   video: { minHeight: 340 },
-  underVideo: { height: 170 },
+  smallMap: { height: 170 },
   besideVideo: { width: 240, minHeight: 240 },
 });

@@ -103,6 +103,7 @@ export function describeFinding(finding: Finding, choice: UnitChoice): string {
 export function describeGap(gapMs: number, listed: readonly { lostMs: number }[], against: string): string {
   const seconds = (ms: number) => `${formatNumber(Math.abs(ms) / 1000, 2)} s`;
   const listedMs = sumBy(listed, ({ lostMs }) => lostMs);
+  if (Math.abs(gapMs) < 5) return `Level with ${against}`;
   if (listedMs > 0 && listedMs <= gapMs) return `${seconds(listedMs)} of the ${seconds(gapMs)} gap to ${against}`;
   return `${seconds(gapMs)} ${gapMs < 0 ? 'ahead of' : 'behind'} ${against} in all`;
 }

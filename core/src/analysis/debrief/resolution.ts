@@ -4,7 +4,7 @@ import { usualStep, valueAt } from '../series.ts';
 import type { Corner } from './corners.ts';
 import { isSeenThrough, timeThrough } from './pass.ts';
 
-const LOGGER = { errorM: 0.8, speedMps: 0.55 };
+const LOGGER = { errorM: 0.8, speedMps: 0.5 };
 /** Only phones give fewer than four fixes a second, and theirs are also the least exact. */
 const PHONE = { errorM: 3, speedMps: 1.1, fromPeriodS: 0.25 };
 /** On average, racing lines differ in length by less than this in a corner. More is GPS wandering. */

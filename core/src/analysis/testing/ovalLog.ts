@@ -45,3 +45,11 @@ export function ovalLog(laps, { radiusM = 50, columns = COLUMNS } = {}) {
   }
   return rows.join('\n');
 }
+
+/** Wherever the line is put, the best lap takes one apex at 18 m/s that another lap took at 20. */
+export const IMPERFECT_LAPS = [
+  [16, 20],
+  [17, 17],
+  [20, 18],
+  [20, 15],
+].map((lap) => lap.map((apexMps) => ({ apexMps })));
