@@ -63,6 +63,12 @@ for (const size of ['upright', 'laptop']) {
 
     await page.reload();
     await expect(group(page, 'Half speed at the cursor')).toBeAttached();
+
+    await openSettingsPage(page, 'Math channels');
+    await button(page, /^Half speed/).click();
+    await button(page, 'Delete').click();
+    await button(page, 'Delete channel').click();
+    await expect(page.getByText('No math channels')).toBeVisible();
   });
 }
 

@@ -8,6 +8,7 @@ import { useState } from 'react';
 import { usePreference, useUnits } from '../shell/contexts';
 import { Button } from '../ui/Button';
 import { Confirm } from '../ui/Confirm';
+import { ConfirmButton } from '../ui/ConfirmButton';
 import { Row } from '../ui/layout';
 import { Panel } from '../ui/Panel';
 import { Sheet } from '../ui/Sheet';

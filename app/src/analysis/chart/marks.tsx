@@ -53,17 +53,20 @@ export function Levels({ frame, format = formatNumber }: { frame: Omit<Frame, 'a
   const roomy = ticksOf(frame.up, clamp(frame.height / LEVEL_EVERY_PX, 2.5, 8));
   // One number alone gives no scale.
   const { values, decimals } = roomy.values.length > 1 ? roomy : ticksOf(frame.up, 5);
-  return values.map((value) => {
-    const y = Math.round(topOf(value, frame)) + 0.5;
-    return (
-      <Fragment key={value}>
-        <Line x1={0} x2={frame.width} y1={y} y2={y} stroke={mix(theme.surface, theme.line, value ? 0.6 : 1)} />
-        <Caption x={-space.s} y={y} textAnchor="end">
-          {format(value, decimals)}
-        </Caption>
-      </Fragment>
-    );
-  });
+  const isCrowded = frame.height / values.length < LEVEL_EVERY_PX * 0.75;
+  return values
+    .filter((_, index) => !isCrowded || index === 0 || index === values.length - 1)
+    .map((value) => {
+      const y = Math.round(topOf(value, frame)) + 0.5;
+      return (
+        <Fragment key={value}>
+          <Line x1={0} x2={frame.width} y1={y} y2={y} stroke={mix(theme.surface, theme.line, value ? 0.6 : 1)} />
+          <Caption x={-space.s} y={y} textAnchor="end">
+            {format(value, decimals)}
+          </Caption>
+        </Fragment>
+      );
+    });
 }
 
 /** Polygon points for a chip that leans at the house angle. */

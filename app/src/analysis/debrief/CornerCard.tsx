@@ -40,7 +40,7 @@ export function CornerCard({ loss, namesLap, isOpen, onPress }: CornerCardProps)
       </Text>
       <Divider />
       <Stack gap={0} style={styles.speeds}>
-        <Speeds label="Slowest" ownMps={own.slowestMps} otherMps={other.slowestMps} />
+        <Speeds label="Apex" ownMps={own.slowestMps} otherMps={other.slowestMps} />
         <Speeds label="Exit" ownMps={own.exitMps} otherMps={other.exitMps} />
       </Stack>
     </Touch>
@@ -52,7 +52,7 @@ function Speeds({ label, ownMps, otherMps }: { label: string; ownMps: number; ot
   const { format, units } = displayOf({ units: 'm/s', precision: 1 }, useUnits());
   return (
     <Row gap="xs" align="baseline">
-      <Text tone="muted" numberOfLines={1} fill>
+      <Text kind="small" numberOfLines={1} fill>
         {label}
       </Text>
       <Text kind="strong" tone="accent">
@@ -83,5 +83,5 @@ const useStyles = themedStyles((theme) => ({
   name: { fontSize: 19, flexShrink: 1 },
   finding: { flexGrow: 1, lineHeight: 19, marginBottom: 6 },
   speeds: { marginTop: space.xs },
-  other: { minWidth: 40 },
+  other: { minWidth: 37 },
 }));
