@@ -2,6 +2,10 @@ import { POWERS_OF_TEN } from '../../recording/store/seriesCodec.ts';
 import { unquoted, type DecimalMark, type Reading } from './cells.ts';
 import type { RowBuffer } from './rowBuffer.ts';
 
+const codeOf = (letter: string) => letter.charCodeAt(0) ^ 48;
+const [LF, CR, SPACE, QUOTE, PLUS, CAPITAL_E] = [...'\n\r "+E'].map(codeOf);
+const NO_CODE = -1;
+
 export interface RowSyntax {
   separator: string;
   decimalMark: DecimalMark;
@@ -16,76 +20,76 @@ export interface RowSyntax {
  * precision. The caller then reads that one as text.
  */
 export function createRowScanner({ separator, decimalMark, cellCount, readCell }: RowSyntax, rows: RowBuffer) {
-  const [separatorCode, pointCode] = [separator.charCodeAt(0) ^ 48, decimalMark.charCodeAt(0) ^ 48];
+  const [separatorCode, pointCode] = [separator, decimalMark].map(codeOf);
+  const lastColumn = rows.precision.length - 1;
 
-  // Written for a phone's interpreter, where each step costs and only locals are quick to reach. Every byte is taken
-  // XOR 48, which makes a digit its own value and anything else 10 or more.
+  // Written for a phone's interpreter, where each step costs and only the first locals are quick to reach. Every byte
+  // is taken XOR 48, which makes a digit its own value and anything else 10 or more.
   return function scanRow(bytes: Uint8Array, from: number): number {
+    let at = from - 1;
+    let code, value, start, divisor, decimals;
+    let column = 0;
+    let ending = separatorCode;
     const TEN = 10;
-    const LF = 10 ^ 48;
-    const CR = 13 ^ 48;
-    const SPACE = 32 ^ 48;
-    const QUOTE = 34 ^ 48;
-    const PLUS = 43 ^ 48;
     const MINUS = 45 ^ 48;
-    const CAPITAL_E = 69 ^ 48;
     const EXACT_BELOW = 9e15;
-    const between = separatorCode;
-    const empty = between === SPACE ? -1 : between;
+    const empty = ending === SPACE ? NO_CODE : ending;
     const point = pointCode;
-    const last = cellCount - 1;
     const powers = POWERS_OF_TEN;
     const { cells, capacity, precision, count: row } = rows;
+    const last = lastColumn;
 
-    let at = from - 1;
-    for (let column = 0; column <= last; column++) {
-      let code = bytes[++at] ^ 48;
-      if (code === empty) continue;
-
-      const start = at;
-      let sign = 1;
-      let ending = between;
-      if (code >= TEN) {
-        if (code === QUOTE) {
-          ending = QUOTE;
-          code = bytes[++at] ^ 48;
+    for (; column <= last; column++) {
+      if (empty === (value = bytes[++at] ^ 48)) continue;
+      start = at;
+      divisor = 1;
+      if (value >= TEN) {
+        if (value === QUOTE) {
+          ending = NO_CODE;
+          value = bytes[++at] ^ 48;
         }
-        if (code === MINUS) sign = -1;
-        if (code === MINUS || code === PLUS) code = bytes[++at] ^ 48;
-      }
-
-      if (code < TEN) {
-        let value = code;
-        let decimals = 0;
-        while (TEN > (code = bytes[++at] ^ 48)) value = code + value * 10;
-        if (code === point) for (; TEN > (code = bytes[++at] ^ 48); decimals++) value = code + value * 10;
-
-        if (code !== between) {
-          if (code === CAPITAL_E && bytes[at + 2] === 48 && (bytes[at + 3] ^ 48) < TEN) {
-            const direction = bytes[at + 1] ^ 48;
-            decimals += (direction === MINUS ? 1 : direction === PLUS ? -1 : NaN) * (bytes[at + 3] ^ 48);
-            if (decimals >= 0) code = bytes[(at += 4)] ^ 48;
-          }
-          if (code === QUOTE && ending === QUOTE) {
-            ending = between;
-            code = bytes[++at] ^ 48;
-          }
-          if (column === last && ending === between) {
-            while (code === SPACE || code === CR) code = bytes[++at] ^ 48;
-            ending = LF;
-          }
-        }
-        if (code === ending && value < EXACT_BELOW && decimals <= precision[column]) {
-          cells[row + column * capacity] = value && (sign * value) / powers[decimals];
+        if (value === MINUS) divisor = -1;
+        if (value === MINUS || value === PLUS) value = bytes[++at] ^ 48;
+        if (value >= TEN) {
+          if (value === LF && at === start) return column === last && ending === empty ? at + 1 : -1;
+          ending = separatorCode;
+          if ((at = scanOtherCell(bytes, start, column)) < 0) return -1;
           continue;
         }
-      } else if (code === LF && at === start) {
-        return column === last && between === empty ? at + 1 : -1;
       }
-      if ((at = scanOtherCell(bytes, start, column)) < 0) return -1;
+
+      while (TEN > (code = bytes[++at] ^ 48)) value = code + value * 10;
+      if (code === point) {
+        decimals = at;
+        while (TEN > (code = bytes[++at] ^ 48)) value = code + value * 10;
+        decimals = at - decimals - 1;
+        if (code !== ending && code === CAPITAL_E && bytes[at + 2] === 48 && (bytes[at + 3] ^ 48) < TEN) {
+          code = bytes[at + 1] ^ 48;
+          decimals += (code === MINUS ? 1 : code === PLUS ? -1 : NaN) * (bytes[at + 3] ^ 48);
+          code = decimals >= 0 ? bytes[(at += 4)] ^ 48 : CAPITAL_E;
+        }
+        if (decimals <= precision[column]) divisor *= powers[decimals];
+        else value = NaN;
+      }
+      if (code !== ending) {
+        if (ending === NO_CODE) code = code === QUOTE ? bytes[++at] ^ 48 : NO_CODE;
+        if (code === CR) code = bytes[++at] ^ 48;
+        ending = separatorCode;
+        if (code !== ending && (code !== LF || column < last)) value = NaN;
+      }
+      if (value < EXACT_BELOW) cells[row + column * capacity] = value && value / divisor;
+      else if ((at = scanOtherCell(bytes, start, column)) < 0) return -1;
     }
-    return (bytes[at] ^ 48) === LF ? at + 1 : -1;
+    return (bytes[at] ^ 48) === LF ? at + 1 : scanPadding(bytes, at);
   };
+
+  function scanPadding(bytes: Uint8Array, from: number) {
+    let at = from;
+    while ((bytes[at] ^ 48) === separatorCode) at++;
+    if (separatorCode !== SPACE && lastColumn + 1 + at - from !== cellCount) return -1;
+    if ((bytes[at] ^ 48) === CR) at++;
+    return (bytes[at] ^ 48) === LF ? at + 1 : -1;
+  }
 
   /** A time, a word or a number of many digits. Gives the end of the cell. */
   function scanOtherCell(bytes: Uint8Array, from: number, column: number) {
@@ -97,9 +101,9 @@ export function createRowScanner({ separator, decimalMark, cellCount, readCell }
       if (letter === '"') isQuoted = !isQuoted;
       if (letter === separator && !isQuoted) break;
     }
-    if ((letter === '\n') !== (column === cellCount - 1)) return -1;
+    if (letter === '\n' && (column < lastColumn || (separator === ' ' && !text.trim()))) return -1;
     const reading = readCell(unquoted(text), column);
-    if (!reading || !(reading.decimals <= rows.precision[column])) return -1;
+    if (!reading || reading.decimals > rows.precision[column]) return -1;
     rows.cells[column * rows.capacity + rows.count] = reading.value;
     return start + text.length;
   }
