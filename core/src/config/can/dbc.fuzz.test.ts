@@ -3,7 +3,7 @@ import { expect, test } from 'vitest';
 import { UserError } from '../../base/errors.ts';
 import { reviewEdits } from '../review.ts';
 import { onTheBench } from '../testing/garage.ts';
-import { readDbc } from './dbc.ts';
+import { readDbcInSteps } from './dbc.ts';
 import { parseBytes } from './mapping.ts';
 
 const VALID = `BO_ 513 Engine: 8 ECU
@@ -28,7 +28,7 @@ test('any text gives mappings that the logger can hold, reasons, or a plain refu
     fc.property(fc.oneof(fc.string({ unit: 'binary' }), mutated, mutated), (text) => {
       let signals;
       try {
-        signals = readDbc(text);
+        signals = [...readDbcInSteps(text)].flat();
       } catch (error) {
         return void expect(error).toBeInstanceOf(UserError);
       }

@@ -3,15 +3,18 @@ import * as fc from 'fast-check';
 import { readFileSync } from 'node:fs';
 import { expect, test } from 'vitest';
 import { hasReferenceData, referencePath } from '../../../../test/support/referenceData.ts';
+import { clockOf } from '../../base/clock.ts';
+import { fileOf } from '../../formats/testing/logs.ts';
 import { bitOrderWarning } from '../files/olderFiles.ts';
 import { withEntries } from '../presets/presets.ts';
 import { mappingSection } from '../sections/can.ts';
 import { onTheBench } from '../testing/garage.ts';
-import { readDbc } from './dbc.ts';
+import { readDbc, readDbcInSteps } from './dbc.ts';
 import { bitsOf, decode, parseBytes } from './mapping.ts';
 
+const signalsIn = (text) => [...readDbcInSteps(text)].flat();
 const dbcOf = (...lines) => ['BO_ 513 Engine: 8 ECU', ...lines].join('\n');
-const signalOf = (layout, factors = '1,0') => readDbc(dbcOf(` SG_ Value : ${layout} (${factors}) [0|0] "" X`))[0];
+const signalOf = (layout, factors = '1,0') => signalsIn(dbcOf(` SG_ Value : ${layout} (${factors}) [0|0] "" X`))[0];
 
 /** Walks a signal bit by bit, as the DBC format defines it. Undefined where it leaves the frame. */
 function walk(data, start, length, isIntel, isSigned) {
@@ -73,7 +76,7 @@ test('extended IDs, floats, multiplexers and long names carry over, however the 
     'SIG_VALTYPE_ 2566844926 WheelSpeedFrontLeft : 1;',
     'VAL_ 2566844926 Page 3 "Left" 4 "Right";',
   ].join('\r\n');
-  expect(readDbc(text)).toMatchObject([
+  expect(signalsIn(text)).toMatchObject([
     { mapping: { nm: 'Page', id: 0x18fef1fe, subId: -1 }, caveat: expect.stringContaining('names of its values') },
     { mapping: { nm: 'WhSpeFroLef', subId: 3, type: 2, ut: 'km/h' } },
     { mapping: { nm: 'WhSpeFroRig', subId: 4, type: 0, ut: 'kilomet', max: 250 } },
@@ -93,11 +96,21 @@ test.each([
   ],
   ['BO_ 0 Zero: 8 X\n SG_ A : 0|8@1+ (1,0) [0|0] "" X', /ID 0/],
 ])('a signal that cannot be expressed says why: %#', (text, reason) => {
-  expect(readDbc(text).at(-1)).toMatchObject({ name: 'A', reason: expect.stringMatching(reason) });
+  expect(signalsIn(text).at(-1)).toMatchObject({ name: 'A', reason: expect.stringMatching(reason) });
 });
 
 test.each(['', 'Time,RPM\n0,900', 'BO_ 1 Empty: 8 X'])('%j has no signals', (text) => {
-  expect(() => readDbc(text)).toThrow(/No signals were found/);
+  expect(() => signalsIn(text)).toThrow(/No signals were found/);
+});
+
+test('a file of 20 MB is read with pauses for other work, and a byte more is refused unread', async () => {
+  const file = fileOf(dbcOf(' SG_ A : 0|8@1+ (1,0) [0|0] "" X'), 'car.dbc');
+  let [nowMs, didOtherWork] = [0, false];
+  const pacing = { clock: { ...clockOf(globalThis), monotonicMs: () => (nowMs += 20) } };
+  setTimeout(() => (didOtherWork = true));
+  expect(await readDbc({ ...file, sizeBytes: 20_000_000 }, pacing)).toHaveLength(1);
+  expect(didOtherWork).toBe(true);
+  await expect(readDbc({ name: 'car.dbc', sizeBytes: 20_000_001 }, pacing)).rejects.toThrow('limit of 20 MB');
 });
 
 test.each([
@@ -114,7 +127,7 @@ test.skipIf(!hasReferenceData).each([
   ['mazda_rx8', 17, 17],
   ['bmw_e9x_e8x', 218, 218],
 ])('%s has %i signals, and a logger keeps the %i that are in a frame', async (name, count, expressible) => {
-  const signals = readDbc(readFileSync(referencePath('logs/dbc', `${name}.dbc`), 'utf8'));
+  const signals = signalsIn(readFileSync(referencePath('logs/dbc', `${name}.dbc`), 'utf8'));
   const mappings = signals.flatMap(({ mapping }) => mapping ?? []);
   expect([signals.length, mappings.length]).toEqual([count, expressible]);
   const { write } = await onTheBench();

@@ -1,5 +1,7 @@
 import { clamp, range, round, upperFirst, words } from 'es-toolkit';
 import { UserError } from '../../base/errors.ts';
+import { readText, type InputFile } from '../../base/files.ts';
+import { startTurn, type Pacing } from '../../formats/pace.ts';
 import { byteLength, cutTo, ENVELOPE_KEYS, numberProblem } from '../fields.ts';
 import { NAME_BYTES, UNITS_BYTES } from '../sections/channel.ts';
 import {
@@ -13,7 +15,8 @@ import {
   type Mapping,
 } from './mapping.ts';
 
-export const DBC_LIMIT_MB = 20;
+const MOST_MB = 20;
+const LINES_PER_STEP = 200;
 
 /** A signal as a mapping, perhaps with something lost, or the reason that the logger cannot read it. */
 export type DbcSignal = { name: string; message: string; id: number } & (
@@ -49,6 +52,7 @@ const LAYOUT = /^(\d+)\|(\d+)@([01])([+-])\(([^,]+),([^,)]+)\)\[([^|]+)\|([^\]]+
 const REMARK = /^(SIG_VALTYPE_|VAL_|SG_MUL_VAL_) (\d+) ([^ :]+)(.*)/;
 const EXACT_FLOAT_BITS = 24;
 const LARGEST_RANGE = 1e9;
+const LOGGER_KEYS = [...Object.keys(BLANK_MAPPING), ...ENVELOPE_KEYS];
 
 function parseLayout(text: string): Layout | undefined {
   const [numbers, ut = ''] = text.split('"');
@@ -62,11 +66,12 @@ function parseLayout(text: string): Layout | undefined {
   return { offset, len, bigEndian, isSigned: match[4] === '-', factor, add, min, max, ut };
 }
 
-function parse(text: string) {
+function* parse(text: string) {
   const messages: Message[] = [];
   const remarks: Remarks = new Map();
   let isInComment = false;
   for (const [index, spaced] of text.split(/\r\n?|\n/).entries()) {
+    if (index % LINES_PER_STEP === 0) yield [];
     const line = spaced.replace(/\s+/g, ' ').trim();
     if (isInComment || line.startsWith('CM_ ')) {
       const quotes = line.replace(/\\"(?! ?;$)/g, '').split('"').length - 1;
@@ -98,8 +103,7 @@ function asRatio(factor: number) {
 }
 
 /** The logger would take a signal named `offset`, or the unit `min`, for its own key. */
-const unlikeAnyKey = (word: string) =>
-  [...Object.keys(BLANK_MAPPING), ...ENVELOPE_KEYS].includes(word) ? upperFirst(word) : word;
+const unlikeAnyKey = (word: string) => (LOGGER_KEYS.includes(word) ? upperFirst(word) : word);
 
 /** Trims the longest words first, so that what tells WheelSpeedFrontLeft from its neighbours stays. */
 function shortName(name: string) {
@@ -167,19 +171,29 @@ function express(signal: Signal, id: number, switches: Signal[], remark: (keywor
   return { mapping, caveat: len > EXACT_FLOAT_BITS && !isFloat ? 'Large values lose their last digits.' : undefined };
 }
 
-export function readDbc(text: string): DbcSignal[] {
-  const { messages, remarks } = parse(text);
-  const found = messages.flatMap(({ dbcId, name: message, signals }) => {
+/** In small steps, each giving the signals that it found. */
+export function* readDbcInSteps(text: string): Iterable<DbcSignal[]> {
+  const { messages, remarks } = yield* parse(text);
+  if (messages.every(({ signals }) => signals.length === 0)) {
+    throw new UserError('No signals were found. A DBC file is plain text with BO_ and SG_ lines.');
+  }
+  for (const { dbcId, name: message, signals } of messages) {
     const id = dbcId & HIGHEST_ID;
     const switches = signals.filter(({ multiplexing }) => /^m$|M$/.test(multiplexing));
-    return signals.map((signal) => ({
-      name: signal.name,
-      message,
-      id,
-      ...express(signal, id, switches, (keyword) => remarks.get(`${keyword} ${dbcId} ${signal.name}`)),
-    }));
-  });
-  if (found.length === 0)
-    throw new UserError('No signals were found. A DBC file is plain text with BO_ and SG_ lines.');
+    for (const signal of signals) {
+      const remark = (keyword: string) => remarks.get(`${keyword} ${dbcId} ${signal.name}`);
+      yield [{ name: signal.name, message, id, ...express(signal, id, switches, remark) }];
+    }
+  }
+}
+
+/** Gives way as it goes, since a maker's whole database takes seconds. */
+export async function readDbc(file: InputFile, pacing: Pacing): Promise<DbcSignal[]> {
+  const found: DbcSignal[] = [];
+  const giveWay = startTurn(pacing);
+  for (const signals of readDbcInSteps(await readText(file, MOST_MB))) {
+    found.push(...signals);
+    await giveWay();
+  }
   return found;
 }

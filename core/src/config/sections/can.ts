@@ -78,7 +78,7 @@ const frameFields = (capabilities: Capabilities, idHelp: string) =>
     'Frame',
     { ...idField, help: idHelp },
     number({ path: ['idMask'], label: 'ID mask', help: '0 is none.', isHex: true, min: 0, max: 0xffffffff }),
-    number({ path: ['subId'], label: 'First byte must be', help: '−1 is any.', min: -1, max: HIGHEST_SUB_ID }),
+    number({ path: ['subId'], label: 'Required first byte', help: '−1 is any.', min: -1, max: HIGHEST_SUB_ID }),
     choice({ path: ['bus'], label: 'Bus', options: busChoices(capabilities) }),
   );
 
