@@ -2,7 +2,7 @@ import * as fc from 'fast-check';
 import Papa from 'papaparse';
 import { expect, test } from 'vitest';
 import { distanceM } from '../tracks/geo.ts';
-import { CIRCLE_LAP_MS, circleLog, importTexts, placeOnCircle, readAll } from './testing/logs.ts';
+import { CIRCLE_LAP_MS, circleLog, importTexts, importWith, placeOnCircle, readAll } from './testing/logs.ts';
 
 const quoted = (text) => `"${text.replaceAll('"', '""')}"`;
 const words = fc.stringMatching(/^[A-Za-z=+@°é-][\w ,;|"()%=/-]{0,8}[\w)%]$/);
@@ -47,6 +47,18 @@ test.for(['racecapture', 'csv', 'vbo', 'gpx'])(
     }
   },
 );
+
+test.for(['racecapture', 'csv'])('lines set by hand come back from our %s export, and as no channel', async (kind) => {
+  const [startFinish, split, finish] = [
+    [15_000, 180],
+    [20_000, 225],
+    [40_000, 45],
+  ].map(([tMs, headingDeg]) => ({ ...placeOnCircle(tMs, { lat: 20, lon: -40 }), headingDeg }));
+  const first = await importWith({ lines: { startFinish, sectors: [split], finish } }, circleLog({ laps: 1 }));
+  const { laps, channels } = await importTexts(await first.exportAs(kind));
+  expect(laps).toMatchObject([{ endMs: 40_000, timeMs: 25_000, sectorMs: [5000, 20_000] }]);
+  expect(channels.at(-1).name).toBe('CurrentLap');
+});
 
 test('values are written at the channel’s precision', async () => {
   const { exportAs } = await importTexts('Interval,Oil (bar),Id\n0,3,3735928559\n40,-0.05,\n80,-0.0,1\n');

@@ -7,13 +7,13 @@ import type { SampleBlock } from '../channels/sample.ts';
 import type { SampleReader, Session, Span } from '../recording/session.ts';
 import { columnFor, sliceBlock } from '../recording/store/blocks.ts';
 import type { Lap } from '../timing/lap.ts';
-import type { Lines } from '../tracks/track.ts';
 import { mapRows } from './format.ts';
 import { paced, type Pacing } from './pace.ts';
 import { gpxWriter } from './writers/gpx.ts';
 import { lapTableWriter } from './writers/lapTable.ts';
 import { csvWriter, raceCaptureWriter } from './writers/tables.ts';
 import { vboWriter } from './writers/vbo.ts';
+import type { ExportSource } from './writers/writer.ts';
 
 export const EXPORT_FORMATS = {
   racecapture: raceCaptureWriter,
@@ -25,12 +25,9 @@ export const EXPORT_FORMATS = {
 
 export type ExportKind = keyof typeof EXPORT_FORMATS;
 
-export interface Exportable {
+export interface Exportable extends Pick<ExportSource, 'title' | 'laps' | 'timedTrack'> {
   reader: SampleReader;
   session: Pick<Session, 'id' | 'startMs' | 'endMs' | 'startedUtcMs'>;
-  title: string;
-  laps: readonly Lap[];
-  track?: Lines;
 }
 
 export interface ExportChoice {
@@ -49,7 +46,7 @@ export async function exportSession(
   { kind, lapNumbers }: ExportChoice,
   job: Job & Pacing,
 ): Promise<OutputFile> {
-  const { reader, session, title, track } = exportable;
+  const { reader, session, title, timedTrack } = exportable;
   const { ending, mimeType, write } = EXPORT_FORMATS[kind];
   const laps = exportable.laps.filter(({ number }) => lapNumbers?.includes(number) ?? true);
   const spans = lapNumbers ? spansOf(laps) : [{ fromMs: session.startMs, toMs: session.endMs }];
@@ -65,7 +62,7 @@ export async function exportSession(
   return {
     name: `${safeTitle} ${date}${part}${ending}`.trim(),
     mimeType,
-    content: write({ title, channels, blocks, laps, track, zeroUtcMs: session.startedUtcMs - session.startMs }),
+    content: write({ title, channels, blocks, laps, timedTrack, zeroUtcMs: session.startedUtcMs - session.startMs }),
   };
 }
 

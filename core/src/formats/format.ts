@@ -1,6 +1,7 @@
+import { perLayout } from '../channels/channel.ts';
 import type { SampleBlock } from '../channels/sample.ts';
 import type { Gap } from '../recording/gaps.ts';
-import type { LatLon } from '../tracks/geo.ts';
+import type { Line } from '../tracks/track.ts';
 import type { Head } from './reading/head.ts';
 
 /** One file in readers/, listed in catalogue.ts. */
@@ -26,8 +27,6 @@ export interface SkippedRow {
   reason: string;
 }
 
-export type StatedLine = LatLon & { headingDeg?: number };
-
 /** Filled in as a file is read. */
 export interface LogNotes {
   skippedRows: number;
@@ -40,8 +39,8 @@ export interface LogNotes {
   zeroUtcMs?: number;
   /** Beacons, on the file's own clock. */
   crossingsMs: number[];
-  startFinish?: StatedLine;
-  finish?: StatedLine;
+  startFinish?: Line;
+  finish?: Line;
   /** Counted from the first row. */
   restarts: Gap[];
 }
@@ -54,6 +53,17 @@ export function blankNotes(): LogNotes {
 
 export function noteSkipped(notes: LogNotes, line: number, reason: string) {
   if (++notes.skippedRows <= SKIPPED_ROWS_LISTED) notes.firstSkipped.push({ line, reason });
+}
+
+/** Gives a function that takes these columns out of each block. */
+export function withoutColumns(isDropped: (column: number) => boolean) {
+  const kept = <T>(items: readonly T[]) => items.filter((_, column) => !isDropped(column));
+  const keptChannels = perLayout(kept);
+  return <T extends SampleBlock>(block: T): T => ({
+    ...block,
+    channels: keptChannels(block.channels),
+    columns: kept(block.columns),
+  });
 }
 
 export async function* mapRows<T>(source: AsyncIterable<T>, change: (rows: T) => T) {

@@ -75,12 +75,17 @@ export async function importLogs(
 
 async function fillSession(storage: Storage, id: string, given: readonly InputFile[], options: ImportOptions) {
   const { clock, documents, sessions } = storage;
-  const { fixes, files, copies, gaps, hints, startedUtcMs } = await storeSamples(storage, id, given, options);
+  const { fixes, files, copies, gaps, hints, startedUtcMs, chosenLines } = await storeSamples(
+    storage,
+    id,
+    given,
+    options,
+  );
   const giveWay = startTurn({ clock, signal: options.signal });
   const timed = await timeWholeSession(fixes, {
     tracks: openTrackLibrary(documents),
     hints,
-    lines: options.lines,
+    lines: options.lines ?? chosenLines,
     giveWay,
   });
   const { stops, laps } = await importStops(storage, { ...timed, fixes, session: (await sessions.get(id))! });
@@ -116,5 +121,5 @@ async function storeSamples(
     await sessions.append(id, block);
     discardBlock(block);
   });
-  return { ...joined, fixes: gps.fixes };
+  return { ...joined, fixes: gps.fixes, chosenLines: logs.find((log) => log.chosenLines)?.chosenLines };
 }

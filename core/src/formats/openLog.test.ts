@@ -19,6 +19,7 @@ describe.for(['racecapture', 'csv', 'racechrono', 'racebox', 'aim'])('a resaved 
       'tabs and decimal commas': (text) => decimalCommas(text, '\t'),
       'every cell quoted': (text) =>
         id === 'aim' ? text : eachCell(text, (cell) => `"${cell.replaceAll('"', '""')}"`),
+      'every row in one quoted cell': (text) => text.replace(/.+/g, (row) => `"${row.replaceAll('"', '""')}"`),
       'spaces around cells': (text) => text.replaceAll(',', ' , '),
       'spare commas': (text) => text.replaceAll('\n', ',,\n'),
       'empty rows': (text) => text.replaceAll('\n', '\n\n'),
@@ -37,9 +38,32 @@ test('a spreadsheet’s empty rows, grouped thousands and column of notes do a R
 });
 
 test.for([
+  ['Time\tLoad\n0\t950\n1\t1,200\n', [950, 1200]],
+  ['Time;RPM\n0;6.151\n1;6.202\n', [6151, 6202]],
+  ['Time,RPM\n0,850.250\n1,851.750\n', [850.25, 851.75]],
+  ['Time;Oil\n0,0;3,5\n0,1;3.25\n0,2;3.125\n', [3.25, 3.125]],
+  ['Time,Oil\n0.0,1.125\n0.1,1.250\n0.2,1.234.567,9\n', [1.125, 1.25]],
+  [`Time;Oil\n${'0;0\n'.repeat(300)}1;1,250\n`, [0, 1.25]],
+  ['Time,TPS\n0,5%\n1,50.5 %\n', [5, 50.5]],
+])('a number that reads two ways is told by its column: case %#', async ([text, lastValues]) => {
+  expect(Object.values((await readAll(text)).values)[1].slice(-2)).toEqual(lastValues);
+});
+
+test.for([
+  ['nmea', (text) => text.replace(/.+/g, 'NMEA,$&,1782043200000')],
+  ['nmea', (text) => text.replace(/.+/g, '"$&",,')],
+  ['vbo', (text) => text.replaceAll(' ', ';').replaceAll('\n', ';;\r\n')],
+  ['vbo', (text) => text.replace('[data]', '[data]\n[data]').replaceAll('\n', ' \r\n')],
+])('%s that went through an app or a spreadsheet reads like the clean file', async ([id, resave]) => {
+  expect(await readAll(resave(SAMPLES[id]))).toEqual(await readAll(SAMPLES[id]));
+});
+
+test.for([
   ['empty', '', /empty/],
   ['binary', Uint8Array.from(range(4000), (at) => (at * 89) % 256), /binary/],
   ['UTF-16', Buffer.from(`\ufeff${HEADER}`, 'utf16le'), /UTF-16/],
+  ['UTF-16 with plain names', Buffer.from('\ufeffTime\tRPM\r\n0\t900\r\n', 'utf16le'), /UTF-16/],
+  ['of mixed points', `${HEADER}12.020,3.5,900\n`, /thousands \("12.020" under Interval\) and decimals \("3.5"/],
   ['header-only', HEADER, /header but no data/],
   ['headerless', '100,3.5,900\n200,3.5,900\n', /no header/],
   ['timeless', 'Oil,RPM\n3.5,900\n3.5,900\n', /no time column/],

@@ -2,11 +2,12 @@ import { Cancelled, UserError } from '../base/errors.ts';
 import { refuseOversize, type InputFile } from '../base/files.ts';
 import type { SampleBlock } from '../channels/sample.ts';
 import { LOG_FORMATS } from './catalogue.ts';
-import { blankNotes, mapRows, type LogFormat, type LogNotes } from './format.ts';
+import { chosenLinesIn, isLineColumn, type ChosenLines } from './chosenLines.ts';
+import { blankNotes, mapRows, withoutColumns, type LogFormat, type LogNotes } from './format.ts';
 import { MOST_FILE_MB } from './limits.ts';
 import { readHead, type Head } from './reading/head.ts';
 import { planMending } from './reading/mending.ts';
-import { whyUnreadable } from './reading/refusal.ts';
+import { isUtf16, whyUnreadable } from './reading/refusal.ts';
 import { onOneClock } from './reading/timeline.ts';
 
 /** A file of a known format that has at least one row. */
@@ -14,6 +15,8 @@ export interface Log {
   file: InputFile;
   format: LogFormat;
   fingerprint: string;
+  /** In our own export of a session whose lines were set by hand. */
+  chosenLines?: ChosenLines;
   /**
    * From the start each time, in bounded memory, with the first row at 0 ms. A channel's precision is that of its
    * digits so far, and may grow from block to block.
@@ -28,24 +31,27 @@ export async function openLog(file: InputFile): Promise<Log> {
     const head = await readHead(file);
     const { format, read } = recognise(head);
     const unmended = (notes = blankNotes()) => onOneClock(read(file.read(), notes), notes);
+    const first = await firstBlock(unmended);
+    const isLine = first.channels.map(isLineColumn);
+    const withoutLines = withoutColumns((column) => isLine[column]);
     // A RaceCapture log keeps exactly its own channels, so that our export of a session imports as the same session.
-    const startMending = await planMending(await firstBlock(unmended), unmended, format.id !== 'racecapture');
+    const startMending = await planMending(first, unmended, format.id !== 'racecapture');
 
     async function* blocks(notes?: LogNotes) {
       try {
-        yield* mapRows(unmended(notes), startMending());
+        yield* mapRows(mapRows(unmended(notes), startMending()), withoutLines);
       } catch (error) {
         throw naming(file, error);
       }
     }
-    return { file, format, fingerprint: head.fingerprint, blocks };
+    return { file, format, fingerprint: head.fingerprint, chosenLines: chosenLinesIn(first.channels), blocks };
   } catch (error) {
     throw naming(file, error);
   }
 }
 
 function recognise(head: Head) {
-  for (const format of LOG_FORMATS) {
+  for (const format of isUtf16(head.text) ? [] : LOG_FORMATS) {
     const read = format.open(head);
     if (read) return { format, read };
   }

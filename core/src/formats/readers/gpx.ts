@@ -24,7 +24,7 @@ const KNOWN = new Map<string, Column>([
 ]);
 
 const POINTS = ['trkpt', 'wpt'];
-const ISO_TIME = /^(\d{4}-\d\d-\d\d)[T ](\d\d:\d\d:\d\d(?:\.\d+)?)(Z|[+-]\d\d:?\d\d)?$/;
+const ISO_TIME = /^\d{4}-\d\d-\d\d[T ]\d\d:\d\d:\d\d(?:\.\d+)?(Z|[+-]\d\d:?\d\d)?$/;
 
 interface GpxPoint {
   kind: string;
@@ -76,7 +76,7 @@ function createPointParser(onPoint: (point: GpxPoint) => void) {
 /** GPX times are UTC whether or not they say so. */
 function utcOf(time = '') {
   const parts = ISO_TIME.exec(time);
-  return parts ? Date.parse(`${parts[1]}T${parts[2]}${parts[3] ?? 'Z'}`) : NaN;
+  return parts ? Date.parse((parts[1] ? time : `${time}Z`).replace(' ', 'T')) : NaN;
 }
 
 function noteWaypoint({ fields }: GpxPoint, notes: LogNotes) {

@@ -17,21 +17,26 @@ const RMC_COLUMNS: Column[] = [
   { name: 'Heading', units: 'deg' },
 ];
 
+const NO_QUALITY = [undefined, undefined, undefined];
+const FIX_SENTENCE = /\$[A-Z]{2}(RMC|GGA),/;
+const BARE_SENTENCE = /^\s*\$[^$*]*(\*\w\w)?\s*$/;
+
 interface Fix {
   clockMs: number;
   line: number;
-  position: Reading[];
+  lat: Reading;
+  lon: Reading;
   /** From GGA: satellites, HDOP and altitude. From RMC: speed and heading. */
   more: (Reading | undefined)[];
 }
 
-/** Undefined unless the line is exactly one sentence, with a true checksum. */
-function fieldsOf(line: string): string[] | undefined {
-  const star = line.length - 3;
-  if (line[0] !== '$' || line.includes('$', 1) || line[star] !== '*') return undefined;
+/** Whether the text is exactly one sentence, with a true checksum. */
+function isSound(sentence: string) {
+  const star = sentence.length - 3;
+  if (sentence[0] !== '$' || sentence.includes('$', 1) || sentence[star] !== '*') return false;
   let checksum = 0;
-  for (let at = 1; at < star; at++) checksum ^= line.charCodeAt(at);
-  return checksum === Number(`0x${line.slice(star + 1)}`) ? line.slice(1, star).split(',') : undefined;
+  for (let at = 1; at < star; at++) checksum ^= sentence.charCodeAt(at);
+  return checksum === 16 * parseInt(sentence[star + 1], 16) + parseInt(sentence[star + 2], 16);
 }
 
 /** From ddmm.mmmm and a hemisphere. Two more decimals keep all that the minutes held. */
@@ -53,24 +58,26 @@ function createSentenceReader(hasRmc: boolean, notes: LogNotes) {
 
   function endRow() {
     if (!waiting) return;
-    const quality = gga?.clockMs === waiting.clockMs ? gga.more : [undefined, undefined, undefined];
-    rows.write([...waiting.position, ...quality, ...waiting.more]);
+    const quality = gga?.clockMs === waiting.clockMs ? gga.more : NO_QUALITY;
+    const { lat, lon, more } = waiting;
+    rows.write([lat, lon, quality[0], quality[1], quality[2], more[0], more[1]]);
     rows.keep(unwrap(waiting.clockMs), waiting.line);
     waiting = undefined;
   }
 
   function take(text: string, line: number) {
     if (!text || text.startsWith('#')) return;
-    const fields = fieldsOf(text);
-    if (!fields) return noteSkipped(notes, line, 'a broken sentence, or a wrong checksum');
-    const isRmc = fields[0].slice(2) === 'RMC' && fields[2] === 'A';
-    if (!isRmc && !(fields[0].slice(2) === 'GGA' && Number(fields[6]) > 0)) return;
+    if (!isSound(text)) return noteSkipped(notes, line, 'a broken sentence, or a wrong checksum');
+    const isRmc = text.startsWith('RMC,', 3);
+    if (!isRmc && !text.startsWith('GGA,', 3)) return;
+    const fields = text.slice(0, -3).split(',', 10);
+    if (!(isRmc ? fields[2] === 'A' : Number(fields[6]) > 0)) return;
 
     const at = isRmc ? 3 : 2;
     const [lat, lon] = [degreesOf(fields[at], fields[at + 1]), degreesOf(fields[at + 2], fields[at + 3])];
     if (!lat || !lon || !/^\d{6}(\.\d*)?$/.test(fields[1])) return noteSkipped(notes, line, 'no time or no position');
-    const more = [fields[7], fields[8], isRmc ? '' : fields[9]].map((field = '') => parseNumber(field));
-    const fix = { clockMs: hhmmssToMs(Number(fields[1])), line, position: [lat, lon], more };
+    const more = fields.slice(7, isRmc ? 9 : 10).map((field) => (field ? parseNumber(field) : undefined));
+    const fix = { clockMs: hhmmssToMs(Number(fields[1])), line, lat, lon, more };
 
     const leads = isRmc === hasRmc;
     if (leads || waiting?.clockMs !== fix.clockMs) endRow();
@@ -86,13 +93,19 @@ export const nmea: LogFormat = {
   id: 'nmea',
   name: 'NMEA',
   open(head) {
-    if (!/^\$[A-Z]{2}(RMC|GGA),/m.test(head.text)) return undefined;
+    if (!FIX_SENTENCE.test(head.text)) return undefined;
+    // Apps put their own time before or after each sentence, and spreadsheets their quotes and spare commas.
+    const wrapped = head.lines.filter((line) => line.includes('$') && !BARE_SENTENCE.test(line));
+    const isWrapped = 4 * wrapped.length > head.lines.length;
+    if (!isWrapped && !/^\$[A-Z]{5},/m.test(head.text)) return undefined;
+    const sentenceIn = (line: string) => (isWrapped && /\$[^$*]*\*\w\w/.exec(line)?.[0]) || line.trim();
+
     return async function* (pieces, notes) {
       const { rows, take, endRow } = createSentenceReader(/\$[A-Z]{2}RMC,/.test(head.text), notes);
       const decoder = new TextDecoder();
       let lineNumber = 0;
       for await (const { bytes } of wholeLines(pieces, head)) {
-        for (const line of decoder.decode(bytes).split('\n').slice(0, -1)) take(line.trim(), ++lineNumber);
+        for (const line of decoder.decode(bytes).split('\n').slice(0, -1)) take(sentenceIn(line), ++lineNumber);
         yield* rows.takeFull();
       }
       endRow();

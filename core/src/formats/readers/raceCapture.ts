@@ -7,7 +7,7 @@ import { parseNumber, splitCells, type DecimalMark } from '../reading/cells.ts';
 import { isBlank, isComment, type Table } from '../reading/delimited.ts';
 import type { Column } from '../reading/rowBuffer.ts';
 import { withoutPadding } from '../reading/sheet.ts';
-import { syntaxBelow, tableReader } from '../reading/tableReader.ts';
+import { syntaxBelow, tableReader, type Syntax } from '../reading/tableReader.ts';
 import { findTimeColumn, isTimeName } from '../reading/timeColumn.ts';
 
 const isDescribed = (cell: string) =>
@@ -27,13 +27,13 @@ function columnOf(cell: string, mark: DecimalMark): Column {
 }
 
 /** The first firmware wrote no clock, only a row for each tick of its fastest channel. Its `Time` is GPS hhmmss. */
-function timeOf(columns: Column[], sample: string[][], mark: DecimalMark): Table['time'] {
+function timeOf(columns: Column[], syntax: Syntax): Table['time'] {
   const interval = indexOfRole(columns, 'interval');
   if (interval >= 0) return { column: interval, unitMs: converter(columns[interval].units ?? '', 'ms')?.(1) ?? 1 };
   const clocks = columns.map((column) => (/^(time|utc)$/i.test(column.units ?? '') ? { name: '' } : column));
   if (clocks.some(({ name }) => isTimeName(name))) {
-    const time = findTimeColumn(clocks, sample, mark);
-    if (time.sampleMs.filter(Number.isFinite).length >= 0.75 * sample.length) return time;
+    const time = findTimeColumn(clocks, syntax);
+    if (time.sampleMs.filter(Number.isFinite).length >= 0.75 * syntax.sample.length) return time;
   }
   const rateHz = Math.max(...columns.map((column) => column.rateHz ?? 0));
   if (rateHz < 0.01) throw new UserError('It has no Interval column and no sample rates, so its rows have no time.');
@@ -51,14 +51,15 @@ export const raceCapture: LogFormat = {
 
     const header = withoutPadding(rows[at]);
     refuseTooManyChannels(header.length);
-    const syntax = syntaxBelow(head, at + 1, header.length);
-    const columns = header.map((cell) => columnOf(cell, syntax.decimalMark));
+    const columnsWith = (mark: DecimalMark) => header.map((cell) => columnOf(cell, mark));
+    const syntax = syntaxBelow(head, at + 1, columnsWith('.'));
+    const columns = columnsWith(syntax.decimalMark);
     // From the logger, a row of bare commas is a sample that it failed to write. From a spreadsheet it is an empty row.
     const isAsLogged = /^"[^"|]*"\|/.test(head.lines[at]) && syntax.separator === ',';
     const read = tableReader({
       ...syntax,
       columns,
-      time: timeOf(columns, syntax.sample, syntax.decimalMark),
+      time: timeOf(columns, syntax),
       isDeclared: (column) => isDescribed(header[column]),
       isAside(cells, lineNumber) {
         if (isBlank(cells)) return cells.length === 1 || !isAsLogged;

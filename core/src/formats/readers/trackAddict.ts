@@ -1,12 +1,13 @@
 import { plainName } from '../../channels/roles.ts';
 import { isPlace } from '../../tracks/geo.ts';
-import { mapRows, type LogFormat, type Rows, type StatedLine } from '../format.ts';
+import type { Line } from '../../tracks/track.ts';
+import { mapRows, type LogFormat, type Rows } from '../format.ts';
 import { columnsOf, findSheet, sheetReader } from '../reading/sheet.ts';
 
 const FROM_GPS = /^(latitude|longitude|altitude\d?|speed\d?|heading|accuracy)$/;
 
 /** `# End Point: 50.857952, -0.752617  @ -1.00 deg`, where a negative heading is none. */
-function statedPoint(text: string, which: 'Start' | 'End'): StatedLine | undefined {
+function statedPoint(text: string, which: 'Start' | 'End'): Line | undefined {
   const stated = new RegExp(`# ${which} Point:(.*)`, 'i').exec(text)?.[1] ?? '';
   const [lat, lon, headingDeg] = (stated.match(/-?\d+(\.\d+)?/g) ?? []).map(Number);
   return isPlace(lat, lon) ? { lat, lon, ...(headingDeg >= 0 && { headingDeg }) } : undefined;

@@ -7,10 +7,13 @@ import { POWERS_OF_TEN } from '../../recording/store/seriesCodec.ts';
 import { distanceM, isPlace, type LatLon } from '../../tracks/geo.ts';
 import { mapRows, type LogFormat, type Rows } from '../format.ts';
 import { refuseTooManyChannels } from '../limits.ts';
-import { decimalMarkOf, parseNumber, splitCells } from '../reading/cells.ts';
+import { splitCells } from '../reading/cells.ts';
 import { isBlankOrComment, readDelimited, type Table } from '../reading/delimited.ts';
 import { DAY_MS, hhmmssToMs, parseMoment, unwrapping, utcOf } from '../reading/moments.ts';
 import type { Column } from '../reading/rowBuffer.ts';
+import { syntaxBelow } from '../reading/tableReader.ts';
+
+const ROWS_JUDGED = 50;
 
 /** The receiver's own columns, which have no line in [channel units]. */
 const STANDARD_UNITS: [name: RegExp, units: string][] = [
@@ -103,7 +106,9 @@ export const vbo: LogFormat = {
   id: 'vbo',
   name: 'VBO',
   open(head) {
-    const { lines } = head;
+    // A spreadsheet puts its own separator between the words and after them.
+    const separator = /^\[data\]([,;])/im.exec(head.text)?.[1] ?? ' ';
+    const lines = head.lines.map((line) => line.replaceAll(separator, ' ').replaceAll('\t', ' '));
     if (sectionAt(lines, 'header') < 0 && sectionAt(lines, 'column names') < 0) return undefined;
     const headerLines = sectionAt(lines, 'data') + 1;
     if (headerLines === 0) throw new UserError('It has a header but no [data] section.');
@@ -111,19 +116,14 @@ export const vbo: LogFormat = {
     const time = columns.findIndex(({ name }) => plainName(name) === 'time');
     if (time < 0) throw new UserError('It has no time column.');
 
-    const sample = lines.slice(headerLines, headerLines + 50).map((line) => splitCells(line, ' '));
-    const decimalMark = decimalMarkOf(sample.flat(), ' ');
+    const rows = head.lines.slice(0, headerLines + ROWS_JUDGED).map((line) => splitCells(line, separator));
+    const syntax = syntaxBelow(head, headerLines, columns, { separator, rows });
     const table: Table = {
-      head,
-      headerLines,
+      ...syntax,
       columns,
-      sample,
-      separator: ' ',
-      decimalMark,
-      cellCount: columns.length,
       time: { column: time, unitMs: 1 },
-      readCell: (cell) => parseNumber(cell, decimalMark),
-      isAside: isBlankOrComment,
+      readCell: syntax.readNumber,
+      isAside: (cells) => isBlankOrComment(cells) || cells[0] === '[data]',
     };
     const [lat, lon] = [indexOfRole(columns, 'latitude'), indexOfRole(columns, 'longitude')];
 
@@ -132,7 +132,7 @@ export const vbo: LogFormat = {
       let firstFix: LatLon | undefined;
       return mapRows(mapRows(readDelimited(table, pieces, notes), inDegrees(lat, lon)), (rows) => {
         const tMs = rows.tMs.map((hhmmss) => unwrap(hhmmssToMs(hhmmss)));
-        notes.zeroUtcMs ??= midnightOf(head.text, tMs[0]);
+        notes.zeroUtcMs ??= midnightOf(lines.slice(0, headerLines).join('\n'), tMs[0]);
         if (!firstFix && (firstFix = firstPlaceIn(rows.columns[lat], rows.columns[lon]))) {
           notes.startFinish = statedLine(lines, 'start', firstFix);
           notes.finish = statedLine(lines, 'finish', firstFix);

@@ -14,8 +14,11 @@ export function separatorOf(lines: readonly string[]): string {
   return SEPARATORS.find((mark) => 2 * judged.filter((line) => line.includes(mark)).length >= judged.length) ?? ',';
 }
 
-/** Quotes may open anywhere in a cell, as they do in a RaceCapture header. A run of spaces is one separator. */
-export function splitCells(line: string, separator: string): string[] {
+/**
+ * Quotes may open anywhere in a cell, as they do in a RaceCapture header. A run of spaces is one separator. A
+ * spreadsheet that took the whole row for one cell saves it in quotes, which are taken off.
+ */
+export function splitCells(line: string, separator: string, isUnwrapped = false): string[] {
   if (separator === ' ') return line.trim().split(/\s+/).map(unquoted);
   if (!line.includes('"')) return line.split(separator).map((cell) => cell.trim());
   const cells: string[] = [];
@@ -25,7 +28,7 @@ export function splitCells(line: string, separator: string): string[] {
     cells.push(unquoted(line.slice(start, at)));
     start = at + 1;
   }
-  return cells;
+  return cells.length === 1 && !isUnwrapped ? splitCells(cells[0], separator, true) : cells;
 }
 
 export function unquoted(cell: string): string {
@@ -61,14 +64,8 @@ export function parseNumber(cell: string, mark: DecimalMark = '.'): Reading | un
   return { value: sign && sign !== '+' ? 0 - size : size, decimals };
 }
 
-/** By the numbers that can be read only one way. Where all are like 1,234, a comma is decimal unless it separates. */
-export function decimalMarkOf(cells: readonly string[], separator: string): DecimalMark {
-  const withComma = cells.filter((cell) => cell.includes(',') && NUMBERS[','].test(cell));
-  if (withComma.length === 0) return '.';
-  const commas = withComma.filter((cell) => !NUMBERS['.'].test(cell)).length;
-  const points = cells.filter((cell) => PLAIN_NUMBER.test(cell) && !NUMBERS[','].test(cell)).length;
-  return commas > points || (commas === points && separator !== ',') ? ',' : '.';
-}
+/** Whether the cell is a number where this is the decimal mark. */
+export const suitsMark = (cell: string, mark: DecimalMark) => NUMBERS[mark].test(cell);
 
 /** For a message: short, and on one line. */
 export const excerpt = (cell: string) => JSON.stringify(cell.length > 24 ? `${cell.slice(0, 24)}…` : cell);

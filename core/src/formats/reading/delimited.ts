@@ -50,7 +50,7 @@ export async function* readDelimited(
     if (line.length > MOST_LINE_BYTES) return noteSkipped(notes, lineNumber, `longer than ${MOST_LINE_BYTES} bytes`);
     const cells = splitCells(decoder.decode(line), table.separator);
     if (table.isAside(cells, lineNumber)) return void asides++;
-    const readings = cells.map(table.readCell);
+    const readings = cells.slice(0, table.columns.length).map(table.readCell);
     const fault =
       faultIn(table, cells, readings) ?? (isUnfinished && isCut(table, cells) && 'the file ends in mid-row');
     if (fault) return noteSkipped(notes, lineNumber, fault);

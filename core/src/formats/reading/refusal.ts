@@ -2,10 +2,12 @@ import { MOST_LINE_BYTES } from '../limits.ts';
 import type { Head } from './head.ts';
 import { looksLikeData } from './sheet.ts';
 
+export const isUtf16 = (text: string) => /^\ufffd{2}(.\0|\0.){4}/.test(text);
+
 /** Why no format knows this file. */
 export function whyUnreadable({ text, sheet }: Head): string {
   if (!text.trim()) return 'It is empty.';
-  if (/^\ufffd{2}(.\0|\0.){4}/.test(text)) return 'It is UTF-16 text. Save it as CSV in UTF-8.';
+  if (isUtf16(text)) return 'It is UTF-16 text. Save it as CSV in UTF-8.';
   if ((text.match(/[\0-\x08\ufffd]/g) ?? []).length > text.length / 20) {
     return 'It is a binary file, not a text log. Export it as CSV, VBO or GPX from the software that made it.';
   }

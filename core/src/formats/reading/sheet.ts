@@ -74,19 +74,19 @@ export function findSheet(head: Head): Sheet | undefined {
 export function columnsOf({ names, captions: [unitsRow] }: Sheet): Column[] {
   return names.map((name, index) => {
     const named = columnNamed(name);
-    const units = unitsRow?.[index].replace(/^[([](.*)[)\]]$/, '$1').replace(/^[#-]$/, '');
+    const units = unitsRow?.[index].replace(/^[([](.*)[)\]]$/, '$1').replace(/^(#|-+)$/, '');
     // Beside other units, what a name has in brackets is part of the name: `Damper (front)` in mm.
     return !units || units === named.units || unitOf(named.units ?? '') ? named : { name, units };
   });
 }
 
 export function sheetReader(sheet: Sheet, columns = columnsOf(sheet)): ReadRows {
-  const syntax = syntaxBelow(sheet.head, sheet.headerLines, columns.length);
+  const syntax = syntaxBelow(sheet.head, sheet.headerLines, columns);
   const header = sheet.names.join();
   return tableReader({
     ...syntax,
     columns,
-    time: findTimeColumn(columns, syntax.sample, syntax.decimalMark),
+    time: findTimeColumn(columns, syntax),
     isAside: (cells) => isBlankOrComment(cells) || withoutPadding(cells).join() === header,
   });
 }

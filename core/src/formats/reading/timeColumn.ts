@@ -2,9 +2,10 @@ import { maxBy, median, memoize } from 'es-toolkit';
 import { UserError } from '../../base/errors.ts';
 import { plainName } from '../../channels/roles.ts';
 import { converter } from '../../channels/units.ts';
-import { parseNumber, type DecimalMark, type Reading } from './cells.ts';
+import type { Reading } from './cells.ts';
 import { DAY_MS, isRealDate, parseDate, parseMoment, utcOf, type Moment } from './moments.ts';
 import type { Column } from './rowBuffer.ts';
+import type { Syntax } from './tableReader.ts';
 
 const TIME_NAME =
   /^(?:t|(?:elapsed|session|running|run|log|rel|relative|sample|device|gps|utc|unix|local|date|iso|up)?time(?:stamp)?(?:utc|elapsed|ofday)?|elapsed|interval|utc|epoch|date|ts|zeit|temps|tempo|tiempo|tijd)?(s|secs?|seconds|ms|msec|millis|milliseconds|us|micros|microseconds|ns)?$/;
@@ -27,13 +28,13 @@ export interface TimeColumn {
 }
 
 /** Of the columns named like a time, the one that tells the most rows apart. Another may lend it a date. */
-export function findTimeColumn(columns: readonly Column[], sample: readonly string[][], mark: DecimalMark) {
+export function findTimeColumn(columns: readonly Column[], { sample, readNumber }: Syntax) {
   const date = sample[0]?.[columns.findIndex(({ name }) => /^(utc|gps|local)?date$/.test(plainName(name)))] ?? '';
   const candidates = columns.flatMap((column, index): TimeColumn[] => {
     if (!isTimeName(column.name)) return [];
     const cells = sample.map((row) => row[index] ?? '');
     const moments = cells.flatMap((cell) => parseMoment(cell) ?? []);
-    const values = cells.map((cell) => parseNumber(cell, mark)?.value ?? NaN);
+    const values = cells.map((cell) => readNumber(cell, index)?.value ?? NaN);
     const isText = moments.length > values.filter(Number.isFinite).length;
     return [{ column: index, ...(isText ? spelledTime(cells, moments[0], date) : countedTime(column, values)) }];
   });

@@ -42,14 +42,17 @@ export async function readAll(content, pieceBytes?) {
 
 export const freshStorage = () => openStorage(nodeSqlite(), clockOf(globalThis));
 
-export async function importTexts(...texts) {
+export const importTexts = (...texts) => importWith({}, ...texts);
+
+export async function importWith(options, ...texts) {
   const storage = await freshStorage();
   const imported = await importLogs(
     storage,
     texts.map((text, index) => (text.read ? text : fileOf(text, `rc_${index}.log`))),
+    options,
   );
   async function exportAs(kind, lapNumbers?) {
-    const exportable = { ...imported, reader: storage.sessions, title: 'A & <B>', track: imported.timedTrack?.track };
+    const exportable = { ...imported, reader: storage.sessions, title: 'A & <B>' };
     const { content } = await exportSession(exportable, { kind, lapNumbers }, storage);
     return Buffer.concat(await Array.fromAsync(content)).toString();
   }

@@ -39,7 +39,7 @@ export const gpxWriter: ExportFormat = {
   ending: '.gpx',
   mimeType: 'application/gpx+xml',
   async *write(source) {
-    const { startFinish, finish } = source.track ?? {};
+    const { startFinish, finish } = source.timedTrack?.track ?? {};
     const waypoints = waypoint(finish ? 'Start' : 'Start/Finish', startFinish) + waypoint('Finish', finish);
     const name = escape(source.title.replace(/[\0-\x1f]/g, ' '));
     yield utf8(`${OPENING}${waypoints}<trk><name>${name}</name><trkseg>\n`);

@@ -2,6 +2,7 @@ import type { Channel } from '../../channels/channel.ts';
 import { indexOfRole } from '../../channels/roles.ts';
 import type { SampleBlock } from '../../channels/sample.ts';
 import type { Lap } from '../../timing/lap.ts';
+import { lineColumnsOf } from '../chosenLines.ts';
 import { columnNamed } from '../reading/sheet.ts';
 import { textCell } from '../spreadsheetText.ts';
 import { TextBytes, utf8 } from './textBytes.ts';
@@ -43,6 +44,11 @@ function dateAndLaps({ channels, laps, zeroUtcMs }: ExportSource): Added[] {
   return columns.filter(({ channel }) => !isTaken(channels, channel.name));
 }
 
+const addedTo = (source: ExportSource) => [
+  ...dateAndLaps(source),
+  ...lineColumnsOf(source.timedTrack).map((name) => added(name, '', 0, () => NaN)),
+];
+
 const isTaken = (channels: readonly Channel[], wanted: string) =>
   channels.some(({ name }) => name.toLowerCase() === wanted.toLowerCase());
 
@@ -79,7 +85,7 @@ export const raceCaptureWriter: ExportFormat = {
     const columns = [
       interval,
       ...[...source.channels.keys()].filter((index) => index !== ownInterval),
-      ...dateAndLaps(source),
+      ...addedTo(source),
     ];
 
     yield headerOf(source, columns, ({ name, units, min, max, rateHz }) =>
@@ -100,7 +106,7 @@ export const csvWriter: ExportFormat = {
     let startMs: number | undefined;
     const timeName = ['Time', 'Timestamp', 'Elapsed'].find((name) => !isTaken(source.channels, name)) ?? 'Time';
     const time = added(timeName, 's', 3, (tMs) => (tMs - startMs!) / 1000);
-    const columns = [time, ...source.channels.keys(), ...dateAndLaps(source)];
+    const columns = [time, ...source.channels.keys(), ...addedTo(source)];
 
     yield headerOf(source, columns, ({ name, units }) =>
       textCell(units || columnNamed(name).name !== name ? `${name} (${units})` : name),

@@ -1,7 +1,7 @@
 import type { Channel } from '../../channels/channel.ts';
 import type { SampleBlock } from '../../channels/sample.ts';
 import type { Lap } from '../../timing/lap.ts';
-import type { Lines } from '../../tracks/track.ts';
+import type { TimedTrack } from '../../timing/stored.ts';
 
 /** A session, or the chosen laps of one. */
 export interface ExportSource {
@@ -12,7 +12,7 @@ export interface ExportSource {
   /** The date at 0 on the session clock. */
   zeroUtcMs: number;
   laps: readonly Lap[];
-  track?: Lines;
+  timedTrack?: TimedTrack | null;
 }
 
 /** One file in writers/, listed in exportSession.ts. */
