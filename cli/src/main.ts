@@ -1,5 +1,7 @@
 import { messageOf, UserError } from '@rtd/core/base/errors';
 import { readdirSync } from 'node:fs';
+import { enableCompileCache } from 'node:module';
+import { oneLine } from './terminal.ts';
 
 /** Each file in commands/ is one, named after it. Only the one asked for is loaded. */
 export interface Command {
@@ -11,15 +13,16 @@ const names = readdirSync(new URL('commands', import.meta.url)).flatMap((file) =
 const load = (name: string): Promise<Command> => import(`./commands/${name}.ts`);
 const [name = 'help', ...args] = process.argv.slice(2);
 
+enableCompileCache();
 // A reader such as `head` may close the pipe early.
 process.stdout.on('error', (error: NodeJS.ErrnoException) => process.exit(error.code === 'EPIPE' ? 0 : 1));
 
 try {
-  if (name === 'help' || name === '--help') for (const each of names) console.log((await load(each)).usage);
+  if (['help', '--help', '-h'].includes(name)) for (const each of names) console.log((await load(each)).usage);
   else if (!names.includes(name)) throw new UserError(`Unknown command "${name}". Try ${names.join(', ')}.`);
   else if (args.includes('--help')) console.log((await load(name)).usage);
   else await (await load(name)).run(args);
 } catch (error) {
-  console.error(messageOf(error).replace(/\s*\n\s*/g, ' '));
+  console.error(oneLine(messageOf(error)));
   process.exitCode = 1;
 }

@@ -10,7 +10,8 @@ import { nodeSqlite } from './nodeSqlite.ts';
 export async function openLogs(paths: readonly string[], lines?: Lines) {
   if (paths.length === 0) throw new UserError('Name a log file to read.');
   const files = await Promise.all(paths.map(diskFile));
-  const storage = await openStorage(nodeSqlite(), clockOf(globalThis));
+  // With no name, SQLite spills a large database into a file that it removes itself.
+  const storage = await openStorage(nodeSqlite(''), clockOf(globalThis));
   return { ...storage, ...(await importLogs(storage, files, { lines })) };
 }
 

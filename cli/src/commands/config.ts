@@ -8,12 +8,13 @@ import { describeChange, effectsOf } from '@rtd/core/config/review';
 import { carryOut, planWrite } from '@rtd/core/config/writer';
 import { openClient } from '@rtd/core/logger/client';
 import { identify, type LoggerIdentity } from '@rtd/core/logger/identity';
-import { mkdtemp, writeFile } from 'node:fs/promises';
+import { mkdtemp } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { parseArgs } from 'node:util';
-import { diskFile } from '../diskFile.ts';
+import { checkTarget, diskFile, writeWhole } from '../diskFile.ts';
 import { tcpTransport } from '../tcpTransport.ts';
+import { report } from '../terminal.ts';
 
 export const usage = `config read HOST:PORT --out FILE [--secrets] [--json]
   Saves a Wi-Fi logger's setup as an .rcp file. Keys, serial and passwords go in only with --secrets.
@@ -22,7 +23,6 @@ config write HOST:PORT FILE [--dry-run] [--secrets] [--json]
 
 const OPTIONS = {
   out: { type: 'string' },
-
   secrets: { type: 'boolean' },
   'dry-run': { type: 'boolean' },
   json: { type: 'boolean' },
@@ -32,11 +32,12 @@ type Options = ReturnType<typeof parseArgs<{ options: typeof OPTIONS }>>['values
 type Task = (logger: LoggerIdentity, link: ConfigLink) => Promise<{ facts: object; lines: string[] }>;
 
 const save = (file: string, setup: SavedSetup, withSecrets = false) =>
-  writeFile(file, formatRcp(setup, { withSecrets }), { mode: withSecrets ? 0o600 : 0o666 });
+  writeWhole(file, formatRcp(setup, { withSecrets }), withSecrets ? 0o600 : 0o666);
 
 const reading =
   (out: string, withSecrets?: boolean): Task =>
   async (logger, link) => {
+    await checkTarget(out);
     const config = await link.read();
     await save(out, savedSetupOf(logger, config), withSecrets);
     const sections = Object.keys(config);
@@ -63,14 +64,16 @@ const writing =
     const remarks = [...notes, ...cautions.map(({ title, detail }) => `${title} ${detail}`)];
     const sections = review.map(({ key, title, changes }) => ({ key, title, changes: changes.map(describeChange) }));
     const count = countOf(sections.length, 'section');
+    const outcome =
+      sections.length > 0
+        ? `${count} written, read back and saved. Backup: ${snapshot}`
+        : 'Nothing differs. The setup is saved.';
     return {
       facts: { sections, notes: remarks, written: !isDryRun, snapshot },
       lines: [
         ...sections.flatMap(({ title, changes }) => [title, ...changes.map((change) => `  ${change}`)]),
         ...remarks,
-        isDryRun
-          ? `${count} would change. Nothing was sent.`
-          : `${count} written, read back and saved. Backup: ${snapshot}`,
+        isDryRun ? `${count} would change. Nothing was sent.` : outcome,
       ],
     };
   };
@@ -88,8 +91,7 @@ export async function run(args: string[]) {
     const logger = await identify(client);
     const { model, firmware, capabilities } = logger;
     const { facts, lines } = await task(logger, openConfigLink(client, capabilities));
-    if (values.json) console.log(JSON.stringify({ model, firmware, ...facts }));
-    else for (const line of [`${model}, firmware ${firmware}`, ...lines]) console.log(line.replace(/\p{Cc}/gu, '?'));
+    await report(values.json, { model, firmware, ...facts }, [`${model}, firmware ${firmware}`, ...lines]);
   } finally {
     await client.close();
   }

@@ -1,8 +1,8 @@
 import { UserError } from '@rtd/core/base/errors';
 import { createCaptureReader } from '@rtd/core/logger/capture';
 import type { Frame } from '@rtd/core/logger/frame';
-import { once } from 'node:events';
 import { parseArgs } from 'node:util';
+import { oneLine, print } from '../terminal.ts';
 
 export const usage = "decode [--json] < CAPTURE\n  The frames in a capture of the logger's bytes, a line each.";
 
@@ -13,10 +13,11 @@ const asJson = (frame: Frame) =>
   JSON.stringify(Object.fromEntries(presentIn(frame).map(({ name, value }) => [name, value])));
 
 const asText = (frame: Frame) =>
-  presentIn(frame)
-    .map(({ name, value, units }) => `${name} ${value} ${units}`.trim())
-    .join(', ')
-    .replace(/\p{Cc}/gu, '?');
+  oneLine(
+    presentIn(frame)
+      .map(({ name, value, units }) => `${name} ${value} ${units}`.trim())
+      .join(', '),
+  );
 
 export async function run(args: string[]) {
   const { values } = parseArgs({ args, options: { json: { type: 'boolean' } } });
@@ -24,16 +25,13 @@ export async function run(args: string[]) {
 
   const spell = values.json ? asJson : asText;
   const lines: string[] = [];
-  const capture = createCaptureReader((frame) => lines.push(`${spell(frame)}\n`));
-  async function print() {
-    if (!process.stdout.write(lines.splice(0).join(''))) await once(process.stdout, 'drain');
-  }
+  const capture = createCaptureReader((frame) => lines.push(spell(frame)));
   for await (const bytes of process.stdin) {
     capture.take(bytes);
-    await print();
+    await print(lines.splice(0));
   }
   const { frames, messages, unreadableLines, unmatchedFrames } = capture.end();
-  await print();
+  await print(lines.splice(0));
 
   if (messages === 0) {
     throw new UserError(unreadableLines ? 'The capture holds only unreadable data.' : 'The capture is empty.');

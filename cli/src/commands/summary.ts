@@ -3,9 +3,10 @@ import { columnFor } from '@rtd/core/recording/store/blocks';
 import { namedTrack } from '@rtd/core/timing/stored';
 import { trackTitle } from '@rtd/core/tracks/track';
 import { pick, sumBy, uniq } from 'es-toolkit';
-import { parseArgs, stripVTControlCharacters } from 'node:util';
+import { parseArgs } from 'node:util';
 import { LINE_OPTIONS, LINE_USAGE, linesOf } from '../lineOptions.ts';
 import { openLogs, type OpenedLogs } from '../openLogs.ts';
+import { report } from '../terminal.ts';
 
 export const usage = `summary FILE… ${LINE_USAGE} [--json]`;
 
@@ -16,7 +17,7 @@ export async function run(args: string[]) {
     options: { ...LINE_OPTIONS, json: { type: 'boolean' } },
   });
   const summary = await summarise(await openLogs(positionals, linesOf(values)));
-  console.log(values.json ? JSON.stringify(summary) : stripVTControlCharacters(forPeople(summary)));
+  await report(values.json, summary, forPeople(summary));
 }
 
 async function summarise(opened: OpenedLogs) {
@@ -92,7 +93,7 @@ function forPeople(summary: Awaited<ReturnType<typeof summarise>>) {
         formatNumber(max, precision),
       ]),
     ),
-  ].join('\n');
+  ];
 }
 
 function table(header: string[], rows: string[][]) {
