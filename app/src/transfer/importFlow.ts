@@ -12,7 +12,7 @@ export interface Offered {
   importedAs?: Session;
 }
 
-export type ImportFlow =
+type ImportFlow =
   | { phase: 'idle' }
   | { phase: 'asking'; offered: Offered[] }
   | { phase: 'running'; label: string; fraction: number; onCancel(): void }

@@ -30,7 +30,7 @@ export interface Exportable extends Pick<ExportSource, 'title' | 'laps' | 'timed
   session: Pick<Session, 'id' | 'startMs' | 'endMs' | 'startedUtcMs'>;
 }
 
-export interface ExportChoice {
+interface ExportChoice {
   kind: ExportKind;
   /** Without, the whole session. */
   lapNumbers?: readonly number[];

@@ -22,7 +22,7 @@ export interface Rows extends SampleBlock {
   lineNumbers: Uint32Array;
 }
 
-export interface SkippedRow {
+interface SkippedRow {
   line: number;
   reason: string;
 }

@@ -27,7 +27,7 @@ export interface Imported extends TimedSession, Pick<Joined, 'files' | 'copies' 
   stops: PitStop[];
 }
 
-export interface ImportOptions extends Job {
+interface ImportOptions extends Job {
   /** Overrides the detection of the track. */
   lines?: Lines;
 }

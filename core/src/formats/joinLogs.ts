@@ -9,7 +9,7 @@ import type { Log } from './openLog.ts';
 import { isRealDate } from './reading/moments.ts';
 import { pauseBetween } from './reading/timeline.ts';
 
-export interface FileReport extends Pick<LogNotes, 'skippedRows' | 'firstSkipped' | 'textColumns'> {
+interface FileReport extends Pick<LogNotes, 'skippedRows' | 'firstSkipped' | 'textColumns'> {
   name: string;
   format: LogFormat;
   fingerprint: string;

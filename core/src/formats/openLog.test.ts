@@ -42,8 +42,9 @@ test.for([
   ['Time;RPM\n0;6.151\n1;6.202\n', [6151, 6202]],
   ['Time,RPM\n0,850.250\n1,851.750\n', [850.25, 851.75]],
   ['Time;Oil\n0,0;3,5\n0,1;3.25\n0,2;3.125\n', [3.25, 3.125]],
-  ['Time,Oil\n0.0,1.125\n0.1,1.250\n0.2,1.234.567,9\n', [1.125, 1.25]],
+  ['Time,Oil\n0.0,1.234.567\n0.1,1.125\n0.2,1.250\n', [1.125, 1.25]],
   [`Time;Oil\n${'0;0\n'.repeat(300)}1;1,250\n`, [0, 1.25]],
+  ['Time,RPM\n0.0,6100\n0.1,1.250\n', [6100, 1.25]],
   ['Time,TPS\n0,5%\n1,50.5 %\n', [5, 50.5]],
 ])('a number that reads two ways is told by its column: case %#', async ([text, lastValues]) => {
   expect(Object.values((await readAll(text)).values)[1].slice(-2)).toEqual(lastValues);

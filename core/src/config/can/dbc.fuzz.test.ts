@@ -24,7 +24,7 @@ const mutated = fc
   .map((edits) => edits.reduce((text, [at, cut, added]) => text.slice(0, at) + added + text.slice(at + cut), VALID));
 
 test('any text gives mappings that the logger can hold, reasons, or a plain refusal', () => {
-  fc.assert(
+  return fc.assert(
     fc.property(fc.oneof(fc.string({ unit: 'binary' }), mutated, mutated), (text) => {
       let signals;
       try {
@@ -40,7 +40,7 @@ test('any text gives mappings that the logger can hold, reasons, or a plain refu
 });
 
 test('any typing is at most eight bytes, or none', () => {
-  fc.assert(
+  return fc.assert(
     fc.property(fc.string({ unit: fc.constantFrom(...'0x9aFg ,-') }), (typed) => {
       const bytes = parseBytes(typed) ?? [];
       expect(bytes.length <= 8 && bytes.every((byte) => byte >= 0 && byte < 256)).toBe(true);

@@ -37,7 +37,7 @@ test('7|16@0+ marks bytes 0 and 1, and 02 EF decodes to a raw 751', () => {
 test('signals of 12 bits or any other length, in both byte orders, match an independent decoder', () => {
   const lengths = fc.oneof(fc.constant(12), fc.integer({ min: 1, max: 32 }));
   const frames = fc.uint8Array({ minLength: 8, maxLength: 8 });
-  fc.assert(
+  return fc.assert(
     fc.property(frames, fc.nat(63), lengths, fc.boolean(), fc.boolean(), (data, start, length, isIntel, isSigned) => {
       const { mapping } = signalOf(`${start}|${length}@${Number(isIntel)}${isSigned ? '-' : '+'}`);
       expect(mapping && decode(mapping, [...data]).raw).toBe(walk(data, start, length, isIntel, isSigned));

@@ -11,27 +11,29 @@ const HIGHEST_RPM_THOUSANDS = 30;
 const lastMarkIn = (cell: string): DecimalMark => (cell.lastIndexOf(',') > cell.lastIndexOf('.') ? ',' : '.');
 
 /** Whether cells such as 1.200, which read two ways, can only be thousands in this column. */
-function countsThousands({ name, units }: Column, twoWay: string[], cells: string[]) {
+function countsThousands({ name, units = '', max }: Column, twoWay: string[], ungroupedDigits: number) {
   if (roleOf(name) === 'interval' && units === 'ms') return twoWay.some((cell) => !cell.endsWith('000'));
-  if (roleOf(name) === 'rpm' && !/k|000/i.test(units ?? '')) {
-    return twoWay.every((cell) => parseInt(cell) < HIGHEST_RPM_THOUSANDS);
+  if (roleOf(name) === 'rpm' && !/k|000/i.test(units) && (max || Infinity) >= 1000) {
+    return twoWay.every((cell) => parseInt(cell) > 0 && parseInt(cell) < HIGHEST_RPM_THOUSANDS);
   }
   // What writes 950 without decimals would write 1.2 without zeros.
-  const wholeDigits = Math.max(...cells.map((cell) => /^-?(\d+)$/.exec(cell)?.[1].length ?? 0));
-  return wholeDigits === 3 && twoWay.some((cell) => cell.endsWith('0'));
+  return ungroupedDigits === 3 && twoWay.some((cell) => cell.endsWith('0'));
 }
 
 /** For each mark, the cells of a column that show it to start decimals, and those that show it to group thousands. */
 function evidenceIn(column: Column, cells: string[]) {
   const marked = cells.filter((cell) => /[.,]/.test(cell) && MARKS.some((mark) => suitsMark(cell, mark)));
+  const ungroupedDigits = Math.max(...cells.map((cell) => /^-?(\d+)$/.exec(cell)?.[1].length ?? 0));
   const areThousands =
-    marked.every((cell) => MARKS.every((mark) => suitsMark(cell, mark))) && countsThousands(column, marked, cells);
+    marked.every((cell) => MARKS.every((mark) => suitsMark(cell, mark))) &&
+    countsThousands(column, marked, ungroupedDigits);
   function usesOf(mark: DecimalMark) {
     const having = marked.filter((cell) => cell.includes(mark));
     const thousands = having.filter((cell) => areThousands || !suitsMark(cell, mark));
     const decimals = having.filter((cell) => !suitsMark(cell, OTHER[mark]));
-    // Among many, one 12.345.678 is two torn numbers run together.
-    return { having, decimals, thousands: 2 * thousands.length > having.length ? thousands : [] };
+    // A lone 12.345.678 is two torn numbers run together.
+    const isHabit = ungroupedDigits <= 3 && (areThousands || thousands.length > Math.max(1, having.length / 2));
+    return { having, decimals, thousands: isHabit ? thousands : [] };
   }
   return { name: column.name, '.': usesOf('.'), ',': usesOf(',') };
 }

@@ -101,7 +101,7 @@ export function createRowScanner({ separator, decimalMark, cellCount, readCell }
       if (letter === '"') isQuoted = !isQuoted;
       if (letter === separator && !isQuoted) break;
     }
-    if (letter === '\n' && (column < lastColumn || (separator === ' ' && !text.trim()))) return -1;
+    if ((letter === '\n' && column < lastColumn) || (separator === ' ' && !/^\S+\r?$/.test(text))) return -1;
     const reading = readCell(unquoted(text), column);
     if (!reading || reading.decimals > rows.precision[column]) return -1;
     rows.cells[column * rows.capacity + rows.count] = reading.value;

@@ -33,7 +33,7 @@ const blocks = fc.nat(150).chain((length) => {
 });
 
 test('any block comes back exactly, whole or one channel at a time', () => {
-  fc.assert(
+  return fc.assert(
     fc.property(blocks, (block) => {
       const bytes = encodeBlock(block);
       expect(decodeBlock(bytes, block.channels)).toEqual(block);
@@ -48,7 +48,7 @@ test('no digit is lost, whatever precision the channel declares', () => {
 });
 
 test('any flipped bit is noticed', () => {
-  fc.assert(
+  return fc.assert(
     fc.property(blocks, fc.nat(), (block, bit) => {
       const bytes = encodeBlock(block);
       bytes[(bit >> 3) % bytes.length] ^= 1 << (bit & 7);
@@ -58,7 +58,7 @@ test('any flipped bit is noticed', () => {
 });
 
 test('hostile bytes with a true checksum give a sound block or a clear error', () => {
-  fc.assert(
+  return fc.assert(
     fc.property(blocks, fc.array(fc.tuple(fc.nat(), fc.nat(255))), fc.nat(20), (block, edits, cut) => {
       const whole = encodeBlock(block);
       const bytes = whole.slice(0, Math.max(4, whole.length - cut));

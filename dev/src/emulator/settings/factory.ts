@@ -11,7 +11,7 @@ export const blankMapping = () => ({
   ...{ bm: false, bus: 0, id: 0, subId: 0, idMask: 0, bigEndian: false, offset: 0, len: 0 },
   ...{ mult: 0, div: 0, add: 0, type: 0, filtId: 0 },
 });
-export const blankPid = () => ({ ...blankMapping(), pid: 0, mode: 0, pass: false });
+const blankPid = () => ({ ...blankMapping(), pid: 0, mode: 0, pass: false });
 
 export type Mapping = ReturnType<typeof blankMapping>;
 export type Pid = ReturnType<typeof blankPid>;

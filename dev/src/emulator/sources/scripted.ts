@@ -2,7 +2,7 @@ import type { Channel } from '@rtd/core/channels/channel';
 import { asSent, type Source } from './source.ts';
 import { ticker, type Probe } from './ticker.ts';
 
-export interface ScriptedChannel extends Partial<Channel> {
+interface ScriptedChannel extends Partial<Channel> {
   name: string;
   /** A constant, or a function of the time since a client first streamed. NaN leaves the value out. */
   value?: number | ((driveMs: number) => number);
