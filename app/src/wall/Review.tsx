@@ -81,7 +81,7 @@ export function Review({ car, lap }: CarPanelProps & { lap?: number }) {
           reader={archive.reader}
           session={data.session}
           laps={data.laps}
-          track={data.track[0]?.track}
+          timedTrack={data.track[0]}
           title={`Car ${car.number}`}
           onClose={close}
         />

@@ -54,7 +54,8 @@ async function knownBeforehand(
 ): Promise<TrackOptions> {
   const hasPositions = gpsColumnsOf(await sessions.channels(session.id)).latitude >= 0;
   if (!hasPositions) throw new UserError(`${session.fileName} has no GPS positions, so it has no delta.`);
-  const set = lines ?? (timedTrack?.source === 'file' ? pick(timedTrack.track, ['startFinish', 'finish']) : undefined);
+  const isInFile = timedTrack?.source === 'file' || timedTrack?.source === 'chosen';
+  const set = lines ?? (isInFile ? pick(timedTrack.track, ['startFinish', 'finish']) : undefined);
   if (set) return { candidates: [], chosen: bareTrack('line', set) };
   const fixes = await readFixes(sessions, session.id);
   return { candidates: await openTrackLibrary(documents).near(fixes.trail()) };

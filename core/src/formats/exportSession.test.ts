@@ -24,7 +24,7 @@ const logs = fc.integer({ min: 1, max: 80 }).chain((length) => {
 });
 
 test('any RaceCapture log comes back from our export with the same rows, values and channels', () =>
-  return fc.assert(
+  fc.assert(
     fc.asyncProperty(logs, async (text) => {
       const { exportAs } = await importTexts(text);
       expect(await readAll(await exportAs('racecapture'))).toEqual(await readAll(text));

@@ -37,7 +37,7 @@ async function expectSoundOrRefused(content, pieceBytes) {
 const pieceSizes = fc.integer({ min: 7, max: 200 });
 
 test.for(Object.keys(SAMPLES))('a damaged %s file reads soundly or is refused, however it is cut', (id) =>
-  return fc.assert(
+  fc.assert(
     fc.asyncProperty(edits, pieceSizes, (changes, bytes) =>
       expectSoundOrRefused(changes.reduce(edited, SAMPLES[id]), bytes),
     ),
@@ -45,7 +45,7 @@ test.for(Object.keys(SAMPLES))('a damaged %s file reads soundly or is refused, h
 );
 
 test('random bytes read soundly or are refused', () =>
-  return fc.assert(
+  fc.assert(
     fc.asyncProperty(
       fc.oneof(fc.uint8Array({ maxLength: 300 }), fc.string({ unit: fc.constantFrom(...TROUBLE, 'Time', '1') })),
       pieceSizes,
@@ -54,7 +54,7 @@ test('random bytes read soundly or are refused', () =>
   ));
 
 test('every spelling of a number reads as JavaScript reads it', () =>
-  return fc.assert(
+  fc.assert(
     fc.asyncProperty(
       fc.array(fc.stringMatching(/^[+-]?\d{1,18}(\.\d{1,18})?([eE][+-]\d\d)?$/), { minLength: 1 }),
       async (cells) => {

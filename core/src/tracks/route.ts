@@ -1,4 +1,5 @@
-import { clamp, sortedIndex } from 'es-toolkit/compat';
+import { clamp } from 'es-toolkit';
+import sortedIndex from 'es-toolkit/compat/sortedIndex';
 import { bearingDeg, planeAt, type LatLon } from './geo.ts';
 import type { Line } from './track.ts';
 

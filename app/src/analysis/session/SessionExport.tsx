@@ -12,12 +12,16 @@ import { useHidesTimes, useLaps } from './useSession';
 
 export function SessionExport({ session, onClose }: { session: Session; onClose(): void }) {
   const { reader } = useCockpit().math;
-  const track = useDocuments(sessionTrack, session.id).data?.[0]?.track;
+  const timedTrack = useDocuments(sessionTrack, session.id).data?.[0];
   const { data: laps } = useLaps(session.id);
   const hidesTimes = useHidesTimes(session);
   return (
     laps && (
-      <ExportSheet {...{ reader, session, track, onClose }} laps={hidesTimes ? [] : laps} title={titleOf(session)} />
+      <ExportSheet
+        {...{ reader, session, timedTrack, onClose }}
+        laps={hidesTimes ? [] : laps}
+        title={titleOf(session)}
+      />
     )
   );
 }

@@ -1,6 +1,5 @@
-import { readText } from '@rtd/core/base/files';
 import { countOf } from '@rtd/core/channels/numbers';
-import { DBC_LIMIT_MB, readDbc, type DbcSignal } from '@rtd/core/config/can/dbc';
+import { readDbc, type DbcSignal } from '@rtd/core/config/can/dbc';
 import { asksFor, STANDARD_PIDS } from '@rtd/core/config/can/pids';
 import { hex } from '@rtd/core/config/fields';
 import type { Json } from '@rtd/core/config/json';
@@ -58,11 +57,11 @@ export function PidTools() {
 }
 
 export function MappingTools() {
-  const { files } = useServices();
+  const { clock, files } = useServices();
   const [dbc, setDbc] = useState<{ name: string; signals: DbcSignal[] }>();
   async function pickDbc() {
     const [file] = await files.pick();
-    if (file) setDbc({ name: file.name, signals: readDbc(await readText(file, DBC_LIMIT_MB)) });
+    if (file) setDbc({ name: file.name, signals: await readDbc(file, { clock }) });
   }
   return (
     <Row wrap>
