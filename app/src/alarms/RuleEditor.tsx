@@ -3,8 +3,8 @@ import type { Channel } from '@rtd/core/channels/channel';
 import { labelOf } from '@rtd/core/dash/labels';
 import { isEqual } from 'es-toolkit';
 import { useState } from 'react';
-import { DraftSheet } from '../dash/editor/DraftSheet';
 import { Button } from '../ui/Button';
+import { DraftSheet } from '../ui/DraftSheet';
 import { toast } from '../ui/toast';
 import { RuleFields } from './RuleFields';
 

@@ -6,12 +6,10 @@ import { useQuery } from '@tanstack/react-query';
 import { isEqual, uniq, uniqBy } from 'es-toolkit';
 import { useState } from 'react';
 import { usePreference, useUnits } from '../shell/contexts';
-import { Button } from '../ui/Button';
-import { Confirm } from '../ui/Confirm';
 import { ConfirmButton } from '../ui/ConfirmButton';
+import { DraftSheet } from '../ui/DraftSheet';
 import { Row } from '../ui/layout';
 import { Panel } from '../ui/Panel';
-import { Sheet } from '../ui/Sheet';
 import { Text } from '../ui/Text';
 import { NumberField, TextField } from '../ui/TextField';
 import { FormulaField } from './FormulaField';
@@ -32,7 +30,6 @@ export function MathSheet({ editing, sample, live = [], onSaved, onClose }: Math
   const [saved, setSaved] = usePreference(mathChannelsPreference);
   const [initial] = useState(editing ?? blank);
   const [draft, setDraft] = useState(initial);
-  const [isLeaving, setLeaving] = useState(false);
   const stored = useQuery({
     queryKey: ['session', sample?.stretch.sessionId, 'recordedChannels'],
     queryFn: () => sample?.reader.channels(sample.stretch.sessionId) ?? [],
@@ -43,7 +40,6 @@ export function MathSheet({ editing, sample, live = [], onSaved, onClose }: Math
   const readIn = inputUnits.filter(({ units }) => units).map(({ name, units }) => `${name} in ${units}`);
 
   async function save() {
-    onClose();
     await setSaved(editing ? saved.map((each) => (each.id === editing.id ? ready! : each)) : [...saved, ready!]);
     await onSaved?.(step!.channel);
   }
@@ -52,25 +48,23 @@ export function MathSheet({ editing, sample, live = [], onSaved, onClose }: Math
     return setSaved(saved.filter(({ id }) => id !== draft.id));
   }
 
-  const footer = (
-    <>
-      {editing && (
-        <ConfirmButton
-          label="Delete"
-          title="Delete this math channel?"
-          detail="Gauges, alarms and formulas that use it will have no value."
-          action="Delete channel"
-          onConfirm={remove}
-        />
-      )}
-      <Button kind="filled" label="Save" disabled={!ready} onPress={save} />
-    </>
+  const deleteButton = (
+    <ConfirmButton
+      label="Delete"
+      title="Delete this math channel?"
+      detail="Gauges, alarms and formulas that use it will have no value."
+      action="Delete channel"
+      onConfirm={remove}
+    />
   );
   return (
-    <Sheet
+    <DraftSheet
       title={editing ? 'Edit math channel' : 'New math channel'}
-      footer={footer}
-      onClose={() => (isEqual(draft, initial) ? onClose() : setLeaving(true))}
+      isChanged={!isEqual(draft, initial)}
+      canSave={Boolean(ready)}
+      actions={editing && deleteButton}
+      onSave={save}
+      onClose={onClose}
     >
       <TextField
         label="Name"
@@ -112,16 +106,6 @@ export function MathSheet({ editing, sample, live = [], onSaved, onClose }: Math
           )}
         </Panel>
       )}
-      {isLeaving && (
-        <Confirm
-          title="Discard your changes?"
-          detail="This math channel has not been saved."
-          action="Discard"
-          danger
-          onConfirm={onClose}
-          onClose={() => setLeaving(false)}
-        />
-      )}
-    </Sheet>
+    </DraftSheet>
   );
 }

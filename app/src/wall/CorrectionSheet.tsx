@@ -1,8 +1,8 @@
 import { litresSchema } from '@rtd/core/pit/stop';
 import { useState } from 'react';
-import { DraftSheet } from '../dash/editor/DraftSheet';
-import { MeasureField } from '../dash/editor/MeasureField';
 import { LITRES } from '../pit/measures';
+import { DraftSheet } from '../ui/DraftSheet';
+import { MeasureField } from '../ui/MeasureField';
 import { Segmented } from '../ui/Segmented';
 import { Text } from '../ui/Text';
 import { TextField } from '../ui/TextField';

@@ -1,10 +1,10 @@
 import { litresSchema } from '@rtd/core/pit/stop';
 import { useState } from 'react';
-import { DraftSheet } from '../../dash/editor/DraftSheet';
-import { MeasureField } from '../../dash/editor/MeasureField';
 import { useCockpit } from '../../shell/contexts';
 import { useLive } from '../../shell/store';
 import { Button } from '../../ui/Button';
+import { MeasureField } from '../../ui/MeasureField';
+import { DraftSheet } from '../../ui/DraftSheet';
 import { LITRES } from '../measures';
 
 export function FuelSheet({ onClose }: { onClose(): void }) {

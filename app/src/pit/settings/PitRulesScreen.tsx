@@ -1,6 +1,6 @@
 import { pitRulesPreference } from '@rtd/core/pit/rules';
-import { MeasureField } from '../../dash/editor/MeasureField';
 import { Row } from '../../ui/layout';
+import { MeasureField } from '../../ui/MeasureField';
 import { Panel } from '../../ui/Panel';
 import { Screen } from '../../ui/Screen';
 import { Text } from '../../ui/Text';

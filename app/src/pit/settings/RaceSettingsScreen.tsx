@@ -1,10 +1,10 @@
 import { PIT_CHANNELS } from '@rtd/core/pit/channels';
 import { racePreference } from '@rtd/core/pit/rules';
 import Flag from 'lucide-react-native/icons/flag';
-import { MeasureField } from '../../dash/editor/MeasureField';
 import { openScreen } from '../../shell/routes';
 import { Row } from '../../ui/layout';
 import { ListRow } from '../../ui/ListRow';
+import { MeasureField } from '../../ui/MeasureField';
 import { Panel } from '../../ui/Panel';
 import { Screen } from '../../ui/Screen';
 import { NumberField } from '../../ui/TextField';

@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from 'react';
-import { Button } from '../../ui/Button';
-import { Confirm } from '../../ui/Confirm';
-import { Sheet } from '../../ui/Sheet';
+import { Button } from './Button';
+import { Confirm } from './Confirm';
+import { Sheet } from './Sheet';
 
 interface DraftSheetProps {
   title: string;

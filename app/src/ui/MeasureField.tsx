@@ -2,9 +2,9 @@ import type { Channel } from '@rtd/core/channels/channel';
 import { displayOf } from '@rtd/core/channels/display';
 import { round } from 'es-toolkit';
 import { useState } from 'react';
-import { useUnits } from '../../shell/contexts';
-import type { FieldProps } from '../../ui/Field';
-import { NumberField } from '../../ui/TextField';
+import { useUnits } from '../shell/contexts';
+import type { FieldProps } from './Field';
+import { NumberField } from './TextField';
 
 interface MeasureFieldProps extends FieldProps {
   channel: Channel;
