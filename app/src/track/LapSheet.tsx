@@ -1,5 +1,5 @@
 import { formatLapTime } from '@rtd/core/channels/numbers';
-import { holdsMoment, isRun, scoredMs, type Lap } from '@rtd/core/timing/lap';
+import { holdsMoment, isRun, lapWord, scoredMs, type Lap } from '@rtd/core/timing/lap';
 import { pinnedLapPreference } from '@rtd/core/timing/preferences';
 import { MOST_CONES, sessionLaps, type LapEdit } from '@rtd/core/timing/stored';
 import { compact } from 'es-toolkit';
@@ -13,7 +13,7 @@ import { Row, Stack } from '../ui/layout';
 import { ListRow } from '../ui/ListRow';
 import { Sheet } from '../ui/Sheet';
 import { Text } from '../ui/Text';
-import { toast } from '../ui/toast';
+import { toast, toastFailure } from '../ui/toast';
 import { Toggle } from '../ui/Toggle';
 import { DriverSheet } from './DriverSheet';
 import { lapNotes } from './laps/lapNotes';
@@ -31,8 +31,18 @@ export function LapSheet({ sessionId, lap: opened, hideTimes, onClose }: LapShee
   const lap = useDocuments(sessionLaps, sessionId).data?.find((each) => holdsMoment(each, opened.halfwayMs)) ?? opened;
   const [pin, setPin] = usePreference(pinnedLapPreference);
   const [isNaming, setNaming] = useState(false);
-  const name = `${isRun(lap) ? 'Run' : 'Lap'} ${lap.number}`;
+  // Counted here, since a second tap may come before the first is stored.
+  const [cones, setCones] = useState(opened.cones);
+  const name = `${lapWord(lap)} ${lap.number}`;
   const edit = (change: LapEdit) => timing.editLap(sessionId, lap, change);
+
+  function countCones(count: number) {
+    setCones(count);
+    edit({ cones: count }).catch((error) => {
+      setCones(lap.cones);
+      toastFailure(error);
+    });
+  }
 
   async function exclude(excluded: boolean) {
     await edit({ excluded });
@@ -69,18 +79,18 @@ export function LapSheet({ sessionId, lap: opened, hideTimes, onClose }: LapShee
                 label="One cone fewer"
                 icon={Minus}
                 tone="accent"
-                disabled={lap.cones === 0}
-                onPress={() => edit({ cones: lap.cones - 1 })}
+                disabled={cones === 0}
+                onPress={() => countCones(cones - 1)}
               />
               <Text kind="title" aria-live="polite">
-                {lap.cones}
+                {cones}
               </Text>
               <IconButton
                 label="One cone more"
                 icon={Plus}
                 tone="accent"
-                disabled={lap.cones === MOST_CONES}
-                onPress={() => edit({ cones: lap.cones + 1 })}
+                disabled={cones === MOST_CONES}
+                onPress={() => countCones(cones + 1)}
               />
             </Row>
           }
@@ -96,7 +106,7 @@ export function LapSheet({ sessionId, lap: opened, hideTimes, onClose }: LapShee
         {lap.distanceM > 0 && (
           <Toggle
             label="Pin as the reference"
-            help="The delta is measured against it whenever you drive this track this way round."
+            help="Every driver’s delta here is then measured against it."
             value={pin?.sessionId === sessionId && holdsMoment(lap, pin.atMs)}
             onChange={(isOn) => setPin(isOn ? { sessionId, atMs: lap.halfwayMs } : null)}
           />

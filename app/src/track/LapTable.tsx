@@ -1,6 +1,6 @@
 import { formatDelta, formatLapTime, formatSplit } from '@rtd/core/channels/numbers';
 import { bestLap, theoreticalBest } from '@rtd/core/timing/bests';
-import { scoredMs, type Lap } from '@rtd/core/timing/lap';
+import { lapWord, scoredMs, type Lap } from '@rtd/core/timing/lap';
 import { cumulativeMs, standingsOf } from '@rtd/core/timing/standings';
 import { range } from 'es-toolkit';
 import { useMemo } from 'react';
@@ -44,8 +44,7 @@ export function LapTable({ laps, splits, newestFirst, dense, hideTimes = false, 
     <ScrollView horizontal tabIndex={0} style={styles.fills} contentContainerStyle={[styles.table, { minWidth }]}>
       <Row gap={0} style={[columns.row, styles.edge]}>
         <Text kind="label" style={columns.lap}>
-          {' '}
-          Lap
+          {` ${lapWord(laps[0])}`}
         </Text>
         <Text kind="label" style={columns.time}>
           Time
@@ -86,7 +85,8 @@ function IdealRow({ laps, isCumulative }: { laps: readonly Lap[]; isCumulative: 
   if (!ideal || !best) return null;
   const eachMs = ideal.sectors.map(({ timeMs }) => timeMs);
   const sources = ideal.sectors.map(({ lapNumber }) => lapNumber);
-  const label = `Theoretical best ${formatLapTime(ideal.timeMs)}, from laps ${sources.join(', ')}`;
+  const word = lapWord(best).toLowerCase();
+  const label = `Theoretical best ${formatLapTime(ideal.timeMs)}, from ${word}s ${sources.join(', ')}`;
   return (
     <>
       <Divider />
@@ -103,7 +103,7 @@ function IdealRow({ laps, isCumulative }: { laps: readonly Lap[]; isCumulative: 
         {(isCumulative ? cumulativeMs(eachMs) : eachMs).map((ms, sector) => (
           <View key={sector} style={columns.sector}>
             <Text kind="small" align="right" style={columns.inset}>
-              {`${formatSplit(ms)}\nlap\u00a0${sources[sector]}`}
+              {`${formatSplit(ms)}\n${word}\u00a0${sources[sector]}`}
             </Text>
           </View>
         ))}

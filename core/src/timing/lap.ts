@@ -65,6 +65,8 @@ export const isClean = (lap: Lap) => lap.tags.length === 0 && !lap.excluded && !
 
 export const isRun = (lap: Lap) => !lap.entry && lap.distanceM > 0;
 
+export const lapWord = (lap: Lap | undefined) => (lap && isRun(lap) ? 'Run' : 'Lap');
+
 export const scoredMs = (lap: Lap) => lap.timeMs + lap.penaltyMs;
 
 export type OnCourse = Pick<Lap, 'trackId' | 'direction'>;

@@ -69,6 +69,8 @@ export const isBareTrack = ({ id }: Pick<Track, 'id'>) => Object.keys(BARE_NAMES
 /** "Sonoma Raceway · Indy" */
 export const trackTitle = ({ name, layout }: Pick<Track, 'name' | 'layout'>) => (layout ? `${name} · ${layout}` : name);
 
+export const lapWordOn = (track: Pick<Track, 'finish'> | null | undefined) => (track?.finish ? 'Run' : 'Lap');
+
 export const OUTLINE_CREDIT = '© OpenStreetMap contributors';
 
 export const LIBRARY_CREDIT =

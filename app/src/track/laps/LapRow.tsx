@@ -1,5 +1,5 @@
 import { formatDelta, formatLapTime, formatSplit, NO_VALUE } from '@rtd/core/channels/numbers';
-import { scoredMs, type Lap } from '@rtd/core/timing/lap';
+import { lapWord, scoredMs, type Lap } from '@rtd/core/timing/lap';
 import { cumulativeMs, type Rank, type Standing } from '@rtd/core/timing/standings';
 import { compact, range } from 'es-toolkit';
 import { StyleSheet, View } from 'react-native';
@@ -88,7 +88,7 @@ export function LapRow({ lap, standing, sectorCount, height, isCumulative, hideT
       ) : null}
     </>
   );
-  const label = compact([`Lap ${lap.number}`, !hideTimes && time, gap, ...splitWords, notes]).join(', ');
+  const label = compact([`${lapWord(lap)} ${lap.number}`, !hideTimes && time, gap, ...splitWords, notes]).join(', ');
   return onPress ? (
     <Touch aria-label={label} style={look} onPress={() => onPress(lap)}>
       {cells}

@@ -1,5 +1,6 @@
 import { formatLapTime } from '@rtd/core/channels/numbers';
 import { hideTimesPreference, pinnedLapPreference, referenceScopePreference } from '@rtd/core/timing/preferences';
+import { lapWordOn } from '@rtd/core/tracks/track';
 import { compact } from 'es-toolkit';
 import { DateTime } from 'luxon';
 import { usePreference } from '../../shell/contexts';
@@ -16,6 +17,7 @@ const SCOPES = [
 
 export function ReferenceChoice() {
   const reference = useLive(({ timing }) => timing.reference);
+  const word = useLive(({ timing }) => lapWordOn(timing.track).toLowerCase());
   const [scope, setScope] = usePreference(referenceScopePreference);
   const [pin, setPin] = usePreference(pinnedLapPreference);
   const [hideTimes] = usePreference(hideTimesPreference);
@@ -33,15 +35,17 @@ export function ReferenceChoice() {
       />
       {reference && (
         <ListRow
-          title={compact([`In use: lap ${reference.number}`, !hideTimes && formatLapTime(reference.timeMs)]).join(', ')}
+          title={compact([`In use: ${word} ${reference.number}`, !hideTimes && formatLapTime(reference.timeMs)]).join(
+            ', ',
+          )}
           detail={compact([reference.driver, DateTime.fromMillis(reference.utcMs).toFormat('d LLL yyyy, HH:mm')]).join(
             ' · ',
           )}
         />
       )}
       <ListRow
-        title={pin ? 'A lap is pinned' : 'No lap is pinned'}
-        detail={pin ? pinDetail : 'To chase one lap, such as a faster driver’s, open it in any lap list and pin it.'}
+        title={pin ? `A ${word} is pinned` : `No ${word} is pinned`}
+        detail={pin ? pinDetail : `To chase one ${word}, such as a faster driver’s, tap it in any list and pin it.`}
         trailing={pin && <Button label="Unpin" onPress={() => setPin(null)} />}
       />
     </>

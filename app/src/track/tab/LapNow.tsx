@@ -1,6 +1,7 @@
 import { formatDelta, formatLapTime } from '@rtd/core/channels/numbers';
 import { TIMING_CHANNELS } from '@rtd/core/timing/channels';
 import { hideTimesPreference } from '@rtd/core/timing/preferences';
+import { lapWordOn } from '@rtd/core/tracks/track';
 import { StyleSheet } from 'react-native';
 import { usePreference } from '../../shell/contexts';
 import { useLive } from '../../shell/store';
@@ -22,7 +23,7 @@ export function LapNow() {
   ];
   const [hideTimes] = usePreference(hideTimesPreference);
   if (hideTimes) return null;
-  const name = `${track?.finish ? 'Run' : 'Lap'} ${currentLap?.number ?? 'time'}`;
+  const name = `${lapWordOn(track)} ${currentLap?.number ?? 'time'}`;
   const deltaTone = deltaMs < 0 ? 'good' : deltaMs >= 0 ? 'bad' : 'muted';
   return (
     <Panel style={{ padding: space.s, paddingHorizontal: space.m }}>

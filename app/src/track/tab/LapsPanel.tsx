@@ -72,7 +72,7 @@ export function LapsPanel() {
         <DriverSheet title="Who is driving?" driver={driver} onChange={endurance.setDriver} onClose={close} />
       )}
       {sheet === 'reference' && (
-        <Sheet title="Reference lap" onClose={close}>
+        <Sheet title="Reference" onClose={close}>
           <ReferenceChoice />
         </Sheet>
       )}

@@ -1,6 +1,6 @@
 import { hideTimesPreference } from '@rtd/core/timing/preferences';
 import { standingsOf } from '@rtd/core/timing/standings';
-import { isLearnedTrack, type Track } from '@rtd/core/tracks/track';
+import { isLearnedTrack, lapWordOn, type Track } from '@rtd/core/tracks/track';
 import { useQuery } from '@tanstack/react-query';
 import MapIcon from 'lucide-react-native/icons/map';
 import Pencil from 'lucide-react-native/icons/pencil';
@@ -51,7 +51,9 @@ export function MapPanel({ track, onChangeTrack }: { track: Track; onChangeTrack
         <TrackMap track={track} lines={lines} sectorRanks={sectorRanks}>
           <LiveCar />
         </TrackMap>
-        {isUnmapped && <Text kind="small">The outline and sectors come from your first lap.</Text>}
+        {isUnmapped && (
+          <Text kind="small">The outline and sectors come from your first {lapWordOn(track).toLowerCase()}.</Text>
+        )}
       </View>
     </Panel>
   );
