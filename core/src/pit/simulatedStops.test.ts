@@ -34,9 +34,11 @@ test.for([
 });
 
 test.for([
-  { trackId: 'gb-goodwood-circuit', limitKmh: 35 },
-  { trackId: 'jp-fuji-speedway', limitKmh: 60, seed: 3 },
-])('at $limitKmh km/h in an unknown lane, the first stop errs late and teaches the next', async (options) => {
+  { trackId: 'gb-goodwood-circuit', limitKmh: 35, lane: 'an unknown lane' },
+  { trackId: 'jp-fuji-speedway', limitKmh: 60, seed: 3, lane: 'an unknown lane' },
+  { trackId: 'gb-thruxton-circuit', limitKmh: 60, seed: 2, lane: 'a lane that begins with a chicane' },
+  { trackId: 'us-summit-point-motorsports-park', limitKmh: 35, lane: 'a box beyond the mapped exit' },
+])('at $limitKmh km/h in $lane, the first stop errs late and teaches the next', async (options) => {
   const [firstS, secondS] = await obeyCountdown(options);
   expect(firstS).toBeGreaterThan(0);
   expect(secondS).toSatisfy(isOnTime);

@@ -42,12 +42,14 @@ export function isHaltInPits(way: readonly Fix[], { track, line, lane }: Circuit
 const LATE_BY_MS = 400;
 
 /** How long before the target a car may leave the end of this drive from pit entry, and not reach pit exit early. */
-export function allowanceMs(startMs: number, drive: readonly Fix[], lane: PitLane, limitMps: number): number {
+export function allowanceMs(startMs: number, drive: readonly Fix[], lane: PitLane, limitMps: number): number | null {
   const path = thinned(drive);
+  const toExitM = lane.toExitM(path);
+  if (toExitM === undefined) return null;
   // A car that came in faster than the limit that was set will leave as fast.
   const laneMps = Math.max(limitMps, median(path.map(({ speedMps }) => speedMps)));
   // A mapped entry may lie on the slip road, ahead of the line at which the officials start their clock.
   const wasTooFast = drive[0].speedMps > 1.1 * laneMps;
   const atLimitMs = wasTooFast ? (drive.find(({ speedMps }) => speedMps <= 1.03 * laneMps)?.tMs ?? startMs) : startMs;
-  return Math.round((1000 * lane.toExitM(path[path.length - 1])) / laneMps - (atLimitMs - startMs) - LATE_BY_MS);
+  return Math.round((1000 * toExitM) / laneMps - (atLimitMs - startMs) - LATE_BY_MS);
 }

@@ -1,19 +1,10 @@
-import { fixBetween, type Fix } from '../../timing/fix.ts';
-import type { Gate } from '../../timing/gate.ts';
+import type { Fix } from '../../timing/fix.ts';
 import type { PitLane } from './pitLane.ts';
 import { ASIDE_M } from './racingLine.ts';
 import type { Look } from './visit.ts';
 
-const GATE_REACH_M = 30;
 const IN_LANE_AFTER_M = 50;
 const DRIVE_THROUGH_SHARE = 0.4;
-
-/** Where and when the car drove over a pit line. */
-export function crossingOf(gate: Gate, from: Fix, to: Fix): Fix | undefined {
-  const crossing = to.follows === 'jump' ? undefined : gate.crossing(from, to);
-  const counts = crossing?.direction === 'forward' && Math.abs(crossing.offsetM) <= GATE_REACH_M;
-  return counts ? fixBetween(from, to, crossing.share) : undefined;
-}
 
 /**
  * The drive from the pit entry line to the pit exit line. Both may reach across the circuit, so that every lap makes

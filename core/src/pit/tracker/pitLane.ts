@@ -1,13 +1,14 @@
 import { z } from 'zod';
 import { defineCollection } from '../../storage/documents.ts';
-import { isStanding, type Fix } from '../../timing/fix.ts';
-import { gateOf } from '../../timing/gate.ts';
+import { fixBetween, isStanding, type Fix } from '../../timing/fix.ts';
+import { gateOf, type Gate } from '../../timing/gate.ts';
 import { bearingDeg, roundedPlace, stepM, type LatLon } from '../../tracks/geo.ts';
 import { routeOf } from '../../tracks/route.ts';
 import { lineSchema, MOST_OUTLINE_POINTS, trackSchema, type Line, type Track } from '../../tracks/track.ts';
 
 /** A shorter way off the racing line was a lay-by. */
 const SHORTEST_LANE_M = 50;
+const GATE_REACH_M = 30;
 const ON_PATH_M = 10;
 const BESIDE_CIRCUIT_M = 40;
 
@@ -60,6 +61,16 @@ function mappedLines({ pitEntry, pitExit, outline }: Track, isReversed: boolean)
   });
 }
 
+/** Where and when the car drove over a pit line. */
+export function crossingOf(gate: Gate, from: Fix, to: Fix): Fix | undefined {
+  const crossing = to.follows === 'jump' ? undefined : gate.crossing(from, to);
+  const counts = crossing?.direction === 'forward' && Math.abs(crossing.offsetM) <= GATE_REACH_M;
+  return counts ? fixBetween(from, to, crossing.share) : undefined;
+}
+
+const hasPassed = (gate: Gate, drive: readonly Fix[]) =>
+  gate.beyondM(drive[drive.length - 1]) >= 0 && drive.slice(1).some((fix, index) => gate.crossing(drive[index], fix));
+
 /** The library's or the user's lines come before learned ones. Undefined until both ends are known. */
 export function pitLaneOf(track: Track, learned: LearnedLane | undefined, isReversed: boolean) {
   const [entry = learned?.entry, exit = learned?.exit] = mappedLines(track, isReversed);
@@ -73,11 +84,17 @@ export function pitLaneOf(track: Track, learned: LearnedLane | undefined, isReve
     spanM: stepM(entry, exit),
     /** NaN until the lane has been driven. */
     awayM: (place: LatLon) => path?.nearest(place).awayM ?? NaN,
-    /** Never more than the car must drive: off the way that it has left by before, a straight line. */
-    toExitM(place: LatLon) {
-      const here = wayOut?.nearest(place);
-      const drivenM = wayOut && here && here.awayM <= ON_PATH_M ? wayOut.nearest(exit).alongM - here.alongM : 0;
-      return Math.max(drivenM, stepM(place, exit));
+    /**
+     * From the end of this drive, and never more than the car must go: off the way that it has left by before, a
+     * straight line. A box beyond the mapped exit has only the learned one ahead of it, or none.
+     */
+    toExitM(drive: readonly Fix[]) {
+      const box = drive[drive.length - 1];
+      const ahead = [exit, learned?.exit].find((line) => line && !hasPassed(gateOf(line), drive));
+      if (!ahead) return undefined;
+      const here = wayOut?.nearest(box);
+      const drivenM = wayOut && here && here.awayM <= ON_PATH_M ? wayOut.nearest(ahead).alongM - here.alongM : 0;
+      return Math.max(drivenM, stepM(box, ahead));
     },
   };
 }

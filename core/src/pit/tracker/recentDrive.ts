@@ -11,6 +11,8 @@ const LAPPING_FOR_M = 150;
 /** The longer tells a speed limit from a bend in the slip road. A box near the exit allows only the shorter. */
 const STEADY_OVER_MS = [3000, 1000];
 const STEADY_WITHIN_MPS = 1;
+/** A car that is braking passes through the limit in less. */
+const HELD_FOR_MS = 600;
 /** The speed rule's times take in up to this much braking before a pit lane, and pulling away after it. */
 const SPEED_RULE_SLACK_MS = 2000;
 
@@ -78,8 +80,19 @@ function firstSteady(inward: readonly Fix[], overMs: number): Fix | undefined {
     const changeMps = ({ speedMps }: Fix) => Math.abs(speedMps - inward[ahead].speedMps);
     const stretch = inward.slice(index, ahead + 1);
     if (fix.speedMps <= FASTEST_LANE_MPS && stretch.every((each) => changeMps(each) < STEADY_WITHIN_MPS)) {
-      return stretch.find((each) => changeMps(each) < STEADY_WITHIN_MPS / 4);
+      const isAtLimit = (each: Fix) => changeMps(each) < STEADY_WITHIN_MPS / 4;
+      return firstHeld(inward.slice(0, index), isAtLimit) ?? stretch.find(isAtLimit);
     }
+  }
+  return undefined;
+}
+
+/** A bend in the lane may slow the car below the limit just after it has reached it. */
+function firstHeld(inward: readonly Fix[], isAtLimit: (fix: Fix) => boolean): Fix | undefined {
+  let since: Fix | undefined;
+  for (const fix of inward) {
+    since = isAtLimit(fix) ? (since ?? fix) : undefined;
+    if (since && Math.abs(fix.tMs - since.tMs) >= HELD_FOR_MS) return since;
   }
   return undefined;
 }
