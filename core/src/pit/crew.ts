@@ -12,7 +12,7 @@ import type { RaceClock, Stint } from './raceStatus.ts';
 import { loadRecords } from './records.ts';
 import { pitRulesPreference } from './rules.ts';
 import { driverBefore } from './stints.ts';
-import { isDuring, lengthMs, runningStop, stationaryMs, type PitStop } from './stop.ts';
+import { isDuring, lengthMs, removedStops, runningStop, stationaryMs, type PitStop } from './stop.ts';
 import { learnedLanes } from './tracker/pitLane.ts';
 
 export type CrewNeeds = BookNeeds & { feed: Feed; recorder: Recorder; sessions: SessionStore; timing: LiveTiming };
@@ -62,6 +62,7 @@ export function createCrew(needs: CrewNeeds, liveRace: () => LiveRace | undefine
       const change = book.records.get().changes.findLast(({ atMs }) => isDuring(stop, atMs));
       liveWith(sessionId)?.stops.overrule(stop.id);
       await book.setStop(stop.id);
+      await documents.of(removedStops, sessionId).put({ startMs: stop.startMs, endMs: stop.endMs ?? feed.nowMs() });
       const lanes = documents.of(learnedLanes);
       const lane = (await lanes.all()).find(({ stopId }) => stopId === stop.id);
       if (lane) await lanes.remove(lane.trackId);

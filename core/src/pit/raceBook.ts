@@ -9,7 +9,7 @@ import type { RaceClock } from './raceStatus.ts';
 import { sessionDips, sessionRace, type Dip, type RaceRecords } from './records.ts';
 import { pitRulesPreference } from './rules.ts';
 import { driverAfter, driverBefore, isChangeDue } from './stints.ts';
-import { isDuring, litresSchema, overlapMs, sessionStops, stopsMade, type PitStop } from './stop.ts';
+import { isDuring, litresSchema, overlapMs, removedStops, sessionStops, stopsMade, type PitStop } from './stop.ts';
 
 export interface BookNeeds {
   documents: Documents;
@@ -72,7 +72,8 @@ export function createRaceBook({ documents, preferences, timing }: BookNeeds, se
         const [again] = remove(fresh, (stop) => stop === match && overlapMs(known, stop) > 0);
         await setStop(known.id, again && { ...again, ...pick(known, ['id', 'fuel', 'targetMs', 'isDriverChosen']) });
       }
-      for (const stop of fresh) await setStop(stop.id, stop);
+      const removed = await documents.of(removedStops, sessionId).all();
+      for (const stop of fresh) if (!removed.some((gone) => overlapMs(gone, stop))) await setStop(stop.id, stop);
     },
 
     /** Who drove on from this stop. If it is who came in, their stint goes on. */

@@ -82,4 +82,11 @@ test('a stored race is renamed and searched again, and keeps what the crew enter
     { driver: 'Jo', laps: 4 },
     { driver: 'Sam', laps: 6 },
   ]);
+
+  const undo = await car.endurance.removeStop(session.id, again.stops[0]);
+  await car.endurance.findStopsAgain(session, {});
+  expect((await report()).stops).toEqual([again.stops[1]]);
+  await undo();
+  await car.endurance.findStopsAgain(session, {});
+  expect((await report()).stops.map(({ fuel }) => fuel?.addedL)).toEqual([12, undefined]);
 });

@@ -39,6 +39,13 @@ export type PitStop = z.infer<typeof stopSchema>;
 /** Per session. */
 export const sessionStops = defineCollection('pitStops', stopSchema, ({ id }) => id);
 
+/** Per session: when the stops were that the user removed, so that a new search leaves them out. */
+export const removedStops = defineCollection(
+  'removedPitStops',
+  z.object({ startMs: z.number(), endMs: z.number() }),
+  ({ startMs }) => String(startMs),
+);
+
 /** What the car's own movement says of a stop. */
 export type Sighting = Pick<
   PitStop,
