@@ -94,7 +94,7 @@ test('an unlisted loop is timed, kept as a track, corrected, and carried in a fi
   await expect(lapRow(page, 3)).toBeVisible();
 
   await page.getByRole('button', { name: 'Keep as a track' }).click();
-  await page.getByRole('textbox', { name: 'Track name' }).fill('Airfield');
+  await page.getByRole('textbox', { name: 'Name' }).fill('Airfield');
   await page.getByRole('button', { name: 'Type a position' }).click();
   await page.getByRole('textbox', { name: 'Longitude' }).fill('-122.3');
   await page.getByRole('button', { name: 'Place the line' }).click();

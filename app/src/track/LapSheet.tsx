@@ -106,7 +106,7 @@ export function LapSheet({ sessionId, lap: opened, hideTimes, onClose }: LapShee
         {lap.distanceM > 0 && (
           <Toggle
             label="Pin as the reference"
-            help="Every driver’s delta here is then measured against it."
+            help="Every driver’s delta is measured against it."
             value={pin?.sessionId === sessionId && holdsMoment(lap, pin.atMs)}
             onChange={(isOn) => setPin(isOn ? { sessionId, atMs: lap.halfwayMs } : null)}
           />

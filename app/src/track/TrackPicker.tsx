@@ -28,9 +28,8 @@ interface TrackPickerProps {
 /** "Indy · 4.07 km · US" */
 export const trackDetail = (track: Track, units: UnitChoice) =>
   compact([
-    isOwnTrack(track) && 'Your track',
+    isOwnTrack(track) ? `Your ${track.finish ? 'course' : 'track'}` : track.finish && 'Point to point',
     track.layout,
-    track.finish && 'Point to point',
     track.lengthM && formatMeasure(track.lengthM / 1000, 'km', 2, units),
     track.country,
     track.unconfirmed && 'Line unconfirmed',

@@ -56,7 +56,7 @@ export function TrackScreen() {
       }
       actions={<RecordButton />}
     >
-      {progress && <Progress label="Timing the laps again" {...progress} />}
+      {progress && <Progress label="Timing the session again" {...progress} />}
       <Stack style={[styles.grows, isSideBySide && styles.sideBySide]}>
         <Stack style={isSideBySide ? styles.mapBeside : styles.grows}>
           {track ? (

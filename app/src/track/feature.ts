@@ -1,3 +1,4 @@
+import type { TrackKind } from '@rtd/core/tracks/draft';
 import MapIcon from 'lucide-react-native/icons/map';
 import Timer from 'lucide-react-native/icons/timer';
 import type { Feature } from '../shell/feature';
@@ -9,7 +10,7 @@ import { TracksSettings } from './settings/TracksSettings';
 declare module '../shell/routes' {
   interface Routes {
     /** The track of that session, or one of the user's own, or `new`. With neither, the track on the dash. */
-    TrackEditor: { sessionId?: string; trackId?: string };
+    TrackEditor: { sessionId?: string; trackId?: string; kind?: TrackKind };
     TimingSettings: undefined;
     TracksSettings: undefined;
   }

@@ -8,6 +8,8 @@ import { courseFor, OpenLap, type LapTimer, type TimerOptions } from './openLap.
 
 /** Standing this near the start line is standing on it, as far as GPS can tell: the clock starts on launch. */
 const ON_THE_LINE_M = 5;
+/** The two ways differ by over a second, so the limit moves this far in favour of the way the last run was timed. */
+const SAME_WAY_M = 4;
 /** Further back, or a little past it, the car is armed too. From behind, the clock starts at the line. */
 const ARMED_WITHIN_M = 15;
 
@@ -36,6 +38,7 @@ function watchCourse(track: Track, onEnd: (ending: Ending) => void) {
   const [start, finish] = [gateOf(track.startFinish), gateOf(track.finish!)];
   const watch = { run: undefined as OpenLap | undefined, isArmed: false, startMissM: 0, take };
   let hasHalted = false;
+  let onTheLineM = ON_THE_LINE_M;
 
   function begin(at: Fix) {
     watch.run = new OpenLap(course, at);
@@ -46,6 +49,7 @@ function watchCourse(track: Track, onEnd: (ending: Ending) => void) {
   function end(run: OpenLap, at: Fix) {
     const shapeM = track.outline.length > 1 ? misfitM(routeOf(run.trail), routeOf(track.outline)) : 0;
     watch.run = undefined;
+    onTheLineM = ON_THE_LINE_M + (isStanding(run.start) ? SAME_WAY_M : -SAME_WAY_M);
     onEnd({ run, at, misfitM: 10 * shapeM + watch.startMissM + Math.abs(finish.offsetM(at)) });
   }
 
@@ -58,7 +62,7 @@ function watchCourse(track: Track, onEnd: (ending: Ending) => void) {
       watch.run = undefined;
       return;
     }
-    if (wasArmed && !isStanding(to) && start.beyondM(from) > -ON_THE_LINE_M) begin(launchOf(from, to));
+    if (wasArmed && !isStanding(to) && start.beyondM(from) > -onTheLineM) begin(launchOf(from, to));
 
     // A course may lead through its own start again, so only a halt or a run without a split makes way for another.
     const isFree = !watch.run || hasHalted || (!isStanding(watch.run.start) && watch.run.splitsMs.length === 0);

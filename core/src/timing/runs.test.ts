@@ -1,7 +1,9 @@
 import { expect, test } from 'vitest';
 import { bareTrack } from '../tracks/track.ts';
+import { findCourse } from './findCourse.ts';
 import { judgeLaps } from './judge.ts';
-import { driveThrough, FIELD, lineAt, replayRows, secondsOf, timeRows } from './testing/drives.ts';
+import { autocrossDay } from './testing/autocross.ts';
+import { driveThrough, FIELD, lineAt, ovalDrive, replayRows, secondsOf, timeRows } from './testing/drives.ts';
 
 /** North from the start, 200 m out to one side, and back south to the finish: 400 m. */
 const courseOn = (side) => ({
@@ -37,6 +39,44 @@ test('a run is armed at a standstill and timed from the launch', async () => {
 
 test('from well behind the start, the clock starts at the line', async () => {
   expect(secondsOf((await timeRows(driveThrough(runOn(1, 20, -12)), { chosen: COURSE })).laps)).toEqual([20]);
+});
+
+test('standing a little nearer or further back does not change how the clock starts', async () => {
+  const timesOf = async (standYs) =>
+    secondsOf((await timeRows(driveThrough(standYs.flatMap((y) => runOn(1, 10, y))), { chosen: COURSE })).laps);
+  expect(await timesOf([-6, -4])).toEqual([40, 40]);
+  expect(await timesOf([-4, -6])).toEqual([40.4, 40.6].map((seconds) => expect.closeTo(seconds, 0.5)));
+});
+
+test('a start and finish are proposed from a first run, but not from laps or a stroll', async () => {
+  const courseIn = (rows) => findCourse(replayRows(rows).engine.fixes.trail());
+  const lines = courseIn(autocrossDay([15]));
+  expect(lines.startFinish).toEqual(lineAt(0, 0, 0));
+  expect(FIELD.toPoint(lines.finish)).toEqual({ x: expect.closeTo(120, 0), y: expect.closeTo(25, -1.1) });
+  expect((await timeRows(autocrossDay([15, 16, 14], { hz: 1 }), { lines })).laps.map(({ isBest }) => isBest)).toEqual([
+    false,
+    true,
+    false,
+  ]);
+
+  // It runs 10 m beside its last few metres, the same way, long before it gets there.
+  const spiral = [
+    [0, 0, 4, 5],
+    [0, 100, 15],
+    [110, 100, 15],
+    [110, 70, 15],
+    [250, 70, 15],
+    [250, 200, 15],
+    [120, 200, 15],
+    [120, 80, 15],
+    [120, 60, 3, 5],
+  ];
+  const rows = driveThrough(spiral);
+  expect((await timeRows(rows, { lines: courseIn(rows) })).laps[0].distanceM).toBeGreaterThan(700);
+
+  expect(courseIn(ovalDrive([40, 40]))).toBeUndefined();
+  expect(courseIn(autocrossDay([5]))).toBeUndefined();
+  expect(findCourse([])).toBeUndefined();
 });
 
 test('four runs on mirrored courses with starts 6 m apart are filed by the path driven', async () => {

@@ -1,8 +1,9 @@
-import { isEqual, round } from 'es-toolkit';
+import { isEqual, range, round } from 'es-toolkit';
+import { DateTime } from 'luxon';
 import { newId } from '../base/ids.ts';
 import { isSameWay, moved, roundedPlace, stepM, type LatLon } from './geo.ts';
-import { routeOf } from './route.ts';
-import { isOwnTrack, OWN_ID_PREFIX, trackSchema, type Line, type Track } from './track.ts';
+import { routeOf, type Route } from './route.ts';
+import { isOwnTrack, MOST_SPLITS, OWN_ID_PREFIX, trackSchema, type Line, type Track } from './track.ts';
 
 /** A track being edited, which may not have its start yet. */
 export type TrackDraft = Omit<Track, 'startFinish'> & { startFinish?: Line };
@@ -10,13 +11,26 @@ export type TrackDraft = Omit<Track, 'startFinish'> & { startFinish?: Line };
 /** One of a track's lines. A number is the index of a split. */
 export type LineKey = 'startFinish' | 'finish' | 'pitEntry' | 'pitExit' | number;
 
+/** A course runs from a start to a separate finish. */
+export type TrackKind = 'circuit' | 'course';
+
 export const BLANK_DRAFT: TrackDraft = { id: '', name: '', lengthM: null, sectors: [], outline: [] };
 
 const SNAP_WITHIN_M = 80;
 
-export function lineName(key: LineKey, draft: TrackDraft): string {
+/** For a track that the user does not name. */
+export const datedName = (kind: TrackKind, utcMs: number) =>
+  `${kind === 'course' ? 'Course' : 'My track'}, ${DateTime.fromMillis(utcMs).toFormat('d LLL')}`;
+
+/** The lines that the draft has or can be given next. */
+export function lineKeysOf({ sectors }: TrackDraft, kind: TrackKind): LineKey[] {
+  const splits = range(Math.min(sectors.length + 1, MOST_SPLITS));
+  return kind === 'course' ? ['startFinish', 'finish', ...splits] : ['startFinish', ...splits, 'pitEntry', 'pitExit'];
+}
+
+export function lineName(key: LineKey, kind: TrackKind): string {
   const names = {
-    startFinish: draft.finish ? 'Start' : 'Start/finish',
+    startFinish: kind === 'course' ? 'Start' : 'Start/finish',
     finish: 'Finish',
     pitEntry: 'Pit entry',
     pitExit: 'Pit exit',
@@ -41,7 +55,11 @@ export function lineNear(place: LatLon, road: readonly LatLon[]): Line {
   const route = road.length > 1 ? routeOf(road) : undefined;
   const nearest = route?.nearest(place);
   if (!route || !nearest || nearest.awayM > SNAP_WITHIN_M) return roundedPlace(place);
-  const line = route.lineAt(nearest.alongM);
+  return lineAcross(route, nearest.alongM);
+}
+
+export function lineAcross(route: Route, alongM: number): Line {
+  const line = route.lineAt(alongM);
   return { ...roundedPlace(line), headingDeg: round(line.headingDeg) };
 }
 
@@ -64,10 +82,10 @@ function shapeFor({ startFinish, finish, outline, lengthM }: Track, before: Trac
 }
 
 /** What stops the draft from being saved, if anything. */
-export function faultInDraft({ name, startFinish, finish }: TrackDraft): string | undefined {
-  if (!startFinish) return 'Place the start/finish first.';
-  if (!name.trim()) return 'Give the track a name.';
-  if (finish && stepM(startFinish, finish) < 1) return 'The finish is on the start. For a circuit, remove it.';
+export function faultInDraft({ startFinish, finish }: TrackDraft, kind: TrackKind): string | undefined {
+  if (!startFinish) return `Place the ${lineName('startFinish', kind).toLowerCase()} first.`;
+  if (kind === 'course' && !finish) return 'Now place the finish.';
+  if (finish && stepM(startFinish, finish) < 1) return 'Move the finish off the start.';
 }
 
 /** Editing a library track makes a copy, which no update will touch. */

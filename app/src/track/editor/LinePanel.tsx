@@ -1,5 +1,5 @@
 import { UserError } from '@rtd/core/base/errors';
-import { nudged, turnedRound, type LineKey } from '@rtd/core/tracks/draft';
+import { nudged, turnedRound, type LineKey, type TrackKind } from '@rtd/core/tracks/draft';
 import { roundedPlace, type LatLon } from '@rtd/core/tracks/geo';
 import type { Line } from '@rtd/core/tracks/track';
 import Locate from 'lucide-react-native/icons/locate-fixed';
@@ -15,21 +15,23 @@ const NUDGE_M = 5;
 
 const HELP = {
   startFinish: 'Tap the map where the clock starts.',
-  finish: 'For a point-to-point course only: tap the map where the clock stops.',
+  finish: 'Tap the map where the clock stops.',
   split: 'Tap the map where a sector ends. With no splits you get three equal sectors.',
+  gate: 'Tap the map where a sector ends. The finish counts only after every split.',
   pitEntry: 'Tap the map in the pit lane, just after it leaves the circuit.',
   pitExit: 'Tap the map in the pit lane, just before it joins the circuit.',
 };
 
 interface LinePanelProps {
   lineKey: LineKey;
+  kind: TrackKind;
   line?: Line;
   road: readonly LatLon[];
   offersHere: boolean;
   onChange(line?: Line): void;
 }
 
-export function LinePanel({ lineKey, line, road, offersHere, onChange }: LinePanelProps) {
+export function LinePanel({ lineKey, kind, line, road, offersHere, onChange }: LinePanelProps) {
   const { timing, feed, locate } = useCockpit();
   const [isTyping, setTyping] = useState(false);
 
@@ -39,9 +41,11 @@ export function LinePanel({ lineKey, line, road, offersHere, onChange }: LinePan
     onChange(roundedPlace(place));
   }
 
+  const topic = typeof lineKey !== 'number' ? lineKey : kind === 'course' ? 'gate' : 'split';
+  const isNeeded = lineKey === 'startFinish' || lineKey === 'finish';
   return (
     <Panel>
-      <Text tone="muted">{HELP[typeof lineKey === 'number' ? 'split' : lineKey]}</Text>
+      <Text tone="muted">{HELP[topic]}</Text>
       {line && (
         <Text kind="strong" aria-live="polite">
           {line.lat.toFixed(6)}, {line.lon.toFixed(6)} ·{' '}
@@ -58,7 +62,7 @@ export function LinePanel({ lineKey, line, road, offersHere, onChange }: LinePan
         )}
         {offersHere && <Button fill label="Current position" icon={Locate} onPress={placeHere} />}
         <Button fill label="Type a position" onPress={() => setTyping(true)} />
-        {line && lineKey !== 'startFinish' && <Button fill kind="danger" label="Remove" onPress={() => onChange()} />}
+        {line && !isNeeded && <Button fill kind="danger" label="Remove" onPress={() => onChange()} />}
       </Row>
       {isTyping && <PositionSheet line={line} onChange={onChange} onClose={() => setTyping(false)} />}
     </Panel>

@@ -1,9 +1,8 @@
 import { usePreventRemove, type NavigationAction } from '@react-navigation/native';
-import { faultInDraft, lineIn, lineName, lineNear, ownTrackOf, withLine, type LineKey } from '@rtd/core/tracks/draft';
+import { lineIn, lineKeysOf, lineName, lineNear, ownTrackOf, withLine, type LineKey } from '@rtd/core/tracks/draft';
 import { placesOn } from '@rtd/core/tracks/drawing';
 import { ownTracks } from '@rtd/core/tracks/library';
-import { MOST_SPLITS, type Line, type Track } from '@rtd/core/tracks/track';
-import { range } from 'es-toolkit';
+import type { Line, Track } from '@rtd/core/tracks/track';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import { useRef, useState } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
@@ -12,7 +11,7 @@ import { goBack, navigation, type Routes } from '../../shell/routes';
 import { Button } from '../../ui/Button';
 import { Confirm } from '../../ui/Confirm';
 import { EmptyState } from '../../ui/EmptyState';
-import { Stack } from '../../ui/layout';
+import { Row, Stack } from '../../ui/layout';
 import { Panel } from '../../ui/Panel';
 import { Progress } from '../../ui/Progress';
 import { Screen } from '../../ui/Screen';
@@ -28,29 +27,41 @@ import { TrackPicker } from '../TrackPicker';
 import { useTrackChange } from '../useTrackChange';
 import { LinePanel } from './LinePanel';
 import type { Subject } from './loadSubject';
+import { useDraft } from './useDraft';
 
-export function TrackEditor({ sessionId, trackId, draft: original, path }: Subject & Routes['TrackEditor']) {
+const KINDS = [
+  { value: 'circuit', label: 'Circuit' },
+  { value: 'course', label: 'Point to point' },
+] as const;
+
+export function TrackEditor({ sessionId, kind: wantedKind, subject }: { subject: Subject } & Routes['TrackEditor']) {
+  const { draft: original, path } = subject;
   const { timing, documents } = useCockpit();
   const { size, isShort } = useWindowClass();
   const { progress, choose, saveAndChoose } = useTrackChange(sessionId);
-  const [draft, setDraft] = useState(original);
-  const [selected, select] = useState<LineKey>('startFinish');
+  const { draft, setDraft, kind, setKind, isEdited, defaultName, fault } = useDraft(subject, wantedKind);
+  const [picked, select] = useState<LineKey>('startFinish');
   const [isPicking, setPicking] = useState(false);
   const [leaving, setLeaving] = useState<NavigationAction>();
   const isDone = useRef(false);
-  usePreventRemove(draft !== original, ({ data }) =>
+  usePreventRemove(isEdited, ({ data }) =>
     isDone.current ? navigation.dispatch(data.action) : setLeaving(data.action),
   );
 
   const lines = useDrivenLine(path);
+  const lineKeys = lineKeysOf(draft, kind);
+  const selected = lineKeys.includes(picked) ? picked : 'startFinish';
   const isPitLine = selected === 'pitEntry' || selected === 'pitExit';
   const road = path.length > 1 ? path : isPitLine ? [] : draft.outline;
-  const setLine = (line?: Line) => setDraft(withLine(draft, selected, line));
-  const splits = range(Math.min(draft.sectors.length + 1, MOST_SPLITS));
-  const options = (['startFinish', 'finish', ...splits, 'pitEntry', 'pitExit'] as const).map((value) => ({
+  const options = lineKeys.map((value) => ({
     value,
-    label: (lineIn(draft, value) ? '' : '+ ') + lineName(value, draft),
+    label: (lineIn(draft, value) ? '' : '+ ') + lineName(value, kind),
   }));
+
+  function setLine(line?: Line) {
+    setDraft(withLine(draft, selected, line));
+    if (kind === 'course' && !draft.startFinish && !draft.finish) select('finish');
+  }
 
   async function finish(change: Promise<unknown>, message: string) {
     await change;
@@ -60,29 +71,21 @@ export function TrackEditor({ sessionId, trackId, draft: original, path }: Subje
   }
 
   function save() {
-    const track = ownTrackOf(draft, original);
+    const track = ownTrackOf({ ...draft, name: draft.name.trim() || defaultName }, original);
     const isInUse = sessionId || path.length > 0 || original.id === timing.state.get().track?.id;
     return finish(isInUse ? saveAndChoose(track) : documents.of(ownTracks).put(track), `Saved ${track.name}.`);
   }
 
-  const timeOn = (track: Track | null) => finish(choose(track), 'The laps were timed again.');
+  const timeOn = (track: Track | null) => finish(choose(track), 'The session was timed again.');
   const isSideBySide = size !== 'compact' || isShort;
   return (
     <Screen
-      title={trackId === 'new' || !original.startFinish ? 'New track' : 'Edit track'}
-      subtitle={faultInDraft(draft) ?? 'It will be saved as your own track.'}
+      title={`${original.id ? 'Edit' : 'New'} ${kind === 'course' ? 'course' : 'track'}`}
+      subtitle={fault ?? (original.id ? 'It will be saved as your own.' : 'Check the lines, then save.')}
       scroll={false}
-      actions={
-        <Button
-          kind="filled"
-          label="Save"
-          busy={progress !== null}
-          disabled={Boolean(faultInDraft(draft))}
-          onPress={save}
-        />
-      }
+      actions={<Button kind="filled" label="Save" busy={progress !== null} disabled={Boolean(fault)} onPress={save} />}
     >
-      {progress && <Progress label="Timing the laps again" {...progress} />}
+      {progress && <Progress label="Timing the session again" {...progress} />}
       <Stack fill style={isSideBySide && styles.sideBySide}>
         <Panel fill>
           {placesOn(draft, lines).length > 0 ? (
@@ -98,7 +101,7 @@ export function TrackEditor({ sessionId, trackId, draft: original, path }: Subje
             <EmptyState
               icon={MapPin}
               title="Nothing to draw yet"
-              detail="Use the current position, type one, or drive the course once."
+              detail="Drive it once and your path appears here. Or place each line where you stand."
             />
           )}
         </Panel>
@@ -108,16 +111,24 @@ export function TrackEditor({ sessionId, trackId, draft: original, path }: Subje
           style={[styles.form, isSideBySide && styles.beside]}
           contentContainerStyle={styles.fields}
         >
-          <TextField
-            label="Track name"
-            maxLength={60}
-            value={draft.name}
-            onChange={(name) => setDraft({ ...draft, name })}
-          />
-          <Segmented label="Line to place" options={options} value={selected} onChange={select} />
+          <Row wrap align="flex-start">
+            <Stack style={styles.name}>
+              {' '}
+              <TextField
+                label="Name"
+                placeholder={defaultName}
+                maxLength={60}
+                value={draft.name}
+                onChange={(name) => setDraft({ ...draft, name })}
+              />
+            </Stack>
+            <Segmented label="Kind" options={KINDS} value={kind} onChange={setKind} />
+          </Row>
+          <Segmented label="Line to place" hideLabel options={options} value={selected} onChange={select} />
           <LinePanel
             key={selected}
             lineKey={selected}
+            kind={kind}
             line={lineIn(draft, selected)}
             road={road}
             offersHere={!sessionId}
@@ -150,7 +161,8 @@ export function TrackEditor({ sessionId, trackId, draft: original, path }: Subje
 
 const styles = StyleSheet.create({
   sideBySide: { flexDirection: 'row' },
-  form: { flex: 1.2 },
+  form: { flex: 1.3 },
+  name: { flex: 1, minWidth: 130 },
   beside: { maxWidth: 400 },
-  fields: { gap: space.m },
+  fields: { gap: space.s },
 });

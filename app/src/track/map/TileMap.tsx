@@ -1,4 +1,3 @@
-import { lineName } from '@rtd/core/tracks/draft';
 import { boundsOf, marksOf, placesOn, sectorShapesOf } from '@rtd/core/tracks/drawing';
 import { moved, type LatLon } from '@rtd/core/tracks/geo';
 import { StyleSheet } from 'react-native';
@@ -46,7 +45,7 @@ export default function TileMap({
     })),
     ...lines.map((line, index) => ({ name: `Line ${index + 1}`, width: 5, ...line })),
     ...marksOf(track).map(({ lineKey, line }) => ({
-      name: lineName(lineKey, track),
+      name: `Mark ${lineKey}`,
       places: [-90, 90].map((turnDeg) => moved(line, (line.headingDeg ?? 0) + turnDeg, LINE_HALF_WIDTH_M)),
       colour:
         lineKey === selected ? theme.accent : lineKey === 'pitEntry' || lineKey === 'pitExit' ? theme.warn : theme.text,

@@ -1,9 +1,9 @@
-import { BLANK_DRAFT, ownTrackOf } from '@rtd/core/tracks/draft';
+import { BLANK_DRAFT, datedName, ownTrackOf } from '@rtd/core/tracks/draft';
 import type { Track } from '@rtd/core/tracks/track';
 import Flag from 'lucide-react-native/icons/flag';
 import Satellite from 'lucide-react-native/icons/satellite';
-import { DateTime } from 'luxon';
 import { useCockpit } from '../../shell/contexts';
+import { openScreen } from '../../shell/routes';
 import { Button } from '../../ui/Button';
 import { EmptyState } from '../../ui/EmptyState';
 import { useCarPlace } from '../useCarPlace';
@@ -24,16 +24,17 @@ export function NoTrack({ onChooseTrack, onSave }: { onChooseTrack(): void; onSa
     );
   }
   function save() {
-    const name = `My track, ${DateTime.fromMillis(clock.utcMs()).toFormat('d LLL')}`;
+    const name = datedName('circuit', clock.utcMs());
     return onSave(ownTrackOf({ ...BLANK_DRAFT, name, startFinish: place }));
   }
   return (
     <EmptyState
       icon={Flag}
       title="No listed track here"
-      detail="The session is still recorded, and laps are timed as soon as your path closes a loop."
+      detail="Just drive: laps are timed once your path closes a loop. For autocross, make the course after your first run, and that run counts too."
     >
       <Button kind="filled" label="Save this position as start/finish" onPress={save} />
+      <Button label="Make a course" onPress={() => openScreen('TrackEditor', { trackId: 'new', kind: 'course' })} />
       {choose}
     </EmptyState>
   );
