@@ -1,5 +1,7 @@
 import { sumBy } from 'es-toolkit';
+import { readFileSync } from 'node:fs';
 import { describe, expect, test } from 'vitest';
+import { hasReferenceData, referencePath } from '../../../../test/support/referenceData.ts';
 import { UNIT_SYSTEMS } from '../../channels/display.ts';
 import { lineAt, simulated } from '../../timing/testing/drives.ts';
 import { deltaOf, elapsedAt } from '../alignment.ts';
@@ -66,6 +68,14 @@ describe('where the time went', () => {
     const { laps, debrief } = await opened(rows.join('\n'));
     expect(costliestOf(await debrief(laps[1], laps[0]))).toEqual([]);
     expect(costliestOf(await debrief(laps[0], laps[1], laps))).toEqual([]);
+  });
+
+  test.skipIf(!hasReferenceData)('a detour through the pit lane hides no loss in the other corners', async () => {
+    const log = readFileSync(referencePath('logs/vbo/lignano-kart-racebox.vbo'), 'utf8');
+    const { laps, debrief } = await opened(log, { lines: null });
+    const outLap = await debrief(laps[0], laps[3]);
+    expect(laps[0].tags).toContain('out');
+    expect(sumBy(costliestOf(outLap), ({ lostMs }) => lostMs) / outLap.gapMs).toBeGreaterThan(0.8);
   });
 
   test('a corner without GPS is given no reason', async () => {

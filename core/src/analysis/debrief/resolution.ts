@@ -1,4 +1,4 @@
-import { mean } from 'es-toolkit';
+import { median } from 'es-toolkit';
 import type { AlignedLap } from '../alignment.ts';
 import { usualStep, valueAt } from '../series.ts';
 import type { Corner } from './corners.ts';
@@ -7,7 +7,7 @@ import { isSeenThrough, timeThrough } from './pass.ts';
 const LOGGER = { errorM: 0.8, speedMps: 0.5 };
 /** Only phones give fewer than four fixes a second, and theirs are also the least exact. */
 const PHONE = { errorM: 3, speedMps: 1.1, fromPeriodS: 0.25 };
-/** On average, racing lines differ in length by less than this in a corner. More is GPS wandering. */
+/** Racing lines differ in length by less. More in one corner is a detour; in most of them, GPS wandering. */
 const LINES_DIFFER_M = 3;
 const SLOWEST_MPS = 10;
 
@@ -22,7 +22,7 @@ export function resolutionOf(lap: AlignedLap, rival: AlignedLap, corners: Corner
   const periodS = Math.max(usualStep(lap.elapsed.y), usualStep(rival.elapsed.y)) / 1000;
   const usual = periodS > PHONE.fromPeriodS ? PHONE : LOGGER;
   const seen = corners.filter((corner) => isSeenThrough(lap, corner) && isSeenThrough(rival, corner));
-  const scatterM = mean(seen.map((corner) => Math.abs(longerBy(lap, rival, corner))));
+  const scatterM = median(seen.map((corner) => Math.abs(longerBy(lap, rival, corner))));
   const wanders = scatterM > LINES_DIFFER_M;
   const errorM = wanders ? scatterM : usual.errorM;
 
