@@ -1,6 +1,7 @@
+import { sortBy } from 'es-toolkit';
 import type { Channel } from '../channels/channel.ts';
 import type { UnitChoice } from '../channels/display.ts';
-import { channelInRole, type Role } from '../channels/roles.ts';
+import { channelInRole, roleOf, type Role } from '../channels/roles.ts';
 import { TIMING_CHANNELS } from '../timing/channels.ts';
 import { newGauge, rangeOf, type Binding } from './gauge.ts';
 import type { Gauge } from './screens.ts';
@@ -53,10 +54,35 @@ export function thermalOn(subject: 'tyres' | 'brakes', ...[channels, choice]: Ca
   return first && { ...onChannel(first, choice), corners, label: subject === 'tyres' ? 'Tyres' : 'Brakes' };
 }
 
-/** Without the two clocks that a logger always sends. */
+const WANTED_FIRST: (Role | undefined)[] = [
+  'speed',
+  'rpm',
+  'gear',
+  'coolant',
+  'oilPressure',
+  'oilTemp',
+  'fuelLevel',
+  'battery',
+  'fuelPressure',
+  'throttle',
+  'brake',
+];
+const LOGGERS_OWN =
+  /^(accel[xyz]|gsum.*|yaw|pitch|roll|gps.*|latitude|longitude|altitude|distance|lapcount|currentlap|sector)$/i;
+
+function rankOf(channel: Channel) {
+  const place = WANTED_FIRST.indexOf(roleOf(channel.name));
+  if (place >= 0) return place;
+  return WANTED_FIRST.length + Number(isLapTiming(channel) || LOGGERS_OWN.test(channel.name));
+}
+
+/** What a driver watches, then the car's other sensors, then the logger's own. Its two clocks are left out. */
 export function enabledOf(channels: readonly Channel[]): Channel[] {
   const clocks = [channelInRole(channels, 'interval'), channelInRole(channels, 'utc')];
-  return channels.filter((channel) => !clocks.includes(channel));
+  return sortBy(
+    channels.filter((channel) => !clocks.includes(channel)),
+    [rankOf],
+  );
 }
 
 /** A digital gauge on the first sensor that the screen lacks. */

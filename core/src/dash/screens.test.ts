@@ -57,6 +57,17 @@ describe('ready-made screens', () => {
     expect(counts('all', numbered(20))).toEqual([16, 4]);
   });
 
+  test("what a driver watches comes first, and the logger's own sensors last", () => {
+    const [{ gauges }] = readyMadeScreens(
+      'enabled',
+      named('ElapsedTime AccelX Yaw Lambda OilPress MAP RPM Speed'),
+      metric,
+    );
+    expect(gauges.map(({ channel: name }) => name).join(' ')).toBe(
+      'Speed RPM OilPress Lambda MAP ElapsedTime AccelX Yaw',
+    );
+  });
+
   test('there is no tyre screen for a car without tyre sensors', () => {
     expect(counts('tyres', named('RPM Speed'))).toEqual([]);
     expect(counts('tyres', named('TirePrsLF TirePrsRF TirePrsLR TirePrsRR'))).toEqual([4]);
