@@ -17,8 +17,8 @@ import { LinkStatus } from './LinkStatus';
 /** In less room, the maker's name gives way to the model's. */
 const FULL_NAME_DP = 170;
 
-/** `children` are the other features' badges, the lock and the way to Settings. */
-export function ConnectionBar({ children }: { children: ReactNode }) {
+/** `badges` are the other features', and take two lines where one is too short. `children` are the controls. */
+export function ConnectionBar({ badges, children }: { badges?: ReactNode; children: ReactNode }) {
   const { size, isShort } = useWindowClass();
   const { isLocked, unlock } = useDriveLock();
   const track = useLive((state) => state.timing.track);
@@ -39,7 +39,10 @@ export function ConnectionBar({ children }: { children: ReactNode }) {
           </Text>
         )}
       </Touch>
-      <GpsBadge showsSatellites={isOneLine} />
+      <Row wrap justify="flex-end" gap={isOneLine ? 'l' : 's'} style={styles.badges}>
+        <GpsBadge showsSatellites={isOneLine} />
+        {badges}
+      </Row>
       {children}
     </Row>
   );
@@ -64,8 +67,10 @@ function GpsBadge({ showsSatellites }: { showsSatellites: boolean }) {
 const styles = StyleSheet.create({
   bar: { paddingHorizontal: space.m, minHeight: touch.finger + space.xs },
   low: { minHeight: 34 },
+  badges: { flexShrink: 1, rowGap: 0 },
   status: {
     flex: 1,
+    minWidth: 108,
     flexDirection: 'row',
     alignSelf: 'stretch',
     alignItems: 'center',

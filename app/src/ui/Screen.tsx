@@ -1,3 +1,4 @@
+import { clamp } from 'es-toolkit';
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import { createContext, use, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
@@ -5,6 +6,7 @@ import { IconButton } from './Button';
 import { Row, Stack } from './layout';
 import { Text } from './Text';
 import { space, touch } from './tokens';
+import { useSize } from './useSize';
 import { useWindowClass } from './useWindowClass';
 
 /** Set where a screen lies on top of another. */
@@ -25,9 +27,21 @@ interface ScreenProps {
   children?: ReactNode;
 }
 
+const TITLE = { largest: 24, smallest: 16, letterEm: 0.52 };
+
+/** A long title is set smaller, and then on two lines, before any of it is cut. */
+function fitted(title: string, width = Infinity) {
+  const fontSize = clamp(Math.floor(width / title.length / TITLE.letterEm), TITLE.smallest, TITLE.largest);
+  return {
+    numberOfLines: fontSize > TITLE.smallest ? 1 : 2,
+    style: { flexShrink: 1, fontSize, lineHeight: (fontSize * 4) / 3 },
+  };
+}
+
 export function Screen({ title, subtitle, chip, actions, footer, scroll = true, narrow, children }: ScreenProps) {
   const goBack = use(BackContext);
   const { isShort } = useWindowClass();
+  const [room, onLayout] = useSize();
   const column = [styles.column, narrow && styles.narrow];
   const note = subtitle ? (
     <Text kind="small" numberOfLines={isShort ? 1 : 2} style={styles.shrinks}>
@@ -38,9 +52,9 @@ export function Screen({ title, subtitle, chip, actions, footer, scroll = true, 
     <Stack gap={0} fill>
       <Row style={[column, styles.header, !isShort && styles.roomy]}>
         {goBack && <IconButton label="Back" icon={ArrowLeft} tone="text" onPress={goBack} style={styles.back} />}
-        <Stack gap={0} fill>
+        <Stack gap={0} fill onLayout={onLayout}>
           <Row>
-            <Text kind="title" role="heading" numberOfLines={1} style={styles.shrinks}>
+            <Text kind="title" role="heading" {...fitted(title, room?.width)}>
               {title}
             </Text>
             {chip}
