@@ -1,10 +1,12 @@
 import { NO_VALUE } from '@rtd/core/channels/numbers';
 import { TIMING_CHANNELS } from '@rtd/core/timing/channels';
+import { lapWordOn } from '@rtd/core/tracks/track';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { usePitCells } from '../pit/usePitCells';
 import { useDriveLock } from '../shell/driveLock';
 import { openScreen } from '../shell/routes';
+import { useLive } from '../shell/store';
 import { Row, Stack } from '../ui/layout';
 import { themedStyles } from '../ui/theme';
 import { fonts, space, type Tone } from '../ui/tokens';
@@ -16,16 +18,24 @@ import { Caption } from './instruments/Tile';
 
 export function BottomBar() {
   const { isHidden } = useMeter(TIMING_CHANNELS.predicted.name);
+  const track = useLive(({ timing }) => timing.track);
+  const isArmed = useLive(({ timing }) => timing.isArmed);
   return (
     <Row role="region" aria-label="Bottom bar" gap={0} style={useStyles().bar}>
-      <Cell label="Lap" share={0.6} align="flex-start">
+      <Cell label={lapWordOn(track)} share={0.6} align="flex-start">
         <Live name={TIMING_CHANNELS.lapNumber.name} />
       </Cell>
-      <Cell label={isHidden ? 'Times hidden' : 'Predicted'} share={1.75} align="flex-start">
-        {!isHidden && <Live name={TIMING_CHANNELS.predicted.name} />}
-        <Live name={TIMING_CHANNELS.delta.name} isAside />
-      </Cell>
-      <PitCells />
+      {isArmed ? (
+        <Cell label="Clock" share={1.75} align="flex-start">
+          <Value text="Armed" tone="good" />
+        </Cell>
+      ) : (
+        <Cell label={isHidden ? 'Times hidden' : 'Predicted'} share={1.75} align="flex-start">
+          {!isHidden && <Live name={TIMING_CHANNELS.predicted.name} />}
+          <Live name={TIMING_CHANNELS.delta.name} isAside />
+        </Cell>
+      )}
+      {!track?.finish && <PitCells />}
     </Row>
   );
 }

@@ -24,7 +24,7 @@ export function PairStep({ links, link, onLink, onNext, ...page }: PairStepProps
   return (
     <Page
       {...page}
-      title="Pair it once"
+      title="Connect it once"
       detail="After this, the app connects whenever the logger is switched on."
       actions={<Button fill kind="filled" label="Next" onPress={onNext} />}
     >

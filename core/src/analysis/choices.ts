@@ -11,7 +11,12 @@ function defineChannelChoice(key: string, usual: Role[], usualCount: number) {
 
 export type ChannelChoice = ReturnType<typeof defineChannelChoice>;
 
-export const stripChannels = defineChannelChoice('stripChannels', ['speed', 'throttle', 'brake', 'lateralG', 'rpm'], 3);
+/** An accelerometer comes last, since which way its axes point depends on how the logger is mounted. */
+const STRIPS: Role[] = ['throttle', 'brake', 'rpm', 'lateralG', 'longitudinalG'];
+
+export const stripChannels = defineChannelChoice('stripChannels', ['speed', ...STRIPS], 3);
+/** For a session whose GPS never had a fix, and so never a speed. */
+export const stripChannelsWithoutFix = { ...stripChannels, usual: STRIPS };
 export const mapChannel = defineChannelChoice('mapChannel', ['speed'], 1);
 export const histogramChannel = defineChannelChoice('histogramChannel', ['rpm', 'throttle', 'speed'], 1);
 export const scatterAcross = defineChannelChoice('scatterAcross', ['speed'], 1);

@@ -1,6 +1,6 @@
 import type { Alarm } from '../alarms/alarm.ts';
 import type { SampleReader } from '../recording/session.ts';
-import type { Lap } from '../timing/lap.ts';
+import { lapWord, type Lap } from '../timing/lap.ts';
 import { brokenAtGaps } from './series.ts';
 import { summaryOf } from './spread.ts';
 import type { Stretch } from './stretch.ts';
@@ -16,7 +16,7 @@ export interface HealthRow {
 export function healthRowsOf(whole: Stretch, laps: readonly Lap[], alarms: readonly Alarm[]): HealthRow[] {
   const parts = laps.flatMap(({ number, startMs, endMs }, index) => [
     { label: index ? 'Between' : 'Before', fromMs: laps[index - 1]?.endMs ?? whole.startMs, toMs: startMs },
-    { label: `Lap ${number}`, fromMs: startMs, toMs: endMs },
+    { label: `${lapWord(laps[index])} ${number}`, fromMs: startMs, toMs: endMs },
   ]);
   parts.push({
     label: laps.length ? 'After' : 'All',

@@ -69,7 +69,7 @@ function Verdict({ loss: { lostMs, finding, against }, namesLap }: { loss: Corne
   return (
     <Stack gap={0} fill>
       <Text kind="heading" tone={finding.kind === 'level' ? 'muted' : lostMs > 0 ? 'bad' : 'good'}>
-        {formatDelta(lostMs)} <Text kind="small">s{namesLap && `, best pass on ${nameOf(against)}`}</Text>
+        {formatDelta(lostMs)} <Text kind="small">s{namesLap && `, best on ${nameOf(against)}`}</Text>
       </Text>
       <Text kind="small">{describeFinding(finding, useUnits())}</Text>
     </Stack>

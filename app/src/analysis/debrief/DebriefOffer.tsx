@@ -1,8 +1,9 @@
 import { offerDebriefs } from '@rtd/core/analysis/offer';
-import { nameOf, type SessionLap } from '@rtd/core/analysis/stretch';
+import type { SessionLap } from '@rtd/core/analysis/stretch';
 import { watched } from '@rtd/core/base/watched';
 import { formatLapTime } from '@rtd/core/channels/numbers';
 import type { Cockpit } from '@rtd/core/cockpit/cockpit';
+import { isRun } from '@rtd/core/timing/lap';
 import { hideTimesPreference } from '@rtd/core/timing/preferences';
 import X from 'lucide-react-native/icons/x';
 import { usePreference } from '../../shell/contexts';
@@ -38,7 +39,7 @@ export function DebriefOffer() {
   return (
     <Row role="status" gap={0} style={styles.offer}>
       <Text kind="strong" fill>
-        Best this time out was {nameOf(lap)}: {formatLapTime(lap.timeMs)}
+        {isRun(lap) ? 'Run' : 'Best this time out was lap'} {lap.number}: {formatLapTime(lap.timeMs)}
       </Text>
       <Button kind="plain" label="Debrief" onPress={() => open(lap)} />
       <IconButton label="Not now" icon={X} onPress={() => offered.set(null)} />

@@ -42,7 +42,7 @@ export function DebriefPanel({ query, comparison, usesBestPasses, openNumber, on
 
   const costliest = costliestOf(query.data);
   const [{ lap }, reference] = comparison.aligned;
-  const against = usesBestPasses ? 'the best passes' : nameOf(reference.lap);
+  const against = usesBestPasses ? 'your best corners' : nameOf(reference.lap);
   return (
     <Stack role="region" aria-label="Debrief" gap="xs">
       <Row>

@@ -49,7 +49,7 @@ export function LapPickSheet({ slot, picks, laps, otherSessions, onPick, onClose
     <>
       {slot === 0 && <Button label="Whole session" onPress={() => choose(WHOLE_SESSION)} />}
       {slot === 1 && picks.laps[0].sessionId === ownId && (
-        <Button label="Debrief by best passes" onPress={() => choose({ ...picks, usesBestPasses: true })} />
+        <Button label="Use each corner’s best" onPress={() => choose({ ...picks, usesBestPasses: true })} />
       )}
       {slot > 0 && <Button label="Remove" onPress={() => choose(withoutSlot(picks, slot))} />}
     </>

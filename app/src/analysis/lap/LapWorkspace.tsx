@@ -31,7 +31,7 @@ interface LapWorkspaceProps {
   otherSessions?: OtherSessions;
   video?: ReactNode;
   /** Goes above the panels. */
-  children?: ReactNode;
+  remark?(hasPositions: boolean): ReactNode;
 }
 
 /** The lap view. It needs no cockpit, database or navigation, so the pit wall shows it too. */
@@ -82,7 +82,7 @@ export function LapWorkspace(props: LapWorkspaceProps) {
       }
     >
       {!hasRoom && pickers}
-      {props.children}
+      {comparison.data && props.remark?.(comparison.data.lines.length > 0)}
       <Loaded query={channels} what="channels">
         {(all) => (
           <Loaded query={comparison} what="the laps">

@@ -1,6 +1,7 @@
 import { stripsOf } from '@rtd/core/analysis/chart/strips';
-import { axisPreference, stripChannels } from '@rtd/core/analysis/choices';
+import { axisPreference, stripChannels, stripChannelsWithoutFix } from '@rtd/core/analysis/choices';
 import type { Comparison, Overlay } from '@rtd/core/analysis/comparison';
+import { channelInRole } from '@rtd/core/channels/roles';
 import { upperFirst } from 'es-toolkit';
 import Swap from 'lucide-react-native/icons/repeat-2';
 import ListPlus from 'lucide-react-native/icons/list-plus';
@@ -34,8 +35,14 @@ const AXES = [
   { value: 'time', label: 'Time' },
 ] as const;
 
+function useStripChoice() {
+  const { channels, comparison } = useScene();
+  const lacksFix = channelInRole(channels, 'latitude') && comparison.lines.length === 0;
+  return useChannelChoice(lacksFix ? stripChannelsWithoutFix : stripChannels, channels);
+}
+
 export function Traces() {
-  const { chosen } = useChannelChoice(stripChannels, useScene().channels);
+  const { chosen } = useStripChoice();
   return (
     <Panel fill gap={0} style={{ padding: 0, overflow: 'hidden' }}>
       <Loaded query={useOverlays(chosen)} what="traces">
@@ -96,8 +103,8 @@ export function TraceTools() {
 }
 
 function ChannelsButton({ hasRoom }: { hasRoom: boolean }) {
-  const { recorded, channels, comparison } = useScene();
-  const choice = useChannelChoice(stripChannels, channels);
+  const { recorded, comparison } = useScene();
+  const choice = useStripChoice();
   const [sheet, setSheet] = useState<'channels' | 'math'>();
   const close = () => setSheet(undefined);
   const button = { label: 'Channels', icon: ListPlus, onPress: () => setSheet('channels') };

@@ -101,7 +101,7 @@ const styles = StyleSheet.create({
   fill: { flex: 1 },
   larger: { flex: 1.7 },
   largest: { flex: 2.2 },
-  side: { width: '33%', minWidth: 356, maxWidth: 480 },
+  side: { width: '35%', minWidth: 356, maxWidth: 480 },
   half: { width: '44%' },
   table: { flex: 1.2, padding: 0, overflow: 'hidden' },
   tools: { marginVertical: -space.xs, rowGap: 0 },

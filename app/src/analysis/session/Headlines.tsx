@@ -1,7 +1,7 @@
 import { consistencyOf } from '@rtd/core/analysis/consistency';
 import { countOf, formatDelta, formatLapTime, formatNumber, NO_VALUE } from '@rtd/core/channels/numbers';
 import { bestLap, theoreticalBest } from '@rtd/core/timing/bests';
-import { scoredMs, type Lap } from '@rtd/core/timing/lap';
+import { lapWord, scoredMs, type Lap } from '@rtd/core/timing/lap';
 import { Row } from '../../ui/layout';
 import { Panel } from '../../ui/Panel';
 import { Text } from '../../ui/Text';
@@ -12,19 +12,22 @@ export function Headlines({ laps }: { laps: readonly Lap[] }) {
   const ideal = theoreticalBest(laps);
   const pace = consistencyOf(laps);
   const sources = ideal?.sectors.map(({ lapNumber }) => lapNumber).join(', ');
-  const paceNote = pace ? `${countOf(pace.count, 'lap')} at racing pace` : 'Needs three racing laps';
+  const word = lapWord(laps[0]).toLowerCase();
+  const paceNote = pace ? `${countOf(pace.count, word)} at racing pace` : `Needs three clean ${word}s`;
   return (
     <Row wrap align="stretch">
       <Headline
-        label="Best lap"
+        label={`Best ${word}`}
         tone="best"
         value={best && formatLapTime(scoredMs(best))}
-        note={best ? `Lap ${best.number}` : 'No clean lap'}
+        note={best ? `${lapWord(best)} ${best.number}` : `No clean ${word}`}
       />
       <Headline
         label="Theoretical best"
         value={ideal && formatLapTime(ideal.timeMs)}
-        note={ideal && best ? `${formatDelta(ideal.timeMs - scoredMs(best))}, from laps ${sources}` : 'Needs sectors'}
+        note={
+          ideal && best ? `${formatDelta(ideal.timeMs - scoredMs(best))}, from ${word}s ${sources}` : 'Needs sectors'
+        }
       />
       <Headline label="Average" value={pace && formatLapTime(pace.meanMs)} note={paceNote} />
       <Headline

@@ -31,6 +31,7 @@ import { ChannelsSheet, useChannelChoice } from '../ChannelChoice';
 import { useChannels } from '../lap/queries';
 
 const PAGE = 20;
+const DIGIT_WIDTH = 8.4;
 const FIGURES = ['min', 'mean', 'max'] as const;
 
 /** Each channel's minimum, mean and maximum in each lap, with the alarms raised. Only the page in view is read. */
@@ -80,13 +81,18 @@ export function HealthPanel({ session, laps }: { session: Session; laps: readonl
   );
 }
 
+function columnOf({ precision }: Channel) {
+  const width = space.xl + FIGURES.length * DIGIT_WIDTH * Math.max(6, precision + 5);
+  return { flexGrow: 1, width, maxWidth: 1.5 * width, paddingLeft: space.xl };
+}
+
 function Headings({ channels }: { channels: Channel[] }) {
   const units = useUnits();
   return (
     <Row gap={0} style={styles.row}>
       <View style={styles.lap} />
       {channels.map((channel) => (
-        <Stack key={channel.name} gap={0} style={styles.channel}>
+        <Stack key={channel.name} gap={0} style={columnOf(channel)}>
           <Text kind="small" align="right" numberOfLines={1}>
             <Text kind="label" tone="text">
               {labelOf(channel.name)}
@@ -136,7 +142,7 @@ function Figures({ sessionId, row, channels }: { sessionId: string; row: HealthR
           {row.label}
         </Text>
         {channels.map((channel) => (
-          <Row key={channel.name} gap={0} style={styles.channel}>
+          <Row key={channel.name} gap={0} style={columnOf(channel)}>
             {FIGURES.map((figure) => cell(channel, figure))}
           </Row>
         ))}
@@ -166,6 +172,5 @@ const styles = StyleSheet.create({
   table: { flexGrow: 1, flexDirection: 'column' },
   row: { paddingVertical: 6 },
   lap: { width: 64 },
-  channel: { flexGrow: 1, width: 176, maxWidth: 260, paddingLeft: space.xl },
   raised: { paddingBottom: 6 },
 });

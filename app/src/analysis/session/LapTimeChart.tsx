@@ -2,7 +2,7 @@ import { padded, roundStep } from '@rtd/core/analysis/chart/scale';
 import { lineOf } from '@rtd/core/analysis/chart/thinning';
 import { extentOf, seriesOf } from '@rtd/core/analysis/series';
 import { formatLapTime } from '@rtd/core/channels/numbers';
-import { isClean, scoredMs, type Lap } from '@rtd/core/timing/lap';
+import { isClean, lapWord, scoredMs, type Lap } from '@rtd/core/timing/lap';
 import { clamp, median } from 'es-toolkit';
 import { Panel } from '../../ui/Panel';
 import { Text } from '../../ui/Text';
@@ -34,7 +34,7 @@ export function LapTimeChart({ laps }: { laps: readonly Lap[] }) {
   const weight = laps.length > 60 ? 3 : 8;
   const note = !laps.every(isUsual) && <Text kind="small">Grey: not clean, or off the scale</Text>;
   return (
-    <Panel title="Lap times" aside={note} style={{ flexGrow: 1, minHeight: 220 }}>
+    <Panel title={`${lapWord(laps[0])} times`} aside={note} style={{ flexGrow: 1, minHeight: 220 }}>
       <XyChart
         label="Lap time against lap number"
         across={{ from: laps[0].number - 0.5, to: laps[laps.length - 1].number + 0.5 }}

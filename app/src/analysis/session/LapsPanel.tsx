@@ -1,5 +1,5 @@
 import type { SessionLap } from '@rtd/core/analysis/stretch';
-import type { Lap } from '@rtd/core/timing/lap';
+import { lapWord, type Lap } from '@rtd/core/timing/lap';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { LapSheet } from '../../track/LapSheet';
@@ -27,8 +27,8 @@ export function LapsPanel({ laps, fill }: { laps: SessionLap[]; fill: boolean })
   );
   const height = Math.min(laps.length, ROWS_IN_VIEW) * touch.finger + HEAD_AND_FOOT;
   return (
-    <Panel title="Laps" aside={tools} gap={0} fill={fill} style={{ paddingVertical: space.xs }}>
-      {isEditing && <Text tone="accent">Tap a lap to exclude it, pin it, or set its driver or cones.</Text>}
+    <Panel title={`${lapWord(laps[0])}s`} aside={tools} gap={0} fill={fill} style={{ paddingVertical: space.xs }}>
+      {isEditing && <Text tone="accent">Tap one to exclude it, pin it, or set its driver or cones.</Text>}
       <View style={{ height, marginHorizontal: -space.m }}>
         <LapTable
           laps={laps}

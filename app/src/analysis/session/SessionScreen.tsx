@@ -5,7 +5,6 @@ import ChartLine from 'lucide-react-native/icons/chart-line';
 import Flag from 'lucide-react-native/icons/flag';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import { openScreen, openTab, useParams } from '../../shell/routes';
-import { Chip } from '../../ui/Chip';
 import { Row, Stack } from '../../ui/layout';
 import { ListRow } from '../../ui/ListRow';
 import { Panel } from '../../ui/Panel';
@@ -41,7 +40,7 @@ export function SessionScreen() {
         };
         if (laps.length === 0) return <UntimedSession key={session.status} session={session} {...heading} />;
         return (
-          <Screen {...heading} chip={session.status === 'recording' && <Chip label="Recording" tone="bad" />}>
+          <Screen {...heading}>
             <TimedSession session={session} laps={laps} />
           </Screen>
         );
