@@ -24,6 +24,8 @@ describe.for(['racecapture', 'csv', 'racechrono', 'racebox', 'aim'])('a resaved 
       'spare commas': (text) => text.replaceAll('\n', ',,\n'),
       'empty rows': (text) => text.replaceAll('\n', '\n\n'),
       'a title': (text) => `Sunday, second session\n\n${text}`,
+      'a table for a title': (text) =>
+        `Date,Time,Driver,Car,Track,Tyres,Fuel,Air,Road\n21/06/2026,12:00,Ann\n\n${text}`,
       capitals: (text) => text.toUpperCase(),
     }),
   )('with %s reads like the clean one', async ([, resave]) => {

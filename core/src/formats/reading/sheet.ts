@@ -39,13 +39,25 @@ export function columnNamed(cell: string): Column {
   return name?.trim() ? { name: name.trim() + source, units: units.trim() } : { name: cell };
 }
 
+function findHeader(rows: string[][]) {
+  const namesTime = (cells: string[]) =>
+    cells.length > 1 && !looksLikeData(cells) && cells.some((cell) => isTimeName(columnNamed(cell).name));
+  const last = rows.filter((cells) => namesTime(cells) && !cells.some(isValue)).at(-1) ?? [];
+  const lastAt = rows.indexOf(last);
+  /** Such as Date, Time, Driver, with one row of values, above the log itself. */
+  function headsTitleBlock(cells: string[], at: number) {
+    if (at > lastAt || cells.join() === last.join()) return false;
+    const [values, next] = rows.slice(at + 1, at + 10).filter((below) => !isBlank(below));
+    return next && values.some(isValue) && !looksLikeData(next);
+  }
+  const headers = rows.filter((cells, at) => namesTime(cells) && !headsTitleBlock(cells, at));
+  // A preamble may have a row called Time too, but it is shorter, and holds values.
+  return maxBy(headers, (cells) => cells.filter(Boolean).length - 2 * cells.filter(isValue).length);
+}
+
 export function findSheet(head: Head): Sheet | undefined {
   const { rows } = head.sheet();
-  const headers = rows.filter(
-    (cells) => cells.length > 1 && !looksLikeData(cells) && cells.some((cell) => isTimeName(columnNamed(cell).name)),
-  );
-  // A preamble may have a row called Time too, but it is shorter, and holds values.
-  const header = maxBy(headers, (cells) => cells.filter(Boolean).length - 2 * cells.filter(isValue).length);
+  const header = findHeader(rows);
   if (!header) return undefined;
 
   const at = rows.indexOf(header);
