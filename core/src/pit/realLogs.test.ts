@@ -9,6 +9,8 @@ import { findStops } from './findStops.ts';
 import { pitRulesSchema } from './rules.ts';
 import { lengthMs, overlapMs, stopsMade } from './stop.ts';
 import { raceCar } from './testing/raceCar.ts';
+import { PitTracker } from './tracker/pitTracker.ts';
+import { typicalLaps } from './tracker/racingLine.ts';
 
 const recordings = hasReferenceData ? JSON.parse(readFileSync(referencePath('logs/expected.json'), 'utf8')) : [];
 const withHalts = recordings.filter(({ pitVisits, otherStopsS }) => pitVisits.length + otherStopsS.length > 0);
@@ -49,6 +51,23 @@ describe.skipIf(!hasReferenceData)('real logs', () => {
         expect(confirmed[index].stationaryMs / 1000).toBeGreaterThan(sumBy(stationaryS, ([from, to]) => to - from) - 1);
       });
     }
+  });
+
+  test('real laps at half speed, as under a yellow flag, confirm no stop even for a moment', async () => {
+    const { sessions, session, timedTrack, laps } = await importRecording({ file: 'racecapture/rc_adj.log' });
+    const fixes = await readFixes(sessions, session.id);
+    const confirmedOn = new Set();
+    for (const { number, startMs, endMs } of laps.slice(2, -1)) {
+      const onStop = (stop) => stop.confirmed && confirmedOn.add(number);
+      const tracker = new PitTracker(pitRulesSchema.parse({}), { onStop, onWithdrawn() {} });
+      const before = typicalLaps(laps.filter((lap) => lap.endMs <= startMs));
+      tracker.setVenue({ track: timedTrack.track, laps: before.map((lap) => fixes.ofLap(lap)) });
+      for (const fix of fixes.ofLap({ startMs, endMs: endMs + 30_000 })) {
+        tracker.takeFix({ ...fix, tMs: 2 * fix.tMs, speedMps: fix.speedMps / 2 });
+      }
+    }
+    expect(laps.length).toBeGreaterThan(30);
+    expect([...confirmedOn]).toEqual([]);
   });
 
   const races = withHalts.filter(({ pitVisits }) => pitVisits.some(({ kind }) => kind === 'mid'));

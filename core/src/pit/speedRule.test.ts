@@ -1,5 +1,5 @@
 import { describe, expect, test } from 'vitest';
-import { pitRulesSchema } from './rules.ts';
+import { pitRulesSchema, racePreference, ruleSetsPreference } from './rules.ts';
 import { lengthMs, sessionStops } from './stop.ts';
 import { raceCar } from './testing/raceCar.ts';
 
@@ -148,4 +148,13 @@ test.for([
   [{ targetStopS: 7201 }, 'targetStopS'],
 ])('the rules %o are refused under their field', ([rules, field]) => {
   expect(pitRulesSchema.safeParse(rules).error.issues).toMatchObject([{ path: [field] }]);
+});
+
+test.for([
+  ['a target', 7200, pitRulesSchema, (targetStopS) => ({ targetStopS })],
+  ['a race', 48 * 60, racePreference.schema, (lengthMin) => ({ lengthMin })],
+  ['a tank', 1000, racePreference.schema, (tankL) => ({ tankL })],
+  ['saved rules', 50, ruleSetsPreference.schema, (count) => Array(count).fill({ name: 'Splash', rules: {} })],
+])('the limit on %s is %i', ([, most, schema, valueOf]) => {
+  expect([most, most + 1].map((amount) => schema.safeParse(valueOf(amount)).success)).toEqual([true, false]);
 });

@@ -3,7 +3,7 @@ import type { Fix } from '../../timing/fix.ts';
 import { stepM } from '../../tracks/geo.ts';
 import type { Track } from '../../tracks/track.ts';
 import type { PitLane } from './pitLane.ts';
-import { ASIDE_M, ON_CIRCUIT_M, thinned, type RacingLine } from './racingLine.ts';
+import { ASIDE_M, CLEAR_OF_CIRCUIT_M, ON_CIRCUIT_M, thinned, type RacingLine } from './racingLine.ts';
 
 export interface Circuit {
   track: Track;
@@ -11,8 +11,6 @@ export interface Circuit {
   lane?: PitLane;
 }
 
-/** Beyond the verge, and beyond GPS error. */
-const CLEAR_OF_CIRCUIT_M = 14;
 /** A car that pulls over or spins is off the road for less. */
 const LANE_DRIVE_M = 60;
 const LANE_DRIVE_MS = 6000;

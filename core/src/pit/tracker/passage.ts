@@ -1,9 +1,11 @@
+import { clamp } from 'es-toolkit';
 import type { Fix } from '../../timing/fix.ts';
 import type { PitLane } from './pitLane.ts';
-import { ASIDE_M } from './racingLine.ts';
+import { ASIDE_M, CLEAR_OF_CIRCUIT_M } from './racingLine.ts';
 import type { Look } from './visit.ts';
 
-const IN_LANE_AFTER_M = 50;
+/** A wide line and a drifting receiver together put a car aside for a hundred metres, but never clear. */
+const IN_LANE_AFTER_M = { clear: 50, aside: 125 };
 const DRIVE_THROUGH_SHARE = 0.4;
 
 /**
@@ -16,6 +18,7 @@ export class Passage {
   private readonly lane: PitLane;
   private readonly dueByM: number;
   private inLaneM = 0;
+  private clearM = 0;
 
   constructor(lane: PitLane, entry: Fix) {
     this.lane = lane;
@@ -25,11 +28,14 @@ export class Passage {
 
   see(fix: Fix, look: Look) {
     const isNearerCircuit = look.awayM < this.lane.awayM(fix);
-    if (look.awayM >= ASIDE_M && !isNearerCircuit && look.speedMps < 0.75 * look.usualMps) this.inLaneM += look.drivenM;
+    if (look.awayM < ASIDE_M || isNearerCircuit || !(look.speedMps < 0.75 * look.usualMps)) return;
+    this.inLaneM += look.drivenM;
+    if (look.awayM >= CLEAR_OF_CIRCUIT_M) this.clearM += look.drivenM;
   }
 
   get isInLane() {
-    return this.inLaneM >= IN_LANE_AFTER_M;
+    const { clear, aside } = IN_LANE_AFTER_M;
+    return this.clearM >= clear || this.inLaneM >= clamp(DRIVE_THROUGH_SHARE * this.lane.spanM, clear, aside);
   }
 
   wasMostlyInLane = ({ odometerM }: Fix) => this.inLaneM >= DRIVE_THROUGH_SHARE * (odometerM - this.entry.odometerM);

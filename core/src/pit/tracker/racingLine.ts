@@ -8,6 +8,8 @@ import { routeOf, type Route } from '../../tracks/route.ts';
 export const ON_CIRCUIT_M = 6;
 /** The fast lane of the narrowest pits lies this far out. So may the verge. */
 export const ASIDE_M = 9;
+/** Beyond the verge, and beyond GPS error. */
+export const CLEAR_OF_CIRCUIT_M = 14;
 
 /** Three, so that two can outvote one that wandered. */
 const LAPS_COMPARED = 3;
