@@ -33,11 +33,17 @@ export function deviceServices(
       isHot: heat?.isHot() ?? false,
     });
   }
-  checkHealth().catch(noop);
-  clock.every(HEALTH_EVERY_MS, () => checkHealth().catch(noop));
 
   return {
-    phoneHealth,
+    phoneHealth: {
+      get: phoneHealth.get,
+      subscribe(listener) {
+        const check = () => void checkHealth().catch(noop);
+        const stops = [phoneHealth.subscribe(listener), clock.every(HEALTH_EVERY_MS, check)];
+        check();
+        return () => stops.forEach((stop) => stop());
+      },
+    },
     openSocket: (url) => new WebSocket(url),
     onNetworkChange(listener) {
       let known: Network.NetworkState | undefined;
