@@ -1,4 +1,5 @@
 import { formatLapTime } from '@rtd/core/channels/numbers';
+import { rivalOf } from '@rtd/core/timing/bests';
 import { holdsMoment, isRun, lapWord, scoredMs, type Lap } from '@rtd/core/timing/lap';
 import { pinnedLapPreference } from '@rtd/core/timing/preferences';
 import { MOST_CONES, sessionLaps, type LapEdit } from '@rtd/core/timing/stored';
@@ -7,8 +8,9 @@ import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
 import { useCockpit, usePreference } from '../shell/contexts';
+import { openScreen } from '../shell/routes';
 import { useDocuments } from '../shell/stored';
-import { IconButton } from '../ui/Button';
+import { Button, IconButton } from '../ui/Button';
 import { Row, Stack } from '../ui/layout';
 import { ListRow } from '../ui/ListRow';
 import { Sheet } from '../ui/Sheet';
@@ -25,15 +27,22 @@ interface LapSheetProps {
   onClose(): void;
 }
 
+const nameOf = (lap: Lap) => `${lapWord(lap)} ${lap.number}`;
+
+const rivalName = (rival: Lap, { driver }: Lap) =>
+  rival.driver && rival.driver !== driver ? `${rival.driver}’s best` : nameOf(rival).toLowerCase();
+
 /** Everything that can be said of one lap of any session. */
 export function LapSheet({ sessionId, lap: opened, hideTimes, onClose }: LapSheetProps) {
   const { timing } = useCockpit();
-  const lap = useDocuments(sessionLaps, sessionId).data?.find((each) => holdsMoment(each, opened.halfwayMs)) ?? opened;
+  const laps = useDocuments(sessionLaps, sessionId).data ?? [];
+  const lap = laps.find((each) => holdsMoment(each, opened.halfwayMs)) ?? opened;
   const [pin, setPin] = usePreference(pinnedLapPreference);
   const [isNaming, setNaming] = useState(false);
   // Counted here, since a second tap may come before the first is stored.
   const [cones, setCones] = useState(opened.cones);
-  const name = `${lapWord(lap)} ${lap.number}`;
+  const name = nameOf(lap);
+  const rival = hideTimes ? undefined : rivalOf(lap, laps);
   const edit = (change: LapEdit) => timing.editLap(sessionId, lap, change);
 
   function countCones(count: number) {
@@ -42,6 +51,11 @@ export function LapSheet({ sessionId, lap: opened, hideTimes, onClose }: LapShee
       setCones(lap.cones);
       toastFailure(error);
     });
+  }
+
+  function compareWith({ number }: Lap) {
+    onClose();
+    openScreen('Lap', { sessionId, lap: String(lap.number), against: String(number) });
   }
 
   async function exclude(excluded: boolean) {
@@ -67,6 +81,11 @@ export function LapSheet({ sessionId, lap: opened, hideTimes, onClose }: LapShee
       title={name}
       subtitle={compact([!hideTimes && formatLapTime(scoredMs(lap)), lapNotes(lap)]).join(' · ')}
       onClose={onClose}
+      footer={
+        rival && (
+          <Button kind="filled" label={`Compare with ${rivalName(rival, lap)}`} onPress={() => compareWith(rival)} />
+        )
+      }
     >
       <Stack gap={0}>
         <ListRow title="Driver" detail={lap.driver ?? 'Not named'} onPress={() => setNaming(true)} />

@@ -9,6 +9,13 @@ export function comparableLaps(laps: readonly Lap[], like: OnCourse | undefined 
 export const bestLap = (laps: readonly Lap[], like?: OnCourse): Lap | undefined =>
   minBy(comparableLaps(laps, like), scoredMs);
 
+/** The lap to hold this one against: the best by another driver, or else the best of the rest. */
+export function rivalOf(lap: Lap, laps: readonly Lap[]): Lap | undefined {
+  const rest = laps.filter(({ number }) => number !== lap.number);
+  const byOthers = rest.filter(({ driver }) => driver !== lap.driver);
+  return bestLap(byOthers, lap) ?? bestLap(rest, lap);
+}
+
 interface TheoreticalBest {
   timeMs: number;
   sectors: { timeMs: number; lapNumber: number }[];

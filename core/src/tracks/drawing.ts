@@ -53,8 +53,10 @@ const MARGIN_M = 20;
 
 /** The south-west and north-east corners of a box around at least one place. */
 export function boundsOf(places: readonly LatLon[]): [LatLon, LatLon] {
+  const plane = planeAt(places[0]);
+  const points = places.map(plane.toPoint);
   const corner = (pick: typeof Math.min) =>
-    places.reduce((found, { lat, lon }) => ({ lat: pick(found.lat, lat), lon: pick(found.lon, lon) }));
+    plane.toLatLon(points.reduce((found, { x, y }) => ({ x: pick(found.x, x), y: pick(found.y, y) })));
   return [moved(corner(Math.min), 225, MARGIN_M), moved(corner(Math.max), 45, MARGIN_M)];
 }
 

@@ -161,7 +161,7 @@ export function TrackEditor({ sessionId, kind: wantedKind, subject }: { subject:
 
 const styles = StyleSheet.create({
   sideBySide: { flexDirection: 'row' },
-  form: { flex: 1.3 },
+  form: { flex: 1.4 },
   name: { flex: 1, minWidth: 130 },
   beside: { maxWidth: 400 },
   fields: { gap: space.s },

@@ -1,4 +1,5 @@
 import { datedName, faultInDraft, type TrackDraft, type TrackKind } from '@rtd/core/tracks/draft';
+import { omit } from 'es-toolkit';
 import { useState } from 'react';
 import type { Subject } from './loadSubject';
 
@@ -8,8 +9,7 @@ export function useDraft({ draft: original, utcMs }: Subject, wantedKind: TrackK
   const [chosenKind, setKind] = useState<TrackKind>();
   const kind = chosenKind ?? (original.finish ? 'course' : wantedKind);
   const whole = { ...original, ...edited };
-  const { finish: _finish, ...circuit } = whole;
-  const draft: TrackDraft = kind === 'course' ? whole : circuit;
+  const draft: TrackDraft = kind === 'course' ? omit(whole, ['pitEntry', 'pitExit']) : omit(whole, ['finish']);
   return {
     draft,
     kind,
