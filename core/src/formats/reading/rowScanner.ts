@@ -32,7 +32,8 @@ export function createRowScanner({ separator, decimalMark, cellCount, readCell }
     let ending = separatorCode;
     const TEN = 10;
     const MINUS = 45 ^ 48;
-    const EXACT_BELOW = 9e15;
+    // Larger values are inexact. It also marks a cell as no plain number, since a NaN here slows compiled code.
+    const UNUSUAL = 9e15;
     const empty = ending === SPACE ? NO_CODE : ending;
     const point = pointCode;
     const powers = POWERS_OF_TEN;
@@ -69,15 +70,15 @@ export function createRowScanner({ separator, decimalMark, cellCount, readCell }
           code = decimals >= 0 ? bytes[(at += 4)] ^ 48 : CAPITAL_E;
         }
         if (decimals <= precision[column]) divisor *= powers[decimals];
-        else value = NaN;
+        else value = UNUSUAL;
       }
       if (code !== ending) {
         if (ending === NO_CODE) code = code === QUOTE ? bytes[++at] ^ 48 : NO_CODE;
         if (code === CR) code = bytes[++at] ^ 48;
         ending = separatorCode;
-        if (code !== ending && (code !== LF || column < last)) value = NaN;
+        if (code !== ending && (code !== LF || column < last)) value = UNUSUAL;
       }
-      if (value < EXACT_BELOW) cells[row + column * capacity] = value && value / divisor;
+      if (value < UNUSUAL) cells[row + column * capacity] = value && value / divisor;
       else if ((at = scanOtherCell(bytes, start, column)) < 0) return -1;
     }
     return (bytes[at] ^ 48) === LF ? at + 1 : scanPadding(bytes, at);
