@@ -1,4 +1,5 @@
-import { Dial, DIAL_REACH } from '../instruments/Dial';
+import { Dial } from '../instruments/Dial';
+import { DIAL_REACH } from '../instruments/ring';
 import { DialScale } from '../instruments/DialScale';
 import { Reading } from '../instruments/Reading';
 import { Caption, useTileMetrics } from '../instruments/Tile';

@@ -2,13 +2,12 @@ import { shiftLightsOn } from '@rtd/core/dash/bindings';
 import { LEAN, segmentRow } from '@rtd/core/dash/shapes';
 import { useCallback } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import Svg, { Path } from 'react-native-svg';
 import { usePreference, useServices } from '../../shell/contexts';
 import { mix } from '../../ui/colour';
 import { lookPreference, themeOf } from '../../ui/theme';
 import { space } from '../../ui/tokens';
-import { useEveryFrame } from '../instruments/drawing';
+import { LitStrip } from '../instruments/LitStrip';
 import type { FaceProps, GaugeKind } from './kind';
 
 const LIGHTS = 15;
@@ -32,30 +31,22 @@ function Face({ meter: { read, min, max, fractionOf }, size }: FaceProps) {
   // A gap as wide as the lean lets an upright edge pass between two lights.
   const { path, pitch } = segmentRow(width, height, LIGHTS, height * LEAN);
 
-  const lit = useEveryFrame(
-    useCallback(() => {
-      const revs = read();
-      if (revs >= max) return clock.monotonicMs() % FLASH.periodMs < FLASH.onMs ? LIGHTS : 0;
-      return revs >= min ? 1 + Math.floor(fractionOf(revs) * (LIGHTS - 1)) : 0;
-    }, [read, min, max, fractionOf, clock]),
-  );
-  // A window slides over the lit strip, which slides back to stay still. Neither needs a layout.
-  const slide = useAnimatedStyle(() => ({ transform: [{ translateX: lit.get() * pitch - width }] }));
-  const slideBack = useAnimatedStyle(() => ({ transform: [{ translateX: width - lit.get() * pitch }] }));
-  const lights = (strength: number) => (
-    <Svg width={width} height={height}>
-      {GROUPS.map(({ tone, from, to }) => (
-        <Path key={tone} d={path(from, to)} fill={mix(theme.bg, theme[tone], strength)} />
-      ))}
-    </Svg>
-  );
+  const lit = useCallback(() => {
+    const revs = read();
+    if (revs >= max) return clock.monotonicMs() % FLASH.periodMs < FLASH.onMs ? LIGHTS : 0;
+    return revs >= min ? 1 + Math.floor(fractionOf(revs) * (LIGHTS - 1)) : 0;
+  }, [read, min, max, fractionOf, clock]);
+  const shortBy = useCallback(() => width - lit() * pitch, [lit, pitch, width]);
+  const shapes = GROUPS.map(({ tone, from, to }) => ({ path: path(from, to), colour: theme[tone] }));
   return (
     <View style={[StyleSheet.absoluteFill, styles.strip, { backgroundColor: theme.bg }]}>
       <View>
-        {lights(0.17)}
-        <Animated.View style={[styles.lit, slide]}>
-          <Animated.View style={slideBack}>{lights(1)}</Animated.View>
-        </Animated.View>
+        <Svg width={width} height={height}>
+          {shapes.map((shape) => (
+            <Path key={shape.colour} d={shape.path} fill={mix(theme.bg, shape.colour, 0.17)} />
+          ))}
+        </Svg>
+        <LitStrip {...{ width, height, shapes, shortBy }} />
       </View>
     </View>
   );
@@ -63,7 +54,6 @@ function Face({ meter: { read, min, max, fractionOf }, size }: FaceProps) {
 
 const styles = StyleSheet.create({
   strip: { alignItems: 'center', justifyContent: 'center', borderRadius: space.xs },
-  lit: { position: 'absolute', overflow: 'hidden' },
 });
 
 export const shift: GaugeKind = {

@@ -2,7 +2,7 @@ import { ticksOf } from '@rtd/core/analysis/chart/scale';
 import { formatNumber } from '@rtd/core/channels/numbers';
 import { onCircle } from '@rtd/core/dash/shapes';
 import { round } from 'es-toolkit';
-import { degreesAt, HALF_SWEEP_DEG, type DialProps } from './Dial';
+import { degreesAt, HALF_SWEEP_DEG, type DialProps } from './ring';
 import { Caption, useTileMetrics } from './Tile';
 
 /** Smaller than this, numbers would crowd the value. */

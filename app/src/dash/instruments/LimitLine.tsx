@@ -2,26 +2,23 @@ import { LEVELS, SIDES } from '@rtd/core/alarms/rule';
 import type { Box } from '@rtd/core/dash/layout';
 import { useCallback } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { useTheme } from '../../ui/theme';
-import { useEveryFrame } from './drawing';
 import { LEVEL_TONES } from './limits';
+import { LitStrip } from './LitStrip';
 import type { Meter } from './meter';
 
 /** A thin line that fills with the value, notched at its limits. */
 export function LimitLine({ meter: { read, fractionOf, rule }, box }: { meter: Meter; box: Box }) {
   const theme = useTheme();
   const { width, height } = box;
-  const filled = useEveryFrame(
-    useCallback(() => Math.round((fractionOf(read()) || 0) * width), [fractionOf, read, width]),
-  );
-  const slide = useAnimatedStyle(() => ({ transform: [{ translateX: filled.get() - width }] }));
+  const shortBy = useCallback(() => width - Math.round((fractionOf(read()) || 0) * width), [fractionOf, read, width]);
   const notch = { top: -height, height: 3 * height, width: height + 2, borderColor: theme.surface };
   return (
-    <View style={[styles.placed, box]}>
-      <View style={[styles.track, { backgroundColor: theme.line, borderRadius: height / 2 }]}>
-        <Animated.View style={[{ width, height, backgroundColor: theme.accent }, slide]} />
-      </View>
+    <View style={[styles.placed, box, { backgroundColor: theme.line }]}>
+      <LitStrip
+        {...{ width, height, shortBy }}
+        shapes={[{ path: `M0,0H${width}V${height}H0Z`, colour: theme.accent }]}
+      />
       {SIDES.flatMap((side) =>
         LEVELS.map((level) => {
           const limit = rule[side][level];
@@ -39,6 +36,5 @@ export function LimitLine({ meter: { read, fractionOf, rule }, box }: { meter: M
 
 const styles = StyleSheet.create({
   placed: { position: 'absolute' },
-  track: { flex: 1, overflow: 'hidden' },
   notch: { borderLeftWidth: 2, borderRightWidth: 2 },
 });

@@ -2,11 +2,10 @@ import type { Box } from '@rtd/core/dash/layout';
 import { segmentRow } from '@rtd/core/dash/shapes';
 import { useCallback } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import Svg, { Path } from 'react-native-svg';
 import { useTheme } from '../../ui/theme';
 import type { Tone } from '../../ui/tokens';
-import { useEveryFrame } from './drawing';
+import { LitStrip } from './LitStrip';
 
 interface SegmentFillProps {
   box: Box;
@@ -19,13 +18,12 @@ interface SegmentFillProps {
   growsLeft?: boolean;
 }
 
-/** Slanted segments that light up. The lit strip is drawn once, and slides in a whole segment at a time. */
+/** Slanted segments that light up, a whole one at a time. */
 export function SegmentFill({ box, count, gap, read, tone, unlit, growsLeft }: SegmentFillProps) {
   const theme = useTheme();
   const { width, height } = box;
   const { path, pitch, lean } = segmentRow(width, height, count, gap);
-  const lit = useEveryFrame(useCallback(() => Math.round((read() || 0) * count), [read, count]));
-  const slide = useAnimatedStyle(() => ({ transform: [{ translateX: (lit.get() - count) * pitch }] }));
+  const shortBy = useCallback(() => (count - Math.round((read() || 0) * count)) * pitch, [read, count, pitch]);
   const layer = (d: string, colour: Tone) => (
     <Svg width={width} height={height} style={styles.layer}>
       <Path d={d} fill={theme[colour]} />
@@ -34,7 +32,7 @@ export function SegmentFill({ box, count, gap, read, tone, unlit, growsLeft }: S
   return (
     <View style={[styles.window, box, growsLeft && styles.turned]}>
       {layer(path(0, count), unlit)}
-      <Animated.View style={[styles.layer, { width, height }, slide]}>{layer(path(0, count), tone)}</Animated.View>
+      <LitStrip {...{ width, height, shortBy }} shapes={[{ path: path(0, count), colour: theme[tone] }]} slidesIn />
       {layer(`M-1,-1H${lean - gap / 3}L-1,${height}Z`, 'surface')}
     </View>
   );

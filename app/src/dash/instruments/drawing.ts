@@ -1,7 +1,7 @@
 import type { Subscribe } from '@rtd/core/base/listeners';
 import type { Watched } from '@rtd/core/base/watched';
 import { isEqual } from 'es-toolkit';
-import { use, useEffect, useMemo } from 'react';
+import { use, useLayoutEffect, useMemo } from 'react';
 import { useSharedValue } from 'react-native-reanimated';
 import { useWatched } from '../../ui/useWatched';
 import { SourcesContext } from './Instruments';
@@ -32,17 +32,26 @@ export function useHeld<T>(read: () => T, holdMs = DIGITS_HOLD_MS): T {
   return useWatched(useMemo(() => held(read, onFrame, holdMs), [read, onFrame, holdMs]));
 }
 
+/** Calls `draw` now, and on each screen frame in which the result has changed. Both must be stable. */
+export function useDrawn(read: () => number, draw: (value: number) => void) {
+  const { onFrame } = use(SourcesContext)!;
+  useLayoutEffect(() => {
+    let drawn: number | undefined;
+    function drawIfChanged() {
+      const next = read();
+      if (!Object.is(next, drawn)) draw((drawn = next));
+    }
+    drawIfChanged();
+    return onFrame(drawIfChanged);
+  }, [onFrame, read, draw]);
+}
+
 /** For needles and lights: follows every screen frame without rendering. `read` must be stable. */
 export function useEveryFrame(read: () => number) {
-  const { onFrame } = use(SourcesContext)!;
   const shared = useSharedValue(read());
-  useEffect(() => {
-    // Reading a shared value back would block on a phone's UI thread.
-    let drawn: number | undefined;
-    return onFrame(() => {
-      const next = read();
-      if (!Object.is(next, drawn)) shared.set((drawn = next));
-    });
-  }, [onFrame, read, shared]);
+  useDrawn(
+    read,
+    useCallback((value) => shared.set(value), [shared]),
+  );
   return shared;
 }
