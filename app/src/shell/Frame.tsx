@@ -42,8 +42,7 @@ export function Frame({ children }: { children: ReactNode }) {
       <SafeAreaView style={styles.frame}>
         {hasRail && !isLocked && <TabBar isRail />}
         <View style={styles.fill}>
-          <ConnectionBar>
-            <FromFeatures slot="Badge" />
+          <ConnectionBar badges={<FromFeatures slot="Badge" />}>
             {isDriving && (
               <Touch onPress={isLocked ? unlock : lock} hitSlop={space.s} style={styles.lock}>
                 <Badge

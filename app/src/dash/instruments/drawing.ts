@@ -1,7 +1,7 @@
 import type { Subscribe } from '@rtd/core/base/listeners';
 import type { Watched } from '@rtd/core/base/watched';
 import { isEqual } from 'es-toolkit';
-import { use, useLayoutEffect, useMemo } from 'react';
+import { use, useCallback, useLayoutEffect, useMemo } from 'react';
 import { useSharedValue } from 'react-native-reanimated';
 import { useWatched } from '../../ui/useWatched';
 import { SourcesContext } from './Instruments';
