@@ -1,9 +1,12 @@
-import { clamp, range } from 'es-toolkit';
+import { clamp, range, uniqBy } from 'es-toolkit';
 import type { Fix } from '../../timing/fix.ts';
 import type { LatLon } from '../../tracks/geo.ts';
-import { brokenAtGaps, valueAt, type Range, type Series } from '../series.ts';
+import { brokenAtGaps, extentOf, valueAt, type Range, type Series } from '../series.ts';
+import { sizeOf } from './scale.ts';
 
 const MOST_POINTS = 6000;
+const LONGEST_EVEN_MS = 60 * 60_000;
+const CELLS_ACROSS = 150;
 /** Time gained or lost at a place is the change in delta over this long. */
 const TREND_MS = 2000;
 
@@ -27,17 +30,35 @@ export function placesDuring(line: DrivenLine, { from, to }: Range, count: numbe
   return places.filter(({ lat }) => !Number.isNaN(lat));
 }
 
+type Step = [fromIndex: number, toIndex: number];
+
+function evenSteps({ lat: { x } }: DrivenLine): Step[] {
+  const stride = Math.ceil(x.length / MOST_POINTS);
+  return range(stride, x.length, stride).map((index) => [index - stride, index]);
+}
+
+/** Only those that reach new ground. Even steps through hours of laps would cut across the infield. */
+function firstVisits({ lat, lon }: DrivenLine): Step[] {
+  const cellDeg = Math.max(sizeOf(extentOf(lat.y)), sizeOf(extentOf(lon.y))) / CELLS_ACROSS;
+  const cellOf = (index: number) => `${Math.round(lat.y[index] / cellDeg)} ${Math.round(lon.y[index] / cellDeg)}`;
+  const cells = range(lat.x.length).map(cellOf);
+  const entries = range(cells.length).filter((index) => cells[index] !== cells[index - 1]);
+  const steps = entries.slice(1).map((index, before): Step => [entries[before], index]);
+  return uniqBy(steps, ([from, to]) => `${cells[from]} ${cells[to]}`);
+}
+
 /** The line in pieces of one colour each. Gaps, and moments with no colour, are left out. */
-export function colouredPieces({ lat, lon }: DrivenLine, colourAt: (elapsedMs: number) => string | undefined) {
+export function colouredPieces(line: DrivenLine, colourAt: (elapsedMs: number) => string | undefined) {
+  const { lat, lon } = line;
   const pieces: { colour: string; places: LatLon[] }[] = [];
-  let last: LatLon = { lat: NaN, lon: NaN };
-  let lastColour: string | undefined;
-  for (const index of range(0, lat.x.length, Math.ceil(lat.x.length / MOST_POINTS))) {
-    const place = { lat: lat.y[index], lon: lon.y[index] };
-    const colour = Number.isNaN(place.lat + last.lat) ? undefined : colourAt(lat.x[index]);
-    if (colour && colour !== lastColour) pieces.push({ colour, places: [last] });
-    if (colour) pieces[pieces.length - 1].places.push(place);
-    [last, lastColour] = [place, colour];
+  let drawnTo = -1;
+  for (const step of lat.x[lat.x.length - 1] > LONGEST_EVEN_MS ? firstVisits(line) : evenSteps(line)) {
+    const [from, to] = step.map((index) => ({ lat: lat.y[index], lon: lon.y[index] }));
+    const colour = !Number.isNaN(from.lat + to.lat) && colourAt(lat.x[step[1]]);
+    if (!colour) continue;
+    if (step[0] !== drawnTo || colour !== pieces.at(-1)?.colour) pieces.push({ colour, places: [from] });
+    pieces[pieces.length - 1].places.push(to);
+    drawnTo = step[1];
   }
   return pieces;
 }
