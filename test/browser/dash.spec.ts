@@ -89,11 +89,22 @@ test('acceptance 3: a warning above the maximum disables Save, with the error un
 });
 
 test('acceptance 11: a hidden bottom bar stays hidden after a restart', async ({ openApp, page }) => {
+  await page.addInitScript(() => {
+    window.wakeLocks = 0;
+    navigator.wakeLock.request = async () => {
+      window.wakeLocks++;
+      return { release: () => window.wakeLocks-- };
+    };
+  });
+  const expectWakeLocks = (count) =>
+    expect.poll(() => page.evaluate('wakeLocks'), 'only the dash stays awake').toBe(count);
   await openChannels({ openApp, page });
+  await expectWakeLocks(1);
   const bottomBar = page.getByRole('region', { name: 'Bottom bar' });
   await expect(bottomBar).toContainText('Predicted');
   await tab(page, 'Channels 2').click();
   await openSettingsPage(page, 'Dash');
+  await expectWakeLocks(0);
   await page.getByRole('switch', { name: 'Bottom bar' }).click();
   await tab(page, 'Dashboard').click();
   await expect(gauge(page, 'Sensor8')).toBeVisible();
@@ -166,6 +177,32 @@ test('a channel with no gauge alarms on every page, until a gloved tap silences 
   await button(page, 'Silence').click();
   await expect(banner).toBeHidden();
   await expect(page.getByRole('img', { name: 'Battery low' })).toBeVisible();
+});
+
+test("a math channel shows on a gauge and alarms, and the session's health remembers it", async ({ openApp, page }) => {
+  const { emulator } = await openChannels({ openApp, page });
+  emulator.override('Speed', 80);
+  await button(page, 'Unlock the dash').click();
+  await openSettingsPage(page, 'Math channels');
+  await button(page, 'New math channel').click();
+  await field(page, 'Name').fill('Mixture');
+  await field(page, 'Formula').fill('Lambda * 14.7');
+  await button(page, 'Save').click();
+
+  await tab(page, 'Dashboard').click();
+  for (const step of ['Edit the dash', 'Edit Lambda', 'Channel: Lambda']) await button(page, step).click();
+  await field(page, 'Search').fill('mix');
+  await page.getByRole('radio', { name: /^Mixture/ }).click();
+  await field(page, 'Alarm').fill('14');
+  for (const step of ['Save', 'Done']) await button(page, step).click();
+  await expect(gauge(page, 'Mixture')).toContainText('12.79');
+
+  emulator.override('Lambda', 1);
+  await button(page, 'Silence').click();
+  await tab(page, 'Analysis').click();
+  await page.getByRole('button', { name: /^Recorded session/ }).click();
+  await button(page, 'Car health').click();
+  await expect(page.getByText('Mixture high: reached 14.70')).toBeVisible();
 });
 
 test('gauges and screens are edited by mouse and keyboard, undone, and moved as a file', async ({ openApp, page }) => {
