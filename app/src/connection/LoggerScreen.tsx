@@ -5,7 +5,7 @@ import { ConnectionDetails } from './ConnectionSheet';
 export function LoggerScreen() {
   return (
     <Screen title="Connection" narrow>
-      <Panel title="Your loggers" gap="m">
+      <Panel gap="m">
         <ConnectionDetails />
       </Panel>
     </Screen>

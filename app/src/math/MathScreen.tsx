@@ -29,7 +29,7 @@ export function MathScreen() {
         <EmptyState
           icon={SquareFunction}
           title="No math channels"
-          detail="Work out brake balance, fuel used or combined g from the channels you have. The result goes on gauges, in alarms, in charts and in exports."
+          detail="Work out brake balance, fuel used or total g-force from the channels you have. The result goes on gauges, in alarms, in charts and in exports."
         >
           {add}
         </EmptyState>

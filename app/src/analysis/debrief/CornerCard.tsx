@@ -72,6 +72,7 @@ const useStyles = themedStyles((theme) => ({
     flexGrow: 1,
     flexShrink: 1,
     flexBasis: 240,
+    maxWidth: 600,
     paddingHorizontal: space.m,
     paddingVertical: 6,
     borderRadius: RADIUS,

@@ -66,6 +66,12 @@ export function CornersSheet({ debrief: { losses }, layout, subtitle, namesLaps,
 }
 
 function Verdict({ loss: { lostMs, finding, against }, namesLap }: { loss: CornerLoss; namesLap: boolean }) {
+  if (namesLap && lostMs === 0)
+    return (
+      <Text kind="strong" tone="best" fill>
+        Your best through here
+      </Text>
+    );
   return (
     <Stack gap={0} fill>
       <Text kind="heading" tone={finding.kind === 'level' ? 'muted' : lostMs > 0 ? 'bad' : 'good'}>

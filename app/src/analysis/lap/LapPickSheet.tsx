@@ -4,11 +4,13 @@ import { useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 import { LapTable } from '../../track/LapTable';
 import { Button } from '../../ui/Button';
+import { Stack } from '../../ui/layout';
 import { Loaded } from '../../ui/Loaded';
 import type { Option } from '../../ui/Segmented';
 import { Select } from '../../ui/Select';
 import { Sheet } from '../../ui/Sheet';
 import { useTheme } from '../../ui/theme';
+import { space } from '../../ui/tokens';
 import { useSlotTones } from '../chart/slots';
 
 export const SLOT_NAMES = ['Chosen lap', 'Reference lap', 'Third lap', 'Fourth lap'];
@@ -38,17 +40,14 @@ export function LapPickSheet({ slot, picks, laps, otherSessions, onPick, onClose
   });
   const choose = (next: Picks) => onPick(next).then(onClose);
   const table = (listed: readonly SessionLap[]) => (
-    <PickedLapTable
-      key={sessionId}
-      laps={listed}
-      picks={picks}
-      onPress={(lap) => choose(withLap(picks, slot, lap, laps))}
-    />
+    <Stack key={sessionId} fill style={{ marginHorizontal: -space.l }}>
+      <PickedLapTable laps={listed} picks={picks} onPress={(lap) => choose(withLap(picks, slot, lap, laps))} />
+    </Stack>
   );
   const footer = slot < picks.laps.length && (
     <>
       {slot === 0 && <Button label="Whole session" onPress={() => choose(WHOLE_SESSION)} />}
-      {slot === 1 && picks.laps[0].sessionId === ownId && (
+      {slot === 1 && !picks.usesBestPasses && picks.laps[0].sessionId === ownId && (
         <Button label="Use each corner’s best" onPress={() => choose({ ...picks, usesBestPasses: true })} />
       )}
       {slot > 0 && <Button label="Remove" onPress={() => choose(withoutSlot(picks, slot))} />}

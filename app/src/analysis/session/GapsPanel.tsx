@@ -24,7 +24,7 @@ export function GapsPanel({ session }: { session: Session }) {
             {GAP_CAUSES[cause]}
           </Text>
           <Text tone="muted">
-            {formatNumber((toMs - fromMs) / 1000, 0)} s, from {formatClock(fromMs - session.startMs)} in
+            {formatNumber((toMs - fromMs) / 1000, 0)} s lost, after {formatClock(fromMs - session.startMs)}
           </Text>
         </Row>
       ))}

@@ -2,6 +2,7 @@ import { consistencyOf } from '@rtd/core/analysis/consistency';
 import { countOf, formatDelta, formatLapTime, formatNumber, NO_VALUE } from '@rtd/core/channels/numbers';
 import { bestLap, theoreticalBest } from '@rtd/core/timing/bests';
 import { lapWord, scoredMs, type Lap } from '@rtd/core/timing/lap';
+import { uniq } from 'es-toolkit';
 import { Row } from '../../ui/layout';
 import { Panel } from '../../ui/Panel';
 import { Text } from '../../ui/Text';
@@ -11,9 +12,10 @@ export function Headlines({ laps }: { laps: readonly Lap[] }) {
   const best = bestLap(laps);
   const ideal = theoreticalBest(laps);
   const pace = consistencyOf(laps);
-  const sources = ideal?.sectors.map(({ lapNumber }) => lapNumber).join(', ');
+  const sources = uniq(ideal?.sectors.map(({ lapNumber }) => lapNumber) ?? []);
   const word = lapWord(laps[0]).toLowerCase();
-  const paceNote = pace ? `${countOf(pace.count, word)} at racing pace` : `Needs three clean ${word}s`;
+  const idealNote = `from ${word}${sources.length > 1 ? 's' : ''} ${sources.join(', ')}`;
+  const paceNote = pace ? `${countOf(pace.count, word)} at racing pace` : `Needs three racing ${word}s`;
   return (
     <Row wrap align="stretch">
       <Headline
@@ -25,9 +27,7 @@ export function Headlines({ laps }: { laps: readonly Lap[] }) {
       <Headline
         label="Theoretical best"
         value={ideal && formatLapTime(ideal.timeMs)}
-        note={
-          ideal && best ? `${formatDelta(ideal.timeMs - scoredMs(best))}, from ${word}s ${sources}` : 'Needs sectors'
-        }
+        note={ideal && best ? `${formatDelta(ideal.timeMs - scoredMs(best))}, ${idealNote}` : 'Needs sectors'}
       />
       <Headline label="Average" value={pace && formatLapTime(pace.meanMs)} note={paceNote} />
       <Headline

@@ -93,12 +93,13 @@ function Headings({ channels }: { channels: Channel[] }) {
       <View style={styles.lap} />
       {channels.map((channel) => (
         <Stack key={channel.name} gap={0} style={columnOf(channel)}>
-          <Text kind="small" align="right" numberOfLines={1}>
+          <Text kind="small" numberOfLines={1}>
             <Text kind="label" tone="text">
               {labelOf(channel.name)}
             </Text>{' '}
             {displayOf(channel, units).units}
           </Text>
+          <Divider />
           <Row gap={0}>
             {FIGURES.map((figure) => (
               <Text key={figure} kind="small" align="right" fill>

@@ -22,7 +22,9 @@ export function LapsPanel({ laps, fill }: { laps: SessionLap[]; fill: boolean })
   const tools = (
     <>
       <Button kind="plain" label={isEditing ? 'Done' : 'Edit'} onPress={() => setEditing(!isEditing)} />
-      <Segmented label="Sector splits" hideLabel options={SPLIT_VIEWS} value={splits} onChange={setSplits} />
+      {laps.some(({ sectorMs }) => sectorMs.length > 1) && (
+        <Segmented label="Sector splits" hideLabel options={SPLIT_VIEWS} value={splits} onChange={setSplits} />
+      )}
     </>
   );
   const height = Math.min(laps.length, ROWS_IN_VIEW) * touch.finger + HEAD_AND_FOOT;
