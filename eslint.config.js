@@ -41,6 +41,18 @@ export default defineConfig([
   shipped('cli'),
   hermes,
   {
+    files: TESTS,
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector: 'ExpressionStatement > CallExpression[callee.object.name=fc][callee.property.name=assert]',
+          message: 'Await it, or the test passes before the property has run.',
+        },
+      ],
+    },
+  },
+  {
     files: ['core/src/**'],
     ignores: TESTS,
     rules: {

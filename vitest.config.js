@@ -1,7 +1,4 @@
-import { existsSync } from 'node:fs';
 import { defineConfig } from 'vitest/config';
-
-if (existsSync('.env')) process.loadEnvFile();
 
 export default defineConfig(({ mode }) => ({
   test: {

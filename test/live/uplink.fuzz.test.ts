@@ -49,8 +49,8 @@ const damaged = fc
   .map(([bytes, at, byte]) => bytes.with(at % bytes.length, byte));
 const anyMessage = fc.oneof(fc.uint8Array(), damaged, { arbitrary: mutated, weight: 6 });
 
-test('any bytes unpack to a message or a clear error', () => {
-  fc.assert(
+test('any bytes unpack to a message or a clear error', async () => {
+  await fc.assert(
     fc.property(anyMessage, (bytes) => {
       const [error, unpacked] = attempt(() => unpackUplink(bytes));
       return error ? error instanceof UserError : MESSAGES.some(({ type }) => type === unpacked.message.type);

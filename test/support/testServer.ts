@@ -1,4 +1,5 @@
 import { randomBytes } from 'node:crypto';
+import { existsSync } from 'node:fs';
 import { startServer } from '@rtd/server/server';
 import pg from 'pg';
 
@@ -6,6 +7,7 @@ export const JOIN_CODE = 'green-flag-0001';
 
 /** A schema of one test's own, in the PostgreSQL that DATABASE_URL names. */
 export function testSchema() {
+  if (existsSync('.env')) process.loadEnvFile();
   const databaseUrl = process.env.DATABASE_URL;
   if (!databaseUrl) throw new Error('These tests need a PostgreSQL server. Set DATABASE_URL: see .env.example.');
   const schema = `test_${randomBytes(6).toString('hex')}`;

@@ -30,9 +30,9 @@ describe('layout', () => {
     expect([nearestBox(boxes, 50, 300), nearestBox(boxes, 300, 20)]).toEqual([1, 2]);
   });
 
-  test('gauges never overlap or leave the page', () => {
+  test('gauges never overlap or leave the page', async () => {
     const size = fc.record({ span: fc.integer({ min: 1, max: 4 }), rows: fc.nat(4) });
-    fc.assert(
+    await fc.assert(
       fc.property(fc.array(size, { maxLength: 8 }), fc.constantFrom(2, 4), (sizes, columns) => {
         const boxes = layOut(sizes, { width: 820, height: 700, columns, gap: 8 });
         const isBefore = (a, b) => a.left + a.width < b.left || a.top + a.height < b.top;
@@ -78,7 +78,7 @@ describe('ready-made screens', () => {
   );
   test.each(['race', 'timer', 'endurance', 'engine', 'tyres', 'driver', 'all', 'enabled'])(
     '"%s" fills the page without holes, whichever channels the car has',
-    (id) => {
+    async (id) => {
       const fills = (channels, columns) =>
         screensSchema.parse(readyMadeScreens(id, channels, metric)).every(({ gauges }) => {
           const boxes = layOut(gauges, { width: 800, height: 600, columns, gap: 0 });
@@ -87,7 +87,7 @@ describe('ready-made screens', () => {
             fitsOneScreen(gauges) && gauges.every(isAtHand) && sumBy(boxes, (box) => box.width * box.height) === 480_000
           );
         });
-      fc.assert(fc.property(fc.subarray(usual, { minLength: 1 }), fc.constantFrom(2, 4), fills));
+      await fc.assert(fc.property(fc.subarray(usual, { minLength: 1 }), fc.constantFrom(2, 4), fills));
     },
   );
 });

@@ -25,8 +25,8 @@ function resultOrUserError(work) {
   }
 }
 
-test('any drive reads back exactly, behind any noise and cut anywhere', () => {
-  fc.assert(
+test('any drive reads back exactly, behind any noise and cut anywhere', async () => {
+  await fc.assert(
     fc.property(drive, fc.uint8Array(), fc.nat(), (rows, noise, cut) => {
       const bytes = captureOf(rows);
       const at = cut % bytes.length;
@@ -39,9 +39,9 @@ test('any drive reads back exactly, behind any noise and cut anywhere', () => {
   );
 });
 
-test('damaged bytes never give a value that is not a number', () => {
+test('damaged bytes never give a value that is not a number', async () => {
   const byte = fc.oneof(fc.nat(255), fc.constantFrom(...Buffer.from('e-,."[]{}\n9')));
-  fc.assert(
+  await fc.assert(
     fc.property(drive, fc.array(fc.tuple(fc.nat(), byte), { maxLength: 5 }), (rows, changes) => {
       const bytes = captureOf(rows);
       for (const [at, changed] of changes) bytes[at % bytes.length] = changed;
@@ -50,12 +50,12 @@ test('damaged bytes never give a value that is not a number', () => {
   );
 });
 
-test('messages of any shape are read or ignored', () => {
+test('messages of any shape are read or ignored', async () => {
   const anything = fc.jsonValue({ maxDepth: 3 });
   const keys = ['t', 'meta', 'd', 'nm', 'prec', 'name', 'major', 'flags', 'channels', 'logging', 'id', 'message'];
   const fields = fc.dictionary(fc.constantFrom(...keys), anything);
   const names = fc.constantFrom('s', 'meta', 'status', 'button', 'alertmessage', 'setGpsCfg');
-  fc.assert(
+  await fc.assert(
     fc.property(names, fc.oneof(anything, fields, fc.array(fields)), (name, body) => {
       expectOnlyNumbers(readCapture(captureOf([[1, 2]]), line({ [name]: body }), line(sparse([1, 2]))));
       expect([undefined, name]).toContain(pushOf({ name, body })?.name);
@@ -65,9 +65,9 @@ test('messages of any shape are read or ignored', () => {
   );
 });
 
-test('any typed address is refused plainly, or keeps its meaning when tidied', () => {
+test('any typed address is refused plainly, or keeps its meaning when tidied', async () => {
   const typed = fc.oneof(fc.string(), fc.ipV4(), fc.stringMatching(/^[\d.:a[\]/ ]{1,20}$/));
-  fc.assert(
+  await fc.assert(
     fc.property(typed, (text) => {
       const tidy = resultOrUserError(() => tidyAddress(text));
       if (tidy) expect(parseAddress(tidy)).toEqual(parseAddress(text));
@@ -75,6 +75,6 @@ test('any typed address is refused plainly, or keeps its meaning when tidied', (
   );
 });
 
-test('a stray datagram is no logger', () => {
-  fc.assert(fc.property(fc.uint8Array(), (datagram) => sightingInBeacon(datagram, '127.0.0.1') === undefined));
+test('a stray datagram is no logger', async () => {
+  await fc.assert(fc.property(fc.uint8Array(), (datagram) => sightingInBeacon(datagram, '127.0.0.1') === undefined));
 });

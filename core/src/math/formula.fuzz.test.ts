@@ -14,8 +14,8 @@ const mutated = fc
   .tuple(fc.nat(VALID.length), fc.nat(8), soup)
   .map(([at, cut, added]) => VALID.slice(0, at) + added.slice(0, 3) + VALID.slice(at + cut));
 
-test('any text is a formula that gives a number or a gap, or is refused with a place inside it', () => {
-  fc.assert(
+test('any text is a formula that gives a number or a gap, or is refused with a place inside it', async () => {
+  await fc.assert(
     fc.property(fc.oneof(fc.string({ unit: 'binary' }), soup, mutated), (formula) => {
       const definition = { id: 'out', name: 'Out', formula, inputUnits: [], units: '', precision: 1 };
       let step;

@@ -19,9 +19,9 @@ const pointsOf = (path) =>
   );
 
 describe('thinning', () => {
-  test('keeps a one-sample spike at its full height and in its place, at any zoom', () => {
+  test('keeps a one-sample spike at its full height and in its place, at any zoom', async () => {
     const [before, after] = [fc.integer({ min: 1, max: 9000 }), fc.integer({ min: 1, max: 9000 })];
-    fc.assert(
+    await fc.assert(
       fc.property(fc.nat(1000), before, after, fc.constantFrom(-90, 90), (from, lead, tail, spike) => {
         const y = new Float64Array(COUNT);
         y[from + lead] = spike;
