@@ -1,9 +1,10 @@
+import { nameOf } from '@rtd/core/analysis/stretch';
 import { formatLapTime } from '@rtd/core/channels/numbers';
 import { rivalOf } from '@rtd/core/timing/bests';
-import { holdsMoment, isRun, lapWord, scoredMs, type Lap } from '@rtd/core/timing/lap';
+import { holdsMoment, isRun, scoredMs, type Lap } from '@rtd/core/timing/lap';
 import { pinnedLapPreference } from '@rtd/core/timing/preferences';
 import { MOST_CONES, sessionLaps, type LapEdit } from '@rtd/core/timing/stored';
-import { compact } from 'es-toolkit';
+import { capitalize, compact } from 'es-toolkit';
 import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
@@ -27,10 +28,8 @@ interface LapSheetProps {
   onClose(): void;
 }
 
-const nameOf = (lap: Lap) => `${lapWord(lap)} ${lap.number}`;
-
 const rivalName = (rival: Lap, { driver }: Lap) =>
-  rival.driver && rival.driver !== driver ? `${rival.driver}’s best` : nameOf(rival).toLowerCase();
+  rival.driver && rival.driver !== driver ? `${rival.driver}’s best` : nameOf(rival);
 
 /** Everything that can be said of one lap of any session. */
 export function LapSheet({ sessionId, lap: opened, hideTimes, onClose }: LapSheetProps) {
@@ -41,7 +40,7 @@ export function LapSheet({ sessionId, lap: opened, hideTimes, onClose }: LapShee
   const [isNaming, setNaming] = useState(false);
   // Counted here, since a second tap may come before the first is stored.
   const [cones, setCones] = useState(opened.cones);
-  const name = nameOf(lap);
+  const name = capitalize(nameOf(lap));
   const rival = hideTimes ? undefined : rivalOf(lap, laps);
   const edit = (change: LapEdit) => timing.editLap(sessionId, lap, change);
 

@@ -12,6 +12,11 @@ const ON_THE_LINE_M = 5;
 const SAME_WAY_M = 4;
 /** Further back, or a little past it, the car is armed too. From behind, the clock starts at the line. */
 const ARMED_WITHIN_M = 15;
+/** Faster than a car creeps up a queue. */
+const LAUNCHED_MPS = 5;
+/** A car that stands this long, this far off the course, has gone back to the grid. */
+const RETIRED_AFTER_MS = 30_000;
+const OFF_COURSE_M = 30;
 
 interface Ending {
   run: OpenLap;
@@ -32,12 +37,18 @@ function launchOf(standing: Fix, moving: Fix): Fix {
   return { ...standing, tMs: moving.tMs - sinceMs, trueMs: moving.trueMs - sinceMs, speedMps: 0 };
 }
 
+/** A halt just after a real launch is part of that run. Arming again there would give it a head start. */
+const hasStalled = (run: OpenLap | undefined) =>
+  run && isStanding(run.start) && !run.hasBeenAway && run.trail.some(({ speedMps }) => speedMps > LAUNCHED_MPS);
+
 /** Follows the car over one course. */
 function watchCourse(track: Track, onEnd: (ending: Ending) => void) {
   const course = courseFor(track, 'forward');
   const [start, finish] = [gateOf(track.startFinish), gateOf(track.finish!)];
   const watch = { run: undefined as OpenLap | undefined, isArmed: false, startMissM: 0, take };
+  const route = track.outline.length > 1 ? routeOf(track.outline) : undefined;
   let hasHalted = false;
+  let movedMs = 0;
   let onTheLineM = ON_THE_LINE_M;
 
   function begin(at: Fix) {
@@ -47,17 +58,24 @@ function watchCourse(track: Track, onEnd: (ending: Ending) => void) {
   }
 
   function end(run: OpenLap, at: Fix) {
-    const shapeM = track.outline.length > 1 ? misfitM(routeOf(run.trail), routeOf(track.outline)) : 0;
+    const shapeM = route ? misfitM(routeOf(run.trail), route) : 0;
     watch.run = undefined;
     onTheLineM = ON_THE_LINE_M + (isStanding(run.start) ? SAME_WAY_M : -SAME_WAY_M);
     onEnd({ run, at, misfitM: 10 * shapeM + watch.startMissM + Math.abs(finish.offsetM(at)) });
   }
 
+  const isAtStart = (fix: Fix) =>
+    stepM(track.startFinish, fix) <= ARMED_WITHIN_M && !(start.beyondM(fix) > ON_THE_LINE_M && hasStalled(watch.run));
+
+  const hasRetired = (fix: Fix) =>
+    watch.run && route && fix.tMs - movedMs > RETIRED_AFTER_MS && route.nearest(fix).awayM > OFF_COURSE_M;
+
   function take(from: Fix, to: Fix) {
     const wasArmed = watch.isArmed;
-    watch.isArmed = isStanding(to) && stepM(track.startFinish, to) <= ARMED_WITHIN_M;
-    hasHalted ||= isStanding(to);
-    if (watch.isArmed) {
+    watch.isArmed = isStanding(to) && isAtStart(to);
+    if (isStanding(to)) hasHalted = true;
+    else movedMs = to.tMs;
+    if (watch.isArmed || hasRetired(to)) {
       if (watch.run?.splitsMs.length) onEnd({ run: watch.run, at: watch.run.trail.at(-1)!, misfitM: Infinity });
       watch.run = undefined;
       return;

@@ -115,6 +115,22 @@ test('gates count in order, and a run that comes back to the start without them 
   expect(laps[1].sectorMs.map((ms) => Math.round(ms / 1000))).toEqual([6, 19, 15]);
 });
 
+test('a stall just after the launch counts against the run', async () => {
+  const stalled = runOn(1, 20).toSpliced(2, 0, [3, 12, 6, 5]);
+  const { laps } = await timeRows(driveThrough([...runOn(1, 20), ...stalled]), { chosen: COURSE });
+  expect(wholeSeconds(laps)).toEqual([20, 26]);
+});
+
+test('a run ends unfinished once the car is parked off the course, but outlasts a stop on it', async () => {
+  const [parked, stopped] = [
+    [...runOn(1, 20).slice(0, 4), [100, -40, 20, 40]],
+    runOn(1, 20).with(3, [203, 100, 20, 120]),
+  ];
+  const lastOf = async (run) => (await timeRows(driveThrough([...runOn(1, 20), ...run]), { chosen: COURSE })).laps[1];
+  expect(await lastOf(parked)).toMatchObject({ didNotFinish: true });
+  expect(await lastOf(stopped)).toMatchObject({ didNotFinish: false, timeMs: expect.closeTo(140_000, -3) });
+});
+
 test('cones add their penalty, and a run that did not finish cannot win', async () => {
   const { laps } = await timeRows(driveThrough([20, 19, 25].flatMap((mps) => runOn(1, mps))), { chosen: COURSE });
   const marks = [
