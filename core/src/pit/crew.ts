@@ -5,6 +5,7 @@ import type { Session, SessionStore } from '../recording/session.ts';
 import { readFixes } from '../timing/gpsLog.ts';
 import type { LiveTiming } from '../timing/liveTiming.ts';
 import { loadTiming } from '../timing/saveTiming.ts';
+import { sessionTrack } from '../timing/stored.ts';
 import { findStops } from './findStops.ts';
 import type { LiveRace } from './liveRace.ts';
 import { createRaceBook, type BookNeeds } from './raceBook.ts';
@@ -75,6 +76,17 @@ export function createCrew(needs: CrewNeeds, liveRace: () => LiveRace | undefine
       const drive = { ...(await loadTiming(documents, session.id)), session, fixes };
       const found = await findStops(sessions, drive, preferences.get(pitRulesPreference));
       await (await bookOf(session.id)).takeFound(found);
+    },
+
+    /** A course has no pits, so halts from before it was chosen were only the queue for the start. */
+    async dropHaltsOnCourse(sessionId: string) {
+      const [timed] = await documents.of(sessionTrack, sessionId).all();
+      if (!timed?.track.finish) return;
+      const book = await bookOf(sessionId);
+      for (const { id } of book.records.get().stops.filter((stop) => !stop.confirmed && !stop.isByHand)) {
+        liveWith(sessionId)?.stops.overrule(id);
+        await book.setStop(id);
+      }
     },
 
     /** Who is in the car. Nobody gets in at speed, so out on the circuit this corrects who left the last stop. */

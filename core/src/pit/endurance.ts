@@ -4,7 +4,7 @@ import type { Speech } from '../base/ports.ts';
 import { watched } from '../base/watched.ts';
 import type { Readings } from '../channels/readings.ts';
 import type { Connection } from '../logger/connection.ts';
-import { sessionMarks } from '../timing/stored.ts';
+import { sessionMarks, sessionTrack } from '../timing/stored.ts';
 import { assessRace } from './assess.ts';
 import { callsOf } from './calls.ts';
 import { createCrew, type CrewNeeds } from './crew.ts';
@@ -30,6 +30,7 @@ export async function createEndurance(needs: Needs) {
   let shownMs = feed.nowMs();
   let assessedMs = shownMs;
   let releaseRetries: Stop | undefined;
+  const { dropHaltsOnCourse, ...crew } = createCrew(needs, () => live);
 
   function assess() {
     const { laps, driver } = timing.state.get();
@@ -90,9 +91,10 @@ export async function createEndurance(needs: Needs) {
   });
   documents.onChange(({ collection, sessionId }) => {
     if (collection === learnedLanes.name) live?.stops.followLanes();
+    if (collection === sessionTrack.name && sessionId) dropHaltsOnCourse(sessionId).catch(faults.in('clearing stops'));
     if (collection !== sessionMarks.name || live?.session.id !== sessionId) return;
     followDrivers(live).catch(faults.in('reading the drivers'));
   });
 
-  return { ...createCrew(needs, () => live), state };
+  return { ...crew, state };
 }

@@ -1,5 +1,6 @@
 import { expect, test } from 'vitest';
-import { lengthMs } from './stop.ts';
+import { lineAt } from '../timing/testing/drives.ts';
+import { lengthMs, sessionStops } from './stop.ts';
 import { driveOval, inLap, lap, OVAL, slowLap } from './testing/oval.ts';
 import { raceCar, simulatedRace } from './testing/raceCar.ts';
 
@@ -42,6 +43,17 @@ test.for([
 test('a spin into the gravel is not a pit stop', async () => {
   const spin = [...lap().slice(0, 31), [600, 160, 50], [560, 185, 20, 45], [540, 160, 8], ...lap().slice(31)];
   expect(listOf(await driveOval([lap(), lap(), spin, lap()], { track: OVAL }))).toMatchObject([[false, 49, 45]]);
+});
+
+test.for(['running', 'stored'])('halts in a %s session are dropped once it is timed on a course', async (kind) => {
+  const car = await driveOval([lap(), slowLap(25, 60)], { track: OVAL });
+  const id = car.sessionId();
+  const stored = () => car.documents.of(sessionStops, id).all();
+  if (kind === 'stored') await car.recorder.end();
+  expect(await stored()).toHaveLength(1);
+  const course = { ...OVAL, id: 'own:course', finish: lineAt(-100, 0, 90) };
+  await (kind === 'stored' ? car.timing.retime(id, course) : car.raceOn(course));
+  await expect.poll(stored, { timeout: 10_000 }).toEqual([]);
 });
 
 test('a lane learned from the first stop makes a later drive-through a stop', async () => {

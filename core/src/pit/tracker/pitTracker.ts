@@ -58,6 +58,10 @@ export class PitTracker {
     const { track, laps, learned, isReversed = false } = (this.venue = venue);
     const line = track && racingLineOf(laps, track.outline);
     this.circuit = track && line ? { track, line, lane: pitLaneOf(track, learned, isReversed) } : undefined;
+    if (track?.finish && this.visit && !this.visit.proof) {
+      this.withdraw(this.visit);
+      this.visit = undefined;
+    }
     if (!line || laps.length === 0) return;
     for (const { id, fixes } of this.unchecked.splice(0)) {
       const odd = fixes.filter((fix) => isOddlySlow(fix.speedMps, line(fix)));
