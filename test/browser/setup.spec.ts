@@ -111,6 +111,9 @@ test.describe('on a laptop', () => {
     await type('Search tracks', 'Zandvoort');
     await press(/Zandvoort/);
     await open('Logging');
+    await press('Start logging');
+    await press('Stop logging');
+    await expect(page.getByText('Not logging')).toBeVisible();
     await type('Start threshold', '55');
     await open('Camera control');
     await flip('Start and stop automatically');
@@ -129,6 +132,8 @@ test.describe('on a laptop', () => {
     expect(writesTo(emulator)).toEqual([]);
     await press(/^Write \d+ changes/);
     await expect(named('heading', /changes written/)).toBeVisible();
+    await press('Restart the logger');
+    await expect.poll(() => emulator.requests.some(({ name }) => name === 'sysReset')).toBe(true);
 
     const kept = await afterPowerCycle(emulator);
     expect([kept.obd2Cfg.pids.at(-1), kept.canChanCfg.chans.at(-1), kept.tpmsCfg.sensors[0]]).toMatchObject([

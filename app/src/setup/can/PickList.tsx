@@ -16,6 +16,7 @@ import { ListRow } from '../../ui/ListRow';
 import { Sheet } from '../../ui/Sheet';
 import { Text } from '../../ui/Text';
 import { TextField } from '../../ui/TextField';
+import { toast } from '../../ui/toast';
 import { useWindowClass } from '../../ui/useWindowClass';
 import { useOpenPart } from '../pages/PartBrowser';
 import { useDesk } from '../useDesk';
@@ -51,6 +52,7 @@ export function PickList({ section, offers, children, ...sheet }: PickListProps)
     const added = offers.flatMap(({ entry }, index) => (entry && picked.includes(index) ? [entry] : []));
     setup.setEntries(section, (entries) => withEntries(section, entries, added));
     sheet.onClose();
+    toast(`${countOf(added.length, noun)} added at the end of the list, ready to write.`);
     if (isWide) open({ section, partPath: [key, count] });
   }
 

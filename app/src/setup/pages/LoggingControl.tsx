@@ -11,13 +11,14 @@ const useIsLogging = () => useLive(({ connection }) => connection.isLogging);
 export function LoggingButton() {
   const { connection } = useCockpit();
   const isLogging = useIsLogging();
-  return (
-    <Button
-      label={isLogging ? 'Stop logging' : 'Start logging'}
-      disabled={!useIsConnected()}
-      onPress={() => connection.request('log', isLogging ? 0 : 1)}
-    />
-  );
+
+  async function toggle() {
+    await connection.request('log', isLogging ? 0 : 1);
+    // Only the status says whether it took, and the next regular one is seconds away.
+    await connection.request('getStatus');
+  }
+
+  return <Button label={isLogging ? 'Stop logging' : 'Start logging'} disabled={!useIsConnected()} onPress={toggle} />;
 }
 
 export function LoggingControl() {
