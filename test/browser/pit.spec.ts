@@ -58,6 +58,16 @@ test('a timed stop counts down under an alarm, through a dead logger and a reloa
     await field(page, 'Target stop').fill('3600');
   });
 
+  await test.step('twenty drivers can be listed, and no more', async () => {
+    await openSettingsPage(page, 'Drivers and fuel');
+    for (let count = 1; count <= 21; count++) {
+      await field(page, 'New driver').fill(`Driver ${count}`);
+      await field(page, 'New driver').press('Enter');
+    }
+    await expect(page.getByText(/^\d+\. Driver/)).toHaveCount(20);
+    await expect(page.getByRole('alert')).toHaveText('Up to 20 drivers can be listed.');
+  });
+
   await test.step('a halt takes over the dash, and hides neither the coolant nor its alarm', async () => {
     await openSettingsPage(page, 'Alarms');
     await button(page, 'Add Coolant').click();

@@ -32,10 +32,12 @@ test('a lap, an alarm, a stop and an answered message cross between car and wall
   await car.getByRole('tab', { name: 'Dashboard' }).click();
   emulator.setSpeed(50);
   await expect(wall.getByRole('banner')).toContainText('In the pits', { timeout: 120_000 });
+  // Until the car has come to rest in its box, a message would be a banner above the stop screen.
+  await expect(group(car, 'Stationary')).toContainText(/0:[1-5]\d|[1-9]:\d\d/);
   emulator.setSpeed(1);
   await expect(wall.getByRole('img', { name: /^Map of Sonoma/ })).toContainText('42');
 
-  await expect(group(wall, 'In the pits')).toContainText(/leave in \d+:\d\d.*of 15:00/);
+  await expect(group(wall, 'In the pits')).toContainText(/of 15:00.*Leave in\d+:\d\d/);
 
   emulator.override('Battery', 11.5);
   await expect(wall.getByRole('alert')).toHaveText('Battery low');

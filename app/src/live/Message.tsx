@@ -2,8 +2,9 @@ import { watched } from '@rtd/core/base/watched';
 import { formatAge } from '@rtd/core/live/age';
 import type { ShownMessage } from '@rtd/core/live/inbox';
 import MessageSquare from 'lucide-react-native/icons/message-square';
-import { useEffect } from 'react';
+import { use, useEffect } from 'react';
 import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+import { ZoomContext } from '../dash/instruments/Tile';
 import { useCockpit } from '../shell/contexts';
 import { useLive } from '../shell/store';
 import { Icon } from '../ui/Icon';
@@ -53,7 +54,7 @@ function Message({
   const { clock, streaming } = useCockpit();
   const themed = useThemed();
   const age = usePolled(() => formatAge(clock.monotonicMs() - sentMs));
-  const fontSize = text.length <= 28 ? 36 : text.length <= 44 ? 28 : 22;
+  const fontSize = use(ZoomContext) * (text.length <= 28 ? 36 : text.length <= 44 ? 28 : 22);
   return (
     <Stack role="alert" style={[themed.card, isOneLine && styles.oneLine, style]}>
       <Stack gap={0} style={styles.words}>
@@ -99,7 +100,8 @@ const useThemed = themedStyles((theme) => ({
   },
   answer: {
     flexGrow: 1,
-    minWidth: 112,
+    flexShrink: 1,
+    width: 112,
     height: touch.glove,
     alignItems: 'center',
     justifyContent: 'center',

@@ -8,7 +8,6 @@ import { Row, Stack } from '../ui/layout';
 import { space } from '../ui/tokens';
 import { useWindowClass } from '../ui/useWindowClass';
 import type { Team } from './context';
-import { useHasRoomForClocks } from './Header';
 import { LapsPanel } from './LapsPanel';
 import { LapUnderWay } from './LapUnderWay';
 import { MapPanel } from './MapPanel';
@@ -26,7 +25,6 @@ interface BoardProps {
 /** The live page: everything at once on a laptop, two columns on a tablet, one on a phone. */
 export function Board({ team, car, onLap, onTraces }: BoardProps) {
   const { size } = useWindowClass();
-  const hasClocksInHeader = useHasRoomForClocks();
   const lap = <LapUnderWay car={car} />;
   const stop = <RacePart as={NextStopTile} car={car} />;
   const stintAndFuel = (
@@ -42,7 +40,7 @@ export function Board({ team, car, onLap, onTraces }: BoardProps) {
 
   return (
     <ScrollView tabIndex={0} keyboardShouldPersistTaps="handled" contentContainerStyle={styles.board}>
-      {!hasClocksInHeader && <RacePart as={RaceClocks} car={car} style={styles.clocks} />}
+      {size === 'compact' && <RacePart as={RaceClocks} car={car} style={styles.clocks} />}
       {size === 'wide' && (
         <Row align="stretch" style={styles.grows}>
           <Stack style={{ flex: 10 }}>
@@ -95,6 +93,6 @@ const styles = StyleSheet.create({
   half: { flex: 1 },
   clocks: { justifyContent: 'center' },
   grows: { flexGrow: 1 },
-  map: { flexGrow: 1, height: 260 },
+  map: { flexGrow: 1, height: 240 },
   laps: { flexGrow: 1, height: 380 },
 });

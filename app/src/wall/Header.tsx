@@ -8,6 +8,7 @@ import { StyleSheet, useWindowDimensions } from 'react-native';
 import { CarPlate } from '../live/CarPlate';
 import { LinkSheet } from '../live/LinkSheet';
 import { RaceClocks } from '../pit/board/RaceClocks';
+import type { RaceTileProps } from '../pit/board/tile';
 import { IconButton } from '../ui/Button';
 import { Row, Stack } from '../ui/layout';
 import { Text } from '../ui/Text';
@@ -26,13 +27,14 @@ interface HeaderProps {
   onReview(): void;
 }
 
-export const useHasRoomForClocks = () => useWindowDimensions().width >= 1200;
+const LARGE_CLOCKS_FROM = 1200;
 
 export function Header({ team, car, onTraces, onReview }: HeaderProps) {
   const { viewerLink } = useWall();
   const { status } = useWatched(car.state);
-  const isCompact = useWindowClass().size === 'compact';
-  const hasRoomForClocks = useHasRoomForClocks();
+  const [{ size }, { width }] = [useWindowClass(), useWindowDimensions()];
+  const isCompact = size === 'compact';
+  const isOneRow = size === 'wide';
   const [sheet, setSheet] = useState<'share' | 'settings'>();
   const close = () => setSheet(undefined);
 
@@ -42,6 +44,9 @@ export function Header({ team, car, onTraces, onReview }: HeaderProps) {
       <PhoneBadge car={car} />
       <AgeBadge car={car} />
     </Row>
+  );
+  const clocks = (
+    <RacePart as={isOneRow && width < LARGE_CLOCKS_FROM ? StackedClocks : RaceClocks} car={car} style={styles.clocks} />
   );
   const settings = <IconButton label="Settings" icon={Settings} onPress={() => setSheet('settings')} />;
   return (
@@ -65,8 +70,8 @@ export function Header({ team, car, onTraces, onReview }: HeaderProps) {
             {status?.driver ?? 'Pit wall'} · {status?.trackName ?? 'No track yet'}
           </Text>
         </Stack>
-        {hasRoomForClocks && <RacePart as={RaceClocks} car={car} style={styles.clocks} />}
-        {!isCompact && badges}
+        {isOneRow && clocks}
+        {isOneRow && badges}
         <Row gap={0} style={styles.buttons}>
           {!isCompact && <IconButton label="Traces" icon={Activity} tone="text" onPress={onTraces} />}
           <IconButton label="Analysis" icon={ChartLine} tone="text" onPress={onReview} />
@@ -74,11 +79,11 @@ export function Header({ team, car, onTraces, onReview }: HeaderProps) {
           {!isCompact && settings}
         </Row>
       </Row>
-      {isCompact && (
+      {!isOneRow && (
         <Row justify="space-between" gap={0}>
           {badges}
           <Row gap={0} style={styles.buttons}>
-            {settings}
+            {isCompact ? settings : clocks}
           </Row>
         </Row>
       )}
@@ -88,9 +93,11 @@ export function Header({ team, car, onTraces, onReview }: HeaderProps) {
   );
 }
 
+const StackedClocks = (props: RaceTileProps) => <RaceClocks {...props} isStacked />;
+
 const styles = StyleSheet.create({
   header: { paddingHorizontal: space.m, paddingVertical: space.s },
-  clocks: { marginRight: space.xl },
+  clocks: { marginRight: space.m },
   shrinks: { flexShrink: 1 },
   buttons: { marginRight: -space.s },
 });

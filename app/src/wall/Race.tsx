@@ -16,5 +16,7 @@ export function Stints({ car }: CarPanelProps) {
   const { status, records } = useWatched(car.state);
   const nowMs = usePolled(car.nowMs, 1000);
   if (!status || Number.isNaN(nowMs)) return null;
-  return <StintTimeline {...status} stops={records.stops} laps={records.laps} nowMs={nowMs} isLive />;
+  // On a poor link the records arrive long after the status has said that a stop is over.
+  const stops = records.stops.filter(({ endMs }) => endMs !== null || status.stop);
+  return <StintTimeline {...status} stops={stops} laps={records.laps} nowMs={nowMs} isLive />;
 }

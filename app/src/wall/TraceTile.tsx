@@ -27,12 +27,12 @@ export function TraceTile({ car, channel, minutes, isDetailed, style }: TraceTil
     REDRAW_MS,
   );
   const label = labelOf(channel.name);
-  const aside = isDetailed ? `${display.format(trace.min)} to ${display.format(trace.max)}` : `${minutes} min`;
+  const aside = isDetailed ? `${display.format(trace.min)} to ${display.format(trace.max)}` : display.units;
   return (
     <Tile role="group" aria-label={label} label={label} alarm={alarm} aside={<Caption>{aside}</Caption>} style={style}>
       <Row align="stretch" gap="xs" fill>
         <Stack justify="flex-end" style={{ flex: isDetailed ? 0.45 : 1.2 }}>
-          <Figure size={32} text={text} after={display.units} />
+          <Figure size={32} text={text} after={isDetailed ? display.units : ''} />
         </Stack>
         <Sparkline trace={trace} leastRange={10 * 10 ** -channel.precision} />
       </Row>

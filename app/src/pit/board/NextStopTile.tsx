@@ -19,31 +19,7 @@ function whenOf({ opens, closes }: NextStop, nowMs: number) {
 /** The window for the next stop, or the stop that is running. */
 export function NextStopTile({ status, nowMs, style }: RaceTileProps) {
   const { stop, nextStop, stopsToGo, nextDriver, drivers } = status;
-  if (stop) {
-    const laneMs = Math.max(0, nowMs - stop.startMs);
-    const leaveInMs = countdownMs(stop.leaveAtMs ?? NaN, nowMs);
-    const targetMs = stop.confirmed ? stop.targetMs : null;
-    return (
-      <FigurePanel
-        title={stop.confirmed ? 'In the pits' : 'Slow or stopped'}
-        note={!targetMs ? '' : leaveInMs > 0 ? `leave in ${formatClock(leaveInMs)}` : 'leave now'}
-        footer={
-          targetMs ? (
-            <SegmentBar fraction={laneMs / targetMs} tone={leaveInMs > 0 ? 'accent' : 'good'} />
-          ) : (
-            <Text kind="small">{stop.confirmed ? 'No target set' : 'Not confirmed as a pit stop'}</Text>
-          )
-        }
-        style={style}
-      >
-        <Figure
-          text={formatClock(laneMs)}
-          after={targetMs ? `of ${formatClock(targetMs)}` : ''}
-          tone={stop.confirmed ? 'accent' : 'warn'}
-        />
-      </FigurePanel>
-    );
-  }
+  if (stop) return <RunningStopTile {...{ stop, nowMs, style }} />;
 
   const facts = compact([
     nextStop && REASONS[nextStop.reason],
@@ -65,6 +41,42 @@ export function NextStopTile({ status, nowMs, style }: RaceTileProps) {
         />
       ) : (
         <Figure text={stopsToGo === 0 ? 'None' : NO_VALUE} />
+      )}
+    </FigurePanel>
+  );
+}
+
+type RunningStopTileProps = Omit<RaceTileProps, 'status'> & { stop: NonNullable<RaceTileProps['status']['stop']> };
+
+/** The crew releases the car, so a timed stop leads with its countdown. */
+function RunningStopTile({ stop, nowMs, style }: RunningStopTileProps) {
+  const { confirmed, targetMs } = stop;
+  const laneMs = Math.max(0, nowMs - stop.startMs);
+  if (!confirmed || !targetMs) {
+    return (
+      <FigurePanel
+        title={confirmed ? 'In the pits' : 'Slow or stopped'}
+        footer={<Text kind="small">{confirmed ? 'No target set' : 'Not confirmed as a pit stop'}</Text>}
+        style={style}
+      >
+        <Figure text={formatClock(laneMs)} tone={confirmed ? 'accent' : 'warn'} />
+      </FigurePanel>
+    );
+  }
+
+  const leaveInMs = countdownMs(stop.leaveAtMs ?? NaN, nowMs);
+  const tone = leaveInMs > 0 ? 'accent' : 'good';
+  return (
+    <FigurePanel
+      title="In the pits"
+      note={`${formatClock(laneMs)} of ${formatClock(targetMs)}`}
+      footer={<SegmentBar fraction={laneMs / targetMs} tone={tone} />}
+      style={style}
+    >
+      {leaveInMs > 0 ? (
+        <Figure before="Leave in" text={formatClock(leaveInMs)} tone={tone} />
+      ) : (
+        <Figure before="Leave now" text="GO" tone={tone} />
       )}
     </FigurePanel>
   );

@@ -18,6 +18,7 @@ import { useSize } from '../../ui/useSize';
 const BAR = { top: 20, height: 44 };
 const LEAN = BAR.height * Math.tan((SLANT_DEG * Math.PI) / 180);
 const LABEL_WIDTH = 56;
+const MOST_TICKS = 8;
 const TICKS_MIN = [1, 2, 5, 10, 15, 30, 60, 120, 240, 360, 720];
 
 interface StintTimelineProps {
@@ -45,7 +46,7 @@ export function StintTimeline({ stints, plan = [], stops, laps, race, nowMs, isL
   const xOf = (atMs: number | null) => Math.round((width * ((atMs ?? nowMs) - fromMs)) / spanMs);
   const labelAt = (x: number) => clamp(x - LABEL_WIDTH / 2, -LABEL_WIDTH / 3, width - LABEL_WIDTH / 2);
 
-  const leastTickMin = (1.3 * LABEL_WIDTH * spanMs) / width / 60_000;
+  const leastTickMin = spanMs / 60_000 / Math.min(MOST_TICKS, width / (1.3 * LABEL_WIDTH));
   const tickMin = TICKS_MIN.find((minutes) => minutes >= leastTickMin) ?? 1440 * Math.ceil(leastTickMin / 1440);
   const untilMs = isLive ? (plan[0]?.startMs ?? nowMs) : nowMs;
   const made = stops.filter(({ confirmed, startMs }) => confirmed && startMs >= fromMs);
@@ -139,11 +140,12 @@ const Block = memo(function Block({ stint, laps, look, left, width }: BlockProps
     best && `best ${formatLapTime(best.timeMs, 2)}`,
   ]).join(' · ');
   const isNarrow = width < 76;
+  const shortName = stint.driver ? (name.length <= (width - LEAN) / 10 ? name : [...name][0]) : stint.number;
   return (
     <View style={[styles.block, isNarrow && styles.narrow, { left, width }]}>
       <Slant colour={useTheme()[ground]} />
       <Text kind="strong" tone={ink} numberOfLines={1} allowFontScaling={false}>
-        {!isNarrow ? name : width > 24 && (stint.driver?.slice(0, (width - LEAN) / 11) ?? stint.number)}
+        {!isNarrow ? name : width > 24 && shortName}
       </Text>
       {!isNarrow && (
         <Text kind="small" tone={note} numberOfLines={1} allowFontScaling={false} style={styles.facts}>
@@ -163,8 +165,8 @@ const styles = StyleSheet.create({
   label: { position: 'absolute', width: LABEL_WIDTH, textAlign: 'center' },
   now: {
     position: 'absolute',
-    top: BAR.top - 6,
-    height: BAR.height + 12,
+    top: BAR.top - 3,
+    height: BAR.height + 6,
     width: 2,
     transform: [{ rotate: `${SLANT_DEG}deg` }],
   },

@@ -10,6 +10,7 @@ import { RADIUS, space, touch } from '../../ui/tokens';
 import { Touch } from '../../ui/Touch';
 
 const MOST_BUTTONS = 5;
+const LONG_NAME = 9;
 
 interface DriverButtonsProps {
   /** The order is shown from this driver on. */
@@ -45,7 +46,13 @@ export function DriverButtons({ first, chosen, role, fill }: DriverButtonsProps)
               {role}
             </Text>
           )}
-          <Text kind="heading" tone={name === chosen ? 'bg' : 'text'} numberOfLines={1} allowFontScaling={false}>
+          <Text
+            kind={name.length > LONG_NAME ? 'strong' : 'heading'}
+            tone={name === chosen ? 'bg' : 'text'}
+            align="center"
+            numberOfLines={name === chosen || !name.includes(' ') ? 1 : 2}
+            allowFontScaling={false}
+          >
             {name}
           </Text>
         </Touch>

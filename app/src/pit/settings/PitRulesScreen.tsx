@@ -15,7 +15,17 @@ export function PitRulesScreen() {
   const field = useSettingsForm(pitRulesPreference);
   return (
     <Screen title="Pit timer" narrow>
-      <Panel gap="m">
+      <Panel title="Timed stops" gap="m">
+        <Row align="flex-start">
+          <NumberField label="Target stop" unit="s" placeholder="None" fill {...field('targetStopS')} />
+          <MeasureField label="Pit lane limit" channel={SPEED} {...field('laneLimitKmh')} />
+        </Row>
+        <Text kind="small">
+          The target runs from pit entry to pit exit. The dash counts down to leaving the box, allowing for the drive
+          out at the limit, and flashes at the target.
+        </Text>
+      </Panel>
+      <Panel title="What counts as a stop" gap="m">
         <Toggle label="Time stops automatically" help="You can always start one by hand." {...field('enabled')} />
         <Row align="flex-start">
           <MeasureField
@@ -29,7 +39,7 @@ export function PitRulesScreen() {
         <NumberField
           label="Minimum stop"
           unit="s"
-          help="Until then a burst of speed ends no stop. A shorter slow spell is dropped, unless it was in the pits."
+          help="A shorter slow spell on the circuit is ignored. In the pits, a burst of speed before this time does not end the stop."
           {...field('minStopS')}
         />
         <NumberField
@@ -39,16 +49,6 @@ export function PitRulesScreen() {
           help="Standing this long in the pits proposes the next driver, and begins a new stint."
           {...field('driverChangeS')}
         />
-      </Panel>
-      <Panel title="Timed stops" gap="m">
-        <Row align="flex-start">
-          <NumberField label="Target stop" unit="s" placeholder="None" fill {...field('targetStopS')} />
-          <MeasureField label="Pit lane limit" channel={SPEED} {...field('laneLimitKmh')} />
-        </Row>
-        <Text kind="small">
-          The target runs from pit entry to pit exit. The dash counts down to leaving the box, allowing for the drive
-          out at the limit, and flashes at the target.
-        </Text>
       </Panel>
       <PitLanePanel />
       <RuleSetsPanel />

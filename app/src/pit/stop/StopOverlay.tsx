@@ -75,7 +75,7 @@ function StopScreen({ stop, session }: RunningStopProps) {
               (isRolling || isWide || !isLow) && <LaneSpeed style={{ flex: isRolling ? 7 : 3 }} />
             )}
             {vitals.length > 0 && (
-              <Across align="stretch" style={isWide ? { flex: 3.5 } : { height: Math.max(56, size.height / 8) }}>
+              <Across align="stretch" style={isWide ? { width: '20%' } : { height: Math.max(56, size.height / 8) }}>
                 {vitals.map((name) => (
                   <ChannelTile key={name} name={name} style={{ flex: 1 }} />
                 ))}
