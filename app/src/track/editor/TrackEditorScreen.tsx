@@ -1,7 +1,7 @@
-import { keepPreviousData, useQuery } from '@tanstack/react-query';
+import { useQuery } from '@tanstack/react-query';
+import { useEffect } from 'react';
 import { useCockpit } from '../../shell/contexts';
 import { useParams } from '../../shell/routes';
-import { useLive } from '../../shell/store';
 import { Loaded } from '../../ui/Loaded';
 import { Screen } from '../../ui/Screen';
 import { loadSubject } from './loadSubject';
@@ -10,14 +10,17 @@ import { TrackEditor } from './TrackEditor';
 export function TrackEditorScreen() {
   const cockpit = useCockpit();
   const params = useParams<'TrackEditor'>() ?? {};
-  // A new track may be left open during its first run. Its path is read again when the car parks.
-  const isMoving = useLive(({ feed }) => params.trackId === 'new' && feed.isMoving);
-  const query = useQuery({
-    queryKey: ['trackEditor', params, isMoving],
-    placeholderData: keepPreviousData,
-    queryFn: () => loadSubject(cockpit, params),
-    gcTime: 0,
-  });
+  const query = useQuery({ queryKey: ['trackEditor', params], queryFn: () => loadSubject(cockpit, params), gcTime: 0 });
+  const { refetch } = query;
+  // A new track may be left open during its first run, so its path is read again when the car parks.
+  useEffect(() => {
+    if (params.trackId !== 'new') return;
+    let wasMoving = cockpit.feed.state.get().isMoving;
+    return cockpit.feed.state.subscribe(({ isMoving }) => {
+      if (wasMoving && !isMoving) void refetch();
+      wasMoving = isMoving;
+    });
+  }, [cockpit, params.trackId, refetch]);
   if (query.data) return <TrackEditor {...params} subject={query.data} />;
   return (
     <Screen title="Edit track">

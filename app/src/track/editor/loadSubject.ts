@@ -31,6 +31,7 @@ export async function loadSubject(cockpit: Cockpit, { sessionId, trackId }: Rout
   const source = (await cockpit.timing.tracks.list()).find(({ id }) => id === (trackId ?? timed?.id));
   if (source && source.id !== timed?.id) return { draft: source, path: [], utcMs: cockpit.clock.utcMs() };
 
+  if (!sessionId) await cockpit.recorder.flush();
   const session = await cockpit.sessions.get(sessionId ?? live.sessionId ?? '');
   if (sessionId && !session) throw new UserError('That session is no longer here.');
   const laps = (stored ?? live).laps.slice(0, MOST_LAPS + 1);
