@@ -29,7 +29,7 @@ async function recordedLogger(model) {
   const exchanges = exchangesIn(`defaults-${model}`);
   async function request(name) {
     const { reply = { rc: 0 } } = exchanges.find(({ command }) => command === name) ?? {};
-    if (reply.rc === 0) throw new LoggerRefusal(name, 0);
+    if (reply.rc === 0) throw new LoggerRefusal(0);
     return reply;
   }
   const logger = await identify({ request });

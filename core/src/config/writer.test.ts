@@ -162,7 +162,7 @@ describe('a logger that misbehaves', () => {
   test('by failing to tell one section gives no setup with a hole in it', async () => {
     const { emulator, link } = await onTheBench();
     emulator.refuse('getLapCfg', -99);
-    await expect(link.read()).rejects.toThrow(/refused getLapCfg/);
+    await expect(link.read()).rejects.toThrow(/The logger refused/);
   });
 
   test('by meeting getCfg with silence is read section by section', async () => {

@@ -37,7 +37,7 @@ test('a refusal gives its code, and never quotes what was sent', async () => {
   await say(line({ setWifiCfg: { rc: -1 } }));
   expect(await outcome).toMatchObject({
     rc: -1,
-    message: 'The logger refused setWifiCfg: a value is wrong or missing (code -1).',
+    message: 'The logger refused: a value is wrong or missing.',
   });
 });
 

@@ -57,7 +57,7 @@ function isReplyTo(request: string, { name, body }: Message) {
 
 function bodyOf({ name, body }: Message) {
   const rc = resultCode.safeParse(body).data?.rc ?? 1;
-  if (rc !== 1) throw new LoggerRefusal(name, rc);
+  if (rc !== 1) throw new LoggerRefusal(rc);
   return body;
 }
 

@@ -42,8 +42,8 @@ const REFUSALS: Record<number, string | undefined> = {
 export class LoggerRefusal extends UserError {
   readonly rc: number;
 
-  constructor(command: string, rc: number) {
-    super(`The logger refused ${command}: ${REFUSALS[rc] ?? 'it failed'} (code ${rc}).`);
+  constructor(rc: number) {
+    super(`The logger refused: ${REFUSALS[rc] ?? 'it gave no reason'}.`);
     this.rc = rc;
   }
 }
