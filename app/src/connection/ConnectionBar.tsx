@@ -39,7 +39,7 @@ export function ConnectionBar({ badges, children }: { badges?: ReactNode; childr
           </Text>
         )}
       </Touch>
-      <Row wrap justify="flex-end" gap={isOneLine ? 'l' : 's'} style={styles.badges}>
+      <Row wrap justify="flex-end" gap={isOneLine ? 'l' : 's'} style={{ flexShrink: 1, rowGap: 0 }}>
         <GpsBadge showsSatellites={isOneLine} />
         {badges}
       </Row>
@@ -67,7 +67,6 @@ function GpsBadge({ showsSatellites }: { showsSatellites: boolean }) {
 const styles = StyleSheet.create({
   bar: { paddingHorizontal: space.m, minHeight: touch.finger + space.xs },
   low: { minHeight: 34 },
-  badges: { flexShrink: 1, rowGap: 0 },
   status: {
     flex: 1,
     minWidth: 108,

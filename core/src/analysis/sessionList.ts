@@ -2,6 +2,7 @@ import { compact, deburr, groupBy, without } from 'es-toolkit';
 import { DateTime } from 'luxon';
 import { countOf } from '../channels/numbers.ts';
 import type { Session } from '../recording/session.ts';
+import { lapWord, type Lap } from '../timing/lap.ts';
 
 const startOf = ({ startedUtcMs }: Session) => DateTime.fromMillis(startedUtcMs);
 
@@ -14,14 +15,14 @@ export const shortWhen = (session: Session) => startOf(session).toFormat('d LLL 
 export const titleOf = ({ name, trackName, fileName }: Session) => name || trackName || fileName || 'Session';
 
 /** "Wed 22 Apr 2015 · 7 laps · sonoma.log", without whatever the title already says. */
-export function describeSession(session: Session): string {
+export function describeSession(session: Session, laps: readonly Lap[] = []): string {
   const { status, trackName, lapCount, fileName } = session;
-  const laps = lapCount > 0 && countOf(lapCount, 'lap');
+  const count = lapCount > 0 && countOf(lapCount, lapWord(laps[0]).toLowerCase());
   const parts = [
     status === 'recording' && 'Recording',
     trackName,
     dayOf(session),
-    laps,
+    count,
     fileName ?? timeOfDay(session),
   ];
   return without(compact(parts), titleOf(session)).join(' · ');

@@ -66,6 +66,7 @@ export function CornersSheet({ debrief: { losses }, layout, subtitle, namesLaps,
 }
 
 function Verdict({ loss: { lostMs, finding, against }, namesLap }: { loss: CornerLoss; namesLap: boolean }) {
+  const units = useUnits();
   if (namesLap && lostMs === 0)
     return (
       <Text kind="strong" tone="best" fill>
@@ -77,7 +78,7 @@ function Verdict({ loss: { lostMs, finding, against }, namesLap }: { loss: Corne
       <Text kind="heading" tone={finding.kind === 'level' ? 'muted' : lostMs > 0 ? 'bad' : 'good'}>
         {formatDelta(lostMs)} <Text kind="small">s{namesLap && `, best on ${nameOf(against)}`}</Text>
       </Text>
-      <Text kind="small">{describeFinding(finding, useUnits())}</Text>
+      <Text kind="small">{describeFinding(finding, units)}</Text>
     </Stack>
   );
 }

@@ -40,6 +40,7 @@ export function LapPickers(props: LapPickersProps) {
       {picks.laps.length === 0 && (
         <Picker slot={0} label="Whole session" onPress={() => setOpenSlot(0)}>
           <Text kind="strong">Whole session</Text>
+          {isCompact && <Text kind="small">Tap to choose a lap</Text>}
         </Picker>
       )}
       {picks.laps.map((lap, slot) => {

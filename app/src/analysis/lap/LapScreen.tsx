@@ -21,14 +21,15 @@ export function LapScreen() {
     <WithSession id={sessionId}>
       {(session, laps) => (
         <LapWorkspace
-          key={[sessionId, lap, corner, laps.length > 0].join()}
+          key={[sessionId, lap, against, corner, laps.length > 0].join()}
           {...{ session, laps, otherSessions }}
           reader={sessions}
           title={titleOf(session)}
-          subtitle={describeSession(session)}
+          subtitle={describeSession(session, laps)}
           actions={<ExportButton session={session} />}
           initialLap={Number(lap)}
-          initialCorner={corner ? { number: Number(corner), against: Number(against) } : undefined}
+          initialReference={Number(against)}
+          initialCorner={corner ? { number: Number(corner) } : undefined}
           video={<VideoPanel />}
         />
       )}

@@ -15,6 +15,7 @@ import { LapPanels } from './LapPanels';
 import { LapPickers } from './LapPickers';
 import type { OtherSessions } from './LapPickSheet';
 import { useChannels, useComparison } from './queries';
+import type { Focus } from './useSceneOf';
 
 interface LapWorkspaceProps {
   /** Recorded samples. Math channels are added here. */
@@ -26,8 +27,9 @@ interface LapWorkspaceProps {
   actions?: ReactNode;
   /** The best by default. A number that is no lap opens the whole session. */
   initialLap?: number;
-  /** Opens on this corner, with the lap that it was held against drawn beside. */
-  initialCorner?: { number: number; against: number };
+  initialReference?: number;
+  /** Opens on this corner of the usual debrief, and `initialReference` is only drawn beside. */
+  initialCorner?: Focus;
   otherSessions?: OtherSessions;
   video?: ReactNode;
   /** Goes above the panels. */
@@ -54,8 +56,9 @@ export function LapWorkspace(props: LapWorkspaceProps) {
   const [picks, setPicks] = useState(() => {
     const numbered = (wanted?: number) => laps.find(({ number }) => number === wanted);
     const usual = usualPicks(initialLap === undefined ? firstChoice(laps) : numbered(initialLap), laps);
-    const beside = numbered(initialCorner?.against);
-    return beside ? { ...usual, laps: withLap(usual, 1, beside, laps).laps } : usual;
+    const beside = numbered(props.initialReference);
+    const picked = beside ? withLap(usual, 1, beside, laps) : usual;
+    return initialCorner ? { ...usual, laps: picked.laps } : picked;
   });
   const comparison = useComparison(reader, whole, picks.laps, laps);
   const channels = useChannels(reader, picks.laps[0]?.sessionId ?? session.id);

@@ -30,7 +30,7 @@ export function SessionScreen() {
       {(session, laps) => {
         const heading = {
           title: titleOf(session),
-          subtitle: describeSession(session),
+          subtitle: describeSession(session, laps),
           actions: (
             <Row gap={0}>
               <ExportButton session={session} />

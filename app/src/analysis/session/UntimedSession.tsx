@@ -38,7 +38,7 @@ export function UntimedSession({ session, ...heading }: UntimedSessionProps) {
 function WhyUntimed({ session, hasPositions }: { session: Session; hasPositions: boolean }) {
   const sessionId = session.id;
   const hidesTimes = useHidesTimes(session);
-  const hasStops = Boolean(useDocuments(sessionStops, sessionId).data?.length) && !hidesTimes;
+  const hasStops = useDocuments(sessionStops, sessionId).data?.some(({ confirmed }) => confirmed) && !hidesTimes;
   const [showsHealth, setShowsHealth] = useState(false);
   const reason = hasPositions ? 'No laps were found.' : 'No GPS positions, so no laps.';
   return (
