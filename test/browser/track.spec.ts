@@ -1,9 +1,11 @@
+import { autocrossDay } from '../../core/src/timing/testing/autocross.ts';
 import { driveThrough, lapsOf, ovalDrive } from '../../core/src/timing/testing/drives.ts';
 import { bundledLibrary } from '@rtd/core/tracks/bundledLibrary';
 import { planeAt } from '@rtd/core/tracks/geo';
 import { routeOf } from '@rtd/core/tracks/route';
 import { replay } from '@rtd/dev/emulator/sources/replay';
-import { expect, test, VIEWPORTS } from './rig.ts';
+import { button } from './analysisSteps.ts';
+import { expect, expectAccessible, test, VIEWPORTS } from './rig.ts';
 
 const GREEN = 'rgb(47, 229, 132)';
 const HEADER = '"Interval"|"ms"|0|0|1,"Latitude"|"Degrees"|0|0|10,"Longitude"|"Degrees"|0|0|10,"Speed"|"kph"|0|300|10';
@@ -131,4 +133,56 @@ test('an unlisted loop is timed, kept as a track, corrected, and carried in a fi
   await page.getByRole('button', { name: 'Update', exact: true }).click();
   await expect(page.getByText('The track library is unchanged.')).toBeVisible();
   await expect(page.getByText('947 layouts')).toBeVisible();
+});
+
+test('two autocrossers make a course, take four runs each, hit a cone and compare their bests', async ({
+  openApp,
+  page,
+}) => {
+  const rows = autocrossDay([15, 14.5, 15.5, 15.2, 16.2, 15.6, 15.9, 15.8], { gridS: 30, hz: 5 });
+  const haltsMs = rows.filter(({ mps }, index) => mps === 0 && rows[index - 1]?.mps > 0).map(({ tMs }) => tMs);
+  const emulator = await watchDrive({ openApp, page }, rows, 1);
+  const runRow = (number) => page.getByRole('button', { name: `Run ${number},` });
+  async function driveBackToGrid(number) {
+    emulator.setSpeed(100);
+    await expect.poll(() => emulator.driveMs, { intervals: [10] }).toBeGreaterThan(haltsMs[2 * number - 1] + 3000);
+    emulator.setSpeed(1);
+  }
+
+  await button(page, 'Make a course').click();
+  await expect(page.getByText('Nothing to draw yet')).toBeVisible();
+  await driveBackToGrid(1);
+  await expect(page.getByText('45.100000, -122.300000 · heading 0°')).toBeVisible();
+  await expectAccessible(page);
+  await button(page, 'Save').click();
+  await expect(runRow(1)).toBeVisible();
+
+  for (const [seated, next] of [
+    ['Driver', 'Jo'],
+    ['Jo', 'Sam'],
+  ]) {
+    await button(page, seated).click();
+    await page.getByRole('textbox', { name: 'New driver' }).fill(next);
+    await button(page, 'Add').click();
+  }
+  for (let number = 2; number <= 8; number++) {
+    const [seated, next] = number % 2 ? ['Jo', 'Sam'] : ['Sam', 'Jo'];
+    await expect(button(page, seated)).toBeVisible();
+    await driveBackToGrid(number);
+    await expect(runRow(number)).toContainText(seated);
+    await button(page, seated).click();
+    await page.getByRole('radio', { name: next }).click();
+  }
+
+  await expect(runRow(5)).toContainText('Best');
+  await runRow(5).click();
+  await button(page, 'One cone more').click();
+  await button(page, 'Close').click();
+  await expect(runRow(5)).toContainText('Jo · 1 cone, +2 s');
+  await expect(runRow(7)).toContainText('Best');
+
+  await runRow(8).click();
+  await button(page, 'Compare with Jo’s best').click();
+  // 600 m at 15.8 m/s takes 0.24 s longer than at 15.9.
+  await expect(page.getByRole('region', { name: 'Debrief' })).toContainText(/0\.2\d s behind run 7/);
 });
