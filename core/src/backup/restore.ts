@@ -26,7 +26,7 @@ export async function restoreBackup(file: InputFile, { database, sessions }: Sto
     if (ours && ours.endMs >= session.endMs) return 'skipped';
     if (!ours) {
       // It may have been deleted a moment ago, and still be waiting for an undo.
-      await sessions.purge(id);
+      if ((await database.all('SELECT 1 FROM sessions WHERE id = ?', id)).length > 0) await sessions.purge(id);
       await sessions.create({ ...session, status: 'importing' });
       createdIds.push(id);
     }

@@ -33,9 +33,9 @@ describe('thinning', () => {
     );
   });
 
-  test('draws no more than two points a pixel', () => {
+  test('draws a line two pixels thick with two points for every two pixels', () => {
     const { path } = outlineOf(pyramidOf({ x: X, y: X.map(Math.sin) }), frameOf(0, COUNT), 2);
-    expect(pointsOf(path)).toHaveLength(400);
+    expect(pointsOf(path)).toHaveLength(200);
   });
 
   test.each([

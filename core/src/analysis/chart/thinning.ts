@@ -119,21 +119,21 @@ export function lineOf({ x, y }: Series, frame: Frame): string {
   return path;
 }
 
-/** Filling is far cheaper than stroking a zigzag, and a band this thick looks just like a stroke. */
+/** Filling is far cheaper than stroking a zigzag, and a band of columns this wide looks just like a stroke. */
 function bandOf(pyramid: Pyramid, frame: Frame, weight: number): string {
-  const count = Math.round(frame.width);
+  const count = Math.round(frame.width / weight);
   const { lows, highs } = columnsOf(pyramid, frame.across, count);
   let path = '';
   let upper = '';
   let lower = '';
   for (let column = 0; column <= count; column++) {
     if (column < count && lows[column] <= highs[column]) {
-      const other = Math.min(column + weight - 1, count - 1);
-      const top = topOf(Math.max(highs[column], highs[other]), frame);
-      const bottom = topOf(Math.min(lows[column], lows[other]), frame);
+      const left = ((column + 0.5) * frame.width) / count;
+      const top = topOf(highs[column], frame);
+      const bottom = topOf(lows[column], frame);
       const padding = (Math.sqrt((bottom - top) ** 2 + weight ** 2) - (bottom - top)) / 2;
-      upper += pathPoint(column + weight / 2, top - padding);
-      lower = pathPoint(column + weight / 2, bottom + padding) + lower;
+      upper += pathPoint(left, top - padding);
+      lower = pathPoint(left, bottom + padding) + lower;
     } else if (upper) {
       // The sideways step gives a run of one column a width.
       path += `M${upper}h${PATH_UNITS}L${lower}h${-PATH_UNITS}Z`;
