@@ -1,3 +1,4 @@
+import { findCourse } from '@rtd/core/timing/findCourse';
 import { readFixes } from '@rtd/core/timing/gpsLog';
 import { bearingDeg } from '@rtd/core/tracks/geo';
 import { spawnSync } from 'node:child_process';
@@ -85,6 +86,11 @@ describe.skipIf(!hasReferenceData)('real logs', () => {
       return { lat: onward[0].lat, lon: onward[0].lon, headingDeg: bearingDeg(onward[0], onward.at(-1)) };
     }
     expect(laps).toEqual([]);
+    const proposed = await openLogs(files, findCourse(fixes.trail()));
+    expect(proposed.laps.map(({ startMs }) => startMs / 1000)).toEqual([
+      expect.closeTo(212.1, 0),
+      expect.closeTo(331.6, 0),
+    ]);
     for (const startS of [211.9, 213, 214, 216]) {
       const timed = await openLogs(files, { startFinish: lineAt(startS), finish: lineAt(280) });
       expect(timed.laps.map(({ timeMs }) => timeMs > 60_000 && timeMs < 72_000)).toEqual([true, true]);
