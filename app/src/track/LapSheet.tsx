@@ -10,6 +10,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
 import { useCockpit, usePreference } from '../shell/contexts';
 import { openScreen } from '../shell/routes';
+import { useLive } from '../shell/store';
 import { useDocuments } from '../shell/stored';
 import { Button, IconButton } from '../ui/Button';
 import { Row, Stack } from '../ui/layout';
@@ -34,7 +35,9 @@ const rivalName = (rival: Lap, { driver }: Lap) =>
 /** Everything that can be said of one lap of any session. */
 export function LapSheet({ sessionId, lap: opened, hideTimes, onClose }: LapSheetProps) {
   const { timing } = useCockpit();
-  const laps = useDocuments(sessionLaps, sessionId).data ?? [];
+  const stored = useDocuments(sessionLaps, sessionId).data;
+  // The disk runs a moment behind the session on the dash.
+  const laps = useLive((state) => (state.timing.sessionId === sessionId ? state.timing.laps : stored)) ?? [];
   const lap = laps.find((each) => holdsMoment(each, opened.halfwayMs)) ?? opened;
   const [pin, setPin] = usePreference(pinnedLapPreference);
   const [isNaming, setNaming] = useState(false);

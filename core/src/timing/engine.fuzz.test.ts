@@ -44,7 +44,7 @@ test('no fix, 0,0, leaps, repeats and gaps never give a false lap or a false bes
 
 test('whatever the GPS does, what is timed live can be stored', () => {
   const lines = fc.constantFrom(undefined, OVAL_LINES, { ...OVAL_LINES, finish: lineAt(0, 160, 270) });
-  fc.assert(
+  return fc.assert(
     fc.property(faults, lines, (list, given) => {
       const { laps, timedTrack } = replayRows(spoiled(list), given).engine;
       expect(lapSchema.array().parse(laps)).toHaveLength(laps.length);
