@@ -54,7 +54,7 @@ export const StripView = memo(function StripView({ strip, width, height: outerHe
           {strip.label}
         </Text>
         <Text kind="small" allowFontScaling={false}>
-          {strip.units}
+          {strip.units.toLowerCase() === strip.label.toLowerCase() ? '' : strip.units}
         </Text>
       </Row>
       <PannedLines {...plot} />

@@ -2,7 +2,7 @@ import { NO_VALUE } from '@rtd/core/channels/numbers';
 import type { Box } from '@rtd/core/dash/layout';
 import { sumBy } from 'es-toolkit';
 import { useEffect, useState } from 'react';
-import { StyleSheet, Text } from 'react-native';
+import { Platform, StyleSheet, Text } from 'react-native';
 import { useTheme } from '../../ui/theme';
 import { fonts, type Tone } from '../../ui/tokens';
 
@@ -82,4 +82,7 @@ function spaced(text: string, fontSize: number) {
   ));
 }
 
-const styles = StyleSheet.create({ digits: { position: 'absolute', pointerEvents: 'none' } });
+/** Tells a browser that a new number moves nothing else, so it lays out only this box. */
+const SELF_CONTAINED = Platform.select<object>({ web: { contain: 'size layout' } });
+
+const styles = StyleSheet.create({ digits: { position: 'absolute', pointerEvents: 'none', ...SELF_CONTAINED } });
