@@ -2,7 +2,7 @@ import { expect, test } from 'vitest';
 import { emulatorOptionsOf } from './commandLine.ts';
 
 test.each([
-  [{ log: 'nowhere.log' }, 'nowhere.log does not exist.'],
+  [{ log: 'nowhere.log' }, 'nowhere.log cannot be read: no such file'],
   [{ log: 'package.json' }, 'package.json cannot be opened.'],
   [{ model: 'mk9' }, '--model must be one of pro-mk2, pro-mk3, track, track-mk2, ble, not "mk9".'],
   [{ speed: 'fast' }, '--speed must be a number above 0'],

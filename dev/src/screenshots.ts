@@ -1,9 +1,10 @@
 // Makes the pictures in docs/pictures again, from the simulated car. The pit wall needs DATABASE_URL.
 import { chromium, type Page } from '@playwright/test';
-import { button, traces } from '../../test/browser/analysisSteps.ts';
+import { traces } from '../../test/browser/analysisSteps.ts';
 import { launchOptions, VIEWPORTS } from '../../test/browser/chromium.ts';
 import { finishWizard } from '../../test/browser/wizardSteps.ts';
 import { JOIN_CODE, testServer } from '../../test/support/testServer.ts';
+import { button } from '../../test/browser/steps.ts';
 import { simulatedCar } from './car/car.ts';
 import { exportDevApp } from './front/expo.ts';
 import { startRig } from './front/rig.ts';

@@ -4,12 +4,10 @@ import { range } from 'es-toolkit';
 import { readFileSync } from 'node:fs';
 import { simulate } from '../../dev/src/simulate.mjs';
 import { hasReferenceData, referencePath } from '../support/referenceData.ts';
-import { button, importAndOpen, openAnalysis, pickFile, traces } from './analysisSteps.ts';
-import { openSettingsPage } from './dashSteps.ts';
+import { importAndOpen, traces } from './analysisSteps.ts';
 import { expect, test, VIEWPORTS } from './rig.ts';
+import { button, group, openSettingsPage, pickFile, tab, typedFile } from './steps.ts';
 
-const logFile = (name, text) => ({ name, mimeType: 'text/csv', buffer: Buffer.from(text) });
-const group = (page, name) => page.getByRole('group', { name, exact: true });
 const choose = (page, name) => page.getByRole('radio', { name }).click();
 const cursorM = async (page) => parseInt(await group(page, 'Cursor').innerText());
 
@@ -18,7 +16,7 @@ for (const size of ['upright', 'laptop']) {
     await page.setViewportSize(VIEWPORTS[size]);
     await openApp({ switchedOff: true });
     const sonoma = referencePath('logs/racecapture/sonoma.log');
-    await importAndOpen(page, hasReferenceData ? sonoma : logFile('simulated.log', simulate({ laps: 7 }).csv));
+    await importAndOpen(page, hasReferenceData ? sonoma : typedFile('simulated.log', simulate({ laps: 7 }).csv));
 
     if (hasReferenceData) {
       await choose(page, 'Cumulative');
@@ -75,9 +73,9 @@ for (const size of ['upright', 'laptop']) {
 test('sessions are named, found, compared, and deleted with undo', async ({ openApp, page }) => {
   await page.setViewportSize(VIEWPORTS.laptop);
   await openApp({ switchedOff: true });
-  await importAndOpen(page, logFile('wide.log', ovalLog([[], []], { radiusM: 80 })));
-  await importAndOpen(page, logFile('morning.log', ovalLog([[], [{ apexMps: 18 }], []])));
-  await importAndOpen(page, logFile('noon.log', ovalLog([[{ apexMps: 19 }], [{ brakesEarlyM: 40 }], []])));
+  await importAndOpen(page, typedFile('wide.log', ovalLog([[], []], { radiusM: 80 })));
+  await importAndOpen(page, typedFile('morning.log', ovalLog([[], [{ apexMps: 18 }], []])));
+  await importAndOpen(page, typedFile('noon.log', ovalLog([[{ apexMps: 19 }], [{ brakesEarlyM: 40 }], []])));
 
   await expect(group(page, 'Health: Lap 1')).toContainText(/68\.40.*144\.00/);
 
@@ -100,7 +98,7 @@ test('sessions are named, found, compared, and deleted with undo', async ({ open
   await expect(button(page, /^Reference lap: Lap 1/)).toBeVisible();
   await expect(button(page, 'Zoom to Paddock')).toBeVisible();
 
-  await openAnalysis(page);
+  await tab(page, 'Analysis').click();
   await button(page, /^Edit /)
     .first()
     .click();
@@ -121,7 +119,7 @@ test.describe('with a touch screen', () => {
 
   test('fingers, wheel and keys drive the charts, and a video follows the cursor', async ({ openApp, page }) => {
     await openApp({ switchedOff: true });
-    await importAndOpen(page, logFile('oval.log', ovalLog([[], [{ apexMps: 18 }], []])));
+    await importAndOpen(page, typedFile('oval.log', ovalLog([[], [{ apexMps: 18 }], []])));
     await button(page, /^Lap 1,/).click();
     await expect(page.getByRole('region', { name: 'Debrief' })).toBeVisible();
     const { x, y, width } = await traces(page).boundingBox();
@@ -205,7 +203,7 @@ test('parking offers the debrief of the running session, whose laps hide with al
 
   await openSettingsPage(page, 'Dash');
   await page.getByRole('switch', { name: 'Hide all times' }).click();
-  await openAnalysis(page);
+  await tab(page, 'Analysis').click();
   await expect(button(page, /^Recorded session.*Recording/)).not.toContainText('Best');
   await button(page, /^Recorded session/).click();
   await expect(page.getByText('Laps are hidden until the session ends.')).toBeVisible();

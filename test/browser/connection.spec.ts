@@ -1,7 +1,8 @@
 import { scripted } from '@rtd/dev/emulator/sources/scripted';
 import { readFileSync } from 'node:fs';
-import { button, gauge, openSettingsPage } from './dashSteps.ts';
+import { gauge } from './dashSteps.ts';
 import { expect, expectAccessible, test } from './rig.ts';
+import { button, openSettingsPage } from './steps.ts';
 import { finishWizard } from './wizardSteps.ts';
 
 const bar = (page) => page.getByRole('banner');

@@ -1,8 +1,9 @@
 import { scripted } from '@rtd/dev/emulator/sources/scripted';
 import { range } from 'es-toolkit';
 import { readFileSync } from 'node:fs';
-import { button, dashScreen, gauge, importScreens, openSettingsPage } from './dashSteps.ts';
+import { dashScreen, gauge, importScreens } from './dashSteps.ts';
 import { expect, expectAccessible, test, VIEWPORTS } from './rig.ts';
+import { button, openSettingsPage, tab } from './steps.ts';
 
 const TWELVE_CHANNELS = [
   { name: 'Speed', units: 'kph', precision: 0, max: 250 },
@@ -13,7 +14,6 @@ const TWELVE_CHANNELS = [
 ];
 
 const field = (page, name) => page.getByRole('textbox', { name, exact: true });
-const tab = (page, name) => page.getByRole('tab', { name });
 const labelsOf = (locator) => locator.evaluateAll((elements) => elements.map((element) => element.ariaLabel));
 
 async function openChannels({ openApp, page }, channels = TWELVE_CHANNELS) {

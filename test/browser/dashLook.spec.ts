@@ -1,5 +1,6 @@
-import { button, dashScreen, gauge, openSettingsPage } from './dashSteps.ts';
+import { dashScreen, gauge } from './dashSteps.ts';
 import { expect, test, VIEWPORTS } from './rig.ts';
+import { button, openSettingsPage } from './steps.ts';
 
 const WINDOWS = [...Object.values(VIEWPORTS), { width: 360, height: 640 }, { width: 820, height: 1180 }];
 

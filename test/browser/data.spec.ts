@@ -1,14 +1,13 @@
 import { simulate } from '../../dev/src/simulate.mjs';
-import { button, openSettingsPage } from './dashSteps.ts';
-import { logFile, pickLogs } from './importSteps.ts';
 import { expect, test } from './rig.ts';
+import { button, openSettingsPage, pickFile, pickLogs, typedFile } from './steps.ts';
 import { finishWizard } from './wizardSteps.ts';
 
 const sessionRow = (page) => page.getByRole('button', { name: /3 laps/ });
 
 async function openWithSession(openApp, page) {
   const rig = await openApp({ switchedOff: true });
-  await pickLogs(page, logFile('practice.log', simulate({ laps: 3, hz: 50 }).csv));
+  await pickLogs(page, typedFile('practice.log', simulate({ laps: 3, hz: 50 }).csv));
   await page.getByRole('dialog').getByRole('button', { name: 'Close' }).click();
   await expect(sessionRow(page)).toBeVisible();
   return rig;
@@ -47,9 +46,7 @@ test('a backup brings sessions and settings back to an emptied app', async ({ op
   await deleteAll(page);
 
   await openSettingsPage(page, 'Your data');
-  const choosing = page.waitForEvent('filechooser');
-  await button(page, 'Restore').click();
-  await (await choosing).setFiles(backup);
+  await pickFile(page, 'Restore', backup);
   await Promise.all([page.waitForEvent('load'), button(page, 'Restore and restart').click()]);
 
   await button(page, 'Settings').click();

@@ -1,7 +1,7 @@
 import { simulate } from '../../dev/src/simulate.mjs';
-import { button, importAndOpen } from './analysisSteps.ts';
-import { logFile } from './importSteps.ts';
+import { importAndOpen } from './analysisSteps.ts';
 import { expect, expectAccessible, test, VIEWPORTS } from './rig.ts';
+import { button, tab, typedFile } from './steps.ts';
 
 const CONTROLS = 'button, input, textarea, [role=button], [role=radio], [role=switch], [role=checkbox], [role=tab]';
 
@@ -32,8 +32,6 @@ async function openAndCheck(page, control) {
   await expectReachedByTab(page);
 }
 
-const tab = (page, name) => page.getByRole('tab', { name });
-
 test.beforeEach(async ({ openApp, page }) => {
   await page.setViewportSize(VIEWPORTS.laptop);
   const { emulator } = await openApp({ model: 'ble' });
@@ -62,7 +60,7 @@ test('the dash, Track and Analysis screens are accessible, and work by keyboard'
   await openAndCheck(page, tab(page, 'Dashboard'));
   await openAndCheck(page, tab(page, 'Track'));
   await openAndCheck(page, button(page, 'Edit lines'));
-  await importAndOpen(page, logFile('practice.log', simulate({ laps: 3 }).csv));
+  await importAndOpen(page, typedFile('practice.log', simulate({ laps: 3 }).csv));
   await openAndCheck(page, button(page, /^Lap 1,/));
   await openAndCheck(page, button(page, 'Back'));
   await openAndCheck(page, button(page, /^Race report/));

@@ -2,12 +2,11 @@ import { AxeBuilder } from '@axe-core/playwright';
 import { simulatedCar } from '@rtd/dev/car/car';
 import { scripted } from '@rtd/dev/emulator/sources/scripted';
 import { readFile } from 'node:fs/promises';
-import { button, openSettingsPage } from './dashSteps.ts';
 import { expect, test, VIEWPORTS } from './rig.ts';
+import { button, group, openSettingsPage } from './steps.ts';
 
 const GREEN = 'rgb(47, 229, 132)';
 
-const group = (page, name) => page.getByRole('group', { name, exact: true });
 const field = (page, name) => page.getByRole('textbox', { name, exact: true });
 const stopScreen = (page) => page.getByRole('region', { name: 'Pit stop', exact: true });
 const recordingBadge = (page) => page.getByRole('banner').getByText('Rec', { exact: true });

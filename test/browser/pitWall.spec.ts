@@ -2,9 +2,9 @@ import { readFile } from 'node:fs/promises';
 import { AxeBuilder } from '@axe-core/playwright';
 import { simulatedCar } from '@rtd/dev/car/car';
 import { scripted } from '@rtd/dev/emulator/sources/scripted';
-import { button, openSettingsPage } from './dashSteps.ts';
 import { linkFrom, startTeam, test } from './pitWallSteps.ts';
 import { expect } from './rig.ts';
+import { button, openSettingsPage } from './steps.ts';
 import { finishWizard } from './wizardSteps.ts';
 
 const group = (page, name) => page.getByRole('group', { name });

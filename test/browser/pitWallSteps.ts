@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 import { JOIN_CODE, testServer } from '../support/testServer.ts';
-import { button, openSettingsPage } from './dashSteps.ts';
 import { test as base, expect, VIEWPORTS } from './rig.ts';
+import { button, openSettingsPage } from './steps.ts';
 
 export const test = base.extend<{
   server: Awaited<ReturnType<typeof testServer>>;

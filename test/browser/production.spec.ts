@@ -3,9 +3,9 @@ import path from 'node:path';
 import { simulate } from '../../dev/src/simulate.mjs';
 import { hasReferenceData, referencePath } from '../support/referenceData.ts';
 import { testServer } from '../support/testServer.ts';
-import { button, importAndOpen, traces } from './analysisSteps.ts';
-import { logFile } from './importSteps.ts';
+import { importAndOpen, traces } from './analysisSteps.ts';
 import { expect, test } from './rig.ts';
+import { button, typedFile } from './steps.ts';
 
 const webRoot = path.resolve('app/dist');
 
@@ -16,7 +16,7 @@ test('our server serves the production build, in which a log imports and opens',
     await page.goto(server.url);
     await button(page, 'I only want to look at logs').click();
     const sonoma = referencePath('logs/racecapture/sonoma.log');
-    await importAndOpen(page, hasReferenceData ? sonoma : logFile('simulated.log', simulate({ laps: 7 }).csv));
+    await importAndOpen(page, hasReferenceData ? sonoma : typedFile('simulated.log', simulate({ laps: 7 }).csv));
     await button(page, /^Lap 7,/).click();
     await page.reload();
     await expect(traces(page)).toBeVisible();

@@ -1,8 +1,8 @@
 import { scripted } from '@rtd/dev/emulator/sources/scripted';
 import { startPodiumStandIn } from '@rtd/dev/podium/standIn';
 import { range, uniqBy } from 'es-toolkit';
-import { button, openSettingsPage } from './dashSteps.ts';
 import { expect, test as base } from './rig.ts';
+import { button, openSettingsPage } from './steps.ts';
 
 const test = base.extend({
   // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern.

@@ -4,8 +4,8 @@ import { bundledLibrary } from '@rtd/core/tracks/bundledLibrary';
 import { planeAt } from '@rtd/core/tracks/geo';
 import { routeOf } from '@rtd/core/tracks/route';
 import { replay } from '@rtd/dev/emulator/sources/replay';
-import { button } from './analysisSteps.ts';
 import { expect, expectAccessible, test, VIEWPORTS } from './rig.ts';
+import { button } from './steps.ts';
 
 const GREEN = 'rgb(47, 229, 132)';
 const HEADER = '"Interval"|"ms"|0|0|1,"Latitude"|"Degrees"|0|0|10,"Longitude"|"Degrees"|0|0|10,"Speed"|"kph"|0|300|10';

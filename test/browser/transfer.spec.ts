@@ -1,7 +1,7 @@
 import { readFileSync } from 'node:fs';
 import { circleLog } from '../../core/src/formats/testing/logs.ts';
-import { logFile, pickLogs } from './importSteps.ts';
 import { expect, test } from './rig.ts';
+import { pickLogs, typedFile } from './steps.ts';
 
 test.beforeEach(({ openApp }) => openApp({ switchedOff: true }));
 
@@ -9,7 +9,7 @@ const press = (within, name) => within.getByRole('button', { name, exact: true }
 
 test('acceptance 8: a CSV with 3 laps and 2 malformed rows shows 3 laps and "2 rows skipped"', async ({ page }) => {
   const lines = circleLog().split('\n').toSpliced(100, 0, '12,torn').toSpliced(700, 0, '1,2,3,4,fast,5');
-  await pickLogs(page, logFile('heat.csv', lines.join('\n')));
+  await pickLogs(page, typedFile('heat.csv', lines.join('\n')));
   const sheet = page.getByRole('dialog');
   for (const words of ['3 laps', '2 rows skipped', 'Line 701: "fast" under Speed is not a number']) {
     await expect(sheet).toContainText(words);
@@ -45,10 +45,10 @@ test('dropped files join into one session, are known again, and an empty one is 
   await expect(sheet).toContainText(/rc_0.log and 1 more.*12:09/);
   await press(sheet, 'Done');
 
-  await pickLogs(page, logFile('copy.csv', texts[1]));
+  await pickLogs(page, typedFile('copy.csv', texts[1]));
   await expect(sheet).toContainText('Already imported');
   await press(sheet, 'Close');
-  await pickLogs(page, logFile('blank.log', ''));
+  await pickLogs(page, typedFile('blank.log', ''));
   await expect(sheet.getByRole('alert')).toContainText('blank.log cannot be opened. It is empty.');
 });
 
@@ -64,7 +64,7 @@ test('an import shows its progress on another tab, and Cancel leaves nothing', a
       return piece;
     };
   });
-  await pickLogs(page, logFile('race.log', circleLog({ laps: 190 })));
+  await pickLogs(page, typedFile('race.log', circleLog({ laps: 190 })));
   await page.getByRole('tab', { name: 'Track' }).click();
   const progress = page.getByRole('progressbar', { name: 'Importing race.log' });
   await expect(progress).toHaveAttribute('aria-valuenow', /^[3-6]\d$/);
