@@ -21,7 +21,8 @@ export function healthRowsOf(whole: Stretch, laps: readonly Lap[], alarms: reado
   parts.push({
     label: laps.length ? 'After' : 'All',
     fromMs: laps.at(-1)?.endMs ?? whole.startMs,
-    toMs: whole.endMs + 1,
+    // While recording, an alarm is stored before the sample that raised it.
+    toMs: Math.max(whole.endMs, alarms.at(-1)?.startMs ?? -Infinity) + 1,
   });
   return parts
     .filter(({ fromMs, toMs }) => toMs > fromMs)

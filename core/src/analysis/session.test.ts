@@ -49,13 +49,13 @@ describe('weighting by time', () => {
 
 test("car health gives each lap's figures and alarms, and those after the last lap", async () => {
   const { reader, session, laps } = await opened(ovalLog([[], [{ apexMps: 10 }]]));
-  const alarms = [{ startMs: laps[1].startMs + 5000 }, { startMs: session.endMs }];
+  const alarms = [{ startMs: laps[1].startMs + 5000 }, { startMs: session.endMs }, { startMs: session.endMs + 300 }];
   const rows = healthRowsOf(wholeOf(session), laps, alarms);
   expect(rows.map((row) => `${row.label}: ${row.alarms.length}`)).toEqual([
     'Before: 0',
     'Lap 1: 0',
     'Lap 2: 1',
-    'After: 1',
+    'After: 2',
   ]);
   const lapKm = (1200 + 100 * Math.PI) / 1000;
   expect((await readHealth(reader, session.id, rows[2], ['Speed'])).get('Speed')).toEqual({
