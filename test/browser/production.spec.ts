@@ -19,6 +19,7 @@ test('our server serves the production build, in which a log imports and opens',
     await importAndOpen(page, hasReferenceData ? sonoma : typedFile('simulated.log', simulate({ laps: 7 }).csv));
     await button(page, /^Lap 7,/).click();
     await page.reload();
+    await page.getByRole('radio', { name: 'Traces' }).click();
     await expect(traces(page)).toBeVisible();
     await expect(page.getByRole('group', { name: 'Speed at the cursor' })).toContainText(/\d+\.\d\d/);
   } finally {
