@@ -3,7 +3,7 @@ import { useCallback, useMemo } from 'react';
 import { useTheme } from '../../ui/theme';
 import type { SweepProps } from './DialSweep';
 import { Painted, type Paint } from './Painted';
-import { degreesAt, reachOf, ringOf, tipOf } from './ring';
+import { degreesAt, HALF_SWEEP_DEG, reachOf, ringOf, tipOf } from './ring';
 
 function painterOf(radius: number, litColour: string, needleColour: string): Paint {
   const { perHalf, path } = ringOf(radius);
@@ -22,7 +22,9 @@ function painterOf(radius: number, litColour: string, needleColour: string): Pai
 export function DialSweep({ meter: { read, fractionOf }, radius }: SweepProps) {
   const { accent, text } = useTheme();
   const side = 2 * reachOf(radius);
-  const fraction = useCallback(() => fractionOf(read()), [fractionOf, read]);
+  // A needle that has moved less than a point is not painted again.
+  const points = Math.round((tipOf(radius).fromCentre * HALF_SWEEP_DEG * Math.PI) / 90);
+  const fraction = useCallback(() => Math.round(fractionOf(read()) * points) / points, [fractionOf, read, points]);
   const paint = useMemo(() => painterOf(radius, accent, text), [radius, accent, text]);
   return <Painted width={side} height={side} read={fraction} paint={paint} />;
 }

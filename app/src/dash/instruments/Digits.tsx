@@ -1,7 +1,7 @@
 import { NO_VALUE } from '@rtd/core/channels/numbers';
 import type { Box } from '@rtd/core/dash/layout';
 import { sumBy } from 'es-toolkit';
-import { useEffect, useState } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { Platform, StyleSheet, Text } from 'react-native';
 import { useTheme } from '../../ui/theme';
 import { fonts, type Tone } from '../../ui/tokens';
@@ -28,6 +28,8 @@ export interface DigitsProps {
   tone?: Tone;
   /** For digits on a colour that is not the theme's. */
   colour?: string;
+  /** Shown in place of upright text, which then only sets the size. */
+  children?: ReactNode;
 }
 
 const GROWS_BACK_AFTER_MS = 10_000;
@@ -68,7 +70,7 @@ export function Digits(props: DigitsProps) {
   };
   return (
     <Text allowFontScaling={false} style={[styles.digits, place]}>
-      {isItalic ? spaced(text, fontSize) : text}
+      {isItalic ? spaced(text, fontSize) : (props.children ?? text)}
     </Text>
   );
 }

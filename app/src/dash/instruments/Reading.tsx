@@ -1,5 +1,5 @@
 import { timeTone } from '@rtd/core/dash/times';
-import { maxBy } from 'es-toolkit';
+import { identity, maxBy } from 'es-toolkit';
 import { use, useCallback, useMemo } from 'react';
 import { Digits, emsOf, type DigitsProps } from './Digits';
 import { useHeld } from './drawing';
@@ -7,18 +7,31 @@ import { SourcesContext } from './Instruments';
 import type { Meter } from './meter';
 
 /** A channel's value as text, with the colour that a lap time or delta has earned. */
-export function useReading({ read, display, channel }: Meter) {
+export function useReading({ read, display, channel }: Meter, respell: (text: string) => string = identity) {
   const { readings } = use(SourcesContext)!;
   return useHeld(
     useCallback(
-      () => ({ text: display.format(read()), tone: timeTone(channel.name, readings) }),
-      [read, display, channel, readings],
+      () => ({ text: respell(display.format(read())), tone: timeTone(channel.name, readings) }),
+      [read, display, channel, readings, respell],
     ),
   );
 }
 
-/** A channel's live value, sized for the widest in its range. */
+const shapeOf = (text: string) => text.replace(/\d/g, '0');
+
+/**
+ * A channel's live value, sized for the widest in its range. All digits are equally wide, so a new number of the same
+ * shape renders only its text. Italics are spaced piece by piece, and render whole.
+ */
 export function Reading({ meter, ...digits }: { meter: Meter } & Omit<DigitsProps, 'text'>) {
   const widest = useMemo(() => maxBy([meter.min, meter.max].map(meter.display.format), (text) => emsOf(text)), [meter]);
-  return <Digits widest={widest} {...useReading(meter)} {...digits} />;
+  return (
+    <Digits widest={widest} {...useReading(meter, digits.isItalic ? identity : shapeOf)} {...digits}>
+      <BareReading meter={meter} />
+    </Digits>
+  );
+}
+
+function BareReading({ meter: { read, display } }: { meter: Meter }) {
+  return useHeld(useCallback(() => display.format(read()), [read, display]));
 }
