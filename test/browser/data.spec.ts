@@ -1,13 +1,18 @@
+import { diskFile } from '@rtd/cli/diskFile';
+import { restoreBackup } from '@rtd/core/backup/restore';
+import { newPhone } from '@rtd/core/backup/testing/phones';
 import { simulate } from '../../dev/src/simulate.mjs';
 import { expect, test } from './rig.ts';
 import { button, openSettingsPage, pickFile, pickLogs, typedFile } from './steps.ts';
 import { finishWizard } from './wizardSteps.ts';
 
+/** Long enough for several chunks. */
+const { csv: LOG, samples } = simulate({ laps: 3, hz: 50 });
 const sessionRow = (page) => page.getByRole('button', { name: /3 laps/ });
 
 async function openWithSession(openApp, page) {
   const rig = await openApp({ switchedOff: true });
-  await pickLogs(page, typedFile('practice.log', simulate({ laps: 3, hz: 50 }).csv));
+  await pickLogs(page, typedFile('practice.log', LOG));
   await page.getByRole('dialog').getByRole('button', { name: 'Close' }).click();
   await expect(sessionRow(page)).toBeVisible();
   return rig;
@@ -43,6 +48,12 @@ test('a backup brings sessions and settings back to an emptied app', async ({ op
   const downloading = page.waitForEvent('download');
   await button(page, 'Save a backup').click();
   const backup = await (await downloading).path();
+
+  // Unpatched, expo-sqlite in a browser gives back one chunk's bytes for another's.
+  const phone = await newPhone();
+  await restoreBackup(await diskFile(backup), phone);
+  const [{ values }] = await phone.sessions.traces((await phone.sessions.list())[0].id, ['Interval']);
+  expect([...values]).toEqual(samples.map(({ tMs }) => tMs));
   await deleteAll(page);
 
   await openSettingsPage(page, 'Your data');
