@@ -7,7 +7,12 @@ import { Row, Stack } from '../../ui/layout';
 import { Text, type TextProps } from '../../ui/Text';
 import { ThemeContext, useTheme } from '../../ui/theme';
 import { fonts, RADIUS, space } from '../../ui/tokens';
+import { useSize } from '../../ui/useSize';
 import { tileThemesOf } from './palettes';
+
+const LETTER_WIDTH = 7.6;
+/** The icon and the word "high". A narrow tile drops the word before it cuts its own name. */
+const ALARM_WIDTH = 56;
 
 /** How much larger than on a phone the labels and margins of gauges are drawn. */
 export const ZoomContext = createContext(1);
@@ -35,17 +40,19 @@ export function Tile({ label, aside, alarm, level = alarm?.level, isBare, style,
   const { zoom, side, edge, line } = useTileMetrics();
   const look = level ?? (isBare ? 'bare' : undefined);
   const theme = look ? tileThemesOf(outside)[look] : outside;
+  const [header, onHeaderLayout] = useSize();
+  const hasRoomForSide = !header || header.width >= ((label?.length ?? 0) * LETTER_WIDTH + ALARM_WIDTH) * zoom;
   const ground = { backgroundColor: theme.surface, paddingHorizontal: side, paddingVertical: edge };
   return (
     <ThemeContext value={theme}>
       <View {...view} style={[styles.tile, look !== 'bare' && styles.rounded, ground, style]}>
         {label || alarm ? (
-          <Row gap="xs" style={[styles.header, { height: line }]}>
+          <Row gap="xs" style={[styles.header, { height: line }]} onLayout={onHeaderLayout}>
             <Caption kind="label" fill>
               {label}
             </Caption>
             {alarm && <Icon glyph={TriangleAlert} size={15 * zoom} />}
-            {alarm ? <Caption kind="label">{alarm.side}</Caption> : aside}
+            {alarm ? hasRoomForSide && <Caption kind="label">{alarm.side}</Caption> : aside}
           </Row>
         ) : null}
         {children}
