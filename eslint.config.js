@@ -1,7 +1,8 @@
-import expo from 'eslint-config-expo/flat.js';
 import { defineConfig, globalIgnores } from 'eslint/config';
+import expo from 'eslint-config-expo/flat.js';
 import globals from 'globals';
 import { hermes } from './eslint.hermes.js';
+import { layers } from './eslint.layers.js';
 
 const TESTS = ['**/*.test.*', '**/testing/**'];
 const FOLDERS = ['core', 'app', 'server', 'cli', 'dev', 'test', 'bench'];
@@ -32,6 +33,13 @@ export default defineConfig([
       'import/no-unresolved': 'off',
       'import/no-named-as-default': 'off',
       'import/no-named-as-default-member': 'off',
+      'import/order': [
+        'error',
+        {
+          groups: [['builtin', 'external', 'internal'], 'parent', ['sibling', 'index']],
+          alphabetize: { order: 'asc', caseInsensitive: true },
+        },
+      ],
     },
   },
   { files: ['**/*.{js,mjs,cjs}'], languageOptions: { globals: globals.node } },
@@ -39,6 +47,7 @@ export default defineConfig([
   shipped('app', { regex: '^lucide-react-native$', message: 'Import lucide-react-native/icons/NAME.' }),
   shipped('server'),
   shipped('cli'),
+  layers,
   hermes,
   {
     files: TESTS,

@@ -1,10 +1,10 @@
 import { nodeSqlite } from '@rtd/cli/nodeSqlite';
 import { memorySecrets } from '@rtd/core/base/memorySecrets';
 import { startCockpit } from '@rtd/core/cockpit/cockpit';
-import { openStorage } from '@rtd/core/cockpit/storage';
-import { podiumOnPreference } from '@rtd/core/live/podium/podium';
 import { createLineReader } from '@rtd/core/logger/lines';
 import { line } from '@rtd/core/logger/testing/wire';
+import { podiumOnPreference } from '@rtd/core/podium/podium';
+import { openStorage } from '@rtd/core/storage/storage';
 import { createEmulator } from '@rtd/dev/emulator/emulator';
 import { scripted } from '@rtd/dev/emulator/sources/scripted';
 import { expect, test } from 'vitest';

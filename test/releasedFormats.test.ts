@@ -3,8 +3,8 @@
 import { diskFile } from '@rtd/cli/diskFile';
 import { nodeSqlite } from '@rtd/cli/nodeSqlite';
 import { restoreBackup } from '@rtd/core/backup/restore';
-import { openStorage } from '@rtd/core/cockpit/storage';
-import { sessionStops } from '@rtd/core/pit/stop';
+import { sessionStops } from '@rtd/core/race/stops/stop';
+import { openStorage } from '@rtd/core/storage/storage';
 import { sessionLaps } from '@rtd/core/timing/stored';
 import { readFileSync, writeFileSync } from 'node:fs';
 import path from 'node:path';

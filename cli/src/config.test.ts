@@ -1,6 +1,6 @@
+import { afterPowerCycle, writesTo } from '@rtd/core/setup/testing/garage';
 import { createEmulator } from '@rtd/dev/emulator/emulator';
 import { serveTcp } from '@rtd/dev/emulator/tcp';
-import { afterPowerCycle, writesTo } from '@rtd/core/config/testing/garage';
 import { execFile } from 'node:child_process';
 import { mkdtempSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';

@@ -1,4 +1,4 @@
-import { circleLog } from '@rtd/core/formats/testing/logs';
+import { circleLog } from '@rtd/core/logs/testing/logs';
 import { spawnSync } from 'node:child_process';
 import { linkSync, mkdtempSync, readdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';

@@ -1,4 +1,4 @@
-import type { Sql } from '@rtd/core/storage/database';
+import type { Sql } from '@rtd/core/database/database';
 import { memoize } from 'es-toolkit';
 import { DatabaseSync } from 'node:sqlite';
 

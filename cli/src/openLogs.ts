@@ -1,7 +1,7 @@
 import { clockOf } from '@rtd/core/base/clock';
 import { UserError } from '@rtd/core/base/errors';
-import { openStorage } from '@rtd/core/cockpit/storage';
-import { importLogs } from '@rtd/core/formats/importLogs';
+import { importLogs } from '@rtd/core/logs/importLogs';
+import { openStorage } from '@rtd/core/storage/storage';
 import type { Lines } from '@rtd/core/tracks/track';
 import { diskFile } from './diskFile.ts';
 import { nodeSqlite } from './nodeSqlite.ts';

@@ -1,7 +1,7 @@
-import { parseAddress } from '@rtd/core/logger/address';
-import { CONNECT_WITHIN_MS, openLink } from '@rtd/core/logger/openLink';
-import { LinkError } from '@rtd/core/logger/problems';
-import type { LoggerTransport } from '@rtd/core/logger/transport';
+import { parseAddress } from '@rtd/core/links/address';
+import { CONNECT_WITHIN_MS, openLink } from '@rtd/core/links/openLink';
+import { LinkError } from '@rtd/core/links/problems';
+import type { LoggerTransport } from '@rtd/core/links/transport';
 import { once } from 'node:events';
 import { connect } from 'node:net';
 import { promisify } from 'node:util';

@@ -1,5 +1,5 @@
-import { findCourse } from '@rtd/core/timing/findCourse';
-import { readFixes } from '@rtd/core/timing/gpsLog';
+import { readFixes } from '@rtd/core/timing/fixes/fixReader';
+import { findCourse } from '@rtd/core/timing/survey/findCourse';
 import { bearingDeg } from '@rtd/core/tracks/geo';
 import { spawnSync } from 'node:child_process';
 import { mkdtempDisposableSync, readFileSync, writeFileSync } from 'node:fs';

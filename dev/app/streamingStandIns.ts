@@ -1,4 +1,4 @@
-import type { StreamingPorts } from '@rtd/core/live/streaming';
+import type { StreamingPorts } from '@rtd/core/cockpit/streaming';
 import { webSocketPipe } from './webSocketPipe';
 
 /** Development never reaches the real Podium. */

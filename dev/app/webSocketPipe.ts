@@ -1,5 +1,5 @@
-import { openLink } from '@rtd/core/logger/openLink';
-import type { LoggerTransport } from '@rtd/core/logger/transport';
+import { openLink } from '@rtd/core/links/openLink';
+import type { LoggerTransport } from '@rtd/core/links/transport';
 
 /** Raw bytes over a WebSocket, as a browser has no TCP. The address is a path on the page's own origin. */
 export const webSocketPipe: LoggerTransport = {

@@ -2,9 +2,9 @@
 import { chromium, type Page } from '@playwright/test';
 import { traces } from '../../test/browser/analysisSteps.ts';
 import { launchOptions, VIEWPORTS } from '../../test/browser/chromium.ts';
+import { button } from '../../test/browser/steps.ts';
 import { finishWizard } from '../../test/browser/wizardSteps.ts';
 import { JOIN_CODE, testServer } from '../../test/support/testServer.ts';
-import { button } from '../../test/browser/steps.ts';
 import { simulatedCar } from './car/car.ts';
 import { exportDevApp } from './front/expo.ts';
 import { startRig } from './front/rig.ts';

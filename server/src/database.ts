@@ -1,7 +1,7 @@
-import { fileURLToPath } from 'node:url';
 import { UserError } from '@rtd/core/base/errors';
 import { noop } from 'es-toolkit';
 import { runner } from 'node-pg-migrate';
+import { fileURLToPath } from 'node:url';
 import pg from 'pg';
 
 export interface DatabaseAddress {

@@ -1,4 +1,4 @@
-import { usageEventSchema } from '@rtd/core/live/usage';
+import { usageEventSchema } from '@rtd/core/usage/usage';
 import type { FastifyInstance } from 'fastify';
 import type { Database } from './database.ts';
 import { perMinute, type Limits } from './limits.ts';

@@ -1,8 +1,8 @@
+import { messageOf } from '@rtd/core/base/errors';
 import { existsSync } from 'node:fs';
 import { readFile } from 'node:fs/promises';
 import { fileURLToPath } from 'node:url';
 import { parseArgs } from 'node:util';
-import { messageOf } from '@rtd/core/base/errors';
 import { openDatabase } from './database.ts';
 import { startServer } from './server.ts';
 import { settingsFrom } from './settings.ts';

@@ -1,11 +1,11 @@
-import { hash } from 'node:crypto';
-import { promisify } from 'node:util';
-import { gzip } from 'node:zlib';
 import { UserError } from '@rtd/core/base/errors';
 import { bundledIndex, bundledLibrary } from '@rtd/core/tracks/bundledLibrary';
 import { trackLibrarySchema } from '@rtd/core/tracks/track';
 import { attempt } from 'es-toolkit';
 import type { FastifyInstance } from 'fastify';
+import { hash } from 'node:crypto';
+import { promisify } from 'node:util';
+import { gzip } from 'node:zlib';
 import type { Database } from './database.ts';
 
 /** The app's own library counts as loaded, so a new server has one and an update brings its newer one. */

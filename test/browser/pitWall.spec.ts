@@ -1,7 +1,7 @@
-import { readFile } from 'node:fs/promises';
 import { AxeBuilder } from '@axe-core/playwright';
 import { simulatedCar } from '@rtd/dev/car/car';
 import { scripted } from '@rtd/dev/emulator/sources/scripted';
+import { readFile } from 'node:fs/promises';
 import { linkFrom, startTeam, test } from './pitWallSteps.ts';
 import { expect } from './rig.ts';
 import { button, openSettingsPage } from './steps.ts';

@@ -1,4 +1,4 @@
-import { afterPowerCycle, writesTo } from '@rtd/core/config/testing/garage';
+import { afterPowerCycle, writesTo } from '@rtd/core/setup/testing/garage';
 import { readFileSync } from 'node:fs';
 import { expect, test, VIEWPORTS } from './rig.ts';
 

@@ -1,9 +1,9 @@
-import { autocrossDay } from '../../core/src/timing/testing/autocross.ts';
-import { driveThrough, lapsOf, ovalDrive } from '../../core/src/timing/testing/drives.ts';
 import { bundledLibrary } from '@rtd/core/tracks/bundledLibrary';
 import { planeAt } from '@rtd/core/tracks/geo';
 import { routeOf } from '@rtd/core/tracks/route';
 import { replay } from '@rtd/dev/emulator/sources/replay';
+import { autocrossDay } from '../../core/src/timing/testing/autocross.ts';
+import { driveThrough, lapsOf, ovalDrive } from '../../core/src/timing/testing/drives.ts';
 import { expect, expectAccessible, test, VIEWPORTS } from './rig.ts';
 import { button } from './steps.ts';
 

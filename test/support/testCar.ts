@@ -3,10 +3,10 @@ import { createListeners } from '@rtd/core/base/listeners';
 import { memorySecrets } from '@rtd/core/base/memorySecrets';
 import { watched } from '@rtd/core/base/watched';
 import { createReadings } from '@rtd/core/channels/readings';
-import { openStorage } from '@rtd/core/cockpit/storage';
-import { createFeed } from '@rtd/core/recording/feed';
 import { findInterrupted } from '@rtd/core/recording/interrupted';
 import { createRecorder } from '@rtd/core/recording/recorder';
+import { createFeed } from '@rtd/core/sources/feed';
+import { openStorage } from '@rtd/core/storage/storage';
 import { testClock } from './testClock.ts';
 
 export const channel = (name, units = '', precision = 2, more = {}) => ({

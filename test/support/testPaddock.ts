@@ -1,11 +1,11 @@
 import { nodeSqlite } from '@rtd/cli/nodeSqlite';
 import { memorySecrets } from '@rtd/core/base/memorySecrets';
 import { createReadings } from '@rtd/core/channels/readings';
-import { openStorage } from '@rtd/core/cockpit/storage';
 import { createConnection } from '@rtd/core/logger/connection';
 import { searchLinkPreference } from '@rtd/core/logger/devices';
-import { createFeed } from '@rtd/core/recording/feed';
 import { createRecorder } from '@rtd/core/recording/recorder';
+import { createFeed } from '@rtd/core/sources/feed';
+import { openStorage } from '@rtd/core/storage/storage';
 import { once } from 'es-toolkit';
 import { simulatedTransports } from '../../dev/app/radios/simulatedTransports.ts';
 

@@ -1,6 +1,6 @@
+import { startServer } from '@rtd/server/server';
 import { randomBytes } from 'node:crypto';
 import { existsSync } from 'node:fs';
-import { startServer } from '@rtd/server/server';
 import pg from 'pg';
 
 export const JOIN_CODE = 'green-flag-0001';

@@ -13,7 +13,7 @@ import { useCockpit, useUnits } from '../shell/contexts';
 import { useLive } from '../shell/store';
 import { Button } from '../ui/Button';
 import { Icon } from '../ui/Icon';
-import { Row, Stack } from '../ui/layout';
+import { Row, Stack } from '../ui/stacks';
 import { fonts, space } from '../ui/tokens';
 import { useWindowClass } from '../ui/useWindowClass';
 

@@ -2,16 +2,16 @@ import { ruleFor, rulesPreference, withRule, type Rule } from '@rtd/core/alarms/
 import { suggestRules } from '@rtd/core/alarms/suggestions';
 import { describeRule } from '@rtd/core/alarms/wording';
 import type { Channel } from '@rtd/core/channels/channel';
+import { labelOf } from '@rtd/core/channels/labels';
 import { unheardChannel } from '@rtd/core/dash/gauge';
-import { labelOf } from '@rtd/core/dash/labels';
 import { useState, type ReactNode } from 'react';
 import { ChannelSelect, useChannels } from '../dash/editor/ChannelSelect';
 import { useCockpit, usePreference, useUnits } from '../shell/contexts';
 import { Button } from '../ui/Button';
-import { Row } from '../ui/layout';
 import { ListRow } from '../ui/ListRow';
 import { Panel } from '../ui/Panel';
 import { Screen } from '../ui/Screen';
+import { Row } from '../ui/stacks';
 import { Text } from '../ui/Text';
 import { RuleEditor } from './RuleEditor';
 

@@ -1,6 +1,6 @@
 import { blankRule, isBlank, ruleProblems, type Rule } from '@rtd/core/alarms/rule';
 import type { Channel } from '@rtd/core/channels/channel';
-import { labelOf } from '@rtd/core/dash/labels';
+import { labelOf } from '@rtd/core/channels/labels';
 import { isEqual } from 'es-toolkit';
 import { useState } from 'react';
 import { Button } from '../ui/Button';

@@ -5,9 +5,9 @@ import { upperFirst } from 'es-toolkit';
 import { useState } from 'react';
 import { ChannelSelect } from '../dash/editor/ChannelSelect';
 import { useCockpit } from '../shell/contexts';
-import { Row } from '../ui/layout';
 import { MeasureField } from '../ui/MeasureField';
 import { Segmented } from '../ui/Segmented';
+import { Row } from '../ui/stacks';
 import { NumberField } from '../ui/TextField';
 import { Toggle } from '../ui/Toggle';
 

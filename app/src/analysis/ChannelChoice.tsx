@@ -1,7 +1,7 @@
 import { chosenChannels, rememberedAfter, type ChannelChoice } from '@rtd/core/analysis/choices';
 import type { Channel } from '@rtd/core/channels/channel';
 import { displayOf, type UnitChoice } from '@rtd/core/channels/display';
-import { labelOf } from '@rtd/core/dash/labels';
+import { labelOf } from '@rtd/core/channels/labels';
 import { xor } from 'es-toolkit';
 import Search from 'lucide-react-native/icons/search';
 import Square from 'lucide-react-native/icons/square';
@@ -11,9 +11,9 @@ import { FlatList } from 'react-native';
 import { usePreference, useUnits } from '../shell/contexts';
 import { Button } from '../ui/Button';
 import { Icon } from '../ui/Icon';
-import { Row } from '../ui/layout';
 import { ListRow } from '../ui/ListRow';
 import { Sheet } from '../ui/Sheet';
+import { Row } from '../ui/stacks';
 import { Text } from '../ui/Text';
 import { TextField } from '../ui/TextField';
 

@@ -1,4 +1,4 @@
-import type { LinkKind } from '@rtd/core/logger/transport';
+import type { LinkKind } from '@rtd/core/links/transport';
 import { useQuery } from '@tanstack/react-query';
 import { useServices } from '../shell/contexts';
 import { Button } from '../ui/Button';

@@ -1,4 +1,4 @@
-import type { LinkKind } from '@rtd/core/logger/transport';
+import type { LinkKind } from '@rtd/core/links/transport';
 import { once } from 'es-toolkit';
 import BatteryCharging from 'lucide-react-native/icons/battery-charging';
 import { AppState } from 'react-native';

@@ -1,4 +1,4 @@
-import type { LinkKind } from '@rtd/core/logger/transport';
+import type { LinkKind } from '@rtd/core/links/transport';
 import type { Background } from './background';
 
 const IN_BROWSER = {

@@ -1,9 +1,9 @@
 import { messageOf } from '@rtd/core/base/errors';
-import { tidyAddress, USUAL_ADDRESS } from '@rtd/core/logger/address';
+import { tidyAddress, USUAL_ADDRESS } from '@rtd/core/links/address';
 import { useState } from 'react';
 import { useCockpit } from '../shell/contexts';
 import { Button } from '../ui/Button';
-import { Row } from '../ui/layout';
+import { Row } from '../ui/stacks';
 import { TextField } from '../ui/TextField';
 
 export function AddressForm() {

@@ -5,7 +5,7 @@ import { StyleSheet } from 'react-native';
 import { useDriveLock } from '../shell/driveLock';
 import { useLive } from '../shell/store';
 import { Badge } from '../ui/Badge';
-import { Row } from '../ui/layout';
+import { Row } from '../ui/stacks';
 import { Text } from '../ui/Text';
 import { fonts, RADIUS, space, touch } from '../ui/tokens';
 import { Touch } from '../ui/Touch';

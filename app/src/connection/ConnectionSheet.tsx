@@ -1,15 +1,15 @@
 import { watched } from '@rtd/core/base/watched';
+import { LINK_KINDS } from '@rtd/core/links/transport';
 import { isSameDevice, knownLoggersPreference } from '@rtd/core/logger/devices';
 import { isFirmwareBefore, MINIMUM_FIRMWARE } from '@rtd/core/logger/identity';
-import { LINK_KINDS } from '@rtd/core/logger/transport';
 import { useState, useSyncExternalStore } from 'react';
 import { BackgroundWarning } from '../background/BackgroundWarning';
 import { useCockpit, usePreference } from '../shell/contexts';
 import { useLive } from '../shell/store';
 import { Button } from '../ui/Button';
-import { Divider, Stack } from '../ui/layout';
 import { Notice } from '../ui/Notice';
 import { Sheet } from '../ui/Sheet';
+import { Divider, Stack } from '../ui/stacks';
 import { Steps } from '../ui/Steps';
 import { Text } from '../ui/Text';
 import { useWatched } from '../ui/useWatched';

@@ -1,9 +1,9 @@
+import type { LinkKind } from '@rtd/core/links/transport';
 import { isSameDevice, knownLoggersPreference } from '@rtd/core/logger/devices';
-import type { LinkKind } from '@rtd/core/logger/transport';
 import { useCockpit, usePreference, useServices } from '../shell/contexts';
 import { Button } from '../ui/Button';
-import { Row, Stack } from '../ui/layout';
 import { ListRow } from '../ui/ListRow';
+import { Row, Stack } from '../ui/stacks';
 import { Text } from '../ui/Text';
 import { AddressForm } from './AddressForm';
 import { ADVICE, needsTheUser } from './advice';

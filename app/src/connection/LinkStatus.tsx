@@ -5,7 +5,7 @@ import { useSyncExternalStore } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useCockpit } from '../shell/contexts';
 import { useLive } from '../shell/store';
-import { Row } from '../ui/layout';
+import { Row } from '../ui/stacks';
 import { Text, type TextProps } from '../ui/Text';
 import { useTheme } from '../ui/theme';
 import { fonts, space, type Tone } from '../ui/tokens';

@@ -1,4 +1,4 @@
-import type { LinkProblem } from '@rtd/core/logger/problems';
+import type { LinkProblem } from '@rtd/core/links/problems';
 import type { ReactNode } from 'react';
 import { useServices } from '../shell/contexts';
 import { Button } from '../ui/Button';

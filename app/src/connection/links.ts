@@ -1,4 +1,4 @@
-import type { LinkKind } from '@rtd/core/logger/transport';
+import type { LinkKind } from '@rtd/core/links/transport';
 import Bluetooth from 'lucide-react-native/icons/bluetooth';
 import BluetoothSearching from 'lucide-react-native/icons/bluetooth-searching';
 import Usb from 'lucide-react-native/icons/usb';

@@ -1,6 +1,6 @@
-import { problemOf, type LinkProblem } from '@rtd/core/logger/problems';
-import { untilAborted, within } from '@rtd/core/logger/signals';
-import type { SearchingTransport, Sighting } from '@rtd/core/logger/transport';
+import { problemOf, type LinkProblem } from '@rtd/core/links/problems';
+import { untilAborted, within } from '@rtd/core/links/signals';
+import type { SearchingTransport, Sighting } from '@rtd/core/links/transport';
 import { sortBy } from 'es-toolkit';
 import { useEffect, useState } from 'react';
 import { useServices } from '../shell/contexts';

@@ -1,7 +1,7 @@
 import { speakAlarmsPreference } from '@rtd/core/alarms/liveAlarms';
 import { lapCall, lapCallsPreference } from '@rtd/core/dash/lapCalls';
 import { bottomBarPreference } from '@rtd/core/dash/screens';
-import type { Preference } from '@rtd/core/storage/preferences';
+import type { Preference } from '@rtd/core/database/preferences';
 import { hideTimesPreference } from '@rtd/core/timing/preferences';
 import Volume2 from 'lucide-react-native/icons/volume-2';
 import { useCockpit, usePreference } from '../shell/contexts';

@@ -3,7 +3,7 @@ import { bottomBarPreference, pagePreference, screensPreference } from '@rtd/cor
 import { clamp } from 'es-toolkit';
 import { useState } from 'react';
 import { useWindowDimensions } from 'react-native';
-import { PitBar } from '../pit/PitBar';
+import { PitBar } from '../race/PitBar';
 import { usePreference } from '../shell/contexts';
 import { useDriveLock } from '../shell/driveLock';
 import { BottomBar } from './BottomBar';

@@ -1,5 +1,5 @@
 import { countOf } from '@rtd/core/channels/numbers';
-import { layOut } from '@rtd/core/dash/layout';
+import { placeOnGrid } from '@rtd/core/dash/grid';
 import { usualAlarmsPreference } from '@rtd/core/dash/liveDash';
 import { readyMadeScreens, type ReadyMadeId } from '@rtd/core/dash/readyMade';
 import { COLUMNS, type Gauge } from '@rtd/core/dash/screens';
@@ -11,8 +11,8 @@ import { View } from 'react-native';
 import { useCockpit, usePreference, useUnits } from '../shell/contexts';
 import { Button } from '../ui/Button';
 import { Icon } from '../ui/Icon';
-import { Row } from '../ui/layout';
 import { ListRow } from '../ui/ListRow';
+import { Row } from '../ui/stacks';
 import { themedStyles } from '../ui/theme';
 import { Toggle } from '../ui/Toggle';
 import { RADIUS, space } from '../ui/tokens';
@@ -111,7 +111,7 @@ function Preview({ gauges, width }: { gauges: readonly Gauge[]; width: number })
   return (
     <View aria-hidden style={[styles.preview, { width, height: PREVIEW.height * scale }]}>
       <View style={{ width: PREVIEW.width, height: PREVIEW.height, transform: [{ scale }], transformOrigin: '0 0' }}>
-        {layOut(gauges, PREVIEW).map(({ left, top, ...size }, index) => (
+        {placeOnGrid(gauges, PREVIEW).map(({ left, top, ...size }, index) => (
           <View key={gauges[index].id} style={{ position: 'absolute', left, top }}>
             <GaugeView gauge={gauges[index]} {...size} />
           </View>

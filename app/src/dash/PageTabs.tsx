@@ -3,7 +3,7 @@ import { useEffect, useRef, useState, type ComponentRef, type ReactNode } from '
 import { ScrollView, StyleSheet } from 'react-native';
 import { usePreference } from '../shell/contexts';
 import { Slant } from '../ui/Chip';
-import { Row } from '../ui/layout';
+import { Row } from '../ui/stacks';
 import { Text } from '../ui/Text';
 import { useTheme } from '../ui/theme';
 import { space, touch } from '../ui/tokens';

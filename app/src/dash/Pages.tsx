@@ -10,7 +10,7 @@ import { openScreen } from '../shell/routes';
 import { Button, IconButton } from '../ui/Button';
 import { EmptyState } from '../ui/EmptyState';
 import { Icon } from '../ui/Icon';
-import { Row } from '../ui/layout';
+import { Row } from '../ui/stacks';
 import { useTheme } from '../ui/theme';
 import { space, touch } from '../ui/tokens';
 import { Touch } from '../ui/Touch';

@@ -7,7 +7,7 @@ import Download from 'lucide-react-native/icons/download';
 import Upload from 'lucide-react-native/icons/upload';
 import { usePreference, useServices } from '../shell/contexts';
 import { Button } from '../ui/Button';
-import { Row } from '../ui/layout';
+import { Row } from '../ui/stacks';
 import { toast } from '../ui/toast';
 
 export function ScreensFileButtons({ onImport }: { onImport(set: ScreenSet): Promise<unknown> }) {

@@ -1,4 +1,4 @@
-import { layOut } from '@rtd/core/dash/layout';
+import { placeOnGrid } from '@rtd/core/dash/grid';
 import { COLUMNS, type Gauge } from '@rtd/core/dash/screens';
 import { useMemo } from 'react';
 import { useWindowDimensions } from 'react-native';
@@ -11,7 +11,7 @@ export function useBoxes(gauges: readonly Gauge[]) {
   const { width, height } = useWindowDimensions();
   const columns = width > height ? COLUMNS : COLUMNS / 2;
   const boxes = useMemo(
-    () => (size ? layOut(gauges, { ...size, columns, gap: space.s }) : []),
+    () => (size ? placeOnGrid(gauges, { ...size, columns, gap: space.s }) : []),
     [gauges, size, columns],
   );
   return [boxes, onLayout] as const;

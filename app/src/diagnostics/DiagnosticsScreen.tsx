@@ -8,11 +8,11 @@ import { Platform } from 'react-native';
 import { LINKS } from '../connection/links';
 import { useCockpit, useServices } from '../shell/contexts';
 import { Button } from '../ui/Button';
-import { Row } from '../ui/layout';
 import { ListRow } from '../ui/ListRow';
 import { Loaded } from '../ui/Loaded';
 import { Panel } from '../ui/Panel';
 import { Screen } from '../ui/Screen';
+import { Row } from '../ui/stacks';
 import { Text } from '../ui/Text';
 import { diagnosticsOf, type Diagnostics } from './report';
 

@@ -1,6 +1,6 @@
 import { SECRET_NAMES } from '@rtd/core/base/ports';
 import type { Cockpit } from '@rtd/core/cockpit/cockpit';
-import { LINK_KINDS } from '@rtd/core/logger/transport';
+import { LINK_KINDS } from '@rtd/core/links/transport';
 import { attempt, compact, pick } from 'es-toolkit';
 import { scrub } from './scrub';
 

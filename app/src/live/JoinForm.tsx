@@ -1,7 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { messageOf } from '@rtd/core/base/errors';
-import { serverAddressPreference, serverUrlOf } from '@rtd/core/base/server';
-import { joinForm } from '@rtd/core/live/joinForm';
+import { serverAddressPreference, serverUrlOf } from '@rtd/core/ourServer/address';
+import { joinForm } from '@rtd/core/wall/joinForm';
 import type { ComponentProps } from 'react';
 import { Controller, useForm, useWatch } from 'react-hook-form';
 import type { z } from 'zod';

@@ -1,6 +1,6 @@
 import { watched } from '@rtd/core/base/watched';
-import { formatAge } from '@rtd/core/live/age';
-import type { ShownMessage } from '@rtd/core/live/inbox';
+import { formatAge } from '@rtd/core/channels/age';
+import type { ShownMessage } from '@rtd/core/messages/inbox';
 import MessageSquare from 'lucide-react-native/icons/message-square';
 import { use, useEffect } from 'react';
 import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
@@ -9,7 +9,7 @@ import { useCockpit } from '../shell/contexts';
 import { useLive } from '../shell/store';
 import { Icon } from '../ui/Icon';
 import { useHasOpenSheet } from '../ui/layers';
-import { Row, Stack } from '../ui/layout';
+import { Row, Stack } from '../ui/stacks';
 import { Text } from '../ui/Text';
 import { themedStyles } from '../ui/theme';
 import { RADIUS, space, touch } from '../ui/tokens';

@@ -1,15 +1,15 @@
-import type { SharingState } from '@rtd/core/live/uplink/sharing';
-import { linkRoleSchema, type LinkRole } from '@rtd/core/live/wire/team';
+import type { SharingState } from '@rtd/core/wall/uplink/sharing';
+import { linkRoleSchema, type LinkRole } from '@rtd/core/wall/wire/team';
 import QrCode from 'lucide-react-native/icons/qr-code';
 import { useState } from 'react';
 import { useCockpit } from '../shell/contexts';
 import { useLive } from '../shell/store';
 import { Button } from '../ui/Button';
 import { ConfirmButton } from '../ui/ConfirmButton';
-import { Row, Stack } from '../ui/layout';
 import { Notice } from '../ui/Notice';
 import { Panel } from '../ui/Panel';
 import { Screen } from '../ui/Screen';
+import { Row, Stack } from '../ui/stacks';
 import { Text } from '../ui/Text';
 import { toast } from '../ui/toast';
 import { Toggle } from '../ui/Toggle';

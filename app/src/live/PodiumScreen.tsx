@@ -1,4 +1,4 @@
-import { podiumOnPreference, podiumRatePreference, podiumWarnedPreference } from '@rtd/core/live/podium/podium';
+import { podiumOnPreference, podiumRatePreference, podiumWarnedPreference } from '@rtd/core/podium/podium';
 import { range } from 'es-toolkit';
 import { useState } from 'react';
 import { useCockpit, usePreference, useServices } from '../shell/contexts';

@@ -1,6 +1,6 @@
-import { serverAddressPreference } from '@rtd/core/base/server';
-import { serverAddressSchema } from '@rtd/core/live/joinForm';
-import { analyticsPreference } from '@rtd/core/live/usage';
+import { serverAddressPreference } from '@rtd/core/ourServer/address';
+import { analyticsPreference } from '@rtd/core/usage/usage';
+import { serverAddressSchema } from '@rtd/core/wall/joinForm';
 import { useState } from 'react';
 import { usePreference, useServices } from '../shell/contexts';
 import { Panel } from '../ui/Panel';

@@ -1,4 +1,4 @@
-import type { StreamPhase } from '@rtd/core/live/phase';
+import type { StreamPhase } from '@rtd/core/links/uplinkPhase';
 import Radio from 'lucide-react-native/icons/radio';
 import { useLive } from '../shell/store';
 import { Badge } from '../ui/Badge';

@@ -1,7 +1,7 @@
 import { clockOf, type Clock } from '@rtd/core/base/clock';
 import { watched } from '@rtd/core/base/watched';
-import { UNKNOWN_HEALTH } from '@rtd/core/live/phoneHealth';
-import type { StreamingPorts } from '@rtd/core/live/streaming';
+import type { StreamingPorts } from '@rtd/core/cockpit/streaming';
+import { UNKNOWN_HEALTH } from '@rtd/core/phone/health';
 import { isEqual, noop } from 'es-toolkit';
 import type * as Battery from 'expo-battery';
 import type * as Network from 'expo-network';

@@ -1,10 +1,10 @@
-import { reportUsage } from '@rtd/core/live/usage';
+import { reportUsage } from '@rtd/core/usage/usage';
 import MonitorDot from 'lucide-react-native/icons/monitor-dot';
 import Radio from 'lucide-react-native/icons/radio';
 import Server from 'lucide-react-native/icons/server';
+import { onImported } from '../logs/importFlow';
 import type { Feature } from '../shell/feature';
 import { openScreen } from '../shell/routes';
-import { onImported } from '../transfer/importFlow';
 import { toast } from '../ui/toast';
 import { MessageBanner } from './Message';
 import { PitWallScreen } from './PitWallScreen';

@@ -1,4 +1,4 @@
-import type { StreamingPorts } from '@rtd/core/live/streaming';
+import type { StreamingPorts } from '@rtd/core/cockpit/streaming';
 import { requireOptionalNativeModule } from 'expo';
 import * as battery from 'expo-battery';
 import * as network from 'expo-network';

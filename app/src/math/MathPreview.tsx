@@ -1,12 +1,12 @@
-import { clockStep, padded } from '@rtd/core/analysis/chart/scale';
 import { outlineOf, pyramidOf } from '@rtd/core/analysis/chart/thinning';
 import { brokenAtGaps } from '@rtd/core/analysis/series';
 import { summaryOf } from '@rtd/core/analysis/spread';
 import type { Stretch } from '@rtd/core/analysis/stretch';
 import { formatClock, formatNumber } from '@rtd/core/channels/numbers';
+import { clockStep, padded } from '@rtd/core/channels/scale';
 import { mathTraces } from '@rtd/core/math/mathReader';
 import type { Step } from '@rtd/core/math/plan';
-import type { SampleReader } from '@rtd/core/recording/session';
+import type { SampleReader } from '@rtd/core/sessions/session';
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { clamp } from 'es-toolkit';
 import { Outlined } from '../analysis/chart/marks';

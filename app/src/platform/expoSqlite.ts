@@ -1,4 +1,4 @@
-import type { Sql } from '@rtd/core/storage/database';
+import type { Sql } from '@rtd/core/database/database';
 import type { openDatabaseAsync } from 'expo-sqlite';
 
 export async function expoSqlite(open: typeof openDatabaseAsync): Promise<Sql> {

@@ -1,9 +1,9 @@
+import { fromByteArray } from 'base64-js';
+import { once } from 'es-toolkit';
 import type * as DocumentPicker from 'expo-document-picker';
 import type * as FileSystem from 'expo-file-system';
 import type * as Sharing from 'expo-sharing';
 import type BlobUtil from 'react-native-blob-util';
-import { fromByteArray } from 'base64-js';
-import { once } from 'es-toolkit';
 import type { Files } from './platform';
 
 const PIECE_BYTES = 256 * 1024;

@@ -1,8 +1,8 @@
 import type { Clock } from '@rtd/core/base/clock';
 import type { InputFile, OutputFile } from '@rtd/core/base/files';
 import type { Secrets, Speech } from '@rtd/core/base/ports';
-import type { ServerPorts } from '@rtd/core/base/server';
-import type { Sql } from '@rtd/core/storage/database';
+import type { Sql } from '@rtd/core/database/database';
+import type { ServerPorts } from '@rtd/core/ourServer/address';
 
 export interface Files {
   /** Empty if the user backs out. */

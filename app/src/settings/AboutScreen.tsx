@@ -1,9 +1,9 @@
 import { LIBRARY_CREDIT } from '@rtd/core/tracks/track';
 import Constants from 'expo-constants';
 import { Image } from 'react-native';
-import { Row, Stack } from '../ui/layout';
 import { Panel } from '../ui/Panel';
 import { Screen } from '../ui/Screen';
+import { Row, Stack } from '../ui/stacks';
 import { Text } from '../ui/Text';
 import { RADIUS } from '../ui/tokens';
 

@@ -1,6 +1,6 @@
-import type { InputFile } from '@rtd/core/base/files';
 import { backupOf } from '@rtd/core/backup/backUp';
 import { restoreBackup } from '@rtd/core/backup/restore';
+import type { InputFile } from '@rtd/core/base/files';
 import { deleteAll } from '@rtd/core/storage/deleteAll';
 import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
 import Save from 'lucide-react-native/icons/save';
@@ -9,10 +9,10 @@ import { useState } from 'react';
 import { useCockpit, useServices } from '../shell/contexts';
 import { Button } from '../ui/Button';
 import { Confirm } from '../ui/Confirm';
-import { Row } from '../ui/layout';
 import { Panel } from '../ui/Panel';
 import { Progress } from '../ui/Progress';
 import { Screen } from '../ui/Screen';
+import { Row } from '../ui/stacks';
 import { Text } from '../ui/Text';
 import { useJob } from '../ui/useJob';
 

@@ -1,10 +1,10 @@
 import { use } from 'react';
 import { FeaturesContext } from '../shell/contexts';
 import { openScreen } from '../shell/routes';
-import { Row, Stack } from '../ui/layout';
 import { ListRow } from '../ui/ListRow';
 import { Panel } from '../ui/Panel';
 import { Screen } from '../ui/Screen';
+import { Row, Stack } from '../ui/stacks';
 import { LookPanel } from './LookPanel';
 import { UnitsPanel } from './UnitsPanel';
 

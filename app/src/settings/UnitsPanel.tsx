@@ -1,8 +1,8 @@
 import { UNIT_SYSTEMS, unitsPreference } from '@rtd/core/channels/display';
 import { usePreference } from '../shell/contexts';
-import { Row } from '../ui/layout';
 import { Panel } from '../ui/Panel';
 import { Segmented } from '../ui/Segmented';
+import { Row } from '../ui/stacks';
 import { Text } from '../ui/Text';
 
 const SYSTEMS = [

@@ -1,5 +1,5 @@
 import { textFile } from '@rtd/core/base/files';
-import { readRcp } from '@rtd/core/config/files/rcp';
+import { readRcp } from '@rtd/core/setup/files/rcp';
 import { kebabCase } from 'es-toolkit';
 import FolderOpen from 'lucide-react-native/icons/folder-open';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
@@ -9,8 +9,8 @@ import { useState } from 'react';
 import { useCockpit, useServices } from '../shell/contexts';
 import { useLive } from '../shell/store';
 import { Button, IconButton } from '../ui/Button';
-import { Row } from '../ui/layout';
 import { Sheet } from '../ui/Sheet';
+import { Row } from '../ui/stacks';
 import { Text } from '../ui/Text';
 import { Toggle } from '../ui/Toggle';
 import { useWindowClass } from '../ui/useWindowClass';

@@ -1,8 +1,8 @@
 import { formatNumber } from '@rtd/core/channels/numbers';
 import { useCockpit } from '../shell/contexts';
 import { useLive } from '../shell/store';
-import { Row } from '../ui/layout';
 import { SegmentBar } from '../ui/SegmentBar';
+import { Row } from '../ui/stacks';
 import { Text } from '../ui/Text';
 
 /** As the logger sends it, not in the app's display units: this is where its scaling is checked. */

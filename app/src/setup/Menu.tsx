@@ -1,11 +1,11 @@
-import { channelsIn, channelsOf } from '@rtd/core/config/channelList';
-import type { Desk } from '@rtd/core/config/desk/desk';
+import { channelsIn, channelsOf } from '@rtd/core/setup/channelList';
+import type { Desk } from '@rtd/core/setup/steps/desk';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { Chip } from '../ui/Chip';
 import { Icon } from '../ui/Icon';
-import { Row, Stack } from '../ui/layout';
 import { ListRow } from '../ui/ListRow';
 import { Panel } from '../ui/Panel';
+import { Row, Stack } from '../ui/stacks';
 import { Text } from '../ui/Text';
 import { useTheme } from '../ui/theme';
 import { space } from '../ui/tokens';

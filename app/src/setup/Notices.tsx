@@ -1,7 +1,7 @@
-import { pendingCollection } from '@rtd/core/config/desk/archive';
-import { bitOrderWarning } from '@rtd/core/config/files/olderFiles';
-import { sourceOf } from '@rtd/core/config/files/rcp';
 import { isFirmwareBefore, MINIMUM_FIRMWARE } from '@rtd/core/logger/identity';
+import { bitOrderWarning } from '@rtd/core/setup/files/olderFiles';
+import { sourceOf } from '@rtd/core/setup/files/rcp';
+import { pendingCollection } from '@rtd/core/setup/steps/archive';
 import { useCockpit } from '../shell/contexts';
 import { useLive } from '../shell/store';
 import { useDocuments } from '../shell/stored';

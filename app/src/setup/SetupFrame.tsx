@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import { countChanges } from '@rtd/core/config/review';
+import { countChanges } from '@rtd/core/setup/review';
 import Unplug from 'lucide-react-native/icons/unplug';
 import { useEffect, type ReactNode } from 'react';
 import { openConnectionSheet } from '../connection/ConnectionSheet';
@@ -8,16 +8,16 @@ import { useLive } from '../shell/store';
 import { Button } from '../ui/Button';
 import { Chip } from '../ui/Chip';
 import { EmptyState, Failure } from '../ui/EmptyState';
-import { Stack } from '../ui/layout';
 import { Progress } from '../ui/Progress';
 import { Screen } from '../ui/Screen';
+import { Stack } from '../ui/stacks';
 import { toastFailure } from '../ui/toast';
 import { useWatched } from '../ui/useWatched';
 import { useWindowClass } from '../ui/useWindowClass';
 import { FileActions } from './FileActions';
 import type { Page } from './pages';
-import { isReviewing, openReview } from './review/reviewing';
 import { RevertButton } from './review/RevertButton';
+import { isReviewing, openReview } from './review/reviewing';
 import { ReviewSheet } from './review/ReviewSheet';
 import { useIsConnected } from './useDesk';
 

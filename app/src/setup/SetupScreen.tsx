@@ -2,7 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { useState } from 'react';
 import { ScrollView } from 'react-native';
 import { openScreen, useParams } from '../shell/routes';
-import { Row, Stack } from '../ui/layout';
+import { Row, Stack } from '../ui/stacks';
 import { space } from '../ui/tokens';
 import { useWindowClass } from '../ui/useWindowClass';
 import { Menu } from './Menu';

@@ -1,6 +1,6 @@
-import type { Path } from '@rtd/core/config/json';
-import type { Section } from '@rtd/core/config/section';
 import { isFirmwareBefore } from '@rtd/core/logger/identity';
+import type { Path } from '@rtd/core/setup/json';
+import type { Section } from '@rtd/core/setup/section';
 import { isEqual } from 'es-toolkit';
 import { useMemo } from 'react';
 import { useLive } from '../shell/store';

@@ -1,6 +1,6 @@
 import { unitsPreference } from '@rtd/core/channels/display';
 import type { Cockpit } from '@rtd/core/cockpit/cockpit';
-import type { Preference, Preferences } from '@rtd/core/storage/preferences';
+import type { Preference, Preferences } from '@rtd/core/database/preferences';
 import { createContext, use, useCallback, useSyncExternalStore } from 'react';
 import { toastFailure } from '../ui/toast';
 import type { Feature } from './feature';

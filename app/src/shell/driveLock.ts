@@ -1,6 +1,6 @@
 import { watched } from '@rtd/core/base/watched';
 import { screensPreference } from '@rtd/core/dash/screens';
-import type { Feed } from '@rtd/core/recording/feed';
+import type { Feed } from '@rtd/core/sources/feed';
 import { useWatched } from '../ui/useWatched';
 import { usePreference } from './contexts';
 import { place } from './routes';

@@ -1,7 +1,7 @@
 import { watched, type Watched } from '@rtd/core/base/watched';
 import { startCockpit, type Cockpit } from '@rtd/core/cockpit/cockpit';
-import { openStorage } from '@rtd/core/cockpit/storage';
-import { loadPreferences, type Preferences } from '@rtd/core/storage/preferences';
+import { loadPreferences, type Preferences } from '@rtd/core/database/preferences';
+import { openStorage } from '@rtd/core/storage/storage';
 import type { QueryClient } from '@tanstack/react-query';
 import { Linking } from 'react-native';
 import { followMotion } from './driveLock';

@@ -1,5 +1,5 @@
-import type { Storage } from '@rtd/core/cockpit/storage';
-import type { Collection } from '@rtd/core/storage/documents';
+import type { Collection } from '@rtd/core/database/documents';
+import type { Storage } from '@rtd/core/storage/storage';
 import { QueryClient, useQuery } from '@tanstack/react-query';
 import { useCockpit } from './contexts';
 

@@ -4,9 +4,9 @@ import { useState } from 'react';
 import { usePreference } from '../shell/contexts';
 import { Button } from '../ui/Button';
 import { Icon } from '../ui/Icon';
-import { Row, Stack } from '../ui/layout';
 import { ListRow } from '../ui/ListRow';
 import { Sheet } from '../ui/Sheet';
+import { Row, Stack } from '../ui/stacks';
 import { TextField } from '../ui/TextField';
 import { toastFailure } from '../ui/toast';
 

@@ -1,11 +1,11 @@
 import { formatDelta, formatLapTime, formatSplit } from '@rtd/core/channels/numbers';
-import { bestLap, theoreticalBest } from '@rtd/core/timing/bests';
-import { lapWord, scoredMs, type Lap } from '@rtd/core/timing/lap';
-import { cumulativeMs, standingsOf } from '@rtd/core/timing/standings';
+import { bestLap, theoreticalBest } from '@rtd/core/timing/laps/bests';
+import { lapWord, scoredMs, type Lap } from '@rtd/core/timing/laps/lap';
+import { cumulativeMs, standingsOf } from '@rtd/core/timing/laps/standings';
 import { range } from 'es-toolkit';
 import { useMemo } from 'react';
 import { FlatList, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
-import { Divider, Row } from '../ui/layout';
+import { Divider, Row } from '../ui/stacks';
 import { Text } from '../ui/Text';
 import { space, touch } from '../ui/tokens';
 import { columns, LapRow, WIDTHS } from './laps/LapRow';

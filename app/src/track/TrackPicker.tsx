@@ -10,10 +10,10 @@ import { useState, type ReactNode } from 'react';
 import { FlatList } from 'react-native';
 import { useCockpit, useUnits } from '../shell/contexts';
 import { Icon } from '../ui/Icon';
-import { Divider, Row } from '../ui/layout';
 import { ListRow } from '../ui/ListRow';
 import { Loaded } from '../ui/Loaded';
 import { Sheet } from '../ui/Sheet';
+import { Divider, Row } from '../ui/stacks';
 import { Text } from '../ui/Text';
 import { TextField } from '../ui/TextField';
 

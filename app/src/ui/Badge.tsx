@@ -1,5 +1,5 @@
 import { Icon, type Glyph } from './Icon';
-import { Row } from './layout';
+import { Row } from './stacks';
 import { Text } from './Text';
 import { fonts, type Tone } from './tokens';
 

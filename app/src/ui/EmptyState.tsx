@@ -5,7 +5,7 @@ import { ActivityIndicator, StyleSheet } from 'react-native';
 import { Button } from './Button';
 import { Slant } from './Chip';
 import { Icon, type Glyph } from './Icon';
-import { Row, Stack } from './layout';
+import { Row, Stack } from './stacks';
 import { Text } from './Text';
 import { useTheme } from './theme';
 import { space, type Tone } from './tokens';

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { Stack } from './layout';
+import { Stack } from './stacks';
 import { Text } from './Text';
 
 export interface FieldProps {

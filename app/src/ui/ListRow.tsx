@@ -1,7 +1,7 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { Icon, type Glyph } from './Icon';
-import { Row, Stack } from './layout';
+import { Row, Stack } from './stacks';
 import { Text } from './Text';
 import { RADIUS, space, touch, type Tone } from './tokens';
 import { Touch, type TouchProps } from './Touch';

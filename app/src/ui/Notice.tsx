@@ -4,8 +4,8 @@ import Info from 'lucide-react-native/icons/info';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
 import { Icon } from './Icon';
-import { Row, Stack } from './layout';
 import { Panel } from './Panel';
+import { Row, Stack } from './stacks';
 import { Text } from './Text';
 import { useTheme } from './theme';
 

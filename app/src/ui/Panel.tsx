@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { Row, Stack, type BoxProps } from './layout';
+import { Row, Stack, type BoxProps } from './stacks';
 import { Text } from './Text';
 import { useTheme } from './theme';
 import { RADIUS, space } from './tokens';

@@ -2,7 +2,7 @@ import { range } from 'es-toolkit';
 import { View } from 'react-native';
 import { Button } from './Button';
 import { Slant } from './Chip';
-import { Row, Stack } from './layout';
+import { Row, Stack } from './stacks';
 import { Text } from './Text';
 import { useTheme } from './theme';
 

@@ -3,7 +3,7 @@ import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import { createContext, use, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { IconButton } from './Button';
-import { Row, Stack } from './layout';
+import { Row, Stack } from './stacks';
 import { Text } from './Text';
 import { space, touch } from './tokens';
 import { useSize } from './useSize';

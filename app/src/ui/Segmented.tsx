@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native';
 import { Slant } from './Chip';
 import { Field } from './Field';
-import { Row } from './layout';
+import { Row } from './stacks';
 import { Text } from './Text';
 import { useTheme } from './theme';
 import { space, touch } from './tokens';

@@ -4,7 +4,7 @@ import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from 'react
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from './Button';
 import { BannersContext, useIsTopSheet } from './layers';
-import { Row, Stack } from './layout';
+import { Row, Stack } from './stacks';
 import { Text } from './Text';
 import { themedStyles } from './theme';
 import { Toasts } from './Toasts';

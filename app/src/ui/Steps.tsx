@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 import { Chip } from './Chip';
-import { Row, Stack } from './layout';
+import { Row, Stack } from './stacks';
 import { Text } from './Text';
 
 /** Numbered instructions. */

@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { Platform, TextInput, type TextInputProps } from 'react-native';
 import { Field, type FieldProps } from './Field';
 import { Icon, type Glyph } from './Icon';
-import { Row } from './layout';
+import { Row } from './stacks';
 import { Text } from './Text';
 import { themedStyles, useTheme } from './theme';
 import { fonts, RADIUS, space, touch } from './tokens';

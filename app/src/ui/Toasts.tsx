@@ -1,6 +1,6 @@
 import X from 'lucide-react-native/icons/x';
 import { Button, IconButton } from './Button';
-import { Row, Stack } from './layout';
+import { Row, Stack } from './stacks';
 import { Text } from './Text';
 import { themedStyles, useTheme } from './theme';
 import { dismissToast, toasts } from './toast';

@@ -1,4 +1,4 @@
-import { definePreference } from '@rtd/core/storage/preferences';
+import { definePreference } from '@rtd/core/database/preferences';
 import { memoize } from 'es-toolkit';
 import { createContext, use } from 'react';
 import { StyleSheet, type ImageStyle, type TextStyle, type ViewStyle } from 'react-native';

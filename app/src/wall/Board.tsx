@@ -1,10 +1,10 @@
-import type { WatchedCar } from '@rtd/core/live/viewer/watchedCar';
+import type { WatchedCar } from '@rtd/core/wall/viewer/watchedCar';
 import { ScrollView, StyleSheet } from 'react-native';
-import { FuelTile } from '../pit/board/FuelTile';
-import { NextStopTile } from '../pit/board/NextStopTile';
-import { RaceClocks } from '../pit/board/RaceClocks';
-import { StintTile } from '../pit/board/StintTile';
-import { Row, Stack } from '../ui/layout';
+import { FuelTile } from '../race/board/FuelTile';
+import { NextStopTile } from '../race/board/NextStopTile';
+import { RaceClocks } from '../race/board/RaceClocks';
+import { StintTile } from '../race/board/StintTile';
+import { Row, Stack } from '../ui/stacks';
 import { space } from '../ui/tokens';
 import { useWindowClass } from '../ui/useWindowClass';
 import type { Team } from './context';

@@ -1,7 +1,7 @@
+import { formatAge } from '@rtd/core/channels/age';
 import { channelInRole } from '@rtd/core/channels/roles';
-import { formatAge } from '@rtd/core/live/age';
-import { isBatteryLow } from '@rtd/core/live/phoneHealth';
-import type { WatchedCar } from '@rtd/core/live/viewer/watchedCar';
+import { isBatteryLow } from '@rtd/core/phone/health';
+import type { WatchedCar } from '@rtd/core/wall/viewer/watchedCar';
 import BatteryCharging from 'lucide-react-native/icons/battery-charging';
 import BatteryMedium from 'lucide-react-native/icons/battery-medium';
 import BatteryWarning from 'lucide-react-native/icons/battery-warning';

@@ -1,12 +1,12 @@
 import { describeAlarm } from '@rtd/core/alarms/wording';
 import { formatLapTime } from '@rtd/core/channels/numbers';
-import type { WatchedCar } from '@rtd/core/live/viewer/watchedCar';
+import type { WatchedCar } from '@rtd/core/wall/viewer/watchedCar';
 import { compact } from 'es-toolkit';
 import { ScrollView, StyleSheet } from 'react-native';
 import { CarPlate } from '../live/CarPlate';
 import { useUnits } from '../shell/contexts';
 import { Chip } from '../ui/Chip';
-import { Row, Stack } from '../ui/layout';
+import { Row, Stack } from '../ui/stacks';
 import { Text } from '../ui/Text';
 import { useTheme } from '../ui/theme';
 import { RADIUS, space } from '../ui/tokens';

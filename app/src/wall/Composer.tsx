@@ -1,10 +1,10 @@
-import { LONGEST_MESSAGE } from '@rtd/core/live/wire/orders';
+import { LONGEST_MESSAGE } from '@rtd/core/wall/wire/orders';
 import { useMutation } from '@tanstack/react-query';
 import Pencil from 'lucide-react-native/icons/pencil';
 import SendHorizontal from 'lucide-react-native/icons/send-horizontal';
 import { useState } from 'react';
 import { Button, IconButton } from '../ui/Button';
-import { Row, Stack } from '../ui/layout';
+import { Row, Stack } from '../ui/stacks';
 import { Text } from '../ui/Text';
 import { TextField } from '../ui/TextField';
 import { useTheme } from '../ui/theme';

@@ -1,6 +1,6 @@
-import { litresSchema } from '@rtd/core/pit/stop';
+import { litresSchema } from '@rtd/core/race/stops/stop';
 import { useState } from 'react';
-import { LITRES } from '../pit/measures';
+import { LITRES } from '../race/measures';
 import { DraftSheet } from '../ui/DraftSheet';
 import { MeasureField } from '../ui/MeasureField';
 import { Segmented } from '../ui/Segmented';

@@ -2,12 +2,12 @@ import { formatClock, formatDelta, formatLapTime } from '@rtd/core/channels/numb
 import { clamp, sum } from 'es-toolkit';
 import { View } from 'react-native';
 import { Digits } from '../dash/instruments/Digits';
+import { RANK_TONES } from '../track/laps/rankTones';
 import { Slant } from '../ui/Chip';
-import { Row, Stack } from '../ui/layout';
+import { Row, Stack } from '../ui/stacks';
 import { useTheme } from '../ui/theme';
 import { usePolled } from '../ui/usePolled';
 import { useWatched } from '../ui/useWatched';
-import { RANK_TONES } from '../track/laps/rankTones';
 import type { CarPanelProps } from './context';
 import { Figure, FigurePanel } from './Figure';
 import { useSectorRanks } from './useSectorRanks';

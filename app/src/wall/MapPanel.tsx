@@ -1,11 +1,11 @@
 import type { Channel } from '@rtd/core/channels/channel';
 import { channelInRole } from '@rtd/core/channels/roles';
-import type { WatchedCar } from '@rtd/core/live/viewer/watchedCar';
 import { isPlace, type LatLon } from '@rtd/core/tracks/geo';
+import type { WatchedCar } from '@rtd/core/wall/viewer/watchedCar';
 import { useState } from 'react';
 import { CarMarker, TrackOutline } from '../track/TrackOutline';
-import { Divider, Row, Stack } from '../ui/layout';
 import { Panel } from '../ui/Panel';
+import { Divider, Row, Stack } from '../ui/stacks';
 import { Text } from '../ui/Text';
 import { useTheme } from '../ui/theme';
 import type { Tone } from '../ui/tokens';

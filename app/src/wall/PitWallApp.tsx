@@ -1,6 +1,6 @@
-import { createPitWall } from '@rtd/core/live/viewer/pitWall';
-import type { Pass } from '@rtd/core/live/wire/socket';
-import { parseWallLink } from '@rtd/core/live/wire/team';
+import { createPitWall } from '@rtd/core/wall/viewer/pitWall';
+import type { Credentials } from '@rtd/core/wall/wire/socket';
+import { parseWallLink } from '@rtd/core/wall/wire/team';
 import { noop } from 'es-toolkit';
 import { activateKeepAwakeAsync } from 'expo-keep-awake';
 import Link2Off from 'lucide-react-native/icons/link-2-off';
@@ -17,7 +17,7 @@ import { Wall } from './Wall';
 
 /** What a crew or viewer link opens. It stores nothing, and has no cockpit. */
 export function PitWallApp({ url }: { url: string }) {
-  const pass = parseWallLink(url);
+  const credentials = parseWallLink(url);
   const hasOpenSheet = useHasOpenSheet();
   const { restart } = useServices();
   useEffect(() => {
@@ -29,8 +29,8 @@ export function PitWallApp({ url }: { url: string }) {
   }, [restart]);
   return (
     <SafeAreaView style={{ flex: 1 }}>
-      {pass ? (
-        <Connected pass={pass} />
+      {credentials ? (
+        <Connected credentials={credentials} />
       ) : (
         <EmptyState
           icon={Link2Off}
@@ -44,9 +44,9 @@ export function PitWallApp({ url }: { url: string }) {
   );
 }
 
-function Connected({ pass }: { pass: Pass }) {
+function Connected({ credentials }: { credentials: Credentials }) {
   const services = useServices();
-  const [wall] = useState(() => createPitWall(services, pass));
+  const [wall] = useState(() => createPitWall(services, credentials));
   const { phase, problem, team } = useWatched(wall.state);
   useEffect(() => wall.connect(), [wall]);
 

@@ -1,7 +1,7 @@
-import { NO_RACE } from '@rtd/core/pit/raceStatus';
+import { NO_RACE } from '@rtd/core/race/raceStatus';
 import type { ComponentType } from 'react';
-import { StintTimeline } from '../pit/board/StintTimeline';
-import type { RaceTileProps } from '../pit/board/tile';
+import { StintTimeline } from '../race/board/StintTimeline';
+import type { RaceTileProps } from '../race/board/tile';
 import { usePolled } from '../ui/usePolled';
 import { useWatched } from '../ui/useWatched';
 import type { CarPanelProps } from './context';

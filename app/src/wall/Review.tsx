@@ -1,21 +1,21 @@
 import { formatClock } from '@rtd/core/channels/numbers';
-import { recordsOf } from '@rtd/core/live/viewer/archive';
-import type { ArchivedSession } from '@rtd/core/live/wire/downlink';
+import { recordsOf } from '@rtd/core/wall/viewer/archive';
+import type { ArchivedSession } from '@rtd/core/wall/wire/downlink';
 import { useQuery } from '@tanstack/react-query';
+import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import ChartLine from 'lucide-react-native/icons/chart-line';
 import Download from 'lucide-react-native/icons/download';
-import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import { DateTime } from 'luxon';
 import { useState } from 'react';
 import { LapWorkspace } from '../analysis/lap/LapWorkspace';
-import { ExportSheet } from '../transfer/ExportSheet';
+import { ExportSheet } from '../logs/ExportSheet';
 import { IconButton } from '../ui/Button';
 import { EmptyState } from '../ui/EmptyState';
-import { Row } from '../ui/layout';
 import { Loaded } from '../ui/Loaded';
 import { Screen } from '../ui/Screen';
 import { ChoiceSheet } from '../ui/Select';
+import { Row } from '../ui/stacks';
 import { useWall, type CarPanelProps } from './context';
 
 const titleOf = ({ startedUtcMs, startMs, endMs }: ArchivedSession) =>

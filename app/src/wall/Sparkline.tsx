@@ -1,4 +1,4 @@
-import type { RecentTrace } from '@rtd/core/live/viewer/history';
+import type { RecentTrace } from '@rtd/core/wall/viewer/history';
 import { View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { useTheme } from '../ui/theme';

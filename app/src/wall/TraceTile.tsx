@@ -1,7 +1,7 @@
 import type { Channel } from '@rtd/core/channels/channel';
-import { labelOf } from '@rtd/core/dash/labels';
+import { labelOf } from '@rtd/core/channels/labels';
 import { Caption, Tile } from '../dash/instruments/Tile';
-import { Row, Stack } from '../ui/layout';
+import { Row, Stack } from '../ui/stacks';
 import { usePolled } from '../ui/usePolled';
 import { useWatched } from '../ui/useWatched';
 import type { CarPanelProps } from './context';

@@ -1,13 +1,13 @@
+import { labelOf } from '@rtd/core/channels/labels';
 import { indexOfRole } from '@rtd/core/channels/roles';
-import { labelOf } from '@rtd/core/dash/labels';
 import Activity from 'lucide-react-native/icons/activity';
 import Search from 'lucide-react-native/icons/search';
 import { useState } from 'react';
 import { FlatList } from 'react-native';
 import { EmptyState } from '../ui/EmptyState';
-import { Row } from '../ui/layout';
 import { Screen } from '../ui/Screen';
 import { Segmented } from '../ui/Segmented';
+import { Row } from '../ui/stacks';
 import { TextField } from '../ui/TextField';
 import { space } from '../ui/tokens';
 import { useWatched } from '../ui/useWatched';

@@ -1,6 +1,6 @@
 import { channelInRole, type Role } from '@rtd/core/channels/roles';
 import { chunk } from 'es-toolkit';
-import { Row } from '../ui/layout';
+import { Row } from '../ui/stacks';
 import { Touch } from '../ui/Touch';
 import { useWatched } from '../ui/useWatched';
 import type { CarPanelProps } from './context';

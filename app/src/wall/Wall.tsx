@@ -1,12 +1,12 @@
 import { unitsPreference } from '@rtd/core/channels/display';
-import type { WatchedCar } from '@rtd/core/live/viewer/watchedCar';
+import type { WatchedCar } from '@rtd/core/wall/viewer/watchedCar';
 import CarFront from 'lucide-react-native/icons/car-front';
 import { useEffect, useRef, useState } from 'react';
 import { usePreference } from '../shell/contexts';
 import { EmptyState } from '../ui/EmptyState';
 import { Fenced } from '../ui/Fenced';
-import { Stack } from '../ui/layout';
 import { BackContext } from '../ui/Screen';
+import { Stack } from '../ui/stacks';
 import { useWatched } from '../ui/useWatched';
 import { useWindowClass } from '../ui/useWindowClass';
 import { AlarmStrip } from './Alarms';

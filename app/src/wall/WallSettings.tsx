@@ -1,10 +1,10 @@
-import type { WatchedCar } from '@rtd/core/live/viewer/watchedCar';
+import type { WatchedCar } from '@rtd/core/wall/viewer/watchedCar';
 import { LookPanel } from '../settings/LookPanel';
 import { UnitsPanel } from '../settings/UnitsPanel';
 import { ConfirmButton } from '../ui/ConfirmButton';
-import { Row } from '../ui/layout';
 import { Panel } from '../ui/Panel';
 import { Sheet } from '../ui/Sheet';
+import { Row } from '../ui/stacks';
 import { useWall } from './context';
 
 export function WallSettings({ car, isCrew, onClose }: { car: WatchedCar; isCrew: boolean; onClose(): void }) {

@@ -1,5 +1,5 @@
-import type { PitWall, WallState } from '@rtd/core/live/viewer/pitWall';
-import type { WatchedCar } from '@rtd/core/live/viewer/watchedCar';
+import type { PitWall, WallState } from '@rtd/core/wall/viewer/pitWall';
+import type { WatchedCar } from '@rtd/core/wall/viewer/watchedCar';
 import { createContext, use } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
 

@@ -1,4 +1,4 @@
-import type { WatchedCar } from '@rtd/core/live/viewer/watchedCar';
+import type { WatchedCar } from '@rtd/core/wall/viewer/watchedCar';
 import { noop } from 'es-toolkit';
 import { useEffect } from 'react';
 import { useWatched } from '../ui/useWatched';

@@ -1,6 +1,6 @@
 import type { Channel } from '@rtd/core/channels/channel';
 import { displayOf } from '@rtd/core/channels/display';
-import type { WatchedCar } from '@rtd/core/live/viewer/watchedCar';
+import type { WatchedCar } from '@rtd/core/wall/viewer/watchedCar';
 import { useUnits } from '../shell/contexts';
 import { usePolled } from '../ui/usePolled';
 

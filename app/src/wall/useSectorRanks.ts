@@ -1,5 +1,5 @@
-import type { WatchedCar } from '@rtd/core/live/viewer/watchedCar';
-import { standingsOf, type Rank } from '@rtd/core/timing/standings';
+import { standingsOf, type Rank } from '@rtd/core/timing/laps/standings';
+import type { WatchedCar } from '@rtd/core/wall/viewer/watchedCar';
 import { useMemo } from 'react';
 import { useWatched } from '../ui/useWatched';
 

@@ -1,5 +1,5 @@
+import type { LinkKind } from '@rtd/core/links/transport';
 import { searchLinkPreference } from '@rtd/core/logger/devices';
-import type { LinkKind } from '@rtd/core/logger/transport';
 import { useState, type ReactNode } from 'react';
 import { useCockpit, usePreference } from '../shell/contexts';
 import { wizardDonePreference } from './done';

@@ -4,7 +4,7 @@ import { BackHandler, Image, Platform, ScrollView, StyleSheet, View } from 'reac
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { Button } from '../ui/Button';
 import { Slant } from '../ui/Chip';
-import { Row, Stack } from '../ui/layout';
+import { Row, Stack } from '../ui/stacks';
 import { Text } from '../ui/Text';
 import { useTheme } from '../ui/theme';
 import { Toasts } from '../ui/Toasts';

@@ -1,4 +1,4 @@
-import type { LinkKind } from '@rtd/core/logger/transport';
+import type { LinkKind } from '@rtd/core/links/transport';
 import { AddressForm } from '../connection/AddressForm';
 import { ChooseButton } from '../connection/DeviceList';
 import { LINKS } from '../connection/links';

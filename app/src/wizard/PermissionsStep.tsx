@@ -1,4 +1,4 @@
-import type { LinkKind } from '@rtd/core/logger/transport';
+import type { LinkKind } from '@rtd/core/links/transport';
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import Bell from 'lucide-react-native/icons/bell';
 import Bluetooth from 'lucide-react-native/icons/bluetooth';

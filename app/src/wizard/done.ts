@@ -1,4 +1,4 @@
-import { definePreference } from '@rtd/core/storage/preferences';
+import { definePreference } from '@rtd/core/database/preferences';
 import { z } from 'zod';
 
 export const wizardDonePreference = definePreference('wizardDone', z.boolean(), false);

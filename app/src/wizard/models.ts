@@ -1,4 +1,4 @@
-import type { LinkKind } from '@rtd/core/logger/transport';
+import type { LinkKind } from '@rtd/core/links/transport';
 
 export interface Model {
   name: string;

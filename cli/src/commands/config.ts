@@ -1,13 +1,13 @@
 import { clockOf } from '@rtd/core/base/clock';
 import { messageOf, UserError } from '@rtd/core/base/errors';
 import { countOf } from '@rtd/core/channels/numbers';
-import { adopt } from '@rtd/core/config/files/adopt';
-import { formatRcp, readRcp, savedSetupOf, unitIdOf, type SavedSetup } from '@rtd/core/config/files/rcp';
-import { openConfigLink, type ConfigLink } from '@rtd/core/config/reader';
-import { describeChange, effectsOf } from '@rtd/core/config/review';
-import { carryOut, planWrite } from '@rtd/core/config/writer';
 import { openClient } from '@rtd/core/logger/client';
 import { identify, type LoggerIdentity } from '@rtd/core/logger/identity';
+import { adopt } from '@rtd/core/setup/files/adopt';
+import { formatRcp, readRcp, savedSetupOf, unitIdOf, type SavedSetup } from '@rtd/core/setup/files/rcp';
+import { openConfigLink, type ConfigLink } from '@rtd/core/setup/reader';
+import { describeChange, effectsOf } from '@rtd/core/setup/review';
+import { carryOut, planWrite } from '@rtd/core/setup/writer';
 import { mkdtemp } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';

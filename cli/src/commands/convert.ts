@@ -1,6 +1,6 @@
 import { UserError } from '@rtd/core/base/errors';
 import { countOf } from '@rtd/core/channels/numbers';
-import { EXPORT_FORMATS, exportSession, type ExportKind } from '@rtd/core/formats/exportSession';
+import { EXPORT_FORMATS, exportSession, type ExportKind } from '@rtd/core/logs/exportSession';
 import { sumBy } from 'es-toolkit';
 import { parseArgs } from 'node:util';
 import { checkTarget, writeWhole } from '../diskFile.ts';

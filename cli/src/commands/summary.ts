@@ -1,5 +1,5 @@
+import { columnFor } from '@rtd/core/channels/blocks';
 import { countOf, formatClock, formatLapTime, formatNumber, formatSplit } from '@rtd/core/channels/numbers';
-import { columnFor } from '@rtd/core/recording/store/blocks';
 import { namedTrack } from '@rtd/core/timing/stored';
 import { trackTitle } from '@rtd/core/tracks/track';
 import { pick, sumBy, uniq } from 'es-toolkit';

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { newId } from '../base/ids.ts';
 import { channelSchema, type Channel } from '../channels/channel.ts';
-import { defineCollection } from '../storage/documents.ts';
+import { defineCollection } from '../database/documents.ts';
 import { conditionSchema, LEVELS, SIDES, type Level, type Rule, type Side } from './rule.ts';
 
 const alarmSchema = z.object({

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import type { Channel } from '../channels/channel.ts';
 import { convert } from '../channels/units.ts';
-import { definePreference } from '../storage/preferences.ts';
+import { definePreference } from '../database/preferences.ts';
 
 export const SIDES = ['low', 'high'] as const;
 export const LEVELS = ['warn', 'alarm'] as const;

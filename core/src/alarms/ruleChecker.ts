@@ -1,12 +1,12 @@
 import { isEqual } from 'es-toolkit';
-import { perLayout, type Channel } from '../channels/channel.ts';
+import { perChannelList, type Channel } from '../channels/channel.ts';
 import type { Readings } from '../channels/readings.ts';
 import type { Sample } from '../channels/sample.ts';
 import { convert } from '../channels/units.ts';
-import { isLapTiming } from '../dash/times.ts';
-import type { Feed } from '../recording/feed.ts';
-import type { Preferences } from '../storage/preferences.ts';
+import type { Preferences } from '../database/preferences.ts';
+import type { Feed } from '../sources/feed.ts';
 import { hideTimesPreference } from '../timing/preferences.ts';
+import { isLapTiming } from '../timing/timeChannels.ts';
 import type { Alarm } from './alarm.ts';
 import { LEVELS, ruleFor, type Condition, type Rule } from './rule.ts';
 import { watchLevel, type LevelWatch } from './ruleWatch.ts';
@@ -26,7 +26,7 @@ interface Entry {
 
 /** Holds every rule against the readings. `onChange` gets each alarm as it is raised, and again once it has ended. */
 export function createRuleChecker({ readings, feed, preferences }: Needs, onChange: (alarm: Alarm) => void) {
-  const columnsOf = perLayout((channels) => new Map(channels.map((channel, column) => [channel, column])));
+  const columnsOf = perChannelList((channels) => new Map(channels.map((channel, column) => [channel, column])));
   let entries: Entry[] = [];
 
   function holds(when: Condition | null) {

@@ -1,7 +1,7 @@
 import { upperFirst } from 'es-toolkit';
 import type { Channel } from '../channels/channel.ts';
 import { displayOf, type UnitChoice } from '../channels/display.ts';
-import { labelOf } from '../dash/labels.ts';
+import { labelOf } from '../channels/labels.ts';
 import type { Alarm } from './alarm.ts';
 import { LEVELS, SIDES, type Condition, type Rule } from './rule.ts';
 

@@ -1,11 +1,11 @@
 import { clamp } from 'es-toolkit';
 import { UserError } from '../base/errors.ts';
-import type { SampleReader } from '../recording/session.ts';
-import type { Fix } from '../timing/fix.ts';
-import { readLapFixes } from '../timing/gpsLog.ts';
-import { courseOf, isClean } from '../timing/lap.ts';
-import { createMatcher } from '../timing/matcher.ts';
-import { referenceLapOf } from '../timing/referenceLap.ts';
+import type { SampleReader } from '../sessions/session.ts';
+import { createMatcher } from '../timing/delta/matcher.ts';
+import { referenceLapOf } from '../timing/delta/referenceLap.ts';
+import type { Fix } from '../timing/fixes/fix.ts';
+import { readLapFixes } from '../timing/fixes/fixReader.ts';
+import { courseOf, isClean } from '../timing/laps/lap.ts';
 import { distanceM, wrapDeg } from '../tracks/geo.ts';
 import { misfitM, routeOf } from '../tracks/route.ts';
 import { seriesOf, valueAt, type Series } from './series.ts';

@@ -2,7 +2,7 @@ import { uniq } from 'es-toolkit';
 import { z } from 'zod';
 import type { Channel } from '../channels/channel.ts';
 import { channelInRole, roleOf, type Role } from '../channels/roles.ts';
-import { definePreference } from '../storage/preferences.ts';
+import { definePreference } from '../database/preferences.ts';
 
 /** Channels that the user picks for one purpose, with the usual ones to offer until they have. */
 function defineChannelChoice(key: string, usual: Role[], usualCount: number) {

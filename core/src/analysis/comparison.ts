@@ -1,13 +1,13 @@
 import { minBy, range } from 'es-toolkit';
 import type { Channel } from '../channels/channel.ts';
 import { channelInRole, roleOf } from '../channels/roles.ts';
-import type { SampleReader } from '../recording/session.ts';
-import { readFixes } from '../timing/gpsLog.ts';
-import { courseOf, isClean, scoredMs, type Lap } from '../timing/lap.ts';
+import type { SampleReader } from '../sessions/session.ts';
+import { readFixes } from '../timing/fixes/fixReader.ts';
+import { courseOf, isClean, scoredMs, type Lap } from '../timing/laps/lap.ts';
 
 import { alignLap, readDrivenLap, type AlignedLap, type DrivenLap } from './alignment.ts';
 import { drivenLineOf, type DrivenLine } from './chart/drivenLine.ts';
-import { cornersOn, layoutOf, type Corner, type Layout } from './debrief/corners.ts';
+import { cornersOn, cornerMapOf, type Corner, type CornerMap } from './debrief/corners.ts';
 import { elapsedIn, isSameStretch, readSignals, type SessionLap, type Signal, type Stretch } from './stretch.ts';
 
 export const MOST_COMPARED = 4;
@@ -19,7 +19,7 @@ export interface Comparison {
   /** These two are empty without laps and GPS. */
   aligned: AlignedLap[];
   corners: Corner[];
-  layout?: Layout;
+  cornerMap?: CornerMap;
   /** Empty without GPS. */
   lines: DrivenLine[];
 }
@@ -42,15 +42,15 @@ export async function compareLaps(
   reader: SampleReader,
   picks: SessionLap[],
   laps: readonly SessionLap[],
-  known?: readonly Layout[],
+  known?: readonly CornerMap[],
 ): Promise<Comparison> {
   const driven = await Promise.all(picks.map((lap) => readDrivenLap(reader, lap)));
   if (driven.some(({ fixes }) => fixes.length === 0)) return { stretches: picks, aligned: [], corners: [], lines: [] };
   const slot = Math.min(1, driven.length - 1);
   const aligned = driven.map((lap) => alignLap(lap, driven[slot]));
-  const layout = layoutOf(await modelLap(reader, driven[slot], driven, laps), known);
+  const cornerMap = cornerMapOf(await modelLap(reader, driven[slot], driven, laps), known);
   const lines = driven.map(({ fixes }) => drivenLineOf(fixes, ({ trueMs }) => trueMs - fixes[0].trueMs));
-  return { stretches: picks, aligned, corners: cornersOn(aligned[slot], layout), layout, lines };
+  return { stretches: picks, aligned, corners: cornersOn(aligned[slot], cornerMap), cornerMap, lines };
 }
 
 async function modelLap(reader: SampleReader, reference: DrivenLap, read: DrivenLap[], laps: readonly SessionLap[]) {

@@ -1,6 +1,6 @@
 import { mean, sumBy } from 'es-toolkit';
-import type { Fix } from '../timing/fix.ts';
-import { referenceLapOf, valueAlong } from '../timing/referenceLap.ts';
+import { referenceLapOf, valueAlong } from '../timing/delta/referenceLap.ts';
+import type { Fix } from '../timing/fixes/fix.ts';
 import { valueAt, type Series } from './series.ts';
 
 const G_MPS2 = 9.80665;

@@ -1,6 +1,6 @@
 import type { Alarm } from '../alarms/alarm.ts';
-import type { SampleReader } from '../recording/session.ts';
-import { lapWord, type Lap } from '../timing/lap.ts';
+import type { SampleReader } from '../sessions/session.ts';
+import { lapWord, type Lap } from '../timing/laps/lap.ts';
 import { brokenAtGaps } from './series.ts';
 import { summaryOf } from './spread.ts';
 import type { Stretch } from './stretch.ts';

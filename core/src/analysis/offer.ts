@@ -1,7 +1,7 @@
 import { minBy } from 'es-toolkit';
 import type { Watched } from '../base/watched.ts';
-import type { Feed } from '../recording/feed.ts';
-import { isClean, scoredMs } from '../timing/lap.ts';
+import type { Feed } from '../sources/feed.ts';
+import { isClean, scoredMs } from '../timing/laps/lap.ts';
 import type { TimingState } from '../timing/timingState.ts';
 import type { SessionLap } from './stretch.ts';
 

@@ -1,5 +1,5 @@
 import { compact } from 'es-toolkit';
-import { courseOf } from '../timing/lap.ts';
+import { courseOf } from '../timing/laps/lap.ts';
 import { usualReference } from './comparison.ts';
 import { isSameStretch, type SessionLap } from './stretch.ts';
 

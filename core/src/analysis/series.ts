@@ -1,15 +1,11 @@
 import { median, range } from 'es-toolkit';
 import type { Trace } from '../channels/sample.ts';
+import type { Range } from '../channels/scale.ts';
 
 /** A line through points whose `x` never falls. A `y` of NaN breaks it. */
 export interface Series {
   x: Float64Array;
   y: Float64Array;
-}
-
-export interface Range {
-  from: number;
-  to: number;
 }
 
 const SHORTEST_GAP_MS = 1500;

@@ -1,8 +1,8 @@
 import { compact, deburr, groupBy, without } from 'es-toolkit';
 import { DateTime } from 'luxon';
 import { countOf } from '../channels/numbers.ts';
-import type { Session } from '../recording/session.ts';
-import { lapWord, type Lap } from '../timing/lap.ts';
+import type { Session } from '../sessions/session.ts';
+import { lapWord, type Lap } from '../timing/laps/lap.ts';
 
 const startOf = ({ startedUtcMs }: Session) => DateTime.fromMillis(startedUtcMs);
 

@@ -1,5 +1,5 @@
 import { sum } from 'es-toolkit';
-import { roundStep } from './chart/scale.ts';
+import { roundStep } from '../channels/scale.ts';
 import { extentOf, type Series } from './series.ts';
 
 const MOST_BINS = 24;

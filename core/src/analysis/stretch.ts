@@ -2,8 +2,8 @@ import { compact, uniq } from 'es-toolkit';
 import type { Channel } from '../channels/channel.ts';
 import { displayOf, type UnitChoice } from '../channels/display.ts';
 import { converter } from '../channels/units.ts';
-import type { SampleReader, Session } from '../recording/session.ts';
-import { isRun, type Lap } from '../timing/lap.ts';
+import type { SampleReader, Session } from '../sessions/session.ts';
+import { isRun, type Lap } from '../timing/laps/lap.ts';
 import { brokenAtGaps, cut, type Series } from './series.ts';
 
 /** Enough for the slowest channel to have a sample on either side of a line crossing. */

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { defineCollection } from '../storage/documents.ts';
+import { defineCollection } from '../database/documents.ts';
 import type { Stretch } from './stretch.ts';
 
 const videoSchema = z.object({

@@ -3,9 +3,9 @@ import { DateTime } from 'luxon';
 import { throwIfCancelled, type Job } from '../base/errors.ts';
 import type { OutputFile } from '../base/files.ts';
 import type { Channel } from '../channels/channel.ts';
-import type { Storage } from '../cockpit/storage.ts';
-import { encodeBlock } from '../recording/store/blockCodec.ts';
-import type { DocumentRow } from '../storage/documents.ts';
+import type { DocumentRow } from '../database/documents.ts';
+import { encodeBlock } from '../sessions/packing/blockCodec.ts';
+import type { Storage } from '../storage/storage.ts';
 import { packEntries, type Entry } from './entries.ts';
 
 const DOCUMENTS_PER_ENTRY = 100;

@@ -1,7 +1,7 @@
 import { encode } from '@msgpack/msgpack';
 import { nodeSqlite } from '@rtd/cli/nodeSqlite';
 import { expect, test } from 'vitest';
-import { sessionGaps } from '../recording/gaps.ts';
+import { sessionGaps } from '../sessions/gaps.ts';
 import { restoreBackup } from './restore.ts';
 import { backupBytes, fileOf, GAP, newPhone, oilBlock, rowCount, team, usedPhone } from './testing/phones.ts';
 

@@ -3,7 +3,7 @@ import CRC32 from 'crc-32';
 import { z } from 'zod';
 import { UserError } from '../base/errors.ts';
 import { channelSchema } from '../channels/channel.ts';
-import { sessionSchema } from '../recording/session.ts';
+import { sessionSchema } from '../sessions/session.ts';
 
 // A permanent format, described in docs/recording.md.
 const MARK = 'Race Telemetry Dashboard backup';

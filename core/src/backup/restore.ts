@@ -1,12 +1,12 @@
 import { throwIfCancelled, type Job } from '../base/errors.ts';
 import type { InputFile } from '../base/files.ts';
+import { blockWithin } from '../channels/blocks.ts';
 import type { Channel } from '../channels/channel.ts';
-import type { Storage } from '../cockpit/storage.ts';
-import type { Session } from '../recording/session.ts';
-import { decodeBlock } from '../recording/store/blockCodec.ts';
-import { blockWithin } from '../recording/store/blocks.ts';
-import { patchSession } from '../recording/store/sessionRows.ts';
-import { putDocumentRows, type DocumentRow } from '../storage/documents.ts';
+import { putDocumentRows, type DocumentRow } from '../database/documents.ts';
+import { decodeBlock } from '../sessions/packing/blockCodec.ts';
+import type { Session } from '../sessions/session.ts';
+import { patchSession } from '../sessions/store/sessionRows.ts';
+import type { Storage } from '../storage/storage.ts';
 import { unpackEntries } from './entries.ts';
 
 /**

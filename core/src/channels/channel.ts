@@ -30,7 +30,7 @@ export function withUniqueNames<T extends { name: string }>(channels: readonly T
 }
 
 /** Works something out from a channel list, and again only when a sample brings another list. */
-export function perLayout<T>(derive: (channels: readonly Channel[]) => T) {
+export function perChannelList<T>(derive: (channels: readonly Channel[]) => T) {
   let known: { channels: readonly Channel[]; derived: T } | undefined;
   return (channels: readonly Channel[]): T => {
     if (known?.channels !== channels) known = { channels, derived: derive(channels) };

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { definePreference } from '../storage/preferences.ts';
+import { definePreference } from '../database/preferences.ts';
 import type { Channel } from './channel.ts';
 import { formatClock, formatDelta, formatLapTime, formatNumber } from './numbers.ts';
 import { converter, unitOf, type Quantity } from './units.ts';

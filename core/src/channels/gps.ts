@@ -1,4 +1,4 @@
-import { perLayout, type Channel } from './channel.ts';
+import { perChannelList, type Channel } from './channel.ts';
 import { indexOfRole } from './roles.ts';
 import type { Sample } from './sample.ts';
 import { converter } from './units.ts';
@@ -11,7 +11,7 @@ const FROZEN_AFTER_MS = 2500;
 /** Slower than this, a 32-bit position may rightly stay the same for seconds. */
 const CLEARLY_MOVING_MPS = 2;
 
-/** Where a layout has its GPS channels: −1 for those it lacks. */
+/** Where a channel list has its GPS channels: −1 for those it lacks. */
 export function gpsColumnsOf(channels: readonly Channel[]) {
   const speed = indexOfRole(channels, 'speed');
   return {
@@ -26,7 +26,7 @@ export function gpsColumnsOf(channels: readonly Channel[]) {
 
 /** The logger never reports a lost fix: it repeats the last one. A position that stands still at speed is no fix. */
 export function createGpsWatch() {
-  const columnsOf = perLayout(gpsColumnsOf);
+  const columnsOf = perChannelList(gpsColumnsOf);
   const last = { lat: 0, lon: 0, quality: 2, speedMps: NaN, movedMs: 0, positionMs: -Infinity, speedMs: -Infinity };
   const gps = { quality: 'none' as GpsQuality, satellites: NaN, speedMps: NaN };
 

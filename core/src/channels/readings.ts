@@ -1,6 +1,6 @@
 import type { Clock } from '../base/clock.ts';
 import { watched, type Watched } from '../base/watched.ts';
-import { perLayout, type Channel } from './channel.ts';
+import { perChannelList, type Channel } from './channel.ts';
 import type { Sample } from './sample.ts';
 
 export const STALE_AFTER_MS = 3000;
@@ -35,7 +35,7 @@ export function createReadings(clock: Clock): Readings {
   const slotOf = (name: string) => computedSlots.get(name) ?? measuredSlots.get(name);
   const listComputed = () => computed.set([...computedSlots.values()].map(({ channel }) => channel));
 
-  const slotsFor = perLayout((channels) => {
+  const slotsFor = perChannelList((channels) => {
     const slots = channels.map((channel): Slot => {
       const before = measuredSlots.get(channel.name);
       return before?.channel.units === channel.units ? { ...before, channel } : { channel, value: NaN, heardMs: 0 };

@@ -4,13 +4,13 @@ import type { Channel } from './channel.ts';
 export interface Sample {
   /** Whole milliseconds on the session clock, which never steps back. A session starts at its own `startMs`. */
   tMs: number;
-  /** The same array until the layout changes. */
+  /** The same array until the channel list changes. */
   channels: readonly Channel[];
   /** One per channel; NaN where there is no new value. */
   values: Float64Array;
 }
 
-/** Consecutive samples of one layout, by column. */
+/** Consecutive samples of one channel list, by column. */
 export interface SampleBlock {
   channels: readonly Channel[];
   tMs: Float64Array;
@@ -25,7 +25,13 @@ export interface Trace {
   values: Float64Array;
 }
 
-/** The samples must share one layout. */
+/** Both ends are included, and either may be left open. */
+export interface Span {
+  fromMs?: number;
+  toMs?: number;
+}
+
+/** The samples must share one channel list. */
 export function blockOf(samples: readonly Sample[]): SampleBlock {
   const { channels } = samples[0];
   const tMs = new Float64Array(samples.length);
@@ -37,7 +43,7 @@ export function blockOf(samples: readonly Sample[]): SampleBlock {
   return { channels, tMs, columns };
 }
 
-/** One block for each run of samples with the same layout. */
+/** One block for each run of samples with the same channel list. */
 export function blocksOf(samples: readonly Sample[]): SampleBlock[] {
   const blocks: SampleBlock[] = [];
   for (let from = 0, to = 1; from < samples.length; to++) {

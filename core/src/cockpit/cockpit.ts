@@ -1,18 +1,18 @@
 import { createLiveAlarms } from '../alarms/liveAlarms.ts';
 import type { Secrets, Speech } from '../base/ports.ts';
-import type { ServerPorts } from '../base/server.ts';
 import { createReadings } from '../channels/readings.ts';
-import { createSetup } from '../config/setup.ts';
 import { createLiveDash } from '../dash/liveDash.ts';
-import { createStreaming, type StreamingPorts } from '../live/streaming.ts';
 import { createConnection, type ConnectionPorts } from '../logger/connection.ts';
 import { createLiveMath } from '../math/liveMath.ts';
-import { createEndurance } from '../pit/endurance.ts';
-import { createFeed } from '../recording/feed.ts';
+import type { ServerPorts } from '../ourServer/address.ts';
+import { createEndurance } from '../race/endurance.ts';
 import { findInterrupted } from '../recording/interrupted.ts';
 import { createRecorder } from '../recording/recorder.ts';
+import { createSetup } from '../setup/setup.ts';
+import { createFeed } from '../sources/feed.ts';
+import type { Storage } from '../storage/storage.ts';
 import { createLiveTiming, type TimingPorts } from '../timing/liveTiming.ts';
-import type { Storage } from './storage.ts';
+import { createStreaming, type StreamingPorts } from './streaming.ts';
 
 export type CockpitPorts = ServerPorts &
   ConnectionPorts &

@@ -3,10 +3,10 @@ import type { Channel } from '../channels/channel.ts';
 import type { UnitChoice } from '../channels/display.ts';
 import { channelInRole, roleOf, type Role } from '../channels/roles.ts';
 import { TIMING_CHANNELS } from '../timing/channels.ts';
+import { isLapTiming } from '../timing/timeChannels.ts';
 import { newGauge, rangeOf, type Binding } from './gauge.ts';
 import type { Gauge } from './screens.ts';
 import { findCorners, zonesOf } from './thermal.ts';
-import { isLapTiming } from './times.ts';
 
 // How each sort of gauge finds its channels. Each gives undefined where the car lacks them.
 

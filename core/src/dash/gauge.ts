@@ -1,8 +1,8 @@
 import { round } from 'es-toolkit';
-import { roundStep } from '../analysis/chart/scale.ts';
 import { newId } from '../base/ids.ts';
 import type { Channel } from '../channels/channel.ts';
 import { displayOf, type UnitChoice } from '../channels/display.ts';
+import { roundStep } from '../channels/scale.ts';
 import { convert } from '../channels/units.ts';
 import { gaugeSchema, type Gauge } from './screens.ts';
 import { zonesOf } from './thermal.ts';

@@ -4,10 +4,10 @@ import type { Subscribe } from '../base/listeners.ts';
 import type { Speech } from '../base/ports.ts';
 import { formatNumber, formatSplit } from '../channels/numbers.ts';
 import type { Readings } from '../channels/readings.ts';
-import type { Feed } from '../recording/feed.ts';
-import { definePreference, type Preferences } from '../storage/preferences.ts';
+import { definePreference, type Preferences } from '../database/preferences.ts';
+import type { Feed } from '../sources/feed.ts';
 import { TIMING_CHANNELS } from '../timing/channels.ts';
-import { isClean, type Lap } from '../timing/lap.ts';
+import { isClean, type Lap } from '../timing/laps/lap.ts';
 import { hideTimesPreference } from '../timing/preferences.ts';
 
 export const lapCallsPreference = definePreference('lapCalls', z.enum(['off', 'time', 'timeAndDelta']), 'off');

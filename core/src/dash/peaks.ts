@@ -1,4 +1,4 @@
-import { perLayout } from '../channels/channel.ts';
+import { perChannelList } from '../channels/channel.ts';
 import type { Readings } from '../channels/readings.ts';
 import type { Sample } from '../channels/sample.ts';
 
@@ -31,7 +31,7 @@ export function createPeaks(readings: Readings): Peaks {
       if (byName.get(name)?.units !== units) byName.set(name, { units, ...UNSEEN });
       return byName.get(name)!;
     });
-  const [measuredFor, computedFor] = [perLayout(extremesFor), perLayout(extremesFor)];
+  const [measuredFor, computedFor] = [perChannelList(extremesFor), perChannelList(extremesFor)];
 
   return {
     of: (name, side) => (byName.get(name) ?? UNSEEN)[side],

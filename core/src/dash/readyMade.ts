@@ -3,7 +3,7 @@ import { newId } from '../base/ids.ts';
 import type { Channel } from '../channels/channel.ts';
 import type { UnitChoice } from '../channels/display.ts';
 import type { Role } from '../channels/roles.ts';
-import { PIT_CHANNELS } from '../pit/channels.ts';
+import { PIT_CHANNELS } from '../race/channels.ts';
 import { TIMING_CHANNELS } from '../timing/channels.ts';
 import { besideTall, inGrid, inRows } from './arrange.ts';
 import { enabledOf, ggCircleOn, onChannel, onRole, shiftLightsOn, tachoOn, thermalOn } from './bindings.ts';

@@ -3,9 +3,9 @@ import * as fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 import { channel } from '../../../test/support/testCar.ts';
 import { displayOf, UNIT_SYSTEMS } from '../channels/display.ts';
+import { labelOf } from '../channels/labels.ts';
 import { inUnits, newGauge, rangeOf } from './gauge.ts';
-import { labelOf } from './labels.ts';
-import { layOut, nearestBox } from './layout.ts';
+import { placeOnGrid, nearestBox } from './grid.ts';
 import { readyMadeScreens } from './readyMade.ts';
 import { fitsOneScreen, gaugeProblems, screensSchema } from './screens.ts';
 import { findCorners, zonesAcross } from './thermal.ts';
@@ -14,14 +14,14 @@ const { metric } = UNIT_SYSTEMS;
 const named = (names) => names.split(' ').map((name) => channel(name));
 const gauge = (fields) => newGauge({ channel: 'OilTemp', units: 'C', min: 0, max: 100, ...fields });
 
-describe('layout', () => {
+describe('the grid', () => {
   test('a small gauge fills the place left beside a tall one when the phone is upright', () => {
     const sizes = [
       { span: 1, rows: 2 },
       { span: 2, rows: 2 },
       { span: 1, rows: 1 },
     ];
-    const boxes = layOut(sizes, { width: 210, height: 430, columns: 2, gap: 10 });
+    const boxes = placeOnGrid(sizes, { width: 210, height: 430, columns: 2, gap: 10 });
     expect(boxes).toEqual([
       { left: 0, top: 0, width: 100, height: 210 },
       { left: 0, top: 220, width: 210, height: 210 },
@@ -34,7 +34,7 @@ describe('layout', () => {
     const size = fc.record({ span: fc.integer({ min: 1, max: 4 }), rows: fc.nat(4) });
     await fc.assert(
       fc.property(fc.array(size, { maxLength: 8 }), fc.constantFrom(2, 4), (sizes, columns) => {
-        const boxes = layOut(sizes, { width: 820, height: 700, columns, gap: 8 });
+        const boxes = placeOnGrid(sizes, { width: 820, height: 700, columns, gap: 8 });
         const isBefore = (a, b) => a.left + a.width < b.left || a.top + a.height < b.top;
         return boxes.every(
           (box) =>
@@ -81,7 +81,7 @@ describe('ready-made screens', () => {
     async (id) => {
       const fills = (channels, columns) =>
         screensSchema.parse(readyMadeScreens(id, channels, metric)).every(({ gauges }) => {
-          const boxes = layOut(gauges, { width: 800, height: 600, columns, gap: 0 });
+          const boxes = placeOnGrid(gauges, { width: 800, height: 600, columns, gap: 0 });
           const isAtHand = ({ channel: name }) => !usual.some((each) => each.name === name && !channels.includes(each));
           return (
             fitsOneScreen(gauges) && gauges.every(isAtHand) && sumBy(boxes, (box) => box.width * box.height) === 480_000

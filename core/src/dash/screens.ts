@@ -1,7 +1,7 @@
 import { sumBy } from 'es-toolkit';
 import { z } from 'zod';
 import { NOT_A_NUMBER } from '../alarms/rule.ts';
-import { definePreference } from '../storage/preferences.ts';
+import { definePreference } from '../database/preferences.ts';
 
 export const MOST_SCREENS = 100;
 export const MOST_ZONES = 16;

@@ -1,7 +1,7 @@
 import * as fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { UserError } from '../base/errors.ts';
-import { layOut } from './layout.ts';
+import { placeOnGrid } from './grid.ts';
 import { screensSchema } from './screens.ts';
 import { FIRST_VERSION, readScreens } from './testing/screensFiles.ts';
 
@@ -9,7 +9,7 @@ async function opensOrIsRefused(content) {
   const outcome = await readScreens(content).catch((error) => error);
   if (outcome instanceof Error) return void expect(outcome).toBeInstanceOf(UserError);
   for (const { gauges } of screensSchema.parse(JSON.parse(JSON.stringify(outcome.screens)))) {
-    const boxes = layOut(gauges, { width: 820, height: 300, columns: 4, gap: 8 });
+    const boxes = placeOnGrid(gauges, { width: 820, height: 300, columns: 4, gap: 8 });
     expect(boxes.flatMap(Object.values).every(Number.isFinite)).toBe(true);
   }
 }

@@ -1,7 +1,7 @@
 import * as fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { UserError } from '../base/errors.ts';
-import { parseAddress, sightingInBeacon, tidyAddress } from './address.ts';
+import { parseAddress, sightingInBeacon, tidyAddress } from '../links/address.ts';
 import { identityOf } from './identity.ts';
 import { pushOf, saysLogging } from './status.ts';
 import { line, listOf, numbered, readCapture, sparse } from './testing/wire.ts';

@@ -1,11 +1,12 @@
-import { lowerFirst, Mutex, noop } from 'es-toolkit';
+import { lowerFirst, noop } from 'es-toolkit';
 import { z } from 'zod';
 import type { Clock } from '../base/clock.ts';
 import { createListeners, type Subscribe } from '../base/listeners.ts';
+import { createTurns } from '../base/turns.ts';
+import { LinkError, LoggerRefusal } from '../links/problems.ts';
+import type { Link, LinkListener, LoggerTransport } from '../links/transport.ts';
 import { zeroCounts, type LinkCounts } from './counts.ts';
 import { createLineReader, encodeMessage, type Message } from './lines.ts';
-import { LinkError, LoggerRefusal } from './problems.ts';
-import type { Link, LinkListener, LoggerTransport } from './transport.ts';
 
 interface Patience {
   /** For each try. It starts again while the reply is still arriving. */
@@ -65,7 +66,7 @@ function bodyOf({ name, body }: Message) {
 export async function openClient(opening: Opening): Promise<LoggerClient> {
   const { transport, address, clock, route, signal = new AbortController().signal, counts = zeroCounts() } = opening;
   const messages = createListeners<Message>();
-  const turns = new Mutex();
+  const inTurn = createTurns();
   let inFlight: { name: string; settle(outcome: Message | 'silent' | 'lost'): void } | undefined;
   let isOpen = true;
   let announceClosed = noop;
@@ -85,15 +86,11 @@ export async function openClient(opening: Opening): Promise<LoggerClient> {
   const listener = { onBytes: lines.take, onClosed, onCharacteristics: opening.onCharacteristics };
   const link = await transport.open(address, listener, signal, route);
 
-  async function inTurn<T>(work: () => Promise<T>) {
-    await turns.acquire();
-    try {
+  const whileOpen = <T>(work: () => Promise<T>) =>
+    inTurn(() => {
       if (!isOpen) throw new LinkError('lost');
-      return await work();
-    } finally {
-      turns.release();
-    }
-  }
+      return work();
+    });
 
   const sendOnce = (name: string, body: unknown, timeoutMs: number) =>
     new Promise<Message | 'silent' | 'lost'>((resolve) => {
@@ -123,8 +120,8 @@ export async function openClient(opening: Opening): Promise<LoggerClient> {
 
   return {
     request: (name, body = null, patience) =>
-      inTurn(() => ask(name, body, { ...(isGetter(name) ? READING : ACTING), ...patience })),
-    send: (name, body) => inTurn(() => link.write(encodeMessage(name, body))),
+      whileOpen(() => ask(name, body, { ...(isGetter(name) ? READING : ACTING), ...patience })),
+    send: (name, body) => whileOpen(() => link.write(encodeMessage(name, body))),
     onMessage: messages.subscribe,
     isActing: () => inFlight !== undefined && !isGetter(inFlight.name),
     route: link.route,

@@ -3,18 +3,18 @@ import { throwIfCancelled } from '../base/errors.ts';
 import type { Faults } from '../base/faults.ts';
 import { createListeners, type Stop, type Subscribe } from '../base/listeners.ts';
 import { watched, type Watched } from '../base/watched.ts';
-import type { Preferences } from '../storage/preferences.ts';
+import type { Preferences } from '../database/preferences.ts';
+import { LinkError, problemOf, type LinkProblem } from '../links/problems.ts';
+import { hasLoggerName, type LinkKind, type Transports } from '../links/transport.ts';
 import type { LoggerClient } from './client.ts';
 import { zeroCounts, type LinkCounts } from './counts.ts';
 import { createKnownLoggers, isSameDevice, searchLinkPreference, type Device } from './devices.ts';
 import type { Frame } from './frame.ts';
 import type { LoggerIdentity } from './identity.ts';
 import { meet, type LastMet } from './meet.ts';
-import { LinkError, problemOf, type LinkProblem } from './problems.ts';
 import { createRetrySchedule, findOnlyLogger } from './search.ts';
 import type { LoggerStatus, Push } from './status.ts';
 import { startStream, type StreamListener } from './stream.ts';
-import { hasLoggerName, type LinkKind, type Transports } from './transport.ts';
 
 export interface ConnectionPorts {
   transports: Transports;

@@ -1,9 +1,9 @@
 import crc32 from 'crc-32';
 import { z } from 'zod';
 import type { Clock } from '../base/clock.ts';
-import { definePreference, type Preferences } from '../storage/preferences.ts';
+import { definePreference, type Preferences } from '../database/preferences.ts';
+import { LINK_KINDS } from '../links/transport.ts';
 import type { LoggerIdentity } from './identity.ts';
-import { LINK_KINDS } from './transport.ts';
 
 const deviceSchema = z.object({ link: z.enum(LINK_KINDS), address: z.string(), name: z.string() });
 

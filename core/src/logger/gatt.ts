@@ -1,10 +1,10 @@
 import { groupBy, sortBy } from 'es-toolkit';
 import type { Clock } from '../base/clock.ts';
 import type { Stop } from '../base/listeners.ts';
+import type { Wiring } from '../links/openLink.ts';
+import { LinkError } from '../links/problems.ts';
+import type { GattCharacteristic, Link } from '../links/transport.ts';
 import { createLineReader, encodeMessage } from './lines.ts';
-import type { Wiring } from './openLink.ts';
-import { LinkError } from './problems.ts';
-import type { GattCharacteristic, Link } from './transport.ts';
 
 export const NORDIC_UART = '6e400001-b5a3-f393-e0a9-e50e24dcca9e';
 

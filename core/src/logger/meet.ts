@@ -1,11 +1,11 @@
 import type { Clock } from '../base/clock.ts';
+import { LinkError } from '../links/problems.ts';
+import { onAbort, within } from '../links/signals.ts';
+import type { GattCharacteristic, Transports } from '../links/transport.ts';
 import { openClient } from './client.ts';
 import type { LinkCounts } from './counts.ts';
 import { fingerprintOf, type Device, type KnownLogger } from './devices.ts';
 import { identify, type LoggerIdentity } from './identity.ts';
-import { LinkError } from './problems.ts';
-import { onAbort, within } from './signals.ts';
-import type { GattCharacteristic, Transports } from './transport.ts';
 
 /** Time enough to answer a pairing question. */
 const OPEN_WITHIN_MS = 30_000;

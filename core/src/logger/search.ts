@@ -1,9 +1,9 @@
 import type { Clock } from '../base/clock.ts';
 import type { Stop } from '../base/listeners.ts';
+import { LinkError } from '../links/problems.ts';
+import { untilAborted, within } from '../links/signals.ts';
+import type { LinkKind, SearchingTransport, Sighting } from '../links/transport.ts';
 import type { Device } from './devices.ts';
-import { LinkError } from './problems.ts';
-import { untilAborted, within } from './signals.ts';
-import type { LinkKind, SearchingTransport, Sighting } from './transport.ts';
 
 const QUICK_RETRY_MS = 5000;
 const QUICK_FOR_MS = 60_000;

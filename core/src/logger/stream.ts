@@ -1,11 +1,11 @@
 import { noop } from 'es-toolkit';
 import type { Clock } from '../base/clock.ts';
+import type { LinkProblem } from '../links/problems.ts';
+import { createChannelListKeeper } from './channelListKeeper.ts';
 import type { LoggerClient } from './client.ts';
 import type { LinkCounts } from './counts.ts';
 import { STREAM_HZ, type Frame } from './frame.ts';
 import { ignoreRefusal } from './identity.ts';
-import { createLayoutKeeper } from './layoutKeeper.ts';
-import type { LinkProblem } from './problems.ts';
 import { pushOf, saysLogging, statusSchema, type LoggerStatus, type Push } from './status.ts';
 import { CHECK_EVERY_MS, createWatchdog, type LinkHealth } from './watchdog.ts';
 
@@ -48,14 +48,14 @@ function pollStatus({ request }: LoggerClient, clock: Clock, onStatus: StreamLis
 /** Starts the samples and looks after them until the link closes. It closes a link that falls silent. */
 export async function startStream(client: LoggerClient, clock: Clock, counts: LinkCounts, listener: StreamListener) {
   const { request } = client;
-  const layout = createLayoutKeeper({ request, clock, counts, onFrame: listener.onFrame });
+  const channelList = createChannelListKeeper({ request, clock, counts, onFrame: listener.onFrame });
   const check = createWatchdog();
   let health: LinkHealth = 'flowing';
   let messages = 0;
 
   client.onMessage((message) => {
     messages++;
-    layout.take(message);
+    channelList.take(message);
     if (message.name === 's') return;
     const [push, isLogging] = [pushOf(message), saysLogging(message)];
     if (push) listener.onPush(push);
@@ -66,14 +66,14 @@ export async function startStream(client: LoggerClient, clock: Clock, counts: Li
     health = check({ ...counts, messages });
     if (client.isActing()) return;
     if (health === 'silent') void client.close();
-    else if (!layout.isHoldingFrames()) listener.onProblem(health === 'flowing' ? null : health);
+    else if (!channelList.isHoldingFrames()) listener.onProblem(health === 'flowing' ? null : health);
   }
 
   // Classic Bluetooth refuses this, and always streams.
   const askForSamples = () =>
     request('setTelemetry', { rate: STREAM_HZ }, { timeoutMs: 2000, tries: 2 }).catch(ignoreRefusal);
 
-  await layout.start();
+  await channelList.start();
   const streamsUnasked = (await askForSamples()) === undefined;
   const stops = [
     clock.every(CHECK_EVERY_MS, watch),

@@ -1,7 +1,7 @@
 import { UserError } from '../base/errors.ts';
 import type { Channel } from '../channels/channel.ts';
 import { displayOf, type UnitChoice } from '../channels/display.ts';
-import { PIT_CHANNELS } from '../pit/channels.ts';
+import { PIT_CHANNELS } from '../race/channels.ts';
 import { TIMING_CHANNELS } from '../timing/channels.ts';
 import { FormulaError } from './formula.ts';
 import { mathChannelSchema, MOST_MATH_CHANNELS, type MathChannel } from './mathChannel.ts';

@@ -1,5 +1,5 @@
 import { memoize } from 'es-toolkit';
-import { perLayout } from '../channels/channel.ts';
+import { perChannelList } from '../channels/channel.ts';
 import { STALE_AFTER_MS } from '../channels/readings.ts';
 import type { Sample } from '../channels/sample.ts';
 import { channelsIn, type Term } from './formula.ts';
@@ -26,7 +26,7 @@ export function createEvaluator(steps: readonly Step[]) {
   const now = { tMs: NaN };
   const slotOf = memoize((_name: string): Slot => ({ value: NaN, tMs: -Infinity, isNew: false }));
   const recorded = recordedInputsOf(steps);
-  const columnsOf = perLayout((channels) =>
+  const columnsOf = perChannelList((channels) =>
     recorded.map((name) => ({ slot: slotOf(name), column: channels.findIndex((channel) => channel.name === name) })),
   );
   const formulas = inWorkingOrder(steps).map((step) => {

@@ -3,10 +3,10 @@ import { watched } from '../base/watched.ts';
 import type { Channel } from '../channels/channel.ts';
 import { STALE_AFTER_MS, type Readings } from '../channels/readings.ts';
 import type { Sample } from '../channels/sample.ts';
-import type { Feed } from '../recording/feed.ts';
+import type { Preferences } from '../database/preferences.ts';
 import type { Recorder } from '../recording/recorder.ts';
-import type { SampleReader } from '../recording/session.ts';
-import type { Preferences } from '../storage/preferences.ts';
+import type { SampleReader } from '../sessions/session.ts';
+import type { Feed } from '../sources/feed.ts';
 import { createEvaluator } from './evaluator.ts';
 import { mathChannelsPreference } from './mathChannel.ts';
 import { withMath } from './mathReader.ts';
@@ -23,7 +23,7 @@ interface Needs {
 /** Puts math channels on gauges and in alarms. `reader` gives stored sessions with theirs. */
 export function createLiveMath({ feed, recorder, readings, sessions, preferences }: Needs) {
   const definitions = () => preferences.get(mathChannelsPreference);
-  let layout: readonly Channel[] = [];
+  let channelList: readonly Channel[] = [];
   let steps: Step[] = [];
   let evaluator = createEvaluator(steps);
 
@@ -35,16 +35,16 @@ export function createLiveMath({ feed, recorder, readings, sessions, preferences
 
   function replan() {
     for (const { channel } of steps) readings.withdraw(channel.name);
-    steps = planMath(definitions(), layout);
+    steps = planMath(definitions(), channelList);
     evaluator = createEvaluator(steps);
     publish(feed.nowMs());
   }
 
   function take(sample: Sample) {
-    if (sample.channels !== layout) {
+    if (sample.channels !== channelList) {
       // A reconnection brings the same channels in a new list, and must not zero an integral.
-      const isSame = isEqual(sample.channels, layout);
-      layout = sample.channels;
+      const isSame = isEqual(sample.channels, channelList);
+      channelList = sample.channels;
       if (!isSame) replan();
     }
     evaluator.take(sample);

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { definePreference } from '../storage/preferences.ts';
+import { definePreference } from '../database/preferences.ts';
 
 export const MOST_MATH_CHANNELS = 100;
 const DECIMALS = 'Give a whole number from 0 to 6.';

@@ -1,7 +1,7 @@
 import { union } from 'es-toolkit';
-import { perLayout } from '../channels/channel.ts';
-import { forEachSample, type SampleBlock, type Trace } from '../channels/sample.ts';
-import type { SampleReader, Span } from '../recording/session.ts';
+import { perChannelList } from '../channels/channel.ts';
+import { forEachSample, type SampleBlock, type Span, type Trace } from '../channels/sample.ts';
+import type { SampleReader } from '../sessions/session.ts';
 import { createEvaluator } from './evaluator.ts';
 import type { MathChannel } from './mathChannel.ts';
 import { planMath, recordedInputsOf, type Step } from './plan.ts';
@@ -52,7 +52,7 @@ function withRunUp(span: Span | undefined, steps: readonly Step[]): Span {
 
 function createExtender(steps: readonly Step[], names?: readonly string[]) {
   const { take, results } = createEvaluator(steps);
-  const layoutOf = perLayout((recorded) => {
+  const columnsIn = perChannelList((recorded) => {
     const kept = recorded.flatMap(({ name }, column) => (!names || names.includes(name) ? column : []));
     return { kept, channels: [...kept.map((column) => recorded[column]), ...steps.map(({ channel }) => channel)] };
   });
@@ -64,7 +64,7 @@ function createExtender(steps: readonly Step[], names?: readonly string[]) {
       results.forEach(({ isNew, value }, index) => (added[index][row] = isNew ? value : NaN));
       row++;
     });
-    const { kept, channels } = layoutOf(block.channels);
+    const { kept, channels } = columnsIn(block.channels);
     return { channels, tMs: block.tMs, columns: [...kept.map((column) => block.columns[column]), ...added] };
   };
 }

@@ -1,7 +1,7 @@
 import type { Clock } from '../base/clock.ts';
-import type { Preferences } from '../storage/preferences.ts';
+import type { Preferences } from '../database/preferences.ts';
+import type { SessionStore } from '../sessions/session.ts';
 import { restEndsMs } from './rest.ts';
-import type { SessionStore } from './session.ts';
 
 interface Needs {
   clock: Clock;

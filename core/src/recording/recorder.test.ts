@@ -1,7 +1,7 @@
 import { nodeSqlite } from '@rtd/cli/nodeSqlite';
 import { expect, test } from 'vitest';
 import { channel, testCar } from '../../../test/support/testCar.ts';
-import { sessionGaps } from './gaps.ts';
+import { sessionGaps } from '../sessions/gaps.ts';
 import { recordingHoursLeft } from './space.ts';
 
 const CHANNELS = [channel('Interval', 'ms', 0), channel('Speed', 'kph', 1)];

@@ -4,12 +4,12 @@ import { newId } from '../base/ids.ts';
 import { createListeners, type Subscribe } from '../base/listeners.ts';
 import { watched, type Watched } from '../base/watched.ts';
 import type { Sample } from '../channels/sample.ts';
+import type { Documents } from '../database/documents.ts';
+import type { Preferences } from '../database/preferences.ts';
 import type { Connection } from '../logger/connection.ts';
-import type { Documents } from '../storage/documents.ts';
-import type { Preferences } from '../storage/preferences.ts';
-import type { Feed } from './feed.ts';
+import type { Session, SessionStore } from '../sessions/session.ts';
+import type { Feed } from '../sources/feed.ts';
 import { keptOpenPreference, restEndsMs } from './rest.ts';
-import type { Session, SessionStore } from './session.ts';
 import { createSessionWriter, type SessionWriter } from './sessionWriter.ts';
 
 const LEAD_IN_MS = 10_000;

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { definePreference, type Preferences } from '../storage/preferences.ts';
+import { definePreference, type Preferences } from '../database/preferences.ts';
 
 export const restMinutesPreference = definePreference('restMinutes', z.number().min(1), 30);
 

@@ -1,7 +1,7 @@
 import { blocksOf, type Sample } from '../channels/sample.ts';
-import type { Documents } from '../storage/documents.ts';
-import { sessionGaps, type Gap } from './gaps.ts';
-import type { NewSession, SessionStore } from './session.ts';
+import type { Documents } from '../database/documents.ts';
+import { sessionGaps, type Gap } from '../sessions/gaps.ts';
+import type { NewSession, SessionStore } from '../sessions/session.ts';
 
 /** While the disk refuses, this much waits in memory. */
 const MOST_WAITING_MS = 120_000;

@@ -1,5 +1,5 @@
 import { SECRET_NAMES, type Secrets } from '../base/ports.ts';
-import type { Database } from './database.ts';
+import type { Database } from '../database/database.ts';
 
 /** Leaves an empty file, as on a new install. The tables go too, so a write still under way cannot bring data back. */
 export async function deleteAll({ database, secrets }: { database: Database; secrets: Secrets }) {

@@ -1,5 +1,5 @@
 import { messageOf, UserError } from '../base/errors.ts';
-import { takingTurns, type Database, type Sql } from './database.ts';
+import { takingTurns, type Database, type Sql } from '../database/database.ts';
 import { MIGRATIONS } from './migrations/index.ts';
 
 /** Brings the database up to date in one transaction, so a failed step leaves the old data whole. */

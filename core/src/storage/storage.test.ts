@@ -6,11 +6,11 @@ import { expect, onTestFinished, test } from 'vitest';
 import { z } from 'zod';
 import { channel, testCar } from '../../../test/support/testCar.ts';
 import { testClock } from '../../../test/support/testClock.ts';
-import { openStorage } from '../cockpit/storage.ts';
+import { defineCollection } from '../database/documents.ts';
+import { definePreference } from '../database/preferences.ts';
 import { deleteAll } from './deleteAll.ts';
-import { defineCollection } from './documents.ts';
 import { openDatabase } from './migrate.ts';
-import { definePreference } from './preferences.ts';
+import { openStorage } from './storage.ts';
 
 const FIRST = 'CREATE TABLE laps (ms INTEGER); INSERT INTO laps VALUES (90037)';
 const notes = defineCollection('notes', z.object({ id: z.string(), text: z.string() }), ({ id }) => id);

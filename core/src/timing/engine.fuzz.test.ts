@@ -1,7 +1,7 @@
 import { sortBy } from 'es-toolkit';
 import * as fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { lapSchema } from './lap.ts';
+import { lapSchema } from './laps/lap.ts';
 import { timedTrackSchema } from './stored.ts';
 import { lineAt, OVAL_LINES, ovalDrive, replayRows, timeRows } from './testing/drives.ts';
 

@@ -1,13 +1,13 @@
 import { isEqual, uniq } from 'es-toolkit';
-import { extendTrail, type Fix } from './fix.ts';
-import { FixLog } from './fixLog.ts';
-import { judgeLaps, type Judging } from './judge.ts';
-import type { Lap, MeasuredLap } from './lap.ts';
-import { createLapTimer } from './lapTimer.ts';
-import type { LapTimer } from './openLap.ts';
+import { extendTrail, type Fix } from './fixes/fix.ts';
+import { FixLog } from './fixes/fixLog.ts';
+import { judgeLaps, type Judging } from './laps/judge.ts';
+import type { Lap, MeasuredLap } from './laps/lap.ts';
 import type { TimedTrack } from './stored.ts';
-import { survey, type TrackOptions } from './survey.ts';
-import type { TimedSession } from './wholeSession.ts';
+import { survey, type TrackOptions } from './survey/survey.ts';
+import type { TimedSession } from './survey/wholeDrive.ts';
+import { createLapTimer } from './timer/lapTimer.ts';
+import type { LapTimer } from './timer/openLap.ts';
 
 /** After this many laps the layout is beyond doubt, and the fixes need not be kept for timing them again. */
 export const SETTLED_AFTER_LAPS = 5;

@@ -1,16 +1,16 @@
 import { Mutex } from 'es-toolkit';
 import { UserError, type Job } from '../base/errors.ts';
-import type { Preferences } from '../storage/preferences.ts';
+import type { Preferences } from '../database/preferences.ts';
 import type { TrackLibrary } from '../tracks/library.ts';
 import type { Track } from '../tracks/track.ts';
-import { readFixes } from './gpsLog.ts';
-import { judgeLaps } from './judge.ts';
-import { holdsMoment, type Lap } from './lap.ts';
+import { readFixes } from './fixes/fixReader.ts';
+import { judgeLaps } from './laps/judge.ts';
+import { holdsMoment, type Lap } from './laps/lap.ts';
 import type { LiveSession } from './liveSession.ts';
 import { conePenaltyPreference, driverNamesPreference, MOST_DRIVERS } from './preferences.ts';
 import { loadTiming, saveTiming, type TimingStorage } from './saveTiming.ts';
 import { sessionMarks, type LapEdit, type Mark } from './stored.ts';
-import { timeWholeSession, type TimedSession } from './wholeSession.ts';
+import { timeWholeSession, type TimedSession } from './survey/wholeDrive.ts';
 
 type Needs = TimingStorage & { preferences: Preferences; tracks: TrackLibrary };
 

@@ -6,12 +6,12 @@ import type { Sample } from '../channels/sample.ts';
 import type { Recorder, RunningSession } from '../recording/recorder.ts';
 import { isOwnTrack, type Track } from '../tracks/track.ts';
 import { SETTLED_AFTER_LAPS, TimingEngine } from './engine.ts';
-import type { Fix } from './fix.ts';
-import { createFixReader, gpsBlocks } from './gpsLog.ts';
-import type { Judging } from './judge.ts';
+import type { Fix } from './fixes/fix.ts';
+import { createFixReader, gpsBlocks } from './fixes/fixReader.ts';
+import type { Judging } from './laps/judge.ts';
 import { saveTiming, type TimingStorage } from './saveTiming.ts';
-import type { TrackOptions } from './survey.ts';
-import type { TimedSession } from './wholeSession.ts';
+import type { TrackOptions } from './survey/survey.ts';
+import type { TimedSession } from './survey/wholeDrive.ts';
 
 interface Needs extends TimingStorage {
   faults: Faults;

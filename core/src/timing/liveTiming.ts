@@ -1,12 +1,12 @@
 import type { Job } from '../base/errors.ts';
 import { createListeners } from '../base/listeners.ts';
-import type { Feed } from '../recording/feed.ts';
+import { createTrackHandover, type HandoverNeeds } from '../logger/trackHandover.ts';
 import type { Recorder, RunningSession } from '../recording/recorder.ts';
+import type { Feed } from '../sources/feed.ts';
 import { isAtVenue, openTrackLibrary, ownTracks } from '../tracks/library.ts';
 import type { Track } from '../tracks/track.ts';
-import { createTrackHandover, type HandoverNeeds } from '../tracks/trackHandover.ts';
-import type { Fix } from './fix.ts';
-import { createFixReader } from './gpsLog.ts';
+import type { Fix } from './fixes/fix.ts';
+import { createFixReader } from './fixes/fixReader.ts';
 import { createLapEditor } from './lapEditor.ts';
 import { createLiveSession, type LiveSession } from './liveSession.ts';
 import {
@@ -17,11 +17,11 @@ import {
 } from './preferences.ts';
 import { loadTiming } from './saveTiming.ts';
 import { sessionMarks, type TimedTrack } from './stored.ts';
-import { surveyAt } from './survey.ts';
+import { surveyAt } from './survey/survey.ts';
+import type { TimedSession } from './survey/wholeDrive.ts';
 import { createTimingBoard, type BoardNeeds } from './timingBoard.ts';
 import { createTrackFinder } from './trackFinder.ts';
 import { followWhereabouts, type Locate } from './whereabouts.ts';
-import type { TimedSession } from './wholeSession.ts';
 
 export interface TimingPorts {
   locate?: Locate;

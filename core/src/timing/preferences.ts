@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { definePreference } from '../storage/preferences.ts';
+import { definePreference } from '../database/preferences.ts';
 
 /** For track days that forbid timing: laps are still recorded, but no driving screen shows a time. */
 export const hideTimesPreference = definePreference('hideTimes', z.boolean(), false);

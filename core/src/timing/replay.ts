@@ -1,12 +1,12 @@
 import { createGpsWatch } from '../channels/gps.ts';
 import type { Sample } from '../channels/sample.ts';
+import { createPredictor, NO_PREDICTION } from './delta/predictor.ts';
+import { referenceLapOf, type ReferenceLap } from './delta/referenceLap.ts';
 import { TimingEngine } from './engine.ts';
-import { createFixReader } from './gpsLog.ts';
-import { isSameCourse, type Lap } from './lap.ts';
-import type { OpenLap } from './openLap.ts';
-import { createPredictor, NO_PREDICTION } from './predictor.ts';
-import { referenceLapOf, type ReferenceLap } from './referenceLap.ts';
-import type { TrackOptions } from './survey.ts';
+import { createFixReader } from './fixes/fixReader.ts';
+import { isSameCourse, type Lap } from './laps/lap.ts';
+import type { TrackOptions } from './survey/survey.ts';
+import type { OpenLap } from './timer/openLap.ts';
 
 /** What the dash shows at each sample of a drive, against the best lap so far. */
 export function createReplay(options: TrackOptions) {

@@ -1,10 +1,10 @@
 import { minBy } from 'es-toolkit';
-import type { SessionStore } from '../recording/session.ts';
-import type { Documents } from '../storage/documents.ts';
+import type { Documents } from '../database/documents.ts';
+import type { SessionStore } from '../sessions/session.ts';
 import { trackTitle } from '../tracks/track.ts';
-import { scoredMs } from './lap.ts';
+import { scoredMs } from './laps/lap.ts';
 import { sessionLaps, sessionTrack } from './stored.ts';
-import type { TimedSession } from './wholeSession.ts';
+import type { TimedSession } from './survey/wholeDrive.ts';
 
 export interface TimingStorage {
   documents: Documents;

@@ -1,7 +1,7 @@
 import { z } from 'zod';
-import { defineCollection } from '../storage/documents.ts';
+import { defineCollection } from '../database/documents.ts';
 import { isBareTrack, trackSchema } from '../tracks/track.ts';
-import { lapSchema } from './lap.ts';
+import { lapSchema } from './laps/lap.ts';
 
 /** Per session, in order, with the user's edits applied. */
 export const sessionLaps = defineCollection('laps', lapSchema, ({ number }) => String(number));

@@ -1,9 +1,9 @@
 import { sortBy } from 'es-toolkit';
-import type { Session } from '../recording/session.ts';
+import type { Session } from '../sessions/session.ts';
 import { isSameWay, stepM } from '../tracks/geo.ts';
 import type { Line, Track } from '../tracks/track.ts';
-import { bestLap } from './bests.ts';
-import { holdsMoment, isSameCourse, scoredMs, type Direction, type Lap, type OnCourse } from './lap.ts';
+import { bestLap } from './laps/bests.ts';
+import { holdsMoment, isSameCourse, scoredMs, type Direction, type Lap, type OnCourse } from './laps/lap.ts';
 import { loadTiming, type TimingStorage } from './saveTiming.ts';
 import { coursesOf, type TimedTrack } from './stored.ts';
 

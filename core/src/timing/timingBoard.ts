@@ -2,14 +2,14 @@ import { isEqual, sortBy } from 'es-toolkit';
 import { createListeners } from '../base/listeners.ts';
 import { watched } from '../base/watched.ts';
 import type { Readings } from '../channels/readings.ts';
-import type { Lap } from './lap.ts';
+import { createPredictor } from './delta/predictor.ts';
+import type { ReferenceLap } from './delta/referenceLap.ts';
+import type { Lap } from './laps/lap.ts';
 import type { LiveSession } from './liveSession.ts';
-import { sectorsOf, type OpenLap } from './openLap.ts';
-import { createPredictor } from './predictor.ts';
 import { driverPreference } from './preferences.ts';
-import type { ReferenceLap } from './referenceLap.ts';
 import { createReferences } from './references.ts';
 import { coursesOf, type TimedTrack } from './stored.ts';
+import { sectorsOf, type OpenLap } from './timer/openLap.ts';
 import { publishProgress, publishResults } from './timingReadings.ts';
 import { NO_TIMING, type TimingState } from './timingState.ts';
 

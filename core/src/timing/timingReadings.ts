@@ -1,9 +1,9 @@
 import { sum } from 'es-toolkit';
 import type { Readings } from '../channels/readings.ts';
-import { bestLap, theoreticalBest } from './bests.ts';
 import { TIMING_CHANNELS as CHANNELS } from './channels.ts';
-import { scoredMs } from './lap.ts';
-import { NO_PREDICTION } from './predictor.ts';
+import { NO_PREDICTION } from './delta/predictor.ts';
+import { bestLap, theoreticalBest } from './laps/bests.ts';
+import { scoredMs } from './laps/lap.ts';
 import type { TimingState } from './timingState.ts';
 
 /** The values that change only when a lap or sector ends. */

@@ -1,5 +1,5 @@
 import type { Track } from '../tracks/track.ts';
-import type { Lap } from './lap.ts';
+import type { Lap } from './laps/lap.ts';
 import type { TimedTrack } from './stored.ts';
 
 export type LapUnderWay = Pick<Lap, 'number' | 'startMs' | 'trackId' | 'direction'> & {

@@ -1,12 +1,12 @@
 import { z } from 'zod';
 import { watched } from '../base/watched.ts';
-import { definePreference, type Preferences } from '../storage/preferences.ts';
+import { definePreference, type Preferences } from '../database/preferences.ts';
 import { stepM, type LatLon } from '../tracks/geo.ts';
 import { isAtVenue, type TrackLibrary } from '../tracks/library.ts';
 import { isLearnedTrack, lineSchema, type Track } from '../tracks/track.ts';
 import type { TimingStorage } from './saveTiming.ts';
 import { sessionTrack } from './stored.ts';
-import type { TrackOptions } from './survey.ts';
+import type { TrackOptions } from './survey/survey.ts';
 
 /** Tracks are fetched for 3 km around, so none can come within reach of detection sooner than this. */
 const LOOK_AGAIN_AFTER_M = 1800;

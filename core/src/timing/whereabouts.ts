@@ -1,11 +1,11 @@
 import type { Clock } from '../base/clock.ts';
 import type { Faults } from '../base/faults.ts';
 import type { Watched } from '../base/watched.ts';
-import type { Feed } from '../recording/feed.ts';
 import type { Recorder } from '../recording/recorder.ts';
+import type { Feed } from '../sources/feed.ts';
 import { stepM, type LatLon } from '../tracks/geo.ts';
 import { isAtVenue } from '../tracks/library.ts';
-import { DETECTED_WITHIN_M } from './survey.ts';
+import { DETECTED_WITHIN_M } from './survey/survey.ts';
 import type { TimingState } from './timingState.ts';
 import type { TrackFinder } from './trackFinder.ts';
 

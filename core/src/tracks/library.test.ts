@@ -2,7 +2,7 @@ import { expect, test } from 'vitest';
 import { fakeLibrarySource } from '../../../test/support/fakeLibrarySource.ts';
 import { testCar } from '../../../test/support/testCar.ts';
 import { clockOf } from '../base/clock.ts';
-import { surveyAt } from '../timing/survey.ts';
+import { surveyAt } from '../timing/survey/survey.ts';
 import { lapsOf, timeRows } from '../timing/testing/drives.ts';
 import { LIBRARY, listed } from '../timing/testing/timedCar.ts';
 import { moved } from './geo.ts';

@@ -1,6 +1,6 @@
 import { uniqBy } from 'es-toolkit';
 import { z } from 'zod';
-import { defineCollection, type Documents } from '../storage/documents.ts';
+import { defineCollection, type Documents } from '../database/documents.ts';
 import { bundledIndex, bundledOutline } from './bundledLibrary.ts';
 import { distanceM, type LatLon } from './geo.ts';
 import { isOwnTrack, trackLibrarySchema, trackSchema, type LibraryEdition, type Track } from './track.ts';

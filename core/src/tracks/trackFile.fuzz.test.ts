@@ -2,7 +2,7 @@ import * as fc from 'fast-check';
 import { readFileSync } from 'node:fs';
 import { expect, test } from 'vitest';
 import { UserError } from '../base/errors.ts';
-import { fileOf } from '../formats/testing/logs.ts';
+import { fileOf } from '../logs/testing/logs.ts';
 import { timedTrackSchema } from '../timing/stored.ts';
 import { ovalDrive, timeRows } from '../timing/testing/drives.ts';
 import { fitToBox, placesOn, sectorShapesOf, svgPathOf } from './drawing.ts';

@@ -1,6 +1,6 @@
 import { readFileSync } from 'node:fs';
 import { expect, test } from 'vitest';
-import { fileOf } from '../formats/testing/logs.ts';
+import { fileOf } from '../logs/testing/logs.ts';
 import { driveThrough, lineAt, simulated, timeRows } from '../timing/testing/drives.ts';
 import { BLANK_DRAFT, lineNear, nudged, ownTrackOf, withLine } from './draft.ts';
 import { stepM } from './geo.ts';

@@ -1,6 +1,6 @@
 import type { BleRadio } from '@rtd/app/src/connection/adapters/ble';
 import { createListeners } from '@rtd/core/base/listeners';
-import type { Link } from '@rtd/core/logger/transport';
+import type { Link } from '@rtd/core/links/transport';
 import { fromByteArray, toByteArray } from 'base64-js';
 import type { Characteristic, Device, Service, State } from 'react-native-ble-plx';
 import { hearDevices, type Paddock } from './paddock';

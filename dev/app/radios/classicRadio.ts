@@ -1,6 +1,6 @@
 import type { ClassicRadio } from '@rtd/app/src/connection/adapters/classic';
 import { createListeners } from '@rtd/core/base/listeners';
-import type { Link } from '@rtd/core/logger/transport';
+import type { Link } from '@rtd/core/links/transport';
 import { toByteArray } from 'base64-js';
 import type { BluetoothDevice, BluetoothDeviceEvent, BluetoothDeviceReadEvent } from 'react-native-bluetooth-classic';
 import type { Paddock } from './paddock';

@@ -1,4 +1,4 @@
-import type { Link } from '@rtd/core/logger/transport';
+import type { Link } from '@rtd/core/links/transport';
 
 /** The loggers that the simulated radios can reach. */
 export interface Paddock {

@@ -42,7 +42,7 @@ const TYRES: Signal[] = [
   ]),
 ];
 
-/** A made-up layout: four signed little-endian words to a frame, from id 0x600 on each bus. */
+/** A made-up wiring: four signed little-endian words to a frame, from id 0x600 on each bus. */
 const FRAMES = [POWERTRAIN, TYRES].flatMap((signals, bus) =>
   chunk(signals, 4).map((words, index) => ({ bus, id: 0x600 + index, words })),
 );

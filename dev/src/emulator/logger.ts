@@ -57,7 +57,7 @@ export class Logger {
   senses = ON_THE_BENCH;
   fix = NO_FIX;
 
-  #layout!: { sampler: Sampler; sinceMs: number; held: Float64Array; indexes: Map<string, number> };
+  #sampling!: { sampler: Sampler; sinceMs: number; held: Float64Array; indexes: Map<string, number> };
   #bluetoothFrames = 0;
   #announcedLogging = false;
   #debugText = '';
@@ -75,12 +75,12 @@ export class Logger {
   }
 
   get channels() {
-    return this.#layout.sampler.channels;
+    return this.#sampling.sampler.channels;
   }
 
   /** Milliseconds since start-up or the last write to a channel. */
   get tick() {
-    return this.uptimeMs - this.#layout.sinceMs;
+    return this.uptimeMs - this.#sampling.sinceMs;
   }
 
   get driveMs() {
@@ -92,14 +92,14 @@ export class Logger {
   }
 
   lastValue(channelName: string): number | undefined {
-    return this.#layout.held[this.#layout.indexes.get(channelName) ?? -1];
+    return this.#sampling.held[this.#sampling.indexes.get(channelName) ?? -1];
   }
 
   /** Takes and sends every sample that has fallen due. */
   catchUp() {
     this.device.time.holdBackTo(this.bootWorldMs + this.uptimeMs + LONGEST_BATCH_MS);
     const nowMs = this.device.time.nowMs() - this.bootWorldMs;
-    const { sampler } = this.#layout;
+    const { sampler } = this.#sampling;
     while (sampler.nextMs() <= nowMs) {
       this.uptimeMs = sampler.nextMs();
       this.#publish(sampler.take());
@@ -132,7 +132,7 @@ export class Logger {
   }
 
   pollFrame(withMeta: boolean) {
-    const { sampler, held } = this.#layout;
+    const { sampler, held } = this.#sampling;
     const values = sampler.poll?.() ?? held.slice();
     this.device.faults.distort(this.channels, values, held);
     return (this.device.model.dense ? denseFrame : sparseFrame)(0, this.channels, values, withMeta);
@@ -155,12 +155,12 @@ export class Logger {
   #attach() {
     const sampler = this.device.source.attach(this);
     const indexes = new Map(sampler.channels.map(({ name }, index) => [name, index]));
-    this.#layout = { sampler, sinceMs: this.uptimeMs, held: new Float64Array(sampler.channels.length), indexes };
-    this.#layout.held.set(sampler.poll?.() ?? []);
+    this.#sampling = { sampler, sinceMs: this.uptimeMs, held: new Float64Array(sampler.channels.length), indexes };
+    this.#sampling.held.set(sampler.poll?.() ?? []);
   }
 
   #publish(row: Row) {
-    const { sampler, held } = this.#layout;
+    const { sampler, held } = this.#sampling;
     this.device.faults.distort(sampler.channels, row.values, held);
     for (let index = 0; index < held.length; index++) {
       if (!Number.isNaN(row.values[index])) held[index] = row.values[index];
@@ -172,7 +172,7 @@ export class Logger {
 
   #followLogging({ values }: Row) {
     const rule = this.settings.sdLogCtrl;
-    const watched = values[this.#layout.indexes.get(rule.channel) ?? -1];
+    const watched = values[this.#sampling.indexes.get(rule.channel) ?? -1];
     if (Number.isFinite(watched)) this.logging.watch(rule, watched, this.uptimeMs);
 
     const { isOn } = this.logging;
@@ -184,7 +184,7 @@ export class Logger {
   }
 
   #frameFor(port: Port, { values }: Row) {
-    if (this.device.model.dense) return denseFrame(this.uptimeMs, this.channels, this.#layout.held, false);
+    if (this.device.model.dense) return denseFrame(this.uptimeMs, this.channels, this.#sampling.held, false);
     if (!port.link.alwaysStreams) return sparseFrame(this.tick, this.channels, values, false);
     return sparseFrame(this.#bluetoothFrames, this.channels, values, this.#bluetoothFrames === 0);
   }

@@ -1,8 +1,8 @@
+import { attempt } from 'es-toolkit';
 import { once } from 'node:events';
 import { createServer, type AddressInfo } from 'node:net';
 import { createInterface } from 'node:readline';
 import type { Duplex } from 'node:stream';
-import { attempt } from 'es-toolkit';
 import { createWebSocketStream, WebSocketServer } from 'ws';
 
 interface Line {

@@ -1,6 +1,6 @@
-import { hash, randomBytes } from 'node:crypto';
-import type { Role } from '@rtd/core/live/wire/team';
+import type { Role } from '@rtd/core/wall/wire/team';
 import type { FastifyRequest } from 'fastify';
+import { hash, randomBytes } from 'node:crypto';
 import { Refusal } from '../refusal.ts';
 import type { Wall } from './context.ts';
 

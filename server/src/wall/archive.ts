@@ -1,7 +1,7 @@
+import { mergeChannelLists } from '@rtd/core/channels/blocks';
 import type { Channel } from '@rtd/core/channels/channel';
-import type { ArchivedSession, BatchPage } from '@rtd/core/live/wire/downlink';
-import type { Page } from '@rtd/core/live/wire/records';
-import { mergeLayouts } from '@rtd/core/recording/store/blocks';
+import type { ArchivedSession, BatchPage } from '@rtd/core/wall/wire/downlink';
+import type { Page } from '@rtd/core/wall/wire/records';
 import { uniq } from 'es-toolkit';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 import { z } from 'zod';
@@ -57,7 +57,7 @@ export function serveArchive(app: FastifyInstance, wall: Wall) {
       'SELECT channels FROM layouts WHERE session_id = $1 ORDER BY ordinal',
       [await requireSession(request)],
     );
-    return mergeLayouts(rows.map(({ channels }) => channels));
+    return mergeChannelLists(rows.map(({ channels }) => channels));
   });
 
   app.get('/api/sessions/:id/batches', async (request): Promise<BatchPage> => {

@@ -1,4 +1,4 @@
-import { unpackUplink, type ToCar } from '@rtd/core/live/wire/uplink';
+import { unpackUplink, type ToCar } from '@rtd/core/wall/wire/uplink';
 import { Refusal } from '../refusal.ts';
 import type { Wall } from './context.ts';
 import type { Guest } from './gate.ts';

@@ -1,7 +1,7 @@
 import type { WebSocket } from '@fastify/websocket';
 import { messageOf, UserError } from '@rtd/core/base/errors';
-import { CLOSE_CODES, DEAD_AFTER_MS, PROTOCOL_VERSION } from '@rtd/core/live/wire/socket';
-import { tokenSchema, type Role } from '@rtd/core/live/wire/team';
+import { CLOSE_CODES, DEAD_AFTER_MS, PROTOCOL_VERSION } from '@rtd/core/wall/wire/socket';
+import { tokenSchema, type Role } from '@rtd/core/wall/wire/team';
 import { attempt } from 'es-toolkit';
 import type { FastifyRequest } from 'fastify';
 import { z } from 'zod';

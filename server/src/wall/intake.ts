@@ -1,10 +1,10 @@
 import { UserError } from '@rtd/core/base/errors';
 import type { Channel } from '@rtd/core/channels/channel';
-import type { Report, Run, WallEvent } from '@rtd/core/live/wire/downlink';
-import { SHARED } from '@rtd/core/live/wire/records';
-import { carStatusSchema, type CarStatus } from '@rtd/core/live/wire/status';
-import type { Holdings, UplinkMessage } from '@rtd/core/live/wire/uplink';
-import { decodeBlock } from '@rtd/core/recording/store/blockCodec';
+import { decodeBlock } from '@rtd/core/sessions/packing/blockCodec';
+import type { Report, Run, WallEvent } from '@rtd/core/wall/wire/downlink';
+import { SHARED } from '@rtd/core/wall/wire/records';
+import { carStatusSchema, type CarStatus } from '@rtd/core/wall/wire/status';
+import type { Holdings, UplinkMessage } from '@rtd/core/wall/wire/uplink';
 import type { z } from 'zod';
 import type { Access } from './access.ts';
 import type { Wall } from './context.ts';

@@ -1,5 +1,5 @@
-import { MESSAGE_LIFE_MS } from '@rtd/core/live/inbox';
-import { orderSchema, type Receipt, type SentOrder } from '@rtd/core/live/wire/orders';
+import { MESSAGE_LIFE_MS } from '@rtd/core/messages/inbox';
+import { orderSchema, type Receipt, type SentOrder } from '@rtd/core/wall/wire/orders';
 import type { FastifyInstance } from 'fastify';
 import { perMinute } from '../limits.ts';
 import { Refusal } from '../refusal.ts';

@@ -1,8 +1,8 @@
-import { EventEmitter } from 'node:events';
+import { asciiJson } from '@rtd/core/base/asciiJson';
 import { createListeners, type Stop } from '@rtd/core/base/listeners';
-import { asciiJson } from '@rtd/core/live/wire/asciiJson';
-import type { WallEvent } from '@rtd/core/live/wire/downlink';
+import type { WallEvent } from '@rtd/core/wall/wire/downlink';
 import { noop, once } from 'es-toolkit';
+import { EventEmitter } from 'node:events';
 import pg from 'pg';
 import type { Database } from '../database.ts';
 

@@ -1,8 +1,8 @@
-import { hash } from 'node:crypto';
 import type { Channel } from '@rtd/core/channels/channel';
-import type { Page } from '@rtd/core/live/wire/records';
-import type { Holdings, SessionOnWire } from '@rtd/core/live/wire/uplink';
-import type { Span } from '@rtd/core/recording/session';
+import type { Span } from '@rtd/core/channels/sample';
+import type { Page } from '@rtd/core/wall/wire/records';
+import type { Holdings, SessionOnWire } from '@rtd/core/wall/wire/uplink';
+import { hash } from 'node:crypto';
 import type { Database } from '../database.ts';
 
 export const layoutOf = (channels: Channel[]) => hash('sha256', JSON.stringify(channels), 'base64url').slice(0, 12);

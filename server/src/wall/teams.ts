@@ -1,4 +1,4 @@
-import { joinSchema, linkRoleSchema, tokenSchema, type Join, type Joined } from '@rtd/core/live/wire/team';
+import { joinSchema, linkRoleSchema, tokenSchema, type Join, type Joined } from '@rtd/core/wall/wire/team';
 import type { FastifyInstance } from 'fastify';
 import { z } from 'zod';
 import { perMinute } from '../limits.ts';

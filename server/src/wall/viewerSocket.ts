@@ -1,7 +1,7 @@
 import { UserError } from '@rtd/core/base/errors';
-import type { CarOnWire, WallEvent } from '@rtd/core/live/wire/downlink';
-import { PULSE_MS } from '@rtd/core/live/wire/socket';
-import { linkRoleSchema } from '@rtd/core/live/wire/team';
+import type { CarOnWire, WallEvent } from '@rtd/core/wall/wire/downlink';
+import { PULSE_MS } from '@rtd/core/wall/wire/socket';
+import { linkRoleSchema } from '@rtd/core/wall/wire/team';
 import type { Wall } from './context.ts';
 import type { Guest } from './gate.ts';
 import { recentOrders } from './orders.ts';

@@ -1,12 +1,12 @@
-import { sizeOf } from '@rtd/core/analysis/chart/scale';
 import { scaleOf, type Strip } from '@rtd/core/analysis/chart/strips';
 import { areaOf, leftOf, outlineOf, topOf } from '@rtd/core/analysis/chart/thinning';
-import { valueAt, type Range } from '@rtd/core/analysis/series';
+import { valueAt } from '@rtd/core/analysis/series';
+import { sizeOf, type Range } from '@rtd/core/channels/scale';
 import { clamp, sumBy } from 'es-toolkit';
 import { memo, useDeferredValue, useMemo, useSyncExternalStore } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import Svg, { G } from 'react-native-svg';
-import { Row } from '../../ui/layout';
+import { Row } from '../../ui/stacks';
 import { Text } from '../../ui/Text';
 import { useTheme } from '../../ui/theme';
 import { space, type Tone } from '../../ui/tokens';

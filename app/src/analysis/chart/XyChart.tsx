@@ -1,7 +1,6 @@
-import { ticksOf } from '@rtd/core/analysis/chart/scale';
 import { leftOf, type Frame } from '@rtd/core/analysis/chart/thinning';
-import type { Range } from '@rtd/core/analysis/series';
 import { formatNumber } from '@rtd/core/channels/numbers';
+import { ticksOf, type Range } from '@rtd/core/channels/scale';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { G } from 'react-native-svg';

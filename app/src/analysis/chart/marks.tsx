@@ -1,6 +1,6 @@
-import { ticksOf } from '@rtd/core/analysis/chart/scale';
 import { PATH_UNITS, topOf, type Frame, type Outline } from '@rtd/core/analysis/chart/thinning';
 import { formatNumber } from '@rtd/core/channels/numbers';
+import { ticksOf } from '@rtd/core/channels/scale';
 import { clamp } from 'es-toolkit';
 import { Fragment } from 'react';
 import { Line, Path, Text, type TextProps } from 'react-native-svg';

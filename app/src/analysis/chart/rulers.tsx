@@ -1,8 +1,8 @@
-import { clockStep, roundStep, ticksOf } from '@rtd/core/analysis/chart/scale';
 import { cornerOnAxis } from '@rtd/core/analysis/chart/strips';
 import { leftOf } from '@rtd/core/analysis/chart/thinning';
 import { displayOf } from '@rtd/core/channels/display';
 import { formatLapTime, formatNumber } from '@rtd/core/channels/numbers';
+import { clockStep, roundStep, ticksOf } from '@rtd/core/channels/scale';
 import { clamp } from 'es-toolkit';
 import { Fragment } from 'react';
 import { StyleSheet, View } from 'react-native';

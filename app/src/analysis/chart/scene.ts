@@ -2,9 +2,9 @@ import type { Axis } from '@rtd/core/analysis/chart/strips';
 import type { Playhead, Viewport } from '@rtd/core/analysis/chart/viewport';
 import type { Comparison } from '@rtd/core/analysis/comparison';
 import type { Corner } from '@rtd/core/analysis/debrief/corners';
-import type { Range } from '@rtd/core/analysis/series';
 import type { Channel } from '@rtd/core/channels/channel';
-import type { SampleReader } from '@rtd/core/recording/session';
+import type { Range } from '@rtd/core/channels/scale';
+import type { SampleReader } from '@rtd/core/sessions/session';
 import { createContext, use } from 'react';
 import { useWatched } from '../../ui/useWatched';
 

@@ -4,7 +4,7 @@ import { nameOf } from '@rtd/core/analysis/stretch';
 import { displayOf } from '@rtd/core/channels/display';
 import { formatDelta } from '@rtd/core/channels/numbers';
 import { useUnits } from '../../shell/contexts';
-import { Divider, Row, Stack } from '../../ui/layout';
+import { Divider, Row, Stack } from '../../ui/stacks';
 import { Text } from '../../ui/Text';
 import { themedStyles } from '../../ui/theme';
 import { RADIUS, space } from '../../ui/tokens';

@@ -1,4 +1,4 @@
-import { layoutsPreference, withLayout, type Layout } from '@rtd/core/analysis/debrief/corners';
+import { cornerMapsPreference, withCornerMap, type CornerMap } from '@rtd/core/analysis/debrief/corners';
 import type { CornerLoss, Debrief } from '@rtd/core/analysis/debrief/debrief';
 import { describeFinding } from '@rtd/core/analysis/debrief/reasons';
 import { nameOf } from '@rtd/core/analysis/stretch';
@@ -8,8 +8,8 @@ import { useState } from 'react';
 import { View } from 'react-native';
 import { usePreference, useUnits } from '../../shell/contexts';
 import { Button } from '../../ui/Button';
-import { Row, Stack } from '../../ui/layout';
 import { Sheet } from '../../ui/Sheet';
+import { Row, Stack } from '../../ui/stacks';
 import { Text } from '../../ui/Text';
 import { TextField } from '../../ui/TextField';
 
@@ -17,20 +17,20 @@ const LONGEST_NAME = 24;
 
 interface CornersSheetProps {
   debrief: Debrief;
-  layout: Layout;
+  cornerMap: CornerMap;
   subtitle: string;
   namesLaps: boolean;
   onClose(): void;
 }
 
 /** Every corner's share of the gap, and the place to rename them. Names are kept however the sheet is closed. */
-export function CornersSheet({ debrief: { losses }, layout, subtitle, namesLaps, onClose }: CornersSheetProps) {
-  const [layouts, setLayouts] = usePreference(layoutsPreference);
-  const [names, setNames] = useState(layout.bends.map(({ name }) => name));
+export function CornersSheet({ debrief: { losses }, cornerMap, subtitle, namesLaps, onClose }: CornersSheetProps) {
+  const [cornerMaps, setCornerMaps] = usePreference(cornerMapsPreference);
+  const [names, setNames] = useState(cornerMap.bends.map(({ name }) => name));
 
   function close() {
-    const bends = layout.bends.map((bend, index) => ({ ...bend, name: names[index].trim() }));
-    if (!isEqual(bends, layout.bends)) void setLayouts(withLayout(layouts, { ...layout, bends }));
+    const bends = cornerMap.bends.map((bend, index) => ({ ...bend, name: names[index].trim() }));
+    if (!isEqual(bends, cornerMap.bends)) void setCornerMaps(withCornerMap(cornerMaps, { ...cornerMap, bends }));
     onClose();
   }
 
@@ -41,10 +41,10 @@ export function CornersSheet({ debrief: { losses }, layout, subtitle, namesLaps,
       onClose={close}
       footer={<Button kind="filled" label="Done" onPress={close} />}
     >
-      <Text kind="small">Type over a name to change it for every session on this layout.</Text>
+      <Text kind="small">Type over a name to change it for every session on this cornerMap.</Text>
       {losses.map((loss) => {
         const { number, bend } = loss.corner;
-        const at = layout.bends.findIndex((each) => isEqual(each, bend));
+        const at = cornerMap.bends.findIndex((each) => isEqual(each, bend));
         return (
           <Row key={number} gap="m">
             <View style={{ width: 124 }}>

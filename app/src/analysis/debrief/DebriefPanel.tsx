@@ -7,8 +7,8 @@ import { upperFirst } from 'es-toolkit';
 import { useState } from 'react';
 import { Button } from '../../ui/Button';
 import { Loading } from '../../ui/EmptyState';
-import { Row, Stack } from '../../ui/layout';
 import { Panel } from '../../ui/Panel';
+import { Row, Stack } from '../../ui/stacks';
 import { Text } from '../../ui/Text';
 import { space } from '../../ui/tokens';
 import { useWindowClass } from '../../ui/useWindowClass';
@@ -32,7 +32,7 @@ export function DebriefPanel({ query, comparison, usesBestPasses, openNumber, on
   const [showsAll, setShowsAll] = useState(false);
   if (!query.isEnabled) return <Remark>Add a second lap to see where the time went.</Remark>;
   if (query.isError) return <Remark>{query.error.message}</Remark>;
-  if (!query.data || !comparison.layout) {
+  if (!query.data || !comparison.cornerMap) {
     return (
       <Panel style={{ minHeight: USUAL_HEIGHT }}>
         <Loading label="Comparing corners" />
@@ -74,7 +74,7 @@ export function DebriefPanel({ query, comparison, usesBestPasses, openNumber, on
       {showsAll && (
         <CornersSheet
           debrief={query.data}
-          layout={comparison.layout}
+          cornerMap={comparison.cornerMap}
           subtitle={`${upperFirst(nameOf(lap))}: ${describeGap(query.data.gapMs, [], against)}`}
           namesLaps={usesBestPasses}
           onClose={() => setShowsAll(false)}

@@ -7,7 +7,7 @@ import { Segmented } from '../../ui/Segmented';
 import { useWindowClass } from '../../ui/useWindowClass';
 import { SceneContext, type Scene } from '../chart/scene';
 import { DebriefPanel } from '../debrief/DebriefPanel';
-import { NarrowLayout, WideLayout, type Pane } from './layouts';
+import { NarrowArrangement, WideArrangement, type Pane } from './arrangements';
 import { PickedLapTable } from './LapPickSheet';
 import { useDebrief } from './queries';
 import { usePlayback } from './usePlayback';
@@ -29,7 +29,7 @@ export function LapPanels({ laps, picks, isCurrent, initialCorner, video, onPick
   const { size, isShort } = useWindowClass();
   const isWide = size === 'wide' && !isShort;
   const panes = compact<Pane | null>([
-    !isWide && comparison.layout ? 'Debrief' : null,
+    !isWide && comparison.cornerMap ? 'Debrief' : null,
     'Traces',
     'Charts',
     video ? 'Video' : null,
@@ -56,10 +56,10 @@ export function LapPanels({ laps, picks, isCurrent, initialCorner, video, onPick
   usePlayback(scene);
 
   const options = panes.map((value) => ({ value, label: value }));
-  const Layout = isWide ? WideLayout : NarrowLayout;
+  const Arrangement = isWide ? WideArrangement : NarrowArrangement;
   return (
     <SceneContext value={scene}>
-      <Layout
+      <Arrangement
         pane={pane}
         video={video}
         tabs={<Segmented label="View" hideLabel options={options} value={pane} onChange={setPane} />}

@@ -9,7 +9,7 @@ import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { IconButton } from '../../ui/Button';
 import { Icon } from '../../ui/Icon';
-import { Row } from '../../ui/layout';
+import { Row } from '../../ui/stacks';
 import { Text } from '../../ui/Text';
 import { themedStyles, useTheme } from '../../ui/theme';
 import { RADIUS, space, touch } from '../../ui/tokens';

@@ -1,5 +1,5 @@
 import { describeSession, shortWhen, titleOf } from '@rtd/core/analysis/sessionList';
-import type { Session } from '@rtd/core/recording/session';
+import type { Session } from '@rtd/core/sessions/session';
 import { hideTimesPreference } from '@rtd/core/timing/preferences';
 import { partition } from 'es-toolkit';
 import { useMemo } from 'react';

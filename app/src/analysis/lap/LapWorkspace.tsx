@@ -3,8 +3,8 @@ import { firstChoice, usualPicks, withLap, type Picks } from '@rtd/core/analysis
 import { wholeOf } from '@rtd/core/analysis/stretch';
 import { mathChannelsPreference } from '@rtd/core/math/mathChannel';
 import { withMath } from '@rtd/core/math/mathReader';
-import type { SampleReader, Session } from '@rtd/core/recording/session';
-import type { Lap } from '@rtd/core/timing/lap';
+import type { SampleReader, Session } from '@rtd/core/sessions/session';
+import type { Lap } from '@rtd/core/timing/laps/lap';
 import { useMemo, useState, type ReactNode } from 'react';
 import { usePreference } from '../../shell/contexts';
 import { Chip } from '../../ui/Chip';

@@ -1,10 +1,10 @@
 import { compareLaps, readOverlays, wholeSession, type Comparison } from '@rtd/core/analysis/comparison';
-import { layoutsPreference, withLayout } from '@rtd/core/analysis/debrief/corners';
+import { cornerMapsPreference, withCornerMap } from '@rtd/core/analysis/debrief/corners';
 import { debriefOf } from '@rtd/core/analysis/debrief/debrief';
 import type { SessionLap, Stretch } from '@rtd/core/analysis/stretch';
 import type { Channel } from '@rtd/core/channels/channel';
 import { mathChannelsPreference } from '@rtd/core/math/mathChannel';
-import type { SampleReader } from '@rtd/core/recording/session';
+import type { SampleReader } from '@rtd/core/sessions/session';
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { usePreference } from '../../shell/contexts';
 import { useScene } from '../chart/scene';
@@ -23,18 +23,18 @@ export function useChannels(reader: SampleReader, sessionId: string) {
 
 /** The picked laps, or with none, the whole session. A layout met for the first time is remembered. */
 export function useComparison(reader: SampleReader, whole: Stretch, picks: SessionLap[], laps: readonly SessionLap[]) {
-  const [layouts, setLayouts] = usePreference(layoutsPreference);
-  const renamed = layouts.flatMap(({ bends }) => bends.filter(({ name }) => name));
+  const [cornerMaps, setCornerMaps] = usePreference(cornerMapsPreference);
+  const renamed = cornerMaps.flatMap(({ bends }) => bends.filter(({ name }) => name));
   return useQuery({
     ...OF_SAMPLES,
     queryKey: ['comparison', picks.length ? picks : whole, renamed],
     placeholderData: keepPreviousData,
     async queryFn() {
       if (picks.length === 0) return wholeSession(reader, whole);
-      const comparison = await compareLaps(reader, picks, laps, layouts);
-      const { layout } = comparison;
-      const isNew = layout && !layouts.includes(layout) && laps.some(({ isBest }) => isBest);
-      if (isNew) void setLayouts(withLayout(layouts, layout));
+      const comparison = await compareLaps(reader, picks, laps, cornerMaps);
+      const { cornerMap } = comparison;
+      const isNew = cornerMap && !cornerMaps.includes(cornerMap) && laps.some(({ isBest }) => isBest);
+      if (isNew) void setCornerMaps(withCornerMap(cornerMaps, cornerMap));
       return comparison;
     },
   });
@@ -53,7 +53,7 @@ export function useDebrief(reader: SampleReader, comparison: Comparison, bestPas
     queryKey: [
       'debrief',
       rivals ? comparison.stretches[0] : comparison.stretches.slice(0, 2),
-      comparison.layout,
+      comparison.cornerMap,
       rivals,
     ],
     queryFn: ({ signal }) => debriefOf(reader, comparison, bestPassesAmong, signal),

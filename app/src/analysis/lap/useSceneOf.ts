@@ -1,9 +1,9 @@
 import { elapsedAt } from '@rtd/core/analysis/alignment';
-import { padded } from '@rtd/core/analysis/chart/scale';
 import { axisOf, cornerOnAxis } from '@rtd/core/analysis/chart/strips';
 import { createPlayhead, createViewport } from '@rtd/core/analysis/chart/viewport';
 import { axisPreference } from '@rtd/core/analysis/choices';
 import { costliestOf, type Debrief } from '@rtd/core/analysis/debrief/debrief';
+import { padded } from '@rtd/core/channels/scale';
 import { useEffect, useMemo, useRef, useState } from 'react';
 import { usePreference } from '../../shell/contexts';
 import type { Scene } from '../chart/scene';

@@ -1,6 +1,6 @@
 import { groupSessions, timeOfDay } from '@rtd/core/analysis/sessionList';
 import { countOf, formatLapTime } from '@rtd/core/channels/numbers';
-import type { Session } from '@rtd/core/recording/session';
+import type { Session } from '@rtd/core/sessions/session';
 import { compact } from 'es-toolkit';
 import Search from 'lucide-react-native/icons/search';
 import { useDeferredValue, useMemo, useState } from 'react';
@@ -8,7 +8,7 @@ import { SectionList } from 'react-native';
 import { RecordButton } from '../../recording/RecordButton';
 import { Button } from '../../ui/Button';
 import { EmptyState } from '../../ui/EmptyState';
-import { Row, Stack } from '../../ui/layout';
+import { Row, Stack } from '../../ui/stacks';
 import { Text } from '../../ui/Text';
 import { TextField } from '../../ui/TextField';
 import { themedStyles } from '../../ui/theme';

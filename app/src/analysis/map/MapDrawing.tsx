@@ -1,7 +1,7 @@
 import { elapsedAt } from '@rtd/core/analysis/alignment';
 import { colouredPieces, placeOn, placesDuring } from '@rtd/core/analysis/chart/drivenLine';
-import { sizeOf } from '@rtd/core/analysis/chart/scale';
-import { isRun } from '@rtd/core/timing/lap';
+import { sizeOf } from '@rtd/core/channels/scale';
+import { isRun } from '@rtd/core/timing/laps/lap';
 import { routeOf } from '@rtd/core/tracks/route';
 import { bareTrack } from '@rtd/core/tracks/track';
 import { debounce } from 'es-toolkit';

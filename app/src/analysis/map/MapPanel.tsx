@@ -1,14 +1,14 @@
 import { mapChannel } from '@rtd/core/analysis/choices';
-import { labelOf } from '@rtd/core/dash/labels';
+import { labelOf } from '@rtd/core/channels/labels';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { useMemo, useState } from 'react';
 import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 import Svg, { Polygon } from 'react-native-svg';
 import { useUnits } from '../../shell/contexts';
 import { Icon } from '../../ui/Icon';
-import { Row } from '../../ui/layout';
 import { Panel } from '../../ui/Panel';
 import { ChoiceSheet } from '../../ui/Select';
+import { Row } from '../../ui/stacks';
 import { Text } from '../../ui/Text';
 import { useTheme } from '../../ui/theme';
 import { RADIUS, space, touch } from '../../ui/tokens';

@@ -1,12 +1,12 @@
 import { formatClock, formatNumber } from '@rtd/core/channels/numbers';
-import { GAP_CAUSES, sessionGaps } from '@rtd/core/recording/gaps';
-import type { Session } from '@rtd/core/recording/session';
+import { GAP_CAUSES, sessionGaps } from '@rtd/core/sessions/gaps';
+import type { Session } from '@rtd/core/sessions/session';
 import { sortBy } from 'es-toolkit';
 import { useState } from 'react';
 import { useDocuments } from '../../shell/stored';
 import { Button } from '../../ui/Button';
-import { Row } from '../../ui/layout';
 import { Panel } from '../../ui/Panel';
+import { Row } from '../../ui/stacks';
 import { Text } from '../../ui/Text';
 
 const PAGE = 20;

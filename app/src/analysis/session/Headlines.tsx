@@ -1,10 +1,10 @@
-import { consistencyOf } from '@rtd/core/analysis/consistency';
 import { countOf, formatDelta, formatLapTime, formatNumber, NO_VALUE } from '@rtd/core/channels/numbers';
-import { bestLap, theoreticalBest } from '@rtd/core/timing/bests';
-import { lapWord, scoredMs, type Lap } from '@rtd/core/timing/lap';
+import { bestLap, theoreticalBest } from '@rtd/core/timing/laps/bests';
+import { consistencyOf } from '@rtd/core/timing/laps/consistency';
+import { lapWord, scoredMs, type Lap } from '@rtd/core/timing/laps/lap';
 import { uniq } from 'es-toolkit';
-import { Row } from '../../ui/layout';
 import { Panel } from '../../ui/Panel';
+import { Row } from '../../ui/stacks';
 import { Text } from '../../ui/Text';
 import type { Tone } from '../../ui/tokens';
 

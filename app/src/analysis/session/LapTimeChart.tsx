@@ -1,8 +1,8 @@
-import { padded, roundStep } from '@rtd/core/analysis/chart/scale';
 import { lineOf } from '@rtd/core/analysis/chart/thinning';
 import { extentOf, seriesOf } from '@rtd/core/analysis/series';
 import { formatLapTime } from '@rtd/core/channels/numbers';
-import { isClean, lapWord, scoredMs, type Lap } from '@rtd/core/timing/lap';
+import { padded, roundStep } from '@rtd/core/channels/scale';
+import { isClean, lapWord, scoredMs, type Lap } from '@rtd/core/timing/laps/lap';
 import { clamp, median } from 'es-toolkit';
 import { Panel } from '../../ui/Panel';
 import { Text } from '../../ui/Text';

@@ -1,5 +1,5 @@
 import type { SessionLap } from '@rtd/core/analysis/stretch';
-import { lapWord, type Lap } from '@rtd/core/timing/lap';
+import { lapWord, type Lap } from '@rtd/core/timing/laps/lap';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { LapSheet } from '../../track/LapSheet';

@@ -1,7 +1,7 @@
 import type { Comparison } from '@rtd/core/analysis/comparison';
 import { firstChoice, usualPicks, type Picks } from '@rtd/core/analysis/picks';
 import { wholeOf, type SessionLap } from '@rtd/core/analysis/stretch';
-import type { Session } from '@rtd/core/recording/session';
+import type { Session } from '@rtd/core/sessions/session';
 import { useCockpit } from '../../shell/contexts';
 import { Loaded } from '../../ui/Loaded';
 import { DebriefPanel } from '../debrief/DebriefPanel';

@@ -1,11 +1,11 @@
 import { titleOf } from '@rtd/core/analysis/sessionList';
-import type { Session } from '@rtd/core/recording/session';
+import type { Session } from '@rtd/core/sessions/session';
 import { sessionTrack } from '@rtd/core/timing/stored';
 import Share from 'lucide-react-native/icons/share';
 import { useState } from 'react';
+import { ExportSheet } from '../../logs/ExportSheet';
 import { useCockpit } from '../../shell/contexts';
 import { useDocuments } from '../../shell/stored';
-import { ExportSheet } from '../../transfer/ExportSheet';
 import { Button, IconButton } from '../../ui/Button';
 import { useWindowClass } from '../../ui/useWindowClass';
 import { useHidesTimes, useLaps } from './useSession';

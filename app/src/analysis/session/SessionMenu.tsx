@@ -1,5 +1,5 @@
 import { dayOf, timeOfDay, titleOf } from '@rtd/core/analysis/sessionList';
-import type { Session } from '@rtd/core/recording/session';
+import type { Session } from '@rtd/core/sessions/session';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Share from 'lucide-react-native/icons/share';
 import { useState } from 'react';

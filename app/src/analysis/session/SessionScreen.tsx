@@ -1,14 +1,14 @@
 import { describeSession, titleOf } from '@rtd/core/analysis/sessionList';
 import type { SessionLap } from '@rtd/core/analysis/stretch';
-import type { Session } from '@rtd/core/recording/session';
+import type { Session } from '@rtd/core/sessions/session';
 import ChartLine from 'lucide-react-native/icons/chart-line';
 import Flag from 'lucide-react-native/icons/flag';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import { openScreen, openTab, useParams } from '../../shell/routes';
-import { Row, Stack } from '../../ui/layout';
 import { ListRow } from '../../ui/ListRow';
 import { Panel } from '../../ui/Panel';
 import { Screen } from '../../ui/Screen';
+import { Row, Stack } from '../../ui/stacks';
 import { Text } from '../../ui/Text';
 import { useWindowClass } from '../../ui/useWindowClass';
 import { GapsPanel } from './GapsPanel';

@@ -1,12 +1,12 @@
-import { sessionStops } from '@rtd/core/pit/stop';
-import type { Session } from '@rtd/core/recording/session';
+import { sessionStops } from '@rtd/core/race/stops/stop';
+import type { Session } from '@rtd/core/sessions/session';
 import { useState, type ReactNode } from 'react';
 import { useCockpit } from '../../shell/contexts';
 import { openScreen } from '../../shell/routes';
 import { useDocuments } from '../../shell/stored';
 import { Button } from '../../ui/Button';
-import { Row } from '../../ui/layout';
 import { Sheet } from '../../ui/Sheet';
+import { Row } from '../../ui/stacks';
 import { Text } from '../../ui/Text';
 import { LapWorkspace } from '../lap/LapWorkspace';
 import { VideoPanel } from '../video/VideoPanel';

@@ -1,5 +1,5 @@
 import type { SessionLap } from '@rtd/core/analysis/stretch';
-import type { Session } from '@rtd/core/recording/session';
+import type { Session } from '@rtd/core/sessions/session';
 import { useQuery } from '@tanstack/react-query';
 import SearchX from 'lucide-react-native/icons/search-x';
 import type { ReactNode } from 'react';

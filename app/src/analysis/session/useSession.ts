@@ -1,6 +1,6 @@
 import type { SessionLap } from '@rtd/core/analysis/stretch';
-import type { Session } from '@rtd/core/recording/session';
-import type { Documents } from '@rtd/core/storage/documents';
+import type { Documents } from '@rtd/core/database/documents';
+import type { Session } from '@rtd/core/sessions/session';
 import { hideTimesPreference } from '@rtd/core/timing/preferences';
 import { sessionLaps } from '@rtd/core/timing/stored';
 import { useQuery } from '@tanstack/react-query';

@@ -1,12 +1,12 @@
 import { extentOf, valueAt } from '@rtd/core/analysis/series';
 import type { Signal } from '@rtd/core/analysis/stretch';
 import { displayOf } from '@rtd/core/channels/display';
+import { labelOf } from '@rtd/core/channels/labels';
 import { channelInRole, type Role } from '@rtd/core/channels/roles';
-import { labelOf } from '@rtd/core/dash/labels';
 import { useMemo } from 'react';
 import { useUnits } from '../../shell/contexts';
-import { Row, Stack } from '../../ui/layout';
 import { SegmentBar } from '../../ui/SegmentBar';
+import { Row, Stack } from '../../ui/stacks';
 import { Text } from '../../ui/Text';
 import { useWatched } from '../../ui/useWatched';
 import { useScene } from '../chart/scene';

@@ -1,9 +1,9 @@
 import type { Clock } from '@rtd/core/base/clock';
+import { CONNECT_WITHIN_MS, openLink } from '@rtd/core/links/openLink';
+import { LinkError } from '@rtd/core/links/problems';
+import { sharedScan } from '@rtd/core/links/sharedScan';
+import { hasLoggerName, type SearchingTransport } from '@rtd/core/links/transport';
 import { findLoggerPipe, type GattDevice } from '@rtd/core/logger/gatt';
-import { CONNECT_WITHIN_MS, openLink } from '@rtd/core/logger/openLink';
-import { LinkError } from '@rtd/core/logger/problems';
-import { sharedScan } from '@rtd/core/logger/sharedScan';
-import { hasLoggerName, type SearchingTransport } from '@rtd/core/logger/transport';
 import { fromByteArray, toByteArray } from 'base64-js';
 import { noop, once } from 'es-toolkit';
 import type { BleErrorCode, BleManager, ConnectionPriority, ScanMode, State } from 'react-native-ble-plx';

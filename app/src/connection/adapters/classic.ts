@@ -1,6 +1,6 @@
-import { openLink } from '@rtd/core/logger/openLink';
-import { LinkError } from '@rtd/core/logger/problems';
-import { hasLoggerName, type SearchingTransport } from '@rtd/core/logger/transport';
+import { openLink } from '@rtd/core/links/openLink';
+import { LinkError } from '@rtd/core/links/problems';
+import { hasLoggerName, type SearchingTransport } from '@rtd/core/links/transport';
 import { fromByteArray } from 'base64-js';
 import type BluetoothClassic from 'react-native-bluetooth-classic';
 import { requirePermission, type LinkPermission } from './permission';

@@ -1,4 +1,4 @@
-import { LinkError } from '@rtd/core/logger/problems';
+import { LinkError } from '@rtd/core/links/problems';
 import type { Permission, PermissionsAndroid } from 'react-native';
 
 export interface LinkPermission {

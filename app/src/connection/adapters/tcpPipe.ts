@@ -1,6 +1,6 @@
-import { parseAddress } from '@rtd/core/logger/address';
-import { CONNECT_WITHIN_MS, openLink } from '@rtd/core/logger/openLink';
-import type { LoggerTransport } from '@rtd/core/logger/transport';
+import { parseAddress } from '@rtd/core/links/address';
+import { CONNECT_WITHIN_MS, openLink } from '@rtd/core/links/openLink';
+import type { LoggerTransport } from '@rtd/core/links/transport';
 import type TcpSocket from 'react-native-tcp-socket';
 
 export type TcpSockets = Pick<typeof TcpSocket, 'createConnection'>;

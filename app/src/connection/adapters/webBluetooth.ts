@@ -1,9 +1,9 @@
 /// <reference types="web-bluetooth" />
 import type { Clock } from '@rtd/core/base/clock';
+import { CONNECT_WITHIN_MS, openLink } from '@rtd/core/links/openLink';
+import { LinkError } from '@rtd/core/links/problems';
+import { hasLoggerName, type GattCharacteristic, type SearchingTransport } from '@rtd/core/links/transport';
 import { findLoggerPipe, NORDIC_UART, SMALLEST_MTU, type GattDevice } from '@rtd/core/logger/gatt';
-import { CONNECT_WITHIN_MS, openLink } from '@rtd/core/logger/openLink';
-import { LinkError } from '@rtd/core/logger/problems';
-import { hasLoggerName, type GattCharacteristic, type SearchingTransport } from '@rtd/core/logger/transport';
 import { nullIfDismissed } from './chooser';
 
 /** A browser shows only the services that are asked for by name. These are the serial ones of common BLE modules. */

@@ -1,7 +1,7 @@
 /// <reference types="w3c-web-serial" />
-import { openLink } from '@rtd/core/logger/openLink';
-import { LinkError } from '@rtd/core/logger/problems';
-import type { SearchingTransport, Sighting } from '@rtd/core/logger/transport';
+import { openLink } from '@rtd/core/links/openLink';
+import { LinkError } from '@rtd/core/links/problems';
+import type { SearchingTransport, Sighting } from '@rtd/core/links/transport';
 import { nullIfDismissed } from './chooser';
 
 const LOGGER_USB = { usbVendorId: 0x16d0, usbProductId: 0x07f1 };

@@ -1,6 +1,6 @@
-import { LOGGER_PORT, sightingInBeacon } from '@rtd/core/logger/address';
-import { sharedScan } from '@rtd/core/logger/sharedScan';
-import type { SearchingTransport } from '@rtd/core/logger/transport';
+import { LOGGER_PORT, sightingInBeacon } from '@rtd/core/links/address';
+import { sharedScan } from '@rtd/core/links/sharedScan';
+import type { SearchingTransport } from '@rtd/core/links/transport';
 import type UdpSockets from 'react-native-udp';
 import { tcpPipe, type TcpSockets } from './tcpPipe';
 

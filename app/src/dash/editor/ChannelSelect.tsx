@@ -1,6 +1,6 @@
 import type { Channel } from '@rtd/core/channels/channel';
 import { displayOf } from '@rtd/core/channels/display';
-import { labelOf } from '@rtd/core/dash/labels';
+import { labelOf } from '@rtd/core/channels/labels';
 import { useQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { useCockpit, useUnits } from '../../shell/contexts';

@@ -1,4 +1,4 @@
-import { nearestBox, type Box } from '@rtd/core/dash/layout';
+import { nearestBox, type Box } from '@rtd/core/dash/grid';
 import type { Gauge } from '@rtd/core/dash/screens';
 import X from 'lucide-react-native/icons/x';
 import { useState, type ReactNode } from 'react';

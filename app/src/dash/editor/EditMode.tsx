@@ -6,7 +6,7 @@ import Layers from 'lucide-react-native/icons/layers';
 import Plus from 'lucide-react-native/icons/plus';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import { useState } from 'react';
-import { useNoStopScreen } from '../../pit/stop/useRunningStop';
+import { useNoStopScreen } from '../../race/stop/useRunningStop';
 import { useUnits } from '../../shell/contexts';
 import { Button, IconButton } from '../../ui/Button';
 import { toastFailure } from '../../ui/toast';

@@ -1,5 +1,5 @@
+import { labelOf } from '@rtd/core/channels/labels';
 import { watchedBy } from '@rtd/core/dash/gauge';
-import { labelOf } from '@rtd/core/dash/labels';
 import type { Gauge } from '@rtd/core/dash/screens';
 import { pressuresOf } from '@rtd/core/dash/thermal';
 import { memo, use } from 'react';

@@ -1,7 +1,7 @@
 import { clamp } from 'es-toolkit';
 import { useCallback } from 'react';
 import { View } from 'react-native';
-import { Row } from '../../ui/layout';
+import { Row } from '../../ui/stacks';
 import { useTheme } from '../../ui/theme';
 import { limitBands } from '../instruments/limits';
 import { SegmentFill } from '../instruments/SegmentFill';

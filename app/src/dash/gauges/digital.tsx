@@ -1,8 +1,8 @@
 import { formatDelta } from '@rtd/core/channels/numbers';
-import { gapTone } from '@rtd/core/dash/times';
-import { PIT_CHANNELS } from '@rtd/core/pit/channels';
+import { PIT_CHANNELS } from '@rtd/core/race/channels';
 import { TIMING_CHANNELS } from '@rtd/core/timing/channels';
-import { courseOf, scoredMs } from '@rtd/core/timing/lap';
+import { courseOf, scoredMs } from '@rtd/core/timing/laps/lap';
+import { gapTone } from '@rtd/core/timing/timeChannels';
 import { useLive } from '../../shell/store';
 import { DigitalFace } from '../instruments/DigitalFace';
 import { Caption } from '../instruments/Tile';

@@ -1,6 +1,6 @@
 import { formatNumber } from '@rtd/core/channels/numbers';
 import { onRole } from '@rtd/core/dash/bindings';
-import type { Box } from '@rtd/core/dash/layout';
+import type { Box } from '@rtd/core/dash/grid';
 import { Digits } from '../instruments/Digits';
 import { useHeld } from '../instruments/drawing';
 import type { Meter } from '../instruments/meter';

@@ -1,5 +1,5 @@
 import { onRole } from '@rtd/core/dash/bindings';
-import { standingsOf } from '@rtd/core/timing/standings';
+import { standingsOf } from '@rtd/core/timing/laps/standings';
 import { use, useMemo } from 'react';
 import { useLive } from '../../shell/store';
 import { CarMarker, TrackOutline } from '../../track/TrackOutline';

@@ -1,7 +1,7 @@
 import { Dial } from '../instruments/Dial';
-import { DIAL_REACH } from '../instruments/ring';
 import { DialScale } from '../instruments/DialScale';
 import { Reading } from '../instruments/Reading';
+import { DIAL_REACH } from '../instruments/ring';
 import { Caption, useTileMetrics } from '../instruments/Tile';
 import type { FaceProps, GaugeKind } from './kind';
 import { Peak } from './Peak';

@@ -1,5 +1,5 @@
-import { ticksOf } from '@rtd/core/analysis/chart/scale';
 import { formatNumber } from '@rtd/core/channels/numbers';
+import { ticksOf } from '@rtd/core/channels/scale';
 import { onCircle } from '@rtd/core/dash/shapes';
 import { round } from 'es-toolkit';
 import { degreesAt, HALF_SWEEP_DEG, type DialProps } from './ring';

@@ -1,4 +1,4 @@
-import { timeTone } from '@rtd/core/dash/times';
+import { timeTone } from '@rtd/core/timing/timeChannels';
 import { identity, maxBy } from 'es-toolkit';
 import { use, useCallback, useMemo } from 'react';
 import { Digits, emsOf, type DigitsProps } from './Digits';

@@ -1,4 +1,4 @@
-import type { Box } from '@rtd/core/dash/layout';
+import type { Box } from '@rtd/core/dash/grid';
 import { segmentRow } from '@rtd/core/dash/shapes';
 import { useCallback } from 'react';
 import { StyleSheet, View } from 'react-native';

@@ -3,7 +3,7 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { createContext, use, type ReactNode } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 import { Icon } from '../../ui/Icon';
-import { Row, Stack } from '../../ui/layout';
+import { Row, Stack } from '../../ui/stacks';
 import { Text, type TextProps } from '../../ui/Text';
 import { ThemeContext, useTheme } from '../../ui/theme';
 import { fonts, RADIUS, space } from '../../ui/tokens';

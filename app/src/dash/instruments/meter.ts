@@ -1,11 +1,11 @@
 import { ruleFor, type Rule } from '@rtd/core/alarms/rule';
 import type { Channel } from '@rtd/core/channels/channel';
 import { displayOf, type Display } from '@rtd/core/channels/display';
+import { labelOf } from '@rtd/core/channels/labels';
 import { formatNumber } from '@rtd/core/channels/numbers';
 import { inUnits, rangeOf, unheardChannel } from '@rtd/core/dash/gauge';
-import { labelOf } from '@rtd/core/dash/labels';
 import type { Gauge } from '@rtd/core/dash/screens';
-import { isLapTiming } from '@rtd/core/dash/times';
+import { isLapTiming } from '@rtd/core/timing/timeChannels';
 import { clamp } from 'es-toolkit';
 import { use, useMemo } from 'react';
 import { useUnits } from '../../shell/contexts';

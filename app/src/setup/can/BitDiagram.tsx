@@ -1,6 +1,6 @@
 import { countOf } from '@rtd/core/channels/numbers';
-import { spellBytes } from '@rtd/core/config/can/mapping';
-import { listed } from '@rtd/core/config/fields';
+import { spellBytes } from '@rtd/core/setup/can/mapping';
+import { listed } from '@rtd/core/setup/fields';
 import { range, uniq } from 'es-toolkit';
 import { Fragment } from 'react';
 import { View } from 'react-native';

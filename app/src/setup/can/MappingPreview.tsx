@@ -1,13 +1,13 @@
 import { formatNumber, NO_VALUE } from '@rtd/core/channels/numbers';
-import { collectFrame, startCapture } from '@rtd/core/config/can/capture';
-import { bitsOf, BLANK_MAPPING, decode, parseBytes, spellBytes, type Mapping } from '@rtd/core/config/can/mapping';
-import { valueAt } from '@rtd/core/config/json';
-import type { Part } from '@rtd/core/config/section';
+import { collectFrame, startCapture } from '@rtd/core/setup/can/capture';
+import { bitsOf, BLANK_MAPPING, decode, parseBytes, spellBytes, type Mapping } from '@rtd/core/setup/can/mapping';
+import { valueAt } from '@rtd/core/setup/json';
+import type { Part } from '@rtd/core/setup/section';
 import { useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useCockpit } from '../../shell/contexts';
 import { Button } from '../../ui/Button';
-import { Row, Stack } from '../../ui/layout';
+import { Row, Stack } from '../../ui/stacks';
 import { Text } from '../../ui/Text';
 import { TextField } from '../../ui/TextField';
 import { useTheme } from '../../ui/theme';

@@ -1,5 +1,5 @@
-import { channelsOf } from '@rtd/core/config/channelList';
-import { hex, type Field } from '@rtd/core/config/fields';
+import { channelsOf } from '@rtd/core/setup/channelList';
+import { hex, type Field } from '@rtd/core/setup/fields';
 import { round, sumBy, uniq } from 'es-toolkit';
 import { useState } from 'react';
 import { useCockpit } from '../../shell/contexts';

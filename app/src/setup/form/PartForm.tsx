@@ -1,12 +1,12 @@
-import type { Field } from '@rtd/core/config/fields';
-import { valueAt } from '@rtd/core/config/json';
-import type { Part, Section } from '@rtd/core/config/section';
+import type { Field } from '@rtd/core/setup/fields';
+import { valueAt } from '@rtd/core/setup/json';
+import type { Part, Section } from '@rtd/core/setup/section';
 import { compact, groupBy, isEqual } from 'es-toolkit';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useCockpit } from '../../shell/contexts';
-import { Divider, Row, Stack } from '../../ui/layout';
 import { Panel } from '../../ui/Panel';
+import { Divider, Row, Stack } from '../../ui/stacks';
 import { Text } from '../../ui/Text';
 import { useIsReadOnly, usePartReview } from '../useDesk';
 import { FieldControl, widthOf } from './FieldControl';

@@ -1,9 +1,9 @@
-import { byteLength } from '@rtd/core/config/fields';
-import { scriptLimitBytes } from '@rtd/core/config/sections/script';
+import { byteLength } from '@rtd/core/setup/fields';
+import { scriptLimitBytes } from '@rtd/core/setup/sections/script';
 import { Platform } from 'react-native';
 import { Button } from '../../ui/Button';
-import { Row, Stack } from '../../ui/layout';
 import { SegmentBar } from '../../ui/SegmentBar';
+import { Row, Stack } from '../../ui/stacks';
 import { Text } from '../../ui/Text';
 import { TextField } from '../../ui/TextField';
 import { useDesk } from '../useDesk';

@@ -1,6 +1,6 @@
-import { padded, sizeOf, ticksOf } from '@rtd/core/analysis/chart/scale';
 import { formatNumber } from '@rtd/core/channels/numbers';
-import { tableField, type Table } from '@rtd/core/config/sections/table';
+import { padded, sizeOf, ticksOf } from '@rtd/core/channels/scale';
+import { tableField, type Table } from '@rtd/core/setup/sections/table';
 import { zip } from 'es-toolkit';
 import { Fragment } from 'react';
 import { View } from 'react-native';

@@ -1,8 +1,8 @@
-import { withValue } from '@rtd/core/config/json';
-import { TABLE_POINTS, tableIn } from '@rtd/core/config/sections/table';
+import { withValue } from '@rtd/core/setup/json';
+import { TABLE_POINTS, tableIn } from '@rtd/core/setup/sections/table';
 import { range } from 'es-toolkit';
 import { Field } from '../../ui/Field';
-import { Row, Stack } from '../../ui/layout';
+import { Row, Stack } from '../../ui/stacks';
 import { NumberField } from '../../ui/TextField';
 import type { ControlProps } from './control';
 import { TableChart } from './TableChart';

@@ -1,5 +1,5 @@
-import { objectIn, valueAt, withValue, type Json, type Path } from '@rtd/core/config/json';
-import { NO_POINT, NO_TRACK } from '@rtd/core/config/sections/tracks';
+import { objectIn, valueAt, withValue, type Json, type Path } from '@rtd/core/setup/json';
+import { NO_POINT, NO_TRACK } from '@rtd/core/setup/sections/tracks';
 import { trackTitle } from '@rtd/core/tracks/track';
 import { dropRightWhile, isEqual, range } from 'es-toolkit';
 import Plus from 'lucide-react-native/icons/plus';
@@ -8,8 +8,8 @@ import { useState, type ReactNode } from 'react';
 import { TrackOutline } from '../../track/TrackOutline';
 import { Button, IconButton } from '../../ui/Button';
 import { Field } from '../../ui/Field';
-import { Row, Stack } from '../../ui/layout';
 import { Segmented } from '../../ui/Segmented';
+import { Row, Stack } from '../../ui/stacks';
 import { Text } from '../../ui/Text';
 import { NumberField } from '../../ui/TextField';
 import { numberIn, type ControlProps } from './control';

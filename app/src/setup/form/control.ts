@@ -1,4 +1,4 @@
-import type { Json } from '@rtd/core/config/json';
+import type { Json } from '@rtd/core/setup/json';
 
 /** What every field's control is given. */
 export interface ControlProps {

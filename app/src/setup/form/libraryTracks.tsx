@@ -1,6 +1,6 @@
-import { objectIn, type Json, type JsonObject } from '@rtd/core/config/json';
+import { loggerTrackOf } from '@rtd/core/logger/loggerTrack';
+import { objectIn, type Json, type JsonObject } from '@rtd/core/setup/json';
 import { ownTracks } from '@rtd/core/tracks/library';
-import { loggerTrackOf } from '@rtd/core/tracks/loggerTrack';
 import type { Track } from '@rtd/core/tracks/track';
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { groupBy } from 'es-toolkit';

@@ -1,7 +1,7 @@
-import { SNAPSHOTS_KEPT, snapshotCollection, type Snapshot } from '@rtd/core/config/desk/archive';
-import { sourceOf } from '@rtd/core/config/files/rcp';
-import { listed } from '@rtd/core/config/fields';
-import { SECTIONS } from '@rtd/core/config/sections/index';
+import { listed } from '@rtd/core/setup/fields';
+import { sourceOf } from '@rtd/core/setup/files/rcp';
+import { SECTIONS } from '@rtd/core/setup/sections/index';
+import { SNAPSHOTS_KEPT, snapshotCollection, type Snapshot } from '@rtd/core/setup/steps/archive';
 import { isEqual, partition } from 'es-toolkit';
 import { DateTime } from 'luxon';
 import { useCockpit } from '../../shell/contexts';

@@ -1,5 +1,5 @@
-import { channelsIn, channelsOf, type ConfiguredChannel } from '@rtd/core/config/channelList';
-import type { Section } from '@rtd/core/config/section';
+import { channelsIn, channelsOf, type ConfiguredChannel } from '@rtd/core/setup/channelList';
+import type { Section } from '@rtd/core/setup/section';
 import { sortBy } from 'es-toolkit';
 import Search from 'lucide-react-native/icons/search';
 import Square from 'lucide-react-native/icons/square';

@@ -1,4 +1,4 @@
-import type { Section } from '@rtd/core/config/section';
+import type { Section } from '@rtd/core/setup/section';
 import type { ReactNode } from 'react';
 import { PartForm } from '../form/PartForm';
 import { PageScroll } from '../PageScroll';

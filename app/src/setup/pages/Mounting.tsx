@@ -1,5 +1,5 @@
-import { FACING_NAMES, mountingOf, settingsFor, type Mounting as Orientation } from '@rtd/core/config/presets/mounting';
-import { imuSection } from '@rtd/core/config/sections/inputs';
+import { FACING_NAMES, mountingOf, settingsFor, type Mounting as Orientation } from '@rtd/core/setup/presets/mounting';
+import { imuSection } from '@rtd/core/setup/sections/inputs';
 import Crosshair from 'lucide-react-native/icons/crosshair';
 import { useState } from 'react';
 import { useCockpit } from '../../shell/contexts';

@@ -1,14 +1,14 @@
-import type { Path } from '@rtd/core/config/json';
-import type { Part, Section } from '@rtd/core/config/section';
-import { isChannel } from '@rtd/core/config/sections/channel';
+import type { Path } from '@rtd/core/setup/json';
+import type { Part, Section } from '@rtd/core/setup/section';
+import { isChannel } from '@rtd/core/setup/sections/channel';
 import { isEqual } from 'es-toolkit';
 import Trash from 'lucide-react-native/icons/trash';
 import { ScrollView } from 'react-native';
 import { useCockpit } from '../../shell/contexts';
 import { Button } from '../../ui/Button';
-import { Row, Stack } from '../../ui/layout';
 import { Panel } from '../../ui/Panel';
 import { Sheet } from '../../ui/Sheet';
+import { Row, Stack } from '../../ui/stacks';
 import { Text } from '../../ui/Text';
 import { space } from '../../ui/tokens';
 import { MappingPreview } from '../can/MappingPreview';

@@ -1,12 +1,12 @@
-import { scriptSection } from '@rtd/core/config/sections/script';
+import { scriptSection } from '@rtd/core/setup/sections/script';
 import { useQuery } from '@tanstack/react-query';
 import Play from 'lucide-react-native/icons/play';
 import { useRef, useState, type ComponentRef } from 'react';
 import { ScrollView } from 'react-native';
 import { useCockpit } from '../../shell/contexts';
 import { Button } from '../../ui/Button';
-import { Row } from '../../ui/layout';
 import { Panel } from '../../ui/Panel';
+import { Row } from '../../ui/stacks';
 import { Text } from '../../ui/Text';
 import { useTheme } from '../../ui/theme';
 import { toast } from '../../ui/toast';

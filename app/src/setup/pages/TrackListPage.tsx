@@ -1,4 +1,4 @@
-import { isNoTrack, trackListSection } from '@rtd/core/config/sections/tracks';
+import { isNoTrack, trackListSection } from '@rtd/core/setup/sections/tracks';
 import { trackTitle } from '@rtd/core/tracks/track';
 import { useCockpit } from '../../shell/contexts';
 import { PickTrack, useKnownTracks } from '../form/libraryTracks';

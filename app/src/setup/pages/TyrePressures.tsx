@@ -1,15 +1,15 @@
 import { unitOf } from '@rtd/core/channels/units';
 import { CORNERS, type Corner } from '@rtd/core/dash/screens';
 import { findCorners } from '@rtd/core/dash/thermal';
-import { definePreference } from '@rtd/core/storage/preferences';
+import { definePreference } from '@rtd/core/database/preferences';
 import { chunk } from 'es-toolkit';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { z } from 'zod';
 import { useCockpit, usePreference } from '../../shell/contexts';
-import { Row, Stack } from '../../ui/layout';
 import { Panel } from '../../ui/Panel';
 import { ChoiceSheet } from '../../ui/Select';
+import { Row, Stack } from '../../ui/stacks';
 import { Text } from '../../ui/Text';
 import { themedStyles } from '../../ui/theme';
 import { RADIUS, space } from '../../ui/tokens';

@@ -1,9 +1,9 @@
 import { newId } from '@rtd/core/base/ids';
 import { countOf } from '@rtd/core/channels/numbers';
-import { presetCollection, presetSchema } from '@rtd/core/config/presets/presets';
-import { entryListOf } from '@rtd/core/config/section';
-import { mappingSection, obd2Section } from '@rtd/core/config/sections/can';
-import { analogSection } from '@rtd/core/config/sections/inputs';
+import { presetCollection, presetSchema } from '@rtd/core/setup/presets/presets';
+import { entryListOf } from '@rtd/core/setup/section';
+import { mappingSection, obd2Section } from '@rtd/core/setup/sections/can';
+import { analogSection } from '@rtd/core/setup/sections/inputs';
 import { useState } from 'react';
 import { useCockpit } from '../../shell/contexts';
 import { Button } from '../../ui/Button';

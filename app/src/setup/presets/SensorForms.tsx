@@ -1,16 +1,16 @@
 import { formatNumber } from '@rtd/core/channels/numbers';
-import { valueAt, withValue, type Path } from '@rtd/core/config/json';
+import { valueAt, withValue, type Path } from '@rtd/core/setup/json';
 import {
   pressureInput,
   pressureSensorSchema,
   thermistorInput,
   thermistorSchema,
-} from '@rtd/core/config/presets/sensors';
+} from '@rtd/core/setup/presets/sensors';
 import { useState } from 'react';
 import { useUnits } from '../../shell/contexts';
-import { Row } from '../../ui/layout';
 import { Notice } from '../../ui/Notice';
 import { Segmented } from '../../ui/Segmented';
+import { Row } from '../../ui/stacks';
 import { Text } from '../../ui/Text';
 import { NumberField } from '../../ui/TextField';
 import { numberIn } from '../form/control';

@@ -1,12 +1,12 @@
-import type { JsonObject } from '@rtd/core/config/json';
-import { withSensor } from '@rtd/core/config/presets/presets';
-import { analogSection } from '@rtd/core/config/sections/inputs';
+import type { JsonObject } from '@rtd/core/setup/json';
+import { withSensor } from '@rtd/core/setup/presets/presets';
+import { analogSection } from '@rtd/core/setup/sections/inputs';
 import { useState, type ReactNode } from 'react';
 import { useCockpit } from '../../shell/contexts';
 import { Button } from '../../ui/Button';
-import { Row } from '../../ui/layout';
 import { Select } from '../../ui/Select';
 import { Sheet } from '../../ui/Sheet';
+import { Row } from '../../ui/stacks';
 import { TextField } from '../../ui/TextField';
 import { openReview } from '../review/reviewing';
 import { useParts } from '../useDesk';

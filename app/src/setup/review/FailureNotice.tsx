@@ -1,4 +1,4 @@
-import { describeFailure } from '@rtd/core/config/writer';
+import { describeFailure } from '@rtd/core/setup/writer';
 import { useCockpit } from '../../shell/contexts';
 import { useLive } from '../../shell/store';
 import { Button } from '../../ui/Button';

@@ -1,15 +1,15 @@
 import { countOf } from '@rtd/core/channels/numbers';
-import { countChanges, effectsOf } from '@rtd/core/config/review';
-import type { WriteProgress } from '@rtd/core/config/writer';
+import { countChanges, effectsOf } from '@rtd/core/setup/review';
+import type { WriteProgress } from '@rtd/core/setup/writer';
 import Info from 'lucide-react-native/icons/info';
 import { useCockpit } from '../../shell/contexts';
 import { useLive } from '../../shell/store';
 import { Button } from '../../ui/Button';
-import { Stack } from '../../ui/layout';
 import { ListRow } from '../../ui/ListRow';
 import { Notice } from '../../ui/Notice';
 import { Progress } from '../../ui/Progress';
 import { Sheet } from '../../ui/Sheet';
+import { Stack } from '../../ui/stacks';
 import { Text } from '../../ui/Text';
 import { useWatched } from '../../ui/useWatched';
 import { pageOf, type Page } from '../pages';

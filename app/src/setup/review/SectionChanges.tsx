@@ -1,13 +1,13 @@
-import type { Change, SectionReview } from '@rtd/core/config/review';
+import type { Change, SectionReview } from '@rtd/core/setup/review';
 import { compact } from 'es-toolkit';
 import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import { Fragment, useState } from 'react';
 import { useCockpit } from '../../shell/contexts';
 import { Button } from '../../ui/Button';
 import { Icon, type Glyph } from '../../ui/Icon';
-import { Divider, Row, Stack } from '../../ui/layout';
 import { Notice } from '../../ui/Notice';
 import { Panel } from '../../ui/Panel';
+import { Divider, Row, Stack } from '../../ui/stacks';
 import { Text } from '../../ui/Text';
 import { space } from '../../ui/tokens';
 

@@ -1,11 +1,11 @@
-import type { WriteProgress } from '@rtd/core/config/writer';
+import type { WriteProgress } from '@rtd/core/setup/writer';
 import CheckCheck from 'lucide-react-native/icons/check-check';
 import DatabaseBackup from 'lucide-react-native/icons/database-backup';
 import Save from 'lucide-react-native/icons/save';
 import Upload from 'lucide-react-native/icons/upload';
 import { View } from 'react-native';
 import { Icon } from '../../ui/Icon';
-import { Row, Stack } from '../../ui/layout';
+import { Row, Stack } from '../../ui/stacks';
 import { Text } from '../../ui/Text';
 import { themedStyles } from '../../ui/theme';
 

@@ -1,7 +1,7 @@
 import { watched } from '@rtd/core/base/watched';
 import type { Cockpit } from '@rtd/core/cockpit/cockpit';
-import { countChanges, needsRestart } from '@rtd/core/config/review';
-import { WriteError } from '@rtd/core/config/writer';
+import { countChanges, needsRestart } from '@rtd/core/setup/review';
+import { WriteError } from '@rtd/core/setup/writer';
 
 export const isReviewing = watched(false);
 

@@ -6,8 +6,8 @@ import Locate from 'lucide-react-native/icons/locate-fixed';
 import { useState } from 'react';
 import { useCockpit } from '../../shell/contexts';
 import { Button } from '../../ui/Button';
-import { Row } from '../../ui/layout';
 import { Panel } from '../../ui/Panel';
+import { Row } from '../../ui/stacks';
 import { Text } from '../../ui/Text';
 import { PositionSheet } from './PositionSheet';
 

@@ -1,9 +1,9 @@
 import { UserError } from '@rtd/core/base/errors';
 import type { Cockpit } from '@rtd/core/cockpit/cockpit';
-import { findCourse } from '@rtd/core/timing/findCourse';
-import { isStanding } from '@rtd/core/timing/fix';
-import { readFixes } from '@rtd/core/timing/gpsLog';
+import { isStanding } from '@rtd/core/timing/fixes/fix';
+import { readFixes } from '@rtd/core/timing/fixes/fixReader';
 import { loadTiming } from '@rtd/core/timing/saveTiming';
+import { findCourse } from '@rtd/core/timing/survey/findCourse';
 import { BLANK_DRAFT, type TrackDraft } from '@rtd/core/tracks/draft';
 import { stepM, type LatLon } from '@rtd/core/tracks/geo';
 import { isBareTrack, type Track } from '@rtd/core/tracks/track';

@@ -1,11 +1,11 @@
 import { formatDelta, formatLapTime, formatSplit, NO_VALUE } from '@rtd/core/channels/numbers';
-import { lapWord, scoredMs, type Lap } from '@rtd/core/timing/lap';
-import { cumulativeMs, type Rank, type Standing } from '@rtd/core/timing/standings';
+import { lapWord, scoredMs, type Lap } from '@rtd/core/timing/laps/lap';
+import { cumulativeMs, type Rank, type Standing } from '@rtd/core/timing/laps/standings';
 import { compact, range } from 'es-toolkit';
 import { StyleSheet, View } from 'react-native';
 import { Slant } from '../../ui/Chip';
 import { mix } from '../../ui/colour';
-import { Row } from '../../ui/layout';
+import { Row } from '../../ui/stacks';
 import { Text } from '../../ui/Text';
 import { useTheme } from '../../ui/theme';
 import { fonts, space } from '../../ui/tokens';

@@ -1,5 +1,5 @@
 import { countOf } from '@rtd/core/channels/numbers';
-import type { Lap, LapTag } from '@rtd/core/timing/lap';
+import type { Lap, LapTag } from '@rtd/core/timing/laps/lap';
 import { compact } from 'es-toolkit';
 
 const TAG_NAMES: Record<LapTag, string> = {

@@ -1,8 +1,8 @@
-import { serverUrlOf } from '@rtd/core/base/server';
 import { watched } from '@rtd/core/base/watched';
 import type { Cockpit } from '@rtd/core/cockpit/cockpit';
+import { serverUrlOf } from '@rtd/core/ourServer/address';
 import { Button } from '../../ui/Button';
-import { Row } from '../../ui/layout';
+import { Row } from '../../ui/stacks';
 import { Text } from '../../ui/Text';
 import { useTheme } from '../../ui/theme';
 import { space } from '../../ui/tokens';

@@ -1,6 +1,6 @@
 import { messageOf } from '@rtd/core/base/errors';
 import { countOf } from '@rtd/core/channels/numbers';
-import { definePreference } from '@rtd/core/storage/preferences';
+import { definePreference } from '@rtd/core/database/preferences';
 import { serverLibrarySource, updateLibrary } from '@rtd/core/tracks/libraryUpdate';
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { z } from 'zod';

@@ -1,4 +1,4 @@
-import { definePreference } from '@rtd/core/storage/preferences';
+import { definePreference } from '@rtd/core/database/preferences';
 import { useQuery } from '@tanstack/react-query';
 import { z } from 'zod';
 import { usePreference, useServices } from '../../shell/contexts';

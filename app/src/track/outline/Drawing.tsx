@@ -1,4 +1,4 @@
-import type { Rank } from '@rtd/core/timing/standings';
+import type { Rank } from '@rtd/core/timing/laps/standings';
 import type { LineKey, TrackDraft } from '@rtd/core/tracks/draft';
 import {
   besideOutline,

@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import { usePreference } from '../../shell/contexts';
 import { Button } from '../../ui/Button';
-import { Row } from '../../ui/layout';
 import { Panel } from '../../ui/Panel';
+import { Row } from '../../ui/stacks';
 import { Text } from '../../ui/Text';
 import { TextField } from '../../ui/TextField';
 import { canShowTiles } from '../map/canShowTiles';

@@ -5,8 +5,8 @@ import { lapWordOn } from '@rtd/core/tracks/track';
 import { StyleSheet } from 'react-native';
 import { usePreference } from '../../shell/contexts';
 import { useLive } from '../../shell/store';
-import { Row, Stack } from '../../ui/layout';
 import { Panel } from '../../ui/Panel';
+import { Row, Stack } from '../../ui/stacks';
 import { Text, type TextProps } from '../../ui/Text';
 import { fonts, space } from '../../ui/tokens';
 

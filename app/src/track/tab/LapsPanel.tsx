@@ -1,5 +1,5 @@
 import { formatLapTime } from '@rtd/core/channels/numbers';
-import type { Lap } from '@rtd/core/timing/lap';
+import type { Lap } from '@rtd/core/timing/laps/lap';
 import { hideTimesPreference } from '@rtd/core/timing/preferences';
 import Pin from 'lucide-react-native/icons/pin';
 import Sigma from 'lucide-react-native/icons/sigma';
@@ -10,9 +10,9 @@ import { StyleSheet, View } from 'react-native';
 import { useCockpit, usePreference } from '../../shell/contexts';
 import { useLive } from '../../shell/store';
 import { Button, IconButton } from '../../ui/Button';
-import { Divider, Row } from '../../ui/layout';
 import { Panel } from '../../ui/Panel';
 import { Sheet } from '../../ui/Sheet';
+import { Divider, Row } from '../../ui/stacks';
 import { Text } from '../../ui/Text';
 import { space } from '../../ui/tokens';
 import { DriverSheet } from '../DriverSheet';

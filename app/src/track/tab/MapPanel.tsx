@@ -1,5 +1,5 @@
+import { standingsOf } from '@rtd/core/timing/laps/standings';
 import { hideTimesPreference } from '@rtd/core/timing/preferences';
-import { standingsOf } from '@rtd/core/timing/standings';
 import { isLearnedTrack, lapWordOn, type Track } from '@rtd/core/tracks/track';
 import { useQuery } from '@tanstack/react-query';
 import MapIcon from 'lucide-react-native/icons/map';
@@ -10,8 +10,8 @@ import { useCockpit, usePreference } from '../../shell/contexts';
 import { openScreen } from '../../shell/routes';
 import { useLive } from '../../shell/store';
 import { Button } from '../../ui/Button';
-import { Row } from '../../ui/layout';
 import { Panel } from '../../ui/Panel';
+import { Row } from '../../ui/stacks';
 import { Text } from '../../ui/Text';
 import { space } from '../../ui/tokens';
 import { TrackMap } from '../map/TrackMap';

@@ -1,8 +1,8 @@
 import { chunk, range } from 'es-toolkit';
 import * as fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
+import { ticksOf } from '../../channels/scale.ts';
 import { seriesOf } from '../series.ts';
-import { ticksOf } from './scale.ts';
 import { outlineOf, PATH_UNITS, pyramidOf } from './thinning.ts';
 import { createViewport } from './viewport.ts';
 

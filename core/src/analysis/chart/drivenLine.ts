@@ -1,8 +1,8 @@
 import { clamp, range, uniqBy } from 'es-toolkit';
-import type { Fix } from '../../timing/fix.ts';
+import { sizeOf, type Range } from '../../channels/scale.ts';
+import type { Fix } from '../../timing/fixes/fix.ts';
 import type { LatLon } from '../../tracks/geo.ts';
-import { brokenAtGaps, extentOf, valueAt, type Range, type Series } from '../series.ts';
-import { sizeOf } from './scale.ts';
+import { brokenAtGaps, extentOf, valueAt, type Series } from '../series.ts';
 
 const MOST_POINTS = 6000;
 const LONGEST_EVEN_MS = 60 * 60_000;

@@ -1,14 +1,14 @@
 import { clamp, compact } from 'es-toolkit';
 import { displayOf, type UnitChoice } from '../../channels/display.ts';
+import { labelOf } from '../../channels/labels.ts';
 import { formatDelta } from '../../channels/numbers.ts';
 import { roleOf } from '../../channels/roles.ts';
-import { labelOf } from '../../dash/labels.ts';
+import { padded, roundStep, sizeOf, type Range } from '../../channels/scale.ts';
 import { byDistance, deltaOf, elapsedAt, lengthOf } from '../alignment.ts';
 import type { Comparison, Overlay } from '../comparison.ts';
 import type { Corner } from '../debrief/corners.ts';
-import { valueAt, type Range, type Series } from '../series.ts';
+import { valueAt, type Series } from '../series.ts';
 import { shownLike } from '../stretch.ts';
-import { padded, roundStep, sizeOf } from './scale.ts';
 import { extentWithin, pyramidOf, type Pyramid } from './thinning.ts';
 
 type AxisKind = 'distance' | 'time';

@@ -1,4 +1,5 @@
-import { countBelow, valueAt, type Range, type Series } from '../series.ts';
+import type { Range } from '../../channels/scale.ts';
+import { countBelow, valueAt, type Series } from '../series.ts';
 
 /** Each level of the pyramid holds the extremes of every four entries of the one below. */
 const GROUP_BITS = 2;

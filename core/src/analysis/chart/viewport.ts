@@ -1,8 +1,7 @@
 import { clamp } from 'es-toolkit';
 import { createListeners } from '../../base/listeners.ts';
 import { watched, type Watched } from '../../base/watched.ts';
-import type { Range } from '../series.ts';
-import { sizeOf } from './scale.ts';
+import { sizeOf, type Range } from '../../channels/scale.ts';
 
 const NARROWEST = 1 / 50_000;
 const WHOLE: Range = { from: 0, to: 1 };

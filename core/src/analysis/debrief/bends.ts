@@ -1,9 +1,9 @@
 import { clamp, maxBy, mean, range, sum } from 'es-toolkit';
 import { z } from 'zod';
-import type { Fix } from '../../timing/fix.ts';
-import { referenceLapOf, valueAlong } from '../../timing/referenceLap.ts';
+import type { Range } from '../../channels/scale.ts';
+import { referenceLapOf, valueAlong } from '../../timing/delta/referenceLap.ts';
+import type { Fix } from '../../timing/fixes/fix.ts';
 import { RAD_PER_DEG, wrapDeg } from '../../tracks/geo.ts';
-import type { Range } from '../series.ts';
 
 /** Direction is taken over a chord this long: short on a kart track, long on a big circuit. */
 const CHORD = { ofLap: 1 / 160, shortestM: 6, longestM: 28 };

@@ -1,7 +1,7 @@
 import { clamp, sortBy } from 'es-toolkit';
 import { z } from 'zod';
-import { definePreference } from '../../storage/preferences.ts';
-import type { Fix } from '../../timing/fix.ts';
+import { definePreference } from '../../database/preferences.ts';
+import type { Fix } from '../../timing/fixes/fix.ts';
 import { routeOf } from '../../tracks/route.ts';
 import { lengthOf, type AlignedLap, type DrivenLap } from '../alignment.ts';
 import { cut, highestOf, type Series } from '../series.ts';
@@ -13,12 +13,12 @@ const STILL_AT_TOP_MPS = 0.5;
 const ON_LAYOUT_M = 25;
 const SAME_LENGTH = 0.04;
 
-const layoutSchema = z.object({ lengthM: z.number(), bends: z.array(bendSchema) });
+const cornerMapSchema = z.object({ lengthM: z.number(), bends: z.array(bendSchema) });
 
-export type Layout = z.infer<typeof layoutSchema>;
+export type CornerMap = z.infer<typeof cornerMapSchema>;
 
 /** A layout's bends are found once and kept, so that Turn 6 is the same place in every session. */
-export const layoutsPreference = definePreference('cornerLayouts', z.array(layoutSchema), []);
+export const cornerMapsPreference = definePreference('cornerLayouts', z.array(cornerMapSchema), []);
 
 /** A bend with its braking zone and the straight after it, in metres along a reference lap. */
 export interface Corner {
@@ -32,11 +32,11 @@ export interface Corner {
   endM: number;
 }
 
-/** The known layout that this lap follows, or else a new one from its shape. */
-export function layoutOf({ lap, fixes }: DrivenLap, known: readonly Layout[] = []): Layout {
+/** The known corner map that this lap follows, or else a new one from its shape. */
+export function cornerMapOf({ lap, fixes }: DrivenLap, known: readonly CornerMap[] = []): CornerMap {
   const { nearest } = routeOf(fixes);
   const isPassed = (bend: Bend) => nearest(bend).awayM < ON_LAYOUT_M;
-  const isFollowed = ({ lengthM, bends }: Layout) =>
+  const isFollowed = ({ lengthM, bends }: CornerMap) =>
     Math.abs(lengthM / lap.distanceM - 1) < SAME_LENGTH && bends.every(isPassed);
   return known.find(isFollowed) ?? { lengthM: lap.distanceM, bends: bendsOrWhole(fixes) };
 }
@@ -56,7 +56,7 @@ function beforeSlowing(speed: Series): number {
 }
 
 /** In track order, each starting where the last ended, from line to line. */
-export function cornersOn(reference: AlignedLap, { bends }: Layout): Corner[] {
+export function cornersOn(reference: AlignedLap, { bends }: CornerMap): Corner[] {
   const lengthM = lengthOf(reference);
   const { nearest } = routeOf(reference.fixes);
   const placed = bends.map((bend) => {
@@ -79,8 +79,8 @@ export function cornersOn(reference: AlignedLap, { bends }: Layout): Corner[] {
   });
 }
 
-/** The length of the lap that a layout was found on tells it from every other. */
-export const withLayout = (layouts: readonly Layout[], layout: Layout) => [
-  layout,
-  ...layouts.filter(({ lengthM }) => lengthM !== layout.lengthM),
+/** The length of the lap that a corner map was found on tells it from every other. */
+export const withCornerMap = (cornerMaps: readonly CornerMap[], cornerMap: CornerMap) => [
+  cornerMap,
+  ...cornerMaps.filter(({ lengthM }) => lengthM !== cornerMap.lengthM),
 ];

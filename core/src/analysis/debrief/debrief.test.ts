@@ -167,10 +167,10 @@ describe('on simulated drives', () => {
       const { reader, laps } = await opened(run.csv, run);
       return compareLaps(reader, [laps[0]], laps, known);
     }
-    const { layout, corners } = await cornersOf({ seed: 1 });
-    const named = { ...layout, bends: layout.bends.with(1, { ...layout.bends[1], name: 'Carousel' }) };
+    const { cornerMap, corners } = await cornersOf({ seed: 1 });
+    const named = { ...cornerMap, bends: cornerMap.bends.with(1, { ...cornerMap.bends[1], name: 'Carousel' }) };
     const later = await cornersOf({ seed: 2, hz: 1, driftM: 3 }, [named]);
     expect(later.corners.map(({ name }) => name)).toEqual(corners.map(({ name }) => name).with(1, 'Carousel'));
-    expect((await cornersOf({ layout: 'eight' }, [named])).layout).not.toBe(named);
+    expect((await cornersOf({ layout: 'eight' }, [named])).cornerMap).not.toBe(named);
   });
 });

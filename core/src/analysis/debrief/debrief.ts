@@ -1,12 +1,12 @@
 import { sortBy, sumBy, uniq } from 'es-toolkit';
 import { throwIfCancelled, UserError } from '../../base/errors.ts';
-import type { SampleReader } from '../../recording/session.ts';
-import { courseOf, isClean } from '../../timing/lap.ts';
+import type { SampleReader } from '../../sessions/session.ts';
+import { courseOf, isClean } from '../../timing/laps/lap.ts';
 import { alignLap, elapsedAt, readDrivenLap, type AlignedLap } from '../alignment.ts';
 import type { Comparison } from '../comparison.ts';
 import type { SessionLap } from '../stretch.ts';
 import { cornersOn, type Corner } from './corners.ts';
-import { isSeenThrough, passOf, timeThrough, type Pass } from './pass.ts';
+import { isSeenThrough, passOf, timeThrough, type CornerPass } from './pass.ts';
 import { readPedals, type Pedals } from './pedals.ts';
 import { findingFor, type Finding } from './reasons.ts';
 import { resolutionOf } from './resolution.ts';
@@ -20,8 +20,8 @@ export interface CornerLoss {
   /** Whole milliseconds. Below zero is a gain. */
   lostMs: number;
   against: SessionLap;
-  own: Pass;
-  other: Pass;
+  own: CornerPass;
+  other: CornerPass;
   finding: Finding;
 }
 
@@ -35,11 +35,11 @@ export interface Debrief {
 /** The chosen lap against its reference or, given its session's laps, against its driver's best pass at each corner. */
 export async function debriefOf(
   reader: SampleReader,
-  { aligned: [lap, reference = lap], corners, layout }: Comparison,
+  { aligned: [lap, reference = lap], corners, cornerMap }: Comparison,
   bestPassesAmong?: readonly SessionLap[],
   signal?: AbortSignal,
 ): Promise<Debrief> {
-  if (!layout) throw new UserError('These laps have no GPS positions, so their corners cannot be found.');
+  if (!cornerMap) throw new UserError('These laps have no GPS positions, so their corners cannot be found.');
   if (!bestPassesAmong)
     return lossesOf(
       reader,
@@ -49,7 +49,7 @@ export async function debriefOf(
     );
   // Measured along the lap itself, the result is the same whichever lap is drawn beside it.
   const own = alignLap(lap, lap);
-  const ownCorners = cornersOn(own, layout);
+  const ownCorners = cornersOn(own, cornerMap);
   return lossesOf(reader, own, ownCorners, await bestPassesOf(reader, own, ownCorners, bestPassesAmong, signal));
 }
 

@@ -10,7 +10,7 @@ const BRAKING = { dropMps: 3, mps2: 2 };
 const LONGEST_BLIND_MS = 2500;
 
 /** How one lap took one corner. Places are in metres along the reference, and NaN where the thing was not done. */
-export interface Pass {
+export interface CornerPass {
   arrivalMps: number;
   brakeM: number;
   slowestM: number;
@@ -28,7 +28,12 @@ export function isSeenThrough({ elapsed: { x, y } }: AlignedLap, { startM, endM 
   return timesMs.every((atMs, index) => index === 0 || atMs - timesMs[index - 1] <= LONGEST_BLIND_MS);
 }
 
-export function passOf({ speed }: AlignedLap, { brake, throttle }: Pedals, corner: Corner, before?: Corner): Pass {
+export function passOf(
+  { speed }: AlignedLap,
+  { brake, throttle }: Pedals,
+  corner: Corner,
+  before?: Corner,
+): CornerPass {
   const slowest = lowestOf(cut(speed, { from: corner.entryM, to: corner.exitM }));
   const approach = { from: before ? (before.entryM + before.exitM) / 2 : 0, to: slowest.x };
   return {

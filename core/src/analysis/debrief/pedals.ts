@@ -1,6 +1,6 @@
 import { mean } from 'es-toolkit';
 import { channelInRole } from '../../channels/roles.ts';
-import type { SampleReader } from '../../recording/session.ts';
+import type { SampleReader } from '../../sessions/session.ts';
 import { byDistance, type AlignedLap } from '../alignment.ts';
 import { extentOf, valueAt, type Series } from '../series.ts';
 import { readSignals } from '../stretch.ts';

@@ -4,7 +4,7 @@ import { formatNumber } from '../../channels/numbers.ts';
 import type { AlignedLap } from '../alignment.ts';
 import { valueAt } from '../series.ts';
 import type { Corner } from './corners.ts';
-import { isSeenThrough, timeThrough, type Pass } from './pass.ts';
+import { isSeenThrough, timeThrough, type CornerPass } from './pass.ts';
 import { longerBy, type Resolution } from './resolution.ts';
 
 const MOST_REASONS = 2;
@@ -39,8 +39,8 @@ export type Finding =
 
 interface Evidence {
   corner: Corner;
-  own: Pass;
-  other: Pass;
+  own: CornerPass;
+  other: CornerPass;
   resolution: Resolution;
   lap: AlignedLap;
   rival: AlignedLap;

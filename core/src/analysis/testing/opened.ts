@@ -1,5 +1,5 @@
-import { importLogs } from '../../formats/importLogs.ts';
-import { fileOf, freshStorage } from '../../formats/testing/logs.ts';
+import { importLogs } from '../../logs/importLogs.ts';
+import { fileOf, freshStorage } from '../../logs/testing/logs.ts';
 import { OVAL_LINES } from '../../timing/testing/drives.ts';
 import { compareLaps } from '../comparison.ts';
 import { debriefOf } from '../debrief/debrief.ts';

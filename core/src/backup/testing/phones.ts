@@ -2,9 +2,9 @@ import { nodeSqlite } from '@rtd/cli/nodeSqlite';
 import { z } from 'zod';
 import { channel } from '../../../../test/support/testCar.ts';
 import { testClock } from '../../../../test/support/testClock.ts';
-import { openStorage } from '../../cockpit/storage.ts';
-import { sessionGaps } from '../../recording/gaps.ts';
-import { definePreference } from '../../storage/preferences.ts';
+import { definePreference } from '../../database/preferences.ts';
+import { sessionGaps } from '../../sessions/gaps.ts';
+import { openStorage } from '../../storage/storage.ts';
 import { backupOf } from '../backUp.ts';
 
 export const team = definePreference('team', z.string(), '');

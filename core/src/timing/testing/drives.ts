@@ -3,9 +3,9 @@ import { channel } from '../../../../test/support/testCar.ts';
 import { blockOf } from '../../channels/sample.ts';
 import { planeAt } from '../../tracks/geo.ts';
 import { bareTrack } from '../../tracks/track.ts';
-import { createGpsLog } from '../gpsLog.ts';
+import { createGpsLog } from '../fixes/fixReader.ts';
 import { createReplay } from '../replay.ts';
-import { timeWholeSession } from '../wholeSession.ts';
+import { timeWholeSession } from '../survey/wholeDrive.ts';
 
 /** Far from any listed track. */
 export const FIELD = planeAt({ lat: 45.1, lon: -122.3 });

@@ -2,7 +2,7 @@ import type { InputFile } from '@rtd/core/base/files';
 import type { Channel } from '@rtd/core/channels/channel';
 import { indexOfRole } from '@rtd/core/channels/roles';
 import type { SampleBlock } from '@rtd/core/channels/sample';
-import { openLog } from '@rtd/core/formats/openLog';
+import { openLog } from '@rtd/core/logs/openLog';
 import { Readable } from 'node:stream';
 import type { Logger } from '../logger.ts';
 import { asSent, type Sampler, type Source } from './source.ts';

@@ -5,7 +5,7 @@ import { zonesAcross } from '@rtd/core/dash/thermal';
 import { chunk, clamp, mean } from 'es-toolkit';
 import { use, useCallback } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Row } from '../../../ui/layout';
+import { Row } from '../../../ui/stacks';
 import { useTheme } from '../../../ui/theme';
 import { RADIUS } from '../../../ui/tokens';
 import { Digits } from '../../instruments/Digits';

@@ -5,7 +5,7 @@ import { segmentRow } from '@rtd/core/dash/shapes';
 import { chunk, range } from 'es-toolkit';
 import { StyleSheet } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
-import { Row, Stack } from '../../../ui/layout';
+import { Row, Stack } from '../../../ui/stacks';
 import { useTheme } from '../../../ui/theme';
 import type { Size } from '../../../ui/useSize';
 import type { Meter } from '../../instruments/meter';

@@ -1,0 +1,33 @@
+import { formatClock } from '@rtd/core/channels/numbers';
+import { lengthMs } from '@rtd/core/race/stops/stop';
+import { compact } from 'es-toolkit';
+import { SegmentBar } from '../../ui/SegmentBar';
+import { Text } from '../../ui/Text';
+import { Figure, FigurePanel } from '../../wall/Figure';
+import { stintTone } from '../wording';
+import type { RaceTileProps } from './tile';
+
+export function StintTile({ status: { stints, stintLimitMs, nextDriver }, nowMs, style }: RaceTileProps) {
+  const last = stints.at(-1);
+  // A driver who has got in has a stint that begins at pit exit.
+  const stint = last?.endMs ? { number: last.number + 1, driver: nextDriver, startMs: nowMs, endMs: null } : last;
+  const drivenMs = stint ? Math.max(0, lengthMs(stint, nowMs)) : NaN;
+  const leftMs = (stintLimitMs ?? NaN) - drivenMs;
+  const tone = stintTone(leftMs);
+  return (
+    <FigurePanel
+      title={stint ? compact([`Stint ${stint.number}`, stint.driver]).join(' · ') : 'Stint'}
+      note={Number.isNaN(leftMs) ? '' : `${formatClock(Math.abs(leftMs))} ${leftMs > 0 ? 'to' : 'over the'} limit`}
+      footer={
+        stintLimitMs ? (
+          <SegmentBar fraction={drivenMs / stintLimitMs} tone={tone} />
+        ) : (
+          <Text kind="small">No limit set</Text>
+        )
+      }
+      style={style}
+    >
+      <Figure text={formatClock(drivenMs)} tone={tone} />
+    </FigurePanel>
+  );
+}

@@ -1,0 +1,73 @@
+import { formatClock } from '@rtd/core/channels/numbers';
+import { minutesSchema, racePreference } from '@rtd/core/race/rules';
+import { parseClock } from '@rtd/core/race/stops/stopForm';
+import { useState } from 'react';
+import { useCockpit, usePreference } from '../../shell/contexts';
+import { useLive } from '../../shell/store';
+import { Button } from '../../ui/Button';
+import { ConfirmButton } from '../../ui/ConfirmButton';
+import { Sheet } from '../../ui/Sheet';
+import { NumberField, TextField } from '../../ui/TextField';
+import { useNowMs } from '../useNowMs';
+
+export function RaceClockSheet({ onClose }: { onClose(): void }) {
+  const { endurance, feed } = useCockpit();
+  const race = useLive((state) => state.endurance.race);
+  const [settings, setSettings] = usePreference(racePreference);
+  const [lengthMin, setLength] = useState(race ? (race.endMs - race.startMs) / 60_000 : settings.lengthMin);
+  const [gone, setGone] = useState('');
+  const nowMs = useNowMs();
+  const length = minutesSchema.safeParse(lengthMin);
+  const goneError = gone.trim() && !(parseClock(gone) >= 0) ? 'Enter a time such as 12:30.' : undefined;
+
+  async function start() {
+    const startMs = gone.trim() ? feed.nowMs() - parseClock(gone) : (race?.startMs ?? feed.nowMs());
+    await endurance.setRaceClock({ startMs, endMs: startMs + 60_000 * (length.data ?? 0) });
+    await setSettings({ ...settings, lengthMin });
+    onClose();
+  }
+
+  const footer = (
+    <>
+      {race && (
+        <ConfirmButton
+          label="Clear"
+          title="Clear the race clock?"
+          detail="Stops, stints and laps are kept."
+          action="Clear the clock"
+          onConfirm={() => endurance.setRaceClock(null).then(onClose)}
+        />
+      )}
+      <Button
+        kind="filled"
+        label={race ? 'Save' : 'Start'}
+        disabled={!length.success || Boolean(goneError)}
+        onPress={start}
+      />
+    </>
+  );
+  return (
+    <Sheet
+      title="Race clock"
+      subtitle="Recording goes on to the flag, however long a stop takes."
+      {...{ footer, onClose }}
+    >
+      <NumberField
+        label="Race length"
+        unit="min"
+        value={lengthMin}
+        onChange={setLength}
+        error={lengthMin === null ? undefined : length.error?.issues[0].message}
+        help={length.success ? formatClock(60_000 * length.data) : 'Eight hours are 480 minutes.'}
+      />
+      <TextField
+        label="Time gone"
+        placeholder={formatClock(race ? nowMs - race.startMs : 0)}
+        value={gone}
+        onChange={setGone}
+        error={goneError}
+        help="To match the official clock, if the race has already begun."
+      />
+    </Sheet>
+  );
+}

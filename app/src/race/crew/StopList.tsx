@@ -1,0 +1,104 @@
+import { newId } from '@rtd/core/base/ids';
+import { formatClock, formatLapTime } from '@rtd/core/channels/numbers';
+import type { Stint } from '@rtd/core/race/raceStatus';
+import { lengthMs, stopSchema, type PitStop } from '@rtd/core/race/stops/stop';
+import { compact, partition } from 'es-toolkit';
+import Check from 'lucide-react-native/icons/check';
+import Plus from 'lucide-react-native/icons/plus';
+import Trash from 'lucide-react-native/icons/trash';
+import { useState } from 'react';
+import { useCockpit, useUnits } from '../../shell/contexts';
+import { Button, IconButton } from '../../ui/Button';
+import { ListRow } from '../../ui/ListRow';
+import { Panel } from '../../ui/Panel';
+import { Row } from '../../ui/stacks';
+import { Text } from '../../ui/Text';
+import { useStopActions } from '../useStopActions';
+import { formatFuel } from '../wording';
+import { useEditStop } from './StopSheet';
+
+const UNCONFIRMED_AT_ONCE = 8;
+const NEW_STOP_MS = 60_000;
+
+interface StopListProps {
+  session: Parameters<typeof useEditStop>[0];
+  stops: readonly PitStop[];
+  stints: readonly Stint[];
+}
+
+const titleOf = (stop: PitStop) =>
+  `Lap ${stop.lapNumber} · ${stop.endMs === null ? 'under way' : formatLapTime(lengthMs(stop), 1)}`;
+
+function whatHappened({ isFinal, stationaryMs, haltedAtMs }: PitStop) {
+  if (isFinal) return 'Did not go out again';
+  return haltedAtMs !== null
+    ? 'Halted'
+    : stationaryMs > 0
+      ? `Halted for ${formatClock(stationaryMs)}`
+      : 'Slow, with no halt';
+}
+
+/** The latest first. */
+export function StopList({ session, stops, stints }: StopListProps) {
+  const { feed } = useCockpit();
+  const units = useUnits();
+  const edit = useEditStop(session);
+  const { confirm, remove } = useStopActions(session.id);
+  const [shownCount, setShownCount] = useState(UNCONFIRMED_AT_ONCE);
+  const [confirmed, unconfirmed] = partition([...stops].reverse(), (stop) => stop.confirmed);
+
+  function detailOf({ endMs, stationaryMs, fuel }: PitStop) {
+    const driver = stints.find(({ startMs }) => startMs === endMs)?.driver;
+    return compact([
+      endMs !== null && (stationaryMs > 0 ? `Stationary ${formatClock(stationaryMs)}` : 'No halt'),
+      fuel && (fuel.addedL === null ? 'Filled up' : `${formatFuel(fuel.addedL, units)} added`),
+      driver && `${driver} went out`,
+    ]).join(' · ');
+  }
+
+  function add() {
+    const startMs = Math.max(session.startMs, (session.endMs ?? feed.nowMs()) - NEW_STOP_MS);
+    const times = { startMs, endMs: startMs + NEW_STOP_MS, stationaryMs: 0 };
+    return edit(stopSchema.parse({ id: newId(), lapNumber: 1, confirmed: true, isByHand: true, ...times }));
+  }
+
+  return (
+    <>
+      <Panel role="group" aria-label="Pit stops" title="Pit stops" gap={0}>
+        {confirmed.map((stop) => (
+          <ListRow key={stop.id} title={titleOf(stop)} detail={detailOf(stop)} onPress={() => edit(stop)} />
+        ))}
+        {confirmed.length === 0 && (
+          <ListRow title="None yet" tone="muted" detail="A halt in the pits is timed by itself." />
+        )}
+        <Button kind="plain" label="Add a missed stop" icon={Plus} onPress={add} style={{ alignSelf: 'flex-start' }} />
+      </Panel>
+      {unconfirmed.length > 0 && (
+        <Panel role="group" aria-label="Unconfirmed" title="Unconfirmed" gap={0}>
+          <Text kind="small">Perhaps a flag or a halt on the circuit. They change neither driver nor fuel.</Text>
+          {unconfirmed.slice(0, shownCount).map((stop) => (
+            <ListRow
+              key={stop.id}
+              title={titleOf(stop)}
+              detail={whatHappened(stop)}
+              trailing={
+                <Row gap={0}>
+                  <IconButton
+                    label={`Confirm ${titleOf(stop)}`}
+                    icon={Check}
+                    tone="good"
+                    onPress={() => confirm(stop)}
+                  />
+                  <IconButton label={`Remove ${titleOf(stop)}`} icon={Trash} onPress={() => remove(stop)} />
+                </Row>
+              }
+            />
+          ))}
+          {unconfirmed.length > shownCount && (
+            <Button kind="plain" label="Show earlier ones" onPress={() => setShownCount(4 * shownCount)} />
+          )}
+        </Panel>
+      )}
+    </>
+  );
+}

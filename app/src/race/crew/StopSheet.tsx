@@ -1,0 +1,115 @@
+import { watched } from '@rtd/core/base/watched';
+import { loadRecords, type RaceRecords } from '@rtd/core/race/records';
+import { driverBefore } from '@rtd/core/race/stints';
+import { lapNumberAt, type PitStop } from '@rtd/core/race/stops/stop';
+import { isFilled, readStopForm, stopFormOf, type StopForm } from '@rtd/core/race/stops/stopForm';
+import type { Lap } from '@rtd/core/timing/laps/lap';
+import { sessionLaps } from '@rtd/core/timing/stored';
+import { isEqual } from 'es-toolkit';
+import User from 'lucide-react-native/icons/user';
+import { useState } from 'react';
+import { useCockpit } from '../../shell/contexts';
+import { DriverSheet } from '../../track/DriverSheet';
+import { Button } from '../../ui/Button';
+import { DraftSheet } from '../../ui/DraftSheet';
+import { ListRow } from '../../ui/ListRow';
+import { MeasureField } from '../../ui/MeasureField';
+import { Divider, Row } from '../../ui/stacks';
+import { TextField } from '../../ui/TextField';
+import { Toggle } from '../../ui/Toggle';
+import { useWatched } from '../../ui/useWatched';
+import { LITRES, MILLISECONDS } from '../measures';
+import { useStopActions } from '../useStopActions';
+import { driverName } from '../wording';
+
+interface Subject extends RaceRecords {
+  session: { id: string; startMs: number; endMs: number };
+  stop: PitStop;
+  laps: Lap[];
+}
+
+const edited = watched<Subject | null>(null);
+const close = () => edited.set(null);
+
+/** A session without an end is the one being recorded. */
+export function useEditStop(session: { id: string; startMs: number; endMs?: number }) {
+  const { documents, feed } = useCockpit();
+  return async (stop: PitStop) => {
+    const [records, laps] = [
+      await loadRecords(documents, session.id),
+      await documents.of(sessionLaps, session.id).all(),
+    ];
+    edited.set({ ...records, laps, stop, session: { ...session, endMs: session.endMs ?? feed.nowMs() } });
+  };
+}
+
+/** It stays open, with what has been typed, when the car leaves and the stop screen goes. */
+export function StopSheet() {
+  const subject = useWatched(edited);
+  return subject && <StopFields key={subject.stop.id} {...subject} />;
+}
+
+function StopFields(subject: Subject) {
+  const { session, stop, stops, laps } = subject;
+  const { correctStop } = useCockpit().endurance;
+  const { remove } = useStopActions(session.id);
+  const [form, setForm] = useState(() => stopFormOf(stop, subject));
+  const [driver, setDriver] = useState<string | null>();
+  const [isChoosing, setChoosing] = useState(false);
+  const { errors, startMs, changes } = readStopForm(form, stop, subject);
+  const lapNumber = lapNumberAt(laps, startMs);
+  const isNew = !stops.some(({ id }) => id === stop.id);
+  const wentOut = driver === undefined ? driverBefore(subject.changes, (stop.endMs ?? Infinity) + 1) : driver;
+
+  const field = <Key extends keyof StopForm>(key: Key) => ({
+    value: form[key],
+    error: errors[key],
+    onChange: (value: StopForm[Key]) => setForm({ ...form, [key]: value }),
+  });
+  return (
+    <DraftSheet
+      title={isNew ? 'Add a stop' : `Stop on lap ${stop.lapNumber}`}
+      isChanged={driver !== undefined || !isEqual(form, stopFormOf(stop, subject))}
+      canSave={Object.keys(errors).length === 0}
+      actions={!isNew && <Button kind="danger" label="Remove stop" onPress={() => remove(stop).then(close)} />}
+      onSave={() => correctStop(session.id, stop, { ...changes, lapNumber }, driver)}
+      onClose={close}
+    >
+      <MeasureField label="Fuel added" channel={LITRES} fill={false} {...field('addedL')} />
+      <Toggle
+        label="Filled to the top"
+        help="Without a sensor, use per lap is worked out from one full tank to the next."
+        value={isFilled(form)}
+        onChange={field('isFull').onChange}
+      />
+      <Divider />
+      <TextField
+        label="Came in at"
+        help={`From the start of the session. That is on lap ${lapNumber}.`}
+        {...field('cameIn')}
+      />
+      {stop.endMs !== null && (
+        <>
+          <Row align="flex-start">
+            <MeasureField label="In pit lane" channel={MILLISECONDS} {...field('laneMs')} />
+            <MeasureField label="Stationary" channel={MILLISECONDS} {...field('stationaryMs')} />
+          </Row>
+          <ListRow
+            icon={User}
+            title="Driver going out"
+            detail={driverName(wentOut)}
+            onPress={() => setChoosing(true)}
+          />
+        </>
+      )}
+      {isChoosing && (
+        <DriverSheet
+          title="Driver going out"
+          driver={wentOut}
+          onChange={async (name) => setDriver(name)}
+          onClose={() => setChoosing(false)}
+        />
+      )}
+    </DraftSheet>
+  );
+}

@@ -1,0 +1,27 @@
+import type { Session } from '@rtd/core/sessions/session';
+import RefreshCw from 'lucide-react-native/icons/refresh-cw';
+import { useCockpit } from '../../shell/contexts';
+import { ListRow } from '../../ui/ListRow';
+import { Panel } from '../../ui/Panel';
+import { Progress } from '../../ui/Progress';
+import { toast } from '../../ui/toast';
+import { useJob } from '../../ui/useJob';
+
+export function FindAgain({ session }: { session: Session }) {
+  const { findStopsAgain } = useCockpit().endurance;
+  const { progress, run } = useJob();
+  return (
+    <Panel>
+      {progress ? (
+        <Progress label="Finding the stops" {...progress} />
+      ) : (
+        <ListRow
+          icon={RefreshCw}
+          title="Find the stops again"
+          detail="After moving a pit line or changing the rules. Your corrections are kept."
+          onPress={() => run((job) => findStopsAgain(session, job)).then(() => toast('The stops are up to date.'))}
+        />
+      )}
+    </Panel>
+  );
+}

@@ -1,0 +1,57 @@
+import { pitRulesPreference } from '@rtd/core/race/rules';
+import { MeasureField } from '../../ui/MeasureField';
+import { Panel } from '../../ui/Panel';
+import { Screen } from '../../ui/Screen';
+import { Row } from '../../ui/stacks';
+import { Text } from '../../ui/Text';
+import { NumberField } from '../../ui/TextField';
+import { Toggle } from '../../ui/Toggle';
+import { SPEED } from '../measures';
+import { PitLanePanel } from './PitLanePanel';
+import { RuleSetsPanel } from './RuleSetsPanel';
+import { useSettingsForm } from './useSettingsForm';
+
+export function PitRulesScreen() {
+  const field = useSettingsForm(pitRulesPreference);
+  return (
+    <Screen title="Pit timer" narrow>
+      <Panel title="Timed stops" gap="m">
+        <Row align="flex-start">
+          <NumberField label="Target stop" unit="s" placeholder="None" fill {...field('targetStopS')} />
+          <MeasureField label="Pit lane limit" channel={SPEED} {...field('laneLimitKmh')} />
+        </Row>
+        <Text kind="small">
+          The target runs from pit entry to pit exit. The dash counts down to leaving the box, allowing for the drive
+          out at the limit, and flashes at the target.
+        </Text>
+      </Panel>
+      <Panel title="What counts as a stop" gap="m">
+        <Toggle label="Time stops automatically" help="You can always start one by hand." {...field('enabled')} />
+        <Row align="flex-start">
+          <MeasureField
+            label="Entry speed"
+            help="A stop starts below it."
+            channel={SPEED}
+            {...field('entrySpeedKmh')}
+          />
+          <MeasureField label="Exit speed" help="It ends above this." channel={SPEED} {...field('exitSpeedKmh')} />
+        </Row>
+        <NumberField
+          label="Minimum stop"
+          unit="s"
+          help="A shorter slow spell on the circuit is ignored. In the pits, a burst of speed before this time does not end the stop."
+          {...field('minStopS')}
+        />
+        <NumberField
+          label="Driver change"
+          unit="s"
+          placeholder="Never"
+          help="Standing this long in the pits proposes the next driver, and begins a new stint."
+          {...field('driverChangeS')}
+        />
+      </Panel>
+      <PitLanePanel />
+      <RuleSetsPanel />
+    </Screen>
+  );
+}

@@ -1,0 +1,58 @@
+import { PIT_CHANNELS } from '@rtd/core/race/channels';
+import { racePreference } from '@rtd/core/race/rules';
+import Flag from 'lucide-react-native/icons/flag';
+import { openScreen } from '../../shell/routes';
+import { ListRow } from '../../ui/ListRow';
+import { MeasureField } from '../../ui/MeasureField';
+import { Panel } from '../../ui/Panel';
+import { Screen } from '../../ui/Screen';
+import { Row } from '../../ui/stacks';
+import { NumberField } from '../../ui/TextField';
+import { Toggle } from '../../ui/Toggle';
+import { LITRES } from '../measures';
+import { DriverOrderPanel } from './DriverOrderPanel';
+import { useSettingsForm } from './useSettingsForm';
+
+export function RaceSettingsScreen() {
+  const field = useSettingsForm(racePreference);
+  return (
+    <Screen title="Drivers and fuel" narrow>
+      <DriverOrderPanel />
+      <Panel title="Stints">
+        <Row align="flex-start">
+          <NumberField label="Stint limit" unit="min" placeholder="None" fill {...field('stintLimitMin')} />
+          <NumberField label="Spoken warning" unit="min" help="Before the limit." fill {...field('stintWarningMin')} />
+        </Row>
+      </Panel>
+      <Panel title="Fuel">
+        <Row align="flex-start">
+          <MeasureField
+            label="Tank size"
+            help="What the pump can reach. The car is taken to start full."
+            channel={LITRES}
+            {...field('tankL')}
+          />
+          <MeasureField
+            label="Expected use per lap"
+            help="Optional. It stands until use has been measured."
+            channel={PIT_CHANNELS.fuelPerLap}
+            {...field('plannedPerLapL')}
+          />
+        </Row>
+        <Toggle
+          label="Use the car’s fuel sensors"
+          help="A FuelLevel or FuelRate channel. Without them, fuel is worked out from the amounts entered at stops."
+          {...field('usesFuelSensors')}
+        />
+      </Panel>
+      <Panel>
+        <ListRow
+          icon={Flag}
+          title="Race"
+          detail="Start the race clock, and follow stints, fuel and stops"
+          onPress={() => openScreen('Race')}
+        />
+      </Panel>
+    </Screen>
+  );
+}

@@ -1,0 +1,43 @@
+import { PIT_CHANNELS } from '@rtd/core/race/channels';
+import { pitRulesPreference } from '@rtd/core/race/rules';
+import { allowsChange } from '@rtd/core/race/stints';
+import Flag from 'lucide-react-native/icons/flag';
+import Minimize from 'lucide-react-native/icons/minimize-2';
+import { useCockpit, usePreference } from '../../shell/contexts';
+import { openScreen } from '../../shell/routes';
+import { useLive } from '../../shell/store';
+import { Button, IconButton } from '../../ui/Button';
+import { Row, Stack } from '../../ui/stacks';
+import { toast } from '../../ui/toast';
+import { DriverButtons } from '../crew/DriverButtons';
+import { useEditStop } from '../crew/StopSheet';
+import { setStopScreenOpen, type RunningStopProps } from './useRunningStop';
+
+export function StopControls({ stop, session, isWide }: RunningStopProps & { isWide: boolean }) {
+  const { endurance } = useCockpit();
+  const edit = useEditStop(session);
+  const [rules] = usePreference(pitRulesPreference);
+  const cameIn = useLive((state) => state.endurance.stints.findLast(({ startMs }) => startMs < stop.startMs)?.driver);
+  const goesOut = useLive(({ endurance, timing, latest }) =>
+    allowsChange(latest[PIT_CHANNELS.stationary.name] ?? 0, rules) ? endurance.nextDriver : timing.driver,
+  );
+
+  async function end() {
+    await endurance.endStop();
+    const resume = () => endurance.correctStop(session.id, stop, stop);
+    toast('Stop ended.', { action: { label: 'Undo', onPress: resume } });
+  }
+
+  const Group = isWide ? Row : Stack;
+  return (
+    <Group>
+      <DriverButtons first={cameIn} chosen={goesOut} role="Goes out" fill={isWide} />
+      <Row>
+        <Button glove fill={!isWide} label="Fuel" onPress={() => edit(stop)} />
+        <Button glove fill={!isWide} label="End stop" onPress={end} style={{ flexShrink: 1 }} />
+        <IconButton glove label="Race and pit stops" icon={Flag} onPress={() => openScreen('Race')} />
+        <IconButton glove label="Back to the gauges" icon={Minimize} onPress={() => setStopScreenOpen(stop, false)} />
+      </Row>
+    </Group>
+  );
+}

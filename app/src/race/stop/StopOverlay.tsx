@@ -1,0 +1,92 @@
+import { channelInRole, type Role } from '@rtd/core/channels/roles';
+import { uniq } from 'es-toolkit';
+import { StyleSheet } from 'react-native';
+import { CarInstruments } from '../../dash/instruments/CarInstruments';
+import { ChannelTile } from '../../dash/instruments/ChannelTile';
+import { ZoomContext } from '../../dash/instruments/Tile';
+import { MessagePanel } from '../../live/Message';
+import { useCockpit } from '../../shell/contexts';
+import { place } from '../../shell/routes';
+import { useLive } from '../../shell/store';
+import { Row, Stack } from '../../ui/stacks';
+import { useTheme } from '../../ui/theme';
+import { space } from '../../ui/tokens';
+import { useSize } from '../../ui/useSize';
+import { useWatched } from '../../ui/useWatched';
+import { StopSheet } from '../crew/StopSheet';
+import { Countdown } from './Countdown';
+import { LaneSpeed } from './LaneSpeed';
+import { StopControls } from './StopControls';
+import { useRunningStop, type RunningStopProps } from './useRunningStop';
+
+const VITALS: Role[] = ['coolant', 'oilPressure', 'oilTemp', 'battery'];
+const MOST_VITALS = 3;
+const TABLET_FROM = 560;
+/** On a lower screen, a message takes the buttons' room until it is answered, and a speed of 0 is left out. */
+const ROOM_FOR_ALL_FROM = 600;
+
+/** A confirmed stop takes over the dash, and no other screen. */
+export function StopOverlay() {
+  const running = useRunningStop();
+  const isOnDash = useWatched(place).screen === 'Dashboard';
+  return (
+    <>
+      {isOnDash && running?.takesOver && (
+        <CarInstruments restMs={50}>
+          <StopScreen {...running} />
+        </CarInstruments>
+      )}
+      <StopSheet />
+    </>
+  );
+}
+
+/** Whatever has a warning or an alarm comes first. */
+function useVitals() {
+  const channels = useWatched(useCockpit().readings.measured);
+  const raised = useLive(({ alarms }) => alarms.raised).map(({ channel }) => channel.name);
+  const usual = VITALS.flatMap((role) => channelInRole(channels, role)?.name ?? []);
+  const chosen = uniq([...raised, ...usual]).slice(0, MOST_VITALS);
+  return uniq([...usual, ...raised]).filter((name) => chosen.includes(name));
+}
+
+function StopScreen({ stop, session }: RunningStopProps) {
+  const [size, onLayout] = useSize();
+  const isRolling = useLive(({ feed }) => feed.isMoving);
+  const hasMessage = useLive(({ streaming }) => streaming.message !== null) && !isRolling;
+  const vitals = useVitals();
+  const isWide = size !== null && size.width > size.height;
+  const isLow = size !== null && size.height < ROOM_FOR_ALL_FROM;
+  const [Along, Across] = isWide ? [Row, Stack] : [Stack, Row];
+  return (
+    <Stack
+      role="region"
+      aria-label="Pit stop"
+      onLayout={onLayout}
+      style={[StyleSheet.absoluteFill, styles.screen, { backgroundColor: useTheme().bg }]}
+    >
+      {size && (
+        <ZoomContext value={Math.min(size.width, size.height) >= TABLET_FROM ? 1.4 : 1}>
+          <Along fill align="stretch">
+            <Countdown stop={stop} style={{ flex: 9 }} />
+            {hasMessage ? (
+              <MessagePanel style={isWide && { flex: 8 }} />
+            ) : (
+              (isRolling || isWide || !isLow) && <LaneSpeed style={{ flex: isRolling ? 7 : 3 }} />
+            )}
+            {vitals.length > 0 && (
+              <Across align="stretch" style={isWide ? { width: '20%' } : { height: Math.max(56, size.height / 8) }}>
+                {vitals.map((name) => (
+                  <ChannelTile key={name} name={name} style={{ flex: 1 }} />
+                ))}
+              </Across>
+            )}
+          </Along>
+          {!(hasMessage && isLow) && <StopControls {...{ stop, session, isWide }} />}
+        </ZoomContext>
+      )}
+    </Stack>
+  );
+}
+
+const styles = StyleSheet.create({ screen: { paddingHorizontal: space.m, paddingBottom: space.s } });

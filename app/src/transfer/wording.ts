@@ -1,3 +1,0 @@
-import { MOST_FILE_MB } from '@rtd/core/formats/limits';
-
-export const READABLE_FORMATS = `RaceCapture, VBO, RaceChrono, TrackAddict, AiM CSV, MoTeC CSV, RaceBox, GPX, NMEA, or any CSV with a time column, up to ${MOST_FILE_MB} MB each.`;

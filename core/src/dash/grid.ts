@@ -1,0 +1,66 @@
+import { range, sum } from 'es-toolkit';
+import type { Gauge } from './screens.ts';
+
+export interface Box {
+  left: number;
+  top: number;
+  width: number;
+  height: number;
+}
+
+export interface Page {
+  width: number;
+  height: number;
+  columns: number;
+  gap: number;
+}
+
+/** A strip's height, as a share of a row's. */
+const STRIP_SHARE = 0.28;
+
+type Sized = Pick<Gauge, 'span' | 'rows'>;
+
+function cellsOf(gauges: readonly Sized[], columns: number) {
+  const taken = new Set<number>();
+  return gauges.map((gauge) => {
+    const isStrip = gauge.rows === 0;
+    const span = isStrip ? columns : Math.min(gauge.span, columns);
+    const rows = gauge.rows || 1;
+    const covered = (first: number) =>
+      range(rows).flatMap((row) => range(span).map((column) => first + row * columns + column));
+    let first = 0;
+    while ((first % columns) + span > columns || covered(first).some((cell) => taken.has(cell))) first++;
+    for (const cell of covered(first)) taken.add(cell);
+    return { row: Math.floor(first / columns), column: first % columns, span, rows, isStrip };
+  });
+}
+
+/** Where tracks of the given weights start and how long a run of them is, in whole pixels. */
+function tracks(weights: number[], length: number, gap: number) {
+  const unit = (length - gap * (weights.length - 1)) / sum(weights);
+  const start = (index: number) => Math.round(sum(weights.slice(0, index)) * unit + index * gap);
+  return (first: number, count: number) => [start(first), start(first + count) - start(first) - gap];
+}
+
+/** A box for each gauge. Each takes the first free place that fits it, and the rows share the page, so none scrolls. */
+export function placeOnGrid(gauges: readonly Sized[], { width, height, columns, gap }: Page): Box[] {
+  const cells = cellsOf(gauges, columns);
+  const rowCount = Math.max(0, ...cells.map(({ row, rows }) => row + rows));
+  const weights = range(rowCount).map((at) =>
+    cells.some(({ row, isStrip }) => isStrip && row === at) ? STRIP_SHARE : 1,
+  );
+  const across = tracks(Array<number>(columns).fill(1), width, gap);
+  const down = tracks(weights, height, gap);
+  return cells.map(({ row, column, span, rows }) => {
+    const [[left, width], [top, height]] = [across(column, span), down(row, rows)];
+    return { left, top, width, height };
+  });
+}
+
+/** The index of the box that holds the point, or else lies nearest to it. */
+export function nearestBox(boxes: readonly Box[], x: number, y: number): number {
+  const distances = boxes.map(({ left, top, width, height }) =>
+    Math.hypot(Math.max(left - x, 0, x - left - width), Math.max(top - y, 0, y - top - height)),
+  );
+  return distances.indexOf(Math.min(...distances));
+}

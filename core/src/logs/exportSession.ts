@@ -1,0 +1,102 @@
+import { range, sumBy } from 'es-toolkit';
+import { DateTime } from 'luxon';
+import type { Job } from '../base/errors.ts';
+import type { OutputFile } from '../base/files.ts';
+import { paced, type Pacing } from '../base/giveWay.ts';
+import { columnFor, sliceBlock } from '../channels/blocks.ts';
+import type { Channel } from '../channels/channel.ts';
+import type { SampleBlock, Span } from '../channels/sample.ts';
+import type { SampleReader, Session } from '../sessions/session.ts';
+import type { Lap } from '../timing/laps/lap.ts';
+import { mapRows } from './format.ts';
+import { gpxWriter } from './writers/gpx.ts';
+import { lapTableWriter } from './writers/lapTable.ts';
+import { csvWriter, raceCaptureWriter } from './writers/tables.ts';
+import { vboWriter } from './writers/vbo.ts';
+import type { ExportSource } from './writers/writer.ts';
+
+export const EXPORT_FORMATS = {
+  racecapture: raceCaptureWriter,
+  csv: csvWriter,
+  vbo: vboWriter,
+  gpx: gpxWriter,
+  laps: lapTableWriter,
+};
+
+export type ExportKind = keyof typeof EXPORT_FORMATS;
+
+export interface Exportable extends Pick<ExportSource, 'title' | 'laps' | 'timedTrack'> {
+  reader: SampleReader;
+  session: Pick<Session, 'id' | 'startMs' | 'endMs' | 'startedUtcMs'>;
+}
+
+interface ExportChoice {
+  kind: ExportKind;
+  /** Without, the whole session. */
+  lapNumbers?: readonly number[];
+}
+
+/** Kept on each side of a chosen lap, so that its crossings of the line are in the file. */
+const LAP_MARGIN_MS = 3000;
+const CELLS_PER_SLICE = 20_000;
+
+/** Samples are read only as the file's content is, so a session of any length fits in memory. */
+export async function exportSession(
+  exportable: Exportable,
+  { kind, lapNumbers }: ExportChoice,
+  job: Job & Pacing,
+): Promise<OutputFile> {
+  const { reader, session, title, timedTrack } = exportable;
+  const { ending, mimeType, write } = EXPORT_FORMATS[kind];
+  const laps = exportable.laps.filter(({ number }) => lapNumbers?.includes(number) ?? true);
+  const spans = lapNumbers ? spansOf(laps) : [{ fromMs: session.startMs, toMs: session.endMs }];
+  const channels = await reader.channels(session.id);
+  const blocks = blocksWithin(exportable, spans, channels, job);
+
+  const date = DateTime.fromMillis(session.startedUtcMs, { locale: 'en' }).toFormat('yyyy-MM-dd HHmm');
+  const safeTitle = title
+    .replace(/[\0-\x1f/\\:*?"<>|·. ]+/g, ' ')
+    .slice(0, 80)
+    .trim();
+  const part = lapNumbers?.length === 1 ? ` lap ${lapNumbers[0]}` : '';
+  return {
+    name: `${safeTitle} ${date}${part}${ending}`.trim(),
+    mimeType,
+    content: write({ title, channels, blocks, laps, timedTrack, zeroUtcMs: session.startedUtcMs - session.startMs }),
+  };
+}
+
+function spansOf(laps: readonly Lap[]) {
+  const spans: Required<Span>[] = [];
+  for (const { startMs, endMs } of laps) {
+    const [last, fromMs, toMs] = [spans.at(-1), Math.floor(startMs - LAP_MARGIN_MS), Math.ceil(endMs + LAP_MARGIN_MS)];
+    if (last && fromMs <= last.toMs) last.toMs = toMs;
+    else spans.push({ fromMs, toMs });
+  }
+  return spans;
+}
+
+async function* blocksWithin(
+  { reader, session }: Exportable,
+  spans: Required<Span>[],
+  channels: Channel[],
+  job: Job & Pacing,
+) {
+  const rowsEach = Math.ceil(CELLS_PER_SLICE / (channels.length + 1));
+  const slicesOf = (block: SampleBlock) =>
+    range(0, block.tMs.length, rowsEach).map((from) => sliceBlock(block, from, from + rowsEach));
+  function withEveryChannel(block: SampleBlock): SampleBlock {
+    const absent = new Float64Array(block.tMs.length).fill(NaN);
+    return { channels, tMs: block.tMs, columns: channels.map((channel) => columnFor(block, channel) ?? absent) };
+  }
+
+  const totalMs = sumBy(spans, ({ fromMs, toMs }) => toMs - fromMs) || 1;
+  let doneMs = 0;
+  for (const span of spans) {
+    for await (const slice of paced(mapRows(reader.blocks(session.id, span), withEveryChannel), slicesOf, job)) {
+      job.onProgress?.((doneMs + slice.tMs[0] - span.fromMs) / totalMs);
+      yield slice;
+    }
+    doneMs += span.toMs - span.fromMs;
+  }
+}

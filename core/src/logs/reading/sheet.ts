@@ -1,0 +1,104 @@
+import { dropRightWhile, maxBy } from 'es-toolkit';
+import { parseMoment } from '../../base/dates.ts';
+import { unitOf } from '../../channels/units.ts';
+import type { ReadRows } from '../format.ts';
+import { refuseTooManyChannels } from '../limits.ts';
+import { parseNumber } from './cells.ts';
+import { isBlank, isBlankOrComment } from './delimited.ts';
+import type { Head } from './head.ts';
+import type { Column } from './rowBuffer.ts';
+import { syntaxBelow, tableReader } from './tableReader.ts';
+import { findTimeColumn, isTimeName } from './timeColumn.ts';
+
+/** Units, sources and the like. */
+const MOST_CAPTION_ROWS = 4;
+
+/** A table whose header names a time column, with whatever stands above and below the names. */
+export interface Sheet {
+  head: Head;
+  names: string[];
+  /** The rows of words between the names and the data. */
+  captions: string[][];
+  headerLines: number;
+  /** The cells after this one in the preamble. */
+  stated(key: string): string[];
+}
+
+const isValue = (cell: string) => Boolean(parseNumber(cell) ?? parseMoment(cell));
+export const withoutPadding = (cells: string[]) => dropRightWhile(cells, (cell) => !cell);
+
+/** Whether most of a row's filled cells start as numbers do. */
+export function looksLikeData(cells: readonly string[]) {
+  const filled = cells.filter(Boolean);
+  return filled.length > 0 && 2 * filled.filter((cell) => /^[+-]?[.,]?\d/.test(cell)).length >= filled.length;
+}
+
+/** `Speed (mph) *OBD` and `Speed [mph]`. The source stays in the name. */
+export function columnNamed(cell: string): Column {
+  const [, name, units, source = ''] = /^(.*)[([]([^()[\]]*)[)\]]( ?\*.*)?$/.exec(cell) ?? [];
+  return name?.trim() ? { name: name.trim() + source, units: units.trim() } : { name: cell };
+}
+
+function findHeader(rows: string[][]) {
+  const namesTime = (cells: string[]) =>
+    cells.length > 1 && !looksLikeData(cells) && cells.some((cell) => isTimeName(columnNamed(cell).name));
+  const last = rows.filter((cells) => namesTime(cells) && !cells.some(isValue)).at(-1) ?? [];
+  const lastAt = rows.indexOf(last);
+  /** Such as Date, Time, Driver, with one row of values, above the log itself. */
+  function headsTitleBlock(cells: string[], at: number) {
+    if (at > lastAt || cells.join() === last.join()) return false;
+    const [values, next] = rows.slice(at + 1, at + 10).filter((below) => !isBlank(below));
+    return next && values.some(isValue) && !looksLikeData(next);
+  }
+  const headers = rows.filter((cells, at) => namesTime(cells) && !headsTitleBlock(cells, at));
+  // A preamble may have a row called Time too, but it is shorter, and holds values.
+  return maxBy(headers, (cells) => cells.filter(Boolean).length - 2 * cells.filter(isValue).length);
+}
+
+export function findSheet(head: Head): Sheet | undefined {
+  const { rows } = head.sheet();
+  const header = findHeader(rows);
+  if (!header) return undefined;
+
+  const at = rows.indexOf(header);
+  const names = withoutPadding([header[0].replace(/^#\s*(?=.)/, ''), ...header.slice(1)]);
+  refuseTooManyChannels(names.length);
+  const captions: string[][] = [];
+  let headerLines = at + 1;
+  for (; headerLines < rows.length && captions.length < MOST_CAPTION_ROWS; headerLines++) {
+    const cells = rows[headerLines];
+    const isNumbering =
+      !cells[0] && captions.length > 0 && cells.filter(Boolean).every((cell, n) => cell === `${n + 1}`);
+    if (isBlank(cells) || isNumbering || cells.join() === header.join()) continue;
+    if (cells.some(isValue) || cells.length < names.length) break;
+    captions.push(cells);
+  }
+
+  function stated(key: string) {
+    const isKey = (cell: string) => cell.toLowerCase() === key.toLowerCase();
+    const row = rows.slice(0, at).find((cells) => cells.some(isKey)) ?? [];
+    return withoutPadding(row.slice(row.findIndex(isKey) + 1));
+  }
+  return { head, names, captions, headerLines, stated };
+}
+
+/** Units come from the names themselves, or else from the row under them. */
+export function columnsOf({ names, captions: [unitsRow] }: Sheet): Column[] {
+  return names.map((name, index) => {
+    const named = columnNamed(name);
+    const units = unitsRow?.[index].replace(/^[([](.*)[)\]]$/, '$1').replace(/^(#|-+)$/, '');
+    // Beside other units, what a name has in brackets is part of the name: `Damper (front)` in mm.
+    return !units || units === named.units || unitOf(named.units ?? '') ? named : { name, units };
+  });
+}
+
+export function sheetReader(sheet: Sheet, columns = columnsOf(sheet)): ReadRows {
+  const syntax = syntaxBelow(sheet.head, sheet.headerLines, columns);
+  const header = sheet.names.join();
+  return tableReader({
+    ...syntax,
+    columns,
+    time: findTimeColumn(columns, syntax),
+    isAside: (cells) => isBlankOrComment(cells) || withoutPadding(cells).join() === header,
+  });
+}

@@ -1,0 +1,42 @@
+import { range } from 'es-toolkit';
+import { UserError } from '../../base/errors.ts';
+import { textCell } from '../../base/spreadsheetText.ts';
+import { formatLapTime } from '../../channels/numbers.ts';
+import type { Lap } from '../../timing/laps/lap.ts';
+import { utf8 } from './textBytes.ts';
+import type { ExportFormat } from './writer.ts';
+
+const seconds = (ms?: number) => (ms === undefined ? '' : (ms / 1000).toFixed(3));
+
+const notesOn = ({ isBest, tags, excluded, didNotFinish }: Lap) =>
+  [isBest && 'best', ...tags, excluded && 'excluded', didNotFinish && 'DNF'].filter(Boolean).join(' ');
+
+export const lapTableWriter: ExportFormat = {
+  ending: ' laps.csv',
+  mimeType: 'text/csv',
+  async *write({ laps, zeroUtcMs }) {
+    if (laps.length === 0) throw new UserError('This session has no laps.');
+    const sectors = range(Math.max(...laps.map(({ sectorMs }) => sectorMs.length)));
+    const header = [
+      'Lap',
+      'Time',
+      'Time (s)',
+      ...sectors.map((index) => `Sector ${index + 1} (s)`),
+      'Penalty (s)',
+      'Driver',
+      'Started (UTC)',
+      'Notes',
+    ];
+    const rows = laps.map((lap) => [
+      lap.number,
+      formatLapTime(lap.timeMs),
+      seconds(lap.timeMs),
+      ...sectors.map((index) => seconds(lap.sectorMs[index])),
+      seconds(lap.penaltyMs),
+      textCell(lap.driver ?? ''),
+      new Date(zeroUtcMs + lap.startMs).toISOString(),
+      notesOn(lap),
+    ]);
+    yield utf8([header, ...rows].map((cells) => `${cells.join()}\n`).join(''));
+  },
+};

@@ -1,0 +1,120 @@
+import { textCell } from '../../base/spreadsheetText.ts';
+import type { Channel } from '../../channels/channel.ts';
+import { indexOfRole } from '../../channels/roles.ts';
+import type { SampleBlock } from '../../channels/sample.ts';
+import type { Lap } from '../../timing/laps/lap.ts';
+import { lineColumnsOf } from '../chosenLines.ts';
+import { columnNamed } from '../reading/sheet.ts';
+import { TextBytes, utf8 } from './textBytes.ts';
+import type { ExportFormat, ExportSource } from './writer.ts';
+
+/** A column that the session does not hold, worked out from each row's time. Times come in order. */
+interface Added {
+  channel: Channel;
+  valueAt(tMs: number): number;
+}
+
+const added = (name: string, units: string, precision: number, valueAt: Added['valueAt']): Added => ({
+  channel: { name, units, precision, min: 0, max: 0, rateHz: 1 },
+  valueAt,
+});
+
+function lapColumns(laps: readonly Lap[]): Added[] {
+  let count = 0;
+  function finishedBy(tMs: number) {
+    while (count < laps.length && laps[count].endMs <= tMs) count++;
+    return count;
+  }
+  return [
+    added('LapCount', '', 0, finishedBy),
+    added('LapTime', 'Min', 5, (tMs) => (laps[finishedBy(tMs) - 1]?.timeMs ?? 0) / 60_000),
+    added(
+      'ElapsedTime',
+      'Min',
+      5,
+      (tMs) => Math.max(0, tMs - (laps[finishedBy(tMs) - 1]?.endMs ?? laps[0].startMs)) / 60_000,
+    ),
+  ];
+}
+
+/** Other makers keep the date and the laps outside their rows. They go into the columns that the logger would write. */
+function dateAndLaps({ channels, laps, zeroUtcMs }: ExportSource): Added[] {
+  if (indexOfRole(channels, 'interval') >= 0) return [];
+  const columns = [added('Utc', 'ms', 0, (tMs) => zeroUtcMs + tMs), ...(laps.length > 0 ? lapColumns(laps) : [])];
+  return columns.filter(({ channel }) => !isTaken(channels, channel.name));
+}
+
+const addedTo = (source: ExportSource) => [
+  ...dateAndLaps(source),
+  ...lineColumnsOf(source.timedTrack).map((name) => added(name, '', 0, () => NaN)),
+];
+
+const isTaken = (channels: readonly Channel[], wanted: string) =>
+  channels.some(({ name }) => name.toLowerCase() === wanted.toLowerCase());
+
+/** Each column is one of the block's own, by its index, or an added one. */
+function rowsOf({ channels, tMs, columns: own }: SampleBlock, columns: readonly (number | Added)[], out: TextBytes) {
+  for (let row = 0; row < tMs.length; row++) {
+    for (let index = 0; index < columns.length; index++) {
+      const column = columns[index];
+      if (typeof column === 'number') out.number(own[column][row], channels[column].precision);
+      else out.number(column.valueAt(tMs[row]), column.channel.precision);
+      out.text(index === columns.length - 1 ? '\n' : ',');
+    }
+  }
+  return out.take();
+}
+
+function headerOf(
+  { channels }: ExportSource,
+  columns: readonly (number | Added)[],
+  cellOf: (channel: Channel) => string,
+) {
+  return utf8(`${columns.map((column) => cellOf(typeof column === 'number' ? channels[column] : column.channel))}\n`);
+}
+
+export const raceCaptureWriter: ExportFormat = {
+  ending: '.log',
+  mimeType: 'text/plain',
+  async *write(source) {
+    // Interval keeps its first value and then follows the session clock, so it runs on across restarts and joins.
+    const ownInterval = indexOfRole(source.channels, 'interval');
+    let leadMs: number | undefined;
+    const interval = added('Interval', 'ms', 0, (tMs) => tMs + leadMs!);
+    if (source.channels[ownInterval]?.units === 'ms') interval.channel = source.channels[ownInterval];
+    const columns = [
+      interval,
+      ...[...source.channels.keys()].filter((index) => index !== ownInterval),
+      ...addedTo(source),
+    ];
+
+    yield headerOf(source, columns, ({ name, units, min, max, rateHz }) =>
+      [textCell(name), textCell(units), min, max, rateHz].join('|'),
+    );
+    const out = new TextBytes();
+    for await (const block of source.blocks) {
+      leadMs ??= Math.round(block.columns[ownInterval]?.[0] || 0) - block.tMs[0];
+      yield rowsOf(block, columns, out);
+    }
+  },
+};
+
+export const csvWriter: ExportFormat = {
+  ending: '.csv',
+  mimeType: 'text/csv',
+  async *write(source) {
+    let startMs: number | undefined;
+    const timeName = ['Time', 'Timestamp', 'Elapsed'].find((name) => !isTaken(source.channels, name)) ?? 'Time';
+    const time = added(timeName, 's', 3, (tMs) => (tMs - startMs!) / 1000);
+    const columns = [time, ...source.channels.keys(), ...addedTo(source)];
+
+    yield headerOf(source, columns, ({ name, units }) =>
+      textCell(units || columnNamed(name).name !== name ? `${name} (${units})` : name),
+    );
+    const out = new TextBytes();
+    for await (const block of source.blocks) {
+      startMs ??= block.tMs[0];
+      yield rowsOf(block, columns, out);
+    }
+  },
+};

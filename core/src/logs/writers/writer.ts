@@ -1,0 +1,24 @@
+import type { Channel } from '../../channels/channel.ts';
+import type { SampleBlock } from '../../channels/sample.ts';
+import type { Lap } from '../../timing/laps/lap.ts';
+import type { TimedTrack } from '../../timing/stored.ts';
+
+/** A session, or the chosen laps of one. */
+export interface ExportSource {
+  title: string;
+  channels: readonly Channel[];
+  /** Each has exactly `channels`. */
+  blocks: AsyncIterable<SampleBlock>;
+  /** The date at 0 on the session clock. */
+  zeroUtcMs: number;
+  laps: readonly Lap[];
+  timedTrack?: TimedTrack | null;
+}
+
+/** One file in writers/, listed in exportSession.ts. */
+export interface ExportFormat {
+  /** Follows the session's title and date in the file's name. */
+  ending: string;
+  mimeType: string;
+  write(source: ExportSource): AsyncIterable<Uint8Array>;
+}

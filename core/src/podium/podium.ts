@@ -1,0 +1,95 @@
+import { z } from 'zod';
+import type { Clock } from '../base/clock.ts';
+import type { Faults } from '../base/faults.ts';
+import { createListeners } from '../base/listeners.ts';
+import type { Secrets } from '../base/ports.ts';
+import { watched } from '../base/watched.ts';
+import type { Sample } from '../channels/sample.ts';
+import { definePreference, type Preferences } from '../database/preferences.ts';
+import type { StreamPhase } from '../links/uplinkPhase.ts';
+import type { Connection } from '../logger/connection.ts';
+import type { Inbox } from '../messages/inbox.ts';
+import { createFramer } from './frames.ts';
+import { createModemCheck } from './modem.ts';
+import type { OpenPodium } from './podiumLink.ts';
+import { createPodiumSender } from './podiumSender.ts';
+
+export const podiumOnPreference = definePreference('streamingEnabled', z.boolean(), false);
+export const podiumRatePreference = definePreference('streamingRateHz', z.int().min(1).max(10), 10);
+export const podiumWarnedPreference = definePreference('streamingWarned', z.boolean(), false);
+
+export interface PodiumState {
+  phase: StreamPhase;
+  /** Why it is off though switched on. */
+  obstacle: 'noTcp' | 'noKey' | 'modem' | null;
+}
+
+export interface PodiumNeeds {
+  clock: Clock;
+  faults: Faults;
+  secrets: Secrets;
+  preferences: Preferences;
+  connection: Pick<Connection, 'state' | 'status' | 'request'>;
+  /** Absent in a browser, which cannot open a TCP connection. */
+  openPodium?: OpenPodium;
+}
+
+/** The stream to the vendor's service, which follows its settings. */
+export async function createPodium(needs: PodiumNeeds & { inbox: Inbox; onStarted(): void }) {
+  const { clock, faults, secrets, preferences, openPodium } = needs;
+  const state = watched<PodiumState>({ phase: 'off', obstacle: null });
+  const refusals = createListeners();
+  const checkModem = createModemCheck(needs.connection);
+  const framerAtRate = () => createFramer(preferences.get(podiumRatePreference), clock.utcMs);
+  let frameOf = framerAtRate();
+  let key = (await secrets.get('deviceKey').catch(faults.in('reading the device key'))) ?? '';
+  let sender: ReturnType<typeof createPodiumSender> | undefined;
+
+  function stop() {
+    sender?.stop();
+    sender = undefined;
+  }
+
+  function standDown(obstacle: PodiumState['obstacle']) {
+    stop();
+    state.patch({ phase: 'off', obstacle });
+  }
+
+  function onRefused() {
+    preferences.set(podiumOnPreference, false).catch(faults.in('turning streaming off'));
+    refusals.emit();
+  }
+
+  function step() {
+    if (!preferences.get(podiumOnPreference)) return standDown(null);
+    if (!openPodium) return standDown('noTcp');
+    if (!key) return standDown('noKey');
+    const modem = checkModem();
+    if (modem === 'on') return standDown('modem');
+
+    sender ??= createPodiumSender({ ...needs, openPodium, onRefused, onFirstAccepted: needs.onStarted }, key);
+    if (modem === 'off') sender.step();
+    if (sender) state.patch({ phase: sender.isLive() ? 'live' : 'buffering', obstacle: null });
+  }
+
+  preferences.onChange((changed) => changed === podiumRatePreference.key && (frameOf = framerAtRate()));
+
+  return {
+    state,
+    step,
+    stop,
+    take(sample: Sample) {
+      const frame = sender && frameOf(sample);
+      if (frame) sender?.add(frame);
+    },
+    networkChanged: (isOnline: boolean) => sender?.networkChanged(isOnline),
+    onKeyRefused: refusals.subscribe,
+    key: () => key,
+    async setKey(typed: string) {
+      if (typed.trim() === key) return;
+      await secrets.set('deviceKey', typed.trim() || null);
+      key = typed.trim();
+      stop();
+    },
+  };
+}

@@ -1,0 +1,23 @@
+import { clamp, medianBy, sumBy } from 'es-toolkit';
+import type { Lap } from '../timing/laps/lap.ts';
+import { overlapMs, type PitStop } from './stops/stop.ts';
+import { typicalLaps } from './tracker/racingLine.ts';
+
+const LAPS_AVERAGED = 10;
+
+/** How the race is getting on, in laps. `lapMs` is NaN until there is a clean lap. */
+export function paceOf(laps: readonly Lap[], stops: readonly PitStop[]) {
+  const lapMs = medianBy(typicalLaps(laps, LAPS_AVERAGED), ({ timeMs }) => timeMs);
+  return {
+    lapMs,
+    /** Laps driven by this moment, with a fraction. The out-lap runs up to 0. */
+    lapsAt(atMs: number) {
+      const done = laps.findLastIndex(({ endMs }) => endMs <= atMs) + 1;
+      const lap = { startMs: laps[done - 1]?.endMs ?? laps[0]?.startMs ?? atMs, endMs: atMs };
+      const drivingMs = atMs - lap.startMs - sumBy(stops, (stop) => overlapMs(stop, lap));
+      return done + clamp(drivingMs / lapMs || 0, -1, 0.99);
+    },
+  };
+}
+
+export type Pace = ReturnType<typeof paceOf>;

@@ -1,0 +1,121 @@
+import { expect, test } from 'vitest';
+import { lineAt } from '../timing/testing/drives.ts';
+import { lengthMs, sessionStops } from './stops/stop.ts';
+import { driveOval, inLap, lap, OVAL, slowLap } from './testing/oval.ts';
+import { raceCar, simulatedRace } from './testing/raceCar.ts';
+
+const listOf = (car) =>
+  car
+    .status()
+    .stops.map((stop) => [stop.confirmed, ...[lengthMs(stop), stop.stationaryMs].map((ms) => Math.round(ms / 1000))]);
+
+test('of a hairpin, a yellow, a halt on track and a pit visit, the visit alone is confirmed', async () => {
+  const withHairpin = (points) => points.map((point, index) => (index > 40 && index < 50 ? point.with(2, 9) : point));
+  const laps = [lap(), lap(), slowLap(6), slowLap(25, 60), inLap([40]), lap(), lap()].map(withHairpin);
+  const car = await driveOval(laps, { drivers: ['Jo', 'Kim'] });
+
+  expect(listOf(car)).toEqual([
+    [false, 42, 0],
+    [false, 60, 60],
+    [true, 70, 40],
+  ]);
+  expect(car.status().stops[2].lapNumber).toBe(5);
+  expect(car.state().laps.map(({ driver }) => driver)).toEqual(['Jo', 'Jo', 'Jo', 'Jo', 'Jo', 'Kim', 'Kim']);
+  expect(car.state().laps[4].tags).toContain('in');
+});
+
+test('a hairpin is no stop on an unknown track either, not even on the first lap', async () => {
+  expect(listOf(await driveOval([slowLap(9), slowLap(9), slowLap(9)], { track: OVAL }))).toEqual([]);
+});
+
+test.for([
+  ['two halts in one visit are one stop', inLap([20, 15], { mps: 15 }), [[true, 55, 35]]],
+  ['a drive-through above the entry speed is a stop', inLap([], { mps: 15 }), [[true, 20, 0]]],
+  ['a stop under a long yellow starts at pit entry', inLap([40], { before: lap(600) }), [[true, 70, 40]]],
+  ['a crawl past the pits is not confirmed', inLap([], { y: -4, mps: 8 }), [[false, 38, 0]]],
+  ['a red flag on the pit straight is not confirmed', inLap([90], { y: -4 }), [[false, 120, 90]]],
+])('%s', async ([, visit, expected]) => {
+  const [[confirmed, seconds, stoodS]] = expected;
+  const found = listOf(await driveOval([lap(), lap(), visit, lap()]));
+  expect(found).toEqual([[confirmed, expect.closeTo(seconds, -0.4), stoodS]]);
+});
+
+test('a spin into the gravel is not a pit stop', async () => {
+  const spin = [...lap().slice(0, 31), [600, 160, 50], [560, 185, 20, 45], [540, 160, 8], ...lap().slice(31)];
+  expect(listOf(await driveOval([lap(), lap(), spin, lap()], { track: OVAL }))).toMatchObject([[false, 49, 45]]);
+});
+
+test.for(['running', 'stored'])('halts in a %s session are dropped once it is timed on a course', async (kind) => {
+  const car = await driveOval([lap(), slowLap(25, 60)], { track: OVAL });
+  const id = car.sessionId();
+  const stored = () => car.documents.of(sessionStops, id).all();
+  if (kind === 'stored') await car.recorder.end();
+  expect(await stored()).toHaveLength(1);
+  const course = { ...OVAL, id: 'own:course', finish: lineAt(-100, 0, 90) };
+  await (kind === 'stored' ? car.timing.retime(id, course) : car.raceOn(course));
+  await expect.poll(stored, { timeout: 10_000 }).toEqual([]);
+});
+
+test('a lane learned from the first stop makes a later drive-through a stop', async () => {
+  const car = await driveOval([lap(), lap(), inLap([30]), lap(), inLap([], { mps: 15 }), lap()], { track: OVAL });
+  expect(listOf(car)).toEqual([
+    [true, 60, 30],
+    [true, 20, 0],
+  ]);
+});
+
+test('after a change at a stop, each driver has their own reference', async () => {
+  const laps = [lap(100), lap(101), inLap([40]), lap(110), lap(106), lap(107)];
+  const drivers = ['Jo', 'Kim'];
+  expect((await driveOval(laps, { drivers })).state().reference).toMatchObject({
+    driver: 'Kim',
+    timeMs: expect.closeTo(106_000, -2),
+  });
+
+  const car = await driveOval([...laps, inLap([40]), lap(110)], { drivers });
+  expect(car.state().reference).toMatchObject({ driver: 'Jo', timeMs: expect.closeTo(100_000, -2) });
+  expect(car.status().stints.map(({ driver }) => driver)).toEqual(['Jo', 'Kim', 'Jo']);
+});
+
+test('a wrong proposal is corrected laps later, back to the stop', async () => {
+  const car = await driveOval([lap(), inLap([40]), lap(), inLap([]), lap()], { drivers: ['Jo', 'Kim', 'Sam'] });
+  await car.endurance.setDriver('Sam');
+  expect(car.state().laps.map(({ driver }) => driver)).toEqual(['Jo', 'Jo', 'Sam', 'Sam', 'Sam']);
+  await car.endurance.setDriver('Jo');
+  expect(car.status().stints).toMatchObject([{ driver: 'Jo', endMs: null }]);
+});
+
+test('a stint is timed from pit exit, warned of aloud, and added to its driver’s total', async () => {
+  const car = await raceCar({ drivers: ['Jo', 'Kim'], race: { stintLimitMin: 3, stintWarningMin: 1 } });
+  await car.roll([100, 100], [0, 10], [100, 20], [0, 30], [100, 50], [0, 30], [100, 181]);
+  expect(car.status().stints.map(({ driver }) => driver)).toEqual(['Jo', 'Kim', 'Jo']);
+  expect(['stint', 'stintLeft', 'driverTotal'].map((key) => Math.round(car.pitGauge(key) / 1000))).toEqual([
+    181, -1, 311,
+  ]);
+  expect(car.spoken).toEqual(['1 minute left in this stint', '1 minute left in this stint', 'Stint limit reached']);
+});
+
+test.for([
+  [
+    'in a slow bend starts no stop',
+    [slowLap(9), slowLap(9), slowLap(9)],
+    (row) => row.tMs > 150_000 && row.mps === 9,
+    [],
+  ],
+  ['in the pit lane ends no stop', [lap(), inLap([90], { mps: 16 }), lap()], (row) => row.mps === 16, [[true, 109]]],
+])('a receiver that freezes for 40 s %s', async ([, laps, isWhereItFreezes, expected]) => {
+  let frozen;
+  function distort(row) {
+    frozen ??= isWhereItFreezes(row) ? row : undefined;
+    return frozen && row.tMs < frozen.tMs + 40_000 ? { ...frozen, tMs: row.tMs } : row;
+  }
+  expect(listOf(await driveOval(laps, { distort })).map((stop) => stop.slice(0, 2))).toEqual(expected);
+});
+
+test('a stop is confirmed even while the disk takes no samples', async () => {
+  const car = await raceCar();
+  car.sessions.append = () => new Promise(() => {});
+  const race = simulatedRace({ stops: [{ afterLap: 2, stopS: 30 }] });
+  await race.driveLaps(car, 2);
+  expect(car.status().stops).toMatchObject([{ confirmed: true }]);
+});

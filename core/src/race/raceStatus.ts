@@ -1,0 +1,78 @@
+import { z } from 'zod';
+import type { PitStop } from './stops/stop.ts';
+
+const unknownOr = <T extends z.ZodType>(schema: T) => schema.nullable().default(null);
+const rangeSchema = z.object({ low: z.number(), high: z.number() });
+
+const stintSchema = z.object({
+  number: z.number(),
+  driver: z.string().nullable(),
+  startMs: z.number(),
+  /** Null for the one under way. */
+  endMs: z.number().nullable(),
+});
+
+/** One driver's spell in the car. A stop at which they stay in does not end it. */
+export type Stint = z.infer<typeof stintSchema>;
+
+export const raceClockSchema = z.object({ startMs: z.number(), endMs: z.number() });
+export type RaceClock = z.infer<typeof raceClockSchema>;
+
+/** Null stands for "not enough data". */
+const fuelSchema = z.object({
+  litres: unknownOr(z.number()),
+  /** `litres` comes from a level sensor, not from counting. */
+  isMeasured: z.boolean().default(false),
+  tankL: unknownOr(z.number()),
+  perLapL: unknownOr(z.number()),
+  lapsLeft: unknownOr(rangeSchema),
+  minutesLeft: unknownOr(rangeSchema),
+});
+
+export type FuelOutlook = z.infer<typeof fuelSchema>;
+
+const windowEdgeSchema = z.object({ lap: z.number(), atMs: z.number() });
+
+const nextStopSchema = z.object({
+  /** Coming in earlier costs an extra stop. Null without a race clock. */
+  opens: windowEdgeSchema.nullable(),
+  closes: windowEdgeSchema,
+  reason: z.enum(['fuel', 'stint']),
+});
+
+export type NextStop = z.infer<typeof nextStopSchema>;
+
+/** Moments are on the session clock. Older apps send it to the pit wall too: new fields need defaults. */
+export const raceStatusSchema = z.object({
+  /** The stop that is running. `targetMs` is a length of time, `leaveAtMs` a moment. */
+  stop: unknownOr(
+    z.object({
+      id: z.string(),
+      startMs: z.number(),
+      confirmed: z.boolean(),
+      targetMs: z.number().nullable(),
+      leaveAtMs: z.number().nullable(),
+    }),
+  ),
+  race: unknownOr(raceClockSchema),
+  stints: z.array(stintSchema).default([]),
+  stintLimitMs: unknownOr(z.number()),
+  /** In driving order. */
+  drivers: z.array(z.string()).default([]),
+  nextDriver: unknownOr(z.string()),
+  fuel: fuelSchema.prefault({}),
+  /** Null without enough data, or where `stopsToGo` is 0. */
+  nextStop: unknownOr(nextStopSchema),
+  stopsToGo: unknownOr(z.number()),
+  /** The stints still to come, if each runs as long as it can. */
+  plan: z.array(stintSchema).default([]),
+});
+
+export type RaceStatus = z.infer<typeof raceStatusSchema>;
+
+export interface EnduranceState extends RaceStatus {
+  /** Those of the session being recorded, the running one last. */
+  stops: readonly PitStop[];
+}
+
+export const NO_RACE: EnduranceState = { ...raceStatusSchema.parse({}), stops: [] };

@@ -1,0 +1,92 @@
+import { expect, test } from 'vitest';
+import { UNIT_SYSTEMS } from '../channels/display.ts';
+import { createFuelLog } from './fuel/fuelLog.ts';
+import { loadRecords } from './records.ts';
+import { raceReport } from './report.ts';
+import { reportCsv } from './reportCsv.ts';
+import { lengthMs } from './stops/stop.ts';
+import { driveOval, inLap, lap, withPitLines } from './testing/oval.ts';
+
+/** Jo drives four laps and Kim five. The stop lasts 70 s, and 12 L fill the tank. */
+async function finishedRace() {
+  const laps = [
+    lap(100),
+    lap(101),
+    lap(102),
+    inLap([40]),
+    lap(106),
+    lap(106),
+    lap(150),
+    lap(106),
+    inLap([5]),
+    lap(120),
+  ];
+  const car = await driveOval(laps, { drivers: ['Jo', '=Kim'] });
+  const id = car.sessionId();
+  await car.endurance.correctStop(id, car.status().stops[0], { fuel: { addedL: 12, isFull: true } });
+  await car.recorder.end();
+  const session = await car.sessions.get(id);
+  const report = async () =>
+    raceReport({
+      session,
+      laps: car.state().laps,
+      records: await loadRecords(car.documents, id),
+      log: createFuelLog(0),
+      tankL: 60,
+    });
+  return { car, session, report };
+}
+
+test('the report gives each driver’s pace on clean laps, the time in the pits and the fuel', async () => {
+  const { session, report } = await finishedRace();
+  const near = (value) => expect.closeTo(value, -2);
+  expect(await report()).toMatchObject({
+    drivers: [
+      { driver: 'Jo', laps: 4, bestMs: near(100_000), meanMs: near(101_000), deviationMs: near(816), fuelPerLapL: 3 },
+      { driver: '=Kim', laps: 6, meanMs: near(106_000), deviationMs: near(0), fuelPerLapL: NaN },
+    ],
+    pitMs: expect.closeTo(105_000, -3),
+    fuelAddedL: 12,
+  });
+
+  const [header, ...rows] = reportCsv(await report(), session.startMs, UNIT_SYSTEMS.imperial)
+    .trim()
+    .split('\n');
+  expect(header).toMatch(/^Kind,Driver,.*,Fuel added \(gal\)$/);
+  expect(rows.map((row) => row.split(',', 2).join())).toEqual([
+    'Stint,"Jo"',
+    `Stint,"'=Kim"`,
+    'Stop,""',
+    'Stop,""',
+    'Driver,"Jo"',
+    `Driver,"'=Kim"`,
+  ]);
+  expect(rows[2]).toMatch(/,3\.17$/);
+});
+
+test('a stored race is renamed and searched again, and keeps what the crew entered', async () => {
+  const { car, session, report } = await finishedRace();
+  const { stints, stops } = await report();
+  await car.endurance.nameStint(session.id, stints[1], 'Sam');
+  await car.endurance.correctStop(session.id, stops[1], { endMs: stops[1].startMs + 33_000 });
+
+  // Pit exit moves 100 m up the lane, which takes 10 s off a stop.
+  await car.raceOn(withPitLines(-200));
+  await car.endurance.findStopsAgain(session, {});
+  const again = await report();
+  expect(again.stops.map((stop) => [Math.round(lengthMs(stop) / 1000), stop.fuel?.addedL])).toEqual([
+    [60, 12],
+    [33, undefined],
+  ]);
+  expect(again.drivers).toMatchObject([
+    { driver: 'Jo', laps: 4 },
+    { driver: 'Sam', laps: 6 },
+  ]);
+
+  const undo = await car.endurance.removeStop(session.id, again.stops[0]);
+  await car.endurance.findStopsAgain(session, {});
+  expect((await report()).stops).toEqual([again.stops[1]]);
+  await undo();
+  await car.endurance.findStopsAgain(session, {});
+  expect((await report()).stops.map(({ fuel }) => fuel?.addedL)).toEqual([12, undefined]);
+});

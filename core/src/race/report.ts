@@ -1,0 +1,71 @@
+import { mean, minBy, sum, sumBy, uniq } from 'es-toolkit';
+import { consistencyOf } from '../timing/laps/consistency.ts';
+import { isClean, type Lap } from '../timing/laps/lap.ts';
+import { byFlow, byLevel } from './fuel/consumption.ts';
+import type { FuelLog } from './fuel/fuelLog.ts';
+import type { Stint } from './raceStatus.ts';
+import type { RaceRecords } from './records.ts';
+import { drivenMs, lapsIn, stintsOf } from './stints.ts';
+import { isDuring, lengthMs, stopsMade, type PitStop } from './stops/stop.ts';
+
+/** A logger that ran for longer before the first lap had nobody in the car. */
+const LONGEST_WAIT_MS = 30 * 60_000;
+
+/** On clean laps. NaN where there are too few to say. */
+function paceOn(laps: readonly Lap[]) {
+  const clean = laps.filter(isClean);
+  const steady = consistencyOf(laps);
+  return {
+    laps: laps.length,
+    cleanLaps: clean.length,
+    bestMs: minBy(clean, ({ timeMs }) => timeMs)?.timeMs ?? NaN,
+    meanMs: steady?.meanMs ?? mean(clean.map(({ timeMs }) => timeMs)),
+    deviationMs: steady?.deviationMs ?? NaN,
+  };
+}
+
+/** What went in during and after a stint that began and ended with a full tank. */
+function refilledL(stint: Stint, stops: readonly PitStop[]) {
+  const before = stops.findLast(({ startMs }) => startMs < stint.startMs);
+  const fills = stops.filter(({ startMs }) => isDuring(stint, startMs)).map(({ fuel }) => fuel);
+  const isBrimToBrim = (!before || before.fuel?.isFull) && fills.at(-1)?.isFull;
+  return isBrimToBrim ? sumBy(fills, (fill) => fill?.addedL ?? NaN) : NaN;
+}
+
+interface Race {
+  session: { startMs: number; endMs: number };
+  laps: readonly Lap[];
+  records: RaceRecords;
+  log: FuelLog;
+  tankL: number | null;
+}
+
+export function raceReport({ session, laps, records, log, tankL }: Race) {
+  const stops = stopsMade(records.stops);
+  const startMs = laps[0]?.startMs - session.startMs > LONGEST_WAIT_MS ? laps[0].startMs : session.startMs;
+  const stints = stintsOf({ ...session, startMs }, records).map((stint) => {
+    const driven = lapsIn(stint, laps);
+    const sensed = byFlow(log, driven) ?? byLevel(log, driven, tankL ?? NaN);
+    return { ...stint, ...paceOn(driven), fuelPerLapL: sensed?.perLap ?? refilledL(stint, stops) / driven.length };
+  });
+  const drivers = uniq([...stints, ...laps].map(({ driver }) => driver)).map((driver) => {
+    const fuelled = stints.filter((stint) => stint.driver === driver && Number.isFinite(stint.fuelPerLapL));
+    return {
+      driver,
+      drivenMs: drivenMs(stints, driver),
+      ...paceOn(laps.filter((lap) => lap.driver === driver)),
+      fuelPerLapL: sumBy(fuelled, (stint) => stint.fuelPerLapL * stint.laps) / sumBy(fuelled, (stint) => stint.laps),
+    };
+  });
+  const addedL = stops.flatMap(({ fuel }) => fuel?.addedL ?? []);
+  return {
+    stints,
+    drivers,
+    stops,
+    pitMs: sumBy(stops, (stop) => lengthMs(stop)),
+    stationaryMs: sumBy(stops, (stop) => stop.stationaryMs),
+    fuelAddedL: addedL.length > 0 ? sum(addedL) : NaN,
+  };
+}
+
+export type RaceReport = ReturnType<typeof raceReport>;

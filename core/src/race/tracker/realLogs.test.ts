@@ -1,0 +1,99 @@
+import { diskFile } from '@rtd/cli/diskFile';
+import { sumBy } from 'es-toolkit';
+import { readFileSync } from 'node:fs';
+import { describe, expect, test } from 'vitest';
+import { hasReferenceData, referencePath } from '../../../../test/support/referenceData.ts';
+import { importTexts } from '../../logs/testing/logs.ts';
+import { readFixes } from '../../timing/fixes/fixReader.ts';
+import { findStops } from '../findStops.ts';
+import { pitRulesSchema } from '../rules.ts';
+import { lengthMs, overlapMs, stopsMade } from '../stops/stop.ts';
+import { raceCar } from '../testing/raceCar.ts';
+import { PitTracker } from './pitTracker.ts';
+import { typicalLaps } from './racingLine.ts';
+
+const recordings = hasReferenceData ? JSON.parse(readFileSync(referencePath('logs/expected.json'), 'utf8')) : [];
+const withHalts = recordings.filter(({ pitVisits, otherStopsS }) => pitVisits.length + otherStopsS.length > 0);
+
+/** One team's trace has no header. Its columns are clock, Unix seconds, lap, latitude, longitude and mph. */
+function withHeader(path) {
+  const rows = readFileSync(path, 'utf8')
+    .trim()
+    .split('\n')
+    .map((row) => row.split(','));
+  const lines = rows.map(([, seconds, , ...rest]) => [Math.round(1000 * (seconds - rows[0][1])), ...rest.slice(0, 3)]);
+  return ['"Interval"|"ms"|0|0|1,"Latitude"|""|0|0|1,"Longitude"|""|0|0|1,"Speed"|"mph"|0|0|1', ...lines].join('\n');
+}
+
+async function importRecording({ file, format }) {
+  const path = referencePath('logs', file);
+  return importTexts(format === 'gps-csv' ? withHeader(path) : await diskFile(path));
+}
+
+describe.skipIf(!hasReferenceData)('real logs', () => {
+  test.for(withHalts)('in $file, each mid-race visit and nothing else is one confirmed stop', async (recording) => {
+    const imported = await importRecording(recording);
+    const { sessions, session, timedTrack } = imported;
+    const unmapped = timedTrack && { track: { ...timedTrack.track, pitEntry: undefined, pitExit: undefined } };
+    const drive = { ...imported, fixes: await readFixes(sessions, session.id) };
+    const visits = recording.pitVisits.filter(({ kind }) => kind === 'mid');
+
+    for (const stops of [
+      imported.stops,
+      await findStops(sessions, drive, pitRulesSchema.parse({ minStopS: 300 })),
+      await findStops(sessions, { ...drive, timedTrack: unmapped }, pitRulesSchema.parse({})),
+    ]) {
+      const confirmed = stops.filter((stop) => stop.confirmed);
+      expect(confirmed).toHaveLength(visits.length);
+      visits.forEach(({ startS, endS, stationaryS }, index) => {
+        const visit = { startMs: 1000 * startS, endMs: 1000 * endS };
+        expect(overlapMs(confirmed[index], visit) / 1000).toBeGreaterThan(endS - startS - 10);
+        expect(confirmed[index].stationaryMs / 1000).toBeGreaterThan(sumBy(stationaryS, ([from, to]) => to - from) - 1);
+      });
+    }
+  });
+
+  test('real laps at half speed, as under a yellow flag, confirm no stop even for a moment', async () => {
+    const { sessions, session, timedTrack, laps } = await importRecording({ file: 'racecapture/rc_adj.log' });
+    const fixes = await readFixes(sessions, session.id);
+    const confirmedOn = new Set();
+    for (const { number, startMs, endMs } of laps.slice(2, -1)) {
+      const onStop = (stop) => stop.confirmed && confirmedOn.add(number);
+      const tracker = new PitTracker(pitRulesSchema.parse({}), { onStop, onWithdrawn() {} });
+      const before = typicalLaps(laps.filter((lap) => lap.endMs <= startMs));
+      tracker.setVenue({ track: timedTrack.track, laps: before.map((lap) => fixes.ofLap(lap)) });
+      for (const fix of fixes.ofLap({ startMs, endMs: endMs + 30_000 })) {
+        tracker.takeFix({ ...fix, tMs: 2 * fix.tMs, speedMps: fix.speedMps / 2 });
+      }
+    }
+    expect(laps.length).toBeGreaterThan(30);
+    expect([...confirmedOn]).toEqual([]);
+  });
+
+  const races = withHalts.filter(({ pitVisits }) => pitVisits.some(({ kind }) => kind === 'mid'));
+
+  test.for(races)('$file gives the same stops live as imported', async (recording) => {
+    const { sessions, session, stops } = await importRecording(recording);
+    const fixes = (await readFixes(sessions, session.id)).ofLap(session);
+    const car = await raceCar();
+    const sinceMs = 1000 * (recording.pitVisits[0].endS - 100);
+    await car.drive(fixes.filter(({ tMs }) => tMs > sinceMs).map((fix) => ({ ...fix, mps: fix.speedMps })));
+    const secondsOf = (list) => stopsMade(list).map((stop) => lengthMs(stop) / 1000);
+    expect(secondsOf(car.status().stops)).toEqual(secondsOf(stops).map((seconds) => expect.closeTo(seconds, -1)));
+  });
+});
+
+test('a log with speed alone has its stops found, in mph as in km/h', async () => {
+  for (const [units, perKmh] of [
+    ['kph', 1],
+    ['mph', 0.621371],
+  ]) {
+    const kmhAt = (second) => (second >= 20 && second < 65 ? 30 : second >= 100 && second < 160 ? 0 : 55);
+    const rows = Array.from({ length: 1800 }, (_, step) => `${step * 100},${(kmhAt(step / 10) * perKmh).toFixed(2)}`);
+    const imported = await importTexts([`"Interval"|"ms"|0|0|10,"Speed"|"${units}"|0|0|10`, ...rows].join('\n'));
+    expect(imported.stops).toMatchObject([
+      { startMs: expect.closeTo(20_000, -2.5), endMs: expect.closeTo(65_000, -2.5), confirmed: false },
+      { startMs: expect.closeTo(100_000, -2.5), endMs: expect.closeTo(160_000, -2.5), confirmed: true },
+    ]);
+  }
+});

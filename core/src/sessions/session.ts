@@ -1,0 +1,58 @@
+import { z } from 'zod';
+import type { Subscribe } from '../base/listeners.ts';
+import type { Channel } from '../channels/channel.ts';
+import type { SampleBlock, Span, Trace } from '../channels/sample.ts';
+
+/** A stored format: new fields need defaults. */
+export const sessionSchema = z.object({
+  id: z.string(),
+  source: z.enum(['live', 'imported']),
+  /** A session left `recording` by a crash is taken up again. One left `importing` is removed. */
+  status: z.enum(['recording', 'importing', 'complete']),
+  /** The user's own; blank until given. */
+  name: z.string().default(''),
+  notes: z.string().default(''),
+  fileName: z.string().nullable().default(null),
+  /** The date of the first sample. */
+  startedUtcMs: z.number(),
+  /** When samples were last written. */
+  updatedUtcMs: z.number(),
+  /** The first and last sample, on the session clock. */
+  startMs: z.number(),
+  endMs: z.number(),
+  /** Kept up by timing, so that the list of sessions reads no laps. */
+  trackId: z.string().nullable().default(null),
+  trackName: z.string().nullable().default(null),
+  lapCount: z.number().default(0),
+  bestLapMs: z.number().nullable().default(null),
+});
+
+export type Session = z.infer<typeof sessionSchema>;
+
+export type NewSession = Pick<Session, 'source' | 'status' | 'startedUtcMs' | 'startMs'> & Partial<Session>;
+
+/** Where analysis gets samples: this phone's store, or the server behind a pit wall. */
+export interface SampleReader {
+  /** Every channel that the session ever had. */
+  channels(sessionId: string): Promise<Channel[]>;
+  /** In time order and bounded memory. With `names`, a block has only those of them in its channel list, in that order. */
+  blocks(sessionId: string, span?: Span, names?: readonly string[]): AsyncIterable<SampleBlock>;
+  /** One for each name that the session has, in the order asked. */
+  traces(sessionId: string, names: readonly string[], span?: Span): Promise<Trace[]>;
+}
+
+export interface SessionStore extends SampleReader {
+  /** Newest first, without those being imported or deleted. */
+  list(): Promise<Session[]>;
+  get(sessionId: string): Promise<Session | undefined>;
+  create(session: NewSession): Promise<Session>;
+  update(sessionId: string, fields: Partial<Omit<Session, 'id'>>): Promise<void>;
+  /** On disk, whole or not at all, when it resolves. Blocks of any size and channel list, in time order. Moves `endMs`. */
+  append(sessionId: string, block: SampleBlock): Promise<void>;
+  /** Hides the session at once. `restore` brings it back until `purge`, which also runs at start-up. */
+  remove(sessionId: string): Promise<void>;
+  restore(sessionId: string): Promise<void>;
+  purge(sessionId: string): Promise<void>;
+  /** Gives the id of a session that was created, updated or removed. Appending is no such change. */
+  onChange: Subscribe<string>;
+}

@@ -1,0 +1,103 @@
+import { memoize } from 'es-toolkit';
+import type { Faults } from '../../base/faults.ts';
+import { blockWithin, channelsNamed, mergeChannelLists, sliceBlock, tracesOf } from '../../channels/blocks.ts';
+import { channelSchema, type Channel } from '../../channels/channel.ts';
+import type { SampleBlock, Span } from '../../channels/sample.ts';
+import type { Database } from '../../database/database.ts';
+import type { Documents } from '../../database/documents.ts';
+import { sessionGaps } from '../gaps.ts';
+import { DamagedBlock } from '../packing/bits.ts';
+import { decodeBlock } from '../packing/blockCodec.ts';
+import type { SampleReader } from '../session.ts';
+
+export interface ChunkRow {
+  from_ms: number;
+  to_ms: number;
+  /** How many rows the session has, up to the end of this chunk. */
+  end_row: number;
+  layout: number;
+  bytes: Uint8Array;
+}
+
+export interface ChunkNeeds {
+  database: Database;
+  documents: Documents;
+  faults: Faults;
+}
+
+const CHUNKS_PER_QUERY = 16;
+
+const chunksAfter = (table: string) =>
+  `SELECT from_ms, to_ms, end_row, layout, bytes FROM ${table} WHERE session_id = ?1 AND (to_ms, end_row) > (?2, ?3)`;
+
+// The subquery finds the first chunk to end after the span, so that the index is walked no further.
+const NEXT_CHUNKS = `
+  ${chunksAfter('chunks')} AND to_ms <= ifnull((SELECT min(to_ms) FROM chunks WHERE session_id = ?1 AND to_ms > ?4), ?4)
+  UNION ALL ${chunksAfter('tail_chunks')} AND from_ms <= ?4
+  ORDER BY to_ms, end_row LIMIT ${CHUNKS_PER_QUERY}`;
+
+/** A chunk's `layout` is an index into these. */
+export async function readLayouts(database: Database, sessionId: string): Promise<Channel[][]> {
+  const query = 'SELECT json FROM layouts WHERE session_id = ? ORDER BY layout';
+  const rows = await database.all<{ json: string }>(query, sessionId);
+  return rows.map(({ json }) => channelSchema.array().parse(JSON.parse(json)));
+}
+
+/** Gives nothing for a damaged chunk, and marks its time as a gap. */
+export async function unlessDamaged(
+  { documents, faults }: ChunkNeeds,
+  sessionId: string,
+  { from_ms: fromMs, to_ms: toMs, bytes }: ChunkRow,
+  unpack: (bytes: Uint8Array) => SampleBlock,
+) {
+  try {
+    if (ArrayBuffer.isView(bytes)) return unpack(bytes);
+  } catch (error) {
+    if (!(error instanceof DamagedBlock)) throw error;
+  }
+  const gaps = documents.of(sessionGaps, sessionId);
+  if (!(await gaps.get(String(fromMs)))) {
+    await gaps.put({ fromMs, toMs, cause: 'damaged' }).catch(faults.in('marking damaged samples'));
+  }
+  return undefined;
+}
+
+export function createChunkReader(needs: ChunkNeeds): SampleReader {
+  const { database } = needs;
+  const channels = async (sessionId: string) => mergeChannelLists(await readLayouts(database, sessionId));
+
+  async function* chunksWithin(sessionId: string, { fromMs = -Infinity, toMs = Infinity }: Span) {
+    const untilMs = Math.min(toMs, Number.MAX_SAFE_INTEGER);
+    let after = { to_ms: Math.max(fromMs, Number.MIN_SAFE_INTEGER), end_row: 0 };
+    for (;;) {
+      const chunks = await database.all<ChunkRow>(NEXT_CHUNKS, sessionId, after.to_ms, after.end_row, untilMs);
+      yield* chunks;
+      if (chunks.length < CHUNKS_PER_QUERY) return;
+      after = chunks[chunks.length - 1];
+    }
+  }
+
+  async function* blocks(sessionId: string, span: Span = {}, names?: readonly string[]) {
+    const askedOf = memoize((layout: Channel[]) => (names ? channelsNamed(layout, names) : layout));
+    let layouts: Channel[][] = [];
+    let endRow = 0;
+    for await (const chunk of chunksWithin(sessionId, span)) {
+      if (chunk.layout >= layouts.length) layouts = await readLayouts(database, sessionId);
+      const layout = layouts[chunk.layout] ?? [];
+      const whole = await unlessDamaged(needs, sessionId, chunk, (bytes) => decodeBlock(bytes, layout, names));
+      // A fold between two queries gives a chunk that begins with rows already handed out.
+      const newRows = chunk.end_row - endRow;
+      if (!whole || newRows <= 0) continue;
+      endRow = chunk.end_row;
+      const block = blockWithin(sliceBlock(whole, -newRows), span);
+      if (block.tMs.length > 0) yield { ...block, channels: askedOf(layout) };
+    }
+  }
+
+  return {
+    channels,
+    blocks,
+    traces: async (sessionId, names, span) =>
+      tracesOf(blocks(sessionId, span, names), channelsNamed(await channels(sessionId), names)),
+  };
+}

@@ -1,0 +1,99 @@
+import { range, sumBy } from 'es-toolkit';
+import type { Clock } from '../../base/clock.ts';
+import { joinBlocks, sliceBlock } from '../../channels/blocks.ts';
+import { channelSchema, perChannelList, type Channel } from '../../channels/channel.ts';
+import type { SampleBlock } from '../../channels/sample.ts';
+import { encodeBlock, decodeBlock } from '../packing/blockCodec.ts';
+import { readLayouts, unlessDamaged, type ChunkNeeds, type ChunkRow } from './chunkReader.ts';
+import { patchSession } from './sessionRows.ts';
+
+/** The tail is folded once it has this many cells, few enough to pack between two frames of the dash, or pieces. */
+const FOLD_AT_CELLS = 32_768;
+const FOLD_AT_PIECES = 128;
+/** What a reader must unpack to reach one sample. */
+const MOST_CHUNK_CELLS = 262_144;
+const MOST_CHUNK_ROWS = 8192;
+
+const cellsIn = ({ tMs, columns }: SampleBlock) => tMs.length * (columns.length + 1);
+const jsonOf = (channels: readonly Channel[]) => JSON.stringify(channelSchema.array().parse(channels));
+
+/**
+ * Adds samples to one session, one call at a time. A small block goes to the tail, a table with no index, so that
+ * making it durable writes a single page. What is held here changes only after a write succeeds.
+ */
+export async function openChunkWriter(needs: ChunkNeeds & { clock: Clock }, sessionId: string) {
+  const { database, clock } = needs;
+  const storedLayouts = await readLayouts(database, sessionId);
+  const layouts = storedLayouts.map(jsonOf);
+  const layoutJsonOf = perChannelList(jsonOf);
+
+  const [lastChunk] = await database.all<Omit<ChunkRow, 'from_ms' | 'bytes'>>(
+    'SELECT to_ms, end_row, layout FROM chunks WHERE session_id = ? ORDER BY to_ms DESC, end_row DESC LIMIT 1',
+    sessionId,
+  );
+  const storedTail = await database.all<ChunkRow>(
+    'SELECT * FROM tail_chunks WHERE session_id = ? AND end_row > ? GROUP BY end_row ORDER BY end_row',
+    sessionId,
+    lastChunk?.end_row ?? 0,
+  );
+  let { to_ms: endMs = -Infinity, end_row: endRow = 0, layout: tailLayout = 0 } = storedTail.at(-1) ?? lastChunk ?? {};
+  let tail: SampleBlock[] = [];
+  for (const piece of storedTail) {
+    const channels = storedLayouts[piece.layout] ?? [];
+    const block = await unlessDamaged(needs, sessionId, piece, (bytes) => decodeBlock(bytes, channels));
+    if (block) tail.push(block);
+  }
+
+  const valuesOf = (block: SampleBlock, blockEndRow: number) =>
+    [sessionId, block.tMs[0], block.tMs[block.tMs.length - 1], blockEndRow, tailLayout, encodeBlock(block)] as const;
+
+  async function layoutOf(channels: readonly Channel[]) {
+    const json = layoutJsonOf(channels);
+    if (!layouts.includes(json)) {
+      await database.run('INSERT INTO layouts VALUES (?, ?, ?)', sessionId, layouts.length, json);
+      layouts.push(json);
+    }
+    return layouts.indexOf(json);
+  }
+
+  /** Replaces the tail by full-size chunks, which end with the block if one is given. */
+  async function fold(added?: SampleBlock) {
+    if (!added && tail.length === 0) return;
+    const whole = joinBlocks(added ? [...tail, added] : tail);
+    const rows = whole.tMs.length;
+    const firstRow = endRow + (added?.tMs.length ?? 0) - rows;
+    const rowsEach = Math.ceil(rows / Math.ceil(Math.max(cellsIn(whole) / MOST_CHUNK_CELLS, rows / MOST_CHUNK_ROWS)));
+    const chunks = range(0, rows, rowsEach).map((from) =>
+      valuesOf(sliceBlock(whole, from, from + rowsEach), firstRow + Math.min(rows, from + rowsEach)),
+    );
+    await database.transaction(async (sql) => {
+      for (const chunk of chunks) await sql.run('INSERT INTO chunks VALUES (?, ?, ?, ?, ?, ?)', ...chunk);
+      if (tail.length > 0) await sql.run('DELETE FROM tail_chunks WHERE session_id = ?', sessionId);
+      await patchSession(sql, sessionId, { endMs: whole.tMs[rows - 1], updatedUtcMs: clock.utcMs() });
+    });
+    tail = [];
+  }
+
+  async function append(block: SampleBlock) {
+    const rows = block.tMs.length;
+    if (rows === 0) return;
+    if (block.tMs[0] < endMs) throw new RangeError('Samples must be added in time order.');
+    const layout = await layoutOf(block.channels);
+    if (layout !== tailLayout) await fold();
+    tailLayout = layout;
+
+    if (tail.length >= FOLD_AT_PIECES || sumBy([...tail, block], cellsIn) >= FOLD_AT_CELLS) {
+      await fold(block);
+    } else {
+      const values = valuesOf(block, endRow + rows);
+      await database.run('INSERT INTO tail_chunks VALUES (?, ?, ?, ?, ?, ?, ?)', ...values, clock.utcMs());
+      tail.push({ ...block, tMs: block.tMs.slice(), columns: block.columns.map((column) => column.slice()) });
+    }
+    endRow += rows;
+    endMs = block.tMs[rows - 1];
+  }
+
+  return { append, foldTail: () => fold() };
+}
+
+export type ChunkWriter = Awaited<ReturnType<typeof openChunkWriter>>;

@@ -1,0 +1,33 @@
+import type { Sql, SqlValue } from '../../database/database.ts';
+import { sessionSchema, type Session } from '../session.ts';
+
+interface SessionRow {
+  id: string;
+  json: string;
+  tail_ms: number | null;
+  tail_utc_ms: number | null;
+}
+
+/** A small append leaves the session's own row alone, so its end is read from the tail where there is one. */
+export async function selectSessions(sql: Sql, condition: string, ...values: SqlValue[]): Promise<Session[]> {
+  const rows = await sql.all<SessionRow>(
+    `SELECT id, json, tail_ms, tail_utc_ms FROM sessions
+     LEFT JOIN (
+       SELECT session_id, max(to_ms) AS tail_ms, written_utc_ms AS tail_utc_ms FROM tail_chunks GROUP BY session_id
+     ) ON session_id = id
+     WHERE NOT is_removed AND ${condition} ORDER BY json ->> 'startedUtcMs' DESC, json ->> 'updatedUtcMs' DESC`,
+    ...values,
+  );
+  return rows.map(({ id, json, tail_ms: endMs, tail_utc_ms: updatedUtcMs }) =>
+    sessionSchema.parse({ ...JSON.parse(json), id, ...(endMs !== null && { endMs, updatedUtcMs }) }),
+  );
+}
+
+export function insertSession(sql: Sql, { id, ...fields }: Session) {
+  return sql.run('INSERT INTO sessions (id, json) VALUES (?, ?)', id, JSON.stringify(fields));
+}
+
+/** A null takes the field out, and the schema's default puts it back. */
+export function patchSession(sql: Sql, id: string, fields: Partial<Session>) {
+  return sql.run('UPDATE sessions SET json = json_patch(json, ?) WHERE id = ?', JSON.stringify(fields), id);
+}

@@ -1,0 +1,153 @@
+import type { Clock } from '../base/clock.ts';
+import { UserError } from '../base/errors.ts';
+import type { Faults } from '../base/faults.ts';
+import type { Secrets } from '../base/ports.ts';
+import { watched, type Watched } from '../base/watched.ts';
+import type { Documents } from '../database/documents.ts';
+import { LinkError } from '../links/problems.ts';
+import type { Connection } from '../logger/connection.ts';
+import type { LoggerIdentity } from '../logger/identity.ts';
+import type { Feed } from '../sources/feed.ts';
+import { sourceOf, unitIdOf } from './files/rcp.ts';
+import { openConfigLink, type ConfigLink } from './reader.ts';
+import { watchSilence } from './status/silence.ts';
+import { createArchive } from './steps/archive.ts';
+import { openDesk, type SetupState } from './steps/desk.ts';
+import { createEditing } from './steps/editing.ts';
+import { readOntoDesk } from './steps/reading.ts';
+import { writeFromDesk } from './steps/writing.ts';
+import { refuseOldFirmware } from './writer.ts';
+
+interface Needs {
+  clock: Clock;
+  faults: Faults;
+  documents: Documents;
+  secrets: Secrets;
+  connection: Pick<Connection, 'state' | 'request'>;
+  feed: Pick<Feed, 'onSample'>;
+}
+
+/** One connection to one logger. Its link dies with it, so nothing meant for this logger can reach the next. */
+interface Visit {
+  logger: LoggerIdentity;
+  link: ConfigLink;
+  read?: Promise<void>;
+}
+
+function visitTo(logger: LoggerIdentity, connection: Needs['connection']): Visit {
+  const request: Connection['request'] = async (...args) => {
+    if (connection.state.get().logger !== logger) throw new LinkError('lost');
+    return connection.request(...args);
+  };
+  return { logger, link: openConfigLink({ request }, logger.capabilities) };
+}
+
+const CLOSED: SetupState = {
+  desk: null,
+  isCurrent: false,
+  reading: null,
+  readError: null,
+  storeError: null,
+  writing: null,
+  silent: null,
+};
+
+export function createSetup({ connection, feed, faults, ...storage }: Needs) {
+  const state = watched(CLOSED);
+  const archive = createArchive(storage);
+  const needs = { state, archive };
+  const silence = watchSilence(feed, (silent) => state.patch({ silent }));
+  let visit: Visit | undefined;
+  let writeInHand = new AbortController();
+
+  const stopFollowing = connection.state.subscribe(({ logger }) => {
+    if (logger === (visit?.logger ?? null)) return;
+    visit = logger ? visitTo(logger, connection) : undefined;
+    const { desk } = state.get();
+    const isAnother = logger && desk?.logger.unitId !== unitIdOf(logger);
+    state.patch({ isCurrent: false, readError: null, desk: isAnother ? null : desk });
+    silence.startAgain();
+    if (logger) readIfUpdated(logger).catch(faults.in('looking for a lost setup'));
+  });
+
+  async function read(from: Visit) {
+    const isRead = await readOntoDesk(from.logger, from.link, needs);
+    if (visit === from) state.patch({ isCurrent: isRead });
+    from.read = undefined;
+  }
+
+  async function readAgain() {
+    if (visit && !state.get().writing) await (visit.read ??= read(visit));
+  }
+
+  async function readIfUpdated(logger: LoggerIdentity) {
+    const latest = await archive.latestSnapshot(unitIdOf(logger));
+    if (latest && sourceOf(latest.setup).firmware !== logger.firmware) await readAgain();
+  }
+
+  async function openLastLogger() {
+    const latest = await archive.latestSnapshot();
+    const desk = latest && (await openDesk(latest.setup, archive));
+    if (desk && !visit && !state.get().desk) state.patch({ desk });
+  }
+
+  function writableLink() {
+    const { desk, isCurrent, writing, reading } = state.get();
+    if (!visit || !desk || !isCurrent) throw new LinkError('lost');
+    if (writing || reading !== null) throw new UserError('The logger is busy. Try again in a moment.');
+    refuseOldFirmware(desk.logger);
+    return visit.link;
+  }
+
+  async function write(goal: 'edits' | 'restore') {
+    const link = writableLink();
+    writeInHand = new AbortController();
+    state.patch({ writing: { step: 'backUp', applied: [], fraction: 0 } });
+    try {
+      await writeFromDesk(goal, link, writeInHand.signal, needs);
+    } finally {
+      state.patch({ writing: null });
+      silence.startAgain();
+    }
+  }
+
+  return {
+    state: state as Watched<SetupState>,
+    ...createEditing(needs),
+    readAgain,
+
+    /** Nothing is read until this is called, since a long reply costs samples on Bluetooth. */
+    async open() {
+      if (!visit && !state.get().desk) await openLastLogger();
+      if (!state.get().isCurrent) await readAgain();
+    },
+
+    write: () => write('edits'),
+    /** Takes back a write that did not finish. The edits stay. */
+    restore: () => write('restore'),
+    cancelWrite: () => writeInHand.abort(),
+
+    /** Accepts the logger as it is. Its earlier setup stays among the snapshots. */
+    async declineLostSetup() {
+      const desk = state.get().desk!;
+      state.patch({ desk: { ...desk, lostSetup: null } });
+      await archive.takeSnapshot(desk.logger.unitId, { ...desk.held, ...desk.header }, 'read');
+    },
+
+    async calibrateImu() {
+      const link = writableLink();
+      // Saving the calibration would save the half-written settings with it.
+      if (state.get().desk?.unfinished) throw new UserError('Retry or restore the unfinished write first.');
+      await link.request('calImu', 1);
+      await link.request('flashCfg');
+      await readAgain();
+    },
+
+    stop() {
+      stopFollowing();
+      silence.stop();
+      writeInHand.abort();
+      return archive.settled();
+    },
+  };
+}

@@ -1,8 +1,0 @@
-import { createCircuitTimer } from './circuitTimer.ts';
-import type { LapTimer, TimerOptions } from './openLap.ts';
-import { createRunTimer } from './runTimer.ts';
-import type { TimedTrack } from './stored.ts';
-
-export function createLapTimer({ track, otherCourses }: Omit<TimedTrack, 'source'>, options: TimerOptions): LapTimer {
-  return track.finish ? createRunTimer([track, ...otherCourses], options) : createCircuitTimer(track, options);
-}

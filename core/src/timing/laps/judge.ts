@@ -1,0 +1,132 @@
+import { groupBy, median, minBy, sortBy } from 'es-toolkit';
+import type { Track } from '../../tracks/track.ts';
+import type { Mark } from '../stored.ts';
+import { SURE_WITHIN_M } from '../timer/gate.ts';
+import { courseOf, isClean, scoredMs, type Crossing, type Lap, type MeasuredLap } from './lap.ts';
+
+export interface Judging {
+  track?: Track;
+  marks?: readonly Mark[];
+  conePenaltyMs?: number;
+}
+
+/** Racing lines and speed errors make honest laps differ in length by less than this. */
+const cutBelowM = (usualM: number) => usualM * 0.98 - 20;
+/** A lap that began in a gap can be a normal lap, if its start is known better than this. */
+const MOST_DOUBT_MS = 2000;
+/** No pit lane allows more. */
+const PIT_LANE_MPS = 100 / 3.6;
+
+/** Compares a session's laps with each other, and applies what the user and the pit timer have said of them. */
+export function judgeLaps(measured: readonly MeasuredLap[], judging: Judging = {}): Lap[] {
+  const laps = applyMarks(measured, judging);
+  for (const course of Object.values(groupBy(laps, courseOf))) {
+    tagPitLane(course);
+    tagPitVisits(course, judging.marks ?? []);
+    tagDoubtful(course, judging.track);
+    tagInvalid(course);
+    markBest(course);
+  }
+  return laps;
+}
+
+function tag(lap: Lap, name: Lap['tags'][number]) {
+  if (!lap.tags.includes(name)) lap.tags.push(name);
+}
+
+function applyMarks(measured: readonly MeasuredLap[], { marks = [], conePenaltyMs = 0 }: Judging): Lap[] {
+  const inOrder = sortBy(marks, ['atMs']);
+  const changes = inOrder.filter((mark) => mark.kind === 'driver');
+  const edits = inOrder.filter((mark) => mark.kind === 'lap');
+  let [change, edit] = [0, 0];
+  return measured.map((facts) => {
+    while (changes[change]?.atMs <= facts.halfwayMs) change++;
+    const driver = changes[change - 1]?.driver ?? null;
+    const lap: Lap = {
+      ...facts,
+      tags: [],
+      valid: true,
+      isBest: false,
+      driver,
+      excluded: false,
+      cones: 0,
+      penaltyMs: 0,
+    };
+    for (; edits[edit]?.atMs <= facts.endMs; edit++) {
+      const { kind: _kind, atMs, ...fields } = edits[edit];
+      if (atMs > facts.startMs) Object.assign(lap, fields);
+    }
+    lap.penaltyMs = lap.cones * conePenaltyMs;
+    return lap;
+  });
+}
+
+/** A crossing beside the usual one and slower than it was made in the pit lane. At full speed it is GPS drift. */
+function tagPitLane(laps: Lap[]) {
+  const crossings = [laps[0].entry, ...laps.map(({ exit }) => exit)].filter((crossing) => crossing !== undefined);
+  const onTrack = crossings.filter(({ offsetM }) => Math.abs(offsetM) <= SURE_WITHIN_M);
+  const fastest = sortBy(onTrack.length > 0 ? onTrack : crossings, ['speedMps']);
+  const racing = fastest.slice(Math.floor(fastest.length / 2));
+  const usualMps = median(racing.map(({ speedMps }) => speedMps));
+  const usualOffsetM = median(racing.map(({ offsetM }) => offsetM));
+
+  function isInPitLane({ offsetM, speedMps, doubtMs }: Crossing) {
+    const asideM = Math.abs(offsetM - usualOffsetM);
+    const slowerThan = asideM > SURE_WITHIN_M ? 0.85 : asideM > 7 ? 0.6 : 0;
+    return !doubtMs && speedMps < Math.min(PIT_LANE_MPS, slowerThan * usualMps);
+  }
+
+  for (const lap of laps) {
+    const isFromRest = lap === laps[0] && lap.entry && lap.entry.speedMps < 0.5 * usualMps;
+    if (isFromRest || (lap.entry && isInPitLane(lap.entry))) tag(lap, 'out');
+    if (lap.exit && isInPitLane(lap.exit)) tag(lap, 'in');
+  }
+}
+
+function tagPitVisits(laps: Lap[], marks: readonly Mark[]) {
+  for (const visit of marks) {
+    if (visit.kind !== 'pit') continue;
+    for (const lap of laps) {
+      if (visit.atMs < lap.halfwayMs && visit.untilMs > lap.startMs) tag(lap, 'out');
+      if (visit.atMs < lap.endMs && visit.untilMs >= lap.halfwayMs) tag(lap, 'in');
+    }
+  }
+}
+
+function tagDoubtful(laps: Lap[], track: Track | undefined) {
+  const whole = laps.filter((lap) => !lap.hasGap && !lap.didNotFinish && !lap.entry?.doubtMs);
+  const lengthsM = whole.filter(({ tags }) => tags.length === 0).map(({ distanceM }) => distanceM);
+  // Until laps can outvote it, the mapped length has a say. A racing line is a little shorter than a centre line.
+  if (lengthsM.length < 3 && track?.id === laps[0].trackId && track.lengthM) lengthsM.push(0.97 * track.lengthM);
+  const shortestM = cutBelowM(median(lengthsM));
+  for (const lap of laps) {
+    if (lap.hasGap || lap.exit?.doubtMs || (lap.entry?.doubtMs ?? 0) > MOST_DOUBT_MS) tag(lap, 'estimated');
+    // A pit lane may be the shorter way, and the distance driven in a gap is a guess.
+    const isRough = lap.tags.length > 0 || lap.entry?.doubtMs;
+    if (!lap.hasGap && !lap.didNotFinish && lap.distanceM < (isRough ? 0.8 : 1) * shortestM) tag(lap, 'cut');
+  }
+}
+
+/**
+ * Under half the best clean lap. The fastest is held against the next only where a third lap can bear that out, or one
+ * red-flag lap would void the lap after it. Without GPS no lap is known to be clean, so the usual lap stands in.
+ */
+function tagInvalid(laps: Lap[]) {
+  const timesMs = laps.flatMap((lap) => (lap.tags.length === 0 && !lap.didNotFinish ? lap.timeMs : []));
+  const [firstMs, secondMs, thirdMs] = timesMs.sort((one, other) => one - other);
+  const fastestMs = thirdMs && firstMs < secondMs / 2 ? secondMs : firstMs;
+  const bestMs = laps.some(({ distanceM }) => distanceM > 0) ? fastestMs : median(timesMs);
+  for (const lap of laps) {
+    lap.valid = !(lap.timeMs < bestMs / 2);
+    if (!lap.valid) tag(lap, 'invalid');
+  }
+}
+
+/** A lap that began in a gap is estimated after all, if its doubt is all that makes it the fastest. */
+function markBest(laps: Lap[]) {
+  const clean = laps.filter(isClean);
+  const best = minBy(clean, (lap) => scoredMs(lap) + (lap.entry?.doubtMs ?? 0));
+  if (!best) return;
+  best.isBest = true;
+  for (const lap of clean) if (scoredMs(lap) < scoredMs(best)) tag(lap, 'estimated');
+}

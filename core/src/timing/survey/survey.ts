@@ -1,0 +1,111 @@
+import { compact, maxBy, minBy, sortBy, uniqBy, without } from 'es-toolkit';
+import { stepM, type LatLon } from '../../tracks/geo.ts';
+import { routeOf, strayM } from '../../tracks/route.ts';
+import { bareTrack, isLearnedTrack, isOwnTrack, type Track } from '../../tracks/track.ts';
+import type { Fix } from '../fixes/fix.ts';
+import type { TimedTrack } from '../stored.ts';
+import { fitTrack, passes, SAME_LAYOUT_M, type Fit } from './fitTrack.ts';
+import { findLoop } from './loops.ts';
+
+export const DETECTED_WITHIN_M = 1000;
+const SIDE_BY_SIDE_M = 100;
+const ON_TRACK_ABOVE_MPS = 10;
+const MOST_LOOPS = 5;
+
+export interface TrackOptions {
+  /** Tracks that may be the one, with their outlines. Far ones do no harm. */
+  candidates: readonly Track[];
+  /** Overrides detection. */
+  chosen?: Track;
+  /** The line that an imported file states or implies. */
+  stated?: Track;
+  /** The layout last driven, which is the first guess at its venue. */
+  favouriteId?: string;
+}
+
+/** Settles the track, layout and direction from the path driven so far, be it one fix or a whole race. */
+export function survey(trail: readonly Fix[], options: TrackOptions): TimedTrack | null {
+  const { candidates, chosen, stated } = options;
+  function timedOn(fitted: Track, source: TimedTrack['source']): TimedTrack {
+    const courses = sideBySide(fitted, options);
+    const [track = fitted, ...otherCourses] = courses.map(
+      (course) => fitTrack(course, trail, without(courses, course)).track,
+    );
+    return { track, source: isLearnedTrack(track) ? 'learned' : source, otherCourses };
+  }
+  if (chosen) return timedOn(fitTrack(chosen, trail).track, 'chosen');
+
+  const passed = candidates.filter((track) => passes(trail, track.startFinish));
+  const lapped = bestLapped(
+    passed.map((track) => fitTrack(track, trail)),
+    options,
+  );
+  if (stated && (!lapped || stated.finish || (lapped.misfitM ?? 0) > SAME_LAYOUT_M)) {
+    const fit = fitTrack(stated, trail);
+    if (fit.timedM > 0) return timedOn(fit.track, 'file');
+  }
+  if (lapped) return timedOn(lapped.track, 'detected');
+
+  const likely = likeliest(trail, options);
+  const learned = learnLoop(trail);
+  // Out of the pits, the path closes its loop before the line has been crossed twice.
+  const isLineDue = likely && learned?.lapCount === 1 && passes(learned.track.outline, likely.startFinish);
+  if (learned && !isLineDue) return timedOn(learned.track, 'learned');
+  return likely ? timedOn(fitTrack(likely, trail).track, 'detected') : null;
+}
+
+/** This course and then those that start beside it, as they were before any fitting. Empty where it is alone. */
+function sideBySide({ id, startFinish, finish }: Track, { candidates, chosen }: TrackOptions) {
+  const courses = uniqBy(compact([chosen, ...candidates]), (course) => course.id).filter(
+    (course) => finish && course.finish && stepM(startFinish, course.startFinish) < SIDE_BY_SIDE_M,
+  );
+  const inOrder = sortBy(courses, [(course) => course.id !== id]);
+  return inOrder.length > 1 && inOrder[0].id === id ? inOrder : [];
+}
+
+/** The track to expect before the car has moved. */
+export const surveyAt = (place: LatLon | undefined, options: TrackOptions) =>
+  survey(place ? [{ ...place, tMs: 0, trueMs: 0, speedMps: 0, odometerM: 0, follows: 'fix' }] : [], options);
+
+/** In metres of misfit. A user's own track wins unless it plainly does not fit. */
+const handicap = (track: Track, { favouriteId }: TrackOptions) =>
+  (isOwnTrack(track) ? -SAME_LAYOUT_M : isLearnedTrack(track) ? SAME_LAYOUT_M : 0) -
+  (track.id === favouriteId ? 0.1 : track.primary ? 0.05 : 0);
+
+function bestLapped(fits: Fit[], options: TrackOptions) {
+  const mostM = Math.max(...fits.map(({ timedM }) => timedM));
+  const lapped = fits.filter(({ timedM }) => timedM > mostM / 3);
+  return minBy(lapped, ({ track, misfitM = SAME_LAYOUT_M / 2 }) => misfitM + handicap(track, options));
+}
+
+/** Before a lap is complete: the nearest line, until the car is plainly on one outline and not another. */
+function likeliest(trail: readonly Fix[], options: TrackOptions) {
+  const some = (fixes: readonly Fix[]) => fixes.filter((_, index) => index % Math.ceil(fixes.length / 60) === 0);
+  const visited = [...some(trail), ...trail.slice(-1)];
+  const atSpeed = some(trail.filter(({ speedMps }) => speedMps > ON_TRACK_ABOVE_MPS).slice(-400));
+  const guesses = options.candidates.flatMap((track) => {
+    const lineM = Math.min(...visited.map((fix) => stepM(fix, track.startFinish)));
+    const isMeasured = track.outline.length > 1 && atSpeed.length > 0;
+    const offM = isMeasured ? strayM(atSpeed, routeOf(track.outline)) : atSpeed.length > 0 ? 30 : 0;
+    const isOnIt = isMeasured && offM <= SAME_LAYOUT_M;
+    const cost = offM + lineM / 1000 + handicap(track, options);
+    return isOnIt || lineM <= DETECTED_WITHIN_M ? [{ track, cost }] : [];
+  });
+  return minBy(guesses, ({ cost }) => cost)?.track;
+}
+
+/** The loop that most was driven on: a warm-up area may come before the course. */
+function learnLoop(trail: readonly Fix[]) {
+  const fits: Fit[] = [];
+  for (let rest = trail; fits.length < MOST_LOOPS;) {
+    const loop = findLoop(rest);
+    if (!loop) break;
+    const fit = fitTrack({ ...bareTrack('loop', { startFinish: loop.line }), lengthM: loop.lengthM }, trail);
+    fits.push(fit);
+    rest = rest.filter(({ tMs }) => tMs > fit.untilMs);
+  }
+  return maxBy(
+    fits.filter(({ timedM }) => timedM > 0),
+    ({ timedM }) => timedM,
+  );
+}

@@ -1,0 +1,127 @@
+import { minBy, pick, sumBy } from 'es-toolkit';
+import { bearingDeg, stepM } from '../../tracks/geo.ts';
+import type { TrackLibrary } from '../../tracks/library.ts';
+import { bareTrack, isBareTrack, type Line, type Lines, type Track } from '../../tracks/track.ts';
+import type { Fix } from '../fixes/fix.ts';
+import type { FixLog } from '../fixes/fixLog.ts';
+import { judgeLaps } from '../laps/judge.ts';
+import type { Lap, MeasuredLap } from '../laps/lap.ts';
+import type { TimedTrack } from '../stored.ts';
+import { createLapTimer } from '../timer/lapTimer.ts';
+import { fitTrack } from './fitTrack.ts';
+import { survey, surveyAt } from './survey.ts';
+
+/** What an imported file says of its own timing. */
+export interface TimingHints {
+  startFinish?: Line;
+  finish?: Line;
+  /** Its complete laps, on the session clock. */
+  laps?: { startMs: number; endMs: number }[];
+  /** Every moment at which it says the line was crossed. */
+  crossingsMs?: number[];
+}
+
+export interface TimedSession {
+  timedTrack: TimedTrack | null;
+  laps: readonly Lap[];
+}
+
+interface Options {
+  tracks: Pick<TrackLibrary, 'near'>;
+  hints?: TimingHints;
+  /** Either of these overrides detection. */
+  lines?: Lines;
+  chosen?: Track;
+  /** Awaited every so often, so that a long session does not hold up the dash. It may throw to cancel. */
+  giveWay?(): unknown;
+}
+
+const FIXES_AT_A_TIME = 2000;
+/** A long session is surveyed a stretch at a time. One holds two whole laps of the longest circuit. */
+const STRETCH_M = 80_000;
+
+/**
+ * Times a finished recording: at the library's line where the path matches a listed track, else at the file's own line,
+ * else on the loop that the path closes. Without GPS, the file's own laps stand.
+ */
+export async function timeWholeSession(
+  fixes: FixLog,
+  { tracks, hints = {}, lines, chosen, giveWay }: Options,
+): Promise<TimedSession> {
+  const stated = statedLines(fixes, hints);
+  const given = { chosen: lines ? bareTrack('line', lines) : chosen, stated: stated && bareTrack('file', stated) };
+  let best = { timedTrack: survey([], { ...given, candidates: [] }), timedM: -1 };
+  for (const trail of fixes.trails(STRETCH_M)) {
+    await giveWay?.();
+    const candidates = await tracks.near(trail);
+    const found = survey(trail, { ...given, candidates });
+    const timedM = found ? fitTrack(found.track, trail).timedM : -1;
+    if (found && timedM > best.timedM) best = { timedTrack: atVenue(found, trail, candidates), timedM };
+    if (timedM > STRETCH_M / 2) break;
+  }
+
+  const { timedTrack } = best;
+  const measured: MeasuredLap[] = [];
+  if (timedTrack) {
+    const timer = createLapTimer(timedTrack, { onLap: ({ lap }) => (measured[lap.number - 1] = lap) });
+    for (let index = 0; index < fixes.length; index++) {
+      if (index % FIXES_AT_A_TIME === 0) await giveWay?.();
+      timer.take(fixes.at(index));
+    }
+  }
+  const hasPath = fixes.length > 0 && fixes.at(fixes.length - 1).odometerM > 0;
+  return {
+    timedTrack,
+    laps: hasPath ? judgeLaps(measured, { track: timedTrack?.track }) : judgeLaps(statedLaps(hints)),
+  };
+}
+
+/** A line that is not the library's does not change where the car was. */
+function atVenue(timed: TimedTrack, trail: Fix[], candidates: readonly Track[]): TimedTrack {
+  if (!isBareTrack(timed.track) || candidates.length === 0) return timed;
+  const detected = survey(trail, { candidates });
+  const layout = detected?.source === 'detected' ? detected.track : undefined;
+  const venue = layout ?? surveyAt(timed.track.startFinish, { candidates })?.track;
+  if (!venue) return timed;
+  const known = { id: venue.id, name: venue.name, ...(layout && pick(layout, ['layout', 'pitEntry', 'pitExit'])) };
+  return { ...timed, track: { ...timed.track, ...known } };
+}
+
+function statedLines(
+  fixes: FixLog,
+  { startFinish, finish, laps = [], crossingsMs = [] }: TimingHints,
+): Lines | undefined {
+  if (startFinish) return { startFinish, ...(finish && { finish }) };
+  const [start, end] = [laps.map(({ startMs }) => startMs), laps.map(({ endMs }) => endMs)].map((moments) =>
+    usualPlace(fixes, moments),
+  );
+  const isChain = laps.some((lap, index) => index > 0 && Math.abs(lap.startMs - laps[index - 1].endMs) < 2000);
+  if (start && end && !isChain && stepM(start, end) > 30) return { startFinish: start, finish: end };
+  const line = usualPlace(fixes, crossingsMs) ?? end;
+  return line && { startFinish: line };
+}
+
+/** Where the car was at the most typical of these moments. */
+function usualPlace(fixes: FixLog, momentsMs: number[]): Line | undefined {
+  const lines = momentsMs.slice(0, 50).flatMap((startMs) => {
+    const onward = fixes.ofLap({ startMs, endMs: startMs + 5000 });
+    const further = onward.find((fix) => stepM(onward[0], fix) >= 5);
+    return further ? [{ lat: onward[0].lat, lon: onward[0].lon, headingDeg: bearingDeg(onward[0], further) }] : [];
+  });
+  return minBy(lines, (line) => sumBy(lines, (other) => stepM(line, other)));
+}
+
+const statedLaps = ({ laps = [] }: TimingHints): MeasuredLap[] =>
+  laps.map(({ startMs, endMs }, index) => ({
+    number: index + 1,
+    startMs,
+    endMs,
+    halfwayMs: Math.round((startMs + endMs) / 2),
+    timeMs: Math.round(endMs - startMs),
+    sectorMs: [],
+    trackId: '',
+    direction: 'forward',
+    distanceM: 0,
+    hasGap: false,
+    didNotFinish: false,
+  }));

@@ -1,0 +1,75 @@
+import type { Clock } from '../../base/clock.ts';
+import type { Channel } from '../../channels/channel.ts';
+import { blockOf, type Sample } from '../../channels/sample.ts';
+import type { Recorder, RunningSession } from '../../recording/recorder.ts';
+import { encodeBlock } from '../../sessions/packing/blockCodec.ts';
+import type { Feed } from '../../sources/feed.ts';
+import type { CarLink } from './carLink.ts';
+
+/** Longer batches pack smaller, and reach the pit later. */
+const BATCH_MS = 550;
+/** For a burst of frames after a stall. It keeps a batch well under the server's limit. */
+const MOST_CELLS = 60_000;
+
+interface Needs {
+  clock: Clock;
+  feed: Pick<Feed, 'nowMs'>;
+  recorder: Pick<Recorder, 'state'>;
+  link(): CarLink | undefined;
+  deltaMs(): number;
+  /** Samples before `settledMs` may have gone unsent, and are left to the back-fill. */
+  onBreak(): void;
+}
+
+/** Sends the present. It queues nothing: a batch that cannot go at once is skipped. */
+export function createBatcher(needs: Needs) {
+  const { clock, feed, recorder } = needs;
+  let waiting: Sample[] = [];
+  let session: RunningSession | null = null;
+  let run: { link: CarLink; session: RunningSession | null; channels: readonly Channel[] } | undefined;
+  let settledMs = feed.nowMs() - 1;
+  let [begunMs, heardMs] = [NaN, NaN];
+
+  function flush() {
+    const block = blockOf(waiting);
+    const { channels } = block;
+    const link = needs.link();
+    if (link && !link.isCongested()) {
+      if (run?.link !== link || run.session !== session || run.channels !== channels) {
+        const fromMs = run?.session === session ? settledMs + 1 : block.tMs[0];
+        link.tell({ type: 'run', session, channels: link.unlessNamed(channels), fromMs });
+        run = { link, session, channels };
+        needs.onBreak();
+      }
+      const lateS = Math.round((link.lagMs() + clock.monotonicMs() - heardMs) / 1000);
+      link.tell({ type: 'batch', deltaMs: Math.round(needs.deltaMs()), lateS }, encodeBlock(block));
+    } else {
+      run = undefined;
+      needs.onBreak();
+    }
+    settledMs = waiting[waiting.length - 1].tMs;
+    waiting = [];
+  }
+
+  return {
+    take(sample: Sample) {
+      // Others may have shared the first sample's moment before we listened, so that moment is left to the back-fill.
+      if (Number.isNaN(heardMs)) settledMs = sample.tMs;
+      heardMs = clock.monotonicMs();
+
+      // A batch is cut only once a later sample has come, so samples that share a moment travel together.
+      const recording = recorder.state.get().session;
+      const last = waiting.at(-1);
+      const isDue = heardMs - begunMs >= BATCH_MS || waiting.length * sample.channels.length >= MOST_CELLS;
+      if (last && ((isDue && sample.tMs > last.tMs) || sample.channels !== last.channels || recording !== session))
+        flush();
+      session = recording;
+      if (sample.tMs > settledMs && waiting.push(sample) === 1) begunMs = heardMs;
+    },
+    step() {
+      if (waiting.length > 0 && clock.monotonicMs() - heardMs >= BATCH_MS) flush();
+    },
+    /** Every sample up to this moment has been sent or skipped. */
+    settledMs: () => settledMs,
+  };
+}

@@ -1,0 +1,88 @@
+import { isEqual, noop } from 'es-toolkit';
+import type { Clock } from '../../base/clock.ts';
+import { Cancelled } from '../../base/errors.ts';
+import type { Channel } from '../../channels/channel.ts';
+import type { SentOrder } from '../wire/orders.ts';
+import { DEAD_AFTER_MS, dial, type Closure, type OpenSocket, type Credentials } from '../wire/socket.ts';
+import { packUplink, type Holdings, type ToCar, type UplinkMessage } from '../wire/uplink.ts';
+
+/** With this many messages unanswered, more of the present would only queue up and arrive old. */
+const CONGESTED_FROM = 8;
+
+export interface CarLink {
+  /** Resolves once the server has stored it. Rejects with Cancelled if the link ends first. */
+  ask(message: UplinkMessage, payload?: Uint8Array): Promise<Holdings | undefined>;
+  tell(message: UplinkMessage, payload?: Uint8Array): void;
+  /** For a message that names channels: nothing, if they are those that this link last named. */
+  unlessNamed(channels: readonly Channel[]): Channel[] | undefined;
+  /** About how long a message sent now will take. */
+  lagMs(): number;
+  isCongested(): boolean;
+  isIdle(): boolean;
+  /** The server has owed an answer for too long. */
+  isDead(): boolean;
+  close(): void;
+}
+
+interface Listener {
+  onWelcome(): void;
+  onOrder(sent: SentOrder): void;
+  /** Not called after `close`. */
+  onClose(closure: Closure): void;
+}
+
+export function dialServer(
+  ports: { clock: Clock; openSocket: OpenSocket },
+  credentials: Credentials,
+  listener: Listener,
+): CarLink {
+  const { clock, openSocket } = ports;
+  const unanswered: { askedMs: number; resolve(holdings?: Holdings): void; reject(error: Error): void }[] = [];
+  let phase: 'dialling' | 'open' | 'closed' = 'dialling';
+  let named: Channel[] | undefined;
+  let waitingSinceMs = clock.monotonicMs();
+  let lastAnswered = { askedMs: waitingSinceMs, tookMs: 0 };
+  const since = (thenMs: number) => clock.monotonicMs() - thenMs;
+
+  const socket = dial<ToCar>(openSocket, credentials, '/api/uplink', {
+    onMessage(message) {
+      if (message.type === 'order') {
+        // It left the server after the last answer did, but may since have lain in a stalled link or a sleeping phone.
+        return listener.onOrder({ ...message.sent, ageMs: message.sent.ageMs + since(lastAnswered.askedMs) });
+      }
+      waitingSinceMs = clock.monotonicMs();
+      if (message.type === 'welcome') {
+        phase = 'open';
+        return listener.onWelcome();
+      }
+      const { askedMs, resolve } = unanswered.shift()!;
+      lastAnswered = { askedMs, tookMs: since(askedMs) };
+      resolve(message.holdings);
+    },
+    onClose: listener.onClose,
+  });
+
+  const ask: CarLink['ask'] = (message, payload) =>
+    new Promise((resolve, reject) => {
+      if (phase !== 'open') throw new Cancelled();
+      socket.send(packUplink(message, payload));
+      const askedMs = clock.monotonicMs();
+      if (unanswered.push({ askedMs, resolve, reject }) === 1) waitingSinceMs = askedMs;
+    });
+  const isIdle = () => phase === 'open' && unanswered.length === 0;
+
+  return {
+    ask,
+    tell: (message, payload) => void ask(message, payload).catch(noop),
+    unlessNamed: (channels) => (isEqual(channels, named) ? undefined : (named = [...channels])),
+    lagMs: () => Math.max(lastAnswered.tookMs, ...unanswered.map(({ askedMs }) => since(askedMs))),
+    isCongested: () => unanswered.length >= CONGESTED_FROM,
+    isIdle,
+    isDead: () => !isIdle() && since(waitingSinceMs) > DEAD_AFTER_MS,
+    close() {
+      phase = 'closed';
+      socket.close();
+      for (const { reject } of unanswered.splice(0)) reject(new Cancelled());
+    },
+  };
+}

@@ -1,0 +1,58 @@
+import { z } from 'zod';
+import { UserError } from '../../base/errors.ts';
+import type { Faults } from '../../base/faults.ts';
+import type { Secrets } from '../../base/ports.ts';
+import { watched } from '../../base/watched.ts';
+import { apiOf, type ApiPorts } from '../../ourServer/api.ts';
+import { joinedSchema, linkRoleSchema, tokenSchema, wallLink, type Join, type LinkRole } from '../wire/team.ts';
+
+/** It names its server, so that a change of address can never send the tokens to another. */
+const membershipSchema = joinedSchema.extend({
+  serverUrl: z.string(),
+  links: z.partialRecord(linkRoleSchema, tokenSchema),
+});
+
+export type Membership = z.infer<typeof membershipSchema>;
+
+/** This phone's place in a team, kept with the secrets. */
+export async function loadMembership(needs: ApiPorts & { secrets: Secrets; faults: Faults }) {
+  const stored = await needs.secrets
+    .get('pitWallTeam')
+    .then((json) => membershipSchema.nullable().parse(JSON.parse(json ?? 'null')))
+    .catch(needs.faults.in('reading the team'));
+  const current = watched(stored ?? null);
+
+  async function keep(membership: Membership | null) {
+    current.set(membership);
+    await needs.secrets.set('pitWallTeam', membership && JSON.stringify(membership));
+  }
+
+  function member() {
+    const membership = current.get();
+    if (!membership) throw new UserError('This phone is no longer in a team.');
+    return membership;
+  }
+  const api = () => apiOf(needs, { serverUrl: member().serverUrl, token: member().carToken });
+
+  return {
+    current,
+    forget: () => keep(null),
+
+    async join(serverUrl: string, request: Join) {
+      const { data: joined } = joinedSchema.safeParse(await apiOf(needs, { serverUrl })('POST', 'cars', request));
+      if (!joined) throw new UserError(`No pit wall server is running at ${serverUrl}.`);
+      await keep({ ...joined, serverUrl, links: {} });
+    },
+
+    /** The same link each time, until it is revoked. */
+    async linkFor(role: LinkRole) {
+      const { token } = await api()<{ token: string }>('POST', `links/${role}`, { known: member().links[role] });
+      await keep({ ...member(), links: { ...member().links, [role]: token } });
+      return wallLink(member().serverUrl, token);
+    },
+
+    revokeLinks: (role: LinkRole) => api()('DELETE', `links/${role}`),
+    revokeOwnToken: () => api()('DELETE', `cars/${member().carId}/token`),
+    deleteTeam: () => api()('DELETE', 'team'),
+  };
+}

@@ -1,0 +1,47 @@
+import { noop } from 'es-toolkit';
+import type { Faults } from '../../base/faults.ts';
+import { MESSAGE_LIFE_MS, type Inbox } from '../../messages/inbox.ts';
+import type { Receipt, SentOrder } from '../wire/orders.ts';
+import type { CarLink } from './carLink.ts';
+
+const IDS_KEPT = 200;
+
+export interface OrderDeskNeeds {
+  faults: Faults;
+  inbox: Inbox;
+  endurance: { setDriver(name: string): Promise<unknown>; setFuel(litres: number): Promise<unknown> };
+}
+
+/** Carries out each of the crew's orders once, and keeps its receipts until the server has them. */
+export function createOrderDesk({ faults, inbox, endurance }: OrderDeskNeeds) {
+  const receipts: Receipt[] = [];
+  let seen: string[] = [];
+  let isSending = false;
+
+  return {
+    take({ id, order, ageMs }: SentOrder) {
+      if (seen.includes(id)) return;
+      seen = [...seen, id].slice(-IDS_KEPT);
+      const onDisplayed = () => void receipts.push({ id, answer: null });
+      if (order.kind !== 'message') {
+        const correcting = order.kind === 'driver' ? endurance.setDriver(order.name) : endurance.setFuel(order.litres);
+        return void correcting.then(onDisplayed, faults.in('making a correction'));
+      }
+      inbox.receive({
+        source: 'wall',
+        text: order.text,
+        expiresInMs: MESSAGE_LIFE_MS - ageMs,
+        onDisplayed,
+        onAnswer: (answer) => receipts.push({ id, answer }),
+      });
+    },
+    step(link: CarLink) {
+      if (isSending || receipts.length === 0) return;
+      isSending = true;
+      void link
+        .ask({ type: 'receipt', ...receipts[0] })
+        .then(() => receipts.shift(), noop)
+        .finally(() => (isSending = false));
+    },
+  };
+}

@@ -1,0 +1,85 @@
+import { differenceBy, isEqual, omit, pick, pickBy, uniqBy } from 'es-toolkit';
+import type { RaisedAlarm } from '../../alarms/alarm.ts';
+import type { AlarmsState } from '../../alarms/liveAlarms.ts';
+import type { Clock } from '../../base/clock.ts';
+import type { Watched } from '../../base/watched.ts';
+import { unitsPreference } from '../../channels/display.ts';
+import type { Preferences } from '../../database/preferences.ts';
+import { UNKNOWN_HEALTH, type PhoneHealth } from '../../phone/health.ts';
+import type { EnduranceState } from '../../race/raceStatus.ts';
+import type { Feed } from '../../sources/feed.ts';
+import type { TimingState } from '../../timing/timingState.ts';
+import { trackTitle } from '../../tracks/track.ts';
+import { PULSE_MS } from '../wire/socket.ts';
+import type { CarStatus } from '../wire/status.ts';
+import type { CarLink } from './carLink.ts';
+
+const CHECK_EVERY_MS = 200;
+const PAST_ALARMS = 5;
+
+export interface ReporterNeeds {
+  clock: Clock;
+  feed: Pick<Feed, 'state' | 'nowMs'>;
+  preferences: Preferences;
+  timing: { state: Watched<TimingState> };
+  alarms: { state: Watched<AlarmsState> };
+  endurance: { state: Watched<EnduranceState> };
+  phoneHealth?: Watched<PhoneHealth>;
+}
+
+/** Tells the pit of each change in the car's state. A new link is told everything. */
+export function createReporter({ clock, feed, preferences, timing, alarms, endurance, phoneHealth }: ReporterNeeds) {
+  let told: { link: CarLink; status: CarStatus; atMs: number } | undefined;
+  let checkedMs = -Infinity;
+  let sampledMs: number | undefined;
+  let raised: RaisedAlarm[] = [];
+  let pastAlarms: RaisedAlarm[] = [];
+
+  /** An alarm that came and went while the crew looked away, or the car was out of reach, is still news. */
+  function followAlarms() {
+    const now = alarms.state.get().raised.filter(({ isTrial }) => !isTrial);
+    const cleared = differenceBy(raised, now, ({ id }) => id).map((alarm) => ({ ...alarm, endMs: feed.nowMs() }));
+    const kindOf = ({ channel, level }: RaisedAlarm) => `${level} ${channel.name}`;
+    pastAlarms = differenceBy(uniqBy([...cleared, ...pastAlarms], kindOf), now, kindOf).slice(0, PAST_ALARMS);
+    raised = now;
+  }
+
+  function statusNow(): CarStatus {
+    const { gps, isMoving, isFresh } = feed.state.get();
+    const { track, driver, currentLap, reference } = timing.state.get();
+    return {
+      ...omit(endurance.state.get(), ['stops']),
+      gps,
+      isMoving,
+      isLoggerHeard: isFresh,
+      phone: phoneHealth?.get() ?? UNKNOWN_HEALTH,
+      units: preferences.get(unitsPreference),
+      trackName: track && trackTitle(track),
+      driver,
+      lap: currentLap && pick(currentLap, ['number', 'startMs', 'sectorMs']),
+      reference: reference && pick(reference, ['timeMs', 'sectorMs', 'driver']),
+      alarms: raised,
+      pastAlarms,
+    };
+  }
+
+  return {
+    noteSample: () => void (sampledMs = clock.monotonicMs()),
+    step(link: CarLink | undefined) {
+      const atMs = clock.monotonicMs();
+      const before = told?.link === link ? told : undefined;
+      const isNewLink = link && !before;
+      if (atMs - checkedMs < CHECK_EVERY_MS && !isNewLink) return;
+      checkedMs = atMs;
+      followAlarms();
+      if (!link || link.isCongested()) return;
+
+      const status = statusNow();
+      if (before && atMs - before.atMs < PULSE_MS && isEqual(status, before.status)) return;
+      const changes = pickBy(status, (value, key) => !isEqual(value, before?.status[key]));
+      const sampleAgeMs = sampledMs === undefined ? null : Math.round(atMs - sampledMs);
+      link.tell({ type: 'status', nowMs: feed.nowMs(), sampleAgeMs, changes });
+      told = { link, status, atMs };
+    },
+  };
+}

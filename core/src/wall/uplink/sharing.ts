@@ -1,0 +1,94 @@
+import { noop, pick } from 'es-toolkit';
+import { z } from 'zod';
+import { createListeners } from '../../base/listeners.ts';
+import type { Secrets } from '../../base/ports.ts';
+import { watched } from '../../base/watched.ts';
+import type { Sample } from '../../channels/sample.ts';
+import { definePreference } from '../../database/preferences.ts';
+import type { StreamPhase } from '../../links/uplinkPhase.ts';
+import type { ApiPorts } from '../../ourServer/api.ts';
+import type { Join } from '../wire/team.ts';
+import { loadMembership, type Membership } from './membership.ts';
+import type { OrderDeskNeeds } from './orderDesk.ts';
+import { owedSessions } from './outbox.ts';
+import { startUplink, type UplinkNeeds } from './uplink.ts';
+
+const sharingOnPreference = definePreference('pitWallEnabled', z.boolean(), false);
+
+export interface SharingState {
+  phase: StreamPhase;
+  team: Pick<Membership, 'teamName' | 'carNumber' | 'serverUrl'> | null;
+  problem: string | null;
+}
+
+export type SharingNeeds = UplinkNeeds & Omit<OrderDeskNeeds, 'inbox'> & ApiPorts & { secrets: Secrets };
+
+const teamOf = (membership: Membership | null) =>
+  membership && pick(membership, ['teamName', 'carNumber', 'serverUrl']);
+
+/** The car's side of the pit wall: its team, its links, and the uplink while sharing is on. */
+export async function createSharing(needs: SharingNeeds & OrderDeskNeeds & { onStarted(): void }) {
+  const { preferences, documents, faults } = needs;
+  const membership = await loadMembership(needs);
+  const state = watched<SharingState>({ phase: 'off', team: teamOf(membership.current.get()), problem: null });
+  const removals = createListeners();
+  let uplink: ReturnType<typeof startUplink> | undefined;
+  let isLeaving = false;
+
+  membership.current.subscribe((current) => state.patch({ team: teamOf(current) }));
+
+  function stop() {
+    uplink?.stop();
+    uplink = undefined;
+  }
+
+  function onRevoked() {
+    stop();
+    membership.forget().catch(faults.in('leaving the team'));
+    if (!isLeaving) removals.emit();
+  }
+
+  function step() {
+    const member = preferences.get(sharingOnPreference) && membership.current.get();
+    if (member) (uplink ??= startUplink({ ...needs, onRevoked }, member)).step();
+    else stop();
+    const phase = uplink ? (uplink.isLive() ? 'live' : 'buffering') : 'off';
+    state.patch({ phase, problem: uplink?.problem() ?? null });
+  }
+
+  /** What has not been sent when sharing is switched off stays on the phone. */
+  async function setOn(isOn: boolean) {
+    await preferences.set(sharingOnPreference, isOn);
+    if (!isOn) await documents.of(owedSessions).replaceAll([]);
+  }
+
+  async function leaveAfter(farewell: () => Promise<unknown>) {
+    isLeaving = true;
+    await farewell().finally(() => (isLeaving = false));
+    await setOn(false);
+    await membership.forget();
+  }
+
+  return {
+    state,
+    step,
+    stop,
+    take: (sample: Sample) => uplink?.take(sample),
+    networkChanged: (isOnline: boolean) => uplink?.networkChanged(isOnline),
+    isCaughtUp: () => uplink?.isCaughtUp() ?? false,
+    /** The team took this phone off its pit wall. */
+    onRemoved: removals.subscribe,
+
+    setOn,
+    async join(serverUrl: string, request: Join) {
+      await membership.join(serverUrl, request);
+      stop();
+      await setOn(true);
+    },
+    linkFor: membership.linkFor,
+    revokeLinks: membership.revokeLinks,
+    /** Works without signal too: a token that is forgotten here is known nowhere. */
+    leave: () => leaveAfter(() => membership.revokeOwnToken().catch(noop)),
+    deleteTeam: () => leaveAfter(membership.deleteTeam),
+  };
+}

@@ -1,0 +1,101 @@
+import type { Readings } from '../../channels/readings.ts';
+import type { Sample } from '../../channels/sample.ts';
+import { createRedial } from '../../links/redial.ts';
+import { TIMING_CHANNELS } from '../../timing/channels.ts';
+import { SHARED } from '../wire/records.ts';
+import { CLOSE_CODES, type Closure, type OpenSocket } from '../wire/socket.ts';
+import { createBatcher } from './batcher.ts';
+import { dialServer, type CarLink } from './carLink.ts';
+import type { Membership } from './membership.ts';
+import { createOrderDesk, type OrderDeskNeeds } from './orderDesk.ts';
+import { createOutbox, type OutboxNeeds } from './outbox.ts';
+import { createReporter, type ReporterNeeds } from './reporter.ts';
+
+const RETRY = { firstMs: 500, longestMs: 5000 };
+const SHARED_COLLECTIONS = Object.values(SHARED).map(({ name }) => name);
+
+export type UplinkNeeds = ReporterNeeds & OutboxNeeds & { readings: Readings; openSocket: OpenSocket };
+
+interface Listener {
+  onStarted(): void;
+  onRevoked(): void;
+}
+
+/** Keeps our server up to date with one car: first its state and the present, then whatever is missing. */
+export function startUplink(needs: UplinkNeeds & OrderDeskNeeds & Listener, membership: Membership) {
+  const { clock, readings, recorder, sessions, documents } = needs;
+  const credentials = { serverUrl: membership.serverUrl, token: membership.carToken };
+  let link: CarLink | undefined;
+  let welcomed: CarLink | undefined;
+  let hasStarted = false;
+  let problem: string | null = null;
+
+  const redial = createRedial(clock, RETRY);
+  const reporter = createReporter(needs);
+  const orders = createOrderDesk(needs);
+  const outbox = createOutbox(needs, membership.carId);
+  const batcher = createBatcher({
+    ...needs,
+    link: () => welcomed,
+    deltaMs: () => readings.value(TIMING_CHANNELS.delta.name),
+    onBreak: outbox.samplesMissed,
+  });
+
+  const subscriptions = [
+    recorder.state.subscribe(outbox.oweRunningSession),
+    sessions.onChange(outbox.samplesMissed),
+    documents.onChange(({ collection }) => SHARED_COLLECTIONS.includes(collection) && outbox.recordsChanged()),
+  ];
+  outbox.oweRunningSession();
+
+  function onWelcome() {
+    welcomed = link;
+    if (!hasStarted) needs.onStarted();
+    hasStarted = true;
+    // A server that keeps refusing what we send is not dialled any faster for having let us in.
+    if (!problem) redial.reset();
+    problem = null;
+    outbox.recordsChanged();
+    outbox.samplesMissed();
+    step();
+  }
+
+  function onClose({ code, reason }: Closure = {}) {
+    link?.close();
+    link = welcomed = undefined;
+    problem = (code !== undefined && code >= CLOSE_CODES.badMessage && reason) || null;
+    redial.failed();
+    if (code === CLOSE_CODES.revoked) needs.onRevoked();
+  }
+
+  function step() {
+    if (link?.isDead()) onClose();
+    if (!link && redial.isDue()) link = dialServer(needs, credentials, { onWelcome, onOrder: orders.take, onClose });
+    reporter.step(welcomed);
+    batcher.step();
+    if (!welcomed) return;
+    orders.step(welcomed);
+    outbox.step(welcomed, batcher.settledMs());
+  }
+
+  return {
+    step,
+    take(sample: Sample) {
+      reporter.noteSample();
+      batcher.take(sample);
+    },
+    networkChanged(isOnline: boolean) {
+      if (!isOnline || !welcomed) onClose();
+      if (isOnline) redial.reset();
+    },
+    isLive: () => welcomed?.isCongested() === false,
+    /** The server holds everything but the batch that is still being gathered. */
+    isCaughtUp: () => Boolean(welcomed?.isIdle()) && outbox.isIdle(),
+    /** What the server said when it last hung up. */
+    problem: () => problem,
+    stop() {
+      for (const unsubscribe of subscriptions) unsubscribe();
+      link?.close();
+    },
+  };
+}

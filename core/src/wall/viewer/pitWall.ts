@@ -1,0 +1,102 @@
+import { orderBy, uniqBy } from 'es-toolkit';
+import { watched } from '../../base/watched.ts';
+import { createRedial } from '../../links/redial.ts';
+import { apiOf, type ApiPorts } from '../../ourServer/api.ts';
+import type { WallEvent } from '../wire/downlink.ts';
+import type { Order, SentOrder } from '../wire/orders.ts';
+import { CLOSE_CODES, DEAD_AFTER_MS, dial, type Closure, type OpenSocket, type Credentials } from '../wire/socket.ts';
+import { wallLink, type LinkRole } from '../wire/team.ts';
+import { archiveOf } from './archive.ts';
+import { watchCar, type WatchedCar } from './watchedCar.ts';
+
+const RETRY = { firstMs: 500, longestMs: 5000 };
+const STEP_MS = 250;
+const ORDERS_KEPT = 200;
+
+/** `sentMs` is on this device's monotonic clock. */
+export type WallOrder = Omit<SentOrder, 'ageMs'> & { sentMs: number };
+
+export interface WallState {
+  phase: 'connecting' | 'open' | 'lost' | 'revoked';
+  problem: string | null;
+  /** Null until the server has answered once. */
+  team: { name: string; role: LinkRole; cars: readonly WatchedCar[] } | null;
+  /** Newest first. */
+  orders: readonly WallOrder[];
+}
+
+/** A team's pit wall, as one link sees it. It dials again by itself, and then catches up. */
+export function createPitWall(ports: ApiPorts & { openSocket: OpenSocket }, credentials: Credentials) {
+  const { clock } = ports;
+  const state = watched<WallState>({ phase: 'connecting', problem: null, team: null, orders: [] });
+  const call = apiOf(ports, credentials);
+  const archive = archiveOf(call);
+  const carNeeds = { clock, archive, onFailure: () => onClose() };
+  const redial = createRedial(clock, RETRY);
+  let socket: ReturnType<typeof dial> | undefined;
+  let heardMs = 0;
+  let viewerToken: string | undefined;
+
+  function onClose({ code, reason }: Closure = {}) {
+    if (!socket) return;
+    socket.close();
+    socket = undefined;
+    redial.failed();
+    if (code === CLOSE_CODES.revoked) state.set({ phase: 'revoked', problem: null, team: null, orders: [] });
+    else state.patch({ phase: 'lost', problem: reason || null });
+  }
+
+  function withOrders(sent: SentOrder[], known: readonly WallOrder[]) {
+    const fresh = sent.map(({ ageMs, ...order }) => ({ ...order, sentMs: clock.monotonicMs() - ageMs }));
+    const all = uniqBy([...fresh, ...known], ({ id }) => id);
+    return orderBy(all, ['sentMs'], ['desc']).slice(0, ORDERS_KEPT);
+  }
+
+  function onMessage(event: WallEvent) {
+    heardMs = clock.monotonicMs();
+    const { team, orders } = state.get();
+    if (event.type === 'order') return state.patch({ orders: withOrders([event.sent], orders) });
+    if (event.type !== 'snapshot') return team?.cars.forEach((car) => car.take(event));
+
+    redial.reset();
+    const cars = event.cars.map((listed) => {
+      const car = team?.cars.find(({ id }) => id === listed.id) ?? watchCar(carNeeds, listed);
+      car.takeSnapshot(listed);
+      return car;
+    });
+    const { teamName: name, role } = event;
+    state.set({ phase: 'open', problem: null, team: { name, role, cars }, orders: withOrders(event.orders, []) });
+  }
+
+  function step() {
+    if (clock.monotonicMs() - heardMs > DEAD_AFTER_MS) onClose();
+    if (socket || !redial.isDue() || state.get().phase === 'revoked') return;
+    heardMs = clock.monotonicMs();
+    socket = dial(ports.openSocket, credentials, '/api/wall', { onMessage, onClose });
+  }
+
+  return {
+    state,
+    archive,
+    /** Gives the way to stop. */
+    connect() {
+      const stopSteps = clock.every(STEP_MS, step);
+      step();
+      return () => {
+        stopSteps();
+        onClose();
+      };
+    },
+    send: (carId: string, order: Order) => call<SentOrder>('POST', `cars/${carId}/orders`, order),
+    cutOffPhone: (carId: string) => call('DELETE', `cars/${carId}/token`),
+    deleteCar: (carId: string) => call('DELETE', `cars/${carId}`),
+    /** A link that can only watch, whichever kind this wall was opened with. */
+    async viewerLink() {
+      if (state.get().team?.role === 'viewer') return wallLink(credentials.serverUrl, credentials.token);
+      viewerToken = (await call<{ token: string }>('POST', 'links/viewer', { known: viewerToken })).token;
+      return wallLink(credentials.serverUrl, viewerToken);
+    },
+  };
+}
+
+export type PitWall = ReturnType<typeof createPitWall>;

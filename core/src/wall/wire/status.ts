@@ -1,0 +1,25 @@
+import { z } from 'zod';
+import { raisedAlarmSchema } from '../../alarms/alarm.ts';
+import { unitsPreference } from '../../channels/display.ts';
+import { phoneHealthSchema } from '../../phone/health.ts';
+import { raceStatusSchema } from '../../race/raceStatus.ts';
+
+const sectorsSchema = z.array(z.number()).max(50);
+
+/** The car's present state. Each field is sent when it changes. Older apps send it too: new fields need defaults. */
+export const carStatusSchema = raceStatusSchema.extend({
+  gps: z.enum(['none', '2d', '3d']),
+  isMoving: z.boolean(),
+  isLoggerHeard: z.boolean(),
+  phone: phoneHealthSchema,
+  units: unitsPreference.schema,
+  trackName: z.string().nullable(),
+  driver: z.string().nullable(),
+  lap: z.object({ number: z.number(), startMs: z.number(), sectorMs: sectorsSchema }).nullable(),
+  reference: z.object({ timeMs: z.number(), sectorMs: sectorsSchema, driver: z.string().nullable() }).nullable(),
+  alarms: z.array(raisedAlarmSchema),
+  /** The last few that have cleared, newest first. */
+  pastAlarms: z.array(raisedAlarmSchema),
+});
+
+export type CarStatus = z.infer<typeof carStatusSchema>;

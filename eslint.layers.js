@@ -1,0 +1,51 @@
+import { readdirSync } from 'node:fs';
+
+/** Lowest first. A folder imports only from those before it, types included. docs/architecture.md draws them. */
+const LAYERS = {
+  'core/src': [
+    'base',
+    'database',
+    'channels',
+    'links',
+    'ourServer',
+    'tracks',
+    'sessions',
+    'storage',
+    'logger',
+    'sources',
+    'recording',
+    'timing',
+    'race',
+    'math',
+    'alarms',
+    'dash',
+    'analysis',
+    'logs',
+    'messages',
+    'phone',
+    'podium',
+    'wall',
+    'usage',
+    'setup',
+    'backup',
+    'cockpit',
+  ],
+};
+
+function zonesOf([root, folders]) {
+  const unplaced = readdirSync(root, { withFileTypes: true }).find(
+    (entry) => entry.isDirectory() && entry.name !== 'testing' && !folders.includes(entry.name),
+  );
+  if (unplaced) throw new Error(`Give ${root}/${unplaced.name} its place in eslint.layers.js.`);
+  return folders.slice(0, -1).map((folder, index) => ({
+    target: `${root}/${folder}`,
+    from: folders.slice(index + 1).map((higher) => `${root}/${higher}`),
+    message: `That lies above ${folder}/: see eslint.layers.js.`,
+  }));
+}
+
+export const layers = {
+  files: Object.keys(LAYERS).map((root) => `${root}/**`),
+  ignores: ['**/*.test.*', '**/testing/**'],
+  rules: { 'import/no-restricted-paths': ['error', { zones: Object.entries(LAYERS).flatMap(zonesOf) }] },
+};

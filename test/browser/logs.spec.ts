@@ -1,0 +1,76 @@
+import { readFileSync } from 'node:fs';
+import { circleLog } from '../../core/src/logs/testing/logs.ts';
+import { expect, test } from './rig.ts';
+import { pickLogs, typedFile } from './steps.ts';
+
+test.beforeEach(({ openApp }) => openApp({ switchedOff: true }));
+
+const press = (within, name) => within.getByRole('button', { name, exact: true }).click();
+
+test('acceptance 8: a CSV with 3 laps and 2 malformed rows shows 3 laps and "2 rows skipped"', async ({ page }) => {
+  const lines = circleLog().split('\n').toSpliced(100, 0, '12,torn').toSpliced(700, 0, '1,2,3,4,fast,5');
+  await pickLogs(page, typedFile('heat.csv', lines.join('\n')));
+  const sheet = page.getByRole('dialog');
+  for (const words of ['3 laps', '2 rows skipped', 'Line 701: "fast" under Speed is not a number']) {
+    await expect(sheet).toContainText(words);
+  }
+  await press(sheet, 'Open session');
+  await expect(
+    page
+      .getByRole('main')
+      .getByText(/3 laps ·/)
+      .filter({ visible: true }),
+  ).toBeVisible();
+
+  await press(page, 'Export');
+  await sheet.getByRole('radio', { name: 'Laps', exact: true }).click();
+  const downloading = page.waitForEvent('download');
+  await press(sheet, 'Export');
+  const table = readFileSync(await (await downloading).path(), 'utf8');
+  expect(table.match(/^\d,0:40\.000/gm)).toEqual(['1,0:40.000', '2,0:40.000', '3,0:40.000']);
+});
+
+test('dropped files join into one session, are known again, and an empty one is refused', async ({ page }) => {
+  const texts = [circleLog(), circleLog({ startedUtcMs: Date.UTC(2026, 5, 21, 12, 10) })];
+  const dataTransfer = await page.evaluateHandle((contents) => {
+    const dragged = new DataTransfer();
+    contents.forEach((text, index) => dragged.items.add(new File([text], `rc_${index}.log`)));
+    return dragged;
+  }, texts);
+  await page.dispatchEvent('body', 'dragenter', { dataTransfer });
+  await expect(page.getByText('Drop to import')).toBeVisible();
+  await page.dispatchEvent('body', 'drop', { dataTransfer });
+  const sheet = page.getByRole('dialog');
+  await press(sheet, 'Join into one session');
+  await expect(sheet).toContainText(/rc_0.log and 1 more.*12:09/);
+  await press(sheet, 'Done');
+
+  await pickLogs(page, typedFile('copy.csv', texts[1]));
+  await expect(sheet).toContainText('Already imported');
+  await press(sheet, 'Close');
+  await pickLogs(page, typedFile('blank.log', ''));
+  await expect(sheet.getByRole('alert')).toContainText('blank.log cannot be opened. It is empty.');
+});
+
+test('an import shows its progress on another tab, and Cancel leaves nothing', async ({ page }) => {
+  // A disk that stalls halfway through the file, until it is let go.
+  await page.evaluate(() => {
+    const { arrayBuffer, slice } = Blob.prototype;
+    const stall = Promise.withResolvers();
+    window.letDiskGo = stall.resolve;
+    File.prototype.slice = function (from, to) {
+      const piece = slice.call(this, from, to);
+      if (from > 2_500_000) piece.arrayBuffer = () => stall.promise.then(() => arrayBuffer.call(piece));
+      return piece;
+    };
+  });
+  await pickLogs(page, typedFile('race.log', circleLog({ laps: 190 })));
+  await page.getByRole('tab', { name: 'Track' }).click();
+  const progress = page.getByRole('progressbar', { name: 'Importing race.log' });
+  await expect(progress).toHaveAttribute('aria-valuenow', /^[3-6]\d$/);
+  await press(page, 'Cancel');
+  await page.evaluate(() => window.letDiskGo());
+  await expect(progress).toBeHidden();
+  await page.getByRole('tab', { name: 'Analysis' }).click();
+  await expect(page.getByText(/No sessions/)).toBeVisible();
+});
