@@ -13,6 +13,8 @@ export const channelSchema = z.object({
   rateHz: z.number().min(0),
   /** Marks one of our own values, in ms, that is shown as a time. */
   shownAs: z.enum(['lapTime', 'delta', 'clock']).optional(),
+  /** The id of the source that sent it. Absent for the session's first source. */
+  source: z.string().optional(),
 });
 
 export type Channel = z.infer<typeof channelSchema>;
