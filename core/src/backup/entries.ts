@@ -5,7 +5,7 @@ import { UserError } from '../base/errors.ts';
 import { channelSchema } from '../channels/channel.ts';
 import { sessionSchema } from '../sessions/session.ts';
 
-// A permanent format, described in docs/recording.md.
+// A permanent format, described in docs/reference/storage.md.
 const MARK = 'Race Telemetry Dashboard backup';
 const VERSION = 1;
 const MOST_ENTRY_BYTES = 64_000_000;

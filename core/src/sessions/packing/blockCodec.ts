@@ -6,7 +6,7 @@ import type { SampleBlock } from '../../channels/sample.ts';
 import { BitReader, BitWriter, DamagedBlock } from './bits.ts';
 import { readSeries, writeSeries } from './seriesCodec.ts';
 
-// The order of these bytes is permanent, and is described in docs/storage.md.
+// The order of these bytes is permanent, and is described in docs/reference/storage.md.
 const VERSION = 1;
 /** Rows × (channels + 1). Unpacked, that is 8 MB. */
 export const MOST_BLOCK_CELLS = 1_000_000;
