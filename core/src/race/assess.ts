@@ -21,7 +21,6 @@ interface Drive {
 }
 
 const NO_SENSORS = createFuelLog(0);
-const orEndless = (ms: number) => (ms >= 0 ? ms : Infinity);
 
 /** How the race stands. There is no drive between sessions. */
 export function assessRace(preferences: Preferences, driver: string | null, drive?: Drive): EnduranceState {
@@ -40,16 +39,16 @@ export function assessRace(preferences: Preferences, driver: string | null, driv
 
   // A car in the pits is taken to go out full, with the next driver.
   const stint = stop?.confirmed ? undefined : stintUnderWay(stints);
-  const fresh = { fuelMs: orEndless(fullTankMs), stintMs: stintLimitMs ?? Infinity };
+  const fresh = { fuelMs: fullTankMs ?? Infinity, stintMs: stintLimitMs ?? Infinity };
   const targetMs = 1000 * (preferences.get(pitRulesPreference).targetStopS ?? 0);
   const strategy = strategyOf({
     ...{ nowMs, pace, race, fresh, drivers },
-    left: stint ? { fuelMs: orEndless(rangeMs), stintMs: fresh.stintMs - lengthMs(stint, nowMs) } : fresh,
+    left: stint ? { fuelMs: rangeMs ?? Infinity, stintMs: fresh.stintMs - lengthMs(stint, nowMs) } : fresh,
     stopMs: targetMs || medianBy(stopsMade(stops), (made) => lengthMs(made)) || 0,
     stint: stint ?? { number: stints.length + 1, driver: crew.nextDriver },
   });
   // Once a tank is given, a count of stops that leaves out fuel would be a guess.
-  const awaitsFuel = settings.tankL !== null && Number.isNaN(rangeMs);
+  const awaitsFuel = settings.tankL !== null && rangeMs === null;
 
   return {
     ...crew,

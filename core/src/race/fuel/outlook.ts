@@ -46,10 +46,14 @@ function usedSince(sinceMs: number, { log, laps, pace, records, nowMs }: FuelFac
 }
 
 /**
- * What is in the tank and how far it goes. `rangeMs` and `fullTankMs` are cautious driving times, NaN when unknown.
+ * What is in the tank and how far it goes. `rangeMs` and `fullTankMs` are cautious driving times, null when unknown.
  * A sensor that reads in percent gives laps and minutes even without the tank's size.
  */
-export function fuelOutlook(facts: FuelFacts): { fuel: FuelOutlook; rangeMs: number; fullTankMs: number } {
+export function fuelOutlook(facts: FuelFacts): {
+  fuel: FuelOutlook;
+  rangeMs: number | null;
+  fullTankMs: number | null;
+} {
   const { log, laps, pace, records, settings, sessionStartMs } = facts;
   const isInPercent = log.isPercent && settings.tankL === null;
   const tank = settings.tankL ?? (isInPercent ? 100 : NaN);
@@ -86,7 +90,7 @@ export function fuelOutlook(facts: FuelFacts): { fuel: FuelOutlook; rangeMs: num
       lapsLeft: rangeIn(1),
       minutesLeft: rangeIn(pace.lapMs / 60_000),
     },
-    rangeMs: low * pace.lapMs,
-    fullTankMs: Math.floor(lapsOn(tank)) * pace.lapMs,
+    rangeMs: orNull(low * pace.lapMs),
+    fullTankMs: orNull(Math.floor(lapsOn(tank)) * pace.lapMs),
   };
 }
