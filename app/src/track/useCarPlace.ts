@@ -1,4 +1,4 @@
-import { channelInRole } from '@rtd/core/channels/roles';
+import { channelThatMeans } from '@rtd/core/channels/meanings';
 import { isPlace, type LatLon } from '@rtd/core/tracks/geo';
 import { useMemo } from 'react';
 import { useCockpit } from '../shell/contexts';
@@ -9,7 +9,7 @@ import { useWatched } from '../ui/useWatched';
 export function useCarPlace(): LatLon | undefined {
   const channels = useWatched(useCockpit().readings.measured);
   const [latitude, longitude] = useMemo(
-    () => (['latitude', 'longitude'] as const).map((role) => channelInRole(channels, role)?.name ?? ''),
+    () => (['latitude', 'longitude'] as const).map((meaning) => channelThatMeans(channels, meaning)?.name ?? ''),
     [channels],
   );
   const hasFix = useLive(({ feed }) => feed.gps !== 'none');

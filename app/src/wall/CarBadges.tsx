@@ -1,5 +1,5 @@
 import { formatAge } from '@rtd/core/channels/age';
-import { channelInRole } from '@rtd/core/channels/roles';
+import { channelThatMeans } from '@rtd/core/channels/meanings';
 import { isBatteryLow } from '@rtd/core/phone/health';
 import type { WatchedCar } from '@rtd/core/wall/viewer/watchedCar';
 import BatteryCharging from 'lucide-react-native/icons/battery-charging';
@@ -32,7 +32,7 @@ export function AgeBadge({ car }: CarPanelProps) {
 export function GpsBadge({ car }: CarPanelProps) {
   const fix = usePolled(() => {
     const { status, channels } = car.state.get();
-    const satellites = car.readings.value(channelInRole(channels, 'satellites')?.name ?? '');
+    const satellites = car.readings.value(channelThatMeans(channels, 'satellites')?.name ?? '');
     return status && car.isFresh() ? { quality: status.gps, satellites } : null;
   });
   if (!fix) return null;

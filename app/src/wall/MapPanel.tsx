@@ -1,5 +1,5 @@
 import type { Channel } from '@rtd/core/channels/channel';
-import { channelInRole } from '@rtd/core/channels/roles';
+import { channelThatMeans } from '@rtd/core/channels/meanings';
 import { isPlace, type LatLon } from '@rtd/core/tracks/geo';
 import type { WatchedCar } from '@rtd/core/wall/viewer/watchedCar';
 import { useState } from 'react';
@@ -20,7 +20,7 @@ export function MapPanel({ car, cars, style }: CarPanelProps & { cars: readonly 
   const { status, channels, records } = useWatched(car.state);
   const sectorRanks = useSectorRanks(car);
   const track = records.track[0]?.track;
-  const driving = (['speed', 'rpm', 'gear'] as const).flatMap((role) => channelInRole(channels, role) ?? []);
+  const driving = (['speed', 'rpm', 'gear'] as const).flatMap((meaning) => channelThatMeans(channels, meaning) ?? []);
   return (
     <Panel title="Track" gap="xs" style={style}>
       {track ? (
@@ -52,7 +52,7 @@ export function MapPanel({ car, cars, style }: CarPanelProps & { cars: readonly 
 function Marker({ car, tone }: { car: WatchedCar; tone: Tone }) {
   const theme = useTheme();
   const { status, channels } = useWatched(car.state);
-  const names = (['latitude', 'longitude'] as const).map((role) => channelInRole(channels, role)?.name ?? '');
+  const names = (['latitude', 'longitude'] as const).map((meaning) => channelThatMeans(channels, meaning)?.name ?? '');
   const [lat, lon] = usePolled(() => names.map(car.readings.value));
   const [place, setPlace] = useState<LatLon>();
   const isSeen = status?.gps !== 'none' && isPlace(lat, lon);

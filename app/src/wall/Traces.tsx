@@ -1,5 +1,5 @@
 import { labelOf } from '@rtd/core/channels/labels';
-import { indexOfRole } from '@rtd/core/channels/roles';
+import { indexOfMeaning } from '@rtd/core/channels/meanings';
 import Activity from 'lucide-react-native/icons/activity';
 import Search from 'lucide-react-native/icons/search';
 import { useState } from 'react';
@@ -27,7 +27,7 @@ export function Traces({ car }: CarPanelProps) {
   const [search, setSearch] = useState('');
   useHistory(car);
 
-  const clocks = [indexOfRole(channels, 'interval'), indexOfRole(channels, 'utc')];
+  const clocks = [indexOfMeaning(channels, 'interval'), indexOfMeaning(channels, 'utc')];
   const wanted = search.trim().toLowerCase();
   const found = channels.filter(
     ({ name }, index) => !clocks.includes(index) && `${name} ${labelOf(name)}`.toLowerCase().includes(wanted),

@@ -1,4 +1,4 @@
-import { channelInRole, type Role } from '@rtd/core/channels/roles';
+import { channelThatMeans, type Meaning } from '@rtd/core/channels/meanings';
 import { chunk } from 'es-toolkit';
 import { Row } from '../ui/stacks';
 import { Touch } from '../ui/Touch';
@@ -8,7 +8,7 @@ import { TraceTile } from './TraceTile';
 import { useHistory } from './useHistory';
 
 /** The first four that the car has. */
-const WATCHED: Role[] = [
+const WATCHED: Meaning[] = [
   'coolant',
   'oilTemp',
   'oilPressure',
@@ -24,7 +24,7 @@ const WATCHED: Role[] = [
 export function Vitals({ car, onPress }: CarPanelProps & { onPress(): void }) {
   const { channels } = useWatched(car.state);
   useHistory(car);
-  const vitals = WATCHED.flatMap((role) => channelInRole(channels, role) ?? []).slice(0, 4);
+  const vitals = WATCHED.flatMap((meaning) => channelThatMeans(channels, meaning) ?? []).slice(0, 4);
   return chunk(vitals, 2).map((pair) => (
     <Row key={pair[0].name}>
       {pair.map((channel) => (

@@ -1,12 +1,12 @@
 import type { Channel } from '../channels/channel.ts';
 import { displayOf, type UnitChoice } from '../channels/display.ts';
-import { channelInRole, type Role } from '../channels/roles.ts';
+import { channelThatMeans, type Meaning } from '../channels/meanings.ts';
 import { blankRule, ruleFor, ruleProblems, type Condition, type Rule, type Side } from './rule.ts';
 
 type Limits = [warn: number, alarm: number | null];
 
 interface Usual {
-  role: Role;
+  meaning: Meaning;
   side: Side;
   /** Round numbers in each unit that the channel may be shown in. One in any other unit gets no suggestion. */
   limits: Record<string, Limits>;
@@ -18,19 +18,19 @@ interface Usual {
 const VOLTS: Limits = [12.5, 11.8];
 
 const USUAL: Usual[] = [
-  { role: 'coolant', side: 'high', limits: { '°c': [105, 112], '°f': [220, 235] }, raiseAfterMs: 1000 },
-  { role: 'oilTemp', side: 'high', limits: { '°c': [130, 140], '°f': [265, 285] }, raiseAfterMs: 1000 },
+  { meaning: 'coolant', side: 'high', limits: { '°c': [105, 112], '°f': [220, 235] }, raiseAfterMs: 1000 },
+  { meaning: 'oilTemp', side: 'high', limits: { '°c': [130, 140], '°f': [265, 285] }, raiseAfterMs: 1000 },
   {
-    role: 'oilPressure',
+    meaning: 'oilPressure',
     side: 'low',
     limits: { psi: [22, 15], bar: [1.5, 1], kpa: [150, 100] },
     raiseAfterMs: 300,
     needsEngineRunning: true,
   },
-  { role: 'battery', side: 'low', limits: { v: VOLTS, volts: VOLTS }, raiseAfterMs: 5000, needsEngineRunning: true },
+  { meaning: 'battery', side: 'low', limits: { v: VOLTS, volts: VOLTS }, raiseAfterMs: 5000, needsEngineRunning: true },
   // Fuel sloshes, so the level must stay low through a whole corner, and high for longer than any straight.
   {
-    role: 'fuelLevel',
+    meaning: 'fuelLevel',
     side: 'low',
     limits: { '%': [10, null], pct: [10, null], l: [6, null], gal: [1.5, null] },
     raiseAfterMs: 10_000,
@@ -39,7 +39,7 @@ const USUAL: Usual[] = [
 ];
 
 function engineRunning(channels: readonly Channel[], { system }: UnitChoice): Condition | null {
-  const [rpm, speed] = [channelInRole(channels, 'rpm'), channelInRole(channels, 'speed')];
+  const [rpm, speed] = [channelThatMeans(channels, 'rpm'), channelThatMeans(channels, 'speed')];
   if (rpm) return { channel: rpm.name, units: rpm.units, is: 'above', value: 2000 };
   const brisk = system === 'metric' ? { units: 'km/h', value: 60 } : { units: 'mph', value: 40 };
   return speed ? { channel: speed.name, is: 'above', ...brisk } : null;
@@ -47,8 +47,8 @@ function engineRunning(channels: readonly Channel[], { system }: UnitChoice): Co
 
 /** Starting points for the usual channels that have no rule yet. */
 export function suggestRules(channels: readonly Channel[], rules: readonly Rule[], choice: UnitChoice): Rule[] {
-  return USUAL.flatMap(({ role, side, limits, needsEngineRunning, ...delays }) => {
-    const channel = channelInRole(channels, role);
+  return USUAL.flatMap(({ meaning, side, limits, needsEngineRunning, ...delays }) => {
+    const channel = channelThatMeans(channels, meaning);
     if (!channel || rules.some((rule) => rule.channel === channel.name)) return [];
     const { units } = displayOf(channel, choice);
     const when = needsEngineRunning ? engineRunning(channels, choice) : null;

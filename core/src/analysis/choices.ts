@@ -1,18 +1,18 @@
 import { uniq } from 'es-toolkit';
 import { z } from 'zod';
 import type { Channel } from '../channels/channel.ts';
-import { channelInRole, roleOf, type Role } from '../channels/roles.ts';
+import { channelThatMeans, meaningOf, type Meaning } from '../channels/meanings.ts';
 import { definePreference } from '../database/preferences.ts';
 
 /** Channels that the user picks for one purpose, with the usual ones to offer until they have. */
-function defineChannelChoice(key: string, usual: Role[], usualCount: number) {
+function defineChannelChoice(key: string, usual: Meaning[], usualCount: number) {
   return { ...definePreference(key, z.array(z.string()), []), usual, usualCount };
 }
 
 export type ChannelChoice = ReturnType<typeof defineChannelChoice>;
 
 /** An accelerometer comes last, since which way its axes point depends on how the logger is mounted. */
-const STRIPS: Role[] = ['throttle', 'brake', 'rpm', 'lateralG', 'longitudinalG'];
+const STRIPS: Meaning[] = ['throttle', 'brake', 'rpm', 'lateralG', 'longitudinalG'];
 
 export const stripChannels = defineChannelChoice('stripChannels', ['speed', ...STRIPS], 3);
 /** For a session whose GPS never had a fix, and so never a speed. */
@@ -29,7 +29,7 @@ export const healthChannels = defineChannelChoice(
 
 export const axisPreference = definePreference('chartAxis', z.enum(['distance', 'time']), 'distance');
 
-const BOOKKEEPING: (Role | undefined)[] = [
+const BOOKKEEPING: (Meaning | undefined)[] = [
   'interval',
   'utc',
   'latitude',
@@ -41,11 +41,11 @@ const BOOKKEEPING: (Role | undefined)[] = [
 
 /** The channel of that name in any letter case, or else what this source calls it: `GPS_Speed` for `Speed`. */
 function findChannel(channels: readonly Channel[], name: string): Channel | undefined {
-  const role = roleOf(name);
+  const meaning = meaningOf({ name });
   return (
     channels.find((channel) => channel.name === name) ??
     channels.find((channel) => channel.name.toLowerCase() === name.toLowerCase()) ??
-    (role && channelInRole(channels, role))
+    (meaning && channelThatMeans(channels, meaning))
   );
 }
 
@@ -53,8 +53,8 @@ function findChannel(channels: readonly Channel[], name: string): Channel | unde
 export function chosenChannels(channels: readonly Channel[], remembered: readonly string[], choice: ChannelChoice) {
   const found = uniq(remembered.flatMap((name) => findChannel(channels, name) ?? []));
   if (found.length > 0) return found;
-  const usual = choice.usual.flatMap((role) => channelInRole(channels, role) ?? []);
-  const others = channels.filter(({ name }) => !BOOKKEEPING.includes(roleOf(name)));
+  const usual = choice.usual.flatMap((meaning) => channelThatMeans(channels, meaning) ?? []);
+  const others = channels.filter(({ name }) => !BOOKKEEPING.includes(meaningOf({ name })));
   return (usual.length ? usual : others).slice(0, choice.usualCount);
 }
 

@@ -1,6 +1,6 @@
 import { minBy, range } from 'es-toolkit';
 import type { Channel } from '../channels/channel.ts';
-import { channelInRole, roleOf } from '../channels/roles.ts';
+import { channelThatMeans, meaningOf } from '../channels/meanings.ts';
 import type { SampleReader } from '../sessions/session.ts';
 import { readFixes } from '../timing/fixes/fixReader.ts';
 import { courseOf, isClean, scoredMs, type Lap } from '../timing/laps/lap.ts';
@@ -73,8 +73,10 @@ export async function readOverlays(reader: SampleReader, stretches: Stretch[], w
   const lists = await Promise.all(stretches.map(({ sessionId }) => reader.channels(sessionId)));
   function nameIn(channels: Channel[], { name }: Channel) {
     if (channels.some((channel) => channel.name === name)) return name;
-    const role = roleOf(name);
-    return role && channelInRole(lists[0], role)?.name === name ? channelInRole(channels, role)?.name : undefined;
+    const meaning = meaningOf({ name });
+    return meaning && channelThatMeans(lists[0], meaning)?.name === name
+      ? channelThatMeans(channels, meaning)?.name
+      : undefined;
   }
   const read = await Promise.all(
     stretches.map((stretch, slot) => {

@@ -1,5 +1,5 @@
 import { perChannelList, type Channel } from './channel.ts';
-import { indexOfRole } from './roles.ts';
+import { indexOfMeaning } from './meanings.ts';
 import type { Sample } from './sample.ts';
 import { converter } from './units.ts';
 
@@ -13,14 +13,14 @@ const CLEARLY_MOVING_MPS = 2;
 
 /** Where a channel list has its GPS channels: −1 for those it lacks. */
 export function gpsColumnsOf(channels: readonly Channel[]) {
-  const speed = indexOfRole(channels, 'speed');
+  const speed = indexOfMeaning(channels, 'speed');
   return {
     speed,
     toMps: converter(channels[speed]?.units ?? '', 'm/s') ?? converter('mph', 'm/s')!,
-    latitude: indexOfRole(channels, 'latitude'),
-    longitude: indexOfRole(channels, 'longitude'),
-    quality: indexOfRole(channels, 'gpsQuality'),
-    satellites: indexOfRole(channels, 'satellites'),
+    latitude: indexOfMeaning(channels, 'latitude'),
+    longitude: indexOfMeaning(channels, 'longitude'),
+    quality: indexOfMeaning(channels, 'gpsQuality'),
+    satellites: indexOfMeaning(channels, 'satellites'),
   };
 }
 

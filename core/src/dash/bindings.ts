@@ -1,7 +1,7 @@
 import { sortBy } from 'es-toolkit';
 import type { Channel } from '../channels/channel.ts';
 import type { UnitChoice } from '../channels/display.ts';
-import { channelInRole, roleOf, type Role } from '../channels/roles.ts';
+import { channelThatMeans, meaningOf, type Meaning } from '../channels/meanings.ts';
 import { TIMING_CHANNELS } from '../timing/channels.ts';
 import { isLapTiming } from '../timing/timeChannels.ts';
 import { newGauge, rangeOf, type Binding } from './gauge.ts';
@@ -19,19 +19,19 @@ export const onChannel = (channel: Channel, choice: UnitChoice): Binding => ({
   ...rangeOf(channel, choice),
 });
 
-export function onRole(role: Role, ...[channels, choice]: Car): Binding | undefined {
-  const channel = channelInRole(channels, role);
-  return channel && { ...onChannel(channel, choice), isRounded: role === 'speed' };
+export function onMeaning(meaning: Meaning, ...[channels, choice]: Car): Binding | undefined {
+  const channel = channelThatMeans(channels, meaning);
+  return channel && { ...onChannel(channel, choice), isRounded: meaning === 'speed' };
 }
 
 export function tachoOn(...[channels, choice]: Car): (Binding & { redline: number }) | undefined {
-  const revs = onRole('rpm', channels, choice);
+  const revs = onMeaning('rpm', channels, choice);
   if (!revs) return undefined;
   const max = revs.max >= 2000 ? revs.max : 8000;
   const nearTop = Math.round((max * 7) / 8 / 500) * 500;
   // Loggers come set to 10,000 rpm, which says nothing of the engine.
   const redline = max > 10_000 ? nearTop : Math.min(nearTop, 7000);
-  const middle = channelInRole(channels, 'gear') ?? channelInRole(channels, 'speed');
+  const middle = channelThatMeans(channels, 'gear') ?? channelThatMeans(channels, 'speed');
   return { ...revs, min: 0, max, redline, secondChannel: middle?.name ?? null };
 }
 
@@ -43,7 +43,7 @@ export function shiftLightsOn(...car: Car): Binding | undefined {
 }
 
 export function ggCircleOn(...[channels, choice]: Car): Binding | undefined {
-  const [lateral, lengthwise] = [onRole('lateralG', channels, choice), channelInRole(channels, 'longitudinalG')];
+  const [lateral, lengthwise] = [onMeaning('lateralG', channels, choice), channelThatMeans(channels, 'longitudinalG')];
   return lateral && lengthwise && { ...lateral, secondChannel: lengthwise.name, min: -1.5, max: 1.5 };
 }
 
@@ -54,7 +54,7 @@ export function thermalOn(subject: 'tyres' | 'brakes', ...[channels, choice]: Ca
   return first && { ...onChannel(first, choice), corners, label: subject === 'tyres' ? 'Tyres' : 'Brakes' };
 }
 
-const WANTED_FIRST: (Role | undefined)[] = [
+const WANTED_FIRST: (Meaning | undefined)[] = [
   'speed',
   'rpm',
   'gear',
@@ -71,14 +71,14 @@ const LOGGERS_OWN =
   /^(accel[xyz]|gsum.*|yaw|pitch|roll|gps.*|latitude|longitude|altitude|distance|lapcount|currentlap|sector)$/i;
 
 function rankOf(channel: Channel) {
-  const place = WANTED_FIRST.indexOf(roleOf(channel.name));
+  const place = WANTED_FIRST.indexOf(meaningOf(channel));
   if (place >= 0) return place;
   return WANTED_FIRST.length + Number(isLapTiming(channel) || LOGGERS_OWN.test(channel.name));
 }
 
 /** What a driver watches, then the car's other sensors, then the logger's own. Its two clocks are left out. */
 export function enabledOf(channels: readonly Channel[]): Channel[] {
-  const clocks = [channelInRole(channels, 'interval'), channelInRole(channels, 'utc')];
+  const clocks = [channelThatMeans(channels, 'interval'), channelThatMeans(channels, 'utc')];
   return sortBy(
     channels.filter((channel) => !clocks.includes(channel)),
     [rankOf],

@@ -2,11 +2,11 @@ import { chunk } from 'es-toolkit';
 import { newId } from '../base/ids.ts';
 import type { Channel } from '../channels/channel.ts';
 import type { UnitChoice } from '../channels/display.ts';
-import type { Role } from '../channels/roles.ts';
+import type { Meaning } from '../channels/meanings.ts';
 import { PIT_CHANNELS } from '../race/channels.ts';
 import { TIMING_CHANNELS } from '../timing/channels.ts';
 import { besideTall, inGrid, inRows } from './arrange.ts';
-import { enabledOf, ggCircleOn, onChannel, onRole, shiftLightsOn, tachoOn, thermalOn } from './bindings.ts';
+import { enabledOf, ggCircleOn, onChannel, onMeaning, shiftLightsOn, tachoOn, thermalOn } from './bindings.ts';
 import { newGauge, unheardChannel, type Binding } from './gauge.ts';
 import { CELLS, CORNERS, type DashScreen, type Gauge } from './screens.ts';
 import { findCorners, pressuresOf } from './thermal.ts';
@@ -20,7 +20,8 @@ function workshop(channels: readonly Channel[], choice: UnitChoice) {
     car,
     enabled: enabledOf(channels),
     on: (channel: Channel, more?: Partial<Gauge>) => newGauge({ ...onChannel(channel, choice), ...more }),
-    inRoles: (type: string, ...roles: Role[]) => roles.flatMap((role) => ifFound(type, onRole(role, ...car))),
+    onMeanings: (type: string, ...meanings: Meaning[]) =>
+      meanings.flatMap((meaning) => ifFound(type, onMeaning(meaning, ...car))),
   };
 }
 
@@ -28,9 +29,9 @@ type Workshop = ReturnType<typeof workshop>;
 
 const ifFound = (type: string, binding: Binding | undefined) => (binding ? [newGauge({ ...binding, type })] : []);
 
-function race({ car, on, inRoles }: Workshop) {
-  const [dial] = [...ifFound('tacho', tachoOn(...car)), ...inRoles('round', 'speed'), on(lapNumber)];
-  const vitals = inRoles('digital', 'coolant', 'oilTemp', 'oilPressure', 'fuelLevel', 'battery', 'fuelPressure');
+function race({ car, on, onMeanings }: Workshop) {
+  const [dial] = [...ifFound('tacho', tachoOn(...car)), ...onMeanings('round', 'speed'), on(lapNumber)];
+  const vitals = onMeanings('digital', 'coolant', 'oilTemp', 'oilPressure', 'fuelLevel', 'battery', 'fuelPressure');
   return [
     ...ifFound('shift', shiftLightsOn(...car)),
     { ...dial, rows: 2 },
@@ -48,21 +49,21 @@ const timer = ({ on }: Workshop) => [
   on(best),
 ];
 
-function endurance({ on, inRoles }: Workshop) {
+function endurance({ on, onMeanings }: Workshop) {
   const { stint, stintLeft, raceLeft, lapsLeft, fuel, windowCloses, fuelPerLap, lastStop } = PIT_CHANNELS;
   const [main, spare] = [
     [stint, stintLeft, lapsLeft, windowCloses, raceLeft, fuel],
     [fuelPerLap, lastStop],
   ].map((channels) => channels.map((channel) => on(channel)));
-  const small = [...main, ...inRoles('digital', 'coolant', 'oilPressure'), ...spare];
+  const small = [...main, ...onMeanings('digital', 'coolant', 'oilPressure'), ...spare];
   return besideTall([on(delta, { type: 'delta' })], small.slice(0, 8));
 }
 
-const engine = ({ inRoles }: Workshop) =>
-  besideTall(inRoles('round', 'rpm', 'oilPressure'), [
-    ...inRoles('bar', 'coolant', 'oilTemp', 'fuelLevel', 'throttle'),
-    ...inRoles('digital', 'speed', 'battery', 'fuelPressure'),
-    ...inRoles('gear', 'gear'),
+const engine = ({ onMeanings }: Workshop) =>
+  besideTall(onMeanings('round', 'rpm', 'oilPressure'), [
+    ...onMeanings('bar', 'coolant', 'oilTemp', 'fuelLevel', 'throttle'),
+    ...onMeanings('digital', 'speed', 'battery', 'fuelPressure'),
+    ...onMeanings('gear', 'gear'),
   ]);
 
 function tyres({ car, enabled, on }: Workshop) {
@@ -72,9 +73,13 @@ function tyres({ car, enabled, on }: Workshop) {
   return inGrid(pressures.map((pressure) => on(enabled.find(({ name }) => name === pressure)!)));
 }
 
-function driver({ car, inRoles }: Workshop) {
-  const tall = [...inRoles('map', 'latitude'), ...ifFound('gg', ggCircleOn(...car))];
-  const small = [...inRoles('digital', 'speed'), ...inRoles('gear', 'gear'), ...inRoles('bar', 'throttle', 'brake')];
+function driver({ car, onMeanings }: Workshop) {
+  const tall = [...onMeanings('map', 'latitude'), ...ifFound('gg', ggCircleOn(...car))];
+  const small = [
+    ...onMeanings('digital', 'speed'),
+    ...onMeanings('gear', 'gear'),
+    ...onMeanings('bar', 'throttle', 'brake'),
+  ];
   return [...inRows(tall).map((gauge) => ({ ...gauge, rows: 2 })), ...inRows(small)];
 }
 

@@ -1,6 +1,6 @@
 import { difference, sortBy, uniqBy } from 'es-toolkit';
 import { isRealDate } from '../base/dates.ts';
-import { indexOfRole } from '../channels/roles.ts';
+import { indexOfMeaning } from '../channels/meanings.ts';
 import type { SampleBlock } from '../channels/sample.ts';
 import type { Gap } from '../sessions/gaps.ts';
 import type { TimingHints } from '../timing/survey/wholeDrive.ts';
@@ -35,7 +35,7 @@ const DATES_AGREE_MS = 5000;
 /** The date of the file's first row, if its format or this block's Utc channel tells. */
 function startOf({ channels, tMs, columns }: SampleBlock, { zeroUtcMs = NaN, originMs }: LogNotes) {
   if (isRealDate(zeroUtcMs + originMs)) return Math.round(zeroUtcMs + originMs);
-  const utcMs = columns[indexOfRole(channels, 'utc')] as Float64Array | undefined;
+  const utcMs = columns[indexOfMeaning(channels, 'utc')] as Float64Array | undefined;
   const starts = utcMs?.map((atUtcMs, row) => atUtcMs - tMs[row]).filter(isRealDate);
   return starts?.find((start) => Math.abs(start - starts[starts.length - 1]) <= DATES_AGREE_MS);
 }

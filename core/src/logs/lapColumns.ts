@@ -1,4 +1,4 @@
-import { indexOfRole } from '../channels/roles.ts';
+import { indexOfMeaning } from '../channels/meanings.ts';
 import type { SampleBlock } from '../channels/sample.ts';
 
 export interface StatedLap {
@@ -31,10 +31,10 @@ export function createLapColumns(blankMeansNoLap = false) {
 
   function add({ channels, tMs, columns }: SampleBlock) {
     [endMs, rowMs] = [tMs[tMs.length - 1], tMs[tMs.length - 1] - (tMs[tMs.length - 2] ?? endMs)];
-    const finished = indexOfRole(channels, 'lapCount');
+    const finished = indexOfMeaning(channels, 'lapCount');
     countsFinished = finished >= 0;
-    const counter = columns[countsFinished ? finished : indexOfRole(channels, 'currentLap')];
-    const lapTimes = countsFinished ? columns[indexOfRole(channels, 'lapTime')] : undefined;
+    const counter = columns[countsFinished ? finished : indexOfMeaning(channels, 'currentLap')];
+    const lapTimes = countsFinished ? columns[indexOfMeaning(channels, 'lapTime')] : undefined;
     const elapsedMinutes = countsFinished
       ? columns[channels.findIndex(({ name }) => name === 'ElapsedTime')]
       : undefined;

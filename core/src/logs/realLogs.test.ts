@@ -2,7 +2,7 @@ import { diskFile } from '@rtd/cli/diskFile';
 import { readFileSync } from 'node:fs';
 import { describe, expect, test } from 'vitest';
 import { hasReferenceData, referencePath } from '../../../test/support/referenceData.ts';
-import { channelInRole } from '../channels/roles.ts';
+import { channelThatMeans } from '../channels/meanings.ts';
 import { convert } from '../channels/units.ts';
 import { importTexts } from './testing/logs.ts';
 
@@ -21,7 +21,7 @@ describe.skipIf(!hasReferenceData)('real logs', () => {
     expect(session.endMs).toBe(Math.round(expected.durationS * 1000));
     if (expected.channels) expect(channels).toHaveLength(expected.channels);
     if (expected.maxSpeedKmh) {
-      const [{ channel, values }] = await sessions.traces(session.id, [channelInRole(channels, 'speed').name]);
+      const [{ channel, values }] = await sessions.traces(session.id, [channelThatMeans(channels, 'speed').name]);
       expect(convert(Math.max(...values), channel.units, 'km/h')).toBeCloseTo(expected.maxSpeedKmh, 0);
     }
     // The library's line may lie elsewhere on the lap than the reference's, which can add or drop a lap at one end.

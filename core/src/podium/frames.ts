@@ -1,7 +1,7 @@
 import { round } from 'es-toolkit';
 import { asciiJson } from '../base/asciiJson.ts';
 import { perChannelList, type Channel } from '../channels/channel.ts';
-import { indexOfRole } from '../channels/roles.ts';
+import { indexOfMeaning } from '../channels/meanings.ts';
 import type { Sample } from '../channels/sample.ts';
 
 export interface PodiumFrame {
@@ -19,7 +19,7 @@ const CLOCKS = ['Interval', 'Utc'].map((name) => ({ name, units: 'ms', min: 0, m
  */
 export function createFramer(rateHz: number, utcMs: () => number) {
   const columnsIn = perChannelList((channels) => {
-    const [interval, utc] = [indexOfRole(channels, 'interval'), indexOfRole(channels, 'utc')];
+    const [interval, utc] = [indexOfMeaning(channels, 'interval'), indexOfMeaning(channels, 'utc')];
     const others = [...channels.keys()].filter((index) => index !== interval && index !== utc);
     const channelList = listOf([...CLOCKS, ...others.map((index) => channels[index])], rateHz);
     return { interval, utc, others, channelList, unsent: new Float64Array(others.length).fill(NaN) };

@@ -5,7 +5,7 @@ import { watched, type Watched } from '../base/watched.ts';
 import { perChannelList } from '../channels/channel.ts';
 import { createGpsWatch, type GpsQuality } from '../channels/gps.ts';
 import { STALE_AFTER_MS, type Readings } from '../channels/readings.ts';
-import { indexOfRole } from '../channels/roles.ts';
+import { indexOfMeaning } from '../channels/meanings.ts';
 import type { Sample } from '../channels/sample.ts';
 import type { Connection } from '../logger/connection.ts';
 import type { Gap } from '../sessions/gaps.ts';
@@ -54,7 +54,7 @@ export function createFeed({ clock, faults, readings, connection }: Needs, origi
   const gaps = createListeners<Gap>(faults.in('handling a gap'));
   const ticks = createListeners<number>(faults.in('keeping time'));
   const sessionClock = createSessionClock(clock, originMs);
-  const intervalColumn = perChannelList((channels) => indexOfRole(channels, 'interval'));
+  const intervalColumn = perChannelList((channels) => indexOfMeaning(channels, 'interval'));
   const watchGps = createGpsWatch();
   let lastMs = NaN;
   let rollingMs = -Infinity;

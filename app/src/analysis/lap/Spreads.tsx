@@ -10,7 +10,7 @@ import type { Channel } from '@rtd/core/channels/channel';
 import { displayOf } from '@rtd/core/channels/display';
 import { labelOf } from '@rtd/core/channels/labels';
 import { formatNumber } from '@rtd/core/channels/numbers';
-import { channelInRole } from '@rtd/core/channels/roles';
+import { channelThatMeans } from '@rtd/core/channels/meanings';
 import { padded, ticksOf } from '@rtd/core/channels/scale';
 import { compact } from 'es-toolkit';
 import { ScrollView, StyleSheet } from 'react-native';
@@ -152,7 +152,7 @@ function ScatterPanel() {
 
 function GripPanel() {
   const { channels, comparison } = useScene();
-  const sensors = compact([channelInRole(channels, 'lateralG'), channelInRole(channels, 'longitudinalG')]);
+  const sensors = compact([channelThatMeans(channels, 'lateralG'), channelThatMeans(channels, 'longitudinalG')]);
   const isMeasured = sensors.length === 2;
   const pairsOf = usePairs();
   const { aligned } = comparison;

@@ -1,7 +1,7 @@
 import { stripsOf } from '@rtd/core/analysis/chart/strips';
 import { axisPreference, stripChannels, stripChannelsWithoutFix } from '@rtd/core/analysis/choices';
 import type { Comparison, Overlay } from '@rtd/core/analysis/comparison';
-import { channelInRole } from '@rtd/core/channels/roles';
+import { channelThatMeans } from '@rtd/core/channels/meanings';
 import { upperFirst } from 'es-toolkit';
 import ListPlus from 'lucide-react-native/icons/list-plus';
 import MoveHorizontal from 'lucide-react-native/icons/move-horizontal';
@@ -37,7 +37,7 @@ const AXES = [
 
 function useStripChoice() {
   const { channels, comparison } = useScene();
-  const lacksFix = channelInRole(channels, 'latitude') && comparison.lines.length === 0;
+  const lacksFix = channelThatMeans(channels, 'latitude') && comparison.lines.length === 0;
   return useChannelChoice(lacksFix ? stripChannelsWithoutFix : stripChannels, channels);
 }
 

@@ -2,7 +2,7 @@ import { extentOf, valueAt } from '@rtd/core/analysis/series';
 import type { Signal } from '@rtd/core/analysis/stretch';
 import { displayOf } from '@rtd/core/channels/display';
 import { labelOf } from '@rtd/core/channels/labels';
-import { channelInRole, type Role } from '@rtd/core/channels/roles';
+import { channelThatMeans, type Meaning } from '@rtd/core/channels/meanings';
 import { useMemo } from 'react';
 import { useUnits } from '../../shell/contexts';
 import { SegmentBar } from '../../ui/SegmentBar';
@@ -12,13 +12,15 @@ import { useWatched } from '../../ui/useWatched';
 import { useScene } from '../chart/scene';
 import { useOverlays } from '../lap/queries';
 
-const ROLES: Role[] = ['speed', 'rpm', 'throttle', 'brake', 'gear', 'lateralG'];
+const MEANINGS: Meaning[] = ['speed', 'rpm', 'throttle', 'brake', 'gear', 'lateralG'];
 const MOST_GAUGES = 4;
 
 /** The chosen lap's main channels at the cursor. */
 export function Gauges() {
   const { channels } = useScene();
-  const { data } = useOverlays(ROLES.flatMap((role) => channelInRole(channels, role) ?? []).slice(0, MOST_GAUGES));
+  const { data } = useOverlays(
+    MEANINGS.flatMap((meaning) => channelThatMeans(channels, meaning) ?? []).slice(0, MOST_GAUGES),
+  );
   return (
     <Row gap="m">
       {data?.overlays.map(({ channel, signals: [own] }) => own && <Gauge key={channel.name} signal={own} />)}

@@ -1,5 +1,5 @@
 import { formatNumber } from '@rtd/core/channels/numbers';
-import { onRole } from '@rtd/core/dash/bindings';
+import { onMeaning } from '@rtd/core/dash/bindings';
 import type { Box } from '@rtd/core/dash/grid';
 import { Digits } from '../instruments/Digits';
 import { useHeld } from '../instruments/drawing';
@@ -25,5 +25,5 @@ export const gear: GaugeKind = {
   title: 'Gear',
   Face,
   fields: ['channel'],
-  start: (channels, choice) => onRole('gear', channels, choice),
+  start: (channels, choice) => onMeaning('gear', channels, choice),
 };

@@ -1,4 +1,4 @@
-import { onRole } from '@rtd/core/dash/bindings';
+import { onMeaning } from '@rtd/core/dash/bindings';
 import { standingsOf } from '@rtd/core/timing/laps/standings';
 import { use, useMemo } from 'react';
 import { useLive } from '../../shell/store';
@@ -33,5 +33,5 @@ export const map: GaugeKind = {
   Face,
   label: 'Track',
   fields: [],
-  start: (channels, choice) => onRole('latitude', channels, choice),
+  start: (channels, choice) => onMeaning('latitude', channels, choice),
 };

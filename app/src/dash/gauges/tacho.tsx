@@ -1,4 +1,4 @@
-import { channelInRole } from '@rtd/core/channels/roles';
+import { channelThatMeans } from '@rtd/core/channels/meanings';
 import { tachoOn } from '@rtd/core/dash/bindings';
 import { useMemo } from 'react';
 import { ChannelSelect } from '../editor/ChannelSelect';
@@ -22,10 +22,13 @@ const boxOn = ({ centre, radius }: Omit<DialProps, 'meter'>, width: number, top:
 function Middle({ name, ...dial }: Omit<DialProps, 'meter'> & { name: string }) {
   const meter = useMeter(name);
   const rounded = useMemo(() => ({ ...meter, display: inWholeNumbers(meter.display) }), [meter]);
-  if (channelInRole([meter.channel], 'gear')) return <GearDigit meter={meter} box={boxOn(dial, 0.9, -0.48, 0.34)} />;
+  if (channelThatMeans([meter.channel], 'gear')) return <GearDigit meter={meter} box={boxOn(dial, 0.9, -0.48, 0.34)} />;
   return (
     <>
-      <Reading meter={channelInRole([meter.channel], 'speed') ? rounded : meter} box={boxOn(dial, 1.06, -0.32, 0.14)} />
+      <Reading
+        meter={channelThatMeans([meter.channel], 'speed') ? rounded : meter}
+        box={boxOn(dial, 1.06, -0.32, 0.14)}
+      />
       <Caption align="center" style={{ position: 'absolute', ...boxOn(dial, 1, 0.2, 0.5) }}>
         {meter.display.units}
       </Caption>

@@ -1,4 +1,4 @@
-import { channelInRole, type Role } from '@rtd/core/channels/roles';
+import { channelThatMeans, type Meaning } from '@rtd/core/channels/meanings';
 import { uniq } from 'es-toolkit';
 import { StyleSheet } from 'react-native';
 import { CarInstruments } from '../../dash/instruments/CarInstruments';
@@ -19,7 +19,7 @@ import { LaneSpeed } from './LaneSpeed';
 import { StopControls } from './StopControls';
 import { useRunningStop, type RunningStopProps } from './useRunningStop';
 
-const VITALS: Role[] = ['coolant', 'oilPressure', 'oilTemp', 'battery'];
+const VITALS: Meaning[] = ['coolant', 'oilPressure', 'oilTemp', 'battery'];
 const MOST_VITALS = 3;
 const TABLET_FROM = 560;
 /** On a lower screen, a message takes the buttons' room until it is answered, and a speed of 0 is left out. */
@@ -45,7 +45,7 @@ export function StopOverlay() {
 function useVitals() {
   const channels = useWatched(useCockpit().readings.measured);
   const raised = useLive(({ alarms }) => alarms.raised).map(({ channel }) => channel.name);
-  const usual = VITALS.flatMap((role) => channelInRole(channels, role)?.name ?? []);
+  const usual = VITALS.flatMap((meaning) => channelThatMeans(channels, meaning)?.name ?? []);
   const chosen = uniq([...raised, ...usual]).slice(0, MOST_VITALS);
   return uniq([...usual, ...raised]).filter((name) => chosen.includes(name));
 }

@@ -2,7 +2,7 @@ import { clamp, compact } from 'es-toolkit';
 import { displayOf, type UnitChoice } from '../../channels/display.ts';
 import { labelOf } from '../../channels/labels.ts';
 import { formatDelta } from '../../channels/numbers.ts';
-import { roleOf } from '../../channels/roles.ts';
+import { meaningOf } from '../../channels/meanings.ts';
 import { padded, roundStep, sizeOf, type Range } from '../../channels/scale.ts';
 import { byDistance, deltaOf, elapsedAt, lengthOf } from '../alignment.ts';
 import type { Comparison, Overlay } from '../comparison.ts';
@@ -71,7 +71,7 @@ export function stripsOf(comparison: Comparison, overlays: Overlay[], kind: Axis
       label: labelOf(overlay.channel.name),
       units,
       isDelta: false,
-      weight: roleOf(overlay.channel.name) === 'speed' ? 2.5 : 1,
+      weight: meaningOf(overlay.channel) === 'speed' ? 2.5 : 1,
       smallestRange: 4 * 10 ** -precision,
       lines,
       format: (shown) => format(fromShown(shown)),

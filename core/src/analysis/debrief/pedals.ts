@@ -1,5 +1,5 @@
 import { mean } from 'es-toolkit';
-import { channelInRole } from '../../channels/roles.ts';
+import { channelThatMeans } from '../../channels/meanings.ts';
 import type { SampleReader } from '../../sessions/session.ts';
 import { byDistance, type AlignedLap } from '../alignment.ts';
 import { extentOf, valueAt, type Series } from '../series.ts';
@@ -16,7 +16,7 @@ export interface Pedals {
 
 export async function readPedals(reader: SampleReader, aligned: AlignedLap): Promise<Pedals> {
   const channels = await reader.channels(aligned.lap.sessionId);
-  const names = (['brake', 'throttle'] as const).map((role) => channelInRole(channels, role)?.name ?? '');
+  const names = (['brake', 'throttle'] as const).map((meaning) => channelThatMeans(channels, meaning)?.name ?? '');
   const [brake, throttle] = await readSignals(reader, aligned.lap, names);
   return { brake: travelOf(brake, aligned, -1), throttle: travelOf(throttle, aligned, 1) };
 }

@@ -1,4 +1,4 @@
-import { plainName } from '../../channels/roles.ts';
+import { plainName } from '../../channels/meanings.ts';
 import type { LogFormat } from '../format.ts';
 import { columnsOf, findSheet, sheetReader } from '../reading/sheet.ts';
 

@@ -1,5 +1,5 @@
 import { UserError } from '../../base/errors.ts';
-import { indexOfRole } from '../../channels/roles.ts';
+import { indexOfMeaning } from '../../channels/meanings.ts';
 import { converter } from '../../channels/units.ts';
 import { noteSkipped, type LogFormat } from '../format.ts';
 import { LONGEST_NAME, refuseTooManyChannels } from '../limits.ts';
@@ -28,7 +28,7 @@ function columnOf(cell: string, mark: DecimalMark): Column {
 
 /** The first firmware wrote no clock, only a row for each tick of its fastest channel. Its `Time` is GPS hhmmss. */
 function timeOf(columns: Column[], syntax: Syntax): Table['time'] {
-  const interval = indexOfRole(columns, 'interval');
+  const interval = indexOfMeaning(columns, 'interval');
   if (interval >= 0) return { column: interval, unitMs: converter(columns[interval].units ?? '', 'ms')?.(1) ?? 1 };
   const clocks = columns.map((column) => (/^(time|utc)$/i.test(column.units ?? '') ? { name: '' } : column));
   if (clocks.some(({ name }) => isTimeName(name))) {

@@ -1,12 +1,12 @@
 import { expect, test } from 'vitest';
-import { channelInRole } from '../../channels/roles.ts';
+import { channelThatMeans } from '../../channels/meanings.ts';
 import { convert } from '../../channels/units.ts';
 import { readAll } from '../testing/logs.ts';
 import { nmeaSentence, SAMPLES } from '../testing/samples.ts';
 
 test.for(Object.entries(SAMPLES))('%s is told by its content, and gives time, place and speed', async ([id, text]) => {
   const { format, tMs, channels, values, skippedRows, startedUtcMs } = await readAll(text);
-  const [lat, lon, speed] = ['latitude', 'longitude', 'speed'].map((role) => channelInRole(channels, role));
+  const [lat, lon, speed] = ['latitude', 'longitude', 'speed'].map((meaning) => channelThatMeans(channels, meaning));
   expect({ format, tMs, skippedRows }).toEqual({ format: id, tMs: [0, 100, 200], skippedRows: 0 });
   expect([values[lat.name][2], values[lon.name][2]]).toEqual([45.500036, -73.25]);
   expect(convert(values[speed.name][0], speed.units, 'km/h')).toBeCloseTo(72, 2);
@@ -49,13 +49,13 @@ test('RaceChrono version 2 has its units and sources in the names, and may name 
   const { format, channels, skippedRows } = await readAll(
     `Time (s),Session fragment #,Lap #,Trap name,Speed (m/s),Coolant temp (.C) *OBD\n${quiet}1782043500,0,2,Start/Finish,20,90\n`,
   );
-  expect([format, skippedRows, channelInRole(channels, 'coolant').units]).toEqual(['racechrono', 0, '°C']);
+  expect([format, skippedRows, channelThatMeans(channels, 'coolant').units]).toEqual(['racechrono', 0, '°C']);
 });
 
 test('TrackAddict has a position only where the fix is new', async () => {
   const { values, hints, channels } = await readAll(SAMPLES.trackaddict);
   expect(values.Latitude).toEqual([45.5, null, 45.500036]);
-  expect(values[channelInRole(channels, 'rpm').name]).toEqual([6100, 6120, 6150]);
+  expect(values[channelThatMeans(channels, 'rpm').name]).toEqual([6100, 6120, 6150]);
   expect(hints.startFinish).toEqual({ lat: 45.5, lon: -73.25, headingDeg: 10 });
 });
 
@@ -112,13 +112,13 @@ test('plain CSV leaves out text and says so, and knows the usual words for a val
   expect(textColumns).toEqual(['Note']);
 });
 
-test('in RaceChrono’s VBO, the calculated g and the OBD channels play their roles, with their units', async () => {
+test('in RaceChrono’s VBO, the calculated g and the OBD channels have their meanings, with their units', async () => {
   const header = ['time', 'velocity mph', 'latacc g', 'latacc-calc g', 'speed-obd kmh', 'throttle_pos-obd %'];
   const names = header.map((line) => line.split(' ')[0]).join(' ');
   const { channels } = await readAll(
     `[header]\n${header.join('\n')}\n[column names]\n${names}\n[data]\n120000 1 0 1 1 1`,
   );
-  expect(['speed', 'lateralG', 'throttle'].map((role) => channelInRole(channels, role))).toMatchObject([
+  expect(['speed', 'lateralG', 'throttle'].map((meaning) => channelThatMeans(channels, meaning))).toMatchObject([
     { name: 'velocity', units: 'mph' },
     { name: 'latacc-calc', units: 'g' },
     { name: 'throttle_pos-obd', units: '%' },

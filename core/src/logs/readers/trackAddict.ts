@@ -1,4 +1,4 @@
-import { plainName } from '../../channels/roles.ts';
+import { plainName } from '../../channels/meanings.ts';
 import { isPlace } from '../../tracks/geo.ts';
 import type { Line } from '../../tracks/track.ts';
 import { mapRows, type LogFormat, type Rows } from '../format.ts';

@@ -2,7 +2,7 @@ import { minBy } from 'es-toolkit';
 import { DAY_MS, hhmmssToMs, parseMoment, unwrapping, utcOf } from '../../base/dates.ts';
 import { UserError } from '../../base/errors.ts';
 import { perChannelList } from '../../channels/channel.ts';
-import { indexOfRole, plainName } from '../../channels/roles.ts';
+import { indexOfMeaning, plainName } from '../../channels/meanings.ts';
 import { unitOf } from '../../channels/units.ts';
 import { POWERS_OF_TEN } from '../../sessions/packing/seriesCodec.ts';
 import { distanceM, isPlace, type LatLon } from '../../tracks/geo.ts';
@@ -125,7 +125,7 @@ export const vbo: LogFormat = {
       readCell: syntax.readNumber,
       isAside: (cells) => isBlankOrComment(cells) || cells[0] === '[data]',
     };
-    const [lat, lon] = [indexOfRole(columns, 'latitude'), indexOfRole(columns, 'longitude')];
+    const [lat, lon] = [indexOfMeaning(columns, 'latitude'), indexOfMeaning(columns, 'longitude')];
 
     return (pieces, notes) => {
       const unwrap = unwrapping(DAY_MS);

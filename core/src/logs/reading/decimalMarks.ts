@@ -1,6 +1,6 @@
 import { sumBy } from 'es-toolkit';
 import { UserError } from '../../base/errors.ts';
-import { roleOf } from '../../channels/roles.ts';
+import { meaningOf } from '../../channels/meanings.ts';
 import { excerpt, parseNumber, suitsMark, type DecimalMark } from './cells.ts';
 import type { Column } from './rowBuffer.ts';
 
@@ -12,8 +12,8 @@ const lastMarkIn = (cell: string): DecimalMark => (cell.lastIndexOf(',') > cell.
 
 /** Whether cells such as 1.200, which read two ways, can only be thousands in this column. */
 function countsThousands({ name, units = '', max }: Column, twoWay: string[], ungroupedDigits: number) {
-  if (roleOf(name) === 'interval' && units === 'ms') return twoWay.some((cell) => !cell.endsWith('000'));
-  if (roleOf(name) === 'rpm' && !/k|000/i.test(units) && (max || Infinity) >= 1000) {
+  if (meaningOf({ name }) === 'interval' && units === 'ms') return twoWay.some((cell) => !cell.endsWith('000'));
+  if (meaningOf({ name }) === 'rpm' && !/k|000/i.test(units) && (max || Infinity) >= 1000) {
     return twoWay.every((cell) => parseInt(cell) > 0 && parseInt(cell) < HIGHEST_RPM_THOUSANDS);
   }
   // What writes 950 without decimals would write 1.2 without zeros.

@@ -1,6 +1,6 @@
 import { median } from 'es-toolkit';
 import { perChannelList, type Channel } from '../../channels/channel.ts';
-import { indexOfRole } from '../../channels/roles.ts';
+import { indexOfMeaning } from '../../channels/meanings.ts';
 import type { SampleBlock } from '../../channels/sample.ts';
 import { DERIVED_SPEED, findSpeedUnits, speedFromPositions } from './speed.ts';
 
@@ -13,8 +13,8 @@ const UNSCALED_FROM = 100_000;
 
 /** Works out, from a look at the file, what its header leaves unsaid: sample rates, and speed or its unit. */
 export async function planMending(first: SampleBlock, blocks: () => AsyncIterable<SampleBlock>, mayAddSpeed: boolean) {
-  const [lat, lon, speed] = (['latitude', 'longitude', 'speed'] as const).map((role) =>
-    indexOfRole(first.channels, role),
+  const [lat, lon, speed] = (['latitude', 'longitude', 'speed'] as const).map((meaning) =>
+    indexOfMeaning(first.channels, meaning),
   );
   const hasPosition = lat >= 0 && lon >= 0;
   const speedUnits = hasPosition && first.channels[speed]?.units === '' ? await findSpeedUnits(blocks()) : undefined;

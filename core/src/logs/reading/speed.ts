@@ -1,6 +1,6 @@
 import { minBy, round } from 'es-toolkit';
 import type { Channel } from '../../channels/channel.ts';
-import { indexOfRole } from '../../channels/roles.ts';
+import { indexOfMeaning } from '../../channels/meanings.ts';
 import type { SampleBlock } from '../../channels/sample.ts';
 import { convert } from '../../channels/units.ts';
 import { distanceM, isPlace } from '../../tracks/geo.ts';
@@ -19,7 +19,10 @@ export const DERIVED_SPEED: Channel = { name: 'Speed', units: 'km/h', min: 0, ma
 export function speedFromPositions() {
   const recent: { tMs: number; lat: number; lon: number }[] = [];
   return ({ channels, tMs, columns }: SampleBlock) => {
-    const [lats, lons] = [columns[indexOfRole(channels, 'latitude')], columns[indexOfRole(channels, 'longitude')]];
+    const [lats, lons] = [
+      columns[indexOfMeaning(channels, 'latitude')],
+      columns[indexOfMeaning(channels, 'longitude')],
+    ];
     return tMs.map((atMs, row) => {
       const fix = { tMs: atMs, lat: lats[row], lon: lons[row] };
       const last = recent.at(-1);
@@ -38,7 +41,7 @@ export async function findSpeedUnits(blocks: AsyncIterable<SampleBlock>): Promis
   const total = { stated: 0, kmh: 0, metres: 0 };
   let [stated, lastMs] = [NaN, 0];
   for await (const block of blocks) {
-    const column = block.columns[indexOfRole(block.channels, 'speed')];
+    const column = block.columns[indexOfMeaning(block.channels, 'speed')];
     trueSpeeds(block).forEach((kmh, row) => {
       if (!Number.isNaN(column[row])) stated = column[row];
       const mps = kmh / 3.6;

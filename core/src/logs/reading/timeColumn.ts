@@ -1,7 +1,7 @@
 import { maxBy, median, memoize } from 'es-toolkit';
 import { DAY_MS, isRealDate, parseDate, parseMoment, utcOf, type Moment } from '../../base/dates.ts';
 import { UserError } from '../../base/errors.ts';
-import { plainName } from '../../channels/roles.ts';
+import { plainName } from '../../channels/meanings.ts';
 import { converter } from '../../channels/units.ts';
 import type { Reading } from './cells.ts';
 import type { Column } from './rowBuffer.ts';

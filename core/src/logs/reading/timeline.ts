@@ -1,6 +1,6 @@
 import { isRealDate } from '../../base/dates.ts';
 import { UserError } from '../../base/errors.ts';
-import { indexOfRole } from '../../channels/roles.ts';
+import { indexOfMeaning } from '../../channels/meanings.ts';
 import type { SampleBlock } from '../../channels/sample.ts';
 import { noteSkipped, type LogNotes, type Rows } from '../format.ts';
 import { LONGEST_PAUSE_MS, UNKNOWN_PAUSE_MS } from '../limits.ts';
@@ -95,7 +95,7 @@ class Timeline {
   }
 }
 
-const utcAt = ({ channels, columns }: Rows, row: number) => columns[indexOfRole(channels, 'utc')]?.[row] ?? NaN;
+const utcAt = ({ channels, columns }: Rows, row: number) => columns[indexOfMeaning(channels, 'utc')]?.[row] ?? NaN;
 
 /** The time that a logger was off, by the dates on either side where they make sense. */
 export function pauseBetween(stoppedUtcMs: number, resumedUtcMs: number): number {

@@ -1,12 +1,12 @@
 import { UserError } from '../../base/errors.ts';
-import { indexOfRole, type Role } from '../../channels/roles.ts';
+import { indexOfMeaning, type Meaning } from '../../channels/meanings.ts';
 import { converter } from '../../channels/units.ts';
 import { bearingDeg, distanceM, isPlace, type LatLon } from '../../tracks/geo.ts';
 import { speedFromPositions } from '../reading/speed.ts';
 import { TextBytes } from './textBytes.ts';
 import type { ExportSource } from './writer.ts';
 
-export const GPS_ROLES: Role[] = ['latitude', 'longitude', 'speed', 'heading', 'altitude', 'satellites'];
+export const GPS_MEANINGS: Meaning[] = ['latitude', 'longitude', 'speed', 'heading', 'altitude', 'satellites'];
 /** Over a shorter move, a bearing is mostly the receiver's wander. */
 const SHORTEST_BEARING_M = 2;
 
@@ -26,7 +26,9 @@ export async function* writeFixes(
   { channels, blocks, zeroUtcMs }: ExportSource,
   writeFix: (fix: ExportFix, out: TextBytes) => void,
 ) {
-  const [lat, lon, speed, heading, altitude, satellites] = GPS_ROLES.map((role) => indexOfRole(channels, role));
+  const [lat, lon, speed, heading, altitude, satellites] = GPS_MEANINGS.map((meaning) =>
+    indexOfMeaning(channels, meaning),
+  );
   const toKmh = converter(channels[speed]?.units ?? '', 'km/h');
   const toMetres = converter(channels[altitude]?.units ?? '', 'm') ?? Number;
   const trueSpeeds = speedFromPositions();

@@ -1,6 +1,6 @@
 import { textCell } from '../../base/spreadsheetText.ts';
 import type { Channel } from '../../channels/channel.ts';
-import { indexOfRole } from '../../channels/roles.ts';
+import { indexOfMeaning } from '../../channels/meanings.ts';
 import type { SampleBlock } from '../../channels/sample.ts';
 import type { Lap } from '../../timing/laps/lap.ts';
 import { lineColumnsOf } from '../chosenLines.ts';
@@ -39,7 +39,7 @@ function lapColumns(laps: readonly Lap[]): Added[] {
 
 /** Other makers keep the date and the laps outside their rows. They go into the columns that the logger would write. */
 function dateAndLaps({ channels, laps, zeroUtcMs }: ExportSource): Added[] {
-  if (indexOfRole(channels, 'interval') >= 0) return [];
+  if (indexOfMeaning(channels, 'interval') >= 0) return [];
   const columns = [added('Utc', 'ms', 0, (tMs) => zeroUtcMs + tMs), ...(laps.length > 0 ? lapColumns(laps) : [])];
   return columns.filter(({ channel }) => !isTaken(channels, channel.name));
 }
@@ -78,7 +78,7 @@ export const raceCaptureWriter: ExportFormat = {
   mimeType: 'text/plain',
   async *write(source) {
     // Interval keeps its first value and then follows the session clock, so it runs on across restarts and joins.
-    const ownInterval = indexOfRole(source.channels, 'interval');
+    const ownInterval = indexOfMeaning(source.channels, 'interval');
     let leadMs: number | undefined;
     const interval = added('Interval', 'ms', 0, (tMs) => tMs + leadMs!);
     if (source.channels[ownInterval]?.units === 'ms') interval.channel = source.channels[ownInterval];

@@ -1,9 +1,9 @@
 import { DAY_MS } from '../../base/dates.ts';
 import { withUniqueNames } from '../../channels/channel.ts';
-import { indexOfRole } from '../../channels/roles.ts';
+import { indexOfMeaning } from '../../channels/meanings.ts';
 import { moved } from '../../tracks/geo.ts';
 import type { Line } from '../../tracks/track.ts';
-import { GPS_ROLES, writeFixes, type ExportFix } from './fixes.ts';
+import { GPS_MEANINGS, writeFixes, type ExportFix } from './fixes.ts';
 import { utf8, type TextBytes } from './textBytes.ts';
 import type { ExportFormat, ExportSource } from './writer.ts';
 
@@ -65,7 +65,7 @@ export const vboWriter: ExportFormat = {
   ending: '.vbo',
   mimeType: 'application/octet-stream',
   async *write(source) {
-    const standard = GPS_ROLES.map((role) => indexOfRole(source.channels, role));
+    const standard = GPS_MEANINGS.map((meaning) => indexOfMeaning(source.channels, meaning));
     const extras = withUniqueNames(
       source.channels
         .map((channel, index) => ({ ...channel, index, name: channel.name.replace(/\W+/g, '_') }))

@@ -1,5 +1,5 @@
 import { perChannelList, type Channel } from '../../channels/channel.ts';
-import { indexOfRole } from '../../channels/roles.ts';
+import { indexOfMeaning } from '../../channels/meanings.ts';
 import { forEachSample, type Sample } from '../../channels/sample.ts';
 import { converter } from '../../channels/units.ts';
 import type { SampleReader } from '../../sessions/session.ts';
@@ -38,7 +38,7 @@ function createAverages(startMs: number) {
 }
 
 function columnsOf(channels: readonly Channel[]) {
-  const [level, flow] = [indexOfRole(channels, 'fuelLevel'), indexOfRole(channels, 'fuelFlow')];
+  const [level, flow] = [indexOfMeaning(channels, 'fuelLevel'), indexOfMeaning(channels, 'fuelFlow')];
   const isPercent = channels[level]?.units === '%';
   return {
     level,

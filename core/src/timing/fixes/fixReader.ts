@@ -2,7 +2,7 @@ import { hhmmssToMs } from '../../base/dates.ts';
 import { throwIfCancelled, type Job } from '../../base/errors.ts';
 import { perChannelList, type Channel } from '../../channels/channel.ts';
 import { gpsColumnsOf } from '../../channels/gps.ts';
-import { indexOfRole } from '../../channels/roles.ts';
+import { indexOfMeaning } from '../../channels/meanings.ts';
 import type { Sample, SampleBlock, Span } from '../../channels/sample.ts';
 import type { SampleReader } from '../../sessions/session.ts';
 import type { Fix } from './fix.ts';
@@ -11,7 +11,7 @@ import { createFixCleaner } from './fixCleaner.ts';
 import { FixLog } from './fixLog.ts';
 
 function columnsOf(channels: readonly Channel[]) {
-  const utc = indexOfRole(channels, 'utc');
+  const utc = indexOfMeaning(channels, 'utc');
   // Early firmware logs GPS time as hhmmss.sss.
   const time = channels.findIndex(({ name, units }) => name === 'Time' && /^(time)?$/i.test(units));
   return { ...gpsColumnsOf(channels), time: utc >= 0 ? utc : time, toGpsMs: utc >= 0 ? Number : hhmmssToMs };

@@ -1,6 +1,6 @@
 import type { InputFile } from '@rtd/core/base/files';
 import type { Channel } from '@rtd/core/channels/channel';
-import { indexOfRole } from '@rtd/core/channels/roles';
+import { indexOfMeaning } from '@rtd/core/channels/meanings';
 import type { SampleBlock } from '@rtd/core/channels/sample';
 import { openLog } from '@rtd/core/logs/openLog';
 import { Readable } from 'node:stream';
@@ -35,7 +35,7 @@ function* rowsAfter(fromMs: number, blocks: SampleBlock[], channels: Channel[]) 
 
 function replayInto(logger: Logger, blocks: SampleBlock[], channels: Channel[]): Sampler {
   const { time } = logger.device;
-  const [latitude, interval] = [indexOfRole(channels, 'latitude'), indexOfRole(channels, 'interval')];
+  const [latitude, interval] = [indexOfMeaning(channels, 'latitude'), indexOfMeaning(channels, 'interval')];
   // The lowest stream rate that carries every value of each channel.
   const keptFromHz = channels.map(({ name, rateHz }, index) =>
     index === latitude ? 0 : IN_EVERY_ROW.includes(name) ? Infinity : rateHz,

@@ -128,7 +128,7 @@ const NAMES = {
   battery: ['battery', 'batteryvolts', 'batteryvoltage', 'ecuvolts'],
 };
 
-export type Role = keyof typeof NAMES;
+export type Meaning = keyof typeof NAMES;
 
 export const plainName = (name: string) => name.toLowerCase().replace(/[^a-z0-9]/g, '');
 
@@ -136,22 +136,27 @@ export const plainName = (name: string) => name.toLowerCase().replace(/[^a-z0-9]
 const SOURCE = /\*(?!gps).*|-(obd|canbus|data)$/i;
 const withoutSource = (name: string) => plainName(name.replace(SOURCE, '').split('*')[0]);
 
-const ROLES = new Map(Object.entries(NAMES).flatMap(([role, names]) => names.map((name) => [name, role as Role])));
+const MEANINGS = new Map(
+  Object.entries(NAMES).flatMap(([meaning, names]) => names.map((name) => [name, meaning as Meaning])),
+);
 
-/** The role that a channel of this name could play. */
-export const roleOf = (name: string) => ROLES.get(withoutSource(name));
+/** The meaning that a channel of this name could have. */
+export const meaningOf = ({ name }: Pick<Channel, 'name'>) => MEANINGS.get(withoutSource(name));
 
-/** The index of the channel that plays this role, or −1. One from a named source comes last. */
-export function indexOfRole(channels: readonly Pick<Channel, 'name'>[], role: Role): number {
+/** The index of the channel that has this meaning, or −1. One from a named source comes last. */
+export function indexOfMeaning(channels: readonly Pick<Channel, 'name'>[], meaning: Meaning): number {
   let best = { index: -1, rank: Infinity };
   channels.forEach(({ name }, index) => {
-    const place = NAMES[role].indexOf(withoutSource(name));
-    const rank = place + (SOURCE.test(name) ? NAMES[role].length : 0);
+    const place = NAMES[meaning].indexOf(withoutSource(name));
+    const rank = place + (SOURCE.test(name) ? NAMES[meaning].length : 0);
     if (place >= 0 && rank < best.rank) best = { index, rank };
   });
   return best.index;
 }
 
-export function channelInRole<T extends Pick<Channel, 'name'>>(channels: readonly T[], role: Role): T | undefined {
-  return channels[indexOfRole(channels, role)];
+export function channelThatMeans<T extends Pick<Channel, 'name'>>(
+  channels: readonly T[],
+  meaning: Meaning,
+): T | undefined {
+  return channels[indexOfMeaning(channels, meaning)];
 }
