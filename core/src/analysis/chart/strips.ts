@@ -1,8 +1,8 @@
 import { clamp, compact } from 'es-toolkit';
 import { displayOf, type UnitChoice } from '../../channels/display.ts';
 import { labelOf } from '../../channels/labels.ts';
-import { formatDelta } from '../../channels/numbers.ts';
 import { meaningOf } from '../../channels/meanings.ts';
+import { formatDelta } from '../../channels/numbers.ts';
 import { padded, roundStep, sizeOf, type Range } from '../../channels/scale.ts';
 import { byDistance, deltaOf, elapsedAt, lengthOf } from '../alignment.ts';
 import type { Comparison, Overlay } from '../comparison.ts';
