@@ -41,7 +41,7 @@ export function CornersSheet({ debrief: { losses }, cornerMap, subtitle, namesLa
       onClose={close}
       footer={<Button kind="filled" label="Done" onPress={close} />}
     >
-      <Text kind="small">Type over a name to change it for every session on this cornerMap.</Text>
+      <Text kind="small">Type over a name to change it for every session on this layout.</Text>
       {losses.map((loss) => {
         const { number, bend } = loss.corner;
         const at = cornerMap.bends.findIndex((each) => isEqual(each, bend));
