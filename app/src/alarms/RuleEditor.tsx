@@ -3,9 +3,9 @@ import type { Channel } from '@rtd/core/channels/channel';
 import { labelOf } from '@rtd/core/channels/labels';
 import { isEqual } from 'es-toolkit';
 import { useState } from 'react';
+import { toast } from '../state/toasts';
 import { Button } from '../ui/Button';
 import { DraftSheet } from '../ui/DraftSheet';
-import { toast } from '../ui/toast';
 import { RuleFields } from './RuleFields';
 
 interface RuleEditorProps {

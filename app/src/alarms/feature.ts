@@ -1,10 +1,10 @@
 import Siren from 'lucide-react-native/icons/siren';
-import type { Feature } from '../shell/feature';
+import type { Feature } from '../navigation/feature';
 import { AlarmBadge } from './AlarmBadge';
 import { AlarmBanner } from './AlarmBanner';
 import { AlarmsScreen } from './AlarmsScreen';
 
-declare module '../shell/routes' {
+declare module '../navigation/routes' {
   interface Routes {
     Alarms: undefined;
   }

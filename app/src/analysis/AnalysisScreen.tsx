@@ -1,7 +1,7 @@
 import ChartLine from 'lucide-react-native/icons/chart-line';
 import { ImportButton } from '../logs/ImportButton';
 import { RecordButton } from '../recording/RecordButton';
-import { useSessions } from '../shell/stored';
+import { useSessions } from '../state/stored';
 import { Chip } from '../ui/Chip';
 import { EmptyState } from '../ui/EmptyState';
 import { Loaded } from '../ui/Loaded';

@@ -1,9 +1,9 @@
-import type { Feature } from '../shell/feature';
+import type { Feature } from '../navigation/feature';
 import { DebriefOffer, startOffering } from './debrief/DebriefOffer';
 import { LapScreen } from './lap/LapScreen';
 import { SessionScreen } from './session/SessionScreen';
 
-declare module '../shell/routes' {
+declare module '../navigation/routes' {
   interface Routes {
     Session: { sessionId: string };
     /** Lap 0 is the whole session. */

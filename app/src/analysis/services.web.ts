@@ -1,5 +1,5 @@
 import { getDocumentAsync } from 'expo-document-picker';
-import type { VideoFiles } from './video/videoFiles';
+import type { VideoFiles } from '../platform/ports/videoFiles';
 
 /** A browser lets a page read a picked file only until it is reloaded. */
 function browserVideos(): VideoFiles {

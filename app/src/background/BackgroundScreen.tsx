@@ -1,7 +1,7 @@
 import { searchLinkPreference } from '@rtd/core/logger/devices';
 import { Platform } from 'react-native';
-import { usePreference, useServices } from '../shell/contexts';
-import { useLive } from '../shell/store';
+import { usePreference, useServices } from '../state/contexts';
+import { useLive } from '../state/live';
 import { Button } from '../ui/Button';
 import { Panel } from '../ui/Panel';
 import { Screen } from '../ui/Screen';

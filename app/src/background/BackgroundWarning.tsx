@@ -1,6 +1,6 @@
 import type { LinkKind } from '@rtd/core/links/transport';
 import { useQuery } from '@tanstack/react-query';
-import { useServices } from '../shell/contexts';
+import { useServices } from '../state/contexts';
 import { Button } from '../ui/Button';
 import { Notice } from '../ui/Notice';
 import { warningFor } from './warnings';

@@ -1,8 +1,8 @@
 import type * as Battery from 'expo-battery';
 import type { PermissionsAndroid } from 'react-native';
 import type BackgroundActions from 'react-native-background-actions';
+import type { Background } from '../platform/ports/background';
 import { THEMES } from '../ui/tokens';
-import type { Background } from './background';
 
 const ANDROID_13 = 33;
 

@@ -2,14 +2,14 @@ import type { LinkKind } from '@rtd/core/links/transport';
 import { once } from 'es-toolkit';
 import BatteryCharging from 'lucide-react-native/icons/battery-charging';
 import { AppState } from 'react-native';
-import type { Feature } from '../shell/feature';
-import { openScreen } from '../shell/routes';
-import { toast } from '../ui/toast';
+import type { Feature } from '../navigation/feature';
+import { openScreen } from '../navigation/routes';
+import { toast } from '../state/toasts';
 import { BackgroundScreen } from './BackgroundScreen';
 import { keepCockpitRunning } from './keepCockpitRunning';
 import { warningFor } from './warnings';
 
-declare module '../shell/routes' {
+declare module '../navigation/routes' {
   interface Routes {
     Background: undefined;
   }

@@ -1,6 +1,6 @@
 import type * as Location from 'expo-location';
 import type * as TaskManager from 'expo-task-manager';
-import type { Background } from './background';
+import type { Background } from '../platform/ports/background';
 
 const TASK = 'cockpit';
 /** Coarser than this, iOS suspends an app between updates. */

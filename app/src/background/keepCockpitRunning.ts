@@ -2,7 +2,7 @@ import type { Cockpit } from '@rtd/core/cockpit/cockpit';
 import { searchLinkPreference } from '@rtd/core/logger/devices';
 import { isEqual } from 'es-toolkit';
 import type { AppState } from 'react-native';
-import type { Activity, Background } from './background';
+import type { Activity, Background } from '../platform/ports/background';
 
 /** Long enough to wait on the grid, and short enough to spare the battery at home. */
 const SEARCH_UNSEEN_MS = 30 * 60_000;

@@ -3,8 +3,8 @@ import * as location from 'expo-location';
 import * as tasks from 'expo-task-manager';
 import { PermissionsAndroid, Platform } from 'react-native';
 import service from 'react-native-background-actions';
+import type { BackgroundServices } from '../platform/ports/background';
 import { androidBackground } from './androidBackground';
-import type { BackgroundServices } from './background';
 import { iosBackground } from './iosBackground';
 
 export const backgroundServices = (): BackgroundServices => ({

@@ -1,3 +1,3 @@
-import type { BackgroundServices } from './background';
+import type { BackgroundServices } from '../platform/ports/background';
 
 export const backgroundServices = (): BackgroundServices => ({});

@@ -1,5 +1,5 @@
 import type { LinkKind } from '@rtd/core/links/transport';
-import type { Background } from './background';
+import type { Background } from '../platform/ports/background';
 
 const IN_BROWSER = {
   title: 'Keep this tab in view',

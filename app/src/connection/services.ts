@@ -5,11 +5,11 @@ import { BleManager } from 'react-native-ble-plx';
 import BluetoothClassic from 'react-native-bluetooth-classic';
 import TcpSocket from 'react-native-tcp-socket';
 import UdpSockets from 'react-native-udp';
+import type { ConnectionServices } from '../platform/ports/connection';
 import { bleTransport } from './adapters/ble';
 import { classicTransport } from './adapters/classic';
 import { androidBluetoothPermission } from './adapters/permission';
 import { wifiTransport } from './adapters/wifi';
-import type { ConnectionServices } from './ports';
 
 const settingsPage = (page: string) => () => Linking.sendIntent(`android.settings.${page}_SETTINGS`);
 

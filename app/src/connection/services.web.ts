@@ -1,8 +1,8 @@
 import { clockOf } from '@rtd/core/base/clock';
 import { requestForegroundPermissionsAsync } from 'expo-location';
+import type { ConnectionServices } from '../platform/ports/connection';
 import { webBluetoothTransport } from './adapters/webBluetooth';
 import { webSerialTransport } from './adapters/webSerial';
-import type { ConnectionServices } from './ports';
 
 export const connectionServices = (): ConnectionServices => ({
   transports: {

@@ -3,18 +3,18 @@ import { TIMING_CHANNELS } from '@rtd/core/timing/channels';
 import { lapWordOn } from '@rtd/core/tracks/track';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { useMeter } from '../instruments/meter';
+import { useReading } from '../instruments/Reading';
+import { Caption } from '../instruments/Tile';
+import { useDriveLock } from '../navigation/driveLock';
+import { openScreen } from '../navigation/routes';
 import { usePitCells } from '../race/usePitCells';
-import { useDriveLock } from '../shell/driveLock';
-import { openScreen } from '../shell/routes';
-import { useLive } from '../shell/store';
+import { useLive } from '../state/live';
 import { Row, Stack } from '../ui/stacks';
 import { themedStyles } from '../ui/theme';
 import { fonts, space, type Tone } from '../ui/tokens';
 import { Touch } from '../ui/Touch';
 import { useWindowClass } from '../ui/useWindowClass';
-import { useMeter } from './instruments/meter';
-import { useReading } from './instruments/Reading';
-import { Caption } from './instruments/Tile';
 
 export function BottomBar() {
   const { isHidden } = useMeter(TIMING_CHANNELS.predicted.name);

@@ -4,14 +4,14 @@ import { bottomBarPreference } from '@rtd/core/dash/screens';
 import type { Preference } from '@rtd/core/database/preferences';
 import { hideTimesPreference } from '@rtd/core/timing/preferences';
 import Volume2 from 'lucide-react-native/icons/volume-2';
-import { useCockpit, usePreference } from '../shell/contexts';
+import { useCockpit, usePreference } from '../state/contexts';
 import { Button } from '../ui/Button';
 import { Panel } from '../ui/Panel';
 import { Screen } from '../ui/Screen';
 import { Segmented } from '../ui/Segmented';
 import { Text } from '../ui/Text';
 import { Toggle } from '../ui/Toggle';
-import { ScreensFileButtons } from './ScreensFileButtons';
+import { ScreensFileButtons } from './screens/ScreensFileButtons';
 
 const LAP_CALLS = [
   { value: 'off', label: 'Off' },

@@ -3,15 +3,15 @@ import { bottomBarPreference, pagePreference, screensPreference } from '@rtd/cor
 import { clamp } from 'es-toolkit';
 import { useState } from 'react';
 import { useWindowDimensions } from 'react-native';
+import { CarInstruments } from '../instruments/CarInstruments';
+import { ZoomContext } from '../instruments/Tile';
+import { useDriveLock } from '../navigation/driveLock';
 import { PitBar } from '../race/PitBar';
-import { usePreference } from '../shell/contexts';
-import { useDriveLock } from '../shell/driveLock';
+import { usePreference } from '../state/contexts';
 import { BottomBar } from './BottomBar';
 import { EditMode } from './editor/EditMode';
-import { CarInstruments } from './instruments/CarInstruments';
-import { ZoomContext } from './instruments/Tile';
 import { KeepAwake } from './KeepAwake';
-import { Pages } from './Pages';
+import { Pages } from './screens/Pages';
 import { Welcome } from './Welcome';
 
 const PHONE_WIDTH = 480;

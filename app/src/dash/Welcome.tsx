@@ -1,9 +1,9 @@
 import type { ReadyMadeId } from '@rtd/core/dash/readyMade';
-import { useCockpit } from '../shell/contexts';
+import { useCockpit } from '../state/contexts';
+import { useWatched } from '../state/useWatched';
 import { Screen } from '../ui/Screen';
-import { useWatched } from '../ui/useWatched';
 import { useWindowClass } from '../ui/useWindowClass';
-import { CreateFromChannels, Gallery } from './Gallery';
+import { CreateFromChannels, Gallery } from './screens/Gallery';
 
 /** The dash before it has any screens. */
 export function Welcome() {

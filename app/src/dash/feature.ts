@@ -1,8 +1,8 @@
 import Gauge from 'lucide-react-native/icons/gauge';
-import type { Feature } from '../shell/feature';
+import type { Feature } from '../navigation/feature';
 import { DashSettingsScreen } from './DashSettingsScreen';
 
-declare module '../shell/routes' {
+declare module '../navigation/routes' {
   interface Routes {
     DashSettings: undefined;
   }

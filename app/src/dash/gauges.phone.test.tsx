@@ -4,10 +4,10 @@ import { range } from 'es-toolkit';
 import { getAnimatedStyle } from 'react-native-reanimated';
 import savedScreens from '../../../test/fixtures/dash-screens-v1.json';
 import { channel, testCar } from '../../../test/support/testCar';
-import { PreferencesContext } from '../shell/contexts';
+import { Instruments } from '../instruments/Instruments';
+import { PreferencesContext } from '../state/contexts';
 import { press, renderApp, wait } from '../testing/renderApp';
 import { GaugeView } from './gauges/GaugeView';
-import { Instruments } from './instruments/Instruments';
 
 afterEach(() => jest.clearAllTimers());
 

@@ -1,8 +1,8 @@
 import Stethoscope from 'lucide-react-native/icons/stethoscope';
-import type { Feature } from '../shell/feature';
+import type { Feature } from '../navigation/feature';
 import { DiagnosticsScreen } from './DiagnosticsScreen';
 
-declare module '../shell/routes' {
+declare module '../navigation/routes' {
   interface Routes {
     Diagnostics: undefined;
   }

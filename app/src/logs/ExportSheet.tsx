@@ -7,7 +7,7 @@ import Square from 'lucide-react-native/icons/square';
 import SquareCheck from 'lucide-react-native/icons/square-check';
 import { useState } from 'react';
 import { FlatList } from 'react-native';
-import { useServices } from '../shell/contexts';
+import { useServices } from '../state/contexts';
 import { Button } from '../ui/Button';
 import { Icon } from '../ui/Icon';
 import { Progress } from '../ui/Progress';

@@ -1,7 +1,7 @@
 import FileUp from 'lucide-react-native/icons/file-up';
-import { useCockpit, useServices } from '../shell/contexts';
+import { useCockpit, useServices } from '../state/contexts';
+import { useWatched } from '../state/useWatched';
 import { Button } from '../ui/Button';
-import { useWatched } from '../ui/useWatched';
 import { importFlow, offerFiles } from './importFlow';
 
 export function ImportButton({ kind }: { kind?: 'filled' | 'outlined' }) {

@@ -2,7 +2,7 @@ import { MB } from '@rtd/core/base/files';
 import type { Session } from '@rtd/core/sessions/session';
 import FileText from 'lucide-react-native/icons/file-text';
 import { useState } from 'react';
-import { useCockpit } from '../shell/contexts';
+import { useCockpit } from '../state/contexts';
 import { Button } from '../ui/Button';
 import { Chip } from '../ui/Chip';
 import { ListRow } from '../ui/ListRow';

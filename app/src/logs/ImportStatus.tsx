@@ -1,8 +1,8 @@
-import { useDriveLock } from '../shell/driveLock';
+import { useDriveLock } from '../navigation/driveLock';
+import { useWatched } from '../state/useWatched';
 import { Panel } from '../ui/Panel';
 import { Progress } from '../ui/Progress';
 import { space } from '../ui/tokens';
-import { useWatched } from '../ui/useWatched';
 import { DropTarget } from './DropTarget';
 import { importFlow } from './importFlow';
 import { ImportQuestion } from './ImportQuestion';

@@ -1,4 +1,4 @@
-import type { Feature } from '../shell/feature';
+import type { Feature } from '../navigation/feature';
 import { ImportBanner, ImportOverlay } from './ImportStatus';
 
-export const transferFeature: Feature = { Banner: ImportBanner, Overlay: ImportOverlay };
+export const logsFeature: Feature = { Banner: ImportBanner, Overlay: ImportOverlay };

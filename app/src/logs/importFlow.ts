@@ -1,11 +1,11 @@
 import { Cancelled, messageOf, UserError } from '@rtd/core/base/errors';
 import type { InputFile } from '@rtd/core/base/files';
-import { createListeners } from '@rtd/core/base/listeners';
 import { watched } from '@rtd/core/base/watched';
+import type { Cockpit } from '@rtd/core/cockpit/cockpit';
 import type { Imported } from '@rtd/core/logs/importLogs';
 import type { Session } from '@rtd/core/sessions/session';
-import type { Storage } from '@rtd/core/storage/storage';
-import { openScreen } from '../shell/routes';
+import { reportUsage } from '@rtd/core/usage/usage';
+import { openScreen } from '../navigation/routes';
 
 export interface Offered {
   file: InputFile;
@@ -21,10 +21,6 @@ type ImportFlow =
 /** Kept outside any screen, so that an import goes on wherever the user goes. */
 export const importFlow = watched<ImportFlow>({ phase: 'idle' });
 
-const finished = createListeners<Imported>();
-/** Once for each session. */
-export const onImported = finished.subscribe;
-
 export const closeImport = () => importFlow.set({ phase: 'idle' });
 
 export function openImported({ id }: Session) {
@@ -35,18 +31,18 @@ export function openImported({ id }: Session) {
 const loadImporter = () => import('@rtd/core/logs/importLogs');
 
 /** One new file starts at once. Several, or one seen before, raise a question first. */
-export async function offerFiles(storage: Storage, files: InputFile[]) {
+export async function offerFiles(cockpit: Cockpit, files: InputFile[]) {
   if (files.length === 0) return;
   const { findImported } = await loadImporter();
   const offered: Offered[] = [];
-  for (const file of files) offered.push({ file, importedAs: await findImported(storage, file) });
+  for (const file of files) offered.push({ file, importedAs: await findImported(cockpit, file) });
   if (importFlow.get().phase === 'running') throw new UserError('Wait for this import to finish, or cancel it.');
   if (files.length > 1 || offered[0].importedAs) importFlow.set({ phase: 'asking', offered });
-  else await runImport(storage, [files]);
+  else await runImport(cockpit, [files]);
 }
 
 /** Makes one session of each group of files. One that fails does not stop the rest. */
-export async function runImport(storage: Storage, groups: InputFile[][]) {
+export async function runImport(cockpit: Cockpit, groups: InputFile[][]) {
   const controller = new AbortController();
   const imported: Imported[] = [];
   const failures: string[] = [];
@@ -57,12 +53,12 @@ export async function runImport(storage: Storage, groups: InputFile[][]) {
     try {
       const { importLogs } = await loadImporter();
       const onProgress = (fraction: number) => importFlow.patch({ fraction: shareAt(fraction) });
-      imported.push(await importLogs(storage, files, { signal: controller.signal, onProgress }));
+      imported.push(await importLogs(cockpit, files, { signal: controller.signal, onProgress }));
     } catch (error) {
       if (error instanceof Cancelled) break;
       failures.push(messageOf(error));
     }
   }
   importFlow.set(imported.length + failures.length > 0 ? { phase: 'done', imported, failures } : { phase: 'idle' });
-  imported.forEach(finished.emit);
+  for (const { laps } of imported) reportUsage(cockpit, { name: 'session_imported', laps: laps.length });
 }

@@ -1,3 +1,3 @@
-import type { TransferServices } from './fileDrops';
+import type { DropServices } from '../platform/ports/fileDrops';
 
-export const transferServices = (): TransferServices => ({});
+export const logsServices = (): DropServices => ({});

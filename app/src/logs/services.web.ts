@@ -1,5 +1,5 @@
 import { inputFileOf } from '../platform/browserFiles';
-import type { DropListener, TransferServices } from './fileDrops';
+import type { DropListener, DropServices } from '../platform/ports/fileDrops';
 
 function watchDrops({ onHover, onDrop }: DropListener) {
   const controller = new AbortController();
@@ -24,4 +24,4 @@ function watchDrops({ onHover, onDrop }: DropListener) {
   return () => controller.abort();
 }
 
-export const transferServices = (): TransferServices => ({ watchDrops });
+export const logsServices = (): DropServices => ({ watchDrops });

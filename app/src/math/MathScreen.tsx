@@ -3,14 +3,14 @@ import { mathChannelsPreference, type MathChannel } from '@rtd/core/math/mathCha
 import Plus from 'lucide-react-native/icons/plus';
 import SquareFunction from 'lucide-react-native/icons/square-function';
 import { useState } from 'react';
-import { useCockpit, usePreference } from '../shell/contexts';
-import { useSessions } from '../shell/stored';
+import { useCockpit, usePreference } from '../state/contexts';
+import { useSessions } from '../state/stored';
+import { useWatched } from '../state/useWatched';
 import { Button } from '../ui/Button';
 import { EmptyState } from '../ui/EmptyState';
 import { ListRow } from '../ui/ListRow';
 import { Panel } from '../ui/Panel';
 import { Screen } from '../ui/Screen';
-import { useWatched } from '../ui/useWatched';
 import { MathSheet } from './MathSheet';
 
 const PREVIEW_MS = 10 * 60_000;

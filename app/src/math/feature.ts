@@ -1,8 +1,8 @@
 import SquareFunction from 'lucide-react-native/icons/square-function';
-import type { Feature } from '../shell/feature';
+import type { Feature } from '../navigation/feature';
 import { MathScreen } from './MathScreen';
 
-declare module '../shell/routes' {
+declare module '../navigation/routes' {
   interface Routes {
     MathChannels: undefined;
   }

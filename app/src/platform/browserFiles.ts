@@ -1,6 +1,6 @@
 import type { InputFile } from '@rtd/core/base/files';
 import { getDocumentAsync } from 'expo-document-picker';
-import type { Files } from './platform';
+import type { Files } from './ports/platform';
 
 const PIECE_BYTES = 512 * 1024;
 const DOWNLOAD_STARTS_WITHIN_MS = 60_000;

@@ -4,7 +4,7 @@ import type * as DocumentPicker from 'expo-document-picker';
 import type * as FileSystem from 'expo-file-system';
 import type * as Sharing from 'expo-sharing';
 import type BlobUtil from 'react-native-blob-util';
-import type { Files } from './platform';
+import type { Files } from './ports/platform';
 
 const PIECE_BYTES = 256 * 1024;
 

@@ -10,7 +10,7 @@ import blobUtil from 'react-native-blob-util';
 import { expoSpeech } from './expoSpeech';
 import { expoSqlite } from './expoSqlite';
 import { phoneFiles } from './phoneFiles';
-import type { PlatformServices } from './platform';
+import type { PlatformServices } from './ports/platform';
 
 // Streams reconnect while the phone is locked.
 const KEYCHAIN = { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY };

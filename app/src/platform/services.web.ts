@@ -7,7 +7,7 @@ import { browserFiles } from './browserFiles';
 import { expoSpeech } from './expoSpeech';
 import { expoSqlite } from './expoSqlite';
 import { claimOnlyTab } from './onlyTab';
-import type { PlatformServices } from './platform';
+import type { PlatformServices } from './ports/platform';
 
 export const platformServices = (): PlatformServices => ({
   clock: clockOf(globalThis),

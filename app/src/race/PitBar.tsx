@@ -4,14 +4,14 @@ import Maximize from 'lucide-react-native/icons/maximize-2';
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { Caption, Tile } from '../dash/instruments/Tile';
+import { Caption, Tile } from '../instruments/Tile';
 import { Button } from '../ui/Button';
 import { Row } from '../ui/stacks';
 import { fonts, space, touch } from '../ui/tokens';
 import { useWindowClass } from '../ui/useWindowClass';
+import { useStopActions } from './crew/useStopActions';
 import { Lit } from './stop/Lit';
 import { setStopScreenOpen, useRunningStop, useStopClock, type RunningStopProps } from './stop/useRunningStop';
-import { useStopActions } from './useStopActions';
 
 /** Shows its children, the bottom bar, unless a stop is running that has not taken over the screen. */
 export function PitBar({ children }: { children: ReactNode }) {

@@ -1,13 +1,13 @@
 import Flag from 'lucide-react-native/icons/flag';
 import TimerReset from 'lucide-react-native/icons/timer-reset';
-import type { Feature } from '../shell/feature';
+import type { Feature } from '../navigation/feature';
 import { RaceScreen } from './crew/RaceScreen';
 import { RaceReportScreen } from './report/RaceReportScreen';
 import { PitRulesScreen } from './settings/PitRulesScreen';
 import { RaceSettingsScreen } from './settings/RaceSettingsScreen';
 import { StopOverlay } from './stop/StopOverlay';
 
-declare module '../shell/routes' {
+declare module '../navigation/routes' {
   interface Routes {
     Race: undefined;
     RaceReport: { sessionId: string };
@@ -16,7 +16,7 @@ declare module '../shell/routes' {
   }
 }
 
-export const pitFeature: Feature = {
+export const raceFeature: Feature = {
   screens: [
     { name: 'Race', path: 'race', title: 'Race', component: RaceScreen },
     { name: 'RaceReport', path: 'analysis/:sessionId/race', title: 'Race report', component: RaceReportScreen },

@@ -1,10 +1,10 @@
 import { formatClock } from '@rtd/core/channels/numbers';
 import { PIT_CHANNELS } from '@rtd/core/race/channels';
 import { racePreference } from '@rtd/core/race/rules';
-import { usePreference } from '../shell/contexts';
-import { useLive } from '../shell/store';
+import { usePreference } from '../state/contexts';
+import { useLive } from '../state/live';
 import type { Tone } from '../ui/tokens';
-import { stintTone } from './wording';
+import { stintTone } from './terms/wording';
 
 const useClock = ({ name }: { name: string }) => useLive(({ latest }) => formatClock(latest[name] ?? NaN));
 

@@ -1,8 +1,8 @@
 import Circle from 'lucide-react-native/icons/circle-dot';
 import Square from 'lucide-react-native/icons/square';
 import { useState } from 'react';
-import { useCockpit } from '../shell/contexts';
-import { useLive } from '../shell/store';
+import { useCockpit } from '../state/contexts';
+import { useLive } from '../state/live';
 import { Button } from '../ui/Button';
 import { Confirm } from '../ui/Confirm';
 

@@ -1,6 +1,6 @@
 import CircleDot from 'lucide-react-native/icons/circle-dot';
 import CircleOff from 'lucide-react-native/icons/circle-off';
-import { useLive } from '../shell/store';
+import { useLive } from '../state/live';
 import { Badge } from '../ui/Badge';
 
 export function RecordingBadge() {

@@ -1,10 +1,10 @@
 import { watched } from '@rtd/core/base/watched';
 import { View } from 'react-native';
-import { useLive } from '../shell/store';
+import { useLive } from '../state/live';
+import { useWatched } from '../state/useWatched';
 import { Button } from '../ui/Button';
 import { Notice } from '../ui/Notice';
 import { space } from '../ui/tokens';
-import { useWatched } from '../ui/useWatched';
 import { useSpace } from './useSpace';
 
 const MARGINS = { paddingHorizontal: space.m, paddingBottom: space.s };

@@ -1,10 +1,10 @@
 import CircleDot from 'lucide-react-native/icons/circle-dot';
-import type { Feature } from '../shell/feature';
+import type { Feature } from '../navigation/feature';
 import { RecordingBadge } from './RecordingBadge';
 import { RecordingScreen } from './RecordingScreen';
 import { StorageBanner } from './StorageBanner';
 
-declare module '../shell/routes' {
+declare module '../navigation/routes' {
   interface Routes {
     Recording: undefined;
   }

@@ -1,8 +1,8 @@
 import { countOf } from '@rtd/core/channels/numbers';
 import { LOW_SPACE_HOURS, recordingHoursLeft } from '@rtd/core/recording/space';
 import { useQuery } from '@tanstack/react-query';
-import { useCockpit, useServices } from '../shell/contexts';
-import { useWatched } from '../ui/useWatched';
+import { useCockpit, useServices } from '../state/contexts';
+import { useWatched } from '../state/useWatched';
 
 const CHECK_EVERY_MS = 30_000;
 

@@ -1,6 +1,6 @@
 import { use } from 'react';
-import { FeaturesContext } from '../shell/contexts';
-import { openScreen } from '../shell/routes';
+import { FeaturesContext } from '../navigation/feature';
+import { openScreen } from '../navigation/routes';
 import { ListRow } from '../ui/ListRow';
 import { Panel } from '../ui/Panel';
 import { Screen } from '../ui/Screen';

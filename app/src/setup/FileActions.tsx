@@ -6,16 +6,16 @@ import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import Save from 'lucide-react-native/icons/save';
 import { DateTime } from 'luxon';
 import { useState } from 'react';
-import { useCockpit, useServices } from '../shell/contexts';
-import { useLive } from '../shell/store';
+import { useCockpit, useServices } from '../state/contexts';
+import { useLive } from '../state/live';
 import { Button, IconButton } from '../ui/Button';
 import { Sheet } from '../ui/Sheet';
 import { Row } from '../ui/stacks';
 import { Text } from '../ui/Text';
 import { Toggle } from '../ui/Toggle';
 import { useWindowClass } from '../ui/useWindowClass';
+import { useOpenSetup, useIsConnected, useIsReadOnly } from './opened/useOpenSetup';
 import { openReview } from './review/reviewing';
-import { useDesk, useIsConnected, useIsReadOnly } from './useDesk';
 
 export function FileActions() {
   const { setup } = useCockpit();
@@ -53,7 +53,7 @@ export function FileActions() {
 function SaveSheet({ onClose }: { onClose(): void }) {
   const { setup, clock } = useCockpit();
   const { files } = useServices();
-  const { logger, review } = useDesk();
+  const { logger, review } = useOpenSetup();
   const [withSecrets, setWithSecrets] = useState(false);
 
   async function save() {

@@ -1,5 +1,5 @@
 import { channelsIn, channelsOf } from '@rtd/core/setup/channelList';
-import type { Desk } from '@rtd/core/setup/steps/desk';
+import type { OpenSetup } from '@rtd/core/setup/steps/openSetup';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { Chip } from '../ui/Chip';
 import { Icon } from '../ui/Icon';
@@ -9,16 +9,16 @@ import { Row, Stack } from '../ui/stacks';
 import { Text } from '../ui/Text';
 import { useTheme } from '../ui/theme';
 import { space } from '../ui/tokens';
-import { isOffered, PAGE_GROUPS, type Page } from './pages';
-import { useDesk } from './useDesk';
+import { useOpenSetup } from './opened/useOpenSetup';
+import { isOffered, PAGE_GROUPS, type SetupPage } from './pages';
 
-export function Menu({ current, onOpen }: { current?: Page; onOpen(page: Page): void }) {
-  const desk = useDesk();
+export function Menu({ current, onOpen }: { current?: SetupPage; onOpen(page: SetupPage): void }) {
+  const opened = useOpenSetup();
   const { raised } = useTheme();
   return (
     <Stack role="navigation" aria-label="Setup sections">
       {Object.entries(PAGE_GROUPS).map(([group, all]) => {
-        const pages = all.filter((page) => isOffered(page, desk));
+        const pages = all.filter((page) => isOffered(page, opened));
         return (
           pages.length > 0 && (
             <Panel key={group} title={group} gap={0} style={{ paddingBottom: space.xs }}>
@@ -36,7 +36,7 @@ export function Menu({ current, onOpen }: { current?: Page; onOpen(page: Page): 
                   ]}
                   trailing={
                     <Row gap="xs">
-                      <Tally page={page} desk={desk} />
+                      <Tally page={page} opened={opened} />
                       {!current && <Icon glyph={ChevronRight} tone="muted" />}
                     </Row>
                   }
@@ -50,7 +50,7 @@ export function Menu({ current, onOpen }: { current?: Page; onOpen(page: Page): 
   );
 }
 
-function Tally({ page: { id, section }, desk: { draft, review } }: { page: Page; desk: Desk }) {
+function Tally({ page: { id, section }, opened: { draft, review } }: { page: SetupPage; opened: OpenSetup }) {
   const edited = review.find(({ key }) => key === section?.key);
   if (edited?.problems.length) return <Chip tone="bad" label="Fix" />;
   if (edited) return <Chip tone="warn" label={String(edited.changes.length)} />;

@@ -2,29 +2,29 @@ import { useIsFocused } from '@react-navigation/native';
 import { countChanges } from '@rtd/core/setup/review';
 import Unplug from 'lucide-react-native/icons/unplug';
 import { useEffect, type ReactNode } from 'react';
-import { openConnectionSheet } from '../connection/ConnectionSheet';
-import { useCockpit } from '../shell/contexts';
-import { useLive } from '../shell/store';
+import { openConnectionSheet } from '../logger/ConnectionSheet';
+import { useCockpit } from '../state/contexts';
+import { useLive } from '../state/live';
+import { toastFailure } from '../state/toasts';
+import { useWatched } from '../state/useWatched';
 import { Button } from '../ui/Button';
 import { Chip } from '../ui/Chip';
 import { EmptyState, Failure } from '../ui/EmptyState';
 import { Progress } from '../ui/Progress';
 import { Screen } from '../ui/Screen';
 import { Stack } from '../ui/stacks';
-import { toastFailure } from '../ui/toast';
-import { useWatched } from '../ui/useWatched';
 import { useWindowClass } from '../ui/useWindowClass';
 import { FileActions } from './FileActions';
-import type { Page } from './pages';
+import { useIsConnected } from './opened/useOpenSetup';
+import type { SetupPage } from './pages';
 import { RevertButton } from './review/RevertButton';
 import { isReviewing, openReview } from './review/reviewing';
-import { ReviewSheet } from './review/ReviewSheet';
-import { useIsConnected } from './useDesk';
+import { ReviewSheet } from './ReviewSheet';
 
 interface SetupFrameProps {
   title: string;
   hasFileActions?: boolean;
-  onOpenPage(page: Page): void;
+  onOpenPage(page: SetupPage): void;
   children: ReactNode;
 }
 
@@ -36,8 +36,8 @@ export function SetupFrame({ title, hasFileActions, onOpenPage, children }: Setu
   const isReviewOpen = useWatched(isReviewing);
   const logger = useLive(({ connection }) => connection.logger);
   const isWriting = useLive((state) => state.setup.writing !== null);
-  const desk = useLive((state) => state.setup.desk);
-  const changes = countChanges(desk?.review ?? []);
+  const opened = useLive((state) => state.setup.opened);
+  const changes = countChanges(opened?.review ?? []);
 
   useEffect(() => {
     if (isFocused && !isWriting) setup.open().catch(toastFailure);
@@ -57,19 +57,19 @@ export function SetupFrame({ title, hasFileActions, onOpenPage, children }: Setu
       chip={changes > 0 && <Chip tone="warn" label={`${changes} unsaved`} />}
       actions={
         <>
-          {desk && hasFileActions && <FileActions />}
+          {opened && hasFileActions && <FileActions />}
           {!isCompact && writeButtons}
         </>
       }
       footer={isCompact && writeButtons}
     >
-      {desk ? children : <NoDesk />}
-      {desk && isFocused && isReviewOpen && <ReviewSheet onOpenPage={onOpenPage} />}
+      {opened ? children : <NothingOpen />}
+      {opened && isFocused && isReviewOpen && <ReviewSheet onOpenPage={onOpenPage} />}
     </Screen>
   );
 }
 
-function NoDesk() {
+function NothingOpen() {
   const { setup } = useCockpit();
   const { reading, readError } = useLive((state) => state.setup);
   if (!useIsConnected()) {

@@ -1,15 +1,15 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useState } from 'react';
 import { ScrollView } from 'react-native';
-import { openScreen, useParams } from '../shell/routes';
+import { openScreen, useParams } from '../navigation/routes';
 import { Row, Stack } from '../ui/stacks';
 import { space } from '../ui/tokens';
 import { useWindowClass } from '../ui/useWindowClass';
 import { Menu } from './Menu';
-import { isOffered, pageOf, PAGES, type Page } from './pages';
-import { PageScroll } from './PageScroll';
+import { PageScroll } from './notices/PageScroll';
+import { useOpenSetup } from './opened/useOpenSetup';
+import { isOffered, pageOf, PAGES, type SetupPage } from './pages';
 import { SetupFrame } from './SetupFrame';
-import { useDesk } from './useDesk';
 
 export function SetupScreen() {
   const { size, isShort } = useWindowClass();
@@ -35,7 +35,7 @@ export function SetupScreen() {
   );
 }
 
-const openPage = ({ id }: Page) => openScreen('SetupPage', { page: id });
+const openPage = ({ id }: SetupPage) => openScreen('SetupPage', { page: id });
 
 /** One page on top of the menu, where the window has no room for both. */
 export function SetupPageScreen() {
@@ -48,8 +48,8 @@ export function SetupPageScreen() {
 }
 
 /** Pages poll the logger and follow live values, so they are mounted only while in view. */
-function PageBody({ page }: { page: Page }) {
-  const { title, body } = isOffered(page, useDesk()) ? page : PAGES[0];
+function PageBody({ page }: { page: SetupPage }) {
+  const { title, body } = isOffered(page, useOpenSetup()) ? page : PAGES[0];
   return (
     <Stack role="region" aria-label={title} fill>
       {useIsFocused() && body}

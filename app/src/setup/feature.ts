@@ -1,9 +1,9 @@
-import type { Feature } from '../shell/feature';
-import { openTab } from '../shell/routes';
-import { toast } from '../ui/toast';
+import type { Feature } from '../navigation/feature';
+import { openTab } from '../navigation/routes';
+import { toast } from '../state/toasts';
 import { SetupPageScreen } from './SetupScreen';
 
-declare module '../shell/routes' {
+declare module '../navigation/routes' {
   interface Routes {
     SetupPage: { page: string };
   }
@@ -13,9 +13,9 @@ export const setupFeature: Feature = {
   screens: [{ name: 'SetupPage', path: 'setup/:page', title: 'Setup', component: SetupPageScreen }],
   onStart({ setup }) {
     let offeredId: string | undefined;
-    setup.state.subscribe(({ desk }) => {
-      if (!desk?.lostSetup || desk.lostSetup.id === offeredId) return;
-      offeredId = desk.lostSetup.id;
+    setup.state.subscribe(({ opened }) => {
+      if (!opened?.lostSetup || opened.lostSetup.id === offeredId) return;
+      offeredId = opened.lostSetup.id;
       toast('New firmware has reset the logger.', { action: { label: 'Open Setup', onPress: () => openTab('Setup') } });
     });
   },

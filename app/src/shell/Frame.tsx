@@ -4,7 +4,9 @@ import Settings from 'lucide-react-native/icons/settings';
 import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
-import { ConnectionBar } from '../connection/ConnectionBar';
+import { ConnectionBar } from '../logger/ConnectionBar';
+import { useDriveLock } from '../navigation/driveLock';
+import { openScreen } from '../navigation/routes';
 import { Badge } from '../ui/Badge';
 import { IconButton } from '../ui/Button';
 import { Fenced } from '../ui/Fenced';
@@ -13,9 +15,7 @@ import { Toasts } from '../ui/Toasts';
 import { space } from '../ui/tokens';
 import { Touch } from '../ui/Touch';
 import { useWindowClass } from '../ui/useWindowClass';
-import { useDriveLock } from './driveLock';
 import { FEATURES } from './features';
-import { openScreen } from './routes';
 import { TabBar } from './TabBar';
 
 const FromFeatures = memo(function FromFeatures({ slot }: { slot: 'Badge' | 'Banner' | 'Overlay' }) {

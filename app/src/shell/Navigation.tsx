@@ -12,14 +12,14 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { AnalysisScreen } from '../analysis/AnalysisScreen';
 import { DashboardScreen } from '../dash/DashboardScreen';
+import { goBack, navigation, place, type RouteList, type TabName } from '../navigation/routes';
 import { SetupScreen } from '../setup/SetupScreen';
-import { TrackScreen } from '../track/TrackScreen';
+import { TrackScreen } from '../timing/tab/TrackScreen';
 import { Fenced } from '../ui/Fenced';
 import { BackContext } from '../ui/Screen';
 import { useTheme } from '../ui/theme';
 import { FEATURES } from './features';
 import { Frame } from './Frame';
-import { goBack, navigation, place, type RouteList, type TabName } from './routes';
 
 const Stack = createNativeStackNavigator<RouteList>();
 const Tab = createBottomTabNavigator<Record<TabName, undefined>>();

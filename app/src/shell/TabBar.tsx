@@ -4,13 +4,13 @@ import Route from 'lucide-react-native/icons/route';
 import Settings from 'lucide-react-native/icons/settings';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import { View } from 'react-native';
+import { openScreen, openTab, place, type TabName } from '../navigation/routes';
+import { useWatched } from '../state/useWatched';
 import { Icon, type Glyph } from '../ui/Icon';
 import { Text } from '../ui/Text';
 import { themedStyles } from '../ui/theme';
 import { fonts } from '../ui/tokens';
 import { Touch } from '../ui/Touch';
-import { useWatched } from '../ui/useWatched';
-import { openScreen, openTab, place, type TabName } from './routes';
 
 const TABS: { name: TabName | 'Settings'; icon: Glyph; note?: string }[] = [
   { name: 'Dashboard', icon: Gauge },

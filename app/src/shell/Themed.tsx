@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { usePreference } from '../state/contexts';
 import { lookPreference, ThemeContext, themeOf } from '../ui/theme';
-import { usePreference } from './contexts';
 import { SystemColours } from './SystemColours';
 
 export function Themed({ children }: { children: ReactNode }) {

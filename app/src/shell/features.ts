@@ -1,33 +1,45 @@
 import { alarmsFeature } from '../alarms/feature';
 import { analysisFeature } from '../analysis/feature';
 import { backgroundFeature } from '../background/feature';
-import { connectionFeature } from '../connection/feature';
+import { backupFeature } from '../backup/feature';
 import { dashFeature } from '../dash/feature';
 import { diagnosticsFeature } from '../diagnostics/feature';
-import { liveFeature } from '../live/feature';
-import { transferFeature } from '../logs/feature';
+import { loggerFeature } from '../logger/feature';
+import { logsFeature } from '../logs/feature';
 import { mathFeature } from '../math/feature';
-import { pitFeature } from '../race/feature';
+import { messagesFeature } from '../messages/feature';
+import type { Feature } from '../navigation/feature';
+import { ourServerFeature } from '../ourServer/feature';
+import { podiumFeature } from '../podium/feature';
+import { raceFeature } from '../race/feature';
 import { recordingFeature } from '../recording/feature';
 import { settingsFeature } from '../settings/feature';
 import { setupFeature } from '../setup/feature';
-import { trackFeature } from '../track/feature';
-import type { Feature } from './feature';
+import { timingFeature } from '../timing/feature';
+import { tracksFeature } from '../tracks/feature';
+import { uplinksFeature } from '../uplinks/feature';
+import { wallFeature } from '../wall/feature';
 
 /** Banners, badges and Settings rows appear in this order; later overlays lie on top. */
 export const FEATURES: readonly Feature[] = [
   alarmsFeature,
   dashFeature,
-  trackFeature,
-  pitFeature,
+  timingFeature,
+  tracksFeature,
+  raceFeature,
   mathFeature,
-  connectionFeature,
-  liveFeature,
+  loggerFeature,
+  wallFeature,
+  podiumFeature,
+  ourServerFeature,
+  uplinksFeature,
+  messagesFeature,
   recordingFeature,
   backgroundFeature,
   analysisFeature,
-  transferFeature,
+  logsFeature,
   setupFeature,
   diagnosticsFeature,
+  backupFeature,
   settingsFeature,
 ];

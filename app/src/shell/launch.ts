@@ -4,11 +4,11 @@ import { loadPreferences, type Preferences } from '@rtd/core/database/preference
 import { openStorage } from '@rtd/core/storage/storage';
 import type { QueryClient } from '@tanstack/react-query';
 import { Linking } from 'react-native';
-import { followMotion } from './driveLock';
+import { followMotion } from '../navigation/driveLock';
+import type { Services } from '../platform/ports/services';
+import { createStore } from '../state/live';
+import { createQueryClient } from '../state/stored';
 import { FEATURES } from './features';
-import type { Services } from './realServices';
-import { createStore } from './store';
-import { createQueryClient } from './stored';
 
 const PIT_WALL_LINK = /^https?:\/\/[^/]+\/wall\b/;
 

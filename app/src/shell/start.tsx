@@ -1,7 +1,7 @@
 import { registerRootComponent } from 'expo';
+import type { Services } from '../platform/ports/services';
 import { App } from './App';
 import { launch } from './launch';
-import type { Services } from './realServices';
 
 /** The cockpit starts here, outside React, so that no screen's life or death touches the recording. */
 export function start(services: Services) {

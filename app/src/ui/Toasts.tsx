@@ -1,11 +1,11 @@
 import X from 'lucide-react-native/icons/x';
+import { dismissToast, toasts } from '../state/toasts';
+import { useWatched } from '../state/useWatched';
 import { Button, IconButton } from './Button';
 import { Row, Stack } from './stacks';
 import { Text } from './Text';
 import { themedStyles, useTheme } from './theme';
-import { dismissToast, toasts } from './toast';
 import { RADIUS, space, touch } from './tokens';
-import { useWatched } from './useWatched';
 
 /** At the bottom they clear a screen's own buttons, and the dash's bar. */
 const CLEAR_OF = { top: space.m, bottom: touch.glove + space.s };

@@ -1,6 +1,6 @@
 import { watched } from '@rtd/core/base/watched';
 import { createContext, useEffect, useId, type ReactNode } from 'react';
-import { useWatched } from './useWatched';
+import { useWatched } from '../state/useWatched';
 
 /** Alarms must show over everything, so whichever layer is on top draws the banners. */
 export const BannersContext = createContext<ReactNode>(null);

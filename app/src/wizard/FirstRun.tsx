@@ -1,8 +1,8 @@
 import type { LinkKind } from '@rtd/core/links/transport';
 import { searchLinkPreference } from '@rtd/core/logger/devices';
 import { useState, type ReactNode } from 'react';
-import { useCockpit, usePreference } from '../shell/contexts';
-import { wizardDonePreference } from './done';
+import { wizardDonePreference } from '../navigation/firstRun';
+import { useCockpit, usePreference } from '../state/contexts';
 import { LibraryStep } from './LibraryStep';
 import { MODELS, type Model } from './models';
 import { ModelStep } from './ModelStep';

@@ -1,10 +1,10 @@
 import CloudDownload from 'lucide-react-native/icons/cloud-download';
 import Flag from 'lucide-react-native/icons/flag';
-import { useLibraryUpdate } from '../track/library/useLibraryUpdate';
+import { useLibraryUpdate } from '../tracks/library/useLibraryUpdate';
 import { Button } from '../ui/Button';
 import { ListRow } from '../ui/ListRow';
 import { Panel } from '../ui/Panel';
-import { Page, type StepProps } from './Page';
+import { WizardStep, type StepProps } from './WizardStep';
 
 export function LibraryStep({ onNext, ...page }: StepProps) {
   const { update } = useLibraryUpdate();
@@ -13,7 +13,7 @@ export function LibraryStep({ onNext, ...page }: StepProps) {
     onNext();
   }
   return (
-    <Page
+    <WizardStep
       {...page}
       title="Update the track library?"
       detail="The app knows the circuit from the logger’s GPS, and starts timing at the line."
@@ -32,6 +32,6 @@ export function LibraryStep({ onNext, ...page }: StepProps) {
           detail="It is a small download, and you can also get it from Settings."
         />
       </Panel>
-    </Page>
+    </WizardStep>
   );
 }

@@ -1,15 +1,15 @@
-import { LINKS } from '../connection/links';
+import { LINKS } from '../logger/links';
 import { Button } from '../ui/Button';
 import { ListRow } from '../ui/ListRow';
 import { useTheme } from '../ui/theme';
 import { space } from '../ui/tokens';
 import { MODELS, type Model } from './models';
-import { Page } from './Page';
+import { WizardStep } from './WizardStep';
 
 export function ModelStep({ onPick, onSkip }: { onPick(model: Model): void; onSkip(): unknown }) {
   const card = { backgroundColor: useTheme().surface, paddingHorizontal: space.l, paddingVertical: space.s };
   return (
-    <Page
+    <WizardStep
       step={1}
       title="Which logger is in your car?"
       detail="Live gauges, a predicted lap time and every session recorded, a minute from now."
@@ -25,6 +25,6 @@ export function ModelStep({ onPick, onSkip }: { onPick(model: Model): void; onSk
           style={card}
         />
       ))}
-    </Page>
+    </WizardStep>
   );
 }

@@ -1,17 +1,17 @@
 import type { LinkKind } from '@rtd/core/links/transport';
-import { AddressForm } from '../connection/AddressForm';
-import { ChooseButton } from '../connection/DeviceList';
-import { LINKS } from '../connection/links';
-import { LinkStatus } from '../connection/LinkStatus';
-import { NoLinkNotice } from '../connection/NoLinkNotice';
-import { useServices } from '../shell/contexts';
-import { useLive } from '../shell/store';
+import { AddressForm } from '../logger/AddressForm';
+import { ChooseButton } from '../logger/DeviceList';
+import { LINKS } from '../logger/links';
+import { LinkStatus } from '../logger/LinkStatus';
+import { NoLinkNotice } from '../logger/NoLinkNotice';
+import { useServices } from '../state/contexts';
+import { useLive } from '../state/live';
 import { Button } from '../ui/Button';
 import { Panel } from '../ui/Panel';
 import { Segmented } from '../ui/Segmented';
 import { Steps } from '../ui/Steps';
 import { PAIRING } from './models';
-import { Page, type StepProps } from './Page';
+import { WizardStep, type StepProps } from './WizardStep';
 
 interface PairStepProps extends StepProps {
   /** Those of the model that this device has. */
@@ -22,7 +22,7 @@ interface PairStepProps extends StepProps {
 
 export function PairStep({ links, link, onLink, onNext, ...page }: PairStepProps) {
   return (
-    <Page
+    <WizardStep
       {...page}
       title="Connect it once"
       detail="After this, the app connects whenever the logger is switched on."
@@ -43,7 +43,7 @@ export function PairStep({ links, link, onLink, onNext, ...page }: PairStepProps
       ) : (
         <NoLinkNotice />
       )}
-    </Page>
+    </WizardStep>
   );
 }
 

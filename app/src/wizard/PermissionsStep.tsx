@@ -4,15 +4,15 @@ import Bell from 'lucide-react-native/icons/bell';
 import Bluetooth from 'lucide-react-native/icons/bluetooth';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import { BackgroundWarning } from '../background/BackgroundWarning';
-import { ProblemNotice } from '../connection/ProblemNotice';
-import { useServices } from '../shell/contexts';
+import { ProblemNotice } from '../logger/ProblemNotice';
+import { useServices } from '../state/contexts';
+import { toastFailure } from '../state/toasts';
 import { Button } from '../ui/Button';
 import { Chip } from '../ui/Chip';
 import type { Glyph } from '../ui/Icon';
 import { ListRow } from '../ui/ListRow';
 import { Panel } from '../ui/Panel';
-import { toastFailure } from '../ui/toast';
-import { Page, type StepProps } from './Page';
+import { WizardStep, type StepProps } from './WizardStep';
 
 export function PermissionsStep({ link, onNext, ...page }: StepProps & { link: LinkKind | undefined }) {
   const { transports, askForLocation, background } = useServices();
@@ -35,7 +35,7 @@ export function PermissionsStep({ link, onNext, ...page }: StepProps & { link: L
   }
 
   return (
-    <Page
+    <WizardStep
       {...page}
       title="Ready to drive"
       detail="Your sessions stay on this device unless you choose to share them."
@@ -61,7 +61,7 @@ export function PermissionsStep({ link, onNext, ...page }: StepProps & { link: L
         )}
       </Panel>
       {bluetooth.data === false ? <ProblemNotice problem="denied" /> : link && <BackgroundWarning link={link} />}
-    </Page>
+    </WizardStep>
   );
 }
 

@@ -11,7 +11,7 @@ import { silentMappings } from './status/preRace.ts';
 import { SNAPSHOTS_KEPT, snapshotCollection } from './steps/archive.ts';
 import { afterPowerCycle, inTheGarage, parkedLogger, settingsOf, writesTo } from './testing/garage.ts';
 
-const dirtyTitles = (desk) => desk().review.map(({ title }) => title);
+const dirtyTitles = (opened) => opened().review.map(({ title }) => title);
 const THREE = ['Analog inputs', 'CAN mappings', 'Lua script'];
 
 function editThreeSections(setup) {
@@ -21,19 +21,19 @@ function editThreeSections(setup) {
 }
 
 test('a refused section is named, the edits stay dirty, and a retry after a power cycle writes them all', async () => {
-  const { setup, desk, emulator, reconnect } = await inTheGarage();
+  const { setup, opened, emulator, reconnect } = await inTheGarage();
   editThreeSections(setup);
   const relent = emulator.refuse('canChanCfg');
   await expect(setup.write()).rejects.toThrow(/Could not write CAN mappings\..*Applied but not saved: Analog inputs\./);
   await setup.readAgain();
-  expect(dirtyTitles(desk)).toEqual(THREE);
+  expect(dirtyTitles(opened)).toEqual(THREE);
 
   relent();
   emulator.powerCycle();
   await reconnect();
-  const { draft } = desk();
+  const { draft } = opened();
   await setup.write();
-  expect(desk()).toMatchObject({ review: [], unfinished: null });
+  expect(opened()).toMatchObject({ review: [], unfinished: null });
   expect(await afterPowerCycle(emulator)).toEqual(draft);
 });
 
@@ -42,20 +42,20 @@ describe('with a small receive buffer, and the link cut at each message in turn'
   test.each(range(13))(
     'at message %i it says what was applied, and Restore brings back the snapshot',
     async (cutAt) => {
-      const { setup, desk, emulator, reconnect } = await inTheGarage({ receiveBufferBytes: 400 });
+      const { setup, opened, emulator, reconnect } = await inTheGarage({ receiveBufferBytes: 400 });
       const before = await settingsOf(emulator);
       editThreeSections(setup);
       let count = 0;
       emulator.onRequest(() => writesTo(emulator).length > 0 && count++ === cutAt && emulator.dropLinks());
       await expect(setup.write()).rejects.toThrow(/not connected/);
       const sectionsDone = Math.floor(cutAt / 3);
-      expect(desk().unfinished.applied).toEqual(THREE.slice(0, sectionsDone));
-      expect(desk().unfinished.section).toBe(THREE[sectionsDone]);
+      expect(opened().unfinished.applied).toEqual(THREE.slice(0, sectionsDone));
+      expect(opened().unfinished.section).toBe(THREE[sectionsDone]);
 
       await reconnect();
       await setup.restore();
-      expect(desk().unfinished).toBeNull();
-      expect(dirtyTitles(desk)).toEqual(THREE);
+      expect(opened().unfinished).toBeNull();
+      expect(dirtyTitles(opened)).toEqual(THREE);
       expect(await settingsOf(emulator)).toEqual(before);
       expect(await afterPowerCycle(emulator)).toEqual(before);
     },
@@ -69,20 +69,20 @@ test('a write whose flash failed is still dirty after an app restart, and a retr
   await expect(first.setup.write()).rejects.toThrow(/Could not save to flash.*Applied but not saved: GPS/);
   relent();
 
-  const { setup, desk, emulator } = await first.restartApp();
-  expect(desk().review[0].changes).toMatchObject([{ was: '10 Hz', now: '25 Hz' }]);
+  const { setup, opened, emulator } = await first.restartApp();
+  expect(opened().review[0].changes).toMatchObject([{ was: '10 Hz', now: '25 Hz' }]);
   await setup.write();
   expect((await afterPowerCycle(emulator)).gpsCfg.sr).toBe(25);
 });
 
 test('cancelling stops at the next message and flashes nothing', async () => {
-  const { setup, emulator, desk } = await inTheGarage();
+  const { setup, emulator, opened } = await inTheGarage();
   editThreeSections(setup);
   emulator.onRequest(({ name }) => name === 'setCanChanCfg' && setup.cancelWrite());
   await expect(setup.write()).rejects.toThrow(/Cancelled\. .*Analog inputs\. Part of CAN mappings may/);
   expect(writesTo(emulator)).toHaveLength(3);
   setup.revert();
-  expect(desk()).toMatchObject({ review: [], unfinished: { applied: ['Analog inputs'] } });
+  expect(opened()).toMatchObject({ review: [], unfinished: { applied: ['Analog inputs'] } });
 });
 
 test('edits survive a restart with no logger about, and can be reverted and brought back', async () => {
@@ -90,25 +90,25 @@ test('edits survive a restart with no logger about, and can be reverted and brou
   first.setup.set(lapSection, [['sector', 'sr'], 5]);
   first.setup.set(analogSection, [['0', 'max'], NaN]);
   first.emulator.stop();
-  const { setup, desk } = await first.restartApp();
-  expect(desk().draft.lapCfg).toMatchObject({ lapCount: { sr: 5 }, dist: { sr: 5 } });
-  expect(desk().review[0].problems).toMatchObject([{ message: 'Maximum must be a number.' }]);
+  const { setup, opened } = await first.restartApp();
+  expect(opened().draft.lapCfg).toMatchObject({ lapCount: { sr: 5 }, dist: { sr: 5 } });
+  expect(opened().review[0].problems).toMatchObject([{ message: 'Maximum must be a number.' }]);
   await expect(setup.write()).rejects.toThrow(/not connected/);
 
   const undo = setup.revert();
-  expect(dirtyTitles(desk)).toEqual([]);
+  expect(dirtyTitles(opened)).toEqual([]);
   undo();
-  expect(dirtyTitles(desk)).toEqual(['Analog inputs', 'Lap timing']);
+  expect(dirtyTitles(opened)).toEqual(['Analog inputs', 'Lap timing']);
 });
 
 test('edits go to another logger only when asked', async () => {
-  const { setup, desk, loggers, clock, connection, reconnect } = await inTheGarage();
-  const { unitId } = desk().logger;
+  const { setup, opened, loggers, clock, connection, reconnect } = await inTheGarage();
+  const { unitId } = opened().logger;
   setup.set(gpsSection, [['sr'], 25]);
   loggers.spare = parkedLogger(clock, { serial: 'SPARE' });
   connection.connect({ link: 'classic', address: 'spare', name: 'Spare' });
   await reconnect();
-  expect(desk()).toMatchObject({ review: [], draft: { gpsCfg: { sr: 10 } } });
+  expect(opened()).toMatchObject({ review: [], draft: { gpsCfg: { sr: 10 } } });
 
   await setup.takeOverEdits(unitId);
   await setup.write();
@@ -117,11 +117,11 @@ test('edits go to another logger only when asked', async () => {
 });
 
 test('what another device changed meanwhile survives, and a clash is shown before anything is sent', async () => {
-  const { setup, desk, connection, emulator } = await inTheGarage();
+  const { setup, opened, connection, emulator } = await inTheGarage();
   setup.set(analogSection, [['0', 'sr'], 50]);
   await connection.request('setAnalogCfg', { 0: { ut: 'bar', sr: 5 } });
   await expect(setup.write()).rejects.toThrow(/changed on the logger/);
-  expect(desk().review[0].changes).toMatchObject([{ was: '5 Hz', now: '50 Hz' }]);
+  expect(opened().review[0].changes).toMatchObject([{ was: '5 Hz', now: '50 Hz' }]);
   await setup.write();
   expect((await afterPowerCycle(emulator)).analogCfg[0]).toMatchObject({ ut: 'bar', sr: 50 });
 });
@@ -138,19 +138,19 @@ describe('when the same logger returns with newer firmware and factory settings'
   }
 
   test('its last snapshot is offered, with the differences', async () => {
-    const { setup, desk, emulator, before } = await updated();
-    expect(desk()).toMatchObject({ lostSetup: { firmware: '2.19.0' }, review: [] });
-    await setup.loadSnapshot(desk().lostSetup.id);
-    expect(desk().review[0].changes[0]).toMatchObject({ label: 'Name', was: 'Analog1', now: 'OilPress' });
+    const { setup, opened, emulator, before } = await updated();
+    expect(opened()).toMatchObject({ lostSetup: { firmware: '2.19.0' }, review: [] });
+    await setup.loadSnapshot(opened().lostSetup.id);
+    expect(opened().review[0].changes[0]).toMatchObject({ label: 'Name', was: 'Analog1', now: 'OilPress' });
     await setup.write();
     expect(await afterPowerCycle(emulator)).toEqual(before);
   });
 
   test('the offer stands until it is declined', async () => {
     const second = await (await updated()).restartApp();
-    expect(second.desk().lostSetup).not.toBeNull();
+    expect(second.opened().lostSetup).not.toBeNull();
     await second.setup.declineLostSetup();
-    expect((await second.restartApp()).desk().lostSetup).toBeNull();
+    expect((await second.restartApp()).opened().lostSetup).toBeNull();
   });
 });
 
@@ -167,9 +167,9 @@ test('no key, password, PIN or serial reaches the database, or a saved file unle
   expect(stored + setup.toRcp()).not.toMatch(/HUSH|"9137"/);
   expect(setup.toRcp({ withSecrets: true }).match(/HUSH|"9137"/g)).toHaveLength(5);
 
-  const { desk } = await restartApp();
-  expect(desk().draft.wifiCfg.ap).toMatchObject({ channel: 6, password: '' });
-  expect(desk().notes).toEqual([expect.stringContaining('Type it again')]);
+  const { opened } = await restartApp();
+  expect(opened().draft.wifiCfg.ap).toMatchObject({ channel: 6, password: '' });
+  expect(opened().notes).toEqual([expect.stringContaining('Type it again')]);
 });
 
 test('each logger keeps its latest snapshots, with no repeats', async () => {
@@ -191,13 +191,15 @@ test('what a file holds beyond this logger is kept when it is saved again', asyn
 });
 
 test('a PID that the car never answers is pointed out, and can be turned off', async () => {
-  const { setup, desk, emulator, clock } = await inTheGarage({ source: undefined, factorySettings: false });
-  const [first, second] = desk().held.obd2Cfg.pids;
+  const { setup, opened, emulator, clock } = await inTheGarage({ source: undefined, factorySettings: false });
+  const [first, second] = opened().held.obd2Cfg.pids;
   emulator.leavePidUnanswered(second.pid);
   emulator.powerCycle();
   await clock.advance(20_000);
   await setup.open();
-  const silent = silentMappings(desk().held, setup.state.get().silent).filter(({ section }) => section === obd2Section);
+  const silent = silentMappings(opened().held, setup.state.get().silent).filter(
+    ({ section }) => section === obd2Section,
+  );
   expect(silent.map(({ entry }) => entry.nm)).toEqual([second.nm]);
 
   setup.set(obd2Section, [[...silent[0].path, 'sr'], 0]);
@@ -206,10 +208,10 @@ test('a PID that the car never answers is pointed out, and can be turned off', a
 });
 
 test('an edit that cannot be stored is kept in memory, and says so', async () => {
-  const { setup, desk, sql } = await inTheGarage();
+  const { setup, opened, sql } = await inTheGarage();
   await sql.exec('PRAGMA query_only = true');
   setup.set(gpsSection, [['sr'], 25]);
   await setup.stop();
-  expect(dirtyTitles(desk)).toEqual(['GPS']);
+  expect(dirtyTitles(opened)).toEqual(['GPS']);
   expect(setup.state.get().storeError).toMatch(/readonly/);
 });

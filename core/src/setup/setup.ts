@@ -12,10 +12,10 @@ import { sourceOf, unitIdOf } from './files/rcp.ts';
 import { openConfigLink, type ConfigLink } from './reader.ts';
 import { watchSilence } from './status/silence.ts';
 import { createArchive } from './steps/archive.ts';
-import { openDesk, type SetupState } from './steps/desk.ts';
 import { createEditing } from './steps/editing.ts';
-import { readOntoDesk } from './steps/reading.ts';
-import { writeFromDesk } from './steps/writing.ts';
+import { withStoredEdits, type SetupState } from './steps/openSetup.ts';
+import { readFromLogger } from './steps/reading.ts';
+import { writeToLogger } from './steps/writing.ts';
 import { refuseOldFirmware } from './writer.ts';
 
 interface Needs {
@@ -43,7 +43,7 @@ function visitTo(logger: LoggerIdentity, connection: Needs['connection']): Visit
 }
 
 const CLOSED: SetupState = {
-  desk: null,
+  opened: null,
   isCurrent: false,
   reading: null,
   readError: null,
@@ -63,15 +63,15 @@ export function createSetup({ connection, feed, faults, ...storage }: Needs) {
   const stopFollowing = connection.state.subscribe(({ logger }) => {
     if (logger === (visit?.logger ?? null)) return;
     visit = logger ? visitTo(logger, connection) : undefined;
-    const { desk } = state.get();
-    const isAnother = logger && desk?.logger.unitId !== unitIdOf(logger);
-    state.patch({ isCurrent: false, readError: null, desk: isAnother ? null : desk });
+    const { opened } = state.get();
+    const isAnother = logger && opened?.logger.unitId !== unitIdOf(logger);
+    state.patch({ isCurrent: false, readError: null, opened: isAnother ? null : opened });
     silence.startAgain();
     if (logger) readIfUpdated(logger).catch(faults.in('looking for a lost setup'));
   });
 
   async function read(from: Visit) {
-    const isRead = await readOntoDesk(from.logger, from.link, needs);
+    const isRead = await readFromLogger(from.logger, from.link, needs);
     if (visit === from) state.patch({ isCurrent: isRead });
     from.read = undefined;
   }
@@ -87,15 +87,15 @@ export function createSetup({ connection, feed, faults, ...storage }: Needs) {
 
   async function openLastLogger() {
     const latest = await archive.latestSnapshot();
-    const desk = latest && (await openDesk(latest.setup, archive));
-    if (desk && !visit && !state.get().desk) state.patch({ desk });
+    const opened = latest && (await withStoredEdits(latest.setup, archive));
+    if (opened && !visit && !state.get().opened) state.patch({ opened });
   }
 
   function writableLink() {
-    const { desk, isCurrent, writing, reading } = state.get();
-    if (!visit || !desk || !isCurrent) throw new LinkError('lost');
+    const { opened, isCurrent, writing, reading } = state.get();
+    if (!visit || !opened || !isCurrent) throw new LinkError('lost');
     if (writing || reading !== null) throw new UserError('The logger is busy. Try again in a moment.');
-    refuseOldFirmware(desk.logger);
+    refuseOldFirmware(opened.logger);
     return visit.link;
   }
 
@@ -104,7 +104,7 @@ export function createSetup({ connection, feed, faults, ...storage }: Needs) {
     writeInHand = new AbortController();
     state.patch({ writing: { step: 'backUp', applied: [], fraction: 0 } });
     try {
-      await writeFromDesk(goal, link, writeInHand.signal, needs);
+      await writeToLogger(goal, link, writeInHand.signal, needs);
     } finally {
       state.patch({ writing: null });
       silence.startAgain();
@@ -118,7 +118,7 @@ export function createSetup({ connection, feed, faults, ...storage }: Needs) {
 
     /** Nothing is read until this is called, since a long reply costs samples on Bluetooth. */
     async open() {
-      if (!visit && !state.get().desk) await openLastLogger();
+      if (!visit && !state.get().opened) await openLastLogger();
       if (!state.get().isCurrent) await readAgain();
     },
 
@@ -129,15 +129,15 @@ export function createSetup({ connection, feed, faults, ...storage }: Needs) {
 
     /** Accepts the logger as it is. Its earlier setup stays among the snapshots. */
     async declineLostSetup() {
-      const desk = state.get().desk!;
-      state.patch({ desk: { ...desk, lostSetup: null } });
-      await archive.takeSnapshot(desk.logger.unitId, { ...desk.held, ...desk.header }, 'read');
+      const opened = state.get().opened!;
+      state.patch({ opened: { ...opened, lostSetup: null } });
+      await archive.takeSnapshot(opened.logger.unitId, { ...opened.held, ...opened.header }, 'read');
     },
 
     async calibrateImu() {
       const link = writableLink();
       // Saving the calibration would save the half-written settings with it.
-      if (state.get().desk?.unfinished) throw new UserError('Retry or restore the unfinished write first.');
+      if (state.get().opened?.unfinished) throw new UserError('Retry or restore the unfinished write first.');
       await link.request('calImu', 1);
       await link.request('flashCfg');
       await readAgain();

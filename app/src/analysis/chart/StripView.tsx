@@ -6,13 +6,13 @@ import { clamp, sumBy } from 'es-toolkit';
 import { memo, useDeferredValue, useMemo, useSyncExternalStore } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import Svg, { G } from 'react-native-svg';
+import { Filled, GUTTER, Levels, Outlined } from '../../charts/marks';
+import { useWatched } from '../../state/useWatched';
 import { Row } from '../../ui/stacks';
 import { Text } from '../../ui/Text';
 import { useTheme } from '../../ui/theme';
 import { space, type Tone } from '../../ui/tokens';
 import { useSize } from '../../ui/useSize';
-import { useWatched } from '../../ui/useWatched';
-import { Filled, GUTTER, Levels, Outlined } from './marks';
 import { onAxis, useAcross, useCursor, useScene } from './scene';
 import { useSlotTones } from './slots';
 

@@ -7,13 +7,13 @@ import { clamp } from 'es-toolkit';
 import { Fragment } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Polygon } from 'react-native-svg';
-import { useUnits } from '../../shell/contexts';
+import { ChartText, GUTTER, slantedBox } from '../../charts/marks';
+import { useUnits } from '../../state/contexts';
 import { Slant } from '../../ui/Chip';
 import { Text } from '../../ui/Text';
 import { useTheme } from '../../ui/theme';
 import { fonts, space } from '../../ui/tokens';
 import { Touch } from '../../ui/Touch';
-import { Caption, GUTTER, slantedBox } from './marks';
 import { useAcross, useCursor, useScene } from './scene';
 
 const HEIGHT = 32;
@@ -46,7 +46,7 @@ export function CornerRibbon({ width }: { width: number }) {
               points={slantedBox(GUTTER + left + 1, GUTTER + right - 1, CHIP.top, CHIP.height)}
               fill={isCostly ? theme.text : theme.raised}
             />
-            <Caption
+            <ChartText
               x={GUTTER + (left + right) / 2}
               y={CHIP.top + CHIP.height / 2}
               fontFamily={fonts.bold}
@@ -55,7 +55,7 @@ export function CornerRibbon({ width }: { width: number }) {
               {[bend.name, `T${number}`, `${number}`].find(
                 (name) => name && name.length * LETTER_WIDTH + 4 < right - left,
               )}
-            </Caption>
+            </ChartText>
           </Fragment>
         ))}
       </Svg>
@@ -119,9 +119,9 @@ export function AxisRuler({ width }: { width: number }) {
         {values
           .filter((value) => isClear(leftOf(value, frame)))
           .map((value) => (
-            <Caption key={value} x={GUTTER + leftOf(value, frame)} y={space.xs + CHIP.height / 2}>
+            <ChartText key={value} x={GUTTER + leftOf(value, frame)} y={space.xs + CHIP.height / 2}>
               {format(value, decimals)}
-            </Caption>
+            </ChartText>
           ))}
       </Svg>
       <View role="group" aria-label="Cursor" style={[styles.chip, { transform: [{ translateX: chipLeft }] }]}>

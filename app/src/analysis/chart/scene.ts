@@ -6,7 +6,7 @@ import type { Channel } from '@rtd/core/channels/channel';
 import type { Range } from '@rtd/core/channels/scale';
 import type { SampleReader } from '@rtd/core/sessions/session';
 import { createContext, use } from 'react';
-import { useWatched } from '../../ui/useWatched';
+import { useWatched } from '../../state/useWatched';
 
 /** What every panel of the lap view shares. */
 export interface Scene {

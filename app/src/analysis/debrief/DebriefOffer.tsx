@@ -6,17 +6,17 @@ import type { Cockpit } from '@rtd/core/cockpit/cockpit';
 import { isRun } from '@rtd/core/timing/laps/lap';
 import { hideTimesPreference } from '@rtd/core/timing/preferences';
 import X from 'lucide-react-native/icons/x';
-import { usePreference } from '../../shell/contexts';
-import { openTab } from '../../shell/routes';
-import { useLive } from '../../shell/store';
+import { openTab } from '../../navigation/routes';
+import { openLap, openSession } from '../../sessions/useSession';
+import { usePreference } from '../../state/contexts';
+import { useLive } from '../../state/live';
+import { useWatched } from '../../state/useWatched';
 import { Button, IconButton } from '../../ui/Button';
 import { useHasOpenSheet } from '../../ui/layers';
 import { Row } from '../../ui/stacks';
 import { Text } from '../../ui/Text';
 import { themedStyles } from '../../ui/theme';
 import { RADIUS, space } from '../../ui/tokens';
-import { useWatched } from '../../ui/useWatched';
-import { openLap, openSession } from '../session/useSession';
 
 const offered = watched<SessionLap | null>(null);
 

@@ -5,11 +5,11 @@ import { compact } from 'es-toolkit';
 import { useCallback, useState, useSyncExternalStore, type ReactNode } from 'react';
 import { Segmented } from '../../ui/Segmented';
 import { useWindowClass } from '../../ui/useWindowClass';
+import { useDebrief } from '../chart/queries';
 import { SceneContext, type Scene } from '../chart/scene';
 import { DebriefPanel } from '../debrief/DebriefPanel';
 import { NarrowArrangement, WideArrangement, type Pane } from './arrangements';
 import { PickedLapTable } from './LapPickSheet';
-import { useDebrief } from './queries';
 import { usePlayback } from './usePlayback';
 import { useSceneOf, type Focus } from './useSceneOf';
 

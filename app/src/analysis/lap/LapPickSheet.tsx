@@ -2,7 +2,7 @@ import { WHOLE_SESSION, withLap, withoutSlot, type Picks } from '@rtd/core/analy
 import { isSameStretch, type SessionLap } from '@rtd/core/analysis/stretch';
 import { useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
-import { LapTable } from '../../track/LapTable';
+import { LapTable } from '../../timing/laps/LapTable';
 import { Button } from '../../ui/Button';
 import { Loaded } from '../../ui/Loaded';
 import type { Option } from '../../ui/Segmented';

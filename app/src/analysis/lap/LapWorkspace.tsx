@@ -6,15 +6,15 @@ import { withMath } from '@rtd/core/math/mathReader';
 import type { SampleReader, Session } from '@rtd/core/sessions/session';
 import type { Lap } from '@rtd/core/timing/laps/lap';
 import { useMemo, useState, type ReactNode } from 'react';
-import { usePreference } from '../../shell/contexts';
+import { usePreference } from '../../state/contexts';
 import { Chip } from '../../ui/Chip';
 import { Loaded } from '../../ui/Loaded';
 import { Screen } from '../../ui/Screen';
 import { useWindowClass } from '../../ui/useWindowClass';
+import { useSessionChannels, useComparison } from '../chart/queries';
 import { LapPanels } from './LapPanels';
 import { LapPickers } from './LapPickers';
 import type { OtherSessions } from './LapPickSheet';
-import { useChannels, useComparison } from './queries';
 import type { Focus } from './useSceneOf';
 
 interface LapWorkspaceProps {
@@ -61,7 +61,7 @@ export function LapWorkspace(props: LapWorkspaceProps) {
     return initialCorner ? { ...usual, laps: picked.laps } : picked;
   });
   const comparison = useComparison(reader, whole, picks.laps, laps);
-  const channels = useChannels(reader, picks.laps[0]?.sessionId ?? session.id);
+  const channels = useSessionChannels(reader, picks.laps[0]?.sessionId ?? session.id);
 
   /** Laps of another layout reject here, which tells the user why and leaves the view as it was. */
   async function pick(next: Picks) {

@@ -15,7 +15,9 @@ import { padded, ticksOf } from '@rtd/core/channels/scale';
 import { compact } from 'es-toolkit';
 import { ScrollView, StyleSheet } from 'react-native';
 import { Circle, Rect } from 'react-native-svg';
-import { useUnits } from '../../shell/contexts';
+import { Filled } from '../../charts/marks';
+import { XyChart } from '../../charts/XyChart';
+import { useUnits } from '../../state/contexts';
 import { Loaded } from '../../ui/Loaded';
 import { Panel } from '../../ui/Panel';
 import { Select } from '../../ui/Select';
@@ -23,12 +25,10 @@ import { Row } from '../../ui/stacks';
 import { Text } from '../../ui/Text';
 import { useTheme } from '../../ui/theme';
 import { space } from '../../ui/tokens';
-import { useChannelChoice } from '../ChannelChoice';
-import { Filled } from '../chart/marks';
+import { useChannelChoice } from '../chart/ChannelChoice';
+import { useOverlays } from '../chart/queries';
 import { useScene } from '../chart/scene';
 import { useSlotTones } from '../chart/slots';
-import { XyChart } from '../chart/XyChart';
-import { useOverlays } from './queries';
 
 /** For each lap compared: what goes across, and what goes up. */
 type Pairs = (readonly [Series, Series] | null)[];

@@ -13,19 +13,19 @@ import ZoomIn from 'lucide-react-native/icons/zoom-in';
 import { useMemo, useState, useSyncExternalStore } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { MathSheet } from '../../math/MathSheet';
-import { usePreference, useUnits } from '../../shell/contexts';
+import { usePreference, useUnits } from '../../state/contexts';
+import { useWatched } from '../../state/useWatched';
 import { Button, IconButton } from '../../ui/Button';
 import { Loaded } from '../../ui/Loaded';
 import { Panel } from '../../ui/Panel';
 import { Segmented } from '../../ui/Segmented';
 import { Row } from '../../ui/stacks';
 import { space } from '../../ui/tokens';
-import { useWatched } from '../../ui/useWatched';
-import { ChannelsSheet, useChannelChoice } from '../ChannelChoice';
+import { ChannelsSheet, useChannelChoice } from '../chart/ChannelChoice';
 import { zoomAtCursor } from '../chart/input';
+import { useOverlays } from '../chart/queries';
 import { useScene } from '../chart/scene';
 import { Strips } from '../chart/Strips';
-import { useOverlays } from './queries';
 
 /** In a narrower window the tools shed their words. */
 const ROOMY_FROM = 1200;

@@ -1,5 +1,5 @@
 import { useEffect } from 'react';
-import { useWatched } from '../../ui/useWatched';
+import { useWatched } from '../../state/useWatched';
 import type { Scene } from '../chart/scene';
 
 /** While playing, moves the cursor at the pace that the lap was driven and keeps it in view. */

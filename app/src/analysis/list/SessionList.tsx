@@ -6,6 +6,7 @@ import Search from 'lucide-react-native/icons/search';
 import { useDeferredValue, useMemo, useState } from 'react';
 import { SectionList } from 'react-native';
 import { RecordButton } from '../../recording/RecordButton';
+import { openSession, useHidesTimes } from '../../sessions/useSession';
 import { Button } from '../../ui/Button';
 import { EmptyState } from '../../ui/EmptyState';
 import { Row, Stack } from '../../ui/stacks';
@@ -15,7 +16,6 @@ import { themedStyles } from '../../ui/theme';
 import { RADIUS, space } from '../../ui/tokens';
 import { Touch } from '../../ui/Touch';
 import { SessionMenu } from '../session/SessionMenu';
-import { openSession, useHidesTimes } from '../session/useSession';
 
 export function SessionList({ sessions }: { sessions: Session[] }) {
   const styles = useStyles();

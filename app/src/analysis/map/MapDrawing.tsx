@@ -6,7 +6,7 @@ import { routeOf } from '@rtd/core/tracks/route';
 import { bareTrack } from '@rtd/core/tracks/track';
 import { debounce } from 'es-toolkit';
 import { useEffect, useMemo, useState } from 'react';
-import { CarMarker, TrackOutline } from '../../track/TrackOutline';
+import { CarMarker, TrackOutline } from '../../tracks/outline/TrackOutline';
 import { useTheme } from '../../ui/theme';
 import { onAxis, useCursor, useScene } from '../chart/scene';
 import { useSlotTones } from '../chart/slots';

@@ -3,7 +3,7 @@ import { GAP_CAUSES, sessionGaps } from '@rtd/core/sessions/gaps';
 import type { Session } from '@rtd/core/sessions/session';
 import { sortBy } from 'es-toolkit';
 import { useState } from 'react';
-import { useDocuments } from '../../shell/stored';
+import { useDocuments } from '../../state/stored';
 import { Button } from '../../ui/Button';
 import { Panel } from '../../ui/Panel';
 import { Row } from '../../ui/stacks';

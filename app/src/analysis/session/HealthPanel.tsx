@@ -18,8 +18,8 @@ import ListPlus from 'lucide-react-native/icons/list-plus';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { useCockpit, usePreference, useUnits } from '../../shell/contexts';
-import { useDocuments } from '../../shell/stored';
+import { useCockpit, usePreference, useUnits } from '../../state/contexts';
+import { useDocuments } from '../../state/stored';
 import { Button, IconButton } from '../../ui/Button';
 import { Icon } from '../../ui/Icon';
 import { Panel } from '../../ui/Panel';
@@ -27,8 +27,8 @@ import { Divider, Row, Stack } from '../../ui/stacks';
 import { Text } from '../../ui/Text';
 import { Toggle } from '../../ui/Toggle';
 import { space } from '../../ui/tokens';
-import { ChannelsSheet, useChannelChoice } from '../ChannelChoice';
-import { useChannels } from '../lap/queries';
+import { ChannelsSheet, useChannelChoice } from '../chart/ChannelChoice';
+import { useSessionChannels } from '../chart/queries';
 
 const PAGE = 20;
 const DIGIT_WIDTH = 8.4;
@@ -36,7 +36,7 @@ const FIGURES = ['min', 'mean', 'max'] as const;
 
 /** Each channel's minimum, mean and maximum in each lap, with the alarms raised. Only the page in view is read. */
 export function HealthPanel({ session, laps }: { session: Session; laps: readonly Lap[] }) {
-  const choice = useChannelChoice(healthChannels, useChannels(useCockpit().math.reader, session.id).data ?? []);
+  const choice = useChannelChoice(healthChannels, useSessionChannels(useCockpit().math.reader, session.id).data ?? []);
   const alarms = useDocuments(sessionAlarms, session.id).data ?? [];
   const [isChoosing, setChoosing] = useState(false);
   const [{ first, onlyAlarms }, setView] = useState({ first: 0, onlyAlarms: false });

@@ -4,11 +4,11 @@ import { formatLapTime } from '@rtd/core/channels/numbers';
 import { padded, roundStep } from '@rtd/core/channels/scale';
 import { isClean, lapWord, scoredMs, type Lap } from '@rtd/core/timing/laps/lap';
 import { clamp, median } from 'es-toolkit';
+import { Stroked } from '../../charts/marks';
+import { XyChart } from '../../charts/XyChart';
 import { Panel } from '../../ui/Panel';
 import { Text } from '../../ui/Text';
 import { useTheme } from '../../ui/theme';
-import { Stroked } from '../chart/marks';
-import { XyChart } from '../chart/XyChart';
 
 /** A pit stop would flatten every racing lap, so slower laps than this sit at the top. */
 const SLOWEST_SHOWN = 1.15;

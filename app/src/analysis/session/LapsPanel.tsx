@@ -2,14 +2,14 @@ import type { SessionLap } from '@rtd/core/analysis/stretch';
 import { lapWord, type Lap } from '@rtd/core/timing/laps/lap';
 import { useState } from 'react';
 import { View } from 'react-native';
-import { LapSheet } from '../../track/LapSheet';
-import { LapTable, SPLIT_VIEWS, type SplitView } from '../../track/LapTable';
+import { openLap } from '../../sessions/useSession';
+import { LapSheet } from '../../timing/laps/LapSheet';
+import { LapTable, SPLIT_VIEWS, type SplitView } from '../../timing/laps/LapTable';
 import { Button } from '../../ui/Button';
 import { Panel } from '../../ui/Panel';
 import { Segmented } from '../../ui/Segmented';
 import { Text } from '../../ui/Text';
 import { space, touch } from '../../ui/tokens';
-import { openLap } from './useSession';
 
 const ROWS_IN_VIEW = 8.5;
 const HEAD_AND_FOOT = 90;

@@ -2,11 +2,11 @@ import type { Comparison } from '@rtd/core/analysis/comparison';
 import { firstChoice, usualPicks, type Picks } from '@rtd/core/analysis/picks';
 import { wholeOf, type SessionLap } from '@rtd/core/analysis/stretch';
 import type { Session } from '@rtd/core/sessions/session';
-import { useCockpit } from '../../shell/contexts';
+import { openLap } from '../../sessions/useSession';
+import { useCockpit } from '../../state/contexts';
 import { Loaded } from '../../ui/Loaded';
+import { useComparison, useDebrief } from '../chart/queries';
 import { DebriefPanel } from '../debrief/DebriefPanel';
-import { useComparison, useDebrief } from '../lap/queries';
-import { openLap } from './useSession';
 
 /** Where even the best lap lost time. */
 export function SessionDebrief({ session, laps }: { session: Session; laps: SessionLap[] }) {

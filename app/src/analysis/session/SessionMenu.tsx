@@ -3,12 +3,12 @@ import type { Session } from '@rtd/core/sessions/session';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Share from 'lucide-react-native/icons/share';
 import { useState } from 'react';
-import { useCockpit } from '../../shell/contexts';
+import { SessionExport } from '../../logs/SessionExport';
+import { useCockpit } from '../../state/contexts';
+import { toast, toastFailure } from '../../state/toasts';
 import { Button, IconButton } from '../../ui/Button';
 import { Sheet } from '../../ui/Sheet';
 import { TextField } from '../../ui/TextField';
-import { toast, toastFailure } from '../../ui/toast';
-import { SessionExport } from './SessionExport';
 
 const LONGEST = { name: 80, notes: 10_000 };
 /** Well after the offer to undo has gone. */

@@ -4,7 +4,10 @@ import type { Session } from '@rtd/core/sessions/session';
 import ChartLine from 'lucide-react-native/icons/chart-line';
 import Flag from 'lucide-react-native/icons/flag';
 import MapPin from 'lucide-react-native/icons/map-pin';
-import { openScreen, openTab, useParams } from '../../shell/routes';
+import { ExportButton } from '../../logs/SessionExport';
+import { openScreen, openTab, useParams } from '../../navigation/routes';
+import { openLap, WHOLE } from '../../sessions/useSession';
+import { WithSession } from '../../sessions/WithSession';
 import { ListRow } from '../../ui/ListRow';
 import { Panel } from '../../ui/Panel';
 import { Screen } from '../../ui/Screen';
@@ -17,11 +20,8 @@ import { HealthPanel } from './HealthPanel';
 import { LapsPanel } from './LapsPanel';
 import { LapTimeChart } from './LapTimeChart';
 import { SessionDebrief } from './SessionDebrief';
-import { ExportButton } from './SessionExport';
 import { SessionMenu } from './SessionMenu';
 import { UntimedSession } from './UntimedSession';
-import { openLap, WHOLE } from './useSession';
-import { WithSession } from './WithSession';
 
 export function SessionScreen() {
   const { sessionId } = useParams<'Session'>();

@@ -1,9 +1,10 @@
 import { sessionStops } from '@rtd/core/race/stops/stop';
 import type { Session } from '@rtd/core/sessions/session';
 import { useState, type ReactNode } from 'react';
-import { useCockpit } from '../../shell/contexts';
-import { openScreen } from '../../shell/routes';
-import { useDocuments } from '../../shell/stored';
+import { openScreen } from '../../navigation/routes';
+import { useHidesTimes } from '../../sessions/useSession';
+import { useCockpit } from '../../state/contexts';
+import { useDocuments } from '../../state/stored';
 import { Button } from '../../ui/Button';
 import { Sheet } from '../../ui/Sheet';
 import { Row } from '../../ui/stacks';
@@ -12,7 +13,6 @@ import { LapWorkspace } from '../lap/LapWorkspace';
 import { VideoPanel } from '../video/VideoPanel';
 import { GapsPanel } from './GapsPanel';
 import { HealthPanel } from './HealthPanel';
-import { useHidesTimes } from './useSession';
 
 interface UntimedSessionProps {
   session: Session;

@@ -4,13 +4,13 @@ import { displayOf } from '@rtd/core/channels/display';
 import { labelOf } from '@rtd/core/channels/labels';
 import { channelThatMeans, type Meaning } from '@rtd/core/channels/meanings';
 import { useMemo } from 'react';
-import { useUnits } from '../../shell/contexts';
+import { useUnits } from '../../state/contexts';
+import { useWatched } from '../../state/useWatched';
 import { SegmentBar } from '../../ui/SegmentBar';
 import { Row, Stack } from '../../ui/stacks';
 import { Text } from '../../ui/Text';
-import { useWatched } from '../../ui/useWatched';
+import { useOverlays } from '../chart/queries';
 import { useScene } from '../chart/scene';
-import { useOverlays } from '../lap/queries';
 
 const MEANINGS: Meaning[] = ['speed', 'rpm', 'throttle', 'brake', 'gear', 'lateralG'];
 const MOST_GAUGES = 4;

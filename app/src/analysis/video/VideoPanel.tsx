@@ -4,8 +4,10 @@ import FolderOpen from 'lucide-react-native/icons/folder-open';
 import Unlink from 'lucide-react-native/icons/unlink';
 import VideoIcon from 'lucide-react-native/icons/video';
 import { useState } from 'react';
-import { useCockpit, useServices } from '../../shell/contexts';
-import { useDocuments } from '../../shell/stored';
+import type { VideoFile } from '../../platform/ports/videoFiles';
+import { useLaps } from '../../sessions/useSession';
+import { useCockpit, useServices } from '../../state/contexts';
+import { useDocuments } from '../../state/stored';
 import { Button, IconButton } from '../../ui/Button';
 import { EmptyState } from '../../ui/EmptyState';
 import { Loaded } from '../../ui/Loaded';
@@ -15,9 +17,7 @@ import { Row } from '../../ui/stacks';
 import { Text } from '../../ui/Text';
 import { space } from '../../ui/tokens';
 import { useScene } from '../chart/scene';
-import { useLaps } from '../session/useSession';
 import { Player } from './Player';
-import type { VideoFile } from './videoFiles';
 
 /** The video of the chosen lap's session. */
 export function VideoPanel() {

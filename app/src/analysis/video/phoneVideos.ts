@@ -1,6 +1,6 @@
 import { UserError } from '@rtd/core/base/errors';
 import type * as FileSystem from 'expo-file-system';
-import type { VideoFiles } from './videoFiles';
+import type { VideoFiles } from '../../platform/ports/videoFiles';
 
 type Library = Pick<typeof FileSystem, 'File' | 'Directory'>;
 

@@ -9,10 +9,10 @@ import { themedStyles } from '../../ui/theme';
 import { RADIUS, space, touch } from '../../ui/tokens';
 import { Touch } from '../../ui/Touch';
 import { useWindowClass } from '../../ui/useWindowClass';
-import { GaugeView, nameOf } from '../gauges/GaugeView';
-import { useArrowKeys } from '../useArrowKeys';
-import { useBoxes } from '../useBoxes';
-import { useDrag, type Offset } from '../useDrag';
+import { GaugeView, gaugeName } from '../gauges/GaugeView';
+import { useArrowKeys } from '../screens/useArrowKeys';
+import { useBoxes } from '../screens/useBoxes';
+import { useDrag, type Offset } from '../screens/useDrag';
 
 /** A screen reader's way to drag. */
 const MOVES = [
@@ -61,7 +61,7 @@ export function EditGrid({ gauges, onEdit, onRemove, onMove }: EditGridProps) {
               onDrop={(offset) => move(index, targetOf(index, offset))}
             >
               <Touch
-                aria-label={`Edit ${nameOf(gauge)}`}
+                aria-label={`Edit ${gaugeName(gauge)}`}
                 onPress={() => onEdit(gauge)}
                 onFocus={() => setFocusedId(gauge.id)}
                 onBlur={() => setFocusedId(undefined)}
@@ -71,7 +71,7 @@ export function EditGrid({ gauges, onEdit, onRemove, onMove }: EditGridProps) {
                 <GaugeView gauge={gauge} width={box.width} height={box.height} hidesAside />
                 <View style={[StyleSheet.absoluteFill, styles.outline]} />
               </Touch>
-              <Touch aria-label={`Remove ${nameOf(gauge)}`} onPress={() => onRemove(gauge)} style={styles.remove}>
+              <Touch aria-label={`Remove ${gaugeName(gauge)}`} onPress={() => onRemove(gauge)} style={styles.remove}>
                 <View style={styles.cross}>
                   <Icon glyph={X} size={space.l} />
                 </View>

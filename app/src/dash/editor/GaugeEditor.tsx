@@ -3,9 +3,10 @@ import { onChannel } from '@rtd/core/dash/bindings';
 import { LONGEST_TITLE, type Gauge } from '@rtd/core/dash/screens';
 import { useWindowDimensions } from 'react-native';
 import { RuleFields } from '../../alarms/RuleFields';
-import { useUnits } from '../../shell/contexts';
+import { ChannelSelect, useChannels } from '../../channels/ChannelSelect';
+import { MeasureField } from '../../channels/MeasureField';
+import { useUnits } from '../../state/contexts';
 import { DraftSheet } from '../../ui/DraftSheet';
-import { MeasureField } from '../../ui/MeasureField';
 import { Segmented } from '../../ui/Segmented';
 import { Select } from '../../ui/Select';
 import { Row, Stack } from '../../ui/stacks';
@@ -13,8 +14,7 @@ import { Text } from '../../ui/Text';
 import { TextField } from '../../ui/TextField';
 import { Toggle } from '../../ui/Toggle';
 import { GAUGE_KINDS } from '../gauges/catalogue';
-import { nameOf } from '../gauges/GaugeView';
-import { ChannelSelect, useChannels } from './ChannelSelect';
+import { gaugeName } from '../gauges/GaugeView';
 import { GaugePreview } from './GaugePreview';
 import { useGaugeDraft } from './useGaugeDraft';
 
@@ -133,7 +133,7 @@ export function GaugeEditor({ gauge: original, others, isNew, onSave, onClose }:
           )}
           <TextField
             label="Label"
-            placeholder={nameOf({ ...gauge, label: '' })}
+            placeholder={gaugeName({ ...gauge, label: '' })}
             maxLength={LONGEST_TITLE}
             value={gauge.label}
             onChange={(label) => changeGauge({ label })}

@@ -4,14 +4,14 @@ import type { Channel } from '@rtd/core/channels/channel';
 import type { Gauge } from '@rtd/core/dash/screens';
 import { useMemo } from 'react';
 import { View } from 'react-native';
-import { useCockpit } from '../../shell/contexts';
-import { useLive } from '../../shell/store';
+import { Instruments } from '../../instruments/Instruments';
+import { ZoomContext } from '../../instruments/Tile';
+import { useCockpit } from '../../state/contexts';
+import { useLive } from '../../state/live';
 import { themedStyles } from '../../ui/theme';
 import { RADIUS, space } from '../../ui/tokens';
 import { useSize } from '../../ui/useSize';
 import { GaugeView } from '../gauges/GaugeView';
-import { Instruments } from '../instruments/Instruments';
-import { ZoomContext } from '../instruments/Tile';
 
 const HEIGHT = 150;
 

@@ -7,15 +7,15 @@ import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import Plus from 'lucide-react-native/icons/plus';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
-import { useCockpit } from '../../shell/contexts';
+import { useCockpit } from '../../state/contexts';
+import { toastFailure } from '../../state/toasts';
 import { Button, IconButton } from '../../ui/Button';
 import { Confirm } from '../../ui/Confirm';
 import { Sheet } from '../../ui/Sheet';
 import { Row } from '../../ui/stacks';
 import { TextField } from '../../ui/TextField';
-import { toastFailure } from '../../ui/toast';
-import { CreateFromChannels, Gallery } from '../Gallery';
-import { ScreensFileButtons } from '../ScreensFileButtons';
+import { CreateFromChannels, Gallery } from '../screens/Gallery';
+import { ScreensFileButtons } from '../screens/ScreensFileButtons';
 import type { Edits } from './useEdits';
 
 export function ScreensSheet({ edits, onClose }: { edits: Edits; onClose(): void }) {

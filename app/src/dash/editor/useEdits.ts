@@ -2,7 +2,7 @@ import { rulesPreference } from '@rtd/core/alarms/rule';
 import { screensPreference } from '@rtd/core/dash/screens';
 import type { ScreenSet } from '@rtd/core/dash/screensFile';
 import { useState } from 'react';
-import { useCockpit, usePreference } from '../../shell/contexts';
+import { useCockpit, usePreference } from '../../state/contexts';
 
 /** Every edit is stored at once, and can be undone until edit mode ends. */
 export function useEdits() {

@@ -4,17 +4,17 @@ import type { Gauge } from '@rtd/core/dash/screens';
 import { pressuresOf } from '@rtd/core/dash/thermal';
 import { memo, use } from 'react';
 import { StyleSheet } from 'react-native';
+import { SourcesContext } from '../../instruments/Instruments';
+import { useAlarmOn, useMeter } from '../../instruments/meter';
+import { Remark, Tile, type TileProps } from '../../instruments/Tile';
 import { Fenced } from '../../ui/Fenced';
 import type { Size } from '../../ui/useSize';
-import { SourcesContext } from '../instruments/Instruments';
-import { useAlarmOn, useMeter } from '../instruments/meter';
-import { Remark, Tile, type TileProps } from '../instruments/Tile';
 import { GAUGE_KINDS } from './catalogue';
 
 type GaugeViewProps = Size & { gauge: Gauge; hidesAside?: boolean };
 
 /** What a gauge is called in lists and to a screen reader. */
-export function nameOf({ label, type, channel }: Gauge) {
+export function gaugeName({ label, type, channel }: Gauge) {
   const kind = GAUGE_KINDS.get(type);
   return label || (kind?.label === undefined ? labelOf(channel) : kind.label || kind.title);
 }
@@ -58,7 +58,7 @@ const LiveGauge = memo(function LiveGauge(props: GaugeViewProps & Pick<TileProps
 function Excuse({ gauge, reason, width, height }: GaugeViewProps & { reason: string }) {
   const isStrip = gauge.rows === 0;
   return (
-    <Tile label={isStrip ? '' : nameOf(gauge)} style={[{ width, height }, isStrip && { paddingVertical: 0 }]}>
+    <Tile label={isStrip ? '' : gaugeName(gauge)} style={[{ width, height }, isStrip && { paddingVertical: 0 }]}>
       <Remark>{reason}</Remark>
     </Tile>
   );

@@ -1,14 +1,14 @@
-import { bar } from './bar';
-import { delta } from './delta';
-import { digital } from './digital';
-import { gear } from './gear';
-import { gg } from './gg';
-import type { GaugeKind } from './kind';
-import { map } from './map';
-import { round } from './round';
-import { shift } from './shift';
-import { tacho } from './tacho';
-import { thermal } from './thermal/thermal';
+import { bar } from './kinds/bar';
+import { delta } from './kinds/delta';
+import { digital } from './kinds/digital';
+import { gear } from './kinds/gear';
+import { gg } from './kinds/gg';
+import type { GaugeKind } from './kinds/kind';
+import { map } from './kinds/map';
+import { round } from './kinds/round';
+import { shift } from './kinds/shift';
+import { tacho } from './kinds/tacho';
+import { thermal } from './kinds/thermal/thermal';
 
 /** The keys are stored in users' screens, so they never change. */
 export const GAUGE_KINDS = new Map<string, GaugeKind>(

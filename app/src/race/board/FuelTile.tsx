@@ -1,9 +1,9 @@
 import { NO_VALUE } from '@rtd/core/channels/numbers';
 import { compact } from 'es-toolkit';
-import { useUnits } from '../../shell/contexts';
+import { Figure, FigurePanel } from '../../instruments/Figure';
+import { useUnits } from '../../state/contexts';
 import { Text } from '../../ui/Text';
-import { Figure, FigurePanel } from '../../wall/Figure';
-import { formatFuel, formatRange, NOT_ENOUGH_DATA } from '../wording';
+import { formatFuel, formatRange, NOT_ENOUGH_DATA } from '../terms/wording';
 import type { RaceTileProps } from './tile';
 
 const FEW_LAPS = 3;

@@ -2,10 +2,10 @@ import { countOf, formatClock, NO_VALUE } from '@rtd/core/channels/numbers';
 import type { NextStop } from '@rtd/core/race/raceStatus';
 import { countdownMs } from '@rtd/core/race/stops/stop';
 import { compact } from 'es-toolkit';
+import { Figure, FigurePanel } from '../../instruments/Figure';
 import { SegmentBar } from '../../ui/SegmentBar';
 import { Text } from '../../ui/Text';
-import { Figure, FigurePanel } from '../../wall/Figure';
-import { formatRange, NOT_ENOUGH_DATA } from '../wording';
+import { formatRange, NOT_ENOUGH_DATA } from '../terms/wording';
 import type { RaceTileProps } from './tile';
 
 const REASONS = { fuel: 'For fuel', stint: 'Stint limit' };

@@ -1,10 +1,10 @@
 import { formatClock } from '@rtd/core/channels/numbers';
 import { lengthMs } from '@rtd/core/race/stops/stop';
 import { compact } from 'es-toolkit';
+import { Figure, FigurePanel } from '../../instruments/Figure';
 import { SegmentBar } from '../../ui/SegmentBar';
 import { Text } from '../../ui/Text';
-import { Figure, FigurePanel } from '../../wall/Figure';
-import { stintTone } from '../wording';
+import { stintTone } from '../terms/wording';
 import type { RaceTileProps } from './tile';
 
 export function StintTile({ status: { stints, stintLimitMs, nextDriver }, nowMs, style }: RaceTileProps) {

@@ -1,7 +1,7 @@
 import { useState } from 'react';
-import { useCockpit } from '../../shell/contexts';
-import { useLive } from '../../shell/store';
-import { DriverSheet } from '../../track/DriverSheet';
+import { useCockpit } from '../../state/contexts';
+import { useLive } from '../../state/live';
+import { DriverSheet } from '../../timing/laps/DriverSheet';
 import { Button } from '../../ui/Button';
 import { Row } from '../../ui/stacks';
 import { Text } from '../../ui/Text';

@@ -1,11 +1,11 @@
 import { litresSchema } from '@rtd/core/race/stops/stop';
 import { useState } from 'react';
-import { useCockpit } from '../../shell/contexts';
-import { useLive } from '../../shell/store';
+import { MeasureField } from '../../channels/MeasureField';
+import { useCockpit } from '../../state/contexts';
+import { useLive } from '../../state/live';
 import { Button } from '../../ui/Button';
 import { DraftSheet } from '../../ui/DraftSheet';
-import { MeasureField } from '../../ui/MeasureField';
-import { LITRES } from '../measures';
+import { LITRES } from '../terms/measures';
 
 export function FuelSheet({ onClose }: { onClose(): void }) {
   const { setFuel } = useCockpit().endurance;

@@ -2,13 +2,13 @@ import { formatClock } from '@rtd/core/channels/numbers';
 import { minutesSchema, racePreference } from '@rtd/core/race/rules';
 import { parseClock } from '@rtd/core/race/stops/stopForm';
 import { useState } from 'react';
-import { useCockpit, usePreference } from '../../shell/contexts';
-import { useLive } from '../../shell/store';
+import { useCockpit, usePreference } from '../../state/contexts';
+import { useLive } from '../../state/live';
 import { Button } from '../../ui/Button';
 import { ConfirmButton } from '../../ui/ConfirmButton';
 import { Sheet } from '../../ui/Sheet';
 import { NumberField, TextField } from '../../ui/TextField';
-import { useNowMs } from '../useNowMs';
+import { useNowMs } from './useNowMs';
 
 export function RaceClockSheet({ onClose }: { onClose(): void }) {
   const { endurance, feed } = useCockpit();

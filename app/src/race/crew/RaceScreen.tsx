@@ -9,9 +9,9 @@ import TimerReset from 'lucide-react-native/icons/timer-reset';
 import Users from 'lucide-react-native/icons/users';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { useCockpit, usePreference } from '../../shell/contexts';
-import { openScreen, openTab } from '../../shell/routes';
-import { useLive } from '../../shell/store';
+import { openScreen, openTab } from '../../navigation/routes';
+import { useCockpit, usePreference } from '../../state/contexts';
+import { useLive } from '../../state/live';
 import { Button } from '../../ui/Button';
 import { ListRow } from '../../ui/ListRow';
 import { Panel } from '../../ui/Panel';
@@ -24,12 +24,12 @@ import { NextStopTile } from '../board/NextStopTile';
 import { RaceClocks } from '../board/RaceClocks';
 import { StintTile } from '../board/StintTile';
 import { StintTimeline } from '../board/StintTimeline';
-import { useNowMs } from '../useNowMs';
-import { driverName } from '../wording';
+import { driverName } from '../terms/wording';
 import { DriverButtons } from './DriverButtons';
 import { FuelSheet } from './FuelSheet';
 import { RaceClockSheet } from './RaceClockSheet';
 import { StopList } from './StopList';
+import { useNowMs } from './useNowMs';
 
 /** The crew's page in the car. */
 export function RaceScreen() {

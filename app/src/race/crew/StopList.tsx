@@ -7,15 +7,15 @@ import Check from 'lucide-react-native/icons/check';
 import Plus from 'lucide-react-native/icons/plus';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
-import { useCockpit, useUnits } from '../../shell/contexts';
+import { useCockpit, useUnits } from '../../state/contexts';
 import { Button, IconButton } from '../../ui/Button';
 import { ListRow } from '../../ui/ListRow';
 import { Panel } from '../../ui/Panel';
 import { Row } from '../../ui/stacks';
 import { Text } from '../../ui/Text';
-import { useStopActions } from '../useStopActions';
-import { formatFuel } from '../wording';
+import { formatFuel } from '../terms/wording';
 import { useEditStop } from './StopSheet';
+import { useStopActions } from './useStopActions';
 
 const UNCONFIRMED_AT_ONCE = 8;
 const NEW_STOP_MS = 60_000;

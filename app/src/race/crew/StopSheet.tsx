@@ -8,19 +8,19 @@ import { sessionLaps } from '@rtd/core/timing/stored';
 import { isEqual } from 'es-toolkit';
 import User from 'lucide-react-native/icons/user';
 import { useState } from 'react';
-import { useCockpit } from '../../shell/contexts';
-import { DriverSheet } from '../../track/DriverSheet';
+import { MeasureField } from '../../channels/MeasureField';
+import { useCockpit } from '../../state/contexts';
+import { useWatched } from '../../state/useWatched';
+import { DriverSheet } from '../../timing/laps/DriverSheet';
 import { Button } from '../../ui/Button';
 import { DraftSheet } from '../../ui/DraftSheet';
 import { ListRow } from '../../ui/ListRow';
-import { MeasureField } from '../../ui/MeasureField';
 import { Divider, Row } from '../../ui/stacks';
 import { TextField } from '../../ui/TextField';
 import { Toggle } from '../../ui/Toggle';
-import { useWatched } from '../../ui/useWatched';
-import { LITRES, MILLISECONDS } from '../measures';
-import { useStopActions } from '../useStopActions';
-import { driverName } from '../wording';
+import { LITRES, MILLISECONDS } from '../terms/measures';
+import { driverName } from '../terms/wording';
+import { useStopActions } from './useStopActions';
 
 interface Subject extends RaceRecords {
   session: { id: string; startMs: number; endMs: number };

@@ -1,10 +1,10 @@
 import type { Session } from '@rtd/core/sessions/session';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
-import { useCockpit } from '../../shell/contexts';
+import { useCockpit } from '../../state/contexts';
+import { toast } from '../../state/toasts';
 import { ListRow } from '../../ui/ListRow';
 import { Panel } from '../../ui/Panel';
 import { Progress } from '../../ui/Progress';
-import { toast } from '../../ui/toast';
 import { useJob } from '../../ui/useJob';
 
 export function FindAgain({ session }: { session: Session }) {

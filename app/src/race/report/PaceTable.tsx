@@ -3,14 +3,14 @@ import type { RaceReport } from '@rtd/core/race/report';
 import Pencil from 'lucide-react-native/icons/pencil';
 import { Fragment } from 'react';
 import { StyleSheet } from 'react-native';
-import { useUnits } from '../../shell/contexts';
+import { useUnits } from '../../state/contexts';
 import { IconButton } from '../../ui/Button';
 import { Panel } from '../../ui/Panel';
 import { Divider, Row, Stack } from '../../ui/stacks';
 import { Text } from '../../ui/Text';
 import { space, touch } from '../../ui/tokens';
 import { useSize } from '../../ui/useSize';
-import { formatFuel } from '../wording';
+import { formatFuel } from '../terms/wording';
 
 const HEADINGS = ['Time', 'Laps', 'Fuel a lap', 'Best', 'Average', 'Consistency'];
 const ONE_LINE_FROM = 700;

@@ -2,11 +2,11 @@ import { countOf, formatClock } from '@rtd/core/channels/numbers';
 import type { RaceReport } from '@rtd/core/race/report';
 import { lengthMs } from '@rtd/core/race/stops/stop';
 import { sumBy } from 'es-toolkit';
-import { useUnits } from '../../shell/contexts';
+import { Figure, FigurePanel } from '../../instruments/Figure';
+import { useUnits } from '../../state/contexts';
 import { Row } from '../../ui/stacks';
 import { Text } from '../../ui/Text';
-import { Figure, FigurePanel } from '../../wall/Figure';
-import { formatFuel } from '../wording';
+import { formatFuel } from '../terms/wording';
 
 export function Totals({ report: { stints, stops, pitMs, stationaryMs, fuelAddedL } }: { report: RaceReport }) {
   const laps = sumBy(stints, (stint) => stint.laps);

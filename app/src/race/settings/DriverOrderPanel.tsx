@@ -3,14 +3,14 @@ import { without } from 'es-toolkit';
 import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import Trash from 'lucide-react-native/icons/trash';
-import { useCockpit, usePreference } from '../../shell/contexts';
-import { useLive } from '../../shell/store';
+import { useCockpit, usePreference } from '../../state/contexts';
+import { useLive } from '../../state/live';
+import { toastFailure } from '../../state/toasts';
 import { IconButton } from '../../ui/Button';
 import { ListRow } from '../../ui/ListRow';
 import { Panel } from '../../ui/Panel';
 import { Row } from '../../ui/stacks';
 import { Text } from '../../ui/Text';
-import { toastFailure } from '../../ui/toast';
 import { NameAdder } from './NameAdder';
 
 export function DriverOrderPanel() {

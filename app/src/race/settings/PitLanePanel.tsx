@@ -1,8 +1,8 @@
 import { learnedAt, learnedLanes } from '@rtd/core/race/tracker/pitLane';
-import { useCockpit } from '../../shell/contexts';
-import { openScreen } from '../../shell/routes';
-import { useLive } from '../../shell/store';
-import { useDocuments } from '../../shell/stored';
+import { openScreen } from '../../navigation/routes';
+import { useCockpit } from '../../state/contexts';
+import { useLive } from '../../state/live';
+import { useDocuments } from '../../state/stored';
 import { Button } from '../../ui/Button';
 import { Panel } from '../../ui/Panel';
 import { Row } from '../../ui/stacks';

@@ -1,12 +1,12 @@
 import { pitRulesPreference } from '@rtd/core/race/rules';
-import { MeasureField } from '../../ui/MeasureField';
+import { MeasureField } from '../../channels/MeasureField';
 import { Panel } from '../../ui/Panel';
 import { Screen } from '../../ui/Screen';
 import { Row } from '../../ui/stacks';
 import { Text } from '../../ui/Text';
 import { NumberField } from '../../ui/TextField';
 import { Toggle } from '../../ui/Toggle';
-import { SPEED } from '../measures';
+import { SPEED } from '../terms/measures';
 import { PitLanePanel } from './PitLanePanel';
 import { RuleSetsPanel } from './RuleSetsPanel';
 import { useSettingsForm } from './useSettingsForm';

@@ -1,15 +1,15 @@
 import { PIT_CHANNELS } from '@rtd/core/race/channels';
 import { racePreference } from '@rtd/core/race/rules';
 import Flag from 'lucide-react-native/icons/flag';
-import { openScreen } from '../../shell/routes';
+import { MeasureField } from '../../channels/MeasureField';
+import { openScreen } from '../../navigation/routes';
 import { ListRow } from '../../ui/ListRow';
-import { MeasureField } from '../../ui/MeasureField';
 import { Panel } from '../../ui/Panel';
 import { Screen } from '../../ui/Screen';
 import { Row } from '../../ui/stacks';
 import { NumberField } from '../../ui/TextField';
 import { Toggle } from '../../ui/Toggle';
-import { LITRES } from '../measures';
+import { LITRES } from '../terms/measures';
 import { DriverOrderPanel } from './DriverOrderPanel';
 import { useSettingsForm } from './useSettingsForm';
 

@@ -3,14 +3,14 @@ import { formatClock } from '@rtd/core/channels/numbers';
 import { MOST_RULE_SETS, pitRulesPreference, ruleSetsPreference, type PitRules } from '@rtd/core/race/rules';
 import { isEqual } from 'es-toolkit';
 import Trash from 'lucide-react-native/icons/trash';
-import { usePreference, useUnits } from '../../shell/contexts';
+import { usePreference, useUnits } from '../../state/contexts';
+import { toast } from '../../state/toasts';
 import { Button, IconButton } from '../../ui/Button';
 import { Chip } from '../../ui/Chip';
 import { ListRow } from '../../ui/ListRow';
 import { Panel } from '../../ui/Panel';
 import { Row } from '../../ui/stacks';
 import { Text } from '../../ui/Text';
-import { toast } from '../../ui/toast';
 import { NameAdder } from './NameAdder';
 
 export function RuleSetsPanel() {

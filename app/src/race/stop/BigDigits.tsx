@@ -1,5 +1,5 @@
 import { View, type ViewProps } from 'react-native';
-import { Digits, type DigitsProps } from '../../dash/instruments/Digits';
+import { Digits, type DigitsProps } from '../../instruments/Digits';
 import { useSize } from '../../ui/useSize';
 
 /** Digits as large as the room that is left. */

@@ -2,12 +2,12 @@ import { displayOf } from '@rtd/core/channels/display';
 import { gpsColumnsOf } from '@rtd/core/channels/gps';
 import { pitRulesPreference } from '@rtd/core/race/rules';
 import type { StyleProp, ViewStyle } from 'react-native';
-import { Caption, Tile } from '../../dash/instruments/Tile';
-import { useCockpit, usePreference, useUnits } from '../../shell/contexts';
+import { Caption, Tile } from '../../instruments/Tile';
+import { useCockpit, usePreference, useUnits } from '../../state/contexts';
+import { useWatched } from '../../state/useWatched';
 import { space } from '../../ui/tokens';
 import { usePolled } from '../../ui/usePolled';
-import { useWatched } from '../../ui/useWatched';
-import { SPEED } from '../measures';
+import { SPEED } from '../terms/measures';
 import { BigDigits } from './BigDigits';
 
 export function LaneSpeed({ style }: { style: StyleProp<ViewStyle> }) {

@@ -3,11 +3,11 @@ import { PIT_CHANNELS } from '@rtd/core/race/channels';
 import { countdownMs, leaveAtMs, lengthMs, runningStop, stationaryMs, type PitStop } from '@rtd/core/race/stops/stop';
 import type { RunningSession } from '@rtd/core/recording/recorder';
 import { useEffect } from 'react';
-import { useServices } from '../../shell/contexts';
-import { useLive } from '../../shell/store';
+import { useServices } from '../../state/contexts';
+import { useLive } from '../../state/live';
+import { useWatched } from '../../state/useWatched';
 import { usePolled } from '../../ui/usePolled';
-import { useWatched } from '../../ui/useWatched';
-import { useNowMs } from '../useNowMs';
+import { useNowMs } from '../crew/useNowMs';
 
 /** With no target and no race clock, a car that stands this long has parked. */
 const PARKED_AFTER_MS = 90_000;

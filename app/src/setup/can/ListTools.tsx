@@ -11,18 +11,18 @@ import FileUp from 'lucide-react-native/icons/file-up';
 import ListPlus from 'lucide-react-native/icons/list-plus';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
-import { useCockpit, useServices, useUnits } from '../../shell/contexts';
+import { useCockpit, useServices, useUnits } from '../../state/contexts';
 import { Button } from '../../ui/Button';
 import { Segmented } from '../../ui/Segmented';
 import { Row } from '../../ui/stacks';
-import { useOpenPart } from '../pages/PartBrowser';
-import { useDesk, useIsReadOnly } from '../useDesk';
+import { useOpenSetup, useIsReadOnly } from '../opened/useOpenSetup';
+import { useOpenPart } from '../parts/PartBrowser';
 import { PickList } from './PickList';
 
 function AddBlank({ section, label }: { section: Section; label: string }) {
   const { setup } = useCockpit();
   const open = useOpenPart();
-  const { length } = entryListOf(section, useDesk().draft[section.key]);
+  const { length } = entryListOf(section, useOpenSetup().draft[section.key]);
   function add() {
     setup.setEntries(section, (entries) => withEntries(section, entries, [{}]));
     open({ section, partPath: [section.list!.key, length] });
@@ -32,7 +32,7 @@ function AddBlank({ section, label }: { section: Section; label: string }) {
 
 export function PidTools() {
   const { system } = useUnits();
-  const entries = entryListOf(obd2Section, useDesk().draft[obd2Section.key]);
+  const entries = entryListOf(obd2Section, useOpenSetup().draft[obd2Section.key]);
   const [isPicking, setPicking] = useState(false);
   const offers = STANDARD_PIDS.map(({ pid, meaning, [system]: entry }) =>
     asksFor(entries, pid)
@@ -73,7 +73,7 @@ export function MappingTools() {
 }
 
 function DbcSheet({ name, signals, onClose }: { name: string; signals: DbcSignal[]; onClose(): void }) {
-  const buses = busChoices(useDesk().logger.capabilities);
+  const buses = busChoices(useOpenSetup().logger.capabilities);
   const [bus, setBus] = useState<Json>(0);
   const offers = signals.map((signal) => {
     const frame = `${signal.message} ${hex(signal.id)}`;

@@ -9,17 +9,17 @@ import Square from 'lucide-react-native/icons/square';
 import SquareCheck from 'lucide-react-native/icons/square-check';
 import { useState, type ReactNode } from 'react';
 import { FlatList } from 'react-native';
-import { useCockpit } from '../../shell/contexts';
+import { useCockpit } from '../../state/contexts';
+import { toast } from '../../state/toasts';
 import { Button } from '../../ui/Button';
 import { ListRow } from '../../ui/ListRow';
 import { Sheet } from '../../ui/Sheet';
 import { Stack } from '../../ui/stacks';
 import { Text } from '../../ui/Text';
 import { TextField } from '../../ui/TextField';
-import { toast } from '../../ui/toast';
 import { useWindowClass } from '../../ui/useWindowClass';
-import { useOpenPart } from '../pages/PartBrowser';
-import { useDesk } from '../useDesk';
+import { useOpenSetup } from '../opened/useOpenSetup';
+import { useOpenPart } from '../parts/PartBrowser';
 
 interface PickListProps {
   section: Section;
@@ -34,7 +34,7 @@ interface PickListProps {
 /** Picks several entries for one of the logger's lists. */
 export function PickList({ section, offers, children, ...sheet }: PickListProps) {
   const { setup } = useCockpit();
-  const { draft, logger } = useDesk();
+  const { draft, logger } = useOpenSetup();
   const [search, setSearch] = useState('');
   const [picked, setPicked] = useState<number[]>([]);
   const open = useOpenPart();

@@ -2,17 +2,17 @@ import { channelsOf } from '@rtd/core/setup/channelList';
 import { hex, type Field } from '@rtd/core/setup/fields';
 import { round, sumBy, uniq } from 'es-toolkit';
 import { useState } from 'react';
-import { useCockpit } from '../../shell/contexts';
+import { useCockpit } from '../../state/contexts';
+import { useWatched } from '../../state/useWatched';
 import { Segmented } from '../../ui/Segmented';
 import { Select } from '../../ui/Select';
 import { NumberField, TextField } from '../../ui/TextField';
 import { Toggle } from '../../ui/Toggle';
-import { useWatched } from '../../ui/useWatched';
-import { useDesk } from '../useDesk';
+import { useOpenSetup } from '../opened/useOpenSetup';
 import { numberIn, type ControlProps } from './control';
+import { LoggerTrackEditor } from './LoggerTrackEditor';
 import { ScriptEditor } from './ScriptEditor';
 import { TableEditor } from './TableEditor';
-import { TrackEditor } from './TrackEditor';
 
 const NARROWEST_FORM = 330;
 const HALF_WIDTH = 140;
@@ -58,7 +58,7 @@ export function FieldControl({ field, ...props }: ControlProps & { field: Field 
     case 'table':
       return <TableEditor {...props} />;
     case 'track':
-      return <TrackEditor {...props} />;
+      return <LoggerTrackEditor {...props} />;
     case 'script':
       return <ScriptEditor {...props} />;
   }
@@ -99,7 +99,7 @@ function HexField({ value, onChange, ...props }: ControlProps) {
 
 function ChannelChoice(props: ControlProps) {
   const live = useWatched(useCockpit().readings.measured);
-  const configured = channelsOf(useDesk().draft).filter(({ isOn }) => isOn);
+  const configured = channelsOf(useOpenSetup().draft).filter(({ isOn }) => isOn);
   const names = uniq([String(props.value), ...[...configured, ...live].map(({ name }) => name)]);
   return <Select {...props} options={names.map((name) => ({ value: name, label: name }))} />;
 }

@@ -4,11 +4,11 @@ import type { Part, Section } from '@rtd/core/setup/section';
 import { compact, groupBy, isEqual } from 'es-toolkit';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { useCockpit } from '../../shell/contexts';
+import { useCockpit } from '../../state/contexts';
 import { Panel } from '../../ui/Panel';
 import { Divider, Row, Stack } from '../../ui/stacks';
 import { Text } from '../../ui/Text';
-import { useIsReadOnly, usePartReview } from '../useDesk';
+import { useIsReadOnly, usePartReview } from '../opened/useOpenSetup';
 import { FieldControl, widthOf } from './FieldControl';
 
 interface PartFormProps {

@@ -6,7 +6,7 @@ import { SegmentBar } from '../../ui/SegmentBar';
 import { Row, Stack } from '../../ui/stacks';
 import { Text } from '../../ui/Text';
 import { TextField } from '../../ui/TextField';
-import { useDesk } from '../useDesk';
+import { useOpenSetup } from '../opened/useOpenSetup';
 import type { ControlProps } from './control';
 
 export const CODE_TYPE = {
@@ -17,7 +17,7 @@ export const CODE_TYPE = {
 
 export function ScriptEditor({ value, ...props }: ControlProps) {
   const script = String(value);
-  const limitBytes = scriptLimitBytes(useDesk().logger.capabilities);
+  const limitBytes = scriptLimitBytes(useOpenSetup().logger.capabilities);
   const bytesLeft = limitBytes - byteLength(script);
   return (
     <Stack>

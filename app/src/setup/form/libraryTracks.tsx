@@ -6,10 +6,10 @@ import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { groupBy } from 'es-toolkit';
 import MapPinned from 'lucide-react-native/icons/map-pinned';
 import { useState } from 'react';
-import { useCockpit } from '../../shell/contexts';
-import { TrackPicker } from '../../track/TrackPicker';
+import { useCockpit } from '../../state/contexts';
+import { TrackPicker } from '../../tracks/library/TrackPicker';
 import { Button } from '../../ui/Button';
-import { useIsReadOnly } from '../useDesk';
+import { useIsReadOnly } from '../opened/useOpenSetup';
 
 /** The logger keeps no names, so its tracks are looked up by the IDs that this app gave them. */
 export function useKnownTracks(held: JsonObject[]) {

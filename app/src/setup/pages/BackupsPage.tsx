@@ -4,19 +4,19 @@ import { SECTIONS } from '@rtd/core/setup/sections/index';
 import { SNAPSHOTS_KEPT, snapshotCollection, type Snapshot } from '@rtd/core/setup/steps/archive';
 import { isEqual, partition } from 'es-toolkit';
 import { DateTime } from 'luxon';
-import { useCockpit } from '../../shell/contexts';
-import { useDocuments } from '../../shell/stored';
+import { useCockpit } from '../../state/contexts';
+import { useDocuments } from '../../state/stored';
 import { Button } from '../../ui/Button';
 import { ListRow } from '../../ui/ListRow';
 import { Loaded } from '../../ui/Loaded';
 import { Panel } from '../../ui/Panel';
 import { Text } from '../../ui/Text';
-import { PageScroll } from '../PageScroll';
+import { PageScroll } from '../notices/PageScroll';
+import { useOpenSetup, useIsReadOnly } from '../opened/useOpenSetup';
 import { openReview } from '../review/reviewing';
-import { useDesk, useIsReadOnly } from '../useDesk';
 
 export function BackupsPage() {
-  const { logger } = useDesk();
+  const { logger } = useOpenSetup();
   return (
     <PageScroll>
       <Loaded query={useDocuments(snapshotCollection)} what="backups">

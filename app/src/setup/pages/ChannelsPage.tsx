@@ -5,16 +5,16 @@ import Search from 'lucide-react-native/icons/search';
 import Square from 'lucide-react-native/icons/square';
 import SquareCheck from 'lucide-react-native/icons/square-check';
 import { useState, type ReactNode } from 'react';
-import { useCockpit } from '../../shell/contexts';
+import { useCockpit } from '../../state/contexts';
+import { useWatched } from '../../state/useWatched';
 import { IconButton } from '../../ui/Button';
 import { ListRow } from '../../ui/ListRow';
 import { Panel } from '../../ui/Panel';
 import { TextField } from '../../ui/TextField';
-import { useWatched } from '../../ui/useWatched';
 import { PartForm } from '../form/PartForm';
-import { LiveValue } from '../LiveValue';
-import { useDesk, useIsReadOnly, useParts } from '../useDesk';
-import { PartBrowser, type BrowserRow } from './PartBrowser';
+import { useOpenSetup, useIsReadOnly, useParts } from '../opened/useOpenSetup';
+import { LiveValue } from '../parts/LiveValue';
+import { PartBrowser, type BrowserRow } from '../parts/PartBrowser';
 
 const rowOf = (channel: ConfiguredChannel, origin = channel.section.title): BrowserRow => ({
   ...channel,
@@ -42,7 +42,7 @@ function ChannelSwitch({ name, isOn, section, switchedBy }: ConfiguredChannel) {
 const placeOf = ({ section, partPath }: ConfiguredChannel) => `${section.key} ${partPath}`;
 
 export function ChannelsPage() {
-  const { draft, held } = useDesk();
+  const { draft, held } = useOpenSetup();
   const measured = useWatched(useCockpit().readings.measured);
   const [search, setSearch] = useState('');
   const isWanted = (...words: unknown[]) => words.join(' ').toLowerCase().includes(search.trim().toLowerCase());
@@ -83,7 +83,7 @@ export function ChannelsPage() {
 
 /** One section's channels, under its own switches and tools. */
 export function SourcePage({ section, toolbar, above }: { section: Section; toolbar?: ReactNode; above?: ReactNode }) {
-  const { draft, held } = useDesk();
+  const { draft, held } = useOpenSetup();
   const parts = useParts(section);
   const channels = channelsIn(section, draft[section.key], held[section.key]);
   const root = parts.find(({ path }) => path.length === 0);

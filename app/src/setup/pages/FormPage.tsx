@@ -1,8 +1,8 @@
 import type { Section } from '@rtd/core/setup/section';
 import type { ReactNode } from 'react';
 import { PartForm } from '../form/PartForm';
-import { PageScroll } from '../PageScroll';
-import { useParts } from '../useDesk';
+import { PageScroll } from '../notices/PageScroll';
+import { useParts } from '../opened/useOpenSetup';
 
 export function FormPage({ section, above, below }: { section: Section; above?: ReactNode; below?: ReactNode }) {
   return (

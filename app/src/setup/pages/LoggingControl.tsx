@@ -1,10 +1,10 @@
 import CircleDot from 'lucide-react-native/icons/circle-dot';
-import { useCockpit } from '../../shell/contexts';
-import { useLive } from '../../shell/store';
+import { useCockpit } from '../../state/contexts';
+import { useLive } from '../../state/live';
 import { Button } from '../../ui/Button';
 import { ListRow } from '../../ui/ListRow';
 import { Panel } from '../../ui/Panel';
-import { useIsConnected } from '../useDesk';
+import { useIsConnected } from '../opened/useOpenSetup';
 
 const useIsLogging = () => useLive(({ connection }) => connection.isLogging);
 

@@ -2,22 +2,22 @@ import { FACING_NAMES, mountingOf, settingsFor, type Mounting as Orientation } f
 import { imuSection } from '@rtd/core/setup/sections/inputs';
 import Crosshair from 'lucide-react-native/icons/crosshair';
 import { useState } from 'react';
-import { useCockpit } from '../../shell/contexts';
-import { useLive } from '../../shell/store';
+import { useCockpit } from '../../state/contexts';
+import { useLive } from '../../state/live';
+import { toast } from '../../state/toasts';
 import { Button } from '../../ui/Button';
 import { Confirm } from '../../ui/Confirm';
 import { Panel } from '../../ui/Panel';
 import { Segmented } from '../../ui/Segmented';
-import { toast } from '../../ui/toast';
 import { Toggle } from '../../ui/Toggle';
-import { useDesk, useIsConnected, useIsReadOnly } from '../useDesk';
+import { useOpenSetup, useIsConnected, useIsReadOnly } from '../opened/useOpenSetup';
 
 export function Mounting() {
   const { setup } = useCockpit();
   const isReadOnly = useIsReadOnly();
   const isMoving = useLive(({ feed }) => feed.isMoving);
   const [isAsking, setAsking] = useState(false);
-  const mounting = mountingOf(useDesk().draft[imuSection.key]);
+  const mounting = mountingOf(useOpenSetup().draft[imuSection.key]);
   const mount = (change: Partial<Orientation>) =>
     setup.set(imuSection, ...settingsFor({ facing: 'Forward', isUpsideDown: false, ...mounting, ...change }));
   return (

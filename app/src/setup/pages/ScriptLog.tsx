@@ -3,17 +3,17 @@ import { useQuery } from '@tanstack/react-query';
 import Play from 'lucide-react-native/icons/play';
 import { useRef, useState, type ComponentRef } from 'react';
 import { ScrollView } from 'react-native';
-import { useCockpit } from '../../shell/contexts';
+import { useCockpit } from '../../state/contexts';
+import { toast } from '../../state/toasts';
 import { Button } from '../../ui/Button';
 import { Panel } from '../../ui/Panel';
 import { Row } from '../../ui/stacks';
 import { Text } from '../../ui/Text';
 import { useTheme } from '../../ui/theme';
-import { toast } from '../../ui/toast';
 import { RADIUS, space } from '../../ui/tokens';
 import { CODE_TYPE } from '../form/ScriptEditor';
+import { useOpenSetup, useIsConnected } from '../opened/useOpenSetup';
 import { openReview } from '../review/reviewing';
-import { useDesk, useIsConnected } from '../useDesk';
 
 const POLL_MS = 1000;
 const CHARACTERS_KEPT = 20_000;
@@ -21,7 +21,7 @@ const CHARACTERS_KEPT = 20_000;
 export function ScriptLog() {
   const { connection } = useCockpit();
   const isConnected = useIsConnected();
-  const isEdited = useDesk().review.some(({ key }) => key === scriptSection.key);
+  const isEdited = useOpenSetup().review.some(({ key }) => key === scriptSection.key);
   const scroller = useRef<ComponentRef<typeof ScrollView>>(null);
   const [log, setLog] = useState('');
 

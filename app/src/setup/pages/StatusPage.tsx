@@ -10,10 +10,11 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import Unplug from 'lucide-react-native/icons/unplug';
 import { Fragment } from 'react';
 import { View } from 'react-native';
-import { openConnectionSheet } from '../../connection/ConnectionSheet';
-import { useCockpit } from '../../shell/contexts';
-import { openTab } from '../../shell/routes';
-import { useLive } from '../../shell/store';
+import { openConnectionSheet } from '../../logger/ConnectionSheet';
+import { openTab } from '../../navigation/routes';
+import { useCockpit } from '../../state/contexts';
+import { useLive } from '../../state/live';
+import { useWatched } from '../../state/useWatched';
 import { Button } from '../../ui/Button';
 import { Slant } from '../../ui/Chip';
 import { EmptyState } from '../../ui/EmptyState';
@@ -23,9 +24,8 @@ import { Divider, Row } from '../../ui/stacks';
 import { Text } from '../../ui/Text';
 import { useTheme } from '../../ui/theme';
 import { space } from '../../ui/tokens';
-import { useWatched } from '../../ui/useWatched';
-import { PageScroll } from '../PageScroll';
-import { useDesk, useIsReadOnly } from '../useDesk';
+import { PageScroll } from '../notices/PageScroll';
+import { useOpenSetup, useIsReadOnly } from '../opened/useOpenSetup';
 import { LoggingButton } from './LoggingControl';
 
 const LOOKS = {
@@ -38,7 +38,7 @@ export function StatusPage() {
   const status = useWatched(useCockpit().connection.status);
   const logger = useLive(({ connection }) => connection.logger);
   const zeroNames = useLive(({ setup }) => setup.silent);
-  const { held, draft } = useDesk();
+  const { held, draft } = useOpenSetup();
   const checks = preRaceChecks({
     status,
     modelCode: logger?.modelCode ?? '',

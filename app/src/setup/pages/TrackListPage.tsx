@@ -1,9 +1,9 @@
 import { isNoTrack, trackListSection } from '@rtd/core/setup/sections/tracks';
 import { trackTitle } from '@rtd/core/tracks/track';
-import { useCockpit } from '../../shell/contexts';
+import { useCockpit } from '../../state/contexts';
 import { PickTrack, useKnownTracks } from '../form/libraryTracks';
-import { useParts } from '../useDesk';
-import { PartBrowser } from './PartBrowser';
+import { useParts } from '../opened/useOpenSetup';
+import { PartBrowser } from '../parts/PartBrowser';
 
 export function TrackListPage() {
   const { setup } = useCockpit();

@@ -6,7 +6,8 @@ import { chunk } from 'es-toolkit';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { z } from 'zod';
-import { useCockpit, usePreference } from '../../shell/contexts';
+import { useCockpit, usePreference } from '../../state/contexts';
+import { useWatched } from '../../state/useWatched';
 import { Panel } from '../../ui/Panel';
 import { ChoiceSheet } from '../../ui/Select';
 import { Row, Stack } from '../../ui/stacks';
@@ -14,8 +15,7 @@ import { Text } from '../../ui/Text';
 import { themedStyles } from '../../ui/theme';
 import { RADIUS, space } from '../../ui/tokens';
 import { Touch } from '../../ui/Touch';
-import { useWatched } from '../../ui/useWatched';
-import { LiveValue } from '../LiveValue';
+import { LiveValue } from '../parts/LiveValue';
 
 const cornersPreference = definePreference('tpmsCorners', z.partialRecord(z.enum(CORNERS), z.string()), {});
 

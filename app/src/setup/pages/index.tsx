@@ -8,7 +8,7 @@ import { tpmsSection } from '@rtd/core/setup/sections/tpms';
 import { trackListSection, trackSection } from '@rtd/core/setup/sections/tracks';
 import { cameraSection, loggingSection } from '@rtd/core/setup/sections/triggers';
 import { connectionsSection, wifiSection } from '@rtd/core/setup/sections/wireless';
-import type { Desk } from '@rtd/core/setup/steps/desk';
+import type { OpenSetup } from '@rtd/core/setup/steps/openSetup';
 import Activity from 'lucide-react-native/icons/activity';
 import AudioWaveform from 'lucide-react-native/icons/audio-waveform';
 import Binary from 'lucide-react-native/icons/binary';
@@ -45,7 +45,7 @@ import { StatusPage } from './StatusPage';
 import { TrackListPage } from './TrackListPage';
 import { TyrePressures } from './TyrePressures';
 
-export interface Page {
+export interface SetupPage {
   /** Ends its address. */
   id: string;
   title: string;
@@ -60,17 +60,22 @@ const source = (
   section: Section,
   icon: Glyph,
   around?: { toolbar?: ReactNode; above?: ReactNode },
-): Page => ({
+): SetupPage => ({
   ...{ id, icon, section, title: section.title },
   body: <SourcePage section={section} {...around} />,
 });
 
-const form = (id: string, section: Section, icon: Glyph, around?: { above?: ReactNode; below?: ReactNode }): Page => ({
+const form = (
+  id: string,
+  section: Section,
+  icon: Glyph,
+  around?: { above?: ReactNode; below?: ReactNode },
+): SetupPage => ({
   ...{ id, icon, section, title: section.title },
   body: <FormPage section={section} {...around} />,
 });
 
-export const PAGE_GROUPS: Record<string, Page[]> = {
+export const PAGE_GROUPS: Record<string, SetupPage[]> = {
   Overview: [
     { id: 'status', title: 'Status', icon: ClipboardCheck, body: <StatusPage /> },
     { id: 'channels', title: 'Channels', icon: List, body: <ChannelsPage /> },
@@ -117,4 +122,4 @@ export const PAGES = Object.values(PAGE_GROUPS).flat();
 export const pageOf = (name: string) =>
   PAGES.find(({ id, section }) => id === name || section?.key === name) ?? PAGES[0];
 
-export const isOffered = ({ section }: Page, { draft }: Desk) => !section || section.key in draft;
+export const isOffered = ({ section }: SetupPage, { draft }: OpenSetup) => !section || section.key in draft;

@@ -5,17 +5,17 @@ import { entryListOf } from '@rtd/core/setup/section';
 import { mappingSection, obd2Section } from '@rtd/core/setup/sections/can';
 import { analogSection } from '@rtd/core/setup/sections/inputs';
 import { useState } from 'react';
-import { useCockpit } from '../../shell/contexts';
+import { useCockpit } from '../../state/contexts';
 import { Button } from '../../ui/Button';
 import { Select } from '../../ui/Select';
 import { Sheet } from '../../ui/Sheet';
 import { TextField } from '../../ui/TextField';
-import { useDesk } from '../useDesk';
+import { useOpenSetup } from '../opened/useOpenSetup';
 import { useSensorInputs } from './SensorSheet';
 
 export function NewPreset({ onClose }: { onClose(): void }) {
   const { documents } = useCockpit();
-  const { draft } = useDesk();
+  const { draft } = useOpenSetup();
   const lists = [mappingSection, obd2Section].map((section) => {
     const entries = entryListOf(section, draft[section.key] ?? {});
     return { label: section.title, detail: countOf(entries.length, section.list!.noun), section: section.key, entries };

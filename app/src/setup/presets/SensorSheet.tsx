@@ -2,14 +2,14 @@ import type { JsonObject } from '@rtd/core/setup/json';
 import { withSensor } from '@rtd/core/setup/presets/presets';
 import { analogSection } from '@rtd/core/setup/sections/inputs';
 import { useState, type ReactNode } from 'react';
-import { useCockpit } from '../../shell/contexts';
+import { useCockpit } from '../../state/contexts';
 import { Button } from '../../ui/Button';
 import { Select } from '../../ui/Select';
 import { Sheet } from '../../ui/Sheet';
 import { Row } from '../../ui/stacks';
 import { TextField } from '../../ui/TextField';
+import { useParts } from '../opened/useOpenSetup';
 import { openReview } from '../review/reviewing';
-import { useParts } from '../useDesk';
 
 interface SensorSheetProps {
   title: string;

@@ -1,15 +1,15 @@
 import { describeFailure } from '@rtd/core/setup/writer';
-import { useCockpit } from '../../shell/contexts';
-import { useLive } from '../../shell/store';
+import { useCockpit } from '../../state/contexts';
+import { useLive } from '../../state/live';
+import { toast } from '../../state/toasts';
 import { Button } from '../../ui/Button';
 import { Notice } from '../../ui/Notice';
-import { toast } from '../../ui/toast';
-import { useDesk } from '../useDesk';
+import { useOpenSetup } from '../opened/useOpenSetup';
 import { leaveToNotice, openReview, writeEdits } from './reviewing';
 
 export function FailureNotice() {
   const { setup } = useCockpit();
-  const { unfinished, review } = useDesk();
+  const { unfinished, review } = useOpenSetup();
   const isCurrent = useLive((state) => state.setup.isCurrent);
   const isWriting = useLive((state) => state.setup.writing !== null);
   if (!unfinished || isWriting) return null;

@@ -1,6 +1,6 @@
-import { useCockpit } from '../../shell/contexts';
+import { useCockpit } from '../../state/contexts';
+import { toast } from '../../state/toasts';
 import { Button } from '../../ui/Button';
-import { toast } from '../../ui/toast';
 import { closeReview } from './reviewing';
 
 export function RevertButton({ label }: { label: string }) {

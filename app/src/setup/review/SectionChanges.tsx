@@ -2,7 +2,7 @@ import type { Change, SectionReview } from '@rtd/core/setup/review';
 import { compact } from 'es-toolkit';
 import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import { Fragment, useState } from 'react';
-import { useCockpit } from '../../shell/contexts';
+import { useCockpit } from '../../state/contexts';
 import { Button } from '../../ui/Button';
 import { Icon, type Glyph } from '../../ui/Icon';
 import { Notice } from '../../ui/Notice';

@@ -15,13 +15,13 @@ export function openReview() {
 
 export const closeReview = () => isReviewing.set(false);
 
-/** The desk holds a failed write, and FailureNotice shows it. */
+/** The open setup holds a failed write, and FailureNotice shows it. */
 export function leaveToNotice(error: unknown) {
   if (!(error instanceof WriteError)) throw error;
 }
 
 export async function writeEdits(setup: Cockpit['setup']) {
-  const { review } = setup.state.get().desk!;
+  const { review } = setup.state.get().opened!;
   const outcome = { changes: countChanges(review), needsRestart: needsRestart(review) };
   openReview();
   await setup.write().then(() => lastWrite.set(outcome), leaveToNotice);

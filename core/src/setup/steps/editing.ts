@@ -6,34 +6,34 @@ import { overlay, withValue, type Json, type JsonObject, type Path } from '../js
 import { entryListOf, type Section } from '../section.ts';
 import { sectionOf } from '../sections/index.ts';
 import { refuseOldFirmware } from '../writer.ts';
-import { editsOn, putDesk, rebased, withDraft, type Desk, type DeskNeeds } from './desk.ts';
+import { editsOn, keepEdits, rebased, withDraft, type OpenSetup, type StepNeeds } from './openSetup.ts';
 
 /** Changes to the draft. None reaches the logger; each shows at once, and is then stored. */
-export function createEditing(needs: DeskNeeds) {
+export function createEditing(needs: StepNeeds) {
   const { state, archive } = needs;
 
-  function change(next: (desk: Desk) => Desk) {
-    const { desk, writing } = state.get();
-    if (!desk) throw new UserError('Connect a logger first.');
+  function change(next: (opened: OpenSetup) => OpenSetup) {
+    const { opened, writing } = state.get();
+    if (!opened) throw new UserError('Connect a logger first.');
     if (writing) throw new UserError('Wait for the write to finish.');
-    putDesk(next(desk), needs).then(
+    keepEdits(next(opened), needs).then(
       () => state.patch({ storeError: null }),
       (error) => state.patch({ storeError: messageOf(error) }),
     );
   }
 
-  const update = (section: Section, next: (value: JsonObject, desk: Desk) => JsonObject) =>
-    change((desk) => {
-      refuseOldFirmware(desk.logger);
-      return withDraft(desk, { ...desk.draft, [section.key]: next(desk.draft[section.key], desk) });
+  const update = (section: Section, next: (value: JsonObject, opened: OpenSetup) => JsonObject) =>
+    change((opened) => {
+      refuseOldFirmware(opened.logger);
+      return withDraft(opened, { ...opened.draft, [section.key]: next(opened.draft[section.key], opened) });
     });
 
   /** A file is laid over the edits so far, as it may hold only some sections. */
   const load = (saved: SavedSetup) =>
-    change((desk) => {
-      refuseOldFirmware(desk.logger);
-      const { config, notes, unknown } = adopt(saved, desk.draft, desk.logger);
-      return withDraft({ ...desk, notes, unknown }, config);
+    change((opened) => {
+      refuseOldFirmware(opened.logger);
+      const { config, notes, unknown } = adopt(saved, opened.draft, opened.logger);
+      return withDraft({ ...opened, notes, unknown }, config);
     });
 
   return {
@@ -57,22 +57,25 @@ export function createEditing(needs: DeskNeeds) {
         return { ...value, ...(value.en === 0 && { en: 1 }), [key]: entries };
       }),
 
-    undo: (key: string) => change((desk) => withDraft(desk, { ...desk.draft, [key]: desk.held[key] })),
+    undo: (key: string) => change((opened) => withDraft(opened, { ...opened.draft, [key]: opened.held[key] })),
 
     /** Gives a function that brings the edits back. A write that left its mark stays unfinished until it is restored. */
     revert() {
-      const before = state.get().desk!;
-      change((desk) => {
-        const leftMark = desk.unfinished && (desk.unfinished.isPartial || desk.unfinished.applied.length > 0);
-        return withDraft({ ...desk, notes: [], unknown: {}, unfinished: leftMark ? desk.unfinished : null }, desk.held);
+      const before = state.get().opened!;
+      change((opened) => {
+        const leftMark = opened.unfinished && (opened.unfinished.isPartial || opened.unfinished.applied.length > 0);
+        return withDraft(
+          { ...opened, notes: [], unknown: {}, unfinished: leftMark ? opened.unfinished : null },
+          opened.held,
+        );
       });
       return () =>
-        change((desk) =>
-          desk.logger.unitId === before.logger.unitId ? rebased(desk, desk.held, editsOn(before)) : desk,
+        change((opened) =>
+          opened.logger.unitId === before.logger.unitId ? rebased(opened, opened.held, editsOn(before)) : opened,
         );
     },
 
-    dismissNotes: () => change((desk) => ({ ...desk, notes: [] })),
+    dismissNotes: () => change((opened) => ({ ...opened, notes: [] })),
 
     async loadSnapshot(id: string) {
       const snapshot = await archive.snapshot(id);
@@ -92,7 +95,7 @@ export function createEditing(needs: DeskNeeds) {
 
     /** The draft, as an .rcp file's text. */
     toRcp(options?: { withSecrets?: boolean }) {
-      const { unknown, draft, review, header } = state.get().desk!;
+      const { unknown, draft, review, header } = state.get().opened!;
       const edited = review.map(({ key }) => [key, { ...draft[key], ...sectionOf(key)?.settle?.(draft[key]) }]);
       return formatRcp({ ...overlay(unknown, { ...draft, ...Object.fromEntries(edited) }), ...header }, options);
     },

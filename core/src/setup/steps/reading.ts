@@ -5,10 +5,10 @@ import { savedSetupOf, sourceOf } from '../files/rcp.ts';
 import type { ConfigLink } from '../reader.ts';
 import { reviewEdits } from '../review.ts';
 import type { Archive } from './archive.ts';
-import { openDesk, rebased, splitSetup, type Desk, type DeskNeeds } from './desk.ts';
+import { withStoredEdits, rebased, splitSetup, type OpenSetup, type StepNeeds } from './openSetup.ts';
 
 /** A firmware update erases the settings, so other firmware with other settings has probably lost them. */
-async function findLostSetup({ logger, held }: Pick<Desk, 'logger' | 'held'>, archive: Archive) {
+async function findLostSetup({ logger, held }: Pick<OpenSetup, 'logger' | 'held'>, archive: Archive) {
   const latest = await archive.latestSnapshot(logger.unitId);
   if (!latest) return null;
   const { firmware } = sourceOf(latest.setup);
@@ -17,21 +17,21 @@ async function findLostSetup({ logger, held }: Pick<Desk, 'logger' | 'held'>, ar
   return differences.length ? { id: latest.id, utcMs: latest.utcMs, firmware } : null;
 }
 
-/** Puts the connected logger's settings on the desk, under the edits that were made for that same logger. */
-export async function readOntoDesk(identity: LoggerIdentity, link: ConfigLink, { state, archive }: DeskNeeds) {
+/** Opens the connected logger's settings, under the edits that were made for that same logger. */
+export async function readFromLogger(identity: LoggerIdentity, link: ConfigLink, { state, archive }: StepNeeds) {
   state.patch({ reading: 0, readError: null });
   try {
     const setup = savedSetupOf(identity, await link.read(undefined, (reading) => state.patch({ reading })));
     const read = splitSetup(setup);
-    const stored = await openDesk(setup, archive);
+    const stored = await withStoredEdits(setup, archive);
     const lostSetup = await findLostSetup(read, archive);
     if (!lostSetup && !stored.unfinished) await archive.takeSnapshot(read.logger.unitId, setup, 'read');
 
     // The user may have typed on while the logger was being read.
-    const open = state.get().desk;
+    const open = state.get().opened;
     const { logger, header, held } = stored;
-    const desk = open?.logger.unitId === logger.unitId ? rebased({ ...open, logger, header }, held) : stored;
-    state.patch({ desk: { ...desk, lostSetup }, reading: null });
+    const opened = open?.logger.unitId === logger.unitId ? rebased({ ...open, logger, header }, held) : stored;
+    state.patch({ opened: { ...opened, lostSetup }, reading: null });
     return true;
   } catch (error) {
     state.patch({ reading: null, readError: messageOf(error) });

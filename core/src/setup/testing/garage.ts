@@ -89,7 +89,7 @@ export async function inTheGarage(options = {}) {
       setup,
       loggers,
       emulator: loggers.ours,
-      desk: () => setup.state.get().desk,
+      opened: () => setup.state.get().opened,
       reconnect,
       restartApp,
     };

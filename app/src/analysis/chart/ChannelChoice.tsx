@@ -1,0 +1,113 @@
+import { chosenChannels, rememberedAfter, type ChannelChoice } from '@rtd/core/analysis/choices';
+import type { Channel } from '@rtd/core/channels/channel';
+import { displayOf, type UnitChoice } from '@rtd/core/channels/display';
+import { labelOf } from '@rtd/core/channels/labels';
+import { xor } from 'es-toolkit';
+import Search from 'lucide-react-native/icons/search';
+import Square from 'lucide-react-native/icons/square';
+import SquareCheck from 'lucide-react-native/icons/square-check';
+import { useState, type ReactNode } from 'react';
+import { FlatList } from 'react-native';
+import { usePreference, useUnits } from '../../state/contexts';
+import { Button } from '../../ui/Button';
+import { Icon } from '../../ui/Icon';
+import { ListRow } from '../../ui/ListRow';
+import { Sheet } from '../../ui/Sheet';
+import { Row } from '../../ui/stacks';
+import { Text } from '../../ui/Text';
+import { TextField } from '../../ui/TextField';
+
+/** A remembered choice among a session's channels. */
+export function useChannelChoice(choice: ChannelChoice, channels: Channel[]) {
+  const [remembered, remember] = usePreference(choice);
+  const units = useUnits();
+  const chosen = chosenChannels(channels, remembered, choice);
+  const choose = (picked: Channel[]) =>
+    remember(
+      rememberedAfter(
+        picked.map(({ name }) => name),
+        channels,
+        remembered,
+      ),
+    );
+  return {
+    channels,
+    chosen,
+    choose,
+    /** For a Select or a ChoiceSheet of one channel. */
+    single: {
+      options: channels.map((channel) => channelOption(channel, units)),
+      value: chosen[0],
+      onChange: (channel: Channel) => remember([channel.name]),
+    },
+  };
+}
+
+const channelOption = (channel: Channel, units: UnitChoice) => ({
+  value: channel,
+  label: labelOf(channel.name),
+  detail: displayOf(channel, units).units,
+});
+
+interface ChannelsSheetProps {
+  choice: ReturnType<typeof useChannelChoice>;
+  /** Another button for the footer. */
+  action?: ReactNode;
+  onClose(): void;
+}
+
+export function ChannelsSheet({ choice: { channels, chosen, choose }, action, onClose }: ChannelsSheetProps) {
+  const units = useUnits();
+  const [search, setSearch] = useState('');
+  // The chosen ones come first, but no row moves while the sheet is open.
+  const [first] = useState(() => chosen.map(({ name }) => name));
+  const wanted = search.trim().toLowerCase();
+  const found = channels
+    .filter(({ name }) => `${name} ${labelOf(name)}`.toLowerCase().includes(wanted))
+    .sort((a, b) => Number(first.includes(b.name)) - Number(first.includes(a.name)));
+  const footer = (
+    <>
+      {action}
+      <Button kind="filled" label="Done" onPress={onClose} />
+    </>
+  );
+  return (
+    <Sheet title="Channels" scroll={false} onClose={onClose} footer={footer}>
+      <TextField
+        label="Search channels"
+        hideLabel
+        placeholder="Search"
+        icon={Search}
+        value={search}
+        onChange={setSearch}
+      />
+      <FlatList
+        data={found}
+        keyExtractor={({ name }) => name}
+        initialNumToRender={16}
+        keyboardShouldPersistTaps="handled"
+        ListEmptyComponent={<Text tone="muted">Nothing matches.</Text>}
+        renderItem={({ item }) => {
+          const isChosen = chosen.includes(item);
+          const { label, detail } = channelOption(item, units);
+          return (
+            <ListRow
+              role="checkbox"
+              aria-label={label}
+              aria-checked={isChosen}
+              title={label}
+              disabled={isChosen && chosen.length === 1}
+              onPress={() => choose(xor(chosen, [item]))}
+              trailing={
+                <Row gap="m">
+                  <Text tone="muted">{detail}</Text>
+                  <Icon glyph={isChosen ? SquareCheck : Square} tone={isChosen ? 'accent' : 'outline'} size={24} />
+                </Row>
+              }
+            />
+          );
+        }}
+      />
+    </Sheet>
+  );
+}

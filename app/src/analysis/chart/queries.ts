@@ -1,0 +1,74 @@
+import { compareLaps, readOverlays, wholeSession, type Comparison } from '@rtd/core/analysis/comparison';
+import { cornerMapsPreference, withCornerMap } from '@rtd/core/analysis/debrief/corners';
+import { debriefOf } from '@rtd/core/analysis/debrief/debrief';
+import type { SessionLap, Stretch } from '@rtd/core/analysis/stretch';
+import type { Channel } from '@rtd/core/channels/channel';
+import { mathChannelsPreference } from '@rtd/core/math/mathChannel';
+import type { SampleReader } from '@rtd/core/sessions/session';
+import { keepPreviousData, useQuery } from '@tanstack/react-query';
+import { usePreference } from '../../state/contexts';
+import { useScene } from './scene';
+
+/** Samples never change, and are too many to compare with those of the last result. */
+const OF_SAMPLES = { staleTime: Infinity, structuralSharing: false } as const;
+
+export function useSessionChannels(reader: SampleReader, sessionId: string) {
+  const [math] = usePreference(mathChannelsPreference);
+  return useQuery({
+    queryKey: ['session', sessionId, 'channels', math],
+    queryFn: () => reader.channels(sessionId),
+    placeholderData: keepPreviousData,
+  });
+}
+
+/** The picked laps, or with none, the whole session. A layout met for the first time is remembered. */
+export function useComparison(reader: SampleReader, whole: Stretch, picks: SessionLap[], laps: readonly SessionLap[]) {
+  const [cornerMaps, setCornerMaps] = usePreference(cornerMapsPreference);
+  const renamed = cornerMaps.flatMap(({ bends }) => bends.filter(({ name }) => name));
+  return useQuery({
+    ...OF_SAMPLES,
+    queryKey: ['comparison', picks.length ? picks : whole, renamed],
+    placeholderData: keepPreviousData,
+    async queryFn() {
+      if (picks.length === 0) return wholeSession(reader, whole);
+      const comparison = await compareLaps(reader, picks, laps, cornerMaps);
+      const { cornerMap } = comparison;
+      const isNew = cornerMap && !cornerMaps.includes(cornerMap) && laps.some(({ isBest }) => isBest);
+      if (isNew) void setCornerMaps(withCornerMap(cornerMaps, cornerMap));
+      return comparison;
+    },
+  });
+}
+
+export function useDebrief(reader: SampleReader, comparison: Comparison, bestPassesAmong?: readonly SessionLap[]) {
+  const rivals = bestPassesAmong?.map(({ timeMs, driver, cones, ...lap }) => [
+    timeMs,
+    driver,
+    cones,
+    lap.excluded,
+    lap.tags,
+  ]);
+  return useQuery({
+    ...OF_SAMPLES,
+    queryKey: [
+      'debrief',
+      rivals ? comparison.stretches[0] : comparison.stretches.slice(0, 2),
+      comparison.cornerMap,
+      rivals,
+    ],
+    queryFn: ({ signal }) => debriefOf(reader, comparison, bestPassesAmong, signal),
+    enabled: comparison.stretches.length > 1,
+  });
+}
+
+/** These channels of every lap compared. While others load, it gives the last ones, with their own comparison. */
+export function useOverlays(wanted: Channel[]) {
+  const { reader, comparison } = useScene();
+  const [math] = usePreference(mathChannelsPreference);
+  return useQuery({
+    ...OF_SAMPLES,
+    queryKey: ['overlays', comparison.stretches, wanted, math],
+    queryFn: async () => ({ comparison, overlays: await readOverlays(reader, comparison.stretches, wanted) }),
+    placeholderData: keepPreviousData,
+  });
+}

@@ -1,0 +1,29 @@
+import { formatNumber } from '@rtd/core/channels/numbers';
+import { onMeaning } from '@rtd/core/dash/bindings';
+import type { Box } from '@rtd/core/dash/grid';
+import { Digits } from '../../../instruments/Digits';
+import { useHeld } from '../../../instruments/drawing';
+import type { Meter } from '../../../instruments/meter';
+import { useTileMetrics } from '../../../instruments/Tile';
+import type { FaceProps, GaugeKind } from './kind';
+
+const AT_ONCE_MS = 1;
+
+export function GearDigit({ meter, box }: { meter: Meter; box: Box }) {
+  const gear = Math.round(useHeld(meter.read, AT_ONCE_MS));
+  return <Digits text={gear === 0 ? 'N' : gear < 0 ? 'R' : formatNumber(gear, 0)} widest="N" box={box} />;
+}
+
+function Face({ meter, size }: FaceProps) {
+  const { side, edge, line } = useTileMetrics();
+  const top = edge + line + size.height * 0.04;
+  const box = { left: side, top, width: size.width - 2 * side, height: size.height - top - side };
+  return <GearDigit meter={meter} box={box} />;
+}
+
+export const gear: GaugeKind = {
+  title: 'Gear',
+  Face,
+  fields: ['channel'],
+  start: (channels, choice) => onMeaning('gear', channels, choice),
+};

@@ -1,0 +1,67 @@
+import { ruleFor, type Rule } from '@rtd/core/alarms/rule';
+import type { Channel } from '@rtd/core/channels/channel';
+import { displayOf, type Display } from '@rtd/core/channels/display';
+import { labelOf } from '@rtd/core/channels/labels';
+import { formatNumber } from '@rtd/core/channels/numbers';
+import { inUnits, rangeOf, unheardChannel } from '@rtd/core/dash/gauge';
+import type { Gauge } from '@rtd/core/dash/screens';
+import { isLapTiming } from '@rtd/core/timing/timeChannels';
+import { clamp } from 'es-toolkit';
+import { use, useMemo } from 'react';
+import { useUnits } from '../state/contexts';
+import { useWatched } from '../state/useWatched';
+import { RaisedContext, SourcesContext } from './Instruments';
+
+/** One channel as a gauge needs it. Every number is in the channel's own units. */
+export interface Meter {
+  channel: Channel;
+  label: string;
+  display: Display;
+  rule: Rule;
+  min: number;
+  max: number;
+  redline: number | null;
+  /** The logger has been heard, and does not send it. */
+  isGone: boolean;
+  isHidden: boolean;
+  /** NaN when stale or hidden. */
+  read(): number;
+  /** From 0 at `min` to 1 at `max`. */
+  fractionOf(value: number): number;
+}
+
+export const inWholeNumbers = (display: Display): Display =>
+  display.isTime ? display : { ...display, format: (value) => formatNumber(display.toShown(value), 0) };
+
+export function useMeter(name: string, gauge?: Gauge): Meter {
+  const { readings, rules, hidesTimes = false } = use(SourcesContext)!;
+  const choice = useUnits();
+  const measured = useWatched(readings.measured);
+  const heard = [...useWatched(readings.computed), ...measured].find((channel) => channel.name === name);
+  const isGone = !heard && measured.length > 0;
+
+  return useMemo(() => {
+    const channel = heard ?? unheardChannel(name, gauge?.units);
+    const { min, max, redline } = gauge
+      ? inUnits(gauge, channel.units)
+      : { ...rangeOf(channel, choice), redline: null };
+    const display = displayOf(channel, choice);
+    const isHidden = hidesTimes && isLapTiming(channel);
+    return {
+      channel,
+      label: gauge?.label || labelOf(name),
+      display: gauge?.isRounded ? inWholeNumbers(display) : display,
+      rule: ruleFor(rules ?? [], channel),
+      min,
+      max,
+      redline,
+      isGone,
+      isHidden,
+      read: () => (isHidden ? NaN : readings.value(name)),
+      fractionOf: (value) => clamp((value - min) / (max - min), 0, 1),
+    };
+  }, [name, gauge, heard, isGone, readings, rules, hidesTimes, choice]);
+}
+
+export const useAlarmOn = (names: readonly string[]) =>
+  use(RaisedContext).find(({ channel }) => names.includes(channel.name));

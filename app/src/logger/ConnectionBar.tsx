@@ -1,0 +1,80 @@
+import { trackTitle } from '@rtd/core/tracks/track';
+import Satellite from 'lucide-react-native/icons/satellite';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { useDriveLock } from '../navigation/driveLock';
+import { useLive } from '../state/live';
+import { Badge } from '../ui/Badge';
+import { Row } from '../ui/stacks';
+import { Text } from '../ui/Text';
+import { fonts, RADIUS, space, touch } from '../ui/tokens';
+import { Touch } from '../ui/Touch';
+import { useSize } from '../ui/useSize';
+import { useWindowClass } from '../ui/useWindowClass';
+import { openConnectionSheet } from './ConnectionSheet';
+import { LinkStatus } from './LinkStatus';
+
+/** In less room, the maker's name gives way to the model's. */
+const FULL_NAME_DP = 170;
+
+/** `badges` are the other features', and take two lines where one is too short. `children` are the controls. */
+export function ConnectionBar({ badges, children }: { badges?: ReactNode; children: ReactNode }) {
+  const { size, isShort } = useWindowClass();
+  const { isLocked, unlock } = useDriveLock();
+  const track = useLive((state) => state.timing.track);
+  const [room, onLayout] = useSize();
+  const isOneLine = size !== 'compact' || isShort;
+  return (
+    <Row role="banner" gap={isOneLine ? 'l' : 's'} style={[styles.bar, isShort && styles.low]}>
+      <Touch
+        accessibilityHint={isLocked ? 'Unlocks the dash' : 'Opens the list of loggers'}
+        onPress={isLocked ? unlock : openConnectionSheet}
+        onLayout={onLayout}
+        style={styles.status}
+      >
+        <LinkStatus isOneLine={isOneLine} isCramped={room !== null && room.width < FULL_NAME_DP} />
+        {isOneLine && track && (
+          <Text kind="small" align="center" numberOfLines={1} allowFontScaling={false} style={styles.track}>
+            {trackTitle(track)}
+          </Text>
+        )}
+      </Touch>
+      <Row wrap justify="flex-end" gap={isOneLine ? 'l' : 's'} style={{ flexShrink: 1, rowGap: 0 }}>
+        <GpsBadge showsSatellites={isOneLine} />
+        {badges}
+      </Row>
+      {children}
+    </Row>
+  );
+}
+
+function GpsBadge({ showsSatellites }: { showsSatellites: boolean }) {
+  const { gps, satellites, isFresh } = useLive((state) => state.feed);
+  // Without samples, nothing is known of the fix.
+  if (!isFresh) return <Badge icon={Satellite} tone="muted" label="" spoken="GPS: no data" />;
+  if (gps === 'none') return <Badge icon={Satellite} tone="muted" label="No fix" spoken="GPS: no fix" />;
+  const fix = gps.toUpperCase();
+  return (
+    <Badge
+      icon={Satellite}
+      tone={gps === '3d' ? 'good' : 'warn'}
+      label={showsSatellites && satellites ? `${fix} · ${satellites}` : fix}
+      spoken={`GPS: ${fix} fix${satellites ? `, ${satellites} satellites` : ''}`}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { paddingHorizontal: space.m, minHeight: touch.finger + space.xs },
+  low: { minHeight: 34 },
+  status: {
+    flex: 1,
+    minWidth: 108,
+    flexDirection: 'row',
+    alignSelf: 'stretch',
+    alignItems: 'center',
+    gap: space.l,
+    borderRadius: RADIUS,
+  },
+  track: { flex: 1, fontFamily: fonts.semiBold },
+});

@@ -1,0 +1,40 @@
+import { problemOf, type LinkProblem } from '@rtd/core/links/problems';
+import { untilAborted, within } from '@rtd/core/links/signals';
+import type { SearchingTransport, Sighting } from '@rtd/core/links/transport';
+import { sortBy } from 'es-toolkit';
+import { useEffect, useState } from 'react';
+import { useServices } from '../state/contexts';
+
+const LOOK_AGAIN_MS = 2000;
+
+/** Loggers come first, and otherwise rows stay where they appeared, so that none moves under a finger. */
+function withSighting(sightings: Sighting[], sighting: Sighting) {
+  const others = sightings.filter(({ address }) => address !== sighting.address);
+  const isNews = !sightings.some((seen) => seen.address === sighting.address && (seen.isLogger || !sighting.isLogger));
+  return isNews ? sortBy([...others, sighting], [({ isLogger }) => !isLogger]) : sightings;
+}
+
+/** Looks for devices for as long as it is mounted. */
+export function useSightings(transport: SearchingTransport) {
+  const { clock } = useServices();
+  const [sightings, setSightings] = useState<Sighting[]>([]);
+  const [problem, setProblem] = useState<LinkProblem | null>(null);
+
+  useEffect(() => {
+    const controller = new AbortController();
+    const { signal } = controller;
+    async function keepLooking() {
+      while (!signal.aborted) {
+        const stopTimer = clock.after(LOOK_AGAIN_MS / 4, () => setProblem(null));
+        const scan = transport.scan((sighting) => setSightings((seen) => withSighting(seen, sighting)), signal);
+        setProblem(await scan.then(() => null, problemOf));
+        stopTimer();
+        await within(clock, LOOK_AGAIN_MS, signal, untilAborted);
+      }
+    }
+    void keepLooking();
+    return () => controller.abort();
+  }, [transport, clock]);
+
+  return { sightings, problem };
+}

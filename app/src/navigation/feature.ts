@@ -1,0 +1,31 @@
+import type { Cockpit } from '@rtd/core/cockpit/cockpit';
+import { createContext, type ComponentType } from 'react';
+import type { Services } from '../platform/ports/services';
+import type { Glyph } from '../ui/Icon';
+import type { Routes } from './routes';
+
+export interface FeatureScreen {
+  name: keyof Routes;
+  /** Its address in a browser: `analysis/:sessionId`. */
+  path: string;
+  title: string;
+  component: ComponentType;
+  /** Lists the screen in Settings. */
+  inSettings?: { group: 'Driving' | 'Sharing' | 'This device'; icon: Glyph; detail: string };
+}
+
+/** What a feature adds to the app. */
+export interface Feature {
+  /** Opened on top of the tabs. */
+  screens?: FeatureScreen[];
+  /** In the connection bar. */
+  Badge?: ComponentType;
+  /** Above every screen and sheet. It is mounted afresh as sheets open, so it holds no state. */
+  Banner?: ComponentType;
+  /** Always mounted, over the screen's area: prompts, and anything that takes the screen over. */
+  Overlay?: ComponentType;
+  /** Called once the cockpit runs, whether or not any screen is mounted. */
+  onStart?(cockpit: Cockpit, services: Services): void;
+}
+
+export const FeaturesContext = createContext<readonly Feature[]>([]);

@@ -1,0 +1,19 @@
+import type { StreamingPorts } from '@rtd/core/cockpit/streaming';
+import type { TimingPorts } from '@rtd/core/timing/liveTiming';
+import { requireOptionalNativeModule } from 'expo';
+import * as battery from 'expo-battery';
+import * as location from 'expo-location';
+import * as network from 'expo-network';
+import TcpSocket from 'react-native-tcp-socket';
+import { tcpPipe } from '../connection/adapters/tcpPipe';
+import { deviceServices, type Heat } from './deviceServices';
+import { phoneLocator } from './phoneLocator';
+
+const PODIUM_ADDRESS = 'telemetry.podium.live:8080';
+
+export const phoneServices = (): StreamingPorts & TimingPorts => ({
+  ...deviceServices({ battery, network, heat: requireOptionalNativeModule<Heat>('PhoneHeat') }),
+  locate: phoneLocator(location),
+  // Not bound to Wi-Fi, which may be the logger's and lead nowhere.
+  openPodium: (listener, signal) => tcpPipe(TcpSocket).open(PODIUM_ADDRESS, listener, signal),
+});

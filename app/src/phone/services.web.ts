@@ -1,0 +1,8 @@
+import * as battery from 'expo-battery';
+import * as location from 'expo-location';
+import * as network from 'expo-network';
+import { deviceServices } from './deviceServices';
+import { phoneLocator } from './phoneLocator';
+
+/** A browser has no TCP for Podium, and is not told of heat. */
+export const phoneServices = () => ({ ...deviceServices({ battery, network }), locate: phoneLocator(location) });

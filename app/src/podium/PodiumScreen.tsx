@@ -1,0 +1,106 @@
+import { podiumOnPreference, podiumRatePreference, podiumWarnedPreference } from '@rtd/core/podium/podium';
+import { range } from 'es-toolkit';
+import { useState } from 'react';
+import { openScreen } from '../navigation/routes';
+import { useCockpit, usePreference, useServices } from '../state/contexts';
+import { useLive } from '../state/live';
+import { toastFailure } from '../state/toasts';
+import { Button } from '../ui/Button';
+import { Confirm } from '../ui/Confirm';
+import { Notice } from '../ui/Notice';
+import { Panel } from '../ui/Panel';
+import { Screen } from '../ui/Screen';
+import { Select } from '../ui/Select';
+import { Text } from '../ui/Text';
+import { TextField } from '../ui/TextField';
+import { Toggle } from '../ui/Toggle';
+import { UplinkChip } from '../uplinks/UplinkBadge';
+
+const RATES = range(1, 11).map((hz) => ({ value: hz, label: `${hz} Hz` }));
+const WARNING =
+  'The link to Podium is not encrypted, so others on the network could read your device key and the car’s position. ' +
+  'Streaming opens an event, and events may be public.';
+
+export function PodiumScreen() {
+  const { podium } = useCockpit().streaming;
+  const { openPodium, secrets } = useServices();
+  const { phase, obstacle } = useLive((state) => state.streaming.podium);
+  const [isOn, setOn] = usePreference(podiumOnPreference);
+  const [rateHz, setRate] = usePreference(podiumRatePreference);
+  const [isWarned, setWarned] = usePreference(podiumWarnedPreference);
+  const [key, setKey] = useState(podium.key);
+  const [step, setStep] = useState<'needsKey' | 'warning'>();
+
+  const saveKey = (typed: string) => podium.setKey(typed).catch(toastFailure);
+
+  // Half a key would be refused, so one that is in use is saved only once the typing ends.
+  function type(typed: string) {
+    setKey(typed);
+    if (!isOn) void saveKey(typed);
+  }
+
+  async function switchTo(on: boolean) {
+    await podium.setKey(key);
+    if (on && !podium.key()) return setStep('needsKey');
+    if (on && !isWarned) return setStep('warning');
+    await setOn(on);
+  }
+
+  return (
+    <Screen
+      title="Live streaming"
+      subtitle="To Podium, the logger maker’s service"
+      chip={<UplinkChip phase={phase} />}
+      narrow
+    >
+      {!openPodium && (
+        <Notice
+          tone="warn"
+          title="A browser cannot stream to Podium"
+          detail="Podium takes plain TCP, which only the phone app can open. Your own pit wall works from here."
+        >
+          <Button label="Pit wall" onPress={() => openScreen('PitWallSettings')} />
+        </Notice>
+      )}
+      <Panel gap="m">
+        <TextField
+          label="Device key"
+          help={`From your device’s settings on Podium. ${secrets.survivesRestart ? 'Kept in this phone’s keychain.' : 'A browser forgets it when the page closes.'}`}
+          error={(step === 'needsKey' || obstacle === 'noKey') && !key.trim() ? 'Enter the key first.' : undefined}
+          value={key}
+          secureTextEntry
+          autoComplete="off"
+          autoCapitalize="none"
+          maxLength={100}
+          onChange={type}
+          onBlur={() => saveKey(key)}
+        />
+        <Select label="Rate" options={RATES} value={rateHz} onChange={setRate} help="Frames sent each second." />
+        <Toggle label="Stream to Podium" value={isOn} disabled={!openPodium && !isOn} onChange={switchTo} />
+      </Panel>
+      {obstacle === 'modem' && (
+        <Notice
+          title="The logger streams by itself"
+          detail="Its cellular modem is on, so the phone sends nothing. To stream from the phone, turn cellular off in Setup."
+        />
+      )}
+      {phase === 'buffering' && (
+        <Notice
+          tone="warn"
+          title="Waiting for Podium"
+          detail="The last 10 minutes are kept, and sent when it answers."
+        />
+      )}
+      <Text kind="small">{WARNING}</Text>
+      {step === 'warning' && (
+        <Confirm
+          title="Before you stream"
+          detail={WARNING}
+          action="Start streaming"
+          onConfirm={() => Promise.all([setWarned(true), setOn(true)])}
+          onClose={() => setStep(undefined)}
+        />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,31 @@
+import Radio from 'lucide-react-native/icons/radio';
+import type { Feature } from '../navigation/feature';
+import { openScreen } from '../navigation/routes';
+import { toast } from '../state/toasts';
+import { PodiumScreen } from './PodiumScreen';
+
+declare module '../navigation/routes' {
+  interface Routes {
+    PodiumSettings: undefined;
+  }
+}
+
+export const podiumFeature: Feature = {
+  screens: [
+    {
+      name: 'PodiumSettings',
+      path: 'settings/streaming',
+      title: 'Live streaming',
+      component: PodiumScreen,
+      inSettings: { group: 'Sharing', icon: Radio, detail: 'To Podium, with your device key' },
+    },
+  ],
+  onStart({ streaming }) {
+    streaming.podium.onKeyRefused(() =>
+      toast('Podium refused the device key, so streaming is off. Check the key.', {
+        tone: 'bad',
+        action: { label: 'Open', onPress: () => openScreen('PodiumSettings') },
+      }),
+    );
+  },
+};

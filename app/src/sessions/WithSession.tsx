@@ -1,0 +1,39 @@
+import type { SessionLap } from '@rtd/core/analysis/stretch';
+import type { Session } from '@rtd/core/sessions/session';
+import { useQuery } from '@tanstack/react-query';
+import SearchX from 'lucide-react-native/icons/search-x';
+import type { ReactNode } from 'react';
+import { openTab } from '../navigation/routes';
+import { useCockpit } from '../state/contexts';
+import { Button } from '../ui/Button';
+import { EmptyState } from '../ui/EmptyState';
+import { Loaded } from '../ui/Loaded';
+import { Screen } from '../ui/Screen';
+import { useHidesTimes, useLaps } from './useSession';
+
+interface WithSessionProps {
+  id: string;
+  /** While times are hidden, it is given no laps. */
+  children(session: Session, laps: SessionLap[]): ReactNode;
+}
+
+const NO_LAPS: SessionLap[] = [];
+
+export function WithSession({ id, children }: WithSessionProps) {
+  const { sessions } = useCockpit();
+  const session = useQuery({ queryKey: ['session', id], queryFn: async () => (await sessions.get(id)) ?? null });
+  const laps = useLaps(id);
+  const hidesTimes = useHidesTimes(session.data);
+  if (session.data && laps.data) return children(session.data, hidesTimes ? NO_LAPS : laps.data);
+  return (
+    <Screen title="Session">
+      <Loaded<unknown> query={session.data ? laps : session} what="the session">
+        {() => (
+          <EmptyState icon={SearchX} title="No such session" detail="It was deleted, or is on another device.">
+            <Button label="All sessions" onPress={() => openTab('Analysis')} />
+          </EmptyState>
+        )}
+      </Loaded>
+    </Screen>
+  );
+}

@@ -1,0 +1,36 @@
+import type { SessionLap } from '@rtd/core/analysis/stretch';
+import type { Documents } from '@rtd/core/database/documents';
+import type { Session } from '@rtd/core/sessions/session';
+import { hideTimesPreference } from '@rtd/core/timing/preferences';
+import { sessionLaps } from '@rtd/core/timing/stored';
+import { useQuery } from '@tanstack/react-query';
+import { openScreen } from '../navigation/routes';
+import { useCockpit, usePreference } from '../state/contexts';
+
+export const WHOLE = 0;
+
+export const openSession = (sessionId: string) => openScreen('Session', { sessionId });
+
+export function openLap(sessionId: string, lap: number, at?: { corner: number; against: number }) {
+  openScreen('Lap', {
+    sessionId,
+    lap: String(lap),
+    ...(at && { corner: String(at.corner), against: String(at.against) }),
+  });
+}
+
+export async function readLaps(documents: Documents, sessionId: string): Promise<SessionLap[]> {
+  return (await documents.of(sessionLaps, sessionId).all()).map((lap) => ({ ...lap, sessionId }));
+}
+
+export function useLaps(sessionId: string) {
+  const { documents } = useCockpit();
+  return useQuery({
+    queryKey: ['documents', sessionLaps.name, sessionId, 'ofSession'],
+    queryFn: () => readLaps(documents, sessionId),
+  });
+}
+
+/** Where timing is banned, a session's times stay hidden until it has ended. */
+export const useHidesTimes = (session?: Session | null) =>
+  usePreference(hideTimesPreference)[0] && session?.status === 'recording';

@@ -1,0 +1,49 @@
+import { driverNamesPreference } from '@rtd/core/timing/preferences';
+import Check from 'lucide-react-native/icons/check';
+import { useState } from 'react';
+import { usePreference } from '../../state/contexts';
+import { toastFailure } from '../../state/toasts';
+import { Button } from '../../ui/Button';
+import { Icon } from '../../ui/Icon';
+import { ListRow } from '../../ui/ListRow';
+import { Sheet } from '../../ui/Sheet';
+import { Row, Stack } from '../../ui/stacks';
+import { TextField } from '../../ui/TextField';
+
+interface DriverSheetProps {
+  title: string;
+  driver: string | null;
+  onChange(driver: string | null): Promise<unknown>;
+  onClose(): void;
+}
+
+export function DriverSheet({ title, driver, onChange, onClose }: DriverSheetProps) {
+  const [names] = usePreference(driverNamesPreference);
+  const [typed, setTyped] = useState('');
+  function choose(name: string | null) {
+    onClose();
+    onChange(name).catch(toastFailure);
+  }
+  const newName = names.find((name) => name.toLowerCase() === typed.trim().toLowerCase()) ?? typed.trim();
+  const add = () => newName && choose(newName);
+  return (
+    <Sheet title={title} subtitle="Each driver has their own best and reference." onClose={onClose}>
+      <Row align="flex-end">
+        <TextField label="New driver" maxLength={30} value={typed} onChange={setTyped} onSubmitEditing={add} fill />
+        <Button label="Add" disabled={!newName} onPress={add} />
+      </Row>
+      <Stack role="radiogroup" aria-label="Driver" gap={0}>
+        {[...names, null].map((name) => (
+          <ListRow
+            key={name ?? ''}
+            role="radio"
+            aria-checked={name === driver}
+            title={name ?? 'Not named'}
+            trailing={name === driver && <Icon glyph={Check} tone="accent" />}
+            onPress={() => choose(name)}
+          />
+        ))}
+      </Stack>
+    </Sheet>
+  );
+}

@@ -1,0 +1,144 @@
+import { nameOf } from '@rtd/core/analysis/stretch';
+import { formatLapTime } from '@rtd/core/channels/numbers';
+import { rivalOf } from '@rtd/core/timing/laps/bests';
+import { holdsMoment, isRun, scoredMs, type Lap } from '@rtd/core/timing/laps/lap';
+import { pinnedLapPreference } from '@rtd/core/timing/preferences';
+import { MOST_CONES, sessionLaps, type LapEdit } from '@rtd/core/timing/stored';
+import { capitalize, compact } from 'es-toolkit';
+import Minus from 'lucide-react-native/icons/minus';
+import Plus from 'lucide-react-native/icons/plus';
+import { useState } from 'react';
+import { openScreen } from '../../navigation/routes';
+import { useCockpit, usePreference } from '../../state/contexts';
+import { useLive } from '../../state/live';
+import { useDocuments } from '../../state/stored';
+import { toast, toastFailure } from '../../state/toasts';
+import { Button, IconButton } from '../../ui/Button';
+import { ListRow } from '../../ui/ListRow';
+import { Sheet } from '../../ui/Sheet';
+import { Row, Stack } from '../../ui/stacks';
+import { Text } from '../../ui/Text';
+import { Toggle } from '../../ui/Toggle';
+import { DriverSheet } from './DriverSheet';
+import { lapNotes } from './lapNotes';
+
+interface LapSheetProps {
+  sessionId: string;
+  lap: Lap;
+  hideTimes?: boolean;
+  onClose(): void;
+}
+
+const rivalName = (rival: Lap, { driver }: Lap) =>
+  rival.driver && rival.driver !== driver ? `${rival.driver}’s best` : nameOf(rival);
+
+/** Everything that can be said of one lap of any session. */
+export function LapSheet({ sessionId, lap: opened, hideTimes, onClose }: LapSheetProps) {
+  const { timing } = useCockpit();
+  const stored = useDocuments(sessionLaps, sessionId).data;
+  // The disk runs a moment behind the session on the dash.
+  const laps = useLive((state) => (state.timing.sessionId === sessionId ? state.timing.laps : stored)) ?? [];
+  const lap = laps.find((each) => holdsMoment(each, opened.halfwayMs)) ?? opened;
+  const [pin, setPin] = usePreference(pinnedLapPreference);
+  const [isNaming, setNaming] = useState(false);
+  // Counted here, since a second tap may come before the first is stored.
+  const [cones, setCones] = useState(opened.cones);
+  const name = capitalize(nameOf(lap));
+  const rival = hideTimes ? undefined : rivalOf(lap, laps);
+  const edit = (change: LapEdit) => timing.editLap(sessionId, lap, change);
+
+  function countCones(count: number) {
+    setCones(count);
+    edit({ cones: count }).catch((error) => {
+      setCones(lap.cones);
+      toastFailure(error);
+    });
+  }
+
+  function compareWith({ number }: Lap) {
+    onClose();
+    openScreen('Lap', { sessionId, lap: String(lap.number), against: String(number) });
+  }
+
+  async function exclude(excluded: boolean) {
+    await edit({ excluded });
+    if (!excluded) return;
+    onClose();
+    toast(`${name} excluded.`, { action: { label: 'Undo', onPress: () => edit({ excluded: false }) } });
+  }
+
+  if (isNaming) {
+    const title = `Who drove ${name.toLowerCase()}?`;
+    return (
+      <DriverSheet
+        title={title}
+        driver={lap.driver}
+        onChange={(driver) => edit({ driver })}
+        onClose={() => setNaming(false)}
+      />
+    );
+  }
+  return (
+    <Sheet
+      title={name}
+      subtitle={compact([!hideTimes && formatLapTime(scoredMs(lap)), lapNotes(lap)]).join(' · ')}
+      onClose={onClose}
+      footer={
+        rival && (
+          <Button kind="filled" label={`Compare with ${rivalName(rival, lap)}`} onPress={() => compareWith(rival)} />
+        )
+      }
+    >
+      <Stack gap={0}>
+        <ListRow title="Driver" detail={lap.driver ?? 'Not named'} onPress={() => setNaming(true)} />
+        <ListRow
+          title="Cones"
+          detail="Each adds its penalty to the time."
+          trailing={
+            <Row>
+              <IconButton
+                label="One cone fewer"
+                icon={Minus}
+                tone="accent"
+                disabled={cones === 0}
+                onPress={() => countCones(cones - 1)}
+              />
+              <Text kind="title" aria-live="polite">
+                {cones}
+              </Text>
+              <IconButton
+                label="One cone more"
+                icon={Plus}
+                tone="accent"
+                disabled={cones === MOST_CONES}
+                onPress={() => countCones(cones + 1)}
+              />
+            </Row>
+          }
+        />
+        {isRun(lap) && (
+          <Toggle
+            label="Did not finish"
+            help="Off course, or a gate missed."
+            value={lap.didNotFinish}
+            onChange={(didNotFinish) => edit({ didNotFinish })}
+          />
+        )}
+        {lap.distanceM > 0 && (
+          <Toggle
+            label="Pin as the reference"
+            help="Every driver’s delta is measured against it."
+            value={pin?.sessionId === sessionId && holdsMoment(lap, pin.atMs)}
+            onChange={(isOn) => setPin(isOn ? { sessionId, atMs: lap.halfwayMs } : null)}
+          />
+        )}
+        <Toggle
+          label="Exclude"
+          help="It stays in the list, but counts towards no best."
+          value={lap.excluded}
+          onChange={exclude}
+        />
+      </Stack>
+    </Sheet>
+  );
+}

@@ -1,0 +1,119 @@
+import { formatDelta, formatLapTime, formatSplit } from '@rtd/core/channels/numbers';
+import { bestLap, theoreticalBest } from '@rtd/core/timing/laps/bests';
+import { lapWord, scoredMs, type Lap } from '@rtd/core/timing/laps/lap';
+import { cumulativeMs, standingsOf } from '@rtd/core/timing/laps/standings';
+import { range } from 'es-toolkit';
+import { useMemo } from 'react';
+import { FlatList, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Divider, Row } from '../../ui/stacks';
+import { Text } from '../../ui/Text';
+import { space, touch } from '../../ui/tokens';
+import { columns, LapRow, WIDTHS } from './LapRow';
+
+export const SPLIT_VIEWS = [
+  { value: 'each', label: 'Each' },
+  { value: 'cumulative', label: 'Cumulative' },
+] as const;
+
+export type SplitView = (typeof SPLIT_VIEWS)[number]['value'];
+
+interface LapTableProps {
+  laps: readonly Lap[];
+  splits?: SplitView;
+  newestFirst?: boolean;
+  /** For a mouse. */
+  dense?: boolean;
+  /** Laps are listed without their times. */
+  hideTimes?: boolean;
+  /** Marks a selected lap. */
+  colourOf?(lap: Lap): string | undefined;
+  onPress?(lap: Lap): unknown;
+}
+
+/** Laps with their gaps, splits and the theoretical best. It fills its parent and scrolls by itself. */
+export function LapTable({ laps, splits, newestFirst, dense, hideTimes = false, colourOf, onPress }: LapTableProps) {
+  const scale = Math.max(1, useWindowDimensions().fontScale);
+  const standings = useMemo(() => standingsOf(laps), [laps]);
+  const rows = useMemo(() => (newestFirst ? [...laps].reverse() : laps), [laps, newestFirst]);
+  const sectorCount = hideTimes ? 0 : laps.reduce((most, lap) => Math.max(most, lap.sectorMs.length), 0);
+  const minWidth = scale * (WIDTHS.lap + WIDTHS.time + WIDTHS.gap + sectorCount * WIDTHS.sector) + 2 * space.s;
+  const height = scale * (dense ? 40 : touch.finger);
+  const firstMarked = rows.findIndex((lap) => colourOf?.(lap));
+  const shared = { sectorCount, height, hideTimes, onPress, isCumulative: splits === 'cumulative' };
+  return (
+    <ScrollView horizontal tabIndex={0} style={styles.fills} contentContainerStyle={[styles.table, { minWidth }]}>
+      <Row gap={0} style={[columns.row, styles.edge]}>
+        <Text kind="label" style={columns.lap}>
+          {` ${lapWord(laps[0])}`}
+        </Text>
+        <Text kind="label" style={columns.time}>
+          Time
+        </Text>
+        <Text kind="label" style={columns.gap}>
+          Gap
+        </Text>
+        {range(sectorCount).map((sector) => (
+          <View key={sector} style={columns.sector}>
+            <Text kind="label" style={columns.inset}>
+              {shared.isCumulative && sector > 0 ? `S1–${sector + 1}` : `S${sector + 1}`}
+            </Text>
+          </View>
+        ))}
+      </Row>
+      <Divider />
+      <FlatList
+        tabIndex={0}
+        nestedScrollEnabled
+        style={styles.fills}
+        data={rows}
+        initialScrollIndex={firstMarked > 5 ? firstMarked - 2 : undefined}
+        windowSize={5}
+        initialNumToRender={14}
+        keyExtractor={({ number }) => String(number)}
+        getItemLayout={(_, index) => ({ index, length: height, offset: height * index })}
+        renderItem={({ item }) => (
+          <LapRow {...shared} lap={item} standing={standings.of(item)} colour={colourOf?.(item)} />
+        )}
+      />
+      {!hideTimes && <IdealRow laps={laps} isCumulative={shared.isCumulative} />}
+    </ScrollView>
+  );
+}
+
+function IdealRow({ laps, isCumulative }: { laps: readonly Lap[]; isCumulative: boolean }) {
+  const [ideal, best] = useMemo(() => [theoreticalBest(laps), bestLap(laps)] as const, [laps]);
+  if (!ideal || !best) return null;
+  const eachMs = ideal.sectors.map(({ timeMs }) => timeMs);
+  const sources = ideal.sectors.map(({ lapNumber }) => lapNumber);
+  const word = lapWord(best).toLowerCase();
+  const label = `Theoretical best ${formatLapTime(ideal.timeMs)}, from ${word}s ${sources.join(', ')}`;
+  return (
+    <>
+      <Divider />
+      <Row role="group" accessible aria-label={label} gap={0} align="baseline" style={[columns.row, styles.edge]}>
+        <Text kind="label" style={columns.lap}>
+          Ideal
+        </Text>
+        <Text kind="strong" style={columns.time}>
+          {formatLapTime(ideal.timeMs)}
+        </Text>
+        <Text tone={ideal.timeMs < scoredMs(best) ? 'good' : 'muted'} style={columns.gap}>
+          {formatDelta(ideal.timeMs - scoredMs(best))}
+        </Text>
+        {(isCumulative ? cumulativeMs(eachMs) : eachMs).map((ms, sector) => (
+          <View key={sector} style={columns.sector}>
+            <Text kind="small" align="right" style={columns.inset}>
+              {`${formatSplit(ms)}\n${word}\u00a0${sources[sector]}`}
+            </Text>
+          </View>
+        ))}
+      </Row>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  fills: { flex: 1 },
+  table: { flex: 1, flexDirection: 'column' },
+  edge: { paddingVertical: space.s },
+});

@@ -1,4 +1,0 @@
-import type { Rank } from '@rtd/core/timing/laps/standings';
-import type { Tone } from '../../ui/tokens';
-
-export const RANK_TONES: Record<Rank, Tone> = { overall: 'best', driver: 'good', plain: 'text', slow: 'muted' };

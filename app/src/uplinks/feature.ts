@@ -1,0 +1,4 @@
+import type { Feature } from '../navigation/feature';
+import { UplinkBadge } from './UplinkBadge';
+
+export const uplinksFeature: Feature = { Badge: UplinkBadge };

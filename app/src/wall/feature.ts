@@ -1,0 +1,25 @@
+import MonitorDot from 'lucide-react-native/icons/monitor-dot';
+import type { Feature } from '../navigation/feature';
+import { toast } from '../state/toasts';
+import { PitWallScreen } from './uplink/PitWallScreen';
+
+declare module '../navigation/routes' {
+  interface Routes {
+    PitWallSettings: undefined;
+  }
+}
+
+export const wallFeature: Feature = {
+  screens: [
+    {
+      name: 'PitWallSettings',
+      path: 'settings/pit-wall',
+      title: 'Pit wall',
+      component: PitWallScreen,
+      inSettings: { group: 'Sharing', icon: MonitorDot, detail: 'A private live page for your crew' },
+    },
+  ],
+  onStart({ streaming }) {
+    streaming.wall.onRemoved(() => toast('This phone was taken off the team’s pit wall.', { tone: 'bad' }));
+  },
+};

@@ -1,0 +1,73 @@
+import { describeAlarm } from '@rtd/core/alarms/wording';
+import { formatLapTime } from '@rtd/core/channels/numbers';
+import type { WatchedCar } from '@rtd/core/wall/viewer/watchedCar';
+import { compact } from 'es-toolkit';
+import { ScrollView, StyleSheet } from 'react-native';
+import { useUnits } from '../../state/contexts';
+import { useWatched } from '../../state/useWatched';
+import { Chip } from '../../ui/Chip';
+import { Row, Stack } from '../../ui/stacks';
+import { Text } from '../../ui/Text';
+import { useTheme } from '../../ui/theme';
+import { RADIUS, space } from '../../ui/tokens';
+import { Touch } from '../../ui/Touch';
+import { CarPlate } from '../team/CarPlate';
+import { WhereChip } from './CarBadges';
+
+interface CarStripProps {
+  cars: readonly WatchedCar[];
+  chosen: WatchedCar;
+  onChoose(carId: string): void;
+}
+
+/** Every car of the team at a glance, so that trouble in one shows while another is being watched. */
+export function CarStrip({ cars, chosen, onChoose }: CarStripProps) {
+  return (
+    <ScrollView horizontal role="radiogroup" aria-label="Car" style={styles.strip} contentContainerStyle={styles.cars}>
+      {cars.map((car) => (
+        <CarSummary key={car.id} car={car} isChosen={car === chosen} onPress={() => onChoose(car.id)} />
+      ))}
+    </ScrollView>
+  );
+}
+
+function CarSummary({ car, isChosen, onPress }: { car: WatchedCar; isChosen: boolean; onPress(): void }) {
+  const theme = useTheme();
+  const units = useUnits();
+  const { status, records } = useWatched(car.state);
+  const [last, alarm] = [records.laps.at(-1), status?.alarms[0]];
+  const look = { backgroundColor: theme.surface, borderColor: isChosen ? theme.accent : theme.surface };
+  return (
+    <Touch role="radio" aria-checked={isChosen} onPress={onPress} style={[styles.car, look]}>
+      <CarPlate number={car.number} isLit={isChosen} />
+      <Stack gap={0}>
+        <Text kind="strong">
+          {compact([
+            status?.driver,
+            last ? `Lap ${last.number} · ${formatLapTime(last.timeMs, 2)}` : 'No laps yet',
+          ]).join(' · ')}
+        </Text>
+        <Row gap="xs">
+          <WhereChip car={car} />
+          {alarm && (
+            <Chip solid tone={alarm.level === 'alarm' ? 'bad' : 'warn'} label={describeAlarm(alarm, units).title} />
+          )}
+        </Row>
+      </Stack>
+    </Touch>
+  );
+}
+
+const styles = StyleSheet.create({
+  strip: { flexGrow: 0, flexShrink: 0 },
+  cars: { gap: space.s, paddingHorizontal: space.m, paddingBottom: space.s },
+  car: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.m,
+    padding: space.s,
+    paddingRight: space.l,
+    borderWidth: 1,
+    borderRadius: RADIUS,
+  },
+});

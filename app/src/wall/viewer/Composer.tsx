@@ -1,0 +1,84 @@
+import { LONGEST_MESSAGE } from '@rtd/core/wall/wire/orders';
+import { useMutation } from '@tanstack/react-query';
+import Pencil from 'lucide-react-native/icons/pencil';
+import SendHorizontal from 'lucide-react-native/icons/send-horizontal';
+import { useState } from 'react';
+import { Button, IconButton } from '../../ui/Button';
+import { Row, Stack } from '../../ui/stacks';
+import { Text } from '../../ui/Text';
+import { TextField } from '../../ui/TextField';
+import { useTheme } from '../../ui/theme';
+import { RADIUS, space } from '../../ui/tokens';
+import { useWall, type CarPanelProps } from './context';
+import { CorrectionSheet } from './CorrectionSheet';
+
+const CANNED = [
+  ['Pit now', 'Pit next lap', 'Fuel OK?'],
+  ['Yellow flag', 'Save fuel', 'Push'],
+];
+
+export function Composer({ car }: CarPanelProps) {
+  const wall = useWall();
+  const { accent } = useTheme();
+  const [isCorrecting, setCorrecting] = useState(false);
+  const [typed, setTyped] = useState('');
+  const {
+    mutate: send,
+    isPending,
+    error,
+  } = useMutation({
+    mutationFn: (text: string) => wall.send(car.id, { kind: 'message', text }),
+    onSuccess: (_sent, text) => setTyped((now) => (now === text ? '' : now)),
+  });
+  const sendTyped = () => typed.trim() && !isPending && send(typed);
+  return (
+    <Stack>
+      <Row style={{ marginVertical: -space.s }}>
+        <Text kind="label" fill>
+          Send to the car
+        </Text>
+        <Button
+          kind="plain"
+          label="Driver, fuel"
+          aria-label="Correct driver, fuel"
+          icon={Pencil}
+          onPress={() => setCorrecting(true)}
+        />
+      </Row>
+      {CANNED.map((texts) => (
+        <Row key={texts[0]} align="stretch">
+          {texts.map((text) => (
+            <Button
+              key={text}
+              label={text}
+              onPress={() => send(text)}
+              style={{ flex: 1, flexGrow: 1, paddingHorizontal: 0 }}
+            />
+          ))}
+        </Row>
+      ))}
+      <Row align="flex-start">
+        <TextField
+          label="Message"
+          hideLabel
+          fill
+          placeholder="Write a message"
+          maxLength={LONGEST_MESSAGE}
+          enterKeyHint="send"
+          value={typed}
+          error={error ? `Not sent. ${error.message}` : undefined}
+          onChange={setTyped}
+          onSubmitEditing={sendTyped}
+        />
+        <IconButton
+          label="Send"
+          icon={SendHorizontal}
+          tone="bg"
+          onPress={sendTyped}
+          style={{ backgroundColor: accent, borderRadius: RADIUS }}
+        />
+      </Row>
+      {isCorrecting && <CorrectionSheet car={car} onClose={() => setCorrecting(false)} />}
+    </Stack>
+  );
+}

@@ -1,0 +1,103 @@
+import type { WatchedCar } from '@rtd/core/wall/viewer/watchedCar';
+import Activity from 'lucide-react-native/icons/activity';
+import ChartLine from 'lucide-react-native/icons/chart-line';
+import Link from 'lucide-react-native/icons/link';
+import Settings from 'lucide-react-native/icons/settings';
+import { useState } from 'react';
+import { StyleSheet, useWindowDimensions } from 'react-native';
+import { RaceClocks } from '../../race/board/RaceClocks';
+import type { RaceTileProps } from '../../race/board/tile';
+import { useWatched } from '../../state/useWatched';
+import { IconButton } from '../../ui/Button';
+import { Row, Stack } from '../../ui/stacks';
+import { Text } from '../../ui/Text';
+import { space } from '../../ui/tokens';
+import { useWindowClass } from '../../ui/useWindowClass';
+import { CarPlate } from '../team/CarPlate';
+import { LinkSheet } from '../team/LinkSheet';
+import { AgeBadge, GpsBadge, PhoneBadge, WhereChip } from './CarBadges';
+import { useWall, type Team } from './context';
+import { RacePart } from './Race';
+import { WallSettings } from './WallSettings';
+
+interface HeaderProps {
+  team: Team;
+  car: WatchedCar;
+  onTraces(): void;
+  onReview(): void;
+}
+
+const LARGE_CLOCKS_FROM = 1200;
+
+export function Header({ team, car, onTraces, onReview }: HeaderProps) {
+  const { viewerLink } = useWall();
+  const { status } = useWatched(car.state);
+  const [{ size }, { width }] = [useWindowClass(), useWindowDimensions()];
+  const isCompact = size === 'compact';
+  const isOneRow = size === 'wide';
+  const [sheet, setSheet] = useState<'share' | 'settings'>();
+  const close = () => setSheet(undefined);
+
+  const badges = (
+    <Row gap={isCompact ? 's' : 'm'} wrap style={styles.shrinks}>
+      {isCompact ? <WhereChip car={car} /> : <GpsBadge car={car} />}
+      <PhoneBadge car={car} />
+      <AgeBadge car={car} />
+    </Row>
+  );
+  const clocks = (
+    <RacePart as={isOneRow && width < LARGE_CLOCKS_FROM ? StackedClocks : RaceClocks} car={car} style={styles.clocks} />
+  );
+  const settings = <IconButton label="Settings" icon={Settings} onPress={() => setSheet('settings')} />;
+  return (
+    <Stack role="banner" gap={0} style={styles.header}>
+      <Row gap="m">
+        <CarPlate number={car.number} />
+        <Stack gap={0} fill>
+          <Row gap="m">
+            <Text
+              kind={isCompact ? 'heading' : 'title'}
+              role="heading"
+              aria-level={1}
+              numberOfLines={1}
+              style={styles.shrinks}
+            >
+              {team.name}
+            </Text>
+            {!isCompact && <WhereChip car={car} />}
+          </Row>
+          <Text kind="small" numberOfLines={1}>
+            {status?.driver ?? 'Pit wall'} · {status?.trackName ?? 'No track yet'}
+          </Text>
+        </Stack>
+        {isOneRow && clocks}
+        {isOneRow && badges}
+        <Row gap={0} style={styles.buttons}>
+          {!isCompact && <IconButton label="Traces" icon={Activity} tone="text" onPress={onTraces} />}
+          <IconButton label="Analysis" icon={ChartLine} tone="text" onPress={onReview} />
+          <IconButton label="Share link" icon={Link} tone="text" onPress={() => setSheet('share')} />
+          {!isCompact && settings}
+        </Row>
+      </Row>
+      {!isOneRow && (
+        <Row justify="space-between" gap={0}>
+          {badges}
+          <Row gap={0} style={styles.buttons}>
+            {isCompact ? settings : clocks}
+          </Row>
+        </Row>
+      )}
+      {sheet === 'share' && <LinkSheet role="viewer" getLink={viewerLink} onClose={close} />}
+      {sheet === 'settings' && <WallSettings car={car} isCrew={team.role === 'crew'} onClose={close} />}
+    </Stack>
+  );
+}
+
+const StackedClocks = (props: RaceTileProps) => <RaceClocks {...props} isStacked />;
+
+const styles = StyleSheet.create({
+  header: { paddingHorizontal: space.m, paddingVertical: space.s },
+  clocks: { marginRight: space.m },
+  shrinks: { flexShrink: 1 },
+  buttons: { marginRight: -space.s },
+});

@@ -1,0 +1,45 @@
+import { partition } from 'es-toolkit';
+import { ScrollView, StyleSheet } from 'react-native';
+import { useWatched } from '../../state/useWatched';
+import { Panel } from '../../ui/Panel';
+import { Text } from '../../ui/Text';
+import { space } from '../../ui/tokens';
+import { ConcernCard, useConcerns } from './Alarms';
+import { Composer } from './Composer';
+import { useWall, type CarPanelProps } from './context';
+import { OrderCard } from './OrderCard';
+
+export function MessagesPanel({ car, canSend, fills }: CarPanelProps & { canSend: boolean; fills: boolean }) {
+  const orders = useWatched(useWall().state).orders.filter(({ carId }) => carId === car.id);
+  const concerns = useConcerns(car);
+  const [past, present] = partition(concerns, ({ level }) => level === 'past');
+  return (
+    <Panel role="region" aria-label="Messages and alarms" title="Messages and alarms" style={styles.grows}>
+      <ScrollView
+        tabIndex={0}
+        nestedScrollEnabled
+        style={fills ? styles.filling : styles.capped}
+        contentContainerStyle={styles.list}
+      >
+        {present.map((concern) => (
+          <ConcernCard key={concern.title} {...concern} />
+        ))}
+        {orders.map((sent) => (
+          <OrderCard key={sent.id} {...sent} />
+        ))}
+        {past.map((concern, index) => (
+          <ConcernCard key={index} {...concern} />
+        ))}
+        {concerns.length + orders.length === 0 && <Text tone="muted">All quiet.</Text>}
+      </ScrollView>
+      {canSend && <Composer car={car} />}
+    </Panel>
+  );
+}
+
+const styles = StyleSheet.create({
+  grows: { flexGrow: 1 },
+  filling: { flexGrow: 1, height: 120 },
+  capped: { maxHeight: 220 },
+  list: { gap: space.s },
+});

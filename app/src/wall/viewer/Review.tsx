@@ -1,0 +1,91 @@
+import { formatClock } from '@rtd/core/channels/numbers';
+import { recordsOf } from '@rtd/core/wall/viewer/archive';
+import type { ArchivedSession } from '@rtd/core/wall/wire/downlink';
+import { useQuery } from '@tanstack/react-query';
+import CalendarClock from 'lucide-react-native/icons/calendar-clock';
+import ChartLine from 'lucide-react-native/icons/chart-line';
+import Download from 'lucide-react-native/icons/download';
+import RefreshCw from 'lucide-react-native/icons/refresh-cw';
+import { DateTime } from 'luxon';
+import { useState } from 'react';
+import { LapWorkspace } from '../../analysis/lap/LapWorkspace';
+import { ExportSheet } from '../../logs/ExportSheet';
+import { IconButton } from '../../ui/Button';
+import { EmptyState } from '../../ui/EmptyState';
+import { Loaded } from '../../ui/Loaded';
+import { Screen } from '../../ui/Screen';
+import { ChoiceSheet } from '../../ui/Select';
+import { Row } from '../../ui/stacks';
+import { useWall, type CarPanelProps } from './context';
+
+const titleOf = ({ startedUtcMs, startMs, endMs }: ArchivedSession) =>
+  `${DateTime.fromMillis(startedUtcMs).toFormat('ccc d LLL yyyy, HH:mm')} · ${formatClock(endMs - startMs)}`;
+
+/** The Analysis screens, over the server's copy of a session. They hold still while the race goes on. */
+export function Review({ car, lap }: CarPanelProps & { lap?: number }) {
+  const { archive } = useWall();
+  const [chosenId, setChosenId] = useState<string>();
+  const [sheet, setSheet] = useState<'sessions' | 'download'>();
+  const close = () => setSheet(undefined);
+
+  const query = useQuery({
+    queryKey: ['wallReview', car.id, chosenId],
+    gcTime: 0,
+    async queryFn() {
+      const sessions = (await archive.sessions()).filter(({ carId }) => carId === car.id);
+      const session = sessions.find(({ id }) => id === (chosenId ?? car.state.get().sessionId)) ?? sessions[0];
+      return session ? { sessions, session, ...recordsOf(await archive.pages(session.id)) } : null;
+    },
+  });
+  const { data } = query;
+  if (!data) {
+    return (
+      <Screen title="Analysis">
+        <Loaded query={query} what="the session">
+          {() => <EmptyState icon={ChartLine} title="No sessions yet" detail="One begins when the car moves." />}
+        </Loaded>
+      </Screen>
+    );
+  }
+
+  const actions = (
+    <Row gap={0}>
+      <IconButton label="Load new laps" icon={RefreshCw} onPress={() => query.refetch({ throwOnError: true })} />
+      <IconButton label="Sessions" icon={CalendarClock} onPress={() => setSheet('sessions')} />
+      <IconButton label="Download" icon={Download} onPress={() => setSheet('download')} />
+    </Row>
+  );
+  return (
+    <>
+      <LapWorkspace
+        key={data.session.id}
+        title="Analysis"
+        subtitle={titleOf(data.session)}
+        actions={actions}
+        reader={archive.reader}
+        session={data.session}
+        laps={data.laps}
+        initialLap={chosenId ? undefined : lap}
+      />
+      {sheet === 'sessions' && (
+        <ChoiceSheet
+          label="Sessions"
+          options={data.sessions.map((session) => ({ value: session.id, label: titleOf(session) }))}
+          value={data.session.id}
+          onChange={setChosenId}
+          onClose={close}
+        />
+      )}
+      {sheet === 'download' && (
+        <ExportSheet
+          reader={archive.reader}
+          session={data.session}
+          laps={data.laps}
+          timedTrack={data.track[0]}
+          title={`Car ${car.number}`}
+          onClose={close}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,41 @@
+import type { Channel } from '@rtd/core/channels/channel';
+import { labelOf } from '@rtd/core/channels/labels';
+import { Figure } from '../../instruments/Figure';
+import { Caption, Tile } from '../../instruments/Tile';
+import { useWatched } from '../../state/useWatched';
+import { Row, Stack } from '../../ui/stacks';
+import { usePolled } from '../../ui/usePolled';
+import type { CarPanelProps } from './context';
+import { Sparkline } from './Sparkline';
+import { useReadout } from './useReadout';
+
+const REDRAW_MS = 1000;
+
+interface TraceTileProps extends CarPanelProps {
+  channel: Channel;
+  minutes: number;
+  /** Gives the trace most of the width, and names its lowest and highest value. */
+  isDetailed?: boolean;
+}
+
+/** A channel's value, and how it got there. */
+export function TraceTile({ car, channel, minutes, isDetailed, style }: TraceTileProps) {
+  const { display, text } = useReadout(car, channel);
+  const alarm = useWatched(car.state).status?.alarms.find((raised) => raised.channel.name === channel.name);
+  const trace = usePolled(
+    () => car.history.trace(channel, car.nowMs(), minutes * 60_000, isDetailed ? 120 : 30),
+    REDRAW_MS,
+  );
+  const label = labelOf(channel.name);
+  const aside = isDetailed ? `${display.format(trace.min)} to ${display.format(trace.max)}` : display.units;
+  return (
+    <Tile role="group" aria-label={label} label={label} alarm={alarm} aside={<Caption>{aside}</Caption>} style={style}>
+      <Row align="stretch" gap="xs" fill>
+        <Stack justify="flex-end" style={{ flex: isDetailed ? 0.45 : 1.2 }}>
+          <Figure size={32} text={text} after={isDetailed ? display.units : ''} />
+        </Stack>
+        <Sparkline trace={trace} leastRange={10 * 10 ** -channel.precision} />
+      </Row>
+    </Tile>
+  );
+}

@@ -1,0 +1,78 @@
+import { unitsPreference } from '@rtd/core/channels/display';
+import type { WatchedCar } from '@rtd/core/wall/viewer/watchedCar';
+import CarFront from 'lucide-react-native/icons/car-front';
+import { useEffect, useRef, useState } from 'react';
+import { usePreference } from '../../state/contexts';
+import { useWatched } from '../../state/useWatched';
+import { EmptyState } from '../../ui/EmptyState';
+import { Fenced } from '../../ui/Fenced';
+import { BackContext } from '../../ui/Screen';
+import { Stack } from '../../ui/stacks';
+import { useWindowClass } from '../../ui/useWindowClass';
+import { AlarmStrip } from './Alarms';
+import { Board } from './Board';
+import { CarStrip } from './CarStrip';
+import type { Team } from './context';
+import { Header } from './Header';
+import { Review } from './Review';
+import { Traces } from './Traces';
+
+type Page = { name: 'board' | 'traces' } | { name: 'review'; lap?: number };
+
+export function Wall({ team }: { team: Team }) {
+  const [carId, setCarId] = useState<string>();
+  const [page, setPage] = useState<Page>({ name: 'board' });
+  const isWide = useWindowClass().size === 'wide';
+  const car = team.cars.find(({ id }) => id === carId) ?? team.cars[0];
+  if (!car) {
+    return (
+      <EmptyState
+        icon={CarFront}
+        title={`${team.name} has no car`}
+        detail="On the car’s phone, open Settings, Pit wall, and join with the crew link."
+      />
+    );
+  }
+  return (
+    <>
+      <UnitsOf car={team.cars[0]} />
+      <Header
+        team={team}
+        car={car}
+        onTraces={() => setPage({ name: 'traces' })}
+        onReview={() => setPage({ name: 'review' })}
+      />
+      {team.cars.length > 1 && <CarStrip cars={team.cars} chosen={car} onChoose={setCarId} />}
+      <Stack key={car.id} role="main" gap={0} fill>
+        {!(isWide && page.name === 'board') && <AlarmStrip car={car} />}
+        <BackContext value={() => setPage({ name: 'board' })}>
+          <Fenced key={page.name}>
+            {page.name === 'board' && (
+              <Board
+                team={team}
+                car={car}
+                onTraces={() => setPage({ name: 'traces' })}
+                onLap={(lap) => setPage({ name: 'review', lap })}
+              />
+            )}
+            {page.name === 'traces' && <Traces car={car} />}
+            {page.name === 'review' && <Review car={car} lap={page.lap} />}
+          </Fenced>
+        </BackContext>
+      </Stack>
+    </>
+  );
+}
+
+/** A wall starts in the units that the driver sees, so that both mean the same by a number. */
+function UnitsOf({ car }: { car: WatchedCar }) {
+  const units = useWatched(car.state).status?.units;
+  const [, setUnits] = usePreference(unitsPreference);
+  const isSet = useRef(false);
+  useEffect(() => {
+    if (!units || isSet.current) return;
+    isSet.current = true;
+    void setUnits(units);
+  }, [units, setUnits]);
+  return null;
+}

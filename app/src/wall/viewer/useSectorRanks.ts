@@ -1,0 +1,16 @@
+import { standingsOf, type Rank } from '@rtd/core/timing/laps/standings';
+import type { WatchedCar } from '@rtd/core/wall/viewer/watchedCar';
+import { useMemo } from 'react';
+import { useWatched } from '../../state/useWatched';
+
+/** Of the sectors completed in the lap under way. */
+export function useSectorRanks(car: WatchedCar): Rank[] {
+  const { status, records } = useWatched(car.state);
+  const standings = useMemo(() => standingsOf(records.laps), [records.laps]);
+  const last = records.laps.at(-1);
+  return useMemo(() => {
+    if (!status?.lap) return [];
+    const { sectorMs } = status.lap;
+    return last ? standings.sectorRanks({ ...last, sectorMs, driver: status.driver }) : sectorMs.map(() => 'plain');
+  }, [standings, last, status]);
+}
