@@ -3,6 +3,7 @@ import { createListeners } from '@rtd/core/base/listeners';
 import { memorySecrets } from '@rtd/core/base/memorySecrets';
 import { watched } from '@rtd/core/base/watched';
 import { createReadings } from '@rtd/core/channels/readings';
+import { loggerSource } from '@rtd/core/logger/loggerSource';
 import { findInterrupted } from '@rtd/core/recording/interrupted';
 import { createRecorder } from '@rtd/core/recording/recorder';
 import { createFeed } from '@rtd/core/sources/feed';
@@ -37,8 +38,11 @@ export async function testCar({ sql = nodeSqlite(), clock = testClock() } = {}) 
     speech: { say: (words) => spoken.push(words) },
   };
   const interrupted = await findInterrupted(storage);
-  const feed = createFeed(base, interrupted?.nowMs);
+  const feed = createFeed({ ...base, sources: [loggerSource(connection)] }, interrupted);
   const recorder = createRecorder({ ...base, feed }, interrupted?.session);
+  feed.onSample(recorder.take);
+  feed.onGap(recorder.markGap);
+  feed.onTick(recorder.tick);
   const send = (channels, values) => frames.emit({ channels, values: Float64Array.from(values) });
   return { ...base, sql, clock, feed, recorder, spoken, send };
 }

@@ -3,6 +3,7 @@ import { memorySecrets } from '@rtd/core/base/memorySecrets';
 import { createReadings } from '@rtd/core/channels/readings';
 import { createConnection } from '@rtd/core/logger/connection';
 import { searchLinkPreference } from '@rtd/core/logger/devices';
+import { loggerSource } from '@rtd/core/logger/loggerSource';
 import { createRecorder } from '@rtd/core/recording/recorder';
 import { createFeed } from '@rtd/core/sources/feed';
 import { openStorage } from '@rtd/core/storage/storage';
@@ -37,8 +38,11 @@ export async function phoneIn(paddock, { clock, link = 'ble', sql = nodeSqlite()
   const transports = simulatedTransports(paddock, clock);
   const base = { ...storage, sql, transports, readings: createReadings(clock), secrets: memorySecrets() };
   const connection = createConnection(base);
-  const feed = createFeed({ ...base, connection });
-  const recorder = createRecorder({ ...base, connection, feed });
+  const feed = createFeed({ ...base, sources: [loggerSource(connection)] });
+  const recorder = createRecorder({ ...base, feed });
+  feed.onSample(recorder.take);
+  feed.onGap(recorder.markGap);
+  feed.onTick(recorder.tick);
   connection.start();
   return { ...base, connection, feed, recorder, state: connection.state.get };
 }

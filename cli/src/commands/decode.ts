@@ -1,6 +1,6 @@
 import { UserError } from '@rtd/core/base/errors';
 import { createCaptureReader } from '@rtd/core/logger/capture';
-import type { Frame } from '@rtd/core/logger/frame';
+import type { Frame } from '@rtd/core/sources/source';
 import { parseArgs } from 'node:util';
 import { oneLine, print } from '../terminal.ts';
 

@@ -3,6 +3,7 @@ import type { Secrets, Speech } from '../base/ports.ts';
 import { createReadings } from '../channels/readings.ts';
 import { createLiveDash } from '../dash/liveDash.ts';
 import { createConnection, type ConnectionPorts } from '../logger/connection.ts';
+import { loggerSource } from '../logger/loggerSource.ts';
 import { createLiveMath } from '../math/liveMath.ts';
 import type { ServerPorts } from '../ourServer/address.ts';
 import { createEndurance } from '../race/endurance.ts';
@@ -28,8 +29,11 @@ export async function startCockpit(storage: Storage, ports: CockpitPorts) {
   const base = { ...ports, ...storage, readings: createReadings(storage.clock) };
 
   const connection = await createConnection(base);
-  const feed = createFeed({ ...base, connection }, interrupted?.nowMs);
-  const recorder = createRecorder({ ...base, connection, feed }, interrupted?.session);
+  const feed = createFeed({ ...base, sources: [loggerSource(connection)] }, interrupted);
+  const recorder = createRecorder({ ...base, feed }, interrupted?.session);
+  feed.onSample(recorder.take);
+  feed.onGap(recorder.markGap);
+  feed.onTick(recorder.tick);
   const car = { ...base, connection, feed, recorder };
   const math = await createLiveMath(car);
   const timing = await createLiveTiming(car);

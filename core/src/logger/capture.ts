@@ -1,5 +1,5 @@
+import type { Frame } from '../sources/source.ts';
 import { zeroCounts } from './counts.ts';
-import type { Frame } from './frame.ts';
 import { createFrameReader, frameBodyOf, isWriteReply } from './frameReader.ts';
 import { createLineReader } from './lines.ts';
 

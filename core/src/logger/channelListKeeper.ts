@@ -1,8 +1,9 @@
 import type { Clock } from '../base/clock.ts';
 import { perChannelList, type Channel } from '../channels/channel.ts';
+import type { Frame } from '../sources/source.ts';
 import type { Requester } from './client.ts';
 import type { LinkCounts } from './counts.ts';
-import { rateLeaders, type Frame } from './frame.ts';
+import { rateLeaders } from './frame.ts';
 import { createFrameReader, frameBodyOf, isWriteReply, type FrameBody } from './frameReader.ts';
 import type { Message } from './lines.ts';
 

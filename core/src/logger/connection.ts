@@ -6,10 +6,10 @@ import { watched, type Watched } from '../base/watched.ts';
 import type { Preferences } from '../database/preferences.ts';
 import { LinkError, problemOf, type LinkProblem } from '../links/problems.ts';
 import { hasLoggerName, type LinkKind, type Transports } from '../links/transport.ts';
+import type { Frame, SourceState } from '../sources/source.ts';
 import type { LoggerClient } from './client.ts';
 import { zeroCounts, type LinkCounts } from './counts.ts';
 import { createKnownLoggers, isSameDevice, searchLinkPreference, type Device } from './devices.ts';
-import type { Frame } from './frame.ts';
 import type { LoggerIdentity } from './identity.ts';
 import { meet, type LastMet } from './meet.ts';
 import { createRetrySchedule, findOnlyLogger } from './search.ts';
@@ -20,8 +20,7 @@ export interface ConnectionPorts {
   transports: Transports;
 }
 
-export interface ConnectionState {
-  phase: 'searching' | 'connecting' | 'connected' | 'disconnected';
+export interface ConnectionState extends SourceState {
   /** The one that is connected, or being looked for. */
   device: Device | null;
   /** Set exactly while connected, and a new object for each connection. */
@@ -30,8 +29,6 @@ export interface ConnectionState {
   problem: LinkProblem | null;
   /** After a drop, when the last frame came, on the monotonic clock. */
   lastDataMs: number | null;
-  /** The logger says that it is logging. */
-  isLogging: boolean;
 }
 
 /** `request` and `send` reject unless connected. After a write, the channel list is read again by itself. */

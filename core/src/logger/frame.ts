@@ -2,13 +2,6 @@ import { clamp } from 'es-toolkit';
 import { z } from 'zod';
 import { withUniqueNames, type Channel } from '../channels/channel.ts';
 
-export interface Frame {
-  /** The same array until the channel list really changes. */
-  channels: readonly Channel[];
-  /** A new array for each frame, one value per channel; NaN where none was due. */
-  values: Float64Array;
-}
-
 /** At any lower rate the logger leaves out samples of its 25 Hz or 10 Hz channels. */
 export const STREAM_HZ = 50;
 /** The firmware's ten mask words stop at 320. */

@@ -1,7 +1,8 @@
 import { isEqual } from 'es-toolkit';
 import type { Channel } from '../channels/channel.ts';
+import type { Frame } from '../sources/source.ts';
 import type { LinkCounts } from './counts.ts';
-import { decodeDense, decodeSparse, parseChannelList, STREAM_HZ, type Frame } from './frame.ts';
+import { decodeDense, decodeSparse, parseChannelList, STREAM_HZ } from './frame.ts';
 import type { Message } from './lines.ts';
 
 /** Every channel is due at least once a second, and this many frames take longer than that. */

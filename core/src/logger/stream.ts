@@ -1,10 +1,11 @@
 import { noop } from 'es-toolkit';
 import type { Clock } from '../base/clock.ts';
 import type { LinkProblem } from '../links/problems.ts';
+import type { Frame } from '../sources/source.ts';
 import { createChannelListKeeper } from './channelListKeeper.ts';
 import type { LoggerClient } from './client.ts';
 import type { LinkCounts } from './counts.ts';
-import { STREAM_HZ, type Frame } from './frame.ts';
+import { STREAM_HZ } from './frame.ts';
 import { ignoreRefusal } from './identity.ts';
 import { pushOf, saysLogging, statusSchema, type LoggerStatus, type Push } from './status.ts';
 import { CHECK_EVERY_MS, createWatchdog, type LinkHealth } from './watchdog.ts';

@@ -6,7 +6,7 @@ import { watched, type Watched } from '../base/watched.ts';
 import type { Sample } from '../channels/sample.ts';
 import type { Documents } from '../database/documents.ts';
 import type { Preferences } from '../database/preferences.ts';
-import type { Connection } from '../logger/connection.ts';
+import type { Gap } from '../sessions/gaps.ts';
 import type { Session, SessionStore } from '../sessions/session.ts';
 import type { Feed } from '../sources/feed.ts';
 import { keptOpenPreference, restEndsMs } from './rest.ts';
@@ -37,6 +37,12 @@ export type SessionEvent =
 export interface Recorder {
   state: Watched<RecorderState>;
   onSession: Subscribe<SessionEvent>;
+  /** Every sample of the feed. It may start a session, so the parts that follow sessions take the sample after this. */
+  take(sample: Sample): void;
+  /** Just before the sample that ends the gap. */
+  markGap(gap: Gap): void;
+  /** Writes what is waiting, and ends a session that has rested for long enough. */
+  tick(nowMs: number): void;
   begin(): void;
   /** After an end by hand, nothing starts by itself until the car has parked. */
   end(reason?: 'byHand' | 'rest' | 'otherTrack'): Promise<void>;
@@ -51,15 +57,14 @@ export interface Recorder {
 interface Needs {
   clock: Clock;
   faults: Faults;
-  feed: Feed;
-  connection: Pick<Connection, 'state'>;
+  feed: Pick<Feed, 'state' | 'nowMs'>;
   sessions: SessionStore;
   documents: Documents;
   preferences: Preferences;
 }
 
 export function createRecorder(needs: Needs, interrupted?: Session): Recorder {
-  const { clock, faults, feed, connection, sessions, preferences } = needs;
+  const { clock, faults, feed, sessions, preferences } = needs;
   const state = watched<RecorderState>({ session: null, isBlocked: false });
   const events = createListeners<SessionEvent>(faults.in('changing session'));
   let writer: SessionWriter | undefined;
@@ -105,7 +110,7 @@ export function createRecorder(needs: Needs, interrupted?: Session): Recorder {
   }
 
   // Samples drive this as well as ticks, since a phone may stop timers in the background.
-  function keepUp(nowMs: number) {
+  function tick(nowMs: number) {
     const { session } = state.get();
     if (!session || !writer || writer.isWriting()) return;
     if (clock.monotonicMs() - writtenMs < (state.get().isBlocked ? RETRY_MS : WRITE_EVERY_MS)) return;
@@ -113,8 +118,9 @@ export function createRecorder(needs: Needs, interrupted?: Session): Recorder {
     void (nowMs > restEndsMs(preferences, session.id, activeMs) ? end('rest') : writer.flush());
   }
 
-  feed.onSample((sample) => {
-    const isActive = feed.state.get().isMoving || connection.state.get().isLogging;
+  function take(sample: Sample) {
+    const { isMoving, isLogging } = feed.state.get();
+    const isActive = isMoving || isLogging;
     if (!isActive) waitsForRest = false;
     else if (!waitsForRest) begin((activeMs = sample.tMs));
 
@@ -123,17 +129,18 @@ export function createRecorder(needs: Needs, interrupted?: Session): Recorder {
         writer.markGap({ fromMs: interruptedAtMs, toMs: sample.tMs, cause: 'appRestart' });
       interruptedAtMs = undefined;
       writer.add(sample);
-      keepUp(sample.tMs);
+      tick(sample.tMs);
     } else {
       leadIn.push(sample);
       while (sample.tMs - leadIn[0].tMs > LEAD_IN_MS) leadIn.shift();
     }
-  });
-  feed.onGap((gap) => {
-    keepUp(gap.toMs);
+  }
+
+  function markGap(gap: Gap) {
+    tick(gap.toMs);
     writer?.markGap(gap);
-  });
-  feed.onTick(keepUp);
+  }
+
   if (interrupted) open(interrupted);
 
   function keepUntil(untilMs: number | null) {
@@ -142,5 +149,16 @@ export function createRecorder(needs: Needs, interrupted?: Session): Recorder {
   }
 
   const flush = async () => writer?.drain();
-  return { state, onSession: events.subscribe, begin: () => begin(), end, keepUntil, flush, stop: flush };
+  return {
+    state,
+    onSession: events.subscribe,
+    take,
+    markGap,
+    tick,
+    begin: () => begin(),
+    end,
+    keepUntil,
+    flush,
+    stop: flush,
+  };
 }

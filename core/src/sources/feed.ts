@@ -2,14 +2,13 @@ import type { Clock } from '../base/clock.ts';
 import type { Faults } from '../base/faults.ts';
 import { createListeners, type Subscribe } from '../base/listeners.ts';
 import { watched, type Watched } from '../base/watched.ts';
-import { perChannelList } from '../channels/channel.ts';
+import type { Channel } from '../channels/channel.ts';
 import { createGpsWatch, type GpsQuality } from '../channels/gps.ts';
-import { indexOfMeaning } from '../channels/meanings.ts';
 import { STALE_AFTER_MS, type Readings } from '../channels/readings.ts';
 import type { Sample } from '../channels/sample.ts';
-import type { Connection } from '../logger/connection.ts';
 import type { Gap } from '../sessions/gaps.ts';
 import { createSessionClock } from './sessionClock.ts';
+import type { Frame, Source } from './source.ts';
 
 const MOVING_ABOVE_MPS = 15 / 3.6;
 const PARKED_BELOW_MPS = 5 / 3.6;
@@ -21,18 +20,20 @@ export interface FeedState {
   /** A sample came in the last three seconds. */
   isFresh: boolean;
   isMoving: boolean;
+  /** A source says that it is logging. */
+  isLogging: boolean;
   gps: GpsQuality;
   satellites: number | null;
 }
 
-/** The logger's frames as samples on the session clock. */
+/** The sources' frames as samples on the session clock. */
 export interface Feed {
   state: Watched<FeedState>;
   /** Every sample. `readings` and `state` already hold it, and it may be kept. */
   onSample: Subscribe<Sample>;
   /** Just before the sample that ends the gap. */
   onGap: Subscribe<Gap>;
-  /** Gives `nowMs` five times a second, whether or not the logger is alive. */
+  /** Gives `nowMs` five times a second, whether or not any source is alive. */
   onTick: Subscribe<number>;
   /** The present on the session clock. */
   nowMs(): number;
@@ -43,26 +44,29 @@ interface Needs {
   clock: Clock;
   faults: Faults;
   readings: Readings;
-  connection: Pick<Connection, 'onFrame' | 'state'>;
+  sources: readonly Source[];
 }
 
-const SILENT: FeedState = { isFresh: false, isMoving: false, gps: 'none', satellites: null };
+/** Where a session stood that the app is taking up again. */
+export interface Resumed {
+  nowMs: number;
+  channels: readonly Channel[];
+}
 
-export function createFeed({ clock, faults, readings, connection }: Needs, originMs = 0): Feed {
-  const state = watched(SILENT);
+const SILENT = { isFresh: false, isMoving: false, gps: 'none', satellites: null } as const;
+
+export function createFeed({ clock, faults, readings, sources }: Needs, resumed?: Resumed): Feed {
+  const state = watched<FeedState>({ ...SILENT, isLogging: false });
   const samples = createListeners<Sample>(faults.in('handling a sample'));
   const gaps = createListeners<Gap>(faults.in('handling a gap'));
   const ticks = createListeners<number>(faults.in('keeping time'));
-  const sessionClock = createSessionClock(clock, originMs);
-  const intervalColumn = perChannelList((channels) => indexOfMeaning(channels, 'interval'));
+  const sessionClock = createSessionClock(clock, resumed?.nowMs ?? 0);
   const watchGps = createGpsWatch();
   let lastMs = NaN;
   let rollingMs = -Infinity;
 
-  connection.state.subscribe(({ phase }) => phase !== 'connected' && sessionClock.linkDropped());
-
-  connection.onFrame(({ channels, values }) => {
-    const { tMs, restarted } = sessionClock.stamp(values[intervalColumn(channels)] ?? NaN);
+  function take({ channels, values, clockMs }: Frame) {
+    const { tMs, restarted } = sessionClock.stamp(clockMs ?? NaN);
     if (tMs - lastMs > SHORTEST_GAP_MS) {
       gaps.emit({ fromMs: lastMs, toMs: tMs, cause: restarted ? 'loggerRestart' : 'link' });
     }
@@ -79,11 +83,21 @@ export function createFeed({ clock, faults, readings, connection }: Needs, origi
       satellites: Number.isNaN(satellites) ? null : satellites,
     });
     samples.emit(sample);
-  });
+  }
+
+  const noteLogging = () => state.patch({ isLogging: sources.some((source) => source.state.get().isLogging) });
+  noteLogging();
+  for (const source of sources) {
+    source.onFrame(take);
+    source.state.subscribe(({ phase }) => {
+      if (phase !== 'connected') sessionClock.linkDropped();
+      noteLogging();
+    });
+  }
 
   const stop = clock.every(TICK_MS, () => {
     const nowMs = sessionClock.nowMs();
-    if (nowMs - lastMs > STALE_AFTER_MS) state.set(SILENT);
+    if (nowMs - lastMs > STALE_AFTER_MS) state.patch(SILENT);
     ticks.emit(nowMs);
   });
 
