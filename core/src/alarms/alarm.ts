@@ -1,12 +1,13 @@
 import { z } from 'zod';
 import { newId } from '../base/ids.ts';
 import { channelSchema, type Channel } from '../channels/channel.ts';
+import { meaningSchema } from '../channels/meanings.ts';
 import { defineCollection } from '../database/documents.ts';
 import { conditionSchema, LEVELS, SIDES, type Level, type Rule, type Side } from './rule.ts';
 
 const alarmSchema = z.object({
   id: z.string(),
-  channel: channelSchema,
+  channel: channelSchema.extend({ meaning: meaningSchema }),
   level: z.enum(LEVELS),
   side: z.enum(SIDES),
   /** In the channel's units, like `worst`. */

@@ -4,8 +4,9 @@ import { UNIT_SYSTEMS } from '../channels/display.ts';
 import { TIMING_CHANNELS } from '../timing/channels.ts';
 import { hideTimesPreference } from '../timing/preferences.ts';
 import { sessionAlarms } from './alarm.ts';
+import { ruleFor } from './fitting.ts';
 import { createLiveAlarms, speakAlarmsPreference } from './liveAlarms.ts';
-import { blankRule, ruleFor, ruleProblems, rulesPreference } from './rule.ts';
+import { blankRule, ruleProblems, rulesPreference } from './rule.ts';
 import { suggestRules } from './suggestions.ts';
 import { describeAlarm, describeRule } from './wording.ts';
 

@@ -67,8 +67,7 @@ export function createLiveAlarms(needs: Needs): LiveAlarms {
     shelf.put(...alarms).catch(faults.in('saving an alarm'));
   }
 
-  function say(alarms: readonly RaisedAlarm[], rules: readonly Rule[]) {
-    const spoken = alarms.filter(({ channel }) => rules.find((rule) => rule.channel === channel.name)?.isSpoken);
+  function say(spoken: readonly RaisedAlarm[]) {
     if (spoken.length === 0 || !preferences.get(speakAlarmsPreference)) return;
     const titles = spoken.map((alarm) => describeAlarm(alarm, preferences.get(unitsPreference)).title);
     const urgent = spoken.some(isSounding);
@@ -81,7 +80,7 @@ export function createLiveAlarms(needs: Needs): LiveAlarms {
     const due = state.get().raised.filter((alarm) => !alarm.isTrial && (isSounding(alarm) || unspoken.has(alarm.id)));
     unspoken.clear();
     spokenMs = nowMs;
-    say(due, preferences.get(rulesPreference));
+    say(due.filter((alarm) => checker.ruleOf(alarm)?.isSpoken));
   }
 
   const checker = createRuleChecker(needs, (alarm) => {
@@ -108,7 +107,7 @@ export function createLiveAlarms(needs: Needs): LiveAlarms {
     const trial = trialOf({ rule, channel, level, side, atMs: feed.nowMs() });
     open.set(trial.id, trial);
     publish();
-    say([trial], [rule]);
+    if (rule.isSpoken) say([trial]);
   }
 
   const followRules = () => checker.setRules(preferences.get(rulesPreference));

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import type { Channel } from '../channels/channel.ts';
 import { convert } from '../channels/units.ts';
-import { definePreference } from '../database/preferences.ts';
+import { defineCarList } from '../database/preferences.ts';
 
 export const SIDES = ['low', 'high'] as const;
 export const LEVELS = ['warn', 'alarm'] as const;
@@ -24,7 +24,7 @@ export const conditionSchema = z.object({
 
 const ruleSchema = z.object({
   channel: z.string().min(1),
-  /** Of the limits, which keep their meaning if the channel later comes in other units. */
+  /** Of the limits, which are converted if the channel later comes in other units. */
   units: z.string(),
   low: limitsSchema.default(NO_LIMITS),
   high: limitsSchema.default(NO_LIMITS),
@@ -39,7 +39,7 @@ export type Condition = z.infer<typeof conditionSchema>;
 export type Rule = z.infer<typeof ruleSchema>;
 
 export const rulesSchema = z.array(ruleSchema).max(MOST_RULES);
-export const rulesPreference = definePreference('alarmRules', rulesSchema, []);
+export const rulesPreference = defineCarList('alarmRules', rulesSchema, ({ channel }) => channel);
 
 export const blankRule = ({ name, units }: Pick<Channel, 'name' | 'units'>) =>
   ruleSchema.parse({ channel: name, units });

@@ -2,13 +2,13 @@ import { isEqual } from 'es-toolkit';
 import { perChannelList, type Channel } from '../channels/channel.ts';
 import type { Readings } from '../channels/readings.ts';
 import type { Sample } from '../channels/sample.ts';
-import { convert } from '../channels/units.ts';
 import type { Preferences } from '../database/preferences.ts';
 import type { Feed } from '../sources/feed.ts';
 import { hideTimesPreference } from '../timing/preferences.ts';
 import { isLapTiming } from '../timing/timeChannels.ts';
 import type { Alarm } from './alarm.ts';
-import { LEVELS, ruleFor, type Condition, type Rule } from './rule.ts';
+import { fitRules, type Fitted } from './fitting.ts';
+import { LEVELS, type Rule } from './rule.ts';
 import { watchLevel, type LevelWatch } from './ruleWatch.ts';
 
 interface Needs {
@@ -20,21 +20,29 @@ interface Needs {
 interface Entry {
   stored: Rule;
   levels: LevelWatch[];
-  /** The rule in the units of the channel as it last came. */
-  fitted?: { channel: Channel; rule: Rule; isTiming: boolean };
 }
+
+/** An entry whose channel is there. */
+type Watching = Entry & Fitted & { channel: Channel; isTiming: boolean };
 
 /** Holds every rule against the readings. `onChange` gets each alarm as it is raised, and again once it has ended. */
 export function createRuleChecker({ readings, feed, preferences }: Needs, onChange: (alarm: Alarm) => void) {
   const columnsOf = perChannelList((channels) => new Map(channels.map((channel, column) => [channel, column])));
   let entries: Entry[] = [];
+  let watchingIn = perChannelList(fit);
 
-  function holds(when: Condition | null) {
+  function fit(channels: readonly Channel[]): Watching[] {
+    const rules = entries.map(({ stored }) => stored);
+    return fitRules(rules, channels).flatMap(({ channel, ...fitted }, index) =>
+      channel ? { ...entries[index], ...fitted, channel, isTiming: isLapTiming(channel) } : [],
+    );
+  }
+
+  function holds({ rule: { when }, whenChannel }: Fitted) {
     if (!when) return true;
-    const reading = readings.value(when.channel);
+    const value = whenChannel ? readings.value(whenChannel.name) : NaN;
     // On track, a dead rev counter must not switch off the oil pressure alarm.
-    if (Number.isNaN(reading)) return feed.state.get().isMoving || undefined;
-    const value = convert(reading, readings.channel(when.channel)!.units, when.units);
+    if (Number.isNaN(value)) return feed.state.get().isMoving || undefined;
     return when.is === 'above' ? value > when.value : value < when.value;
   }
 
@@ -58,21 +66,19 @@ export function createRuleChecker({ readings, feed, preferences }: Needs, onChan
       for (const entry of before) {
         if (!entries.includes(entry)) entry.levels.forEach((level) => level.end(feed.nowMs()));
       }
+      watchingIn = perChannelList(fit);
     },
     check(atMs: number, sample?: Sample) {
-      for (const entry of entries) {
-        const channel = readings.channel(entry.stored.channel);
-        const value = channel ? newValue(channel, sample) : NaN;
-        if (!channel || !Number.isFinite(value)) continue;
-        if (entry.fitted?.channel !== channel) {
-          entry.fitted = { channel, rule: ruleFor([entry.stored], channel), isTiming: isLapTiming(channel) };
-        }
-        const { rule, isTiming } = entry.fitted;
-        const applies = !(isTiming && preferences.get(hideTimesPreference)) && holds(rule.when);
+      for (const watching of watchingIn(readings.all.get())) {
+        const { channel, rule, isTiming, levels } = watching;
+        const value = newValue(channel, sample);
+        if (!Number.isFinite(value)) continue;
+        const applies = !(isTiming && preferences.get(hideTimesPreference)) && holds(watching);
         const check = { atMs, value, channel, rule, applies };
-        for (const level of entry.levels) level.take(check);
+        for (const level of levels) level.take(check);
       }
     },
+    ruleOf: ({ id }: Alarm) => entries.find(({ levels }) => levels.some((level) => level.current()?.id === id))?.stored,
     current: () => entries.flatMap(({ levels }) => levels.flatMap((level) => level.current() ?? [])),
   };
 }

@@ -27,7 +27,7 @@ export function watchLevel(level: Level, onChange: (alarm: Alarm) => void) {
   }
 
   function follow(check: Check, side: Side) {
-    if (alarm?.side === side) {
+    if (alarm?.side === side && alarm.channel.name === check.channel.name) {
       const value = convert(check.value, check.channel.units, alarm.channel.units);
       alarm.worst = side === 'low' ? Math.min(alarm.worst, value) : Math.max(alarm.worst, value);
     } else {

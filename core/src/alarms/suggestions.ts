@@ -1,7 +1,8 @@
 import type { Channel } from '../channels/channel.ts';
 import { displayOf, type UnitChoice } from '../channels/display.ts';
 import { channelThatMeans, type Meaning } from '../channels/meanings.ts';
-import { blankRule, ruleFor, ruleProblems, type Condition, type Rule, type Side } from './rule.ts';
+import { ruleFor, rulesLacking } from './fitting.ts';
+import { blankRule, ruleProblems, type Condition, type Rule, type Side } from './rule.ts';
 
 type Limits = [warn: number, alarm: number | null];
 
@@ -47,9 +48,9 @@ function engineRunning(channels: readonly Channel[], { system }: UnitChoice): Co
 
 /** Starting points for the usual channels that have no rule yet. */
 export function suggestRules(channels: readonly Channel[], rules: readonly Rule[], choice: UnitChoice): Rule[] {
-  return USUAL.flatMap(({ meaning, side, limits, needsEngineRunning, ...delays }) => {
+  const usual = USUAL.flatMap(({ meaning, side, limits, needsEngineRunning, ...delays }) => {
     const channel = channelThatMeans(channels, meaning);
-    if (!channel || rules.some((rule) => rule.channel === channel.name)) return [];
+    if (!channel) return [];
     const { units } = displayOf(channel, choice);
     const when = needsEngineRunning ? engineRunning(channels, choice) : null;
     if (!Object.hasOwn(limits, units.toLowerCase()) || (needsEngineRunning && !when)) return [];
@@ -58,4 +59,5 @@ export function suggestRules(channels: readonly Channel[], rules: readonly Rule[
     const problems = ruleProblems(ruleFor([rule], channel), channel.min < channel.max ? channel : undefined);
     return Object.keys(problems).length ? [] : rule;
   });
+  return rulesLacking(rules, usual, channels);
 }

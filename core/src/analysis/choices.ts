@@ -1,12 +1,13 @@
 import { uniq } from 'es-toolkit';
 import { z } from 'zod';
 import type { Channel } from '../channels/channel.ts';
+import { findChannel } from '../channels/findChannel.ts';
 import { channelThatMeans, meaningOf, type Meaning } from '../channels/meanings.ts';
-import { definePreference } from '../database/preferences.ts';
+import { defineCarSetting, definePreference } from '../database/preferences.ts';
 
 /** Channels that the user picks for one purpose, with the usual ones to offer until they have. */
 function defineChannelChoice(key: string, usual: Meaning[], usualCount: number) {
-  return { ...definePreference(key, z.array(z.string()), []), usual, usualCount };
+  return { ...defineCarSetting(key, z.array(z.string()), []), usual, usualCount };
 }
 
 export type ChannelChoice = ReturnType<typeof defineChannelChoice>;
@@ -39,26 +40,16 @@ const BOOKKEEPING: (Meaning | undefined)[] = [
   'lapTime',
 ];
 
-/** The channel of that name in any letter case, or else what this source calls it: `GPS_Speed` for `Speed`. */
-function findChannel(channels: readonly Channel[], name: string): Channel | undefined {
-  const meaning = meaningOf({ name });
-  return (
-    channels.find((channel) => channel.name === name) ??
-    channels.find((channel) => channel.name.toLowerCase() === name.toLowerCase()) ??
-    (meaning && channelThatMeans(channels, meaning))
-  );
-}
-
 /** The remembered channels that this session has, or where it has none of them, the usual ones. */
 export function chosenChannels(channels: readonly Channel[], remembered: readonly string[], choice: ChannelChoice) {
-  const found = uniq(remembered.flatMap((name) => findChannel(channels, name) ?? []));
+  const found = uniq(remembered.flatMap((name) => findChannel(channels, { name })?.channel ?? []));
   if (found.length > 0) return found;
   const usual = choice.usual.flatMap((meaning) => channelThatMeans(channels, meaning) ?? []);
-  const others = channels.filter(({ name }) => !BOOKKEEPING.includes(meaningOf({ name })));
+  const others = channels.filter((channel) => !BOOKKEEPING.includes(meaningOf(channel)));
   return (usual.length ? usual : others).slice(0, choice.usualCount);
 }
 
 /** What to remember after a pick. Channels that only other sessions have are kept for them. */
 export function rememberedAfter(picked: readonly string[], channels: readonly Channel[], before: readonly string[]) {
-  return [...picked, ...before.filter((name) => !findChannel(channels, name))];
+  return [...picked, ...before.filter((name) => !findChannel(channels, { name }))];
 }

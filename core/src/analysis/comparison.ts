@@ -1,6 +1,6 @@
 import { minBy, range } from 'es-toolkit';
 import type { Channel } from '../channels/channel.ts';
-import { channelThatMeans, meaningOf } from '../channels/meanings.ts';
+import { findChannel } from '../channels/findChannel.ts';
 import type { SampleReader } from '../sessions/session.ts';
 import { readFixes } from '../timing/fixes/fixReader.ts';
 import { courseOf, isClean, scoredMs, type Lap } from '../timing/laps/lap.ts';
@@ -71,16 +71,9 @@ export async function wholeSession(reader: SampleReader, whole: Stretch): Promis
 /** `wanted` are channels of the first stretch. Another source's `GPS_Speed` stands for its `Speed`. */
 export async function readOverlays(reader: SampleReader, stretches: Stretch[], wanted: Channel[]): Promise<Overlay[]> {
   const lists = await Promise.all(stretches.map(({ sessionId }) => reader.channels(sessionId)));
-  function nameIn(channels: Channel[], { name }: Channel) {
-    if (channels.some((channel) => channel.name === name)) return name;
-    const meaning = meaningOf({ name });
-    return meaning && channelThatMeans(lists[0], meaning)?.name === name
-      ? channelThatMeans(channels, meaning)?.name
-      : undefined;
-  }
   const read = await Promise.all(
     stretches.map((stretch, slot) => {
-      const names = wanted.map((channel) => nameIn(lists[slot], channel));
+      const names = wanted.map((channel) => findChannel(lists[slot], channel, lists[0])?.channel.name);
       return readSignals(reader, stretch, names);
     }),
   );

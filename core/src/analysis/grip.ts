@@ -1,9 +1,8 @@
 import { mean, sumBy } from 'es-toolkit';
+import { G_MPS2 } from '../channels/units.ts';
 import { referenceLapOf, valueAlong } from '../timing/delta/referenceLap.ts';
 import type { Fix } from '../timing/fixes/fix.ts';
 import { valueAt, type Series } from './series.ts';
-
-const G_MPS2 = 9.80665;
 
 /** Both against milliseconds into the lap. Turning right and speeding up are positive. */
 type Grip = readonly [lateral: Series, longitudinal: Series];

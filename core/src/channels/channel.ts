@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import type { Meaning } from './knownMeanings.ts';
 
 export const channelSchema = z.object({
   /** Unique within a list of channels: see `withUniqueNames`. */
@@ -17,7 +18,27 @@ export const channelSchema = z.object({
   source: z.string().optional(),
 });
 
-export type Channel = z.infer<typeof channelSchema>;
+/** What is laid over a channel as it is read, and never stored with its samples: see `corrections.ts`. */
+interface Corrected {
+  /** Null for none. Ask `meaningOf`, which also guesses. */
+  meaning?: Meaning | null;
+  /** The source's label, where `units` has replaced it. */
+  sentUnits?: string;
+  /** Its values have the opposite sign to those sent. */
+  isFlipped?: boolean;
+  /** What it was called before a rename, or has been since. */
+  otherNames?: readonly string[];
+  /** Names missing from its list that the car knows to share its meaning, or not to, whatever they suggest. */
+  alike?: readonly string[];
+  unlike?: readonly string[];
+}
+
+export type Channel = z.infer<typeof channelSchema> & Corrected;
+
+export const isSameName = (a: string, b: string) => a.toLowerCase() === b.toLowerCase();
+
+export const isCalled = ({ name: own, otherNames = [] }: Pick<Channel, 'name' | 'otherNames'>, name: string) =>
+  isSameName(own, name) || otherNames.some((other) => isSameName(other, name));
 
 /** Sources may repeat a name. The second `RPM` becomes `RPM 2`. */
 export function withUniqueNames<T extends { name: string }>(channels: readonly T[]): T[] {

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { definePreference } from '../database/preferences.ts';
 import type { Channel } from './channel.ts';
+import { isMislabelled } from './meanings.ts';
 import { formatClock, formatDelta, formatLapTime, formatNumber } from './numbers.ts';
 import { converter, unitOf, type Quantity } from './units.ts';
 
@@ -48,10 +49,10 @@ export function displayOf(channel: Shown, choice: UnitChoice): Display {
   if (LOGGER_TIMES.test(channel.name ?? '') && !/^m?s$/.test(channel.units)) {
     return timeDisplay(60_000, 3, formatLapTime);
   }
-  const own = unitOf(channel.units);
-  const wanted = own && { ...SHOWN_IN[choice.system], ...choice }[own.quantity];
-  const units = wanted ?? own?.label ?? channel.units;
-  const toShown = converter(channel.units, units)!;
+  const label = isMislabelled({ name: '', ...channel }) ? '' : channel.units;
+  const own = unitOf(label);
+  const units = (own && { ...SHOWN_IN[choice.system], ...choice, time: own.label }[own.quantity]) ?? label;
+  const toShown = converter(label, units)!;
   // A larger unit needs more decimals for the same resolution: 58 psi is 4.0 bar.
   const precision = Math.max(0, channel.precision - Math.trunc(Math.log10(toShown(1) - toShown(0))));
   return {
@@ -59,7 +60,7 @@ export function displayOf(channel: Shown, choice: UnitChoice): Display {
     precision,
     isTime: false,
     toShown,
-    fromShown: converter(units, channel.units)!,
+    fromShown: converter(units, label)!,
     format: (value) => formatNumber(toShown(value), precision),
   };
 }

@@ -1,162 +1,89 @@
+import { minBy, sortBy } from 'es-toolkit';
+import { z } from 'zod';
 import type { Channel } from './channel.ts';
+import { KNOWN_MEANINGS, MEANINGS, VAGUE_NAMES, type Meaning } from './knownMeanings.ts';
+import { unitOf, type Quantity, type Unit } from './units.ts';
 
-/** What the usual channels are called, in lower case without punctuation. The first match wins. */
-const NAMES = {
-  interval: ['interval'],
-  utc: ['utc'],
-  latitude: ['latitude', 'gpslatitude', 'gpslat', 'lat', 'latitudedeg', 'latdeg', 'positionlat'],
-  longitude: [
-    'longitude',
-    'gpslongitude',
-    'gpslon',
-    'gpslong',
-    'lon',
-    'long',
-    'lng',
-    'gpslng',
-    'longitudedeg',
-    'londeg',
-    'positionlong',
-  ],
-  altitude: ['altitude', 'gpsaltitude', 'gpselevation', 'height', 'elevation', 'alt', 'ele'],
-  heading: ['heading', 'gpsheading', 'bearing', 'course'],
-  speed: [
-    'speed',
-    'gpsspeed',
-    'velocity',
-    'velocitykmh',
-    'velocitymph',
-    'velocityknots',
-    'speedkmh',
-    'speedkph',
-    'speedmph',
-    'speedms',
-    'speedmps',
-    'kph',
-    'mph',
-    'groundspeed',
-    'corrspeed',
-    'vehiclespeed',
-    'wheelspeed',
-  ],
-  gpsQuality: ['gpsqual'],
-  satellites: ['gpssats', 'satellites', 'sats', 'gpsnsat', 'gpssatsused', 'lockedsatellites'],
-  lapCount: ['lapcount'],
-  currentLap: ['currentlap', 'lapnumber', 'lap', 'lapindex'],
-  lapTime: ['laptime'],
-  rpm: ['rpm', 'enginerpm', 'enginespeed', 'ecurpm'],
-  gear: ['gear', 'gearposition', 'ecugear'],
-  throttle: [
-    'tps',
-    'throttle',
-    'throttlepos',
-    'throttleposition',
-    'throttlepedal',
-    'pedal',
-    'acceleratorpos',
-    'acceleratorposition',
-    'acceleratorpedalposition',
-    'pedalpos',
-    'pps',
-    'ecutps',
-    'ecuthrottle',
-  ],
-  brake: [
-    'brake',
-    'brakepress',
-    'brakepressure',
-    'brakepressurefront',
-    'brakepos',
-    'brakepedal',
-    'frontbrakepressure',
-    'brakepresfront',
-    'brakepressfront',
-    'brakefront',
-    'brakef',
-    'brakeposition',
-    'brakecalculated',
-  ],
-  steering: ['steering', 'steeringangle', 'steerangle', 'steeringwheelangle', 'steeredangle'],
-  longitudinalG: [
-    'accelx',
-    'longitudinalacc',
-    'longacccalc',
-    'longacc',
-    'gpslonacc',
-    'gforcelong',
-    'gforcex',
-    'longitudinalacceleration',
-    'longaccel',
-    'eculongitudinalaccel',
-    'inlineacc',
-    'lonacc',
-    'longitudinalg',
-    'linealg',
-    'longg',
-    'glong',
-  ],
-  lateralG: [
-    'accely',
-    'lateralacc',
-    'gpslatacc',
-    'latacccalc',
-    'latacc',
-    'gforcelat',
-    'gforcey',
-    'lateralacceleration',
-    'eculateralaccel',
-    'lataccel',
-    'lateralg',
-    'latg',
-    'glat',
-  ],
-  coolant: [
-    'coolant',
-    'enginetemp',
-    'coolanttemp',
-    'enginecoolanttemp',
-    'watertemp',
-    'ect',
-    'coolanttemperature',
-    'watertemperature',
-  ],
-  oilTemp: ['oiltemp', 'oiltemperature', 'engineoiltemp'],
-  oilPressure: ['oilpress', 'oilpressure', 'engineoilpressure'],
-  fuelLevel: ['fuellevel', 'fuel'],
-  fuelFlow: ['fuelrate', 'fuelflow'],
-  fuelPressure: ['fuelpress', 'fuelpressure'],
-  battery: ['battery', 'batteryvolts', 'batteryvoltage', 'ecuvolts'],
-};
+export type { Meaning };
 
-export type Meaning = keyof typeof NAMES;
+/** As corrected: null for none. One that only a later version knows is left to the guess. */
+export const meaningSchema = z.enum(MEANINGS).nullish().catch(undefined);
+
+/** A channel, or as much of one as is known. */
+export type Described = Pick<Channel, 'name'> & Partial<Channel>;
+
+/** Of the channels with one meaning, the lowest rank speaks for it. */
+interface Claim {
+  meaning: Meaning;
+  rank: number;
+}
+
+const CORRECTED_RANK = 0;
+const NAMED_SOURCE_RANK = 100;
+
+const CLAIMS = new Map<string, Claim>(
+  MEANINGS.flatMap((meaning) =>
+    KNOWN_MEANINGS[meaning].names.map((name, place) => [name, { meaning, rank: place + 1 }] as const),
+  ),
+);
+
+/** Channels and their lists are never changed in place, so each is worked out once. */
+function oncePer<K extends object, T>(derive: (key: K) => T) {
+  const known = new WeakMap<K, T>();
+  return (key: K) => {
+    if (!known.has(key)) known.set(key, derive(key));
+    return known.get(key) as T;
+  };
+}
 
 export const plainName = (name: string) => name.toLowerCase().replace(/[^a-z0-9]/g, '');
 
 /** Phone apps add the source to a name: `Engine Speed *OBD`, `rpm-obd`. */
 const SOURCE = /\*(?!gps).*|-(obd|canbus|data)$/i;
-const withoutSource = (name: string) => plainName(name.replace(SOURCE, '').split('*')[0]);
 
-const MEANINGS = new Map(
-  Object.entries(NAMES).flatMap(([meaning, names]) => names.map((name) => [name, meaning as Meaning])),
-);
+/** Any sensor may be logged as its raw voltage. */
+const suits = (meaning: Meaning, { quantity }: Unit) =>
+  quantity === 'voltage' || KNOWN_MEANINGS[meaning].quantities.includes(quantity);
 
-/** The meaning that a channel of this name could have. */
-export const meaningOf = ({ name }: Pick<Channel, 'name'>) => MEANINGS.get(withoutSource(name));
-
-/** The index of the channel that has this meaning, or −1. One from a named source comes last. */
-export function indexOfMeaning(channels: readonly Pick<Channel, 'name'>[], meaning: Meaning): number {
-  let best = { index: -1, rank: Infinity };
-  channels.forEach(({ name }, index) => {
-    const place = NAMES[meaning].indexOf(withoutSource(name));
-    const rank = place + (SOURCE.test(name) ? NAMES[meaning].length : 0);
-    if (place >= 0 && rank < best.rank) best = { index, rank };
-  });
-  return best.index;
+function guess(name: string, { units = '', sentUnits }: Described): Claim | undefined {
+  const plain = plainName(name.replace(SOURCE, '').split('*')[0]);
+  const [claim, unit] = [CLAIMS.get(plain), unitOf(units)];
+  const unitsDecide = VAGUE_NAMES.has(plain) || sentUnits !== undefined;
+  if (!claim || (unit && unitsDecide && !suits(claim.meaning, unit))) return undefined;
+  return SOURCE.test(name) ? { ...claim, rank: claim.rank + NAMED_SOURCE_RANK } : claim;
 }
 
-export function channelThatMeans<T extends Pick<Channel, 'name'>>(
-  channels: readonly T[],
-  meaning: Meaning,
-): T | undefined {
+const claimOf = oncePer((channel: Described): Claim | undefined => {
+  const { name, meaning, otherNames = [] } = channel;
+  if (meaning !== undefined) return meaning ? { meaning, rank: CORRECTED_RANK } : undefined;
+  const byOtherNames = otherNames.flatMap((other) => guess(other, channel) ?? []);
+  return guess(name, channel) ?? minBy(byOtherNames, ({ rank }) => rank);
+});
+
+export const meaningOf = (channel: Described) => claimOf(channel)?.meaning;
+export const rankInMeaning = (channel: Described) => claimOf(channel)?.rank ?? Infinity;
+
+const indexesOf = oncePer((channels: readonly Described[]) => {
+  const bestLast = sortBy([...channels.entries()], [([, channel]) => rankInMeaning(channel)]).reverse();
+  return new Map(bestLast.map(([index, channel]) => [meaningOf(channel), index]));
+});
+
+/** The index of the channel that speaks for this meaning, or −1. */
+export const indexOfMeaning = (channels: readonly Described[], meaning: Meaning) =>
+  indexesOf(channels).get(meaning) ?? -1;
+
+export function channelThatMeans<T extends Described>(channels: readonly T[], meaning: Meaning): T | undefined {
   return channels[indexOfMeaning(channels, meaning)];
+}
+
+/** Its label names a unit that its meaning rules out, as `L` does on an air-fuel ratio. */
+export function isMislabelled(channel: Described): boolean {
+  const [meaning, unit] = [meaningOf(channel), unitOf(channel.units ?? '')];
+  return Boolean(meaning && unit && !suits(meaning, unit));
+}
+
+/** What a channel measures, by its units where they can be believed, and otherwise by its meaning. */
+export function quantityOf(channel: Described): Quantity | undefined {
+  const [meaning, unit] = [meaningOf(channel), unitOf(channel.units ?? '')];
+  return unit && !isMislabelled(channel) ? unit.quantity : meaning && KNOWN_MEANINGS[meaning].quantities[0];
 }

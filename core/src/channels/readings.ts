@@ -11,6 +11,8 @@ export interface Readings {
   measured: Watched<readonly Channel[]>;
   /** Ours: delta, fuel range, math channels. */
   computed: Watched<readonly Channel[]>;
+  /** Both, one for each name. */
+  all: Watched<readonly Channel[]>;
   channel(name: string): Channel | undefined;
   /** In the channel's own units. NaN when stale, unknown or not yet heard. */
   value(name: string): number;
@@ -29,11 +31,15 @@ interface Slot {
 export function createReadings(clock: Clock): Readings {
   const measured = watched<readonly Channel[]>([]);
   const computed = watched<readonly Channel[]>([]);
+  const all = watched<readonly Channel[]>([]);
   const computedSlots = new Map<string, Slot>();
   let measuredSlots = new Map<string, Slot>();
 
   const slotOf = (name: string) => computedSlots.get(name) ?? measuredSlots.get(name);
   const listComputed = () => computed.set([...computedSlots.values()].map(({ channel }) => channel));
+  const listAll = () => all.set([...measured.get().filter(({ name }) => !computedSlots.has(name)), ...computed.get()]);
+  measured.subscribe(listAll);
+  computed.subscribe(listAll);
 
   const slotsFor = perChannelList((channels) => {
     const slots = channels.map((channel): Slot => {
@@ -47,6 +53,7 @@ export function createReadings(clock: Clock): Readings {
   return {
     measured,
     computed,
+    all,
     channel: (name) => slotOf(name)?.channel,
     value(name) {
       const slot = slotOf(name);

@@ -8,7 +8,12 @@ export interface Sample {
   channels: readonly Channel[];
   /** One per channel; NaN where there is no new value. */
   values: Float64Array;
+  /** Set where corrections have been laid over it. */
+  sent?: Sample;
 }
+
+/** What is recorded and streamed. */
+export const asSent = (sample: Sample) => sample.sent ?? sample;
 
 /** Consecutive samples of one channel list, by column. */
 export interface SampleBlock {

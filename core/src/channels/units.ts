@@ -1,4 +1,7 @@
-export type Quantity = 'speed' | 'distance' | 'length' | 'temperature' | 'pressure' | 'volume' | 'flow' | 'time';
+/** A `number` has no unit: a gear, a count, a ratio. */
+export type Quantity =
+  | ('speed' | 'distance' | 'length' | 'temperature' | 'pressure' | 'volume' | 'flow' | 'time')
+  | ('revs' | 'share' | 'voltage' | 'acceleration' | 'angle' | 'turnRate' | 'number');
 
 export interface Unit {
   quantity: Quantity;
@@ -10,6 +13,8 @@ export interface Unit {
 
 const MILE_M = 1609.344;
 const GALLON_L = 3.785411784;
+const RADIAN_DEG = 180 / Math.PI;
+export const G_MPS2 = 9.80665;
 
 const TABLE: [Quantity, label: string, spellings: string, scale: number, offset?: number][] = [
   ['speed', 'm/s', 'mps m/sec meters/second', 1],
@@ -20,8 +25,8 @@ const TABLE: [Quantity, label: string, spellings: string, scale: number, offset?
   ['distance', 'mi', 'mile miles', MILE_M],
   ['length', 'm', 'meters metres', 1],
   ['length', 'ft', 'feet', 0.3048],
-  ['temperature', '°C', 'degc celsius', 1],
-  ['temperature', '°F', 'degf fahrenheit', 5 / 9, -160 / 9],
+  ['temperature', '°C', 'c c° celsius', 1],
+  ['temperature', '°F', 'f f° fahrenheit', 5 / 9, -160 / 9],
   ['pressure', 'kPa', '', 1],
   ['pressure', 'bar', 'bars', 100],
   ['pressure', 'mbar', 'hpa', 0.1],
@@ -37,9 +42,24 @@ const TABLE: [Quantity, label: string, spellings: string, scale: number, offset?
   ['time', 'ms', 'msec millis milliseconds', 1],
   ['time', 's', 'sec secs seconds', 1000],
   ['time', 'min', 'minutes', 60_000],
+  ['revs', 'rpm', '1/min r/min rev/min tr/min u/min', 1],
+  ['share', '%', 'pct percent', 1],
+  ['voltage', 'V', 'volt volts', 1],
+  ['voltage', 'mV', 'millivolts', 1e-3],
+  ['acceleration', 'g', 'gs', G_MPS2],
+  ['acceleration', 'm/s²', 'm/s2 m/s^2 m/s/s', 1],
+  ['angle', 'deg', 'degree degrees', 1],
+  ['angle', 'rad', 'radians', RADIAN_DEG],
+  ['turnRate', 'deg/s', 'deg/sec deg_sec degrees/s dps', 1],
+  ['turnRate', 'rad/s', 'rad/sec', RADIAN_DEG],
 ];
 
-const plain = (spelling: string) => spelling.toLowerCase().replace(/[\s°º\ufffd]/g, '');
+/** A degree sign often arrives mangled: `?C`. */
+const plain = (spelling: string) =>
+  spelling
+    .toLowerCase()
+    .replace(/\s/g, '')
+    .replace(/^(?:[°º\ufffd]+|\?(?=.))/, 'deg');
 
 const UNITS = new Map(
   TABLE.flatMap(([quantity, label, spellings, scale, offset = 0]) => {

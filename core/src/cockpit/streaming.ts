@@ -1,6 +1,7 @@
 import type { Subscribe } from '../base/listeners.ts';
 import type { Speech } from '../base/ports.ts';
 import { watched } from '../base/watched.ts';
+import { asSent } from '../channels/sample.ts';
 import type { Connection } from '../logger/connection.ts';
 import { receiveAlert, type AlertReply } from '../messages/alerts.ts';
 import { createInbox, type ShownMessage } from '../messages/inbox.ts';
@@ -60,7 +61,7 @@ export async function createStreaming(needs: Needs) {
       part?.subscribe(() => state.patch(stateNow())),
     ),
     feed.onSample((sample) => {
-      for (const stream of streams) stream.take(sample);
+      for (const stream of streams) stream.take(asSent(sample));
       step();
     }),
     feed.onTick(step),

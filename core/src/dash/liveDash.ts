@@ -1,11 +1,12 @@
 import { uniqBy } from 'es-toolkit';
 import { z } from 'zod';
+import { rulesLacking } from '../alarms/fitting.ts';
 import { MOST_RULES, rulesPreference, type Rule } from '../alarms/rule.ts';
 import { suggestRules } from '../alarms/suggestions.ts';
 import { UserError } from '../base/errors.ts';
 import type { Faults } from '../base/faults.ts';
 import { unitsPreference } from '../channels/display.ts';
-import { definePreference } from '../database/preferences.ts';
+import { defineCarSetting } from '../database/preferences.ts';
 import type { Connection } from '../logger/connection.ts';
 import type { Recorder } from '../recording/recorder.ts';
 import { callLaps, type LapCallNeeds } from './lapCalls.ts';
@@ -15,7 +16,7 @@ import { MOST_SCREENS, pagePreference, screensPreference } from './screens.ts';
 import type { ScreenSet } from './screensFile.ts';
 
 /** Whether the screens that watch the engine bring the suggested rules with them. */
-export const usualAlarmsPreference = definePreference('usualAlarms', z.boolean(), true);
+export const usualAlarmsPreference = defineCarSetting('usualAlarms', z.boolean(), true);
 const WATCH_THE_ENGINE: string[] = ['race', 'engine', 'endurance'];
 
 const pressSchema = z.object({ state: z.literal(1) });
@@ -40,8 +41,10 @@ export function createLiveDash(needs: Needs) {
   }
 
   /** A channel that already has a rule keeps it. */
-  const besideOwn = (added: Rule[]) =>
-    uniqBy([...preferences.get(rulesPreference), ...added], ({ channel }) => channel);
+  function besideOwn(added: Rule[]) {
+    const own = preferences.get(rulesPreference);
+    return uniqBy([...own, ...rulesLacking(own, added, readings.all.get())], ({ channel }) => channel);
+  }
 
   /** Replaces every screen and rule. */
   async function store({ screens, rules }: ScreenSet, page = preferences.get(pagePreference)) {

@@ -4,6 +4,7 @@ import type { Sample } from '../channels/sample.ts';
 
 interface Extremes {
   units: string;
+  isFlipped?: boolean;
   low: number;
   high: number;
 }
@@ -27,8 +28,9 @@ function note(extremes: Extremes, value: number) {
 export function createPeaks(readings: Readings): Peaks {
   const byName = new Map<string, Extremes>();
   const extremesFor = (channels: Sample['channels']) =>
-    channels.map(({ name, units }) => {
-      if (byName.get(name)?.units !== units) byName.set(name, { units, ...UNSEEN });
+    channels.map(({ name, units, isFlipped }) => {
+      const known = byName.get(name);
+      if (known?.units !== units || known.isFlipped !== isFlipped) byName.set(name, { units, isFlipped, ...UNSEEN });
       return byName.get(name)!;
     });
   const [measuredFor, computedFor] = [perChannelList(extremesFor), perChannelList(extremesFor)];

@@ -35,6 +35,9 @@ export function findCorners(channels: readonly Pick<Channel, 'name'>[], of: 'tyr
   return corners;
 }
 
+export const cornerNamedBy = (name: string) =>
+  CORNERS.find((corner) => namesAt([{ name }], Object.values(SUBJECTS).join('|'), corner).length > 0);
+
 export const zonesOf = (corners: Gauge['corners']) => CORNERS.flatMap((corner) => corners[corner]?.zones ?? []);
 export const pressuresOf = (corners: Gauge['corners']) => CORNERS.flatMap((corner) => corners[corner]?.pressure ?? []);
 

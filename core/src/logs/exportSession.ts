@@ -5,6 +5,7 @@ import type { OutputFile } from '../base/files.ts';
 import { paced, type Pacing } from '../base/giveWay.ts';
 import { columnFor, sliceBlock } from '../channels/blocks.ts';
 import type { Channel } from '../channels/channel.ts';
+import { flippedChannel, withFlips } from '../channels/corrections.ts';
 import type { SampleBlock, Span } from '../channels/sample.ts';
 import type { SampleReader, Session } from '../sessions/session.ts';
 import type { Lap } from '../timing/laps/lap.ts';
@@ -50,7 +51,7 @@ export async function exportSession(
   const { ending, mimeType, write } = EXPORT_FORMATS[kind];
   const laps = exportable.laps.filter(({ number }) => lapNumbers?.includes(number) ?? true);
   const spans = lapNumbers ? spansOf(laps) : [{ fromMs: session.startMs, toMs: session.endMs }];
-  const channels = await reader.channels(session.id);
+  const channels = (await reader.channels(session.id)).map(withSignAsSent);
   const blocks = blocksWithin(exportable, spans, channels, job);
 
   const date = DateTime.fromMillis(session.startedUtcMs, { locale: 'en' }).toFormat('yyyy-MM-dd HHmm');
@@ -65,6 +66,9 @@ export async function exportSession(
     content: write({ title, channels, blocks, laps, timedTrack, zeroUtcMs: session.startedUtcMs - session.startMs }),
   };
 }
+
+/** A file that is imported again gets the car's corrections again, so a sign flipped here would be flipped twice. */
+const withSignAsSent = (channel: Channel) => (channel.isFlipped ? flippedChannel(channel) : channel);
 
 function spansOf(laps: readonly Lap[]) {
   const spans: Required<Span>[] = [];
@@ -87,7 +91,8 @@ async function* blocksWithin(
     range(0, block.tMs.length, rowsEach).map((from) => sliceBlock(block, from, from + rowsEach));
   function withEveryChannel(block: SampleBlock): SampleBlock {
     const absent = new Float64Array(block.tMs.length).fill(NaN);
-    return { channels, tMs: block.tMs, columns: channels.map((channel) => columnFor(block, channel) ?? absent) };
+    const unflipped = withFlips(block);
+    return { channels, tMs: block.tMs, columns: channels.map((channel) => columnFor(unflipped, channel) ?? absent) };
   }
 
   const totalMs = sumBy(spans, ({ fromMs, toMs }) => toMs - fromMs) || 1;

@@ -1,11 +1,12 @@
 import { UserError } from '../base/errors.ts';
-import type { Channel } from '../channels/channel.ts';
+import { isCalled, isSameName, type Channel } from '../channels/channel.ts';
 import { displayOf, type UnitChoice } from '../channels/display.ts';
+import { formerNamesAfter } from '../channels/renames.ts';
 import { PIT_CHANNELS } from '../race/channels.ts';
 import { TIMING_CHANNELS } from '../timing/channels.ts';
 import { FormulaError } from './formula.ts';
 import { mathChannelSchema, MOST_MATH_CHANNELS, type MathChannel } from './mathChannel.ts';
-import { createPlanner, isSameName, type Step } from './plan.ts';
+import { asInput, createPlanner, findInput, type Step } from './plan.ts';
 
 const APP_CHANNELS = [...Object.values(TIMING_CHANNELS), ...Object.values(PIT_CHANNELS)];
 
@@ -28,7 +29,7 @@ export function checkDraft(
   choice: UnitChoice,
 ): Checked {
   const others = saved.filter(({ id }) => id !== draft.id);
-  const named = { ...draft, name: draft.name.trim() };
+  const named = withName(draft, saved);
   const checked: Checked = { problems: {}, inputUnits: [] };
   const { problems } = checked;
   try {
@@ -48,19 +49,31 @@ export function checkDraft(
   return Object.keys(problems).length ? checked : { ...checked, ready: parsed.data };
 }
 
-/** A formula written for another car's channels can still be edited. */
-function readElsewhere(saved: readonly MathChannel[], recorded: readonly Channel[]): Channel[] {
-  const isAtHand = (name: string) => [...recorded, ...saved].some((each) => isSameName(each.name, name));
-  const inputs = saved.flatMap(({ inputUnits }) => inputUnits).filter(({ name }) => !isAtHand(name));
-  return inputs.map((input) => ({ ...input, precision: 0, rateHz: 0, min: 0, max: 0 }));
+function withName(draft: MathChannel, saved: readonly MathChannel[]): MathChannel {
+  const [name, before] = [draft.name.trim(), saved.find(({ id }) => id === draft.id)];
+  return { ...draft, name, ...(before && before.name !== name && { formerNames: formerNamesAfter(before, name) }) };
 }
 
-/** A channel new to the formula is read in the units that the screen shows it in. */
+/** A formula written for another car's channels can still be edited. */
+function readElsewhere(saved: readonly MathChannel[], recorded: readonly Channel[]): Channel[] {
+  const atHand = [...recorded, ...saved.map(asInput)];
+  const inputs = saved
+    .flatMap(({ inputUnits }) => inputUnits.filter((input) => !findInput(recorded, input, inputUnits)))
+    .filter(({ name }) => !atHand.some((channel) => isCalled(channel, name)));
+  return inputs.map((input) => ({ ...input, meaning: null, precision: 0, rateHz: 0, min: 0, max: 0 }));
+}
+
+/** A channel is read in the units on screen if it is new to the formula, or no longer comes in those it had. */
 function fit(draft: MathChannel, others: MathChannel[], channels: Channel[], choice: UnitChoice) {
-  const plan = (definition: MathChannel) => createPlanner([...others, definition], channels)(definition);
-  const inputUnits = [...plan(draft).inputs].map(([name, { channel }]) => {
+  function plan(inputUnits: MathChannel['inputUnits']) {
+    const definition = { ...draft, inputUnits };
+    return createPlanner([...others, definition], channels)(definition);
+  }
+  const readable = [...channels, ...others.map(asInput)];
+  const kept = draft.inputUnits.filter((input) => findInput(readable, input, draft.inputUnits));
+  const inputUnits = [...plan(kept).inputs].map(([name, { channel }]) => {
     const units = displayOf(channel, choice).units || channel.units;
-    return draft.inputUnits.find((input) => input.name === name) ?? { name, units };
+    return kept.find((input) => input.name === name) ?? { name, units };
   });
-  return { inputUnits, step: plan({ ...draft, inputUnits }) };
+  return { inputUnits, step: plan(inputUnits) };
 }

@@ -1,5 +1,6 @@
 import { memoize } from 'es-toolkit';
-import { perChannelList } from '../channels/channel.ts';
+import { isCalled, perChannelList } from '../channels/channel.ts';
+import { findChannel } from '../channels/findChannel.ts';
 import { STALE_AFTER_MS } from '../channels/readings.ts';
 import type { Sample } from '../channels/sample.ts';
 import { channelsIn, type Term } from './formula.ts';
@@ -26,8 +27,14 @@ export function createEvaluator(steps: readonly Step[]) {
   const now = { tMs: NaN };
   const slotOf = memoize((_name: string): Slot => ({ value: NaN, tMs: -Infinity, isNew: false }));
   const recorded = recordedInputsOf(steps);
+  // Within one session, an input may be renamed or come in other units.
   const columnsOf = perChannelList((channels) =>
-    recorded.map((name) => ({ slot: slotOf(name), column: channels.findIndex((channel) => channel.name === name) })),
+    recorded.map(({ name, units }) => {
+      const itself = channels.filter((channel) => isCalled(channel, name));
+      const found = findChannel(itself, { name, units });
+      const column = found ? channels.indexOf(found.channel) : -1;
+      return { slot: slotOf(name), column, convert: found?.toWanted ?? Number };
+    }),
   );
   const formulas = inWorkingOrder(steps).map((step) => {
     const scope = { step, slotOf, now };
@@ -36,9 +43,9 @@ export function createEvaluator(steps: readonly Step[]) {
 
   function take({ tMs, channels, values }: Sample) {
     now.tMs = tMs;
-    for (const { slot, column } of columnsOf(channels)) {
+    for (const { slot, column, convert } of columnsOf(channels)) {
       slot.isNew = column >= 0 && !Number.isNaN(values[column]);
-      if (slot.isNew) fill(slot, tMs, values[column]);
+      if (slot.isNew) fill(slot, tMs, convert(values[column]));
     }
     for (const { slot, isDue, read } of formulas) {
       slot.isNew = isDue();

@@ -1,5 +1,6 @@
 import { z } from 'zod';
-import { definePreference } from '../database/preferences.ts';
+import { MOST_FORMER_NAMES } from '../channels/corrections.ts';
+import { defineCarList } from '../database/preferences.ts';
 
 export const MOST_MATH_CHANNELS = 100;
 const DECIMALS = 'Give a whole number from 0 to 6.';
@@ -12,6 +13,8 @@ export const mathChannelSchema = z.object({
     .min(1, 'Give the channel a name.')
     .max(40, 'Keep the name to 40 characters.')
     .regex(/^[^"|,\\]*$/, 'A name cannot hold " | , or \\.'),
+  /** Gauges, alarms and formulas that use one of these follow it. */
+  formerNames: z.array(z.string()).max(MOST_FORMER_NAMES).optional(),
   formula: z.string(),
   /** The units that the formula reads each channel in, so that it means the same on a log in mph and one in km/h. */
   inputUnits: z.array(z.object({ name: z.string(), units: z.string() })),
@@ -25,8 +28,8 @@ export const mathChannelSchema = z.object({
 
 export type MathChannel = z.infer<typeof mathChannelSchema>;
 
-export const mathChannelsPreference = definePreference(
+export const mathChannelsPreference = defineCarList(
   'mathChannels',
   z.array(mathChannelSchema).max(MOST_MATH_CHANNELS),
-  [],
+  ({ id }) => id,
 );

@@ -24,7 +24,7 @@ export function withMath(source: SampleReader, definitions: () => readonly MathC
       const steps = await stepsOf(sessionId, names);
       if (steps.length === 0) return yield* source.blocks(sessionId, span, names);
       const extend = createExtender(steps, names);
-      const needed = names && union(names, recordedInputsOf(steps));
+      const needed = names && union(names, inputNamesOf(steps));
       for await (const block of source.blocks(sessionId, withRunUp(span, steps), needed)) {
         const { channels, tMs, columns } = extend(block);
         const first = tMs.findIndex((atMs) => atMs >= (span?.fromMs ?? -Infinity));
@@ -43,6 +43,8 @@ export function withMath(source: SampleReader, definitions: () => readonly MathC
     },
   };
 }
+
+const inputNamesOf = (steps: readonly Step[]) => recordedInputsOf(steps).map(({ name }) => name);
 
 /** Starts early enough for a lap read alone to have the values that it has within the whole session. */
 function withRunUp(span: Span | undefined, steps: readonly Step[]): Span {
@@ -72,7 +74,7 @@ function createExtender(steps: readonly Step[], names?: readonly string[]) {
 export async function mathTraces(source: SampleReader, sessionId: string, steps: readonly Step[], span?: Span) {
   const { take, results } = createEvaluator(steps);
   const found = steps.map(() => ({ tMs: [] as number[], values: [] as number[] }));
-  const inputs = recordedInputsOf(steps);
+  const inputs = inputNamesOf(steps);
   // A constant reads no channel, and has a value wherever any channel does.
   for await (const block of source.blocks(sessionId, withRunUp(span, steps), inputs.length ? inputs : undefined)) {
     forEachSample(block, (sample) => {

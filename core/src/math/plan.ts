@@ -1,8 +1,9 @@
+import { uniqBy } from 'es-toolkit';
 import { UserError } from '../base/errors.ts';
-import type { Channel } from '../channels/channel.ts';
+import { isSameName, type Channel } from '../channels/channel.ts';
+import { findChannel, type Wanted } from '../channels/findChannel.ts';
 import { STALE_AFTER_MS } from '../channels/readings.ts';
-import { converter, unitOf } from '../channels/units.ts';
-import { channelsIn, FormulaError, parseFormula, secondsOf, type ChannelTerm, type Term } from './formula.ts';
+import { channelsIn, FormulaError, parseFormula, secondsOf, type Term } from './formula.ts';
 import type { MathChannel } from './mathChannel.ts';
 
 interface Input {
@@ -23,24 +24,48 @@ export interface Step {
   memoryMs: number;
 }
 
-export const isSameName = (a: string, b: string) => a.toLowerCase() === b.toLowerCase();
+/** What a formula reads under one of its names. Two names never get one channel, or `WheelSpeed - Speed` would be 0. */
+export function findInput<T extends Channel>(channels: readonly T[], input: Wanted, inputs: readonly Wanted[]) {
+  const others = inputs.filter(({ name }) => !isSameName(name, input.name));
+  return findChannel(channels, input, others);
+}
+
+const channelOf = ({ name, units, precision, formerNames }: MathChannel, rateHz: number): Channel => ({
+  ...{ name, units, precision, rateHz, min: 0, max: 0 },
+  ...(formerNames && { otherNames: formerNames }),
+});
+
+/** A formula reads another only by name: by meaning, it could come to read itself. */
+export const asInput = (definition: MathChannel): Channel => ({ ...channelOf(definition, 0), meaning: null });
 
 /** Gives a function that fits one math channel, and throws a FormulaError for an unknown channel or a cycle. */
 export function createPlanner(definitions: readonly MathChannel[], recorded: readonly Channel[]) {
   const planned = new Map<MathChannel, Step>();
+  const definitionOf = new Map(definitions.map((definition) => [asInput(definition), definition]));
+  const channels = [...recorded, ...definitionOf.keys()];
 
-  function sourceOf({ name, at }: ChannelTerm, path: MathChannel[]): Omit<Input, 'convert'> {
-    const channel = recorded.find((each) => each.name === name) ?? recorded.find((each) => isSameName(each.name, name));
-    if (channel) return { channel };
-    const definition = definitions.find((each) => isSameName(each.name, name));
-    if (!definition) throw new FormulaError(`Unknown channel "${name}"`, at);
+  function inputsOf({ inputUnits }: MathChannel, term: Term, path: MathChannel[]) {
+    const used = uniqBy(channelsIn(term), ({ name }) => name).map(({ name, at }) => {
+      return { name, at, units: inputUnits.find((input) => input.name === name)?.units };
+    });
+    return new Map(
+      used.map((wanted): [string, Input] => {
+        const found = findInput(channels, wanted, used);
+        if (!found) throw new FormulaError(whyMissing(wanted, channels), wanted.at);
+        const definition = definitionOf.get(found.channel);
+        const step = definition && planWithin(definition, path);
+        return [wanted.name, { channel: step?.channel ?? found.channel, convert: found.toWanted, step }];
+      }),
+    );
+  }
+
+  function planWithin(definition: MathChannel, path: MathChannel[]) {
     if (path.includes(definition)) {
       const cycle = [...path.slice(path.indexOf(definition)), definition].map((each) => each.name);
       throw new UserError(`The formula goes round in a cycle: ${cycle.join(' uses ')}.`);
     }
     try {
-      const step = plan(definition, path);
-      return { channel: step.channel, step };
+      return plan(definition, path);
     } catch (error) {
       throw error instanceof FormulaError ? new UserError(`In ${definition.name}: ${error.message}`) : error;
     }
@@ -50,16 +75,11 @@ export function createPlanner(definitions: readonly MathChannel[], recorded: rea
     const known = planned.get(definition);
     if (known) return known;
     const term = parseFormula(definition.formula);
-    const inputs = new Map<string, Input>();
-    for (const used of channelsIn(term)) {
-      const source = sourceOf(used, [...path, definition]);
-      inputs.set(used.name, { ...source, convert: conversionFor(definition, used, source.channel) });
-    }
+    const inputs = inputsOf(definition, term, [...path, definition]);
     const sources = [...inputs.values()];
-    const { name, units, precision } = definition;
     const rateHz = Math.max(1, ...sources.map(({ channel }) => channel.rateHz));
     const memoryMs = memoryOf(term) + Math.max(0, ...sources.map(({ step }) => step?.memoryMs ?? 0));
-    const step = { channel: { name, units, precision, rateHz, min: 0, max: 0 }, term, inputs, memoryMs };
+    const step = { channel: channelOf(definition, rateHz), term, inputs, memoryMs };
     planned.set(definition, step);
     return step;
   }
@@ -67,11 +87,9 @@ export function createPlanner(definitions: readonly MathChannel[], recorded: rea
   return (definition: MathChannel) => plan(definition);
 }
 
-function conversionFor({ inputUnits }: MathChannel, { name, at }: ChannelTerm, { units }: Channel) {
-  const wanted = inputUnits.find((each) => each.name === name)?.units ?? units;
-  const convert = converter(units, wanted);
-  if (!convert && unitOf(units) && unitOf(wanted)) throw new FormulaError(`${name} is in ${units}, not ${wanted},`, at);
-  return convert ?? ((value: number) => value);
+function whyMissing({ name, units }: Wanted, channels: readonly Channel[]) {
+  const named = channels.find((channel) => isSameName(channel.name, name));
+  return named ? `${name} is in ${named.units || 'no units'}, not ${units},` : `Unknown channel "${name}"`;
 }
 
 function memoryOf(term: Term): number {
@@ -107,8 +125,8 @@ export function inWorkingOrder(steps: readonly Step[], ordered = new Set<Step>()
   return [...ordered];
 }
 
-/** The names of the recorded channels behind these steps. */
-export function recordedInputsOf(steps: readonly Step[]): string[] {
+/** The recorded channels behind these steps. */
+export function recordedInputsOf(steps: readonly Step[]): Channel[] {
   const inputs = inWorkingOrder(steps).flatMap((step) => [...step.inputs.values()]);
-  return [...new Set(inputs.filter(({ step }) => !step).map(({ channel }) => channel.name))];
+  return [...new Set(inputs.filter(({ step }) => !step).map(({ channel }) => channel))];
 }

@@ -1,4 +1,4 @@
-import { blocksOf, type Sample } from '../channels/sample.ts';
+import { asSent, blocksOf, type Sample } from '../channels/sample.ts';
 import type { Documents } from '../database/documents.ts';
 import { sessionGaps, type Gap } from '../sessions/gaps.ts';
 import type { NewSession, SessionStore } from '../sessions/session.ts';
@@ -50,7 +50,7 @@ export function createSessionWriter({ sessions, documents, onOutcome }: Needs, s
   }
 
   return {
-    add: (sample: Sample) => void waiting.push(sample),
+    add: (sample: Sample) => void waiting.push(asSent(sample)),
     markGap: (gap: Gap) => void gaps.push(gap),
     isWriting: () => writing !== undefined,
     /** Starts a write unless one is under way. Never rejects. */

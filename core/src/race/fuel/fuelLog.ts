@@ -1,5 +1,5 @@
 import { perChannelList, type Channel } from '../../channels/channel.ts';
-import { indexOfMeaning } from '../../channels/meanings.ts';
+import { indexOfMeaning, quantityOf } from '../../channels/meanings.ts';
 import { forEachSample, type Sample } from '../../channels/sample.ts';
 import { converter } from '../../channels/units.ts';
 import type { SampleReader } from '../../sessions/session.ts';
@@ -39,7 +39,7 @@ function createAverages(startMs: number) {
 
 function columnsOf(channels: readonly Channel[]) {
   const [level, flow] = [indexOfMeaning(channels, 'fuelLevel'), indexOfMeaning(channels, 'fuelFlow')];
-  const isPercent = channels[level]?.units === '%';
+  const isPercent = level >= 0 && quantityOf(channels[level]) === 'share';
   return {
     level,
     flow,

@@ -1,0 +1,36 @@
+import { isEqual, partition } from 'es-toolkit';
+import type { Faults } from '../base/faults.ts';
+import { defineCarSetting, type Preferences } from '../database/preferences.ts';
+import { perChannelList } from './channel.ts';
+import { correctionsPreference, createCorrector, withCorrection } from './corrections.ts';
+import { heardChannelSchema, renamesBetween } from './renames.ts';
+import type { Sample } from './sample.ts';
+
+/** What each source last sent, so that a rename is noticed even if it was made while the app was closed. */
+export const heardChannelsPreference = defineCarSetting('heardChannels', heardChannelSchema.array(), []);
+
+/** Gives a function that takes every sample as sent, notices renames, and gives the sample as the car corrects it. */
+export function createLiveCorrections({ preferences, faults }: { preferences: Preferences; faults: Faults }) {
+  let corrections = preferences.get(correctionsPreference);
+  let corrector = createCorrector(corrections);
+
+  const noticeRenames = perChannelList((channels) => {
+    const now = heardChannelsPreference.schema.parse(channels);
+    const sources = new Set(now.map(({ source }) => source));
+    const [before, silent] = partition(preferences.get(heardChannelsPreference), ({ source }) => sources.has(source));
+    if (isEqual(before, now)) return;
+    const known = preferences.get(correctionsPreference);
+    const renames = renamesBetween(before, now, known);
+    Promise.all([
+      renames.length > 0 && preferences.set(correctionsPreference, renames.reduce(withCorrection, known)),
+      preferences.set(heardChannelsPreference, [...now, ...silent]),
+    ]).catch(faults.in('remembering the channels'));
+  });
+
+  return function correct(sent: Sample): Sample {
+    noticeRenames(sent.channels);
+    const latest = preferences.get(correctionsPreference);
+    if (latest !== corrections) [corrections, corrector] = [latest, createCorrector(latest)];
+    return corrector.sample(sent);
+  };
+}
