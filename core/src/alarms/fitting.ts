@@ -37,9 +37,13 @@ export function fitRules(rules: readonly Rule[], channels: readonly Channel[]): 
 
 /** The rule that watches this one of `channels`, fitted to it, or a blank one. */
 export function ruleFor(rules: readonly Rule[], channel: Channel, channels: readonly Channel[] = []): Rule {
-  const all = [channel, ...channels.filter(({ name }) => name !== channel.name)];
-  const mayWatchIt = rules.filter((rule) => rule.channel === channel.name || findChannel([channel], wantedBy(rule)));
-  return fitRules(mayWatchIt, all).find((fitted) => fitted.channel === channel)?.rule ?? blankRule(channel);
+  const present = [channel, ...channels.filter(({ name }) => name !== channel.name)];
+  const all = rules.map(wantedBy);
+  const fitted = rules
+    .filter((_, index) => findChannel([channel], all[index]))
+    .map((rule) => fitLimits(rule, present, all))
+    .find((each) => each.channel === channel);
+  return fitted ? fitCondition(fitted, present).rule : blankRule(channel);
 }
 
 /** Replaces the rule that watches the same one of `channels`, under whatever name. A blank rule removes it. */

@@ -34,6 +34,12 @@ test("the GPS speaks for speed before a wheel or a dongle, whatever the list's o
   expect(channelThatMeans(channelsOf('speed Speed'), 'speed').name).toBe('speed');
 });
 
+test("a second source's channel has its meaning under the name that keeps it apart", () => {
+  const phones = { name: 'Speed (phone)', units: 'm/s', source: 'phone' };
+  expect(channelThatMeans([...channelsOf('WheelSpeed'), phones], 'speed')).toBe(phones);
+  expect(channelThatMeans([...channelsOf('Speed'), phones], 'speed').name).toBe('Speed');
+});
+
 test.each([
   ['AFR[L]', 12.04, '12.04 '],
   ['Steering[C]', 30, '30.00 '],

@@ -45,8 +45,9 @@ const SOURCE = /\*(?!gps).*|-(obd|canbus|data)$/i;
 const suits = (meaning: Meaning, { quantity }: Unit) =>
   quantity === 'voltage' || KNOWN_MEANINGS[meaning].quantities.includes(quantity);
 
-function guess(name: string, { units = '', sentUnits }: Described): Claim | undefined {
-  const plain = plainName(name.replace(SOURCE, '').split('*')[0]);
+function guess(name: string, { units = '', sentUnits, source }: Described): Claim | undefined {
+  const ownName = source ? name.replaceAll(` (${source})`, '') : name;
+  const plain = plainName(ownName.replace(SOURCE, '').split('*')[0]);
   const [claim, unit] = [CLAIMS.get(plain), unitOf(units)];
   const unitsDecide = VAGUE_NAMES.has(plain) || sentUnits !== undefined;
   if (!claim || (unit && unitsDecide && !suits(claim.meaning, unit))) return undefined;

@@ -2,7 +2,9 @@ import { range } from 'es-toolkit';
 import { expect, test } from 'vitest';
 import { channel } from '../../../test/support/testCar.ts';
 import { UNIT_SYSTEMS } from '../channels/display.ts';
+import { findChannel } from '../channels/findChannel.ts';
 import { checkDraft } from './draft.ts';
+import { planMath } from './plan.ts';
 
 const RECORDED = [channel('Speed', 'MPH')];
 const draft = (more) => ({
@@ -48,4 +50,32 @@ test('there is room for 100 math channels, even where each uses the last twice',
   );
   expect(problemsOf({ formula: 'M98' }, chain.slice(0, 99))).toEqual({});
   expect(problemsOf({ formula: 'M98' }, chain)).toEqual({ name: 'There is room for 100 math channels.' });
+});
+
+const namesRead = (step) => [...step.inputs.values()].map((input) => input.channel.name);
+
+test("a formula is edited on another maker's lap with its own names and units", () => {
+  const { ready } = checkDraft(draft(), [], RECORDED, UNIT_SYSTEMS.metric);
+  const edited = checkDraft(ready, [ready], [channel('GPS_Speed', 'm/s')], UNIT_SYSTEMS.imperial);
+  expect([edited.ready, namesRead(edited.step)]).toEqual([ready, ['GPS_Speed']]);
+});
+
+test('wheel slip is refused, and not 0, where there is only one speed', () => {
+  expect(problemsOf({ formula: 'WheelSpeed - Speed' }).formula).toBe('Unknown channel "WheelSpeed" at character 1.');
+  expect(problemsOf({ formula: 'speed * Speed' })).toEqual({});
+});
+
+test('an input that now comes in other units is read in those once the formula is saved again', () => {
+  const saved = draft({ formula: 'OilPress < 1', inputUnits: [{ name: 'OilPress', units: 'Volts' }] });
+  const recorded = [channel('OilPress', 'psi')];
+  expect(planMath([saved], recorded)).toEqual([]);
+  expect(checkDraft(saved, [saved], recorded, UNIT_SYSTEMS.metric).ready.inputUnits[0].units).toBe('bar');
+});
+
+test('formulas and gauges follow a renamed math channel', () => {
+  const [fast, slow] = [draft(), draft({ id: 'other', name: 'Slow', formula: 'not(Fast)' })];
+  const { ready } = checkDraft({ ...fast, name: 'Quick' }, [fast, slow], RECORDED, UNIT_SYSTEMS.metric);
+  const steps = planMath([ready, slow], RECORDED);
+  expect(namesRead(steps[1])).toEqual(['Quick']);
+  expect(findChannel([steps[0].channel], { name: 'Fast', units: '' }).channel.name).toBe('Quick');
 });
