@@ -1,8 +1,8 @@
 import { isSounding } from '@rtd/core/alarms/liveAlarms';
 import { describeAlarm } from '@rtd/core/alarms/wording';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import { useUnits } from '../state/contexts';
 import { useLive } from '../state/live';
+import { useUnits } from '../state/preferences';
 import { Badge } from '../ui/Badge';
 import { useWindowClass } from '../ui/useWindowClass';
 

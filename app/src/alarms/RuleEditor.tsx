@@ -3,7 +3,7 @@ import type { Channel } from '@rtd/core/channels/channel';
 import { labelOf } from '@rtd/core/channels/labels';
 import { isEqual } from 'es-toolkit';
 import { useState } from 'react';
-import { toast } from '../state/toasts';
+import { useToasts } from '../state/toasts';
 import { Button } from '../ui/Button';
 import { DraftSheet } from '../ui/DraftSheet';
 import { RuleFields } from './RuleFields';
@@ -17,6 +17,7 @@ interface RuleEditorProps {
 }
 
 export function RuleEditor({ channel, rule: original, onSave, onClose }: RuleEditorProps) {
+  const { toast } = useToasts();
   const [rule, setRule] = useState(original);
   const problems = ruleProblems(rule);
   const title = labelOf(channel.name);

@@ -1,7 +1,8 @@
 import { searchLinkPreference } from '@rtd/core/logger/devices';
 import { Platform } from 'react-native';
-import { usePreference, useServices } from '../state/contexts';
+import { useServices } from '../state/contexts';
 import { useLive } from '../state/live';
+import { usePreference } from '../state/preferences';
 import { Button } from '../ui/Button';
 import { Panel } from '../ui/Panel';
 import { Screen } from '../ui/Screen';

@@ -3,8 +3,6 @@ import { once } from 'es-toolkit';
 import BatteryCharging from 'lucide-react-native/icons/battery-charging';
 import { AppState } from 'react-native';
 import type { Feature } from '../navigation/feature';
-import { openScreen } from '../navigation/routes';
-import { toast } from '../state/toasts';
 import { BackgroundScreen } from './BackgroundScreen';
 import { keepCockpitRunning } from './keepCockpitRunning';
 import { warningFor } from './warnings';
@@ -25,7 +23,7 @@ export const backgroundFeature: Feature = {
       inSettings: { group: 'This device', icon: BatteryCharging, detail: 'Recording with the screen off' },
     },
   ],
-  onStart(cockpit, { background }) {
+  onStart(cockpit, { services: { background }, toast, openScreen }) {
     if (!background) return;
     keepCockpitRunning(cockpit, background, AppState);
 

@@ -1,37 +1,32 @@
+import { createSelector, lruMemoize } from '@reduxjs/toolkit';
 import type { Channel } from '@rtd/core/channels/channel';
+import type { UnitChoice } from '@rtd/core/channels/display';
 import { displayOf } from '@rtd/core/channels/display';
 import { labelOf } from '@rtd/core/channels/labels';
-import { useQuery } from '@tanstack/react-query';
-import { useMemo } from 'react';
-import { useCockpit, useUnits } from '../state/contexts';
-import { useWatched } from '../state/useWatched';
+import { useLive, useLiveEvery, type Latest, type LiveState } from '../state/live';
+import { useUnits } from '../state/preferences';
 import { Select } from '../ui/Select';
 
 /** The logger's channels, and then our own. */
-export function useChannels() {
-  const { readings } = useCockpit();
-  const [measured, computed] = [useWatched(readings.measured), useWatched(readings.computed)];
-  return useMemo(() => [...measured, ...computed], [measured, computed]);
-}
+const allChannels = createSelector(
+  [(state: LiveState) => state.measuredChannels, (state: LiveState) => state.computedChannels],
+  (measured, computed) => [...measured, ...computed],
+);
+
+export const useChannels = () => useLive(allChannels);
 
 const DETAILS_EVERY_MS = 700;
 
-/** What each channel is and reads. Every list on screen shares one slow refresh, as there may be hundreds of rows. */
-function useDetails() {
-  const { readings } = useCockpit();
-  const channels = useChannels();
-  const choice = useUnits();
-  function detailOf(channel: Channel) {
+/** What each channel is and reads. Every list on screen shares the result, as there may be hundreds of rows. */
+const optionsOf = lruMemoize((channels: Channel[], latest: Latest, choice: UnitChoice) =>
+  channels.map((channel) => {
+    const { name } = channel;
     const { format, units } = displayOf(channel, choice);
-    const label = labelOf(channel.name);
-    return `${label === channel.name ? '' : `${label} · `}${format(readings.value(channel.name))} ${units}`;
-  }
-  return useQuery({
-    queryKey: ['channel details'],
-    queryFn: () => new Map(channels.map((channel) => [channel.name, detailOf(channel)])),
-    refetchInterval: DETAILS_EVERY_MS,
-  }).data;
-}
+    const label = labelOf(name);
+    const detail = `${label === name ? '' : `${label} · `}${format(latest[name] ?? NaN)} ${units}`;
+    return { value: name, label: name, detail };
+  }),
+);
 
 interface ChannelSelectProps {
   label: string;
@@ -44,8 +39,8 @@ interface ChannelSelectProps {
 /** A searchable list of channels, with what each reads now. */
 export function ChannelSelect({ label, value, none, onChange }: ChannelSelectProps) {
   const channels = useChannels();
-  const details = useDetails();
-  const options = channels.map(({ name }) => ({ value: name, label: name, detail: details?.get(name) }));
+  const latest = useLiveEvery(DETAILS_EVERY_MS, (state) => state.latest);
+  const options = optionsOf(channels, latest, useUnits());
   return (
     <Select
       label={label}

@@ -2,7 +2,7 @@ import type { Channel } from '@rtd/core/channels/channel';
 import { displayOf } from '@rtd/core/channels/display';
 import { round } from 'es-toolkit';
 import { useState } from 'react';
-import { useUnits } from '../state/contexts';
+import { useUnits } from '../state/preferences';
 import type { FieldProps } from '../ui/Field';
 import { NumberField } from '../ui/TextField';
 

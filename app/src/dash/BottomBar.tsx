@@ -7,7 +7,7 @@ import { useMeter } from '../instruments/meter';
 import { useReading } from '../instruments/Reading';
 import { Caption } from '../instruments/Tile';
 import { useDriveLock } from '../navigation/driveLock';
-import { openScreen } from '../navigation/routes';
+import { useRouter } from '../navigation/routes';
 import { usePitCells } from '../race/usePitCells';
 import { useLive } from '../state/live';
 import { Row, Stack } from '../ui/stacks';
@@ -42,6 +42,7 @@ export function BottomBar() {
 
 /** They lead to the race screen, except at speed, where a stray touch must not leave the dash. */
 function PitCells() {
+  const { openScreen } = useRouter();
   const { isLocked } = useDriveLock();
   const most = useWindowClass().size === 'compact' ? 1 : 2;
   const cells = usePitCells()

@@ -7,7 +7,7 @@ import { CarInstruments } from '../instruments/CarInstruments';
 import { ZoomContext } from '../instruments/Tile';
 import { useDriveLock } from '../navigation/driveLock';
 import { PitBar } from '../race/PitBar';
-import { usePreference } from '../state/contexts';
+import { usePreference } from '../state/preferences';
 import { BottomBar } from './BottomBar';
 import { EditMode } from './editor/EditMode';
 import { KeepAwake } from './KeepAwake';

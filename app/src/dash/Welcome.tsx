@@ -1,14 +1,14 @@
 import type { ReadyMadeId } from '@rtd/core/dash/readyMade';
 import { useCockpit } from '../state/contexts';
-import { useWatched } from '../state/useWatched';
+import { useLive } from '../state/live';
 import { Screen } from '../ui/Screen';
 import { useWindowClass } from '../ui/useWindowClass';
 import { CreateFromChannels, Gallery } from './screens/Gallery';
 
 /** The dash before it has any screens. */
 export function Welcome() {
-  const { dash, readings } = useCockpit();
-  const isHeard = useWatched(readings.measured).length > 0;
+  const { dash } = useCockpit();
+  const isHeard = useLive((state) => state.measuredChannels.length > 0);
   const isCompact = useWindowClass().size === 'compact';
   const add = (id: ReadyMadeId) => dash.add(dash.readyMade(id));
   const fromChannels = <CreateFromChannels onAdd={add} />;

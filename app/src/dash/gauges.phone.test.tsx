@@ -2,10 +2,12 @@ import { clockOf } from '@rtd/core/base/clock';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { range } from 'es-toolkit';
 import { getAnimatedStyle } from 'react-native-reanimated';
+import { Provider } from 'react-redux';
 import savedScreens from '../../../test/fixtures/dash-screens-v1.json';
 import { channel, testCar } from '../../../test/support/testCar';
 import { Instruments } from '../instruments/Instruments';
-import { PreferencesContext } from '../state/contexts';
+import { createStore, mirror } from '../state/live';
+import { mirrorPreferences } from '../state/preferences';
 import { press, renderApp, wait } from '../testing/renderApp';
 import { GaugeView } from './gauges/GaugeView';
 
@@ -14,12 +16,15 @@ afterEach(() => jest.clearAllTimers());
 test('after five seconds of 100 Hz arrive at once, the next frame has the newest value, and all are stored', async () => {
   const car = await testCar({ clock: clockOf(globalThis) });
   const channels = [channel('OilPress', 'psi', 0)];
+  const store = createStore();
+  mirrorPreferences(store, car.preferences);
+  mirror(store, { measuredChannels: car.readings.measured, computedChannels: car.readings.computed });
   await render(
-    <PreferencesContext value={car.preferences}>
+    <Provider store={store}>
       <Instruments readings={car.readings} raised={[]}>
         <GaugeView gauge={savedScreens.screens[1].gauges[0]} width={180} height={180} />
       </Instruments>
-    </PreferencesContext>,
+    </Provider>,
   );
   car.recorder.begin();
   const [steady, burst] = [Array(100).fill(50), [...range(499).map((index) => index % 90), 100]];

@@ -1,8 +1,9 @@
 import { rulesPreference } from '@rtd/core/alarms/rule';
 import { hideTimesPreference } from '@rtd/core/timing/preferences';
 import type { ReactNode } from 'react';
-import { useCockpit, usePreference } from '../state/contexts';
+import { useCockpit } from '../state/contexts';
 import { useLive } from '../state/live';
+import { usePreference } from '../state/preferences';
 import { Instruments } from './Instruments';
 
 /** A hot or flat phone draws ten times a second. */

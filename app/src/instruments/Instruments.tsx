@@ -4,7 +4,7 @@ import { createListeners, type Subscribe } from '@rtd/core/base/listeners';
 import type { Readings } from '@rtd/core/channels/readings';
 import type { Peaks } from '@rtd/core/dash/peaks';
 import { createContext, useEffect, useMemo, useState, type ReactNode } from 'react';
-import { usePreference } from '../state/contexts';
+import { usePreference } from '../state/preferences';
 import { lookPreference, ThemeContext } from '../ui/theme';
 import { drivingThemeOf } from './palettes';
 

@@ -1,9 +1,8 @@
 import type { Subscribe } from '@rtd/core/base/listeners';
 import type { Watched } from '@rtd/core/base/watched';
 import { isEqual } from 'es-toolkit';
-import { use, useCallback, useLayoutEffect, useMemo } from 'react';
+import { use, useCallback, useLayoutEffect, useMemo, useSyncExternalStore } from 'react';
 import { useSharedValue } from 'react-native-reanimated';
-import { useWatched } from '../state/useWatched';
 import { SourcesContext } from './Instruments';
 
 /** Digits that change faster cannot be read. */
@@ -29,7 +28,8 @@ function held<T>(read: () => T, onFrame: Subscribe<number>, holdMs: number): Wat
 /** For digits: renders again when the result changes, ten times a second at most. `read` must be stable. */
 export function useHeld<T>(read: () => T, holdMs = DIGITS_HOLD_MS): T {
   const { onFrame } = use(SourcesContext)!;
-  return useWatched(useMemo(() => held(read, onFrame, holdMs), [read, onFrame, holdMs]));
+  const { subscribe, get } = useMemo(() => held(read, onFrame, holdMs), [read, onFrame, holdMs]);
+  return useSyncExternalStore(subscribe, get);
 }
 
 /** Calls `draw` now, and on each screen frame in which the result has changed. Both must be stable. */

@@ -8,8 +8,8 @@ import type { Gauge } from '@rtd/core/dash/screens';
 import { isLapTiming } from '@rtd/core/timing/timeChannels';
 import { clamp } from 'es-toolkit';
 import { use, useMemo } from 'react';
-import { useUnits } from '../state/contexts';
-import { useWatched } from '../state/useWatched';
+import { useLive } from '../state/live';
+import { useUnits } from '../state/preferences';
 import { RaisedContext, SourcesContext } from './Instruments';
 
 /** One channel as a gauge needs it. Every number is in the channel's own units. */
@@ -36,8 +36,9 @@ export const inWholeNumbers = (display: Display): Display =>
 export function useMeter(name: string, gauge?: Gauge): Meter {
   const { readings, rules, hidesTimes = false } = use(SourcesContext)!;
   const choice = useUnits();
-  const measured = useWatched(readings.measured);
-  const heard = [...useWatched(readings.computed), ...measured].find((channel) => channel.name === name);
+  const measured = useLive((state) => state.measuredChannels);
+  const computed = useLive((state) => state.computedChannels);
+  const heard = [...computed, ...measured].find((channel) => channel.name === name);
   const isGone = !heard && measured.length > 0;
 
   return useMemo(() => {

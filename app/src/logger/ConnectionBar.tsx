@@ -11,7 +11,7 @@ import { fonts, RADIUS, space, touch } from '../ui/tokens';
 import { Touch } from '../ui/Touch';
 import { useSize } from '../ui/useSize';
 import { useWindowClass } from '../ui/useWindowClass';
-import { openConnectionSheet } from './ConnectionSheet';
+import { useConnectionSheet } from './ConnectionSheet';
 import { LinkStatus } from './LinkStatus';
 
 /** In less room, the maker's name gives way to the model's. */
@@ -19,6 +19,7 @@ const FULL_NAME_DP = 170;
 
 /** `badges` are the other features', and take two lines where one is too short. `children` are the controls. */
 export function ConnectionBar({ badges, children }: { badges?: ReactNode; children: ReactNode }) {
+  const { openConnectionSheet } = useConnectionSheet();
   const { size, isShort } = useWindowClass();
   const { isLocked, unlock } = useDriveLock();
   const track = useLive((state) => state.timing.track);

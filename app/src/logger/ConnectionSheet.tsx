@@ -1,12 +1,13 @@
-import { watched } from '@rtd/core/base/watched';
 import { LINK_KINDS } from '@rtd/core/links/transport';
 import { isSameDevice, knownLoggersPreference } from '@rtd/core/logger/devices';
 import { isFirmwareBefore, MINIMUM_FIRMWARE } from '@rtd/core/logger/identity';
-import { useState, useSyncExternalStore } from 'react';
+import { useState } from 'react';
+import { useDispatch } from 'react-redux';
 import { BackgroundWarning } from '../background/BackgroundWarning';
-import { useCockpit, usePreference } from '../state/contexts';
+import { useCockpit } from '../state/contexts';
 import { useLive } from '../state/live';
-import { useWatched } from '../state/useWatched';
+import { usePreference } from '../state/preferences';
+import { defineShared } from '../state/shared';
 import { Button } from '../ui/Button';
 import { Notice } from '../ui/Notice';
 import { Sheet } from '../ui/Sheet';
@@ -25,14 +26,18 @@ const TIPS = [
   'Restart this device.',
 ];
 
-const isOpen = watched(false);
+export const isConnectionSheetOpen = defineShared('isConnectionSheetOpen', false);
 
-export const openConnectionSheet = () => isOpen.set(true);
+export function useConnectionSheet() {
+  const dispatch = useDispatch();
+  return { openConnectionSheet: () => dispatch(isConnectionSheetOpen.set(true)) };
+}
 
 export function ConnectionSheet() {
+  const dispatch = useDispatch();
   return (
-    useWatched(isOpen) && (
-      <Sheet title="Connection" onClose={() => isOpen.set(false)}>
+    useLive(isConnectionSheetOpen.get) && (
+      <Sheet title="Connection" onClose={() => dispatch(isConnectionSheetOpen.set(false))}>
         <ConnectionDetails />
       </Sheet>
     )
@@ -86,9 +91,8 @@ function Devices({ isConnected }: { isConnected: boolean }) {
 }
 
 function Losses() {
-  const { connection, feed } = useCockpit();
-  const summary = useSyncExternalStore(feed.onTick, () => {
-    const { drops, unreadableLines, unmatchedFrames } = connection.counts;
+  const summary = useLive(({ linkCounts }) => {
+    const { drops, unreadableLines, unmatchedFrames } = linkCounts;
     return (
       drops + unreadableLines + unmatchedFrames > 0 &&
       `Drops ${drops} · Unreadable lines ${unreadableLines} · Skipped samples ${unmatchedFrames}`

@@ -1,6 +1,7 @@
 import type { LinkKind } from '@rtd/core/links/transport';
 import { isSameDevice, knownLoggersPreference } from '@rtd/core/logger/devices';
-import { useCockpit, usePreference, useServices } from '../state/contexts';
+import { useCockpit, useServices } from '../state/contexts';
+import { usePreference } from '../state/preferences';
 import { Button } from '../ui/Button';
 import { ListRow } from '../ui/ListRow';
 import { Row, Stack } from '../ui/stacks';

@@ -1,10 +1,8 @@
 import type { ConnectionState } from '@rtd/core/logger/connection';
 import { isFirmwareBefore } from '@rtd/core/logger/identity';
 import { capitalize } from 'es-toolkit';
-import { useSyncExternalStore } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useCockpit } from '../state/contexts';
-import { useLive } from '../state/live';
+import { useLive, type LiveState } from '../state/live';
 import { Row } from '../ui/stacks';
 import { Text, type TextProps } from '../ui/Text';
 import { useTheme } from '../ui/theme';
@@ -36,7 +34,7 @@ export function LinkStatus({ isOneLine, isCramped }: { isOneLine?: boolean; isCr
 
 function Detail({ isCramped }: { isCramped?: boolean }) {
   const { phase, device, logger, problem } = useLive((state) => state.connection);
-  const age = useDataAge();
+  const age = useLive(dataAge);
   if (needsTheUser(problem)) return <Small tone="warn">{ADVICE[problem].title}</Small>;
   if (logger) {
     return (
@@ -52,14 +50,10 @@ function Detail({ isCramped }: { isCramped?: boolean }) {
   return <Small>{age ? `Last data ${age} ago` : (device?.name ?? 'Looking for a logger')}</Small>;
 }
 
-function useDataAge() {
-  const { feed, clock } = useCockpit();
-  const lastDataMs = useLive((state) => state.connection.lastDataMs);
-  return useSyncExternalStore(feed.onTick, () => {
-    if (lastDataMs === null) return null;
-    const seconds = Math.floor((clock.monotonicMs() - lastDataMs) / 1000);
-    return seconds < 100 ? `${seconds} s` : `${Math.round(seconds / 60)} min`;
-  });
+function dataAge({ connection: { lastDataMs }, monotonicMs }: LiveState) {
+  if (lastDataMs === null) return null;
+  const seconds = Math.floor(Math.max(0, monotonicMs - lastDataMs) / 1000);
+  return seconds < 100 ? `${seconds} s` : `${Math.round(seconds / 60)} min`;
 }
 
 function Small({ style, ...props }: TextProps) {

@@ -1,7 +1,7 @@
 import { once } from 'es-toolkit';
 import Bluetooth from 'lucide-react-native/icons/bluetooth';
 import type { Feature } from '../navigation/feature';
-import { ConnectionSheet, openConnectionSheet } from './ConnectionSheet';
+import { ConnectionSheet, isConnectionSheetOpen } from './ConnectionSheet';
 import { LoggerScreen } from './LoggerScreen';
 
 declare module '../navigation/routes' {
@@ -21,8 +21,8 @@ export const loggerFeature: Feature = {
     },
   ],
   Overlay: ConnectionSheet,
-  onStart({ connection }) {
-    const askWhich = once(openConnectionSheet);
+  onStart({ connection }, { dispatch }) {
+    const askWhich = once(() => dispatch(isConnectionSheetOpen.set(true)));
     connection.state.subscribe(({ problem }) => problem === 'several' && askWhich());
   },
 };

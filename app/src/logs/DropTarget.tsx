@@ -3,17 +3,18 @@ import FileUp from 'lucide-react-native/icons/file-up';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { View } from 'react-native';
 import { useDriveLock } from '../navigation/driveLock';
-import { useCockpit, useServices } from '../state/contexts';
-import { toastFailure } from '../state/toasts';
+import { useServices } from '../state/contexts';
+import { useToasts } from '../state/toasts';
 import { EmptyState } from '../ui/EmptyState';
 import { themedStyles } from '../ui/theme';
 import { RADIUS, space } from '../ui/tokens';
-import { offerFiles } from './importFlow';
+import { useImport } from './importFlow';
 import { READABLE_FORMATS } from './wording';
 
 export function DropTarget() {
+  const { toastFailure } = useToasts();
+  const { offerFiles } = useImport();
   const styles = useStyles();
-  const cockpit = useCockpit();
   const { watchDrops } = useServices();
   const { unlock } = useDriveLock();
   const [isHovering, setHovering] = useState(false);
@@ -21,7 +22,7 @@ export function DropTarget() {
   const onDrop = useEffectEvent((files: InputFile[]) => {
     // Whoever drops a file is not driving.
     unlock();
-    offerFiles(cockpit, files).catch(toastFailure);
+    offerFiles(files).catch(toastFailure);
   });
   useEffect(() => watchDrops?.({ onHover: setHovering, onDrop: (files) => onDrop(files) }), [watchDrops]);
 

@@ -1,19 +1,19 @@
 import FileUp from 'lucide-react-native/icons/file-up';
-import { useCockpit, useServices } from '../state/contexts';
-import { useWatched } from '../state/useWatched';
+import { useServices } from '../state/contexts';
+import { useLive } from '../state/live';
 import { Button } from '../ui/Button';
-import { importFlow, offerFiles } from './importFlow';
+import { importFlow, useImport } from './importFlow';
 
 export function ImportButton({ kind }: { kind?: 'filled' | 'outlined' }) {
-  const cockpit = useCockpit();
+  const { offerFiles } = useImport();
   const { files } = useServices();
   return (
     <Button
       label="Import"
       kind={kind}
       icon={FileUp}
-      busy={useWatched(importFlow).phase === 'running'}
-      onPress={async () => offerFiles(cockpit, await files.pick({ multiple: true }))}
+      busy={useLive((state) => importFlow.get(state).phase === 'running')}
+      onPress={async () => offerFiles(await files.pick({ multiple: true }))}
     />
   );
 }

@@ -2,14 +2,13 @@ import { MB } from '@rtd/core/base/files';
 import type { Session } from '@rtd/core/sessions/session';
 import FileText from 'lucide-react-native/icons/file-text';
 import { useState } from 'react';
-import { useCockpit } from '../state/contexts';
 import { Button } from '../ui/Button';
 import { Chip } from '../ui/Chip';
 import { ListRow } from '../ui/ListRow';
 import { Panel } from '../ui/Panel';
 import { Sheet } from '../ui/Sheet';
 import { Toggle } from '../ui/Toggle';
-import { closeImport, openImported, runImport, type Offered } from './importFlow';
+import { useImport, type Offered } from './importFlow';
 
 export function ImportQuestion({ offered }: { offered: Offered[] }) {
   const [{ importedAs }] = offered;
@@ -21,7 +20,7 @@ export function ImportQuestion({ offered }: { offered: Offered[] }) {
 }
 
 function SeenBefore({ offered, session }: { offered: Offered[]; session: Session }) {
-  const cockpit = useCockpit();
+  const { closeImport, openImported, runImport } = useImport();
   return (
     <Sheet
       title="Already imported"
@@ -29,7 +28,7 @@ function SeenBefore({ offered, session }: { offered: Offered[]; session: Session
       onClose={closeImport}
       footer={
         <>
-          <Button label="Import again" onPress={() => runImport(cockpit, [[offered[0].file]])} />
+          <Button label="Import again" onPress={() => runImport([[offered[0].file]])} />
           <Button label="Open session" kind="filled" fill onPress={() => openImported(session)} />
         </>
       }
@@ -40,7 +39,7 @@ function SeenBefore({ offered, session }: { offered: Offered[]; session: Session
 }
 
 function JoinOrNot({ offered }: { offered: Offered[] }) {
-  const cockpit = useCockpit();
+  const { closeImport, runImport } = useImport();
   const fresh = offered.filter(({ importedAs }) => !importedAs);
   const [skipsKnown, setSkipsKnown] = useState(false);
   const files = (skipsKnown ? fresh : offered).map(({ file }) => file);
@@ -51,16 +50,8 @@ function JoinOrNot({ offered }: { offered: Offered[] }) {
       onClose={closeImport}
       footer={
         <>
-          <Button
-            label="Keep separate"
-            onPress={() =>
-              runImport(
-                cockpit,
-                files.map((file) => [file]),
-              )
-            }
-          />
-          <Button label="Join into one session" kind="filled" fill onPress={() => runImport(cockpit, [files])} />
+          <Button label="Keep separate" onPress={() => runImport(files.map((file) => [file]))} />
+          <Button label="Join into one session" kind="filled" fill onPress={() => runImport([files])} />
         </>
       }
     >

@@ -1,5 +1,5 @@
 import { useDriveLock } from '../navigation/driveLock';
-import { useWatched } from '../state/useWatched';
+import { useLive } from '../state/live';
 import { Panel } from '../ui/Panel';
 import { Progress } from '../ui/Progress';
 import { space } from '../ui/tokens';
@@ -10,7 +10,7 @@ import { ImportSummary } from './ImportSummary';
 
 /** While the dash is locked for driving, an import goes on unseen, and its summary waits. */
 function useShownFlow() {
-  const flow = useWatched(importFlow);
+  const flow = useLive(importFlow.get);
   return useDriveLock().isLocked ? undefined : flow;
 }
 

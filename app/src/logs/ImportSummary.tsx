@@ -9,7 +9,7 @@ import { Sheet } from '../ui/Sheet';
 import { Divider, Row, Stack } from '../ui/stacks';
 import { Text } from '../ui/Text';
 import type { Tone } from '../ui/tokens';
-import { closeImport, openImported } from './importFlow';
+import { useImport } from './importFlow';
 import { READABLE_FORMATS } from './wording';
 
 const TIMED_AT = {
@@ -25,6 +25,7 @@ function howTimed({ timedTrack, laps }: Imported) {
 }
 
 export function ImportSummary({ imported, failures }: { imported: Imported[]; failures: string[] }) {
+  const { closeImport, openImported } = useImport();
   const only = imported.length === 1 ? imported[0] : undefined;
   return (
     <Sheet
@@ -51,6 +52,7 @@ export function ImportSummary({ imported, failures }: { imported: Imported[]; fa
 }
 
 function SessionCard({ imported, hasOwnButton }: { imported: Imported; hasOwnButton: boolean }) {
+  const { openImported } = useImport();
   const { session, files, laps, channels } = imported;
   return (
     <Panel raised gap="m">

@@ -3,9 +3,10 @@ import { mathChannelsPreference, type MathChannel } from '@rtd/core/math/mathCha
 import Plus from 'lucide-react-native/icons/plus';
 import SquareFunction from 'lucide-react-native/icons/square-function';
 import { useState } from 'react';
-import { useCockpit, usePreference } from '../state/contexts';
+import { useCockpit } from '../state/contexts';
+import { useLive } from '../state/live';
+import { usePreference } from '../state/preferences';
 import { useSessions } from '../state/stored';
-import { useWatched } from '../state/useWatched';
 import { Button } from '../ui/Button';
 import { EmptyState } from '../ui/EmptyState';
 import { ListRow } from '../ui/ListRow';
@@ -16,9 +17,9 @@ import { MathSheet } from './MathSheet';
 const PREVIEW_MS = 10 * 60_000;
 
 export function MathScreen() {
-  const { sessions, readings } = useCockpit();
+  const { sessions } = useCockpit();
   const [saved] = usePreference(mathChannelsPreference);
-  const live = useWatched(readings.measured);
+  const live = useLive((state) => state.measuredChannels);
   const latest = useSessions().data?.[0];
   const stretch = latest && wholeOf({ ...latest, endMs: Math.min(latest.endMs, latest.startMs + PREVIEW_MS) });
   const [open, setOpen] = useState<{ editing?: MathChannel }>();

@@ -5,7 +5,7 @@ import { mathChannelsPreference, type MathChannel } from '@rtd/core/math/mathCha
 import { useQuery } from '@tanstack/react-query';
 import { isEqual, uniq, uniqBy } from 'es-toolkit';
 import { useState } from 'react';
-import { usePreference, useUnits } from '../state/contexts';
+import { usePreference, useUnits } from '../state/preferences';
 import { ConfirmButton } from '../ui/ConfirmButton';
 import { DraftSheet } from '../ui/DraftSheet';
 import { Panel } from '../ui/Panel';

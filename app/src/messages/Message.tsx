@@ -1,13 +1,12 @@
-import { watched } from '@rtd/core/base/watched';
 import { formatAge } from '@rtd/core/channels/age';
 import type { ShownMessage } from '@rtd/core/messages/inbox';
 import MessageSquare from 'lucide-react-native/icons/message-square';
-import { use, useEffect } from 'react';
+import { use } from 'react';
 import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 import { ZoomContext } from '../instruments/Tile';
 import { useCockpit } from '../state/contexts';
 import { useLive } from '../state/live';
-import { useWatched } from '../state/useWatched';
+import { defineShared, useTrueWhileMounted } from '../state/shared';
 import { Icon } from '../ui/Icon';
 import { useHasOpenSheet } from '../ui/layers';
 import { Row, Stack } from '../ui/stacks';
@@ -15,18 +14,17 @@ import { Text } from '../ui/Text';
 import { themedStyles } from '../ui/theme';
 import { RADIUS, space, touch } from '../ui/tokens';
 import { Touch } from '../ui/Touch';
-import { usePolled } from '../ui/usePolled';
 import { useWindowClass } from '../ui/useWindowClass';
 
 const SENDERS = { wall: 'From the pit', logger: 'Via the logger', podium: 'Via Podium' };
 
-const hasPanel = watched(false);
+const hasPanel = defineShared('hasMessagePanel', false);
 
 /** It takes room of its own above the screen, so it covers nothing. */
 export function MessageBanner() {
   const message = useLive((state) => state.streaming.message);
   const { size, isShort } = useWindowClass();
-  const [isInPanel, hasOpenSheet] = [useWatched(hasPanel), useHasOpenSheet()];
+  const [isInPanel, hasOpenSheet] = [useLive(hasPanel.get), useHasOpenSheet()];
   if (!message || (isInPanel && !hasOpenSheet)) return null;
   return <Message key={message.id} message={message} isOneLine={isShort || size !== 'compact'} style={styles.banner} />;
 }
@@ -34,10 +32,7 @@ export function MessageBanner() {
 /** For a screen that has a place for messages. While it is mounted, it stands in for the banner. */
 export function MessagePanel({ style }: { style?: StyleProp<ViewStyle> }) {
   const message = useLive((state) => state.streaming.message);
-  useEffect(() => {
-    hasPanel.set(true);
-    return () => hasPanel.set(false);
-  }, []);
+  useTrueWhileMounted(hasPanel);
   return message && <Message key={message.id} message={message} style={style} />;
 }
 
@@ -51,9 +46,9 @@ function Message({
   style?: StyleProp<ViewStyle>;
 }) {
   const { id, source, text, answers, sentMs } = message;
-  const { clock, streaming } = useCockpit();
+  const { streaming } = useCockpit();
   const themed = useThemed();
-  const age = usePolled(() => formatAge(clock.monotonicMs() - sentMs));
+  const age = useLive(({ monotonicMs }) => formatAge(monotonicMs - sentMs));
   const fontSize = use(ZoomContext) * (text.length <= 28 ? 36 : text.length <= 44 ? 28 : 22);
   return (
     <Stack role="alert" style={[themed.card, isOneLine && styles.oneLine, style]}>

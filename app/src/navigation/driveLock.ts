@@ -1,27 +1,32 @@
-import { watched } from '@rtd/core/base/watched';
 import { screensPreference } from '@rtd/core/dash/screens';
 import type { Feed } from '@rtd/core/sources/feed';
-import { usePreference } from '../state/contexts';
-import { useWatched } from '../state/useWatched';
-import { place } from './routes';
+import { useDispatch } from 'react-redux';
+import { useLive, type LiveState, type Store } from '../state/live';
+import { defineShared } from '../state/shared';
+import { isDashInView } from './routes';
 
-const moving = watched(false);
-const unlocked = watched(false);
+const moving = defineShared('isMoving', false);
+const unlocked = defineShared('isDashUnlocked', false);
 
 /** A car whose link drops at speed is taken to be moving still. An unlock lasts until the car parks. */
-export function followMotion(feed: Feed) {
+export function followMotion(feed: Feed, { dispatch }: Store) {
   feed.state.subscribe(({ isFresh, isMoving }) => {
     if (!isFresh) return;
-    moving.set(isMoving);
-    if (!isMoving) unlocked.set(false);
+    dispatch(moving.set(isMoving));
+    if (!isMoving) dispatch(unlocked.set(false));
   });
 }
 
+const isDashDriven = (state: LiveState) =>
+  moving.get(state) && isDashInView(state) && state.preferences.get(screensPreference).length > 0;
+
 /** On the dash of a moving car, the tabs hide and editing locks. */
 export function useDriveLock() {
-  const isMoving = useWatched(moving);
-  const hasGauges = usePreference(screensPreference)[0].length > 0;
-  const isDriving = useWatched(place).screen === 'Dashboard' && hasGauges && isMoving;
-  const isLocked = !useWatched(unlocked) && isDriving;
-  return { isDriving, isLocked, unlock: () => unlocked.set(true), lock: () => unlocked.set(false) };
+  const dispatch = useDispatch();
+  return {
+    isDriving: useLive(isDashDriven),
+    isLocked: useLive((state) => isDashDriven(state) && !unlocked.get(state)),
+    unlock: () => dispatch(unlocked.set(true)),
+    lock: () => dispatch(unlocked.set(false)),
+  };
 }

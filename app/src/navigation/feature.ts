@@ -1,8 +1,10 @@
 import type { Cockpit } from '@rtd/core/cockpit/cockpit';
 import { createContext, type ComponentType } from 'react';
 import type { Services } from '../platform/ports/services';
+import type { Store } from '../state/live';
+import type { Toaster } from '../state/toasts';
 import type { Glyph } from '../ui/Icon';
-import type { Routes } from './routes';
+import type { Router, Routes } from './routes';
 
 export interface FeatureScreen {
   name: keyof Routes;
@@ -12,6 +14,12 @@ export interface FeatureScreen {
   component: ComponentType;
   /** Lists the screen in Settings. */
   inSettings?: { group: 'Driving' | 'Sharing' | 'This device'; icon: Glyph; detail: string };
+}
+
+/** What screens reach through hooks, for code that runs without a screen. */
+export interface AppTools extends Router, Toaster {
+  services: Services;
+  dispatch: Store['dispatch'];
 }
 
 /** What a feature adds to the app. */
@@ -25,7 +33,7 @@ export interface Feature {
   /** Always mounted, over the screen's area: prompts, and anything that takes the screen over. */
   Overlay?: ComponentType;
   /** Called once the cockpit runs, whether or not any screen is mounted. */
-  onStart?(cockpit: Cockpit, services: Services): void;
+  onStart?(cockpit: Cockpit, app: AppTools): void;
 }
 
 export const FeaturesContext = createContext<readonly Feature[]>([]);

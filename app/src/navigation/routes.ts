@@ -1,5 +1,7 @@
 import { createNavigationContainerRef, useRoute, type NavigatorScreenParams } from '@react-navigation/native';
-import { watched } from '@rtd/core/base/watched';
+import { createContext, use } from 'react';
+import type { LiveState } from '../state/live';
+import { defineShared } from '../state/shared';
 
 export type TabName = 'Dashboard' | 'Track' | 'Analysis' | 'Setup';
 
@@ -13,20 +15,33 @@ export interface Routes {
 
 export type RouteList = { [Name in keyof Routes]: Routes[Name] };
 
-export const navigation = createNavigationContainerRef<RouteList>();
-
 /** The screen in view, and the tab or Settings that it was opened from. */
-export const place = watched({ screen: 'Dashboard', section: 'Dashboard' });
+export const inView = defineShared('inView', { screen: 'Dashboard', section: 'Dashboard' });
 
-export function openScreen<Name extends keyof Routes>(
-  name: Name,
-  ...[params]: undefined extends Routes[Name] ? [Routes[Name]?] : [Routes[Name]]
-) {
-  navigation.dispatch({ type: 'NAVIGATE', payload: { name, params, pop: true } });
+export const isDashInView = (state: LiveState) => inView.get(state).screen === 'Dashboard';
+
+export function createRouter() {
+  const container = createNavigationContainerRef<RouteList>();
+
+  function openScreen<Name extends keyof Routes>(
+    name: Name,
+    ...[params]: undefined extends Routes[Name] ? [Routes[Name]?] : [Routes[Name]]
+  ) {
+    container.dispatch({ type: 'NAVIGATE', payload: { name, params, pop: true } });
+  }
+
+  return {
+    container,
+    openScreen,
+    openTab: (screen: TabName) => openScreen('Tabs', { screen }),
+    goBack: () => container.goBack(),
+  };
 }
 
-export const openTab = (screen: TabName) => openScreen('Tabs', { screen });
+export type Router = ReturnType<typeof createRouter>;
 
-export const goBack = () => navigation.goBack();
+export const RouterContext = createContext<Router | null>(null);
+
+export const useRouter = () => use(RouterContext)!;
 
 export const useParams = <Name extends keyof Routes>() => useRoute().params as Routes[Name];

@@ -1,10 +1,11 @@
 import { podiumOnPreference, podiumRatePreference, podiumWarnedPreference } from '@rtd/core/podium/podium';
 import { range } from 'es-toolkit';
 import { useState } from 'react';
-import { openScreen } from '../navigation/routes';
-import { useCockpit, usePreference, useServices } from '../state/contexts';
+import { useRouter } from '../navigation/routes';
+import { useCockpit, useServices } from '../state/contexts';
 import { useLive } from '../state/live';
-import { toastFailure } from '../state/toasts';
+import { usePreference } from '../state/preferences';
+import { useToasts } from '../state/toasts';
 import { Button } from '../ui/Button';
 import { Confirm } from '../ui/Confirm';
 import { Notice } from '../ui/Notice';
@@ -22,6 +23,8 @@ const WARNING =
   'Streaming opens an event, and events may be public.';
 
 export function PodiumScreen() {
+  const { toastFailure } = useToasts();
+  const { openScreen } = useRouter();
   const { podium } = useCockpit().streaming;
   const { openPodium, secrets } = useServices();
   const { phase, obstacle } = useLive((state) => state.streaming.podium);

@@ -1,7 +1,5 @@
 import Radio from 'lucide-react-native/icons/radio';
 import type { Feature } from '../navigation/feature';
-import { openScreen } from '../navigation/routes';
-import { toast } from '../state/toasts';
 import { PodiumScreen } from './PodiumScreen';
 
 declare module '../navigation/routes' {
@@ -20,7 +18,7 @@ export const podiumFeature: Feature = {
       inSettings: { group: 'Sharing', icon: Radio, detail: 'To Podium, with your device key' },
     },
   ],
-  onStart({ streaming }) {
+  onStart({ streaming }, { toast, openScreen }) {
     streaming.podium.onKeyRefused(() =>
       toast('Podium refused the device key, so streaming is off. Check the key.', {
         tone: 'bad',

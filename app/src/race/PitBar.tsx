@@ -4,6 +4,7 @@ import Maximize from 'lucide-react-native/icons/maximize-2';
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import { useDispatch } from 'react-redux';
 import { Caption, Tile } from '../instruments/Tile';
 import { Button } from '../ui/Button';
 import { Row } from '../ui/stacks';
@@ -11,7 +12,7 @@ import { fonts, space, touch } from '../ui/tokens';
 import { useWindowClass } from '../ui/useWindowClass';
 import { useStopActions } from './crew/useStopActions';
 import { Lit } from './stop/Lit';
-import { setStopScreenOpen, useRunningStop, useStopClock, type RunningStopProps } from './stop/useRunningStop';
+import { chooseStopScreen, useRunningStop, useStopClock, type RunningStopProps } from './stop/useRunningStop';
 
 /** Shows its children, the bottom bar, unless a stop is running that has not taken over the screen. */
 export function PitBar({ children }: { children: ReactNode }) {
@@ -21,6 +22,7 @@ export function PitBar({ children }: { children: ReactNode }) {
 
 function Timer({ stop, session }: RunningStopProps) {
   const { laneMs, leaveInMs, isLit } = useStopClock(stop);
+  const dispatch = useDispatch();
   const { confirm, remove } = useStopActions(session.id);
   const isRoomy = useWindowClass().size !== 'compact';
   const button = !isRoomy && { paddingHorizontal: space.s };
@@ -45,7 +47,7 @@ function Timer({ stop, session }: RunningStopProps) {
         </Tile>
       </Lit>
       {stop.confirmed ? (
-        <Button glove label="Open" icon={Maximize} onPress={() => setStopScreenOpen(stop, true)} />
+        <Button glove label="Open" icon={Maximize} onPress={() => dispatch(chooseStopScreen(stop, true))} />
       ) : (
         <>
           <Button

@@ -1,8 +1,8 @@
 import { formatClock } from '@rtd/core/channels/numbers';
 import { PIT_CHANNELS } from '@rtd/core/race/channels';
 import { racePreference } from '@rtd/core/race/rules';
-import { usePreference } from '../state/contexts';
 import { useLive } from '../state/live';
+import { usePreference } from '../state/preferences';
 import type { Tone } from '../ui/tokens';
 import { stintTone } from './terms/wording';
 

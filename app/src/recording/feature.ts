@@ -22,11 +22,11 @@ export const recordingFeature: Feature = {
   ],
   Badge: RecordingBadge,
   Banner: StorageBanner,
-  onStart({ sessions, faults }, { askToKeepData }) {
+  onStart({ sessions, faults }, { services }) {
     // Some browsers put the question to the user, so it waits until there is a session to keep.
     const stop = sessions.onChange(() => {
       stop();
-      askToKeepData?.().catch(faults.in('asking to keep data'));
+      services.askToKeepData?.().catch(faults.in('asking to keep data'));
     });
   },
 };

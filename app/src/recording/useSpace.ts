@@ -1,8 +1,8 @@
 import { countOf } from '@rtd/core/channels/numbers';
 import { LOW_SPACE_HOURS, recordingHoursLeft } from '@rtd/core/recording/space';
 import { useQuery } from '@tanstack/react-query';
-import { useCockpit, useServices } from '../state/contexts';
-import { useWatched } from '../state/useWatched';
+import { useServices } from '../state/contexts';
+import { useLive } from '../state/live';
 
 const CHECK_EVERY_MS = 30_000;
 
@@ -14,7 +14,7 @@ function inWords(hours: number) {
 /** How much more can be recorded, at the rate of the channels now coming in. */
 export function useSpace() {
   const { freeBytes } = useServices();
-  const channels = useWatched(useCockpit().readings.measured);
+  const channels = useLive((state) => state.measuredChannels);
   const free = useQuery({ queryKey: ['freeBytes'], queryFn: freeBytes, refetchInterval: CHECK_EVERY_MS });
   if (free.data === undefined) return undefined;
   const hours = recordingHoursLeft(free.data, channels);

@@ -3,7 +3,7 @@ import type { Session } from '@rtd/core/sessions/session';
 import { useQuery } from '@tanstack/react-query';
 import SearchX from 'lucide-react-native/icons/search-x';
 import type { ReactNode } from 'react';
-import { openTab } from '../navigation/routes';
+import { useRouter } from '../navigation/routes';
 import { useCockpit } from '../state/contexts';
 import { Button } from '../ui/Button';
 import { EmptyState } from '../ui/EmptyState';
@@ -20,6 +20,7 @@ interface WithSessionProps {
 const NO_LAPS: SessionLap[] = [];
 
 export function WithSession({ id, children }: WithSessionProps) {
+  const { openTab } = useRouter();
   const { sessions } = useCockpit();
   const session = useQuery({ queryKey: ['session', id], queryFn: async () => (await sessions.get(id)) ?? null });
   const laps = useLaps(id);

@@ -4,19 +4,23 @@ import type { Session } from '@rtd/core/sessions/session';
 import { hideTimesPreference } from '@rtd/core/timing/preferences';
 import { sessionLaps } from '@rtd/core/timing/stored';
 import { useQuery } from '@tanstack/react-query';
-import { openScreen } from '../navigation/routes';
-import { useCockpit, usePreference } from '../state/contexts';
+import { useRouter } from '../navigation/routes';
+import { useCockpit } from '../state/contexts';
+import { usePreference } from '../state/preferences';
 
 export const WHOLE = 0;
 
-export const openSession = (sessionId: string) => openScreen('Session', { sessionId });
-
-export function openLap(sessionId: string, lap: number, at?: { corner: number; against: number }) {
-  openScreen('Lap', {
-    sessionId,
-    lap: String(lap),
-    ...(at && { corner: String(at.corner), against: String(at.against) }),
-  });
+export function useSessionRoutes() {
+  const { openScreen } = useRouter();
+  return {
+    openSession: (sessionId: string) => openScreen('Session', { sessionId }),
+    openLap: (sessionId: string, lap: number, at?: { corner: number; against: number }) =>
+      openScreen('Lap', {
+        sessionId,
+        lap: String(lap),
+        ...(at && { corner: String(at.corner), against: String(at.against) }),
+      }),
+  };
 }
 
 export async function readLaps(documents: Documents, sessionId: string): Promise<SessionLap[]> {

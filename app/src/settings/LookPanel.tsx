@@ -1,4 +1,4 @@
-import { usePreference } from '../state/contexts';
+import { usePreference } from '../state/preferences';
 import { Panel } from '../ui/Panel';
 import { Segmented } from '../ui/Segmented';
 import { lookPreference } from '../ui/theme';

@@ -1,6 +1,6 @@
 import { use } from 'react';
 import { FeaturesContext } from '../navigation/feature';
-import { openScreen } from '../navigation/routes';
+import { useRouter } from '../navigation/routes';
 import { ListRow } from '../ui/ListRow';
 import { Panel } from '../ui/Panel';
 import { Screen } from '../ui/Screen';
@@ -31,6 +31,7 @@ export function SettingsScreen() {
 }
 
 function Pages({ group }: { group: string }) {
+  const { openScreen } = useRouter();
   const screens = use(FeaturesContext).flatMap((feature) => feature.screens ?? []);
   return (
     <Panel title={group} gap={0}>

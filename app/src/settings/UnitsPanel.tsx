@@ -1,5 +1,5 @@
 import { UNIT_SYSTEMS, unitsPreference } from '@rtd/core/channels/display';
-import { usePreference } from '../state/contexts';
+import { usePreference } from '../state/preferences';
 import { Panel } from '../ui/Panel';
 import { Segmented } from '../ui/Segmented';
 import { Row } from '../ui/stacks';

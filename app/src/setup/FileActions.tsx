@@ -15,9 +15,10 @@ import { Text } from '../ui/Text';
 import { Toggle } from '../ui/Toggle';
 import { useWindowClass } from '../ui/useWindowClass';
 import { useOpenSetup, useIsConnected, useIsReadOnly } from './opened/useOpenSetup';
-import { openReview } from './review/reviewing';
+import { useReview } from './review/reviewing';
 
 export function FileActions() {
+  const { openReview } = useReview();
   const { setup } = useCockpit();
   const { files } = useServices();
   const [isSaving, setSaving] = useState(false);

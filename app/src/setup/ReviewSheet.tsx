@@ -4,7 +4,6 @@ import type { WriteProgress } from '@rtd/core/setup/writer';
 import Info from 'lucide-react-native/icons/info';
 import { useCockpit } from '../state/contexts';
 import { useLive } from '../state/live';
-import { useWatched } from '../state/useWatched';
 import { Button } from '../ui/Button';
 import { ListRow } from '../ui/ListRow';
 import { Notice } from '../ui/Notice';
@@ -16,19 +15,19 @@ import { useOpenSetup } from './opened/useOpenSetup';
 import { pageOf, type SetupPage } from './pages';
 import { FailureNotice } from './review/FailureNotice';
 import { RevertButton } from './review/RevertButton';
-import { closeReview, lastWrite, writeEdits } from './review/reviewing';
+import { lastWrite, useReview } from './review/reviewing';
 import { SectionChanges } from './review/SectionChanges';
 import { WriteSteps } from './review/WriteSteps';
 
 export function ReviewSheet({ onOpenPage }: { onOpenPage(page: SetupPage): void }) {
   const writing = useLive((state) => state.setup.writing);
-  const written = useWatched(lastWrite);
+  const written = useLive(lastWrite.get);
   if (written) return <Written {...written} />;
   return writing ? <Writing {...writing} /> : <Review onOpenPage={onOpenPage} />;
 }
 
 function Review({ onOpenPage }: { onOpenPage(page: SetupPage): void }) {
-  const { setup } = useCockpit();
+  const { closeReview, writeEdits } = useReview();
   const { review, notes, unfinished } = useOpenSetup();
   const isCurrent = useLive((state) => state.setup.isCurrent);
   const changes = countOf(countChanges(review), 'change');
@@ -72,7 +71,7 @@ function Review({ onOpenPage }: { onOpenPage(page: SetupPage): void }) {
             label={`Write ${changes}`}
             fill
             disabled={!isSound || !isCurrent}
-            onPress={() => writeEdits(setup)}
+            onPress={writeEdits}
           />
         </>
       }
@@ -103,6 +102,7 @@ function Review({ onOpenPage }: { onOpenPage(page: SetupPage): void }) {
 const DOING = { backUp: 'Backing up', send: 'Sending', readBack: 'Reading back', flash: 'Saving to flash' };
 
 function Writing({ step, section = '', fraction }: WriteProgress) {
+  const { closeReview } = useReview();
   const { setup } = useCockpit();
   return (
     <Sheet title="Writing" subtitle="Keep the logger switched on." onClose={closeReview}>
@@ -113,6 +113,7 @@ function Writing({ step, section = '', fraction }: WriteProgress) {
 }
 
 function Written({ changes, needsRestart }: { changes: number; needsRestart: boolean }) {
+  const { closeReview } = useReview();
   const { connection } = useCockpit();
   const restart = () => connection.send('sysReset', { loader: 0, delay: 0 }).then(closeReview);
   return (

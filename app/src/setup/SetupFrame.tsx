@@ -2,11 +2,10 @@ import { useIsFocused } from '@react-navigation/native';
 import { countChanges } from '@rtd/core/setup/review';
 import Unplug from 'lucide-react-native/icons/unplug';
 import { useEffect, type ReactNode } from 'react';
-import { openConnectionSheet } from '../logger/ConnectionSheet';
+import { useConnectionSheet } from '../logger/ConnectionSheet';
 import { useCockpit } from '../state/contexts';
 import { useLive } from '../state/live';
-import { toastFailure } from '../state/toasts';
-import { useWatched } from '../state/useWatched';
+import { useToasts } from '../state/toasts';
 import { Button } from '../ui/Button';
 import { Chip } from '../ui/Chip';
 import { EmptyState, Failure } from '../ui/EmptyState';
@@ -18,7 +17,7 @@ import { FileActions } from './FileActions';
 import { useIsConnected } from './opened/useOpenSetup';
 import type { SetupPage } from './pages';
 import { RevertButton } from './review/RevertButton';
-import { isReviewing, openReview } from './review/reviewing';
+import { isReviewing, useReview } from './review/reviewing';
 import { ReviewSheet } from './ReviewSheet';
 
 interface SetupFrameProps {
@@ -30,10 +29,12 @@ interface SetupFrameProps {
 
 /** Reads the logger when it comes into view, and keeps Write and Revert at hand while there are edits. */
 export function SetupFrame({ title, hasFileActions, onOpenPage, children }: SetupFrameProps) {
+  const { toastFailure } = useToasts();
+  const { openReview } = useReview();
   const { setup } = useCockpit();
   const { size, isShort } = useWindowClass();
   const isFocused = useIsFocused();
-  const isReviewOpen = useWatched(isReviewing);
+  const isReviewOpen = useLive(isReviewing.get);
   const logger = useLive(({ connection }) => connection.logger);
   const isWriting = useLive((state) => state.setup.writing !== null);
   const opened = useLive((state) => state.setup.opened);
@@ -41,7 +42,7 @@ export function SetupFrame({ title, hasFileActions, onOpenPage, children }: Setu
 
   useEffect(() => {
     if (isFocused && !isWriting) setup.open().catch(toastFailure);
-  }, [setup, isFocused, isWriting, logger]);
+  }, [setup, isFocused, isWriting, logger, toastFailure]);
 
   const isCompact = size === 'compact' && !isShort;
   const writeButtons = changes > 0 && (
@@ -70,6 +71,7 @@ export function SetupFrame({ title, hasFileActions, onOpenPage, children }: Setu
 }
 
 function NothingOpen() {
+  const { openConnectionSheet } = useConnectionSheet();
   const { setup } = useCockpit();
   const { reading, readError } = useLive((state) => state.setup);
   if (!useIsConnected()) {

@@ -1,7 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useState } from 'react';
 import { ScrollView } from 'react-native';
-import { openScreen, useParams } from '../navigation/routes';
+import { useParams, useRouter } from '../navigation/routes';
 import { Row, Stack } from '../ui/stacks';
 import { space } from '../ui/tokens';
 import { useWindowClass } from '../ui/useWindowClass';
@@ -12,6 +12,7 @@ import { isOffered, pageOf, PAGES, type SetupPage } from './pages';
 import { SetupFrame } from './SetupFrame';
 
 export function SetupScreen() {
+  const openPage = useOpenPage();
   const { size, isShort } = useWindowClass();
   const [page, setPage] = useState(PAGES[0]);
   if (size === 'compact') {
@@ -35,10 +36,14 @@ export function SetupScreen() {
   );
 }
 
-const openPage = ({ id }: SetupPage) => openScreen('SetupPage', { page: id });
+function useOpenPage() {
+  const { openScreen } = useRouter();
+  return ({ id }: SetupPage) => openScreen('SetupPage', { page: id });
+}
 
 /** One page on top of the menu, where the window has no room for both. */
 export function SetupPageScreen() {
+  const openPage = useOpenPage();
   const page = pageOf(useParams<'SetupPage'>().page);
   return (
     <SetupFrame title={page.title} onOpenPage={openPage}>

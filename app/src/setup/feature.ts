@@ -1,6 +1,4 @@
 import type { Feature } from '../navigation/feature';
-import { openTab } from '../navigation/routes';
-import { toast } from '../state/toasts';
 import { SetupPageScreen } from './SetupScreen';
 
 declare module '../navigation/routes' {
@@ -11,7 +9,7 @@ declare module '../navigation/routes' {
 
 export const setupFeature: Feature = {
   screens: [{ name: 'SetupPage', path: 'setup/:page', title: 'Setup', component: SetupPageScreen }],
-  onStart({ setup }) {
+  onStart({ setup }, { toast, openTab }) {
     let offeredId: string | undefined;
     setup.state.subscribe(({ opened }) => {
       if (!opened?.lostSetup || opened.lostSetup.id === offeredId) return;

@@ -2,37 +2,43 @@ import { TitilliumWeb_400Regular } from '@expo-google-fonts/titillium-web/400Reg
 import { TitilliumWeb_600SemiBold } from '@expo-google-fonts/titillium-web/600SemiBold';
 import { TitilliumWeb_700Bold } from '@expo-google-fonts/titillium-web/700Bold';
 import { TitilliumWeb_700Bold_Italic } from '@expo-google-fonts/titillium-web/700Bold_Italic';
-import type { Watched } from '@rtd/core/base/watched';
 import { QueryClientProvider } from '@tanstack/react-query';
 import { useFonts } from 'expo-font';
 import AppWindow from 'lucide-react-native/icons/app-window';
+import { useEffect, useState } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider } from 'react-redux';
 import { FeaturesContext } from '../navigation/feature';
+import { RouterContext } from '../navigation/routes';
 import { OpenInAnotherTab } from '../platform/onlyTab';
-import type { Services } from '../platform/ports/services';
-import { CockpitContext, PreferencesContext, ServicesContext, useServices } from '../state/contexts';
-import { useWatched } from '../state/useWatched';
+import { CockpitContext, ServicesContext, useServices } from '../state/contexts';
 import { EmptyState, Failure, Loading } from '../ui/EmptyState';
 import { DrawingFaultContext, Fenced } from '../ui/Fenced';
 import { THEMES } from '../ui/tokens';
 import { PitWallApp } from '../wall/viewer/PitWallApp';
 import { FirstRun } from '../wizard/FirstRun';
 import { FEATURES } from './features';
-import type { Launch } from './launch';
+import type { Launch, Launching } from './launch';
 import { Navigation } from './Navigation';
 import { Themed } from './Themed';
 
 const FONTS = { TitilliumWeb_400Regular, TitilliumWeb_600SemiBold, TitilliumWeb_700Bold, TitilliumWeb_700Bold_Italic };
 
-export function App({ services, launched }: { services: Services; launched: Watched<Launch> }) {
-  const launch = useWatched(launched);
+export function App({ services, store, queries, router, launched }: Launching) {
+  const [launch, setLaunch] = useState<Launch>({ phase: 'starting' });
+  useEffect(() => void launched.then(setLaunch), [launched]);
   const [hasFonts, fontError] = useFonts(FONTS);
   return (
     <GestureHandlerRootView style={{ flex: 1, backgroundColor: THEMES.dark.bg }}>
       <SafeAreaProvider>
-        <ServicesContext value={services}>{(hasFonts || fontError) && <Launched launch={launch} />}</ServicesContext>
+        <ServicesContext value={services}>
+          <Provider store={store}>
+            <QueryClientProvider client={queries}>
+              <RouterContext value={router}>{(hasFonts || fontError) && <Launched launch={launch} />}</RouterContext>
+            </QueryClientProvider>
+          </Provider>
+        </ServicesContext>
       </SafeAreaProvider>
     </GestureHandlerRootView>
   );
@@ -48,29 +54,21 @@ function Launched({ launch }: { launch: Launch }) {
       <Failure title="Your data could not be opened" error={launch.error} onRetry={restart} />
     );
   }
-  return (
-    <PreferencesContext value={launch.preferences}>
-      <QueryClientProvider client={launch.queries}>
-        <Themed>{launch.phase === 'wall' ? <PitWallApp url={launch.url} /> : <InCar {...launch} />}</Themed>
-      </QueryClientProvider>
-    </PreferencesContext>
-  );
+  return <Themed>{launch.phase === 'wall' ? <PitWallApp wall={launch.wall} /> : <InCar {...launch} />}</Themed>;
 }
 
-function InCar({ cockpit, store }: Extract<Launch, { phase: 'car' }>) {
+function InCar({ cockpit }: Extract<Launch, { phase: 'car' }>) {
   return (
     <CockpitContext value={cockpit}>
-      <Provider store={store}>
-        <FeaturesContext value={FEATURES}>
-          <DrawingFaultContext value={cockpit.faults.in('drawing')}>
-            <Fenced>
-              <FirstRun>
-                <Navigation />
-              </FirstRun>
-            </Fenced>
-          </DrawingFaultContext>
-        </FeaturesContext>
-      </Provider>
+      <FeaturesContext value={FEATURES}>
+        <DrawingFaultContext value={cockpit.faults.in('drawing')}>
+          <Fenced>
+            <FirstRun>
+              <Navigation />
+            </FirstRun>
+          </Fenced>
+        </DrawingFaultContext>
+      </FeaturesContext>
     </CockpitContext>
   );
 }

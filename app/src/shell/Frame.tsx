@@ -6,7 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { ConnectionBar } from '../logger/ConnectionBar';
 import { useDriveLock } from '../navigation/driveLock';
-import { openScreen } from '../navigation/routes';
+import { useRouter } from '../navigation/routes';
 import { Badge } from '../ui/Badge';
 import { IconButton } from '../ui/Button';
 import { Fenced } from '../ui/Fenced';
@@ -33,6 +33,7 @@ const banners = <FromFeatures slot="Banner" />;
 
 /** What surrounds every screen: the connection bar, banners, and the tabs as a bar or a rail. */
 export function Frame({ children }: { children: ReactNode }) {
+  const { openScreen } = useRouter();
   const { size, isShort } = useWindowClass();
   const { isDriving, isLocked, lock, unlock } = useDriveLock();
   const hasOpenSheet = useHasOpenSheet();

@@ -5,14 +5,16 @@ import {
   NavigationContainer,
   useIsFocused,
   type LinkingOptions,
+  type NavigationState,
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { findKey } from 'es-toolkit';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { useDispatch } from 'react-redux';
 import { AnalysisScreen } from '../analysis/AnalysisScreen';
 import { DashboardScreen } from '../dash/DashboardScreen';
-import { goBack, navigation, place, type RouteList, type TabName } from '../navigation/routes';
+import { inView, useRouter, type RouteList, type TabName } from '../navigation/routes';
 import { SetupScreen } from '../setup/SetupScreen';
 import { TrackScreen } from '../timing/tab/TrackScreen';
 import { Fenced } from '../ui/Fenced';
@@ -46,23 +48,25 @@ const linking: LinkingOptions<RouteList> = {
   },
 };
 
-function notePlace() {
-  const [tabs, ...above] = navigation.getRootState()!.routes;
+function viewOf({ routes: [tabs, ...above] }: NavigationState) {
   const tab = tabs.state?.routes[tabs.state.index ?? 0].name ?? 'Dashboard';
   const inSettings = above.some(({ name }) => SCREENS.find((each) => each.name === name)?.path.startsWith('settings'));
-  place.patch({ screen: above.at(-1)?.name ?? tab, section: inSettings ? 'Settings' : tab });
+  return { screen: above.at(-1)?.name ?? tab, section: inSettings ? 'Settings' : tab };
 }
 
 export function Navigation() {
   const background = useTheme().bg;
+  const { container } = useRouter();
+  const dispatch = useDispatch();
+  const noteView = () => dispatch(inView.set(viewOf(container.getRootState()!)));
   return (
     <NavigationContainer
-      ref={navigation}
+      ref={container}
       linking={linking}
       theme={{ ...DarkTheme, colors: { ...DarkTheme.colors, background } }}
       documentTitle={{ formatter: (options, route) => `${options?.title ?? route?.name} · Race Telemetry Dashboard` }}
-      onReady={notePlace}
-      onStateChange={notePlace}
+      onReady={noteView}
+      onStateChange={noteView}
     >
       <Frame>
         <Stack.Navigator screenOptions={{ headerShown: false }}>
@@ -76,11 +80,16 @@ export function Navigation() {
   );
 }
 
-const onTopOfTabs = ({ children }: { children: ReactNode }) => (
-  <BackContext value={goBack}>
-    <Fenced>{children}</Fenced>
-  </BackContext>
-);
+const onTopOfTabs = ({ children }: { children: ReactNode }) => <OnTopOfTabs>{children}</OnTopOfTabs>;
+
+function OnTopOfTabs({ children }: { children: ReactNode }) {
+  const { goBack } = useRouter();
+  return (
+    <BackContext value={goBack}>
+      <Fenced>{children}</Fenced>
+    </BackContext>
+  );
+}
 
 /** The Frame draws the tab bar, so that it stays in view on every screen. */
 function Tabs() {

@@ -4,8 +4,8 @@ import Route from 'lucide-react-native/icons/route';
 import Settings from 'lucide-react-native/icons/settings';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import { View } from 'react-native';
-import { openScreen, openTab, place, type TabName } from '../navigation/routes';
-import { useWatched } from '../state/useWatched';
+import { inView, useRouter, type TabName } from '../navigation/routes';
+import { useLive } from '../state/live';
 import { Icon, type Glyph } from '../ui/Icon';
 import { Text } from '../ui/Text';
 import { themedStyles } from '../ui/theme';
@@ -22,8 +22,9 @@ const TABS: { name: TabName | 'Settings'; icon: Glyph; note?: string }[] = [
 
 /** The bar of a narrow window leaves Settings to the connection bar. */
 export function TabBar({ isRail }: { isRail?: boolean }) {
+  const { openScreen, openTab } = useRouter();
   const styles = useStyles();
-  const { section } = useWatched(place);
+  const { section } = useLive(inView.get);
   return (
     <View role="navigation" style={isRail && styles.side}>
       <View role="tablist" style={isRail ? styles.rail : styles.bar}>

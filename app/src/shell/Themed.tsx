@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { usePreference } from '../state/contexts';
+import { usePreference } from '../state/preferences';
 import { lookPreference, ThemeContext, themeOf } from '../ui/theme';
 import { SystemColours } from './SystemColours';
 

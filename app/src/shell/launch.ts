@@ -1,40 +1,70 @@
-import { watched, type Watched } from '@rtd/core/base/watched';
 import { startCockpit, type Cockpit } from '@rtd/core/cockpit/cockpit';
-import { loadPreferences, type Preferences } from '@rtd/core/database/preferences';
+import { loadPreferences } from '@rtd/core/database/preferences';
 import { openStorage } from '@rtd/core/storage/storage';
+import { createPitWall, type PitWall } from '@rtd/core/wall/viewer/pitWall';
+import { parseWallLink } from '@rtd/core/wall/wire/team';
 import type { QueryClient } from '@tanstack/react-query';
 import { Linking } from 'react-native';
 import { followMotion } from '../navigation/driveLock';
+import { createRouter, type Router } from '../navigation/routes';
 import type { Services } from '../platform/ports/services';
-import { createStore } from '../state/live';
-import { createQueryClient } from '../state/stored';
+import { createStore, type Store } from '../state/live';
+import { mirrorCockpit } from '../state/mirrorCockpit';
+import { mirrorPreferences } from '../state/preferences';
+import { createQueryClient, followWrites } from '../state/stored';
+import { toastsIn } from '../state/toasts';
+import { mirrorPitWall } from '../wall/viewer/wallState';
 import { FEATURES } from './features';
 
 const PIT_WALL_LINK = /^https?:\/\/[^/]+\/wall\b/;
 
-type Running = { preferences: Preferences; queries: QueryClient } & (
-  { phase: 'car'; cockpit: Cockpit; store: ReturnType<typeof createStore> } | { phase: 'wall'; url: string }
-);
+export type Launch =
+  | { phase: 'starting' }
+  | { phase: 'failed'; error: unknown }
+  | { phase: 'car'; cockpit: Cockpit }
+  | { phase: 'wall'; wall: PitWall | null };
 
-export type Launch = { phase: 'starting' } | { phase: 'failed'; error: unknown } | Running;
-
-export function launch(services: Services): Watched<Launch> {
-  const launched = watched<Launch>({ phase: 'starting' });
-  run(services).then(launched.set, (error) => launched.set({ phase: 'failed', error }));
-  return launched;
+/** All the state of one run of the app. */
+interface Base {
+  services: Services;
+  store: Store;
+  queries: QueryClient;
+  router: Router;
 }
 
-async function run(services: Services): Promise<Running> {
-  // A pit wall opens no database, so it works in any number of tabs and over plain HTTP.
-  const url = await Linking.getInitialURL();
-  if (url && PIT_WALL_LINK.test(url)) {
-    return { phase: 'wall', url, preferences: await loadPreferences(), queries: createQueryClient() };
-  }
+export interface Launching extends Base {
+  launched: Promise<Launch>;
+}
 
+export function launch(services: Services): Launching {
+  const base = { services, store: createStore(), queries: createQueryClient(), router: createRouter() };
+  return { ...base, launched: run(base).catch((error) => ({ phase: 'failed', error })) };
+}
+
+async function run(base: Base) {
+  const url = await Linking.getInitialURL();
+  return url && PIT_WALL_LINK.test(url) ? runPitWall(base, url) : runInCar(base);
+}
+
+/** A pit wall opens no database, so it works in any number of tabs and over plain HTTP. */
+async function runPitWall({ services, store }: Base, url: string): Promise<Launch> {
+  mirrorPreferences(store, await loadPreferences());
+  const credentials = parseWallLink(url);
+  if (!credentials) return { phase: 'wall', wall: null };
+  const wall = createPitWall(services, credentials);
+  mirrorPitWall(store, wall, services.clock);
+  wall.connect();
+  return { phase: 'wall', wall };
+}
+
+async function runInCar({ services, store, queries, router }: Base): Promise<Launch> {
   const storage = await openStorage(await services.openSql(), services.clock);
   const cockpit = await startCockpit(storage, services);
-  followMotion(cockpit.feed);
-  for (const feature of FEATURES) feature.onStart?.(cockpit, services);
-  const { preferences } = storage;
-  return { phase: 'car', cockpit, store: createStore(cockpit), preferences, queries: createQueryClient(storage) };
+  mirrorPreferences(store, storage.preferences);
+  mirrorCockpit(store, cockpit);
+  followWrites(queries, storage);
+  followMotion(cockpit.feed, store);
+  const tools = { ...router, ...toastsIn(store), services, dispatch: store.dispatch };
+  for (const feature of FEATURES) feature.onStart?.(cockpit, tools);
+  return { phase: 'car', cockpit };
 }

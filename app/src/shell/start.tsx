@@ -5,8 +5,8 @@ import { launch } from './launch';
 
 /** The cockpit starts here, outside React, so that no screen's life or death touches the recording. */
 export function start(services: Services) {
-  const launched = launch(services);
+  const app = launch(services);
   registerRootComponent(function Root() {
-    return <App services={services} launched={launched} />;
+    return <App {...app} />;
   });
 }

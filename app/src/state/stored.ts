@@ -3,23 +3,23 @@ import type { Storage } from '@rtd/core/storage/storage';
 import { QueryClient, useQuery } from '@tanstack/react-query';
 import { useCockpit } from './contexts';
 
-/** Queries keyed `['sessions']`, `['session', id, …]` or `['documents', name, sessionId, …]` follow each write. */
-export function createQueryClient(storage?: Pick<Storage, 'sessions' | 'documents'>) {
-  const client = new QueryClient({
+export const createQueryClient = () =>
+  new QueryClient({
     defaultOptions: {
       queries: { networkMode: 'always', retry: false, refetchOnWindowFocus: false, gcTime: 30_000 },
       mutations: { networkMode: 'always' },
     },
   });
+
+export function followWrites(client: QueryClient, storage: Storage) {
   // A first read that is still under way began before the write, and invalidating alone would let it stand.
   const refresh = (...queryKey: string[]) =>
     void client.cancelQueries({ queryKey }).then(() => client.invalidateQueries({ queryKey }));
-  storage?.sessions.onChange((sessionId) => {
+  storage.sessions.onChange((sessionId) => {
     refresh('sessions');
     refresh('session', sessionId);
   });
-  storage?.documents.onChange(({ collection, sessionId }) => refresh('documents', collection, sessionId));
-  return client;
+  storage.documents.onChange(({ collection, sessionId }) => refresh('documents', collection, sessionId));
 }
 
 export function useSessions() {

@@ -1,5 +1,7 @@
 import { Cancelled, messageOf } from '@rtd/core/base/errors';
-import { watched } from '@rtd/core/base/watched';
+import { useMemo } from 'react';
+import { useLiveStore, type Store } from './live';
+import { defineShared } from './shared';
 
 export interface Toast {
   message: string;
@@ -10,16 +12,28 @@ export interface Toast {
 const SHOWN_MS = 5000;
 const MOST_SHOWN = 2;
 
-export const toasts = watched<readonly Toast[]>([]);
+export const shownToasts = defineShared<readonly Toast[]>('toasts', []);
 
-export const dismissToast = (gone: Toast) => toasts.set(toasts.get().filter((shown) => shown !== gone));
+export function toastsIn({ getState, dispatch }: Store) {
+  const shown = () => shownToasts.get(getState());
+  const dismissToast = (gone: Toast) => dispatch(shownToasts.set(shown().filter((each) => each !== gone)));
 
-export function toast(message: string, options?: Omit<Toast, 'message'>) {
-  const added = { message, ...options };
-  toasts.set([...toasts.get().filter((shown) => shown.message !== message), added].slice(-MOST_SHOWN));
-  setTimeout(() => dismissToast(added), options ? 2 * SHOWN_MS : SHOWN_MS);
+  function toast(message: string, options?: Omit<Toast, 'message'>) {
+    const added = { message, ...options };
+    dispatch(shownToasts.set([...shown().filter((each) => each.message !== message), added].slice(-MOST_SHOWN)));
+    setTimeout(() => dismissToast(added), options ? 2 * SHOWN_MS : SHOWN_MS);
+  }
+
+  function toastFailure(error: unknown) {
+    if (!(error instanceof Cancelled)) toast(messageOf(error), { tone: 'bad' });
+  }
+
+  return { toast, toastFailure, dismissToast };
 }
 
-export function toastFailure(error: unknown) {
-  if (!(error instanceof Cancelled)) toast(messageOf(error), { tone: 'bad' });
+export type Toaster = ReturnType<typeof toastsIn>;
+
+export function useToasts() {
+  const store = useLiveStore();
+  return useMemo(() => toastsIn(store), [store]);
 }

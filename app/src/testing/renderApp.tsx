@@ -34,9 +34,10 @@ export async function renderApp(change = (services) => services) {
     askForLocation: async () => false,
     fetch: () => Promise.reject(new Error('Network request failed')),
   });
-  const launched = launch(services);
-  await render(<App services={services} launched={launched} />);
+  const app = launch(services);
+  await render(<App {...app} />);
   await wait(100);
-  if (launched.get().phase === 'failed') throw launched.get().error;
-  return { emulator, cockpit: launched.get().cockpit };
+  const { error, cockpit } = await app.launched;
+  if (error) throw error;
+  return { emulator, cockpit };
 }

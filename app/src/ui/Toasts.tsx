@@ -1,6 +1,6 @@
 import X from 'lucide-react-native/icons/x';
-import { dismissToast, toasts } from '../state/toasts';
-import { useWatched } from '../state/useWatched';
+import { useLive } from '../state/live';
+import { shownToasts, useToasts } from '../state/toasts';
 import { Button, IconButton } from './Button';
 import { Row, Stack } from './stacks';
 import { Text } from './Text';
@@ -11,11 +11,12 @@ import { RADIUS, space, touch } from './tokens';
 const CLEAR_OF = { top: space.m, bottom: touch.glove + space.s };
 
 export function Toasts({ edge }: { edge: 'top' | 'bottom' }) {
+  const { dismissToast } = useToasts();
   const styles = useStyles();
   const theme = useTheme();
   return (
     <Stack aria-live="polite" style={[styles.area, { [edge]: CLEAR_OF[edge] }]}>
-      {useWatched(toasts).map((shown) => (
+      {useLive(shownToasts.get).map((shown) => (
         <Row key={shown.message} style={[styles.toast, { borderColor: theme[shown.tone ?? 'accent'] }]}>
           <Text kind="strong" fill style={styles.message}>
             {shown.message}

@@ -1,5 +1,5 @@
 import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
-import { toastFailure } from '../state/toasts';
+import { useToasts } from '../state/toasts';
 
 export interface TouchProps extends Omit<PressableProps, 'style' | 'onPress'> {
   style?: StyleProp<ViewStyle>;
@@ -9,6 +9,7 @@ export interface TouchProps extends Omit<PressableProps, 'style' | 'onPress'> {
 
 /** The base of everything that can be tapped. */
 export function Touch({ style, onPress, disabled, ...props }: TouchProps) {
+  const { toastFailure } = useToasts();
   const press = async () => onPress?.();
   return (
     <Pressable

@@ -1,6 +1,5 @@
 import MonitorDot from 'lucide-react-native/icons/monitor-dot';
 import type { Feature } from '../navigation/feature';
-import { toast } from '../state/toasts';
 import { PitWallScreen } from './uplink/PitWallScreen';
 
 declare module '../navigation/routes' {
@@ -19,7 +18,7 @@ export const wallFeature: Feature = {
       inSettings: { group: 'Sharing', icon: MonitorDot, detail: 'A private live page for your crew' },
     },
   ],
-  onStart({ streaming }) {
+  onStart({ streaming }, { toast }) {
     streaming.wall.onRemoved(() => toast('This phone was taken off the team’s pit wall.', { tone: 'bad' }));
   },
 };

@@ -6,7 +6,7 @@ import MapPin from 'lucide-react-native/icons/map-pin';
 import { BackgroundWarning } from '../background/BackgroundWarning';
 import { ProblemNotice } from '../logger/ProblemNotice';
 import { useServices } from '../state/contexts';
-import { toastFailure } from '../state/toasts';
+import { useToasts } from '../state/toasts';
 import { Button } from '../ui/Button';
 import { Chip } from '../ui/Chip';
 import type { Glyph } from '../ui/Icon';
@@ -15,6 +15,7 @@ import { Panel } from '../ui/Panel';
 import { WizardStep, type StepProps } from './WizardStep';
 
 export function PermissionsStep({ link, onNext, ...page }: StepProps & { link: LinkKind | undefined }) {
+  const { toastFailure } = useToasts();
   const { transports, askForLocation, background } = useServices();
   const askForBluetooth = link && transports[link]?.askPermission;
   const bluetooth = useMutation({ mutationFn: askForBluetooth });

@@ -8,7 +8,7 @@ import Square from 'lucide-react-native/icons/square';
 import SquareCheck from 'lucide-react-native/icons/square-check';
 import { useState, type ReactNode } from 'react';
 import { FlatList } from 'react-native';
-import { usePreference, useUnits } from '../../state/contexts';
+import { usePreference, useUnits } from '../../state/preferences';
 import { Button } from '../../ui/Button';
 import { Icon } from '../../ui/Icon';
 import { ListRow } from '../../ui/ListRow';

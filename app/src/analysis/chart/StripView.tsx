@@ -3,17 +3,16 @@ import { areaOf, leftOf, outlineOf, topOf } from '@rtd/core/analysis/chart/thinn
 import { valueAt } from '@rtd/core/analysis/series';
 import { sizeOf, type Range } from '@rtd/core/channels/scale';
 import { clamp, sumBy } from 'es-toolkit';
-import { memo, useDeferredValue, useMemo, useSyncExternalStore } from 'react';
+import { memo, useDeferredValue, useMemo } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import Svg, { G } from 'react-native-svg';
 import { Filled, GUTTER, Levels, Outlined } from '../../charts/marks';
-import { useWatched } from '../../state/useWatched';
 import { Row } from '../../ui/stacks';
 import { Text } from '../../ui/Text';
 import { useTheme } from '../../ui/theme';
 import { space, type Tone } from '../../ui/tokens';
 import { useSize } from '../../ui/useSize';
-import { onAxis, useAcross, useCursor, useScene } from './scene';
+import { onAxis, useAcross, useCursor, useInView, useScene } from './scene';
 import { useSlotTones } from './slots';
 
 const HEADER = 24;
@@ -31,9 +30,8 @@ interface StripProps {
 
 function useScale(strip: Strip): Range {
   const { viewport, axis } = useScene();
-  const { subscribe, get } = viewport.window;
-  const from = useSyncExternalStore(subscribe, () => scaleOf(strip, onAxis(get(), axis)).from);
-  const to = useSyncExternalStore(subscribe, () => scaleOf(strip, onAxis(get(), axis)).to);
+  const from = useInView(viewport, (part) => scaleOf(strip, onAxis(part, axis)).from);
+  const to = useInView(viewport, (part) => scaleOf(strip, onAxis(part, axis)).to);
   return useMemo(() => ({ from, to }), [from, to]);
 }
 
@@ -66,7 +64,7 @@ export const StripView = memo(function StripView({ strip, width, height: outerHe
 /** A browser redraws within the frame. A phone may not, so there the last lines are slid and stretched until it has. */
 function PannedLines(plot: StripProps) {
   const { width, height } = plot;
-  const window = useWatched(useScene().viewport.window);
+  const window = useInView(useScene().viewport, (part) => part);
   const drawn = useDeferredValue(Platform.OS === 'web' ? null : window) ?? window;
   const translateX = ((drawn.from - window.from + (drawn.to - window.to)) * width) / (2 * sizeOf(window));
   return (

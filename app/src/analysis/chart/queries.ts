@@ -6,7 +6,7 @@ import type { Channel } from '@rtd/core/channels/channel';
 import { mathChannelsPreference } from '@rtd/core/math/mathChannel';
 import type { SampleReader } from '@rtd/core/sessions/session';
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
-import { usePreference } from '../../state/contexts';
+import { usePreference } from '../../state/preferences';
 import { useScene } from './scene';
 
 /** Samples never change, and are too many to compare with those of the last result. */

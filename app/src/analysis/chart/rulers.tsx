@@ -8,7 +8,7 @@ import { Fragment } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Polygon } from 'react-native-svg';
 import { ChartText, GUTTER, slantedBox } from '../../charts/marks';
-import { useUnits } from '../../state/contexts';
+import { useUnits } from '../../state/preferences';
 import { Slant } from '../../ui/Chip';
 import { Text } from '../../ui/Text';
 import { useTheme } from '../../ui/theme';

@@ -5,8 +5,8 @@ import type { Corner } from '@rtd/core/analysis/debrief/corners';
 import type { Channel } from '@rtd/core/channels/channel';
 import type { Range } from '@rtd/core/channels/scale';
 import type { SampleReader } from '@rtd/core/sessions/session';
-import { createContext, use } from 'react';
-import { useWatched } from '../../state/useWatched';
+import { identity } from 'es-toolkit';
+import { createContext, use, useSyncExternalStore } from 'react';
 
 /** What every panel of the lap view shares. */
 export interface Scene {
@@ -30,14 +30,28 @@ export const useScene = () => use(SceneContext)!;
 
 export const onAxis = ({ from, to }: Range, { length }: Axis): Range => ({ from: from * length, to: to * length });
 
+// The zoom and the cursor belong to one lap view and move on every screen frame, so they stay out of the store.
+
+/** Follows the part in view, as fractions of the axis. It renders again when the selector's result changes. */
+export function useInView<T>({ window }: Viewport, select: (inView: Range) => T): T {
+  return useSyncExternalStore(window.subscribe, () => select(window.get()));
+}
+
+/** Follows the cursor, as the time into the chosen lap, in the same way. */
+export function useAtCursor<T>({ elapsedMs }: Playhead, select: (elapsedMs: number) => T): T {
+  return useSyncExternalStore(elapsedMs.subscribe, () => select(elapsedMs.get()));
+}
+
+export const useIsPlaying = ({ isPlaying }: Playhead) => useSyncExternalStore(isPlaying.subscribe, isPlaying.get);
+
 /** The part of the axis in view. */
 export function useAcross(): Range {
   const { viewport, axis } = useScene();
-  return onAxis(useWatched(viewport.window), axis);
+  return onAxis(useInView(viewport, identity), axis);
 }
 
 /** The cursor's place on the axis. */
 export function useCursor(): number {
   const { playhead, axis } = useScene();
-  return axis.placeOf(useWatched(playhead.elapsedMs));
+  return axis.placeOf(useAtCursor(playhead, identity));
 }

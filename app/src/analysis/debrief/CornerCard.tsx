@@ -3,7 +3,7 @@ import { describeFinding } from '@rtd/core/analysis/debrief/reasons';
 import { nameOf } from '@rtd/core/analysis/stretch';
 import { displayOf } from '@rtd/core/channels/display';
 import { formatDelta } from '@rtd/core/channels/numbers';
-import { useUnits } from '../../state/contexts';
+import { useUnits } from '../../state/preferences';
 import { Divider, Row, Stack } from '../../ui/stacks';
 import { Text } from '../../ui/Text';
 import { themedStyles } from '../../ui/theme';

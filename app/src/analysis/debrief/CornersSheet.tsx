@@ -6,7 +6,7 @@ import { formatDelta } from '@rtd/core/channels/numbers';
 import { isEqual } from 'es-toolkit';
 import { useState } from 'react';
 import { View } from 'react-native';
-import { usePreference, useUnits } from '../../state/contexts';
+import { usePreference, useUnits } from '../../state/preferences';
 import { Button } from '../../ui/Button';
 import { Sheet } from '../../ui/Sheet';
 import { Row, Stack } from '../../ui/stacks';

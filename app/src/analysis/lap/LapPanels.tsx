@@ -2,11 +2,11 @@ import type { CornerLoss } from '@rtd/core/analysis/debrief/debrief';
 import { withLap, type Picks } from '@rtd/core/analysis/picks';
 import type { SessionLap } from '@rtd/core/analysis/stretch';
 import { compact } from 'es-toolkit';
-import { useCallback, useState, useSyncExternalStore, type ReactNode } from 'react';
+import { useCallback, useState, type ReactNode } from 'react';
 import { Segmented } from '../../ui/Segmented';
 import { useWindowClass } from '../../ui/useWindowClass';
 import { useDebrief } from '../chart/queries';
-import { SceneContext, type Scene } from '../chart/scene';
+import { SceneContext, useInView, type Scene } from '../chart/scene';
 import { DebriefPanel } from '../debrief/DebriefPanel';
 import { NarrowArrangement, WideArrangement, type Pane } from './arrangements';
 import { PickedLapTable } from './LapPickSheet';
@@ -52,7 +52,7 @@ export function LapPanels({ laps, picks, isCurrent, initialCorner, video, onPick
 
   const query = useDebrief(reader, comparison, usesBestPasses ? laps : undefined);
   const scene = useSceneOf({ ...given, openCorner }, query.data, isCurrent ? focus : undefined);
-  const isZoomed = useSyncExternalStore(scene.viewport.window.subscribe, scene.viewport.isZoomed);
+  const isZoomed = useInView(scene.viewport, scene.viewport.isZoomed);
   usePlayback(scene);
 
   const options = panes.map((value) => ({ value, label: value }));

@@ -6,7 +6,7 @@ import { withMath } from '@rtd/core/math/mathReader';
 import type { SampleReader, Session } from '@rtd/core/sessions/session';
 import type { Lap } from '@rtd/core/timing/laps/lap';
 import { useMemo, useState, type ReactNode } from 'react';
-import { usePreference } from '../../state/contexts';
+import { usePreference } from '../../state/preferences';
 import { Chip } from '../../ui/Chip';
 import { Loaded } from '../../ui/Loaded';
 import { Screen } from '../../ui/Screen';

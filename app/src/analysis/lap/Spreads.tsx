@@ -17,7 +17,7 @@ import { ScrollView, StyleSheet } from 'react-native';
 import { Circle, Rect } from 'react-native-svg';
 import { Filled } from '../../charts/marks';
 import { XyChart } from '../../charts/XyChart';
-import { useUnits } from '../../state/contexts';
+import { useUnits } from '../../state/preferences';
 import { Loaded } from '../../ui/Loaded';
 import { Panel } from '../../ui/Panel';
 import { Select } from '../../ui/Select';

@@ -10,11 +10,10 @@ import Play from 'lucide-react-native/icons/play';
 import Swap from 'lucide-react-native/icons/repeat-2';
 import SquareFunction from 'lucide-react-native/icons/square-function';
 import ZoomIn from 'lucide-react-native/icons/zoom-in';
-import { useMemo, useState, useSyncExternalStore } from 'react';
+import { useMemo, useState } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { MathSheet } from '../../math/MathSheet';
-import { usePreference, useUnits } from '../../state/contexts';
-import { useWatched } from '../../state/useWatched';
+import { usePreference, useUnits } from '../../state/preferences';
 import { Button, IconButton } from '../../ui/Button';
 import { Loaded } from '../../ui/Loaded';
 import { Panel } from '../../ui/Panel';
@@ -24,7 +23,7 @@ import { space } from '../../ui/tokens';
 import { ChannelsSheet, useChannelChoice } from '../chart/ChannelChoice';
 import { zoomAtCursor } from '../chart/input';
 import { useOverlays } from '../chart/queries';
-import { useScene } from '../chart/scene';
+import { useInView, useIsPlaying, useScene } from '../chart/scene';
 import { Strips } from '../chart/Strips';
 
 /** In a narrower window the tools shed their words. */
@@ -63,10 +62,10 @@ export function TraceTools() {
   const scene = useScene();
   const { comparison, axis, viewport, playhead } = scene;
   const [, setAxis] = usePreference(axisPreference);
-  const isPlaying = useWatched(playhead.isPlaying);
+  const isPlaying = useIsPlaying(playhead);
   const hasRoom = useWindowDimensions().width >= ROOMY_FROM;
   const otherAxis = axis.kind === 'time' ? 'distance' : 'time';
-  const isZoomed = useSyncExternalStore(viewport.window.subscribe, viewport.isZoomed);
+  const isZoomed = useInView(viewport, viewport.isZoomed);
   return (
     <Row gap={0} wrap justify="space-between">
       <Row gap={0}>

@@ -1,10 +1,9 @@
 import { useEffect } from 'react';
-import { useWatched } from '../../state/useWatched';
-import type { Scene } from '../chart/scene';
+import { useIsPlaying, type Scene } from '../chart/scene';
 
 /** While playing, moves the cursor at the pace that the lap was driven and keeps it in view. */
 export function usePlayback({ playhead, viewport, axis, comparison }: Scene) {
-  const isPlaying = useWatched(playhead.isPlaying);
+  const isPlaying = useIsPlaying(playhead);
   const { timeMs } = comparison.stretches[0];
   useEffect(() => {
     if (!isPlaying) return;

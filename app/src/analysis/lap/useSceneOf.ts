@@ -5,7 +5,7 @@ import { axisPreference } from '@rtd/core/analysis/choices';
 import { costliestOf, type Debrief } from '@rtd/core/analysis/debrief/debrief';
 import { padded } from '@rtd/core/channels/scale';
 import { useEffect, useMemo, useRef, useState } from 'react';
-import { usePreference } from '../../state/contexts';
+import { usePreference } from '../../state/preferences';
 import type { Scene } from '../chart/scene';
 
 /** A request to zoom to a corner. Each new object is acted on once. */

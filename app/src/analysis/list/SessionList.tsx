@@ -6,7 +6,7 @@ import Search from 'lucide-react-native/icons/search';
 import { useDeferredValue, useMemo, useState } from 'react';
 import { SectionList } from 'react-native';
 import { RecordButton } from '../../recording/RecordButton';
-import { openSession, useHidesTimes } from '../../sessions/useSession';
+import { useHidesTimes, useSessionRoutes } from '../../sessions/useSession';
 import { Button } from '../../ui/Button';
 import { EmptyState } from '../../ui/EmptyState';
 import { Row, Stack } from '../../ui/stacks';
@@ -67,6 +67,7 @@ export function SessionList({ sessions }: { sessions: Session[] }) {
 }
 
 function SessionRow({ session, isFastest }: { session: Session; isFastest: boolean }) {
+  const { openSession } = useSessionRoutes();
   const styles = useStyles();
   const hidesTimes = useHidesTimes(session);
   const { id, name, fileName, notes, status, lapCount, bestLapMs, startMs, endMs } = session;

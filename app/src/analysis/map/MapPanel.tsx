@@ -5,7 +5,7 @@ import { useMemo, useState } from 'react';
 import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 import Svg, { Polygon } from 'react-native-svg';
 import { slantedBox } from '../../charts/marks';
-import { useUnits } from '../../state/contexts';
+import { useUnits } from '../../state/preferences';
 import { Icon } from '../../ui/Icon';
 import { Panel } from '../../ui/Panel';
 import { ChoiceSheet } from '../../ui/Select';

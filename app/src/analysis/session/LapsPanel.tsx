@@ -2,7 +2,7 @@ import type { SessionLap } from '@rtd/core/analysis/stretch';
 import { lapWord, type Lap } from '@rtd/core/timing/laps/lap';
 import { useState } from 'react';
 import { View } from 'react-native';
-import { openLap } from '../../sessions/useSession';
+import { useSessionRoutes } from '../../sessions/useSession';
 import { LapSheet } from '../../timing/laps/LapSheet';
 import { LapTable, SPLIT_VIEWS, type SplitView } from '../../timing/laps/LapTable';
 import { Button } from '../../ui/Button';
@@ -15,6 +15,7 @@ const ROWS_IN_VIEW = 8.5;
 const HEAD_AND_FOOT = 90;
 
 export function LapsPanel({ laps, fill }: { laps: SessionLap[]; fill: boolean }) {
+  const { openLap } = useSessionRoutes();
   const [splits, setSplits] = useState<SplitView>('each');
   const [isEditing, setEditing] = useState(false);
   const [edited, setEdited] = useState<Lap>();

@@ -2,7 +2,7 @@ import type { Comparison } from '@rtd/core/analysis/comparison';
 import { firstChoice, usualPicks, type Picks } from '@rtd/core/analysis/picks';
 import { wholeOf, type SessionLap } from '@rtd/core/analysis/stretch';
 import type { Session } from '@rtd/core/sessions/session';
-import { openLap } from '../../sessions/useSession';
+import { useSessionRoutes } from '../../sessions/useSession';
 import { useCockpit } from '../../state/contexts';
 import { Loaded } from '../../ui/Loaded';
 import { useComparison, useDebrief } from '../chart/queries';
@@ -19,6 +19,7 @@ export function SessionDebrief({ session, laps }: { session: Session; laps: Sess
 }
 
 function Findings({ comparison, picks, laps }: { comparison: Comparison; picks: Picks; laps: SessionLap[] }) {
+  const { openLap } = useSessionRoutes();
   const { usesBestPasses } = picks;
   const [{ sessionId, number }] = picks.laps;
   const query = useDebrief(useCockpit().sessions, comparison, usesBestPasses ? laps : undefined);

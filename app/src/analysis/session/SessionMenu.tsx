@@ -5,7 +5,7 @@ import Share from 'lucide-react-native/icons/share';
 import { useState } from 'react';
 import { SessionExport } from '../../logs/SessionExport';
 import { useCockpit } from '../../state/contexts';
-import { toast, toastFailure } from '../../state/toasts';
+import { useToasts } from '../../state/toasts';
 import { Button, IconButton } from '../../ui/Button';
 import { Sheet } from '../../ui/Sheet';
 import { TextField } from '../../ui/TextField';
@@ -44,6 +44,7 @@ function DetailsSheet({
   onExport,
   onClose,
 }: SessionMenuProps & { onExport(): void; onClose(): void }) {
+  const { toast, toastFailure } = useToasts();
   const { sessions, recorder, clock, faults } = useCockpit();
   const [name, setName] = useState(session.name);
   const [notes, setNotes] = useState(session.notes);

@@ -5,8 +5,8 @@ import ChartLine from 'lucide-react-native/icons/chart-line';
 import Flag from 'lucide-react-native/icons/flag';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import { ExportButton } from '../../logs/SessionExport';
-import { openScreen, openTab, useParams } from '../../navigation/routes';
-import { openLap, WHOLE } from '../../sessions/useSession';
+import { useParams, useRouter } from '../../navigation/routes';
+import { useSessionRoutes, WHOLE } from '../../sessions/useSession';
 import { WithSession } from '../../sessions/WithSession';
 import { ListRow } from '../../ui/ListRow';
 import { Panel } from '../../ui/Panel';
@@ -24,6 +24,7 @@ import { SessionMenu } from './SessionMenu';
 import { UntimedSession } from './UntimedSession';
 
 export function SessionScreen() {
+  const { openTab } = useRouter();
   const { sessionId } = useParams<'Session'>();
   return (
     <WithSession key={sessionId} id={sessionId}>
@@ -50,6 +51,8 @@ export function SessionScreen() {
 }
 
 function TimedSession({ session, laps }: { session: Session; laps: SessionLap[] }) {
+  const { openScreen } = useRouter();
+  const { openLap } = useSessionRoutes();
   const isWide = useWindowClass().size === 'wide';
   const Columns = isWide ? Row : Stack;
   const sessionId = session.id;

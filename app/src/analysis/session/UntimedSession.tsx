@@ -1,7 +1,7 @@
 import { sessionStops } from '@rtd/core/race/stops/stop';
 import type { Session } from '@rtd/core/sessions/session';
 import { useState, type ReactNode } from 'react';
-import { openScreen } from '../../navigation/routes';
+import { useRouter } from '../../navigation/routes';
 import { useHidesTimes } from '../../sessions/useSession';
 import { useCockpit } from '../../state/contexts';
 import { useDocuments } from '../../state/stored';
@@ -36,6 +36,7 @@ export function UntimedSession({ session, ...heading }: UntimedSessionProps) {
 }
 
 function WhyUntimed({ session, hasPositions }: { session: Session; hasPositions: boolean }) {
+  const { openScreen } = useRouter();
   const sessionId = session.id;
   const hidesTimes = useHidesTimes(session);
   const hasStops = useDocuments(sessionStops, sessionId).data?.some(({ confirmed }) => confirmed) && !hidesTimes;

@@ -4,13 +4,12 @@ import { displayOf } from '@rtd/core/channels/display';
 import { labelOf } from '@rtd/core/channels/labels';
 import { channelThatMeans, type Meaning } from '@rtd/core/channels/meanings';
 import { useMemo } from 'react';
-import { useUnits } from '../../state/contexts';
-import { useWatched } from '../../state/useWatched';
+import { useUnits } from '../../state/preferences';
 import { SegmentBar } from '../../ui/SegmentBar';
 import { Row, Stack } from '../../ui/stacks';
 import { Text } from '../../ui/Text';
 import { useOverlays } from '../chart/queries';
-import { useScene } from '../chart/scene';
+import { useAtCursor, useScene } from '../chart/scene';
 
 const MEANINGS: Meaning[] = ['speed', 'rpm', 'throttle', 'brake', 'gear', 'lateralG'];
 const MOST_GAUGES = 4;
@@ -31,7 +30,7 @@ export function Gauges() {
 function Gauge({ signal }: { signal: Signal }) {
   const { format, units } = displayOf(signal.channel, useUnits());
   const { from, to } = useMemo(() => extentOf([0], signal.y), [signal]);
-  const value = valueAt(signal, useWatched(useScene().playhead.elapsedMs));
+  const value = useAtCursor(useScene().playhead, (elapsedMs) => valueAt(signal, elapsedMs));
   const label = labelOf(signal.channel.name);
   return (
     <Stack role="group" aria-label={`${label} gauge`} gap={0} fill>

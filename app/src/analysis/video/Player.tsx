@@ -5,14 +5,14 @@ import { useVideoPlayer, VideoView, type VideoPlayer } from 'expo-video';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Flag from 'lucide-react-native/icons/flag';
-import { useEffect, useRef, useState, useSyncExternalStore } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button, IconButton } from '../../ui/Button';
 import { Notice } from '../../ui/Notice';
 import { Panel } from '../../ui/Panel';
 import { Row } from '../../ui/stacks';
 import { Text } from '../../ui/Text';
-import { useScene } from '../chart/scene';
+import { useAtCursor, useScene } from '../chart/scene';
 import { follow, seekVideo } from './following';
 import { Gauges } from './Gauges';
 
@@ -71,8 +71,8 @@ export function Player({ video: { uri, mark }, laps, onMark }: PlayerProps) {
 function Following({ player, startMs }: { player: VideoPlayer; startMs: number }) {
   const { playhead } = useScene();
   useEffect(() => follow(player, playhead, startMs), [player, playhead, startMs]);
-  const isFilmed = useSyncExternalStore(playhead.elapsedMs.subscribe, () => {
-    const videoMs = startMs + playhead.elapsedMs.get();
+  const isFilmed = useAtCursor(playhead, (elapsedMs) => {
+    const videoMs = startMs + elapsedMs;
     return videoMs >= 0 && videoMs <= player.duration * 1000;
   });
   return (

@@ -8,8 +8,8 @@ import Undo2 from 'lucide-react-native/icons/undo-2';
 import { useState } from 'react';
 import { useChannels } from '../../channels/ChannelSelect';
 import { useNoStopScreen } from '../../race/stop/useRunningStop';
-import { useUnits } from '../../state/contexts';
-import { toastFailure } from '../../state/toasts';
+import { useUnits } from '../../state/preferences';
+import { useToasts } from '../../state/toasts';
 import { Button, IconButton } from '../../ui/Button';
 import { useWindowClass } from '../../ui/useWindowClass';
 import { PageTabs } from '../screens/PageTabs';
@@ -19,6 +19,7 @@ import { ScreensSheet } from './ScreensSheet';
 import { useEdits } from './useEdits';
 
 export function EditMode({ screen, onDone }: { screen: DashScreen; onDone(): void }) {
+  const { toastFailure } = useToasts();
   const edits = useEdits();
   const channels = useChannels();
   const choice = useUnits();

@@ -5,7 +5,7 @@ import { useWindowDimensions } from 'react-native';
 import { RuleFields } from '../../alarms/RuleFields';
 import { ChannelSelect, useChannels } from '../../channels/ChannelSelect';
 import { MeasureField } from '../../channels/MeasureField';
-import { useUnits } from '../../state/contexts';
+import { useUnits } from '../../state/preferences';
 import { DraftSheet } from '../../ui/DraftSheet';
 import { Segmented } from '../../ui/Segmented';
 import { Select } from '../../ui/Select';

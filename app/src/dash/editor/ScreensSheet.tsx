@@ -8,7 +8,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
 import { useCockpit } from '../../state/contexts';
-import { toastFailure } from '../../state/toasts';
+import { useToasts } from '../../state/toasts';
 import { Button, IconButton } from '../../ui/Button';
 import { Confirm } from '../../ui/Confirm';
 import { Sheet } from '../../ui/Sheet';
@@ -57,6 +57,7 @@ export function ScreensSheet({ edits, onClose }: { edits: Edits; onClose(): void
 }
 
 function ScreenRow({ edits: { screens, change }, index }: { edits: Edits; index: number }) {
+  const { toastFailure } = useToasts();
   const screen = screens[index];
   const [typed, setTyped] = useState(screen.title);
   const [isAsking, setAsking] = useState(false);

@@ -2,7 +2,8 @@ import { rulesPreference } from '@rtd/core/alarms/rule';
 import { screensPreference } from '@rtd/core/dash/screens';
 import type { ScreenSet } from '@rtd/core/dash/screensFile';
 import { useState } from 'react';
-import { useCockpit, usePreference } from '../../state/contexts';
+import { useCockpit } from '../../state/contexts';
+import { usePreference } from '../../state/preferences';
 
 /** Every edit is stored at once, and can be undone until edit mode ends. */
 export function useEdits() {

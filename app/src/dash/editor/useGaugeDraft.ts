@@ -3,7 +3,8 @@ import { inUnits, unheardChannel, watchedBy } from '@rtd/core/dash/gauge';
 import { gaugeProblems, type Gauge } from '@rtd/core/dash/screens';
 import { isEqual } from 'es-toolkit';
 import { useState } from 'react';
-import { useCockpit, usePreference } from '../../state/contexts';
+import { useCockpit } from '../../state/contexts';
+import { usePreference } from '../../state/preferences';
 import { GAUGE_KINDS } from '../gauges/catalogue';
 
 /** A gauge and its channel's rule while they are edited, both in the channel's present units. */

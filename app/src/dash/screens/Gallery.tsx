@@ -10,8 +10,8 @@ import { useMemo } from 'react';
 import { View } from 'react-native';
 import { CarInstruments } from '../../instruments/CarInstruments';
 import { ZoomContext } from '../../instruments/Tile';
-import { useCockpit, usePreference, useUnits } from '../../state/contexts';
-import { useWatched } from '../../state/useWatched';
+import { useLive } from '../../state/live';
+import { usePreference, useUnits } from '../../state/preferences';
 import { Button } from '../../ui/Button';
 import { Icon } from '../../ui/Icon';
 import { ListRow } from '../../ui/ListRow';
@@ -64,7 +64,7 @@ export function Gallery({ onAdd }: { onAdd(id: ReadyMadeId): unknown }) {
 }
 
 export function CreateFromChannels({ onAdd }: { onAdd(id: ReadyMadeId): unknown }) {
-  const isHeard = useWatched(useCockpit().readings.measured).length > 0;
+  const isHeard = useLive((state) => state.measuredChannels.length > 0);
   return (
     <Button
       label="Create from enabled channels"
@@ -83,7 +83,7 @@ function Card({
   onAdd,
 }: (typeof CHOICES)[number] & { width: number; onAdd(id: ReadyMadeId): unknown }) {
   const styles = useStyles();
-  const channels = useWatched(useCockpit().readings.measured);
+  const channels = useLive((state) => state.measuredChannels);
   const choice = useUnits();
   const screens = useMemo(() => readyMadeScreens(id, channels, choice), [id, channels, choice]);
   const note = screens.length > 1 ? `${detail}: ${countOf(screens.length, 'screen')}` : detail;

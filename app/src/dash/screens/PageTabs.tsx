@@ -1,7 +1,7 @@
 import { pagePreference, screensPreference, type DashScreen } from '@rtd/core/dash/screens';
 import { useEffect, useRef, useState, type ComponentRef, type ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
-import { usePreference } from '../../state/contexts';
+import { usePreference } from '../../state/preferences';
 import { Slant } from '../../ui/Chip';
 import { Row } from '../../ui/stacks';
 import { Text } from '../../ui/Text';

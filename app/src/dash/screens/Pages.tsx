@@ -5,7 +5,7 @@ import Flag from 'lucide-react-native/icons/flag';
 import Gauge from 'lucide-react-native/icons/gauge';
 import Pencil from 'lucide-react-native/icons/pencil';
 import { Platform, Pressable, StyleSheet, View, type GestureResponderEvent } from 'react-native';
-import { openScreen } from '../../navigation/routes';
+import { useRouter } from '../../navigation/routes';
 import { useCockpit } from '../../state/contexts';
 import { Button, IconButton } from '../../ui/Button';
 import { EmptyState } from '../../ui/EmptyState';
@@ -39,6 +39,7 @@ const holding = (action: () => void) => (event: GestureResponderEvent) => {
 };
 
 export function Pages({ screens, screen, onEdit }: PagesProps) {
+  const { openScreen } = useRouter();
   const { turnPage, peaks } = useCockpit().dash;
   const [boxes, onLayout] = useBoxes(screen.gauges);
   const onHold = onEdit && holding(onEdit);

@@ -5,12 +5,14 @@ import { screensPreference } from '@rtd/core/dash/screens';
 import { readScreensFile, screensText, type ScreenSet } from '@rtd/core/dash/screensFile';
 import Download from 'lucide-react-native/icons/download';
 import Upload from 'lucide-react-native/icons/upload';
-import { usePreference, useServices } from '../../state/contexts';
-import { toast } from '../../state/toasts';
+import { useServices } from '../../state/contexts';
+import { usePreference } from '../../state/preferences';
+import { useToasts } from '../../state/toasts';
 import { Button } from '../../ui/Button';
 import { Row } from '../../ui/stacks';
 
 export function ScreensFileButtons({ onImport }: { onImport(set: ScreenSet): Promise<unknown> }) {
+  const { toast } = useToasts();
   const { files } = useServices();
   const [screens] = usePreference(screensPreference);
   const [rules] = usePreference(rulesPreference);

@@ -1,7 +1,7 @@
 import { NO_VALUE } from '@rtd/core/channels/numbers';
 import { compact } from 'es-toolkit';
 import { Figure, FigurePanel } from '../../instruments/Figure';
-import { useUnits } from '../../state/contexts';
+import { useUnits } from '../../state/preferences';
 import { Text } from '../../ui/Text';
 import { formatFuel, formatRange, NOT_ENOUGH_DATA } from '../terms/wording';
 import type { RaceTileProps } from './tile';

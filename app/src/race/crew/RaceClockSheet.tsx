@@ -2,13 +2,13 @@ import { formatClock } from '@rtd/core/channels/numbers';
 import { minutesSchema, racePreference } from '@rtd/core/race/rules';
 import { parseClock } from '@rtd/core/race/stops/stopForm';
 import { useState } from 'react';
-import { useCockpit, usePreference } from '../../state/contexts';
+import { useCockpit } from '../../state/contexts';
 import { useLive } from '../../state/live';
+import { usePreference } from '../../state/preferences';
 import { Button } from '../../ui/Button';
 import { ConfirmButton } from '../../ui/ConfirmButton';
 import { Sheet } from '../../ui/Sheet';
 import { NumberField, TextField } from '../../ui/TextField';
-import { useNowMs } from './useNowMs';
 
 export function RaceClockSheet({ onClose }: { onClose(): void }) {
   const { endurance, feed } = useCockpit();
@@ -16,7 +16,7 @@ export function RaceClockSheet({ onClose }: { onClose(): void }) {
   const [settings, setSettings] = usePreference(racePreference);
   const [lengthMin, setLength] = useState(race ? (race.endMs - race.startMs) / 60_000 : settings.lengthMin);
   const [gone, setGone] = useState('');
-  const nowMs = useNowMs();
+  const nowMs = useLive(({ sessionMs }) => sessionMs);
   const length = minutesSchema.safeParse(lengthMin);
   const goneError = gone.trim() && !(parseClock(gone) >= 0) ? 'Enter a time such as 12:30.' : undefined;
 

@@ -9,9 +9,10 @@ import TimerReset from 'lucide-react-native/icons/timer-reset';
 import Users from 'lucide-react-native/icons/users';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { openScreen, openTab } from '../../navigation/routes';
-import { useCockpit, usePreference } from '../../state/contexts';
-import { useLive } from '../../state/live';
+import { useRouter } from '../../navigation/routes';
+import { useCockpit } from '../../state/contexts';
+import { useLive, useLiveEvery } from '../../state/live';
+import { usePreference } from '../../state/preferences';
 import { Button } from '../../ui/Button';
 import { ListRow } from '../../ui/ListRow';
 import { Panel } from '../../ui/Panel';
@@ -29,10 +30,10 @@ import { DriverButtons } from './DriverButtons';
 import { FuelSheet } from './FuelSheet';
 import { RaceClockSheet } from './RaceClockSheet';
 import { StopList } from './StopList';
-import { useNowMs } from './useNowMs';
 
 /** The crew's page in the car. */
 export function RaceScreen() {
+  const { openScreen } = useRouter();
   const session = useLive(({ recorder }) => recorder.session);
   const lastSessionId = useLive(({ timing }) => timing.sessionId);
   const { stops, stints } = useLive(({ endurance }) => endurance);
@@ -80,7 +81,10 @@ export function RaceScreen() {
   );
 }
 
-const useNow = () => ({ status: useLive(({ endurance }) => endurance), nowMs: useNowMs(500) });
+const useNow = () => ({
+  status: useLive(({ endurance }) => endurance),
+  nowMs: useLiveEvery(500, ({ sessionMs }) => sessionMs),
+});
 
 const Clocks = () => <RaceClocks {...useNow()} />;
 
@@ -101,6 +105,7 @@ function Board() {
 }
 
 function Actions() {
+  const { openTab } = useRouter();
   const { startStop, endStop } = useCockpit().endurance;
   const { stop, race } = useLive(({ endurance }) => endurance);
   const [sheet, setSheet] = useState<'clock' | 'fuel'>();

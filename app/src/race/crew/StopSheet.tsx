@@ -1,4 +1,3 @@
-import { watched } from '@rtd/core/base/watched';
 import { loadRecords, type RaceRecords } from '@rtd/core/race/records';
 import { driverBefore } from '@rtd/core/race/stints';
 import { lapNumberAt, type PitStop } from '@rtd/core/race/stops/stop';
@@ -8,9 +7,11 @@ import { sessionLaps } from '@rtd/core/timing/stored';
 import { isEqual } from 'es-toolkit';
 import User from 'lucide-react-native/icons/user';
 import { useState } from 'react';
+import { useDispatch } from 'react-redux';
 import { MeasureField } from '../../channels/MeasureField';
 import { useCockpit } from '../../state/contexts';
-import { useWatched } from '../../state/useWatched';
+import { useLive } from '../../state/live';
+import { defineShared } from '../../state/shared';
 import { DriverSheet } from '../../timing/laps/DriverSheet';
 import { Button } from '../../ui/Button';
 import { DraftSheet } from '../../ui/DraftSheet';
@@ -28,24 +29,24 @@ interface Subject extends RaceRecords {
   laps: Lap[];
 }
 
-const edited = watched<Subject | null>(null);
-const close = () => edited.set(null);
+const edited = defineShared<Subject | null>('editedStop', null);
 
 /** A session without an end is the one being recorded. */
 export function useEditStop(session: { id: string; startMs: number; endMs?: number }) {
   const { documents, feed } = useCockpit();
+  const dispatch = useDispatch();
   return async (stop: PitStop) => {
     const [records, laps] = [
       await loadRecords(documents, session.id),
       await documents.of(sessionLaps, session.id).all(),
     ];
-    edited.set({ ...records, laps, stop, session: { ...session, endMs: session.endMs ?? feed.nowMs() } });
+    dispatch(edited.set({ ...records, laps, stop, session: { ...session, endMs: session.endMs ?? feed.nowMs() } }));
   };
 }
 
 /** It stays open, with what has been typed, when the car leaves and the stop screen goes. */
 export function StopSheet() {
-  const subject = useWatched(edited);
+  const subject = useLive(edited.get);
   return subject && <StopFields key={subject.stop.id} {...subject} />;
 }
 
@@ -53,6 +54,8 @@ function StopFields(subject: Subject) {
   const { session, stop, stops, laps } = subject;
   const { correctStop } = useCockpit().endurance;
   const { remove } = useStopActions(session.id);
+  const dispatch = useDispatch();
+  const close = () => dispatch(edited.set(null));
   const [form, setForm] = useState(() => stopFormOf(stop, subject));
   const [driver, setDriver] = useState<string | null>();
   const [isChoosing, setChoosing] = useState(false);

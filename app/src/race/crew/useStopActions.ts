@@ -1,8 +1,9 @@
 import type { PitStop } from '@rtd/core/race/stops/stop';
 import { useCockpit } from '../../state/contexts';
-import { toast } from '../../state/toasts';
+import { useToasts } from '../../state/toasts';
 
 export function useStopActions(sessionId: string) {
+  const { toast } = useToasts();
   const { endurance } = useCockpit();
   return {
     confirm: (stop: PitStop) => endurance.correctStop(sessionId, stop, { confirmed: true }),

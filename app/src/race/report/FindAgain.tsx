@@ -1,13 +1,14 @@
 import type { Session } from '@rtd/core/sessions/session';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import { useCockpit } from '../../state/contexts';
-import { toast } from '../../state/toasts';
+import { useToasts } from '../../state/toasts';
 import { ListRow } from '../../ui/ListRow';
 import { Panel } from '../../ui/Panel';
 import { Progress } from '../../ui/Progress';
 import { useJob } from '../../ui/useJob';
 
 export function FindAgain({ session }: { session: Session }) {
+  const { toast } = useToasts();
   const { findStopsAgain } = useCockpit().endurance;
   const { progress, run } = useJob();
   return (

@@ -3,7 +3,7 @@ import type { RaceReport } from '@rtd/core/race/report';
 import Pencil from 'lucide-react-native/icons/pencil';
 import { Fragment } from 'react';
 import { StyleSheet } from 'react-native';
-import { useUnits } from '../../state/contexts';
+import { useUnits } from '../../state/preferences';
 import { IconButton } from '../../ui/Button';
 import { Panel } from '../../ui/Panel';
 import { Divider, Row, Stack } from '../../ui/stacks';

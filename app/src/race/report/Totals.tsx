@@ -3,7 +3,7 @@ import type { RaceReport } from '@rtd/core/race/report';
 import { lengthMs } from '@rtd/core/race/stops/stop';
 import { sumBy } from 'es-toolkit';
 import { Figure, FigurePanel } from '../../instruments/Figure';
-import { useUnits } from '../../state/contexts';
+import { useUnits } from '../../state/preferences';
 import { Row } from '../../ui/stacks';
 import { Text } from '../../ui/Text';
 import { formatFuel } from '../terms/wording';

@@ -6,7 +6,8 @@ import type { Session } from '@rtd/core/sessions/session';
 import type { Lap } from '@rtd/core/timing/laps/lap';
 import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
-import { useCockpit, usePreference } from '../../state/contexts';
+import { useCockpit } from '../../state/contexts';
+import { usePreference } from '../../state/preferences';
 
 /** A session that is being recorded has its fuel channels read again this often at most. */
 const FUEL_FRESH_MS = 300_000;

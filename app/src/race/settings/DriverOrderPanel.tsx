@@ -3,9 +3,10 @@ import { without } from 'es-toolkit';
 import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import Trash from 'lucide-react-native/icons/trash';
-import { useCockpit, usePreference } from '../../state/contexts';
+import { useCockpit } from '../../state/contexts';
 import { useLive } from '../../state/live';
-import { toastFailure } from '../../state/toasts';
+import { usePreference } from '../../state/preferences';
+import { useToasts } from '../../state/toasts';
 import { IconButton } from '../../ui/Button';
 import { ListRow } from '../../ui/ListRow';
 import { Panel } from '../../ui/Panel';
@@ -14,6 +15,7 @@ import { Text } from '../../ui/Text';
 import { NameAdder } from './NameAdder';
 
 export function DriverOrderPanel() {
+  const { toastFailure } = useToasts();
   const { setDriver } = useCockpit().endurance;
   const [names, setNames] = usePreference(driverNamesPreference);
   const driver = useLive(({ timing }) => timing.driver);

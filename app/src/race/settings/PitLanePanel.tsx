@@ -1,5 +1,5 @@
 import { learnedAt, learnedLanes } from '@rtd/core/race/tracker/pitLane';
-import { openScreen } from '../../navigation/routes';
+import { useRouter } from '../../navigation/routes';
 import { useCockpit } from '../../state/contexts';
 import { useLive } from '../../state/live';
 import { useDocuments } from '../../state/stored';
@@ -9,6 +9,7 @@ import { Row } from '../../ui/stacks';
 import { Text } from '../../ui/Text';
 
 export function PitLanePanel() {
+  const { openScreen } = useRouter();
   const lanes = useCockpit().documents.of(learnedLanes);
   const track = useLive(({ timing }) => timing.track);
   const { data = [] } = useDocuments(learnedLanes);

@@ -2,7 +2,7 @@ import { PIT_CHANNELS } from '@rtd/core/race/channels';
 import { racePreference } from '@rtd/core/race/rules';
 import Flag from 'lucide-react-native/icons/flag';
 import { MeasureField } from '../../channels/MeasureField';
-import { openScreen } from '../../navigation/routes';
+import { useRouter } from '../../navigation/routes';
 import { ListRow } from '../../ui/ListRow';
 import { Panel } from '../../ui/Panel';
 import { Screen } from '../../ui/Screen';
@@ -14,6 +14,7 @@ import { DriverOrderPanel } from './DriverOrderPanel';
 import { useSettingsForm } from './useSettingsForm';
 
 export function RaceSettingsScreen() {
+  const { openScreen } = useRouter();
   const field = useSettingsForm(racePreference);
   return (
     <Screen title="Drivers and fuel" narrow>

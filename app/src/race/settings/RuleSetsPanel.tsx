@@ -3,8 +3,8 @@ import { formatClock } from '@rtd/core/channels/numbers';
 import { MOST_RULE_SETS, pitRulesPreference, ruleSetsPreference, type PitRules } from '@rtd/core/race/rules';
 import { isEqual } from 'es-toolkit';
 import Trash from 'lucide-react-native/icons/trash';
-import { usePreference, useUnits } from '../../state/contexts';
-import { toast } from '../../state/toasts';
+import { usePreference, useUnits } from '../../state/preferences';
+import { useToasts } from '../../state/toasts';
 import { Button, IconButton } from '../../ui/Button';
 import { Chip } from '../../ui/Chip';
 import { ListRow } from '../../ui/ListRow';
@@ -14,6 +14,7 @@ import { Text } from '../../ui/Text';
 import { NameAdder } from './NameAdder';
 
 export function RuleSetsPanel() {
+  const { toast } = useToasts();
   const units = useUnits();
   const [rules, setRules] = usePreference(pitRulesPreference);
   const [sets, setSets] = usePreference(ruleSetsPreference);

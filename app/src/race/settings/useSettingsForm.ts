@@ -1,6 +1,6 @@
 import type { Preference } from '@rtd/core/database/preferences';
 import { useState } from 'react';
-import { usePreference } from '../../state/contexts';
+import { usePreference } from '../../state/preferences';
 
 /** Props for each field of a preference. A change is stored at once if it is valid, and is otherwise only shown. */
 export function useSettingsForm<T extends object>(preference: Preference<T>) {

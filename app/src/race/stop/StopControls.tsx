@@ -3,18 +3,23 @@ import { pitRulesPreference } from '@rtd/core/race/rules';
 import { allowsChange } from '@rtd/core/race/stints';
 import Flag from 'lucide-react-native/icons/flag';
 import Minimize from 'lucide-react-native/icons/minimize-2';
-import { openScreen } from '../../navigation/routes';
-import { useCockpit, usePreference } from '../../state/contexts';
+import { useDispatch } from 'react-redux';
+import { useRouter } from '../../navigation/routes';
+import { useCockpit } from '../../state/contexts';
 import { useLive } from '../../state/live';
-import { toast } from '../../state/toasts';
+import { usePreference } from '../../state/preferences';
+import { useToasts } from '../../state/toasts';
 import { Button, IconButton } from '../../ui/Button';
 import { Row, Stack } from '../../ui/stacks';
 import { DriverButtons } from '../crew/DriverButtons';
 import { useEditStop } from '../crew/StopSheet';
-import { setStopScreenOpen, type RunningStopProps } from './useRunningStop';
+import { chooseStopScreen, type RunningStopProps } from './useRunningStop';
 
 export function StopControls({ stop, session, isWide }: RunningStopProps & { isWide: boolean }) {
+  const { toast } = useToasts();
+  const { openScreen } = useRouter();
   const { endurance } = useCockpit();
+  const dispatch = useDispatch();
   const edit = useEditStop(session);
   const [rules] = usePreference(pitRulesPreference);
   const cameIn = useLive((state) => state.endurance.stints.findLast(({ startMs }) => startMs < stop.startMs)?.driver);
@@ -36,7 +41,12 @@ export function StopControls({ stop, session, isWide }: RunningStopProps & { isW
         <Button glove fill={!isWide} label="Fuel" onPress={() => edit(stop)} />
         <Button glove fill={!isWide} label="End stop" onPress={end} style={{ flexShrink: 1 }} />
         <IconButton glove label="Race and pit stops" icon={Flag} onPress={() => openScreen('Race')} />
-        <IconButton glove label="Back to the gauges" icon={Minimize} onPress={() => setStopScreenOpen(stop, false)} />
+        <IconButton
+          glove
+          label="Back to the gauges"
+          icon={Minimize}
+          onPress={() => dispatch(chooseStopScreen(stop, false))}
+        />
       </Row>
     </Group>
   );

@@ -5,10 +5,8 @@ import { CarInstruments } from '../../instruments/CarInstruments';
 import { ChannelTile } from '../../instruments/ChannelTile';
 import { ZoomContext } from '../../instruments/Tile';
 import { MessagePanel } from '../../messages/Message';
-import { place } from '../../navigation/routes';
-import { useCockpit } from '../../state/contexts';
+import { isDashInView } from '../../navigation/routes';
 import { useLive } from '../../state/live';
-import { useWatched } from '../../state/useWatched';
 import { Row, Stack } from '../../ui/stacks';
 import { useTheme } from '../../ui/theme';
 import { space } from '../../ui/tokens';
@@ -28,7 +26,7 @@ const ROOM_FOR_ALL_FROM = 600;
 /** A confirmed stop takes over the dash, and no other screen. */
 export function StopOverlay() {
   const running = useRunningStop();
-  const isOnDash = useWatched(place).screen === 'Dashboard';
+  const isOnDash = useLive(isDashInView);
   return (
     <>
       {isOnDash && running?.takesOver && (
@@ -43,7 +41,7 @@ export function StopOverlay() {
 
 /** Whatever has a warning or an alarm comes first. */
 function useVitals() {
-  const channels = useWatched(useCockpit().readings.measured);
+  const channels = useLive((state) => state.measuredChannels);
   const raised = useLive(({ alarms }) => alarms.raised).map(({ channel }) => channel.name);
   const usual = VITALS.flatMap((meaning) => channelThatMeans(channels, meaning)?.name ?? []);
   const chosen = uniq([...raised, ...usual]).slice(0, MOST_VITALS);

@@ -10,7 +10,7 @@ import SquareCheck from 'lucide-react-native/icons/square-check';
 import { useState, type ReactNode } from 'react';
 import { FlatList } from 'react-native';
 import { useCockpit } from '../../state/contexts';
-import { toast } from '../../state/toasts';
+import { useToasts } from '../../state/toasts';
 import { Button } from '../../ui/Button';
 import { ListRow } from '../../ui/ListRow';
 import { Sheet } from '../../ui/Sheet';
@@ -33,6 +33,7 @@ interface PickListProps {
 
 /** Picks several entries for one of the logger's lists. */
 export function PickList({ section, offers, children, ...sheet }: PickListProps) {
+  const { toast } = useToasts();
   const { setup } = useCockpit();
   const { draft, logger } = useOpenSetup();
   const [search, setSearch] = useState('');

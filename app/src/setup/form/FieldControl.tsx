@@ -2,8 +2,7 @@ import { channelsOf } from '@rtd/core/setup/channelList';
 import { hex, type Field } from '@rtd/core/setup/fields';
 import { round, sumBy, uniq } from 'es-toolkit';
 import { useState } from 'react';
-import { useCockpit } from '../../state/contexts';
-import { useWatched } from '../../state/useWatched';
+import { useLive } from '../../state/live';
 import { Segmented } from '../../ui/Segmented';
 import { Select } from '../../ui/Select';
 import { NumberField, TextField } from '../../ui/TextField';
@@ -98,7 +97,7 @@ function HexField({ value, onChange, ...props }: ControlProps) {
 }
 
 function ChannelChoice(props: ControlProps) {
-  const live = useWatched(useCockpit().readings.measured);
+  const live = useLive((state) => state.measuredChannels);
   const configured = channelsOf(useOpenSetup().draft).filter(({ isOn }) => isOn);
   const names = uniq([String(props.value), ...[...configured, ...live].map(({ name }) => name)]);
   return <Select {...props} options={names.map((name) => ({ value: name, label: name }))} />;

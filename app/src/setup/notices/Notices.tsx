@@ -5,21 +5,21 @@ import { pendingCollection } from '@rtd/core/setup/steps/archive';
 import { useCockpit } from '../../state/contexts';
 import { useLive } from '../../state/live';
 import { useDocuments } from '../../state/stored';
-import { useWatched } from '../../state/useWatched';
 import { Button } from '../../ui/Button';
 import { ConfirmButton } from '../../ui/ConfirmButton';
 import { Notice } from '../../ui/Notice';
 import { useOpenSetup, useIsConnected } from '../opened/useOpenSetup';
 import { FailureNotice } from '../review/FailureNotice';
-import { isReviewing, openReview } from '../review/reviewing';
+import { isReviewing, useReview } from '../review/reviewing';
 
 /** What the user must know on any page of Setup. */
 export function Notices() {
+  const { openReview } = useReview();
   const { setup } = useCockpit();
   const { logger, held, lostSetup, notes } = useOpenSetup();
   const readError = useLive((state) => state.setup.readError);
   const storeError = useLive((state) => state.setup.storeError);
-  const isReviewOpen = useWatched(isReviewing);
+  const isReviewOpen = useLive(isReviewing.get);
   const bitOrder = bitOrderWarning(held, logger.firmware);
   return (
     <>
@@ -68,6 +68,7 @@ export function Notices() {
 }
 
 function OtherEdits() {
+  const { openReview } = useReview();
   const { setup } = useCockpit();
   const { logger } = useOpenSetup();
   const others = useDocuments(pendingCollection).data?.filter(({ unitId }) => unitId !== logger.unitId);

@@ -13,7 +13,7 @@ import { Panel } from '../../ui/Panel';
 import { Text } from '../../ui/Text';
 import { PageScroll } from '../notices/PageScroll';
 import { useOpenSetup, useIsReadOnly } from '../opened/useOpenSetup';
-import { openReview } from '../review/reviewing';
+import { useReview } from '../review/reviewing';
 
 export function BackupsPage() {
   const { logger } = useOpenSetup();
@@ -49,6 +49,7 @@ export function BackupsPage() {
 }
 
 function Backup({ snapshot, previous }: { snapshot: Snapshot; previous?: Snapshot }) {
+  const { openReview } = useReview();
   const { setup } = useCockpit();
   const { model, firmware } = sourceOf(snapshot.setup);
   const when = DateTime.fromMillis(snapshot.utcMs).toFormat('d LLL yyyy, HH:mm:ss');

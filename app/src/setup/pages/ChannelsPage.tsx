@@ -6,7 +6,7 @@ import Square from 'lucide-react-native/icons/square';
 import SquareCheck from 'lucide-react-native/icons/square-check';
 import { useState, type ReactNode } from 'react';
 import { useCockpit } from '../../state/contexts';
-import { useWatched } from '../../state/useWatched';
+import { useLive } from '../../state/live';
 import { IconButton } from '../../ui/Button';
 import { ListRow } from '../../ui/ListRow';
 import { Panel } from '../../ui/Panel';
@@ -43,7 +43,7 @@ const placeOf = ({ section, partPath }: ConfiguredChannel) => `${section.key} ${
 
 export function ChannelsPage() {
   const { draft, held } = useOpenSetup();
-  const measured = useWatched(useCockpit().readings.measured);
+  const measured = useLive((state) => state.measuredChannels);
   const [search, setSearch] = useState('');
   const isWanted = (...words: unknown[]) => words.join(' ').toLowerCase().includes(search.trim().toLowerCase());
 

@@ -4,7 +4,7 @@ import Crosshair from 'lucide-react-native/icons/crosshair';
 import { useState } from 'react';
 import { useCockpit } from '../../state/contexts';
 import { useLive } from '../../state/live';
-import { toast } from '../../state/toasts';
+import { useToasts } from '../../state/toasts';
 import { Button } from '../../ui/Button';
 import { Confirm } from '../../ui/Confirm';
 import { Panel } from '../../ui/Panel';
@@ -13,6 +13,7 @@ import { Toggle } from '../../ui/Toggle';
 import { useOpenSetup, useIsConnected, useIsReadOnly } from '../opened/useOpenSetup';
 
 export function Mounting() {
+  const { toast } = useToasts();
   const { setup } = useCockpit();
   const isReadOnly = useIsReadOnly();
   const isMoving = useLive(({ feed }) => feed.isMoving);

@@ -4,7 +4,7 @@ import Play from 'lucide-react-native/icons/play';
 import { useRef, useState, type ComponentRef } from 'react';
 import { ScrollView } from 'react-native';
 import { useCockpit } from '../../state/contexts';
-import { toast } from '../../state/toasts';
+import { useToasts } from '../../state/toasts';
 import { Button } from '../../ui/Button';
 import { Panel } from '../../ui/Panel';
 import { Row } from '../../ui/stacks';
@@ -13,12 +13,14 @@ import { useTheme } from '../../ui/theme';
 import { RADIUS, space } from '../../ui/tokens';
 import { CODE_TYPE } from '../form/ScriptEditor';
 import { useOpenSetup, useIsConnected } from '../opened/useOpenSetup';
-import { openReview } from '../review/reviewing';
+import { useReview } from '../review/reviewing';
 
 const POLL_MS = 1000;
 const CHARACTERS_KEPT = 20_000;
 
 export function ScriptLog() {
+  const { toast } = useToasts();
+  const { openReview } = useReview();
   const { connection } = useCockpit();
   const isConnected = useIsConnected();
   const isEdited = useOpenSetup().review.some(({ key }) => key === scriptSection.key);

@@ -10,11 +10,10 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import Unplug from 'lucide-react-native/icons/unplug';
 import { Fragment } from 'react';
 import { View } from 'react-native';
-import { openConnectionSheet } from '../../logger/ConnectionSheet';
-import { openTab } from '../../navigation/routes';
+import { useConnectionSheet } from '../../logger/ConnectionSheet';
+import { useRouter } from '../../navigation/routes';
 import { useCockpit } from '../../state/contexts';
 import { useLive } from '../../state/live';
-import { useWatched } from '../../state/useWatched';
 import { Button } from '../../ui/Button';
 import { Slant } from '../../ui/Chip';
 import { EmptyState } from '../../ui/EmptyState';
@@ -35,7 +34,8 @@ const LOOKS = {
 } as const;
 
 export function StatusPage() {
-  const status = useWatched(useCockpit().connection.status);
+  const { openConnectionSheet } = useConnectionSheet();
+  const status = useLive(({ loggerStatus }) => loggerStatus);
   const logger = useLive(({ connection }) => connection.logger);
   const zeroNames = useLive(({ setup }) => setup.silent);
   const { held, draft } = useOpenSetup();
@@ -66,6 +66,7 @@ export function StatusPage() {
 }
 
 function PreRaceCheck({ checks }: { checks: Check[] }) {
+  const { openTab } = useRouter();
   const theme = useTheme();
   const open = checks.filter(({ verdict }) => verdict === 'attention').length;
   function actionFor({ subject, verdict }: Check) {

@@ -6,8 +6,8 @@ import { chunk } from 'es-toolkit';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { z } from 'zod';
-import { useCockpit, usePreference } from '../../state/contexts';
-import { useWatched } from '../../state/useWatched';
+import { useLive } from '../../state/live';
+import { usePreference } from '../../state/preferences';
 import { Panel } from '../../ui/Panel';
 import { ChoiceSheet } from '../../ui/Select';
 import { Row, Stack } from '../../ui/stacks';
@@ -24,7 +24,7 @@ const NAMES = { FL: 'Front left', FR: 'Front right', RL: 'Rear left', RR: 'Rear 
 /** As seen from above. A corner follows its channel's name until the user picks another. */
 export function TyrePressures() {
   const styles = useStyles();
-  const channels = useWatched(useCockpit().readings.measured);
+  const channels = useLive((state) => state.measuredChannels);
   const [picked, setPicked] = usePreference(cornersPreference);
   const [picking, setPicking] = useState<Corner>();
   const named = findCorners(channels, 'tyres');

@@ -17,9 +17,10 @@ import Share from 'lucide-react-native/icons/share';
 import Thermometer from 'lucide-react-native/icons/thermometer';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
-import { useCockpit, useServices, useUnits } from '../../state/contexts';
+import { useCockpit, useServices } from '../../state/contexts';
+import { useUnits } from '../../state/preferences';
 import { useDocuments } from '../../state/stored';
-import { toast } from '../../state/toasts';
+import { useToasts } from '../../state/toasts';
 import { Button, IconButton } from '../../ui/Button';
 import { ListRow } from '../../ui/ListRow';
 import { Loaded } from '../../ui/Loaded';
@@ -28,7 +29,7 @@ import { Row } from '../../ui/stacks';
 import { Text } from '../../ui/Text';
 import { PageScroll } from '../notices/PageScroll';
 import { useOpenSetup, useIsReadOnly } from '../opened/useOpenSetup';
-import { openReview } from '../review/reviewing';
+import { useReview } from '../review/reviewing';
 import { NewPreset } from './NewPreset';
 import { PressureSensor, Thermistor } from './SensorForms';
 import { SensorSheet, useSensorInputs } from './SensorSheet';
@@ -36,6 +37,7 @@ import { SensorSheet, useSensorInputs } from './SensorSheet';
 const SHEETS = { pressure: PressureSensor, thermistor: Thermistor, own: NewPreset };
 
 function useAddEntries() {
+  const { openReview } = useReview();
   const { setup } = useCockpit();
   return (section: Section, added: JsonObject[]) => {
     setup.setEntries(section, (entries) => withEntries(section, entries, added));
@@ -121,6 +123,7 @@ export function PresetsPage() {
 }
 
 function OwnPreset({ preset }: { preset: Preset }) {
+  const { toast } = useToasts();
   const { name, entries } = preset;
   const section = sectionOf(preset.section)!;
   const shelf = useCockpit().documents.of(presetCollection);

@@ -7,7 +7,7 @@ import {
   thermistorSchema,
 } from '@rtd/core/setup/presets/sensors';
 import { useState } from 'react';
-import { useUnits } from '../../state/contexts';
+import { useUnits } from '../../state/preferences';
 import { Notice } from '../../ui/Notice';
 import { Segmented } from '../../ui/Segmented';
 import { Row } from '../../ui/stacks';

@@ -9,7 +9,7 @@ import { Sheet } from '../../ui/Sheet';
 import { Row } from '../../ui/stacks';
 import { TextField } from '../../ui/TextField';
 import { useParts } from '../opened/useOpenSetup';
-import { openReview } from '../review/reviewing';
+import { useReview } from '../review/reviewing';
 
 interface SensorSheetProps {
   title: string;
@@ -26,6 +26,7 @@ export const useSensorInputs = () => useParts(analogSection).slice(0, -1);
 
 /** Puts a sensor's scaling on one of the analog inputs. */
 export function SensorSheet({ usualName, sensor, children, ...sheet }: SensorSheetProps) {
+  const { openReview } = useReview();
   const { setup } = useCockpit();
   const inputs = useSensorInputs();
   const [index, setIndex] = useState(() =>

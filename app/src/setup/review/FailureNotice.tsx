@@ -1,13 +1,15 @@
 import { describeFailure } from '@rtd/core/setup/writer';
 import { useCockpit } from '../../state/contexts';
 import { useLive } from '../../state/live';
-import { toast } from '../../state/toasts';
+import { useToasts } from '../../state/toasts';
 import { Button } from '../../ui/Button';
 import { Notice } from '../../ui/Notice';
 import { useOpenSetup } from '../opened/useOpenSetup';
-import { leaveToNotice, openReview, writeEdits } from './reviewing';
+import { leaveToNotice, useReview } from './reviewing';
 
 export function FailureNotice() {
+  const { toast } = useToasts();
+  const { openReview, writeEdits } = useReview();
   const { setup } = useCockpit();
   const { unfinished, review } = useOpenSetup();
   const isCurrent = useLive((state) => state.setup.isCurrent);
@@ -23,7 +25,7 @@ export function FailureNotice() {
   return (
     <Notice tone="bad" title={title} detail={review.length ? `${detail} Your edits are kept.` : detail}>
       <Button label="Restore" disabled={!isCurrent} onPress={restore} />
-      {review.length > 0 && <Button label="Retry" disabled={!isCurrent} onPress={() => writeEdits(setup)} />}
+      {review.length > 0 && <Button label="Retry" disabled={!isCurrent} onPress={writeEdits} />}
     </Notice>
   );
 }

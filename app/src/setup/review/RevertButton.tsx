@@ -1,9 +1,11 @@
 import { useCockpit } from '../../state/contexts';
-import { toast } from '../../state/toasts';
+import { useToasts } from '../../state/toasts';
 import { Button } from '../../ui/Button';
-import { closeReview } from './reviewing';
+import { useReview } from './reviewing';
 
 export function RevertButton({ label }: { label: string }) {
+  const { toast } = useToasts();
+  const { closeReview } = useReview();
   const { setup } = useCockpit();
   function revert() {
     closeReview();

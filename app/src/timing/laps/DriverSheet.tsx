@@ -1,8 +1,8 @@
 import { driverNamesPreference } from '@rtd/core/timing/preferences';
 import Check from 'lucide-react-native/icons/check';
 import { useState } from 'react';
-import { usePreference } from '../../state/contexts';
-import { toastFailure } from '../../state/toasts';
+import { usePreference } from '../../state/preferences';
+import { useToasts } from '../../state/toasts';
 import { Button } from '../../ui/Button';
 import { Icon } from '../../ui/Icon';
 import { ListRow } from '../../ui/ListRow';
@@ -18,6 +18,7 @@ interface DriverSheetProps {
 }
 
 export function DriverSheet({ title, driver, onChange, onClose }: DriverSheetProps) {
+  const { toastFailure } = useToasts();
   const [names] = usePreference(driverNamesPreference);
   const [typed, setTyped] = useState('');
   function choose(name: string | null) {

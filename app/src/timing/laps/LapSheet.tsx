@@ -8,11 +8,12 @@ import { capitalize, compact } from 'es-toolkit';
 import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
-import { openScreen } from '../../navigation/routes';
-import { useCockpit, usePreference } from '../../state/contexts';
+import { useRouter } from '../../navigation/routes';
+import { useCockpit } from '../../state/contexts';
 import { useLive } from '../../state/live';
+import { usePreference } from '../../state/preferences';
 import { useDocuments } from '../../state/stored';
-import { toast, toastFailure } from '../../state/toasts';
+import { useToasts } from '../../state/toasts';
 import { Button, IconButton } from '../../ui/Button';
 import { ListRow } from '../../ui/ListRow';
 import { Sheet } from '../../ui/Sheet';
@@ -34,6 +35,8 @@ const rivalName = (rival: Lap, { driver }: Lap) =>
 
 /** Everything that can be said of one lap of any session. */
 export function LapSheet({ sessionId, lap: opened, hideTimes, onClose }: LapSheetProps) {
+  const { toast, toastFailure } = useToasts();
+  const { openScreen } = useRouter();
   const { timing } = useCockpit();
   const stored = useDocuments(sessionLaps, sessionId).data;
   // The disk runs a moment behind the session on the dash.

@@ -3,8 +3,8 @@ import { hideTimesPreference, pinnedLapPreference, referenceScopePreference } fr
 import { lapWordOn } from '@rtd/core/tracks/track';
 import { compact } from 'es-toolkit';
 import { DateTime } from 'luxon';
-import { usePreference } from '../../state/contexts';
 import { useLive } from '../../state/live';
+import { usePreference } from '../../state/preferences';
 import { Button } from '../../ui/Button';
 import { ListRow } from '../../ui/ListRow';
 import { Segmented } from '../../ui/Segmented';

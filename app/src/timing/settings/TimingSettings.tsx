@@ -1,6 +1,6 @@
 import { conePenaltyPreference } from '@rtd/core/timing/preferences';
 import { useState } from 'react';
-import { usePreference } from '../../state/contexts';
+import { usePreference } from '../../state/preferences';
 import { Panel } from '../../ui/Panel';
 import { Screen } from '../../ui/Screen';
 import { NumberField } from '../../ui/TextField';

@@ -6,9 +6,10 @@ import MapIcon from 'lucide-react-native/icons/map';
 import Pencil from 'lucide-react-native/icons/pencil';
 import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { openScreen } from '../../navigation/routes';
-import { useCockpit, usePreference } from '../../state/contexts';
+import { useRouter } from '../../navigation/routes';
+import { useCockpit } from '../../state/contexts';
 import { useLive } from '../../state/live';
+import { usePreference } from '../../state/preferences';
 import { TrackMap } from '../../tracks/map/TrackMap';
 import { LiveCar } from '../../tracks/outline/LiveCar';
 import { useDrivenLine } from '../../tracks/outline/useDrivenLine';
@@ -19,6 +20,7 @@ import { Text } from '../../ui/Text';
 import { space } from '../../ui/tokens';
 
 export function MapPanel({ track, onChangeTrack }: { track: Track; onChangeTrack(): void }) {
+  const { openScreen } = useRouter();
   const { laps, currentLap, driver } = useLive(({ timing }) => timing);
   const [hideTimes] = usePreference(hideTimesPreference);
   const sectorRanks = useMemo(

@@ -2,13 +2,14 @@ import { BLANK_DRAFT, datedName, ownTrackOf } from '@rtd/core/tracks/draft';
 import type { Track } from '@rtd/core/tracks/track';
 import Flag from 'lucide-react-native/icons/flag';
 import Satellite from 'lucide-react-native/icons/satellite';
-import { openScreen } from '../../navigation/routes';
+import { useRouter } from '../../navigation/routes';
 import { useCockpit } from '../../state/contexts';
 import { useCarPlace } from '../../tracks/outline/useCarPlace';
 import { Button } from '../../ui/Button';
 import { EmptyState } from '../../ui/EmptyState';
 
 export function NoTrack({ onChooseTrack, onSave }: { onChooseTrack(): void; onSave(track: Track): unknown }) {
+  const { openScreen } = useRouter();
   const { clock } = useCockpit();
   const place = useCarPlace();
   const choose = <Button label="Choose a track" onPress={onChooseTrack} />;

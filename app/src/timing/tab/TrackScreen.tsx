@@ -4,11 +4,11 @@ import { compact } from 'es-toolkit';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { openScreen } from '../../navigation/routes';
+import { useRouter } from '../../navigation/routes';
 import { RecordButton } from '../../recording/RecordButton';
-import { useUnits } from '../../state/contexts';
 import { useLive } from '../../state/live';
-import { toast } from '../../state/toasts';
+import { useUnits } from '../../state/preferences';
+import { useToasts } from '../../state/toasts';
 import { useTrackChange } from '../../tracks/editor/useTrackChange';
 import { trackDetail, TrackPicker } from '../../tracks/library/TrackPicker';
 import { Button } from '../../ui/Button';
@@ -24,6 +24,8 @@ import { NoTrack } from './NoTrack';
 const SOURCES = { detected: 'Detected', chosen: 'Chosen', learned: 'Learned', file: '' };
 
 export function TrackScreen() {
+  const { toast } = useToasts();
+  const { openScreen } = useRouter();
   const track = useLive(({ timing }) => timing.track);
   const source = useLive(({ timing }) => timing.trackSource);
   const units = useUnits();

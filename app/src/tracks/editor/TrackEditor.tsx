@@ -6,9 +6,9 @@ import type { Line, Track } from '@rtd/core/tracks/track';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import { useRef, useState } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
-import { goBack, navigation, type Routes } from '../../navigation/routes';
+import { useRouter, type Routes } from '../../navigation/routes';
 import { useCockpit } from '../../state/contexts';
-import { toast } from '../../state/toasts';
+import { useToasts } from '../../state/toasts';
 import { Button } from '../../ui/Button';
 import { Confirm } from '../../ui/Confirm';
 import { EmptyState } from '../../ui/EmptyState';
@@ -35,6 +35,8 @@ const KINDS = [
 ] as const;
 
 export function TrackEditor({ sessionId, kind: wantedKind, subject }: { subject: Subject } & Routes['TrackEditor']) {
+  const { toast } = useToasts();
+  const { container, goBack } = useRouter();
   const { draft: original, path } = subject;
   const { timing, documents } = useCockpit();
   const { size, isShort } = useWindowClass();
@@ -45,7 +47,7 @@ export function TrackEditor({ sessionId, kind: wantedKind, subject }: { subject:
   const [leaving, setLeaving] = useState<NavigationAction>();
   const isDone = useRef(false);
   usePreventRemove(isEdited, ({ data }) =>
-    isDone.current ? navigation.dispatch(data.action) : setLeaving(data.action),
+    isDone.current ? container.dispatch(data.action) : setLeaving(data.action),
   );
 
   const lines = useDrivenLine(path);
@@ -151,7 +153,7 @@ export function TrackEditor({ sessionId, kind: wantedKind, subject }: { subject:
           detail="The lines that you placed have not been saved."
           action="Discard"
           danger
-          onConfirm={() => navigation.dispatch(leaving)}
+          onConfirm={() => container.dispatch(leaving)}
           onClose={() => setLeaving(undefined)}
         />
       )}

@@ -1,8 +1,10 @@
-import { watched } from '@rtd/core/base/watched';
 import type { Cockpit } from '@rtd/core/cockpit/cockpit';
 import { serverUrlOf } from '@rtd/core/ourServer/address';
+import { useDispatch } from 'react-redux';
+import type { AppTools } from '../../navigation/feature';
 import { wizardDonePreference } from '../../navigation/firstRun';
-import { useWatched } from '../../state/useWatched';
+import { useLive } from '../../state/live';
+import { defineShared } from '../../state/shared';
 import { Button } from '../../ui/Button';
 import { Row } from '../../ui/stacks';
 import { Text } from '../../ui/Text';
@@ -13,15 +15,15 @@ import { libraryCheckedPreference, useLibraryUpdate } from './useLibraryUpdate';
 const OFFERED_FOR_MS = 20_000;
 const FRESH_FOR_MS = 24 * 3_600_000;
 
-const isOffered = watched(false);
-const withdraw = () => isOffered.set(false);
+const isOffered = defineShared('isLibraryUpdateOffered', false);
 
 /** The wizard makes its own offer. This one goes by itself, and at once when the car moves. */
-export function offerLibraryUpdate(cockpit: Cockpit) {
+export function offerLibraryUpdate(cockpit: Cockpit, { dispatch }: AppTools) {
   const { clock, feed, preferences, recorder } = cockpit;
   const isDue = clock.utcMs() - preferences.get(libraryCheckedPreference) > FRESH_FOR_MS;
   if (!isDue || !serverUrlOf(cockpit) || !preferences.get(wizardDonePreference) || recorder.state.get().session) return;
-  isOffered.set(true);
+  const withdraw = () => dispatch(isOffered.set(false));
+  dispatch(isOffered.set(true));
   clock.after(OFFERED_FOR_MS, withdraw);
   feed.state.subscribe(({ isMoving }) => isMoving && withdraw());
 }
@@ -29,7 +31,10 @@ export function offerLibraryUpdate(cockpit: Cockpit) {
 export function LibraryOffer() {
   const { surface } = useTheme();
   const { update } = useLibraryUpdate();
-  if (!useWatched(isOffered)) return null;
+  const dispatch = useDispatch();
+  if (!useLive(isOffered.get)) return null;
+
+  const withdraw = () => dispatch(isOffered.set(false));
   function accept() {
     withdraw();
     update();

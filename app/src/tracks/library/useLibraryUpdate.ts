@@ -5,7 +5,7 @@ import { serverLibrarySource, updateLibrary } from '@rtd/core/tracks/libraryUpda
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { z } from 'zod';
 import { useCockpit } from '../../state/contexts';
-import { toast } from '../../state/toasts';
+import { useToasts } from '../../state/toasts';
 
 export const libraryCheckedPreference = definePreference('libraryCheckedUtcMs', z.number(), 0);
 
@@ -13,6 +13,7 @@ export const LIBRARY_QUERY = ['trackLibrary'];
 
 /** `update` returns at once. The outcome is a toast, even if the screen that asked has gone by then. */
 export function useLibraryUpdate() {
+  const { toast } = useToasts();
   const cockpit = useCockpit();
   const queries = useQueryClient();
   const { mutate, isPending } = useMutation({

@@ -1,7 +1,8 @@
 import { definePreference } from '@rtd/core/database/preferences';
 import { useQuery } from '@tanstack/react-query';
 import { z } from 'zod';
-import { usePreference, useServices } from '../../state/contexts';
+import { useServices } from '../../state/contexts';
+import { usePreference } from '../../state/preferences';
 import type { TrackOutlineProps } from '../outline/TrackOutline';
 
 export const tilesSchema = z.object({

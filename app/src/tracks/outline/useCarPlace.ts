@@ -1,13 +1,11 @@
 import { channelThatMeans } from '@rtd/core/channels/meanings';
 import { isPlace, type LatLon } from '@rtd/core/tracks/geo';
 import { useMemo } from 'react';
-import { useCockpit } from '../../state/contexts';
 import { useLive } from '../../state/live';
-import { useWatched } from '../../state/useWatched';
 
 /** Where the car is, five times a second. Undefined without a fix. */
 export function useCarPlace(): LatLon | undefined {
-  const channels = useWatched(useCockpit().readings.measured);
+  const channels = useLive((state) => state.measuredChannels);
   const [latitude, longitude] = useMemo(
     () => (['latitude', 'longitude'] as const).map((meaning) => channelThatMeans(channels, meaning)?.name ?? ''),
     [channels],

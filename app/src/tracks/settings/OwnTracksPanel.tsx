@@ -6,10 +6,11 @@ import Download from 'lucide-react-native/icons/download';
 import Plus from 'lucide-react-native/icons/plus';
 import Share from 'lucide-react-native/icons/share';
 import Trash from 'lucide-react-native/icons/trash';
-import { openScreen } from '../../navigation/routes';
-import { useCockpit, useServices, useUnits } from '../../state/contexts';
+import { useRouter } from '../../navigation/routes';
+import { useCockpit, useServices } from '../../state/contexts';
+import { useUnits } from '../../state/preferences';
 import { useDocuments } from '../../state/stored';
-import { toast } from '../../state/toasts';
+import { useToasts } from '../../state/toasts';
 import { Button, IconButton } from '../../ui/Button';
 import { ListRow } from '../../ui/ListRow';
 import { Loaded } from '../../ui/Loaded';
@@ -19,6 +20,8 @@ import { Text } from '../../ui/Text';
 import { trackDetail } from '../library/TrackPicker';
 
 export function OwnTracksPanel() {
+  const { toast } = useToasts();
+  const { openScreen } = useRouter();
   const shelf = useCockpit().documents.of(ownTracks);
   const { files } = useServices();
   const units = useUnits();

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { usePreference } from '../../state/contexts';
+import { usePreference } from '../../state/preferences';
 import { Button } from '../../ui/Button';
 import { Panel } from '../../ui/Panel';
 import { Row } from '../../ui/stacks';

@@ -6,7 +6,7 @@ import Share2 from 'lucide-react-native/icons/share-2';
 import { Linking, Platform, Share, View } from 'react-native';
 import Svg, { Path, Rect } from 'react-native-svg';
 import { encode } from 'uqr';
-import { toast } from '../../state/toasts';
+import { useToasts } from '../../state/toasts';
 import { Button } from '../../ui/Button';
 import { Loaded } from '../../ui/Loaded';
 import { Sheet } from '../../ui/Sheet';
@@ -49,6 +49,7 @@ export function LinkSheet({ role, getLink, onClose }: LinkSheetProps) {
 }
 
 function Handovers({ link }: { link: string }) {
+  const { toast } = useToasts();
   const copy = async () =>
     toast((await setStringAsync(link)) ? 'Link copied.' : 'Select the link and copy it by hand.');
   return (

@@ -4,7 +4,7 @@ import QrCode from 'lucide-react-native/icons/qr-code';
 import { useState } from 'react';
 import { useCockpit } from '../../state/contexts';
 import { useLive } from '../../state/live';
-import { toast } from '../../state/toasts';
+import { useToasts } from '../../state/toasts';
 import { Button } from '../../ui/Button';
 import { ConfirmButton } from '../../ui/ConfirmButton';
 import { Notice } from '../../ui/Notice';
@@ -42,6 +42,7 @@ function Team({
   isOn,
   help,
 }: NonNullable<SharingState['team']> & { isOn: boolean; help: string }) {
+  const { toast } = useToasts();
   const { streaming, secrets } = useCockpit();
   const { wall } = streaming;
   const [shared, setShared] = useState<LinkRole>();

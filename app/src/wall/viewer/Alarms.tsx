@@ -1,20 +1,20 @@
 import type { RaisedAlarm } from '@rtd/core/alarms/alarm';
 import { describeAlarm } from '@rtd/core/alarms/wording';
 import { formatAge } from '@rtd/core/channels/age';
+import { unitsPreference } from '@rtd/core/channels/display';
 import { isBatteryLow } from '@rtd/core/phone/health';
 import type { WatchedCar } from '@rtd/core/wall/viewer/watchedCar';
-import { compact } from 'es-toolkit';
+import { compact, isEqual } from 'es-toolkit';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { StyleSheet, View } from 'react-native';
-import { useUnits } from '../../state/contexts';
+import { useLive, type LiveState } from '../../state/live';
 import { mix } from '../../ui/colour';
 import { Icon } from '../../ui/Icon';
 import { Row, Stack } from '../../ui/stacks';
 import { Text } from '../../ui/Text';
 import { useTheme } from '../../ui/theme';
 import { fonts, RADIUS, space } from '../../ui/tokens';
-import { usePolled } from '../../ui/usePolled';
-import { useWall, type CarPanelProps } from './context';
+import type { CarPanelProps } from './context';
 
 interface Concern {
   level: 'alarm' | 'warn' | 'past';
@@ -23,14 +23,16 @@ interface Concern {
 }
 
 /** All that the crew should worry about, the most pressing first. */
-export function useConcerns(car: WatchedCar): Concern[] {
-  const wall = useWall();
-  const units = useUnits();
+export const useConcerns = (car: WatchedCar) => useLive((state) => concernsOf(state, car), isEqual);
+
+function concernsOf({ pitWall, watchedCars, preferences }: LiveState, car: WatchedCar): Concern[] {
+  const { state, nowMs, isPhoneHeard } = watchedCars[car.id];
+  const units = preferences.get(unitsPreference);
   const warning = (title: string, detail: string): Concern => ({ level: 'warn', title, detail });
 
   function ofAlarm(alarm: RaisedAlarm): Concern {
     const { title, detail } = describeAlarm(alarm, units);
-    const age = formatAge(car.nowMs() - (alarm.endMs ?? alarm.startMs));
+    const age = formatAge(nowMs - (alarm.endMs ?? alarm.startMs));
     if (alarm.endMs !== null) return { level: 'past', title, detail: `${detail} · cleared ${age} ago` };
     return {
       level: alarm.level,
@@ -39,22 +41,18 @@ export function useConcerns(car: WatchedCar): Concern[] {
     };
   }
 
-  return usePolled(() => {
-    const { status } = car.state.get();
-    const isLost = wall.state.get().phase === 'lost';
-    return compact([
-      isLost && warning('This page has lost the server', 'It keeps trying, and catches up by itself.'),
-      ...(status?.alarms.map(ofAlarm) ?? []),
-      !isLost &&
-        !car.isPhoneHeard() &&
-        warning('No signal from the car', 'What its phone records meanwhile fills in later.'),
-      status?.phone.isHot && warning('The car’s phone is hot', 'Its dash draws less often. Recording goes on.'),
-      status &&
-        isBatteryLow(status.phone) &&
-        warning(`The car’s phone is down to ${status.phone.batteryPct}%`, 'It is not charging.'),
-      ...(status?.pastAlarms.map(ofAlarm) ?? []),
-    ]);
-  });
+  const { status } = state;
+  const isLost = pitWall.phase === 'lost';
+  return compact([
+    isLost && warning('This page has lost the server', 'It keeps trying, and catches up by itself.'),
+    ...(status?.alarms.map(ofAlarm) ?? []),
+    !isLost && !isPhoneHeard && warning('No signal from the car', 'What its phone records meanwhile fills in later.'),
+    status?.phone.isHot && warning('The car’s phone is hot', 'Its dash draws less often. Recording goes on.'),
+    status &&
+      isBatteryLow(status.phone) &&
+      warning(`The car’s phone is down to ${status.phone.batteryPct}%`, 'It is not charging.'),
+    ...(status?.pastAlarms.map(ofAlarm) ?? []),
+  ]);
 }
 
 export function ConcernCard({ level, title, detail }: Concern) {

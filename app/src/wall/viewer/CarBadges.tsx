@@ -1,26 +1,28 @@
 import { formatAge } from '@rtd/core/channels/age';
 import { channelThatMeans } from '@rtd/core/channels/meanings';
 import { isBatteryLow } from '@rtd/core/phone/health';
-import type { WatchedCar } from '@rtd/core/wall/viewer/watchedCar';
+import { isEqual } from 'es-toolkit';
 import BatteryCharging from 'lucide-react-native/icons/battery-charging';
 import BatteryMedium from 'lucide-react-native/icons/battery-medium';
 import BatteryWarning from 'lucide-react-native/icons/battery-warning';
 import Radio from 'lucide-react-native/icons/radio';
 import Satellite from 'lucide-react-native/icons/satellite';
 import { View } from 'react-native';
-import { useWatched } from '../../state/useWatched';
+import { useLive } from '../../state/live';
 import { Badge } from '../../ui/Badge';
 import { Chip } from '../../ui/Chip';
 import type { Tone } from '../../ui/tokens';
-import { usePolled } from '../../ui/usePolled';
 import type { CarPanelProps } from './context';
+import { ofCar, stateOf, type CarNow } from './wallState';
+
+function ageOf({ isFresh, sampleAgeMs }: CarNow) {
+  if (Number.isNaN(sampleAgeMs)) return null;
+  return `${isFresh ? `${(sampleAgeMs / 1000).toFixed(1)} s` : formatAge(sampleAgeMs)} old`;
+}
 
 export function AgeBadge({ car }: CarPanelProps) {
-  const { isFresh, age } = usePolled(() => {
-    const [isFresh, ageMs] = [car.isFresh(), car.sampleAgeMs()];
-    const amount = isFresh ? `${(ageMs / 1000).toFixed(1)} s` : formatAge(ageMs);
-    return { isFresh, age: Number.isNaN(ageMs) ? null : `${amount} old` };
-  });
+  const isFresh = useLive(ofCar(car, ({ isFresh }) => isFresh));
+  const age = useLive(ofCar(car, ageOf));
   if (isFresh) return <Badge icon={Radio} tone="good" label={`Live · ${age}`} spoken="Live" />;
   return (
     <View role="timer">
@@ -29,12 +31,13 @@ export function AgeBadge({ car }: CarPanelProps) {
   );
 }
 
+function fixOf({ state: { status, channels }, latest, isFresh }: CarNow) {
+  const satellites = latest[channelThatMeans(channels, 'satellites')?.name ?? ''];
+  return status && isFresh ? { quality: status.gps, satellites } : null;
+}
+
 export function GpsBadge({ car }: CarPanelProps) {
-  const fix = usePolled(() => {
-    const { status, channels } = car.state.get();
-    const satellites = car.readings.value(channelThatMeans(channels, 'satellites')?.name ?? '');
-    return status && car.isFresh() ? { quality: status.gps, satellites } : null;
-  });
+  const fix = useLive(ofCar(car, fixOf), isEqual);
   if (!fix) return null;
   const { quality, satellites } = fix;
   const label = quality === 'none' ? 'No fix' : quality.toUpperCase() + (satellites ? ` · ${satellites}` : '');
@@ -42,7 +45,7 @@ export function GpsBadge({ car }: CarPanelProps) {
 }
 
 export function PhoneBadge({ car }: CarPanelProps) {
-  const phone = useWatched(car.state).status?.phone;
+  const phone = useLive(stateOf(car)).status?.phone;
   if (!phone || phone.batteryPct === null) return null;
   const isLow = isBatteryLow(phone);
   const icon = isLow ? BatteryWarning : phone.isCharging ? BatteryCharging : BatteryMedium;
@@ -52,14 +55,13 @@ export function PhoneBadge({ car }: CarPanelProps) {
   );
 }
 
-function whereIs(car: WatchedCar): { label: string; tone: Tone } {
-  const { status } = car.state.get();
-  if (!status || !car.isPhoneHeard()) return { label: 'No signal', tone: 'warn' };
+function whereIs({ state: { status }, isPhoneHeard }: CarNow): { label: string; tone: Tone } {
+  if (!status || !isPhoneHeard) return { label: 'No signal', tone: 'warn' };
   if (status.stop?.confirmed) return { label: 'In the pits', tone: 'accent' };
   if (!status.isLoggerHeard) return { label: 'Logger off', tone: 'warn' };
   return status.isMoving ? { label: 'On track', tone: 'good' } : { label: 'Parked', tone: 'muted' };
 }
 
 export function WhereChip({ car }: CarPanelProps) {
-  return <Chip {...usePolled(() => whereIs(car))} />;
+  return <Chip {...useLive(ofCar(car, whereIs), isEqual)} />;
 }

@@ -3,8 +3,8 @@ import { formatLapTime } from '@rtd/core/channels/numbers';
 import type { WatchedCar } from '@rtd/core/wall/viewer/watchedCar';
 import { compact } from 'es-toolkit';
 import { ScrollView, StyleSheet } from 'react-native';
-import { useUnits } from '../../state/contexts';
-import { useWatched } from '../../state/useWatched';
+import { useLive } from '../../state/live';
+import { useUnits } from '../../state/preferences';
 import { Chip } from '../../ui/Chip';
 import { Row, Stack } from '../../ui/stacks';
 import { Text } from '../../ui/Text';
@@ -13,6 +13,7 @@ import { RADIUS, space } from '../../ui/tokens';
 import { Touch } from '../../ui/Touch';
 import { CarPlate } from '../team/CarPlate';
 import { WhereChip } from './CarBadges';
+import { stateOf } from './wallState';
 
 interface CarStripProps {
   cars: readonly WatchedCar[];
@@ -34,7 +35,7 @@ export function CarStrip({ cars, chosen, onChoose }: CarStripProps) {
 function CarSummary({ car, isChosen, onPress }: { car: WatchedCar; isChosen: boolean; onPress(): void }) {
   const theme = useTheme();
   const units = useUnits();
-  const { status, records } = useWatched(car.state);
+  const { status, records } = useLive(stateOf(car));
   const [last, alarm] = [records.laps.at(-1), status?.alarms[0]];
   const look = { backgroundColor: theme.surface, borderColor: isChosen ? theme.accent : theme.surface };
   return (

@@ -2,16 +2,17 @@ import { litresSchema } from '@rtd/core/race/stops/stop';
 import { useState } from 'react';
 import { MeasureField } from '../../channels/MeasureField';
 import { LITRES } from '../../race/terms/measures';
-import { useWatched } from '../../state/useWatched';
+import { useLive } from '../../state/live';
 import { DraftSheet } from '../../ui/DraftSheet';
 import { Segmented } from '../../ui/Segmented';
 import { Text } from '../../ui/Text';
 import { TextField } from '../../ui/TextField';
 import { useWall, type CarPanelProps } from './context';
+import { stateOf } from './wallState';
 
 export function CorrectionSheet({ car, onClose }: CarPanelProps & { onClose(): void }) {
   const wall = useWall();
-  const { drivers = [], fuel } = useWatched(car.state).status ?? {};
+  const { drivers = [], fuel } = useLive(stateOf(car)).status ?? {};
   const [name, setName] = useState('');
   const [litres, setLitres] = useState<number | null>(null);
   const { error } = litresSchema

@@ -7,7 +7,7 @@ import { useState } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { RaceClocks } from '../../race/board/RaceClocks';
 import type { RaceTileProps } from '../../race/board/tile';
-import { useWatched } from '../../state/useWatched';
+import { useLive } from '../../state/live';
 import { IconButton } from '../../ui/Button';
 import { Row, Stack } from '../../ui/stacks';
 import { Text } from '../../ui/Text';
@@ -19,6 +19,7 @@ import { AgeBadge, GpsBadge, PhoneBadge, WhereChip } from './CarBadges';
 import { useWall, type Team } from './context';
 import { RacePart } from './Race';
 import { WallSettings } from './WallSettings';
+import { stateOf } from './wallState';
 
 interface HeaderProps {
   team: Team;
@@ -31,7 +32,7 @@ const LARGE_CLOCKS_FROM = 1200;
 
 export function Header({ team, car, onTraces, onReview }: HeaderProps) {
   const { viewerLink } = useWall();
-  const { status } = useWatched(car.state);
+  const { status } = useLive(stateOf(car));
   const [{ size }, { width }] = [useWindowClass(), useWindowDimensions()];
   const isCompact = size === 'compact';
   const isOneRow = size === 'wide';

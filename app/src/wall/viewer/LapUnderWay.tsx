@@ -3,23 +3,21 @@ import { clamp, sum } from 'es-toolkit';
 import { View } from 'react-native';
 import { Digits } from '../../instruments/Digits';
 import { Figure, FigurePanel } from '../../instruments/Figure';
-import { useWatched } from '../../state/useWatched';
+import { useLive } from '../../state/live';
 import { Slant } from '../../ui/Chip';
 import { RANK_TONES } from '../../ui/rankTones';
 import { Row, Stack } from '../../ui/stacks';
 import { useTheme } from '../../ui/theme';
-import { usePolled } from '../../ui/usePolled';
 import type { CarPanelProps } from './context';
 import { useSectorRanks } from './useSectorRanks';
+import { ofCar, stateOf } from './wallState';
 
 const DELTA_BOX = { left: 0, top: 1, width: 132, height: 34 };
 
 export function LapUnderWay({ car }: CarPanelProps) {
-  const { lap, reference } = useWatched(car.state).status ?? {};
-  const { deltaMs, lapMs } = usePolled(() => ({
-    deltaMs: car.deltaMs(),
-    lapMs: lap && car.isFresh() ? Math.max(0, car.nowMs() - lap.startMs) : NaN,
-  }));
+  const { lap, reference } = useLive(stateOf(car)).status ?? {};
+  const deltaMs = useLive(ofCar(car, ({ deltaMs }) => deltaMs));
+  const lapMs = useLive(ofCar(car, ({ isFresh, nowMs }) => (lap && isFresh ? Math.max(0, nowMs - lap.startMs) : NaN)));
   const predictedMs = (reference?.timeMs ?? NaN) + deltaMs;
   const hasPrediction = Number.isFinite(predictedMs);
   const against =
@@ -55,7 +53,7 @@ export function LapUnderWay({ car }: CarPanelProps) {
 function Sectors({ car, lapMs }: CarPanelProps & { lapMs: number }) {
   const theme = useTheme();
   const ranks = useSectorRanks(car);
-  const { lap, reference } = useWatched(car.state).status ?? {};
+  const { lap, reference } = useLive(stateOf(car)).status ?? {};
   const lengthsMs = reference?.sectorMs.length ? reference.sectorMs : [reference?.timeMs ?? Infinity];
   const sectorMs = lapMs - sum(lap?.sectorMs ?? []);
   const done = lengthsMs.length > 1 ? ranks.length : 0;

@@ -1,12 +1,13 @@
 import Timer from 'lucide-react-native/icons/timer';
-import { useWatched } from '../../state/useWatched';
+import { useLive } from '../../state/live';
 import { LapTable } from '../../timing/laps/LapTable';
 import { EmptyState } from '../../ui/EmptyState';
 import { Panel } from '../../ui/Panel';
 import type { CarPanelProps } from './context';
+import { stateOf } from './wallState';
 
 export function LapsPanel({ car, onLap, style }: CarPanelProps & { onLap(lap: number): void }) {
-  const { laps } = useWatched(car.state).records;
+  const { laps } = useLive(stateOf(car)).records;
   return (
     <Panel role="region" aria-label="Laps" style={[{ padding: 0 }, style]}>
       {laps.length > 0 ? (

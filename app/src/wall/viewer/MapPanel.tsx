@@ -2,22 +2,23 @@ import type { Channel } from '@rtd/core/channels/channel';
 import { channelThatMeans } from '@rtd/core/channels/meanings';
 import { isPlace, type LatLon } from '@rtd/core/tracks/geo';
 import type { WatchedCar } from '@rtd/core/wall/viewer/watchedCar';
+import { isEqual } from 'es-toolkit';
 import { useState } from 'react';
 import { Figure } from '../../instruments/Figure';
-import { useWatched } from '../../state/useWatched';
+import { useLive } from '../../state/live';
 import { CarMarker, TrackOutline } from '../../tracks/outline/TrackOutline';
 import { Panel } from '../../ui/Panel';
 import { Divider, Row, Stack } from '../../ui/stacks';
 import { Text } from '../../ui/Text';
 import { useTheme } from '../../ui/theme';
 import type { Tone } from '../../ui/tokens';
-import { usePolled } from '../../ui/usePolled';
 import type { CarPanelProps } from './context';
 import { useReadout } from './useReadout';
 import { useSectorRanks } from './useSectorRanks';
+import { ofCar, stateOf } from './wallState';
 
 export function MapPanel({ car, cars, style }: CarPanelProps & { cars: readonly WatchedCar[] }) {
-  const { status, channels, records } = useWatched(car.state);
+  const { status, channels, records } = useLive(stateOf(car));
   const sectorRanks = useSectorRanks(car);
   const track = records.track[0]?.track;
   const driving = (['speed', 'rpm', 'gear'] as const).flatMap((meaning) => channelThatMeans(channels, meaning) ?? []);
@@ -51,9 +52,12 @@ export function MapPanel({ car, cars, style }: CarPanelProps & { cars: readonly 
 /** A car that falls silent stays where it was last seen, in amber: that is where to send help. */
 function Marker({ car, tone }: { car: WatchedCar; tone: Tone }) {
   const theme = useTheme();
-  const { status, channels } = useWatched(car.state);
+  const { status, channels } = useLive(stateOf(car));
   const names = (['latitude', 'longitude'] as const).map((meaning) => channelThatMeans(channels, meaning)?.name ?? '');
-  const [lat, lon] = usePolled(() => names.map(car.readings.value));
+  const [lat, lon] = useLive(
+    ofCar(car, ({ latest }) => names.map((name) => latest[name] ?? NaN)),
+    isEqual,
+  );
   const [place, setPlace] = useState<LatLon>();
   const isSeen = status?.gps !== 'none' && isPlace(lat, lon);
   if (isSeen && (lat !== place?.lat || lon !== place.lon)) setPlace({ lat, lon });

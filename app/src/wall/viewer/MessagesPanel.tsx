@@ -1,16 +1,16 @@
 import { partition } from 'es-toolkit';
 import { ScrollView, StyleSheet } from 'react-native';
-import { useWatched } from '../../state/useWatched';
+import { useLive } from '../../state/live';
 import { Panel } from '../../ui/Panel';
 import { Text } from '../../ui/Text';
 import { space } from '../../ui/tokens';
 import { ConcernCard, useConcerns } from './Alarms';
 import { Composer } from './Composer';
-import { useWall, type CarPanelProps } from './context';
+import type { CarPanelProps } from './context';
 import { OrderCard } from './OrderCard';
 
 export function MessagesPanel({ car, canSend, fills }: CarPanelProps & { canSend: boolean; fills: boolean }) {
-  const orders = useWatched(useWall().state).orders.filter(({ carId }) => carId === car.id);
+  const orders = useLive(({ pitWall }) => pitWall.orders).filter(({ carId }) => carId === car.id);
   const concerns = useConcerns(car);
   const [past, present] = partition(concerns, ({ level }) => level === 'past');
   return (

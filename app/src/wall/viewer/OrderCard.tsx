@@ -3,16 +3,17 @@ import { formatMeasure, type UnitChoice } from '@rtd/core/channels/display';
 import { MESSAGE_LIFE_MS } from '@rtd/core/messages/inbox';
 import type { WallOrder } from '@rtd/core/wall/viewer/pitWall';
 import type { Order } from '@rtd/core/wall/wire/orders';
+import { isEqual } from 'es-toolkit';
 import Check from 'lucide-react-native/icons/check';
 import CheckCheck from 'lucide-react-native/icons/check-check';
-import { useServices, useUnits } from '../../state/contexts';
+import { useLive } from '../../state/live';
+import { useUnits } from '../../state/preferences';
 import { Chip } from '../../ui/Chip';
 import { Icon, type Glyph } from '../../ui/Icon';
 import { Panel } from '../../ui/Panel';
 import { Row } from '../../ui/stacks';
 import { Text } from '../../ui/Text';
 import { space } from '../../ui/tokens';
-import { usePolled } from '../../ui/usePolled';
 
 function wordsOf(order: Order, units: UnitChoice) {
   if (order.kind === 'driver') return `Driver is ${order.name}`;
@@ -20,12 +21,11 @@ function wordsOf(order: Order, units: UnitChoice) {
 }
 
 export function OrderCard({ order, sentMs, isDisplayed, answer }: WallOrder) {
-  const { clock } = useServices();
   const words = wordsOf(order, useUnits());
-  const { age, timeLeft } = usePolled(() => {
-    const ageMs = clock.monotonicMs() - sentMs;
+  const { age, timeLeft } = useLive(({ monotonicMs }) => {
+    const ageMs = monotonicMs - sentMs;
     return { age: formatAge(ageMs), timeLeft: ageMs < MESSAGE_LIFE_MS && formatAge(MESSAGE_LIFE_MS - ageMs) };
-  });
+  }, isEqual);
   return (
     <Panel role="group" aria-label={words} raised gap="xs" style={{ paddingVertical: space.s }}>
       <Row align="baseline">

@@ -1,23 +1,20 @@
-import { createPitWall } from '@rtd/core/wall/viewer/pitWall';
-import type { Credentials } from '@rtd/core/wall/wire/socket';
-import { parseWallLink } from '@rtd/core/wall/wire/team';
+import type { PitWall } from '@rtd/core/wall/viewer/pitWall';
 import { noop } from 'es-toolkit';
 import { activateKeepAwakeAsync } from 'expo-keep-awake';
 import Link2Off from 'lucide-react-native/icons/link-2-off';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
-import { useEffect, useState } from 'react';
+import { useEffect } from 'react';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { useServices } from '../../state/contexts';
-import { useWatched } from '../../state/useWatched';
+import { useLive } from '../../state/live';
 import { EmptyState, Loading } from '../../ui/EmptyState';
 import { useHasOpenSheet } from '../../ui/layers';
 import { Toasts } from '../../ui/Toasts';
 import { WallContext } from './context';
 import { Wall } from './Wall';
 
-/** What a crew or viewer link opens. It stores nothing, and has no cockpit. */
-export function PitWallApp({ url }: { url: string }) {
-  const credentials = parseWallLink(url);
+/** What a crew or viewer link opens. It stores nothing, and has no cockpit. A link that is not whole gives no wall. */
+export function PitWallApp({ wall }: { wall: PitWall | null }) {
   const hasOpenSheet = useHasOpenSheet();
   const { restart } = useServices();
   useEffect(() => {
@@ -29,8 +26,10 @@ export function PitWallApp({ url }: { url: string }) {
   }, [restart]);
   return (
     <SafeAreaView style={{ flex: 1 }}>
-      {credentials ? (
-        <Connected credentials={credentials} />
+      {wall ? (
+        <WallContext value={wall}>
+          <Connected />
+        </WallContext>
       ) : (
         <EmptyState
           icon={Link2Off}
@@ -44,19 +43,9 @@ export function PitWallApp({ url }: { url: string }) {
   );
 }
 
-function Connected({ credentials }: { credentials: Credentials }) {
-  const services = useServices();
-  const [wall] = useState(() => createPitWall(services, credentials));
-  const { phase, problem, team } = useWatched(wall.state);
-  useEffect(() => wall.connect(), [wall]);
-
-  if (team) {
-    return (
-      <WallContext value={wall}>
-        <Wall team={team} />
-      </WallContext>
-    );
-  }
+function Connected() {
+  const { phase, problem, team } = useLive(({ pitWall }) => pitWall);
+  if (team) return <Wall team={team} />;
   if (phase === 'connecting') return <Loading label="Opening the pit wall" />;
   return phase === 'revoked' ? (
     <EmptyState icon={Link2Off} tone="warn" title="This link no longer works" detail="Ask the team for a new one." />

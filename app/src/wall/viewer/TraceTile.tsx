@@ -1,13 +1,14 @@
 import type { Channel } from '@rtd/core/channels/channel';
 import { labelOf } from '@rtd/core/channels/labels';
+import { useMemo } from 'react';
 import { Figure } from '../../instruments/Figure';
 import { Caption, Tile } from '../../instruments/Tile';
-import { useWatched } from '../../state/useWatched';
+import { useLive, useLiveEvery } from '../../state/live';
 import { Row, Stack } from '../../ui/stacks';
-import { usePolled } from '../../ui/usePolled';
 import type { CarPanelProps } from './context';
 import { Sparkline } from './Sparkline';
 import { useReadout } from './useReadout';
+import { clockOfCar, stateOf } from './wallState';
 
 const REDRAW_MS = 1000;
 
@@ -21,10 +22,11 @@ interface TraceTileProps extends CarPanelProps {
 /** A channel's value, and how it got there. */
 export function TraceTile({ car, channel, minutes, isDetailed, style }: TraceTileProps) {
   const { display, text } = useReadout(car, channel);
-  const alarm = useWatched(car.state).status?.alarms.find((raised) => raised.channel.name === channel.name);
-  const trace = usePolled(
-    () => car.history.trace(channel, car.nowMs(), minutes * 60_000, isDetailed ? 120 : 30),
-    REDRAW_MS,
+  const alarm = useLive(stateOf(car)).status?.alarms.find((raised) => raised.channel.name === channel.name);
+  const nowMs = useLiveEvery(REDRAW_MS, clockOfCar(car));
+  const trace = useMemo(
+    () => car.history.trace(channel, nowMs, minutes * 60_000, isDetailed ? 120 : 30),
+    [car, channel, nowMs, minutes, isDetailed],
   );
   const label = labelOf(channel.name);
   const aside = isDetailed ? `${display.format(trace.min)} to ${display.format(trace.max)}` : display.units;

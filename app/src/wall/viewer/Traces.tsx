@@ -4,7 +4,7 @@ import Activity from 'lucide-react-native/icons/activity';
 import Search from 'lucide-react-native/icons/search';
 import { useState } from 'react';
 import { FlatList } from 'react-native';
-import { useWatched } from '../../state/useWatched';
+import { useLive } from '../../state/live';
 import { EmptyState } from '../../ui/EmptyState';
 import { Screen } from '../../ui/Screen';
 import { Segmented } from '../../ui/Segmented';
@@ -15,13 +15,14 @@ import { useWindowClass } from '../../ui/useWindowClass';
 import type { CarPanelProps } from './context';
 import { TraceTile } from './TraceTile';
 import { useHistory } from './useHistory';
+import { stateOf } from './wallState';
 
 const SPANS = [1, 10].map((minutes) => ({ value: minutes, label: `${minutes} min` }));
 const COLUMNS = { compact: 1, medium: 2, wide: 3 };
 
 /** Every channel, live. */
 export function Traces({ car }: CarPanelProps) {
-  const { channels } = useWatched(car.state);
+  const { channels } = useLive(stateOf(car));
   const columns = COLUMNS[useWindowClass().size];
   const [minutes, setMinutes] = useState(1);
   const [search, setSearch] = useState('');

@@ -1,11 +1,12 @@
 import { channelThatMeans, type Meaning } from '@rtd/core/channels/meanings';
 import { chunk } from 'es-toolkit';
-import { useWatched } from '../../state/useWatched';
+import { useLive } from '../../state/live';
 import { Row } from '../../ui/stacks';
 import { Touch } from '../../ui/Touch';
 import type { CarPanelProps } from './context';
 import { TraceTile } from './TraceTile';
 import { useHistory } from './useHistory';
+import { stateOf } from './wallState';
 
 /** The first four that the car has. */
 const WATCHED: Meaning[] = [
@@ -22,7 +23,7 @@ const WATCHED: Meaning[] = [
 ];
 
 export function Vitals({ car, onPress }: CarPanelProps & { onPress(): void }) {
-  const { channels } = useWatched(car.state);
+  const { channels } = useLive(stateOf(car));
   useHistory(car);
   const vitals = WATCHED.flatMap((meaning) => channelThatMeans(channels, meaning) ?? []).slice(0, 4);
   return chunk(vitals, 2).map((pair) => (

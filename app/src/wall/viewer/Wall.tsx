@@ -2,8 +2,8 @@ import { unitsPreference } from '@rtd/core/channels/display';
 import type { WatchedCar } from '@rtd/core/wall/viewer/watchedCar';
 import CarFront from 'lucide-react-native/icons/car-front';
 import { useEffect, useRef, useState } from 'react';
-import { usePreference } from '../../state/contexts';
-import { useWatched } from '../../state/useWatched';
+import { useLive } from '../../state/live';
+import { usePreference } from '../../state/preferences';
 import { EmptyState } from '../../ui/EmptyState';
 import { Fenced } from '../../ui/Fenced';
 import { BackContext } from '../../ui/Screen';
@@ -16,6 +16,7 @@ import type { Team } from './context';
 import { Header } from './Header';
 import { Review } from './Review';
 import { Traces } from './Traces';
+import { stateOf } from './wallState';
 
 type Page = { name: 'board' | 'traces' } | { name: 'review'; lap?: number };
 
@@ -66,7 +67,7 @@ export function Wall({ team }: { team: Team }) {
 
 /** A wall starts in the units that the driver sees, so that both mean the same by a number. */
 function UnitsOf({ car }: { car: WatchedCar }) {
-  const units = useWatched(car.state).status?.units;
+  const units = useLive(stateOf(car)).status?.units;
   const [, setUnits] = usePreference(unitsPreference);
   const isSet = useRef(false);
   useEffect(() => {

@@ -1,11 +1,12 @@
 import { standingsOf, type Rank } from '@rtd/core/timing/laps/standings';
 import type { WatchedCar } from '@rtd/core/wall/viewer/watchedCar';
 import { useMemo } from 'react';
-import { useWatched } from '../../state/useWatched';
+import { useLive } from '../../state/live';
+import { stateOf } from './wallState';
 
 /** Of the sectors completed in the lap under way. */
 export function useSectorRanks(car: WatchedCar): Rank[] {
-  const { status, records } = useWatched(car.state);
+  const { status, records } = useLive(stateOf(car));
   const standings = useMemo(() => standingsOf(records.laps), [records.laps]);
   const last = records.laps.at(-1);
   return useMemo(() => {

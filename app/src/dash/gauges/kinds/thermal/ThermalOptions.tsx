@@ -4,7 +4,7 @@ import { zonesOf } from '@rtd/core/dash/thermal';
 import { compact } from 'es-toolkit';
 import { useState } from 'react';
 import { ChannelSelect, useChannels } from '../../../../channels/ChannelSelect';
-import { useUnits } from '../../../../state/contexts';
+import { useUnits } from '../../../../state/preferences';
 import { Button } from '../../../../ui/Button';
 import { Segmented } from '../../../../ui/Segmented';
 import { Row, Stack } from '../../../../ui/stacks';
