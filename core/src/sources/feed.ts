@@ -7,13 +7,12 @@ import { createGpsWatch, type GpsQuality } from '../channels/gps.ts';
 import { STALE_AFTER_MS, type Readings } from '../channels/readings.ts';
 import type { Sample } from '../channels/sample.ts';
 import type { Gap } from '../sessions/gaps.ts';
-import { createSessionClock } from './sessionClock.ts';
-import type { Frame, Source } from './source.ts';
+import { createLiveMerge } from './liveMerge.ts';
+import type { Source } from './source.ts';
 
 const MOVING_ABOVE_MPS = 15 / 3.6;
 const PARKED_BELOW_MPS = 5 / 3.6;
 const PARKED_AFTER_MS = 2000;
-const SHORTEST_GAP_MS = 1500;
 const TICK_MS = 200;
 
 export interface FeedState {
@@ -37,6 +36,9 @@ export interface Feed {
   onTick: Subscribe<number>;
   /** The present on the session clock. */
   nowMs(): number;
+  /** For each source, the frames left out because the others had gone past their time. */
+  framesTooLate: readonly number[];
+  /** Hands on the samples that were waiting for another source, and ends the ticks. */
   stop(): void;
 }
 
@@ -44,6 +46,7 @@ interface Needs {
   clock: Clock;
   faults: Faults;
   readings: Readings;
+  /** The best first. */
   sources: readonly Source[];
 }
 
@@ -60,45 +63,56 @@ export function createFeed({ clock, faults, readings, sources }: Needs, resumed?
   const samples = createListeners<Sample>(faults.in('handling a sample'));
   const gaps = createListeners<Gap>(faults.in('handling a gap'));
   const ticks = createListeners<number>(faults.in('keeping time'));
-  const sessionClock = createSessionClock(clock, resumed?.nowMs ?? 0);
   const watchGps = createGpsWatch();
-  let lastMs = NaN;
+  const merge = createLiveMerge({
+    sourceIds: sources.map(({ id }) => id),
+    earlierChannels: resumed?.channels,
+    originMs: resumed?.nowMs ?? 0,
+    startedMs: clock.monotonicMs(),
+    onSample: handOn,
+    onGap: gaps.emit,
+  });
+  const nowMs = () => merge.sessionMs(clock.monotonicMs());
+  let lastMs = -Infinity;
   let rollingMs = -Infinity;
 
-  function take({ channels, values, clockMs }: Frame) {
-    const { tMs, restarted } = sessionClock.stamp(clockMs ?? NaN);
-    if (tMs - lastMs > SHORTEST_GAP_MS) {
-      gaps.emit({ fromMs: lastMs, toMs: tMs, cause: restarted ? 'loggerRestart' : 'link' });
-    }
+  function note(sample: Sample) {
+    const { tMs } = sample;
     lastMs = tMs;
-
-    const sample = { tMs, channels, values };
     readings.take(sample);
-    const { quality, satellites, speedMps } = watchGps(sample);
-    if (speedMps > (state.get().isMoving ? PARKED_BELOW_MPS : MOVING_ABOVE_MPS)) rollingMs = tMs;
-    state.patch({
-      isFresh: true,
-      isMoving: tMs - rollingMs < PARKED_AFTER_MS,
-      gps: quality,
-      satellites: Number.isNaN(satellites) ? null : satellites,
-    });
+    const gps = watchGps(sample);
+    const was = state.get();
+    if (gps.speedMps > (was.isMoving ? PARKED_BELOW_MPS : MOVING_ABOVE_MPS)) rollingMs = tMs;
+    const isMoving = tMs - rollingMs < PARKED_AFTER_MS;
+    const satellites = Number.isNaN(gps.satellites) ? null : gps.satellites;
+    if (was.isFresh && was.isMoving === isMoving && was.gps === gps.quality && was.satellites === satellites) return;
+    state.set({ ...was, isFresh: true, isMoving, gps: gps.quality, satellites });
+  }
+
+  function handOn(sample: Sample) {
+    try {
+      note(sample);
+    } catch (error) {
+      faults.in('handling a sample')(error);
+    }
     samples.emit(sample);
   }
 
   const noteLogging = () => state.patch({ isLogging: sources.some((source) => source.state.get().isLogging) });
   noteLogging();
-  for (const source of sources) {
-    source.onFrame(take);
+  sources.forEach((source, rank) => {
+    source.onFrame((frame) => merge.take(rank, frame, clock.monotonicMs()));
     source.state.subscribe(({ phase }) => {
-      if (phase !== 'connected') sessionClock.linkDropped();
+      if (phase !== 'connected') merge.linkDropped(rank);
       noteLogging();
     });
-  }
+  });
 
-  const stop = clock.every(TICK_MS, () => {
-    const nowMs = sessionClock.nowMs();
-    if (nowMs - lastMs > STALE_AFTER_MS) state.patch(SILENT);
-    ticks.emit(nowMs);
+  const stopTicks = clock.every(TICK_MS, () => {
+    merge.tick(clock.monotonicMs());
+    const atMs = nowMs();
+    if (atMs - lastMs > STALE_AFTER_MS) state.patch(SILENT);
+    ticks.emit(atMs);
   });
 
   return {
@@ -106,7 +120,11 @@ export function createFeed({ clock, faults, readings, sources }: Needs, resumed?
     onSample: samples.subscribe,
     onGap: gaps.subscribe,
     onTick: ticks.subscribe,
-    nowMs: sessionClock.nowMs,
-    stop,
+    nowMs,
+    framesTooLate: merge.framesTooLate,
+    stop() {
+      stopTicks();
+      merge.flush();
+    },
   };
 }

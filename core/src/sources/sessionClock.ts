@@ -1,35 +1,96 @@
-import type { Clock } from '../base/clock.ts';
+import { STALE_AFTER_MS } from '../channels/readings.ts';
+import { createClockOffset } from './clockOffset.ts';
+import { createFollower } from './follower.ts';
+import { createOwnClock, type Step } from './ownClock.ts';
+import type { Frame } from './source.ts';
+import { LONGEST_WAIT_MS } from './waiting.ts';
 
-/** How far the logger's clock may differ from ours across a break, and still be believed. */
-const SLACK_MS = 2000;
-/** A longer step is checked against our own clock, since one wrong digit in `Interval` would look like hours. */
-const LONGEST_TRUSTED_STEP_MS = 60_000;
+interface Placement {
+  tMs: number;
+  /** The source's clock began again at this frame. */
+  restarted: boolean;
+  /** `tMs` is a guess until `settle`. */
+  isProvisional: boolean;
+}
 
 /**
- * One clock for a whole session. It follows the logger's `Interval`, so frames that arrive in a burst keep their true
- * spacing, and bridges with the phone's monotonic clock wherever the logger restarted or is silent.
+ * One clock for a whole session. One source leads: the session clock runs as that source's own does, so frames that
+ * arrive in a burst keep their true spacing, and the phone's monotonic clock bridges wherever it restarted or is silent.
+ * The others follow. A source is known by its rank, 0 being the best, and `nowMs` is on the monotonic clock.
  */
-export function createSessionClock(clock: Clock, originMs: number) {
-  let last = { tMs: originMs, intervalMs: NaN, heardMs: clock.monotonicMs() };
-  let isNewLink = true;
+export function createSessionClock(sourceCount: number, originMs: number, startedMs: number) {
+  const sources = Array.from({ length: sourceCount }, (_, rank) => ({
+    rank,
+    own: createOwnClock(),
+    follower: createFollower(),
+    /** When its last frame was measured, on the monotonic clock. */
+    measuredMs: startedMs,
+    /** It is linked, and that frame had a clock. */
+    keepsTime: false,
+  }));
+  type Clocked = (typeof sources)[number];
+
+  let leader: Clocked | undefined;
+  /** The leader's last frame. */
+  const led = { tMs: originMs, measuredMs: startedMs };
+  const offset = createClockOffset(originMs - startedMs);
+
+  function lead(step: Step, measuredMs: number) {
+    if (typeof step === 'number') {
+      led.tMs += step;
+      offset.take(led.tMs - measuredMs, step, measuredMs);
+    } else {
+      led.tMs += measuredMs - led.measuredMs;
+      offset.set(led.tMs - measuredMs);
+    }
+    led.measuredMs = measuredMs;
+    return led.tMs;
+  }
+
+  function follow({ follower, keepsTime, measuredMs }: Clocked, step: Step) {
+    const presentMs = measuredMs + offset.ms();
+    if (!keepsTime) return follower.startFrom(presentMs);
+    return typeof step === 'number' ? follower.follow(step, presentMs) : follower.guess(presentMs);
+  }
+
+  function shouldTakeOver({ rank, follower, measuredMs }: Clocked, from: Clocked, tMs: number) {
+    if (follower.phase() === 'provisional') return false;
+    if (follower.phase() === 'steady' && rank < from.rank) return true;
+    const isSilent = measuredMs - led.measuredMs > STALE_AFTER_MS;
+    const isBehind = led.measuredMs + offset.ms() - led.tMs > LONGEST_WAIT_MS;
+    return (!from.keepsTime || isSilent || isBehind) && tMs >= led.tMs;
+  }
+
+  function place(rank: number, { clockMs, lagMs = 0 }: Frame, nowMs: number): Placement {
+    const source = sources[rank];
+    const measuredMs = (source.measuredMs = Math.max(source.measuredMs, nowMs - lagMs));
+    source.keepsTime = clockMs !== undefined;
+    const step = source.own.stepTo(clockMs, measuredMs);
+    const restarted = step === 'restarted';
+
+    leader ??= source;
+    if (source === leader) return { tMs: Math.round(lead(step, measuredMs)), restarted, isProvisional: false };
+
+    const tMs = follow(source, step);
+    if (shouldTakeOver(source, leader, tMs)) {
+      leader.follower.startFrom(led.tMs);
+      leader = source;
+      Object.assign(led, { tMs, measuredMs });
+    }
+    return { tMs: Math.round(tMs), restarted, isProvisional: source.follower.phase() === 'provisional' };
+  }
 
   return {
-    nowMs: () => Math.round(last.tMs + clock.monotonicMs() - last.heardMs),
-
-    linkDropped() {
-      isNewLink = true;
+    place,
+    /** Gives what to add to the times of the source's provisional frames. */
+    settle: (rank: number) => Math.round(sources[rank].follower.settle()),
+    linkDropped(rank: number) {
+      sources[rank].keepsTime = false;
+      sources[rank].own.linkDropped();
     },
-
-    /** `intervalMs` is NaN for a frame without one. */
-    stamp(intervalMs: number): { tMs: number; restarted: boolean } {
-      const heardMs = clock.monotonicMs();
-      const oursMs = heardMs - last.heardMs;
-      const loggersMs = intervalMs - last.intervalMs;
-      const restarted = loggersMs < (isNewLink ? Math.max(0, oursMs * 0.99 - SLACK_MS) : 0);
-      const believed = !restarted && loggersMs <= Math.max(LONGEST_TRUSTED_STEP_MS, oursMs * 1.01 + SLACK_MS);
-      last = { tMs: last.tMs + (believed ? loggersMs : oursMs), intervalMs, heardMs };
-      isNewLink = false;
-      return { tMs: Math.round(last.tMs), restarted };
-    },
+    /** Where a frame measured at this instant belongs. */
+    presentMs: (nowMs: number) => Math.round(nowMs + offset.ms()),
+    /** The present as the samples tell it, which keeps in step with them while the leader's link is slow. */
+    reachedMs: (nowMs: number) => Math.round(led.tMs + nowMs - led.measuredMs),
   };
 }

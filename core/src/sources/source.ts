@@ -10,6 +10,8 @@ export interface Frame {
   values: Float64Array;
   /** That moment on the source's own clock, if it has one. Only differences count. */
   clockMs?: number;
+  /** How long before its arrival it is known to have been measured. */
+  lagMs?: number;
 }
 
 export interface SourceState {

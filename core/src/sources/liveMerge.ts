@@ -1,0 +1,118 @@
+import type { Sample } from '../channels/sample.ts';
+import type { Gap } from '../sessions/gaps.ts';
+import { createMerge, type MergeOptions } from './merge.ts';
+import { createSessionClock } from './sessionClock.ts';
+import type { Frame } from './source.ts';
+import { createWaiting, LONGEST_WAIT_MS } from './waiting.ts';
+
+const SHORTEST_GAP_MS = 1500;
+/** A new clock's frames are kept back for this long, since the first may be the oldest of a burst. */
+const JOINING_MS = 200;
+/** A frame that has just missed its place is moved by this much at most. */
+const MOST_MOVED_MS = 20;
+/** After the app has been frozen, what each source sent meanwhile must get its turn before any is given up on. */
+const LONGEST_COUNTED_PAUSE_MS = LONGEST_WAIT_MS / 2;
+
+interface Options extends MergeOptions {
+  /** What the session clock reads at `startedMs`. */
+  originMs: number;
+  startedMs: number;
+  /** Just before the sample that ends a stretch in which no source gave any. */
+  onGap(gap: Gap): void;
+}
+
+interface Joining {
+  sinceMs: number;
+  frames: { frame: Frame; tMs: number }[];
+}
+
+/** Merges frames as they arrive. It has no timer: each call gives `nowMs`, on the phone's monotonic clock. */
+export function createLiveMerge({ originMs, startedMs, onSample, onGap, ...options }: Options) {
+  const sourceCount = options.sourceIds.length;
+  const isAlone = sourceCount === 1 && !options.earlierChannels?.some(({ source }) => source);
+  const clock = createSessionClock(sourceCount, originMs, startedMs);
+  const waiting = createWaiting(sourceCount);
+  const merge = createMerge({ ...options, onSample: handOn });
+  const joining = new Map<number, Joining>();
+  const framesTooLate = options.sourceIds.map(() => 0);
+  let lastMs: number | undefined;
+  let restartedMs = -Infinity;
+  let calledMs = startedMs;
+  let awakeMs = 0;
+
+  function handOn(sample: Sample) {
+    if (lastMs !== undefined && sample.tMs - lastMs > SHORTEST_GAP_MS) {
+      onGap({ fromMs: lastMs, toMs: sample.tMs, cause: restartedMs > lastMs ? 'loggerRestart' : 'link' });
+    }
+    lastMs = sample.tMs;
+    onSample(sample);
+  }
+
+  function passTime(nowMs: number) {
+    awakeMs += Math.min(nowMs - calledMs, LONGEST_COUNTED_PAUSE_MS);
+    calledMs = nowMs;
+  }
+
+  function add(rank: number, frame: Frame, ownMs: number) {
+    const tMs = Math.max(ownMs, merge.earliestMs(rank));
+    const isTooLate = frame.clockMs !== undefined && tMs - ownMs > MOST_MOVED_MS;
+    if (isTooLate) framesTooLate[rank]++;
+    else merge.add(rank, { tMs, channels: frame.channels, values: frame.values });
+    waiting.heard(rank, frame, isTooLate ? ownMs : tMs, awakeMs);
+  }
+
+  function join(rank: number, { frames }: Joining) {
+    const shiftMs = clock.settle(rank);
+    joining.delete(rank);
+    for (const { frame, tMs } of frames) add(rank, frame, tMs + shiftMs);
+  }
+
+  function release(nowMs: number) {
+    let joinsAtMs = Infinity;
+    for (const [rank, joiner] of joining) {
+      if (awakeMs - joiner.sinceMs >= JOINING_MS) join(rank, joiner);
+      else joinsAtMs = Math.min(joinsAtMs, joiner.frames[0].tMs);
+    }
+    const presentMs = clock.presentMs(nowMs);
+    waiting.giveUpOnLate(presentMs, awakeMs);
+    merge.release(Math.min(joinsAtMs - 1, waiting.clearMs(presentMs, awakeMs)));
+  }
+
+  return {
+    take(rank: number, frame: Frame, nowMs: number) {
+      const { tMs, restarted, isProvisional } = clock.place(rank, frame, nowMs);
+      if (restarted) restartedMs = tMs;
+      // With nothing to merge, a frame is neither queued nor copied.
+      if (isAlone) return handOn({ tMs, channels: frame.channels, values: frame.values });
+
+      passTime(nowMs);
+      if (isProvisional && !joining.has(rank)) joining.set(rank, { sinceMs: awakeMs, frames: [] });
+      const joiner = joining.get(rank);
+      if (joiner) joiner.frames.push({ frame, tMs });
+      else add(rank, frame, tMs);
+      release(nowMs);
+    },
+
+    linkDropped(rank: number) {
+      clock.linkDropped(rank);
+      waiting.giveUpOn(rank);
+    },
+
+    tick(nowMs: number) {
+      passTime(nowMs);
+      release(nowMs);
+    },
+
+    /** Hands on everything that is waiting. */
+    flush() {
+      for (const [rank, joiner] of joining) join(rank, joiner);
+      merge.release(Infinity);
+    },
+
+    /** What the session clock reads. It is never behind a sample that has been handed on. */
+    sessionMs: (nowMs: number) => Math.max(clock.reachedMs(nowMs), lastMs ?? originMs),
+
+    /** For each source, the frames left out because the others had gone past their time. */
+    framesTooLate: framesTooLate as readonly number[],
+  };
+}

@@ -1,0 +1,56 @@
+import type { Channel } from '../channels/channel.ts';
+import type { Sample } from '../channels/sample.ts';
+import { createChannelList } from './channelList.ts';
+
+export interface MergeOptions {
+  /** The best first. A source is then known by its place here, its rank. */
+  sourceIds: readonly string[];
+  /** What the session already holds, so that each source keeps its names. */
+  earlierChannels?: readonly Channel[];
+  onSample(sample: Sample): void;
+}
+
+/**
+ * Makes one run of samples, in order and under one channel list, from those of several sources that are already on the
+ * session clock. Those of the same millisecond become one sample.
+ */
+export function createMerge({ sourceIds, earlierChannels = [], onSample }: MergeOptions) {
+  const list = createChannelList(sourceIds, earlierChannels);
+  const sources = sourceIds.map((_, rank) => ({ rank, queue: [] as Sample[], lastMs: -Infinity }));
+  let releasedMs = -Infinity;
+
+  function handOn(parts: { rank: number; sample: Sample }[]) {
+    for (const { rank, sample } of parts) list.take(rank, sample.channels);
+    const channels = list.channels();
+    const values = new Float64Array(channels.length).fill(NaN);
+    for (const { rank, sample } of parts) values.set(sample.values, list.firstColumnOf(rank));
+    releasedMs = parts[0].sample.tMs;
+    onSample({ tMs: releasedMs, channels, values });
+  }
+
+  function earliestMs(rank: number) {
+    const { lastMs } = sources[rank];
+    return releasedMs > lastMs ? releasedMs + 1 : lastMs;
+  }
+
+  const nextMs = () => Math.min(...sources.map(({ queue }) => queue[0]?.tMs ?? Infinity));
+
+  return {
+    /** The first moment at which this source can still add a sample. */
+    earliestMs,
+
+    add(rank: number, sample: Sample) {
+      if (sample.tMs < earliestMs(rank)) throw new RangeError('Samples must be merged in time order.');
+      sources[rank].lastMs = sample.tMs;
+      sources[rank].queue.push(sample);
+    },
+
+    /** Hands on every sample up to this moment, which is included. */
+    release(untilMs: number) {
+      for (let tMs = nextMs(); tMs <= untilMs && tMs < Infinity; tMs = nextMs()) {
+        const due = sources.filter(({ queue }) => queue[0]?.tMs === tMs);
+        handOn(due.map(({ rank, queue }) => ({ rank, sample: queue.shift()! })));
+      }
+    },
+  };
+}
