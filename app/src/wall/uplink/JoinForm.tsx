@@ -1,9 +1,8 @@
-import { zodResolver } from '@hookform/resolvers/zod';
 import { messageOf } from '@rtd/core/base/errors';
 import { serverAddressPreference, serverUrlOf } from '@rtd/core/ourServer/address';
 import { joinForm } from '@rtd/core/wall/joinForm';
-import type { ComponentProps } from 'react';
-import { Controller, useForm, useWatch } from 'react-hook-form';
+import { useMutation } from '@tanstack/react-query';
+import { useState, type ComponentProps } from 'react';
 import type { z } from 'zod';
 import { useCockpit } from '../../state/contexts';
 import { Button } from '../../ui/Button';
@@ -20,48 +19,42 @@ const TEAMS = [
 export function JoinForm() {
   const cockpit = useCockpit();
   const knownUrl = serverUrlOf(cockpit);
-  const { control, handleSubmit, setValue, setError, formState } = useForm<
-    z.input<typeof joinForm>,
-    unknown,
-    z.output<typeof joinForm>
-  >({
-    resolver: zodResolver(joinForm),
-    defaultValues: {
-      isNewTeam: true,
-      address: knownUrl ?? '',
-      teamName: '',
-      carNumber: '',
-      joinCode: '',
-    },
+  const [form, setForm] = useState({
+    isNewTeam: true,
+    address: knownUrl ?? '',
+    teamName: '',
+    crewLink: '',
+    carNumber: '',
+    joinCode: '',
   });
-  const isNewTeam = useWatch({ control, name: 'isNewTeam' });
+  const [wasTried, setTried] = useState(false);
+  const { isNewTeam } = form;
+  const { data, error } = joinForm.safeParse(form);
 
-  const submit = handleSubmit(async ({ serverUrl, join }) => {
-    try {
+  const joining = useMutation({
+    async mutationFn({ serverUrl, join }: z.output<typeof joinForm>) {
       await cockpit.streaming.wall.join(serverUrl, join);
       if (!knownUrl) await cockpit.preferences.set(serverAddressPreference, serverUrl);
-    } catch (error) {
-      setError('root', { message: messageOf(error) });
-    }
+    },
   });
 
+  function submit() {
+    setTried(true);
+    if (data) joining.mutate(data);
+    else joining.reset();
+  }
+
   const field = (
-    name: 'address' | 'teamName' | 'crewLink' | 'carNumber' | 'joinCode',
+    name: Exclude<keyof typeof form, 'isNewTeam'>,
     props: Omit<ComponentProps<typeof TextField>, 'value' | 'onChange'>,
   ) => (
-    <Controller
+    <TextField
       key={name}
-      control={control}
-      name={name}
-      render={({ field: { value = '', onChange }, fieldState: { error } }) => (
-        <TextField
-          {...props}
-          value={value}
-          onChange={onChange}
-          error={error?.message}
-          onSubmitEditing={() => submit()}
-        />
-      )}
+      {...props}
+      value={form[name]}
+      onChange={(text) => setForm({ ...form, [name]: text })}
+      error={wasTried ? error?.issues.find(({ path }) => path[0] === name)?.message : undefined}
+      onSubmitEditing={submit}
     />
   );
 
@@ -72,7 +65,7 @@ export function JoinForm() {
         hideLabel
         options={TEAMS}
         value={isNewTeam}
-        onChange={(is) => setValue('isNewTeam', is)}
+        onChange={(is) => setForm({ ...form, isNewTeam: is })}
       />
       {isNewTeam
         ? [
@@ -101,8 +94,8 @@ export function JoinForm() {
         autoCapitalize: 'none',
         autoComplete: 'off',
       })}
-      {formState.errors.root && <Notice tone="bad" title="Could not join" detail={formState.errors.root.message} />}
-      <Button kind="filled" label="Start the pit wall" busy={formState.isSubmitting} onPress={submit} />
+      {joining.isError && <Notice tone="bad" title="Could not join" detail={messageOf(joining.error)} />}
+      <Button kind="filled" label="Start the pit wall" busy={joining.isPending} onPress={submit} />
     </Panel>
   );
 }
