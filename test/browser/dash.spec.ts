@@ -145,6 +145,15 @@ test('at speed, pages turn in four ways and a long press does nothing; parked, i
 
   const devTools = await page.context().newCDPSession(page);
   const finger = (type, ...touchPoints) => devTools.send('Input.dispatchTouchEvent', { type, touchPoints });
+  for (const [from, to, screen] of [
+    [250, 190, 'Channels 2'],
+    [190, 250, 'Channels 1'],
+  ]) {
+    await finger('touchStart', { x: from, y: 150 });
+    await finger('touchMove', { x: to, y: 150 });
+    await finger('touchEnd');
+    await expect(dashScreen(page, screen)).toBeVisible();
+  }
   await finger('touchStart', { x: 150, y: 150 });
   await expect(button(page, 'Done')).toBeVisible();
   await finger('touchEnd');
@@ -216,6 +225,7 @@ test('gauges and screens are edited by mouse and keyboard, undone, and moved as 
 
   await drag(page, button(page, 'Edit Speed'), button(page, 'Edit Lambda'));
   await expectOrder('Coolant', 'Lambda', 'Speed');
+  await expect(page.getByRole('dialog')).toBeHidden();
   await button(page, 'Edit Coolant').press('ArrowRight');
   await expectOrder('Lambda', 'Coolant', 'Speed');
   await page.keyboard.press('ArrowRight');

@@ -1,7 +1,7 @@
-import { nearestBox, type Box } from '@rtd/core/dash/grid';
+import { nearestBox } from '@rtd/core/dash/grid';
 import type { Gauge } from '@rtd/core/dash/screens';
 import X from 'lucide-react-native/icons/x';
-import { useState, type ReactNode } from 'react';
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Icon } from '../../ui/Icon';
 import { Text } from '../../ui/Text';
@@ -10,9 +10,9 @@ import { RADIUS, space, touch } from '../../ui/tokens';
 import { Touch } from '../../ui/Touch';
 import { useWindowClass } from '../../ui/useWindowClass';
 import { GaugeView, gaugeName } from '../gauges/GaugeView';
+import { DragArea, type Offset } from '../screens/DragArea';
 import { useArrowKeys } from '../screens/useArrowKeys';
 import { useBoxes } from '../screens/useBoxes';
-import { useDrag, type Offset } from '../screens/useDrag';
 
 /** A screen reader's way to drag. */
 const MOVES = [
@@ -44,6 +44,7 @@ export function EditGrid({ gauges, onEdit, onRemove, onMove }: EditGridProps) {
     if (gauges[from] && gauges[to] && from !== to) onMove(from, to);
   }
 
+  const lifted = drag && [styles.lifted, { transform: [{ translateX: drag.dx }, { translateY: drag.dy }] }];
   const focused = gauges.findIndex(({ id }) => id === focusedId);
   useArrowKeys((by) => move(focused, focused + by));
 
@@ -53,30 +54,29 @@ export function EditGrid({ gauges, onEdit, onRemove, onMove }: EditGridProps) {
         {boxes.map((box, index) => {
           const gauge = gauges[index];
           return (
-            <Draggable
-              key={gauge.id}
-              box={box}
-              offset={drag?.index === index ? drag : undefined}
-              onMove={(offset) => setDrag({ index, ...offset })}
-              onDrop={(offset) => move(index, targetOf(index, offset))}
-            >
-              <Touch
-                aria-label={`Edit ${gaugeName(gauge)}`}
-                onPress={() => onEdit(gauge)}
-                onFocus={() => setFocusedId(gauge.id)}
-                onBlur={() => setFocusedId(undefined)}
-                accessibilityActions={MOVES}
-                onAccessibilityAction={({ nativeEvent }) => move(index, index + Number(nativeEvent.actionName))}
+            <View key={gauge.id} style={[styles.cell, box, drag?.index === index && lifted]}>
+              <DragArea
+                onMove={(offset) => setDrag({ index, ...offset })}
+                onDrop={(offset) => move(index, targetOf(index, offset))}
               >
-                <GaugeView gauge={gauge} width={box.width} height={box.height} hidesAside />
-                <View style={[StyleSheet.absoluteFill, styles.outline]} />
-              </Touch>
-              <Touch aria-label={`Remove ${gaugeName(gauge)}`} onPress={() => onRemove(gauge)} style={styles.remove}>
-                <View style={styles.cross}>
-                  <Icon glyph={X} size={space.l} />
-                </View>
-              </Touch>
-            </Draggable>
+                <Touch
+                  aria-label={`Edit ${gaugeName(gauge)}`}
+                  onPress={() => onEdit(gauge)}
+                  onFocus={() => setFocusedId(gauge.id)}
+                  onBlur={() => setFocusedId(undefined)}
+                  accessibilityActions={MOVES}
+                  onAccessibilityAction={({ nativeEvent }) => move(index, index + Number(nativeEvent.actionName))}
+                >
+                  <GaugeView gauge={gauge} width={box.width} height={box.height} hidesAside />
+                  <View style={[StyleSheet.absoluteFill, styles.outline]} />
+                </Touch>
+                <Touch aria-label={`Remove ${gaugeName(gauge)}`} onPress={() => onRemove(gauge)} style={styles.remove}>
+                  <View style={styles.cross}>
+                    <Icon glyph={X} size={space.l} />
+                  </View>
+                </Touch>
+              </DragArea>
+            </View>
           );
         })}
         {drag && <View style={[styles.target, boxes[targetOf(drag.index, drag)]]} />}
@@ -86,20 +86,6 @@ export function EditGrid({ gauges, onEdit, onRemove, onMove }: EditGridProps) {
           ? 'No gauges yet. Add one with +.'
           : `Tap a gauge to change it. Drag it${hasKeys ? ', or use the arrow keys,' : ''} to move it.`}
       </Text>
-    </View>
-  );
-}
-
-type DraggableProps = Parameters<typeof useDrag>[0] & { box: Box; offset?: Offset; children: ReactNode };
-
-function Draggable({ box, offset, children, ...drag }: DraggableProps) {
-  const styles = useStyles();
-  const lifted = offset && [styles.lifted, { transform: [{ translateX: offset.dx }, { translateY: offset.dy }] }];
-  return (
-    <View {...useDrag(drag)} style={[styles.cell, box, lifted]}>
-      {children}
-      {/* A mouse let go over the button that it went down on would click it. */}
-      {offset && <View style={StyleSheet.absoluteFill} />}
     </View>
   );
 }

@@ -15,10 +15,10 @@ import { useTheme } from '../../ui/theme';
 import { space, touch } from '../../ui/tokens';
 import { Touch } from '../../ui/Touch';
 import { GaugeView, gaugeName } from '../gauges/GaugeView';
+import { DragArea, type Offset } from './DragArea';
 import { PageTabs } from './PageTabs';
 import { useArrowKeys } from './useArrowKeys';
 import { useBoxes } from './useBoxes';
-import { useDrag } from './useDrag';
 
 const SWIPE_FROM = 48;
 
@@ -44,9 +44,7 @@ export function Pages({ screens, screen, onEdit }: PagesProps) {
   const [boxes, onLayout] = useBoxes(screen.gauges);
   const onHold = onEdit && holding(onEdit);
   useArrowKeys(turnPage);
-  const swipe = useDrag({
-    onDrop: ({ dx, dy }) => Math.abs(dx) > Math.max(SWIPE_FROM, Math.abs(dy)) && turnPage(dx < 0 ? 1 : -1),
-  });
+  const swipe = ({ dx, dy }: Offset) => Math.abs(dx) > Math.max(SWIPE_FROM, Math.abs(dy)) && turnPage(dx < 0 ? 1 : -1);
   return (
     <>
       {onEdit && (
@@ -55,7 +53,7 @@ export function Pages({ screens, screen, onEdit }: PagesProps) {
           <IconButton label="Edit the dash" icon={Pencil} onPress={onEdit} />
         </PageTabs>
       )}
-      <View {...swipe} style={styles.page}>
+      <DragArea onDrop={swipe} style={styles.page}>
         <View role="region" aria-label={`${screen.title} screen`} onLayout={onLayout} style={styles.grid}>
           {boxes.map((box, index) => {
             const gauge = screen.gauges[index];
@@ -90,7 +88,7 @@ export function Pages({ screens, screen, onEdit }: PagesProps) {
             {!onEdit && <PageMarks screens={screens} screen={screen} />}
           </>
         )}
-      </View>
+      </DragArea>
     </>
   );
 }
