@@ -3,6 +3,7 @@ import expo from 'eslint-config-expo/flat.js';
 import globals from 'globals';
 import { hermes } from './eslint.hermes.js';
 import { layers } from './eslint.layers.js';
+import { appState } from './eslint.state.js';
 
 const TESTS = ['**/*.test.*', '**/testing/**'];
 const FOLDERS = ['core', 'app', 'server', 'cli', 'dev', 'test', 'bench'];
@@ -49,6 +50,7 @@ export default defineConfig([
   shipped('cli'),
   layers,
   hermes,
+  appState,
   {
     files: TESTS,
     rules: {

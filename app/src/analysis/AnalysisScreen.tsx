@@ -1,7 +1,7 @@
 import ChartLine from 'lucide-react-native/icons/chart-line';
 import { ImportButton } from '../logs/ImportButton';
 import { RecordButton } from '../recording/RecordButton';
-import { useSessions } from '../state/stored';
+import { allSessions, useStored } from '../state/stored';
 import { Chip } from '../ui/Chip';
 import { EmptyState } from '../ui/EmptyState';
 import { Loaded } from '../ui/Loaded';
@@ -9,7 +9,7 @@ import { Screen } from '../ui/Screen';
 import { SessionList } from './list/SessionList';
 
 export function AnalysisScreen() {
-  const query = useSessions();
+  const query = useStored(allSessions);
   return (
     <Screen
       title="Analysis"

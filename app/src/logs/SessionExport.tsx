@@ -5,14 +5,14 @@ import Share from 'lucide-react-native/icons/share';
 import { useState } from 'react';
 import { useHidesTimes, useLaps } from '../sessions/useSession';
 import { useCockpit } from '../state/contexts';
-import { useDocuments } from '../state/stored';
+import { documentsOf, useStored } from '../state/stored';
 import { Button, IconButton } from '../ui/Button';
 import { useWindowClass } from '../ui/useWindowClass';
 import { ExportSheet } from './ExportSheet';
 
 export function SessionExport({ session, onClose }: { session: Session; onClose(): void }) {
   const { reader } = useCockpit().math;
-  const timedTrack = useDocuments(sessionTrack, session.id).data?.[0];
+  const timedTrack = useStored(documentsOf(sessionTrack, session.id)).data?.[0];
   const { data: laps } = useLaps(session.id);
   const hidesTimes = useHidesTimes(session);
   return (

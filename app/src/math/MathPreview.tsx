@@ -7,10 +7,11 @@ import { clockStep, padded } from '@rtd/core/channels/scale';
 import { mathTraces } from '@rtd/core/math/mathReader';
 import type { Step } from '@rtd/core/math/plan';
 import type { SampleReader } from '@rtd/core/sessions/session';
-import { keepPreviousData, useQuery } from '@tanstack/react-query';
+import { keepPreviousData } from '@tanstack/react-query';
 import { clamp } from 'es-toolkit';
 import { Outlined } from '../charts/marks';
 import { XyChart } from '../charts/XyChart';
+import { useStored } from '../state/stored';
 import { Loaded } from '../ui/Loaded';
 import { Text } from '../ui/Text';
 import { useTheme } from '../ui/theme';
@@ -29,9 +30,9 @@ async function tryOut({ reader, stretch: { sessionId, startMs, endMs } }: Previe
 
 export function MathPreview({ sample, step, formula }: { sample: PreviewSample; step: Step; formula: string }) {
   const { accent } = useTheme();
-  const query = useQuery({
+  const query = useStored({
     queryKey: ['mathPreview', sample.stretch, formula],
-    queryFn: () => tryOut(sample, step),
+    read: () => tryOut(sample, step),
     placeholderData: keepPreviousData,
     gcTime: 0,
   });

@@ -6,7 +6,7 @@ import { useState } from 'react';
 import { useCockpit } from '../state/contexts';
 import { useLive } from '../state/live';
 import { usePreference } from '../state/preferences';
-import { useSessions } from '../state/stored';
+import { allSessions, useStored } from '../state/stored';
 import { Button } from '../ui/Button';
 import { EmptyState } from '../ui/EmptyState';
 import { ListRow } from '../ui/ListRow';
@@ -20,7 +20,7 @@ export function MathScreen() {
   const { sessions } = useCockpit();
   const [saved] = usePreference(mathChannelsPreference);
   const live = useLive((state) => state.measuredChannels);
-  const latest = useSessions().data?.[0];
+  const latest = useStored(allSessions).data?.[0];
   const stretch = latest && wholeOf({ ...latest, endMs: Math.min(latest.endMs, latest.startMs + PREVIEW_MS) });
   const [open, setOpen] = useState<{ editing?: MathChannel }>();
   const add = <Button kind="filled" label="New math channel" icon={Plus} onPress={() => setOpen({})} />;

@@ -2,10 +2,10 @@ import { newId } from '@rtd/core/base/ids';
 import type { Channel } from '@rtd/core/channels/channel';
 import { checkDraft } from '@rtd/core/math/draft';
 import { mathChannelsPreference, type MathChannel } from '@rtd/core/math/mathChannel';
-import { useQuery } from '@tanstack/react-query';
 import { isEqual, uniq, uniqBy } from 'es-toolkit';
 import { useState } from 'react';
 import { usePreference, useUnits } from '../state/preferences';
+import { useStored, writesToSession } from '../state/stored';
 import { ConfirmButton } from '../ui/ConfirmButton';
 import { DraftSheet } from '../ui/DraftSheet';
 import { Panel } from '../ui/Panel';
@@ -30,9 +30,10 @@ export function MathSheet({ editing, sample, live = [], onSaved, onClose }: Math
   const [saved, setSaved] = usePreference(mathChannelsPreference);
   const [initial] = useState(editing ?? blank);
   const [draft, setDraft] = useState(initial);
-  const stored = useQuery({
-    queryKey: ['session', sample?.stretch.sessionId, 'recordedChannels'],
-    queryFn: () => sample?.reader.channels(sample.stretch.sessionId) ?? [],
+  const stored = useStored({
+    queryKey: ['recordedChannels', sample?.stretch.sessionId],
+    follows: writesToSession(sample?.stretch.sessionId),
+    read: () => sample?.reader.channels(sample.stretch.sessionId) ?? [],
   });
   const recorded = uniqBy([...(stored.data ?? []), ...live], ({ name }) => name);
   const { problems, faultAt, step, ready, inputUnits } = checkDraft(draft, saved, recorded, useUnits());

@@ -1,10 +1,9 @@
 import type { SessionLap } from '@rtd/core/analysis/stretch';
 import type { Session } from '@rtd/core/sessions/session';
-import { useQuery } from '@tanstack/react-query';
 import SearchX from 'lucide-react-native/icons/search-x';
 import type { ReactNode } from 'react';
 import { useRouter } from '../navigation/routes';
-import { useCockpit } from '../state/contexts';
+import { useStored, writesToSession } from '../state/stored';
 import { Button } from '../ui/Button';
 import { EmptyState } from '../ui/EmptyState';
 import { Loaded } from '../ui/Loaded';
@@ -21,8 +20,11 @@ const NO_LAPS: SessionLap[] = [];
 
 export function WithSession({ id, children }: WithSessionProps) {
   const { openTab } = useRouter();
-  const { sessions } = useCockpit();
-  const session = useQuery({ queryKey: ['session', id], queryFn: async () => (await sessions.get(id)) ?? null });
+  const session = useStored({
+    queryKey: ['session', id],
+    follows: writesToSession(id),
+    read: async ({ sessions }) => (await sessions.get(id)) ?? null,
+  });
   const laps = useLaps(id);
   const hidesTimes = useHidesTimes(session.data);
   if (session.data && laps.data) return children(session.data, hidesTimes ? NO_LAPS : laps.data);

@@ -3,10 +3,9 @@ import type { Documents } from '@rtd/core/database/documents';
 import type { Session } from '@rtd/core/sessions/session';
 import { hideTimesPreference } from '@rtd/core/timing/preferences';
 import { sessionLaps } from '@rtd/core/timing/stored';
-import { useQuery } from '@tanstack/react-query';
 import { useRouter } from '../navigation/routes';
-import { useCockpit } from '../state/contexts';
 import { usePreference } from '../state/preferences';
+import { useStored, writesToShelf } from '../state/stored';
 
 export const WHOLE = 0;
 
@@ -28,10 +27,10 @@ export async function readLaps(documents: Documents, sessionId: string): Promise
 }
 
 export function useLaps(sessionId: string) {
-  const { documents } = useCockpit();
-  return useQuery({
-    queryKey: ['documents', sessionLaps.name, sessionId, 'ofSession'],
-    queryFn: () => readLaps(documents, sessionId),
+  return useStored({
+    queryKey: ['laps', sessionId],
+    follows: writesToShelf(sessionLaps, sessionId),
+    read: ({ documents }) => readLaps(documents, sessionId),
   });
 }
 

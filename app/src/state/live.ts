@@ -61,11 +61,11 @@ export function mirror(store: Store, values: { [Name in keyof LiveState]?: Watch
 /** The one way in which a screen reads live state. It renders again when the selector's result changes. */
 export const useLive = useSelector.withTypes<LiveState>();
 
-/** For what changes all the time and is costly to draw: it renders again once in each period. */
+/** For what changes all the time and is costly to draw: it renders again once in each period at most. */
 export function useLiveEvery<T>(periodMs: number, select: (state: LiveState) => T): T {
   return useLive(
     (state) => ({ period: Math.floor(state.monotonicMs / periodMs), value: select(state) }),
-    (one, other) => one.period === other.period,
+    (one, other) => one.period === other.period || Object.is(one.value, other.value),
   ).value;
 }
 

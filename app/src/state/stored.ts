@@ -1,7 +1,33 @@
 import type { Collection } from '@rtd/core/database/documents';
+import type { Session } from '@rtd/core/sessions/session';
 import type { Storage } from '@rtd/core/storage/storage';
-import { QueryClient, useQuery } from '@tanstack/react-query';
+import {
+  QueryClient,
+  useQuery,
+  type Query,
+  type QueryFunctionContext,
+  type UseQueryOptions,
+} from '@tanstack/react-query';
 import { useCockpit } from './contexts';
+
+/** A write to a session's own row or samples, or to the items of one kind that an owner has. */
+type Write = { to: 'session'; owner: string } | { to: 'shelf'; kind: string; owner: string };
+
+type Follows = (write: Write) => boolean;
+
+/** Something to read from storage, with React Query's options. */
+export interface Stored<T, Selected = T> extends Omit<UseQueryOptions<T, Error, Selected>, 'queryFn' | 'meta'> {
+  /** The pit wall has no storage to give, so what it shows too reads through a `SampleReader` instead. */
+  read(storage: Storage, context: QueryFunctionContext): T | Promise<T>;
+  /** The writes after which it is read again. */
+  follows?: Follows;
+}
+
+declare module '@tanstack/react-query' {
+  interface Register {
+    queryMeta: { follows?: Follows };
+  }
+}
 
 export const createQueryClient = () =>
   new QueryClient({
@@ -11,26 +37,44 @@ export const createQueryClient = () =>
     },
   });
 
-export function followWrites(client: QueryClient, storage: Storage) {
-  // A first read that is still under way began before the write, and invalidating alone would let it stand.
-  const refresh = (...queryKey: string[]) =>
-    void client.cancelQueries({ queryKey }).then(() => client.invalidateQueries({ queryKey }));
-  storage.sessions.onChange((sessionId) => {
-    refresh('sessions');
-    refresh('session', sessionId);
-  });
-  storage.documents.onChange(({ collection, sessionId }) => refresh('documents', collection, sessionId));
+export function followWrites(client: QueryClient, { sessions, documents }: Storage) {
+  async function refresh(write: Write) {
+    const predicate = ({ meta }: Query) => meta?.follows?.(write) ?? false;
+    // A first read that is still under way began before the write, and invalidating alone would let it stand.
+    await client.cancelQueries({ predicate });
+    await client.invalidateQueries({ predicate });
+  }
+  sessions.onChange((owner) => refresh({ to: 'session', owner }));
+  documents.onChange(({ collection, sessionId }) => refresh({ to: 'shelf', kind: collection, owner: sessionId }));
 }
 
-export function useSessions() {
-  const { sessions } = useCockpit();
-  return useQuery({ queryKey: ['sessions'], queryFn: () => sessions.list() });
-}
+export const queryOf = <T, Selected>({ read, follows, ...options }: Stored<T, Selected>, storage: Storage) => ({
+  ...options,
+  queryFn: (context: QueryFunctionContext) => read(storage, context),
+  meta: { follows },
+});
 
-export function useDocuments<T>(collection: Collection<T>, sessionId = '') {
-  const { documents } = useCockpit();
-  return useQuery({
-    queryKey: ['documents', collection.name, sessionId],
-    queryFn: () => documents.of(collection, sessionId).all(),
-  });
-}
+/** The one way in which a screen reads stored state. */
+export const useStored = <T, Selected = T>(stored: Stored<T, Selected>) => useQuery(queryOf(stored, useCockpit()));
+
+export const writesToSession =
+  (id?: string): Follows =>
+  ({ to, owner }) =>
+    to === 'session' && owner === id;
+
+export const writesToShelf =
+  ({ name }: { name: string }, owner = ''): Follows =>
+  (write) =>
+    write.to === 'shelf' && write.kind === name && write.owner === owner;
+
+export const allSessions: Stored<Session[]> = {
+  queryKey: ['sessions'],
+  read: ({ sessions }) => sessions.list(),
+  follows: ({ to }) => to === 'session',
+};
+
+export const documentsOf = <T>(collection: Collection<T>, owner = ''): Stored<T[]> => ({
+  queryKey: ['documents', collection.name, owner],
+  read: ({ documents }) => documents.of(collection, owner).all(),
+  follows: writesToShelf(collection, owner),
+});

@@ -5,8 +5,9 @@ import type { SessionLap, Stretch } from '@rtd/core/analysis/stretch';
 import type { Channel } from '@rtd/core/channels/channel';
 import { mathChannelsPreference } from '@rtd/core/math/mathChannel';
 import type { SampleReader } from '@rtd/core/sessions/session';
-import { keepPreviousData, useQuery } from '@tanstack/react-query';
+import { keepPreviousData } from '@tanstack/react-query';
 import { usePreference } from '../../state/preferences';
+import { useStored, writesToSession } from '../../state/stored';
 import { useScene } from './scene';
 
 /** Samples never change, and are too many to compare with those of the last result. */
@@ -14,9 +15,10 @@ const OF_SAMPLES = { staleTime: Infinity, structuralSharing: false } as const;
 
 export function useSessionChannels(reader: SampleReader, sessionId: string) {
   const [math] = usePreference(mathChannelsPreference);
-  return useQuery({
-    queryKey: ['session', sessionId, 'channels', math],
-    queryFn: () => reader.channels(sessionId),
+  return useStored({
+    queryKey: ['channels', sessionId, math],
+    follows: writesToSession(sessionId),
+    read: () => reader.channels(sessionId),
     placeholderData: keepPreviousData,
   });
 }
@@ -25,11 +27,11 @@ export function useSessionChannels(reader: SampleReader, sessionId: string) {
 export function useComparison(reader: SampleReader, whole: Stretch, picks: SessionLap[], laps: readonly SessionLap[]) {
   const [cornerMaps, setCornerMaps] = usePreference(cornerMapsPreference);
   const renamed = cornerMaps.flatMap(({ bends }) => bends.filter(({ name }) => name));
-  return useQuery({
+  return useStored({
     ...OF_SAMPLES,
     queryKey: ['comparison', picks.length ? picks : whole, renamed],
     placeholderData: keepPreviousData,
-    async queryFn() {
+    async read() {
       if (picks.length === 0) return wholeSession(reader, whole);
       const comparison = await compareLaps(reader, picks, laps, cornerMaps);
       const { cornerMap } = comparison;
@@ -48,7 +50,7 @@ export function useDebrief(reader: SampleReader, comparison: Comparison, bestPas
     lap.excluded,
     lap.tags,
   ]);
-  return useQuery({
+  return useStored({
     ...OF_SAMPLES,
     queryKey: [
       'debrief',
@@ -56,7 +58,7 @@ export function useDebrief(reader: SampleReader, comparison: Comparison, bestPas
       comparison.cornerMap,
       rivals,
     ],
-    queryFn: ({ signal }) => debriefOf(reader, comparison, bestPassesAmong, signal),
+    read: (_storage, { signal }) => debriefOf(reader, comparison, bestPassesAmong, signal),
     enabled: comparison.stretches.length > 1,
   });
 }
@@ -65,10 +67,10 @@ export function useDebrief(reader: SampleReader, comparison: Comparison, bestPas
 export function useOverlays(wanted: Channel[]) {
   const { reader, comparison } = useScene();
   const [math] = usePreference(mathChannelsPreference);
-  return useQuery({
+  return useStored({
     ...OF_SAMPLES,
     queryKey: ['overlays', comparison.stretches, wanted, math],
-    queryFn: async () => ({ comparison, overlays: await readOverlays(reader, comparison.stretches, wanted) }),
+    read: async () => ({ comparison, overlays: await readOverlays(reader, comparison.stretches, wanted) }),
     placeholderData: keepPreviousData,
   });
 }

@@ -1,7 +1,7 @@
 import { WHOLE_SESSION, withLap, withoutSlot, type Picks } from '@rtd/core/analysis/picks';
 import { isSameStretch, type SessionLap } from '@rtd/core/analysis/stretch';
-import { useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
+import { useStored } from '../../state/stored';
 import { LapTable } from '../../timing/laps/LapTable';
 import { Button } from '../../ui/Button';
 import { Loaded } from '../../ui/Loaded';
@@ -33,9 +33,10 @@ interface LapPickSheetProps {
 export function LapPickSheet({ slot, picks, laps, otherSessions, onPick, onClose }: LapPickSheetProps) {
   const ownId = laps[0].sessionId;
   const [sessionId, setSessionId] = useState(picks.laps[slot]?.sessionId ?? ownId);
-  const others = useQuery({
-    queryKey: ['session', sessionId, 'laps'],
-    queryFn: () => otherSessions!.lapsOf(sessionId),
+  const others = useStored({
+    queryKey: ['otherLaps', sessionId],
+    follows: ({ owner }) => owner === sessionId,
+    read: () => otherSessions!.lapsOf(sessionId),
     enabled: sessionId !== ownId,
   });
   const choose = (next: Picks) => onPick(next).then(onClose);

@@ -9,7 +9,7 @@ import { readLaps } from '../../sessions/useSession';
 import { WithSession } from '../../sessions/WithSession';
 import { useCockpit } from '../../state/contexts';
 import { usePreference } from '../../state/preferences';
-import { useSessions } from '../../state/stored';
+import { allSessions, useStored } from '../../state/stored';
 import { VideoPanel } from '../video/VideoPanel';
 import type { OtherSessions } from './LapPickSheet';
 import { LapWorkspace } from './LapWorkspace';
@@ -42,7 +42,7 @@ export function LapScreen() {
 function useOtherSessions(sessionId: string): OtherSessions {
   const { documents } = useCockpit();
   const [hidesTimes] = usePreference(hideTimesPreference);
-  const all = useSessions().data;
+  const all = useStored(allSessions).data;
   return useMemo(() => {
     const trackId = all?.find(({ id }) => id === sessionId)?.trackId;
     const timed = (all ?? []).filter(({ lapCount, status }) => lapCount > 0 && !(hidesTimes && status === 'recording'));

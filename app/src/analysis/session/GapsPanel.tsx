@@ -3,7 +3,7 @@ import { GAP_CAUSES, sessionGaps } from '@rtd/core/sessions/gaps';
 import type { Session } from '@rtd/core/sessions/session';
 import { sortBy } from 'es-toolkit';
 import { useState } from 'react';
-import { useDocuments } from '../../state/stored';
+import { documentsOf, useStored } from '../../state/stored';
 import { Button } from '../../ui/Button';
 import { Panel } from '../../ui/Panel';
 import { Row } from '../../ui/stacks';
@@ -13,7 +13,7 @@ const PAGE = 20;
 
 /** Absent where the recording is whole. */
 export function GapsPanel({ session }: { session: Session }) {
-  const gaps = sortBy(useDocuments(sessionGaps, session.id).data ?? [], ['fromMs']);
+  const gaps = sortBy(useStored(documentsOf(sessionGaps, session.id)).data ?? [], ['fromMs']);
   const [shown, setShown] = useState(PAGE);
   if (gaps.length === 0) return null;
   return (

@@ -10,7 +10,6 @@ import { countOf, NO_VALUE } from '@rtd/core/channels/numbers';
 import { mathChannelsPreference } from '@rtd/core/math/mathChannel';
 import type { Session } from '@rtd/core/sessions/session';
 import type { Lap } from '@rtd/core/timing/laps/lap';
-import { useQuery } from '@tanstack/react-query';
 import { groupBy, maxBy } from 'es-toolkit';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
@@ -20,7 +19,7 @@ import { useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useCockpit } from '../../state/contexts';
 import { usePreference, useUnits } from '../../state/preferences';
-import { useDocuments } from '../../state/stored';
+import { documentsOf, useStored } from '../../state/stored';
 import { Button, IconButton } from '../../ui/Button';
 import { Icon } from '../../ui/Icon';
 import { Panel } from '../../ui/Panel';
@@ -38,7 +37,7 @@ const FIGURES = ['min', 'mean', 'max'] as const;
 /** Each channel's minimum, mean and maximum in each lap, with the alarms raised. Only the page in view is read. */
 export function HealthPanel({ session, laps }: { session: Session; laps: readonly Lap[] }) {
   const choice = useChannelChoice(healthChannels, useSessionChannels(useCockpit().math.reader, session.id).data ?? []);
-  const alarms = useDocuments(sessionAlarms, session.id).data ?? [];
+  const alarms = useStored(documentsOf(sessionAlarms, session.id)).data ?? [];
   const [isChoosing, setChoosing] = useState(false);
   const [{ first, onlyAlarms }, setView] = useState({ first: 0, onlyAlarms: false });
   const rows = healthRowsOf(wholeOf(session), laps, alarms).filter((row) => !onlyAlarms || row.alarms.length > 0);
@@ -121,9 +120,9 @@ function Figures({ sessionId, row, channels }: { sessionId: string; row: HealthR
   const units = useUnits();
   const [math] = usePreference(mathChannelsPreference);
   const names = channels.map(({ name }) => name);
-  const { data } = useQuery({
+  const { data } = useStored({
     queryKey: ['health', sessionId, row.fromMs, row.toMs, names, math],
-    queryFn: () => readHealth(reader, sessionId, row, names),
+    read: () => readHealth(reader, sessionId, row, names),
   });
   function cell(channel: Channel, figure: (typeof FIGURES)[number]) {
     const side = { min: 'low', mean: null, max: 'high' }[figure];

@@ -4,7 +4,7 @@ import { useState, type ReactNode } from 'react';
 import { useRouter } from '../../navigation/routes';
 import { useHidesTimes } from '../../sessions/useSession';
 import { useCockpit } from '../../state/contexts';
-import { useDocuments } from '../../state/stored';
+import { documentsOf, useStored } from '../../state/stored';
 import { Button } from '../../ui/Button';
 import { Sheet } from '../../ui/Sheet';
 import { Row } from '../../ui/stacks';
@@ -39,7 +39,8 @@ function WhyUntimed({ session, hasPositions }: { session: Session; hasPositions:
   const { openScreen } = useRouter();
   const sessionId = session.id;
   const hidesTimes = useHidesTimes(session);
-  const hasStops = useDocuments(sessionStops, sessionId).data?.some(({ confirmed }) => confirmed) && !hidesTimes;
+  const hasStops =
+    useStored(documentsOf(sessionStops, sessionId)).data?.some(({ confirmed }) => confirmed) && !hidesTimes;
   const [showsHealth, setShowsHealth] = useState(false);
   const reason = hasPositions ? 'No laps were found.' : 'No GPS positions, so no laps.';
   return (

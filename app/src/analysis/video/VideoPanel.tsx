@@ -7,7 +7,7 @@ import { useState } from 'react';
 import type { VideoFile } from '../../platform/ports/videoFiles';
 import { useLaps } from '../../sessions/useSession';
 import { useCockpit, useServices } from '../../state/contexts';
-import { useDocuments } from '../../state/stored';
+import { documentsOf, useStored } from '../../state/stored';
 import { Button, IconButton } from '../../ui/Button';
 import { EmptyState } from '../../ui/EmptyState';
 import { Loaded } from '../../ui/Loaded';
@@ -25,7 +25,7 @@ export function VideoPanel() {
   const [{ sessionId }] = comparison.stretches;
   const { videos } = useServices();
   const shelf = useCockpit().documents.of(sessionVideo, sessionId);
-  const query = useDocuments(sessionVideo, sessionId);
+  const query = useStored(documentsOf(sessionVideo, sessionId));
   const laps = useLaps(sessionId).data ?? [];
   const [found, setFound] = useState<VideoFile[]>([]);
   const video = query.data?.[0];

@@ -4,10 +4,10 @@ import { raceReport } from '@rtd/core/race/report';
 import { racePreference } from '@rtd/core/race/rules';
 import type { Session } from '@rtd/core/sessions/session';
 import type { Lap } from '@rtd/core/timing/laps/lap';
-import { useQuery, useQueryClient } from '@tanstack/react-query';
-import { useEffect } from 'react';
+import { useQueryClient } from '@tanstack/react-query';
 import { useCockpit } from '../../state/contexts';
 import { usePreference } from '../../state/preferences';
+import { useStored } from '../../state/stored';
 
 /** A session that is being recorded has its fuel channels read again this often at most. */
 const FUEL_FRESH_MS = 300_000;
@@ -23,14 +23,10 @@ export function useRaceReport({ id, startMs, endMs: storedEndMs, status }: Sessi
     return log;
   }
 
-  useEffect(
-    () => documents.onChange(({ sessionId }) => client.invalidateQueries({ queryKey: ['raceReport', sessionId] })),
-    [client, documents],
-  );
-
-  return useQuery({
+  return useStored({
     queryKey: ['raceReport', id, usesFuelSensors],
-    queryFn: async () => ({
+    follows: ({ to, owner }) => to === 'shelf' && owner === id,
+    read: async () => ({
       log: await client.fetchQuery({
         queryKey: ['fuelLog', id, status, usesFuelSensors],
         queryFn: readFuel,

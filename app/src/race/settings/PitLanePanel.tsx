@@ -2,7 +2,7 @@ import { learnedAt, learnedLanes } from '@rtd/core/race/tracker/pitLane';
 import { useRouter } from '../../navigation/routes';
 import { useCockpit } from '../../state/contexts';
 import { useLive } from '../../state/live';
-import { useDocuments } from '../../state/stored';
+import { documentsOf, useStored } from '../../state/stored';
 import { Button } from '../../ui/Button';
 import { Panel } from '../../ui/Panel';
 import { Row } from '../../ui/stacks';
@@ -12,7 +12,7 @@ export function PitLanePanel() {
   const { openScreen } = useRouter();
   const lanes = useCockpit().documents.of(learnedLanes);
   const track = useLive(({ timing }) => timing.track);
-  const { data = [] } = useDocuments(learnedLanes);
+  const { data = [] } = useStored(documentsOf(learnedLanes));
   if (!track || track.finish) return null;
   const learned = learnedAt(track, data);
   const unmapped = learned

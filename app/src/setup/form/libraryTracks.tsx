@@ -2,11 +2,12 @@ import { loggerTrackOf } from '@rtd/core/logger/loggerTrack';
 import { objectIn, type Json, type JsonObject } from '@rtd/core/setup/json';
 import { ownTracks } from '@rtd/core/tracks/library';
 import type { Track } from '@rtd/core/tracks/track';
-import { keepPreviousData, useQuery } from '@tanstack/react-query';
+import { keepPreviousData } from '@tanstack/react-query';
 import { groupBy } from 'es-toolkit';
 import MapPinned from 'lucide-react-native/icons/map-pinned';
 import { useState } from 'react';
 import { useCockpit } from '../../state/contexts';
+import { useStored, writesToShelf } from '../../state/stored';
 import { TrackPicker } from '../../tracks/library/TrackPicker';
 import { Button } from '../../ui/Button';
 import { useIsReadOnly } from '../opened/useOpenSetup';
@@ -15,10 +16,11 @@ import { useIsReadOnly } from '../opened/useOpenSetup';
 export function useKnownTracks(held: JsonObject[]) {
   const { tracks } = useCockpit().timing;
   const ids = held.map(({ id }) => id);
-  const { data = [] } = useQuery({
-    queryKey: ['documents', ownTracks.name, '', 'on the logger', ids],
+  const { data = [] } = useStored({
+    queryKey: ['tracksOnLogger', ids],
+    follows: writesToShelf(ownTracks),
     placeholderData: keepPreviousData,
-    async queryFn() {
+    async read() {
       const found = (await tracks.list()).filter((track) => ids.includes(loggerTrackOf(track).id));
       // Layouts with the same points are one track to the logger, so only their venue can be named.
       const named = Object.values(groupBy(found, (track) => loggerTrackOf(track).id)).map((alike) =>

@@ -4,7 +4,7 @@ import { sourceOf } from '@rtd/core/setup/files/rcp';
 import { pendingCollection } from '@rtd/core/setup/steps/archive';
 import { useCockpit } from '../../state/contexts';
 import { useLive } from '../../state/live';
-import { useDocuments } from '../../state/stored';
+import { documentsOf, useStored } from '../../state/stored';
 import { Button } from '../../ui/Button';
 import { ConfirmButton } from '../../ui/ConfirmButton';
 import { Notice } from '../../ui/Notice';
@@ -71,7 +71,7 @@ function OtherEdits() {
   const { openReview } = useReview();
   const { setup } = useCockpit();
   const { logger } = useOpenSetup();
-  const others = useDocuments(pendingCollection).data?.filter(({ unitId }) => unitId !== logger.unitId);
+  const others = useStored(documentsOf(pendingCollection)).data?.filter(({ unitId }) => unitId !== logger.unitId);
   return others?.map(({ unitId, setup: edits }) => (
     <Notice
       key={unitId}

@@ -5,7 +5,7 @@ import { SNAPSHOTS_KEPT, snapshotCollection, type Snapshot } from '@rtd/core/set
 import { isEqual, partition } from 'es-toolkit';
 import { DateTime } from 'luxon';
 import { useCockpit } from '../../state/contexts';
-import { useDocuments } from '../../state/stored';
+import { documentsOf, useStored } from '../../state/stored';
 import { Button } from '../../ui/Button';
 import { ListRow } from '../../ui/ListRow';
 import { Loaded } from '../../ui/Loaded';
@@ -19,7 +19,7 @@ export function BackupsPage() {
   const { logger } = useOpenSetup();
   return (
     <PageScroll>
-      <Loaded query={useDocuments(snapshotCollection)} what="backups">
+      <Loaded query={useStored(documentsOf(snapshotCollection))} what="backups">
         {(snapshots) => {
           const [own, others] = partition([...snapshots].reverse(), ({ unitId }) => unitId === logger.unitId);
           return (

@@ -19,7 +19,7 @@ import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
 import { useCockpit, useServices } from '../../state/contexts';
 import { useUnits } from '../../state/preferences';
-import { useDocuments } from '../../state/stored';
+import { documentsOf, useStored } from '../../state/stored';
 import { useToasts } from '../../state/toasts';
 import { Button, IconButton } from '../../ui/Button';
 import { ListRow } from '../../ui/ListRow';
@@ -101,7 +101,7 @@ export function PresetsPage() {
         )}
       </Panel>
       <Panel title="Your own">
-        <Loaded query={useDocuments(presetCollection)} what="presets">
+        <Loaded query={useStored(documentsOf(presetCollection))} what="presets">
           {(presets) =>
             presets.length ? (
               presets.map((preset) => <OwnPreset key={preset.id} preset={preset} />)

@@ -12,7 +12,7 @@ import { useRouter } from '../../navigation/routes';
 import { useCockpit } from '../../state/contexts';
 import { useLive } from '../../state/live';
 import { usePreference } from '../../state/preferences';
-import { useDocuments } from '../../state/stored';
+import { documentsOf, useStored } from '../../state/stored';
 import { useToasts } from '../../state/toasts';
 import { Button, IconButton } from '../../ui/Button';
 import { ListRow } from '../../ui/ListRow';
@@ -38,7 +38,7 @@ export function LapSheet({ sessionId, lap: opened, hideTimes, onClose }: LapShee
   const { toast, toastFailure } = useToasts();
   const { openScreen } = useRouter();
   const { timing } = useCockpit();
-  const stored = useDocuments(sessionLaps, sessionId).data;
+  const stored = useStored(documentsOf(sessionLaps, sessionId)).data;
   // The disk runs a moment behind the session on the dash.
   const laps = useLive((state) => (state.timing.sessionId === sessionId ? state.timing.laps : stored)) ?? [];
   const lap = laps.find((each) => holdsMoment(each, opened.halfwayMs)) ?? opened;

@@ -1,14 +1,13 @@
 import { standingsOf } from '@rtd/core/timing/laps/standings';
 import { hideTimesPreference } from '@rtd/core/timing/preferences';
 import { isLearnedTrack, lapWordOn, type Track } from '@rtd/core/tracks/track';
-import { useQuery } from '@tanstack/react-query';
 import MapIcon from 'lucide-react-native/icons/map';
 import Pencil from 'lucide-react-native/icons/pencil';
 import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useRouter } from '../../navigation/routes';
 import { useCockpit } from '../../state/contexts';
-import { useLive } from '../../state/live';
+import { useLive, useLiveEvery } from '../../state/live';
 import { usePreference } from '../../state/preferences';
 import { TrackMap } from '../../tracks/map/TrackMap';
 import { LiveCar } from '../../tracks/outline/LiveCar';
@@ -29,14 +28,9 @@ export function MapPanel({ track, onChangeTrack }: { track: Track; onChangeTrack
   );
   const { trail } = useCockpit().timing;
   const isUnmapped = track.outline.length === 0;
-  const driven = useQuery({
-    queryKey: ['trail'],
-    queryFn: trail,
-    enabled: isUnmapped,
-    refetchInterval: 1000,
-    structuralSharing: false,
-  });
-  const lines = useDrivenLine(isUnmapped ? driven.data : undefined);
+  const readAtMs = useLiveEvery(1000, ({ sessionMs }) => (isUnmapped ? sessionMs : null));
+  const driven = useMemo(() => (readAtMs === null ? undefined : trail()), [readAtMs, trail]);
+  const lines = useDrivenLine(isUnmapped ? driven : undefined);
   const edit = () => openScreen('TrackEditor', {});
   return (
     <Panel gap={0} style={{ flexGrow: 1, padding: 0 }}>

@@ -1,7 +1,7 @@
-import { useQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { useParams } from '../../navigation/routes';
 import { useCockpit } from '../../state/contexts';
+import { useStored } from '../../state/stored';
 import { Loaded } from '../../ui/Loaded';
 import { Screen } from '../../ui/Screen';
 import { loadSubject } from './loadSubject';
@@ -10,7 +10,7 @@ import { TrackEditor } from './TrackEditor';
 export function TrackEditorScreen() {
   const cockpit = useCockpit();
   const params = useParams<'TrackEditor'>() ?? {};
-  const query = useQuery({ queryKey: ['trackEditor', params], queryFn: () => loadSubject(cockpit, params), gcTime: 0 });
+  const query = useStored({ queryKey: ['trackEditor', params], read: () => loadSubject(cockpit, params), gcTime: 0 });
   const { refetch } = query;
   // A new track may be left open during its first run, so its path is read again when the car parks.
   useEffect(() => {

@@ -2,7 +2,6 @@ import { formatMeasure, type UnitChoice } from '@rtd/core/channels/display';
 import { ownTracks } from '@rtd/core/tracks/library';
 import { listTracks, searchTracks, type Listing } from '@rtd/core/tracks/search';
 import { isOwnTrack, type Track } from '@rtd/core/tracks/track';
-import { useQuery } from '@tanstack/react-query';
 import { compact } from 'es-toolkit';
 import Check from 'lucide-react-native/icons/check';
 import Search from 'lucide-react-native/icons/search';
@@ -10,6 +9,7 @@ import { useState, type ReactNode } from 'react';
 import { FlatList } from 'react-native';
 import { useCockpit } from '../../state/contexts';
 import { useUnits } from '../../state/preferences';
+import { useStored, writesToShelf } from '../../state/stored';
 import { Icon } from '../../ui/Icon';
 import { ListRow } from '../../ui/ListRow';
 import { Loaded } from '../../ui/Loaded';
@@ -40,9 +40,10 @@ export function TrackPicker({ onPick, onClose, currentId, footer }: TrackPickerP
   const { tracks, place } = useCockpit().timing;
   const units = useUnits();
   const [search, setSearch] = useState('');
-  const query = useQuery({
-    queryKey: ['documents', ownTracks.name, '', 'with the library'],
-    queryFn: async () => listTracks(await tracks.list(), place()),
+  const query = useStored({
+    queryKey: ['trackListings'],
+    follows: writesToShelf(ownTracks),
+    read: async () => listTracks(await tracks.list(), place()),
     structuralSharing: false,
     gcTime: 0,
   });

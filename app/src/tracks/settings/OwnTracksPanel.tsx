@@ -9,7 +9,7 @@ import Trash from 'lucide-react-native/icons/trash';
 import { useRouter } from '../../navigation/routes';
 import { useCockpit, useServices } from '../../state/contexts';
 import { useUnits } from '../../state/preferences';
-import { useDocuments } from '../../state/stored';
+import { documentsOf, useStored } from '../../state/stored';
 import { useToasts } from '../../state/toasts';
 import { Button, IconButton } from '../../ui/Button';
 import { ListRow } from '../../ui/ListRow';
@@ -25,7 +25,7 @@ export function OwnTracksPanel() {
   const shelf = useCockpit().documents.of(ownTracks);
   const { files } = useServices();
   const units = useUnits();
-  const query = useDocuments(ownTracks);
+  const query = useStored(documentsOf(ownTracks));
 
   async function importFile() {
     const [file] = await files.pick();

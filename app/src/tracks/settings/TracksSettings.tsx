@@ -1,7 +1,7 @@
 import { countOf } from '@rtd/core/channels/numbers';
 import { LIBRARY_CREDIT } from '@rtd/core/tracks/track';
-import { useQuery } from '@tanstack/react-query';
 import { useCockpit } from '../../state/contexts';
+import { useStored } from '../../state/stored';
 import { Button } from '../../ui/Button';
 import { ListRow } from '../../ui/ListRow';
 import { Loaded } from '../../ui/Loaded';
@@ -14,7 +14,7 @@ import { TilesPanel } from './TilesPanel';
 
 export function TracksSettings() {
   const { edition } = useCockpit().timing.tracks;
-  const query = useQuery({ queryKey: LIBRARY_QUERY, queryFn: edition, structuralSharing: false });
+  const query = useStored({ queryKey: LIBRARY_QUERY, read: edition, structuralSharing: false });
   const { update, isUpdating } = useLibraryUpdate();
   return (
     <Screen title="Tracks and maps" narrow>
