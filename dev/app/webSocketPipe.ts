@@ -1,8 +1,8 @@
 import { openLink } from '@rtd/core/links/openLink';
-import type { LoggerTransport } from '@rtd/core/links/transport';
+import type { Transport } from '@rtd/core/links/transport';
 
 /** Raw bytes over a WebSocket, as a browser has no TCP. The address is a path on the page's own origin. */
-export const webSocketPipe: LoggerTransport = {
+export const webSocketPipe: Transport = {
   open: (path, listener, signal) =>
     openLink(listener, signal, async ({ onBytes, onLost, defer }) => {
       const socket = new WebSocket(location.origin.replace(/^http/, 'ws') + path);

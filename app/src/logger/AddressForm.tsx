@@ -1,5 +1,5 @@
 import { messageOf } from '@rtd/core/base/errors';
-import { tidyAddress, USUAL_ADDRESS } from '@rtd/core/links/address';
+import { tidyAddress, USUAL_ADDRESS } from '@rtd/core/logger/address';
 import { useState } from 'react';
 import { useCockpit } from '../state/contexts';
 import { Button } from '../ui/Button';

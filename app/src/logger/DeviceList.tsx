@@ -1,5 +1,6 @@
 import type { LinkKind } from '@rtd/core/links/transport';
 import { isSameDevice, knownLoggersPreference } from '@rtd/core/logger/devices';
+import { WANTED_LOGGER } from '@rtd/core/logger/wantedLogger';
 import { useCockpit, useServices } from '../state/contexts';
 import { usePreference } from '../state/preferences';
 import { Button } from '../ui/Button';
@@ -29,7 +30,7 @@ export function DeviceList({ link }: { link: LinkKind }) {
         <ListRow
           key={device.address}
           icon={icon}
-          tone={device.isLogger ? undefined : 'muted'}
+          tone={device.isWanted ? undefined : 'muted'}
           title={device.name}
           detail={device.address}
           trailing={
@@ -68,6 +69,6 @@ function AllowButton({ link }: { link: LinkKind }) {
 export function ChooseButton({ link }: { link: LinkKind }) {
   const { connection, transports } = useCockpit();
   const choose = transports[link]?.choose;
-  const pick = () => choose?.().then((chosen) => chosen && connection.connect({ ...chosen, link }));
+  const pick = () => choose?.(WANTED_LOGGER).then((chosen) => chosen && connection.connect({ ...chosen, link }));
   return choose && <Button icon={LINKS[link].icon} label={`Choose a ${LINKS[link].name} device`} onPress={pick} />;
 }

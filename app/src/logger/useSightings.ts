@@ -1,6 +1,7 @@
 import { problemOf, type LinkProblem } from '@rtd/core/links/problems';
 import { untilAborted, within } from '@rtd/core/links/signals';
 import type { SearchingTransport, Sighting } from '@rtd/core/links/transport';
+import { WANTED_LOGGER } from '@rtd/core/logger/wantedLogger';
 import { sortBy } from 'es-toolkit';
 import { useEffect, useState } from 'react';
 import { useServices } from '../state/contexts';
@@ -10,8 +11,8 @@ const LOOK_AGAIN_MS = 2000;
 /** Loggers come first, and otherwise rows stay where they appeared, so that none moves under a finger. */
 function withSighting(sightings: Sighting[], sighting: Sighting) {
   const others = sightings.filter(({ address }) => address !== sighting.address);
-  const isNews = !sightings.some((seen) => seen.address === sighting.address && (seen.isLogger || !sighting.isLogger));
-  return isNews ? sortBy([...others, sighting], [({ isLogger }) => !isLogger]) : sightings;
+  const isNews = !sightings.some((seen) => seen.address === sighting.address && (seen.isWanted || !sighting.isWanted));
+  return isNews ? sortBy([...others, sighting], [({ isWanted }) => !isWanted]) : sightings;
 }
 
 /** Looks for devices for as long as it is mounted. */
@@ -26,7 +27,11 @@ export function useSightings(transport: SearchingTransport) {
     async function keepLooking() {
       while (!signal.aborted) {
         const stopTimer = clock.after(LOOK_AGAIN_MS / 4, () => setProblem(null));
-        const scan = transport.scan((sighting) => setSightings((seen) => withSighting(seen, sighting)), signal);
+        const scan = transport.scan(
+          (sighting) => setSightings((seen) => withSighting(seen, sighting)),
+          signal,
+          WANTED_LOGGER,
+        );
         setProblem(await scan.then(() => null, problemOf));
         stopTimer();
         await within(clock, LOOK_AGAIN_MS, signal, untilAborted);

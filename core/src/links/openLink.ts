@@ -13,7 +13,7 @@ export interface Wiring extends Omit<LinkListener, 'onClosed'> {
   defer(undo: () => unknown): void;
 }
 
-/** Keeps the promises of LoggerTransport for every adapter: one close, nothing after it, and nothing left behind. */
+/** Keeps the promises of Transport for every adapter: one close, nothing after it, and nothing left behind. */
 export function openLink(
   listener: LinkListener,
   signal: AbortSignal,
@@ -52,7 +52,8 @@ export function openLink(
       phase = 'open';
       resolve({
         route,
-        write: (bytes) => (phase === 'open' ? write(bytes) : Promise.reject(new LinkError('lost'))),
+        write: (bytes) =>
+          phase === 'open' ? write(bytes) : Promise.reject(new LinkError('lost', 'The link has closed.')),
         close: () => end('requested'),
       });
     }

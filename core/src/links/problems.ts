@@ -6,7 +6,7 @@ const MESSAGES = {
   locationOff: 'Location is off.',
   several: 'Several loggers are nearby.',
   notChosen: 'The device has not been chosen on this page.',
-  unreachable: 'The logger cannot be reached.',
+  unreachable: 'The device cannot be reached.',
   notALogger: 'That device is not a logger.',
   otherLogger: 'A different logger answered.',
   silent: 'The logger did not answer.',
@@ -30,20 +30,3 @@ export class LinkError extends UserError {
 
 /** A device library's own errors all mean the same to a racer. */
 export const problemOf = (error: unknown) => (error instanceof LinkError ? error.problem : 'unreachable');
-
-const REFUSALS: Record<number, string | undefined> = {
-  0: 'it has no such command',
-  [-1]: 'a value is wrong or missing',
-  [-2]: 'the message is malformed',
-  [-3]: 'it cannot do that over this link',
-};
-
-/** The logger answered with a result code other than 1. */
-export class LoggerRefusal extends UserError {
-  readonly rc: number;
-
-  constructor(rc: number) {
-    super(`The logger refused: ${REFUSALS[rc] ?? 'it gave no reason'}.`);
-    this.rc = rc;
-  }
-}

@@ -1,23 +1,22 @@
 import type { Stop } from '../base/listeners.ts';
 import { onAbort } from './signals.ts';
-import type { SearchingTransport, Sighting } from './transport.ts';
 
-interface Watcher {
-  onSighting(sighting: Sighting): void;
+interface Watcher<Heard> {
+  onHeard(heard: Heard): void;
   onFailure(error: unknown): void;
 }
 
-/** A radio runs one scan at a time, and both the search and the list of devices want it. */
-export function sharedScan(start: (watcher: Watcher) => Stop): SearchingTransport['scan'] {
-  const watchers = new Set<Watcher>();
+/** A radio runs one scan at a time, and each search and list of devices wants it. */
+export function sharedScan<Heard>(start: (watcher: Watcher<Heard>) => Stop) {
+  const watchers = new Set<Watcher<Heard>>();
   let stop: Stop | undefined;
-  const everyone: Watcher = {
-    onSighting: (sighting) => watchers.forEach((watcher) => watcher.onSighting(sighting)),
+  const everyone: Watcher<Heard> = {
+    onHeard: (heard) => watchers.forEach((watcher) => watcher.onHeard(heard)),
     onFailure: (error) => watchers.forEach((watcher) => watcher.onFailure(error)),
   };
 
-  return async (onSighting, signal) => {
-    const watcher: Watcher = { onSighting, onFailure() {} };
+  return async (onHeard: (heard: Heard) => void, signal: AbortSignal) => {
+    const watcher: Watcher<Heard> = { onHeard, onFailure() {} };
     try {
       await new Promise<void>((resolve, reject) => {
         watcher.onFailure = reject;

@@ -1,7 +1,8 @@
 import * as fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { UserError } from '../base/errors.ts';
-import { parseAddress, sightingInBeacon, tidyAddress } from '../links/address.ts';
+import { parseAddress } from '../links/address.ts';
+import { LOGGER_ON_WIFI, readBeacon, tidyAddress } from './address.ts';
 import { identityOf } from './identity.ts';
 import { pushOf, saysLogging } from './status.ts';
 import { line, listOf, numbered, readCapture, sparse } from './testing/wire.ts';
@@ -66,15 +67,16 @@ test('messages of any shape are read or ignored', async () => {
 });
 
 test('any typed address is refused plainly, or keeps its meaning when tidied', async () => {
+  const { usualAddress } = LOGGER_ON_WIFI;
   const typed = fc.oneof(fc.string(), fc.ipV4(), fc.stringMatching(/^[\d.:a[\]/ ]{1,20}$/));
   await fc.assert(
     fc.property(typed, (text) => {
       const tidy = resultOrUserError(() => tidyAddress(text));
-      if (tidy) expect(parseAddress(tidy)).toEqual(parseAddress(text));
+      if (tidy) expect(parseAddress(tidy, usualAddress)).toEqual(parseAddress(text, usualAddress));
     }),
   );
 });
 
 test('a stray datagram is no logger', async () => {
-  await fc.assert(fc.property(fc.uint8Array(), (datagram) => sightingInBeacon(datagram, '127.0.0.1') === undefined));
+  await fc.assert(fc.property(fc.uint8Array(), (datagram) => readBeacon(datagram, '127.0.0.1') === undefined));
 });

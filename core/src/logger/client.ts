@@ -3,10 +3,13 @@ import { z } from 'zod';
 import type { Clock } from '../base/clock.ts';
 import { createListeners, type Subscribe } from '../base/listeners.ts';
 import { createTurns } from '../base/turns.ts';
-import { LinkError, LoggerRefusal } from '../links/problems.ts';
-import type { Link, LinkListener, LoggerTransport } from '../links/transport.ts';
+import { Unrecognised } from '../links/gatt.ts';
+import { LinkError } from '../links/problems.ts';
+import type { Link, LinkListener, Transport } from '../links/transport.ts';
 import { zeroCounts, type LinkCounts } from './counts.ts';
 import { createLineReader, encodeMessage, type Message } from './lines.ts';
+import { LoggerRefusal } from './refusal.ts';
+import { WANTED_LOGGER } from './wantedLogger.ts';
 
 interface Patience {
   /** For each try. It starts again while the reply is still arriving. */
@@ -37,7 +40,7 @@ export interface LoggerClient extends Requester, Pick<Link, 'route' | 'close'> {
 }
 
 interface Opening extends Pick<LinkListener, 'onCharacteristics'> {
-  transport: LoggerTransport;
+  transport: Transport;
   address: string;
   clock: Clock;
   signal?: AbortSignal;
@@ -84,7 +87,10 @@ export async function openClient(opening: Opening): Promise<LoggerClient> {
   }
 
   const listener = { onBytes: lines.take, onClosed, onCharacteristics: opening.onCharacteristics };
-  const link = await transport.open(address, listener, signal, route);
+  const link = await transport.open(address, listener, signal, WANTED_LOGGER, route).catch((error) => {
+    // Only a logger has ever given a route.
+    throw error instanceof Unrecognised ? new LinkError(route ? 'silent' : 'notALogger') : error;
+  });
 
   const whileOpen = <T>(work: () => Promise<T>) =>
     inTurn(() => {

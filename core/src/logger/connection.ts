@@ -5,7 +5,7 @@ import { createListeners, type Stop, type Subscribe } from '../base/listeners.ts
 import { watched, type Watched } from '../base/watched.ts';
 import type { Preferences } from '../database/preferences.ts';
 import { LinkError, problemOf, type LinkProblem } from '../links/problems.ts';
-import { hasLoggerName, type LinkKind, type Transports } from '../links/transport.ts';
+import type { LinkKind, Transports } from '../links/transport.ts';
 import type { Frame, SourceState } from '../sources/source.ts';
 import type { LoggerClient } from './client.ts';
 import { zeroCounts, type LinkCounts } from './counts.ts';
@@ -15,6 +15,7 @@ import { meet, type LastMet } from './meet.ts';
 import { createRetrySchedule, findOnlyLogger } from './search.ts';
 import type { LoggerStatus, Push } from './status.ts';
 import { startStream, type StreamListener } from './stream.ts';
+import { hasLoggerName } from './wantedLogger.ts';
 
 export interface ConnectionPorts {
   transports: Transports;

@@ -1,6 +1,7 @@
 import { z } from 'zod';
-import { LinkError, LoggerRefusal } from '../links/problems.ts';
+import { LinkError } from '../links/problems.ts';
 import type { Requester } from './client.ts';
+import { LoggerRefusal } from './refusal.ts';
 
 /** Below it, the same CAN mapping can give another number, so Setup is read-only. */
 export const MINIMUM_FIRMWARE = '2.19.0';

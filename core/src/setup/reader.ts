@@ -1,8 +1,9 @@
 import { pickBy } from 'es-toolkit';
 import { UserError, type Job } from '../base/errors.ts';
-import { LoggerRefusal, problemOf } from '../links/problems.ts';
+import { problemOf } from '../links/problems.ts';
 import type { Requester } from '../logger/client.ts';
 import { ignoreRefusal, type Capabilities } from '../logger/identity.ts';
+import { LoggerRefusal } from '../logger/refusal.ts';
 import { isObject } from './json.ts';
 import type { LoggerConfig, Section } from './section.ts';
 import { SECTIONS } from './sections/index.ts';

@@ -1,8 +1,8 @@
 import { readFileSync } from 'node:fs';
 import { describe, expect, test } from 'vitest';
 import { hasReferenceData, referencePath } from '../../../test/support/referenceData.ts';
-import { LoggerRefusal } from '../links/problems.ts';
 import { identify } from '../logger/identity.ts';
+import { LoggerRefusal } from '../logger/refusal.ts';
 import { statusSchema } from '../logger/status.ts';
 import { decode, matches, parseBytes } from './can/mapping.ts';
 import { adopt } from './files/adopt.ts';

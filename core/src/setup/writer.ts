@@ -1,8 +1,8 @@
 import { compact, partition, sumBy } from 'es-toolkit';
 import { z } from 'zod';
 import { messageOf, throwIfCancelled, UserError } from '../base/errors.ts';
-import { LoggerRefusal } from '../links/problems.ts';
 import { isFirmwareBefore, MINIMUM_FIRMWARE, type LoggerIdentity } from '../logger/identity.ts';
+import { LoggerRefusal } from '../logger/refusal.ts';
 import { listed } from './fields.ts';
 import type { ConfigLink } from './reader.ts';
 import { changesBetween, messagesFor, refuseProblems, reviewEdits } from './review.ts';

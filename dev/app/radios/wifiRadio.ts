@@ -1,6 +1,6 @@
 import type { TcpSockets } from '@rtd/app/src/connection/adapters/tcpPipe';
 import type { Datagrams } from '@rtd/app/src/connection/adapters/wifi';
-import { LOGGER_PORT, USUAL_ADDRESS } from '@rtd/core/links/address';
+import { LOGGER_PORT, USUAL_ADDRESS } from '@rtd/core/logger/address';
 import { hearDevices, type Paddock } from './paddock';
 
 type Listener = (...details: unknown[]) => void;

@@ -1,4 +1,5 @@
-import { findLoggerPipe, NORDIC_UART } from '@rtd/core/logger/gatt';
+import { findPipe, NORDIC_UART, Unrecognised, wholeUuid } from '@rtd/core/links/gatt';
+import { WANTED_LOGGER } from '@rtd/core/logger/wantedLogger';
 import { noop, uniq } from 'es-toolkit';
 import { describe, expect, test, vi } from 'vitest';
 import { simulatedBleRadio } from '../../../../dev/app/radios/bleRadio';
@@ -14,7 +15,8 @@ import { webSerialTransport } from './webSerial';
 import { wifiTransport } from './wifi';
 
 const never = new AbortController().signal;
-const open = (transport, address = 'one') => transport.open(address, { onBytes: noop, onClosed: noop }, never);
+const open = (transport, address = 'one', wanted = WANTED_LOGGER) =>
+  transport.open(address, { onBytes: noop, onClosed: noop }, never, wanted);
 
 describe('permissions', () => {
   test.each([
@@ -35,7 +37,7 @@ describe('permissions', () => {
   test('without them neither Bluetooth library is touched', async () => {
     const refused = { isGranted: async () => false };
     for (const transport of [bleTransport(() => null, testClock(), refused), classicTransport(null, refused)]) {
-      await expect(transport.scan(noop, never)).rejects.toMatchObject({ problem: 'denied' });
+      await expect(transport.scan(noop, never, WANTED_LOGGER)).rejects.toMatchObject({ problem: 'denied' });
       await expect(open(transport)).rejects.toMatchObject({ problem: 'denied' });
     }
   });
@@ -76,7 +78,7 @@ describe('BLE', () => {
       },
     };
     const [{ route }] = await Promise.all([
-      findLoggerPipe(device, clock, { defer: noop }, lastRoute),
+      findPipe(device, { clock, wiring: { defer: noop }, wanted: WANTED_LOGGER.ble, lastRoute }),
       clock.advance(9000),
     ]);
     return { route, probed: uniq(probed), listening: [...listeners.keys()] };
@@ -92,7 +94,7 @@ describe('BLE', () => {
     const radio = vi.mockObject(simulatedBleRadio(barePaddock()), { spy: true });
     const transport = bleTransport(() => radio, testClock());
     const [search, list] = [new AbortController(), new AbortController()];
-    const scans = [search, list].map(({ signal }) => transport.scan(noop, signal));
+    const scans = [search, list].map(({ signal }) => transport.scan(noop, signal, WANTED_LOGGER));
     await expect.poll(() => radio.startDeviceScan).toHaveBeenCalled();
     search.abort();
     await scans[0];
@@ -128,7 +130,74 @@ describe('Wi-Fi', () => {
   });
 });
 
+describe('a device that is no logger', () => {
+  const NAVIGATION = wholeUuid('1819');
+  const RECEIVER = {
+    isItsName: (name) => name.includes('GPS'),
+    ble: { services: [NAVIGATION], createRecogniser: () => (bytes) => String(bytes).startsWith('$G') },
+    wifi: { usualAddress: { host: 'receiver.test', port: 1818 } },
+    serial: { baudRate: 4800 },
+  };
+
+  async function seenBy(transport, wanted, count) {
+    const [seen, scan] = [new Map(), new AbortController()];
+    const note = ({ address, isWanted }) => seen.set(address, isWanted).size === count && scan.abort();
+    await transport.scan(note, scan.signal, wanted);
+    return Object.fromEntries(seen);
+  }
+
+  test.each([
+    ['BLE', (paddock) => bleTransport(() => simulatedBleRadio(paddock), testClock())],
+    ['classic Bluetooth', (paddock) => classicTransport(simulatedClassicRadio(paddock))],
+  ])('over %s, two searches at once each know their own', async (_name, create) => {
+    const nearby = [
+      { id: 'one', name: 'RaceCapture' },
+      { id: 'two', name: 'Roof GPS' },
+    ];
+    const transport = create({ devices: async () => nearby });
+    expect(await Promise.all([WANTED_LOGGER, RECEIVER].map((wanted) => seenBy(transport, wanted, 2)))).toEqual([
+      { one: true, two: false },
+      { one: false, two: true },
+    ]);
+  });
+
+  test('over BLE, one that only speaks is heard on the standard service that was named, and is sent nothing', async () => {
+    const [clock, heard, listeners] = [testClock(), [], new Set()];
+    const device = {
+      characteristics: [{ service: NAVIGATION, uuid: wholeUuid('2a67'), notifies: true, writes: null }],
+      listen: async (_from, onBytes) => listeners.add(onBytes) && noop,
+      write: vi.fn(),
+    };
+    const wiring = { defer: noop, onBytes: (bytes) => heard.push(String(bytes)) };
+    await expect(findPipe(device, { clock, wiring, wanted: WANTED_LOGGER.ble })).rejects.toThrow(Unrecognised);
+
+    clock.every(1000, () => listeners.forEach((onBytes) => onBytes(Buffer.from(`$GNRMC,${clock.monotonicMs()}`))));
+    await Promise.all([findPipe(device, { clock, wiring, wanted: RECEIVER.ble }), clock.advance(3000)]);
+    expect(heard).toEqual(['$GNRMC,2000', '$GNRMC,3000']);
+    expect(device.write).not.toHaveBeenCalled();
+  });
+
+  test('over Wi-Fi it has its own port, and with no beacon nothing listens for one', async () => {
+    const sockets = vi.mockObject(simulatedTcpSockets(barePaddock()), { spy: true });
+    const transport = wifiTransport(sockets, null);
+    for (const wanted of [RECEIVER, WANTED_LOGGER]) await open(transport, 'one.test', wanted);
+    expect(sockets.createConnection.mock.calls.map(([{ port }]) => port)).toEqual([1818, 7223]);
+    expect(await seenBy(transport, RECEIVER, 1)).toEqual({});
+  });
+
+  test('on a serial port it has its own speed, and does not change the logger’s addresses', async () => {
+    const ports = [{ usbVendorId: 0x1546 }, {}, { usbVendorId: 0x16d0 }].map((info) => ({
+      getInfo: () => info,
+      open: ({ baudRate }) => Promise.reject(new Error(`${info.usbVendorId.toString(16)} at ${baudRate}`)),
+    }));
+    const transport = webSerialTransport({ getPorts: async () => ports });
+    expect(await seenBy(transport, WANTED_LOGGER, 3)).toEqual({ 'USB port 1': true, 'Bluetooth port 1': false });
+    await expect(open(transport, 'USB port 1')).rejects.toThrow('16d0 at 115200');
+    await expect(open(transport, 'USB port 1', RECEIVER)).rejects.toThrow('1546 at 4800');
+  });
+});
+
 test('closing a browser’s device list is no error', async () => {
   const requestPort = () => Promise.reject(new DOMException('No port selected by the user.', 'NotFoundError'));
-  expect(await webSerialTransport({ requestPort, getPorts: async () => [] }).choose()).toBeNull();
+  expect(await webSerialTransport({ requestPort, getPorts: async () => [] }).choose(WANTED_LOGGER)).toBeNull();
 });

@@ -1,9 +1,9 @@
 import type { Clock } from '@rtd/core/base/clock';
+import { findPipe, type GattDevice } from '@rtd/core/links/gatt';
 import { CONNECT_WITHIN_MS, openLink } from '@rtd/core/links/openLink';
 import { LinkError } from '@rtd/core/links/problems';
 import { sharedScan } from '@rtd/core/links/sharedScan';
-import { hasLoggerName, type SearchingTransport } from '@rtd/core/links/transport';
-import { findLoggerPipe, type GattDevice } from '@rtd/core/logger/gatt';
+import { sightingByName, type SearchingTransport } from '@rtd/core/links/transport';
 import { fromByteArray, toByteArray } from 'base64-js';
 import { noop, once } from 'es-toolkit';
 import type { BleErrorCode, BleManager, ConnectionPriority, ScanMode, State } from 'react-native-ble-plx';
@@ -80,12 +80,12 @@ export function bleTransport(
     if (state !== 'PoweredOn') throw new LinkError(state === 'Unauthorized' ? 'denied' : 'off');
   }
 
-  const scan = sharedScan(({ onSighting, onFailure }) => {
+  const scan = sharedScan<{ id: string; name: string }>(({ onHeard, onFailure }) => {
     radio()
       .startDeviceScan(null, { allowDuplicates: true, scanMode: QUICKEST_SCAN }, (error, device) => {
         if (error) return onFailure(error.errorCode === LOCATION_IS_OFF ? new LinkError('locationOff') : error);
         const name = device?.localName ?? device?.name;
-        if (device && name) onSighting({ address: device.id, name, isLogger: hasLoggerName(name) });
+        if (device && name) onHeard({ id: device.id, name });
       })
       .catch(onFailure);
     return () => radio().stopDeviceScan().catch(noop);
@@ -93,9 +93,13 @@ export function bleTransport(
 
   return {
     askPermission: permission?.ask ?? (async () => (await settledState(radio())) !== 'Unauthorized'),
-    scan: (onSighting, signal) => requireRadio().then(() => scan(onSighting, signal)),
-    open: (id, listener, signal, route) =>
+    async scan(onSighting, signal, wanted) {
+      await requireRadio();
+      await scan(({ id, name }) => onSighting(sightingByName(id, name, wanted)), signal);
+    },
+    open: (id, listener, signal, { ble: wanted } = {}, lastRoute) =>
       openLink(listener, signal, async (wiring) => {
+        if (!wanted) throw new LinkError('unreachable');
         await requireRadio();
         wiring.defer(() => radio().cancelDeviceConnection(id));
         // Our timer sleeps with a suspended app, so the request stays open and the logger's return wakes an iPhone.
@@ -104,7 +108,7 @@ export function bleTransport(
         const watch = radio().onDeviceDisconnected(id, () => wiring.onLost());
         wiring.defer(() => watch.remove());
         await radio().requestConnectionPriorityForDevice(id, QUICKEST_LINK).catch(noop);
-        return findLoggerPipe(await explore(radio(), id), clock, wiring, route);
+        return findPipe(await explore(radio(), id), { clock, wiring, wanted, lastRoute });
       }),
   };
 }

@@ -1,6 +1,6 @@
 import { openLink } from '@rtd/core/links/openLink';
 import { LinkError } from '@rtd/core/links/problems';
-import { hasLoggerName, type SearchingTransport } from '@rtd/core/links/transport';
+import { sightingByName, type SearchingTransport } from '@rtd/core/links/transport';
 import { fromByteArray } from 'base64-js';
 import type BluetoothClassic from 'react-native-bluetooth-classic';
 import { requirePermission, type LinkPermission } from './permission';
@@ -29,10 +29,10 @@ export function classicTransport(radio: ClassicRadio, permission?: LinkPermissio
 
   return {
     askPermission: permission?.ask,
-    async scan(onSighting) {
+    async scan(onSighting, _signal, wanted) {
       await requireRadio();
       for (const { address, name } of await radio.getBondedDevices()) {
-        onSighting({ address, name, isLogger: hasLoggerName(name) });
+        onSighting(sightingByName(address, name, wanted));
       }
     },
     open: (address, listener, signal) =>

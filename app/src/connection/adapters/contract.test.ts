@@ -1,4 +1,5 @@
 import { clockOf } from '@rtd/core/base/clock';
+import { WANTED_LOGGER } from '@rtd/core/logger/wantedLogger';
 import { range } from 'es-toolkit';
 import { setImmediate as settle } from 'node:timers/promises';
 import { describe, expect, test } from 'vitest';
@@ -23,19 +24,19 @@ describe.each(Object.entries(TRANSPORTS))('%s', (_name, create) => {
   async function found() {
     const logger = barePaddock();
     const transport = create(logger);
-    await transport.choose?.();
+    await transport.choose?.(WANTED_LOGGER);
     const [scan, opening] = [new AbortController(), new AbortController()];
     let sighting;
-    await transport.scan((seen) => scan.abort((sighting = seen)), scan.signal);
+    await transport.scan((seen) => scan.abort((sighting = seen)), scan.signal, WANTED_LOGGER);
     const [heard, closes] = [[], []];
     const listener = { onBytes: (bytes) => heard.push(...bytes), onClosed: (reason) => closes.push(reason) };
-    const open = () => transport.open(sighting.address, listener, opening.signal);
+    const open = () => transport.open(sighting.address, listener, opening.signal, WANTED_LOGGER);
     return { logger, sighting, heard, closes, open, opening };
   }
 
   test('finds a logger without talking to it', async () => {
     const { sighting, logger } = await found();
-    expect(sighting).toMatchObject({ name: 'RaceCapture', isLogger: true });
+    expect(sighting).toMatchObject({ name: 'RaceCapture', isWanted: true });
     expect(logger.tries).toBe(0);
   });
 

@@ -1,20 +1,11 @@
 /// <reference types="web-bluetooth" />
 import type { Clock } from '@rtd/core/base/clock';
+import { findPipe, SMALLEST_MTU, type GattDevice } from '@rtd/core/links/gatt';
 import { CONNECT_WITHIN_MS, openLink } from '@rtd/core/links/openLink';
 import { LinkError } from '@rtd/core/links/problems';
-import { hasLoggerName, type GattCharacteristic, type SearchingTransport } from '@rtd/core/links/transport';
-import { findLoggerPipe, NORDIC_UART, SMALLEST_MTU, type GattDevice } from '@rtd/core/logger/gatt';
+import { sightingByName, type GattCharacteristic, type SearchingTransport } from '@rtd/core/links/transport';
+import type { Wanted } from '@rtd/core/links/wanted';
 import { nullIfDismissed } from './chooser';
-
-/** A browser shows only the services that are asked for by name. These are the serial ones of common BLE modules. */
-const SERIAL_SERVICES = [
-  NORDIC_UART,
-  0xffe0,
-  0xfff0,
-  0xabf0,
-  '49535343-fe7d-4ae5-8fa9-9fafd205e455',
-  '2456e1b9-26e2-8f83-e744-f34f01e9d701',
-];
 
 const describe = ({ service, uuid, properties }: BluetoothRemoteGATTCharacteristic): GattCharacteristic => ({
   service: service.uuid,
@@ -46,26 +37,24 @@ async function explore(server: BluetoothRemoteGATTServer): Promise<GattDevice> {
   };
 }
 
-const sightingOf = ({ id, name }: BluetoothDevice) => ({
-  address: id,
-  name: name ?? 'Unnamed device',
-  isLogger: hasLoggerName(name ?? ''),
-});
+const sightingOf = ({ id, name }: BluetoothDevice, wanted: Wanted) =>
+  sightingByName(id, name ?? 'Unnamed device', wanted);
 
 export function webBluetoothTransport(bluetooth: Pick<Bluetooth, 'requestDevice'>, clock: Clock): SearchingTransport {
   // A page may reach only the devices that were chosen since it loaded.
   const chosen = new Map<string, BluetoothDevice>();
   return {
-    scan: async (onSighting) => chosen.forEach((device) => onSighting(sightingOf(device))),
-    async choose() {
-      const device = await bluetooth
-        .requestDevice({ acceptAllDevices: true, optionalServices: SERIAL_SERVICES })
-        .catch(nullIfDismissed);
+    scan: async (onSighting, _signal, wanted) => chosen.forEach((device) => onSighting(sightingOf(device, wanted))),
+    async choose(wanted) {
+      // A browser shows only the services that are asked for by name.
+      const optionalServices = [...(wanted.ble?.services ?? [])];
+      const device = await bluetooth.requestDevice({ acceptAllDevices: true, optionalServices }).catch(nullIfDismissed);
       if (device) chosen.set(device.id, device);
-      return device && sightingOf(device);
+      return device && sightingOf(device, wanted);
     },
-    open: (id, listener, signal, route) =>
+    open: (id, listener, signal, { ble: wanted } = {}, lastRoute) =>
       openLink(listener, signal, async (wiring) => {
+        if (!wanted) throw new LinkError('unreachable');
         const server = chosen.get(id)?.gatt;
         if (!server) throw new LinkError('notChosen');
         const onLost = () => wiring.onLost();
@@ -73,7 +62,7 @@ export function webBluetoothTransport(bluetooth: Pick<Bluetooth, 'requestDevice'
         await server.connect().finally(clock.after(CONNECT_WITHIN_MS, onLost));
         server.device.addEventListener('gattserverdisconnected', onLost);
         wiring.defer(() => server.device.removeEventListener('gattserverdisconnected', onLost));
-        return findLoggerPipe(await explore(server), clock, wiring, route);
+        return findPipe(await explore(server), { clock, wiring, wanted, lastRoute });
       }),
   };
 }

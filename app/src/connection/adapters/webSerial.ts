@@ -2,36 +2,47 @@
 import { openLink } from '@rtd/core/links/openLink';
 import { LinkError } from '@rtd/core/links/problems';
 import type { SearchingTransport, Sighting } from '@rtd/core/links/transport';
+import type { Wanted } from '@rtd/core/links/wanted';
+import { omit, partition } from 'es-toolkit';
 import { nullIfDismissed } from './chooser';
 
-const LOGGER_USB = { usbVendorId: 0x16d0, usbProductId: 0x07f1 };
 const SERIAL_PROFILE = { bluetoothServiceClassId: '00001101-0000-1000-8000-00805f9b34fb' };
-const OPTIONS = { baudRate: 115_200, bufferSize: 1 << 16 };
+const BUFFER_BYTES = 1 << 16;
 
 /** A browser gives a port no name or number, so its place among those of its kind has to do. */
-function sightingsOf(ports: SerialPort[]): (Sighting & { port: SerialPort })[] {
-  const isUsb = (port: SerialPort) => port.getInfo().usbVendorId === LOGGER_USB.usbVendorId;
-  return ports.map((port) => {
-    const number = ports.filter((other) => isUsb(other) === isUsb(port)).indexOf(port) + 1;
-    const address = `${isUsb(port) ? 'USB' : 'Bluetooth'} port ${number}`;
-    return { port, address, name: isUsb(port) ? 'RaceCapture' : 'Paired device', isLogger: isUsb(port) };
+function sightingsOf(ports: SerialPort[], wanted: Wanted): (Sighting & { port: SerialPort })[] {
+  const usb = wanted.serial?.usb;
+  const [wired, paired] = partition(ports, (port) => port.getInfo().usbVendorId !== undefined);
+  const likely = wired.filter((port) => !usb || port.getInfo().usbVendorId === usb.usbVendorId);
+  const numbered = (kind: string, name: string, isWanted: boolean) => (port: SerialPort, index: number) => ({
+    port,
+    address: `${kind} port ${index + 1}`,
+    name,
+    isWanted,
   });
+  return [
+    ...likely.map(numbered('USB', usb?.name ?? 'USB device', usb !== undefined)),
+    ...paired.map(numbered('Bluetooth', 'Paired device', false)),
+  ];
 }
 
 /** USB, and on a computer also a paired classic Bluetooth module. */
 export function webSerialTransport(serial: Pick<Serial, 'getPorts' | 'requestPort'>): SearchingTransport {
-  const allowed = async () => sightingsOf(await serial.getPorts());
+  const allowed = async (wanted: Wanted) => sightingsOf(await serial.getPorts(), wanted);
   return {
-    scan: async (onSighting) => (await allowed()).forEach(({ port: _, ...sighting }) => onSighting(sighting)),
-    async choose() {
-      const chosen = await serial.requestPort({ filters: [LOGGER_USB, SERIAL_PROFILE] }).catch(nullIfDismissed);
-      return (await allowed()).find(({ port }) => port === chosen) ?? null;
+    scan: async (onSighting, _signal, wanted) =>
+      (await allowed(wanted)).forEach(({ port: _, ...sighting }) => onSighting(sighting)),
+    async choose(wanted) {
+      const usb = wanted.serial?.usb;
+      const filters = usb && [omit(usb, ['name']), SERIAL_PROFILE];
+      const chosen = await serial.requestPort({ filters }).catch(nullIfDismissed);
+      return (await allowed(wanted)).find(({ port }) => port === chosen) ?? null;
     },
-    open: (address, listener, signal) =>
+    open: (address, listener, signal, wanted = {}) =>
       openLink(listener, signal, async ({ onBytes, onLost, defer }) => {
-        const port = (await allowed()).find((sighting) => sighting.address === address)?.port;
-        if (!port) throw new LinkError('unreachable');
-        await port.open(OPTIONS);
+        const port = (await allowed(wanted)).find((sighting) => sighting.address === address)?.port;
+        if (!port || !wanted.serial) throw new LinkError('unreachable');
+        await port.open({ baudRate: wanted.serial.baudRate, bufferSize: BUFFER_BYTES });
         defer(() => port.close());
         const [reader, writer] = [port.readable!.getReader(), port.writable!.getWriter()];
         // A port stays open while either stream is locked.

@@ -1,6 +1,6 @@
-import { LOGGER_PORT, sightingInBeacon } from '@rtd/core/links/address';
 import { sharedScan } from '@rtd/core/links/sharedScan';
 import type { SearchingTransport } from '@rtd/core/links/transport';
+import { memoize } from 'es-toolkit';
 import type UdpSockets from 'react-native-udp';
 import { tcpPipe, type TcpSockets } from './tcpPipe';
 
@@ -15,23 +15,30 @@ interface DatagramEvents {
 const isWithoutWifi = (error: unknown) =>
   error instanceof Error && error.message.includes('Interface wifi unreachable');
 
-/** The logger's network has no internet, so Android would send an unbound socket over mobile data. */
+/** A device's own network has no internet, so Android would send an unbound socket over mobile data. */
 export function wifiTransport(sockets: TcpSockets, datagrams: Datagrams): SearchingTransport {
   const [bound, unbound] = [tcpPipe(sockets, { interface: 'wifi' }), tcpPipe(sockets)];
+  const scanOf = memoize((port: number) =>
+    sharedScan<{ bytes: Uint8Array; sender: string }>(({ onHeard, onFailure }) => {
+      const socket = datagrams.createSocket({ type: 'udp4', reusePort: true });
+      const events = socket as unknown as DatagramEvents;
+      events.on('error', onFailure);
+      events.on('message', (bytes, { address }) => onHeard({ bytes, sender: address }));
+      socket.bind(port);
+      return () => socket.close();
+    }),
+  );
   return {
     // A phone that is itself the hotspot has joined no Wi-Fi to bind to.
     open: (...link) =>
       bound.open(...link).catch((error) => (isWithoutWifi(error) ? unbound.open(...link) : Promise.reject(error))),
-    scan: sharedScan(({ onSighting, onFailure }) => {
-      const socket = datagrams.createSocket({ type: 'udp4', reusePort: true });
-      const events = socket as unknown as DatagramEvents;
-      events.on('error', onFailure);
-      events.on('message', (bytes, sender) => {
-        const sighting = sightingInBeacon(bytes, sender.address);
-        if (sighting) onSighting(sighting);
-      });
-      socket.bind(LOGGER_PORT);
-      return () => socket.close();
-    }),
+    async scan(onSighting, signal, wanted) {
+      const beacon = wanted.wifi?.beacon;
+      if (!beacon) return;
+      await scanOf(beacon.port)(({ bytes, sender }) => {
+        const device = beacon.read(bytes, sender);
+        if (device) onSighting({ ...device, isWanted: true });
+      }, signal);
+    },
   };
 }

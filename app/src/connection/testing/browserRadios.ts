@@ -1,4 +1,4 @@
-import { NORDIC_UART } from '@rtd/core/logger/gatt';
+import { NORDIC_UART } from '@rtd/core/links/gatt';
 
 /** Stands in for `navigator.serial`, with real streams and the rule that a locked port cannot close. */
 export function simulatedSerial(paddock, id) {
