@@ -1,8 +1,9 @@
-import { ruleFor, rulesPreference, withRule, type Rule } from '@rtd/core/alarms/rule';
+import { fitRules, ruleFor, withRule, type Fitted } from '@rtd/core/alarms/fitting';
+import { rulesPreference, type Rule } from '@rtd/core/alarms/rule';
 import { suggestRules } from '@rtd/core/alarms/suggestions';
 import { describeRule } from '@rtd/core/alarms/wording';
 import type { Channel } from '@rtd/core/channels/channel';
-import { labelOf } from '@rtd/core/channels/labels';
+import { absenceOf, labelOf } from '@rtd/core/channels/labels';
 import { unheardChannel } from '@rtd/core/dash/gauge';
 import { useState, type ReactNode } from 'react';
 import { ChannelSelect, useChannels } from '../channels/ChannelSelect';
@@ -23,22 +24,23 @@ export function AlarmsScreen() {
   const choice = useUnits();
   const [edited, setEdited] = useState<Channel>();
   const isHeard = readings.measured.get().length > 0;
-  const suggested = suggestRules(channels, rules, choice);
-  const save = (rule: Rule) => preferences.set(rulesPreference, withRule(preferences.get(rulesPreference), rule));
+  const own = fitRules(rules, channels);
+  const suggested = fitRules(suggestRules(channels, rules, choice), channels);
+  const save = (rule: Rule) =>
+    preferences.set(rulesPreference, withRule(preferences.get(rulesPreference), rule, channels));
 
-  function row(stored: Rule, action: (rule: Rule, channel: Channel, title: string) => ReactNode) {
-    const heard = channels.find(({ name }) => name === stored.channel);
-    const channel = heard ?? { ...unheardChannel(stored.channel, stored.units), precision: 1 };
-    const rule = ruleFor([stored], channel);
+  function row(fitted: Fitted, action: (rule: Rule, channel: Channel, title: string) => ReactNode) {
+    const { rule, channel: heard } = fitted;
+    const channel = heard ?? { ...unheardChannel(rule.channel, rule.units), precision: 1 };
     const title = labelOf(channel.name);
     const isGone = isHeard && !heard;
     return (
       <Row key={channel.name}>
         <ListRow
-          title={isGone ? `${title} (no longer sent)` : title}
+          title={isGone ? `${title} ${absenceOf(channel.name, channels)}` : title}
           tone={isGone ? 'warn' : undefined}
           detail={describeRule(rule, channel, choice)}
-          onPress={rules.includes(stored) ? () => setEdited(channel) : undefined}
+          onPress={own.includes(fitted) ? () => setEdited(channel) : undefined}
           style={{ flex: 1 }}
         />
         {action(rule, channel, title)}
@@ -50,8 +52,8 @@ export function AlarmsScreen() {
     <Screen title="Alarms" subtitle="A rule watches its channel on every screen, with or without a gauge." narrow>
       <Panel title="Rules">
         {rules.length === 0 && <Text tone="muted">Nothing is being watched yet.</Text>}
-        {rules.map((stored) =>
-          row(stored, (rule, channel, title) => (
+        {own.map((fitted) =>
+          row(fitted, (rule, channel, title) => (
             <Button label="Try" aria-label={`Try ${title}`} onPress={() => alarms.tryOut(rule, channel)} />
           )),
         )}
@@ -60,16 +62,21 @@ export function AlarmsScreen() {
       </Panel>
       {suggested.length > 0 && (
         <Panel title="Suggested for this car">
-          {suggested.map((stored) =>
-            row(stored, (_rule, _channel, title) => (
-              <Button label="Add" aria-label={`Add ${title}`} onPress={() => save(stored)} />
+          {suggested.map((fitted) =>
+            row(fitted, (rule, _channel, title) => (
+              <Button label="Add" aria-label={`Add ${title}`} onPress={() => save(rule)} />
             )),
           )}
           <Text kind="small">These are starting points. Your engine builder knows the right limits.</Text>
         </Panel>
       )}
       {edited && (
-        <RuleEditor channel={edited} rule={ruleFor(rules, edited)} onSave={save} onClose={() => setEdited(undefined)} />
+        <RuleEditor
+          channel={edited}
+          rule={ruleFor(rules, edited, channels)}
+          onSave={save}
+          onClose={() => setEdited(undefined)}
+        />
       )}
     </Screen>
   );

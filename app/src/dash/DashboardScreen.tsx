@@ -10,6 +10,7 @@ import { PitBar } from '../race/PitBar';
 import { usePreference } from '../state/preferences';
 import { BottomBar } from './BottomBar';
 import { EditMode } from './editor/EditMode';
+import { useFitted } from './gauges/useFitted';
 import { KeepAwake } from './KeepAwake';
 import { Pages } from './screens/Pages';
 import { Welcome } from './Welcome';
@@ -37,9 +38,12 @@ function Dash() {
   const { isLocked } = useDriveLock();
   const [isEditing, setEditing] = useState(false);
   const screen = screens.find(({ id }) => id === page) ?? screens.at(0);
+  const gauges = useFitted(screen?.gauges);
   if (isEditing && (isLocked || !screen)) setEditing(false);
 
   if (!screen) return <Welcome />;
   if (isEditing) return <EditMode screen={screen} onDone={() => setEditing(false)} />;
-  return <Pages screens={screens} screen={screen} onEdit={isLocked ? undefined : () => setEditing(true)} />;
+  return (
+    <Pages screens={screens} screen={{ ...screen, gauges }} onEdit={isLocked ? undefined : () => setEditing(true)} />
+  );
 }

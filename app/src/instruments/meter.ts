@@ -1,13 +1,15 @@
-import { ruleFor, type Rule } from '@rtd/core/alarms/rule';
+import { ruleFor } from '@rtd/core/alarms/fitting';
+import type { Rule } from '@rtd/core/alarms/rule';
 import type { Channel } from '@rtd/core/channels/channel';
 import { displayOf, type Display } from '@rtd/core/channels/display';
 import { labelOf } from '@rtd/core/channels/labels';
 import { formatNumber } from '@rtd/core/channels/numbers';
-import { inUnits, rangeOf, unheardChannel } from '@rtd/core/dash/gauge';
+import { rangeOf, unheardChannel } from '@rtd/core/dash/gauge';
 import type { Gauge } from '@rtd/core/dash/screens';
 import { isLapTiming } from '@rtd/core/timing/timeChannels';
 import { clamp } from 'es-toolkit';
 import { use, useMemo } from 'react';
+import { useChannels } from '../channels/ChannelSelect';
 import { useLive } from '../state/live';
 import { useUnits } from '../state/preferences';
 import { RaisedContext, SourcesContext } from './Instruments';
@@ -21,7 +23,7 @@ export interface Meter {
   min: number;
   max: number;
   redline: number | null;
-  /** The logger has been heard, and does not send it. */
+  /** The logger has been heard, and does not send it in units that the gauge can use. */
   isGone: boolean;
   isHidden: boolean;
   /** NaN when stale or hidden. */
@@ -33,26 +35,24 @@ export interface Meter {
 export const inWholeNumbers = (display: Display): Display =>
   display.isTime ? display : { ...display, format: (value) => formatNumber(display.toShown(value), 0) };
 
+/** The gauge must have been fitted to the channels. */
 export function useMeter(name: string, gauge?: Gauge): Meter {
   const { readings, rules, hidesTimes = false } = use(SourcesContext)!;
   const choice = useUnits();
-  const measured = useLive((state) => state.measuredChannels);
-  const computed = useLive((state) => state.computedChannels);
-  const heard = [...computed, ...measured].find((channel) => channel.name === name);
-  const isGone = !heard && measured.length > 0;
+  const channels = useChannels();
+  const heard = channels.find((channel) => channel.name === name && channel.units === (gauge ?? channel).units);
+  const isGone = useLive((state) => state.measuredChannels.length > 0) && !heard;
 
   return useMemo(() => {
     const channel = heard ?? unheardChannel(name, gauge?.units);
-    const { min, max, redline } = gauge
-      ? inUnits(gauge, channel.units)
-      : { ...rangeOf(channel, choice), redline: null };
+    const { min, max, redline } = gauge ?? { ...rangeOf(channel, choice), redline: null };
     const display = displayOf(channel, choice);
     const isHidden = hidesTimes && isLapTiming(channel);
     return {
       channel,
       label: gauge?.label || labelOf(name),
       display: gauge?.isRounded ? inWholeNumbers(display) : display,
-      rule: ruleFor(rules ?? [], channel),
+      rule: ruleFor(rules ?? [], channel, channels),
       min,
       max,
       redline,
@@ -61,7 +61,7 @@ export function useMeter(name: string, gauge?: Gauge): Meter {
       read: () => (isHidden ? NaN : readings.value(name)),
       fractionOf: (value) => clamp((value - min) / (max - min), 0, 1),
     };
-  }, [name, gauge, heard, isGone, readings, rules, hidesTimes, choice]);
+  }, [name, gauge, channels, heard, isGone, readings, rules, hidesTimes, choice]);
 }
 
 export const useAlarmOn = (names: readonly string[]) =>

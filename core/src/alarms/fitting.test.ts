@@ -30,11 +30,17 @@ test("a channel's own rule comes first, and a second sensor of the same kind doe
   expect(ruleFor([rules[0]], WATER[0], channelsOf('Coolant[C] WaterTemp[C]'))).toEqual(blankRule(WATER[0]));
 });
 
+test('with the logger off, nothing says that two names are one sensor', () => {
+  const rules = [above('Coolant[C]', 110), above('WaterTemp[F]', 194)];
+  expect(ruleFor(rules, WATER[0], []).high.alarm).toBeCloseTo(90);
+  expect(ruleFor([rules[0]], WATER[0], [])).toEqual(blankRule(WATER[0]));
+});
+
 test('limits set on bare numbers stay when the user says what the numbers are', () => {
   const [oil] = correctChannels(channelsOf('OilPress[Units]'), [
     { name: 'OilPress', units: 'Units', trueUnits: 'psi' },
   ]);
-  expect(ruleFor([above('OilPress[Units]', 90)], oil)).toEqual(above('OilPress[psi]', 90));
+  expect(ruleFor([above('OilPress[Units]', 90)], oil, [oil])).toEqual(above('OilPress[psi]', 90));
 });
 
 test('a new rule for a reused name does not cost the old sensor its rule', () => {

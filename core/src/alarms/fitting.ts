@@ -35,15 +35,15 @@ export function fitRules(rules: readonly Rule[], channels: readonly Channel[]): 
   return rules.map((rule) => fitCondition(fitLimits(rule, channels, all), channels));
 }
 
-/** The rule that watches this one of `channels`, fitted to it, or a blank one. */
+/** The rule that watches this channel, fitted to it, or a blank one. If it is not among `channels`, by name alone. */
 export function ruleFor(rules: readonly Rule[], channel: Channel, channels: readonly Channel[] = []): Rule {
-  const present = [channel, ...channels.filter(({ name }) => name !== channel.name)];
+  const isPresent = channels.some(({ name, units }) => name === channel.name && units === channel.units);
   const all = rules.map(wantedBy);
   const fitted = rules
-    .filter((_, index) => findChannel([channel], all[index]))
-    .map((rule) => fitLimits(rule, present, all))
-    .find((each) => each.channel === channel);
-  return fitted ? fitCondition(fitted, present).rule : blankRule(channel);
+    .filter((rule, index) => (isPresent ? findChannel([channel], all[index]) : rule.channel === channel.name))
+    .map((rule) => fitLimits(rule, isPresent ? channels : [channel], all))
+    .find((each) => each.channel?.name === channel.name);
+  return fitted ? fitCondition(fitted, channels).rule : blankRule(channel);
 }
 
 /** Replaces the rule that watches the same one of `channels`, under whatever name. A blank rule removes it. */

@@ -1,6 +1,5 @@
 import { z } from 'zod';
 import type { Channel } from '../channels/channel.ts';
-import { convert } from '../channels/units.ts';
 import { defineCarList } from '../database/preferences.ts';
 
 export const SIDES = ['low', 'high'] as const;
@@ -46,22 +45,6 @@ export const blankRule = ({ name, units }: Pick<Channel, 'name' | 'units'>) =>
 
 export const hasLimits = ({ warn, alarm }: Rule[Side]) => warn !== null || alarm !== null;
 export const isBlank = (rule: Rule) => !hasLimits(rule.low) && !hasLimits(rule.high);
-
-/** The channel's rule with its limits in the channel's present units, or a blank one. */
-export function ruleFor(rules: readonly Rule[], channel: Pick<Channel, 'name' | 'units'>): Rule {
-  const rule = rules.find((each) => each.channel === channel.name);
-  if (!rule) return blankRule(channel);
-  const converted = (limit: number | null) => (limit === null ? null : convert(limit, rule.units, channel.units));
-  const [low, high] = SIDES.map((side) => ({ warn: converted(rule[side].warn), alarm: converted(rule[side].alarm) }));
-  return { ...rule, units: channel.units, low, high };
-}
-
-/** Replaces the channel's rule. A blank rule removes it. */
-export function withRule(rules: readonly Rule[], rule: Rule): Rule[] {
-  const isKnown = rules.some(({ channel }) => channel === rule.channel);
-  const all = isKnown ? rules.map((each) => (each.channel === rule.channel ? rule : each)) : [...rules, rule];
-  return all.filter((each) => !isBlank(each));
-}
 
 /** A converted limit carries rounding dust, which must not tip a reading that sits exactly on it. */
 const DUST = 1e-9;

@@ -56,7 +56,7 @@ export function suggestRules(channels: readonly Channel[], rules: readonly Rule[
     if (!Object.hasOwn(limits, units.toLowerCase()) || (needsEngineRunning && !when)) return [];
     const [warn, alarm] = limits[units.toLowerCase()];
     const rule = { ...blankRule({ name: channel.name, units }), [side]: { warn, alarm }, ...delays, when };
-    const problems = ruleProblems(ruleFor([rule], channel), channel.min < channel.max ? channel : undefined);
+    const problems = ruleProblems(ruleFor([rule], channel, channels), channel.min < channel.max ? channel : undefined);
     return Object.keys(problems).length ? [] : rule;
   });
   return rulesLacking(rules, usual, channels);

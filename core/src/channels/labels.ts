@@ -19,3 +19,7 @@ export function labelOf(channelName: string): string {
     .map((word) => (/^[A-Z][a-z]+$/.test(word) ? word.toLowerCase() : word));
   return upperFirst(words.map((word) => IN_FULL.get(word) ?? word).join(' '));
 }
+
+/** Why a gauge or rule finds nothing under this name. */
+export const absenceOf = (channelName: string, channels: readonly { name: string }[]) =>
+  channels.some(({ name }) => name === channelName) ? 'is now in other units' : 'is no longer sent';

@@ -3,7 +3,6 @@ import { newId } from '../base/ids.ts';
 import type { Channel } from '../channels/channel.ts';
 import { displayOf, type UnitChoice } from '../channels/display.ts';
 import { roundStep } from '../channels/scale.ts';
-import { convert } from '../channels/units.ts';
 import { gaugeSchema, type Gauge } from './screens.ts';
 import { zonesOf } from './thermal.ts';
 
@@ -39,11 +38,4 @@ export const newGauge = (fields: Binding): Gauge => gaugeSchema.parse({ id: newI
 export function watchedBy({ channel, corners }: Gauge): string[] {
   const zones = zonesOf(corners);
   return zones.length ? zones : [channel];
-}
-
-/** The same gauge, with its range in the units that its channel now comes in. */
-export function inUnits(gauge: Gauge, units: string): Gauge {
-  const converted = (value: number) => convert(value, gauge.units, units);
-  const redline = gauge.redline === null ? null : converted(gauge.redline);
-  return { ...gauge, units, min: converted(gauge.min), max: converted(gauge.max), redline };
 }

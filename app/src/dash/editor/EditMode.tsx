@@ -1,4 +1,5 @@
-import { withRule, type Rule } from '@rtd/core/alarms/rule';
+import { withRule } from '@rtd/core/alarms/fitting';
+import type { Rule } from '@rtd/core/alarms/rule';
 import { nextGauge } from '@rtd/core/dash/bindings';
 import { withItem, withMoved, type DashScreen, type Gauge } from '@rtd/core/dash/screens';
 import Check from 'lucide-react-native/icons/check';
@@ -12,6 +13,7 @@ import { useUnits } from '../../state/preferences';
 import { useToasts } from '../../state/toasts';
 import { Button, IconButton } from '../../ui/Button';
 import { useWindowClass } from '../../ui/useWindowClass';
+import { useFitted } from '../gauges/useFitted';
 import { PageTabs } from '../screens/PageTabs';
 import { EditGrid } from './EditGrid';
 import { GaugeEditor } from './GaugeEditor';
@@ -28,11 +30,12 @@ export function EditMode({ screen, onDone }: { screen: DashScreen; onDone(): voi
   const isCompact = useWindowClass().size === 'compact';
   useNoStopScreen();
   const { id, title, gauges } = screen;
+  const fitted = useFitted(gauges);
 
   const setGauges = (next: Gauge[], rules: Rule[] = []) =>
     edits.change({
       screens: withItem(edits.screens, { id, title, gauges: next }),
-      rules: rules.reduce(withRule, edits.rules),
+      rules: rules.reduce((all, rule) => withRule(all, rule, channels), edits.rules),
     });
   const without = (gone: Gauge) => gauges.filter((gauge) => gauge.id !== gone.id);
 
@@ -54,7 +57,7 @@ export function EditMode({ screen, onDone }: { screen: DashScreen; onDone(): voi
         <Button kind="plain" label="Done" icon={Check} onPress={onDone} />
       </PageTabs>
       <EditGrid
-        gauges={gauges}
+        gauges={fitted}
         onEdit={setEdited}
         onRemove={(gauge) => setGauges(without(gauge))}
         onMove={(from, to) => setGauges(withMoved(gauges, from, to)).catch(toastFailure)}
@@ -63,7 +66,7 @@ export function EditMode({ screen, onDone }: { screen: DashScreen; onDone(): voi
         <GaugeEditor
           gauge={edited}
           others={without(edited)}
-          isNew={!gauges.includes(edited)}
+          isNew={gauges.every((gauge) => gauge.id !== edited.id)}
           onSave={(gauge, rules) => setGauges(withItem(gauges, gauge), rules)}
           onClose={() => setEdited(undefined)}
         />

@@ -1,20 +1,24 @@
-import { ruleFor, ruleProblems, rulesPreference, type Rule } from '@rtd/core/alarms/rule';
-import { inUnits, unheardChannel, watchedBy } from '@rtd/core/dash/gauge';
+import { ruleFor } from '@rtd/core/alarms/fitting';
+import { ruleProblems, rulesPreference, type Rule } from '@rtd/core/alarms/rule';
+import { fitGauge } from '@rtd/core/dash/fitting';
+import { unheardChannel, watchedBy } from '@rtd/core/dash/gauge';
 import { gaugeProblems, type Gauge } from '@rtd/core/dash/screens';
 import { isEqual } from 'es-toolkit';
 import { useState } from 'react';
-import { useCockpit } from '../../state/contexts';
+import { useChannels } from '../../channels/ChannelSelect';
 import { usePreference } from '../../state/preferences';
 import { GAUGE_KINDS } from '../gauges/catalogue';
 
 /** A gauge and its channel's rule while they are edited, both in the channel's present units. */
 export function useGaugeDraft(original: Gauge, others: readonly Gauge[]) {
-  const { readings } = useCockpit();
+  const channels = useChannels();
   const [rules] = usePreference(rulesPreference);
 
-  function draftOf(gauge: Gauge) {
-    const channel = readings.channel(gauge.channel) ?? unheardChannel(gauge.channel, gauge.units);
-    return { channel, gauge: inUnits(gauge, channel.units), rule: ruleFor(rules, channel) };
+  function draftOf(stored: Gauge) {
+    const { gauge, channel: found } = fitGauge(stored, channels);
+    const named = channels.find(({ name }) => name === gauge.channel);
+    const channel = found ?? named ?? unheardChannel(gauge.channel, gauge.units);
+    return { channel, gauge: { ...gauge, units: channel.units }, rule: ruleFor(rules, channel, channels) };
   }
 
   type Draft = ReturnType<typeof draftOf>;
@@ -33,7 +37,7 @@ export function useGaugeDraft(original: Gauge, others: readonly Gauge[]) {
     if (Object.keys(problemsOf(next, [])).length === 0) setLastSound(next);
   }
 
-  const isRuleChanged = hasLimits(draft) && !isEqual(draft.rule, ruleFor(rules, draft.channel));
+  const isRuleChanged = hasLimits(draft) && !isEqual(draft.rule, ruleFor(rules, draft.channel, channels));
   return {
     ...draft,
     /** The latest draft that can be drawn. */
@@ -44,7 +48,11 @@ export function useGaugeDraft(original: Gauge, others: readonly Gauge[]) {
     changeRule: (rule: Rule) => change({ ...draft, rule }),
     changeGauge(fields: Partial<Gauge>) {
       const next = draftOf({ ...draft.gauge, ...fields });
-      change(next.channel.name === draft.channel.name ? { ...next, rule: ruleFor([draft.rule], next.channel) } : next);
+      change(
+        next.channel.name === draft.channel.name
+          ? { ...next, rule: ruleFor([draft.rule], next.channel, channels) }
+          : next,
+      );
     },
   };
 }

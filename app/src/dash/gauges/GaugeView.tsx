@@ -1,10 +1,11 @@
-import { labelOf } from '@rtd/core/channels/labels';
+import { absenceOf, labelOf } from '@rtd/core/channels/labels';
+import { fitGauge, type FittedGauge } from '@rtd/core/dash/fitting';
 import { watchedBy } from '@rtd/core/dash/gauge';
 import type { Gauge } from '@rtd/core/dash/screens';
 import { pressuresOf } from '@rtd/core/dash/thermal';
-import { memo, use } from 'react';
+import { memo, useMemo } from 'react';
 import { StyleSheet } from 'react-native';
-import { SourcesContext } from '../../instruments/Instruments';
+import { useChannels } from '../../channels/ChannelSelect';
 import { useAlarmOn, useMeter } from '../../instruments/meter';
 import { Remark, Tile, type TileProps } from '../../instruments/Tile';
 import { Fenced } from '../../ui/Fenced';
@@ -20,24 +21,25 @@ export function gaugeName({ label, type, channel }: Gauge) {
 }
 
 export function GaugeView(props: GaugeViewProps) {
-  const { gauge } = props;
+  const channels = useChannels();
+  const { gauge, channel } = useMemo(() => fitGauge(props.gauge, channels), [props.gauge, channels]);
   const hasLimits = GAUGE_KINDS.get(gauge.type)?.fields.includes('limits');
   const alarm = useAlarmOn(hasLimits ? [...watchedBy(gauge), ...pressuresOf(gauge.corners)] : []);
   return (
     <Fenced key={`${gauge.type} ${gauge.channel}`} fallback={() => <Excuse {...props} reason="Could not be drawn" />}>
-      <LiveGauge {...props} alarm={alarm} />
+      <LiveGauge {...props} {...{ gauge, channel, alarm }} />
     </Fenced>
   );
 }
 
-const LiveGauge = memo(function LiveGauge(props: GaugeViewProps & Pick<TileProps, 'alarm'>) {
-  const { gauge, hidesAside, alarm, ...size } = props;
-  const { readings } = use(SourcesContext)!;
+const LiveGauge = memo(function LiveGauge(props: GaugeViewProps & FittedGauge & Pick<TileProps, 'alarm'>) {
+  const { gauge, channel, hidesAside, alarm, ...size } = props;
+  const channels = useChannels();
   const kind = GAUGE_KINDS.get(gauge.type);
-  const meter = useMeter(watchedBy(gauge).find(readings.channel) ?? gauge.channel, gauge);
+  const meter = useMeter(channel?.name ?? gauge.channel, gauge);
   if (!kind) return <Excuse {...props} reason="Needs a newer version" />;
   if (meter.isHidden) return <Excuse {...props} reason="Times hidden" />;
-  if (meter.isGone) return <Excuse {...props} reason={`${gauge.channel} is no longer sent`} />;
+  if (meter.isGone) return <Excuse {...props} reason={`${gauge.channel} ${absenceOf(gauge.channel, channels)}`} />;
 
   const { Face, Aside, isBare } = kind;
   const face = { gauge, meter, size };
