@@ -4,7 +4,8 @@ import { describe, expect, test } from 'vitest';
 import { channel } from '../../../test/support/testCar.ts';
 import { displayOf, UNIT_SYSTEMS } from '../channels/display.ts';
 import { labelOf } from '../channels/labels.ts';
-import { inUnits, newGauge, rangeOf } from './gauge.ts';
+import { fitGauge } from './fitting.ts';
+import { newGauge, rangeOf } from './gauge.ts';
 import { placeOnGrid, nearestBox } from './grid.ts';
 import { readyMadeScreens } from './readyMade.ts';
 import { fitsOneScreen, gaugeProblems, screensSchema } from './screens.ts';
@@ -104,7 +105,10 @@ describe('gauges', () => {
   });
 
   test('a range keeps its meaning when the logger changes units', () => {
-    expect(inUnits(gauge({}), 'F')).toMatchObject({ min: expect.closeTo(32), max: expect.closeTo(212) });
+    expect(fitGauge(gauge({}), [channel('OilTemp', 'F')]).gauge).toMatchObject({
+      min: expect.closeTo(32),
+      max: expect.closeTo(212),
+    });
   });
 
   test('a screen holds sixteen cells and a strip', () => {

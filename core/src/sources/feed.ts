@@ -4,8 +4,10 @@ import { createListeners, type Subscribe } from '../base/listeners.ts';
 import { watched, type Watched } from '../base/watched.ts';
 import type { Channel } from '../channels/channel.ts';
 import { createGpsWatch, type GpsQuality } from '../channels/gps.ts';
+import { createLiveCorrections } from '../channels/liveCorrections.ts';
 import { STALE_AFTER_MS, type Readings } from '../channels/readings.ts';
 import type { Sample } from '../channels/sample.ts';
+import type { Preferences } from '../database/preferences.ts';
 import type { Gap } from '../sessions/gaps.ts';
 import { createLiveMerge } from './liveMerge.ts';
 import type { Source } from './source.ts';
@@ -28,7 +30,7 @@ export interface FeedState {
 /** The sources' frames as samples on the session clock. */
 export interface Feed {
   state: Watched<FeedState>;
-  /** Every sample. `readings` and `state` already hold it, and it may be kept. */
+  /** Every sample, as the car corrects it. `readings` and `state` already hold it, and it may be kept. */
   onSample: Subscribe<Sample>;
   /** Just before the sample that ends the gap. */
   onGap: Subscribe<Gap>;
@@ -45,6 +47,7 @@ export interface Feed {
 interface Needs {
   clock: Clock;
   faults: Faults;
+  preferences: Preferences;
   readings: Readings;
   /** The best first. */
   sources: readonly Source[];
@@ -58,11 +61,12 @@ export interface Resumed {
 
 const SILENT = { isFresh: false, isMoving: false, gps: 'none', satellites: null } as const;
 
-export function createFeed({ clock, faults, readings, sources }: Needs, resumed?: Resumed): Feed {
+export function createFeed({ clock, faults, preferences, readings, sources }: Needs, resumed?: Resumed): Feed {
   const state = watched<FeedState>({ ...SILENT, isLogging: false });
   const samples = createListeners<Sample>(faults.in('handling a sample'));
   const gaps = createListeners<Gap>(faults.in('handling a gap'));
   const ticks = createListeners<number>(faults.in('keeping time'));
+  const correct = createLiveCorrections({ preferences, faults });
   const watchGps = createGpsWatch();
   const merge = createLiveMerge({
     sourceIds: sources.map(({ id }) => id),
@@ -89,8 +93,10 @@ export function createFeed({ clock, faults, readings, sources }: Needs, resumed?
     state.set({ ...was, isFresh: true, isMoving, gps: gps.quality, satellites });
   }
 
-  function handOn(sample: Sample) {
+  function handOn(sent: Sample) {
+    let sample = sent;
     try {
+      sample = correct(sent);
       note(sample);
     } catch (error) {
       faults.in('handling a sample')(error);
