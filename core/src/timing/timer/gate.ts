@@ -1,5 +1,6 @@
 import { planeAt, RAD_PER_DEG, type LatLon } from '../../tracks/geo.ts';
 import type { Line } from '../../tracks/track.ts';
+import { fixBetween, type Fix } from '../fixes/fix.ts';
 import type { Direction } from '../laps/lap.ts';
 
 /** A crossing this near the middle of a line always counts. */
@@ -15,10 +16,21 @@ interface GateCrossing {
   direction: Direction;
 }
 
-/** A directed line. One without a heading is never crossed. */
-export function gateOf(line: Line) {
+/** A directed line. */
+export interface Gate {
+  /** Along its heading: below zero before the line. */
+  beyondM(place: LatLon): number;
+  offsetM(place: LatLon): number;
+  crossing(from: LatLon, to: LatLon): GateCrossing | undefined;
+}
+
+const OUT_OF_REACH: Gate = { beyondM: () => -Infinity, offsetM: () => Infinity, crossing: () => undefined };
+
+/** A line without a heading is never reached. */
+export function gateOf(line: Line): Gate {
+  if (line.headingDeg === undefined) return OUT_OF_REACH;
   const { toPoint } = planeAt(line);
-  const heading = (line.headingDeg ?? NaN) * RAD_PER_DEG;
+  const heading = line.headingDeg * RAD_PER_DEG;
   const [east, north] = [Math.sin(heading), Math.cos(heading)];
 
   function beyondM(place: LatLon) {
@@ -44,4 +56,9 @@ export function gateOf(line: Line) {
   return { beyondM, offsetM, crossing };
 }
 
-export type Gate = ReturnType<typeof gateOf>;
+/** Where and when the car drove forwards over the line, within this reach of its middle. A leap is no drive. */
+export function drivenOver(gate: Gate, from: Fix, to: Fix, reachM: number): Fix | undefined {
+  const crossing = to.follows === 'jump' ? undefined : gate.crossing(from, to);
+  const counts = crossing?.direction === 'forward' && Math.abs(crossing.offsetM) <= reachM;
+  return counts ? fixBetween(from, to, crossing.share) : undefined;
+}

@@ -13,8 +13,8 @@ const AWAY_M = 35;
 
 interface Split {
   gate: Gate;
-  /** Into the lap, where a wide crossing counts too. NaN if none does. */
-  dueM: number;
+  /** Into the lap, where a wide crossing counts too. Undefined if none does. */
+  dueM?: number;
 }
 
 /** One way round one track. */
@@ -29,9 +29,10 @@ export interface Course {
 export function courseFor({ id, sectors, outline, finish, hasAutoSectors }: Track, direction: Direction): Course {
   const isGated = Boolean(finish) && !hasAutoSectors;
   const route = outline.length > 0 && !isGated ? routeOf(outline) : undefined;
-  const splits = sectors.map((line) => {
-    const alongM = route?.nearest(line).alongM ?? NaN;
-    return { gate: gateOf(line), dueM: direction === 'forward' ? alongM : (route?.lengthM ?? NaN) - alongM };
+  const splits = sectors.map((line): Split => {
+    if (!route) return { gate: gateOf(line) };
+    const { alongM } = route.nearest(line);
+    return { gate: gateOf(line), dueM: direction === 'forward' ? alongM : route.lengthM - alongM };
   });
   return { trackId: id, direction, isGated, splits: direction === 'forward' ? splits : splits.reverse() };
 }
@@ -91,14 +92,20 @@ export class OpenLap {
       // The fix that ended one gap may have been a stale one, if another gap follows.
       this.hasGap ||= to.follows === 'jump' || !isHarmless(from, to) || Boolean(this.entry?.doubtMs);
     }
-    if (this.hasAllSplits) return;
-    const { gate, dueM } = this.course.splits[this.splitsMs.length];
+    const nextSplit = this.course.splits[this.splitsMs.length];
+    if (!nextSplit) return;
+    const { gate, dueM } = nextSplit;
     const crossing = gate.crossing(from, to);
     if (crossing?.direction !== this.course.direction) return;
-    const isDue = Math.abs(this.drivenM(to) - dueM) < 40 + 0.05 * dueM;
+    const isDue = dueM !== undefined && Math.abs(this.drivenM(to) - dueM) < 40 + 0.05 * dueM;
     if (Math.abs(crossing.offsetM) > SURE_WITHIN_M && !isDue) return;
     this.splitsMs.push(Math.round(fixBetween(from, to, crossing.share).trueMs - this.start.trueMs));
     this.hasGuessedSplit ||= to.follows !== 'fix';
+  }
+
+  /** Takes over the trail of the lap after it, which turned out to be its own last stretch. */
+  runOn(next: OpenLap) {
+    this.trail.push(...next.trail);
   }
 
   close(number: number, end: Fix, exit?: Crossing): DrivenLap {
@@ -106,7 +113,8 @@ export class OpenLap {
     const trail = [...this.trail.filter(({ tMs }) => tMs < end.tMs), end];
     const timeMs = Math.round(end.trueMs - start.trueMs);
     const distanceM = this.drivenM(end);
-    const isSplit = this.hasAllSplits && !this.hasGuessedSplit && this.splitsMs[this.splitsMs.length - 1] < timeMs;
+    const lastSplitMs = this.splitsMs.at(-1);
+    const isSplit = lastSplitMs !== undefined && lastSplitMs < timeMs && this.hasAllSplits && !this.hasGuessedSplit;
     const lap = {
       number,
       startMs: Math.round(start.tMs),

@@ -8,8 +8,6 @@ import { gateOf, SURE_WITHIN_M, WIDEST_M } from './gate.ts';
 
 /** A receiver that has just leapt may leap back. */
 const SHAKY_AFTER_JUMP_MS = 10_000;
-/** The error of a crossing placed inside a gap, as a share of the gap. */
-const DOUBT_SHARE = 0.05;
 
 /** The car went over the start/finish line, or past its end. */
 export interface LinePass {
@@ -20,15 +18,15 @@ export interface LinePass {
   trust: 'sure' | 'wide' | 'shaky';
 }
 
-function passAt(at: Fix, offsetM: number, doubtMs: number) {
-  const crossing = { offsetM: round(offsetM, 1), speedMps: round(at.speedMps, 1), doubtMs: round(doubtMs) };
-  return { at, crossing };
+export function crossingAt(at: Fix, offsetM: number, doubtMs: number): Crossing {
+  return { offsetM: round(offsetM, 1), speedMps: round(at.speedMps, 1), doubtMs: round(doubtMs) };
 }
 
+/** Gives a function that takes each step of the drive in turn, and finds the pass on it. */
 export function watchStartFinish({ startFinish, outline }: Track) {
   const gate = gateOf(startFinish);
   const route = outline.length > 1 ? routeOf(outline) : undefined;
-  let jumpedMs = -Infinity;
+  let jumpedMs: number | undefined;
 
   /** On a tight circuit another stretch may run past the end of the line. A pit lane may lie beside one that runs back. */
   function isOnOtherStretch(at: Fix, travelDeg: number, direction: Direction) {
@@ -46,42 +44,11 @@ export function watchStartFinish({ startFinish, outline }: Track) {
     const isWide = Math.abs(offsetM) > SURE_WITHIN_M;
     const at = fixBetween(from, to, share);
     if (isWide && isOnOtherStretch(at, bearingDeg(from, to), direction)) return undefined;
-    const hasLeapt = to.tMs - jumpedMs < SHAKY_AFTER_JUMP_MS;
+    const hasLeapt = jumpedMs !== undefined && to.tMs - jumpedMs < SHAKY_AFTER_JUMP_MS;
     const isShaky = to.follows !== 'fix' || isStanding(at) || hasLeapt;
     // The straight line across a gap says only that the line was crossed at some time in it.
-    const pass = passAt(at, offsetM, hasLeapt ? SHAKY_AFTER_JUMP_MS : to.follows === 'gap' ? to.tMs - from.tMs : 0);
-    return { ...pass, direction, trust: isShaky ? 'shaky' : isWide ? 'wide' : 'sure' };
+    const doubtMs = hasLeapt ? SHAKY_AFTER_JUMP_MS : to.follows === 'gap' ? to.tMs - from.tMs : 0;
+    const trust = isShaky ? 'shaky' : isWide ? 'wide' : 'sure';
+    return { at, crossing: crossingAt(at, offsetM, doubtMs), direction, trust };
   };
 }
-
-/**
- * The crossing hidden in a gap, found by placing both its ends on a whole lap, since the straight line between them may
- * miss the gate. A lap that was driven also tells how the time divides; an outline only how the distance does.
- */
-export function passInGap(
-  from: Fix,
-  to: Fix,
-  lap: Track['outline'] | Fix[],
-  direction: Direction,
-): LinePass | undefined {
-  if (lap.length < 2) return undefined;
-  const route = routeOf(lap);
-  const [lost, found] = [route.nearest(from), route.nearest(to)];
-  const [beforeM, afterM] = [route.lengthM - lost.alongM, found.alongM];
-  const gapMs = to.tMs - from.tMs;
-  const fastestMps = Math.max(from.speedMps, to.speedMps, 30) * 1.5;
-  const wentRound = found.alongM < lost.alongM - WIDEST_M && beforeM + afterM <= (fastestMps * gapMs) / 1000;
-  if (!wentRound || Math.max(lost.awayM, found.awayM) > WIDEST_M) return undefined;
-
-  let share: number | undefined;
-  if (isDriven(lap)) {
-    const [lostMs, foundMs] = [lost, found].map((at) => fixBetween(lap[at.index], lap[at.index + 1], at.share).trueMs);
-    const beforeMs = lap[lap.length - 1].trueMs - lostMs;
-    share = beforeMs / (beforeMs + foundMs - lap[0].trueMs || 1);
-  }
-  const at = { ...fixBetween(from, to, beforeM / (beforeM + afterM || 1), share), lat: lap[0].lat, lon: lap[0].lon };
-  const doubtMs = DOUBT_SHARE * gapMs + (1000 * (lost.awayM + found.awayM)) / Math.max(at.speedMps, 10);
-  return { ...passAt(at, 0, doubtMs), direction, trust: 'sure' };
-}
-
-const isDriven = (lap: Track['outline'] | Fix[]): lap is Fix[] => 'trueMs' in lap[0];
