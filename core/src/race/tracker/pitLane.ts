@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { defineCollection } from '../../database/documents.ts';
-import { fixBetween, isStanding, type Fix } from '../../timing/fixes/fix.ts';
+import { isStanding, type Fix } from '../../timing/fixes/fix.ts';
 import { gateOf, type Gate } from '../../timing/timer/gate.ts';
 import { bearingDeg, roundedPlace, stepM, type LatLon } from '../../tracks/geo.ts';
 import { routeOf } from '../../tracks/route.ts';
@@ -8,7 +8,8 @@ import { lineSchema, MOST_OUTLINE_POINTS, trackSchema, type Line, type Track } f
 
 /** A shorter way off the racing line was a lay-by. */
 const SHORTEST_LANE_M = 50;
-const GATE_REACH_M = 30;
+/** How far to each side a pit line reaches. */
+export const PIT_LINE_REACH_M = 30;
 const ON_PATH_M = 10;
 const BESIDE_CIRCUIT_M = 40;
 
@@ -61,13 +62,6 @@ function mappedLines({ pitEntry, pitExit, outline }: Track, isReversed: boolean)
   });
 }
 
-/** Where and when the car drove over a pit line. */
-export function crossingOf(gate: Gate, from: Fix, to: Fix): Fix | undefined {
-  const crossing = to.follows === 'jump' ? undefined : gate.crossing(from, to);
-  const counts = crossing?.direction === 'forward' && Math.abs(crossing.offsetM) <= GATE_REACH_M;
-  return counts ? fixBetween(from, to, crossing.share) : undefined;
-}
-
 const hasPassed = (gate: Gate, drive: readonly Fix[]) =>
   gate.beyondM(drive[drive.length - 1]) >= 0 && drive.slice(1).some((fix, index) => gate.crossing(drive[index], fix));
 
@@ -82,8 +76,8 @@ export function pitLaneOf(track: Track, learned: LearnedLane | undefined, isReve
     entry: gateOf(entry),
     exit: gateOf(exit),
     spanM: stepM(entry, exit),
-    /** NaN until the lane has been driven. */
-    awayM: (place: LatLon) => path?.nearest(place).awayM ?? NaN,
+    /** Undefined until the lane has been driven. */
+    awayM: (place: LatLon) => path?.nearest(place).awayM,
     /**
      * From the end of this drive, and never more than the car must go: off the way that it has left by before, a
      * straight line. A box beyond the mapped exit has only the learned one ahead of it, or none.

@@ -1,258 +1,210 @@
-import { isEqual } from 'es-toolkit';
-import { isStanding, STANDING_BELOW_MPS, type Fix } from '../../timing/fixes/fix.ts';
-import { GAP_AFTER_MS } from '../../timing/fixes/fixChecks.ts';
-import type { Track } from '../../tracks/track.ts';
+import type { Fix } from '../../timing/fixes/fix.ts';
+import { drivenOver } from '../../timing/timer/gate.ts';
 import type { PitRules } from '../rules.ts';
 import type { Sighting } from '../stops/stop.ts';
-import { allowanceMs, isHaltInPits, type Circuit } from './halt.ts';
-import { Passage } from './passage.ts';
-import { crossingOf, laneDriven, pitLaneOf, type LearnedLane } from './pitLane.ts';
-import { racingLineOf, thinned } from './racingLine.ts';
-import { edgeMs, FASTEST_LANE_MPS, RecentDrive } from './recentDrive.ts';
-import { isOddlySlow, passedMs, SILENT_AFTER_MS, Visit, type Moment } from './visit.ts';
+import { corrected, resumed, startedByHand } from './byHand.ts';
+import { placed } from './detour.ts';
+import { endedAtPitExit, endedByDrivingOn, endedByParking, haltedAgain, isOnItsWayOut, isOver } from './ending.ts';
+import type { Evidence } from './evidence.ts';
+import { Lookout } from './lookout.ts';
+import { isMove, isSilence, SILENT_AFTER_MS, Speedometer, type Moment } from './moment.ts';
+import { moved } from './motion.ts';
+import { measured, stepPassage, type Passage } from './passage.ts';
+import { laneDriven, PIT_LINE_REACH_M, type LearnedLane, type PitLane } from './pitLane.ts';
+import { confirmedByHalt, confirmedByLane, isBeyondDoubt, isDisproved, SHORTEST_HALT_MS } from './proof.ts';
+import { thinned } from './racingLine.ts';
+import { FASTEST_LANE_MPS, RecentDrive } from './recentDrive.ts';
+import { hasBecomeStop, isSlow, mayBeCorner, outlastsSilence, slowSpellBetween, wasTooShort } from './slowSpell.ts';
+import { StopList, type StopListener } from './stopList.ts';
+import { circuitOf, hasPits, type Circuit, type Venue } from './venue.ts';
+import { isListed, type EndedVisit, type Visit } from './visit.ts';
 
-interface Venue {
-  track?: Track | null;
-  /** The fixes of `typicalLaps`. */
-  laps: Fix[][];
-  isReversed?: boolean;
-  learned?: LearnedLane;
-}
-
-interface PitListener {
-  /** A stop has appeared or changed. */
-  onStop(stop: Sighting): void;
-  /** What had appeared was no stop after all. */
-  onWithdrawn(id: string): void;
+interface PitListener extends StopListener {
   onLearned?(lane: LearnedLane): void;
 }
 
-const LOOK_EVERY_MS = 500;
-const HALT_MS = 1000;
-const PADDOCK_M = 30;
-
-/** Finds pit stops in a drive, live or stored. It never looks ahead, and time is an input. */
+/**
+ * Finds pit stops in a drive, live or stored. It never looks ahead, and time is an input.
+ *
+ * It holds the visit under way and puts the questions in order. The answers are pure functions: slowSpell.ts says what
+ * makes a slow spell a stop, proof.ts what confirms it, and ending.ts what ends it.
+ */
 export class PitTracker {
   rules: PitRules;
   private readonly listener: PitListener;
+  private readonly list: StopList;
+  private readonly speedometer = new Speedometer();
+  private readonly lookout = new Lookout();
+  private readonly drive = new RecentDrive();
   private venue: Venue = { laps: [] };
   private circuit?: Circuit;
-  private last?: Moment;
-  private looked?: Fix;
-  private readonly recent = new RecentDrive();
-  /** Slow spells that were listed before there was a lap to compare them with. */
-  private unchecked: { id: string; fixes: Fix[] }[] = [];
-  private statedMps = NaN;
-  private hasHadPosition = false;
-  private hasDriven = false;
+  private hasGoneOut = false;
   private passage?: Passage;
   private visit?: Visit;
-  private told?: Sighting;
 
   constructor(rules: PitRules, listener: PitListener) {
     this.rules = rules;
     this.listener = listener;
+    this.list = new StopList(listener);
   }
 
   setVenue(venue: Venue) {
-    const { track, laps, learned, isReversed = false } = (this.venue = venue);
-    const line = track && racingLineOf(laps, track.outline);
-    this.circuit = track && line ? { track, line, lane: pitLaneOf(track, learned, isReversed) } : undefined;
-    if (track?.finish && this.visit && !this.visit.proof) {
-      this.withdraw(this.visit);
+    this.venue = venue;
+    this.circuit = circuitOf(venue);
+    if (!hasPits(venue) && this.visit && !this.visit.proof) {
+      this.list.withdraw(this.visit);
       this.visit = undefined;
     }
-    if (!line || laps.length === 0) return;
-    for (const { id, fixes } of this.unchecked.splice(0)) {
-      const odd = fixes.filter((fix) => isOddlySlow(fix.speedMps, line(fix)));
-      if (odd.length < fixes.length / 3) this.listener.onWithdrawn(id);
-    }
+    if (this.circuit && venue.laps.length > 0) this.list.withdrawCorners(this.circuit.line);
   }
 
   takeFix(fix: Fix) {
-    const from = this.last?.fix;
-    if (!isStanding(fix) || !from || !isStanding(from)) {
-      this.hasHadPosition ||= from !== undefined;
-      if (fix.speedMps > FASTEST_LANE_MPS && !this.visit) this.recent.forget();
-      this.recent.add(fix);
-      if (from) this.watchLines(from, fix);
+    const before = this.speedometer.latest;
+    const from = before?.fix;
+    if (!from || isMove(from, fix)) {
+      const isRacing = !this.visit && fix.speedMps > FASTEST_LANE_MPS;
+      if (isRacing) this.drive.restartAt(fix);
+      else this.drive.add(fix);
+      if (from && this.circuit?.lane) this.watchPitLines(this.circuit.lane, from, fix);
     }
-    this.step({ tMs: fix.tMs, speedMps: fix.speedMps, fix });
+    const now = this.speedometer.takeFix(fix);
+    this.step(before ?? now, now);
   }
 
-  /** The speed channel, which counts only while there are no fixes. A lost receiver repeats itself or says zero. */
+  /** The speed channel, which counts only while there are no fixes. */
   takeSpeed(tMs: number, speedMps: number) {
-    if (!(speedMps >= 0)) return;
-    const isAlive = !this.hasHadPosition || (speedMps > 0 && Math.abs(speedMps - this.statedMps) > 0);
-    this.statedMps = speedMps;
-    if (isAlive && (!this.last?.fix || tMs - this.last.tMs > GAP_AFTER_MS)) this.step({ tMs, speedMps });
+    const before = this.speedometer.latest;
+    const now = this.speedometer.takeSpeed(tMs, speedMps);
+    if (now) this.step(before ?? now, now);
   }
 
   /** Time passes, with or without samples. A car whose logger dies while it stands is still standing. */
   tick(nowMs: number) {
-    if (this.visit && this.visit.haltedAtMs !== null) this.review(this.visit, nowMs);
+    if (!this.visit || this.visit.halt.phase === 'none') return;
+    this.visit = this.reviewed(this.visit, nowMs);
+    this.list.show(this.visit);
   }
 
   /** Starts a stop by hand. */
   start(nowMs: number) {
-    const isRolling = this.last && this.last.speedMps >= STANDING_BELOW_MPS;
-    this.visit = Object.assign(new Visit(nowMs), {
-      proof: 'hand',
-      isListed: true,
-      haltedAtMs: isRolling ? null : nowMs,
-    });
-    this.tell(this.visit);
+    this.visit = startedByHand(nowMs, this.speedometer.latest);
+    this.list.show(this.visit);
   }
 
-  /** Carries on with a running stop that the user has corrected, or that the app was killed in. */
+  /** Carries on with a running stop that the crew has corrected, or that the app was killed in. */
   resume(stop: Sighting) {
-    if (this.visit?.id !== stop.id) this.visit = Object.assign(new Visit(stop.startMs), { hasSlowed: true });
-    this.visit.adopt(stop);
+    this.visit = this.visit?.id === stop.id ? corrected(this.visit, stop) : resumed(stop);
   }
 
   /** Says no more of this stop, unless it is unconfirmed and the car goes on into the pits. */
   dismiss(id: string) {
-    if (this.visit?.id === id) this.visit.isDismissed = true;
+    if (this.visit?.id === id) this.visit = { ...this.visit, isDismissed: true };
   }
 
   /** The drive is over. */
   finish(nowMs: number) {
-    if (this.visit) this.close(this.visit, nowMs, this.visit.endMs === null && this.visit.fastSinceMs === undefined);
-  }
-
-  /** Waiting to go out is no stop, and a point-to-point course has no pits. */
-  private get isArmed() {
-    return this.rules.enabled && this.hasDriven && !this.venue.track?.finish;
-  }
-
-  private step(now: Moment) {
-    const [before = now, entryMps] = [this.last, this.rules.entrySpeedKmh / 3.6];
-    this.last = now;
-    this.visit?.move(before, now, this.rules);
-    if (this.visit && now.tMs - before.tMs > SILENT_AFTER_MS) this.bridgeSilence(this.visit, before);
-
-    if (now.speedMps >= entryMps) this.hasDriven = true;
-    else if (!this.visit && this.isArmed) {
-      this.visit = new Visit(passedMs(before, now, entryMps));
-      this.visit.move(now, now, this.rules);
-    }
-    if (now.fix) this.look(now.fix);
     if (!this.visit) return;
-    this.review(this.visit, now.tMs);
-    if (this.visit.isOver(now, this.rules, this.passage !== undefined)) this.close(this.visit, now.tMs);
+    if (isOnItsWayOut(this.visit)) this.driveOn(this.visit, nowMs);
+    else this.close(endedByParking(this.visit, nowMs));
   }
 
-  /** A silence makes no slow corner into a stop. One that the car stood through is a stop with the logger off. */
-  private bridgeSilence(visit: Visit, before: Moment) {
-    if (visit.stationaryMs > SILENT_AFTER_MS && visit.haltedAtMs === null) this.judgeHalt(visit, before);
-    else if (!visit.isListed && !visit.proof && visit.haltedAtMs === null) this.visit = undefined;
+  /** Waiting to go out is no stop. */
+  private get isArmed() {
+    return this.rules.enabled && this.hasGoneOut && hasPits(this.venue);
   }
 
-  private watchLines(from: Fix, to: Fix) {
-    const { visit, circuit: { lane } = {} } = this;
-    if (!lane) return;
-    const isInPits = visit?.proof !== undefined;
-    const entry = !isInPits && crossingOf(lane.entry, from, to);
-    if (entry) this.passage = new Passage(lane, entry);
-    if (this.passage && !isInPits && to.speedMps > FASTEST_LANE_MPS) this.passage.entry = to;
+  private get evidence(): Evidence {
+    const { rules, circuit, passage, drive } = this;
+    return { rules, circuit, passage, drive, hasHadPosition: this.speedometer.hasHadPosition };
+  }
 
-    const exit = (this.passage || isInPits) && crossingOf(lane.exit, from, to);
-    if (exit && visit) {
-      this.doubtDriveThrough(visit, exit);
-      if (visit.proof && exit.tMs > visit.startMs) {
-        visit.moveOff(exit.tMs);
-        visit.endMs = exit.tMs;
-      }
+  private watchPitLines(lane: PitLane, from: Fix, to: Fix) {
+    if (!this.visit?.proof) {
+      this.passage = stepPassage(this.passage, lane, from, to);
+      return;
     }
-    if (exit || (!isInPits && this.passage?.hasMissedExit(to))) this.passage = undefined;
+    const exit = drivenOver(lane.exit, from, to, PIT_LINE_REACH_M);
+    if (!exit) return;
+    const visit = this.withdrawIfDisproved(this.visit, exit);
+    this.visit = visit.proof ? endedAtPitExit(visit, exit.tMs) : visit;
+    this.passage = undefined;
   }
 
-  private doubtDriveThrough(visit: Visit, at: Fix) {
-    if (visit.proof === 'lane' && this.passage && !this.passage.wasMostlyInLane(at)) this.withdraw(visit);
+  /** First what the speed says, then the place, then the time that has passed. */
+  private step(before: Moment, now: Moment) {
+    const { rules } = this;
+    this.visit &&= moved(this.visit, before, now, rules);
+    if (this.visit && isSilence(before, now)) this.visit = this.afterSilence(this.visit, before);
+    if (!isSlow(now, rules)) this.hasGoneOut = true;
+    else if (!this.visit && this.isArmed) this.visit = slowSpellBetween(before, now, rules);
+
+    if (now.fix) this.lookAround(now.fix);
+    if (!this.visit) return;
+
+    this.visit = this.reviewed(this.visit, now.tMs);
+    this.list.show(this.visit);
+    if (isOver(this.visit, now, rules, this.passage)) this.driveOn(this.visit, now.tMs);
   }
 
-  /** Finding the racing line is the costly part, so it is done only now and then, and only when it matters. */
-  private look(fix: Fix) {
-    const { circuit, passage, looked = fix } = this;
-    const matters = this.visit || (passage && fix.speedMps <= FASTEST_LANE_MPS);
-    if (!circuit || !matters) return void (this.looked = undefined);
-    if (looked !== fix && (fix.tMs - looked.tMs < LOOK_EVERY_MS || (isStanding(fix) && isStanding(looked)))) return;
-    this.looked = fix;
-    const driven = { drivenM: fix.odometerM - looked.odometerM, drivenMs: fix.tMs - looked.tMs };
-    const look = { ...circuit.line(fix), ...driven, speedMps: fix.speedMps };
-    passage?.see(fix, look);
-    if (passage?.isInLane && this.isArmed && !this.visit?.proof) {
-      this.visit ??= new Visit(passage.entry.tMs);
-      this.visit.prove('lane', passage.entry.tMs);
-    }
-    this.visit?.see(look);
+  private lookAround(fix: Fix) {
+    const mayBePitting = this.visit || (this.passage && fix.speedMps <= FASTEST_LANE_MPS);
+    if (!mayBePitting || !this.circuit) return this.lookout.rest();
+    const look = this.lookout.look(fix, this.circuit.line);
+    if (!look) return;
+    this.passage &&= measured(this.passage, look);
+    if (this.passage && this.isArmed) this.visit = confirmedByLane(this.visit, this.passage);
+    this.visit &&= placed(this.visit, look);
   }
 
-  private review(visit: Visit, nowMs: number) {
-    const hasHalted = visit.haltedAtMs !== null && nowMs - visit.haltedAtMs >= HALT_MS;
-    if (hasHalted && !visit.isHaltJudged && this.last) {
-      visit.isHaltJudged = true;
-      this.judgeHalt(visit, this.last);
-    }
-    visit.isListed ||= visit.isStopAt(nowMs, this.circuit?.lane !== undefined);
-    this.tell(visit);
+  /** A car that has stood, and is rolling when it is heard again, made its halt with the logger off. */
+  private afterSilence(visit: Visit, lastHeard: Moment): Visit | undefined {
+    if (visit.halt.phase === 'none' && visit.stationaryMs > SILENT_AFTER_MS) return this.afterHalt(visit, lastHeard);
+    return outlastsSilence(visit) ? visit : undefined;
   }
 
-  private judgeHalt(visit: Visit, { fix }: Moment) {
-    const { circuit, passage } = this;
-    if (!visit.proof && !(fix && this.hasHadPosition)) return visit.prove('halt', visit.startMs);
-    if (!circuit || !fix) return;
-    if (visit.proof === undefined || visit.proof === 'lane') {
-      const way = this.recent.wayIn(fix, circuit.line);
-      if (!isHaltInPits(way, circuit, Boolean(passage ?? visit.proof))) return;
-      visit.prove('halt', visit.proof ? visit.startMs : (passage?.entry.tMs ?? edgeMs(way, visit.startMs)));
-      // The box may lie beyond a mapped exit, and so may the gate to the paddock.
-      visit.endMs = null;
-    } else if (circuit.line(fix).awayM > PADDOCK_M) visit.endMs = null;
-
-    if (!circuit.lane || visit.endMs !== null) return;
-    const drive = [...this.recent.between(visit.startMs, fix.tMs), fix];
-    visit.allowanceMs = allowanceMs(visit.startMs, drive, circuit.lane, this.rules.laneLimitKmh / 3.6);
+  private afterHalt(visit: Visit, { fix }: Moment): Visit {
+    return isBeyondDoubt(visit) ? haltedAgain(visit, fix, this.evidence) : confirmedByHalt(visit, fix, this.evidence);
   }
 
-  private close(visit: Visit, nowMs: number, isFinal = false) {
-    const isLaneFamiliar = visit.endMs !== null && this.venue.learned;
-    if (this.last?.fix && !isFinal) this.doubtDriveThrough(visit, this.last.fix);
-    visit.moveOff(nowMs);
-    visit.endMs ??= isFinal ? nowMs : this.leftAtMs(visit, nowMs);
-    if (!visit.proof && visit.endMs - visit.startMs < 1000 * this.rules.minStopS) this.withdraw(visit);
-    this.tell(visit, isFinal);
+  /** With time, a halt comes to count, and a slow spell to be a stop. */
+  private reviewed(before: Visit, nowMs: number): Visit {
+    const { halt } = before;
+    const { latest } = this.speedometer;
+    const isHaltDue = latest && halt.phase === 'fresh' && nowMs - halt.sinceMs >= SHORTEST_HALT_MS;
+    const visit = isHaltDue ? this.afterHalt({ ...before, halt: { ...halt, phase: 'judged' } }, latest) : before;
+    return visit.kind === 'slowSpell' && hasBecomeStop(visit, nowMs, this.circuit) ? { ...visit, kind: 'stop' } : visit;
+  }
+
+  /** Gives what is left of the visit, which may still become an unconfirmed stop. */
+  private withdrawIfDisproved(visit: Visit, at: Fix | undefined): Visit {
+    if (!at || !isDisproved(visit, this.passage, at)) return visit;
+    this.list.withdraw(visit);
+    return { ...visit, kind: 'slowSpell', proof: null };
+  }
+
+  private driveOn(visit: Visit, nowMs: number) {
+    this.close(endedByDrivingOn(this.withdrawIfDisproved(visit, this.speedometer.latest?.fix), nowMs, this.evidence));
+  }
+
+  private close(visit: EndedVisit) {
     this.visit = undefined;
     if (visit.proof) this.passage = undefined;
-    if (!visit.isListed || visit.isDismissed || isFinal) return;
-
-    const fixes = thinned(this.recent.between(visit.startMs, visit.endMs));
-    if (visit.proof === 'halt' && !isLaneFamiliar) this.learn(fixes, visit.id);
-    const mayBeCorner = !visit.proof && visit.stationaryMs === 0 && fixes.length > 0;
-    if (mayBeCorner && this.venue.laps.length === 0) this.unchecked.push({ id: visit.id, fixes });
+    if (wasTooShort(visit, this.rules)) return this.list.withdraw(visit);
+    this.list.show(visit);
+    if (isListed(visit) && visit.end.by !== 'parking') this.learnFrom(visit);
   }
 
-  private leftAtMs({ proof, startMs, fastSinceMs }: Visit, nowMs: number) {
-    const way = proof && this.circuit ? this.recent.wayOut(startMs, this.circuit.line) : [];
-    return Math.max(startMs, edgeMs(way, fastSinceMs ?? nowMs));
-  }
+  /** A stop with a halt in the pits teaches the lane, unless that has been learned and the car left by its exit. */
+  private learnFrom(stop: EndedVisit) {
+    const { venue, circuit } = this;
+    const path = thinned(this.drive.between(stop.startMs, stop.end.atMs));
+    if (mayBeCorner(stop) && path.length > 0 && venue.laps.length === 0) this.list.notePossibleCorner(stop.id, path);
 
-  private learn(fixes: Fix[], stopId: string) {
-    const driven = laneDriven(fixes);
-    if (!driven || !this.circuit) return;
-    const learned = { ...driven, trackId: this.circuit.track.id, stopId };
-    this.setVenue({ ...this.venue, learned });
+    const isFamiliar = venue.learned !== undefined && stop.end.by === 'pitExit';
+    const lane = stop.proof === 'halt' && !isFamiliar ? laneDriven(path) : undefined;
+    if (!lane || !circuit) return;
+    const learned = { ...lane, trackId: circuit.track.id, stopId: stop.id };
+    this.setVenue({ ...venue, learned });
     this.listener.onLearned?.(learned);
-  }
-
-  private withdraw(visit: Visit) {
-    if (visit.isListed && !visit.isDismissed) this.listener.onWithdrawn(visit.id);
-    [visit.proof, visit.isListed] = [undefined, false];
-  }
-
-  private tell(visit: Visit, isFinal = false) {
-    if (!visit.isListed || visit.isDismissed) return;
-    const sighting = visit.sighting(isFinal);
-    if (!isEqual(sighting, this.told)) this.listener.onStop((this.told = sighting));
   }
 }

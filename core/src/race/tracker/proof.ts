@@ -1,16 +1,22 @@
-import { median } from 'es-toolkit';
+/** What confirms a stop: a drive down the pit lane, or a halt in the pits. The crew's word is in byHand.ts. */
+import { clamp } from 'es-toolkit';
+import { newId } from '../../base/ids.ts';
 import type { Fix } from '../../timing/fixes/fix.ts';
 import { stepM } from '../../tracks/geo.ts';
-import type { Track } from '../../tracks/track.ts';
-import type { PitLane } from './pitLane.ts';
-import { ASIDE_M, CLEAR_OF_CIRCUIT_M, ON_CIRCUIT_M, thinned, type RacingLine } from './racingLine.ts';
+import { withAllowance } from './allowance.ts';
+import type { Evidence } from './evidence.ts';
+import type { Passage } from './passage.ts';
+import { ASIDE_M, CLEAR_OF_CIRCUIT_M, ON_CIRCUIT_M } from './racingLine.ts';
+import { edgeMs } from './recentDrive.ts';
+import type { Circuit } from './venue.ts';
+import { visitFrom, type Proof, type Visit } from './visit.ts';
 
-export interface Circuit {
-  track: Track;
-  line: RacingLine;
-  lane?: PitLane;
-}
+/** A wide line and a drifting receiver together put a car aside for a hundred metres, but never clear. */
+const IN_LANE_AFTER_M = { clear: 50, aside: 125 };
+const DRIVE_THROUGH_SHARE = 0.4;
 
+/** A shorter halt proves nothing. */
+export const SHORTEST_HALT_MS = 1000;
 /** A car that pulls over or spins is off the road for less. */
 const LANE_DRIVE_M = 60;
 const LANE_DRIVE_MS = 6000;
@@ -19,35 +25,65 @@ const PITS_WITHIN_M = 300;
 /** A way aside that begins further out than a slip road did not begin on the circuit. */
 const SLIP_ROAD_WITHIN_M = 60;
 
+/** A drive down the lane is not: it may yet be borne out by a halt, or disproved. */
+export const isBeyondDoubt = ({ proof }: Visit) => proof === 'halt' || proof === 'hand';
+
+/** A lane whose limit is above the entry speed makes a visit where there was no slow spell. */
+export function confirmedByLane(visit: Visit | undefined, { lane, entry, asideM, clearM }: Passage) {
+  const { clear, aside } = IN_LANE_AFTER_M;
+  const isInLane = clearM >= clear || asideM >= clamp(DRIVE_THROUGH_SHARE * lane.spanM, clear, aside);
+  return isInLane && !visit?.proof ? confirmed(visit ?? visitFrom(entry.tMs), 'lane', entry.tMs) : visit;
+}
+
+/** Asked as the car leaves: too little of its way from pit entry was in the lane for that to have been so. */
+export function isDisproved({ proof }: Visit, passage: Passage | undefined, at: Fix) {
+  if (proof !== 'lane' || !passage) return false;
+  return passage.asideM < DRIVE_THROUGH_SHARE * (at.odometerM - passage.entry.odometerM);
+}
+
+/** Without position, any halt confirms a stop. With position but no known circuit, none does. */
+export function confirmedByHalt(visit: Visit, halt: Fix | undefined, evidence: Evidence): Visit {
+  const { circuit, passage, drive, hasHadPosition } = evidence;
+  if (!visit.proof && (!halt || !hasHadPosition)) return confirmed(visit, 'halt', visit.startMs);
+  if (!halt || !circuit) return visit;
+
+  const way = drive.wayIn(halt, circuit.line);
+  const cameByLane = visit.proof === 'lane';
+  if (!isHaltInPits(way, circuit, cameByLane || passage !== undefined)) return visit;
+  const startMs = cameByLane ? visit.startMs : (passage?.entry.tMs ?? edgeMs(way, visit.startMs));
+  return withAllowance(confirmed(visit, 'halt', startMs), halt, evidence);
+}
+
 /** Whether a car that halted at the start of this way, which runs back to the circuit, is in the pits or paddock. */
-export function isHaltInPits(way: readonly Fix[], { track, line, lane }: Circuit, hasPassedEntry: boolean): boolean {
+function isHaltInPits(way: readonly Fix[], { track, line, lane }: Circuit, hasPassedEntry: boolean) {
   if (way.length === 0) return false;
   const [halt, turnOff] = [way[0], way[way.length - 1]];
   const { awayM } = line(halt);
-  if (hasPassedEntry && awayM >= ON_CIRCUIT_M && lane && lane.awayM(halt) < awayM / 2) return true;
+
+  const fromLaneM = lane?.awayM(halt);
+  const isOnDrivenLane = fromLaneM !== undefined && awayM >= ON_CIRCUIT_M && fromLaneM < awayM / 2;
+  if (hasPassedEntry && isOnDrivenLane) return true;
   if (awayM < ASIDE_M || line(turnOff).awayM > SLIP_ROAD_WITHIN_M) return false;
 
+  const isClear = awayM >= CLEAR_OF_CIRCUIT_M;
   const isSudden = halt.tMs - turnOff.tMs < LANE_DRIVE_MS;
-  if (!isSudden && halt.odometerM - turnOff.odometerM >= LANE_DRIVE_M) {
-    return hasPassedEntry || !lane || awayM >= CLEAR_OF_CIRCUIT_M;
-  }
+  const droveBesideCircuit = !isSudden && halt.odometerM - turnOff.odometerM >= LANE_DRIVE_M;
+  if (droveBesideCircuit) return hasPassedEntry || !lane || isClear;
+
   const isNearPits = hasPassedEntry || stepM(halt, track.startFinish) <= PITS_WITHIN_M;
   const hasSpun = isSudden && turnOff.speedMps > SLIDING_FROM_MPS;
-  return awayM >= CLEAR_OF_CIRCUIT_M && (isNearPits || (!lane && !hasSpun));
+  return isClear && (isNearPits || (!lane && !hasSpun));
 }
 
-/** Covers GPS error at both lines. Getting up to speed adds a second or two more. */
-const LATE_BY_MS = 400;
-
-/** How long before the target a car may leave the end of this drive from pit entry, and not reach pit exit early. */
-export function allowanceMs(startMs: number, drive: readonly Fix[], lane: PitLane, limitMps: number): number | null {
-  const path = thinned(drive);
-  const toExitM = lane.toExitM(path);
-  if (toExitM === undefined) return null;
-  // A car that came in faster than the limit that was set will leave as fast.
-  const laneMps = Math.max(limitMps, median(path.map(({ speedMps }) => speedMps)));
-  // A mapped entry may lie on the slip road, ahead of the line at which the officials start their clock.
-  const wasTooFast = drive[0].speedMps > 1.1 * laneMps;
-  const atLimitMs = wasTooFast ? (drive.find(({ speedMps }) => speedMps <= 1.03 * laneMps)?.tMs ?? startMs) : startMs;
-  return Math.round((1000 * toExitM) / laneMps - (atLimitMs - startMs) - LATE_BY_MS);
-}
+const confirmed = (visit: Visit, proof: Proof, startMs: number): Visit => ({
+  ...visit,
+  proof,
+  startMs,
+  // Whatever came before, such as a yellow flag or a halt on the circuit, is no part of the stop.
+  stationaryMs: startMs > visit.startMs ? 0 : visit.stationaryMs,
+  // The box may lie beyond a mapped exit.
+  end: null,
+  // What the crew dismissed stays dismissed, so this is another stop.
+  id: visit.isDismissed ? newId() : visit.id,
+  isDismissed: false,
+});

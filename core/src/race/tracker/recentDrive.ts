@@ -24,8 +24,8 @@ export class RecentDrive {
     if (this.fixes.push(fix) > MOST_FIXES) this.fixes.splice(0, MOST_FIXES / 2);
   }
 
-  forget() {
-    this.fixes.length = 0;
+  restartAt(fix: Fix) {
+    this.fixes = [fix];
   }
 
   between(fromMs: number, toMs: number) {
@@ -49,9 +49,9 @@ export class RecentDrive {
 }
 
 function wayToCircuit(fixes: readonly Fix[], line: RacingLine): Fix[] {
-  let lookedM = Infinity;
+  let lookedM: number | undefined;
   const rejoin = fixes.findIndex((fix) => {
-    if (Math.abs(fix.odometerM - lookedM) < LOOK_EVERY_M) return false;
+    if (lookedM !== undefined && Math.abs(fix.odometerM - lookedM) < LOOK_EVERY_M) return false;
     lookedM = fix.odometerM;
     return line(fix).awayM < ON_CIRCUIT_M;
   });

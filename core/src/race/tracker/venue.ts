@@ -1,0 +1,29 @@
+import type { Fix } from '../../timing/fixes/fix.ts';
+import type { Track } from '../../tracks/track.ts';
+import { pitLaneOf, type LearnedLane, type PitLane } from './pitLane.ts';
+import { racingLineOf, type RacingLine } from './racingLine.ts';
+
+/** What the tracker is told of where the car is racing. */
+export interface Venue {
+  track?: Track | null;
+  /** The fixes of `typicalLaps`. */
+  laps: Fix[][];
+  isReversed?: boolean;
+  learned?: LearnedLane;
+}
+
+/** A venue on which the car can be placed. */
+export interface Circuit {
+  track: Track;
+  line: RacingLine;
+  lane?: PitLane;
+}
+
+export function circuitOf({ track, laps, learned, isReversed = false }: Venue): Circuit | undefined {
+  if (!track) return undefined;
+  const line = racingLineOf(laps, track.outline);
+  return line && { track, line, lane: pitLaneOf(track, learned, isReversed) };
+}
+
+/** A point-to-point course has none. */
+export const hasPits = ({ track }: Venue) => !track?.finish;
