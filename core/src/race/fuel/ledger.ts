@@ -1,54 +1,78 @@
-import { sortBy, sumBy, windowed } from 'es-toolkit';
-import type { Pace } from '../pace.ts';
-import type { RaceRecords } from '../records.ts';
+/** What the crew's entries say of fuel: their dips, and what they put in at each stop. */
+import { isNotNil, sortBy, sum, sumBy, windowed } from 'es-toolkit';
 import type { PitStop } from '../stops/stop.ts';
 import type { Consumption } from './consumption.ts';
+import type { FuelFacts } from './facts.ts';
 
 /** A car that stood for less took no fuel. */
 const FUELLING_MS = 10_000;
-const FEWEST_LAPS = 2;
+/** Two laps, less what the pit lane may leave out. */
+const FEWEST_LAPS = 1.8;
 const SPELLS_AVERAGED = 3;
 /** Laps under yellow count too, and use less. */
 const LEAST_DOUBT = 0.05;
 /** No two fills reach quite the same level. */
 const FILL_DOUBT_L = 0.5;
 
-/** NaN where fuel may have gone in, and nobody said how much. */
-const addedAt = ({ fuel, stationaryMs }: PitStop) => fuel?.addedL ?? (fuel || stationaryMs >= FUELLING_MS ? NaN : 0);
+/** A moment at which the level is known. The tank is full at the `start` and after a `fill`. */
+type KnownLevel = { by: 'start' | 'fill'; atMs: number } | { by: 'dip'; atMs: number; litres: number };
 
-/** The crew's entries. The car is taken to start full, unless they have said what it holds. `tankL` may be NaN. */
-export function ledgerOf({ stops, dips, race }: RaceRecords, sessionStartMs: number, tankL: number) {
-  const confirmed = stops.filter((stop) => stop.confirmed);
+/** In time order, and never none: the car is taken to start full, unless the crew has said what it holds. */
+function knownLevels({ records: { stops, dips, race }, sessionStartMs }: FuelFacts): KnownLevel[] {
+  const fills = stops.filter(({ confirmed, fuel }) => confirmed && fuel?.isFull);
   const stated = [
-    ...dips.map((dip) => ({ ...dip, isFull: false })),
-    ...confirmed.flatMap(({ fuel, startMs }) => (fuel?.isFull ? { atMs: startMs, litres: tankL, isFull: true } : [])),
+    ...dips.map(({ atMs, litres }): KnownLevel => ({ by: 'dip', atMs, litres })),
+    ...fills.map(({ startMs }): KnownLevel => ({ by: 'fill', atMs: startMs })),
   ];
-  const start = { atMs: race?.startMs ?? sessionStartMs, litres: tankL, isFull: true };
-  const levels = sortBy(stated.some(({ atMs }) => atMs <= start.atMs) ? stated : [start, ...stated], ['atMs']);
-  const stopsIn = (fromMs: number, toMs: number) =>
-    confirmed.filter(({ startMs }) => fromMs < startMs && startMs <= toMs);
-  const last = levels[levels.length - 1];
+  const start: KnownLevel = { by: 'start', atMs: race?.startMs ?? sessionStartMs };
+  return sortBy(stated.some(({ atMs }) => atMs <= start.atMs) ? stated : [start, ...stated], ['atMs']);
+}
 
-  return {
-    /** The last level known, with all that has gone in since. */
-    stock: {
-      sinceMs: last.atMs,
-      litres: last.litres + sumBy(stopsIn(last.atMs, Infinity), (stop) => addedAt(stop) || 0),
-    },
+/** Null for a full tank of unknown size. */
+const litresAt = (level: KnownLevel, { settings }: FuelFacts) => (level.by === 'dip' ? level.litres : settings.tankL);
 
-    consumption({ lapsAt }: Pace): Consumption | undefined {
-      const spells = windowed(levels, 2)
-        // The first dip may say no more than that the car did not start full.
-        .filter(([from, to]) => from !== start || to.isFull)
-        .map(([from, to]) => ({
-          laps: lapsAt(to.atMs) - lapsAt(from.atMs),
-          usedL: (from.isFull && to.isFull ? 0 : from.litres - to.litres) + sumBy(stopsIn(from.atMs, to.atMs), addedAt),
-        }))
-        .filter(({ laps, usedL }) => laps >= FEWEST_LAPS - 0.2 && usedL > 2 * FILL_DOUBT_L)
-        .slice(-SPELLS_AVERAGED);
-      const laps = sumBy(spells, (spell) => spell.laps);
-      const perLap = sumBy(spells, ({ usedL }) => usedL) / laps;
-      return laps > 0 ? { perLap, doubt: LEAST_DOUBT * perLap + FILL_DOUBT_L / laps } : undefined;
-    },
-  };
+/** Null where fuel may have gone in, and nobody said how much. */
+function addedAt({ fuel, stationaryMs }: PitStop): number | null {
+  if (fuel) return fuel.addedL;
+  return stationaryMs >= FUELLING_MS ? null : 0;
+}
+
+const addedBetween = (fromMs: number, toMs: number, { records }: FuelFacts) =>
+  records.stops.filter(({ confirmed, startMs }) => confirmed && fromMs < startMs && startMs <= toMs).map(addedAt);
+
+/** The last level known, with all that has gone in since. A stop with no amount is taken to have added none. */
+export function stockOf(facts: FuelFacts): { sinceMs: number; litres: number } | undefined {
+  const last = knownLevels(facts).at(-1)!;
+  const litres = litresAt(last, facts);
+  if (litres === null) return undefined;
+  return { sinceMs: last.atMs, litres: litres + sum(addedBetween(last.atMs, Infinity, facts).filter(isNotNil)) };
+}
+
+/** From brim to brim it is none, whatever the tank holds. */
+function fallBetween(from: KnownLevel, to: KnownLevel, facts: FuelFacts): number | null {
+  if (from.by !== 'dip' && to.by !== 'dip') return 0;
+  // The first dip may say no more than that the car did not start full.
+  if (from.by === 'start') return null;
+  const [fromL, toL] = [litresAt(from, facts), litresAt(to, facts)];
+  return fromL === null || toL === null ? null : fromL - toL;
+}
+
+function usedBetween(from: KnownLevel, to: KnownLevel, facts: FuelFacts): number | null {
+  const fallL = fallBetween(from, to, facts);
+  const added = addedBetween(from.atMs, to.atMs, facts);
+  return fallL !== null && added.every(isNotNil) ? fallL + sum(added) : null;
+}
+
+/** Over the latest spells from one known level to the next in which every litre is accounted for. */
+export function byLedger(facts: FuelFacts): Consumption | undefined {
+  const spells = windowed(knownLevels(facts), 2).flatMap(([from, to]) => {
+    const laps = facts.pace.lapsAt(to.atMs) - facts.pace.lapsAt(from.atMs);
+    const usedL = usedBetween(from, to, facts);
+    return laps >= FEWEST_LAPS && usedL !== null && usedL > 2 * FILL_DOUBT_L ? { laps, usedL } : [];
+  });
+  if (spells.length === 0) return undefined;
+  const latest = spells.slice(-SPELLS_AVERAGED);
+  const laps = sumBy(latest, (spell) => spell.laps);
+  const perLap = sumBy(latest, ({ usedL }) => usedL) / laps;
+  return { perLap, doubt: LEAST_DOUBT * perLap + FILL_DOUBT_L / laps };
 }
