@@ -12,7 +12,7 @@ import { Text } from '../../ui/Text';
 import { useTheme } from '../../ui/theme';
 import { space, type Tone } from '../../ui/tokens';
 import { useSize } from '../../ui/useSize';
-import { onAxis, useAcross, useCursor, useInView, useScene } from './scene';
+import { onAxis, useAcross, useCursor, useViewport, useScene } from './scene';
 import { useSlotTones } from './slots';
 
 const HEADER = 24;
@@ -30,8 +30,8 @@ interface StripProps {
 
 function useScale(strip: Strip): Range {
   const { viewport, axis } = useScene();
-  const from = useInView(viewport, (part) => scaleOf(strip, onAxis(part, axis)).from);
-  const to = useInView(viewport, (part) => scaleOf(strip, onAxis(part, axis)).to);
+  const from = useViewport(viewport, (part) => scaleOf(strip, onAxis(part, axis)).from);
+  const to = useViewport(viewport, (part) => scaleOf(strip, onAxis(part, axis)).to);
   return useMemo(() => ({ from, to }), [from, to]);
 }
 
@@ -64,7 +64,7 @@ export const StripView = memo(function StripView({ strip, width, height: outerHe
 /** A browser redraws within the frame. A phone may not, so there the last lines are slid and stretched until it has. */
 function PannedLines(plot: StripProps) {
   const { width, height } = plot;
-  const window = useInView(useScene().viewport, (part) => part);
+  const window = useViewport(useScene().viewport, (part) => part);
   const drawn = useDeferredValue(Platform.OS === 'web' ? null : window) ?? window;
   const translateX = ((drawn.from - window.from + (drawn.to - window.to)) * width) / (2 * sizeOf(window));
   return (

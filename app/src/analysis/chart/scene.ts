@@ -33,7 +33,7 @@ export const onAxis = ({ from, to }: Range, { length }: Axis): Range => ({ from:
 // The zoom and the cursor belong to one lap view and move on every screen frame, so they stay out of the store.
 
 /** Follows the part in view, as fractions of the axis. It renders again when the selector's result changes. */
-export function useInView<T>({ window }: Viewport, select: (inView: Range) => T): T {
+export function useViewport<T>({ window }: Viewport, select: (part: Range) => T): T {
   return useSyncExternalStore(window.subscribe, () => select(window.get()));
 }
 
@@ -47,7 +47,7 @@ export const useIsPlaying = ({ isPlaying }: Playhead) => useSyncExternalStore(is
 /** The part of the axis in view. */
 export function useAcross(): Range {
   const { viewport, axis } = useScene();
-  return onAxis(useInView(viewport, identity), axis);
+  return onAxis(useViewport(viewport, identity), axis);
 }
 
 /** The cursor's place on the axis. */

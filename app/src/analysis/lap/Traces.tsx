@@ -23,7 +23,7 @@ import { space } from '../../ui/tokens';
 import { ChannelsSheet, useChannelChoice } from '../chart/ChannelChoice';
 import { zoomAtCursor } from '../chart/input';
 import { useOverlays } from '../chart/queries';
-import { useInView, useIsPlaying, useScene } from '../chart/scene';
+import { useViewport, useIsPlaying, useScene } from '../chart/scene';
 import { Strips } from '../chart/Strips';
 
 /** In a narrower window the tools shed their words. */
@@ -65,7 +65,7 @@ export function TraceTools() {
   const isPlaying = useIsPlaying(playhead);
   const hasRoom = useWindowDimensions().width >= ROOMY_FROM;
   const otherAxis = axis.kind === 'time' ? 'distance' : 'time';
-  const isZoomed = useInView(viewport, viewport.isZoomed);
+  const isZoomed = useViewport(viewport, viewport.isZoomed);
   return (
     <Row gap={0} wrap justify="space-between">
       <Row gap={0}>

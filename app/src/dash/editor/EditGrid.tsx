@@ -58,6 +58,8 @@ export function EditGrid({ gauges, onEdit, onRemove, onMove }: EditGridProps) {
               <DragArea
                 onMove={(offset) => setDrag({ index, ...offset })}
                 onDrop={(offset) => move(index, targetOf(index, offset))}
+                // In a browser the gauge would otherwise look pressed all the way.
+                onMoveShouldSetResponderCapture={() => drag?.index === index}
               >
                 <Touch
                   aria-label={`Edit ${gaugeName(gauge)}`}
