@@ -1,24 +1,19 @@
-import { createSelector, lruMemoize } from '@reduxjs/toolkit';
+import { lruMemoize } from '@reduxjs/toolkit';
 import type { Channel } from '@rtd/core/channels/channel';
 import type { UnitChoice } from '@rtd/core/channels/display';
 import { displayOf } from '@rtd/core/channels/display';
 import { labelOf } from '@rtd/core/channels/labels';
-import { useLive, useLiveEvery, type Latest, type LiveState } from '../state/live';
+import { useLive, useLiveEvery, type Latest } from '../state/live';
 import { useUnits } from '../state/preferences';
 import { Select } from '../ui/Select';
 
 /** The logger's channels, and then our own. */
-const allChannels = createSelector(
-  [(state: LiveState) => state.measuredChannels, (state: LiveState) => state.computedChannels],
-  (measured, computed) => [...measured, ...computed],
-);
-
-export const useChannels = () => useLive(allChannels);
+export const useChannels = () => useLive((state) => state.channels);
 
 const DETAILS_EVERY_MS = 700;
 
 /** What each channel is and reads. Every list on screen shares the result, as there may be hundreds of rows. */
-const optionsOf = lruMemoize((channels: Channel[], latest: Latest, choice: UnitChoice) =>
+const optionsOf = lruMemoize((channels: readonly Channel[], latest: Latest, choice: UnitChoice) =>
   channels.map((channel) => {
     const { name } = channel;
     const { format, units } = displayOf(channel, choice);

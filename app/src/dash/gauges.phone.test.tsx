@@ -18,7 +18,7 @@ test('after five seconds of 100 Hz arrive at once, the next frame has the newest
   const channels = [channel('OilPress', 'psi', 0)];
   const store = createStore();
   mirrorPreferences(store, car.preferences);
-  mirror(store, { measuredChannels: car.readings.measured, computedChannels: car.readings.computed });
+  mirror(store, { measuredChannels: car.readings.measured, channels: car.readings.all });
   await render(
     <Provider store={store}>
       <Instruments readings={car.readings} raised={[]}>

@@ -16,7 +16,8 @@ export type Latest = Record<string, number | undefined>;
 /** Absent on the pit wall. Each part of the cockpit has its state here, under the part's name. */
 interface CockpitState extends PartStates {
   measuredChannels: readonly Channel[];
-  computedChannels: readonly Channel[];
+  /** Those, and then our own. */
+  channels: readonly Channel[];
   loggerStatus: LoggerStatus | null;
   /** These three are read five times a second. Gauges draw more often, and read `readings` themselves. */
   latest: Latest;

@@ -6,7 +6,7 @@ export function mirrorCockpit(store: Store, { parts, readings, connection, feed,
   for (const [name, { state }] of Object.entries(parts)) mirror(store, { [name]: state });
   mirror(store, {
     measuredChannels: readings.measured,
-    computedChannels: readings.computed,
+    channels: readings.all,
     loggerStatus: connection.status,
   });
 
