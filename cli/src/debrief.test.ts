@@ -1,6 +1,7 @@
 import { ovalLog } from '@rtd/core/analysis/testing/ovalLog';
-import { sumBy } from 'es-toolkit';
-import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
+import { distanceM } from '@rtd/core/tracks/geo';
+import { groupBy, minBy, sumBy, zipObject } from 'es-toolkit';
+import { mkdtempSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { afterAll, expect, test, vi } from 'vitest';
@@ -40,14 +41,36 @@ test.each([
   await expect(printed(...OVAL, ...args)).rejects.toThrow(message);
 });
 
+/** The rows with a position, by the logger's own lap number, read with nothing of ours. */
+function loggersLaps(file) {
+  const [header, ...lines] = readFileSync(file, 'utf8').trim().split(/\r?\n/);
+  const names = header.split(',').map((cell) => cell.split('"')[1]);
+  const rows = lines.map((line) => zipObject(names, line.split(',').map(parseFloat)));
+  return groupBy(
+    rows.filter((row) => row.Latitude),
+    (row) => row.CurrentLap,
+  );
+}
+
+const placeOf = (row) => ({ lat: row.Latitude, lon: row.Longitude });
+
 test.skipIf(!hasReferenceData)(
-  "Sonoma's twelve turns add up to the gap between the logger's own lap times",
+  "from each of Sonoma's twelve turns to the line, the losses add up to the logger's own gap",
   async () => {
-    const { gapMs, corners } = JSON.parse(
-      await printed(referencePath('logs/racecapture/sonoma.log'), '--lap=1', '--json'),
-    );
+    const file = referencePath('logs/racecapture/sonoma.log');
+    const { gapMs, corners } = JSON.parse(await printed(file, '--lap=1', '--json'));
     expect(corners).toHaveLength(12);
     expect(sumBy(corners, ({ lostMs }) => lostMs)).toBe(gapMs);
     expect(Math.abs(gapMs - (128_100 - 126_300))).toBeLessThan(100);
+
+    const { 1: lap, 2: best } = loggersLaps(file);
+    const loggersGapsMs = corners.slice(0, -1).map(({ endM }) => {
+      const onBest = best.find(({ Distance }) => Distance / best.at(-1).Distance >= endM / corners.at(-1).endM);
+      const onLap = minBy(lap, (row) => distanceM(placeOf(row), placeOf(onBest)));
+      return lap.at(-1).Interval - onLap.Interval - (best.at(-1).Interval - onBest.Interval);
+    });
+    const lostFromThereMs = loggersGapsMs.map((_, index) => sumBy(corners.slice(index + 1), ({ lostMs }) => lostMs));
+    // Both ends of each stretch fall on a fix, and fixes are 0.1 s apart.
+    expect(lostFromThereMs).toEqual(loggersGapsMs.map((ms) => expect.toSatisfy((ours) => Math.abs(ours - ms) < 250)));
   },
 );

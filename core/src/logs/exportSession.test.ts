@@ -38,11 +38,8 @@ test.for(['racecapture', 'csv', 'vbo', 'gpx'])(
     const again = await importTexts(await first.exportAs(kind));
     const onceMore = await importTexts(await again.exportAs('racecapture'));
     for (const { files, session, laps } of [again, onceMore]) {
-      expect([files[0].rows, files[0].skippedRows, session.startedUtcMs]).toEqual([
-        1300,
-        0,
-        first.session.startedUtcMs,
-      ]);
+      expect([files[0].rows, files[0].skippedRows, session.startedUtcMs]).toEqual([1300, 0, Date.UTC(2026, 5, 21, 12)]);
+      expect(laps.map(({ timeMs }) => timeMs)).toEqual(Array(3).fill(CIRCLE_LAP_MS));
       expect(laps).toMatchObject(first.laps.map(({ timeMs, endMs }) => ({ timeMs, endMs: expect.closeTo(endMs, -1) })));
     }
   },

@@ -1,5 +1,5 @@
 import { range } from 'es-toolkit';
-import { expect, test } from 'vitest';
+import { expect, test, vi } from 'vitest';
 import { Cancelled } from '../base/errors.ts';
 import { formatLapTime } from '../channels/numbers.ts';
 import { findImported, importLogs } from './importLogs.ts';
@@ -105,6 +105,17 @@ test('a 4 MB import shows progress, and cancelling it leaves nothing behind', as
 test('a join that fails on its last file leaves nothing behind', async () => {
   const storage = await freshStorage();
   await expect(importLogs(storage, [fileOf(circleLog()), fileOf('', 'rc_2.log')])).rejects.toThrow(/rc_2.log.*empty/);
+  expect(await rowsLeftIn(storage)).toEqual([]);
+});
+
+test('nor does one that fails far into that file, once samples have been stored', async () => {
+  const storage = await freshStorage();
+  const append = vi.spyOn(storage.sessions, 'append');
+  const twoLogsInOne =
+    circleLog({ laps: 100, startedUtcMs: Date.UTC(2026, 5, 21, 13) }) + circleLog().replace('Speed', 'Oil');
+  const importing = importLogs(storage, [fileOf(circleLog()), fileOf(twoLogsInOne, 'rc_2.log')]);
+  await expect(importing).rejects.toThrow('starts another log');
+  expect(append).toHaveResolved();
   expect(await rowsLeftIn(storage)).toEqual([]);
 });
 

@@ -15,12 +15,13 @@ function edited(text, [at, removed, added]) {
   return text.slice(0, from) + added + text.slice(from + removed);
 }
 
+/** Gives whether it was read. */
 async function expectSoundOrRefused(content, pieceBytes) {
   const outcomeOf = (bytes?) =>
     readAll(content, bytes).catch((error) => (error instanceof UserError ? error.message : Promise.reject(error)));
   const outcome = await outcomeOf();
   expect(await outcomeOf(pieceBytes)).toEqual(outcome);
-  if (typeof outcome === 'string') return;
+  if (typeof outcome === 'string') return false;
   const { tMs, channels } = outcome;
   expect(tMs[0]).toBe(0);
   expect(tMs.every((atMs, row) => Number.isSafeInteger(atMs) && atMs >= (tMs[row - 1] ?? 0))).toBe(true);
@@ -32,24 +33,29 @@ async function expectSoundOrRefused(content, pieceBytes) {
         .map(({ name }) => name),
     ).size,
   ).toBe(channels.length);
+  return true;
 }
 
 const pieceSizes = fc.integer({ min: 7, max: 200 });
 
-test.for(Object.keys(SAMPLES))('a damaged %s file reads soundly or is refused, however it is cut', (id) =>
-  fc.assert(
-    fc.asyncProperty(edits, pieceSizes, (changes, bytes) =>
-      expectSoundOrRefused(changes.reduce(edited, SAMPLES[id]), bytes),
-    ),
-  ),
-);
+test.for(Object.keys(SAMPLES))('a damaged %s file reads soundly or is refused, however it is cut', async (id) => {
+  const outcomes = { read: 0, refused: 0 };
+  await fc.assert(
+    fc.asyncProperty(edits, pieceSizes, async (changes, bytes) => {
+      const wasRead = await expectSoundOrRefused(changes.reduce(edited, SAMPLES[id]), bytes);
+      outcomes[wasRead ? 'read' : 'refused']++;
+    }),
+  );
+  // Half of a sample is its header, where damage may be fatal. Elsewhere it costs only a row.
+  expect(outcomes.read).toBeGreaterThan(outcomes.refused / 2);
+});
 
 test('random bytes read soundly or are refused', () =>
   fc.assert(
     fc.asyncProperty(
       fc.oneof(fc.uint8Array({ maxLength: 300 }), fc.string({ unit: fc.constantFrom(...TROUBLE, 'Time', '1') })),
       pieceSizes,
-      expectSoundOrRefused,
+      async (content, bytes) => void (await expectSoundOrRefused(content, bytes)),
     ),
   ));
 

@@ -24,9 +24,12 @@ describe.skipIf(!hasReferenceData)('real logs', () => {
       const [{ channel, values }] = await sessions.traces(session.id, [channelThatMeans(channels, 'speed').name]);
       expect(convert(Math.max(...values), channel.units, 'km/h')).toBeCloseTo(expected.maxSpeedKmh, 0);
     }
-    // The library's line may lie elsewhere on the lap than the reference's, which can add or drop a lap at one end.
-    if (expected.gpsLaps)
-      expect(Math.abs(laps.length - expected.gpsLaps.timesMs.length)).toBeLessThanOrEqual(laps.length > 2 ? 1 : 0);
+    if (!expected.gpsLaps) return;
+    // The library's line may lie elsewhere on the lap than the reference's, which can add or drop a lap at one end,
+    // and moves a few tenths from one lap to the next.
+    const { timesMs } = expected.gpsLaps;
+    expect(Math.abs(laps.length - timesMs.length)).toBeLessThanOrEqual(laps.length > 2 ? 1 : 0);
+    expect(Math.min(...laps.map(({ timeMs }) => timeMs)) / Math.min(...timesMs)).toBeCloseTo(1, 2.3);
   });
 
   test('the log with no header is refused for that', async () => {

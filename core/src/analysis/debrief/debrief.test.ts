@@ -158,6 +158,7 @@ describe('on simulated drives', () => {
         ...losses.slice(0, -1).map(({ corner }) => corner.endM),
       ]);
       expect([gapMs, sumBy(losses, ({ lostMs }) => lostMs)]).toEqual(Array(2).fill(lap.timeMs - best.timeMs));
+      expect(gapMs).toBeCloseTo(trueDeltaMs(lengthM), -2.3);
     }
   });
 

@@ -27,3 +27,23 @@ test('a row that is taken from its bytes holds what its text says', () => {
     }),
   );
 });
+
+test('a row of plain numbers is always taken from its bytes', () => {
+  const plain = fc.stringMatching(/^-?[1-9]\d{0,8}(\.\d{1,4})?$/);
+  return fc.assert(
+    fc.property(
+      fc.tuple(plain, plain),
+      fc.constantFrom(...',; '),
+      fc.constantFrom('\n', '\r\n'),
+      (cells, separator, ending) => {
+        const scanRow = createRowScanner(
+          { separator, decimalMark: '.', cellCount: 2, readCell: () => undefined },
+          rows,
+        );
+        const line = new TextEncoder().encode(cells.join(separator) + ending);
+        expect(scanRow(line, 0)).toBe(line.length);
+        expect([rows.cells[0], rows.cells[rows.capacity]]).toEqual(cells.map(Number));
+      },
+    ),
+  );
+});

@@ -178,6 +178,7 @@ describe('bad input', () => {
     const faults = [{ lat: 0, lon: 0 }, { lat: 46, quality: 0 }, lineAt(-2, 0), lineAt(2, 0), { lat: NaN }];
     const laps = await simulatedLaps(drive.rows.map((row, index) => ({ ...row, ...faults[(index % 333) - 200] })));
     const clean = await simulatedLaps(drive.rows);
+    expect(timesOf(laps)).toEqual(near(drive.lapTimesMs, 60));
     expect(laps).toMatchObject(
       clean.map(({ timeMs, distanceM }) => ({
         tags: [],
@@ -215,7 +216,9 @@ describe('bad input', () => {
       ...row,
       utcMs: 1.7e12 + row.tMs + Math.round(90 * Math.sin(row.tMs ** 2)),
     }));
-    expect(await simulatedLaps(rows)).toEqual(await simulatedLaps(drive.rows));
+    const laps = await simulatedLaps(rows);
+    expect(timesOf(laps)).toEqual(near(drive.lapTimesMs, 60));
+    expect(laps).toEqual(await simulatedLaps(drive.rows));
   });
 
   test('a logger clock that runs 0.27% slow is corrected by GPS time', async () => {
