@@ -34,11 +34,11 @@ test('through ten minutes with every timer stopped, all that the logger sends is
 
   const transports = simulatedTransports(paddockOf({ emulator }), clock);
   const ports = { transports, openPodium, secrets: memorySecrets() };
-  const { connection, streaming, preferences, recorder, sessions } = await startCockpit(
+  const { connection, podium, preferences, recorder, sessions } = await startCockpit(
     await openStorage(nodeSqlite(), clock),
     ports,
   );
-  await streaming.podium.setKey('KEY');
+  await podium.setKey('KEY');
   await preferences.set(podiumOnPreference, true);
   connection.connect({ link: 'ble', address: 'emulator', name: emulator.name });
   await world.advance(2000);

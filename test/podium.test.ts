@@ -11,12 +11,12 @@ const MINUTE_MS = 60_000;
 async function streamTo(openPodium, key = 'KEY') {
   const car = await streamingCar({ openPodium });
   let refusals = 0;
-  car.streaming.podium.onKeyRefused(() => refusals++);
+  car.podium.onKeyRefused(() => refusals++);
   car.connection.state.patch({ logger: loggerWith() });
-  await car.streaming.podium.setKey(key);
+  await car.podium.setKey(key);
   return {
     ...car,
-    phase: () => car.streaming.state.get().podium.phase,
+    phase: () => car.podium.state.get().phase,
     refusals: () => refusals,
     switchOn: () => car.preferences.set(podiumOnPreference, true),
   };
@@ -177,7 +177,7 @@ test('the phone stands down while the logger’s own modem is on', async () => {
   car.connection.state.patch({ logger: loggerWith('cell') });
   await car.switchOn();
   await car.drive(1000);
-  expect([car.streaming.state.get().podium, podium.lines]).toEqual([{ phase: 'off', obstacle: 'modem' }, []]);
+  expect([car.podium.state.get(), podium.lines]).toEqual([{ phase: 'off', obstacle: 'modem' }, []]);
 
   car.connection.request = async () => ({ cellCfg: { cellEn: 0 } });
   car.connection.state.patch({ logger: loggerWith('cell') });
@@ -187,7 +187,7 @@ test('the phone stands down while the logger’s own modem is on', async () => {
 
 test('an alert is answered on the link that it came by, and no other command is passed on', async () => {
   const { car, podium } = await scriptedPodium();
-  const answer = (word) => car.streaming.answer(car.streaming.state.get().message.id, word);
+  const answer = (word) => car.message.answer(car.message.state.get().id, word);
   await car.switchOn();
   await car.clock.advance(200);
   podium.say({ facReset: null });
@@ -215,7 +215,7 @@ test('over TCP, the stand-in takes any key but "bad", which turns streaming off'
     [bad, 'off'],
   ]) {
     await car.switchOn();
-    await until(() => (car.streaming.podium.step(), car.phase() === phase));
+    await until(() => (car.podium.step(), car.phase() === phase));
     await car.drive(500);
   }
   await until(() => lines.length === 6);

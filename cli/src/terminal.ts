@@ -10,3 +10,11 @@ export async function print(lines: readonly string[]) {
 
 export const report = (asJson: boolean | undefined, facts: object, lines: readonly string[]) =>
   print(asJson ? [JSON.stringify(facts)] : lines.map(oneLine));
+
+export function table(header: string[], rows: string[][]) {
+  const all = [header, ...rows];
+  const widths = header.map((_, column) => Math.max(...all.map((cells) => cells[column].length)));
+  const aligned = (cell: string, column: number) =>
+    column === 0 ? cell.padEnd(widths[0]) : cell.padStart(widths[column]);
+  return rows.length === 0 ? [] : ['', ...all.map((cells) => cells.map(aligned).join('  ').trimEnd())];
+}

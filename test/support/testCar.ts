@@ -2,11 +2,7 @@ import { nodeSqlite } from '@rtd/cli/nodeSqlite';
 import { createListeners } from '@rtd/core/base/listeners';
 import { memorySecrets } from '@rtd/core/base/memorySecrets';
 import { watched } from '@rtd/core/base/watched';
-import { createReadings } from '@rtd/core/channels/readings';
-import { loggerSource } from '@rtd/core/logger/loggerSource';
-import { findInterrupted } from '@rtd/core/recording/interrupted';
-import { createRecorder } from '@rtd/core/recording/recorder';
-import { createFeed } from '@rtd/core/sources/feed';
+import { startCockpit } from '@rtd/core/cockpit/cockpit';
 import { openStorage } from '@rtd/core/storage/storage';
 import { testClock } from './testClock.ts';
 
@@ -20,29 +16,29 @@ export const channel = (name, units = '', precision = 2, more = {}) => ({
   ...more,
 });
 
-/** Real storage, feed and recorder on frames that the test sends. Pass `sql` and `clock` again to restart the app. */
-export async function testCar({ sql = nodeSqlite(), clock = testClock() } = {}) {
-  const storage = await openStorage(sql, clock);
-  const frames = createListeners();
+/** A connected logger that says only what the test makes it say. */
+function playedLogger() {
+  const [frames, pushes] = [createListeners(), createListeners()];
+  const [toLogger, quickRetries] = [[], { holds: 0 }];
   const connection = {
-    state: watched({ phase: 'connected', isLogging: false }),
+    state: watched({ phase: 'connected', isLogging: false, logger: null }),
     status: watched(null),
     onFrame: frames.subscribe,
+    onPush: pushes.subscribe,
+    send: async (name, body) => void toLogger.push({ [name]: body }),
+    request: async () => ({}),
+    holdQuickRetries: () => (quickRetries.holds++, () => quickRetries.holds--),
+    start() {},
+    async stop() {},
   };
-  const spoken = [];
-  const base = {
-    ...storage,
-    connection,
-    readings: createReadings(clock),
-    secrets: memorySecrets(),
-    speech: { say: (words) => spoken.push(words) },
-  };
-  const interrupted = await findInterrupted(storage);
-  const feed = createFeed({ ...base, sources: [loggerSource(connection)] }, interrupted);
-  const recorder = createRecorder({ ...base, feed }, interrupted?.session);
-  feed.onSample(recorder.take);
-  feed.onGap(recorder.markGap);
-  feed.onTick(recorder.tick);
   const send = (channels, values) => frames.emit({ channels, values: Float64Array.from(values) });
-  return { ...base, sql, clock, feed, recorder, spoken, send };
+  return { connection, send, pushFromLogger: pushes.emit, toLogger, quickRetries };
+}
+
+/** The real cockpit, on frames that the test sends. Pass `sql` and `clock` again to restart the app. */
+export async function testCar({ sql = nodeSqlite(), clock = testClock() } = {}, ports = {}) {
+  const [logger, spoken] = [playedLogger(), []];
+  const usual = { transports: {}, secrets: memorySecrets(), speech: { say: (words) => spoken.push(words) } };
+  const cockpit = await startCockpit(await openStorage(sql, clock), { ...usual, ...ports }, logger.connection);
+  return { ...cockpit, ...logger, sql, clock, spoken };
 }

@@ -1,11 +1,7 @@
 import { nodeSqlite } from '@rtd/cli/nodeSqlite';
 import { memorySecrets } from '@rtd/core/base/memorySecrets';
-import { createReadings } from '@rtd/core/channels/readings';
-import { createConnection } from '@rtd/core/logger/connection';
+import { startCockpit } from '@rtd/core/cockpit/cockpit';
 import { searchLinkPreference } from '@rtd/core/logger/devices';
-import { loggerSource } from '@rtd/core/logger/loggerSource';
-import { createRecorder } from '@rtd/core/recording/recorder';
-import { createFeed } from '@rtd/core/sources/feed';
 import { openStorage } from '@rtd/core/storage/storage';
 import { once } from 'es-toolkit';
 import { simulatedTransports } from '../../dev/app/radios/simulatedTransports.ts';
@@ -31,18 +27,11 @@ export function paddockOf(loggers, behaviour = 'ble') {
   return paddock;
 }
 
-/** The real connection, adapters, feed and recorder, just after the wizard. Pass `sql` again to restart the app. */
-export async function phoneIn(paddock, { clock, link = 'ble', sql = nodeSqlite() }) {
+/** The real cockpit and adapters, just after the wizard. Pass `sql` again to restart the app. */
+export async function phoneIn(paddock, { clock, link = 'ble', sql = nodeSqlite(), secrets = memorySecrets() }) {
   const storage = await openStorage(sql, clock);
   await storage.preferences.set(searchLinkPreference, link);
   const transports = simulatedTransports(paddock, clock);
-  const base = { ...storage, sql, transports, readings: createReadings(clock), secrets: memorySecrets() };
-  const connection = createConnection(base);
-  const feed = createFeed({ ...base, sources: [loggerSource(connection)] });
-  const recorder = createRecorder({ ...base, feed });
-  feed.onSample(recorder.take);
-  feed.onGap(recorder.markGap);
-  feed.onTick(recorder.tick);
-  connection.start();
-  return { ...base, connection, feed, recorder, state: connection.state.get };
+  const cockpit = await startCockpit(storage, { transports, secrets });
+  return { ...cockpit, sql, state: cockpit.connection.state.get };
 }

@@ -31,14 +31,14 @@ test('with the logger switched on 20 minutes after the app, recording and both s
 
   const yesterday = await openApp();
   await yesterday.preferences.set(searchLinkPreference, 'ble');
-  await yesterday.streaming.podium.setKey('KEY');
+  await yesterday.podium.setKey('KEY');
   await yesterday.preferences.set(podiumOnPreference, true);
-  await yesterday.streaming.wall.join(server.url, {
+  await yesterday.wall.join(server.url, {
     joinCode: JOIN_CODE,
     carNumber: '42',
     team: { name: 'Late Apex' },
   });
-  const wall = await wallOf(yesterday.streaming);
+  const wall = await wallOf(yesterday);
   await yesterday.stop();
 
   const today = await openApp();

@@ -1,5 +1,6 @@
 import { blankRule, rulesPreference } from '@rtd/core/alarms/rule';
-import { sessionLaps } from '@rtd/core/timing/stored';
+import { isPhoneStrained } from '@rtd/core/phone/health';
+import { sessionLaps } from '@rtd/core/timing/laps/stored';
 import { range } from 'es-toolkit';
 import { expect, onTestFinished, test } from 'vitest';
 import { channel } from '../support/testCar.ts';
@@ -17,7 +18,7 @@ import {
 } from './testing/team.ts';
 
 const MINUTE_MS = 60_000;
-const phaseOf = (car) => car.streaming.state.get().wall.phase;
+const phaseOf = (car) => car.wall.state.get().phase;
 const statusOn = (wall) => wall.car.state.get().status;
 
 test('the pit sees the oil pressure of a parked car with no track, and nothing is stored', async () => {
@@ -227,7 +228,7 @@ test('a late viewer sees every lap, and laps that are timed again replace them',
       sectorMs: [],
       tags: [],
     },
-    ...{ trackId: 't', direction: 'forward', driver: '<b>Jo</b>', valid: true },
+    ...{ trackId: 't', direction: 'forward', driver: '<b>Jo</b>', driverId: 'jo', valid: true },
     ...{ hasGap: false, didNotFinish: false, isBest: false, excluded: false },
   });
   const stored = car.documents.of(sessionLaps, car.recorder.state.get().session.id);
@@ -243,10 +244,10 @@ test('a late viewer sees every lap, and laps that are timed again replace them',
 test('a low battery and heat reach the pit and slow the drawing, but not the recording', async () => {
   const car = await joinedCar(await serverFor());
   const wall = await wallOf(car);
-  const isStrained = (phone) => (car.phoneHealth.set(phone), car.streaming.state.get().isPhoneStrained);
-  expect(isStrained({ batteryPct: 15, isCharging: true, isHot: false })).toBe(false);
-  expect(isStrained({ batteryPct: 15, isCharging: false, isHot: false })).toBe(true);
-  expect(isStrained({ batteryPct: 15, isCharging: true, isHot: true })).toBe(true);
+  const strains = (phone) => (car.phoneHealth.set(phone), isPhoneStrained(car.parts.phoneHealth.state.get()));
+  expect(strains({ batteryPct: 15, isCharging: true, isHot: false })).toBe(false);
+  expect(strains({ batteryPct: 15, isCharging: false, isHot: false })).toBe(true);
+  expect(strains({ batteryPct: 15, isCharging: true, isHot: true })).toBe(true);
   await car.driveLive(2000);
   await until(() => statusOn(wall).phone.isHot);
   expect(statusOn(wall).phone.batteryPct).toBe(15);
@@ -279,13 +280,13 @@ test('two cars on two server processes share one wall, and a message reaches onl
   await until(() => cars.every(({ number, readings }) => readings.value('OilPress') === Number(number)));
 
   await wall.send(cars[1].id, { kind: 'message', text: 'Fuel OK? ⛽?' });
-  const shown = await until(() => other.streaming.state.get().message);
+  const shown = await until(() => other.message.state.get());
   expect([one.spoken, other.spoken, shown.answers]).toEqual([[], ['Fuel OK? ⛽?'], ['YES', 'NO']]);
   await other.settle();
   await until(() => wall.state.get().orders[0]?.isDisplayed);
 
   other.setSignal('none');
-  other.streaming.answer(shown.id, 'NO');
+  other.message.answer(shown.id, 'NO');
   other.setSignal('good');
   await until(() => wall.state.get().orders[0].answer === 'NO');
   expect(other.spoken).toHaveLength(1);

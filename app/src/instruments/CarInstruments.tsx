@@ -1,4 +1,5 @@
 import { rulesPreference } from '@rtd/core/alarms/rule';
+import { isPhoneStrained } from '@rtd/core/phone/health';
 import { hideTimesPreference } from '@rtd/core/timing/preferences';
 import type { ReactNode } from 'react';
 import { useCockpit } from '../state/contexts';
@@ -18,7 +19,7 @@ export function CarInstruments({ restMs = 0, children }: { restMs?: number; chil
   const [rules] = usePreference(rulesPreference);
   const [hidesTimes] = usePreference(hideTimesPreference);
   const raised = useLive((state) => state.alarms.raised);
-  const isStrained = useLive((state) => state.streaming.isPhoneStrained);
+  const isStrained = useLive(({ phoneHealth }) => isPhoneStrained(phoneHealth));
   return (
     <Instruments
       {...{ readings, peaks, rules, hidesTimes, raised }}

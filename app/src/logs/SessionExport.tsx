@@ -1,6 +1,6 @@
 import { titleOf } from '@rtd/core/analysis/sessionList';
 import type { Session } from '@rtd/core/sessions/session';
-import { sessionTrack } from '@rtd/core/timing/stored';
+import { sessionTrack } from '@rtd/core/timing/laps/stored';
 import Share from 'lucide-react-native/icons/share';
 import { useState } from 'react';
 import { useHidesTimes, useLaps } from '../sessions/useSession';

@@ -22,7 +22,7 @@ const hasPanel = defineShared('hasMessagePanel', false);
 
 /** It takes room of its own above the screen, so it covers nothing. */
 export function MessageBanner() {
-  const message = useLive((state) => state.streaming.message);
+  const message = useLive((state) => state.message);
   const { size, isShort } = useWindowClass();
   const [isInPanel, hasOpenSheet] = [useLive(hasPanel.get), useHasOpenSheet()];
   if (!message || (isInPanel && !hasOpenSheet)) return null;
@@ -31,7 +31,7 @@ export function MessageBanner() {
 
 /** For a screen that has a place for messages. While it is mounted, it stands in for the banner. */
 export function MessagePanel({ style }: { style?: StyleProp<ViewStyle> }) {
-  const message = useLive((state) => state.streaming.message);
+  const message = useLive((state) => state.message);
   useTrueWhileMounted(hasPanel);
   return message && <Message key={message.id} message={message} style={style} />;
 }
@@ -46,7 +46,7 @@ function Message({
   style?: StyleProp<ViewStyle>;
 }) {
   const { id, source, text, answers, sentMs } = message;
-  const { streaming } = useCockpit();
+  const inbox = useCockpit().message;
   const themed = useThemed();
   const age = useLive(({ monotonicMs }) => formatAge(monotonicMs - sentMs));
   const fontSize = use(ZoomContext) * (text.length <= 28 ? 36 : text.length <= 44 ? 28 : 22);
@@ -68,7 +68,7 @@ function Message({
       </Stack>
       <Row>
         {answers.map((answer) => (
-          <Touch key={answer} onPress={() => streaming.answer(id, answer)} style={themed.answer}>
+          <Touch key={answer} onPress={() => inbox.answer(id, answer)} style={themed.answer}>
             <Text kind="title" allowFontScaling={false}>
               {answer}
             </Text>

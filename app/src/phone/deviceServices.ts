@@ -1,6 +1,6 @@
 import { clockOf, type Clock } from '@rtd/core/base/clock';
 import { watched } from '@rtd/core/base/watched';
-import type { StreamingPorts } from '@rtd/core/cockpit/streaming';
+import type { CockpitPorts } from '@rtd/core/cockpit/cockpit';
 import { UNKNOWN_HEALTH } from '@rtd/core/phone/health';
 import { isEqual, noop } from 'es-toolkit';
 import type * as Battery from 'expo-battery';
@@ -21,7 +21,7 @@ interface Libraries {
 export function deviceServices(
   { battery, network, heat }: Libraries,
   clock: Clock = clockOf(globalThis),
-): StreamingPorts {
+): Pick<CockpitPorts, 'openSocket' | 'phoneHealth' | 'onNetworkChange'> {
   const phoneHealth = watched(UNKNOWN_HEALTH);
 
   // Asked for, since Android announces a battery's level only when it turns low.

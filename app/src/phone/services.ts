@@ -1,5 +1,4 @@
-import type { StreamingPorts } from '@rtd/core/cockpit/streaming';
-import type { TimingPorts } from '@rtd/core/timing/liveTiming';
+import type { CockpitPorts } from '@rtd/core/cockpit/cockpit';
 import { requireOptionalNativeModule } from 'expo';
 import * as battery from 'expo-battery';
 import * as location from 'expo-location';
@@ -11,7 +10,7 @@ import { phoneLocator } from './phoneLocator';
 
 const PODIUM_ADDRESS = 'telemetry.podium.live:8080';
 
-export const phoneServices = (): StreamingPorts & TimingPorts => ({
+export const phoneServices = (): ReturnType<typeof deviceServices> & Pick<CockpitPorts, 'locate' | 'openPodium'> => ({
   ...deviceServices({ battery, network, heat: requireOptionalNativeModule<Heat>('PhoneHeat') }),
   locate: phoneLocator(location),
   // Not bound to Wi-Fi, which may be the logger's and lead nowhere.

@@ -25,9 +25,9 @@ const WARNING =
 export function PodiumScreen() {
   const { toastFailure } = useToasts();
   const { openScreen } = useRouter();
-  const { podium } = useCockpit().streaming;
+  const { podium } = useCockpit();
   const { openPodium, secrets } = useServices();
-  const { phase, obstacle } = useLive((state) => state.streaming.podium);
+  const { phase, obstacle } = useLive((state) => state.podium);
   const [isOn, setOn] = usePreference(podiumOnPreference);
   const [rateHz, setRate] = usePreference(podiumRatePreference);
   const [isWarned, setWarned] = usePreference(podiumWarnedPreference);

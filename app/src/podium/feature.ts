@@ -18,8 +18,8 @@ export const podiumFeature: Feature = {
       inSettings: { group: 'Sharing', icon: Radio, detail: 'To Podium, with your device key' },
     },
   ],
-  onStart({ streaming }, { toast, openScreen }) {
-    streaming.podium.onKeyRefused(() =>
+  onStart({ podium }, { toast, openScreen }) {
+    podium.onKeyRefused(() =>
       toast('Podium refused the device key, so streaming is off. Check the key.', {
         tone: 'bad',
         action: { label: 'Open', onPress: () => openScreen('PodiumSettings') },

@@ -11,7 +11,7 @@ const useClock = ({ name }: { name: string }) => useLive(({ latest }) => formatC
 /** For the bottom bar, the most important first. While a stop runs, `PitBar` takes the bar's place. */
 export function usePitCells(): { label: string; text: string; tone?: Tone }[] {
   const [{ stintLimitMin, stintWarningMin }] = usePreference(racePreference);
-  const isRacing = useLive(({ endurance }) => endurance.race !== null) || stintLimitMin !== null;
+  const isRacing = useLive(({ race }) => race.race !== null) || stintLimitMin !== null;
   const tone = useLive(({ latest }) => stintTone(latest[PIT_CHANNELS.stintLeft.name] ?? NaN, stintWarningMin));
   const lastStop = { label: 'Last pit', text: useClock(PIT_CHANNELS.lastStop) };
   const stint = { label: 'Stint', text: useClock(PIT_CHANNELS.stint), tone };

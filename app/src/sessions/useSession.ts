@@ -1,8 +1,8 @@
 import type { SessionLap } from '@rtd/core/analysis/stretch';
 import type { Documents } from '@rtd/core/database/documents';
 import type { Session } from '@rtd/core/sessions/session';
+import { sessionLaps } from '@rtd/core/timing/laps/stored';
 import { hideTimesPreference } from '@rtd/core/timing/preferences';
-import { sessionLaps } from '@rtd/core/timing/stored';
 import { useRouter } from '../navigation/routes';
 import { usePreference } from '../state/preferences';
 import { useStored, writesToShelf } from '../state/stored';

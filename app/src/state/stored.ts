@@ -1,4 +1,5 @@
 import type { Collection } from '@rtd/core/database/documents';
+import type { EntryKind } from '@rtd/core/database/entry';
 import type { Session } from '@rtd/core/sessions/session';
 import type { Storage } from '@rtd/core/storage/storage';
 import {
@@ -37,7 +38,7 @@ export const createQueryClient = () =>
     },
   });
 
-export function followWrites(client: QueryClient, { sessions, documents }: Storage) {
+export function followWrites(client: QueryClient, { sessions, documents, entries }: Storage) {
   async function refresh(write: Write) {
     const predicate = ({ meta }: Query) => meta?.follows?.(write) ?? false;
     // A first read that is still under way began before the write, and invalidating alone would let it stand.
@@ -46,6 +47,7 @@ export function followWrites(client: QueryClient, { sessions, documents }: Stora
   }
   sessions.onChange((owner) => refresh({ to: 'session', owner }));
   documents.onChange(({ collection, sessionId }) => refresh({ to: 'shelf', kind: collection, owner: sessionId }));
+  entries.onChange((change) => refresh({ to: 'shelf', ...change }));
 }
 
 export const queryOf = <T, Selected>({ read, follows, ...options }: Stored<T, Selected>, storage: Storage) => ({
@@ -77,4 +79,10 @@ export const documentsOf = <T>(collection: Collection<T>, owner = ''): Stored<T[
   queryKey: ['documents', collection.name, owner],
   read: ({ documents }) => documents.of(collection, owner).all(),
   follows: writesToShelf(collection, owner),
+});
+
+export const entriesOf = <T>(kind: EntryKind<T>, owner = ''): Stored<T[]> => ({
+  queryKey: ['entries', kind.name, owner],
+  read: ({ entries }) => entries.of(kind, owner).all(),
+  follows: writesToShelf(kind, owner),
 });

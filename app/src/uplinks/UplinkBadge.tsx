@@ -14,7 +14,7 @@ const WORST_FIRST = ['buffering', 'live', 'off'] as const;
 
 /** One badge for Podium and the pit wall. */
 export function UplinkBadge() {
-  const phase = useLive(({ streaming: { podium, wall } }) =>
+  const phase = useLive(({ podium, wall }) =>
     WORST_FIRST.find((each) => each === podium.phase || each === wall.phase),
   )!;
   return <Badge icon={Radio} {...LOOKS[phase]} spoken={`Streaming: ${LOOKS[phase].label}`} />;

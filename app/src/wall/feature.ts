@@ -18,7 +18,7 @@ export const wallFeature: Feature = {
       inSettings: { group: 'Sharing', icon: MonitorDot, detail: 'A private live page for your crew' },
     },
   ],
-  onStart({ streaming }, { toast }) {
-    streaming.wall.onRemoved(() => toast('This phone was taken off the team’s pit wall.', { tone: 'bad' }));
+  onStart({ wall }, { toast }) {
+    wall.onRemoved(() => toast('This phone was taken off the team’s pit wall.', { tone: 'bad' }));
   },
 };

@@ -2,11 +2,11 @@ import { UserError } from '@rtd/core/base/errors';
 import { gpsColumnsOf } from '@rtd/core/channels/gps';
 import { formatDelta, formatLapTime } from '@rtd/core/channels/numbers';
 import { forEachSample } from '@rtd/core/channels/sample';
+import { createEngine } from '@rtd/core/engine/engine';
+import { sessionEntriesOf } from '@rtd/core/engine/sessionEntries';
 import { gpsBlocks, readFixes } from '@rtd/core/timing/fixes/fixReader';
-import { createReplay } from '@rtd/core/timing/replay';
-import type { TrackOptions } from '@rtd/core/timing/survey/survey';
-import { openTrackLibrary } from '@rtd/core/tracks/library';
-import { bareTrack, type Lines } from '@rtd/core/tracks/track';
+import { choosingLines } from '@rtd/core/timing/laps/edits';
+import type { Lines } from '@rtd/core/tracks/track';
 import { pick } from 'es-toolkit';
 import { once } from 'node:events';
 import { parseArgs } from 'node:util';
@@ -31,7 +31,7 @@ export async function run(args: string[]) {
   const { values, positionals } = parseArgs({ args, allowPositionals: true, options });
   const lines = linesOf(values);
   const opened = await openLogs(positionals, lines);
-  const replay = createReplay(await knownBeforehand(opened, lines));
+  const engine = createEngine({ session: opened.session, ...(await knownBeforehand(opened, lines)) });
   const spell = values.json ? asJson : asText;
 
   if (!values.json) console.log(inColumns('Time', 'Lap', 'Delta', 'Predicted'));
@@ -39,24 +39,20 @@ export async function run(args: string[]) {
     const { latitude, longitude } = gpsColumnsOf(block.channels);
     let text = '';
     forEachSample(block, (sample) => {
-      const shown = replay.take(sample);
-      if (!Number.isNaN(sample.values[latitude] + sample.values[longitude]))
-        text += `${spell({ tMs: sample.tMs, ...shown })}\n`;
+      engine.take(sample);
+      if (Number.isNaN(sample.values[latitude] + sample.values[longitude])) return;
+      text += `${spell({ tMs: sample.tMs, lap: engine.timing().currentLap?.number ?? 0, ...engine.prediction() })}\n`;
     });
     if (!process.stdout.write(text)) await once(process.stdout, 'drain');
   }
 }
 
 /** What the dash would have had as the drive began: the library, and any line that was set. */
-async function knownBeforehand(
-  { sessions, documents, session, timedTrack }: OpenedLogs,
-  lines?: Lines,
-): Promise<TrackOptions> {
+async function knownBeforehand({ sessions, tracks, session, timedTrack }: OpenedLogs, lines?: Lines) {
   const hasPositions = gpsColumnsOf(await sessions.channels(session.id)).latitude >= 0;
   if (!hasPositions) throw new UserError(`${session.fileName} has no GPS positions, so it has no delta.`);
   const isInFile = timedTrack?.source === 'file' || timedTrack?.source === 'chosen';
   const set = lines ?? (isInFile ? pick(timedTrack.track, ['startFinish', 'finish']) : undefined);
-  if (set) return { candidates: [], chosen: bareTrack('line', set) };
-  const fixes = await readFixes(sessions, session.id);
-  return { candidates: await openTrackLibrary(documents).near(fixes.trail()) };
+  const candidates = set ? [] : await tracks.near((await readFixes(sessions, session.id)).trail());
+  return { entries: sessionEntriesOf(choosingLines(set)), around: { candidates } };
 }

@@ -1,12 +1,12 @@
 import { columnFor } from '@rtd/core/channels/blocks';
 import { countOf, formatClock, formatLapTime, formatNumber, formatSplit } from '@rtd/core/channels/numbers';
-import { namedTrack } from '@rtd/core/timing/stored';
+import { namedTrack } from '@rtd/core/timing/laps/stored';
 import { trackTitle } from '@rtd/core/tracks/track';
 import { pick, sumBy, uniq } from 'es-toolkit';
 import { parseArgs } from 'node:util';
 import { LINE_OPTIONS, LINE_USAGE, linesOf } from '../lineOptions.ts';
 import { openLogs, type OpenedLogs } from '../openLogs.ts';
-import { report } from '../terminal.ts';
+import { report, table } from '../terminal.ts';
 
 export const usage = `summary FILE… ${LINE_USAGE} [--json]`;
 
@@ -94,12 +94,4 @@ function forPeople(summary: Awaited<ReturnType<typeof summarise>>) {
       ]),
     ),
   ];
-}
-
-function table(header: string[], rows: string[][]) {
-  const all = [header, ...rows];
-  const widths = header.map((_, column) => Math.max(...all.map((cells) => cells[column].length)));
-  const aligned = (cell: string, column: number) =>
-    column === 0 ? cell.padEnd(widths[0]) : cell.padStart(widths[column]);
-  return rows.length === 0 ? [] : ['', ...all.map((cells) => cells.map(aligned).join('  ').trimEnd())];
 }

@@ -5,7 +5,7 @@ import { TIMING_CHANNELS } from '../timing/channels.ts';
 import { hideTimesPreference } from '../timing/preferences.ts';
 import { sessionAlarms } from './alarm.ts';
 import { ruleFor } from './fitting.ts';
-import { createLiveAlarms, speakAlarmsPreference } from './liveAlarms.ts';
+import { speakAlarmsPreference } from './liveAlarms.ts';
 import { blankRule, ruleProblems, rulesPreference } from './rule.ts';
 import { suggestRules } from './suggestions.ts';
 import { describeAlarm, describeRule } from './wording.ts';
@@ -18,10 +18,10 @@ const lowOil = { ...blankRule(OIL), low: { warn: 25, alarm: 15 }, raiseAfterMs: 
 const whileRunning = { ...lowOil, when: { channel: 'RPM', units: 'rpm', is: 'above', value: 2000 } };
 
 async function carWith(...rules) {
-  const car = await testCar();
-  await car.preferences.set(rulesPreference, rules);
   const said = [];
-  const alarms = createLiveAlarms({ ...car, speech: { say: (words, how) => said.push([words, how.urgent]) } });
+  const car = await testCar({}, { speech: { say: (words, how) => said.push([words, how.urgent]) } });
+  await car.preferences.set(rulesPreference, rules);
+  const { alarms } = car;
   async function drive(ms, values, channels = [OIL, RPM, SPEED]) {
     for (let gone = 0; gone < ms; gone += 100) {
       car.send(channels, values);

@@ -6,9 +6,10 @@ import { watched, type Watched } from '../base/watched.ts';
 import type { Channel } from '../channels/channel.ts';
 import { unitsPreference } from '../channels/display.ts';
 import type { Readings } from '../channels/readings.ts';
+import type { Sample } from '../channels/sample.ts';
 import type { Documents } from '../database/documents.ts';
 import { definePreference, type Preferences } from '../database/preferences.ts';
-import type { Recorder } from '../recording/recorder.ts';
+import type { Recorder, SessionEvent } from '../recording/recorder.ts';
 import type { Feed } from '../sources/feed.ts';
 import { sessionAlarms, trialOf, type Alarm, type RaisedAlarm } from './alarm.ts';
 import { hasLimits, rulesPreference, type Rule } from './rule.ts';
@@ -31,13 +32,16 @@ export interface LiveAlarms {
   silence(id: string): void;
   /** Raises the rule for a few seconds, whatever the channel reads. The rule is in the channel's units. */
   tryOut(rule: Rule, channel: Channel): void;
+  take(sample: Sample): void;
+  tick(nowMs: number): void;
+  onSession(event: SessionEvent): void;
 }
 
 interface Needs {
   faults: Faults;
   readings: Readings;
-  feed: Feed;
-  recorder: Pick<Recorder, 'state' | 'onSession'>;
+  feed: Pick<Feed, 'state' | 'nowMs'>;
+  recorder: Pick<Recorder, 'state'>;
   documents: Documents;
   preferences: Preferences;
   speech?: Speech;
@@ -114,17 +118,19 @@ export function createLiveAlarms(needs: Needs): LiveAlarms {
   followRules();
   preferences.onChange(followRules);
 
-  feed.onSample((sample) => {
+  function take(sample: Sample) {
     checker.check(sample.tMs, sample);
     announce(sample.tMs);
-  });
-  feed.onTick((nowMs) => {
+  }
+
+  function tick(nowMs: number) {
     checker.check(nowMs);
     announce(nowMs);
     if (nowMs - (open.get('trial')?.startMs ?? nowMs) >= TRIAL_MS) silence('trial');
-  });
-  // An alarm from the warm-up belongs to the session that follows, and one still up at the end keeps its worst reading.
-  recorder.onSession(({ session }) => store(checker.current(), session));
+  }
 
-  return { state, silence, tryOut };
+  // An alarm from the warm-up belongs to the session that follows, and one still up at the end keeps its worst reading.
+  const onSession = ({ session }: SessionEvent) => store(checker.current(), session);
+
+  return { state, silence, tryOut, take, tick, onSession };
 }

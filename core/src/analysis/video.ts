@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { defineCollection } from '../database/documents.ts';
+import { defineEntries } from '../database/entry.ts';
 import type { Stretch } from './stretch.ts';
 
 const videoSchema = z.object({
@@ -13,7 +13,7 @@ const videoSchema = z.object({
 export type Video = z.infer<typeof videoSchema>;
 
 /** Per session: one item, or none. */
-export const sessionVideo = defineCollection('video', videoSchema, () => 'video');
+export const sessionVideo = defineEntries('video', videoSchema, () => 'video');
 
 /** Where in the video a stretch begins. A camera keeps true time, which the laps between tell from the logger's. */
 export function videoStartMs(mark: NonNullable<Video['mark']>, { startMs }: Stretch, laps: readonly Stretch[]) {

@@ -49,7 +49,7 @@ test.for([
   ['an empty file', () => Buffer.from(''), /not a backup/],
   ['a log', () => Buffer.from('"Interval"|"ms"|0|0|1\n100\n'), /not a backup/],
   ['a backup cut short', (whole) => whole.subarray(0, -3), /cut short/],
-  ['a backup from a newer app', () => encode(['Race Telemetry Dashboard backup', 2]), /newer version/],
+  ['a backup from a newer app', () => encode(['Race Telemetry Dashboard backup', 3]), /newer version/],
 ])('restoring %s names the cause and leaves nothing behind', async ([, spoil, cause]) => {
   const phone = await newPhone();
   await expect(restoreBackup(fileOf(spoil(await backupBytes(await usedPhone()))), phone)).rejects.toThrow(cause);

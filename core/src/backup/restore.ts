@@ -1,67 +1,75 @@
+import { omit } from 'es-toolkit';
 import { throwIfCancelled, type Job } from '../base/errors.ts';
 import type { InputFile } from '../base/files.ts';
 import { blockWithin } from '../channels/blocks.ts';
-import type { Channel } from '../channels/channel.ts';
-import { putDocumentRows, type DocumentRow } from '../database/documents.ts';
-import { decodeBlock } from '../sessions/packing/blockCodec.ts';
-import type { Session } from '../sessions/session.ts';
+import { addDocumentRows } from '../database/documents.ts';
+import { storedSession } from '../engine/editing/storedSession.ts';
+import { RESULT_COLLECTIONS } from '../engine/storedRecord.ts';
+import { DETAILS } from '../sessions/details.ts';
 import { patchSession } from '../sessions/store/sessionRows.ts';
 import type { Storage } from '../storage/storage.ts';
-import { unpackEntries } from './entries.ts';
+import { contentsOf, type Content } from './contents.ts';
+import { mergeGarage } from './mergeGarage.ts';
+
+type SessionCopy = Extract<Content, { kind: 'session' }>;
 
 /**
- * Adds a backup's sessions, and lays its other records over ours. Nothing shows until the whole file has been read.
- * A session that is here already is left alone, unless the backup has more of it. The app must restart afterwards.
+ * Merges a backup into what is here: entry by entry, and with the samples that we lack. Nothing shows until the whole
+ * file has been read. The app must restart afterwards.
  */
-export async function restoreBackup(file: InputFile, { database, sessions }: Storage, job: Job = {}) {
-  const appDocuments: DocumentRow[] = [];
-  const taken: Session[] = [];
-  const createdIds: string[] = [];
-  let target: { id: string; fromMs: number } | 'skipped' | 'app' = 'app';
-  let channels: Channel[] = [];
+export async function restoreBackup(file: InputFile, storage: Storage, job: Job = {}) {
+  const { database, entries, sessions, carId } = storage;
+  const added: string[] = [];
+  const alreadyHere: (SessionCopy & { isLonger: boolean })[] = [];
+  let lacking: { id: string; fromMs: number } | undefined;
 
-  async function take(session: Session) {
-    const { id } = session;
+  async function take(copy: SessionCopy) {
+    const { id, endMs } = copy.session;
     const ours = await sessions.get(id);
-    if (ours && ours.endMs >= session.endMs) return 'skipped';
-    if (!ours) {
-      // It may have been deleted a moment ago, and still be waiting for an undo.
-      if ((await database.all('SELECT 1 FROM sessions WHERE id = ?', id)).length > 0) await sessions.purge(id);
-      await sessions.create({ ...session, status: 'importing' });
-      createdIds.push(id);
+    if (ours) {
+      const isLonger = endMs > ours.endMs;
+      alreadyHere.push({ ...copy, documents: isLonger ? copy.documents : [], isLonger });
+      return isLonger ? { id, fromMs: ours.endMs + 1 } : undefined;
     }
-    taken.push(session);
-    return { id, fromMs: ours ? ours.endMs + 1 : -Infinity };
+    // It may have been deleted a moment ago, and still be waiting for an undo.
+    if ((await database.all('SELECT 1 FROM sessions WHERE id = ?', id)).length > 0) await sessions.purge(id);
+    await sessions.create({ ...omit(copy.session, DETAILS), carId: '', status: 'importing' });
+    added.push(id);
+    await entries.merge(id, copy.entries);
+    await addDocumentRows(database, id, copy.documents);
+    return { id, fromMs: -Infinity };
+  }
+
+  async function mergeInto({ session, entries: theirs, documents, isLonger }: (typeof alreadyHere)[number]) {
+    if (isLonger) {
+      await database.transaction(async (within) => {
+        for (const collection of RESULT_COLLECTIONS)
+          await storage.documents.of(collection, session.id, within).replaceAll([]);
+        await addDocumentRows(within, session.id, documents);
+        await sessions.update(session.id, omit(session, ['id', 'status', ...DETAILS]), within);
+      });
+    }
+    await storedSession(storage, session.id).merge(theirs, isLonger ? theirs : undefined);
+  }
+
+  async function finish(garage: Extract<Content, { kind: 'garage' }>) {
+    throwIfCancelled(job.signal);
+    for (const copy of alreadyHere) await mergeInto(copy);
+    await mergeGarage(storage, garage.entriesByOwner);
+    await database.transaction(async (within) => {
+      await addDocumentRows(within, '', garage.documents);
+      for (const id of added) await patchSession(within, id, { status: 'complete' });
+    });
   }
 
   try {
-    for await (const entry of unpackEntries(withProgress(file, job), file.name)) {
-      if (entry.kind === 'session') target = await take(entry.session);
-      else if (target === 'skipped') continue;
-      else if (entry.kind === 'channels') channels = entry.channels;
-      else if (entry.kind === 'documents') {
-        if (target === 'app') appDocuments.push(...entry.rows);
-        else await putDocumentRows(database, target.id, entry.rows);
-      } else if (entry.kind === 'samples' && target !== 'app') {
-        await sessions.append(target.id, blockWithin(decodeBlock(entry.bytes, channels), target));
-      }
+    for await (const content of contentsOf(file, carId, job)) {
+      if (content.kind === 'session') lacking = await take(content);
+      else if (content.kind === 'garage') await finish(content);
+      else if (lacking) await sessions.append(lacking.id, blockWithin(content.unpack(), lacking));
     }
-    throwIfCancelled(job.signal);
-    await database.transaction(async (sql) => {
-      await putDocumentRows(sql, '', appDocuments);
-      for (const { id, ...fields } of taken) await patchSession(sql, id, { ...fields, status: 'complete' });
-    });
   } catch (error) {
-    for (const id of createdIds) await sessions.purge(id);
+    for (const id of added) await sessions.purge(id);
     throw error;
-  }
-}
-
-async function* withProgress(file: InputFile, { signal, onProgress }: Job) {
-  let readBytes = 0;
-  for await (const piece of file.read()) {
-    throwIfCancelled(signal);
-    yield piece;
-    onProgress?.((readBytes += piece.length) / file.sizeBytes);
   }
 }

@@ -1,8 +1,6 @@
 import { expect, test } from 'vitest';
 import { testCar } from '../../../test/support/testCar.ts';
-import { createLiveAlarms } from '../alarms/liveAlarms.ts';
 import { blankRule, rulesPreference } from '../alarms/rule.ts';
-import { createLiveMath } from '../math/liveMath.ts';
 import { mathChannelsPreference } from '../math/mathChannel.ts';
 import { correctionsPreference } from './corrections.ts';
 import { channelsOf } from './testing/channelsOf.ts';
@@ -18,9 +16,7 @@ async function watchedCar(options?) {
   const car = await testCar(options);
   await car.preferences.set(rulesPreference, [tooHot]);
   await car.preferences.set(mathChannelsPreference, [margin]);
-  createLiveMath(car);
-  const alarms = createLiveAlarms(car);
-  return { ...car, raised: () => alarms.state.get().raised.map(({ channel }) => channel.name) };
+  return { ...car, raised: () => car.alarms.state.get().raised.map(({ channel }) => channel.name) };
 }
 
 test('coolant renamed to H2O_T keeps its alarm and its formula, from the first sample', async () => {

@@ -1,58 +1,117 @@
 import { createLiveAlarms } from '../alarms/liveAlarms.ts';
-import type { Secrets, Speech } from '../base/ports.ts';
+import type { Stop } from '../base/listeners.ts';
+import type { Speech } from '../base/ports.ts';
+import { watched, type Watched } from '../base/watched.ts';
 import { createReadings } from '../channels/readings.ts';
 import { createLiveDash } from '../dash/liveDash.ts';
-import { createConnection, type ConnectionPorts } from '../logger/connection.ts';
+import { createEditor } from '../engine/editing/editor.ts';
+import { createCrew } from '../engine/live/crew.ts';
+import { createLiveEngine } from '../engine/live/liveEngine.ts';
+import type { Locate } from '../engine/live/whereabouts.ts';
+import { createConnection, type Connection, type ConnectionPorts } from '../logger/connection.ts';
 import { loggerSource } from '../logger/loggerSource.ts';
+import { handOverTrack } from '../logger/trackHandover.ts';
 import { createLiveMath } from '../math/liveMath.ts';
-import type { ServerPorts } from '../ourServer/address.ts';
-import { createEndurance } from '../race/endurance.ts';
+import { createInbox } from '../messages/inbox.ts';
+import { UNKNOWN_HEALTH } from '../phone/health.ts';
+import { createRaceBoard } from '../race/raceBoard.ts';
+import type { RaceState } from '../race/raceStatus.ts';
 import { findInterrupted } from '../recording/interrupted.ts';
 import { createRecorder } from '../recording/recorder.ts';
 import { createSetup } from '../setup/setup.ts';
 import { createFeed } from '../sources/feed.ts';
 import type { Storage } from '../storage/storage.ts';
-import { createLiveTiming, type TimingPorts } from '../timing/liveTiming.ts';
-import { createStreaming, type StreamingPorts } from './streaming.ts';
+import { createTimingBoard } from '../timing/timingBoard.ts';
+import { followInOrder } from './sampleOrder.ts';
+import { startUplinks, type UplinkPorts } from './uplinks.ts';
 
-export type CockpitPorts = ServerPorts &
-  ConnectionPorts &
-  TimingPorts &
-  StreamingPorts & { secrets: Secrets; speech?: Speech };
+export interface CockpitPorts extends ConnectionPorts, UplinkPorts {
+  speech?: Speech;
+  locate?: Locate;
+}
 
-/**
- * Everything that runs in the car, with no screen. Each part takes what it needs from those before it, and samples
- * reach the parts in this order.
- */
-export async function startCockpit(storage: Storage, ports: CockpitPorts) {
+/** Everything that runs in the car, with no screen. */
+export async function startCockpit(
+  storage: Storage,
+  ports: CockpitPorts,
+  connection = createConnection({ ...storage, transports: ports.transports }),
+) {
+  const { clock, faults, documents, preferences, sessions } = storage;
+  const { secrets, speech, locate } = ports;
   const interrupted = await findInterrupted(storage);
-  const base = { ...ports, ...storage, readings: createReadings(storage.clock) };
 
-  const connection = await createConnection(base);
-  const feed = createFeed({ ...base, sources: [loggerSource(connection)] }, interrupted);
-  const recorder = createRecorder({ ...base, feed }, interrupted?.session);
-  feed.onSample(recorder.take);
-  feed.onGap(recorder.markGap);
-  feed.onTick(recorder.tick);
-  const car = { ...base, connection, feed, recorder };
-  const math = await createLiveMath(car);
-  const timing = await createLiveTiming(car);
-  const timed = { ...car, timing };
-  const endurance = await createEndurance(timed);
-  const race = { ...timed, endurance };
-  const alarms = await createLiveAlarms(race);
-  const setup = await createSetup(race);
-  const whole = { ...race, alarms, setup };
-  const dash = createLiveDash(whole);
-  const streaming = await createStreaming(whole);
+  const readings = createReadings(clock);
+  const feed = createFeed({ clock, faults, preferences, readings, sources: [loggerSource(connection)] }, interrupted);
+  const recorder = createRecorder({ clock, faults, documents, preferences, sessions, feed }, interrupted?.session);
+  const math = createLiveMath({ preferences, sessions, readings, feed });
+  const engine = await createLiveEngine({ storage, feed, recorder, locate });
+  const { timing } = engine;
+  const timingBoard = createTimingBoard({ readings, feed, timing });
+  const raceBoard = createRaceBoard({ faults, sessions, readings, feed, speech, facts: engine.raceFacts });
+  const race = { state: raceBoard.state, ...createCrew({ preferences, feed, recorder, engine }) };
+  const alarms = createLiveAlarms({ faults, documents, preferences, readings, feed, recorder, speech });
+  const dash = createLiveDash({ faults, preferences, readings, connection, timing, alarms, speech });
+  const setup = createSetup({ clock, faults, documents, secrets, connection });
+  const inbox = createInbox({ clock, speech });
+  const uplinks = await startUplinks(storage, ports, {
+    connection,
+    inbox,
+    readings,
+    feed,
+    recorder,
+    timing,
+    race,
+    alarms,
+  });
 
-  const parts = { connection, feed, recorder, math, timing, endurance, alarms, setup, streaming };
+  // Each reads what those before it have made of the same sample: an alarm may watch a math channel or the fuel range,
+  // and the pit wall is told of the delta and the alarms.
+  const followers = [math, engine, timingBoard, raceBoard, alarms, dash, setup, uplinks];
+  const stopFollowing = followInOrder({ faults, feed, recorder }, followers);
+
+  handOverTrack({ clock, faults, readings, connection, timing });
+  retryQuicklyThroughStops(connection, race.state);
   connection.start();
 
   async function stop() {
-    for (const part of Object.values<{ state: unknown; stop?(): unknown }>(parts)) await part.stop?.();
+    await connection.stop();
+    stopFollowing();
+    await Promise.all(
+      [feed, uplinks, recorder, math, engine, timingBoard, raceBoard, setup].map((part) => part.stop()),
+    );
   }
-  return { ...base, ...parts, dash, parts, stop };
+
+  /** Each has a `state` that screens can show. */
+  const parts = {
+    ...{ connection, feed, recorder, timing, race, alarms, setup },
+    podium: uplinks.podium,
+    wall: uplinks.wall,
+    message: inbox,
+    phoneHealth: { state: ports.phoneHealth ?? watched(UNKNOWN_HEALTH) },
+  };
+  return {
+    ...ports,
+    ...storage,
+    ...parts,
+    parts,
+    readings,
+    math,
+    dash,
+    uplinks,
+    editor: createEditor(storage, engine.onDash),
+    stop,
+  };
 }
 
 export type Cockpit = Awaited<ReturnType<typeof startCockpit>>;
+
+/** The kill switch is off through a pit stop, and the dash must be back as soon as the car is. */
+function retryQuicklyThroughStops(connection: Connection, race: Watched<RaceState>) {
+  let release: Stop | undefined;
+  function follow({ stop }: RaceState) {
+    if (!stop) release?.();
+    release = stop ? (release ?? connection.holdQuickRetries()) : undefined;
+  }
+  follow(race.get());
+  race.subscribe(follow);
+}

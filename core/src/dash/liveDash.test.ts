@@ -1,13 +1,8 @@
 import { range } from 'es-toolkit';
 import { expect, test } from 'vitest';
 import { channel, testCar } from '../../../test/support/testCar.ts';
-import { createLiveAlarms } from '../alarms/liveAlarms.ts';
 import { blankRule, rulesPreference } from '../alarms/rule.ts';
-import { createListeners } from '../base/listeners.ts';
-import { TIMING_CHANNELS } from '../timing/channels.ts';
-import { hideTimesPreference } from '../timing/preferences.ts';
-import { lapCallsPreference } from './lapCalls.ts';
-import { createLiveDash, usualAlarmsPreference } from './liveDash.ts';
+import { usualAlarmsPreference } from './liveDash.ts';
 import { pagePreference, screensPreference } from './screens.ts';
 
 const [RPM, WATER] = [channel('EngineRPM', '', 0), channel('WaterTemp', 'C', 0)];
@@ -16,11 +11,7 @@ const emptyScreens = (count) => range(count).map((index) => ({ id: `s${index}`, 
 
 async function dashCar() {
   const car = await testCar();
-  const [pushes, laps] = [createListeners(), createListeners()];
-  const parts = { connection: { onPush: pushes.subscribe }, timing: { onLap: laps.subscribe } };
-  const dash = createLiveDash({ ...car, ...parts, alarms: createLiveAlarms(car) });
-  const finishLap = (timeMs, tags = []) => laps.emit({ timeMs, tags });
-  return { ...car, dash, push: pushes.emit, finishLap, get: car.preferences.get, set: car.preferences.set };
+  return { ...car, push: car.pushFromLogger, get: car.preferences.get, set: car.preferences.set };
 }
 
 test("each press of the logger's button turns one page, round to the first", async () => {
@@ -74,29 +65,4 @@ test('peaks come from every sample, and start afresh on a reset or a change of u
   expect([dash.peaks.of('EngineRPM', 'high'), dash.peaks.of('WaterTemp', 'high')]).toEqual([4100, 90]);
   send([channel('WaterTemp', 'F')], [185]);
   expect(dash.peaks.of('WaterTemp', 'low')).toBe(185);
-});
-
-test('a lap is spoken with its gap to the lap that it was driven against', async () => {
-  const { finishLap, spoken, set, readings, send } = await dashCar();
-  finishLap(100_000);
-  await set(lapCallsPreference, 'timeAndDelta');
-  finishLap(127_240);
-  readings.publish(TIMING_CHANNELS.reference, 127_240);
-  send([RPM], [5000]);
-  readings.publish(TIMING_CHANNELS.reference, 126_830);
-  finishLap(126_830);
-  finishLap(59_960, ['cut']);
-  expect(spoken).toEqual(['2, oh 7.2.', '2, oh 6.8. 0.4 faster.', '1, oh 0.0.']);
-});
-
-test('no lap is spoken over an alarm, or with times hidden', async () => {
-  const { finishLap, spoken, set, send } = await dashCar();
-  await set(lapCallsPreference, 'time');
-  await set(hideTimesPreference, true);
-  finishLap(100_000);
-  await set(hideTimesPreference, false);
-  await set(rulesPreference, [tooHot]);
-  send([WATER], [120]);
-  finishLap(100_000);
-  expect(spoken).toEqual(['Alarm. Water temp high.']);
 });

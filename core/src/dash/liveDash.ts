@@ -6,9 +6,10 @@ import { suggestRules } from '../alarms/suggestions.ts';
 import { UserError } from '../base/errors.ts';
 import type { Faults } from '../base/faults.ts';
 import { unitsPreference } from '../channels/display.ts';
+import type { Readings } from '../channels/readings.ts';
 import { defineCarSetting } from '../database/preferences.ts';
 import type { Connection } from '../logger/connection.ts';
-import type { Recorder } from '../recording/recorder.ts';
+import type { SessionEvent } from '../recording/recorder.ts';
 import { callLaps, type LapCallNeeds } from './lapCalls.ts';
 import { createPeaks } from './peaks.ts';
 import { isReadyMadeId, readyMadeScreens, type ReadyMadeId } from './readyMade.ts';
@@ -24,12 +25,12 @@ const pressSchema = z.object({ state: z.literal(1) });
 interface Needs extends LapCallNeeds {
   faults: Faults;
   connection: Pick<Connection, 'onPush'>;
-  recorder: Pick<Recorder, 'onSession'>;
+  readings: Readings;
 }
 
 /** What the dash does whether or not it is on screen. */
 export function createLiveDash(needs: Needs) {
-  const { faults, connection, feed, recorder, readings, preferences } = needs;
+  const { faults, connection, readings, preferences } = needs;
   const peaks = createPeaks(readings);
 
   const screensFor = (id: ReadyMadeId) =>
@@ -80,11 +81,10 @@ export function createLiveDash(needs: Needs) {
   }
 
   callLaps(needs);
-  feed.onSample(peaks.take);
-  recorder.onSession(({ type }) => type === 'started' && peaks.reset());
   readings.measured.subscribe(fitWaitingScreens);
   connection.onPush(({ name, body }) => name === 'button' && pressSchema.safeParse(body).success && turnPage(1));
 
   const readyMade = (id: ReadyMadeId): ScreenSet => ({ screens: screensFor(id), rules: rulesFor([id]) });
-  return { peaks, turnPage, store, add, readyMade };
+  const onSession = ({ type }: SessionEvent) => type === 'started' && peaks.reset();
+  return { peaks, turnPage, store, add, readyMade, take: peaks.take, onSession };
 }

@@ -10,8 +10,13 @@ export interface Sql {
 }
 
 export interface Database extends Sql {
-  /** All or nothing. Everything else waits, recording included: keep it short, and use only `sql` inside. */
-  transaction<T>(work: (sql: Sql) => Promise<T>): Promise<T>;
+  /**
+   * All or nothing. Everything else waits, recording included: keep it short, and use only `within` inside. One that is
+   * begun on `within` is part of this one.
+   */
+  transaction<T>(work: (within: Database) => Promise<T>): Promise<T>;
+  /** Runs the action once what has been written is kept: at once, outside a transaction. */
+  afterCommit(action: () => void): void;
 }
 
 /** Callers take turns, so that nobody's statement lands inside another's transaction. */
@@ -21,18 +26,30 @@ export function takingTurns(sql: Sql): Database {
     exec: (statements) => inTurn(() => sql.exec(statements)),
     run: (statement, ...values) => inTurn(() => sql.run(statement, ...values)),
     all: (query, ...values) => inTurn(() => sql.all(query, ...values)),
-    transaction: (work) =>
-      inTurn(async () => {
-        await sql.exec('BEGIN');
-        try {
-          const result = await work(sql);
-          await sql.exec('COMMIT');
-          return result;
-        } catch (error) {
-          // On a full disk SQLite has rolled back already, and refuses to do it twice.
-          await sql.exec('ROLLBACK').catch(() => {});
-          throw error;
-        }
-      }),
+    afterCommit: (action) => action(),
+    async transaction(work) {
+      const actions: (() => void)[] = [];
+      const within: Database = {
+        ...sql,
+        transaction: (part) => part(within),
+        afterCommit: (action) => void actions.push(action),
+      };
+      const result = await inTurn(() => allOrNothing(sql, () => work(within)));
+      for (const action of actions) action();
+      return result;
+    },
   };
+}
+
+async function allOrNothing<T>(sql: Sql, work: () => Promise<T>) {
+  await sql.exec('BEGIN');
+  try {
+    const result = await work();
+    await sql.exec('COMMIT');
+    return result;
+  } catch (error) {
+    // On a full disk SQLite has rolled back already, and refuses to do it twice.
+    await sql.exec('ROLLBACK').catch(() => {});
+    throw error;
+  }
 }

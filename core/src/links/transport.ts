@@ -58,5 +58,3 @@ export const sightingByName = (address: string, name: string, wanted: Wanted): S
   name,
   isWanted: wanted.isItsName?.(name) ?? false,
 });
-
-export type LoggerTransport = Transport;

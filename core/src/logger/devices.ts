@@ -1,7 +1,7 @@
 import crc32 from 'crc-32';
 import { z } from 'zod';
 import type { Clock } from '../base/clock.ts';
-import { definePreference, type Preferences } from '../database/preferences.ts';
+import { defineCarList, definePreference, type Preferences } from '../database/preferences.ts';
 import { LINK_KINDS } from '../links/transport.ts';
 import type { LoggerIdentity } from './identity.ts';
 
@@ -20,7 +20,11 @@ export type Device = z.infer<typeof deviceSchema>;
 export type KnownLogger = z.infer<typeof knownLoggerSchema>;
 
 /** The last one used comes first. */
-export const knownLoggersPreference = definePreference('knownLoggers', z.array(knownLoggerSchema), []);
+export const knownLoggersPreference = defineCarList(
+  'knownLoggers',
+  z.array(knownLoggerSchema),
+  ({ link, address }) => `${link} ${address}`,
+);
 
 /** Where to look while no logger is remembered. Null until the user has said, so that nothing asks for a permission. */
 export const searchLinkPreference = definePreference('searchLink', z.enum(LINK_KINDS).nullable(), null);

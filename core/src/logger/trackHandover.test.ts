@@ -5,14 +5,13 @@ import { expect, test } from 'vitest';
 import { hasReferenceData, referencePath } from '../../../test/support/referenceData.ts';
 import { testClock } from '../../../test/support/testClock.ts';
 import { paddockOf, phoneIn } from '../../../test/support/testPaddock.ts';
-import { createLiveTiming } from '../timing/liveTiming.ts';
 import { listed } from '../timing/testing/timedCar.ts';
 
 async function carWith(options) {
   const clock = testClock();
   const logger = createEmulator({ clock, model: 'track-mk2', batchMs: 200, ...options });
   const phone = await phoneIn(paddockOf({ logger }), { clock });
-  const timing = await createLiveTiming(phone);
+  const { timing } = phone;
   const given = () =>
     logger.requests.flatMap(({ name, line }) => (name === 'setActiveTrack' ? JSON.parse(line)[name].track : []));
   return { clock, logger, phone, timing, given };
@@ -48,7 +47,7 @@ test.skipIf(!hasReferenceData)(
     const source = await replay(await diskFile(referencePath('logs/racecapture/sonoma.log')));
     const { clock, phone, timing } = await carWith({ source, speed: 10 });
     const missesMs = [];
-    timing.onLap(({ timeMs }) =>
+    timing.onLap(({ lap: { timeMs } }) =>
       clock.after(500, () => missesMs.push(timeMs - 60_000 * phone.readings.value('LapTime'))),
     );
     await clock.advance(105_000);

@@ -1,5 +1,7 @@
 import type { Clock } from '../base/clock.ts';
 import type { Faults } from '../base/faults.ts';
+import type { Subscribe } from '../base/listeners.ts';
+import type { Watched } from '../base/watched.ts';
 import type { Readings } from '../channels/readings.ts';
 import { isLearnedTrack, type Track } from '../tracks/track.ts';
 import type { Connection } from './connection.ts';
@@ -8,24 +10,22 @@ import { loggerTrackOf } from './loggerTrack.ts';
 const SET_BY_AN_APP = 3;
 const RETRY_AFTER_MS = 15_000;
 
-export interface HandoverNeeds {
+interface Needs {
   clock: Clock;
   faults: Faults;
   readings: Readings;
   connection: Pick<Connection, 'state' | 'status' | 'request'>;
+  timing: { state: Watched<{ track: Track | null; laps: readonly unknown[] }>; onTrackChosen: Subscribe<void> };
 }
 
 /** Gives the logger our track. That clears its laps and best, so unless the user changed track it waits for none. */
-export function createTrackHandover(
-  { clock, faults, readings, connection }: HandoverNeeds,
-  ours: () => { track: Track | null; laps: readonly unknown[] },
-) {
+export function handOverTrack({ clock, faults, readings, connection, timing }: Needs) {
   let wasChangedByUser = false;
   let sent = { id: 0, atMs: -Infinity };
 
   connection.state.subscribe(({ logger }) => logger || (sent = { id: 0, atMs: -Infinity }));
   connection.status.subscribe((status) => {
-    const [{ track, laps }, theirs] = [ours(), status?.track];
+    const [{ track, laps }, theirs] = [timing.state.get(), status?.track];
     if (!track || !theirs || isLearnedTrack(track)) return;
     if (!connection.state.get().logger?.capabilities.flags.includes('activetrack')) return;
 
@@ -42,5 +42,5 @@ export function createTrackHandover(
       .then(() => (wasChangedByUser = false), faults.in('giving the logger the track'));
   });
 
-  return { userChangedTrack: () => void (wasChangedByUser = true) };
+  timing.onTrackChosen(() => (wasChangedByUser = true));
 }

@@ -10,7 +10,7 @@ const logOf = (names, rows) =>
 const timesOf = (laps) => laps.map(({ timeMs }) => timeMs);
 
 async function rowsLeftIn({ database }) {
-  const tables = ['sessions', 'layouts', 'chunks', 'tail_chunks', 'documents'];
+  const tables = ['sessions', 'channel_lists', "entries WHERE kind != 'cars'", 'chunks', 'tail_chunks', 'documents'];
   return (await Promise.all(tables.map((table) => database.all(`SELECT 1 FROM ${table}`)))).flat();
 }
 

@@ -2,18 +2,22 @@ import { sumBy } from 'es-toolkit';
 import { z } from 'zod';
 import { throwIfCancelled, type Job } from '../base/errors.ts';
 import { refuseOversize, type InputFile } from '../base/files.ts';
-import { pacedFile, startTurn } from '../base/giveWay.ts';
+import { pacedFile } from '../base/giveWay.ts';
 import type { Channel } from '../channels/channel.ts';
+import { correctionsPreference, createCorrector } from '../channels/corrections.ts';
+import type { SampleBlock } from '../channels/sample.ts';
 import { defineCollection } from '../database/documents.ts';
-import { importStops } from '../race/findStops.ts';
-import type { PitStop } from '../race/stops/stop.ts';
+import { createEngine } from '../engine/engine.ts';
+import { workThrough } from '../engine/finishedDrive.ts';
+import type { Results } from '../engine/results.ts';
+import { sessionEntriesOf } from '../engine/sessionEntries.ts';
+import { NO_RESULTS, saveResults } from '../engine/storedRecord.ts';
+import { enteringRules, todaysRules, type SessionRules } from '../race/sessionRules.ts';
 import { sessionGaps } from '../sessions/gaps.ts';
 import type { Session } from '../sessions/session.ts';
 import type { Storage } from '../storage/storage.ts';
-import { createGpsLog } from '../timing/fixes/fixReader.ts';
-import { saveTiming } from '../timing/saveTiming.ts';
-import { timeWholeSession, type TimedSession } from '../timing/survey/wholeDrive.ts';
-import { openTrackLibrary } from '../tracks/library.ts';
+import { choosingLines } from '../timing/laps/edits.ts';
+import { sessionHints } from '../timing/survey/wholeDrive.ts';
 import type { Lines } from '../tracks/track.ts';
 import { joinLogs, type Joined } from './joinLogs.ts';
 import { MOST_FILE_MB } from './limits.ts';
@@ -21,10 +25,9 @@ import { openLog, type Log } from './openLog.ts';
 import { readHead } from './reading/head.ts';
 import { discardBlock } from './reading/rowBuffer.ts';
 
-export interface Imported extends TimedSession, Pick<Joined, 'files' | 'copies' | 'gaps'> {
+export interface Imported extends Results, Pick<Joined, 'files' | 'copies' | 'gaps'> {
   session: Session;
   channels: Channel[];
-  stops: PitStop[];
 }
 
 interface ImportOptions extends Job {
@@ -55,7 +58,7 @@ export async function importLogs(
 ): Promise<Imported> {
   const { clock, database, faults, sessions } = storage;
   for (const file of files) refuseOversize(file, MOST_FILE_MB);
-  const { id } = await sessions.create({
+  const started = await sessions.create({
     source: 'imported',
     status: 'importing',
     startedUtcMs: clock.utcMs(),
@@ -64,32 +67,34 @@ export async function importLogs(
   try {
     // Waiting for the disk after each chunk would slow a long import. A kill still loses nothing of a recording.
     await database.exec('PRAGMA synchronous = NORMAL');
-    return await fillSession(storage, id, files, options);
+    return await fillSession(storage, started, files, options);
   } catch (error) {
-    await sessions.purge(id).catch(faults.in('clearing a failed import'));
+    await sessions.purge(started.id).catch(faults.in('clearing a failed import'));
     throw error;
   } finally {
     await database.exec('PRAGMA synchronous = FULL');
   }
 }
 
-async function fillSession(storage: Storage, id: string, given: readonly InputFile[], options: ImportOptions) {
-  const { clock, documents, sessions } = storage;
-  const { fixes, files, copies, gaps, hints, startedUtcMs, chosenLines } = await storeSamples(
-    storage,
-    id,
-    given,
-    options,
-  );
-  const giveWay = startTurn({ clock, signal: options.signal });
-  const timed = await timeWholeSession(fixes, {
-    tracks: openTrackLibrary(documents),
-    hints,
-    lines: options.lines ?? chosenLines,
-    giveWay,
+async function fillSession(storage: Storage, started: Session, given: readonly InputFile[], options: ImportOptions) {
+  const { database, documents, entries, preferences, sessions } = storage;
+  const { id } = started;
+  const engine = createEngine({ session: started, entries: sessionEntriesOf([]) });
+  const corrected = createCorrector(preferences.get(correctionsPreference)).block;
+  const joined = await storeSamples(storage, id, given, {
+    ...options,
+    onBlock: (block) => engine.add(corrected(block)),
   });
-  const { stops, laps } = await importStops(storage, { ...timed, fixes, session: (await sessions.get(id))! });
-  await saveTiming(storage, id, { ...timed, laps });
+  const { files, copies, gaps, hints, startedUtcMs } = joined;
+  await documents.of(sessionHints, id).put(hints);
+
+  const said = openingEntries(todaysRules(preferences), options.lines ?? joined.chosenLines);
+  engine.setEntries(sessionEntriesOf(said));
+  const results = await workThrough(storage, (await sessions.get(id))!, engine, options);
+  await database.transaction(async (within) => {
+    await entries.change(id, said, within);
+    await saveResults(storage, within, id, { results, stored: NO_RESULTS });
+  });
   await documents.of(sessionGaps, id).replaceAll(gaps);
 
   throwIfCancelled(options.signal);
@@ -97,14 +102,20 @@ async function fillSession(storage: Storage, id: string, given: readonly InputFi
   const fileName = files.length > 1 ? `${files[0].name} and ${files.length - 1} more` : files[0].name;
   await sessions.update(id, { status: 'complete', fileName, startedUtcMs });
   const [session, channels] = [(await sessions.get(id))!, await sessions.channels(id)];
-  return { ...timed, laps, stops, session, channels, files, copies, gaps };
+  return { ...results, session, channels, files, copies, gaps };
+}
+
+/** A log's stops are found even with the dash's pit timer off. Nothing is known of its targets or its drivers. */
+function openingEntries(today: SessionRules, lines: Lines | undefined) {
+  const rules = { ...today, pit: { ...today.pit, enabled: true, targetStopS: null }, driverOrder: undefined };
+  return [...enteringRules(0, rules), ...choosingLines(lines)];
 }
 
 async function storeSamples(
   { clock, sessions }: Storage,
   id: string,
   files: readonly InputFile[],
-  { signal, onProgress }: Job,
+  { signal, onProgress, onBlock }: Job & { onBlock(block: SampleBlock): void },
 ) {
   const totalBytes = sumBy(files, ({ sizeBytes }) => sizeBytes);
   // Counting starts with the first block, after the looks ahead that tell each file's format and date.
@@ -113,13 +124,12 @@ async function storeSamples(
   const onBytes = (count: number) => (readBytes += count);
   for (const file of files) logs.push(await openLog(pacedFile(file, { clock, signal }, onBytes)));
 
-  const gps = createGpsLog();
   const joined = await joinLogs(logs, async (block) => {
     readBytes ||= 0;
     onProgress?.((READING_SHARE * readBytes) / totalBytes);
-    gps.add(block);
+    onBlock(block);
     await sessions.append(id, block);
     discardBlock(block);
   });
-  return { ...joined, fixes: gps.fixes, chosenLines: logs.find((log) => log.chosenLines)?.chosenLines };
+  return { ...joined, chosenLines: logs.find((log) => log.chosenLines)?.chosenLines };
 }

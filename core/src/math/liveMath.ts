@@ -1,10 +1,9 @@
 import { isEqual } from 'es-toolkit';
-import { watched } from '../base/watched.ts';
 import type { Channel } from '../channels/channel.ts';
 import { STALE_AFTER_MS, type Readings } from '../channels/readings.ts';
 import type { Sample } from '../channels/sample.ts';
 import type { Preferences } from '../database/preferences.ts';
-import type { Recorder } from '../recording/recorder.ts';
+import type { SessionEvent } from '../recording/recorder.ts';
 import type { SampleReader } from '../sessions/session.ts';
 import type { Feed } from '../sources/feed.ts';
 import { createEvaluator } from './evaluator.ts';
@@ -13,15 +12,14 @@ import { withMath } from './mathReader.ts';
 import { planMath, type Step } from './plan.ts';
 
 interface Needs {
-  feed: Feed;
-  recorder: Recorder;
+  feed: Pick<Feed, 'nowMs'>;
   readings: Readings;
   sessions: SampleReader;
   preferences: Preferences;
 }
 
 /** Puts math channels on gauges and in alarms. `reader` gives stored sessions with theirs. */
-export function createLiveMath({ feed, recorder, readings, sessions, preferences }: Needs) {
+export function createLiveMath({ feed, readings, sessions, preferences }: Needs) {
   const definitions = () => preferences.get(mathChannelsPreference);
   let channelList: readonly Channel[] = [];
   let steps: Step[] = [];
@@ -51,14 +49,13 @@ export function createLiveMath({ feed, recorder, readings, sessions, preferences
     publish(sample.tMs);
   }
 
-  feed.onSample(take);
-  feed.onTick(publish);
-  recorder.onSession((event) => {
+  function onSession(event: SessionEvent) {
     if (event.type !== 'started') return;
     evaluator = createEvaluator(steps);
     event.leadIn.forEach(evaluator.take);
-  });
+  }
+
   const stop = preferences.onChange((key) => key === mathChannelsPreference.key && replan());
 
-  return { state: watched({}), reader: withMath(sessions, definitions), stop };
+  return { take, tick: publish, onSession, reader: withMath(sessions, definitions), stop };
 }

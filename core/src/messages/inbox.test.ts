@@ -13,7 +13,7 @@ function driver() {
       onDisplayed: () => log.push(text),
       onAnswer: (answer) => log.push(`${text} ${answer}`),
     });
-  return { clock, inbox, log, send, shown: inbox.shown.get };
+  return { clock, inbox, log, send, shown: inbox.state.get };
 }
 
 test('a newer message takes over once the last has had time to be read, and a late tap answers neither', async () => {

@@ -1,6 +1,6 @@
 import type { Clock } from '../base/clock.ts';
 import type { Speech } from '../base/ports.ts';
-import { watched } from '../base/watched.ts';
+import { watched, type Watched } from '../base/watched.ts';
 
 /** "Pit now" from two laps ago is worse than no message. */
 export const MESSAGE_LIFE_MS = 60_000;
@@ -50,7 +50,8 @@ export function createInbox({ clock, speech }: { clock: Clock; speech?: Speech }
   }
 
   return {
-    shown,
+    /** The message that is shown. */
+    state: shown as Watched<ShownMessage | null>,
     step,
     receive(message: Incoming) {
       waiting = [...waiting, { ...message, expiresMs: clock.monotonicMs() + message.expiresInMs }].slice(-MOST_WAITING);

@@ -17,4 +17,4 @@ export const isBatteryLow = ({ batteryPct, isCharging }: PhoneHealth) =>
   batteryPct !== null && batteryPct <= LOW_BATTERY_PCT && !isCharging;
 
 /** The dash then draws less often. Recording and streaming go on as before. */
-export const isStrained = (health: PhoneHealth) => health.isHot || isBatteryLow(health);
+export const isPhoneStrained = (health: PhoneHealth) => health.isHot || isBatteryLow(health);

@@ -52,7 +52,7 @@ test.for(['running', 'stored'])('halts in a %s session are dropped once it is ti
   if (kind === 'stored') await car.recorder.end();
   expect(await stored()).toHaveLength(1);
   const course = { ...OVAL, id: 'own:course', finish: lineAt(-100, 0, 90) };
-  await (kind === 'stored' ? car.timing.retime(id, course) : car.raceOn(course));
+  await (kind === 'stored' ? car.editor.retime(id, course) : car.raceOn(course));
   await expect.poll(stored, { timeout: 10_000 }).toEqual([]);
 });
 
@@ -79,9 +79,9 @@ test('after a change at a stop, each driver has their own reference', async () =
 
 test('a wrong proposal is corrected laps later, back to the stop', async () => {
   const car = await driveOval([lap(), inLap([40]), lap(), inLap([]), lap()], { drivers: ['Jo', 'Kim', 'Sam'] });
-  await car.endurance.setDriver('Sam');
+  await car.race.setDriver('Sam');
   expect(car.state().laps.map(({ driver }) => driver)).toEqual(['Jo', 'Jo', 'Sam', 'Sam', 'Sam']);
-  await car.endurance.setDriver('Jo');
+  await car.race.setDriver('Jo');
   expect(car.status().stints).toMatchObject([{ driver: 'Jo', endMs: null }]);
 });
 

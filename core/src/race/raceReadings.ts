@@ -1,11 +1,11 @@
 import type { Readings } from '../channels/readings.ts';
 import { PIT_CHANNELS as CHANNELS } from './channels.ts';
-import type { EnduranceState } from './raceStatus.ts';
+import type { RaceState } from './raceStatus.ts';
 import { drivenMs, stintUnderWay } from './stints.ts';
 import { countdownMs, lengthMs, runningStop, stationaryMs, stopsMade } from './stops/stop.ts';
 
 /** The values that change only with the state. */
-export function publishOutlook({ publish }: Readings, { stops, fuel, nextStop, stopsToGo }: EnduranceState) {
+export function publishOutlook({ publish }: Readings, { stops, fuel, nextStop, stopsToGo }: RaceState) {
   const made = stopsMade(stops);
   const last = made.at(-1);
   publish(CHANNELS.lastStop, last ? lengthMs(last) : NaN);
@@ -19,7 +19,7 @@ export function publishOutlook({ publish }: Readings, { stops, fuel, nextStop, s
   publish(CHANNELS.stopsToGo, stopsToGo ?? NaN);
 }
 
-export function publishClocks({ publish }: Readings, state: EnduranceState, nowMs: number) {
+export function publishClocks({ publish }: Readings, state: RaceState, nowMs: number) {
   const { race, stints, stintLimitMs } = state;
   const [stop, stint] = [state.stop && runningStop(state.stops), stintUnderWay(stints)];
   publish(CHANNELS.pitTime, stop ? lengthMs(stop, nowMs) : NaN);

@@ -70,9 +70,9 @@ export const raceStatusSchema = z.object({
 
 export type RaceStatus = z.infer<typeof raceStatusSchema>;
 
-export interface EnduranceState extends RaceStatus {
+export interface RaceState extends RaceStatus {
   /** Those of the session being recorded, the running one last. */
   stops: readonly PitStop[];
 }
 
-export const NO_RACE: EnduranceState = { ...raceStatusSchema.parse({}), stops: [] };
+export const NO_RACE: RaceState = { ...raceStatusSchema.parse({}), stops: [] };

@@ -1,11 +1,13 @@
 import { expect, test } from 'vitest';
 import { UNIT_SYSTEMS } from '../channels/display.ts';
+import { loadRecord } from '../engine/storedRecord.ts';
 import { createFuelLog } from './fuel/fuelLog.ts';
-import { loadRecords } from './records.ts';
 import { raceReport } from './report.ts';
 import { reportCsv } from './reportCsv.ts';
+import { racePreference } from './rules.ts';
 import { lengthMs } from './stops/stop.ts';
 import { driveOval, inLap, lap, withPitLines } from './testing/oval.ts';
+import { raceCar, SENSORS, simulatedRace } from './testing/raceCar.ts';
 
 /** Jo drives four laps and Kim five. The stop lasts 70 s, and 12 L fill the tank. */
 async function finishedRace() {
@@ -23,17 +25,10 @@ async function finishedRace() {
   ];
   const car = await driveOval(laps, { drivers: ['Jo', '=Kim'] });
   const id = car.sessionId();
-  await car.endurance.correctStop(id, car.status().stops[0], { fuel: { addedL: 12, isFull: true } });
+  await car.editor.correctStop(id, car.status().stops[0], { fuel: { addedL: 12, isFull: true } });
   await car.recorder.end();
   const session = await car.sessions.get(id);
-  const report = async () =>
-    raceReport({
-      session,
-      laps: car.state().laps,
-      records: await loadRecords(car.documents, id),
-      log: createFuelLog(0),
-      tankL: 60,
-    });
+  const report = async () => raceReport(session, await loadRecord(car, id), createFuelLog(0));
   return { car, session, report };
 }
 
@@ -67,12 +62,12 @@ test('the report gives each driver’s pace on clean laps, the time in the pits 
 test('a stored race is renamed and searched again, and keeps what the crew entered', async () => {
   const { car, session, report } = await finishedRace();
   const { stints, stops } = await report();
-  await car.endurance.nameStint(session.id, stints[1], 'Sam');
-  await car.endurance.correctStop(session.id, stops[1], { endMs: stops[1].startMs + 33_000 });
+  await car.editor.nameStint(session.id, stints[1], 'Sam');
+  await car.editor.correctStop(session.id, stops[1], { endMs: stops[1].startMs + 33_000 });
 
   // Pit exit moves 100 m up the lane, which takes 10 s off a stop.
   await car.raceOn(withPitLines(-200));
-  await car.endurance.findStopsAgain(session, {});
+  await car.editor.findStopsAgain(session.id);
   const again = await report();
   expect(again.stops.map((stop) => [Math.round(lengthMs(stop) / 1000), stop.fuel?.addedL])).toEqual([
     [60, 12],
@@ -83,10 +78,25 @@ test('a stored race is renamed and searched again, and keeps what the crew enter
     { driver: 'Sam', laps: 6 },
   ]);
 
-  const undo = await car.endurance.removeStop(session.id, again.stops[0]);
-  await car.endurance.findStopsAgain(session, {});
+  const undo = await car.editor.removeStop(session.id, again.stops[0]);
+  await car.editor.findStopsAgain(session.id);
   expect((await report()).stops).toEqual([again.stops[1]]);
   await undo();
-  await car.endurance.findStopsAgain(session, {});
+  await car.editor.findStopsAgain(session.id);
   expect((await report()).stops.map(({ fuel }) => fuel?.addedL)).toEqual([12, undefined]);
+});
+
+test('a percent sensor is read against the tank that the race was run with, not today’s', async () => {
+  const car = await raceCar({ race: { tankL: 60 } });
+  const race = simulatedRace({ sensor: SENSORS.percent, stops: [] });
+  const heldAfter = async (count) => (await race.driveLaps(car, count), race.mechanics.fuelL);
+  const perLapL = ((await heldAfter(2)) - (await heldAfter(8))) / 6;
+  const id = car.sessionId();
+  await car.recorder.end();
+  await car.preferences.set(racePreference, { ...racePreference.initial, tankL: 120 });
+
+  const [session, log] = [await car.sessions.get(id), createFuelLog(0)];
+  await log.read(car.sessions, id);
+  const [stint] = raceReport(session, await loadRecord(car, id), log).stints;
+  expect(stint.fuelPerLapL / perLapL).toBeCloseTo(1, 1);
 });

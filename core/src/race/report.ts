@@ -1,10 +1,11 @@
 import { mean, minBy, sum, sumBy, uniq } from 'es-toolkit';
 import { consistencyOf } from '../timing/laps/consistency.ts';
 import { isClean, type Lap } from '../timing/laps/lap.ts';
+import { raceEventsOf, type RaceRecord } from './events.ts';
 import { byFlow, byLevel } from './fuel/consumption.ts';
-import type { FuelLog } from './fuel/fuelLog.ts';
+import { NO_SENSORS, type FuelLog } from './fuel/fuelLog.ts';
 import type { Stint } from './raceStatus.ts';
-import type { RaceRecords } from './records.ts';
+import { rulesAt } from './sessionRules.ts';
 import { drivenMs, lapsIn, stintsOf } from './stints.ts';
 import { isDuring, lengthMs, stopsMade, type PitStop } from './stops/stop.ts';
 
@@ -32,21 +33,17 @@ function refilledL(stint: Stint, stops: readonly PitStop[]) {
   return isBrimToBrim ? sumBy(fills, (fill) => fill?.addedL ?? NaN) : NaN;
 }
 
-interface Race {
-  session: { startMs: number; endMs: number };
-  laps: readonly Lap[];
-  records: RaceRecords;
-  log: FuelLog;
-  tankL: number | null;
-}
-
-export function raceReport({ session, laps, records, log, tankL }: Race) {
-  const stops = stopsMade(records.stops);
+/** Under the rules that the session ran under. */
+export function raceReport(session: { startMs: number; endMs: number }, record: RaceRecord, sensed: FuelLog) {
+  const [{ laps }, events] = [record.results, raceEventsOf(record)];
+  const { tankL, usesFuelSensors } = rulesAt(record.entries.rules).race;
+  const log = usesFuelSensors ? sensed : NO_SENSORS;
+  const stops = stopsMade(events.stops);
   const startMs = laps[0]?.startMs - session.startMs > LONGEST_WAIT_MS ? laps[0].startMs : session.startMs;
-  const stints = stintsOf({ ...session, startMs }, records).map((stint) => {
+  const stints = stintsOf({ ...session, startMs }, events).map((stint) => {
     const driven = lapsIn(stint, laps);
-    const sensed = byFlow(log, driven) ?? byLevel(log, driven, tankL ?? NaN);
-    return { ...stint, ...paceOn(driven), fuelPerLapL: sensed?.perLap ?? refilledL(stint, stops) / driven.length };
+    const measured = byFlow(log, driven) ?? byLevel(log, driven, tankL ?? NaN);
+    return { ...stint, ...paceOn(driven), fuelPerLapL: measured?.perLap ?? refilledL(stint, stops) / driven.length };
   });
   const drivers = uniq([...stints, ...laps].map(({ driver }) => driver)).map((driver) => {
     const fuelled = stints.filter((stint) => stint.driver === driver && Number.isFinite(stint.fuelPerLapL));

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { definePreference } from '../database/preferences.ts';
+import { defineCarSetting, definePreference } from '../database/preferences.ts';
 import { litresSchema } from './stops/stop.ts';
 
 export const MOST_RULE_SETS = 50;
@@ -52,4 +52,4 @@ const raceSettingsSchema = z.object({
 
 export type RaceSettings = z.infer<typeof raceSettingsSchema>;
 
-export const racePreference = definePreference('race', raceSettingsSchema, raceSettingsSchema.parse({}));
+export const racePreference = defineCarSetting('race', raceSettingsSchema, raceSettingsSchema.parse({}));

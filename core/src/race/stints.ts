@@ -1,13 +1,15 @@
 import { sumBy } from 'es-toolkit';
+import type { Driver } from '../garage/drivers.ts';
+import type { DriverChange } from '../timing/laps/edits.ts';
 import type { Lap } from '../timing/laps/lap.ts';
+import type { RaceEvents } from './events.ts';
 import type { Stint } from './raceStatus.ts';
-import type { DriverChange, RaceRecords } from './records.ts';
 import type { PitRules } from './rules.ts';
-import { isDuring, lengthMs, type PitStop } from './stops/stop.ts';
+import { isDuring, lengthMs } from './stops/stop.ts';
 
 /** The next in the order. With no list it is the same driver, and nobody follows one who has no name. */
-export const driverAfter = (order: readonly string[], driver: string | null) =>
-  driver && (order.at((order.indexOf(driver) + 1) % order.length) ?? driver);
+export const driverAfter = (order: readonly Driver[], driver: Driver | null) =>
+  driver && (order.at((order.findIndex(({ id }) => id === driver.id) + 1) % order.length) ?? driver);
 
 export const driverBefore = (changes: readonly DriverChange[], atMs: number) =>
   changes.findLast((change) => change.atMs < atMs)?.driver ?? null;
@@ -15,17 +17,13 @@ export const driverBefore = (changes: readonly DriverChange[], atMs: number) =>
 export const allowsChange = (stoodMs: number, { driverChangeS }: PitRules) =>
   driverChangeS !== null && stoodMs >= 1000 * driverChangeS;
 
-/** A change is made only as the car goes out again, so that parking changes nobody. */
-export const isChangeDue = (stop: PitStop, rules: PitRules) =>
-  stop.confirmed && stop.endMs !== null && !stop.isDriverChosen && allowsChange(stop.stationaryMs, rules);
-
 /** From the start of the race, or else of the session. A stop with a change of driver belongs to neither stint. */
-export function stintsOf(session: Pick<Stint, 'startMs' | 'endMs'>, { stops, changes, race }: RaceRecords): Stint[] {
+export function stintsOf(session: Pick<Stint, 'startMs' | 'endMs'>, { stops, changes, race }: RaceEvents): Stint[] {
   const fromMs = race?.startMs ?? session.startMs;
   const toMs = stops.find(({ isFinal }) => isFinal)?.startMs ?? session.endMs;
   const seatedMs = Math.max(fromMs, session.startMs) + 1;
   const stints: Stint[] = [];
-  let seat: { driver: string | null; startMs: number | null } = {
+  let seat: { driver: Driver | null; startMs: number | null } = {
     driver: driverBefore(changes, seatedMs),
     startMs: fromMs,
   };
@@ -33,7 +31,7 @@ export function stintsOf(session: Pick<Stint, 'startMs' | 'endMs'>, { stops, cha
   function leaveSeat(endMs: number | null) {
     const { driver, startMs } = seat;
     if (startMs !== null && startMs < (endMs ?? Infinity))
-      stints.push({ number: stints.length + 1, driver, startMs, endMs });
+      stints.push({ number: stints.length + 1, driver: driver?.name ?? null, startMs, endMs });
   }
 
   for (const { atMs, driver } of changes) {

@@ -1,6 +1,7 @@
 import { expect, test } from 'vitest';
 import { strategyOf } from './strategy.ts';
 
+const [JO, KIM] = ['Jo', 'Kim'].map((name) => ({ id: name, name }));
 const minutes = (count) => count * 60_000;
 
 /** An hour into the race, half way round lap 31. Laps take 2 minutes, stops 5, and a tank lasts 100. */
@@ -12,8 +13,8 @@ const planFor = (raceMin, more) =>
     left: { fuelMs: minutes(40), stintMs: minutes(60) },
     fresh: { fuelMs: minutes(100), stintMs: minutes(120) },
     stopMs: minutes(5),
-    stint: { number: 1, driver: 'Jo' },
-    drivers: ['Jo', 'Kim'],
+    stint: { number: 1, driver: JO },
+    drivers: [JO, KIM],
     ...more,
   });
 

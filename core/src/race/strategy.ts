@@ -1,4 +1,5 @@
 import { range } from 'es-toolkit';
+import type { Driver } from '../garage/drivers.ts';
 import type { Pace } from './pace.ts';
 import type { RaceClock, RaceStatus, Stint } from './raceStatus.ts';
 import { driverAfter } from './stints.ts';
@@ -17,8 +18,8 @@ export interface Situation {
   left: Reach;
   fresh: Reach;
   stopMs: number;
-  stint: Pick<Stint, 'number' | 'driver'>;
-  drivers: readonly string[];
+  stint: { number: number; driver: Driver | null };
+  drivers: readonly Driver[];
 }
 
 /** More than this comes from a slip in the settings. */
@@ -62,7 +63,7 @@ function plannedStints({ stint, drivers, stopMs }: Situation, stopsAtMs: number[
   let { driver } = stint;
   return stopsAtMs.map((atMs, index) => ({
     number: stint.number + index + 1,
-    driver: (driver = driverAfter(drivers, driver)),
+    driver: (driver = driverAfter(drivers, driver))?.name ?? null,
     startMs: Math.round(Math.min(atMs + stopMs, flagMs)),
     endMs: Math.round(stopsAtMs[index + 1] ?? flagMs),
   }));

@@ -7,7 +7,7 @@ import type { Sample } from '../channels/sample.ts';
 import type { Documents } from '../database/documents.ts';
 import type { Preferences } from '../database/preferences.ts';
 import type { Gap } from '../sessions/gaps.ts';
-import type { Session, SessionStore } from '../sessions/session.ts';
+import type { Session, SessionStart, SessionStore } from '../sessions/session.ts';
 import type { Feed } from '../sources/feed.ts';
 import { keptOpenPreference, restEndsMs } from './rest.ts';
 import { createSessionWriter, type SessionWriter } from './sessionWriter.ts';
@@ -17,22 +17,16 @@ const LEAD_IN_MS = 10_000;
 const WRITE_EVERY_MS = 400;
 const RETRY_MS = 2000;
 
-export interface RunningSession {
-  id: string;
-  startMs: number;
-  startedUtcMs: number;
-}
-
 export interface RecorderState {
   /** Already set when the other parts are created, if the app was killed in mid-session. */
-  session: RunningSession | null;
+  session: SessionStart | null;
   /** The disk refuses writes. Recording resumes by itself. */
   isBlocked: boolean;
 }
 
 export type SessionEvent =
   /** `leadIn` is the first seconds of the session, which the feed has already handed out. */
-  { type: 'started'; session: RunningSession; leadIn: readonly Sample[] } | { type: 'ended'; session: RunningSession };
+  { type: 'started'; session: SessionStart; leadIn: readonly Sample[] } | { type: 'ended'; session: SessionStart };
 
 export interface Recorder {
   state: Watched<RecorderState>;
@@ -79,7 +73,7 @@ export function createRecorder(needs: Needs, interrupted?: Session): Recorder {
     state.patch({ isBlocked: Boolean(error) });
   }
 
-  function open({ id, startMs, startedUtcMs }: RunningSession) {
+  function open({ id, startMs, startedUtcMs }: SessionStart) {
     const session = { id, startMs, startedUtcMs };
     writer = createSessionWriter({ ...needs, onOutcome }, { ...session, source: 'live', status: 'recording' });
     leadIn.forEach(writer.add);

@@ -2,6 +2,7 @@ import { z } from 'zod';
 import type { Subscribe } from '../base/listeners.ts';
 import type { Channel } from '../channels/channel.ts';
 import type { SampleBlock, Span, Trace } from '../channels/sample.ts';
+import type { Database } from '../database/database.ts';
 
 /** A stored format: new fields need defaults. */
 export const sessionSchema = z.object({
@@ -12,6 +13,7 @@ export const sessionSchema = z.object({
   /** The user's own; blank until given. */
   name: z.string().default(''),
   notes: z.string().default(''),
+  carId: z.string().default(''),
   fileName: z.string().nullable().default(null),
   /** The date of the first sample. */
   startedUtcMs: z.number(),
@@ -20,7 +22,7 @@ export const sessionSchema = z.object({
   /** The first and last sample, on the session clock. */
   startMs: z.number(),
   endMs: z.number(),
-  /** Kept up by timing, so that the list of sessions reads no laps. */
+  /** Kept up by the engine, so that the list of sessions reads no laps. */
   trackId: z.string().nullable().default(null),
   trackName: z.string().nullable().default(null),
   lapCount: z.number().default(0),
@@ -28,6 +30,9 @@ export const sessionSchema = z.object({
 });
 
 export type Session = z.infer<typeof sessionSchema>;
+
+/** What is known of a session from its first moment. */
+export type SessionStart = Pick<Session, 'id' | 'startMs' | 'startedUtcMs'>;
 
 export type NewSession = Pick<Session, 'source' | 'status' | 'startedUtcMs' | 'startMs'> & Partial<Session>;
 
@@ -41,12 +46,17 @@ export interface SampleReader {
   traces(sessionId: string, names: readonly string[], span?: Span): Promise<Trace[]>;
 }
 
+/** It reads channels as the car corrects them. */
 export interface SessionStore extends SampleReader {
+  /** For whatever copies a session. */
+  asSent: SampleReader;
   /** Newest first, without those being imported or deleted. */
   list(): Promise<Session[]>;
   get(sessionId: string): Promise<Session | undefined>;
+  /** How many samples it has. */
+  rowCount(sessionId: string): Promise<number>;
   create(session: NewSession): Promise<Session>;
-  update(sessionId: string, fields: Partial<Omit<Session, 'id'>>): Promise<void>;
+  update(sessionId: string, fields: Partial<Omit<Session, 'id'>>, within?: Database): Promise<void>;
   /** On disk, whole or not at all, when it resolves. Blocks of any size and channel list, in time order. Moves `endMs`. */
   append(sessionId: string, block: SampleBlock): Promise<void>;
   /** Hides the session at once. `restore` brings it back until `purge`, which also runs at start-up. */

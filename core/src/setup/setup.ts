@@ -7,7 +7,6 @@ import type { Documents } from '../database/documents.ts';
 import { LinkError } from '../links/problems.ts';
 import type { Connection } from '../logger/connection.ts';
 import type { LoggerIdentity } from '../logger/identity.ts';
-import type { Feed } from '../sources/feed.ts';
 import { sourceOf, unitIdOf } from './files/rcp.ts';
 import { openConfigLink, type ConfigLink } from './reader.ts';
 import { watchSilence } from './status/silence.ts';
@@ -24,7 +23,6 @@ interface Needs {
   documents: Documents;
   secrets: Secrets;
   connection: Pick<Connection, 'state' | 'request'>;
-  feed: Pick<Feed, 'onSample'>;
 }
 
 /** One connection to one logger. Its link dies with it, so nothing meant for this logger can reach the next. */
@@ -52,11 +50,11 @@ const CLOSED: SetupState = {
   silent: null,
 };
 
-export function createSetup({ connection, feed, faults, ...storage }: Needs) {
+export function createSetup({ connection, faults, ...storage }: Needs) {
   const state = watched(CLOSED);
   const archive = createArchive(storage);
   const needs = { state, archive };
-  const silence = watchSilence(feed, (silent) => state.patch({ silent }));
+  const silence = watchSilence((silent) => state.patch({ silent }));
   let visit: Visit | undefined;
   let writeInHand = new AbortController();
 
@@ -113,6 +111,7 @@ export function createSetup({ connection, feed, faults, ...storage }: Needs) {
 
   return {
     state: state as Watched<SetupState>,
+    take: silence.take,
     ...createEditing(needs),
     readAgain,
 
@@ -145,7 +144,6 @@ export function createSetup({ connection, feed, faults, ...storage }: Needs) {
 
     stop() {
       stopFollowing();
-      silence.stop();
       writeInHand.abort();
       return archive.settled();
     },

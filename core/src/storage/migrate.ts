@@ -18,7 +18,7 @@ export async function openDatabase(connection: Sql, migrations = MIGRATIONS): Pr
   if (version === migrations.length) return database;
   try {
     await database.transaction(async (sql) => {
-      for (const step of migrations.slice(version)) await sql.exec(step);
+      for (const step of migrations.slice(version)) await (typeof step === 'string' ? sql.exec(step) : step(sql));
       await sql.exec(`PRAGMA user_version = ${migrations.length}`);
     });
   } catch (error) {

@@ -16,11 +16,3 @@ export const pinnedLapPreference = definePreference(
   z.object({ sessionId: z.string(), atMs: z.number() }).nullable(),
   null,
 );
-
-/** Who is in the car. A new session starts with them. */
-export const driverPreference = definePreference('driver', z.string().nullable(), null);
-
-export const MOST_DRIVERS = 20;
-
-/** In driving order. */
-export const driverNamesPreference = definePreference('driverNames', z.array(z.string()), []);

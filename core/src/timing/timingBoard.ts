@@ -1,103 +1,54 @@
-import { isEqual, sortBy } from 'es-toolkit';
-import { createListeners } from '../base/listeners.ts';
-import { watched } from '../base/watched.ts';
+import { sum } from 'es-toolkit';
+import type { Watched } from '../base/watched.ts';
 import type { Readings } from '../channels/readings.ts';
-import { createPredictor } from './delta/predictor.ts';
-import type { ReferenceLap } from './delta/referenceLap.ts';
-import type { Lap } from './laps/lap.ts';
-import type { LiveSession } from './liveSession.ts';
-import { driverPreference } from './preferences.ts';
-import { createReferences } from './references.ts';
-import { coursesOf, type TimedTrack } from './stored.ts';
-import { sectorsOf, type OpenLap } from './timer/openLap.ts';
-import { publishProgress, publishResults } from './timingReadings.ts';
-import { NO_TIMING, type TimingState } from './timingState.ts';
+import type { Sample } from '../channels/sample.ts';
+import type { Feed } from '../sources/feed.ts';
+import { TIMING_CHANNELS as CHANNELS } from './channels.ts';
+import type { Prediction } from './delta/predictor.ts';
+import { bestLap, theoreticalBest } from './laps/bests.ts';
+import { scoredMs } from './laps/lap.ts';
+import type { TimingState } from './timingState.ts';
 
-export type BoardNeeds = Parameters<typeof createReferences>[0] & { readings: Readings };
-
-interface Source {
-  session?: LiveSession;
-  /** Shown while there is no session. */
-  expectedTrack: TimedTrack | null;
+interface Needs {
+  readings: Readings;
+  feed: Pick<Feed, 'state'>;
+  timing: { state: Watched<TimingState>; prediction(): Prediction };
 }
 
-const kept = <T>(before: T, after: T) => (isEqual(before, after) ? before : after);
+const RUNNING_CLOCKS = [CHANNELS.lapTime, CHANNELS.sectorTime, CHANNELS.delta, CHANNELS.predicted];
 
-/** What the driver sees: the state, the published channels and the reference that the delta is measured against. */
-export function createTimingBoard(needs: BoardNeeds, source: Readonly<Source>) {
-  const { readings, preferences, faults } = needs;
-  const state = watched<TimingState>(NO_TIMING);
-  const lapEvents = createListeners<Lap>(faults.in('announcing a lap'));
-  const references = createReferences(needs, refresh);
-  const predict = createPredictor();
-  let reference: ReferenceLap | undefined;
-  let shownLap: OpenLap | undefined;
-  let shownTrack: TimedTrack | null = null;
-
-  function refresh() {
-    const [{ session, expectedTrack }, before] = [source, state.get()];
-    const engine = session?.engine();
-    const { timedTrack, laps } = engine ?? { timedTrack: expectedTrack, laps: NO_TIMING.laps };
-    shownTrack = timedTrack;
-    shownLap = session?.isRunning ? engine?.timer?.underWay() : undefined;
-    const { trackId, direction } = shownLap?.course ??
-      laps.at(-1) ?? { trackId: timedTrack?.track.id ?? '', direction: 'forward' as const };
-    const changes = session?.judging().marks?.filter((mark) => mark.kind === 'driver') ?? [];
-    const lastChange = session?.isRunning && sortBy(changes, ['atMs']).at(-1);
-    const driver = lastChange ? lastChange.driver : preferences.get(driverPreference);
-    const drive = session && engine && { session, laps, fixes: engine.fixes };
-    const chosen = timedTrack
-      ? references.choose({ timedTrack, course: { trackId, direction }, driver }, drive)
-      : undefined;
-    reference = chosen?.path;
-
-    const currentLap = shownLap && {
-      number: laps.length + 1,
-      startMs: Math.round(shownLap.start.tMs),
-      trackId,
-      direction,
-      sectorMs: sectorsOf(shownLap.splitsMs),
-    };
-    const next: TimingState = {
-      sessionId: session?.id ?? null,
-      track: coursesOf(timedTrack).find(({ id }) => id === trackId) ?? null,
-      trackSource: timedTrack?.source ?? null,
-      laps,
-      currentLap: kept(before.currentLap, currentLap ?? null),
-      isArmed: Boolean(session?.isRunning && engine?.timer?.isArmed()),
-      driver,
-      reference: kept(before.reference, chosen?.info ?? null),
-    };
-    publishResults(readings, next);
-    state.patch(next);
-    void session?.save();
-    engine?.forgetOldFixes();
+/** Puts the lap timing on gauges and in alarms. */
+export function createTimingBoard({ readings: { publish }, feed, timing }: Needs) {
+  function blankClocks() {
+    for (const channel of RUNNING_CLOCKS) publish(channel, NaN);
   }
 
-  return {
-    state,
-    onLap: lapEvents.subscribe,
-    refresh,
-    forgetEarlierSessions() {
-      references.forgetEarlier();
-      refresh();
-    },
-    goStale: () => publishProgress(readings, state.get(), NaN),
+  function publishResults({ laps, currentLap, reference }: TimingState) {
+    const [best, last] = [bestLap(laps, currentLap ?? undefined), laps.at(-1)];
+    publish(CHANNELS.best, best ? scoredMs(best) : NaN);
+    publish(CHANNELS.last, last && !last.didNotFinish ? scoredMs(last) : NaN);
+    publish(CHANNELS.reference, reference?.timeMs ?? NaN);
+    publish(CHANNELS.theoreticalBest, theoreticalBest(laps, currentLap ?? undefined)?.timeMs ?? NaN);
+    publish(CHANNELS.lapNumber, currentLap?.number ?? laps.length);
+    publish(CHANNELS.sector, currentLap ? currentLap.sectorMs.length + 1 : NaN);
+    if (!currentLap) blankClocks();
+  }
 
-    /** After each sample of a running session. Most change nothing but the clocks. */
-    follow(session: LiveSession, tMs: number, has3dFix: boolean) {
-      const [engine, before] = [session.engine(), state.get()];
-      const underWay = engine.timer?.underWay();
-      const isAsShown =
-        engine.laps === before.laps &&
-        engine.timedTrack === shownTrack &&
-        underWay === shownLap &&
-        underWay?.splitsMs.length === before.currentLap?.sectorMs.length &&
-        Boolean(engine.timer?.isArmed()) === before.isArmed;
-      if (!isAsShown) refresh();
-      const prediction = predict(engine, reference);
-      publishProgress(readings, state.get(), tMs, has3dFix ? prediction : undefined);
-      if (engine.laps.length > before.laps.length) lapEvents.emit(engine.laps[engine.laps.length - 1]);
-    },
-  };
+  function take({ tMs }: Sample) {
+    const { currentLap } = timing.state.get();
+    if (!currentLap) return;
+    const { deltaMs, predictedMs } = timing.prediction();
+    const lapMs = tMs - currentLap.startMs;
+    publish(CHANNELS.lapTime, lapMs);
+    publish(CHANNELS.sectorTime, Math.max(0, lapMs - sum(currentLap.sectorMs)));
+    publish(CHANNELS.delta, deltaMs);
+    publish(CHANNELS.predicted, predictedMs);
+  }
+
+  function tick() {
+    if (!feed.state.get().isFresh) blankClocks();
+  }
+
+  publishResults(timing.state.get());
+  return { take, tick, stop: timing.state.subscribe(publishResults) };
 }

@@ -1,6 +1,13 @@
+import { compact, minBy, pick } from 'es-toolkit';
+import type { Driver } from '../garage/drivers.ts';
+import type { SessionStart } from '../sessions/session.ts';
 import type { Track } from '../tracks/track.ts';
-import type { Lap } from './laps/lap.ts';
-import type { TimedTrack } from './stored.ts';
+import { bestLap } from './laps/bests.ts';
+import { scoredMs, type Lap, type OnCourse } from './laps/lap.ts';
+import { coursesOf, type TimedSession, type TimedTrack } from './laps/stored.ts';
+import type { History } from './reference/history.ts';
+import { foundIn, type ReferenceSearch } from './reference/storedReference.ts';
+import { sectorsOf, type OpenLap } from './timer/openLap.ts';
 
 export type LapUnderWay = Pick<Lap, 'number' | 'startMs' | 'trackId' | 'direction'> & {
   /** The sectors completed so far. */
@@ -8,11 +15,14 @@ export type LapUnderWay = Pick<Lap, 'number' | 'startMs' | 'trackId' | 'directio
 };
 
 /** The lap that the delta is measured against. */
-export type ReferenceInfo = Pick<Lap, 'number' | 'timeMs' | 'sectorMs' | 'driver'> & {
+export type ReferenceInfo = Pick<Lap, 'number' | 'startMs' | 'endMs' | 'timeMs' | 'sectorMs' | 'driver'> & {
   sessionId: string;
   utcMs: number;
   isPinned: boolean;
 };
+
+/** A new best is the reference by the time that it is announced. `against` is the one that it was driven against. */
+export type FinishedLap = { lap: Lap; against: ReferenceInfo | null };
 
 export interface TimingState {
   /** Whose laps these are. They stay after the session ends, until the next begins. */
@@ -27,13 +37,47 @@ export interface TimingState {
   reference: ReferenceInfo | null;
 }
 
-export const NO_TIMING: TimingState = {
-  sessionId: null,
-  track: null,
-  trackSource: null,
-  laps: [],
-  currentLap: null,
-  isArmed: false,
-  driver: null,
-  reference: null,
-};
+interface Drive extends TimedSession {
+  session?: SessionStart;
+  openLap?: OpenLap;
+  isArmed?: boolean;
+  driver: Driver | null;
+}
+
+/** Without a history, the reference is the driver's best of this drive. */
+export function timingStateOf(drive: Drive, history?: History): TimingState {
+  const { session, timedTrack, laps, openLap, isArmed = false, driver } = drive;
+  const usualCourse: OnCourse = { trackId: timedTrack?.track.id ?? '', direction: 'forward' };
+  const course = pick(openLap?.course ?? laps.at(-1) ?? usualCourse, ['trackId', 'direction']);
+  const currentLap = openLap && {
+    ...course,
+    number: laps.length + 1,
+    startMs: Math.round(openLap.start.tMs),
+    sectorMs: sectorsOf(openLap.splitsMs),
+  };
+  return {
+    sessionId: session?.id ?? null,
+    track: coursesOf(timedTrack).find(({ id }) => id === course.trackId) ?? null,
+    trackSource: timedTrack?.source ?? null,
+    laps,
+    currentLap: currentLap ?? null,
+    isArmed,
+    driver: driver?.name ?? null,
+    reference: timedTrack && referenceFor({ timedTrack, course, driverId: driver?.id ?? null }, drive, history),
+  };
+}
+
+/** A pinned lap, or else the driver's best on this course. */
+function referenceFor(search: ReferenceSearch, { session, laps }: Drive, history?: History): ReferenceInfo | null {
+  const earlier = history?.earlierLaps(search, session?.id);
+  const driven = laps.filter(({ driverId }) => driverId === search.driverId);
+  const own = bestLap(driven, search.course);
+  const bests = compact([session && own && foundIn(session, own), earlier?.best]);
+  const found = earlier?.pinned ?? minBy(bests, ({ lap }) => scoredMs(lap));
+  if (!found) return null;
+  return {
+    ...pick(found.lap, ['number', 'startMs', 'endMs', 'timeMs', 'sectorMs', 'driver']),
+    ...pick(found, ['sessionId', 'utcMs']),
+    isPinned: found === earlier?.pinned,
+  };
+}

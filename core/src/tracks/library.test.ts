@@ -18,7 +18,7 @@ const update = (library, source) => updateLibrary(library, source, clockOf(globa
 
 async function phone() {
   const car = await testCar();
-  return { ...car, library: openTrackLibrary(car.documents) };
+  return { ...car, library: car.tracks };
 }
 
 test('the library holds 947 valid layouts, whose outlines are as long as they say', () => {
@@ -54,9 +54,9 @@ test('the browser lists the nearest first, and searches without accents', () => 
 });
 
 test('a newer library replaces the bundled one, survives a restart and leaves the user’s tracks alone', async () => {
-  const { library, documents } = await phone();
+  const { library, documents, entries } = await phone();
   const own = { ...SONOMA, id: 'own:mine' };
-  await documents.of(ownTracks).put(own);
+  await entries.of(ownTracks).put(own);
   expect(await update(library, fakeLibrarySource())).toEqual({ isNew: false, trackCount: 947 });
 
   const renamed = { ...SONOMA, name: 'Sears Point', outline: SONOMA.outline.slice(1) };
@@ -66,7 +66,7 @@ test('a newer library replaces the bundled one, survives a restart and leaves th
       fakeLibrarySource(({ version }) => ({ version: version + 1, tracks: [renamed] })),
     ),
   ).toEqual({ isNew: true, trackCount: 1 });
-  expect(await openTrackLibrary(documents).near([SONOMA.startFinish])).toEqual([own, renamed]);
+  expect(await openTrackLibrary({ documents, entries }).near([SONOMA.startFinish])).toEqual([own, renamed]);
 });
 
 test('a failed or invalid update keeps the stored version, and says why', async () => {

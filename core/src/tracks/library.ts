@@ -1,12 +1,14 @@
 import { uniqBy } from 'es-toolkit';
 import { z } from 'zod';
 import { defineCollection, type Documents } from '../database/documents.ts';
+import type { Entries } from '../database/entries.ts';
+import { defineEntries } from '../database/entry.ts';
 import { bundledIndex, bundledOutline } from './bundledLibrary.ts';
 import { distanceM, type LatLon } from './geo.ts';
 import { isOwnTrack, trackLibrarySchema, trackSchema, type LibraryEdition, type Track } from './track.ts';
 
 /** The user's own tracks. Library updates never touch them. */
-export const ownTracks = defineCollection('ownTracks', trackSchema, ({ id }) => id);
+export const ownTracks = defineEntries('ownTracks', trackSchema, ({ id }) => id);
 
 /** An update fills the slot that is not in use, so that one cut short leaves the stored edition whole. */
 const slotSchema = z.enum(['A', 'B']);
@@ -25,7 +27,7 @@ export const isAtVenue = (track: Track, place: LatLon) =>
   distanceM(track.startFinish, place) <= 3000 + (track.lengthM ?? 0) / (track.finish ? 1 : 3);
 
 /** The bundled library or a newer download, and the user's own tracks. Nothing is read until it is asked for. */
-export function openTrackLibrary(documents: Documents) {
+export function openTrackLibrary({ documents, entries }: { documents: Documents; entries: Entries }) {
   let loading: ReturnType<typeof load> | undefined;
 
   async function load(): Promise<LibraryEdition & { slot?: Slot }> {
@@ -40,7 +42,7 @@ export function openTrackLibrary(documents: Documents) {
     }));
 
   /** The user's own first. Those of the library come without outlines. */
-  const list = async () => [...(await documents.of(ownTracks).all()), ...(await edition()).tracks];
+  const list = async () => [...(await entries.of(ownTracks).all()), ...(await edition()).tracks];
 
   async function withOutline(track: Track): Promise<Track> {
     if (isOwnTrack(track) || track.outline.length > 0) return track;

@@ -1,12 +1,8 @@
-import { createLiveAlarms } from '@rtd/core/alarms/liveAlarms';
 import { createListeners } from '@rtd/core/base/listeners';
 import { memorySecrets } from '@rtd/core/base/memorySecrets';
 import { watched } from '@rtd/core/base/watched';
-import { createStreaming } from '@rtd/core/cockpit/streaming';
 import { identityOf } from '@rtd/core/logger/identity';
 import { UNKNOWN_HEALTH } from '@rtd/core/phone/health';
-import { createEndurance } from '@rtd/core/race/endurance';
-import { createLiveTiming } from '@rtd/core/timing/liveTiming';
 import { onTestFinished, vi } from 'vitest';
 import { channel, testCar } from '../../support/testCar.ts';
 
@@ -23,27 +19,15 @@ export const until = (check) => vi.waitUntil(check, { timeout: 60_000, interval:
 export const loggerWith = (...flags) =>
   identityOf({ ver: { name: 'RCP_MK3', major: 2, minor: 19, bugfix: 0, serial: 'SN1' }, capabilities: { flags } });
 
-/** The cockpit's parts as far as streaming, on a logger and a network that the test plays. */
-export async function streamingCar({ sql, clock, secrets = memorySecrets(), ...ports } = {}) {
-  const car = await testCar({ sql, clock });
-  const [pushes, network] = [createListeners(), createListeners()];
-  const toLogger = [];
-  const connection = Object.assign(car.connection, {
-    status: watched(null),
-    onPush: pushes.subscribe,
-    send: async (name, body) => void toLogger.push({ [name]: body }),
-    request: async () => ({}),
-    holdQuickRetries: () => () => {},
-  });
-  const base = { ...car, connection, secrets, fetch, phoneHealth: watched(UNKNOWN_HEALTH), ...ports };
-  const timing = await createLiveTiming(base);
-  const endurance = await createEndurance({ ...base, timing });
-  const whole = { ...base, timing, endurance, alarms: createLiveAlarms(base), onNetworkChange: network.subscribe };
-  const streaming = await createStreaming(whole);
+/** A test car on a network that the test plays. */
+export async function streamingCar({ sql, clock, secrets = memorySecrets(), openSocket, openPodium } = {}) {
+  const [network, phoneHealth] = [createListeners(), watched(UNKNOWN_HEALTH)];
+  const ports = { secrets, fetch, openSocket, openPodium, phoneHealth, onNetworkChange: network.subscribe };
+  const car = await testCar({ sql, clock }, ports);
 
   function kill() {
-    streaming.stop();
     car.feed.stop();
+    car.uplinks.stop();
   }
   onTestFinished(kill);
 
@@ -54,12 +38,10 @@ export async function streamingCar({ sql, clock, secrets = memorySecrets(), ...p
   }
 
   return {
-    ...whole,
-    streaming,
-    toLogger,
+    ...car,
+    phoneHealth,
     kill,
     sendFrame,
-    pushFromLogger: pushes.emit,
     announceNetwork: network.emit,
     /** At 10 Hz. */
     async drive(ms, values) {

@@ -33,7 +33,7 @@ export async function carWithSignal({ signal = 'good', ...phone } = {}) {
     });
   }
   const car = await streamingCar({ ...phone, openSocket });
-  const { wall } = car.streaming;
+  const { wall } = car;
   const settle = () => until(() => (wall.step(), wall.isCaughtUp()));
   return {
     ...car,

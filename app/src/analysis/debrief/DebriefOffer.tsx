@@ -32,7 +32,7 @@ export function DebriefOffer() {
   const lap = useLive(offered.get);
   const [hidesTimes] = usePreference(hideTimesPreference);
   const hasOpenSheet = useHasOpenSheet();
-  const isRacing = useLive(({ endurance }) => endurance.race !== null || Boolean(endurance.stop?.targetMs));
+  const isRacing = useLive(({ race }) => race.race !== null || Boolean(race.stop?.targetMs));
   if (!lap || hidesTimes || isRacing || hasOpenSheet) return null;
 
   const withdraw = () => dispatch(offered.set(null));

@@ -24,8 +24,8 @@ interface DriverButtonsProps {
 /** One gloved tap says who drives. */
 export function DriverButtons({ first, chosen, role, fill }: DriverButtonsProps) {
   const styles = useStyles();
-  const { setDriver } = useCockpit().endurance;
-  const drivers = useLive(({ endurance }) => endurance.drivers);
+  const { setDriver } = useCockpit().race;
+  const drivers = useLive(({ race }) => race.drivers);
   const [isChoosing, setChoosing] = useState(false);
   const from = Math.max(0, drivers.indexOf(first ?? ''));
   const hasOthers = drivers.length < 2 || drivers.length > MOST_BUTTONS;

@@ -8,8 +8,8 @@ import { DraftSheet } from '../../ui/DraftSheet';
 import { LITRES } from '../terms/measures';
 
 export function FuelSheet({ onClose }: { onClose(): void }) {
-  const { setFuel } = useCockpit().endurance;
-  const tankL = useLive(({ endurance }) => endurance.fuel.tankL);
+  const { setFuel } = useCockpit().race;
+  const tankL = useLive(({ race }) => race.fuel.tankL);
   const [litres, setLitres] = useState<number | null>(null);
   const { data, error } = litresSchema.max(tankL ?? Infinity, 'That is more than the tank holds.').safeParse(litres);
   return (

@@ -11,36 +11,38 @@ import { Sheet } from '../../ui/Sheet';
 import { NumberField, TextField } from '../../ui/TextField';
 
 export function RaceClockSheet({ onClose }: { onClose(): void }) {
-  const { endurance, feed } = useCockpit();
-  const race = useLive((state) => state.endurance.race);
+  const { race, feed } = useCockpit();
+  const raceClock = useLive((state) => state.race.race);
   const [settings, setSettings] = usePreference(racePreference);
-  const [lengthMin, setLength] = useState(race ? (race.endMs - race.startMs) / 60_000 : settings.lengthMin);
+  const [lengthMin, setLength] = useState(
+    raceClock ? (raceClock.endMs - raceClock.startMs) / 60_000 : settings.lengthMin,
+  );
   const [gone, setGone] = useState('');
   const nowMs = useLive(({ sessionMs }) => sessionMs);
   const length = minutesSchema.safeParse(lengthMin);
   const goneError = gone.trim() && !(parseClock(gone) >= 0) ? 'Enter a time such as 12:30.' : undefined;
 
   async function start() {
-    const startMs = gone.trim() ? feed.nowMs() - parseClock(gone) : (race?.startMs ?? feed.nowMs());
-    await endurance.setRaceClock({ startMs, endMs: startMs + 60_000 * (length.data ?? 0) });
+    const startMs = gone.trim() ? feed.nowMs() - parseClock(gone) : (raceClock?.startMs ?? feed.nowMs());
+    await race.setRaceClock({ startMs, endMs: startMs + 60_000 * (length.data ?? 0) });
     await setSettings({ ...settings, lengthMin });
     onClose();
   }
 
   const footer = (
     <>
-      {race && (
+      {raceClock && (
         <ConfirmButton
           label="Clear"
           title="Clear the race clock?"
           detail="Stops, stints and laps are kept."
           action="Clear the clock"
-          onConfirm={() => endurance.setRaceClock(null).then(onClose)}
+          onConfirm={() => race.setRaceClock(null).then(onClose)}
         />
       )}
       <Button
         kind="filled"
-        label={race ? 'Save' : 'Start'}
+        label={raceClock ? 'Save' : 'Start'}
         disabled={!length.success || Boolean(goneError)}
         onPress={start}
       />
@@ -62,7 +64,7 @@ export function RaceClockSheet({ onClose }: { onClose(): void }) {
       />
       <TextField
         label="Time gone"
-        placeholder={formatClock(race ? nowMs - race.startMs : 0)}
+        placeholder={formatClock(raceClock ? nowMs - raceClock.startMs : 0)}
         value={gone}
         onChange={setGone}
         error={goneError}

@@ -36,7 +36,7 @@ export function RaceScreen() {
   const { openScreen } = useRouter();
   const session = useLive(({ recorder }) => recorder.session);
   const lastSessionId = useLive(({ timing }) => timing.sessionId);
-  const { stops, stints } = useLive(({ endurance }) => endurance);
+  const { stops, stints } = useLive(({ race }) => race);
   const driver = useLive(({ timing }) => timing.driver);
   const isRoomy = useWindowClass().size !== 'compact';
   const Columns = isRoomy ? Row : Stack;
@@ -82,7 +82,7 @@ export function RaceScreen() {
 }
 
 const useNow = () => ({
-  status: useLive(({ endurance }) => endurance),
+  status: useLive(({ race }) => race),
   nowMs: useLiveEvery(500, ({ sessionMs }) => sessionMs),
 });
 
@@ -106,8 +106,8 @@ function Board() {
 
 function Actions() {
   const { openTab } = useRouter();
-  const { startStop, endStop } = useCockpit().endurance;
-  const { stop, race } = useLive(({ endurance }) => endurance);
+  const { startStop, endStop } = useCockpit().race;
+  const { stop, race } = useLive(({ race }) => race);
   const [sheet, setSheet] = useState<'clock' | 'fuel'>();
   const close = () => setSheet(undefined);
   function start() {

@@ -1,9 +1,9 @@
-import { loadRecords, type RaceRecords } from '@rtd/core/race/records';
+import { loadRecord } from '@rtd/core/engine/storedRecord';
+import { raceEventsOf, type RaceEvents } from '@rtd/core/race/events';
 import { driverBefore } from '@rtd/core/race/stints';
 import { lapNumberAt, type PitStop } from '@rtd/core/race/stops/stop';
 import { isFilled, readStopForm, stopFormOf, type StopForm } from '@rtd/core/race/stops/stopForm';
 import type { Lap } from '@rtd/core/timing/laps/lap';
-import { sessionLaps } from '@rtd/core/timing/stored';
 import { isEqual } from 'es-toolkit';
 import User from 'lucide-react-native/icons/user';
 import { useState } from 'react';
@@ -23,24 +23,28 @@ import { LITRES, MILLISECONDS } from '../terms/measures';
 import { driverName } from '../terms/wording';
 import { useStopActions } from './useStopActions';
 
-interface Subject extends RaceRecords {
+interface Subject extends RaceEvents {
   session: { id: string; startMs: number; endMs: number };
   stop: PitStop;
-  laps: Lap[];
+  laps: readonly Lap[];
 }
 
 const edited = defineShared<Subject | null>('editedStop', null);
 
 /** A session without an end is the one being recorded. */
 export function useEditStop(session: { id: string; startMs: number; endMs?: number }) {
-  const { documents, feed } = useCockpit();
+  const cockpit = useCockpit();
   const dispatch = useDispatch();
   return async (stop: PitStop) => {
-    const [records, laps] = [
-      await loadRecords(documents, session.id),
-      await documents.of(sessionLaps, session.id).all(),
-    ];
-    dispatch(edited.set({ ...records, laps, stop, session: { ...session, endMs: session.endMs ?? feed.nowMs() } }));
+    const record = await loadRecord(cockpit, session.id);
+    dispatch(
+      edited.set({
+        ...raceEventsOf(record),
+        laps: record.results.laps,
+        stop,
+        session: { ...session, endMs: session.endMs ?? cockpit.feed.nowMs() },
+      }),
+    );
   };
 }
 
@@ -52,7 +56,7 @@ export function StopSheet() {
 
 function StopFields(subject: Subject) {
   const { session, stop, stops, laps } = subject;
-  const { correctStop } = useCockpit().endurance;
+  const { correctStop } = useCockpit().editor;
   const { remove } = useStopActions(session.id);
   const dispatch = useDispatch();
   const close = () => dispatch(edited.set(null));
@@ -62,7 +66,8 @@ function StopFields(subject: Subject) {
   const { errors, startMs, changes } = readStopForm(form, stop, subject);
   const lapNumber = lapNumberAt(laps, startMs);
   const isNew = !stops.some(({ id }) => id === stop.id);
-  const wentOut = driver === undefined ? driverBefore(subject.changes, (stop.endMs ?? Infinity) + 1) : driver;
+  const wentOut =
+    driver === undefined ? (driverBefore(subject.changes, (stop.endMs ?? Infinity) + 1)?.name ?? null) : driver;
 
   const field = <Key extends keyof StopForm>(key: Key) => ({
     value: form[key],
@@ -75,7 +80,7 @@ function StopFields(subject: Subject) {
       isChanged={driver !== undefined || !isEqual(form, stopFormOf(stop, subject))}
       canSave={Object.keys(errors).length === 0}
       actions={!isNew && <Button kind="danger" label="Remove stop" onPress={() => remove(stop).then(close)} />}
-      onSave={() => correctStop(session.id, stop, { ...changes, lapNumber }, driver)}
+      onSave={() => correctStop(session.id, stop, changes, driver)}
       onClose={close}
     >
       <MeasureField label="Fuel added" channel={LITRES} fill={false} {...field('addedL')} />

@@ -4,11 +4,11 @@ import { useToasts } from '../../state/toasts';
 
 export function useStopActions(sessionId: string) {
   const { toast } = useToasts();
-  const { endurance } = useCockpit();
+  const { editor } = useCockpit();
   return {
-    confirm: (stop: PitStop) => endurance.correctStop(sessionId, stop, { confirmed: true }),
+    confirm: (stop: PitStop) => editor.correctStop(sessionId, stop, { confirmed: true }),
     async remove(stop: PitStop) {
-      const undo = await endurance.removeStop(sessionId, stop);
+      const undo = await editor.removeStop(sessionId, stop);
       toast('Stop removed.', { action: { label: 'Undo', onPress: undo } });
     },
   };

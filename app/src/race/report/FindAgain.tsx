@@ -9,7 +9,7 @@ import { useJob } from '../../ui/useJob';
 
 export function FindAgain({ session }: { session: Session }) {
   const { toast } = useToasts();
-  const { findStopsAgain } = useCockpit().endurance;
+  const { findStopsAgain } = useCockpit().editor;
   const { progress, run } = useJob();
   return (
     <Panel>
@@ -20,7 +20,7 @@ export function FindAgain({ session }: { session: Session }) {
           icon={RefreshCw}
           title="Find the stops again"
           detail="After moving a pit line or changing the rules. Your corrections are kept."
-          onPress={() => run((job) => findStopsAgain(session, job)).then(() => toast('The stops are up to date.'))}
+          onPress={() => run((job) => findStopsAgain(session.id, job)).then(() => toast('The stops are up to date.'))}
         />
       )}
     </Panel>

@@ -36,7 +36,7 @@ export function RaceReportScreen() {
 function Report({ session, laps }: { session: Session; laps: Lap[] }) {
   const { files } = useServices();
   const units = useUnits();
-  const query = useRaceReport(session, laps);
+  const query = useRaceReport(session);
   const isWide = useWindowClass().size === 'wide';
   const Columns = isWide ? Row : Stack;
 
@@ -56,16 +56,16 @@ function Report({ session, laps }: { session: Session; laps: Lap[] }) {
       }
     >
       <Loaded query={query} what="the race">
-        {({ report, records, endMs }) => (
+        {({ report, events, endMs }) => (
           <>
             <Totals report={report} />
-            <StintTimeline {...records} stints={report.stints} laps={laps} nowMs={endMs} />
+            <StintTimeline {...events} stints={report.stints} laps={laps} nowMs={endMs} />
             <Columns align={isWide ? 'flex-start' : 'stretch'}>
               <Stack style={isWide && { flex: 2 }}>
                 <Pace sessionId={session.id} report={report} />
               </Stack>
               <Stack fill={isWide}>
-                <StopList session={{ ...session, endMs }} stops={records.stops} stints={report.stints} />
+                <StopList session={{ ...session, endMs }} stops={events.stops} stints={report.stints} />
                 {session.status === 'complete' && <FindAgain session={session} />}
               </Stack>
             </Columns>
@@ -77,7 +77,7 @@ function Report({ session, laps }: { session: Session; laps: Lap[] }) {
 }
 
 function Pace({ sessionId, report: { drivers, stints } }: { sessionId: string; report: RaceReport }) {
-  const { nameStint } = useCockpit().endurance;
+  const { nameStint } = useCockpit().editor;
   const [renamed, setRenamed] = useState<Stint>();
   const stintRows = stints.map((stint) => ({
     ...stint,

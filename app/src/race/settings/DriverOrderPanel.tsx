@@ -1,11 +1,10 @@
-import { driverNamesPreference, MOST_DRIVERS } from '@rtd/core/timing/preferences';
+import { MOST_DRIVERS } from '@rtd/core/garage/drivers';
 import { without } from 'es-toolkit';
 import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import Trash from 'lucide-react-native/icons/trash';
 import { useCockpit } from '../../state/contexts';
 import { useLive } from '../../state/live';
-import { usePreference } from '../../state/preferences';
 import { useToasts } from '../../state/toasts';
 import { IconButton } from '../../ui/Button';
 import { ListRow } from '../../ui/ListRow';
@@ -16,8 +15,9 @@ import { NameAdder } from './NameAdder';
 
 export function DriverOrderPanel() {
   const { toastFailure } = useToasts();
-  const { setDriver } = useCockpit().endurance;
-  const [names, setNames] = usePreference(driverNamesPreference);
+  const { setDriver, setDriverOrder } = useCockpit().race;
+  const names = useLive(({ race }) => race.drivers);
+  const setNames = (next: string[]) => setDriverOrder(next).catch(toastFailure);
   const driver = useLive(({ timing }) => timing.driver);
 
   function move(name: string, to: number) {

@@ -18,18 +18,17 @@ import { chooseStopScreen, type RunningStopProps } from './useRunningStop';
 export function StopControls({ stop, session, isWide }: RunningStopProps & { isWide: boolean }) {
   const { toast } = useToasts();
   const { openScreen } = useRouter();
-  const { endurance } = useCockpit();
+  const { race } = useCockpit();
   const dispatch = useDispatch();
   const edit = useEditStop(session);
   const [rules] = usePreference(pitRulesPreference);
-  const cameIn = useLive((state) => state.endurance.stints.findLast(({ startMs }) => startMs < stop.startMs)?.driver);
-  const goesOut = useLive(({ endurance, timing, latest }) =>
-    allowsChange(latest[PIT_CHANNELS.stationary.name] ?? 0, rules) ? endurance.nextDriver : timing.driver,
+  const cameIn = useLive((state) => state.race.stints.findLast(({ startMs }) => startMs < stop.startMs)?.driver);
+  const goesOut = useLive(({ race, timing, latest }) =>
+    allowsChange(latest[PIT_CHANNELS.stationary.name] ?? 0, rules) ? race.nextDriver : timing.driver,
   );
 
   async function end() {
-    await endurance.endStop();
-    const resume = () => endurance.correctStop(session.id, stop, stop);
+    const resume = await race.endStop();
     toast('Stop ended.', { action: { label: 'Undo', onPress: resume } });
   }
 

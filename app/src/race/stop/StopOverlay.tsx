@@ -51,7 +51,7 @@ function useVitals() {
 function StopScreen({ stop, session }: RunningStopProps) {
   const [size, onLayout] = useSize();
   const isRolling = useLive(({ feed }) => feed.isMoving);
-  const hasMessage = useLive(({ streaming }) => streaming.message !== null) && !isRolling;
+  const hasMessage = useLive(({ message }) => message !== null) && !isRolling;
   const vitals = useVitals();
   const isWide = size !== null && size.width > size.height;
   const isLow = size !== null && size.height < ROOM_FOR_ALL_FROM;

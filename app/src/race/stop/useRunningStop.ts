@@ -1,6 +1,6 @@
 import { PIT_CHANNELS } from '@rtd/core/race/channels';
 import { countdownMs, leaveAtMs, lengthMs, runningStop, stationaryMs, type PitStop } from '@rtd/core/race/stops/stop';
-import type { RunningSession } from '@rtd/core/recording/recorder';
+import type { SessionStart } from '@rtd/core/sessions/session';
 import { useCallback } from 'react';
 import { useHeld } from '../../instruments/drawing';
 import { useCockpit } from '../../state/contexts';
@@ -21,15 +21,15 @@ export const useNoStopScreen = () => useTrueWhileMounted(isHeldOff);
 
 export interface RunningStopProps {
   stop: PitStop;
-  session: RunningSession;
+  session: SessionStart;
 }
 
 export function useRunningStop(): (RunningStopProps & { takesOver: boolean }) | undefined {
-  const stop = useLive(({ endurance }) => runningStop(endurance.stops));
+  const stop = useLive(({ race }) => runningStop(race.stops));
   const session = useLive(({ recorder }) => recorder.session);
   const hasParked = useLive(
-    ({ endurance, latest }) =>
-      !endurance.race && !endurance.stop?.targetMs && (latest[PIT_CHANNELS.stationary.name] ?? 0) > PARKED_AFTER_MS,
+    ({ race, latest }) =>
+      !race.race && !race.stop?.targetMs && (latest[PIT_CHANNELS.stationary.name] ?? 0) > PARKED_AFTER_MS,
   );
   const [{ stopId, isOpen }, isBusy] = [useLive(choice.get), useLive(isHeldOff.get)];
   if (!stop || !session) return undefined;

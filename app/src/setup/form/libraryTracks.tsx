@@ -14,7 +14,7 @@ import { useIsReadOnly } from '../opened/useOpenSetup';
 
 /** The logger keeps no names, so its tracks are looked up by the IDs that this app gave them. */
 export function useKnownTracks(held: JsonObject[]) {
-  const { tracks } = useCockpit().timing;
+  const { tracks } = useCockpit();
   const ids = held.map(({ id }) => id);
   const { data = [] } = useStored({
     queryKey: ['tracksOnLogger', ids],

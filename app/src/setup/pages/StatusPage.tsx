@@ -44,7 +44,8 @@ export function StatusPage() {
     modelCode: logger?.modelCode ?? '',
     feed: useLive(({ feed }) => feed),
     track: useLive(({ timing }) => timing.track),
-    streaming: useLive(({ streaming }) => streaming),
+    podium: useLive(({ podium }) => podium),
+    wall: useLive(({ wall }) => wall),
     held,
     zeroNames,
   });

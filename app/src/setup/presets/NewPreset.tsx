@@ -1,6 +1,6 @@
 import { newId } from '@rtd/core/base/ids';
 import { countOf } from '@rtd/core/channels/numbers';
-import { presetCollection, presetSchema } from '@rtd/core/setup/presets/presets';
+import { ownPresets, presetSchema } from '@rtd/core/setup/presets/presets';
 import { entryListOf } from '@rtd/core/setup/section';
 import { mappingSection, obd2Section } from '@rtd/core/setup/sections/can';
 import { analogSection } from '@rtd/core/setup/sections/inputs';
@@ -14,7 +14,7 @@ import { useOpenSetup } from '../opened/useOpenSetup';
 import { useSensorInputs } from './SensorSheet';
 
 export function NewPreset({ onClose }: { onClose(): void }) {
-  const { documents } = useCockpit();
+  const { entries } = useCockpit();
   const { draft } = useOpenSetup();
   const lists = [mappingSection, obd2Section].map((section) => {
     const entries = entryListOf(section, draft[section.key] ?? {});
@@ -32,7 +32,7 @@ export function NewPreset({ onClose }: { onClose(): void }) {
   const [name, setName] = useState('');
   const [source, setSource] = useState(0);
   const { data: preset, error } = presetSchema.safeParse({ id, name, ...sources[source] });
-  const save = () => documents.of(presetCollection).put(preset!).then(onClose);
+  const save = () => entries.of(ownPresets).put(preset!).then(onClose);
   return (
     <Sheet
       title="New preset"

@@ -3,7 +3,7 @@ import { countOf } from '@rtd/core/channels/numbers';
 import { asksFor, COMMON_PIDS } from '@rtd/core/setup/can/pids';
 import { listed } from '@rtd/core/setup/fields';
 import type { JsonObject } from '@rtd/core/setup/json';
-import { formatPreset, presetCollection, readPreset, withEntries, type Preset } from '@rtd/core/setup/presets/presets';
+import { formatPreset, ownPresets, readPreset, withEntries, type Preset } from '@rtd/core/setup/presets/presets';
 import { entryListOf, type Section } from '@rtd/core/setup/section';
 import { obd2Section } from '@rtd/core/setup/sections/can';
 import { nameOf } from '@rtd/core/setup/sections/channel';
@@ -19,7 +19,7 @@ import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
 import { useCockpit, useServices } from '../../state/contexts';
 import { useUnits } from '../../state/preferences';
-import { documentsOf, useStored } from '../../state/stored';
+import { entriesOf, useStored } from '../../state/stored';
 import { useToasts } from '../../state/toasts';
 import { Button, IconButton } from '../../ui/Button';
 import { ListRow } from '../../ui/ListRow';
@@ -46,7 +46,7 @@ function useAddEntries() {
 }
 
 export function PresetsPage() {
-  const { documents } = useCockpit();
+  const { entries } = useCockpit();
   const { files } = useServices();
   const { system } = useUnits();
   const obd2 = useOpenSetup().draft[obd2Section.key];
@@ -66,7 +66,7 @@ export function PresetsPage() {
 
   async function importPreset() {
     const [file] = await files.pick();
-    if (file) await documents.of(presetCollection).put(await readPreset(file));
+    if (file) await entries.of(ownPresets).put(await readPreset(file));
   }
 
   return (
@@ -101,7 +101,7 @@ export function PresetsPage() {
         )}
       </Panel>
       <Panel title="Your own">
-        <Loaded query={useStored(documentsOf(presetCollection))} what="presets">
+        <Loaded query={useStored(entriesOf(ownPresets))} what="presets">
           {(presets) =>
             presets.length ? (
               presets.map((preset) => <OwnPreset key={preset.id} preset={preset} />)
@@ -126,7 +126,7 @@ function OwnPreset({ preset }: { preset: Preset }) {
   const { toast } = useToasts();
   const { name, entries } = preset;
   const section = sectionOf(preset.section)!;
-  const shelf = useCockpit().documents.of(presetCollection);
+  const shelf = useCockpit().entries.of(ownPresets);
   const { files } = useServices();
   const { draft } = useOpenSetup();
   const hasInputs = useSensorInputs().length > 0;

@@ -1,7 +1,6 @@
-import { driverNamesPreference } from '@rtd/core/timing/preferences';
 import Check from 'lucide-react-native/icons/check';
 import { useState } from 'react';
-import { usePreference } from '../../state/preferences';
+import { useLive } from '../../state/live';
 import { useToasts } from '../../state/toasts';
 import { Button } from '../../ui/Button';
 import { Icon } from '../../ui/Icon';
@@ -19,7 +18,7 @@ interface DriverSheetProps {
 
 export function DriverSheet({ title, driver, onChange, onClose }: DriverSheetProps) {
   const { toastFailure } = useToasts();
-  const [names] = usePreference(driverNamesPreference);
+  const names = useLive(({ race }) => race.drivers);
   const [typed, setTyped] = useState('');
   function choose(name: string | null) {
     onClose();

@@ -1,9 +1,11 @@
 import { nameOf } from '@rtd/core/analysis/stretch';
 import { formatLapTime } from '@rtd/core/channels/numbers';
+import type { LapCorrection } from '@rtd/core/engine/editing/editor';
 import { rivalOf } from '@rtd/core/timing/laps/bests';
+import { MOST_CONES } from '@rtd/core/timing/laps/edits';
 import { holdsMoment, isRun, scoredMs, type Lap } from '@rtd/core/timing/laps/lap';
+import { sessionLaps } from '@rtd/core/timing/laps/stored';
 import { pinnedLapPreference } from '@rtd/core/timing/preferences';
-import { MOST_CONES, sessionLaps, type LapEdit } from '@rtd/core/timing/stored';
 import { capitalize, compact } from 'es-toolkit';
 import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
@@ -37,7 +39,7 @@ const rivalName = (rival: Lap, { driver }: Lap) =>
 export function LapSheet({ sessionId, lap: opened, hideTimes, onClose }: LapSheetProps) {
   const { toast, toastFailure } = useToasts();
   const { openScreen } = useRouter();
-  const { timing } = useCockpit();
+  const { editor } = useCockpit();
   const stored = useStored(documentsOf(sessionLaps, sessionId)).data;
   // The disk runs a moment behind the session on the dash.
   const laps = useLive((state) => (state.timing.sessionId === sessionId ? state.timing.laps : stored)) ?? [];
@@ -48,7 +50,7 @@ export function LapSheet({ sessionId, lap: opened, hideTimes, onClose }: LapShee
   const [cones, setCones] = useState(opened.cones);
   const name = capitalize(nameOf(lap));
   const rival = hideTimes ? undefined : rivalOf(lap, laps);
-  const edit = (change: LapEdit) => timing.editLap(sessionId, lap, change);
+  const edit = (change: LapCorrection) => editor.editLap(sessionId, lap, change);
 
   function countCones(count: number) {
     setCones(count);

@@ -22,7 +22,7 @@ import { LapTable } from '../laps/LapTable';
 import { ReferenceChoice } from '../settings/ReferenceChoice';
 
 export function LapsPanel() {
-  const { endurance } = useCockpit();
+  const { race } = useCockpit();
   const { sessionId, track, laps, driver, reference } = useLive((state) => state.timing);
   const [hideTimes] = usePreference(hideTimesPreference);
   const [isCumulative, setCumulative] = useState(false);
@@ -70,7 +70,7 @@ export function LapsPanel() {
         )}
       </View>
       {sheet === 'driver' && (
-        <DriverSheet title="Who is driving?" driver={driver} onChange={endurance.setDriver} onClose={close} />
+        <DriverSheet title="Who is driving?" driver={driver} onChange={race.setDriver} onClose={close} />
       )}
       {sheet === 'reference' && (
         <Sheet title="Reference" onClose={close}>

@@ -38,7 +38,7 @@ export function TrackEditor({ sessionId, kind: wantedKind, subject }: { subject:
   const { toast } = useToasts();
   const { container, goBack } = useRouter();
   const { draft: original, path } = subject;
-  const { timing, documents } = useCockpit();
+  const { timing, entries } = useCockpit();
   const { size, isShort } = useWindowClass();
   const { progress, choose, saveAndChoose } = useTrackChange(sessionId);
   const { draft, setDraft, kind, setKind, isEdited, defaultName, fault } = useDraft(subject, wantedKind);
@@ -75,7 +75,7 @@ export function TrackEditor({ sessionId, kind: wantedKind, subject }: { subject:
   function save() {
     const track = ownTrackOf({ ...draft, name: draft.name.trim() || defaultName }, original);
     const isInUse = sessionId || path.length > 0 || original.id === timing.state.get().track?.id;
-    return finish(isInUse ? saveAndChoose(track) : documents.of(ownTracks).put(track), `Saved ${track.name}.`);
+    return finish(isInUse ? saveAndChoose(track) : entries.of(ownTracks).put(track), `Saved ${track.name}.`);
   }
 
   const timeOn = (track: Track | null) => finish(choose(track), 'The session was timed again.');

@@ -2,7 +2,7 @@ import { UserError } from '@rtd/core/base/errors';
 import type { Cockpit } from '@rtd/core/cockpit/cockpit';
 import { isStanding } from '@rtd/core/timing/fixes/fix';
 import { readFixes } from '@rtd/core/timing/fixes/fixReader';
-import { loadTiming } from '@rtd/core/timing/saveTiming';
+import { loadTiming } from '@rtd/core/timing/laps/stored';
 import { findCourse } from '@rtd/core/timing/survey/findCourse';
 import { BLANK_DRAFT, type TrackDraft } from '@rtd/core/tracks/draft';
 import { stepM, type LatLon } from '@rtd/core/tracks/geo';
@@ -28,7 +28,7 @@ export async function loadSubject(cockpit: Cockpit, { sessionId, trackId }: Rout
   const live = cockpit.timing.state.get();
   const stored = sessionId ? await loadTiming(cockpit.documents, sessionId) : undefined;
   const timed = stored ? stored.timedTrack?.track : live.track;
-  const source = (await cockpit.timing.tracks.list()).find(({ id }) => id === (trackId ?? timed?.id));
+  const source = (await cockpit.tracks.list()).find(({ id }) => id === (trackId ?? timed?.id));
   if (source && source.id !== timed?.id) return { draft: source, path: [], utcMs: cockpit.clock.utcMs() };
 
   if (!sessionId) await cockpit.recorder.flush();

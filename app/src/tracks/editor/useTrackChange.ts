@@ -6,14 +6,15 @@ import { useJob } from '../../ui/useJob';
 
 /** Changes the track of a stored session or, with no id, the one on the dash. Its laps are timed again. */
 export function useTrackChange(sessionId?: string) {
-  const { timing, documents } = useCockpit();
+  const { timing, editor, entries, recorder } = useCockpit();
   const { progress, run } = useJob();
 
+  const isStored = sessionId && sessionId !== recorder.state.get().session?.id;
   const choose = (track: Track | null) =>
-    run((job: Job) => (sessionId ? timing.retime(sessionId, track, job) : timing.chooseTrack(track, job)));
+    run((job: Job) => (isStored ? editor.retime(sessionId, track, job) : timing.chooseTrack(track, job)));
 
   async function saveAndChoose(track: Track) {
-    await documents.of(ownTracks).put(track);
+    await entries.of(ownTracks).put(track);
     await choose(track);
   }
 

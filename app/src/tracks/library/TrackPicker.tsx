@@ -37,7 +37,8 @@ export const trackDetail = (track: Track, units: UnitChoice) =>
   ]).join(' · ');
 
 export function TrackPicker({ onPick, onClose, currentId, footer }: TrackPickerProps) {
-  const { tracks, place } = useCockpit().timing;
+  const { tracks, timing } = useCockpit();
+  const { place } = timing;
   const units = useUnits();
   const [search, setSearch] = useState('');
   const query = useStored({

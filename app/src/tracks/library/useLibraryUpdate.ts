@@ -18,7 +18,7 @@ export function useLibraryUpdate() {
   const queries = useQueryClient();
   const { mutate, isPending } = useMutation({
     scope: { id: 'trackLibrary' },
-    mutationFn: () => updateLibrary(cockpit.timing.tracks, serverLibrarySource(cockpit), cockpit.clock),
+    mutationFn: () => updateLibrary(cockpit.tracks, serverLibrarySource(cockpit), cockpit.clock),
     async onSuccess({ isNew, trackCount }) {
       toast(`The track library ${isNew ? 'was updated' : 'is up to date'}: ${countOf(trackCount, 'layout')}.`);
       await cockpit.preferences.set(libraryCheckedPreference, cockpit.clock.utcMs());

@@ -9,7 +9,7 @@ import Trash from 'lucide-react-native/icons/trash';
 import { useRouter } from '../../navigation/routes';
 import { useCockpit, useServices } from '../../state/contexts';
 import { useUnits } from '../../state/preferences';
-import { documentsOf, useStored } from '../../state/stored';
+import { entriesOf, useStored } from '../../state/stored';
 import { useToasts } from '../../state/toasts';
 import { Button, IconButton } from '../../ui/Button';
 import { ListRow } from '../../ui/ListRow';
@@ -22,10 +22,10 @@ import { trackDetail } from '../library/TrackPicker';
 export function OwnTracksPanel() {
   const { toast } = useToasts();
   const { openScreen } = useRouter();
-  const shelf = useCockpit().documents.of(ownTracks);
+  const shelf = useCockpit().entries.of(ownTracks);
   const { files } = useServices();
   const units = useUnits();
-  const query = useStored(documentsOf(ownTracks));
+  const query = useStored(entriesOf(ownTracks));
 
   async function importFile() {
     const [file] = await files.pick();

@@ -13,7 +13,7 @@ import { OwnTracksPanel } from './OwnTracksPanel';
 import { TilesPanel } from './TilesPanel';
 
 export function TracksSettings() {
-  const { edition } = useCockpit().timing.tracks;
+  const { edition } = useCockpit().tracks;
   const query = useStored({ queryKey: LIBRARY_QUERY, read: edition, structuralSharing: false });
   const { update, isUpdating } = useLibraryUpdate();
   return (

@@ -33,7 +33,7 @@ export function JoinForm() {
 
   const joining = useMutation({
     async mutationFn({ serverUrl, join }: z.output<typeof joinForm>) {
-      await cockpit.streaming.wall.join(serverUrl, join);
+      await cockpit.wall.join(serverUrl, join);
       if (!knownUrl) await cockpit.preferences.set(serverAddressPreference, serverUrl);
     },
   });

@@ -27,7 +27,7 @@ const HELP = {
 };
 
 export function PitWallScreen() {
-  const { phase, team, problem } = useLive((state) => state.streaming.wall);
+  const { phase, team, problem } = useLive((state) => state.wall);
   return (
     <Screen title="Pit wall" subtitle="A private live page for your crew" chip={<UplinkChip phase={phase} />} narrow>
       {team ? <Team {...team} isOn={phase !== 'off'} help={problem ?? HELP[phase]} /> : <JoinForm />}
@@ -43,8 +43,7 @@ function Team({
   help,
 }: NonNullable<SharingState['team']> & { isOn: boolean; help: string }) {
   const { toast } = useToasts();
-  const { streaming, secrets } = useCockpit();
-  const { wall } = streaming;
+  const { wall, secrets } = useCockpit();
   const [shared, setShared] = useState<LinkRole>();
   return (
     <>

@@ -47,8 +47,13 @@ export const fileOf = (bytes) => ({
 });
 
 export async function rowCount({ database }) {
-  const counts = ['documents', 'sessions', 'layouts', 'chunks', 'tail_chunks'].map(
-    (t) => `(SELECT count(*) FROM ${t})`,
-  );
+  const counts = [
+    'documents',
+    'sessions',
+    'channel_lists',
+    "entries WHERE kind != 'cars'",
+    'chunks',
+    'tail_chunks',
+  ].map((t) => `(SELECT count(*) FROM ${t})`);
   return (await database.all(`SELECT ${counts.join(' + ')} AS rows`))[0].rows;
 }

@@ -1,6 +1,6 @@
 import type { Lap } from '../../timing/laps/lap.ts';
+import type { RaceEvents } from '../events.ts';
 import type { Pace } from '../pace.ts';
-import type { RaceRecords } from '../records.ts';
 import type { RaceSettings } from '../rules.ts';
 import type { FuelLog } from './fuelLog.ts';
 
@@ -9,7 +9,7 @@ export interface FuelFacts {
   log: FuelLog;
   laps: readonly Lap[];
   pace: Pace;
-  records: RaceRecords;
+  events: RaceEvents;
   settings: RaceSettings;
   sessionStartMs: number;
   nowMs: number;

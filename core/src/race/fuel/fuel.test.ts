@@ -45,7 +45,7 @@ test('with no sensor, nothing is said until an amount is entered at a stop', asy
   expect(fuel()).toMatchObject({ ...NOT_ENOUGH_DATA, litres: null });
 
   const fill = { addedL: 9 * perLapL, isFull: true };
-  await car.endurance.correctStop(car.sessionId(), car.status().stops[0], { fuel: fill });
+  await car.editor.correctStop(car.sessionId(), car.status().stops[0], { fuel: fill });
   expect(fuel().litres).toBeCloseTo(leftL, 0);
   expectRangeToHold(fuel().lapsLeft, leftL / perLapL, 0.3);
 });
@@ -53,8 +53,8 @@ test('with no sensor, nothing is said until an amount is entered at a stop', asy
 test('the crew’s word overrules the sensor, and a negative amount is refused', async () => {
   const { car, driveLaps, fuel } = await start(SENSORS.level, { tankL: 60, plannedPerLapL: 2 });
   await driveLaps(1);
-  await car.endurance.setFuel(30);
-  await expect(car.endurance.setFuel(-1)).rejects.toThrow('negative');
+  await car.race.setFuel(30);
+  await expect(car.race.setFuel(-1)).rejects.toThrow('negative');
   await driveLaps(2);
   expect(fuel()).toMatchObject({ litres: expect.closeTo(28, 0), isMeasured: false });
 });

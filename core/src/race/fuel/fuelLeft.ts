@@ -23,11 +23,11 @@ export function fuelLeft(facts: FuelFacts, tank: Tank, perLap: number | undefine
   return left && { by: left.by, amount: clamp(left.amount, 0, tank.size ?? Infinity) };
 }
 
-const lastStop = ({ records }: FuelFacts) => records.stops.findLast(({ confirmed }) => confirmed);
+const lastStop = ({ events }: FuelFacts) => events.stops.findLast(({ confirmed }) => confirmed);
 
 /** The crew's word overrules the sensor until the next stop. */
 function isSensorOverruled(facts: FuelFacts) {
-  const dip = facts.records.dips.at(-1);
+  const dip = facts.events.dips.at(-1);
   const stop = lastStop(facts);
   return dip !== undefined && (!stop || dip.atMs > stop.startMs);
 }
@@ -52,10 +52,10 @@ function byCount(facts: FuelFacts, perLapL: number | undefined): FuelLeft | unde
 }
 
 /** Where the flow sensor fell silent out on the circuit, the car used what it usually does. */
-function usedByFlow(sinceMs: number, { log, laps, records, nowMs }: FuelFacts, perLapL = 0): number | undefined {
+function usedByFlow(sinceMs: number, { log, laps, events, nowMs }: FuelFacts, perLapL = 0): number | undefined {
   const burntL = burnt(log, sinceMs, nowMs).amount;
   if (burntL === 0) return undefined;
-  const racing = laps.filter((lap) => lap.startMs >= sinceMs && !records.stops.some((stop) => overlapMs(stop, lap)));
+  const racing = laps.filter((lap) => lap.startMs >= sinceMs && !events.stops.some((stop) => overlapMs(stop, lap)));
   const unheardLaps = sumBy(racing, ({ startMs, endMs }) => 1 - burnt(log, startMs, endMs).heardShare);
   return burntL + perLapL * unheardLaps;
 }

@@ -79,3 +79,5 @@ export function createFuelLog(startMs: number) {
 }
 
 export type FuelLog = ReturnType<typeof createFuelLog>;
+
+export const NO_SENSORS = createFuelLog(0);

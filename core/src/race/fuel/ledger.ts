@@ -18,7 +18,7 @@ const FILL_DOUBT_L = 0.5;
 type KnownLevel = { by: 'start' | 'fill'; atMs: number } | { by: 'dip'; atMs: number; litres: number };
 
 /** In time order, and never none: the car is taken to start full, unless the crew has said what it holds. */
-function knownLevels({ records: { stops, dips, race }, sessionStartMs }: FuelFacts): KnownLevel[] {
+function knownLevels({ events: { stops, dips, race }, sessionStartMs }: FuelFacts): KnownLevel[] {
   const fills = stops.filter(({ confirmed, fuel }) => confirmed && fuel?.isFull);
   const stated = [
     ...dips.map(({ atMs, litres }): KnownLevel => ({ by: 'dip', atMs, litres })),
@@ -37,8 +37,8 @@ function addedAt({ fuel, stationaryMs }: PitStop): number | null {
   return stationaryMs >= FUELLING_MS ? null : 0;
 }
 
-const addedBetween = (fromMs: number, toMs: number, { records }: FuelFacts) =>
-  records.stops.filter(({ confirmed, startMs }) => confirmed && fromMs < startMs && startMs <= toMs).map(addedAt);
+const addedBetween = (fromMs: number, toMs: number, { events }: FuelFacts) =>
+  events.stops.filter(({ confirmed, startMs }) => confirmed && fromMs < startMs && startMs <= toMs).map(addedAt);
 
 /** The last level known, with all that has gone in since. A stop with no amount is taken to have added none. */
 export function stockOf(facts: FuelFacts): { sinceMs: number; litres: number } | undefined {

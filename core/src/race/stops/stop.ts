@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { defineCollection } from '../../database/documents.ts';
-import type { Lap } from '../../timing/laps/lap.ts';
+import type { MeasuredLap } from '../../timing/laps/lap.ts';
 
 const MOST_LITRES = 1000;
 
@@ -9,10 +9,8 @@ export const litresSchema = z
   .min(0, 'An amount cannot be negative.')
   .max(MOST_LITRES, 'No tank holds that much.');
 
-export const stopSchema = z.object({
+const sightingSchema = z.object({
   id: z.string(),
-  /** The lap on which the car came in. */
-  lapNumber: z.number().int(),
   /** On the session clock: from pit entry to pit exit where the lane is known, else as the speed rule has it. */
   startMs: z.number(),
   /** Null while it runs. */
@@ -25,42 +23,39 @@ export const stopSchema = z.object({
   confirmed: z.boolean(),
   /** The session ended before the car went out again, so it had only parked. */
   isFinal: z.boolean().default(false),
-  /** Its times or its standing are the user's, and outlast a new search of the samples. */
+});
+
+/** What the car's own movement says of a stop. */
+export type Sighting = z.infer<typeof sightingSchema>;
+
+/** As the crew entered it. The amount is null where they only said that the tank is full. */
+export const refuellingSchema = z.object({ addedL: litresSchema.nullable(), isFull: z.boolean() });
+
+export const stopSchema = sightingSchema.extend({
+  /** The lap on which the car came in. */
+  lapNumber: z.number().int(),
+  /** Its times or its standing are the crew's. */
   isByHand: z.boolean().default(false),
   targetMs: z.number().nullable().default(null),
   /** The crew said who drives on, so nobody is proposed. */
   isDriverChosen: z.boolean().default(false),
-  /** As the crew entered it. The amount is null where they only said that the tank is full. */
-  fuel: z.object({ addedL: litresSchema.nullable(), isFull: z.boolean() }).nullable().default(null),
+  fuel: refuellingSchema.nullable().default(null),
 });
 
+/** A sighting with the crew's edits applied, or a stop that the crew added. */
 export type PitStop = z.infer<typeof stopSchema>;
 
 /** Per session. */
+export const sessionSightings = defineCollection('sightings', sightingSchema, ({ id }) => id);
 export const sessionStops = defineCollection('pitStops', stopSchema, ({ id }) => id);
 
-/** Per session: when the stops were that the user removed, so that a new search leaves them out. */
-export const removedStops = defineCollection(
-  'removedPitStops',
-  z.object({ startMs: z.number(), endMs: z.number() }),
-  ({ startMs }) => String(startMs),
-);
-
-/** What the car's own movement says of a stop. */
-export type Sighting = Pick<
-  PitStop,
-  'id' | 'startMs' | 'endMs' | 'stationaryMs' | 'haltedAtMs' | 'allowanceMs' | 'confirmed' | 'isFinal'
->;
-
-export const lapNumberAt = (laps: readonly Lap[], atMs: number) => laps.filter(({ endMs }) => endMs <= atMs).length + 1;
-
-export const stopOf = (seen: Sighting & Partial<PitStop>, laps: readonly Lap[]) =>
-  stopSchema.parse({ ...seen, lapNumber: lapNumberAt(laps, seen.startMs) });
+export const lapNumberAt = (laps: readonly MeasuredLap[], atMs: number) =>
+  laps.filter(({ endMs }) => endMs <= atMs).length + 1;
 
 export const stopsMade = (stops: readonly PitStop[]) =>
   stops.filter((stop): stop is PitStop & { endMs: number } => stop.confirmed && stop.endMs !== null);
 
-export const stationaryMs = (stop: PitStop, nowMs: number) => stop.stationaryMs + nowMs - (stop.haltedAtMs ?? nowMs);
+export const stationaryMs = (stop: Sighting, nowMs: number) => stop.stationaryMs + nowMs - (stop.haltedAtMs ?? nowMs);
 
 export const leaveAtMs = ({ startMs, targetMs, allowanceMs }: PitStop) =>
   targetMs === null ? null : startMs + targetMs - (allowanceMs ?? 0);

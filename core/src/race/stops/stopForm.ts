@@ -62,6 +62,6 @@ export function readStopForm(form: StopForm, stop: PitStop, setting: Setting) {
     errors[path[0] as keyof StopForm] = message;
 
   const fuel = form.addedL === null && !isFilled(form) ? null : { addedL: form.addedL, isFull: isFilled(form) };
-  const times = { startMs, endMs, stationaryMs: form.stationaryMs ?? 0 };
+  const times = { startMs, ...(endMs !== null && { endMs, stationaryMs: form.stationaryMs ?? 0 }) };
   return { errors, startMs, changes: { ...pickBy(times, (value, field) => value !== stop[field]), fuel } };
 }

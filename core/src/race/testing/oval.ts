@@ -31,7 +31,7 @@ export function inLap(waitsS, { y = -20, before = lap(), mps = 10 } = {}) {
 export async function driveOval(laps, { track = withPitLines(), ...options } = {}) {
   const car = await raceCar(options);
   async function raceOn(own) {
-    await car.documents.of(ownTracks).put(own);
+    await car.entries.of(ownTracks).put(own);
     await car.timing.chooseTrack(own);
   }
   await raceOn(track);

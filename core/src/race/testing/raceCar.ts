@@ -3,26 +3,21 @@ import { Driver } from '../../../../dev/src/car/driver.ts';
 import { stepMechanics, warmCar } from '../../../../dev/src/car/mechanics.ts';
 import { noise } from '../../../../dev/src/car/noise.ts';
 import { channel } from '../../../../test/support/testCar.ts';
-import { driverNamesPreference } from '../../timing/preferences.ts';
 import { CHANNELS, valuesOf } from '../../timing/testing/drives.ts';
 import { listed, timedCar } from '../../timing/testing/timedCar.ts';
 import { PIT_CHANNELS } from '../channels.ts';
-import { createEndurance } from '../endurance.ts';
 import { pitRulesPreference, racePreference } from '../rules.ts';
 
 const SPEED_ONLY = [channel('Interval', 'ms', 0), channel('Speed', 'kph')];
 
-/** A test car with timing and the pit timer. Pass an earlier one to restart the app on its storage. */
+/** A test car set up for a race. Pass an earlier one to restart the app on its storage. */
 export async function raceCar({ sql, clock, rules, race, drivers } = {}) {
   const car = await timedCar({ sql, clock });
-  const quickRetries = { holds: 0 };
-  const holdQuickRetries = () => (quickRetries.holds++, () => quickRetries.holds--);
   if (rules) await car.preferences.set(pitRulesPreference, { ...pitRulesPreference.initial, ...rules });
   if (race) await car.preferences.set(racePreference, { ...racePreference.initial, ...race });
-  const endurance = await createEndurance({ ...car, connection: { holdQuickRetries } });
   if (drivers) {
-    await car.preferences.set(driverNamesPreference, drivers);
-    await endurance.setDriver(drivers[0]);
+    await car.race.setDriverOrder(drivers);
+    await car.race.setDriver(drivers[0]);
   }
 
   /** In real time, from a logger without GPS: each leg is `[km/h, seconds]`. */
@@ -37,10 +32,8 @@ export async function raceCar({ sql, clock, rules, race, drivers } = {}) {
 
   return {
     ...car,
-    endurance,
-    quickRetries,
     roll,
-    status: endurance.state.get,
+    status: car.race.state.get,
     sessionId: () => car.recorder.state.get().session.id,
     pitGauge: (key) => car.readings.value(PIT_CHANNELS[key].name),
   };

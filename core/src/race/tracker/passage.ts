@@ -1,5 +1,5 @@
 import type { Fix } from '../../timing/fixes/fix.ts';
-import { drivenOver } from '../../timing/timer/gate.ts';
+import { drivenOver } from '../../timing/laps/gate.ts';
 import type { Look } from './lookout.ts';
 import { PIT_LINE_REACH_M, type PitLane } from './pitLane.ts';
 import { ASIDE_M, CLEAR_OF_CIRCUIT_M } from './racingLine.ts';

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { defineCollection } from '../../database/documents.ts';
 import { isStanding, type Fix } from '../../timing/fixes/fix.ts';
-import { gateOf, type Gate } from '../../timing/timer/gate.ts';
+import { gateOf, type Gate } from '../../timing/laps/gate.ts';
 import { bearingDeg, roundedPlace, stepM, type LatLon } from '../../tracks/geo.ts';
 import { routeOf } from '../../tracks/route.ts';
 import { lineSchema, MOST_OUTLINE_POINTS, trackSchema, type Line, type Track } from '../../tracks/track.ts';

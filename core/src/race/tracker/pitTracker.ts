@@ -1,5 +1,5 @@
 import type { Fix } from '../../timing/fixes/fix.ts';
-import { drivenOver } from '../../timing/timer/gate.ts';
+import { drivenOver } from '../../timing/laps/gate.ts';
 import type { PitRules } from '../rules.ts';
 import type { Sighting } from '../stops/stop.ts';
 import { corrected, resumed, startedByHand } from './byHand.ts';

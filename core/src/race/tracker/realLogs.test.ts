@@ -1,12 +1,16 @@
 import { diskFile } from '@rtd/cli/diskFile';
-import { sumBy } from 'es-toolkit';
+import { memoize, sumBy } from 'es-toolkit';
 import { readFileSync } from 'node:fs';
 import { describe, expect, test } from 'vitest';
 import { hasReferenceData, referencePath } from '../../../../test/support/referenceData.ts';
+import { channel } from '../../../../test/support/testCar.ts';
+import { forEachSample } from '../../channels/sample.ts';
+import { deriveAgain } from '../../engine/finishedDrive.ts';
+import { sessionEntriesOf } from '../../engine/sessionEntries.ts';
 import { importTexts } from '../../logs/testing/logs.ts';
-import { readFixes } from '../../timing/fixes/fixReader.ts';
-import { findStops } from '../findStops.ts';
+import { gpsBlocks, readFixes } from '../../timing/fixes/fixReader.ts';
 import { pitRulesSchema } from '../rules.ts';
+import { enteringRules } from '../sessionRules.ts';
 import { lengthMs, overlapMs, stopsMade } from '../stops/stop.ts';
 import { raceCar } from '../testing/raceCar.ts';
 import { PitTracker } from './pitTracker.ts';
@@ -33,16 +37,18 @@ async function importRecording({ file, format }) {
 describe.skipIf(!hasReferenceData)('real logs', () => {
   test.for(withHalts)('in $file, each mid-race visit and nothing else is one confirmed stop', async (recording) => {
     const imported = await importRecording(recording);
-    const { sessions, session, timedTrack } = imported;
-    const unmapped = timedTrack && { track: { ...timedTrack.track, pitEntry: undefined, pitExit: undefined } };
-    const drive = { ...imported, fixes: await readFixes(sessions, session.id) };
+    const { session, timedTrack, laps } = imported;
+    const unmapped = timedTrack && {
+      ...timedTrack,
+      track: { ...timedTrack.track, pitEntry: undefined, pitExit: undefined },
+    };
+    async function stopsOn(track, rules) {
+      const entries = sessionEntriesOf(enteringRules(0, { pit: pitRulesSchema.parse(rules) }));
+      return (await deriveAgain(imported, session, entries, { asTimed: { timedTrack: track, laps } })).stops;
+    }
     const visits = recording.pitVisits.filter(({ kind }) => kind === 'mid');
 
-    for (const stops of [
-      imported.stops,
-      await findStops(sessions, drive, pitRulesSchema.parse({ minStopS: 300 })),
-      await findStops(sessions, { ...drive, timedTrack: unmapped }, pitRulesSchema.parse({})),
-    ]) {
+    for (const stops of [imported.stops, await stopsOn(timedTrack, { minStopS: 300 }), await stopsOn(unmapped, {})]) {
       const confirmed = stops.filter((stop) => stop.confirmed);
       expect(confirmed).toHaveLength(visits.length);
       visits.forEach(({ startS, endS, stationaryS }, index) => {
@@ -73,13 +79,22 @@ describe.skipIf(!hasReferenceData)('real logs', () => {
   const races = withHalts.filter(({ pitVisits }) => pitVisits.some(({ kind }) => kind === 'mid'));
 
   test.for(races)('$file gives the same stops live as imported', async (recording) => {
-    const { sessions, session, stops } = await importRecording(recording);
-    const fixes = (await readFixes(sessions, session.id)).ofLap(session);
+    const { sessions, session, laps, stops } = await importRecording(recording);
     const car = await raceCar();
-    const sinceMs = 1000 * (recording.pitVisits[0].endS - 100);
-    await car.drive(fixes.filter(({ tMs }) => tMs > sinceMs).map((fix) => ({ ...fix, mps: fix.speedMps })));
-    const secondsOf = (list) => stopsMade(list).map((stop) => lengthMs(stop) / 1000);
-    expect(secondsOf(car.status().stops)).toEqual(secondsOf(stops).map((seconds) => expect.closeTo(seconds, -1)));
+    const withClock = memoize((channels) => [channel('Interval', 'ms', 0), ...channels]);
+    for await (const block of gpsBlocks(sessions, session.id)) {
+      forEachSample(block, ({ tMs, channels, values }) => car.send(withClock(channels), [tMs, ...values]));
+      await car.clock.advance(0);
+    }
+    const [live, imported] = [stopsMade(car.status().stops), stopsMade(stops)];
+    expect(imported.length).toBeGreaterThan(0);
+    expect(live.map(({ stationaryMs }) => stationaryMs)).toEqual(imported.map(({ stationaryMs }) => stationaryMs));
+    // Where no mapped line was crossed, either end may lie a fix away: live, the racing line is that of earlier laps.
+    const fixes = (await readFixes(sessions, session.id)).ofLap(laps[1]);
+    const mostMs = (2 * laps[1].timeMs) / (fixes.length - 2);
+    live.forEach((stop, index) =>
+      expect(Math.abs(lengthMs(stop) - lengthMs(imported[index]))).toBeLessThanOrEqual(mostMs),
+    );
   });
 });
 

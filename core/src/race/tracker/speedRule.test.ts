@@ -84,9 +84,9 @@ test('a stop keeps time through a stalled screen, a dead logger and a moved date
 
 test('after a kill, the stop, driver, stint, race clock and fuel come back', async () => {
   const before = await raceCar({ drivers: ['Jo', 'Kim', 'Sam'], race: { tankL: 60, stintLimitMin: 10 } });
-  await before.endurance.setRaceClock({ startMs: 0, endMs: 3_600_000 });
+  await before.race.setRaceClock({ startMs: 0, endMs: 3_600_000 });
   await before.roll([100, 60], [0, 30]);
-  await before.endurance.setFuel(42);
+  await before.race.setFuel(42);
   await before.recorder.stop();
   before.feed.stop();
   await before.clock.advance(90_000);
@@ -105,9 +105,9 @@ test('after a kill, the stop, driver, stint, race clock and fuel come back', asy
 describe('by hand', () => {
   test('a stop is started and ended with no logger at all', async () => {
     const car = await raceCar();
-    car.endurance.startStop();
+    car.race.startStop();
     await car.clock.advance(75_000);
-    await car.endurance.endStop();
+    await car.race.endStop();
     expect(car.status().stops).toMatchObject([{ confirmed: true, stationaryMs: 75_000 }]);
     expect(car.pitGauge('lastStop')).toBe(75_000);
   });
@@ -116,7 +116,7 @@ describe('by hand', () => {
     const car = await raceCar();
     await car.roll([100, 20], [20, 10]);
     const [stop] = car.status().stops;
-    await car.endurance.correctStop(car.sessionId(), stop, { confirmed: true, startMs: stop.startMs - 7000 });
+    await car.editor.correctStop(car.sessionId(), stop, { confirmed: true, startMs: stop.startMs - 7000 });
     await car.roll([20, 10], [100, 3]);
     expect(secondsOf(car.status().stops)).toEqual([[27, true]]);
   });
@@ -124,7 +124,7 @@ describe('by hand', () => {
   test('a removed slow spell stays away, unless the car goes on to halt', async () => {
     const car = await raceCar();
     await car.roll([100, 3], [20, 10]);
-    await car.endurance.removeStop(car.sessionId(), car.status().stops[0]);
+    await car.editor.removeStop(car.sessionId(), car.status().stops[0]);
     await car.roll([20, 10]);
     expect(car.status().stops).toEqual([]);
     await car.roll([0, 10]);
@@ -134,8 +134,8 @@ describe('by hand', () => {
   test('removing a stop takes back its change of driver, and undo restores both', async () => {
     const car = await raceCar({ drivers: ['Jo', 'Kim', 'Sam'] });
     await car.roll([100, 3], [0, 40], [100, 3]);
-    await car.endurance.setDriver('Sam');
-    const undo = await car.endurance.removeStop(car.sessionId(), car.status().stops[0]);
+    await car.race.setDriver('Sam');
+    const undo = await car.editor.removeStop(car.sessionId(), car.status().stops[0]);
     expect([car.status().stops.length, car.state().driver]).toEqual([0, 'Jo']);
     await undo();
     expect([car.status().stops.length, car.state().driver]).toEqual([1, 'Sam']);

@@ -15,7 +15,7 @@ export interface ChunkRow {
   to_ms: number;
   /** How many rows the session has, up to the end of this chunk. */
   end_row: number;
-  layout: number;
+  channel_list: number;
   bytes: Uint8Array;
 }
 
@@ -28,7 +28,7 @@ export interface ChunkNeeds {
 const CHUNKS_PER_QUERY = 16;
 
 const chunksAfter = (table: string) =>
-  `SELECT from_ms, to_ms, end_row, layout, bytes FROM ${table} WHERE session_id = ?1 AND (to_ms, end_row) > (?2, ?3)`;
+  `SELECT from_ms, to_ms, end_row, channel_list, bytes FROM ${table} WHERE session_id = ?1 AND (to_ms, end_row) > (?2, ?3)`;
 
 // The subquery finds the first chunk to end after the span, so that the index is walked no further.
 const NEXT_CHUNKS = `
@@ -36,11 +36,17 @@ const NEXT_CHUNKS = `
   UNION ALL ${chunksAfter('tail_chunks')} AND from_ms <= ?4
   ORDER BY to_ms, end_row LIMIT ${CHUNKS_PER_QUERY}`;
 
-/** A chunk's `layout` is an index into these. */
-export async function readLayouts(database: Database, sessionId: string): Promise<Channel[][]> {
-  const query = 'SELECT json FROM layouts WHERE session_id = ? ORDER BY layout';
+/** A chunk's `channel_list` is an index into these. */
+export async function readChannelLists(database: Database, sessionId: string): Promise<Channel[][]> {
+  const query = 'SELECT json FROM channel_lists WHERE session_id = ? ORDER BY channel_list';
   const rows = await database.all<{ json: string }>(query, sessionId);
   return rows.map(({ json }) => channelSchema.array().parse(JSON.parse(json)));
+}
+
+export async function countRows(database: Database, sessionId: string) {
+  const lastRowIn = (table: string) => `SELECT max(end_row) AS count FROM ${table} WHERE session_id = ?1`;
+  const query = `SELECT ifnull(max(count), 0) AS count FROM (${lastRowIn('chunks')} UNION ${lastRowIn('tail_chunks')})`;
+  return (await database.all<{ count: number }>(query, sessionId))[0].count;
 }
 
 /** Gives nothing for a damaged chunk, and marks its time as a gap. */
@@ -64,7 +70,7 @@ export async function unlessDamaged(
 
 export function createChunkReader(needs: ChunkNeeds): SampleReader {
   const { database } = needs;
-  const channels = async (sessionId: string) => mergeChannelLists(await readLayouts(database, sessionId));
+  const channels = async (sessionId: string) => mergeChannelLists(await readChannelLists(database, sessionId));
 
   async function* chunksWithin(sessionId: string, { fromMs = -Infinity, toMs = Infinity }: Span) {
     const untilMs = Math.min(toMs, Number.MAX_SAFE_INTEGER);
@@ -78,19 +84,19 @@ export function createChunkReader(needs: ChunkNeeds): SampleReader {
   }
 
   async function* blocks(sessionId: string, span: Span = {}, names?: readonly string[]) {
-    const askedOf = memoize((layout: Channel[]) => (names ? channelsNamed(layout, names) : layout));
-    let layouts: Channel[][] = [];
+    const askedOf = memoize((list: Channel[]) => (names ? channelsNamed(list, names) : list));
+    let lists: Channel[][] = [];
     let endRow = 0;
     for await (const chunk of chunksWithin(sessionId, span)) {
-      if (chunk.layout >= layouts.length) layouts = await readLayouts(database, sessionId);
-      const layout = layouts[chunk.layout] ?? [];
-      const whole = await unlessDamaged(needs, sessionId, chunk, (bytes) => decodeBlock(bytes, layout, names));
+      if (chunk.channel_list >= lists.length) lists = await readChannelLists(database, sessionId);
+      const list = lists[chunk.channel_list] ?? [];
+      const whole = await unlessDamaged(needs, sessionId, chunk, (bytes) => decodeBlock(bytes, list, names));
       // A fold between two queries gives a chunk that begins with rows already handed out.
       const newRows = chunk.end_row - endRow;
       if (!whole || newRows <= 0) continue;
       endRow = chunk.end_row;
       const block = blockWithin(sliceBlock(whole, -newRows), span);
-      if (block.tMs.length > 0) yield { ...block, channels: askedOf(layout) };
+      if (block.tMs.length > 0) yield { ...block, channels: askedOf(list) };
     }
   }
 

@@ -4,7 +4,7 @@ import { joinBlocks, sliceBlock } from '../../channels/blocks.ts';
 import { channelSchema, perChannelList, type Channel } from '../../channels/channel.ts';
 import type { SampleBlock } from '../../channels/sample.ts';
 import { encodeBlock, decodeBlock } from '../packing/blockCodec.ts';
-import { readLayouts, unlessDamaged, type ChunkNeeds, type ChunkRow } from './chunkReader.ts';
+import { readChannelLists, unlessDamaged, type ChunkNeeds, type ChunkRow } from './chunkReader.ts';
 import { patchSession } from './sessionRows.ts';
 
 /** The tail is folded once it has this many cells, few enough to pack between two frames of the dash, or pieces. */
@@ -23,12 +23,12 @@ const jsonOf = (channels: readonly Channel[]) => JSON.stringify(channelSchema.ar
  */
 export async function openChunkWriter(needs: ChunkNeeds & { clock: Clock }, sessionId: string) {
   const { database, clock } = needs;
-  const storedLayouts = await readLayouts(database, sessionId);
-  const layouts = storedLayouts.map(jsonOf);
-  const layoutJsonOf = perChannelList(jsonOf);
+  const storedLists = await readChannelLists(database, sessionId);
+  const lists = storedLists.map(jsonOf);
+  const listJsonOf = perChannelList(jsonOf);
 
   const [lastChunk] = await database.all<Omit<ChunkRow, 'from_ms' | 'bytes'>>(
-    'SELECT to_ms, end_row, layout FROM chunks WHERE session_id = ? ORDER BY to_ms DESC, end_row DESC LIMIT 1',
+    'SELECT to_ms, end_row, channel_list FROM chunks WHERE session_id = ? ORDER BY to_ms DESC, end_row DESC LIMIT 1',
     sessionId,
   );
   const storedTail = await database.all<ChunkRow>(
@@ -36,24 +36,28 @@ export async function openChunkWriter(needs: ChunkNeeds & { clock: Clock }, sess
     sessionId,
     lastChunk?.end_row ?? 0,
   );
-  let { to_ms: endMs = -Infinity, end_row: endRow = 0, layout: tailLayout = 0 } = storedTail.at(-1) ?? lastChunk ?? {};
+  let {
+    to_ms: endMs = -Infinity,
+    end_row: endRow = 0,
+    channel_list: tailList = 0,
+  } = storedTail.at(-1) ?? lastChunk ?? {};
   let tail: SampleBlock[] = [];
   for (const piece of storedTail) {
-    const channels = storedLayouts[piece.layout] ?? [];
+    const channels = storedLists[piece.channel_list] ?? [];
     const block = await unlessDamaged(needs, sessionId, piece, (bytes) => decodeBlock(bytes, channels));
     if (block) tail.push(block);
   }
 
   const valuesOf = (block: SampleBlock, blockEndRow: number) =>
-    [sessionId, block.tMs[0], block.tMs[block.tMs.length - 1], blockEndRow, tailLayout, encodeBlock(block)] as const;
+    [sessionId, block.tMs[0], block.tMs[block.tMs.length - 1], blockEndRow, tailList, encodeBlock(block)] as const;
 
-  async function layoutOf(channels: readonly Channel[]) {
-    const json = layoutJsonOf(channels);
-    if (!layouts.includes(json)) {
-      await database.run('INSERT INTO layouts VALUES (?, ?, ?)', sessionId, layouts.length, json);
-      layouts.push(json);
+  async function numberOf(channels: readonly Channel[]) {
+    const json = listJsonOf(channels);
+    if (!lists.includes(json)) {
+      await database.run('INSERT INTO channel_lists VALUES (?, ?, ?)', sessionId, lists.length, json);
+      lists.push(json);
     }
-    return layouts.indexOf(json);
+    return lists.indexOf(json);
   }
 
   /** Replaces the tail by full-size chunks, which end with the block if one is given. */
@@ -78,9 +82,9 @@ export async function openChunkWriter(needs: ChunkNeeds & { clock: Clock }, sess
     const rows = block.tMs.length;
     if (rows === 0) return;
     if (block.tMs[0] < endMs) throw new RangeError('Samples must be added in time order.');
-    const layout = await layoutOf(block.channels);
-    if (layout !== tailLayout) await fold();
-    tailLayout = layout;
+    const list = await numberOf(block.channels);
+    if (list !== tailList) await fold();
+    tailList = list;
 
     if (tail.length >= FOLD_AT_PIECES || sumBy([...tail, block], cellsIn) >= FOLD_AT_CELLS) {
       await fold(block);

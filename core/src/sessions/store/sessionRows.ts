@@ -1,33 +1,52 @@
+import { omit } from 'es-toolkit';
+import { z } from 'zod';
 import type { Sql, SqlValue } from '../../database/database.ts';
+import { DETAILS, DETAILS_KIND } from '../details.ts';
 import { sessionSchema, type Session } from '../session.ts';
 
 interface SessionRow {
   id: string;
   json: string;
+  details: string;
   tail_ms: number | null;
   tail_utc_ms: number | null;
 }
 
+const DETAILS_AS_JSON = `
+  SELECT json_group_object(entries.id, json(entries.json)) FROM entries
+  WHERE owner = sessions.id AND kind = '${DETAILS_KIND}' AND json_valid(entries.json)`;
+
+const detailsSchema = z.object(Object.fromEntries(DETAILS.map((field) => [field, z.string().catch('')])));
+
 /** A small append leaves the session's own row alone, so its end is read from the tail where there is one. */
 export async function selectSessions(sql: Sql, condition: string, ...values: SqlValue[]): Promise<Session[]> {
   const rows = await sql.all<SessionRow>(
-    `SELECT id, json, tail_ms, tail_utc_ms FROM sessions
+    `SELECT id, json, tail_ms, tail_utc_ms, (${DETAILS_AS_JSON}) AS details FROM sessions
      LEFT JOIN (
        SELECT session_id, max(to_ms) AS tail_ms, written_utc_ms AS tail_utc_ms FROM tail_chunks GROUP BY session_id
      ) ON session_id = id
      WHERE NOT is_removed AND ${condition} ORDER BY json ->> 'startedUtcMs' DESC, json ->> 'updatedUtcMs' DESC`,
     ...values,
   );
-  return rows.map(({ id, json, tail_ms: endMs, tail_utc_ms: updatedUtcMs }) =>
-    sessionSchema.parse({ ...JSON.parse(json), id, ...(endMs !== null && { endMs, updatedUtcMs }) }),
+  return rows.map(({ id, json, details, tail_ms: endMs, tail_utc_ms: updatedUtcMs }) =>
+    sessionSchema.parse({
+      ...JSON.parse(json),
+      ...detailsSchema.parse(JSON.parse(details)),
+      id,
+      ...(endMs !== null && { endMs, updatedUtcMs }),
+    }),
   );
 }
 
 export function insertSession(sql: Sql, { id, ...fields }: Session) {
-  return sql.run('INSERT INTO sessions (id, json) VALUES (?, ?)', id, JSON.stringify(fields));
+  return sql.run('INSERT INTO sessions (id, json) VALUES (?, ?)', id, JSON.stringify(omit(fields, DETAILS)));
 }
 
 /** A null takes the field out, and the schema's default puts it back. */
 export function patchSession(sql: Sql, id: string, fields: Partial<Session>) {
-  return sql.run('UPDATE sessions SET json = json_patch(json, ?) WHERE id = ?', JSON.stringify(fields), id);
+  return sql.run(
+    'UPDATE sessions SET json = json_patch(json, ?) WHERE id = ?',
+    JSON.stringify(omit(fields, DETAILS)),
+    id,
+  );
 }

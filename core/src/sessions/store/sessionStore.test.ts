@@ -111,7 +111,8 @@ test('a removed session can come back until the next start, which leaves no trac
   expect(await sessions.list()).toHaveLength(1);
   await sessions.remove(id);
   await reopen();
-  for (const table of ['sessions', 'layouts', 'chunks', 'tail_chunks', 'documents']) expect(await count(table)).toBe(0);
+  for (const table of ['sessions', 'channel_lists', 'chunks', 'tail_chunks', 'documents'])
+    expect(await count(table)).toBe(0);
 });
 
 test('an import cut short by a kill is never listed, and is gone at the next start', async () => {

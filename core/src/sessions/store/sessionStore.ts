@@ -3,9 +3,14 @@ import { UserError } from '../../base/errors.ts';
 import { newId } from '../../base/ids.ts';
 import { createListeners } from '../../base/listeners.ts';
 import { createTurns } from '../../base/turns.ts';
+import { correctionsPreference } from '../../channels/corrections.ts';
 import type { Database } from '../../database/database.ts';
+import type { Entries } from '../../database/entries.ts';
+import type { Preferences } from '../../database/preferences.ts';
+import { withCorrections } from '../correctedReader.ts';
+import { detailChanges } from '../details.ts';
 import { sessionSchema, type SessionStore } from '../session.ts';
-import { createChunkReader, type ChunkNeeds } from './chunkReader.ts';
+import { countRows, createChunkReader, type ChunkNeeds } from './chunkReader.ts';
 import { openChunkWriter, type ChunkWriter } from './chunkWriter.ts';
 import { insertSession, patchSession, selectSessions } from './sessionRows.ts';
 
@@ -13,11 +18,20 @@ const IS_IMPORTING = `json ->> 'status' = 'importing'`;
 /** A long session goes in many short steps, so that a recording can write between them. */
 const CHUNKS_PER_DELETE = 200;
 
-export async function openSessionStore(needs: ChunkNeeds & { clock: Clock }): Promise<SessionStore> {
-  const { database, clock, faults } = needs;
+interface Needs extends ChunkNeeds {
+  clock: Clock;
+  entries: Entries;
+  preferences: Preferences;
+  /** The car of a new session that names none. */
+  carId: string;
+}
+
+export async function openSessionStore(needs: Needs): Promise<SessionStore> {
+  const { database, entries, preferences, clock, faults, carId } = needs;
   const changes = createListeners<string>(faults.in('following a session'));
   const writers = new Map<string, ChunkWriter>();
   const inTurn = createTurns();
+  const asSent = createChunkReader(needs);
 
   async function setRemoved(id: string, isRemoved: boolean) {
     await database.run('UPDATE sessions SET is_removed = ? WHERE id = ?', Number(isRemoved), id);
@@ -34,28 +48,37 @@ export async function openSessionStore(needs: ChunkNeeds & { clock: Clock }): Pr
   }
 
   const store: SessionStore = {
-    ...createChunkReader(needs),
+    ...withCorrections(asSent, () => preferences.get(correctionsPreference)),
+    asSent,
     list: () => selectSessions(database, `NOT ${IS_IMPORTING}`),
     get: async (id) => (await selectSessions(database, 'id = ?', id))[0],
+    rowCount: (id) => countRows(database, id),
     async create(fields) {
       const session = sessionSchema.parse({
         id: newId(),
+        carId,
         endMs: fields.startMs,
         updatedUtcMs: clock.utcMs(),
         ...fields,
       });
-      await insertSession(database, session);
+      await database.transaction(async (within) => {
+        await insertSession(within, session);
+        await entries.change(session.id, detailChanges(session), within);
+      });
       changes.emit(session.id);
       return session;
     },
-    async update(id, fields) {
+    async update(id, fields, on = database) {
       if (fields.status === 'complete') {
         // On a full disk the tail stays as it is, and reads just as well.
         await inTurn(async () => (await writerOf(id)).foldTail()).catch(faults.in('packing a session'));
         writers.delete(id);
       }
-      await patchSession(database, id, fields);
-      changes.emit(id);
+      await on.transaction(async (within) => {
+        await patchSession(within, id, fields);
+        await entries.change(id, detailChanges(fields), within);
+        within.afterCommit(() => changes.emit(id));
+      });
     },
     append: (id, block) => inTurn(async () => (await writerOf(id)).append(block)),
     remove: (id) => setRemoved(id, true),
@@ -86,9 +109,10 @@ async function deleteChunks(database: Database, id: string) {
 
 function deleteRest(database: Database, id: string) {
   return database.transaction(async (sql) => {
-    for (const table of ['chunks', 'tail_chunks', 'layouts', 'documents']) {
+    for (const table of ['chunks', 'tail_chunks', 'channel_lists', 'documents']) {
       await sql.run(`DELETE FROM ${table} WHERE session_id = ?`, id);
     }
+    await sql.run('DELETE FROM entries WHERE owner = ?', id);
     await sql.run('DELETE FROM sessions WHERE id = ?', id);
   });
 }

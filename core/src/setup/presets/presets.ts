@@ -2,7 +2,7 @@ import { omit } from 'es-toolkit';
 import { z } from 'zod';
 import { UserError } from '../../base/errors.ts';
 import type { InputFile } from '../../base/files.ts';
-import { defineCollection } from '../../database/documents.ts';
+import { defineEntries } from '../../database/entry.ts';
 import { cutTo } from '../fields.ts';
 import { layOverSection } from '../files/adopt.ts';
 import { readJsonFile } from '../files/rcp.ts';
@@ -21,7 +21,7 @@ export const presetSchema = z.object({
 
 export type Preset = z.infer<typeof presetSchema>;
 
-export const presetCollection = defineCollection('setupPresets', presetSchema, ({ id }) => id);
+export const ownPresets = defineEntries('setupPresets', presetSchema, ({ id }) => id);
 
 export const formatPreset = (preset: Preset) => JSON.stringify({ loggerPreset: preset }, null, 2);
 

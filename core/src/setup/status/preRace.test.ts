@@ -12,7 +12,7 @@ const READY = {
   modelCode: 'RCP_MK3',
   held: { obd2Cfg: { en: 1, pids: [{ ...BLANK_PID, nm: 'OilTemp' }] } },
   zeroNames: ['Speed', 'LapCount'],
-  streaming: streams('off', 'live'),
+  ...streams('off', 'live'),
 };
 
 test('a parked car with a fix, a track, a card and a stream is ready', () => {
@@ -24,8 +24,8 @@ test.each([
   [{ feed: { ...READY.feed, gps: '2d' } }, 'GPS', /Only a 2D fix/],
   [{ status: { logging: { status: 3 } } }, 'Card', /No card/],
   [{ zeroNames: ['OilTemp', 'Speed'] }, 'Channels', /^Nothing but 0 from OilTemp\.$/],
-  [{ streaming: streams('buffering', 'live') }, 'Streaming', /cannot reach Podium/],
-  [{ streaming: streams('off', 'off', 'noKey') }, 'Streaming', /no device key/],
+  [streams('buffering', 'live'), 'Streaming', /cannot reach Podium/],
+  [streams('off', 'off', 'noKey'), 'Streaming', /no device key/],
   [{ status: { telemetry: { status: 3 } } }, 'Streaming', /Key refused/],
 ])('%j is the one thing named', (change, subject, finding) => {
   const open = preRaceChecks({ ...READY, ...change }).filter(({ verdict }) => verdict === 'attention');

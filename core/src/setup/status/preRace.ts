@@ -25,7 +25,8 @@ interface Situation {
   held: LoggerConfig;
   /** Channels that have read only 0, once that is known. */
   zeroNames: string[] | null;
-  streaming: { podium: PodiumState; wall: { phase: StreamPhase } };
+  podium: PodiumState;
+  wall: { phase: StreamPhase };
 }
 
 type Finding = [Check['verdict'], string];
@@ -66,7 +67,7 @@ function channels({ feed, held, zeroNames }: Situation): Finding {
   return ['attention', `Nothing but 0 from ${silent.length > 4 ? countOf(silent.length, 'channel') : listed(silent)}.`];
 }
 
-function streaming({ streaming: { podium, wall }, status }: Situation): Finding {
+function streaming({ podium, wall, status }: Situation): Finding {
   const modem = status?.telemetry?.status ?? 0;
   const streams = { Podium: podium.phase, 'the pit wall': wall.phase };
   const inPhase = (wanted: string) =>

@@ -1,6 +1,6 @@
 import { isEqual } from 'es-toolkit';
 import type { Channel } from '../../channels/channel.ts';
-import type { Feed } from '../../sources/feed.ts';
+import type { Sample } from '../../channels/sample.ts';
 
 /** The logger gives a PID ten tries of half a second before it drops it. */
 const SILENT_AFTER_MS = 10_000;
@@ -12,7 +12,7 @@ const REPORT_EVERY_MS = 1000;
  * The logger has no "missing" value: a CAN or OBD-II channel that was never heard reads exactly 0. Reports the channels
  * that have read nothing else, or null while it is too soon to say.
  */
-export function watchSilence(feed: Pick<Feed, 'onSample'>, onChange: (names: string[] | null) => void) {
+export function watchSilence(onChange: (names: string[] | null) => void) {
   let watch: { channels: readonly Channel[]; fromMs: number; reportMs: number; isHeard: boolean[] } | undefined;
   let silent: string[] | null = null;
 
@@ -20,7 +20,7 @@ export function watchSilence(feed: Pick<Feed, 'onSample'>, onChange: (names: str
     if (!isEqual(names, silent)) onChange((silent = names));
   }
 
-  const stop = feed.onSample(({ tMs, channels, values }) => {
+  function take({ tMs, channels, values }: Sample) {
     if (channels !== watch?.channels)
       watch = { channels, fromMs: tMs + LINGER_MS, reportMs: tMs + SILENT_AFTER_MS, isHeard: [] };
     const { fromMs, reportMs, isHeard } = watch;
@@ -29,7 +29,7 @@ export function watchSilence(feed: Pick<Feed, 'onSample'>, onChange: (names: str
     if (tMs < reportMs) return;
     watch.reportMs = tMs + REPORT_EVERY_MS;
     report(channels.filter((_, column) => !isHeard[column]).map(({ name }) => name));
-  });
+  }
 
   /** For a new connection or new settings. */
   function startAgain() {
@@ -37,5 +37,5 @@ export function watchSilence(feed: Pick<Feed, 'onSample'>, onChange: (names: str
     report(null);
   }
 
-  return { startAgain, stop };
+  return { take, startAgain };
 }

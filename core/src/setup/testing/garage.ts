@@ -9,7 +9,6 @@ import { fileOf } from '../../logs/testing/logs.ts';
 import { adopt } from '../files/adopt.ts';
 import { readRcp, unitIdOf } from '../files/rcp.ts';
 import { openConfigLink } from '../reader.ts';
-import { createSetup } from '../setup.ts';
 import { carryOut, planWrite } from '../writer.ts';
 
 export const MODELS = ['pro-mk2', 'pro-mk3', 'track', 'track-mk2', 'ble'];
@@ -69,17 +68,15 @@ export async function inTheGarage(options = {}) {
   const loggers = { ours: parkedLogger(clock, options) };
 
   async function launch(sql?, secrets?) {
-    const phone = await phoneIn(paddockOf(loggers, 'wifi'), { clock, link: 'wifi', sql });
-    secrets ??= phone.secrets;
-    const setup = createSetup({ ...phone, secrets });
+    const phone = await phoneIn(paddockOf(loggers, 'wifi'), { clock, link: 'wifi', sql, secrets });
+    const { setup } = phone;
+    secrets = phone.secrets;
     async function reconnect() {
       await clock.advance(6000);
       await setup.open();
     }
     async function restartApp({ keepsKeychain = false } = {}) {
-      await setup.stop();
-      phone.feed.stop();
-      await phone.connection.stop();
+      await phone.stop();
       return launch(phone.sql, keepsKeychain ? secrets : undefined);
     }
     await reconnect();

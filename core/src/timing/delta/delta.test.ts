@@ -2,12 +2,12 @@ import { expect, test } from 'vitest';
 import { FIELD, OVAL_LINES, ovalDrive, ovalLap, replayRows, simulated, timeRows } from '../testing/drives.ts';
 
 const drive = simulated({ seed: 5, laps: 10 });
-const { engine, shown } = replayRows(drive.rows, drive.lines);
+const { laps: liveLaps, shown } = replayRows(drive.rows, drive.lines);
 const worstOf = (values) => values.reduce((worst, value) => Math.max(worst, Math.abs(value)), 0);
 
 test('the delta is new at every fix, and the last prediction is within 0.05 s of the lap time', () => {
-  expect(engine.laps).toHaveLength(10);
-  for (const { number, timeMs } of engine.laps.slice(1)) {
+  expect(liveLaps).toHaveLength(10);
+  for (const { number, timeMs } of liveLaps.slice(1)) {
     const ofLap = shown.filter(({ lap }) => lap === number);
     expect(new Set(ofLap.map(({ deltaMs }) => deltaMs)).size).toBe(ofLap.length);
     expect(Math.abs(ofLap.at(-1).predictedMs - timeMs)).toBeLessThan(50);
@@ -16,7 +16,7 @@ test('the delta is new at every fix, and the last prediction is within 0.05 s of
 
 test('laps timed live are those timed from the finished recording', async () => {
   const { laps } = await timeRows(drive.rows, { lines: drive.lines });
-  expect(engine.laps).toMatchObject(laps.map(({ endMs, timeMs, isBest }) => ({ endMs, timeMs, isBest })));
+  expect(liveLaps).toMatchObject(laps.map(({ endMs, timeMs, isBest }) => ({ endMs, timeMs, isBest })));
 });
 
 test.each([1, 10, 50])('at %i Hz the delta stays within a fifth of a second of the truth', (hz) => {
@@ -58,6 +58,6 @@ test('700 laps through midnight are all counted, and the last has a delta', () =
     utcMs: Date.UTC(2027, 0, 1, 21) + row.tMs,
   }));
   const long = replayRows(rows, OVAL_LINES);
-  expect(long.engine.laps.filter(({ timeMs, tags }) => timeMs === 30_000 && tags.length === 0)).toHaveLength(700);
+  expect(long.laps.filter(({ timeMs, tags }) => timeMs === 30_000 && tags.length === 0)).toHaveLength(700);
   expect(long.shown.findLast(({ lap }) => lap === 700).deltaMs).toBeCloseTo(0, -2);
 });

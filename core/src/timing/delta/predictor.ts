@@ -1,18 +1,18 @@
-import type { TimingEngine } from '../engine.ts';
 import type { Fix } from '../fixes/fix.ts';
+import type { FixLog } from '../fixes/fixLog.ts';
 import type { OpenLap } from '../timer/openLap.ts';
 import { createMatcher, type Match } from './matcher.ts';
 import type { ReferenceLap } from './referenceLap.ts';
 
 export const NO_PREDICTION = { deltaMs: NaN, predictedMs: NaN };
+export type Prediction = typeof NO_PREDICTION;
 
-/** The delta at the engine's latest fix. Given another reference in mid-lap, it matches the lap again from its start. */
+/** The delta at the latest fix. Given another reference in mid-lap, it matches the lap again from its start. */
 export function createPredictor() {
   let following: { lap: OpenLap; reference: ReferenceLap; match(fix: Fix): Match; untilMs: number } | undefined;
   let prediction = NO_PREDICTION;
 
-  return function predict({ timer, fixes }: TimingEngine, reference: ReferenceLap | undefined) {
-    const lap = timer?.underWay();
+  return function predict(fixes: FixLog, lap: OpenLap | undefined, reference: ReferenceLap | undefined) {
     if (!lap || !reference) return NO_PREDICTION;
     if (following?.lap !== lap || following.reference !== reference) {
       following = { lap, reference, match: createMatcher(reference), untilMs: lap.start.tMs };

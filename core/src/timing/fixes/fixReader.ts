@@ -17,8 +17,8 @@ function columnsOf(channels: readonly Channel[]) {
   return { ...gpsColumnsOf(channels), time: utc >= 0 ? utc : time, toGpsMs: utc >= 0 ? Number : hhmmssToMs };
 }
 
-/** Finds the fixes among samples, which come one by one or in blocks. */
-export function createFixReader(onFix?: (fix: Fix) => void) {
+/** Finds the fixes and speeds among samples, which come one by one or in blocks. */
+export function createFixReader(onFix: (fix: Fix) => void, onSpeed?: (tMs: number, speedMps: number) => void) {
   const columnsIn = perChannelList(columnsOf);
   const clean = createFixCleaner();
   const held = { speedMps: NaN, speedMs: -Infinity, quality: NaN };
@@ -29,40 +29,37 @@ export function createFixReader(onFix?: (fix: Fix) => void) {
   }
 
   function takePosition(tMs: number, lat: number, lon: number, gpsMs: number) {
-    if (held.quality === 0) return undefined;
+    if (held.quality === 0) return;
     const fix = clean({ tMs, lat, lon, speedMps: tMs - held.speedMs <= GAP_AFTER_MS ? held.speedMps : NaN, gpsMs });
-    if (fix) onFix?.(fix);
-    return fix;
+    if (fix) onFix(fix);
   }
 
   return {
     take({ tMs, channels, values }: Sample) {
       const at = columnsIn(channels);
-      hold(tMs, at.toMps(values[at.speed]), values[at.quality]);
-      if (!Number.isFinite(values[at.latitude])) return undefined;
-      return takePosition(tMs, values[at.latitude], values[at.longitude], at.toGpsMs(values[at.time]));
+      const [lat, speedMps] = [values[at.latitude], at.toMps(values[at.speed])];
+      hold(tMs, speedMps, values[at.quality]);
+      if (Number.isFinite(lat)) takePosition(tMs, lat, values[at.longitude], at.toGpsMs(values[at.time]));
+      if (speedMps >= 0) onSpeed?.(tMs, speedMps);
     },
     add({ tMs, channels, columns }: SampleBlock) {
       const at = columnsIn(channels);
       const [lat, lon, speed, quality, time] = [at.latitude, at.longitude, at.speed, at.quality, at.time].map(
         (column): Float64Array | undefined => columns[column],
       );
-      if (!lat || !lon) return;
       for (let row = 0; row < tMs.length; row++) {
-        hold(tMs[row], speed ? at.toMps(speed[row]) : NaN, quality ? quality[row] : NaN);
-        if (Number.isFinite(lat[row])) takePosition(tMs[row], lat[row], lon[row], time ? at.toGpsMs(time[row]) : NaN);
+        const speedMps = speed ? at.toMps(speed[row]) : NaN;
+        hold(tMs[row], speedMps, quality ? quality[row] : NaN);
+        if (lat && lon && Number.isFinite(lat[row])) {
+          takePosition(tMs[row], lat[row], lon[row], time ? at.toGpsMs(time[row]) : NaN);
+        }
+        if (speedMps >= 0) onSpeed?.(tMs[row], speedMps);
       }
     },
   };
 }
 
-/** Keeps the fixes of the blocks that it is given, and nothing else of them. */
-export function createGpsLog() {
-  const fixes = new FixLog();
-  return { fixes, add: createFixReader((fix) => fixes.push(fix)).add };
-}
-
-/** A session's samples with only the channels that timing reads. */
+/** A session's samples with only the channels that the engine reads. */
 export async function* gpsBlocks(reader: SampleReader, sessionId: string, span: Span = {}, job: Job = {}) {
   const channels = await reader.channels(sessionId);
   const at = columnsOf(channels);
@@ -76,7 +73,8 @@ export async function* gpsBlocks(reader: SampleReader, sessionId: string, span: 
 }
 
 export async function readFixes(reader: SampleReader, sessionId: string, span?: Span, job?: Job) {
-  const { fixes, add } = createGpsLog();
+  const fixes = new FixLog();
+  const { add } = createFixReader((fix) => fixes.push(fix));
   for await (const block of gpsBlocks(reader, sessionId, span, job)) add(block);
   return fixes;
 }

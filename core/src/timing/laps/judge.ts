@@ -1,12 +1,17 @@
 import { groupBy, median, minBy, sortBy } from 'es-toolkit';
 import type { Track } from '../../tracks/track.ts';
-import type { Mark } from '../stored.ts';
-import { SURE_WITHIN_M } from '../timer/gate.ts';
+import type { DriverChange, LapEdit } from './edits.ts';
+import { SURE_WITHIN_M } from './gate.ts';
 import { courseOf, isClean, scoredMs, type Crossing, type Lap, type MeasuredLap } from './lap.ts';
 
-export interface Judging {
+type PitVisit = { startMs: number; endMs: number };
+
+interface Judging {
   track?: Track;
-  marks?: readonly Mark[];
+  /** In time order. */
+  changes?: readonly DriverChange[];
+  edits?: readonly LapEdit[];
+  pitVisits?: readonly PitVisit[];
   conePenaltyMs?: number;
 }
 
@@ -19,10 +24,10 @@ const PIT_LANE_MPS = 100 / 3.6;
 
 /** Compares a session's laps with each other, and applies what the user and the pit timer have said of them. */
 export function judgeLaps(measured: readonly MeasuredLap[], judging: Judging = {}): Lap[] {
-  const laps = applyMarks(measured, judging);
+  const laps = applyEdits(measured, judging);
   for (const course of Object.values(groupBy(laps, courseOf))) {
     tagPitLane(course);
-    tagPitVisits(course, judging.marks ?? []);
+    tagPitVisits(course, judging.pitVisits ?? []);
     tagDoubtful(course, judging.track);
     tagInvalid(course);
     markBest(course);
@@ -34,30 +39,28 @@ function tag(lap: Lap, name: Lap['tags'][number]) {
   if (!lap.tags.includes(name)) lap.tags.push(name);
 }
 
-function applyMarks(measured: readonly MeasuredLap[], { marks = [], conePenaltyMs = 0 }: Judging): Lap[] {
-  const inOrder = sortBy(marks, ['atMs']);
-  const changes = inOrder.filter((mark) => mark.kind === 'driver');
-  const edits = inOrder.filter((mark) => mark.kind === 'lap');
-  let [change, edit] = [0, 0];
+function applyEdits(measured: readonly MeasuredLap[], { changes = [], edits = [], conePenaltyMs = 0 }: Judging): Lap[] {
+  const inOrder = sortBy(edits, ['atMs']);
+  let [nextChange, nextEdit] = [0, 0];
   return measured.map((facts) => {
-    while (changes[change]?.atMs <= facts.halfwayMs) change++;
-    const driver = changes[change - 1]?.driver ?? null;
-    const lap: Lap = {
+    while (changes[nextChange]?.atMs <= facts.halfwayMs) nextChange++;
+    const said: Partial<LapEdit> = { driver: changes[nextChange - 1]?.driver };
+    for (; inOrder[nextEdit]?.atMs <= facts.endMs; nextEdit++) {
+      if (inOrder[nextEdit].atMs > facts.startMs) Object.assign(said, inOrder[nextEdit]);
+    }
+    const { driver, excluded = false, cones = 0, didNotFinish = facts.didNotFinish } = said;
+    return {
       ...facts,
+      didNotFinish,
       tags: [],
       valid: true,
       isBest: false,
-      driver,
-      excluded: false,
-      cones: 0,
-      penaltyMs: 0,
+      driver: driver?.name ?? null,
+      driverId: driver?.id ?? null,
+      excluded,
+      cones,
+      penaltyMs: cones * conePenaltyMs,
     };
-    for (; edits[edit]?.atMs <= facts.endMs; edit++) {
-      const { kind: _kind, atMs, ...fields } = edits[edit];
-      if (atMs > facts.startMs) Object.assign(lap, fields);
-    }
-    lap.penaltyMs = lap.cones * conePenaltyMs;
-    return lap;
   });
 }
 
@@ -83,12 +86,11 @@ function tagPitLane(laps: Lap[]) {
   }
 }
 
-function tagPitVisits(laps: Lap[], marks: readonly Mark[]) {
-  for (const visit of marks) {
-    if (visit.kind !== 'pit') continue;
+function tagPitVisits(laps: Lap[], visits: readonly PitVisit[]) {
+  for (const visit of visits) {
     for (const lap of laps) {
-      if (visit.atMs < lap.halfwayMs && visit.untilMs > lap.startMs) tag(lap, 'out');
-      if (visit.atMs < lap.endMs && visit.untilMs >= lap.halfwayMs) tag(lap, 'in');
+      if (visit.startMs < lap.halfwayMs && visit.endMs > lap.startMs) tag(lap, 'out');
+      if (visit.startMs < lap.endMs && visit.endMs >= lap.halfwayMs) tag(lap, 'in');
     }
   }
 }

@@ -51,7 +51,9 @@ export const lapSchema = measuredLapSchema.extend({
   valid: z.boolean(),
   /** The session's fastest clean lap of its course and direction, penalties counted. */
   isBest: z.boolean(),
+  /** The name. */
   driver: z.string().nullable(),
+  driverId: z.string().nullable().default(null),
   excluded: z.boolean(),
   cones: z.number().int(),
   penaltyMs: z.number(),

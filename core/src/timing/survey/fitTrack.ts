@@ -3,7 +3,7 @@ import { bearingDeg, isSameWay, roundedPlace, stepM, type LatLon } from '../../t
 import { misfitM, routeOf, type Route } from '../../tracks/route.ts';
 import { isLearnedTrack, type Line, type Track } from '../../tracks/track.ts';
 import { isStanding, type Fix } from '../fixes/fix.ts';
-import { SURE_WITHIN_M, WIDEST_M } from '../timer/gate.ts';
+import { SURE_WITHIN_M, WIDEST_M } from '../laps/gate.ts';
 import { createLapTimer } from '../timer/lapTimer.ts';
 import type { DrivenLap } from '../timer/openLap.ts';
 import { findLoop } from './loops.ts';

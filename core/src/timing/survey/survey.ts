@@ -3,7 +3,7 @@ import { stepM, type LatLon } from '../../tracks/geo.ts';
 import { routeOf, strayM } from '../../tracks/route.ts';
 import { bareTrack, isLearnedTrack, isOwnTrack, type Track } from '../../tracks/track.ts';
 import type { Fix } from '../fixes/fix.ts';
-import type { TimedTrack } from '../stored.ts';
+import type { TimedTrack } from '../laps/stored.ts';
 import { fitTrack, passes, SAME_LAYOUT_M, type Fit } from './fitTrack.ts';
 import { findLoop } from './loops.ts';
 

@@ -1,55 +1,54 @@
 import { minBy, pick, sumBy } from 'es-toolkit';
+import { z } from 'zod';
+import { defineCollection } from '../../database/documents.ts';
 import { bearingDeg, stepM } from '../../tracks/geo.ts';
 import type { TrackLibrary } from '../../tracks/library.ts';
-import { bareTrack, isBareTrack, type Line, type Lines, type Track } from '../../tracks/track.ts';
+import { bareTrack, isBareTrack, lineSchema, type Line, type Lines, type Track } from '../../tracks/track.ts';
 import type { Fix } from '../fixes/fix.ts';
 import type { FixLog } from '../fixes/fixLog.ts';
-import { judgeLaps } from '../laps/judge.ts';
-import type { Lap, MeasuredLap } from '../laps/lap.ts';
-import type { TimedTrack } from '../stored.ts';
-import { createLapTimer } from '../timer/lapTimer.ts';
+import type { MeasuredLap } from '../laps/lap.ts';
+import type { TimedTrack } from '../laps/stored.ts';
 import { fitTrack } from './fitTrack.ts';
+import type { MeasuredLaps } from './lapFinder.ts';
 import { survey, surveyAt } from './survey.ts';
 
-/** What an imported file says of its own timing. */
-export interface TimingHints {
-  startFinish?: Line;
-  finish?: Line;
+const timingHintsSchema = z.object({
+  startFinish: lineSchema.optional().catch(undefined),
+  finish: lineSchema.optional().catch(undefined),
   /** Its complete laps, on the session clock. */
-  laps?: { startMs: number; endMs: number }[];
+  laps: z.object({ startMs: z.number(), endMs: z.number() }).array().optional().catch(undefined),
   /** Every moment at which it says the line was crossed. */
-  crossingsMs?: number[];
-}
+  crossingsMs: z.number().array().optional().catch(undefined),
+});
 
-export interface TimedSession {
-  timedTrack: TimedTrack | null;
-  laps: readonly Lap[];
-}
+/** What an imported file says of its own timing. */
+export type TimingHints = z.infer<typeof timingHintsSchema>;
+
+/** Per session: one item, or none. */
+export const sessionHints = defineCollection('timingHints', timingHintsSchema, () => 'hints');
 
 interface Options {
   tracks: Pick<TrackLibrary, 'near'>;
   hints?: TimingHints;
-  /** Either of these overrides detection. */
-  lines?: Lines;
+  /** Overrides detection. */
   chosen?: Track;
   /** Awaited every so often, so that a long session does not hold up the dash. It may throw to cancel. */
   giveWay?(): unknown;
 }
 
-const FIXES_AT_A_TIME = 2000;
 /** A long session is surveyed a stretch at a time. One holds two whole laps of the longest circuit. */
 const STRETCH_M = 80_000;
 
 /**
- * Times a finished recording: at the library's line where the path matches a listed track, else at the file's own line,
- * else on the loop that the path closes. Without GPS, the file's own laps stand.
+ * Settles the track of a finished drive: the library's where the path matches a listed one, else the file's own line,
+ * else the loop that the path closes. Without GPS, the file's own laps stand.
  */
-export async function timeWholeSession(
+export async function surveyWholeDrive(
   fixes: FixLog,
-  { tracks, hints = {}, lines, chosen, giveWay }: Options,
-): Promise<TimedSession> {
+  { tracks, hints = {}, chosen, giveWay }: Options,
+): Promise<MeasuredLaps> {
   const stated = statedLines(fixes, hints);
-  const given = { chosen: lines ? bareTrack('line', lines) : chosen, stated: stated && bareTrack('file', stated) };
+  const given = { chosen, stated: stated && bareTrack('file', stated) };
   let best = { timedTrack: survey([], { ...given, candidates: [] }), timedM: -1 };
   for (const trail of fixes.trails(STRETCH_M)) {
     await giveWay?.();
@@ -59,22 +58,10 @@ export async function timeWholeSession(
     if (found && timedM > best.timedM) best = { timedTrack: atVenue(found, trail, candidates), timedM };
     if (timedM > STRETCH_M / 2) break;
   }
-
-  const { timedTrack } = best;
-  const measured: MeasuredLap[] = [];
-  if (timedTrack) {
-    const timer = createLapTimer(timedTrack, { onLap: ({ lap }) => (measured[lap.number - 1] = lap) });
-    for (let index = 0; index < fixes.length; index++) {
-      if (index % FIXES_AT_A_TIME === 0) await giveWay?.();
-      timer.take(fixes.at(index));
-    }
-  }
-  const hasPath = fixes.length > 0 && fixes.at(fixes.length - 1).odometerM > 0;
-  return {
-    timedTrack,
-    laps: hasPath ? judgeLaps(measured, { track: timedTrack?.track }) : judgeLaps(statedLaps(hints)),
-  };
+  return { timedTrack: best.timedTrack, laps: hasPath(fixes) ? [] : statedLaps(hints) };
 }
+
+export const hasPath = (fixes: FixLog) => fixes.length > 0 && fixes.at(fixes.length - 1).odometerM > 0;
 
 /** A line that is not the library's does not change where the car was. */
 function atVenue(timed: TimedTrack, trail: Fix[], candidates: readonly Track[]): TimedTrack {

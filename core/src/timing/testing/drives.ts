@@ -1,11 +1,11 @@
 import { simulate } from '../../../../dev/src/simulate.mjs';
 import { channel } from '../../../../test/support/testCar.ts';
 import { blockOf } from '../../channels/sample.ts';
+import { createEngine } from '../../engine/engine.ts';
+import { sessionEntriesOf } from '../../engine/sessionEntries.ts';
 import { planeAt } from '../../tracks/geo.ts';
-import { bareTrack } from '../../tracks/track.ts';
-import { createGpsLog } from '../fixes/fixReader.ts';
-import { createReplay } from '../replay.ts';
-import { timeWholeSession } from '../survey/wholeDrive.ts';
+import { choosingLines } from '../laps/edits.ts';
+import { surveyWholeDrive } from '../survey/wholeDrive.ts';
 
 /** Far from any listed track. */
 export const FIELD = planeAt({ lat: 45.1, lon: -122.3 });
@@ -86,16 +86,33 @@ export function lapsOf({ outline }, count, { mps = 35, ...options } = {}) {
   });
 }
 
-export function timeRows(rows, { candidates = [], channels, ...options } = {}) {
-  const { fixes, add } = createGpsLog();
-  add(blockOf(samplesOf(rows, channels)));
-  return timeWholeSession(fixes, { tracks: { near: async () => candidates }, ...options });
+const engineFor = (lines, candidates) =>
+  createEngine({
+    session: { id: 'drive', startMs: 0, startedUtcMs: 0 },
+    entries: sessionEntriesOf(choosingLines(lines)),
+    around: { candidates },
+  });
+
+/** As a finished drive. */
+export async function timeRows(rows, { candidates = [], channels, lines, hints, ...options } = {}) {
+  const engine = engineFor(lines, []);
+  engine.add(blockOf(samplesOf(rows, channels)));
+  const [chosen = options.chosen] = engine.record().entries.chosenTrack;
+  engine.settle(
+    await surveyWholeDrive(engine.fixes, { tracks: { near: async () => candidates }, hints, ...options, chosen }),
+  );
+  engine.work();
+  return engine.record().results;
 }
 
 /** What the dash showed at each row. */
 export function replayRows(rows, lines, candidates = []) {
-  const { engine, take } = createReplay({ candidates, chosen: lines && bareTrack('line', lines) });
-  return { engine, shown: samplesOf(rows).map(take) };
+  const engine = engineFor(lines, candidates);
+  const shown = samplesOf(rows).map((sample) => {
+    engine.take(sample);
+    return { lap: engine.timing().currentLap?.number ?? 0, ...engine.prediction() };
+  });
+  return { ...engine.record().results, engine, shown };
 }
 
 export const secondsOf = (laps) => laps.map(({ timeMs }) => Math.round(timeMs / 100) / 10);

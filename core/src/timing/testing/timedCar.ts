@@ -1,19 +1,16 @@
 import { chunk } from 'es-toolkit';
 import { testCar } from '../../../../test/support/testCar.ts';
-import { watched } from '../../base/watched.ts';
 import { bundledLibrary } from '../../tracks/bundledLibrary.ts';
 import { TIMING_CHANNELS } from '../channels.ts';
-import { createLiveTiming } from '../liveTiming.ts';
 import { CHANNELS, valuesOf } from './drives.ts';
 
 // Loaded up front, since a test's clock does not wait for a file.
 export const LIBRARY = (await bundledLibrary()).tracks;
 export const listed = (id) => LIBRARY.find((track) => track.id === id);
 
-/** A test car with live timing. Pass an earlier one to restart the app on its storage. */
+/** A test car with GPS. Pass an earlier one to restart the app on its storage. */
 export async function timedCar({ sql, clock, locate } = {}) {
-  const car = await testCar({ sql, clock });
-  const timing = await createLiveTiming({ ...car, locate, connection: { ...car.connection, status: watched(null) } });
+  const car = await testCar({ sql, clock }, { locate });
 
   async function drive(rows) {
     for (const burst of chunk(rows, 50)) {
@@ -26,9 +23,8 @@ export async function timedCar({ sql, clock, locate } = {}) {
 
   return {
     ...car,
-    timing,
     drive,
-    state: timing.state.get,
+    state: car.timing.state.get,
     gauge: (key) => car.readings.value(TIMING_CHANNELS[key].name),
   };
 }

@@ -135,9 +135,9 @@ describe('which lap is best', () => {
 
   test('a pit visit that the line cannot see tags the laps around it', async () => {
     const laps = await lapsOn(ovalDrive([40, 39, 41, 42]));
-    const marks = [{ kind: 'pit', atMs: laps[1].endMs - 5000, untilMs: laps[1].endMs + 5000 }];
-    expect(tagsOf(judgeLaps(laps, { marks }))).toEqual(['', 'in', 'out', '']);
-    expect(bestOf(judgeLaps(laps, { marks }))).toEqual([1]);
+    const pitVisits = [{ startMs: laps[1].endMs - 5000, endMs: laps[1].endMs + 5000 }];
+    expect(tagsOf(judgeLaps(laps, { pitVisits }))).toEqual(['', 'in', 'out', '']);
+    expect(bestOf(judgeLaps(laps, { pitVisits }))).toEqual([1]);
   });
 });
 

@@ -2,7 +2,7 @@ import { stepM } from '../../tracks/geo.ts';
 import { misfitM, routeOf, type Route } from '../../tracks/route.ts';
 import type { Track } from '../../tracks/track.ts';
 import { isStanding, type Fix } from '../fixes/fix.ts';
-import { drivenOver, gateOf, SURE_WITHIN_M, type Gate } from './gate.ts';
+import { drivenOver, gateOf, SURE_WITHIN_M, type Gate } from '../laps/gate.ts';
 import { courseFor, OpenLap, type Course } from './openLap.ts';
 
 /** Standing this near the start line is standing on it, as far as GPS can tell: the clock starts on launch. */

@@ -1,8 +1,8 @@
 import { routeOf, type Nearest } from '../../tracks/route.ts';
 import type { Track } from '../../tracks/track.ts';
 import { fixBetween, type Fix } from '../fixes/fix.ts';
+import { WIDEST_M } from '../laps/gate.ts';
 import type { MeasuredLap } from '../laps/lap.ts';
-import { WIDEST_M } from './gate.ts';
 import type { DrivenLap, OpenLap } from './openLap.ts';
 import { quickestLapMs } from './ruling.ts';
 import { crossingAt, type LinePass } from './startFinish.ts';

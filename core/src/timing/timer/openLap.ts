@@ -2,8 +2,8 @@ import { stepM } from '../../tracks/geo.ts';
 import { routeOf } from '../../tracks/route.ts';
 import type { Track } from '../../tracks/track.ts';
 import { extendTrail, fixBetween, isStanding, type Fix } from '../fixes/fix.ts';
+import { gateOf, SURE_WITHIN_M, type Gate } from '../laps/gate.ts';
 import type { Crossing, Direction, MeasuredLap } from '../laps/lap.ts';
-import { gateOf, SURE_WITHIN_M, type Gate } from './gate.ts';
 
 /** No short cut worth taking fits in a gap shorter than this. */
 const HARMLESS_GAP_MS = 5000;

@@ -33,7 +33,7 @@ test('a run is armed at a standstill and timed from the launch', async () => {
     expect((await timeRows(rows, { lines })).laps).toMatchObject([
       { timeMs: expect.closeTo(10_000, -2.3), isBest: true },
     ]);
-    expect(replayRows(rows.slice(0, 40), lines).engine.timer.isArmed()).toBe(true);
+    expect(replayRows(rows.slice(0, 40), lines).engine.timing().isArmed).toBe(true);
   }
 });
 
@@ -82,7 +82,7 @@ test('a start and finish are proposed from a first run, but not from laps or a s
 test('four runs on mirrored courses with starts 6 m apart are filed by the path driven', async () => {
   const rows = driveThrough([...runOn(1, 20), ...runOn(-1, 16), ...runOn(-1, 25), ...runOn(1, 10)]);
   const candidates = [courseOn(-1), courseOn(1)];
-  for (const { laps } of [await timeRows(rows, { candidates }), replayRows(rows, undefined, candidates).engine]) {
+  for (const { laps } of [await timeRows(rows, { candidates }), replayRows(rows, undefined, candidates)]) {
     expect(laps.map(({ trackId }) => trackId)).toEqual(['own:right', 'own:left', 'own:left', 'own:right']);
     expect(wholeSeconds(laps)).toEqual([20, 25, 16, 40]);
     expect(laps.map(({ isBest }) => isBest)).toEqual([true, false, true, false]);
@@ -134,11 +134,11 @@ test('a run ends unfinished once the car is parked off the course, but outlasts 
 
 test('cones add their penalty, and a run that did not finish cannot win', async () => {
   const { laps } = await timeRows(driveThrough([20, 19, 25].flatMap((mps) => runOn(1, mps))), { chosen: COURSE });
-  const marks = [
-    { kind: 'lap', atMs: laps[0].halfwayMs, cones: 1 },
-    { kind: 'lap', atMs: laps[2].halfwayMs, didNotFinish: true },
+  const edits = [
+    { atMs: laps[0].halfwayMs, cones: 1 },
+    { atMs: laps[2].halfwayMs, didNotFinish: true },
   ];
-  expect(judgeLaps(laps, { marks, conePenaltyMs: 2000 })).toMatchObject([
+  expect(judgeLaps(laps, { edits, conePenaltyMs: 2000 })).toMatchObject([
     { penaltyMs: 2000, isBest: false },
     { isBest: true },
     { isBest: false },

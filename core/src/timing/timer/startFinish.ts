@@ -3,8 +3,8 @@ import { bearingDeg, isSameWay } from '../../tracks/geo.ts';
 import { routeOf } from '../../tracks/route.ts';
 import type { Track } from '../../tracks/track.ts';
 import { fixBetween, isStanding, type Fix } from '../fixes/fix.ts';
+import { gateOf, SURE_WITHIN_M, WIDEST_M } from '../laps/gate.ts';
 import type { Crossing, Direction } from '../laps/lap.ts';
-import { gateOf, SURE_WITHIN_M, WIDEST_M } from './gate.ts';
 
 /** A receiver that has just leapt may leap back. */
 const SHAKY_AFTER_JUMP_MS = 10_000;

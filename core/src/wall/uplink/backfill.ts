@@ -66,7 +66,7 @@ async function fill({ link, sessions }: Needs, session: SessionOnWire, span: Req
     fromMs = toMs + 1;
   }
 
-  for await (const whole of piecesOf(sessions.blocks(session.id, span))) {
+  for await (const whole of piecesOf(sessions.asSent.blocks(session.id, span))) {
     const piece = blockWithin(whole, { fromMs });
     if (piece.tMs.length > 0) await send(piece.channels, piece.tMs[piece.tMs.length - 1], encodeBlock(piece));
   }

@@ -1,8 +1,9 @@
 import type { Clock } from '../../base/clock.ts';
 import type { Channel } from '../../channels/channel.ts';
 import { blockOf, type Sample } from '../../channels/sample.ts';
-import type { Recorder, RunningSession } from '../../recording/recorder.ts';
+import type { Recorder } from '../../recording/recorder.ts';
 import { encodeBlock } from '../../sessions/packing/blockCodec.ts';
+import type { SessionStart } from '../../sessions/session.ts';
 import type { Feed } from '../../sources/feed.ts';
 import type { CarLink } from './carLink.ts';
 
@@ -25,8 +26,8 @@ interface Needs {
 export function createBatcher(needs: Needs) {
   const { clock, feed, recorder } = needs;
   let waiting: Sample[] = [];
-  let session: RunningSession | null = null;
-  let run: { link: CarLink; session: RunningSession | null; channels: readonly Channel[] } | undefined;
+  let session: SessionStart | null = null;
+  let run: { link: CarLink; session: SessionStart | null; channels: readonly Channel[] } | undefined;
   let settledMs = feed.nowMs() - 1;
   let [begunMs, heardMs] = [NaN, NaN];
 

@@ -9,11 +9,11 @@ const IDS_KEPT = 200;
 export interface OrderDeskNeeds {
   faults: Faults;
   inbox: Inbox;
-  endurance: { setDriver(name: string): Promise<unknown>; setFuel(litres: number): Promise<unknown> };
+  race: { setDriver(name: string): Promise<unknown>; setFuel(litres: number): Promise<unknown> };
 }
 
 /** Carries out each of the crew's orders once, and keeps its receipts until the server has them. */
-export function createOrderDesk({ faults, inbox, endurance }: OrderDeskNeeds) {
+export function createOrderDesk({ faults, inbox, race }: OrderDeskNeeds) {
   const receipts: Receipt[] = [];
   let seen: string[] = [];
   let isSending = false;
@@ -24,7 +24,7 @@ export function createOrderDesk({ faults, inbox, endurance }: OrderDeskNeeds) {
       seen = [...seen, id].slice(-IDS_KEPT);
       const onDisplayed = () => void receipts.push({ id, answer: null });
       if (order.kind !== 'message') {
-        const correcting = order.kind === 'driver' ? endurance.setDriver(order.name) : endurance.setFuel(order.litres);
+        const correcting = order.kind === 'driver' ? race.setDriver(order.name) : race.setFuel(order.litres);
         return void correcting.then(onDisplayed, faults.in('making a correction'));
       }
       inbox.receive({

@@ -6,7 +6,7 @@ import type { Watched } from '../../base/watched.ts';
 import { unitsPreference } from '../../channels/display.ts';
 import type { Preferences } from '../../database/preferences.ts';
 import { UNKNOWN_HEALTH, type PhoneHealth } from '../../phone/health.ts';
-import type { EnduranceState } from '../../race/raceStatus.ts';
+import type { RaceState } from '../../race/raceStatus.ts';
 import type { Feed } from '../../sources/feed.ts';
 import type { TimingState } from '../../timing/timingState.ts';
 import { trackTitle } from '../../tracks/track.ts';
@@ -23,12 +23,12 @@ export interface ReporterNeeds {
   preferences: Preferences;
   timing: { state: Watched<TimingState> };
   alarms: { state: Watched<AlarmsState> };
-  endurance: { state: Watched<EnduranceState> };
+  race: { state: Watched<RaceState> };
   phoneHealth?: Watched<PhoneHealth>;
 }
 
 /** Tells the pit of each change in the car's state. A new link is told everything. */
-export function createReporter({ clock, feed, preferences, timing, alarms, endurance, phoneHealth }: ReporterNeeds) {
+export function createReporter({ clock, feed, preferences, timing, alarms, race, phoneHealth }: ReporterNeeds) {
   let told: { link: CarLink; status: CarStatus; atMs: number } | undefined;
   let checkedMs = -Infinity;
   let sampledMs: number | undefined;
@@ -48,7 +48,7 @@ export function createReporter({ clock, feed, preferences, timing, alarms, endur
     const { gps, isMoving, isFresh } = feed.state.get();
     const { track, driver, currentLap, reference } = timing.state.get();
     return {
-      ...omit(endurance.state.get(), ['stops']),
+      ...omit(race.state.get(), ['stops']),
       gps,
       isMoving,
       isLoggerHeard: isFresh,

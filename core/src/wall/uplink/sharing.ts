@@ -4,7 +4,7 @@ import { createListeners } from '../../base/listeners.ts';
 import type { Secrets } from '../../base/ports.ts';
 import { watched } from '../../base/watched.ts';
 import type { Sample } from '../../channels/sample.ts';
-import { definePreference } from '../../database/preferences.ts';
+import { defineCarSetting } from '../../database/preferences.ts';
 import type { StreamPhase } from '../../links/uplinkPhase.ts';
 import type { ApiPorts } from '../../ourServer/api.ts';
 import type { Join } from '../wire/team.ts';
@@ -13,7 +13,7 @@ import type { OrderDeskNeeds } from './orderDesk.ts';
 import { owedSessions } from './outbox.ts';
 import { startUplink, type UplinkNeeds } from './uplink.ts';
 
-const sharingOnPreference = definePreference('pitWallEnabled', z.boolean(), false);
+const sharingOnPreference = defineCarSetting('pitWallEnabled', z.boolean(), false);
 
 export interface SharingState {
   phase: StreamPhase;

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import type { Collection } from '../../database/documents.ts';
 import { sessionStops } from '../../race/stops/stop.ts';
-import { sessionLaps, sessionTrack } from '../../timing/stored.ts';
+import { sessionLaps, sessionTrack } from '../../timing/laps/stored.ts';
 
 /** What a session shares with the pit wall, besides its samples. The wall times nothing itself. */
 export const SHARED = { laps: sessionLaps, track: sessionTrack, stops: sessionStops };

@@ -1,0 +1,67 @@
+import type { LiveAlarms } from '../alarms/liveAlarms.ts';
+import type { Subscribe } from '../base/listeners.ts';
+import type { Secrets } from '../base/ports.ts';
+import { asSent, type Sample } from '../channels/sample.ts';
+import type { Connection } from '../logger/connection.ts';
+import { receiveAlert, type AlertReply } from '../messages/alerts.ts';
+import type { Inbox } from '../messages/inbox.ts';
+import type { ServerPorts } from '../ourServer/address.ts';
+import { createPodium, type PodiumNeeds } from '../podium/podium.ts';
+import type { Storage } from '../storage/storage.ts';
+import { reportConnections, reportUsage } from '../usage/usage.ts';
+import { createSharing, type SharingNeeds } from '../wall/uplink/sharing.ts';
+
+export interface UplinkPorts
+  extends ServerPorts, Pick<PodiumNeeds, 'openPodium'>, Pick<SharingNeeds, 'openSocket' | 'phoneHealth'> {
+  secrets: Secrets;
+  /** Gives whether there is a network, each time that changes. */
+  onNetworkChange?: Subscribe<boolean>;
+}
+
+interface Needs extends Pick<SharingNeeds, 'readings' | 'feed' | 'recorder' | 'timing' | 'race'> {
+  connection: Connection;
+  alarms: LiveAlarms;
+  inbox: Inbox;
+}
+
+/** Everything that leaves the car, and the messages that come back: Podium, our own pit wall and usage counts. */
+export async function startUplinks(storage: Storage, ports: UplinkPorts, { connection, inbox, ...reported }: Needs) {
+  const { clock, faults, preferences } = storage;
+  const { secrets, openPodium, fetch, homeUrl } = ports;
+  const onStarted = () => reportUsage({ fetch, homeUrl, preferences }, { name: 'stream_started' });
+  const podium = await createPodium({ clock, faults, preferences, secrets, openPodium, connection, inbox, onStarted });
+  const wall = await createSharing({ ...storage, ...ports, ...reported, inbox, onStarted });
+  const uplinks = [podium, wall];
+  const replyToLogger: AlertReply = (command, body) =>
+    void connection.send(command, body).catch(faults.in('answering an alert'));
+
+  function tick() {
+    inbox.step();
+    for (const uplink of uplinks) uplink.step();
+  }
+
+  // Samples drive them as well as ticks, since a phone may stop timers in the background.
+  function take(sample: Sample) {
+    for (const uplink of uplinks) uplink.take(asSent(sample));
+    tick();
+  }
+
+  const subscriptions = [
+    preferences.onChange(tick),
+    ports.onNetworkChange?.((isOnline) => {
+      for (const uplink of uplinks) uplink.networkChanged(isOnline);
+      tick();
+    }),
+    connection.onPush(
+      ({ name, body }) => name === 'alertmessage' && receiveAlert(inbox, 'logger', body, replyToLogger),
+    ),
+    reportConnections({ fetch, homeUrl, preferences, connection }),
+  ];
+  tick();
+
+  function stop() {
+    for (const unsubscribe of subscriptions) unsubscribe?.();
+    for (const uplink of uplinks) uplink.stop();
+  }
+  return { podium, wall, take, tick, stop };
+}

@@ -1,0 +1,64 @@
+import { z } from 'zod';
+import { jsonOf, type ItemKind } from './shelf.ts';
+
+/** One thing that somebody said or chose. It has this one shape on a phone, in a backup and on the server. */
+export const entrySchema = z.object({
+  kind: z.string(),
+  id: z.string(),
+  /** Null marks a deletion, so that an older copy cannot bring the entry back. */
+  json: z.string().nullable(),
+  revision: z
+    .int()
+    .min(0)
+    .max(2 ** 52),
+});
+
+export type Entry = z.infer<typeof entrySchema>;
+
+/** An entry that has yet to be given its revision. */
+export type EntryChange = Omit<Entry, 'revision'>;
+
+export interface EntryKind<T> extends ItemKind<T> {
+  keptIn: 'entries';
+}
+
+export function defineEntries<T>(name: string, schema: z.ZodType<T>, idOf: (item: T) => string): EntryKind<T> {
+  return { keptIn: 'entries', name, schema, idOf };
+}
+
+export const entering = <T>(kind: EntryKind<T>, item: NoInfer<T>): EntryChange => ({
+  kind: kind.name,
+  id: kind.idOf(item),
+  json: jsonOf(kind, item),
+});
+
+export const deleting = <T>(kind: EntryKind<T>, item: NoInfer<T>): EntryChange => ({
+  kind: kind.name,
+  id: kind.idOf(item),
+  json: null,
+});
+
+/** An edit always beats the one that it replaced, whatever the date. The date only orders edits made apart. */
+export const revisionAfter = (replaced: Entry | undefined, utcMs: number) =>
+  Math.max((replaced?.revision ?? 0) + 1, Math.round(utcMs));
+
+export const entryKey = ({ kind, id }: EntryChange) => JSON.stringify([kind, id]);
+
+const supersedes = (one: Entry, other: Entry) =>
+  one.revision === other.revision ? (one.json ?? '') > (other.json ?? '') : one.revision > other.revision;
+
+/** The one merge: those of their entries that replace or add to ours. Copies agree in whatever order they meet. */
+export function newerEntries(ours: readonly Entry[], theirs: readonly Entry[]): Entry[] {
+  const held = new Map(ours.map((entry) => [entryKey(entry), entry]));
+  const newer = new Map<string, Entry>();
+  for (const entry of theirs) {
+    const key = entryKey(entry);
+    const rival = newer.get(key) ?? held.get(key);
+    if (!rival || supersedes(entry, rival)) newer.set(key, entry);
+  }
+  return [...newer.values()];
+}
+
+/** One object for each field that is given, so that edits to different fields of one thing do not overwrite each other. */
+export const fieldByField = <T extends object>(fields: T) =>
+  Object.entries(fields).flatMap(([name, value]) => (value === undefined ? [] : ({ [name]: value } as Partial<T>)));

@@ -1,0 +1,80 @@
+import type { Job } from '../../base/errors.ts';
+import { createTurns } from '../../base/turns.ts';
+import { driverNamed, rememberDriver } from '../../garage/drivers.ts';
+import type { Stint } from '../../race/raceStatus.ts';
+import { todaysRules } from '../../race/sessionRules.ts';
+import type { CrewsWord } from '../../race/stops/edits.ts';
+import type { PitStop } from '../../race/stops/stop.ts';
+import { learnedLanes } from '../../race/tracker/pitLane.ts';
+import type { Storage } from '../../storage/storage.ts';
+import type { LapEdit } from '../../timing/laps/edits.ts';
+import type { Lap } from '../../timing/laps/lap.ts';
+import type { Track } from '../../tracks/track.ts';
+import {
+  choosingTrack,
+  correctingStop,
+  editingLap,
+  namingDriverAt,
+  takingPitRules,
+  type Correction,
+} from './corrections.ts';
+import { storedSession, type EditableSession, type Search } from './storedSession.ts';
+
+/** Drivers are given by name, and null is one whose name is not known. */
+export type LapCorrection = Omit<LapEdit, 'atMs' | 'driver'> & { driver?: string | null };
+export type StopCorrection = Omit<CrewsWord, 'goesOut' | 'isRemoved'>;
+
+/** Corrects any session, and needs only the storage. A session that is on the dash is corrected there. */
+export function createEditor(storage: Storage, onDash?: (sessionId: string) => EditableSession | undefined) {
+  const { documents, preferences, sessions, tracks } = storage;
+  const inTurn = createTurns();
+  const driverOf = (name?: string | null) =>
+    name ? driverNamed(preferences, name) : name === undefined ? undefined : null;
+
+  const correct = (sessionId: string, correction: Correction, search?: Search) =>
+    onDash?.(sessionId)?.correct(correction, search) ??
+    inTurn(() => storedSession(storage, sessionId).correct(correction, search));
+
+  return {
+    async editLap(sessionId: string, lap: Lap, fields: LapCorrection) {
+      const driver = driverOf(fields.driver);
+      await correct(sessionId, editingLap(lap, { ...fields, driver }));
+      await rememberDriver(preferences, driver);
+    },
+
+    /** `name` is who drove on from it. */
+    async correctStop(sessionId: string, stop: PitStop, fields: StopCorrection, name?: string | null) {
+      const goesOut = driverOf(name);
+      await correct(sessionId, correctingStop(stop, { ...fields, goesOut }));
+      await rememberDriver(preferences, goesOut);
+    },
+
+    /** Gives the way to undo it. A pit lane that was learned from the stop goes with it. */
+    async removeStop(sessionId: string, stop: PitStop) {
+      const undo = await correct(sessionId, correctingStop(stop, { isRemoved: true }));
+      const lanes = documents.of(learnedLanes);
+      const lane = (await lanes.all()).find(({ stopId }) => stopId === stop.id);
+      if (lane) await lanes.remove(lane.trackId);
+      return () => Promise.all([correct(sessionId, () => undo), lane && lanes.put(lane)]);
+    },
+
+    async nameStint(sessionId: string, stint: Stint, name: string | null) {
+      const [driver, session] = [driverOf(name) ?? null, await sessions.get(sessionId)];
+      await correct(sessionId, namingDriverAt(Math.max(stint.startMs, session?.startMs ?? 0), driver));
+      await rememberDriver(preferences, driver);
+    },
+
+    /** Finds its laps and stops again on this track, or with null on the one detected. */
+    async retime(sessionId: string, track: Track | null, job?: Job) {
+      const chosen = track ? await tracks.withOutline(track) : undefined;
+      await correct(sessionId, choosingTrack(chosen), { ...job, of: 'everything' });
+    },
+
+    /** Searches it with today's pit rules. What the crew entered stays. */
+    async findStopsAgain(sessionId: string, job?: Job) {
+      await correct(sessionId, takingPitRules(todaysRules(preferences)), { ...job, of: 'stops' });
+    },
+  };
+}
+
+export type Editor = ReturnType<typeof createEditor>;

@@ -1,0 +1,119 @@
+import { memoizeLast } from '../base/memoizeLast.ts';
+import { createGpsWatch } from '../channels/gps.ts';
+import type { Sample } from '../channels/sample.ts';
+import { StopFinder, type SeenSoFar } from '../race/stopFinder.ts';
+import type { LearnedLane } from '../race/tracker/pitLane.ts';
+import { typicalLaps } from '../race/tracker/racingLine.ts';
+import type { SessionStart } from '../sessions/session.ts';
+import { createPredictor, NO_PREDICTION } from '../timing/delta/predictor.ts';
+import type { Lap } from '../timing/laps/lap.ts';
+import type { History } from '../timing/reference/history.ts';
+import { LapFinder, type MeasuredLaps } from '../timing/survey/lapFinder.ts';
+import type { TrackOptions } from '../timing/survey/survey.ts';
+import { timingStateOf } from '../timing/timingState.ts';
+import type { Track } from '../tracks/track.ts';
+import { createLapPaths } from './lapPaths.ts';
+import { createMovement } from './movement.ts';
+import { judgeSession, type SessionRecord } from './results.ts';
+import type { SessionEntries } from './sessionEntries.ts';
+
+export interface EngineStart {
+  session: SessionStart;
+  entries: SessionEntries;
+  /** The tracks that it may be at. Which one was chosen is an entry. */
+  around?: TrackOptions;
+  lanes?: readonly LearnedLane[];
+  /** With it, the reference may come from another session, and old fixes are let go. */
+  history?: History;
+  /** After a restart, it carries on from these. */
+  settled?: MeasuredLaps;
+  seen?: SeenSoFar;
+}
+
+/**
+ * Makes a session's track, laps, stops and delta from its samples and entries. Time is an input, and it never waits.
+ * It works through all that it has been given, laps first: one sample in the car, or a whole drive from the disk.
+ */
+export function createEngine({ session, entries, around = { candidates: [] }, history, ...start }: EngineStart) {
+  const movement = createMovement();
+  const { fixes } = movement;
+  const trackOptions = () => ({ ...around, chosen: entries.chosenTrack[0] });
+  let laps = new LapFinder(fixes, start.settled ?? trackOptions());
+  const stops = new StopFinder(entries, start.seen);
+  stops.lanes = start.lanes ?? [];
+  const paths = createLapPaths(session.id, fixes, history);
+  const predict = createPredictor();
+  const watchGps = createGpsWatch();
+  let has3dFix = false;
+  let judged: SessionRecord | undefined;
+
+  // Most samples change nothing, so each of these is worked out again only when something that it is given has changed.
+  const judge = memoizeLast((..._changing: unknown[]) => {
+    const measured = { timedTrack: laps.timedTrack, laps: laps.laps, sightings: stops.sightings };
+    return (judged = { entries, results: judgeSession(measured, entries, judged?.results) });
+  });
+  const showVenue = memoizeLast((track: Track | undefined, driven: readonly Lap[], ..._changing: unknown[]) => {
+    const typical = typicalLaps(driven);
+    stops.setVenue(track, paths.racingLine(typical), typical.at(-1)?.direction === 'reverse');
+  });
+  const describe = memoizeLast(({ results }: SessionRecord, isArmed?: boolean, ..._changing: unknown[]) => {
+    const driver = results.changes.at(-1)?.driver ?? null;
+    return timingStateOf({ ...results, session, driver, isArmed, openLap: laps.timer?.underWay() }, history);
+  });
+
+  const record = (): SessionRecord => judge(laps.laps, stops.sightings, entries);
+
+  function timing() {
+    const openLap = laps.timer?.underWay();
+    return describe(record(), laps.timer?.isArmed(), openLap, openLap?.splitsMs.length, history?.version.get());
+  }
+
+  /** Tells whether it has got through everything. */
+  function work(mostFixes = Infinity) {
+    if (!movement.giveLaps(laps, mostFixes)) return false;
+    showVenue(laps.timedTrack?.track, record().results.laps, stops.lanes, history?.version.get());
+    if (!movement.giveStops(stops, mostFixes)) return false;
+    if (history) fixes.forgetBefore(laps.needsFixesFromMs);
+    return true;
+  }
+
+  return {
+    add: movement.add,
+    work,
+    /** Adds one sample, and works through it. */
+    take(sample: Sample) {
+      movement.take(sample);
+      has3dFix = watchGps(sample).quality === '3d';
+      work();
+    },
+    tick: (nowMs: number) => stops.tick(nowMs),
+    finish: (endMs: number) => stops.finish(endMs),
+
+    setEntries(next: SessionEntries) {
+      const isTrackChanged = next.chosenTrack !== entries.chosenTrack;
+      entries = next;
+      stops.follow(entries);
+      if (isTrackChanged) laps.consider(trackOptions());
+    },
+    setTracksAround(next: TrackOptions) {
+      around = next;
+      laps.consider(trackOptions());
+    },
+    setLanes: (lanes: readonly LearnedLane[]) => void (stops.lanes = lanes),
+    /** Before any work, takes the track that a look at the whole drive has found. */
+    settle: (settled: MeasuredLaps) => void (laps = new LapFinder(fixes, settled)),
+
+    record,
+    timing,
+    /** As of the last sample taken. */
+    prediction() {
+      const prediction = predict(fixes, laps.timer?.underWay(), paths.reference(timing().reference));
+      return has3dFix ? prediction : NO_PREDICTION;
+    },
+    fixes,
+    latestFix: () => laps.latestFix,
+    lanes: () => stops.lanes,
+  };
+}
+
+export type Engine = ReturnType<typeof createEngine>;

@@ -1,0 +1,46 @@
+import { UserError, type Job } from '../base/errors.ts';
+import { startTurn } from '../base/giveWay.ts';
+import { learnedLanes } from '../race/tracker/pitLane.ts';
+import type { Session } from '../sessions/session.ts';
+import type { Storage } from '../storage/storage.ts';
+import { gpsBlocks } from '../timing/fixes/fixReader.ts';
+import type { MeasuredLaps } from '../timing/survey/lapFinder.ts';
+import { hasPath, sessionHints, surveyWholeDrive } from '../timing/survey/wholeDrive.ts';
+import { createEngine, type Engine } from './engine.ts';
+import type { Results } from './results.ts';
+import type { SessionEntries } from './sessionEntries.ts';
+
+export const FIXES_AT_A_TIME = 500;
+
+interface Options extends Job {
+  /** Stays on the track that these laps were timed on. */
+  asTimed?: MeasuredLaps;
+}
+
+/** The results of an engine that has been given a whole drive. Its track is settled first, by looking at all of it. */
+export async function workThrough(
+  { clock, documents, tracks }: Storage,
+  { id, endMs }: Pick<Session, 'id' | 'endMs'>,
+  engine: Engine,
+  { asTimed, signal }: Options = {},
+): Promise<Results> {
+  const { fixes } = engine;
+  const giveWay = startTurn({ clock, signal });
+  const [[hints], [chosen]] = [await documents.of(sessionHints, id).all(), engine.record().entries.chosenTrack];
+  const kept = asTimed && { timedTrack: asTimed.timedTrack, laps: hasPath(fixes) ? [] : asTimed.laps };
+  engine.settle(kept ?? (await surveyWholeDrive(fixes, { tracks, hints, chosen, giveWay })));
+  engine.setLanes(await documents.of(learnedLanes).all());
+  while (!engine.work(FIXES_AT_A_TIME)) await giveWay();
+  engine.finish(endMs);
+  return engine.record().results;
+}
+
+/** Puts a stored session's samples through the engine again. */
+export async function deriveAgain(storage: Storage, session: Session, entries: SessionEntries, options: Options = {}) {
+  const engine = createEngine({ session, entries });
+  const span = { fromMs: session.startMs, toMs: session.endMs };
+  for await (const block of gpsBlocks(storage.sessions, session.id, span, options)) engine.add(block);
+  if (engine.fixes.length === 0 && !options.asTimed)
+    throw new UserError('This session has no GPS positions to time laps from.');
+  return workThrough(storage, session, engine, options);
+}

@@ -1,0 +1,140 @@
+import { isEqual, unionBy } from 'es-toolkit';
+import type { Job } from '../../base/errors.ts';
+import { startTurn } from '../../base/giveWay.ts';
+import { createTurns } from '../../base/turns.ts';
+import type { Sample } from '../../channels/sample.ts';
+import type { EntryChange } from '../../database/entry.ts';
+import type { Recorder } from '../../recording/recorder.ts';
+import type { SessionStart } from '../../sessions/session.ts';
+import type { Feed } from '../../sources/feed.ts';
+import type { Storage } from '../../storage/storage.ts';
+import { gpsBlocks } from '../../timing/fixes/fixReader.ts';
+import type { History } from '../../timing/reference/history.ts';
+import { SETTLED_AFTER_LAPS } from '../../timing/survey/lapFinder.ts';
+import type { TrackOptions } from '../../timing/survey/survey.ts';
+import { isOwnTrack } from '../../tracks/track.ts';
+import { choosingTrack, keepingDrivers, type Correction } from '../editing/corrections.ts';
+import type { Search } from '../editing/storedSession.ts';
+import { createEngine, type EngineStart } from '../engine.ts';
+import { FIXES_AT_A_TIME } from '../finishedDrive.ts';
+import { undoing, withChanges, type SessionEntries } from '../sessionEntries.ts';
+import { NO_RESULTS, type StoredResults } from '../storedRecord.ts';
+import { createRecordWriter } from './recordWriter.ts';
+import type { TracksAround } from './trackFinder.ts';
+
+export interface LiveSessionNeeds {
+  storage: Storage;
+  history: History;
+  feed: Pick<Feed, 'nowMs'>;
+  recorder: Pick<Recorder, 'flush'>;
+  /** Called after any change that no sample or tick brought about. */
+  onChange(): void;
+}
+
+interface Start extends Pick<EngineStart, 'lanes'> {
+  session: SessionStart;
+  around: TrackOptions;
+  entries: SessionEntries;
+  /** After a restart: what is on disk, and the moment of the last sample there. */
+  past?: { results: StoredResults; untilMs: number };
+}
+
+/** The session on the dash: its engine, and its copy on disk. It stays after it has ended, until the next begins. */
+export function openLiveSession(needs: LiveSessionNeeds, { session, around, entries, lanes, past }: Start) {
+  const { storage, history, feed, recorder, onChange } = needs;
+  const seen = past && { sightings: past.results.sightings, untilMs: past.untilMs };
+  let engine = createEngine({ session, history, entries, around, lanes, settled: past?.results, seen });
+  let endMs: number | undefined;
+  /** Samples that came while the stored ones were being read. */
+  let missed: Sample[] | undefined;
+  const inTurn = createTurns();
+  const writer = createRecordWriter(storage, {
+    sessionId: session.id,
+    stored: past?.results ?? NO_RESULTS,
+    created: recorder.flush(),
+    resultsNow: () => engine.record().results,
+  });
+
+  /** Shows at once, and is stored with the next save. */
+  function enter(changes: readonly EntryChange[]) {
+    if (changes.length === 0) return;
+    engine.setEntries(withChanges(engine.record().entries, changes));
+    writer.add(changes);
+  }
+
+  /** Puts the samples through a new engine. The old one keeps the dash alive until the new one has caught up. */
+  async function catchUp(start: Pick<EngineStart, 'settled' | 'seen'>, changes: readonly EntryChange[], job: Job = {}) {
+    try {
+      missed = [];
+      await recorder.flush();
+      const toMs = (await storage.sessions.get(session.id))?.endMs ?? session.startMs;
+      const span = { fromMs: start.settled?.laps.at(-1)?.endMs ?? session.startMs, toMs };
+      const changed = withChanges(engine.record().entries, changes);
+      const next = createEngine({ ...start, session, history, around, entries: changed, lanes: engine.lanes() });
+      for await (const block of gpsBlocks(storage.sessions, session.id, span, job)) {
+        const giveWay = startTurn({ clock: storage.clock, signal: job.signal });
+        next.add(block);
+        while (!next.work(FIXES_AT_A_TIME)) await giveWay();
+      }
+      for (const sample of missed) if (sample.tMs > toMs) next.take(sample);
+      next.setEntries(withChanges(engine.record().entries, changes));
+      next.setTracksAround(around);
+      next.setLanes(engine.lanes());
+      if (endMs === undefined) next.tick(feed.nowMs());
+      else next.finish(endMs);
+      engine = next;
+      writer.add(changes);
+    } finally {
+      missed = undefined;
+    }
+  }
+
+  async function correct(correction: Correction, search?: Search) {
+    const before = engine.record();
+    const changes = correction(before, endMs ?? feed.nowMs());
+    const keepsTrack = search?.of === 'stops' && endMs !== undefined;
+    const settled = keepsTrack ? { timedTrack: before.results.timedTrack, laps: [] } : undefined;
+    if (search) await inTurn(() => catchUp({ settled }, changes, search));
+    else enter(changes);
+    enter(keepingDrivers(before.results, engine.record()));
+    onChange();
+    await writer.save();
+    return undoing(before.entries, changes);
+  }
+
+  return {
+    session,
+    engine: () => engine,
+    isRunning: () => endMs === undefined,
+    enter,
+    correct,
+    save: writer.save,
+    isUnsaved: writer.isBehind,
+
+    take(sample: Sample) {
+      missed?.push(sample);
+      engine.take(sample);
+    },
+
+    /** Driving away from a track takes neither it nor the user's choice from the laps set there. */
+    consider(now: TracksAround) {
+      const earlier = around.candidates.filter((track) => !isOwnTrack(track) || now.ownIds.includes(track.id));
+      around = { ...now, candidates: unionBy(now.candidates, earlier, ({ id }) => id) };
+      engine.setTracksAround(around);
+      const record = engine.record();
+      const isNewChoice = record.results.laps.length === 0 && !isEqual(now.chosen, record.entries.chosenTrack[0]);
+      if (isNewChoice) enter(choosingTrack(now.chosen)(record, feed.nowMs()));
+    },
+
+    /** Once the track is settled only the lap under way is read, however long the race has run. */
+    async resume() {
+      const isSettled = past && past.results.laps.length >= SETTLED_AFTER_LAPS;
+      await inTurn(() => catchUp({ settled: isSettled ? past.results : undefined, seen }, []));
+      onChange();
+    },
+
+    finish: () => engine.finish((endMs = feed.nowMs())),
+  };
+}
+
+export type LiveSession = ReturnType<typeof openLiveSession>;

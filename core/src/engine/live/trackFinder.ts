@@ -1,0 +1,84 @@
+import { z } from 'zod';
+import { watched } from '../../base/watched.ts';
+import { definePreference } from '../../database/preferences.ts';
+import type { Storage } from '../../storage/storage.ts';
+import { sessionTrack } from '../../timing/laps/stored.ts';
+import type { TrackOptions } from '../../timing/survey/survey.ts';
+import { stepM, type LatLon } from '../../tracks/geo.ts';
+import { isAtVenue, ownTracks } from '../../tracks/library.ts';
+import { isLearnedTrack, lineSchema, type Track } from '../../tracks/track.ts';
+
+/** Tracks are fetched for 3 km around, so none can come within reach of detection sooner than this. */
+const LOOK_AGAIN_AFTER_M = 1800;
+const SAME_PLACE_M = 5000;
+
+export const choicePreference = definePreference(
+  'trackChoice',
+  z.object({ trackId: z.string(), madeAt: lineSchema.nullable() }).nullable(),
+  null,
+);
+
+export interface TracksAround extends TrackOptions {
+  /** Of all the user's own tracks, near or far. */
+  ownIds: readonly string[];
+}
+
+/** Keeps the tracks around the car at hand, and the user's choice, which holds at that track and where it was made. */
+export function createTrackFinder({ tracks, sessions, documents, entries, preferences }: Storage) {
+  const options = watched<TracksAround>({ candidates: [], ownIds: [] });
+  let place: LatLon | undefined;
+  let lookedFrom: LatLon | undefined;
+  let isChoiceUnplaced = false;
+  let latestLook = 0;
+
+  async function chosenTrack() {
+    const choice = preferences.get(choicePreference);
+    const track = choice && (await tracks.list()).find(({ id }) => id === choice.trackId);
+    if (!track) return undefined;
+    const holds = !place || isAtVenue(track, place) || (choice.madeAt && stepM(choice.madeAt, place) < SAME_PLACE_M);
+    if (holds) return tracks.withOutline(track);
+    await preferences.set(choicePreference, null);
+  }
+
+  async function look() {
+    const thisLook = ++latestLook;
+    lookedFrom = place;
+    const choice = preferences.get(choicePreference);
+    if (choice && place && isChoiceUnplaced) await remember(choice.trackId);
+    const candidates = await tracks.near(place ? [place] : []);
+    const earlier = place
+      ? (await sessions.list()).filter(({ status, lapCount }) => status === 'complete' && lapCount > 0)
+      : [];
+    const favouriteId =
+      earlier.find(({ trackId }) => candidates.some(({ id }) => id === trackId))?.trackId ?? undefined;
+    // The loop learned last time keeps its line, so that its laps can be the reference.
+    const [last] = earlier[0] ? await documents.of(sessionTrack, earlier[0].id).all() : [];
+    if (last && isLearnedTrack(last.track)) candidates.push(last.track);
+    const chosen = await chosenTrack();
+    const ownIds = (await entries.of(ownTracks).all()).map(({ id }) => id);
+    if (thisLook === latestLook) options.set({ candidates, chosen, favouriteId, ownIds });
+  }
+
+  function remember(trackId: string | undefined) {
+    isChoiceUnplaced = !place;
+    const madeAt = place ? { lat: place.lat, lon: place.lon } : null;
+    return preferences.set(choicePreference, trackId ? { trackId, madeAt } : null);
+  }
+
+  return {
+    options,
+    look,
+    place: () => place,
+    /** Gives a promise only when it has to look again. */
+    moveTo(next: LatLon) {
+      place = next;
+      return lookedFrom && stepM(lookedFrom, next) < LOOK_AGAIN_AFTER_M ? undefined : look();
+    },
+    async choose(track: Track | null) {
+      await remember(track?.id);
+      await look();
+    },
+  };
+}
+
+export type TrackFinder = ReturnType<typeof createTrackFinder>;

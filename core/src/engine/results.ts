@@ -1,0 +1,70 @@
+import { isEqual } from 'es-toolkit';
+import { listDriverChanges, listStops } from '../race/judgeStops.ts';
+import { rulesAt } from '../race/sessionRules.ts';
+import { editedStops } from '../race/stops/edits.ts';
+import { stopsMade, type PitStop, type Sighting } from '../race/stops/stop.ts';
+import type { DriverChange } from '../timing/laps/edits.ts';
+import { judgeLaps } from '../timing/laps/judge.ts';
+import type { Lap } from '../timing/laps/lap.ts';
+import type { TimedSession } from '../timing/laps/stored.ts';
+import type { MeasuredLaps } from '../timing/survey/lapFinder.ts';
+import type { SessionEntries } from './sessionEntries.ts';
+
+/** What the samples show. */
+export interface Measured extends MeasuredLaps {
+  sightings: readonly Sighting[];
+}
+
+/** What is derived from a session's samples and entries. It can be judged again without the samples. */
+export interface Results extends TimedSession {
+  sightings: readonly Sighting[];
+  stops: readonly PitStop[];
+  changes: readonly DriverChange[];
+}
+
+/** A session, but for its samples. */
+export interface SessionRecord {
+  entries: SessionEntries;
+  results: Results;
+}
+
+/** Applies what people said to what was measured. Whatever is as it was `before` stays the same object. */
+export function judgeSession(
+  measured: Measured,
+  entries: SessionEntries,
+  before?: Pick<Results, 'laps' | 'stops'>,
+): Results {
+  const { timedTrack, sightings } = measured;
+  const edited = editedStops(sightings, entries.stopEdits);
+  const stops = listStops(edited, measured, entries.rules);
+  const changes = listDriverChanges(edited, entries.driverChanges, entries.rules);
+  const laps = judgeLaps(measured.laps, {
+    track: timedTrack?.track,
+    changes,
+    edits: entries.lapEdits,
+    pitVisits: stopsMade(stops),
+    conePenaltyMs: 1000 * rulesAt(entries.rules).conePenaltyS,
+  });
+  return {
+    timedTrack,
+    sightings,
+    changes,
+    laps: keepingUnchanged(laps, before?.laps, isSameLap),
+    stops: keepingUnchanged(stops, before?.stops, isEqual),
+  };
+}
+
+function keepingUnchanged<T>(items: T[], before: readonly T[] = [], isSame: (one: T, other: T) => boolean) {
+  const kept = items.map((item, index) =>
+    index < before.length && isSame(item, before[index]) ? before[index] : item,
+  );
+  return kept.length === before.length && kept.every((item, index) => item === before[index]) ? before : kept;
+}
+
+const VERDICTS = ['isBest', 'driver', 'driverId', 'excluded', 'cones', 'penaltyMs', 'didNotFinish'] as const;
+
+/** Quick enough to ask of 2,000 laps on the line. A lap that was measured again has a new `sectorMs`. */
+const isSameLap = (lap: Lap, before: Lap) =>
+  lap.sectorMs === before.sectorMs &&
+  lap.tags.join() === before.tags.join() &&
+  VERDICTS.every((key) => lap[key] === before[key]);

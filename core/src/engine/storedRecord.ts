@@ -1,0 +1,75 @@
+import { difference, differenceBy, minBy } from 'es-toolkit';
+import type { Database } from '../database/database.ts';
+import type { Collection } from '../database/documents.ts';
+import { sessionSightings, sessionStops } from '../race/stops/stop.ts';
+import type { Storage } from '../storage/storage.ts';
+import { scoredMs } from '../timing/laps/lap.ts';
+import { loadTiming, sessionLaps, sessionTrack, type TimedSession } from '../timing/laps/stored.ts';
+import { trackTitle } from '../tracks/track.ts';
+import { judgeSession, type Results, type SessionRecord } from './results.ts';
+import { sessionEntriesOf } from './sessionEntries.ts';
+
+/** Changes of driver are not stored: the laps show them. */
+export type StoredResults = Omit<Results, 'changes'>;
+
+export const RESULT_COLLECTIONS: Collection<unknown>[] = [sessionTrack, sessionLaps, sessionSightings, sessionStops];
+
+export async function loadResults(
+  { documents }: Pick<Storage, 'documents'>,
+  sessionId: string,
+): Promise<StoredResults> {
+  const [timed, sightings, stops] = await Promise.all([
+    loadTiming(documents, sessionId),
+    documents.of(sessionSightings, sessionId).all(),
+    documents.of(sessionStops, sessionId).all(),
+  ]);
+  return { ...timed, sightings, stops };
+}
+
+export async function loadRecord(
+  storage: Pick<Storage, 'documents' | 'entries'>,
+  sessionId: string,
+): Promise<SessionRecord & { stored: StoredResults }> {
+  const [stored, rows] = await Promise.all([loadResults(storage, sessionId), storage.entries.all(sessionId)]);
+  const entries = sessionEntriesOf(rows);
+  return { entries, results: judgeSession(stored, entries, stored), stored };
+}
+
+/** What the list of sessions shows. */
+function summaryOf({ timedTrack, laps }: TimedSession) {
+  const best = minBy(
+    laps.filter(({ isBest }) => isBest),
+    scoredMs,
+  );
+  return {
+    trackId: timedTrack?.track.id ?? null,
+    trackName: timedTrack && trackTitle(timedTrack.track),
+    lapCount: laps.length,
+    bestLapMs: best ? scoredMs(best) : null,
+  };
+}
+
+export const NO_RESULTS: StoredResults = { timedTrack: null, laps: [], sightings: [], stops: [] };
+
+/** Writes only what differs from `stored`, which is what is on disk. Part of a transaction that stores the entries too. */
+export async function saveResults(
+  { documents, sessions }: Storage,
+  within: Database,
+  sessionId: string,
+  { results, stored }: { results: StoredResults; stored: StoredResults },
+) {
+  async function update<T>(collection: Collection<T>, now: readonly T[], before: readonly T[]) {
+    const shelf = documents.of(collection, sessionId, within);
+    const changed = difference(now, before);
+    if (differenceBy(before, now, collection.idOf).length > 0) await shelf.replaceAll(now);
+    else if (changed.length > 0) await shelf.put(...changed);
+  }
+  const trackOf = ({ timedTrack }: StoredResults) => (timedTrack ? [timedTrack] : []);
+
+  await update(sessionSightings, results.sightings, stored.sightings);
+  await update(sessionStops, results.stops, stored.stops);
+  if (results.timedTrack === stored.timedTrack && results.laps === stored.laps) return;
+  await update(sessionTrack, trackOf(results), trackOf(stored));
+  await update(sessionLaps, results.laps, stored.laps);
+  await sessions.update(sessionId, summaryOf(results), within);
+}

@@ -1,0 +1,55 @@
+import { compact, uniq, uniqBy } from 'es-toolkit';
+import { z } from 'zod';
+import { defineCarSetting, defineList, type Preferences } from '../database/preferences.ts';
+
+export const driverSchema = z.object({ id: z.string(), name: z.string() });
+
+/** A session holds both fields, so that it reads the same in a garage that has never heard of its drivers. */
+export type Driver = z.infer<typeof driverSchema>;
+
+export const MOST_DRIVERS = 20;
+
+/** Everybody who has been named. */
+export const driversPreference = defineList('drivers', z.array(driverSchema), ({ id }) => id);
+
+/** Both hold ids: the driving order, and who is in the car. A new session starts with them. */
+export const driverOrderPreference = defineCarSetting('driverOrder', z.array(z.string()), []);
+export const seatedDriverPreference = defineCarSetting('seatedDriver', z.string().nullable(), null);
+
+const tidied = (name: string) => name.normalize().trim().replace(/\s+/g, ' ');
+const folded = (name: string) => tidied(name).toLowerCase();
+
+const driverWithId = (preferences: Preferences, id: string | null) =>
+  preferences.get(driversPreference).find((driver) => driver.id === id);
+
+/** "ana" is Ana. A newcomer's id comes from their name, so that two devices that meet them apart agree on who it is. */
+export function driverNamed(preferences: Preferences, name: string): Driver {
+  const known = preferences.get(driversPreference).find((driver) => folded(driver.name) === folded(name));
+  return known ?? { id: folded(name), name: tidied(name) };
+}
+
+export const driverOrder = (preferences: Preferences): Driver[] =>
+  compact(preferences.get(driverOrderPreference).map((id) => driverWithId(preferences, id)));
+
+export const seatedDriver = (preferences: Preferences): Driver | null =>
+  driverWithId(preferences, preferences.get(seatedDriverPreference)) ?? null;
+
+export async function setDriverOrder(preferences: Preferences, names: readonly string[]) {
+  const order = driverOrder(preferences);
+  // Somebody who is put on the list afresh is spelled as typed, which is how a slip in a name is put right.
+  const drivers = names
+    .map((name) => ({ ...driverNamed(preferences, name), name: tidied(name) }))
+    .map((driver) => order.find(({ id }) => id === driver.id) ?? driver);
+  const everybody = uniqBy([...drivers, ...preferences.get(driversPreference)], ({ id }) => id);
+  await Promise.all([
+    preferences.set(driversPreference, everybody),
+    preferences.set(driverOrderPreference, uniq(drivers.map(({ id }) => id)).slice(-MOST_DRIVERS)),
+  ]);
+}
+
+/** Puts a newcomer at the end of the order, so that they can be picked next time. */
+export async function rememberDriver(preferences: Preferences, driver: Driver | null | undefined) {
+  const order = driverOrder(preferences);
+  if (!driver || order.some(({ id }) => id === driver.id)) return;
+  await setDriverOrder(preferences, [...order.map(({ name }) => name), driver.name]);
+}

@@ -1,0 +1,37 @@
+import { sortBy } from 'es-toolkit';
+import { z } from 'zod';
+import { defineEntries } from '../database/entry.ts';
+import type { DriverChange } from '../timing/laps/edits.ts';
+import type { Lap } from '../timing/laps/lap.ts';
+import { raceClockSchema, type RaceClock } from './raceStatus.ts';
+import type { RuleChange } from './sessionRules.ts';
+import { litresSchema, type PitStop } from './stops/stop.ts';
+
+const dipSchema = z.object({ atMs: z.number(), litres: litresSchema });
+
+/** The crew's word on what the tank holds. */
+export type Dip = z.infer<typeof dipSchema>;
+
+/** Per session. */
+export const fuelDips = defineEntries('fuelDips', dipSchema, ({ atMs }) => String(atMs));
+export const raceClock = defineEntries('raceClock', raceClockSchema, () => 'race');
+
+/** What stints and fuel are worked out from. Lists are in time order. */
+export interface RaceEvents {
+  stops: readonly PitStop[];
+  /** The laps get their drivers from the same list, so laps and stints cannot disagree on who drove. */
+  changes: readonly DriverChange[];
+  dips: readonly Dip[];
+  race: RaceClock | null;
+}
+
+/** The race's share of a session's record. */
+export interface RaceRecord {
+  entries: { rules: readonly RuleChange[]; fuelDips: readonly Dip[]; raceClock: readonly RaceClock[] };
+  results: Pick<RaceEvents, 'stops' | 'changes'> & { laps: readonly Lap[] };
+}
+
+export function raceEventsOf({ entries, results }: RaceRecord): RaceEvents {
+  const [race = null] = entries.raceClock;
+  return { stops: results.stops, changes: results.changes, dips: sortBy(entries.fuelDips, ['atMs']), race };
+}

@@ -1,0 +1,64 @@
+import { isEqual, pickBy } from 'es-toolkit';
+import type { Faults } from '../base/faults.ts';
+import { memoizeLast } from '../base/memoizeLast.ts';
+import type { Speech } from '../base/ports.ts';
+import { watched, type Watched } from '../base/watched.ts';
+import type { Readings } from '../channels/readings.ts';
+import type { Sample } from '../channels/sample.ts';
+import type { SampleReader, SessionStart } from '../sessions/session.ts';
+import type { Feed } from '../sources/feed.ts';
+import { assessRace, type RaceFacts } from './assess.ts';
+import { callsOf } from './calls.ts';
+import { createFuelLog } from './fuel/fuelLog.ts';
+import { publishClocks, publishOutlook } from './raceReadings.ts';
+import { NO_RACE, type RaceState } from './raceStatus.ts';
+
+interface Needs {
+  faults: Faults;
+  sessions: SampleReader;
+  readings: Readings;
+  speech?: Speech;
+  feed: Pick<Feed, 'nowMs'>;
+  facts: Watched<RaceFacts>;
+}
+
+const CLOCKS_EVERY_MS = 100;
+const OUTLOOK_EVERY_MS = 10_000;
+
+/** Shows and speaks the pit timer, stints, race clock and fuel of the session being recorded. */
+export function createRaceBoard({ faults, sessions, readings, speech, feed, facts }: Needs) {
+  const state = watched(NO_RACE);
+  const fuelLogOf = memoizeLast((session: SessionStart | undefined) => createFuelLog(session?.startMs ?? 0));
+  const fuelLog = () => fuelLogOf(facts.get().drive?.session);
+  let shownMs = feed.nowMs();
+  let assessedMs = shownMs;
+
+  function assess() {
+    assessedMs = feed.nowMs();
+    const next = assessRace(facts.get(), fuelLog(), assessedMs);
+    publishOutlook(readings, next);
+    publishClocks(readings, next, assessedMs);
+    state.patch(pickBy(next, (value, key) => !isEqual(value, state.get()[key])));
+  }
+
+  function tick(nowMs: number) {
+    if (nowMs - shownMs < CLOCKS_EVERY_MS) return;
+    if (nowMs - assessedMs >= OUTLOOK_EVERY_MS) assess();
+    publishClocks(readings, state.get(), nowMs);
+    const due = callsOf(state.get(), facts.get().rules.race).findLast(({ atMs }) => shownMs < atMs && atMs <= nowMs);
+    if (due) speech?.say(due.words);
+    shownMs = nowMs;
+  }
+
+  function take(sample: Sample) {
+    if (!facts.get().drive) return;
+    fuelLog().take(sample);
+    // Samples drive the clocks as well as ticks, since a phone may stop timers in the background.
+    tick(sample.tMs);
+  }
+
+  const resumed = facts.get().drive?.session;
+  if (resumed) fuelLog().read(sessions, resumed.id).then(assess, faults.in('reading the fuel used'));
+  assess();
+  return { state: state as Watched<RaceState>, take, tick, stop: facts.subscribe(assess) };
+}

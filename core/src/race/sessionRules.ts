@@ -1,0 +1,52 @@
+import { sortBy } from 'es-toolkit';
+import { z } from 'zod';
+import { defineEntries, entering, fieldByField } from '../database/entry.ts';
+import type { Preferences } from '../database/preferences.ts';
+import { driverOrder, driverSchema } from '../garage/drivers.ts';
+import { conePenaltyPreference } from '../timing/preferences.ts';
+import { pitRulesPreference, racePreference } from './rules.ts';
+
+const sessionRulesSchema = z.object({
+  pit: pitRulesPreference.schema,
+  race: racePreference.schema,
+  conePenaltyS: conePenaltyPreference.schema,
+  driverOrder: z.array(driverSchema),
+});
+
+/** The settings that a session ran under. It keeps them, whatever becomes of today's. */
+export type SessionRules = z.infer<typeof sessionRulesSchema>;
+
+const ruleChangeSchema = sessionRulesSchema.partial().extend({ atMs: z.number() });
+
+/** One field, from this moment on. Those that a session starts with are at 0. */
+export type RuleChange = z.infer<typeof ruleChangeSchema>;
+
+export const ruleChanges = defineEntries(
+  'rules',
+  ruleChangeSchema,
+  ({ atMs, ...field }) => `${atMs} ${Object.keys(field)}`,
+);
+
+const USUAL_RULES: SessionRules = {
+  pit: pitRulesPreference.initial,
+  race: racePreference.initial,
+  conePenaltyS: conePenaltyPreference.initial,
+  driverOrder: [],
+};
+
+/** Without a moment, the latest. */
+export const rulesAt = (changes: readonly RuleChange[], whenMs = Infinity): SessionRules =>
+  sortBy(changes, ['atMs']).reduce(
+    (rules, { atMs, ...field }) => (atMs <= whenMs ? { ...rules, ...field } : rules),
+    USUAL_RULES,
+  );
+
+export const todaysRules = (preferences: Preferences): SessionRules => ({
+  pit: preferences.get(pitRulesPreference),
+  race: preferences.get(racePreference),
+  conePenaltyS: preferences.get(conePenaltyPreference),
+  driverOrder: driverOrder(preferences),
+});
+
+export const enteringRules = (atMs: number, rules: Partial<SessionRules>) =>
+  fieldByField(rules).map((field) => entering(ruleChanges, { atMs, ...field }));

@@ -1,0 +1,82 @@
+import type { Clock } from '../../base/clock.ts';
+import type { Faults } from '../../base/faults.ts';
+import { watched, type Watched } from '../../base/watched.ts';
+import type { Preferences } from '../../database/preferences.ts';
+import type { Session } from '../../sessions/session.ts';
+import type { Fix } from '../fixes/fix.ts';
+import { readLapFixes } from '../fixes/fixReader.ts';
+import { courseOf } from '../laps/lap.ts';
+import { pinnedLapPreference, referenceScopePreference } from '../preferences.ts';
+import {
+  findBestLap,
+  findPinnedLap,
+  type FoundLap,
+  type ReferenceSearch,
+  type TimingStorage,
+} from './storedReference.ts';
+
+/** Enough for the reference, and for the laps that show the racing line. */
+const ANSWERS_KEPT = 6;
+
+type EarlierLaps = { pinned?: FoundLap; best?: FoundLap };
+
+/** What is on disk, for the engine, which never waits. An answer is undefined until it has been read. */
+export interface History {
+  /** Changes when it is worth asking again. */
+  version: Watched<number>;
+  /** From any session but this one. */
+  earlierLaps(search: ReferenceSearch, sessionId: string | undefined): EarlierLaps | undefined;
+  fixesOf(sessionId: string, lap: { startMs: number; endMs: number }): Fix[] | undefined;
+  /** A session has changed, or the choice of reference. */
+  forgetEarlierLaps(): void;
+}
+
+type Needs = TimingStorage & { clock: Clock; faults: Faults; preferences: Preferences };
+
+/** Laps are read back from their samples, so a reference survives restarts, and goes with its lap or its session. */
+export function createHistory(needs: Needs): History {
+  const { sessions, preferences, clock, faults } = needs;
+  const version = watched(0);
+  const announce = () => version.set(version.get() + 1);
+  const searches = new Map<string, { answer?: EarlierLaps }>();
+  const lapFixes = new Map<string, { answer?: Fix[] }>();
+
+  function answerTo<T>(asked: Map<string, { answer?: T }>, question: unknown[], read: () => Promise<T>) {
+    const key = JSON.stringify(question);
+    if (asked.has(key)) return asked.get(key)!.answer;
+    if (asked.size >= ANSWERS_KEPT) asked.delete([...asked.keys()][0]);
+    const slot: { answer?: T } = {};
+    asked.set(key, slot);
+    read().then((answer) => {
+      slot.answer = answer;
+      announce();
+    }, faults.in('reading earlier laps'));
+    return undefined;
+  }
+
+  async function findEarlier(search: ReferenceSearch, exceptId: string | undefined): Promise<EarlierLaps> {
+    const [scope, pin] = [preferences.get(referenceScopePreference), preferences.get(pinnedLapPreference)];
+    const midnightMs = new Date(clock.utcMs()).setHours(0, 0, 0, 0);
+    const isInScope = ({ id, startedUtcMs, startMs, endMs }: Session) =>
+      id !== exceptId && (scope === 'allTime' || (scope === 'day' && startedUtcMs + endMs - startMs >= midnightMs));
+    const pinned = pin ? await findPinnedLap(needs, search, pin) : undefined;
+    return pinned ? { pinned } : { best: await findBestLap(needs, search, (await sessions.list()).filter(isInScope)) };
+  }
+
+  return {
+    version,
+    earlierLaps(search, sessionId) {
+      const { startFinish, finish, lengthM } = search.timedTrack.track;
+      // The outline is refined over the first laps, which is no reason to search again.
+      const layout = [startFinish, finish, Math.round((lengthM ?? 0) / 200)];
+      const question = [layout, courseOf(search.course), search.driverId, sessionId];
+      return answerTo(searches, question, () => findEarlier(search, sessionId));
+    },
+    fixesOf: (sessionId, lap) =>
+      answerTo(lapFixes, [sessionId, lap.startMs, lap.endMs], () => readLapFixes(sessions, sessionId, lap)),
+    forgetEarlierLaps() {
+      searches.clear();
+      announce();
+    },
+  };
+}
