@@ -42,6 +42,18 @@ test('with hairpin legs 12 m apart and 2 m of drift, the match never takes the o
   expect(worstOf(deltas)).toBeLessThan(400);
 });
 
+test('nor does it once drift has put the car nearer to that leg than to its own', () => {
+  // From the end of the first and fastest lap, the position slides 8 m north.
+  const rows = ovalDrive([40, 41, 41, 41], { radiusM: 6 }).map((row) => {
+    const { x, y } = FIELD.toPoint(row);
+    return { ...row, ...FIELD.toLatLon({ x, y: y + Math.min(8, Math.max(0, row.tMs - 45_000) / 5000) }) };
+  });
+  const deltas = replayRows(rows, OVAL_LINES).shown.flatMap(({ lap, deltaMs }) => (lap === 4 ? deltaMs : []));
+  // The second is lost evenly, over 410 fixes.
+  expect(deltas).toHaveLength(410);
+  expect(worstOf(deltas.map((deltaMs, fix) => deltaMs - (1000 * fix) / 410))).toBeLessThan(400);
+});
+
 test('there is no delta without a reference, without a 3D fix, or away from the reference', () => {
   const detour = [[100, 0, 32], [150, -150, 32], [190, 0, 32], ...ovalLap(40)];
   const rows = ovalDrive([40, 40, detour]).map((row) => ({ ...row, quality: row.tMs === 60_000 ? 1 : 2 }));
