@@ -6,7 +6,7 @@ import type { FuelFacts } from './facts.ts';
 
 /** A car that stood for less took no fuel. */
 const FUELLING_MS = 10_000;
-/** Two laps, less what the pit lane may leave out. */
+/** Two, counted roughly. */
 const FEWEST_LAPS = 1.8;
 const SPELLS_AVERAGED = 3;
 /** Laps under yellow count too, and use less. */

@@ -1,4 +1,4 @@
-/** Stops that the tracker is told of, and did not see begin or saw otherwise. */
+/** Stops that the tracker is told of: started or corrected by the crew, or left running when the app was killed. */
 import { STANDING_BELOW_MPS } from '../../timing/fixes/fix.ts';
 import type { Sighting } from '../stops/stop.ts';
 import type { Moment } from './moment.ts';

@@ -7,11 +7,18 @@ import { placed } from './detour.ts';
 import { endedAtPitExit, endedByDrivingOn, endedByParking, haltedAgain, isOnItsWayOut, isOver } from './ending.ts';
 import type { Evidence } from './evidence.ts';
 import { Lookout } from './lookout.ts';
-import { isMove, isSilence, SILENT_AFTER_MS, Speedometer, type Moment } from './moment.ts';
+import { isMove, isSilence, Speedometer, type Moment } from './moment.ts';
 import { moved } from './motion.ts';
 import { measured, stepPassage, type Passage } from './passage.ts';
 import { laneDriven, PIT_LINE_REACH_M, type LearnedLane, type PitLane } from './pitLane.ts';
-import { confirmedByHalt, confirmedByLane, isBeyondDoubt, isDisproved, SHORTEST_HALT_MS } from './proof.ts';
+import {
+  confirmedByHalt,
+  confirmedByLane,
+  haltedUnheard,
+  hasStoodLongEnough,
+  isBeyondDoubt,
+  isDisproved,
+} from './proof.ts';
 import { thinned } from './racingLine.ts';
 import { FASTEST_LANE_MPS, RecentDrive } from './recentDrive.ts';
 import { hasBecomeStop, isSlow, mayBeCorner, outlastsSilence, slowSpellBetween, wasTooShort } from './slowSpell.ts';
@@ -156,9 +163,8 @@ export class PitTracker {
     this.visit &&= placed(this.visit, look);
   }
 
-  /** A car that has stood, and is rolling when it is heard again, made its halt with the logger off. */
   private afterSilence(visit: Visit, lastHeard: Moment): Visit | undefined {
-    if (visit.halt.phase === 'none' && visit.stationaryMs > SILENT_AFTER_MS) return this.afterHalt(visit, lastHeard);
+    if (haltedUnheard(visit)) return this.afterHalt(visit, lastHeard);
     return outlastsSilence(visit) ? visit : undefined;
   }
 
@@ -170,7 +176,7 @@ export class PitTracker {
   private reviewed(before: Visit, nowMs: number): Visit {
     const { halt } = before;
     const { latest } = this.speedometer;
-    const isHaltDue = latest && halt.phase === 'fresh' && nowMs - halt.sinceMs >= SHORTEST_HALT_MS;
+    const isHaltDue = latest && halt.phase === 'fresh' && hasStoodLongEnough(halt.sinceMs, nowMs);
     const visit = isHaltDue ? this.afterHalt({ ...before, halt: { ...halt, phase: 'judged' } }, latest) : before;
     return visit.kind === 'slowSpell' && hasBecomeStop(visit, nowMs, this.circuit) ? { ...visit, kind: 'stop' } : visit;
   }
@@ -191,18 +197,19 @@ export class PitTracker {
     if (visit.proof) this.passage = undefined;
     if (wasTooShort(visit, this.rules)) return this.list.withdraw(visit);
     this.list.show(visit);
-    if (isListed(visit) && visit.end.by !== 'parking') this.learnFrom(visit);
+    if (!isListed(visit) || visit.end.by === 'parking') return;
+
+    const path = thinned(this.drive.between(visit.startMs, visit.end.atMs));
+    if (visit.proof === 'halt') this.learnLane(visit, path);
+    else if (mayBeCorner(visit) && this.venue.laps.length === 0) this.list.notePossibleCorner(visit.id, path);
   }
 
-  /** A stop with a halt in the pits teaches the lane, unless that has been learned and the car left by its exit. */
-  private learnFrom(stop: EndedVisit) {
+  /** A lane that has been learned is learned again only from a stop that did not end at its exit. */
+  private learnLane(stop: EndedVisit, path: readonly Fix[]) {
     const { venue, circuit } = this;
-    const path = thinned(this.drive.between(stop.startMs, stop.end.atMs));
-    if (mayBeCorner(stop) && path.length > 0 && venue.laps.length === 0) this.list.notePossibleCorner(stop.id, path);
-
-    const isFamiliar = venue.learned !== undefined && stop.end.by === 'pitExit';
-    const lane = stop.proof === 'halt' && !isFamiliar ? laneDriven(path) : undefined;
-    if (!lane || !circuit) return;
+    if (!circuit || (venue.learned && stop.end.by === 'pitExit')) return;
+    const lane = laneDriven(path);
+    if (!lane) return;
     const learned = { ...lane, trackId: circuit.track.id, stopId: stop.id };
     this.setVenue({ ...venue, learned });
     this.listener.onLearned?.(learned);

@@ -5,6 +5,7 @@ import type { Fix } from '../../timing/fixes/fix.ts';
 import { stepM } from '../../tracks/geo.ts';
 import { withAllowance } from './allowance.ts';
 import type { Evidence } from './evidence.ts';
+import { SILENT_AFTER_MS } from './moment.ts';
 import type { Passage } from './passage.ts';
 import { ASIDE_M, CLEAR_OF_CIRCUIT_M, ON_CIRCUIT_M } from './racingLine.ts';
 import { edgeMs } from './recentDrive.ts';
@@ -16,7 +17,7 @@ const IN_LANE_AFTER_M = { clear: 50, aside: 125 };
 const DRIVE_THROUGH_SHARE = 0.4;
 
 /** A shorter halt proves nothing. */
-export const SHORTEST_HALT_MS = 1000;
+const SHORTEST_HALT_MS = 1000;
 /** A car that pulls over or spins is off the road for less. */
 const LANE_DRIVE_M = 60;
 const LANE_DRIVE_MS = 6000;
@@ -40,6 +41,11 @@ export function isDisproved({ proof }: Visit, passage: Passage | undefined, at: 
   if (proof !== 'lane' || !passage) return false;
   return passage.asideM < DRIVE_THROUGH_SHARE * (at.odometerM - passage.entry.odometerM);
 }
+
+export const hasStoodLongEnough = (sinceMs: number, nowMs: number) => nowMs - sinceMs >= SHORTEST_HALT_MS;
+
+/** Asked after a silence: a car that has stood, and is rolling again, made its halt with the logger off. */
+export const haltedUnheard = ({ halt, stationaryMs }: Visit) => halt.phase === 'none' && stationaryMs > SILENT_AFTER_MS;
 
 /** Without position, any halt confirms a stop. With position but no known circuit, none does. */
 export function confirmedByHalt(visit: Visit, halt: Fix | undefined, evidence: Evidence): Visit {

@@ -35,7 +35,7 @@ export class StopList {
   }
 
   notePossibleCorner(id: string, path: readonly Fix[]) {
-    this.possibleCorners.push({ id, path });
+    if (path.length > 0) this.possibleCorners.push({ id, path });
   }
 
   /** `line` must come from laps, which tell how slow each corner is. */
