@@ -37,7 +37,7 @@ const LAYERS = {
   'core/src/engine': ['editing', 'live'],
   'app/src': [
     'platform',
-    'connection',
+    'links',
     'phone',
     'state',
     'ui',

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { Linking, Platform } from 'react-native';
-import { bleTransport } from './connection/adapters/ble';
+import { bleTransport } from './links/adapters/ble';
 import { FEATURES } from './shell/features';
 import { press, renderApp, wait } from './testing/renderApp';
 

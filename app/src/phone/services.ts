@@ -4,7 +4,7 @@ import * as battery from 'expo-battery';
 import * as location from 'expo-location';
 import * as network from 'expo-network';
 import TcpSocket from 'react-native-tcp-socket';
-import { tcpPipe } from '../connection/adapters/tcpPipe';
+import { tcpPipe } from '../links/adapters/tcpPipe';
 import { deviceServices, type Heat } from './deviceServices';
 import { phoneLocator } from './phoneLocator';
 

@@ -1,6 +1,6 @@
 import { analysisServices } from '../analysis/services';
 import { backgroundServices } from '../background/services';
-import { connectionServices } from '../connection/services';
+import { connectionServices } from '../links/services';
 import { logsServices } from '../logs/services';
 import { phoneServices } from '../phone/services';
 import type { Services } from '../platform/ports/services';

@@ -1,4 +1,4 @@
-import type { BleRadio } from '@rtd/app/src/connection/adapters/ble';
+import type { BleRadio } from '@rtd/app/src/links/adapters/ble';
 import { createListeners } from '@rtd/core/base/listeners';
 import type { Link } from '@rtd/core/links/transport';
 import { fromByteArray, toByteArray } from 'base64-js';

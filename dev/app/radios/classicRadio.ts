@@ -1,4 +1,4 @@
-import type { ClassicRadio } from '@rtd/app/src/connection/adapters/classic';
+import type { ClassicRadio } from '@rtd/app/src/links/adapters/classic';
 import { createListeners } from '@rtd/core/base/listeners';
 import type { Link } from '@rtd/core/links/transport';
 import { toByteArray } from 'base64-js';

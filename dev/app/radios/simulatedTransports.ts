@@ -1,6 +1,6 @@
-import { bleTransport } from '@rtd/app/src/connection/adapters/ble';
-import { classicTransport } from '@rtd/app/src/connection/adapters/classic';
-import { wifiTransport } from '@rtd/app/src/connection/adapters/wifi';
+import { bleTransport } from '@rtd/app/src/links/adapters/ble';
+import { classicTransport } from '@rtd/app/src/links/adapters/classic';
+import { wifiTransport } from '@rtd/app/src/links/adapters/wifi';
 import type { Clock } from '@rtd/core/base/clock';
 import { simulatedBleRadio } from './bleRadio';
 import { simulatedClassicRadio } from './classicRadio';

@@ -1,5 +1,5 @@
-import type { TcpSockets } from '@rtd/app/src/connection/adapters/tcpPipe';
-import type { Datagrams } from '@rtd/app/src/connection/adapters/wifi';
+import type { TcpSockets } from '@rtd/app/src/links/adapters/tcpPipe';
+import type { Datagrams } from '@rtd/app/src/links/adapters/wifi';
 import { LOGGER_PORT, USUAL_ADDRESS } from '@rtd/core/logger/address';
 import { hearDevices, type Paddock } from './paddock';
 
