@@ -42,7 +42,7 @@ export function raceReport(session: { startMs: number; endMs: number }, record: 
   const startMs = laps[0]?.startMs - session.startMs > LONGEST_WAIT_MS ? laps[0].startMs : session.startMs;
   const stints = stintsOf({ ...session, startMs }, events).map((stint) => {
     const driven = lapsIn(stint, laps);
-    const measured = byFlow(log, driven) ?? byLevel(log, driven, tankL ?? NaN);
+    const measured = byFlow(log, driven) ?? byLevel(log, driven, tankL);
     return { ...stint, ...paceOn(driven), fuelPerLapL: measured?.perLap ?? refilledL(stint, stops) / driven.length };
   });
   const drivers = uniq([...stints, ...laps].map(({ driver }) => driver)).map((driver) => {

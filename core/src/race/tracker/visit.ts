@@ -1,8 +1,6 @@
 import { newId } from '../../base/ids.ts';
 import type { Sighting } from '../stops/stop.ts';
 
-export { SILENT_AFTER_MS } from './moment.ts';
-
 /** A slow spell, from its first moment until the car is racing again. It may turn out to be a stop. */
 export type Visit = Readonly<{
   id: string;
