@@ -4,12 +4,12 @@ import { startPodiumStandIn } from '@rtd/dev/podium/standIn';
 import { range } from 'es-toolkit';
 import { expect, onTestFinished, test } from 'vitest';
 import { channel } from './support/testCar.ts';
-import { CHANNELS, loggerWith, streamingCar, until } from './wall/testing/streamingCar.ts';
+import { CHANNELS, loggerWith, networkedCar, until } from './wall/testing/networkedCar.ts';
 
 const MINUTE_MS = 60_000;
 
 async function streamTo(openPodium, key = 'KEY') {
-  const car = await streamingCar({ openPodium });
+  const car = await networkedCar({ openPodium });
   let refusals = 0;
   car.podium.onKeyRefused(() => refusals++);
   car.connection.state.patch({ logger: loggerWith() });
@@ -50,7 +50,7 @@ async function scriptedPodium(script = {}) {
   return { car, podium };
 }
 
-test('nothing is dialled until streaming is switched on', async () => {
+test('nothing is dialled until Podium is switched on', async () => {
   const { car, podium } = await scriptedPodium();
   await car.drive(5000);
   expect([car.phase(), podium.dialledMs]).toEqual(['off', []]);
@@ -204,7 +204,7 @@ test('an alert is answered on the link that it came by, and no other command is 
   expect(car.toLogger).toEqual([{ alertmsgAck: { id: 3 } }, { alertmsgReply: { priority: 1, message: 'OK' } }]);
 });
 
-test('over TCP, the stand-in takes any key but "bad", which turns streaming off', async () => {
+test('over TCP, the stand-in takes any key but "bad", which turns Podium off', async () => {
   const lines = [];
   const standIn = await startPodiumStandIn({ onLine: (line, key) => lines.push({ ...line, key }) });
   onTestFinished(standIn.stop);

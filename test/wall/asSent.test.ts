@@ -1,6 +1,6 @@
 import { correctionsPreference } from '@rtd/core/channels/corrections';
 import { expect, test } from 'vitest';
-import { CHANNELS } from './testing/streamingCar.ts';
+import { CHANNELS } from './testing/networkedCar.ts';
 import { joinedCar, serverFor, wallOf } from './testing/team.ts';
 
 test("the server gets samples as they were sent, live and back-filled, whatever the car's corrections", async () => {

@@ -12,10 +12,10 @@ import { simulatedTransports } from '../../dev/app/radios/simulatedTransports.ts
 import { testClock } from '../support/testClock.ts';
 import { paddockOf } from '../support/testPaddock.ts';
 import { JOIN_CODE } from '../support/testServer.ts';
-import { until } from './testing/streamingCar.ts';
+import { until } from './testing/networkedCar.ts';
 import { serverFor, wallOf } from './testing/team.ts';
 
-test('with the logger switched on 20 minutes after the app, recording and both streams begin with no touch', async () => {
+test('with the logger switched on 20 minutes after the app, recording, the pit wall and Podium begin with no touch', async () => {
   const [clock, sql, server, frames] = [testClock(), nodeSqlite(), await serverFor(), []];
   const podium = await startPodiumStandIn({ onLine: ({ s }) => s.d && frames.push(s) });
   onTestFinished(podium.stop);

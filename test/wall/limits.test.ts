@@ -5,7 +5,7 @@ import { range } from 'es-toolkit';
 import { expect, test } from 'vitest';
 import { channel } from '../support/testCar.ts';
 import { bareSocket, BATCH, join, newTeam, request, RUN, samplesAt } from './testing/bareClient.ts';
-import { until } from './testing/streamingCar.ts';
+import { until } from './testing/networkedCar.ts';
 import { serverFor } from './testing/team.ts';
 
 const TOO_BIG = 1009;

@@ -2,7 +2,7 @@ import { CLOSE_CODES } from '@rtd/core/wall/wire/socket';
 import { expect, onTestFinished, test } from 'vitest';
 import { JOIN_CODE } from '../support/testServer.ts';
 import { bareSocket, BATCH, join, newTeam, request, RUN, samplesAt } from './testing/bareClient.ts';
-import { until } from './testing/streamingCar.ts';
+import { until } from './testing/networkedCar.ts';
 import { joinedCar, passOf, serverFor, wallOf, wallOn } from './testing/team.ts';
 
 const PIT_NOW = { kind: 'message', text: 'Pit now' };

@@ -5,7 +5,7 @@ import { range } from 'es-toolkit';
 import { expect, onTestFinished, test } from 'vitest';
 import { channel } from '../support/testCar.ts';
 import { JOIN_CODE } from '../support/testServer.ts';
-import { CHANNELS, until } from './testing/streamingCar.ts';
+import { CHANNELS, until } from './testing/networkedCar.ts';
 import {
   carWithSignal,
   expectServerToMatch,
@@ -152,7 +152,7 @@ test('a server restart and dropped database connections in mid-race lose nothing
   expect(await expectServerToMatch(car)).toEqual([sent]);
 });
 
-test('shared moments, changed layouts, a lead-in and a session that ended offline all arrive exactly', async () => {
+test('shared moments, changed channel lists, a lead-in and a session that ended offline all arrive exactly', async () => {
   const car = await joinedCar(await serverFor());
   const wide = [...CHANNELS, ...range(316).map((index) => channel(`Zone\u0000${index} °`))];
   await car.driveLive(3000, { speed: 0 });
@@ -186,7 +186,7 @@ test('a span is read back exactly, with only the channels asked for', async () =
   expect(await rowsOf(archive.reader, id, { fromMs: 9000 })).toEqual([]);
 });
 
-test('samples keep streaming while the phone’s timers are stopped', async () => {
+test('samples keep reaching the wall while the phone’s timers are stopped', async () => {
   const car = await joinedCar(await serverFor());
   const wall = await wallOf(car);
   car.feed.stop();
@@ -196,7 +196,7 @@ test('samples keep streaming while the phone’s timers are stopped', async () =
   expect(await expectServerToMatch(car)).toEqual([200]);
 });
 
-test('sessions from before sharing, and what was unsent when it was switched off, stay on the phone', async () => {
+test('sessions from before joining, and what was unsent when the pit wall was switched off, stay on the phone', async () => {
   const server = await serverFor();
   const car = await carWithSignal({ signal: 'none' });
   await car.drive(2000);

@@ -13,7 +13,7 @@ export interface FeatureScreen {
   title: string;
   component: ComponentType;
   /** Lists the screen in Settings. */
-  inSettings?: { group: 'Driving' | 'Sharing' | 'This device'; icon: Glyph; detail: string };
+  inSettings?: { group: 'Driving' | 'Pit wall and Podium' | 'This device'; icon: Glyph; detail: string };
 }
 
 /** What screens reach through hooks, for code that runs without a screen. */

@@ -15,7 +15,7 @@ export const ourServerFeature: Feature = {
       path: 'settings/server',
       title: 'Server and analytics',
       component: ServerScreen,
-      inSettings: { group: 'Sharing', icon: Server, detail: 'Its address, and what the app may tell it' },
+      inSettings: { group: 'Pit wall and Podium', icon: Server, detail: 'Its address, and what the app may tell it' },
     },
   ],
 };

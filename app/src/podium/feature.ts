@@ -12,15 +12,15 @@ export const podiumFeature: Feature = {
   screens: [
     {
       name: 'PodiumSettings',
-      path: 'settings/streaming',
+      path: 'settings/podium',
       title: 'Live streaming',
       component: PodiumScreen,
-      inSettings: { group: 'Sharing', icon: Radio, detail: 'To Podium, with your device key' },
+      inSettings: { group: 'Pit wall and Podium', icon: Radio, detail: 'To Podium, with your device key' },
     },
   ],
   onStart({ podium }, { toast, openScreen }) {
     podium.onKeyRefused(() =>
-      toast('Podium refused the device key, so streaming is off. Check the key.', {
+      toast('Podium refused the device key, so it is switched off. Check the key.', {
         tone: 'bad',
         action: { label: 'Open', onPress: () => openScreen('PodiumSettings') },
       }),

@@ -16,7 +16,7 @@ export function SettingsScreen() {
       <Row wrap align="flex-start">
         <Stack style={COLUMN}>
           <Pages group="Driving" />
-          <Pages group="Sharing" />
+          <Pages group="Pit wall and Podium" />
         </Stack>
         <Stack style={COLUMN}>
           <LookPanel />

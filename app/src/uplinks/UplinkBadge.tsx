@@ -1,4 +1,4 @@
-import type { StreamPhase } from '@rtd/core/links/uplinkPhase';
+import type { UplinkPhase } from '@rtd/core/links/uplinkPhase';
 import Radio from 'lucide-react-native/icons/radio';
 import { useLive } from '../state/live';
 import { Badge } from '../ui/Badge';
@@ -20,6 +20,6 @@ export function UplinkBadge() {
   return <Badge icon={Radio} {...LOOKS[phase]} spoken={`Streaming: ${LOOKS[phase].label}`} />;
 }
 
-export function UplinkChip({ phase }: { phase: StreamPhase }) {
+export function UplinkChip({ phase }: { phase: UplinkPhase }) {
   return <Chip {...LOOKS[phase]} />;
 }

@@ -15,7 +15,7 @@ export const wallFeature: Feature = {
       path: 'settings/pit-wall',
       title: 'Pit wall',
       component: PitWallScreen,
-      inSettings: { group: 'Sharing', icon: MonitorDot, detail: 'A private live page for your crew' },
+      inSettings: { group: 'Pit wall and Podium', icon: MonitorDot, detail: 'A private live page for your crew' },
     },
   ],
   onStart({ wall }, { toast }) {

@@ -9,16 +9,16 @@ import type { ServerPorts } from '../ourServer/address.ts';
 import { createPodium, type PodiumNeeds } from '../podium/podium.ts';
 import type { Storage } from '../storage/storage.ts';
 import { reportConnections, reportUsage } from '../usage/usage.ts';
-import { createSharing, type SharingNeeds } from '../wall/uplink/sharing.ts';
+import { createWallUplink, type WallUplinkNeeds } from '../wall/uplink/wallUplink.ts';
 
 export interface UplinkPorts
-  extends ServerPorts, Pick<PodiumNeeds, 'openPodium'>, Pick<SharingNeeds, 'openSocket' | 'phoneHealth'> {
+  extends ServerPorts, Pick<PodiumNeeds, 'openPodium'>, Pick<WallUplinkNeeds, 'openSocket' | 'phoneHealth'> {
   secrets: Secrets;
   /** Gives whether there is a network, each time that changes. */
   onNetworkChange?: Subscribe<boolean>;
 }
 
-interface Needs extends Pick<SharingNeeds, 'readings' | 'feed' | 'recorder' | 'timing' | 'race'> {
+interface Needs extends Pick<WallUplinkNeeds, 'readings' | 'feed' | 'recorder' | 'timing' | 'race'> {
   connection: Connection;
   alarms: LiveAlarms;
   inbox: Inbox;
@@ -30,7 +30,7 @@ export async function startUplinks(storage: Storage, ports: UplinkPorts, { conne
   const { secrets, openPodium, fetch, homeUrl } = ports;
   const onStarted = () => reportUsage({ fetch, homeUrl, preferences }, { name: 'stream_started' });
   const podium = await createPodium({ clock, faults, preferences, secrets, openPodium, connection, inbox, onStarted });
-  const wall = await createSharing({ ...storage, ...ports, ...reported, inbox, onStarted });
+  const wall = await createWallUplink({ ...storage, ...ports, ...reported, inbox, onStarted });
   const uplinks = [podium, wall];
   const replyToLogger: AlertReply = (command, body) =>
     void connection.send(command, body).catch(faults.in('answering an alert'));

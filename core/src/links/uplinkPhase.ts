@@ -1,2 +1,2 @@
 /** `buffering`: switched on, but what is happening now is not getting through. */
-export type StreamPhase = 'off' | 'buffering' | 'live';
+export type UplinkPhase = 'off' | 'buffering' | 'live';

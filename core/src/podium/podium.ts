@@ -6,7 +6,7 @@ import type { Secrets } from '../base/ports.ts';
 import { watched } from '../base/watched.ts';
 import type { Sample } from '../channels/sample.ts';
 import { definePreference, type Preferences } from '../database/preferences.ts';
-import type { StreamPhase } from '../links/uplinkPhase.ts';
+import type { UplinkPhase } from '../links/uplinkPhase.ts';
 import type { Connection } from '../logger/connection.ts';
 import type { Inbox } from '../messages/inbox.ts';
 import { createFramer } from './frames.ts';
@@ -19,7 +19,7 @@ export const podiumRatePreference = definePreference('streamingRateHz', z.int().
 export const podiumWarnedPreference = definePreference('streamingWarned', z.boolean(), false);
 
 export interface PodiumState {
-  phase: StreamPhase;
+  phase: UplinkPhase;
   /** Why it is off though switched on. */
   obstacle: 'noTcp' | 'noKey' | 'modem' | null;
 }
@@ -34,7 +34,7 @@ export interface PodiumNeeds {
   openPodium?: OpenPodium;
 }
 
-/** The stream to the vendor's service, which follows its settings. */
+/** The uplink to the vendor's service, which follows its settings. */
 export async function createPodium(needs: PodiumNeeds & { inbox: Inbox; onStarted(): void }) {
   const { clock, faults, secrets, preferences, openPodium } = needs;
   const state = watched<PodiumState>({ phase: 'off', obstacle: null });
@@ -56,7 +56,7 @@ export async function createPodium(needs: PodiumNeeds & { inbox: Inbox; onStarte
   }
 
   function onRefused() {
-    preferences.set(podiumOnPreference, false).catch(faults.in('turning streaming off'));
+    preferences.set(podiumOnPreference, false).catch(faults.in('turning Podium off'));
     refusals.emit();
   }
 

@@ -4,7 +4,7 @@ import { once } from 'node:events';
 import { onTestFinished } from 'vitest';
 import WebSocket from 'ws';
 import { JOIN_CODE } from '../../support/testServer.ts';
-import { CHANNELS } from './streamingCar.ts';
+import { CHANNELS } from './networkedCar.ts';
 
 export const SESSION = { id: 'race', startMs: 0, startedUtcMs: 0 };
 export const RUN = { type: 'run', session: SESSION, channels: CHANNELS, fromMs: 0 };

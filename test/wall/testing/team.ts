@@ -4,7 +4,7 @@ import { parseWallLink } from '@rtd/core/wall/wire/team';
 import { expect, onTestFinished } from 'vitest';
 import { testClock } from '../../support/testClock.ts';
 import { JOIN_CODE, testServer } from '../../support/testServer.ts';
-import { streamingCar, until } from './streamingCar.ts';
+import { networkedCar, until } from './networkedCar.ts';
 
 export async function serverFor(options) {
   const server = await testServer(options);
@@ -32,7 +32,7 @@ export async function carWithSignal({ signal = 'good', ...phone } = {}) {
       close: () => socket.close(),
     });
   }
-  const car = await streamingCar({ ...phone, openSocket });
+  const car = await networkedCar({ ...phone, openSocket });
   const { wall } = car;
   const settle = () => until(() => (wall.step(), wall.isCaughtUp()));
   return {

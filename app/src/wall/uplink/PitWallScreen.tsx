@@ -1,4 +1,4 @@
-import type { SharingState } from '@rtd/core/wall/uplink/sharing';
+import type { WallUplinkState } from '@rtd/core/wall/uplink/wallUplink';
 import { linkRoleSchema, type LinkRole } from '@rtd/core/wall/wire/team';
 import QrCode from 'lucide-react-native/icons/qr-code';
 import { useState } from 'react';
@@ -41,7 +41,7 @@ function Team({
   serverUrl,
   isOn,
   help,
-}: NonNullable<SharingState['team']> & { isOn: boolean; help: string }) {
+}: NonNullable<WallUplinkState['team']> & { isOn: boolean; help: string }) {
   const { toast } = useToasts();
   const { wall, secrets } = useCockpit();
   const [shared, setShared] = useState<LinkRole>();
@@ -55,7 +55,7 @@ function Team({
             <Text kind="small">{UNENCRYPTED.test(serverUrl) ? `${serverUrl} · not encrypted` : serverUrl}</Text>
           </Stack>
         </Row>
-        <Toggle label="Share this car" help={help} value={isOn} onChange={wall.setOn} />
+        <Toggle label="Send to the pit wall" help={help} value={isOn} onChange={wall.setOn} />
       </Panel>
       {linkRoleSchema.options.map((role) => (
         <Panel key={role} title={LINK_ROLES[role].title}>

@@ -1,5 +1,5 @@
 import { countOf } from '../../channels/numbers.ts';
-import type { StreamPhase } from '../../links/uplinkPhase.ts';
+import type { UplinkPhase } from '../../links/uplinkPhase.ts';
 import type { LoggerStatus } from '../../logger/status.ts';
 import type { PodiumState } from '../../podium/podium.ts';
 import type { FeedState } from '../../sources/feed.ts';
@@ -26,7 +26,7 @@ interface Situation {
   /** Channels that have read only 0, once that is known. */
   zeroNames: string[] | null;
   podium: PodiumState;
-  wall: { phase: StreamPhase };
+  wall: { phase: UplinkPhase };
 }
 
 type Finding = [Check['verdict'], string];

@@ -6,14 +6,14 @@ import type { CarLink } from './carLink.ts';
 
 const IDS_KEPT = 200;
 
-export interface OrderDeskNeeds {
+export interface CrewOrderNeeds {
   faults: Faults;
   inbox: Inbox;
   race: { setDriver(name: string): Promise<unknown>; setFuel(litres: number): Promise<unknown> };
 }
 
 /** Carries out each of the crew's orders once, and keeps its receipts until the server has them. */
-export function createOrderDesk({ faults, inbox, race }: OrderDeskNeeds) {
+export function createCrewOrders({ faults, inbox, race }: CrewOrderNeeds) {
   const receipts: Receipt[] = [];
   let seen: string[] = [];
   let isSending = false;

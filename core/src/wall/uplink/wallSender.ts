@@ -6,15 +6,15 @@ import { SHARED } from '../wire/records.ts';
 import { CLOSE_CODES, type Closure, type OpenSocket } from '../wire/socket.ts';
 import { createBatcher } from './batcher.ts';
 import { dialServer, type CarLink } from './carLink.ts';
+import { createCrewOrders, type CrewOrderNeeds } from './crewOrders.ts';
 import type { Membership } from './membership.ts';
-import { createOrderDesk, type OrderDeskNeeds } from './orderDesk.ts';
 import { createOutbox, type OutboxNeeds } from './outbox.ts';
 import { createReporter, type ReporterNeeds } from './reporter.ts';
 
 const RETRY = { firstMs: 500, longestMs: 5000 };
 const SHARED_COLLECTIONS = Object.values(SHARED).map(({ name }) => name);
 
-export type UplinkNeeds = ReporterNeeds & OutboxNeeds & { readings: Readings; openSocket: OpenSocket };
+export type SenderNeeds = ReporterNeeds & OutboxNeeds & { readings: Readings; openSocket: OpenSocket };
 
 interface Listener {
   onStarted(): void;
@@ -22,7 +22,7 @@ interface Listener {
 }
 
 /** Keeps our server up to date with one car: first its state and the present, then whatever is missing. */
-export function startUplink(needs: UplinkNeeds & OrderDeskNeeds & Listener, membership: Membership) {
+export function startWallSender(needs: SenderNeeds & CrewOrderNeeds & Listener, membership: Membership) {
   const { clock, readings, recorder, sessions, documents } = needs;
   const credentials = { serverUrl: membership.serverUrl, token: membership.carToken };
   let link: CarLink | undefined;
@@ -32,7 +32,7 @@ export function startUplink(needs: UplinkNeeds & OrderDeskNeeds & Listener, memb
 
   const redial = createRedial(clock, RETRY);
   const reporter = createReporter(needs);
-  const orders = createOrderDesk(needs);
+  const orders = createCrewOrders(needs);
   const outbox = createOutbox(needs, membership.carId);
   const batcher = createBatcher({
     ...needs,

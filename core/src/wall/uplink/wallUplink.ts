@@ -5,34 +5,34 @@ import type { Secrets } from '../../base/ports.ts';
 import { watched } from '../../base/watched.ts';
 import type { Sample } from '../../channels/sample.ts';
 import { defineCarSetting } from '../../database/preferences.ts';
-import type { StreamPhase } from '../../links/uplinkPhase.ts';
+import type { UplinkPhase } from '../../links/uplinkPhase.ts';
 import type { ApiPorts } from '../../ourServer/api.ts';
 import type { Join } from '../wire/team.ts';
+import type { CrewOrderNeeds } from './crewOrders.ts';
 import { loadMembership, type Membership } from './membership.ts';
-import type { OrderDeskNeeds } from './orderDesk.ts';
 import { owedSessions } from './outbox.ts';
-import { startUplink, type UplinkNeeds } from './uplink.ts';
+import { startWallSender, type SenderNeeds } from './wallSender.ts';
 
-const sharingOnPreference = defineCarSetting('pitWallEnabled', z.boolean(), false);
+const wallOnPreference = defineCarSetting('pitWallEnabled', z.boolean(), false);
 
-export interface SharingState {
-  phase: StreamPhase;
+export interface WallUplinkState {
+  phase: UplinkPhase;
   team: Pick<Membership, 'teamName' | 'carNumber' | 'serverUrl'> | null;
   problem: string | null;
 }
 
-export type SharingNeeds = UplinkNeeds & Omit<OrderDeskNeeds, 'inbox'> & ApiPorts & { secrets: Secrets };
+export type WallUplinkNeeds = SenderNeeds & Omit<CrewOrderNeeds, 'inbox'> & ApiPorts & { secrets: Secrets };
 
 const teamOf = (membership: Membership | null) =>
   membership && pick(membership, ['teamName', 'carNumber', 'serverUrl']);
 
-/** The car's side of the pit wall: its team, its links, and the uplink while sharing is on. */
-export async function createSharing(needs: SharingNeeds & OrderDeskNeeds & { onStarted(): void }) {
+/** The car's side of the pit wall: its team, its links, and the sender while it is switched on. */
+export async function createWallUplink(needs: WallUplinkNeeds & CrewOrderNeeds & { onStarted(): void }) {
   const { preferences, documents, faults } = needs;
   const membership = await loadMembership(needs);
-  const state = watched<SharingState>({ phase: 'off', team: teamOf(membership.current.get()), problem: null });
+  const state = watched<WallUplinkState>({ phase: 'off', team: teamOf(membership.current.get()), problem: null });
   const removals = createListeners();
-  let uplink: ReturnType<typeof startUplink> | undefined;
+  let uplink: ReturnType<typeof startWallSender> | undefined;
   let isLeaving = false;
 
   membership.current.subscribe((current) => state.patch({ team: teamOf(current) }));
@@ -49,16 +49,16 @@ export async function createSharing(needs: SharingNeeds & OrderDeskNeeds & { onS
   }
 
   function step() {
-    const member = preferences.get(sharingOnPreference) && membership.current.get();
-    if (member) (uplink ??= startUplink({ ...needs, onRevoked }, member)).step();
+    const member = preferences.get(wallOnPreference) && membership.current.get();
+    if (member) (uplink ??= startWallSender({ ...needs, onRevoked }, member)).step();
     else stop();
     const phase = uplink ? (uplink.isLive() ? 'live' : 'buffering') : 'off';
     state.patch({ phase, problem: uplink?.problem() ?? null });
   }
 
-  /** What has not been sent when sharing is switched off stays on the phone. */
+  /** What has not been sent when it is switched off stays on the phone. */
   async function setOn(isOn: boolean) {
-    await preferences.set(sharingOnPreference, isOn);
+    await preferences.set(wallOnPreference, isOn);
     if (!isOn) await documents.of(owedSessions).replaceAll([]);
   }
 
