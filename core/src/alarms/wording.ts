@@ -1,6 +1,6 @@
 import { upperFirst } from 'es-toolkit';
 import type { Channel } from '../channels/channel.ts';
-import { displayOf, type UnitChoice } from '../channels/display.ts';
+import { displayOf, type Shown, type UnitChoice } from '../channels/display.ts';
 import { labelOf } from '../channels/labels.ts';
 import type { Alarm } from './alarm.ts';
 import { LEVELS, SIDES, type Condition, type Rule } from './rule.ts';
@@ -9,8 +9,9 @@ const PAST = { low: 'below', high: 'above' };
 const LEVEL_NAMES = { warn: 'warning', alarm: 'alarm' };
 
 /** A limit may be finer than its channel's readings, so it gets one more decimal where it needs it. */
-function limitText(limit: number, channel: Pick<Channel, 'name' | 'units' | 'precision'>, choice: UnitChoice) {
-  const { format, units, isTime } = displayOf({ ...channel, precision: channel.precision + 1 }, choice);
+function limitText(limit: number, channel: Shown, choice: UnitChoice) {
+  const shownPrecision = (channel.shownPrecision ?? channel.precision) + 1;
+  const { format, units, isTime } = displayOf({ ...channel, shownPrecision }, choice);
   return isTime ? format(limit) : `${format(limit).replace(/\.0+$|(\.\d*[1-9])0+$/, '$1')} ${units}`.trim();
 }
 

@@ -52,8 +52,8 @@ export async function readSignals(reader: SampleReader, stretch: Stretch, names:
 
 /** A signal in the units that `like` is shown in, whatever it was recorded in. */
 export function shownLike(like: Channel, { channel, x, y }: Signal, choice: UnitChoice): Series {
-  const { units, isTime } = displayOf(like, choice);
-  const toShown = (!isTime && converter(channel.units, units)) || displayOf(channel, choice).toShown;
+  const { exactUnits, isTime } = displayOf(like, choice);
+  const toShown = (!isTime && converter(channel.units, exactUnits)) || displayOf(channel, choice).toShown;
   return { x, y: y.map(toShown) };
 }
 

@@ -17,6 +17,7 @@ export function mergeChannelLists(lists: Iterable<readonly Channel[]>): Channel[
       merged.set(channel.name, {
         ...known,
         precision: Math.max(known.precision, channel.precision),
+        ...(channel.shownPrecision !== undefined && { shownPrecision: channel.shownPrecision }),
         rateHz: Math.max(known.rateHz, channel.rateHz),
       });
     }

@@ -11,6 +11,8 @@ export const channelSchema = z.object({
   max: z.number(),
   /** Decimals. */
   precision: z.number().int().min(0).max(15),
+  /** Fewer decimals for the screen, where a file's last digits are arithmetic and not measurement. */
+  shownPrecision: z.number().int().min(0).max(15).optional(),
   rateHz: z.number().min(0),
   /** Marks one of our own values, in ms, that is shown as a time. */
   shownAs: z.enum(['lapTime', 'delta', 'clock']).optional(),

@@ -1,9 +1,9 @@
 import { z } from 'zod';
 import { definePreference } from '../database/preferences.ts';
 import type { Channel } from './channel.ts';
-import { isMislabelled } from './meanings.ts';
+import { believedUnitsOf } from './meanings.ts';
 import { formatClock, formatDelta, formatLapTime, formatNumber } from './numbers.ts';
-import { converter, unitOf, type Quantity } from './units.ts';
+import { converter, differenceIn, isDifference, rateOf, shownLabelOf, unitOf, type Quantity } from './units.ts';
 
 const unitChoiceSchema = z.object({
   system: z.enum(['metric', 'imperial']),
@@ -20,15 +20,37 @@ export const UNIT_SYSTEMS = {
 
 export const unitsPreference = definePreference('units', unitChoiceSchema, UNIT_SYSTEMS.metric);
 
-const SHOWN_IN: Record<UnitChoice['system'], Partial<Record<Quantity, string>>> = {
-  metric: { speed: 'km/h', distance: 'km', length: 'm', volume: 'L', flow: 'L/h' },
-  imperial: { speed: 'mph', distance: 'mi', length: 'ft', volume: 'gal', flow: 'gal/h' },
+/** Miles a gallon would turn L/100km upside down, and with it every limit, peak and mean. */
+const SHOWN_IN: Partial<Record<Quantity, Record<UnitChoice['system'], string>>> = {
+  speed: { metric: 'km/h', imperial: 'mph' },
+  distance: { metric: 'km', imperial: 'mi' },
+  length: { metric: 'm', imperial: 'ft' },
+  travel: { metric: 'mm', imperial: 'in' },
+  volume: { metric: 'L', imperial: 'gal' },
+  flow: { metric: 'L/h', imperial: 'gal/h' },
+  consumption: { metric: 'L/100km', imperial: 'gal/100mi' },
+  economy: { metric: 'km/L', imperial: 'mpg' },
+  mass: { metric: 'kg', imperial: 'lb' },
+  force: { metric: 'N', imperial: 'lbf' },
+  torque: { metric: 'Nm', imperial: 'lb-ft' },
+  power: { metric: 'kW', imperial: 'hp' },
 };
+
+function chosenFor(label: string, choice: UnitChoice): string {
+  const [unit, rate] = [unitOf(label), rateOf(label)];
+  if (!unit) return rate ? `${chosenFor(rate.amount, choice)}/${rate.per}` : label;
+  const { quantity } = unit;
+  if (quantity === 'pressure' || quantity === 'temperature') return choice[quantity];
+  if (quantity === 'temperatureDifference') return differenceIn(choice.temperature);
+  return quantity === 'time' ? unit.label : (SHOWN_IN[quantity]?.[choice.system] ?? label);
+}
 
 /** How one channel reads on screen. Stored values are never converted. */
 export interface Display {
   /** Blank for times. */
   units: string;
+  /** The same, spelled for `converter`: a difference of temperatures is shown in plain degrees. */
+  exactUnits: string;
   precision: number;
   isTime: boolean;
   /** From the channel's own units. Times become seconds. */
@@ -42,21 +64,22 @@ const TIME_FORMATS = { lapTime: formatLapTime, delta: formatDelta, clock: format
 /** The logger gives these in minutes, whatever their label says. */
 const LOGGER_TIMES = /^(Lap|Pred|Sector|Split|Elapsed|Session)Time$|^BestLap$/i;
 
-type Shown = Pick<Channel, 'units' | 'precision'> & Partial<Channel>;
+export type Shown = Pick<Channel, 'units' | 'precision'> & Partial<Channel>;
 
 export function displayOf(channel: Shown, choice: UnitChoice): Display {
   if (channel.shownAs) return timeDisplay(1, 2, TIME_FORMATS[channel.shownAs]);
   if (LOGGER_TIMES.test(channel.name ?? '') && !/^m?s$/.test(channel.units)) {
     return timeDisplay(60_000, 3, formatLapTime);
   }
-  const label = isMislabelled({ name: '', ...channel }) ? '' : channel.units;
-  const own = unitOf(label);
-  const units = (own && { ...SHOWN_IN[choice.system], ...choice, time: own.label }[own.quantity]) ?? label;
+  const label = believedUnitsOf({ name: '', ...channel });
+  const units = chosenFor(label, choice);
   const toShown = converter(label, units)!;
-  // A larger unit needs more decimals for the same resolution: 58 psi is 4.0 bar.
-  const precision = Math.max(0, channel.precision - Math.trunc(Math.log10(toShown(1) - toShown(0))));
+  // The last digit is never worth more than two of the channel's own: 5 L is 1.3 gal, and 212 °F is 100 °C.
+  const added = Math.ceil(-Math.log10(2 * (toShown(1) - toShown(0))));
+  const precision = Math.max(0, (channel.shownPrecision ?? channel.precision) + added);
   return {
-    units,
+    units: isDifference(units) ? shownLabelOf(units) : units,
+    exactUnits: units,
     precision,
     isTime: false,
     toShown,
@@ -68,6 +91,7 @@ export function displayOf(channel: Shown, choice: UnitChoice): Display {
 function timeDisplay(unitMs: number, precision: number, format: (ms: number, decimals: number) => string): Display {
   return {
     units: '',
+    exactUnits: '',
     precision,
     isTime: true,
     toShown: (value) => (value * unitMs) / 1000,

@@ -2,7 +2,7 @@ import { identity, minBy, sortBy } from 'es-toolkit';
 import { isCalled, isSameName } from './channel.ts';
 import { KNOWN_MEANINGS } from './knownMeanings.ts';
 import { isMislabelled, meaningOf, rankInMeaning, type Described, type Meaning } from './meanings.ts';
-import { converter } from './units.ts';
+import { converter, unitsFor } from './units.ts';
 
 /** A channel as a gauge, rule, formula or chart names it. `units` are those of its limits, where it has any. */
 export type Wanted = Described;
@@ -39,7 +39,7 @@ function inWantedUnits<T extends Candidate>(channel: T, { name, units }: Wanted)
 
   const meaning = meaningOf(channel);
   const usual = meaning ? KNOWN_MEANINGS[meaning].usualUnits : [];
-  const [own, other] = [channel.units, units].map((label) =>
+  const [own, other] = [channel.units, unitsFor(channel.units, units)].map((label) =>
     !label || usual.includes(label.toLowerCase()) ? usual.at(0) : label,
   );
   const isKnown = own && other && !isMislabelled({ name, meaning, units: own });

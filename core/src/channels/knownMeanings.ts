@@ -43,16 +43,16 @@ export const KNOWN_MEANINGS = {
   rpm: known('revs', 'rpm enginerpm enginespeed ecurpm', 'rpm'),
   gear: known('number', 'gear gearposition ecugear', 'gear #'),
   throttle: known(
-    ['share', 'angle'],
+    ['share', 'angle', 'travel'],
     `tps throttle throttlepos throttleposition throttlepedal pedal acceleratorpos acceleratorposition
      acceleratorpedalposition pedalpos pps ecutps ecuthrottle`,
   ),
   brake: known(
-    ['pressure', 'share'],
+    ['pressure', 'share', 'travel', 'force', 'mass'],
     `brake brakepress brakepressure brakepressurefront brakepos brakepedal frontbrakepressure brakepresfront
      brakepressfront brakefront brakef brakeposition brakecalculated`,
   ),
-  steering: known(['angle', 'share'], 'steering steeringangle steerangle steeringwheelangle steeredangle'),
+  steering: known(['angle', 'share', 'travel'], 'steering steeringangle steerangle steeringwheelangle steeredangle'),
   longitudinalG: known(
     'acceleration',
     `accelx longitudinalacc longacccalc longacc gpslonacc gforcelong gforcex longitudinalacceleration longaccel
@@ -79,12 +79,12 @@ export const KNOWN_MEANINGS = {
   oilPressure: known('pressure', 'oilpress oilpressure engineoilpressure'),
   manifoldPressure: known('pressure', 'map manifoldpressure intakemanifoldpressure manifoldpres'),
   engineLoad: known('share', 'engineload'),
-  torque: known('share', 'torque torquepct enginetorque'),
+  torque: known(['share', 'torque'], 'torque torquepct enginetorque'),
   afr: known('number', 'afr airfuelratio', 'afr ratio :1 a/f l'),
   lambda: known('number', 'lambda lambda1', 'lambda la λ ratio l'),
   lambdaTarget: known('number', 'lambdatarget targetlambda lambdacmd lambdaaim', 'lambda la λ ratio l'),
   ethanol: known('share', 'ethanol ethanolcontent'),
-  fuelLevel: known(['volume', 'share'], 'fuellevel fuel'),
+  fuelLevel: known(['volume', 'share', 'mass'], 'fuellevel fuel'),
   fuelFlow: known('flow', 'fuelrate fuelflow'),
   fuelPressure: known('pressure', 'fuelpress fuelpressure'),
   battery: known('voltage', 'battery batteryvolts batteryvoltage ecuvolts', 'v'),

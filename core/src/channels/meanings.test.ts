@@ -43,7 +43,7 @@ test("a second source's channel has its meaning under the name that keeps it apa
 test.each([
   ['AFR[L]', 12.04, '12.04 '],
   ['Steering[C]', 30, '30.00 '],
-  ['Fuel[L]', 37.854, '10.00 gal'],
+  ['Fuel[L]', 37.854, '10.000 gal'],
   ['WaterTemp[?C]', 100, '212.00 °F'],
   ['TPS[Volts]', 2.5, '2.50 Volts'],
 ])('a label is converted only where the meaning allows it: %s', (text, value, shown) => {

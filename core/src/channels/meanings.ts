@@ -83,6 +83,10 @@ export function isMislabelled(channel: Described): boolean {
   return Boolean(meaning && unit && !suits(meaning, unit));
 }
 
+/** Blank where it is mislabelled. */
+export const believedUnitsOf = (channel?: Described) =>
+  !channel || isMislabelled(channel) ? '' : (channel.units ?? '');
+
 /** What a channel measures, by its units where they can be believed, and otherwise by its meaning. */
 export function quantityOf(channel: Described): Quantity | undefined {
   const [meaning, unit] = [meaningOf(channel), unitOf(channel.units ?? '')];

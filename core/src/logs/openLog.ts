@@ -7,6 +7,7 @@ import { blankNotes, mapRows, withoutColumns, type LogFormat, type LogNotes } fr
 import { MOST_FILE_MB } from './limits.ts';
 import { readHead, type Head } from './reading/head.ts';
 import { planMending } from './reading/mending.ts';
+import { findingPrecision } from './reading/precision.ts';
 import { isUtf16, whyUnreadable } from './reading/refusal.ts';
 import { onOneClock } from './reading/timeline.ts';
 
@@ -35,11 +36,13 @@ export async function openLog(file: InputFile): Promise<Log> {
     const isLine = first.channels.map(isLineColumn);
     const withoutLines = withoutColumns((column) => isLine[column]);
     // A RaceCapture log keeps exactly its own channels, so that our export of a session imports as the same session.
-    const startMending = await planMending(first, unmended, format.id !== 'racecapture');
+    const isOtherMakers = format.id !== 'racecapture';
+    const startMending = await planMending(first, unmended, isOtherMakers);
 
     async function* blocks(notes?: LogNotes) {
       try {
-        yield* mapRows(mapRows(unmended(notes), startMending()), withoutLines);
+        const mended = mapRows(mapRows(unmended(notes), startMending()), withoutLines);
+        yield* mapRows(mended, findingPrecision(isOtherMakers));
       } catch (error) {
         throw naming(file, error);
       }

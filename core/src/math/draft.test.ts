@@ -79,3 +79,15 @@ test('formulas and gauges follow a renamed math channel', () => {
   expect(namesRead(steps[1])).toEqual(['Quick']);
   expect(findChannel([steps[0].channel], { name: 'Fast', units: '' }).channel.name).toBe('Quick');
 });
+
+test('a math channel can be edited beside an imported export that holds it', () => {
+  const recorded = [...RECORDED, channel('Fast')];
+  const edited = checkDraft(draft({ formula: 'Speed > 120' }), [draft()], recorded, UNIT_SYSTEMS.metric);
+  expect([edited.problems, edited.ready.formula]).toEqual([{}, 'Speed > 120']);
+  expect(problemsOf({ name: 'Speed' }, [draft()]).name).toBe('Another channel has this name.');
+});
+
+test('a formula that was saved with a channel called PI still reads that channel', () => {
+  const saved = draft({ formula: 'PI * 2', inputUnits: [{ name: 'PI', units: '' }] });
+  expect(planMath([saved], [channel('PI')]).map(namesRead)).toEqual([['PI']]);
+});

@@ -2,11 +2,12 @@ import { UserError } from '../base/errors.ts';
 import { isCalled, isSameName, type Channel } from '../channels/channel.ts';
 import { displayOf, type UnitChoice } from '../channels/display.ts';
 import { formerNamesAfter } from '../channels/renames.ts';
+import { unitOf } from '../channels/units.ts';
 import { PIT_CHANNELS } from '../race/channels.ts';
 import { TIMING_CHANNELS } from '../timing/channels.ts';
 import { FormulaError } from './formula.ts';
 import { mathChannelSchema, MOST_MATH_CHANNELS, type MathChannel } from './mathChannel.ts';
-import { asInput, createPlanner, findInput, type Step } from './plan.ts';
+import { asInput, createPlanner, findInput, planMath, type Step } from './plan.ts';
 
 const APP_CHANNELS = [...Object.values(TIMING_CHANNELS), ...Object.values(PIT_CHANNELS)];
 
@@ -42,9 +43,10 @@ export function checkDraft(
 
   const parsed = mathChannelSchema.safeParse({ ...named, inputUnits: checked.inputUnits });
   for (const { path, message } of parsed.error?.issues ?? []) problems[path[0] as keyof MathChannel] ??= message;
-  if ([...recorded, ...others, ...APP_CHANNELS].some(({ name }) => isSameName(name, named.name))) {
-    problems.name = 'Another channel has this name.';
-  }
+  const hasItsName = ({ name }: { name: string }) => isSameName(name, named.name);
+  // An export that is imported again holds the math channel itself, under the name that it already has.
+  const rivals = [...(saved.some(hasItsName) ? [] : recorded), ...others, ...APP_CHANNELS];
+  if (rivals.some(hasItsName)) problems.name = 'Another channel has this name.';
   if (others.length >= MOST_MATH_CHANNELS) problems.name = `There is room for ${MOST_MATH_CHANNELS} math channels.`;
   return Object.keys(problems).length ? checked : { ...checked, ready: parsed.data };
 }
@@ -63,17 +65,23 @@ function readElsewhere(saved: readonly MathChannel[], recorded: readonly Channel
   return inputs.map((input) => ({ ...input, meaning: null, precision: 0, rateHz: 0, min: 0, max: 0 }));
 }
 
-/** A channel is read in the units on screen if it is new to the formula, or no longer comes in those it had. */
+/**
+ * A channel that is new to the formula, or no longer comes in the units that it had, is read in those on screen, unless
+ * the formula already reads its quantity in others.
+ */
 function fit(draft: MathChannel, others: MathChannel[], channels: Channel[], choice: UnitChoice) {
   function plan(inputUnits: MathChannel['inputUnits']) {
     const definition = { ...draft, inputUnits };
     return createPlanner([...others, definition], channels)(definition);
   }
-  const readable = [...channels, ...others.map(asInput)];
+  const readable = [...channels, ...planMath(others, channels).map(({ channel }) => ({ ...channel, meaning: null }))];
   const kept = draft.inputUnits.filter((input) => findInput(readable, input, draft.inputUnits));
-  const inputUnits = [...plan(kept).inputs].map(([name, { channel }]) => {
-    const units = displayOf(channel, choice).units || channel.units;
-    return kept.find((input) => input.name === name) ?? { name, units };
+  const { inputs } = plan(kept);
+  const stillRead = kept.filter(({ name }) => inputs.has(name));
+  const inputUnits = [...inputs].map(([name, { channel }]) => {
+    const shown = displayOf(channel, choice).exactUnits || channel.units;
+    const alike = unitOf(shown) && stillRead.find(({ units }) => unitOf(units)?.quantity === unitOf(shown)?.quantity);
+    return stillRead.find((input) => input.name === name) ?? { name, units: alike?.units ?? shown };
   });
   return { inputUnits, step: plan(inputUnits) };
 }

@@ -38,7 +38,8 @@ export function createEvaluator(steps: readonly Step[]) {
   );
   const formulas = inWorkingOrder(steps).map((step) => {
     const scope = { step, slotOf, now };
-    return { slot: slotOf(step.channel.name), isDue: newsFor(step.term, scope), read: compile(step.term, scope) };
+    const read = compile(step.term, scope);
+    return { slot: slotOf(step.channel.name), isDue: newsFor(step.term, scope), read: () => step.toUnits(read()) };
   });
 
   function take({ tMs, channels, values }: Sample) {

@@ -1,7 +1,7 @@
 import jsep from 'jsep';
 import { UserError } from '../base/errors.ts';
 import { countOf } from '../channels/numbers.ts';
-import { BINARY, FUNCTIONS, LONGEST_SMOOTHING_S, taking, UNARY, type Operation } from './operations.ts';
+import { BINARY, chainOf, FUNCTIONS, LONGEST_SMOOTHING_S, taking, UNARY, type Operation } from './operations.ts';
 
 const LONGEST_FORMULA = 1000;
 const DEEPEST_NESTING = 20;
@@ -40,13 +40,21 @@ jsep.hooks.add('after-expression', function ({ node }) {
   if (node) node.end = this.index;
 });
 
-/** Throws a FormulaError that points to the fault. */
-export function parseFormula(formula: string): Term {
+const WORD = /"[^"]*"|'[^']*'|[\w$\u0080-\uffff]+/g;
+const KEYWORD = /^(pi|and|or)$/i;
+
+/** Throws a FormulaError that points to the fault. `channelNames` stay channels, even one called `PI`. */
+export function parseFormula(formula: string, channelNames: readonly string[] = []): Term {
   if (formula.length > LONGEST_FORMULA) {
     throw new FormulaError(`The formula passes its limit of ${LONGEST_FORMULA} characters`, LONGEST_FORMULA);
   }
   // Phone keyboards curl quotes, and pasted text brings typeset signs.
-  const text = formula.replace(/[“”]/g, '"').replace(/[−–]/g, '-').replace(/×/g, '*').replace(/\s/g, ' ');
+  const text = formula
+    .replace(/[“”]/g, '"')
+    .replace(/[−–]/g, '-')
+    .replace(/×/g, '*')
+    .replace(/\s/g, ' ')
+    .replace(WORD, (word) => (KEYWORD.test(word) && !channelNames.includes(word) ? word.toLowerCase() : word));
   refuseDeepNesting(text);
   return termOf(syntaxOf(text), text);
 }
@@ -82,6 +90,14 @@ function termOf(expression: jsep.Expression, text: string): Term {
       return signed(node.operator, inner(node.argument));
     case 'BinaryExpression': {
       const left = node.left as Node;
+      const chain = chainIn(node);
+      if (chain) {
+        const { operation, first } = chain;
+        if (chainIn(first))
+          throw new FormulaError('Join more than two comparisons with "and"', text.search(/[<>=]|!=/));
+        const operands = [first.left, first.right, node.right].map(inner);
+        return { kind: 'operation', name: node.operator, operation, operands };
+      }
       // The parser binds a sign tightest, but on paper -x^2 is -(x^2).
       return node.operator === '^' && left.type === 'UnaryExpression' && left.end === undefined
         ? signed(left.operator, joined('^', inner(left.argument), inner(node.right)))
@@ -103,6 +119,14 @@ function termOf(expression: jsep.Expression, text: string): Term {
   }
 }
 
+/** A comparison that goes on from another, with no brackets between. */
+function chainIn({ operator, left }: jsep.BinaryExpression) {
+  const first = left as Node;
+  if (first.type !== 'BinaryExpression' || first.end !== undefined) return undefined;
+  const operation = chainOf(first.operator, operator);
+  return operation && { operation, first };
+}
+
 const signed = (name: string, operand: Term): Term => {
   return { kind: 'operation', name, operation: taking(1, UNARY[name]), operands: [operand] };
 };
@@ -119,13 +143,19 @@ function called(spelling: string, operands: Term[], at: number): Term {
   if (operands.length < fewest || operands.length > most) {
     throw new FormulaError(`${name} takes ${fewest < most ? `${fewest} or ` : ''}${countOf(most, 'value')}`, at);
   }
-  if (name === 'smooth' && !(secondsOf(operands[1]) > 0 && secondsOf(operands[1]) <= LONGEST_SMOOTHING_S)) {
+  if (name === 'smooth' && !(constantOf(operands[1]) > 0 && constantOf(operands[1]) <= LONGEST_SMOOTHING_S)) {
     throw new FormulaError(`smooth needs a number of seconds above 0 and up to ${LONGEST_SMOOTHING_S}`, at);
   }
   return { kind: 'operation', name, operation, operands };
 }
 
-export const secondsOf = (term: Term) => (term.kind === 'number' ? term.value : NaN);
+/** NaN unless it is made of numbers alone. */
+export function constantOf(term: Term): number {
+  if (term.kind === 'number') return term.value;
+  if (term.kind === 'channel' || !('pure' in term.operation)) return NaN;
+  const [a, b = 0, c = 0] = term.operands.map(constantOf);
+  return term.operation.pure(a, b, c);
+}
 
 function strayPart(first: jsep.Expression | undefined, text: string) {
   if (!first) return new FormulaError('Expected a formula', 0);
@@ -135,7 +165,7 @@ function strayPart(first: jsep.Expression | undefined, text: string) {
 
 /** The parser keeps no positions, so a name is found again among the formula's words. */
 function placeOf(name: string, text: string) {
-  return [...text.matchAll(/"[^"]*"|[\w$\u0080-\uffff]+/g)].find(([word]) => word === name)?.index ?? 0;
+  return [...text.matchAll(WORD)].find(([word]) => word === name)?.index ?? 0;
 }
 
 export function channelsIn(term: Term): ChannelTerm[] {
@@ -145,5 +175,5 @@ export function channelsIn(term: Term): ChannelTerm[] {
 
 /** A channel's name as a formula must spell it. */
 export function spellChannel(name: string) {
-  return /^[A-Za-z_]\w*$/.test(name) && !/^(pi|this|and|or)$/.test(name) ? name : JSON.stringify(name);
+  return /^[A-Za-z_]\w*$/.test(name) && !KEYWORD.test(name) && name !== 'this' ? name : JSON.stringify(name);
 }

@@ -39,6 +39,14 @@ describe('formulas', () => {
     ['A > 5 ? 10 : 20', 20],
     ['IF(A = 3, hypot(A, 4), 1 / 0)', 5],
     ['min(A, 7) + max(-A, -7)', 0],
+    ['30 < "Oil Temp" < 100', 0],
+    ['30 < A < 100', 0],
+    ['5 > A >= 3', 1],
+    ['3 = A = 3', 1],
+    ['(30 < A) < 100', 1],
+    ['A < 4 = A < 5', 1],
+    ['A > 2 AND A < 4 Or A = 9', 1],
+    ['cos(PI) * A', -3],
   ])('%s is %d', (formula, expected) => {
     expect(resultsOf(formula, [[0, 3, 120]])).toEqual([expected]);
   });
@@ -111,6 +119,8 @@ describe('a bad formula', () => {
     ['abs(A) + b', 'Unknown channel "b" at character 10.'],
     ['1 + constructor(A)', 'Unknown function "constructor" at character 5.'],
     ['A.constructor', 'Put a name with spaces or signs in "quotes" at character 2.'],
+    ['1 < A < 3 < 4', 'Join more than two comparisons with "and" at character 3.'],
+    ['"A AND B"', 'Unknown channel "A AND B" at character 1.'],
     ['min(A)', 'min takes 2 values at character 1.'],
     ['smooth(A, 60.1)', 'smooth needs a number of seconds above 0 and up to 60 at character 1.'],
   ])('"%s" points to the place', (formula, message) => {

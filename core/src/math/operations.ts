@@ -39,6 +39,18 @@ export const BINARY: Record<string, [precedence: number, Pure]> = {
   '^': [7, (a, b) => (Number.isNaN(a) ? NaN : a ** b)],
 };
 
+const COMPARING = [BINARY['='][0], BINARY['<'][0]];
+
+/** It gives 1 or 0. */
+export const isTest = (name: string) => ['!', 'not'].includes(name) || BINARY[name]?.[0] <= Math.max(...COMPARING);
+
+/** As in `30 < Speed < 100`, where both must hold. Undefined for signs that make no such chain. */
+export function chainOf(firstSign: string, secondSign: string): Operation | undefined {
+  const [[rank, first], [secondRank, second]] = [BINARY[firstSign], BINARY[secondSign]];
+  if (rank !== secondRank || !COMPARING.includes(rank)) return undefined;
+  return taking(3, (a, b, c) => first(a, b, 0) * second(b, c, 0));
+}
+
 /** The mean of the last `seconds`. */
 function smooth(): Filter {
   const recent: { tMs: number; value: number }[] = [];

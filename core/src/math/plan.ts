@@ -2,13 +2,17 @@ import { uniqBy } from 'es-toolkit';
 import { UserError } from '../base/errors.ts';
 import { isSameName, type Channel } from '../channels/channel.ts';
 import { findChannel, type Wanted } from '../channels/findChannel.ts';
+import { isMislabelled } from '../channels/meanings.ts';
 import { STALE_AFTER_MS } from '../channels/readings.ts';
-import { channelsIn, FormulaError, parseFormula, secondsOf, type Term } from './formula.ts';
+import { unitsFor } from '../channels/units.ts';
+import { channelsIn, constantOf, FormulaError, parseFormula, type Term } from './formula.ts';
 import type { MathChannel } from './mathChannel.ts';
+import { resultUnitsOf } from './resultUnits.ts';
 
 interface Input {
   channel: Channel;
-  /** Into the units that the formula was written for. */
+  /** Those that the formula was written for, and the way into them. */
+  units: string;
   convert(value: number): number;
   /** Set where the input is itself a math channel. */
   step?: Step;
@@ -18,6 +22,8 @@ interface Input {
 export interface Step {
   channel: Channel;
   term: Term;
+  /** From the term's value to the channel's. */
+  toUnits(value: number): number;
   /** By the name that the formula uses. */
   inputs: Map<string, Input>;
   /** How far back the samples that decide a value can lie. */
@@ -41,8 +47,8 @@ export const asInput = (definition: MathChannel): Channel => ({ ...channelOf(def
 /** Gives a function that fits one math channel, and throws a FormulaError for an unknown channel or a cycle. */
 export function createPlanner(definitions: readonly MathChannel[], recorded: readonly Channel[]) {
   const planned = new Map<MathChannel, Step>();
-  const definitionOf = new Map(definitions.map((definition) => [asInput(definition), definition]));
-  const channels = [...recorded, ...definitionOf.keys()];
+  const ofDefinitions = definitions.map(asInput);
+  const channels = [...recorded, ...ofDefinitions];
 
   function inputsOf({ inputUnits }: MathChannel, term: Term, path: MathChannel[]) {
     const used = uniqBy(channelsIn(term), ({ name }) => name).map(({ name, at }) => {
@@ -50,11 +56,16 @@ export function createPlanner(definitions: readonly MathChannel[], recorded: rea
     });
     return new Map(
       used.map((wanted): [string, Input] => {
-        const found = findInput(channels, wanted, used);
-        if (!found) throw new FormulaError(whyMissing(wanted, channels), wanted.at);
-        const definition = definitionOf.get(found.channel);
+        // Another math channel's units are known only once it is planned.
+        const named = findInput(channels, { name: wanted.name }, used);
+        const definition = named && definitions[ofDefinitions.indexOf(named.channel)];
         const step = definition && planWithin(definition, path);
-        return [wanted.name, { channel: step?.channel ?? found.channel, convert: found.toWanted, step }];
+        const among = step ? [step.channel] : recorded;
+        const found = findInput(among, wanted, used);
+        if (!found) throw new FormulaError(whyMissing(wanted, among), wanted.at);
+        const { channel, toWanted } = found;
+        const units = isMislabelled(channel) ? '' : unitsFor(channel.units, wanted.units ?? channel.units);
+        return [wanted.name, { channel, units, convert: toWanted, step }];
       }),
     );
   }
@@ -74,12 +85,16 @@ export function createPlanner(definitions: readonly MathChannel[], recorded: rea
   function plan(definition: MathChannel, path: MathChannel[] = []): Step {
     const known = planned.get(definition);
     if (known) return known;
-    const term = parseFormula(definition.formula);
+    const term = parseFormula(
+      definition.formula,
+      definition.inputUnits.map(({ name }) => name),
+    );
     const inputs = inputsOf(definition, term, [...path, definition]);
     const sources = [...inputs.values()];
     const rateHz = Math.max(1, ...sources.map(({ channel }) => channel.rateHz));
     const memoryMs = memoryOf(term) + Math.max(0, ...sources.map(({ step }) => step?.memoryMs ?? 0));
-    const step = { channel: channelOf(definition, rateHz), term, inputs, memoryMs };
+    const { units, toUnits } = resultUnitsOf(term, definition.units.trim(), (name) => inputs.get(name)!.units);
+    const step = { channel: channelOf({ ...definition, units }, rateHz), term, toUnits, inputs, memoryMs };
     planned.set(definition, step);
     return step;
   }
@@ -96,7 +111,7 @@ function memoryOf(term: Term): number {
   if (term.kind !== 'operation') return STALE_AFTER_MS;
   if (term.name === 'integral') return Infinity;
   const innerMs = Math.max(...term.operands.map(memoryOf));
-  if (term.name === 'smooth') return innerMs + 1000 * secondsOf(term.operands[1]);
+  if (term.name === 'smooth') return innerMs + 1000 * constantOf(term.operands[1]);
   return innerMs + (term.name === 'derivative' ? STALE_AFTER_MS : 0);
 }
 

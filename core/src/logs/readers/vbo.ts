@@ -3,7 +3,7 @@ import { DAY_MS, hhmmssToMs, parseMoment, unwrapping, utcOf } from '../../base/d
 import { UserError } from '../../base/errors.ts';
 import { perChannelList } from '../../channels/channel.ts';
 import { indexOfMeaning, plainName } from '../../channels/meanings.ts';
-import { unitOf } from '../../channels/units.ts';
+import { unmistakableUnitOf } from '../../channels/units.ts';
 import { POWERS_OF_TEN } from '../../sessions/packing/seriesCodec.ts';
 import { distanceM, isPlace, type LatLon } from '../../tracks/geo.ts';
 import { mapRows, type LogFormat, type Rows } from '../format.ts';
@@ -59,7 +59,7 @@ function columnsOf(lines: string[]): Column[] {
     const stated =
       listed[index - names.length + listed.length]?.replace('(null)', '') || (firstWord === name && lastWord);
     const units =
-      unitOf(lastWord ?? '')?.label ?? unitsIn(STANDARD_UNITS, name) ?? (stated || unitsIn(USUAL_UNITS, name));
+      unmistakableUnitOf(lastWord)?.label ?? unitsIn(STANDARD_UNITS, name) ?? (stated || unitsIn(USUAL_UNITS, name));
     return { name, units };
   });
 }

@@ -1,6 +1,6 @@
 import { dropRightWhile, maxBy } from 'es-toolkit';
 import { parseMoment } from '../../base/dates.ts';
-import { unitOf } from '../../channels/units.ts';
+import { unmistakableUnitOf } from '../../channels/units.ts';
 import type { ReadRows } from '../format.ts';
 import { refuseTooManyChannels } from '../limits.ts';
 import { parseNumber } from './cells.ts';
@@ -88,7 +88,7 @@ export function columnsOf({ names, captions: [unitsRow] }: Sheet): Column[] {
     const named = columnNamed(name);
     const units = unitsRow?.[index].replace(/^[([](.*)[)\]]$/, '$1').replace(/^(#|-+)$/, '');
     // Beside other units, what a name has in brackets is part of the name: `Damper (front)` in mm.
-    return !units || units === named.units || unitOf(named.units ?? '') ? named : { name, units };
+    return !units || units === named.units || unmistakableUnitOf(named.units) ? named : { name, units };
   });
 }
 

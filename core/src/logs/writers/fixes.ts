@@ -1,5 +1,5 @@
 import { UserError } from '../../base/errors.ts';
-import { indexOfMeaning, type Meaning } from '../../channels/meanings.ts';
+import { believedUnitsOf, indexOfMeaning, type Meaning } from '../../channels/meanings.ts';
 import { converter } from '../../channels/units.ts';
 import { bearingDeg, distanceM, isPlace, type LatLon } from '../../tracks/geo.ts';
 import { speedFromPositions } from '../reading/speed.ts';
@@ -30,7 +30,7 @@ export async function* writeFixes(
     indexOfMeaning(channels, meaning),
   );
   const toKmh = converter(channels[speed]?.units ?? '', 'km/h');
-  const toMetres = converter(channels[altitude]?.units ?? '', 'm') ?? Number;
+  const toMetres = converter(believedUnitsOf(channels[altitude]), 'm') ?? Number;
   const trueSpeeds = speedFromPositions();
   const latest = new Float64Array(channels.length).fill(NaN);
   const out = new TextBytes();
