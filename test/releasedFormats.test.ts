@@ -78,7 +78,7 @@ async function expectCorrectedRace(storage) {
 }
 
 /** Marks and removals have no row of their own now. They show in the laps and stops that the entries give. */
-async function expectEveryRow(storage, releasedRows) {
+async function expectEveryRow(storage, releasedRows, isSameDevice) {
   const { preferences, faults } = storage;
   const renamed = {
     driver: seatedDriver(preferences)?.name,
@@ -89,6 +89,10 @@ async function expectEveryRow(storage, releasedRows) {
     const definition = coreExports.find(
       (each) => each?.schema && (collection === 'preferences' ? each.key === id : each.name === collection),
     );
+    if (definition?.owner === 'device' && !isSameDevice) {
+      expect(preferences.get(definition)).toEqual(definition.initial);
+      continue;
+    }
     const read =
       collection === 'preferences'
         ? { key: id, value: renamed[id] ?? preferences.get(definition) }
@@ -117,10 +121,13 @@ test.for([
 
     const oldBackup = await diskFile(fixture(backupName));
     const upgraded = await newPhone(released);
-    const copies = [upgraded, await restored(oldBackup), await restored(fileOf(await backupBytes(upgraded)))];
-    copies.push(await restored(oldBackup, openReleased(databaseName, pathOf('both.db'))));
-    for (const storage of copies) {
-      await expectEveryRow(storage, releasedRows);
+    const others = [await restored(oldBackup), await restored(fileOf(await backupBytes(upgraded)))];
+    for (const storage of [
+      upgraded,
+      await restored(oldBackup, openReleased(databaseName, pathOf('both.db'))),
+      ...others,
+    ]) {
+      await expectEveryRow(storage, releasedRows, !others.includes(storage));
       await expectContents(storage);
     }
   }),

@@ -26,8 +26,9 @@ export function AlarmsScreen() {
   const isHeard = readings.measured.get().length > 0;
   const own = fitRules(rules, channels);
   const suggested = fitRules(suggestRules(channels, rules, choice), channels);
-  const save = (rule: Rule) =>
-    preferences.set(rulesPreference, withRule(preferences.get(rulesPreference), rule, channels));
+  const including = (rule: Rule) => withRule(preferences.get(rulesPreference), rule, channels);
+  const save = (rule: Rule) => preferences.set(rulesPreference, including(rule));
+  const accept = (rule: Rule) => preferences.suggest(rulesPreference, including(rule));
 
   function row(fitted: Fitted, action: (rule: Rule, channel: Channel, title: string) => ReactNode) {
     const { rule, channel: heard } = fitted;
@@ -64,7 +65,7 @@ export function AlarmsScreen() {
         <Panel title="Suggested for this car">
           {suggested.map((fitted) =>
             row(fitted, (rule, _channel, title) => (
-              <Button label="Add" aria-label={`Add ${title}`} onPress={() => save(rule)} />
+              <Button label="Add" aria-label={`Add ${title}`} onPress={() => accept(rule)} />
             )),
           )}
           <Text kind="small">These are starting points. Your engine builder knows the right limits.</Text>

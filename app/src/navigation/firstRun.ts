@@ -1,4 +1,4 @@
-import { definePreference } from '@rtd/core/database/preferences';
+import { defineDeviceSetting } from '@rtd/core/database/preferences';
 import { z } from 'zod';
 
-export const wizardDonePreference = definePreference('wizardDone', z.boolean(), false);
+export const wizardDonePreference = defineDeviceSetting('wizardDone', z.boolean(), false);

@@ -12,12 +12,12 @@ export function mirrorPreferences(store: Store, preferences: Preferences) {
 }
 
 /** `useLive` for one preference, with a setter that tells the user if the value could not be stored. */
-export function usePreference<T>(preference: Preference<T>) {
+export function usePreference<T>(preference: Preference<T>, way: 'set' | 'suggest' = 'set') {
   const store = useLiveStore();
   const value = useLive(({ preferences }) => preferences.get(preference));
   const set = useCallback(
-    (next: T) => store.getState().preferences.set(preference, next).catch(toastsIn(store).toastFailure),
-    [store, preference],
+    (next: T) => store.getState().preferences[way](preference, next).catch(toastsIn(store).toastFailure),
+    [store, preference, way],
   );
   return [value, set] as const;
 }

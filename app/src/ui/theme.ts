@@ -1,4 +1,4 @@
-import { definePreference } from '@rtd/core/database/preferences';
+import { byField, definePreference } from '@rtd/core/database/preferences';
 import { memoize } from 'es-toolkit';
 import { createContext, use } from 'react';
 import { StyleSheet, type ImageStyle, type TextStyle, type ViewStyle } from 'react-native';
@@ -7,7 +7,7 @@ import { coloursOf, type Colours, type ThemeName } from './tokens';
 
 const lookSchema = z.object({ theme: z.enum(['dark', 'daylight', 'night']), colourBlind: z.boolean() });
 
-export const lookPreference = definePreference('look', lookSchema, { theme: 'dark', colourBlind: false });
+export const lookPreference = byField(definePreference('look', lookSchema, { theme: 'dark', colourBlind: false }));
 
 export type Theme = Colours & { name: ThemeName };
 

@@ -7,7 +7,7 @@ import { GARAGE } from '../database/entries.ts';
 import type { Entry } from '../database/entry.ts';
 import { decodeBlock } from '../sessions/packing/blockCodec.ts';
 import type { Session } from '../sessions/session.ts';
-import { upgradeGarage } from '../storage/version1/garage.ts';
+import { settingsIn, upgradeGarage } from '../storage/version1/garage.ts';
 import { upgradeSession } from '../storage/version1/session.ts';
 import { isWorthKeeping, unpackParts } from './parts.ts';
 
@@ -31,7 +31,12 @@ export async function* contentsOf(file: InputFile, carId: string, job: Job): Asy
     const { session, documents } = begun;
     const record =
       version === 1
-        ? upgradeSession(session, documents, { ...upgradeGarage(garageDocuments, 0), carId }, session.updatedUtcMs)
+        ? upgradeSession(
+            session,
+            documents,
+            { settings: settingsIn(garageDocuments), carId },
+            { rank: 'undatedInBackup', latestUtcMs: session.updatedUtcMs },
+          )
         : { documents, entries: entriesByOwner.get(session.id) ?? [] };
     entriesByOwner.delete(session.id);
     latestUtcMs = Math.max(latestUtcMs, session.updatedUtcMs);
@@ -54,7 +59,7 @@ export async function* contentsOf(file: InputFile, carId: string, job: Job): Asy
   yield* sessionRead();
 
   if (version !== 1) return yield { kind: 'garage', entriesByOwner, documents: garageDocuments };
-  const { documents, entries, carEntries } = upgradeGarage(garageDocuments, latestUtcMs);
+  const { documents, entries, carEntries } = upgradeGarage(garageDocuments, { rank: 'undatedInBackup', latestUtcMs });
   yield { kind: 'garage', entriesByOwner: entriesByOwner.set(GARAGE, entries).set(carId, carEntries), documents };
 }
 

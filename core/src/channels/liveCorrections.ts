@@ -22,7 +22,7 @@ export function createLiveCorrections({ preferences, faults }: { preferences: Pr
     const known = preferences.get(correctionsPreference);
     const renames = renamesBetween(before, now, known);
     Promise.all([
-      renames.length > 0 && preferences.set(correctionsPreference, renames.reduce(withCorrection, known)),
+      renames.length > 0 && preferences.suggest(correctionsPreference, renames.reduce(withCorrection, known)),
       preferences.set(heardChannelsPreference, [...now, ...silent]),
     ]).catch(faults.in('remembering the channels'));
   });

@@ -22,6 +22,9 @@ const WATCH_THE_ENGINE: string[] = ['race', 'engine', 'endurance'];
 
 const pressSchema = z.object({ state: z.literal(1) });
 
+/** Ready-made screens and their rules are only suggestions, until somebody changes them. */
+type Offered = ScreenSet & { isReadyMade?: boolean };
+
 interface Needs extends LapCallNeeds {
   faults: Faults;
   connection: Pick<Connection, 'onPush'>;
@@ -48,30 +51,34 @@ export function createLiveDash(needs: Needs) {
   }
 
   /** Replaces every screen and rule. */
-  async function store({ screens, rules }: ScreenSet, page = preferences.get(pagePreference)) {
+  async function store({ screens, rules, isReadyMade }: Offered, page = preferences.get(pagePreference)) {
     if (screens.length > MOST_SCREENS)
       throw new UserError(`The dash holds ${MOST_SCREENS} screens. Delete some first.`);
     if (rules.length > MOST_RULES) throw new UserError(`There can be ${MOST_RULES} alarm rules. Delete some first.`);
+    const put = isReadyMade ? preferences.suggest : preferences.set;
     await Promise.all([
-      preferences.set(screensPreference, screens),
-      preferences.set(rulesPreference, rules),
+      put(rulesPreference, rules),
+      put(screensPreference, screens),
       preferences.set(pagePreference, page),
     ]);
   }
 
   /** Adds them after the others, and turns to the first. */
-  const add = ({ screens, rules }: ScreenSet) =>
-    store({ screens: [...preferences.get(screensPreference), ...screens], rules: besideOwn(rules) }, screens.at(0)?.id);
+  const add = ({ screens, rules, isReadyMade }: Offered) =>
+    store(
+      { screens: [...preferences.get(screensPreference), ...screens], rules: besideOwn(rules), isReadyMade },
+      screens.at(0)?.id,
+    );
 
   function fitWaitingScreens() {
     const before = preferences.get(screensPreference);
     const waiting = before.flatMap(({ fitLater }) => fitLater ?? []);
-    if (waiting.length === 0) return;
+    if (waiting.length === 0 || readings.measured.get().length === 0) return;
     const screens = before.flatMap(({ fitLater = '', ...screen }) => {
       const [first = screen, ...more] = isReadyMadeId(fitLater) ? screensFor(fitLater) : [];
       return [{ ...screen, gauges: first.gauges }, ...more];
     });
-    store({ screens, rules: besideOwn(rulesFor(waiting)) }).catch(faults.in('fitting screens'));
+    store({ screens, rules: besideOwn(rulesFor(waiting)), isReadyMade: true }).catch(faults.in('fitting screens'));
   }
 
   function turnPage(by: 1 | -1) {
@@ -82,9 +89,14 @@ export function createLiveDash(needs: Needs) {
 
   callLaps(needs);
   readings.measured.subscribe(fitWaitingScreens);
+  preferences.onChange((key) => key === screensPreference.key && fitWaitingScreens());
   connection.onPush(({ name, body }) => name === 'button' && pressSchema.safeParse(body).success && turnPage(1));
 
-  const readyMade = (id: ReadyMadeId): ScreenSet => ({ screens: screensFor(id), rules: rulesFor([id]) });
+  const readyMade = (id: ReadyMadeId): Offered => ({
+    screens: screensFor(id),
+    rules: rulesFor([id]),
+    isReadyMade: true,
+  });
   const onSession = ({ type }: SessionEvent) => type === 'started' && peaks.reset();
   return { peaks, turnPage, store, add, readyMade, take: peaks.take, onSession };
 }

@@ -5,8 +5,9 @@ import { expect, test } from 'vitest';
 import { z } from 'zod';
 import { testClock } from '../../../test/support/testClock.ts';
 import { openStorage } from '../storage/storage.ts';
+import { DEVICE } from './entries.ts';
 import { defineEntries } from './entry.ts';
-import { defineCarList } from './preferences.ts';
+import { byField, defineCarList, defineCarSetting, defineDeviceSetting } from './preferences.ts';
 
 const tyreSchema = z.object({ id: z.string(), psi: z.number() });
 const tyres = defineEntries('tyres', tyreSchema, ({ id }) => id);
@@ -15,7 +16,8 @@ const YEAR_MS = 365 * 86_400_000;
 async function device(yearsOut = 0, sql = nodeSqlite()) {
   const storage = await openStorage(sql, testClock(Date.UTC(2027, 4) + yearsOut * YEAR_MS));
   const pull = async (other) => storage.entries.merge('race', await other.entries.all('race'));
-  return { ...storage, sql, pull, shelf: storage.entries.of(tyres, 'race') };
+  const pullCar = async (other) => storage.entries.merge(storage.carId, await other.entries.all(other.carId));
+  return { ...storage, sql, pull, pullCar, shelf: storage.entries.of(tyres, 'race') };
 }
 
 test('a correction wins over what it corrects, even from a device whose date is years behind', async () => {
@@ -83,4 +85,68 @@ test('a list merges item by item, and one that has outgrown its limit that way c
   await expect(preferences.set(sets, [...merged, ...setsOf('new')])).rejects.toThrow();
   await preferences.set(sets, sortBy(merged.slice(1), ['id']).reverse());
   expect((await device(0, car.sql)).preferences.get(sets)).toEqual(setsOf('wet', 'spare', 'old', 'hard'));
+});
+
+const pressures = defineCarList('pressures', z.array(tyreSchema), ({ id }) => id);
+const frontLeft = (psi) => [{ id: 'FL', psi }];
+
+test("a suggestion, or its deletion, gives way to a person's edit, even one made in 1970", async () => {
+  const [old, accepting, dismissing] = [await device(), await device(1), await device(1)];
+  old.clock.setUtc(5);
+  await old.preferences.set(pressures, frontLeft(27));
+  for (const { preferences } of [accepting, dismissing]) await preferences.suggest(pressures, frontLeft(30));
+  await dismissing.preferences.set(pressures, []);
+  for (const phone of [accepting, dismissing]) {
+    await phone.pullCar(old);
+    expect(phone.preferences.get(pressures)).toEqual(frontLeft(27));
+  }
+});
+
+test('editing one item of a list leaves the others as old as they were, even where a field has since been added', async () => {
+  const [car, laptop] = [await device(), await device(1)];
+  await car.preferences.set(pressures, frontLeft(30));
+  await laptop.preferences.set(pressures, frontLeft(27));
+  const withWear = defineCarList(
+    'pressures',
+    z.array(tyreSchema.extend({ wear: z.number().default(0) })),
+    ({ id }) => id,
+  );
+  const updated = await device(2, car.sql);
+  await updated.preferences.set(withWear, [...updated.preferences.get(withWear), { id: 'FR', psi: 31, wear: 0 }]);
+  await updated.pullCar(laptop);
+  expect(updated.preferences.get(withWear).map(({ psi }) => psi)).toEqual([27, 31]);
+});
+
+test('fields that were set apart both stand, unless they are checked against each other', async () => {
+  const schema = z
+    .object({ tank: z.number(), low: z.number(), high: z.number() })
+    .refine(({ low, high }) => low < high);
+  const fuel = byField(defineCarSetting('fuel', schema, { tank: 0, low: 4, high: 5 }), ['low', 'high']);
+  const [car, laptop] = [await device(), await device(1)];
+  await car.preferences.set(fuel, { tank: 60, low: 7, high: 8 });
+  await laptop.preferences.set(fuel, { tank: 0, low: 4, high: 6 });
+  await laptop.pullCar(car);
+  expect(laptop.preferences.get(fuel)).toEqual({ tank: 60, low: 4, high: 6 });
+});
+
+test('a merge is announced only for what it changed, and an edit that is still being saved outlasts it', async () => {
+  const tank = defineCarSetting('tank', z.number(), 0);
+  const [car, laptop] = [await device(), await device(1)];
+  await Promise.all([laptop.preferences.set(tank, 60), laptop.preferences.set(pressures, frontLeft(27))]);
+  const [theirs, told] = [await laptop.entries.all(laptop.carId), []];
+  expect(car.preferences.get(pressures)).toEqual([]);
+  const both = [car.entries.merge(car.carId, theirs), car.preferences.set(tank, 45)];
+  car.preferences.onChange((key) => told.push(key));
+  await Promise.all(both);
+  expect(told).toEqual(['pressures']);
+  for (const { preferences } of [car, await device(0, car.sql)]) expect(preferences.get(tank)).toBe(45);
+});
+
+test("no merge reaches a device's own settings", async () => {
+  const sharing = defineDeviceSetting('sharing', z.boolean(), false);
+  const [car, laptop] = [await device(), await device()];
+  await car.preferences.set(sharing, true);
+  for (const owner of [DEVICE, '', laptop.carId]) await laptop.entries.merge(owner, await car.entries.all(DEVICE));
+  expect((await device(0, car.sql)).preferences.get(sharing)).toBe(true);
+  expect((await device(0, laptop.sql)).preferences.get(sharing)).toBe(false);
 });

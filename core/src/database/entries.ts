@@ -8,7 +8,7 @@ import {
   entering,
   entryKey,
   newerEntries,
-  revisionAfter,
+  revised,
   type Entry,
   type EntryChange,
   type EntryKind,
@@ -17,8 +17,10 @@ import { itemsOf, type Shelf } from './shelf.ts';
 
 /** Owns what belongs to no one session or car: the cars themselves, drivers, tracks, presets and preferences. */
 export const GARAGE = '';
+/** Owns the settings that never leave this device, and that nothing from outside can change. */
+export const DEVICE = 'device';
 
-/** What people said or chose. An entry's owner is a session's id, a car's id or the garage. */
+/** What people said or chose. An entry's owner is a session's id, a car's id, the garage or the device. */
 export interface Entries {
   /** The one changed longest ago comes first. */
   of<T>(kind: EntryKind<T>, owner?: string): Shelf<T>;
@@ -29,6 +31,8 @@ export interface Entries {
   /** Takes in another copy's entries. */
   merge(owner: string, theirs: readonly Entry[], within?: Database): Promise<void>;
   onChange: Subscribe<{ kind: string; owner: string }>;
+  /** Gives those of another copy's entries that were newer. */
+  onMerge: Subscribe<{ owner: string; taken: readonly Entry[] }>;
 }
 
 const SELECT = 'SELECT kind, id, json, revision FROM entries WHERE owner = ?';
@@ -44,6 +48,7 @@ export function putEntries(sql: Sql, owner: string, entries: readonly Entry[]) {
 
 export function createEntries(database: Database, clock: Clock, faults: Faults): Entries {
   const listeners = createListeners<{ kind: string; owner: string }>(faults.in('following an entry'));
+  const merges = createListeners<{ owner: string; taken: readonly Entry[] }>(faults.in('following a merge'));
 
   /** `decide` is given the stored entries that the offered ones would replace. */
   async function write(
@@ -52,24 +57,31 @@ export function createEntries(database: Database, clock: Clock, faults: Faults):
     decide: (held: Entry[]) => Entry[],
     on: Database,
   ) {
-    if (offered.length === 0) return;
-    await on.transaction(async (within) => {
+    if (offered.length === 0) return [];
+    return on.transaction(async (within) => {
       const query = `${SELECT} AND (kind, id) IN (SELECT value ->> 0, value ->> 1 FROM json_each(?))`;
       const taken = decide(await within.all<Entry>(query, owner, `[${offered.map(entryKey).join()}]`));
       if (taken.length > 0) await putEntries(within, owner, taken);
       within.afterCommit(() => uniq(taken.map(({ kind }) => kind)).forEach((kind) => listeners.emit({ kind, owner })));
+      return taken;
     });
   }
 
-  function change(owner: string, changes: readonly EntryChange[], within = database) {
+  async function change(owner: string, changes: readonly EntryChange[], within = database) {
     const lastOfEach = new Map(changes.map((each) => [entryKey(each), each]));
-    function revised(held: Entry[]) {
+    function withRevisions(held: Entry[]) {
       const before = new Map(held.map((entry) => [entryKey(entry), entry]));
       return [...lastOfEach]
         .filter(([key, { json }]) => json !== (before.get(key)?.json ?? null))
-        .map(([key, each]) => ({ ...each, revision: revisionAfter(before.get(key), clock.utcMs()) }));
+        .map(([key, each]) => revised(each, before.get(key), clock.utcMs()));
     }
-    return write(owner, changes, revised, within);
+    await write(owner, changes, withRevisions, within);
+  }
+
+  async function merge(owner: string, theirs: readonly Entry[], on = database) {
+    if (owner === DEVICE) return;
+    const taken = await write(owner, theirs, (held) => newerEntries(held, theirs), on);
+    if (taken.length > 0) on.afterCommit(() => merges.emit({ owner, taken }));
   }
 
   function of<T>(kind: EntryKind<T>, owner = GARAGE): Shelf<T> {
@@ -91,7 +103,8 @@ export function createEntries(database: Database, clock: Clock, faults: Faults):
     of,
     change,
     all: (owner) => database.all<Entry>(SELECT, owner),
-    merge: (owner, theirs, within = database) => write(owner, theirs, (held) => newerEntries(held, theirs), within),
+    merge,
     onChange: listeners.subscribe,
+    onMerge: merges.subscribe,
   };
 }

@@ -16,7 +16,10 @@ export const entrySchema = z.object({
 export type Entry = z.infer<typeof entrySchema>;
 
 /** An entry that has yet to be given its revision. */
-export type EntryChange = Omit<Entry, 'revision'>;
+export interface EntryChange extends Omit<Entry, 'revision'> {
+  /** The app made it by itself. */
+  isSuggested?: boolean;
+}
 
 export interface EntryKind<T> extends ItemKind<T> {
   keptIn: 'entries';
@@ -38,9 +41,21 @@ export const deleting = <T>(kind: EntryKind<T>, item: NoInfer<T>): EntryChange =
   json: null,
 });
 
-/** An edit always beats the one that it replaced, whatever the date. The date only orders edits made apart. */
-export const revisionAfter = (replaced: Entry | undefined, utcMs: number) =>
-  Math.max((replaced?.revision ?? 0) + 1, Math.round(utcMs));
+/** Where each range of revisions begins. Version 1 kept no dates, so its edits rank below all that have one. */
+export const RANKS = { suggested: 0, undatedInBackup: 2 ** 32, undatedOnDevice: 2 ** 33, dated: 2 ** 34 };
+
+/** The app made it by itself, and nobody has changed it. */
+export const isUntouched = ({ revision }: Entry) => revision < RANKS.undatedInBackup;
+
+/**
+ * An edit always beats the one that it replaced, whatever the date. The date only orders people's edits that were made
+ * apart. Deleting a suggestion has none, since it says nothing against what somebody made elsewhere.
+ */
+export function revised({ isSuggested, ...change }: EntryChange, replaced: Entry | undefined, utcMs: number): Entry {
+  const isDismissal = change.json === null && replaced && isUntouched(replaced);
+  const least = isSuggested || isDismissal ? RANKS.suggested : Math.max(RANKS.dated, Math.round(utcMs));
+  return { ...change, revision: Math.max(least, (replaced?.revision ?? 0) + 1) };
+}
 
 export const entryKey = ({ kind, id }: EntryChange) => JSON.stringify([kind, id]);
 

@@ -1,41 +1,68 @@
-import { attempt, differenceBy, sortBy } from 'es-toolkit';
+import { attempt, differenceBy, isEqual, pick, sortBy } from 'es-toolkit';
 import { z } from 'zod';
 import { createListeners, type Subscribe } from '../base/listeners.ts';
-import { GARAGE, type Entries } from './entries.ts';
-import { entryKey, type EntryChange } from './entry.ts';
+import { DEVICE, GARAGE, type Entries } from './entries.ts';
+import { entryKey, type Entry, type EntryChange } from './entry.ts';
 
 /** One stored setting, declared beside the feature that it belongs to. Key and schema are a stored format. */
 export interface Preference<T> {
   key: string;
   schema: z.ZodType<T>;
   initial: T;
-  owner: 'garage' | 'car';
+  owner: 'garage' | 'car' | 'device';
   /** From all of its owner's entries. */
   read(entries: readonly EntryChange[]): T;
-  /** Throws if the value is refused. */
+  /** Only what differs, so that the rest keeps its revision. Throws if the value is refused. */
   changesFor(value: T, before: T): EntryChange[];
 }
 
 const VALUES = 'preferences';
-const LIST_ORDERS = 'listOrders';
+export const LIST_ORDERS = 'listOrders';
 
 const valueIn = (entry?: EntryChange): unknown => attempt(() => JSON.parse(entry?.json ?? ''))[1];
 const entryAt = (entries: readonly EntryChange[], kind: string, id: string) =>
   entries.find((entry) => entry.kind === kind && entry.id === id && entry.json !== null);
+
+export const orderIn = (entry?: EntryChange) => z.array(z.string()).safeParse(valueIn(entry)).data ?? [];
 
 export function definePreference<T>(key: string, schema: z.ZodType<T>, initial: NoInfer<T>): Preference<T> {
   function read(entries: readonly EntryChange[]) {
     const entry = entryAt(entries, VALUES, key);
     return entry ? schema.catch(initial).parse(valueIn(entry)) : initial;
   }
-  const changesFor = (value: T) => [{ kind: VALUES, id: key, json: JSON.stringify(schema.parse(value)) }];
+  const changesFor = (value: T, before: T) =>
+    isEqual(value, before) ? [] : [{ kind: VALUES, id: key, json: JSON.stringify(schema.parse(value)) }];
   return { key, schema, initial, owner: 'garage', read, changesFor };
+}
+
+/**
+ * Each field that is changed becomes an entry, so that setting one says nothing of the others. Those that are checked
+ * against each other must stay `together`.
+ */
+export function byField<T extends object>(whole: Preference<T>, together: (keyof T)[] = []): Preference<T> {
+  const { key, schema } = whole;
+
+  function read(entries: readonly EntryChange[]) {
+    const base = whole.read(entries);
+    const fields = entries.filter(({ kind, id }) => kind === VALUES && id.startsWith(`${key} `));
+    return schema.catch(base).parse(Object.assign({}, base, ...fields.map(valueIn)));
+  }
+
+  function changesFor(value: T, before: T) {
+    const checked = schema.parse(value);
+    return (Object.keys(checked) as (keyof T)[])
+      .filter((field) => !isEqual(checked[field], before[field]))
+      .map((field) => (together.includes(field) ? together : [field]))
+      .map((fields) => ({ kind: VALUES, id: `${key} ${fields}`, json: JSON.stringify(pick(checked, fields)) }));
+  }
+
+  return { ...whole, read, changesFor };
 }
 
 /** Each item is an entry, and their order another, so that two copies of the list merge item by item. */
 export function defineList<T>(key: string, schema: z.ZodType<T[]>, idOf: (item: T) => string): Preference<T[]> {
   function read(entries: readonly EntryChange[]) {
-    const order = z.array(z.string()).safeParse(valueIn(entryAt(entries, LIST_ORDERS, key))).data ?? [];
+    const order = orderIn(entryAt(entries, LIST_ORDERS, key));
     const items = entries.flatMap((entry) => (entry.kind === key && schema.safeParse([valueIn(entry)]).data) || []);
     const placeOf = ({ id }: { id: string }) => (order.includes(id) ? order.indexOf(id) : order.length);
     const named = items.map((item) => ({ id: idOf(item), item }));
@@ -44,57 +71,88 @@ export function defineList<T>(key: string, schema: z.ZodType<T[]>, idOf: (item: 
 
   function changesFor(items: T[], before: T[]): EntryChange[] {
     // Two copies together may pass the limit on a list's length. It can then be edited and cut, but cannot grow.
-    const checked = items.length > before.length ? schema.parse(items) : items.flatMap((item) => schema.parse([item]));
+    if (items.length > before.length) schema.parse(items);
+    const held = new Map(before.map((item) => [idOf(item), item]));
+    const edited = items.filter((item) => !isEqual(item, held.get(idOf(item)))).flatMap((item) => schema.parse([item]));
+    const order = items.map(idOf);
     return [
       ...differenceBy(before, items, idOf).map((item) => ({ kind: key, id: idOf(item), json: null })),
-      ...checked.map((item) => ({ kind: key, id: idOf(item), json: JSON.stringify(item) })),
-      { kind: LIST_ORDERS, id: key, json: JSON.stringify(items.map(idOf)) },
+      ...edited.map((item) => ({ kind: key, id: idOf(item), json: JSON.stringify(item) })),
+      ...(isEqual(order, before.map(idOf)) ? [] : [{ kind: LIST_ORDERS, id: key, json: JSON.stringify(order) }]),
     ];
   }
 
   return { key, schema, initial: [], owner: 'garage', read, changesFor };
 }
 
-export const defineCarSetting: typeof definePreference = (...parts) => ({
-  ...definePreference(...parts),
-  owner: 'car',
-});
-export const defineCarList: typeof defineList = (...parts) => ({ ...defineList(...parts), owner: 'car' });
+const ownedBy = <T>(owner: Preference<T>['owner'], preference: Preference<T>) => ({ ...preference, owner });
+
+export const defineCarSetting: typeof definePreference = (...parts) => ownedBy('car', definePreference(...parts));
+export const defineCarList: typeof defineList = (...parts) => ownedBy('car', defineList(...parts));
+
+/** For whatever makes the app contact something, and for what is true only of this device. */
+export const defineDeviceSetting: typeof definePreference = (...parts) => ownedBy('device', definePreference(...parts));
+export const defineDeviceList: typeof defineList = (...parts) => ownedBy('device', defineList(...parts));
 
 export interface Preferences {
   /** From memory, and the same object until it changes. */
   get<T>(preference: Preference<T>): T;
   /** Takes effect at once. Rejects if it could not be stored, and is then stored with the next that can be. */
   set<T>(preference: Preference<T>, value: T): Promise<void>;
-  /** Gives the key. */
+  /** The same, for what the app made by itself. In a merge that gives way to whatever a person made. */
+  suggest<T>(preference: Preference<T>, value: T): Promise<void>;
+  /** Gives the key, also when another copy's entries change it. */
   onChange: Subscribe<string>;
 }
 
-/** The garage's settings, and this car's. Without a store, as on the pit wall, choices last until the page closes. */
+/** The garage's settings, this car's and this device's. Without a store, as on the pit wall, they last until the page closes. */
 export async function loadPreferences(store?: { entries: Entries; carId: string }): Promise<Preferences> {
   const open = async (id = '') => ({
     id,
-    stored: (await store?.entries.all(id)) ?? [],
-    unsaved: new Map<string, EntryChange>(),
+    held: new Map<string, EntryChange>((await store?.entries.all(id))?.map((entry) => [entryKey(entry), entry])),
+    unsaved: new Set<EntryChange>(),
   });
-  const owners = { garage: await open(GARAGE), car: await open(store?.carId) };
-  const current = new Map<string, unknown>();
+  const owners = { garage: await open(GARAGE), car: await open(store?.carId), device: await open(DEVICE) };
+  const inUse = new Map<string, { preference: Preference<unknown>; value: unknown }>();
   const listeners = createListeners<string>();
+  const read = <T>(preference: Preference<T>) => preference.read([...owners[preference.owner].held.values()]);
 
-  function get<T>({ key, owner, read }: Preference<T>) {
-    if (!current.has(key)) current.set(key, read(owners[owner].stored));
-    return current.get(key) as T;
+  function get<T>(preference: Preference<T>) {
+    if (!inUse.has(preference.key)) inUse.set(preference.key, { preference, value: read(preference) });
+    return inUse.get(preference.key)!.value as T;
   }
 
-  async function set<T>(preference: Preference<T>, value: T) {
-    const { id, unsaved } = owners[preference.owner];
-    for (const change of preference.changesFor(value, get(preference))) unsaved.set(entryKey(change), change);
-    current.set(preference.key, value);
+  async function change<T>(preference: Preference<T>, value: T, isSuggested: boolean) {
+    const { id, held, unsaved } = owners[preference.owner];
+    for (const each of preference.changesFor(value, get(preference)).map((made) => ({ ...made, isSuggested }))) {
+      held.set(entryKey(each), each);
+      unsaved.add(each);
+    }
+    inUse.set(preference.key, { preference, value });
     listeners.emit(preference.key);
-    const saving = new Map(unsaved);
-    await store?.entries.change(id, [...saving.values()]);
-    for (const [key, change] of saving) if (unsaved.get(key) === change) unsaved.delete(key);
+    const saving = [...unsaved];
+    await store?.entries.change(id, saving);
+    for (const each of saving) unsaved.delete(each);
   }
 
-  return { get, set, onChange: listeners.subscribe };
+  function takeIn({ owner: id, taken }: { owner: string; taken: readonly Entry[] }) {
+    const owner = Object.values(owners).find((each) => each.id === id);
+    if (!owner) return;
+    // What is yet to be saved will be given a later revision.
+    const pending = [...owner.unsaved].map(entryKey);
+    for (const entry of taken) if (!pending.includes(entryKey(entry))) owner.held.set(entryKey(entry), entry);
+    const changed = [...inUse.values()].filter(
+      ({ preference, value }) => owners[preference.owner] === owner && !isEqual(value, read(preference)),
+    );
+    for (const each of changed) each.value = read(each.preference);
+    for (const { preference } of changed) listeners.emit(preference.key);
+  }
+
+  store?.entries.onMerge(takeIn);
+  return {
+    get,
+    set: (preference, value) => change(preference, value, false),
+    suggest: (preference, value) => change(preference, value, true),
+    onChange: listeners.subscribe,
+  };
 }

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { newId } from '../base/ids.ts';
-import type { Entries } from '../database/entries.ts';
-import { defineEntries } from '../database/entry.ts';
+import { GARAGE, type Entries } from '../database/entries.ts';
+import { defineEntries, entering } from '../database/entry.ts';
 
 const carSchema = z.object({ id: z.string().min(1), name: z.string() });
 
@@ -15,6 +15,6 @@ export async function firstCar(entries: Entries): Promise<Car> {
   const [first] = await entries.of(cars).all();
   if (first) return first;
   const car = { id: newId(), name: 'My car' };
-  await entries.of(cars).put(car);
+  await entries.change(GARAGE, [{ ...entering(cars, car), isSuggested: true }]);
   return car;
 }

@@ -1,7 +1,7 @@
 import crc32 from 'crc-32';
 import { z } from 'zod';
 import type { Clock } from '../base/clock.ts';
-import { defineCarList, definePreference, type Preferences } from '../database/preferences.ts';
+import { defineDeviceList, defineDeviceSetting, type Preferences } from '../database/preferences.ts';
 import { LINK_KINDS } from '../links/transport.ts';
 import type { LoggerIdentity } from './identity.ts';
 
@@ -20,14 +20,14 @@ export type Device = z.infer<typeof deviceSchema>;
 export type KnownLogger = z.infer<typeof knownLoggerSchema>;
 
 /** The last one used comes first. */
-export const knownLoggersPreference = defineCarList(
+export const knownLoggersPreference = defineDeviceList(
   'knownLoggers',
   z.array(knownLoggerSchema),
   ({ link, address }) => `${link} ${address}`,
 );
 
 /** Where to look while no logger is remembered. Null until the user has said, so that nothing asks for a permission. */
-export const searchLinkPreference = definePreference('searchLink', z.enum(LINK_KINDS).nullable(), null);
+export const searchLinkPreference = defineDeviceSetting('searchLink', z.enum(LINK_KINDS).nullable(), null);
 
 export const isSameDevice = (one: Device, other: Device | null) =>
   one.link === other?.link && one.address === other.address;

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { definePreference, type Preferences } from '../database/preferences.ts';
+import { defineDeviceSetting, type Preferences } from '../database/preferences.ts';
 
 export interface ServerPorts {
   fetch(url: string, init?: RequestInit): Promise<Response>;
@@ -7,7 +7,7 @@ export interface ServerPorts {
   homeUrl?: string;
 }
 
-export const serverAddressPreference = definePreference('serverAddress', z.string(), '');
+export const serverAddressPreference = defineDeviceSetting('serverAddress', z.string(), '');
 
 /** Our own server, without a closing slash. */
 export function serverUrlOf({ preferences, homeUrl }: { preferences: Preferences; homeUrl?: string }) {

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { defineCarSetting, definePreference } from '../database/preferences.ts';
+import { byField, defineCarSetting, defineList, definePreference } from '../database/preferences.ts';
 import { litresSchema } from './stops/stop.ts';
 
 export const MOST_RULE_SETS = 50;
@@ -30,12 +30,15 @@ export const pitRulesSchema = z
 
 export type PitRules = z.infer<typeof pitRulesSchema>;
 
-export const pitRulesPreference = definePreference('pitRules', pitRulesSchema, pitRulesSchema.parse({}));
+export const pitRulesPreference = byField(definePreference('pitRules', pitRulesSchema, pitRulesSchema.parse({})), [
+  'entrySpeedKmh',
+  'exitSpeedKmh',
+]);
 
-export const ruleSetsPreference = definePreference(
+export const ruleSetsPreference = defineList(
   'pitRuleSets',
   z.array(z.object({ name: z.string(), rules: pitRulesSchema })).max(MOST_RULE_SETS),
-  [],
+  ({ name }) => name,
 );
 
 const someLitres = litresSchema.positive('An amount must be above zero.').nullable().default(null);
@@ -52,4 +55,4 @@ const raceSettingsSchema = z.object({
 
 export type RaceSettings = z.infer<typeof raceSettingsSchema>;
 
-export const racePreference = defineCarSetting('race', raceSettingsSchema, raceSettingsSchema.parse({}));
+export const racePreference = byField(defineCarSetting('race', raceSettingsSchema, raceSettingsSchema.parse({})));

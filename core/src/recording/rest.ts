@@ -1,10 +1,10 @@
 import { z } from 'zod';
-import { definePreference, type Preferences } from '../database/preferences.ts';
+import { defineDeviceSetting, definePreference, type Preferences } from '../database/preferences.ts';
 
 export const restMinutesPreference = definePreference('restMinutes', z.number().min(1), 30);
 
 /** While a race runs, no repair is long enough to end its session. */
-export const keptOpenPreference = definePreference(
+export const keptOpenPreference = defineDeviceSetting(
   'sessionKeptOpen',
   z.object({ sessionId: z.string(), untilMs: z.number() }).nullable(),
   null,

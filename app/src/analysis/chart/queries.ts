@@ -25,7 +25,7 @@ export function useSessionChannels(reader: SampleReader, sessionId: string) {
 
 /** The picked laps, or with none, the whole session. A layout met for the first time is remembered. */
 export function useComparison(reader: SampleReader, whole: Stretch, picks: SessionLap[], laps: readonly SessionLap[]) {
-  const [cornerMaps, setCornerMaps] = usePreference(cornerMapsPreference);
+  const [cornerMaps, setCornerMaps] = usePreference(cornerMapsPreference, 'suggest');
   const renamed = cornerMaps.flatMap(({ bends }) => bends.filter(({ name }) => name));
   return useStored({
     ...OF_SAMPLES,

@@ -1,7 +1,7 @@
 import { unitOf } from '@rtd/core/channels/units';
 import { CORNERS, type Corner } from '@rtd/core/dash/screens';
 import { findCorners } from '@rtd/core/dash/thermal';
-import { definePreference } from '@rtd/core/database/preferences';
+import { defineCarSetting } from '@rtd/core/database/preferences';
 import { chunk } from 'es-toolkit';
 import { useState } from 'react';
 import { View } from 'react-native';
@@ -17,7 +17,7 @@ import { RADIUS, space } from '../../ui/tokens';
 import { Touch } from '../../ui/Touch';
 import { LiveValue } from '../parts/LiveValue';
 
-const cornersPreference = definePreference('tpmsCorners', z.partialRecord(z.enum(CORNERS), z.string()), {});
+const cornersPreference = defineCarSetting('tpmsCorners', z.partialRecord(z.enum(CORNERS), z.string()), {});
 
 const NAMES = { FL: 'Front left', FR: 'Front right', RL: 'Rear left', RR: 'Rear right' };
 

@@ -1,13 +1,13 @@
 import { messageOf } from '@rtd/core/base/errors';
 import { countOf } from '@rtd/core/channels/numbers';
-import { definePreference } from '@rtd/core/database/preferences';
+import { defineDeviceSetting } from '@rtd/core/database/preferences';
 import { serverLibrarySource, updateLibrary } from '@rtd/core/tracks/libraryUpdate';
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { z } from 'zod';
 import { useCockpit } from '../../state/contexts';
 import { useToasts } from '../../state/toasts';
 
-export const libraryCheckedPreference = definePreference('libraryCheckedUtcMs', z.number(), 0);
+export const libraryCheckedPreference = defineDeviceSetting('libraryCheckedUtcMs', z.number(), 0);
 
 export const LIBRARY_QUERY = ['trackLibrary'];
 

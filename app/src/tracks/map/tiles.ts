@@ -1,4 +1,4 @@
-import { definePreference } from '@rtd/core/database/preferences';
+import { defineDeviceSetting } from '@rtd/core/database/preferences';
 import { useQuery } from '@tanstack/react-query';
 import { z } from 'zod';
 import { useServices } from '../../state/contexts';
@@ -14,7 +14,7 @@ export const tilesSchema = z.object({
 });
 
 /** There is no default: every tile server has its own terms, and learns where the car is. */
-export const tilesPreference = definePreference('mapTiles', tilesSchema, { address: '', credit: '' });
+export const tilesPreference = defineDeviceSetting('mapTiles', tilesSchema, { address: '', credit: '' });
 
 export interface TileMapProps extends TrackOutlineProps {
   address: string;

@@ -1,6 +1,6 @@
 import { clamp, sortBy } from 'es-toolkit';
 import { z } from 'zod';
-import { definePreference } from '../../database/preferences.ts';
+import { defineList } from '../../database/preferences.ts';
 import type { Fix } from '../../timing/fixes/fix.ts';
 import { routeOf } from '../../tracks/route.ts';
 import { lengthOf, type AlignedLap, type DrivenLap } from '../alignment.ts';
@@ -18,7 +18,11 @@ const cornerMapSchema = z.object({ lengthM: z.number(), bends: z.array(bendSchem
 export type CornerMap = z.infer<typeof cornerMapSchema>;
 
 /** A layout's bends are found once and kept, so that Turn 6 is the same place in every session. */
-export const cornerMapsPreference = definePreference('cornerLayouts', z.array(cornerMapSchema), []);
+export const cornerMapsPreference = defineList(
+  'cornerLayouts',
+  z.array(cornerMapSchema),
+  ({ lengthM }) => `${lengthM}`,
+);
 
 /** A bend with its braking zone and the straight after it, in metres along a reference lap. */
 export interface Corner {
@@ -32,13 +36,15 @@ export interface Corner {
   endM: number;
 }
 
-/** The known corner map that this lap follows, or else a new one from its shape. */
+/** The known corner map that this lap follows, or else a new one from its shape. Of two devices' maps, one with names. */
 export function cornerMapOf({ lap, fixes }: DrivenLap, known: readonly CornerMap[] = []): CornerMap {
   const { nearest } = routeOf(fixes);
   const isPassed = (bend: Bend) => nearest(bend).awayM < ON_LAYOUT_M;
   const isFollowed = ({ lengthM, bends }: CornerMap) =>
     Math.abs(lengthM / lap.distanceM - 1) < SAME_LENGTH && bends.every(isPassed);
-  return known.find(isFollowed) ?? { lengthM: lap.distanceM, bends: bendsOrWhole(fixes) };
+  const followed = known.filter(isFollowed);
+  const named = followed.find(({ bends }) => bends.some(({ name }) => name));
+  return named ?? followed.at(0) ?? { lengthM: lap.distanceM, bends: bendsOrWhole(fixes) };
 }
 
 /** A drag strip has no bends, and its time is still lost somewhere. */

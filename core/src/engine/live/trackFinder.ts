@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { watched } from '../../base/watched.ts';
-import { definePreference } from '../../database/preferences.ts';
+import { defineDeviceSetting } from '../../database/preferences.ts';
 import type { Storage } from '../../storage/storage.ts';
 import { sessionTrack } from '../../timing/laps/stored.ts';
 import type { TrackOptions } from '../../timing/survey/survey.ts';
@@ -12,7 +12,7 @@ import { isLearnedTrack, lineSchema, type Track } from '../../tracks/track.ts';
 const LOOK_AGAIN_AFTER_M = 1800;
 const SAME_PLACE_M = 5000;
 
-export const choicePreference = definePreference(
+export const choicePreference = defineDeviceSetting(
   'trackChoice',
   z.object({ trackId: z.string(), madeAt: lineSchema.nullable() }).nullable(),
   null,

@@ -1,8 +1,8 @@
 import { newId } from '../../base/ids.ts';
 import type { Sql } from '../../database/database.ts';
 import { putDocumentRows, selectDocumentRows, type DocumentRow } from '../../database/documents.ts';
-import { GARAGE, putEntries } from '../../database/entries.ts';
-import { upgradeGarage } from '../version1/garage.ts';
+import { DEVICE, GARAGE, putEntries } from '../../database/entries.ts';
+import { settingsIn, upgradeGarage } from '../version1/garage.ts';
 import { upgradeSession } from '../version1/session.ts';
 
 const TABLES = `
@@ -29,10 +29,7 @@ const SESSIONS = `
 
 type SessionRow = Parameters<typeof upgradeSession>[0] & { id: string; updatedUtcMs: number };
 
-/**
- * Moves what people said out of the documents and into entries, and gives it all to a first car. Version 1 kept no
- * dates of edits, so revisions come from the last samples: one more than a backup of this database would get.
- */
+/** Moves what people said out of the documents and into entries, and gives it all to a first car. */
 export default async function migrate(sql: Sql) {
   await sql.exec(TABLES);
   const sessions = await sql.all<SessionRow>(SESSIONS);
@@ -44,22 +41,20 @@ export default async function migrate(sql: Sql) {
   }
 
   const latestUtcMs = sessions.reduce((latest, { updatedUtcMs }) => Math.max(latest, updatedUtcMs), 0);
-  const garage = upgradeGarage(await selectDocumentRows(sql, ''), latestUtcMs + 1);
+  const origin = { rank: 'undatedOnDevice', latestUtcMs } as const;
+  const garageRows = await selectDocumentRows(sql, '');
+  const [garage, settings] = [upgradeGarage(garageRows, origin), settingsIn(garageRows)];
   await replaceDocuments('', garage.documents);
   await putEntries(sql, GARAGE, [
     { kind: 'cars', id: car.id, json: JSON.stringify(car), revision: 0 },
     ...garage.entries,
   ]);
   await putEntries(sql, car.id, garage.carEntries);
+  await putEntries(sql, DEVICE, garage.deviceEntries);
 
   for (const session of sessions) {
     const rows = await selectDocumentRows(sql, session.id);
-    const { documents, entries } = upgradeSession(
-      session,
-      rows,
-      { ...garage, carId: car.id },
-      session.updatedUtcMs + 1,
-    );
+    const { documents, entries } = upgradeSession(session, rows, { settings, carId: car.id }, origin);
     await replaceDocuments(session.id, documents);
     await putEntries(sql, session.id, entries);
     await sql.run(`UPDATE sessions SET json = json_remove(json, '$.name', '$.notes') WHERE id = ?`, session.id);

@@ -1,7 +1,7 @@
 import { pick, sortBy } from 'es-toolkit';
 import type { DocumentRow } from '../../database/documents.ts';
 import { driverOrderIn, type Settings } from './garage.ts';
-import { driverOf, entriesOf, itemsIn, type Said } from './rows.ts';
+import { driverOf, entriesOf, itemsIn, type Origin, type Said } from './rows.ts';
 
 interface Session {
   source: string;
@@ -45,7 +45,7 @@ export function upgradeSession(
   session: Session,
   rows: readonly DocumentRow[],
   { settings, carId }: { settings: Settings; carId: string },
-  utcMs: number,
+  origin: Origin,
 ) {
   const laps = itemsIn<Lap>(rows, 'laps');
   const stops = sortBy(itemsIn<Stop>(rows, 'pitStops'), ['startMs']);
@@ -63,7 +63,7 @@ export function upgradeSession(
     ...changes
       .filter((change) => !madeAtStops.includes(change))
       .map(({ atMs, driver = null }): Said => ['driverChanges', atMs, { atMs, driver: driverOf(driver) }]),
-    ...stops.flatMap((stop) => stopEditsOf(stop, changeAt(stop), settings)),
+    ...stops.flatMap((stop) => stopEditsOf(stop, changeAt(stop), changes, settings)),
     ...removalsIn(rows, stops),
     ...itemsIn<{ atMs: number }>(rows, 'fuelDips').map((dip): Said => ['fuelDips', dip.atMs, dip]),
     ...itemsIn(rows, 'raceClock').map((clock): Said => ['raceClock', 'race', clock]),
@@ -79,7 +79,7 @@ export function upgradeSession(
     ...laps.map((lap) => rowOf('laps', `${lap.number}`, { ...lap, driverId: driverOf(lap.driver)?.id ?? null })),
     ...stops.map((stop) => rowOf('sightings', stop.id, pick(stop, SEEN))),
   ];
-  return { documents, entries: entriesOf(said, utcMs) };
+  return { documents, entries: entriesOf(said, origin) };
 }
 
 const fieldByField = (kind: string, id: string | number, anchor: object, fields: object) =>
@@ -123,22 +123,26 @@ function lapEditsOf({ kind: _kind, atMs, driver, ...fields }: Mark) {
   );
 }
 
-function stopEditsOf(stop: Stop, change: Mark | undefined, { pitRules }: Settings) {
+function stopEditsOf(stop: Stop, change: Mark | undefined, changes: Mark[], { pitRules, driverNames = [] }: Settings) {
   const { id, startMs, endMs, stationaryMs, confirmed } = stop;
   const { driverChangeS = 20 } = pitRules ?? {};
   const wouldBeProposed = confirmed && endMs !== null && stationaryMs >= 1000 * (driverChangeS ?? Infinity);
-  return fieldByField(
-    'stopEdits',
-    id,
-    { of: { id, startMs, endMs: endMs ?? startMs, stationaryMs, confirmed } },
-    {
+  const cameIn = changes.findLast(({ atMs }) => atMs < startMs)?.driver ?? '';
+  const nextInOrder = driverNames[(driverNames.indexOf(cameIn) + 1) % driverNames.length];
+  const isProposed = !stop.isDriverChosen && (!change?.driver || change.driver === nextInOrder);
+  const anchor = { of: { id, startMs, endMs: endMs ?? startMs, stationaryMs, confirmed } };
+  const driver = fieldByField('stopEdits', id, anchor, {
+    ...(!change && (stop.isDriverChosen || wouldBeProposed) && { goesOut: 'sameDriver' }),
+    ...(change?.atMs === startMs && { goesOut: driverOf(change.driver ?? null) }),
+  });
+  return [
+    ...fieldByField('stopEdits', id, anchor, {
       ...(stop.isByHand && { startMs, confirmed }),
       ...(stop.isByHand && endMs !== null && !stop.isFinal && { endMs, stationaryMs }),
       ...(stop.fuel && { fuel: stop.fuel }),
-      ...(!change && (stop.isDriverChosen || wouldBeProposed) && { goesOut: 'sameDriver' }),
-      ...(change?.atMs === startMs && { goesOut: driverOf(change.driver ?? null) }),
-    },
-  );
+    }),
+    ...driver.map(([kind, field, value]): Said => [kind, field, value, isProposed]),
+  ];
 }
 
 /** Undoing a removal left it on the list. */
