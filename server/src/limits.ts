@@ -1,3 +1,5 @@
+import { MOST_ENTRIES } from '@rtd/core/wall/wire/record';
+
 /** Each is well above real use. Rates and sockets are counted by each server process for itself. */
 export const LIMITS = {
   requestBytes: 4096,
@@ -13,6 +15,8 @@ export const LIMITS = {
 
   carsPerTeam: 20,
   linksPerTeam: 500,
+  entriesPerSession: MOST_ENTRIES,
+  entryBytesPerSession: 4_000_000,
 
   messageBytes: 1_000_000,
   /** Of a car's channel list, and of its status. */

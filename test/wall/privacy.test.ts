@@ -6,7 +6,7 @@ import { until } from './testing/networkedCar.ts';
 import { joinedCar, passOf, serverFor, wallOf, wallOn } from './testing/team.ts';
 
 const PIT_NOW = { kind: 'message', text: 'Pit now' };
-const TABLES = ['teams', 'cars', 'tokens', 'sessions', 'layouts', 'batches', 'pages', 'orders'];
+const TABLES = ['teams', 'cars', 'tokens', 'sessions', 'channel_lists', 'batches', 'pages', 'entries', 'orders'];
 const contentsOf = (server) =>
   server.query(TABLES.map((name) => `SELECT ${name}::text FROM ${name}`).join(' UNION ALL '));
 
@@ -33,6 +33,7 @@ test('one team can neither read, hear nor change anything of another’s', async
     await car.ask(RUN);
     await car.ask(BATCH, samplesAt([100]));
     if (team === ours) await car.ask({ type: 'receipt', id: order.id, answer: 'NO' });
+    else await car.ask({ ...RUN, session: { id: 'theirs-alone', startMs: 0, startedUtcMs: 1 } });
   }
   await until(async () => overheard.includes(ours.carId) && (await server.query('SELECT FROM batches')).length === 2);
   expect(overheard).not.toContain(theirs.carId);
@@ -40,7 +41,7 @@ test('one team can neither read, hear nor change anything of another’s', async
 
   const before = await contentsOf(server);
   const [{ id }] = (await request(server, theirs.viewer, 'GET /api/sessions')).body;
-  for (const part of ['pages', 'channels', 'batches']) {
+  for (const part of ['pages', 'entries', 'channels', 'batches']) {
     const statusFor = async (token) => (await request(server, token, `GET /api/sessions/${id}/${part}`)).status;
     expect([await statusFor(theirs.viewer), await statusFor(ours.crew), await statusFor('')]).toEqual([200, 404, 401]);
   }

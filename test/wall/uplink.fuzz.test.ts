@@ -3,6 +3,7 @@ import { createInbox } from '@rtd/core/messages/inbox';
 import { createBacklog } from '@rtd/core/podium/backlog';
 import { dialPodium } from '@rtd/core/podium/podiumLink';
 import { CLOSE_CODES } from '@rtd/core/wall/wire/socket';
+import { summaryOf } from '@rtd/core/wall/wire/summary';
 import { packUplink, unpackUplink } from '@rtd/core/wall/wire/uplink';
 import { attempt, flattenObject, noop } from 'es-toolkit';
 import { set } from 'es-toolkit/compat';
@@ -24,8 +25,11 @@ const BACKFILL = { type: 'backfill', session: SESSION, channels: RUN.channels };
 const MESSAGES = [
   ...[RUN, BATCH, BACKFILL],
   { type: 'fill', fromMs: 0, toMs: 5000 },
-  { type: 'holdings', session: SESSION },
-  { type: 'page', session: SESSION, digest: 1, page: { name: 'track', index: 0, items: [TRACK] } },
+  { type: 'holdings', sessionId: SESSION.id },
+  { type: 'compare', sessionId: SESSION.id, pages: summaryOf([]), entries: summaryOf([]) },
+  { type: 'entries', session: SESSION, entries: [{ kind: 'fuelDips', id: '5', json: '{}', revision: 1 }] },
+  { type: 'fetchEntries', sessionId: SESSION.id, digests: [1] },
+  { type: 'page', session: SESSION, page: { digest: 1, name: 'track', index: 0, items: [TRACK] } },
   { type: 'status', nowMs: 1, sampleAgeMs: 1, changes: STATUS },
   { type: 'receipt', id: '00000000-0000-4000-8000-000000000000', answer: 'OK' },
 ];

@@ -237,7 +237,7 @@ test('a late viewer sees every lap, and laps that are timed again replace them',
     await stored.replaceAll(laps);
     await car.settle();
     wall ??= await wallOf(car, 'viewer');
-    await expect.poll(() => wall.car.state.get().records.laps, { timeout: 60_000 }).toEqual(laps);
+    await expect.poll(() => wall.car.state.get().record.laps, { timeout: 60_000 }).toEqual(laps);
   }
 });
 

@@ -24,7 +24,7 @@ const partSchema = z.discriminatedUnion('kind', [
 export type Part = z.infer<typeof partSchema>;
 
 /** The track library can be fetched again, and what is owed to a pit wall is owed by one device. */
-export const isWorthKeeping = ({ collection }: DocumentRow) => !/^(library|pitWallOwed)/.test(collection);
+export const isWorthKeeping = ({ collection }: DocumentRow) => !/^(library|pitWall)/.test(collection);
 
 const headerSchema = z.tuple([z.literal(MARK), z.number()]);
 const sealedSchema = z.tuple([z.number(), z.instanceof(Uint8Array)]);

@@ -1,4 +1,4 @@
-import { unpackUplink, type ToCar } from '@rtd/core/wall/wire/uplink';
+import { Declined, unpackUplink, type ToCar } from '@rtd/core/wall/wire/uplink';
 import { Refusal } from '../refusal.ts';
 import type { Wall } from './context.ts';
 import type { Guest } from './gate.ts';
@@ -6,24 +6,36 @@ import { createIntake } from './intake.ts';
 import { waitingOrders } from './orders.ts';
 import { createPace } from './pace.ts';
 
+const done = (reply: unknown): ToCar => ({ type: 'done', reply });
+
+function declined(error: unknown): ToCar {
+  if (error instanceof Declined) return { type: 'declined', reason: error.message };
+  throw error;
+}
+
 /** Answers a car's messages in turn, each once it is stored. After any failure the car dials again and fills the gap. */
 export async function serveCar(wall: Wall, guest: Guest) {
   const { socket, follow, fail } = guest;
   const carId = guest.carId!;
-  const send = (message: ToCar) => socket.send(JSON.stringify(message));
   const pace = createPace(wall.limits);
   const take = createIntake(wall, { ...guest, carId }, pace.charge);
   let turn = Promise.resolve();
   let waiting = 0;
+
+  function send(message: ToCar) {
+    const json = JSON.stringify(message);
+    pace.charge(json.length);
+    socket.send(json);
+  }
 
   async function answer(bytes: Buffer) {
     pace.charge(bytes.length);
     await pace.waitForTurn();
     if (socket.readyState !== socket.OPEN) return;
     const { message, payload } = unpackUplink(bytes);
-    const holdings = await take(message, payload);
+    const outcome = await take(message, payload).then(done, declined);
     waiting--;
-    send({ type: 'done', holdings });
+    send(outcome);
   }
 
   socket.on('message', (bytes: Buffer) => {

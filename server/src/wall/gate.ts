@@ -9,7 +9,9 @@ import { Refusal } from '../refusal.ts';
 import { hashOf, requireToken, type Access } from './access.ts';
 import type { Wall } from './context.ts';
 
-const helloSchema = z.object({ version: z.literal(PROTOCOL_VERSION), token: tokenSchema });
+const helloSchema = z.object({ version: z.int(), token: tokenSchema });
+const APP_IS_OLDER = 'The server has been updated. Update this app, or reload this page. Nothing is lost meanwhile.';
+const SERVER_IS_OLDER = 'The server is older than this app. Ask whoever runs it to update it.';
 /** A peer that does not answer our closing is cut off. */
 const CLOSE_WITHIN_MS = 1000;
 const CODES: Record<number, number> = {
@@ -100,8 +102,8 @@ function tokenFrom(socket: WebSocket, withinMs: number) {
     setTimeout(() => reject(new UserError('No token was sent.')), withinMs).unref();
     socket.once('message', (bytes) => {
       const { data } = helloSchema.safeParse(attempt(() => JSON.parse(String(bytes)))[1]);
-      if (data) resolve(data.token);
-      else reject(new UserError('This app and the server are too far apart in version. Update both.'));
+      if (data?.version === PROTOCOL_VERSION) resolve(data.token);
+      else reject(new UserError(data && data.version < PROTOCOL_VERSION ? APP_IS_OLDER : SERVER_IS_OLDER));
     });
   });
 }

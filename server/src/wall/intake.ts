@@ -1,27 +1,33 @@
 import { UserError } from '@rtd/core/base/errors';
 import type { Channel } from '@rtd/core/channels/channel';
 import { decodeBlock } from '@rtd/core/sessions/packing/blockCodec';
+import { batchOnWire } from '@rtd/core/wall/wire/batch';
 import type { Report, Run, WallEvent } from '@rtd/core/wall/wire/downlink';
-import { SHARED } from '@rtd/core/wall/wire/records';
+import { digestedPage, PAGED } from '@rtd/core/wall/wire/record';
 import { carStatusSchema, type CarStatus } from '@rtd/core/wall/wire/status';
-import type { Holdings, UplinkMessage } from '@rtd/core/wall/wire/uplink';
+import { differenceFrom, digestOf } from '@rtd/core/wall/wire/summary';
+import type { ReplyTo, SessionOnWire, UplinkMessage } from '@rtd/core/wall/wire/uplink';
 import type { z } from 'zod';
 import type { Access } from './access.ts';
 import type { Wall } from './context.ts';
+import { entryShelf } from './entryShelf.ts';
 import { noteReceipt } from './orders.ts';
-import { createSessionShelf, layoutOf } from './sessionShelf.ts';
+import { channelListIdOf, sessionShelf } from './sessionShelf.ts';
 
 const NO_CHANNELS = 'Samples came before their channel list.';
+/** What reading one counts for in the car's rate. */
+const BYTES_FOR_A_DIGEST = 50;
 
 type Handlers = {
-  [Message in UplinkMessage as Message['type']]: (message: Message, payload: Uint8Array) => Promise<Holdings | void>;
+  [Message in UplinkMessage as Message['type']]: (message: Message, payload: Uint8Array) => Promise<ReplyTo<Message>>;
 };
 
 /** Checks, stores and relays what one car sends on one socket. */
 export function createIntake(wall: Wall, car: Access & { carId: string }, charge: (bytes: number) => void) {
   const { database, relay, limits } = wall;
   const { teamId, carId } = car;
-  const shelf = createSessionShelf(database, carId);
+  const shelfOf = (sessionId: string) => sessionShelf(database, { teamId, sessionId });
+  const entriesOf = (sessionId: string) => entryShelf(wall, { teamId, sessionId });
   let status: CarStatus | undefined;
   let named: Channel[] = [];
   let run: Run | undefined;
@@ -45,53 +51,78 @@ export function createIntake(wall: Wall, car: Access & { carId: string }, charge
     return tMs[tMs.length - 1];
   }
 
+  async function open(session: SessionOnWire) {
+    const shelf = shelfOf(session.id);
+    await shelf.open(session, carId);
+    return shelf;
+  }
+
   const handlers: Handlers = {
     async run({ session, channels = named, fromMs }) {
       named = channels;
-      const sessionId = session && (await shelf.open(session));
-      run = {
-        sessionId,
-        channels,
-        layout: sessionId ? await shelf.addLayout(sessionId, channels) : layoutOf(channels),
-      };
       nextMs = fromMs;
-      await database.query('UPDATE cars SET run = $2 WHERE id = $1', [carId, withinLimit(run)]);
+      run = { sessionId: session?.id ?? null, channels, channelListId: channelListIdOf(channels) };
+      const json = withinLimit(run);
+      if (session) {
+        const shelf = await open(session);
+        await shelf.moveTo(carId);
+        await shelf.addChannelList(channels);
+      }
+      await database.query('UPDATE cars SET run = $2 WHERE id = $1', [carId, json]);
       await publish({ type: 'run', carId, run });
     },
 
-    async batch({ deltaMs, lateS }, payload) {
+    async batch({ deltaMs, lateS }, data) {
       if (!run) throw new UserError(NO_CHANNELS);
-      const { sessionId, layout, channels } = run;
-      const span = { fromMs: nextMs, toMs: lastMomentOf(payload, channels, nextMs) };
-      nextMs = span.toMs + 1;
-      const data = Buffer.from(payload).toString('base64');
-      await publish({ type: 'batch', carId, deltaMs, lateS, layout, data });
-      if (sessionId) await shelf.addBatch(sessionId, span, layout, payload);
+      const { sessionId, channelListId, channels } = run;
+      const batch = { fromMs: nextMs, toMs: lastMomentOf(data, channels, nextMs), channelListId, data };
+      nextMs = batch.toMs + 1;
+      await publish({ type: 'batch', carId, deltaMs, lateS, ...batchOnWire(batch) });
+      if (sessionId) await shelfOf(sessionId).addBatch(batch);
     },
 
     async backfill({ session, channels = named }) {
       named = channels;
-      const sessionId = await shelf.open(session);
-      backfill = { sessionId, channels, layout: await shelf.addLayout(sessionId, channels) };
+      backfill = { sessionId: session.id, channels, channelListId: channelListIdOf(channels) };
+      withinLimit(backfill);
+      await (await open(session)).addChannelList(channels);
     },
 
-    async fill({ fromMs, toMs }, payload) {
+    async fill({ fromMs, toMs }, data) {
       if (!backfill) throw new UserError(NO_CHANNELS);
-      const { sessionId, layout, channels } = backfill;
-      const lastMs = payload.length > 0 ? lastMomentOf(payload, channels, fromMs) : fromMs;
+      const { sessionId, channelListId, channels } = backfill;
+      const lastMs = data.length > 0 ? lastMomentOf(data, channels, fromMs) : fromMs;
       if (lastMs > toMs) throw new UserError('Samples lie outside their span.');
-      await shelf.addBatch(sessionId, { fromMs, toMs }, layout, payload);
-      if (payload.length > 0) await publish({ type: 'filled', sessionId, toMs });
+      await shelfOf(sessionId).addBatch({ fromMs, toMs, channelListId, data });
+      if (data.length > 0) await publish({ type: 'filled', sessionId, toMs });
     },
 
-    holdings: async ({ session }) => shelf.holdings(await shelf.open(session)),
+    holdings: ({ sessionId }) => shelfOf(sessionId).holdings(),
 
-    async page({ session, page: { name, index, items }, digest }) {
-      const page = { name, index, items: items.map((item) => checked<unknown>(SHARED[name].schema, item)) };
-      const sessionId = await shelf.open(session);
-      await shelf.putPage(sessionId, page, digest);
-      await publish({ type: 'page', sessionId, page });
+    async compare({ sessionId, pages, entries }) {
+      const heads = (await shelfOf(sessionId).pageHeads()).filter(({ digest }) => digest !== digestOf([]));
+      const digests = await entriesOf(sessionId).digests();
+      charge(BYTES_FOR_A_DIGEST * (heads.length + digests.length));
+      const { buckets, held } = differenceFrom(entries, digests, (digested) => digested);
+      return {
+        isKnown: await shelfOf(sessionId).exists(),
+        pages: differenceFrom(pages, heads, digestedPage),
+        entries: { buckets, held: held.map(({ digest }) => digest) },
+      };
     },
+
+    async page({ session, page: sent }) {
+      const page = { ...sent, items: sent.items.map((item) => checked<unknown>(PAGED[sent.name].schema, item)) };
+      await (await open(session)).putPage(page);
+      await publish({ type: 'page', sessionId: session.id, page });
+    },
+
+    async entries({ session, entries }) {
+      await open(session);
+      await entriesOf(session.id).merge(entries);
+    },
+
+    fetchEntries: ({ sessionId, digests }) => entriesOf(sessionId).withDigests(digests),
 
     async status({ changes, nowMs, sampleAgeMs }) {
       status = checked(carStatusSchema, { ...status, ...changes });
@@ -106,8 +137,7 @@ export function createIntake(wall: Wall, car: Access & { carId: string }, charge
     receipt: (receipt) => noteReceipt(wall, car, receipt),
   };
 
-  return async (message: UplinkMessage, payload: Uint8Array) =>
-    (await handlers[message.type](message as never, payload)) ?? undefined;
+  return (message: UplinkMessage, payload: Uint8Array) => handlers[message.type](message as never, payload);
 }
 
 function checked<T>(schema: z.ZodType<T>, value: unknown): T {

@@ -1,65 +1,121 @@
 import type { Channel } from '@rtd/core/channels/channel';
 import type { Span } from '@rtd/core/channels/sample';
-import type { Page } from '@rtd/core/wall/wire/records';
+import { batchOnWire, type Batch, type StoredBatches } from '@rtd/core/wall/wire/batch';
+import type { Page, PageHead } from '@rtd/core/wall/wire/record';
 import type { Holdings, SessionOnWire } from '@rtd/core/wall/wire/uplink';
+import { uniq } from 'es-toolkit';
 import { hash } from 'node:crypto';
-import type { Database } from '../database.ts';
+import type { QueryResultRow } from 'pg';
+import type { Queries } from '../database.ts';
 
-export const layoutOf = (channels: Channel[]) => hash('sha256', JSON.stringify(channels), 'base64url').slice(0, 12);
+const BATCHES_AT_A_TIME = 2000;
+const BYTES_AT_A_TIME = 500_000;
 
-/** Writes one car's sessions. */
-export function createSessionShelf(database: Database, carId: string) {
+/** Every query names the team as well as the id, so no team can reach or block another's session. */
+export interface SessionKey {
+  teamId: string;
+  sessionId: string;
+}
+
+export const THE_SESSION = 'team_id = $1 AND id = $2';
+export const OF_SESSION = 'team_id = $1 AND session_id = $2';
+
+/** Gives a way to run queries in which $1 and $2 are the key. */
+export const queriesOn =
+  (database: Queries, { teamId, sessionId }: SessionKey) =>
+  async <Row extends QueryResultRow>(text: string, values: unknown[] = []) =>
+    (await database.query<Row>({ name: hash('sha1', text), text, values: [teamId, sessionId, ...values] })).rows;
+
+export const channelListIdOf = (channels: Channel[]) =>
+  hash('sha256', JSON.stringify(channels), 'base64url').slice(0, 12);
+
+/** One session's samples and pages. */
+export function sessionShelf(database: Queries, key: SessionKey) {
+  const query = queriesOn(database, key);
+
   return {
-    /** Gives the server's own id for the session. A phone's ids mean something only within its car. */
-    async open({ id, startMs, startedUtcMs }: SessionOnWire): Promise<string> {
-      const { rows } = await database.query(
-        `INSERT INTO sessions (car_id, id_on_phone, start_ms, started_utc_ms) VALUES ($1, $2, $3, $4)
-         ON CONFLICT (car_id, id_on_phone) DO UPDATE SET start_ms = excluded.start_ms RETURNING id`,
-        [carId, id, startMs, startedUtcMs],
+    exists: async () => (await query(`SELECT FROM sessions WHERE ${THE_SESSION}`)).length > 0,
+
+    async open({ startMs, startedUtcMs }: SessionOnWire, carId: string) {
+      await query(
+        `INSERT INTO sessions (team_id, id, car_id, start_ms, started_utc_ms) VALUES ($1, $2, $3, $4, $5)
+         ON CONFLICT DO NOTHING`,
+        [carId, startMs, startedUtcMs],
       );
-      return rows[0].id;
     },
 
-    async addLayout(sessionId: string, channels: Channel[]) {
-      const layout = layoutOf(channels);
-      await database.query(
-        'INSERT INTO layouts (session_id, digest, channels) VALUES ($1, $2, $3) ON CONFLICT DO NOTHING',
-        [sessionId, layout, JSON.stringify(channels)],
-      );
-      return layout;
+    /** For a phone that joins again under another number in mid-session. */
+    async moveTo(carId: string) {
+      await query(`UPDATE sessions SET car_id = $3 WHERE ${THE_SESSION} AND car_id <> $3`, [carId]);
     },
+
+    async addChannelList(channels: Channel[]) {
+      await query('INSERT INTO channel_lists VALUES ($1, $2, $3, $4) ON CONFLICT DO NOTHING', [
+        channelListIdOf(channels),
+        JSON.stringify(channels),
+      ]);
+    },
+
+    /** In the order that they came. */
+    channelLists: (ids: string[] | null = null) =>
+      query<{ id: string; channels: Channel[] }>(
+        `SELECT id, channels FROM channel_lists WHERE ${OF_SESSION} AND coalesce(id = ANY($3), true) ORDER BY ordinal`,
+        [ids],
+      ),
 
     /**
      * Claims the span and stores its samples in one statement, or does neither if any of the span is already held.
      * So no sample is stored twice, however sockets and processes race. The car sends what is then still missing.
      */
-    async addBatch(sessionId: string, { fromMs, toMs }: Required<Span>, layout: string, data: Uint8Array) {
-      await database.query({
-        name: 'addBatch',
-        text: `WITH claimed AS (
-                 UPDATE sessions SET held = held + multirange(int8range($2, $3, '[]')), updated_at = now()
-                 WHERE id = $1 AND NOT held && int8range($2, $3, '[]') RETURNING id)
-               INSERT INTO batches SELECT id, $2, $3, $4, $5 FROM claimed WHERE length($5::bytea) > 0`,
-        values: [sessionId, fromMs, toMs, layout, data],
-      });
-    },
-
-    async putPage(sessionId: string, { name, index, items }: Page, digest: number) {
-      await database.query(
-        `INSERT INTO pages VALUES ($1, $2, $3, $4, $5)
-         ON CONFLICT (session_id, name, index) DO UPDATE SET digest = excluded.digest, items = excluded.items`,
-        [sessionId, name, index, digest, JSON.stringify(items)],
+    async addBatch({ fromMs, toMs, channelListId, data }: Batch) {
+      await query(
+        `WITH claimed AS (
+           UPDATE sessions SET held = held + multirange(int8range($3, $4, '[]')), updated_at = now()
+           WHERE ${THE_SESSION} AND NOT held && int8range($3, $4, '[]') RETURNING team_id, id)
+         INSERT INTO batches SELECT team_id, id, $3, $4, $5, $6 FROM claimed WHERE length($6::bytea) > 0`,
+        [fromMs, toMs, channelListId, data],
       );
     },
 
-    async holdings(sessionId: string): Promise<Holdings> {
-      const { rows } = await database.query(
-        `SELECT array(SELECT json_build_array(lower(span), upper(span) - 1) FROM unnest(held) AS span) AS spans,
-                array(SELECT json_build_array(name, index, digest) FROM pages WHERE session_id = $1) AS pages
-         FROM sessions WHERE id = $1`,
-        [sessionId],
+    /** The first of those that overlap the span. */
+    async batches({ fromMs, toMs }: Required<Span>): Promise<StoredBatches> {
+      const batches = await query<Batch>(
+        `SELECT from_ms::float8 AS "fromMs", to_ms::float8 AS "toMs", channel_list_id AS "channelListId", data FROM (
+           SELECT *, sum(length(data)) OVER (ORDER BY from_ms) - length(data) AS bytes_before FROM batches
+           WHERE ${OF_SESSION} AND from_ms <= $4 AND to_ms >= $3
+             AND from_ms >= coalesce((SELECT max(from_ms) FROM batches WHERE ${OF_SESSION} AND from_ms <= $3), $3)
+           ORDER BY from_ms LIMIT ${BATCHES_AT_A_TIME}
+         ) AS first WHERE bytes_before < ${BYTES_AT_A_TIME} ORDER BY from_ms`,
+        [fromMs, toMs],
       );
-      return rows[0];
+      const lists = await this.channelLists(uniq(batches.map(({ channelListId }) => channelListId)));
+      const lastMs = batches.at(-1)?.toMs ?? toMs;
+      return {
+        channelLists: Object.fromEntries(lists.map(({ id, channels }) => [id, channels])),
+        batches: batches.map(batchOnWire),
+        nextMs: lastMs < toMs ? lastMs + 1 : null,
+      };
     },
+
+    async holdings(): Promise<Holdings> {
+      const [holdings] = await query<Holdings>(
+        `SELECT array(SELECT json_build_array(lower(span), upper(span) - 1) FROM unnest(held) AS span) AS spans
+         FROM sessions WHERE ${THE_SESSION}`,
+      );
+      return holdings ?? { spans: [] };
+    },
+
+    async putPage({ name, index, digest, items }: Page) {
+      await query(
+        `INSERT INTO pages VALUES ($1, $2, $3, $4, $5, $6)
+         ON CONFLICT (team_id, session_id, name, index) DO UPDATE SET digest = excluded.digest, items = excluded.items`,
+        [name, index, digest, JSON.stringify(items)],
+      );
+    },
+
+    pages: () => query<Page>(`SELECT name, index, digest, items FROM pages WHERE ${OF_SESSION}`),
+    pageHeads: () => query<PageHead>(`SELECT name, index, digest FROM pages WHERE ${OF_SESSION}`),
   };
 }
+
+export type SessionShelf = ReturnType<typeof sessionShelf>;

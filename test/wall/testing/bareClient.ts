@@ -1,4 +1,5 @@
 import { encodeBlock } from '@rtd/core/sessions/packing/blockCodec';
+import { PROTOCOL_VERSION } from '@rtd/core/wall/wire/socket';
 import { packUplink } from '@rtd/core/wall/wire/uplink';
 import { once } from 'node:events';
 import { onTestFinished } from 'vitest';
@@ -36,7 +37,7 @@ export async function bareSocket({ url }, path, token) {
   const closed = new Promise((resolve) => socket.on('close', resolve).on('error', () => {}));
   const next = () => Promise.race([once(socket, 'message').then(([json]) => JSON.parse(json).type), closed]);
   await once(socket, 'open');
-  if (token) socket.send(JSON.stringify({ version: 1, token }));
+  if (token) socket.send(JSON.stringify({ version: PROTOCOL_VERSION, token }));
   const send = (bytes) => (socket.send(bytes), next());
   return { socket, closed, next, send, ask: (...message) => send(packUplink(...message)), first: await next() };
 }

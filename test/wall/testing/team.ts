@@ -5,6 +5,7 @@ import { expect, onTestFinished } from 'vitest';
 import { testClock } from '../../support/testClock.ts';
 import { JOIN_CODE, testServer } from '../../support/testServer.ts';
 import { networkedCar, until } from './networkedCar.ts';
+import { tappedSockets } from './tappedSockets.ts';
 
 export async function serverFor(options) {
   const server = await testServer(options);
@@ -17,11 +18,11 @@ export async function serverFor(options) {
  * `stalled` holds back what the server says.
  */
 export async function carWithSignal({ signal = 'good', ...phone } = {}) {
-  const heldBack = [];
+  const [heldBack, tapped] = [[], tappedSockets()];
   function openSocket(url) {
     const ours = { send() {}, close() {} };
     if (signal !== 'good') return ours;
-    const socket = Object.assign(new WebSocket(url), {
+    const socket = Object.assign(tapped.openSocket(url), {
       onopen: () => ours.onopen?.(),
       onclose: (event) => ours.onclose?.(event),
       onmessage: (event) =>
@@ -40,6 +41,7 @@ export async function carWithSignal({ signal = 'good', ...phone } = {}) {
     wall,
     settle,
     heldBack,
+    traffic: tapped.traffic,
     setSignal(next) {
       signal = next;
       heldBack.splice(0).forEach((deliver) => deliver());

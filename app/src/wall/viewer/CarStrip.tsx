@@ -35,8 +35,8 @@ export function CarStrip({ cars, chosen, onChoose }: CarStripProps) {
 function CarSummary({ car, isChosen, onPress }: { car: WatchedCar; isChosen: boolean; onPress(): void }) {
   const theme = useTheme();
   const units = useUnits();
-  const { status, records } = useLive(stateOf(car));
-  const [last, alarm] = [records.laps.at(-1), status?.alarms[0]];
+  const { status, record } = useLive(stateOf(car));
+  const [last, alarm] = [record.laps.at(-1), status?.alarms[0]];
   const look = { backgroundColor: theme.surface, borderColor: isChosen ? theme.accent : theme.surface };
   return (
     <Touch role="radio" aria-checked={isChosen} onPress={onPress} style={[styles.car, look]}>

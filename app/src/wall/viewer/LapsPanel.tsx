@@ -7,7 +7,7 @@ import type { CarPanelProps } from './context';
 import { stateOf } from './wallState';
 
 export function LapsPanel({ car, onLap, style }: CarPanelProps & { onLap(lap: number): void }) {
-  const { laps } = useLive(stateOf(car)).records;
+  const { laps } = useLive(stateOf(car)).record;
   return (
     <Panel role="region" aria-label="Laps" style={[{ padding: 0 }, style]}>
       {laps.length > 0 ? (

@@ -18,9 +18,9 @@ import { useSectorRanks } from './useSectorRanks';
 import { ofCar, stateOf } from './wallState';
 
 export function MapPanel({ car, cars, style }: CarPanelProps & { cars: readonly WatchedCar[] }) {
-  const { status, channels, records } = useLive(stateOf(car));
+  const { status, channels, record } = useLive(stateOf(car));
   const sectorRanks = useSectorRanks(car);
-  const track = records.track[0]?.track;
+  const track = record.track[0]?.track;
   const driving = (['speed', 'rpm', 'gear'] as const).flatMap((meaning) => channelThatMeans(channels, meaning) ?? []);
   return (
     <Panel title="Track" gap="xs" style={style}>

@@ -13,10 +13,10 @@ export function RacePart({ as: Part, car, style }: CarPanelProps & { as: Compone
 }
 
 export function Stints({ car }: CarPanelProps) {
-  const { status, records } = useLive(stateOf(car));
+  const { status, record } = useLive(stateOf(car));
   const nowMs = useLiveEvery(1000, clockOfCar(car));
   if (!status || Number.isNaN(nowMs)) return null;
-  // On a poor link the records arrive long after the status has said that a stop is over.
-  const stops = records.stops.filter(({ endMs }) => endMs !== null || status.stop);
-  return <StintTimeline {...status} stops={stops} laps={records.laps} nowMs={nowMs} isLive />;
+  // On a poor link the record arrives long after the status has said that a stop is over.
+  const stops = record.stops.filter(({ endMs }) => endMs !== null || status.stop);
+  return <StintTimeline {...status} stops={stops} laps={record.laps} nowMs={nowMs} isLive />;
 }

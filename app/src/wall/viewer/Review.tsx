@@ -1,5 +1,5 @@
 import { formatClock } from '@rtd/core/channels/numbers';
-import { recordsOf } from '@rtd/core/wall/viewer/archive';
+import { recordOf } from '@rtd/core/wall/viewer/archive';
 import type { ArchivedSession } from '@rtd/core/wall/wire/downlink';
 import { useQuery } from '@tanstack/react-query';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
@@ -34,7 +34,7 @@ export function Review({ car, lap }: CarPanelProps & { lap?: number }) {
     async queryFn() {
       const sessions = (await archive.sessions()).filter(({ carId }) => carId === car.id);
       const session = sessions.find(({ id }) => id === (chosenId ?? car.state.get().sessionId)) ?? sessions[0];
-      return session ? { sessions, session, ...recordsOf(await archive.pages(session.id)) } : null;
+      return session ? { sessions, session, ...recordOf(await archive.pages(session.id)) } : null;
     },
   });
   const { data } = query;

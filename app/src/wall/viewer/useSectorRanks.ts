@@ -6,9 +6,9 @@ import { stateOf } from './wallState';
 
 /** Of the sectors completed in the lap under way. */
 export function useSectorRanks(car: WatchedCar): Rank[] {
-  const { status, records } = useLive(stateOf(car));
-  const standings = useMemo(() => standingsOf(records.laps), [records.laps]);
-  const last = records.laps.at(-1);
+  const { status, record } = useLive(stateOf(car));
+  const standings = useMemo(() => standingsOf(record.laps), [record.laps]);
+  const last = record.laps.at(-1);
   return useMemo(() => {
     if (!status?.lap) return [];
     const { sectorMs } = status.lap;

@@ -1,12 +1,9 @@
-import CRC32 from 'crc-32';
-import { chunk, range } from 'es-toolkit';
+import { range } from 'es-toolkit';
 import { blockWithin, joinBlocks, sliceBlock } from '../../channels/blocks.ts';
 import type { Channel } from '../../channels/channel.ts';
 import type { SampleBlock, Span } from '../../channels/sample.ts';
-import type { Documents } from '../../database/documents.ts';
 import { encodeBlock } from '../../sessions/packing/blockCodec.ts';
 import type { SessionStore } from '../../sessions/session.ts';
-import { MOST_PAGES, PAGE_ITEMS, SHARED, SHARED_NAMES } from '../wire/records.ts';
 import type { Holdings, SessionOnWire } from '../wire/uplink.ts';
 import type { CarLink } from './carLink.ts';
 
@@ -16,7 +13,6 @@ const PIECE_CELLS = 30_000;
 interface Needs {
   link: CarLink;
   sessions: SessionStore;
-  documents: Documents;
 }
 
 /**
@@ -25,7 +21,7 @@ interface Needs {
  */
 export async function backfill(needs: Needs, session: SessionOnWire, untilMs: number) {
   for (;;) {
-    const holdings = (await needs.link.ask({ type: 'holdings', session }))!;
+    const holdings = await needs.link.ask({ type: 'holdings', sessionId: session.id });
     const missing = missingSpans(holdings, session.startMs, untilMs);
     if (missing.length === 0) return;
     for (const span of missing.reverse()) await fill(needs, session, span);
@@ -39,20 +35,6 @@ function missingSpans({ spans }: Holdings, startMs: number, untilMs: number) {
       toMs: Math.min(untilMs, (spans[index]?.[0] ?? Infinity) - 1),
     }))
     .filter(({ fromMs, toMs }) => fromMs <= toMs);
-}
-
-/** Sends the pages of laps and other records that differ from the server's, newest first. */
-export async function sendRecords({ link, documents }: Needs, session: SessionOnWire) {
-  const holdings = (await link.ask({ type: 'holdings', session }))!;
-  for (const name of SHARED_NAMES) {
-    const held = new Map(holdings.pages.filter(([of]) => of === name).map(([, index, digest]) => [index, digest]));
-    const pages = chunk(await documents.of<unknown>(SHARED[name], session.id).all(), PAGE_ITEMS).slice(0, MOST_PAGES);
-    for (const index of new Set([...range(pages.length).reverse(), ...held.keys()])) {
-      const items = pages[index] ?? [];
-      const digest = CRC32.str(JSON.stringify(items));
-      if (held.get(index) !== digest) await link.ask({ type: 'page', session, page: { name, index, items }, digest });
-    }
-  }
 }
 
 async function fill({ link, sessions }: Needs, session: SessionOnWire, span: Required<Span>) {

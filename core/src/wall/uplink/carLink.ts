@@ -4,14 +4,14 @@ import { Cancelled } from '../../base/errors.ts';
 import type { Channel } from '../../channels/channel.ts';
 import type { SentOrder } from '../wire/orders.ts';
 import { DEAD_AFTER_MS, dial, type Closure, type OpenSocket, type Credentials } from '../wire/socket.ts';
-import { packUplink, type Holdings, type ToCar, type UplinkMessage } from '../wire/uplink.ts';
+import { Declined, packUplink, type ReplyTo, type ToCar, type UplinkMessage } from '../wire/uplink.ts';
 
 /** With this many messages unanswered, more of the present would only queue up and arrive old. */
 const CONGESTED_FROM = 8;
 
 export interface CarLink {
-  /** Resolves once the server has stored it. Rejects with Cancelled if the link ends first. */
-  ask(message: UplinkMessage, payload?: Uint8Array): Promise<Holdings | undefined>;
+  /** Resolves once the server has stored it. Rejects with Declined, or with Cancelled if the link ends first. */
+  ask<Message extends UplinkMessage>(message: Message, payload?: Uint8Array): Promise<ReplyTo<Message>>;
   tell(message: UplinkMessage, payload?: Uint8Array): void;
   /** For a message that names channels: nothing, if they are those that this link last named. */
   unlessNamed(channels: readonly Channel[]): Channel[] | undefined;
@@ -37,7 +37,7 @@ export function dialServer(
   listener: Listener,
 ): CarLink {
   const { clock, openSocket } = ports;
-  const unanswered: { askedMs: number; resolve(holdings?: Holdings): void; reject(error: Error): void }[] = [];
+  const unanswered: { askedMs: number; resolve(reply: unknown): void; reject(error: Error): void }[] = [];
   let phase: 'dialling' | 'open' | 'closed' = 'dialling';
   let named: Channel[] | undefined;
   let waitingSinceMs = clock.monotonicMs();
@@ -55,9 +55,10 @@ export function dialServer(
         phase = 'open';
         return listener.onWelcome();
       }
-      const { askedMs, resolve } = unanswered.shift()!;
+      const { askedMs, resolve, reject } = unanswered.shift()!;
       lastAnswered = { askedMs, tookMs: since(askedMs) };
-      resolve(message.holdings);
+      if (message.type === 'done') resolve(message.reply);
+      else reject(new Declined(message.reason));
     },
     onClose: listener.onClose,
   });

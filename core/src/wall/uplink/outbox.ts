@@ -1,21 +1,19 @@
-import { z } from 'zod';
+import { pick } from 'es-toolkit';
 import type { Clock } from '../../base/clock.ts';
-import { Cancelled } from '../../base/errors.ts';
 import type { Faults } from '../../base/faults.ts';
-import { defineCollection, type Documents } from '../../database/documents.ts';
+import type { Documents } from '../../database/documents.ts';
+import type { Entries } from '../../database/entries.ts';
 import type { Recorder } from '../../recording/recorder.ts';
 import type { SessionStore } from '../../sessions/session.ts';
-import { backfill, sendRecords } from './backfill.ts';
+import { PAGED } from '../wire/record.ts';
+import { Declined } from '../wire/uplink.ts';
+import { backfill } from './backfill.ts';
 import type { CarLink } from './carLink.ts';
+import { openDebts, type Debt } from './debts.ts';
+import { createErrand } from './errand.ts';
+import { compareRecord, WALL_ENTRY_KINDS } from './sendRecord.ts';
 
-const PAUSE_AFTER_FAULT_MS = 5000;
-
-/** Sessions that ran while this car was shared, and that the server may not have whole. No other is ever sent. */
-export const owedSessions = defineCollection(
-  'pitWallOwed',
-  z.object({ sessionId: z.string(), carId: z.string() }),
-  ({ sessionId }) => sessionId,
-);
+const PAGED_COLLECTIONS = Object.values(PAGED).map(({ name }) => name);
 
 export interface OutboxNeeds {
   clock: Clock;
@@ -23,71 +21,79 @@ export interface OutboxNeeds {
   recorder: Pick<Recorder, 'state' | 'flush'>;
   sessions: SessionStore;
   documents: Documents;
+  entries: Entries;
 }
 
 /** Sends what is stored. A new lap has an errand of its own, so that it never waits for a long back-fill. */
 export function createOutbox(needs: OutboxNeeds, carId: string) {
-  const { faults, recorder, sessions, documents } = needs;
-  const owed = documents.of(owedSessions);
-  const [records, samples] = [createErrand(needs), createErrand(needs)];
+  const { faults, recorder, sessions, documents, entries } = needs;
+  const debts = openDebts(documents, carId);
+  const [runningRecord, owed] = [createErrand(needs), createErrand(needs)];
+  const onFault = faults.in('noting what the pit wall lacks');
 
-  async function sendRunningRecords(link: CarLink) {
+  async function sendRunningRecord(link: CarLink) {
     const { session } = recorder.state.get();
-    if (session) await sendRecords({ ...needs, link }, session);
+    if (session) await (await compareRecord({ ...needs, link }, session)).send();
+  }
+
+  async function send(link: CarLink, { sessionId, of }: Debt, settledMs: number) {
+    const stored = await sessions.get(sessionId);
+    const isRunning = sessionId === recorder.state.get().session?.id || stored?.status === 'recording';
+    if (!stored) return isRunning ? undefined : debts.writeOff(sessionId);
+
+    const [sending, session] = [{ ...needs, link }, pick(stored, ['id', 'startMs', 'startedUtcMs'])];
+    if (isRunning) return backfill(sending, session, Math.min(stored.endMs, settledMs));
+    await debts.pay(sessionId, async () => {
+      const record = await compareRecord(sending, session);
+      if (of === 'edits' && !record.isOnServer) return;
+      await tryEach([record.send, () => backfill(sending, session, stored.endMs)]);
+    });
   }
 
   async function sendOwed(link: CarLink, settledMs: number) {
     await recorder.flush();
-    for (const { sessionId } of (await owed.all()).filter((debt) => debt.carId === carId).reverse()) {
-      const session = await sessions.get(sessionId);
-      const isRunning = sessionId === recorder.state.get().session?.id || session?.status === 'recording';
-      if (session) {
-        const { id, startMs, startedUtcMs, endMs } = session;
-        const named = { id, startMs, startedUtcMs };
-        await backfill({ ...needs, link }, named, isRunning ? Math.min(endMs, settledMs) : endMs);
-        if (!isRunning) await sendRecords({ ...needs, link }, named);
-      }
-      if (!isRunning) await owed.remove(sessionId);
-    }
+    await tryEach((await debts.list()).map((debt) => () => send(link, debt, settledMs)));
   }
 
+  function oweRunningSession() {
+    const { session } = recorder.state.get();
+    if (session) debts.oweEverything(session.id).catch(onFault);
+    owed.wake();
+  }
+
+  function onRecordChange(sessionId: string) {
+    if (sessionId === recorder.state.get().session?.id) return runningRecord.wake();
+    debts.oweEdits(sessionId).catch(onFault);
+    owed.wake();
+  }
+
+  const subscriptions = [
+    recorder.state.subscribe(oweRunningSession),
+    sessions.onChange(owed.wake),
+    documents.onChange(
+      ({ collection, sessionId }) => PAGED_COLLECTIONS.includes(collection) && onRecordChange(sessionId),
+    ),
+    entries.onChange(({ kind, owner }) => WALL_ENTRY_KINDS.includes(kind) && onRecordChange(owner)),
+  ];
+  oweRunningSession();
+
   return {
-    recordsChanged: records.wake,
-    samplesMissed: samples.wake,
-    oweRunningSession() {
-      const { session } = recorder.state.get();
-      if (session) owed.put({ sessionId: session.id, carId }).then(samples.wake, faults.in('sharing a session'));
-    },
+    samplesMissed: owed.wake,
+    lookAgain: () => [runningRecord, owed].forEach(({ wake }) => wake()),
     step(link: CarLink, settledMs: number) {
-      records.runIfDue(() => sendRunningRecords(link));
-      samples.runIfDue(() => sendOwed(link, settledMs));
+      runningRecord.runIfDue(() => sendRunningRecord(link));
+      owed.runIfDue(() => sendOwed(link, settledMs));
     },
-    isIdle: () => records.isIdle() && samples.isIdle(),
+    isIdle: () => runningRecord.isIdle() && owed.isIdle(),
+    stop: () => subscriptions.forEach((unsubscribe) => unsubscribe()),
   };
 }
 
-/** Work that runs once after any number of wakes, never beside itself, and again if it fails. */
-function createErrand({ clock, faults }: OutboxNeeds) {
-  let isDue = true;
-  let isRunning = false;
-  let pausedUntilMs = -Infinity;
-
-  function onFailure(error: unknown) {
-    isDue = true;
-    if (error instanceof Cancelled) return;
-    faults.in('back-filling the pit wall')(error);
-    pausedUntilMs = clock.monotonicMs() + PAUSE_AFTER_FAULT_MS;
+/** A step that the server declines holds up none of the others. */
+async function tryEach(steps: (() => Promise<void>)[]) {
+  const declined: Declined[] = [];
+  for (const step of steps) {
+    await step().catch((error) => (error instanceof Declined ? declined.push(error) : Promise.reject(error)));
   }
-
-  return {
-    wake: () => void (isDue = true),
-    runIfDue(work: () => Promise<void>) {
-      if (!isDue || isRunning || clock.monotonicMs() < pausedUntilMs) return;
-      [isDue, isRunning] = [false, true];
-      void work()
-        .catch(onFailure)
-        .finally(() => (isRunning = false));
-    },
-    isIdle: () => !isDue && !isRunning,
-  };
+  if (declined.length > 0) throw declined[0];
 }

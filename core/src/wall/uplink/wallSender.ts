@@ -2,7 +2,6 @@ import type { Readings } from '../../channels/readings.ts';
 import type { Sample } from '../../channels/sample.ts';
 import { createRedial } from '../../links/redial.ts';
 import { TIMING_CHANNELS } from '../../timing/channels.ts';
-import { SHARED } from '../wire/records.ts';
 import { CLOSE_CODES, type Closure, type OpenSocket } from '../wire/socket.ts';
 import { createBatcher } from './batcher.ts';
 import { dialServer, type CarLink } from './carLink.ts';
@@ -12,7 +11,6 @@ import { createOutbox, type OutboxNeeds } from './outbox.ts';
 import { createReporter, type ReporterNeeds } from './reporter.ts';
 
 const RETRY = { firstMs: 500, longestMs: 5000 };
-const SHARED_COLLECTIONS = Object.values(SHARED).map(({ name }) => name);
 
 export type SenderNeeds = ReporterNeeds & OutboxNeeds & { readings: Readings; openSocket: OpenSocket };
 
@@ -23,7 +21,7 @@ interface Listener {
 
 /** Keeps our server up to date with one car: first its state and the present, then whatever is missing. */
 export function startWallSender(needs: SenderNeeds & CrewOrderNeeds & Listener, membership: Membership) {
-  const { clock, readings, recorder, sessions, documents } = needs;
+  const { clock, readings } = needs;
   const credentials = { serverUrl: membership.serverUrl, token: membership.carToken };
   let link: CarLink | undefined;
   let welcomed: CarLink | undefined;
@@ -41,13 +39,6 @@ export function startWallSender(needs: SenderNeeds & CrewOrderNeeds & Listener, 
     onBreak: outbox.samplesMissed,
   });
 
-  const subscriptions = [
-    recorder.state.subscribe(outbox.oweRunningSession),
-    sessions.onChange(outbox.samplesMissed),
-    documents.onChange(({ collection }) => SHARED_COLLECTIONS.includes(collection) && outbox.recordsChanged()),
-  ];
-  outbox.oweRunningSession();
-
   function onWelcome() {
     welcomed = link;
     if (!hasStarted) needs.onStarted();
@@ -55,8 +46,7 @@ export function startWallSender(needs: SenderNeeds & CrewOrderNeeds & Listener, 
     // A server that keeps refusing what we send is not dialled any faster for having let us in.
     if (!problem) redial.reset();
     problem = null;
-    outbox.recordsChanged();
-    outbox.samplesMissed();
+    outbox.lookAgain();
     step();
   }
 
@@ -94,7 +84,7 @@ export function startWallSender(needs: SenderNeeds & CrewOrderNeeds & Listener, 
     /** What the server said when it last hung up. */
     problem: () => problem,
     stop() {
-      for (const unsubscribe of subscriptions) unsubscribe();
+      outbox.stop();
       link?.close();
     },
   };

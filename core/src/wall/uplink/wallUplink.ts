@@ -9,8 +9,8 @@ import type { UplinkPhase } from '../../links/uplinkPhase.ts';
 import type { ApiPorts } from '../../ourServer/api.ts';
 import type { Join } from '../wire/team.ts';
 import type { CrewOrderNeeds } from './crewOrders.ts';
+import { owedSessions } from './debts.ts';
 import { loadMembership, type Membership } from './membership.ts';
-import { owedSessions } from './outbox.ts';
 import { startWallSender, type SenderNeeds } from './wallSender.ts';
 
 const wallOnPreference = defineCarSetting('pitWallEnabled', z.boolean(), false);

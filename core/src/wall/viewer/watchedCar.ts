@@ -3,11 +3,12 @@ import { watched } from '../../base/watched.ts';
 import type { Channel } from '../../channels/channel.ts';
 import { createReadings, STALE_AFTER_MS } from '../../channels/readings.ts';
 import { forEachSample } from '../../channels/sample.ts';
+import { decodeBatch } from '../wire/batch.ts';
 import type { CarOnWire, Report, Run, WallEvent } from '../wire/downlink.ts';
-import type { Page, SessionRecords } from '../wire/records.ts';
+import type { Page, PagedRecord } from '../wire/record.ts';
 import { PULSE_MS } from '../wire/socket.ts';
 import type { CarStatus } from '../wire/status.ts';
-import { decodeBatch, recordsOf, type Archive } from './archive.ts';
+import { recordOf, type Archive } from './archive.ts';
 import { createHistory, HISTORY_MS } from './history.ts';
 
 export interface CarState {
@@ -16,7 +17,7 @@ export interface CarState {
   channels: readonly Channel[];
   /** The session that is running, or else the last. */
   sessionId: string | null;
-  records: SessionRecords;
+  record: PagedRecord;
   /** Rises whenever the server has recent samples that `history` lacks. */
   historyVersion: number;
 }
@@ -27,7 +28,7 @@ interface Needs {
   onFailure(): void;
 }
 
-const UNHEARD: CarState = { status: null, channels: [], sessionId: null, records: recordsOf([]), historyVersion: 0 };
+const UNHEARD: CarState = { status: null, channels: [], sessionId: null, record: recordOf([]), historyVersion: 0 };
 const keyOf = ({ name, index }: Page) => `${name} ${index}`;
 
 /** One car as a pit wall knows it. */
@@ -48,13 +49,13 @@ export function watchCar({ clock, archive, onFailure }: Needs, { id, number }: C
 
   function openSession(sessionId: string | null) {
     const opened = (pages = new Map());
-    if (sessionId !== state.get().sessionId) state.patch({ sessionId, records: UNHEARD.records });
+    if (sessionId !== state.get().sessionId) state.patch({ sessionId, record: UNHEARD.record });
     missHistory();
     if (!sessionId) return;
     archive.pages(sessionId).then((stored) => {
       // A page that came as an event in the meantime is the newer.
       for (const page of stored) if (!opened.has(keyOf(page))) opened.set(keyOf(page), page);
-      if (opened === pages) state.patch({ records: recordsOf(pages.values()) });
+      if (opened === pages) state.patch({ record: recordOf(pages.values()) });
     }, onFailure);
   }
 
@@ -67,7 +68,7 @@ export function watchCar({ clock, archive, onFailure }: Needs, { id, number }: C
   }
 
   function takeBatch(batch: Extract<WallEvent, { type: 'batch' }>) {
-    if (batch.layout !== run?.layout) return;
+    if (batch.channelListId !== run?.channelListId) return;
     const block = decodeBatch(batch, run.channels);
     if (block.tMs[0] < lastSampleMs) history.clear();
     lastSampleMs = block.tMs[block.tMs.length - 1];
@@ -93,7 +94,7 @@ export function watchCar({ clock, archive, onFailure }: Needs, { id, number }: C
       case 'report':
         return takeReport(event.report, 0);
       case 'page':
-        return state.patch({ records: recordsOf(pages.set(keyOf(event.page), event.page).values()) });
+        return state.patch({ record: recordOf(pages.set(keyOf(event.page), event.page).values()) });
       case 'filled':
         return event.toMs > lastSampleMs - HISTORY_MS ? missHistory() : undefined;
     }

@@ -1,6 +1,7 @@
 import type { Channel } from '../../channels/channel.ts';
+import type { BatchOnWire } from './batch.ts';
 import type { SentOrder } from './orders.ts';
-import type { Page } from './records.ts';
+import type { Page } from './record.ts';
 import type { CarStatus } from './status.ts';
 import type { LinkRole } from './team.ts';
 
@@ -8,7 +9,7 @@ import type { LinkRole } from './team.ts';
 export interface Run {
   sessionId: string | null;
   /** A digest of `channels`, which each batch repeats. */
-  layout: string;
+  channelListId: string;
   channels: Channel[];
 }
 
@@ -29,12 +30,6 @@ export interface CarOnWire {
   latestSessionId: string | null;
 }
 
-/** An encoded block of samples, in base64. */
-export interface BatchOnWire {
-  layout: string;
-  data: string;
-}
-
 /** From the server to a pit wall. A snapshot comes first, and again whenever the team's cars change. */
 export type WallEvent =
   | { type: 'snapshot'; role: LinkRole; teamName: string; cars: CarOnWire[]; orders: SentOrder[] }
@@ -52,11 +47,6 @@ export interface ArchivedSession {
   startedUtcMs: number;
   startMs: number;
   endMs: number;
-}
-
-export interface BatchPage {
-  layouts: Record<string, Channel[]>;
-  batches: BatchOnWire[];
-  /** Where the next page starts, if there may be one. */
-  nextMs: number | null;
+  /** Rises, across the team, with each change to a session's entries. */
+  lastEdit: number;
 }

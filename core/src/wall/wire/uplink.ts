@@ -2,8 +2,10 @@ import { attempt } from 'es-toolkit';
 import { z } from 'zod';
 import { UserError } from '../../base/errors.ts';
 import { channelSchema } from '../../channels/channel.ts';
+import type { Entry } from '../../database/entry.ts';
 import { receiptSchema, type SentOrder } from './orders.ts';
-import { pageSchema, type SharedName } from './records.ts';
+import { ENTRIES_AT_A_TIME, entryOnWireSchema, pageSchema, sessionIdSchema, type PageHead } from './record.ts';
+import { summarySchema, type Difference } from './summary.ts';
 
 const MOST_CHANNELS = 1000;
 
@@ -11,7 +13,7 @@ const momentSchema = z.int().min(-1e13).max(1e13);
 /** Left out where they are the last that were named on this socket. */
 const channelsSchema = z.array(channelSchema).max(MOST_CHANNELS).optional();
 const sessionSchema = z.object({
-  id: z.string().regex(/^[\w-]{1,64}$/),
+  id: sessionIdSchema,
   startMs: momentSchema,
   startedUtcMs: z.number().min(0).max(1e14),
 });
@@ -32,8 +34,19 @@ const messageSchema = z.discriminatedUnion('type', [
   z.object({ type: z.literal('backfill'), session: sessionSchema, channels: channelsSchema }),
   /** Every sample of a span, from the recording. It has no payload if there is none. */
   z.object({ type: z.literal('fill'), fromMs: momentSchema, toMs: momentSchema }),
-  z.object({ type: z.literal('holdings'), session: sessionSchema }),
-  z.object({ type: z.literal('page'), session: sessionSchema, page: pageSchema, digest: z.int32() }),
+  z.object({ type: z.literal('holdings'), sessionId: sessionIdSchema }),
+  z.object({ type: z.literal('compare'), sessionId: sessionIdSchema, pages: summarySchema, entries: summarySchema }),
+  z.object({ type: z.literal('page'), session: sessionSchema, page: pageSchema }),
+  z.object({
+    type: z.literal('entries'),
+    session: sessionSchema,
+    entries: z.array(entryOnWireSchema).max(ENTRIES_AT_A_TIME),
+  }),
+  z.object({
+    type: z.literal('fetchEntries'),
+    sessionId: sessionIdSchema,
+    digests: z.array(z.int32()).max(ENTRIES_AT_A_TIME),
+  }),
   z.object({
     type: z.literal('status'),
     nowMs: momentSchema,
@@ -50,10 +63,33 @@ export type UplinkMessage = z.infer<typeof messageSchema>;
 export interface Holdings {
   /** In order. Both ends are included. */
   spans: [fromMs: number, toMs: number][];
-  pages: [name: SharedName, index: number, digest: number][];
 }
 
-export type ToCar = { type: 'welcome' } | { type: 'done'; holdings?: Holdings } | { type: 'order'; sent: SentOrder };
+/** How the server's copy of a session differs from the summaries. Of its entries it gives the digests. */
+export interface Comparison {
+  isKnown: boolean;
+  pages: Difference<PageHead>;
+  entries: Difference<number>;
+}
+
+interface Replies {
+  holdings: Holdings;
+  compare: Comparison;
+  fetchEntries: Entry[];
+}
+
+export type ReplyTo<Message extends UplinkMessage> = Message['type'] extends keyof Replies
+  ? Replies[Message['type']]
+  : void;
+
+/** The server has not stored a message, since it is past a limit. The socket stays open. */
+export class Declined extends UserError {}
+
+export type ToCar =
+  | { type: 'welcome' }
+  | { type: 'done'; reply?: unknown }
+  | { type: 'declined'; reason: string }
+  | { type: 'order'; sent: SentOrder };
 
 const LINE_END = 10;
 

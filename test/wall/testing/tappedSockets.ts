@@ -1,0 +1,17 @@
+/** Opens real sockets, and keeps what crosses them either way. Its `text` has one letter for each byte. */
+export function tappedSockets() {
+  let messages = [];
+  const keep = (data) => messages.push(Buffer.from(data).toString('latin1'));
+  class TappedSocket extends WebSocket {
+    send(data) {
+      keep(data);
+      super.send(data);
+    }
+  }
+  function openSocket(url) {
+    const socket = new TappedSocket(url);
+    socket.addEventListener('message', ({ data }) => keep(data));
+    return socket;
+  }
+  return { openSocket, traffic: { text: () => messages.join(''), clear: () => (messages = []) } };
+}
