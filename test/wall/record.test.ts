@@ -1,5 +1,4 @@
 import { sessionVideo } from '@rtd/core/analysis/video';
-import { entryKey } from '@rtd/core/database/entry';
 import { judgeSession } from '@rtd/core/engine/results';
 import { sessionEntriesOf } from '@rtd/core/engine/sessionEntries';
 import { ovalDrive } from '@rtd/core/timing/testing/drives';
@@ -9,7 +8,7 @@ import { recordOf } from '@rtd/core/wall/viewer/archive';
 import { digestedEntry, MOST_ENTRIES } from '@rtd/core/wall/wire/record';
 import { CLOSE_CODES } from '@rtd/core/wall/wire/socket';
 import { summaryOf } from '@rtd/core/wall/wire/summary';
-import { noop, range, sortBy } from 'es-toolkit';
+import { noop, range } from 'es-toolkit';
 import * as fc from 'fast-check';
 import { expect, onTestFinished, test } from 'vitest';
 import { testClock } from '../support/testClock.ts';
@@ -25,7 +24,6 @@ const dip = (atMs, litres, revision) => ({
   json: litres === null ? null : JSON.stringify({ atMs, litres }),
   revision,
 });
-const inOrder = (entries) => sortBy(entries, [entryKey]);
 
 /** Three laps, with five seconds lost in the second. */
 async function carAfterThreeLaps() {
