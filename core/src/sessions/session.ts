@@ -3,6 +3,8 @@ import type { Subscribe } from '../base/listeners.ts';
 import type { Channel } from '../channels/channel.ts';
 import type { SampleBlock, Span, Trace } from '../channels/sample.ts';
 import type { Database } from '../database/database.ts';
+import type { BlockRun } from './copies/runs.ts';
+import type { PackedBlock } from './packing/packedBlock.ts';
 
 /** A stored format: new fields need defaults. */
 export const sessionSchema = z.object({
@@ -49,19 +51,26 @@ export interface SampleReader {
 /** It reads channels as the car corrects them. */
 export interface SessionStore extends SampleReader {
   /** For whatever copies a session. */
-  asSent: SampleReader;
+  asSent: SampleReader & { packed(sessionId: string, span?: Span): AsyncIterable<PackedBlock> };
   /** Newest first, without those being imported or deleted. */
   list(): Promise<Session[]>;
   get(sessionId: string): Promise<Session | undefined>;
   /** How many samples it has. */
   rowCount(sessionId: string): Promise<number>;
-  create(session: NewSession): Promise<Session>;
+  /** One that is `importing` stays hidden. */
+  create(session: NewSession, within?: Database): Promise<Session>;
+  /** Makes hidden sessions complete, all at once. */
+  reveal(sessionIds: readonly string[]): Promise<void>;
   update(sessionId: string, fields: Partial<Omit<Session, 'id'>>, within?: Database): Promise<void>;
   /** On disk, whole or not at all, when it resolves. Blocks of any size and channel list, in time order. Moves `endMs`. */
   append(sessionId: string, block: SampleBlock): Promise<void>;
+  /** Merges in samples from any part of the session, whole or not at all. They replace the damaged chunks that they meet. */
+  fill(sessionId: string, runs: readonly BlockRun[]): Promise<void>;
   /** Hides the session at once. `restore` brings it back until `purge`, which also runs at start-up. */
   remove(sessionId: string): Promise<void>;
-  restore(sessionId: string): Promise<void>;
+  /** Tells whether there was one to bring back. */
+  restore(sessionId: string): Promise<boolean>;
+  /** Erases a session that is removed or hidden. One that has come back stays. */
   purge(sessionId: string): Promise<void>;
   /** Gives the id of a session that was created, updated or removed. Appending is no such change. */
   onChange: Subscribe<string>;

@@ -72,15 +72,20 @@ export function encodeBlock({ tMs: givenMs, columns }: SampleBlock): Uint8Array 
   return bits.finish(checksumOf);
 }
 
-/** `channels` are those it was packed with. With `names`, only those of them are unpacked, in that order. */
-export function decodeBlock(bytes: Uint8Array, channels: readonly Channel[], names?: readonly string[]): SampleBlock {
+function readHead(bytes: Uint8Array, channels: readonly Channel[]) {
   const bits = new BitReader(bytes, checksumOf);
   if (bits.field(8) !== VERSION) throw new UserError('These samples were packed by a newer version of the app.');
   const [rowCount, columnCount, patternCount] = [bits.whole(), bits.whole(), bits.whole()];
   if (columnCount !== channels.length || patternCount > columnCount) throw new DamagedBlock();
   if (rowCount * (columnCount + 1) > MOST_BLOCK_CELLS) throw new DamagedBlock();
+  return { bits, rowCount, patternCount, tMs: rowCount > 0 ? readRising(bits, rowCount, 0) : new Float64Array(0) };
+}
 
-  const tMs = rowCount > 0 ? readRising(bits, rowCount, 0) : new Float64Array(0);
+export const decodeTimes = (bytes: Uint8Array, channels: readonly Channel[]) => readHead(bytes, channels).tMs;
+
+/** `channels` are those it was packed with. With `names`, only those of them are unpacked, in that order. */
+export function decodeBlock(bytes: Uint8Array, channels: readonly Channel[], names?: readonly string[]): SampleBlock {
+  const { bits, rowCount, patternCount, tMs } = readHead(bytes, channels);
   const patterns = givenPatterns(tMs);
   while (patterns.length < patternCount + 2) {
     const count = bits.whole();

@@ -1,6 +1,6 @@
 import { memoize } from 'es-toolkit';
 import type { Faults } from '../../base/faults.ts';
-import { blockWithin, channelsNamed, mergeChannelLists, sliceBlock, tracesOf } from '../../channels/blocks.ts';
+import { channelsNamed, mergeChannelLists, sliceBlock, tracesOf } from '../../channels/blocks.ts';
 import { channelSchema, type Channel } from '../../channels/channel.ts';
 import type { SampleBlock, Span } from '../../channels/sample.ts';
 import type { Database } from '../../database/database.ts';
@@ -8,7 +8,8 @@ import type { Documents } from '../../database/documents.ts';
 import { sessionGaps } from '../gaps.ts';
 import { DamagedBlock } from '../packing/bits.ts';
 import { decodeBlock } from '../packing/blockCodec.ts';
-import type { SampleReader } from '../session.ts';
+import { checkedBlock, pack, unpack } from '../packing/packedBlock.ts';
+import type { SessionStore } from '../session.ts';
 
 export interface ChunkRow {
   from_ms: number;
@@ -49,18 +50,25 @@ export async function countRows(database: Database, sessionId: string) {
   return (await database.all<{ count: number }>(query, sessionId))[0].count;
 }
 
+export function ifSound<T>({ bytes }: ChunkRow, open: (bytes: Uint8Array) => T) {
+  try {
+    return ArrayBuffer.isView(bytes) ? open(bytes) : undefined;
+  } catch (error) {
+    if (error instanceof DamagedBlock) return undefined;
+    throw error;
+  }
+}
+
 /** Gives nothing for a damaged chunk, and marks its time as a gap. */
-export async function unlessDamaged(
+export async function unlessDamaged<T>(
   { documents, faults }: ChunkNeeds,
   sessionId: string,
-  { from_ms: fromMs, to_ms: toMs, bytes }: ChunkRow,
-  unpack: (bytes: Uint8Array) => SampleBlock,
+  chunk: ChunkRow,
+  open: (bytes: Uint8Array) => T,
 ) {
-  try {
-    if (ArrayBuffer.isView(bytes)) return unpack(bytes);
-  } catch (error) {
-    if (!(error instanceof DamagedBlock)) throw error;
-  }
+  const opened = ifSound(chunk, open);
+  if (opened) return opened;
+  const { from_ms: fromMs, to_ms: toMs } = chunk;
   const gaps = documents.of(sessionGaps, sessionId);
   if (!(await gaps.get(String(fromMs)))) {
     await gaps.put({ fromMs, toMs, cause: 'damaged' }).catch(faults.in('marking damaged samples'));
@@ -68,11 +76,11 @@ export async function unlessDamaged(
   return undefined;
 }
 
-export function createChunkReader(needs: ChunkNeeds): SampleReader {
+export function createChunkReader(needs: ChunkNeeds): SessionStore['asSent'] {
   const { database } = needs;
   const channels = async (sessionId: string) => mergeChannelLists(await readChannelLists(database, sessionId));
 
-  async function* chunksWithin(sessionId: string, { fromMs = -Infinity, toMs = Infinity }: Span) {
+  async function* chunksWithin(sessionId: string, fromMs: number, toMs: number) {
     const untilMs = Math.min(toMs, Number.MAX_SAFE_INTEGER);
     let after = { to_ms: Math.max(fromMs, Number.MIN_SAFE_INTEGER), end_row: 0 };
     for (;;) {
@@ -83,26 +91,46 @@ export function createChunkReader(needs: ChunkNeeds): SampleReader {
     }
   }
 
-  async function* blocks(sessionId: string, span: Span = {}, names?: readonly string[]) {
-    const askedOf = memoize((list: Channel[]) => (names ? channelsNamed(list, names) : list));
+  /** Each sound chunk that has rows in the span, and which rows those are. */
+  async function* rowsWithin<Block extends Pick<SampleBlock, 'tMs'>>(
+    sessionId: string,
+    { fromMs = -Infinity, toMs = Infinity }: Span,
+    open: (bytes: Uint8Array, list: Channel[]) => Block,
+  ) {
     let lists: Channel[][] = [];
-    let endRow = 0;
-    for await (const chunk of chunksWithin(sessionId, span)) {
+    let given = { endRow: 0, toMs: fromMs };
+    for await (const chunk of chunksWithin(sessionId, fromMs, toMs)) {
       if (chunk.channel_list >= lists.length) lists = await readChannelLists(database, sessionId);
       const list = lists[chunk.channel_list] ?? [];
-      const whole = await unlessDamaged(needs, sessionId, chunk, (bytes) => decodeBlock(bytes, list, names));
-      // A fold between two queries gives a chunk that begins with rows already handed out.
-      const newRows = chunk.end_row - endRow;
-      if (!whole || newRows <= 0) continue;
-      endRow = chunk.end_row;
-      const block = blockWithin(sliceBlock(whole, -newRows), span);
-      if (block.tMs.length > 0) yield { ...block, channels: askedOf(list) };
+      const block = await unlessDamaged(needs, sessionId, chunk, (bytes) => open(bytes, list));
+      if (!block) continue;
+      // A fold or a fill between two queries gives a chunk that begins with rows already handed out.
+      let to = block.tMs.length;
+      let from = Math.max(0, to - (chunk.end_row - given.endRow));
+      while (from < to && block.tMs[from] < given.toMs) from++;
+      while (from < to && block.tMs[to - 1] > toMs) to--;
+      if (from >= to) continue;
+      given = { endRow: chunk.end_row, toMs: block.tMs[to - 1] };
+      yield { block, list, from, to };
     }
+  }
+
+  async function* blocks(sessionId: string, span: Span = {}, names?: readonly string[]) {
+    const askedOf = memoize((list: Channel[]) => (names ? channelsNamed(list, names) : list));
+    const found = rowsWithin(sessionId, span, (bytes, list) => decodeBlock(bytes, list, names));
+    for await (const { block, list, from, to } of found)
+      yield { ...sliceBlock(block, from, to), channels: askedOf(list) };
+  }
+
+  async function* packed(sessionId: string, span: Span = {}) {
+    for await (const { block, from, to } of rowsWithin(sessionId, span, checkedBlock))
+      yield to - from === block.tMs.length ? block : pack(sliceBlock(unpack(block), from, to));
   }
 
   return {
     channels,
     blocks,
+    packed,
     traces: async (sessionId, names, span) =>
       tracesOf(blocks(sessionId, span, names), channelsNamed(await channels(sessionId), names)),
   };

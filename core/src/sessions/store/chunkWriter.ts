@@ -1,21 +1,16 @@
-import { range, sumBy } from 'es-toolkit';
+import { sumBy } from 'es-toolkit';
 import type { Clock } from '../../base/clock.ts';
-import { joinBlocks, sliceBlock } from '../../channels/blocks.ts';
-import { channelSchema, perChannelList, type Channel } from '../../channels/channel.ts';
+import { joinBlocks } from '../../channels/blocks.ts';
 import type { SampleBlock } from '../../channels/sample.ts';
-import { encodeBlock, decodeBlock } from '../packing/blockCodec.ts';
-import { readChannelLists, unlessDamaged, type ChunkNeeds, type ChunkRow } from './chunkReader.ts';
+import { decodeBlock } from '../packing/blockCodec.ts';
+import { cellsIn, pack, packInChunks, type PackedBlock } from '../packing/packedBlock.ts';
+import { openChannelLists } from './channelLists.ts';
+import { unlessDamaged, type ChunkNeeds, type ChunkRow } from './chunkReader.ts';
 import { patchSession } from './sessionRows.ts';
 
 /** The tail is folded once it has this many cells, few enough to pack between two frames of the dash, or pieces. */
 const FOLD_AT_CELLS = 32_768;
 const FOLD_AT_PIECES = 128;
-/** What a reader must unpack to reach one sample. */
-const MOST_CHUNK_CELLS = 262_144;
-const MOST_CHUNK_ROWS = 8192;
-
-const cellsIn = ({ tMs, columns }: SampleBlock) => tMs.length * (columns.length + 1);
-const jsonOf = (channels: readonly Channel[]) => JSON.stringify(channelSchema.array().parse(channels));
 
 /**
  * Adds samples to one session, one call at a time. A small block goes to the tail, a table with no index, so that
@@ -23,9 +18,7 @@ const jsonOf = (channels: readonly Channel[]) => JSON.stringify(channelSchema.ar
  */
 export async function openChunkWriter(needs: ChunkNeeds & { clock: Clock }, sessionId: string) {
   const { database, clock } = needs;
-  const storedLists = await readChannelLists(database, sessionId);
-  const lists = storedLists.map(jsonOf);
-  const listJsonOf = perChannelList(jsonOf);
+  const lists = await openChannelLists(database, sessionId);
 
   const [lastChunk] = await database.all<Omit<ChunkRow, 'from_ms' | 'bytes'>>(
     'SELECT to_ms, end_row, channel_list FROM chunks WHERE session_id = ? ORDER BY to_ms DESC, end_row DESC LIMIT 1',
@@ -43,33 +36,21 @@ export async function openChunkWriter(needs: ChunkNeeds & { clock: Clock }, sess
   } = storedTail.at(-1) ?? lastChunk ?? {};
   let tail: SampleBlock[] = [];
   for (const piece of storedTail) {
-    const channels = storedLists[piece.channel_list] ?? [];
+    const channels = lists.stored[piece.channel_list] ?? [];
     const block = await unlessDamaged(needs, sessionId, piece, (bytes) => decodeBlock(bytes, channels));
     if (block) tail.push(block);
   }
 
-  const valuesOf = (block: SampleBlock, blockEndRow: number) =>
-    [sessionId, block.tMs[0], block.tMs[block.tMs.length - 1], blockEndRow, tailList, encodeBlock(block)] as const;
-
-  async function numberOf(channels: readonly Channel[]) {
-    const json = listJsonOf(channels);
-    if (!lists.includes(json)) {
-      await database.run('INSERT INTO channel_lists VALUES (?, ?, ?)', sessionId, lists.length, json);
-      lists.push(json);
-    }
-    return lists.indexOf(json);
-  }
+  const valuesOf = ({ tMs, bytes }: PackedBlock, blockEndRow: number) =>
+    [sessionId, tMs[0], tMs[tMs.length - 1], blockEndRow, tailList, bytes] as const;
 
   /** Replaces the tail by full-size chunks, which end with the block if one is given. */
   async function fold(added?: SampleBlock) {
     if (!added && tail.length === 0) return;
     const whole = joinBlocks(added ? [...tail, added] : tail);
     const rows = whole.tMs.length;
-    const firstRow = endRow + (added?.tMs.length ?? 0) - rows;
-    const rowsEach = Math.ceil(rows / Math.ceil(Math.max(cellsIn(whole) / MOST_CHUNK_CELLS, rows / MOST_CHUNK_ROWS)));
-    const chunks = range(0, rows, rowsEach).map((from) =>
-      valuesOf(sliceBlock(whole, from, from + rowsEach), firstRow + Math.min(rows, from + rowsEach)),
-    );
+    let row = endRow + (added?.tMs.length ?? 0) - rows;
+    const chunks = packInChunks(whole).map((block) => valuesOf(block, (row += block.tMs.length)));
     await database.transaction(async (sql) => {
       for (const chunk of chunks) await sql.run('INSERT INTO chunks VALUES (?, ?, ?, ?, ?, ?)', ...chunk);
       if (tail.length > 0) await sql.run('DELETE FROM tail_chunks WHERE session_id = ?', sessionId);
@@ -82,14 +63,14 @@ export async function openChunkWriter(needs: ChunkNeeds & { clock: Clock }, sess
     const rows = block.tMs.length;
     if (rows === 0) return;
     if (block.tMs[0] < endMs) throw new RangeError('Samples must be added in time order.');
-    const list = await numberOf(block.channels);
+    const list = await lists.numberOf(block.channels);
     if (list !== tailList) await fold();
     tailList = list;
 
     if (tail.length >= FOLD_AT_PIECES || sumBy([...tail, block], cellsIn) >= FOLD_AT_CELLS) {
       await fold(block);
     } else {
-      const values = valuesOf(block, endRow + rows);
+      const values = valuesOf(pack(block), endRow + rows);
       await database.run('INSERT INTO tail_chunks VALUES (?, ?, ?, ?, ?, ?, ?)', ...values, clock.utcMs());
       tail.push({ ...block, tMs: block.tMs.slice(), columns: block.columns.map((column) => column.slice()) });
     }

@@ -50,3 +50,12 @@ export function patchSession(sql: Sql, id: string, fields: Partial<Session>) {
     id,
   );
 }
+
+export const extendSession = (sql: Sql, id: string, toMs: number) =>
+  sql.run(`UPDATE sessions SET json = json_set(json, '$.endMs', ?2) WHERE id = ?1 AND json ->> 'endMs' < ?2`, id, toMs);
+
+export const completeSessions = (sql: Sql, ids: readonly string[]) =>
+  sql.run(
+    `UPDATE sessions SET json = json_set(json, '$.status', 'complete') WHERE id IN (SELECT value FROM json_each(?))`,
+    JSON.stringify(ids),
+  );

@@ -10,11 +10,13 @@ import type { Preferences } from '../../database/preferences.ts';
 import { withCorrections } from '../correctedReader.ts';
 import { detailChanges } from '../details.ts';
 import { sessionSchema, type SessionStore } from '../session.ts';
+import { fillChunks } from './chunkFiller.ts';
 import { countRows, createChunkReader, type ChunkNeeds } from './chunkReader.ts';
 import { openChunkWriter, type ChunkWriter } from './chunkWriter.ts';
-import { insertSession, patchSession, selectSessions } from './sessionRows.ts';
+import { completeSessions, extendSession, insertSession, patchSession, selectSessions } from './sessionRows.ts';
 
 const IS_IMPORTING = `json ->> 'status' = 'importing'`;
+const IS_OUT_OF_SIGHT = `is_removed OR ${IS_IMPORTING}`;
 /** A long session goes in many short steps, so that a recording can write between them. */
 const CHUNKS_PER_DELETE = 200;
 
@@ -30,12 +32,13 @@ export async function openSessionStore(needs: Needs): Promise<SessionStore> {
   const { database, entries, preferences, clock, faults, carId } = needs;
   const changes = createListeners<string>(faults.in('following a session'));
   const writers = new Map<string, ChunkWriter>();
-  const inTurn = createTurns();
+  const [inTurn, betweenPurges] = [createTurns(), createTurns()];
   const asSent = createChunkReader(needs);
 
-  async function setRemoved(id: string, isRemoved: boolean) {
-    await database.run('UPDATE sessions SET is_removed = ? WHERE id = ?', Number(isRemoved), id);
-    changes.emit(id);
+  /** Tells whether the session met the condition. */
+  async function setRemoved(id: string, isRemoved: boolean, condition: string) {
+    const update = `UPDATE sessions SET is_removed = ? WHERE id = ? AND (${condition}) RETURNING id`;
+    return (await database.all(update, Number(isRemoved), id)).length > 0;
   }
 
   async function writerOf(id: string) {
@@ -47,13 +50,17 @@ export async function openSessionStore(needs: Needs): Promise<SessionStore> {
     return writers.get(id)!;
   }
 
+  async function closeWriter(id: string) {
+    await (await writerOf(id)).foldTail().finally(() => writers.delete(id));
+  }
+
   const store: SessionStore = {
     ...withCorrections(asSent, () => preferences.get(correctionsPreference)),
     asSent,
     list: () => selectSessions(database, `NOT ${IS_IMPORTING}`),
     get: async (id) => (await selectSessions(database, 'id = ?', id))[0],
     rowCount: (id) => countRows(database, id),
-    async create(fields) {
+    async create(fields, on = database) {
       const session = sessionSchema.parse({
         id: newId(),
         carId,
@@ -61,19 +68,22 @@ export async function openSessionStore(needs: Needs): Promise<SessionStore> {
         updatedUtcMs: clock.utcMs(),
         ...fields,
       });
-      await database.transaction(async (within) => {
+      await on.transaction(async (within) => {
         await insertSession(within, session);
         await entries.change(session.id, detailChanges(session), within);
+        if (session.status !== 'importing') within.afterCommit(() => changes.emit(session.id));
       });
-      changes.emit(session.id);
       return session;
     },
+    async reveal(ids) {
+      if (ids.length === 0) return;
+      await completeSessions(database, ids);
+      // Nothing follows a hidden session by its id, and one change has every list read again.
+      changes.emit(ids[0]);
+    },
     async update(id, fields, on = database) {
-      if (fields.status === 'complete') {
-        // On a full disk the tail stays as it is, and reads just as well.
-        await inTurn(async () => (await writerOf(id)).foldTail()).catch(faults.in('packing a session'));
-        writers.delete(id);
-      }
+      // On a full disk the tail stays as it is, and reads just as well.
+      if (fields.status === 'complete') await inTurn(() => closeWriter(id)).catch(faults.in('packing a session'));
       await on.transaction(async (within) => {
         await patchSession(within, id, fields);
         await entries.change(id, detailChanges(fields), within);
@@ -81,20 +91,35 @@ export async function openSessionStore(needs: Needs): Promise<SessionStore> {
       });
     },
     append: (id, block) => inTurn(async () => (await writerOf(id)).append(block)),
-    remove: (id) => setRemoved(id, true),
-    restore: (id) => setRemoved(id, false),
-    async purge(id) {
-      await setRemoved(id, true);
-      await deleteChunks(database, id);
-      await inTurn(async () => {
-        await deleteRest(database, id);
-        writers.delete(id);
-      });
+    fill: (id, runs) =>
+      inTurn(async () => {
+        await closeWriter(id);
+        await database.transaction(async (within) => {
+          await fillChunks(within, id, runs);
+          await extendSession(within, id, runs[runs.length - 1].toMs);
+        });
+      }),
+    async remove(id) {
+      if (await setRemoved(id, true, 'NOT is_removed')) changes.emit(id);
     },
+    async restore(id) {
+      const isBack = await betweenPurges(() => setRemoved(id, false, 'is_removed'));
+      if (isBack) changes.emit(id);
+      return isBack;
+    },
+    purge: (id) =>
+      betweenPurges(async () => {
+        if (!(await setRemoved(id, true, IS_OUT_OF_SIGHT))) return;
+        await deleteChunks(database, id);
+        await inTurn(async () => {
+          await deleteRest(database, id);
+          writers.delete(id);
+        });
+      }),
     onChange: changes.subscribe,
   };
 
-  const leftovers = await database.all<{ id: string }>(`SELECT id FROM sessions WHERE is_removed OR ${IS_IMPORTING}`);
+  const leftovers = await database.all<{ id: string }>(`SELECT id FROM sessions WHERE ${IS_OUT_OF_SIGHT}`);
   for (const { id } of leftovers) await store.purge(id).catch(faults.in('deleting a session'));
   return store;
 }

@@ -1,0 +1,74 @@
+import { isEqual, sortBy } from 'es-toolkit';
+import { joinBlocks, sliceBlock } from '../../channels/blocks.ts';
+import type { SampleBlock } from '../../channels/sample.ts';
+import { packInChunks, spanOf, unpack, type PackedBlock } from '../packing/packedBlock.ts';
+import type { BlockRun } from './runs.ts';
+
+// Two copies of a session's samples merge by one rule: each millisecond is taken from the copy that holds more in it.
+
+function heldByMoment(blocks: readonly SampleBlock[]) {
+  const held = new Map<number, number>();
+  for (const { tMs, columns } of blocks) {
+    tMs.forEach((momentMs, row) => {
+      const cells = columns.reduce((count, column) => (Number.isNaN(column[row]) ? count : count + 1), 1);
+      held.set(momentMs, (held.get(momentMs) ?? 0) + cells);
+    });
+  }
+  return held;
+}
+
+function momentsLacking(ours: readonly SampleBlock[], theirs: readonly SampleBlock[]) {
+  const held = heldByMoment(ours);
+  return new Set([...heldByMoment(theirs)].flatMap(([atMs, cells]) => (cells > (held.get(atMs) ?? 0) ? atMs : [])));
+}
+
+/** A block ends with its checksum. */
+const fingerprintOf = (block: PackedBlock) => [spanOf(block), block.bytes.length, ...block.bytes.subarray(-4)];
+
+function lacksSome(ours: PackedBlock[], theirs: PackedBlock[]) {
+  if (isEqual(ours.map(fingerprintOf), theirs.map(fingerprintOf))) return false;
+  return ours.length === 0 || momentsLacking(ours.map(unpack), theirs.map(unpack)).size > 0;
+}
+
+/** Those of their runs that hold anything that our blocks do not. */
+export async function* runsLacking(ours: AsyncIterable<PackedBlock>, theirs: AsyncIterable<BlockRun>) {
+  const unread = ours[Symbol.asyncIterator]();
+  let next = await unread.next();
+  let beside: PackedBlock[] = [];
+  for await (const run of theirs) {
+    const reachesRun = (block: PackedBlock) => spanOf(block).toMs >= run.fromMs;
+    beside = beside.filter(reachesRun);
+    for (; !next.done && next.value.tMs[0] <= run.toMs; next = await unread.next()) {
+      if (reachesRun(next.value)) beside.push(next.value);
+    }
+    if (lacksSome(beside, run.blocks)) yield run;
+  }
+}
+
+/** Takes a run of theirs, and all our blocks that touch its time. */
+export function mergeBlocks(ourBlocks: PackedBlock[], theirBlocks: PackedBlock[]): PackedBlock[] {
+  if (ourBlocks.length === 0) return theirBlocks;
+  const [ours, theirs] = [ourBlocks.map(unpack), theirBlocks.map(unpack)];
+  const lacking = momentsLacking(ours, theirs);
+  const rowsOf = (block: SampleBlock) => Array.from(block.tMs, (tMs, row) => ({ block, row, tMs }));
+  const rows = [
+    ...ours.flatMap(rowsOf).filter(({ tMs }) => !lacking.has(tMs)),
+    ...theirs.flatMap(rowsOf).filter(({ tMs }) => lacking.has(tMs)),
+  ];
+  const slices = groupNeighbours(
+    sortBy(rows, ['tMs']),
+    (one, next) => one.block === next.block && one.row + 1 === next.row,
+  ).map((group) => sliceBlock(group[0].block, group[0].row, group[0].row + group.length));
+  return groupNeighbours(slices, (one, next) => isEqual(one.channels, next.channels))
+    .map(joinBlocks)
+    .flatMap(packInChunks);
+}
+
+function groupNeighbours<T>(items: readonly T[], belongTogether: (one: T, next: T) => boolean) {
+  const groups: T[][] = [];
+  items.forEach((item, index) => {
+    if (index > 0 && belongTogether(items[index - 1], item)) groups[groups.length - 1].push(item);
+    else groups.push([item]);
+  });
+  return groups;
+}
