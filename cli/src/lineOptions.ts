@@ -1,5 +1,5 @@
 import { UserError } from '@rtd/core/base/errors';
-import { parseTyped } from '@rtd/core/channels/numbers';
+import { parseTyped } from '@rtd/core/channels/typed';
 import { lineSchema, type Line, type Lines } from '@rtd/core/tracks/track';
 
 export const LINE_OPTIONS = { line: { type: 'string' }, finish: { type: 'string' } } as const;
@@ -7,7 +7,7 @@ export const LINE_USAGE = '[--line LAT,LON,HEADING [--finish LAT,LON,HEADING]]';
 
 /** Without a heading, the path driven supplies it. */
 function parseLine(option: string, text: string): Line {
-  const [lat, lon, heading, ...extra] = text.split(',').map(parseTyped);
+  const [lat, lon, heading, ...extra] = text.split(',').map((part) => parseTyped(part, { largest: 360 }));
   const line = lineSchema.safeParse({
     lat,
     lon,

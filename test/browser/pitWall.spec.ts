@@ -4,7 +4,7 @@ import { scripted } from '@rtd/dev/emulator/sources/scripted';
 import { readFile } from 'node:fs/promises';
 import { linkFrom, startTeam, test } from './pitWallSteps.ts';
 import { expect } from './rig.ts';
-import { button, openSettingsPage } from './steps.ts';
+import { button, doubleTap, openSettingsPage } from './steps.ts';
 import { finishWizard } from './wizardSteps.ts';
 
 const group = (page, name) => page.getByRole('group', { name });
@@ -55,11 +55,22 @@ test('a lap, an alarm, a stop and an answered message cross between car and wall
   await button(car, 'NO').click();
   await expect(group(wall, text)).toContainText('Answer: NO');
 
+  await test.step('a double tap sends one message, and answers one', async () => {
+    await doubleTap(button(wall, 'Pit now'));
+    await button(wall, 'Save fuel').click();
+    await expect(group(wall, 'Save fuel')).toBeVisible();
+    await expect(group(wall, 'Pit now')).toHaveCount(1);
+    await doubleTap(button(car, 'OK'), 600);
+    await expect(group(wall, 'Save fuel')).toContainText('Displayed');
+    await expect(wall.getByText('Answer: OK')).toHaveCount(1);
+  });
+
   await button(wall, 'Correct driver, fuel').click();
   await wall.getByLabel('Who is driving').fill('Kim');
   await button(wall, 'Save').click();
   await expect(group(wall, 'Driver is Kim')).toContainText('Corrected');
   await expect(wall.getByRole('banner')).toContainText('Kim');
+  await expect(wall.getByText('Answer: OK')).toHaveCount(1);
   expect((await new AxeBuilder({ page: wall }).analyze()).violations).toEqual([]);
 
   emulator.stop();

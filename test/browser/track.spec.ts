@@ -5,7 +5,7 @@ import { replay } from '@rtd/dev/emulator/sources/replay';
 import { autocrossDay } from '../../core/src/timing/testing/autocross.ts';
 import { driveThrough, lapsOf, ovalDrive } from '../../core/src/timing/testing/drives.ts';
 import { expect, expectAccessible, test, VIEWPORTS } from './rig.ts';
-import { button } from './steps.ts';
+import { button, doubleTap } from './steps.ts';
 
 const GREEN = 'rgb(47, 229, 132)';
 const HEADER = '"Interval"|"ms"|0|0|1,"Latitude"|"Degrees"|0|0|10,"Longitude"|"Degrees"|0|0|10,"Speed"|"kph"|0|300|10';
@@ -105,7 +105,7 @@ test('an unlisted loop is timed, kept as a track, corrected, and carried in a fi
   const { width, height } = await map.boundingBox();
   await map.click({ position: { x: width / 2, y: height / 2 - 70 } });
   await expect(page.getByText('heading 270°')).toBeVisible();
-  await page.getByRole('button', { name: 'Save', exact: true }).click();
+  await doubleTap(button(page, 'Save'));
 
   // The split is half way round.
   await expect(lapRow(page, 2)).toHaveAccessibleName(/0:3(6\.00|5\.99)\d, Best, (18\.0|17\.9)/);
@@ -116,6 +116,7 @@ test('an unlisted loop is timed, kept as a track, corrected, and carried in a fi
   await expect(lapRow(page, 2)).toHaveAccessibleName(/Best/);
 
   await page.goto(new URL('/settings/tracks', page.url()).href);
+  await expect(button(page, 'Export Airfield')).toHaveCount(1);
   const [download] = await Promise.all([
     page.waitForEvent('download'),
     page.getByRole('button', { name: 'Export Airfield' }).click(),

@@ -68,7 +68,7 @@ function Message({
       </Stack>
       <Row>
         {answers.map((answer) => (
-          <Touch key={answer} onPress={() => inbox.answer(id, answer)} style={themed.answer}>
+          <Touch key={answer} glove onPress={() => inbox.answer(id, answer)} style={themed.answer}>
             <Text kind="title" allowFontScaling={false}>
               {answer}
             </Text>

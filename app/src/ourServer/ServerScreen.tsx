@@ -1,34 +1,21 @@
 import { serverAddressPreference } from '@rtd/core/ourServer/address';
 import { analyticsPreference } from '@rtd/core/usage/usage';
 import { serverAddressSchema } from '@rtd/core/wall/joinForm';
-import { useState } from 'react';
+import { z } from 'zod';
 import { useServices } from '../state/contexts';
 import { usePreference } from '../state/preferences';
 import { Panel } from '../ui/Panel';
 import { Screen } from '../ui/Screen';
 import { TextField } from '../ui/TextField';
 import { Toggle } from '../ui/Toggle';
+import { useSavingField } from '../ui/useSettingsForm';
+
+const addressOrBlank = z.union([serverAddressSchema, z.string().trim().pipe(z.literal(''))]);
 
 export function ServerScreen() {
   const { homeUrl } = useServices();
-  const [address, setAddress] = usePreference(serverAddressPreference);
+  const address = useSavingField(addressOrBlank, ...usePreference(serverAddressPreference));
   const [isOptedIn, setOptedIn] = usePreference(analyticsPreference);
-  const [typed, setTyped] = useState(address);
-  const [error, setError] = useState<string>();
-
-  function type(text: string) {
-    const tidy = text.trim() && serverAddressSchema.safeParse(text).data;
-    setTyped(text);
-    setError(undefined);
-    if (tidy !== undefined) void setAddress(tidy);
-  }
-
-  function finish() {
-    const problem = typed.trim() && serverAddressSchema.safeParse(typed).error?.issues[0].message;
-    if (problem) setError(problem);
-    else setTyped(address);
-  }
-
   return (
     <Screen title="Server and analytics" narrow>
       <Panel gap="m">
@@ -38,10 +25,7 @@ export function ServerScreen() {
           placeholder={homeUrl ?? 'pit.example.com'}
           inputMode="url"
           autoCapitalize="none"
-          value={typed}
-          error={error}
-          onChange={type}
-          onBlur={finish}
+          {...address}
         />
         <Toggle
           label="Share analytics"

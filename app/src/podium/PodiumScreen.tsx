@@ -34,14 +34,6 @@ export function PodiumScreen() {
   const [key, setKey] = useState(podium.key);
   const [step, setStep] = useState<'needsKey' | 'warning'>();
 
-  const saveKey = (typed: string) => podium.setKey(typed).catch(toastFailure);
-
-  // Half a key would be refused, so one that is in use is saved only once the typing ends.
-  function type(typed: string) {
-    setKey(typed);
-    if (!isOn) void saveKey(typed);
-  }
-
   async function switchTo(on: boolean) {
     await podium.setKey(key);
     if (on && !podium.key()) return setStep('needsKey');
@@ -75,8 +67,8 @@ export function PodiumScreen() {
           autoComplete="off"
           autoCapitalize="none"
           maxLength={100}
-          onChange={type}
-          onBlur={() => saveKey(key)}
+          onType={setKey}
+          onChange={(typed) => podium.setKey(typed).catch(toastFailure)}
         />
         <Select label="Rate" options={RATES} value={rateHz} onChange={setRate} help="Frames sent each second." />
         <Toggle label="Stream to Podium" value={isOn} disabled={!openPodium && !isOn} onChange={switchTo} />

@@ -23,8 +23,6 @@ interface ButtonProps extends TouchProps {
   label: string;
   kind?: keyof typeof KINDS;
   icon?: Glyph;
-  /** For a driver. */
-  glove?: boolean;
   busy?: boolean;
   fill?: boolean;
 }
@@ -42,7 +40,7 @@ export function Button({ label, kind = 'outlined', icon, glove, busy, fill, disa
     flexGrow: fill ? 1 : 0,
   };
   return (
-    <Touch {...props} disabled={disabled || busy} style={[styles.button, look, style]}>
+    <Touch {...props} glove={glove} disabled={disabled || busy} style={[styles.button, look, style]}>
       {busy ? <ActivityIndicator aria-hidden color={theme[ink]} /> : icon && <Icon glyph={icon} tone={ink} />}
       <Text kind={glove ? 'heading' : 'strong'} tone={ink} align="center" style={styles.label}>
         {label}
@@ -56,13 +54,17 @@ interface IconButtonProps extends TouchProps {
   label: string;
   icon: Glyph;
   tone?: Tone;
-  glove?: boolean;
 }
 
 export function IconButton({ label, icon, tone = 'muted', glove, style, ...props }: IconButtonProps) {
   const size = glove ? touch.glove : touch.finger;
   return (
-    <Touch aria-label={label} {...props} style={[styles.iconButton, { width: size, height: size }, style]}>
+    <Touch
+      aria-label={label}
+      {...props}
+      glove={glove}
+      style={[styles.iconButton, { width: size, height: size }, style]}
+    >
       <Icon glyph={icon} tone={tone} size={glove ? 28 : 22} />
     </Touch>
   );

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { Stack } from './stacks';
+import { Row, Stack } from './stacks';
 import { Text } from './Text';
 
 export interface FieldProps {
@@ -13,7 +13,8 @@ export interface FieldProps {
 }
 
 /** A label above a control, and its error or help below. */
-export function Field({ label, hideLabel, help, error, fill, children }: FieldProps & { children: ReactNode }) {
+export function Field(props: FieldProps & { answers?: ReactNode; children: ReactNode }) {
+  const { label, hideLabel, help, error, fill, answers, children } = props;
   return (
     <Stack gap="xs" fill={fill}>
       {!hideLabel && <Text kind="label">{label}</Text>}
@@ -25,6 +26,7 @@ export function Field({ label, hideLabel, help, error, fill, children }: FieldPr
       ) : help ? (
         <Text kind="small">{help}</Text>
       ) : null}
+      {answers && <Row wrap>{answers}</Row>}
     </Stack>
   );
 }

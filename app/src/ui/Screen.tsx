@@ -51,7 +51,9 @@ export function Screen({ title, subtitle, chip, actions, footer, scroll = true, 
   return (
     <Stack gap={0} fill>
       <Row style={[column, styles.header, !isShort && styles.roomy]}>
-        {goBack && <IconButton label="Back" icon={ArrowLeft} tone="text" onPress={goBack} style={styles.back} />}
+        {goBack && (
+          <IconButton label="Back" icon={ArrowLeft} tone="text" repeats onPress={goBack} style={styles.back} />
+        )}
         <Stack gap={0} fill onLayout={onLayout}>
           <Row>
             <Text kind="title" role="heading" {...fitted(title, room?.width)}>

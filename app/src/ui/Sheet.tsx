@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from './Button';
 import { BannersContext, useIsTopSheet } from './layers';
 import { Row, Stack } from './stacks';
+import { DOUBLE_TAP, useTakeTap } from './taps';
 import { Text } from './Text';
 import { themedStyles } from './theme';
 import { Toasts } from './Toasts';
@@ -28,6 +29,7 @@ interface SheetProps {
 /** A sheet on a phone and a dialog on anything larger. It is open while it is mounted. */
 export function Sheet({ title, subtitle, onClose, pinned, footer, scroll = true, wide, children }: SheetProps) {
   const styles = useStyles();
+  const takeTap = useTakeTap();
   const isTop = useIsTopSheet();
   const banners = use(BannersContext);
   const { top, bottom, left, right } = useSafeAreaInsets();
@@ -48,7 +50,11 @@ export function Sheet({ title, subtitle, onClose, pinned, footer, scroll = true,
       >
         {isTop && banners}
         <View style={[styles.stage, isDocked ? styles.dockedStage : styles.floatingStage]}>
-          <View style={StyleSheet.absoluteFill} onStartShouldSetResponder={() => true} onResponderRelease={onClose} />
+          <View
+            style={StyleSheet.absoluteFill}
+            onStartShouldSetResponder={() => true}
+            onResponderRelease={(event) => takeTap(event, DOUBLE_TAP.finger) && onClose()}
+          />
           <View style={[styles.sheet, shape, { maxWidth: wide || isShort ? 880 : 560 }, !scroll && styles.tall]}>
             <Row style={[styles.header, isShort && styles.tight]}>
               <Stack gap={0} fill>

@@ -1,29 +1,34 @@
-import { parseTyped } from '@rtd/core/channels/numbers';
-import { useState } from 'react';
+import { digitsToType, readTyped, spellOut, takesTimes, type Expected } from '@rtd/core/channels/typed';
+import { useState, type ReactNode } from 'react';
 import { Platform, TextInput, type TextInputProps } from 'react-native';
+import { Button } from './Button';
 import { Field, type FieldProps } from './Field';
 import { Icon, type Glyph } from './Icon';
 import { Row } from './stacks';
 import { Text } from './Text';
 import { themedStyles, useTheme } from './theme';
 import { fonts, RADIUS, space, touch } from './tokens';
+import { useTyping, type TypingProps } from './typing';
 
-interface TextFieldProps extends FieldProps, Omit<TextInputProps, 'onChange' | 'onChangeText'> {
+interface TextFieldProps extends FieldProps, TypingProps<string>, Omit<TextInputProps, 'onChange' | 'onChangeText'> {
   value: string;
-  onChange(text: string): void;
   icon?: Glyph;
   unit?: string;
   disabled?: boolean;
+  /** Buttons that answer the error. */
+  answers?: ReactNode;
 }
 
 export function TextField(props: TextFieldProps) {
-  const { label, hideLabel, help, error, fill, onChange, icon, unit, disabled, style, ...input } = props;
+  const { label, hideLabel, help, error, fill, onChange, onType, icon, unit, disabled, answers, style, ...input } =
+    props;
+  const { type, end } = useTyping({ label, error, onChange, onType });
   const styles = useControlStyles();
   const theme = useTheme();
   const [hasFocus, setFocus] = useState(false);
   const borderColor = error ? theme.bad : hasFocus ? theme.accent : disabled ? theme.line : theme.outline;
   return (
-    <Field {...{ label, hideLabel, help, error, fill }}>
+    <Field {...{ label, hideLabel, help, error, fill, answers }}>
       <Row style={[styles.box, { borderColor }]}>
         {icon && <Icon glyph={icon} tone="muted" />}
         <TextInput
@@ -32,13 +37,18 @@ export function TextField(props: TextFieldProps) {
           placeholderTextColor={theme.muted}
           {...input}
           readOnly={disabled}
-          onChangeText={onChange}
+          onChangeText={type}
+          onSubmitEditing={(event) => {
+            end();
+            input.onSubmitEditing?.(event);
+          }}
           onFocus={(event) => {
             setFocus(true);
             input.onFocus?.(event);
           }}
           onBlur={(event) => {
             setFocus(false);
+            end();
             input.onBlur?.(event);
           }}
           style={[styles.input, style]}
@@ -49,28 +59,53 @@ export function TextField(props: TextFieldProps) {
   );
 }
 
-interface NumberFieldProps extends Omit<TextFieldProps, 'value' | 'onChange'> {
-  /** Null when blank, NaN when the text is not a number. */
+/** The value is null when blank, and NaN while the text is no number, or could be either of two. */
+export interface NumberProps extends TypingProps<number | null> {
   value: number | null;
-  onChange(value: number | null): void;
 }
 
-const numberIn = (text: string) => (text.trim() ? parseTyped(text) : null);
-/** Without the dust that a unit conversion leaves. */
-const spell = (value: number | null) => (value === null ? '' : String(Number(value.toPrecision(12))));
+type NumberFieldProps = Omit<TextFieldProps, keyof NumberProps> & NumberProps & Expected;
 
-export function NumberField({ value, onChange, ...props }: NumberFieldProps) {
-  const [typed, setTyped] = useState('');
+const textOf = (value: number | null) => (value === null || Number.isNaN(value) ? '' : digitsToType(value));
+
+/** Takes a number as any country writes it, or a time. It asks about text that could mean two things. */
+export function NumberField({ value, onChange, onType, largest, isWhole, ...props }: NumberFieldProps) {
+  const { unit } = props;
+  const [typed, setTyped] = useState<{ text: string; value: number | null }>({ text: '', value: null });
+  const isAsTyped = Number.isNaN(value) || (!Number.isNaN(typed.value) && textOf(typed.value) === textOf(value));
+  const text = isAsTyped ? typed.text : '';
+  const readingsOf = (some: string) => readTyped(some, { unit, largest, isWhole });
+
+  const passTo = (listener: NumberProps['onChange']) => (next: string) => {
+    const readings = readingsOf(next);
+    const meant = readings.length === 1 ? readings[0] : next.trim() ? NaN : null;
+    setTyped({ text: next, value: meant });
+    listener(meant);
+  };
+
+  function choose(meant: number) {
+    setTyped({ text, value: meant });
+    onChange(meant);
+  }
+
+  const choices = Number.isNaN(typed.value) ? readingsOf(text) : [];
+  const wasSettled = Number.isFinite(typed.value) && readTyped(text, { unit }).length > 1;
   return (
     <TextField
-      // An iPhone's number pads have no minus sign.
-      keyboardType={Platform.OS === 'ios' ? 'numbers-and-punctuation' : 'numeric'}
+      // An iPhone's number pads have no minus sign, and Android's has no colon.
+      keyboardType={Platform.OS === 'ios' ? 'numbers-and-punctuation' : takesTimes(unit) ? 'default' : 'numeric'}
       {...props}
-      value={spell(numberIn(typed)) === spell(value) || Number.isNaN(value) ? typed : spell(value)}
-      onChange={(text) => {
-        setTyped(text);
-        onChange(numberIn(text));
-      }}
+      {...(wasSettled && { help: `Read as ${spellOut(typed.value!, unit)}.` })}
+      {...(choices.length > 0 && {
+        error: `“${text.trim()}” can be read in two ways.`,
+        answers: choices.map((meant) => (
+          <Button key={meant} fill label={spellOut(meant, unit)} onPress={() => choose(meant)} />
+        )),
+      })}
+      unit={/[:a-z]/i.test(text) && !Number.isNaN(typed.value) ? undefined : unit}
+      value={isAsTyped ? text : textOf(value)}
+      onChange={passTo(onChange)}
+      onType={onType && passTo(onType)}
     />
   );
 }

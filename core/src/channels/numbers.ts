@@ -37,11 +37,5 @@ function digitsOf(ms: number, fraction: string) {
   return Duration.fromMillis(ms, { locale: 'en' }).toFormat((ms < 3_600_000 ? 'm:ss' : 'h:mm:ss') + fraction);
 }
 
-/** A number as typed: "12,5" is "12.5". NaN for anything else, blank included. */
-export function parseTyped(text: string): number {
-  const spelled = text.trim().replace(MINUS, '-').replace(',', '.');
-  return /^[+-]?(\d+\.?\d*|\.\d+)$/.test(spelled) ? Number(spelled) : NaN;
-}
-
 /** "1 lap", "7 laps". */
 export const countOf = (count: number, noun: string) => `${count} ${noun}${count === 1 ? '' : 's'}`;

@@ -43,9 +43,11 @@ export const gaugeSchema = z
   })
   .refine(({ min, max }) => min < max, { path: ['max'], message: 'Must be above the minimum.' });
 
+export const titleSchema = z.string().trim().min(1, 'A screen needs a name.').max(LONGEST_TITLE);
+
 const screenSchema = z.object({
   id: z.string(),
-  title: z.string().trim().min(1).max(LONGEST_TITLE),
+  title: titleSchema,
   /** Each takes the first free place that fits it. */
   gauges: z.array(gaugeSchema).max(MOST_GAUGES),
   /** A ready-made screen chosen before any logger was heard, to be fitted to the first one. */

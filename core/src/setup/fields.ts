@@ -1,5 +1,6 @@
 import { isEqual, lowerCase, round, upperFirst } from 'es-toolkit';
 import { strToU8 } from 'fflate';
+import type { Expected } from '../channels/typed.ts';
 import type { Json, Path } from './json.ts';
 import { isSecretKey } from './secrets.ts';
 
@@ -34,7 +35,7 @@ export interface Choice {
 type Control =
   | { kind: 'toggle'; on: Json; off: Json }
   | { kind: 'choice'; options: Choice[] }
-  | { kind: 'number'; unit?: string; shownTimes: number; isHex?: boolean }
+  | ({ kind: 'number'; shownTimes: number; isHex?: boolean } & Expected)
   | { kind: 'text'; isSecret?: boolean; namesChannel?: boolean }
   | { kind: 'table' | 'track' | 'script' };
 
@@ -122,6 +123,8 @@ export function number({ shownTimes = 1, ...field }: NumberSpec): Field {
     ...field,
     kind: 'number',
     shownTimes,
+    largest: Math.max(-(field.min ?? -LARGEST), field.max ?? LARGEST) * shownTimes,
+    isWhole: !field.decimals && Number.isInteger(shownTimes),
     show,
     problem: (value) => numberProblem(value, field, show),
     same: (one, other) => (field.decimals === undefined ? isEqual(one, other) : sameFloat(one, other, field.decimals)),

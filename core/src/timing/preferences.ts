@@ -8,7 +8,11 @@ const referenceScopeSchema = z.enum(['session', 'day', 'allTime']);
 
 export const referenceScopePreference = definePreference('referenceScope', referenceScopeSchema, 'day');
 
-export const conePenaltyPreference = definePreference('conePenaltyS', z.number().min(0).max(60), 2);
+export const conePenaltyPreference = definePreference(
+  'conePenaltyS',
+  z.number('Enter 0 to 60 seconds.').min(0).max(60),
+  2,
+);
 
 /** A stored lap that is the reference wherever it fits the track, whatever the scope. */
 export const pinnedLapPreference = definePreference(

@@ -75,7 +75,7 @@ export function TraceTools() {
           tone="accent"
           onPress={() => playhead.isPlaying.set(!isPlaying)}
         />
-        <IconButton label="Zoom in" icon={ZoomIn} tone="text" onPress={() => zoomAtCursor(scene, 1)} />
+        <IconButton label="Zoom in" icon={ZoomIn} tone="text" repeats onPress={() => zoomAtCursor(scene, 1)} />
         <IconButton
           label="Show all"
           icon={MoveHorizontal}

@@ -66,12 +66,13 @@ export function HealthPanel({ session, laps }: { session: Session; laps: readonl
       </ScrollView>
       {rows.length > PAGE && (
         <Row justify="center">
-          <IconButton label="Earlier laps" icon={ChevronLeft} disabled={first === 0} onPress={() => turn(-1)} />
+          <IconButton label="Earlier laps" icon={ChevronLeft} disabled={first === 0} repeats onPress={() => turn(-1)} />
           <Text tone="muted">{`Page ${first / PAGE + 1} of ${Math.ceil(rows.length / PAGE)}`}</Text>
           <IconButton
             label="Later laps"
             icon={ChevronRight}
             disabled={first + PAGE >= rows.length}
+            repeats
             onPress={() => turn(1)}
           />
         </Row>

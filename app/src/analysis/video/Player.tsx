@@ -95,8 +95,8 @@ function Marking({ player, lap, onMark }: { player: VideoPlayer; lap?: number; o
         Pause the video where {lap ? `the car crosses the line to start lap ${lap}` : 'the session begins'}.
       </Text>
       <Row>
-        <IconButton label="One frame back" icon={ChevronLeft} tone="text" onPress={() => step(-1)} />
-        <IconButton label="One frame on" icon={ChevronRight} tone="text" onPress={() => step(1)} />
+        <IconButton label="One frame back" icon={ChevronLeft} tone="text" repeats onPress={() => step(-1)} />
+        <IconButton label="One frame on" icon={ChevronRight} tone="text" repeats onPress={() => step(1)} />
         <Button kind="filled" icon={Flag} label={`${lap ? `Lap ${lap}` : 'It'} starts here`} onPress={onMark} />
       </Row>
     </Row>

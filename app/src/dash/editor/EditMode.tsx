@@ -40,7 +40,7 @@ export function EditMode({ screen, onDone }: { screen: DashScreen; onDone(): voi
   const without = (gone: Gauge) => gauges.filter((gauge) => gauge.id !== gone.id);
 
   const tools = [
-    { label: 'Undo', icon: Undo2, disabled: !edits.canUndo, onPress: edits.undo },
+    { label: 'Undo', icon: Undo2, repeats: true, disabled: !edits.canUndo, onPress: edits.undo },
     { label: 'Screens', icon: Layers, onPress: () => setShowsScreens(true) },
     { label: 'Add gauge', icon: Plus, onPress: () => setEdited(nextGauge(gauges, channels, choice)) },
   ];

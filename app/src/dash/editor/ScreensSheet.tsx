@@ -1,6 +1,6 @@
 import { newId } from '@rtd/core/base/ids';
 import type { ReadyMadeId } from '@rtd/core/dash/readyMade';
-import { LONGEST_TITLE, withItem, withMoved } from '@rtd/core/dash/screens';
+import { LONGEST_TITLE, titleSchema, withItem, withMoved } from '@rtd/core/dash/screens';
 import type { ScreenSet } from '@rtd/core/dash/screensFile';
 import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
@@ -8,12 +8,12 @@ import Plus from 'lucide-react-native/icons/plus';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
 import { useCockpit } from '../../state/contexts';
-import { useToasts } from '../../state/toasts';
 import { Button, IconButton } from '../../ui/Button';
 import { Confirm } from '../../ui/Confirm';
 import { Sheet } from '../../ui/Sheet';
 import { Row } from '../../ui/stacks';
 import { TextField } from '../../ui/TextField';
+import { useSavingField } from '../../ui/useSettingsForm';
 import { CreateFromChannels, Gallery } from '../screens/Gallery';
 import { ScreensFileButtons } from '../screens/ScreensFileButtons';
 import type { Edits } from './useEdits';
@@ -57,29 +57,16 @@ export function ScreensSheet({ edits, onClose }: { edits: Edits; onClose(): void
 }
 
 function ScreenRow({ edits: { screens, change }, index }: { edits: Edits; index: number }) {
-  const { toastFailure } = useToasts();
   const screen = screens[index];
-  const [typed, setTyped] = useState(screen.title);
+  const name = useSavingField(titleSchema, screen.title, (title) =>
+    change({ screens: withItem(screens, { ...screen, title }) }),
+  );
   const [isAsking, setAsking] = useState(false);
   const moveTo = (to: number) => change({ screens: withMoved(screens, index, to) });
 
-  function rename(text: string) {
-    setTyped(text);
-    const title = text.trim();
-    if (title) change({ screens: withItem(screens, { ...screen, title }) }, screen.id).catch(toastFailure);
-  }
-
   return (
     <Row gap={0} align="flex-start">
-      <TextField
-        label={`Name of screen ${index + 1}`}
-        hideLabel
-        maxLength={LONGEST_TITLE}
-        value={typed}
-        onChange={rename}
-        error={typed.trim() ? undefined : 'A screen needs a name.'}
-        fill
-      />
+      <TextField label={`Name of screen ${index + 1}`} hideLabel maxLength={LONGEST_TITLE} {...name} fill />
       <IconButton
         label={`Move ${screen.title} up`}
         icon={ArrowUp}

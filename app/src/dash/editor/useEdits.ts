@@ -10,19 +10,15 @@ export function useEdits() {
   const { store } = useCockpit().dash;
   const [screens] = usePreference(screensPreference);
   const [rules] = usePreference(rulesPreference);
-  const [history, setHistory] = useState<(ScreenSet & { run?: string })[]>([]);
-
-  /** Edits in a row with the same `run`, such as the letters of a name, are undone together. */
-  function remember(run?: string) {
-    if (!run || history.at(-1)?.run !== run) setHistory([...history, { screens, rules, run }]);
-  }
+  const [history, setHistory] = useState<ScreenSet[]>([]);
+  const remember = () => setHistory([...history, { screens, rules }]);
 
   return {
     screens,
     rules,
     remember,
-    change(next: Partial<ScreenSet>, run?: string) {
-      remember(run);
+    change(next: Partial<ScreenSet>) {
+      remember();
       return store({ screens, rules, ...next });
     },
     canUndo: history.length > 0,

@@ -79,10 +79,16 @@ export function Pages({ screens, screen, onEdit }: PagesProps) {
         </View>
         {screens.length > 1 && (
           <>
-            <Touch aria-label="Previous page" onPress={() => turnPage(-1)} onLongPress={onHold} style={styles.previous}>
+            <Touch
+              aria-label="Previous page"
+              repeats
+              onPress={() => turnPage(-1)}
+              onLongPress={onHold}
+              style={styles.previous}
+            >
               <Icon glyph={ChevronLeft} tone="muted" size={space.l} />
             </Touch>
-            <Touch aria-label="Next page" onPress={() => turnPage(1)} onLongPress={onHold} style={styles.next}>
+            <Touch aria-label="Next page" repeats onPress={() => turnPage(1)} onLongPress={onHold} style={styles.next}>
               <Icon glyph={ChevronRight} tone="muted" size={space.l} />
             </Touch>
             {!onEdit && <PageMarks screens={screens} screen={screen} />}

@@ -6,10 +6,10 @@ import { Row } from '../../ui/stacks';
 import { Text } from '../../ui/Text';
 import { NumberField } from '../../ui/TextField';
 import { Toggle } from '../../ui/Toggle';
+import { useSettingsForm } from '../../ui/useSettingsForm';
 import { SPEED } from '../terms/measures';
 import { PitLanePanel } from './PitLanePanel';
 import { RuleSetsPanel } from './RuleSetsPanel';
-import { useSettingsForm } from './useSettingsForm';
 
 export function PitRulesScreen() {
   const field = useSettingsForm(pitRulesPreference);

@@ -1,4 +1,3 @@
-import { PIT_CHANNELS } from '@rtd/core/race/channels';
 import { racePreference } from '@rtd/core/race/rules';
 import Flag from 'lucide-react-native/icons/flag';
 import { MeasureField } from '../../channels/MeasureField';
@@ -9,9 +8,9 @@ import { Screen } from '../../ui/Screen';
 import { Row } from '../../ui/stacks';
 import { NumberField } from '../../ui/TextField';
 import { Toggle } from '../../ui/Toggle';
-import { LITRES } from '../terms/measures';
+import { useSettingsForm } from '../../ui/useSettingsForm';
+import { LITRES, LITRES_A_LAP } from '../terms/measures';
 import { DriverOrderPanel } from './DriverOrderPanel';
-import { useSettingsForm } from './useSettingsForm';
 
 export function RaceSettingsScreen() {
   const { openScreen } = useRouter();
@@ -36,7 +35,7 @@ export function RaceSettingsScreen() {
           <MeasureField
             label="Expected use per lap"
             help="Optional. It stands until use has been measured."
-            channel={PIT_CHANNELS.fuelPerLap}
+            channel={LITRES_A_LAP}
             {...field('plannedPerLapL')}
           />
         </Row>

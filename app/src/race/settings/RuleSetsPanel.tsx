@@ -3,6 +3,7 @@ import { formatClock } from '@rtd/core/channels/numbers';
 import { MOST_RULE_SETS, pitRulesPreference, ruleSetsPreference, type PitRules } from '@rtd/core/race/rules';
 import { isEqual } from 'es-toolkit';
 import Trash from 'lucide-react-native/icons/trash';
+import { useCockpit } from '../../state/contexts';
 import { usePreference, useUnits } from '../../state/preferences';
 import { useToasts } from '../../state/toasts';
 import { Button, IconButton } from '../../ui/Button';
@@ -14,7 +15,8 @@ import { Text } from '../../ui/Text';
 import { NameAdder } from './NameAdder';
 
 export function RuleSetsPanel() {
-  const { toast } = useToasts();
+  const { toast, toastFailure } = useToasts();
+  const { preferences } = useCockpit();
   const units = useUnits();
   const [rules, setRules] = usePreference(pitRulesPreference);
   const [sets, setSets] = usePreference(ruleSetsPreference);
@@ -24,7 +26,7 @@ export function RuleSetsPanel() {
     `${targetStopS ? `Target ${formatClock(1000 * targetStopS)}` : 'No target'} · limit ${formatMeasure(laneLimitKmh, 'km/h', 0, units)}`;
 
   async function change(next: typeof sets, message: string) {
-    await setSets(next);
+    await preferences.set(ruleSetsPreference, next);
     toast(message, { action: { label: 'Undo', onPress: () => setSets(sets) } });
   }
 
@@ -57,7 +59,11 @@ export function RuleSetsPanel() {
         refuse={(name) =>
           without(name).length >= MOST_RULE_SETS ? `Up to ${MOST_RULE_SETS} can be saved.` : undefined
         }
-        onAdd={(name) => change([...without(name), { name, rules }], `${name} saved.`)}
+        onAdd={(name) =>
+          change([...without(name), { name, rules: preferences.get(pitRulesPreference) }], `${name} saved.`).catch(
+            toastFailure,
+          )
+        }
       />
       <Text kind="small">No series’ rules are built in. Take the figures from your event’s regulations.</Text>
     </Panel>

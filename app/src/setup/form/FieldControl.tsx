@@ -46,10 +46,15 @@ export function FieldControl({ field, ...props }: ControlProps & { field: Field 
       );
     case 'number': {
       if (field.isHex) return <HexField {...props} />;
-      const { unit, shownTimes } = field;
+      const { unit, largest, isWhole, shownTimes } = field;
       const shown = typeof value === 'number' && shownTimes !== 1 ? round(value * shownTimes, 2) : numberIn(value);
       return (
-        <NumberField {...props} unit={unit} value={shown} onChange={(typed) => onChange((typed ?? NaN) / shownTimes)} />
+        <NumberField
+          {...props}
+          {...{ unit, largest, isWhole }}
+          value={shown}
+          onChange={(typed) => onChange((typed ?? NaN) / shownTimes)}
+        />
       );
     }
     case 'text':

@@ -38,6 +38,7 @@ export function LoggerTrackEditor({ value, onChange, disabled, label, error }: C
             key={axis}
             label={`${name} ${axis}`}
             unit={index ? '°E' : '°N'}
+            largest={180}
             hideLabel
             fill
             disabled={disabled}

@@ -8,13 +8,14 @@ import type { ControlProps } from './control';
 import { TableChart } from './TableChart';
 
 const POINTS = range(TABLE_POINTS);
+const VOLTS = { unit: 'V', largest: 100 };
 
 export function TableEditor({ value, onChange, disabled, label, error }: ControlProps) {
   const table = tableIn(value) ?? { raw: POINTS, scal: POINTS };
   const cell = (column: 'raw' | 'scal', point: number) => (
     <NumberField
       label={`Point ${point + 1} ${column === 'raw' ? 'volts' : 'value'}`}
-      unit={column === 'raw' ? 'V' : undefined}
+      {...(column === 'raw' && VOLTS)}
       hideLabel
       fill
       disabled={disabled}

@@ -18,6 +18,7 @@ import { TableChart } from '../form/TableChart';
 import { SensorSheet } from './SensorSheet';
 
 const PRESSURE_UNITS = pressureSensorSchema.shape.units.options.map((value) => ({ value, label: value }));
+const HOTTEST = 999;
 const DEGREES = ['C', 'F'].map((value) => ({ value, label: `°${value}` }));
 
 export function PressureSensor({ onClose }: { onClose(): void }) {
@@ -62,6 +63,7 @@ export function Thermistor({ onClose }: { onClose(): void }) {
     return (
       <NumberField
         {...{ label, unit, value }}
+        {...(unit === 'ohms' ? { isWhole: true } : { largest: HOTTEST })}
         fill
         error={value === null ? undefined : issueAt(path)}
         onChange={(typed) => setFacts(withValue(facts, path, typed))}

@@ -106,6 +106,7 @@ export function LapSheet({ sessionId, lap: opened, hideTimes, onClose }: LapShee
                 icon={Minus}
                 tone="accent"
                 disabled={cones === 0}
+                repeats
                 onPress={() => countCones(cones - 1)}
               />
               <Text kind="title" aria-live="polite">
@@ -116,6 +117,7 @@ export function LapSheet({ sessionId, lap: opened, hideTimes, onClose }: LapShee
                 icon={Plus}
                 tone="accent"
                 disabled={cones === MOST_CONES}
+                repeats
                 onPress={() => countCones(cones + 1)}
               />
             </Row>

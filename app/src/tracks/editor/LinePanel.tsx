@@ -55,8 +55,8 @@ export function LinePanel({ lineKey, kind, line, road, offersHere, onChange }: L
       <Row wrap>
         {line?.headingDeg !== undefined && (
           <>
-            <Button fill label="Earlier" onPress={() => onChange(nudged(line, -NUDGE_M, road))} />
-            <Button fill label="Later" onPress={() => onChange(nudged(line, NUDGE_M, road))} />
+            <Button fill repeats label="Earlier" onPress={() => onChange(nudged(line, -NUDGE_M, road))} />
+            <Button fill repeats label="Later" onPress={() => onChange(nudged(line, NUDGE_M, road))} />
             <Button fill label="Turn round" onPress={() => onChange(turnedRound(line))} />
           </>
         )}

@@ -40,6 +40,7 @@ export function PositionSheet({
           key={name}
           label={label}
           unit="°"
+          largest={360}
           help={help}
           error={typed[name] !== undefined && error?.issues.some(({ path }) => path[0] === name) ? help : undefined}
           value={typed[name] ?? null}

@@ -115,7 +115,6 @@ export function TrackEditor({ sessionId, kind: wantedKind, subject }: { subject:
         >
           <Row wrap align="flex-start">
             <Stack style={styles.name}>
-              {' '}
               <TextField
                 label="Name"
                 placeholder={defaultName}

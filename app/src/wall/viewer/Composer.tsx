@@ -1,5 +1,6 @@
 import { LONGEST_MESSAGE } from '@rtd/core/wall/wire/orders';
 import { useMutation } from '@tanstack/react-query';
+import { noop } from 'es-toolkit';
 import Pencil from 'lucide-react-native/icons/pencil';
 import SendHorizontal from 'lucide-react-native/icons/send-horizontal';
 import { useState } from 'react';
@@ -22,14 +23,12 @@ export function Composer({ car }: CarPanelProps) {
   const { accent } = useTheme();
   const [isCorrecting, setCorrecting] = useState(false);
   const [typed, setTyped] = useState('');
-  const {
-    mutate: send,
-    isPending,
-    error,
-  } = useMutation({
+  const { mutateAsync, isPending, error } = useMutation({
     mutationFn: (text: string) => wall.send(car.id, { kind: 'message', text }),
     onSuccess: (_sent, text) => setTyped((now) => (now === text ? '' : now)),
   });
+  // A failure is shown under the field.
+  const send = (text: string) => mutateAsync(text).catch(noop);
   const sendTyped = () => typed.trim() && !isPending && send(typed);
   return (
     <Stack>

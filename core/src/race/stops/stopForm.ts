@@ -1,13 +1,13 @@
 import { pickBy } from 'es-toolkit';
 import { z } from 'zod';
-import { formatClock, parseTyped } from '../../channels/numbers.ts';
+import { formatClock } from '../../channels/numbers.ts';
+import { parseTyped } from '../../channels/typed.ts';
 import { lengthMs, litresSchema, overlapMs, type PitStop } from './stop.ts';
 
 /** "1:12:05", "4:30" or "45", in milliseconds. NaN for anything else. */
 export function parseClock(text: string) {
-  const parts = text.split(':').map(parseTyped);
-  const isClock = parts.length <= 3 && parts.every((part, index) => part >= 0 && (index === 0 || part < 60));
-  return isClock ? 1000 * parts.reduce((total, part) => 60 * total + part) : NaN;
+  const seconds = parseTyped(text, { unit: 's' });
+  return seconds >= 0 ? 1000 * seconds : NaN;
 }
 
 const timeSchema = z.number('Enter a time.').min(0, 'A time cannot be negative.');
