@@ -4,6 +4,7 @@ import type { Sample } from '../channels/sample.ts';
 import { StopFinder, type SeenSoFar } from '../race/stopFinder.ts';
 import type { LearnedLane } from '../race/tracker/pitLane.ts';
 import { typicalLaps } from '../race/tracker/racingLine.ts';
+import type { GuessedSpell } from '../sessions/gaps.ts';
 import type { SessionStart } from '../sessions/session.ts';
 import { createPredictor, NO_PREDICTION } from '../timing/delta/predictor.ts';
 import type { Lap } from '../timing/laps/lap.ts';
@@ -12,6 +13,7 @@ import { LapFinder, type MeasuredLaps } from '../timing/survey/lapFinder.ts';
 import type { TrackOptions } from '../timing/survey/survey.ts';
 import { timingStateOf } from '../timing/timingState.ts';
 import type { Track } from '../tracks/track.ts';
+import { doubtingGuesses } from './guessedTimes.ts';
 import { createLapPaths } from './lapPaths.ts';
 import { createMovement } from './movement.ts';
 import { judgeSession, type SessionRecord } from './results.ts';
@@ -25,6 +27,8 @@ export interface EngineStart {
   lanes?: readonly LearnedLane[];
   /** With it, the reference may come from another session, and old fixes are let go. */
   history?: History;
+  /** Gives the same array until they change. */
+  guessed?(): readonly GuessedSpell[];
   /** After a restart, it carries on from these. */
   settled?: MeasuredLaps;
   seen?: SeenSoFar;
@@ -49,7 +53,8 @@ export function createEngine({ session, entries, around = { candidates: [] }, hi
 
   // Most samples change nothing, so each of these is worked out again only when something that it is given has changed.
   const judge = memoizeLast((..._changing: unknown[]) => {
-    const measured = { timedTrack: laps.timedTrack, laps: laps.laps, sightings: stops.sightings };
+    const found = { timedTrack: laps.timedTrack, laps: laps.laps, sightings: stops.sightings };
+    const measured = doubtingGuesses(found, start.guessed?.() ?? []);
     return (judged = { entries, results: judgeSession(measured, entries, judged?.results) });
   });
   const showVenue = memoizeLast((track: Track | undefined, driven: readonly Lap[], ..._changing: unknown[]) => {
@@ -61,7 +66,7 @@ export function createEngine({ session, entries, around = { candidates: [] }, hi
     return timingStateOf({ ...results, session, driver, isArmed, openLap: laps.timer?.underWay() }, history);
   });
 
-  const record = (): SessionRecord => judge(laps.laps, stops.sightings, entries);
+  const record = (): SessionRecord => judge(laps.laps, stops.sightings, entries, start.guessed?.());
 
   function timing() {
     const openLap = laps.timer?.underWay();

@@ -1,6 +1,7 @@
 import { UserError, type Job } from '../base/errors.ts';
 import { startTurn } from '../base/giveWay.ts';
 import { learnedLanes } from '../race/tracker/pitLane.ts';
+import { guessedSpells } from '../sessions/gaps.ts';
 import type { Session } from '../sessions/session.ts';
 import type { Storage } from '../storage/storage.ts';
 import { gpsBlocks } from '../timing/fixes/fixReader.ts';
@@ -37,7 +38,8 @@ export async function workThrough(
 
 /** Puts a stored session's samples through the engine again. */
 export async function deriveAgain(storage: Storage, session: Session, entries: SessionEntries, options: Options = {}) {
-  const engine = createEngine({ session, entries });
+  const guessed = await storage.documents.of(guessedSpells, session.id).all();
+  const engine = createEngine({ session, entries, guessed: () => guessed });
   const span = { fromMs: session.startMs, toMs: session.endMs };
   for await (const block of gpsBlocks(storage.sessions, session.id, span, options)) engine.add(block);
   if (engine.fixes.length === 0 && !options.asTimed)

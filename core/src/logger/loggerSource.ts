@@ -1,18 +1,12 @@
-import { perChannelList } from '../channels/channel.ts';
-import { indexOfMeaning } from '../channels/meanings.ts';
+import { createClockReader } from '../sources/clockChannels.ts';
 import type { Source } from '../sources/source.ts';
 import type { Connection } from './connection.ts';
 
-/** The logger's own clock is its `Interval` channel: the milliseconds since it was switched on. */
 export function loggerSource(connection: Pick<Connection, 'state' | 'onFrame'>): Source {
-  const intervalColumn = perChannelList((channels) => indexOfMeaning(channels, 'interval'));
+  const clocksOf = createClockReader();
   return {
     id: 'logger',
     state: connection.state,
-    onFrame: (listener) =>
-      connection.onFrame(({ channels, values }) => {
-        const intervalMs = values[intervalColumn(channels)];
-        listener({ channels, values, clockMs: Number.isFinite(intervalMs) ? intervalMs : undefined });
-      }),
+    onFrame: (listener) => connection.onFrame((frame) => listener({ ...frame, ...clocksOf(frame) })),
   };
 }

@@ -1,5 +1,6 @@
 import { medianBy } from 'es-toolkit';
 import type { Driver } from '../garage/drivers.ts';
+import { isGuessed, type GuessedSpell } from '../sessions/gaps.ts';
 import type { SessionStart } from '../sessions/session.ts';
 import type { Lap } from '../timing/laps/lap.ts';
 import type { RaceEvents } from './events.ts';
@@ -19,8 +20,17 @@ export interface RaceFacts {
   drive?: { session: SessionStart; laps: readonly Lap[]; events: RaceEvents };
 }
 
+interface Present {
+  nowMs: number;
+  guessed: readonly GuessedSpell[];
+}
+
 /** How the race stands. */
-export function assessRace({ rules, driver, drive }: RaceFacts, sensed: FuelLog, nowMs: number): RaceState {
+export function assessRace(
+  { rules, driver, drive }: RaceFacts,
+  sensed: FuelLog,
+  { nowMs, guessed }: Present,
+): RaceState {
   const { race: settings, driverOrder: drivers } = rules;
   const stintLimitMs = settings.stintLimitMin && settings.stintLimitMin * 60_000;
   const stop = drive && runningStop(drive.events.stops);
@@ -58,6 +68,7 @@ export function assessRace({ rules, driver, drive }: RaceFacts, sensed: FuelLog,
       nextStop: strategy.nextStop && { ...strategy.nextStop, opens: null },
     }),
     ...{ stops, race, stints, fuel },
+    isClockGuessed: race !== null && isGuessed(race, guessed),
     stop: stop
       ? {
           id: stop.id,

@@ -18,7 +18,7 @@ interface Needs {
   sessions: SampleReader;
   readings: Readings;
   speech?: Speech;
-  feed: Pick<Feed, 'nowMs'>;
+  feed: Pick<Feed, 'nowMs' | 'guessed'>;
   facts: Watched<RaceFacts>;
 }
 
@@ -35,7 +35,7 @@ export function createRaceBoard({ faults, sessions, readings, speech, feed, fact
 
   function assess() {
     assessedMs = feed.nowMs();
-    const next = assessRace(facts.get(), fuelLog(), assessedMs);
+    const next = assessRace(facts.get(), fuelLog(), { nowMs: assessedMs, guessed: feed.guessed.get() });
     publishOutlook(readings, next);
     publishClocks(readings, next, assessedMs);
     state.patch(pickBy(next, (value, key) => !isEqual(value, state.get()[key])));
@@ -50,6 +50,12 @@ export function createRaceBoard({ faults, sessions, readings, speech, feed, fact
     shownMs = nowMs;
   }
 
+  /** The present steps back where a source shows the date to have been ahead. */
+  function followClock() {
+    shownMs = Math.min(shownMs, feed.nowMs());
+    assess();
+  }
+
   function take(sample: Sample) {
     if (!facts.get().drive) return;
     fuelLog().take(sample);
@@ -60,5 +66,7 @@ export function createRaceBoard({ faults, sessions, readings, speech, feed, fact
   const resumed = facts.get().drive?.session;
   if (resumed) fuelLog().read(sessions, resumed.id).then(assess, faults.in('reading the fuel used'));
   assess();
-  return { state: state as Watched<RaceState>, take, tick, stop: facts.subscribe(assess) };
+  const subscriptions = [facts.subscribe(assess), feed.guessed.subscribe(followClock)];
+  const stop = () => subscriptions.forEach((unsubscribe) => unsubscribe());
+  return { state: state as Watched<RaceState>, take, tick, stop };
 }

@@ -55,6 +55,8 @@ export const raceStatusSchema = z.object({
     }),
   ),
   race: unknownOr(raceClockSchema),
+  /** Part of the race so far was timed by the phone's date alone. */
+  isClockGuessed: z.boolean().default(false),
   stints: z.array(stintSchema).default([]),
   stintLimitMs: unknownOr(z.number()),
   /** In driving order. */

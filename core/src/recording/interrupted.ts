@@ -1,25 +1,44 @@
-import type { Clock } from '../base/clock.ts';
-import type { Faults } from '../base/faults.ts';
-import type { Preferences } from '../database/preferences.ts';
-import type { SessionStore } from '../sessions/session.ts';
+import { forEachSample, type Sample } from '../channels/sample.ts';
+import { guessedSpells } from '../sessions/gaps.ts';
+import type { Session } from '../sessions/session.ts';
+import type { Resumed } from '../sources/feed.ts';
+import { MOST_DATE_ERROR_MS } from '../sources/witness.ts';
+import type { Storage } from '../storage/storage.ts';
 import { restEndsMs } from './rest.ts';
 
-interface Needs {
-  clock: Clock;
-  faults: Faults;
-  sessions: SessionStore;
-  preferences: Preferences;
+type Needs = Pick<Storage, 'clock' | 'faults' | 'sessions' | 'documents' | 'preferences'>;
+
+/** Every source that is alive gives a frame in this time. */
+const LAST_SAMPLES_MS = 2000;
+
+async function lastSamplesOf({ sessions }: Needs, { id, endMs }: Session) {
+  const samples: Sample[] = [];
+  for await (const block of sessions.asSent.blocks(id, { fromMs: endMs - LAST_SAMPLES_MS }))
+    forEachSample(block, (sample) => samples.push({ ...sample, values: sample.values.slice() }));
+  return samples;
 }
 
-/** The session that a crash or kill cut short, and where its clock stands now. One left too long ago is closed. */
-export async function findInterrupted({ clock, faults, sessions, preferences }: Needs) {
+/**
+ * The session that a crash or kill cut short. Whether it has rested for too long is left to the recorder, as a source
+ * may know better than the date. Only one that was left far longer ago is closed here.
+ */
+export async function findInterrupted(needs: Needs): Promise<(Resumed & { session: Session }) | undefined> {
+  const { clock, faults, sessions, documents, preferences } = needs;
   const unfinished = (await sessions.list()).filter(({ status }) => status === 'recording');
   const [session] = unfinished;
   if (!session) return undefined;
-  const nowMs = session.endMs + Math.max(1, clock.utcMs() - session.updatedUtcMs);
-  const goesOn = nowMs <= restEndsMs(preferences, session.id, session.endMs);
-  for (const { id } of unfinished.slice(goesOn ? 1 : 0)) await sessions.update(id, { status: 'complete' });
-  if (!goesOn) return undefined;
-  const channels = await sessions.channels(session.id).catch(faults.in('taking up a session'));
-  return { session, nowMs, channels: channels ?? [] };
+  const byDateMs = session.endMs + clock.utcMs() - session.updatedUtcMs;
+  const mayGoOn = byDateMs - MOST_DATE_ERROR_MS <= restEndsMs(preferences, session.id, session.endMs);
+  for (const { id } of unfinished.slice(mayGoOn ? 1 : 0)) await sessions.update(id, { status: 'complete' });
+  if (!mayGoOn) return undefined;
+
+  const orNone = async <T>(reading: Promise<T[]>) => (await reading.catch(faults.in('taking up a session'))) ?? [];
+  const guessed = await orNone(documents.of(guessedSpells, session.id).all());
+  return {
+    session,
+    channels: await orNone(sessions.channels(session.id)),
+    lastSamples: await orNone(lastSamplesOf(needs, session)),
+    // Those since the last sample are part of the lapse that is about to be measured.
+    guessed: guessed.filter(({ fromMs }) => fromMs < session.endMs),
+  };
 }

@@ -51,7 +51,7 @@ export interface Recorder {
 interface Needs {
   clock: Clock;
   faults: Faults;
-  feed: Pick<Feed, 'state' | 'nowMs'>;
+  feed: Pick<Feed, 'state' | 'markMs' | 'mayStepBack' | 'guessed'>;
   sessions: SessionStore;
   documents: Documents;
   preferences: Preferences;
@@ -77,12 +77,13 @@ export function createRecorder(needs: Needs, interrupted?: Session): Recorder {
     const session = { id, startMs, startedUtcMs };
     writer = createSessionWriter({ ...needs, onOutcome }, { ...session, source: 'live', status: 'recording' });
     leadIn.forEach(writer.add);
+    writer.markGuessed(feed.guessed.get());
     void writer.flush();
     state.patch({ session });
     return session;
   }
 
-  function begin(nowMs = feed.nowMs()) {
+  function begin(nowMs: number) {
     if (writer) return;
     leadIn = leadIn.filter(({ tMs }) => nowMs - tMs <= LEAD_IN_MS);
     const startMs = leadIn[0]?.tMs ?? nowMs;
@@ -103,16 +104,32 @@ export function createRecorder(needs: Needs, interrupted?: Session): Recorder {
     await sessions.update(session.id, { status: 'complete' }).catch(faults.in('ending a session'));
   }
 
-  // Samples drive this as well as ticks, since a phone may stop timers in the background.
-  function tick(nowMs: number) {
+  function endIfRested(nowMs: number) {
     const { session } = state.get();
-    if (!session || !writer || writer.isWriting()) return;
+    if (session && nowMs > restEndsMs(preferences, session.id, activeMs)) void end('rest');
+  }
+
+  function beginByHand() {
+    const nowMs = feed.markMs();
+    endIfRested(nowMs);
+    begin(nowMs);
+  }
+
+  // Samples drive this as well as ticks, since a phone may stop timers in the background.
+  function writeIfDue() {
+    if (!writer || writer.isWriting()) return;
     if (clock.monotonicMs() - writtenMs < (state.get().isBlocked ? RETRY_MS : WRITE_EVERY_MS)) return;
     writtenMs = clock.monotonicMs();
-    void (nowMs > restEndsMs(preferences, session.id, activeMs) ? end('rest') : writer.flush());
+    void writer.flush();
+  }
+
+  function tick(nowMs: number) {
+    if (!feed.mayStepBack()) endIfRested(nowMs);
+    writeIfDue();
   }
 
   function take(sample: Sample) {
+    endIfRested(sample.tMs);
     const { isMoving, isLogging } = feed.state.get();
     const isActive = isMoving || isLogging;
     if (!isActive) waitsForRest = false;
@@ -123,7 +140,7 @@ export function createRecorder(needs: Needs, interrupted?: Session): Recorder {
         writer.markGap({ fromMs: interruptedAtMs, toMs: sample.tMs, cause: 'appRestart' });
       interruptedAtMs = undefined;
       writer.add(sample);
-      tick(sample.tMs);
+      writeIfDue();
     } else {
       leadIn.push(sample);
       while (sample.tMs - leadIn[0].tMs > LEAD_IN_MS) leadIn.shift();
@@ -131,11 +148,12 @@ export function createRecorder(needs: Needs, interrupted?: Session): Recorder {
   }
 
   function markGap(gap: Gap) {
-    tick(gap.toMs);
+    endIfRested(gap.toMs);
     writer?.markGap(gap);
   }
 
   if (interrupted) open(interrupted);
+  feed.guessed.subscribe((spells) => writer?.markGuessed(spells));
 
   function keepUntil(untilMs: number | null) {
     const { session } = state.get();
@@ -149,7 +167,7 @@ export function createRecorder(needs: Needs, interrupted?: Session): Recorder {
     take,
     markGap,
     tick,
-    begin: () => begin(),
+    begin: beginByHand,
     end,
     keepUntil,
     flush,

@@ -1,6 +1,6 @@
 import { asSent, blocksOf, type Sample } from '../channels/sample.ts';
 import type { Documents } from '../database/documents.ts';
-import { sessionGaps, type Gap } from '../sessions/gaps.ts';
+import { guessedSpells, sessionGaps, type Gap, type GuessedSpell } from '../sessions/gaps.ts';
 import type { NewSession, SessionStore } from '../sessions/session.ts';
 
 /** While the disk refuses, this much waits in memory. */
@@ -17,10 +17,15 @@ export function createSessionWriter({ sessions, documents, onOutcome }: Needs, s
   let exists = false;
   let waiting: Sample[] = [];
   const gaps: Gap[] = [];
+  const guessed: { latest?: readonly GuessedSpell[]; stored?: readonly GuessedSpell[] } = {};
   let writing: Promise<void> | undefined;
 
   async function write() {
     exists ||= Boolean((await sessions.get(session.id)) ?? (await sessions.create(session)));
+    // Ahead of the samples, so that no kill leaves them without their doubt.
+    const { latest } = guessed;
+    if (latest && latest !== guessed.stored) await documents.of(guessedSpells, session.id).replaceAll(latest);
+    guessed.stored = latest;
     for (const block of blocksOf(waiting)) {
       await sessions.append(session.id, block);
       waiting = waiting.slice(block.tMs.length);
@@ -52,6 +57,9 @@ export function createSessionWriter({ sessions, documents, onOutcome }: Needs, s
   return {
     add: (sample: Sample) => void waiting.push(asSent(sample)),
     markGap: (gap: Gap) => void gaps.push(gap),
+    markGuessed(spells: readonly GuessedSpell[]) {
+      guessed.latest = spells.filter(({ toMs }) => toMs > session.startMs);
+    },
     isWriting: () => writing !== undefined,
     /** Starts a write unless one is under way. Never rejects. */
     flush,

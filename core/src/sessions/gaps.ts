@@ -20,3 +20,14 @@ export const GAP_CAUSES: Record<Gap['cause'], string> = {
   damaged: 'Stored data damaged',
   betweenFiles: 'Between files',
 };
+
+const guessedSpellSchema = gapSchema.omit({ cause: true });
+
+/** A stretch in which the app was closed or asleep, and whose length only the phone's date could give. */
+export type GuessedSpell = z.infer<typeof guessedSpellSchema>;
+
+export const guessedSpells = defineCollection('guessedSpells', guessedSpellSchema, ({ fromMs }) => String(fromMs));
+
+/** Whether the date had a part in the length of this. With no end, it is still running. */
+export const isGuessed = (timed: { startMs: number; endMs: number | null }, spells: readonly GuessedSpell[]) =>
+  spells.some(({ fromMs, toMs }) => timed.startMs < toMs && fromMs < (timed.endMs ?? Infinity));

@@ -8,9 +8,12 @@ import { createLiveCorrections } from '../channels/liveCorrections.ts';
 import { STALE_AFTER_MS, type Readings } from '../channels/readings.ts';
 import type { Sample } from '../channels/sample.ts';
 import type { Preferences } from '../database/preferences.ts';
-import type { Gap } from '../sessions/gaps.ts';
+import type { Gap, GuessedSpell } from '../sessions/gaps.ts';
+import type { Session } from '../sessions/session.ts';
+import { createClockReader } from './clockChannels.ts';
 import { createLiveMerge } from './liveMerge.ts';
 import type { Source } from './source.ts';
+import { createTimekeeper, type LeftOff } from './timekeeper.ts';
 
 const MOVING_ABOVE_MPS = 15 / 3.6;
 const PARKED_BELOW_MPS = 5 / 3.6;
@@ -36,8 +39,14 @@ export interface Feed {
   onGap: Subscribe<Gap>;
   /** Gives `nowMs` five times a second, whether or not any source is alive. */
   onTick: Subscribe<number>;
-  /** The present on the session clock. */
+  /** The present on the session clock. After a restart or a sleep it goes by the date, until a source knows better. */
   nowMs(): number;
+  /** It goes by the date, and a source may soon be heard that puts it earlier. */
+  mayStepBack(): boolean;
+  /** The present, for something that is stored with it. The clock will not step back from there. */
+  markMs(): number;
+  /** The spells that only the phone's date has timed. One is withdrawn when a source accounts for it. */
+  guessed: Watched<readonly GuessedSpell[]>;
   /** For each source, the frames left out because the others had gone past their time. */
   framesTooLate: readonly number[];
   /** Hands on the samples that were waiting for another source, and ends the ticks. */
@@ -55,8 +64,21 @@ interface Needs {
 
 /** Where a session stood that the app is taking up again. */
 export interface Resumed {
-  nowMs: number;
+  session: Pick<Session, 'endMs' | 'updatedUtcMs'>;
   channels: readonly Channel[];
+  /** As sent. */
+  lastSamples: readonly Sample[];
+  guessed: readonly GuessedSpell[];
+}
+
+function leftOffAt({ session, lastSamples, guessed }: Resumed, sources: readonly Source[]): LeftOff {
+  const frames = sources.map(({ id }, rank) => {
+    const clocksOf = createClockReader(rank > 0 ? id : undefined);
+    return lastSamples
+      .map((sample) => ({ ...clocksOf(sample), ageMs: session.endMs - sample.tMs }))
+      .findLast(({ clockMs, gpsMs }) => (clockMs ?? gpsMs) !== undefined);
+  });
+  return { utcMs: session.updatedUtcMs, frames, guessed };
 }
 
 const SILENT = { isFresh: false, isMoving: false, gps: 'none', satellites: null } as const;
@@ -71,12 +93,13 @@ export function createFeed({ clock, faults, preferences, readings, sources }: Ne
   const merge = createLiveMerge({
     sourceIds: sources.map(({ id }) => id),
     earlierChannels: resumed?.channels,
-    originMs: resumed?.nowMs ?? 0,
+    originMs: resumed?.session.endMs ?? 0,
     startedMs: clock.monotonicMs(),
     onSample: handOn,
     onGap: gaps.emit,
   });
-  const nowMs = () => merge.sessionMs(clock.monotonicMs());
+  const keeper = createTimekeeper(clock, merge, resumed && leftOffAt(resumed, sources));
+  const { nowMs, mayStepBack, markMs, guessed } = keeper;
   let lastMs = -Infinity;
   let rollingMs = -Infinity;
 
@@ -107,15 +130,17 @@ export function createFeed({ clock, faults, preferences, readings, sources }: Ne
   const noteLogging = () => state.patch({ isLogging: sources.some((source) => source.state.get().isLogging) });
   noteLogging();
   sources.forEach((source, rank) => {
-    source.onFrame((frame) => merge.take(rank, frame, clock.monotonicMs()));
+    source.onFrame((frame) => {
+      if (!frame.values.every(Number.isNaN)) keeper.take(rank, frame);
+    });
     source.state.subscribe(({ phase }) => {
-      if (phase !== 'connected') merge.linkDropped(rank);
+      if (phase !== 'connected') keeper.linkDropped(rank);
       noteLogging();
     });
   });
 
   const stopTicks = clock.every(TICK_MS, () => {
-    merge.tick(clock.monotonicMs());
+    keeper.tick();
     const atMs = nowMs();
     if (atMs - lastMs > STALE_AFTER_MS) state.patch(SILENT);
     ticks.emit(atMs);
@@ -126,7 +151,7 @@ export function createFeed({ clock, faults, preferences, readings, sources }: Ne
     onSample: samples.subscribe,
     onGap: gaps.subscribe,
     onTick: ticks.subscribe,
-    nowMs,
+    ...{ nowMs, mayStepBack, markMs, guessed },
     framesTooLate: merge.framesTooLate,
     stop() {
       stopTicks();

@@ -116,3 +116,5 @@ export function createLiveMerge({ originMs, startedMs, onSample, onGap, ...optio
     framesTooLate: framesTooLate as readonly number[],
   };
 }
+
+export type LiveMerge = ReturnType<typeof createLiveMerge>;

@@ -25,7 +25,7 @@ export function createSessionClock(sourceCount: number, originMs: number, starte
     follower: createFollower(),
     /** When its last frame was measured, on the monotonic clock. */
     measuredMs: startedMs,
-    /** It is linked, and that frame had a clock. */
+    /** It is linked, and has a clock. */
     keepsTime: false,
   }));
   type Clocked = (typeof sources)[number];
@@ -36,6 +36,7 @@ export function createSessionClock(sourceCount: number, originMs: number, starte
   const offset = createClockOffset(originMs - startedMs);
 
   function lead(step: Step, measuredMs: number) {
+    if (step === 'lacking') return led.tMs;
     if (typeof step === 'number') {
       led.tMs += step;
       offset.take(led.tMs - measuredMs, step, measuredMs);
@@ -50,6 +51,7 @@ export function createSessionClock(sourceCount: number, originMs: number, starte
   function follow({ follower, keepsTime, measuredMs }: Clocked, step: Step) {
     const presentMs = measuredMs + offset.ms();
     if (!keepsTime) return follower.startFrom(presentMs);
+    if (step === 'lacking') return follower.follow(0, presentMs);
     return typeof step === 'number' ? follower.follow(step, presentMs) : follower.guess(presentMs);
   }
 
@@ -64,8 +66,8 @@ export function createSessionClock(sourceCount: number, originMs: number, starte
   function place(rank: number, { clockMs, lagMs = 0 }: Frame, nowMs: number): Placement {
     const source = sources[rank];
     const measuredMs = (source.measuredMs = Math.max(source.measuredMs, nowMs - lagMs));
-    source.keepsTime = clockMs !== undefined;
     const step = source.own.stepTo(clockMs, measuredMs);
+    source.keepsTime = clockMs !== undefined || step === 'lacking';
     const restarted = step === 'restarted';
 
     leader ??= source;

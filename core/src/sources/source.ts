@@ -2,14 +2,20 @@ import type { Subscribe } from '../base/listeners.ts';
 import type { Watched } from '../base/watched.ts';
 import type { Channel } from '../channels/channel.ts';
 
+/** One moment, on the clocks that a source has. */
+export interface Clocks {
+  /** Its own, which counts from power-on or from longer ago. */
+  clockMs?: number;
+  /** GPS time, which goes on while it is switched off. Only differences count. */
+  gpsMs?: number;
+}
+
 /** What one source measured at one moment. */
-export interface Frame {
+export interface Frame extends Clocks {
   /** The same array until the channel list really changes. */
   channels: readonly Channel[];
   /** A new array for each frame, one value per channel; NaN where none was due. */
   values: Float64Array;
-  /** That moment on the source's own clock, if it has one. Only differences count. */
-  clockMs?: number;
   /** How long before its arrival it is known to have been measured. */
   lagMs?: number;
 }

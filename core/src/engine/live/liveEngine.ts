@@ -28,7 +28,7 @@ import { followWhereabouts, type Locate } from './whereabouts.ts';
 
 interface Needs {
   storage: Storage;
-  feed: Pick<Feed, 'state' | 'nowMs'>;
+  feed: Pick<Feed, 'state' | 'nowMs' | 'markMs' | 'guessed'>;
   recorder: Pick<Recorder, 'state' | 'flush' | 'end'>;
   locate?: Locate;
 }
@@ -108,7 +108,7 @@ export async function createLiveEngine({ storage, feed, recorder, locate }: Need
     if (!session) return;
     const held = rulesAt(session.engine().record().entries.rules);
     const changed = pickBy(todaysRules(preferences), (value, field) => !isEqual(value, held[field]));
-    session.enter(enteringRules(feed.nowMs(), changed));
+    if (Object.keys(changed).length > 0) session.enter(enteringRules(feed.markMs(), changed));
   }
 
   async function followLanes() {

@@ -25,7 +25,7 @@ import type { TracksAround } from './trackFinder.ts';
 export interface LiveSessionNeeds {
   storage: Storage;
   history: History;
-  feed: Pick<Feed, 'nowMs'>;
+  feed: Pick<Feed, 'nowMs' | 'markMs' | 'guessed'>;
   recorder: Pick<Recorder, 'flush'>;
   /** Called after any change that no sample or tick brought about. */
   onChange(): void;
@@ -43,7 +43,8 @@ interface Start extends Pick<EngineStart, 'lanes'> {
 export function openLiveSession(needs: LiveSessionNeeds, { session, around, entries, lanes, past }: Start) {
   const { storage, history, feed, recorder, onChange } = needs;
   const seen = past && { sightings: past.results.sightings, untilMs: past.untilMs };
-  let engine = createEngine({ session, history, entries, around, lanes, settled: past?.results, seen });
+  const given = { session, history, guessed: feed.guessed.get };
+  let engine = createEngine({ ...given, entries, around, lanes, settled: past?.results, seen });
   let endMs: number | undefined;
   /** Samples that came while the stored ones were being read. */
   let missed: Sample[] | undefined;
@@ -70,7 +71,7 @@ export function openLiveSession(needs: LiveSessionNeeds, { session, around, entr
       const toMs = (await storage.sessions.get(session.id))?.endMs ?? session.startMs;
       const span = { fromMs: start.settled?.laps.at(-1)?.endMs ?? session.startMs, toMs };
       const changed = withChanges(engine.record().entries, changes);
-      const next = createEngine({ ...start, session, history, around, entries: changed, lanes: engine.lanes() });
+      const next = createEngine({ ...start, ...given, around, entries: changed, lanes: engine.lanes() });
       for await (const block of gpsBlocks(storage.sessions, session.id, span, job)) {
         const giveWay = startTurn({ clock: storage.clock, signal: job.signal });
         next.add(block);
@@ -91,7 +92,7 @@ export function openLiveSession(needs: LiveSessionNeeds, { session, around, entr
 
   async function correct(correction: Correction, search?: Search) {
     const before = engine.record();
-    const changes = correction(before, endMs ?? feed.nowMs());
+    const changes = correction(before, endMs ?? feed.markMs());
     const keepsTrack = search?.of === 'stops' && endMs !== undefined;
     const settled = keepsTrack ? { timedTrack: before.results.timedTrack, laps: [] } : undefined;
     if (search) await inTurn(() => catchUp({ settled }, changes, search));

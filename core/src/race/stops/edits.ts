@@ -67,7 +67,10 @@ export function editedStops(sightings: readonly Sighting[], edits: readonly Stop
 function joinEdits(edits: StopEdit[]): EditedStop {
   const said: CrewsWord = Object.assign({}, ...edits.map(({ of: _of, ...field }) => field));
   const { of } = maxBy(edits, (edit) => edit.of.endMs)!;
-  return { stop: corrected({ ...of, haltedAtMs: null, allowanceMs: null, isFinal: false }, said), said };
+  return {
+    stop: corrected({ ...of, haltedAtMs: null, allowanceMs: null, isFinal: false, accuracy: 'exact' }, said),
+    said,
+  };
 }
 
 function corrected(seen: Sighting, said: CrewsWord): Sighting {

@@ -23,10 +23,14 @@ const sightingSchema = z.object({
   confirmed: z.boolean(),
   /** The session ended before the car went out again, so it had only parked. */
   isFinal: z.boolean().default(false),
+  /** How to take its length, where an end of it went unseen or the phone's date had to time it. */
+  accuracy: z.enum(['exact', 'about', 'atLeast', 'atMost']).default('exact'),
 });
 
 /** What the car's own movement says of a stop. */
 export type Sighting = z.infer<typeof sightingSchema>;
+
+export type Accuracy = Sighting['accuracy'];
 
 /** As the crew entered it. The amount is null where they only said that the tank is full. */
 export const refuellingSchema = z.object({ addedL: litresSchema.nullable(), isFull: z.boolean() });

@@ -80,5 +80,6 @@ export function sightingOf({ id, proof, startMs, end, halt, stationaryMs, allowa
     allowanceMs,
     confirmed: proof !== null && !isFinal,
     isFinal,
+    accuracy: 'exact',
   };
 }
