@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
 import { lineAt } from '../timing/testing/drives.ts';
 import { lengthMs, sessionStops } from './stops/stop.ts';
-import { driveOval, inLap, lap, OVAL, slowLap } from './testing/oval.ts';
+import { driveOval, inLap, lap, OVAL, slowLap, withPitLines } from './testing/oval.ts';
 import { raceCar, simulatedRace } from './testing/raceCar.ts';
 
 const listOf = (car) =>
@@ -44,6 +44,25 @@ test('a spin into the gravel is not a pit stop', async () => {
   const spin = [...lap().slice(0, 31), [600, 160, 50], [560, 185, 20, 45], [540, 160, 8], ...lap().slice(31)];
   expect(listOf(await driveOval([lap(), lap(), spin, lap()], { track: OVAL }))).toMatchObject([[false, 49, 45]]);
 });
+
+test.for([
+  ['known', withPitLines()],
+  ['not yet known', OVAL],
+])(
+  'with the pit lane %s, neither an escape road nor a spin opposite the pits changes the driver',
+  async ([, track]) => {
+    const escape = [...lap().slice(0, 31), [700, 160, 50], [680, 180, 12], [600, 185, 10, 45], [560, 160, 8]];
+    const spin = [
+      [-300, 0, 50],
+      [-260, 25, 20, 45],
+      [-240, 0, 8],
+      [0, 0, 40],
+    ];
+    const laps = [lap(), lap(), [...escape, ...lap().slice(31)], [...lap().slice(0, -1), ...spin], lap()];
+    const car = await driveOval(laps, { track, drivers: ['Jo', 'Kim', 'Sam'] });
+    expect([listOf(car).map(([confirmed]) => confirmed), car.state().driver]).toEqual([[false, false], 'Jo']);
+  },
+);
 
 test.for(['running', 'stored'])('halts in a %s session are dropped once it is timed on a course', async (kind) => {
   const car = await driveOval([lap(), slowLap(25, 60)], { track: OVAL });

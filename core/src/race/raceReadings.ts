@@ -8,7 +8,8 @@ import { countdownMs, lengthMs, runningStop, stationaryMs, stopsMade } from './s
 export function publishOutlook({ publish }: Readings, { stops, fuel, nextStop, stopsToGo }: RaceState) {
   const made = stopsMade(stops);
   const last = made.at(-1);
-  publish(CHANNELS.lastStop, last ? lengthMs(last) : NaN);
+  // A gauge has no way to show doubt.
+  publish(CHANNELS.lastStop, last?.accuracy === 'exact' ? lengthMs(last) : NaN);
   publish(CHANNELS.stops, made.length);
   publish(CHANNELS.fuel, fuel.litres ?? NaN);
   publish(CHANNELS.fuelPerLap, fuel.perLapL ?? NaN);

@@ -63,10 +63,12 @@ export class StopFinder {
 
   takeFix(fix: Fix) {
     if (this.reach(fix.tMs)) this.tracker.takeFix(fix);
+    else this.tracker.recall(fix);
   }
 
   takeSpeed(tMs: number, speedMps: number) {
     if (this.reach(tMs)) this.tracker.takeSpeed(tMs, speedMps);
+    else this.tracker.recallSpeed(tMs, speedMps);
   }
 
   /** Time passes, with or without samples. */

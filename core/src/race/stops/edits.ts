@@ -17,6 +17,8 @@ const crewsWordSchema = outlineSchema
     /** Null is another driver, whose name is not known. */
     goesOut: z.union([driverSchema, z.null(), z.literal('sameDriver')]),
     isRemoved: z.boolean(),
+    /** They have given a length that was in doubt. */
+    accuracy: z.literal('exact'),
   })
   .partial();
 
@@ -74,10 +76,11 @@ function joinEdits(edits: StopEdit[]): EditedStop {
 }
 
 function corrected(seen: Sighting, said: CrewsWord): Sighting {
-  const { startMs = seen.startMs, endMs = seen.endMs, confirmed = seen.confirmed } = said;
-  if (endMs === null) return { ...seen, startMs, confirmed };
+  const { startMs = seen.startMs, endMs = seen.endMs, confirmed = seen.confirmed, accuracy = seen.accuracy } = said;
+  if (endMs === null) return { ...seen, startMs, confirmed, accuracy };
   const times = { startMs, endMs: Math.max(startMs, endMs) };
   const stoodMs = Math.max(0, said.stationaryMs ?? stationaryMs(seen, endMs));
   const isFinal = seen.isFinal && said.endMs === undefined;
-  return { ...seen, ...times, confirmed, isFinal, stationaryMs: Math.min(stoodMs, lengthMs(times)), haltedAtMs: null };
+  const standing = { stationaryMs: Math.min(stoodMs, lengthMs(times)), haltedAtMs: null };
+  return { ...seen, ...times, ...standing, confirmed, isFinal, accuracy };
 }

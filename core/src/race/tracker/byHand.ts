@@ -29,6 +29,7 @@ function asTold(visit: Visit, stop: Sighting, haltPhase: 'fresh' | 'judged'): Vi
     ...visit,
     ...{ id, startMs, stationaryMs, allowanceMs },
     kind: 'stop',
+    isStartSeen: stop.accuracy !== 'atLeast',
     isDismissed: false,
     // A halt stays the proof, since only such a stop teaches the pit lane.
     proof: confirmed && visit.proof !== 'halt' ? 'hand' : visit.proof,

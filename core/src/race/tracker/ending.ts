@@ -38,7 +38,7 @@ export function isOver(visit: Visit, now: Moment, { minStopS }: PitRules, passag
 
 /** The clock of a confirmed stop stops at the line. */
 export const endedAtPitExit = (visit: Visit, atMs: number): Visit =>
-  atMs > visit.startMs ? { ...movedOff(visit, atMs), end: { by: 'pitExit', atMs } } : visit;
+  atMs > visit.startMs ? { ...movedOff(visit, atMs), end: { by: 'pitExit', atMs }, unseenEnd: null } : visit;
 
 /** The gate to the paddock may lie beyond pit exit, and a halt in there takes the end back. */
 export function haltedAgain(visit: Visit, halt: Fix | undefined, evidence: Evidence): Visit {
@@ -49,6 +49,10 @@ export function haltedAgain(visit: Visit, halt: Fix | undefined, evidence: Evide
 
 /** It ended at pit exit, else where the way out shows the speed limit to end, else at the exit speed. */
 export function endedByDrivingOn(visit: Visit, nowMs: number, evidence: Evidence): EndedVisit {
+  if (visit.unseenEnd) {
+    const { atMs, stationaryMs } = visit.unseenEnd;
+    return { ...visit, stationaryMs, end: { by: 'drivingOn', atMs } };
+  }
   return { ...movedOff(visit, nowMs), end: visit.end ?? { by: 'drivingOn', atMs: leftAtMs(visit, nowMs, evidence) } };
 }
 
@@ -58,8 +62,8 @@ function leftAtMs({ proof, startMs, progress }: Visit, nowMs: number, { circuit,
 }
 
 /** A car that is not on its way out when the drive ends had only parked. */
-export const isOnItsWayOut = ({ end, progress }: Visit) => end !== null || isFast(progress);
+export const isOnItsWayOut = ({ end, unseenEnd, progress }: Visit) => (end ?? unseenEnd) !== null || isFast(progress);
 
 export function endedByParking(visit: Visit, atMs: number): EndedVisit {
-  return { ...movedOff(visit, atMs), end: { by: 'parking', atMs } };
+  return { ...movedOff(visit, atMs), end: { by: 'parking', atMs }, unseenEnd: null };
 }

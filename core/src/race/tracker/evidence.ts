@@ -1,4 +1,5 @@
 import type { PitRules } from '../rules.ts';
+import type { Approach } from './drift.ts';
 import type { Passage } from './passage.ts';
 import type { RecentDrive } from './recentDrive.ts';
 import type { Circuit } from './venue.ts';
@@ -10,5 +11,6 @@ export interface Evidence {
   /** Set while the car is between the pit lines. */
   passage: Passage | undefined;
   drive: Pick<RecentDrive, 'between' | 'wayIn' | 'wayOut'>;
+  approach: Pick<Approach, 'mayBeDrift'>;
   hasHadPosition: boolean;
 }

@@ -6,6 +6,8 @@ export interface Moment {
   tMs: number;
   speedMps: number;
   fix?: Fix;
+  /** Since the last fix the logger has been heard with none and no speed, as when it has just been switched on. */
+  followsColdStart?: boolean;
 }
 
 export const SILENT_AFTER_MS = 4000;
@@ -28,11 +30,13 @@ export class Speedometer {
   /** Fixes have shown the car moving. */
   hasHadPosition = false;
   private channelMps?: number;
+  private isCold = false;
 
   takeFix(fix: Fix): Moment {
     const from = this.latest?.fix;
     this.hasHadPosition ||= from !== undefined && isMove(from, fix);
-    this.latest = { tMs: fix.tMs, speedMps: fix.speedMps, fix };
+    this.latest = { tMs: fix.tMs, speedMps: fix.speedMps, fix, followsColdStart: this.isCold };
+    this.isCold = false;
     return this.latest;
   }
 
@@ -44,6 +48,7 @@ export class Speedometer {
     this.channelMps = speedMps;
 
     if (this.latest?.fix && tMs - this.latest.tMs <= GAP_AFTER_MS) return undefined;
+    this.isCold ||= speedMps === 0;
     // A lost receiver repeats itself or says zero.
     if (this.hasHadPosition && (!hasChanged || speedMps === 0)) return undefined;
     this.latest = { tMs, speedMps };

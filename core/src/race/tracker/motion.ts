@@ -23,7 +23,7 @@ function stoodThroughSilence(before: Moment, now: Moment) {
 }
 
 const halted = (visit: Visit, atMs: number): Visit =>
-  visit.halt.phase === 'none' ? { ...visit, halt: { phase: 'fresh', sinceMs: atMs } } : visit;
+  visit.halt.phase === 'none' ? { ...visit, halt: { phase: 'fresh', sinceMs: atMs }, unseenEnd: null } : visit;
 
 /** A halt after pit exit adds nothing to the stop. */
 export function movedOff(visit: Visit, atMs: number): Visit {

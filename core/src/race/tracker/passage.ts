@@ -1,8 +1,9 @@
 import type { Fix } from '../../timing/fixes/fix.ts';
 import { drivenOver } from '../../timing/laps/gate.ts';
+import type { Approach } from './drift.ts';
 import type { Look } from './lookout.ts';
 import { PIT_LINE_REACH_M, type PitLane } from './pitLane.ts';
-import { ASIDE_M, CLEAR_OF_CIRCUIT_M } from './racingLine.ts';
+import { ASIDE_M, CLEAR_OF_CIRCUIT_M, type RacingLine } from './racingLine.ts';
 import { FASTEST_LANE_MPS } from './recentDrive.ts';
 
 /** Of the speed at which laps pass the same place. */
@@ -36,8 +37,8 @@ function passageFrom(entry: Fix, lane: PitLane): Passage {
   return { lane, entry, exitDueByM: entry.odometerM + 2 * lane.spanM + 100, asideM: 0, clearM: 0 };
 }
 
-export function measured(passage: Passage, look: Look): Passage {
-  if (!seemsInLane(look, passage.lane)) return passage;
+export function measured(passage: Passage, look: Look, approach: Approach, line: RacingLine): Passage {
+  if (!seemsInLane(look, passage.lane) || approach.mayBeDrift(look.fix, passage.entry, line)) return passage;
   const clearM = look.awayM >= CLEAR_OF_CIRCUIT_M ? look.drivenM : 0;
   return { ...passage, asideM: passage.asideM + look.drivenM, clearM: passage.clearM + clearM };
 }

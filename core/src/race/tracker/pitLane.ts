@@ -10,6 +10,8 @@ import { lineSchema, MOST_OUTLINE_POINTS, trackSchema, type Line, type Track } f
 const SHORTEST_LANE_M = 50;
 /** How far to each side a pit line reaches. */
 export const PIT_LINE_REACH_M = 30;
+/** Of the start/finish, or of any part of them. */
+export const PITS_WITHIN_M = 300;
 const ON_PATH_M = 10;
 const BESIDE_CIRCUIT_M = 40;
 
@@ -71,11 +73,18 @@ export function pitLaneOf(track: Track, learned: LearnedLane | undefined, isReve
   if (!entry || !exit) return undefined;
   const path = learned && routeOf([...learned.wayIn, ...learned.wayOut]);
   const wayOut = learned && routeOf(learned.wayOut);
+  const straight = routeOf([entry, exit]);
 
   return {
     entry: gateOf(entry),
     exit: gateOf(exit),
+    exitPlace: exit as LatLon,
     spanM: stepM(entry, exit),
+    /** From the straight line between the two. Infinity for a place that lies beyond either end. */
+    besideM(place: LatLon) {
+      const { share, awayM } = straight.nearest(place);
+      return share > 0 && share < 1 ? awayM : Infinity;
+    },
     /** Undefined until the lane has been driven. */
     awayM: (place: LatLon) => path?.nearest(place).awayM,
     /**

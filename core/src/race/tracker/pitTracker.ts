@@ -4,13 +4,14 @@ import type { PitRules } from '../rules.ts';
 import type { Sighting } from '../stops/stop.ts';
 import { corrected, resumed, startedByHand } from './byHand.ts';
 import { placed } from './detour.ts';
+import { Approach } from './drift.ts';
 import { endedAtPitExit, endedByDrivingOn, endedByParking, haltedAgain, isOnItsWayOut, isOver } from './ending.ts';
 import type { Evidence } from './evidence.ts';
 import { Lookout } from './lookout.ts';
 import { isMove, isSilence, Speedometer, type Moment } from './moment.ts';
 import { moved } from './motion.ts';
 import { measured, stepPassage, type Passage } from './passage.ts';
-import { laneDriven, PIT_LINE_REACH_M, type LearnedLane, type PitLane } from './pitLane.ts';
+import { laneDriven, PIT_LINE_REACH_M, type LearnedLane } from './pitLane.ts';
 import {
   confirmedByHalt,
   confirmedByLane,
@@ -23,8 +24,9 @@ import { thinned } from './racingLine.ts';
 import { FASTEST_LANE_MPS, RecentDrive } from './recentDrive.ts';
 import { hasBecomeStop, isSlow, mayBeCorner, outlastsSilence, slowSpellBetween, wasTooShort } from './slowSpell.ts';
 import { StopList, type StopListener } from './stopList.ts';
+import { unseenEnd, wasUnseen } from './unseen.ts';
 import { circuitOf, hasPits, type Circuit, type Venue } from './venue.ts';
-import { isListed, type EndedVisit, type Visit } from './visit.ts';
+import { accuracyOf, isListed, type EndedVisit, type Visit } from './visit.ts';
 
 interface PitListener extends StopListener {
   onLearned?(lane: LearnedLane): void;
@@ -43,6 +45,7 @@ export class PitTracker {
   private readonly speedometer = new Speedometer();
   private readonly lookout = new Lookout();
   private readonly drive = new RecentDrive();
+  private readonly approach = new Approach();
   private venue: Venue = { laps: [] };
   private circuit?: Circuit;
   private hasGoneOut = false;
@@ -67,15 +70,22 @@ export class PitTracker {
 
   takeFix(fix: Fix) {
     const before = this.speedometer.latest;
-    const from = before?.fix;
-    if (!from || isMove(from, fix)) {
-      const isRacing = !this.visit && fix.speedMps > FASTEST_LANE_MPS;
-      if (isRacing) this.drive.restartAt(fix);
-      else this.drive.add(fix);
-      if (from && this.circuit?.lane) this.watchPitLines(this.circuit.lane, from, fix);
-    }
-    const now = this.speedometer.takeFix(fix);
+    const now = this.recall(fix);
     this.step(before ?? now, now);
+  }
+
+  /** Notes a fix without searching it, as for one that was searched before a restart. */
+  recall(fix: Fix): Moment {
+    const from = this.speedometer.latest?.fix;
+    const isRacing = !this.visit && fix.speedMps > FASTEST_LANE_MPS;
+    if (isRacing) this.drive.restartAt(fix);
+    else if (!from || isMove(from, fix)) this.drive.add(fix);
+    this.approach.add(fix);
+    return this.speedometer.takeFix(fix);
+  }
+
+  recallSpeed(tMs: number, speedMps: number) {
+    this.speedometer.takeSpeed(tMs, speedMps);
   }
 
   /** The speed channel, which counts only while there are no fixes. */
@@ -121,11 +131,13 @@ export class PitTracker {
   }
 
   private get evidence(): Evidence {
-    const { rules, circuit, passage, drive } = this;
-    return { rules, circuit, passage, drive, hasHadPosition: this.speedometer.hasHadPosition };
+    const { rules, circuit, passage, drive, approach } = this;
+    return { rules, circuit, passage, drive, approach, hasHadPosition: this.speedometer.hasHadPosition };
   }
 
-  private watchPitLines(lane: PitLane, from: Fix, to: Fix) {
+  private watchPitLines({ fix: from }: Moment, { fix: to }: Moment) {
+    const lane = this.circuit?.lane;
+    if (!lane || !from || !to || !isMove(from, to)) return;
     if (!this.visit?.proof) {
       this.passage = stepPassage(this.passage, lane, from, to);
       return;
@@ -137,9 +149,13 @@ export class PitTracker {
     this.passage = undefined;
   }
 
-  /** First what the speed says, then the place, then the time that has passed. */
+  /** First the pit lines, then what the speed says, then the place, then the time that has passed. */
   private step(before: Moment, now: Moment) {
-    const { rules } = this;
+    const { rules, visit } = this;
+    const unseen = visit && wasUnseen(before, now) && unseenEnd(visit, before, now, this.evidence);
+    if (unseen) [this.visit, this.passage] = [{ ...visit, unseenEnd: unseen }, undefined];
+    else this.watchPitLines(before, now);
+
     this.visit &&= moved(this.visit, before, now, rules);
     if (this.visit && isSilence(before, now)) this.visit = this.afterSilence(this.visit, before);
     if (!isSlow(now, rules)) this.hasGoneOut = true;
@@ -158,7 +174,7 @@ export class PitTracker {
     if (!mayBePitting || !this.circuit) return this.lookout.rest();
     const look = this.lookout.look(fix, this.circuit.line);
     if (!look) return;
-    this.passage &&= measured(this.passage, look);
+    this.passage &&= measured(this.passage, look, this.approach, this.circuit.line);
     if (this.passage && this.isArmed) this.visit = confirmedByLane(this.visit, this.passage);
     this.visit &&= placed(this.visit, look);
   }
@@ -207,7 +223,7 @@ export class PitTracker {
   /** A lane that has been learned is learned again only from a stop that did not end at its exit. */
   private learnLane(stop: EndedVisit, path: readonly Fix[]) {
     const { venue, circuit } = this;
-    if (!circuit || (venue.learned && stop.end.by === 'pitExit')) return;
+    if (!circuit || accuracyOf(stop) !== 'exact' || (venue.learned && stop.end.by === 'pitExit')) return;
     const lane = laneDriven(path);
     if (!lane) return;
     const learned = { ...lane, trackId: circuit.track.id, stopId: stop.id };

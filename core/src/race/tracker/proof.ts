@@ -7,6 +7,7 @@ import { withAllowance } from './allowance.ts';
 import type { Evidence } from './evidence.ts';
 import { SILENT_AFTER_MS } from './moment.ts';
 import type { Passage } from './passage.ts';
+import { PITS_WITHIN_M } from './pitLane.ts';
 import { ASIDE_M, CLEAR_OF_CIRCUIT_M, ON_CIRCUIT_M } from './racingLine.ts';
 import { edgeMs } from './recentDrive.ts';
 import type { Circuit } from './venue.ts';
@@ -22,7 +23,8 @@ const SHORTEST_HALT_MS = 1000;
 const LANE_DRIVE_M = 60;
 const LANE_DRIVE_MS = 6000;
 const SLIDING_FROM_MPS = 50 / 3.6;
-const PITS_WITHIN_M = 300;
+const LONGEST_ESCAPE_ROAD_M = 200;
+const PADDOCK_WITHIN_M = 100;
 /** A way aside that begins further out than a slip road did not begin on the circuit. */
 const SLIP_ROAD_WITHIN_M = 60;
 
@@ -33,7 +35,7 @@ export const isBeyondDoubt = ({ proof }: Visit) => proof === 'halt' || proof ===
 export function confirmedByLane(visit: Visit | undefined, { lane, entry, asideM, clearM }: Passage) {
   const { clear, aside } = IN_LANE_AFTER_M;
   const isInLane = clearM >= clear || asideM >= clamp(DRIVE_THROUGH_SHARE * lane.spanM, clear, aside);
-  return isInLane && !visit?.proof ? confirmed(visit ?? visitFrom(entry.tMs), 'lane', entry.tMs) : visit;
+  return isInLane && !visit?.proof ? confirmed(visit ?? visitFrom(entry.tMs), 'lane', startingAt(entry)) : visit;
 }
 
 /** Asked as the car leaves: too little of its way from pit entry was in the lane for that to have been so. */
@@ -49,20 +51,25 @@ export const haltedUnheard = ({ halt, stationaryMs }: Visit) => halt.phase === '
 
 /** Without position, any halt confirms a stop. With position but no known circuit, none does. */
 export function confirmedByHalt(visit: Visit, halt: Fix | undefined, evidence: Evidence): Visit {
-  const { circuit, passage, drive, hasHadPosition } = evidence;
-  if (!visit.proof && (!halt || !hasHadPosition)) return confirmed(visit, 'halt', visit.startMs);
+  const { circuit, passage, drive, approach, hasHadPosition } = evidence;
+  if (!visit.proof && (!halt || !hasHadPosition)) return confirmed(visit, 'halt', visit);
   if (!halt || !circuit) return visit;
 
   const way = drive.wayIn(halt, circuit.line);
   const cameByLane = visit.proof === 'lane';
   if (!isHaltInPits(way, circuit, cameByLane || passage !== undefined)) return visit;
-  const startMs = cameByLane ? visit.startMs : (passage?.entry.tMs ?? edgeMs(way, visit.startMs));
-  return withAllowance(confirmed(visit, 'halt', startMs), halt, evidence);
+  if (cameByLane) return withAllowance(confirmed(visit, 'halt', visit), halt, evidence);
+
+  const turnOff = passage?.entry ?? way[way.length - 1];
+  if (approach.mayBeDrift(halt, turnOff, circuit.line)) return visit;
+  const start = startingAt(turnOff, passage?.entry.tMs ?? edgeMs(way, visit.startMs));
+  return withAllowance(confirmed(visit, 'halt', start), halt, evidence);
 }
 
 /** Whether a car that halted at the start of this way, which runs back to the circuit, is in the pits or paddock. */
-function isHaltInPits(way: readonly Fix[], { track, line, lane }: Circuit, hasPassedEntry: boolean) {
+function isHaltInPits(way: readonly Fix[], circuit: Circuit, hasPassedEntry: boolean) {
   if (way.length === 0) return false;
+  const { line, lane } = circuit;
   const [halt, turnOff] = [way[0], way[way.length - 1]];
   const { awayM } = line(halt);
 
@@ -70,25 +77,43 @@ function isHaltInPits(way: readonly Fix[], { track, line, lane }: Circuit, hasPa
   const isOnDrivenLane = fromLaneM !== undefined && awayM >= ON_CIRCUIT_M && fromLaneM < awayM / 2;
   if (hasPassedEntry && isOnDrivenLane) return true;
   if (awayM < ASIDE_M || line(turnOff).awayM > SLIP_ROAD_WITHIN_M) return false;
+  if (!hasPassedEntry && !leadsToPits(way, circuit)) return false;
 
-  const isClear = awayM >= CLEAR_OF_CIRCUIT_M;
   const isSudden = halt.tMs - turnOff.tMs < LANE_DRIVE_MS;
-  const droveBesideCircuit = !isSudden && halt.odometerM - turnOff.odometerM >= LANE_DRIVE_M;
-  if (droveBesideCircuit) return hasPassedEntry || !lane || isClear;
-
-  const isNearPits = hasPassedEntry || stepM(halt, track.startFinish) <= PITS_WITHIN_M;
   const hasSpun = isSudden && turnOff.speedMps > SLIDING_FROM_MPS;
-  return isClear && (isNearPits || (!lane && !hasSpun));
+  const isOnPitSide = hasPassedEntry && lane !== undefined && lane.besideM(halt) < awayM;
+  if (hasSpun && !isOnPitSide) return false;
+
+  const droveBesideCircuit = !isSudden && halt.odometerM - turnOff.odometerM >= LANE_DRIVE_M;
+  return awayM >= CLEAR_OF_CIRCUIT_M || (droveBesideCircuit && (hasPassedEntry || !lane));
 }
 
-const confirmed = (visit: Visit, proof: Proof, startMs: number): Visit => ({
+/** For a way off the circuit that did not cross pit entry. Any other is an escape road, a lay-by or the grass. */
+function leadsToPits(way: readonly Fix[], { track, lane }: Circuit) {
+  const [halt, turnOff] = [way[0], way[way.length - 1]];
+  const isByTheLine = way.some((fix) => stepM(fix, track.startFinish) <= PITS_WITHIN_M);
+  const isLong = halt.odometerM - turnOff.odometerM > LONGEST_ESCAPE_ROAD_M;
+  if (!lane) return isByTheLine || isLong;
+  return lane.besideM(halt) <= PADDOCK_WITHIN_M || (isByTheLine && isLong);
+}
+
+type Start = Pick<Visit, 'startMs' | 'isStartSeen'>;
+
+const startingAt = (turnOff: Fix, startMs = turnOff.tMs): Start => ({
+  startMs,
+  isStartSeen: turnOff.follows === 'fix',
+});
+
+const confirmed = (visit: Visit, proof: Proof, { startMs, isStartSeen }: Start): Visit => ({
   ...visit,
   proof,
   startMs,
+  isStartSeen,
   // Whatever came before, such as a yellow flag or a halt on the circuit, is no part of the stop.
   stationaryMs: startMs > visit.startMs ? 0 : visit.stationaryMs,
   // The box may lie beyond a mapped exit.
   end: null,
+  unseenEnd: null,
   // What the crew dismissed stays dismissed, so this is another stop.
   id: visit.isDismissed ? newId() : visit.id,
   isDismissed: false,

@@ -39,6 +39,22 @@ export function thinned(fixes: readonly Fix[]): Fix[] {
   return [...trail, ...fixes.slice(-1)];
 }
 
+export interface UsualLap {
+  timeMs: number;
+  /** Forwards, so up to a whole lap. */
+  msBetween(from: LatLon, to: LatLon): number;
+}
+
+export function usualLapOf(fixes: readonly Fix[]): UsualLap {
+  const timeMs = fixes[fixes.length - 1].tMs - fixes[0].tMs;
+  function msBetween(...places: LatLon[]) {
+    const route = routeOf(fixes);
+    const [fromMs, toMs] = places.map((place) => fixes[route.nearest(place).index].tMs);
+    return (toMs - fromMs + timeMs) % timeMs;
+  }
+  return { timeMs, msBetween };
+}
+
 /** Before the first lap, the tightness of each bend says how slow it is. */
 const alongRoad =
   (road: Route): RacingLine =>

@@ -1,5 +1,5 @@
 import { diskFile } from '@rtd/cli/diskFile';
-import { memoize, sumBy } from 'es-toolkit';
+import { clamp, memoize, minBy, range, sumBy } from 'es-toolkit';
 import { readFileSync } from 'node:fs';
 import { describe, expect, test } from 'vitest';
 import { hasReferenceData, referencePath } from '../../../../test/support/referenceData.ts';
@@ -9,6 +9,7 @@ import { deriveAgain } from '../../engine/finishedDrive.ts';
 import { sessionEntriesOf } from '../../engine/sessionEntries.ts';
 import { importTexts } from '../../logs/testing/logs.ts';
 import { gpsBlocks, readFixes } from '../../timing/fixes/fixReader.ts';
+import { bearingDeg, moved, stepM } from '../../tracks/geo.ts';
 import { pitRulesSchema } from '../rules.ts';
 import { enteringRules } from '../sessionRules.ts';
 import { lengthMs, overlapMs, stopsMade } from '../stops/stop.ts';
@@ -74,6 +75,65 @@ describe.skipIf(!hasReferenceData)('real logs', () => {
     }
     expect(laps.length).toBeGreaterThan(30);
     expect([...confirmedOn]).toEqual([]);
+  });
+
+  describe('the Thunderhill race, at 1 Hz', () => {
+    const race = memoize(async () => {
+      const imported = await importRecording({ file: 'gps-csv/thunderhill-endurance.csv', format: 'gps-csv' });
+      const fixes = await readFixes(imported.sessions, imported.session.id);
+      const { track } = imported.timedTrack;
+
+      /** Tells whether a stop was confirmed on this drive, if only for a moment. */
+      function confirms(drive) {
+        let isConfirmed = false;
+        const onStop = ({ confirmed }) => (isConfirmed ||= confirmed);
+        const tracker = new PitTracker(pitRulesSchema.parse({}), { onStop, onWithdrawn() {} });
+        const before = typicalLaps(imported.laps.filter(({ endMs }) => endMs <= drive[0].tMs));
+        tracker.setVenue({ track, laps: before.map((lap) => fixes.ofLap(lap)) });
+        for (const fix of drive) tracker.takeFix(fix);
+        return isConfirmed;
+      }
+      const between = (fromS, toS) => fixes.ofLap({ startMs: 1000 * fromS, endMs: 1000 * toS });
+      return { track, laps: imported.laps, between, confirms };
+    });
+    const shifted = (fix, headingDeg, metres) => ({ ...fix, ...moved(fix, headingDeg, metres) });
+    const COMPASS = range(0, 360, 45);
+
+    test.for([-90, 90])('its halt 450 m from pit entry is no stop, even 25 m up an escape road', async (sideDeg) => {
+      const { between, confirms } = await race();
+      const drive = between(63_300, 63_600);
+      const halt = drive.find(({ tMs }) => tMs > 63_561_000);
+      const headingDeg = bearingDeg(
+        drive.find(({ odometerM }) => halt.odometerM - odometerM < 120),
+        halt,
+      );
+      const asideM = ({ odometerM }) => clamp((120 - Math.abs(halt.odometerM - odometerM)) / 2, 0, 25);
+      expect(confirms(drive.map((fix) => shifted(fix, headingDeg + sideDeg, asideM(fix))))).toBe(false);
+    });
+
+    test.for([10, 15, 25])('%i m of drift make no stop of a yellow flag that halts beside the pits', async (driftM) => {
+      const { track, laps, between, confirms } = await race();
+      for (const { startMs, endMs } of typicalLaps(laps, 12).slice(3)) {
+        const lap = between(startMs / 1000 + 20, endMs / 1000 + 30);
+        const halt = minBy(lap, (fix) => stepM(fix, track.startFinish));
+        const slowed = (fix, waitedS, speedMps = fix.speedMps / 4) => ({
+          ...fix,
+          speedMps,
+          tMs: startMs + 4 * (fix.tMs - startMs) + 1000 * waitedS,
+        });
+        const yellow = lap.flatMap((fix) =>
+          fix === halt ? range(30).map((second) => slowed(fix, second, 0)) : slowed(fix, fix.tMs > halt.tMs ? 30 : 0),
+        );
+        expect(COMPASS.filter((toDeg) => confirms(yellow.map((fix) => shifted(fix, toDeg, driftM))))).toEqual([]);
+      }
+    });
+
+    test('a real stop is still confirmed through 10 m of drift, unless that puts it on the circuit', async () => {
+      const { track, between, confirms } = await race();
+      const alongDeg = bearingDeg(track.pitEntry, track.pitExit);
+      const drifted = (turnDeg) => between(68_300, 68_600).map((fix) => shifted(fix, alongDeg + turnDeg, 10));
+      expect([0, 90, 180, 270].filter((turnDeg) => confirms(drifted(turnDeg))).length).toBeGreaterThanOrEqual(3);
+    });
   });
 
   const races = withHalts.filter(({ pitVisits }) => pitVisits.some(({ kind }) => kind === 'mid'));

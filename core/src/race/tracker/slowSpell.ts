@@ -1,7 +1,7 @@
 /** What makes a slow spell a stop, and what takes that back. */
 import type { Fix } from '../../timing/fixes/fix.ts';
 import type { PitRules } from '../rules.ts';
-import { passedMs, type Moment } from './moment.ts';
+import { isSilence, passedMs, type Moment } from './moment.ts';
 import { moved, slowUntilMs } from './motion.ts';
 import type { Bearings, RacingLine } from './racingLine.ts';
 import type { Circuit } from './venue.ts';
@@ -19,8 +19,10 @@ export const isSlow = ({ speedMps }: Moment, { entrySpeedKmh }: PitRules) => spe
 export const isOddlySlow = ({ speedMps }: Fix, { usualMps }: Bearings) => speedMps < ODDLY_SLOW_SHARE * usualMps;
 
 /** It begins where the car came down through the entry speed. */
-export const slowSpellBetween = (before: Moment, now: Moment, rules: PitRules) =>
-  moved(visitFrom(passedMs(before, now, rules.entrySpeedKmh / 3.6)), now, now, rules);
+export function slowSpellBetween(before: Moment, now: Moment, rules: PitRules) {
+  const visit = visitFrom(passedMs(before, now, rules.entrySpeedKmh / 3.6));
+  return moved({ ...visit, isStartSeen: !isSilence(before, now) }, now, now, rules);
+}
 
 /** Whether it has lasted long enough to be listed, and is more than a slow corner. */
 export function hasBecomeStop(visit: Visit, nowMs: number, circuit: Circuit | undefined) {

@@ -1,7 +1,7 @@
 import type { Fix } from '../../timing/fixes/fix.ts';
 import type { Track } from '../../tracks/track.ts';
 import { pitLaneOf, type LearnedLane, type PitLane } from './pitLane.ts';
-import { racingLineOf, type RacingLine } from './racingLine.ts';
+import { racingLineOf, usualLapOf, type RacingLine, type UsualLap } from './racingLine.ts';
 
 /** What the tracker is told of where the car is racing. */
 export interface Venue {
@@ -17,12 +17,14 @@ export interface Circuit {
   track: Track;
   line: RacingLine;
   lane?: PitLane;
+  usualLap?: UsualLap;
 }
 
 export function circuitOf({ track, laps, learned, isReversed = false }: Venue): Circuit | undefined {
   if (!track) return undefined;
   const line = racingLineOf(laps, track.outline);
-  return line && { track, line, lane: pitLaneOf(track, learned, isReversed) };
+  const lap = laps.findLast((fixes) => fixes.length > 1);
+  return line && { track, line, lane: pitLaneOf(track, learned, isReversed), usualLap: lap && usualLapOf(lap) };
 }
 
 /** A point-to-point course has none. */

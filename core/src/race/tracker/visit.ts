@@ -1,5 +1,5 @@
 import { newId } from '../../base/ids.ts';
-import type { Sighting } from '../stops/stop.ts';
+import type { Accuracy, Sighting } from '../stops/stop.ts';
 
 /** A slow spell, from its first moment until the car is racing again. It may turn out to be a stop. */
 export type Visit = Readonly<{
@@ -10,8 +10,12 @@ export type Visit = Readonly<{
   /** The crew ended or removed it. */
   isDismissed: boolean;
   startMs: number;
+  /** The car was being heard as it came in. */
+  isStartSeen: boolean;
   /** One at pit exit is taken back if the car then turns out to be staying. */
   end: End | null;
+  /** The car seems to have left while nothing was heard. That stands once it is racing again. */
+  unseenEnd: UnseenEnd | null;
 
   halt: Halt;
   progress: Progress;
@@ -30,6 +34,12 @@ export type Proof = 'lane' | 'halt' | 'hand';
 export interface End {
   by: 'pitExit' | 'drivingOn' | 'parking';
   atMs: number;
+}
+
+export interface UnseenEnd {
+  atMs: number;
+  stationaryMs: number;
+  accuracy: 'about' | 'atMost';
 }
 
 export type EndedVisit = Visit & { end: End };
@@ -58,7 +68,9 @@ export const visitFrom = (startMs: number): Visit => ({
   proof: null,
   isDismissed: false,
   startMs,
+  isStartSeen: true,
   end: null,
+  unseenEnd: null,
   halt: { phase: 'none' },
   progress: { phase: 'unheard' },
   detour: { phase: 'unknown' },
@@ -69,7 +81,14 @@ export const visitFrom = (startMs: number): Visit => ({
 
 export const isListed = ({ kind, isDismissed }: Visit) => kind === 'stop' && !isDismissed;
 
-export function sightingOf({ id, proof, startMs, end, halt, stationaryMs, allowanceMs }: Visit): Sighting {
+export function accuracyOf({ isStartSeen, end, unseenEnd }: Visit): Accuracy {
+  if (!end || !unseenEnd) return isStartSeen ? 'exact' : 'atLeast';
+  if (isStartSeen) return unseenEnd.accuracy;
+  return unseenEnd.accuracy === 'about' ? 'atLeast' : 'about';
+}
+
+export function sightingOf(visit: Visit): Sighting {
+  const { id, proof, startMs, end, halt, stationaryMs, allowanceMs } = visit;
   const isFinal = end?.by === 'parking';
   return {
     id,
@@ -80,6 +99,6 @@ export function sightingOf({ id, proof, startMs, end, halt, stationaryMs, allowa
     allowanceMs,
     confirmed: proof !== null && !isFinal,
     isFinal,
-    accuracy: 'exact',
+    accuracy: accuracyOf(visit),
   };
 }
