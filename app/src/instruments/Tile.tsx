@@ -1,4 +1,5 @@
-import type { Level, Side } from '@rtd/core/alarms/rule';
+import type { Alarm } from '@rtd/core/alarms/alarm';
+import type { Level } from '@rtd/core/alarms/rule';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { createContext, use, type ReactNode } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
@@ -27,7 +28,7 @@ export interface TileProps extends ViewProps {
   label?: string;
   /** At the top right. An alarm takes its place. */
   aside?: ReactNode;
-  alarm?: { level: Level; side: Side };
+  alarm?: Pick<Alarm, 'level' | 'side'>;
   /** The colours of a warning or alarm, without its words. */
   level?: Level;
   /** No ground of its own, until there is an alarm. */

@@ -4,8 +4,8 @@ import { summaryOf } from '@rtd/core/analysis/spread';
 import type { Stretch } from '@rtd/core/analysis/stretch';
 import { formatClock, formatNumber } from '@rtd/core/channels/numbers';
 import { clockStep, padded } from '@rtd/core/channels/scale';
-import { mathTraces } from '@rtd/core/math/mathReader';
-import type { Step } from '@rtd/core/math/plan';
+import { previewOf } from '@rtd/core/math/mathReader';
+import { holdsTotal, type Step } from '@rtd/core/math/plan';
 import type { SampleReader } from '@rtd/core/sessions/session';
 import { keepPreviousData } from '@tanstack/react-query';
 import { clamp } from 'es-toolkit';
@@ -16,6 +16,8 @@ import { Loaded } from '../ui/Loaded';
 import { Text } from '../ui/Text';
 import { useTheme } from '../ui/theme';
 
+const LONGEST_MS = 10 * 60_000;
+
 /** Recorded data to try a formula on. */
 export interface PreviewSample {
   reader: SampleReader;
@@ -23,15 +25,18 @@ export interface PreviewSample {
 }
 
 async function tryOut({ reader, stretch: { sessionId, startMs, endMs } }: PreviewSample, step: Step) {
-  const [trace] = await mathTraces(reader, sessionId, [step], { fromMs: startMs, toMs: endMs });
+  const trace = await previewOf(reader, sessionId, step, {
+    fromMs: startMs,
+    toMs: Math.min(endMs, startMs + LONGEST_MS),
+  });
   const series = brokenAtGaps(trace);
   return { line: pyramidOf({ x: series.x.map((tMs) => (tMs - startMs) / 1000), y: series.y }), ...summaryOf(series) };
 }
 
-export function MathPreview({ sample, step, formula }: { sample: PreviewSample; step: Step; formula: string }) {
+export function MathPreview({ sample, step }: { sample: PreviewSample; step: Step }) {
   const { accent } = useTheme();
   const query = useStored({
-    queryKey: ['mathPreview', sample.stretch, formula],
+    queryKey: ['mathPreview', sample.stretch, step.channel.recipe],
     read: () => tryOut(sample, step),
     placeholderData: keepPreviousData,
     gcTime: 0,
@@ -45,10 +50,13 @@ export function MathPreview({ sample, step, formula }: { sample: PreviewSample; 
           <Text tone="muted">The formula gives no values here.</Text>
         ) : (
           <>
-            <Text kind="small">{`Min ${format(min)}, mean ${format(mean)}, max ${format(max)} ${units}`}</Text>
+            <Text kind="small">
+              {`Min ${format(min)}, mean ${format(mean)}, max ${format(max)} ${units}`.trim()}
+              {holdsTotal(step) && ', counting from the start of this preview'}
+            </Text>
             <XyChart
               label="Preview"
-              across={{ from: 0, to: sample.stretch.timeMs / 1000 }}
+              across={{ from: 0, to: Math.min(sample.stretch.timeMs, LONGEST_MS) / 1000 }}
               up={padded({ from: min, to: max })}
               stepAcross={(atLeast) => clockStep(Math.max(1, atLeast))}
               formatAcross={(seconds) => formatClock(seconds * 1000)}

@@ -14,14 +14,12 @@ import { Panel } from '../ui/Panel';
 import { Screen } from '../ui/Screen';
 import { MathSheet } from './MathSheet';
 
-const PREVIEW_MS = 10 * 60_000;
-
 export function MathScreen() {
   const { sessions } = useCockpit();
   const [saved] = usePreference(mathChannelsPreference);
   const live = useLive((state) => state.measuredChannels);
   const latest = useStored(allSessions).data?.[0];
-  const stretch = latest && wholeOf({ ...latest, endMs: Math.min(latest.endMs, latest.startMs + PREVIEW_MS) });
+  const stretch = latest && wholeOf(latest);
   const [open, setOpen] = useState<{ editing?: MathChannel }>();
   const add = <Button kind="filled" label="New math channel" icon={Plus} onPress={() => setOpen({})} />;
   return (

@@ -12,6 +12,7 @@ import { Panel } from '../ui/Panel';
 import { Row } from '../ui/stacks';
 import { Text } from '../ui/Text';
 import { NumberField, TextField } from '../ui/TextField';
+import { DegreesChoice } from './DegreesChoice';
 import { FormulaField } from './FormulaField';
 import { MathPreview, type PreviewSample } from './MathPreview';
 
@@ -87,6 +88,7 @@ export function MathSheet({ editing, sample, live = [], onSaved, onClose }: Math
           fill
           autoCapitalize="none"
           value={draft.units}
+          placeholder={step?.channel.units}
           error={problems.units}
           onChange={(units) => change({ units })}
         />
@@ -98,10 +100,11 @@ export function MathSheet({ editing, sample, live = [], onSaved, onClose }: Math
           onChange={(precision) => change({ precision: precision ?? NaN })}
         />
       </Row>
+      {step && <DegreesChoice typed={draft.units} found={step.channel.units} onChange={(units) => change({ units })} />}
       {sample && (
         <Panel title="Preview" raised style={{ height: 200 }}>
           {step ? (
-            <MathPreview sample={sample} step={step} formula={draft.formula} />
+            <MathPreview sample={sample} step={step} />
           ) : (
             <Text tone="muted">The result is drawn here as you type.</Text>
           )}

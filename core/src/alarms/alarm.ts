@@ -9,7 +9,8 @@ const alarmSchema = z.object({
   id: z.string(),
   channel: channelSchema.extend({ meaning: meaningSchema }),
   level: z.enum(LEVELS),
-  side: z.enum(SIDES),
+  /** A stuck sensor needs no rule, and its `limit` is the value that it repeats. */
+  side: z.enum([...SIDES, 'stuck']),
   /** In the channel's units, like `worst`. */
   limit: z.number(),
   /** The reading furthest past the limit: so far, when it is raised, and of the whole spell once it is over. */
@@ -26,12 +27,15 @@ export const raisedAlarmSchema = alarmSchema.extend({
   isTrial: z.boolean(),
 });
 
-/** One spell past a rule's warning or alarm limit. */
+/** One spell past a rule's warning or alarm limit, or of a stuck sensor. */
 export type Alarm = z.infer<typeof alarmSchema>;
 export type RaisedAlarm = z.infer<typeof raisedAlarmSchema>;
 
 /** Kept per session. */
 export const sessionAlarms = defineCollection('alarms', alarmSchema, ({ id }) => id);
+
+export const worseOf = (side: Alarm['side'], a: number, b: number) =>
+  side === 'low' ? Math.min(a, b) : Math.max(a, b);
 
 interface Breach {
   atMs: number;

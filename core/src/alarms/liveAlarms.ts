@@ -1,20 +1,19 @@
 import { orderBy, uniqBy } from 'es-toolkit';
 import { z } from 'zod';
-import type { Faults } from '../base/faults.ts';
 import type { Speech } from '../base/ports.ts';
 import { watched, type Watched } from '../base/watched.ts';
 import type { Channel } from '../channels/channel.ts';
-import { unitsPreference } from '../channels/display.ts';
 import type { Readings } from '../channels/readings.ts';
 import type { Sample } from '../channels/sample.ts';
-import type { Documents } from '../database/documents.ts';
 import { definePreference, type Preferences } from '../database/preferences.ts';
-import type { Recorder, SessionEvent } from '../recording/recorder.ts';
+import type { SessionEvent } from '../recording/recorder.ts';
 import type { Feed } from '../sources/feed.ts';
-import { sessionAlarms, trialOf, type Alarm, type RaisedAlarm } from './alarm.ts';
+import { trialOf, type Alarm, type RaisedAlarm } from './alarm.ts';
+import { createAlarmLog, type AlarmLogNeeds } from './alarmLog.ts';
 import { hasLimits, rulesPreference, type Rule } from './rule.ts';
 import { createRuleChecker } from './ruleChecker.ts';
-import { describeAlarm } from './wording.ts';
+import { createStuckWarnings } from './stuckWarnings.ts';
+import { spokenTitlesOf } from './wording.ts';
 
 const REPEAT_EVERY_MS = 10_000;
 const TRIAL_MS = 8000;
@@ -37,12 +36,9 @@ export interface LiveAlarms {
   onSession(event: SessionEvent): void;
 }
 
-interface Needs {
-  faults: Faults;
+interface Needs extends AlarmLogNeeds {
   readings: Readings;
   feed: Pick<Feed, 'state' | 'nowMs'>;
-  recorder: Pick<Recorder, 'state'>;
-  documents: Documents;
   preferences: Preferences;
   speech?: Speech;
 }
@@ -50,7 +46,8 @@ interface Needs {
 export const isSounding = ({ level, isSilenced }: RaisedAlarm) => level === 'alarm' && !isSilenced;
 
 export function createLiveAlarms(needs: Needs): LiveAlarms {
-  const { faults, feed, recorder, documents, preferences, speech } = needs;
+  const { readings, feed, preferences, speech } = needs;
+  const log = createAlarmLog(needs);
   const state = watched<AlarmsState>({ raised: [] });
   const open = new Map<string, RaisedAlarm>();
   const unspoken = new Set<string>();
@@ -65,15 +62,9 @@ export function createLiveAlarms(needs: Needs): LiveAlarms {
     state.set({ raised: uniqBy(ranked, ({ channel }) => channel.name) });
   }
 
-  function store(alarms: Alarm[], session = recorder.state.get().session) {
-    if (!session || alarms.length === 0) return;
-    const shelf = documents.of(sessionAlarms, session.id);
-    shelf.put(...alarms).catch(faults.in('saving an alarm'));
-  }
-
   function say(spoken: readonly RaisedAlarm[]) {
     if (spoken.length === 0 || !preferences.get(speakAlarmsPreference)) return;
-    const titles = spoken.map((alarm) => describeAlarm(alarm, preferences.get(unitsPreference)).title);
+    const titles = spokenTitlesOf(spoken);
     const urgent = spoken.some(isSounding);
     speech?.say(`${urgent ? 'Alarm' : 'Warning'}. ${titles.join('. ')}.`, { urgent });
   }
@@ -84,19 +75,24 @@ export function createLiveAlarms(needs: Needs): LiveAlarms {
     const due = state.get().raised.filter((alarm) => !alarm.isTrial && (isSounding(alarm) || unspoken.has(alarm.id)));
     unspoken.clear();
     spokenMs = nowMs;
-    say(due.filter((alarm) => checker.ruleOf(alarm)?.isSpoken));
+    say(due.filter((alarm) => checker.ruleOf(alarm)?.isSpoken ?? true));
   }
 
-  const checker = createRuleChecker(needs, (alarm) => {
+  function onChange(alarm: Alarm) {
     if (alarm.endMs === null) {
       open.set(alarm.id, { ...alarm, isSilenced: false, isTrial: false });
       unspoken.add(alarm.id);
+      log.begin(alarm, checker.ruleOf(alarm)?.raiseAfterMs ?? 0);
     } else {
       open.delete(alarm.id);
+      log.save([alarm]);
     }
     publish();
-    store([alarm]);
-  });
+  }
+
+  const checker = createRuleChecker(needs, onChange);
+  const stuck = createStuckWarnings(readings, onChange);
+  const current = () => [...checker.current(), ...stuck.current()];
 
   function silence(id: string) {
     const alarm = open.get(id);
@@ -119,18 +115,22 @@ export function createLiveAlarms(needs: Needs): LiveAlarms {
   preferences.onChange(followRules);
 
   function take(sample: Sample) {
+    stuck.take(sample);
     checker.check(sample.tMs, sample);
     announce(sample.tMs);
+    log.heard(sample.tMs);
+    log.follow(sample.tMs, current);
   }
 
   function tick(nowMs: number) {
     checker.check(nowMs);
     announce(nowMs);
+    log.follow(nowMs, current);
     if (nowMs - (open.get('trial')?.startMs ?? nowMs) >= TRIAL_MS) silence('trial');
   }
 
   // An alarm from the warm-up belongs to the session that follows, and one still up at the end keeps its worst reading.
-  const onSession = ({ session }: SessionEvent) => store(checker.current(), session);
+  const onSession = ({ session }: SessionEvent) => log.save(current(), session);
 
   return { state, silence, tryOut, take, tick, onSession };
 }

@@ -1,7 +1,7 @@
 import type { Channel } from '../channels/channel.ts';
 import { STALE_AFTER_MS } from '../channels/readings.ts';
 import { convert } from '../channels/units.ts';
-import { newAlarm, type Alarm } from './alarm.ts';
+import { newAlarm, worseOf, type Alarm } from './alarm.ts';
 import { isUp, QUIET, stepLatch, type Verdict } from './latch.ts';
 import { sideBreached, type Level, type Rule, type Side } from './rule.ts';
 
@@ -29,7 +29,7 @@ export function watchLevel(level: Level, onChange: (alarm: Alarm) => void) {
   function follow(check: Check, side: Side) {
     if (alarm?.side === side && alarm.channel.name === check.channel.name) {
       const value = convert(check.value, check.channel.units, alarm.channel.units);
-      alarm.worst = side === 'low' ? Math.min(alarm.worst, value) : Math.max(alarm.worst, value);
+      alarm.worst = worseOf(side, alarm.worst, value);
     } else {
       end(check.atMs);
       alarm = { ...newAlarm({ ...check, level, side }), worst: check.value };

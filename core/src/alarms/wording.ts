@@ -1,11 +1,11 @@
-import { upperFirst } from 'es-toolkit';
+import { partition, upperFirst } from 'es-toolkit';
 import type { Channel } from '../channels/channel.ts';
 import { displayOf, type Shown, type UnitChoice } from '../channels/display.ts';
 import { labelOf } from '../channels/labels.ts';
 import type { Alarm } from './alarm.ts';
 import { LEVELS, SIDES, type Condition, type Rule } from './rule.ts';
 
-const PAST = { low: 'below', high: 'above' };
+const PAST = { low: 'below', high: 'above', stuck: 'the sensor only repeats' };
 const LEVEL_NAMES = { warn: 'warning', alarm: 'alarm' };
 
 /** A limit may be finer than its channel's readings, so it gets one more decimal where it needs it. */
@@ -23,10 +23,18 @@ function conditionText(when: Condition | null, choice: UnitChoice) {
   return ` while ${labelOf(name)} is ${when.is} ${limit}`;
 }
 
+const titleOf = ({ channel, side }: Pick<Alarm, 'channel' | 'side'>) => `${labelOf(channel.name)} ${side}`;
+
+/** A dead bus would take a whole straight to list. */
+export function spokenTitlesOf(alarms: readonly Alarm[]): string[] {
+  const [stuck, others] = partition(alarms, ({ side }) => side === 'stuck');
+  return stuck.length > 2 ? [...others.map(titleOf), `${stuck.length} sensors stuck`] : alarms.map(titleOf);
+}
+
 /** "Oil pressure low", and "Below 15 psi while RPM is above 2000". */
 export function describeAlarm({ channel, side, limit, when }: Alarm, choice: UnitChoice) {
   return {
-    title: `${labelOf(channel.name)} ${side}`,
+    title: titleOf({ channel, side }),
     detail: `${upperFirst(PAST[side])} ${limitText(limit, channel, choice)}${conditionText(when, choice)}`,
   };
 }

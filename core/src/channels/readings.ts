@@ -14,8 +14,11 @@ export interface Readings {
   /** Both, one for each name. */
   all: Watched<readonly Channel[]>;
   channel(name: string): Channel | undefined;
-  /** In the channel's own units. NaN when stale, unknown or not yet heard. */
+  /** In the channel's own units. NaN when stale, stuck, unknown or not yet heard. */
   value(name: string): number;
+  /** A stuck channel is still sent, but its sensor has died. */
+  isStuck(name: string): boolean;
+  setStuck(names: readonly string[]): void;
   take(sample: Sample): void;
   /** Sets one of our own values, which holds until the next call. NaN lists the channel with no value. */
   publish(channel: Channel, value: number): void;
@@ -34,6 +37,7 @@ export function createReadings(clock: Clock): Readings {
   const all = watched<readonly Channel[]>([]);
   const computedSlots = new Map<string, Slot>();
   let measuredSlots = new Map<string, Slot>();
+  let stuck: readonly string[] = [];
 
   const slotOf = (name: string) => computedSlots.get(name) ?? measuredSlots.get(name);
   const listComputed = () => computed.set([...computedSlots.values()].map(({ channel }) => channel));
@@ -57,8 +61,10 @@ export function createReadings(clock: Clock): Readings {
     channel: (name) => slotOf(name)?.channel,
     value(name) {
       const slot = slotOf(name);
-      return slot && clock.monotonicMs() - slot.heardMs <= STALE_AFTER_MS ? slot.value : NaN;
+      return slot && clock.monotonicMs() - slot.heardMs <= STALE_AFTER_MS && !stuck.includes(name) ? slot.value : NaN;
     },
+    isStuck: (name) => stuck.includes(name),
+    setStuck: (names) => void (stuck = names),
     take({ channels, values }) {
       const slots = slotsFor(channels);
       const nowMs = clock.monotonicMs();

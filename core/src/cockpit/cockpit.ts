@@ -43,14 +43,17 @@ export async function startCockpit(
   const readings = createReadings(clock);
   const feed = createFeed({ clock, faults, preferences, readings, sources: [loggerSource(connection)] }, interrupted);
   const recorder = createRecorder({ clock, faults, documents, preferences, sessions, feed }, interrupted?.session);
-  const math = createLiveMath({ preferences, sessions, readings, feed });
+  const math = createLiveMath({ clock, faults, documents, preferences, sessions, readings, feed, recorder });
   const engine = await createLiveEngine({ storage, feed, recorder, locate });
   const { timing } = engine;
   const timingBoard = createTimingBoard({ readings, feed, timing });
   const raceBoard = createRaceBoard({ faults, sessions, readings, feed, speech, facts: engine.raceFacts });
   const race = { state: raceBoard.state, ...createCrew({ preferences, feed, recorder, engine }) };
-  const alarms = createLiveAlarms({ faults, documents, preferences, readings, feed, recorder, speech });
-  const dash = createLiveDash({ faults, preferences, readings, connection, timing, alarms, speech });
+  const alarms = createLiveAlarms({ faults, documents, preferences, sessions, readings, feed, recorder, speech });
+  const dash = createLiveDash({
+    ...{ faults, documents, preferences, readings, connection, recorder, timing, alarms, speech },
+    reader: math.reader,
+  });
   const setup = createSetup({ clock, faults, documents, secrets, connection });
   const inbox = createInbox({ clock, speech });
   const uplinks = await startUplinks(storage, ports, {

@@ -4,14 +4,11 @@ import { rulesLacking } from '../alarms/fitting.ts';
 import { MOST_RULES, rulesPreference, type Rule } from '../alarms/rule.ts';
 import { suggestRules } from '../alarms/suggestions.ts';
 import { UserError } from '../base/errors.ts';
-import type { Faults } from '../base/faults.ts';
 import { unitsPreference } from '../channels/display.ts';
-import type { Readings } from '../channels/readings.ts';
 import { defineCarSetting } from '../database/preferences.ts';
 import type { Connection } from '../logger/connection.ts';
-import type { SessionEvent } from '../recording/recorder.ts';
 import { callLaps, type LapCallNeeds } from './lapCalls.ts';
-import { createPeaks } from './peaks.ts';
+import { createPeaks, type PeakNeeds } from './peaks.ts';
 import { isReadyMadeId, readyMadeScreens, type ReadyMadeId } from './readyMade.ts';
 import { MOST_SCREENS, pagePreference, screensPreference } from './screens.ts';
 import type { ScreenSet } from './screensFile.ts';
@@ -25,16 +22,14 @@ const pressSchema = z.object({ state: z.literal(1) });
 /** Ready-made screens and their rules are only suggestions, until somebody changes them. */
 type Offered = ScreenSet & { isReadyMade?: boolean };
 
-interface Needs extends LapCallNeeds {
-  faults: Faults;
+interface Needs extends LapCallNeeds, PeakNeeds {
   connection: Pick<Connection, 'onPush'>;
-  readings: Readings;
 }
 
 /** What the dash does whether or not it is on screen. */
 export function createLiveDash(needs: Needs) {
   const { faults, connection, readings, preferences } = needs;
-  const peaks = createPeaks(readings);
+  const peaks = createPeaks(needs);
 
   const screensFor = (id: ReadyMadeId) =>
     readyMadeScreens(id, readings.measured.get(), preferences.get(unitsPreference));
@@ -97,6 +92,5 @@ export function createLiveDash(needs: Needs) {
     rules: rulesFor([id]),
     isReadyMade: true,
   });
-  const onSession = ({ type }: SessionEvent) => type === 'started' && peaks.reset();
-  return { peaks, turnPage, store, add, readyMade, take: peaks.take, onSession };
+  return { peaks, turnPage, store, add, readyMade, take: peaks.take, onSession: peaks.onSession };
 }

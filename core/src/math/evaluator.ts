@@ -1,4 +1,5 @@
 import { memoize } from 'es-toolkit';
+import { z } from 'zod';
 import { isCalled, perChannelList } from '../channels/channel.ts';
 import { findChannel } from '../channels/findChannel.ts';
 import { STALE_AFTER_MS } from '../channels/readings.ts';
@@ -18,14 +19,21 @@ interface Scope {
   step: Step;
   slotOf(name: string): Slot;
   now: { tMs: number };
+  /** Gains the lists of numbers that the step's filters remember. */
+  memories: number[][];
 }
 
+/** For each channel: its latest time and value, then what its filters remember. Null stands for NaN. */
+export const memorySchema = z.array(z.tuple([z.string(), z.array(z.array(z.number().nullable()))]));
+type Memory = z.infer<typeof memorySchema>;
+
 const zero = () => 0;
+const [TIME, VALUE] = [0, 1];
 
 /** Works formulas out sample by sample and never looks ahead, so a gauge, a chart and an export all agree. */
 export function createEvaluator(steps: readonly Step[]) {
   const now = { tMs: NaN };
-  const slotOf = memoize((_name: string): Slot => ({ value: NaN, tMs: -Infinity, isNew: false }));
+  const slotOf = memoize((_name: string): Slot => ({ value: NaN, tMs: NaN, isNew: false }));
   const recorded = recordedInputsOf(steps);
   // Within one session, an input may be renamed or come in other units.
   const columnsOf = perChannelList((channels) =>
@@ -37,9 +45,14 @@ export function createEvaluator(steps: readonly Step[]) {
     }),
   );
   const formulas = inWorkingOrder(steps).map((step) => {
-    const scope = { step, slotOf, now };
+    const scope: Scope = { step, slotOf, now, memories: [] };
     const read = compile(step.term, scope);
-    return { slot: slotOf(step.channel.name), isDue: newsFor(step.term, scope), read: () => step.toUnits(read()) };
+    return {
+      ...scope,
+      slot: slotOf(step.channel.name),
+      isDue: newsFor(step.term, scope),
+      read: () => step.toUnits(read()),
+    };
   });
 
   function take({ tMs, channels, values }: Sample) {
@@ -54,9 +67,35 @@ export function createEvaluator(steps: readonly Step[]) {
     }
   }
 
+  const remembering = new Map([
+    ...recorded.map(
+      ({ name, units }) => [`${name}|${units}`, { slot: slotOf(name), memories: [] as number[][] }] as const,
+    ),
+    ...formulas.map(({ step, slot, memories }) => [step.channel.name, { slot, memories }] as const),
+  ]);
+
+  const memory = (): Memory =>
+    [...remembering].map(([key, { slot, memories }]) => [
+      key,
+      [[slot.tMs, slot.value], ...memories].map((list) => list.map((each) => (Number.isFinite(each) ? each : null))),
+    ]);
+
+  /** Before any sample: goes on from where another evaluator of some of these steps stood. */
+  function recall(stored: Memory) {
+    for (const [key, lists] of stored) {
+      const own = remembering.get(key);
+      if (!own) continue;
+      const [[tMs, value], ...memories] = lists.map((list) => list.map((each) => each ?? NaN));
+      fill(own.slot, tMs, value);
+      own.memories.forEach((list, index) => Object.assign(list, memories[index]));
+    }
+  }
+
   /** `results` has a slot for each step. */
-  return { take, results: steps.map(({ channel }) => slotOf(channel.name)) };
+  return { take, results: steps.map(({ channel }) => slotOf(channel.name)), memory, recall };
 }
+
+export type Evaluator = ReturnType<typeof createEvaluator>;
 
 function fill(slot: Slot, tMs: number, value: number) {
   slot.tMs = tMs;
@@ -87,11 +126,14 @@ function compile(term: Term, scope: Scope): () => number {
 
   // A filter keeps the pace of its own inputs: stepping it on a faster channel beside it would read as a standstill.
   const isDue = newsFor(term, scope);
-  const filter = operation.createFilter();
-  let result = NaN;
-  let steppedMs = NaN;
+  const { filter } = operation;
+  const [latest, memory] = [[NaN, NaN], [...filter.blank]];
+  scope.memories.push(latest, memory);
   return () => {
-    if (isDue() && now.tMs !== steppedMs) result = finite(filter((steppedMs = now.tMs), a(), b()));
-    return now.tMs - steppedMs <= STALE_AFTER_MS ? result : NaN;
+    if (isDue() && now.tMs !== latest[TIME]) {
+      latest[TIME] = now.tMs;
+      latest[VALUE] = finite(filter.step(memory, now.tMs, a(), b()));
+    }
+    return now.tMs - latest[TIME] <= STALE_AFTER_MS ? latest[VALUE] : NaN;
   };
 }

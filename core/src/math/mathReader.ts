@@ -2,19 +2,49 @@ import { union } from 'es-toolkit';
 import { perChannelList } from '../channels/channel.ts';
 import { forEachSample, type SampleBlock, type Span, type Trace } from '../channels/sample.ts';
 import type { SampleReader } from '../sessions/session.ts';
-import { createEvaluator } from './evaluator.ts';
+import { createEvaluator, type Evaluator } from './evaluator.ts';
 import type { MathChannel } from './mathChannel.ts';
-import { planMath, recordedInputsOf, type Step } from './plan.ts';
+import { holdsTotal, inputNamesOf, planMath, type Step } from './plan.ts';
+import { checkpointBefore, passingCheckpoints, type Checkpoints } from './totals.ts';
+
+/** An evaluator, and the first moment of the samples that it must be given. */
+interface Start {
+  steps: readonly Step[];
+  evaluator: Evaluator;
+  fromMs?: number;
+}
+
+export interface MathReader extends SampleReader {
+  /** Early enough for a lap read alone to have the values that it has within the whole session. */
+  startFor(sessionId: string, steps: readonly Step[], fromMs?: number): Promise<Start>;
+}
 
 /** Reads sessions as if their math channels had been recorded. In a math channel's trace, NaN marks a gap. */
-export function withMath(source: SampleReader, definitions: () => readonly MathChannel[]): SampleReader {
+export function withMath(
+  source: SampleReader,
+  definitions: () => readonly MathChannel[],
+  checkpoints: Checkpoints = passingCheckpoints(),
+): MathReader {
   async function stepsOf(sessionId: string, names?: readonly string[]) {
     const isWanted = ({ name }: { name: string }) => names?.includes(name) ?? true;
     if (!definitions().some(isWanted)) return [];
     return planMath(definitions(), await source.channels(sessionId)).filter(({ channel }) => isWanted(channel));
   }
 
+  async function startFor(sessionId: string, steps: readonly Step[], wantedMs = -Infinity): Promise<Start> {
+    const evaluator = createEvaluator(steps);
+    const fromMs = wantedMs - Math.max(...steps.map((step) => (holdsTotal(step) ? 0 : step.memoryMs)));
+    if (fromMs === -Infinity) return { steps, evaluator };
+    if (!steps.some(holdsTotal)) return { steps, evaluator, fromMs };
+    const totals = (await stepsOf(sessionId)).filter(holdsTotal);
+    const { atMs, memory } = await checkpointBefore({ source, checkpoints, sessionId, steps: totals }, fromMs);
+    evaluator.recall(memory);
+    return { steps, evaluator, fromMs: atMs };
+  }
+
   return {
+    startFor,
+
     async channels(sessionId) {
       const recorded = await source.channels(sessionId);
       return [...recorded, ...planMath(definitions(), recorded).map(({ channel }) => channel)];
@@ -23,9 +53,10 @@ export function withMath(source: SampleReader, definitions: () => readonly MathC
     async *blocks(sessionId, span, names) {
       const steps = await stepsOf(sessionId, names);
       if (steps.length === 0) return yield* source.blocks(sessionId, span, names);
-      const extend = createExtender(steps, names);
-      const needed = names && union(names, inputNamesOf(steps));
-      for await (const block of source.blocks(sessionId, withRunUp(span, steps), needed)) {
+      const start = await startFor(sessionId, steps, span?.fromMs);
+      const extend = createExtender(start, names);
+      const needed = names && union(names, inputNamesOf(steps) ?? []);
+      for await (const block of source.blocks(sessionId, { ...span, fromMs: start.fromMs }, needed)) {
         const { channels, tMs, columns } = extend(block);
         const first = tMs.findIndex((atMs) => atMs >= (span?.fromMs ?? -Infinity));
         if (first >= 0)
@@ -35,25 +66,17 @@ export function withMath(source: SampleReader, definitions: () => readonly MathC
 
     async traces(sessionId, names, span) {
       const steps = await stepsOf(sessionId, names);
+      const start = steps.length > 0 && (await startFor(sessionId, steps, span?.fromMs));
       const traces = [
         ...(await source.traces(sessionId, names, span)),
-        ...(steps.length ? await mathTraces(source, sessionId, steps, span) : []),
+        ...(start ? await mathTraces(source, sessionId, start, span) : []),
       ];
       return names.flatMap((name) => traces.find(({ channel }) => channel.name === name) ?? []);
     },
   };
 }
 
-const inputNamesOf = (steps: readonly Step[]) => recordedInputsOf(steps).map(({ name }) => name);
-
-/** Starts early enough for a lap read alone to have the values that it has within the whole session. */
-function withRunUp(span: Span | undefined, steps: readonly Step[]): Span {
-  const fromMs = (span?.fromMs ?? -Infinity) - Math.max(...steps.map(({ memoryMs }) => memoryMs));
-  return { ...span, fromMs: Number.isFinite(fromMs) ? fromMs : undefined };
-}
-
-function createExtender(steps: readonly Step[], names?: readonly string[]) {
-  const { take, results } = createEvaluator(steps);
+function createExtender({ steps, evaluator: { take, results } }: Start, names?: readonly string[]) {
   const columnsIn = perChannelList((recorded) => {
     const kept = recorded.flatMap(({ name }, column) => (!names || names.includes(name) ? column : []));
     return { kept, channels: [...kept.map((column) => recorded[column]), ...steps.map(({ channel }) => channel)] };
@@ -71,16 +94,14 @@ function createExtender(steps: readonly Step[], names?: readonly string[]) {
   };
 }
 
-export async function mathTraces(source: SampleReader, sessionId: string, steps: readonly Step[], span?: Span) {
-  const { take, results } = createEvaluator(steps);
+async function mathTraces(source: SampleReader, sessionId: string, start: Start, span?: Span) {
+  const { steps, evaluator, fromMs } = start;
   const found = steps.map(() => ({ tMs: [] as number[], values: [] as number[] }));
-  const inputs = inputNamesOf(steps);
-  // A constant reads no channel, and has a value wherever any channel does.
-  for await (const block of source.blocks(sessionId, withRunUp(span, steps), inputs.length ? inputs : undefined)) {
+  for await (const block of source.blocks(sessionId, { ...span, fromMs }, inputNamesOf(steps))) {
     forEachSample(block, (sample) => {
-      take(sample);
+      evaluator.take(sample);
       if (sample.tMs < (span?.fromMs ?? -Infinity)) return;
-      results.forEach(({ isNew, value }, index) => {
+      evaluator.results.forEach(({ isNew, value }, index) => {
         if (!isNew) return;
         found[index].tMs.push(sample.tMs);
         found[index].values.push(value);
@@ -90,4 +111,10 @@ export async function mathTraces(source: SampleReader, sessionId: string, steps:
   return found.map(({ tMs, values }, index): Trace => {
     return { channel: steps[index].channel, tMs: Float64Array.from(tMs), values: Float64Array.from(values) };
   });
+}
+
+/** A formula that is still being typed, on this span alone: its totals count from the span's start. */
+export async function previewOf(source: SampleReader, sessionId: string, step: Step, span: Required<Span>) {
+  const start = { steps: [step], evaluator: createEvaluator([step]), fromMs: span.fromMs };
+  return (await mathTraces(source, sessionId, start, span))[0];
 }

@@ -2,10 +2,15 @@ import { STALE_AFTER_MS } from '../channels/readings.ts';
 
 /** NaN stands for a gap, and a gap in gives a gap out. */
 type Pure = (a: number, b: number, c: number) => number;
-/** Called once for each new value of its arguments, in time order. */
-type Filter = (tMs: number, value: number, second: number) => number;
 
-export type Operation = { arity: [fewest: number, most: number] } & ({ pure: Pure } | { createFilter(): Filter });
+interface Filter {
+  /** All that it remembers is a list of numbers, which begins as this one and can be stored. */
+  blank: readonly number[];
+  /** Called once for each new value of its arguments, in time order. */
+  step(memory: number[], tMs: number, value: number, second: number): number;
+}
+
+export type Operation = { arity: [fewest: number, most: number] } & ({ pure: Pure } | { filter: Filter });
 
 export const LONGEST_SMOOTHING_S = 60;
 
@@ -51,59 +56,57 @@ export function chainOf(firstSign: string, secondSign: string): Operation | unde
   return taking(3, (a, b, c) => first(a, b, 0) * second(b, c, 0));
 }
 
-/** The mean of the last `seconds`. */
-function smooth(): Filter {
-  const recent: { tMs: number; value: number }[] = [];
-  let oldest = 0;
-  let sum = 0;
-  return (tMs, value, seconds) => {
+/** The mean of the last `seconds`. It remembers where they begin, their sum, and then each time and value. */
+const smooth: Filter = {
+  blank: [2, 0],
+  step(memory, tMs, value, seconds) {
     if (Number.isNaN(value)) return NaN;
-    recent.push({ tMs, value });
-    sum += value;
-    while (tMs - recent[oldest].tMs >= seconds * 1000) sum -= recent[oldest++].value;
-    if (oldest > recent.length / 2) {
-      recent.splice(0, oldest);
-      oldest = 0;
+    memory.push(tMs, value);
+    let oldest = memory[0];
+    let sum = memory[1] + value;
+    for (; tMs - memory[oldest] >= seconds * 1000; oldest += 2) sum -= memory[oldest + 1];
+    if (oldest > memory.length / 2) {
+      memory.splice(2, oldest - 2);
+      oldest = 2;
       // Adding up afresh sheds the rounding that one huge value would leave in a running sum for good.
-      sum = recent.reduce((total, each) => total + each.value, 0);
+      sum = 0;
+      for (let at = oldest + 1; at < memory.length; at += 2) sum += memory[at];
     }
-    return sum / (recent.length - oldest);
-  };
-}
+    memory[0] = oldest;
+    memory[1] = sum;
+    return (2 * sum) / (memory.length - oldest);
+  },
+};
 
-function derivative(): Filter {
-  let lastMs = NaN;
-  let last = NaN;
-  return (tMs, value) => {
-    const perSecond = tMs - lastMs <= STALE_AFTER_MS ? (1000 * (value - last)) / (tMs - lastMs) : NaN;
-    lastMs = tMs;
-    last = value;
-    return perSecond;
-  };
-}
+const derivative: Filter = {
+  blank: [NaN, NaN],
+  step(memory, tMs, value) {
+    const [lastMs, last] = memory.splice(0, 2, tMs, value);
+    return tMs - lastMs <= STALE_AFTER_MS ? (1000 * (value - last)) / (tMs - lastMs) : NaN;
+  },
+};
+
+const TOTAL = 2;
 
 /** Adds nothing across a gap, and carries on after it. */
-function integral(): Filter {
-  let lastMs = NaN;
-  let last = NaN;
-  let total = 0;
-  return (tMs, value, reset) => {
+const integral: Filter = {
+  blank: [NaN, NaN, 0],
+  step(memory, tMs, value, reset) {
+    const [lastMs, last] = memory.splice(0, 2, tMs, value);
     const area = ((value + last) * (tMs - lastMs)) / 2000;
-    if (reset) total = 0;
-    else if (tMs - lastMs <= STALE_AFTER_MS && !Number.isNaN(area)) total += area;
-    lastMs = tMs;
-    last = value;
-    return Number.isNaN(value) ? NaN : total;
-  };
-}
+    if (reset) memory[TOTAL] = 0;
+    else if (tMs - lastMs <= STALE_AFTER_MS && !Number.isNaN(area)) memory[TOTAL] += area;
+    return Number.isNaN(value) ? NaN : memory[TOTAL];
+  },
+};
 
 export const taking = (count: number, pure: Pure): Operation => ({ arity: [count, count], pure });
 
 export const FUNCTIONS = new Map<string, Operation>([
   ['if', taking(3, (test, yes, no) => (Number.isNaN(test) ? NaN : test ? yes : no))],
-  ['smooth', { arity: [2, 2], createFilter: smooth }],
-  ['derivative', { arity: [1, 1], createFilter: derivative }],
-  ['integral', { arity: [1, 2], createFilter: integral }],
+  ['smooth', { arity: [2, 2], filter: smooth }],
+  ['derivative', { arity: [1, 1], filter: derivative }],
+  ['integral', { arity: [1, 2], filter: integral }],
   ['not', taking(1, not)],
   ['min', taking(2, (a, b) => Math.min(a, b))],
   ['max', taking(2, (a, b) => Math.max(a, b))],

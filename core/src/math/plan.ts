@@ -1,3 +1,4 @@
+import CRC32 from 'crc-32';
 import { uniqBy } from 'es-toolkit';
 import { UserError } from '../base/errors.ts';
 import { isSameName, type Channel } from '../channels/channel.ts';
@@ -94,12 +95,20 @@ export function createPlanner(definitions: readonly MathChannel[], recorded: rea
     const rateHz = Math.max(1, ...sources.map(({ channel }) => channel.rateHz));
     const memoryMs = memoryOf(term) + Math.max(0, ...sources.map(({ step }) => step?.memoryMs ?? 0));
     const { units, toUnits } = resultUnitsOf(term, definition.units.trim(), (name) => inputs.get(name)!.units);
-    const step = { channel: channelOf({ ...definition, units }, rateHz), term, toUnits, inputs, memoryMs };
+    const channel = { ...channelOf({ ...definition, units }, rateHz), recipe: recipeOf(definition, inputs) };
+    const step = { channel, term, toUnits, inputs, memoryMs };
     planned.set(definition, step);
     return step;
   }
 
   return (definition: MathChannel) => plan(definition);
+}
+
+function recipeOf({ formula, units }: MathChannel, inputs: Step['inputs']) {
+  const read = [...inputs.values()].map(({ channel, ...input }) => {
+    return [input.units, channel.name, channel.otherNames, channel.units, channel.isFlipped, channel.recipe];
+  });
+  return CRC32.str(JSON.stringify([formula, units, read]));
 }
 
 function whyMissing({ name, units }: Wanted, channels: readonly Channel[]) {
@@ -145,3 +154,11 @@ export function recordedInputsOf(steps: readonly Step[]): Channel[] {
   const inputs = inWorkingOrder(steps).flatMap((step) => [...step.inputs.values()]);
   return [...new Set(inputs.filter(({ step }) => !step).map(({ channel }) => channel))];
 }
+
+/** Undefined, for all of them, where the steps read none: a constant has a value wherever any channel does. */
+export function inputNamesOf(steps: readonly Step[]): string[] | undefined {
+  const names = recordedInputsOf(steps).map(({ name }) => name);
+  return names.length > 0 ? names : undefined;
+}
+
+export const holdsTotal = ({ memoryMs }: Step) => memoryMs === Infinity;

@@ -16,7 +16,7 @@ import { LapWorkspace } from './LapWorkspace';
 
 export function LapScreen() {
   const { sessionId, lap, corner, against } = useParams<'Lap'>();
-  const { sessions } = useCockpit();
+  const { sessions, math } = useCockpit();
   const otherSessions = useOtherSessions(sessionId);
   return (
     <WithSession id={sessionId}>
@@ -25,6 +25,7 @@ export function LapScreen() {
           key={[sessionId, lap, against, corner, laps.length > 0].join()}
           {...{ session, laps, otherSessions }}
           reader={sessions}
+          checkpoints={math.checkpoints}
           title={titleOf(session)}
           subtitle={describeSession(session, laps)}
           actions={<ExportButton session={session} />}

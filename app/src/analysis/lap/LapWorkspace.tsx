@@ -3,6 +3,7 @@ import { firstChoice, usualPicks, withLap, type Picks } from '@rtd/core/analysis
 import { wholeOf } from '@rtd/core/analysis/stretch';
 import { mathChannelsPreference } from '@rtd/core/math/mathChannel';
 import { withMath } from '@rtd/core/math/mathReader';
+import type { Checkpoints } from '@rtd/core/math/totals';
 import type { SampleReader, Session } from '@rtd/core/sessions/session';
 import type { Lap } from '@rtd/core/timing/laps/lap';
 import { useMemo, useState, type ReactNode } from 'react';
@@ -20,6 +21,8 @@ import type { Focus } from './useSceneOf';
 interface LapWorkspaceProps {
   /** Recorded samples. Math channels are added here. */
   reader: SampleReader;
+  /** Without, running totals are remembered only while the view is open. */
+  checkpoints?: Checkpoints;
   session: Pick<Session, 'id' | 'startMs' | 'endMs'>;
   laps: readonly Lap[];
   title?: string;
@@ -40,6 +43,7 @@ interface LapWorkspaceProps {
 export function LapWorkspace(props: LapWorkspaceProps) {
   const {
     reader: recorded,
+    checkpoints,
     session,
     title = 'Laps',
     subtitle,
@@ -49,7 +53,7 @@ export function LapWorkspace(props: LapWorkspaceProps) {
     otherSessions,
   } = props;
   const [math] = usePreference(mathChannelsPreference);
-  const reader = useMemo(() => withMath(recorded, () => math), [recorded, math]);
+  const reader = useMemo(() => withMath(recorded, () => math, checkpoints), [recorded, math, checkpoints]);
   const laps = useMemo(() => props.laps.map((lap) => ({ ...lap, sessionId: session.id })), [props.laps, session.id]);
   // A session that is still recording holds still while it is looked at.
   const [whole] = useState(() => wholeOf(session));

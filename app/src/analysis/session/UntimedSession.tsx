@@ -23,10 +23,12 @@ interface UntimedSessionProps {
 
 /** A session with no laps to show opens whole, against time. */
 export function UntimedSession({ session, ...heading }: UntimedSessionProps) {
+  const { sessions, math } = useCockpit();
   return (
     <LapWorkspace
       {...heading}
-      reader={useCockpit().sessions}
+      reader={sessions}
+      checkpoints={math.checkpoints}
       session={session}
       laps={[]}
       video={<VideoPanel />}
