@@ -5,12 +5,12 @@ import { lineAt } from '../timing/testing/drives.ts';
 import { axisOf, stripsOf } from './chart/strips.ts';
 import { chosenChannels, rememberedAfter, stripChannels } from './choices.ts';
 import { readOverlays, wholeSession } from './comparison.ts';
-import { gripOf, orient } from './grip.ts';
+import { readGrip } from './grip.ts';
 import { usualPicks, withLap } from './picks.ts';
 import { valueAt } from './series.ts';
 import { wholeOf } from './stretch.ts';
 import { opened } from './testing/opened.ts';
-import { ovalLog } from './testing/ovalLog.ts';
+import { ovalLog, SIDEWAYS } from './testing/ovalLog.ts';
 
 async function stripsFor(reader, comparison, name) {
   const wanted = (await reader.channels(comparison.stretches[0].sessionId)).filter((each) => each.name === name);
@@ -59,12 +59,26 @@ test('a session with no laps or GPS opens whole against time, and its gap stays 
 });
 
 test('the g-g diagram is the right way up for a logger mounted sideways', async () => {
-  const { laps, compare } = await opened(ovalLog([[]]));
-  const [lateral, longitudinal] = gripOf((await compare(laps[0])).aligned[0].fixes);
-  const backwards = { x: longitudinal.x, y: longitudinal.y.map((g) => -g) };
-  const [across, up] = orient([backwards, lateral], [lateral, longitudinal]);
+  const { laps, reader } = await opened(ovalLog([[]], { columns: SIDEWAYS }));
+  const [across, up] = (await readGrip(reader, laps[0])).grip;
   // Braking at 8 m/s², then turning left at 20 m/s on a radius of 50 m.
   expect([valueAt(up, 7000), valueAt(across, 12_000)]).toEqual(Array(2).fill(expect.closeTo(-8 / 9.81, 1)));
+});
+
+test('the g-g diagram comes from GPS where the accelerometer does not follow the car', async () => {
+  const { laps, reader, compare } = await opened(
+    ovalLog([[]], { columns: { ...SIDEWAYS, '"AccelY"|"m/s2"': () => 1 } }),
+  );
+  const { source, grip } = await readGrip(reader, laps[0], (await compare(laps[0])).aligned[0].fixes);
+  const g = expect.closeTo(-8 / 9.81, 1);
+  expect([source, valueAt(grip[1], 7000), valueAt(grip[0], 12_000)]).toEqual(['gps', g, g]);
+});
+
+test("another maker's lateral g is not drawn over an axis that may point anywhere", async () => {
+  const mine = await opened(ovalLog([[]], { columns: SIDEWAYS }));
+  const theirs = await opened(ovalLog([[]], { columns: { '"LatAcc"|"g"': () => 1 } }), mine);
+  const [, strip] = await stripsFor(mine.reader, await mine.compare(mine.laps[0], theirs.laps[0]), 'AccelY');
+  expect(strip.lines.map(Boolean)).toEqual([true, false]);
 });
 
 test('a lap is held against the best until a reference is picked by hand', async () => {

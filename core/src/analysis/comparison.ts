@@ -1,13 +1,17 @@
-import { minBy, range } from 'es-toolkit';
-import type { Channel } from '../channels/channel.ts';
+import { isEqual, minBy } from 'es-toolkit';
+import { isCalled, type Channel } from '../channels/channel.ts';
 import { findChannel } from '../channels/findChannel.ts';
+import { quantityOf } from '../channels/meanings.ts';
 import type { SampleReader } from '../sessions/session.ts';
-import { readFixes } from '../timing/fixes/fixReader.ts';
+import type { Fix } from '../timing/fixes/fix.ts';
+import { createFixReader, gpsBlocks } from '../timing/fixes/fixReader.ts';
 import { courseOf, isClean, scoredMs, type Lap } from '../timing/laps/lap.ts';
 
 import { alignLap, readDrivenLap, type AlignedLap, type DrivenLap } from './alignment.ts';
 import { drivenLineOf, type DrivenLine } from './chart/drivenLine.ts';
 import { cornersOn, cornerMapOf, type Corner, type CornerMap } from './debrief/corners.ts';
+import { isLong, outlining, readReduced, sampling, type Reduction } from './longStretch.ts';
+import { spliced } from './series.ts';
 import { elapsedIn, isSameStretch, readSignals, type SessionLap, type Signal, type Stretch } from './stretch.ts';
 
 export const MOST_COMPARED = 4;
@@ -62,20 +66,59 @@ async function modelLap(reader: SampleReader, reference: DrivenLap, read: Driven
 }
 
 export async function wholeSession(reader: SampleReader, whole: Stretch): Promise<Comparison> {
-  const log = await readFixes(reader, whole.sessionId);
-  const fixes = range(0, log.length, Math.ceil(log.length / MOST_MAPPED_FIXES) || 1).map((index) => log.at(index));
+  const stepMs = whole.timeMs / MOST_MAPPED_FIXES;
+  const fixes: Pick<Fix, 'tMs' | 'lat' | 'lon'>[] = [];
+  const { add } = createFixReader(({ tMs, lat, lon }) => {
+    if (tMs - (fixes.at(-1)?.tMs ?? -Infinity) >= stepMs) fixes.push({ tMs, lat, lon });
+  });
+  for await (const block of gpsBlocks(reader, whole.sessionId)) add(block);
   const lines = fixes.length > 1 ? [drivenLineOf(fixes, ({ tMs }) => elapsedIn(whole, tMs))] : [];
   return { stretches: [whole], aligned: [], corners: [], lines };
 }
 
-/** `wanted` are channels of the first stretch. Another source's `GPS_Speed` stands for its `Speed`. */
-export async function readOverlays(reader: SampleReader, stretches: Stretch[], wanted: Channel[]): Promise<Overlay[]> {
+const overlayOf = (signal: Signal): Overlay => ({ channel: signal.channel, signals: [signal] });
+
+/** Another source's `GPS_Speed` stands for `Speed`. Its `LatAcc` stands for `AccelY` only on the user's word. */
+function counterpartOf(channel: Channel, among: readonly Channel[], beside: readonly Channel[]) {
+  const found = findChannel(among, channel, beside)?.channel;
+  const mayPointElsewhere = quantityOf(channel) === 'acceleration' && !channel.meaning && !found?.meaning;
+  return found && (!mayPointElsewhere || isCalled(found, channel.name)) ? found : undefined;
+}
+
+/** `wanted` are channels of the first stretch. A long session is sampled: draw it from `readOutlines`. */
+export async function readOverlays(
+  reader: SampleReader,
+  stretches: Stretch[],
+  wanted: Channel[],
+  signal?: AbortSignal,
+): Promise<Overlay[]> {
+  if (wanted.length > 0 && isLong(stretches[0], wanted)) {
+    return (await readReduced(reader, stretches[0], wanted, { reducer: sampling, signal })).map(overlayOf);
+  }
   const lists = await Promise.all(stretches.map(({ sessionId }) => reader.channels(sessionId)));
   const read = await Promise.all(
     stretches.map((stretch, slot) => {
-      const names = wanted.map((channel) => findChannel(lists[slot], channel, lists[0])?.channel.name);
+      const names = wanted.map((channel) => counterpartOf(channel, lists[slot], lists[0])?.name);
       return readSignals(reader, stretch, names);
     }),
   );
   return wanted.map((channel, index) => ({ channel, signals: read.map((signals) => signals[index]) }));
+}
+
+/** A long session, or a part of it, with every spike and gap but no more points than can be drawn. */
+export async function readOutlines(
+  reader: SampleReader,
+  whole: Stretch,
+  wanted: Channel[],
+  options?: Omit<Reduction, 'reducer'>,
+) {
+  return (await readReduced(reader, whole, wanted, { ...options, reducer: outlining })).map(overlayOf);
+}
+
+export function withDetail(outlines: Overlay[], details: Overlay[]): Overlay[] {
+  return outlines.map((outline) => {
+    const { channel } = outline;
+    const detail = details.find((each) => isEqual(each.channel, channel))?.signals[0];
+    return detail ? overlayOf({ channel, ...spliced(outline.signals[0]!, detail) }) : outline;
+  });
 }

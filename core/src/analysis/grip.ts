@@ -1,8 +1,14 @@
-import { mean, sumBy } from 'es-toolkit';
+import type { Channel } from '../channels/channel.ts';
+import { gpsColumnsOf } from '../channels/gps.ts';
+import { forEachSample } from '../channels/sample.ts';
 import { G_MPS2 } from '../channels/units.ts';
+import type { SampleReader } from '../sessions/session.ts';
 import { referenceLapOf, valueAlong } from '../timing/delta/referenceLap.ts';
 import type { Fix } from '../timing/fixes/fix.ts';
+import { readOverlays } from './comparison.ts';
+import { axesOf, createMountingFinder, gAlong, statedMounting, type Direction } from './mounting.ts';
 import { valueAt, type Series } from './series.ts';
+import type { Stretch } from './stretch.ts';
 
 /** Both against milliseconds into the lap. Turning right and speeding up are positive. */
 type Grip = readonly [lateral: Series, longitudinal: Series];
@@ -22,18 +28,44 @@ export function gripOf(fixes: readonly Fix[]): Grip {
   ];
 }
 
-function covariance(sensor: Series, { x, y }: Series) {
-  const pairs = Array.from(x, (atMs, index) => [valueAt(sensor, atMs), y[index]]).filter(
-    ([a, b]) => !Number.isNaN(a + b),
-  );
-  const centre = mean(pairs.map(([a]) => a));
-  return sumBy(pairs, ([a, b]) => (a - centre) * b);
+/** A lap alone may be too short to tell how the logger is mounted. */
+const AROUND_MS = 60_000;
+
+async function findMounting(reader: SampleReader, { sessionId, startMs, endMs }: Stretch, channels: Channel[]) {
+  const axes = axesOf(channels);
+  const finder = createMountingFinder(axes);
+  const names = [...gpsNamesOf(channels), ...axes.map(({ channel }) => channel.name)];
+  for await (const block of reader.blocks(sessionId, { fromMs: startMs - AROUND_MS, toMs: endMs + AROUND_MS }, names)) {
+    forEachSample(block, finder.take);
+    if (finder.hasPlenty()) break;
+  }
+  const finding = finder.finding();
+  return finding.phase === 'found' ? finding.mounting : undefined;
 }
 
-/** A logger may be mounted any way round, so the GPS tells which of its axes is which. */
-export function orient([first, second]: Grip, [lateral, longitudinal]: Grip): Grip {
-  const isSwapped = Math.abs(covariance(second, lateral)) > Math.abs(covariance(first, lateral));
-  const facing = (sensor: Series, like: Series) =>
-    covariance(sensor, like) < 0 ? { x: sensor.x, y: sensor.y.map((g) => -g) } : sensor;
-  return [facing(isSwapped ? second : first, lateral), facing(isSwapped ? first : second, longitudinal)];
+function gpsNamesOf(channels: Channel[]) {
+  const { latitude, longitude, speed, quality } = gpsColumnsOf(channels);
+  return [latitude, longitude, speed, quality].flatMap((column) => channels[column]?.name ?? []);
+}
+
+async function readSensedGrip(reader: SampleReader, stretch: Stretch): Promise<Grip | undefined> {
+  const channels = await reader.channels(stretch.sessionId);
+  const axes = axesOf(channels);
+  const mounting = axes.length > 0 && (statedMounting(axes) ?? (await findMounting(reader, stretch, channels)));
+  if (!mounting) return undefined;
+  const wanted = axes.map(({ channel }) => channel);
+  const signals = (await readOverlays(reader, [stretch], wanted)).map((overlay) => overlay.signals[0]!);
+  const { x } = signals[mounting[0].weights.findIndex(Boolean)];
+  const along = (direction: Direction) => ({
+    x,
+    y: x.map((atMs) => gAlong(direction, axes, (axis) => valueAt(signals[axis], atMs))),
+  });
+  return [along(mounting[0]), along(mounting[1])];
+}
+
+/** From the accelerometer where its axes are known, or else from a lap's `fixes`. Undefined with neither. */
+export async function readGrip(reader: SampleReader, stretch: Stretch, fixes?: readonly Fix[]) {
+  const sensed = await readSensedGrip(reader, stretch);
+  if (sensed) return { source: 'sensor' as const, grip: sensed };
+  return fixes && { source: 'gps' as const, grip: gripOf(fixes) };
 }

@@ -1,8 +1,9 @@
 import type { Alarm } from '../alarms/alarm.ts';
 import type { SampleReader } from '../sessions/session.ts';
 import { lapWord, type Lap } from '../timing/laps/lap.ts';
+import { inPieces } from './longStretch.ts';
 import { brokenAtGaps } from './series.ts';
-import { summaryOf } from './spread.ts';
+import { createSummary } from './spread.ts';
 import type { Stretch } from './stretch.ts';
 
 export interface HealthRow {
@@ -39,6 +40,9 @@ export async function readHealth(
   { fromMs, toMs }: HealthRow,
   names: string[],
 ) {
-  const traces = await reader.traces(sessionId, names, { fromMs, toMs });
-  return new Map(traces.map((trace) => [trace.channel.name, summaryOf(brokenAtGaps(trace))]));
+  const summaries = new Map(names.map((name) => [name, createSummary()]));
+  for await (const pieces of inPieces(reader, sessionId, names, { fromMs, toMs })) {
+    for (const piece of pieces) summaries.get(piece.channel.name)!.add(brokenAtGaps(piece));
+  }
+  return new Map([...summaries].map(([name, { figures }]) => [name, figures()]));
 }

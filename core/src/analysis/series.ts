@@ -1,4 +1,5 @@
 import { median, range } from 'es-toolkit';
+import { concat } from '../channels/blocks.ts';
 import type { Trace } from '../channels/sample.ts';
 import type { Range } from '../channels/scale.ts';
 
@@ -47,6 +48,15 @@ export function cut(series: Series, { from, to }: Range): Series {
   return { x: between(from, series.x, to), y: between(valueAt(series, from), series.y, valueAt(series, to)) };
 }
 
+/** The series, with `detail` in place of the part that it covers. */
+export function spliced(series: Series, detail: Series): Series {
+  if (detail.x.length === 0) return series;
+  const [first, end] = [detail.x[0], detail.x[detail.x.length - 1]].map((at) => countBelow(series.x, at));
+  const along = (axis: keyof Series) =>
+    concat([series[axis].subarray(0, first), detail[axis], series[axis].subarray(end)]);
+  return { x: along('x'), y: along('y') };
+}
+
 /** The lowest and highest value. With none, `from` is above `to`. */
 export function extentOf(...lists: ArrayLike<number>[]): Range {
   let from = Infinity;
@@ -66,9 +76,12 @@ export function usualStep(sorted: Float64Array): number {
   return median(ends.map((index) => sorted[index] - sorted[index - 1]));
 }
 
+/** A longer silence than this is a gap. */
+export const longestStepOf = (tMs: Float64Array) => Math.max(SHORTEST_GAP_MS, GAP_PERIODS * usualStep(tMs) || 0);
+
 /** A trace against time, broken wherever the channel fell silent. */
 export function brokenAtGaps({ tMs, values }: Pick<Trace, 'tMs' | 'values'>): Series {
-  const longestStepMs = Math.max(SHORTEST_GAP_MS, GAP_PERIODS * usualStep(tMs));
+  const longestStepMs = longestStepOf(tMs);
   const starts = [0];
   for (let index = 1; index < tMs.length; index++) if (tMs[index] - tMs[index - 1] > longestStepMs) starts.push(index);
   const x = new Float64Array(tMs.length + starts.length - 1);

@@ -14,16 +14,22 @@ function forEachHeld({ x, y }: Series, visit: (value: number, heldMs: number) =>
   }
 }
 
-/** Of a series against time. The mean is weighted by time. None is finite where there are no values. */
-export function summaryOf(series: Series) {
-  let area = 0;
-  let totalMs = 0;
-  forEachHeld(series, (value, heldMs) => {
+/** Takes a series against time in pieces. The mean is weighted by time. No figure is finite where there are no values. */
+export function createSummary() {
+  let [min, max, area, totalMs] = [Infinity, -Infinity, 0, 0];
+  function note(value: number, heldMs: number) {
+    if (value < min) min = value;
+    if (value > max) max = value;
     area += value * heldMs;
     totalMs += heldMs;
-  });
-  const { from, to } = extentOf(series.y);
-  return { min: from, mean: area / totalMs, max: to };
+  }
+  return { add: (piece: Series) => forEachHeld(piece, note), figures: () => ({ min, mean: area / totalMs, max }) };
+}
+
+export function summaryOf(series: Series) {
+  const summary = createSummary();
+  summary.add(series);
+  return summary.figures();
 }
 
 export interface Histogram {

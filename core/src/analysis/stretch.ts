@@ -17,6 +17,7 @@ export interface Stretch {
   endMs: number;
   /** How long it truly took, since a logger's clock may run slow. */
   timeMs: number;
+  isWhole?: true;
 }
 
 export type SessionLap = Lap & Stretch;
@@ -28,7 +29,7 @@ export interface Signal extends Series {
 
 export function wholeOf({ id, startMs, endMs }: Pick<Session, 'id' | 'startMs' | 'endMs'>): Stretch {
   const timeMs = Math.max(1, endMs - startMs);
-  return { sessionId: id, startMs, endMs: startMs + timeMs, timeMs };
+  return { sessionId: id, startMs, endMs: startMs + timeMs, timeMs, isWhole: true };
 }
 
 export const isSameStretch = (a: Stretch, b: Stretch | undefined) =>

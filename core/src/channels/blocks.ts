@@ -79,7 +79,7 @@ export async function tracesOf(
   return parts.map(({ channel, tMs, values }) => ({ channel, tMs: concat(tMs), values: concat(values) }));
 }
 
-function concat(parts: readonly Float64Array[]) {
+export function concat(parts: readonly Float64Array[]) {
   const whole = new Float64Array(sumBy(parts, ({ length }) => length));
   let at = 0;
   for (const part of parts) {

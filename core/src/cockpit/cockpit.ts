@@ -69,7 +69,7 @@ export async function startCockpit(
 
   // Each reads what those before it have made of the same sample: an alarm may watch a math channel or the fuel range,
   // and the pit wall is told of the delta and the alarms.
-  const followers = [math, engine, timingBoard, raceBoard, alarms, dash, setup, uplinks];
+  const followers = [math, engine, timingBoard, raceBoard, alarms, dash.peaks, dash.grip, setup, uplinks];
   const stopFollowing = followInOrder({ faults, feed, recorder }, followers);
 
   handOverTrack({ clock, faults, readings, connection, timing });

@@ -1,4 +1,5 @@
 import { sortBy } from 'es-toolkit';
+import { axesOf } from '../analysis/mounting.ts';
 import type { Channel } from '../channels/channel.ts';
 import type { UnitChoice } from '../channels/display.ts';
 import { channelThatMeans, meaningOf, type Meaning } from '../channels/meanings.ts';
@@ -43,8 +44,10 @@ export function shiftLightsOn(...car: Car): Binding | undefined {
 }
 
 export function ggCircleOn(...[channels, choice]: Car): Binding | undefined {
-  const [lateral, lengthwise] = [onMeaning('lateralG', channels, choice), channelThatMeans(channels, 'longitudinalG')];
-  return lateral && lengthwise && { ...lateral, secondChannel: lengthwise.name, min: -1.5, max: 1.5 };
+  const [first, second] = axesOf(channels);
+  if (!first) return undefined;
+  const max = 1.5 / first.gPerUnit;
+  return { ...onChannel(first.channel, choice), secondChannel: second.channel.name, min: -max, max };
 }
 
 export function thermalOn(subject: 'tyres' | 'brakes', ...[channels, choice]: Car): Binding | undefined {

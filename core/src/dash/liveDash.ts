@@ -8,6 +8,7 @@ import { unitsPreference } from '../channels/display.ts';
 import { defineCarSetting } from '../database/preferences.ts';
 import type { Connection } from '../logger/connection.ts';
 import { callLaps, type LapCallNeeds } from './lapCalls.ts';
+import { createLiveGrip } from './liveGrip.ts';
 import { createPeaks, type PeakNeeds } from './peaks.ts';
 import { isReadyMadeId, readyMadeScreens, type ReadyMadeId } from './readyMade.ts';
 import { MOST_SCREENS, pagePreference, screensPreference } from './screens.ts';
@@ -30,6 +31,7 @@ interface Needs extends LapCallNeeds, PeakNeeds {
 export function createLiveDash(needs: Needs) {
   const { faults, connection, readings, preferences } = needs;
   const peaks = createPeaks(needs);
+  const grip = createLiveGrip(needs);
 
   const screensFor = (id: ReadyMadeId) =>
     readyMadeScreens(id, readings.measured.get(), preferences.get(unitsPreference));
@@ -92,5 +94,5 @@ export function createLiveDash(needs: Needs) {
     rules: rulesFor([id]),
     isReadyMade: true,
   });
-  return { peaks, turnPage, store, add, readyMade, take: peaks.take, onSession: peaks.onSession };
+  return { peaks, grip, turnPage, store, add, readyMade };
 }

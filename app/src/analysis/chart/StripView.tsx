@@ -35,7 +35,12 @@ function useScale(strip: Strip): Range {
   return useMemo(() => ({ from, to }), [from, to]);
 }
 
-export const StripView = memo(function StripView({ strip, width, height: outerHeight }: Omit<StripProps, 'up'>) {
+interface StripViewProps extends Omit<StripProps, 'up'> {
+  /** The strip that values are read from, since the one drawn may be only an outline. */
+  atCursor: Strip;
+}
+
+export const StripView = memo(function StripView({ strip, atCursor, width, height: outerHeight }: StripViewProps) {
   const theme = useTheme();
   const [title, onTitleLayout] = useSize();
   const plot = { strip, width, height: outerHeight - HEADER - FOOT, up: useScale(strip) };
@@ -56,7 +61,7 @@ export const StripView = memo(function StripView({ strip, width, height: outerHe
         </Text>
       </Row>
       <PannedLines {...plot} />
-      <Readout {...plot} leftmost={2 * space.m + (title?.width ?? 0)} />
+      <Readout {...plot} strip={atCursor} leftmost={2 * space.m + (title?.width ?? 0)} />
     </View>
   );
 });

@@ -13,7 +13,7 @@ import { StripView } from './StripView';
 const LOWEST_STRIP = 68;
 
 /** Channels stacked on one axis under one cursor. They share the height, and scroll once there are too many. */
-export function Strips({ strips }: { strips: Strip[] }) {
+export function Strips({ strips, atCursor }: { strips: Strip[]; atCursor: Strip[] }) {
   const { corners } = useScene().comparison;
   const [size, onLayout] = useSize();
   const width = size ? Math.floor(size.width - GUTTER - space.l) : 1;
@@ -29,7 +29,7 @@ export function Strips({ strips }: { strips: Strip[] }) {
             <CornerShades width={width} />
             <CursorLine width={width} />
             {strips.map((strip, index) => (
-              <StripView key={index} strip={strip} width={width} height={heightOf(strip)} />
+              <StripView key={index} strip={strip} atCursor={atCursor[index]} width={width} height={heightOf(strip)} />
             ))}
             <Surface width={width} />
           </View>

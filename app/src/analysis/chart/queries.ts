@@ -1,6 +1,7 @@
 import { compareLaps, readOverlays, wholeSession, type Comparison } from '@rtd/core/analysis/comparison';
 import { cornerMapsPreference, withCornerMap } from '@rtd/core/analysis/debrief/corners';
 import { debriefOf } from '@rtd/core/analysis/debrief/debrief';
+import { readGrip } from '@rtd/core/analysis/grip';
 import type { SessionLap, Stretch } from '@rtd/core/analysis/stretch';
 import type { Channel } from '@rtd/core/channels/channel';
 import { mathChannelsPreference } from '@rtd/core/math/mathChannel';
@@ -11,7 +12,7 @@ import { useStored, writesToSession } from '../../state/stored';
 import { useScene } from './scene';
 
 /** Samples never change, and are too many to compare with those of the last result. */
-const OF_SAMPLES = { staleTime: Infinity, structuralSharing: false } as const;
+export const OF_SAMPLES = { staleTime: Infinity, structuralSharing: false } as const;
 
 export function useSessionChannels(reader: SampleReader, sessionId: string) {
   const [math] = usePreference(mathChannelsPreference);
@@ -66,11 +67,25 @@ export function useDebrief(reader: SampleReader, comparison: Comparison, bestPas
 /** These channels of every lap compared. While others load, it gives the last ones, with their own comparison. */
 export function useOverlays(wanted: Channel[]) {
   const { reader, comparison } = useScene();
-  const [math] = usePreference(mathChannelsPreference);
   return useStored({
     ...OF_SAMPLES,
-    queryKey: ['overlays', comparison.stretches, wanted, math],
-    read: async () => ({ comparison, overlays: await readOverlays(reader, comparison.stretches, wanted) }),
+    queryKey: ['overlays', comparison.stretches, wanted],
+    read: async (_storage, { signal }) => ({
+      comparison,
+      overlays: await readOverlays(reader, comparison.stretches, wanted, signal),
+    }),
+    placeholderData: keepPreviousData,
+  });
+}
+
+/** Each compared lap's lateral and longitudinal g, where they are known. */
+export function useGrip() {
+  const { reader, comparison, channels } = useScene();
+  const { stretches, aligned } = comparison;
+  return useStored({
+    ...OF_SAMPLES,
+    queryKey: ['grip', stretches, channels],
+    read: () => Promise.all(stretches.map((stretch, slot) => readGrip(reader, stretch, aligned[slot]?.fixes))),
     placeholderData: keepPreviousData,
   });
 }

@@ -3,13 +3,11 @@ import { shownSeriesOf } from '@rtd/core/analysis/chart/strips';
 import { leftOf, topOf, type Frame } from '@rtd/core/analysis/chart/thinning';
 import { histogramChannel, scatterAcross, scatterUp } from '@rtd/core/analysis/choices';
 import type { Overlay } from '@rtd/core/analysis/comparison';
-import { gripOf, orient } from '@rtd/core/analysis/grip';
+import { axesOf } from '@rtd/core/analysis/mounting';
 import { extentOf, type Series } from '@rtd/core/analysis/series';
 import { histogramOf } from '@rtd/core/analysis/spread';
 import type { Channel } from '@rtd/core/channels/channel';
 import { displayOf } from '@rtd/core/channels/display';
-import { labelOf } from '@rtd/core/channels/labels';
-import { channelThatMeans } from '@rtd/core/channels/meanings';
 import { formatNumber } from '@rtd/core/channels/numbers';
 import { padded, ticksOf } from '@rtd/core/channels/scale';
 import { compact } from 'es-toolkit';
@@ -26,7 +24,7 @@ import { Text } from '../../ui/Text';
 import { useTheme } from '../../ui/theme';
 import { space } from '../../ui/tokens';
 import { useChannelChoice } from '../chart/ChannelChoice';
-import { useOverlays } from '../chart/queries';
+import { useGrip, useOverlays } from '../chart/queries';
 import { useScene } from '../chart/scene';
 import { useSlotTones } from '../chart/slots';
 
@@ -151,40 +149,31 @@ function ScatterPanel() {
 }
 
 function GripPanel() {
-  const { channels, comparison } = useScene();
-  const sensors = compact([channelThatMeans(channels, 'lateralG'), channelThatMeans(channels, 'longitudinalG')]);
-  const isMeasured = sensors.length === 2;
-  const pairsOf = usePairs();
-  const { aligned } = comparison;
-  function pairsFrom(overlays: Overlay[]): Pairs {
-    const byGps = aligned.map(({ fixes }) => gripOf(fixes));
-    return isMeasured
-      ? pairsOf(overlays).map((pair, slot) => (pair && byGps[slot] ? orient(pair, byGps[slot]) : pair))
-      : byGps;
-  }
-  const axes = aligned.length
-    ? 'Braking is down'
-    : sensors
-        .map(({ name }) => labelOf(name))
-        .reverse()
-        .join(' against ');
+  const query = useGrip();
+  const sources = compact(query.data ?? []).map(({ source }) => source);
+  const from = sources.includes('gps') ? (sources.includes('sensor') ? 'Partly from GPS. ' : 'From GPS. ') : '';
   return (
     <Panel
       title="g-g"
-      aside={<Text kind="small">{isMeasured ? axes : 'From GPS. Braking is down'}</Text>}
+      aside={sources.length > 0 && <Text kind="small">{`${from}Braking is down`}</Text>}
       style={styles.panel}
     >
-      <Loaded query={useOverlays(sensors)} what="the g-g diagram">
-        {({ overlays }) => <GripCircle pairs={pairsFrom(overlays)} />}
+      <Loaded query={query} what="the g-g diagram">
+        {(laps) => <GripCircle pairs={laps.map((lap) => lap?.grip ?? null)} />}
       </Loaded>
     </Panel>
   );
 }
 
+const UNKNOWN_AXES =
+  'GPS does not show which way the accelerometer points. Say which channel is lateral and which longitudinal, in Channels.';
+
 function GripCircle({ pairs }: { pairs: Pairs }) {
   const { line } = useTheme();
   const { from, to } = extentOf(...compact(pairs).flatMap((pair) => pair.map(({ y }) => y)));
-  if (from > to) return <Text tone="muted">This needs an accelerometer, or laps with GPS.</Text>;
+  const hasSensor = axesOf(useScene().channels).length > 0;
+  if (from > to)
+    return <Text tone="muted">{hasSensor ? UNKNOWN_AXES : 'This needs an accelerometer, or laps with GPS.'}</Text>;
   const reach = 1.05 * Math.max(-from, to, 1);
   const scale = { from: -reach, to: reach };
   const rings = ticksOf({ from: 0, to: reach }, 4).values;

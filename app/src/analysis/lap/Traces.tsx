@@ -22,7 +22,7 @@ import { Row } from '../../ui/stacks';
 import { space } from '../../ui/tokens';
 import { ChannelsSheet, useChannelChoice } from '../chart/ChannelChoice';
 import { zoomAtCursor } from '../chart/input';
-import { useOverlays } from '../chart/queries';
+import { useDetailed, useExactAtCursor, useOutlines, type Overlaid } from '../chart/longSession';
 import { useViewport, useIsPlaying, useScene } from '../chart/scene';
 import { Strips } from '../chart/Strips';
 
@@ -44,18 +44,25 @@ export function Traces() {
   const { chosen } = useStripChoice();
   return (
     <Panel fill gap={0} style={{ padding: 0, overflow: 'hidden' }}>
-      <Loaded query={useOverlays(chosen)} what="traces">
+      <Loaded query={useOutlines(chosen)} what="traces">
         {(loaded) => <LoadedTraces {...loaded} />}
       </Loaded>
     </Panel>
   );
 }
 
-function LoadedTraces({ comparison, overlays }: { comparison: Comparison; overlays: Overlay[] }) {
+function useStrips(comparison: Comparison, overlays: Overlay[] | undefined) {
   const { kind } = useScene().axis;
   const units = useUnits();
-  const strips = useMemo(() => stripsOf(comparison, overlays, kind, units), [comparison, overlays, kind, units]);
-  return <Strips strips={strips} />;
+  return useMemo(() => overlays && stripsOf(comparison, overlays, kind, units), [comparison, overlays, kind, units]);
+}
+
+function LoadedTraces(loaded: Overlaid) {
+  const { comparison, overlays } = loaded;
+  const exact = useExactAtCursor(loaded);
+  const strips = useStrips(comparison, useDetailed(loaded))!;
+  const atCursor = useStrips(comparison, exact === overlays ? undefined : exact);
+  return <Strips strips={strips} atCursor={atCursor ?? strips} />;
 }
 
 export function TraceTools() {

@@ -8,6 +8,7 @@ import { useUnits } from '../../state/preferences';
 import { SegmentBar } from '../../ui/SegmentBar';
 import { Row, Stack } from '../../ui/stacks';
 import { Text } from '../../ui/Text';
+import { useExactAtCursor, type Overlaid } from '../chart/longSession';
 import { useOverlays } from '../chart/queries';
 import { useAtCursor, useScene } from '../chart/scene';
 
@@ -20,17 +21,21 @@ export function Gauges() {
   const { data } = useOverlays(
     MEANINGS.flatMap((meaning) => channelThatMeans(channels, meaning) ?? []).slice(0, MOST_GAUGES),
   );
-  return (
-    <Row gap="m">
-      {data?.overlays.map(({ channel, signals: [own] }) => own && <Gauge key={channel.name} signal={own} />)}
-    </Row>
+  return <Row gap="m">{data && <LoadedGauges {...data} />}</Row>;
+}
+
+function LoadedGauges(loaded: Overlaid) {
+  const exact = useExactAtCursor(loaded);
+  return loaded.overlays.map(
+    ({ channel, signals: [own] }, index) =>
+      own && <Gauge key={channel.name} signal={own} exact={exact[index].signals[0]!} />,
   );
 }
 
-function Gauge({ signal }: { signal: Signal }) {
+function Gauge({ signal, exact }: { signal: Signal; exact: Signal }) {
   const { format, units } = displayOf(signal.channel, useUnits());
   const { from, to } = useMemo(() => extentOf([0], signal.y), [signal]);
-  const value = useAtCursor(useScene().playhead, (elapsedMs) => valueAt(signal, elapsedMs));
+  const value = useAtCursor(useScene().playhead, (elapsedMs) => valueAt(exact, elapsedMs));
   const label = labelOf(signal.channel.name);
   return (
     <Stack role="group" aria-label={`${label} gauge`} gap={0} fill>

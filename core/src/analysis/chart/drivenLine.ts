@@ -1,6 +1,5 @@
 import { clamp, range, uniqBy } from 'es-toolkit';
 import { sizeOf, type Range } from '../../channels/scale.ts';
-import type { Fix } from '../../timing/fixes/fix.ts';
 import type { LatLon } from '../../tracks/geo.ts';
 import { brokenAtGaps, extentOf, valueAt, type Series } from '../series.ts';
 
@@ -13,7 +12,7 @@ const TREND_MS = 2000;
 /** Where the car was, against milliseconds into its stretch. */
 export type DrivenLine = Record<keyof LatLon, Series>;
 
-export function drivenLineOf(fixes: readonly Fix[], elapsedOf: (fix: Fix) => number): DrivenLine {
+export function drivenLineOf<T extends LatLon>(fixes: readonly T[], elapsedOf: (fix: T) => number): DrivenLine {
   const tMs = Float64Array.from(fixes, elapsedOf);
   const along = (axis: keyof LatLon) => brokenAtGaps({ tMs, values: Float64Array.from(fixes, (fix) => fix[axis]) });
   return { lat: along('lat'), lon: along('lon') };

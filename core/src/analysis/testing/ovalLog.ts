@@ -13,7 +13,10 @@ function driving(alongM, bendM, { brakesEarlyM = 0, apexMps = 20, powerLateM = 0
   const gain = Math.max(0, 2 * BRAKING_MPS2 * (slowFromM - alongM), 2 * POWER_MPS2 * (alongM - slowToM));
   const mps = Math.min(TOP_MPS, Math.sqrt(apexMps ** 2 + gain));
   const isBraking = alongM < slowFromM && mps < TOP_MPS;
-  return { mps, brake: isBraking ? 60 : 0, throttle: isBraking ? 0 : gain ? 100 : 30 };
+  const forwardMps2 = isBraking ? -BRAKING_MPS2 : gain && mps < TOP_MPS ? POWER_MPS2 : 0;
+  const isTurning = alongM > STRAIGHT_M / 2 && alongM < STRAIGHT_M / 2 + bendM;
+  const leftMps2 = isTurning ? (Math.PI * mps ** 2) / bendM : 0;
+  return { mps, forwardMps2, leftMps2, brake: isBraking ? 60 : 0, throttle: isBraking ? 0 : gain ? 100 : 30 };
 }
 
 function placeOnOval(half, alongM, radiusM) {
@@ -27,6 +30,13 @@ const COLUMNS = {
   '"Speed"|"kph"': ({ mps }) => (mps * 3.6).toFixed(2),
   '"Brake"|"bar"': ({ brake }) => brake,
   '"TPS"|"%"': ({ throttle }) => throttle,
+};
+
+/** A logger whose X axis points left, and whose Y axis points back. */
+export const SIDEWAYS = {
+  '"Speed"|"kph"': COLUMNS['"Speed"|"kph"'],
+  '"AccelX"|"m/s2"': ({ leftMps2 }) => leftMps2.toFixed(2),
+  '"AccelY"|"m/s2"': ({ forwardMps2 }) => -forwardMps2,
 };
 
 /** A noiseless RaceCapture log. Each lap is the styles of its two corners. */

@@ -1,38 +1,54 @@
 import { formatNumber } from '@rtd/core/channels/numbers';
+import { convert } from '@rtd/core/channels/units';
 import { ggCircleOn } from '@rtd/core/dash/bindings';
+import type { Gauge } from '@rtd/core/dash/screens';
 import { useCallback } from 'react';
 import { View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import Svg, { Circle, G, Path } from 'react-native-svg';
 import { ChannelSelect } from '../../../channels/ChannelSelect';
 import { useEveryFrame, useHeld } from '../../../instruments/drawing';
-import { useMeter } from '../../../instruments/meter';
-import { Caption, useTileMetrics } from '../../../instruments/Tile';
+import { Caption, Remark, useTileMetrics } from '../../../instruments/Tile';
+import { useCockpit } from '../../../state/contexts';
 import { useTheme } from '../../../ui/theme';
 import type { FaceProps, GaugeKind, OptionsProps } from './kind';
 
 const RINGS = [1 / 3, 2 / 3, 1];
 
+const DOUBTS = { tooEarly: 'Drive a few corners to find the axes', noFit: 'The sensor does not follow the car' };
+
+/** Reads g to the right (0) or forward (1). */
+function useG(gauge: Gauge) {
+  const { grip } = useCockpit().dash;
+  return useCallback((direction: 0 | 1) => grip.read(gauge, direction), [grip, gauge]);
+}
+
 /** How far out the dot is along one axis. It stops at the outer ring. */
-function useOffset(read: () => number, readOther: () => number, fullG: number, radius: number) {
+function useOffset(gauge: Gauge, direction: 0 | 1, fullG: number, radius: number) {
+  const read = useG(gauge);
   return useEveryFrame(
     useCallback(
-      () => Math.round((read() / Math.max(fullG, Math.hypot(read(), readOther()))) * radius),
-      [read, readOther, fullG, radius],
+      () => Math.round((read(direction) / Math.max(fullG, Math.hypot(read(0), read(1)))) * radius),
+      [read, direction, fullG, radius],
     ),
   );
 }
 
-function Face({ gauge, meter: lateral, size }: FaceProps) {
+function Face(props: FaceProps) {
+  const [{ gauge }, { grip }] = [props, useCockpit().dash];
+  const phase = useHeld(useCallback(() => grip.phaseOf(gauge), [grip, gauge]));
+  return phase === 'found' ? <Rings {...props} /> : <Remark>{DOUBTS[phase]}</Remark>;
+}
+
+function Rings({ gauge, meter: { min, max, channel }, size }: FaceProps) {
   const theme = useTheme();
   const { side, edge, line } = useTileMetrics();
-  const lengthwise = useMeter(gauge.secondChannel ?? '');
-  const fullG = Math.max(-lateral.min, lateral.max);
+  const fullG = convert(Math.max(-min, max), channel.units, 'g');
   const height = size.height - 2 * edge - line;
   const radius = Math.max(1, Math.min(size.width - 2 * side, height) * 0.46);
   const centre = { cx: size.width / 2, cy: edge + line + height / 2 };
-  const x = useOffset(lateral.read, lengthwise.read, fullG, radius);
-  const y = useOffset(lengthwise.read, lateral.read, fullG, radius);
+  const x = useOffset(gauge, 0, fullG, radius);
+  const y = useOffset(gauge, 1, fullG, radius);
   const move = useAnimatedStyle(() => ({
     opacity: Number.isNaN(x.get()) ? 0 : 1,
     transform: [{ translateX: x.get() || 0 }, { translateY: -y.get() || 0 }],
@@ -59,9 +75,9 @@ function Face({ gauge, meter: lateral, size }: FaceProps) {
   );
 }
 
-function Aside({ gauge, meter: { read } }: FaceProps) {
-  const readOther = useMeter(gauge.secondChannel ?? '').read;
-  const total = useHeld(useCallback(() => formatNumber(Math.hypot(read(), readOther()), 1), [read, readOther]));
+function Aside({ gauge }: FaceProps) {
+  const read = useG(gauge);
+  const total = useHeld(useCallback(() => formatNumber(Math.hypot(read(0), read(1)), 1), [read]));
   return <Caption size={16} tone="text">{`${total} g`}</Caption>;
 }
 
