@@ -1,4 +1,5 @@
 import { formatClock } from '@rtd/core/channels/numbers';
+import { withSign } from '@rtd/core/race/stops/accuracy';
 import Check from 'lucide-react-native/icons/check';
 import Maximize from 'lucide-react-native/icons/maximize-2';
 import X from 'lucide-react-native/icons/x';
@@ -36,7 +37,7 @@ function Timer({ stop, session }: RunningStopProps) {
           </Caption>
           <Row align="baseline">
             <Caption size={isRoomy ? 44 : 32} tone="text" style={styles.digits}>
-              {formatClock(laneMs)}
+              {withSign(stop.accuracy, formatClock(laneMs))}
             </Caption>
             {stop.targetMs !== null && (stop.confirmed || isRoomy) && (
               <Caption size={isRoomy ? 20 : 14}>

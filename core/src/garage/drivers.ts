@@ -31,8 +31,12 @@ export function driverNamed(preferences: Preferences, name: string): Driver {
 export const driverOrder = (preferences: Preferences): Driver[] =>
   compact(preferences.get(driverOrderPreference).map((id) => driverWithId(preferences, id)));
 
+/** Somebody who has been taken off the order gives up the seat to the first on it. */
+export const unlessDeleted = (driver: Driver | null, order: readonly Driver[]) =>
+  !driver || order.some(({ id }) => id === driver.id) ? driver : (order[0] ?? null);
+
 export const seatedDriver = (preferences: Preferences): Driver | null =>
-  driverWithId(preferences, preferences.get(seatedDriverPreference)) ?? null;
+  unlessDeleted(driverWithId(preferences, preferences.get(seatedDriverPreference)) ?? null, driverOrder(preferences));
 
 export async function setDriverOrder(preferences: Preferences, names: readonly string[]) {
   const order = driverOrder(preferences);

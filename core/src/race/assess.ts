@@ -6,6 +6,7 @@ import type { Lap } from '../timing/laps/lap.ts';
 import type { RaceEvents } from './events.ts';
 import { NO_SENSORS, type FuelLog } from './fuel/fuelLog.ts';
 import { fuelOutlook } from './fuel/outlook.ts';
+import { finishOf, raceStops } from './greenToFlag.ts';
 import { paceOf } from './pace.ts';
 import { NO_RACE, type RaceState } from './raceStatus.ts';
 import type { SessionRules } from './sessionRules.ts';
@@ -35,7 +36,12 @@ export function assessRace(
   const stintLimitMs = settings.stintLimitMin && settings.stintLimitMin * 60_000;
   const stop = drive && runningStop(drive.events.stops);
   const nextDriver = stop?.isDriverChosen ? driver : driverAfter(drivers, driver);
-  const crew = { drivers: drivers.map(({ name }) => name), stintLimitMs, nextDriver: nextDriver?.name ?? null };
+  const crew = {
+    drivers: drivers.map(({ name }) => name),
+    stintLimitMs,
+    stintWarningMs: Math.round(settings.stintWarningMin * 60_000),
+    nextDriver: nextDriver?.name ?? null,
+  };
   if (!drive) return { ...NO_RACE, ...crew };
 
   const { laps, events } = drive;
@@ -44,7 +50,8 @@ export function assessRace(
   const pace = paceOf(laps, stops);
   const log = settings.usesFuelSensors ? sensed : NO_SENSORS;
   const { fuel, rangeMs, fullTankMs } = fuelOutlook({ sessionStartMs, nowMs, laps, events, log, pace, settings });
-  const stints = stintsOf({ startMs: sessionStartMs, endMs: null }, events);
+  const finishMs = finishOf(events, laps, nowMs);
+  const stints = stintsOf({ startMs: sessionStartMs, endMs: null }, events, finishMs);
 
   // A car in the pits is taken to go out full, with the next driver.
   const stint = stop?.confirmed ? undefined : stintUnderWay(stints);
@@ -53,7 +60,7 @@ export function assessRace(
   const strategy = strategyOf({
     ...{ nowMs, pace, race, fresh, drivers },
     left: stint ? { fuelMs: rangeMs ?? Infinity, stintMs: fresh.stintMs - lengthMs(stint, nowMs) } : fresh,
-    stopMs: targetMs || medianBy(stopsMade(stops), (made) => lengthMs(made)) || 0,
+    stopMs: targetMs || medianBy(stopsMade(raceStops(stops, { race, finishMs })), (made) => lengthMs(made)) || 0,
     stint: stint ? { number: stint.number, driver } : { number: stints.length + 1, driver: nextDriver },
   });
   // Once a tank is given, a count of stops that leaves out fuel would be a guess.
@@ -67,13 +74,14 @@ export function assessRace(
       plan: [],
       nextStop: strategy.nextStop && { ...strategy.nextStop, opens: null },
     }),
-    ...{ stops, race, stints, fuel },
+    ...{ stops, race, finishMs, stints, fuel },
     isClockGuessed: race !== null && isGuessed(race, guessed),
     stop: stop
       ? {
           id: stop.id,
           startMs: stop.startMs,
           confirmed: stop.confirmed,
+          accuracy: stop.accuracy,
           targetMs: stop.targetMs,
           leaveAtMs: leaveAtMs(stop),
         }

@@ -1,6 +1,5 @@
 import { countOf } from '../channels/numbers.ts';
 import type { RaceStatus } from './raceStatus.ts';
-import type { RaceSettings } from './rules.ts';
 import { stintUnderWay } from './stints.ts';
 
 interface Call {
@@ -9,7 +8,7 @@ interface Call {
 }
 
 /** What the driver is to be told, and when. */
-export function callsOf({ stop, stints, stintLimitMs }: RaceStatus, { stintWarningMin }: RaceSettings): Call[] {
+export function callsOf({ stop, stints, stintLimitMs, stintWarningMs }: RaceStatus): Call[] {
   if (stop?.confirmed) {
     const atMs = stop.leaveAtMs ?? Infinity;
     return [
@@ -20,7 +19,7 @@ export function callsOf({ stop, stints, stintLimitMs }: RaceStatus, { stintWarni
   }
   const atMs = (stintUnderWay(stints)?.startMs ?? Infinity) + (stintLimitMs ?? Infinity);
   return [
-    { atMs: atMs - stintWarningMin * 60_000, words: `${countOf(stintWarningMin, 'minute')} left in this stint` },
+    { atMs: atMs - stintWarningMs, words: `${countOf(stintWarningMs / 60_000, 'minute')} left in this stint` },
     { atMs, words: 'Stint limit reached' },
   ];
 }

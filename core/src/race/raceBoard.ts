@@ -45,7 +45,7 @@ export function createRaceBoard({ faults, sessions, readings, speech, feed, fact
     if (nowMs - shownMs < CLOCKS_EVERY_MS) return;
     if (nowMs - assessedMs >= OUTLOOK_EVERY_MS) assess();
     publishClocks(readings, state.get(), nowMs);
-    const due = callsOf(state.get(), facts.get().rules.race).findLast(({ atMs }) => shownMs < atMs && atMs <= nowMs);
+    const due = callsOf(state.get()).findLast(({ atMs }) => shownMs < atMs && atMs <= nowMs);
     if (due) speech?.say(due.words);
     shownMs = nowMs;
   }

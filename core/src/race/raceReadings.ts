@@ -1,12 +1,14 @@
 import type { Readings } from '../channels/readings.ts';
 import { PIT_CHANNELS as CHANNELS } from './channels.ts';
+import { raceStops } from './greenToFlag.ts';
 import type { RaceState } from './raceStatus.ts';
 import { drivenMs, stintUnderWay } from './stints.ts';
 import { countdownMs, lengthMs, runningStop, stationaryMs, stopsMade } from './stops/stop.ts';
 
 /** The values that change only with the state. */
-export function publishOutlook({ publish }: Readings, { stops, fuel, nextStop, stopsToGo }: RaceState) {
-  const made = stopsMade(stops);
+export function publishOutlook({ publish }: Readings, state: RaceState) {
+  const { fuel, nextStop, stopsToGo } = state;
+  const made = stopsMade(raceStops(state.stops, state));
   const last = made.at(-1);
   // A gauge has no way to show doubt.
   publish(CHANNELS.lastStop, last?.accuracy === 'exact' ? lengthMs(last) : NaN);

@@ -1,5 +1,6 @@
 import { z } from 'zod';
-import type { PitStop } from './stops/stop.ts';
+import { racePreference } from './rules.ts';
+import { stopSchema, type PitStop } from './stops/stop.ts';
 
 const unknownOr = <T extends z.ZodType>(schema: T) => schema.nullable().default(null);
 const rangeSchema = z.object({ low: z.number(), high: z.number() });
@@ -27,6 +28,8 @@ const fuelSchema = z.object({
   perLapL: unknownOr(z.number()),
   lapsLeft: unknownOr(rangeSchema),
   minutesLeft: unknownOr(rangeSchema),
+  /** What is left is unknown until the crew says what went in at this stop. `leastLaps` is the range if nothing did. */
+  question: unknownOr(z.object({ stopId: z.string(), lapNumber: z.number(), leastLaps: z.number().nullable() })),
 });
 
 export type FuelOutlook = z.infer<typeof fuelSchema>;
@@ -50,15 +53,20 @@ export const raceStatusSchema = z.object({
       id: z.string(),
       startMs: z.number(),
       confirmed: z.boolean(),
+      accuracy: stopSchema.shape.accuracy,
       targetMs: z.number().nullable(),
       leaveAtMs: z.number().nullable(),
     }),
   ),
   race: unknownOr(raceClockSchema),
+  /** When the car took the flag, or stopped short of it. */
+  finishMs: unknownOr(z.number()),
   /** Part of the race so far was timed by the phone's date alone. */
   isClockGuessed: z.boolean().default(false),
   stints: z.array(stintSchema).default([]),
   stintLimitMs: unknownOr(z.number()),
+  /** How long before the limit the driver is warned. */
+  stintWarningMs: z.number().default(60_000 * racePreference.initial.stintWarningMin),
   /** In driving order. */
   drivers: z.array(z.string()).default([]),
   nextDriver: unknownOr(z.string()),

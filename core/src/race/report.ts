@@ -4,9 +4,11 @@ import { isClean, type Lap } from '../timing/laps/lap.ts';
 import { raceEventsOf, type RaceRecord } from './events.ts';
 import { byFlow, byLevel } from './fuel/consumption.ts';
 import { NO_SENSORS, type FuelLog } from './fuel/fuelLog.ts';
+import { finishOf, raceLaps, raceStops } from './greenToFlag.ts';
 import type { Stint } from './raceStatus.ts';
 import { rulesAt } from './sessionRules.ts';
 import { drivenMs, lapsIn, stintsOf } from './stints.ts';
+import { accuracyOfSum } from './stops/accuracy.ts';
 import { isDuring, lengthMs, stopsMade, type PitStop } from './stops/stop.ts';
 
 /** A logger that ran for longer before the first lap had nobody in the car. */
@@ -33,14 +35,17 @@ function refilledL(stint: Stint, stops: readonly PitStop[]) {
   return isBrimToBrim ? sumBy(fills, (fill) => fill?.addedL ?? NaN) : NaN;
 }
 
-/** Under the rules that the session ran under. */
+/** Of the race alone, under the rules that the session ran under. */
 export function raceReport(session: { startMs: number; endMs: number }, record: RaceRecord, sensed: FuelLog) {
-  const [{ laps }, events] = [record.results, raceEventsOf(record)];
+  const events = raceEventsOf(record);
+  const isOver = events.race !== null && session.endMs >= events.race.endMs;
+  const span = { race: events.race, finishMs: isOver ? finishOf(events, record.results.laps, Infinity) : null };
+  const laps = raceLaps(record.results.laps, span);
   const { tankL, usesFuelSensors } = rulesAt(record.entries.rules).race;
   const log = usesFuelSensors ? sensed : NO_SENSORS;
-  const stops = stopsMade(events.stops);
+  const stops = stopsMade(raceStops(events.stops, span));
   const startMs = laps[0]?.startMs - session.startMs > LONGEST_WAIT_MS ? laps[0].startMs : session.startMs;
-  const stints = stintsOf({ ...session, startMs }, events).map((stint) => {
+  const stints = stintsOf({ ...session, startMs }, events, span.finishMs).map((stint) => {
     const driven = lapsIn(stint, laps);
     const measured = byFlow(log, driven) ?? byLevel(log, driven, tankL);
     return { ...stint, ...paceOn(driven), fuelPerLapL: measured?.perLap ?? refilledL(stint, stops) / driven.length };
@@ -56,10 +61,12 @@ export function raceReport(session: { startMs: number; endMs: number }, record: 
   });
   const addedL = stops.flatMap(({ fuel }) => fuel?.addedL ?? []);
   return {
+    span,
     stints,
     drivers,
     stops,
     pitMs: sumBy(stops, (stop) => lengthMs(stop)),
+    pitAccuracy: accuracyOfSum(stops.map(({ accuracy }) => accuracy)),
     stationaryMs: sumBy(stops, (stop) => stop.stationaryMs),
     fuelAddedL: addedL.length > 0 ? sum(addedL) : NaN,
   };

@@ -2,9 +2,12 @@ import { textCell } from '../base/spreadsheetText.ts';
 import { displayOf, type UnitChoice } from '../channels/display.ts';
 import { PIT_CHANNELS } from './channels.ts';
 import type { RaceReport } from './report.ts';
-import { lengthMs } from './stops/stop.ts';
+import { ACCURACY_WORDS } from './stops/accuracy.ts';
+import { lengthMs, type Accuracy } from './stops/stop.ts';
 
-type Line = { kind: string; driver?: string | null } & Partial<Record<(typeof NUMBERS)[number][0], number | null>>;
+type Line = { kind: string; driver?: string | null; accuracy?: Accuracy } & Partial<
+  Record<(typeof NUMBERS)[number][0], number | null>
+>;
 
 const NUMBERS = [
   ['number', 'Number', ''],
@@ -22,7 +25,8 @@ const NUMBERS = [
 ] as const;
 
 /** One table, with a row for each stint, stop and driver. Times count from the start of the session. */
-export function reportCsv({ stints, stops, drivers }: RaceReport, sessionStartMs: number, units: UnitChoice): string {
+export function reportCsv(report: RaceReport, sessionStartMs: number, units: UnitChoice): string {
+  const { stints, stops, drivers, pitAccuracy } = report;
   const fuel = displayOf(PIT_CHANNELS.fuelPerLap, units);
   const formats = {
     '': { suffix: '', spell: String },
@@ -44,5 +48,9 @@ export function reportCsv({ stints, stops, drivers }: RaceReport, sessionStartMs
     textCell(line.driver ?? ''),
     ...NUMBERS.map(([field, , format]) => (Number.isFinite(line[field]) ? formats[format].spell(line[field]!) : '')),
   ]);
+  if (pitAccuracy !== 'exact') {
+    header.push('Duration is');
+    lines.forEach(({ accuracy }, index) => rows[index].push(accuracy ? ACCURACY_WORDS[accuracy] : ''));
+  }
   return [header, ...rows].map((cells) => `${cells.join()}\n`).join('');
 }

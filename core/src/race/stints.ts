@@ -17,10 +17,15 @@ export const driverBefore = (changes: readonly DriverChange[], atMs: number) =>
 export const allowsChange = (stoodMs: number, { driverChangeS }: PitRules) =>
   driverChangeS !== null && stoodMs >= 1000 * driverChangeS;
 
-/** From the start of the race, or else of the session. A stop with a change of driver belongs to neither stint. */
-export function stintsOf(session: Pick<Stint, 'startMs' | 'endMs'>, { stops, changes, race }: RaceEvents): Stint[] {
+/** From the start of the race to its finish, or else of the session. A stop with a change of driver belongs to neither stint. */
+export function stintsOf(
+  session: Pick<Stint, 'startMs' | 'endMs'>,
+  { stops, changes, race }: RaceEvents,
+  finishMs: number | null = null,
+): Stint[] {
   const fromMs = race?.startMs ?? session.startMs;
-  const toMs = stops.find(({ isFinal }) => isFinal)?.startMs ?? session.endMs;
+  const parkedMs = stops.find(({ isFinal }) => isFinal)?.startMs ?? session.endMs;
+  const toMs = finishMs === null ? parkedMs : Math.min(finishMs, parkedMs ?? Infinity);
   const seatedMs = Math.max(fromMs, session.startMs) + 1;
   const stints: Stint[] = [];
   let seat: { driver: Driver | null; startMs: number | null } = {

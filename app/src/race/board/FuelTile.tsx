@@ -1,16 +1,19 @@
 import { NO_VALUE } from '@rtd/core/channels/numbers';
+import type { FuelOutlook } from '@rtd/core/race/raceStatus';
 import { compact } from 'es-toolkit';
 import { Figure, FigurePanel } from '../../instruments/Figure';
 import { useUnits } from '../../state/preferences';
 import { Text } from '../../ui/Text';
-import { formatFuel, formatRange, NOT_ENOUGH_DATA } from '../terms/wording';
+import { formatFuel, formatRange, fuelQuestionOn, NOT_ENOUGH_DATA } from '../terms/wording';
 import type { RaceTileProps } from './tile';
 
 const FEW_LAPS = 3;
 
 export function FuelTile({ status, style }: RaceTileProps) {
   const units = useUnits();
-  const { litres, isMeasured, perLapL, lapsLeft, minutesLeft } = status.fuel;
+  const { litres, isMeasured, perLapL, lapsLeft, minutesLeft, question } = status.fuel;
+  if (question) return <QuestionTile {...{ question, style }} />;
+
   const facts = compact([
     minutesLeft && `${formatRange(minutesLeft.low, minutesLeft.high)} min`,
     perLapL && `${formatFuel(perLapL, units, 2)} a lap`,
@@ -30,6 +33,25 @@ export function FuelTile({ status, style }: RaceTileProps) {
         />
       ) : (
         <Figure text={NO_VALUE} />
+      )}
+    </FigurePanel>
+  );
+}
+
+type QuestionTileProps = Pick<RaceTileProps, 'style'> & { question: NonNullable<FuelOutlook['question']> };
+
+function QuestionTile({ question, style }: QuestionTileProps) {
+  const footer = (
+    <Text kind="small" tone="warn">
+      {fuelQuestionOn(question)}
+    </Text>
+  );
+  return (
+    <FigurePanel title="Fuel range" footer={footer} style={style}>
+      {question.leastLaps === null ? (
+        <Figure text={NO_VALUE} />
+      ) : (
+        <Figure before="At least" text={`${question.leastLaps}`} after="laps" tone="warn" />
       )}
     </FigurePanel>
   );

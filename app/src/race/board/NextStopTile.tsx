@@ -1,5 +1,6 @@
 import { countOf, formatClock, NO_VALUE } from '@rtd/core/channels/numbers';
 import type { NextStop } from '@rtd/core/race/raceStatus';
+import { withSign } from '@rtd/core/race/stops/accuracy';
 import { countdownMs } from '@rtd/core/race/stops/stop';
 import { compact } from 'es-toolkit';
 import { Figure, FigurePanel } from '../../instruments/Figure';
@@ -18,7 +19,7 @@ function whenOf({ opens, closes }: NextStop, nowMs: number) {
 
 /** The window for the next stop, or the stop that is running. */
 export function NextStopTile({ status, nowMs, style }: RaceTileProps) {
-  const { stop, nextStop, stopsToGo, nextDriver, drivers } = status;
+  const { stop, nextStop, stopsToGo, nextDriver, drivers, finishMs } = status;
   if (stop) return <RunningStopTile {...{ stop, nowMs, style }} />;
 
   const facts = compact([
@@ -26,7 +27,8 @@ export function NextStopTile({ status, nowMs, style }: RaceTileProps) {
     stopsToGo && `${countOf(stopsToGo, 'stop')} to go`,
     nextStop && nextDriver && drivers.length > 1 && `${nextDriver} is next`,
   ]);
-  const footer = stopsToGo === 0 ? 'No stop is needed to reach the flag' : facts.join(' · ') || NOT_ENOUGH_DATA;
+  const noStop = finishMs === null ? 'No stop is needed to reach the flag' : 'The race is over';
+  const footer = stopsToGo === 0 || finishMs !== null ? noStop : facts.join(' · ') || NOT_ENOUGH_DATA;
   return (
     <FigurePanel
       title="Next stop"
@@ -52,14 +54,15 @@ type RunningStopTileProps = Omit<RaceTileProps, 'status'> & { stop: NonNullable<
 function RunningStopTile({ stop, nowMs, style }: RunningStopTileProps) {
   const { confirmed, targetMs } = stop;
   const laneMs = Math.max(0, nowMs - stop.startMs);
+  const inLane = withSign(stop.accuracy, formatClock(laneMs));
   if (!confirmed || !targetMs) {
     return (
       <FigurePanel
         title={confirmed ? 'In the pits' : 'Slow or stopped'}
-        footer={<Text kind="small">{confirmed ? 'No target set' : 'Not confirmed as a pit stop'}</Text>}
+        footer={<Text kind="small">{confirmed ? 'No required time set' : 'Not confirmed as a pit stop'}</Text>}
         style={style}
       >
-        <Figure text={formatClock(laneMs)} tone={confirmed ? 'accent' : 'warn'} />
+        <Figure text={inLane} tone={confirmed ? 'accent' : 'warn'} />
       </FigurePanel>
     );
   }
@@ -69,7 +72,7 @@ function RunningStopTile({ stop, nowMs, style }: RunningStopTileProps) {
   return (
     <FigurePanel
       title="In the pits"
-      note={`${formatClock(laneMs)} of ${formatClock(targetMs)}`}
+      note={`${inLane} of ${formatClock(targetMs)}`}
       footer={<SegmentBar fraction={laneMs / targetMs} tone={tone} />}
       style={style}
     >

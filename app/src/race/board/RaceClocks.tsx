@@ -1,4 +1,5 @@
 import { formatClock } from '@rtd/core/channels/numbers';
+import { withSign } from '@rtd/core/race/stops/accuracy';
 import { countdownMs } from '@rtd/core/race/stops/stop';
 import { clamp } from 'es-toolkit';
 import { Row, Stack } from '../../ui/stacks';
@@ -7,7 +8,12 @@ import { useWindowClass } from '../../ui/useWindowClass';
 import type { RaceTileProps } from './tile';
 
 /** Nothing until the race clock is started. */
-export function RaceClocks({ status: { race }, nowMs, isStacked, style }: RaceTileProps & { isStacked?: boolean }) {
+export function RaceClocks({
+  status: { race, isClockGuessed },
+  nowMs,
+  isStacked,
+  style,
+}: RaceTileProps & { isStacked?: boolean }) {
   const kind = useWindowClass().size === 'compact' || isStacked ? 'heading' : 'value';
   if (!race) return null;
   const clocks = [
@@ -21,7 +27,7 @@ export function RaceClocks({ status: { race }, nowMs, isStacked, style }: RaceTi
         <Row key={label} role="timer" aria-label={label} align="baseline" justify="space-between">
           <Text kind="label">{label}</Text>
           <Text kind={kind} tone={tone} allowFontScaling={false}>
-            {formatClock(ms)}
+            {withSign(isClockGuessed ? 'about' : 'exact', formatClock(ms))}
           </Text>
         </Row>
       ))}

@@ -1,11 +1,13 @@
 import { countOf, formatClock, formatLapTime } from '@rtd/core/channels/numbers';
-import type { RaceClock, Stint } from '@rtd/core/race/raceStatus';
+import { raceLaps, raceStops, type RaceSpan } from '@rtd/core/race/greenToFlag';
+import type { Stint } from '@rtd/core/race/raceStatus';
 import { lapsIn } from '@rtd/core/race/stints';
+import { withSign } from '@rtd/core/race/stops/accuracy';
 import { lengthMs, type PitStop } from '@rtd/core/race/stops/stop';
 import { bestLap } from '@rtd/core/timing/laps/bests';
 import type { Lap } from '@rtd/core/timing/laps/lap';
 import { clamp, compact, range } from 'es-toolkit';
-import { memo } from 'react';
+import { memo, useMemo } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { Slant } from '../../ui/Chip';
 import { mix } from '../../ui/colour';
@@ -21,12 +23,11 @@ const LABEL_WIDTH = 56;
 const MOST_TICKS = 8;
 const TICKS_MIN = [1, 2, 5, 10, 15, 30, 60, 120, 240, 360, 720];
 
-interface StintTimelineProps {
+interface StintTimelineProps extends RaceSpan {
   stints: readonly Stint[];
   plan?: readonly Stint[];
   stops: readonly PitStop[];
   laps: readonly Lap[];
-  race: RaceClock | null;
   /** The end of the session, unless it `isLive`. */
   nowMs: number;
   isLive?: boolean;
@@ -34,14 +35,17 @@ interface StintTimelineProps {
 }
 
 /** Stints driven and planned, with the stops above them. Nothing before the first stint. */
-export function StintTimeline({ stints, plan = [], stops, laps, race, nowMs, isLive, style }: StintTimelineProps) {
+export function StintTimeline(props: StintTimelineProps) {
+  const { stints, plan = [], stops, race, finishMs, nowMs, isLive, style } = props;
+  const laps = useMemo(() => raceLaps(props.laps, { race, finishMs }), [props.laps, race, finishMs]);
   const theme = useTheme();
   const [size, onLayout] = useSize();
   if (stints.length === 0) return null;
 
   const fromMs = stints[0].startMs;
   const spanMs =
-    Math.max(isLive ? Math.max(nowMs, race?.endMs ?? 0) : (stints.at(-1)?.endMs ?? nowMs), fromMs + 1) - fromMs;
+    Math.max(isLive ? Math.max(finishMs ?? nowMs, race?.endMs ?? 0) : (stints.at(-1)?.endMs ?? nowMs), fromMs + 1) -
+    fromMs;
   const width = Math.max(LABEL_WIDTH, (size?.width ?? 0) - LEAN);
   const xOf = (atMs: number | null) => Math.round((width * ((atMs ?? nowMs) - fromMs)) / spanMs);
   const labelAt = (x: number) => clamp(x - LABEL_WIDTH / 2, -LABEL_WIDTH / 3, width - LABEL_WIDTH / 2);
@@ -49,7 +53,7 @@ export function StintTimeline({ stints, plan = [], stops, laps, race, nowMs, isL
   const leastTickMin = spanMs / 60_000 / Math.min(MOST_TICKS, width / (1.3 * LABEL_WIDTH));
   const tickMin = TICKS_MIN.find((minutes) => minutes >= leastTickMin) ?? 1440 * Math.ceil(leastTickMin / 1440);
   const untilMs = isLive ? (plan[0]?.startMs ?? nowMs) : nowMs;
-  const made = stops.filter(({ confirmed, startMs }) => confirmed && startMs >= fromMs);
+  const made = raceStops(stops, props).filter(({ confirmed, startMs }) => confirmed && startMs >= fromMs);
   const hasRoom = (index: number) =>
     index === 0 || xOf(made[index].startMs) - xOf(made[index - 1].startMs) > 0.7 * LABEL_WIDTH;
 
@@ -92,12 +96,12 @@ export function StintTimeline({ stints, plan = [], stops, laps, race, nowMs, isL
                 allowFontScaling={false}
                 style={[styles.label, { left: labelAt((xOf(stop.startMs) + xOf(stop.endMs)) / 2 + LEAN) }]}
               >
-                {formatClock(lengthMs(stop, nowMs))}
+                {withSign(stop.accuracy, formatClock(lengthMs(stop, nowMs)))}
               </Text>
             )}
           </View>
         ))}
-        {isLive && race && (
+        {isLive && race && finishMs === null && (
           <View style={[styles.now, { left: xOf(nowMs) + LEAN / 2 - 1, backgroundColor: theme.text }]} />
         )}
         {range(0, spanMs / 60_000 + 1e-6, tickMin).map((minutes) => (

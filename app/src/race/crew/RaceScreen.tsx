@@ -27,6 +27,7 @@ import { StintTile } from '../board/StintTile';
 import { StintTimeline } from '../board/StintTimeline';
 import { driverName } from '../terms/wording';
 import { DriverButtons } from './DriverButtons';
+import { FuelQuestion } from './FuelQuestion';
 import { FuelSheet } from './FuelSheet';
 import { RaceClockSheet } from './RaceClockSheet';
 import { StopList } from './StopList';
@@ -36,12 +37,13 @@ export function RaceScreen() {
   const { openScreen } = useRouter();
   const session = useLive(({ recorder }) => recorder.session);
   const lastSessionId = useLive(({ timing }) => timing.sessionId);
-  const { stops, stints } = useLive(({ race }) => race);
+  const { stops, stints, race, finishMs } = useLive((state) => state.race);
   const driver = useLive(({ timing }) => timing.driver);
   const isRoomy = useWindowClass().size !== 'compact';
   const Columns = isRoomy ? Row : Stack;
   return (
     <Screen title="Race" actions={<Clocks />}>
+      {session && <FuelQuestion session={session} />}
       <Board />
       <Actions />
       <Columns align={isRoomy ? 'flex-start' : 'stretch'}>
@@ -51,7 +53,7 @@ export function RaceScreen() {
         </Panel>
         {session && (
           <Stack fill={isRoomy}>
-            <StopList session={session} stops={stops} stints={stints} />
+            <StopList session={session} stops={stops} stints={stints} span={{ race, finishMs }} />
           </Stack>
         )}
       </Columns>
@@ -65,7 +67,7 @@ export function RaceScreen() {
         <ListRow
           icon={TimerReset}
           title="Pit timer"
-          detail="Target time, speed limit and saved rules"
+          detail="Required stop time, speed limit and saved rules"
           onPress={() => openScreen('PitRules')}
         />
         {lastSessionId && (

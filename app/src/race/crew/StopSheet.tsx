@@ -99,7 +99,12 @@ function StopFields(subject: Subject) {
       {stop.endMs !== null && (
         <>
           <Row align="flex-start">
-            <MeasureField label="In pit lane" channel={MILLISECONDS} {...field('laneMs')} />
+            <MeasureField
+              label="In pit lane"
+              help={stop.accuracy === 'exact' ? undefined : 'Not timed exactly. Enter it if you know.'}
+              channel={MILLISECONDS}
+              {...field('laneMs')}
+            />
             <MeasureField label="Stationary" channel={MILLISECONDS} {...field('stationaryMs')} />
           </Row>
           <ListRow

@@ -59,13 +59,18 @@ function Report({ session, laps }: { session: Session; laps: Lap[] }) {
         {({ report, events, endMs }) => (
           <>
             <Totals report={report} />
-            <StintTimeline {...events} stints={report.stints} laps={laps} nowMs={endMs} />
+            <StintTimeline {...report.span} stops={events.stops} stints={report.stints} laps={laps} nowMs={endMs} />
             <Columns align={isWide ? 'flex-start' : 'stretch'}>
               <Stack style={isWide && { flex: 2 }}>
                 <Pace sessionId={session.id} report={report} />
               </Stack>
               <Stack fill={isWide}>
-                <StopList session={{ ...session, endMs }} stops={events.stops} stints={report.stints} />
+                <StopList
+                  session={{ ...session, endMs }}
+                  stops={events.stops}
+                  stints={report.stints}
+                  span={report.span}
+                />
                 {session.status === 'complete' && <FindAgain session={session} />}
               </Stack>
             </Columns>

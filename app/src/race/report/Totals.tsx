@@ -1,5 +1,6 @@
 import { countOf, formatClock } from '@rtd/core/channels/numbers';
 import type { RaceReport } from '@rtd/core/race/report';
+import { stationaryAccuracy, withSign } from '@rtd/core/race/stops/accuracy';
 import { lengthMs } from '@rtd/core/race/stops/stop';
 import { sumBy } from 'es-toolkit';
 import { Figure, FigurePanel } from '../../instruments/Figure';
@@ -8,7 +9,9 @@ import { Row } from '../../ui/stacks';
 import { Text } from '../../ui/Text';
 import { formatFuel } from '../terms/wording';
 
-export function Totals({ report: { stints, stops, pitMs, stationaryMs, fuelAddedL } }: { report: RaceReport }) {
+export function Totals({ report }: { report: RaceReport }) {
+  const { stints, stops, pitMs, pitAccuracy, stationaryMs, fuelAddedL } = report;
+  const pitTime = (ms: number, accuracy = pitAccuracy) => withSign(accuracy, formatClock(ms));
   const laps = sumBy(stints, (stint) => stint.laps);
   const totals = [
     [
@@ -16,12 +19,8 @@ export function Totals({ report: { stints, stops, pitMs, stationaryMs, fuelAdded
       formatClock(sumBy(stints, (stint) => lengthMs(stint))),
       `${countOf(laps, 'lap')} in ${countOf(stints.length, 'stint')}`,
     ],
-    [
-      'Stops',
-      `${stops.length}`,
-      stops.length > 0 ? `${formatClock(pitMs / stops.length)} on average` : 'None confirmed',
-    ],
-    ['Time in the pits', formatClock(pitMs), `${formatClock(stationaryMs)} stationary`],
+    ['Stops', `${stops.length}`, stops.length > 0 ? `${pitTime(pitMs / stops.length)} on average` : 'None confirmed'],
+    ['Time in the pits', pitTime(pitMs), `${pitTime(stationaryMs, stationaryAccuracy(pitAccuracy))} stationary`],
     [
       'Fuel added',
       formatFuel(fuelAddedL, useUnits()),

@@ -1,15 +1,15 @@
 import { formatClock, NO_VALUE } from '@rtd/core/channels/numbers';
-import { PIT_CHANNELS } from '@rtd/core/race/channels';
+import { withSign } from '@rtd/core/race/stops/accuracy';
 import { countdownMs, type PitStop } from '@rtd/core/race/stops/stop';
 import { clamp } from 'es-toolkit';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { Caption, Tile } from '../../instruments/Tile';
-import { useLive } from '../../state/live';
 import { SegmentBar } from '../../ui/SegmentBar';
 import { Row, Stack } from '../../ui/stacks';
 import { useTheme } from '../../ui/theme';
 import { fonts, SLANT_DEG, space } from '../../ui/tokens';
 import { useSize } from '../../ui/useSize';
+import { useLastStopTime } from '../terms/useLastStopTime';
 import { BigDigits } from './BigDigits';
 import { Lit } from './Lit';
 import { useStopClock } from './useRunningStop';
@@ -20,7 +20,7 @@ const DETAILS_FROM = 175;
 /** The time until the car may leave its box, or without a target the time in the pit lane. */
 export function Countdown({ stop, style }: { stop: PitStop; style: StyleProp<ViewStyle> }) {
   const { laneMs, stoodMs, leaveInMs, isLit } = useStopClock(stop);
-  const lastMs = useLive(({ latest }) => latest[PIT_CHANNELS.lastStop.name]);
+  const lastTime = useLastStopTime();
   const [size, onLayout] = useSize();
   const { targetMs, allowanceMs } = stop;
   const isFlat = size !== null && size.width > 1.7 * size.height;
@@ -28,7 +28,8 @@ export function Countdown({ stop, style }: { stop: PitStop; style: StyleProp<Vie
   const hasRoom = (size?.height ?? 0) >= DETAILS_FROM;
   const mayGo = leaveInMs === 0;
   const title = targetMs === null ? 'In pit lane' : mayGo ? 'Leave now' : 'Leave the box in';
-  const text = mayGo ? 'GO' : formatClock(targetMs === null ? laneMs : leaveInMs);
+  const [inLane, stood] = [laneMs, stoodMs].map((ms) => withSign(stop.accuracy, formatClock(ms)));
+  const text = mayGo ? 'GO' : targetMs === null ? inLane : formatClock(leaveInMs);
   return (
     <Lit isLit={isLit}>
       <Tile role="group" aria-label="Stop clock" onLayout={onLayout} style={[styles.tile, style]}>
@@ -39,9 +40,9 @@ export function Countdown({ stop, style }: { stop: PitStop; style: StyleProp<Vie
           <BigDigits role="timer" label={title} text={text} widest="0:00" isItalic tone={mayGo ? 'good' : 'text'} />
           {hasRoom && (
             <Across gap={0} justify={isFlat ? 'space-evenly' : 'space-between'} align="flex-start">
-              {targetMs !== null && <Fact label="In pit lane" ms={laneMs} after={`of ${formatClock(targetMs)}`} />}
-              <Fact label="Stationary" ms={stoodMs} />
-              {targetMs === null && <Fact label="Last pit" ms={lastMs} />}
+              {targetMs !== null && <Fact label="In pit lane" text={inLane} after={`of ${formatClock(targetMs)}`} />}
+              <Fact label="Stationary" text={stood} />
+              {targetMs === null && <Fact label="Last pit" text={lastTime} />}
             </Across>
           )}
         </Along>
@@ -53,8 +54,7 @@ export function Countdown({ stop, style }: { stop: PitStop; style: StyleProp<Vie
   );
 }
 
-function Fact({ label, ms = NaN, after }: { label: string; ms?: number; after?: string }) {
-  const text = formatClock(ms);
+function Fact({ label, text, after }: { label: string; text: string; after?: string }) {
   return (
     <Stack role="group" aria-label={label} gap={0}>
       <Caption kind="label">{label}</Caption>

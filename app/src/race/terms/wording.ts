@@ -1,6 +1,5 @@
 import { formatMeasure, type UnitChoice } from '@rtd/core/channels/display';
 import { NO_VALUE } from '@rtd/core/channels/numbers';
-import { racePreference } from '@rtd/core/race/rules';
 
 export const NOT_ENOUGH_DATA = 'Not enough data';
 
@@ -11,5 +10,7 @@ export const formatFuel = (litres: number, units: UnitChoice, precision = 1) =>
 
 export const formatRange = (low: number, high: number) => (low === high ? `${low}` : `${low}–${high}`);
 
-export const stintTone = (leftMs: number, warningMin = racePreference.initial.stintWarningMin) =>
-  leftMs <= 0 ? 'bad' : leftMs <= warningMin * 60_000 ? 'warn' : undefined;
+export const fuelQuestionOn = ({ lapNumber }: { lapNumber: number }) => `Fuel added on lap ${lapNumber}?`;
+
+export const stintTone = (leftMs: number, warningMs: number) =>
+  leftMs <= 0 ? 'bad' : leftMs <= warningMs ? 'warn' : undefined;

@@ -1,22 +1,16 @@
 import { UserError } from '../../base/errors.ts';
 import { deleting, entering } from '../../database/entry.ts';
 import type { Preferences } from '../../database/preferences.ts';
-import {
-  driverNamed,
-  rememberDriver,
-  seatedDriverPreference,
-  setDriverOrder,
-  type Driver,
-} from '../../garage/drivers.ts';
+import { driverNamed, rememberDriver, seatedDriverPreference, setDriverOrder } from '../../garage/drivers.ts';
 import { fuelDips, raceClock } from '../../race/events.ts';
 import type { RaceClock } from '../../race/raceStatus.ts';
 import { handStarts } from '../../race/stops/edits.ts';
-import { isDuring, litresSchema, runningStop } from '../../race/stops/stop.ts';
+import { litresSchema, runningStop } from '../../race/stops/stop.ts';
 import type { Recorder } from '../../recording/recorder.ts';
 import type { Feed } from '../../sources/feed.ts';
-import { driverChanges } from '../../timing/laps/edits.ts';
-import { correctingStop, namingDriverAt, type Correction } from '../editing/corrections.ts';
+import { correctingStop, type Correction } from '../editing/corrections.ts';
 import type { LiveEngine } from './liveEngine.ts';
+import { seating, takingTheStart, unseatingDeleted } from './seating.ts';
 
 interface Needs {
   preferences: Preferences;
@@ -25,26 +19,12 @@ interface Needs {
   engine: Pick<LiveEngine, 'running'>;
 }
 
-/** Nobody changes seats in less. */
-const QUICKEST_CHANGE_MS = 10_000;
-
-/** Nobody gets in at speed, so unless the car is standing this corrects who left the last stop. */
-const seating =
-  (driver: Driver | null, sessionStartMs: number, isStanding: boolean): Correction =>
+const settingClock =
+  (race: RaceClock | null): Correction =>
   (record, nowMs) => {
-    const { laps, stops, changes } = record.results;
-    const seatedMs = changes.at(-1)?.atMs ?? sessionStartMs;
-    const stop = stops.findLast(
-      (each) =>
-        each.confirmed &&
-        (each.endMs ?? Infinity) >= seatedMs &&
-        (each.endMs === null || isDuring(each, seatedMs) || each.stationaryMs >= QUICKEST_CHANGE_MS),
-    );
-    if (stop && (stop.endMs === null || !isStanding)) return correctingStop(stop, { goesOut: driver })(record, nowMs);
-    const isSwap = changes.at(-1)?.driver && laps.some(({ halfwayMs }) => halfwayMs > seatedMs);
-    return isSwap
-      ? [entering(driverChanges, { atMs: nowMs, driver })]
-      : namingDriverAt(seatedMs, driver)(record, nowMs);
+    const before = record.entries.raceClock;
+    if (!race) return before.map((set) => deleting(raceClock, set));
+    return [entering(raceClock, race), ...(before.length === 0 ? takingTheStart(race)(record, nowMs) : [])];
   };
 
 /** What the crew says of the present. The past is corrected with the editor. */
@@ -79,7 +59,12 @@ export function createCrew({ preferences, feed, recorder, engine }: Needs) {
       ]);
     },
 
-    setDriverOrder: (names: readonly string[]) => setDriverOrder(preferences, names),
+    async setDriverOrder(names: readonly string[]) {
+      await Promise.all([
+        setDriverOrder(preferences, names),
+        engine.running()?.correct(unseatingDeleted(feed.state.get().isMoving)),
+      ]);
+    },
 
     /** What the tank holds now. */
     async setFuel(litres: number) {
@@ -90,12 +75,7 @@ export function createCrew({ preferences, feed, recorder, engine }: Needs) {
 
     /** While it is set, the session lasts until the flag, however long the car rests. */
     async setRaceClock(race: RaceClock | null) {
-      await Promise.all([
-        enter(({ entries }) =>
-          race ? [entering(raceClock, race)] : entries.raceClock.map((set) => deleting(raceClock, set)),
-        ),
-        recorder.keepUntil(race?.endMs ?? null),
-      ]);
+      await Promise.all([enter(settingClock(race)), recorder.keepUntil(race?.endMs ?? null)]);
     },
   };
 }

@@ -1,4 +1,5 @@
 import { expect, test } from 'vitest';
+import { driveOval, inLap, lap } from '../testing/oval.ts';
 import { raceCar, SENSORS, simulatedRace } from '../testing/raceCar.ts';
 
 const NOT_ENOUGH_DATA = { perLapL: null, lapsLeft: null, minutesLeft: null };
@@ -57,4 +58,37 @@ test('the crew’s word overrules the sensor, and a negative amount is refused',
   await expect(car.race.setFuel(-1)).rejects.toThrow('negative');
   await driveLaps(2);
   expect(fuel()).toMatchObject({ litres: expect.closeTo(28, 0), isMeasured: false });
+});
+
+test.for([
+  ['none', { addedL: 0, isFull: false }, 50],
+  ['5 L', { addedL: 5, isFull: false }, 55],
+  ['a full tank', { addedL: null, isFull: true }, 56],
+])('after a long stop the range is not given until the crew says what went in: %s', async ([, fuel, litres]) => {
+  const car = await driveOval([lap(), lap(), inLap([300]), lap(), lap()], { race: { tankL: 60, plannedPerLapL: 2 } });
+  const [stop] = car.status().stops;
+  expect(car.status()).toMatchObject({ nextStop: null, fuel: { litres: null, lapsLeft: null, minutesLeft: null } });
+  // 50 L, less 2% of the tank, at 2.2 L a lap.
+  expect(car.status().fuel.question).toEqual({ stopId: stop.id, lapNumber: 3, leastLaps: 22 });
+  expect([car.pitGauge('fuel'), car.pitGauge('lapsLeft')]).toEqual([NaN, NaN]);
+
+  await car.editor.correctStop(car.sessionId(), stop, { fuel });
+  expect(car.status().fuel).toMatchObject({ question: null, litres: expect.closeTo(litres, 0) });
+});
+
+test.for([
+  ['the car hardly stood', 5, { tankL: 60, plannedPerLapL: 2 }],
+  ['nobody is counting fuel', 300, {}],
+])('nothing is asked if %s', async ([, stoodS, race]) => {
+  const car = await driveOval([lap(), lap(), inLap([stoodS]), lap()], { race });
+  expect(car.status().fuel.question).toBeNull();
+});
+
+test.for([
+  ['level', false],
+  ['flow', true],
+])('a %s sensor leaves the question open: %s', async ([kind, isAsked]) => {
+  const { driveLaps, fuel } = await start(SENSORS[kind]);
+  await driveLaps(11);
+  expect([fuel().question !== null, fuel().litres === null]).toEqual([isAsked, isAsked]);
 });

@@ -1,5 +1,5 @@
 import { clamp, sumBy } from 'es-toolkit';
-import { overlapMs } from '../stops/stop.ts';
+import { overlapMs, type PitStop } from '../stops/stop.ts';
 import { usualLapMs, type FuelFacts, type Tank } from './facts.ts';
 import { stockOf } from './ledger.ts';
 import { burnt, levelOver } from './sensors.ts';
@@ -22,6 +22,10 @@ export function fuelLeft(facts: FuelFacts, tank: Tank, perLap: number | undefine
   const left = wantsCount ? (byCount(facts, perLap) ?? sensed) : sensed;
   return left && { by: left.by, amount: clamp(left.amount, 0, tank.size ?? Infinity) };
 }
+
+/** The stop that the crew must be asked about, unless a level sensor has seen what went in. */
+export const unaccountedStop = (facts: FuelFacts, left: FuelLeft | undefined): PitStop | undefined =>
+  left?.by === 'sensor' ? undefined : stockOf(facts)?.unaccounted;
 
 const lastStop = ({ events }: FuelFacts) => events.stops.findLast(({ confirmed }) => confirmed);
 

@@ -1,6 +1,6 @@
 /** What the crew's entries say of fuel: their dips, and what they put in at each stop. */
 import { isNotNil, sortBy, sum, sumBy, windowed } from 'es-toolkit';
-import type { PitStop } from '../stops/stop.ts';
+import { stopsMade, type PitStop } from '../stops/stop.ts';
 import type { Consumption } from './consumption.ts';
 import type { FuelFacts } from './facts.ts';
 
@@ -32,20 +32,32 @@ function knownLevels({ events: { stops, dips, race }, sessionStartMs }: FuelFact
 const litresAt = (level: KnownLevel, { settings }: FuelFacts) => (level.by === 'dip' ? level.litres : settings.tankL);
 
 /** Null where fuel may have gone in, and nobody said how much. */
-function addedAt({ fuel, stationaryMs }: PitStop): number | null {
+function addedAt({ fuel, stationaryMs, accuracy }: PitStop): number | null {
   if (fuel) return fuel.addedL;
-  return stationaryMs >= FUELLING_MS ? null : 0;
+  return stationaryMs >= FUELLING_MS || accuracy !== 'exact' ? null : 0;
 }
 
-const addedBetween = (fromMs: number, toMs: number, { events }: FuelFacts) =>
-  events.stops.filter(({ confirmed, startMs }) => confirmed && fromMs < startMs && startMs <= toMs).map(addedAt);
+const stopsBetween = (fromMs: number, toMs: number, { events }: FuelFacts) =>
+  events.stops.filter(({ confirmed, startMs }) => confirmed && fromMs < startMs && startMs <= toMs);
 
-/** The last level known, with all that has gone in since. A stop with no amount is taken to have added none. */
-export function stockOf(facts: FuelFacts): { sinceMs: number; litres: number } | undefined {
+interface Stock {
+  sinceMs: number;
+  litres: number;
+  /** The latest stop since then that the car has left with nobody saying what went in. `litres` is without it. */
+  unaccounted?: PitStop;
+}
+
+/** The last level known, with all that is known to have gone in since. */
+export function stockOf(facts: FuelFacts): Stock | undefined {
   const last = knownLevels(facts).at(-1)!;
   const litres = litresAt(last, facts);
   if (litres === null) return undefined;
-  return { sinceMs: last.atMs, litres: litres + sum(addedBetween(last.atMs, Infinity, facts).filter(isNotNil)) };
+  const stops = stopsBetween(last.atMs, Infinity, facts);
+  return {
+    sinceMs: last.atMs,
+    litres: litres + sum(stops.map(addedAt).filter(isNotNil)),
+    unaccounted: stopsMade(stops).findLast((stop) => addedAt(stop) === null),
+  };
 }
 
 /** From brim to brim it is none, whatever the tank holds. */
@@ -59,7 +71,7 @@ function fallBetween(from: KnownLevel, to: KnownLevel, facts: FuelFacts): number
 
 function usedBetween(from: KnownLevel, to: KnownLevel, facts: FuelFacts): number | null {
   const fallL = fallBetween(from, to, facts);
-  const added = addedBetween(from.atMs, to.atMs, facts);
+  const added = stopsBetween(from.atMs, to.atMs, facts).map(addedAt);
   return fallL !== null && added.every(isNotNil) ? fallL + sum(added) : null;
 }
 

@@ -2,7 +2,7 @@ import { round } from 'es-toolkit';
 import type { FuelOutlook } from '../raceStatus.ts';
 import { byFlow, byLevel, byPlan, type Consumption } from './consumption.ts';
 import { tankOf, usualLapMs, type FuelFacts, type Tank } from './facts.ts';
-import { fuelLeft } from './fuelLeft.ts';
+import { fuelLeft, unaccountedStop } from './fuelLeft.ts';
 import { byLedger } from './ledger.ts';
 
 /** Of the tank, or of the amount where its size is unknown. */
@@ -24,7 +24,10 @@ interface Range {
 export function fuelOutlook(facts: FuelFacts): Outlook {
   const tank = tankOf(facts);
   const use = consumptionOf(facts, tank);
-  const left = fuelLeft(facts, tank, use?.perLap);
+  const counted = fuelLeft(facts, tank, use?.perLap);
+  const stop = unaccountedStop(facts, counted);
+  const left = stop ? undefined : counted;
+  const leastLaps = use && counted ? Math.floor(lapsOn(counted.amount, tank, use).low) : null;
   const lapMs = usualLapMs(facts);
   const lapsLeft = use && left && lapsOn(left.amount, tank, use);
   const lapsOnFullTank = use && tank.size !== null ? lapsOn(tank.size, tank, use) : undefined;
@@ -36,6 +39,7 @@ export function fuelOutlook(facts: FuelFacts): Outlook {
       perLapL: use && tank.unit === 'litres' ? round(use.perLap, 2) : null,
       lapsLeft: lapsLeft ? roundedDown(lapsLeft) : null,
       minutesLeft: lapsLeft && lapMs ? roundedDown(lapsLeft, lapMs / 60_000) : null,
+      question: stop ? { stopId: stop.id, lapNumber: stop.lapNumber, leastLaps } : null,
     },
     rangeMs: lapsLeft && lapMs ? lapsLeft.low * lapMs : null,
     fullTankMs: lapsOnFullTank && lapMs ? Math.floor(lapsOnFullTank.low) * lapMs : null,

@@ -44,17 +44,28 @@ export const stopFormOf = (stop: PitStop, { session }: Setting): StopForm => ({
 
 export const isFilled = ({ isFull, addedL }: StopForm) => isFull ?? (addedL ?? 0) > 0;
 
+/** A new length moves the end, unless it was the start that went unseen. */
+function timesOf(form: StopForm, stop: PitStop, setting: Setting) {
+  const isStartRetyped = form.cameIn !== stopFormOf(stop, setting).cameIn;
+  const startMs = isStartRetyped ? setting.session.startMs + parseClock(form.cameIn) : stop.startMs;
+  const [{ endMs }, laneMs] = [stop, form.laneMs ?? 0];
+  if (endMs === null) return { startMs, endMs };
+  if (stop.accuracy === 'atLeast' && !isStartRetyped) return { startMs: endMs - laneMs, endMs };
+  return { startMs, endMs: startMs + laneMs };
+}
+
 /** Only what was retyped is changed. */
 export function readStopForm(form: StopForm, stop: PitStop, setting: Setting) {
   const { session, stops } = setting;
-  const before = stopFormOf(stop, setting);
-  const startMs = form.cameIn === before.cameIn ? stop.startMs : session.startMs + parseClock(form.cameIn);
-  const endMs = stop.endMs === null ? null : startMs + (form.laneMs ?? 0);
-  const isMoved = startMs !== stop.startMs || endMs !== stop.endMs;
+  const { startMs, endMs } = timesOf(form, stop, setting);
+  // One that was timed with the logger off may lie beyond the last sample.
+  const lastMs = Math.max(session.endMs, stops.find(({ id }) => id === stop.id)?.endMs ?? -Infinity);
   const clash = stops.find((other) => other.id !== stop.id && other.confirmed && overlapMs(other, { startMs, endMs }));
 
   const errors: Partial<Record<keyof StopForm, string>> = {};
-  if (isMoved && startMs > session.endMs) errors.cameIn = 'The session is not that long.';
+  if (startMs > lastMs) errors.cameIn = 'The session is not that long.';
+  else if (endMs !== null && endMs > lastMs) errors.laneMs = 'That runs past the end of the session.';
+  else if (startMs < session.startMs) errors.laneMs = 'That goes back before the start of the session.';
   if (clash) errors.cameIn = `That overlaps the stop on lap ${clash.lapNumber}.`;
   if (endMs !== null && (form.stationaryMs ?? 0) > endMs - startMs)
     errors.stationaryMs = 'That is longer than the stop.';
@@ -63,5 +74,7 @@ export function readStopForm(form: StopForm, stop: PitStop, setting: Setting) {
 
   const fuel = form.addedL === null && !isFilled(form) ? null : { addedL: form.addedL, isFull: isFilled(form) };
   const times = { startMs, ...(endMs !== null && { endMs, stationaryMs: form.stationaryMs ?? 0 }) };
-  return { errors, startMs, changes: { ...pickBy(times, (value, field) => value !== stop[field]), fuel } };
+  const isLengthRetyped = lengthMs({ startMs, endMs }, lastMs) !== lengthMs(stop, lastMs);
+  const said = { ...times, ...(isLengthRetyped && { accuracy: 'exact' as const }) };
+  return { errors, startMs, changes: { ...pickBy(said, (value, field) => value !== stop[field]), fuel } };
 }

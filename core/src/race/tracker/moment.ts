@@ -6,8 +6,8 @@ export interface Moment {
   tMs: number;
   speedMps: number;
   fix?: Fix;
-  /** Since the last fix the logger has been heard with none and no speed, as when it has just been switched on. */
-  followsColdStart?: boolean;
+  /** When, since the last fix, the logger was first heard with none and no speed, as it is once switched on. */
+  coldStartMs?: number;
 }
 
 export const SILENT_AFTER_MS = 4000;
@@ -30,13 +30,13 @@ export class Speedometer {
   /** Fixes have shown the car moving. */
   hasHadPosition = false;
   private channelMps?: number;
-  private isCold = false;
+  private coldStartMs?: number;
 
   takeFix(fix: Fix): Moment {
     const from = this.latest?.fix;
     this.hasHadPosition ||= from !== undefined && isMove(from, fix);
-    this.latest = { tMs: fix.tMs, speedMps: fix.speedMps, fix, followsColdStart: this.isCold };
-    this.isCold = false;
+    this.latest = { tMs: fix.tMs, speedMps: fix.speedMps, fix, coldStartMs: this.coldStartMs };
+    this.coldStartMs = undefined;
     return this.latest;
   }
 
@@ -48,7 +48,7 @@ export class Speedometer {
     this.channelMps = speedMps;
 
     if (this.latest?.fix && tMs - this.latest.tMs <= GAP_AFTER_MS) return undefined;
-    this.isCold ||= speedMps === 0;
+    if (speedMps === 0) this.coldStartMs ??= tMs;
     // A lost receiver repeats itself or says zero.
     if (this.hasHadPosition && (!hasChanged || speedMps === 0)) return undefined;
     this.latest = { tMs, speedMps };

@@ -52,16 +52,18 @@ export function unseenEnd(visit: Visit, before: Moment, now: Moment, evidence: E
   const lane = proof ? circuit?.lane : undefined;
   const sinceMs = before.fix && now.fix && circuit && sinceLeavingMs(before.fix, now.fix, circuit, lane);
   const outM = wayOutM(visit, before, lane);
-  const [earliestMs, latestMs] = [before.tMs + (3600 * outM) / rules.laneLimitKmh, now.tMs - (sinceMs ?? 0)];
+  // A car whose logger was off stood at least until that was switched on.
+  const thereMs = now.coldStartMs ?? before.tMs;
+  const [earliestMs, latestMs] = [thereMs + (3600 * outM) / rules.laneLimitKmh, now.tMs - (sinceMs ?? 0)];
   const atMs = Math.min(now.tMs, Math.max(earliestMs, latestMs, visit.startMs));
 
   const isAtPace = now.fix && circuit && sinceMs !== undefined && !isOddlySlow(now.fix, circuit.line(now.fix));
-  const mayHaveLapped = !now.followsColdStart && latestMs - earliestMs > (circuit?.usualLap?.timeMs ?? 0) - LEEWAY_MS;
+  const mayHaveLapped = latestMs - earliestMs > (circuit?.usualLap?.timeMs ?? 0) - LEEWAY_MS;
   const isWorkedOut = isAtPace && !mayHaveLapped && latestMs > earliestMs - LEEWAY_MS;
 
   // Standing that is in doubt is not counted, since it may change the driver.
-  const movedOffMs = Math.max(before.tMs, atMs - (1000 * outM) / SLOW_LANE_MPS);
-  const stoodUntilMs = isWorkedOut || now.followsColdStart ? movedOffMs : before.tMs;
+  const movedOffMs = Math.max(thereMs, atMs - (1000 * outM) / SLOW_LANE_MPS);
+  const stoodUntilMs = isWorkedOut ? movedOffMs : thereMs;
   const stoodMs = Math.max(0, stoodUntilMs - (halt.phase === 'none' ? before.tMs : halt.sinceMs));
   return { atMs, stationaryMs: visit.stationaryMs + stoodMs, accuracy: isWorkedOut ? 'about' : 'atMost' };
 }

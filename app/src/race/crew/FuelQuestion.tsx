@@ -1,0 +1,23 @@
+import type { SessionStart } from '@rtd/core/sessions/session';
+import { useCockpit } from '../../state/contexts';
+import { useLive } from '../../state/live';
+import { Button } from '../../ui/Button';
+import { Notice } from '../../ui/Notice';
+import { fuelQuestionOn } from '../terms/wording';
+import { useEditStop } from './StopSheet';
+
+/** Nothing, unless the fuel range waits for the crew's word on a stop. */
+export function FuelQuestion({ session }: { session: SessionStart }) {
+  const { correctStop } = useCockpit().editor;
+  const edit = useEditStop(session);
+  const stop = useLive(({ race }) => race.stops.find(({ id }) => id === race.fuel.question?.stopId));
+  if (!stop) return null;
+  const say = (addedL: number | null, isFull: boolean) => correctStop(session.id, stop, { fuel: { addedL, isFull } });
+  return (
+    <Notice key={stop.id} tone="warn" title={fuelQuestionOn(stop)} detail="The range is unknown until you say.">
+      <Button glove label="None" onPress={() => say(0, false)} />
+      <Button glove label="Filled up" onPress={() => say(null, true)} />
+      <Button glove label="Amount" onPress={() => edit(stop)} />
+    </Notice>
+  );
+}
