@@ -1,4 +1,5 @@
-import { afterPowerCycle, writesTo } from '@rtd/core/setup/testing/garage';
+import { BLANK_MAPPING } from '@rtd/core/setup/can/mapping';
+import { afterPowerCycle, fromLaptop, mappingsWrite, writesTo } from '@rtd/core/setup/testing/garage';
 import { createEmulator } from '@rtd/dev/emulator/emulator';
 import { serveTcp } from '@rtd/dev/emulator/tcp';
 import { execFile } from 'node:child_process';
@@ -52,4 +53,13 @@ test('a setup is read, edited, refused while wrong, named where it fails, and wr
   expect(sections).toEqual([{ key: 'gpsCfg', title: 'GPS', changes: ['Sample rate: 10 Hz to 25 Hz'] }]);
   expect(JSON.parse(readFileSync(snapshot, 'utf8')).rcpCfg.gpsCfg.sr).toBe(10);
   expect((await afterPowerCycle(emulator)).gpsCfg.sr).toBe(25);
+
+  const lambda = { ...BLANK_MAPPING, nm: 'Lambda', mult: 0.0000152588 };
+  fromLaptop(emulator, ...mappingsWrite(lambda));
+  writeFileSync(`${cwd}/owner.rcp`, JSON.stringify({ rcpCfg: { canChanCfg: { chans: [lambda] } } }));
+  file.rcpCfg.canChanCfg = { en: 1, chans: [{ ...lambda, mult: 0.00002, sr: 50 }] };
+  expect((await writeAtRate(25)).stderr).toMatch(/Lambda .* may be rounded.*--confirm-factors\. Nothing was sent\.\n$/);
+  expect(await config('write', address, 'car.rcp', '--confirm-factors', '--dry-run')).toMatchObject({ status: 0 });
+  await config('write', address, 'car.rcp', '--factors', 'owner.rcp');
+  expect(writesTo(emulator).at(-2).line).toMatch(/"sr":50.*"mult":0.0000152588/);
 });

@@ -64,7 +64,7 @@ test.describe('on a laptop', () => {
 
     await open('TPMS');
     await expect(named('button', /^Front left/)).toContainText(/\d\d\.\dpsi/);
-    await type('Id', '5150');
+    await flip('Log temperatures');
     await open('CAN mappings');
     await press('Capture from the bus');
     await expect(named('textbox', 'Frame bytes')).toHaveValue(/^(\w\w ){7}\w\w$/);
@@ -136,10 +136,10 @@ test.describe('on a laptop', () => {
     await expect.poll(() => emulator.requests.some(({ name }) => name === 'sysReset')).toBe(true);
 
     const kept = await afterPowerCycle(emulator);
-    expect([kept.obd2Cfg.pids.at(-1), kept.canChanCfg.chans.at(-1), kept.tpmsCfg.sensors[0]]).toMatchObject([
+    expect([kept.obd2Cfg.pids.at(-1), kept.canChanCfg.chans.at(-1), kept.tpmsCfg]).toMatchObject([
       { pid: 14 },
       { id: 513, bigEndian: true, len: 16 },
-      { id: 5150 },
+      { tempEn: 1 },
     ]);
     expect(kept).toMatchObject({
       analogCfg: { 0: { nm: 'OilPsi', scalMod: 2, map: { scal: [0, 1.25, 2.5, 3.75, 100] } } },

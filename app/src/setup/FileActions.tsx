@@ -15,10 +15,10 @@ import { Text } from '../ui/Text';
 import { Toggle } from '../ui/Toggle';
 import { useWindowClass } from '../ui/useWindowClass';
 import { useOpenSetup, useIsConnected, useIsReadOnly } from './opened/useOpenSetup';
-import { useReview } from './review/reviewing';
+import { useLoading } from './review/useLoading';
 
 export function FileActions() {
-  const { openReview } = useReview();
+  const loading = useLoading();
   const { setup } = useCockpit();
   const { files } = useServices();
   const [isSaving, setSaving] = useState(false);
@@ -28,8 +28,8 @@ export function FileActions() {
   async function load() {
     const [file] = await files.pick();
     if (!file) return;
-    await setup.load(await readRcp(file));
-    openReview();
+    const saved = await readRcp(file);
+    await loading.start((fate) => setup.load(saved, fate));
   }
 
   const actions = [
@@ -46,6 +46,7 @@ export function FileActions() {
           <IconButton key={action.label} tone="accent" {...action} />
         ),
       )}
+      {loading.sheet}
       {isSaving && <SaveSheet onClose={() => setSaving(false)} />}
     </Row>
   );
@@ -59,13 +60,16 @@ function SaveSheet({ onClose }: { onClose(): void }) {
 
   async function save() {
     const name = `${kebabCase(logger.model.toLowerCase())}-${DateTime.fromMillis(clock.utcMs()).toISODate()}.rcp`;
-    await files.save(textFile(name, 'application/octet-stream', setup.toRcp({ withSecrets })));
+    await files.save(textFile(name, 'application/octet-stream', await setup.toRcp({ withSecrets })));
     onClose();
   }
 
   return (
     <Sheet title="Save the setup" onClose={onClose} footer={<Button kind="filled" label="Save file" onPress={save} />}>
-      <Text>An .rcp file of every section{review.length > 0 && ', with your unwritten edits'}.</Text>
+      <Text>
+        An .rcp file of every section, as the logger {useIsConnected() ? 'has it now' : 'had it when last read'}
+        {review.length > 0 && ', with your unwritten edits'}.
+      </Text>
       <Toggle
         label="Include keys, serial and passwords"
         help="Anyone with the file could read them. Without them, a logger that loads it keeps its own."

@@ -11,9 +11,10 @@ import { Progress } from '../ui/Progress';
 import { Sheet } from '../ui/Sheet';
 import { Stack } from '../ui/stacks';
 import { Text } from '../ui/Text';
-import { useOpenSetup } from './opened/useOpenSetup';
+import { useIsConnected, useOpenSetup } from './opened/useOpenSetup';
 import { pageOf, type SetupPage } from './pages';
 import { FailureNotice } from './review/FailureNotice';
+import { MissingPasswords } from './review/MissingPasswords';
 import { RevertButton } from './review/RevertButton';
 import { lastWrite, useReview } from './review/reviewing';
 import { SectionChanges } from './review/SectionChanges';
@@ -30,22 +31,33 @@ function Review({ onOpenPage }: { onOpenPage(page: SetupPage): void }) {
   const { closeReview, writeEdits } = useReview();
   const { review, notes, unfinished } = useOpenSetup();
   const isCurrent = useLive((state) => state.setup.isCurrent);
+  const readError = useLive((state) => state.setup.readError);
+  const isMoving = useLive((state) => state.feed.isMoving);
+  const isConnected = useIsConnected();
   const changes = countOf(countChanges(review), 'change');
   const isSound = review.every(({ problems }) => problems.length === 0);
   const leading = (
     <>
       <FailureNotice />
-      {!isCurrent && (
+      {isConnected && readError && <Notice tone="bad" title="Could not read the logger." detail={readError} />}
+      {!isConnected && (
         <Notice tone="warn" title="The logger is not connected." detail="You can write once it is back." />
       )}
-      {notes.length > 0 && <Notice title="Not everything carried over." detail={notes.join('\n')} />}
+      {notes.length > 0 && <Notice title="Adapted to this logger." detail={notes.join('\n')} />}
+      <MissingPasswords />
     </>
   );
   if (review.length === 0) {
     return (
       <Sheet
         title="No changes"
-        subtitle={unfinished ? undefined : 'The logger already has this setup.'}
+        subtitle={
+          unfinished
+            ? undefined
+            : isCurrent
+              ? 'The logger already has this setup.'
+              : 'The logger had this setup when it was last read.'
+        }
         onClose={closeReview}
       >
         {leading}
@@ -76,6 +88,13 @@ function Review({ onOpenPage }: { onOpenPage(page: SetupPage): void }) {
         </>
       }
     >
+      {isMoving && (
+        <Notice
+          tone="warn"
+          title="The car is moving."
+          detail="Its alarms and gauges go blind during the write, and CAN channels for a few seconds more."
+        />
+      )}
       {leading}
       {review.map((section) => (
         <SectionChanges

@@ -18,6 +18,7 @@ export const MODELS: Model[] = [
   { name: 'RaceCapture/Pro MK2', ...WITH_BLUETOOTH },
   { name: 'RaceCapture/Track MK2', ...WITH_BLUETOOTH },
   { name: 'RaceCapture/Track', detail: 'Wi-Fi or USB', links: ['wifi', 'serial'] },
+  { name: 'PodiumConnect', detail: 'Wi-Fi or USB', links: ['wifi', 'serial'] },
   { name: 'Newer model', detail: 'Bluetooth LE (BLE), Wi-Fi or USB', links: ['ble', 'wifi', 'serial'] },
 ];
 
@@ -36,7 +37,7 @@ export const PAIRING: Record<LinkKind, string[]> = {
   ],
   wifi: [
     POWER_ON,
-    'In this device’s system settings, join the Wi-Fi network that begins with RaceCapture.',
+    'In this device’s system settings, join the Wi-Fi network that begins with RaceCapture or PodiumConnect.',
     'If you are told that it has no internet, choose to stay connected.',
     'Come back here and tap Connect.',
   ],

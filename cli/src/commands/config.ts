@@ -3,8 +3,11 @@ import { messageOf, UserError } from '@rtd/core/base/errors';
 import { countOf } from '@rtd/core/channels/numbers';
 import { openClient } from '@rtd/core/logger/client';
 import { identify, type LoggerIdentity } from '@rtd/core/logger/identity';
+import { factorsIn, finerFactorsIn, withExactFactors } from '@rtd/core/setup/can/factors';
+import { listed } from '@rtd/core/setup/fields';
 import { adopt } from '@rtd/core/setup/files/adopt';
-import { formatRcp, readRcp, savedSetupOf, unitIdOf, type SavedSetup } from '@rtd/core/setup/files/rcp';
+import { stillBlank } from '@rtd/core/setup/files/passwords';
+import { formatRcp, readRcp, savedSetupOf, unitIdOf, vouchedFor, type SavedSetup } from '@rtd/core/setup/files/rcp';
 import { openConfigLink, type ConfigLink } from '@rtd/core/setup/reader';
 import { describeChange, effectsOf } from '@rtd/core/setup/review';
 import { carryOut, planWrite } from '@rtd/core/setup/writer';
@@ -18,13 +21,17 @@ import { report } from '../terminal.ts';
 
 export const usage = `config read HOST:PORT --out FILE [--secrets] [--json]
   Saves a Wi-Fi logger's setup as an .rcp file. Keys, serial and passwords go in only with --secrets.
-config write HOST:PORT FILE [--dry-run] [--secrets] [--json]
-  Backs the logger up, writes the sections that differ, reads each back, and saves them to flash.`;
+config write HOST:PORT FILE [--dry-run] [--secrets] [--factors FILE] [--confirm-factors] [--json]
+  Backs the logger up, writes the sections that differ, reads each back, and saves them to flash.
+  The logger prints CAN factors to five decimals. --factors takes them in full from another .rcp file, and
+  --confirm-factors accepts them as printed.`;
 
 const OPTIONS = {
   out: { type: 'string' },
   secrets: { type: 'boolean' },
   'dry-run': { type: 'boolean' },
+  factors: { type: 'string' },
+  'confirm-factors': { type: 'boolean' },
   json: { type: 'boolean' },
 } as const;
 
@@ -32,7 +39,7 @@ type Options = ReturnType<typeof parseArgs<{ options: typeof OPTIONS }>>['values
 type Task = (logger: LoggerIdentity, link: ConfigLink) => Promise<{ facts: object; lines: string[] }>;
 
 const save = (file: string, setup: SavedSetup, withSecrets = false) =>
-  writeWhole(file, formatRcp(setup, { withSecrets }), withSecrets ? 0o600 : 0o666);
+  writeWhole(file, formatRcp(vouchedFor(setup), { withSecrets }), withSecrets ? 0o600 : 0o666);
 
 const reading =
   (out: string, withSecrets?: boolean): Task =>
@@ -44,12 +51,24 @@ const reading =
     return { facts: { sections, file: out }, lines: [`Saved ${countOf(sections.length, 'section')} to ${out}.`] };
   };
 
+const ON_FACTORS =
+  'Type each such factor in full in the file, or add --factors with a file that has it, or --confirm-factors.';
+
 const writing =
-  (saved: SavedSetup, { secrets, 'dry-run': isDryRun = false }: Options): Task =>
+  (saved: SavedSetup, { secrets, 'dry-run': isDryRun = false, ...options }: Options): Task =>
   async (logger, link) => {
-    const held = await link.read();
-    const { config, notes } = adopt(saved, held, { ...logger, unitId: unitIdOf(logger) });
-    const plan = planWrite(logger, held, config);
+    const exact = options.factors ? finerFactorsIn(await readRcp(await diskFile(options.factors))) : [];
+    const held = withExactFactors(await link.read(), exact);
+    const { config, notes, onceHeld, missingPasswords } = adopt(
+      saved,
+      held,
+      { ...logger, unitId: unitIdOf(logger) },
+      exact,
+    );
+    const factors = options['confirm-factors'] ? factorsIn(held) : [];
+    const plan = planWrite(logger, held, config, { onceHeld, factors }, ON_FACTORS);
+    const untyped = stillBlank(missingPasswords, config).map(({ label }) => label);
+    if (untyped.length) notes.push(`To type again, as neither the file nor the logger has them: ${listed(untyped)}.`);
     const { review } = plan;
 
     const snapshot = isDryRun ? null : path.join(await mkdtemp(path.join(tmpdir(), 'logger-setup-')), 'before.rcp');
@@ -89,8 +108,8 @@ export async function run(args: string[]) {
   const client = await openClient({ transport: tcpTransport, address, clock: clockOf(globalThis) });
   try {
     const logger = await identify(client);
-    const { model, firmware, capabilities } = logger;
-    const { facts, lines } = await task(logger, openConfigLink(client, capabilities));
+    const { model, firmware } = logger;
+    const { facts, lines } = await task(logger, openConfigLink(client, logger));
     await report(values.json, { model, firmware, ...facts }, [`${model}, firmware ${firmware}`, ...lines]);
   } finally {
     await client.close();

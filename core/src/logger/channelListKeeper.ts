@@ -6,6 +6,7 @@ import type { LinkCounts } from './counts.ts';
 import { rateLeaders } from './frame.ts';
 import { createFrameReader, frameBodyOf, isWriteReply, type FrameBody } from './frameReader.ts';
 import type { Message } from './lines.ts';
+import { createWriteGuard } from './writeGuard.ts';
 
 /** So that a run of writes is followed by one request, not one each. */
 const WRITES_OVER_MS = 100;
@@ -14,9 +15,14 @@ const MOST_ASKS_IN_VAIN = 3;
 const ASK_AGAIN_AFTER_MS = 30_000;
 const LONGEST_BACKLOG = 3000;
 
+const isListWrite = ({ name }: Message) => name === 'setCanChanCfg' || name === 'setObd2Cfg';
+/** Over Bluetooth, a write wipes the samples that were waiting, and leaves only their masks. */
+const isWiped = ({ meta, d }: FrameBody) => meta !== 0 && Array.isArray(d) && d.every((entry) => entry === 0);
+
 interface Needs extends Requester {
   clock: Clock;
   counts: LinkCounts;
+  hasGps: boolean;
   onFrame(frame: Frame): void;
 }
 
@@ -24,7 +30,9 @@ interface Needs extends Requester {
  * The logger changes its channels without notice. At each sign of that, this asks for the list and keeps frames back
  * until it comes. If the list is the same, no frame is lost.
  */
-export function createChannelListKeeper({ request, clock, counts, onFrame }: Needs) {
+export function createChannelListKeeper(needs: Needs) {
+  const { request, clock, counts } = needs;
+  const guard = createWriteGuard(needs);
   const reader = createFrameReader(passOn, counts);
   const leadersOf = perChannelList(rateLeaders);
   const outOfStep: Frame[] = [];
@@ -33,6 +41,8 @@ export function createChannelListKeeper({ request, clock, counts, onFrame }: Nee
   let lastTick = NaN;
   let asksMs: number[] = [];
   let askAtMs = Infinity;
+  /** Since the backlog began. Another client's write may have been to anything. */
+  let hasListBeenWritten = false;
 
   // Once channels have shifted along, those of one rate no longer come together. That is asked about once for a list.
   function passOn(frame: Frame) {
@@ -40,7 +50,7 @@ export function createChannelListKeeper({ request, clock, counts, onFrame }: Nee
     const isWithLeader = (leader: number, index: number) =>
       Number.isNaN(values[leader]) === Number.isNaN(values[index]);
     if (outOfStep.length === 0 && (askedAbout === channels || leadersOf(channels).every(isWithLeader)))
-      return onFrame(frame);
+      return guard.take(frame);
     askedAbout = channels;
     if (outOfStep.push(frame) === 1) ask();
   }
@@ -49,16 +59,21 @@ export function createChannelListKeeper({ request, clock, counts, onFrame }: Nee
     const [decoded, waiting] = [outOfStep.splice(0), backlog ?? []];
     backlog = undefined;
     askAtMs = Infinity;
+    if (hasListBeenWritten) guard.doubtTheBus();
+    hasListBeenWritten = false;
     if (fate === 'drop') {
       counts.unmatchedFrames += decoded.length + waiting.length;
     } else {
-      decoded.forEach((frame) => onFrame(frame));
+      decoded.forEach(guard.take);
       waiting.forEach(reader.takeFrame);
     }
   }
 
   function takeList(meta: unknown) {
-    if (!reader.takeList(meta)) return endBacklog('read');
+    if (!reader.takeList(meta)) {
+      guard.confirmList();
+      return endBacklog('read');
+    }
     asksMs = [];
     // Even the logger's own list has to be borne out by its frames.
     reader.suspectChange();
@@ -75,9 +90,16 @@ export function createChannelListKeeper({ request, clock, counts, onFrame }: Nee
   }
 
   // The next frames make the request, since a phone may stop timers in the background.
-  function askAfterWrites() {
+  function askAfterWrites(reply: Message) {
+    hasListBeenWritten ||= isListWrite(reply);
+    lastTick = NaN;
     backlog ??= [];
     askAtMs = clock.monotonicMs() + WRITES_OVER_MS;
+  }
+
+  function askAfterAnothersWrite() {
+    hasListBeenWritten = true;
+    ask();
   }
 
   function askUnlessInVain() {
@@ -91,7 +113,8 @@ export function createChannelListKeeper({ request, clock, counts, onFrame }: Nee
   function takeFrame(body: FrameBody) {
     const tick = typeof body.t === 'number' ? body.t : NaN;
     if (Array.isArray(body.meta)) takeList(body.meta);
-    else if (backlog ? clock.monotonicMs() >= askAtMs : tick < lastTick) ask();
+    else if (backlog && clock.monotonicMs() >= askAtMs) ask();
+    else if (!backlog && (tick < lastTick || isWiped(body))) askAfterAnothersWrite();
     lastTick = tick;
 
     if (backlog) {
@@ -109,11 +132,11 @@ export function createChannelListKeeper({ request, clock, counts, onFrame }: Nee
       const frame = frameBodyOf(message);
       if (frame) takeFrame(frame);
       else if (message.name === 'meta') takeList(message.body);
-      else if (isWriteReply(message)) askAfterWrites();
+      else if (isWriteReply(message)) askAfterWrites(message);
     },
-    /** The first list. Frames that come before it are dropped. */
+    /** Before each start of the stream. Frames that come ahead of a new list are dropped. */
     async start() {
-      backlog = [];
+      backlog ??= [];
       await request('getMeta');
     },
     isHoldingFrames: () => Boolean(backlog?.length),

@@ -14,7 +14,7 @@ import type { LoggerIdentity } from './identity.ts';
 import { meet, type LastMet } from './meet.ts';
 import { createRetrySchedule, findOnlyLogger } from './search.ts';
 import type { LoggerStatus, Push } from './status.ts';
-import { startStream, type StreamListener } from './stream.ts';
+import { startStream, type Stream, type StreamListener } from './stream.ts';
 import { hasLoggerName } from './wantedLogger.ts';
 
 export interface ConnectionPorts {
@@ -33,7 +33,7 @@ export interface ConnectionState extends SourceState {
 }
 
 /** `request` and `send` reject unless connected. After a write, the channel list is read again by itself. */
-export interface Connection extends Pick<LoggerClient, 'request' | 'send'> {
+export interface Connection extends Pick<LoggerClient, 'request' | 'send'>, Stream {
   state: Watched<ConnectionState>;
   /** Polled once a second while connected. */
   status: Watched<LoggerStatus | null>;
@@ -77,7 +77,7 @@ export function createConnection(needs: Needs): Connection {
   const counts = zeroCounts();
   const known = createKnownLoggers({ preferences, clock });
   const retries = createRetrySchedule(clock);
-  let connected: LoggerClient | undefined;
+  let connected: (LoggerClient & Stream) | undefined;
   let lastDataMs: number | null = null;
   const lastMet: LastMet = {};
   let task = { controller: new AbortController(), done: Promise.resolve() };
@@ -106,9 +106,9 @@ export function createConnection(needs: Needs): Connection {
     });
     try {
       state.patch({ phase: 'connecting', device, problem: null });
-      await startStream(client, clock, counts, listener);
+      const stream = await startStream({ client, logger, clock, counts, listener });
       throwIfCancelled(signal);
-      connected = client;
+      connected = { ...client, ...stream };
       counts.connections++;
       known.remember(device, logger, client.route).catch(faults.in('remembering the logger'));
       state.patch({ phase: 'connected', logger });
@@ -181,6 +181,7 @@ export function createConnection(needs: Needs): Connection {
     onPush: pushes.subscribe,
     request: async (...request) => client().request(...request),
     send: async (name, body) => client().send(name, body),
+    withoutSamples: async (work) => client().withoutSamples(work),
     lastMet,
     holdQuickRetries: retries.holdQuick,
     start,

@@ -8,7 +8,7 @@ export const STREAM_HZ = 50;
 export const MOST_CHANNELS = 1000;
 const MASK_BITS = 32;
 /** What the firmware prints for a value beyond ±2³¹. */
-const OUT_OF_RANGE = 0xdeadbeef;
+export const OUT_OF_RANGE = 0xdeadbeef;
 
 const listedChannel = z
   .object({

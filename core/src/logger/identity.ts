@@ -29,6 +29,11 @@ const capabilitiesSchema = part({
 
 export type Capabilities = z.infer<typeof capabilitiesSchema>;
 
+/** The oldest firmware lists no flags. */
+export const hasFlag = ({ flags }: Capabilities, flag: string) => flags.length === 0 || flags.includes(flag);
+
+export const hasOwnGps = (capabilities: Capabilities) => hasFlag(capabilities, 'gps');
+
 const versionSchema = z.object({
   name: z.string(),
   fname: z.string().catch(''),

@@ -28,7 +28,9 @@ function tokensIn(value: unknown): number {
 export function fitsOneRequest(name: string, body: unknown) {
   const bytes = encodeMessage(name, body);
   if (bytes.length > LONGEST_REQUEST_BYTES + LINE_END.length) return false;
-  return tokensIn(JSON.parse(new TextDecoder().decode(bytes))) <= MOST_REQUEST_TOKENS;
+  // Unlike JSON, the firmware takes a control character as it is.
+  const json = new TextDecoder().decode(bytes).replace(/\p{Cc}/gu, ' ');
+  return tokensIn(JSON.parse(json)) <= MOST_REQUEST_TOKENS;
 }
 
 /** The text console's prompt has no line end, so it may stand in front of a message. */

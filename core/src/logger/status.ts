@@ -20,11 +20,11 @@ export const statusSchema = z.looseObject({
 
 export type LoggerStatus = z.infer<typeof statusSchema>;
 
-/** Undefined if the message says nothing about logging. */
+/** Undefined if the message says nothing about logging. A fault of the card hides status 1, but not the duration. */
 export function saysLogging({ name, body }: Message): boolean | undefined {
   if (name === 'logStart' || name === 'logEnd') return name === 'logStart';
   const logging = name === 'status' ? statusSchema.safeParse(body).data?.logging : undefined;
-  return logging && logging.status === 1;
+  return logging && (logging.status === 1 || Boolean(logging.status && logging.dur));
 }
 
 const priority = number.catch(0);

@@ -6,7 +6,7 @@ import { createChannelListKeeper } from './channelListKeeper.ts';
 import type { LoggerClient } from './client.ts';
 import type { LinkCounts } from './counts.ts';
 import { STREAM_HZ } from './frame.ts';
-import { ignoreRefusal } from './identity.ts';
+import { hasOwnGps, ignoreRefusal, type LoggerIdentity } from './identity.ts';
 import { pushOf, saysLogging, statusSchema, type LoggerStatus, type Push } from './status.ts';
 import { CHECK_EVERY_MS, createWatchdog, type LinkHealth } from './watchdog.ts';
 
@@ -22,6 +22,22 @@ export interface StreamListener {
   onStatus(status: LoggerStatus): void;
   onLogging(isLogging: boolean): void;
   onProblem(problem: LinkProblem | null): void;
+}
+
+export interface Stream {
+  /**
+   * Stops the samples meanwhile, where the link allows it. A channel that is added while a frame is being sent can
+   * overrun the firmware's buffer.
+   */
+  withoutSamples<T>(work: () => Promise<T>): Promise<T>;
+}
+
+interface Needs {
+  client: LoggerClient;
+  logger: LoggerIdentity;
+  clock: Clock;
+  counts: LinkCounts;
+  listener: StreamListener;
 }
 
 /** Skips its turn while the last is unfinished. Failures are left to the watchdog. */
@@ -47,10 +63,17 @@ function pollStatus({ request }: LoggerClient, clock: Clock, onStatus: StreamLis
 }
 
 /** Starts the samples and looks after them until the link closes. It closes a link that falls silent. */
-export async function startStream(client: LoggerClient, clock: Clock, counts: LinkCounts, listener: StreamListener) {
+export async function startStream({ client, logger, clock, counts, listener }: Needs): Promise<Stream> {
   const { request } = client;
-  const channelList = createChannelListKeeper({ request, clock, counts, onFrame: listener.onFrame });
-  const check = createWatchdog();
+  const channelList = createChannelListKeeper({
+    request,
+    clock,
+    counts,
+    hasGps: hasOwnGps(logger.capabilities),
+    onFrame: listener.onFrame,
+  });
+  let check = createWatchdog();
+  let isStopped = false;
   let health: LinkHealth = 'flowing';
   let messages = 0;
 
@@ -67,12 +90,12 @@ export async function startStream(client: LoggerClient, clock: Clock, counts: Li
     health = check({ ...counts, messages });
     if (client.isActing()) return;
     if (health === 'silent') void client.close();
-    else if (!channelList.isHoldingFrames()) listener.onProblem(health === 'flowing' ? null : health);
+    else if (!isStopped && !channelList.isHoldingFrames()) listener.onProblem(health === 'flowing' ? null : health);
   }
 
   // Classic Bluetooth refuses this, and always streams.
-  const askForSamples = () =>
-    request('setTelemetry', { rate: STREAM_HZ }, { timeoutMs: 2000, tries: 2 }).catch(ignoreRefusal);
+  const askForSamples = (rate = STREAM_HZ) =>
+    request('setTelemetry', { rate }, { timeoutMs: 2000, tries: 2 }).catch(ignoreRefusal);
 
   await channelList.start();
   const streamsUnasked = (await askForSamples()) === undefined;
@@ -80,8 +103,25 @@ export async function startStream(client: LoggerClient, clock: Clock, counts: Li
     clock.every(CHECK_EVERY_MS, watch),
     pollStatus(client, clock, listener.onStatus),
     // A logger can restart behind a radio module that keeps the link up.
-    poll(clock, RESTART_STREAM_EVERY_MS, async () => health === 'noSamples' && askForSamples()),
+    poll(clock, RESTART_STREAM_EVERY_MS, async () => health === 'noSamples' && !isStopped && askForSamples()),
     poll(clock, LIST_EVERY_MS, async () => streamsUnasked && request('getMeta')),
   ];
   void client.closed.then(() => stops.forEach((stop) => stop()));
+
+  async function withoutSamples<T>(work: () => Promise<T>) {
+    if (streamsUnasked) return work();
+    isStopped = true;
+    try {
+      await askForSamples(0);
+      return await work();
+    } finally {
+      // Should this fail, the watchdog starts the stream again.
+      await channelList
+        .start()
+        .then(() => askForSamples())
+        .catch(noop);
+      [isStopped, check] = [false, createWatchdog()];
+    }
+  }
+  return { withoutSamples };
 }

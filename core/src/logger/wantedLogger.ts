@@ -11,7 +11,7 @@ const SERIAL_SERVICES = [
   '2456e1b9-26e2-8f83-e744-f34f01e9d701',
 ];
 
-export const hasLoggerName = (name: string) => /race\s?capture|^RC[PT](\b|_)/i.test(name);
+export const hasLoggerName = (name: string) => /race\s?capture|podium\s?connect|^RC[PT](\b|_)/i.test(name);
 
 function createRecogniser() {
   let hasAnswered = false;

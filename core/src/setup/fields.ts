@@ -1,10 +1,22 @@
 import { isEqual, lowerCase, round, upperFirst } from 'es-toolkit';
 import { strToU8 } from 'fflate';
 import type { Expected } from '../channels/typed.ts';
+import { OUT_OF_RANGE } from '../logger/frame.ts';
 import type { Json, Path } from './json.ts';
 import { isSecretKey } from './secrets.ts';
+import { bytesOf } from './wire.ts';
 
-interface Described {
+/** What becomes of a file's value that has a problem. */
+interface Leeway {
+  /** A logger keeps it all the same, so one may have held it. */
+  isHoldable?(value: Json): boolean;
+  /** The allowed value that means just the same. */
+  meant?(value: Json): Json | undefined;
+  /** The allowed value that comes closest. */
+  nearest?(value: Json): Json | undefined;
+}
+
+interface Described extends Leeway {
   /** From the part that holds the field. */
   path: Path;
   label: string;
@@ -21,6 +33,8 @@ interface Described {
 interface Rules {
   /** Completes "Sample rate …" with what is allowed. */
   problem(value: Json): string | undefined;
+  /** The other values that its problem rests on. */
+  dependsOn?: Json[];
   /** A long value shows just where it differs from the one `beside` it. */
   show(value: Json, beside?: Json): string;
   /** Allows for what the logger's floats and printing do to a value. */
@@ -43,10 +57,23 @@ type Control =
 export type Field = Described & Rules & Control;
 
 export const byteLength = (text: string) => strToU8(text).length;
-export const hex = (value: number) => `0x${value.toString(16).toUpperCase()}`;
+
+/** The logger reads and prints 32 bits as a signed number, so 0xFFFFFFFF is −1 there. */
+export const unsigned = <T extends Json>(value: T) => (isInt32(value) ? Number(value) >>> 0 : value);
+export const hex = (value: number) => `0x${unsigned(value).toString(16).toUpperCase()}`;
+
+export const wholeFrom = (min: number, max: number) => (value: Json) => !numberProblem(value, { min, max });
+export const isByte = wholeFrom(0, 255);
+export const isInt32 = wholeFrom(-(2 ** 31), 2 ** 31 - 1);
+export const isUint32 = wholeFrom(0, 2 ** 32 - 1);
+export const isFloat = (value: Json) =>
+  value === OUT_OF_RANGE || (typeof value === 'number' && Math.abs(value) <= 2 ** 31);
 
 export const listed = (words: readonly string[], last = 'and') =>
   words.length < 2 ? words.join('') : `${words.slice(0, -1).join(', ')} ${last} ${words.at(-1)}`;
+
+export const asSwitch = (off: Json, on: Json) => (value: Json) =>
+  typeof value === 'boolean' || isByte(value) ? (value ? on : off) : undefined;
 
 /** The logger reads `true` as off where it expects 1, and 1 as off where it expects `true`. */
 export function toggle({ isBoolean, ...field }: Described & { isBoolean?: boolean }): Field {
@@ -59,6 +86,7 @@ export function toggle({ isBoolean, ...field }: Described & { isBoolean?: boolea
     problem: (value) => (value === on || value === off ? undefined : `must be ${off} (off) or ${on} (on)`),
     show: (value) => (value === on ? 'On' : value === off ? 'Off' : JSON.stringify(value)),
     same: isEqual,
+    meant: asSwitch(off, on),
   };
 }
 
@@ -66,7 +94,11 @@ export function choice(field: Described & { options: Choice[] }): Field {
   const find = (value: Json) => field.options.find((option) => option.value === value);
   const spell = ({ value, label }: Choice) =>
     label.split(' ')[0] === String(value) ? label : `${JSON.stringify(value)} (${label})`;
+  const isSpelled = (given: Json) => (option: Choice) =>
+    [option.value, option.label].some((word) => String(word).toLowerCase() === String(given).toLowerCase());
   return {
+    meant: find(true) && asSwitch(false, true),
+    nearest: (value) => field.options.find(isSpelled(value))?.value,
     ...field,
     kind: 'choice',
     problem: (value) => (find(value) ? undefined : `must be ${listed(field.options.map(spell), 'or')}`),
@@ -79,7 +111,7 @@ export function choice(field: Described & { options: Choice[] }): Field {
 export const numbered = (...labels: string[]): Choice[] => labels.map((label, value) => ({ value, label }));
 
 /** The logger cannot print a float much larger. */
-const LARGEST = 2_000_000_000;
+export const LARGEST = 2_000_000_000;
 const FLOAT32_STEP = 2 ** -23;
 
 interface NumberLimits {
@@ -91,8 +123,14 @@ interface NumberLimits {
   isExact?: boolean;
 }
 
+/** Rounding an exact tie, the logger forgets to carry: at two decimals, 0.995 prints as 0.1. */
+const isMisprint = (value: number, printed: number, decimals: number) =>
+  round(Math.abs(value) % 1, decimals + 1) === round(1 - 0.5 * 10 ** -decimals, decimals + 1) &&
+  Math.abs(printed) === Math.trunc(Math.abs(value)) + 0.1;
+
 export function sameFloat(one: Json, other: Json, decimals: number): boolean {
   if (typeof one !== 'number' || typeof other !== 'number') return isEqual(one, other);
+  if (isMisprint(one, other, decimals)) return true;
   return Math.abs(one - other) <= 0.51 * 10 ** -decimals + Math.abs(one) * FLOAT32_STEP * 0.51;
 }
 
@@ -120,13 +158,15 @@ export function number({ shownTimes = 1, ...field }: NumberSpec): Field {
     return [shownTimes === 1 ? value : round(value * shownTimes, 2), field.unit].join(' ').trim();
   }
   return {
+    isHoldable: field.decimals === undefined ? undefined : isFloat,
+    nearest: (value) => (typeof value === 'string' && value.trim() ? Number(value) : undefined),
     ...field,
     kind: 'number',
     shownTimes,
     largest: Math.max(-(field.min ?? -LARGEST), field.max ?? LARGEST) * shownTimes,
     isWhole: !field.decimals && Number.isInteger(shownTimes),
     show,
-    problem: (value) => numberProblem(value, field, show),
+    problem: (value) => numberProblem(field.isHex ? unsigned(value) : value, field, show),
     same: (one, other) => (field.decimals === undefined ? isEqual(one, other) : sameFloat(one, other, field.decimals)),
   };
 }
@@ -151,8 +191,16 @@ export function cutTo(bytes: number, text: string) {
   return letters.join('');
 }
 
+export const isHoldableText = (value: Json, maxBytes: number) =>
+  typeof value === 'string' && !/[\0\p{Cs}]/u.test(value) && bytesOf(value).length <= maxBytes;
+
 export function text({ maxBytes, pattern, ...field }: TextSpec): Field {
+  // Text that fills its cell has no end mark, and reads on into the next.
+  const cellOf = (value: Json) => (typeof value === 'string' ? bytesOf(value).slice(0, maxBytes + 1) : value);
   return {
+    isHoldable: (value) => !field.isWriteOnly && isHoldableText(value, maxBytes),
+    // A password that is cut short opens nothing.
+    nearest: (value) => (field.isSecret ? String(value) : cutTo(maxBytes, String(value))),
     ...field,
     kind: 'text',
     problem(value) {
@@ -165,13 +213,13 @@ export function text({ maxBytes, pattern, ...field }: TextSpec): Field {
     },
     show: (value) =>
       value === '' ? 'None' : field.isSecret ? '••••••' : String(JSON.stringify(value)).replace(/^"|"$/g, ''),
-    same: isEqual,
+    same: (one, other) => isEqual(cellOf(one), cellOf(other)),
   };
 }
 
 /** Adds a rule that depends on other fields. */
-export const unless = (field: Field, problem: string | false): Field =>
-  problem ? { ...field, problem: (value) => field.problem(value) ?? problem } : field;
+export const unless = (field: Field, problem: string | false, ...dependsOn: Json[]): Field =>
+  problem ? { ...field, dependsOn, problem: (value) => field.problem(value) ?? problem } : field;
 
 export const grouped = (group: string, ...fields: Field[]) => fields.map((field): Field => ({ ...field, group }));
 
@@ -186,9 +234,16 @@ export function undescribed({ path, value }: { path: Path; value: Json }): Field
   if (label === 'En') return [toggle({ path, label: 'Enabled', isBoolean })];
   if (isBoolean) return [toggle({ ...field, isBoolean })];
   if (typeof value === 'string') {
-    return [text({ ...field, maxBytes: LONGEST_KNOWN_TEXT_BYTES, isSecret: isSecretKey(String(path.at(-1))) })];
+    return [
+      text({
+        ...field,
+        maxBytes: LONGEST_KNOWN_TEXT_BYTES,
+        isSecret: isSecretKey(String(path.at(-1))),
+        isHoldable: undefined,
+      }),
+    ];
   }
-  const float = number({ ...field, min: -(2 ** 31), max: 2 ** 32 - 1, decimals: 6 });
+  const float = number({ ...field, min: -(2 ** 31), max: 2 ** 32 - 1, decimals: 6, isHoldable: undefined });
   return [
     { ...float, same: (one, other) => ([one, other].every(Number.isInteger) ? one === other : float.same(one, other)) },
   ];

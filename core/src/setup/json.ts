@@ -1,4 +1,4 @@
-import { isEqual } from 'es-toolkit';
+import { isEqual, sortBy } from 'es-toolkit';
 
 export type Json = null | boolean | number | string | Json[] | JsonObject;
 export type JsonObject = { [key: string]: Json };
@@ -58,3 +58,7 @@ export function keysIn(value: Json, found = new Set<string>()): Set<string> {
   if (typeof value === 'object' && value) Object.values(value).forEach((item) => keysIn(item, found));
   return found;
 }
+
+/** For `JSON.stringify`. */
+export const sortedKeys = (_: string, value: Json) =>
+  isObject(value) ? Object.fromEntries(sortBy(Object.entries(value), [([key]) => key])) : value;

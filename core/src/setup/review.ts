@@ -1,13 +1,17 @@
-import { compact, isEqual, sumBy, uniqBy } from 'es-toolkit';
+import { compact, isEqual, round, sumBy, uniqBy } from 'es-toolkit';
 import { UserError } from '../base/errors.ts';
 import { countOf } from '../channels/numbers.ts';
 import type { Capabilities } from '../logger/identity.ts';
 import { fitsOneRequest } from '../logger/lines.ts';
+import { exactFactor, mayBeRounded, worstShiftOf, type ExactFactor } from './can/factors.ts';
 import { channelWarnings } from './channelList.ts';
-import { ENVELOPE_KEYS, type Field } from './fields.ts';
-import { keysIn, valueAt, type Json, type JsonObject, type Path } from './json.ts';
-import { entryListOf, type LoggerConfig, type Note, type Part, type Section } from './section.ts';
+import { newOddValues } from './checks.ts';
+import type { Field } from './fields.ts';
+import { valueAt, type JsonObject, type Path } from './json.ts';
+import { pairUp, sameEntryTests } from './lists.ts';
+import { entryListOf, settled, subjectOf, type LoggerConfig, type Note, type Part, type Section } from './section.ts';
 import { sectionOf, SECTIONS } from './sections/index.ts';
+import { forTheWire } from './wire.ts';
 
 export interface Change {
   /** The channel or track, where the section has several. */
@@ -21,12 +25,14 @@ export interface Change {
   isWriteOnly?: boolean;
 }
 
-interface Problem {
+export interface Problem {
   subject?: string;
   /** Names the field and what it allows. */
   message: string;
   partPath: Path;
   fieldPath: Path;
+  /** Set where the value may well be right, and only has to be confirmed. */
+  unconfirmed?: ExactFactor;
 }
 
 /** What writing one section would do, and what stands in the way. */
@@ -38,33 +44,38 @@ export interface SectionReview {
   warnings: Note[];
 }
 
-const settled = (section: Section, value: JsonObject) => section.settle?.(value) ?? value;
-const subjectOf = (part: Part) => part.title || part.origin;
-
-/** List entries pair by name and then by place, so removing one does not read as a change to all that follow. */
-function pairParts(before: Part[], after: Part[]) {
-  const unpaired = [...before];
-  function take(wanted: (part: Part) => boolean) {
-    const index = unpaired.findIndex(wanted);
-    return index < 0 ? undefined : unpaired.splice(index, 1)[0];
-  }
-  const pairs = after
-    .map((part) => ({
-      part,
-      old: part.listId === undefined ? undefined : take(({ listId }) => listId === part.listId),
-    }))
-    .map(({ part, old }) => ({ part, old: old ?? take(({ path }) => isEqual(path, part.path)) }));
-  const places = pairs.flatMap(({ old }) => (old?.listId === undefined ? [] : before.indexOf(old)));
-  return { pairs, removed: unpaired, isReordered: places.some((place, index) => place < places[index - 1]) };
+/** What is known beyond the values that the logger prints. */
+export interface Known {
+  /** The marks of odd values that a logger once held. */
+  onceHeld: readonly number[];
+  factors: readonly ExactFactor[];
 }
 
-function changesIn(part: Part, old: Part | undefined): Change[] {
+/** List entries pair by what they are, so removing one does not read as a change to all that follow. */
+function pairParts(before: Part[], after: Part[]) {
+  const olds = pairUp(
+    before,
+    after,
+    sameEntryTests<Part>(({ ids, path }) => ids ?? [`\0${path}`, `\0${path}`]),
+  );
+  const places = olds.flatMap((old) => (old?.ids ? before.indexOf(old) : []));
+  return {
+    pairs: after.map((part, at) => ({ part, old: olds[at] })),
+    removed: before.filter((old) => !olds.includes(old)),
+    isReordered: places.some((place, index) => place < places[index - 1]),
+  };
+}
+
+type Paired = ReturnType<typeof pairParts>;
+
+function changesIn(part: Part, old: Part | undefined, problems: Problem[]): Change[] {
   const about = { subject: subjectOf(part), partPath: part.path };
   if (!old) return [{ ...about, label: describeEntry(part), now: 'Added' }];
   if (old.value === part.value) return [];
-  return part.fields.flatMap(({ path, label, same, show, problem, needsRestart, isWriteOnly }) => {
+  return part.fields.flatMap(({ path, label, same, show, needsRestart, isWriteOnly }) => {
     const [was, now] = [old, part].map(({ value }) => valueAt(value, path) ?? null);
-    if (isEqual(was, now) || (same(now, was) && !problem(now))) return [];
+    const isHere = ({ partPath, fieldPath }: Problem) => isEqual([partPath, fieldPath], [part.path, path]);
+    if (isEqual(was, now) || (same(now, was) && !problems.some(isHere))) return [];
     return {
       ...about,
       label,
@@ -79,9 +90,9 @@ function changesIn(part: Part, old: Part | undefined): Change[] {
 const describeEntry = ({ title, origin, fields, value }: Part) =>
   title === undefined ? fields[0].show(value) : origin!;
 
-function changesOf({ pairs, removed, isReordered }: ReturnType<typeof pairParts>): Change[] {
+function changesOf({ pairs, removed, isReordered }: Paired, problems: Problem[] = []): Change[] {
   return [
-    ...pairs.flatMap(({ part, old }) => changesIn(part, old)),
+    ...pairs.flatMap(({ part, old }) => changesIn(part, old, problems)),
     ...removed.map((part) => ({ subject: subjectOf(part), label: describeEntry(part), now: 'Removed', partPath: [] })),
     ...(isReordered ? [{ label: 'Order', now: 'Changed', partPath: [] }] : []),
   ];
@@ -94,44 +105,52 @@ export const changesBetween = (...between: Parameters<typeof pairsBetween>) => c
 
 export function messagesFor(section: Section, wanted: JsonObject, held: JsonObject) {
   const value = settled(section, wanted);
-  return section.messages?.(value, settled(section, held)) ?? [value];
+  return (section.messages?.(value, settled(section, held)) ?? [value]).map(forTheWire);
 }
 
-function problemWith(field: Field, value: Json, old: Json | undefined, keys: Set<string>) {
-  const problem = field.problem(value);
-  if (problem) return problem;
-  if (old !== undefined && typeof old !== typeof value) return `must stay a ${typeof old}`;
-  // The logger finds a key by scanning all the words of a message, values included.
-  if (field.kind === 'text' && keys.has(value as string)) {
-    return `must not be "${field.show(value)}", which the logger takes for one of its own keys: add or capitalise a letter`;
-  }
-}
+const problemAt = (part: Part, field: Field, problem: string): Problem => ({
+  subject: subjectOf(part),
+  message: `${field.label} ${problem}.`,
+  partPath: part.path,
+  fieldPath: field.path,
+});
 
-function problemsOf(section: Section, { pairs }: ReturnType<typeof pairParts>, wanted: JsonObject): Problem[] {
-  const keys = keysIn(wanted, new Set(ENVELOPE_KEYS));
-  return pairs
-    .filter(({ part, old }) => !(section.sendsChangedParts && isEqual(part.value, old?.value)))
-    .flatMap(({ part, old }) =>
-      part.fields.flatMap((field) => {
-        const problem = problemWith(field, valueAt(part.value, field.path)!, valueAt(old?.value, field.path), keys);
-        if (!problem) return [];
-        return {
-          subject: subjectOf(part),
-          message: `${field.label} ${problem}.`,
-          partPath: part.path,
-          fieldPath: field.path,
-        };
-      }),
-    );
+const doubtOver = (printed: number) =>
+  printed === 0
+    ? 'must not be 0 unless you confirm it. The logger prints any factor under 0.000005 so, and writing that back would flatten the channel'
+    : `${printed} may be rounded, as the logger prints five decimals. Writing it back could move the reading by up to ${round(100 * worstShiftOf(printed), 1)}%`;
+
+/** A list goes whole, so a factor that nobody touched is replaced by its printed form. */
+function roundedFactors({ pairs, removed }: Paired, { factors }: Known): Problem[] {
+  return pairs.flatMap(({ part, old: paired }) =>
+    part.fields.flatMap((field) => {
+      const [term] = field.path;
+      // An entry with a new name and a new source reads as added, and its old self as removed.
+      const old = paired ?? removed.find(({ value }) => value[term] === part.value[term]);
+      const printed = old?.ids && old.value[term];
+      if (!mayBeRounded(term, printed) || part.value[term] !== printed) return [];
+      if (exactFactor(factors, old!.value, term) !== undefined) return [];
+      const unconfirmed = { signal: old!.ids![1], term: term as ExactFactor['term'], value: printed };
+      return { ...problemAt(part, field, doubtOver(printed)), unconfirmed };
+    }),
+  );
 }
 
 const ofSection = (message: string): Problem => ({ message, partPath: [], fieldPath: [] });
 
-function reviewSection(section: Section, heldConfig: LoggerConfig, config: LoggerConfig, capabilities: Capabilities) {
+function reviewSection(
+  section: Section,
+  heldConfig: LoggerConfig,
+  config: LoggerConfig,
+  capabilities: Capabilities,
+  known: Known,
+) {
   const { key, title, list, wire } = section;
   const [held, wanted] = [heldConfig[key], config[key]];
   const paired = pairsBetween(section, held, wanted, capabilities);
-  const problems = problemsOf(section, paired, wanted);
+  const problems = newOddValues(section, { held, wanted }, capabilities, known.onceHeld).map(
+    ({ part, field, problem }) => problemAt(part, field, problem),
+  );
   if (list && entryListOf(section, wanted).length > list.capacity(capabilities)) {
     problems.unshift(ofSection(`This logger holds at most ${countOf(list.capacity(capabilities), list.noun)}.`));
   }
@@ -142,17 +161,32 @@ function reviewSection(section: Section, heldConfig: LoggerConfig, config: Logge
     ...compact(section.warnings?.(wanted, held, { capabilities, config }) ?? []),
     ...channelWarnings(section, heldConfig, config),
   ];
-  return { key, title, changes: changesOf(paired), problems, warnings };
+  return {
+    key,
+    title,
+    changes: changesOf(paired, problems),
+    problems: [...problems, ...roundedFactors(paired, known)],
+    warnings,
+  };
 }
 
 /** The sections that differ, in the order they would be written. */
-export function reviewEdits(held: LoggerConfig, wanted: LoggerConfig, capabilities: Capabilities): SectionReview[] {
+export function reviewEdits(
+  held: LoggerConfig,
+  wanted: LoggerConfig,
+  capabilities: Capabilities,
+  known: Known = { onceHeld: [], factors: [] },
+): SectionReview[] {
   return SECTIONS.filter(({ key }) => held[key] && wanted[key] && !isEqual(held[key], wanted[key]))
-    .map((section) => reviewSection(section, held, wanted, capabilities))
+    .map((section) => reviewSection(section, held, wanted, capabilities, known))
     .filter(({ changes }) => changes.length > 0);
 }
 
 export const countChanges = (review: SectionReview[]) => sumBy(review, ({ changes }) => changes.length);
+
+/** The factors that wait to be confirmed or typed in full. */
+export const unconfirmedIn = (review: SectionReview[]) =>
+  review.flatMap(({ problems }) => problems.flatMap(({ unconfirmed }) => unconfirmed ?? []));
 
 export const needsRestart = (review: SectionReview[]) =>
   review.some(({ changes }) => changes.some((change) => change.needsRestart));
@@ -171,14 +205,17 @@ export function effectsOf(review: SectionReview[]): Note[] {
 export const describeChange = ({ subject, label, was, now }: Change) =>
   `${compact([subject, label]).join(', ')}: ${was === undefined ? now : `${was} to ${now}`}`.replaceAll('\n', ', ');
 
-export function refuseProblems(review: SectionReview[]) {
-  const [first, ...more] = review.flatMap(({ key, title, problems }) =>
+const MOST_PROBLEMS_NAMED = 100;
+
+export function refuseProblems(review: SectionReview[], advice = '') {
+  const named = review.flatMap(({ key, title, problems }) =>
     problems.map(({ subject, message, partPath, fieldPath }) => {
       return `${compact([title, subject]).join(', ')} (${[key, ...partPath, ...fieldPath].join('.')}): ${message}`;
     }),
   );
-  if (!first) return;
+  if (named.length === 0) return;
+  const more = named.splice(MOST_PROBLEMS_NAMED).length;
   throw new UserError(
-    `${first} ${more.length ? `${countOf(more.length, 'more value')} to correct. ` : ''}Nothing was sent.`,
+    compact([...named, more && `${countOf(more, 'more value')} to correct.`, advice, 'Nothing was sent.']).join(' '),
   );
 }

@@ -164,8 +164,8 @@ test('no key, password, PIN or serial reaches the database, or a saved file unle
   await setup.stop();
   const stored = (await database.all('SELECT id, json FROM documents')).map(({ id, json }) => id + json).join();
   expect(stored).toContain('telemetry.podium.live');
-  expect(stored + setup.toRcp()).not.toMatch(/HUSH|"9137"/);
-  expect(setup.toRcp({ withSecrets: true }).match(/HUSH|"9137"/g)).toHaveLength(5);
+  expect(stored + (await setup.toRcp())).not.toMatch(/HUSH|"9137"/);
+  expect((await setup.toRcp({ withSecrets: true })).match(/HUSH|"9137"/g)).toHaveLength(5);
 
   const { opened } = await restartApp();
   expect(opened().draft.wifiCfg.ap).toMatchObject({ channel: 6, password: '' });
@@ -186,8 +186,11 @@ test('each logger keeps its latest snapshots, with no repeats', async () => {
 
 test('what a file holds beyond this logger is kept when it is saved again', async () => {
   const { setup } = await inTheGarage();
-  setup.load({ gpsCfg: { sr: 25, galileo: 1 }, shiftCfg: { rpm: [6000] } });
-  expect(JSON.parse(setup.toRcp()).rcpCfg).toMatchObject({ gpsCfg: { sr: 25, galileo: 1 }, shiftCfg: { rpm: [6000] } });
+  await setup.load({ gpsCfg: { sr: 25, galileo: 1 }, shiftCfg: { rpm: [6000] } });
+  expect(JSON.parse(await setup.toRcp()).rcpCfg).toMatchObject({
+    gpsCfg: { sr: 25, galileo: 1 },
+    shiftCfg: { rpm: [6000] },
+  });
 });
 
 test('a PID that the car never answers is pointed out, and can be turned off', async () => {

@@ -7,11 +7,13 @@ import type { Documents } from '../database/documents.ts';
 import { LinkError } from '../links/problems.ts';
 import type { Connection } from '../logger/connection.ts';
 import type { LoggerIdentity } from '../logger/identity.ts';
+import { hasUnsaved, WriteError } from './failure.ts';
 import { sourceOf, unitIdOf } from './files/rcp.ts';
 import { openConfigLink, type ConfigLink } from './reader.ts';
 import { watchSilence } from './status/silence.ts';
 import { createArchive } from './steps/archive.ts';
 import { createEditing } from './steps/editing.ts';
+import { createLoading } from './steps/loading.ts';
 import { withStoredEdits, type SetupState } from './steps/openSetup.ts';
 import { readFromLogger } from './steps/reading.ts';
 import { writeToLogger } from './steps/writing.ts';
@@ -22,7 +24,7 @@ interface Needs {
   faults: Faults;
   documents: Documents;
   secrets: Secrets;
-  connection: Pick<Connection, 'state' | 'request'>;
+  connection: Pick<Connection, 'state' | 'request' | 'withoutSamples'>;
 }
 
 /** One connection to one logger. Its link dies with it, so nothing meant for this logger can reach the next. */
@@ -37,7 +39,7 @@ function visitTo(logger: LoggerIdentity, connection: Needs['connection']): Visit
     if (connection.state.get().logger !== logger) throw new LinkError('lost');
     return connection.request(...args);
   };
-  return { logger, link: openConfigLink({ request }, logger.capabilities) };
+  return { logger, link: openConfigLink({ request }, logger) };
 }
 
 const CLOSED: SetupState = {
@@ -53,7 +55,7 @@ const CLOSED: SetupState = {
 export function createSetup({ connection, faults, ...storage }: Needs) {
   const state = watched(CLOSED);
   const archive = createArchive(storage);
-  const needs = { state, archive };
+  const needs = { state, archive, clock: storage.clock };
   const silence = watchSilence((silent) => state.patch({ silent }));
   let visit: Visit | undefined;
   let writeInHand = new AbortController();
@@ -70,12 +72,18 @@ export function createSetup({ connection, faults, ...storage }: Needs) {
 
   async function read(from: Visit) {
     const isRead = await readFromLogger(from.logger, from.link, needs);
-    if (visit === from) state.patch({ isCurrent: isRead });
+    state.patch(visit === from ? { isCurrent: isRead } : { readError: null });
     from.read = undefined;
   }
 
   async function readAgain() {
     if (visit && !state.get().writing) await (visit.read ??= read(visit));
+  }
+
+  async function readIfConnected() {
+    await readAgain();
+    const { readError } = state.get();
+    if (visit && readError) throw new UserError(`Could not read the logger first. ${readError}`);
   }
 
   async function readIfUpdated(logger: LoggerIdentity) {
@@ -102,7 +110,13 @@ export function createSetup({ connection, faults, ...storage }: Needs) {
     writeInHand = new AbortController();
     state.patch({ writing: { step: 'backUp', applied: [], fraction: 0 } });
     try {
-      await writeToLogger(goal, link, writeInHand.signal, needs);
+      await writeToLogger(goal, { ...link, withoutSamples: connection.withoutSamples }, writeInHand.signal, needs);
+    } catch (error) {
+      if (error instanceof WriteError) {
+        state.patch({ writing: null, isCurrent: false });
+        await readAgain();
+      }
+      throw error;
     } finally {
       state.patch({ writing: null });
       silence.startAgain();
@@ -113,6 +127,7 @@ export function createSetup({ connection, faults, ...storage }: Needs) {
     state: state as Watched<SetupState>,
     take: silence.take,
     ...createEditing(needs),
+    ...createLoading(needs, readIfConnected),
     readAgain,
 
     /** Nothing is read until this is called, since a long reply costs samples on Bluetooth. */
@@ -136,7 +151,8 @@ export function createSetup({ connection, faults, ...storage }: Needs) {
     async calibrateImu() {
       const link = writableLink();
       // Saving the calibration would save the half-written settings with it.
-      if (state.get().opened?.unfinished) throw new UserError('Retry or restore the unfinished write first.');
+      const { unfinished } = state.get().opened!;
+      if (unfinished && hasUnsaved(unfinished)) throw new UserError('Retry or restore the unfinished write first.');
       await link.request('calImu', 1);
       await link.request('flashCfg');
       await readAgain();

@@ -33,7 +33,7 @@ async function recordedLogger(model) {
     return reply;
   }
   const logger = await identify({ request });
-  const held = await openConfigLink({ request }, logger.capabilities).read();
+  const held = await openConfigLink({ request }, logger).read();
   return {
     logger,
     held,

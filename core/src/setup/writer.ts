@@ -1,11 +1,12 @@
-import { compact, partition, sumBy } from 'es-toolkit';
-import { z } from 'zod';
+import { compact, sumBy } from 'es-toolkit';
 import { messageOf, throwIfCancelled, UserError } from '../base/errors.ts';
+import { LinkError } from '../links/problems.ts';
 import { isFirmwareBefore, MINIMUM_FIRMWARE, type LoggerIdentity } from '../logger/identity.ts';
 import { LoggerRefusal } from '../logger/refusal.ts';
-import { listed } from './fields.ts';
+import { asWritten } from './can/factors.ts';
+import { WriteError, type WriteFailure } from './failure.ts';
 import type { ConfigLink } from './reader.ts';
-import { changesBetween, messagesFor, refuseProblems, reviewEdits } from './review.ts';
+import { changesBetween, messagesFor, refuseProblems, reviewEdits, unconfirmedIn, type Known } from './review.ts';
 import type { LoggerConfig, Section } from './section.ts';
 import { SECTIONS } from './sections/index.ts';
 
@@ -20,41 +21,6 @@ export interface WriteProgress {
   fraction: number;
 }
 
-export const writeFailureSchema = z.object({
-  /** Absent where it was saving that failed. */
-  section: z.string().optional(),
-  reason: z.string(),
-  applied: z.array(z.string()),
-  /** Some of the failed section may have reached the logger. */
-  isPartial: z.boolean(),
-});
-
-export type WriteFailure = z.infer<typeof writeFailureSchema>;
-
-export function describeFailure({ section, reason, applied, isPartial }: WriteFailure) {
-  const [saved, unsaved] = partition(applied, (title) =>
-    SECTIONS.some((each) => each.title === title && each.savesItself),
-  );
-  const outcome = compact([
-    unsaved.length && `Applied but not saved: ${listed(unsaved)}.`,
-    saved.length && `Applied and saved: ${listed(saved)}.`,
-    section && isPartial && `Part of ${section} may have been applied.`,
-  ]);
-  return {
-    title: section ? `Could not write ${section}.` : 'Could not save to flash.',
-    detail: `${reason} ${outcome.join(' ') || 'Nothing was applied.'}`,
-  };
-}
-
-export class WriteError extends UserError {
-  readonly failure: WriteFailure;
-
-  constructor(failure: WriteFailure) {
-    super(Object.values(describeFailure(failure)).join(' '));
-    this.failure = failure;
-  }
-}
-
 export function refuseOldFirmware({ firmware }: Logger) {
   if (!isFirmwareBefore(firmware)) return;
   throw new UserError(
@@ -62,32 +28,43 @@ export function refuseOldFirmware({ firmware }: Logger) {
   );
 }
 
-/** Refuses unless every message is sound. `cutShort` names a section whose last write did not finish. */
-export function planWrite(logger: Logger, held: LoggerConfig, wanted: LoggerConfig, cutShort?: string) {
-  refuseOldFirmware(logger);
-  const review = reviewEdits(held, wanted, logger.capabilities);
-  refuseProblems(review);
-  const isDue = ({ key, title, savesItself }: Section) =>
-    review.some((changed) => changed.key === key) || (savesItself && title === cutShort);
-  const steps = SECTIONS.filter(isDue).map((section) => ({
-    section,
-    bodies: messagesFor(section, wanted[section.key], held[section.key]),
-  }));
-  return { logger, held, wanted, review, steps };
+/** `cutShort` names a section whose last write did not finish. */
+export function stepsBetween({ capabilities }: Logger, held: LoggerConfig, wanted: LoggerConfig, cutShort?: string) {
+  return SECTIONS.flatMap((section) => {
+    const [from, to] = [held[section.key], wanted[section.key]];
+    if (!from || !to) return [];
+    const isDue =
+      (section.savesItself && section.title === cutShort) ||
+      (from !== to && changesBetween(section, from, to, capabilities).length > 0);
+    return isDue ? { section, bodies: messagesFor(section, to, from) } : [];
+  });
 }
 
-type Plan = ReturnType<typeof planWrite>;
+interface Plan {
+  logger: Logger;
+  held: LoggerConfig;
+  wanted: LoggerConfig;
+  steps: ReturnType<typeof stepsBetween>;
+}
+
+/** Refuses unless all that was changed is sound. `onFactors` says how to settle one that may be rounded. */
+export function planWrite(logger: Logger, held: LoggerConfig, wanted: LoggerConfig, known?: Known, onFactors?: string) {
+  refuseOldFirmware(logger);
+  const review = reviewEdits(held, wanted, logger.capabilities, known);
+  refuseProblems(review, unconfirmedIn(review).length ? onFactors : undefined);
+  return { logger, held, wanted, review, steps: stepsBetween(logger, held, wanted) };
+}
 
 /** The logger says "accepted" to most bad values and then alters them, so only reading back proves a write. */
-function prove(section: Section, readBack: LoggerConfig, { wanted, logger }: Plan) {
+function missIn(section: Section, readBack: LoggerConfig, { wanted, logger }: Plan) {
   const [miss] = changesBetween(section, readBack[section.key] ?? {}, wanted[section.key], logger.capabilities).filter(
     ({ isWriteOnly }) => !isWriteOnly,
   );
-  if (!miss) return;
+  if (!miss) return undefined;
   const what = compact([miss.subject, miss.label]).join(', ');
   const how =
     miss.was === undefined ? `was not ${miss.now.toLowerCase()}` : `reads back as ${miss.was}, not ${miss.now}`;
-  throw new UserError(`${what} ${how}.`.replaceAll('\n', ', '));
+  return new UserError(`${what} ${how}.`.replaceAll('\n', ', '));
 }
 
 interface Watching {
@@ -101,6 +78,8 @@ export async function carryOut(plan: Plan, link: ConfigLink, { signal, onProgres
   const exchanges = sumBy(plan.steps, ({ bodies }) => bodies.length + 1) + 1;
   let [applied, done, isPartial] = [[] as string[], 0, false];
   let inHand: Section | undefined;
+  let saved: WriteFailure['saved'] = 'no';
+  const readBack = async (some: Section[]) => asWritten(await link.read(some), plan.wanted);
 
   async function begin(step: WriteProgress['step']) {
     throwIfCancelled(signal);
@@ -119,24 +98,27 @@ export async function carryOut(plan: Plan, link: ConfigLink, { signal, onProgres
         isPartial = true;
       }
       await begin('readBack');
-      prove(section, await link.read([section]), plan);
+      const miss = missIn(section, await readBack([section]), plan);
+      if (miss) throw miss;
       applied = [...applied, section.title];
     }
-    inHand = undefined;
+    [inHand, isPartial] = [undefined, false];
     await begin('flash');
-    await link.request('flashCfg');
+    await link.request('flashCfg').catch((error) => {
+      if (!(error instanceof LoggerRefusal)) saved = 'unconfirmed';
+      throw error;
+    });
+    saved = 'yes';
 
     // A Bluetooth module keeps the link up while the logger behind it restarts and forgets what it was sent.
-    const saved = sections.length ? await link.read(sections) : {};
-    for (inHand of sections) prove(inHand, saved, plan);
-    return { ...plan.held, ...saved };
+    const kept = sections.length ? await readBack(sections) : {};
+    applied = sections.filter((section) => !missIn(section, kept, plan)).map(({ title }) => title);
+    inHand = sections.find(({ title }) => !applied.includes(title));
+    if (!inHand) return { ...plan.held, ...kept };
+    isPartial = true;
+    throw missIn(inHand, kept, plan);
   } catch (error) {
-    const section = inHand?.title;
-    throw new WriteError({
-      section,
-      reason: messageOf(error),
-      applied: applied.filter((title) => title !== section),
-      isPartial,
-    });
+    const isCutOff = error instanceof LinkError;
+    throw new WriteError({ section: inHand?.title, reason: messageOf(error), isCutOff, applied, isPartial, saved });
   }
 }

@@ -8,7 +8,7 @@ import { Driver, STEP_MS, type PlannedStop, type Truth } from './driver.ts';
 import { libraryTrack } from './libraryTrack.ts';
 import { stepMechanics, warmCar, type CarState } from './mechanics.ts';
 import { noise } from './noise.ts';
-import { loomOf, wireUp } from './wiring.ts';
+import { gpsFrames, loomOf, wireUp } from './wiring.ts';
 
 interface CarOptions {
   /** Sonoma Raceway by default. */
@@ -17,6 +17,8 @@ interface CarOptions {
   /** In lap order. By default the car stops every 6 to 12 laps, for 25 to 55 seconds. */
   pitStops?: Iterable<PlannedStop, void>;
   pitLimitKph?: number;
+  /** The wheels count from 0: front left, front right, rear left, rear right. */
+  puncture?: { wheel: number; fromS: number; psiPerMin: number };
   /** Runs every channel at this rate, and adds made-up ones until there are this many (at most 320). */
   fill?: { channels: number; rateHz: number };
 }
@@ -37,7 +39,7 @@ function sensesOf(car: CarState, driver: Driver, seed: number): Senses {
   const { timeMs, speedMps, place } = driver;
   const wander = (curve: number, periodMs: number) => noise(seed + curve, timeMs / periodMs);
   const bump = (curve: number) => (wander(curve, 150) * speedMps) / 40;
-  const senses = loomOf(car, speedMps);
+  const senses = loomOf(car, driver);
   senses.imu = [car.forwardG, car.rightG, 0.12 * bump(6), car.yawDegPerS, 3 * bump(7), 4 * bump(8)];
   // Until the drive begins the car is under a roof, and the logger reports what a new one does.
   if (timeMs === 0) return senses;
@@ -50,18 +52,19 @@ function sensesOf(car: CarState, driver: Driver, seed: number): Senses {
     quality: 2,
     dop: 1.1 - 0.2 * wander(12, 60_000),
   };
+  senses.canFrames.push(...gpsFrames(senses.fix));
   return senses;
 }
 
-function runAllAt(rateHz: number, { analog, imu, timer, gps, lap, canChan, obd2, tpms }: Settings) {
-  for (const entry of [analog, imu, timer, gps, Object.values(lap), canChan.slots, obd2.slots, tpms.sensors].flat()) {
+function runAllAt(rateHz: number, { analog, imu, timer, gps, lap, canChan, obd2 }: Settings) {
+  for (const entry of [analog, imu, timer, gps, Object.values(lap), canChan.slots, obd2.slots].flat()) {
     entry.sr &&= rateHz;
   }
 }
 
 /** A car that waits in its pit box until a client streams, then laps for ever. The same options give the same drive. */
 export function simulatedCar(options: CarOptions = {}): Source & { truth: Truth } {
-  const { track = libraryTrack('us-sonoma-raceway-with-7a'), pitLimitKph = 35, fill } = options;
+  const { track = libraryTrack('us-sonoma-raceway-with-7a'), pitLimitKph = 35, puncture, fill } = options;
   // Leaves room for the several curves that one seed draws.
   const seed = (options.seed ?? 1) * 16;
   const stops = (options.pitStops ?? stopsNowAndThen(seed))[Symbol.iterator]();
@@ -72,6 +75,9 @@ export function simulatedCar(options: CarOptions = {}): Source & { truth: Truth 
     sense(driveMs) {
       while (driver.timeMs + STEP_MS <= driveMs) {
         driver.step();
+        if (puncture && driver.timeMs > puncture.fromS * 1000) {
+          car.tyres[puncture.wheel].lostPsi += (puncture.psiPerMin * STEP_MS) / 60_000;
+        }
         stepMechanics(car, driver);
       }
       return sensesOf(car, driver, seed);

@@ -24,7 +24,7 @@ export const warmCar = () => ({
   ...{ gear: 0, rpm: IDLE_RPM, coolantC: 78, oilC: 85, oilPsi: 32, intakeC: 30, batteryVolts: 13.6 },
   ...{ fuelL: TANK_L, fuelGaugeL: TANK_L, fuelLPerH: 1, fuelPsi: 50, airFuelRatio: 14.7 },
   /** Front left, front right, rear left, rear right. Zones run from the inner edge. */
-  tyres: [0, 1, 2, 3].map(() => ({ psi: 27, zonesC: Array<number>(TYRE_ZONES).fill(45) })),
+  tyres: [0, 1, 2, 3].map(() => ({ psi: 27, lostPsi: 0, airC: 40, zonesC: Array<number>(TYRE_ZONES).fill(45) })),
 });
 
 export type CarState = ReturnType<typeof warmCar>;
@@ -78,7 +78,8 @@ function stepTyres(car: CarState, { speedMps }: Driver) {
       const targetC = 50 + speedMps / 2 + 50 * work + zone * (5 * Math.max(0, outward) - 4);
       tyre.zonesC[zone] = lag(tyre.zonesC[zone], targetC, 12);
     }
-    tyre.psi = lag(tyre.psi, 22 + mean(tyre.zonesC) / 8, 90);
+    tyre.airC = lag(tyre.airC, mean(tyre.zonesC), 90);
+    tyre.psi = Math.max(0, 22 + tyre.airC / 8 - tyre.lostPsi);
   });
 }
 

@@ -1,6 +1,6 @@
 import { chunk, range } from 'es-toolkit';
 import type { Model } from '../emulator/models.ts';
-import type { CanFrame, Senses } from '../emulator/sensing/senses.ts';
+import type { CanFrame, Fix, Senses } from '../emulator/sensing/senses.ts';
 import {
   blankMapping,
   channel,
@@ -9,6 +9,7 @@ import {
   type Settings,
   type SlotList,
 } from '../emulator/settings/factory.ts';
+import type { Driver } from './driver.ts';
 import { TANK_L, TYRE_ZONES, type CarState } from './mechanics.ts';
 
 type Signal = [ChannelSettings, read: (car: CarState) => number];
@@ -79,15 +80,44 @@ function canFrames(car: CarState): CanFrame[] {
   });
 }
 
+const TYRE_RECEIVER_ID = 0x18fef433;
+const TYRE_SENSOR_TURN_MS = 250;
+const TYRE_SENSOR_DECIVOLTS = 30;
+
+/** The receiver passes on one wheel's sensor at a time. */
+function tyreSensorFrame({ tyres }: CarState, timeMs: number): CanFrame {
+  const wheel = Math.floor(timeMs / TYRE_SENSOR_TURN_MS) % tyres.length;
+  const kPa = Math.round(tyres[wheel].psi * 6.894757);
+  const data = [wheel + 1, kPa >> 8, kPa & 0xff, Math.round(tyres[wheel].airC), TYRE_SENSOR_DECIVOLTS, 0, 0, 0];
+  return { bus: 0, id: TYRE_RECEIVER_ID, data };
+}
+
+const GPS_ID = 0x610;
+const PER_DEGREE = 10_000_000;
+const GPS_MAPPINGS = [
+  { ...channel('Latitude', 'Degrees', -180, 180, 6, 10), id: GPS_ID, offset: 0, div: PER_DEGREE },
+  { ...channel('Longitude', 'Degrees', -180, 180, 6, 10), id: GPS_ID, offset: 4, div: PER_DEGREE },
+  { ...channel('Speed', 'kph', 0, 250, 2, 10), id: GPS_ID + 1, offset: 0, div: 100 },
+];
+
+/** The car's own receiver, for a logger that has none. */
+export function gpsFrames({ lat, lon, speedMps }: Fix): CanFrame[] {
+  const bytesOf = (value: number) => [value & 0xff, (value >> 8) & 0xff, (value >> 16) & 0xff, value >>> 24];
+  return [
+    { bus: 0, id: GPS_ID, data: [...bytesOf(lat * PER_DEGREE), ...bytesOf(lon * PER_DEGREE)] },
+    { bus: 0, id: GPS_ID + 1, data: bytesOf(speedMps * 360) },
+  ];
+}
+
 /** What the car's loom brings to the logger. */
-export function loomOf(car: CarState, speedMps: number): Senses {
+export function loomOf(car: CarState, { speedMps, timeMs }: Driver): Senses & { canFrames: CanFrame[] } {
   return {
     batteryVolts: car.batteryVolts,
     analogVolts: [(car.oilPsi - OIL_SENDER.offset) / OIL_SENDER.scaling],
     pulseHz: [(car.rpm / 60) * PULSES_PER_TURN],
     digital: [Number(car.brakePct > 2)],
-    tyrePsi: car.tyres.map(({ psi }) => psi),
-    canFrames: canFrames(car),
+    tyres: car.tyres,
+    canFrames: [...canFrames(car), tyreSensorFrame(car, timeMs)],
     answer(mode, pid) {
       if (mode !== 1 || !PIDS[pid]) return undefined;
       const [length, read] = PIDS[pid];
@@ -104,10 +134,11 @@ function fillList<T>(list: SlotList<T>, entries: T[]) {
 }
 
 /** Sets a logger up for this car: its own inputs where it has them, and the buses that it has for the rest. */
-export function wireUp(settings: Settings, { counts }: Model) {
+export function wireUp(settings: Settings, { counts, flags }: Model) {
   if (counts.analog > 1) Object.assign(settings.analog[0], OIL_PRESSURE, OIL_SENDER);
   if (counts.timer > 0) Object.assign(settings.timer[0], RPM, { ppr: PULSES_PER_TURN });
-  const direct = [...settings.analog, ...settings.timer, ...(settings.tpms.en ? settings.tpms.sensors : [])];
+  const heard = settings.tpms.pressEn ? CORNERS.map((corner) => ({ nm: `TirePress${corner}` })) : [];
+  const direct = [...settings.analog, ...settings.timer, ...heard];
 
   const plain = { ...blankMapping(), subId: -1, mult: 1, div: 1 };
   const mappings = FRAMES.flatMap(({ bus, id, words }) =>
@@ -122,10 +153,10 @@ export function wireUp(settings: Settings, { counts }: Model) {
       div: 10 ** entry.prec,
     })),
   );
-  fillList(
-    settings.canChan,
-    mappings.filter(({ bus, nm }) => bus < counts.can && !direct.some((input) => input.nm === nm)),
-  );
+  fillList(settings.canChan, [
+    ...mappings.filter(({ bus, nm }) => bus < counts.can && !direct.some((input) => input.nm === nm)),
+    ...(flags.includes('gps') ? [] : GPS_MAPPINGS.map((entry) => ({ ...plain, ...entry, len: 4, type: 1 }))),
+  ]);
 
   const asked = (pid: number) => ({
     ...plain,

@@ -5,7 +5,7 @@ import { simulatedCar } from '../car/car.ts';
 import { commandsOf } from './commands/index.ts';
 import { faultControls, Faults } from './faults.ts';
 import { Logger, type Device } from './logger.ts';
-import { MODELS, type ModelId } from './models.ts';
+import { MODELS, type Model, type ModelId } from './models.ts';
 import { LINKS, Port, type LinkKind, type Pipe, type PipeListener } from './port.ts';
 import type { CanFrame } from './sensing/senses.ts';
 import { factoryFlash } from './settings/factory.ts';
@@ -49,13 +49,13 @@ class Unit {
   #running?: { logger: Logger; stopSending: Stop };
 
   constructor(options: EmulatorOptions, faults: Faults) {
-    const { source = simulatedCar(), serial = 'EMULATED0000000000000111', firmware = '2.19.0' } = options;
-    const model = MODELS[options.model ?? 'pro-mk3'];
+    const model: Model = MODELS[options.model ?? 'pro-mk3'];
+    const { source = simulatedCar(), serial = 'EMULATED0000000000000111', firmware = model.firmware } = options;
     const flash = factoryFlash(model, serial);
     if (!options.factorySettings) source.setUp?.(flash.settings, model);
     this.#batchMs = options.batchMs ?? 20;
     this.#device = {
-      ...{ model, serial, firmware, flash, source, faults, framesSent: 0 },
+      ...{ model, serial, firmware, flash, source, faults, framesSent: 0, crashes: 0, overruns: 0 },
       receiveBufferBytes: options.receiveBufferBytes,
       pieceBytes: options.pieceBytes,
       commands: commandsOf(model),
@@ -80,6 +80,16 @@ class Unit {
   /** Whole streamed frames, over all links. */
   get framesSent() {
     return this.#device.framesSent;
+  }
+
+  /** How often a setting has brought the firmware down. It restarts each time. */
+  get crashes() {
+    return this.#device.crashes;
+  }
+
+  /** How often channels were added under a stream that could have been stopped. */
+  get overruns() {
+    return this.#device.overruns;
   }
 
   /** Emulated time since a client first streamed. */

@@ -13,6 +13,7 @@ export class Faults {
   readonly overrides = new Map<string, number>();
   readonly unansweredPids = new Set<number>();
   gpsFrozen = false;
+  hasNoCard = false;
 
   /** Changes a row in place. `held` is the last value that each channel had. */
   distort(channels: readonly Channel[], values: Float64Array, held: Float64Array) {
@@ -49,6 +50,10 @@ export function faultControls(faults: Faults) {
     freezeGps(): Stop {
       faults.gpsFrozen = true;
       return () => void (faults.gpsFrozen = false);
+    },
+    removeCard(): Stop {
+      faults.hasNoCard = true;
+      return () => void (faults.hasNoCard = false);
     },
     leavePidUnanswered(pid: number): Stop {
       faults.unansweredPids.add(pid);

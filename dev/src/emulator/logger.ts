@@ -3,6 +3,7 @@ import type { Faults } from './faults.ts';
 import type { Model } from './models.ts';
 import type { Port } from './port.ts';
 import { Bus } from './sensing/bus.ts';
+import { logsPeriod } from './sensing/inputs.ts';
 import { LapTimer } from './sensing/lapTimer.ts';
 import { Logging } from './sensing/logging.ts';
 import { NO_FIX, ON_THE_BENCH } from './sensing/senses.ts';
@@ -33,6 +34,8 @@ export interface Device {
   receiveBufferBytes?: number;
   pieceBytes?: number;
   framesSent: number;
+  crashes: number;
+  overruns: number;
   onRequest(request: { name: string; line: string }): void;
   restart(): void;
 }
@@ -49,7 +52,7 @@ export class Logger {
   readonly ports = new Set<Port>();
   readonly bus: Bus;
   readonly laps: LapTimer;
-  readonly logging = new Logging();
+  readonly logging: Logging;
   readonly virtualChannels: (ChannelSettings & { value: number })[] = [];
   /** Pages written so far. The last one saves them. */
   readonly unsaved: Partial<Pick<Flash, 'script' | 'tracks'>> = {};
@@ -70,6 +73,7 @@ export class Logger {
     this.wifiStarted = this.settings.wifi.active;
     this.bus = new Bus(this.settings);
     this.laps = new LapTimer(this.settings, device.flash);
+    this.logging = new Logging(device.faults);
     this.#attach();
     this.debug(`[system] ${device.model.displayName} ${device.firmware} started`);
   }
@@ -102,6 +106,7 @@ export class Logger {
     const { sampler } = this.#sampling;
     while (sampler.nextMs() <= nowMs) {
       this.uptimeMs = sampler.nextMs();
+      if (this.settings.pwm.some(logsPeriod)) return this.#crash();
       this.#publish(sampler.take());
     }
     this.uptimeMs = nowMs;
@@ -127,8 +132,19 @@ export class Logger {
 
   /** Clients are not told: they must notice and ask again. */
   channelsChanged() {
+    const countBefore = this.channels.length;
     this.laps.zeroCounts();
     this.#attach();
+    const blank = new Float64Array(this.channels.length).fill(NaN);
+    for (const port of this.ports) {
+      if (!port.link.alwaysStreams) {
+        // Another task sends these frames, and may be part way through one whose buffer is now too short.
+        if (port.isStreaming && this.channels.length > countBefore) this.device.overruns++;
+      } else if (port.isBehind && !this.device.model.dense) {
+        // A sample that was waiting for the link has been wiped, and goes out all the same.
+        port.send(sparseFrame(this.#bluetoothFrames++, this.channels, blank, false));
+      }
+    }
   }
 
   pollFrame(withMeta: boolean) {
@@ -150,6 +166,11 @@ export class Logger {
     const text = this.#debugText;
     this.#debugText = '';
     return text;
+  }
+
+  #crash() {
+    this.device.crashes++;
+    this.device.restart();
   }
 
   #attach() {

@@ -12,6 +12,8 @@ interface LinkBehaviour {
   dropsUnfinishedAfterMs?: number;
   beforeReply?: string;
   alwaysStreams?: boolean;
+  /** Nothing is delayed by it, but it tells when samples would be waiting. */
+  bytesPerMs?: number;
 }
 
 export const LINKS = {
@@ -29,7 +31,7 @@ export const LINKS = {
     hasConsole: true,
     beforeReply: '\r\n',
   },
-  bluetooth: { clients: 1, longestRequestBytes: 1020, limitHz: () => 50, alwaysStreams: true },
+  bluetooth: { clients: 1, longestRequestBytes: 1020, limitHz: () => 50, alwaysStreams: true, bytesPerMs: 11 },
   ble: { clients: Infinity, longestRequestBytes: 1020, limitHz: () => 50 },
 } satisfies Record<string, LinkBehaviour>;
 
@@ -48,6 +50,7 @@ export interface Pipe {
 
 const MALFORMED_BEFORE_RESTART = 10;
 const MODULE_RESTART_MS = 10_000;
+const FRAME_PERIOD_MS = 20;
 
 /** One client's link to a running logger. */
 export class Port implements Pipe {
@@ -61,6 +64,7 @@ export class Port implements Pipe {
   #malformedRun = 0;
   #mutedUntilMs = 0;
   #joinsMidLine = false;
+  #busyUntilMs = 0;
 
   constructor(logger: Logger, kind: LinkKind, listener: PipeListener) {
     this.link = LINKS[kind];
@@ -73,6 +77,10 @@ export class Port implements Pipe {
 
   get isStreaming() {
     return this.#rateHz !== 0;
+  }
+
+  get isBehind() {
+    return this.#busyUntilMs > this.#logger.uptimeMs + FRAME_PERIOD_MS;
   }
 
   streamAt(rateHz: number) {
@@ -107,6 +115,8 @@ export class Port implements Pipe {
   send(text: string) {
     if (!this.#outgoing) queueMicrotask(() => this.flush());
     this.#outgoing += text;
+    const { bytesPerMs = Infinity } = this.link;
+    this.#busyUntilMs = Math.max(this.#busyUntilMs, this.#logger.uptimeMs) + text.length / bytesPerMs;
   }
 
   flush() {

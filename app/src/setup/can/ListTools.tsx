@@ -14,8 +14,10 @@ import { useState } from 'react';
 import { useCockpit, useServices } from '../../state/contexts';
 import { useUnits } from '../../state/preferences';
 import { Button } from '../../ui/Button';
+import { Progress } from '../../ui/Progress';
 import { Segmented } from '../../ui/Segmented';
 import { Row } from '../../ui/stacks';
+import { useJob } from '../../ui/useJob';
 import { useOpenSetup, useIsReadOnly } from '../opened/useOpenSetup';
 import { useOpenPart } from '../parts/PartBrowser';
 import { PickList } from './PickList';
@@ -60,13 +62,16 @@ export function PidTools() {
 export function MappingTools() {
   const { clock, files } = useServices();
   const [dbc, setDbc] = useState<{ name: string; signals: DbcSignal[] }>();
+  const isReadOnly = useIsReadOnly();
+  const { progress, run } = useJob();
   async function pickDbc() {
     const [file] = await files.pick();
-    if (file) setDbc({ name: file.name, signals: await readDbc(file, { clock }) });
+    if (file) setDbc({ name: file.name, signals: await run((job) => readDbc(file, { clock, ...job })) });
   }
+  if (progress) return <Progress label="Reading the DBC file" {...progress} />;
   return (
     <Row wrap>
-      <Button label="Import DBC" icon={FileUp} fill disabled={useIsReadOnly()} onPress={pickDbc} />
+      <Button label="Import DBC" icon={FileUp} fill disabled={isReadOnly} onPress={pickDbc} />
       <AddBlank section={mappingSection} label="Add mapping" />
       {dbc && <DbcSheet {...dbc} onClose={() => setDbc(undefined)} />}
     </Row>

@@ -1,13 +1,13 @@
 import { countOf } from '@rtd/core/channels/numbers';
 import type { JsonObject } from '@rtd/core/setup/json';
-import { withEntries } from '@rtd/core/setup/presets/presets';
+import { mappedAs } from '@rtd/core/setup/presets/presets';
 import { entryListOf, type Section } from '@rtd/core/setup/section';
 import { sortBy, xor } from 'es-toolkit';
 import Ban from 'lucide-react-native/icons/ban';
 import Search from 'lucide-react-native/icons/search';
 import Square from 'lucide-react-native/icons/square';
 import SquareCheck from 'lucide-react-native/icons/square-check';
-import { useState, type ReactNode } from 'react';
+import { useMemo, useState, type ReactNode } from 'react';
 import { FlatList } from 'react-native';
 import { useCockpit } from '../../state/contexts';
 import { useToasts } from '../../state/toasts';
@@ -41,17 +41,25 @@ export function PickList({ section, offers, children, ...sheet }: PickListProps)
   const open = useOpenPart();
   const isWide = useWindowClass().size === 'wide';
   const { key, noun, capacity } = section.list!;
-  const count = entryListOf(section, draft[section.key]).length;
+  const list = draft[section.key];
+  const count = entryListOf(section, list).length;
+  const rows = useMemo(() => {
+    const nameFor = mappedAs(entryListOf(section, list));
+    return offers.map((offer, index) => {
+      const name = offer.entry && nameFor(offer.entry);
+      return name === undefined
+        ? { ...offer, index }
+        : { ...offer, index, entry: undefined, detail: `Already in the list, as ${name}.` };
+    });
+  }, [section, list, offers]);
   const room = capacity(logger.capabilities) - count - picked.length;
   const wanted = search.trim().toLowerCase();
-  const found = offers
-    .map((offer, index) => ({ ...offer, index }))
-    .filter(({ title, detail }) => `${title} ${detail}`.toLowerCase().includes(wanted));
+  const found = rows.filter(({ title, detail }) => `${title} ${detail}`.toLowerCase().includes(wanted));
   const unpicked = found.flatMap(({ entry, index }) => (entry && !picked.includes(index) ? index : []));
 
   function add() {
     const added = offers.flatMap(({ entry }, index) => (entry && picked.includes(index) ? [entry] : []));
-    setup.setEntries(section, (entries) => withEntries(section, entries, added));
+    setup.addEntries(section, added);
     sheet.onClose();
     toast(`${countOf(added.length, noun)} added at the end of the list, ready to write.`);
     if (isWide) open({ section, partPath: [key, count] });

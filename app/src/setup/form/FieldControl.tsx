@@ -34,7 +34,7 @@ export function FieldControl({ field, ...props }: ControlProps & { field: Field 
         <Toggle
           {...props}
           help={props.error ?? props.help}
-          value={value === field.on}
+          value={Boolean(value)}
           onChange={(isOn) => onChange(isOn ? field.on : field.off)}
         />
       );
@@ -42,7 +42,7 @@ export function FieldControl({ field, ...props }: ControlProps & { field: Field 
       return segmentsWidth(field) <= NARROWEST_FORM ? (
         <Segmented {...props} options={field.options} />
       ) : (
-        <Select {...props} options={field.options} />
+        <Select {...props} options={field.options} placeholder={field.show(value)} />
       );
     case 'number': {
       if (field.isHex) return <HexField {...props} />;

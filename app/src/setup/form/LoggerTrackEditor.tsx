@@ -1,7 +1,7 @@
 import { objectIn, valueAt, withValue, type Json, type Path } from '@rtd/core/setup/json';
-import { NO_POINT, NO_TRACK } from '@rtd/core/setup/sections/tracks';
+import { isNoPoint, NO_POINT, NO_TRACK } from '@rtd/core/setup/sections/tracks';
 import { trackTitle } from '@rtd/core/tracks/track';
-import { dropRightWhile, isEqual, range } from 'es-toolkit';
+import { dropRightWhile, range } from 'es-toolkit';
 import Plus from 'lucide-react-native/icons/plus';
 import X from 'lucide-react-native/icons/x';
 import { useState, type ReactNode } from 'react';
@@ -26,7 +26,7 @@ export function LoggerTrackEditor({ value, onChange, disabled, label, error }: C
   const padded = Array.isArray(given.sec) ? given.sec : [];
   // The logger pads the list with zeros, which look just like a point that is yet to be typed.
   const [rowsAsked, setRowsAsked] = useState(0);
-  const rows = Math.max(rowsAsked, dropRightWhile(padded, (point) => isEqual(point, NO_POINT)).length);
+  const rows = Math.max(rowsAsked, dropRightWhile(padded, isNoPoint).length);
   const sec = range(rows).map((index) => padded[index] ?? NO_POINT);
   const track = { sf: given.st ?? NO_POINT, st: given.sf ?? NO_POINT, fin: NO_POINT, ...given, sec };
 

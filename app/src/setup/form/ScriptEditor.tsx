@@ -1,5 +1,5 @@
 import { byteLength } from '@rtd/core/setup/fields';
-import { scriptLimitBytes } from '@rtd/core/setup/sections/script';
+import { scriptLimitBytes, withoutTabs } from '@rtd/core/setup/sections/script';
 import { Platform } from 'react-native';
 import { Button } from '../../ui/Button';
 import { SegmentBar } from '../../ui/SegmentBar';
@@ -38,11 +38,11 @@ export function ScriptEditor({ value, ...props }: ControlProps) {
           {Math.abs(bytesLeft)} bytes {bytesLeft < 0 ? 'over' : 'left'}
         </Text>
       </Row>
-      {script.includes('\t') && (
+      {withoutTabs(script) !== script && (
         <Button
           label="Replace tabs with spaces"
           disabled={props.disabled}
-          onPress={() => props.onChange(script.replaceAll('\t', '  '))}
+          onPress={() => props.onChange(withoutTabs(script))}
         />
       )}
     </Stack>

@@ -10,6 +10,7 @@ import { ConfirmButton } from '../../ui/ConfirmButton';
 import { Notice } from '../../ui/Notice';
 import { useOpenSetup, useIsConnected } from '../opened/useOpenSetup';
 import { FailureNotice } from '../review/FailureNotice';
+import { MissingPasswords } from '../review/MissingPasswords';
 import { isReviewing, useReview } from '../review/reviewing';
 
 /** What the user must know on any page of Setup. */
@@ -58,10 +59,11 @@ export function Notices() {
         </Notice>
       )}
       {notes.length > 0 && !isReviewOpen && (
-        <Notice title="Not everything carried over." detail={notes.join('\n')}>
+        <Notice title="Adapted to this logger." detail={notes.join('\n')}>
           <Button kind="plain" label="Dismiss" onPress={setup.dismissNotes} />
         </Notice>
       )}
+      {!isReviewOpen && <MissingPasswords />}
       <OtherEdits />
     </>
   );

@@ -13,10 +13,13 @@ import { Panel } from '../../ui/Panel';
 import { Text } from '../../ui/Text';
 import { PageScroll } from '../notices/PageScroll';
 import { useOpenSetup, useIsReadOnly } from '../opened/useOpenSetup';
-import { useReview } from '../review/reviewing';
+import { useLoading } from '../review/useLoading';
 
 export function BackupsPage() {
+  const { setup } = useCockpit();
   const { logger } = useOpenSetup();
+  const loading = useLoading();
+  const restore = ({ id }: Snapshot) => loading.start((fate) => setup.loadSnapshot(id, fate));
   return (
     <PageScroll>
       <Loaded query={useStored(documentsOf(snapshotCollection))} what="backups">
@@ -30,13 +33,13 @@ export function BackupsPage() {
                   first.
                 </Text>
                 {own.map((snapshot, index) => (
-                  <Backup key={snapshot.id} snapshot={snapshot} previous={own[index + 1]} />
+                  <Backup key={snapshot.id} snapshot={snapshot} previous={own[index + 1]} onRestore={restore} />
                 ))}
               </Panel>
               {others.length > 0 && (
                 <Panel title="Other loggers" gap={0}>
                   {others.map((snapshot) => (
-                    <Backup key={snapshot.id} snapshot={snapshot} />
+                    <Backup key={snapshot.id} snapshot={snapshot} onRestore={restore} />
                   ))}
                 </Panel>
               )}
@@ -44,13 +47,18 @@ export function BackupsPage() {
           );
         }}
       </Loaded>
+      {loading.sheet}
     </PageScroll>
   );
 }
 
-function Backup({ snapshot, previous }: { snapshot: Snapshot; previous?: Snapshot }) {
-  const { openReview } = useReview();
-  const { setup } = useCockpit();
+interface BackupProps {
+  snapshot: Snapshot;
+  previous?: Snapshot;
+  onRestore(snapshot: Snapshot): unknown;
+}
+
+function Backup({ snapshot, previous, onRestore }: BackupProps) {
   const { model, firmware } = sourceOf(snapshot.setup);
   const when = DateTime.fromMillis(snapshot.utcMs).toFormat('d LLL yyyy, HH:mm:ss');
   const changed = previous ? SECTIONS.filter(({ key }) => !isEqual(previous.setup[key], snapshot.setup[key])) : [];
@@ -64,7 +72,7 @@ function Backup({ snapshot, previous }: { snapshot: Snapshot; previous?: Snapsho
           label="Restore"
           aria-label={`Restore the backup of ${when}`}
           disabled={useIsReadOnly()}
-          onPress={() => setup.loadSnapshot(snapshot.id).then(openReview)}
+          onPress={() => onRestore(snapshot)}
         />
       }
     />

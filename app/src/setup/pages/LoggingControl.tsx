@@ -1,3 +1,4 @@
+import { spellStatus } from '@rtd/core/setup/status/plainStatus';
 import CircleDot from 'lucide-react-native/icons/circle-dot';
 import { useCockpit } from '../../state/contexts';
 import { useLive } from '../../state/live';
@@ -23,12 +24,15 @@ export function LoggingButton() {
 
 export function LoggingControl() {
   const isLogging = useIsLogging();
+  const status = useLive(({ loggerStatus }) => loggerStatus?.logging?.status ?? 0);
+  const fault = status > 1 ? `${spellStatus('logging.status', status)}.` : undefined;
   return (
     <Panel>
       <ListRow
         icon={CircleDot}
-        tone={isLogging ? 'good' : 'muted'}
-        title={isLogging ? 'Logging' : 'Not logging'}
+        detail={fault}
+        tone={fault ? 'warn' : isLogging ? 'good' : 'muted'}
+        title={isLogging ? (fault ? 'Trying to log' : 'Logging') : 'Not logging'}
         trailing={<LoggingButton />}
       />
     </Panel>

@@ -4,6 +4,8 @@ import { obd2Section } from '@rtd/core/setup/sections/can';
 import { nameOf } from '@rtd/core/setup/sections/channel';
 import { plainStatus } from '@rtd/core/setup/status/plainStatus';
 import { preRaceChecks, silentMappings, type Check } from '@rtd/core/setup/status/preRace';
+import { sensorsAtZeroVolts } from '@rtd/core/setup/status/unplugged';
+import { compact } from 'es-toolkit';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import CircleMinus from 'lucide-react-native/icons/circle-minus';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
@@ -33,6 +35,16 @@ const LOOKS = {
   aside: { icon: CircleMinus, tone: 'muted' },
 } as const;
 
+function useUnpluggedNames() {
+  const { readings } = useCockpit();
+  const { held } = useOpenSetup();
+  const signOf = (name: string) => (readings.channel(name)?.isFlipped ? -1 : 1);
+  const names = useLive(({ latest }) =>
+    sensorsAtZeroVolts(held, (name) => (latest[name] ?? NaN) * signOf(name)).join('\n'),
+  );
+  return compact(names.split('\n'));
+}
+
 export function StatusPage() {
   const { openConnectionSheet } = useConnectionSheet();
   const status = useLive(({ loggerStatus }) => loggerStatus);
@@ -48,6 +60,7 @@ export function StatusPage() {
     wall: useLive(({ wall }) => wall),
     held,
     zeroNames,
+    unpluggedNames: useUnpluggedNames(),
   });
   return (
     <PageScroll>

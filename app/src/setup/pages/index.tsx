@@ -3,8 +3,8 @@ import { busSection, mappingSection, obd2Section } from '@rtd/core/setup/section
 import { gpsSection } from '@rtd/core/setup/sections/gps';
 import { analogSection, digitalSection, imuSection, pulseSection, pwmSection } from '@rtd/core/setup/sections/inputs';
 import { lapSection } from '@rtd/core/setup/sections/laps';
+import { driverIdSection, tpmsSection } from '@rtd/core/setup/sections/newer';
 import { scriptSection } from '@rtd/core/setup/sections/script';
-import { tpmsSection } from '@rtd/core/setup/sections/tpms';
 import { trackListSection, trackSection } from '@rtd/core/setup/sections/tracks';
 import { cameraSection, loggingSection } from '@rtd/core/setup/sections/triggers';
 import { connectionsSection, wifiSection } from '@rtd/core/setup/sections/wireless';
@@ -21,6 +21,7 @@ import Code from 'lucide-react-native/icons/code';
 import DatabaseBackup from 'lucide-react-native/icons/database-backup';
 import Flag from 'lucide-react-native/icons/flag';
 import Gauge from 'lucide-react-native/icons/gauge';
+import IdCard from 'lucide-react-native/icons/id-card';
 import List from 'lucide-react-native/icons/list';
 import MapPinned from 'lucide-react-native/icons/map-pinned';
 import Move from 'lucide-react-native/icons/move';
@@ -88,7 +89,7 @@ export const PAGE_GROUPS: Record<string, SetupPage[]> = {
     source('pulse', pulseSection, Gauge),
     source('pwm', pwmSection, AudioWaveform),
     source('imu', imuSection, Move, { above: <Mounting /> }),
-    source('tpms', tpmsSection, CircleGauge, { above: <TyrePressures /> }),
+    form('tpms', tpmsSection, CircleGauge, { above: <TyrePressures /> }),
   ],
   'From the car': [
     source('obd2', obd2Section, Plug, { toolbar: <PidTools /> }),
@@ -110,6 +111,7 @@ export const PAGE_GROUPS: Record<string, SetupPage[]> = {
   Logger: [
     form('logging', loggingSection, CircleDot, { above: <LoggingControl /> }),
     form('camera', cameraSection, Video),
+    form('driver', driverIdSection, IdCard),
     form('wireless', connectionsSection, Bluetooth),
     form('wifi', wifiSection, Wifi),
     form('script', scriptSection, Code, { below: <ScriptLog /> }),

@@ -48,7 +48,7 @@ export function MappingPreview({ part }: { part: Part }) {
   const [typed, setTyped] = useState('');
   const [isCapturing, setCapturing] = useState(false);
   const isSound = part.fields.every(
-    ({ kind, path, problem }) => kind === 'text' || !problem(valueAt(part.value, path)!),
+    ({ group, path, problem }) => group === 'Channel' || !problem(valueAt(part.value, path)!),
   );
   const mapping: Mapping = { ...BLANK_MAPPING, ...part.value };
   const captureNote = useCapture(mapping, isCapturing && isSound && isConnected, (frame) =>

@@ -1,3 +1,4 @@
+import { channelsIn } from '@rtd/core/setup/channelList';
 import type { Path } from '@rtd/core/setup/json';
 import type { Part, Section } from '@rtd/core/setup/section';
 import { isChannel } from '@rtd/core/setup/sections/channel';
@@ -6,6 +7,7 @@ import Trash from 'lucide-react-native/icons/trash';
 import { ScrollView } from 'react-native';
 import { useCockpit } from '../../state/contexts';
 import { Button } from '../../ui/Button';
+import { Notice } from '../../ui/Notice';
 import { Panel } from '../../ui/Panel';
 import { Sheet } from '../../ui/Sheet';
 import { Row, Stack } from '../../ui/stacks';
@@ -13,7 +15,7 @@ import { Text } from '../../ui/Text';
 import { space } from '../../ui/tokens';
 import { PartForm } from '../form/PartForm';
 import { FORM_SCROLLING } from '../notices/PageScroll';
-import { useIsReadOnly, useParts } from '../opened/useOpenSetup';
+import { useIsReadOnly, useOpenSetup, useParts } from '../opened/useOpenSetup';
 import { LiveBar, LiveValue } from './LiveValue';
 import { MappingPreview } from './MappingPreview';
 
@@ -45,7 +47,7 @@ export function PartEditor({
   );
   const form = (
     <>
-      {isChannel(part.value) && <Reading part={part} />}
+      {isChannel(part.value) && <Reading section={section} part={part} />}
       <PartForm section={section} part={part} isFlat extras={{ Position: <MappingPreview part={part} /> }} />
     </>
   );
@@ -79,7 +81,20 @@ export function PartEditor({
   );
 }
 
-function Reading({ part: { title = '', value } }: { part: Part }) {
+function Reading({ section, part: { title = '', value, path } }: { section: Section; part: Part }) {
+  const { setup } = useCockpit();
+  const { draft, held } = useOpenSetup();
+  const isReadOnly = useIsReadOnly();
+  const channel = channelsIn(section, draft[section.key], held[section.key]).find(({ partPath }) =>
+    isEqual(partPath, path),
+  );
+  if (channel && !channel.isOn) {
+    return (
+      <Notice title="This channel is Off." detail="It is not shown or logged until it has a sample rate.">
+        <Button label="Turn on" disabled={isReadOnly} onPress={() => setup.set(section, ...channel.switchedBy)} />
+      </Notice>
+    );
+  }
   return (
     <Row gap="m">
       <Text kind="label">Live</Text>

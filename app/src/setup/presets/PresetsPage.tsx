@@ -3,7 +3,7 @@ import { countOf } from '@rtd/core/channels/numbers';
 import { asksFor, COMMON_PIDS } from '@rtd/core/setup/can/pids';
 import { listed } from '@rtd/core/setup/fields';
 import type { JsonObject } from '@rtd/core/setup/json';
-import { formatPreset, ownPresets, readPreset, withEntries, type Preset } from '@rtd/core/setup/presets/presets';
+import { formatPreset, ownPresets, readPreset, type Preset } from '@rtd/core/setup/presets/presets';
 import { entryListOf, type Section } from '@rtd/core/setup/section';
 import { obd2Section } from '@rtd/core/setup/sections/can';
 import { nameOf } from '@rtd/core/setup/sections/channel';
@@ -39,8 +39,11 @@ const SHEETS = { pressure: PressureSensor, thermistor: Thermistor, own: NewPrese
 function useAddEntries() {
   const { openReview } = useReview();
   const { setup } = useCockpit();
-  return (section: Section, added: JsonObject[]) => {
-    setup.setEntries(section, (entries) => withEntries(section, entries, added));
+  const { toast } = useToasts();
+  return (section: Section, offered: JsonObject[]) => {
+    const mapped = setup.addEntries(section, offered);
+    if (mapped.length === offered.length) return toast('The list has all of these already.');
+    if (mapped.length > 0) toast(`${countOf(mapped.length, section.list!.noun)} passed over, as already in the list.`);
     openReview();
   };
 }

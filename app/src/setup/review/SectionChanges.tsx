@@ -1,5 +1,6 @@
 import type { Change, SectionReview } from '@rtd/core/setup/review';
-import { compact } from 'es-toolkit';
+import { sectionOf } from '@rtd/core/setup/sections/index';
+import { compact, partition } from 'es-toolkit';
 import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import { Fragment, useState } from 'react';
 import { useCockpit } from '../../state/contexts';
@@ -10,11 +11,13 @@ import { Panel } from '../../ui/Panel';
 import { Divider, Row, Stack } from '../../ui/stacks';
 import { Text } from '../../ui/Text';
 import { space } from '../../ui/tokens';
+import { RoundedFactors } from './RoundedFactors';
 
 const FIRST_SHOWN = 8;
 
 export function SectionChanges({ review, icon, onFix }: { review: SectionReview; icon: Glyph; onFix(): void }) {
-  const { key, title, changes, problems, warnings } = review;
+  const { key, title, changes, warnings } = review;
+  const [doubts, problems] = partition(review.problems, ({ unconfirmed }) => unconfirmed !== undefined);
   const { setup } = useCockpit();
   const [showsAll, setShowsAll] = useState(changes.length <= FIRST_SHOWN + 1);
   return (
@@ -37,14 +40,12 @@ export function SectionChanges({ review, icon, onFix }: { review: SectionReview;
         <Notice
           tone="bad"
           title="The logger would not keep this."
-          detail={problems
-            .slice(0, FIRST_SHOWN)
-            .map(({ subject, message }) => compact([subject, message]).join(': '))
-            .join('\n')}
+          detail={problems.map(({ subject, message }) => compact([subject, message]).join(': ')).join('\n')}
         >
           <Button label="Fix" aria-label={`Fix ${title}`} onPress={onFix} />
         </Notice>
       )}
+      {doubts.length > 0 && <RoundedFactors section={sectionOf(key)!} doubts={doubts} />}
       {warnings.slice(0, FIRST_SHOWN).map((warning) => (
         <Notice key={warning.title} tone="warn" {...warning} />
       ))}

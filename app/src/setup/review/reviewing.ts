@@ -1,5 +1,5 @@
+import { WriteError } from '@rtd/core/setup/failure';
 import { countChanges, needsRestart } from '@rtd/core/setup/review';
-import { WriteError } from '@rtd/core/setup/writer';
 import { useDispatch } from 'react-redux';
 import { useCockpit } from '../../state/contexts';
 import { defineShared } from '../../state/shared';

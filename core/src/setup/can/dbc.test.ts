@@ -11,6 +11,7 @@ import { mappingSection } from '../sections/can.ts';
 import { onTheBench } from '../testing/garage.ts';
 import { readDbc, readDbcInSteps } from './dbc.ts';
 import { bitsOf, decode, parseBytes } from './mapping.ts';
+import { shortName } from './shortName.ts';
 
 const signalsIn = (text) => [...readDbcInSteps(text)].flat();
 const dbcOf = (...lines) => ['BO_ 513 Engine: 8 ECU', ...lines].join('\n');
@@ -78,8 +79,8 @@ test('extended IDs, floats, multiplexers and long names carry over, however the 
   ].join('\r\n');
   expect(signalsIn(text)).toMatchObject([
     { mapping: { nm: 'Page', id: 0x18fef1fe, subId: -1 }, caveat: expect.stringContaining('names of its values') },
-    { mapping: { nm: 'WhSpeFroLef', subId: 3, type: 2, ut: 'km/h' } },
-    { mapping: { nm: 'WhSpeFroRig', subId: 4, type: 0, ut: 'kilomet', max: 250 } },
+    { mapping: { nm: 'WheelSpdFL', subId: 3, type: 2, ut: 'km/h' } },
+    { mapping: { nm: 'WheelSpdFR', subId: 4, type: 0, ut: 'kilomet', max: 250 } },
   ]);
 });
 
@@ -111,6 +112,36 @@ test('a file of 20 MB is read with pauses for other work, and a byte more is ref
   expect(await readDbc({ ...file, sizeBytes: 20_000_000 }, pacing)).toHaveLength(1);
   expect(didOtherWork).toBe(true);
   await expect(readDbc({ name: 'car.dbc', sizeBytes: 20_000_001 }, pacing)).rejects.toThrow('limit of 20 MB');
+});
+
+test('a large file tells how far it has come, and stops on Cancel', async () => {
+  const text = range(1, 2000).map((id) => `BO_ ${id} M: 8 X\n SG_ A : 0|8@1+ (1,0) [0|0] "" X`);
+  const [controller, fractions] = [new AbortController(), []];
+  function onProgress(fraction) {
+    fractions.push(fraction);
+    if (fraction > 0.5) controller.abort();
+  }
+  const job = { clock: clockOf(globalThis), signal: controller.signal, onProgress };
+  await expect(readDbc(fileOf(text.join('\n')), job)).rejects.toThrow('Cancelled.');
+  expect(fractions).toEqual(fractions.toSorted((a, b) => a - b));
+  expect(fractions.at(-1)).toBeCloseTo(0.5);
+});
+
+test.each([
+  ['WheelSpeedFL', 'WheelSpdFL'],
+  ['WHEEL_SPEED_REAR_RIGHT', 'WheelSpdRR'],
+  ['EngineCoolantTemperature', 'CoolantTemp'],
+  ['Engine_Oil_Pressure', 'OilPress'],
+  ['ThrottlePosition', 'TPS'],
+  ['SteeringWheelAngle', 'SteerAngle'],
+  ['LateralAcceleration', 'LatAccel'],
+  ['BrakePressureFront', 'BrkPressF'],
+  ['ExhaustGasTemperature12', 'EGT12'],
+  ['BatteryVoltage', 'BattVolts'],
+  ['WastegateDutyCycle', 'WastDutyCyc'],
+  ['Wheel_FL', 'Wheel_FL'],
+])('%s is called %s', (name, short) => {
+  expect(shortName(name)).toBe(short);
 });
 
 test.each([

@@ -1,9 +1,9 @@
-import { clamp, range, round, upperFirst, words } from 'es-toolkit';
-import { UserError } from '../../base/errors.ts';
+import { clamp, range, round, upperFirst } from 'es-toolkit';
+import { UserError, type Job } from '../../base/errors.ts';
 import { readText, type InputFile } from '../../base/files.ts';
 import { startTurn, type Pacing } from '../../base/giveWay.ts';
-import { byteLength, cutTo, ENVELOPE_KEYS, numberProblem } from '../fields.ts';
-import { NAME_BYTES, UNITS_BYTES } from '../sections/channel.ts';
+import { cutTo, ENVELOPE_KEYS, numberProblem } from '../fields.ts';
+import { UNITS_BYTES } from '../sections/channel.ts';
 import {
   BLANK_MAPPING,
   FORMULA_DECIMALS,
@@ -14,9 +14,12 @@ import {
   RAW_TYPE,
   type Mapping,
 } from './mapping.ts';
+import { shortName } from './shortName.ts';
 
 const MOST_MB = 20;
 const LINES_PER_STEP = 200;
+/** Of the whole time. */
+const PARSING_SHARE = 0.3;
 
 /** A signal as a mapping, perhaps with something lost, or the reason that the logger cannot read it. */
 export type DbcSignal = { name: string; message: string; id: number } & (
@@ -66,12 +69,16 @@ function parseEncoding(text: string): Encoding | undefined {
   return { offset, len, bigEndian, isSigned: match[4] === '-', factor, add, min, max, ut };
 }
 
-function* parse(text: string) {
+function* parse(text: string, onProgress: Job['onProgress']) {
   const messages: Message[] = [];
   const remarks: Remarks = new Map();
   let isInComment = false;
-  for (const [index, spaced] of text.split(/\r\n?|\n/).entries()) {
-    if (index % LINES_PER_STEP === 0) yield [];
+  const lines = text.split(/\r\n?|\n/);
+  for (const [index, spaced] of lines.entries()) {
+    if (index % LINES_PER_STEP === 0) {
+      onProgress?.((PARSING_SHARE * index) / lines.length);
+      yield [];
+    }
     const line = spaced.replace(/\s+/g, ' ').trim();
     if (isInComment || line.startsWith('CM_ ')) {
       const quotes = line.replace(/\\"(?! ?;$)/g, '').split('"').length - 1;
@@ -104,18 +111,6 @@ function asRatio(factor: number) {
 
 /** The logger would take a signal named `offset`, or the unit `min`, for its own key. */
 const unlikeAnyKey = (word: string) => (LOGGER_KEYS.includes(word) ? upperFirst(word) : word);
-
-/** Trims the longest words first, so that what tells WheelSpeedFrontLeft from its neighbours stays. */
-function shortName(name: string) {
-  if (byteLength(name) <= NAME_BYTES) return cutTo(NAME_BYTES, name);
-  const parts = words(name.slice(0, 128)).map((word) => upperFirst(word).replace(/^(temp|press)(erature|ure)$/i, '$1'));
-  const excess = parts.join('').length - NAME_BYTES;
-  for (let cut = 0; cut < excess; cut++) {
-    const longest = parts.reduce((best, word, index) => (word.length > parts[best].length ? index : best), 0);
-    parts[longest] = parts[longest].slice(0, -1);
-  }
-  return cutTo(NAME_BYTES, parts.join(''));
-}
 
 /** The file's range or, where it gives none, all that the bits can say. */
 function displayOf({ min, max, len, isSigned, factor, add }: Encoding, isFloat: boolean) {
@@ -172,12 +167,13 @@ function express(signal: Signal, id: number, switches: Signal[], remark: (keywor
 }
 
 /** In small steps, each giving the signals that it found. */
-export function* readDbcInSteps(text: string): Iterable<DbcSignal[]> {
-  const { messages, remarks } = yield* parse(text);
+export function* readDbcInSteps(text: string, onProgress?: Job['onProgress']): Iterable<DbcSignal[]> {
+  const { messages, remarks } = yield* parse(text, onProgress);
   if (messages.every(({ signals }) => signals.length === 0)) {
     throw new UserError('No signals were found. A DBC file is plain text with BO_ and SG_ lines.');
   }
-  for (const { dbcId, name: message, signals } of messages) {
+  for (const [index, { dbcId, name: message, signals }] of messages.entries()) {
+    onProgress?.(PARSING_SHARE + ((1 - PARSING_SHARE) * index) / messages.length);
     const id = dbcId & HIGHEST_ID;
     const switches = signals.filter(({ multiplexing }) => /^m$|M$/.test(multiplexing));
     for (const signal of signals) {
@@ -188,10 +184,10 @@ export function* readDbcInSteps(text: string): Iterable<DbcSignal[]> {
 }
 
 /** Gives way as it goes, since a maker's whole database takes seconds. */
-export async function readDbc(file: InputFile, pacing: Pacing): Promise<DbcSignal[]> {
+export async function readDbc(file: InputFile, pacing: Pacing & Job): Promise<DbcSignal[]> {
   const found: DbcSignal[] = [];
   const giveWay = startTurn(pacing);
-  for (const signals of readDbcInSteps(await readText(file, MOST_MB))) {
+  for (const signals of readDbcInSteps(await readText(file, MOST_MB), pacing.onProgress)) {
     found.push(...signals);
     await giveWay();
   }

@@ -1,4 +1,7 @@
-import { range } from 'es-toolkit';
+import { range, round } from 'es-toolkit';
+import { converter } from '../../channels/units.ts';
+import { unsigned } from '../fields.ts';
+import type { JsonObject } from '../json.ts';
 import { USUAL_RATE_HZ } from '../sections/channel.ts';
 
 /** In the logger's own key order. */
@@ -39,31 +42,67 @@ export const HIGHEST_ID = 0x1fffffff;
 export const HIGHEST_SUB_ID = 127;
 export const FORMULA_DECIMALS = 5;
 
+/** Each unit as it is shown, then as it fits the logger's seven bytes, where that differs. */
 const PAIRS: [from: string, to: string, times: number, plus?: number][] = [
-  ['°C', '°F', 1.8, 32],
+  ['°C|C', '°F|F', 1.8, 32],
   ['bar', 'psi', 14.5037738],
-  ['km/h', 'mph', 0.621371192],
+  ['km/h|kph', 'mph', 0.621371192],
   ['km', 'mi', 0.621371192],
   ['mm', 'in', 1 / 25.4],
-  ['L', 'US gal', 0.264172052],
+  ['L', 'US gal|gal', 0.264172052],
   ['kg', 'lb', 2.20462262],
-  ['N·m', 'lb·ft', 0.737562149],
+  ['N·m|Nm', 'lb·ft|lbft', 0.737562149],
   ['W', 'hp', 1 / 745.699872],
 ];
 
-/** By `filtId`. */
+function conversion(from: string, to: string, apply: (value: number) => number) {
+  const [[fromLabel, fromUnits = fromLabel], [toLabel, toUnits = toLabel]] = [from.split('|'), to.split('|')];
+  return { label: `${fromLabel} to ${toLabel}`, fromUnits, toUnits, apply };
+}
+
+/** By `filtId`. Each but the first has its reverse beside it. */
 export const CONVERSIONS = [
-  { label: 'None', apply: (value: number) => value },
+  { ...conversion('', '', (value) => value), label: 'None' },
   ...PAIRS.flatMap(([from, to, times, plus = 0]) => [
-    { label: `${from} to ${to}`, apply: (value: number) => value * times + plus },
-    { label: `${to} to ${from}`, apply: (value: number) => (value - plus) / times },
+    conversion(from, to, (value) => value * times + plus),
+    conversion(to, from, (value) => (value - plus) / times),
   ]),
 ];
+
+/** The logger converts only the value, so this brings the units and the range along. */
+export function withConversion(entry: JsonObject, filtId: number): JsonObject {
+  const { ut, min, max, prec, filtId: oldId } = { ...BLANK_MAPPING, ...entry };
+  const undoing = CONVERSIONS[oldId && oldId + (oldId % 2 ? 1 : -1)] ?? CONVERSIONS[0];
+  const steps = [
+    ...(oldId && converter(ut, undoing.fromUnits)?.(1) === 1 ? [undoing] : []),
+    ...(filtId ? [CONVERSIONS[filtId]] : []),
+  ];
+  const shown = steps.reduce(
+    (was, { toUnits, apply }) => {
+      const convert = converter(was.ut, toUnits) ?? apply;
+      return convert(1) === 1 ? was : { ut: toUnits, min: convert(was.min), max: convert(was.max) };
+    },
+    { ut, min, max },
+  );
+  // Equal ends mean that there is no range.
+  const ends = min !== max && { min: round(shown.min, prec), max: round(shown.max, prec) };
+  return { ...entry, ut: shown.ut, ...ends, filtId };
+}
+
+const placeOf = (at: number, bigEndian: boolean) => ({ byte: at >> 3, bit: bigEndian ? 7 - (at & 7) : at & 7 });
+
+/** The same for all entries that read the same bits of the same frames, however they count them. It is stored. */
+export function signalOf(entry: JsonObject) {
+  const { bus, id, subId, bm, bigEndian, offset, len } = { ...BLANK_MAPPING, ...entry };
+  const [from, count] = bm ? [offset, len] : [offset * 8, len * 8];
+  const ends = [from, from + count - 1].map((at) => Object.values(placeOf(at, bigEndian)).join('.'));
+  return [bus, unsigned(id), Math.max(subId, -1), entry.mode, entry.pid, ...(bigEndian ? ends : ends.reverse())].join();
+}
 
 /** Where the field's bits lie, the most significant first. Bit 0 is a byte's lowest. */
 export function bitsOf({ bm, bigEndian, offset, len }: Mapping): { byte: number; bit: number }[] {
   const [from, count] = bm ? [offset, len] : [offset * 8, len * 8];
-  const places = range(from, from + count).map((at) => ({ byte: at >> 3, bit: bigEndian ? 7 - (at & 7) : at & 7 }));
+  const places = range(from, from + count).map((at) => placeOf(at, bigEndian));
   return bigEndian ? places : places.reverse();
 }
 
@@ -80,7 +119,7 @@ export function decode(mapping: Mapping, data: readonly number[]) {
   const bits = places.reduce((sum, { byte, bit }) => sum * 2 + (((data[byte] ?? 0) >> bit) & 1), 0);
   const raw = readAs(mapping.type, bits, places.length);
   const scaled = (Math.fround(raw) * mapping.mult) / (mapping.div || 1) + mapping.add;
-  return { raw, value: Math.fround(CONVERSIONS[mapping.filtId].apply(scaled)) };
+  return { raw, value: Math.fround(CONVERSIONS[mapping.filtId]?.apply(scaled) ?? scaled) };
 }
 
 export function matches({ bus, id, idMask, subId }: Mapping, frame: CanFrame) {

@@ -34,7 +34,7 @@ function withFormula(entry: JsonObject, note: (text: string) => void): JsonObjec
 }
 
 /** Lap channels that a file lacks follow the rate of those that it has, as they would on the logger. */
-function withAllLapRates(laps: JsonObject, held: JsonObject, isOld: boolean, note: (text: string) => void) {
+function withAllLapRates(laps: JsonObject, held: JsonObject, isTyped: boolean, note: (text: string) => void) {
   const rates = uniq(
     entriesOf(laps).flatMap(([key, { sr }]) => (sharesLapRate(key) && typeof sr === 'number' ? sr : [])),
   );
@@ -44,16 +44,34 @@ function withAllLapRates(laps: JsonObject, held: JsonObject, isOld: boolean, not
     mapValues(held, () => ({})),
     sr,
   );
-  if (!isOld || rates.length === 1) return overlay(shared, laps);
+  if (isTyped || rates.length === 1) return overlay(shared, laps);
   note(`The lap channels now share one rate, ${sr} Hz.`);
   return overlay(laps, shared);
 }
 
+interface Circumstances {
+  firmware: string;
+  held: LoggerConfig;
+  /** What no logger would hold was typed by somebody, and stays for the checks to name. */
+  isTyped: boolean;
+  note(text: string): void;
+}
+
+/** At first it could watch only the speed, and named its thresholds so. */
+const asTrigger = (old: JsonObject) =>
+  mapValues(old, (value) =>
+    isObject(value) && 'speed' in value ? { thresh: value.speed, ...omit(value, ['speed']) } : value,
+  );
+
 /** Brings what older firmware saved to today's fields. */
-export function modernised(saved: SavedSetup, firmware: string, held: LoggerConfig, note: (text: string) => void) {
-  const setup = { ...saved };
+export function modernised(saved: SavedSetup, { firmware, held, isTyped, note }: Circumstances) {
+  const { autoLoggerCfg, ...setup } = saved;
   const isOld = firmware !== '0.0.0' && isFirmwareBefore(firmware);
   const { connCfg, gpsCfg, obd2Cfg, lapCfg } = saved;
+  if (autoLoggerCfg && !saved.sdLogCtrlCfg) {
+    setup.sdLogCtrlCfg = asTrigger(autoLoggerCfg);
+    note("Logging: taken from the file's autoLoggerCfg, as older firmware called it.");
+  }
   // Distance is now a lap channel, and is on whenever they are.
   if (gpsCfg) setup.gpsCfg = omit(gpsCfg, ['dist']);
   const { passKey, ...bluetooth } = objectIn(connCfg?.btCfg);
@@ -64,7 +82,7 @@ export function modernised(saved: SavedSetup, firmware: string, held: LoggerConf
       pids: obd2Cfg.pids.map((entry) => (isObject(entry) ? withFormula(entry, note) : entry)),
     };
   }
-  if (lapCfg && held.lapCfg) setup.lapCfg = withAllLapRates(lapCfg, held.lapCfg, isOld, note);
+  if (lapCfg && held.lapCfg) setup.lapCfg = withAllLapRates(lapCfg, held.lapCfg, isTyped && !isOld, note);
   const warning = isOld && bitOrderWarning(saved, firmware);
   if (warning) note(warning);
   return setup;

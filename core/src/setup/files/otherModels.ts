@@ -12,6 +12,8 @@ import { analogSection } from '../sections/inputs.ts';
 interface Move {
   from: Capabilities;
   to: Capabilities;
+  /** A list that is too long even for the file's own logger was typed so, and stays for the checks to name. */
+  isTyped: boolean;
   note(text: string): void;
 }
 
@@ -39,14 +41,14 @@ function withRatesInReach(section: Section, value: JsonObject, { from, to, note 
   return tooFast.reduce((lowered, { partPath }) => withValue(lowered, [...partPath, 'sr'], ours), value);
 }
 
-function withListInReach(section: Section, value: JsonObject, { from, to, note }: Move) {
+function withListInReach(section: Section, value: JsonObject, { from, to, isTyped, note }: Move) {
   if (!section.list) return value;
   const { key, noun, capacity } = section.list;
   const entries = entryListOf(section, value);
   const lacksBus = ({ bus }: JsonObject) =>
     typeof bus === 'number' && bus >= to.channels.can && bus < from.channels.can;
   const [stranded, reachable] = partition(entries, lacksBus);
-  const kept = entries.length <= capacity(from) ? reachable.slice(0, capacity(to)) : reachable;
+  const kept = isTyped && entries.length > capacity(from) ? reachable : reachable.slice(0, capacity(to));
   if (stranded.length) note(`${listed(stranded.map(nameOf))}: left out, as this logger lacks that CAN bus.`);
   if (kept.length < reachable.length) {
     note(`${section.title}: only the first ${countOf(kept.length, noun)} of ${reachable.length} fit this logger.`);
@@ -56,7 +58,7 @@ function withListInReach(section: Section, value: JsonObject, { from, to, note }
 
 /**
  * Applies this logger's limits to a section from another model. Only what was within that model's own limits is
- * adapted: anything else is a mistake, and stays for the checks to name.
+ * adapted here.
  */
 export function withinLimits(section: Section, value: JsonObject, move: Move) {
   const placed = section === analogSection ? withBatteryLast(value, move) : value;

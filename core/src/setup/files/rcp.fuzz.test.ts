@@ -4,11 +4,11 @@ import { UserError } from '../../base/errors.ts';
 import { fileOf } from '../../logs/testing/logs.ts';
 import { BLANK_MAPPING } from '../can/mapping.ts';
 import { BLANK_PID } from '../can/pids.ts';
+import { WriteError } from '../failure.ts';
 import { leavesOf, withValue } from '../json.ts';
 import { readPreset, withEntries, withSensor } from '../presets/presets.ts';
 import { sectionOf } from '../sections/index.ts';
 import { onTheBench, writesTo } from '../testing/garage.ts';
-import { WriteError } from '../writer.ts';
 import { readRcp } from './rcp.ts';
 
 const { held, logger, write, emulator } = await onTheBench();

@@ -18,7 +18,7 @@ test.skipIf(!hasReferenceData).each(MODELS)(
     expect(emulator.requests.find(({ name }) => name === 'setConnCfg').line).toMatch(/"pass":"\d{4}"/);
     const after = await afterPowerCycle(emulator);
     expect(after).toMatchObject({
-      imuCfg: { 3: { sr: 5, max: 300, zeroVal: 0 } },
+      ...(model !== 'podium-connect' && { imuCfg: { 3: { sr: 5, max: 300, zeroVal: 0 } } }),
       lapCfg: { lapTime: { sr: 0 }, sessionTime: { sr: 0 } },
     });
     expect(

@@ -1,12 +1,14 @@
-import { attempt, pickBy, sortBy } from 'es-toolkit';
+import { attempt, pickBy } from 'es-toolkit';
 import { UserError } from '../../base/errors.ts';
 import { readText, type InputFile } from '../../base/files.ts';
 import { fingerprintOf } from '../../logger/devices.ts';
 import { identityOf, type LoggerIdentity } from '../../logger/identity.ts';
-import { isObject, objectIn, type Json, type JsonObject } from '../json.ts';
+import { marksIn } from '../checks.ts';
+import { isObject, objectIn, sortedKeys, type Json, type JsonObject } from '../json.ts';
 import { withoutSecrets } from '../secrets.ts';
 import type { LoggerConfig } from '../section.ts';
 import { SECTIONS } from '../sections/index.ts';
+import { passwordsIn } from './passwords.ts';
 
 /** What an .rcp file holds: sections, beside the `ver` and `capabilities` of the logger they came from. */
 export type SavedSetup = LoggerConfig;
@@ -30,6 +32,12 @@ export function sourceOf({ ver = {}, capabilities }: SavedSetup) {
   return { ...source, unitId: source.serial ? unitIdOf(source) : ver.unit };
 }
 
+/** Marks the odd values that its logger held, so that they can be told from any that are typed into it later. */
+export const vouchedFor = (setup: SavedSetup, onceHeld = marksIn(setup, sourceOf(setup).capabilities)): SavedSetup => ({
+  ...setup,
+  ver: { ...setup.ver, onceHeld },
+});
+
 const isTooDeep = (value: Json, depthLeft: number): boolean =>
   typeof value === 'object' &&
   value !== null &&
@@ -48,7 +56,7 @@ export async function readJsonFile(file: InputFile, kind: string): Promise<JsonO
 export async function readRcp(file: InputFile): Promise<SavedSetup> {
   const content = objectIn((await readJsonFile(file, 'a saved setup')).rcpCfg);
   const present = SECTIONS.filter(({ key }) => (content[key] ?? null) !== null);
-  if (present.length === 0)
+  if (present.length === 0 && !isObject(content.autoLoggerCfg))
     throw new UserError(`${file.name} is not a saved setup: it has no sections under "rcpCfg".`);
   const broken = present.find(({ key }) => !isObject(content[key]));
   if (broken) throw new UserError(`In ${file.name}, ${broken.key} must be a group of settings.`);
@@ -57,7 +65,6 @@ export async function readRcp(file: InputFile): Promise<SavedSetup> {
 
 /** As the vendor's app writes it: keys sorted, two spaces. */
 export function formatRcp(setup: SavedSetup, { withSecrets = false } = {}) {
-  const sorted = (_: string, value: Json) =>
-    isObject(value) ? Object.fromEntries(sortBy(Object.entries(value), [([key]) => key])) : value;
-  return `${JSON.stringify({ rcpCfg: withSecrets ? setup : withoutSecrets(setup) }, sorted, 2)}\n`;
+  const rcpCfg = withSecrets ? setup : withoutSecrets({ ...setup, ver: { ...setup.ver, leftOut: passwordsIn(setup) } });
+  return `${JSON.stringify({ rcpCfg }, sortedKeys, 2)}\n`;
 }

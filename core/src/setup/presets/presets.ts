@@ -3,8 +3,9 @@ import { z } from 'zod';
 import { UserError } from '../../base/errors.ts';
 import type { InputFile } from '../../base/files.ts';
 import { defineEntries } from '../../database/entry.ts';
+import { signalOf } from '../can/mapping.ts';
 import { cutTo } from '../fields.ts';
-import { layOverSection } from '../files/adopt.ts';
+import { layOverSection } from '../files/layOver.ts';
 import { readJsonFile } from '../files/rcp.ts';
 import { isObject, type JsonObject } from '../json.ts';
 import { entryListOf, type Section } from '../section.ts';
@@ -34,6 +35,12 @@ export async function readPreset(file: InputFile): Promise<Preset> {
 /** The input keeps its own voltage trim. */
 export const withSensor = (inputs: JsonObject, index: string, sensor: JsonObject) =>
   layOverSection(analogSection, inputs, { [index]: omit(sensor, ['cal']) });
+
+/** Gives a function that tells under which name, if any, the list already reads an entry's signal. */
+export function mappedAs(entries: JsonObject[]) {
+  const names = new Map(entries.map((entry) => [signalOf(entry), nameOf(entry)]));
+  return (entry: JsonObject) => names.get(signalOf(entry));
+}
 
 /** Adds to a list in this logger's shape, numbering any name that the list already has. */
 export function withEntries(section: Section, entries: JsonObject[], added: JsonObject[]): JsonObject[] {

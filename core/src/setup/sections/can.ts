@@ -1,5 +1,6 @@
-import { range } from 'es-toolkit';
+import { mapValues, range } from 'es-toolkit';
 import type { Capabilities } from '../../logger/identity.ts';
+import { sameFactor } from '../can/factors.ts';
 import {
   BLANK_MAPPING,
   CONVERSIONS,
@@ -9,10 +10,26 @@ import {
   HIGHEST_SUB_ID,
   LONGEST_FIELD_BITS,
   RAW_TYPE,
+  signalOf,
+  withConversion,
 } from '../can/mapping.ts';
 import { BLANK_PID } from '../can/pids.ts';
-import { choice, grouped, number, numbered, toggle, unless, type Field } from '../fields.ts';
-import { objectsIn, valueAt, type JsonObject } from '../json.ts';
+import {
+  choice,
+  grouped,
+  isByte,
+  isInt32,
+  isUint32,
+  number,
+  numbered,
+  toggle,
+  unless,
+  unsigned,
+  wholeFrom,
+  type Field,
+} from '../fields.ts';
+import { objectsIn, objectIn, valueAt, withValue, type Json, type JsonObject } from '../json.ts';
+import type { EntryIds } from '../lists.ts';
 import { defineSection, RESETS_LAP_COUNT, type LoggerConfig, type Section } from '../section.ts';
 import { channelFields, nameOf, withRoundedRange } from './channel.ts';
 
@@ -42,7 +59,7 @@ export const busSection = defineSection({
         ...range(channels.can).flatMap((bus) =>
           grouped(
             busName(bus),
-            choice({ path: ['baud', bus], label: `${busName(bus)} bit rate`, options: BIT_RATES }),
+            choice({ path: ['baud', bus], label: `${busName(bus)} bit rate`, options: BIT_RATES, isHoldable: isInt32 }),
             toggle({
               path: ['term', bus],
               label: `${busName(bus)} termination`,
@@ -71,19 +88,27 @@ const eitherOf = (no: string, yes: string) => [
   { value: true, label: yes },
 ];
 
-const idField = number({ path: ['id'], label: 'CAN ID', isHex: true, min: 0, max: HIGHEST_ID });
+const idField = number({ path: ['id'], label: 'CAN ID', isHex: true, min: 0, max: HIGHEST_ID, isHoldable: isUint32 });
 
 const frameFields = (capabilities: Capabilities, idHelp: string) =>
   grouped(
     'Frame',
     { ...idField, help: idHelp },
     number({ path: ['idMask'], label: 'ID mask', help: '0 is none.', isHex: true, min: 0, max: 0xffffffff }),
-    number({ path: ['subId'], label: 'Required first byte', help: '−1 is any.', min: -1, max: HIGHEST_SUB_ID }),
+    number({
+      path: ['subId'],
+      label: 'Required first byte',
+      help: '−1 is any.',
+      min: -1,
+      max: HIGHEST_SUB_ID,
+      isHoldable: wholeFrom(-128, HIGHEST_SUB_ID),
+    }),
     choice({ path: ['bus'], label: 'Bus', options: busChoices(capabilities) }),
   );
 
 function positionFields({ bm, offset, len, type }: JsonObject) {
   const [unit, bitsEach] = bm ? ['bits', 1] : ['bytes', 8];
+  const longest = LONGEST_FIELD_BITS / bitsEach;
   const [fromBit, bits] = [offset, len].map((count) => (typeof count === 'number' ? count * bitsEach : 0));
   return grouped(
     'Position',
@@ -91,42 +116,60 @@ function positionFields({ bm, offset, len, type }: JsonObject) {
     choice({ path: ['bigEndian'], label: 'Byte order', options: eitherOf('Little-endian', 'Big-endian') }),
     number({ path: ['offset'], label: 'Offset', unit, min: 0, max: FRAME_BITS / bitsEach - 1 }),
     unless(
-      number({ path: ['len'], label: 'Length', unit, min: 1, max: LONGEST_FIELD_BITS / bitsEach }),
+      number({ path: ['len'], label: 'Length', unit, min: 1, max: longest, isHoldable: wholeFrom(0, longest) }),
       fromBit < FRAME_BITS &&
         fromBit + bits > FRAME_BITS &&
         `must be at most ${(FRAME_BITS - fromBit) / bitsEach} at this offset, to end inside the frame's ${FRAME_BITS} bits`,
+      fromBit,
     ),
     unless(
       choice({
         path: ['type'],
         label: 'Read as',
         options: numbered('Unsigned', 'Signed', 'Float', 'Sign and magnitude'),
+        isHoldable: (held) => held === RAW_TYPE.float,
       }),
       type === RAW_TYPE.float && bits !== 32 && 'can be Float only for a field of 32 bits',
+      bits,
     ),
   );
 }
 
-const factor = { decimals: FORMULA_DECIMALS, isExact: true };
+const factor = (key: string, label: string) => ({
+  ...number({ path: [key], label, decimals: FORMULA_DECIMALS }),
+  same: sameFactor,
+});
 
 const formulaFields = ({ mult }: JsonObject) =>
   grouped(
     'Formula',
-    unless(
-      number({ path: ['mult'], label: 'Multiplier', ...factor }),
-      // A logger that holds 0.0000001 prints 0, and writing that back would flatten the channel.
-      mult === 0 && 'must not be 0: for a factor finer than 0.00001, use the divider',
-    ),
-    number({ path: ['div'], label: 'Divider', ...factor }),
-    number({ path: ['add'], label: 'Then add', ...factor }),
-    choice({ path: ['filtId'], label: 'Convert', options: numbered(...CONVERSIONS.map(({ label }) => label)) }),
+    unless(factor('mult', 'Multiplier'), mult === 0 && 'must not be 0'),
+    factor('div', 'Divider'),
+    number({ path: ['add'], label: 'Then add', decimals: FORMULA_DECIMALS }),
+    choice({
+      path: ['filtId'],
+      label: 'Convert',
+      options: numbered(...CONVERSIONS.map(({ label }) => label)),
+      isHoldable: isByte,
+    }),
   );
 
 interface MappingList extends Pick<Section, 'key' | 'title' | 'flag'> {
-  list: NonNullable<Section['list']>;
+  list: Omit<NonNullable<Section['list']>, 'idsOf'>;
   switchLabel: string;
   origin(entry: JsonObject): string;
   sourceFields(entry: JsonObject, capabilities: Capabilities): Field[];
+}
+
+const idsOf = (entry: JsonObject): EntryIds => [nameOf(entry), signalOf(entry)];
+
+const WIDE_KEYS = ['id', 'idMask', 'pid'];
+/** A larger number would be cut to 0x7FFFFFFF by a 32-bit processor. */
+const signed = (value: Json) => (isUint32(value) ? Number(value) | 0 : value);
+
+function withWideNumbers(entry: JsonObject, spell: (value: Json) => Json): JsonObject {
+  if (WIDE_KEYS.every((key) => Object.is(spell(entry[key]), entry[key]))) return entry;
+  return mapValues(entry, (value, key) => (WIDE_KEYS.includes(String(key)) ? spell(value) : value));
 }
 
 function defineMappingList({ switchLabel, origin, sourceFields, ...section }: MappingList) {
@@ -147,25 +190,34 @@ function defineMappingList({ switchLabel, origin, sourceFields, ...section }: Ma
 
   return defineSection({
     ...section,
+    list: { ...section.list, idsOf },
     effects: [
       RESETS_LAP_COUNT,
       { title: 'CAN and OBD-II values stall for about 2 s.', detail: 'They then restart from 0.' },
     ],
-    settle: (value) => ({ ...value, [key]: objectsIn(value[key]).map(withRoundedRange) }),
+    settle: (value) => ({
+      ...value,
+      [key]: objectsIn(value[key]).map((entry) => withWideNumbers(withRoundedRange(entry), unsigned)),
+    }),
+    edit(value, path, to) {
+      if (path[2] !== 'filtId') return withValue(value, path, to);
+      const entryPath = path.slice(0, 2);
+      return withValue(value, entryPath, withConversion(objectIn(valueAt(value, entryPath)), Number(to)));
+    },
     parts: (value, capabilities) => [
       { path: [], value, fields: [toggle({ path: ['en'], label: switchLabel })] },
       ...objectsIn(value[key]).map((entry, index) => ({
         path: [key, index],
         value: entry,
         title: nameOf(entry),
-        listId: nameOf(entry),
+        ids: idsOf(entry),
         origin: origin(entry),
         fields: fieldsOf(entry, capabilities),
       })),
     ],
     // Writing an entry damages the name of the next, so the list always goes whole.
     messages({ [key]: list, ...rest }) {
-      const entries = objectsIn(list);
+      const entries = objectsIn(list).map((entry) => withWideNumbers(entry, signed));
       return range(Math.max(entries.length, 1)).map((index) => ({
         ...rest,
         index,
@@ -186,14 +238,24 @@ export const mappingSection = defineMappingList({
   sourceFields: (_, capabilities) => frameFields(capabilities, 'Decimal, or hex after 0x. 0 matches every frame.'),
 });
 
+/** PodiumConnect has OBD-II, but does not say for how many. */
+const USUAL_PIDS = 20;
+
 const pidField = (mode: unknown) =>
-  number({ path: ['pid'], label: 'PID', isHex: true, min: 0, max: mode === 1 ? 0xff : 0xffff });
+  number({
+    path: ['pid'],
+    label: 'PID',
+    isHex: true,
+    min: 0,
+    max: mode === 1 ? 0xff : 0xffffffff,
+    isHoldable: isUint32,
+  });
 
 export const obd2Section = defineMappingList({
   key: 'obd2Cfg',
   title: 'OBD-II',
   flag: 'obd2',
-  list: { key: 'pids', noun: 'PID', capacity: ({ channels }) => channels.obd2, blank: BLANK_PID },
+  list: { key: 'pids', noun: 'PID', capacity: ({ channels }) => channels.obd2 || USUAL_PIDS, blank: BLANK_PID },
   switchLabel: 'Ask the car over OBD-II',
   origin: ({ pid, mode }) => `PID ${pidField(mode).show(pid)}`,
   sourceFields: ({ mode }, capabilities) => [

@@ -2,8 +2,8 @@ import { busSection, mappingSection, obd2Section } from './can.ts';
 import { gpsSection } from './gps.ts';
 import { analogSection, digitalSection, imuSection, pulseSection, pwmSection } from './inputs.ts';
 import { lapSection } from './laps.ts';
+import { driverIdSection, tpmsSection } from './newer.ts';
 import { scriptSection } from './script.ts';
-import { tpmsSection } from './tpms.ts';
 import { trackListSection, trackSection } from './tracks.ts';
 import { cameraSection, loggingSection } from './triggers.ts';
 import { connectionsSection, wifiSection } from './wireless.ts';
@@ -22,6 +22,7 @@ export const SECTIONS = [
   obd2Section,
   mappingSection,
   tpmsSection,
+  driverIdSection,
   loggingSection,
   cameraSection,
   connectionsSection,

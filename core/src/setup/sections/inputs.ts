@@ -1,11 +1,11 @@
-import { isEqual, mapValues, omit } from 'es-toolkit';
+import { isEqual, mapValues } from 'es-toolkit';
 import { choice, grouped, number, numbered, type Field } from '../fields.ts';
 import { isObject, objectIn, type JsonObject } from '../json.ts';
-import { defineSection, RESETS_LAP_COUNT, type Section } from '../section.ts';
-import { channelFields, nameOf, withRoundedRange } from './channel.ts';
+import { defineSection, RESETS_LAP_COUNT, type Note, type Section } from '../section.ts';
+import { changedFields, channelFields, nameOf, withRoundedRange } from './channel.ts';
 import { tableField } from './table.ts';
 
-interface Inputs extends Pick<Section, 'key' | 'title' | 'flag' | 'warnings'> {
+interface Inputs extends Pick<Section, 'key' | 'title' | 'flag' | 'warnings' | 'settle'> {
   origin(index: number): string;
   fields(entry: JsonObject): Field[];
 }
@@ -18,10 +18,9 @@ export const withRoundedRanges = (value: JsonObject) =>
 
 function defineInputs({ origin, fields, ...section }: Inputs) {
   return defineSection({
+    settle: withRoundedRanges,
     ...section,
     effects: [RESETS_LAP_COUNT],
-    sendsChangedParts: true,
-    settle: withRoundedRanges,
     parts: (value, capabilities) =>
       entriesOf(value).map(([index, entry]) => ({
         path: [index],
@@ -30,15 +29,23 @@ function defineInputs({ origin, fields, ...section }: Inputs) {
         origin: origin(Number(index)),
         fields: [...channelFields(entry, capabilities), ...fields(entry)],
       })),
-    // A message holds one input. An untouched table stays out, since the logger may hold finer values than it prints.
+    // A message holds one input.
     messages: (wanted, held) =>
       entriesOf(wanted)
         .filter(([index, entry]) => !isEqual(entry, held[index]))
-        .map(([index, entry]) => ({
-          [index]: isEqual(entry.map, objectIn(held[index]).map) ? omit(entry, ['map']) : entry,
-        })),
+        .map(([index, entry]) => ({ [index]: changedFields(entry, objectIn(held[index])) })),
   });
 }
+
+/** Says which inputs have had one of these keys edited, and yet stay off. */
+const calibratedButOff =
+  (...keys: string[]) =>
+  (wanted: JsonObject, held: JsonObject) =>
+    entriesOf(wanted).map(([index, entry]): Note | false => {
+      const old = objectIn(held[index]);
+      if (entry.sr || old.sr || keys.every((key) => isEqual(entry[key], old[key]))) return false;
+      return { title: `${nameOf(entry)} is calibrated, but Off.`, detail: 'Give it a sample rate to see and log it.' };
+    });
 
 const smoothing = number({
   path: ['alpha'],
@@ -55,6 +62,7 @@ export const analogSection = defineInputs({
   key: 'analogCfg',
   title: 'Analog inputs',
   flag: 'adc',
+  warnings: calibratedButOff('scalMod', 'scaling', 'offset', 'map'),
   origin: (index) => `Analog ${index + 1}`,
   fields: ({ scalMod }) => [
     ...grouped(
@@ -84,6 +92,7 @@ export const pulseSection = defineInputs({
   key: 'timerCfg',
   title: 'Pulse and RPM',
   flag: 'timer',
+  warnings: calibratedButOff('mode', 'ppr'),
   origin: (index) => `Pulse ${index + 1}`,
   fields: ({ mode }) => [
     number({ path: ['st'], label: 'Unused setting', isMoot: true }),
@@ -115,16 +124,35 @@ export const pulseSection = defineInputs({
   ],
 });
 
+const LOGS = { period: 0, duty: 1 };
+
+export const logsPeriod = ({ logMode, sr }: JsonObject) => logMode === LOGS.period && Boolean(sr);
+
+export const withoutPeriod = (outputs: JsonObject) =>
+  mapValues(outputs, (output) => (isObject(output) && logsPeriod(output) ? { ...output, logMode: LOGS.duty } : output));
+
+export const periodWarning = (output: JsonObject): Note => ({
+  title: `${nameOf(output)} logs Duty in place of Period.`,
+  detail: 'Logging the period of a PWM output crashes the firmware.',
+});
+
 export const pwmSection = defineInputs({
   key: 'pwmCfg',
   title: 'PWM outputs',
   flag: 'pwm',
+  settle: (value) => withoutPeriod(withRoundedRanges(value)),
+  warnings: (wanted) => entriesOf(wanted).map(([, output]) => logsPeriod(output) && periodWarning(output)),
   origin: (index) => `PWM ${index + 1}`,
   fields: () =>
     grouped(
       'Output',
       choice({ path: ['outMode'], label: 'Output', options: numbered('Analog', 'Frequency') }),
-      choice({ path: ['logMode'], label: 'Logs', options: numbered('Period', 'Duty', 'Volts') }),
+      choice({
+        path: ['logMode'],
+        label: 'Logs',
+        help: 'Period crashes the firmware, so Duty is written while the channel is on.',
+        options: numbered('Period', 'Duty', 'Volts'),
+      }),
       number({ path: ['stDutyCyc'], label: 'Duty at start', unit: '%', min: 1, max: 100 }),
       number({ path: ['stPeriod'], label: 'Period at start', min: 1, max: 2000 }),
     ),

@@ -1,6 +1,7 @@
+import { range } from 'es-toolkit';
 import { z } from 'zod';
-import { numberProblem, sameFloat, type Field } from '../fields.ts';
-import { leavesOf, valueAt, type Json } from '../json.ts';
+import { isFloat, numberProblem, sameFloat, type Field } from '../fields.ts';
+import { leavesOf, objectIn, valueAt, type Json } from '../json.ts';
 
 export const TABLE_POINTS = 5;
 export const TABLE_DECIMALS = 2;
@@ -24,9 +25,18 @@ export const tableField: Field = {
       const problem = numberProblem(cell, { decimals: TABLE_DECIMALS, isExact: true });
       if (problem) return `point ${(index % TABLE_POINTS) + 1} ${problem}`;
     }
-    if (table.raw.some((volts, index) => index > 0 && volts! <= table.raw[index - 1]!)) {
-      return 'voltages must rise from each point to the next';
+    const { raw, scal } = table;
+    const follows = (at: number) => raw[at]! > raw[at - 1]! || (raw[at] === raw[at - 1] && scal[at] === scal[at - 1]);
+    if (raw[0] === raw.at(-1) || !range(1, TABLE_POINTS).every(follows)) {
+      return 'voltages must rise from each point to the next, unless a point is repeated';
     }
+  },
+  isHoldable: (value) => Boolean(tableIn(value)) && leavesOf(value).every((leaf) => isFloat(leaf.value)),
+  nearest(value) {
+    const { raw, scal } = objectIn(value);
+    if (!Array.isArray(raw) || !Array.isArray(scal) || raw.length !== scal.length || raw.length > TABLE_POINTS) return;
+    const padded = (cells: Json[]) => range(TABLE_POINTS).map((at) => cells[Math.min(at, cells.length - 1)]);
+    return { raw: padded(raw), scal: padded(scal) };
   },
   show(value, beside = null) {
     const [points, others] = [value, beside].map((table) => {

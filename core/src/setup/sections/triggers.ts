@@ -1,4 +1,4 @@
-import { choice, grouped, number, numbered, text, toggle, type Field } from '../fields.ts';
+import { choice, grouped, isByte, isUint32, number, numbered, text, toggle, type Field } from '../fields.ts';
 import { defineSection, type Section } from '../section.ts';
 
 const SIDES = [
@@ -11,7 +11,14 @@ const condition = (key: string, verb: string) =>
     verb,
     choice({ path: [key, 'gt'], label: `${verb} when`, options: SIDES }),
     number({ path: [key, 'thresh'], label: `${verb} threshold`, help: "In the channel's units.", decimals: 2 }),
-    number({ path: [key, 'time'], label: `${verb} after`, help: '0 means never.', unit: 's', min: 0 }),
+    number({
+      path: [key, 'time'],
+      label: `${verb} after`,
+      help: '0 means never.',
+      unit: 's',
+      min: 0,
+      isHoldable: isUint32,
+    }),
   );
 
 const defineTrigger = (section: Pick<Section, 'key' | 'title' | 'flag'>, ...more: Field[]) =>
@@ -41,5 +48,6 @@ export const cameraSection = defineTrigger(
     label: 'GoPro model',
     help: "The logger must join the camera's Wi-Fi.",
     options: numbered('Hero 2 or 3', 'Hero 4 or 5'),
+    isHoldable: isByte,
   }),
 );

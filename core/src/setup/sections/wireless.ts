@@ -1,5 +1,5 @@
 import { isEqual } from 'es-toolkit';
-import { choice, grouped, number, numbered, text, toggle, type Field } from '../fields.ts';
+import { asSwitch, choice, grouped, number, numbered, text, toggle, type Field } from '../fields.ts';
 import { objectIn } from '../json.ts';
 import { defineSection, RESETS_LAP_COUNT } from '../section.ts';
 
@@ -29,22 +29,27 @@ const cellularFields = grouped(
 
 const streamingFields = grouped(
   "Streaming by the logger's own modem",
-  choice({ path: ['bgStream'], label: 'Stream', options: numbered('While logging', 'Always') }),
+  choice({ path: ['bgStream'], label: 'Stream', options: numbered('While logging', 'Always'), meant: asSwitch(0, 1) }),
   text({ path: ['deviceId'], label: 'Streaming key', maxBytes: 35, isSecret: true }),
   text({ path: ['host'], label: 'Streaming server', maxBytes: 95 }),
+);
+
+const wifiStreamingFields = grouped(
+  "Streaming by the logger's own Wi-Fi",
+  toggle({ path: ['en'], label: 'Stream over Wi-Fi', help: 'The logger must join a network that has internet.' }),
 );
 
 const LINKS: [key: string, flag: string, Field[]][] = [
   ['btCfg', 'bt', bluetoothFields],
   ['cellCfg', 'cell', cellularFields],
   ['telCfg', 'telemstream', streamingFields],
+  ['wifiTelCfg', 'wifi', wifiStreamingFields],
 ];
 
 export const connectionsSection = defineSection({
   key: 'connCfg',
   title: 'Wireless and streaming',
   effects: [RESETS_LAP_COUNT],
-  sendsChangedParts: true,
   parts: (value, { flags }) =>
     LINKS.map(([key, flag, fields]) => ({
       path: [key],

@@ -2,6 +2,7 @@ import { expect, test } from 'vitest';
 import { BLANK_PID } from '../can/pids.ts';
 import { plainStatus } from './plainStatus.ts';
 import { preRaceChecks } from './preRace.ts';
+import { sensorsAtZeroVolts } from './unplugged.ts';
 
 const streams = (podium, wall, obstacle = null) => ({ podium: { phase: podium, obstacle }, wall: { phase: wall } });
 
@@ -24,12 +25,26 @@ test.each([
   [{ feed: { ...READY.feed, gps: '2d' } }, 'GPS', /Only a 2D fix/],
   [{ status: { logging: { status: 3 } } }, 'Card', /No card/],
   [{ zeroNames: ['OilTemp', 'Speed'] }, 'Channels', /^Nothing but 0 from OilTemp\.$/],
+  [{ unpluggedNames: ['OilPress'], zeroNames: null }, 'Channels', /unplugged, at 0 V: OilPress/],
+  [{ feed: { ...READY.feed, gps: 'none' } }, 'GPS', /no GPS of its own/],
   [streams('buffering', 'live'), 'Streaming', /cannot reach Podium/],
   [streams('off', 'off', 'noKey'), 'Streaming', /no device key/],
   [{ status: { telemetry: { status: 3 } } }, 'Streaming', /Key refused/],
 ])('%j is the one thing named', (change, subject, finding) => {
   const open = preRaceChecks({ ...READY, ...change }).filter(({ verdict }) => verdict === 'attention');
   expect(open).toMatchObject([{ subject, finding: expect.stringMatching(finding) }]);
+});
+
+test('a sensor is called unplugged only at the reading that 0 V would give', () => {
+  const map = { raw: [0.5, 1, 2, 3, 4.5], scal: [150, 120, 90, 60, 20] };
+  const input = (nm, scalMod, sr = 10) => ({ nm, sr, prec: 1, scalMod, scaling: 25, offset: -12.5, map });
+  const analogCfg = {
+    ...[input('Volts', 0), input('Psi', 1), input('Temp', 2), input('Off', 0, 0), input('Battery', 0)],
+  };
+  const named = (values) => sensorsAtZeroVolts({ analogCfg }, (name) => values[name] ?? NaN);
+  expect(named({ Volts: 0, Psi: -12.1, Temp: 150, Off: 0, Battery: 0 })).toEqual(['Volts', 'Psi', 'Temp']);
+  expect(named({ Volts: 0.5, Psi: 0, Temp: 149 })).toEqual([]);
+  expect(named({})).toEqual([]);
 });
 
 test('a Track model is not faulted for having no card', () => {

@@ -1,3 +1,4 @@
+import { compact } from 'es-toolkit';
 import { countOf } from '../../channels/numbers.ts';
 import type { UplinkPhase } from '../../links/uplinkPhase.ts';
 import type { LoggerStatus } from '../../logger/status.ts';
@@ -25,6 +26,8 @@ interface Situation {
   held: LoggerConfig;
   /** Channels that have read only 0, once that is known. */
   zeroNames: string[] | null;
+  /** Analog sensors that read as if at 0 V. */
+  unpluggedNames?: string[];
   podium: PodiumState;
   wall: { phase: UplinkPhase };
 }
@@ -38,9 +41,15 @@ const MODEM_CONNECTED = 1;
 export const silentMappings = (config: LoggerConfig, zeroNames: string[] | null) =>
   activeMappings(config).filter(({ entry }) => zeroNames?.includes(nameOf(entry)));
 
-function gps({ feed }: Situation): Finding {
+function gps({ feed, held }: Situation): Finding {
   const satellites = feed.satellites ? `, ${countOf(feed.satellites, 'satellite')}` : '';
   if (feed.gps === '3d') return ['ready', `3D fix${satellites}.`];
+  if (!held.gpsCfg && feed.gps === 'none') {
+    return [
+      'attention',
+      "No position. This logger has no GPS of its own: map the car's Latitude, Longitude and Speed from CAN.",
+    ];
+  }
   return ['attention', `${feed.gps === '2d' ? 'Only a 2D fix' : 'No fix'}. Give the antenna a clear view of the sky.`];
 }
 
@@ -59,12 +68,15 @@ function card({ modelCode, status }: Situation): Finding {
     : ['attention', `${spellStatus('logging.status', state)}.`];
 }
 
-function channels({ feed, held, zeroNames }: Situation): Finding {
+function channels({ feed, held, zeroNames, unpluggedNames = [] }: Situation): Finding {
   if (!feed.isFresh) return ['attention', 'The logger sends no values.'];
-  if (!zeroNames) return ['aside', 'Listening for silent channels…'];
   const silent = silentMappings(held, zeroNames).map(({ entry }) => nameOf(entry));
-  if (silent.length === 0) return ['ready', 'No channel is silent.'];
-  return ['attention', `Nothing but 0 from ${silent.length > 4 ? countOf(silent.length, 'channel') : listed(silent)}.`];
+  const findings = compact([
+    unpluggedNames.length && `Reading as if unplugged, at 0 V: ${listed(unpluggedNames)}.`,
+    silent.length && `Nothing but 0 from ${silent.length > 4 ? countOf(silent.length, 'channel') : listed(silent)}.`,
+  ]);
+  if (findings.length > 0) return ['attention', findings.join(' ')];
+  return zeroNames ? ['ready', 'No channel is silent.'] : ['aside', 'Listening for silent channels…'];
 }
 
 function streaming({ podium, wall, status }: Situation): Finding {

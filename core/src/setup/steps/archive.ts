@@ -5,11 +5,12 @@ import { newId } from '../../base/ids.ts';
 import type { Secrets } from '../../base/ports.ts';
 import { createTurns } from '../../base/turns.ts';
 import { defineCollection, type Documents } from '../../database/documents.ts';
+import { exactFactorSchema } from '../can/factors.ts';
+import { writeFailureSchema } from '../failure.ts';
 import { byteLength } from '../fields.ts';
 import type { SavedSetup } from '../files/rcp.ts';
 import { isObject, overlay, patchBetween, type JsonObject } from '../json.ts';
 import { withoutSecrets } from '../secrets.ts';
-import { writeFailureSchema } from '../writer.ts';
 
 export const SNAPSHOTS_KEPT = 20;
 /** Some keychains refuse a longer value. */
@@ -30,21 +31,35 @@ const unfinishedSchema = writeFailureSchema.extend({
   snapshotId: z.string(),
   /** The keys of the sections that any try may have reached. */
   touched: z.array(z.string()),
+  /** When the last try began. */
+  utcMs: z.number().optional(),
 });
 
 const pendingSchema = z.object({
   unitId: z.string(),
   /** Only the values that were edited. */
   setup: setupSchema,
+  /** The edited lists as the logger had them, which tells the edits from what others have changed since. */
+  lists: setupSchema.default({}),
+  onceHeld: z.array(z.number()).default([]),
   hadSecrets: z.boolean(),
   unfinished: unfinishedSchema.nullable(),
 });
 
+/** What we know of a logger that it cannot tell. */
+const notesSchema = z.object({
+  unitId: z.string(),
+  factors: z.array(exactFactorSchema),
+  missingPasswords: z.array(z.string()),
+});
+
+type Pending = z.infer<typeof pendingSchema>;
 export type Snapshot = z.infer<typeof snapshotSchema>;
 export type UnfinishedWrite = z.infer<typeof unfinishedSchema>;
 
 export const snapshotCollection = defineCollection('setupSnapshots', snapshotSchema, ({ id }) => id);
 export const pendingCollection = defineCollection('setupEdits', pendingSchema, ({ unitId }) => unitId);
+const notesCollection = defineCollection('setupNotes', notesSchema, ({ unitId }) => unitId);
 
 /** The database is copied into backups, so the passwords of the latest records go to the keychain instead. */
 function createVault(secrets: Secrets) {
@@ -69,6 +84,7 @@ function createVault(secrets: Secrets) {
 /** Each logger's snapshots and unwritten edits. Calls take effect in the order they were made. */
 export function createArchive({ documents, secrets, clock }: { documents: Documents; secrets: Secrets; clock: Clock }) {
   const [snapshots, pending] = [documents.of(snapshotCollection), documents.of(pendingCollection)];
+  const notes = documents.of(notesCollection);
   const vault = createVault(secrets);
   const inTurn = createTurns();
   const queued =
@@ -111,15 +127,18 @@ export function createArchive({ documents, secrets, clock }: { documents: Docume
       // A half-typed number is NaN, which JSON stores as null.
       const setup: SavedSetup = JSON.parse(JSON.stringify(stored.setup), (_, value) => value ?? NaN);
       return {
+        ...stored,
         setup: overlay(setup, hidden ?? {}),
-        unfinished: stored.unfinished,
         lostSecrets: stored.hadSecrets && !hidden,
       };
     }),
 
-    keepPending: queued(async (unitId: string, edits: SavedSetup, unfinished: UnfinishedWrite | null) => {
-      await pending.put({ unitId, unfinished, ...(await vault.takeFrom(unitId, withoutSerial(edits))) });
+    keepPending: queued(async (edits: Omit<Pending, 'hadSecrets'>) => {
+      await pending.put({ ...edits, ...(await vault.takeFrom(edits.unitId, withoutSerial(edits.setup))) });
     }),
+
+    notes: queued(notes.get),
+    keepNotes: queued(notes.put),
 
     dropPending: queued(async (unitId: string) => {
       await vault.takeFrom(unitId, {});

@@ -1,26 +1,18 @@
-import { messageOf, UserError } from '../../base/errors.ts';
+import { isEqual } from 'es-toolkit';
+import { UserError } from '../../base/errors.ts';
 import { countOf } from '../../channels/numbers.ts';
-import { adopt } from '../files/adopt.ts';
-import { formatRcp, type SavedSetup } from '../files/rcp.ts';
-import { overlay, withValue, type Json, type JsonObject, type Path } from '../json.ts';
+import { finerFactorsIn, withExactFactors, withFactors, type ExactFactor } from '../can/factors.ts';
+import { hasUnsaved, leftItsMark } from '../failure.ts';
+import type { SavedSetup } from '../files/rcp.ts';
+import { withValue, type Json, type JsonObject, type Path } from '../json.ts';
+import { mappedAs, withEntries } from '../presets/presets.ts';
 import { entryListOf, type Section } from '../section.ts';
-import { sectionOf } from '../sections/index.ts';
 import { refuseOldFirmware } from '../writer.ts';
-import { editsOn, keepEdits, rebased, withDraft, type OpenSetup, type StepNeeds } from './openSetup.ts';
+import { changeOpenSetup, editsOn, withDraft, withEdits, type OpenSetup, type StepNeeds } from './openSetup.ts';
 
-/** Changes to the draft. None reaches the logger; each shows at once, and is then stored. */
+/** Changes to the draft. None reaches the logger. */
 export function createEditing(needs: StepNeeds) {
-  const { state, archive } = needs;
-
-  function change(next: (opened: OpenSetup) => OpenSetup) {
-    const { opened, writing } = state.get();
-    if (!opened) throw new UserError('Connect a logger first.');
-    if (writing) throw new UserError('Wait for the write to finish.');
-    keepEdits(next(opened), needs).then(
-      () => state.patch({ storeError: null }),
-      (error) => state.patch({ storeError: messageOf(error) }),
-    );
-  }
+  const change = (next: (opened: OpenSetup) => OpenSetup) => changeOpenSetup(needs, next);
 
   const update = (section: Section, next: (value: JsonObject, opened: OpenSetup) => JsonObject) =>
     change((opened) => {
@@ -28,76 +20,71 @@ export function createEditing(needs: StepNeeds) {
       return withDraft(opened, { ...opened.draft, [section.key]: next(opened.draft[section.key], opened) });
     });
 
-  /** A file is laid over the edits so far, as it may hold only some sections. */
-  const load = (saved: SavedSetup) =>
-    change((opened) => {
-      refuseOldFirmware(opened.logger);
-      const { config, notes, unknown } = adopt(saved, opened.draft, opened.logger);
-      return withDraft({ ...opened, notes, unknown }, config);
+  /** Adding to a list that is switched off switches it on. */
+  const setEntries = (section: Section, next: (entries: JsonObject[]) => JsonObject[]) =>
+    update(section, (value, { logger }) => {
+      const { key, noun, capacity } = section.list!;
+      const entries = next(entryListOf(section, value));
+      if (entries.length <= entryListOf(section, value).length) return { ...value, [key]: entries };
+      const room = capacity(logger.capabilities);
+      if (entries.length > room)
+        throw new UserError(`That makes ${countOf(entries.length, noun)}, and this logger holds ${room}.`);
+      return { ...value, ...(value.en === 0 && { en: 1 }), [key]: entries };
     });
 
   return {
     update,
-    load,
+    setEntries,
 
     set: (section: Section, ...values: [Path, Json][]) =>
       update(section, (value) =>
         values.reduce((edited, [path, to]) => (section.edit ?? withValue)(edited, path, to), value),
       ),
 
-    /** Adding to a list that is switched off switches it on. */
-    setEntries: (section: Section, next: (entries: JsonObject[]) => JsonObject[]) =>
-      update(section, (value, { logger }) => {
-        const { key, noun, capacity } = section.list!;
-        const entries = next(entryListOf(section, value));
-        if (entries.length <= entryListOf(section, value).length) return { ...value, [key]: entries };
-        const room = capacity(logger.capabilities);
-        if (entries.length > room)
-          throw new UserError(`That makes ${countOf(entries.length, noun)}, and this logger holds ${room}.`);
-        return { ...value, ...(value.en === 0 && { en: 1 }), [key]: entries };
+    /** Passes over each signal that the list reads already, and gives the names that it has for those. */
+    addEntries(section: Section, offered: JsonObject[]) {
+      const entries = entryListOf(section, needs.state.get().opened!.draft[section.key]);
+      const names = offered.map(mappedAs(entries));
+      const unmapped = offered.filter((_, at) => names[at] === undefined);
+      setEntries(section, () => withEntries(section, entries, unmapped));
+      return names.filter((name) => name !== undefined);
+    },
+
+    /** The user vouches that these are exactly what the logger prints. */
+    confirmFactors: (...confirmed: ExactFactor[]) =>
+      change((opened) => withDraft({ ...opened, factors: withFactors(opened.factors, confirmed) }, opened.draft)),
+
+    /** Takes nothing from the file but the factors that the logger prints rounded. */
+    recoverFactors: (saved: SavedSetup) =>
+      change((opened) => {
+        const draft = withExactFactors(opened.draft, finerFactorsIn(saved));
+        if (isEqual(draft, opened.draft)) throw new UserError('That file has none of these factors to more decimals.');
+        return withDraft(opened, draft);
       }),
 
     undo: (key: string) => change((opened) => withDraft(opened, { ...opened.draft, [key]: opened.held[key] })),
 
     /** Gives a function that brings the edits back. A write that left its mark stays unfinished until it is restored. */
     revert() {
-      const before = state.get().opened!;
-      change((opened) => {
-        const leftMark = opened.unfinished && (opened.unfinished.isPartial || opened.unfinished.applied.length > 0);
-        return withDraft(
-          { ...opened, notes: [], unknown: {}, unfinished: leftMark ? opened.unfinished : null },
-          opened.held,
-        );
+      const before = needs.state.get().opened!;
+      change(({ unfinished, ...opened }) => {
+        const left = unfinished && leftItsMark(unfinished) ? unfinished : null;
+        return withDraft({ ...opened, notes: [], unknown: {}, unfinished: left }, opened.held);
       });
       return () =>
         change((opened) =>
-          opened.logger.unitId === before.logger.unitId ? rebased(opened, opened.held, editsOn(before)) : opened,
+          opened.logger.unitId === before.logger.unitId
+            ? withDraft(opened, withEdits(opened.held, editsOn(before)))
+            : opened,
         );
     },
 
     dismissNotes: () => change((opened) => ({ ...opened, notes: [] })),
-
-    async loadSnapshot(id: string) {
-      const snapshot = await archive.snapshot(id);
-      if (!snapshot) throw new UserError('That backup is gone.');
-      load(snapshot.setup);
-    },
-
-    /** Moves here the edits that were made for another logger. */
-    async takeOverEdits(unitId: string) {
-      const pending = await archive.pending(unitId);
-      if (!pending) return;
-      load(pending.setup);
-      if (!pending.unfinished) await archive.dropPending(unitId);
-    },
-
-    discardEditsFor: archive.dropPending,
-
-    /** The draft, as an .rcp file's text. */
-    toRcp(options?: { withSecrets?: boolean }) {
-      const { unknown, draft, review, header } = state.get().opened!;
-      const edited = review.map(({ key }) => [key, { ...draft[key], ...sectionOf(key)?.settle?.(draft[key]) }]);
-      return formatRcp({ ...overlay(unknown, { ...draft, ...Object.fromEntries(edited) }), ...header }, options);
-    },
+    dismissPasswords: () => change((opened) => ({ ...opened, missingPasswords: [] })),
+    /** Ends the notice of a write that has left nothing unsaved on the logger. */
+    acceptWrite: () =>
+      change((opened) =>
+        opened.unfinished && !hasUnsaved(opened.unfinished) ? { ...opened, unfinished: null } : opened,
+      ),
   };
 }

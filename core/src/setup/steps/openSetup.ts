@@ -1,10 +1,15 @@
-import { pick } from 'es-toolkit';
+import { isEqual, pick } from 'es-toolkit';
+import type { Clock } from '../../base/clock.ts';
+import { messageOf, UserError } from '../../base/errors.ts';
 import type { Settable } from '../../base/watched.ts';
 import type { Capabilities } from '../../logger/identity.ts';
+import { withExactFactors, type ExactFactor } from '../can/factors.ts';
 import { sourceOf, type SavedSetup } from '../files/rcp.ts';
 import { overlay, patchBetween } from '../json.ts';
+import { mergeList } from '../lists.ts';
 import { reviewEdits, type SectionReview } from '../review.ts';
-import type { LoggerConfig } from '../section.ts';
+import { entryListOf, type LoggerConfig } from '../section.ts';
+import { SECTIONS } from '../sections/index.ts';
 import type { WriteProgress } from '../writer.ts';
 import type { Archive, Snapshot, UnfinishedWrite } from './archive.ts';
 
@@ -13,7 +18,7 @@ export interface OpenSetup {
   logger: { unitId: string; model: string; firmware: string; capabilities: Capabilities };
   /** Its `ver` and `capabilities`, as they head a saved file. */
   header: SavedSetup;
-  /** What it held when last read or, after a write that did not finish, before that write. */
+  /** What it held when last read, but for what a write has applied and not saved. */
   held: LoggerConfig;
   /** The same with the edits. */
   draft: LoggerConfig;
@@ -23,6 +28,11 @@ export interface OpenSetup {
   /** From the last file or backup loaded. */
   notes: string[];
   unknown: LoggerConfig;
+  /** The marks of the odd values among the edits that a logger once held. */
+  onceHeld: number[];
+  /** The places of those that a file or backup could not bring back. */
+  missingPasswords: string[];
+  factors: ExactFactor[];
   /** Offered back where the logger has returned with other firmware and other settings. */
   lostSetup: (Pick<Snapshot, 'id' | 'utcMs'> & { firmware: string }) | null;
 }
@@ -44,53 +54,109 @@ export interface SetupState {
 export interface StepNeeds {
   state: Settable<SetupState>;
   archive: Archive;
+  clock: Clock;
 }
 
-export const editsOn = ({ held, draft, review }: OpenSetup) =>
-  patchBetween(
-    held,
-    pick(
-      draft,
-      review.map(({ key }) => key),
-    ),
-  );
+interface Edits {
+  /** Only the values that were edited. A list is whole. */
+  patch: LoggerConfig;
+  /** The lists that were edited, as they were before. */
+  lists: LoggerConfig;
+}
+
+const listsIn = (patch: LoggerConfig) => SECTIONS.filter(({ key, list }) => list && patch[key]?.[list.key]);
+
+export function editsOn({ held, draft, review }: OpenSetup): Edits {
+  const keysOf = (sections: { key: string }[]) => sections.map(({ key }) => key);
+  const patch = patchBetween(held, pick(draft, keysOf(review)));
+  return { patch, lists: pick(held, keysOf(listsIn(patch))) };
+}
+
+export function withEdits(config: LoggerConfig, { patch, lists }: Edits): LoggerConfig {
+  const edited = overlay(config, pick(patch, Object.keys(config)));
+  for (const section of listsIn(patch).filter(({ key }) => config[key] && lists[key])) {
+    const [base, own, latest] = [lists, patch, config].map((each) => entryListOf(section, each[section.key]));
+    const { key, idsOf } = section.list!;
+    edited[section.key] = { ...edited[section.key], [key]: mergeList({ base, edited: own, latest }, idsOf) };
+  }
+  return edited;
+}
 
 export const withDraft = (opened: OpenSetup, draft: LoggerConfig): OpenSetup => ({
   ...opened,
   draft,
-  review: reviewEdits(opened.held, draft, opened.logger.capabilities),
+  review: reviewEdits(opened.held, draft, opened.logger.capabilities, opened),
 });
 
 /** Lays the edits over newly read settings, so that what another device changed meanwhile survives. */
 export const rebased = (opened: OpenSetup, held: LoggerConfig, edits = editsOn(opened)) =>
-  withDraft({ ...opened, held }, overlay(held, pick(edits, Object.keys(held))));
+  withDraft({ ...opened, held }, withEdits(held, edits));
 
-export function splitSetup({ ver, capabilities, ...held }: SavedSetup) {
+function splitSetup({ ver, capabilities, ...held }: SavedSetup) {
   const header = { ver, capabilities };
   const source = sourceOf(header);
   const logger = { ...pick(source, ['model', 'firmware', 'capabilities']), unitId: String(source.unitId) };
   return { logger, header, held };
 }
 
-/** A write that was cut short must not make its edits look saved, so its sections count as they were before it. */
-export async function heldBefore(unfinished: UnfinishedWrite | null, read: LoggerConfig, archive: Archive) {
-  const before = unfinished && (await archive.snapshot(unfinished.snapshotId));
-  return before ? overlay(read, pick(before.setup, unfinished.touched)) : read;
+/** The logger with a write that did not finish taken back. */
+export async function beforeTheWrite(write: UnfinishedWrite | null, now: LoggerConfig, archive: Archive) {
+  const snapshot = write && (await archive.snapshot(write.snapshotId));
+  if (!snapshot) return now;
+  const reached = SECTIONS.filter(
+    ({ title }) => write.applied.includes(title) || (write.isPartial && title === write.section),
+  );
+  return overlay(
+    now,
+    pick(
+      snapshot.setup,
+      reached.map(({ key }) => key),
+    ),
+  );
 }
+
+/** A write that was cut short must not make its edits look saved. */
+export const lastSaved = (write: UnfinishedWrite | null, before: LoggerConfig, now: LoggerConfig) =>
+  write && write.saved !== 'yes' ? before : now;
 
 /** With the edits that were stored for that logger. */
 export async function withStoredEdits(setup: SavedSetup, archive: Archive): Promise<OpenSetup> {
-  const { logger, header, held } = splitSetup(setup);
-  const { setup: edits = {}, unfinished = null, lostSecrets } = (await archive.pending(logger.unitId)) ?? {};
-  const notes = lostSecrets ? ['A password or key that you had typed was not stored. Type it again.'] : [];
-  const opened = { logger, header, held, draft: held, review: [], unfinished, notes, unknown: {}, lostSetup: null };
-  return rebased(opened, await heldBefore(unfinished, held, archive), edits);
+  const { logger, header, held: read } = splitSetup(setup);
+  const { factors = [], missingPasswords = [] } = (await archive.notes(logger.unitId)) ?? {};
+  const pending = await archive.pending(logger.unitId);
+  const { setup: patch = {}, lists = {}, onceHeld = [], unfinished = null } = pending ?? {};
+  const now = withExactFactors(read, factors);
+  const held = lastSaved(unfinished, await beforeTheWrite(unfinished, now, archive), now);
+  const notes = pending?.lostSecrets ? ['A password or key that you had typed was not stored. Type it again.'] : [];
+  const known = { logger, header, unfinished, notes, onceHeld, missingPasswords, factors };
+  return rebased({ ...known, held, draft: held, review: [], unknown: {}, lostSetup: null }, held, { patch, lists });
 }
 
 /** Shows it at once, and resolves when its edits are stored. */
-export function keepEdits(opened: OpenSetup, { state, archive }: StepNeeds) {
+export async function keepEdits(opened: OpenSetup, { state, archive }: StepNeeds) {
+  const [was, notes] = [state.get().opened ?? opened, opened].map((each) =>
+    pick(each, ['factors', 'missingPasswords']),
+  );
   state.patch({ opened });
-  const { logger, header, review, unfinished } = opened;
-  if (review.length === 0 && !unfinished) return archive.dropPending(logger.unitId);
-  return archive.keepPending(logger.unitId, { ...editsOn(opened), ...header }, unfinished);
+  const { header, review, onceHeld, unfinished } = opened;
+  const { unitId } = opened.logger;
+  const { patch, lists } = editsOn(opened);
+  await Promise.all([
+    review.length === 0 && !unfinished
+      ? archive.dropPending(unitId)
+      : archive.keepPending({ unitId, setup: { ...patch, ...header }, lists, onceHeld, unfinished }),
+    isEqual(was, notes) || archive.keepNotes({ unitId, ...notes }),
+  ]);
+}
+
+/** A change by the user. It shows at once, and is then stored. */
+export function changeOpenSetup(needs: StepNeeds, next: (opened: OpenSetup) => OpenSetup) {
+  const { state } = needs;
+  const { opened, writing } = state.get();
+  if (!opened) throw new UserError('Connect a logger first.');
+  if (writing) throw new UserError('Wait for the write to finish.');
+  keepEdits(next(opened), needs).then(
+    () => state.patch({ storeError: null }),
+    (error) => state.patch({ storeError: messageOf(error) }),
+  );
 }

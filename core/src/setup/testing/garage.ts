@@ -5,13 +5,14 @@ import { testClock } from '../../../../test/support/testClock.ts';
 import { paddockOf, phoneIn } from '../../../../test/support/testPaddock.ts';
 import { openClient } from '../../logger/client.ts';
 import { identify } from '../../logger/identity.ts';
+import { line } from '../../logger/testing/wire.ts';
 import { fileOf } from '../../logs/testing/logs.ts';
 import { adopt } from '../files/adopt.ts';
 import { readRcp, unitIdOf } from '../files/rcp.ts';
 import { openConfigLink } from '../reader.ts';
 import { carryOut, planWrite } from '../writer.ts';
 
-export const MODELS = ['pro-mk2', 'pro-mk3', 'track', 'track-mk2', 'ble'];
+export const MODELS = ['pro-mk2', 'pro-mk3', 'track', 'track-mk2', 'ble', 'pro-mk2-2.23', 'podium-connect'];
 
 export const parkedLogger = (clock, options = {}) =>
   createEmulator({ clock, batchMs: 1000, factorySettings: true, source: scripted([{ name: 'Interval' }]), ...options });
@@ -37,22 +38,34 @@ async function plugInto(emulator, kind = 'usb') {
   const client = await openClient({ transport: { open }, address: '', clock: testClock() });
   const identity = await identify(client);
   const logger = { ...identity, unitId: unitIdOf(identity) };
-  const link = openConfigLink(client, logger.capabilities);
+  const link = openConfigLink(client, logger);
   const held = await link.read();
 
   async function write(rcpCfg) {
     const now = await link.read();
-    const { config, notes } = adopt(await readRcp(rcpFile(rcpCfg)), now, logger);
-    await carryOut(planWrite(logger, now, config), link);
+    const { config, notes, onceHeld } = adopt(await readRcp(rcpFile(rcpCfg)), now, logger);
+    await carryOut(planWrite(logger, now, config, { onceHeld, factors: [] }), link);
     return notes;
   }
   return { emulator, client, logger, link, held, write };
 }
 
+/** Another client, which waits for no reply. */
+export function fromLaptop(emulator, ...messages) {
+  const pipe = emulator.connect('ble', { onBytes() {} });
+  for (const message of messages) pipe.write(message instanceof Uint8Array ? message : line(message));
+  pipe.close();
+}
+
+export const mappingsWrite = (...entries) =>
+  entries.map((entry, index) => ({
+    setCanChanCfg: { en: 1, index, chans: [entry], last: index === entries.length - 1 },
+  }));
+
 export const onTheBench = (options = {}) => plugInto(parkedLogger(testClock(), options));
 
 export async function settingsOf(emulator) {
-  const { held, client } = await plugInto(emulator);
+  const { held, client } = await plugInto(emulator, 'ble');
   await client.close();
   return held;
 }

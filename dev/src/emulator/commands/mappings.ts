@@ -23,7 +23,7 @@ const mappingFields = (model: Model): Fields<Mapping> => ({
   bus: int((bus) => Math.min(bus & 0xff, model.counts.can - 1)),
   id: unsigned,
   subId: int((value) => (value << 24) >> 24),
-  idMask: unsigned,
+  idMask: int(),
   bigEndian: bool,
   offset: byte,
   len: byte,

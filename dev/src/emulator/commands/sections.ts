@@ -1,7 +1,7 @@
 import { mapValues, omit } from 'es-toolkit';
 import type { Logger } from '../logger.ts';
 import { GPS_LIMIT_HZ, type Model } from '../models.ts';
-import { CORNERS, type ChannelSettings, type Settings } from '../settings/factory.ts';
+import { type ChannelSettings, type Settings } from '../settings/factory.ts';
 import {
   applyByScanning,
   applyInOrder,
@@ -66,12 +66,13 @@ function gpsSection(): Commands {
 
 function lapSection(model: Model) {
   const entry = channelGroup(channelFields(model));
-  const fields: Required<Fields<Settings['lap']>> = {
+  const fields: Fields<Settings['lap']> = {
     ...{ lapCount: entry, lapTime: entry, predTime: entry, sector: entry, sectorTime: entry },
     ...{ elapsedTime: entry, currentLap: entry, dist: entry, sessionTime: entry },
+    ...(model.newerSettings.includes('bestLap') && { bestLap: entry, lapDelta: entry }),
   };
   return whole('lap', fields, (logger) => {
-    const linked = Object.values(omit(logger.settings.lap, ['predTime']));
+    const linked = Object.values(omit(logger.settings.lap, ['predTime', 'bestLap', 'lapDelta']));
     const highestHz = Math.max(...linked.map(({ sr }) => sr));
     for (const channel of linked) channel.sr = highestHz;
     logger.settings.lap.dist.prec = 4;
@@ -108,34 +109,38 @@ const neverShown: Field<string> = { kind: 'string', read: () => '' };
 const threshold = group({ thresh: decimal(2), gt: bool, time: unsigned });
 const trigger = { channel: text(11), start: threshold, stop: threshold };
 
+function connectionSection({ newerSettings }: Model) {
+  const isNewer = newerSettings.includes('wifiStreaming');
+  const cell = { cellEn: byte, apnHost: text(30, 'apnUser'), apnUser: text(30, 'apnPass'), apnPass: text(30) };
+  const fields: Fields<Settings['conn']> = {
+    btCfg: group({ btEn: byte, name: neverShown, pass: neverShown }),
+    cellCfg: group({ ...cell, ...(isNewer && { profile: text(7) }) }),
+    telCfg: group({ bgStream: zeroOrOne, deviceId: text(35, 'host'), host: text(95) }),
+    ...(isNewer && { wifiTelCfg: group({ en: zeroOrOne }) }),
+  };
+  return whole('conn', fields, (logger) => logger.channelsChanged());
+}
+
+/** Its entries have never been seen, so it stays empty. */
+const unknownList = row(int());
+
 export function sectionCommands(model: Model): Commands {
   const has = (flag: string) => model.flags.includes(flag);
-  const tpmsSensor = { ...channelFields(model), corner: word(CORNERS[0], ...CORNERS), id: unsigned };
+  const tpms = { pressEn: zeroOrOne, pressUnits: byte, tempEn: zeroOrOne, tempUnits: byte, sensors: unknownList };
   return {
-    ...gpsSection(),
+    ...(has('gps') && gpsSection()),
     ...lapSection(model),
-    ...whole('track', { rad: decimal(6, 0.00001, 0.001), autoDetect: byte, track: trackField }, (logger) => {
+    ...whole('track', { rad: decimal(5, 0.00001, 0.001), autoDetect: byte, track: trackField }, (logger) => {
       logger.laps.forgetTrack();
       logger.channelsChanged();
     }),
     ...whole('can', { en: byte, baud: row(int()), ...(has('can_term') && { term: row(zeroOrOne) }) }),
-    ...whole(
-      'conn',
-      {
-        btCfg: group({ btEn: byte, name: neverShown, pass: neverShown }),
-        cellCfg: group({ cellEn: byte, apnHost: text(30, 'apnUser'), apnUser: text(30, 'apnPass'), apnPass: text(30) }),
-        telCfg: group({ bgStream: byte, deviceId: text(35, 'host'), host: text(95) }),
-      },
-      (logger) => logger.channelsChanged(),
-    ),
+    ...connectionSection(model),
     ...wifiSection(),
     ...whole('sdLogCtrl', { en: bool, ...trigger }),
     ...(has('camctl') && whole('camCtrl', { en: bool, makeModel: byte, ...trigger })),
-    ...(has('tpms') &&
-      whole(
-        'tpms',
-        { en: zeroOrOne, sensors: row(channelGroup<Settings['tpms']['sensors'][0]>(tpmsSensor)) },
-        (logger) => logger.channelsChanged(),
-      )),
+    ...(model.newerSettings.includes('tpms') && whole('tpms', tpms, (logger) => logger.channelsChanged())),
+    ...(model.newerSettings.includes('driverId') &&
+      whole('driverId', { en: zeroOrOne, hrEn: zeroOrOne, drivers: unknownList })),
   };
 }

@@ -38,12 +38,12 @@ function statusOf(logger: Logger) {
   const { active, ap, client } = settings.wifi;
   return {
     system: { model: device.model.displayName, ...version, ...build, uptime: logger.uptimeMs },
-    GPS: gpsStatusOf(logger),
+    ...(device.model.flags.includes('gps') && { GPS: gpsStatusOf(logger) }),
     ...(device.model.flags.includes('cell') && CELLULAR),
     ...(device.model.flags.includes('bt') && { bt: { init: 1 } }),
     logging: logger.logging.status(logger.uptimeMs),
     track: logger.laps.status(),
-    imu: { init: true },
+    ...(device.model.flags.includes('imu') && { imu: { init: true } }),
     wifi: {
       active,
       initialized: wifiStarted,
@@ -60,8 +60,8 @@ export const statusCommands: Commands = {
   getCapabilities: (_, { device: { model } }) => ({
     capabilities: {
       flags: model.flags,
-      channels: pickBy(model.counts, (count) => count > 0),
-      sampleRates: { gps: GPS_LIMIT_HZ, sensor: model.sensorHz },
+      channels: pickBy(model.counts, (count, kind) => count > 0 && !model.untoldCounts.includes(kind)),
+      sampleRates: { gps: model.flags.includes('gps') ? GPS_LIMIT_HZ : 0, sensor: model.sensorHz },
       db: {
         ...(model.flags.includes('lua') && { script: SCRIPT_BYTES }),
         tracks: trackCapacity(model),

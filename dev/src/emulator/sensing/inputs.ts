@@ -29,3 +29,6 @@ export function pulseValue({ mode, ppr }: Settings['timer'][0], pulseHz: number)
 
 export const pwmValue = ({ logMode, stPeriod, stDutyCyc }: Settings['pwm'][0]) =>
   [stPeriod, stDutyCyc, (stDutyCyc / 100) * 5][logMode];
+
+/** The firmware's function for the period calls itself without end. */
+export const logsPeriod = ({ logMode, sr }: Settings['pwm'][0]) => logMode === 0 && sr > 0;

@@ -50,6 +50,10 @@ export class LapTimer {
     return this.#lap !== undefined;
   }
 
+  get bestLapMs() {
+    return this.#best?.lapMs ?? 0;
+  }
+
   status() {
     return {
       status: this.#active?.status ?? TRACK_STATUS.waiting,

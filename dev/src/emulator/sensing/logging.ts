@@ -1,4 +1,7 @@
+import type { Faults } from '../faults.ts';
 import type { Settings } from '../settings/factory.ts';
+
+const STATUS = { idle: 0, logging: 1, noCard: 3 };
 
 /** Whether the logger is logging, and the rule that starts and stops it. No file is written. */
 export class Logging {
@@ -6,13 +9,19 @@ export class Logging {
   /** The rule acts on changes of its own verdict, so it does not undo a start or stop made by hand. */
   #triggered = false;
   #heldSinceMs?: number;
+  readonly #faults: Faults;
+
+  constructor(faults: Faults) {
+    this.#faults = faults;
+  }
 
   get isOn() {
     return this.#sinceMs !== undefined;
   }
 
   status(nowMs: number) {
-    return { status: Number(this.isOn), dur: nowMs - (this.#sinceMs ?? nowMs) };
+    const whileOn = this.#faults.hasNoCard ? STATUS.noCard : STATUS.logging;
+    return { status: this.isOn ? whileOn : STATUS.idle, dur: nowMs - (this.#sinceMs ?? nowMs) };
   }
 
   turn(on: boolean, nowMs: number) {

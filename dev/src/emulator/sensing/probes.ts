@@ -1,6 +1,6 @@
 import { converter } from '@rtd/core/channels/units';
 import type { Logger } from '../logger.ts';
-import { channel, FIRST_TPMS_ID, type ChannelSettings } from '../settings/factory.ts';
+import { channel, CORNERS, type ChannelSettings } from '../settings/factory.ts';
 import { channelFields, show } from '../settings/fields.ts';
 import type { Probe } from '../sources/ticker.ts';
 import { analogValue, imuValue, pulseValue, pwmValue } from './inputs.ts';
@@ -47,12 +47,14 @@ function inputWires(logger: Logger): Wire[] {
   ];
 }
 
+/** Only a model with a receiver of its own hears the wheels. */
 function tpmsWires(logger: Logger): Wire[] {
-  const { en, sensors } = logger.settings.tpms;
-  return (en ? sensors : []).map((sensor) => {
-    const perPsi = factor('psi', sensor.ut);
-    return [sensor, () => (logger.senses.tyrePsi?.[sensor.id - FIRST_TPMS_ID] ?? 0) * perPsi];
-  });
+  const { pressEn, tempEn } = logger.settings.tpms;
+  if (!logger.device.model.flags.includes('tpms')) return [];
+  return CORNERS.flatMap((corner, wheel): Wire[] => [
+    [channel(`TirePress${corner}`, 'psi', 0, 50, 1, pressEn), () => logger.senses.tyres?.[wheel].psi ?? 0],
+    [channel(`TireITmp${corner}`, 'C', 0, 120, 0, tempEn), () => logger.senses.tyres?.[wheel].airC ?? 0],
+  ]);
 }
 
 function gpsWires(logger: Logger): Wire[] {
@@ -82,6 +84,8 @@ function lapWires(logger: Logger): Wire[] {
     [lap.currentLap, () => laps.currentLap],
     [lap.dist, () => laps.distanceM * perM],
     [lap.sessionTime, () => (logger.uptimeMs - laps.sessionStartMs) / MINUTE_MS],
+    [lap.bestLap, () => laps.bestLapMs / MINUTE_MS],
+    [lap.lapDelta, () => (laps.predictedMs && laps.predictedMs - laps.bestLapMs) / 1000],
   ];
 }
 

@@ -26,7 +26,7 @@ export interface Senses {
   pulseHz?: number[];
   digital?: number[];
   /** By wheel: front left, front right, rear left, rear right. */
-  tyrePsi?: number[];
+  tyres?: { psi: number; airC: number }[];
   canFrames?: CanFrame[];
   /** The ECU's answer to an OBD-II request. */
   answer?(mode: number, pid: number): CanFrame | undefined;

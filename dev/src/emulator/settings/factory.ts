@@ -22,8 +22,6 @@ export const blankTrack = () => ({ id: 0, type: 0, points: times(TRACK_POINTS, (
 export type LoggerTrack = ReturnType<typeof blankTrack>;
 
 export const CORNERS = ['FL', 'FR', 'RL', 'RR'];
-/** The sensor in the front left wheel. The others follow in the order of `CORNERS`. */
-export const FIRST_TPMS_ID = 4101;
 
 function inputs({ counts }: Model) {
   const volts = () => times(5, (point) => point * 1.25);
@@ -34,7 +32,7 @@ function inputs({ counts }: Model) {
         : channel(`Analog${index + 1}`, 'Volts', 0, 5, 2)),
       ...{ scalMod: 1, scaling: 1, offset: 0, alpha: 1, cal: 1, map: { raw: volts(), scal: volts() } },
     })),
-    imu: ['AccelX', 'AccelY', 'AccelZ', 'Yaw', 'Pitch', 'Roll'].map((name, axis) => ({
+    imu: ['AccelX', 'AccelY', 'AccelZ', 'Yaw', 'Pitch', 'Roll'].slice(0, counts.imu).map((name, axis) => ({
       ...(axis < 3 ? channel(name, 'G', -3, 3, 2, 25) : channel(name, 'Deg/Sec', -120, 120, 0, 25)),
       ...{ mode: 1, chan: axis, zeroVal: 0, alpha: 0.1 },
     })),
@@ -50,7 +48,8 @@ function inputs({ counts }: Model) {
   };
 }
 
-function lapChannels() {
+function lapChannels({ newerSettings }: Model) {
+  const newerHz = newerSettings.includes('bestLap') ? 10 : 0;
   const count = (name: string) => channel(name, '', 0, 0, 0, 10);
   const minutes = (name: string, rateHz = 10) => channel(name, 'Min', 0, 0, 4, rateHz);
   return {
@@ -63,6 +62,8 @@ function lapChannels() {
     currentLap: count('CurrentLap'),
     dist: channel('Distance', 'mi', 0, 0, 4, 10),
     sessionTime: minutes('SessionTime'),
+    bestLap: minutes('BestLap', newerHz),
+    lapDelta: channel('LapDelta', 's', 0, 0, 2, newerHz),
   };
 }
 
@@ -76,10 +77,11 @@ const SSID_BYTES = 23;
 
 function factorySettings(model: Model, serial: string) {
   const ssid = `${model.displayName} ${serial.slice(model.displayName.length + 1 - SSID_BYTES)}`;
+  const gpsHz = model.flags.includes('gps') ? 10 : 0;
   return {
     ...inputs(model),
-    gps: { sr: 10, pos: 1, speed: 1, alt: 1, sats: 1, qual: 1, dop: 1, units: { alt: 'ft', speed: 'mph' } },
-    lap: lapChannels(),
+    gps: { sr: gpsHz, pos: 1, speed: 1, alt: 1, sats: 1, qual: 1, dop: 1, units: { alt: 'ft', speed: 'mph' } },
+    lap: lapChannels(model),
     track: { rad: 0.0001, autoDetect: 1, track: blankTrack() },
     can: { en: 1, baud: [500_000, 1_000_000].slice(0, model.counts.can), term: [1, 1] },
     // Slots past `length` keep what was last written there.
@@ -87,8 +89,9 @@ function factorySettings(model: Model, serial: string) {
     obd2: { en: 0, length: 0, slots: times(model.counts.obd2, blankPid) },
     conn: {
       btCfg: { btEn: 1, name: '', pass: '' },
-      cellCfg: { cellEn: 0, apnHost: 'fp.com.attz', apnUser: '', apnPass: '' },
+      cellCfg: { cellEn: 0, apnHost: 'fp.com.attz', apnUser: '', apnPass: '', profile: '1' },
       telCfg: { bgStream: 1, deviceId: '', host: 'telemetry.podium.live' },
+      wifiTelCfg: { en: 0 },
     },
     wifi: {
       active: model.wifiOnAtFactory,
@@ -98,12 +101,10 @@ function factorySettings(model: Model, serial: string) {
     sdLogCtrl: { en: true, ...speedTrigger() },
     camCtrl: { en: false, makeModel: 0, ...speedTrigger() },
     tpms: {
-      en: Number(model.flags.includes('tpms')),
-      sensors: CORNERS.map((corner, index) => ({
-        ...channel(`TirePress${corner}`, 'psi', 0, 50, 1, 1),
-        ...{ corner, id: FIRST_TPMS_ID + index },
-      })),
+      ...{ pressEn: Number(model.flags.includes('tpms')), pressUnits: 0, tempEn: 0, tempUnits: 0 },
+      sensors: Array<number>(),
     },
+    driverId: { en: 0, hrEn: 0, drivers: Array<number>() },
   };
 }
 
