@@ -1,4 +1,4 @@
-import { sortBy } from 'es-toolkit';
+import { sortBy, without } from 'es-toolkit';
 import type { Driver } from '../garage/drivers.ts';
 import type { DriverChange } from '../timing/laps/edits.ts';
 import type { MeasuredLaps } from '../timing/survey/lapFinder.ts';
@@ -7,22 +7,24 @@ import { allowsChange, driverAfter, driverBefore } from './stints.ts';
 import type { EditedStop } from './stops/edits.ts';
 import { isDuring, lapNumberAt, type PitStop } from './stops/stop.ts';
 
+/** A driver alone makes no stop where the samples show none. */
+const isListed = ({ said, seen }: EditedStop) =>
+  !said.isRemoved && (seen || without(Object.keys(said), 'goesOut', 'proposed').length > 0);
+
 /** A stop keeps the target that held as it ended. */
 export function listStops(
   edited: readonly EditedStop[],
   { timedTrack, laps }: MeasuredLaps,
   rules: readonly RuleChange[],
 ) {
-  const stops = edited
-    .filter(({ said, seen }) => !said.isRemoved && (seen || Object.keys(said).some((field) => field !== 'goesOut')))
-    .map(({ stop, said }): PitStop => ({
-      ...stop,
-      lapNumber: lapNumberAt(laps, stop.startMs),
-      isByHand: (said.startMs ?? said.endMs ?? said.confirmed) !== undefined,
-      targetMs: 1000 * (rulesAt(rules, stop.endMs ?? Infinity).pit.targetStopS ?? 0) || null,
-      isDriverChosen: said.goesOut !== undefined,
-      fuel: said.fuel ?? null,
-    }));
+  const stops = edited.filter(isListed).map(({ stop, said }): PitStop => ({
+    ...stop,
+    lapNumber: lapNumberAt(laps, stop.startMs),
+    isByHand: (said.startMs ?? said.endMs ?? said.confirmed) !== undefined,
+    targetMs: 1000 * (rulesAt(rules, stop.endMs ?? Infinity).pit.targetStopS ?? 0) || null,
+    isDriverChosen: said.goesOut !== undefined,
+    fuel: said.fuel ?? null,
+  }));
   // A course has no pits, so halts from before it was recognised were only the queue for the start.
   return timedTrack?.track.finish ? stops.filter(({ confirmed, isByHand }) => confirmed || isByHand) : stops;
 }
@@ -42,14 +44,17 @@ export function listDriverChanges(
 }
 
 function whoGoesOut(
-  { stop, said }: EditedStop,
+  edited: EditedStop,
   changes: DriverChange[],
   rules: readonly RuleChange[],
 ): Driver | null | 'sameDriver' {
+  const { stop, said } = edited;
   if (said.isRemoved) return 'sameDriver';
   if (said.goesOut !== undefined) return said.goesOut;
+  if (!isListed(edited)) return 'sameDriver';
   // Nobody is proposed until the car goes out again, so that parking changes nobody.
   if (!stop.confirmed || stop.endMs === null || changes.some(({ atMs }) => isDuring(stop, atMs))) return 'sameDriver';
+  if (said.proposed !== undefined) return said.proposed;
   const { pit, driverOrder } = rulesAt(rules, stop.endMs);
   if (!allowsChange(stop.stationaryMs, pit)) return 'sameDriver';
   return driverAfter(driverOrder, driverBefore(changes, stop.startMs));

@@ -1,4 +1,4 @@
-import { isEqual, pick, pickBy } from 'es-toolkit';
+import { isEqual, maxBy, pick, pickBy } from 'es-toolkit';
 import { deleting, entering, fieldByField, type EntryChange } from '../../database/entry.ts';
 import type { Driver } from '../../garage/drivers.ts';
 import { enteringRules, ruleChanges, rulesAt, type SessionRules } from '../../race/sessionRules.ts';
@@ -42,11 +42,17 @@ const droppingChangesAt = (stop: Sighting, { entries }: SessionRecord) =>
     .filter(({ atMs }) => atMs > stop.startMs && isDuring(stop, atMs))
     .map((change) => deleting(driverChanges, change));
 
+/** A search since it was shown has given it another id. */
+function stopShown(shown: PitStop, stops: readonly PitStop[]) {
+  const overlapping = shown.isByHand ? [] : stops.filter((stop) => overlapMs(stop, shown) > 0);
+  return stops.find(({ id }) => id === shown.id) ?? maxBy(overlapping, (stop) => overlapMs(stop, shown));
+}
+
 /** A stop that is not there, having been missed, is added. If who goes out is who came in, their stint goes on. */
 export const correctingStop =
   (shown: PitStop, { goesOut, ...fields }: CrewsWord): Correction =>
   (record, nowMs) => {
-    const known = record.results.stops.find(({ id }) => id === shown.id);
+    const known = stopShown(shown, record.results.stops);
     const stop = known ?? shown;
     const said: CrewsWord = known
       ? pickBy(fields, (value, field) => !isEqual(value, known[field as keyof PitStop]))
@@ -90,12 +96,13 @@ export const takingPitRules =
  * entries keep the drivers who had been proposed.
  */
 export function keepingDrivers(before: Results, after: SessionRecord): EntryChange[] {
-  const changeAt = ({ changes }: Results, stop?: PitStop) => changes.find(({ atMs }) => atMs === stop?.startMs);
-  for (const stop of after.results.stops.filter(({ confirmed, isDriverChosen }) => confirmed && !isDriverChosen)) {
+  const changeAt = ({ changes }: Results, stop?: Sighting) => changes.find(({ atMs }) => atMs === stop?.startMs);
+  for (const { stop, said } of editedStops(after.results.sightings, after.entries.stopEdits)) {
+    if (said.goesOut !== undefined || said.proposed !== undefined) continue;
     const earlier = before.stops.find((other) => other.confirmed && !other.isDriverChosen && overlapMs(other, stop));
     const [was, is] = [changeAt(before, earlier), changeAt(after.results, stop)];
     if (!was || !is || was.driver?.id === is.driver?.id) continue;
-    const kept = saying(stop, { goesOut: was.driver }, stop.startMs);
+    const kept = saying(stop, { proposed: was.driver }, stop.startMs);
     const entries = withChanges(after.entries, kept);
     return [...kept, ...keepingDrivers(before, { entries, results: judgeSession(after.results, entries) })];
   }

@@ -1,4 +1,4 @@
-import { groupBy, maxBy, remove, sortBy } from 'es-toolkit';
+import { groupBy, maxBy, partition, pull, sortBy } from 'es-toolkit';
 import { z } from 'zod';
 import { defineEntries } from '../../database/entry.ts';
 import { driverSchema } from '../../garage/drivers.ts';
@@ -11,11 +11,15 @@ const outlineSchema = z.object({
   confirmed: z.boolean(),
 });
 
+/** Null is another driver, whose name is not known. */
+const whoSchema = z.union([driverSchema, z.null(), z.literal('sameDriver')]);
+
 const crewsWordSchema = outlineSchema
   .extend({
     fuel: refuellingSchema.nullable(),
-    /** Null is another driver, whose name is not known. */
-    goesOut: z.union([driverSchema, z.null(), z.literal('sameDriver')]),
+    goesOut: whoSchema,
+    /** Not the crew's own word: who had been proposed, where working that out again would give somebody else. */
+    proposed: whoSchema,
     isRemoved: z.boolean(),
     /** They have given a length that was in doubt. */
     accuracy: z.literal('exact'),
@@ -46,33 +50,76 @@ export interface EditedStop {
   seen?: Sighting;
 }
 
-/** Pairs what was said with what was seen, by id or else by the longest overlap. In time order, with the removed ones. */
-export function editedStops(sightings: readonly Sighting[], edits: readonly StopEdit[]): EditedStop[] {
-  const spokenOf = Object.values(groupBy(edits, ({ of }) => of.id)).map(joinEdits);
-  const unclaimed = sightings.filter(({ id }) => !spokenOf.some(({ stop }) => stop.id === id));
-
-  function claim({ stop, said }: EditedStop) {
-    // Waving away a slow spell says nothing against a halt in the pits that came of it.
-    const candidates = unclaimed.filter((seen) => !(said.isRemoved && !stop.confirmed && seen.confirmed));
-    const best = maxBy(candidates, (seen) => overlapMs(stop, seen));
-    return remove(unclaimed, (seen) => seen === best && overlapMs(stop, seen) > 0).at(0);
-  }
-
-  const edited = sortBy(spokenOf, [({ stop }) => stop.startMs]).map(({ stop, said }) => {
-    const seen = sightings.find(({ id }) => id === stop.id) ?? claim({ stop, said });
-    return { stop: seen ? corrected({ ...seen, id: stop.id }, said) : stop, said, seen };
-  });
-  const untouched = unclaimed.map((seen) => ({ stop: seen, said: {}, seen }));
-  return sortBy([...edited, ...untouched], [({ stop }) => stop.startMs]);
+/** All that was said under one id, and the stop as that alone has it. */
+interface Account {
+  stop: Sighting;
+  said: CrewsWord;
+  edits: StopEdit[];
 }
 
-function joinEdits(edits: StopEdit[]): EditedStop {
+/**
+ * Pairs what was said with what was seen, by id or else by the longest overlap. Every search gives new ids, so two
+ * devices may each have an account of one stop. In time order, with the removed ones.
+ */
+export function editedStops(sightings: readonly Sighting[], edits: readonly StopEdit[]): EditedStop[] {
+  const accounts = Object.values(groupBy(edits, ({ of }) => of.id)).map(accountOf);
+  const named = ({ stop }: Account) => sightings.find(({ id }) => id === stop.id);
+  const [known, unknown] = partition(accounts, (account) => named(account) !== undefined);
+  const paired = known.map((account) => ({ accounts: [account], seen: named(account) }));
+  const unclaimed = sightings.filter((sighting) => !paired.some(({ seen }) => seen === sighting));
+
+  for (const account of sortBy(unknown, [({ said }) => Number(Boolean(said.isRemoved)), ({ stop }) => stop.startMs])) {
+    // Waving away a slow spell says nothing against a halt in the pits that came of it.
+    const sharedMs = (seen?: Sighting) =>
+      !seen || (account.said.isRemoved && !account.stop.confirmed && seen.confirmed)
+        ? 0
+        : overlapMs(account.stop, seen);
+    const seen = maxBy(unclaimed.filter(sharedMs), sharedMs);
+    const joined =
+      paired.find((pair) => pair.accounts.some((other) => areOfOneStop(account, other))) ??
+      paired.find(
+        (pair) => !seen && sharedMs(pair.seen) && pair.accounts.every((other) => fitTogether(account, other)),
+      );
+    if (joined) joined.accounts.push(account);
+    else paired.push({ accounts: [account], seen });
+    if (seen && !joined) pull(unclaimed, [seen]);
+  }
+  const untouched = unclaimed.map((seen) => ({ stop: seen, said: {}, seen }));
+  return sortBy([...paired.map(editedStopOf), ...untouched], [({ stop }) => stop.startMs]);
+}
+
+function accountOf(edits: StopEdit[]): Account {
   const said: CrewsWord = Object.assign({}, ...edits.map(({ of: _of, ...field }) => field));
   const { of } = maxBy(edits, (edit) => edit.of.endMs)!;
-  return {
-    stop: corrected({ ...of, haltedAtMs: null, allowanceMs: null, isFinal: false, accuracy: 'exact' }, said),
-    said,
-  };
+  const stop = corrected({ ...of, haltedAtMs: null, allowanceMs: null, isFinal: false, accuracy: 'exact' }, said);
+  return { stop, said, edits };
+}
+
+/** A stop may be put in by hand just where another was removed. */
+function areOfOneStop(one: Account, other: Account) {
+  const replaces = (added: Account, removed: Account) => added.said.startMs !== undefined && removed.said.isRemoved;
+  if (replaces(one, other) || replaces(other, one)) return false;
+  return overlapMs(one.stop, other.stop) > 0 && one.stop.confirmed === other.stop.confirmed;
+}
+
+/** Two halts that prove to be one visit become one stop, unless something that was said would be lost. */
+function fitTogether(...accounts: Account[]) {
+  const sayers = (field: keyof CrewsWord) => accounts.filter(({ said }) => said[field] !== undefined).length;
+  return sayers('startMs') + sayers('endMs') + sayers('isRemoved') === 0 && sayers('fuel') < 2 && sayers('goesOut') < 2;
+}
+
+function editedStopOf({ accounts, seen }: { accounts: Account[]; seen?: Sighting }): EditedStop {
+  // Later edits are made under the stop's id, so the account that gives it has the last word.
+  const inOrder = sortBy(accounts, [({ stop }) => stop.id]);
+  const { stop } = inOrder[inOrder.length - 1];
+  const said: CrewsWord = Object.assign({}, ...inOrder.map((account) => account.said));
+  if (!seen) return { stop: corrected(stop, said), said };
+  // A search may doubt a halt, but not one at which the crew saw to the fuel or the driver.
+  const isVouchedFor = accounts
+    .flatMap(({ edits }) => edits)
+    .some(({ of, fuel, goesOut }) => of.confirmed && (fuel || goesOut !== undefined));
+  const confirmed = seen.confirmed || (isVouchedFor && !seen.isFinal);
+  return { stop: corrected({ ...seen, id: stop.id, confirmed }, said), said, seen };
 }
 
 function corrected(seen: Sighting, said: CrewsWord): Sighting {

@@ -37,6 +37,8 @@ interface Stop {
   fuel: object | null;
 }
 
+/** A stop that is under way has lasted at least this long. */
+const SHORTEST_STOP_MS = 5000;
 const REWRITTEN = ['laps', 'lapMarks', 'removedPitStops', 'fuelDips', 'raceClock', 'video'];
 const SEEN = ['id', 'startMs', 'endMs', 'stationaryMs', 'haltedAtMs', 'allowanceMs', 'confirmed', 'isFinal'] as const;
 
@@ -129,20 +131,28 @@ function stopEditsOf(stop: Stop, change: Mark | undefined, changes: Mark[], { pi
   const wouldBeProposed = confirmed && endMs !== null && stationaryMs >= 1000 * (driverChangeS ?? Infinity);
   const cameIn = changes.findLast(({ atMs }) => atMs < startMs)?.driver ?? '';
   const nextInOrder = driverNames[(driverNames.indexOf(cameIn) + 1) % driverNames.length];
-  const isProposed = !stop.isDriverChosen && (!change?.driver || change.driver === nextInOrder);
-  const anchor = { of: { id, startMs, endMs: endMs ?? startMs, stationaryMs, confirmed } };
-  const driver = fieldByField('stopEdits', id, anchor, {
-    ...(!change && (stop.isDriverChosen || wouldBeProposed) && { goesOut: 'sameDriver' }),
-    ...(change?.atMs === startMs && { goesOut: driverOf(change.driver ?? null) }),
-  });
-  return [
-    ...fieldByField('stopEdits', id, anchor, {
+  const isProposed = !stop.isDriverChosen && endMs !== null && (!change?.driver || change.driver === nextInOrder);
+  const who = isProposed ? 'proposed' : 'goesOut';
+  return fieldByField(
+    'stopEdits',
+    id,
+    {
+      of: {
+        id,
+        startMs,
+        endMs: endMs ?? Math.max(startMs + stationaryMs, stop.haltedAtMs ?? 0) + SHORTEST_STOP_MS,
+        stationaryMs,
+        confirmed,
+      },
+    },
+    {
       ...(stop.isByHand && { startMs, confirmed }),
       ...(stop.isByHand && endMs !== null && !stop.isFinal && { endMs, stationaryMs }),
       ...(stop.fuel && { fuel: stop.fuel }),
-    }),
-    ...driver.map(([kind, field, value]): Said => [kind, field, value, isProposed]),
-  ];
+      ...(!change && (stop.isDriverChosen || wouldBeProposed) && { [who]: 'sameDriver' }),
+      ...(change?.atMs === startMs && { [who]: driverOf(change.driver ?? null) }),
+    },
+  );
 }
 
 /** Undoing a removal left it on the list. */
