@@ -1,9 +1,13 @@
 import { UserError } from '@rtd/core/base/errors';
 import { parseTyped } from '@rtd/core/channels/typed';
-import { lineSchema, type Line, type Lines } from '@rtd/core/tracks/track';
+import { clockStartSchema, lineSchema, type Line, type Lines } from '@rtd/core/tracks/track';
 
-export const LINE_OPTIONS = { line: { type: 'string' }, finish: { type: 'string' } } as const;
-export const LINE_USAGE = '[--line LAT,LON,HEADING [--finish LAT,LON,HEADING]]';
+export const LINE_OPTIONS = {
+  line: { type: 'string' },
+  finish: { type: 'string' },
+  start: { type: 'string' },
+} as const;
+export const LINE_USAGE = '[--line LAT,LON,HEADING [--finish LAT,LON,HEADING [--start beam|launch]]]';
 
 /** Without a heading, the path driven supplies it. */
 function parseLine(option: string, text: string): Line {
@@ -19,8 +23,20 @@ function parseLine(option: string, text: string): Line {
   );
 }
 
-export function linesOf({ line, finish }: { line?: string; finish?: string }): Lines | undefined {
+export function linesOf({
+  line,
+  finish,
+  start,
+}: {
+  line?: string;
+  finish?: string;
+  start?: string;
+}): Lines | undefined {
   if (line === undefined && finish !== undefined) throw new UserError('--finish needs --line for the start.');
+  if (finish === undefined && start !== undefined) throw new UserError('--start is for a course with a --finish.');
+  const { success, data: clockStart } = clockStartSchema.optional().safeParse(start);
+  if (!success) throw new UserError(`--start must be beam or launch, not "${start}".`);
   if (line === undefined) return undefined;
-  return { startFinish: parseLine('line', line), ...(finish !== undefined && { finish: parseLine('finish', finish) }) };
+  const startFinish = parseLine('line', line);
+  return finish === undefined ? { startFinish } : { startFinish, finish: parseLine('finish', finish), clockStart };
 }

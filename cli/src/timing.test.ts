@@ -53,6 +53,8 @@ test('a line needs a real place, and a finish needs a start', () => {
   for (const line of ['', '38.1', '91,0,0', '1,2,north', '1,2,3,4'])
     expect(() => linesOf({ line })).toThrow('--line must be');
   expect(() => linesOf({ finish: '1,2,3' })).toThrow('--finish needs --line');
+  expect(linesOf({ line: '1,2', finish: '1,3', start: 'beam' }).clockStart).toBe('beam');
+  expect(() => linesOf({ line: '1,2', finish: '1,3', start: 'flag' })).toThrow('--start must be');
 });
 
 describe.skipIf(!hasReferenceData)('real logs', () => {

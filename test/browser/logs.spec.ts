@@ -1,7 +1,8 @@
 import { readFileSync } from 'node:fs';
 import { circleLog } from '../../core/src/logs/testing/logs.ts';
+import { driveThrough, lineAt, ovalLap } from '../../core/src/timing/testing/drives.ts';
 import { expect, test } from './rig.ts';
-import { pickLogs, typedFile } from './steps.ts';
+import { group, pickLogs, typedFile } from './steps.ts';
 
 test.beforeEach(({ openApp }) => openApp({ switchedOff: true }));
 
@@ -73,4 +74,47 @@ test('an import shows its progress on another tab, and Cancel leaves nothing', a
   await expect(progress).toBeHidden();
   await page.getByRole('tab', { name: 'Analysis' }).click();
   await expect(page.getByText(/No sessions/)).toBeVisible();
+});
+
+test('each direction has its best by name, and a session on another line is brought onto this one', async ({
+  page,
+}) => {
+  const backwards = (seconds) => ovalLap(seconds).map(([x, y, mps]) => [-x, y, mps]);
+  function logOn({ lat, lon }, waypoints) {
+    const rows = driveThrough(waypoints).map((row) => [
+      row.tMs,
+      row.lat.toFixed(7),
+      row.lon.toFixed(7),
+      row.mps.toFixed(2),
+      '',
+    ]);
+    const header = `Interval,Latitude,Longitude,Speed (m/s),Start line at ${lat} ${lon} heading 90`;
+    return typedFile('oval.csv', [header, ...rows].join('\n'));
+  }
+  await pickLogs(page, logOn(lineAt(100, 0), [[-101, 0, 30], ...ovalLap(42), ...ovalLap(42), [180, 0, 30]]));
+  await press(page, 'Done');
+  const bothWays = [
+    [101, 0, 30],
+    ...backwards(44),
+    ...backwards(45),
+    [-80, 0, 10],
+    [0, 0, 30],
+    ...ovalLap(40),
+    ...ovalLap(41),
+    [80, 0, 30],
+  ];
+  await pickLogs(page, logOn(lineAt(0, 0), bothWays));
+  await press(page, 'Done');
+  await page.getByRole('button', { name: /0:44\.0\d\d Clockwise 0:40\.0\d\d Anticlockwise/i }).click();
+  await expect(group(page, 'Clockwise')).toContainText(/Best lap0:44\.0/);
+  await expect(group(page, 'Anticlockwise')).toContainText(/Best lap0:40\.0/);
+
+  await page.getByRole('button', { name: 'Lap 3,' }).click();
+  await page.getByRole('button', { name: /^Reference lap/ }).click();
+  await page.getByRole('button', { name: /^Session:/ }).click();
+  await page.getByRole('radio', { name: /2 laps/ }).click();
+  await press(page, 'Time it like this one');
+  await expect(page.getByText(/another start|Timing the session/)).toBeHidden();
+  await page.getByRole('dialog').getByRole('button', { name: 'Lap 1,' }).click();
+  await expect(page.getByRole('button', { name: /^Reference lap.*0:4(2\.0|1\.9)/ })).toBeVisible();
 });

@@ -154,6 +154,7 @@ test('two autocrossers make a course, take four runs each, hit a cone and compar
   await expect(page.getByText('Nothing to draw yet')).toBeVisible();
   await driveBackToGrid(1);
   await expect(page.getByText('45.100000, -122.300000 · heading 0°')).toBeVisible();
+  await page.getByRole('radio', { name: 'On launch' }).click();
   await expectAccessible(page);
   await button(page, 'Save').click();
   await expect(runRow(1)).toBeVisible();

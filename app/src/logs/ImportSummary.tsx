@@ -1,4 +1,5 @@
-import { countOf, formatClock, formatLapTime } from '@rtd/core/channels/numbers';
+import { listedBests } from '@rtd/core/analysis/sessionList';
+import { countOf, formatClock, formatLapTime, NO_VALUE } from '@rtd/core/channels/numbers';
 import type { Imported } from '@rtd/core/logs/importLogs';
 import { groupBy, sumBy, uniq } from 'es-toolkit';
 import { Button } from '../ui/Button';
@@ -17,6 +18,7 @@ const TIMED_AT = {
   chosen: 'Timed at your start/finish.',
   file: 'Timed at the line that the file gives.',
   learned: 'Timed at a line found from the path driven.',
+  recognised: 'Timed at the same line as your earlier sessions on this track.',
 };
 
 function howTimed({ timedTrack, laps }: Imported) {
@@ -54,6 +56,7 @@ export function ImportSummary({ imported, failures }: { imported: Imported[]; fa
 function SessionCard({ imported, hasOwnButton }: { imported: Imported; hasOwnButton: boolean }) {
   const { openImported } = useImport();
   const { session, files, laps, channels } = imported;
+  const bests = listedBests(session);
   return (
     <Panel raised gap="m">
       <Row align="flex-start">
@@ -65,11 +68,10 @@ function SessionCard({ imported, hasOwnButton }: { imported: Imported; hasOwnBut
       </Row>
       <Row wrap justify="space-between" gap="m">
         <Figure label="Timed" value={countOf(laps.length, 'lap')} />
-        <Figure
-          label="Best"
-          value={formatLapTime(session.bestLapMs ?? NaN)}
-          tone={session.bestLapMs ? 'best' : 'muted'}
-        />
+        {bests.length === 0 && <Figure label="Best" value={NO_VALUE} tone="muted" />}
+        {bests.map(({ key, label, timeMs }) => (
+          <Figure key={key} label={label} value={formatLapTime(timeMs)} tone="best" />
+        ))}
         <Figure label="Length" value={formatClock(session.endMs)} />
       </Row>
       <Text tone="muted">

@@ -52,7 +52,7 @@ async function knownBeforehand({ sessions, tracks, session, timedTrack }: Opened
   const hasPositions = gpsColumnsOf(await sessions.channels(session.id)).latitude >= 0;
   if (!hasPositions) throw new UserError(`${session.fileName} has no GPS positions, so it has no delta.`);
   const isInFile = timedTrack?.source === 'file' || timedTrack?.source === 'chosen';
-  const set = lines ?? (isInFile ? pick(timedTrack.track, ['startFinish', 'finish']) : undefined);
+  const set = lines ?? (isInFile ? pick(timedTrack.track, ['startFinish', 'finish', 'clockStart']) : undefined);
   const candidates = set ? [] : await tracks.near((await readFixes(sessions, session.id)).trail());
   return { entries: sessionEntriesOf(choosingLines(set)), around: { candidates } };
 }

@@ -28,7 +28,9 @@ async function listSessions({ sessions, documents, entries }: Storage) {
     track: trackName,
     startedUtc: new Date(startedUtcMs).toISOString(),
     rows: await sessions.rowCount(id),
-    laps: (await documents.of(sessionLaps, id).all()).map((lap) => pick(lap, ['number', 'timeMs', 'isBest', 'driver'])),
+    laps: (await documents.of(sessionLaps, id).all()).map((lap) =>
+      pick(lap, ['number', 'timeMs', 'isBest', 'driver', 'courseName']),
+    ),
   }));
 }
 
@@ -39,11 +41,11 @@ function forPeople({ name, notes, car, track, startedUtc, rows, laps }: Awaited<
     ...compact([notes]),
     ...table(
       ['Lap', 'Time', 'Driver', 'Notes'],
-      laps.map(({ number, timeMs, driver, isBest }) => [
+      laps.map(({ number, timeMs, driver, isBest, courseName }) => [
         `${number}`,
         formatLapTime(timeMs),
         driver ?? '',
-        isBest ? 'best' : '',
+        compact([isBest && 'best', courseName]).join(', '),
       ]),
     ),
   ];

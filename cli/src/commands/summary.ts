@@ -1,8 +1,8 @@
 import { columnFor } from '@rtd/core/channels/blocks';
 import { countOf, formatClock, formatLapTime, formatNumber, formatSplit } from '@rtd/core/channels/numbers';
-import { namedTrack } from '@rtd/core/timing/laps/stored';
+import { namedTrack } from '@rtd/core/tracks/timedTrack';
 import { trackTitle } from '@rtd/core/tracks/track';
-import { pick, sumBy, uniq } from 'es-toolkit';
+import { compact, pick, sumBy, uniq } from 'es-toolkit';
 import { parseArgs } from 'node:util';
 import { LINE_OPTIONS, LINE_USAGE, linesOf } from '../lineOptions.ts';
 import { openLogs, type OpenedLogs } from '../openLogs.ts';
@@ -33,7 +33,9 @@ async function summarise(opened: OpenedLogs) {
     gaps,
     track: namedTrack(timedTrack),
     channels: await valuesSeen(opened),
-    laps: laps.map((lap) => pick(lap, ['number', 'startMs', 'endMs', 'timeMs', 'sectorMs', 'valid', 'isBest', 'tags'])),
+    laps: laps.map((lap) =>
+      pick(lap, ['number', 'startMs', 'endMs', 'timeMs', 'sectorMs', 'valid', 'isBest', 'tags', 'courseName']),
+    ),
     pitStops: stops.map((stop) => pick(stop, ['startMs', 'endMs', 'confirmed', 'stationaryMs', 'lapNumber'])),
   };
 }
@@ -68,11 +70,11 @@ function forPeople(summary: Awaited<ReturnType<typeof summarise>>) {
     ...textColumns.map((name) => `  ${name} holds text, and is left out`),
     ...table(
       ['Lap', 'Time', 'Sectors', 'Notes'],
-      laps.map(({ number, timeMs, sectorMs, isBest, tags }) => [
+      laps.map(({ number, timeMs, sectorMs, isBest, tags, courseName }) => [
         `${number}`,
         formatLapTime(timeMs),
         sectorMs.map((ms) => formatSplit(ms)).join('  '),
-        isBest ? 'best' : tags.join(' '),
+        compact([isBest ? 'best' : tags.join(' '), courseName]).join(', '),
       ]),
     ),
     ...table(

@@ -1,19 +1,21 @@
-import { clamp } from 'es-toolkit';
+import { clamp, range } from 'es-toolkit';
 import { UserError } from '../base/errors.ts';
 import type { SampleReader } from '../sessions/session.ts';
 import { createMatcher } from '../timing/delta/matcher.ts';
 import { referenceLapOf } from '../timing/delta/referenceLap.ts';
 import type { Fix } from '../timing/fixes/fix.ts';
 import { readLapFixes } from '../timing/fixes/fixReader.ts';
+import { gateOf } from '../timing/laps/gate.ts';
 import { courseOf, isClean } from '../timing/laps/lap.ts';
-import { distanceM, wrapDeg } from '../tracks/geo.ts';
-import { misfitM, routeOf } from '../tracks/route.ts';
+import { distanceM, isSameWay } from '../tracks/geo.ts';
+import { misfitM, routeOf, type Route } from '../tracks/route.ts';
 import { seriesOf, valueAt, type Series } from './series.ts';
 import { isSameStretch, type SessionLap } from './stretch.ts';
 
 const FEWEST_FIXES = 8;
-/** A pit lane may cross the line this far from the circuit. */
-const SAME_LINE_M = 80;
+/** A pit lane may cross the line far to one side of the circuit. */
+const SAME_LINE_M = { along: 20, across: 80 };
+const DIRECTION_CHECKS = 25;
 /** How far two paths may lie apart on average: more where one may hold a pit lane or a short cut. */
 const MOST_MISFIT_M = { otherCourse: 1.5, sameCourse: 4, notClean: 15 };
 
@@ -84,13 +86,23 @@ function refuseOtherLayout({ lap, fixes }: DrivenLap, reference: DrivenLap) {
   const refusal = (reason: string) => new UserError(`These laps cannot be compared: ${reason}.`);
   const [own, other] = [routeOf(fixes), routeOf(reference.fixes)];
 
-  const linesApartM = distanceM(fixes[0], reference.fixes[0]);
-  if (linesApartM > other.lengthM) throw refusal('they were driven at different tracks');
-  if (linesApartM > SAME_LINE_M) throw refusal('their start lines are in different places');
-  const turnDeg = wrapDeg(own.lineAt(0).headingDeg - other.lineAt(0).headingDeg);
-  if (lap.entry && Math.abs(turnDeg) > 120) throw refusal('they run in opposite directions');
+  if (distanceM(fixes[0], reference.fixes[0]) > other.lengthM) throw refusal('they were driven at different tracks');
   const kind = !isClean(lap) || !isClean(reference.lap) ? 'notClean' : isSameCourse ? 'sameCourse' : 'otherCourse';
-  if (isSameSession || misfitM(own, other) > MOST_MISFIT_M[kind]) throw refusal('they follow different layouts');
+  const apartM = misfitM(own, other);
+  if (apartM <= MOST_MISFIT_M.notClean && runsAgainst(own, other)) throw refusal('they run in opposite directions');
+  if (isSameSession || apartM > MOST_MISFIT_M[kind]) throw refusal('they follow different layouts');
+  const line = gateOf(other.lineAt(0));
+  if (Math.abs(line.beyondM(fixes[0])) > SAME_LINE_M.along || Math.abs(line.offsetM(fixes[0])) > SAME_LINE_M.across)
+    throw refusal('their start lines are in different places');
+}
+
+/** Judged all the way round, since two lines on one circuit may face any way. */
+function runsAgainst(own: Route, other: Route) {
+  const lines = range(DIRECTION_CHECKS).map((step) => own.lineAt((own.lengthM * step) / DIRECTION_CHECKS));
+  const against = lines.filter(
+    (line) => !isSameWay(line.headingDeg, other.lineAt(other.nearest(line).alongM).headingDeg),
+  );
+  return against.length > DIRECTION_CHECKS / 2;
 }
 
 /** Milliseconds behind the reference, against milliseconds into the lap. */

@@ -40,6 +40,7 @@ describe('laps of two sessions', () => {
   test.each([
     ['they follow different layouts', { radiusM: 70 }, lineAt(0, 0, 90)],
     ['their start lines are in different places', {}, lineAt(100, 100, 270)],
+    ['their start lines are in different places', {}, lineAt(50, 0, 90)],
   ])('are refused where %s', async (reason, options, startFinish) => {
     const mine = await opened(ovalLog([[]]));
     const theirs = await opened(ovalLog([[], []], options), { storage: mine.storage, lines: { startFinish } });

@@ -1,7 +1,7 @@
-import { minBy } from 'es-toolkit';
 import type { Watched } from '../base/watched.ts';
 import type { Feed } from '../sources/feed.ts';
-import { isClean, scoredMs } from '../timing/laps/lap.ts';
+import { bestLap } from '../timing/laps/bests.ts';
+import { isClean } from '../timing/laps/lap.ts';
 import type { TimingState } from '../timing/timingState.ts';
 import type { SessionLap } from './stretch.ts';
 
@@ -31,10 +31,7 @@ export function offerDebriefs({ feed, timing }: Needs, offer: (lap: SessionLap |
   feed.onTick((nowMs) => {
     const { sessionId, laps } = timing.state.get();
     if (haltedMs === undefined || nowMs - haltedMs < PARKED_FOR_MS || !sessionId || laps.length < 2) return;
-    const best = minBy(
-      laps.filter((lap) => lap.endMs > offeredUpToMs && isClean(lap)),
-      scoredMs,
-    );
+    const best = bestLap(laps.filter((lap) => lap.endMs > offeredUpToMs && isClean(lap)));
     offeredUpToMs = nowMs;
     if (best) offer({ ...best, sessionId });
   });

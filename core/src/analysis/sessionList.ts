@@ -2,7 +2,8 @@ import { compact, deburr, groupBy, without } from 'es-toolkit';
 import { DateTime } from 'luxon';
 import { countOf } from '../channels/numbers.ts';
 import type { Session } from '../sessions/session.ts';
-import { lapWord, type Lap } from '../timing/laps/lap.ts';
+import { bestMsOn, isTimedAlike } from '../sessions/timedCourse.ts';
+import { courseOf, lapWord, type Lap } from '../timing/laps/lap.ts';
 
 const startOf = ({ startedUtcMs }: Session) => DateTime.fromMillis(startedUtcMs);
 
@@ -40,7 +41,18 @@ export function groupSessions(sessions: readonly Session[], search: string) {
     });
   return Object.entries(groupBy(found, ({ day, track }) => `${day} ${track}`)).map(([key, group]) => {
     const data = group.map(({ session }) => session);
-    const bestLapMs = Math.min(...data.map((session) => session.bestLapMs ?? Infinity));
-    return { key, day: group[0].day, track: group[0].track, bestLapMs, data };
+    return { key, day: group[0].day, track: group[0].track, data };
+  });
+}
+
+/** A session's best on each of its courses, and whether any of these sessions was faster there. */
+export function listedBests({ courses }: Session, among: readonly Session[] = []) {
+  const rivals = [...courses, ...among.flatMap((other) => other.courses)];
+  return courses.flatMap((course) => {
+    const timeMs = bestMsOn(course);
+    if (timeMs === undefined) return [];
+    const needsName = course.name && rivals.some(({ name }) => name && name !== course.name);
+    const isFastest = !rivals.some((rival) => isTimedAlike(rival, course) && (bestMsOn(rival) ?? Infinity) < timeMs);
+    return [{ key: courseOf(course), label: needsName ? course.name : 'Best', timeMs, isFastest }];
   });
 }

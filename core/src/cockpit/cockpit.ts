@@ -5,6 +5,7 @@ import { watched, type Watched } from '../base/watched.ts';
 import { createReadings } from '../channels/readings.ts';
 import { createLiveDash } from '../dash/liveDash.ts';
 import { createEditor } from '../engine/editing/editor.ts';
+import { bringUpToDate, findOlderSessions } from '../engine/editing/olderSessions.ts';
 import { createCrew } from '../engine/live/crew.ts';
 import { createLiveEngine } from '../engine/live/liveEngine.ts';
 import type { Locate } from '../engine/live/whereabouts.ts';
@@ -39,6 +40,7 @@ export async function startCockpit(
   const { clock, faults, documents, preferences, sessions } = storage;
   const { secrets, speech, locate } = ports;
   const interrupted = await findInterrupted(storage);
+  const older = await findOlderSessions(storage);
 
   const readings = createReadings(clock);
   const feed = createFeed({ clock, faults, preferences, readings, sources: [loggerSource(connection)] }, interrupted);
@@ -75,8 +77,11 @@ export async function startCockpit(
   handOverTrack({ clock, faults, readings, connection, timing });
   retryQuicklyThroughStops(connection, race.state);
   connection.start();
+  const editor = createEditor(storage, engine.onDash);
+  const stopUpdating = bringUpToDate(older, { faults, editor, recorder });
 
   async function stop() {
+    stopUpdating();
     await connection.stop();
     stopFollowing();
     await Promise.all(
@@ -101,7 +106,7 @@ export async function startCockpit(
     math,
     dash,
     uplinks,
-    editor: createEditor(storage, engine.onDash),
+    editor,
     stop,
   };
 }

@@ -2,8 +2,8 @@ import { range, sortBy } from 'es-toolkit';
 import * as fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { lapSchema } from '../timing/laps/lap.ts';
-import { timedTrackSchema } from '../timing/laps/stored.ts';
 import { lineAt, OVAL_LINES, ovalDrive, replayRows, timeRows } from '../timing/testing/drives.ts';
+import { timedTrackSchema } from '../tracks/timedTrack.ts';
 
 const LAPS = 7;
 const LAP_MS = 40_000;

@@ -59,7 +59,9 @@ export function createEngine({ session, entries, around = { candidates: [] }, hi
   });
   const showVenue = memoizeLast((track: Track | undefined, driven: readonly Lap[], ..._changing: unknown[]) => {
     const typical = typicalLaps(driven);
-    stops.setVenue(track, paths.racingLine(typical), typical.at(-1)?.direction === 'reverse');
+    const lines = paths.racingLine(typical);
+    typical.forEach((lap, index) => laps.recall(lap, lines[index]));
+    stops.setVenue(track, lines, typical.at(-1)?.direction === 'reverse');
   });
   const describe = memoizeLast(({ results }: SessionRecord, isArmed?: boolean, ..._changing: unknown[]) => {
     const driver = results.changes.at(-1)?.driver ?? null;

@@ -6,10 +6,12 @@ import type { Session } from '../sessions/session.ts';
 import type { Storage } from '../storage/storage.ts';
 import { gpsBlocks } from '../timing/fixes/fixReader.ts';
 import type { MeasuredLaps } from '../timing/survey/lapFinder.ts';
-import { hasPath, sessionHints, surveyWholeDrive } from '../timing/survey/wholeDrive.ts';
+import { keepingTrack, sessionHints, surveyWholeDrive } from '../timing/survey/wholeDrive.ts';
+import type { LatLon } from '../tracks/geo.ts';
 import { createEngine, type Engine } from './engine.ts';
 import type { Results } from './results.ts';
 import type { SessionEntries } from './sessionEntries.ts';
+import { findTracksAround } from './tracksAround.ts';
 
 export const FIXES_AT_A_TIME = 500;
 
@@ -20,16 +22,18 @@ interface Options extends Job {
 
 /** The results of an engine that has been given a whole drive. Its track is settled first, by looking at all of it. */
 export async function workThrough(
-  { clock, documents, tracks }: Storage,
+  storage: Storage,
   { id, endMs }: Pick<Session, 'id' | 'endMs'>,
   engine: Engine,
   { asTimed, signal }: Options = {},
 ): Promise<Results> {
+  const { clock, documents } = storage;
   const { fixes } = engine;
   const giveWay = startTurn({ clock, signal });
   const [[hints], [chosen]] = [await documents.of(sessionHints, id).all(), engine.record().entries.chosenTrack];
-  const kept = asTimed && { timedTrack: asTimed.timedTrack, laps: hasPath(fixes) ? [] : asTimed.laps };
-  engine.settle(kept ?? (await surveyWholeDrive(fixes, { tracks, hints, chosen, giveWay })));
+  const kept = asTimed && keepingTrack(asTimed, fixes);
+  const tracksAround = (places: readonly LatLon[]) => findTracksAround(storage, places, id);
+  engine.settle(kept ?? (await surveyWholeDrive(fixes, { tracksAround, hints, chosen, giveWay })));
   engine.setLanes(await documents.of(learnedLanes).all());
   while (!engine.work(FIXES_AT_A_TIME)) await giveWay();
   engine.finish(endMs);

@@ -8,6 +8,7 @@ import { judgeLaps } from '../timing/laps/judge.ts';
 import type { Lap } from '../timing/laps/lap.ts';
 import type { TimedSession } from '../timing/laps/stored.ts';
 import type { MeasuredLaps } from '../timing/survey/lapFinder.ts';
+import { coursesOf } from '../tracks/timedTrack.ts';
 import type { SessionEntries } from './sessionEntries.ts';
 
 /** What the samples show. */
@@ -39,7 +40,7 @@ export function judgeSession(
   const stops = listStops(edited, measured, entries.rules);
   const changes = listDriverChanges(edited, entries.driverChanges, entries.rules);
   const laps = judgeLaps(measured.laps, {
-    track: timedTrack?.track,
+    tracks: coursesOf(timedTrack),
     changes,
     edits: entries.lapEdits,
     pitVisits: stopsMade(stops),
@@ -61,7 +62,17 @@ function keepingUnchanged<T>(items: T[], before: readonly T[] = [], isSame: (one
   return kept.length === before.length && kept.every((item, index) => item === before[index]) ? before : kept;
 }
 
-const VERDICTS = ['isBest', 'driver', 'driverId', 'excluded', 'cones', 'penaltyMs', 'didNotFinish'] as const;
+const VERDICTS = [
+  'isBest',
+  'courseName',
+  'hasShortCut',
+  'driver',
+  'driverId',
+  'excluded',
+  'cones',
+  'penaltyMs',
+  'didNotFinish',
+] as const;
 
 /** Quick enough to ask of 2,000 laps on the line. A lap that was measured again has a new `sectorMs`. */
 const isSameLap = (lap: Lap, before: Lap) =>

@@ -1,9 +1,10 @@
-import { difference, differenceBy, minBy } from 'es-toolkit';
+import { difference, differenceBy } from 'es-toolkit';
 import type { Database } from '../database/database.ts';
 import type { Collection } from '../database/documents.ts';
 import { sessionSightings, sessionStops } from '../race/stops/stop.ts';
+import { timedCoursesOf } from '../sessions/timedCourse.ts';
 import type { Storage } from '../storage/storage.ts';
-import { scoredMs } from '../timing/laps/lap.ts';
+import { isClean, scoredMs } from '../timing/laps/lap.ts';
 import { loadTiming, sessionLaps, sessionTrack, type TimedSession } from '../timing/laps/stored.ts';
 import { trackTitle } from '../tracks/track.ts';
 import { judgeSession, type Results, type SessionRecord } from './results.ts';
@@ -36,16 +37,13 @@ export async function loadRecord(
 }
 
 /** What the list of sessions shows. */
-function summaryOf({ timedTrack, laps }: TimedSession) {
-  const best = minBy(
-    laps.filter(({ isBest }) => isBest),
-    scoredMs,
-  );
+export function summaryOf({ timedTrack, laps }: TimedSession) {
+  const scored = laps.map((lap) => ({ ...lap, timeMs: scoredMs(lap), isClean: isClean(lap) }));
   return {
     trackId: timedTrack?.track.id ?? null,
     trackName: timedTrack && trackTitle(timedTrack.track),
     lapCount: laps.length,
-    bestLapMs: best ? scoredMs(best) : null,
+    courses: timedCoursesOf(timedTrack, scored),
   };
 }
 

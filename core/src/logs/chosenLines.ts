@@ -1,5 +1,5 @@
 import type { Channel } from '../channels/channel.ts';
-import type { TimedTrack } from '../timing/laps/stored.ts';
+import type { TimedTrack } from '../tracks/timedTrack.ts';
 import { isOwnTrack, lineSchema, MOST_SPLITS, type Line, type Lines, type Track } from '../tracks/track.ts';
 
 // A table has no place for timing lines but a column, which any other reader takes for an unused channel.

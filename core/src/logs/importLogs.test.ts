@@ -19,7 +19,12 @@ test('away from any listed track, laps are timed at the line that the lap column
   expect(timedTrack.source).toBe('file');
   expect(laps.map(({ endMs }) => endMs)).toEqual([45_000, 85_000, 125_000].map((ms) => expect.closeTo(ms, -1)));
   expect(await sessions.list()).toMatchObject([
-    { fileName: 'rc_0.log', lapCount: 3, bestLapMs: CIRCLE_LAP_MS, startedUtcMs: Date.UTC(2026, 5, 21, 12) },
+    {
+      fileName: 'rc_0.log',
+      lapCount: 3,
+      courses: [{ bests: [{ timeMs: CIRCLE_LAP_MS }] }],
+      startedUtcMs: Date.UTC(2026, 5, 21, 12),
+    },
   ]);
 });
 

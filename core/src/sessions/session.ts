@@ -5,6 +5,10 @@ import type { SampleBlock, Span, Trace } from '../channels/sample.ts';
 import type { Database } from '../database/database.ts';
 import type { BlockRun } from './copies/runs.ts';
 import type { PackedBlock } from './packing/packedBlock.ts';
+import { timedCourseSchema } from './timedCourse.ts';
+
+/** Raised whenever the same samples would give other laps, so that stored sessions are timed again. */
+export const TIMING_VERSION = 2;
 
 /** A stored format: new fields need defaults. */
 export const sessionSchema = z.object({
@@ -28,7 +32,8 @@ export const sessionSchema = z.object({
   trackId: z.string().nullable().default(null),
   trackName: z.string().nullable().default(null),
   lapCount: z.number().default(0),
-  bestLapMs: z.number().nullable().default(null),
+  courses: z.array(timedCourseSchema).default([]),
+  timingVersion: z.number().default(1),
 });
 
 export type Session = z.infer<typeof sessionSchema>;

@@ -1,12 +1,13 @@
 import { compact, minBy, pick } from 'es-toolkit';
 import type { Driver } from '../garage/drivers.ts';
 import type { SessionStart } from '../sessions/session.ts';
+import { timedCourseOf } from '../sessions/timedCourse.ts';
+import { coursesOf, type TimedTrack } from '../tracks/timedTrack.ts';
 import type { Track } from '../tracks/track.ts';
-import { bestLap } from './laps/bests.ts';
 import { scoredMs, type Lap, type OnCourse } from './laps/lap.ts';
-import { coursesOf, type TimedSession, type TimedTrack } from './laps/stored.ts';
+import type { TimedSession } from './laps/stored.ts';
 import type { History } from './reference/history.ts';
-import { foundIn, type ReferenceSearch } from './reference/storedReference.ts';
+import { bestLapFor, foundIn, type ReferenceSearch } from './reference/storedReference.ts';
 import { sectorsOf, type OpenLap } from './timer/openLap.ts';
 
 export type LapUnderWay = Pick<Lap, 'number' | 'startMs' | 'trackId' | 'direction'> & {
@@ -63,15 +64,16 @@ export function timingStateOf(drive: Drive, history?: History): TimingState {
     currentLap: currentLap ?? null,
     isArmed,
     driver: driver?.name ?? null,
-    reference: timedTrack && referenceFor({ timedTrack, course, driverId: driver?.id ?? null }, drive, history),
+    reference:
+      timedTrack &&
+      referenceFor({ course: timedCourseOf(timedTrack, course), driverId: driver?.id ?? null }, drive, history),
   };
 }
 
 /** A pinned lap, or else the driver's best on this course. */
 function referenceFor(search: ReferenceSearch, { session, laps }: Drive, history?: History): ReferenceInfo | null {
   const earlier = history?.earlierLaps(search, session?.id);
-  const driven = laps.filter(({ driverId }) => driverId === search.driverId);
-  const own = bestLap(driven, search.course);
+  const own = bestLapFor(search, laps);
   const bests = compact([session && own && foundIn(session, own), earlier?.best]);
   const found = earlier?.pinned ?? minBy(bests, ({ lap }) => scoredMs(lap));
   if (!found) return null;

@@ -22,9 +22,17 @@ const downloadedIndex = defineCollection(
 const outlineSchema = trackSchema.pick({ id: true, outline: true });
 const downloadedOutlines = (slot: Slot) => defineCollection(`libraryOutlines${slot}`, outlineSchema, ({ id }) => id);
 
+type Venue = Pick<Track, 'startFinish' | 'finish' | 'lengthM'>;
+
 /** Part of a long circuit is kilometres from its line. */
-export const isAtVenue = (track: Track, place: LatLon) =>
+export const isAtVenue = (track: Venue, place: LatLon) =>
   distanceM(track.startFinish, place) <= 3000 + (track.lengthM ?? 0) / (track.finish ? 1 : 3);
+
+/** Gives a test for the tracks at a venue that one of these places is at. */
+export function nearAnyOf(places: readonly LatLon[]) {
+  const apart = uniqBy(places, ({ lat, lon }) => Math.round(lat * 100) * 1e5 + Math.round(lon * 100));
+  return (track: Venue) => apart.some((place) => isAtVenue(track, place));
+}
 
 /** The bundled library or a newer download, and the user's own tracks. Nothing is read until it is asked for. */
 export function openTrackLibrary({ documents, entries }: { documents: Documents; entries: Entries }) {
@@ -59,9 +67,7 @@ export function openTrackLibrary({ documents, entries }: { documents: Documents;
     /** With outlines: every track at a venue that one of these places is at. */
     async near(places: readonly LatLon[]): Promise<Track[]> {
       if (places.length === 0) return [];
-      const apart = uniqBy(places, ({ lat, lon }) => Math.round(lat * 100) * 1e5 + Math.round(lon * 100));
-      const found = (await list()).filter((track) => apart.some((place) => isAtVenue(track, place)));
-      return Promise.all(found.map(withOutline));
+      return Promise.all((await list()).filter(nearAnyOf(places)).map(withOutline));
     },
 
     async install(version: number, batches: AsyncIterable<Track[]>) {

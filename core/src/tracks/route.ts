@@ -25,10 +25,13 @@ export function routeOf(places: readonly LatLon[]) {
   }
   const lengthM = alongM[alongM.length - 1];
 
-  function nearest(place: LatLon): Nearest {
+  const nearest = (place: LatLon) => nearestBetween(place, 0, lengthM);
+
+  function nearestBetween(place: LatLon, fromM: number, toM: number): Nearest {
     const { x, y } = plane.toPoint(place);
-    let best = { squared: x * x + y * y, index: 0, share: 0 };
-    for (let index = 0; index < points.length - 1; index++) {
+    const first = fromM > 0 ? sortedIndex(alongM, fromM) - 1 : 0;
+    let best = { squared: (points[first].x - x) ** 2 + (points[first].y - y) ** 2, index: first, share: 0 };
+    for (let index = first; index < points.length - 1 && alongM[index] <= toM; index++) {
       const from = points[index];
       const dx = points[index + 1].x - from.x;
       const dy = points[index + 1].y - from.y;
@@ -62,7 +65,7 @@ export function routeOf(places: readonly LatLon[]) {
   /** Evenly spaced places, both ends included. */
   const spread = (count: number) => Array.from({ length: count }, (_, step) => placeAt((lengthM * step) / (count - 1)));
 
-  return { lengthM, nearest, placeAt, lineAt, spread };
+  return { lengthM, alongM, nearest, nearestBetween, placeAt, lineAt, spread };
 }
 
 export type Route = ReturnType<typeof routeOf>;

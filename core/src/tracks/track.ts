@@ -11,6 +11,10 @@ export const lineSchema = latLonSchema.extend({ headingDeg: z.number().min(0).ma
 
 export type Line = z.infer<typeof lineSchema>;
 
+export const clockStartSchema = z.enum(['beam', 'launch']);
+/** A run is timed from when the car crosses the start line, or from when it moves off. */
+export type ClockStart = z.infer<typeof clockStartSchema>;
+
 /** A stored, served and exported format: new fields need defaults. */
 export const trackSchema = z.object({
   id: z.string().min(1).max(200),
@@ -24,6 +28,8 @@ export const trackSchema = z.object({
   startFinish: lineSchema,
   /** Makes it a point-to-point course, which starts at `startFinish`. */
   finish: lineSchema.optional(),
+  /** Of a point-to-point course. Where it does not say, its first runs decide. */
+  clockStart: clockStartSchema.optional(),
   /** Splits in driving order: two make three sectors. */
   sectors: z.array(lineSchema).max(MOST_SPLITS).default([]),
   /** Only as timed: the splits are equal thirds that nobody placed. */
@@ -49,7 +55,7 @@ export const trackLibrarySchema = z.object({
 
 export type LibraryEdition = z.infer<typeof trackLibrarySchema>;
 
-export type Lines = Pick<Track, 'startFinish' | 'finish'>;
+export type Lines = Pick<Track, 'startFinish' | 'finish' | 'clockStart'>;
 
 const BARE_NAMES = { loop: 'Unlisted track', line: 'Custom line', file: 'Unlisted track' };
 

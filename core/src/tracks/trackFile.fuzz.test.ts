@@ -3,9 +3,9 @@ import { readFileSync } from 'node:fs';
 import { expect, test } from 'vitest';
 import { UserError } from '../base/errors.ts';
 import { fileOf } from '../logs/testing/logs.ts';
-import { timedTrackSchema } from '../timing/laps/stored.ts';
 import { ovalDrive, timeRows } from '../timing/testing/drives.ts';
 import { fitToBox, placesOn, sectorShapesOf, svgPathOf } from './drawing.ts';
+import { timedTrackSchema } from './timedTrack.ts';
 import { readTrackFile } from './trackFile.ts';
 
 const VALID = readFileSync(new URL('../../../test/fixtures/tracks-v1.json', import.meta.url), 'utf8');

@@ -12,6 +12,7 @@ import { Stack } from '../../ui/stacks';
 import { useTheme } from '../../ui/theme';
 import { space } from '../../ui/tokens';
 import { useSlotTones } from '../chart/slots';
+import { OtherLineNotice } from './OtherLineNotice';
 
 export const SLOT_NAMES = ['Chosen lap', 'Reference lap', 'Third lap', 'Fourth lap'];
 
@@ -59,6 +60,7 @@ export function LapPickSheet({ slot, picks, laps, otherSessions, onPick, onClose
       {slot > 0 && otherSessions && otherSessions.options.length > 1 && (
         <Select label="Session" options={otherSessions.options} value={sessionId} onChange={setSessionId} />
       )}
+      {sessionId !== ownId && <OtherLineNotice ownId={ownId} otherId={sessionId} />}
       {sessionId === ownId ? (
         table(laps)
       ) : (

@@ -1,4 +1,4 @@
-import { groupSessions, timeOfDay } from '@rtd/core/analysis/sessionList';
+import { groupSessions, listedBests, timeOfDay } from '@rtd/core/analysis/sessionList';
 import { countOf, formatLapTime } from '@rtd/core/channels/numbers';
 import type { Session } from '@rtd/core/sessions/session';
 import { compact } from 'es-toolkit';
@@ -49,9 +49,7 @@ export function SessionList({ sessions }: { sessions: Session[] }) {
             <Text kind="label">{section.day}</Text>
           </Row>
         )}
-        renderItem={({ item, section }) => (
-          <SessionRow session={item} isFastest={item.bestLapMs === section.bestLapMs} />
-        )}
+        renderItem={({ item, section }) => <SessionRow session={item} group={section.data} />}
         ListEmptyComponent={
           <EmptyState
             icon={Search}
@@ -66,11 +64,11 @@ export function SessionList({ sessions }: { sessions: Session[] }) {
   );
 }
 
-function SessionRow({ session, isFastest }: { session: Session; isFastest: boolean }) {
+function SessionRow({ session, group }: { session: Session; group: readonly Session[] }) {
   const { openSession } = useSessionRoutes();
   const styles = useStyles();
   const hidesTimes = useHidesTimes(session);
-  const { id, name, fileName, notes, status, lapCount, bestLapMs, startMs, endMs } = session;
+  const { id, name, fileName, notes, status, lapCount, startMs, endMs } = session;
   const length = status === 'recording' ? 'Recording' : `${Math.max(1, Math.round((endMs - startMs) / 60_000))} min`;
   return (
     <Row gap={0} style={styles.card}>
@@ -83,14 +81,19 @@ function SessionRow({ session, isFastest }: { session: Session; isFastest: boole
             {compact([timeOfDay(session), length, lapCount > 0 && countOf(lapCount, 'lap'), notes]).join(' · ')}
           </Text>
         </Stack>
-        {bestLapMs !== null && !hidesTimes && (
-          <Stack gap={0} align="flex-end">
-            <Text kind="heading" tone={isFastest ? 'best' : 'text'} style={styles.best}>
-              {formatLapTime(bestLapMs)}
-            </Text>
-            <Text kind="label">Best</Text>
-          </Stack>
-        )}
+        <Stack gap="xs" style={styles.bests}>
+          {!hidesTimes &&
+            listedBests(session, group).map(({ key, label, timeMs, isFastest }) => (
+              <Stack key={key} gap={0}>
+                <Text kind="heading" align="right" tone={isFastest ? 'best' : 'text'} style={styles.best}>
+                  {formatLapTime(timeMs)}
+                </Text>
+                <Text kind="label" align="right" numberOfLines={1}>
+                  {label}
+                </Text>
+              </Stack>
+            ))}
+        </Stack>
       </Touch>
       <SessionMenu session={session} />
     </Row>
@@ -101,5 +104,6 @@ const useStyles = themedStyles((theme) => ({
   heading: { paddingTop: space.m, paddingBottom: space.s },
   card: { marginBottom: space.s, borderRadius: RADIUS, backgroundColor: theme.surface },
   open: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: space.m, padding: space.m, paddingRight: space.xs },
+  bests: { maxWidth: '45%' },
   best: { fontSize: 21 },
 }));

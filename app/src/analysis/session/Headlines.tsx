@@ -1,14 +1,36 @@
 import { countOf, formatDelta, formatLapTime, formatNumber, NO_VALUE } from '@rtd/core/channels/numbers';
 import { bestLap, theoreticalBest } from '@rtd/core/timing/laps/bests';
 import { consistencyOf } from '@rtd/core/timing/laps/consistency';
-import { lapWord, scoredMs, type Lap } from '@rtd/core/timing/laps/lap';
-import { uniq } from 'es-toolkit';
+import { courseOf, isClean, lapWord, scoredMs, type Lap } from '@rtd/core/timing/laps/lap';
+import { groupBy, uniq } from 'es-toolkit';
 import { Panel } from '../../ui/Panel';
-import { Row } from '../../ui/stacks';
+import { Row, Stack } from '../../ui/stacks';
 import { Text } from '../../ui/Text';
 import type { Tone } from '../../ui/tokens';
 
+/** Each course or direction has its own. */
 export function Headlines({ laps }: { laps: readonly Lap[] }) {
+  return Object.entries(groupBy(laps, courseOf)).map(([course, onCourse]) => {
+    const [{ courseName }] = onCourse;
+    return courseName ? (
+      <Stack key={course} role="group" aria-label={courseName} gap="xs">
+        <Text kind="heading">{courseName}</Text>
+        <Figures laps={onCourse} />
+      </Stack>
+    ) : (
+      <Figures key={course} laps={onCourse} />
+    );
+  });
+}
+
+function whyNoIdeal(laps: readonly Lap[], word: string) {
+  const split = laps.filter(({ sectorMs }) => sectorMs.length > 0);
+  if (split.length === 0) return 'Needs sectors';
+  if (split.some(isClean)) return `Needs a ${word} without cones`;
+  return laps.some(isClean) ? `Needs a clean ${word} with every split` : `Needs a clean ${word}`;
+}
+
+function Figures({ laps }: { laps: readonly Lap[] }) {
   const best = bestLap(laps);
   const ideal = theoreticalBest(laps);
   const pace = consistencyOf(laps);
@@ -27,7 +49,7 @@ export function Headlines({ laps }: { laps: readonly Lap[] }) {
       <Headline
         label="Theoretical best"
         value={ideal && formatLapTime(ideal.timeMs)}
-        note={ideal && best ? `${formatDelta(ideal.timeMs - scoredMs(best))}, ${idealNote}` : 'Needs sectors'}
+        note={ideal && best ? `${formatDelta(ideal.timeMs - scoredMs(best))}, ${idealNote}` : whyNoIdeal(laps, word)}
       />
       <Headline label="Average" value={pace && formatLapTime(pace.meanMs)} note={paceNote} />
       <Headline

@@ -2,8 +2,8 @@ import { lineOf } from '@rtd/core/analysis/chart/thinning';
 import { extentOf, seriesOf } from '@rtd/core/analysis/series';
 import { formatLapTime } from '@rtd/core/channels/numbers';
 import { padded, roundStep } from '@rtd/core/channels/scale';
-import { isClean, lapWord, scoredMs, type Lap } from '@rtd/core/timing/laps/lap';
-import { clamp, median } from 'es-toolkit';
+import { courseOf, isClean, lapWord, scoredMs, type Lap } from '@rtd/core/timing/laps/lap';
+import { clamp, median, uniq } from 'es-toolkit';
 import { Stroked } from '../../charts/marks';
 import { XyChart } from '../../charts/XyChart';
 import { Panel } from '../../ui/Panel';
@@ -22,10 +22,11 @@ export function LapTimeChart({ laps }: { laps: readonly Lap[] }) {
   const isUsual = (lap: Lap) => isClean(lap) && secondsOf(lap) <= up.to;
   const heightOf = (lap: Lap) => clamp(secondsOf(lap), up.from, up.to);
 
-  const line = seriesOf(
-    laps.map(({ number }) => number),
-    laps.map((lap) => (isUsual(lap) ? heightOf(lap) : NaN)),
-  );
+  const lineOn = (course: string) =>
+    seriesOf(
+      laps.map(({ number }) => number),
+      laps.map((lap) => (isUsual(lap) && courseOf(lap) === course ? heightOf(lap) : NaN)),
+    );
   const dotsOf = (chosen: Lap[]) =>
     seriesOf(
       chosen.flatMap(({ number }) => [number, number]),
@@ -44,7 +45,9 @@ export function LapTimeChart({ laps }: { laps: readonly Lap[] }) {
       >
         {(frame) => (
           <>
-            <Stroked path={lineOf(line, frame)} colour={theme.accent} weight={weight / 4} />
+            {uniq(laps.map(courseOf)).map((course) => (
+              <Stroked key={course} path={lineOf(lineOn(course), frame)} colour={theme.accent} weight={weight / 4} />
+            ))}
             <Stroked
               path={lineOf(dotsOf(laps.filter((lap) => !isUsual(lap))), frame)}
               colour={theme.outline}

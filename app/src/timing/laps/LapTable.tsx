@@ -2,7 +2,7 @@ import { formatDelta, formatLapTime, formatSplit } from '@rtd/core/channels/numb
 import { bestLap, theoreticalBest } from '@rtd/core/timing/laps/bests';
 import { lapWord, scoredMs, type Lap } from '@rtd/core/timing/laps/lap';
 import { cumulativeMs, standingsOf } from '@rtd/core/timing/laps/standings';
-import { range } from 'es-toolkit';
+import { compact, range } from 'es-toolkit';
 import { useMemo } from 'react';
 import { FlatList, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Divider, Row } from '../../ui/stacks';
@@ -90,7 +90,14 @@ function IdealRow({ laps, isCumulative }: { laps: readonly Lap[]; isCumulative: 
   return (
     <>
       <Divider />
-      <Row role="group" accessible aria-label={label} gap={0} align="baseline" style={[columns.row, styles.edge]}>
+      <Row
+        role="group"
+        accessible
+        aria-label={compact([label, best.courseName]).join(', ')}
+        gap={0}
+        align="baseline"
+        style={[columns.row, styles.edge]}
+      >
         <Text kind="label" style={columns.lap}>
           Ideal
         </Text>
@@ -107,6 +114,11 @@ function IdealRow({ laps, isCumulative }: { laps: readonly Lap[]; isCumulative: 
             </Text>
           </View>
         ))}
+        {best.courseName && (
+          <Text kind="small" numberOfLines={1} style={styles.course}>
+            {best.courseName}
+          </Text>
+        )}
       </Row>
     </>
   );
@@ -115,5 +127,6 @@ function IdealRow({ laps, isCumulative }: { laps: readonly Lap[]; isCumulative: 
 const styles = StyleSheet.create({
   fills: { flex: 1 },
   table: { flex: 1, flexDirection: 'column' },
+  course: { position: 'absolute', left: space.s, bottom: space.s, maxWidth: WIDTHS.lap + WIDTHS.time + WIDTHS.gap },
   edge: { paddingVertical: space.s },
 });

@@ -17,5 +17,5 @@ export const lapNotes = (lap: Lap) =>
     lap.excluded && 'Excluded',
     ...lap.tags.map((tag) => TAG_NAMES[tag]),
     lap.cones > 0 && `${countOf(lap.cones, 'cone')}, +${lap.penaltyMs / 1000} s`,
-    lap.direction === 'reverse' && 'Reverse',
+    lap.courseName ?? (lap.direction === 'reverse' && 'Reverse'),
   ]).join(' · ');

@@ -21,6 +21,12 @@ import { LapSheet } from '../laps/LapSheet';
 import { LapTable } from '../laps/LapTable';
 import { ReferenceChoice } from '../settings/ReferenceChoice';
 
+const HOW_TO_START = {
+  launch: 'Stop at the start to arm the clock. It runs from your launch to the finish.',
+  beam: 'The clock runs from when you cross the start line to the finish.',
+  unsettled: 'Launch from the start line, or cross it, and the clock runs to the finish.',
+};
+
 export function LapsPanel() {
   const { race } = useCockpit();
   const { sessionId, track, laps, driver, reference } = useLive((state) => state.timing);
@@ -64,7 +70,7 @@ export function LapsPanel() {
         ) : (
           <Text tone="muted" align="center" style={styles.hint}>
             {track?.finish
-              ? 'No runs yet. Stop at the start to arm the clock. It runs from your launch to the finish.'
+              ? `No runs yet. ${HOW_TO_START[track.clockStart ?? 'unsettled']}`
               : 'No laps yet. The first begins when you cross the start/finish line.'}
           </Text>
         )}

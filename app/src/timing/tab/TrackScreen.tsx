@@ -21,7 +21,7 @@ import { LapsPanel } from './LapsPanel';
 import { MapPanel } from './MapPanel';
 import { NoTrack } from './NoTrack';
 
-const SOURCES = { detected: 'Detected', chosen: 'Chosen', learned: 'Learned', file: '' };
+const SOURCES = { detected: 'Detected', chosen: 'Chosen', learned: 'Learned', recognised: 'Recognised', file: '' };
 
 export function TrackScreen() {
   const { toast } = useToasts();

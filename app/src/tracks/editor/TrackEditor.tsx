@@ -24,6 +24,7 @@ import { TrackPicker } from '../library/TrackPicker';
 import { TrackMap } from '../map/TrackMap';
 import { LiveCar } from '../outline/LiveCar';
 import { useDrivenLine } from '../outline/useDrivenLine';
+import { ClockStartChoice } from './ClockStartChoice';
 import { LinePanel } from './LinePanel';
 import type { Subject } from './loadSubject';
 import { useDraft } from './useDraft';
@@ -135,6 +136,9 @@ export function TrackEditor({ sessionId, kind: wantedKind, subject }: { subject:
             offersHere={!sessionId}
             onChange={setLine}
           />
+          {kind === 'course' && (
+            <ClockStartChoice value={draft.clockStart} onChange={(clockStart) => setDraft({ ...draft, clockStart })} />
+          )}
           {sessionId && <Button label="Use a listed track instead" onPress={() => setPicking(true)} />}
         </ScrollView>
       </Stack>

@@ -9,7 +9,8 @@ export function useDraft({ draft: original, utcMs }: Subject, wantedKind: TrackK
   const [chosenKind, setKind] = useState<TrackKind>();
   const kind = chosenKind ?? (original.finish ? 'course' : wantedKind);
   const whole = { ...original, ...edited };
-  const draft: TrackDraft = kind === 'course' ? omit(whole, ['pitEntry', 'pitExit']) : omit(whole, ['finish']);
+  const draft: TrackDraft =
+    kind === 'course' ? omit(whole, ['pitEntry', 'pitExit']) : omit(whole, ['finish', 'clockStart']);
   return {
     draft,
     kind,

@@ -5,6 +5,7 @@ import { pitRulesPreference, racePreference } from '../../race/rules.ts';
 import { rulesAt } from '../../race/sessionRules.ts';
 import { lengthMs, stopSchema } from '../../race/stops/stop.ts';
 import { driveOval, inLap, lap, withPitLines } from '../../race/testing/oval.ts';
+import { bestMsOn } from '../../sessions/timedCourse.ts';
 import { openStorage } from '../../storage/storage.ts';
 import { conePenaltyPreference } from '../../timing/preferences.ts';
 import { loadRecord, loadResults } from '../storedRecord.ts';
@@ -38,7 +39,7 @@ test('a stored race is corrected with no cockpit, and its laps and its line in t
   await editor.editLap(id, laps[0], { excluded: true });
   await editor.correctStop(id, stops[1], {}, ' jo');
   expect(await drivers()).toBe('Jo Jo Kim Kim Jo Jo');
-  expect((await sessions.get(id)).bestLapMs).toBeCloseTo(101_000, -1);
+  expect(bestMsOn((await sessions.get(id)).courses[0])).toBeCloseTo(101_000, -1);
 });
 
 test('re-timing finds the stops again too, and what the crew entered stays with them', async () => {

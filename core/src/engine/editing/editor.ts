@@ -18,6 +18,7 @@ import {
   takingPitRules,
   type Correction,
 } from './corrections.ts';
+import { measureAgain } from './measureAgain.ts';
 import { storedSession, type EditableSession, type Search } from './storedSession.ts';
 
 /** Drivers are given by name, and null is one whose name is not known. */
@@ -69,6 +70,9 @@ export function createEditor(storage: Storage, onDash?: (sessionId: string) => E
       const chosen = track ? await tracks.withOutline(track) : undefined;
       await correct(sessionId, choosingTrack(chosen), { ...job, of: 'everything' });
     },
+
+    /** For a session that has ended, and that an earlier version timed. */
+    measureAgain: (sessionId: string, job?: Job) => inTurn(() => measureAgain(storage, sessionId, job)),
 
     /** Searches it with today's pit rules. What the crew entered stays. */
     async findStopsAgain(sessionId: string, job?: Job) {

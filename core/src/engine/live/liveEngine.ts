@@ -98,8 +98,10 @@ export async function createLiveEngine({ storage, feed, recorder, locate }: Need
       past,
     });
     followRules();
-    const lappedAt = past.results.laps.length > 0 && past.results.timedTrack?.track.startFinish;
-    const looking = (lappedAt && finder.moveTo(lappedAt)) || finder.look();
+    // A track that was chosen and never lapped may be far away.
+    const { timedTrack, laps } = past.results;
+    const wasAt = (laps.length > 0 || timedTrack?.source !== 'chosen') && timedTrack?.track.startFinish;
+    const looking = (wasAt && finder.moveTo(wasAt)) || finder.look();
     looking.then(live.resume).catch(faults.in('resuming the laps'));
   }
 
@@ -120,6 +122,8 @@ export async function createLiveEngine({ storage, feed, recorder, locate }: Need
     const ended = live?.session.id === id && !live.isRunning() ? live : undefined;
     if (live?.session.id !== id) history.forgetEarlierLaps();
     else if (ended && !(await sessions.get(id)) && live === ended) putAway();
+    // The next session is timed as the ones before it were.
+    if (!running()) lookAgain();
   }
 
   function putAway() {
@@ -169,7 +173,7 @@ export async function createLiveEngine({ storage, feed, recorder, locate }: Need
     whereabouts.stop,
     history.version.subscribe(keepUp),
     finder.options.subscribe((around) => {
-      running()?.consider(around);
+      live?.consider(around).catch(faults.in('finding the track'));
       keepUp();
     }),
     preferences.onChange((key) => {

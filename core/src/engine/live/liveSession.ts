@@ -1,4 +1,4 @@
-import { isEqual, unionBy } from 'es-toolkit';
+import { differenceBy, isEqual, unionBy, unionWith } from 'es-toolkit';
 import type { Job } from '../../base/errors.ts';
 import { startTurn } from '../../base/giveWay.ts';
 import { createTurns } from '../../base/turns.ts';
@@ -10,9 +10,11 @@ import type { Feed } from '../../sources/feed.ts';
 import type { Storage } from '../../storage/storage.ts';
 import { gpsBlocks } from '../../timing/fixes/fixReader.ts';
 import type { History } from '../../timing/reference/history.ts';
+import { passes } from '../../timing/survey/fitTrack.ts';
 import { SETTLED_AFTER_LAPS } from '../../timing/survey/lapFinder.ts';
 import type { TrackOptions } from '../../timing/survey/survey.ts';
-import { isOwnTrack } from '../../tracks/track.ts';
+import { isAtVenue } from '../../tracks/library.ts';
+import { isOwnTrack, type Track } from '../../tracks/track.ts';
 import { choosingTrack, keepingDrivers, type Correction } from '../editing/corrections.ts';
 import type { Search } from '../editing/storedSession.ts';
 import { createEngine, type EngineStart } from '../engine.ts';
@@ -39,12 +41,15 @@ interface Start extends Pick<EngineStart, 'lanes'> {
   past?: { results: StoredResults; untilMs: number };
 }
 
+const tracksIn = ({ candidates, unlisted = [] }: TrackOptions) => [...candidates, ...unlisted];
+
 /** The session on the dash: its engine, and its copy on disk. It stays after it has ended, until the next begins. */
 export function openLiveSession(needs: LiveSessionNeeds, { session, around, entries, lanes, past }: Start) {
   const { storage, history, feed, recorder, onChange } = needs;
   const seen = past && { sightings: past.results.sightings, untilMs: past.untilMs };
   const given = { session, history, guessed: feed.guessed.get };
-  let engine = createEngine({ ...given, entries, around, lanes, settled: past?.results, seen });
+  const firstEngine = createEngine({ ...given, entries, around, lanes, settled: past?.results, seen });
+  let engine = firstEngine;
   let endMs: number | undefined;
   /** Samples that came while the stored ones were being read. */
   let missed: Sample[] | undefined;
@@ -103,6 +108,38 @@ export function openLiveSession(needs: LiveSessionNeeds, { session, around, entr
     return undoing(before.entries, changes);
   }
 
+  /** Driving away from a track takes neither it nor the user's choice from the laps set there. */
+  async function consider(now: TracksAround) {
+    const news = differenceBy(tracksIn(now), tracksIn(around), ({ id }) => id);
+    const earlier = around.candidates.filter((track) => !isOwnTrack(track) || now.ownIds.includes(track.id));
+    around = {
+      ...now,
+      candidates: unionBy(now.candidates, earlier, ({ id }) => id),
+      unlisted: unionWith(now.unlisted ?? [], around.unlisted ?? [], isEqual),
+      coursesRun: unionWith(now.coursesRun ?? [], around.coursesRun ?? [], isEqual),
+    };
+    if (endMs === undefined) {
+      engine.setTracksAround(around);
+      const record = engine.record();
+      const isNewChoice = record.results.laps.length === 0 && !isEqual(now.chosen, record.entries.chosenTrack[0]);
+      if (isNewChoice) enter(choosingTrack(now.chosen)(record, feed.nowMs()));
+    }
+    await inTurn(async () => {
+      if (now.chosen || !news.some(cameTooLate)) return;
+      await catchUp({}, []);
+      onChange();
+    });
+  }
+
+  /** The engine has stopped looking without finding a listed track, and would have tried this one. */
+  function cameTooLate(track: Track) {
+    const [{ timedTrack, laps }, place] = [engine.record().results, engine.latestFix()];
+    if (endMs === undefined && laps.length < SETTLED_AFTER_LAPS) return false;
+    if (!timedTrack) return place !== undefined && isAtVenue(track, place);
+    const { id, outline } = timedTrack.track;
+    return timedTrack.source === 'learned' && id !== track.id && passes(outline, track.startFinish);
+  }
+
   return {
     session,
     engine: () => engine,
@@ -117,20 +154,14 @@ export function openLiveSession(needs: LiveSessionNeeds, { session, around, entr
       engine.take(sample);
     },
 
-    /** Driving away from a track takes neither it nor the user's choice from the laps set there. */
-    consider(now: TracksAround) {
-      const earlier = around.candidates.filter((track) => !isOwnTrack(track) || now.ownIds.includes(track.id));
-      around = { ...now, candidates: unionBy(now.candidates, earlier, ({ id }) => id) };
-      engine.setTracksAround(around);
-      const record = engine.record();
-      const isNewChoice = record.results.laps.length === 0 && !isEqual(now.chosen, record.entries.chosenTrack[0]);
-      if (isNewChoice) enter(choosingTrack(now.chosen)(record, feed.nowMs()));
-    },
+    consider,
 
     /** Once the track is settled only the lap under way is read, however long the race has run. */
     async resume() {
       const isSettled = past && past.results.laps.length >= SETTLED_AFTER_LAPS;
-      await inTurn(() => catchUp({ settled: isSettled ? past.results : undefined, seen }, []));
+      await inTurn(async () => {
+        if (engine === firstEngine) await catchUp({ settled: isSettled ? past.results : undefined, seen }, []);
+      });
       onChange();
     },
 

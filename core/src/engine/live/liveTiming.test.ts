@@ -1,7 +1,7 @@
-import { expect, test } from 'vitest';
+import { expect, test, vi } from 'vitest';
 import { loadTiming } from '../../timing/laps/stored.ts';
 import { pinnedLapPreference, referenceScopePreference } from '../../timing/preferences.ts';
-import { lapsOf, lineAt, OVAL_LINES, ovalDrive, secondsOf } from '../../timing/testing/drives.ts';
+import { driveThrough, lapsOf, lineAt, OVAL_LINES, ovalDrive, secondsOf } from '../../timing/testing/drives.ts';
 import { listed, timedCar } from '../../timing/testing/timedCar.ts';
 import { ownTracks } from '../../tracks/library.ts';
 import { bareTrack } from '../../tracks/track.ts';
@@ -34,7 +34,7 @@ test('laps are announced, stored and summarised, and a faster lap is predicted a
   expect(announced).toEqual([1, 2]);
   expect((await loadTiming(car.documents, car.state().sessionId)).laps).toEqual(car.state().laps);
   expect(await car.sessions.list()).toMatchObject([
-    { trackName: 'Oval', lapCount: 2, bestLapMs: expect.closeTo(36_000, -1) },
+    { trackName: 'Oval', lapCount: 2, courses: [{ bests: [{ timeMs: expect.closeTo(36_000, -1) }] }] },
   ]);
 
   await car.clock.advance(3500);
@@ -174,4 +174,49 @@ test('arriving at another track ends the session and a choice made at the last',
     { trackName: 'The Ridge Motorsports Park', status: 'recording' },
     { trackName: 'Sonoma Raceway · Indy', status: 'complete', lapCount: 1 },
   ]);
+});
+
+test('a course that does not say how its clock starts keeps to one way from session to session', async () => {
+  const car = await timedCar();
+  const lines = { startFinish: lineAt(0, 0, 0), finish: lineAt(0, 400, 0) };
+  await car.entries.of(ownTracks).put({ ...bareTrack('line', lines), id: 'own:sprint' });
+  const seconds = [];
+  for (const standY of [-12, -4]) {
+    await car.drive(
+      driveThrough([
+        [0, standY, 4, 5],
+        [0, 440, 10],
+      ]),
+    );
+    seconds.push(...secondsOf(car.state().laps));
+    await car.recorder.end('rest');
+    await car.clock.advance(60_000);
+  }
+  expect(seconds).toEqual([40, 40]);
+});
+
+test('the all-time reference is found in the list of sessions, and only its own laps are read', async () => {
+  const car = await carAtOval();
+  await car.preferences.set(referenceScopePreference, 'allTime');
+  for (const [driver, seconds] of [
+    ['Jo', 40],
+    ['Jo', 41],
+    ['Sam', 45],
+    ['Jo', 42],
+    ['Kim', 50],
+  ]) {
+    await car.race.setDriver(driver);
+    await car.drive(ovalDrive([seconds], { hz: 2 }));
+    await car.recorder.end('rest');
+    await car.clock.advance(60_000);
+  }
+  const queries = vi.spyOn(car.sql, 'all');
+  async function referenceOf(driver) {
+    queries.mockClear();
+    await car.race.setDriver(driver);
+    await car.clock.advance(10);
+    return [car.state().reference?.timeMs, queries.mock.calls.filter((call) => call.includes('laps')).length];
+  }
+  expect(await referenceOf('Newcomer')).toEqual([undefined, 0]);
+  expect(await referenceOf('Sam')).toEqual([expect.closeTo(45_000, -1), 1]);
 });

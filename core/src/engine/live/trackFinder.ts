@@ -2,15 +2,16 @@ import { z } from 'zod';
 import { watched } from '../../base/watched.ts';
 import { defineDeviceSetting } from '../../database/preferences.ts';
 import type { Storage } from '../../storage/storage.ts';
-import { sessionTrack } from '../../timing/laps/stored.ts';
 import type { TrackOptions } from '../../timing/survey/survey.ts';
 import { stepM, type LatLon } from '../../tracks/geo.ts';
 import { isAtVenue, ownTracks } from '../../tracks/library.ts';
-import { isLearnedTrack, lineSchema, type Track } from '../../tracks/track.ts';
+import { lineSchema, type Track } from '../../tracks/track.ts';
+import { findTracksAround } from '../tracksAround.ts';
 
 /** Tracks are fetched for 3 km around, so none can come within reach of detection sooner than this. */
 const LOOK_AGAIN_AFTER_M = 1800;
 const SAME_PLACE_M = 5000;
+const RETRY_AFTER_MS = 5000;
 
 export const choicePreference = defineDeviceSetting(
   'trackChoice',
@@ -24,12 +25,14 @@ export interface TracksAround extends TrackOptions {
 }
 
 /** Keeps the tracks around the car at hand, and the user's choice, which holds at that track and where it was made. */
-export function createTrackFinder({ tracks, sessions, documents, entries, preferences }: Storage) {
+export function createTrackFinder(storage: Storage) {
+  const { clock, tracks, entries, preferences } = storage;
   const options = watched<TracksAround>({ candidates: [], ownIds: [] });
   let place: LatLon | undefined;
   let lookedFrom: LatLon | undefined;
   let isChoiceUnplaced = false;
   let latestLook = 0;
+  let retryAtMs = Infinity;
 
   async function chosenTrack() {
     const choice = preferences.get(choicePreference);
@@ -41,22 +44,23 @@ export function createTrackFinder({ tracks, sessions, documents, entries, prefer
   }
 
   async function look() {
+    [lookedFrom, retryAtMs] = [place, Infinity];
+    try {
+      await readOptions();
+    } catch (error) {
+      retryAtMs = clock.monotonicMs() + RETRY_AFTER_MS;
+      throw error;
+    }
+  }
+
+  async function readOptions() {
     const thisLook = ++latestLook;
-    lookedFrom = place;
     const choice = preferences.get(choicePreference);
     if (choice && place && isChoiceUnplaced) await remember(choice.trackId);
-    const candidates = await tracks.near(place ? [place] : []);
-    const earlier = place
-      ? (await sessions.list()).filter(({ status, lapCount }) => status === 'complete' && lapCount > 0)
-      : [];
-    const favouriteId =
-      earlier.find(({ trackId }) => candidates.some(({ id }) => id === trackId))?.trackId ?? undefined;
-    // The loop learned last time keeps its line, so that its laps can be the reference.
-    const [last] = earlier[0] ? await documents.of(sessionTrack, earlier[0].id).all() : [];
-    if (last && isLearnedTrack(last.track)) candidates.push(last.track);
+    const around = await findTracksAround(storage, place ? [place] : []);
     const chosen = await chosenTrack();
     const ownIds = (await entries.of(ownTracks).all()).map(({ id }) => id);
-    if (thisLook === latestLook) options.set({ candidates, chosen, favouriteId, ownIds });
+    if (thisLook === latestLook) options.set({ ...around, chosen, ownIds });
   }
 
   function remember(trackId: string | undefined) {
@@ -72,7 +76,8 @@ export function createTrackFinder({ tracks, sessions, documents, entries, prefer
     /** Gives a promise only when it has to look again. */
     moveTo(next: LatLon) {
       place = next;
-      return lookedFrom && stepM(lookedFrom, next) < LOOK_AGAIN_AFTER_M ? undefined : look();
+      const isNearLastLook = lookedFrom && stepM(lookedFrom, next) < LOOK_AGAIN_AFTER_M;
+      return isNearLastLook && clock.monotonicMs() < retryAtMs ? undefined : look();
     },
     async choose(track: Track | null) {
       await remember(track?.id);

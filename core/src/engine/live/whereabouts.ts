@@ -37,7 +37,7 @@ export function followWhereabouts({ clock, faults, feed, recorder, locate, finde
   /** A chosen track may be far away and never driven: only one that was driven or detected can be left. */
   function isAtOtherTrack(place: LatLon) {
     const { sessionId, track, trackSource, laps } = state.get();
-    const wasThere = sessionId && track && (laps.length > 0 || trackSource === 'detected');
+    const wasThere = sessionId && track && (laps.length > 0 || trackSource !== 'chosen');
     if (!wasThere || isAtVenue(track, place)) return false;
     return finder.options.get().candidates.some((other) => stepM(other.startFinish, place) <= DETECTED_WITHIN_M);
   }

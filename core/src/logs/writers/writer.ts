@@ -1,7 +1,7 @@
 import type { Channel } from '../../channels/channel.ts';
 import type { SampleBlock } from '../../channels/sample.ts';
 import type { Lap } from '../../timing/laps/lap.ts';
-import type { TimedTrack } from '../../timing/laps/stored.ts';
+import type { TimedTrack } from '../../tracks/timedTrack.ts';
 
 /** A session, or the chosen laps of one. */
 export interface ExportSource {

@@ -125,7 +125,7 @@ test('an import cut short by a kill is never listed, and is gone at the next sta
 
 test('a field can be set back to null', async () => {
   const { sessions, id } = await recording();
-  await sessions.update(id, { bestLapMs: 90_000, name: 'Heat 1' });
-  await sessions.update(id, { bestLapMs: null });
-  expect(await sessions.get(id)).toMatchObject({ bestLapMs: null, name: 'Heat 1' });
+  await sessions.update(id, { trackName: 'Sonoma', name: 'Heat 1' });
+  await sessions.update(id, { trackName: null });
+  expect(await sessions.get(id)).toMatchObject({ trackName: null, name: 'Heat 1' });
 });

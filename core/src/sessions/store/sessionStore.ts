@@ -9,7 +9,7 @@ import type { Entries } from '../../database/entries.ts';
 import type { Preferences } from '../../database/preferences.ts';
 import { withCorrections } from '../correctedReader.ts';
 import { detailChanges } from '../details.ts';
-import { sessionSchema, type SessionStore } from '../session.ts';
+import { sessionSchema, TIMING_VERSION, type SessionStore } from '../session.ts';
 import { fillChunks } from './chunkFiller.ts';
 import { countRows, createChunkReader, type ChunkNeeds } from './chunkReader.ts';
 import { openChunkWriter, type ChunkWriter } from './chunkWriter.ts';
@@ -64,6 +64,7 @@ export async function openSessionStore(needs: Needs): Promise<SessionStore> {
       const session = sessionSchema.parse({
         id: newId(),
         carId,
+        timingVersion: TIMING_VERSION,
         endMs: fields.startMs,
         updatedUtcMs: clock.utcMs(),
         ...fields,

@@ -44,3 +44,10 @@ export function extendTrail(trail: Fix[], previous: Fix | undefined, fix: Fix) {
   if (isBreak && previous.tMs > last.tMs) trail.push(previous);
   if (isBreak || !last || fix.odometerM - last.odometerM >= TRAIL_STEP_M + fix.speedMps / 4) trail.push(fix);
 }
+
+/** It ends on the last fix. */
+export function trailOf(fixes: readonly Fix[]): Fix[] {
+  const trail: Fix[] = [];
+  fixes.slice(0, -1).forEach((fix, index) => extendTrail(trail, fixes[index - 1], fix));
+  return [...trail, ...fixes.slice(-1)];
+}

@@ -24,6 +24,8 @@ export function createGpsClock() {
   function compare(tMs: number, gpsMs: number) {
     const offsetMs = gpsMs - tMs;
     const stepMs = Math.abs(offsetMs - (last.gpsMs - last.tMs));
+    // What the clock lost in a gap belongs to the gap, and not to the lap after it.
+    if (tMs - last.tMs > COMPARISONS_KEPT * COMPARE_EVERY_MS) spell.offsets.fill(offsetMs);
     last = { tMs, gpsMs };
     if (stepMs <= LARGEST_STEP_MS) [spell.steps, spell.steppedMs] = [spell.steps + 1, spell.steppedMs + stepMs];
     else spell = startSpell(tMs);

@@ -1,7 +1,7 @@
+import type { Direction } from '../../tracks/direction.ts';
 import { planeAt, RAD_PER_DEG, type LatLon } from '../../tracks/geo.ts';
 import type { Line } from '../../tracks/track.ts';
 import { fixBetween, type Fix } from '../fixes/fix.ts';
-import type { Direction } from './lap.ts';
 
 /** A crossing this near the middle of a line always counts. */
 export const SURE_WITHIN_M = 15;

@@ -1,4 +1,5 @@
 import { groupBy, median, minBy, sortBy } from 'es-toolkit';
+import { courseName } from '../../tracks/direction.ts';
 import type { Track } from '../../tracks/track.ts';
 import type { DriverChange, LapEdit } from './edits.ts';
 import { SURE_WITHIN_M } from './gate.ts';
@@ -7,7 +8,8 @@ import { courseOf, isClean, scoredMs, type Crossing, type Lap, type MeasuredLap 
 type PitVisit = { startMs: number; endMs: number };
 
 interface Judging {
-  track?: Track;
+  /** As timed. */
+  tracks?: readonly Track[];
   /** In time order. */
   changes?: readonly DriverChange[];
   edits?: readonly LapEdit[];
@@ -25,14 +27,22 @@ const PIT_LANE_MPS = 100 / 3.6;
 /** Compares a session's laps with each other, and applies what the user and the pit timer have said of them. */
 export function judgeLaps(measured: readonly MeasuredLap[], judging: Judging = {}): Lap[] {
   const laps = applyEdits(measured, judging);
-  for (const course of Object.values(groupBy(laps, courseOf))) {
+  const courses = Object.values(groupBy(laps, courseOf));
+  for (const course of courses) {
+    const track = judging.tracks?.find(({ id }) => id === course[0].trackId);
+    if (track && courses.length > 1) nameCourse(course, track);
     tagPitLane(course);
     tagPitVisits(course, judging.pitVisits ?? []);
-    tagDoubtful(course, judging.track);
+    tagDoubtful(course, track);
     tagInvalid(course);
     markBest(course);
   }
   return laps;
+}
+
+function nameCourse(laps: Lap[], track: Track) {
+  const name = courseName(track, laps[0].direction);
+  for (const lap of laps) lap.courseName = name;
 }
 
 function tag(lap: Lap, name: Lap['tags'][number]) {
@@ -79,12 +89,18 @@ function tagPitLane(laps: Lap[]) {
     return !doubtMs && speedMps < Math.min(PIT_LANE_MPS, slowerThan * usualMps);
   }
 
+  // One other crossing does not show what is usual, so a lone lap that began on the line at its own pace is a flying lap.
+  const [first] = laps;
+  const isFlying =
+    laps.length === 1 && onTrack[0] === first.entry && !isFromRest(first, (1000 * first.distanceM) / first.timeMs);
   for (const lap of laps) {
-    const isFromRest = lap === laps[0] && lap.entry && lap.entry.speedMps < 0.5 * usualMps;
-    if (isFromRest || (lap.entry && isInPitLane(lap.entry))) tag(lap, 'out');
+    const isOut = (lap === first && isFromRest(lap, usualMps)) || (lap.entry && isInPitLane(lap.entry));
+    if (isOut && !isFlying) tag(lap, 'out');
     if (lap.exit && isInPitLane(lap.exit)) tag(lap, 'in');
   }
 }
+
+const isFromRest = ({ entry }: Lap, paceMps: number) => entry && entry.speedMps < 0.5 * paceMps;
 
 function tagPitVisits(laps: Lap[], visits: readonly PitVisit[]) {
   for (const visit of visits) {
@@ -99,13 +115,15 @@ function tagDoubtful(laps: Lap[], track: Track | undefined) {
   const whole = laps.filter((lap) => !lap.hasGap && !lap.didNotFinish && !lap.entry?.doubtMs);
   const lengthsM = whole.filter(({ tags }) => tags.length === 0).map(({ distanceM }) => distanceM);
   // Until laps can outvote it, the mapped length has a say. A racing line is a little shorter than a centre line.
-  if (lengthsM.length < 3 && track?.id === laps[0].trackId && track.lengthM) lengthsM.push(0.97 * track.lengthM);
+  if (lengthsM.length < 3 && track?.lengthM) lengthsM.push(0.97 * track.lengthM);
   const shortestM = cutBelowM(median(lengthsM));
   for (const lap of laps) {
-    if (lap.hasGap || lap.exit?.doubtMs || (lap.entry?.doubtMs ?? 0) > MOST_DOUBT_MS) tag(lap, 'estimated');
+    const isStartInDoubt = lap.isStartInDoubt || (lap.entry?.doubtMs ?? 0) > MOST_DOUBT_MS;
+    if (isStartInDoubt || lap.hasGap || lap.exit?.doubtMs) tag(lap, 'estimated');
     // A pit lane may be the shorter way, and the distance driven in a gap is a guess.
     const isRough = lap.tags.length > 0 || lap.entry?.doubtMs;
-    if (!lap.hasGap && !lap.didNotFinish && lap.distanceM < (isRough ? 0.8 : 1) * shortestM) tag(lap, 'cut');
+    const isShort = isRough ? lap.distanceM < 0.8 * shortestM : lap.distanceM < shortestM || lap.hasShortCut;
+    if (isShort && !lap.hasGap && !lap.didNotFinish) tag(lap, 'cut');
   }
 }
 

@@ -1,11 +1,8 @@
 import { z } from 'zod';
+import { directionSchema } from '../../tracks/direction.ts';
 
 const LAP_TAGS = ['out', 'in', 'cut', 'estimated', 'invalid'] as const;
 export type LapTag = (typeof LAP_TAGS)[number];
-
-const directionSchema = z.enum(['forward', 'reverse']);
-/** With or against the heading of the start/finish. */
-export type Direction = z.infer<typeof directionSchema>;
 
 const crossingSchema = z.object({
   /** From the middle of the line, positive to the right of its heading. */
@@ -40,9 +37,13 @@ const measuredLapSchema = z.object({
   entry: crossingSchema.optional(),
   exit: crossingSchema.optional(),
   didNotFinish: z.boolean(),
+  /** A run whose clock could not be started in the way that its course says. */
+  isStartInDoubt: z.literal(true).optional(),
+  /** It gained time by leaving the path of the laps around it. */
+  hasShortCut: z.literal(true).optional(),
 });
 
-/** What the samples say of one lap, before it is compared with others. */
+/** What the samples say of one lap. */
 export type MeasuredLap = z.infer<typeof measuredLapSchema>;
 
 export const lapSchema = measuredLapSchema.extend({
@@ -51,6 +52,8 @@ export const lapSchema = measuredLapSchema.extend({
   valid: z.boolean(),
   /** The session's fastest clean lap of its course and direction, penalties counted. */
   isBest: z.boolean(),
+  /** Only where the session has laps of several courses or directions. */
+  courseName: z.string().optional(),
   /** The name. */
   driver: z.string().nullable(),
   driverId: z.string().nullable().default(null),
@@ -79,4 +82,4 @@ export const courseOf = (lap: OnCourse) => `${lap.trackId} ${lap.direction}`;
 export const isSameCourse = (one: OnCourse, other: OnCourse) =>
   one.trackId === other.trackId && one.direction === other.direction;
 
-export const holdsMoment = (lap: Lap, atMs: number) => lap.startMs < atMs && atMs <= lap.endMs;
+export const holdsMoment = (lap: MeasuredLap, atMs: number) => lap.startMs < atMs && atMs <= lap.endMs;

@@ -5,7 +5,6 @@ import type { Preferences } from '../../database/preferences.ts';
 import type { Session } from '../../sessions/session.ts';
 import type { Fix } from '../fixes/fix.ts';
 import { readLapFixes } from '../fixes/fixReader.ts';
-import { courseOf } from '../laps/lap.ts';
 import { pinnedLapPreference, referenceScopePreference } from '../preferences.ts';
 import {
   findBestLap,
@@ -66,10 +65,9 @@ export function createHistory(needs: Needs): History {
   return {
     version,
     earlierLaps(search, sessionId) {
-      const { startFinish, finish, lengthM } = search.timedTrack.track;
       // The outline is refined over the first laps, which is no reason to search again.
-      const layout = [startFinish, finish, Math.round((lengthM ?? 0) / 200)];
-      const question = [layout, courseOf(search.course), search.driverId, sessionId];
+      const course = { ...search.course, lengthM: Math.round((search.course.lengthM ?? 0) / 200) };
+      const question = [course, search.driverId, sessionId];
       return answerTo(searches, question, () => findEarlier(search, sessionId));
     },
     fixesOf: (sessionId, lap) =>

@@ -1,14 +1,10 @@
-import { sortBy } from 'es-toolkit';
+import { minBy } from 'es-toolkit';
 import type { Documents } from '../../database/documents.ts';
 import type { Session, SessionStart, SessionStore } from '../../sessions/session.ts';
-import { isSameWay, stepM } from '../../tracks/geo.ts';
-import type { Line, Track } from '../../tracks/track.ts';
+import { isTimedAlike, type TimedCourse } from '../../sessions/timedCourse.ts';
 import { bestLap } from '../laps/bests.ts';
-import { holdsMoment, isSameCourse, scoredMs, type Direction, type Lap, type OnCourse } from '../laps/lap.ts';
-import { coursesOf, loadTiming, type TimedTrack } from '../laps/stored.ts';
-
-const SAME_LINE_M = 3;
-const SAME_LENGTH = 0.08;
+import { holdsMoment, isSameCourse, type Lap } from '../laps/lap.ts';
+import { sessionLaps } from '../laps/stored.ts';
 
 export interface TimingStorage {
   documents: Documents;
@@ -16,8 +12,7 @@ export interface TimingStorage {
 }
 
 export interface ReferenceSearch {
-  timedTrack: TimedTrack;
-  course: OnCourse;
+  course: TimedCourse;
   driverId: string | null;
 }
 
@@ -33,42 +28,25 @@ export const foundIn = (session: SessionStart, lap: Lap): FoundLap => ({
   utcMs: session.startedUtcMs + lap.startMs - session.startMs,
 });
 
-const isSameLine = (one?: Line, other?: Line) => (one && other ? stepM(one, other) <= SAME_LINE_M : one === other);
-
-/** What another session called this course and direction, if its lines were in the same places. */
-function courseThen({ timedTrack, course }: ReferenceSearch, timedThen: TimedTrack | null): OnCourse | undefined {
-  const [now, then] = [timedTrack, timedThen].map((timed) => coursesOf(timed).find(({ id }) => id === course.trackId));
-  if (!now || !then || !isSameLine(now.startFinish, then.startFinish) || !isSameLine(now.finish, then.finish)) return;
-  if (now.lengthM && then.lengthM && Math.abs(now.lengthM / then.lengthM - 1) > SAME_LENGTH) return;
-  return {
-    trackId: course.trackId,
-    direction: isAimedAlike(now, then) ? course.direction : OPPOSITE[course.direction],
-  };
+/** The driver's best among these laps. */
+export function bestLapFor({ course, driverId }: ReferenceSearch, laps: readonly Lap[]) {
+  const driven = laps.filter((lap) => lap.driverId === driverId);
+  return bestLap(driven, course);
 }
 
-const OPPOSITE: Record<Direction, Direction> = { forward: 'reverse', reverse: 'forward' };
+/** What that session called this course, if it timed it alike. */
+const courseIn = ({ courses }: Session, course: TimedCourse) => courses.find((then) => isTimedAlike(then, course));
 
-const isAimedAlike = (one: Track, other: Track) =>
-  isSameWay(one.startFinish.headingDeg ?? 0, other.startFinish.headingDeg ?? 0);
-
-/** The driver's best among these sessions. Most are never read, since each states its own best. */
+/** The driver's best among these sessions. Each states its bests, so only the one that holds it is read. */
 export async function findBestLap({ documents }: TimingStorage, search: ReferenceSearch, among: Session[]) {
-  const trackIds = coursesOf(search.timedTrack).map(({ id }) => id);
-  const likely = among.filter(({ trackId, bestLapMs }) => bestLapMs !== null && trackIds.includes(trackId ?? ''));
-  let best: FoundLap | undefined;
-  for (const session of sortBy(likely, ['bestLapMs'])) {
-    if (best && session.bestLapMs! >= scoredMs(best.lap)) break;
-    const { timedTrack, laps } = await loadTiming(documents, session.id);
-    const course = courseThen(search, timedTrack);
-    const lap =
-      course &&
-      bestLap(
-        laps.filter(({ driverId }) => driverId === search.driverId),
-        course,
-      );
-    if (lap && (!best || scoredMs(lap) < scoredMs(best.lap))) best = foundIn(session, lap);
-  }
-  return best;
+  const stated = among.flatMap((session) => {
+    const course = courseIn(session, search.course);
+    const best = course?.bests.find(({ driverId }) => driverId === search.driverId);
+    return course && best ? [{ ...best, session, course }] : [];
+  });
+  const best = minBy(stated, ({ timeMs }) => timeMs);
+  const lap = best && bestLapFor(best, await documents.of(sessionLaps, best.session.id).all());
+  return lap && foundIn(best.session, lap);
 }
 
 export async function findPinnedLap(
@@ -77,8 +55,9 @@ export async function findPinnedLap(
   pin: { sessionId: string; atMs: number },
 ) {
   const session = await sessions.get(pin.sessionId);
-  const { timedTrack, laps } = await loadTiming(documents, pin.sessionId);
-  const course = courseThen(search, timedTrack);
-  const lap = course && laps.find((each) => holdsMoment(each, pin.atMs) && isSameCourse(each, course));
-  return session && lap && foundIn(session, lap);
+  const course = session && courseIn(session, search.course);
+  if (!course) return undefined;
+  const laps = await documents.of(sessionLaps, session.id).all();
+  const lap = laps.find((each) => holdsMoment(each, pin.atMs) && isSameCourse(each, course));
+  return lap && foundIn(session, lap);
 }

@@ -3,7 +3,8 @@ import { bearingDeg, isSameWay, roundedPlace, stepM, type LatLon } from '../../t
 import { misfitM, routeOf, type Route } from '../../tracks/route.ts';
 import { isLearnedTrack, type Line, type Track } from '../../tracks/track.ts';
 import { isStanding, type Fix } from '../fixes/fix.ts';
-import { SURE_WITHIN_M, WIDEST_M } from '../laps/gate.ts';
+import { gateOf, SURE_WITHIN_M, WIDEST_M } from '../laps/gate.ts';
+import { AT_THE_BEAM_M, ON_THE_LINE_M } from '../timer/courseWatch.ts';
 import { createLapTimer } from '../timer/lapTimer.ts';
 import type { DrivenLap } from '../timer/openLap.ts';
 import { findLoop } from './loops.ts';
@@ -13,7 +14,7 @@ export const SAME_LAYOUT_M = 6;
 const OUTLINE_STEP_M = 8;
 
 export interface Fit {
-  /** With whatever it lacked filled in from the path: headings, outline, length and sectors. */
+  /** With whatever it lacked filled in from the path: headings, outline, length, sectors and way of starting. */
   track: Track;
   /** How many laps of it were driven, their distance, and when the last ended. */
   lapCount: number;
@@ -21,16 +22,15 @@ export interface Fit {
   untilMs: number;
   /** Between its own outline and a typical lap, where there are both. */
   misfitM?: number;
+  /** Of that lap. */
+  lengthM?: number;
 }
 
 /** Tries a track on the path driven so far. Runs that fit one of `rivals` better are not its own. */
 export function fitTrack(given: Track, trail: readonly Fix[], rivals: readonly Track[] = []): Fit {
-  const aimed = withHeadings(given, trail);
-  let laps = lapsOn(
-    aimed,
-    trail,
-    rivals.map((rival) => withHeadings(rival, trail)),
-  );
+  const others = rivals.map((rival) => withHeadings(rival, trail));
+  const aimed = withClockStart(withHeadings(given, trail), trail, others);
+  let laps = lapsOn(aimed, trail, others);
   if (laps.length < 3 && !aimed.finish && aimed.lengthM === null && passes(trail, aimed.startFinish)) {
     // Crossings wide of the line count only where the length of a lap is known.
     const loop = findLoop(trail.filter((fix) => !isStanding(fix)));
@@ -47,7 +47,12 @@ export function fitTrack(given: Track, trail: readonly Fix[], rivals: readonly T
   const driven = routeOf(typical.lap.direction === 'forward' ? typical.trail : [...typical.trail].reverse());
   const misfit = aimed.outline.length > 1 ? misfitM(driven, routeOf(aimed.outline)) : undefined;
   const isMapped = misfit !== undefined && misfit <= SAME_LAYOUT_M;
-  return { track: withSectors(isMapped ? aimed : withOutline(aimed, driven)), ...timed, misfitM: misfit };
+  return {
+    track: withSectors(isMapped ? aimed : withOutline(aimed, driven)),
+    ...timed,
+    misfitM: misfit,
+    lengthM: driven.lengthM,
+  };
 }
 
 export const passes = (path: readonly LatLon[], place: LatLon) => path.some((each) => stepM(place, each) <= WIDEST_M);
@@ -57,6 +62,17 @@ function lapsOn(track: Track, trail: readonly Fix[], otherCourses: Track[] = [])
   const timer = createLapTimer({ track, otherCourses }, { onLap: (driven) => (laps[driven.lap.number - 1] = driven) });
   for (const fix of trail) timer.take(fix);
   return laps.filter(({ lap }) => lap.trackId === track.id && !lap.didNotFinish);
+}
+
+/** A course that does not say how its clock starts takes the way that suits more of its runs, or else the first. */
+export function withClockStart(track: Track, trail: readonly Fix[], otherCourses: Track[]): Track {
+  if (!track.finish || track.clockStart) return track;
+  const { beyondM } = gateOf(track.startFinish);
+  const runs = lapsOn({ ...track, clockStart: 'launch' }, trail, otherCourses);
+  const runUpsM = runs.map(({ lap, trail: [start] }) => (lap.isStartInDoubt ? Infinity : -beyondM(start)));
+  if (runs.length === 0) return track;
+  const forLaunch = sumBy(runUpsM, (metres) => (metres < AT_THE_BEAM_M ? 1 : metres > 2 * ON_THE_LINE_M ? -1 : 0));
+  return { ...track, clockStart: (forLaunch || ON_THE_LINE_M - runUpsM[0]) > 0 ? 'launch' : 'beam' };
 }
 
 /** The lap of middling length, among those crossed at speed and on the line if there are any. */

@@ -1,10 +1,11 @@
-import { isEqual, uniq } from 'es-toolkit';
-import { extendTrail, type Fix } from '../fixes/fix.ts';
+import { isEqual, omit, uniq } from 'es-toolkit';
+import { coursesOf, type TimedTrack } from '../../tracks/timedTrack.ts';
+import { extendTrail, trailOf, type Fix } from '../fixes/fix.ts';
 import type { FixLog } from '../fixes/fixLog.ts';
 import type { MeasuredLap } from '../laps/lap.ts';
-import type { TimedTrack } from '../laps/stored.ts';
+import { createShortCutWatch } from '../laps/shortCuts.ts';
 import { createLapTimer } from '../timer/lapTimer.ts';
-import type { LapTimer } from '../timer/openLap.ts';
+import type { DrivenLap, LapTimer } from '../timer/openLap.ts';
 import { survey, type TrackOptions } from './survey.ts';
 
 /** After this many laps the layout is beyond doubt, and the fixes need not be kept for timing them again. */
@@ -32,6 +33,9 @@ export class LapFinder implements MeasuredLaps {
   private readonly fixes: FixLog;
   /** Undefined once the track is settled. */
   private search?: { options: TrackOptions; trail: Fix[]; surveyAtM: number };
+  private findShortCuts = createShortCutWatch([]);
+  /** How many laps were timed before a restart, and those of them whose paths have been recalled. */
+  private past = { count: 0, recalled: new Set<number>() };
 
   /** `fixes` holds each fix before it is taken. Given a settled track, it carries on from the end of its last lap. */
   constructor(fixes: FixLog, start: TrackOptions | MeasuredLaps) {
@@ -67,6 +71,15 @@ export class LapFinder implements MeasuredLaps {
     if (!isEqual(timedTrack, this.timedTrack)) this.timeOn(timedTrack, []);
   }
 
+  /** Takes the path of a lap that was timed before a restart, to hold later laps against. */
+  recall(lap: MeasuredLap, fixes: readonly Fix[]) {
+    const { count, recalled } = this.past;
+    const trail = lap.number <= count && !recalled.has(lap.number) ? trailOf(fixes) : [];
+    if (trail.length < 2) return;
+    recalled.add(lap.number);
+    this.markShortCuts({ lap, trail });
+  }
+
   /** Earlier fixes will not be timed again. The last lap counts as needed, since it may become the reference. */
   get needsFixesFromMs() {
     return (this.search ? this.search.trail[0]?.tMs : this.laps.at(-1)?.startMs) ?? -Infinity;
@@ -75,9 +88,23 @@ export class LapFinder implements MeasuredLaps {
   private timeOn(timedTrack: TimedTrack | null, past: readonly MeasuredLap[]) {
     this.timedTrack = timedTrack;
     this.laps = [...past];
-    const onLap = ({ lap }: { lap: MeasuredLap }) => (this.laps = [...this.laps.slice(0, lap.number - 1), lap]);
+    this.past = { count: past.length, recalled: new Set() };
+    this.findShortCuts = createShortCutWatch(coursesOf(timedTrack));
+    const onLap = (driven: DrivenLap) => {
+      this.laps = [...this.laps.slice(0, driven.lap.number - 1), driven.lap];
+      this.markShortCuts(driven);
+    };
     this.timer = timedTrack ? createLapTimer(timedTrack, { onLap, after: past.at(-1) }) : undefined;
     const takenCount = this.latestFix ? this.fixes.indexAfter(this.latestFix.tMs) : 0;
     for (let index = 0; index < takenCount; index++) this.timer?.take(this.fixes.at(index));
+  }
+
+  private markShortCuts({ lap, trail }: DrivenLap) {
+    for (const [number, hasShortCut] of this.findShortCuts(lap, trail)) {
+      const before = this.laps[number - 1];
+      if (number <= this.past.count || hasShortCut === Boolean(before.hasShortCut)) continue;
+      const marked = hasShortCut ? { ...before, hasShortCut } : omit(before, ['hasShortCut']);
+      this.laps = this.laps.map((each) => (each === before ? marked : each));
+    }
   }
 }

@@ -1,9 +1,10 @@
 import { compact, maxBy, minBy, sortBy, uniqBy, without } from 'es-toolkit';
+import { isSameLine, type TimedCourse } from '../../sessions/timedCourse.ts';
 import { stepM, type LatLon } from '../../tracks/geo.ts';
 import { routeOf, strayM } from '../../tracks/route.ts';
+import type { TimedTrack } from '../../tracks/timedTrack.ts';
 import { bareTrack, isLearnedTrack, isOwnTrack, type Track } from '../../tracks/track.ts';
 import type { Fix } from '../fixes/fix.ts';
-import type { TimedTrack } from '../laps/stored.ts';
 import { fitTrack, passes, SAME_LAYOUT_M, type Fit } from './fitTrack.ts';
 import { findLoop } from './loops.ts';
 
@@ -11,6 +12,8 @@ export const DETECTED_WITHIN_M = 1000;
 const SIDE_BY_SIDE_M = 100;
 const ON_TRACK_ABOVE_MPS = 10;
 const MOST_LOOPS = 5;
+/** Cone courses on one pad all lie close together, so the shorter a track, the closer a lap must fit to be of it. */
+const SAME_UNLISTED = { misfitMPerKm: 1, length: 0.05 };
 
 export interface TrackOptions {
   /** Tracks that may be the one, with their outlines. Far ones do no harm. */
@@ -21,37 +24,57 @@ export interface TrackOptions {
   stated?: Track;
   /** The layout last driven, which is the first guess at its venue. */
   favouriteId?: string;
+  /** Circuits here that are in no list, as earlier sessions timed them. The latest is first. */
+  unlisted?: readonly Track[];
+  /** Point-to-point courses here that earlier sessions timed, likewise. */
+  coursesRun?: readonly TimedCourse[];
 }
 
 /** Settles the track, layout and direction from the path driven so far, be it one fix or a whole race. */
 export function survey(trail: readonly Fix[], options: TrackOptions): TimedTrack | null {
-  const { candidates, chosen, stated } = options;
+  const { candidates, unlisted = [], chosen, stated } = options;
+  const fit = (track: Track, rivals?: Track[]) => fitTrack(startedAsBefore(track, options), trail, rivals);
+  const fitPassed = (tracks: readonly Track[]) =>
+    tracks.filter((track) => passes(trail, track.startFinish)).map((track) => fit(track));
   function timedOn(fitted: Track, source: TimedTrack['source']): TimedTrack {
     const courses = sideBySide(fitted, options);
-    const [track = fitted, ...otherCourses] = courses.map(
-      (course) => fitTrack(course, trail, without(courses, course)).track,
-    );
-    return { track, source: isLearnedTrack(track) ? 'learned' : source, otherCourses };
+    const [track = fitted, ...otherCourses] = courses.map((course) => fit(course, without(courses, course)).track);
+    return { track, source: source === 'chosen' && isLearnedTrack(track) ? 'learned' : source, otherCourses };
   }
-  if (chosen) return timedOn(fitTrack(chosen, trail).track, 'chosen');
+  if (chosen) return timedOn(fit(chosen).track, 'chosen');
 
-  const passed = candidates.filter((track) => passes(trail, track.startFinish));
-  const lapped = bestLapped(
-    passed.map((track) => fitTrack(track, trail)),
-    options,
-  );
-  if (stated && (!lapped || stated.finish || (lapped.misfitM ?? 0) > SAME_LAYOUT_M)) {
-    const fit = fitTrack(stated, trail);
-    if (fit.timedM > 0) return timedOn(fit.track, 'file');
-  }
+  const lapped = bestLapped(fitPassed(candidates), options);
+  const isListed = lapped && (lapped.misfitM ?? 0) <= SAME_LAYOUT_M;
+  const filed = stated && (!isListed || stated.finish) ? ifLapped(fit(stated)) : undefined;
+  if (filed?.track.finish) return timedOn(filed.track, 'file');
+  if (isListed) return timedOn(lapped.track, 'detected');
+
+  const learned = filed || lapped ? undefined : learnLoop(trail);
+  const tried = fitPassed(unlisted).filter(ifLapped);
+  const mostM = (filed ?? lapped ?? learned)?.timedM ?? 0;
+  const recognised = tried.find((each) => isSameLayout(each) && each.timedM > mostM / 3);
+  if (recognised) return timedOn(recognised.track, 'recognised');
+  if (filed) return timedOn(filed.track, 'file');
   if (lapped) return timedOn(lapped.track, 'detected');
 
-  const likely = likeliest(trail, options);
-  const learned = learnLoop(trail);
+  const untried = unlisted.filter(({ id }) => !tried.some(({ track }) => track.id === id));
+  const likely = likeliest(trail, [...candidates, ...untried], options);
   // Out of the pits, the path closes its loop before the line has been crossed twice.
   const isLineDue = likely && learned?.lapCount === 1 && passes(learned.track.outline, likely.startFinish);
   if (learned && !isLineDue) return timedOn(learned.track, 'learned');
-  return likely ? timedOn(fitTrack(likely, trail).track, 'detected') : null;
+  return likely ? timedOn(fit(likely).track, untried.includes(likely) ? 'recognised' : 'detected') : null;
+}
+
+const ifLapped = (fit: Fit) => (fit.timedM > 0 ? fit : undefined);
+
+const isSameLayout = ({ track, misfitM = Infinity, lengthM = 0 }: Fit) =>
+  misfitM <= Math.min(SAME_LAYOUT_M, (SAME_UNLISTED.misfitMPerKm * lengthM) / 1000) &&
+  Math.abs(lengthM / track.lengthM! - 1) <= SAME_UNLISTED.length;
+
+/** A course that does not say how its clock starts keeps to the way of its last session. */
+function startedAsBefore(track: Track, { coursesRun = [] }: TrackOptions): Track {
+  const before = coursesRun.find(({ trackId, start }) => trackId === track.id && isSameLine(start, track.startFinish));
+  return before?.clockStart && !track.clockStart ? { ...track, clockStart: before.clockStart } : track;
 }
 
 /** This course and then those that start beside it, as they were before any fitting. Empty where it is alone. */
@@ -68,8 +91,8 @@ export const surveyAt = (place: LatLon | undefined, options: TrackOptions) =>
   survey(place ? [{ ...place, tMs: 0, trueMs: 0, speedMps: 0, odometerM: 0, follows: 'fix' }] : [], options);
 
 /** In metres of misfit. A user's own track wins unless it plainly does not fit. */
-const handicap = (track: Track, { favouriteId }: TrackOptions) =>
-  (isOwnTrack(track) ? -SAME_LAYOUT_M : isLearnedTrack(track) ? SAME_LAYOUT_M : 0) -
+const handicap = (track: Track, { favouriteId, unlisted }: TrackOptions) =>
+  (isOwnTrack(track) ? -SAME_LAYOUT_M : unlisted?.includes(track) ? SAME_LAYOUT_M : 0) -
   (track.id === favouriteId ? 0.1 : track.primary ? 0.05 : 0);
 
 function bestLapped(fits: Fit[], options: TrackOptions) {
@@ -79,11 +102,11 @@ function bestLapped(fits: Fit[], options: TrackOptions) {
 }
 
 /** Before a lap is complete: the nearest line, until the car is plainly on one outline and not another. */
-function likeliest(trail: readonly Fix[], options: TrackOptions) {
+function likeliest(trail: readonly Fix[], tracks: Track[], options: TrackOptions) {
   const some = (fixes: readonly Fix[]) => fixes.filter((_, index) => index % Math.ceil(fixes.length / 60) === 0);
   const visited = [...some(trail), ...trail.slice(-1)];
   const atSpeed = some(trail.filter(({ speedMps }) => speedMps > ON_TRACK_ABOVE_MPS).slice(-400));
-  const guesses = options.candidates.flatMap((track) => {
+  const guesses = tracks.flatMap((track) => {
     const lineM = Math.min(...visited.map((fix) => stepM(fix, track.startFinish)));
     const isMeasured = track.outline.length > 1 && atSpeed.length > 0;
     const offM = isMeasured ? strayM(atSpeed, routeOf(track.outline)) : atSpeed.length > 0 ? 30 : 0;

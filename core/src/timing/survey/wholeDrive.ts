@@ -1,16 +1,15 @@
-import { minBy, pick, sumBy } from 'es-toolkit';
+import { minBy, pick, sumBy, without } from 'es-toolkit';
 import { z } from 'zod';
 import { defineCollection } from '../../database/documents.ts';
-import { bearingDeg, stepM } from '../../tracks/geo.ts';
-import type { TrackLibrary } from '../../tracks/library.ts';
+import { bearingDeg, stepM, type LatLon } from '../../tracks/geo.ts';
+import { coursesOf, type TimedTrack } from '../../tracks/timedTrack.ts';
 import { bareTrack, isBareTrack, lineSchema, type Line, type Lines, type Track } from '../../tracks/track.ts';
 import type { Fix } from '../fixes/fix.ts';
 import type { FixLog } from '../fixes/fixLog.ts';
 import type { MeasuredLap } from '../laps/lap.ts';
-import type { TimedTrack } from '../laps/stored.ts';
-import { fitTrack } from './fitTrack.ts';
+import { fitTrack, withClockStart } from './fitTrack.ts';
 import type { MeasuredLaps } from './lapFinder.ts';
-import { survey, surveyAt } from './survey.ts';
+import { survey, surveyAt, type TrackOptions } from './survey.ts';
 
 const timingHintsSchema = z.object({
   startFinish: lineSchema.optional().catch(undefined),
@@ -28,7 +27,7 @@ export type TimingHints = z.infer<typeof timingHintsSchema>;
 export const sessionHints = defineCollection('timingHints', timingHintsSchema, () => 'hints');
 
 interface Options {
-  tracks: Pick<TrackLibrary, 'near'>;
+  tracksAround(places: readonly LatLon[]): Promise<TrackOptions>;
   hints?: TimingHints;
   /** Overrides detection. */
   chosen?: Track;
@@ -38,30 +37,50 @@ interface Options {
 
 /** A long session is surveyed a stretch at a time. One holds two whole laps of the longest circuit. */
 const STRETCH_M = 80_000;
+/** A file that was cut at a line has its first fix no later than this. */
+const FIRST_FIX_WITHIN_MS = 500;
 
 /**
- * Settles the track of a finished drive: the library's where the path matches a listed one, else the file's own line,
- * else the loop that the path closes. Without GPS, the file's own laps stand.
+ * Settles the track of a finished drive: the library's where the path matches a listed one, else the line of earlier
+ * sessions on that path, else the file's own line, else the loop that the path closes. Without GPS, the file's own laps stand.
  */
 export async function surveyWholeDrive(
   fixes: FixLog,
-  { tracks, hints = {}, chosen, giveWay }: Options,
+  { tracksAround, hints = {}, chosen, giveWay }: Options,
 ): Promise<MeasuredLaps> {
   const stated = statedLines(fixes, hints);
   const given = { chosen, stated: stated && bareTrack('file', stated) };
   let best = { timedTrack: survey([], { ...given, candidates: [] }), timedM: -1 };
   for (const trail of fixes.trails(STRETCH_M)) {
     await giveWay?.();
-    const candidates = await tracks.near(trail);
-    const found = survey(trail, { ...given, candidates });
-    const timedM = found ? fitTrack(found.track, trail).timedM : -1;
-    if (found && timedM > best.timedM) best = { timedTrack: atVenue(found, trail, candidates), timedM };
-    if (timedM > STRETCH_M / 2) break;
+    const found = surveyStretch(trail, { ...(await tracksAround(trail)), ...given });
+    if (found && found.timedM > best.timedM) best = found;
+    if (best.timedM > STRETCH_M / 2) break;
   }
   return { timedTrack: best.timedTrack, laps: hasPath(fixes) ? [] : statedLaps(hints) };
 }
 
-export const hasPath = (fixes: FixLog) => fixes.length > 0 && fixes.at(fixes.length - 1).odometerM > 0;
+function surveyStretch(trail: Fix[], options: TrackOptions): { timedTrack: TimedTrack; timedM: number } | undefined {
+  const found = survey(trail, options);
+  if (!found) return undefined;
+  const { timedM } = fitTrack(found.track, trail);
+  // Cones are moved, so an earlier session's track that was never lapped says nothing of this one.
+  if (found.source === 'recognised' && timedM === 0) return surveyStretch(trail, { ...options, unlisted: [] });
+  return { timedTrack: atVenue(found, trail, options.candidates), timedM };
+}
+
+/** For timing a drive again on the same lines. An earlier version left a course's way of starting unsettled. */
+export function keepingTrack({ timedTrack, laps }: MeasuredLaps, fixes: FixLog): MeasuredLaps {
+  const courses = coursesOf(timedTrack);
+  const [track, ...otherCourses] = courses.map((course): Track => {
+    if (!course.finish || course.clockStart) return course;
+    if (timedTrack?.source === 'file') return { ...course, clockStart: 'beam' };
+    return withClockStart(course, fixes.trail(), without(courses, course));
+  });
+  return { timedTrack: timedTrack && { ...timedTrack, track, otherCourses }, laps: hasPath(fixes) ? [] : laps };
+}
+
+const hasPath = (fixes: FixLog) => fixes.length > 0 && fixes.at(fixes.length - 1).odometerM > 0;
 
 /** A line that is not the library's does not change where the car was. */
 function atVenue(timed: TimedTrack, trail: Fix[], candidates: readonly Track[]): TimedTrack {
@@ -78,12 +97,13 @@ function statedLines(
   fixes: FixLog,
   { startFinish, finish, laps = [], crossingsMs = [] }: TimingHints,
 ): Lines | undefined {
-  if (startFinish) return { startFinish, ...(finish && { finish }) };
+  if (startFinish) return { startFinish, ...(finish && { finish, clockStart: 'beam' }) };
   const [start, end] = [laps.map(({ startMs }) => startMs), laps.map(({ endMs }) => endMs)].map((moments) =>
     usualPlace(fixes, moments),
   );
   const isChain = laps.some((lap, index) => index > 0 && Math.abs(lap.startMs - laps[index - 1].endMs) < 2000);
-  if (start && end && !isChain && stepM(start, end) > 30) return { startFinish: start, finish: end };
+  if (start && end && !isChain && stepM(start, end) > 30)
+    return { startFinish: start, finish: end, clockStart: 'beam' };
   const line = usualPlace(fixes, crossingsMs) ?? end;
   return line && { startFinish: line };
 }
@@ -93,7 +113,8 @@ function usualPlace(fixes: FixLog, momentsMs: number[]): Line | undefined {
   const lines = momentsMs.slice(0, 50).flatMap((startMs) => {
     const onward = fixes.ofLap({ startMs, endMs: startMs + 5000 });
     const further = onward.find((fix) => stepM(onward[0], fix) >= 5);
-    return further ? [{ lat: onward[0].lat, lon: onward[0].lon, headingDeg: bearingDeg(onward[0], further) }] : [];
+    const wasSeen = further && onward[0].follows !== 'gap' && onward[0].tMs - startMs <= FIRST_FIX_WITHIN_MS;
+    return wasSeen ? [{ lat: onward[0].lat, lon: onward[0].lon, headingDeg: bearingDeg(onward[0], further) }] : [];
   });
   return minBy(lines, (line) => sumBy(lines, (other) => stepM(line, other)));
 }

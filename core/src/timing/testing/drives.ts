@@ -94,12 +94,17 @@ const engineFor = (lines, candidates) =>
   });
 
 /** As a finished drive. */
-export async function timeRows(rows, { candidates = [], channels, lines, hints, ...options } = {}) {
+export async function timeRows(rows, { candidates = [], tracks, channels, lines, hints, ...options } = {}) {
   const engine = engineFor(lines, []);
   engine.add(blockOf(samplesOf(rows, channels)));
   const [chosen = options.chosen] = engine.record().entries.chosenTrack;
   engine.settle(
-    await surveyWholeDrive(engine.fixes, { tracks: { near: async () => candidates }, hints, ...options, chosen }),
+    await surveyWholeDrive(engine.fixes, {
+      tracksAround: async (places) => ({ candidates: (await tracks?.near(places)) ?? candidates }),
+      hints,
+      ...options,
+      chosen,
+    }),
   );
   engine.work();
   return engine.record().results;

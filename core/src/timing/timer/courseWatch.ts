@@ -5,12 +5,13 @@ import { isStanding, type Fix } from '../fixes/fix.ts';
 import { drivenOver, gateOf, SURE_WITHIN_M, type Gate } from '../laps/gate.ts';
 import { courseFor, OpenLap, type Course } from './openLap.ts';
 
-/** Standing this near the start line is standing on it, as far as GPS can tell: the clock starts on launch. */
-const ON_THE_LINE_M = 5;
-/** The two ways differ by over a second, so the limit moves this far in favour of the way the last run was timed. */
-const SAME_WAY_M = 4;
-/** Further back, or a little past it, the car is armed too. From behind, the clock starts at the line. */
+/** Standing this near the start line is standing on it, as far as GPS can tell. */
+export const ON_THE_LINE_M = 5;
 const ARMED_WITHIN_M = 15;
+/** A car that stands no further behind the line is timed from its launch. Any other waits for the line. */
+const LAUNCH_WITHIN_M = { launch: ARMED_WITHIN_M, beam: 0, unsettled: ON_THE_LINE_M };
+/** A car that seems to stand this near a beam breaks it as it moves. Further past it, that moment was not seen. */
+export const AT_THE_BEAM_M = 1;
 /** Faster than a car creeps up a queue. */
 const LAUNCHED_MPS = 5;
 /** A car that stands this long, this far off the course, has gone back to the grid. */
@@ -22,6 +23,8 @@ export interface Running {
   run: OpenLap;
   /** How far from the middle of the start line it began. */
   startMissM: number;
+  /** The car had stood at the start, whichever way the clock was started. */
+  wasLaunched: boolean;
   hasHalted: boolean;
 }
 
@@ -40,11 +43,11 @@ function launchOf(standing: Fix, moving: Fix): Fix {
 }
 
 /** A halt just after a real launch is part of that run. Arming again there would give it a head start. */
-const hasStalled = ({ run }: Running) =>
-  isStanding(run.start) && !run.hasBeenAway && run.trail.some(({ speedMps }) => speedMps > LAUNCHED_MPS);
+const hasStalled = ({ run, wasLaunched }: Running) =>
+  wasLaunched && !run.hasBeenAway && run.trail.some(({ speedMps }) => speedMps > LAUNCHED_MPS);
 
 /** A course may lead through its own start again, so only a halt or a run without a split makes way for another. */
-const makesWay = ({ run, hasHalted }: Running) => hasHalted || (!isStanding(run.start) && run.splitsMs.length === 0);
+const makesWay = ({ run, wasLaunched, hasHalted }: Running) => hasHalted || (!wasLaunched && run.splitsMs.length === 0);
 
 /** Before its first split it was no run at all. */
 const givenUp = ({ run }: Running): Ending | undefined =>
@@ -59,7 +62,8 @@ export class CourseWatch {
   private readonly finish: Gate;
   private readonly route?: Route;
   private movedMs = 0;
-  private onTheLineM = ON_THE_LINE_M;
+  /** On the odometer. */
+  private launchedAtM = -Infinity;
 
   constructor(track: Track) {
     this.track = track;
@@ -99,13 +103,18 @@ export class CourseWatch {
   }
 
   private afterLaunch(standing: Fix, moving: Fix): CourseState {
-    const wasOnTheLine = this.start.beyondM(standing) > -this.onTheLineM;
-    return wasOnTheLine ? this.runningFrom(launchOf(standing, moving)) : IDLE;
+    this.launchedAtM = standing.odometerM;
+    const startsClock = this.start.beyondM(standing) >= -LAUNCH_WITHIN_M[this.track.clockStart ?? 'unsettled'];
+    return startsClock ? this.runningFrom(launchOf(standing, moving)) : IDLE;
   }
 
   private runningFrom(at: Fix): Running {
-    const startMissM = Math.abs(this.start.offsetM(at));
-    return { phase: 'running', run: new OpenLap(this.course, at), startMissM, hasHalted: false };
+    const { clockStart } = this.track;
+    const run = new OpenLap(this.course, at);
+    const wasLaunched = at.odometerM - this.launchedAtM <= 2 * ARMED_WITHIN_M;
+    run.isStartInDoubt =
+      (clockStart === 'launch' && !wasLaunched) || (clockStart === 'beam' && this.start.beyondM(at) > AT_THE_BEAM_M);
+    return { phase: 'running', run, startMissM: Math.abs(this.start.offsetM(at)), wasLaunched, hasHalted: false };
   }
 
   private advance({ run, startMissM }: Running, from: Fix, to: Fix): Ending | undefined {
@@ -114,7 +123,6 @@ export class CourseWatch {
     if (!at || !run.hasBeenAway) return undefined;
 
     this.state = IDLE;
-    this.onTheLineM = ON_THE_LINE_M + (isStanding(run.start) ? SAME_WAY_M : -SAME_WAY_M);
     const shapeM = this.route ? misfitM(routeOf(run.trail), this.route) : 0;
     return { by: 'finish', run, at, misfitM: 10 * shapeM + startMissM + Math.abs(this.finish.offsetM(at)) };
   }

@@ -1,4 +1,4 @@
-import type { TimedTrack } from '../laps/stored.ts';
+import type { TimedTrack } from '../../tracks/timedTrack.ts';
 import { createCircuitTimer } from './circuitTimer.ts';
 import type { LapTimer, TimerOptions } from './openLap.ts';
 import { createRunTimer } from './runTimer.ts';

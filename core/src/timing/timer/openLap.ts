@@ -1,12 +1,18 @@
+import type { Direction } from '../../tracks/direction.ts';
 import { stepM } from '../../tracks/geo.ts';
 import { routeOf } from '../../tracks/route.ts';
 import type { Track } from '../../tracks/track.ts';
 import { extendTrail, fixBetween, isStanding, type Fix } from '../fixes/fix.ts';
 import { gateOf, SURE_WITHIN_M, type Gate } from '../laps/gate.ts';
-import type { Crossing, Direction, MeasuredLap } from '../laps/lap.ts';
+import type { Crossing, MeasuredLap } from '../laps/lap.ts';
 
 /** No short cut worth taking fits in a gap shorter than this. */
-const HARMLESS_GAP_MS = 5000;
+export const HARMLESS_GAP_MS = 5000;
+const LEAST_SEEN_MS = 10_000;
+
+/** What lies between two laps is a hole, and no third lap, where only its first and last moments were seen. */
+export const isHole = (lastedMs: number, seenMs: number) =>
+  lastedMs - seenMs > HARMLESS_GAP_MS && seenMs < LEAST_SEEN_MS;
 
 /** A car that has not been this far from the line is wandering, spinning or being pushed about. */
 const AWAY_M = 35;
@@ -65,7 +71,9 @@ export class OpenLap {
   /** Since the start. */
   readonly splitsMs: number[] = [];
   hasGap = false;
+  isStartInDoubt = false;
   private hasGuessedSplit = false;
+  private unseenMs = 0;
 
   constructor(course: Course, start: Fix, entry?: Crossing) {
     this.course = course;
@@ -82,6 +90,11 @@ export class OpenLap {
     return this.trail.some((fix) => stepM(this.start, fix) > AWAY_M);
   }
 
+  isHoleUpTo(end: Fix) {
+    const lastedMs = end.tMs - this.start.tMs;
+    return isHole(lastedMs, lastedMs - this.unseenMs);
+  }
+
   get hasAllSplits() {
     return this.splitsMs.length === this.course.splits.length;
   }
@@ -89,6 +102,7 @@ export class OpenLap {
   advance(from: Fix, to: Fix) {
     extendTrail(this.trail, from, to);
     if (to.follows !== 'fix') {
+      this.unseenMs += to.tMs - from.tMs;
       // The fix that ended one gap may have been a stale one, if another gap follows.
       this.hasGap ||= to.follows === 'jump' || !isHarmless(from, to) || Boolean(this.entry?.doubtMs);
     }
@@ -115,7 +129,7 @@ export class OpenLap {
     const distanceM = this.drivenM(end);
     const lastSplitMs = this.splitsMs.at(-1);
     const isSplit = lastSplitMs !== undefined && lastSplitMs < timeMs && this.hasAllSplits && !this.hasGuessedSplit;
-    const lap = {
+    const lap: MeasuredLap = {
       number,
       startMs: Math.round(start.tMs),
       endMs: Math.round(end.tMs),
@@ -128,6 +142,7 @@ export class OpenLap {
       hasGap: this.hasGap,
       ...(entry && exit && { entry, exit }),
       didNotFinish: false,
+      ...(this.isStartInDoubt && { isStartInDoubt: true }),
     };
     return { lap, trail };
   }

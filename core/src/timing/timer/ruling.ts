@@ -28,7 +28,7 @@ export type Ruling =
   | { kind: 'endsLap'; lap: OpenLap }
   /** The lap before was ended too soon, and what has been driven since belongs to it. */
   | { kind: 'endsLapBefore'; lap: OpenLap }
-  /** The lap under way began at a false crossing, which had ended no other. */
+  /** What was under way is no lap: it began at a false crossing which had ended no other, or it is a hole in the data. */
   | { kind: 'restartsLap' }
   | { kind: 'turnsRound' }
   | { kind: 'turnsBack' };
@@ -47,8 +47,11 @@ export function beginsFirstLap({ trust, direction }: LinePass, { lengthM }: Trac
 export const startAt = (pass: LinePass, ended?: OpenLap): Lapping['start'] =>
   pass.trust === 'sure' && !ended?.hasGap ? { trust: 'sure' } : { trust: 'doubtful', ended };
 
-export const rulingOn = (pass: LinePass, lapping: Lapping, track: Track): Ruling =>
-  pass.direction === lapping.lap.course.direction ? onSameWay(pass, lapping, track) : onOtherWay(pass, lapping);
+export function rulingOn(pass: LinePass, lapping: Lapping, track: Track): Ruling {
+  const { lap } = lapping;
+  if (!pass.crossing.doubtMs && !lap.entry?.doubtMs && lap.isHoleUpTo(pass.at)) return { kind: 'restartsLap' };
+  return pass.direction === lap.course.direction ? onSameWay(pass, lapping, track) : onOtherWay(pass, lapping);
+}
 
 function onSameWay(pass: LinePass, { lap, start }: Lapping, track: Track): Ruling {
   // Until the length of a lap is known, the line is never due, and it is never too late to overrule a start.

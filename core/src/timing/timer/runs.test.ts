@@ -48,6 +48,46 @@ test('standing a little nearer or further back does not change how the clock sta
   expect(await timesOf([-4, -6])).toEqual([40.4, 40.6].map((seconds) => expect.closeTo(seconds, 0.5)));
 });
 
+const runsFrom = (standYs) => driveThrough(standYs.flatMap((y) => runOn(1, 10, y)));
+const near = (seconds) => seconds.map((each) => expect.closeTo(each, 0.5));
+
+test('a course says whether its clock starts at a beam or on launch, wherever the car lines up', async () => {
+  const rows = runsFrom([-1, -12, -4]);
+  for (const [clockStart, seconds] of [
+    ['beam', [40, 40, 40]],
+    ['launch', [40.1, 41.2, 40.4]],
+  ]) {
+    const chosen = { ...COURSE, clockStart };
+    for (const { laps } of [await timeRows(rows, { chosen }), replayRows(rows, undefined, [chosen])]) {
+      expect([secondsOf(laps), laps.flatMap(({ tags }) => tags)]).toEqual([near(seconds), []]);
+    }
+  }
+});
+
+test('a course that does not say times all of its runs in the one way that suits them', async () => {
+  expect(secondsOf((await timeRows(runsFrom([-3, -12]), { chosen: COURSE })).laps)).toEqual([40, 40]);
+  expect(secondsOf(replayRows(runsFrom([-7, 2]), undefined, [COURSE]).laps)).toEqual(near([40.7, 39.8]));
+});
+
+test('a start that a file states is a beam', async () => {
+  const hints = { startFinish: COURSE.startFinish, finish: COURSE.finish };
+  expect(secondsOf((await timeRows(runsFrom([-3, -4]), { hints })).laps)).toEqual([40, 40]);
+});
+
+test.each([
+  ['launch', -30],
+  ['beam', 6],
+])('on a %s course, a run from %i m along is estimated, and its head start cannot win', async (clockStart, standY) => {
+  const { laps } = await timeRows(runsFrom([-4, standY]), { chosen: { ...COURSE, clockStart } });
+  expect(laps).toMatchObject([{ isBest: true }, { tags: ['estimated'] }]);
+});
+
+test('a stall just past the beam counts against the run', async () => {
+  const rows = driveThrough(runOn(1, 20, -6).toSpliced(2, 0, [3, 12, 6, 5]));
+  const { laps } = await timeRows(rows, { chosen: { ...COURSE, clockStart: 'beam' } });
+  expect(laps).toMatchObject([{ timeMs: expect.closeTo(26_400, -2.6), tags: [] }]);
+});
+
 test('a start and finish are proposed from a first run, but not from laps or a stroll', async () => {
   const courseIn = (rows) => findCourse(replayRows(rows).engine.fixes.trail());
   const lines = courseIn(autocrossDay([15]));

@@ -1,10 +1,11 @@
 import { round } from 'es-toolkit';
+import type { Direction } from '../../tracks/direction.ts';
 import { bearingDeg, isSameWay } from '../../tracks/geo.ts';
 import { routeOf } from '../../tracks/route.ts';
 import type { Track } from '../../tracks/track.ts';
 import { fixBetween, isStanding, type Fix } from '../fixes/fix.ts';
 import { gateOf, SURE_WITHIN_M, WIDEST_M } from '../laps/gate.ts';
-import type { Crossing, Direction } from '../laps/lap.ts';
+import type { Crossing } from '../laps/lap.ts';
 
 /** A receiver that has just leapt may leap back. */
 const SHAKY_AFTER_JUMP_MS = 10_000;

@@ -1,0 +1,54 @@
+import { routeOf } from '../../tracks/route.ts';
+import type { Track } from '../../tracks/track.ts';
+import type { Fix } from '../fixes/fix.ts';
+import { furthestM, gainsOn, lapPathOf, type LapPath, type Parting } from './gains.ts';
+import { isSameCourse, type MeasuredLap } from './lap.ts';
+
+/** A lap is held against this many before it, and as many after. */
+const NEIGHBOURS = 5;
+/** Against one other lap, it may be that one which left the road. */
+const FEWEST_WITNESSES = 2;
+
+interface Watched extends LapPath {
+  lap: MeasuredLap;
+  /** By the other lap's number. */
+  gains: Map<number, Parting[]>;
+}
+
+/** Holds each lap against those around it. It has a short cut where it gained on most of them at one place. */
+export function createShortCutWatch(tracks: readonly Track[]) {
+  let recent: Watched[] = [];
+
+  /** Gives the laps that this one bears on, by number, and whether each now has a short cut. */
+  return function add(lap: MeasuredLap, trail: readonly Fix[]): Map<number, boolean> {
+    recent = recent.filter((each) => each.lap.number !== lap.number);
+    if (lap.hasGap || lap.didNotFinish) return new Map();
+    const added: Watched = { ...lapPathOf(trail), lap, gains: new Map() };
+    const neighbours = recent.filter((each) => isSameCourse(each.lap, lap));
+    for (const other of neighbours) {
+      added.gains.set(other.lap.number, gainsOn(added, other));
+      other.gains.set(lap.number, gainsOn(other, added));
+    }
+    recent = [...recent.filter((each) => each !== neighbours.at(-NEIGHBOURS)), added];
+    const track = tracks.find(({ id }) => id === lap.trackId);
+    return new Map([...neighbours, added].map((each) => [each.lap.number, hasShortCut(each, track)]));
+  };
+}
+
+const overlaps = ({ own: one }: Parting, { own: other }: Parting) =>
+  one[0].tMs < other.at(-1)!.tMs && other[0].tMs < one.at(-1)!.tMs;
+
+function hasShortCut({ gains }: Watched, track?: Track) {
+  const onEach = [...gains.values()];
+  return onEach.flat().some((gain) => {
+    const witnesses = onEach.filter((partings) => partings.some((parting) => overlaps(parting, gain))).length;
+    return 2 * witnesses > onEach.length && (witnesses >= FEWEST_WITNESSES || mapAgrees(gain, track));
+  });
+}
+
+/** An outline from the library is a witness too. One that was drawn from these laps is not. */
+function mapAgrees({ own, other, allowedM }: Parting, track?: Track) {
+  if (!track?.sources || track.outline.length < 2) return false;
+  const mapped = routeOf(track.outline);
+  return furthestM(own, mapped) - furthestM(other, mapped) > allowedM / 2;
+}
