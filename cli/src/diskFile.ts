@@ -35,11 +35,19 @@ export async function checkTarget(path: string, inputs: readonly string[] = []) 
   }
 }
 
+const leftovers: string[] = [];
+
+/** Also when the command is interrupted. */
+export function removeOnExit(path: string) {
+  if (leftovers.push(path) > 1) return;
+  process.once('exit', () => leftovers.forEach((each) => rmSync(each, { recursive: true, force: true })));
+  for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) process.once(signal, () => process.exit(1));
+}
+
 /** The file takes its name only once it is whole. */
 export async function writeWhole(path: string, content: OutputFile['content'] | string, mode?: number) {
   const partial = join(dirname(path), `.${crypto.randomUUID()}.partial`);
-  process.once('exit', () => rmSync(partial, { force: true }));
-  for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) process.once(signal, () => process.exit(1));
+  removeOnExit(partial);
   await writeFile(partial, content, { mode, flush: true }).catch(cannotBe('written', path));
   await rename(partial, path).catch(cannotBe('written', path));
 }

@@ -3,11 +3,11 @@ import { clockOf } from '@rtd/core/base/clock';
 import { messageOf, UserError } from '@rtd/core/base/errors';
 import type { InputFile } from '@rtd/core/base/files';
 import { openStorage, type Storage } from '@rtd/core/storage/storage';
-import { constants, existsSync, mkdtempSync, rmSync } from 'node:fs';
+import { constants, existsSync, mkdtempSync } from 'node:fs';
 import { chmod, copyFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { diskFile } from './diskFile.ts';
+import { diskFile, removeOnExit } from './diskFile.ts';
 import { nodeSqlite } from './nodeSqlite.ts';
 
 const SQLITE_MARK = 'SQLite format 3\0';
@@ -32,8 +32,7 @@ async function startsWith(file: InputFile, text: string) {
 
 async function copyOfDatabase(path: string) {
   const folder = mkdtempSync(join(tmpdir(), 'race-telemetry-'));
-  process.once('exit', () => rmSync(folder, { recursive: true, force: true }));
-  for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) process.once(signal, () => process.exit(1));
+  removeOnExit(folder);
   const copy = join(folder, 'copy.db');
   // After a kill, the latest writes are in the log beside the database.
   for (const ending of ['', '-wal'].filter((each) => existsSync(path + each))) {

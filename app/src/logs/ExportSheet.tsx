@@ -1,6 +1,7 @@
 import { formatLapTime } from '@rtd/core/channels/numbers';
 import type { Exportable, ExportKind } from '@rtd/core/logs/exportSession';
-import type { Lap } from '@rtd/core/timing/laps/lap';
+import { MOST_FILE_MB } from '@rtd/core/logs/limits';
+import { lapWord, scoredMs, type Lap } from '@rtd/core/timing/laps/lap';
 import { xor } from 'es-toolkit';
 import Share from 'lucide-react-native/icons/share';
 import Square from 'lucide-react-native/icons/square';
@@ -8,6 +9,8 @@ import SquareCheck from 'lucide-react-native/icons/square-check';
 import { useState } from 'react';
 import { FlatList } from 'react-native';
 import { useServices } from '../state/contexts';
+import { useToasts } from '../state/toasts';
+import { lapNotes } from '../timing/laps/lapNotes';
 import { Button } from '../ui/Button';
 import { Icon } from '../ui/Icon';
 import { Progress } from '../ui/Progress';
@@ -19,16 +22,35 @@ import { touch } from '../ui/tokens';
 import { Touch } from '../ui/Touch';
 import { useJob } from '../ui/useJob';
 
+const NO_EDITS = 'Importing it brings back no name, notes, drivers, cones, exclusions or stop edits.';
+
 const KINDS: Option<ExportKind>[] = [
   {
     value: 'racecapture',
     label: 'RaceCapture',
-    detail: 'Every sample, in the logger’s own CSV. It imports again without loss.',
+    detail: `Every sample, in the logger’s own CSV. ${NO_EDITS}`,
   },
-  { value: 'csv', label: 'CSV', detail: 'Every sample, with time in seconds, for spreadsheets and scripts.' },
-  { value: 'vbo', label: 'VBO', detail: 'Every channel at each GPS fix, for software that reads VBOX files.' },
-  { value: 'gpx', label: 'GPX', detail: 'The path and speed, for maps and video overlays.' },
-  { value: 'laps', label: 'Laps', detail: 'The table of lap and sector times, as CSV.' },
+  {
+    value: 'csv',
+    label: 'CSV',
+    detail: `Every sample, with time in seconds, for spreadsheets. ${NO_EDITS}`,
+  },
+  {
+    value: 'vbo',
+    label: 'VBO',
+    detail: `Every channel, but only at each GPS fix, and the start and finish. For VBOX software. ${NO_EDITS}`,
+  },
+  {
+    value: 'gpx',
+    label: 'GPX',
+    detail: `Only the path, height and speed, and the start and finish. For maps and overlays. ${NO_EDITS}`,
+  },
+  {
+    value: 'laps',
+    label: 'Laps',
+    detail:
+      'A CSV table of lap and sector times, drivers, penalties and tags. It has no samples, so it cannot be imported.',
+  },
 ];
 
 const EXTENTS = [
@@ -40,6 +62,7 @@ const EXTENTS = [
 export function ExportSheet({ onClose, ...exportable }: Exportable & { onClose(): void }) {
   const { title, laps } = exportable;
   const { clock, files } = useServices();
+  const { toast } = useToasts();
   const { progress, run } = useJob();
   const [kind, setKind] = useState<ExportKind>('racecapture');
   const [isByLap, setByLap] = useState(false);
@@ -49,7 +72,10 @@ export function ExportSheet({ onClose, ...exportable }: Exportable & { onClose()
     await run(async (job) => {
       const { exportSession } = await import('@rtd/core/logs/exportSession');
       const lapNumbers = isByLap ? chosen : undefined;
-      await files.save(await exportSession(exportable, { kind, lapNumbers }, { ...job, clock }));
+      let count = 0;
+      for await (const file of exportSession(exportable, { kind, lapNumbers }, { ...job, clock }))
+        await files.save(file, { isFurtherPart: count++ > 0 });
+      if (count > 1) toast(`Exported in ${count} parts. To open them, import them together and join them.`);
     });
     onClose();
   }
@@ -76,6 +102,9 @@ export function ExportSheet({ onClose, ...exportable }: Exportable & { onClose()
           value={isByLap}
           onChange={setByLap}
         />
+      )}
+      {kind !== 'laps' && !isByLap && (
+        <Text kind="small">Over {MOST_FILE_MB} MB it comes in parts, which import as one session.</Text>
       )}
     </Stack>
   );
@@ -116,12 +145,14 @@ function LapChoice({ lap, isChosen, onPress }: { lap: Lap; isChosen: boolean; on
     <Touch role="checkbox" aria-checked={isChosen} onPress={onPress}>
       <Row gap="m" style={{ minHeight: touch.finger }}>
         <Icon glyph={isChosen ? SquareCheck : Square} tone={isChosen ? 'accent' : 'outline'} size={22} />
-        <Text kind="strong">Lap {lap.number}</Text>
+        <Text kind="strong">
+          {lapWord(lap)} {lap.number}
+        </Text>
         <Text kind="small" numberOfLines={1} fill>
-          {[lap.isBest && 'best', ...lap.tags, lap.driver].filter(Boolean).join(' · ')}
+          {[lap.isBest && 'Best', lapNotes(lap)].filter(Boolean).join(' · ')}
         </Text>
         <Text kind="heading" tone={lap.isBest ? 'best' : 'text'}>
-          {formatLapTime(lap.timeMs)}
+          {lap.didNotFinish ? 'DNF' : formatLapTime(scoredMs(lap))}
         </Text>
       </Row>
     </Touch>

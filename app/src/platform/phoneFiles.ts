@@ -46,10 +46,12 @@ export function phoneFiles({ picker, fileSystem, sharing, blobUtil: { fs } }: Li
       }));
     },
 
-    async save({ name, mimeType, content }) {
+    async save({ name, mimeType, content }, options) {
       // The receiving app may read long after the sheet closes, so an export is cleared only by the next one.
-      await clear(folder);
-      await fs.mkdir(folder);
+      if (!options?.isFurtherPart) {
+        await clear(folder);
+        await fs.mkdir(folder);
+      }
       const fileName = name.replace(/[/\\:*?"<>|]/g, '_');
       const stream = await fs.writeStream(`${folder}/${fileName}`, 'base64');
       try {

@@ -1,6 +1,7 @@
 import { UserError } from '@rtd/core/base/errors';
 import { countOf } from '@rtd/core/channels/numbers';
 import { EXPORT_FORMATS, exportSession, type ExportKind } from '@rtd/core/logs/exportSession';
+import { partName } from '@rtd/core/logs/writers/parts';
 import { sumBy } from 'es-toolkit';
 import { parseArgs } from 'node:util';
 import { checkTarget, writeWhole } from '../diskFile.ts';
@@ -27,11 +28,16 @@ export async function run(args: string[]) {
   const opened = await openLogs(positionals, linesOf(values));
   const { sessions, session, files } = opened;
   const title = session.trackName ?? files[0].name;
-  const { content } = await exportSession({ ...opened, reader: sessions, title }, { kind }, opened);
-  await writeWhole(out, content);
+  const parts: string[] = [];
+  for await (const { content } of exportSession({ ...opened, reader: sessions, title }, { kind }, opened)) {
+    const path = partName(out, parts.length + 1);
+    await checkTarget(path, positionals);
+    await writeWhole(path, content);
+    parts.push(path);
+  }
 
   const [rows, skippedRows] = [sumBy(files, (each) => each.rows), sumBy(files, (each) => each.skippedRows)];
-  await report(values.json, { out, format: kind, rows, skippedRows }, [
-    `Wrote ${out} from ${countOf(rows, 'row')}; ${countOf(skippedRows, 'row')} skipped.`,
+  await report(values.json, { out, parts, format: kind, rows, skippedRows }, [
+    `Wrote ${parts.join(', ')} from ${countOf(rows, 'row')}; ${countOf(skippedRows, 'row')} skipped.`,
   ]);
 }

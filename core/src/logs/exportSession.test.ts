@@ -1,8 +1,18 @@
+import { range } from 'es-toolkit';
 import * as fc from 'fast-check';
 import Papa from 'papaparse';
 import { expect, test } from 'vitest';
+import { driveThrough, lineAt } from '../timing/testing/drives.ts';
 import { distanceM } from '../tracks/geo.ts';
-import { CIRCLE_LAP_MS, circleLog, importTexts, importWith, placeOnCircle, readAll } from './testing/logs.ts';
+import {
+  CIRCLE_LAP_MS,
+  circleLog,
+  exportedFiles,
+  importTexts,
+  importWith,
+  placeOnCircle,
+  readAll,
+} from './testing/logs.ts';
 
 const quoted = (text) => `"${text.replaceAll('"', '""')}"`;
 const words = fc.stringMatching(/^[A-Za-z=+@°é-][\w ,;|"()%=/-]{0,8}[\w)%]$/);
@@ -98,6 +108,83 @@ test('chosen laps are exported with three seconds to spare, and time again as th
   const { laps, session } = await importTexts(await exportAs('racecapture', [2, 3]));
   expect(laps.map(({ timeMs }) => timeMs)).toEqual([CIRCLE_LAP_MS, CIRCLE_LAP_MS]);
   expect(session.endMs).toBeCloseTo(86_000, -3);
+});
+
+const SAMPLE_KINDS = ['racecapture', 'csv', 'vbo', 'gpx'];
+const timesOf = ({ laps }) => laps.map(({ timeMs }) => timeMs);
+
+test.for(SAMPLE_KINDS)('in %s, the hole between two chosen laps is no third lap', async (kind) => {
+  const { exportAs } = await importTexts(circleLog({ laps: 6 }));
+  for (const second of [4, 5]) {
+    expect(timesOf(await importTexts(await exportAs(kind, [2, second])))).toEqual([CIRCLE_LAP_MS, CIRCLE_LAP_MS]);
+  }
+});
+
+/** A row a second and no GPS. Lap 1 takes 61 s, and each after it a second more. */
+function countedLog() {
+  const endsS = [61, 123, 186, 250, 315, 381];
+  const rows = range(400).map((seconds) => {
+    const count = endsS.filter((endS) => endS <= seconds).length;
+    return [1000 * seconds, count, count && 60 + count];
+  });
+  return `${['"Interval"|"ms"|0|0|1,"LapCount"|""|0|0|1,"LapTime"|"s"|0|0|1', ...rows].join('\n')}\n`;
+}
+
+test('without GPS, chosen laps come back alone, and parts with every lap', async () => {
+  const first = await importTexts(countedLog());
+  expect(timesOf(await importTexts(await first.exportAs('racecapture', [2, 5])))).toEqual([62_000, 65_000]);
+  expect(timesOf(await importTexts(await first.exportAs('csv', [2, 4])))).toEqual([62_000, 64_000]);
+  const [header, ...rows] = countedLog().split(/(?<=\n)/);
+  const parts = [rows.slice(0, 184), rows.slice(184)].map((part) => header + part.join(''));
+  expect(timesOf(await importTexts(...parts))).toEqual([61_000, 62_000, 63_000, 64_000, 65_000, 66_000]);
+});
+
+/** Its logger's clock runs 1% slow. */
+const driftingLog = (laps) => circleLog({ laps }).replace(/^\d+/gm, (interval) => Math.round(0.99 * interval));
+
+test.for(SAMPLE_KINDS)('%s comes in parts within the limit, which join into the same session', async (kind) => {
+  const first = await importTexts(driftingLog(30));
+  const whole = await first.exportAs(kind);
+  const mostBytes = 0.45 * whole.length;
+  const parts = await exportedFiles(first, { kind, mostBytes });
+  expect(parts.length).toBeGreaterThan(2);
+  expect(Math.max(...parts.map(({ sizeBytes }) => sizeBytes))).toBeLessThanOrEqual(mostBytes);
+  expect(parts[1].name).toBe(parts[0].name.replace('.', '_part2.'));
+
+  const [joined, inOne] = [await importTexts(...parts.toReversed()), await importTexts(whole)];
+  expect(joined.gaps).toEqual([]);
+  expect(timesOf(joined).slice(1)).toEqual(Array(29).fill(expect.closeTo(CIRCLE_LAP_MS, -1.5)));
+  expect((await joined.exportAs('csv')) === (await inOne.exportAs('csv'))).toBe(true);
+});
+
+test.for(SAMPLE_KINDS)('a run that was timed from its launch is so again from our %s export', async (kind) => {
+  const rows = driveThrough([
+    [0, -4, 4, 5],
+    [0, 440, 10],
+  ]);
+  const log = [
+    'Interval,Latitude,Longitude,Speed (m/s)',
+    ...rows.map(({ tMs, lat, lon, mps }) => [tMs, lat.toFixed(8), lon.toFixed(8), mps]),
+  ];
+  const lines = { startFinish: lineAt(0, 0, 0), finish: lineAt(0, 400, 0) };
+  for (const [clockStart, timeMs] of Object.entries({ launch: 40_400, beam: 40_000 })) {
+    const { exportAs } = await importWith({ lines: { ...lines, clockStart } }, log.join('\n'));
+    expect(timesOf(await importTexts(await exportAs(kind)))).toEqual([expect.closeTo(timeMs, -2.5)]);
+  }
+});
+
+test('a table of laps is refused as no log, however short, and after a spreadsheet has saved it', async () => {
+  const { exportAs } = await importTexts(circleLog());
+  const table = await exportAs('laps');
+  for (const text of [
+    table,
+    await exportAs('laps', [2]),
+    table.replaceAll(',', ';'),
+    'Lap,Time\n1,1:02.5\n2,1:03.1\n',
+  ]) {
+    await expect(importTexts(text)).rejects.toThrow('It is a table of laps, not a log');
+  }
+  expect((await readAll('Lap,Time,RPM\n1,0.0,900\n1,0.1,950\n2,0.2,990\n')).tMs).toEqual([0, 100, 200]);
 });
 
 test('the lap table has a row for each chosen lap', async () => {

@@ -1,7 +1,7 @@
 import { range, sumBy } from 'es-toolkit';
 import { DateTime } from 'luxon';
 import type { Job } from '../base/errors.ts';
-import type { OutputFile } from '../base/files.ts';
+import { MB, type OutputFile } from '../base/files.ts';
 import { paced, type Pacing } from '../base/giveWay.ts';
 import { columnFor, sliceBlock } from '../channels/blocks.ts';
 import type { Channel } from '../channels/channel.ts';
@@ -10,8 +10,10 @@ import type { SampleBlock, Span } from '../channels/sample.ts';
 import type { SampleReader, Session } from '../sessions/session.ts';
 import type { Lap } from '../timing/laps/lap.ts';
 import { mapRows } from './format.ts';
+import { MOST_FILE_MB } from './limits.ts';
 import { gpxWriter } from './writers/gpx.ts';
 import { lapTableWriter } from './writers/lapTable.ts';
+import { inParts, partName } from './writers/parts.ts';
 import { csvWriter, raceCaptureWriter } from './writers/tables.ts';
 import { vboWriter } from './writers/vbo.ts';
 import type { ExportSource } from './writers/writer.ts';
@@ -35,18 +37,23 @@ interface ExportChoice {
   kind: ExportKind;
   /** Without, the whole session. */
   lapNumbers?: readonly number[];
+  /** In one file. */
+  mostBytes?: number;
 }
 
 /** Kept on each side of a chosen lap, so that its crossings of the line are in the file. */
 const LAP_MARGIN_MS = 3000;
 const CELLS_PER_SLICE = 20_000;
 
-/** Samples are read only as the file's content is, so a session of any length fits in memory. */
-export async function exportSession(
+/**
+ * One file, or several where one would be too large to import. Samples are read only as each file's content is, so a
+ * session of any length fits in memory.
+ */
+export async function* exportSession(
   exportable: Exportable,
-  { kind, lapNumbers }: ExportChoice,
+  { kind, lapNumbers, mostBytes = MOST_FILE_MB * MB }: ExportChoice,
   job: Job & Pacing,
-): Promise<OutputFile> {
+): AsyncIterable<OutputFile> {
   const { reader, session, title, timedTrack } = exportable;
   const { ending, mimeType, write } = EXPORT_FORMATS[kind];
   const laps = exportable.laps.filter(({ number }) => lapNumbers?.includes(number) ?? true);
@@ -59,12 +66,11 @@ export async function exportSession(
     .replace(/[\0-\x1f/\\:*?"<>|·. ]+/g, ' ')
     .slice(0, 80)
     .trim();
-  const part = lapNumbers?.length === 1 ? ` lap ${lapNumbers[0]}` : '';
-  return {
-    name: `${safeTitle} ${date}${part}${ending}`.trim(),
-    mimeType,
-    content: write({ title, channels, blocks, laps, timedTrack, zeroUtcMs: session.startedUtcMs - session.startMs }),
-  };
+  const name = `${safeTitle} ${date}${lapNumbers?.length === 1 ? ` lap ${lapNumbers[0]}` : ''}${ending}`.trim();
+  const zeroUtcMs = session.startedUtcMs - session.startMs;
+  const text = write({ title, channels, blocks, laps, isWhole: !lapNumbers, timedTrack, zeroUtcMs });
+  let count = 0;
+  for await (const content of inParts(text, mostBytes)) yield { name: partName(name, ++count), mimeType, content };
 }
 
 /** A file that is imported again gets the car's corrections again, so a sign flipped here would be flipped twice. */

@@ -31,6 +31,7 @@ export interface Joined {
 
 /** A receiver's first dates may be wrong, so one counts only if it agrees with the last of its block. */
 const DATES_AGREE_MS = 5000;
+const NEXT_PART = { withinMs: 1500, datesWithinMs: 300_000 };
 
 /** The date of the file's first row, if its format or this block's Utc channel tells. */
 function startOf({ channels, tMs, columns }: SampleBlock, { zeroUtcMs = NaN, originMs }: LogNotes) {
@@ -40,45 +41,86 @@ function startOf({ channels, tMs, columns }: SampleBlock, { zeroUtcMs = NaN, ori
   return starts?.find((start) => Math.abs(start - starts[starts.length - 1]) <= DATES_AGREE_MS);
 }
 
-async function findStart(log: Log) {
+/** A file's first or last row, by the date and on its own clock. Either is NaN where it is not known. */
+interface Edge {
+  utcMs: number;
+  ownMs: number;
+}
+
+async function findStart(log: Log): Promise<Edge> {
   const notes = blankNotes();
   for await (const block of log.blocks(notes)) {
-    const startedUtcMs = startOf(block, notes);
-    if (startedUtcMs) return startedUtcMs;
+    const utcMs = startOf(block, notes);
+    if (utcMs) return { utcMs: isDateStuck(block) ? NaN : utcMs, ownMs: notes.originMs };
   }
-  return undefined;
+  return { utcMs: NaN, ownMs: notes.originMs };
+}
+
+/** A spreadsheet rounds Utc to the nearest few hours, which cannot put the files of one day in order. */
+function isDateStuck({ channels, tMs, columns }: SampleBlock) {
+  const utcMs = columns[indexOfMeaning(channels, 'utc')] as Float64Array | undefined;
+  return utcMs && isRealDate(utcMs[0]) && utcMs[0] === utcMs.at(-1) && tMs.at(-1)! - tMs[0] > DATES_AGREE_MS;
 }
 
 /** By date. A file without one keeps the place that its name gives it, with rc_9 before rc_10. */
 async function inTimeOrder(logs: readonly Log[]) {
-  const byName: { log: Log; startedUtcMs?: number }[] = [];
+  const byName: (Edge & { log: Log })[] = [];
   for (const log of sortBy(logs, [({ file }) => file.name.replace(/\d+/g, (digits) => digits.padStart(20, '0'))])) {
-    byName.push({ log, startedUtcMs: logs.length > 1 ? await findStart(log) : undefined });
+    byName.push({ log, ...(logs.length > 1 ? await findStart(log) : { utcMs: NaN, ownMs: NaN }) });
   }
   const dated = sortBy(
-    byName.filter(({ startedUtcMs }) => startedUtcMs),
-    ['startedUtcMs'],
+    byName.filter(({ utcMs }) => utcMs),
+    ['utcMs'],
   );
-  return byName.map((entry) => (entry.startedUtcMs ? dated.shift()! : entry));
+  return byName.map((entry) => (entry.utcMs ? dated.shift()! : entry));
 }
 
-async function readLog(log: Log, offsetMs: number, onBlock: (block: SampleBlock) => Promise<void>) {
+/** The step to a file that is the next part of one recording. Its own clock tells that exactly, where dates drift. */
+function stepToNextPart(end: Edge, start: Edge) {
+  const stepMs = Math.round(start.ownMs - end.ownMs);
+  const isAnotherTime = Math.abs(start.utcMs - end.utcMs) > NEXT_PART.datesWithinMs;
+  return stepMs >= 0 && stepMs <= NEXT_PART.withinMs && !isAnotherTime ? stepMs : undefined;
+}
+
+/** One file, or the parts that a long one was cut into. Its laps are on a clock that starts at `offsetMs`. */
+interface Recording {
+  offsetMs: number;
+  lapColumns: ReturnType<typeof createLapColumns>;
+  beaconsMs: number[];
+}
+
+const delayed = (block: SampleBlock, byMs: number) =>
+  byMs === 0 ? block : { ...block, tMs: block.tMs.map((atMs) => atMs + byMs) };
+
+async function readLog(
+  log: Log,
+  offsetMs: number,
+  recording: Recording,
+  onBlock: (block: SampleBlock) => Promise<void>,
+) {
   const notes = blankNotes();
-  const lapColumns = createLapColumns(log.format.blankMeansNoLap);
+  const intoMs = offsetMs - recording.offsetMs;
   let startedUtcMs: number | undefined;
   let [rows, durationMs] = [0, 0];
   for await (const block of log.blocks(notes)) {
     startedUtcMs ??= startOf(block, notes);
-    lapColumns.add(block);
+    recording.lapColumns.add(delayed(block, intoMs));
     rows += block.tMs.length;
     durationMs = block.tMs[block.tMs.length - 1];
-    await onBlock(offsetMs === 0 ? block : { ...block, tMs: block.tMs.map((atMs) => atMs + offsetMs) });
+    await onBlock(delayed(block, offsetMs));
   }
   const beaconsMs = notes.crossingsMs
     .map((atMs) => Math.round(atMs - notes.originMs))
     .filter((atMs) => atMs >= 0 && atMs <= durationMs);
-  const stated = beaconsMs.length > 0 ? { laps: lapsBetween(beaconsMs), crossingsMs: beaconsMs } : lapColumns.stated();
-  return { notes, rows, durationMs, startedUtcMs, ...stated };
+  recording.beaconsMs.push(...beaconsMs.map((atMs) => atMs + intoMs));
+  return { notes, rows, durationMs, startedUtcMs };
+}
+
+function addStatedLaps(hints: Joined['hints'], { offsetMs, lapColumns, beaconsMs }: Recording) {
+  const { laps, crossingsMs } =
+    beaconsMs.length > 0 ? { laps: lapsBetween(beaconsMs), crossingsMs: beaconsMs } : lapColumns.stated();
+  hints.laps.push(...laps.map(({ startMs, endMs }) => ({ startMs: startMs + offsetMs, endMs: endMs + offsetMs })));
+  hints.crossingsMs.push(...crossingsMs.map((atMs) => atMs + offsetMs));
 }
 
 /** Reads the logs one after another onto one clock that starts at 0. */
@@ -87,13 +129,17 @@ export async function joinLogs(logs: readonly Log[], onBlock: (block: SampleBloc
   const copies = difference(logs, distinct).map(({ file }) => file.name);
   const joined: Joined = { files: [], copies, gaps: [], hints: { laps: [], crossingsMs: [] } };
   const { files, gaps, hints } = joined;
-  let [endMs, endedUtcMs] = [0, NaN];
+  const recordings: Recording[] = [];
+  let end = { atMs: 0, utcMs: NaN, ownMs: NaN };
 
-  for (const { log, startedUtcMs = NaN } of await inTimeOrder(distinct)) {
-    const offsetMs = files.length === 0 ? 0 : endMs + pauseBetween(endedUtcMs, startedUtcMs);
-    if (files.length > 0) gaps.push({ fromMs: endMs, toMs: offsetMs, cause: 'betweenFiles' });
-    const { notes, ...read } = await readLog(log, offsetMs, onBlock);
-    const later = (atMs: number) => atMs + offsetMs;
+  for (const { log, ...start } of await inTimeOrder(distinct)) {
+    const stepMs = stepToNextPart(end, start);
+    const offsetMs = files.length === 0 ? 0 : end.atMs + (stepMs ?? pauseBetween(end.utcMs, start.utcMs));
+    if (stepMs === undefined) {
+      if (files.length > 0) gaps.push({ fromMs: end.atMs, toMs: offsetMs, cause: 'betweenFiles' });
+      recordings.push({ offsetMs, lapColumns: createLapColumns(log.format.blankMeansNoLap), beaconsMs: [] });
+    }
+    const { notes, rows, durationMs, startedUtcMs } = await readLog(log, offsetMs, recordings.at(-1)!, onBlock);
 
     const { skippedRows, firstSkipped, textColumns } = notes;
     const { file, format, fingerprint } = log;
@@ -101,18 +147,21 @@ export async function joinLogs(logs: readonly Log[], onBlock: (block: SampleBloc
       name: file.name,
       format,
       fingerprint,
-      rows: read.rows,
+      rows,
       skippedRows,
       firstSkipped: sortBy(firstSkipped, ['line']),
       textColumns,
     });
-    gaps.push(...notes.restarts.map((gap) => ({ ...gap, fromMs: later(gap.fromMs), toMs: later(gap.toMs) })));
-    hints.laps.push(...read.laps.map((lap) => ({ startMs: later(lap.startMs), endMs: later(lap.endMs) })));
-    hints.crossingsMs.push(...read.crossingsMs.map(later));
+    gaps.push(...notes.restarts.map((gap) => ({ ...gap, fromMs: gap.fromMs + offsetMs, toMs: gap.toMs + offsetMs })));
     hints.startFinish ??= notes.startFinish;
     hints.finish ??= notes.finish;
-    joined.startedUtcMs ??= read.startedUtcMs && read.startedUtcMs - offsetMs;
-    [endMs, endedUtcMs] = [later(read.durationMs), (read.startedUtcMs ?? NaN) + read.durationMs];
+    joined.startedUtcMs ??= startedUtcMs && startedUtcMs - offsetMs;
+    end = {
+      atMs: offsetMs + durationMs,
+      utcMs: (startedUtcMs ?? NaN) + durationMs,
+      ownMs: notes.originMs + durationMs,
+    };
   }
+  for (const recording of recordings) addStatedLaps(hints, recording);
   return joined;
 }

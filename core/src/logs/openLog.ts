@@ -16,7 +16,7 @@ export interface Log {
   file: InputFile;
   format: LogFormat;
   fingerprint: string;
-  /** In our own export of a session whose lines were set by hand. */
+  /** In our own export of a session whose lines an import would not find. */
   chosenLines?: ChosenLines;
   /**
    * From the start each time, in bounded memory, with the first row at 0 ms. A channel's precision is that of its
@@ -47,7 +47,7 @@ export async function openLog(file: InputFile): Promise<Log> {
         throw naming(file, error);
       }
     }
-    return { file, format, fingerprint: head.fingerprint, chosenLines: chosenLinesIn(first.channels), blocks };
+    return { file, format, fingerprint: head.fingerprint, chosenLines: chosenLinesIn(head.text), blocks };
   } catch (error) {
     throw naming(file, error);
   }

@@ -1,14 +1,18 @@
 import { diskFile } from '@rtd/cli/diskFile';
+import { chunk } from 'es-toolkit';
 import { readFileSync } from 'node:fs';
 import { describe, expect, test } from 'vitest';
 import { hasReferenceData, referencePath } from '../../../test/support/referenceData.ts';
+import { compareLaps } from '../analysis/comparison.ts';
+import { listedBests } from '../analysis/sessionList.ts';
 import { channelThatMeans } from '../channels/meanings.ts';
 import { convert } from '../channels/units.ts';
-import { importTexts } from './testing/logs.ts';
+import { importTexts, importWith } from './testing/logs.ts';
 
 const recordings = hasReferenceData ? JSON.parse(readFileSync(referencePath('logs/expected.json'), 'utf8')) : [];
 const importFiles = async (...files) =>
   importTexts(...(await Promise.all(files.map((file) => diskFile(referencePath('logs', file))))));
+const timesOf = ({ laps }) => laps.map(({ timeMs }) => timeMs);
 
 describe.skipIf(!hasReferenceData)('real logs', () => {
   const readable = recordings.filter(({ file }) => !/^(dbc|gps-csv)\/|no-header/.test(file));
@@ -24,6 +28,7 @@ describe.skipIf(!hasReferenceData)('real logs', () => {
       const [{ channel, values }] = await sessions.traces(session.id, [channelThatMeans(channels, 'speed').name]);
       expect(convert(Math.max(...values), channel.units, 'km/h')).toBeCloseTo(expected.maxSpeedKmh, 0);
     }
+    expect(laps.filter(({ tags }) => tags.includes('cut'))).toEqual([]);
     if (!expected.gpsLaps) return;
     // The library's line may lie elsewhere on the lap than the reference's, which can add or drop a lap at one end,
     // and moves a few tenths from one lap to the next.
@@ -42,6 +47,58 @@ describe.skipIf(!hasReferenceData)('real logs', () => {
     );
     expect(gaps.map(({ fromMs, toMs }) => Math.round((toMs - fromMs) / 1000))).toEqual([17, 17, 13, 65]);
   });
+
+  test('no lap of a day’s racing on 1 Hz GPS is cut', async () => {
+    const rows = readFileSync(referencePath('logs/gps-csv/thunderhill-endurance.csv'), 'utf8');
+    const { laps } = await importTexts(`Clock,Time,Counter,Latitude,Longitude,Speed (mph),Heading\n${rows}`);
+    expect(laps.length).toBeGreaterThanOrEqual(59);
+    expect(laps.filter(({ tags }) => tags.includes('cut'))).toEqual([]);
+  });
+
+  test('Goodwood’s one lap after its out lap is its best', async () => {
+    expect((await importFiles('trackaddict/goodwood-obd.csv')).laps).toMatchObject([{ tags: [], isBest: true }]);
+  });
+
+  test('Saint-Priest has a best for each direction, by name, in its laps and in the list', async () => {
+    const { laps, session } = await importFiles('racecapture/saint-priest-2019-both-directions.log');
+    const bests = [
+      ['Anticlockwise', 40_416],
+      ['Clockwise', 44_969],
+    ];
+    expect(laps.filter(({ isBest }) => isBest).map(({ courseName, timeMs }) => [courseName, timeMs])).toEqual(bests);
+    expect(listedBests(session).map(({ label, timeMs }) => [label, timeMs])).toEqual(bests);
+  });
+
+  test('the halves of an endurance run at an unlisted track are timed on one line, and can be compared', async () => {
+    const text = readFileSync(referencePath('logs/racecapture/lincoln-2018-endurance-resaved.csv'), 'utf8');
+    const [header, ...rows] = text.split(/(?<=\n)/);
+    const halves = chunk(rows, Math.ceil(rows.length / 2)).map((half) => header + half.join(''));
+    const first = await importTexts(halves[0]);
+    const second = await importWith({ storage: first }, halves[1]);
+    expect(second.timedTrack.track).toEqual(first.timedTrack.track);
+    expect(timesOf(second)).toEqual(timesOf(await importTexts(text)).slice(-3));
+    const picks = [first, second].map(({ laps, session }) => ({ ...laps[1], sessionId: session.id }));
+    expect((await compareLaps(first.sessions, picks, picks.slice(0, 1))).aligned).toHaveLength(2);
+
+    // The autocross was laid out on the same pad.
+    const autocross = await diskFile(referencePath('logs/racecapture/lincoln-2018-autocross.log'));
+    expect(await importWith({ storage: first }, autocross)).toMatchObject({ timedTrack: null, laps: [] });
+  });
+
+  test.for(['rc_adj.log', 'transpolis-2022-57ch.log', 'lincoln-2018-endurance-resaved.csv'])(
+    'every export of %s gives its own lap times again, and its table is no log',
+    { timeout: 120_000 },
+    async (name) => {
+      const first = await importFiles(`racecapture/${name}`);
+      const timesMs = timesOf(first).map((ms) => expect.closeTo(ms, -1));
+      const again = async (...choice) => timesOf(await importTexts(await first.exportAs(...choice)));
+      for (const kind of ['vbo', 'gpx']) expect(await again(kind)).toEqual(timesMs);
+      for (const kind of ['racecapture', 'csv', 'vbo', 'gpx']) {
+        for (const second of [4, 5]) expect(await again(kind, [2, second])).toEqual([timesMs[1], timesMs[second - 1]]);
+      }
+      await expect(again('laps')).rejects.toThrow('not a log');
+    },
+  );
 
   test.for([
     'racecapture/rc_adj.log',

@@ -6,8 +6,7 @@ import { displayOf, UNIT_SYSTEMS } from '../channels/display.ts';
 import { findChannel } from '../channels/findChannel.ts';
 import { channelThatMeans } from '../channels/meanings.ts';
 import { channelsOf } from '../channels/testing/channelsOf.ts';
-import { exportSession } from '../logs/exportSession.ts';
-import { circleLog, freshStorage, importTexts } from '../logs/testing/logs.ts';
+import { circleLog, exportedFiles, freshStorage, importTexts } from '../logs/testing/logs.ts';
 import { withMath } from '../math/mathReader.ts';
 import { createFuelLog } from '../race/fuel/fuelLog.ts';
 import { readFixes } from '../timing/fixes/fixReader.ts';
@@ -37,8 +36,7 @@ function resultsOf({ reader, id }, formula, inputs) {
 }
 
 async function exported(opened, kind) {
-  const { content } = await exportSession({ ...opened, title: '' }, { kind }, opened);
-  return Buffer.concat(await Array.fromAsync(content)).toString();
+  return (await exportedFiles(opened, { kind }))[0].text;
 }
 
 test('timing and exports take the speed that the user named, in its true units', async () => {

@@ -8,7 +8,7 @@ export interface Files {
   /** Empty if the user backs out. */
   pick(options?: { multiple?: boolean }): Promise<InputFile[]>;
   /** The share sheet on a phone, a download in a browser. If the content throws, nothing is handed over. */
-  save(file: OutputFile): Promise<void>;
+  save(file: OutputFile, options?: { isFurtherPart: boolean }): Promise<void>;
   /** Phones only: removes the copies that picking and sharing leave in the app's cache. */
   clearCopies?(): Promise<void>;
 }

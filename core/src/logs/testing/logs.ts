@@ -44,20 +44,23 @@ export const freshStorage = () => openStorage(nodeSqlite(), clockOf(globalThis))
 
 export const importTexts = (...texts) => importWith({}, ...texts);
 
-export async function importWith(options, ...texts) {
-  const storage = await freshStorage();
+export async function importWith({ storage: given = undefined, ...options }, ...texts) {
+  const storage = given ?? (await freshStorage());
   const imported = await importLogs(
     storage,
     texts.map((text, index) => (text.read ? text : fileOf(text, `rc_${index}.log`))),
     options,
   );
-  async function exportAs(kind, lapNumbers?) {
-    const exportable = { ...imported, reader: storage.sessions, title: 'A & <B>' };
-    const { content } = await exportSession(exportable, { kind, lapNumbers }, storage);
-    return Buffer.concat(await Array.fromAsync(content)).toString();
-  }
-  return { ...storage, ...imported, exportAs };
+  const exportable = { ...storage, ...imported, reader: storage.sessions, title: 'A & <B>' };
+  const exportAs = async (kind, lapNumbers?) => (await exportedFiles(exportable, { kind, lapNumbers }))[0].text;
+  return { ...exportable, exportAs };
 }
+
+export const exportedFiles = (exportable, choice) =>
+  Array.fromAsync(exportSession(exportable, choice, exportable), async ({ name, content }) => {
+    const text = Buffer.concat(await Array.fromAsync(content)).toString();
+    return { ...fileOf(text, name), text };
+  });
 
 export const CIRCLE_LAP_MS = 40_000;
 const CIRCLE_RADIUS_M = 200;

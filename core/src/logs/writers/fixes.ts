@@ -1,6 +1,9 @@
 import { UserError } from '../../base/errors.ts';
 import { believedUnitsOf, indexOfMeaning, type Meaning } from '../../channels/meanings.ts';
+import type { SampleBlock } from '../../channels/sample.ts';
 import { converter } from '../../channels/units.ts';
+import type { Fix } from '../../timing/fixes/fix.ts';
+import { createFixReader } from '../../timing/fixes/fixReader.ts';
 import { bearingDeg, distanceM, isPlace, type LatLon } from '../../tracks/geo.ts';
 import { speedFromPositions } from '../reading/speed.ts';
 import { TextBytes } from './textBytes.ts';
@@ -12,6 +15,7 @@ const SHORTEST_BEARING_M = 2;
 
 /** NaN stands for what the session has not told yet. */
 export interface ExportFix extends LatLon {
+  /** By the clock that laps are timed on. */
   utcMs: number;
   speedKmh: number;
   headingDeg: number;
@@ -19,6 +23,22 @@ export interface ExportFix extends LatLon {
   satellites: number;
   /** Of every channel. */
   latest: Float64Array;
+}
+
+/** Gives each block's times with the logger's drift taken out, as a format with one clock leaves no way to do it later. */
+function createTrueClock() {
+  const fixes: Fix[] = [];
+  const reader = createFixReader((fix) => fixes.push(fix));
+  let [driftMs, lastMs] = [0, -Infinity];
+  return (block: SampleBlock) => {
+    reader.add(block);
+    const found = fixes.splice(0);
+    let next = 0;
+    return block.tMs.map((tMs) => {
+      for (; found[next]?.tMs <= tMs; next++) driftMs = found[next].trueMs - found[next].tMs;
+      return (lastMs = Math.max(lastMs, tMs + driftMs));
+    });
+  };
 }
 
 /** For formats with a row for each position. Gives the bytes that `writeFix` makes of each block that has one. */
@@ -32,13 +52,14 @@ export async function* writeFixes(
   const toKmh = converter(channels[speed]?.units ?? '', 'km/h');
   const toMetres = converter(believedUnitsOf(channels[altitude]), 'm') ?? Number;
   const trueSpeeds = speedFromPositions();
+  const trueTimes = createTrueClock();
   const latest = new Float64Array(channels.length).fill(NaN);
   const out = new TextBytes();
   let steeredFrom: LatLon | undefined;
   let [speedKmh, headingDeg] = [NaN, NaN];
 
   for await (const block of lat >= 0 && lon >= 0 ? blocks : []) {
-    const { tMs, columns } = block;
+    const [{ columns }, tMs] = [block, trueTimes(block)];
     const speedsKmh = toKmh ? columns[speed].map(toKmh) : trueSpeeds(block);
     for (let row = 0; row < tMs.length; row++) {
       for (let index = 0; index < columns.length; index++) {
@@ -65,7 +86,7 @@ export async function* writeFixes(
         out,
       );
     }
-    if (steeredFrom) yield out.take();
+    if (!out.isEmpty) yield out.take();
   }
   if (!steeredFrom) throw new UserError('This session has no GPS positions. Export it as CSV instead.');
 }

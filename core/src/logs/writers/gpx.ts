@@ -1,5 +1,6 @@
 import { escape } from 'es-toolkit';
 import type { Line } from '../../tracks/track.ts';
+import { linesInWords } from '../chosenLines.ts';
 import { writeFixes, type ExportFix } from './fixes.ts';
 import { utf8, type TextBytes } from './textBytes.ts';
 import type { ExportFormat } from './writer.ts';
@@ -38,12 +39,16 @@ function writePoint({ lat, lon, utcMs, altitudeM, satellites, speedKmh }: Export
 export const gpxWriter: ExportFormat = {
   ending: '.gpx',
   mimeType: 'application/gpx+xml',
-  async *write(source) {
+  write(source) {
     const { startFinish, finish } = source.timedTrack?.track ?? {};
     const waypoints = waypoint(finish ? 'Start' : 'Start/Finish', startFinish) + waypoint('Finish', finish);
+    const lines = linesInWords(source.timedTrack).join('; ');
     const name = escape(source.title.replace(/[\0-\x1f]/g, ' '));
-    yield utf8(`${OPENING}${waypoints}<trk><name>${name}</name><trkseg>\n`);
-    yield* writeFixes(source, writePoint);
-    yield utf8('</trkseg></trk></gpx>\n');
+    return {
+      opening: () =>
+        utf8(`${OPENING}${waypoints}<trk><name>${name}</name>${lines && `<desc>${lines}</desc>`}<trkseg>\n`),
+      rows: writeFixes(source, writePoint),
+      closing: utf8('</trkseg></trk></gpx>\n'),
+    };
   },
 };

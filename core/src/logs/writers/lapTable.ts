@@ -11,10 +11,16 @@ const seconds = (ms?: number) => (ms === undefined ? '' : (ms / 1000).toFixed(3)
 const notesOn = ({ isBest, tags, excluded, didNotFinish }: Lap) =>
   [isBest && 'best', ...tags, excluded && 'excluded', didNotFinish && 'DNF'].filter(Boolean).join(' ');
 
+const lineOf = (cells: unknown[]) => utf8(`${cells.join()}\n`);
+
+async function* linesOf(rows: unknown[][]) {
+  yield* rows.map(lineOf);
+}
+
 export const lapTableWriter: ExportFormat = {
   ending: ' laps.csv',
   mimeType: 'text/csv',
-  async *write({ laps, zeroUtcMs }) {
+  write({ laps, zeroUtcMs }) {
     if (laps.length === 0) throw new UserError('This session has no laps.');
     const sectors = range(Math.max(...laps.map(({ sectorMs }) => sectorMs.length)));
     const header = [
@@ -26,6 +32,7 @@ export const lapTableWriter: ExportFormat = {
       'Driver',
       'Started (UTC)',
       'Notes',
+      ...(laps[0].courseName ? ['Course'] : []),
     ];
     const rows = laps.map((lap) => [
       lap.number,
@@ -36,7 +43,8 @@ export const lapTableWriter: ExportFormat = {
       textCell(lap.driver ?? ''),
       new Date(zeroUtcMs + lap.startMs).toISOString(),
       notesOn(lap),
+      ...(lap.courseName ? [textCell(lap.courseName)] : []),
     ]);
-    yield utf8([header, ...rows].map((cells) => `${cells.join()}\n`).join(''));
+    return { opening: () => lineOf(header), rows: linesOf(rows) };
   },
 };

@@ -1,9 +1,10 @@
+import { once } from 'es-toolkit';
 import { textCell } from '../../base/spreadsheetText.ts';
 import type { Channel } from '../../channels/channel.ts';
 import { indexOfMeaning } from '../../channels/meanings.ts';
 import type { SampleBlock } from '../../channels/sample.ts';
 import type { Lap } from '../../timing/laps/lap.ts';
-import { lineColumnsOf } from '../chosenLines.ts';
+import { linesInWords } from '../chosenLines.ts';
 import { columnNamed } from '../reading/sheet.ts';
 import { TextBytes, utf8 } from './textBytes.ts';
 import type { ExportFormat, ExportSource } from './writer.ts';
@@ -44,9 +45,13 @@ function dateAndLaps({ channels, laps, zeroUtcMs }: ExportSource): Added[] {
   return columns.filter(({ channel }) => !isTaken(channels, channel.name));
 }
 
+/** A line that came from the drive itself is found again in the whole of it. */
+const linesToCarry = ({ timedTrack, isWhole }: ExportSource) =>
+  isWhole && (timedTrack?.source === 'file' || timedTrack?.source === 'learned') ? [] : linesInWords(timedTrack);
+
 const addedTo = (source: ExportSource) => [
   ...dateAndLaps(source),
-  ...lineColumnsOf(source.timedTrack).map((name) => added(name, '', 0, () => NaN)),
+  ...linesToCarry(source).map((name) => added(name, '', 0, () => NaN)),
 ];
 
 const isTaken = (channels: readonly Channel[], wanted: string) =>
@@ -65,6 +70,18 @@ function rowsOf({ channels, tMs, columns: own }: SampleBlock, columns: readonly 
   return out.take();
 }
 
+async function* rowsIn(
+  { blocks }: ExportSource,
+  columns: readonly (number | Added)[],
+  onFirst: (block: SampleBlock) => void,
+) {
+  const [out, begin] = [new TextBytes(), once(onFirst)];
+  for await (const block of blocks) {
+    begin(block);
+    yield rowsOf(block, columns, out);
+  }
+}
+
 function headerOf(
   { channels }: ExportSource,
   columns: readonly (number | Added)[],
@@ -76,11 +93,11 @@ function headerOf(
 export const raceCaptureWriter: ExportFormat = {
   ending: '.log',
   mimeType: 'text/plain',
-  async *write(source) {
+  write(source) {
     // Interval keeps its first value and then follows the session clock, so it runs on across restarts and joins.
     const ownInterval = indexOfMeaning(source.channels, 'interval');
-    let leadMs: number | undefined;
-    const interval = added('Interval', 'ms', 0, (tMs) => tMs + leadMs!);
+    let leadMs = 0;
+    const interval = added('Interval', 'ms', 0, (tMs) => tMs + leadMs);
     if (source.channels[ownInterval]?.units === 'ms') interval.channel = source.channels[ownInterval];
     const columns = [
       interval,
@@ -88,33 +105,33 @@ export const raceCaptureWriter: ExportFormat = {
       ...addedTo(source),
     ];
 
-    yield headerOf(source, columns, ({ name, units, min, max, rateHz }) =>
-      [textCell(name), textCell(units), min, max, rateHz].join('|'),
-    );
-    const out = new TextBytes();
-    for await (const block of source.blocks) {
-      leadMs ??= Math.round(block.columns[ownInterval]?.[0] || 0) - block.tMs[0];
-      yield rowsOf(block, columns, out);
-    }
+    const cellOf = ({ name, units, min, max, rateHz }: Channel) =>
+      [textCell(name), textCell(units), min, max, rateHz].join('|');
+    return {
+      opening: () => headerOf(source, columns, cellOf),
+      rows: rowsIn(
+        source,
+        columns,
+        (first) => (leadMs = Math.round(first.columns[ownInterval]?.[0] || 0) - first.tMs[0]),
+      ),
+    };
   },
 };
 
 export const csvWriter: ExportFormat = {
   ending: '.csv',
   mimeType: 'text/csv',
-  async *write(source) {
-    let startMs: number | undefined;
+  write(source) {
+    let startMs = 0;
     const timeName = ['Time', 'Timestamp', 'Elapsed'].find((name) => !isTaken(source.channels, name)) ?? 'Time';
-    const time = added(timeName, 's', 3, (tMs) => (tMs - startMs!) / 1000);
+    const time = added(timeName, 's', 3, (tMs) => (tMs - startMs) / 1000);
     const columns = [time, ...source.channels.keys(), ...addedTo(source)];
 
-    yield headerOf(source, columns, ({ name, units }) =>
-      textCell(units || columnNamed(name).name !== name ? `${name} (${units})` : name),
-    );
-    const out = new TextBytes();
-    for await (const block of source.blocks) {
-      startMs ??= block.tMs[0];
-      yield rowsOf(block, columns, out);
-    }
+    const cellOf = ({ name, units }: Channel) =>
+      textCell(units || columnNamed(name).name !== name ? `${name} (${units})` : name);
+    return {
+      opening: () => headerOf(source, columns, cellOf),
+      rows: rowsIn(source, columns, (first) => (startMs = first.tMs[0])),
+    };
   },
 };

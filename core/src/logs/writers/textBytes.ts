@@ -34,6 +34,10 @@ export class TextBytes {
     }
   }
 
+  get isEmpty() {
+    return this.length === 0;
+  }
+
   /** What was written since the last call. */
   take(): Uint8Array {
     const taken = this.bytes.slice(0, this.length);

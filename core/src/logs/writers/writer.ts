@@ -12,7 +12,17 @@ export interface ExportSource {
   /** The date at 0 on the session clock. */
   zeroUtcMs: number;
   laps: readonly Lap[];
+  isWhole: boolean;
   timedTrack?: TimedTrack | null;
+}
+
+/** A file may be ended after any piece of its rows, and another begun. */
+export interface FileText {
+  /** Called for each file, once its first piece of rows has been made. */
+  opening(): Uint8Array;
+  /** No piece is empty. */
+  rows: AsyncIterable<Uint8Array>;
+  closing?: Uint8Array;
 }
 
 /** One file in writers/, listed in exportSession.ts. */
@@ -20,5 +30,5 @@ export interface ExportFormat {
   /** Follows the session's title and date in the file's name. */
   ending: string;
   mimeType: string;
-  write(source: ExportSource): AsyncIterable<Uint8Array>;
+  write(source: ExportSource): FileText;
 }
