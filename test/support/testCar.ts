@@ -3,6 +3,7 @@ import { createListeners } from '@rtd/core/base/listeners';
 import { memorySecrets } from '@rtd/core/base/memorySecrets';
 import { watched } from '@rtd/core/base/watched';
 import { startCockpit } from '@rtd/core/cockpit/cockpit';
+import { startOnDevice } from '@rtd/core/cockpit/startOnDevice';
 import { openStorage } from '@rtd/core/storage/storage';
 import { testClock } from './testClock.ts';
 
@@ -35,10 +36,15 @@ function playedLogger() {
   return { connection, send, pushFromLogger: pushes.emit, toLogger, quickRetries };
 }
 
-/** The real cockpit, on frames that the test sends. Pass `sql` and `clock` again to restart the app. */
-export async function testCar({ sql = nodeSqlite(), clock = testClock() } = {}, ports = {}) {
+/** The real cockpit, on frames that the test sends. Pass `sql` or `disk`, and `clock`, again to restart the app. */
+export async function testCar(
+  { disk = undefined, sql = disk ? undefined : nodeSqlite(), clock = testClock() } = {},
+  ports = {},
+) {
   const [logger, spoken] = [playedLogger(), []];
   const usual = { transports: {}, secrets: memorySecrets(), speech: { say: (words) => spoken.push(words) } };
-  const cockpit = await startCockpit(await openStorage(sql, clock), { ...usual, ...ports }, logger.connection);
-  return { ...cockpit, ...logger, sql, clock, spoken };
+  const cockpit = disk
+    ? await startOnDevice({ ...usual, ...ports, disk, clock }, logger.connection)
+    : await startCockpit(await openStorage(sql, clock), { ...usual, ...ports }, logger.connection);
+  return { ...cockpit, ...logger, sql, disk, clock, spoken };
 }

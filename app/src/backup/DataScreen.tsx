@@ -1,10 +1,8 @@
 import { backupOf } from '@rtd/core/backup/backUp';
 import { restoreBackup } from '@rtd/core/backup/restore';
 import type { InputFile } from '@rtd/core/base/files';
-import { deleteAll } from '@rtd/core/storage/deleteAll';
 import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
 import Save from 'lucide-react-native/icons/save';
-import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
 import { useCockpit, useServices } from '../state/contexts';
 import { Button } from '../ui/Button';
@@ -15,10 +13,13 @@ import { Screen } from '../ui/Screen';
 import { Row } from '../ui/stacks';
 import { Text } from '../ui/Text';
 import { useJob } from '../ui/useJob';
+import { DamagePanel } from './DamagePanel';
+import { DeleteAllPanel } from './DeleteAllPanel';
 
 export function DataScreen() {
   return (
     <Screen title="Your data" narrow>
+      <DamagePanel />
       <BackupPanel />
       <DeleteAllPanel />
     </Screen>
@@ -58,49 +59,6 @@ function BackupPanel() {
           action="Restore and restart"
           onConfirm={() => restoring.run((job) => restoreBackup(picked, cockpit, job)).then(restart)}
           onClose={() => setPicked(undefined)}
-        />
-      )}
-    </Panel>
-  );
-}
-
-function DeleteAllPanel() {
-  const cockpit = useCockpit();
-  const { files, restart } = useServices();
-  const [step, setStep] = useState<'idle' | 'asking' | 'deleting'>('idle');
-
-  async function deleteEverything() {
-    setStep('deleting');
-    try {
-      await cockpit.stop();
-      await deleteAll(cockpit);
-      await files.clearCopies?.();
-      restart();
-    } finally {
-      setStep('idle');
-    }
-  }
-
-  return (
-    <Panel title="Start afresh" gap="m">
-      <Text>Removes everything that the app holds on this device. Your logger is not touched.</Text>
-      <Row>
-        <Button
-          kind="danger"
-          icon={Trash}
-          label="Delete all"
-          busy={step === 'deleting'}
-          onPress={() => setStep('asking')}
-        />
-      </Row>
-      {step === 'asking' && (
-        <Confirm
-          title="Delete all your data?"
-          detail="Every session, screen, track, logger snapshot, setting and key on this device will be gone for good. Data that you streamed stays on the pit wall's server unless you delete it there first."
-          action="Delete everything"
-          danger
-          onConfirm={deleteEverything}
-          onClose={() => setStep('idle')}
         />
       )}
     </Panel>

@@ -11,17 +11,21 @@ export class OpenInAnotherTab extends UserError {
 
 /** Holds a lock until the page closes. A second tab is refused, and reloads itself once the first has gone. */
 export function claimOnlyTab(): Promise<void> {
+  // A page that may not have the lock may not store anything either.
+  if (!isSecureContext) return Promise.resolve();
   return new Promise((resolve, reject) => {
     let wasRefused = false;
     const timer = setTimeout(() => {
       wasRefused = true;
       reject(new OpenInAnotherTab());
     }, HANDOVER_MS);
-    void navigator.locks.request('database', () => {
-      clearTimeout(timer);
-      if (wasRefused) location.reload();
-      resolve();
-      return new Promise(() => {});
-    });
+    navigator.locks
+      .request('database', () => {
+        clearTimeout(timer);
+        if (wasRefused) location.reload();
+        resolve();
+        return new Promise(() => {});
+      })
+      .catch(() => resolve());
   });
 }

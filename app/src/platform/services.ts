@@ -5,17 +5,17 @@ import * as fileSystem from 'expo-file-system';
 import * as SecureStore from 'expo-secure-store';
 import * as sharing from 'expo-sharing';
 import * as Speech from 'expo-speech';
-import { openDatabaseAsync } from 'expo-sqlite';
+import * as sqlite from 'expo-sqlite';
 import blobUtil from 'react-native-blob-util';
 import { expoSpeech } from './expoSpeech';
-import { expoSqlite } from './expoSqlite';
+import { phoneDisk } from './phoneDisk';
 import { phoneFiles } from './phoneFiles';
-import type { PlatformServices } from './ports/platform';
+import type { DiskServices } from './ports/disk';
 
 // Streams reconnect while the phone is locked.
 const KEYCHAIN = { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY };
 
-export const platformServices = (): PlatformServices => ({
+export const platformServices = (): DiskServices => ({
   clock: clockOf(globalThis),
   fetch: (url, init) => fetch(url, init),
   files: phoneFiles({ picker, fileSystem, sharing, blobUtil }),
@@ -26,7 +26,6 @@ export const platformServices = (): PlatformServices => ({
     set: (name, value) =>
       value === null ? SecureStore.deleteItemAsync(name, KEYCHAIN) : SecureStore.setItemAsync(name, value, KEYCHAIN),
   },
-  openSql: () => expoSqlite(openDatabaseAsync),
-  freeBytes: async () => fileSystem.Paths.availableDiskSpace,
+  disk: phoneDisk({ sqlite, fileSystem }),
   restart: () => void reloadAppAsync(),
 });

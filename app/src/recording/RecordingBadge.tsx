@@ -5,6 +5,7 @@ import { Badge } from '../ui/Badge';
 
 export function RecordingBadge() {
   const { session, isBlocked } = useLive((state) => state.recorder);
-  if (isBlocked) return <Badge icon={CircleOff} tone="warn" label="No rec" spoken="Not recording" />;
+  const hasStorage = useLive((state) => state.storage.phase === 'open');
+  if (isBlocked || !hasStorage) return <Badge icon={CircleOff} tone="warn" label="No rec" spoken="Not recording" />;
   return session && <Badge icon={CircleDot} tone="bad" label="Rec" spoken="Recording" />;
 }

@@ -13,7 +13,7 @@ function inWords(hours: number) {
 
 /** How much more can be recorded, at the rate of the channels now coming in. */
 export function useSpace() {
-  const { freeBytes } = useServices();
+  const { freeBytes } = useServices().disk;
   const channels = useLive((state) => state.measuredChannels);
   const free = useQuery({ queryKey: ['freeBytes'], queryFn: freeBytes, refetchInterval: CHECK_EVERY_MS });
   if (free.data === undefined) return undefined;

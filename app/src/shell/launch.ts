@@ -1,6 +1,5 @@
-import { startCockpit, type Cockpit } from '@rtd/core/cockpit/cockpit';
+import { startOnDevice, type DeviceCockpit } from '@rtd/core/cockpit/startOnDevice';
 import { loadPreferences } from '@rtd/core/database/preferences';
-import { openStorage } from '@rtd/core/storage/storage';
 import { createPitWall, type PitWall } from '@rtd/core/wall/viewer/pitWall';
 import { parseWallLink } from '@rtd/core/wall/wire/team';
 import type { QueryClient } from '@tanstack/react-query';
@@ -21,7 +20,7 @@ const PIT_WALL_LINK = /^https?:\/\/[^/]+\/wall\b/;
 export type Launch =
   | { phase: 'starting' }
   | { phase: 'failed'; error: unknown }
-  | { phase: 'car'; cockpit: Cockpit }
+  | { phase: 'car'; cockpit: DeviceCockpit }
   | { phase: 'wall'; wall: PitWall | null };
 
 /** All the state of one run of the app. */
@@ -58,11 +57,11 @@ async function runPitWall({ services, store }: Base, url: string): Promise<Launc
 }
 
 async function runInCar({ services, store, queries, router }: Base): Promise<Launch> {
-  const storage = await openStorage(await services.openSql(), services.clock);
-  const cockpit = await startCockpit(storage, services);
-  mirrorPreferences(store, storage.preferences);
+  await services.claimDisk?.();
+  const cockpit = await startOnDevice(services);
+  mirrorPreferences(store, cockpit.preferences);
   mirrorCockpit(store, cockpit);
-  followWrites(queries, storage);
+  followWrites(queries, cockpit);
   followMotion(cockpit.feed, store);
   const tools = { ...router, ...toastsIn(store), services, dispatch: store.dispatch };
   for (const feature of FEATURES) feature.onStart?.(cockpit, tools);

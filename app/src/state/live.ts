@@ -5,6 +5,8 @@ import type { Cockpit } from '@rtd/core/cockpit/cockpit';
 import type { Preferences } from '@rtd/core/database/preferences';
 import type { LinkCounts } from '@rtd/core/logger/counts';
 import type { LoggerStatus } from '@rtd/core/logger/status';
+import type { RescueState } from '@rtd/core/storage/rescue/rescuer';
+import type { StorageState } from '@rtd/core/storage/soundDatabase';
 import { shallowEqual, useSelector, useStore } from 'react-redux';
 
 type Parts = Cockpit['parts'];
@@ -19,6 +21,8 @@ interface CockpitState extends PartStates {
   /** Those, and then our own. */
   channels: readonly Channel[];
   loggerStatus: LoggerStatus | null;
+  storage: StorageState;
+  rescue: RescueState | null;
   /** These three are read five times a second. Gauges draw more often, and read `readings` themselves. */
   latest: Latest;
   linkCounts: LinkCounts;

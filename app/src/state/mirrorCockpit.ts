@@ -1,13 +1,15 @@
 import type { Readings } from '@rtd/core/channels/readings';
-import type { Cockpit } from '@rtd/core/cockpit/cockpit';
+import type { DeviceCockpit } from '@rtd/core/cockpit/startOnDevice';
 import { changed, mirror, type Latest, type Store } from './live';
 
-export function mirrorCockpit(store: Store, { parts, readings, connection, feed, clock }: Cockpit) {
+export function mirrorCockpit(store: Store, { parts, readings, connection, feed, clock, keeper }: DeviceCockpit) {
   for (const [name, { state }] of Object.entries(parts)) mirror(store, { [name]: state });
   mirror(store, {
     measuredChannels: readings.measured,
     channels: readings.all,
     loggerStatus: connection.status,
+    storage: keeper.state,
+    rescue: keeper.rescue,
   });
 
   function tick() {

@@ -29,8 +29,7 @@ export async function renderApp(change = (services) => services) {
     transports: pickBy(radios, (_radio, link) => real.transports[link]),
     background: undefined,
     secrets: memorySecrets(),
-    openSql: async () => nodeSqlite(),
-    freeBytes: async () => 1e10,
+    disk: { journal: 'rollback', open: async () => nodeSqlite(), list: async () => [], freeBytes: async () => 1e10 },
     askForLocation: async () => false,
     fetch: () => Promise.reject(new Error('Network request failed')),
   });

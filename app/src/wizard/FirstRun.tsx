@@ -29,10 +29,11 @@ function Wizard({ onDone }: { onDone(): Promise<void> }) {
     setStep(2);
   }
 
-  async function finish() {
-    await setSearchLink(link ?? null);
+  // A choice takes effect at once, and the dash must open even if it cannot be stored.
+  function finish() {
+    const saving = [setSearchLink(link ?? null), onDone()];
     if (connection.state.get().device?.link !== link) connection.start();
-    await onDone();
+    return Promise.all(saving);
   }
 
   const moves = { step, onBack: () => setStep(step - 1), onNext: () => setStep(step + 1) };

@@ -12,12 +12,15 @@ export interface Sql {
 export interface Database extends Sql {
   /**
    * All or nothing. Everything else waits, recording included: keep it short, and use only `within` inside. One that is
-   * begun on `within` is part of this one.
+   * begun on `within` is part of this one. Work that meets damage is run again, on a sound copy of the database.
    */
   transaction<T>(work: (within: Database) => Promise<T>): Promise<T>;
   /** Runs the action once what has been written is kept: at once, outside a transaction. */
   afterCommit(action: () => void): void;
 }
+
+/** Runs work that frees space, even on a disk with no room to note what is changing. It may be run more than once. */
+export type MakingRoom = <T>(work: (database: Database) => Promise<T>) => Promise<T>;
 
 /** Callers take turns, so that nobody's statement lands inside another's transaction. */
 export function takingTurns(sql: Sql): Database {

@@ -1,4 +1,6 @@
+import { sortBy } from 'es-toolkit';
 import { z } from 'zod';
+import type { Faults } from '../base/faults.ts';
 import { newId } from '../base/ids.ts';
 import { GARAGE, type Entries } from '../database/entries.ts';
 import { defineEntries, entering } from '../database/entry.ts';
@@ -10,11 +12,13 @@ export type Car = z.infer<typeof carSchema>;
 
 export const cars = defineEntries('cars', carSchema, ({ id }) => id);
 
-/** The car that everything on this device goes to. */
-export async function firstCar(entries: Entries): Promise<Car> {
-  const [first] = await entries.of(cars).all();
-  if (first) return first;
-  const car = { id: newId(), name: 'My car' };
-  await entries.change(GARAGE, [{ ...entering(cars, car), isSuggested: true }]);
-  return car;
+export const FIRST_CARS_NAME = 'My car';
+
+/** The car that everything on this device goes to. Its entry's key names it, so damage to the rest hides no setting. */
+export async function firstCarId(entries: Entries, faults: Faults): Promise<string> {
+  const held = (await entries.all(GARAGE)).filter(({ kind, json }) => kind === cars.name && json !== null);
+  if (held.length > 0) return sortBy(held, ['revision', 'id'])[0].id;
+  const car = { id: newId(), name: FIRST_CARS_NAME };
+  await entries.change(GARAGE, [{ ...entering(cars, car), isSuggested: true }]).catch(faults.in('saving the car'));
+  return car.id;
 }

@@ -5,6 +5,7 @@ import type { Resumed } from '../sources/feed.ts';
 import { MOST_DATE_ERROR_MS } from '../sources/witness.ts';
 import type { Storage } from '../storage/storage.ts';
 import { restEndsMs } from './rest.ts';
+import { createSessionWriter } from './sessionWriter.ts';
 
 type Needs = Pick<Storage, 'clock' | 'faults' | 'sessions' | 'documents' | 'preferences'>;
 
@@ -29,7 +30,8 @@ export async function findInterrupted(needs: Needs): Promise<(Resumed & { sessio
   if (!session) return undefined;
   const byDateMs = session.endMs + clock.utcMs() - session.updatedUtcMs;
   const mayGoOn = byDateMs - MOST_DATE_ERROR_MS <= restEndsMs(preferences, session.id, session.endMs);
-  for (const { id } of unfinished.slice(mayGoOn ? 1 : 0)) await sessions.update(id, { status: 'complete' });
+  const onOutcome = (error?: unknown) => error && faults.in('ending a session')(error);
+  for (const over of unfinished.slice(mayGoOn ? 1 : 0)) await createSessionWriter({ ...needs, onOutcome }, over).end();
   if (!mayGoOn) return undefined;
 
   const orNone = async <T>(reading: Promise<T[]>) => (await reading.catch(faults.in('taking up a session'))) ?? [];

@@ -1,4 +1,4 @@
-import { pause, type Clock } from '../base/clock.ts';
+import type { Clock } from '../base/clock.ts';
 import type { Faults } from '../base/faults.ts';
 import { newId } from '../base/ids.ts';
 import { createListeners, type Subscribe } from '../base/listeners.ts';
@@ -10,12 +10,11 @@ import type { Gap } from '../sessions/gaps.ts';
 import type { Session, SessionStart, SessionStore } from '../sessions/session.ts';
 import type { Feed } from '../sources/feed.ts';
 import { keptOpenPreference, restEndsMs } from './rest.ts';
-import { createSessionWriter, type SessionWriter } from './sessionWriter.ts';
+import { createSessionWriter, RETRY_MS, type SessionWriter } from './sessionWriter.ts';
 
 const LEAD_IN_MS = 10_000;
 /** Also the most that a kill can lose. */
 const WRITE_EVERY_MS = 400;
-const RETRY_MS = 2000;
 
 export interface RecorderState {
   /** Already set when the other parts are created, if the app was killed in mid-session. */
@@ -58,10 +57,12 @@ interface Needs {
 }
 
 export function createRecorder(needs: Needs, interrupted?: Session): Recorder {
-  const { clock, faults, feed, sessions, preferences } = needs;
+  const { clock, faults, feed, preferences } = needs;
   const state = watched<RecorderState>({ session: null, isBlocked: false });
   const events = createListeners<SessionEvent>(faults.in('changing session'));
   let writer: SessionWriter | undefined;
+  /** Of the sessions that have ended, only the last may hold samples in memory. */
+  let lastEnded: SessionWriter | undefined;
   let leadIn: Sample[] = [];
   let activeMs = interrupted?.endMs ?? 0;
   let interruptedAtMs = interrupted?.endMs;
@@ -100,8 +101,9 @@ export function createRecorder(needs: Needs, interrupted?: Session): Recorder {
     waitsForRest = reason === 'byHand';
     state.patch({ session: null });
     events.emit({ type: 'ended', session });
-    while (!(await ending.drain())) await pause(clock, RETRY_MS);
-    await sessions.update(session.id, { status: 'complete' }).catch(faults.in('ending a session'));
+    lastEnded?.keepNothingWaiting();
+    lastEnded = ending;
+    await ending.end();
   }
 
   function endIfRested(nowMs: number) {

@@ -1,3 +1,4 @@
+import { pause, type Clock } from '../base/clock.ts';
 import { asSent, blocksOf, type Sample } from '../channels/sample.ts';
 import type { Documents } from '../database/documents.ts';
 import { guessedSpells, sessionGaps, type Gap, type GuessedSpell } from '../sessions/gaps.ts';
@@ -5,22 +6,31 @@ import type { NewSession, SessionStore } from '../sessions/session.ts';
 
 /** While the disk refuses, this much waits in memory. */
 const MOST_WAITING_MS = 120_000;
+export const RETRY_MS = 2000;
 
 interface Needs {
+  clock: Clock;
   sessions: SessionStore;
   documents: Documents;
   onOutcome(error?: unknown): void;
 }
 
 /** Puts one session on disk. Whatever a write fails to store waits for the next. */
-export function createSessionWriter({ sessions, documents, onOutcome }: Needs, session: NewSession & { id: string }) {
+export function createSessionWriter(needs: Needs, session: NewSession & { id: string }) {
+  const { clock, sessions, documents, onOutcome } = needs;
+  let phase: 'open' | 'ended' | 'closed' = 'open';
   let exists = false;
   let waiting: Sample[] = [];
+  let mostWaitingMs = MOST_WAITING_MS;
   const gaps: Gap[] = [];
   const guessed: { latest?: readonly GuessedSpell[]; stored?: readonly GuessedSpell[] } = {};
   let writing: Promise<void> | undefined;
 
   async function write() {
+    const isLast = phase === 'ended';
+    const isDeleted = isLast && exists && !(await sessions.get(session.id));
+    if (isDeleted) phase = 'closed';
+    if (phase === 'closed') return;
     exists ||= Boolean((await sessions.get(session.id)) ?? (await sessions.create(session)));
     // Ahead of the samples, so that no kill leaves them without their doubt.
     const { latest } = guessed;
@@ -31,10 +41,13 @@ export function createSessionWriter({ sessions, documents, onOutcome }: Needs, s
       waiting = waiting.slice(block.tMs.length);
     }
     for (; gaps.length > 0; gaps.shift()) await documents.of(sessionGaps, session.id).put(gaps[0]);
+    if (!isLast) return;
+    await sessions.update(session.id, { status: 'complete' });
+    phase = 'closed';
   }
 
-  function dropOldest() {
-    const kept = waiting.findIndex(({ tMs }) => waiting[waiting.length - 1].tMs - tMs <= MOST_WAITING_MS);
+  function keepLast(keptMs: number) {
+    const kept = waiting.findIndex(({ tMs }) => waiting[waiting.length - 1].tMs - tMs <= keptMs);
     if (kept <= 0) return;
     const growing = gaps.find(({ cause, toMs }) => cause === 'storage' && toMs === waiting[0].tMs);
     if (growing) growing.toMs = waiting[kept].tMs;
@@ -42,16 +55,25 @@ export function createSessionWriter({ sessions, documents, onOutcome }: Needs, s
     waiting = waiting.slice(kept);
   }
 
+  function onFailure(error: unknown) {
+    keepLast(mostWaitingMs);
+    if (mostWaitingMs === 0 && !exists) phase = 'closed';
+    onOutcome(error);
+  }
+
   function flush() {
     return (writing ??= write()
-      .then(
-        () => onOutcome(),
-        (error) => {
-          dropOldest();
-          onOutcome(error);
-        },
-      )
+      .then(() => onOutcome(), onFailure)
       .finally(() => (writing = undefined)));
+  }
+
+  async function drain() {
+    await writing;
+    await flush();
+  }
+
+  async function keepTrying() {
+    while (phase === 'ended') await pause(clock, RETRY_MS).then(drain);
   }
 
   return {
@@ -63,12 +85,16 @@ export function createSessionWriter({ sessions, documents, onOutcome }: Needs, s
     isWriting: () => writing !== undefined,
     /** Starts a write unless one is under way. Never rejects. */
     flush,
-    /** Tells whether everything added so far is now on disk. */
-    async drain() {
-      await writing;
-      await flush();
-      return exists && waiting.length === 0;
+    /** Resolves once the store has been offered everything added so far. */
+    drain,
+    /** Marks the session as complete. If the disk refuses, it resolves all the same, and goes on trying. */
+    async end() {
+      phase = 'ended';
+      await drain();
+      void keepTrying();
     },
+    /** From now on, samples that the disk refuses become a gap at once. */
+    keepNothingWaiting: () => void (mostWaitingMs = 0),
   };
 }
 

@@ -1,16 +1,28 @@
+import { UserError } from '../base/errors.ts';
 import { SECRET_NAMES, type Secrets } from '../base/ports.ts';
-import type { Database } from '../database/database.ts';
+import type { Keeper } from './keeper.ts';
 
-/** Leaves an empty file, as on a new install. The tables go too, so a write still under way cannot bring data back. */
-export async function deleteAll({ database, secrets }: { database: Database; secrets: Secrets }) {
-  for (const name of SECRET_NAMES) await secrets.set(name, null);
-  await database.exec('PRAGMA secure_delete = ON; PRAGMA foreign_keys = OFF');
-  await database.transaction(async (sql) => {
-    const tables = await sql.all<{ name: string }>(
-      "SELECT name FROM sqlite_schema WHERE type = 'table' AND name NOT LIKE 'sqlite%'",
-    );
-    for (const { name } of tables) await sql.exec(`DROP TABLE "${name}"`);
-    await sql.exec('PRAGMA user_version = 0');
-  });
-  await database.exec('PRAGMA incremental_vacuum; PRAGMA wal_checkpoint(TRUNCATE)');
+interface Needs {
+  keeper: Keeper;
+  secrets: Secrets;
+  /** The cockpit's. */
+  stop(): Promise<unknown>;
+  /** Whatever else the platform holds. */
+  clearCopies?(): Promise<void>;
+}
+
+/** If it rejects, the cockpit is still running. Otherwise it has stopped, and the app must restart. */
+export async function deleteAll({ keeper, secrets, stop, clearCopies }: Needs) {
+  const forgetKeys = () => Promise.all(SECRET_NAMES.map((name) => secrets.set(name, null)));
+  try {
+    await clearCopies?.();
+    await forgetKeys();
+    await keeper.erase();
+  } catch (cause) {
+    throw new UserError('Not everything could be deleted. Try again, or restart the app first.', { cause });
+  }
+  // Setup saves the passwords of its edits as it stops.
+  await stop()
+    .finally(forgetKeys)
+    .catch(() => {});
 }

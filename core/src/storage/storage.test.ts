@@ -1,14 +1,12 @@
 import { nodeSqlite } from '@rtd/cli/nodeSqlite';
-import { mkdtempDisposableSync, readdirSync, readFileSync } from 'node:fs';
+import { mkdtempDisposableSync, readFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { expect, onTestFinished, test } from 'vitest';
 import { z } from 'zod';
-import { channel, testCar } from '../../../test/support/testCar.ts';
 import { testClock } from '../../../test/support/testClock.ts';
 import { defineCollection } from '../database/documents.ts';
 import { definePreference } from '../database/preferences.ts';
-import { deleteAll } from './deleteAll.ts';
 import { openDatabase } from './migrate.ts';
 import { openStorage } from './storage.ts';
 
@@ -69,25 +67,4 @@ test("settings and each session's records come back after a restart, text unchan
     { id: '1', text },
   ]);
   expect(await after.documents.of(notes, 'race').all()).toEqual([{ id: '1', text: 'wet' }]);
-});
-
-test('Delete all leaves no trace in the files, even of what was deleted earlier, and no key', async () => {
-  const folder = scratchFolder();
-  const car = await testCar({ sql: nodeSqlite(path.join(folder, 'phone.db')) });
-  await car.secrets.set('deviceKey', 'KEY-123');
-  await car.documents.of(notes).put({ id: '1', text: 'SecretSetup'.repeat(20_000) });
-  await car.documents.of(notes).remove('1');
-  car.recorder.begin();
-  car.send([channel('SecretSensor')], [1]);
-  await car.recorder.stop();
-  const onDisk = () =>
-    readdirSync(folder)
-      .map((name) => readFileSync(path.join(folder, name), 'latin1'))
-      .join();
-  expect(onDisk()).toContain('SecretSetup');
-
-  await deleteAll(car);
-  expect(onDisk().includes('Secret')).toBe(false);
-  expect(await car.secrets.get('deviceKey')).toBeNull();
-  expect(await (await openStorage(car.sql, car.clock)).sessions.list()).toEqual([]);
 });

@@ -1,25 +1,37 @@
 import type { Clock } from '../base/clock.ts';
-import { createFaults } from '../base/faults.ts';
-import type { Sql } from '../database/database.ts';
+import { createFaults, type Faults } from '../base/faults.ts';
+import type { Database, MakingRoom, Sql } from '../database/database.ts';
 import { createDocuments } from '../database/documents.ts';
 import { createEntries } from '../database/entries.ts';
 import { loadPreferences } from '../database/preferences.ts';
-import { firstCar } from '../garage/cars.ts';
+import { firstCarId } from '../garage/cars.ts';
 import { openSessionStore } from '../sessions/store/sessionStore.ts';
 import { openTrackLibrary } from '../tracks/library.ts';
 import { openDatabase } from './migrate.ts';
 
-/** Everything that the app keeps, on one SQLite connection. */
-export async function openStorage(sql: Sql, clock: Clock) {
-  const database = await openDatabase(sql);
-  const faults = createFaults(clock);
+interface Ground {
+  clock: Clock;
+  faults: Faults;
+  database: Database;
+  makingRoom: MakingRoom;
+}
+
+/** Everything that the app keeps. */
+export async function storageOn(ground: Ground) {
+  const { clock, faults, database } = ground;
   const documents = createDocuments(database, faults);
   const entries = createEntries(database, clock, faults);
-  const { id: carId } = await firstCar(entries);
+  const carId = await firstCarId(entries, faults);
   const preferences = await loadPreferences({ entries, carId });
-  const sessions = await openSessionStore({ clock, faults, database, documents, entries, preferences, carId });
+  const sessions = await openSessionStore({ ...ground, documents, entries, preferences, carId });
   const tracks = openTrackLibrary({ documents, entries });
   return { clock, faults, database, documents, entries, carId, preferences, sessions, tracks };
 }
 
-export type Storage = Awaited<ReturnType<typeof openStorage>>;
+export type Storage = Awaited<ReturnType<typeof storageOn>>;
+
+/** On one connection, which is taken as it is. The app's own goes through `keeper.ts`. */
+export async function openStorage(sql: Sql, clock: Clock) {
+  const database = await openDatabase(sql);
+  return storageOn({ clock, faults: createFaults(clock), database, makingRoom: (work) => work(database) });
+}

@@ -1,4 +1,5 @@
 import CRC32 from 'crc-32';
+import { attempt } from 'es-toolkit';
 import { UserError } from '../../base/errors.ts';
 import { channelsNamed } from '../../channels/blocks.ts';
 import type { Channel } from '../../channels/channel.ts';
@@ -72,16 +73,30 @@ export function encodeBlock({ tMs: givenMs, columns }: SampleBlock): Uint8Array 
   return bits.finish(checksumOf);
 }
 
-function readHead(bytes: Uint8Array, channels: readonly Channel[]) {
+function readHead(bytes: Uint8Array, channels?: readonly Channel[]) {
   const bits = new BitReader(bytes, checksumOf);
   if (bits.field(8) !== VERSION) throw new UserError('These samples were packed by a newer version of the app.');
   const [rowCount, columnCount, patternCount] = [bits.whole(), bits.whole(), bits.whole()];
-  if (columnCount !== channels.length || patternCount > columnCount) throw new DamagedBlock();
+  if ((channels && columnCount !== channels.length) || patternCount > columnCount) throw new DamagedBlock();
   if (rowCount * (columnCount + 1) > MOST_BLOCK_CELLS) throw new DamagedBlock();
-  return { bits, rowCount, patternCount, tMs: rowCount > 0 ? readRising(bits, rowCount, 0) : new Float64Array(0) };
+  return {
+    bits,
+    rowCount,
+    columnCount,
+    patternCount,
+    tMs: rowCount > 0 ? readRising(bits, rowCount, 0) : new Float64Array(0),
+  };
 }
 
 export const decodeTimes = (bytes: Uint8Array, channels: readonly Channel[]) => readHead(bytes, channels).tMs;
+
+/** What a block tells without its channel list. Nothing, unless it is sound and has rows. */
+export function extentOf(bytes: unknown) {
+  const [, head] = attempt(() => readHead(bytes as Uint8Array));
+  if (!head?.rowCount) return undefined;
+  const { rowCount, columnCount, tMs } = head;
+  return { rowCount, channelCount: columnCount, fromMs: tMs[0], toMs: tMs[rowCount - 1] };
+}
 
 /** `channels` are those it was packed with. With `names`, only those of them are unpacked, in that order. */
 export function decodeBlock(bytes: Uint8Array, channels: readonly Channel[], names?: readonly string[]): SampleBlock {

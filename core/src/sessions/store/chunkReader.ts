@@ -10,6 +10,7 @@ import { DamagedBlock } from '../packing/bits.ts';
 import { decodeBlock } from '../packing/blockCodec.ts';
 import { checkedBlock, pack, unpack } from '../packing/packedBlock.ts';
 import type { SessionStore } from '../session.ts';
+import { mendChannelList, parsedOrNot } from './mending.ts';
 
 export interface ChunkRow {
   from_ms: number;
@@ -27,6 +28,9 @@ export interface ChunkNeeds {
 }
 
 const CHUNKS_PER_QUERY = 16;
+const MOST_CHANNEL_LISTS = 100_000;
+
+export const channelListSchema = channelSchema.array();
 
 const chunksAfter = (table: string) =>
   `SELECT from_ms, to_ms, end_row, channel_list, bytes FROM ${table} WHERE session_id = ?1 AND (to_ms, end_row) > (?2, ?3)`;
@@ -39,9 +43,13 @@ const NEXT_CHUNKS = `
 
 /** A chunk's `channel_list` is an index into these. */
 export async function readChannelLists(database: Database, sessionId: string): Promise<Channel[][]> {
-  const query = 'SELECT json FROM channel_lists WHERE session_id = ? ORDER BY channel_list';
-  const rows = await database.all<{ json: string }>(query, sessionId);
-  return rows.map(({ json }) => channelSchema.array().parse(JSON.parse(json)));
+  const query = `SELECT channel_list AS number, json FROM channel_lists
+    WHERE session_id = ? AND channel_list BETWEEN 0 AND ${MOST_CHANNEL_LISTS}`;
+  const lists: Channel[][] = [];
+  for (const { number, json } of await database.all<{ number: number; json: string }>(query, sessionId)) {
+    lists[number] = parsedOrNot(channelListSchema, json) ?? (await mendChannelList(database, sessionId, number, json));
+  }
+  return Array.from(lists, (list = []) => list);
 }
 
 export async function countRows(database: Database, sessionId: string) {

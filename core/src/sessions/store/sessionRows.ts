@@ -1,8 +1,9 @@
-import { omit } from 'es-toolkit';
+import { omit, orderBy } from 'es-toolkit';
 import { z } from 'zod';
 import type { Sql, SqlValue } from '../../database/database.ts';
 import { DETAILS, DETAILS_KIND } from '../details.ts';
 import { sessionSchema, type Session } from '../session.ts';
+import { mendSession, parsedOrNot } from './mending.ts';
 
 interface SessionRow {
   id: string;
@@ -18,6 +19,11 @@ const DETAILS_AS_JSON = `
 
 const detailsSchema = z.object(Object.fromEntries(DETAILS.map((field) => [field, z.string().catch('')])));
 
+const rowSchema = sessionSchema.omit({ id: true });
+
+/** Nothing, if the row's JSON is damaged. */
+export const soundSession = (json: unknown) => parsedOrNot(rowSchema, json);
+
 /** A small append leaves the session's own row alone, so its end is read from the tail where there is one. */
 export async function selectSessions(sql: Sql, condition: string, ...values: SqlValue[]): Promise<Session[]> {
   const rows = await sql.all<SessionRow>(
@@ -25,27 +31,29 @@ export async function selectSessions(sql: Sql, condition: string, ...values: Sql
      LEFT JOIN (
        SELECT session_id, max(to_ms) AS tail_ms, written_utc_ms AS tail_utc_ms FROM tail_chunks GROUP BY session_id
      ) ON session_id = id
-     WHERE NOT is_removed AND ${condition} ORDER BY json ->> 'startedUtcMs' DESC, json ->> 'updatedUtcMs' DESC`,
+     WHERE NOT is_removed AND ${condition}`,
     ...values,
   );
-  return rows.map(({ id, json, details, tail_ms: endMs, tail_utc_ms: updatedUtcMs }) =>
-    sessionSchema.parse({
-      ...JSON.parse(json),
+  const sessions: Session[] = [];
+  for (const { id, json, details, tail_ms: endMs, tail_utc_ms: updatedUtcMs } of rows) {
+    sessions.push({
+      ...(soundSession(json) ?? (await mendSession(sql, id, json))),
       ...detailsSchema.parse(JSON.parse(details)),
       id,
-      ...(endMs !== null && { endMs, updatedUtcMs }),
-    }),
-  );
+      ...(endMs !== null && updatedUtcMs !== null && { endMs, updatedUtcMs }),
+    });
+  }
+  return orderBy(sessions, ['startedUtcMs', 'updatedUtcMs'], ['desc']);
 }
 
 export function insertSession(sql: Sql, { id, ...fields }: Session) {
   return sql.run('INSERT INTO sessions (id, json) VALUES (?, ?)', id, JSON.stringify(omit(fields, DETAILS)));
 }
 
-/** A null takes the field out, and the schema's default puts it back. */
+/** A null takes the field out, and the schema's default puts it back. A damaged row is left to be mended. */
 export function patchSession(sql: Sql, id: string, fields: Partial<Session>) {
   return sql.run(
-    'UPDATE sessions SET json = json_patch(json, ?) WHERE id = ?',
+    'UPDATE sessions SET json = json_patch(json, ?) WHERE id = ? AND json_valid(json)',
     JSON.stringify(omit(fields, DETAILS)),
     id,
   );

@@ -1,0 +1,51 @@
+import { deleteAll } from '@rtd/core/storage/deleteAll';
+import Trash from 'lucide-react-native/icons/trash';
+import { useState } from 'react';
+import { useCockpit, useServices } from '../state/contexts';
+import { Button } from '../ui/Button';
+import { Confirm } from '../ui/Confirm';
+import { Panel } from '../ui/Panel';
+import { Row } from '../ui/stacks';
+import { Text } from '../ui/Text';
+
+export function DeleteAllPanel() {
+  const { keeper, secrets, stop } = useCockpit();
+  const { files, restart } = useServices();
+  const [step, setStep] = useState<'idle' | 'asking' | 'deleting'>('idle');
+
+  async function deleteEverything() {
+    setStep('deleting');
+    try {
+      await deleteAll({ keeper, secrets, stop, clearCopies: files.clearCopies });
+    } catch (error) {
+      setStep('idle');
+      throw error;
+    }
+    restart();
+  }
+
+  return (
+    <Panel title="Start afresh" gap="m">
+      <Text>Removes everything that the app holds on this device. Your logger is not touched.</Text>
+      <Row>
+        <Button
+          kind="danger"
+          icon={Trash}
+          label="Delete all"
+          busy={step === 'deleting'}
+          onPress={() => setStep('asking')}
+        />
+      </Row>
+      {step === 'asking' && (
+        <Confirm
+          title="Delete all your data?"
+          detail="Every session, screen, track, logger snapshot, setting and key on this device will be gone for good. Data that you streamed stays on the pit wall's server unless you delete it there first."
+          action="Delete everything"
+          danger
+          onConfirm={deleteEverything}
+          onClose={() => setStep('idle')}
+        />
+      )}
+    </Panel>
+  );
+}

@@ -1,0 +1,52 @@
+import { compact } from 'es-toolkit';
+import { z } from 'zod';
+import { formatClock } from '../../channels/numbers.ts';
+import { defineCollection } from '../../database/documents.ts';
+import { GARAGE } from '../../database/entries.ts';
+
+const SESSION_LOSSES = {
+  allSamples: 'All of its samples are lost.',
+  lastSeconds: 'Its last minute may be missing.',
+  ends: 'Its start or its end may be missing.',
+  date: 'Its date may be wrong.',
+  channelNames: 'Names of channels are lost. Their values are kept, under numbers.',
+  borrowedNames: 'Its channels were named after those of the sessions before and after it.',
+  entries: 'Its name, notes or corrections may be missing.',
+  documents: 'Its lists of alarms and gaps may be incomplete.',
+  results: 'Laps or stops may be missing.',
+  timedAgain: 'Its laps and stops were worked out again from its samples.',
+};
+
+export type Loss = keyof typeof SESSION_LOSSES;
+
+const GARAGE_LOSSES: Partial<Record<Loss, string>> = {
+  entries: 'Some screens, alarms, tracks or settings may be missing. Check your alarms before you drive.',
+  documents: 'Logger snapshots or learned pit lanes may be missing.',
+};
+
+const outcomeSchema = z.object({
+  /** A session's. The garage's stands for everything else, and is the last to be done. */
+  id: z.string(),
+  awaits: z.enum(['samples', 'results']).nullable(),
+  lost: z.array(z.enum(Object.keys(SESSION_LOSSES) as Loss[])),
+  missingMs: z.number(),
+  /** Its own row had to be made again. */
+  isRebuilt: z.boolean(),
+  wasSeen: z.boolean().optional(),
+});
+
+/** How far the rescue of one session has got, and what it could not save. */
+export type Outcome = z.infer<typeof outcomeSchema>;
+
+/** The device's own, so that no backup carries them. */
+export const rescueOutcomes = defineCollection('rescueOutcomes', outcomeSchema, ({ id }) => id);
+
+/** Holds the place of a lost document until results have been derived again, as documents are read in stored order. */
+export const PLACEHOLDER_JSON = 'null';
+
+/** Blank if nothing was lost. */
+export function describeLosses({ id, lost, missingMs }: Outcome) {
+  const missing = missingMs > 0 && !lost.includes('allSamples');
+  const words = lost.map((loss) => (id === GARAGE ? GARAGE_LOSSES : SESSION_LOSSES)[loss]);
+  return compact([missing && `${formatClock(Math.max(1000, missingMs))} of samples is lost.`, ...words]).join(' ');
+}
