@@ -3,7 +3,7 @@ import { rulesPreference, type Rule } from '@rtd/core/alarms/rule';
 import { suggestRules } from '@rtd/core/alarms/suggestions';
 import { describeRule } from '@rtd/core/alarms/wording';
 import type { Channel } from '@rtd/core/channels/channel';
-import { absenceOf, labelOf } from '@rtd/core/channels/labels';
+import { absenceOf, channelLabel } from '@rtd/core/channels/labels';
 import { unheardChannel } from '@rtd/core/dash/gauge';
 import { useState, type ReactNode } from 'react';
 import { ChannelSelect, useChannels } from '../channels/ChannelSelect';
@@ -33,7 +33,7 @@ export function AlarmsScreen() {
   function row(fitted: Fitted, action: (rule: Rule, channel: Channel, title: string) => ReactNode) {
     const { rule, channel: heard } = fitted;
     const channel = heard ?? { ...unheardChannel(rule.channel, rule.units), precision: 1 };
-    const title = labelOf(channel.name);
+    const title = channelLabel(channel);
     const isGone = isHeard && !heard;
     return (
       <Row key={channel.name}>

@@ -1,6 +1,6 @@
 import { blankRule, isBlank, ruleProblems, type Rule } from '@rtd/core/alarms/rule';
 import type { Channel } from '@rtd/core/channels/channel';
-import { labelOf } from '@rtd/core/channels/labels';
+import { channelLabel } from '@rtd/core/channels/labels';
 import { isEqual } from 'es-toolkit';
 import { useState } from 'react';
 import { useToasts } from '../state/toasts';
@@ -20,7 +20,7 @@ export function RuleEditor({ channel, rule: original, onSave, onClose }: RuleEdi
   const { toast } = useToasts();
   const [rule, setRule] = useState(original);
   const problems = ruleProblems(rule);
-  const title = labelOf(channel.name);
+  const title = channelLabel(channel);
 
   async function remove() {
     await onSave(blankRule(channel));

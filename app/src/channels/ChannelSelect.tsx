@@ -2,7 +2,7 @@ import { lruMemoize } from '@reduxjs/toolkit';
 import type { Channel } from '@rtd/core/channels/channel';
 import type { UnitChoice } from '@rtd/core/channels/display';
 import { displayOf } from '@rtd/core/channels/display';
-import { labelOf } from '@rtd/core/channels/labels';
+import { channelLabel } from '@rtd/core/channels/labels';
 import { useLive, useLiveEvery, type Latest } from '../state/live';
 import { useUnits } from '../state/preferences';
 import { Select } from '../ui/Select';
@@ -17,7 +17,7 @@ const optionsOf = lruMemoize((channels: readonly Channel[], latest: Latest, choi
   channels.map((channel) => {
     const { name } = channel;
     const { format, units } = displayOf(channel, choice);
-    const label = labelOf(name);
+    const label = channelLabel(channel);
     const detail = `${label === name ? '' : `${label} · `}${format(latest[name] ?? NaN)} ${units}`;
     return { value: name, label: name, detail };
   }),

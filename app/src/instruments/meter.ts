@@ -2,7 +2,7 @@ import { ruleFor } from '@rtd/core/alarms/fitting';
 import type { Rule } from '@rtd/core/alarms/rule';
 import type { Channel } from '@rtd/core/channels/channel';
 import { displayOf, type Display } from '@rtd/core/channels/display';
-import { labelOf } from '@rtd/core/channels/labels';
+import { channelLabel } from '@rtd/core/channels/labels';
 import { formatNumber } from '@rtd/core/channels/numbers';
 import { rangeOf, unheardChannel } from '@rtd/core/dash/gauge';
 import type { Gauge } from '@rtd/core/dash/screens';
@@ -50,7 +50,7 @@ export function useMeter(name: string, gauge?: Gauge): Meter {
     const isHidden = hidesTimes && isLapTiming(channel);
     return {
       channel,
-      label: gauge?.label || labelOf(name),
+      label: gauge?.label || channelLabel(channel),
       display: gauge?.isRounded ? inWholeNumbers(display) : display,
       rule: ruleFor(rules ?? [], channel, channels),
       min,

@@ -37,9 +37,9 @@ export function MathSheet({ editing, sample, live = [], onSaved, onClose }: Math
     read: () => sample?.reader.channels(sample.stretch.sessionId) ?? [],
   });
   const recorded = uniqBy([...(stored.data ?? []), ...live], ({ name }) => name);
-  const { problems, faultAt, step, ready, inputUnits } = checkDraft(draft, saved, recorded, useUnits());
+  const { problems, faultAt, step, ready } = checkDraft(draft, saved, recorded, useUnits());
   const change = (fields: Partial<MathChannel>) => setDraft({ ...draft, ...fields });
-  const readIn = inputUnits.filter(({ units }) => units).map(({ name, units }) => `${name} in ${units}`);
+  const readIn = [...(step?.inputs ?? [])].flatMap(([name, { units }]) => (units ? `${name} in ${units}` : []));
 
   async function save() {
     await setSaved(editing ? saved.map((each) => (each.id === editing.id ? ready! : each)) : [...saved, ready!]);

@@ -1,5 +1,6 @@
 import { nodeSqlite } from '@rtd/cli/nodeSqlite';
 import { clockOf } from '@rtd/core/base/clock';
+import { correctionsPreference } from '@rtd/core/channels/corrections';
 import { defineCollection } from '@rtd/core/database/documents';
 import { openStorage } from '@rtd/core/storage/storage';
 import { QueryObserver } from '@tanstack/react-query';
@@ -18,7 +19,7 @@ async function openScreens() {
     onTestFinished(observer.subscribe(() => {}));
     return () => observer.getCurrentResult().data;
   }
-  return { documents: storage.documents, show };
+  return { ...storage, show };
 }
 
 test('a list shows a write, and is not read again for another kind or another session', async () => {
@@ -44,4 +45,16 @@ test('a write that lands during the first read of a list is shown', async () => 
     return items;
   }
   await expect.poll(show({ ...list, read })).toEqual(['Dry']);
+});
+
+test('samples that are on show, and never go stale, are read again after a correction', async () => {
+  const { sessions, preferences, show } = await openScreens();
+  const { id } = await sessions.create({ source: 'imported', status: 'complete', startMs: 0, startedUtcMs: 0 });
+  const steering = { name: 'Steering', units: 'deg', min: 0, max: 0, precision: 0, rateHz: 1 };
+  await sessions.append(id, { channels: [steering], tMs: Float64Array.of(0), columns: [Float64Array.of(30)] });
+  const read = async () => (await sessions.traces(id, ['Steering']))[0].values[0];
+  const shown = show({ queryKey: ['trace'], staleTime: Infinity, read });
+  await expect.poll(shown).toBe(30);
+  await preferences.set(correctionsPreference, [{ name: 'Steering', units: 'deg', isFlipped: true }]);
+  await expect.poll(shown).toBe(-30);
 });

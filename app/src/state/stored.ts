@@ -1,3 +1,4 @@
+import { correctionsPreference } from '@rtd/core/channels/corrections';
 import type { Collection } from '@rtd/core/database/documents';
 import type { EntryKind } from '@rtd/core/database/entry';
 import type { Session } from '@rtd/core/sessions/session';
@@ -38,13 +39,15 @@ export const createQueryClient = () =>
     },
   });
 
-export function followWrites(client: QueryClient, { sessions, documents, entries }: Storage) {
-  async function refresh(write: Write) {
-    const predicate = ({ meta }: Query) => meta?.follows?.(write) ?? false;
+export function followWrites(client: QueryClient, { sessions, documents, entries, preferences }: Storage) {
+  async function readAgain(predicate: (query: Query) => boolean) {
     // A first read that is still under way began before the write, and invalidating alone would let it stand.
     await client.cancelQueries({ predicate });
     await client.invalidateQueries({ predicate });
   }
+  const refresh = (write: Write) => readAgain(({ meta }) => meta?.follows?.(write) ?? false);
+  // A correction changes what every stored sample reads as.
+  preferences.onChange((key) => key === correctionsPreference.key && readAgain(({ meta }) => Boolean(meta)));
   sessions.onChange((owner) => refresh({ to: 'session', owner }));
   documents.onChange(({ collection, sessionId }) => refresh({ to: 'shelf', kind: collection, owner: sessionId }));
   entries.onChange((change) => refresh({ to: 'shelf', ...change }));

@@ -7,7 +7,11 @@ import { conditionSchema, LEVELS, SIDES, type Level, type Rule, type Side } from
 
 const alarmSchema = z.object({
   id: z.string(),
-  channel: channelSchema.extend({ meaning: meaningSchema }),
+  channel: channelSchema.extend({
+    meaning: meaningSchema,
+    sentUnits: z.string().optional(),
+    isFlipped: z.boolean().optional(),
+  }),
   level: z.enum(LEVELS),
   /** A stuck sensor needs no rule, and its `limit` is the value that it repeats. */
   side: z.enum([...SIDES, 'stuck']),
@@ -36,6 +40,15 @@ export const sessionAlarms = defineCollection('alarms', alarmSchema, ({ id }) =>
 
 export const worseOf = (side: Alarm['side'], a: number, b: number) =>
   side === 'low' ? Math.min(a, b) : Math.max(a, b);
+
+/** A stored alarm, as today's corrections of its session's channels read it. */
+export function asCorrected(alarm: Alarm, channels: readonly Channel[]): Alarm {
+  const sentAs = ({ name, units, sentUnits = units }: Channel) => `${name}|${sentUnits}`;
+  const channel = channels.find((each) => sentAs(each) === sentAs(alarm.channel)) ?? alarm.channel;
+  if (!channel.isFlipped === !alarm.channel.isFlipped) return { ...alarm, channel };
+  const side = ({ low: 'high', high: 'low', stuck: 'stuck' } as const)[alarm.side];
+  return { ...alarm, channel, side, limit: -alarm.limit, worst: -alarm.worst };
+}
 
 interface Breach {
   atMs: number;

@@ -1,7 +1,7 @@
 import { partition, upperFirst } from 'es-toolkit';
 import type { Channel } from '../channels/channel.ts';
 import { displayOf, type Shown, type UnitChoice } from '../channels/display.ts';
-import { labelOf } from '../channels/labels.ts';
+import { channelLabel, labelOf } from '../channels/labels.ts';
 import type { Alarm } from './alarm.ts';
 import { LEVELS, SIDES, type Condition, type Rule } from './rule.ts';
 
@@ -23,7 +23,7 @@ function conditionText(when: Condition | null, choice: UnitChoice) {
   return ` while ${labelOf(name)} is ${when.is} ${limit}`;
 }
 
-const titleOf = ({ channel, side }: Pick<Alarm, 'channel' | 'side'>) => `${labelOf(channel.name)} ${side}`;
+const titleOf = ({ channel, side }: Pick<Alarm, 'channel' | 'side'>) => `${channelLabel(channel)} ${side}`;
 
 /** A dead bus would take a whole straight to list. */
 export function spokenTitlesOf(alarms: readonly Alarm[]): string[] {

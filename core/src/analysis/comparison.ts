@@ -1,14 +1,13 @@
-import { isEqual, minBy } from 'es-toolkit';
+import { isEqual, minBy, range } from 'es-toolkit';
 import { isCalled, type Channel } from '../channels/channel.ts';
 import { findChannel } from '../channels/findChannel.ts';
 import { quantityOf } from '../channels/meanings.ts';
 import type { SampleReader } from '../sessions/session.ts';
-import type { Fix } from '../timing/fixes/fix.ts';
 import { createFixReader, gpsBlocks } from '../timing/fixes/fixReader.ts';
 import { courseOf, isClean, scoredMs, type Lap } from '../timing/laps/lap.ts';
 
 import { alignLap, readDrivenLap, type AlignedLap, type DrivenLap } from './alignment.ts';
-import { drivenLineOf, type DrivenLine } from './chart/drivenLine.ts';
+import { drivenLineOf, lineThrough, type DrivenLine } from './chart/drivenLine.ts';
 import { cornersOn, cornerMapOf, type Corner, type CornerMap } from './debrief/corners.ts';
 import { isLong, outlining, readReduced, sampling, type Reduction } from './longStretch.ts';
 import { spliced } from './series.ts';
@@ -67,12 +66,16 @@ async function modelLap(reader: SampleReader, reference: DrivenLap, read: Driven
 
 export async function wholeSession(reader: SampleReader, whole: Stretch): Promise<Comparison> {
   const stepMs = whole.timeMs / MOST_MAPPED_FIXES;
-  const fixes: Pick<Fix, 'tMs' | 'lat' | 'lon'>[] = [];
-  const { add } = createFixReader(({ tMs, lat, lon }) => {
-    if (tMs - (fixes.at(-1)?.tMs ?? -Infinity) >= stepMs) fixes.push({ tMs, lat, lon });
+  const [tMs, lat, lon] = range(3).map(() => new Float64Array(MOST_MAPPED_FIXES + 1));
+  let count = 0;
+  const { add } = createFixReader((fix) => {
+    const elapsedMs = elapsedIn(whole, fix.tMs);
+    if (elapsedMs - tMs[count - 1] < stepMs) return;
+    [tMs[count], lat[count], lon[count]] = [elapsedMs, fix.lat, fix.lon];
+    count++;
   });
-  for await (const block of gpsBlocks(reader, whole.sessionId)) add(block);
-  const lines = fixes.length > 1 ? [drivenLineOf(fixes, ({ tMs }) => elapsedIn(whole, tMs))] : [];
+  for await (const block of gpsBlocks(reader, whole.sessionId, { toMs: whole.endMs })) add(block);
+  const lines = count > 1 ? [lineThrough(tMs.subarray(0, count), { lat, lon })] : [];
   return { stretches: [whole], aligned: [], corners: [], lines };
 }
 

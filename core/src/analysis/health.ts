@@ -13,6 +13,9 @@ export interface HealthRow {
   alarms: Alarm[];
 }
 
+/** An alarm is listed where it began. A stuck sensor spoils the figures of every lap that it lasts. */
+const listedUntilMs = ({ side, startMs, endMs }: Alarm) => (side === 'stuck' ? (endMs ?? Infinity) : startMs);
+
 /** A row for each lap and for what lies before, between and after, since engines also boil in the paddock. */
 export function healthRowsOf(whole: Stretch, laps: readonly Lap[], alarms: readonly Alarm[]): HealthRow[] {
   const parts = laps.flatMap(({ number, startMs, endMs }, index) => [
@@ -29,7 +32,7 @@ export function healthRowsOf(whole: Stretch, laps: readonly Lap[], alarms: reado
     .filter(({ fromMs, toMs }) => toMs > fromMs)
     .map((part) => ({
       ...part,
-      alarms: alarms.filter(({ startMs }) => startMs >= part.fromMs && startMs < part.toMs),
+      alarms: alarms.filter((alarm) => listedUntilMs(alarm) >= part.fromMs && alarm.startMs < part.toMs),
     }));
 }
 

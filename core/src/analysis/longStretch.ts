@@ -1,7 +1,8 @@
-import { range } from 'es-toolkit';
+import { uniqBy } from 'es-toolkit';
 import { throwIfCancelled } from '../base/errors.ts';
-import type { Channel } from '../channels/channel.ts';
-import type { Span, Trace } from '../channels/sample.ts';
+import { concat, tracesOf } from '../channels/blocks.ts';
+import { isMath, type Channel } from '../channels/channel.ts';
+import type { SampleBlock, Span, Trace } from '../channels/sample.ts';
 import { sizeOf, type Range } from '../channels/scale.ts';
 import type { SampleReader } from '../sessions/session.ts';
 import { countBelow, longestStepOf, seriesOf, type Series } from './series.ts';
@@ -11,6 +12,8 @@ import type { Signal, Stretch } from './stretch.ts';
 const MOST_POINTS = 150_000;
 const USUAL_RATE_HZ = 50;
 const PIECE_MS = 5 * 60_000;
+/** Long enough to tell a slow channel's period from a gap. */
+const SHORTEST_PIECE_MS = 45_000;
 const BUCKETS = 32_768;
 /** Buckets in view that still leave one to each pixel. */
 const FEWEST_IN_VIEW = 2048;
@@ -30,59 +33,78 @@ export async function* inPieces(reader: SampleReader, sessionId: string, names: 
   }
 }
 
+/** The same with far less copying, for recorded channels. A block cannot tell a math channel's gaps from its pauses. */
+async function* recordedPieces(reader: SampleReader, sessionId: string, channels: readonly Channel[], span: Span) {
+  let blocks: SampleBlock[] = [];
+  for await (const block of reader.blocks(
+    sessionId,
+    span,
+    channels.map(({ name }) => name),
+  )) {
+    blocks.push(block);
+    if (block.tMs[block.tMs.length - 1] - blocks[0].tMs[0] < SHORTEST_PIECE_MS) continue;
+    yield await tracesOf(blocks, channels);
+    blocks = [];
+  }
+  yield await tracesOf(blocks, channels);
+}
+
 /** Boils one channel's pieces down to a series against time into the stretch. */
 type Reducer = (part: Range, startMs: number) => { add(piece: Trace): void; finish(): Series };
 
 /** For drawing: each bucket's first, lowest, highest and last sample, and its gaps. With room, that is every sample. */
 export const outlining: Reducer = (part, startMs) => {
   const bucketMs = sizeOf(part) / BUCKETS;
-  const [x, y]: number[][] = [[], []];
+  const pieces: Series[] = [];
   let lastMs = NaN;
-
-  function keep(tMs: number, value: number) {
-    x.push(tMs - startMs);
-    y.push(value);
-  }
 
   function add({ tMs, values }: Trace) {
     const longestStepMs = longestStepOf(tMs);
+    const [x, y]: number[][] = [[], []];
+    function keep(atMs: number, value: number) {
+      x.push(atMs - startMs);
+      y.push(value);
+    }
     for (let first = 0, end = 0; first < tMs.length; first = end) {
       if (tMs[first] - lastMs > longestStepMs) keep((tMs[first] + lastMs) / 2, NaN);
-      let [low, high, gap] = [first, first, first];
-      for (end = first + 1; tMs[end] < tMs[first] + bucketMs && tMs[end] - tMs[end - 1] <= longestStepMs; end++) {
-        if (Number.isNaN(values[end])) {
-          gap = end;
-          continue;
-        }
-        if (!(values[end] >= values[low])) low = end;
-        if (!(values[end] <= values[high])) high = end;
-      }
-      for (const index of new Set([first, low, high, gap, end - 1].sort((a, b) => a - b))) {
-        keep(tMs[index], values[index]);
-      }
+      do end++;
+      while (end < tMs.length && tMs[end] < tMs[first] + bucketMs && tMs[end] - tMs[end - 1] <= longestStepMs);
+      for (const index of tellingIndexes(values, first, end)) keep(tMs[index], values[index]);
       lastMs = tMs[end - 1];
     }
+    pieces.push(seriesOf(x, y));
   }
 
-  return { add, finish: () => seriesOf(x, y) };
+  return { add, finish: () => ({ x: concat(pieces.map(({ x }) => x)), y: concat(pieces.map(({ y }) => y)) }) };
 };
+
+function tellingIndexes(values: Float64Array, first: number, end: number) {
+  let [low, high, gap] = [first, first, first];
+  for (let index = first + 1; index < end; index++) {
+    if (Number.isNaN(values[index])) {
+      gap = index;
+      continue;
+    }
+    if (!(values[index] >= values[low])) low = index;
+    if (!(values[index] <= values[high])) high = index;
+  }
+  return [first, low, high, gap, end - 1].sort((a, b) => a - b).filter((index, at, all) => index !== all[at - 1]);
+}
 
 /**
  * For counting and pairing, which an outline's extremes would bias: what the channel read at a spread of moments. They
  * are the same for every channel, and uneven, so that they fall into step with no lap or vibration.
  */
 export const sampling: Reducer = (part, startMs) => {
-  const x = Float64Array.from(
-    range(MOMENTS),
-    (at) => part.from + (sizeOf(part) * (at + ((at * GOLDEN_RATIO) % 1))) / MOMENTS,
-  );
+  const stepMs = sizeOf(part) / MOMENTS;
+  const x = new Float64Array(MOMENTS).map((_, at) => part.from + stepMs * (at + ((at * GOLDEN_RATIO) % 1)));
   const y = new Float64Array(MOMENTS).fill(NaN);
 
   function add({ tMs, values }: Trace) {
     const longestStepMs = longestStepOf(tMs);
     const untilMs = tMs[tMs.length - 1] + longestStepMs - startMs;
-    for (let moment = countBelow(x, tMs[0] - startMs), index = 0; x[moment] <= untilMs; moment++) {
-      while (tMs[index + 1] - startMs <= x[moment]) index++;
+    for (let moment = countBelow(x, tMs[0] - startMs), index = 0; moment < MOMENTS && x[moment] <= untilMs; moment++) {
+      while (index + 1 < tMs.length && tMs[index + 1] - startMs <= x[moment]) index++;
       y[moment] = x[moment] + startMs - tMs[index] <= longestStepMs ? values[index] : NaN;
     }
   }
@@ -106,7 +128,15 @@ export async function readReduced(
 ): Promise<Signal[]> {
   const reducers = new Map(channels.map(({ name }) => [name, reducer(part, startMs)]));
   const span = { fromMs: startMs + part.from, toMs: startMs + Math.min(part.to, timeMs) };
-  for await (const pieces of inPieces(reader, sessionId, [...reducers.keys()], span)) {
+  const all = channels.some(isMath)
+    ? inPieces(reader, sessionId, [...reducers.keys()], span)
+    : recordedPieces(
+        reader,
+        sessionId,
+        uniqBy(channels, ({ name }) => name),
+        span,
+      );
+  for await (const pieces of all) {
     throwIfCancelled(signal);
     for (const piece of pieces) reducers.get(piece.channel.name)!.add(piece);
   }

@@ -11,7 +11,7 @@ import { bearingDeg, RAD_PER_DEG, wrapDeg } from '../tracks/geo.ts';
 const STEP_MS = { least: 700, most: 1500 };
 const SLOWEST_MPS = 4;
 /** Enough to trust a good fit, and to give up on a poor one. */
-const STEPS = { toFind: 20, toGiveUp: 100 };
+const STEPS = { toFind: 20, toGiveUp: 100, plenty: 400, halfAnHour: 930 };
 /** So that the last ten minutes or so count. */
 const KEPT_EACH_STEP = 0.999;
 /** How much the car must have cornered, and braked. */
@@ -163,6 +163,6 @@ export function createMountingFinder(axes: readonly Axis[]) {
     },
     finding: () => findingIn(sums),
     /** More driving would hardly change the finding. */
-    hasPlenty: () => sums[0][0] >= 4 * STEPS.toGiveUp && findingIn(sums).phase !== 'tooEarly',
+    hasPlenty: () => sums[0][0] >= (findingIn(sums).phase === 'tooEarly' ? STEPS.halfAnHour : STEPS.plenty),
   };
 }

@@ -1,7 +1,10 @@
 import { range } from 'es-toolkit';
 import { describe, expect, test } from 'vitest';
 import { testCar } from '../../../test/support/testCar.ts';
+import { asCorrected } from '../alarms/alarm.ts';
 import { watched } from '../base/watched.ts';
+import { correctChannels } from '../channels/corrections.ts';
+import { channelsOf } from '../channels/testing/channelsOf.ts';
 import { consistencyOf } from '../timing/laps/consistency.ts';
 import { CHANNELS, driveThrough, valuesOf } from '../timing/testing/drives.ts';
 import { healthRowsOf, readHealth } from './health.ts';
@@ -63,6 +66,20 @@ test("car health gives each lap's figures and alarms, and those after the last l
     mean: expect.closeTo(lapKm / (laps[1].timeMs / 3_600_000), 0),
     max: 144,
   });
+});
+
+test('a stuck sensor is listed under every lap whose figures it spoils', () => {
+  const laps = range(4).map((index) => lap(index + 1, 100, { startMs: 100 * index, endMs: 100 * (index + 1) }));
+  const rows = healthRowsOf({ startMs: 0, endMs: 399 }, laps, [{ side: 'stuck', startMs: 150, endMs: 250 }]);
+  expect(rows.map(({ alarms }) => alarms.length)).toEqual([0, 1, 1, 0]);
+});
+
+test('a stored alarm is listed in the units and sign that its channel has since been given', () => {
+  const sent = channelsOf('Coolant[F]');
+  const now = correctChannels(sent, [{ name: 'Coolant', units: 'F', trueUnits: '°C', isFlipped: true }]);
+  const listed = asCorrected({ channel: sent[0], side: 'low', limit: -100, worst: -130 }, now);
+  expect(listed).toMatchObject({ channel: { units: '°C' }, side: 'high', limit: 100, worst: 130 });
+  expect(asCorrected(listed, now)).toEqual(listed);
 });
 
 test('consistency leaves out pit laps and laps behind a safety car', () => {

@@ -56,30 +56,39 @@ export function joinBlocks(blocks: readonly SampleBlock[]): SampleBlock {
   };
 }
 
+function withoutBlanks(rowsMs: Float64Array, column: Float64Array) {
+  let count = 0;
+  for (let row = 0; row < column.length; row++) if (!Number.isNaN(column[row])) count++;
+  if (count === column.length) return [rowsMs, column];
+  const [tMs, values] = [new Float64Array(count), new Float64Array(count)];
+  for (let row = 0, at = 0; at < count; row++) {
+    if (Number.isNaN(column[row])) continue;
+    tMs[at] = rowsMs[row];
+    values[at++] = column[row];
+  }
+  return [tMs, values];
+}
+
 export async function tracesOf(
   blocks: AsyncIterable<SampleBlock> | Iterable<SampleBlock>,
   channels: readonly Channel[],
 ): Promise<Trace[]> {
   const parts = channels.map((channel) => ({ channel, tMs: [] as Float64Array[], values: [] as Float64Array[] }));
   for await (const block of blocks) {
-    const [tMs, values] = [new Float64Array(block.tMs.length), new Float64Array(block.tMs.length)];
     for (const part of parts) {
       const column = columnFor(block, part.channel);
       if (!column) continue;
-      let count = 0;
-      for (let row = 0; row < column.length; row++) {
-        if (Number.isNaN(column[row])) continue;
-        tMs[count] = block.tMs[row];
-        values[count++] = column[row];
-      }
-      part.tMs.push(tMs.slice(0, count));
-      part.values.push(values.slice(0, count));
+      const [tMs, values] = withoutBlanks(block.tMs, column);
+      part.tMs.push(tMs);
+      part.values.push(values);
     }
   }
   return parts.map(({ channel, tMs, values }) => ({ channel, tMs: concat(tMs), values: concat(values) }));
 }
 
-export function concat(parts: readonly Float64Array[]) {
+/** A lone part is not copied. */
+export function concat(parts: readonly Float64Array[]): Float64Array {
+  if (parts.length === 1) return parts[0];
   const whole = new Float64Array(sumBy(parts, ({ length }) => length));
   let at = 0;
   for (const part of parts) {

@@ -39,6 +39,8 @@ interface Corrected {
 
 export type Channel = z.infer<typeof channelSchema> & Corrected;
 
+export const isMath = ({ recipe }: Channel) => recipe !== undefined;
+
 export const isSameName = (a: string, b: string) => a.toLowerCase() === b.toLowerCase();
 
 export const isCalled = ({ name: own, otherNames = [] }: Pick<Channel, 'name' | 'otherNames'>, name: string) =>

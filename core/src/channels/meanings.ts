@@ -77,6 +77,12 @@ export function channelThatMeans<T extends Described>(channels: readonly T[], me
   return channels[indexOfMeaning(channels, meaning)];
 }
 
+/** Which channels speak for these meanings, and how. What was worked out from them holds while this stays the same. */
+export function basisOf(channels: readonly Channel[], meanings: readonly Meaning[]): string {
+  const read = meanings.map((meaning) => channelThatMeans(channels, meaning));
+  return JSON.stringify(read.map((channel) => channel && [channel.name, channel.units, Boolean(channel.isFlipped)]));
+}
+
 /** Its label names a unit that its meaning rules out, as `L` does on an air-fuel ratio. */
 export function isMislabelled(channel: Described): boolean {
   const [meaning, unit] = [meaningOf(channel), unitOf(channel.units ?? '')];

@@ -107,10 +107,10 @@ export function createPeaks({ faults, documents, readings, recorder, reader }: P
       latestMs = tMs;
       if (latestMs - savedMs >= SAVE_EVERY_MS) save();
     },
-    onSession({ type }) {
-      if (type !== 'started') return;
+    onSession({ type, session }) {
       resumed = undefined;
-      reset();
+      if (type === 'started') reset();
+      else documents.of(savedPeaks, session.id).replaceAll([]).catch(faults.in('clearing peaks'));
     },
   };
 }

@@ -3,6 +3,8 @@ import type { Faults } from '../base/faults.ts';
 import { memoizeLast } from '../base/memoizeLast.ts';
 import type { Speech } from '../base/ports.ts';
 import { watched, type Watched } from '../base/watched.ts';
+import { perChannelList } from '../channels/channel.ts';
+import { basisOf } from '../channels/meanings.ts';
 import type { Readings } from '../channels/readings.ts';
 import type { Sample } from '../channels/sample.ts';
 import type { SampleReader, SessionStart } from '../sessions/session.ts';
@@ -28,7 +30,9 @@ const OUTLOOK_EVERY_MS = 10_000;
 /** Shows and speaks the pit timer, stints, race clock and fuel of the session being recorded. */
 export function createRaceBoard({ faults, sessions, readings, speech, feed, facts }: Needs) {
   const state = watched(NO_RACE);
-  const fuelLogOf = memoizeLast((session: SessionStart | undefined) => createFuelLog(session?.startMs ?? 0));
+  const newFuelLogs = () => memoizeLast((session: SessionStart | undefined) => createFuelLog(session?.startMs ?? 0));
+  let fuelLogOf = newFuelLogs();
+  let fuelSensors: string | undefined;
   const fuelLog = () => fuelLogOf(facts.get().drive?.session);
   let shownMs = feed.nowMs();
   let assessedMs = shownMs;
@@ -56,15 +60,29 @@ export function createRaceBoard({ faults, sessions, readings, speech, feed, fact
     assess();
   }
 
+  function readFuelSoFar() {
+    const session = facts.get().drive?.session;
+    if (session) fuelLog().read(sessions, session.id).then(assess, faults.in('reading the fuel used'));
+  }
+
+  // A correction also changes what the sensors have said so far.
+  const followSensors = perChannelList((channels) => {
+    const before = fuelSensors;
+    fuelSensors = basisOf(channels, ['fuelLevel', 'fuelFlow']);
+    if (before === undefined || before === fuelSensors) return;
+    fuelLogOf = newFuelLogs();
+    readFuelSoFar();
+  });
+
   function take(sample: Sample) {
+    followSensors(sample.channels);
     if (!facts.get().drive) return;
     fuelLog().take(sample);
     // Samples drive the clocks as well as ticks, since a phone may stop timers in the background.
     tick(sample.tMs);
   }
 
-  const resumed = facts.get().drive?.session;
-  if (resumed) fuelLog().read(sessions, resumed.id).then(assess, faults.in('reading the fuel used'));
+  readFuelSoFar();
   assess();
   const subscriptions = [facts.subscribe(assess), feed.guessed.subscribe(followClock)];
   const stop = () => subscriptions.forEach((unsubscribe) => unsubscribe());

@@ -1,5 +1,5 @@
 import { mapChannel } from '@rtd/core/analysis/choices';
-import { labelOf } from '@rtd/core/channels/labels';
+import { channelLabel } from '@rtd/core/channels/labels';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { useMemo, useState } from 'react';
 import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
@@ -41,7 +41,7 @@ export function MapPanel({ style }: { style: StyleProp<ViewStyle> }) {
   );
   if (!hasGps) return null;
 
-  const label = showsDelta ? DELTA.label : labelOf(chosen[0]?.name ?? 'Colour');
+  const label = showsDelta ? DELTA.label : channelLabel(chosen[0] ?? { name: 'Colour' });
   return (
     <Panel style={[styles.panel, style]}>
       <MapDrawing colouring={colouring} />

@@ -1,7 +1,7 @@
 import { extentOf, valueAt } from '@rtd/core/analysis/series';
 import type { Signal } from '@rtd/core/analysis/stretch';
 import { displayOf } from '@rtd/core/channels/display';
-import { labelOf } from '@rtd/core/channels/labels';
+import { channelLabel } from '@rtd/core/channels/labels';
 import { channelThatMeans, type Meaning } from '@rtd/core/channels/meanings';
 import { useMemo } from 'react';
 import { useUnits } from '../../state/preferences';
@@ -36,7 +36,7 @@ function Gauge({ signal, exact }: { signal: Signal; exact: Signal }) {
   const { format, units } = displayOf(signal.channel, useUnits());
   const { from, to } = useMemo(() => extentOf([0], signal.y), [signal]);
   const value = useAtCursor(useScene().playhead, (elapsedMs) => valueAt(exact, elapsedMs));
-  const label = labelOf(signal.channel.name);
+  const label = channelLabel(signal.channel);
   return (
     <Stack role="group" aria-label={`${label} gauge`} gap={0} fill>
       <Text kind="small" numberOfLines={1}>

@@ -1,5 +1,5 @@
 import type { Channel } from '@rtd/core/channels/channel';
-import { labelOf } from '@rtd/core/channels/labels';
+import { channelLabel } from '@rtd/core/channels/labels';
 import { useMemo } from 'react';
 import { Figure } from '../../instruments/Figure';
 import { Caption, Tile } from '../../instruments/Tile';
@@ -28,7 +28,7 @@ export function TraceTile({ car, channel, minutes, isDetailed, style }: TraceTil
     () => car.history.trace(channel, nowMs, minutes * 60_000, isDetailed ? 120 : 30),
     [car, channel, nowMs, minutes, isDetailed],
   );
-  const label = labelOf(channel.name);
+  const label = channelLabel(channel);
   const aside = isDetailed ? `${display.format(trace.min)} to ${display.format(trace.max)}` : display.units;
   return (
     <Tile role="group" aria-label={label} label={label} alarm={alarm} aside={<Caption>{aside}</Caption>} style={style}>

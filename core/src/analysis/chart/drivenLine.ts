@@ -1,5 +1,6 @@
-import { clamp, range, uniqBy } from 'es-toolkit';
+import { clamp, mapValues, range } from 'es-toolkit';
 import { sizeOf, type Range } from '../../channels/scale.ts';
+import type { Fix } from '../../timing/fixes/fix.ts';
 import type { LatLon } from '../../tracks/geo.ts';
 import { brokenAtGaps, extentOf, valueAt, type Series } from '../series.ts';
 
@@ -12,10 +13,14 @@ const TREND_MS = 2000;
 /** Where the car was, against milliseconds into its stretch. */
 export type DrivenLine = Record<keyof LatLon, Series>;
 
-export function drivenLineOf<T extends LatLon>(fixes: readonly T[], elapsedOf: (fix: T) => number): DrivenLine {
-  const tMs = Float64Array.from(fixes, elapsedOf);
-  const along = (axis: keyof LatLon) => brokenAtGaps({ tMs, values: Float64Array.from(fixes, (fix) => fix[axis]) });
-  return { lat: along('lat'), lon: along('lon') };
+/** Takes as many of the places as there are times. */
+export function lineThrough(tMs: Float64Array, places: Record<keyof LatLon, Float64Array>): DrivenLine {
+  return mapValues(places, (values) => brokenAtGaps({ tMs, values: values.subarray(0, tMs.length) }));
+}
+
+export function drivenLineOf(fixes: readonly Fix[], elapsedOf: (fix: Fix) => number): DrivenLine {
+  const along = (read: (fix: Fix) => number) => Float64Array.from(fixes, read);
+  return lineThrough(along(elapsedOf), { lat: along(({ lat }) => lat), lon: along(({ lon }) => lon) });
 }
 
 /** NaN in a gap. */
@@ -39,11 +44,17 @@ function evenSteps({ lat: { x } }: DrivenLine): Step[] {
 /** Only those that reach new ground. Even steps through hours of laps would cut across the infield. */
 function firstVisits({ lat, lon }: DrivenLine): Step[] {
   const cellDeg = Math.max(sizeOf(extentOf(lat.y)), sizeOf(extentOf(lon.y))) / CELLS_ACROSS;
-  const cellOf = (index: number) => `${Math.round(lat.y[index] / cellDeg)} ${Math.round(lon.y[index] / cellDeg)}`;
-  const cells = range(lat.x.length).map(cellOf);
-  const entries = range(cells.length).filter((index) => cells[index] !== cells[index - 1]);
-  const steps = entries.slice(1).map((index, before): Step => [entries[before], index]);
-  return uniqBy(steps, ([from, to]) => `${cells[from]} ${cells[to]}`);
+  const cellAlong = ({ y }: Series, index: number) => Math.round((y[index] - y[0]) / cellDeg) + CELLS_ACROSS;
+  const side = 2 * CELLS_ACROSS + 1;
+  const cellOf = (index: number) => cellAlong(lat, index) * side + cellAlong(lon, index);
+  const steps = new Map<number, Step>();
+  for (let from = 0, to = 1; to < lat.x.length; to++) {
+    if (cellOf(to) === cellOf(from)) continue;
+    const between = cellOf(from) * side ** 2 + cellOf(to);
+    if (!steps.has(between)) steps.set(between, [from, to]);
+    from = to;
+  }
+  return [...steps.values()];
 }
 
 /** The line in pieces of one colour each. Gaps, and moments with no colour, are left out. */

@@ -1,6 +1,6 @@
 import { clamp, compact } from 'es-toolkit';
 import { displayOf, type UnitChoice } from '../../channels/display.ts';
-import { labelOf } from '../../channels/labels.ts';
+import { channelLabel } from '../../channels/labels.ts';
 import { meaningOf } from '../../channels/meanings.ts';
 import { formatDelta } from '../../channels/numbers.ts';
 import { padded, roundStep, sizeOf, type Range } from '../../channels/scale.ts';
@@ -68,7 +68,7 @@ export function stripsOf(comparison: Comparison, overlays: Overlay[], kind: Axis
     const { units, precision, format, fromShown } = displayOf(overlay.channel, choice);
     const lines = linesOf(shownSeriesOf(overlay, choice));
     return {
-      label: labelOf(overlay.channel.name),
+      label: channelLabel(overlay.channel),
       units,
       isDelta: false,
       weight: meaningOf(overlay.channel) === 'speed' ? 2.5 : 1,

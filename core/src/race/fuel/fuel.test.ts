@@ -1,4 +1,5 @@
 import { expect, test } from 'vitest';
+import { correctionsPreference } from '../../channels/corrections.ts';
 import { driveOval, inLap, lap } from '../testing/oval.ts';
 import { raceCar, SENSORS, simulatedRace } from '../testing/raceCar.ts';
 
@@ -28,6 +29,16 @@ test.for(['level', 'percent', 'flow'])('a %s sensor gives use and range, through
   expect(fuel().litres).toBeCloseTo(leftL, 0);
   expect(fuel().perLapL / perLapL).toBeCloseTo(1, 1);
   expectRangeToHold(fuel().lapsLeft, leftL / perLapL, 0.2);
+});
+
+test('correcting a sensor in mid-race corrects what it has said so far', async () => {
+  const [flow, inGallons] = SENSORS.flow;
+  const { car, driveLaps, fuel } = await start([{ ...flow, units: 'L/h' }, inGallons]);
+  await driveLaps(5);
+  await car.recorder.flush();
+  await car.preferences.set(correctionsPreference, [{ name: flow.name, units: 'L/h', trueUnits: 'gal/h' }]);
+  const leftL = await driveLaps(6);
+  expect(fuel().litres).toBeCloseTo(leftL, 0);
 });
 
 test('a level sensor sees the refill, and needs no tank size to count laps', async () => {
