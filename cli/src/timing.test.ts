@@ -99,6 +99,11 @@ describe.skipIf(!hasReferenceData)('real logs', () => {
     }
   });
 
+  test('a first lap out of the pit lane is no reference, even while it is the only lap', () => {
+    const shown = delta(logPath(expected('rc_adj').file)).filter(({ deltaMs }) => deltaMs !== null);
+    expect(shown[0].lap).toBe(3);
+  });
+
   test('in the log driven both ways, no lap is compared with one in the other direction', async () => {
     const file = logPath(expected('both-directions').file);
     const { laps } = await openLogs([file]);

@@ -1,4 +1,5 @@
 import { mean, minBy, sum, sumBy, uniq } from 'es-toolkit';
+import { comparableLaps } from '../timing/laps/bests.ts';
 import { consistencyOf } from '../timing/laps/consistency.ts';
 import { isClean, type Lap } from '../timing/laps/lap.ts';
 import { raceEventsOf, type RaceRecord } from './events.ts';
@@ -14,10 +15,10 @@ import { isDuring, lengthMs, stopsMade, type PitStop } from './stops/stop.ts';
 /** A logger that ran for longer before the first lap had nobody in the car. */
 const LONGEST_WAIT_MS = 30 * 60_000;
 
-/** On clean laps. NaN where there are too few to say. */
+/** On the clean laps of the course driven last. NaN where there are too few to say. */
 function paceOn(laps: readonly Lap[]) {
-  const clean = laps.filter(isClean);
-  const steady = consistencyOf(laps);
+  const clean = comparableLaps(laps.filter(isClean));
+  const steady = consistencyOf(clean);
   return {
     laps: laps.length,
     cleanLaps: clean.length,

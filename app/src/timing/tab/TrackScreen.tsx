@@ -21,7 +21,7 @@ import { LapsPanel } from './LapsPanel';
 import { MapPanel } from './MapPanel';
 import { NoTrack } from './NoTrack';
 
-const SOURCES = { detected: 'Detected', chosen: 'Chosen', learned: 'Learned', recognised: 'Recognised', file: '' };
+const SOURCES = { detected: 'Detected', chosen: 'Chosen', learned: 'Learned', recognised: 'Driven before', file: '' };
 
 export function TrackScreen() {
   const { toast } = useToasts();

@@ -42,8 +42,10 @@ export async function loadSubject(cockpit: Cockpit, { sessionId, trackId }: Rout
   const path = trail.filter((fix, index) => !isStanding(fix) || (trail[index + 1] && !isStanding(trail[index + 1])));
   const utcMs = session?.startedUtcMs ?? cockpit.clock.utcMs();
   const draft = timed && trackId !== 'new' ? draftOf(timed) : BLANK_DRAFT;
-  // Cones are often laid out beside a listed circuit, which is then detected but never lapped.
-  const isUntimed = draft === BLANK_DRAFT || (laps.length === 0 && stored?.timedTrack?.source === 'detected');
+  const foundBy = stored?.timedTrack?.source;
+  // Cones are often laid out beside a known circuit, which is then detected but never lapped.
+  const isUntimed =
+    draft === BLANK_DRAFT || (laps.length === 0 && (foundBy === 'detected' || foundBy === 'recognised'));
   const course = isUntimed && findCourse(trail);
   if (!course) return { draft, path, utcMs };
   const onSite = dropWhile(path, (fix) => stepM(fix, course.startFinish) > ARRIVED_WITHIN_M);

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { createTurns } from '../../base/turns.ts';
 import { watched } from '../../base/watched.ts';
 import { defineDeviceSetting } from '../../database/preferences.ts';
 import type { Storage } from '../../storage/storage.ts';
@@ -28,6 +29,7 @@ export interface TracksAround extends TrackOptions {
 export function createTrackFinder(storage: Storage) {
   const { clock, tracks, entries, preferences } = storage;
   const options = watched<TracksAround>({ candidates: [], ownIds: [] });
+  const inTurn = createTurns();
   let place: LatLon | undefined;
   let lookedFrom: LatLon | undefined;
   let isChoiceUnplaced = false;
@@ -45,22 +47,23 @@ export function createTrackFinder(storage: Storage) {
 
   async function look() {
     [lookedFrom, retryAtMs] = [place, Infinity];
+    const thisLook = ++latestLook;
     try {
-      await readOptions();
+      const found = await inTurn(async () => thisLook === latestLook && readOptions());
+      if (found && thisLook === latestLook) options.set(found);
     } catch (error) {
       retryAtMs = clock.monotonicMs() + RETRY_AFTER_MS;
       throw error;
     }
   }
 
-  async function readOptions() {
-    const thisLook = ++latestLook;
+  async function readOptions(): Promise<TracksAround> {
     const choice = preferences.get(choicePreference);
     if (choice && place && isChoiceUnplaced) await remember(choice.trackId);
     const around = await findTracksAround(storage, place ? [place] : []);
     const chosen = await chosenTrack();
     const ownIds = (await entries.of(ownTracks).all()).map(({ id }) => id);
-    if (thisLook === latestLook) options.set({ ...around, chosen, ownIds });
+    return { ...around, chosen, ownIds };
   }
 
   function remember(trackId: string | undefined) {

@@ -1,8 +1,7 @@
 import { median } from 'es-toolkit';
-import type { Fix } from '../../timing/fixes/fix.ts';
+import { trailOf, type Fix } from '../../timing/fixes/fix.ts';
 import type { Evidence } from './evidence.ts';
 import type { PitLane } from './pitLane.ts';
-import { thinned } from './racingLine.ts';
 import type { Visit } from './visit.ts';
 
 /** Covers GPS error at both lines. Getting up to speed adds a second or two more. */
@@ -17,7 +16,7 @@ export function withAllowance(visit: Visit, box: Fix, { rules, circuit, drive }:
 
 /** How long before the target a car may leave the end of this drive from pit entry, and not reach pit exit early. */
 function allowanceMs(startMs: number, drive: readonly Fix[], lane: PitLane, limitMps: number): number | null {
-  const path = thinned(drive);
+  const path = trailOf(drive);
   const toExitM = lane.toExitM(path);
   if (toExitM === undefined) return null;
   // A car that came in faster than the limit that was set will leave as fast.

@@ -1,4 +1,4 @@
-import type { Fix } from '../../timing/fixes/fix.ts';
+import { trailOf, type Fix } from '../../timing/fixes/fix.ts';
 import { drivenOver } from '../../timing/laps/gate.ts';
 import type { PitRules } from '../rules.ts';
 import type { Sighting } from '../stops/stop.ts';
@@ -20,7 +20,6 @@ import {
   isBeyondDoubt,
   isDisproved,
 } from './proof.ts';
-import { thinned } from './racingLine.ts';
 import { FASTEST_LANE_MPS, RecentDrive } from './recentDrive.ts';
 import { hasBecomeStop, isSlow, mayBeCorner, outlastsSilence, slowSpellBetween, wasTooShort } from './slowSpell.ts';
 import { StopList, type StopListener } from './stopList.ts';
@@ -215,7 +214,7 @@ export class PitTracker {
     this.list.show(visit);
     if (!isListed(visit) || visit.end.by === 'parking') return;
 
-    const path = thinned(this.drive.between(visit.startMs, visit.end.atMs));
+    const path = trailOf(this.drive.between(visit.startMs, visit.end.atMs));
     if (visit.proof === 'halt') this.learnLane(visit, path);
     else if (mayBeCorner(visit) && this.venue.laps.length === 0) this.list.notePossibleCorner(visit.id, path);
   }

@@ -1,5 +1,5 @@
 import { median, minBy } from 'es-toolkit';
-import { extendTrail, type Fix } from '../../timing/fixes/fix.ts';
+import { trailOf, type Fix } from '../../timing/fixes/fix.ts';
 import { isClean, type Lap } from '../../timing/laps/lap.ts';
 import { RAD_PER_DEG, wrapDeg, type LatLon } from '../../tracks/geo.ts';
 import { routeOf, type Route } from '../../tracks/route.ts';
@@ -33,12 +33,6 @@ export function typicalLaps(laps: readonly Lap[], count = LAPS_COMPARED): Lap[] 
   return clean.filter(({ timeMs }) => timeMs <= RACING_PACE * bestMs).slice(-count);
 }
 
-export function thinned(fixes: readonly Fix[]): Fix[] {
-  const trail: Fix[] = [];
-  fixes.slice(0, -1).forEach((fix, index) => extendTrail(trail, fixes[index - 1], fix));
-  return [...trail, ...fixes.slice(-1)];
-}
-
 export interface UsualLap {
   timeMs: number;
   /** Forwards, so up to a whole lap. */
@@ -66,7 +60,7 @@ const alongRoad =
 
 /** Undefined with neither a lap nor an outline. */
 export function racingLineOf(laps: readonly Fix[][], outline: readonly LatLon[]): RacingLine | undefined {
-  const trails = laps.filter((fixes) => fixes.length > 1).map(thinned);
+  const trails = laps.filter((fixes) => fixes.length > 1).map(trailOf);
   const routes = trails.map(routeOf);
   const road = outline.length > 1 ? routeOf(outline) : undefined;
   if (routes.length === 0) return road && alongRoad(road);

@@ -46,7 +46,12 @@ export function gainsOn(own: LapPath, other: LapPath): Parting[] {
   if (shorter.length === 0) return [];
   // A lap that is faster everywhere has not gained by this.
   const pace = median(own.trail.map((fix, index) => fix.speedMps / (otherAt(beside[index]).speedMps || 1)));
-  return shorter.filter((way) => lastedMs(way.other) / pace - lastedMs(way.own) >= LEAST_SAVING.ms);
+  return shorter.filter((way) => {
+    const [ownMs, dueMs] = [lastedMs(way.own), lastedMs(way.other) / pace];
+    // A position that strays to the inside of a bend saves distance, but not the time that goes with it.
+    const worthMs = dueMs * (1 - routeOf(way.own).lengthM / routeOf(way.other).lengthM);
+    return dueMs - ownMs >= Math.max(LEAST_SAVING.ms, worthMs / 2);
+  });
 }
 
 /** For each fix, the nearest place on the other lap that is about as far round. */

@@ -1,4 +1,4 @@
-import { groupBy, median, minBy, sortBy } from 'es-toolkit';
+import { groupBy, mean, median, minBy, sortBy } from 'es-toolkit';
 import { courseName } from '../../tracks/direction.ts';
 import type { Track } from '../../tracks/track.ts';
 import type { DriverChange, LapEdit } from './edits.ts';
@@ -89,18 +89,19 @@ function tagPitLane(laps: Lap[]) {
     return !doubtMs && speedMps < Math.min(PIT_LANE_MPS, slowerThan * usualMps);
   }
 
-  // One other crossing does not show what is usual, so a lone lap that began on the line at its own pace is a flying lap.
-  const [first] = laps;
-  const isFlying =
-    laps.length === 1 && onTrack[0] === first.entry && !isFromRest(first, (1000 * first.distanceM) / first.timeMs);
   for (const lap of laps) {
-    const isOut = (lap === first && isFromRest(lap, usualMps)) || (lap.entry && isInPitLane(lap.entry));
-    if (isOut && !isFlying) tag(lap, 'out');
+    const isFromRest = lap === laps[0] && lap.entry && lap.entry.speedMps < 0.5 * usualMps;
+    const seemsOut = isFromRest || (lap.entry && isInPitLane(lap.entry));
+    if (seemsOut && !(laps.length === 1 && mayBeFlying(lap, usualMps))) tag(lap, 'out');
     if (lap.exit && isInPitLane(lap.exit)) tag(lap, 'in');
   }
 }
 
-const isFromRest = ({ entry }: Lap, paceMps: number) => entry && entry.speedMps < 0.5 * paceMps;
+/** One other crossing, on a phone's GPS, shows neither the usual place nor the usual speed. The lap's own pace has a say. */
+function mayBeFlying({ entry, distanceM, timeMs }: Lap, otherMps: number) {
+  const usualMps = mean([otherMps, (1000 * distanceM) / timeMs]);
+  return entry?.isCoarse && Math.abs(entry.offsetM) <= SURE_WITHIN_M && entry.speedMps >= 0.5 * usualMps;
+}
 
 function tagPitVisits(laps: Lap[], visits: readonly PitVisit[]) {
   for (const visit of visits) {
