@@ -24,6 +24,7 @@ const LAYERS = {
     'backup',
     'messages',
     'phone',
+    'privacy',
     'wall',
     'logger',
     'dash',

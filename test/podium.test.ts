@@ -177,7 +177,10 @@ test('the phone stands down while the logger’s own modem is on', async () => {
   car.connection.state.patch({ logger: loggerWith('cell') });
   await car.switchOn();
   await car.drive(1000);
-  expect([car.podium.state.get(), podium.lines]).toEqual([{ phase: 'off', obstacle: 'modem' }, []]);
+  expect([car.podium.state.get(), podium.lines]).toEqual([
+    { phase: 'off', obstacle: 'modem', isPositionHeldBack: false },
+    [],
+  ]);
 
   car.connection.request = async () => ({ cellCfg: { cellEn: 0 } });
   car.connection.state.patch({ logger: loggerWith('cell') });

@@ -4,6 +4,7 @@ import { MOST_ENTRIES } from '@rtd/core/wall/wire/record';
 export const LIMITS = {
   requestBytes: 4096,
   requestsPerMinute: 3000,
+  dialsPerMinute: 10_000,
   joinsPerMinute: 20,
   eventsPerMinute: 60,
   ordersPerMinute: 60,
@@ -12,9 +13,14 @@ export const LIMITS = {
   socketsPerAddress: 500,
   socketsPerTeam: 250,
   helloWithinMs: 10_000,
+  healthWithinMs: 2000,
 
   carsPerTeam: 20,
   linksPerTeam: 500,
+  sessionsPerTeam: 10_000,
+  bytesPerTeam: 5e9,
+  /** Older ones are deleted. */
+  ordersPerCar: 1000,
   entriesPerSession: MOST_ENTRIES,
   entryBytesPerSession: 4_000_000,
 
@@ -26,6 +32,10 @@ export const LIMITS = {
   carBytesPerSecond: 4_000_000,
   carMessagesWaiting: 32,
 
+  /** Likewise a viewer that is catching up. */
+  viewerAsksPerSecond: 50,
+  viewerBytesPerSecond: 2_000_000,
+  viewerAsksWaiting: 64,
   /** A viewer this far behind is dropped. */
   viewerBytesWaiting: 2_000_000,
 };

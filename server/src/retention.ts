@@ -1,9 +1,17 @@
 import type { Database } from './database.ts';
+import type { Limits } from './limits.ts';
+import { IS_GOOD } from './wall/access.ts';
 
 const EXPIRED = 'now() - make_interval(days => $1)';
 
-/** Teams and their links stay, so that a wall still works next season. */
-export async function deleteExpired(database: Database, retentionDays: number) {
+/** Teams and their cars stay, so that a car is still in its team next season. */
+export async function deleteExpired(database: Database, retentionDays: number, { ordersPerCar }: Limits) {
+  await database.query(`DELETE FROM tokens WHERE NOT ${IS_GOOD}`);
+  await database.query(
+    `DELETE FROM orders WHERE id IN (SELECT old.id FROM cars,
+       LATERAL (SELECT id FROM orders WHERE car_id = cars.id ORDER BY sent_at DESC OFFSET $1) AS old)`,
+    [ordersPerCar],
+  );
   for (const statement of [
     `DELETE FROM sessions WHERE updated_at < ${EXPIRED}`,
     `DELETE FROM orders WHERE sent_at < ${EXPIRED}`,

@@ -4,11 +4,13 @@ import { analyticsPreference, reportConnections, reportUsage } from '@rtd/core/u
 import { execFile, spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { mkdtemp, rm, writeFile } from 'node:fs/promises';
+import { connect, createServer } from 'node:net';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { promisify } from 'node:util';
 import { expect, onTestFinished, test } from 'vitest';
 import { testSchema } from '../../test/support/testServer.ts';
+import { until } from '../../test/wall/testing/networkedCar.ts';
 import { serverFor } from '../../test/wall/testing/team.ts';
 import { openDatabase } from './database.ts';
 import { startServer } from './server.ts';
@@ -112,7 +114,37 @@ test('a missing database or a weak join code stops the start, and says why', asy
   const absent = Object.assign(new URL(testSchema().databaseUrl), { pathname: '/no_such_database' });
   await expect(startServer({ databaseUrl: absent.href })).rejects.toThrow('PostgreSQL cannot be reached');
   expect(() => settingsFrom({ JOIN_CODE: 'elevenchars' })).toThrow('JOIN_CODE is wrong: use 12 characters or more.');
+  expect(settingsFrom({ TEAM_QUOTA_MB: '200' }).limits).toEqual({ bytesPerTeam: 200_000_000 });
   expect(settingsFrom({ JOIN_CODE: 'twelve-chars', PORT: '' })).toMatchObject({ joinCode: 'twelve-chars', port: 3000 });
+});
+
+test('while PostgreSQL hangs, the health check fails without waiting as other requests do, and then recovers', async () => {
+  const real = new URL(testSchema().databaseUrl);
+  const pipes = [];
+  let isHanging = false;
+  const proxy = createServer((client) => {
+    const postgres = connect(real.port || 5432, real.hostname);
+    for (const socket of [client, postgres]) socket.on('error', () => {});
+    pipes.push([postgres, client]);
+    client.pipe(postgres);
+    if (!isHanging) postgres.pipe(client);
+  }).listen(0, '127.0.0.1');
+  await once(proxy, 'listening');
+  onTestFinished(() => void proxy.close());
+  const databaseUrl = Object.assign(new URL(real), { host: `127.0.0.1:${proxy.address().port}` }).href;
+  const { url } = await serverFor({ databaseUrl, limits: { healthWithinMs: 200 } });
+  const statusOf = async (route) => (await fetch(url + route)).status;
+  await until(async () => (await statusOf('/health')) === 200);
+
+  isHanging = true;
+  for (const [postgres] of pipes) postgres.unpipe();
+  const [health, other] = [statusOf('/health'), statusOf('/tracks')];
+  expect(await Promise.race([health, other.then(() => 'the other request ended first')])).toBe(503);
+
+  isHanging = false;
+  for (const [postgres, client] of pipes) postgres.pipe(client);
+  await other;
+  await until(async () => (await statusOf('/health')) === 200);
 });
 
 test('the command loads a library, and the server serves it and ends cleanly on a signal', async () => {

@@ -5,6 +5,7 @@ import { messageOf } from '@rtd/core/base/errors';
 import fastify from 'fastify';
 import { openDatabase, type DatabaseAddress } from './database.ts';
 import { countEvents } from './events.ts';
+import { serveHealth } from './health.ts';
 import { LIMITS, type Limits } from './limits.ts';
 import { answerFailure } from './refusal.ts';
 import { deleteExpired } from './retention.ts';
@@ -26,7 +27,7 @@ interface ServerOptions extends DatabaseAddress {
 }
 
 const GRACE_MS = 1000;
-const HOUR_MS = 3_600_000;
+const SWEEP_EVERY_MS = 60_000;
 const HEADERS = {
   'cache-control': 'no-store',
   'content-security-policy': "frame-ancestors 'none'; object-src 'none'; base-uri 'none'",
@@ -52,15 +53,15 @@ export async function startServer(options: ServerOptions) {
   await app.register(rateLimit, { max: limits.requestsPerMinute, timeWindow: 60_000 });
   await app.register(compress, { globalDecompression: false });
 
-  app.get('/health', async () => (await database.query('SELECT true AS ok')).rows[0]);
+  serveHealth(app, database, limits);
   serveTracks(app, database);
   countEvents(app, database, limits);
   await servePitWall(app, { database, limits, joinCode });
   if (webRoot) await serveWebBuild(app, webRoot);
 
-  const sweep = () => deleteExpired(database, retentionDays).catch((error) => app.log.error(messageOf(error)));
+  const sweep = () => deleteExpired(database, retentionDays, limits).catch((error) => app.log.error(messageOf(error)));
   let sweeping = sweep();
-  const sweeps = setInterval(() => (sweeping = sweep()), HOUR_MS);
+  const sweeps = setInterval(() => (sweeping = sweep()), SWEEP_EVERY_MS);
 
   async function stop() {
     clearInterval(sweeps);

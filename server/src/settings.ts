@@ -1,6 +1,7 @@
 import { UserError } from '@rtd/core/base/errors';
 import { pickBy } from 'es-toolkit';
 import { z } from 'zod';
+import { LIMITS } from './limits.ts';
 
 const environmentSchema = z.object({
   DATABASE_URL: z.string().optional(),
@@ -13,6 +14,11 @@ const environmentSchema = z.object({
   PORT: z.coerce.number().int().min(0).max(65_535).default(3000),
   TRUST_PROXY: z.string().optional(),
   RETENTION_DAYS: z.coerce.number().int().min(1).max(36_500).optional(),
+  TEAM_QUOTA_MB: z.coerce
+    .number()
+    .int()
+    .min(1)
+    .default(LIMITS.bytesPerTeam / 1e6),
 });
 
 /** A blank variable counts as unset. */
@@ -27,5 +33,6 @@ export function settingsFrom(environment: NodeJS.ProcessEnv) {
     port: data.PORT,
     trustProxy: data.TRUST_PROXY,
     retentionDays: data.RETENTION_DAYS,
+    limits: { bytesPerTeam: 1e6 * data.TEAM_QUOTA_MB },
   };
 }

@@ -29,14 +29,14 @@ test('acceptance 12: after Delete all the Analysis list is empty and the device 
   page,
 }) => {
   await openWithSession(openApp, page);
-  await openSettingsPage(page, 'Live streaming');
+  await openSettingsPage(page, 'Podium');
   await page.getByLabel('Device key').fill('KEY-123');
   await openSettingsPage(page, 'Your data');
   await deleteAll(page);
 
   await page.getByRole('tab', { name: 'Analysis' }).click();
   await expect(page.getByRole('heading', { name: /No sessions/ })).toBeVisible();
-  await openSettingsPage(page, 'Live streaming');
+  await openSettingsPage(page, 'Podium');
   await expect(page.getByLabel('Device key')).toHaveValue('');
 });
 

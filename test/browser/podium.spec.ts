@@ -36,7 +36,7 @@ test('acceptance 10: with the network off for two minutes the badge shows Buffer
   const badge = (phase) => page.getByRole('img', { name: `Streaming: ${phase}` });
   const toggle = page.getByRole('switch', { name: 'Stream to Podium' });
   await expect(badge('Off')).toBeVisible();
-  await openSettingsPage(page, 'Live streaming');
+  await openSettingsPage(page, 'Podium');
 
   await page.getByLabel('Device key').fill('bad');
   await toggle.click();

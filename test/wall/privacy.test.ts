@@ -121,6 +121,15 @@ test('no token is stored or logged, and deleting a team leaves no row of it', as
   expect(await car.sessions.list()).toHaveLength(1);
 });
 
+test('deleting the team says so if the server is down, keeps the token for another try, and needs no disk', async () => {
+  const server = await serverFor();
+  const car = await joinedCar(server);
+  await server.restart(() => expect(car.wall.deleteTeam()).rejects.toThrow('No answer from'));
+  await car.sql.exec('PRAGMA query_only = ON');
+  await car.wall.deleteTeam();
+  expect([await contentsOf(server), await car.secrets.get('pitWallTeam')]).toEqual([[], null]);
+});
+
 test('sessions are deleted after the retention period, and not before', async () => {
   const server = await serverFor({ retentionDays: 30 });
   await (await joinedCar(server)).driveLive(1000);

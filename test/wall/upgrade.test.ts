@@ -15,11 +15,11 @@ import { rowsOf, serverFor, wallOn } from './testing/team.ts';
 
 const [LATE_APEX, RIVALS] = released.teams;
 
-async function upgradedServer() {
+async function upgradedServer(limits) {
   const database = testSchema();
   const dump = gunzipSync(readFileSync(new URL('../fixtures/server-v1.sql.gz', import.meta.url)));
   await database.query(dump.toString().replaceAll(/\breleased\b/g, database.schema));
-  const server = await startServer({ ...database, retentionDays: 36_500 });
+  const server = await startServer({ ...database, limits, retentionDays: 36_500 });
   onTestFinished(() => server.stop().then(database.drop));
   return { ...database, ...server, wallOf: ({ viewer }) => wallOn({ serverUrl: server.url, token: viewer }) };
 }
@@ -51,7 +51,19 @@ test('the first release’s tables open whole, through its links, with each sess
       await until(() => car.state.get().record.laps.length === laps.length);
     }
   }
-  expect((await server.wallOf(LATE_APEX)).state.get().orders).toMatchObject([{ order: { text: 'Pit now' } }]);
+  const { orders, team } = (await server.wallOf(LATE_APEX)).state.get();
+  expect(orders).toMatchObject([{ order: { text: 'Pit now' } }]);
+  await until(() => team.cars[1].state.get().record.laps[0]?.driverId === null);
+  expect(team.cars[1].state.get().status).toMatchObject({ lap: { number: 4 }, isPositionHeldBack: false });
+});
+
+test('the first release’s links are listed with no end, and its sessions count against the quota', async () => {
+  const server = await upgradedServer({ bytesPerTeam: 50_000 });
+  const { body: links } = await request(server, LATE_APEX.car, 'GET /api/links');
+  expect(links.map(({ endsUtcMs }) => endsUtcMs)).toEqual([null, null]);
+  expect(new Set(links.map(({ id }) => id)).size).toBe(2);
+  const walls = await Promise.all(released.teams.map(server.wallOf));
+  expect(walls.map(({ state }) => state.get().team.isFull)).toEqual([true, false]);
 });
 
 test('a car carries on its session after the upgrade, and its team can still be deleted whole', async () => {

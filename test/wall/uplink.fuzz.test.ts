@@ -19,12 +19,14 @@ const STATUS = {
   units: { system: 'metric', pressure: 'bar', temperature: '°C' },
   lap: { number: 1, startMs: 0, sectorMs: [1] },
   reference: null,
+  race: { startMs: 0, endMs: 9 },
 };
 const TRACK = { track: { id: 't', name: 'T', startFinish: { lat: 1, lon: 2 } }, source: 'chosen', otherCourses: [] };
 const BACKFILL = { type: 'backfill', session: SESSION, channels: RUN.channels };
 const MESSAGES = [
   ...[RUN, BATCH, BACKFILL],
   { type: 'fill', fromMs: 0, toMs: 5000 },
+  { type: 'position', sessionId: SESSION.id, channels: RUN.channels, fromMs: 0, toMs: 5000, lacksPosition: false },
   { type: 'holdings', sessionId: SESSION.id },
   { type: 'compare', sessionId: SESSION.id, pages: summaryOf([]), entries: summaryOf([]) },
   { type: 'entries', session: SESSION, entries: [{ kind: 'fuelDips', id: '5', json: '{}', revision: 1 }] },

@@ -15,6 +15,7 @@ import { Select } from '../ui/Select';
 import { Text } from '../ui/Text';
 import { TextField } from '../ui/TextField';
 import { Toggle } from '../ui/Toggle';
+import { PositionNotice } from '../uplinks/PositionNotice';
 import { UplinkChip } from '../uplinks/UplinkBadge';
 
 const RATES = range(1, 11).map((hz) => ({ value: hz, label: `${hz} Hz` }));
@@ -27,7 +28,7 @@ export function PodiumScreen() {
   const { openScreen } = useRouter();
   const { podium } = useCockpit();
   const { openPodium, secrets } = useServices();
-  const { phase, obstacle } = useLive((state) => state.podium);
+  const { phase, obstacle, isPositionHeldBack } = useLive((state) => state.podium);
   const [isOn, setOn] = usePreference(podiumOnPreference);
   const [rateHz, setRate] = usePreference(podiumRatePreference);
   const [isWarned, setWarned] = usePreference(podiumWarnedPreference);
@@ -43,8 +44,8 @@ export function PodiumScreen() {
 
   return (
     <Screen
-      title="Live streaming"
-      subtitle="To Podium, the logger maker’s service"
+      title="Podium"
+      subtitle="Live streaming to the logger maker’s service"
       chip={<UplinkChip phase={phase} />}
       narrow
     >
@@ -76,7 +77,7 @@ export function PodiumScreen() {
       {obstacle === 'modem' && (
         <Notice
           title="The logger streams by itself"
-          detail="Its cellular modem is on, so the phone sends nothing. To stream from the phone, turn cellular off in Setup."
+          detail="Its cellular modem is on, so the phone sends nothing, and cannot hold back the car’s position away from a track. To stream from the phone, turn cellular off in Setup."
         />
       )}
       {phase === 'buffering' && (
@@ -86,6 +87,7 @@ export function PodiumScreen() {
           detail="The last 10 minutes are kept, and sent when it answers."
         />
       )}
+      {isPositionHeldBack && <PositionNotice />}
       <Text kind="small">{WARNING}</Text>
       {step === 'warning' && (
         <Confirm

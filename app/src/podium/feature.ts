@@ -13,9 +13,9 @@ export const podiumFeature: Feature = {
     {
       name: 'PodiumSettings',
       path: 'settings/podium',
-      title: 'Live streaming',
+      title: 'Podium',
       component: PodiumScreen,
-      inSettings: { group: 'Pit wall and Podium', icon: Radio, detail: 'To Podium, with your device key' },
+      inSettings: { group: 'Pit wall and Podium', icon: Radio, detail: 'Live streaming, with your device key' },
     },
   ],
   onStart({ podium }, { toast, openScreen }) {

@@ -1,5 +1,7 @@
 import type { UplinkPhase } from '@rtd/core/links/uplinkPhase';
+import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import Radio from 'lucide-react-native/icons/radio';
+import Server from 'lucide-react-native/icons/server';
 import { useLive } from '../state/live';
 import { Badge } from '../ui/Badge';
 import { Chip } from '../ui/Chip';
@@ -17,7 +19,15 @@ export function UplinkBadge() {
   const phase = useLive(({ podium, wall }) =>
     WORST_FIRST.find((each) => each === podium.phase || each === wall.phase),
   )!;
-  return <Badge icon={Radio} {...LOOKS[phase]} spoken={`Streaming: ${LOOKS[phase].label}`} />;
+  const isPositionHeldBack = useLive(({ podium, wall }) => podium.isPositionHeldBack || wall.isPositionHeldBack);
+  const isFull = useLive(({ wall }) => wall.isFull);
+  return (
+    <>
+      <Badge icon={Radio} {...LOOKS[phase]} spoken={`Streaming: ${LOOKS[phase].label}`} />
+      {isPositionHeldBack && <Badge icon={MapPinOff} tone="muted" label="Private" spoken="Position is held back" />}
+      {isFull && <Badge icon={Server} tone="warn" label="Full" spoken="The team’s space on the server is full" />}
+    </>
+  );
 }
 
 export function UplinkChip({ phase }: { phase: UplinkPhase }) {

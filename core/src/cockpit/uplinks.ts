@@ -1,12 +1,13 @@
 import type { LiveAlarms } from '../alarms/liveAlarms.ts';
 import type { Subscribe } from '../base/listeners.ts';
 import type { Secrets } from '../base/ports.ts';
-import { asSent, type Sample } from '../channels/sample.ts';
+import type { Sample } from '../channels/sample.ts';
 import type { Connection } from '../logger/connection.ts';
 import { receiveAlert, type AlertReply } from '../messages/alerts.ts';
 import type { Inbox } from '../messages/inbox.ts';
 import type { ServerPorts } from '../ourServer/address.ts';
 import { createPodium, type PodiumNeeds } from '../podium/podium.ts';
+import { createPositionRule } from '../privacy/positionRule.ts';
 import type { Storage } from '../storage/storage.ts';
 import { reportConnections, reportUsage } from '../usage/usage.ts';
 import { createWallUplink, type WallUplinkNeeds } from '../wall/uplink/wallUplink.ts';
@@ -29,8 +30,19 @@ export async function startUplinks(storage: Storage, ports: UplinkPorts, { conne
   const { clock, faults, preferences } = storage;
   const { secrets, openPodium, fetch, homeUrl } = ports;
   const onStarted = () => reportUsage({ fetch, homeUrl, preferences }, { name: 'stream_started' });
-  const podium = await createPodium({ clock, faults, preferences, secrets, openPodium, connection, inbox, onStarted });
-  const wall = await createWallUplink({ ...storage, ...ports, ...reported, inbox, onStarted });
+  const positionRule = createPositionRule(storage, reported.recorder);
+  const podium = await createPodium({
+    clock,
+    faults,
+    preferences,
+    secrets,
+    openPodium,
+    connection,
+    inbox,
+    positionRule,
+    onStarted,
+  });
+  const wall = await createWallUplink({ ...storage, ...ports, ...reported, inbox, positionRule, onStarted });
   const uplinks = [podium, wall];
   const replyToLogger: AlertReply = (command, body) =>
     void connection.send(command, body).catch(faults.in('answering an alert'));
@@ -42,11 +54,13 @@ export async function startUplinks(storage: Storage, ports: UplinkPorts, { conne
 
   // Samples drive them as well as ticks, since a phone may stop timers in the background.
   function take(sample: Sample) {
-    for (const uplink of uplinks) uplink.take(asSent(sample));
+    const outgoing = positionRule.forLive(sample);
+    for (const uplink of uplinks) uplink.take(outgoing);
     tick();
   }
 
   const subscriptions = [
+    positionRule.stop,
     preferences.onChange(tick),
     ports.onNetworkChange?.((isOnline) => {
       for (const uplink of uplinks) uplink.networkChanged(isOnline);

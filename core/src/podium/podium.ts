@@ -4,11 +4,11 @@ import type { Faults } from '../base/faults.ts';
 import { createListeners } from '../base/listeners.ts';
 import type { Secrets } from '../base/ports.ts';
 import { watched } from '../base/watched.ts';
-import type { Sample } from '../channels/sample.ts';
 import { definePreference, type Preferences } from '../database/preferences.ts';
 import type { UplinkPhase } from '../links/uplinkPhase.ts';
 import type { Connection } from '../logger/connection.ts';
 import type { Inbox } from '../messages/inbox.ts';
+import type { OutgoingSample, PositionRule } from '../privacy/positionRule.ts';
 import { createFramer } from './frames.ts';
 import { createModemCheck } from './modem.ts';
 import type { OpenPodium } from './podiumLink.ts';
@@ -22,6 +22,7 @@ export interface PodiumState {
   phase: UplinkPhase;
   /** Why it is off though switched on. */
   obstacle: 'noTcp' | 'noKey' | 'modem' | null;
+  isPositionHeldBack: boolean;
 }
 
 export interface PodiumNeeds {
@@ -30,6 +31,7 @@ export interface PodiumNeeds {
   secrets: Secrets;
   preferences: Preferences;
   connection: Pick<Connection, 'state' | 'status' | 'request'>;
+  positionRule: Pick<PositionRule, 'isHoldingBack'>;
   /** Absent in a browser, which cannot open a TCP connection. */
   openPodium?: OpenPodium;
 }
@@ -37,7 +39,7 @@ export interface PodiumNeeds {
 /** The uplink to the vendor's service, which follows its settings. */
 export async function createPodium(needs: PodiumNeeds & { inbox: Inbox; onStarted(): void }) {
   const { clock, faults, secrets, preferences, openPodium } = needs;
-  const state = watched<PodiumState>({ phase: 'off', obstacle: null });
+  const state = watched<PodiumState>({ phase: 'off', obstacle: null, isPositionHeldBack: false });
   const refusals = createListeners();
   const checkModem = createModemCheck(needs.connection);
   const framerAtRate = () => createFramer(preferences.get(podiumRatePreference), clock.utcMs);
@@ -52,7 +54,7 @@ export async function createPodium(needs: PodiumNeeds & { inbox: Inbox; onStarte
 
   function standDown(obstacle: PodiumState['obstacle']) {
     stop();
-    state.patch({ phase: 'off', obstacle });
+    state.patch({ phase: 'off', obstacle, isPositionHeldBack: false });
   }
 
   function onRefused() {
@@ -69,7 +71,8 @@ export async function createPodium(needs: PodiumNeeds & { inbox: Inbox; onStarte
 
     sender ??= createPodiumSender({ ...needs, openPodium, onRefused, onFirstAccepted: needs.onStarted }, key);
     if (modem === 'off') sender.step();
-    if (sender) state.patch({ phase: sender.isLive() ? 'live' : 'buffering', obstacle: null });
+    const isPositionHeldBack = needs.positionRule.isHoldingBack();
+    if (sender) state.patch({ phase: sender.isLive() ? 'live' : 'buffering', obstacle: null, isPositionHeldBack });
   }
 
   preferences.onChange((changed) => changed === podiumRatePreference.key && (frameOf = framerAtRate()));
@@ -78,7 +81,7 @@ export async function createPodium(needs: PodiumNeeds & { inbox: Inbox; onStarte
     state,
     step,
     stop,
-    take(sample: Sample) {
+    take(sample: OutgoingSample) {
       const frame = sender && frameOf(sample);
       if (frame) sender?.add(frame);
     },

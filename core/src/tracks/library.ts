@@ -14,7 +14,7 @@ export const ownTracks = defineEntries('ownTracks', trackSchema, ({ id }) => id)
 const slotSchema = z.enum(['A', 'B']);
 type Slot = z.infer<typeof slotSchema>;
 
-const downloadedIndex = defineCollection(
+export const downloadedIndex = defineCollection(
   'libraryIndex',
   trackLibrarySchema.extend({ slot: slotSchema }),
   () => 'index',

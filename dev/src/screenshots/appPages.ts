@@ -28,7 +28,7 @@ export async function shootConnection(car: Page) {
 }
 
 export async function shootSettings(car: Page) {
-  const pictures = { 'Live streaming': 'podium', 'Pit wall': 'privacy', Diagnostics: 'diagnostics' };
+  const pictures = { Podium: 'podium', 'Pit wall': 'privacy', Diagnostics: 'diagnostics' };
   for (const [title, name] of Object.entries(pictures)) {
     await openSettingsPage(car, title);
     await shoot(car, name, 'upright');

@@ -24,7 +24,7 @@ export async function startPitWall(car: Page) {
 }
 
 export async function startPodium(car: Page) {
-  await openSettingsPage(car, 'Live streaming');
+  await openSettingsPage(car, 'Podium');
   await car.getByLabel('Device key').fill('K7QX2M9');
   await car.getByRole('switch', { name: 'Stream to Podium' }).click();
   await button(car, 'Start streaming').click();

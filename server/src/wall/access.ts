@@ -13,10 +13,14 @@ export interface Access {
 
 /** A token is 192 random bits, so a fast hash with no salt is enough. */
 export const hashOf = (token: string) => hash('sha256', token);
+export const newToken = () => randomBytes(24).toString('base64url');
 
-export async function findAccess({ database }: Wall, token: string): Promise<Access | undefined> {
+/** Of a row of `tokens`. One that has ended is deleted within a minute, which closes its sockets. */
+export const IS_GOOD = 'coalesce(ends_at > now(), true)';
+
+async function findAccess({ database }: Wall, token: string): Promise<Access | undefined> {
   const { rows } = await database.query(
-    'SELECT team_id AS "teamId", role, car_id AS "carId" FROM tokens WHERE hash = $1',
+    `SELECT team_id AS "teamId", role, car_id AS "carId" FROM tokens WHERE hash = $1 AND ${IS_GOOD}`,
     [hashOf(token)],
   );
   return rows[0];
@@ -24,21 +28,10 @@ export async function findAccess({ database }: Wall, token: string): Promise<Acc
 
 export async function requireToken(wall: Wall, token: string, roles: readonly Role[]): Promise<Access> {
   const access = await findAccess(wall, token);
-  if (!access) throw new Refusal(401, 'This link has been revoked. Ask the team for a new one.');
+  if (!access) throw new Refusal(401, 'This link has been revoked, or has ended. Ask the team for a new one.');
   if (!roles.includes(access.role)) throw new Refusal(403, `A ${access.role} link does not allow that.`);
   return access;
 }
 
 export const requireBearer = (wall: Wall, { headers }: FastifyRequest, ...roles: Role[]) =>
   requireToken(wall, headers.authorization?.replace(/^Bearer /, '') ?? '', roles);
-
-export async function issueToken({ database, limits }: Wall, { teamId, role, carId }: Access): Promise<string> {
-  const token = randomBytes(24).toString('base64url');
-  const { rowCount } = await database.query(
-    `INSERT INTO tokens (hash, team_id, role, car_id) SELECT $1, $2, $3, $4
-     WHERE $3 = 'car' OR (SELECT count(*) FROM tokens WHERE team_id = $2 AND role <> 'car') < $5`,
-    [hashOf(token), teamId, role, carId, limits.linksPerTeam],
-  );
-  if (!rowCount) throw new Refusal(409, `A team can have ${limits.linksPerTeam} links. Revoke the old ones first.`);
-  return token;
-}

@@ -5,6 +5,7 @@ import type { Guest } from './gate.ts';
 import { createIntake } from './intake.ts';
 import { waitingOrders } from './orders.ts';
 import { createPace } from './pace.ts';
+import { watchQuota } from './quota.ts';
 
 const done = (reply: unknown): ToCar => ({ type: 'done', reply });
 
@@ -15,10 +16,16 @@ function declined(error: unknown): ToCar {
 
 /** Answers a car's messages in turn, each once it is stored. After any failure the car dials again and fills the gap. */
 export async function serveCar(wall: Wall, guest: Guest) {
-  const { socket, follow, fail } = guest;
+  const { socket, teamId, follow, fail } = guest;
   const carId = guest.carId!;
-  const pace = createPace(wall.limits);
-  const take = createIntake(wall, { ...guest, carId }, pace.charge);
+  const pace = createPace(wall.limits.carMessagesPerSecond, wall.limits.carBytesPerSecond);
+  const tellWalls = (isFull: boolean) => wall.relay.publish(teamId, { type: 'quota', isFull });
+  const quota = await watchQuota(wall, teamId, async (isFull) => {
+    send({ type: 'quota', isFull });
+    await tellWalls(isFull);
+  });
+  await tellWalls(quota.isFull());
+  const take = createIntake(wall, { ...guest, carId }, quota, pace.charge);
   let turn = Promise.resolve();
   let waiting = 0;
 
@@ -42,7 +49,7 @@ export async function serveCar(wall: Wall, guest: Guest) {
     if (++waiting > wall.limits.carMessagesWaiting) return fail(new Refusal(429, 'The car is sending too fast.'));
     turn = turn.then(() => answer(bytes)).catch(fail);
   });
-  send({ type: 'welcome' });
+  send({ type: 'welcome', isFull: quota.isFull() });
   follow(carId, (json) => socket.send(json));
   for (const sent of await waitingOrders(wall, carId)) send({ type: 'order', sent });
 }

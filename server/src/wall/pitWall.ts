@@ -1,9 +1,11 @@
 import websocket from '@fastify/websocket';
 import type { FastifyInstance } from 'fastify';
+import { perMinute } from '../limits.ts';
 import { serveArchive } from './archive.ts';
 import { serveCar } from './carSocket.ts';
 import type { Wall } from './context.ts';
 import { createGate } from './gate.ts';
+import { manageLinks } from './links.ts';
 import { takeOrders } from './orders.ts';
 import { createRelay } from './relay.ts';
 import { manageTeams } from './teams.ts';
@@ -18,9 +20,12 @@ export async function servePitWall(app: FastifyInstance, needs: Omit<Wall, 'rela
   });
   app.addHook('onClose', wall.relay.stop);
 
-  app.get('/api/uplink', { websocket: true }, gate.admit(['car'], serveCar));
-  app.get('/api/wall', { websocket: true }, gate.admit(['crew', 'viewer'], serveViewer));
+  // Counted apart from other requests, so that no amount of those can keep a paddock's cars and walls out.
+  const dialling = { websocket: true, ...perMinute(wall.limits.dialsPerMinute) } as const;
+  app.get('/api/uplink', dialling, gate.admit(['car'], serveCar));
+  app.get('/api/wall', dialling, gate.admit(['crew', 'viewer'], serveViewer));
   manageTeams(app, wall);
+  manageLinks(app, wall);
   takeOrders(app, wall);
   serveArchive(app, wall);
 }

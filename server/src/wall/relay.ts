@@ -1,5 +1,6 @@
 import { asciiJson } from '@rtd/core/base/asciiJson';
 import { createListeners, type Stop } from '@rtd/core/base/listeners';
+import type { Span } from '@rtd/core/channels/sample';
 import type { WallEvent } from '@rtd/core/wall/wire/downlink';
 import { noop, once } from 'es-toolkit';
 import { EventEmitter } from 'node:events';
@@ -10,7 +11,7 @@ import type { Database } from '../database.ts';
 const PART = /.{1,7800}/gs;
 const CHECK = { text: 'SELECT', query_timeout: 10_000 };
 
-/** Carries events to the sockets of every server process. A topic is a team, a car, a roster or a token's hash. */
+/** Carries events to the sockets of every server process. A topic is a team, a car, a roster, a session or a token's hash. */
 export function createRelay(database: Database) {
   const topics = new EventEmitter().setMaxListeners(0);
   const lost = createListeners();
@@ -58,7 +59,7 @@ export function createRelay(database: Database) {
     },
 
     /** Gives the size of the event in bytes. */
-    async publish(topic: string, event: WallEvent | null) {
+    async publish(topic: string, event: WallEvent | Span | null) {
       const json = asciiJson(event);
       const parts = json.match(PART)!;
       await database.query({
@@ -75,5 +76,8 @@ export function createRelay(database: Database) {
 
 export type Relay = ReturnType<typeof createRelay>;
 
-/** Announces that a team's list of cars has changed. */
+/** Announces each span of a session that is back-filled. */
+export const fillTopic = (teamId: string, sessionId: string) => `fill:${teamId}:${sessionId}`;
+
+/** Announces that a team's list of cars or sessions has changed. */
 export const rosterTopic = (teamId: string) => `roster:${teamId}`;

@@ -1,36 +1,18 @@
-import { joinSchema, linkRoleSchema, tokenSchema, type Join, type Joined } from '@rtd/core/wall/wire/team';
+import { joinSchema, type Join, type Joined } from '@rtd/core/wall/wire/team';
 import type { FastifyInstance } from 'fastify';
 import { z } from 'zod';
 import { perMinute } from '../limits.ts';
 import { Refusal } from '../refusal.ts';
-import { findAccess, hashOf, issueToken, requireBearer, requireToken } from './access.ts';
+import { hashOf, newToken, requireBearer, requireToken } from './access.ts';
 import type { Wall } from './context.ts';
 import { rosterTopic } from './relay.ts';
 
-const linkParams = z.object({ role: linkRoleSchema });
 export const idParams = z.object({ id: z.uuid() });
 
 export function manageTeams(app: FastifyInstance, wall: Wall) {
   const { database, relay, limits } = wall;
 
   app.post('/api/cars', perMinute(limits.joinsPerMinute), ({ body }) => join(wall, joinSchema.parse(body)));
-
-  /** Gives back the `known` token while it is good, so that sharing twice does not make two links. */
-  app.post('/api/links/:role', async (request) => {
-    const { role } = linkParams.parse(request.params);
-    const { known } = z.object({ known: tokenSchema.optional() }).parse(request.body);
-    const { teamId } = await requireBearer(wall, request, 'car', 'crew');
-    const access = known && (await findAccess(wall, known));
-    const isGood = access && access.teamId === teamId && access.role === role;
-    return { token: isGood ? known : await issueToken(wall, { teamId, role, carId: null }) };
-  });
-
-  app.delete('/api/links/:role', async (request) => {
-    const { role } = linkParams.parse(request.params);
-    const { teamId } = await requireBearer(wall, request, 'car');
-    await database.query('DELETE FROM tokens WHERE team_id = $1 AND role = $2', [teamId, role]);
-    return {};
-  });
 
   /** Cuts a phone off, and keeps the car's sessions. */
   app.delete('/api/cars/:id/token', async (request) => {
@@ -77,7 +59,12 @@ async function join(wall: Wall, { joinCode, carNumber, team }: Join): Promise<Jo
   const carId: string = cars[0].id;
 
   await database.query('DELETE FROM tokens WHERE car_id = $1', [carId]);
-  const carToken = await issueToken(wall, { teamId, role: 'car', carId });
+  const carToken = newToken();
+  await database.query("INSERT INTO tokens (hash, team_id, role, car_id) VALUES ($1, $2, 'car', $3)", [
+    hashOf(carToken),
+    teamId,
+    carId,
+  ]);
   await relay.publish(rosterTopic(teamId), null);
   return { teamName, carId, carNumber, carToken };
 }

@@ -1,10 +1,14 @@
-import { UserError } from '@rtd/core/base/errors';
-import type { CarOnWire, WallEvent } from '@rtd/core/wall/wire/downlink';
+import type { WebSocket } from '@fastify/websocket';
+import { Cancelled, UserError } from '@rtd/core/base/errors';
+import { catchUpSchema, type CarOnWire, type WallEvent } from '@rtd/core/wall/wire/downlink';
 import { PULSE_MS } from '@rtd/core/wall/wire/socket';
 import { linkRoleSchema } from '@rtd/core/wall/wire/team';
+import { attempt } from 'es-toolkit';
+import { createCatchUp } from './catchUp.ts';
 import type { Wall } from './context.ts';
 import type { Guest } from './gate.ts';
 import { recentOrders } from './orders.ts';
+import { isTeamFull } from './quota.ts';
 import { rosterTopic } from './relay.ts';
 
 const PULSE = JSON.stringify({ type: 'pulse' } satisfies WallEvent);
@@ -16,7 +20,7 @@ export async function serveViewer(wall: Wall, guest: Guest) {
     else socket.send(json);
   }
 
-  // Events wait behind a snapshot that is being read. One that it already reflects does no harm a second time.
+  // Events wait behind whatever is being read. One that it already reflects does no harm a second time.
   let turn = Promise.resolve();
   const inTurn = (json: () => string | Promise<string>) => void (turn = turn.then(json).then(send).catch(fail));
   const sendSnapshot = () => inTurn(async () => JSON.stringify(await snapshotFor(wall, guest)));
@@ -27,7 +31,32 @@ export async function serveViewer(wall: Wall, guest: Guest) {
 
   const pulses = setInterval(() => (socket.readyState === socket.OPEN ? send(PULSE) : clearInterval(pulses)), PULSE_MS);
   pulses.unref();
-  socket.on('message', () => fail(new UserError('A pit wall only listens on this socket.')));
+
+  const catchUp = createCatchUp(wall, guest, async (read) => {
+    let json = '';
+    inTurn(async () => (json = JSON.stringify(await read())));
+    await turn;
+    await arrival(socket);
+    return json.length;
+  });
+  socket.on('message', (bytes) => {
+    const { data } = catchUpSchema.safeParse(attempt(() => JSON.parse(String(bytes)))[1]);
+    if (data) catchUp(data);
+    else fail(new UserError('A pit wall can only say what it holds on this socket.'));
+  });
+}
+
+/** Waits for the other end to have all that was sent. Browsers answer a ping by themselves, in order. */
+function arrival(socket: WebSocket) {
+  return new Promise<void>((resolve, reject) => {
+    const onClose = () => reject(new Cancelled());
+    if (socket.readyState !== socket.OPEN) return onClose();
+    socket.once('close', onClose).once('pong', () => {
+      socket.off('close', onClose);
+      resolve();
+    });
+    socket.ping();
+  });
 }
 
 async function snapshotFor(wall: Wall, { teamId, role }: Guest): Promise<WallEvent> {
@@ -44,5 +73,6 @@ async function snapshotFor(wall: Wall, { teamId, role }: Guest): Promise<WallEve
     teamName: teams.rows[0]?.name,
     cars: cars.rows,
     orders: await recentOrders(wall, teamId),
+    isFull: await isTeamFull(wall, teamId),
   };
 }

@@ -1,7 +1,7 @@
 import { CHANNELS, valuesOf } from '@rtd/core/timing/testing/drives';
 import { chunk } from 'es-toolkit';
 import { channel } from '../../support/testCar.ts';
-import { joinedCar, serverFor } from './team.ts';
+import { serverFor } from './team.ts';
 
 export { listed } from '@rtd/core/timing/testing/timedCar';
 
@@ -15,8 +15,6 @@ export const GPS_LOGGER = {
 
 /** A test's car drives far faster than the server would let it send. */
 export const unhurriedServer = (limits) => serverFor({ limits: { carMessagesPerSecond: Infinity, ...limits } });
-
-export const gpsCar = async (limits) => joinedCar(await unhurriedServer(limits));
 
 /** While the car is live, it waits for the server every few batches. */
 export async function driveRows(car, rows, logger = GPS_LOGGER) {

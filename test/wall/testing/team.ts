@@ -64,15 +64,16 @@ export async function joinedCar({ url }, team = { name: 'Late Apex' }, carNumber
   return car;
 }
 
-export const passOf = async (car, role) => parseWallLink(await car.wall.linkFor(role));
+export const passOf = async (car, role) => parseWallLink((await car.wall.linkFor(role)).url);
 
 /** A pit wall on a clock of its own. */
 export async function wallOn(pass) {
-  const clock = testClock();
-  const wall = createPitWall({ clock, fetch, openSocket: (url) => new WebSocket(url) }, pass);
+  const [clock, { openSocket, traffic }, fetched] = [testClock(), tappedSockets(), []];
+  const countingFetch = (url, init) => (fetched.push(url), fetch(url, init));
+  const wall = createPitWall({ clock, fetch: countingFetch, openSocket }, pass);
   onTestFinished(wall.connect());
   await until(() => wall.state.get().phase !== 'connecting');
-  return { ...wall, clock, car: wall.state.get().team?.cars[0] };
+  return { ...wall, clock, traffic, fetched, car: wall.state.get().team?.cars[0] };
 }
 
 export const wallOf = async (car, role = 'crew') => wallOn(await passOf(car, role));

@@ -1,3 +1,4 @@
+import type { ShownLink } from '@rtd/core/wall/links';
 import { useQuery } from '@tanstack/react-query';
 import { setStringAsync } from 'expo-clipboard';
 import Copy from 'lucide-react-native/icons/copy';
@@ -14,15 +15,12 @@ import { Stack } from '../../ui/stacks';
 import { Text } from '../../ui/Text';
 import { THEMES } from '../../ui/tokens';
 import { useWindowClass } from '../../ui/useWindowClass';
-
-export const LINK_ROLES = {
-  crew: { title: 'Crew link', detail: 'Watch, message the driver, correct driver and fuel' },
-  viewer: { title: 'Viewer link', detail: 'Watch only: for friends, family and sponsors' },
-};
+import { LINK_ROLES, spellEnd } from './linkWords';
 
 interface LinkSheetProps {
   role: keyof typeof LINK_ROLES;
-  getLink(): Promise<string>;
+  /** A viewer can only pass on their own link, of which they know just the address. */
+  getLink(): Promise<ShownLink | Pick<ShownLink, 'url'>>;
   onClose(): void;
 }
 
@@ -30,16 +28,16 @@ export function LinkSheet({ role, getLink, onClose }: LinkSheetProps) {
   const query = useQuery({ queryKey: ['wallLink', role], queryFn: getLink, gcTime: 0 });
   const { title, detail } = LINK_ROLES[role];
   return (
-    <Sheet title={title} subtitle={detail} onClose={onClose} footer={query.data && <Handovers link={query.data} />}>
+    <Sheet title={title} subtitle={detail} onClose={onClose} footer={query.data && <Handovers link={query.data.url} />}>
       <Loaded query={query} what="the link">
         {(link) => (
           <Stack align="center">
-            <QrCode text={link} />
+            <QrCode text={link.url} />
             <Text kind="small" tone="text" align="center" selectable style={{ maxWidth: '100%' }}>
-              {link}
+              {link.url}
             </Text>
             <Text kind="small" align="center">
-              It opens in any browser, for anyone who has it.
+              It opens in any browser, for anyone who has it.{'id' in link && ` ${spellEnd(link)}.`}
             </Text>
           </Stack>
         )}

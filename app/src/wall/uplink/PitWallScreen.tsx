@@ -1,11 +1,7 @@
 import type { WallUplinkState } from '@rtd/core/wall/uplink/wallUplink';
-import { linkRoleSchema, type LinkRole } from '@rtd/core/wall/wire/team';
-import QrCode from 'lucide-react-native/icons/qr-code';
-import { useState } from 'react';
 import { useCockpit } from '../../state/contexts';
 import { useLive } from '../../state/live';
 import { useToasts } from '../../state/toasts';
-import { Button } from '../../ui/Button';
 import { ConfirmButton } from '../../ui/ConfirmButton';
 import { Notice } from '../../ui/Notice';
 import { Panel } from '../../ui/Panel';
@@ -13,38 +9,33 @@ import { Screen } from '../../ui/Screen';
 import { Row, Stack } from '../../ui/stacks';
 import { Text } from '../../ui/Text';
 import { Toggle } from '../../ui/Toggle';
+import { PositionNotice } from '../../uplinks/PositionNotice';
 import { UplinkChip } from '../../uplinks/UplinkBadge';
 import { CarPlate } from '../team/CarPlate';
-import { LINK_ROLES, LinkSheet } from '../team/LinkSheet';
 import { JoinForm } from './JoinForm';
+import { LinksPanel } from './LinksPanel';
 
 const UNENCRYPTED = /^http:\/\/(?!(localhost|127\.0\.0\.1)(:|$))/;
 
 const HELP = {
-  off: 'Would send position, channels, laps and alarms, and all of the running session.',
-  live: 'Sending position, channels, laps and alarms, and all of the running session.',
+  off: 'Would send channels, laps and alarms, and all of the running session. Position goes only at a track.',
+  live: 'Sending channels, laps and alarms, and all of the running session. Position goes only at a track.',
   buffering: 'Waiting for the server. What it misses is filled in later, from the recording.',
 };
 
 export function PitWallScreen() {
-  const { phase, team, problem } = useLive((state) => state.wall);
+  const { phase, team } = useLive((state) => state.wall);
   return (
     <Screen title="Pit wall" subtitle="A private live page for your crew" chip={<UplinkChip phase={phase} />} narrow>
-      {team ? <Team {...team} isOn={phase !== 'off'} help={problem ?? HELP[phase]} /> : <JoinForm />}
+      {team ? <Team {...team} /> : <JoinForm />}
     </Screen>
   );
 }
 
-function Team({
-  teamName,
-  carNumber,
-  serverUrl,
-  isOn,
-  help,
-}: NonNullable<WallUplinkState['team']> & { isOn: boolean; help: string }) {
+function Team({ teamName, carNumber, serverUrl }: NonNullable<WallUplinkState['team']>) {
   const { toast } = useToasts();
   const { wall, secrets } = useCockpit();
-  const [shared, setShared] = useState<LinkRole>();
+  const { phase, problem, isFull, isPositionHeldBack } = useLive((state) => state.wall);
   return (
     <>
       <Panel>
@@ -55,28 +46,22 @@ function Team({
             <Text kind="small">{UNENCRYPTED.test(serverUrl) ? `${serverUrl} · not encrypted` : serverUrl}</Text>
           </Stack>
         </Row>
-        <Toggle label="Send to the pit wall" help={help} value={isOn} onChange={wall.setOn} />
+        <Toggle
+          label="Send to the pit wall"
+          help={problem ?? HELP[phase]}
+          value={phase !== 'off'}
+          onChange={wall.setOn}
+        />
       </Panel>
-      {linkRoleSchema.options.map((role) => (
-        <Panel key={role} title={LINK_ROLES[role].title}>
-          <Text>{LINK_ROLES[role].detail}.</Text>
-          <Row wrap>
-            <Button
-              kind={role === 'crew' ? 'filled' : 'outlined'}
-              icon={QrCode}
-              label={`Show ${role} link`}
-              onPress={() => setShared(role)}
-            />
-            <ConfirmButton
-              label="Revoke"
-              title={`Revoke every ${role} link?`}
-              detail="Whoever is using one is cut off at once. You can then share a new one."
-              action={`Revoke ${role} links`}
-              onConfirm={() => wall.revokeLinks(role).then(() => toast(`The old ${role} links no longer work.`))}
-            />
-          </Row>
-        </Panel>
-      ))}
+      {isFull && (
+        <Notice
+          tone="warn"
+          title="The team’s space on the server is full"
+          detail="The pit still sees the car live, but the server stores no more samples. This phone keeps them all, and sends them once there is room. Delete old sessions from the wall’s Analysis page, or ask whoever runs the server for more."
+        />
+      )}
+      {isPositionHeldBack && <PositionNotice />}
+      <LinksPanel />
       {!secrets.survivesRestart && (
         <Notice
           title="Keep the crew link"
@@ -99,7 +84,6 @@ function Team({
           onConfirm={() => wall.deleteTeam().then(() => toast('The team’s data is deleted.'))}
         />
       </Row>
-      {shared && <LinkSheet role={shared} getLink={() => wall.linkFor(shared)} onClose={() => setShared(undefined)} />}
     </>
   );
 }

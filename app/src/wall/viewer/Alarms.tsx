@@ -44,13 +44,18 @@ function concernsOf({ pitWall, watchedCars, preferences }: LiveState, car: Watch
   const { status } = state;
   const isLost = pitWall.phase === 'lost';
   return compact([
-    isLost && warning('This page has lost the server', 'It keeps trying, and catches up by itself.'),
+    isLost && warning('This page has lost the server', pitWall.problem ?? 'It keeps trying, and catches up by itself.'),
     ...(status?.alarms.map(ofAlarm) ?? []),
     !isLost && !isPhoneHeard && warning('No signal from the car', 'What its phone records meanwhile fills in later.'),
     status?.phone.isHot && warning('The car’s phone is hot', 'Its dash draws less often. Recording goes on.'),
     status &&
       isBatteryLow(status.phone) &&
       warning(`The car’s phone is down to ${status.phone.batteryPct}%`, 'It is not charging.'),
+    pitWall.team?.isFull &&
+      warning(
+        'The team’s space on the server is full',
+        'Live values go on. New samples wait on the car’s phone until the crew deletes old sessions in Analysis.',
+      ),
     ...(status?.pastAlarms.map(ofAlarm) ?? []),
   ]);
 }

@@ -59,6 +59,7 @@ function whereIs({ state: { status }, isPhoneHeard }: CarNow): { label: string; 
   if (!status || !isPhoneHeard) return { label: 'No signal', tone: 'warn' };
   if (status.stop?.confirmed) return { label: 'In the pits', tone: 'accent' };
   if (!status.isLoggerHeard) return { label: 'Logger off', tone: 'warn' };
+  if (status.isPositionHeldBack) return { label: 'Position private', tone: 'muted' };
   return status.isMoving ? { label: 'On track', tone: 'good' } : { label: 'Parked', tone: 'muted' };
 }
 

@@ -2,6 +2,7 @@ import type { Channel } from '@rtd/core/channels/channel';
 import { channelThatMeans } from '@rtd/core/channels/meanings';
 import { isPlace, type LatLon } from '@rtd/core/tracks/geo';
 import type { WatchedCar } from '@rtd/core/wall/viewer/watchedCar';
+import type { CarStatus } from '@rtd/core/wall/wire/status';
 import { isEqual } from 'es-toolkit';
 import { useState } from 'react';
 import { Figure } from '../../instruments/Figure';
@@ -22,6 +23,7 @@ export function MapPanel({ car, cars, style }: CarPanelProps & { cars: readonly 
   const sectorRanks = useSectorRanks(car);
   const track = record.track[0]?.track;
   const driving = (['speed', 'rpm', 'gear'] as const).flatMap((meaning) => channelThatMeans(channels, meaning) ?? []);
+  const [title, detail] = whyNoMap(status);
   return (
     <Panel title="Track" gap="xs" style={style}>
       {track ? (
@@ -31,11 +33,9 @@ export function MapPanel({ car, cars, style }: CarPanelProps & { cars: readonly 
         </TrackOutline>
       ) : (
         <Stack fill align="center" justify="center" gap={0}>
-          <Text kind="strong">{status?.trackName ?? 'No track yet'}</Text>
+          <Text kind="strong">{title}</Text>
           <Text kind="small" align="center">
-            {status?.trackName
-              ? 'The map appears when the car moves.'
-              : 'The car’s phone finds it by GPS, or learns it from the first laps.'}
+            {detail}
           </Text>
         </Stack>
       )}
@@ -47,6 +47,16 @@ export function MapPanel({ car, cars, style }: CarPanelProps & { cars: readonly 
       </Row>
     </Panel>
   );
+}
+
+function whyNoMap(status: CarStatus | null) {
+  if (status?.isPositionHeldBack)
+    return [
+      'Position is held back',
+      'The car sends it only at a track. At an unlisted one, it follows the first lap at speed.',
+    ];
+  if (status?.trackName) return [status.trackName, 'The map appears when the car moves.'];
+  return ['No track yet', 'The car’s phone finds it by GPS, or learns it from the first laps.'];
 }
 
 /** A car that falls silent stays where it was last seen, in amber: that is where to send help. */
@@ -61,7 +71,8 @@ function Marker({ car, tone }: { car: WatchedCar; tone: Tone }) {
   const [place, setPlace] = useState<LatLon>();
   const isSeen = status?.gps !== 'none' && isPlace(lat, lon);
   if (isSeen && (lat !== place?.lat || lon !== place.lon)) setPlace({ lat, lon });
-  return place && <CarMarker place={place} label={car.number} colour={theme[isSeen ? tone : 'warn']} />;
+  if (!place || status?.isPositionHeldBack) return null;
+  return <CarMarker place={place} label={car.number} colour={theme[isSeen ? tone : 'warn']} />;
 }
 
 function Readout({ car, channel }: { car: WatchedCar; channel: Channel }) {

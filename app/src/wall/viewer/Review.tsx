@@ -6,11 +6,14 @@ import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import ChartLine from 'lucide-react-native/icons/chart-line';
 import Download from 'lucide-react-native/icons/download';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
+import Trash from 'lucide-react-native/icons/trash';
 import { DateTime } from 'luxon';
 import { useState } from 'react';
 import { LapWorkspace } from '../../analysis/lap/LapWorkspace';
 import { ExportSheet } from '../../logs/ExportSheet';
+import { useLive } from '../../state/live';
 import { IconButton } from '../../ui/Button';
+import { Confirm } from '../../ui/Confirm';
 import { EmptyState } from '../../ui/EmptyState';
 import { Loaded } from '../../ui/Loaded';
 import { Screen } from '../../ui/Screen';
@@ -25,7 +28,8 @@ const titleOf = ({ startedUtcMs, startMs, endMs }: ArchivedSession) =>
 export function Review({ car, lap }: CarPanelProps & { lap?: number }) {
   const { archive } = useWall();
   const [chosenId, setChosenId] = useState<string>();
-  const [sheet, setSheet] = useState<'sessions' | 'download'>();
+  const [sheet, setSheet] = useState<'sessions' | 'download' | 'delete'>();
+  const isCrew = useLive(({ pitWall }) => pitWall.team?.role === 'crew');
   const close = () => setSheet(undefined);
 
   const query = useQuery({
@@ -53,6 +57,7 @@ export function Review({ car, lap }: CarPanelProps & { lap?: number }) {
       <IconButton label="Load new laps" icon={RefreshCw} onPress={() => query.refetch({ throwOnError: true })} />
       <IconButton label="Sessions" icon={CalendarClock} onPress={() => setSheet('sessions')} />
       <IconButton label="Download" icon={Download} onPress={() => setSheet('download')} />
+      {isCrew && <IconButton label="Delete the session" icon={Trash} onPress={() => setSheet('delete')} />}
     </Row>
   );
   return (
@@ -73,6 +78,16 @@ export function Review({ car, lap }: CarPanelProps & { lap?: number }) {
           options={data.sessions.map((session) => ({ value: session.id, label: titleOf(session) }))}
           value={data.session.id}
           onChange={setChosenId}
+          onClose={close}
+        />
+      )}
+      {sheet === 'delete' && (
+        <Confirm
+          title="Delete this session?"
+          detail={`${titleOf(data.session)} is deleted from the server for good, which makes room for more. The copy on the car’s phone stays.`}
+          action="Delete from the server"
+          danger
+          onConfirm={() => archive.deleteSession(data.session.id).then(() => query.refetch())}
           onClose={close}
         />
       )}

@@ -1,17 +1,9 @@
 import type { WatchedCar } from '@rtd/core/wall/viewer/watchedCar';
-import { noop } from 'es-toolkit';
 import { useEffect } from 'react';
-import { useLive } from '../../state/live';
-import { stateOf } from './wallState';
+import { useWall } from './context';
 
-/** A back-fill comes as many pieces, and is fetched once they stop. */
-const SETTLE_MS = 700;
-
-/** Fetches the minutes that the wall missed. If that fails, the traces have a gap. */
+/** Has the server fill in the minutes of this car's traces that the wall missed. */
 export function useHistory(car: WatchedCar) {
-  const { historyVersion } = useLive(stateOf(car));
-  useEffect(() => {
-    const timer = setTimeout(() => car.loadHistory().catch(noop), SETTLE_MS);
-    return () => clearTimeout(timer);
-  }, [car, historyVersion]);
+  const { trace } = useWall();
+  useEffect(() => trace(car), [trace, car]);
 }

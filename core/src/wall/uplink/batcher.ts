@@ -1,6 +1,7 @@
 import type { Clock } from '../../base/clock.ts';
 import type { Channel } from '../../channels/channel.ts';
-import { blockOf, type Sample } from '../../channels/sample.ts';
+import { blockOf } from '../../channels/sample.ts';
+import type { OutgoingSample } from '../../privacy/positionRule.ts';
 import type { Recorder } from '../../recording/recorder.ts';
 import { encodeBlock } from '../../sessions/packing/blockCodec.ts';
 import type { SessionStart } from '../../sessions/session.ts';
@@ -18,22 +19,26 @@ interface Needs {
   recorder: Pick<Recorder, 'state'>;
   link(): CarLink | undefined;
   deltaMs(): number;
-  /** Samples before `settledMs` may have gone unsent, and are left to the back-fill. */
+  /** Samples before `settledMs` may have gone unsent, or without their position, and are left to the back-fill. */
   onBreak(): void;
 }
 
 /** Sends the present. It queues nothing: a batch that cannot go at once is skipped. */
 export function createBatcher(needs: Needs) {
   const { clock, feed, recorder } = needs;
-  let waiting: Sample[] = [];
+  let waiting: OutgoingSample[] = [];
   let session: SessionStart | null = null;
   let run: { link: CarLink; session: SessionStart | null; channels: readonly Channel[] } | undefined;
   let settledMs = feed.nowMs() - 1;
+  let lackedPosition = false;
   let [begunMs, heardMs] = [NaN, NaN];
 
   function flush() {
     const block = blockOf(waiting);
     const { channels } = block;
+    const lacksPosition = waiting.some((sample) => sample.lacksPosition);
+    if (lackedPosition && !lacksPosition) needs.onBreak();
+    lackedPosition = lacksPosition;
     const link = needs.link();
     if (link && !link.isCongested()) {
       if (run?.link !== link || run.session !== session || run.channels !== channels) {
@@ -43,7 +48,7 @@ export function createBatcher(needs: Needs) {
         needs.onBreak();
       }
       const lateS = Math.round((link.lagMs() + clock.monotonicMs() - heardMs) / 1000);
-      link.tell({ type: 'batch', deltaMs: Math.round(needs.deltaMs()), lateS }, encodeBlock(block));
+      link.tell({ type: 'batch', deltaMs: Math.round(needs.deltaMs()), lateS, lacksPosition }, encodeBlock(block));
     } else {
       run = undefined;
       needs.onBreak();
@@ -53,7 +58,7 @@ export function createBatcher(needs: Needs) {
   }
 
   return {
-    take(sample: Sample) {
+    take(sample: OutgoingSample) {
       // Others may have shared the first sample's moment before we listened, so that moment is left to the back-fill.
       if (Number.isNaN(heardMs)) settledMs = sample.tMs;
       heardMs = clock.monotonicMs();

@@ -26,6 +26,7 @@ export interface CarLink {
 
 interface Listener {
   onWelcome(): void;
+  onQuota?(isFull: boolean): void;
   onOrder(sent: SentOrder): void;
   /** Not called after `close`. */
   onClose(closure: Closure): void;
@@ -50,9 +51,11 @@ export function dialServer(
         // It left the server after the last answer did, but may since have lain in a stalled link or a sleeping phone.
         return listener.onOrder({ ...message.sent, ageMs: message.sent.ageMs + since(lastAnswered.askedMs) });
       }
+      if (message.type === 'quota') return listener.onQuota?.(message.isFull);
       waitingSinceMs = clock.monotonicMs();
       if (message.type === 'welcome') {
         phase = 'open';
+        listener.onQuota?.(message.isFull);
         return listener.onWelcome();
       }
       const { askedMs, resolve, reject } = unanswered.shift()!;

@@ -21,6 +21,7 @@ export function createErrand({ clock, faults }: { clock: Clock; faults: Faults }
 
   return {
     wake: () => void (isDue = true),
+    endPause: () => void (pausedUntilMs = -Infinity),
     runIfDue(work: () => Promise<void>) {
       if (!isDue || isRunning || clock.monotonicMs() < pausedUntilMs) return;
       [isDue, isRunning] = [false, true];

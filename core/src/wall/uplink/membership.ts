@@ -4,7 +4,16 @@ import type { Faults } from '../../base/faults.ts';
 import type { Secrets } from '../../base/ports.ts';
 import { watched } from '../../base/watched.ts';
 import { apiOf, type ApiPorts } from '../../ourServer/api.ts';
-import { joinedSchema, linkRoleSchema, tokenSchema, wallLink, type Join, type LinkRole } from '../wire/team.ts';
+import { askForLink } from '../links.ts';
+import {
+  joinedSchema,
+  linkRoleSchema,
+  tokenSchema,
+  type Join,
+  type Link,
+  type LinkRequest,
+  type LinkRole,
+} from '../wire/team.ts';
 
 /** It names its server, so that a change of address can never send the tokens to another. */
 const membershipSchema = joinedSchema.extend({
@@ -32,7 +41,8 @@ export async function loadMembership(needs: ApiPorts & { secrets: Secrets; fault
     if (!membership) throw new UserError('This phone is no longer in a team.');
     return membership;
   }
-  const api = () => apiOf(needs, { serverUrl: member().serverUrl, token: member().carToken });
+  const credentials = () => ({ serverUrl: member().serverUrl, token: member().carToken });
+  const api = () => apiOf(needs, credentials());
 
   return {
     current,
@@ -44,13 +54,18 @@ export async function loadMembership(needs: ApiPorts & { secrets: Secrets; fault
       await keep({ ...joined, serverUrl, links: {} });
     },
 
-    /** The same link each time, until it is revoked. */
+    /** The same link each time, until it ends or is revoked. */
     async linkFor(role: LinkRole) {
-      const { token } = await api()<{ token: string }>('POST', `links/${role}`, { known: member().links[role] });
-      await keep({ ...member(), links: { ...member().links, [role]: token } });
-      return wallLink(member().serverUrl, token);
+      const link = await askForLink(needs, credentials(), role, { known: member().links[role] });
+      await keep({ ...member(), links: { ...member().links, [role]: link.token } });
+      return link;
     },
+    /** One more, which is not kept. */
+    newLink: (role: LinkRole, request: LinkRequest) => askForLink(needs, credentials(), role, request),
+    /** Those that work, newest first. */
+    links: () => api()<Link[]>('GET', 'links'),
 
+    revokeLink: ({ role, id }: Link) => api()('DELETE', `links/${role}/${id}`),
     revokeLinks: (role: LinkRole) => api()('DELETE', `links/${role}`),
     revokeOwnToken: () => api()('DELETE', `cars/${member().carId}/token`),
     deleteTeam: () => api()('DELETE', 'team'),

@@ -3,10 +3,11 @@ import type { Clock } from '../../base/clock.ts';
 import type { Faults } from '../../base/faults.ts';
 import type { Documents } from '../../database/documents.ts';
 import type { Entries } from '../../database/entries.ts';
+import type { PositionRule } from '../../privacy/positionRule.ts';
 import type { Recorder } from '../../recording/recorder.ts';
 import type { SessionStore } from '../../sessions/session.ts';
 import { PAGED } from '../wire/record.ts';
-import { Declined } from '../wire/uplink.ts';
+import { Declined, type SessionOnWire } from '../wire/uplink.ts';
 import { backfill } from './backfill.ts';
 import type { CarLink } from './carLink.ts';
 import { openDebts, type Debt } from './debts.ts';
@@ -22,14 +23,24 @@ export interface OutboxNeeds {
   sessions: SessionStore;
   documents: Documents;
   entries: Entries;
+  positionRule: PositionRule;
 }
 
 /** Sends what is stored. A new lap has an errand of its own, so that it never waits for a long back-fill. */
 export function createOutbox(needs: OutboxNeeds, carId: string) {
-  const { faults, recorder, sessions, documents, entries } = needs;
+  const { faults, recorder, sessions, documents, entries, positionRule } = needs;
   const debts = openDebts(documents, carId);
   const [runningRecord, owed] = [createErrand(needs), createErrand(needs)];
   const onFault = faults.in('noting what the pit wall lacks');
+  const lookAgain = () => [runningRecord, owed].forEach(({ wake }) => wake());
+  /** For each session, how far its held-back position has been looked at since the tracks last changed. */
+  let reviewedMs = new Map<string, number>();
+
+  async function sendSamples(link: CarLink, session: SessionOnWire, untilMs: number) {
+    const reviewed = reviewedMs;
+    await backfill({ link, positionRule }, session, untilMs, reviewed.get(session.id));
+    reviewed.set(session.id, untilMs);
+  }
 
   async function sendRunningRecord(link: CarLink) {
     const { session } = recorder.state.get();
@@ -41,12 +52,12 @@ export function createOutbox(needs: OutboxNeeds, carId: string) {
     const isRunning = sessionId === recorder.state.get().session?.id || stored?.status === 'recording';
     if (!stored) return isRunning ? undefined : debts.writeOff(sessionId);
 
-    const [sending, session] = [{ ...needs, link }, pick(stored, ['id', 'startMs', 'startedUtcMs'])];
-    if (isRunning) return backfill(sending, session, Math.min(stored.endMs, settledMs));
+    const session = pick(stored, ['id', 'startMs', 'startedUtcMs']);
+    if (isRunning) return sendSamples(link, session, Math.min(stored.endMs, settledMs));
     await debts.pay(sessionId, async () => {
-      const record = await compareRecord(sending, session);
+      const record = await compareRecord({ ...needs, link }, session);
       if (of === 'edits' && !record.isOnServer) return;
-      await tryEach([record.send, () => backfill(sending, session, stored.endMs)]);
+      await tryEach([record.send, () => sendSamples(link, session, stored.endMs)]);
     });
   }
 
@@ -70,6 +81,10 @@ export function createOutbox(needs: OutboxNeeds, carId: string) {
   const subscriptions = [
     recorder.state.subscribe(oweRunningSession),
     sessions.onChange(owed.wake),
+    positionRule.onChange(() => {
+      reviewedMs = new Map();
+      lookAgain();
+    }),
     documents.onChange(
       ({ collection, sessionId }) => PAGED_COLLECTIONS.includes(collection) && onRecordChange(sessionId),
     ),
@@ -79,7 +94,11 @@ export function createOutbox(needs: OutboxNeeds, carId: string) {
 
   return {
     samplesMissed: owed.wake,
-    lookAgain: () => [runningRecord, owed].forEach(({ wake }) => wake()),
+    lookAgain,
+    roomWasMade() {
+      for (const errand of [runningRecord, owed]) errand.endPause();
+      lookAgain();
+    },
     step(link: CarLink, settledMs: number) {
       runningRecord.runIfDue(() => sendRunningRecord(link));
       owed.runIfDue(() => sendOwed(link, settledMs));

@@ -4,11 +4,14 @@ import type { AlarmsState } from '../../alarms/liveAlarms.ts';
 import type { Clock } from '../../base/clock.ts';
 import type { Watched } from '../../base/watched.ts';
 import { unitsPreference } from '../../channels/display.ts';
+import type { Readings } from '../../channels/readings.ts';
 import type { Preferences } from '../../database/preferences.ts';
 import { UNKNOWN_HEALTH, type PhoneHealth } from '../../phone/health.ts';
+import type { PositionRule } from '../../privacy/positionRule.ts';
 import type { RaceState } from '../../race/raceStatus.ts';
 import type { Feed } from '../../sources/feed.ts';
 import type { TimingState } from '../../timing/timingState.ts';
+import type { LatLon } from '../../tracks/geo.ts';
 import { trackTitle } from '../../tracks/track.ts';
 import { PULSE_MS } from '../wire/socket.ts';
 import type { CarStatus } from '../wire/status.ts';
@@ -21,23 +24,30 @@ export interface ReporterNeeds {
   clock: Clock;
   feed: Pick<Feed, 'state' | 'nowMs'>;
   preferences: Preferences;
-  timing: { state: Watched<TimingState> };
+  readings: Readings;
+  positionRule: PositionRule;
+  timing: { state: Watched<TimingState>; place(): LatLon | undefined };
   alarms: { state: Watched<AlarmsState> };
   race: { state: Watched<RaceState> };
   phoneHealth?: Watched<PhoneHealth>;
 }
 
 /** Tells the pit of each change in the car's state. A new link is told everything. */
-export function createReporter({ clock, feed, preferences, timing, alarms, race, phoneHealth }: ReporterNeeds) {
+export function createReporter(needs: ReporterNeeds) {
+  const { clock, feed, preferences, readings, positionRule, timing, alarms, race, phoneHealth } = needs;
   let told: { link: CarLink; status: CarStatus; atMs: number } | undefined;
   let checkedMs = -Infinity;
   let sampledMs: number | undefined;
   let raised: RaisedAlarm[] = [];
   let pastAlarms: RaisedAlarm[] = [];
 
+  /** Its worst reading may be from any place, so it stays in the car even at a track. */
+  const tellsPosition = ({ channel, when }: RaisedAlarm) =>
+    positionRule.tellingNames(readings.measured.get()).some((name) => name === channel.name || name === when?.channel);
+
   /** An alarm that came and went while the crew looked away, or the car was out of reach, is still news. */
   function followAlarms() {
-    const now = alarms.state.get().raised.filter(({ isTrial }) => !isTrial);
+    const now = alarms.state.get().raised.filter((alarm) => !alarm.isTrial && !tellsPosition(alarm));
     const cleared = differenceBy(raised, now, ({ id }) => id).map((alarm) => ({ ...alarm, endMs: feed.nowMs() }));
     const kindOf = ({ channel, level }: RaisedAlarm) => `${level} ${channel.name}`;
     pastAlarms = differenceBy(uniqBy([...cleared, ...pastAlarms], kindOf), now, kindOf).slice(0, PAST_ALARMS);
@@ -47,14 +57,18 @@ export function createReporter({ clock, feed, preferences, timing, alarms, race,
   function statusNow(): CarStatus {
     const { gps, isMoving, isFresh } = feed.state.get();
     const { track, driver, currentLap, reference } = timing.state.get();
+    // A track is detected from a kilometre away, where its name would tell where the car is.
+    const place = timing.place();
+    const isNamed = track && (!place || positionRule.isAtTrack(place));
     return {
       ...omit(race.state.get(), ['stops']),
       gps,
       isMoving,
       isLoggerHeard: isFresh,
+      isPositionHeldBack: positionRule.isHoldingBack(),
       phone: phoneHealth?.get() ?? UNKNOWN_HEALTH,
       units: preferences.get(unitsPreference),
-      trackName: track && trackTitle(track),
+      trackName: isNamed ? trackTitle(track) : null,
       driver,
       lap: currentLap && pick(currentLap, ['number', 'startMs', 'sectorMs']),
       reference: reference && pick(reference, ['timeMs', 'sectorMs', 'driver']),

@@ -3,6 +3,7 @@ import type { Documents } from '../../database/documents.ts';
 import type { Entries } from '../../database/entries.ts';
 import { newerEntries, type Entry } from '../../database/entry.ts';
 import { ENGINE_ENTRIES } from '../../engine/sessionEntries.ts';
+import type { PositionRule } from '../../privacy/positionRule.ts';
 import {
   digestedEntry,
   digestedPage,
@@ -29,6 +30,7 @@ interface Needs {
   link: CarLink;
   documents: Documents;
   entries: Entries;
+  positionRule: PositionRule;
 }
 
 /** Finds how the server's results, gaps and entries of a session differ from the phone's. `send` makes that good. */
@@ -51,9 +53,9 @@ export async function compareRecord(needs: Needs, session: SessionOnWire) {
 }
 
 /** Of each list, the newest first. */
-async function pagesOf({ documents }: Needs, sessionId: string): Promise<Page[]> {
+async function pagesOf({ documents, positionRule }: Needs, sessionId: string): Promise<Page[]> {
   const lists = PAGED_NAMES.map(async (name) =>
-    chunk(await documents.of<unknown>(PAGED[name], sessionId).all(), PAGE_ITEMS)
+    chunk(await positionRule.forResults(sessionId, await documents.of<unknown>(PAGED[name], sessionId).all()), PAGE_ITEMS)
       .slice(0, MOST_PAGES)
       .map((items, index) => ({ name, index, items, digest: digestOf(items) }))
       .reverse(),
@@ -61,11 +63,12 @@ async function pagesOf({ documents }: Needs, sessionId: string): Promise<Page[]>
   return (await Promise.all(lists)).flat();
 }
 
-async function entriesOf({ entries }: Needs, sessionId: string) {
+async function entriesOf({ entries, positionRule }: Needs, sessionId: string) {
   const all = await entries.all(sessionId);
-  return all
-    .filter((entry) => WALL_ENTRY_KINDS.includes(entry.kind) && entryOnWireSchema.safeParse(entry).success)
-    .slice(0, MOST_ENTRIES);
+  const forWall = all.filter(
+    (entry) => WALL_ENTRY_KINDS.includes(entry.kind) && entryOnWireSchema.safeParse(entry).success,
+  );
+  return (await positionRule.forEntries(forWall)).slice(0, MOST_ENTRIES);
 }
 
 async function sendPages(link: CarLink, session: SessionOnWire, all: Page[], { buckets, held }: Comparison['pages']) {

@@ -1,6 +1,5 @@
-import type { Readings } from '../../channels/readings.ts';
-import type { Sample } from '../../channels/sample.ts';
 import { createRedial } from '../../links/redial.ts';
+import type { OutgoingSample } from '../../privacy/positionRule.ts';
 import { TIMING_CHANNELS } from '../../timing/channels.ts';
 import { CLOSE_CODES, type Closure, type OpenSocket } from '../wire/socket.ts';
 import { createBatcher } from './batcher.ts';
@@ -12,7 +11,7 @@ import { createReporter, type ReporterNeeds } from './reporter.ts';
 
 const RETRY = { firstMs: 500, longestMs: 5000 };
 
-export type SenderNeeds = ReporterNeeds & OutboxNeeds & { readings: Readings; openSocket: OpenSocket };
+export type SenderNeeds = ReporterNeeds & OutboxNeeds & { openSocket: OpenSocket };
 
 interface Listener {
   onStarted(): void;
@@ -27,6 +26,7 @@ export function startWallSender(needs: SenderNeeds & CrewOrderNeeds & Listener, 
   let welcomed: CarLink | undefined;
   let hasStarted = false;
   let problem: string | null = null;
+  let isFull = false;
 
   const redial = createRedial(clock, RETRY);
   const reporter = createReporter(needs);
@@ -50,6 +50,11 @@ export function startWallSender(needs: SenderNeeds & CrewOrderNeeds & Listener, 
     step();
   }
 
+  function onQuota(isFullNow: boolean) {
+    if (isFull && !isFullNow) outbox.roomWasMade();
+    isFull = isFullNow;
+  }
+
   function onClose({ code, reason }: Closure = {}) {
     link?.close();
     link = welcomed = undefined;
@@ -60,7 +65,8 @@ export function startWallSender(needs: SenderNeeds & CrewOrderNeeds & Listener, 
 
   function step() {
     if (link?.isDead()) onClose();
-    if (!link && redial.isDue()) link = dialServer(needs, credentials, { onWelcome, onOrder: orders.take, onClose });
+    if (!link && redial.isDue())
+      link = dialServer(needs, credentials, { onWelcome, onQuota, onOrder: orders.take, onClose });
     reporter.step(welcomed);
     batcher.step();
     if (!welcomed) return;
@@ -70,7 +76,7 @@ export function startWallSender(needs: SenderNeeds & CrewOrderNeeds & Listener, 
 
   return {
     step,
-    take(sample: Sample) {
+    take(sample: OutgoingSample) {
       reporter.noteSample();
       batcher.take(sample);
     },
@@ -83,6 +89,7 @@ export function startWallSender(needs: SenderNeeds & CrewOrderNeeds & Listener, 
     isCaughtUp: () => Boolean(welcomed?.isIdle()) && outbox.isIdle(),
     /** What the server said when it last hung up. */
     problem: () => problem,
+    isFull: () => isFull,
     stop() {
       outbox.stop();
       link?.close();

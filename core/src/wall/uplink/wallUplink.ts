@@ -3,10 +3,10 @@ import { z } from 'zod';
 import { createListeners } from '../../base/listeners.ts';
 import type { Secrets } from '../../base/ports.ts';
 import { watched } from '../../base/watched.ts';
-import type { Sample } from '../../channels/sample.ts';
 import { defineCarSetting } from '../../database/preferences.ts';
 import type { UplinkPhase } from '../../links/uplinkPhase.ts';
 import type { ApiPorts } from '../../ourServer/api.ts';
+import type { OutgoingSample } from '../../privacy/positionRule.ts';
 import type { Join } from '../wire/team.ts';
 import type { CrewOrderNeeds } from './crewOrders.ts';
 import { owedSessions } from './debts.ts';
@@ -19,6 +19,9 @@ export interface WallUplinkState {
   phase: UplinkPhase;
   team: Pick<Membership, 'teamName' | 'carNumber' | 'serverUrl'> | null;
   problem: string | null;
+  /** The team has used up its space on the server. */
+  isFull: boolean;
+  isPositionHeldBack: boolean;
 }
 
 export type WallUplinkNeeds = SenderNeeds & Omit<CrewOrderNeeds, 'inbox'> & ApiPorts & { secrets: Secrets };
@@ -30,16 +33,22 @@ const teamOf = (membership: Membership | null) =>
 export async function createWallUplink(needs: WallUplinkNeeds & CrewOrderNeeds & { onStarted(): void }) {
   const { preferences, documents, faults } = needs;
   const membership = await loadMembership(needs);
-  const state = watched<WallUplinkState>({ phase: 'off', team: teamOf(membership.current.get()), problem: null });
+  const state = watched<WallUplinkState>({
+    phase: 'off',
+    team: teamOf(membership.current.get()),
+    problem: null,
+    isFull: false,
+    isPositionHeldBack: false,
+  });
   const removals = createListeners();
-  let uplink: ReturnType<typeof startWallSender> | undefined;
+  let sender: ReturnType<typeof startWallSender> | undefined;
   let isLeaving = false;
 
   membership.current.subscribe((current) => state.patch({ team: teamOf(current) }));
 
   function stop() {
-    uplink?.stop();
-    uplink = undefined;
+    sender?.stop();
+    sender = undefined;
   }
 
   function onRevoked() {
@@ -50,10 +59,11 @@ export async function createWallUplink(needs: WallUplinkNeeds & CrewOrderNeeds &
 
   function step() {
     const member = preferences.get(wallOnPreference) && membership.current.get();
-    if (member) (uplink ??= startWallSender({ ...needs, onRevoked }, member)).step();
+    if (member) (sender ??= startWallSender({ ...needs, onRevoked }, member)).step();
     else stop();
-    const phase = uplink ? (uplink.isLive() ? 'live' : 'buffering') : 'off';
-    state.patch({ phase, problem: uplink?.problem() ?? null });
+    const phase = sender ? (sender.isLive() ? 'live' : 'buffering') : 'off';
+    const isPositionHeldBack = phase !== 'off' && needs.positionRule.isHoldingBack();
+    state.patch({ phase, problem: sender?.problem() ?? null, isFull: sender?.isFull() ?? false, isPositionHeldBack });
   }
 
   /** What has not been sent when it is switched off stays on the phone. */
@@ -65,17 +75,18 @@ export async function createWallUplink(needs: WallUplinkNeeds & CrewOrderNeeds &
   async function leaveAfter(farewell: () => Promise<unknown>) {
     isLeaving = true;
     await farewell().finally(() => (isLeaving = false));
-    await setOn(false);
     await membership.forget();
+    // With no team nothing is sent, so a full disk must not make the leaving seem to have failed.
+    await setOn(false).catch(faults.in('leaving the team'));
   }
 
   return {
     state,
     step,
     stop,
-    take: (sample: Sample) => uplink?.take(sample),
-    networkChanged: (isOnline: boolean) => uplink?.networkChanged(isOnline),
-    isCaughtUp: () => uplink?.isCaughtUp() ?? false,
+    take: (sample: OutgoingSample) => sender?.take(sample),
+    networkChanged: (isOnline: boolean) => sender?.networkChanged(isOnline),
+    isCaughtUp: () => sender?.isCaughtUp() ?? false,
     /** The team took this phone off its pit wall. */
     onRemoved: removals.subscribe,
 
@@ -85,8 +96,7 @@ export async function createWallUplink(needs: WallUplinkNeeds & CrewOrderNeeds &
       stop();
       await setOn(true);
     },
-    linkFor: membership.linkFor,
-    revokeLinks: membership.revokeLinks,
+    ...pick(membership, ['linkFor', 'newLink', 'links', 'revokeLink', 'revokeLinks']),
     /** Works without signal too: a token that is forgotten here is known nowhere. */
     leave: () => leaveAfter(() => membership.revokeOwnToken().catch(noop)),
     deleteTeam: () => leaveAfter(membership.deleteTeam),

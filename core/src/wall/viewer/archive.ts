@@ -7,10 +7,16 @@ import type { Api } from '../../ourServer/api.ts';
 import type { SampleReader } from '../../sessions/session.ts';
 import { decodeBatch, type StoredBatches } from '../wire/batch.ts';
 import type { ArchivedSession } from '../wire/downlink.ts';
-import { PAGED_NAMES, type Page, type PagedRecord } from '../wire/record.ts';
+import { PAGED, PAGED_NAMES, type Page, type PagedRecord } from '../wire/record.ts';
 
 /** Batches are a few rows each, and are joined into blocks of about this many. */
 const BLOCK_ROWS = 2000;
+
+/** A page that an older server stored lacks the fields that have been added since. */
+export const withDefaults = (page: Page): Page => ({
+  ...page,
+  items: page.items.map((item) => PAGED[page.name].schema.parse(item)),
+});
 
 export function recordOf(pages: Iterable<Page>) {
   const inOrder = [...pages].sort((one, other) => one.index - other.index);
@@ -71,8 +77,10 @@ export function archiveOf(call: Api) {
       known.clear();
       return call<ArchivedSession[]>('GET', 'sessions');
     },
-    pages: (sessionId: string) => call<Page[]>('GET', `sessions/${sessionId}/pages`),
+    pages: async (sessionId: string) => (await call<Page[]>('GET', `sessions/${sessionId}/pages`)).map(withDefaults),
     entries: (sessionId: string) => call<Entry[]>('GET', `sessions/${sessionId}/entries`),
+    /** For the crew. The phone's own copy stays. */
+    deleteSession: (sessionId: string) => call('DELETE', `sessions/${sessionId}`),
   };
 }
 

@@ -1,9 +1,10 @@
 import type { Channel } from '../../channels/channel.ts';
-import type { SampleBlock } from '../../channels/sample.ts';
+import type { SampleBlock, Span } from '../../channels/sample.ts';
+import { MOST_TRACED_SPANS, TRACED_MS } from '../wire/downlink.ts';
+import type { Spans } from '../wire/uplink.ts';
 
-export const HISTORY_MS = 10 * 60_000;
 const BUCKET_MS = 500;
-const BUCKETS = HISTORY_MS / BUCKET_MS;
+const BUCKETS = TRACED_MS / BUCKET_MS;
 
 interface Extremes {
   min: number;
@@ -21,9 +22,22 @@ const slotOf = (bucket: number) => ((bucket % BUCKETS) + BUCKETS) % BUCKETS;
 /** Each channel's last ten minutes, as extremes so that no spike is lost. Samples may come twice, and in any order. */
 export function createHistory() {
   const rings = new Map<string, ((Extremes & { bucket: number }) | undefined)[]>();
+  let spans: Spans = [];
 
   return {
-    clear: () => rings.clear(),
+    clear() {
+      rings.clear();
+      spans = [];
+    },
+
+    /** The latest of those whose samples have all been taken. */
+    spans: () => spans,
+    noteSpan({ fromMs, toMs }: Required<Span>) {
+      const [before, after] = [spans.filter(([, to]) => to < fromMs - 1), spans.filter(([from]) => from > toMs + 1)];
+      const ends = [fromMs, toMs, ...spans.slice(before.length, spans.length - after.length).flat()];
+      const joined: Spans = [...before, [Math.min(...ends), Math.max(...ends)], ...after];
+      spans = joined.slice(-MOST_TRACED_SPANS);
+    },
 
     take({ channels, tMs, columns }: SampleBlock) {
       channels.forEach((channel, index) => {

@@ -2,7 +2,8 @@ import { orderBy, uniqBy } from 'es-toolkit';
 import { watched } from '../../base/watched.ts';
 import { createRedial } from '../../links/redial.ts';
 import { apiOf, type ApiPorts } from '../../ourServer/api.ts';
-import type { WallEvent } from '../wire/downlink.ts';
+import { askForLink } from '../links.ts';
+import type { CatchUp, WallEvent } from '../wire/downlink.ts';
 import type { Order, SentOrder } from '../wire/orders.ts';
 import { CLOSE_CODES, DEAD_AFTER_MS, dial, type Closure, type OpenSocket, type Credentials } from '../wire/socket.ts';
 import { wallLink, type LinkRole } from '../wire/team.ts';
@@ -19,8 +20,8 @@ export type WallOrder = Omit<SentOrder, 'ageMs'> & { sentMs: number };
 export interface WallState {
   phase: 'connecting' | 'open' | 'lost' | 'revoked';
   problem: string | null;
-  /** Null until the server has answered once. */
-  team: { name: string; role: LinkRole; cars: readonly WatchedCar[] } | null;
+  /** Null until the server has answered once. `isFull` is said of its space on the server. */
+  team: { name: string; role: LinkRole; cars: readonly WatchedCar[]; isFull: boolean } | null;
   /** Newest first. */
   orders: readonly WallOrder[];
 }
@@ -31,10 +32,10 @@ export function createPitWall(ports: ApiPorts & { openSocket: OpenSocket }, cred
   const state = watched<WallState>({ phase: 'connecting', problem: null, team: null, orders: [] });
   const call = apiOf(ports, credentials);
   const archive = archiveOf(call);
-  const carNeeds = { clock, archive, onFailure: () => onClose() };
   const redial = createRedial(clock, RETRY);
   let socket: ReturnType<typeof dial> | undefined;
   let heardMs = 0;
+  let tracedCarId: string | undefined;
   let viewerToken: string | undefined;
 
   function onClose({ code, reason }: Closure = {}) {
@@ -52,20 +53,40 @@ export function createPitWall(ports: ApiPorts & { openSocket: OpenSocket }, cred
     return orderBy(all, ['sentMs'], ['desc']).slice(0, ORDERS_KEPT);
   }
 
+  /** In one message, however many cars there are. */
+  function catchUp() {
+    const { phase, team } = state.get();
+    if (phase !== 'open' || !team) return;
+    const pages = team.cars.flatMap((car) => car.pagesToCatchUp());
+    const traces = team.cars.find(({ id }) => id === tracedCarId)?.tracesToCatchUp();
+    if (pages.length > 0 || traces) socket?.send(JSON.stringify({ pages, traces } satisfies CatchUp));
+  }
+
   function onMessage(event: WallEvent) {
     heardMs = clock.monotonicMs();
+    take(event);
+    catchUp();
+  }
+
+  function take(event: WallEvent) {
     const { team, orders } = state.get();
     if (event.type === 'order') return state.patch({ orders: withOrders([event.sent], orders) });
+    if (event.type === 'quota') return state.patch({ team: team && { ...team, isFull: event.isFull } });
     if (event.type !== 'snapshot') return team?.cars.forEach((car) => car.take(event));
 
     redial.reset();
     const cars = event.cars.map((listed) => {
-      const car = team?.cars.find(({ id }) => id === listed.id) ?? watchCar(carNeeds, listed);
+      const car = team?.cars.find(({ id }) => id === listed.id) ?? watchCar(clock, listed);
       car.takeSnapshot(listed);
       return car;
     });
-    const { teamName: name, role } = event;
-    state.set({ phase: 'open', problem: null, team: { name, role, cars }, orders: withOrders(event.orders, []) });
+    const { teamName: name, role, isFull } = event;
+    state.set({
+      phase: 'open',
+      problem: null,
+      team: { name, role, cars, isFull },
+      orders: withOrders(event.orders, []),
+    });
   }
 
   function step() {
@@ -87,14 +108,22 @@ export function createPitWall(ports: ApiPorts & { openSocket: OpenSocket }, cred
         onClose();
       };
     },
+    /** The car whose last ten minutes are kept whole. The others have only what came live. */
+    trace(car: WatchedCar) {
+      if (car.id === tracedCarId) return;
+      tracedCarId = car.id;
+      car.missTraces();
+      catchUp();
+    },
     send: (carId: string, order: Order) => call<SentOrder>('POST', `cars/${carId}/orders`, order),
     cutOffPhone: (carId: string) => call('DELETE', `cars/${carId}/token`),
     deleteCar: (carId: string) => call('DELETE', `cars/${carId}`),
     /** A link that can only watch, whichever kind this wall was opened with. */
     async viewerLink() {
-      if (state.get().team?.role === 'viewer') return wallLink(credentials.serverUrl, credentials.token);
-      viewerToken = (await call<{ token: string }>('POST', 'links/viewer', { known: viewerToken })).token;
-      return wallLink(credentials.serverUrl, viewerToken);
+      if (state.get().team?.role === 'viewer') return { url: wallLink(credentials.serverUrl, credentials.token) };
+      const link = await askForLink(ports, credentials, 'viewer', { known: viewerToken });
+      viewerToken = link.token;
+      return link;
     },
   };
 }

@@ -4,12 +4,13 @@ import type { Channel } from '../../channels/channel.ts';
 import { createReadings, STALE_AFTER_MS } from '../../channels/readings.ts';
 import { forEachSample } from '../../channels/sample.ts';
 import { decodeBatch } from '../wire/batch.ts';
-import type { CarOnWire, Report, Run, WallEvent } from '../wire/downlink.ts';
-import type { Page, PagedRecord } from '../wire/record.ts';
+import type { CarOnWire, CatchUp, Report, Run, WallEvent } from '../wire/downlink.ts';
+import { digestedPage, type Page, type PagedRecord } from '../wire/record.ts';
 import { PULSE_MS } from '../wire/socket.ts';
-import type { CarStatus } from '../wire/status.ts';
-import { recordOf, type Archive } from './archive.ts';
-import { createHistory, HISTORY_MS } from './history.ts';
+import { carStatusSchema, type CarStatus } from '../wire/status.ts';
+import { summaryOf } from '../wire/summary.ts';
+import { recordOf, withDefaults } from './archive.ts';
+import { createHistory } from './history.ts';
 
 export interface CarState {
   /** As last reported, however long ago. */
@@ -18,26 +19,18 @@ export interface CarState {
   /** The session that is running, or else the last. */
   sessionId: string | null;
   record: PagedRecord;
-  /** Rises whenever the server has recent samples that `history` lacks. */
-  historyVersion: number;
 }
 
-interface Needs {
-  clock: Clock;
-  archive: Archive;
-  onFailure(): void;
-}
-
-const UNHEARD: CarState = { status: null, channels: [], sessionId: null, record: recordOf([]), historyVersion: 0 };
-const keyOf = ({ name, index }: Page) => `${name} ${index}`;
+const UNHEARD: CarState = { status: null, channels: [], sessionId: null, record: recordOf([]) };
 
 /** One car as a pit wall knows it. */
-export function watchCar({ clock, archive, onFailure }: Needs, { id, number }: CarOnWire) {
+export function watchCar(clock: Clock, { id, number }: CarOnWire) {
   const state = watched(UNHEARD);
   const readings = createReadings(clock);
   const history = createHistory();
   let run: Run | null = null;
-  let pages = new Map<string, Page>();
+  const pages = new Map<string, Page>();
+  let unasked = { pages: true, traces: true };
   let deltaMs = NaN;
   let lastSampleMs = -Infinity;
   /** By this device's monotonic clock. */
@@ -45,18 +38,24 @@ export function watchCar({ clock, archive, onFailure }: Needs, { id, number }: C
 
   const since = (thenMs: number) => clock.monotonicMs() - thenMs;
   const isFresh = () => since(at.sample) <= STALE_AFTER_MS;
-  const missHistory = () => state.patch({ historyVersion: state.get().historyVersion + 1 });
 
   function openSession(sessionId: string | null) {
-    const opened = (pages = new Map());
-    if (sessionId !== state.get().sessionId) state.patch({ sessionId, record: UNHEARD.record });
-    missHistory();
-    if (!sessionId) return;
-    archive.pages(sessionId).then((stored) => {
-      // A page that came as an event in the meantime is the newer.
-      for (const page of stored) if (!opened.has(keyOf(page))) opened.set(keyOf(page), page);
-      if (opened === pages) state.patch({ record: recordOf(pages.values()) });
-    }, onFailure);
+    unasked = { pages: true, traces: true };
+    if (sessionId === state.get().sessionId) return;
+    pages.clear();
+    state.patch({ sessionId, record: UNHEARD.record });
+  }
+
+  function takePages(changed: readonly Page[]) {
+    for (const page of changed) pages.set(digestedPage(page).key, withDefaults(page));
+    state.patch({ record: recordOf(pages.values()) });
+  }
+
+  function takeTraces({ batches, channelLists }: Extract<WallEvent, { type: 'traces' }>) {
+    for (const batch of batches) {
+      history.take(decodeBatch(batch, channelLists[batch.channelListId]));
+      history.noteSpan(batch);
+    }
   }
 
   function takeReport({ status, nowMs, sampleAgeMs }: Report, ageMs: number) {
@@ -70,13 +69,17 @@ export function watchCar({ clock, archive, onFailure }: Needs, { id, number }: C
   function takeBatch(batch: Extract<WallEvent, { type: 'batch' }>) {
     if (batch.channelListId !== run?.channelListId) return;
     const block = decodeBatch(batch, run.channels);
-    if (block.tMs[0] < lastSampleMs) history.clear();
+    if (block.tMs[0] < lastSampleMs) {
+      history.clear();
+      unasked.traces = true;
+    }
     lastSampleMs = block.tMs[block.tMs.length - 1];
     at.word = clock.monotonicMs();
     at.sample = at.word - 1000 * batch.lateS;
     at.sessionZero = at.sample - lastSampleMs;
     deltaMs = batch.deltaMs ?? NaN;
     history.take(block);
+    history.noteSpan(batch);
     forEachSample(block, readings.take);
   }
 
@@ -93,10 +96,10 @@ export function watchCar({ clock, archive, onFailure }: Needs, { id, number }: C
         return takeBatch(event);
       case 'report':
         return takeReport(event.report, 0);
-      case 'page':
-        return state.patch({ record: recordOf(pages.set(keyOf(event.page), event.page).values()) });
-      case 'filled':
-        return event.toMs > lastSampleMs - HISTORY_MS ? missHistory() : undefined;
+      case 'pages':
+        return takePages(event.pages);
+      case 'traces':
+        return takeTraces(event);
     }
   }
 
@@ -110,14 +113,23 @@ export function watchCar({ clock, archive, onFailure }: Needs, { id, number }: C
     takeSnapshot(car: CarOnWire) {
       run = car.run;
       if (run) state.patch({ channels: run.channels });
-      if (car.report) takeReport(car.report, car.reportAgeMs ?? 0);
+      // One that an older server stored lacks the fields that have been added since.
+      const status = carStatusSchema.safeParse(car.report?.status).data;
+      if (car.report && status) takeReport({ ...car.report, status }, car.reportAgeMs ?? 0);
       openSession(run?.sessionId ?? car.latestSessionId);
     },
-    async loadHistory() {
-      const fromMs = at.word - at.sessionZero - HISTORY_MS;
-      if (!run?.sessionId || Number.isNaN(fromMs)) return;
-      for await (const block of archive.reader.blocks(run.sessionId, { fromMs })) history.take(block);
+    /** These two say what the wall holds, once for each time that it may have missed something. */
+    pagesToCatchUp(): CatchUp['pages'] {
+      const [{ sessionId }, isDue] = [state.get(), unasked.pages];
+      unasked.pages = false;
+      return sessionId && isDue ? [{ sessionId, summary: summaryOf([...pages.values()].map(digestedPage)) }] : [];
     },
+    tracesToCatchUp(): CatchUp['traces'] {
+      if (!run?.sessionId || !unasked.traces) return undefined;
+      unasked.traces = false;
+      return { sessionId: run.sessionId, spans: history.spans() };
+    },
+    missTraces: () => void (unasked.traces = true),
     /** The car's session clock. NaN until it has been heard, like the age. */
     nowMs: () => since(at.sessionZero),
     sampleAgeMs: () => since(at.sample),

@@ -16,9 +16,9 @@ export const batchOnWire = (batch: Batch): BatchOnWire => ({ ...batch, data: bas
 export const decodeBatch = ({ data }: BatchOnWire, channels: readonly Channel[], names?: readonly string[]) =>
   decodeBlock(base64.toByteArray(data), channels, names);
 
-export interface StoredBatches {
+export interface StoredBatches<Each = BatchOnWire> {
   channelLists: Record<string, Channel[]>;
-  batches: BatchOnWire[];
+  batches: Each[];
   /** Where the rest start, if there may be more. */
   nextMs: number | null;
 }

@@ -1,9 +1,12 @@
+import { z } from 'zod';
 import type { Channel } from '../../channels/channel.ts';
-import type { BatchOnWire } from './batch.ts';
+import type { BatchOnWire, StoredBatches } from './batch.ts';
 import type { SentOrder } from './orders.ts';
-import type { Page } from './record.ts';
+import { sessionIdSchema, type Page } from './record.ts';
 import type { CarStatus } from './status.ts';
+import { summarySchema } from './summary.ts';
 import type { LinkRole } from './team.ts';
+import { momentSchema } from './uplink.ts';
 
 /** What a car is sending now. */
 export interface Run {
@@ -32,14 +35,33 @@ export interface CarOnWire {
 
 /** From the server to a pit wall. A snapshot comes first, and again whenever the team's cars change. */
 export type WallEvent =
-  | { type: 'snapshot'; role: LinkRole; teamName: string; cars: CarOnWire[]; orders: SentOrder[] }
+  | { type: 'snapshot'; role: LinkRole; teamName: string; cars: CarOnWire[]; orders: SentOrder[]; isFull: boolean }
   | { type: 'run'; carId: string; run: Run }
   | ({ type: 'batch'; carId: string; deltaMs: number | null; lateS: number } & BatchOnWire)
   | { type: 'report'; carId: string; report: Report }
-  | { type: 'page'; sessionId: string; page: Page }
-  | { type: 'filled'; sessionId: string; toMs: number }
+  | { type: 'pages'; sessionId: string; pages: Page[] }
+  | ({ type: 'traces'; sessionId: string } & Omit<StoredBatches, 'nextMs'>)
+  | { type: 'quota'; isFull: boolean }
   | { type: 'order'; sent: SentOrder }
   | { type: 'pulse' };
+
+/** How far back a wall's traces reach. */
+export const TRACED_MS = 10 * 60_000;
+export const MOST_TRACED_SPANS = 500;
+
+/** All that a wall says on its socket: what it holds, so that the server sends the rest. */
+export const catchUpSchema = z.object({
+  pages: z.array(z.object({ sessionId: sessionIdSchema, summary: summarySchema })).max(100),
+  /** Of the car on show. The server keeps them whole until the wall names another session. */
+  traces: z
+    .object({
+      sessionId: sessionIdSchema,
+      spans: z.array(z.tuple([momentSchema, momentSchema]).refine(([from, to]) => from <= to)).max(MOST_TRACED_SPANS),
+    })
+    .optional(),
+});
+
+export type CatchUp = z.infer<typeof catchUpSchema>;
 
 export interface ArchivedSession {
   id: string;

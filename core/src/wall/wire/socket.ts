@@ -37,7 +37,7 @@ export function dial<Incoming>(open: OpenSocket, credentials: Credentials, path:
   socket.onmessage = ({ data }) => listener.onMessage(JSON.parse(data));
   socket.onclose = listener.onClose;
   return {
-    send: (bytes: Uint8Array<ArrayBuffer>) => socket.send(bytes),
+    send: (message: string | Uint8Array<ArrayBuffer>) => socket.send(message),
     close() {
       socket.onopen = socket.onmessage = socket.onclose = null;
       socket.close();

@@ -11,6 +11,7 @@ export const carStatusSchema = raceStatusSchema.extend({
   gps: z.enum(['none', '2d', '3d']),
   isMoving: z.boolean(),
   isLoggerHeard: z.boolean(),
+  isPositionHeldBack: z.boolean().default(false),
   phone: phoneHealthSchema,
   units: unitsPreference.schema,
   trackName: z.string().nullable(),

@@ -9,9 +9,13 @@ import { summarySchema, type Difference } from './summary.ts';
 
 const MOST_CHANNELS = 1000;
 
-const momentSchema = z.int().min(-1e13).max(1e13);
+export const momentSchema = z.int().min(-1e13).max(1e13);
+const channelListSchema = z.array(channelSchema).max(MOST_CHANNELS);
 /** Left out where they are the last that were named on this socket. */
-const channelsSchema = z.array(channelSchema).max(MOST_CHANNELS).optional();
+const channelsSchema = channelListSchema.optional();
+/** The car has taken position out of these samples. */
+const lacksPositionSchema = z.boolean().default(false);
+const pieceSchema = z.object({ fromMs: momentSchema, toMs: momentSchema, lacksPosition: lacksPositionSchema });
 const sessionSchema = z.object({
   id: sessionIdSchema,
   startMs: momentSchema,
@@ -29,11 +33,18 @@ const messageSchema = z.discriminatedUnion('type', [
     fromMs: momentSchema,
   }),
   /** `lateS` is how old the car expects its last sample to be on arrival. */
-  z.object({ type: z.literal('batch'), deltaMs: z.number().nullable(), lateS: z.int().min(0).default(0) }),
+  z.object({
+    type: z.literal('batch'),
+    deltaMs: z.number().nullable(),
+    lateS: z.int().min(0).default(0),
+    lacksPosition: lacksPositionSchema,
+  }),
   /** Names the fills that follow. */
   z.object({ type: z.literal('backfill'), session: sessionSchema, channels: channelsSchema }),
   /** Every sample of a span, from the recording. It has no payload if there is none. */
-  z.object({ type: z.literal('fill'), fromMs: momentSchema, toMs: momentSchema }),
+  pieceSchema.extend({ type: z.literal('fill') }),
+  /** What was taken out of a span's samples, now that it is free to leave. */
+  pieceSchema.extend({ type: z.literal('position'), sessionId: sessionIdSchema, channels: channelListSchema }),
   z.object({ type: z.literal('holdings'), sessionId: sessionIdSchema }),
   z.object({ type: z.literal('compare'), sessionId: sessionIdSchema, pages: summarySchema, entries: summarySchema }),
   z.object({ type: z.literal('page'), session: sessionSchema, page: pageSchema }),
@@ -60,9 +71,12 @@ const messageSchema = z.discriminatedUnion('type', [
 /** From a car to the server, which answers each in turn. */
 export type UplinkMessage = z.infer<typeof messageSchema>;
 
+/** In order. Both ends are included. */
+export type Spans = [fromMs: number, toMs: number][];
+
 export interface Holdings {
-  /** In order. Both ends are included. */
-  spans: [fromMs: number, toMs: number][];
+  spans: Spans;
+  withoutPosition: Spans;
 }
 
 /** How the server's copy of a session differs from the summaries. Of its entries it gives the digests. */
@@ -86,16 +100,31 @@ export type ReplyTo<Message extends UplinkMessage> = Message['type'] extends key
 export class Declined extends UserError {}
 
 export type ToCar =
-  | { type: 'welcome' }
+  | { type: 'welcome'; isFull: boolean }
+  /** Whether the team's space on the server is full. */
+  | { type: 'quota'; isFull: boolean }
   | { type: 'done'; reply?: unknown }
   | { type: 'declined'; reason: string }
   | { type: 'order'; sent: SentOrder };
 
 const LINE_END = 10;
 
-/** A line of JSON, then a payload of encoded samples. The usual message, a batch on time, has only its delta as JSON. */
+/** Batches are most of what is sent, so they go without field names. One that is on time and whole has only its delta. */
+function shortened(message: UplinkMessage) {
+  if (message.type !== 'batch') return message;
+  const { deltaMs, lateS, lacksPosition } = message;
+  return lacksPosition ? [deltaMs, lateS, lacksPosition] : lateS ? [deltaMs, lateS] : deltaMs;
+}
+
+function inFull(head: unknown) {
+  if (head instanceof Object && !Array.isArray(head)) return head;
+  const [deltaMs, lateS, lacksPosition] = [head].flat();
+  return { type: 'batch', deltaMs, lateS, lacksPosition };
+}
+
+/** A line of JSON, then a payload of encoded samples. */
 export function packUplink(message: UplinkMessage, payload: Uint8Array = new Uint8Array()) {
-  const json = JSON.stringify(message.type === 'batch' && !message.lateS ? message.deltaMs : message);
+  const json = JSON.stringify(shortened(message));
   const head = new TextEncoder().encode(`${json}\n`);
   const bytes = new Uint8Array(head.length + payload.length);
   bytes.set(head);
@@ -106,7 +135,7 @@ export function packUplink(message: UplinkMessage, payload: Uint8Array = new Uin
 export function unpackUplink(bytes: Uint8Array): { message: UplinkMessage; payload: Uint8Array } {
   const headEnd = bytes.indexOf(LINE_END) + 1;
   const [fault, head] = attempt<unknown, Error>(() => JSON.parse(new TextDecoder().decode(bytes.subarray(0, headEnd))));
-  const { data } = messageSchema.safeParse(head instanceof Object ? head : { type: 'batch', deltaMs: head });
+  const { data } = messageSchema.safeParse(inFull(head));
   if (fault || !data) throw new UserError('The server cannot read what this app sends. Update both.');
   return { message: data, payload: bytes.subarray(headEnd) };
 }

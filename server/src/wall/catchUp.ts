@@ -1,0 +1,94 @@
+import type { Stop } from '@rtd/core/base/listeners';
+import type { Span } from '@rtd/core/channels/sample';
+import { batchOnWire } from '@rtd/core/wall/wire/batch';
+import { TRACED_MS, type CatchUp, type WallEvent } from '@rtd/core/wall/wire/downlink';
+import { digestedPage } from '@rtd/core/wall/wire/record';
+import { differenceFrom } from '@rtd/core/wall/wire/summary';
+import type { Spans } from '@rtd/core/wall/wire/uplink';
+import { chunk, noop } from 'es-toolkit';
+import { Refusal } from '../refusal.ts';
+import type { Wall } from './context.ts';
+import type { Guest } from './gate.ts';
+import { createPace } from './pace.ts';
+import { fillTopic } from './relay.ts';
+import { sessionShelf } from './sessionShelf.ts';
+
+// One piece is under way at a time, so on a weak signal the present waits for no more than this.
+const PIECE_PAGES = 30;
+const PIECE_BYTES = 50_000;
+
+/** Reads an event in turn with the live ones, and resolves with its size once the wall has it. */
+export type Deliver = (read: () => Promise<WallEvent>) => Promise<number>;
+
+/** Sends a wall what it says that it lacks, and each later back-fill of the traces that it shows. */
+export function createCatchUp({ database, relay, limits }: Wall, guest: Guest, deliver: Deliver) {
+  const { socket, teamId, fail } = guest;
+  const shelfOf = (sessionId: string) => sessionShelf(database, { teamId, sessionId });
+  const pace = createPace(limits.viewerAsksPerSecond, limits.viewerBytesPerSecond);
+  let turn = Promise.resolve();
+  let waiting = 0;
+  let tracedId: string | undefined;
+  let stopTracing: Stop = noop;
+  socket.once('close', () => stopTracing());
+
+  function queue(work: () => Promise<void>) {
+    if (++waiting > limits.viewerAsksWaiting) return fail(new Refusal(429, 'This page is asking too fast.'));
+    turn = turn
+      .then(pace.waitForTurn)
+      .then(() => (socket.readyState === socket.OPEN ? work() : undefined))
+      .then(() => void waiting--, fail);
+  }
+
+  async function send(read: Parameters<Deliver>[0]) {
+    pace.charge(await deliver(read));
+    await pace.waitForTurn();
+  }
+
+  async function sendPages({ sessionId, summary }: CatchUp['pages'][number]) {
+    const shelf = shelfOf(sessionId);
+    for (const heads of chunk(differenceFrom(summary, await shelf.pageHeads(), digestedPage).held, PIECE_PAGES)) {
+      await send(async () => ({ type: 'pages', sessionId, pages: await shelf.pagesAt(heads) }));
+    }
+    await pace.waitForTurn();
+  }
+
+  async function sendTraces(sessionId: string, { fromMs = -Infinity, toMs = Infinity }: Span, except: Spans = []) {
+    const shelf = shelfOf(sessionId);
+    const endMs = await shelf.endMs();
+    let nextMs: number | null = Math.max(fromMs, endMs - TRACED_MS);
+    while (nextMs !== null && nextMs <= toMs && sessionId === tracedId) {
+      const stored = await shelf.batches(
+        { fromMs: nextMs, toMs: Math.min(toMs, endMs) },
+        { except, mostBytes: PIECE_BYTES },
+      );
+      const [batches, { channelLists }] = [stored.batches.map(batchOnWire), stored];
+      if (batches.length > 0) await send(async () => ({ type: 'traces', sessionId, channelLists, batches }));
+      nextMs = stored.nextMs;
+    }
+  }
+
+  function trace(sessionId: string) {
+    let unsent: Required<Span> | undefined;
+    function sendUnsent() {
+      const span = unsent!;
+      unsent = undefined;
+      return sendTraces(sessionId, span);
+    }
+    stopTracing();
+    tracedId = sessionId;
+    stopTracing = relay.subscribe(fillTopic(teamId, sessionId), (json) => {
+      const filled: Required<Span> = JSON.parse(json);
+      const { fromMs, toMs } = unsent ?? filled;
+      if (!unsent) queue(sendUnsent);
+      unsent = { fromMs: Math.min(fromMs, filled.fromMs), toMs: Math.max(toMs, filled.toMs) };
+    });
+  }
+
+  return function take({ pages, traces }: CatchUp) {
+    if (traces) trace(traces.sessionId);
+    queue(async () => {
+      for (const held of pages) await sendPages(held);
+      if (traces) await sendTraces(traces.sessionId, {}, traces.spans);
+    });
+  };
+}

@@ -1,0 +1,57 @@
+import { Declined } from '@rtd/core/wall/wire/uplink';
+import type { Wall } from './context.ts';
+
+/** Samples stop at this share of the quota. The rest keeps laps, stops and edits coming to the wall. */
+const FULL_FROM = 0.95;
+const ROW_BYTES = 200;
+/** A car can pass the quota by this much. */
+const MEASURE_EVERY_BYTES = 1_000_000;
+const MEASURE_EVERY_MS = 60_000;
+
+export class NoRoom extends Declined {
+  constructor() {
+    super('The team’s space on the server is full.');
+  }
+}
+
+async function shareUsed({ database, limits }: Wall, teamId: string): Promise<number> {
+  const { rows } = await database.query(
+    `SELECT count(*)::float8 AS sessions,
+       coalesce(sum(stored_bytes + pg_column_size(held) + pg_column_size(without_position)), 0)::float8 AS bytes
+     FROM sessions WHERE team_id = $1`,
+    [teamId],
+  );
+  return Math.max(rows[0].bytes / limits.bytesPerTeam, rows[0].sessions / limits.sessionsPerTeam);
+}
+
+export const isTeamFull = async (wall: Wall, teamId: string) => (await shareUsed(wall, teamId)) >= FULL_FROM;
+
+/** Holds one car's socket to its team's quota, without adding it all up for each message. */
+export async function watchQuota(wall: Wall, teamId: string, onChange: (isFull: boolean) => Promise<void>) {
+  const stepBytes = Math.min(MEASURE_EVERY_BYTES, wall.limits.bytesPerTeam / 100);
+  const measured = async () => ({ share: await shareUsed(wall, teamId), atMs: performance.now(), bytesSince: 0 });
+  let used = await measured();
+  const isFull = () => used.share >= FULL_FROM;
+
+  async function measure() {
+    const wasFull = isFull();
+    used = await measured();
+    if (isFull() !== wasFull) await onChange(isFull());
+  }
+
+  return {
+    isFull,
+    /** Throws NoRoom. */
+    async claim(what: 'samples' | 'record', bytes: number) {
+      if (used.bytesSince >= stepBytes) await measure();
+      if (used.share >= (what === 'samples' ? FULL_FROM : 1)) throw new NoRoom();
+      used.bytesSince += ROW_BYTES + bytes;
+    },
+    /** Notices room that was made, or that the team's other cars have taken. */
+    async refresh() {
+      if (isFull() || performance.now() - used.atMs > MEASURE_EVERY_MS) await measure();
+    },
+  };
+}
+
+export type Quota = Awaited<ReturnType<typeof watchQuota>>;
