@@ -92,7 +92,16 @@ test.each([
 
 test('a home within a kilometre of the line gives away neither position nor the track’s name, but the paddock does', async () => {
   const car = await watchedPhone();
-  await driveRows(car, driveThrough([[800, 0, 10, 2], [750, 0, 10]], AT_SONOMA));
+  await driveRows(
+    car,
+    driveThrough(
+      [
+        [800, 0, 10, 2],
+        [750, 0, 10],
+      ],
+      AT_SONOMA,
+    ),
+  );
   expect(car.timing.state.get().track.name).toBe('Sonoma Raceway');
   expect(bothWays(car).flatMap(placesOf)).toEqual([]);
   expect(car.traffic.text()).not.toContain('Sonoma');

@@ -3,10 +3,10 @@ import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
 import { useCockpit, useServices } from '../state/contexts';
 import { Button } from '../ui/Button';
-import { Confirm } from '../ui/Confirm';
 import { Panel } from '../ui/Panel';
 import { Row } from '../ui/stacks';
 import { Text } from '../ui/Text';
+import { DeleteAllSheet } from './DeleteAllSheet';
 
 export function DeleteAllPanel() {
   const { keeper, secrets, stop } = useCockpit();
@@ -36,16 +36,7 @@ export function DeleteAllPanel() {
           onPress={() => setStep('asking')}
         />
       </Row>
-      {step === 'asking' && (
-        <Confirm
-          title="Delete all your data?"
-          detail="Every session, screen, track, logger snapshot, setting and key on this device will be gone for good. Data that you streamed stays on the pit wall's server unless you delete it there first."
-          action="Delete everything"
-          danger
-          onConfirm={deleteEverything}
-          onClose={() => setStep('idle')}
-        />
-      )}
+      {step === 'asking' && <DeleteAllSheet onConfirm={deleteEverything} onClose={() => setStep('idle')} />}
     </Panel>
   );
 }

@@ -55,7 +55,10 @@ export async function compareRecord(needs: Needs, session: SessionOnWire) {
 /** Of each list, the newest first. */
 async function pagesOf({ documents, positionRule }: Needs, sessionId: string): Promise<Page[]> {
   const lists = PAGED_NAMES.map(async (name) =>
-    chunk(await positionRule.forResults(sessionId, await documents.of<unknown>(PAGED[name], sessionId).all()), PAGE_ITEMS)
+    chunk(
+      await positionRule.forResults(sessionId, await documents.of<unknown>(PAGED[name], sessionId).all()),
+      PAGE_ITEMS,
+    )
       .slice(0, MOST_PAGES)
       .map((items, index) => ({ name, index, items, digest: digestOf(items) }))
       .reverse(),
