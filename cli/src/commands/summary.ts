@@ -36,7 +36,9 @@ async function summarise(opened: OpenedLogs) {
     laps: laps.map((lap) =>
       pick(lap, ['number', 'startMs', 'endMs', 'timeMs', 'sectorMs', 'valid', 'isBest', 'tags', 'courseName']),
     ),
-    pitStops: stops.map((stop) => pick(stop, ['startMs', 'endMs', 'confirmed', 'stationaryMs', 'lapNumber'])),
+    pitStops: stops.map((stop) =>
+      pick(stop, ['startMs', 'endMs', 'confirmed', 'stationaryMs', 'lapNumber', 'accuracy']),
+    ),
   };
 }
 
@@ -79,8 +81,8 @@ function forPeople(summary: Awaited<ReturnType<typeof summarise>>) {
     ),
     ...table(
       ['Pit stop', 'From', 'To'],
-      pitStops.map(({ startMs, endMs, confirmed }) => [
-        confirmed ? 'confirmed' : 'unconfirmed',
+      pitStops.map(({ startMs, endMs, confirmed, accuracy }) => [
+        (confirmed ? 'confirmed' : 'unconfirmed') + (accuracy === 'exact' ? '' : ', partly unseen'),
         formatClock(startMs),
         formatClock(endMs ?? NaN),
       ]),

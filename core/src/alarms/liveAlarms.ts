@@ -38,7 +38,7 @@ export interface LiveAlarms {
 
 interface Needs extends AlarmLogNeeds {
   readings: Readings;
-  feed: Pick<Feed, 'state' | 'nowMs'>;
+  feed: Pick<Feed, 'state' | 'nowMs' | 'markMs' | 'mayStepBack'>;
   preferences: Preferences;
   speech?: Speech;
 }
@@ -104,7 +104,7 @@ export function createLiveAlarms(needs: Needs): LiveAlarms {
   function tryOut(rule: Rule, channel: Channel) {
     const side = hasLimits(rule.high) ? 'high' : 'low';
     const level = rule[side].alarm === null ? 'warn' : 'alarm';
-    const trial = trialOf({ rule, channel, level, side, atMs: feed.nowMs() });
+    const trial = trialOf({ rule, channel, level, side, atMs: feed.markMs() });
     open.set(trial.id, trial);
     publish();
     if (rule.isSpoken) say([trial]);
@@ -123,6 +123,7 @@ export function createLiveAlarms(needs: Needs): LiveAlarms {
   }
 
   function tick(nowMs: number) {
+    if (feed.mayStepBack()) return;
     checker.check(nowMs);
     announce(nowMs);
     log.follow(nowMs, current);

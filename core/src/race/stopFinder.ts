@@ -43,6 +43,8 @@ export class StopFinder {
       onWithdrawn: (id) => (this.sightings = this.sightings.filter((other) => other.id !== id)),
       onLearned: (lane) => (this.lanes = [...this.lanes.filter(({ trackId }) => trackId !== lane.trackId), lane]),
     });
+    // Until the stored samples have been read again, this is all that tells how long the car went unheard.
+    if (last?.endMs === null) this.tracker.recallSpeed(this.fromMs, 0);
     this.entries = entries;
     for (const edited of editedStops(this.sightings, entries.stopEdits)) this.overrule(edited);
   }

@@ -4,7 +4,7 @@ import { watched, type Watched } from '../base/watched.ts';
 import type { GuessedSpell } from '../sessions/gaps.ts';
 import type { LiveMerge } from './liveMerge.ts';
 import type { Clocks, Frame } from './source.ts';
-import { timeBetween, type Testimony } from './witness.ts';
+import { testimonyOf, type Heard } from './witness.ts';
 
 /** The date and the monotonic clock that part by more than this at once did not both run. */
 const LEAST_LAPSE_MS = 500;
@@ -16,14 +16,6 @@ const CLOSE_ENOUGH_MS = 1000;
 const BACKLOG_MS = 2000;
 /** Long enough for the slowest search to find a source that is there. */
 const WITNESS_DUE_MS = 40_000;
-
-/** A source's frame, with the phone's clocks as it came. */
-interface Heard extends Clocks {
-  monotonicMs: number;
-  utcMs: number;
-  missedMs: number;
-  hasDropped: boolean;
-}
 
 /** A stretch that the monotonic clock may have missed, and whose length no source has yet proved. */
 interface Lapse {
@@ -68,6 +60,12 @@ export function createTimekeeper(clock: Clock, merge: LiveMerge, leftOff?: LeftO
   const inDoubt = () => (lapse && now.monotonicMs - lapse.deniedMs > BACKLOG_MS ? lapse : undefined);
   const guessedOnMs = () => Math.max(0, Math.round((inDoubt()?.guessMs ?? 0) - missedMs));
   const presentMs = () => merge.sessionMs(phoneMs()) + guessedOnMs();
+  const heard = ({ clockMs, gpsMs }: Clocks): Heard => ({ clockMs, gpsMs, ...now, missedMs, hasDropped: false });
+
+  const spellFrom = (fromMs: number, guessMs: number): GuessedSpell => ({
+    fromMs,
+    toMs: merge.sessionMs(now.monotonicMs + Math.max(missedMs, guessMs)),
+  });
 
   function close({ isProved }: { isProved: boolean }) {
     if (lapse && !isProved) unproved = [...unproved, lapse.spell];
@@ -75,12 +73,17 @@ export function createTimekeeper(clock: Clock, merge: LiveMerge, leftOff?: LeftO
   }
 
   /** One lapse runs into the next, unless something has been placed between them. */
-  function open(fromMs: number, byDateMs: number) {
+  function notice(fromMs: number, byDateMs: number) {
     if (lapse?.isReliedOn) close({ isProved: false });
-    const { spell = { fromMs, toMs: fromMs }, before = [...latest], guessMs = missedMs } = lapse ?? {};
-    const fresh = { isReliedOn: false, noticedMs: now.monotonicMs, deniedMs: -Infinity };
-    lapse = { ...fresh, spell, before, guessMs: guessMs + Math.max(0, byDateMs) };
-    lapse.spell = { ...spell, toMs: presentMs() };
+    const guessMs = Math.max(missedMs, lapse?.guessMs ?? 0) + Math.max(0, byDateMs);
+    lapse = {
+      spell: spellFrom(lapse?.spell.fromMs ?? fromMs, guessMs),
+      before: lapse?.before ?? [...latest],
+      guessMs,
+      isReliedOn: false,
+      noticedMs: now.monotonicMs,
+      deniedMs: -Infinity,
+    };
   }
 
   function readClocks() {
@@ -91,7 +94,7 @@ export function createTimekeeper(clock: Clock, merge: LiveMerge, leftOff?: LeftO
     now.monotonicMs = monotonicMs;
     now.utcMs = utcMs;
     if ((wasPaused ? Math.abs(gainedMs) : gainedMs) > LEAST_LAPSE_MS)
-      open(merge.sessionMs(phoneMs() - countedMs), wasPaused ? gainedMs : 0);
+      notice(merge.sessionMs(phoneMs() - countedMs), wasPaused ? gainedMs : 0);
   }
 
   /** The first time, the lapse gets its length. After that, the clock can only leap at the present. */
@@ -103,20 +106,10 @@ export function createTimekeeper(clock: Clock, merge: LiveMerge, leftOff?: LeftO
     open.isReliedOn = true;
   }
 
-  function testimonyOf(frame: Frame, before: Heard | undefined): (Testimony & { missedMs: number }) | undefined {
-    if (!before) return undefined;
-    const countedMs = now.monotonicMs - before.monotonicMs;
-    const said = timeBetween(before, frame, {
-      countedMs,
-      byDateMs: now.utcMs - before.utcMs,
-      isNewLink: before.hasDropped,
-    });
-    return said && { ...said, missedMs: before.missedMs + said.passedMs - countedMs };
-  }
-
   function weigh(rank: number, frame: Frame, open: Lapse) {
-    const said = testimonyOf(frame, open.before[rank]);
-    if (!said?.isSure) {
+    const before = open.before[rank];
+    const said = before && testimonyOf(before, frame, now);
+    if (!before || !said?.isSure) {
       if (!open.isReliedOn) moveOnTo(said?.missedMs ?? open.guessMs, open);
       missedMs = Math.max(missedMs, open.guessMs);
     } else if (open.isReliedOn && Math.abs(said.missedMs - open.guessMs) > CLOSE_ENOUGH_MS) {
@@ -124,9 +117,11 @@ export function createTimekeeper(clock: Clock, merge: LiveMerge, leftOff?: LeftO
       close({ isProved: false });
     } else {
       missedMs = Math.max(missedMs, said.missedMs);
-      const mayBeOld = !open.before[rank]?.hasDropped && now.monotonicMs - open.noticedMs < BACKLOG_MS;
-      if (mayBeOld) open.deniedMs = now.monotonicMs;
-      else close({ isProved: true });
+      if (before.hasDropped || now.monotonicMs - open.noticedMs >= BACKLOG_MS) return close({ isProved: true });
+      // The frame may have waited through the sleep, so what is left of the lapse is measured from it.
+      open.before[rank] = { ...heard(frame), utcMs: before.utcMs + said.passedMs };
+      open.guessMs += Math.max(0, before.missedMs - said.missedMs);
+      open.deniedMs = now.monotonicMs;
     }
   }
 
@@ -142,7 +137,7 @@ export function createTimekeeper(clock: Clock, merge: LiveMerge, leftOff?: LeftO
     if (!isEqual(spells, guessed.get())) guessed.set(spells);
   }
 
-  if (leftOff) open(presentMs(), Math.max(1, now.utcMs - leftOff.utcMs));
+  if (leftOff) notice(presentMs(), Math.max(1, now.utcMs - leftOff.utcMs));
   showDoubt();
 
   return {
@@ -154,12 +149,13 @@ export function createTimekeeper(clock: Clock, merge: LiveMerge, leftOff?: LeftO
         weigh(rank, frame, lapse);
         showDoubt();
       }
-      latest[rank] = { clockMs: frame.clockMs, gpsMs: frame.gpsMs, ...now, missedMs, hasDropped: false };
+      latest[rank] = heard(frame);
       merge.take(rank, frame, phoneMs());
+      if (lapse && !inDoubt()) lapse.spell = spellFrom(presentMs(), lapse.guessMs);
     },
 
     linkDropped(rank: number) {
-      for (const heard of [latest[rank], lapse?.before[rank]]) if (heard) heard.hasDropped = true;
+      for (const frame of [latest[rank], lapse?.before[rank]]) if (frame) frame.hasDropped = true;
       merge.linkDropped(rank);
     },
 

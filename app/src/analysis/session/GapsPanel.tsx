@@ -1,5 +1,5 @@
 import { formatClock, formatNumber } from '@rtd/core/channels/numbers';
-import { GAP_CAUSES, sessionGaps } from '@rtd/core/sessions/gaps';
+import { GAP_CAUSES, guessedSpells, isGuessed, sessionGaps } from '@rtd/core/sessions/gaps';
 import type { Session } from '@rtd/core/sessions/session';
 import { sortBy } from 'es-toolkit';
 import { useState } from 'react';
@@ -14,6 +14,7 @@ const PAGE = 20;
 /** Absent where the recording is whole. */
 export function GapsPanel({ session }: { session: Session }) {
   const gaps = sortBy(useStored(documentsOf(sessionGaps, session.id)).data ?? [], ['fromMs']);
+  const guessed = useStored(documentsOf(guessedSpells, session.id)).data ?? [];
   const [shown, setShown] = useState(PAGE);
   if (gaps.length === 0) return null;
   return (
@@ -24,6 +25,7 @@ export function GapsPanel({ session }: { session: Session }) {
             {GAP_CAUSES[cause]}
           </Text>
           <Text tone="muted">
+            {isGuessed({ startMs: fromMs, endMs: toMs }, guessed) && 'About '}
             {formatNumber((toMs - fromMs) / 1000, 0)} s lost, after {formatClock(fromMs - session.startMs)}
           </Text>
         </Row>
