@@ -73,3 +73,27 @@ test('700 laps through midnight are all counted, and the last has a delta', () =
   expect(long.laps.filter(({ timeMs, tags }) => timeMs === 30_000 && tags.length === 0)).toHaveLength(700);
   expect(long.shown.findLast(({ lap }) => lap === 700).deltaMs).toBeCloseTo(0, -2);
 });
+
+/** The third lap begins 83 s in, and comes to the end of its first 100 m three seconds later. */
+function deltasAfter(leg) {
+  const { shown } = replayRows(ovalDrive([40, 40, [leg, ...ovalLap(40)], 40]), OVAL_LINES);
+  return (seconds) => shown[10 * seconds].deltaMs;
+}
+
+test('a parked car has no delta, nor has the rest of its lap', () => {
+  const deltaAt = deltasAfter([100, 0, 32.5, 30]);
+  expect([90, 110, 130, 150].map(deltaAt)).toEqual([NaN, NaN, NaN, NaN]);
+  expect(deltaAt(160)).toBeCloseTo(0, -2);
+});
+
+test('after a spin, the delta comes back with what it cost', () => {
+  const deltaAt = deltasAfter([100, 0, 32.5, 6]);
+  expect(deltaAt(91)).toBe(NaN);
+  expect(deltaAt(110)).toBeCloseTo(6000, -2.5);
+});
+
+test('a car that crawls has no delta once it is a lap behind', () => {
+  const deltaAt = deltasAfter([100, 0, 2]);
+  expect(deltaAt(103)).toBeCloseTo(18_700, -3);
+  expect(deltaAt(130)).toBe(NaN);
+});
