@@ -8,6 +8,7 @@ import type { VideoFile } from '../../platform/ports/videoFiles';
 import { useLaps } from '../../sessions/useSession';
 import { useCockpit, useServices } from '../../state/contexts';
 import { entriesOf, useStored } from '../../state/stored';
+import { useToasts } from '../../state/toasts';
 import { Button, IconButton } from '../../ui/Button';
 import { EmptyState } from '../../ui/EmptyState';
 import { Loaded } from '../../ui/Loaded';
@@ -17,6 +18,7 @@ import { Row } from '../../ui/stacks';
 import { Text } from '../../ui/Text';
 import { space } from '../../ui/tokens';
 import { useScene } from '../chart/scene';
+import { OtherVideoSheet } from './OtherVideoSheet';
 import { Player } from './Player';
 
 /** The video of the chosen lap's session. */
@@ -28,9 +30,12 @@ export function VideoPanel() {
   const query = useStored(entriesOf(sessionVideo, sessionId));
   const laps = useLaps(sessionId).data ?? [];
   const [found, setFound] = useState<VideoFile[]>([]);
+  const [other, setOther] = useState<VideoFile>();
+  const { toast } = useToasts();
   const video = query.data?.[0];
 
-  const attach = (file: VideoFile) => shelf.put({ ...file, mark: file.name === video?.name ? video.mark : null });
+  const attach = (file: VideoFile) =>
+    video?.mark && file.name !== video.name ? setOther(file) : shelf.put({ ...file, mark: video?.mark ?? null });
   async function pick() {
     const files = await videos.pick();
     return files.length === 1 ? attach(files[0]) : setFound(files);
@@ -40,6 +45,11 @@ export function VideoPanel() {
     playhead.seek(0);
     return shelf.put({ ...video!, mark });
   }
+  async function withUndo(change: Promise<unknown>, message: string) {
+    await change;
+    if (video?.mark) toast(message, { action: { label: 'Undo', onPress: () => shelf.put(video) } });
+  }
+  const detach = () => withUndo(shelf.replaceAll([]), 'Video detached.');
 
   const choose = (
     <Button kind="filled" label={videos.picks === 'folder' ? 'Choose its folder' : 'Choose the video'} onPress={pick} />
@@ -64,7 +74,7 @@ export function VideoPanel() {
           detail={`Choose ${video.name} again, and it is lined up as before.`}
         >
           {choose}
-          <Button label="Detach" onPress={() => shelf.replaceAll([])} />
+          <Button label="Detach" onPress={detach} />
         </EmptyState>
       );
     }
@@ -74,9 +84,15 @@ export function VideoPanel() {
           <Text kind="small" numberOfLines={1} fill>
             {video.name}
           </Text>
-          {video.mark && <IconButton label="Line the video up again" icon={Flag} onPress={() => setMark(null)} />}
+          {video.mark && (
+            <IconButton
+              label="Line the video up again"
+              icon={Flag}
+              onPress={() => withUndo(setMark(null), 'The video is no longer lined up.')}
+            />
+          )}
           <IconButton label="Choose another video" icon={FolderOpen} onPress={pick} />
-          <IconButton label="Detach the video" icon={Unlink} onPress={() => shelf.replaceAll([])} />
+          <IconButton label="Detach the video" icon={Unlink} onPress={detach} />
         </Row>
         <Player key={video.uri} video={video} laps={laps} onMark={setMark} />
       </>
@@ -95,6 +111,14 @@ export function VideoPanel() {
           value={null}
           onChange={(file) => file && attach(file)}
           onClose={() => setFound([])}
+        />
+      )}
+      {other && video && (
+        <OtherVideoSheet
+          linedUp={video}
+          picked={other}
+          onAttach={(next) => withUndo(shelf.put(next), `${next.name} attached.`)}
+          onClose={() => setOther(undefined)}
         />
       )}
     </Panel>
