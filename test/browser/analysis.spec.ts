@@ -48,6 +48,11 @@ for (const size of ['upright', 'laptop']) {
     await page.getByRole('textbox', { name: 'Formula' }).fill('0.5 * Sped');
     await expect(page.getByText('Unknown channel "Sped" at character 7.')).toBeVisible();
     await expect(button(page, 'Save')).toBeDisabled();
+    for (const window of [VIEWPORTS.onItsSide, VIEWPORTS[size]]) {
+      await page.setViewportSize(window);
+      await expect(button(page, 'Save')).toBeInViewport({ ratio: 1 });
+      await expect(page.getByRole('textbox', { name: 'Name' })).toHaveValue('Half speed');
+    }
     await page.getByRole('textbox', { name: 'Formula' }).fill('0.5 * Speed');
     await expect(page.getByRole('img', { name: 'Preview' })).toBeVisible();
     await button(page, 'Save').click();
@@ -185,7 +190,17 @@ test.describe('with a touch screen', () => {
     await page.reload();
     await choose(page, 'Video');
     await expect(page.getByText('Where is the video?')).toBeVisible();
+    const renamed = { name: 'renamed.webm', mimeType: 'video/webm', buffer: readFileSync(FILM) };
+    await pickFile(page, 'Choose the video', { ...renamed, name: 'holiday.webm' });
+    await button(page, 'Cancel').click();
     await pickFile(page, 'Choose the video', FILM);
+    await expect.poll(videoS).toBeCloseTo(5, 1);
+
+    await button(page, 'Detach the video').click();
+    await button(page, 'Undo').click();
+    await pickFile(page, 'Choose another video', renamed);
+    await button(page, /^The same video, renamed/).click();
+    await expect(page.getByText('renamed.webm', { exact: true })).toBeVisible();
     await expect.poll(videoS).toBeCloseTo(5, 1);
   });
 });

@@ -44,7 +44,9 @@ test('a lap, an alarm, a stop and an answered message cross between car and wall
 
   const text = '<b>Any smoke</b>?';
   await wall.getByRole('textbox', { name: 'Message' }).fill(text);
-  await wall.keyboard.press('Enter');
+  for (const step of ['Traces', 'Back']) await button(wall, step).click();
+  await expect(wall.getByRole('textbox', { name: 'Message' })).toHaveValue(text);
+  await wall.getByRole('textbox', { name: 'Message' }).press('Enter');
   await expect(group(wall, text)).toContainText(/Sent.*Displayed/);
   const message = await car.getByRole('alert').filter({ hasText: text }).boundingBox();
   for (const name of ['Alarm banner', 'Stop clock']) {

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { usePreference } from '../state/preferences';
 import { lookPreference, ThemeContext, themeOf } from '../ui/theme';
+import { UnderSheets } from '../ui/UnderSheets';
 import { SystemColours } from './SystemColours';
 
 export function Themed({ children }: { children: ReactNode }) {
@@ -9,7 +10,9 @@ export function Themed({ children }: { children: ReactNode }) {
   return (
     <ThemeContext value={theme}>
       <SystemColours />
-      <View style={{ flex: 1, backgroundColor: theme.bg }}>{children}</View>
+      <View style={{ flex: 1, backgroundColor: theme.bg }}>
+        <UnderSheets>{children}</UnderSheets>
+      </View>
     </ThemeContext>
   );
 }

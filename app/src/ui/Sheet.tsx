@@ -10,7 +10,7 @@ import { Text } from './Text';
 import { themedStyles } from './theme';
 import { Toasts } from './Toasts';
 import { RADIUS, space } from './tokens';
-import { useWindowClass } from './useWindowClass';
+import { HeldWindowContext, useWindowClass } from './useWindowClass';
 
 interface SheetProps {
   title: string;
@@ -27,7 +27,13 @@ interface SheetProps {
 }
 
 /** A sheet on a phone and a dialog on anything larger. It is open while it is mounted. */
-export function Sheet({ title, subtitle, onClose, pinned, footer, scroll = true, wide, children }: SheetProps) {
+export const Sheet = (props: SheetProps) => (
+  <HeldWindowContext value={null}>
+    <OpenSheet {...props} />
+  </HeldWindowContext>
+);
+
+function OpenSheet({ title, subtitle, onClose, pinned, footer, scroll = true, wide, children }: SheetProps) {
   const styles = useStyles();
   const takeTap = useTakeTap();
   const isTop = useIsTopSheet();

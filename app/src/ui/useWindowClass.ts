@@ -1,4 +1,6 @@
+import { createContext, use } from 'react';
 import { useWindowDimensions } from 'react-native';
+import type { Size } from './useSize';
 
 export interface WindowClass {
   size: 'compact' | 'medium' | 'wide';
@@ -6,7 +8,11 @@ export interface WindowClass {
   isShort: boolean;
 }
 
+/** The window that screens are arranged for. Null in a sheet, which follows the real one. */
+export const HeldWindowContext = createContext<Size | null>(null);
+
 export function useWindowClass(): WindowClass {
-  const { width, height } = useWindowDimensions();
+  const present = useWindowDimensions();
+  const { width, height } = use(HeldWindowContext) ?? present;
   return { size: width < 600 ? 'compact' : width < 1024 ? 'medium' : 'wide', isShort: width > height && height < 500 };
 }

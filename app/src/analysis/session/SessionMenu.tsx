@@ -49,6 +49,7 @@ function DetailsSheet({
   const [name, setName] = useState(session.name);
   const [notes, setNotes] = useState(session.notes);
   const save = () => sessions.update(session.id, { name: name.trim(), notes: notes.trim() });
+  const keep = () => save().catch(toastFailure);
   const done = () => save().then(onClose, toastFailure);
 
   async function remove() {
@@ -79,7 +80,8 @@ function DetailsSheet({
         placeholder={titleOf({ ...session, name: '' })}
         maxLength={LONGEST.name}
         value={name}
-        onChange={setName}
+        onType={setName}
+        onChange={keep}
       />
       <TextField
         label="Notes"
@@ -90,7 +92,8 @@ function DetailsSheet({
         maxLength={LONGEST.notes}
         style={{ minHeight: 120 }}
         value={notes}
-        onChange={setNotes}
+        onType={setNotes}
+        onChange={keep}
       />
     </Sheet>
   );

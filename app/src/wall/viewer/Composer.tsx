@@ -4,6 +4,8 @@ import { noop } from 'es-toolkit';
 import Pencil from 'lucide-react-native/icons/pencil';
 import SendHorizontal from 'lucide-react-native/icons/send-horizontal';
 import { useState } from 'react';
+import { useLive, useLiveStore } from '../../state/live';
+import { defineShared } from '../../state/shared';
 import { Button, IconButton } from '../../ui/Button';
 import { Row, Stack } from '../../ui/stacks';
 import { Text } from '../../ui/Text';
@@ -18,14 +20,19 @@ const CANNED = [
   ['Yellow flag', 'Save fuel', 'Push'],
 ];
 
+/** By car. It outlasts a look at the traces, or a turn of the tablet. */
+const unsent = defineShared<Record<string, string | undefined>>('unsentMessages', {});
+
 export function Composer({ car }: CarPanelProps) {
   const wall = useWall();
   const { accent } = useTheme();
   const [isCorrecting, setCorrecting] = useState(false);
-  const [typed, setTyped] = useState('');
+  const store = useLiveStore();
+  const typed = useLive(unsent.get)[car.id] ?? '';
+  const setTyped = (text: string) => store.dispatch(unsent.set({ ...unsent.get(store.getState()), [car.id]: text }));
   const { mutateAsync, isPending, error } = useMutation({
     mutationFn: (text: string) => wall.send(car.id, { kind: 'message', text }),
-    onSuccess: (_sent, text) => setTyped((now) => (now === text ? '' : now)),
+    onSuccess: (_sent, text) => unsent.get(store.getState())[car.id] === text && setTyped(''),
   });
   // A failure is shown under the field.
   const send = (text: string) => mutateAsync(text).catch(noop);
