@@ -38,6 +38,57 @@ test('a race dash picked before the logger connects is fitted to its channels, o
   expect(get(rulesPreference)).toMatchObject([{ channel: 'WaterTemp', high: { warn: 105, alarm: 112 } }]);
 });
 
+/** A race dash is picked and edited, and then a logger connects whose coolant is in Fahrenheit. */
+async function fittedAfter(edit) {
+  const car = await dashCar();
+  const [screen] = car.dash.readyMade('race').screens;
+  const edited = { screens: [{ ...screen, gauges: edit(screen.gauges) }], rules: [] };
+  await car.dash.store(edited);
+  car.send([RPM, channel('WaterTemp', 'F', 0), channel('Battery', 'V', 1)], [900, 180, 13.8]);
+  const gauges = () => car.get(screensPreference)[0].gauges;
+  return {
+    ...car,
+    edited,
+    gauges,
+    find: (name) => gauges().find((gauge) => [gauge.type, gauge.channel].includes(name)),
+  };
+}
+
+const changing = (name, fields) => (gauges) =>
+  gauges.map((gauge) => ([gauge.type, gauge.channel].includes(name) ? { ...gauge, ...fields } : gauge));
+
+test('a redline set before the logger connects is kept, and the screen is still fitted and brings its alarms', async () => {
+  const { find, get } = await fittedAfter(changing('tacho', { redline: 6500 }));
+  expect(find('tacho')).toMatchObject({ channel: 'EngineRPM', redline: 6500, secondChannel: null });
+  expect([find('Battery')?.type, find('OilPress')]).toEqual(['digital', undefined]);
+  expect(get(rulesPreference).map((rule) => rule.channel)).toEqual(['WaterTemp', 'Battery']);
+});
+
+test('a range set before the logger connects is in the units that were on show', async () => {
+  const { find } = await fittedAfter(changing('Coolant', { type: 'bar', min: 50, max: 120, label: 'Water' }));
+  expect(find('WaterTemp')).toMatchObject({
+    type: 'bar',
+    label: 'Water',
+    units: 'F',
+    min: expect.closeTo(122),
+    max: expect.closeTo(248),
+  });
+});
+
+test('gauges that were moved or removed before the logger connects stay so', async () => {
+  const { gauges } = await fittedAfter((all) => all.filter(({ type }) => type !== 'shift').reverse());
+  // The car has no fuel level, oil pressure or oil temperature.
+  const spares = ['Battery', 'Lap time', 'Predicted lap'];
+  const kept = ['WaterTemp', 'Best lap', 'Last lap', 'Lap delta', 'EngineRPM'];
+  expect(gauges().map((gauge) => gauge.channel)).toEqual([...spares, ...kept]);
+});
+
+test('undoing back to before the logger connected leaves the screen fitted', async () => {
+  const { dash, edited, find, get } = await fittedAfter(changing('tacho', { redline: 6500 }));
+  await dash.store(edited);
+  expect([find('tacho').channel, get(rulesPreference).length]).toEqual(['EngineRPM', 2]);
+});
+
 test("added screens never replace a channel's rule, and bring none if asked not to", async () => {
   const { dash, send, get, set } = await dashCar();
   send([WATER], [80]);

@@ -10,9 +10,10 @@ import type { Connection } from '../logger/connection.ts';
 import { callLaps, type LapCallNeeds } from './lapCalls.ts';
 import { createLiveGrip } from './liveGrip.ts';
 import { createPeaks, type PeakNeeds } from './peaks.ts';
-import { isReadyMadeId, readyMadeScreens, type ReadyMadeId } from './readyMade.ts';
+import { readyMadeScreens, type ReadyMadeId } from './readyMade.ts';
 import { MOST_SCREENS, pagePreference, screensPreference } from './screens.ts';
 import type { ScreenSet } from './screensFile.ts';
+import { fitWaitingScreen, wasEdited } from './waitingScreen.ts';
 
 /** Whether the screens that watch the engine bring the suggested rules with them. */
 export const usualAlarmsPreference = defineCarSetting('usualAlarms', z.boolean(), true);
@@ -71,11 +72,10 @@ export function createLiveDash(needs: Needs) {
     const before = preferences.get(screensPreference);
     const waiting = before.flatMap(({ fitLater }) => fitLater ?? []);
     if (waiting.length === 0 || readings.measured.get().length === 0) return;
-    const screens = before.flatMap(({ fitLater = '', ...screen }) => {
-      const [first = screen, ...more] = isReadyMadeId(fitLater) ? screensFor(fitLater) : [];
-      return [{ ...screen, gauges: first.gauges }, ...more];
-    });
-    store({ screens, rules: besideOwn(rulesFor(waiting)), isReadyMade: true }).catch(faults.in('fitting screens'));
+    const choice = preferences.get(unitsPreference);
+    const screens = before.flatMap((screen) => fitWaitingScreen(screen, readings.measured.get(), choice));
+    const isReadyMade = !before.some((screen) => wasEdited(screen, choice));
+    store({ screens, rules: besideOwn(rulesFor(waiting)), isReadyMade }).catch(faults.in('fitting screens'));
   }
 
   function turnPage(by: 1 | -1) {

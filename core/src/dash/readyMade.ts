@@ -106,20 +106,23 @@ const READY_MADE = {
 export type ReadyMadeId = keyof typeof READY_MADE;
 export const isReadyMadeId = (id: string): id is ReadyMadeId => Object.hasOwn(READY_MADE, id);
 
-/** Gives a ready-made screen its shape until a logger has been heard. */
-const TYPICAL_CHANNELS = [
-  { ...unheardChannel('RPM'), max: 8000 },
-  ...'Speed Gear TPS Brake Coolant OilTemp OilPress FuelLevel Battery AccelX AccelY Latitude'
-    .split(' ')
-    .concat(CORNERS.map((corner) => `TireTmp${corner}`))
-    .map((name) => unheardChannel(name)),
-];
+/** Gives a ready-made screen its shape until a logger has been heard, and units to limits that are typed meanwhile. */
+function typicalChannels({ system, temperature, pressure }: UnitChoice) {
+  const inUnits = (units: string, ...names: string[]) => names.map((name) => unheardChannel(name, units));
+  return [
+    { ...unheardChannel('RPM'), max: 8000 },
+    ...inUnits(system === 'metric' ? 'km/h' : 'mph', 'Speed'),
+    ...inUnits('', 'Gear', 'TPS', 'Brake', 'FuelLevel', 'Battery', 'AccelX', 'AccelY', 'Latitude'),
+    ...inUnits(pressure, 'OilPress'),
+    ...inUnits(temperature, 'Coolant', 'OilTemp', ...CORNERS.map((corner) => `TireTmp${corner}`)),
+  ];
+}
 
 /** Empty where the channels give it nothing to show. */
 export function readyMadeScreens(id: ReadyMadeId, channels: readonly Channel[], choice: UnitChoice): DashScreen[] {
   const { title, pages } = READY_MADE[id];
   if (channels.length === 0) {
-    return [{ id: newId(), title, gauges: pages(workshop(TYPICAL_CHANNELS, choice))[0], fitLater: id }];
+    return [{ id: newId(), title, gauges: pages(workshop(typicalChannels(choice), choice))[0], fitLater: id }];
   }
   const filled = pages(workshop(channels, choice)).filter((gauges) => gauges.length);
   return filled.map((gauges, index) => ({
