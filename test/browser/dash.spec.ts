@@ -3,7 +3,7 @@ import { range } from 'es-toolkit';
 import { readFileSync } from 'node:fs';
 import { dashScreen, gauge, importScreens } from './dashSteps.ts';
 import { expect, expectAccessible, test, VIEWPORTS } from './rig.ts';
-import { button, openSettingsPage, tab } from './steps.ts';
+import { button, field, openSettingsPage, tab } from './steps.ts';
 
 const TWELVE_CHANNELS = [
   { name: 'Speed', units: 'kph', precision: 0, max: 250 },
@@ -13,7 +13,6 @@ const TWELVE_CHANNELS = [
   { name: 'Battery', units: 'Volts', precision: 2, max: 20, value: 13.8 },
 ];
 
-const field = (page, name) => page.getByRole('textbox', { name, exact: true });
 const labelsOf = (locator) => locator.evaluateAll((elements) => elements.map((element) => element.ariaLabel));
 
 async function openChannels({ openApp, page }, channels = TWELVE_CHANNELS) {
@@ -160,6 +159,37 @@ test('at speed, pages turn in four ways and a long press does nothing; parked, i
   await button(page, 'Done').click();
 });
 
+test('a redline set before the logger connects, and an edit open when the car moves, are kept', async ({
+  openApp,
+  page,
+}) => {
+  const source = scripted([
+    { name: 'Speed', units: 'kph', precision: 0, max: 250 },
+    { name: 'EngineRPM', precision: 0, max: 10_000, value: 900 },
+    { name: 'WaterTemp', units: 'F', precision: 0, max: 300, value: 194 },
+  ]);
+  const { emulator } = await openApp({ source, switchedOff: true });
+  for (const step of ['Race dash', 'Edit the dash', 'Edit Rev counter']) await button(page, step).click();
+  await field(page, 'Redline').fill('6500');
+  await button(page, 'Save').click();
+  emulator.start();
+  await expect(button(page, /^Edit (Coolant|Water)/)).toContainText('90');
+  await expect.soft(button(page, /^Edit Oil/)).toHaveCount(0);
+  await button(page, 'Edit Rev counter').click();
+  await expect(field(page, 'Redline')).toHaveValue('6500');
+
+  await field(page, 'Redline').fill('6800');
+  const park = emulator.override('Speed', 30);
+  await expect(gauge(page, 'Rev counter')).toBeVisible();
+  await expect(page.getByRole('dialog')).toBeHidden();
+  park();
+  await button(page, 'Finish your edit').click();
+  await expect(field(page, 'Redline')).toHaveValue('6800');
+
+  emulator.override('WaterTemp', 250);
+  await expect(button(page, 'Silence')).toBeVisible();
+});
+
 test('a channel with no gauge alarms on every page, until a gloved tap silences it', async ({ openApp, page }) => {
   const { emulator } = await openApp({ source: scripted(TWELVE_CHANNELS) });
   await button(page, 'Full-screen timer').click();
@@ -186,6 +216,7 @@ test('a channel with no gauge alarms on every page, until a gloved tap silences 
   await button(page, 'Silence').click();
   await expect(banner).toBeHidden();
   await expect(page.getByRole('img', { name: 'Battery low' })).toBeVisible();
+  await expect(page.getByRole('banner')).toContainText('Battery low');
 });
 
 test("a math channel shows on a gauge and alarms, and the session's health remembers it", async ({ openApp, page }) => {

@@ -4,12 +4,10 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useLive } from '../state/live';
 import { useUnits } from '../state/preferences';
 import { Badge } from '../ui/Badge';
-import { useWindowClass } from '../ui/useWindowClass';
 
 /** Keeps warnings and silenced alarms in view on every screen. */
 export function AlarmBadge() {
   const choice = useUnits();
-  const isCompact = useWindowClass().size === 'compact';
   const quiet = useLive((state) => state.alarms.raised).filter((alarm) => !isSounding(alarm));
   if (quiet.length === 0) return null;
   const titles = quiet.map((alarm) => describeAlarm(alarm, choice).title);
@@ -17,7 +15,7 @@ export function AlarmBadge() {
     <Badge
       icon={TriangleAlert}
       tone={quiet[0].level === 'alarm' ? 'bad' : 'warn'}
-      label={isCompact || quiet.length > 1 ? String(quiet.length) : titles[0]}
+      label={titles.length > 1 ? `${titles[0]} +${titles.length - 1}` : titles[0]}
       spoken={titles.join(', ')}
     />
   );

@@ -2,6 +2,7 @@ import type { RaisedAlarm } from '@rtd/core/alarms/alarm';
 import { isSounding } from '@rtd/core/alarms/liveAlarms';
 import { describeAlarm } from '@rtd/core/alarms/wording';
 import { displayOf } from '@rtd/core/channels/display';
+import { clamp } from 'es-toolkit';
 import BellOff from 'lucide-react-native/icons/bell-off';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { StyleSheet } from 'react-native';
@@ -16,7 +17,11 @@ import { Button } from '../ui/Button';
 import { Icon } from '../ui/Icon';
 import { Row, Stack } from '../ui/stacks';
 import { fonts, space } from '../ui/tokens';
+import { useSize } from '../ui/useSize';
 import { useWindowClass } from '../ui/useWindowClass';
+
+/** A long title is set smaller, since its last word is the one that matters. */
+const TITLE_LETTER_EM = 0.55;
 
 /** The most pressing alarm, until it is silenced or clears. A warning gets one only while it is being tried. */
 export function AlarmBanner() {
@@ -33,14 +38,21 @@ export function AlarmBanner() {
 
 function Banner({ alarm, otherCount }: { alarm: RaisedAlarm; otherCount: number }) {
   const { silence } = useCockpit().alarms;
-  const isCompact = useWindowClass().size === 'compact';
+  const { size, isShort } = useWindowClass();
+  const isCompact = size === 'compact';
   const { title, detail } = describeAlarm(alarm, useUnits());
+  const [room, onLayout] = useSize();
+  const titleSize = clamp(
+    Math.floor((room?.width ?? Infinity) / title.length / TITLE_LETTER_EM),
+    15,
+    isCompact ? 23 : 34,
+  );
   const note = [alarm.isTrial && 'Test', otherCount > 0 && `${otherCount} more`, detail].filter(Boolean).join(' · ');
   return (
-    <Tile role="group" aria-label="Alarm banner" level={alarm.level} style={styles.banner}>
+    <Tile role="group" aria-label="Alarm banner" level={alarm.level} style={[styles.banner, isShort && styles.low]}>
       {!isCompact && <Icon glyph={TriangleAlert} size={48} />}
-      <Stack gap={0} fill>
-        <Caption role="alert" size={isCompact ? 23 : 34} style={styles.title}>
+      <Stack gap={0} fill onLayout={onLayout}>
+        <Caption role="alert" size={titleSize} style={styles.title}>
           {title}
         </Caption>
         <Row gap="m">
@@ -78,6 +90,7 @@ const styles = StyleSheet.create({
     marginHorizontal: space.m,
     marginBottom: space.s,
   },
+  low: { paddingVertical: space.xs, paddingRight: space.xs, marginBottom: space.xs },
   title: { fontFamily: fonts.boldItalic, textTransform: 'uppercase' },
   value: { fontFamily: fonts.bold },
 });

@@ -3,13 +3,16 @@ import { bottomBarPreference, pagePreference, screensPreference } from '@rtd/cor
 import { clamp } from 'es-toolkit';
 import { useState } from 'react';
 import { useWindowDimensions } from 'react-native';
+import { useDispatch } from 'react-redux';
 import { CarInstruments } from '../instruments/CarInstruments';
 import { ZoomContext } from '../instruments/Tile';
 import { useDriveLock } from '../navigation/driveLock';
 import { PitBar } from '../race/PitBar';
+import { useLive } from '../state/live';
 import { usePreference } from '../state/preferences';
 import { BottomBar } from './BottomBar';
 import { EditMode } from './editor/EditMode';
+import { openGaugeEdit } from './editor/useGaugeDraft';
 import { useFitted } from './gauges/useFitted';
 import { KeepAwake } from './KeepAwake';
 import { Pages } from './screens/Pages';
@@ -34,16 +37,29 @@ export function DashboardScreen() {
 
 function Dash() {
   const [screens] = usePreference(screensPreference);
-  const [page] = usePreference(pagePreference);
+  const [page, setPage] = usePreference(pagePreference);
+  const dispatch = useDispatch();
   const { isLocked } = useDriveLock();
   const [isEditing, setEditing] = useState(false);
-  const screen = screens.find(({ id }) => id === page) ?? screens.at(0);
+  const edit = useLive(openGaugeEdit.get);
+  const screen = screens.find(({ id }) => id === ((isEditing && edit?.screenId) || page)) ?? screens.at(0);
   const gauges = useFitted(screen?.gauges);
   if (isEditing && (isLocked || !screen)) setEditing(false);
+
+  function startEditing() {
+    if (edit?.changes) void setPage(edit.screenId);
+    else dispatch(openGaugeEdit.set(null));
+    setEditing(true);
+  }
 
   if (!screen) return <Welcome />;
   if (isEditing) return <EditMode screen={screen} onDone={() => setEditing(false)} />;
   return (
-    <Pages screens={screens} screen={{ ...screen, gauges }} onEdit={isLocked ? undefined : () => setEditing(true)} />
+    <Pages
+      screens={screens}
+      screen={{ ...screen, gauges }}
+      hasUnsavedEdit={Boolean(edit?.changes)}
+      onEdit={isLocked ? undefined : startEditing}
+    />
   );
 }

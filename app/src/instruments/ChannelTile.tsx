@@ -1,7 +1,7 @@
 import { useSize } from '../ui/useSize';
 import { DigitalFace } from './DigitalFace';
 import { useAlarmOn, useMeter } from './meter';
-import { Tile, type TileProps } from './Tile';
+import { Tile, TileRoom, type TileProps } from './Tile';
 
 /** A digital gauge for use outside the dash, inside `Instruments`. `style` gives it its size. */
 export function ChannelTile({ name, children, ...tile }: TileProps & { name: string }) {
@@ -9,9 +9,11 @@ export function ChannelTile({ name, children, ...tile }: TileProps & { name: str
   const [size, onLayout] = useSize();
   const { label } = meter;
   return (
-    <Tile role="group" aria-label={label} label={label} alarm={useAlarmOn([name])} onLayout={onLayout} {...tile}>
-      {size && <DigitalFace meter={meter} size={size} />}
-      {children}
-    </Tile>
+    <TileRoom height={size?.height}>
+      <Tile role="group" aria-label={label} label={label} alarm={useAlarmOn([name])} onLayout={onLayout} {...tile}>
+        {size && <DigitalFace meter={meter} size={size} />}
+        {children}
+      </Tile>
+    </TileRoom>
   );
 }

@@ -5,15 +5,11 @@ import type { Meter } from './meter';
 import { useTileMetrics } from './Tile';
 import { ValueLine } from './ValueLine';
 
-/** On a lower tile, the digits need the room. */
-const LIMIT_LINE_FROM = 64;
-
 export function DigitalFace({ meter, size }: { meter: Meter; size: Size }) {
-  const { zoom, side, edge } = useTileMetrics();
-  const isRoomy = size.height >= LIMIT_LINE_FROM * zoom;
+  const { zoom, isRoomy, side, edge } = useTileMetrics();
   const line = { left: side, top: size.height - edge - 4 * zoom, width: size.width - 2 * side, height: 4 * zoom };
   const hasLine = isRoomy && !isBlank(meter.rule);
-  const bottom = hasLine ? line.top - edge : size.height - (isRoomy ? side : edge);
+  const bottom = hasLine ? line.top - edge : size.height - (isRoomy ? side : 2 * edge);
   return (
     <>
       <ValueLine meter={meter} size={size} bottom={bottom} />

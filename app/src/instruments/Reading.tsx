@@ -17,6 +17,13 @@ export function useReading({ read, display, channel }: Meter, respell: (text: st
   );
 }
 
+const SMALLEST_LEGIBLE = 20;
+
+const widestOf = ({ min, max, display }: Meter) => maxBy([min, max].map(display.format), (text) => emsOf(text))!;
+
+/** The least width in which a driver can read it. */
+export const legibleWidthOf = (meter: Meter) => SMALLEST_LEGIBLE * emsOf(widestOf(meter));
+
 const shapeOf = (text: string) => text.replace(/\d/g, '0');
 
 /**
@@ -24,7 +31,7 @@ const shapeOf = (text: string) => text.replace(/\d/g, '0');
  * shape renders only its text. Italics are spaced piece by piece, and render whole.
  */
 export function Reading({ meter, ...digits }: { meter: Meter } & Omit<DigitsProps, 'text'>) {
-  const widest = useMemo(() => maxBy([meter.min, meter.max].map(meter.display.format), (text) => emsOf(text)), [meter]);
+  const widest = useMemo(() => widestOf(meter), [meter]);
   return (
     <Digits widest={widest} {...useReading(meter, digits.isItalic ? identity : shapeOf)} {...digits}>
       <BareReading meter={meter} />

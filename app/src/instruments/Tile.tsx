@@ -18,10 +18,30 @@ const ALARM_WIDTH = 56;
 /** How much larger than on a phone the labels and margins of gauges are drawn. */
 export const ZoomContext = createContext(1);
 
+/** As a tile gets lower, its margins and trimmings go, then its label. Its digits are the last to shrink. */
+export const LOWEST_TILE = { roomy: 72, tight: 38, bare: 22 };
+type Room = keyof typeof LOWEST_TILE;
+
+const METRICS: Record<Room, { side: number; edge: number; line: number }> = {
+  roomy: { side: space.m, edge: space.s, line: 16 },
+  tight: { side: space.s, edge: 2, line: 14 },
+  bare: { side: space.s, edge: 2, line: 0 },
+};
+
+const RoomContext = createContext<Room>('roomy');
+
+/** Around a tile whose height is known. */
+export function TileRoom({ height = Infinity, children }: { height?: number; children: ReactNode }) {
+  const unzoomed = height / use(ZoomContext);
+  const room = unzoomed >= LOWEST_TILE.roomy ? 'roomy' : unzoomed >= LOWEST_TILE.tight ? 'tight' : 'bare';
+  return <RoomContext value={room}>{children}</RoomContext>;
+}
+
 /** A tile's margins and the height of its label, at the present zoom. */
 export function useTileMetrics() {
-  const zoom = use(ZoomContext);
-  return { zoom, side: space.m * zoom, edge: space.s * zoom, line: 16 * zoom };
+  const [zoom, room] = [use(ZoomContext), use(RoomContext)];
+  const { side, edge, line } = METRICS[room];
+  return { zoom, isRoomy: room === 'roomy', side: side * zoom, edge: edge * zoom, line: line * zoom };
 }
 
 export interface TileProps extends ViewProps {
@@ -47,7 +67,7 @@ export function Tile({ label, aside, alarm, level = alarm?.level, isBare, style,
   return (
     <ThemeContext value={theme}>
       <View {...view} style={[styles.tile, look !== 'bare' && styles.rounded, ground, style]}>
-        {label || alarm ? (
+        {line > 0 && (label || alarm) ? (
           <Row gap="xs" style={[styles.header, { height: line }]} onLayout={onHeaderLayout}>
             <Caption kind="label" fill>
               {label}

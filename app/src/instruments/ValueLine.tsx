@@ -1,14 +1,15 @@
 import type { Size } from '../ui/useSize';
 import type { Meter } from './meter';
-import { Reading } from './Reading';
+import { legibleWidthOf, Reading } from './Reading';
 import { Caption, useTileMetrics } from './Tile';
 
-/** The unit at the left and the value at the right, between a tile's label and `bottom`. */
+/** The unit at the left and the value at the right, between a tile's label and `bottom`. The unit gives way first. */
 export function ValueLine({ meter, size, bottom }: { meter: Meter; size: Size; bottom: number }) {
   const { zoom, side, edge, line } = useTileMetrics();
   const { units } = meter.display;
   const inner = size.width - 2 * side;
-  const unitsWidth = Math.min(units ? (units.length * 8 + 8) * zoom : 0, inner * 0.42);
+  const wanted = Math.min(units ? (units.length * 8 + 8) * zoom : 0, inner * 0.42);
+  const unitsWidth = inner - wanted >= legibleWidthOf(meter) * zoom ? wanted : 0;
   const room = (bottom - edge - line) * 0.86;
   // Capped by the width, so that short and long values in a row of tiles come out alike.
   const height = Math.min(room, inner * 0.25);
@@ -21,9 +22,14 @@ export function ValueLine({ meter, size, bottom }: { meter: Meter; size: Size; b
         align="right"
         isGrounded
       />
-      <Caption size={14} style={{ position: 'absolute', left: side, top: baseline - 14 * zoom, maxWidth: unitsWidth }}>
-        {units}
-      </Caption>
+      {unitsWidth > 0 && (
+        <Caption
+          size={14}
+          style={{ position: 'absolute', left: side, top: baseline - 14 * zoom, maxWidth: unitsWidth }}
+        >
+          {units}
+        </Caption>
+      )}
     </>
   );
 }

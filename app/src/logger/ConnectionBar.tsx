@@ -41,8 +41,8 @@ export function ConnectionBar({ badges, children }: { badges?: ReactNode; childr
         )}
       </Touch>
       <Row wrap justify="flex-end" gap={isOneLine ? 'l' : 's'} style={{ flexShrink: 1, rowGap: 0 }}>
-        <GpsBadge showsSatellites={isOneLine} />
         {badges}
+        <GpsBadge showsSatellites={isOneLine} />
       </Row>
       {children}
     </Row>

@@ -80,7 +80,7 @@ function Message({
 }
 
 const styles = StyleSheet.create({
-  banner: { marginHorizontal: space.m, marginBottom: space.s },
+  banner: { marginHorizontal: space.m, marginBottom: space.xs },
   oneLine: { flexDirection: 'row', alignItems: 'center', paddingVertical: space.xs, paddingRight: space.xs },
   words: { flexGrow: 1, flexShrink: 1 },
 });

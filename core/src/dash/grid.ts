@@ -16,9 +16,9 @@ export interface Page {
 }
 
 /** A strip's height, as a share of a row's. */
-const STRIP_SHARE = 0.28;
+export const STRIP_SHARE = 0.28;
 
-type Sized = Pick<Gauge, 'span' | 'rows'>;
+export type Sized = Pick<Gauge, 'span' | 'rows'>;
 
 function cellsOf(gauges: readonly Sized[], columns: number) {
   const taken = new Set<number>();

@@ -7,8 +7,10 @@ import Layers from 'lucide-react-native/icons/layers';
 import Plus from 'lucide-react-native/icons/plus';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import { useState } from 'react';
+import { useDispatch } from 'react-redux';
 import { useChannels } from '../../channels/ChannelSelect';
 import { useNoStopScreen } from '../../race/stop/useRunningStop';
+import { useLive } from '../../state/live';
 import { useUnits } from '../../state/preferences';
 import { useToasts } from '../../state/toasts';
 import { Button, IconButton } from '../../ui/Button';
@@ -19,22 +21,25 @@ import { EditGrid } from './EditGrid';
 import { GaugeEditor } from './GaugeEditor';
 import { ScreensSheet } from './ScreensSheet';
 import { useEdits } from './useEdits';
+import { openGaugeEdit } from './useGaugeDraft';
 
 export function EditMode({ screen, onDone }: { screen: DashScreen; onDone(): void }) {
   const { toastFailure } = useToasts();
   const edits = useEdits();
   const channels = useChannels();
   const choice = useUnits();
-  const [edited, setEdited] = useState<Gauge>();
+  const dispatch = useDispatch();
+  const edit = useLive(openGaugeEdit.get);
+  const setEdited = (original: Gauge) => dispatch(openGaugeEdit.set({ screenId: screen.id, original }));
   const [showsScreens, setShowsScreens] = useState(false);
   const isCompact = useWindowClass().size === 'compact';
   useNoStopScreen();
-  const { id, title, gauges } = screen;
+  const { gauges } = screen;
   const fitted = useFitted(gauges);
 
   const setGauges = (next: Gauge[], rules: Rule[] = []) =>
     edits.change({
-      screens: withItem(edits.screens, { id, title, gauges: next }),
+      screens: withItem(edits.screens, { ...screen, gauges: next }),
       rules: rules.reduce((all, rule) => withRule(all, rule, channels), edits.rules),
     });
   const without = (gone: Gauge) => gauges.filter((gauge) => gauge.id !== gone.id);
@@ -62,13 +67,13 @@ export function EditMode({ screen, onDone }: { screen: DashScreen; onDone(): voi
         onRemove={(gauge) => setGauges(without(gauge))}
         onMove={(from, to) => setGauges(withMoved(gauges, from, to)).catch(toastFailure)}
       />
-      {edited && (
+      {edit?.screenId === screen.id && (
         <GaugeEditor
-          gauge={edited}
-          others={without(edited)}
-          isNew={gauges.every((gauge) => gauge.id !== edited.id)}
+          edit={edit}
+          others={without(edit.original)}
+          isNew={gauges.every((gauge) => gauge.id !== edit.original.id)}
           onSave={(gauge, rules) => setGauges(withItem(gauges, gauge), rules)}
-          onClose={() => setEdited(undefined)}
+          onClose={() => dispatch(openGaugeEdit.set(null))}
         />
       )}
       {showsScreens && <ScreensSheet edits={edits} onClose={() => setShowsScreens(false)} />}

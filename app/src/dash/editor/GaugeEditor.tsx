@@ -16,7 +16,7 @@ import { Toggle } from '../../ui/Toggle';
 import { GAUGE_KINDS } from '../gauges/catalogue';
 import { gaugeName } from '../gauges/GaugeView';
 import { GaugePreview } from './GaugePreview';
-import { useGaugeDraft } from './useGaugeDraft';
+import { useGaugeDraft, type GaugeEdit } from './useGaugeDraft';
 
 const TYPES = [...GAUGE_KINDS].map(([value, { title }]) => ({ value, label: title }));
 const SPANS = [1, 2, 3, 4].map((value) => ({ value, label: String(value) }));
@@ -24,7 +24,7 @@ const ROWS = [{ value: 0, label: 'Strip' }, ...SPANS];
 const COLUMN = { flexGrow: 1, flexShrink: 1, flexBasis: 300 };
 
 interface GaugeEditorProps {
-  gauge: Gauge;
+  edit: GaugeEdit;
   /** The rest of its screen. */
   others: readonly Gauge[];
   isNew: boolean;
@@ -32,13 +32,13 @@ interface GaugeEditorProps {
   onClose(): void;
 }
 
-export function GaugeEditor({ gauge: original, others, isNew, onSave, onClose }: GaugeEditorProps) {
+export function GaugeEditor({ edit, others, isNew, onSave, onClose }: GaugeEditorProps) {
   const channels = useChannels();
   const choice = useUnits();
   const { width, height } = useWindowDimensions();
   // Only a tall phone has room for the preview, the keyboard and the form at once.
   const pinsPreview = height > 2 * width;
-  const draft = useGaugeDraft(original, others);
+  const draft = useGaugeDraft(edit, others);
   const { gauge, channel, problems, changeGauge } = draft;
   const { fields = [], Options, rangeHelp, canBeStrip } = GAUGE_KINDS.get(gauge.type) ?? {};
 

@@ -1,46 +1,63 @@
 import { ruleFor } from '@rtd/core/alarms/fitting';
 import { ruleProblems, rulesPreference, type Rule } from '@rtd/core/alarms/rule';
+import type { Channel } from '@rtd/core/channels/channel';
 import { fitGauge } from '@rtd/core/dash/fitting';
 import { unheardChannel, watchedBy } from '@rtd/core/dash/gauge';
 import { gaugeProblems, type Gauge } from '@rtd/core/dash/screens';
 import { isEqual } from 'es-toolkit';
 import { useState } from 'react';
+import { useDispatch } from 'react-redux';
 import { useChannels } from '../../channels/ChannelSelect';
 import { usePreference } from '../../state/preferences';
+import { defineShared } from '../../state/shared';
 import { GAUGE_KINDS } from '../gauges/catalogue';
 
 /** A gauge and its channel's rule while they are edited, both in the channel's present units. */
-export function useGaugeDraft(original: Gauge, others: readonly Gauge[]) {
+interface Draft {
+  channel: Channel;
+  gauge: Gauge;
+  rule: Rule;
+}
+
+export interface GaugeEdit {
+  screenId: string;
+  original: Gauge;
+  /** Absent until something is changed. `lastSound` is the latest draft that can be drawn. */
+  changes?: { draft: Draft; lastSound: Draft };
+}
+
+/** The editor gives way to the gauges when the car moves, and its changes wait here. */
+export const openGaugeEdit = defineShared<GaugeEdit | null>('openGaugeEdit', null);
+
+export function useGaugeDraft(edit: GaugeEdit, others: readonly Gauge[]) {
+  const dispatch = useDispatch();
   const channels = useChannels();
   const [rules] = usePreference(rulesPreference);
 
-  function draftOf(stored: Gauge) {
+  function draftOf(stored: Gauge): Draft {
     const { gauge, channel: found } = fitGauge(stored, channels);
     const named = channels.find(({ name }) => name === gauge.channel);
     const channel = found ?? named ?? unheardChannel(gauge.channel, gauge.units);
     return { channel, gauge: { ...gauge, units: channel.units }, rule: ruleFor(rules, channel, channels) };
   }
 
-  type Draft = ReturnType<typeof draftOf>;
   const hasLimits = ({ gauge }: Draft) => GAUGE_KINDS.get(gauge.type)?.fields.includes('limits');
   const problemsOf = (draft: Draft, beside: readonly Gauge[]) => ({
     ...gaugeProblems(draft.gauge, beside),
     ...(hasLimits(draft) && ruleProblems(draft.rule, draft.gauge)),
   });
 
-  const [initial] = useState(() => draftOf(original));
-  const [draft, setDraft] = useState(initial);
-  const [lastSound, setLastSound] = useState(initial);
+  const [initial] = useState(() => draftOf(edit.original));
+  const { draft = initial, lastSound = initial } = edit.changes ?? {};
 
   function change(next: Draft) {
-    setDraft(next);
-    if (Object.keys(problemsOf(next, [])).length === 0) setLastSound(next);
+    const isSound = Object.keys(problemsOf(next, [])).length === 0;
+    dispatch(openGaugeEdit.set({ ...edit, changes: { draft: next, lastSound: isSound ? next : lastSound } }));
   }
 
   const isRuleChanged = hasLimits(draft) && !isEqual(draft.rule, ruleFor(rules, draft.channel, channels));
   return {
     ...draft,
-    /** The latest draft that can be drawn. */
     lastSound,
     problems: problemsOf(draft, others),
     isChanged: !isEqual(draft, initial),

@@ -7,7 +7,7 @@ import { memo, useMemo } from 'react';
 import { StyleSheet } from 'react-native';
 import { useChannels } from '../../channels/ChannelSelect';
 import { useAlarmOn, useMeter } from '../../instruments/meter';
-import { Remark, Tile, type TileProps } from '../../instruments/Tile';
+import { Remark, Tile, TileRoom, type TileProps } from '../../instruments/Tile';
 import { Fenced } from '../../ui/Fenced';
 import type { Size } from '../../ui/useSize';
 import { GAUGE_KINDS } from './catalogue';
@@ -26,9 +26,11 @@ export function GaugeView(props: GaugeViewProps) {
   const hasLimits = GAUGE_KINDS.get(gauge.type)?.fields.includes('limits');
   const alarm = useAlarmOn(hasLimits ? [...watchedBy(gauge), ...pressuresOf(gauge.corners)] : []);
   return (
-    <Fenced key={`${gauge.type} ${gauge.channel}`} fallback={() => <Excuse {...props} reason="Could not be drawn" />}>
-      <LiveGauge {...props} {...{ gauge, channel, alarm }} />
-    </Fenced>
+    <TileRoom height={props.height}>
+      <Fenced key={`${gauge.type} ${gauge.channel}`} fallback={() => <Excuse {...props} reason="Could not be drawn" />}>
+        <LiveGauge {...props} {...{ gauge, channel, alarm }} />
+      </Fenced>
+    </TileRoom>
   );
 }
 

@@ -11,6 +11,7 @@ import { Button, IconButton } from '../../ui/Button';
 import { EmptyState } from '../../ui/EmptyState';
 import { Icon } from '../../ui/Icon';
 import { Row } from '../../ui/stacks';
+import { useTakeTap } from '../../ui/taps';
 import { useTheme } from '../../ui/theme';
 import { space, touch } from '../../ui/tokens';
 import { Touch } from '../../ui/Touch';
@@ -18,13 +19,14 @@ import { GaugeView, gaugeName } from '../gauges/GaugeView';
 import { DragArea, type Offset } from './DragArea';
 import { PageTabs } from './PageTabs';
 import { useArrowKeys } from './useArrowKeys';
-import { useBoxes } from './useBoxes';
+import { useLegibleBoxes } from './useBoxes';
 
 const SWIPE_FROM = 48;
 
 interface PagesProps {
   screens: readonly DashScreen[];
   screen: DashScreen;
+  hasUnsavedEdit?: boolean;
   /** Absent while the dash is locked. */
   onEdit?(): void;
 }
@@ -38,10 +40,11 @@ const holding = (action: () => void) => (event: GestureResponderEvent) => {
   action();
 };
 
-export function Pages({ screens, screen, onEdit }: PagesProps) {
+export function Pages({ screens, screen, hasUnsavedEdit, onEdit }: PagesProps) {
   const { openScreen } = useRouter();
   const { turnPage, peaks } = useCockpit().dash;
-  const [boxes, onLayout] = useBoxes(screen.gauges);
+  const [boxes, onLayout] = useLegibleBoxes(screen.gauges);
+  const takeTap = useTakeTap();
   const onHold = onEdit && holding(onEdit);
   useArrowKeys(turnPage);
   const swipe = ({ dx, dy }: Offset) => Math.abs(dx) > Math.max(SWIPE_FROM, Math.abs(dy)) && turnPage(dx < 0 ? 1 : -1);
@@ -50,7 +53,11 @@ export function Pages({ screens, screen, onEdit }: PagesProps) {
       {onEdit && (
         <PageTabs current={screen}>
           <IconButton label="Race and pit stops" icon={Flag} onPress={() => openScreen('Race')} />
-          <IconButton label="Edit the dash" icon={Pencil} onPress={onEdit} />
+          {hasUnsavedEdit ? (
+            <Button kind="plain" label="Finish your edit" icon={Pencil} onPress={onEdit} />
+          ) : (
+            <IconButton label="Edit the dash" icon={Pencil} onPress={onEdit} />
+          )}
         </PageTabs>
       )}
       <DragArea onDrop={swipe} style={styles.page}>
@@ -58,17 +65,19 @@ export function Pages({ screens, screen, onEdit }: PagesProps) {
           {boxes.map((box, index) => {
             const gauge = screen.gauges[index];
             return (
-              <Pressable
-                key={gauge.id}
-                role="group"
-                aria-label={gaugeName(gauge)}
-                accessibilityHint="Press to reset its peak. Hold to edit the dash."
-                onPress={onEdit && (() => peaks.reset(gauge.channel))}
-                onLongPress={onHold}
-                style={[styles.cell, box]}
-              >
-                <GaugeView gauge={gauge} width={box.width} height={box.height} />
-              </Pressable>
+              box && (
+                <Pressable
+                  key={gauge.id}
+                  role="group"
+                  aria-label={gaugeName(gauge)}
+                  accessibilityHint="Press to reset its peak. Hold to edit the dash."
+                  onPress={onEdit && ((event) => takeTap(event) && peaks.reset(gauge.channel))}
+                  onLongPress={onHold}
+                  style={[styles.cell, box]}
+                >
+                  <GaugeView gauge={gauge} width={box.width} height={box.height} />
+                </Pressable>
+              )
             );
           })}
           {screen.gauges.length === 0 && (

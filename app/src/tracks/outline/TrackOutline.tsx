@@ -4,6 +4,7 @@ import { OUTLINE_CREDIT, trackTitle } from '@rtd/core/tracks/track';
 import { clamp } from 'es-toolkit';
 import { use, useMemo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useTakeTap } from '../../ui/taps';
 import { Text } from '../../ui/Text';
 import { useTheme } from '../../ui/theme';
 import { fonts } from '../../ui/tokens';
@@ -22,6 +23,7 @@ export interface TrackOutlineProps extends Omit<DrawingProps, 'projection' | 'si
 /** A track as a plain vector drawing, north up. It fills its parent. */
 export function TrackOutline({ focus, onPick, ...layers }: TrackOutlineProps) {
   const { track, lines, labels } = layers;
+  const takeTap = useTakeTap();
   const [size, onLayout] = useSize();
   const projection = useMemo(() => {
     const places = focus ?? placesOn(track, lines);
@@ -37,9 +39,10 @@ export function TrackOutline({ focus, onPick, ...layers }: TrackOutlineProps) {
       style={styles.frame}
       onLayout={onLayout}
       onStartShouldSetResponder={() => onPick !== undefined}
-      onResponderRelease={({ nativeEvent: { locationX: x, locationY: y } }) =>
-        projection && onPick?.(projection.toPlace({ x, y }))
-      }
+      onResponderRelease={(event) => {
+        const { locationX: x, locationY: y } = event.nativeEvent;
+        if (projection && takeTap(event)) onPick?.(projection.toPlace({ x, y }));
+      }}
     >
       {size && projection && <TrackLayers {...layers} size={size} projection={projection} />}
       {track.sources && track.outline.length > 0 && (

@@ -1,6 +1,7 @@
 import { clamp } from 'es-toolkit';
 import { useCallback } from 'react';
 import { View } from 'react-native';
+import { DigitalFace } from '../../../instruments/DigitalFace';
 import { limitBands } from '../../../instruments/limits';
 import { SegmentFill } from '../../../instruments/SegmentFill';
 import { Caption, useTileMetrics } from '../../../instruments/Tile';
@@ -11,16 +12,19 @@ import type { FaceProps, GaugeKind } from './kind';
 import { Peak } from './Peak';
 
 const SCALE_FROM_HEIGHT = 104;
+const BAR_FROM_HEIGHT = 48;
 
 function Face({ meter, size }: FaceProps) {
   const theme = useTheme();
-  const { zoom, side, edge, line } = useTileMetrics();
+  const { zoom, isRoomy, side, edge, line } = useTileMetrics();
   const { read, fractionOf, display } = meter;
   const hasScale = size.height >= SCALE_FROM_HEIGHT * zoom;
   const width = size.width - 2 * side;
-  const height = Math.round(clamp(size.height * 0.13, 8, 36 * zoom));
-  const bandsTop = size.height - edge - (hasScale ? line : 0);
+  const height = isRoomy ? Math.round(clamp(size.height * 0.13, 8, 36 * zoom)) : 5;
+  const bandsTop = size.height - Math.max(edge, 3) - (hasScale ? line : 0);
   const top = bandsTop - 3 - height;
+  const readFraction = useCallback(() => fractionOf(read()), [fractionOf, read]);
+  if (size.height < BAR_FROM_HEIGHT * zoom) return <DigitalFace meter={meter} size={size} />;
   return (
     <>
       <ValueLine meter={meter} size={size} bottom={top - height / 2} />
@@ -28,7 +32,7 @@ function Face({ meter, size }: FaceProps) {
         box={{ left: side, top, width, height }}
         count={Math.max(1, Math.round(width / Math.max(7, height * 0.55)))}
         gap={2 * zoom}
-        read={useCallback(() => fractionOf(read()), [fractionOf, read])}
+        read={readFraction}
         tone="accent"
         unlit="line"
       />

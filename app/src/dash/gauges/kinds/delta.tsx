@@ -15,6 +15,19 @@ import type { FaceProps, GaugeKind } from './kind';
 const SEGMENTS_A_SIDE = 10;
 
 function Face({ meter, size }: FaceProps) {
+  const { isRoomy, side, edge, line } = useTileMetrics();
+  if (isRoomy) return <WithBar meter={meter} size={size} />;
+  const top = 2 * edge + line;
+  return (
+    <Reading
+      meter={meter}
+      box={{ left: side, top, width: size.width - 2 * side, height: size.height - top - 2 * edge }}
+      isItalic
+    />
+  );
+}
+
+function WithBar({ meter, size }: Omit<FaceProps, 'gauge'>) {
   const { zoom, side, edge, line } = useTileMetrics();
   const { read, min, max } = meter;
   const width = size.width - 2 * side;

@@ -17,7 +17,7 @@ export function GearDigit({ meter, box }: { meter: Meter; box: Box }) {
 function Face({ meter, size }: FaceProps) {
   const { side, edge, line } = useTileMetrics();
   const top = edge + line + size.height * 0.04;
-  const box = { left: side, top, width: size.width - 2 * side, height: size.height - top - side };
+  const box = { left: side, top, width: size.width - 2 * side, height: size.height - top - 1.5 * edge };
   return <GearDigit meter={meter} box={box} />;
 }
 

@@ -93,6 +93,7 @@ export const gg: GaugeKind = {
   title: 'G-g circle',
   Face,
   Aside,
+  isPicture: true,
   label: 'G-force',
   fields: ['channel', 'range'],
   rangeHelp: 'The larger of the two is the outer ring.',

@@ -25,6 +25,8 @@ export interface GaugeKind {
   Aside?: ComponentType<FaceProps>;
   /** Drawn straight on the page, with no tile. */
   isBare?: boolean;
+  /** Has no digits, so it is the first to go where there is no room for all. */
+  isPicture?: boolean;
   /** In place of the channel's name. */
   label?: string;
   /** Which of the editor's common fields apply. Only a gauge with `limits` shows warnings and alarms. */

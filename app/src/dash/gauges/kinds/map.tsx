@@ -31,6 +31,7 @@ function Face() {
 export const map: GaugeKind = {
   title: 'Track map',
   Face,
+  isPicture: true,
   label: 'Track',
   fields: [],
   start: (channels, choice) => onMeaning('latitude', channels, choice),

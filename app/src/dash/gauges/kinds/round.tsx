@@ -1,6 +1,7 @@
 import { Dial } from '../../../instruments/Dial';
 import { DialScale } from '../../../instruments/DialScale';
-import { Reading } from '../../../instruments/Reading';
+import { DigitalFace } from '../../../instruments/DigitalFace';
+import { legibleWidthOf, Reading } from '../../../instruments/Reading';
 import { DIAL_REACH } from '../../../instruments/ring';
 import { Caption, useTileMetrics } from '../../../instruments/Tile';
 import type { FaceProps, GaugeKind } from './kind';
@@ -12,7 +13,7 @@ const DIAL_HEIGHT = DIAL_REACH + 0.8;
 const HOLDS_VALUE_FROM_RADIUS = 46;
 
 function Face({ meter, size }: FaceProps) {
-  const { zoom, side, edge, line } = useTileMetrics();
+  const { zoom, isRoomy, side, edge, line } = useTileMetrics();
   const room = { left: side, top: edge + line, width: size.width - 2 * side, height: size.height - 2 * edge - line };
   const fitted = Math.max(4, Math.min(room.width / 2 / DIAL_REACH, room.height / DIAL_HEIGHT));
   const holdsValue = fitted >= HOLDS_VALUE_FROM_RADIUS * zoom;
@@ -27,6 +28,7 @@ function Face({ meter, size }: FaceProps) {
     ? { left: centre.x - radius * 0.64, top: centre.y - radius * 0.1, width: radius * 1.28, height: radius * 0.4 }
     : { left, top: room.top + room.height * 0.15, width: size.width - side - left, height: room.height * 0.8 };
   const unitsTop = centre.y + (holdsValue ? radius * 0.56 : radius * 0.1) - line / 2;
+  if (!isRoomy || box.width < legibleWidthOf(meter) * zoom) return <DigitalFace meter={meter} size={size} />;
   return (
     <>
       <Dial {...{ meter, centre, radius }} />

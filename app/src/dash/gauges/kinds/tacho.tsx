@@ -5,7 +5,7 @@ import { ChannelSelect } from '../../../channels/ChannelSelect';
 import { Dial } from '../../../instruments/Dial';
 import { DialScale } from '../../../instruments/DialScale';
 import { inWholeNumbers, useMeter } from '../../../instruments/meter';
-import { Reading } from '../../../instruments/Reading';
+import { legibleWidthOf, Reading } from '../../../instruments/Reading';
 import { type DialProps } from '../../../instruments/ring';
 import { Caption, useTileMetrics } from '../../../instruments/Tile';
 import { GearDigit } from './gear';
@@ -36,9 +36,30 @@ function Middle({ name, ...dial }: Omit<DialProps, 'meter'> & { name: string }) 
   );
 }
 
-function Face({ gauge: { secondChannel }, meter, size }: FaceProps) {
+/** In a smaller dial, the revs could not be read. */
+const DIAL_FROM_RADIUS = 56;
+
+/** The revs as a number, beside the gear if that would be in the middle. */
+function Flat({ gauge: { secondChannel }, meter, size }: FaceProps) {
+  const { zoom, side } = useTileMetrics();
+  const second = useMeter(secondChannel ?? '');
+  const hasGear = Boolean(channelThatMeans([second.channel], 'gear'));
+  const width = hasGear ? Math.max(size.width / 2, legibleWidthOf(meter) * zoom) : size.width - 2 * side;
+  const left = size.width - side - width;
+  const row = { top: size.height * 0.12, height: size.height * 0.76 };
+  return (
+    <>
+      {hasGear && <GearDigit meter={second} box={{ ...row, left: 0, width: left - side / 2 }} />}
+      <Reading meter={meter} box={{ ...row, left, width }} align="right" />
+    </>
+  );
+}
+
+function Face({ gauge, meter, size }: FaceProps) {
+  const { secondChannel } = gauge;
   const { zoom } = useTileMetrics();
   const radius = Math.min(size.width / 2.1, size.height / 1.88);
+  if (radius < DIAL_FROM_RADIUS * zoom) return <Flat {...{ gauge, meter, size }} />;
   const dial = { radius, centre: { x: size.width / 2, y: size.height / 2 + radius * 0.11 } };
   const box = secondChannel ? boxOn(dial, 0.9, 0.56, 0.8) : boxOn(dial, 1.15, -0.17, 0.17);
   const unitsPlace = { left: box.left + box.width + 4 * zoom, top: box.top + box.height - 13 * zoom };

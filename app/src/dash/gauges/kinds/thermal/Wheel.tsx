@@ -25,10 +25,11 @@ type WheelProps = FaceProps & { corner: Corner };
 
 /** One tyre or brake: its name, pressure and zones. `size` is its own. */
 export function Wheel({ size, ...wheel }: WheelProps) {
-  const { zoom, line } = useTileMetrics();
+  const { zoom, isRoomy, line } = useTileMetrics();
   const { corner, gauge } = wheel;
   const { zones = [], pressure } = gauge.corners[corner] ?? {};
-  const headerHeight = size.height >= 2.4 * line ? clamp(size.height * 0.22, line, (pressure ? 2 : 1.2) * line) : 0;
+  const headerHeight =
+    isRoomy && size.height >= 3 * line ? clamp(size.height * 0.22, line, (pressure ? 2 : 1.2) * line) : 0;
   return (
     <View role="group" aria-label={corner} style={size}>
       {headerHeight > 0 && (
@@ -63,13 +64,22 @@ function Zones({ gauge, corner, meter: { channel, display, fractionOf }, size }:
   const zones = shown.length ? shown : [NaN];
   const coloursOf = (degrees: number) => zoneColours(fractionOf(display.fromShown(degrees)), theme);
   const zoneWidth = size.width / zones.length;
+  const digitsHeight = Math.max(size.height * 0.44, Math.min(14, size.height - 6));
   // Zones too narrow for a number each share their mean.
   const perNumber = Math.ceil(zones.length / Math.max(1, Math.floor(size.width / NUMBER_WIDTH)));
   return (
     <View style={[styles.tread, size, perNumber === 1 && styles.grooved]}>
       {zones.map((degrees, index) => {
         const { ground, foot } = coloursOf(degrees);
-        return <View key={index} style={[styles.zone, { backgroundColor: ground, borderColor: foot }]} />;
+        return (
+          <View
+            key={index}
+            style={[
+              styles.zone,
+              { backgroundColor: ground, borderColor: foot, borderBottomWidth: Math.min(6, size.height / 7) },
+            ]}
+          />
+        );
       })}
       {chunk(zones, perNumber).map((group, index) => {
         if (group.length < perNumber) return null;
@@ -77,9 +87,9 @@ function Zones({ gauge, corner, meter: { channel, display, fractionOf }, size }:
         const width = perNumber * zoneWidth;
         const box = {
           left: (index + 0.1) * width,
-          top: size.height * 0.28,
+          top: (size.height - digitsHeight) / 2 - 1,
           width: width * 0.8,
-          height: size.height * 0.44,
+          height: digitsHeight,
         };
         return (
           <Digits key={index} text={formatNumber(degrees, 0)} widest="000" box={box} colour={coloursOf(degrees).ink} />
@@ -93,5 +103,5 @@ const styles = StyleSheet.create({
   mirrored: { flexDirection: 'row-reverse' },
   tread: { flexDirection: 'row', borderRadius: RADIUS, overflow: 'hidden' },
   grooved: { gap: 2 },
-  zone: { flex: 1, borderBottomWidth: 6 },
+  zone: { flex: 1 },
 });

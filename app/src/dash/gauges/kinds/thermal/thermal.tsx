@@ -31,12 +31,24 @@ function sizesIn({ width, height }: Size, gap: number, hasCar: boolean) {
 }
 
 function Face({ gauge, meter, size }: FaceProps) {
-  const { zoom, side, edge, line } = useTileMetrics();
+  const { zoom, isRoomy, side, edge, line } = useTileMetrics();
   const width = size.width - 2 * side;
   const room = size.height - 2 * edge - line;
-  const hasScale = gauge.showScale && room > 3 * line;
+  const hasScale = gauge.showScale && room > 96 * zoom;
   const height = room - (hasScale ? line + edge : 0);
   const { carWidth, wheel } = sizesIn({ width, height }, edge, width >= CAR_FROM_WIDTH * zoom);
+  if (!isRoomy) {
+    return (
+      <Row gap={0} justify="space-between">
+        {CORNERS.map((corner) => (
+          <Row key={corner} gap="xs">
+            <Caption tone="text">{corner}</Caption>
+            <Wheel {...{ gauge, meter, corner }} size={{ width: width / 4 - 24 * zoom, height }} />
+          </Row>
+        ))}
+      </Row>
+    );
+  }
   return (
     <>
       <Stack gap={0} justify="space-between" style={{ height, marginBottom: 'auto' }}>
