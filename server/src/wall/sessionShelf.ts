@@ -8,8 +8,9 @@ import { hash } from 'node:crypto';
 import type { QueryResultRow } from 'pg';
 import type { Queries } from '../database.ts';
 
-const BATCHES_AT_A_TIME = 2000;
 const BYTES_AT_A_TIME = 500_000;
+/** A smaller batch counts as this much, which bounds the rows that a read goes through. */
+const LEAST_BATCH_BYTES = 250;
 
 /** Every query names the team as well as the id, so no team can reach or block another's session. */
 export interface SessionKey {
@@ -107,7 +108,7 @@ export function sessionShelf(database: Queries, key: SessionKey) {
            SELECT *, sum(length(data)) OVER (ORDER BY from_ms) - length(data) AS bytes_before FROM batches
            WHERE ${OF_SESSION} AND from_ms <= $4 AND to_ms >= $3 AND NOT int8range(from_ms, to_ms, '[]') <@ $5::int8multirange
              AND from_ms >= coalesce((SELECT max(from_ms) FROM batches WHERE ${OF_SESSION} AND from_ms <= $3), $3)
-           ORDER BY from_ms LIMIT ${BATCHES_AT_A_TIME}
+           ORDER BY from_ms LIMIT $6::int / ${LEAST_BATCH_BYTES}
          ) AS first WHERE bytes_before < $6 ORDER BY from_ms`,
         [fromMs, toMs, `{${except.map((span) => `[${span}]`)}}`, mostBytes],
       );
