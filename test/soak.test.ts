@@ -4,13 +4,12 @@ import { scrutineer } from '../bench/soak/scrutineering.ts';
 
 const timeout = 600_000;
 
-test(
+test.concurrent(
   'a race with power cuts, link drops, no signal and a kill ends whole, on phone and server',
   { timeout },
   async () => {
     const plan = {
       lengthS: 2400,
-      rateHz: 10,
       stops: 3,
       lapsPerStint: 4,
       linkDropEveryS: 410,
@@ -25,9 +24,13 @@ test(
   },
 );
 
-test('eight hours of 100 channels, with an alarm coming and going each second, leak nothing', { timeout }, async () => {
-  const plan = { lengthS: 8 * 3600, rateHz: 5, stops: 0, lapsPerStint: 0, flickersAlarm: true };
-  const outcome = await runRace(plan);
-  scrutineer(plan, outcome);
-  expect(outcome.heapGrowthPct).toBeLessThanOrEqual(10);
-});
+test.concurrent(
+  'eight hours of 100 channels, with an alarm coming and going each second, leak nothing',
+  { timeout },
+  async () => {
+    const plan = { lengthS: 8 * 3600, stops: 0, lapsPerStint: 0, flickersAlarm: true };
+    const outcome = await runRace(plan);
+    scrutineer(plan, outcome);
+    expect(outcome.heapGrowthPct).toBeLessThanOrEqual(10);
+  },
+);
