@@ -42,6 +42,28 @@ test('sessions reads the writes that a killed app left beside its database', () 
   expect(JSON.parse(sessions('killed.db', '--json').stdout)).toMatchObject([{ name: 'Renamed' }]);
 });
 
+const flipped = (bytes, at) => bytes.fill(bytes[at] ^ 1, at, at + 1);
+
+test.for([
+  ['its header zeroed', (bytes) => bytes.fill(0, 0, 4096)],
+  ['a flipped bit in the session’s own row', (bytes) => flipped(bytes, bytes.indexOf('"startedUtcMs"') - 1)],
+])('sessions reads the whole race from a database with %s', ([, spoil]) => {
+  const whole = sessions('phone.db', '--json').stdout;
+  writeFileSync(inFolder('phone.db'), spoil(readFileSync(inFolder('phone.db'))));
+  const before = folderNow();
+  expect(JSON.parse(sessions('phone.db', '--json').stdout)).toEqual(JSON.parse(whole));
+  expect(folderNow()).toEqual(before);
+});
+
+test('sessions counts only the rows that are left of a database one page short, and says what is lost', () => {
+  writeFileSync(inFolder('phone.db'), readFileSync(inFolder('phone.db')).subarray(0, -32_768));
+  const { status, stdout, stderr } = sessions('phone.db', '--json');
+  const [{ name, rows, lost }] = JSON.parse(stdout);
+  const [, minutes, seconds] = /^(\d+):(\d+) of samples is lost/.exec(lost);
+  expect([status, name, stderr]).toEqual([0, 'Club 20', expect.stringMatching(/damaged/)]);
+  expect(Math.abs((6265 - rows) / 5 - (60 * minutes + +seconds))).toBeLessThan(2);
+});
+
 test.for([
   ['a log', (file) => writeFileSync(file, 'Time,Speed\n0,1\n'), /not a backup/],
   [

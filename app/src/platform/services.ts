@@ -10,12 +10,12 @@ import blobUtil from 'react-native-blob-util';
 import { expoSpeech } from './expoSpeech';
 import { phoneDisk } from './phoneDisk';
 import { phoneFiles } from './phoneFiles';
-import type { DiskServices } from './ports/disk';
+import type { PlatformServices } from './ports/platform';
 
 // Streams reconnect while the phone is locked.
 const KEYCHAIN = { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY };
 
-export const platformServices = (): DiskServices => ({
+export const platformServices = (): PlatformServices => ({
   clock: clockOf(globalThis),
   fetch: (url, init) => fetch(url, init),
   files: phoneFiles({ picker, fileSystem, sharing, blobUtil }),

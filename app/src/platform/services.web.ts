@@ -6,9 +6,9 @@ import { browserDisk } from './browserDisk';
 import { browserFiles } from './browserFiles';
 import { expoSpeech } from './expoSpeech';
 import { claimOnlyTab } from './onlyTab';
-import type { DiskServices } from './ports/disk';
+import type { PlatformServices } from './ports/platform';
 
-export const platformServices = (): DiskServices => ({
+export const platformServices = (): PlatformServices => ({
   clock: clockOf(globalThis),
   fetch: (url, init) => fetch(url, init),
   homeUrl: location.origin,

@@ -47,6 +47,10 @@ export async function checkBeforeStart(sql: Sql, disk: Disk) {
   await expectNoRows(sql, [...['entries', 'sessions', 'tail_chunks'].map(faultsIn), badJsonIn('entries')]);
 }
 
+/** An upgrade rewrites every document, and would pass over a damaged one without a word. */
+export const checkBeforeUpgrade = (sql: Sql) =>
+  expectNoRows(sql, [faultsIn('documents'), faultsIn('sessions'), badJsonIn('documents')]);
+
 async function checkWhole(sql: Sql) {
   const [{ integrity_check: finding }] = await sql.all<{ integrity_check: string }>('PRAGMA integrity_check(1)');
   if (finding !== 'ok') throw new StorageError('damaged', finding);

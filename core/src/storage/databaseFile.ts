@@ -1,8 +1,9 @@
-import { attemptAsync } from 'es-toolkit';
+import { attemptAsync, inRange } from 'es-toolkit';
 import type { Clock } from '../base/clock.ts';
 import { takingTurns, type Database, type Sql } from '../database/database.ts';
+import { checkBeforeUpgrade } from './checks.ts';
 import { databaseName, listDatabases, removeDatabases, type Connection, type Disk } from './disk.ts';
-import { configure, openDatabase } from './migrate.ts';
+import { configure, openDatabase, versionOf } from './migrate.ts';
 import { MIGRATIONS } from './migrations/index.ts';
 import { problemOf, StorageError, throwPlainly, withPlainErrors } from './problems.ts';
 import { copyRecords } from './rescue/copyRecords.ts';
@@ -53,10 +54,12 @@ class NeverFilled extends Error {}
 /** Opens the newest database, upgraded, or makes the first. */
 export function openNewest(disk: Disk, clock: Clock) {
   return onReserveIfNeeded(disk, async function open(): Promise<DatabaseFile> {
-    const [{ number = 1 } = {}, damaged] = await listDatabases(disk);
+    const [{ number = 1, main = undefined } = {}, damaged] = await listDatabases(disk);
     try {
       return await connect(disk, clock, number, async (sql) => {
         if (damaged && (await sql.all('SELECT 1 FROM sqlite_schema')).length === 0) throw new NeverFilled();
+        const isOlder = inRange(await versionOf(sql), 1, MIGRATIONS.length);
+        if (isOlder && main && (await disk.freeBytes()) > main.sizeBytes) await checkBeforeUpgrade(sql);
         return openDatabase(sql, MIGRATIONS, disk.journal);
       });
     } catch (error) {

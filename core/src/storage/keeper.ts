@@ -12,7 +12,13 @@ import { listDatabases, type Disk } from './disk.ts';
 import { PAGE_BYTES } from './migrate.ts';
 import { problemOf, throwPlainly } from './problems.ts';
 import { openPages } from './rescue/pages.ts';
-import { createRescuer, RETRY_AFTER_MS, StillBeingRescued, type RescueNeeds } from './rescue/rescuer.ts';
+import {
+  createRescuer,
+  RETRY_AFTER_MS,
+  StillBeingRescued,
+  type DeriveResults,
+  type RescueNeeds,
+} from './rescue/rescuer.ts';
 import { createMakingRoom, keepReserve } from './room.ts';
 import { createSoundDatabase } from './soundDatabase.ts';
 import { storageOn, type Storage } from './storage.ts';
@@ -24,7 +30,7 @@ const READS_SAMPLES = /\b(chunks|channel_lists)\b/;
 interface Program<App> {
   /** Called a second time, without storage, if the first fails. */
   start(storage: Storage): Promise<App>;
-  deriveResults(app: App, sessionId: string): ReturnType<RescueNeeds['deriveResults']>;
+  deriveResults: DeriveResults<App>;
 }
 
 /** Starts the app come what may: a damaged database is rescued, and where there is none to be had the app runs without. */

@@ -14,9 +14,12 @@ export const JOURNALS: Record<Disk['journal'], string> = {
   rollback: 'PRAGMA locking_mode = EXCLUSIVE; PRAGMA journal_mode = PERSIST',
 };
 
+export const versionOf = async (sql: Sql) =>
+  (await sql.all<{ user_version: number }>('PRAGMA user_version'))[0].user_version;
+
 /** Readies a connection for writing, and gives the version of what it holds. */
 export async function configure(connection: Sql, journal: Disk['journal'], latest = MIGRATIONS.length) {
-  const [{ user_version: version }] = await connection.all<{ user_version: number }>('PRAGMA user_version');
+  const version = await versionOf(connection);
   if (version > latest) throw new StorageError('newer');
   // Both take effect only before the first table exists.
   if (version === 0) await connection.exec(`PRAGMA page_size = ${PAGE_BYTES}; PRAGMA auto_vacuum = INCREMENTAL`);

@@ -53,7 +53,8 @@ function DetailsSheet({
   const done = () => save().then(onClose, toastFailure);
 
   async function remove() {
-    await save();
+    // What was typed is kept for an undo, unless the disk is too full.
+    await save().catch(faults.in('saving notes'));
     onClose();
     if (recorder.state.get().session?.id === session.id) await recorder.end();
     onDeleted?.();

@@ -1,8 +1,8 @@
 import type { Clock } from '@rtd/core/base/clock';
 import type { InputFile, OutputFile } from '@rtd/core/base/files';
 import type { Secrets, Speech } from '@rtd/core/base/ports';
-import type { Sql } from '@rtd/core/database/database';
 import type { ServerPorts } from '@rtd/core/ourServer/address';
+import type { Disk } from '@rtd/core/storage/disk';
 
 export interface Files {
   /** Empty if the user backs out. */
@@ -19,8 +19,9 @@ export interface PlatformServices extends ServerPorts {
   files: Files;
   secrets: Secrets;
   speech?: Speech;
-  openSql(): Promise<Sql>;
-  freeBytes(): Promise<number>;
+  disk: Disk;
+  /** Browsers only: rejects while another tab has the disk. */
+  claimDisk?(): Promise<void>;
   /** Browsers only: asks that our data be spared when space runs low, and tells whether it will be. */
   askToKeepData?(): Promise<boolean>;
   restart(): void;

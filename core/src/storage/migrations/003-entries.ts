@@ -2,6 +2,7 @@ import { newId } from '../../base/ids.ts';
 import type { Sql } from '../../database/database.ts';
 import { putDocumentRows, selectDocumentRows, type DocumentRow } from '../../database/documents.ts';
 import { DEVICE, GARAGE, putEntries } from '../../database/entries.ts';
+import { selectSessions } from '../../sessions/store/sessionRows.ts';
 import { settingsIn, upgradeGarage } from '../version1/garage.ts';
 import { upgradeSession } from '../version1/session.ts';
 
@@ -32,6 +33,8 @@ type SessionRow = Parameters<typeof upgradeSession>[0] & { id: string; updatedUt
 /** Moves what people said out of the documents and into entries, and gives it all to a first car. */
 export default async function migrate(sql: Sql) {
   await sql.exec(TABLES);
+  // Reading them mends any that is damaged, so that its name and notes are upgraded too.
+  await selectSessions(sql, 'true');
   const sessions = await sql.all<SessionRow>(SESSIONS);
   const car = { id: newId(), name: 'My car' };
 

@@ -1,4 +1,4 @@
-import { compact, sumBy, uniq, uniqBy, without } from 'es-toolkit';
+import { compact, uniq, uniqBy, without } from 'es-toolkit';
 import { MB } from '../../base/files.ts';
 import type { Channel } from '../../channels/channel.ts';
 import { channelThatMeans } from '../../channels/meanings.ts';
@@ -11,7 +11,7 @@ import { channelListFrom, parsedOrNot, sampledSpan } from '../../sessions/store/
 import { soundSession } from '../../sessions/store/sessionRows.ts';
 import type { Storage } from '../storage.ts';
 import { bytesOf, type FoundChunk } from './foundChunks.ts';
-import type { Loss, Outcome } from './outcome.ts';
+import { damagedMs, type Loss, type Outcome } from './outcome.ts';
 
 /** A recording waits for no more than this to be written. */
 const BYTES_AT_ONCE = MB;
@@ -73,7 +73,7 @@ export async function settleSession(storage: Storage, within: Database, outcome:
     await shelf.replaceAll([...standing, ...missing].sort((one, other) => one.fromMs - other.fromMs));
   }
   if (pieces.length === 0 && missing.length > 0) lost = [...lost, 'allSamples'];
-  return { lost: uniq(lost), missingMs: sumBy(missing, ({ fromMs, toMs }) => toMs - fromMs) };
+  return { lost: uniq(lost), missingMs: damagedMs(missing) };
 }
 
 const overlap = (one: Omit<Gap, 'cause'>, other: Omit<Gap, 'cause'>) =>

@@ -4,8 +4,9 @@ import type { DocumentRow } from '../../database/documents.ts';
 import { entrySchema, type Entry } from '../../database/entry.ts';
 import { extentOf } from '../../sessions/packing/blockCodec.ts';
 import { soundSession } from '../../sessions/store/sessionRows.ts';
+import type { DatabaseFiles } from '../disk.ts';
 import { PLACEHOLDER_JSON } from './outcome.ts';
-import type { Pages } from './pages.ts';
+import { openPages, type Pages } from './pages.ts';
 import { findRows, type Found, type FoundRow, type Shape } from './rows.ts';
 
 const isJson = (text: string) => !attempt(() => JSON.parse(text))[0];
@@ -44,6 +45,16 @@ export async function findRecords(pages: Pages) {
 }
 
 export type FoundRecords = Awaited<ReturnType<typeof findRecords>>;
+
+/** Tells the app's database by its first pages, where its header is gone. */
+export async function holdsOurRows(file: DatabaseFiles) {
+  const pages = await openPages(file, async () => {});
+  let isOurs = false;
+  await findRows({ ...pages, count: Math.min(pages.count, 16) }, { withChunks: true }, (found) => {
+    isOurs ||= typeof found === 'object' && found.isListed;
+  });
+  return isOurs;
+}
 
 function kindOf({ kind, values }: FoundRow) {
   if (kind !== 'sessions channel_lists') return kind;

@@ -1,8 +1,9 @@
-import { compact } from 'es-toolkit';
+import { compact, sumBy } from 'es-toolkit';
 import { z } from 'zod';
 import { formatClock } from '../../channels/numbers.ts';
 import { defineCollection } from '../../database/documents.ts';
 import { GARAGE } from '../../database/entries.ts';
+import type { Gap } from '../../sessions/gaps.ts';
 
 const SESSION_LOSSES = {
   allSamples: 'All of its samples are lost.',
@@ -44,8 +45,11 @@ export const rescueOutcomes = defineCollection('rescueOutcomes', outcomeSchema, 
 /** Holds the place of a lost document until results have been derived again, as documents are read in stored order. */
 export const PLACEHOLDER_JSON = 'null';
 
+export const damagedMs = (gaps: readonly Gap[]) =>
+  sumBy(gaps, ({ cause, fromMs, toMs }) => (cause === 'damaged' ? toMs - fromMs : 0));
+
 /** Blank if nothing was lost. */
-export function describeLosses({ id, lost, missingMs }: Outcome) {
+export function describeLosses({ id, lost, missingMs }: Pick<Outcome, 'id' | 'lost' | 'missingMs'>) {
   const missing = missingMs > 0 && !lost.includes('allSamples');
   const words = lost.map((loss) => (id === GARAGE ? GARAGE_LOSSES : SESSION_LOSSES)[loss]);
   return compact([missing && `${formatClock(Math.max(1000, missingMs))} of samples is lost.`, ...words]).join(' ');

@@ -41,10 +41,12 @@ export class StillBeingRescued extends UserError {
   }
 }
 
+/** Handed in, as the engine lies above storage. Rejects if some results stay lost. */
+export type DeriveResults<App> = (app: App, sessionId: string) => Promise<'timedAgain' | 'kept'>;
+
 export interface RescueNeeds {
   storage: Storage;
-  /** The engine lies above storage. Rejects if some results stay lost. */
-  deriveResults(sessionId: string): Promise<'timedAgain' | 'kept'>;
+  deriveResults(sessionId: string): ReturnType<DeriveResults<unknown>>;
 }
 
 interface Ports {
