@@ -117,4 +117,11 @@ test('each team sees only its own car, a viewer cannot send, and a revoked link 
   await wall.goto(await linkFrom(ours, 'viewer'));
   await expect(group(wall, 'Coolant')).toContainText('88.0');
   await expect(wall.locator('body')).not.toContainText(/Rivals|99\.0/);
+
+  await test.step('a phone that is cut off goes on saying why', async () => {
+    await wall.goto(await linkFrom(ours, 'crew'));
+    await expect(button(wall, 'Pit now')).toBeVisible();
+    for (const step of ['Settings', 'Cut off its phone', 'Cut it off']) await button(wall, step).click();
+    await expect(ours.getByRole('status')).toContainText('The team took this phone off');
+  });
 });

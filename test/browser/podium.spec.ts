@@ -44,10 +44,14 @@ test('acceptance 10: with the network off for two minutes the badge shows Buffer
   await button(page, 'Start streaming').click();
   await expect(page.getByText('Podium refused the device key')).toBeVisible();
   await expect(toggle).not.toBeChecked();
+  await button(page, 'Dismiss').click();
+  await expect(page.getByRole('banner')).toContainText('Key refused');
+  await expect(page.getByRole('alert')).toContainText('Podium did not accept this key.');
 
   await page.getByLabel('Device key').fill('good');
   await toggle.click();
   await expect(badge('Live')).toBeVisible();
+  await expect(page.getByRole('banner')).not.toContainText('Key refused');
   const frames = () =>
     uniqBy(
       podium.lines.flatMap(({ s }) => (s?.d ? s : [])),

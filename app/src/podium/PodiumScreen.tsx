@@ -16,6 +16,7 @@ import { Text } from '../ui/Text';
 import { TextField } from '../ui/TextField';
 import { Toggle } from '../ui/Toggle';
 import { PositionNotice } from '../uplinks/PositionNotice';
+import { keyRefusedPreference, useIsKeyRefused } from '../uplinks/refusals';
 import { UplinkChip } from '../uplinks/UplinkBadge';
 
 const RATES = range(1, 11).map((hz) => ({ value: hz, label: `${hz} Hz` }));
@@ -34,9 +35,18 @@ export function PodiumScreen() {
   const [isWarned, setWarned] = usePreference(podiumWarnedPreference);
   const [key, setKey] = useState(podium.key);
   const [step, setStep] = useState<'needsKey' | 'warning'>();
+  const [, setRefused] = usePreference(keyRefusedPreference);
+  const isRefused = useIsKeyRefused() && key.trim() === podium.key();
+  const isMissing = (step === 'needsKey' || obstacle === 'noKey') && !key.trim();
+
+  async function saveKey(typed: string) {
+    if (typed.trim() === podium.key()) return;
+    await podium.setKey(typed);
+    await setRefused(false);
+  }
 
   async function switchTo(on: boolean) {
-    await podium.setKey(key);
+    await saveKey(key);
     if (on && !podium.key()) return setStep('needsKey');
     if (on && !isWarned) return setStep('warning');
     await setOn(on);
@@ -62,18 +72,25 @@ export function PodiumScreen() {
         <TextField
           label="Device key"
           help={`From your device’s settings on Podium. ${secrets.survivesRestart ? 'Kept in this phone’s keychain.' : 'A browser forgets it when the page closes.'}`}
-          error={(step === 'needsKey' || obstacle === 'noKey') && !key.trim() ? 'Enter the key first.' : undefined}
+          error={isMissing ? 'Enter the key first.' : undefined}
           value={key}
           secureTextEntry
           autoComplete="off"
           autoCapitalize="none"
           maxLength={100}
           onType={setKey}
-          onChange={(typed) => podium.setKey(typed).catch(toastFailure)}
+          onChange={(typed) => saveKey(typed).catch(toastFailure)}
         />
         <Select label="Rate" options={RATES} value={rateHz} onChange={setRate} help="Frames sent each second." />
         <Toggle label="Stream to Podium" value={isOn} disabled={!openPodium && !isOn} onChange={switchTo} />
       </Panel>
+      {isRefused && (
+        <Notice
+          tone="bad"
+          title="Podium did not accept this key."
+          detail="Check it against your device’s settings on Podium, then switch on again."
+        />
+      )}
       {obstacle === 'modem' && (
         <Notice
           title="The logger streams by itself"

@@ -5,11 +5,13 @@ import { useMutation } from '@tanstack/react-query';
 import { useState, type ComponentProps } from 'react';
 import type { z } from 'zod';
 import { useCockpit } from '../../state/contexts';
+import { usePreference } from '../../state/preferences';
 import { Button } from '../../ui/Button';
 import { Notice } from '../../ui/Notice';
 import { Panel } from '../../ui/Panel';
 import { Segmented } from '../../ui/Segmented';
 import { TextField } from '../../ui/TextField';
+import { takenOffWallPreference } from '../../uplinks/refusals';
 
 const TEAMS = [
   { value: true, label: 'New team' },
@@ -27,6 +29,7 @@ export function JoinForm() {
     carNumber: '',
     joinCode: '',
   });
+  const [wasTakenOff, setTakenOff] = usePreference(takenOffWallPreference);
   const [wasTried, setTried] = useState(false);
   const { isNewTeam } = form;
   const { data, error } = joinForm.safeParse(form);
@@ -34,6 +37,7 @@ export function JoinForm() {
   const joining = useMutation({
     async mutationFn({ serverUrl, join }: z.output<typeof joinForm>) {
       await cockpit.wall.join(serverUrl, join);
+      await setTakenOff(false);
       if (!knownUrl) await cockpit.preferences.set(serverAddressPreference, serverUrl);
     },
   });
@@ -60,6 +64,13 @@ export function JoinForm() {
 
   return (
     <Panel gap="m">
+      {wasTakenOff && (
+        <Notice
+          tone="warn"
+          title="The team took this phone off its pit wall"
+          detail="To send again, join with a crew link."
+        />
+      )}
       <Segmented
         label="Team"
         hideLabel
