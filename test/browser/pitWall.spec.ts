@@ -24,7 +24,7 @@ test('a lap, an alarm, a stop and an answered message cross between car and wall
   await car.getByRole('textbox', { name: 'Alarm' }).fill('11.8');
   await button(car, 'Save').click();
   await openSettingsPage(car, 'Pit timer');
-  await car.getByLabel('Target stop').fill('900');
+  await car.getByLabel('Required stop time').fill('900');
   await startTeam(car, 'Late Apex Racing', '42');
   const wall = await otherBrowser(await linkFrom(car, 'crew'));
   await expect(wall.getByRole('banner')).toContainText(/Late Apex Racing.*Live/);

@@ -6,6 +6,7 @@ import { expect, test, VIEWPORTS } from './rig.ts';
 import { button, group, openSettingsPage } from './steps.ts';
 
 const GREEN = 'rgb(47, 229, 132)';
+const PLAIN = 'rgb(244, 247, 250)';
 
 const field = (page, name) => page.getByRole('textbox', { name, exact: true });
 const stopScreen = (page) => page.getByRole('region', { name: 'Pit stop', exact: true });
@@ -51,10 +52,10 @@ test('a timed stop counts down under an alarm, through a dead logger and a reloa
     await expect(page.getByRole('alert')).toHaveText('The exit speed cannot be below the entry speed.');
     await field(page, 'Exit speed').fill('50');
     await field(page, 'Pit lane limit').fill('35');
-    await field(page, 'Target stop').fill('20');
+    await field(page, 'Required stop time').fill('20');
     await field(page, 'Name for these rules').fill('Splash');
     await button(page, 'Save').click();
-    await field(page, 'Target stop').fill('3600');
+    await field(page, 'Required stop time').fill('3600');
   });
 
   await test.step('twenty drivers can be listed, and no more', async () => {
@@ -65,6 +66,7 @@ test('a timed stop counts down under an alarm, through a dead logger and a reloa
     }
     await expect(page.getByText(/^\d+\. Driver/)).toHaveCount(20);
     await expect(page.getByRole('alert')).toHaveText('Up to 20 drivers can be listed.');
+    await field(page, 'Tank size').fill('60');
   });
 
   await test.step('a halt takes over the dash, and hides neither the coolant nor its alarm', async () => {
@@ -82,10 +84,15 @@ test('a timed stop counts down under an alarm, through a dead logger and a reloa
     await expect(group(page, 'In pit lane')).toContainText(/0:[2-5]\d|[1-9]:\d\d/);
   });
 
-  await test.step('the stop is still running after a reload with the logger off', async () => {
+  await test.step('the stop is still running after a reload with the logger off, timed by the date', async () => {
     emulator.stop();
+    // A session is offered a report once its stop is on disk.
+    await page.getByRole('tab', { name: /Analysis/ }).click();
+    await page.getByText('Recorded session').click();
+    await expect(page.getByText('Race report')).toBeVisible();
+    await openDash(page);
     await page.reload();
-    await expect(group(page, 'In pit lane')).toContainText(/lane(0:[2-5]\d|[1-9]:\d\d)/);
+    await expect(group(page, 'In pit lane')).toContainText(/lane≈(0:[2-5]\d|[1-9]:\d\d)/);
   });
 
   await test.step('it leaves other screens alone, flashes at the target and warns of speeding', async () => {
@@ -105,6 +112,14 @@ test('a timed stop counts down under an alarm, through a dead logger and a reloa
     car.kmh = 120;
     await expect(page.getByRole('timer', { name: 'Pit time' })).toBeHidden();
   });
+
+  await test.step('the dash asks whether fuel went in, and the stop is not shown as exact', async () => {
+    await group(page, 'Fuel added').click();
+    await expect(group(page, 'Fuel range')).toContainText('Fuel added on lap 1?');
+    await button(page, 'Filled up').click();
+    await expect(group(page, 'Fuel range')).toContainText('60.0 L');
+    await expect(group(page, 'Pit stops')).toContainText(/Lap 1 · about \d:\d\d.*Filled up/);
+  });
 });
 
 test('a race with a driver change and fuel ends in a report', async ({ openApp, page }) => {
@@ -115,12 +130,15 @@ test('a race with a driver change and fuel ends in a report', async ({ openApp, 
     await field(page, 'New driver').fill(name);
     await field(page, 'New driver').press('Enter');
   }
+  await field(page, 'Stint limit').fill('9');
+  await field(page, 'Spoken warning').fill('2');
   await field(page, 'Tank size').fill('60');
   await page.getByRole('button', { name: /^Race Start/ }).click();
   await expect(group(page, 'Fuel range')).toContainText('Not enough data');
   await button(page, 'Start the race clock').click();
   await field(page, 'Race length').fill('240');
   await button(page, 'Start').click();
+  await expect(group(page, 'Stint 1 · Jo').getByText(/^0:\d\d$/)).toHaveCSS('color', PLAIN);
   await openDash(page);
 
   emulator.setSpeed(60);

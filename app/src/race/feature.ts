@@ -25,7 +25,7 @@ export const raceFeature: Feature = {
       path: 'settings/pit-timer',
       title: 'Pit timer',
       component: PitRulesScreen,
-      inSettings: { group: 'Driving', icon: TimerReset, detail: 'Speeds, target time and saved rules' },
+      inSettings: { group: 'Driving', icon: TimerReset, detail: 'Required stop time, speeds and saved rules' },
     },
     {
       name: 'RaceSettings',

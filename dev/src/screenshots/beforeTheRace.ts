@@ -32,7 +32,7 @@ export async function startPodium(car: Page) {
 
 export async function enterRace(car: Page) {
   await openSettingsPage(car, 'Pit timer');
-  await field(car, 'Target stop').fill('120');
+  await field(car, 'Required stop time').fill('120');
   await field(car, 'Pit lane limit').fill('40');
 
   await openSettingsPage(car, 'Drivers and fuel');

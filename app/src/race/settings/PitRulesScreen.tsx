@@ -17,12 +17,12 @@ export function PitRulesScreen() {
     <Screen title="Pit timer" narrow>
       <Panel title="Timed stops" gap="m">
         <Row align="flex-start">
-          <NumberField label="Target stop" unit="s" placeholder="None" fill {...field('targetStopS')} />
+          <NumberField label="Required stop time" unit="s" placeholder="None" fill {...field('targetStopS')} />
           <MeasureField label="Pit lane limit" channel={SPEED} {...field('laneLimitKmh')} />
         </Row>
         <Text kind="small">
-          The target runs from pit entry to pit exit. The dash counts down to leaving the box, allowing for the drive
-          out at the limit, and flashes at the target.
+          Enter your series’ minimum stop here, from pit entry to pit exit. The dash counts down to leaving the box,
+          allowing for the drive out at the limit, and flashes once the time is served.
         </Text>
       </Panel>
       <Panel title="What counts as a stop" gap="m">
@@ -37,9 +37,9 @@ export function PitRulesScreen() {
           <MeasureField label="Exit speed" help="It ends above this." channel={SPEED} {...field('exitSpeedKmh')} />
         </Row>
         <NumberField
-          label="Minimum stop"
+          label="Ignore slow spells under"
           unit="s"
-          help="A shorter slow spell on the circuit is ignored. In the pits, a burst of speed before this time does not end the stop."
+          help="For flags and traffic. In the pits, a burst of speed before this time does not end the stop. It starts no countdown."
           {...field('minStopS')}
         />
         <NumberField

@@ -21,7 +21,13 @@ export function RaceSettingsScreen() {
       <Panel title="Stints">
         <Row align="flex-start">
           <NumberField label="Stint limit" unit="min" placeholder="None" fill {...field('stintLimitMin')} />
-          <NumberField label="Spoken warning" unit="min" help="Before the limit." fill {...field('stintWarningMin')} />
+          <NumberField
+            label="Spoken warning"
+            unit="min"
+            help="Before the limit. The stint clock turns amber too."
+            fill
+            {...field('stintWarningMin')}
+          />
         </Row>
       </Panel>
       <Panel title="Fuel">

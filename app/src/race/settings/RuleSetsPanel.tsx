@@ -23,7 +23,7 @@ export function RuleSetsPanel() {
   const without = (name: string) => sets.filter((set) => set.name !== name);
 
   const describe = ({ targetStopS, laneLimitKmh }: PitRules) =>
-    `${targetStopS ? `Target ${formatClock(1000 * targetStopS)}` : 'No target'} · limit ${formatMeasure(laneLimitKmh, 'km/h', 0, units)}`;
+    `${targetStopS ? `${formatClock(1000 * targetStopS)} required` : 'No required time'} · limit ${formatMeasure(laneLimitKmh, 'km/h', 0, units)}`;
 
   async function change(next: typeof sets, message: string) {
     await preferences.set(ruleSetsPreference, next);

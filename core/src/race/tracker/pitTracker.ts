@@ -152,7 +152,8 @@ export class PitTracker {
   private step(before: Moment, now: Moment) {
     const { rules, visit } = this;
     const unseen = visit && wasUnseen(before, now) && unseenEnd(visit, before, now, this.evidence);
-    if (unseen) [this.visit, this.passage] = [{ ...visit, unseenEnd: unseen }, undefined];
+    if (unseen) this.visit = { ...visit, unseenEnd: unseen };
+    if (unseen && visit.proof) this.passage = undefined;
     else this.watchPitLines(before, now);
 
     this.visit &&= moved(this.visit, before, now, rules);

@@ -52,6 +52,10 @@ test('a short halt that ends unseen is not stretched into a change of driver', a
   expect(told).toEqual({ accuracy: 'about', seconds: near(40), stoodFor: near(10), driver: 'Jo' });
 });
 
+test('a car that was never seen to halt is not taken to have stood', async () => {
+  expect((await missing([-3, 75])).told).toEqual({ accuracy: 'about', seconds: near(70), stoodFor: 0, driver: 'Jo' });
+});
+
 test('where the car may have done a lap meanwhile, only the longest that it can have been is given', async () => {
   const { car, stop, told } = await missing([5, 160], { stoodS: 10 });
   expect(told).toEqual({ accuracy: 'atMost', seconds: near(140), stoodFor: near(5), driver: 'Jo' });

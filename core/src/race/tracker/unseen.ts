@@ -63,7 +63,8 @@ export function unseenEnd(visit: Visit, before: Moment, now: Moment, evidence: E
 
   // Standing that is in doubt is not counted, since it may change the driver.
   const movedOffMs = Math.max(thereMs, atMs - (1000 * outM) / SLOW_LANE_MPS);
-  const stoodUntilMs = isWorkedOut ? movedOffMs : thereMs;
+  const hadHalted = halt.phase !== 'none' || now.coldStartMs !== undefined;
+  const stoodUntilMs = isWorkedOut && hadHalted ? movedOffMs : thereMs;
   const stoodMs = Math.max(0, stoodUntilMs - (halt.phase === 'none' ? before.tMs : halt.sinceMs));
   return { atMs, stationaryMs: visit.stationaryMs + stoodMs, accuracy: isWorkedOut ? 'about' : 'atMost' };
 }
