@@ -45,7 +45,11 @@ export default defineConfig([
   },
   { files: ['**/*.{js,mjs,cjs}'], languageOptions: { globals: globals.node } },
   shipped('core', { regex: '^(node:|react|expo|@react)', message: 'The core declares ports instead.' }),
-  shipped('app', { regex: '^lucide-react-native$', message: 'Import lucide-react-native/icons/NAME.' }),
+  shipped(
+    'app',
+    { regex: '^lucide-react-native$', message: 'Import lucide-react-native/icons/NAME.' },
+    { regex: '^react$', importNames: ['createContext'], message: 'Use carriedContext, or sheets will not see it.' },
+  ),
   shipped('server'),
   shipped('cli'),
   layers,

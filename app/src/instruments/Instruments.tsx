@@ -3,7 +3,8 @@ import type { Rule } from '@rtd/core/alarms/rule';
 import { createListeners, type Subscribe } from '@rtd/core/base/listeners';
 import type { Readings } from '@rtd/core/channels/readings';
 import type { Peaks } from '@rtd/core/dash/peaks';
-import { createContext, useEffect, useMemo, useState, type ReactNode } from 'react';
+import { useEffect, useMemo, useState, type ReactNode } from 'react';
+import { carriedContext } from '../state/carried';
 import { usePreference } from '../state/preferences';
 import { lookPreference, ThemeContext } from '../ui/theme';
 import { drivingThemeOf } from './palettes';
@@ -22,8 +23,8 @@ interface InstrumentsProps extends Sources {
   children: ReactNode;
 }
 
-export const SourcesContext = createContext<(Sources & { onFrame: Subscribe<number> }) | null>(null);
-export const RaisedContext = createContext<readonly RaisedAlarm[]>([]);
+export const SourcesContext = carriedContext<(Sources & { onFrame: Subscribe<number> }) | null>(null);
+export const RaisedContext = carriedContext<readonly RaisedAlarm[]>([]);
 
 /** Feeds the gauges inside it from one animation-frame loop. They draw the latest values, and skip any in between. */
 export function Instruments({ readings, rules, peaks, hidesTimes, raised, restMs = 0, children }: InstrumentsProps) {

@@ -1,8 +1,9 @@
 import type { Alarm } from '@rtd/core/alarms/alarm';
 import type { Level } from '@rtd/core/alarms/rule';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import { createContext, use, type ReactNode } from 'react';
+import { use, type ReactNode } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
+import { carriedContext } from '../state/carried';
 import { Icon } from '../ui/Icon';
 import { Row, Stack } from '../ui/stacks';
 import { Text, type TextProps } from '../ui/Text';
@@ -16,7 +17,7 @@ const LETTER_WIDTH = 7.6;
 const ALARM_WIDTH = 56;
 
 /** How much larger than on a phone the labels and margins of gauges are drawn. */
-export const ZoomContext = createContext(1);
+export const ZoomContext = carriedContext(1);
 
 /** As a tile gets lower, its margins and trimmings go, then its label. Its digits are the last to shrink. */
 export const LOWEST_TILE = { roomy: 72, tight: 38, bare: 22 };
@@ -28,7 +29,7 @@ const METRICS: Record<Room, { side: number; edge: number; line: number }> = {
   bare: { side: space.s, edge: 2, line: 0 },
 };
 
-const RoomContext = createContext<Room>('roomy');
+const RoomContext = carriedContext<Room>('roomy');
 
 /** Around a tile whose height is known. */
 export function TileRoom({ height = Infinity, children }: { height?: number; children: ReactNode }) {

@@ -1,6 +1,7 @@
 import type { Cockpit } from '@rtd/core/cockpit/cockpit';
-import { createContext, type ComponentType } from 'react';
+import { type ComponentType } from 'react';
 import type { Services } from '../platform/ports/services';
+import { carriedContext } from '../state/carried';
 import type { Store } from '../state/live';
 import type { Toaster } from '../state/toasts';
 import type { Glyph } from '../ui/Icon';
@@ -36,4 +37,4 @@ export interface Feature {
   onStart?(cockpit: Cockpit, app: AppTools): void;
 }
 
-export const FeaturesContext = createContext<readonly Feature[]>([]);
+export const FeaturesContext = carriedContext<readonly Feature[]>([]);

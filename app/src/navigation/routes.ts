@@ -1,5 +1,6 @@
 import { createNavigationContainerRef, useRoute, type NavigatorScreenParams } from '@react-navigation/native';
-import { createContext, use } from 'react';
+import { use } from 'react';
+import { carriedContext } from '../state/carried';
 import type { LiveState } from '../state/live';
 import { defineShared } from '../state/shared';
 
@@ -40,7 +41,7 @@ export function createRouter() {
 
 export type Router = ReturnType<typeof createRouter>;
 
-export const RouterContext = createContext<Router | null>(null);
+export const RouterContext = carriedContext<Router | null>(null);
 
 export const useRouter = () => use(RouterContext)!;
 

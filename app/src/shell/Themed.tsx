@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { usePreference } from '../state/preferences';
+import { SheetHost } from '../ui/SheetHost';
 import { lookPreference, ThemeContext, themeOf } from '../ui/theme';
-import { UnderSheets } from '../ui/UnderSheets';
 import { SystemColours } from './SystemColours';
 
 export function Themed({ children }: { children: ReactNode }) {
@@ -11,7 +11,7 @@ export function Themed({ children }: { children: ReactNode }) {
     <ThemeContext value={theme}>
       <SystemColours />
       <View style={{ flex: 1, backgroundColor: theme.bg }}>
-        <UnderSheets>{children}</UnderSheets>
+        <SheetHost>{children}</SheetHost>
       </View>
     </ThemeContext>
   );

@@ -1,10 +1,11 @@
 import type { DeviceCockpit } from '@rtd/core/cockpit/startOnDevice';
-import { createContext, use } from 'react';
+import { use } from 'react';
 import type { Services } from '../platform/ports/services';
+import { carriedContext } from './carried';
 
-export const ServicesContext = createContext<Services | null>(null);
+export const ServicesContext = carriedContext<Services | null>(null);
 /** Null on the pit wall. */
-export const CockpitContext = createContext<DeviceCockpit | null>(null);
+export const CockpitContext = carriedContext<DeviceCockpit | null>(null);
 
 export const useServices = () => use(ServicesContext)!;
 export const useCockpit = () => use(CockpitContext)!;

@@ -1,7 +1,8 @@
-import { Component, createContext, type ContextType, type ReactNode } from 'react';
+import { Component, type ContextType, type ReactNode } from 'react';
+import { carriedContext } from '../state/carried';
 import { Failure } from './EmptyState';
 
-export const DrawingFaultContext = createContext<((error: unknown) => void) | null>(null);
+export const DrawingFaultContext = carriedContext<((error: unknown) => void) | null>(null);
 
 interface FencedProps {
   children: ReactNode;

@@ -1,7 +1,8 @@
 import { clamp } from 'es-toolkit';
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
-import { createContext, use, type ReactNode } from 'react';
+import { use, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
+import { carriedContext } from '../state/carried';
 import { IconButton } from './Button';
 import { Row, Stack } from './stacks';
 import { Text } from './Text';
@@ -10,7 +11,7 @@ import { useSize } from './useSize';
 import { useWindowClass } from './useWindowClass';
 
 /** Set where a screen lies on top of another. */
-export const BackContext = createContext<(() => void) | null>(null);
+export const BackContext = carriedContext<(() => void) | null>(null);
 
 interface ScreenProps {
   title: string;

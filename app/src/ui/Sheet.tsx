@@ -1,16 +1,19 @@
 import X from 'lucide-react-native/icons/x';
-import { use, type ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from 'react-native';
+import { use, useId, useLayoutEffect, useRef, type ReactNode } from 'react';
+import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useCarried } from '../state/carried';
 import { IconButton } from './Button';
-import { BannersContext, useIsTopSheet } from './layers';
+import { Fenced } from './Fenced';
+import { BannersContext, IsTopSheetContext, SheetsContext } from './layers';
+import { SheetLayer } from './SheetLayer';
 import { Row, Stack } from './stacks';
 import { DOUBLE_TAP, useTakeTap } from './taps';
 import { Text } from './Text';
 import { themedStyles } from './theme';
 import { Toasts } from './Toasts';
 import { RADIUS, space } from './tokens';
-import { HeldWindowContext, useWindowClass } from './useWindowClass';
+import { useWindowClass } from './useWindowClass';
 
 interface SheetProps {
   title: string;
@@ -27,29 +30,27 @@ interface SheetProps {
 }
 
 /** A sheet on a phone and a dialog on anything larger. It is open while it is mounted. */
-export const Sheet = (props: SheetProps) => (
-  <HeldWindowContext value={null}>
-    <OpenSheet {...props} />
-  </HeldWindowContext>
-);
+export function Sheet(props: SheetProps) {
+  const id = useId();
+  const { show, close } = use(SheetsContext)!;
+  const sheet = useCarried(<OpenSheet {...props} />);
+  useLayoutEffect(() => show(id, sheet), [show, id, sheet]);
+  useLayoutEffect(() => () => close(id), [close, id]);
+  return null;
+}
 
 function OpenSheet({ title, subtitle, onClose, pinned, footer, scroll = true, wide, children }: SheetProps) {
   const styles = useStyles();
   const takeTap = useTakeTap();
-  const isTop = useIsTopSheet();
+  const isTop = use(IsTopSheetContext);
+  const headingRef = useRef(null);
   const banners = use(BannersContext);
   const { top, bottom, left, right } = useSafeAreaInsets();
   const { size, isShort } = useWindowClass();
   const isDocked = size === 'compact' || isShort;
   const shape = isDocked ? [styles.docked, { paddingBottom: bottom }] : styles.floating;
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      aria-label={title}
-      supportedOrientations={['portrait', 'landscape']}
-      onRequestClose={onClose}
-    >
+    <SheetLayer title={title} headingRef={headingRef} onClose={onClose}>
       <KeyboardAvoidingView
         behavior="padding"
         style={[styles.scrim, { paddingTop: top, paddingLeft: left, paddingRight: right }]}
@@ -64,31 +65,33 @@ function OpenSheet({ title, subtitle, onClose, pinned, footer, scroll = true, wi
           <View style={[styles.sheet, shape, { maxWidth: wide || isShort ? 880 : 560 }, !scroll && styles.tall]}>
             <Row style={[styles.header, isShort && styles.tight]}>
               <Stack gap={0} fill>
-                <Text kind="title" role="heading" aria-level={2}>
+                <Text ref={headingRef} kind="title" role="heading" aria-level={2}>
                   {title}
                 </Text>
                 {subtitle ? <Text tone="muted">{subtitle}</Text> : null}
               </Stack>
               <IconButton label="Close" icon={X} onPress={onClose} />
             </Row>
-            {pinned && <View style={styles.content}>{pinned}</View>}
-            {scroll ? (
-              <ScrollView tabIndex={0} keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-                {children}
-              </ScrollView>
-            ) : (
-              <View style={[styles.content, styles.tall]}>{children}</View>
-            )}
-            {footer && (
-              <Row wrap justify="flex-end" style={[styles.footer, isShort && styles.tight]}>
-                {footer}
-              </Row>
-            )}
+            <Fenced>
+              {pinned && <View style={styles.content}>{pinned}</View>}
+              {scroll ? (
+                <ScrollView tabIndex={0} keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+                  {children}
+                </ScrollView>
+              ) : (
+                <View style={[styles.content, styles.tall]}>{children}</View>
+              )}
+              {footer && (
+                <Row wrap justify="flex-end" style={[styles.footer, isShort && styles.tight]}>
+                  {footer}
+                </Row>
+              )}
+            </Fenced>
           </View>
           {isTop && <Toasts edge="top" />}
         </View>
       </KeyboardAvoidingView>
-    </Modal>
+    </SheetLayer>
   );
 }
 

@@ -1,3 +1,4 @@
+import type { ComponentRef, Ref } from 'react';
 import { Text as NativeText, StyleSheet, type TextProps as NativeProps } from 'react-native';
 import { useTheme } from './theme';
 import { fonts, type Tone } from './tokens';
@@ -13,6 +14,7 @@ const kinds = StyleSheet.create({
 });
 
 export interface TextProps extends NativeProps {
+  ref?: Ref<ComponentRef<typeof NativeText>>;
   kind?: keyof typeof kinds;
   /** Labels and small print are muted unless told otherwise. */
   tone?: Tone;

@@ -1,5 +1,5 @@
 import { digitsToType, readTyped, spellOut, takesTimes, type Expected } from '@rtd/core/channels/typed';
-import { useState, type ReactNode } from 'react';
+import { useLayoutEffect, useState, type ReactNode } from 'react';
 import { Platform, TextInput, type TextInputProps } from 'react-native';
 import { Button } from './Button';
 import { Field, type FieldProps } from './Field';
@@ -26,6 +26,10 @@ export function TextField(props: TextFieldProps) {
   const styles = useControlStyles();
   const theme = useTheme();
   const [hasFocus, setFocus] = useState(false);
+  // A sheet gets its new value one render late, and the old one would be written over the text, moving the caret.
+  const [justTyped, setJustTyped] = useState<string>();
+  // eslint-disable-next-line react-hooks/set-state-in-effect
+  useLayoutEffect(() => setJustTyped(undefined), [justTyped]);
   const borderColor = error ? theme.bad : hasFocus ? theme.accent : disabled ? theme.line : theme.outline;
   return (
     <Field {...{ label, hideLabel, help, error, fill, answers }}>
@@ -37,7 +41,11 @@ export function TextField(props: TextFieldProps) {
           placeholderTextColor={theme.muted}
           {...input}
           readOnly={disabled}
-          onChangeText={type}
+          value={justTyped ?? input.value}
+          onChangeText={(text) => {
+            setJustTyped(text);
+            type(text);
+          }}
           onSubmitEditing={(event) => {
             end();
             input.onSubmitEditing?.(event);

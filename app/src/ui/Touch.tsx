@@ -1,12 +1,14 @@
-import { useRef, useState } from 'react';
+import { use, useRef, useState } from 'react';
 import {
   Pressable,
   type GestureResponderEvent,
+  type HostInstance,
   type PressableProps,
   type StyleProp,
   type ViewStyle,
 } from 'react-native';
 import { useToasts } from '../state/toasts';
+import { SheetsContext } from './layers';
 import { DOUBLE_TAP, useTakeTap } from './taps';
 
 const LOOKS_BUSY_AFTER_MS = 300;
@@ -25,6 +27,7 @@ export interface TouchProps extends Omit<PressableProps, 'style' | 'onPress'> {
 export function Touch({ role = 'button', style, onPress, disabled, repeats, glove, ...props }: TouchProps) {
   const { toastFailure } = useToasts();
   const takeTap = useTakeTap();
+  const sheets = use(SheetsContext);
   const isWorking = useRef(false);
   const [isSlow, setSlow] = useState(false);
 
@@ -43,6 +46,7 @@ export function Touch({ role = 'button', style, onPress, disabled, repeats, glov
 
   async function press(event: GestureResponderEvent) {
     if (!takeTap(event, repeats ? undefined : DOUBLE_TAP[glove ? 'glove' : 'finger'])) return;
+    sheets?.notePress(event.currentTarget as HostInstance);
     await (role === 'button' && !repeats ? workAlone() : onPress?.());
   }
 

@@ -1,22 +1,22 @@
-import { createContext, useEffect, useId, type ReactNode } from 'react';
-import { useLive, useLiveStore } from '../state/live';
-import { defineShared } from '../state/shared';
+// eslint-disable-next-line no-restricted-imports -- the host gives these to screens and sheets alike
+import { createContext, use, type ReactNode } from 'react';
+import type { HostInstance } from 'react-native';
+import { carriedContext } from '../state/carried';
 
 /** Alarms must show over everything, so whichever layer is on top draws the banners. */
-export const BannersContext = createContext<ReactNode>(null);
+export const BannersContext = carriedContext<ReactNode>(null);
 
-const openSheets = defineShared<readonly string[]>('openSheets', []);
-
-export const useHasOpenSheet = () => useLive((state) => openSheets.get(state).length > 0);
-
-/** Registers a sheet, and tells whether it is the uppermost. */
-export function useIsTopSheet() {
-  const id = useId();
-  const store = useLiveStore();
-  useEffect(() => {
-    const others = () => openSheets.get(store.getState()).filter((other) => other !== id);
-    store.dispatch(openSheets.set([...others(), id]));
-    return () => void store.dispatch(openSheets.set(others()));
-  }, [store, id]);
-  return useLive((state) => openSheets.get(state).at(-1) === id);
+export interface Sheets {
+  /** A new id opens on top of the others. */
+  show(id: string, sheet: ReactNode): void;
+  close(id: string): void;
+  notePress(control: HostInstance): void;
+  /** A screen reader goes back to it from the sheet that it opened. */
+  lastPressed(): HostInstance | null;
 }
+
+export const SheetsContext = createContext<Sheets | null>(null);
+export const HasOpenSheetContext = createContext(false);
+export const IsTopSheetContext = createContext(false);
+
+export const useHasOpenSheet = () => use(HasOpenSheetContext);

@@ -1,8 +1,9 @@
 import { byField, definePreference } from '@rtd/core/database/preferences';
 import { memoize } from 'es-toolkit';
-import { createContext, use } from 'react';
+import { use } from 'react';
 import { StyleSheet, type ImageStyle, type TextStyle, type ViewStyle } from 'react-native';
 import { z } from 'zod';
+import { carriedContext } from '../state/carried';
 import { coloursOf, type Colours, type ThemeName } from './tokens';
 
 const lookSchema = z.object({ theme: z.enum(['dark', 'daylight', 'night']), colourBlind: z.boolean() });
@@ -16,7 +17,7 @@ export const themeOf = memoize(
   { getCacheKey: JSON.stringify },
 );
 
-export const ThemeContext = createContext(themeOf(lookPreference.initial));
+export const ThemeContext = carriedContext(themeOf(lookPreference.initial));
 
 export const useTheme = () => use(ThemeContext);
 

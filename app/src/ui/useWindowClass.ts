@@ -1,3 +1,4 @@
+// eslint-disable-next-line no-restricted-imports -- a sheet leaves this behind
 import { createContext, use } from 'react';
 import { useWindowDimensions } from 'react-native';
 import type { Size } from './useSize';

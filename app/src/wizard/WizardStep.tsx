@@ -4,6 +4,7 @@ import { BackHandler, Image, Platform, ScrollView, StyleSheet, View } from 'reac
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { Button } from '../ui/Button';
 import { Slant } from '../ui/Chip';
+import { useHasOpenSheet } from '../ui/layers';
 import { Row, Stack } from '../ui/stacks';
 import { Text } from '../ui/Text';
 import { useTheme } from '../ui/theme';
@@ -32,15 +33,16 @@ interface WizardStepProps extends Omit<StepProps, 'onNext'> {
 export function WizardStep({ step, onBack, title, detail, actions, children }: WizardStepProps) {
   const { size, isShort } = useWindowClass();
   const isSplit = isShort || size === 'wide';
+  const hasOpenSheet = useHasOpenSheet();
 
   useEffect(() => {
-    if (!onBack || Platform.OS !== 'android') return;
+    if (!onBack || hasOpenSheet || Platform.OS !== 'android') return;
     const watch = BackHandler.addEventListener('hardwareBackPress', () => {
       onBack();
       return true;
     });
     return () => watch.remove();
-  }, [onBack]);
+  }, [onBack, hasOpenSheet]);
 
   const heading = (
     <Stack gap="l" fill={isSplit}>

@@ -6,7 +6,8 @@ import type { Channel } from '@rtd/core/channels/channel';
 import type { Range } from '@rtd/core/channels/scale';
 import type { SampleReader } from '@rtd/core/sessions/session';
 import { identity } from 'es-toolkit';
-import { createContext, use, useSyncExternalStore } from 'react';
+import { use, useSyncExternalStore } from 'react';
+import { carriedContext } from '../../state/carried';
 
 /** What every panel of the lap view shares. */
 export interface Scene {
@@ -24,7 +25,7 @@ export interface Scene {
   openCorner(corner: Corner): void;
 }
 
-export const SceneContext = createContext<Scene | null>(null);
+export const SceneContext = carriedContext<Scene | null>(null);
 
 export const useScene = () => use(SceneContext)!;
 

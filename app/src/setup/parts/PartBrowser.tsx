@@ -1,6 +1,7 @@
 import { isEqual } from 'es-toolkit';
-import { createContext, use, useState, type ReactNode } from 'react';
+import { use, useState, type ReactNode } from 'react';
 import { FlatList } from 'react-native';
+import { carriedContext } from '../../state/carried';
 import { Chip } from '../../ui/Chip';
 import { ListRow } from '../../ui/ListRow';
 import { Row, Stack } from '../../ui/stacks';
@@ -20,7 +21,7 @@ export interface BrowserRow extends PartAddress {
   trailing?: ReactNode;
 }
 
-const OpenPartContext = createContext<((part: PartAddress) => void) | null>(null);
+const OpenPartContext = carriedContext<((part: PartAddress) => void) | null>(null);
 
 /** For tools above the list, to open what they have just added. */
 export const useOpenPart = () => use(OpenPartContext)!;

@@ -1,7 +1,8 @@
 import type { LatLon } from '@rtd/core/tracks/geo';
-import { createContext, type ReactNode } from 'react';
+import { type ReactNode } from 'react';
+import { carriedContext } from '../../state/carried';
 
 /** Centres a view on a place, in whichever kind of map it is inside. */
 export type Pin = (place: LatLon, child: ReactNode) => ReactNode;
 
-export const PinContext = createContext<Pin>(() => null);
+export const PinContext = carriedContext<Pin>(() => null);
