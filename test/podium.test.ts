@@ -8,8 +8,8 @@ import { CHANNELS, loggerWith, networkedCar, until } from './wall/testing/networ
 
 const MINUTE_MS = 60_000;
 
-async function streamTo(openPodium, key = 'KEY') {
-  const car = await networkedCar({ openPodium });
+async function streamTo(openPodium, key = 'KEY', phone = {}) {
+  const car = await networkedCar({ ...phone, openPodium });
   let refusals = 0;
   car.podium.onKeyRefused(() => refusals++);
   car.connection.state.patch({ logger: loggerWith() });
@@ -23,7 +23,7 @@ async function streamTo(openPodium, key = 'KEY') {
 }
 
 /** Podium as its protocol is described, on the car's clock. */
-async function scriptedPodium(script = {}) {
+async function scriptedPodium(script = {}, phone = {}) {
   const podium = { lines: [], dialledMs: [], isReachable: true, losesLines: false, lastT: 0, beats: true, ...script };
   let listener;
   podium.say = (message) => listener?.onBytes(Buffer.from(`${JSON.stringify(message)}\n`));
@@ -31,7 +31,7 @@ async function scriptedPodium(script = {}) {
   podium.frames = () => podium.lines.filter(({ s }) => s?.d).map(({ s }) => s);
   podium.onAuth ??= () => podium.say({ status: 'ok', utc: 1, lt: podium.lastT });
 
-  const car = await streamTo(async (given) => {
+  async function open(given) {
     podium.dialledMs.push(car.clock.monotonicMs());
     if (!podium.isReachable) throw new Error('No route');
     listener = given;
@@ -44,7 +44,9 @@ async function scriptedPodium(script = {}) {
       }
     }
     return { write, close: async () => (listener = undefined) };
-  });
+  }
+
+  const car = await streamTo(open, 'KEY', phone);
   car.clock.every(5000, () => podium.beats && podium.say({ hb: { lt: podium.lastT } }));
   podium.setOnline = (isOnline) => car.announceNetwork((podium.isReachable = isOnline));
   return { car, podium };
@@ -205,6 +207,21 @@ test('an alert is answered on the link that it came by, and no other command is 
     { alertmsgReply: { priority: 1, message: 'YES' } },
   ]);
   expect(car.toLogger).toEqual([{ alertmsgAck: { id: 3 } }, { alertmsgReply: { priority: 1, message: 'OK' } }]);
+});
+
+test('an alert that was up as the app died is shown again once Podium is back, and answered there', async () => {
+  const first = await scriptedPodium();
+  await first.car.switchOn();
+  await first.car.clock.advance(200);
+  first.podium.say({ alertmessage: { id: 17, priority: 1, message: 'PIT NOW?' } });
+  await first.car.clock.advance(200);
+  first.car.kill();
+
+  const { car, podium } = await scriptedPodium({}, { sql: first.car.sql, clock: first.car.clock });
+  await car.switchOn();
+  await car.clock.advance(200);
+  car.message.answer(car.message.state.get().id, 'NO');
+  expect(podium.lines.slice(1)).toEqual([{ alertmsgReply: { priority: 1, message: 'NO' } }]);
 });
 
 test('over TCP, the stand-in takes any key but "bad", which turns Podium off', async () => {

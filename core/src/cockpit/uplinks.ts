@@ -3,8 +3,9 @@ import type { Subscribe } from '../base/listeners.ts';
 import type { Secrets } from '../base/ports.ts';
 import type { Sample } from '../channels/sample.ts';
 import type { Connection } from '../logger/connection.ts';
-import { receiveAlert, type AlertReply } from '../messages/alerts.ts';
+import { receiveAlert, takeUpAlert, type AlertReply } from '../messages/alerts.ts';
 import type { Inbox } from '../messages/inbox.ts';
+import { openUnanswered } from '../messages/unanswered.ts';
 import type { ServerPorts } from '../ourServer/address.ts';
 import { createPodium, type PodiumNeeds } from '../podium/podium.ts';
 import { createPositionRule } from '../privacy/positionRule.ts';
@@ -31,6 +32,7 @@ export async function startUplinks(storage: Storage, ports: UplinkPorts, { conne
   const { secrets, openPodium, fetch, homeUrl } = ports;
   const onStarted = () => reportUsage({ fetch, homeUrl, preferences }, { name: 'stream_started' });
   const positionRule = createPositionRule(storage, reported.recorder);
+  inbox.keepIn(await openUnanswered(storage));
   const podium = await createPodium({
     clock,
     faults,
@@ -71,6 +73,7 @@ export async function startUplinks(storage: Storage, ports: UplinkPorts, { conne
     ),
     reportConnections({ fetch, homeUrl, preferences, connection }),
   ];
+  takeUpAlert(inbox, 'logger', replyToLogger);
   tick();
 
   function stop() {

@@ -3,7 +3,7 @@ import { asciiJson } from '../base/asciiJson.ts';
 import type { Clock } from '../base/clock.ts';
 import type { Link, LinkListener } from '../links/transport.ts';
 import { createLineReader } from '../logger/lines.ts';
-import { receiveAlert } from '../messages/alerts.ts';
+import { receiveAlert, takeUpAlert, type AlertReply } from '../messages/alerts.ts';
 import type { Inbox } from '../messages/inbox.ts';
 import type { Backlog } from './backlog.ts';
 
@@ -54,6 +54,7 @@ export function dialPodium({ clock, openPodium, backlog, inbox, auth, onAccepted
 
   const write = (...lines: string[]) =>
     void link?.write(new TextEncoder().encode(`${lines.join('\n')}\n`)).catch(() => end('lost'));
+  const reply: AlertReply = (command, body) => write(asciiJson({ [command]: body }));
 
   const reader = createLineReader((_first, whole) => {
     const { status, hb, lt = hb?.lt, alertmessage } = replySchema.safeParse(whole).data ?? {};
@@ -63,13 +64,14 @@ export function dialPodium({ clock, openPodium, backlog, inbox, auth, onAccepted
       isAccepted = true;
       backlog.rewind();
       onAccepted();
+      takeUpAlert(inbox, 'podium', reply);
     }
     if (lt !== undefined) {
       confirmsFrames = true;
       backlog.confirm(lt);
     }
     // Anyone on the path could write to this link, so nothing but an alert is acted on.
-    receiveAlert(inbox, 'podium', alertmessage, (command, body) => write(asciiJson({ [command]: body })));
+    receiveAlert(inbox, 'podium', alertmessage, reply);
   });
 
   function onClosed() {

@@ -40,6 +40,11 @@ export function OrderCard({ order, sentMs, isDisplayed, answer }: WallOrder) {
           {isDisplayed && <Stage icon={CheckCheck} label={order.kind === 'message' ? 'Displayed' : 'Corrected'} />}
         </Row>
         {answer && <Chip solid tone={answer === 'NO' ? 'bad' : 'good'} label={`Answer: ${answer}`} />}
+        {isDisplayed && order.kind === 'message' && !answer && !timeLeft && (
+          <Text kind="small" tone="warn">
+            No answer
+          </Text>
+        )}
         {!isDisplayed && (
           <Text kind="small" tone={timeLeft ? 'muted' : 'warn'}>
             {timeLeft ? `Expires in ${timeLeft}` : 'Expired, never shown'}

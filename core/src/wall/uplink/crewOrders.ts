@@ -18,6 +18,12 @@ export function createCrewOrders({ faults, inbox, race }: CrewOrderNeeds) {
   let seen: string[] = [];
   let isSending = false;
 
+  const takenUp = inbox.takeUp('wall', (answer, id) => receipts.push({ id, answer }));
+  if (takenUp) {
+    seen.push(takenUp.sendersId);
+    receipts.push({ id: takenUp.sendersId, answer: null });
+  }
+
   return {
     take({ id, order, ageMs }: SentOrder) {
       if (seen.includes(id)) return;
@@ -30,6 +36,7 @@ export function createCrewOrders({ faults, inbox, race }: CrewOrderNeeds) {
       inbox.receive({
         source: 'wall',
         text: order.text,
+        sendersId: id,
         expiresInMs: MESSAGE_LIFE_MS - ageMs,
         onDisplayed,
         onAnswer: (answer) => receipts.push({ id, answer }),
