@@ -52,6 +52,16 @@ test('a setting is saved when the typing ends, and a refused one saves nothing',
   await expect(field(page, 'Stint limit')).toHaveValue('90');
   await openSettingsPage(page, 'Pit timer');
   await expect(target).toHaveValue('300');
+
+  await test.step('a sheet asks before it drops what was typed', async () => {
+    await openSettingsPage(page, 'Drivers and fuel');
+    await button(page, /^Race /).click();
+    await button(page, 'Start the race clock').click();
+    await field(page, 'Race length').fill('8 h');
+    await button(page, 'Close').click();
+    await button(page, 'Cancel').click();
+    await expect(page.getByRole('dialog')).toContainText('8:00:00');
+  });
 });
 
 test('in Setup, “9,000” is nine thousand, and a double tap removes one mapping', async ({ openApp, page }) => {

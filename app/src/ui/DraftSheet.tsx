@@ -5,10 +5,12 @@ import { Sheet } from './Sheet';
 
 interface DraftSheetProps {
   title: string;
+  subtitle?: string;
   wide?: boolean;
   pinned?: ReactNode;
   isChanged: boolean;
   canSave: boolean;
+  saveLabel?: string;
   /** Buttons before Save. */
   actions?: ReactNode;
   onSave(): unknown;
@@ -17,7 +19,8 @@ interface DraftSheetProps {
 }
 
 /** A form in a sheet, which asks before it drops changes. */
-export function DraftSheet({ isChanged, canSave, actions, onSave, onClose, children, ...sheet }: DraftSheetProps) {
+export function DraftSheet(props: DraftSheetProps) {
+  const { isChanged, canSave, saveLabel = 'Save', actions, onSave, onClose, children, ...sheet } = props;
   const [isAsking, setAsking] = useState(false);
   async function save() {
     await onSave();
@@ -30,7 +33,7 @@ export function DraftSheet({ isChanged, canSave, actions, onSave, onClose, child
       footer={
         <>
           {actions}
-          <Button kind="filled" label="Save" disabled={!canSave} onPress={save} />
+          <Button kind="filled" label={saveLabel} disabled={!canSave} onPress={save} />
         </>
       }
     >

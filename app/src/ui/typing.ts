@@ -17,10 +17,12 @@ export interface TypingProps<T> {
 export function useTyping({ label, error, onChange, onType }: TypingProps<string> & { label: string; error?: string }) {
   const { toast } = useToasts();
   const unsaved = useRef<string>(undefined);
+  const wasTyped = useRef(false);
 
   function type(text: string) {
     if (!onType) return onChange(text);
     unsaved.current = text;
+    wasTyped.current = true;
     onType(text);
   }
 
@@ -33,7 +35,7 @@ export function useTyping({ label, error, onChange, onType }: TypingProps<string
   const onAppLeft = useEffectEvent(end);
   const onGone = useEffectEvent(() => {
     end();
-    if (onType && error) toast(`${label} was not changed. ${error}`, { tone: 'bad' });
+    if (wasTyped.current && error) toast(`${label} was not changed. ${error}`, { tone: 'bad' });
   });
   // On a phone, a tap on a button leaves the field in focus.
   useOnTap(end);

@@ -5,18 +5,16 @@ import { useState } from 'react';
 import { useCockpit } from '../../state/contexts';
 import { useLive } from '../../state/live';
 import { usePreference } from '../../state/preferences';
-import { Button } from '../../ui/Button';
 import { ConfirmButton } from '../../ui/ConfirmButton';
-import { Sheet } from '../../ui/Sheet';
+import { DraftSheet } from '../../ui/DraftSheet';
 import { NumberField, TextField } from '../../ui/TextField';
 
 export function RaceClockSheet({ onClose }: { onClose(): void }) {
   const { race, feed } = useCockpit();
   const raceClock = useLive((state) => state.race.race);
   const [settings, setSettings] = usePreference(racePreference);
-  const [lengthMin, setLength] = useState(
-    raceClock ? (raceClock.endMs - raceClock.startMs) / 60_000 : settings.lengthMin,
-  );
+  const presentMin = raceClock ? (raceClock.endMs - raceClock.startMs) / 60_000 : settings.lengthMin;
+  const [lengthMin, setLength] = useState(presentMin);
   const [gone, setGone] = useState('');
   const nowMs = useLive(({ sessionMs }) => sessionMs);
   const length = minutesSchema.safeParse(lengthMin);
@@ -26,33 +24,27 @@ export function RaceClockSheet({ onClose }: { onClose(): void }) {
     const startMs = gone.trim() ? feed.nowMs() - parseClock(gone) : (raceClock?.startMs ?? feed.nowMs());
     await race.setRaceClock({ startMs, endMs: startMs + 60_000 * (length.data ?? 0) });
     await setSettings({ ...settings, lengthMin });
-    onClose();
   }
 
-  const footer = (
-    <>
-      {raceClock && (
-        <ConfirmButton
-          label="Clear"
-          title="Clear the race clock?"
-          detail="Stops, stints and laps are kept."
-          action="Clear the clock"
-          onConfirm={() => race.setRaceClock(null).then(onClose)}
-        />
-      )}
-      <Button
-        kind="filled"
-        label={raceClock ? 'Save' : 'Start'}
-        disabled={!length.success || Boolean(goneError)}
-        onPress={start}
-      />
-    </>
+  const clearButton = (
+    <ConfirmButton
+      label="Clear"
+      title="Clear the race clock?"
+      detail="Stops, stints and laps are kept."
+      action="Clear the clock"
+      onConfirm={() => race.setRaceClock(null).then(onClose)}
+    />
   );
   return (
-    <Sheet
+    <DraftSheet
       title="Race clock"
       subtitle="Recording goes on to the flag, however long a stop takes."
-      {...{ footer, onClose }}
+      isChanged={lengthMin !== presentMin || gone !== ''}
+      canSave={length.success && !goneError}
+      saveLabel={raceClock ? 'Save' : 'Start'}
+      actions={raceClock && clearButton}
+      onSave={start}
+      onClose={onClose}
     >
       <NumberField
         label="Race length"
@@ -70,6 +62,6 @@ export function RaceClockSheet({ onClose }: { onClose(): void }) {
         error={goneError}
         help="To match the official clock, if the race has already begun."
       />
-    </Sheet>
+    </DraftSheet>
   );
 }

@@ -6,9 +6,8 @@ import { mappingSection, obd2Section } from '@rtd/core/setup/sections/can';
 import { analogSection } from '@rtd/core/setup/sections/inputs';
 import { useState } from 'react';
 import { useCockpit } from '../../state/contexts';
-import { Button } from '../../ui/Button';
+import { DraftSheet } from '../../ui/DraftSheet';
 import { Select } from '../../ui/Select';
-import { Sheet } from '../../ui/Sheet';
 import { TextField } from '../../ui/TextField';
 import { useOpenSetup } from '../opened/useOpenSetup';
 import { useSensorInputs } from './SensorSheet';
@@ -32,13 +31,15 @@ export function NewPreset({ onClose }: { onClose(): void }) {
   const [name, setName] = useState('');
   const [source, setSource] = useState(0);
   const { data: preset, error } = presetSchema.safeParse({ id, name, ...sources[source] });
-  const save = () => entries.of(ownPresets).put(preset!).then(onClose);
   return (
-    <Sheet
+    <DraftSheet
       title="New preset"
       subtitle="From the setup as it stands, edits included."
       onClose={onClose}
-      footer={<Button kind="filled" label="Save preset" disabled={!preset} onPress={save} />}
+      isChanged={name !== ''}
+      canSave={Boolean(preset)}
+      saveLabel="Save preset"
+      onSave={() => entries.of(ownPresets).put(preset!)}
     >
       <TextField
         label="Preset name"
@@ -53,6 +54,6 @@ export function NewPreset({ onClose }: { onClose(): void }) {
         value={source}
         onChange={setSource}
       />
-    </Sheet>
+    </DraftSheet>
   );
 }

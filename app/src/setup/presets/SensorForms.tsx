@@ -31,6 +31,7 @@ export function PressureSensor({ onClose }: { onClose(): void }) {
       subtitle="0.5 V at no pressure, 4.5 V at full scale."
       usualName="OilPress"
       sensor={data && pressureInput(data)}
+      hasFacts={fullScale !== null}
       onClose={onClose}
     >
       <Segmented label="Units" options={PRESSURE_UNITS} value={units} onChange={setUnits} />
@@ -77,6 +78,7 @@ export function Thermistor({ onClose }: { onClose(): void }) {
       subtitle="Three points from its data sheet, spanning the range you need."
       usualName="OilTemp"
       sensor={fitted?.input}
+      hasFacts={[facts.pullUpOhms, ...facts.points.flatMap(Object.values)].some((typed) => typed !== null)}
       onClose={onClose}
     >
       <Row gap="m" align="flex-start">

@@ -3,9 +3,8 @@ import { withSensor } from '@rtd/core/setup/presets/presets';
 import { analogSection } from '@rtd/core/setup/sections/inputs';
 import { useState, type ReactNode } from 'react';
 import { useCockpit } from '../../state/contexts';
-import { Button } from '../../ui/Button';
+import { DraftSheet } from '../../ui/DraftSheet';
 import { Select } from '../../ui/Select';
-import { Sheet } from '../../ui/Sheet';
 import { Row } from '../../ui/stacks';
 import { TextField } from '../../ui/TextField';
 import { useParts } from '../opened/useOpenSetup';
@@ -17,6 +16,8 @@ interface SensorSheetProps {
   usualName: string;
   /** Undefined until the facts about it make sense. */
   sensor: JsonObject | undefined;
+  /** Some have been typed. */
+  hasFacts?: boolean;
   onClose(): void;
   children?: ReactNode;
 }
@@ -25,7 +26,7 @@ interface SensorSheetProps {
 export const useSensorInputs = () => useParts(analogSection).slice(0, -1);
 
 /** Puts a sensor's scaling on one of the analog inputs. */
-export function SensorSheet({ usualName, sensor, children, ...sheet }: SensorSheetProps) {
+export function SensorSheet({ usualName, sensor, hasFacts = false, children, ...sheet }: SensorSheetProps) {
   const { openReview } = useReview();
   const { setup } = useCockpit();
   const inputs = useSensorInputs();
@@ -41,22 +42,16 @@ export function SensorSheet({ usualName, sensor, children, ...sheet }: SensorShe
 
   function apply() {
     setup.update(analogSection, (value) => withSensor(value, String(input.path[0]), { ...sensor, nm }));
-    sheet.onClose();
     openReview();
   }
 
   return (
-    <Sheet
+    <DraftSheet
       {...sheet}
-      footer={
-        <Button
-          kind="filled"
-          label={`Put on ${input.origin}`}
-          fill
-          disabled={!sensor || Boolean(problem)}
-          onPress={apply}
-        />
-      }
+      isChanged={hasFacts || nm !== usualName}
+      canSave={Boolean(sensor) && !problem}
+      saveLabel={`Put on ${input.origin}`}
+      onSave={apply}
     >
       <Row gap="m" align="flex-start">
         <TextField label="Channel name" fill value={nm} error={problem && `Name ${problem}.`} onChange={setName} />
@@ -74,6 +69,6 @@ export function SensorSheet({ usualName, sensor, children, ...sheet }: SensorShe
         />
       </Row>
       {children}
-    </Sheet>
+    </DraftSheet>
   );
 }

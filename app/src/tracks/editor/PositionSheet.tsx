@@ -1,7 +1,6 @@
 import { lineSchema, type Line } from '@rtd/core/tracks/track';
 import { useState } from 'react';
-import { Button } from '../../ui/Button';
-import { Sheet } from '../../ui/Sheet';
+import { DraftSheet } from '../../ui/DraftSheet';
 import { NumberField } from '../../ui/TextField';
 
 const FIELDS = [
@@ -25,15 +24,14 @@ export function PositionSheet({
 }) {
   const [typed, setTyped] = useState<Partial<Line>>(line ?? {});
   const { data, error } = lineSchema.safeParse(typed);
-  function place() {
-    onChange(data!);
-    onClose();
-  }
   return (
-    <Sheet
+    <DraftSheet
       title="Type a position"
+      isChanged={FIELDS.some(({ name }) => typed[name] !== line?.[name])}
+      canSave={Boolean(data)}
+      saveLabel="Place the line"
+      onSave={() => onChange(data!)}
       onClose={onClose}
-      footer={<Button kind="filled" label="Place the line" disabled={!data} onPress={place} />}
     >
       {FIELDS.map(({ name, label, help }) => (
         <NumberField
@@ -47,6 +45,6 @@ export function PositionSheet({
           onChange={(value) => setTyped({ ...typed, [name]: value ?? undefined })}
         />
       ))}
-    </Sheet>
+    </DraftSheet>
   );
 }

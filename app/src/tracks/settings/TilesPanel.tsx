@@ -1,17 +1,14 @@
-import { useState } from 'react';
 import { usePreference } from '../../state/preferences';
-import { Button } from '../../ui/Button';
 import { Panel } from '../../ui/Panel';
-import { Row } from '../../ui/stacks';
 import { Text } from '../../ui/Text';
 import { TextField } from '../../ui/TextField';
+import { useSettingsForm } from '../../ui/useSettingsForm';
 import { canShowTiles } from '../map/canShowTiles';
-import { tilesPreference, tilesSchema, useWorkingTiles } from '../map/tiles';
+import { tilesPreference, useWorkingTiles } from '../map/tiles';
 
 export function TilesPanel() {
-  const [saved, save] = usePreference(tilesPreference);
-  const [typed, setTyped] = useState(saved);
-  const { data, error } = tilesSchema.safeParse(typed);
+  const [saved] = usePreference(tilesPreference);
+  const field = useSettingsForm(tilesPreference);
   const answer = useWorkingTiles() ? 'Tiles are shown.' : 'No answer from that server, so the plain outline is shown.';
   if (!canShowTiles) {
     return (
@@ -31,26 +28,10 @@ export function TilesPanel() {
         placeholder="https://tiles.example.com/{z}/{x}/{y}.png"
         autoCapitalize="none"
         inputMode="url"
-        value={typed.address}
-        error={error?.issues[0].message}
-        onChange={(address) => setTyped({ ...typed, address })}
+        {...field('address')}
       />
-      <TextField
-        label="Credit that it asks for"
-        maxLength={200}
-        value={typed.credit}
-        onChange={(credit) => setTyped({ ...typed, credit })}
-      />
-      <Row justify="flex-end">
-        <Text kind="small" fill>
-          {saved.address && answer}
-        </Text>
-        <Button
-          label="Save"
-          disabled={!data || (data.address === saved.address && data.credit === saved.credit)}
-          onPress={() => save(data!)}
-        />
-      </Row>
+      <TextField label="Credit that it asks for" maxLength={200} {...field('credit')} />
+      {saved.address !== '' && <Text kind="small">{answer}</Text>}
     </Panel>
   );
 }
