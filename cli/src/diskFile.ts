@@ -18,7 +18,7 @@ export async function diskFile(path: string): Promise<InputFile> {
   return {
     name: basename(path),
     sizeBytes: stats.size,
-    read: () => createReadStream(path, { highWaterMark: PIECE_BYTES }),
+    read: (pieceBytes = PIECE_BYTES) => createReadStream(path, { highWaterMark: pieceBytes }),
   };
 }
 

@@ -2,8 +2,8 @@ import { diskFile } from '@rtd/cli/diskFile';
 import { restoreBackup } from '@rtd/core/backup/restore';
 import { newPhone } from '@rtd/core/backup/testing/phones';
 import { simulate } from '../../dev/src/simulate.mjs';
-import { expect, test } from './rig.ts';
-import { button, openSettingsPage, pickFile, pickLogs, typedFile } from './steps.ts';
+import { expect, expectAccessible, test } from './rig.ts';
+import { button, group, openSettingsPage, pickFile, pickLogs, typedFile } from './steps.ts';
 import { finishWizard } from './wizardSteps.ts';
 
 /** Long enough for several chunks. */
@@ -58,7 +58,16 @@ test('a backup brings sessions and settings back to an emptied app', async ({ op
 
   await openSettingsPage(page, 'Your data');
   await pickFile(page, 'Restore', backup);
-  await Promise.all([page.waitForEvent('load'), button(page, 'Restore and restart').click()]);
+  await expect(group(page, 'Sessions')).toContainText('Added');
+  await expect(group(page, 'Settings')).toContainText('UpdatedUnits');
+  await expectAccessible(page);
+  await page.evaluate('window.isSamePage = true');
+  await button(page, 'Restore backup').click();
+  await expect(page.getByText('The backup was restored.')).toBeVisible();
+  await pickFile(page, 'Restore', backup);
+  await expect(page.getByRole('heading', { name: 'Nothing to restore' })).toBeVisible();
+  await button(page, 'Done').click();
+  expect(await page.evaluate('window.isSamePage')).toBe(true);
 
   await button(page, 'Settings').click();
   await expect(page.getByRole('radio', { name: 'Imperial' })).toBeChecked();

@@ -9,9 +9,9 @@ export function inputFileOf(file: File): InputFile {
   return {
     name: file.name,
     sizeBytes: file.size,
-    async *read() {
-      for (let at = 0; at < file.size; at += PIECE_BYTES) {
-        yield new Uint8Array(await file.slice(at, at + PIECE_BYTES).arrayBuffer());
+    async *read(pieceBytes = PIECE_BYTES) {
+      for (let at = 0; at < file.size; at += pieceBytes) {
+        yield new Uint8Array(await file.slice(at, at + pieceBytes).arrayBuffer());
       }
     },
   };

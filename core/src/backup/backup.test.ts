@@ -2,8 +2,19 @@ import { encode } from '@msgpack/msgpack';
 import { nodeSqlite } from '@rtd/cli/nodeSqlite';
 import { expect, test } from 'vitest';
 import { sessionGaps } from '../sessions/gaps.ts';
+import { encodeBlock } from '../sessions/packing/blockCodec.ts';
 import { restoreBackup } from './restore.ts';
-import { backupBytes, fileOf, GAP, newPhone, oilBlock, rowCount, team, usedPhone } from './testing/phones.ts';
+import {
+  backupBytes,
+  craftedBackup,
+  fileOf,
+  GAP,
+  newPhone,
+  oilBlock,
+  rowCount,
+  team,
+  usedPhone,
+} from './testing/phones.ts';
 
 async function samplesIn(phone) {
   const traces = await phone.sessions.traces('race', ['OilPress', 'RPM']);
@@ -62,4 +73,53 @@ test('a cancelled restore leaves nothing behind', async () => {
   const job = { signal: cancel.signal, onProgress: (fraction) => fraction > 0.7 && cancel.abort() };
   await expect(restoreBackup(fileOf(await backupBytes(await usedPhone())), phone, job)).rejects.toThrow('Cancelled');
   expect(await rowCount(phone)).toBe(0);
+});
+
+test.for([
+  ['arrays', [0x91]],
+  ['pairs', [0x92, 0x00]],
+  ['maps', [0x81, 0xa1, 0x61]],
+  ['4 GB blobs', [0xc6, 0xff, 0xff, 0xff, 0xff]],
+])('a header and 30 MB of %s are refused at the first piece', async ([, pattern]) => {
+  const bytes = Buffer.concat([
+    encode(['Race Telemetry Dashboard backup', 1]),
+    Buffer.alloc(30e6, Buffer.from(pattern)),
+  ]);
+  const progress = [];
+  const restoring = restoreBackup(fileOf(bytes), await newPhone(), { onProgress: (share) => progress.push(share) });
+  await expect(restoring).rejects.toThrow('season.rtdbackup is damaged');
+  expect(progress).toEqual([]);
+});
+
+const setting = (json, owner = '') => ({
+  kind: 'entries',
+  owner,
+  rows: [{ kind: 'preferences', id: 'team', json, revision: 2e12 }],
+});
+const sessionPart = (id) => ({
+  kind: 'session',
+  session: { id, source: 'live', status: 'complete', startedUtcMs: 1, updatedUtcMs: 1, startMs: 0, endMs: 200 },
+});
+const samplesPart = (tMs) => ({ kind: 'samples', bytes: encodeBlock(oilBlock([tMs], [50])) });
+const oilList = { kind: 'channels', channels: oilBlock([], []).channels };
+
+test.for([
+  ['30 MB of nested arrays', () => [Buffer.alloc(30e6, 0x91)]],
+  ['30 million empty maps', () => [Buffer.concat([Buffer.from('dd01c9c380', 'hex'), Buffer.alloc(30e6, 0x80)])]],
+  ['bytes after a value', () => [Buffer.concat([encode(setting('""')), Buffer.of(0)])]],
+  ['half a value', () => [encode(setting('""')).subarray(0, 20)]],
+  ['a setting of nested arrays', () => [setting('['.repeat(30e6))]],
+  ['a setting of 10 million objects', () => [setting(`[${'{},'.repeat(10e6)}{}]`)]],
+  ['samples out of order', () => [sessionPart('race'), oilList, samplesPart(200), samplesPart(100)]],
+  ["a session with the device's own id", () => [sessionPart('device'), setting('"Theirs"', 'device')]],
+])('a backup with right checksums and %s is refused', async ([, parts]) => {
+  const phone = await newPhone();
+  await expect(restoreBackup(craftedBackup(2, ...parts()), phone)).rejects.toMatchObject({ name: 'UserError' });
+  expect(await rowCount(phone)).toBe(0);
+});
+
+test('brackets in text are not taken for nesting', async () => {
+  const [phone, text] = [await newPhone(), `\\"${'['.repeat(500)}`];
+  await restoreBackup(craftedBackup(2, setting(JSON.stringify(text))), phone);
+  expect(phone.preferences.get(team)).toBe(text);
 });

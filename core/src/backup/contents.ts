@@ -1,71 +1,120 @@
 import { throwIfCancelled, type Job } from '../base/errors.ts';
-import type { InputFile } from '../base/files.ts';
-import type { Channel } from '../channels/channel.ts';
-import type { SampleBlock } from '../channels/sample.ts';
+import { MB, type InputFile } from '../base/files.ts';
 import type { DocumentRow } from '../database/documents.ts';
 import { GARAGE } from '../database/entries.ts';
-import type { Entry } from '../database/entry.ts';
-import { decodeBlock } from '../sessions/packing/blockCodec.ts';
+import { entering, type Entry } from '../database/entry.ts';
+import { itemsOf } from '../database/shelf.ts';
+import type { CopiedRecord, SessionCopy } from '../engine/copies/sessionCopy.ts';
+import { cars } from '../garage/cars.ts';
+import { DETAILS_KIND } from '../sessions/details.ts';
 import type { Session } from '../sessions/session.ts';
+import type { Storage } from '../storage/storage.ts';
 import { settingsIn, upgradeGarage } from '../storage/version1/garage.ts';
 import { upgradeSession } from '../storage/version1/session.ts';
-import { isWorthKeeping, unpackParts } from './parts.ts';
+import { damagedBackup, unpackParts } from './parts.ts';
+import { readSection, type SectionRows } from './sections.ts';
 
-/** A session comes before its samples. The garage comes last, and only from a whole file. */
-export type Content =
-  | { kind: 'session'; session: Session; entries: Entry[]; documents: DocumentRow[] }
-  | { kind: 'samples'; unpack(): SampleBlock }
-  | { kind: 'garage'; entriesByOwner: Map<string, Entry[]>; documents: DocumentRow[] };
+/** Checking a piece is so quick that a browser would spend most of its time fetching small ones. */
+const PIECE_BYTES = 4 * MB;
 
-/** A backup of any version, in today's shape. Version 1 knew no cars, so all that it holds goes to this one. */
-export async function* contentsOf(file: InputFile, carId: string, job: Job): AsyncIterable<Content> {
-  const entriesByOwner = new Map<string, Entry[]>();
-  const garageDocuments: DocumentRow[] = [];
-  let begun: { session: Session; documents: DocumentRow[] } | undefined;
-  let channels: Channel[] = [];
-  let version = 0;
-  let latestUtcMs = 0;
+/** All that belongs to no session. */
+export interface GarageCopy {
+  entriesByOwner: [owner: string, entries: Entry[]][];
+  documents: DocumentRow[];
+}
 
-  function* sessionRead(): Iterable<Content> {
-    if (!begun) return;
-    const { session, documents } = begun;
-    const record =
-      version === 1
-        ? upgradeSession(
-            session,
-            documents,
-            { settings: settingsIn(garageDocuments), carId },
-            { rank: 'undatedInBackup', latestUtcMs: session.updatedUtcMs },
-          )
-        : { documents, entries: entriesByOwner.get(session.id) ?? [] };
-    entriesByOwner.delete(session.id);
-    latestUtcMs = Math.max(latestUtcMs, session.updatedUtcMs);
-    begun = undefined;
-    yield { kind: 'session', session, ...record };
-  }
+/** Puts a file's rows into today's shape, and under our own id where it holds our car. */
+interface Adapter {
+  garage(): GarageCopy;
+  session(session: Session, rows: SectionRows): CopiedRecord;
+}
 
-  for await (const part of unpackParts(withProgress(file, job), file.name)) {
-    if (part.kind === 'version') version = part.version;
-    else if (part.kind === 'entries')
-      entriesByOwner.set(part.owner, [...(entriesByOwner.get(part.owner) ?? []), ...part.rows]);
-    else if (part.kind === 'documents') (begun?.documents ?? garageDocuments).push(...part.rows.filter(isWorthKeeping));
-    else {
-      yield* sessionRead();
-      if (part.kind === 'session') begun = { session: part.session, documents: [] };
-      if (part.kind === 'channels') channels = part.channels;
-      if (part.kind === 'samples') yield { kind: 'samples', unpack: () => decodeBlock(part.bytes, channels) };
+/** A backup of any version. Its sessions must be read in turn, and before its garage. */
+export async function openBackup(file: InputFile, storage: Storage, job: Job) {
+  const parts = unpackParts(withProgress(file, job), file.name);
+  const head = await readSection(parts, file.name).rest();
+  const adapter = head.version === 1 ? upgrading(head, storage.carId, file.name) : await matchingCars(head, storage);
+
+  async function* sessions(): AsyncIterable<SessionCopy> {
+    try {
+      for (let next = head.nextSession; next;) {
+        const [session, section] = [next, readSection(parts, file.name)];
+        const record = async () => adapter.session(session, await section.rest());
+        yield { id: session.id, samples: section.samples(), record };
+        next = (await section.rest()).nextSession;
+      }
+    } finally {
+      await parts.return();
     }
   }
-  yield* sessionRead();
 
-  if (version !== 1) return yield { kind: 'garage', entriesByOwner, documents: garageDocuments };
-  const { documents, entries, carEntries } = upgradeGarage(garageDocuments, { rank: 'undatedInBackup', latestUtcMs });
-  yield { kind: 'garage', entriesByOwner: entriesByOwner.set(GARAGE, entries).set(carId, carEntries), documents };
+  return { sessions: sessions(), garage: adapter.garage };
+}
+
+/** Each install makes a first car of its own. Where it and the backup have one car each, they are the same car. */
+async function matchingCars({ entriesOf, documents }: SectionRows, { entries, carId }: Storage): Promise<Adapter> {
+  const carEntries = entriesOf(GARAGE).filter(({ kind }) => kind === cars.name);
+  const [theirs, ours] = [itemsOf(cars, carEntries), await entries.of(cars).all()];
+  const same = theirs.length === 1 && ours.length === 1 ? theirs[0] : undefined;
+
+  function asOurs(entry: Entry): Entry {
+    if (!same) return entry;
+    if (entry.kind === cars.name && entry.id === same.id)
+      return { ...entry, ...entering(cars, { ...same, id: carId }) };
+    const namesIt = entry.kind === DETAILS_KIND && entry.id === 'carId' && entry.json === JSON.stringify(same.id);
+    return namesIt ? { ...entry, json: JSON.stringify(carId) } : entry;
+  }
+
+  const owners = [GARAGE, ...theirs.map(({ id }) => id)];
+  return {
+    garage: () => ({
+      entriesByOwner: owners.map((owner) => [owner === same?.id ? carId : owner, entriesOf(owner).map(asOurs)]),
+      documents,
+    }),
+    session: (session, rows) => ({
+      session,
+      entries: rows.entriesOf(session.id).map(asOurs),
+      documents: rows.documents,
+    }),
+  };
+}
+
+/** Version 1 knew no cars, so all that it holds goes to this one. */
+function upgrading(head: SectionRows, carId: string, fileName: string): Adapter {
+  const origin = { rank: 'undatedInBackup' as const, latestUtcMs: 0 };
+  const settings = settingsIn(head.documents);
+
+  /** The upgrade trusts rows to be as version 1 wrote them. */
+  function unlessMisshapen<T>(upgrade: () => T) {
+    try {
+      return upgrade();
+    } catch {
+      throw damagedBackup(fileName);
+    }
+  }
+
+  return {
+    garage() {
+      const { entries, carEntries, documents } = unlessMisshapen(() => upgradeGarage(head.documents, origin));
+      return {
+        entriesByOwner: [
+          [GARAGE, entries],
+          [carId, carEntries],
+        ],
+        documents,
+      };
+    },
+    session(session, rows) {
+      origin.latestUtcMs = Math.max(origin.latestUtcMs, session.updatedUtcMs);
+      const upgrade = () => upgradeSession(session, rows.documents, { settings, carId }, origin);
+      return { session, ...unlessMisshapen(upgrade) };
+    },
+  };
 }
 
 async function* withProgress(file: InputFile, { signal, onProgress }: Job) {
   let readBytes = 0;
-  for await (const piece of file.read()) {
+  for await (const piece of file.read(PIECE_BYTES)) {
     throwIfCancelled(signal);
     yield piece;
     onProgress?.((readBytes += piece.length) / file.sizeBytes);

@@ -1,21 +1,43 @@
-import { decode, DecodeError, decodeMultiStream, encode } from '@msgpack/msgpack';
+import { DecodeError, encode } from '@msgpack/msgpack';
 import CRC32 from 'crc-32';
 import { z } from 'zod';
 import { UserError } from '../base/errors.ts';
+import { MB } from '../base/files.ts';
 import { channelSchema } from '../channels/channel.ts';
-import { documentRowSchema, type DocumentRow } from '../database/documents.ts';
+import { documentRowSchema } from '../database/documents.ts';
 import { entrySchema } from '../database/entry.ts';
 import { sessionSchema } from '../sessions/session.ts';
+import { decodeWithin, valuesIn } from './messagePack.ts';
 
-// A permanent format, described in docs/reference/storage.md.
+// A permanent format, described in docs/reference/backup.md.
 const MARK = 'Race Telemetry Dashboard backup';
 const VERSION = 2;
-const MOST_PART_BYTES = 64_000_000;
+/** A list of 1,000 channels has some 20,000 values. */
+const PART_LIMITS = { values: 100_000, bytes: 64 * MB };
+const SEAL_LIMITS = { ...PART_LIMITS, values: 3 };
+/** A track with the longest outline has some 15,000 values. */
+const JSON_LIMITS = { values: 1_000_000, depth: 100 };
 
-/** Documents, channels and samples belong to the session before them. Documents before any session belong to none. */
+/** Whoever reads a row parses its JSON, at every start of the app if it is a setting. */
+function hasModestJson({ json }: { json: string | null }) {
+  let [values, depth, isInText] = [0, 0, false];
+  for (let at = 0; json && at < json.length; at++) {
+    const sign = json[at];
+    if (sign === '"') isInText = !isInText;
+    else if (isInText) at += Number(sign === '\\');
+    else if (sign === ']' || sign === '}') depth--;
+    else if (sign === '[' || sign === '{' || sign === ',') {
+      depth += Number(sign !== ',');
+      if (++values > JSON_LIMITS.values || depth > JSON_LIMITS.depth) return false;
+    }
+  }
+  return true;
+}
+
+/** All but `session` and `end` belong to the session before them, or before any session to the garage. */
 const partSchema = z.discriminatedUnion('kind', [
-  z.object({ kind: z.literal('entries'), owner: z.string(), rows: entrySchema.array() }),
-  z.object({ kind: z.literal('documents'), rows: documentRowSchema.array() }),
+  z.object({ kind: z.literal('entries'), owner: z.string(), rows: entrySchema.refine(hasModestJson).array() }),
+  z.object({ kind: z.literal('documents'), rows: documentRowSchema.refine(hasModestJson).array() }),
   z.object({ kind: z.literal('session'), session: sessionSchema.extend({ id: z.string().min(1) }) }),
   z.object({ kind: z.literal('channels'), channels: channelSchema.array() }),
   z.object({ kind: z.literal('samples'), bytes: z.custom<Uint8Array>((bytes) => bytes instanceof Uint8Array) }),
@@ -23,8 +45,7 @@ const partSchema = z.discriminatedUnion('kind', [
 ]);
 export type Part = z.infer<typeof partSchema>;
 
-/** The track library can be fetched again, and what is owed to a pit wall is owed by one device. */
-export const isWorthKeeping = ({ collection }: DocumentRow) => !/^(library|pitWall)/.test(collection);
+export const damagedBackup = (fileName: string) => new UserError(`${fileName} is damaged or cut short.`);
 
 const headerSchema = z.tuple([z.literal(MARK), z.number()]);
 const sealedSchema = z.tuple([z.number(), z.instanceof(Uint8Array)]);
@@ -40,33 +61,27 @@ export async function* packParts(parts: AsyncIterable<Part>): AsyncIterable<Uint
   }
 }
 
-/** Gives the version first. Throws unless it reaches the `end` part. */
-export async function* unpackParts(
-  pieces: AsyncIterable<Uint8Array>,
-  fileName: string,
-): AsyncIterable<Part | { kind: 'version'; version: number }> {
-  const limits = { maxArrayLength: 2, maxMapLength: 0, maxExtLength: 0, maxStrLength: MARK.length };
-  let hasHeader = false;
+/** Each part with the file's version. Throws unless it reaches the `end` part, which is the last that it gives. */
+export async function* unpackParts(pieces: AsyncIterable<Uint8Array>, fileName: string) {
+  let version: number | undefined;
   let checksum = 0;
   try {
-    for await (const value of decodeMultiStream<undefined>(pieces, { ...limits, maxBinLength: MOST_PART_BYTES })) {
-      if (!hasHeader) {
-        const [, version] = headerSchema.parse(value);
+    for await (const value of valuesIn(pieces, SEAL_LIMITS)) {
+      if (version === undefined) {
+        [, version] = headerSchema.parse(value);
         if (version > VERSION)
           throw new UserError(`${fileName} is from a newer version of the app. Update this one first.`);
-        hasHeader = true;
-        yield { kind: 'version', version };
         continue;
       }
       const [stated, bytes] = sealedSchema.parse(value);
       checksum = CRC32.buf(bytes, checksum);
       if (stated !== checksum) break;
-      const part = partSchema.parse(decode(bytes));
+      const part = partSchema.parse(decodeWithin(bytes, PART_LIMITS));
+      yield { ...part, version };
       if (part.kind === 'end') return;
-      yield part;
     }
   } catch (error) {
     if (!(error instanceof DecodeError || error instanceof z.ZodError)) throw error;
   }
-  throw new UserError(`${fileName} is ${hasHeader ? 'damaged or cut short' : 'not a backup from this app'}.`);
+  throw version === undefined ? new UserError(`${fileName} is not a backup from this app.`) : damagedBackup(fileName);
 }

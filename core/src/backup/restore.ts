@@ -1,75 +1,43 @@
-import { omit } from 'es-toolkit';
 import { throwIfCancelled, type Job } from '../base/errors.ts';
 import type { InputFile } from '../base/files.ts';
-import { blockWithin } from '../channels/blocks.ts';
-import { addDocumentRows } from '../database/documents.ts';
-import { storedSession } from '../engine/editing/storedSession.ts';
-import { RESULT_COLLECTIONS } from '../engine/storedRecord.ts';
-import { DETAILS } from '../sessions/details.ts';
-import { patchSession } from '../sessions/store/sessionRows.ts';
+import { gainFrom, type SessionGain } from '../engine/copies/sessionCopy.ts';
+import { createEditor, type Editor } from '../engine/editing/editor.ts';
 import type { Storage } from '../storage/storage.ts';
-import { contentsOf, type Content } from './contents.ts';
-import { mergeGarage } from './mergeGarage.ts';
+import { bySubject, sessionChanges, type Change, type Changes } from './changes.ts';
+import { openBackup } from './contents.ts';
+import { garageChanges } from './garage/describe.ts';
+import { mergeGarage, planGarage } from './garage/merge.ts';
 
-type SessionCopy = Extract<Content, { kind: 'session' }>;
+/** Reads and checks the whole file, and changes nothing. */
+export async function previewRestore(file: InputFile, storage: Storage, job: Job = {}): Promise<Changes[]> {
+  const backup = await openBackup(file, storage, job);
+  const sessions: SessionGain[] = [];
+  for await (const copy of backup.sessions) {
+    const gain = await gainFrom(storage, copy);
+    if (gain) sessions.push(gain);
+  }
+  const plan = await planGarage(storage, backup.garage(), sessions);
+  return bySubject([...sessions.flatMap(sessionChanges), ...garageChanges(plan)]);
+}
 
 /**
- * Merges a backup into what is here: entry by entry, and with the samples that we lack. Nothing shows until the whole
- * file has been read. The app must restart afterwards.
+ * Merges a backup into what is here. Nothing changes until the whole file has been read. Where a cockpit is running,
+ * give that in place of its storage.
  */
-export async function restoreBackup(file: InputFile, storage: Storage, job: Job = {}) {
-  const { database, entries, sessions, carId } = storage;
-  const added: string[] = [];
-  const alreadyHere: (SessionCopy & { isLonger: boolean })[] = [];
-  let lacking: { id: string; fromMs: number } | undefined;
-
-  async function take(copy: SessionCopy) {
-    const { id, endMs } = copy.session;
-    const ours = await sessions.get(id);
-    if (ours) {
-      const isLonger = endMs > ours.endMs;
-      alreadyHere.push({ ...copy, documents: isLonger ? copy.documents : [], isLonger });
-      return isLonger ? { id, fromMs: ours.endMs + 1 } : undefined;
-    }
-    // It may have been deleted a moment ago, and still be waiting for an undo.
-    if ((await database.all('SELECT 1 FROM sessions WHERE id = ?', id)).length > 0) await sessions.purge(id);
-    await sessions.create({ ...omit(copy.session, DETAILS), carId: '', status: 'importing' });
-    added.push(id);
-    await entries.merge(id, copy.entries);
-    await addDocumentRows(database, id, copy.documents);
-    return { id, fromMs: -Infinity };
-  }
-
-  async function mergeInto({ session, entries: theirs, documents, isLonger }: (typeof alreadyHere)[number]) {
-    if (isLonger) {
-      await database.transaction(async (within) => {
-        for (const collection of RESULT_COLLECTIONS)
-          await storage.documents.of(collection, session.id, within).replaceAll([]);
-        await addDocumentRows(within, session.id, documents);
-        await sessions.update(session.id, omit(session, ['id', 'status', ...DETAILS]), within);
-      });
-    }
-    await storedSession(storage, session.id).merge(theirs, isLonger ? theirs : undefined);
-  }
-
-  async function finish(garage: Extract<Content, { kind: 'garage' }>) {
+export async function restoreBackup(
+  file: InputFile,
+  storage: Storage & { editor?: Editor },
+  job: Job = {},
+): Promise<Changes[]> {
+  const { editor = createEditor(storage) } = storage;
+  const backup = await openBackup(file, storage, job);
+  let garage: Change[] = [];
+  // The garage goes first, since sessions name its cars, and are timed through their channel corrections.
+  const sessions = await editor.takeInCopies(backup.sessions, async (gains) => {
+    const plan = await planGarage(storage, backup.garage(), gains);
     throwIfCancelled(job.signal);
-    for (const copy of alreadyHere) await mergeInto(copy);
-    await mergeGarage(storage, garage.entriesByOwner);
-    await database.transaction(async (within) => {
-      await addDocumentRows(within, '', garage.documents);
-      for (const id of added) await patchSession(within, id, { status: 'complete' });
-    });
-  }
-
-  try {
-    for await (const content of contentsOf(file, carId, job)) {
-      if (content.kind === 'session') lacking = await take(content);
-      else if (content.kind === 'garage') await finish(content);
-      else if (lacking) await sessions.append(lacking.id, blockWithin(content.unpack(), lacking));
-    }
-  } catch (error) {
-    for (const id of added) await sessions.purge(id);
-    throw error;
-  }
+    await mergeGarage(storage, plan);
+    garage = garageChanges(plan);
+  });
+  return bySubject([...sessions.flatMap(sessionChanges), ...garage]);
 }

@@ -4,8 +4,8 @@ import { UserError } from './errors.ts';
 export interface InputFile {
   name: string;
   sizeBytes: number;
-  /** From the start, each time it is called. Pieces are cut anywhere. */
-  read(): AsyncIterable<Uint8Array>;
+  /** From the start, each time it is called. Pieces are cut anywhere, so their size is only a wish. */
+  read(pieceBytes?: number): AsyncIterable<Uint8Array>;
 }
 
 export interface OutputFile {

@@ -78,7 +78,8 @@ export async function startCockpit(
   retryQuicklyThroughStops(connection, race.state);
   connection.start();
   const editor = createEditor(storage, engine.onDash);
-  const stopUpdating = bringUpToDate(older, { faults, editor, recorder });
+  editor.finishMerges().catch(faults.in('finishing a merge'));
+  const stopUpdating = bringUpToDate(older, { faults, sessions, editor, recorder });
 
   async function stop() {
     stopUpdating();

@@ -1,4 +1,4 @@
-import { chunk } from 'es-toolkit';
+import { chunk, isEqual } from 'es-toolkit';
 import { newId } from '../base/ids.ts';
 import type { Channel } from '../channels/channel.ts';
 import type { UnitChoice } from '../channels/display.ts';
@@ -131,3 +131,18 @@ export function readyMadeScreens(id: ReadyMadeId, channels: readonly Channel[], 
     gauges,
   }));
 }
+
+const withoutIds = (screen: DashScreen) => ({
+  ...screen,
+  id: '',
+  gauges: screen.gauges.map((gauge) => ({ ...gauge, id: '' })),
+});
+
+export const isSameScreen = (one: DashScreen, other: DashScreen) => isEqual(withoutIds(one), withoutIds(other));
+
+/** It is just what the app would make for these channels, or for none. */
+export const isAsReadyMade = (screen: DashScreen, channels: readonly Channel[], choice: UnitChoice) =>
+  Object.keys(READY_MADE)
+    .filter(isReadyMadeId)
+    .flatMap((id) => readyMadeScreens(id, screen.fitLater ? [] : channels, choice))
+    .some((made) => isSameScreen(made, screen));

@@ -1,7 +1,7 @@
 import { sumBy } from 'es-toolkit';
 import { z } from 'zod';
 import { NOT_A_NUMBER } from '../alarms/rule.ts';
-import { defineCarList, definePreference } from '../database/preferences.ts';
+import { defineCarList, defineDeviceSetting, definePreference } from '../database/preferences.ts';
 
 export const MOST_SCREENS = 100;
 export const MOST_ZONES = 16;
@@ -61,7 +61,7 @@ export const screensSchema = z.array(screenSchema).max(MOST_SCREENS);
 
 export const screensPreference = defineCarList('dashScreens', screensSchema, ({ id }) => id);
 /** The id of the screen in view. */
-export const pagePreference = definePreference('dashPage', z.string(), '');
+export const pagePreference = defineDeviceSetting('dashPage', z.string(), '');
 export const bottomBarPreference = definePreference('bottomBar', z.boolean(), true);
 
 export const fitsOneScreen = (gauges: readonly Gauge[]) =>

@@ -44,6 +44,16 @@ export function takingTurns(sql: Sql): Database {
   };
 }
 
+/** For long work, which waiting for the disk at each commit would slow. A kill still loses nothing of a recording. */
+export async function inBulk<T>(database: Database, work: () => Promise<T>) {
+  try {
+    await database.exec('PRAGMA synchronous = NORMAL');
+    return await work();
+  } finally {
+    await database.exec('PRAGMA synchronous = FULL');
+  }
+}
+
 async function allOrNothing<T>(sql: Sql, work: () => Promise<T>) {
   await sql.exec('BEGIN');
   try {

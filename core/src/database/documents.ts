@@ -1,3 +1,4 @@
+import { differenceBy, uniq } from 'es-toolkit';
 import { z } from 'zod';
 import type { Faults } from '../base/faults.ts';
 import { createListeners, type Subscribe } from '../base/listeners.ts';
@@ -12,10 +13,22 @@ export function defineCollection<T>(name: string, schema: z.ZodType<T>, idOf: (i
   return { keptIn: 'documents', name, schema, idOf };
 }
 
+const CACHE = 'cache:';
+
+/** Saves going through a session's samples again. It is left out of backups, and dropped when a hole is filled. */
+export const defineCache: typeof defineCollection = (name, ...rest) => defineCollection(CACHE + name, ...rest);
+
+export const isCached = ({ collection }: DocumentRow) => collection.startsWith(CACHE);
+
+export const dropCaches = (sql: Sql, sessionId: string) =>
+  sql.run(`DELETE FROM documents WHERE session_id = ? AND collection LIKE '${CACHE}%'`, sessionId);
+
 /** What the app itself has worked out, noticed or fetched: laps, stops, gaps, snapshots. What people say is `Entries`. */
 export interface Documents {
   /** In the order first stored. With a session's id, the items belong to that session and are deleted with it. */
   of<T>(collection: Collection<T>, sessionId?: string, within?: Database): Shelf<T>;
+  /** Of any collections, and unchecked. */
+  putRows(sessionId: string, rows: readonly DocumentRow[], within: Database): Promise<void>;
   onChange: Subscribe<{ collection: string; sessionId: string }>;
 }
 
@@ -25,18 +38,27 @@ export type DocumentRow = z.infer<typeof documentRowSchema>;
 export const selectDocumentRows = (sql: Sql, sessionId: string) =>
   sql.all<DocumentRow>('SELECT collection, id, json FROM documents WHERE session_id = ? ORDER BY rowid', sessionId);
 
-const insertingRows = (onConflict: string) => (sql: Sql, sessionId: string, rows: readonly DocumentRow[]) =>
+export const putDocumentRows = (sql: Sql, sessionId: string, rows: readonly DocumentRow[]) =>
   sql.run(
     `INSERT INTO documents (session_id, collection, id, json)
      SELECT ?, value ->> 'collection', value ->> 'id', value ->> 'json' FROM json_each(?) WHERE true
-     ON CONFLICT DO ${onConflict}`,
+     ON CONFLICT DO UPDATE SET json = excluded.json`,
     sessionId,
     JSON.stringify(rows),
   );
 
-export const putDocumentRows = insertingRows('UPDATE SET json = excluded.json');
-/** Those that are there already stay as they are. */
-export const addDocumentRows = insertingRows('NOTHING');
+type RowName = Omit<DocumentRow, 'json'>;
+
+/** Those of the rows whose ids are not in use. */
+export async function documentsLacking(sql: Sql, sessionId: string, rows: readonly DocumentRow[]) {
+  const held = await sql.all<RowName>('SELECT collection, id FROM documents WHERE session_id = ?', sessionId);
+  return differenceBy(rows, held, ({ collection, id }) => JSON.stringify([collection, id]));
+}
+
+export async function sessionsHolding(sql: Sql, { name }: Collection<unknown>) {
+  const query = 'SELECT DISTINCT session_id AS id FROM documents WHERE collection = ?';
+  return (await sql.all<{ id: string }>(query, name)).map(({ id }) => id);
+}
 
 export function createDocuments(database: Database, faults: Faults): Documents {
   const changes = createListeners<{ collection: string; sessionId: string }>();
@@ -69,5 +91,11 @@ export function createDocuments(database: Database, faults: Faults): Documents {
     };
   }
 
-  return { of, onChange: changes.subscribe };
+  async function putRows(sessionId: string, rows: readonly DocumentRow[], within: Database) {
+    await putDocumentRows(within, sessionId, rows);
+    const collections = uniq(rows.map(({ collection }) => collection));
+    within.afterCommit(() => collections.forEach((collection) => changes.emit({ collection, sessionId })));
+  }
+
+  return { of, putRows, onChange: changes.subscribe };
 }

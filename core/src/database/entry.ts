@@ -1,3 +1,4 @@
+import { attempt } from 'es-toolkit';
 import { z } from 'zod';
 import { jsonOf, type ItemKind } from './shelf.ts';
 
@@ -57,10 +58,15 @@ export function revised({ isSuggested, ...change }: EntryChange, replaced: Entry
   return { ...change, revision: Math.max(least, (replaced?.revision ?? 0) + 1) };
 }
 
-export const entryKey = ({ kind, id }: EntryChange) => JSON.stringify([kind, id]);
+export const entryKey = ({ kind, id }: Pick<Entry, 'kind' | 'id'>) => JSON.stringify([kind, id]);
 
-const supersedes = (one: Entry, other: Entry) =>
-  one.revision === other.revision ? (one.json ?? '') > (other.json ?? '') : one.revision > other.revision;
+const isDamaged = ({ json }: Entry) => attempt(() => JSON.parse(json ?? 'null'))[0] !== null;
+
+function supersedes(one: Entry, other: Entry) {
+  if (one.revision !== other.revision) return one.revision > other.revision;
+  if (one.json === other.json) return false;
+  return isDamaged(one) === isDamaged(other) ? (one.json ?? '') > (other.json ?? '') : isDamaged(other);
+}
 
 /** The one merge: those of their entries that replace or add to ours. Copies agree in whatever order they meet. */
 export function newerEntries(ours: readonly Entry[], theirs: readonly Entry[]): Entry[] {

@@ -15,6 +15,12 @@ import { findTracksAround } from './tracksAround.ts';
 
 export const FIXES_AT_A_TIME = 500;
 
+export class NoPositions extends UserError {
+  constructor() {
+    super('This session has no GPS positions to time laps from.');
+  }
+}
+
 interface Options extends Job {
   /** Stays on the track that these laps were timed on. */
   asTimed?: MeasuredLaps;
@@ -46,7 +52,6 @@ export async function deriveAgain(storage: Storage, session: Session, entries: S
   const engine = createEngine({ session, entries, guessed: () => guessed });
   const span = { fromMs: session.startMs, toMs: session.endMs };
   for await (const block of gpsBlocks(storage.sessions, session.id, span, options)) engine.add(block);
-  if (engine.fixes.length === 0 && !options.asTimed)
-    throw new UserError('This session has no GPS positions to time laps from.');
+  if (engine.fixes.length === 0 && !options.asTimed) throw new NoPositions();
   return workThrough(storage, session, engine, options);
 }

@@ -1,6 +1,7 @@
 import { difference, differenceBy } from 'es-toolkit';
 import type { Database } from '../database/database.ts';
 import type { Collection } from '../database/documents.ts';
+import { StopFinder } from '../race/stopFinder.ts';
 import { sessionSightings, sessionStops } from '../race/stops/stop.ts';
 import { timedCoursesOf } from '../sessions/timedCourse.ts';
 import type { Storage } from '../storage/storage.ts';
@@ -8,7 +9,7 @@ import { isClean, scoredMs } from '../timing/laps/lap.ts';
 import { loadTiming, sessionLaps, sessionTrack, type TimedSession } from '../timing/laps/stored.ts';
 import { trackTitle } from '../tracks/track.ts';
 import { judgeSession, type Results, type SessionRecord } from './results.ts';
-import { sessionEntriesOf } from './sessionEntries.ts';
+import { sessionEntriesOf, type SessionEntries } from './sessionEntries.ts';
 
 /** Changes of driver are not stored: the laps show them. */
 export type StoredResults = Omit<Results, 'changes'>;
@@ -28,12 +29,22 @@ export async function loadResults(
 }
 
 export async function loadRecord(
-  storage: Pick<Storage, 'documents' | 'entries'>,
+  storage: Pick<Storage, 'documents' | 'entries' | 'sessions'>,
   sessionId: string,
 ): Promise<SessionRecord & { stored: StoredResults }> {
   const [stored, rows] = await Promise.all([loadResults(storage, sessionId), storage.entries.all(sessionId)]);
   const entries = sessionEntriesOf(rows);
-  return { entries, results: judgeSession(stored, entries, stored), stored };
+  const session = stored.sightings.some(({ endMs }) => endMs === null) && (await storage.sessions.get(sessionId));
+  const sightings =
+    session && session.status === 'complete' ? endedAt(session.endMs, stored, entries) : stored.sightings;
+  return { entries, results: judgeSession({ ...stored, sightings }, entries, stored), stored };
+}
+
+/** A session that was killed or copied in mid-stop never told its engine that it was over. */
+function endedAt(endMs: number, { sightings }: StoredResults, entries: SessionEntries) {
+  const finder = new StopFinder(entries, { sightings, untilMs: endMs });
+  finder.finish(endMs);
+  return finder.sightings;
 }
 
 /** What the list of sessions shows. */

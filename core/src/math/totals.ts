@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { startTurn } from '../base/giveWay.ts';
 import { createTurns } from '../base/turns.ts';
 import { forEachSample } from '../channels/sample.ts';
-import { defineCollection } from '../database/documents.ts';
+import { defineCache } from '../database/documents.ts';
 import type { SampleReader } from '../sessions/session.ts';
 import type { Storage } from '../storage/storage.ts';
 import { createEvaluator, memorySchema } from './evaluator.ts';
@@ -21,8 +21,7 @@ const checkpointSchema = z.object({
 
 type Checkpoint = z.infer<typeof checkpointSchema>;
 
-/** Kept per session. Whatever adds samples before a session's end must clear them. */
-export const mathCheckpoints = defineCollection('mathCheckpoints', checkpointSchema, ({ atMs }) => String(atMs));
+export const mathCheckpoints = defineCache('mathCheckpoints', checkpointSchema, ({ atMs }) => String(atMs));
 
 /** Where running totals stood, minute by minute. Any of it can be worked out again. */
 export interface Checkpoints {

@@ -63,7 +63,7 @@ export interface SessionStore extends SampleReader {
   /** How many samples it has. */
   rowCount(sessionId: string): Promise<number>;
   /** One that is `importing` stays hidden. */
-  create(session: NewSession, within?: Database): Promise<Session>;
+  create(session: NewSession): Promise<Session>;
   /** Makes hidden sessions complete, all at once. */
   reveal(sessionIds: readonly string[]): Promise<void>;
   update(sessionId: string, fields: Partial<Omit<Session, 'id'>>, within?: Database): Promise<void>;

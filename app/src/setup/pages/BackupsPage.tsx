@@ -2,7 +2,7 @@ import { listed } from '@rtd/core/setup/fields';
 import { sourceOf } from '@rtd/core/setup/files/rcp';
 import { SECTIONS } from '@rtd/core/setup/sections/index';
 import { SNAPSHOTS_KEPT, snapshotCollection, type Snapshot } from '@rtd/core/setup/steps/archive';
-import { isEqual, partition } from 'es-toolkit';
+import { isEqual, partition, sortBy } from 'es-toolkit';
 import { DateTime } from 'luxon';
 import { useCockpit } from '../../state/contexts';
 import { documentsOf, useStored } from '../../state/stored';
@@ -24,7 +24,10 @@ export function BackupsPage() {
     <PageScroll>
       <Loaded query={useStored(documentsOf(snapshotCollection))} what="backups">
         {(snapshots) => {
-          const [own, others] = partition([...snapshots].reverse(), ({ unitId }) => unitId === logger.unitId);
+          const [own, others] = partition(
+            sortBy(snapshots, ['utcMs']).reverse(),
+            ({ unitId }) => unitId === logger.unitId,
+          );
           return (
             <>
               <Panel title="This logger" gap={0}>

@@ -1,4 +1,6 @@
+import { encode } from '@msgpack/msgpack';
 import { nodeSqlite } from '@rtd/cli/nodeSqlite';
+import CRC32 from 'crc-32';
 import { z } from 'zod';
 import { channel } from '../../../../test/support/testCar.ts';
 import { testClock } from '../../../../test/support/testClock.ts';
@@ -38,13 +40,24 @@ export async function usedPhone() {
 
 export const backupBytes = async (phone) => Buffer.concat(await Array.fromAsync(backupOf(phone).content));
 
-export const fileOf = (bytes) => ({
+export const fileOf = (bytes, pieceBytes = 97) => ({
   name: 'season.rtdbackup',
   sizeBytes: bytes.length,
   async *read() {
-    for (let at = 0; at < bytes.length; at += 97) yield new Uint8Array(bytes.subarray(at, at + 97));
+    for (let at = 0; at < bytes.length; at += pieceBytes) yield new Uint8Array(bytes.subarray(at, at + pieceBytes));
   },
 });
+
+export const backupFile = async (phone) => fileOf(await backupBytes(phone), 4099);
+
+/** With right checksums. A part is given as a value, or as its bytes. */
+export function craftedBackup(version, ...parts) {
+  let checksum = 0;
+  const sealed = [...parts, { kind: 'end' }]
+    .map((part) => (part instanceof Uint8Array ? part : encode(part)))
+    .map((bytes) => encode([(checksum = CRC32.buf(bytes, checksum)), bytes]));
+  return fileOf(Buffer.concat([encode(['Race Telemetry Dashboard backup', version]), ...sealed]), 500_000);
+}
 
 export async function rowCount({ database }) {
   const counts = [

@@ -1,5 +1,7 @@
 import type { Job } from '../../base/errors.ts';
+import { createListeners } from '../../base/listeners.ts';
 import { createTurns } from '../../base/turns.ts';
+import { sessionsHolding } from '../../database/documents.ts';
 import { driverNamed, rememberDriver } from '../../garage/drivers.ts';
 import type { Stint } from '../../race/raceStatus.ts';
 import { todaysRules } from '../../race/sessionRules.ts';
@@ -10,6 +12,8 @@ import type { Storage } from '../../storage/storage.ts';
 import type { LapEdit } from '../../timing/laps/edits.ts';
 import type { Lap } from '../../timing/laps/lap.ts';
 import type { Track } from '../../tracks/track.ts';
+import { outdatedResults, type RecordNews, type SessionCopy } from '../copies/sessionCopy.ts';
+import { takeInCopies, type Intake } from '../copies/takeIn.ts';
 import {
   choosingTrack,
   correctingStop,
@@ -19,6 +23,7 @@ import {
   type Correction,
 } from './corrections.ts';
 import { measureAgain } from './measureAgain.ts';
+import { mergeIntoStored, mergeOnDash } from './mergeRecord.ts';
 import { storedSession, type EditableSession, type Search } from './storedSession.ts';
 
 /** Drivers are given by name, and null is one whose name is not known. */
@@ -28,7 +33,8 @@ export type StopCorrection = Omit<CrewsWord, 'goesOut' | 'isRemoved'>;
 /** Corrects any session, and needs only the storage. A session that is on the dash is corrected there. */
 export function createEditor(storage: Storage, onDash?: (sessionId: string) => EditableSession | undefined) {
   const { documents, preferences, sessions, tracks } = storage;
-  const inTurn = createTurns();
+  const [inTurn, oneIntakeAtATime] = [createTurns(), createTurns()];
+  const intakes = createListeners();
   const driverOf = (name?: string | null) =>
     name ? driverNamed(preferences, name) : name === undefined ? undefined : null;
 
@@ -36,7 +42,23 @@ export function createEditor(storage: Storage, onDash?: (sessionId: string) => E
     onDash?.(sessionId)?.correct(correction, search) ??
     inTurn(() => storedSession(storage, sessionId).correct(correction, search));
 
+  function mergeRecord(sessionId: string, news: RecordNews) {
+    const live = onDash?.(sessionId);
+    return live ? mergeOnDash(storage, sessionId, news, live) : inTurn(() => mergeIntoStored(storage, sessionId, news));
+  }
+
   return {
+    /** The one way in for sessions from elsewhere. It gives what each has gained. */
+    takeInCopies: (copies: AsyncIterable<SessionCopy>, onRead?: Intake['onRead']) =>
+      oneIntakeAtATime(() => takeInCopies({ storage, mergeRecord, onRead }, copies)).finally(intakes.emit),
+    onCopiesTakenIn: intakes.subscribe,
+
+    /** Those that a kill cut short. */
+    async finishMerges() {
+      for (const sessionId of await sessionsHolding(storage.database, outdatedResults))
+        await mergeRecord(sessionId, { entries: [], isOutdated: true });
+    },
+
     async editLap(sessionId: string, lap: Lap, fields: LapCorrection) {
       const driver = driverOf(fields.driver);
       await correct(sessionId, editingLap(lap, { ...fields, driver }));

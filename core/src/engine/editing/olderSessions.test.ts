@@ -1,4 +1,6 @@
 import { expect, test } from 'vitest';
+import { restoreBackup } from '../../backup/restore.ts';
+import { backupFile } from '../../backup/testing/phones.ts';
 import { sessionLaps } from '../../timing/laps/stored.ts';
 import { OVAL_LINES, ovalDrive } from '../../timing/testing/drives.ts';
 import { timedCar } from '../../timing/testing/timedCar.ts';
@@ -48,4 +50,15 @@ test('it keeps its laps where its samples are gone', async () => {
   await timedCar(older);
   await older.clock.advance(1000);
   expect(await older.sessions.get(older.id)).toMatchObject({ lapCount: 3, timingVersion: 2 });
+});
+
+test('one that is restored needs no restart to be listed and timed again', async () => {
+  const [older, car] = [await olderSession(), await timedCar()];
+  const bestS = async () => Math.round((await car.sessions.get(older.id)).courses[0].bests[0].timeMs / 1000);
+  car.recorder.begin();
+  await restoreBackup(await backupFile(older), car);
+  expect(await bestS()).toBe(41);
+  await car.recorder.end();
+  await car.clock.advance(1000);
+  expect(await bestS()).toBe(40);
 });

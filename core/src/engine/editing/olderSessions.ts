@@ -7,11 +7,12 @@ import { loadTiming } from '../../timing/laps/stored.ts';
 import { summaryOf } from '../storedRecord.ts';
 import type { Editor } from './editor.ts';
 
+const listOlder = async (sessions: Storage['sessions']) =>
+  (await sessions.list()).filter(({ timingVersion, lapCount }) => timingVersion < TIMING_VERSION && lapCount > 0);
+
 /** Gives the sessions that an earlier version timed, having first listed their courses if that version did not. */
 export async function findOlderSessions({ database, documents, sessions, faults }: Storage): Promise<Session[]> {
-  const older = (await sessions.list()).filter(
-    ({ timingVersion, lapCount }) => timingVersion < TIMING_VERSION && lapCount > 0,
-  );
+  const older = await listOlder(sessions);
   try {
     const summaries = new Map<string, Partial<Session>>();
     for (const { id, courses } of older) {
@@ -26,14 +27,14 @@ export async function findOlderSessions({ database, documents, sessions, faults 
   return older;
 }
 
-interface Needs extends Pick<Storage, 'faults'> {
-  editor: Pick<Editor, 'measureAgain'>;
+interface Needs extends Pick<Storage, 'faults' | 'sessions'> {
+  editor: Pick<Editor, 'measureAgain' | 'onCopiesTakenIn'>;
   recorder: Pick<Recorder, 'state'>;
 }
 
-/** Has the laps of each measured again in turn. It stands aside whenever a session is being recorded. */
-export function bringUpToDate(older: readonly Session[], { faults, editor, recorder }: Needs): Stop {
-  const waiting = new Set(older.filter(({ status }) => status === 'complete').map(({ id }) => id));
+/** Has the laps of each measured again in turn, and of any that arrive later. It stands aside for a recording. */
+export function bringUpToDate(older: readonly Session[], { faults, sessions, editor, recorder }: Needs): Stop {
+  const waiting = new Set<string>();
   let working: AbortController | undefined;
 
   async function work(signal: AbortSignal) {
@@ -54,10 +55,18 @@ export function bringUpToDate(older: readonly Session[], { faults, editor, recor
     if (working) void work(working.signal);
   }
 
-  follow();
-  const unsubscribe = recorder.state.subscribe(follow);
+  function add(found: readonly Session[]) {
+    for (const { id, status } of found) if (status === 'complete') waiting.add(id);
+    follow();
+  }
+
+  add(older);
+  const subscriptions = [
+    recorder.state.subscribe(follow),
+    editor.onCopiesTakenIn(() => void listOlder(sessions).then(add, faults.in('listing older sessions'))),
+  ];
   return () => {
-    unsubscribe();
+    for (const unsubscribe of subscriptions) unsubscribe();
     working?.abort();
   };
 }

@@ -1,10 +1,9 @@
-import { isEqual } from 'es-toolkit';
 import { UserError, type Job } from '../../base/errors.ts';
-import { newerEntries, type Entry, type EntryChange } from '../../database/entry.ts';
+import type { EntryChange } from '../../database/entry.ts';
 import type { Storage } from '../../storage/storage.ts';
 import { deriveAgain } from '../finishedDrive.ts';
 import { judgeSession, type Measured } from '../results.ts';
-import { sessionEntriesOf, undoing, withChanges, type SessionEntries } from '../sessionEntries.ts';
+import { undoing, withChanges, type SessionEntries } from '../sessionEntries.ts';
 import { loadRecord, saveResults } from '../storedRecord.ts';
 import { keepingDrivers, type Correction } from './corrections.ts';
 
@@ -50,25 +49,5 @@ export function storedSession(storage: Storage, sessionId: string) {
     return undoing(record.entries, changes);
   }
 
-  /** Takes in another copy's entries. `madeFrom` are those that the stored results came from, if not our own. */
-  async function merge(theirs: readonly Entry[], madeFrom?: readonly Entry[], job: Job = {}) {
-    const newer = newerEntries(await store.all(sessionId), theirs);
-    if (newer.length === 0 && !madeFrom) return;
-    const { record, measure } = await open();
-    const entries = withChanges(record.entries, newer);
-    const of = searchCalledFor(madeFrom ? sessionEntriesOf(madeFrom) : record.entries, entries);
-    const results = judgeSession(await measure(entries, of && { ...job, of }), entries, record.stored);
-    await database.transaction(async (within) => {
-      await store.merge(sessionId, theirs, within);
-      await saveResults(storage, within, sessionId, { results, stored: record.stored });
-    });
-  }
-
-  return { correct, merge };
-}
-
-function searchCalledFor(before: SessionEntries, after: SessionEntries): Search['of'] | undefined {
-  const findingStops = ({ rules, handStarts }: SessionEntries) => [rules.filter(({ pit }) => pit), handStarts];
-  if (!isEqual(before.chosenTrack, after.chosenTrack)) return 'everything';
-  return isEqual(findingStops(before), findingStops(after)) ? undefined : 'stops';
+  return { correct };
 }

@@ -2,15 +2,18 @@ import { isEqual, sortBy } from 'es-toolkit';
 import { joinBlocks, sliceBlock } from '../../channels/blocks.ts';
 import type { SampleBlock } from '../../channels/sample.ts';
 import { packInChunks, spanOf, unpack, type PackedBlock } from '../packing/packedBlock.ts';
+import { isUnnamed } from '../store/mending.ts';
 import type { BlockRun } from './runs.ts';
 
 // Two copies of a session's samples merge by one rule: each millisecond is taken from the copy that holds more in it.
+// Values whose channel has lost its name to damage do not count.
 
 function heldByMoment(blocks: readonly SampleBlock[]) {
   const held = new Map<number, number>();
-  for (const { tMs, columns } of blocks) {
+  for (const { channels, tMs, columns } of blocks) {
+    const named = columns.filter((_, index) => !isUnnamed(channels[index], index));
     tMs.forEach((momentMs, row) => {
-      const cells = columns.reduce((count, column) => (Number.isNaN(column[row]) ? count : count + 1), 1);
+      const cells = named.reduce((count, column) => (Number.isNaN(column[row]) ? count : count + 1), 1);
       held.set(momentMs, (held.get(momentMs) ?? 0) + cells);
     });
   }
@@ -23,7 +26,12 @@ function momentsLacking(ours: readonly SampleBlock[], theirs: readonly SampleBlo
 }
 
 /** A block ends with its checksum. */
-const fingerprintOf = (block: PackedBlock) => [spanOf(block), block.bytes.length, ...block.bytes.subarray(-4)];
+const fingerprintOf = (block: PackedBlock) => [
+  spanOf(block),
+  block.channels.filter(isUnnamed).length,
+  block.bytes.length,
+  ...block.bytes.subarray(-4),
+];
 
 function lacksSome(ours: PackedBlock[], theirs: PackedBlock[]) {
   if (isEqual(ours.map(fingerprintOf), theirs.map(fingerprintOf))) return false;

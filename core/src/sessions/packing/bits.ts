@@ -98,11 +98,11 @@ export class BitReader {
   private end: number;
   private at = 0;
 
-  constructor(bytes: Uint8Array, checksumOf: (bytes: Uint8Array) => number) {
+  constructor(bytes: Uint8Array, checksumOf?: (bytes: Uint8Array) => number) {
     const length = bytes.length - 4;
     this.view = new DataView(bytes.buffer, bytes.byteOffset, bytes.length);
     this.end = length * 8;
-    if (length < 0 || this.view.getInt32(length, true) !== checksumOf(bytes.subarray(0, length))) {
+    if (length < 0 || (checksumOf && this.view.getInt32(length, true) !== checksumOf(bytes.subarray(0, length)))) {
       throw new DamagedBlock();
     }
   }

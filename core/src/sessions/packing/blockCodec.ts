@@ -73,8 +73,8 @@ export function encodeBlock({ tMs: givenMs, columns }: SampleBlock): Uint8Array 
   return bits.finish(checksumOf);
 }
 
-function readHead(bytes: Uint8Array, channels?: readonly Channel[]) {
-  const bits = new BitReader(bytes, checksumOf);
+function readHead(bytes: Uint8Array, channels?: readonly Channel[], isKnownSound = false) {
+  const bits = new BitReader(bytes, isKnownSound ? undefined : checksumOf);
   if (bits.field(8) !== VERSION) throw new UserError('These samples were packed by a newer version of the app.');
   const [rowCount, columnCount, patternCount] = [bits.whole(), bits.whole(), bits.whole()];
   if ((channels && columnCount !== channels.length) || patternCount > columnCount) throw new DamagedBlock();
@@ -88,7 +88,8 @@ function readHead(bytes: Uint8Array, channels?: readonly Channel[]) {
   };
 }
 
-export const decodeTimes = (bytes: Uint8Array, channels: readonly Channel[]) => readHead(bytes, channels).tMs;
+export const decodeTimes = (bytes: Uint8Array, channels: readonly Channel[], isKnownSound: boolean) =>
+  readHead(bytes, channels, isKnownSound).tMs;
 
 /** What a block tells without its channel list. Nothing, unless it is sound and has rows. */
 export function extentOf(bytes: unknown) {

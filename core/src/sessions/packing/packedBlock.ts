@@ -15,10 +15,14 @@ export interface PackedBlock {
   bytes: Uint8Array;
 }
 
-/** Throws DamagedBlock. */
-export const checkedBlock = (bytes: Uint8Array, channels: readonly Channel[]): PackedBlock => ({
+/** Throws DamagedBlock. Bytes that a file's own checksum has just covered are known to be sound. */
+export const checkedBlock = (
+  bytes: Uint8Array,
+  channels: readonly Channel[],
+  { isKnownSound = false } = {},
+): PackedBlock => ({
   channels,
-  tMs: decodeTimes(bytes, channels),
+  tMs: decodeTimes(bytes, channels, isKnownSound),
   bytes,
 });
 

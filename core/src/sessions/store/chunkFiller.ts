@@ -8,6 +8,10 @@ import { ifSound, type ChunkRow } from './chunkReader.ts';
 
 const CHUNKS_PER_INSERT = 32;
 
+const EMPTY_UNUSED_LISTS = `
+  UPDATE channel_lists SET json = '[]'
+  WHERE session_id = ?1 AND channel_list NOT IN (SELECT channel_list FROM chunks WHERE session_id = ?1)`;
+
 interface Place {
   fromMs: number;
   toMs: number;
@@ -61,6 +65,7 @@ export async function fillChunks(sql: Database, sessionId: string, runs: readonl
   for (const rows of chunk(added, CHUNKS_PER_INSERT)) {
     await sql.run(`INSERT INTO chunks VALUES ${rows.map(() => '(?, ?, ?, ?, ?, ?)').join()}`, ...rows.flat());
   }
+  if (stored.length > 0) await sql.run(EMPTY_UNUSED_LISTS, sessionId);
 }
 
 /** Times are to the millisecond, as they are inside a block. */

@@ -66,6 +66,8 @@ const unnamed = (index: number): Channel => ({
   ...{ units: '', min: 0, max: 0, precision: 6, rateHz: 0 },
 });
 
+export const isUnnamed = ({ name }: Channel, index: number) => name === unnamed(index).name;
+
 /** Channels are known by their place, so those before the damage count from the start and those after from the end. */
 export function channelListFrom(json: string, count: number): Channel[] {
   const found = [...json.matchAll(/\{[^{}]*\}/g)].flatMap(({ 0: text, index: from }) => {

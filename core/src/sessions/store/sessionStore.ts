@@ -5,10 +5,11 @@ import { createListeners } from '../../base/listeners.ts';
 import { createTurns } from '../../base/turns.ts';
 import { correctionsPreference } from '../../channels/corrections.ts';
 import type { Database } from '../../database/database.ts';
+import { dropCaches } from '../../database/documents.ts';
 import type { Entries } from '../../database/entries.ts';
 import type { Preferences } from '../../database/preferences.ts';
 import { withCorrections } from '../correctedReader.ts';
-import { detailChanges } from '../details.ts';
+import { detailChanges, DETAILS_KIND } from '../details.ts';
 import { sessionSchema, TIMING_VERSION, type SessionStore } from '../session.ts';
 import { fillChunks } from './chunkFiller.ts';
 import { countRows, createChunkReader, type ChunkNeeds } from './chunkReader.ts';
@@ -60,7 +61,7 @@ export async function openSessionStore(needs: Needs): Promise<SessionStore> {
     list: () => selectSessions(database, `NOT ${IS_IMPORTING}`),
     get: async (id) => (await selectSessions(database, 'id = ?', id))[0],
     rowCount: (id) => countRows(database, id),
-    async create(fields, on = database) {
+    async create(fields) {
       const session = sessionSchema.parse({
         id: newId(),
         carId,
@@ -69,7 +70,7 @@ export async function openSessionStore(needs: Needs): Promise<SessionStore> {
         updatedUtcMs: clock.utcMs(),
         ...fields,
       });
-      await on.transaction(async (within) => {
+      await database.transaction(async (within) => {
         await insertSession(within, session);
         await entries.change(session.id, detailChanges(session), within);
         if (session.status !== 'importing') within.afterCommit(() => changes.emit(session.id));
@@ -97,6 +98,7 @@ export async function openSessionStore(needs: Needs): Promise<SessionStore> {
         await closeWriter(id);
         await database.transaction(async (within) => {
           await fillChunks(within, id, runs);
+          await dropCaches(within, id);
           await extendSession(within, id, runs[runs.length - 1].toMs);
         });
       }),
@@ -119,6 +121,8 @@ export async function openSessionStore(needs: Needs): Promise<SessionStore> {
       }),
     onChange: changes.subscribe,
   };
+
+  entries.onMerge(({ owner, taken }) => taken.some(({ kind }) => kind === DETAILS_KIND) && changes.emit(owner));
 
   const leftovers = await database.all<{ id: string }>(`SELECT id FROM sessions WHERE ${IS_OUT_OF_SIGHT}`);
   for (const { id } of leftovers) await store.purge(id).catch(faults.in('deleting a session'));

@@ -1,4 +1,4 @@
-import { isEqual, omit } from 'es-toolkit';
+import { isEqual, omit, sortBy } from 'es-toolkit';
 import { z } from 'zod';
 import type { Clock } from '../../base/clock.ts';
 import { newId } from '../../base/ids.ts';
@@ -94,7 +94,7 @@ export function createArchive({ documents, secrets, clock }: { documents: Docume
 
   const withoutSerial = (setup: SavedSetup) => ({ ...setup, ver: withoutSecrets(setup.ver) });
   const snapshotsOf = async (unitId?: string) =>
-    (await snapshots.all()).filter((each) => !unitId || each.unitId === unitId);
+    sortBy(await snapshots.all(), ['utcMs']).filter((each) => !unitId || each.unitId === unitId);
   const whole = async (snapshot: Snapshot | undefined) =>
     snapshot && { ...snapshot, setup: overlay(snapshot.setup, (await vault.secretsOf(snapshot.id)) ?? {}) };
 

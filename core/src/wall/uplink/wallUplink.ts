@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { createListeners } from '../../base/listeners.ts';
 import type { Secrets } from '../../base/ports.ts';
 import { watched } from '../../base/watched.ts';
-import { defineCarSetting } from '../../database/preferences.ts';
+import { defineDeviceSetting } from '../../database/preferences.ts';
 import type { UplinkPhase } from '../../links/uplinkPhase.ts';
 import type { ApiPorts } from '../../ourServer/api.ts';
 import type { OutgoingSample } from '../../privacy/positionRule.ts';
@@ -13,7 +13,7 @@ import { owedSessions } from './debts.ts';
 import { loadMembership, type Membership } from './membership.ts';
 import { startWallSender, type SenderNeeds } from './wallSender.ts';
 
-const wallOnPreference = defineCarSetting('pitWallEnabled', z.boolean(), false);
+const wallOnPreference = defineDeviceSetting('pitWallEnabled', z.boolean(), false);
 
 export interface WallUplinkState {
   phase: UplinkPhase;
