@@ -1,8 +1,10 @@
+import { pause } from '@rtd/core/base/clock';
 import { startOnDevice, type DeviceCockpit } from '@rtd/core/cockpit/startOnDevice';
 import { loadPreferences } from '@rtd/core/database/preferences';
 import { createPitWall, type PitWall } from '@rtd/core/wall/viewer/pitWall';
 import { parseWallLink } from '@rtd/core/wall/wire/team';
 import type { QueryClient } from '@tanstack/react-query';
+import { noop, once } from 'es-toolkit';
 import { Linking } from 'react-native';
 import { followMotion } from '../navigation/driveLock';
 import { createRouter, type Router } from '../navigation/routes';
@@ -16,6 +18,8 @@ import { mirrorPitWall } from '../wall/viewer/wallState';
 import { FEATURES } from './features';
 
 const PIT_WALL_LINK = /^https?:\/\/[^/]+\/wall\b/;
+/** A restart may be the way out of storage that hangs. */
+const STOP_WITHIN_MS = 3000;
 
 export type Launch =
   | { phase: 'starting' }
@@ -29,6 +33,8 @@ interface Base {
   store: Store;
   queries: QueryClient;
   router: Router;
+  /** What must end before a restart. */
+  stops: (() => Promise<void>)[];
 }
 
 export interface Launching extends Base {
@@ -36,7 +42,19 @@ export interface Launching extends Base {
 }
 
 export function launch(services: Services): Launching {
-  const base = { services, store: createStore(), queries: createQueryClient(), router: createRouter() };
+  const stops: Base['stops'] = [];
+  // Android's radio libraries keep their links through a reload, and the logger has only one Bluetooth slot.
+  function restart() {
+    const stopped = Promise.all(stops.map((stop) => stop())).catch(noop);
+    void Promise.race([stopped, pause(services.clock, STOP_WITHIN_MS)]).then(services.restart);
+  }
+  const base = {
+    services: { ...services, restart },
+    stops,
+    store: createStore(),
+    queries: createQueryClient(),
+    router: createRouter(),
+  };
   return { ...base, launched: run(base).catch((error) => ({ phase: 'failed', error })) };
 }
 
@@ -56,9 +74,12 @@ async function runPitWall({ services, store }: Base, url: string): Promise<Launc
   return { phase: 'wall', wall };
 }
 
-async function runInCar({ services, store, queries, router }: Base): Promise<Launch> {
+async function runInCar({ services, store, queries, router, stops }: Base): Promise<Launch> {
   await services.claimDisk?.();
   const cockpit = await startOnDevice(services);
+  // Delete all stops it first, and a second stop would save again what that has erased.
+  cockpit.stop = once(cockpit.stop);
+  stops.push(cockpit.stop);
   mirrorPreferences(store, cockpit.preferences);
   mirrorCockpit(store, cockpit);
   followWrites(queries, cockpit);
