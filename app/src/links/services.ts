@@ -10,19 +10,26 @@ import { bleTransport } from './adapters/ble';
 import { classicTransport } from './adapters/classic';
 import { androidBluetoothPermission } from './adapters/permission';
 import { wifiTransport } from './adapters/wifi';
+import { joinedWifi } from './joinedWifi';
 
 const settingsPage = (page: string) => () => Linking.sendIntent(`android.settings.${page}_SETTINGS`);
 
 export function connectionServices(): ConnectionServices {
+  const clock = clockOf(globalThis);
   const isAndroid = Platform.OS === 'android';
   const permissionFor = (link: 'ble' | 'classic') =>
     isAndroid ? androidBluetoothPermission(PermissionsAndroid, link, Number(Platform.Version)) : undefined;
   return {
     transports: {
-      ble: bleTransport(() => new BleManager(), clockOf(globalThis), permissionFor('ble')),
+      ble: bleTransport(
+        (options) => new BleManager(options),
+        clock,
+        permissionFor('ble'),
+        isAndroid ? 'android' : 'ios',
+      ),
       // An iPhone has no serial profile, and the library's native half is left out of its build.
       classic: isAndroid ? classicTransport(BluetoothClassic, permissionFor('classic')) : undefined,
-      wifi: wifiTransport(TcpSocket, UdpSockets),
+      wifi: wifiTransport(TcpSocket, UdpSockets, joinedWifi, clock),
     },
     askForLocation: async () => (await requestForegroundPermissionsAsync()).granted,
     systemSettings: {

@@ -45,11 +45,18 @@ export function ConnectionSheet() {
 }
 
 export function ConnectionDetails() {
-  const { device, logger, problem } = useLive((state) => state.connection);
+  const { device, logger, problem, slowedToHz } = useLive((state) => state.connection);
   const [known] = usePreference(knownLoggersPreference);
   return (
     <>
       {problem && <ProblemNotice problem={problem} />}
+      {slowedToHz !== null && (
+        <Notice
+          tone="warn"
+          title={`Slowed to ${slowedToHz} samples a second`}
+          detail="The logger’s Wi-Fi left samples out at the full rate, which is tried again now and then. Fewer or slower channels in Setup may help."
+        />
+      )}
       {logger && isFirmwareBefore(logger.firmware) && (
         <Notice
           tone="warn"

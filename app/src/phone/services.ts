@@ -5,14 +5,21 @@ import * as location from 'expo-location';
 import * as network from 'expo-network';
 import TcpSocket from 'react-native-tcp-socket';
 import { tcpPipe } from '../links/adapters/tcpPipe';
+import { joinedWifi } from '../links/joinedWifi';
 import { deviceServices, type Heat } from './deviceServices';
+import { keepInternetReachable, type MobileData } from './mobileData';
 import { phoneLocator } from './phoneLocator';
 
 const PODIUM_ADDRESS = 'telemetry.podium.live:8080';
 
-export const phoneServices = (): ReturnType<typeof deviceServices> & Pick<CockpitPorts, 'locate' | 'openPodium'> => ({
-  ...deviceServices({ battery, network, heat: requireOptionalNativeModule<Heat>('PhoneHeat') }),
-  locate: phoneLocator(location),
-  // Not bound to Wi-Fi, which may be the logger's and lead nowhere.
-  openPodium: (listener, signal) => tcpPipe(TcpSocket).open(PODIUM_ADDRESS, listener, signal),
-});
+export function phoneServices(): ReturnType<typeof deviceServices> & Pick<CockpitPorts, 'locate' | 'openPodium'> {
+  // Only Android has it.
+  const mobileData = requireOptionalNativeModule<MobileData>('MobileData');
+  if (mobileData) keepInternetReachable({ network, joinedWifi, mobileData });
+  return {
+    ...deviceServices({ battery, network, heat: requireOptionalNativeModule<Heat>('PhoneHeat') }),
+    locate: phoneLocator(location),
+    // Not bound to Wi-Fi, which may be the logger's and lead nowhere.
+    openPodium: (listener, signal) => tcpPipe(TcpSocket).open(PODIUM_ADDRESS, listener, signal),
+  };
+}

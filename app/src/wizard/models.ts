@@ -39,7 +39,7 @@ export const PAIRING: Record<LinkKind, string[]> = {
     POWER_ON,
     'In this device’s system settings, join the Wi-Fi network that begins with RaceCapture or PodiumConnect.',
     'If you are told that it has no internet, choose to stay connected.',
-    'Come back here and tap Connect.',
+    'Come back here. If the logger is not found, tap Connect.',
   ],
   serial: [POWER_ON, 'Plug it in by USB, and close any other program that uses it.', 'Choose it below.'],
 };

@@ -27,3 +27,14 @@ export function parseAddress(typed: string, usual?: Address): Address {
 export function spellAddress({ host, port }: Address, usual: Address) {
   return (host.includes(':') ? `[${host}]` : host) + (port === usual.port ? '' : `:${port}`);
 }
+
+/** The phone's own address on the Wi-Fi that it has joined. */
+export type JoinedWifi = () => Promise<{ ipAddress?: string | null; subnet?: string | null } | null>;
+
+const networkOf = (host: string) => host.slice(0, host.lastIndexOf('.'));
+
+/** A device's own network holds 256 addresses. Some home routers have a logger's address, but in a wider one. */
+export async function isOnNetworkOf(host: string, joinedWifi: JoinedWifi) {
+  const joined = await joinedWifi();
+  return joined?.subnet === '255.255.255.0' && networkOf(joined.ipAddress ?? '') === networkOf(host);
+}

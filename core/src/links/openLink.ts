@@ -5,6 +5,8 @@ import { onAbort } from './signals.ts';
 import type { Link, LinkListener } from './transport.ts';
 
 export const CONNECT_WITHIN_MS = 5000;
+/** Time enough to answer a pairing question. */
+export const OPEN_WITHIN_MS = 30_000;
 
 /** What an adapter tells of its device. */
 export interface Wiring extends Omit<LinkListener, 'onClosed'> {
@@ -39,6 +41,7 @@ export function openLink(
     const wiring: Wiring = {
       onBytes: (bytes) => phase !== 'ended' && listener.onBytes(bytes),
       onCharacteristics: listener.onCharacteristics,
+      onWaiting: () => phase === 'opening' && listener.onWaiting?.(),
       onLost: (error) => void end('lost', error),
       defer(undo) {
         if (phase !== 'ended') return void undoings.push(undo);

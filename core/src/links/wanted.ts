@@ -8,6 +8,8 @@ export interface Wanted {
   wifi?: {
     /** Its port completes an address that names none. */
     usualAddress: Address;
+    /** With this, the usual address is offered under this name while the phone is on the device's own network. */
+    usualName?: string;
     beacon?: {
       port: number;
       read(datagram: Uint8Array, sender: string): { address: string; name: string } | undefined;

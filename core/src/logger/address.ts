@@ -17,4 +17,8 @@ export function readBeacon(datagram: Uint8Array, host: string) {
   return name ? { address: spellAddress({ host, port: Number(port) }, usualAddress), name } : undefined;
 }
 
-export const LOGGER_ON_WIFI = { usualAddress, beacon: { port: LOGGER_PORT, read: readBeacon } };
+export const LOGGER_ON_WIFI = {
+  usualAddress,
+  usualName: 'Usual logger address',
+  beacon: { port: LOGGER_PORT, read: readBeacon },
+};

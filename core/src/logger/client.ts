@@ -39,7 +39,7 @@ export interface LoggerClient extends Requester, Pick<Link, 'route' | 'close'> {
   closed: Promise<void>;
 }
 
-interface Opening extends Pick<LinkListener, 'onCharacteristics'> {
+interface Opening extends Pick<LinkListener, 'onCharacteristics' | 'onWaiting'> {
   transport: Transport;
   address: string;
   clock: Clock;
@@ -86,7 +86,12 @@ export async function openClient(opening: Opening): Promise<LoggerClient> {
     announceClosed();
   }
 
-  const listener = { onBytes: lines.take, onClosed, onCharacteristics: opening.onCharacteristics };
+  const listener = {
+    onBytes: lines.take,
+    onClosed,
+    onCharacteristics: opening.onCharacteristics,
+    onWaiting: opening.onWaiting,
+  };
   const link = await transport.open(address, listener, signal, WANTED_LOGGER, route).catch((error) => {
     // Only a logger has ever given a route.
     throw error instanceof Unrecognised ? new LinkError(route ? 'silent' : 'notALogger') : error;

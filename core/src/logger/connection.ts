@@ -30,12 +30,14 @@ export interface ConnectionState extends SourceState {
   problem: LinkProblem | null;
   /** After a drop, when the last frame came, on the monotonic clock. */
   lastDataMs: number | null;
+  /** The stream's rate, while the logger's Wi-Fi cannot carry the full one. */
+  slowedToHz: number | null;
 }
 
 /** `request` and `send` reject unless connected. After a write, the channel list is read again by itself. */
 export interface Connection extends Pick<LoggerClient, 'request' | 'send'>, Stream {
   state: Watched<ConnectionState>;
-  /** Polled once a second while connected. */
+  /** Polled once a second while connected, and less often while slowed. */
   status: Watched<LoggerStatus | null>;
   onFrame: Subscribe<Frame>;
   onPush: Subscribe<Push>;
@@ -65,6 +67,7 @@ const IDLE: ConnectionState = {
   logger: null,
   problem: null,
   lastDataMs: null,
+  slowedToHz: null,
   isLogging: false,
 };
 
@@ -90,8 +93,12 @@ export function createConnection(needs: Needs): Connection {
     onPush: pushes.emit,
     onStatus: status.set,
     onLogging: (isLogging) => state.patch({ isLogging }),
+    onSlowed: (slowedToHz) => state.patch({ slowedToHz }),
     onProblem: (problem) => state.patch({ problem }),
   };
+
+  const searchOn = (problem: LinkProblem | null) =>
+    state.patch({ phase: 'searching', logger: null, isLogging: false, slowedToHz: null, problem, lastDataMs });
 
   /** Resolves when a link that worked has ended. */
   async function join(device: Device, isPicked: boolean, signal: AbortSignal) {
@@ -103,10 +110,11 @@ export function createConnection(needs: Needs): Connection {
       known: known.find(device),
       isPicked,
       signal,
+      onWaiting: () => searchOn('unreachable'),
     });
     try {
       state.patch({ phase: 'connecting', device, problem: null });
-      const stream = await startStream({ client, logger, clock, counts, listener });
+      const stream = await startStream({ client, link: device.link, logger, clock, counts, listener });
       throwIfCancelled(signal);
       connected = { ...client, ...stream };
       counts.connections++;
@@ -140,8 +148,8 @@ export function createConnection(needs: Needs): Connection {
       if (signal.aborted) return;
       // Someone's watch or headset is not probed over and over.
       if (problem === 'notALogger' && wanted && !hasLoggerName(wanted.name)) return state.set({ ...IDLE, problem });
-      state.patch({ phase: 'searching', logger: null, isLogging: false, problem, lastDataMs });
-      await retries.waitAfter(triedMs, signal);
+      searchOn(problem);
+      await retries.waitAfter(triedMs, transports[link]!, signal);
     }
   }
 

@@ -8,6 +8,8 @@ export const zeroCounts = () => ({
   unreadableLines: 0,
   /** Frames left out because no channel list was known to fit them. */
   unmatchedFrames: 0,
+  /** Over Wi-Fi, the times that the logger's clock showed one or more frames missing. */
+  skips: 0,
   timeouts: 0,
 });
 

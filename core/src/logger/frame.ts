@@ -60,7 +60,7 @@ export function decodeSparse(entries: unknown[], channelCount: number): Decoded 
   return lastChannel < channelCount ? values : 'tooWide';
 }
 
-const IN_EVERY_FRAME = ['Interval', 'Utc', 'ElapsedTime'];
+export const IN_EVERY_FRAME = ['Interval', 'Utc', 'ElapsedTime'];
 
 /** For each channel, the first with the same rate. The firmware sends such channels together or not at all. */
 export function rateLeaders(channels: readonly Channel[]) {

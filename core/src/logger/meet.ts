@@ -1,4 +1,5 @@
 import type { Clock } from '../base/clock.ts';
+import { OPEN_WITHIN_MS } from '../links/openLink.ts';
 import { LinkError } from '../links/problems.ts';
 import { onAbort, within } from '../links/signals.ts';
 import type { GattCharacteristic, Transports } from '../links/transport.ts';
@@ -6,9 +7,6 @@ import { openClient } from './client.ts';
 import type { LinkCounts } from './counts.ts';
 import { fingerprintOf, type Device, type KnownLogger } from './devices.ts';
 import { identify, type LoggerIdentity } from './identity.ts';
-
-/** Time enough to answer a pairing question. */
-const OPEN_WITHIN_MS = 30_000;
 
 /** What was last learnt of a device, even one that has gone or never answered. */
 export interface LastMet {
@@ -27,21 +25,34 @@ interface Meeting {
   isPicked: boolean;
   /** Also closes the link, later. */
   signal: AbortSignal;
+  onWaiting(): void;
 }
 
 /** Opens a link and finds out who is there. */
-export async function meet({ transports, clock, counts, lastMet, device, known, isPicked, signal }: Meeting) {
-  const client = await within(clock, OPEN_WITHIN_MS, signal, (opening) =>
+export async function meet({
+  transports,
+  clock,
+  counts,
+  lastMet,
+  device,
+  known,
+  isPicked,
+  signal,
+  onWaiting,
+}: Meeting) {
+  const transport = transports[device.link]!;
+  const open = (opening: AbortSignal) =>
     openClient({
-      transport: transports[device.link]!,
+      transport,
       address: device.address,
       route: known?.route,
       clock,
       counts,
       signal: opening,
       onCharacteristics: (characteristics) => (lastMet.characteristics = characteristics),
-    }),
-  );
+      onWaiting,
+    });
+  const client = await (transport.waitsForDevice ? open(signal) : within(clock, OPEN_WITHIN_MS, signal, open));
   void client.closed.then(onAbort(signal, client.close));
 
   const bytesBefore = counts.bytes;

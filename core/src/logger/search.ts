@@ -34,10 +34,12 @@ export function createRetrySchedule(clock: Clock) {
       holds.add(hold);
       return () => holds.delete(hold) && restart();
     },
-    async waitAfter(triedMs: number, signal: AbortSignal) {
+    /** iOS suspends the app about 10 s after it was last woken, and only a try that has begun can wake it again. */
+    async waitAfter(triedMs: number, { waitsForDevice }: SearchingTransport, signal: AbortSignal) {
       for (let dueMs = triedMs + QUICK_RETRY_MS; !signal.aborted; dueMs += QUICK_RETRY_MS) {
         if (dueMs > clock.monotonicMs()) await within(clock, dueMs - clock.monotonicMs(), signal, untilAborted);
-        if (holds.size > 0 || dueMs <= quickUntilMs || Math.round(dueMs - triedMs) >= SLOW_RETRY_MS) return;
+        if (waitsForDevice || holds.size > 0) return;
+        if (dueMs <= quickUntilMs || Math.round(dueMs - triedMs) >= SLOW_RETRY_MS) return;
       }
     },
   };

@@ -1,16 +1,19 @@
 import { noop } from 'es-toolkit';
 import type { Clock } from '../base/clock.ts';
 import type { LinkProblem } from '../links/problems.ts';
+import type { LinkKind } from '../links/transport.ts';
 import type { Frame } from '../sources/source.ts';
 import { createChannelListKeeper } from './channelListKeeper.ts';
 import type { LoggerClient } from './client.ts';
 import type { LinkCounts } from './counts.ts';
-import { STREAM_HZ } from './frame.ts';
 import { hasOwnGps, ignoreRefusal, type LoggerIdentity } from './identity.ts';
+import { createPace } from './pace.ts';
 import { pushOf, saysLogging, statusSchema, type LoggerStatus, type Push } from './status.ts';
 import { CHECK_EVERY_MS, createWatchdog, type LinkHealth } from './watchdog.ts';
 
 const STATUS_EVERY_MS = 1000;
+/** The reply is as long as several frames, and crowds them out of a link that is already full. */
+const STATUS_WHILE_SLOWED_ONE_IN = 10;
 const STATUS_TRIES = 3;
 const RESTART_STREAM_EVERY_MS = 2000;
 /** A renamed channel leaves no sign in the frames of classic Bluetooth. */
@@ -21,6 +24,7 @@ export interface StreamListener {
   onPush(push: Push): void;
   onStatus(status: LoggerStatus): void;
   onLogging(isLogging: boolean): void;
+  onSlowed(toHz: number | null): void;
   onProblem(problem: LinkProblem | null): void;
 }
 
@@ -34,6 +38,7 @@ export interface Stream {
 
 interface Needs {
   client: LoggerClient;
+  link: LinkKind;
   logger: LoggerIdentity;
   clock: Clock;
   counts: LinkCounts;
@@ -52,9 +57,16 @@ function poll(clock: Clock, periodMs: number, ask: () => Promise<unknown>) {
 }
 
 /** A logger that never answers this is left alone, or every other request would queue behind the wait. */
-function pollStatus({ request }: LoggerClient, clock: Clock, onStatus: StreamListener['onStatus']) {
+function pollStatus(
+  { request }: LoggerClient,
+  clock: Clock,
+  isSlowed: () => boolean,
+  onStatus: StreamListener['onStatus'],
+) {
   let triesLeft = STATUS_TRIES;
+  let slowTurns = 0;
   return poll(clock, STATUS_EVERY_MS, async () => {
+    if (isSlowed() && ++slowTurns % STATUS_WHILE_SLOWED_ONE_IN !== 0) return;
     if (triesLeft-- <= 0) return;
     const reply = await request('getStatus', null, { tries: 1 });
     triesLeft = Infinity;
@@ -63,14 +75,21 @@ function pollStatus({ request }: LoggerClient, clock: Clock, onStatus: StreamLis
 }
 
 /** Starts the samples and looks after them until the link closes. It closes a link that falls silent. */
-export async function startStream({ client, logger, clock, counts, listener }: Needs): Promise<Stream> {
+export async function startStream({ client, link, logger, clock, counts, listener }: Needs): Promise<Stream> {
   const { request } = client;
+  const pace = createPace(counts, (rateHz) => {
+    listener.onSlowed(pace.isSlowed() ? rateHz : null);
+    if (!isStopped) askForSamples().catch(noop);
+  });
   const channelList = createChannelListKeeper({
     request,
     clock,
     counts,
     hasGps: hasOwnGps(logger.capabilities),
-    onFrame: listener.onFrame,
+    onFrame(frame) {
+      listener.onFrame(frame);
+      if (link === 'wifi') pace.take(frame);
+    },
   });
   let check = createWatchdog();
   let isStopped = false;
@@ -94,14 +113,14 @@ export async function startStream({ client, logger, clock, counts, listener }: N
   }
 
   // Classic Bluetooth refuses this, and always streams.
-  const askForSamples = (rate = STREAM_HZ) =>
+  const askForSamples = (rate = pace.rateHz()) =>
     request('setTelemetry', { rate }, { timeoutMs: 2000, tries: 2 }).catch(ignoreRefusal);
 
   await channelList.start();
   const streamsUnasked = (await askForSamples()) === undefined;
   const stops = [
     clock.every(CHECK_EVERY_MS, watch),
-    pollStatus(client, clock, listener.onStatus),
+    pollStatus(client, clock, pace.isSlowed, listener.onStatus),
     // A logger can restart behind a radio module that keeps the link up.
     poll(clock, RESTART_STREAM_EVERY_MS, async () => health === 'noSamples' && !isStopped && askForSamples()),
     poll(clock, LIST_EVERY_MS, async () => streamsUnasked && request('getMeta')),

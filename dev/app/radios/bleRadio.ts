@@ -1,4 +1,5 @@
 import type { BleRadio } from '@rtd/app/src/links/adapters/ble';
+import { pause, type Clock } from '@rtd/core/base/clock';
 import { createListeners } from '@rtd/core/base/listeners';
 import type { Link } from '@rtd/core/links/transport';
 import { fromByteArray, toByteArray } from 'base64-js';
@@ -82,6 +83,31 @@ export function simulatedBleRadio(paddock: Paddock): BleRadio {
       if (uuid !== TO_LOGGER || piece.length > PIECE_BYTES) throw new Error('Write not permitted');
       await (await linkTo(id)).write(piece);
       return { uuid } as Characteristic;
+    },
+  };
+}
+
+const ADVERTISE_EVERY_MS = 100;
+
+/** The same on an iPhone, where a request to connect lasts until the device answers or it is cancelled. */
+export function simulatedIphoneRadio(paddock: Paddock, clock: Clock): BleRadio {
+  const radio = simulatedBleRadio(paddock);
+  const requests = new Map<string, symbol>();
+  const isOn = async (id: string) => (await paddock.devices()).some((device) => device.id === id);
+  return {
+    ...radio,
+    async connectToDevice(id) {
+      const request = Symbol();
+      requests.set(id, request);
+      while (requests.get(id) === request) {
+        if (await isOn(id)) return radio.connectToDevice(id);
+        await pause(clock, ADVERTISE_EVERY_MS);
+      }
+      throw new Error('Operation was cancelled');
+    },
+    cancelDeviceConnection(id) {
+      requests.delete(id);
+      return radio.cancelDeviceConnection(id);
     },
   };
 }

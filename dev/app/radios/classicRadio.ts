@@ -10,6 +10,11 @@ export function simulatedClassicRadio(paddock: Paddock): ClassicRadio {
   const links = new Map<string, Link>();
   const reads = createListeners<BluetoothDeviceReadEvent>();
   const drops = createListeners<BluetoothDeviceEvent>();
+  function linkTo(address: string) {
+    const link = links.get(address);
+    if (!link) throw new Error(`Not connected to ${address}`);
+    return link;
+  }
   return {
     isBluetoothEnabled: async () => true,
     getBondedDevices: async () =>
@@ -22,19 +27,20 @@ export function simulatedClassicRadio(paddock: Paddock): ClassicRadio {
       links.set(address, await paddock.open(address, onBytes, () => links.delete(address) && drops.emit(event)));
       return device;
     },
-    disconnectFromDevice: async (address) =>
-      links
-        .get(address)!
-        .close()
-        .then(() => true),
-    writeToDevice: async (address, base64) =>
-      links
-        .get(address)!
-        .write(toByteArray(String(base64)))
-        .then(() => true),
-    onDeviceRead: (address, listener) => ({
-      remove: reads.subscribe((read) => read.device.address === address && listener(read)),
-    }),
+    isDeviceConnected: async (address) => links.has(address),
+    async disconnectFromDevice(address) {
+      await linkTo(address).close();
+      return true;
+    },
+    async writeToDevice(address, base64) {
+      await linkTo(address).write(toByteArray(String(base64)));
+      return true;
+    },
+    onDeviceRead(address, listener) {
+      // The library throws on a native thread, where no caller can catch it.
+      if (!links.has(address)) void Promise.reject(new Error(`Cannot read from ${address}`));
+      return { remove: reads.subscribe((read) => read.device.address === address && listener(read)) };
+    },
     onDeviceDisconnected: (listener) => ({ remove: drops.subscribe(listener) }),
   };
 }

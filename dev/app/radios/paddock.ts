@@ -2,6 +2,8 @@ import type { Link } from '@rtd/core/links/transport';
 
 /** The loggers that the simulated radios can reach. */
 export interface Paddock {
+  /** The phone has joined the first logger's own Wi-Fi and, like many, hears no beacon. */
+  isOnLoggersNetwork?: boolean;
   devices(): Promise<{ id: string; name: string }[]>;
   /** `onClosed` is called once, whichever side closes. */
   open(id: string, onBytes: (bytes: Uint8Array) => void, onClosed: () => void): Promise<Link>;

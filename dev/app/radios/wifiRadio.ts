@@ -1,5 +1,6 @@
 import type { TcpSockets } from '@rtd/app/src/links/adapters/tcpPipe';
 import type { Datagrams } from '@rtd/app/src/links/adapters/wifi';
+import type { JoinedWifi } from '@rtd/core/links/address';
 import { LOGGER_PORT, USUAL_ADDRESS } from '@rtd/core/logger/address';
 import { hearDevices, type Paddock } from './paddock';
 
@@ -48,12 +49,18 @@ export function simulatedTcpSockets(paddock: Paddock): TcpSockets {
   };
 }
 
+/** Stands in for NetInfo. */
+export const simulatedJoinedWifi =
+  (paddock: Paddock): JoinedWifi =>
+  async () => ({ ipAddress: paddock.isOnLoggersNetwork ? '192.168.4.2' : '192.0.2.2', subnet: '255.255.255.0' });
+
 /** Stands in for react-native-udp, and hears each logger's beacon. */
 export function simulatedDatagrams(paddock: Paddock): Datagrams {
   return {
     createSocket() {
       const { on, emit } = createEvents();
       const close = hearDevices(paddock, (device) => {
+        if (paddock.isOnLoggersNetwork) return;
         const beacon = { name: device.name, port: LOGGER_PORT, ip: [hostOf(device)] };
         emit('message', new TextEncoder().encode(JSON.stringify({ beacon })), { address: hostOf(device) });
       });

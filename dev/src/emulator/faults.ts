@@ -14,6 +14,7 @@ export class Faults {
   readonly unansweredPids = new Set<number>();
   gpsFrozen = false;
   hasNoCard = false;
+  wifiBytesPerMs = Infinity;
 
   /** Changes a row in place. `held` is the last value that each channel had. */
   distort(channels: readonly Channel[], values: Float64Array, held: Float64Array) {
@@ -50,6 +51,11 @@ export function faultControls(faults: Faults) {
     freezeGps(): Stop {
       faults.gpsFrozen = true;
       return () => void (faults.gpsFrozen = false);
+    },
+    /** A frame that falls due while the module is still sending is dropped. */
+    throttleWifi(bytesPerMs: number): Stop {
+      faults.wifiBytesPerMs = bytesPerMs;
+      return () => void (faults.wifiBytesPerMs = Infinity);
     },
     removeCard(): Stop {
       faults.hasNoCard = true;

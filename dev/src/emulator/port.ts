@@ -115,7 +115,7 @@ export class Port implements Pipe {
   send(text: string) {
     if (!this.#outgoing) queueMicrotask(() => this.flush());
     this.#outgoing += text;
-    const { bytesPerMs = Infinity } = this.link;
+    const { bytesPerMs = this.#isWifi ? this.#logger.device.faults.wifiBytesPerMs : Infinity } = this.link;
     this.#busyUntilMs = Math.max(this.#busyUntilMs, this.#logger.uptimeMs) + text.length / bytesPerMs;
   }
 
@@ -135,7 +135,8 @@ export class Port implements Pipe {
 
   carries(row: Row) {
     const muted = this.#logger.uptimeMs < this.#mutedUntilMs;
-    return !muted && SAMPLE_RATES_HZ.includes(this.#rateHz) && row.isDue(1000 / this.#rateHz);
+    const isBusy = this.#isWifi && this.#busyUntilMs > this.#logger.uptimeMs;
+    return !muted && !isBusy && SAMPLE_RATES_HZ.includes(this.#rateHz) && row.isDue(1000 / this.#rateHz);
   }
 
   sendFrame(frame: string) {
@@ -143,6 +144,10 @@ export class Port implements Pipe {
     this.#joinsMidLine = false;
     this.send(frame);
     this.#logger.device.framesSent++;
+  }
+
+  get #isWifi() {
+    return this.link === LINKS.wifi;
   }
 
   get #isOpen() {

@@ -106,6 +106,14 @@ describe('BLE', () => {
   });
 });
 
+test('a classic link that drops as it connects fails the opening, and is not listened to', async () => {
+  const logger = barePaddock();
+  const radio = vi.mockObject(simulatedClassicRadio(logger), { spy: true });
+  const connectToDevice = (address) => radio.connectToDevice(address).finally(logger.cutPower);
+  await expect(open(classicTransport({ ...radio, connectToDevice }))).rejects.toMatchObject({ problem: 'lost' });
+  expect(radio.onDeviceRead).not.toHaveBeenCalled();
+});
+
 describe('Wi-Fi', () => {
   /** As Android routes: a bound socket reaches only the Wi-Fi, and any other only what lies beyond it. */
   const phoneWith = (wifi, elsewhere) => ({

@@ -1,12 +1,19 @@
 import type { Clock } from '@rtd/core/base/clock';
 import { findPipe, type GattDevice } from '@rtd/core/links/gatt';
-import { CONNECT_WITHIN_MS, openLink } from '@rtd/core/links/openLink';
+import { CONNECT_WITHIN_MS, OPEN_WITHIN_MS, openLink } from '@rtd/core/links/openLink';
 import { LinkError } from '@rtd/core/links/problems';
 import { sharedScan } from '@rtd/core/links/sharedScan';
 import { sightingByName, type SearchingTransport } from '@rtd/core/links/transport';
 import { fromByteArray, toByteArray } from 'base64-js';
 import { noop, once } from 'es-toolkit';
-import type { BleErrorCode, BleManager, ConnectionPriority, ScanMode, State } from 'react-native-ble-plx';
+import type {
+  BleErrorCode,
+  BleManager,
+  BleManagerOptions,
+  ConnectionPriority,
+  ScanMode,
+  State,
+} from 'react-native-ble-plx';
 import { requirePermission, type LinkPermission } from './permission';
 
 export type BleRadio = Pick<
@@ -30,6 +37,9 @@ const LARGEST_MTU = 517;
 const QUICKEST_SCAN: ScanMode.LowLatency = 2;
 const QUICKEST_LINK: ConnectionPriority.High = 1;
 const LOCATION_IS_OFF: BleErrorCode.LocationServicesDisabled = 601;
+
+/** iOS then keeps our links and requests when it ends the app for memory. Connecting as usual takes them up again. */
+const RESTORATION = { restoreStateIdentifier: 'links', restoreStateFunction: noop };
 
 /** An iPhone says Unknown until the user has answered its question. */
 const settledState = (radio: BleRadio) =>
@@ -68,11 +78,14 @@ async function explore(radio: BleRadio, id: string): Promise<GattDevice> {
 
 /** The radio is made at its first use, because making it is what shows an iPhone's question. */
 export function bleTransport(
-  createRadio: () => BleRadio,
+  createRadio: (options?: BleManagerOptions) => BleRadio,
   clock: Clock,
   permission?: LinkPermission,
+  system: 'android' | 'ios' = 'android',
 ): SearchingTransport {
-  const radio = once(createRadio);
+  // Android gives up on a device after 30 s, and our service keeps the app awake to try again.
+  const waitsForDevice = system === 'ios';
+  const radio = once(() => createRadio(RESTORATION));
 
   async function requireRadio() {
     await requirePermission(permission);
@@ -92,6 +105,7 @@ export function bleTransport(
   });
 
   return {
+    waitsForDevice,
     askPermission: permission?.ask ?? (async () => (await settledState(radio())) !== 'Unauthorized'),
     async scan(onSighting, signal, wanted) {
       await requireRadio();
@@ -102,13 +116,16 @@ export function bleTransport(
         if (!wanted) throw new LinkError('unreachable');
         await requireRadio();
         wiring.defer(() => radio().cancelDeviceConnection(id));
-        // Our timer sleeps with a suspended app, so the request stays open and the logger's return wakes an iPhone.
-        const stopTimer = clock.after(CONNECT_WITHIN_MS, wiring.onLost);
+        const stopTimer = clock.after(CONNECT_WITHIN_MS, () =>
+          waitsForDevice ? wiring.onWaiting?.() : wiring.onLost(),
+        );
         await radio().connectToDevice(id, { requestMTU: LARGEST_MTU }).finally(stopTimer);
         const watch = radio().onDeviceDisconnected(id, () => wiring.onLost());
         wiring.defer(() => watch.remove());
+        const stopLimit = clock.after(OPEN_WITHIN_MS, wiring.onLost);
+        wiring.defer(stopLimit);
         await radio().requestConnectionPriorityForDevice(id, QUICKEST_LINK).catch(noop);
-        return findPipe(await explore(radio(), id), { clock, wiring, wanted, lastRoute });
+        return findPipe(await explore(radio(), id), { clock, wiring, wanted, lastRoute }).finally(stopLimit);
       }),
   };
 }

@@ -10,6 +10,7 @@ export type ClassicRadio = Pick<
   | 'isBluetoothEnabled'
   | 'getBondedDevices'
   | 'connectToDevice'
+  | 'isDeviceConnected'
   | 'disconnectFromDevice'
   | 'onDeviceRead'
   | 'onDeviceDisconnected'
@@ -40,6 +41,8 @@ export function classicTransport(radio: ClassicRadio, permission?: LinkPermissio
         await requireRadio();
         await radio.connectToDevice(address, RAW_BYTES);
         defer(() => radio.disconnectFromDevice(address));
+        // Listening to a link that has just dropped would end the app. Our patch covers the instant after this check.
+        if (!(await radio.isDeviceConnected(address))) throw new LinkError('lost');
         const watches = [
           radio.onDeviceRead(address, ({ data }) => onBytes(Uint8Array.from(data, (byte) => byte.charCodeAt(0)))),
           // In the background the library reports no drop, and only the silence shows it.
