@@ -83,6 +83,28 @@ describe('native projects', () => {
     expect(manifest).not.toMatch(/bluetooth_le|ACCESS_BACKGROUND_LOCATION|RECORD_AUDIO|CAMERA/);
   });
 
+  test('Android declares each permission once, as Google Play demands, and location for every version', () => {
+    const declared = read('android/app/src/main/AndroidManifest.xml').match(/<uses-permission[^>]*>/g);
+    const names = declared.map((element) => /android:name="(.*?)"/.exec(element)[1]);
+    expect(names).toEqual([...new Set(names)]);
+    expect(declared.filter((element) => /LOCATION.*maxSdkVersion/.test(element))).toEqual([]);
+  });
+
+  test('Android names the app to a tile server', () => {
+    expect(read('android/app/src/main/**/MainApplication.kt')).toMatch(
+      /super\.onCreate\(\)\n.*\n\s*System\.setProperty\("http\.agent", "RaceTelemetryDashboard\/[\d.]+"\)/,
+    );
+  });
+
+  test('Android links our module for mobile data, and builds the patched speech from source', async () => {
+    const { modules, configuration } = JSON.parse(
+      await run('app', ['expo-modules-autolinking', 'resolve', '--json', '-p', 'android']),
+    );
+    const projects = modules.flatMap((module) => module.projects).map(({ name }) => name);
+    expect(projects).toEqual(expect.arrayContaining(['mobile-data', 'expo-speech']));
+    expect(configuration.buildFromSource).toEqual(['expo-speech']);
+  });
+
   test('iOS explains each permission in our own words, and has its background modes', () => {
     const plist = read('ios/*/Info.plist');
     const reasons = [...plist.matchAll(/<key>NS(\w+)UsageDescription<\/key>\s*<string>(.*?)</g)];

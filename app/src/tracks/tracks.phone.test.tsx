@@ -1,4 +1,5 @@
 import { fireEvent, render, screen } from '@testing-library/react-native';
+import { Platform } from 'react-native';
 import { phoneLocator } from '../phone/phoneLocator';
 import TileMap from './map/TileMap';
 import { CarMarker } from './outline/TrackOutline';
@@ -40,6 +41,9 @@ test('the phone’s map shows the sectors, the lines and the car, and reports a 
     latitude: expect.closeTo(45.001, 5),
     longitude: expect.closeTo(7.0015, 5),
   });
+  const replacesSystemMap =
+    Platform.OS === 'ios' ? children[0].props.shouldReplaceMapContent : props.mapType === 'none';
+  expect(replacesSystemMap).toBe(true);
   // The road's edge, two sectors, the split and the start/finish.
   expect(children.map(({ type }) => type)).toEqual(['UrlTile', ...Array(5).fill('Polyline'), 'Marker']);
   expect(children.at(-1).props.coordinate).toEqual({ latitude: 45, longitude: 7.003 });

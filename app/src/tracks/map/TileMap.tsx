@@ -1,6 +1,6 @@
 import { boundsOf, marksOf, placesOn, sectorShapesOf } from '@rtd/core/tracks/drawing';
 import { moved, type LatLon } from '@rtd/core/tracks/geo';
-import { StyleSheet } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 import MapView, { Marker, Polyline, UrlTile } from 'react-native-maps';
 import { RANK_TONES } from '../../ui/rankTones';
 import { useTheme } from '../../ui/theme';
@@ -56,6 +56,8 @@ export default function TileMap({
     <MapView
       style={StyleSheet.absoluteFill}
       initialRegion={region}
+      // Android ignores shouldReplaceMapContent, and would fetch and draw Google's map as well.
+      mapType={Platform.OS === 'android' ? 'none' : 'standard'}
       rotateEnabled={false}
       pitchEnabled={false}
       toolbarEnabled={false}

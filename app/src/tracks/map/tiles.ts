@@ -1,5 +1,7 @@
 import { defineDeviceSetting } from '@rtd/core/database/preferences';
 import { useQuery } from '@tanstack/react-query';
+import Constants from 'expo-constants';
+import { Platform } from 'react-native';
 import { z } from 'zod';
 import { useServices } from '../../state/contexts';
 import { usePreference } from '../../state/preferences';
@@ -21,13 +23,17 @@ export interface TileMapProps extends TrackOutlineProps {
   onFailure(): void;
 }
 
+/** iOS and browsers name the app or themselves unasked. */
+const asTheMapAsks = () =>
+  Platform.select({ android: { headers: { 'User-Agent': Constants.expoConfig?.extra?.userAgent } } });
+
 /** The user's tiles, once their server has answered for one. */
 export function useWorkingTiles() {
   const { fetch } = useServices();
   const [tiles] = usePreference(tilesPreference);
   const { data: isWorking } = useQuery({
     queryKey: ['tiles', tiles.address],
-    queryFn: async () => (await fetch(tiles.address.replace(/\{[xyz]\}/g, '0'))).ok,
+    queryFn: async () => (await fetch(tiles.address.replace(/\{[xyz]\}/g, '0'), asTheMapAsks())).ok,
     enabled: tiles.address !== '',
   });
   return isWorking ? tiles : undefined;
