@@ -39,15 +39,18 @@ export const createQueryClient = () =>
     },
   });
 
+async function readAgain(client: QueryClient, predicate: (query: Query) => boolean) {
+  // A first read that is still under way began before the write, and invalidating alone would let it stand.
+  await client.cancelQueries({ predicate });
+  await client.invalidateQueries({ predicate });
+}
+
+/** A correction changes what every stored sample reads as. */
+export const followCorrection = (client: QueryClient) => readAgain(client, ({ meta }) => Boolean(meta));
+
 export function followWrites(client: QueryClient, { sessions, documents, entries, preferences }: Storage) {
-  async function readAgain(predicate: (query: Query) => boolean) {
-    // A first read that is still under way began before the write, and invalidating alone would let it stand.
-    await client.cancelQueries({ predicate });
-    await client.invalidateQueries({ predicate });
-  }
-  const refresh = (write: Write) => readAgain(({ meta }) => meta?.follows?.(write) ?? false);
-  // A correction changes what every stored sample reads as.
-  preferences.onChange((key) => key === correctionsPreference.key && readAgain(({ meta }) => Boolean(meta)));
+  const refresh = (write: Write) => readAgain(client, ({ meta }) => meta?.follows?.(write) ?? false);
+  preferences.onChange((key) => key === correctionsPreference.key && followCorrection(client));
   sessions.onChange((owner) => refresh({ to: 'session', owner }));
   documents.onChange(({ collection, sessionId }) => refresh({ to: 'shelf', kind: collection, owner: sessionId }));
   entries.onChange((change) => refresh({ to: 'shelf', ...change }));

@@ -48,7 +48,8 @@ export function createReadings(clock: Clock): Readings {
   const slotsFor = perChannelList((channels) => {
     const slots = channels.map((channel): Slot => {
       const before = measuredSlots.get(channel.name);
-      return before?.channel.units === channel.units ? { ...before, channel } : { channel, value: NaN, heardMs: 0 };
+      const readsAlike = before?.channel.units === channel.units && before.channel.isFlipped === channel.isFlipped;
+      return readsAlike ? { ...before, channel } : { channel, value: NaN, heardMs: 0 };
     });
     measuredSlots = new Map(slots.map((slot) => [slot.channel.name, slot]));
     return slots;

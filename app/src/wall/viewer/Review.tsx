@@ -20,6 +20,7 @@ import { Screen } from '../../ui/Screen';
 import { ChoiceSheet } from '../../ui/Select';
 import { Row } from '../../ui/stacks';
 import { useWall, type CarPanelProps } from './context';
+import { useCorrectedReader } from './useCorrectedReader';
 
 const titleOf = ({ startedUtcMs, startMs, endMs }: ArchivedSession) =>
   `${DateTime.fromMillis(startedUtcMs).toFormat('ccc d LLL yyyy, HH:mm')} · ${formatClock(endMs - startMs)}`;
@@ -27,6 +28,7 @@ const titleOf = ({ startedUtcMs, startMs, endMs }: ArchivedSession) =>
 /** The Analysis screens, over the server's copy of a session. They hold still while the race goes on. */
 export function Review({ car, lap }: CarPanelProps & { lap?: number }) {
   const { archive } = useWall();
+  const reader = useCorrectedReader(car);
   const [chosenId, setChosenId] = useState<string>();
   const [sheet, setSheet] = useState<'sessions' | 'download' | 'delete'>();
   const isCrew = useLive(({ pitWall }) => pitWall.team?.role === 'crew');
@@ -67,7 +69,7 @@ export function Review({ car, lap }: CarPanelProps & { lap?: number }) {
         title="Analysis"
         subtitle={titleOf(data.session)}
         actions={actions}
-        reader={archive.reader}
+        reader={reader}
         session={data.session}
         laps={data.laps}
         initialLap={chosenId ? undefined : lap}
@@ -93,7 +95,7 @@ export function Review({ car, lap }: CarPanelProps & { lap?: number }) {
       )}
       {sheet === 'download' && (
         <ExportSheet
-          reader={archive.reader}
+          reader={reader}
           session={data.session}
           laps={data.laps}
           timedTrack={data.track[0]}

@@ -1,9 +1,12 @@
-import { differenceBy, isEqual, omit, pick, pickBy, uniqBy } from 'es-toolkit';
+import { differenceBy, isEqual, omit, pick, pickBy, sortBy, takeWhile, uniqBy } from 'es-toolkit';
 import type { RaisedAlarm } from '../../alarms/alarm.ts';
 import type { AlarmsState } from '../../alarms/liveAlarms.ts';
 import type { Clock } from '../../base/clock.ts';
+import { memoizeLast } from '../../base/memoizeLast.ts';
 import type { Watched } from '../../base/watched.ts';
+import { correctionsPreference, type Correction } from '../../channels/corrections.ts';
 import { unitsPreference } from '../../channels/display.ts';
+import { heardChannelsPreference } from '../../channels/liveCorrections.ts';
 import type { Readings } from '../../channels/readings.ts';
 import type { Preferences } from '../../database/preferences.ts';
 import { UNKNOWN_HEALTH, type PhoneHealth } from '../../phone/health.ts';
@@ -19,6 +22,8 @@ import type { CarLink } from './carLink.ts';
 
 const CHECK_EVERY_MS = 200;
 const PAST_ALARMS = 5;
+/** Room for hundreds, and well within what the server takes as a status. */
+const MOST_CORRECTION_BYTES = 50_000;
 
 export interface ReporterNeeds {
   clock: Clock;
@@ -32,10 +37,19 @@ export interface ReporterNeeds {
   phoneHealth?: Watched<PhoneHealth>;
 }
 
+/** Those of the channels that the car now has come first. */
+function asManyAsFit(corrections: readonly Correction[], heard: readonly { name: string }[]) {
+  const names = new Set(heard.map(({ name }) => name));
+  const inOrder = sortBy(corrections, [({ name }) => !names.has(name)]);
+  let bytes = 0;
+  return takeWhile(inOrder, (each) => (bytes += JSON.stringify(each).length) <= MOST_CORRECTION_BYTES);
+}
+
 /** Tells the pit of each change in the car's state. A new link is told everything. */
 export function createReporter(needs: ReporterNeeds) {
   const { clock, feed, preferences, readings, positionRule, timing, alarms, race, phoneHealth } = needs;
   let told: { link: CarLink; status: CarStatus; atMs: number } | undefined;
+  const correctionsToTell = memoizeLast(asManyAsFit);
   let checkedMs = -Infinity;
   let sampledMs: number | undefined;
   let raised: RaisedAlarm[] = [];
@@ -68,6 +82,7 @@ export function createReporter(needs: ReporterNeeds) {
       isPositionHeldBack: positionRule.isHoldingBack(),
       phone: phoneHealth?.get() ?? UNKNOWN_HEALTH,
       units: preferences.get(unitsPreference),
+      corrections: correctionsToTell(preferences.get(correctionsPreference), preferences.get(heardChannelsPreference)),
       trackName: isNamed ? trackTitle(track) : null,
       driver,
       lap: currentLap && pick(currentLap, ['number', 'startMs', 'sectorMs']),

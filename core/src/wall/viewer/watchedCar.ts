@@ -1,8 +1,12 @@
+import { isEqual } from 'es-toolkit';
 import type { Clock } from '../../base/clock.ts';
 import { watched } from '../../base/watched.ts';
 import type { Channel } from '../../channels/channel.ts';
+import { correctChannels, createCorrector, type Correction } from '../../channels/corrections.ts';
 import { createReadings, STALE_AFTER_MS } from '../../channels/readings.ts';
 import { forEachSample } from '../../channels/sample.ts';
+import { withCorrections } from '../../sessions/correctedReader.ts';
+import type { SampleReader } from '../../sessions/session.ts';
 import { decodeBatch } from '../wire/batch.ts';
 import type { CarOnWire, CatchUp, Report, Run, WallEvent } from '../wire/downlink.ts';
 import { digestedPage, type Page, type PagedRecord } from '../wire/record.ts';
@@ -15,13 +19,16 @@ import { createHistory } from './history.ts';
 export interface CarState {
   /** As last reported, however long ago. */
   status: CarStatus | null;
+  /** As the car corrects them, like every value. */
   channels: readonly Channel[];
+  /** The same list until they change. */
+  corrections: readonly Correction[];
   /** The session that is running, or else the last. */
   sessionId: string | null;
   record: PagedRecord;
 }
 
-const UNHEARD: CarState = { status: null, channels: [], sessionId: null, record: recordOf([]) };
+const UNHEARD: CarState = { status: null, channels: [], corrections: [], sessionId: null, record: recordOf([]) };
 
 /** One car as a pit wall knows it. */
 export function watchCar(clock: Clock, { id, number }: CarOnWire) {
@@ -29,6 +36,7 @@ export function watchCar(clock: Clock, { id, number }: CarOnWire) {
   const readings = createReadings(clock);
   const history = createHistory();
   let run: Run | null = null;
+  let corrector = createCorrector([]);
   const pages = new Map<string, Page>();
   let unasked = { pages: true, traces: true };
   let deltaMs = NaN;
@@ -53,9 +61,25 @@ export function watchCar(clock: Clock, { id, number }: CarOnWire) {
 
   function takeTraces({ batches, channelLists }: Extract<WallEvent, { type: 'traces' }>) {
     for (const batch of batches) {
-      history.take(decodeBatch(batch, channelLists[batch.channelListId]));
+      history.take(corrector.block(decodeBatch(batch, channelLists[batch.channelListId])));
       history.noteSpan(batch);
     }
+  }
+
+  function forgetTraces() {
+    history.clear();
+    unasked.traces = true;
+  }
+
+  function listChannels(corrections = state.get().corrections) {
+    state.patch({ corrections, ...(run && { channels: correctChannels(run.channels, corrections) }) });
+  }
+
+  function takeCorrections(corrections: readonly Correction[]) {
+    if (isEqual(corrections, state.get().corrections)) return;
+    corrector = createCorrector(corrections);
+    forgetTraces();
+    listChannels(corrections);
   }
 
   function takeReport({ status, nowMs, sampleAgeMs }: Report, ageMs: number) {
@@ -63,16 +87,15 @@ export function watchCar(clock: Clock, { id, number }: CarOnWire) {
     if (!isFresh()) at.sessionZero = at.word - nowMs;
     // Samples that the phone has, and we have not, do not make what we show any younger.
     if (Number.isNaN(at.sample)) at.sample = at.word - (sampleAgeMs ?? NaN);
+    takeCorrections(status.corrections);
+    readings.setStuck(status.alarms.flatMap(({ side, channel }) => (side === 'stuck' ? channel.name : [])));
     state.patch({ status });
   }
 
   function takeBatch(batch: Extract<WallEvent, { type: 'batch' }>) {
     if (batch.channelListId !== run?.channelListId) return;
-    const block = decodeBatch(batch, run.channels);
-    if (block.tMs[0] < lastSampleMs) {
-      history.clear();
-      unasked.traces = true;
-    }
+    const block = corrector.block(decodeBatch(batch, run.channels));
+    if (block.tMs[0] < lastSampleMs) forgetTraces();
     lastSampleMs = block.tMs[block.tMs.length - 1];
     at.word = clock.monotonicMs();
     at.sample = at.word - 1000 * batch.lateS;
@@ -90,7 +113,7 @@ export function watchCar(clock: Clock, { id, number }: CarOnWire) {
     switch (event.type) {
       case 'run':
         run = event.run;
-        state.patch({ channels: run.channels });
+        listChannels();
         return run.sessionId && run.sessionId !== state.get().sessionId ? openSession(run.sessionId) : undefined;
       case 'batch':
         return takeBatch(event);
@@ -109,10 +132,12 @@ export function watchCar(clock: Clock, { id, number }: CarOnWire) {
     state,
     readings,
     history,
+    /** Reads the car's sessions on the server as the car itself does. */
+    corrected: (archived: SampleReader) => withCorrections(archived, () => state.get().corrections),
     take,
     takeSnapshot(car: CarOnWire) {
       run = car.run;
-      if (run) state.patch({ channels: run.channels });
+      listChannels();
       // One that an older server stored lacks the fields that have been added since.
       const status = carStatusSchema.safeParse(car.report?.status).data;
       if (car.report && status) takeReport({ ...car.report, status }, car.reportAgeMs ?? 0);

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { raisedAlarmSchema } from '../../alarms/alarm.ts';
+import { correctionsPreference } from '../../channels/corrections.ts';
 import { unitsPreference } from '../../channels/display.ts';
 import { phoneHealthSchema } from '../../phone/health.ts';
 import { raceStatusSchema } from '../../race/raceStatus.ts';
@@ -14,6 +15,8 @@ export const carStatusSchema = raceStatusSchema.extend({
   isPositionHeldBack: z.boolean().default(false),
   phone: phoneHealthSchema,
   units: unitsPreference.schema,
+  /** Samples travel as they were sent, and the wall lays these over them. */
+  corrections: correctionsPreference.schema.default([]),
   trackName: z.string().nullable(),
   driver: z.string().nullable(),
   lap: z.object({ number: z.number(), startMs: z.number(), sectorMs: sectorsSchema }).nullable(),
