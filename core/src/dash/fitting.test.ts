@@ -4,7 +4,7 @@ import { correctChannels } from '../channels/corrections.ts';
 import { renamesBetween } from '../channels/renames.ts';
 import { channelsOf } from '../channels/testing/channelsOf.ts';
 import { fitGauge } from './fitting.ts';
-import { newGauge } from './gauge.ts';
+import { editedGauge, newGauge } from './gauge.ts';
 import { FIRST_VERSION, readScreens } from './testing/screensFiles.ts';
 
 const near = (value) => expect.closeTo(value, 1);
@@ -29,6 +29,15 @@ test("the first version's screens and rules fit a car with other names and units
 test('a water gauge does not show the pressure that has taken its name', () => {
   const gauge = newGauge({ label: 'Water', channel: 'Analog1', units: 'C', min: 0, max: 150 });
   expect(fitGauge(gauge, channelsOf('Analog1[psi]'))).toEqual({ gauge });
+});
+
+test('a water gauge that is given the oil loses its label, unless a new one has been typed', () => {
+  const water = newGauge({ label: 'Water', channel: 'Coolant', units: 'C', min: 0, max: 150 });
+  const labelAfter = (...edits) => edits.reduce((gauge, fields) => editedGauge(gauge, fields, water), water).label;
+  expect(labelAfter({ channel: 'OilTemp' })).toBe('');
+  expect(labelAfter({ type: 'tacho', channel: 'RPM', label: 'Water' })).toBe('');
+  expect(labelAfter({ label: 'Sump' }, { channel: 'OilTemp' })).toBe('Sump');
+  expect(labelAfter({ type: 'bar', max: 120 })).toBe('Water');
 });
 
 test('a g-g circle swaps its axes when the user says which is which, and never on a guess', () => {

@@ -34,6 +34,13 @@ export type Binding = Pick<Gauge, 'channel' | 'units' | 'min' | 'max'> & Partial
 
 export const newGauge = (fields: Binding): Gauge => gaugeSchema.parse({ id: newId(), type: 'digital', ...fields });
 
+/** The `saved` label goes with its channel, or an oil gauge would be called "Water". One typed in this edit stays. */
+export function editedGauge(gauge: Gauge, fields: Partial<Gauge>, saved: Gauge): Gauge {
+  const edited = { ...gauge, ...fields };
+  const isRebound = edited.channel !== gauge.channel && zonesOf(edited.corners).length === 0;
+  return isRebound && edited.label === saved.label ? { ...edited, label: '' } : edited;
+}
+
 /** The channels that a gauge's warnings and alarms belong to. */
 export function watchedBy({ channel, corners }: Gauge): string[] {
   const zones = zonesOf(corners);

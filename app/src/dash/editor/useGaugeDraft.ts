@@ -2,7 +2,7 @@ import { ruleFor } from '@rtd/core/alarms/fitting';
 import { ruleProblems, rulesPreference, type Rule } from '@rtd/core/alarms/rule';
 import type { Channel } from '@rtd/core/channels/channel';
 import { fitGauge } from '@rtd/core/dash/fitting';
-import { unheardChannel, watchedBy } from '@rtd/core/dash/gauge';
+import { editedGauge, unheardChannel, watchedBy } from '@rtd/core/dash/gauge';
 import { gaugeProblems, type Gauge } from '@rtd/core/dash/screens';
 import { isEqual } from 'es-toolkit';
 import { useState } from 'react';
@@ -47,8 +47,19 @@ export function useGaugeDraft(edit: GaugeEdit, others: readonly Gauge[]) {
     ...(hasLimits(draft) && ruleProblems(draft.rule, draft.gauge)),
   });
 
-  const [initial] = useState(() => draftOf(edit.original));
-  const { draft = initial, lastSound = initial } = edit.changes ?? {};
+  /** The rule as edited stays with its channel. */
+  function withGauge(before: Draft, gauge: Gauge): Draft {
+    const next = draftOf(gauge);
+    return next.channel.name === before.channel.name
+      ? { ...next, rule: ruleFor([before.rule], next.channel, channels) }
+      : next;
+  }
+
+  const [opened] = useState(() => draftOf(edit.original));
+  // The channel may be corrected while the editor is open.
+  const [initial, draft, lastSound] = [opened, edit.changes?.draft, edit.changes?.lastSound].map((each = opened) =>
+    channels.includes(each.channel) ? each : withGauge(each, each.gauge),
+  );
 
   function change(next: Draft) {
     const isSound = Object.keys(problemsOf(next, [])).length === 0;
@@ -63,13 +74,6 @@ export function useGaugeDraft(edit: GaugeEdit, others: readonly Gauge[]) {
     isChanged: !isEqual(draft, initial),
     changedRules: isRuleChanged ? watchedBy(draft.gauge).map((channel) => ({ ...draft.rule, channel })) : [],
     changeRule: (rule: Rule) => change({ ...draft, rule }),
-    changeGauge(fields: Partial<Gauge>) {
-      const next = draftOf({ ...draft.gauge, ...fields });
-      change(
-        next.channel.name === draft.channel.name
-          ? { ...next, rule: ruleFor([draft.rule], next.channel, channels) }
-          : next,
-      );
-    },
+    changeGauge: (fields: Partial<Gauge>) => change(withGauge(draft, editedGauge(draft.gauge, fields, edit.original))),
   };
 }
