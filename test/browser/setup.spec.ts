@@ -1,4 +1,6 @@
-import { afterPowerCycle, writesTo } from '@rtd/core/setup/testing/garage';
+import { BLANK_MAPPING } from '@rtd/core/setup/can/mapping';
+import { afterPowerCycle, fromLaptop, mappingsWrite, writesTo } from '@rtd/core/setup/testing/garage';
+import { VENDOR_FILE } from '@rtd/core/setup/testing/vendorFile';
 import { readFileSync } from 'node:fs';
 import { expect, test, VIEWPORTS } from './rig.ts';
 
@@ -52,6 +54,38 @@ test('acceptance 9: a rejected section is named, and the setup stays dirty', asy
   await press('Retry');
   await expect(named('heading', '1 change written')).toBeVisible();
   expect((await afterPowerCycle(emulator)).pwmCfg[0].sr).toBe(50);
+});
+
+test('an owner sets up tyre sensors, loads their file and brings its screens over', async ({ openApp, page }) => {
+  const { emulator } = await openApp({ model: 'pro-mk2-2.23' });
+  fromLaptop(emulator, ...mappingsWrite({ ...BLANK_MAPPING, nm: 'Lambda', mult: 0.0000152588 }));
+  const { open, press, select, type, named, upload } = await openSetup(page);
+  await open('TPMS');
+  await press('Set up the receiver');
+  await select('Sensor 1', 'Rear right');
+  await press('Review the mappings');
+  await expect(named('button', 'Write 12 changes')).toBeDisabled();
+  await type('Exact factor of Lambda', '0.0000152588');
+  await press('Use this: Lambda');
+  await press('Close');
+  await page.goBack();
+
+  await upload('Load', 'car.rcp', JSON.stringify(VENDOR_FILE));
+  await expect(named('checkbox', /^Coolant/)).toContainText('Check its units');
+  await named('checkbox', /^Coolant/).click();
+  await named('checkbox', /^Everything/).click();
+  await press('Add 2 screens and 1 alarm');
+  await press('Keep');
+  await expect(page.getByRole('dialog')).toContainText('Speed true is taken as On');
+  await press('Write 14 changes');
+  await press('Done');
+  expect(writesTo(emulator).find(({ line }) => line.includes('Lambda')).line).toContain('"mult":0.0000152588');
+
+  await open('TPMS');
+  await expect(named('button', /^Rear right/)).toContainText(/\d\.\d+(psi|bar)TPressRR/);
+  await expect(named('switch', 'Alarm for a tyre that is losing air')).toBeChecked();
+  await page.goto(new URL('/', page.url()).href);
+  await expect(page.getByText(/^(Tyres|Main|Timer)$/).first()).toBeVisible();
 });
 
 test.describe('on a laptop', () => {

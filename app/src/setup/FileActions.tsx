@@ -1,5 +1,5 @@
 import { textFile } from '@rtd/core/base/files';
-import { readRcp } from '@rtd/core/setup/files/rcp';
+import { readWholeRcp } from '@rtd/core/setup/files/rcp';
 import { kebabCase } from 'es-toolkit';
 import FolderOpen from 'lucide-react-native/icons/folder-open';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
@@ -15,10 +15,12 @@ import { Text } from '../ui/Text';
 import { Toggle } from '../ui/Toggle';
 import { useWindowClass } from '../ui/useWindowClass';
 import { useOpenSetup, useIsConnected, useIsReadOnly } from './opened/useOpenSetup';
+import { useBringOver } from './presets/vendorApp/useBringOver';
 import { useLoading } from './review/useLoading';
 
 export function FileActions() {
   const loading = useLoading();
+  const bringing = useBringOver();
   const { setup } = useCockpit();
   const { files } = useServices();
   const [isSaving, setSaving] = useState(false);
@@ -28,8 +30,9 @@ export function FileActions() {
   async function load() {
     const [file] = await files.pick();
     if (!file) return;
-    const saved = await readRcp(file);
-    await loading.start((fate) => setup.load(saved, fate));
+    const saved = await readWholeRcp(file);
+    await bringing.offer(saved);
+    await loading.start((fate) => setup.load(saved.setup, fate));
   }
 
   const actions = [
@@ -46,6 +49,7 @@ export function FileActions() {
           <IconButton key={action.label} tone="accent" {...action} />
         ),
       )}
+      {bringing.sheet}
       {loading.sheet}
       {isSaving && <SaveSheet onClose={() => setSaving(false)} />}
     </Row>

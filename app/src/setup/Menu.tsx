@@ -54,7 +54,7 @@ function Tally({ page: { id, section }, opened: { draft, review } }: { page: Set
   const edited = review.find(({ key }) => key === section?.key);
   if (edited?.problems.length) return <Chip tone="bad" label="Fix" />;
   if (edited) return <Chip tone="warn" label={String(edited.changes.length)} />;
-  const channels = section ? channelsIn(section, draft[section.key]) : id === 'channels' ? channelsOf(draft) : [];
+  const channels = section ? channelsIn(section, draft[section.key] ?? {}) : id === 'channels' ? channelsOf(draft) : [];
   const count = channels.filter(({ isOn }) => isOn).length;
   return count > 0 && <Text kind="small">{count} on</Text>;
 }

@@ -16,6 +16,7 @@ import { useWindowClass } from '../ui/useWindowClass';
 import { FileActions } from './FileActions';
 import { useIsConnected } from './opened/useOpenSetup';
 import type { SetupPage } from './pages';
+import { useBringOver } from './presets/vendorApp/useBringOver';
 import { RevertButton } from './review/RevertButton';
 import { isReviewing, useReview } from './review/reviewing';
 import { ReviewSheet } from './ReviewSheet';
@@ -74,6 +75,7 @@ function NothingOpen() {
   const { openConnectionSheet } = useConnectionSheet();
   const { setup } = useCockpit();
   const { reading, readError } = useLive((state) => state.setup);
+  const { pickFile, sheet } = useBringOver();
   if (!useIsConnected()) {
     return (
       <EmptyState
@@ -82,6 +84,8 @@ function NothingOpen() {
         detail="Connect one to see its settings. After that you can edit them without it."
       >
         <Button kind="filled" label="Find a logger" onPress={openConnectionSheet} />
+        <Button label="Bring screens from the maker’s app" onPress={pickFile} />
+        {sheet}
       </EmptyState>
     );
   }

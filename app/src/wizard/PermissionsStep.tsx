@@ -5,6 +5,7 @@ import Bluetooth from 'lucide-react-native/icons/bluetooth';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import { BackgroundWarning } from '../background/BackgroundWarning';
 import { ProblemNotice } from '../logger/ProblemNotice';
+import { BringOverPanel } from '../setup/presets/vendorApp/BringOverPanel';
 import { useServices } from '../state/contexts';
 import { useToasts } from '../state/toasts';
 import { Button } from '../ui/Button';
@@ -62,6 +63,7 @@ export function PermissionsStep({ link, onNext, ...page }: StepProps & { link: L
         )}
       </Panel>
       {bluetooth.data === false ? <ProblemNotice problem="denied" /> : link && <BackgroundWarning link={link} />}
+      <BringOverPanel />
     </WizardStep>
   );
 }

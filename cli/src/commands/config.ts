@@ -7,7 +7,16 @@ import { factorsIn, finerFactorsIn, withExactFactors } from '@rtd/core/setup/can
 import { listed } from '@rtd/core/setup/fields';
 import { adopt } from '@rtd/core/setup/files/adopt';
 import { stillBlank } from '@rtd/core/setup/files/passwords';
-import { formatRcp, readRcp, savedSetupOf, unitIdOf, vouchedFor, type SavedSetup } from '@rtd/core/setup/files/rcp';
+import {
+  formatRcp,
+  readRcp,
+  readWholeRcp,
+  savedSetupOf,
+  unitIdOf,
+  vouchedFor,
+  type RcpFile,
+  type SavedSetup,
+} from '@rtd/core/setup/files/rcp';
 import { openConfigLink, type ConfigLink } from '@rtd/core/setup/reader';
 import { describeChange, effectsOf } from '@rtd/core/setup/review';
 import { carryOut, planWrite } from '@rtd/core/setup/writer';
@@ -55,7 +64,7 @@ const ON_FACTORS =
   'Type each such factor in full in the file, or add --factors with a file that has it, or --confirm-factors.';
 
 const writing =
-  (saved: SavedSetup, { secrets, 'dry-run': isDryRun = false, ...options }: Options): Task =>
+  ({ setup: saved, appPrefs }: RcpFile, { secrets, 'dry-run': isDryRun = false, ...options }: Options): Task =>
   async (logger, link) => {
     const exact = options.factors ? finerFactorsIn(await readRcp(await diskFile(options.factors))) : [];
     const held = withExactFactors(await link.read(), exact);
@@ -69,6 +78,7 @@ const writing =
     const plan = planWrite(logger, held, config, { onceHeld, factors }, ON_FACTORS);
     const untyped = stillBlank(missingPasswords, config).map(({ label }) => label);
     if (untyped.length) notes.push(`To type again, as neither the file nor the logger has them: ${listed(untyped)}.`);
+    if (appPrefs) notes.push('To bring over the screens and alerts in this file, load it in the app.');
     const { review } = plan;
 
     const snapshot = isDryRun ? null : path.join(await mkdtemp(path.join(tmpdir(), 'logger-setup-')), 'before.rcp');
@@ -102,7 +112,8 @@ export async function run(args: string[]) {
   const [verb, address, file] = positionals;
   let task: Task;
   if (verb === 'read' && positionals.length === 2 && values.out) task = reading(values.out, values.secrets);
-  else if (verb === 'write' && positionals.length === 3) task = writing(await readRcp(await diskFile(file)), values);
+  else if (verb === 'write' && positionals.length === 3)
+    task = writing(await readWholeRcp(await diskFile(file)), values);
   else throw new UserError('Use "config read HOST:PORT --out FILE" or "config write HOST:PORT FILE".');
 
   const client = await openClient({ transport: tcpTransport, address, clock: clockOf(globalThis) });

@@ -56,6 +56,8 @@ const IN_FULL = new Map([
 /** A logger's names have room for 11 letters. `OilPress` reads, and is spoken, as "Oil pressure". */
 export function labelOf(channelName: string): string {
   const words = channelName
+    .replace(/^TPress/, 'TirePress')
+    .replace(/^TireITmp/, 'TireAirTmp')
     .replace(/([a-z])([A-Z])/g, '$1 $2')
     .replace(/([A-Z])([A-Z][a-z])/g, '$1 $2')
     .split(/[\s_]+/)

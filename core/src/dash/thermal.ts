@@ -4,9 +4,9 @@ import { CORNERS, MOST_ZONES, type Corner, type Gauge } from './screens.ts';
 
 const SUBJECTS = {
   tyres: 't[iy]re(?:te?mp|temperature|t)?',
-  tyreAir: 'tpms(?:te?mp|t)',
+  tyreAir: 'tpms(?:te?mp|t)|t[iy]reitmp',
   brakes: '(?:brake|brk|rotor|disc)(?:te?mp|temperature|t)',
-  pressures: 't[iy]re(?:p|psi|prs|press?|pressure)|tpms(?:p|prs|press?|pressure)?',
+  pressures: 't[iy]re(?:p|psi|prs|press?|pressure)|tpms(?:p|prs|press?|pressure)?|tpress?',
 };
 
 const NAMED_ZONES = ['i|in|inner|inside', 'm|mid|middle|c|centre|center', 'o|out|outer|outside'];

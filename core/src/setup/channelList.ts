@@ -1,4 +1,5 @@
 import { uniq } from 'es-toolkit';
+import { parseChannelList } from '../logger/frame.ts';
 import { isObject, objectIn, valueAt, type Json, type JsonObject, type Path } from './json.ts';
 import type { LoggerConfig, Note, Section } from './section.ts';
 import { isChannel, nameOf, USUAL_RATE_HZ } from './sections/channel.ts';
@@ -59,6 +60,17 @@ export const channelsOf = (config: LoggerConfig, held?: LoggerConfig) =>
   SECTIONS.flatMap((section) =>
     config[section.key] ? channelsIn(section, config[section.key], held?.[section.key]) : [],
   );
+
+/** The logger's own range, whatever the units. */
+const GPS_SPEED = { max: 150, prec: 2 };
+
+/** Those that are on, as the logger would list them. */
+export const sentChannelsOf = (config: LoggerConfig) =>
+  channelsOf(config).flatMap(({ name: nm, units: ut, isOn, section, partPath }) => {
+    const entry =
+      section === gpsSection ? { nm, ut, ...(nm === 'Speed' && GPS_SPEED) } : valueAt(config[section.key], partPath);
+    return (isOn && parseChannelList([entry])) || [];
+  });
 
 const namesOn = (channels: ConfiguredChannel[]) => channels.filter(({ isOn }) => isOn).map(({ name }) => name);
 

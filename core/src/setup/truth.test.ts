@@ -21,6 +21,7 @@ describe('the notice of a write that was cut short comes from a fresh read', () 
   async function cutAt(command, cut, { afterFlash = false } = {}) {
     const garage = await inTheGarage();
     const { setup, emulator, opened, reconnect } = garage;
+    fromLaptop(emulator, { setAnalogCfg: { 5: { nm: 'NotFlashed' } } });
     setup.set(analogSection, [['0', 'sr'], 50]);
     setup.set(gpsSection, [['sr'], 25]);
     setup.set(scriptSection, [['data'], '-- fan']);
@@ -33,12 +34,15 @@ describe('the notice of a write that was cut short comes from a fresh read', () 
   }
 
   test('after a power cut the logger has none of it', async () => {
-    const { notice, opened, error } = await cutAt('setGpsCfg', 'powerCycle');
+    const { notice, opened, error, setup } = await cutAt('setGpsCfg', 'powerCycle');
     expect(error).toContain('Sent, and forgotten if the logger lost power: Analog inputs.');
     expect(notice()).toBe(
       'Could not write Analog inputs. The link dropped, and the logger has restarted. The logger has none of the changes.',
     );
     expect(changesOn(opened)).toHaveLength(3);
+    expect(opened().held.analogCfg[5].nm).toBe('Analog6');
+    await setup.write();
+    expect(opened()).toMatchObject({ review: [], unfinished: null });
   });
 
   test('after a dropped link it has some, until it is switched off', async () => {

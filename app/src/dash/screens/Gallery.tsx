@@ -1,27 +1,19 @@
 import { countOf } from '@rtd/core/channels/numbers';
-import { placeOnGrid } from '@rtd/core/dash/grid';
 import { usualAlarmsPreference } from '@rtd/core/dash/liveDash';
 import { readyMadeScreens, type ReadyMadeId } from '@rtd/core/dash/readyMade';
-import { COLUMNS, type Gauge } from '@rtd/core/dash/screens';
-import { clamp } from 'es-toolkit';
 import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import Plus from 'lucide-react-native/icons/plus';
 import { useMemo } from 'react';
-import { View } from 'react-native';
-import { CarInstruments } from '../../instruments/CarInstruments';
-import { ZoomContext } from '../../instruments/Tile';
 import { useLive } from '../../state/live';
 import { usePreference, useUnits } from '../../state/preferences';
 import { Button } from '../../ui/Button';
 import { Icon } from '../../ui/Icon';
 import { ListRow } from '../../ui/ListRow';
-import { Row } from '../../ui/stacks';
 import { themedStyles } from '../../ui/theme';
 import { Toggle } from '../../ui/Toggle';
 import { RADIUS, space } from '../../ui/tokens';
 import { Touch } from '../../ui/Touch';
-import { useSize } from '../../ui/useSize';
-import { GaugeView } from '../gauges/GaugeView';
+import { ScreenPreview, ScreenPreviews } from './ScreenPreview';
 
 const CHOICES = [
   { id: 'race', name: 'Race dash', detail: 'Shift lights, gear, delta and the vitals' },
@@ -33,26 +25,14 @@ const CHOICES = [
   { id: 'all', name: 'All channels', detail: 'Everything, sixteen to a screen' },
 ] satisfies { id: ReadyMadeId; name: string; detail: string }[];
 
-/** Previews are laid out as on a phone on its side, and then shrunk. */
-const PREVIEW = { width: 720, height: 290, columns: COLUMNS, gap: space.s };
-const PREVIEW_REST_MS = 250;
-const NARROWEST_CARD = 250;
-
 /** The ready-made screens, each previewed with this car's live data. One tap adds it. */
 export function Gallery({ onAdd }: { onAdd(id: ReadyMadeId): unknown }) {
-  const [size, onLayout] = useSize();
   const [bringsAlarms, setBringsAlarms] = usePreference(usualAlarmsPreference);
-  const room = (size?.width ?? 0) + space.s;
-  const width = Math.floor(room / clamp(Math.floor(room / NARROWEST_CARD), 1, 3)) - space.s;
   return (
     <>
-      <ZoomContext value={1}>
-        <CarInstruments restMs={PREVIEW_REST_MS}>
-          <Row wrap align="stretch" onLayout={onLayout}>
-            {size && CHOICES.map((choice) => <Card key={choice.id} {...choice} width={width} onAdd={onAdd} />)}
-          </Row>
-        </CarInstruments>
-      </ZoomContext>
+      <ScreenPreviews>
+        {(width) => CHOICES.map((choice) => <Card key={choice.id} {...choice} width={width} onAdd={onAdd} />)}
+      </ScreenPreviews>
       <Toggle
         label="Add the usual alarms too"
         help="Screens that watch the engine bring limits for coolant, oil, fuel and battery. Change them in Settings."
@@ -94,7 +74,7 @@ function Card({
       onPress={() => onAdd(id)}
       style={[styles.card, id === 'race' && styles.favourite, { width }]}
     >
-      <Preview gauges={screens[0]?.gauges ?? []} width={width - 2 * space.s - 2} />
+      <ScreenPreview gauges={screens[0]?.gauges ?? []} width={width - 2 * space.s - 2} />
       <ListRow
         title={name}
         detail={screens.length ? note : 'The logger sends no channels for it'}
@@ -102,22 +82,6 @@ function Card({
         style={styles.caption}
       />
     </Touch>
-  );
-}
-
-function Preview({ gauges, width }: { gauges: readonly Gauge[]; width: number }) {
-  const styles = useStyles();
-  const scale = width / PREVIEW.width;
-  return (
-    <View aria-hidden style={[styles.preview, { width, height: PREVIEW.height * scale }]}>
-      <View style={{ width: PREVIEW.width, height: PREVIEW.height, transform: [{ scale }], transformOrigin: '0 0' }}>
-        {placeOnGrid(gauges, PREVIEW).map(({ left, top, ...size }, index) => (
-          <View key={gauges[index].id} style={{ position: 'absolute', left, top }}>
-            <GaugeView gauge={gauges[index]} {...size} />
-          </View>
-        ))}
-      </View>
-    </View>
   );
 }
 
@@ -130,6 +94,5 @@ const useStyles = themedStyles((theme) => ({
     overflow: 'hidden',
   },
   favourite: { borderColor: theme.accent },
-  preview: { margin: space.s, overflow: 'hidden', pointerEvents: 'none' },
   caption: { flexGrow: 1, paddingHorizontal: space.m, backgroundColor: theme.raised },
 }));

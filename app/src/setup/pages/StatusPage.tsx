@@ -83,6 +83,7 @@ function PreRaceCheck({ checks }: { checks: Check[] }) {
   const { openTab } = useRouter();
   const theme = useTheme();
   const open = checks.filter(({ verdict }) => verdict === 'attention').length;
+  const isListening = checks.some(({ subject, verdict }) => subject === 'Channels' && verdict === 'aside');
   function actionFor({ subject, verdict }: Check) {
     if (subject === 'Card') return <LoggingButton />;
     if (subject === 'Track' && verdict === 'attention')
@@ -91,8 +92,8 @@ function PreRaceCheck({ checks }: { checks: Check[] }) {
   return (
     <Panel title="Pre-race check" gap={0}>
       <Row wrap justify="space-between" style={{ marginBottom: space.s }}>
-        <Text kind="value" tone={open ? 'warn' : 'good'} role="status">
-          {open ? `${countOf(open, 'thing')} to check` : 'Ready to race'}
+        <Text kind="value" tone={open ? 'warn' : isListening ? 'muted' : 'good'} role="status">
+          {open ? `${countOf(open, 'thing')} to check` : isListening ? 'Checking…' : 'Ready to race'}
         </Text>
         <Row gap={0}>
           {checks.map(({ subject, verdict }) => (

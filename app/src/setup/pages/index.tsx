@@ -35,6 +35,8 @@ import Wifi from 'lucide-react-native/icons/wifi';
 import type { ReactNode } from 'react';
 import type { Glyph } from '../../ui/Icon';
 import { MappingTools, PidTools } from '../can/ListTools';
+import { NewerSettings } from '../form/NewerSettings';
+import { PageScroll } from '../notices/PageScroll';
 import { PresetsPage } from '../presets/PresetsPage';
 import { BackupsPage } from './BackupsPage';
 import { ChannelsPage, SourcePage } from './ChannelsPage';
@@ -44,7 +46,7 @@ import { Mounting } from './Mounting';
 import { ScriptLog } from './ScriptLog';
 import { StatusPage } from './StatusPage';
 import { TrackListPage } from './TrackListPage';
-import { TyrePressures } from './TyrePressures';
+import { TpmsPage } from './tyres/TpmsPage';
 
 export interface SetupPage {
   /** Ends its address. */
@@ -53,6 +55,8 @@ export interface SetupPage {
   icon: Glyph;
   body: ReactNode;
   section?: Section;
+  /** Offered even to a logger that lacks the section. */
+  isForAll?: boolean;
 }
 
 /** A section that is a list of channels. */
@@ -89,7 +93,7 @@ export const PAGE_GROUPS: Record<string, SetupPage[]> = {
     source('pulse', pulseSection, Gauge),
     source('pwm', pwmSection, AudioWaveform),
     source('imu', imuSection, Move, { above: <Mounting /> }),
-    form('tpms', tpmsSection, CircleGauge, { above: <TyrePressures /> }),
+    { id: 'tpms', title: 'TPMS', icon: CircleGauge, section: tpmsSection, isForAll: true, body: <TpmsPage /> },
   ],
   'From the car': [
     source('obd2', obd2Section, Plug, { toolbar: <PidTools /> }),
@@ -111,7 +115,14 @@ export const PAGE_GROUPS: Record<string, SetupPage[]> = {
   Logger: [
     form('logging', loggingSection, CircleDot, { above: <LoggingControl /> }),
     form('camera', cameraSection, Video),
-    form('driver', driverIdSection, IdCard),
+    {
+      ...form('driver', driverIdSection, IdCard),
+      body: (
+        <PageScroll>
+          <NewerSettings section={driverIdSection} unknown="Its drivers" />
+        </PageScroll>
+      ),
+    },
     form('wireless', connectionsSection, Bluetooth),
     form('wifi', wifiSection, Wifi),
     form('script', scriptSection, Code, { below: <ScriptLog /> }),
@@ -124,4 +135,5 @@ export const PAGES = Object.values(PAGE_GROUPS).flat();
 export const pageOf = (name: string) =>
   PAGES.find(({ id, section }) => id === name || section?.key === name) ?? PAGES[0];
 
-export const isOffered = ({ section }: SetupPage, { draft }: OpenSetup) => !section || section.key in draft;
+export const isOffered = ({ section, isForAll }: SetupPage, { draft }: OpenSetup) =>
+  isForAll || !section || section.key in draft;

@@ -33,6 +33,7 @@ import { useReview } from '../review/reviewing';
 import { NewPreset } from './NewPreset';
 import { PressureSensor, Thermistor } from './SensorForms';
 import { SensorSheet, useSensorInputs } from './SensorSheet';
+import { BringOverPanel } from './vendorApp/BringOverPanel';
 
 const SHEETS = { pressure: PressureSensor, thermistor: Thermistor, own: NewPreset };
 
@@ -120,6 +121,7 @@ export function PresetsPage() {
           <Button label="Import preset" icon={FileUp} onPress={importPreset} />
         </Row>
       </Panel>
+      <BringOverPanel />
       {OpenSheet && <OpenSheet onClose={() => setSheet(undefined)} />}
     </PageScroll>
   );

@@ -29,13 +29,6 @@ export function SectionChanges({ review, icon, onFix }: { review: SectionReview;
         </Text>
         <Button kind="plain" label="Undo" aria-label={`Undo ${title}`} onPress={() => setup.undo(key)} />
       </Row>
-      {(showsAll ? changes : changes.slice(0, FIRST_SHOWN)).map((change, index) => (
-        <Fragment key={index}>
-          <Divider />
-          <ChangeRow {...change} />
-        </Fragment>
-      ))}
-      {!showsAll && <Button kind="plain" label={`Show all ${changes.length}`} onPress={() => setShowsAll(true)} />}
       {problems.length > 0 && (
         <Notice
           tone="bad"
@@ -46,6 +39,13 @@ export function SectionChanges({ review, icon, onFix }: { review: SectionReview;
         </Notice>
       )}
       {doubts.length > 0 && <RoundedFactors section={sectionOf(key)!} doubts={doubts} />}
+      {(showsAll ? changes : changes.slice(0, FIRST_SHOWN)).map((change, index) => (
+        <Fragment key={index}>
+          <Divider />
+          <ChangeRow {...change} />
+        </Fragment>
+      ))}
+      {!showsAll && <Button kind="plain" label={`Show all ${changes.length}`} onPress={() => setShowsAll(true)} />}
       {warnings.slice(0, FIRST_SHOWN).map((warning) => (
         <Notice key={warning.title} tone="warn" {...warning} />
       ))}

@@ -26,6 +26,7 @@ const SHORTER = spellings(`
   command(?:ed)?=Cmd, calculated=Calc, estimated=Est, correction=Corr, consumption=Cons, odometer=Odo,
   distance=Dist, direction=Dir, advance=Adv, control=Ctrl, counter|count=Cnt, checksum=Csum, number=Num,
   warning=Warn, status=Stat, switch=Sw, button=Btn, indicator=Ind, selector|selected=Sel, pulse width=PW,
+  pressed=On, output=Out, input=In, relay=Rly, cruise=CC, suspension=Susp, protect(?:ion)?=Prot,
   enabled?=En, active=Act, error=Err, vehicle=Veh, engine=Eng, speed=Spd, wheel=Whl, torque=Trq, target=Tgt,
   throttle=Thr, exhaust=Exh, ambient=Amb, manifold=Man, gearbox=Gbx, current=Cur, level=Lvl, angle=Ang,
   clutch=Clu, brake=Brk, coolant=Clt, lambda=Lam, boost=Bst, front=F, rear=R, left=L, right=R,

@@ -53,14 +53,23 @@ export async function readJsonFile(file: InputFile, kind: string): Promise<JsonO
   return parsed;
 }
 
-export async function readRcp(file: InputFile): Promise<SavedSetup> {
-  const content = objectIn((await readJsonFile(file, 'a saved setup')).rcpCfg);
+export interface RcpFile {
+  setup: SavedSetup;
+  /** The vendor's app keeps its screens and alerts here. */
+  appPrefs?: Json;
+}
+
+export const readRcp = async (file: InputFile) => (await readWholeRcp(file)).setup;
+
+export async function readWholeRcp(file: InputFile): Promise<RcpFile> {
+  const { rcpCfg, app_prefs: appPrefs } = await readJsonFile(file, 'a saved setup');
+  const content = objectIn(rcpCfg);
   const present = SECTIONS.filter(({ key }) => (content[key] ?? null) !== null);
   if (present.length === 0 && !isObject(content.autoLoggerCfg))
     throw new UserError(`${file.name} is not a saved setup: it has no sections under "rcpCfg".`);
   const broken = present.find(({ key }) => !isObject(content[key]));
   if (broken) throw new UserError(`In ${file.name}, ${broken.key} must be a group of settings.`);
-  return pickBy(content, isObject) as SavedSetup;
+  return { setup: pickBy(content, isObject) as SavedSetup, appPrefs };
 }
 
 /** As the vendor's app writes it: keys sorted, two spaces. */

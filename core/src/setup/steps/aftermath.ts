@@ -1,5 +1,6 @@
 import { LinkError } from '../../links/problems.ts';
 import type { Capabilities } from '../../logger/identity.ts';
+import { asWritten } from '../can/factors.ts';
 import { changesBetween } from '../review.ts';
 import type { LoggerConfig, Section } from '../section.ts';
 import { SECTIONS } from '../sections/index.ts';
@@ -19,7 +20,9 @@ interface Findings {
 export function asFound(write: UnfinishedWrite, findings: Findings): UnfinishedWrite {
   const { before, now, wanted, capabilities, hasRestarted } = findings;
   const isAsIn = (config: LoggerConfig, section: Section) =>
-    changesBetween(section, now[section.key], config[section.key], capabilities).every((change) => change.isWriteOnly);
+    changesBetween(section, asWritten(now, config)[section.key], config[section.key], capabilities).every(
+      (change) => change.isWriteOnly,
+    );
 
   function fateOf(section: Section) {
     const wasInHand = section.title === write.section && write.isPartial;
@@ -28,7 +31,10 @@ export function asFound(write: UnfinishedWrite, findings: Findings): UnfinishedW
       if (wasInHand && section.savesItself && !hasRestarted) return 'partial';
       return isAsIn(wanted, section) && section.title !== write.section ? 'unreadable' : 'absent';
     }
-    if (write.applied.includes(section.title) || isAsIn(wanted, section)) return 'applied';
+    if (isAsIn(wanted, section)) return 'applied';
+    // A restart also undoes what others had not saved, so the section need not be as it was.
+    if (hasRestarted && write.saved !== 'yes' && !section.savesItself) return 'absent';
+    if (write.applied.includes(section.title)) return 'applied';
     return wasInHand ? 'partial' : 'absent';
   }
 
@@ -37,6 +43,7 @@ export function asFound(write: UnfinishedWrite, findings: Findings): UnfinishedW
     fate: fateOf(section),
   }));
   const those = (...wantedFates: string[]) => fates.filter(({ fate }) => wantedFates.includes(fate));
+  // The first release stored only the reason.
   const isLinkToBlame = write.isCutOff || write.reason === new LinkError('lost').message;
   return {
     ...write,

@@ -99,25 +99,20 @@ function splitSetup({ ver, capabilities, ...held }: SavedSetup) {
   return { logger, header, held };
 }
 
+/** The logger as it was before the write's first try. */
+export const snapshotBefore = async (write: UnfinishedWrite | null, archive: Archive): Promise<LoggerConfig> =>
+  (write && (await archive.snapshot(write.snapshotId))?.setup) ?? {};
+
 /** The logger with a write that did not finish taken back. */
-export async function beforeTheWrite(write: UnfinishedWrite | null, now: LoggerConfig, archive: Archive) {
-  const snapshot = write && (await archive.snapshot(write.snapshotId));
-  if (!snapshot) return now;
-  const reached = SECTIONS.filter(
-    ({ title }) => write.applied.includes(title) || (write.isPartial && title === write.section),
-  );
-  return overlay(
-    now,
-    pick(
-      snapshot.setup,
-      reached.map(({ key }) => key),
-    ),
-  );
+export function takenBack(write: UnfinishedWrite | null, now: LoggerConfig, before: LoggerConfig) {
+  const titles = [...(write?.applied ?? []), write?.isPartial && write.section];
+  const reached = SECTIONS.flatMap(({ key, title }) => (titles.includes(title) ? key : []));
+  return overlay(now, pick(before, reached));
 }
 
 /** A write that was cut short must not make its edits look saved. */
-export const lastSaved = (write: UnfinishedWrite | null, before: LoggerConfig, now: LoggerConfig) =>
-  write && write.saved !== 'yes' ? before : now;
+export const lastSaved = (write: UnfinishedWrite | null, now: LoggerConfig, before: LoggerConfig) =>
+  write?.saved === 'yes' ? now : takenBack(write, now, before);
 
 /** With the edits that were stored for that logger. */
 export async function withStoredEdits(setup: SavedSetup, archive: Archive): Promise<OpenSetup> {
@@ -126,7 +121,7 @@ export async function withStoredEdits(setup: SavedSetup, archive: Archive): Prom
   const pending = await archive.pending(logger.unitId);
   const { setup: patch = {}, lists = {}, onceHeld = [], unfinished = null } = pending ?? {};
   const now = withExactFactors(read, factors);
-  const held = lastSaved(unfinished, await beforeTheWrite(unfinished, now, archive), now);
+  const held = lastSaved(unfinished, now, await snapshotBefore(unfinished, archive));
   const notes = pending?.lostSecrets ? ['A password or key that you had typed was not stored. Type it again.'] : [];
   const known = { logger, header, unfinished, notes, onceHeld, missingPasswords, factors };
   return rebased({ ...known, held, draft: held, review: [], unknown: {}, lostSetup: null }, held, { patch, lists });

@@ -10,10 +10,11 @@ import type { LoggerConfig } from '../section.ts';
 import { asFound } from './aftermath.ts';
 import type { Archive, UnfinishedWrite } from './archive.ts';
 import {
-  beforeTheWrite,
   keepEdits,
   lastSaved,
   rebased,
+  snapshotBefore,
+  takenBack,
   withStoredEdits,
   type OpenSetup,
   type StepNeeds,
@@ -39,13 +40,13 @@ async function hasRestartedSince({ utcMs }: UnfinishedWrite, link: ConfigLink, {
 /** Gives a function that brings an open setup, and its notice of an unfinished write, up to what was just read. */
 export async function catchingUp(open: OpenSetup, read: LoggerConfig, link: ConfigLink, needs: StepNeeds) {
   const now = withExactFactors(read, open.factors);
-  const before = await beforeTheWrite(open.unfinished, now, needs.archive);
+  const before = takenBack(open.unfinished, now, await snapshotBefore(open.unfinished, needs.archive));
   const hasRestarted = open.unfinished !== null && (await hasRestartedSince(open.unfinished, link, needs));
 
   function catchUp(opened: OpenSetup) {
     const findings = { before, now, wanted: opened.draft, capabilities: opened.logger.capabilities, hasRestarted };
     const unfinished = opened.unfinished && asFound(opened.unfinished, findings);
-    return rebased({ ...opened, unfinished }, lastSaved(unfinished, before, now));
+    return rebased({ ...opened, unfinished }, lastSaved(unfinished, now, before));
   }
   return { now, before, catchUp };
 }

@@ -6,7 +6,7 @@ import { hasUnsaved, leftItsMark, type WriteError, type WriteFailure } from '../
 import type { ConfigLink } from '../reader.ts';
 import { refuseProblems } from '../review.ts';
 import { carryOut, stepsBetween, type WriteProgress } from '../writer.ts';
-import { keepEdits, withDraft, type OpenSetup, type StepNeeds } from './openSetup.ts';
+import { keepEdits, takenBack, withDraft, type OpenSetup, type StepNeeds } from './openSetup.ts';
 import { catchingUp } from './reading.ts';
 
 const APP_CLOSED = { reason: 'The app closed during the write.', isCutOff: false, isPartial: true };
@@ -35,7 +35,10 @@ export async function writeToLogger(
 
   const { unfinished, draft } = opened;
   // A factor that has been typed in full was on the logger before, too.
-  const wanted = goal === 'edits' ? draft : withExactFactors(before, [...finerFactorsIn(draft), ...opened.factors]);
+  const wanted =
+    goal === 'edits'
+      ? draft
+      : withExactFactors(takenBack(unfinished, now, before), [...finerFactorsIn(draft), ...opened.factors]);
   const steps = stepsBetween(logger, now, wanted, unfinished?.isPartial ? unfinished.section : undefined);
   const sent = steps.map(({ section }) => section.key);
   /** An earlier try that is still on the logger. */

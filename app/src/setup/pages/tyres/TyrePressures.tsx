@@ -1,34 +1,33 @@
 import { unitOf } from '@rtd/core/channels/units';
 import { CORNERS, type Corner } from '@rtd/core/dash/screens';
-import { findCorners } from '@rtd/core/dash/thermal';
-import { defineCarSetting } from '@rtd/core/database/preferences';
+import { CORNER_NAMES, tyrePressureNames, tyrePressuresPreference } from '@rtd/core/setup/tyres/liveTyres';
 import { chunk } from 'es-toolkit';
 import { useState } from 'react';
 import { View } from 'react-native';
-import { z } from 'zod';
-import { useLive } from '../../state/live';
-import { usePreference } from '../../state/preferences';
-import { Panel } from '../../ui/Panel';
-import { ChoiceSheet } from '../../ui/Select';
-import { Row, Stack } from '../../ui/stacks';
-import { Text } from '../../ui/Text';
-import { themedStyles } from '../../ui/theme';
-import { RADIUS, space } from '../../ui/tokens';
-import { Touch } from '../../ui/Touch';
-import { LiveValue } from '../parts/LiveValue';
+import { useLive } from '../../../state/live';
+import { usePreference } from '../../../state/preferences';
+import { Panel } from '../../../ui/Panel';
+import { ChoiceSheet } from '../../../ui/Select';
+import { Row, Stack } from '../../../ui/stacks';
+import { Text } from '../../../ui/Text';
+import { themedStyles } from '../../../ui/theme';
+import { RADIUS, space } from '../../../ui/tokens';
+import { Touch } from '../../../ui/Touch';
+import { LiveValue } from '../../parts/LiveValue';
 
-const cornersPreference = defineCarSetting('tpmsCorners', z.partialRecord(z.enum(CORNERS), z.string()), {});
+export function usePressureNames() {
+  const channels = useLive((state) => state.measuredChannels);
+  return tyrePressureNames(channels, usePreference(tyrePressuresPreference)[0]);
+}
 
-const NAMES = { FL: 'Front left', FR: 'Front right', RL: 'Rear left', RR: 'Rear right' };
-
-/** As seen from above. A corner follows its channel's name until the user picks another. */
+/** As seen from above. */
 export function TyrePressures() {
   const styles = useStyles();
   const channels = useLive((state) => state.measuredChannels);
-  const [picked, setPicked] = usePreference(cornersPreference);
+  const [picked, setPicked] = usePreference(tyrePressuresPreference);
   const [picking, setPicking] = useState<Corner>();
-  const named = findCorners(channels, 'tyres');
-  const channelAt = (corner: Corner) => picked[corner] ?? named[corner]?.pressure ?? '';
+  const names = usePressureNames();
+  const channelAt = (corner: Corner) => names[CORNERS.indexOf(corner)] ?? '';
   const pressures = channels.filter(({ units }) => unitOf(units)?.quantity === 'pressure');
   return (
     <Panel title="Live pressures">
@@ -41,7 +40,7 @@ export function TyrePressures() {
               style={[styles.corner, { flexDirection: side ? 'row-reverse' : 'row' }]}
             >
               <Stack gap={0} align={side ? 'flex-end' : 'flex-start'} fill>
-                <Text kind="label">{NAMES[corner]}</Text>
+                <Text kind="label">{CORNER_NAMES[corner]}</Text>
                 <LiveValue name={channelAt(corner)} kind="value" />
                 <Text kind="small" tone="accent">
                   {channelAt(corner) || 'Choose'}
@@ -52,12 +51,9 @@ export function TyrePressures() {
           ))}
         </Row>
       ))}
-      <Text kind="small">
-        TPMS is untried on real hardware. The settings below are those that this logger returned.
-      </Text>
       {picking && (
         <ChoiceSheet
-          label={`${NAMES[picking]} pressure`}
+          label={`${CORNER_NAMES[picking]} pressure`}
           options={pressures.map(({ name }) => ({ value: name, label: name }))}
           value={channelAt(picking)}
           onChange={(name) => setPicked({ ...picked, [picking]: name })}

@@ -1,0 +1,110 @@
+import { range } from 'es-toolkit';
+import { readFileSync } from 'node:fs';
+import { expect, test } from 'vitest';
+import { hasReferenceData, referencePath } from '../../../../test/support/referenceData.ts';
+import { channel } from '../../../../test/support/testCar.ts';
+import { sideBreached } from '../../alarms/rule.ts';
+import { UNIT_SYSTEMS } from '../../channels/display.ts';
+import { fileOf } from '../../logs/testing/logs.ts';
+import { readWholeRcp } from '../files/rcp.ts';
+import { AMBER, colour, GREEN, popup, RED, VENDOR_FILE, vendorAlert, vendorGauge } from '../testing/vendorFile.ts';
+import { belongingsIn } from './bringOver.ts';
+
+const brought = (appPrefs, heard = [], setup = {}) => belongingsIn({ setup, appPrefs }, heard, UNIT_SYSTEMS.imperial);
+const alertsOn = (name, alerts, ...more) => brought({ alerts: { [name]: { alert_rules: alerts } } }, ...more).alerts[0];
+const sketchOf = ({ gauges }) => gauges.map(({ type, channel: name, span, rows }) => `${type} ${name} ${span}x${rows}`);
+
+for (const [whose, textOf, isAtHand] of [
+  ['our own', () => JSON.stringify(VENDOR_FILE), true],
+  ['the reference', () => readFileSync(referencePath('inputs/rcp-firmware-2.23.rcp'), 'utf8'), hasReferenceData],
+]) {
+  test.skipIf(!isAtHand)(`${whose} file gives its three screens and its one alarm, with no logger about`, async () => {
+    const { dashes, alerts } = belongingsIn(await readWholeRcp(fileOf(textOf())), [], UNIT_SYSTEMS.metric);
+    const [main, timer, everything] = dashes.flatMap(({ screens }) => screens);
+    expect(sketchOf(main)).toEqual([
+      'shift RPM 4x0',
+      'bar RPM 4x1',
+      'round Speed 2x2',
+      'digital Coolant 2x1',
+      'digital TPressLF 2x1',
+    ]);
+    expect(main.gauges.slice(0, 2)).toMatchObject([
+      { min: 6800, max: 7200 },
+      { min: 0, max: 7600 },
+    ]);
+    expect(sketchOf(timer)).toEqual([
+      'delta Lap delta 4x1',
+      'digital Predicted lap 4x2',
+      'digital Best lap 2x1',
+      'digital Last lap 2x1',
+    ]);
+    expect(everything).toMatchObject({ title: 'Everything', fitLater: 'all' });
+    expect(alerts.map(({ rule }) => rule)).toMatchObject([
+      { channel: 'Coolant', high: { warn: null, alarm: 228 }, raiseAfterMs: 2000, clearAfterMs: 1000 },
+      undefined,
+    ]);
+  });
+}
+
+test.each([
+  [
+    'ranges that climb to a popup',
+    [
+      vendorAlert(110, '-', 119.9, [colour(AMBER)]),
+      vendorAlert(120, '-', 129.9, [colour(RED)]),
+      vendorAlert(130, '>=', 0, [popup('PIT')]),
+    ],
+    { high: { warn: 110, alarm: 130 } },
+    [/from 120 to 129.9 is left out/, /in place of "PIT"/],
+  ],
+  [
+    'a low side, and a green range that is normal',
+    [
+      vendorAlert(0, '<=', 15, [colour(RED)]),
+      vendorAlert(15, '-', 25, [colour(AMBER)]),
+      vendorAlert(25, '>=', 0, [colour(GREEN)]),
+    ],
+    { low: { warn: 25, alarm: 15 }, high: { warn: null, alarm: null } },
+    [/from 25 is left out/],
+  ],
+  [
+    'a range to the top of the scale, with a light',
+    [vendorAlert(140, '-', 150, [{ led_alertaction: { color: AMBER } }])],
+    { high: { warn: 140, alarm: null } },
+    [/ShiftX/],
+  ],
+  ['a range in the middle', [vendorAlert(40, '-', 60, [popup('')])], undefined, [/from 40 to 60 is left out/]],
+  ['one that is off', [vendorAlert(130, '>=', 0, [popup('')], { enabled: false })], undefined, [/switched off/]],
+  ['one of an unknown kind', [vendorAlert(130, '!=', 0, [popup('')])], undefined, [/could not be read/]],
+  ['one in other units', [vendorAlert(270, '>=', 0, [popup('')])], { high: { alarm: 270 } }, [/Check its units/]],
+])('alerts: %s', (_, alerts, expected, told) => {
+  const { rule, notes } = alertsOn('OilTemp', alerts, [channel('OilTemp', 'C', 0, { max: 150 })]);
+  expect({ rule, notes }).toMatchObject({ rule: expected, notes: told.map((note) => expect.stringMatching(note)) });
+});
+
+test("limits are in the file's units, whatever the logger sends now", () => {
+  const setup = { analogCfg: { 0: { nm: 'OilTemp', ut: 'F', sr: 1, min: 0, max: 300 } } };
+  const { rule } = alertsOn('OilTemp', [vendorAlert(270, '>=', 0, [popup('')])], [channel('OilTemp', 'C')], setup);
+  expect(rule).toMatchObject({ units: 'F', high: { alarm: 270 } });
+});
+
+test('an alert on a switch is raised by the switch', () => {
+  const { rule } = alertsOn('LowWater', [vendorAlert(1, '>=', 0, [popup('')])]);
+  expect([0, 1].map((value) => sideBreached(rule, 'alarm', value))).toEqual([undefined, 'high']);
+});
+
+test('a crowded screen is split, and each gauge that cannot come as it is gets a note', () => {
+  const gauges = [
+    ...range(20).map((at) => vendorGauge('Digital', `C${at}`, [(at % 4) / 4, Math.floor(at / 4) / 5, 0.25, 0.2])),
+    vendorGauge('Line Chart', 'AFR', [0, 0.9, 0.2, 0.1]),
+    vendorGauge('Image', undefined, [0, 0, 1, 1]),
+    { config: 7 },
+  ];
+  const [{ screens, notes }] = brought({ dashboard: { big: { dash_name: 'Big', gauges } } }).dashes;
+  expect(screens.map(({ title, gauges: own }) => [title, own.length])).toEqual([
+    ['Big 1', 16],
+    ['Big 2', 5],
+  ]);
+  expect(screens[0].gauges.map((gauge) => gauge.channel)).toEqual(range(16).map((at) => `C${at}`));
+  expect(notes.join()).toMatch(/AFR shows as a number.*"Image" is left out.*could not be read.*becomes 2/);
+});

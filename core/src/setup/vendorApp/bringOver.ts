@@ -1,0 +1,31 @@
+import { uniqBy } from 'es-toolkit';
+import type { Channel } from '../../channels/channel.ts';
+import type { UnitChoice } from '../../channels/display.ts';
+import { unheardChannel } from '../../dash/gauge.ts';
+import { sentChannelsOf } from '../channelList.ts';
+import type { RcpFile } from '../files/rcp.ts';
+import { bringAlerts, type BroughtAlerts } from './alerts.ts';
+import { vendorPrefsIn } from './prefs.ts';
+import { bringDash, type BroughtDash } from './screens.ts';
+
+export interface Belongings {
+  dashes: BroughtDash[];
+  alerts: BroughtAlerts[];
+}
+
+const GPS_SPEED = sentChannelsOf({ gpsCfg: { speed: 1 } });
+
+/** The screens and alerts in a file from the vendor's app, as ours would be. Nothing is stored yet. */
+export function belongingsIn({ setup, appPrefs }: RcpFile, heard: readonly Channel[], choice: UnitChoice): Belongings {
+  const prefs = vendorPrefsIn(appPrefs);
+  // Their numbers are in whatever units the logger had when the file was saved.
+  const channels = uniqBy([...sentChannelsOf(setup), ...heard, ...GPS_SPEED], ({ name }) => name);
+  const channelNamed = (wanted: string) => channels.find(({ name }) => name === wanted) ?? unheardChannel(wanted);
+  const alerts = prefs.alerts
+    .map(({ channel, alerts: own }) => bringAlerts(channelNamed(channel), own))
+    .filter(({ rule, shiftLights, notes }) => rule || shiftLights || notes.length > 0);
+  return {
+    alerts,
+    dashes: prefs.dashes.map((dash) => bringDash(dash, { channels, heard, channelNamed, alerts, choice })),
+  };
+}
