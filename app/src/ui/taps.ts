@@ -23,8 +23,8 @@ export function useTakeTap() {
   const store = useLiveStore();
   return ({ nativeEvent, timeStamp }: GestureResponderEvent, guard?: Guard) => {
     // The finger's own time, since the first tap may keep the app busy for longer than the guard lasts.
-    const tap = { x: nativeEvent.pageX, y: nativeEvent.pageY, atMs: nativeEvent.timestamp ?? timeStamp };
-    // A key or a screen reader presses at no place.
+    const tap = { x: nativeEvent?.pageX, y: nativeEvent?.pageY, atMs: nativeEvent?.timestamp ?? timeStamp };
+    // A key or a screen reader presses at no place, and in a browser a key's event has no `nativeEvent`.
     const isByFinger = Boolean(tap.x || tap.y);
     const last = lastTap.get(store.getState());
     if (isByFinger && last?.guard) {
