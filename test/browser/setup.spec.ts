@@ -59,7 +59,11 @@ test('acceptance 9: a rejected section is named, and the setup stays dirty', asy
 test('an owner sets up tyre sensors, loads their file and brings its screens over', async ({ openApp, page }) => {
   const { emulator } = await openApp({ model: 'pro-mk2-2.23' });
   fromLaptop(emulator, ...mappingsWrite({ ...BLANK_MAPPING, nm: 'Lambda', mult: 0.0000152588 }));
+  fromLaptop(emulator, { setAnalogCfg: { 1: { nm: 'FuelPsi', sr: 10 } } });
   const { open, press, select, type, named, upload } = await openSetup(page);
+  await open('Status');
+  await expect(page.getByText(/unplugged, at 0 V: FuelPsi/)).toBeVisible();
+  await page.goBack();
   await open('TPMS');
   await press('Set up the receiver');
   await select('Sensor 1', 'Rear right');
@@ -76,7 +80,7 @@ test('an owner sets up tyre sensors, loads their file and brings its screens ove
   await named('checkbox', /^Everything/).click();
   await press('Add 2 screens and 1 alarm');
   await press('Keep');
-  await expect(page.getByRole('dialog')).toContainText('Speed true is taken as On');
+  await expect(page.getByRole('dialog')).toContainText(/The car is moving.*Speed true is taken as On/s);
   await press('Write 14 changes');
   await press('Done');
   expect(writesTo(emulator).find(({ line }) => line.includes('Lambda')).line).toContain('"mult":0.0000152588');

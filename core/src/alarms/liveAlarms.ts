@@ -10,6 +10,7 @@ import type { SessionEvent } from '../recording/recorder.ts';
 import type { Feed } from '../sources/feed.ts';
 import { trialOf, type Alarm, type RaisedAlarm } from './alarm.ts';
 import { createAlarmLog, type AlarmLogNeeds } from './alarmLog.ts';
+import { createLiveTyres } from './liveTyres.ts';
 import { hasLimits, rulesPreference, type Rule } from './rule.ts';
 import { createRuleChecker } from './ruleChecker.ts';
 import { createStuckWarnings } from './stuckWarnings.ts';
@@ -92,6 +93,7 @@ export function createLiveAlarms(needs: Needs): LiveAlarms {
 
   const checker = createRuleChecker(needs, onChange);
   const stuck = createStuckWarnings(readings, onChange);
+  const tyres = createLiveTyres(needs);
   const current = () => [...checker.current(), ...stuck.current()];
 
   function silence(id: string) {
@@ -116,6 +118,7 @@ export function createLiveAlarms(needs: Needs): LiveAlarms {
 
   function take(sample: Sample) {
     stuck.take(sample);
+    tyres.take(sample);
     checker.check(sample.tMs, sample);
     announce(sample.tMs);
     log.heard(sample.tMs);
@@ -124,6 +127,7 @@ export function createLiveAlarms(needs: Needs): LiveAlarms {
 
   function tick(nowMs: number) {
     if (feed.mayStepBack()) return;
+    tyres.tick(nowMs);
     checker.check(nowMs);
     announce(nowMs);
     log.follow(nowMs, current);

@@ -1,8 +1,9 @@
 import { mapValues } from 'es-toolkit';
 import type { Channel } from '../channels/channel.ts';
 import { findChannel } from '../channels/findChannel.ts';
-import type { Corner, Gauge } from './screens.ts';
-import { cornerNamedBy, zonesOf } from './thermal.ts';
+import { cornerNamedBy, type Corner } from '../channels/wheels.ts';
+import type { Gauge } from './screens.ts';
+import { zonesOf } from './thermal.ts';
 
 /** A gauge in the present names and units of its channels. Those that are missing stay as stored. */
 export interface FittedGauge {

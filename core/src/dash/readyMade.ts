@@ -3,12 +3,13 @@ import { newId } from '../base/ids.ts';
 import type { Channel } from '../channels/channel.ts';
 import type { UnitChoice } from '../channels/display.ts';
 import type { Meaning } from '../channels/meanings.ts';
+import { CORNERS } from '../channels/wheels.ts';
 import { PIT_CHANNELS } from '../race/channels.ts';
 import { TIMING_CHANNELS } from '../timing/channels.ts';
 import { besideTall, inGrid, inRows } from './arrange.ts';
 import { enabledOf, ggCircleOn, onChannel, onMeaning, shiftLightsOn, tachoOn, thermalOn } from './bindings.ts';
 import { newGauge, unheardChannel, type Binding } from './gauge.ts';
-import { CELLS, CORNERS, type DashScreen, type Gauge } from './screens.ts';
+import { CELLS, type DashScreen, type Gauge } from './screens.ts';
 import { findCorners, pressuresOf } from './thermal.ts';
 
 const { delta, predicted, best, last, lapTime, lapNumber } = TIMING_CHANNELS;

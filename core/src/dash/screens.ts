@@ -1,6 +1,7 @@
 import { sumBy } from 'es-toolkit';
 import { z } from 'zod';
 import { NOT_A_NUMBER } from '../alarms/rule.ts';
+import { CORNERS } from '../channels/wheels.ts';
 import { defineCarList, defineDeviceSetting, definePreference } from '../database/preferences.ts';
 
 export const MOST_SCREENS = 100;
@@ -10,9 +11,6 @@ export const COLUMNS = 4;
 /** Four rows of four still read on a phone on its side. */
 export const CELLS = 16;
 const MOST_GAUGES = CELLS + 2;
-
-export const CORNERS = ['FL', 'FR', 'RL', 'RR'] as const;
-export type Corner = (typeof CORNERS)[number];
 
 const cornerSchema = z.object({ zones: z.array(z.string()).max(MOST_ZONES), pressure: z.string().nullable() });
 

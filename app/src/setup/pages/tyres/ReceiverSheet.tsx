@@ -1,9 +1,7 @@
+import { airLossRules, isAirLossRule } from '@rtd/core/alarms/liveTyres';
 import { rulesPreference } from '@rtd/core/alarms/rule';
 import { countOf } from '@rtd/core/channels/numbers';
-import { CORNERS } from '@rtd/core/dash/screens';
-import { entryListOf } from '@rtd/core/setup/section';
-import { busChoices, mappingSection } from '@rtd/core/setup/sections/can';
-import { airLossRules, CORNER_NAMES, isAirLossRule } from '@rtd/core/setup/tyres/liveTyres';
+import { CORNER_NAMES, CORNERS } from '@rtd/core/channels/wheels';
 import {
   receiverIn,
   SENSORS,
@@ -11,7 +9,9 @@ import {
   USUAL_RECEIVER,
   withCorner,
   withReceiver,
-} from '@rtd/core/setup/tyres/receiver';
+} from '@rtd/core/setup/presets/tyreReceiver';
+import { entryListOf } from '@rtd/core/setup/section';
+import { busChoices, mappingSection } from '@rtd/core/setup/sections/can';
 import { chunk, upperFirst, xor } from 'es-toolkit';
 import { useState } from 'react';
 import { useCockpit } from '../../../state/contexts';

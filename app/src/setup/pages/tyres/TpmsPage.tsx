@@ -1,10 +1,10 @@
+import { airLossRules, isAirLossRule } from '@rtd/core/alarms/liveTyres';
 import { rulesPreference } from '@rtd/core/alarms/rule';
 import { hex, listed } from '@rtd/core/setup/fields';
+import { RECEIVER_ID, receiverIn } from '@rtd/core/setup/presets/tyreReceiver';
 import { entryListOf } from '@rtd/core/setup/section';
 import { mappingSection } from '@rtd/core/setup/sections/can';
 import { tpmsSection } from '@rtd/core/setup/sections/newer';
-import { airLossRules, isAirLossRule } from '@rtd/core/setup/tyres/liveTyres';
-import { RECEIVER_ID, receiverIn } from '@rtd/core/setup/tyres/receiver';
 import { useState } from 'react';
 import { useCockpit } from '../../../state/contexts';
 import { usePreference } from '../../../state/preferences';

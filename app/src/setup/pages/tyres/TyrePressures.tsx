@@ -1,6 +1,6 @@
+import { tyrePressureNames, tyrePressuresPreference } from '@rtd/core/alarms/liveTyres';
 import { unitOf } from '@rtd/core/channels/units';
-import { CORNERS, type Corner } from '@rtd/core/dash/screens';
-import { CORNER_NAMES, tyrePressureNames, tyrePressuresPreference } from '@rtd/core/setup/tyres/liveTyres';
+import { CORNER_NAMES, CORNERS, type Corner } from '@rtd/core/channels/wheels';
 import { chunk } from 'es-toolkit';
 import { useState } from 'react';
 import { View } from 'react-native';

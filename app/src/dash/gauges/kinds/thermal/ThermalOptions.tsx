@@ -1,5 +1,6 @@
+import { CORNERS, type Corner } from '@rtd/core/channels/wheels';
 import { onChannel, thermalOn } from '@rtd/core/dash/bindings';
-import { CORNERS, MOST_ZONES, type Corner } from '@rtd/core/dash/screens';
+import { MOST_ZONES } from '@rtd/core/dash/screens';
 import { zonesOf } from '@rtd/core/dash/thermal';
 import { compact } from 'es-toolkit';
 import { useState } from 'react';

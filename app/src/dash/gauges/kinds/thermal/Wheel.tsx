@@ -1,6 +1,6 @@
 import { formatNumber } from '@rtd/core/channels/numbers';
 import { convert } from '@rtd/core/channels/units';
-import type { Corner } from '@rtd/core/dash/screens';
+import type { Corner } from '@rtd/core/channels/wheels';
 import { zonesAcross } from '@rtd/core/dash/thermal';
 import { chunk, clamp, mean } from 'es-toolkit';
 import { use, useCallback } from 'react';

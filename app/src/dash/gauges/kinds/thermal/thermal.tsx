@@ -1,6 +1,6 @@
 import { formatNumber } from '@rtd/core/channels/numbers';
+import { CORNERS } from '@rtd/core/channels/wheels';
 import { thermalOn } from '@rtd/core/dash/bindings';
-import { CORNERS } from '@rtd/core/dash/screens';
 import { segmentRow } from '@rtd/core/dash/shapes';
 import { chunk, range } from 'es-toolkit';
 import { StyleSheet } from 'react-native';

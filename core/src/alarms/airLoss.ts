@@ -1,5 +1,5 @@
 import { median } from 'es-toolkit';
-import { STALE_AFTER_MS } from '../../channels/readings.ts';
+import { STALE_AFTER_MS } from '../channels/readings.ts';
 
 const LOOK_BACK_MS = 600_000;
 const MARK_EVERY_MS = 5000;

@@ -1,18 +1,15 @@
 import { z } from 'zod';
-import { blankRule, rulesPreference, type Rule } from '../../alarms/rule.ts';
-import { perChannelList, type Channel } from '../../channels/channel.ts';
-import type { Readings } from '../../channels/readings.ts';
-import type { Sample } from '../../channels/sample.ts';
-import { convert } from '../../channels/units.ts';
-import { CORNERS } from '../../dash/screens.ts';
-import { findCorners } from '../../dash/thermal.ts';
-import { defineCarSetting, type Preferences } from '../../database/preferences.ts';
-import type { Feed } from '../../sources/feed.ts';
+import { perChannelList, type Channel } from '../channels/channel.ts';
+import type { Readings } from '../channels/readings.ts';
+import type { Sample } from '../channels/sample.ts';
+import { convert } from '../channels/units.ts';
+import { CORNER_NAMES, CORNERS, sensorsAt } from '../channels/wheels.ts';
+import { defineCarSetting, type Preferences } from '../database/preferences.ts';
+import type { Feed } from '../sources/feed.ts';
 import { watchAirLoss } from './airLoss.ts';
+import { blankRule, rulesPreference, type Rule } from './rule.ts';
 
 const JUDGE_EVERY_MS = 1000;
-
-export const CORNER_NAMES = { FL: 'Front left', FR: 'Front right', RL: 'Rear left', RR: 'Rear right' };
 
 const pickedSchema = z.partialRecord(z.enum(CORNERS), z.string());
 
@@ -20,9 +17,9 @@ export const tyrePressuresPreference = defineCarSetting('tpmsCorners', pickedSch
 
 /** For each corner, its channel's name. That follows from the names until the user picks another. */
 export function tyrePressureNames(channels: readonly Pick<Channel, 'name'>[], picked: z.infer<typeof pickedSchema>) {
-  const named = findCorners(channels, 'tyres');
   return CORNERS.map(
-    (corner) => channels.find(({ name }) => name === picked[corner])?.name ?? named[corner]?.pressure ?? undefined,
+    (corner) =>
+      channels.find(({ name }) => name === picked[corner])?.name ?? sensorsAt(channels, corner)('pressures').at(0),
   );
 }
 

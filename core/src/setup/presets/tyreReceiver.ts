@@ -1,12 +1,11 @@
 import { pick } from 'es-toolkit';
 import type { UnitChoice } from '../../channels/display.ts';
-import { CORNERS, type Corner } from '../../dash/screens.ts';
-import { cornerNamedBy } from '../../dash/thermal.ts';
+import { cornerNamedBy, CORNERS, type Corner } from '../../channels/wheels.ts';
 import { BLANK_MAPPING, signalOf } from '../can/mapping.ts';
 import type { JsonObject } from '../json.ts';
-import { withEntries } from '../presets/presets.ts';
 import { mappingSection } from '../sections/can.ts';
 import { nameOf } from '../sections/channel.ts';
+import { withEntries } from './presets.ts';
 
 export const RECEIVER_ID = 0x18fef433;
 
