@@ -13,7 +13,7 @@ import { createPeaks, type PeakNeeds } from './peaks.ts';
 import { readyMadeScreens, type ReadyMadeId } from './readyMade.ts';
 import { MOST_SCREENS, pagePreference, screensPreference } from './screens.ts';
 import type { ScreenSet } from './screensFile.ts';
-import { fitWaitingScreen, wasEdited } from './waitingScreen.ts';
+import { fitWaitingScreen } from './waitingScreen.ts';
 
 /** Whether the screens that watch the engine bring the suggested rules with them. */
 export const usualAlarmsPreference = defineCarSetting('usualAlarms', z.boolean(), true);
@@ -74,8 +74,8 @@ export function createLiveDash(needs: Needs) {
     if (waiting.length === 0 || readings.measured.get().length === 0) return;
     const choice = preferences.get(unitsPreference);
     const screens = before.flatMap((screen) => fitWaitingScreen(screen, readings.measured.get(), choice));
-    const isReadyMade = !before.some((screen) => wasEdited(screen, choice));
-    store({ screens, rules: besideOwn(rulesFor(waiting)), isReadyMade }).catch(faults.in('fitting screens'));
+    // A screen that somebody has edited keeps its rank through a suggestion.
+    store({ screens, rules: besideOwn(rulesFor(waiting)), isReadyMade: true }).catch(faults.in('fitting screens'));
   }
 
   function turnPage(by: 1 | -1) {

@@ -1,4 +1,4 @@
-import { isEqual, omit, pick } from 'es-toolkit';
+import { isEqual, pick } from 'es-toolkit';
 import type { Channel } from '../channels/channel.ts';
 import type { UnitChoice } from '../channels/display.ts';
 import { findChannel } from '../channels/findChannel.ts';
@@ -36,11 +36,6 @@ function pairsOf(gauges: readonly Gauge[], others: readonly Gauge[], channelOf =
     }
   }
   return pairs;
-}
-
-export function wasEdited({ fitLater = '', gauges }: DashScreen, choice: UnitChoice) {
-  const plain = (some: Gauge[]) => some.map((gauge) => omit(gauge, ['id', 'units']));
-  return isReadyMadeId(fitLater) && !isEqual(plain(gauges), plain(readyMadeScreens(fitLater, [], choice)[0].gauges));
 }
 
 /**

@@ -102,6 +102,17 @@ test("a suggestion, or its deletion, gives way to a person's edit, even one made
   }
 });
 
+test("an edit that the app adjusts before it is saved is still a person's", async () => {
+  const [old, { preferences, pullCar }] = [await device(), await device(1)];
+  await old.preferences.set(pressures, frontLeft(27));
+  preferences.onChange(
+    () => preferences.get(pressures)[0].psi === 30.4 && preferences.suggest(pressures, frontLeft(30)),
+  );
+  await preferences.set(pressures, frontLeft(30.4));
+  await pullCar(old);
+  expect(preferences.get(pressures)).toEqual(frontLeft(30));
+});
+
 test('editing one item of a list leaves the others as old as they were, even where a field has since been added', async () => {
   const [car, laptop] = [await device(), await device(1)];
   await car.preferences.set(pressures, frontLeft(30));

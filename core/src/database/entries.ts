@@ -69,11 +69,14 @@ export function createEntries(database: Database, clock: Clock, faults: Faults):
 
   async function change(owner: string, changes: readonly EntryChange[], within = database) {
     const lastOfEach = new Map(changes.map((each) => [entryKey(each), each]));
+    const saidByPeople = new Set(changes.filter(({ isSuggested }) => !isSuggested).map(entryKey));
     function withRevisions(held: Entry[]) {
       const before = new Map(held.map((entry) => [entryKey(entry), entry]));
       return [...lastOfEach]
         .filter(([key, { json }]) => json !== (before.get(key)?.json ?? null))
-        .map(([key, each]) => revised(each, before.get(key), clock.utcMs()));
+        .map(([key, each]) =>
+          revised({ ...each, isSuggested: !saidByPeople.has(key) }, before.get(key), clock.utcMs()),
+        );
     }
     await write(owner, changes, withRevisions, within);
   }

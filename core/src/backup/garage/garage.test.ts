@@ -109,6 +109,23 @@ test('of two backups of version 1, the tuned screen and rule stand, in either or
   }
 });
 
+test('a screen that was edited before the first connection stays, and the rules that it brought give way', async () => {
+  const [old, phone] = [await tunedPhone(), await testCar({ clock: testClock(Date.UTC(2028, 4)) })];
+  const { get, set } = phone.preferences;
+  await phone.dash.add(phone.dash.readyMade('race'));
+  const [waiting] = get(screensPreference);
+  const gauges = waiting.gauges.map((gauge) => (gauge.redline ? { ...gauge, redline: 6100 } : gauge));
+  await set(screensPreference, [{ ...waiting, gauges }]);
+  phone.send(channelsWith('Coolant'), [900, 80, 90]);
+  await restoreBackup(await backupFile(old), phone);
+  expect(get(rulesPreference).find((rule) => rule.channel === 'Coolant').high.warn).toBe(98);
+  expect(
+    get(screensPreference)
+      .map(({ title }) => title)
+      .sort(),
+  ).toEqual(['Engine', 'Race', 'Sprint', 'Timer']);
+});
+
 test('a suggested rule does not take a renamed channel from the tuned one', async () => {
   const [old, phone] = [await tunedPhone(), await phoneOnDay(300, { screens: ['race'], coolant: 'EngineTemp' })];
   await restoreBackup(await backupFile(old), phone);
