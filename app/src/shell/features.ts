@@ -2,6 +2,7 @@ import { alarmsFeature } from '../alarms/feature';
 import { analysisFeature } from '../analysis/feature';
 import { backgroundFeature } from '../background/feature';
 import { backupFeature } from '../backup/feature';
+import { channelsFeature } from '../channels/feature';
 import { dashFeature } from '../dash/feature';
 import { diagnosticsFeature } from '../diagnostics/feature';
 import { loggerFeature } from '../logger/feature';
@@ -27,6 +28,7 @@ export const FEATURES: readonly Feature[] = [
   timingFeature,
   tracksFeature,
   raceFeature,
+  channelsFeature,
   mathFeature,
   loggerFeature,
   wallFeature,

@@ -6,6 +6,7 @@ import { createReadings } from '../channels/readings.ts';
 import { createLiveDash } from '../dash/liveDash.ts';
 import { createEditor } from '../engine/editing/editor.ts';
 import { bringUpToDate, findOlderSessions } from '../engine/editing/olderSessions.ts';
+import { noteRecordings } from '../engine/editing/timedWith.ts';
 import { createCrew } from '../engine/live/crew.ts';
 import { createLiveEngine } from '../engine/live/liveEngine.ts';
 import type { Locate } from '../engine/live/whereabouts.ts';
@@ -71,7 +72,18 @@ export async function startCockpit(
 
   // Each reads what those before it have made of the same sample: an alarm may watch a math channel or the fuel range,
   // and the pit wall is told of the delta and the alarms.
-  const followers = [math, engine, timingBoard, raceBoard, alarms, dash.peaks, dash.grip, setup, uplinks];
+  const followers = [
+    math,
+    engine,
+    timingBoard,
+    raceBoard,
+    alarms,
+    dash.peaks,
+    dash.grip,
+    setup,
+    uplinks,
+    noteRecordings(storage),
+  ];
   const stopFollowing = followInOrder({ faults, feed, recorder }, followers);
 
   handOverTrack({ clock, faults, readings, connection, timing });

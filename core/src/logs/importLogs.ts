@@ -7,6 +7,7 @@ import type { Channel } from '../channels/channel.ts';
 import { correctionsPreference, createCorrector } from '../channels/corrections.ts';
 import type { SampleBlock } from '../channels/sample.ts';
 import { defineCollection } from '../database/documents.ts';
+import { noteTimedWith } from '../engine/editing/timedWith.ts';
 import { createEngine } from '../engine/engine.ts';
 import { workThrough } from '../engine/finishedDrive.ts';
 import type { Results } from '../engine/results.ts';
@@ -87,6 +88,7 @@ async function fillSession(storage: Storage, started: Session, given: readonly I
   });
   const { files, copies, gaps, hints, startedUtcMs } = joined;
   await documents.of(sessionHints, id).put(hints);
+  await noteTimedWith(storage, id, await sessions.asSent.channels(id));
 
   const said = openingEntries(todaysRules(preferences), options.lines ?? joined.chosenLines);
   engine.setEntries(sessionEntriesOf(said));

@@ -1,21 +1,23 @@
 import { chosenChannels, rememberedAfter, type ChannelChoice } from '@rtd/core/analysis/choices';
-import type { Channel } from '@rtd/core/channels/channel';
+import { isMath, type Channel } from '@rtd/core/channels/channel';
 import { displayOf, type UnitChoice } from '@rtd/core/channels/display';
 import { labelOf } from '@rtd/core/channels/labels';
 import { xor } from 'es-toolkit';
-import Search from 'lucide-react-native/icons/search';
+import Pencil from 'lucide-react-native/icons/pencil';
 import Square from 'lucide-react-native/icons/square';
 import SquareCheck from 'lucide-react-native/icons/square-check';
-import { useState, type ReactNode } from 'react';
+import { use, useState, type ReactNode } from 'react';
 import { FlatList } from 'react-native';
+import { ChannelSearch } from '../../channels/ChannelSearch';
+import { CorrectionSheet } from '../../channels/CorrectionSheet';
+import { CockpitContext } from '../../state/contexts';
 import { usePreference, useUnits } from '../../state/preferences';
-import { Button } from '../../ui/Button';
+import { Button, IconButton } from '../../ui/Button';
 import { Icon } from '../../ui/Icon';
 import { ListRow } from '../../ui/ListRow';
 import { Sheet } from '../../ui/Sheet';
 import { Row } from '../../ui/stacks';
 import { Text } from '../../ui/Text';
-import { TextField } from '../../ui/TextField';
 
 /** A remembered choice among a session's channels. */
 export function useChannelChoice(choice: ChannelChoice, channels: Channel[]) {
@@ -51,13 +53,22 @@ const channelOption = (channel: Channel, units: UnitChoice) => ({
 
 interface ChannelsSheetProps {
   choice: ReturnType<typeof useChannelChoice>;
+  /** Whose channels they are. */
+  sessionId: string;
   /** Another button for the footer. */
   action?: ReactNode;
   onClose(): void;
 }
 
-export function ChannelsSheet({ choice: { channels, chosen, choose }, action, onClose }: ChannelsSheetProps) {
+export function ChannelsSheet({
+  choice: { channels, chosen, choose },
+  sessionId,
+  action,
+  onClose,
+}: ChannelsSheetProps) {
   const units = useUnits();
+  const canCorrect = use(CockpitContext) !== null;
+  const [corrected, setCorrected] = useState<string>();
   const [search, setSearch] = useState('');
   // The chosen ones come first, but no row moves while the sheet is open.
   const [first] = useState(() => chosen.map(({ name }) => name));
@@ -73,14 +84,7 @@ export function ChannelsSheet({ choice: { channels, chosen, choose }, action, on
   );
   return (
     <Sheet title="Channels" scroll={false} onClose={onClose} footer={footer}>
-      <TextField
-        label="Search channels"
-        hideLabel
-        placeholder="Search"
-        icon={Search}
-        value={search}
-        onChange={setSearch}
-      />
+      <ChannelSearch value={search} onChange={setSearch} />
       <FlatList
         data={found}
         keyExtractor={({ name }) => name}
@@ -91,23 +95,35 @@ export function ChannelsSheet({ choice: { channels, chosen, choose }, action, on
           const isChosen = chosen.includes(item);
           const { label, detail } = channelOption(item, units);
           return (
-            <ListRow
-              role="checkbox"
-              aria-label={label}
-              aria-checked={isChosen}
-              title={label}
-              disabled={isChosen && chosen.length === 1}
-              onPress={() => choose(xor(chosen, [item]))}
-              trailing={
-                <Row gap="m">
-                  <Text tone="muted">{detail}</Text>
-                  <Icon glyph={isChosen ? SquareCheck : Square} tone={isChosen ? 'accent' : 'outline'} size={24} />
-                </Row>
-              }
-            />
+            <Row gap={0}>
+              <ListRow
+                style={{ flex: 1 }}
+                role="checkbox"
+                aria-label={label}
+                aria-checked={isChosen}
+                title={label}
+                disabled={isChosen && chosen.length === 1}
+                onPress={() => choose(xor(chosen, [item]))}
+                trailing={
+                  <Row gap="m">
+                    <Text tone="muted">{detail}</Text>
+                    <Icon glyph={isChosen ? SquareCheck : Square} tone={isChosen ? 'accent' : 'outline'} size={24} />
+                  </Row>
+                }
+              />
+              {canCorrect && (
+                <IconButton
+                  label={`Correct ${label}`}
+                  icon={Pencil}
+                  disabled={isMath(item)}
+                  onPress={() => setCorrected(item.name)}
+                />
+              )}
+            </Row>
           );
         }}
       />
+      {corrected && <CorrectionSheet name={corrected} sessionId={sessionId} onClose={() => setCorrected(undefined)} />}
     </Sheet>
   );
 }

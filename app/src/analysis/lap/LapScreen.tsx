@@ -1,15 +1,17 @@
 import { describeSession, shortWhen, titleOf } from '@rtd/core/analysis/sessionList';
+import { timedWith } from '@rtd/core/engine/editing/timedWith';
 import type { Session } from '@rtd/core/sessions/session';
 import { hideTimesPreference } from '@rtd/core/timing/preferences';
 import { partition } from 'es-toolkit';
 import { useMemo } from 'react';
 import { ExportButton } from '../../logs/SessionExport';
 import { useParams } from '../../navigation/routes';
+import { MistimedNotice } from '../../sessions/MistimedNotice';
 import { readLaps } from '../../sessions/useSession';
 import { WithSession } from '../../sessions/WithSession';
 import { useCockpit } from '../../state/contexts';
 import { usePreference } from '../../state/preferences';
-import { allSessions, useStored } from '../../state/stored';
+import { allSessions, documentsOf, useStored } from '../../state/stored';
 import { VideoPanel } from '../video/VideoPanel';
 import type { OtherSessions } from './LapPickSheet';
 import { LapWorkspace } from './LapWorkspace';
@@ -18,11 +20,13 @@ export function LapScreen() {
   const { sessionId, lap, corner, against } = useParams<'Lap'>();
   const { sessions, math } = useCockpit();
   const otherSessions = useOtherSessions(sessionId);
+  // The laps that were picked are gone once a correction has had the session timed again.
+  const timing = useStored(documentsOf(timedWith, sessionId)).data;
   return (
     <WithSession id={sessionId}>
       {(session, laps) => (
         <LapWorkspace
-          key={[sessionId, lap, against, corner, laps.length > 0].join()}
+          key={[sessionId, lap, against, corner, laps.length > 0, timing].join()}
           {...{ session, laps, otherSessions }}
           reader={sessions}
           checkpoints={math.checkpoints}
@@ -33,6 +37,7 @@ export function LapScreen() {
           initialReference={Number(against)}
           initialCorner={corner ? { number: Number(corner) } : undefined}
           video={<VideoPanel />}
+          remark={() => <MistimedNotice sessionId={sessionId} />}
         />
       )}
     </WithSession>

@@ -124,6 +124,7 @@ function ChannelsButton({ hasRoom }: { hasRoom: boolean }) {
       {sheet === 'channels' && (
         <ChannelsSheet
           choice={choice}
+          sessionId={comparison.stretches[0].sessionId}
           onClose={close}
           action={<Button label="New math channel" icon={SquareFunction} onPress={() => setSheet('math')} />}
         />

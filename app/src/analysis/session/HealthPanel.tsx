@@ -1,11 +1,11 @@
-import { sessionAlarms, type Alarm } from '@rtd/core/alarms/alarm';
+import { asCorrected, sessionAlarms, type Alarm } from '@rtd/core/alarms/alarm';
 import { describeAlarm } from '@rtd/core/alarms/wording';
 import { healthChannels } from '@rtd/core/analysis/choices';
 import { healthRowsOf, readHealth, type HealthRow } from '@rtd/core/analysis/health';
 import { wholeOf } from '@rtd/core/analysis/stretch';
-import type { Channel } from '@rtd/core/channels/channel';
+import { isMath, type Channel } from '@rtd/core/channels/channel';
 import { displayOf } from '@rtd/core/channels/display';
-import { labelOf } from '@rtd/core/channels/labels';
+import { channelLabel } from '@rtd/core/channels/labels';
 import { countOf, NO_VALUE } from '@rtd/core/channels/numbers';
 import { mathChannelsPreference } from '@rtd/core/math/mathChannel';
 import type { Session } from '@rtd/core/sessions/session';
@@ -14,19 +14,22 @@ import { groupBy, maxBy } from 'es-toolkit';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import ListPlus from 'lucide-react-native/icons/list-plus';
+import Pencil from 'lucide-react-native/icons/pencil';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
+import { CorrectionSheet } from '../../channels/CorrectionSheet';
 import { useCockpit } from '../../state/contexts';
 import { usePreference, useUnits } from '../../state/preferences';
 import { documentsOf, useStored } from '../../state/stored';
 import { Button, IconButton } from '../../ui/Button';
 import { Icon } from '../../ui/Icon';
 import { Panel } from '../../ui/Panel';
-import { Divider, Row, Stack } from '../../ui/stacks';
+import { Divider, Row } from '../../ui/stacks';
 import { Text } from '../../ui/Text';
 import { Toggle } from '../../ui/Toggle';
-import { space } from '../../ui/tokens';
+import { space, touch } from '../../ui/tokens';
+import { Touch } from '../../ui/Touch';
 import { ChannelsSheet, useChannelChoice } from '../chart/ChannelChoice';
 import { useSessionChannels } from '../chart/queries';
 
@@ -37,7 +40,8 @@ const FIGURES = ['min', 'mean', 'max'] as const;
 /** Each channel's minimum, mean and maximum in each lap, with the alarms raised. Only the page in view is read. */
 export function HealthPanel({ session, laps }: { session: Session; laps: readonly Lap[] }) {
   const choice = useChannelChoice(healthChannels, useSessionChannels(useCockpit().math.reader, session.id).data ?? []);
-  const alarms = useStored(documentsOf(sessionAlarms, session.id)).data ?? [];
+  const stored = useStored(documentsOf(sessionAlarms, session.id)).data ?? [];
+  const alarms = stored.map((alarm) => asCorrected(alarm, choice.channels));
   const [isChoosing, setChoosing] = useState(false);
   const [{ first, onlyAlarms }, setView] = useState({ first: 0, onlyAlarms: false });
   const rows = healthRowsOf(wholeOf(session), laps, alarms).filter((row) => !onlyAlarms || row.alarms.length > 0);
@@ -59,7 +63,7 @@ export function HealthPanel({ session, laps }: { session: Session; laps: readonl
         />
       )}
       <ScrollView horizontal tabIndex={0} contentContainerStyle={styles.table}>
-        <Headings channels={choice.chosen} />
+        <Headings sessionId={session.id} channels={choice.chosen} />
         {page.map((row) => (
           <Figures key={row.fromMs} sessionId={session.id} row={row} channels={choice.chosen} />
         ))}
@@ -77,40 +81,59 @@ export function HealthPanel({ session, laps }: { session: Session; laps: readonl
           />
         </Row>
       )}
-      {isChoosing && <ChannelsSheet choice={choice} onClose={() => setChoosing(false)} />}
+      {isChoosing && <ChannelsSheet choice={choice} sessionId={session.id} onClose={() => setChoosing(false)} />}
     </Panel>
   );
 }
 
-function columnOf({ precision }: Channel) {
+function columnOf(channel: Channel) {
+  const precision = channel.shownPrecision ?? channel.precision;
   const width = space.xl + FIGURES.length * DIGIT_WIDTH * Math.max(6, precision + 5);
   return { flexGrow: 1, width, maxWidth: 1.5 * width, paddingLeft: space.xl };
 }
 
-function Headings({ channels }: { channels: Channel[] }) {
-  const units = useUnits();
+function Headings({ sessionId, channels }: { sessionId: string; channels: Channel[] }) {
+  const [corrected, setCorrected] = useState<string>();
   return (
     <Row gap={0} style={styles.row}>
       <View style={styles.lap} />
       {channels.map((channel) => (
-        <Stack key={channel.name} gap={0} style={columnOf(channel)}>
-          <Text kind="small" numberOfLines={1}>
-            <Text kind="label" tone="text">
-              {labelOf(channel.name)}
-            </Text>{' '}
-            {displayOf(channel, units).units}
-          </Text>
-          <Divider />
-          <Row gap={0}>
-            {FIGURES.map((figure) => (
-              <Text key={figure} kind="small" align="right" fill>
-                {figure}
-              </Text>
-            ))}
-          </Row>
-        </Stack>
+        <Heading key={channel.name} channel={channel} onCorrect={() => setCorrected(channel.name)} />
       ))}
+      {corrected && <CorrectionSheet name={corrected} sessionId={sessionId} onClose={() => setCorrected(undefined)} />}
     </Row>
+  );
+}
+
+function Heading({ channel, onCorrect }: { channel: Channel; onCorrect(): void }) {
+  const [label, { units }] = [channelLabel(channel), displayOf(channel, useUnits())];
+  const style = [columnOf(channel), styles.heading];
+  const content = (
+    <>
+      <Row gap="xs">
+        <Text kind="small" numberOfLines={1} fill>
+          <Text kind="label" tone="text">
+            {label}
+          </Text>{' '}
+          {units}
+        </Text>
+        {!isMath(channel) && <Icon glyph={Pencil} tone="muted" size={14} />}
+      </Row>
+      <Divider />
+      <Row gap={0}>
+        {FIGURES.map((figure) => (
+          <Text key={figure} kind="small" align="right" fill>
+            {figure}
+          </Text>
+        ))}
+      </Row>
+    </>
+  );
+  if (isMath(channel)) return <View style={style}>{content}</View>;
+  return (
+    <Touch aria-label={`${label} ${units}: correct it`} style={style} onPress={onCorrect}>
+      {content}
+    </Touch>
   );
 }
 
@@ -157,13 +180,13 @@ function Figures({ sessionId, row, channels }: { sessionId: string; row: HealthR
 }
 
 function Raised({ title, alarms }: { title: string; alarms: Alarm[] }) {
-  const { channel, worst } = maxBy(alarms, (alarm) => (alarm.side === 'high' ? alarm.worst : -alarm.worst))!;
+  const { channel, side, worst } = maxBy(alarms, (alarm) => (alarm.side === 'high' ? alarm.worst : -alarm.worst))!;
   const { format, units } = displayOf(channel, useUnits());
   return (
     <Row style={styles.raised}>
       <Icon glyph={TriangleAlert} tone={toneOf(alarms)} size={16} />
       <Text kind="small" tone={toneOf(alarms)}>
-        {`${title}${alarms.length > 1 ? `, ${alarms.length} times` : ''}: reached ${format(worst)} ${units}`}
+        {`${title}${alarms.length > 1 ? `, ${alarms.length} times` : ''}: ${side === 'stuck' ? 'repeated' : 'reached'} ${format(worst)} ${units}`}
       </Text>
     </Row>
   );
@@ -173,6 +196,7 @@ const styles = StyleSheet.create({
   panel: { paddingVertical: space.xs },
   table: { flexGrow: 1, flexDirection: 'column' },
   row: { paddingVertical: 6 },
+  heading: { minHeight: touch.finger, justifyContent: 'flex-end' },
   lap: { width: 64 },
   raised: { paddingBottom: 6 },
 });

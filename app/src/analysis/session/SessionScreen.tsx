@@ -6,6 +6,7 @@ import Flag from 'lucide-react-native/icons/flag';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import { ExportButton } from '../../logs/SessionExport';
 import { useParams, useRouter } from '../../navigation/routes';
+import { MistimedNotice } from '../../sessions/MistimedNotice';
 import { useSessionRoutes, WHOLE } from '../../sessions/useSession';
 import { WithSession } from '../../sessions/WithSession';
 import { ListRow } from '../../ui/ListRow';
@@ -58,6 +59,7 @@ function TimedSession({ session, laps }: { session: Session; laps: SessionLap[] 
   const sessionId = session.id;
   return (
     <>
+      <MistimedNotice sessionId={sessionId} />
       <Headlines laps={laps} />
       {laps.length > 1 && <SessionDebrief session={session} laps={laps} />}
       <Columns align="stretch">

@@ -2,6 +2,7 @@ import { sessionStops } from '@rtd/core/race/stops/stop';
 import type { Session } from '@rtd/core/sessions/session';
 import { useState, type ReactNode } from 'react';
 import { useRouter } from '../../navigation/routes';
+import { MistimedNotice } from '../../sessions/MistimedNotice';
 import { useHidesTimes } from '../../sessions/useSession';
 import { useCockpit } from '../../state/contexts';
 import { documentsOf, useStored } from '../../state/stored';
@@ -32,7 +33,12 @@ export function UntimedSession({ session, ...heading }: UntimedSessionProps) {
       session={session}
       laps={[]}
       video={<VideoPanel />}
-      remark={(hasPositions) => <WhyUntimed session={session} hasPositions={hasPositions} />}
+      remark={(hasPositions) => (
+        <>
+          <MistimedNotice sessionId={session.id} />
+          <WhyUntimed session={session} hasPositions={hasPositions} />
+        </>
+      )}
     />
   );
 }

@@ -4,6 +4,7 @@ import { LONGEST_TITLE, type Gauge } from '@rtd/core/dash/screens';
 import { useWindowDimensions } from 'react-native';
 import { RuleFields } from '../../alarms/RuleFields';
 import { ChannelSelect, useChannels } from '../../channels/ChannelSelect';
+import { CorrectButton } from '../../channels/CorrectButton';
 import { MeasureField } from '../../channels/MeasureField';
 import { useUnits } from '../../state/preferences';
 import { DraftSheet } from '../../ui/DraftSheet';
@@ -91,6 +92,7 @@ export function GaugeEditor({ edit, others, isNew, onSave, onClose }: GaugeEdito
               </Stack>
             )}
           </Row>
+          {fields.includes('channel') && <CorrectButton name={channel.name} />}
           <Segmented
             label="Span"
             options={SPANS}

@@ -10,6 +10,7 @@ import { compact, kebabCase } from 'es-toolkit';
 import Share from 'lucide-react-native/icons/share';
 import { useState } from 'react';
 import { useParams } from '../../navigation/routes';
+import { MistimedNotice } from '../../sessions/MistimedNotice';
 import { WithSession } from '../../sessions/WithSession';
 import { useCockpit, useServices } from '../../state/contexts';
 import { useUnits } from '../../state/preferences';
@@ -55,6 +56,7 @@ function Report({ session, laps }: { session: Session; laps: Lap[] }) {
         )
       }
     >
+      <MistimedNotice sessionId={session.id} />
       <Loaded query={query} what="the race">
         {({ report, events, endMs }) => (
           <>

@@ -96,6 +96,9 @@ export function createEditor(storage: Storage, onDash?: (sessionId: string) => E
     /** For a session that has ended, and that an earlier version timed. */
     measureAgain: (sessionId: string, job?: Job) => inTurn(() => measureAgain(storage, sessionId, job)),
 
+    /** Goes through its samples again, with nothing new entered. */
+    searchAgain: (sessionId: string, search: Search) => correct(sessionId, () => [], search),
+
     /** Searches it with today's pit rules. What the crew entered stays. */
     async findStopsAgain(sessionId: string, job?: Job) {
       await correct(sessionId, takingPitRules(todaysRules(preferences)), { ...job, of: 'stops' });
