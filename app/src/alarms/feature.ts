@@ -1,3 +1,5 @@
+import { onRulesLost } from '@rtd/core/alarms/lostRules';
+import { channelLabel } from '@rtd/core/channels/labels';
 import Siren from 'lucide-react-native/icons/siren';
 import type { Feature } from '../navigation/feature';
 import { AlarmBadge } from './AlarmBadge';
@@ -13,6 +15,14 @@ declare module '../navigation/routes' {
 export const alarmsFeature: Feature = {
   Banner: AlarmBanner,
   Badge: AlarmBadge,
+  onStart(cockpit, { toast, openScreen }) {
+    onRulesLost(cockpit, (unwatched) =>
+      toast(`The channels have changed, and no alarm now watches ${unwatched.map(channelLabel).join(', ')}.`, {
+        tone: 'bad',
+        action: { label: 'Alarms', onPress: () => openScreen('Alarms') },
+      }),
+    );
+  },
   screens: [
     {
       name: 'Alarms',

@@ -1,7 +1,6 @@
 import { describe, expect, test } from 'vitest';
 import { hasReferenceData } from '../../../test/support/referenceData.ts';
-import { exportSession } from '../logs/exportSession.ts';
-import { importTexts } from '../logs/testing/logs.ts';
+import { exportedFiles, importTexts } from '../logs/testing/logs.ts';
 import { checkDraft } from '../math/draft.ts';
 import { withMath } from '../math/mathReader.ts';
 import { displayOf, UNIT_SYSTEMS } from './display.ts';
@@ -45,8 +44,7 @@ describe.skipIf(!hasReferenceData)('real logs', () => {
     const log = await realLog('racecapture/sonoma.log');
     const [oil, water] = await log.sessions.traces(log.session.id, ['OilTemp', 'EngineTemp']);
     const reader = withMath(log.sessions, () => [formulaOn(log, 'OilTemp - EngineTemp', '°C')]);
-    const { content } = await exportSession({ ...log, reader, title: '' }, { kind: 'racecapture' }, log);
-    const again = await importTexts(Buffer.concat(await Array.fromAsync(content)).toString());
+    const again = await importTexts(...(await exportedFiles({ ...log, reader, title: '' }, { kind: 'racecapture' })));
     for (const [from, { session }] of [
       [reader, log],
       [again.sessions, again],
