@@ -59,7 +59,7 @@ test('sessions counts only the rows that are left of a database one page short, 
   writeFileSync(inFolder('phone.db'), readFileSync(inFolder('phone.db')).subarray(0, -32_768));
   const { status, stdout, stderr } = sessions('phone.db', '--json');
   const [{ name, rows, lost }] = JSON.parse(stdout);
-  const [, minutes, seconds] = /^(\d+):(\d+) of samples is lost/.exec(lost);
+  const [, minutes, seconds] = /^(\d+) min (\d+) s of its samples is lost/.exec(lost);
   expect([status, name, stderr]).toEqual([0, 'Club 20', expect.stringMatching(/damaged/)]);
   expect(Math.abs((6265 - rows) / 5 - (60 * minutes + +seconds))).toBeLessThan(2);
 });

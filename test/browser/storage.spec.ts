@@ -1,3 +1,4 @@
+import { range } from 'es-toolkit';
 import { simulate } from '../../dev/src/simulate.mjs';
 import { expect, expectAccessible, test } from './rig.ts';
 import { button, openSettingsPage, pickLogs, tab, typedFile } from './steps.ts';
@@ -8,8 +9,22 @@ const WORKER = /\/worker[^/]*\.js/;
 const sessionRow = (page) => page.getByRole('button', { name: /3 laps/ });
 const badge = (page, name) => page.getByRole('banner').getByLabel(name, { exact: true });
 
-async function importLog(page) {
-  await pickLogs(page, typedFile('practice.log', LOG));
+/** Megabytes that do not pack, so that deleting them needs a larger journal than any write before. */
+const LARGE_LOG = LOG.replace(/.+/g, (line, at) =>
+  [
+    line,
+    ...range(60).map((index) => (at ? Math.imul(at + index, at * 40_503) >>> 12 : `"N${index}"|""|0|1|50`)),
+  ].join(),
+);
+
+const storedBytes = (page) =>
+  page.evaluate(async () => {
+    const folder = await (await navigator.storage.getDirectory()).getDirectoryHandle('expo-sqlite');
+    return Math.max(...(await Array.fromAsync(folder.values(), async (handle) => (await handle.getFile()).size)));
+  });
+
+async function importLog(page, log = LOG) {
+  await pickLogs(page, typedFile('practice.log', log));
   await page.getByRole('dialog').getByRole('button', { name: 'Close' }).click();
   await expect(sessionRow(page)).toBeVisible();
 }
@@ -21,7 +36,8 @@ test('with no quota left the app starts and deletes, and it records again once t
 }) => {
   test.slow();
   const { url, emulator } = await openApp({ switchedOff: true, speed: 4 });
-  await importLog(page);
+  await importLog(page, LARGE_LOG);
+  const bytesWithLog = await storedBytes(page);
   const devTools = await context.newCDPSession(page);
   const setQuota = (quotaSize?) =>
     devTools.send('Storage.overrideQuotaForOrigin', { origin: new URL(url).origin, quotaSize });
@@ -43,7 +59,10 @@ test('with no quota left the app starts and deletes, and it records again once t
   emulator.setSpeed(0.2);
   await page.reload();
   await expect(badge(page, 'Recording')).toBeVisible();
+  expect(await storedBytes(page)).toBeLessThan(bytesWithLog / 2);
+  // A page keeps the room that it has had until it closes.
   emulator.setSpeed(8);
+  await page.reload();
   await expect(isFull).toBeVisible({ timeout: 90_000 });
   await setQuota();
   await expect(isFull).toBeHidden();

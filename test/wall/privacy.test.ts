@@ -1,5 +1,6 @@
 import { CLOSE_CODES } from '@rtd/core/wall/wire/socket';
 import { expect, onTestFinished, test } from 'vitest';
+import { fillUp } from '../support/fillUp.ts';
 import { JOIN_CODE } from '../support/testServer.ts';
 import { bareSocket, BATCH, join, newTeam, request, RUN, samplesAt } from './testing/bareClient.ts';
 import { until } from './testing/networkedCar.ts';
@@ -125,7 +126,7 @@ test('deleting the team says so if the server is down, keeps the token for anoth
   const server = await serverFor();
   const car = await joinedCar(server);
   await server.restart(() => expect(car.wall.deleteTeam()).rejects.toThrow('No answer from'));
-  await car.sql.exec('PRAGMA query_only = ON');
+  await fillUp(car.sql);
   await car.wall.deleteTeam();
   expect([await contentsOf(server), await car.secrets.get('pitWallTeam')]).toEqual([[], null]);
 });

@@ -2,7 +2,7 @@ import { UserError } from '@rtd/core/base/errors';
 import type { Disk, DiskFile } from '@rtd/core/storage/disk';
 import { retry } from 'es-toolkit';
 import type * as Sqlite from 'expo-sqlite';
-import { connectTo } from './connectTo';
+import { expoSqlite } from './expoSqlite';
 
 // expo-sqlite can neither list its files nor read one that is damaged. It keeps each in this folder of the origin's
 // private file system, under a random name, after a header that starts with its real one.
@@ -30,7 +30,7 @@ export function browserDisk(sqlite: Pick<typeof Sqlite, 'openDatabaseAsync' | 'd
 
   return {
     journal: 'rollback',
-    open: (name) => connectTo(sqlite.openDatabaseAsync, name),
+    open: (name) => sqlite.openDatabaseAsync(name).then(expoSqlite),
     async list() {
       if (!isSecureContext) throw new UserError('A browser stores sessions only for an https:// address or localhost.');
       const root = await navigator.storage.getDirectory();

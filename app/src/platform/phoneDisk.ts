@@ -1,7 +1,7 @@
 import type { Disk, DiskFile } from '@rtd/core/storage/disk';
 import type * as FileSystem from 'expo-file-system';
 import type * as Sqlite from 'expo-sqlite';
-import { connectTo } from './connectTo';
+import { expoSqlite } from './expoSqlite';
 
 interface Libraries {
   sqlite: Pick<typeof Sqlite, 'openDatabaseAsync' | 'defaultDatabaseDirectory'>;
@@ -26,7 +26,7 @@ export function phoneDisk({ sqlite, fileSystem }: Libraries): Disk {
 
   return {
     journal: 'writeAhead',
-    open: (name) => connectTo(sqlite.openDatabaseAsync, name),
+    open: (name) => sqlite.openDatabaseAsync(name).then(expoSqlite),
     async list() {
       const folder = new fileSystem.Directory(`file://${sqlite.defaultDatabaseDirectory}`);
       return (folder.exists ? folder.list() : []).filter((each) => each instanceof fileSystem.File).map(fileOf);

@@ -45,7 +45,11 @@ export function StorageBanner() {
   if (storage.phase === 'absent') {
     return (
       !seen.includes('absent') && (
-        <Banner tone="bad" title="Nothing is being saved" detail={`${storage.reason} Laps and alarms still work.`}>
+        <Banner
+          tone="bad"
+          title="Nothing is being saved"
+          detail={`${storage.reason} Laps are still timed. Set up your dash and alarms again: they last until the app closes.`}
+        >
           {!isDriving && <Button glove label="Restart" onPress={restart} />}
           {ok('absent')}
         </Banner>

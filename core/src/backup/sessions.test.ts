@@ -192,7 +192,7 @@ test('laps that could not follow their new samples do so at the next start', asy
   await sql.exec(
     "CREATE TRIGGER kill BEFORE INSERT ON documents WHEN new.collection = 'laps' BEGIN SELECT raise(ABORT, 'killed'); END",
   );
-  await expect(restoreBackup(backup, laptop)).rejects.toThrow('killed');
+  await expect(restoreBackup(backup, laptop)).rejects.toMatchObject({ cause: { message: 'killed' } });
   await sql.exec('DROP TRIGGER kill');
   const restarted = await raceCar({ sql });
   await expect.poll(() => lapsIn(restarted, id), { timeout: 20_000 }).toEqual(whole);

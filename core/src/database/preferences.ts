@@ -101,6 +101,8 @@ export interface Preferences {
   set<T>(preference: Preference<T>, value: T): Promise<void>;
   /** The same, for what the app made by itself. In a merge that gives way to whatever a person made. */
   suggest<T>(preference: Preference<T>, value: T): Promise<void>;
+  /** Stores whatever is held here and not there: after damage, or a time without storage. */
+  storeAgain(): Promise<void>;
   /** Gives the key, also when another copy's entries change it. */
   onChange: Subscribe<string>;
 }
@@ -123,16 +125,26 @@ export async function loadPreferences(store?: { entries: Entries; carId: string 
   }
 
   async function change<T>(preference: Preference<T>, value: T, isSuggested: boolean) {
-    const { id, held, unsaved } = owners[preference.owner];
+    const { held, unsaved } = owners[preference.owner];
     for (const each of preference.changesFor(value, get(preference)).map((made) => ({ ...made, isSuggested }))) {
       held.set(entryKey(each), each);
       unsaved.add(each);
     }
     inUse.set(preference.key, { preference, value });
     listeners.emit(preference.key);
-    const saving = [...unsaved];
+    await save(owners[preference.owner]);
+  }
+
+  async function save({ id, unsaved }: typeof owners.car, lost: EntryChange[] = []) {
+    const saving = [...lost, ...unsaved];
     await store?.entries.change(id, saving);
     for (const each of saving) unsaved.delete(each);
+  }
+
+  async function storeAgain() {
+    for (const owner of Object.values(owners)) {
+      await save(owner, differenceBy([...owner.held.values()], (await store?.entries.all(owner.id)) ?? [], entryKey));
+    }
   }
 
   function takeIn({ owner: id, taken }: { owner: string; taken: readonly Entry[] }) {
@@ -151,6 +163,7 @@ export async function loadPreferences(store?: { entries: Entries; carId: string 
   store?.entries.onMerge(takeIn);
   return {
     get,
+    storeAgain,
     set: (preference, value) => change(preference, value, false),
     suggest: (preference, value) => change(preference, value, true),
     onChange: listeners.subscribe,

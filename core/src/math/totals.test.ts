@@ -1,5 +1,6 @@
 import { range } from 'es-toolkit';
 import { expect, test } from 'vitest';
+import { fillUp } from '../../../test/support/fillUp.ts';
 import { channel, testCar } from '../../../test/support/testCar.ts';
 import { correctionsPreference } from '../channels/corrections.ts';
 import { mathChannelsPreference } from './mathChannel.ts';
@@ -75,6 +76,6 @@ test('totals are worked out afresh when the formula or its input changes', async
 
 test('a disk that takes no writes still gives the right total', async () => {
   const { minuteOf, database } = await storedRace([math('Used', 'integral(Flow)')]);
-  await database.exec('PRAGMA query_only = ON');
+  await fillUp(database);
   expect((await minuteOf('Used', 60)).values[0]).toBe(7200);
 });

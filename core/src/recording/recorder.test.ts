@@ -1,5 +1,6 @@
 import { nodeSqlite } from '@rtd/cli/nodeSqlite';
 import { expect, test } from 'vitest';
+import { fillUp } from '../../../test/support/fillUp.ts';
 import { channel, testCar } from '../../../test/support/testCar.ts';
 import { sessionGaps } from '../sessions/gaps.ts';
 import { recordingHoursLeft } from './space.ts';
@@ -176,18 +177,31 @@ test('on a full disk the dash goes on, and recording resumes by itself with the 
   await car.drive(10, 80);
   await car.recorder.flush();
 
-  await sql.exec('PRAGMA query_only = ON');
+  const makeRoom = await fillUp(sql);
   await car.drive(300, 90);
   expect(car.recorder.state.get().isBlocked).toBe(true);
   expect(car.readings.value('Speed')).toBe(90);
   await car.recorder.flush();
 
-  await sql.exec('PRAGMA query_only = OFF');
+  await makeRoom();
   await car.drive(10, 100);
   expect(car.recorder.state.get().isBlocked).toBe(false);
   const [{ speeds, gaps }] = await car.stored();
   expect(speeds).toEqual([...Array(100).fill(80), ...Array(1201).fill(90), ...Array(100).fill(100)]);
   expect(gaps).toEqual([['storage', 179_900]]);
+});
+
+test('however many sessions end while the disk refuses, only the last waits in memory', async () => {
+  const car = await carWithLogger();
+  const makeRoom = await fillUp(car.sql);
+  for (const kph of [60, 70, 80]) {
+    await car.drive(30, kph);
+    await car.recorder.end('rest');
+  }
+  await car.clock.advance(2000);
+  await makeRoom();
+  await car.clock.advance(2000);
+  expect(await car.stored()).toMatchObject([{ status: 'complete', gaps: [], speeds: Array(300).fill(80) }]);
 });
 
 test('the hours left follow from the free space and the channels coming in', () => {

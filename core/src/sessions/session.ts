@@ -77,6 +77,8 @@ export interface SessionStore extends SampleReader {
   restore(sessionId: string): Promise<boolean>;
   /** Erases a session that is removed or hidden. One that has come back stays. */
   purge(sessionId: string): Promise<void>;
+  /** After damage: writes whatever is still in memory of the sessions that are being written. */
+  storeAgain(): Promise<void>;
   /** Gives the id of a session that was created, updated or removed. Appending is no such change. */
   onChange: Subscribe<string>;
 }

@@ -1,5 +1,6 @@
 import { range } from 'es-toolkit';
 import { describe, expect, test } from 'vitest';
+import { fillUp } from '../../../test/support/fillUp.ts';
 import { BLANK_MAPPING } from './can/mapping.ts';
 import { mappingSection, obd2Section } from './sections/can.ts';
 import { gpsSection } from './sections/gps.ts';
@@ -212,9 +213,9 @@ test('a PID that the car never answers is pointed out, and can be turned off', a
 
 test('an edit that cannot be stored is kept in memory, and says so', async () => {
   const { setup, opened, sql } = await inTheGarage();
-  await sql.exec('PRAGMA query_only = true');
+  await fillUp(sql);
   setup.set(gpsSection, [['sr'], 25]);
   await setup.stop();
   expect(dirtyTitles(opened)).toEqual(['GPS']);
-  expect(setup.state.get().storeError).toMatch(/readonly/);
+  expect(setup.state.get().storeError).toMatch(/Storage is full/);
 });

@@ -7,7 +7,7 @@ import { deleteAll } from './deleteAll.ts';
 import { FIRST_FILE, testDisk } from './testing/disks.ts';
 import { carOn, heldBy, HOT, recordSeason } from './testing/season.ts';
 
-const season = once(recordSeason);
+const season = once(() => recordSeason(testDisk()));
 const seasonsDisk = async () => testDisk({ [FIRST_FILE]: (await season()).bytes });
 
 async function expectWorkingDash(car) {

@@ -5,7 +5,7 @@ import { createFaults } from '../base/faults.ts';
 import type { OutputFile } from '../base/files.ts';
 import { startTurn } from '../base/giveWay.ts';
 import type { Database } from '../database/database.ts';
-import type { Preference, Preferences } from '../database/preferences.ts';
+import type { Preferences } from '../database/preferences.ts';
 import { cars, FIRST_CARS_NAME } from '../garage/cars.ts';
 import { checkBeforeStart, checksAfterStart } from './checks.ts';
 import { listDatabases, type Disk } from './disk.ts';
@@ -36,7 +36,6 @@ interface Program<App> {
 /** Starts the app come what may: a damaged database is rescued, and where there is none to be had the app runs without. */
 export async function startOnDisk<App>({ disk, clock }: { disk: Disk; clock: Clock }, program: Program<App>) {
   const faults = createFaults(clock);
-  const unsaved: Unsaved = new Map();
   let hasStarted = false;
   let needs: RescueNeeds | undefined;
 
@@ -76,7 +75,7 @@ export async function startOnDisk<App>({ disk, clock }: { disk: Disk; clock: Clo
 
   async function startOnStorage(): Promise<App> {
     const kept = await storageOn({ clock, faults, database, makingRoom: createMakingRoom(disk, sound.database) });
-    const storage = { ...kept, preferences: lastingUntilClosed(kept.preferences, unsaved) };
+    const storage = { ...kept, preferences: lastingUntilClosed(kept.preferences) };
     needs = { storage, deriveResults: async (id) => program.deriveResults(await starting, id) };
     void rescuer.run(needs);
     return program.start(storage);
@@ -90,7 +89,7 @@ export async function startOnDisk<App>({ disk, clock }: { disk: Disk; clock: Clo
     if (hasData) return;
     while (sound.state.get().phase === 'absent') await pause(clock, RETRY_AFTER_MS).then(sound.open);
     await entries.of(cars).replaceAll([{ id: carId, name: FIRST_CARS_NAME }]);
-    for (const preference of unsaved.values()) await preferences.set(preference, preferences.get(preference));
+    await preferences.storeAgain();
   }
 
   async function lookAfter() {
@@ -142,16 +141,13 @@ export async function startOnDisk<App>({ disk, clock }: { disk: Disk; clock: Clo
 
 export type Keeper = Awaited<ReturnType<typeof startOnDisk>>['keeper'];
 
-type Unsaved = Map<string, Preference<unknown>>;
-
 /** A banner says that there is no storage, so a change of setting need not fail to say it again. */
-function lastingUntilClosed(preferences: Preferences, unsaved: Unsaved): Preferences {
+function lastingUntilClosed(preferences: Preferences): Preferences {
   const quietly =
     (store: Preferences['set']): Preferences['set'] =>
     (preference, value) =>
       store(preference, value).catch((error) => {
         if (problemOf(error) !== 'absent') throw error;
-        unsaved.set(preference.key, preference);
       });
   return { ...preferences, set: quietly(preferences.set), suggest: quietly(preferences.suggest) };
 }

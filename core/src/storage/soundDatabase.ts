@@ -61,7 +61,7 @@ export function createSoundDatabase({ disk, clock, faults, areReadsVital, onFile
     stopRetrying();
     if (next === NO_FILE) return;
     state.set(OPEN);
-    await onFile(next.database).catch(faults.in('taking up a rescue'));
+    await onFile(next.database);
   }
 
   /** Tells whether it did. */
@@ -107,12 +107,13 @@ export function createSoundDatabase({ disk, clock, faults, areReadsVital, onFile
   };
 
   async function open() {
-    const opened = await openNewest(disk, clock).catch((error) => {
+    try {
+      await switchTo(await openNewest(disk, clock));
+    } catch (error) {
       if (problemOf(error) !== 'damaged' && !(error instanceof UpgradeFailed)) throw error;
-      faults.in('opening the database')(error.cause);
-      return replaceNewest(disk, clock);
-    });
-    await switchTo(opened);
+      faults.in('opening the database')((error as Error).cause);
+      await switchTo(await replaceNewest(disk, clock));
+    }
   }
 
   async function doWithout(cause: unknown) {

@@ -8,6 +8,7 @@ import { firstCarId } from '../garage/cars.ts';
 import { openSessionStore } from '../sessions/store/sessionStore.ts';
 import { openTrackLibrary } from '../tracks/library.ts';
 import { openDatabase } from './migrate.ts';
+import { withPlainErrors } from './problems.ts';
 
 interface Ground {
   clock: Clock;
@@ -32,6 +33,6 @@ export type Storage = Awaited<ReturnType<typeof storageOn>>;
 
 /** On one connection, which is taken as it is. The app's own goes through `keeper.ts`. */
 export async function openStorage(sql: Sql, clock: Clock) {
-  const database = await openDatabase(sql);
+  const database = await openDatabase(withPlainErrors(sql));
   return storageOn({ clock, faults: createFaults(clock), database, makingRoom: (work) => work(database) });
 }

@@ -95,8 +95,8 @@ test('a re-timing that is cancelled or cannot be stored changes nothing', async 
   const { id, editor, entries, database, stopsS } = await storedRace();
   const before = await entries.all(id);
   await expect(editor.retime(id, withPitLines(-200), { signal: AbortSignal.abort() })).rejects.toThrow('Cancelled');
-  await database.exec("CREATE TRIGGER full BEFORE UPDATE ON sessions BEGIN SELECT raise(ABORT, 'disk full'); END");
-  await expect(editor.retime(id, withPitLines(-200))).rejects.toThrow('disk full');
+  await database.exec("CREATE TRIGGER full BEFORE UPDATE ON sessions BEGIN SELECT raise(ABORT, 'disk is full'); END");
+  await expect(editor.retime(id, withPitLines(-200))).rejects.toThrow('Storage is full');
   expect([await entries.all(id), await stopsS()]).toEqual([before, [70, 60]]);
 });
 

@@ -27,7 +27,7 @@ export interface TracksAround extends TrackOptions {
 
 /** Keeps the tracks around the car at hand, and the user's choice, which holds at that track and where it was made. */
 export function createTrackFinder(storage: Storage) {
-  const { clock, tracks, entries, preferences } = storage;
+  const { clock, faults, tracks, entries, preferences } = storage;
   const options = watched<TracksAround>({ candidates: [], ownIds: [] });
   const inTurn = createTurns();
   let place: LatLon | undefined;
@@ -42,7 +42,7 @@ export function createTrackFinder(storage: Storage) {
     if (!track) return undefined;
     const holds = !place || isAtVenue(track, place) || (choice.madeAt && stepM(choice.madeAt, place) < SAME_PLACE_M);
     if (holds) return tracks.withOutline(track);
-    await preferences.set(choicePreference, null);
+    await remember(undefined);
   }
 
   async function look() {
@@ -69,7 +69,7 @@ export function createTrackFinder(storage: Storage) {
   function remember(trackId: string | undefined) {
     isChoiceUnplaced = !place;
     const madeAt = place ? { lat: place.lat, lon: place.lon } : null;
-    return preferences.set(choicePreference, trackId ? { trackId, madeAt } : null);
+    return preferences.set(choicePreference, trackId ? { trackId, madeAt } : null).catch(faults.in('saving the track'));
   }
 
   return {

@@ -9,15 +9,22 @@ export async function openChannelLists(database: Database, sessionId: string) {
   const lists = stored.map(jsonOf);
   const listJsonOf = perChannelList(jsonOf);
 
+  const store = (number: number, json: string) =>
+    database.run('REPLACE INTO channel_lists VALUES (?, ?, ?)', sessionId, number, json);
+
   /** Stores the list if it is new. */
   async function numberOf(channels: readonly Channel[]) {
     const json = listJsonOf(channels);
     if (!lists.includes(json)) {
-      await database.run('INSERT INTO channel_lists VALUES (?, ?, ?)', sessionId, lists.length, json);
+      await store(lists.length, json);
       lists.push(json);
     }
     return lists.indexOf(json);
   }
 
-  return { stored, numberOf };
+  async function storeAgain() {
+    for (const [number, json] of lists.entries()) await store(number, json);
+  }
+
+  return { stored, numberOf, storeAgain };
 }

@@ -78,7 +78,7 @@ export async function openChunkWriter(needs: ChunkNeeds & { clock: Clock }, sess
     endMs = block.tMs[rows - 1];
   }
 
-  return { append, foldTail: () => fold() };
+  return { append, foldTail: () => fold(), storeAgain: () => lists.storeAgain().then(() => fold()) };
 }
 
 export type ChunkWriter = Awaited<ReturnType<typeof openChunkWriter>>;

@@ -12,8 +12,8 @@ export const parsedOrNot = <T>(schema: z.ZodType<T>, json: unknown) =>
 
 function valueAfter(key: string, json: string) {
   const rest = json.includes(key) ? json.slice(json.indexOf(key) + key.length) : '';
-  for (const { index } of rest.matchAll(/[,}]/g)) {
-    const [error, value] = attempt(() => JSON.parse(rest.slice(0, index)));
+  for (const { index } of rest.matchAll(/["\]}]|.(?=[,}])/g)) {
+    const [error, value] = attempt(() => JSON.parse(rest.slice(0, index + 1)));
     if (!error) return value;
   }
 }

@@ -60,7 +60,11 @@ export function patchSession(sql: Sql, id: string, fields: Partial<Session>) {
 }
 
 export const extendSession = (sql: Sql, id: string, toMs: number) =>
-  sql.run(`UPDATE sessions SET json = json_set(json, '$.endMs', ?2) WHERE id = ?1 AND json ->> 'endMs' < ?2`, id, toMs);
+  sql.run(
+    `UPDATE sessions SET json = json_set(json, '$.endMs', ?2) WHERE id = ?1 AND iif(json_valid(json), json ->> 'endMs' < ?2, false)`,
+    id,
+    toMs,
+  );
 
 export const completeSessions = (sql: Sql, ids: readonly string[]) =>
   sql.run(

@@ -1,10 +1,11 @@
+import { memoize } from 'es-toolkit';
 import type { Clock } from '../../base/clock.ts';
 import { UserError } from '../../base/errors.ts';
 import { newId } from '../../base/ids.ts';
 import { createListeners } from '../../base/listeners.ts';
 import { createTurns } from '../../base/turns.ts';
 import { correctionsPreference } from '../../channels/corrections.ts';
-import type { Database } from '../../database/database.ts';
+import type { Database, MakingRoom } from '../../database/database.ts';
 import { dropCaches } from '../../database/documents.ts';
 import type { Entries } from '../../database/entries.ts';
 import type { Preferences } from '../../database/preferences.ts';
@@ -16,12 +17,13 @@ import { countRows, createChunkReader, type ChunkNeeds } from './chunkReader.ts'
 import { openChunkWriter, type ChunkWriter } from './chunkWriter.ts';
 import { completeSessions, extendSession, insertSession, patchSession, selectSessions } from './sessionRows.ts';
 
-const IS_IMPORTING = `json ->> 'status' = 'importing'`;
+const IS_IMPORTING = `(iif(json_valid(json), json ->> 'status', NULL) IS 'importing')`;
 const IS_OUT_OF_SIGHT = `is_removed OR ${IS_IMPORTING}`;
 /** A long session goes in many short steps, so that a recording can write between them. */
 const CHUNKS_PER_DELETE = 200;
 
 interface Needs extends ChunkNeeds {
+  makingRoom: MakingRoom;
   clock: Clock;
   entries: Entries;
   preferences: Preferences;
@@ -30,16 +32,16 @@ interface Needs extends ChunkNeeds {
 }
 
 export async function openSessionStore(needs: Needs): Promise<SessionStore> {
-  const { database, entries, preferences, clock, faults, carId } = needs;
+  const { database, makingRoom, entries, preferences, clock, faults, carId } = needs;
   const changes = createListeners<string>(faults.in('following a session'));
   const writers = new Map<string, ChunkWriter>();
-  const [inTurn, betweenPurges] = [createTurns(), createTurns()];
+  const [turnsOf, betweenPurges] = [memoize((_sessionId: string) => createTurns()), createTurns()];
   const asSent = createChunkReader(needs);
 
   /** Tells whether the session met the condition. */
   async function setRemoved(id: string, isRemoved: boolean, condition: string) {
     const update = `UPDATE sessions SET is_removed = ? WHERE id = ? AND (${condition}) RETURNING id`;
-    return (await database.all(update, Number(isRemoved), id)).length > 0;
+    return (await makingRoom((on) => on.all(update, Number(isRemoved), id))).length > 0;
   }
 
   async function writerOf(id: string) {
@@ -85,16 +87,16 @@ export async function openSessionStore(needs: Needs): Promise<SessionStore> {
     },
     async update(id, fields, on = database) {
       // On a full disk the tail stays as it is, and reads just as well.
-      if (fields.status === 'complete') await inTurn(() => closeWriter(id)).catch(faults.in('packing a session'));
+      if (fields.status === 'complete') await turnsOf(id)(() => closeWriter(id)).catch(faults.in('packing a session'));
       await on.transaction(async (within) => {
         await patchSession(within, id, fields);
         await entries.change(id, detailChanges(fields), within);
         within.afterCommit(() => changes.emit(id));
       });
     },
-    append: (id, block) => inTurn(async () => (await writerOf(id)).append(block)),
+    append: (id, block) => turnsOf(id)(async () => (await writerOf(id)).append(block)),
     fill: (id, runs) =>
-      inTurn(async () => {
+      turnsOf(id)(async () => {
         await closeWriter(id);
         await database.transaction(async (within) => {
           await fillChunks(within, id, runs);
@@ -113,12 +115,15 @@ export async function openSessionStore(needs: Needs): Promise<SessionStore> {
     purge: (id) =>
       betweenPurges(async () => {
         if (!(await setRemoved(id, true, IS_OUT_OF_SIGHT))) return;
-        await deleteChunks(database, id);
-        await inTurn(async () => {
-          await deleteRest(database, id);
+        await makingRoom((on) => deleteChunks(on, id));
+        await turnsOf(id)(async () => {
+          await makingRoom((on) => deleteRest(on, id));
           writers.delete(id);
         });
       }),
+    async storeAgain() {
+      for (const id of [...writers.keys()]) await turnsOf(id)(() => writers.get(id)?.storeAgain());
+    },
     onChange: changes.subscribe,
   };
 

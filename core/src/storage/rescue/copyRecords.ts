@@ -1,4 +1,4 @@
-import { chunk, clamp, compact, groupBy, maxBy, omit, uniq } from 'es-toolkit';
+import { chunk, clamp, compact, groupBy, maxBy, omitBy, uniq } from 'es-toolkit';
 import type { Clock } from '../../base/clock.ts';
 import { startTurn } from '../../base/giveWay.ts';
 import type { Database, Sql, SqlValue } from '../../database/database.ts';
@@ -35,7 +35,7 @@ export async function copyRecords(damaged: DatabaseFiles, empty: Database, clock
 
   await empty.transaction(async (sql) => {
     await migrate(sql, 0, MIGRATIONS.slice(0, version));
-    if (entries.length > 0) await sql.run('DELETE FROM entries');
+    if (version > BEFORE_ENTRIES) await sql.run('DELETE FROM entries');
     const tables = {
       entries: entries.map(({ owner, kind, id, json, revision }) => [owner, kind, id, json, revision]),
       documents: found.documents.map(({ sessionId, collection, id, json }) => [sessionId, collection, id, json]),
@@ -52,6 +52,9 @@ export async function copyRecords(damaged: DatabaseFiles, empty: Database, clock
     }
     await migrate(sql, version);
 
+    // An upgrade drops the placeholders.
+    const placeholders = tables.documents.filter(([, , , json]) => json === PLACEHOLDER_JSON);
+    if (version === BEFORE_ENTRIES && placeholders.length > 0) await insertRows(sql, 'documents', placeholders);
     for (const table of ['entries', 'documents']) await sql.run(`DELETE FROM ${table} WHERE ${HAS_BAD_JSON}`);
     await sql.run('DELETE FROM documents WHERE collection = ?', rescueOutcomes.name);
     const outcomes = outcomesOf(found, sessions, version).map((outcome) => ({
@@ -104,7 +107,7 @@ function sessionsOf({ sessions, channelLists, tail }: FoundRecords) {
     return {
       id,
       isRemoved,
-      json: JSON.stringify(omit(made, ['id'])),
+      json: JSON.stringify(omitBy(made, (value, field) => field === 'id' || value === '')),
       status: made.status,
       foldedToMs: -Infinity,
       rebuiltFrom,
@@ -133,8 +136,9 @@ function outcomesOf(found: FoundRecords, sessions: ReturnType<typeof sessionsOf>
   const lacksDocuments = (id: string, mustHaveSome: boolean) =>
     documents.get(id)?.some(({ json }) => json === PLACEHOLDER_JSON) ?? mustHaveSome;
   function outcome(id: string, hadDocuments: boolean, isRebuilt: boolean, ...more: (Loss | false)[]): Outcome {
-    const isShort = lacksDocuments(id, hadDocuments);
-    const lacksEntries = version > BEFORE_ENTRIES ? !owners.has(id) || found.mayLackEntries.has(id) : isShort;
+    const isShort = found.anyMayLackDocuments || lacksDocuments(id, hadDocuments);
+    const lacksEntries =
+      version > BEFORE_ENTRIES ? !owners.has(id) || found.mayLackEntries.has(id) : isShort || isRebuilt;
     const lost = [
       lacksEntries && 'entries',
       isShort && 'documents',

@@ -23,7 +23,6 @@ export async function findRecords(pages: Pages) {
     if (found === 'hole' && typeof before === 'object') besideHoles.push(before);
     before = found;
   });
-  // These two have no index to name the rows that are lost, but an owner's rows lie together.
   const ownersAtHolesIn = (table: Shape) =>
     besideHoles.filter(({ kind }) => kind === table).map(({ values: [owner] }) => owner);
 
@@ -36,6 +35,10 @@ export async function findRecords(pages: Pages) {
     tail: tailIn(all('tail_chunks')),
     documents: documentsIn(all('documents'), all('documentKeys')),
     entries,
+    // With their index damaged too, there is no telling whose documents are lost.
+    anyMayLackDocuments:
+      ownersAtHolesIn('documents').length > 0 && (ownersAtHolesIn('documentKeys').length > 0 || !byKind.documentKeys),
+    // These two have no index at all, but an owner's rows lie together.
     mayLackEntries: new Set([...ownersAtHolesIn('entries'), ...damagedOwners]),
     mayLackTail: new Set([
       ...ownersAtHolesIn('tail_chunks'),

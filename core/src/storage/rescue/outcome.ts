@@ -1,6 +1,5 @@
 import { compact, sumBy } from 'es-toolkit';
 import { z } from 'zod';
-import { formatClock } from '../../channels/numbers.ts';
 import { defineCollection } from '../../database/documents.ts';
 import { GARAGE } from '../../database/entries.ts';
 import type { Gap } from '../../sessions/gaps.ts';
@@ -42,15 +41,20 @@ export type Outcome = z.infer<typeof outcomeSchema>;
 /** The device's own, so that no backup carries them. */
 export const rescueOutcomes = defineCollection('rescueOutcomes', outcomeSchema, ({ id }) => id);
 
-/** Holds the place of a lost document until results have been derived again, as documents are read in stored order. */
+/** Marks a document that is known to be lost, until results have been derived again. */
 export const PLACEHOLDER_JSON = 'null';
 
 export const damagedMs = (gaps: readonly Gap[]) =>
   sumBy(gaps, ({ cause, fromMs, toMs }) => (cause === 'damaged' ? toMs - fromMs : 0));
 
+function inWords(ms: number) {
+  const seconds = Math.ceil(ms / 1000);
+  return `${seconds >= 60 ? `${Math.floor(seconds / 60)} min ` : ''}${seconds % 60} s`;
+}
+
 /** Blank if nothing was lost. */
 export function describeLosses({ id, lost, missingMs }: Pick<Outcome, 'id' | 'lost' | 'missingMs'>) {
   const missing = missingMs > 0 && !lost.includes('allSamples');
   const words = lost.map((loss) => (id === GARAGE ? GARAGE_LOSSES : SESSION_LOSSES)[loss]);
-  return compact([missing && `${formatClock(Math.max(1000, missingMs))} of samples is lost.`, ...words]).join(' ');
+  return compact([missing && `${inWords(missingMs)} of its samples is lost.`, ...words]).join(' ');
 }

@@ -14,8 +14,15 @@ import { FIRST_FILE, testDisk } from '../testing/disks.ts';
 import { carOn, heldBy, HOT, recordSeason } from '../testing/season.ts';
 
 const [PAGE, SECTOR, DAY_MS] = [32_768, 4096, 86_400_000];
-const timeout = 0;
-const season = once(recordSeason);
+// Each run is a whole life of the app.
+fc.configureGlobal({ ...fc.readConfigureGlobal(), numRuns: Math.min(fc.readConfigureGlobal().numRuns, 2000) });
+
+const LAPS_AND_THEIR_INDEX = [
+  { kind: 'scrambleSector', page: 2, sector: 0 },
+  { kind: 'zeroPage', page: 3, sector: 0 },
+];
+const SESSIONS_ROW = { kind: 'zeroPage', page: 4, sector: 0 };
+const season = once(() => recordSeason(testDisk()));
 
 const spoil = {
   zeroPage: (bytes, at) => bytes.fill(0, at - (at % PAGE), at - (at % PAGE) + PAGE),
@@ -96,32 +103,27 @@ async function expectAllThatIsLeft(...damages) {
   if (!rules.some((rule) => isEqual(rule.high, HOT.high))) expect(lostBy(GARAGE)).toContain('entries');
 }
 
-test.for(['zeroSector', 'zeroPage'])(
-  'with each page spoiled in turn (%s), the rest is rescued',
-  { timeout },
-  async (kind) => {
-    for (const page of range((await season()).bytes.length / PAGE)) {
-      await expectAllThatIsLeft({ kind, page, sector: 0 }).catch((cause) =>
-        Promise.reject(new Error(`Page ${page}`, { cause })),
-      );
-    }
-  },
-);
+test.for(['zeroSector', 'zeroPage'])('with each page spoiled in turn (%s), the rest is rescued', async (kind) => {
+  for (const page of range((await season()).bytes.length / PAGE)) {
+    await expectAllThatIsLeft({ kind, page, sector: 0 }).catch((cause) =>
+      Promise.reject(new Error(`Page ${page}`, { cause })),
+    );
+  }
+});
 
-test(
-  'whatever is done to any pages, the app works, keeps all that is left and tells each loss',
-  { timeout },
-  async () => {
-    const damages = fc.array(damageTo((await season()).bytes), { minLength: 1, maxLength: 3 });
-    await fc.assert(fc.asyncProperty(damages, (some) => expectAllThatIsLeft(...some)));
-  },
-);
+test('whatever is done to any pages, the app works, keeps all that is left and tells each loss', async () => {
+  const damages = fc.array(damageTo((await season()).bytes), { minLength: 1, maxLength: 3 });
+  await fc.assert(
+    fc.asyncProperty(damages, (some) => expectAllThatIsLeft(...some)),
+    { examples: [[LAPS_AND_THEIR_INDEX]] },
+  );
+});
 
 const FIRST_RELEASE = gunzipSync(
   readFileSync(new URL('../../../../test/fixtures/corrected-race-v1.db.gz', import.meta.url)),
 );
 
-test('so it does in a database that has yet to be upgraded', { timeout }, async () => {
+test('so it does in a database that has yet to be upgraded', async () => {
   const [whole] = Object.values((await liveWith(FIRST_RELEASE, Date.UTC(2028, 0))).held);
   await fc.assert(
     fc.asyncProperty(damageTo(FIRST_RELEASE), async (damage) => {
@@ -133,10 +135,11 @@ test('so it does in a database that has yet to be upgraded', { timeout }, async 
         if (name !== 'Club 20') expect(lostBy(id)).toContain('entries');
       }
     }),
+    { examples: [[SESSIONS_ROW]] },
   );
 });
 
-test('no flipped bit stops anything, or changes a sample', { timeout }, async () => {
+test('no flipped bit stops anything, or changes a sample', async () => {
   const { bytes, held: before, blobs, utcMs } = await season();
   // Most of the file is empty or has a checksum, and four bytes of it can claim a newer version of the app.
   const rest = Buffer.from(bytes).fill(0, 60, 64);

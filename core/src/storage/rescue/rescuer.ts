@@ -154,6 +154,8 @@ export function createRescuer({ disk, database, clock, faults }: Ports) {
       }));
     }
 
+    for (const part of [storage.preferences, storage.sessions])
+      await part.storeAgain().catch(faults.in('rescuing from memory'));
     const { bySession, inNewest } = await persistently(search);
     for (const id of inNewest) {
       const findRow = () => database.all('SELECT 1 FROM sessions WHERE id = ?', id);

@@ -7,7 +7,7 @@ import { CHANNELS as GPS, OVAL_LINES, ovalDrive, secondsOf, valuesOf } from '../
 import '../../timing/testing/timedCar.ts';
 import { ownTracks } from '../../tracks/library.ts';
 import { bareTrack } from '../../tracks/track.ts';
-import { FIRST_FILE, testDisk } from './disks.ts';
+import { databaseName } from '../disk.ts';
 
 const DAMPERS = range(40).map((index) => channel(`Damper${index}`, 'mm', 0));
 export const CHANNELS = [...GPS, channel('Coolant', 'C', 0), ...DAMPERS];
@@ -46,8 +46,8 @@ export async function carOn(disk, clock = undefined) {
 }
 
 /** Three named sessions and an alarm. A kill has cut the last one short. */
-export async function recordSeason() {
-  const car = await carOn(testDisk());
+export async function recordSeason(disk) {
+  const car = await carOn(disk);
   await car.preferences.set(rulesPreference, [HOT]);
   await car.entries.of(ownTracks).put({ ...bareTrack('line', OVAL_LINES), id: 'own:oval' });
   for (const [name, laps] of Object.entries(SEASON)) {
@@ -66,7 +66,7 @@ export async function recordSeason() {
   await car.database.exec('PRAGMA wal_checkpoint(TRUNCATE)');
   const pages = await car.database.all('SELECT name, pageno AS page, pagetype AS type FROM dbstat');
   await car.stop();
-  return { bytes: car.disk.files()[FIRST_FILE], held, blobs, pages, utcMs: car.clock.utcMs() };
+  return { bytes: car.disk.files()[databaseName(1)], held, blobs, pages, utcMs: car.clock.utcMs() };
 }
 
 /** By id. Each row is summed up by its time and its values. */
