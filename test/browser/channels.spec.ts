@@ -56,8 +56,9 @@ test('an imported channel is corrected from Car health and from the traces', asy
   await expect(page.getByText('1 session timed again.')).toBeVisible();
   await expect(group(page, 'Health: Lap 1')).toContainText('144.00');
 
-  for (const step of [/^Lap 1,/, 'Channels']) await button(page, step).click();
-  await button(page, 'Correct TPS').click();
+  await button(page, /^Lap 1,/).click();
+  await expect(group(page, 'TPS at the cursor')).toHaveText('−40−40');
+  for (const step of ['Channels', 'Correct TPS']) await button(page, step).click();
   await page.getByRole('switch', { name: 'Reverse its sign' }).click();
   for (const step of ['Save', 'Done']) await button(page, step).click();
   await expect(group(page, 'TPS at the cursor')).toHaveText('4040');

@@ -21,12 +21,13 @@ export function LapScreen() {
   const { sessions, math } = useCockpit();
   const otherSessions = useOtherSessions(sessionId);
   // The laps that were picked are gone once a correction has had the session timed again.
-  const timing = useStored(documentsOf(timedWith, sessionId)).data;
+  const timing = useStored(documentsOf(timedWith, sessionId));
+  if (timing.isPending) return null;
   return (
     <WithSession id={sessionId}>
       {(session, laps) => (
         <LapWorkspace
-          key={[sessionId, lap, against, corner, laps.length > 0, timing].join()}
+          key={[sessionId, lap, against, corner, laps.length > 0, timing.data].join()}
           {...{ session, laps, otherSessions }}
           reader={sessions}
           checkpoints={math.checkpoints}
