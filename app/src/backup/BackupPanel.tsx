@@ -6,6 +6,7 @@ import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
 import Save from 'lucide-react-native/icons/save';
 import { useState } from 'react';
 import { useCockpit, useServices } from '../state/contexts';
+import { useLive } from '../state/live';
 import { useToasts } from '../state/toasts';
 import { Button } from '../ui/Button';
 import { Notice } from '../ui/Notice';
@@ -29,6 +30,7 @@ export function BackupPanel() {
   const { toast } = useToasts();
   const [saving, checking, restoring] = [useJob(), useJob(), useJob()];
   const [restore, setRestore] = useState<Restore>();
+  const isRescuing = useLive(({ rescue }) => rescue !== null && rescue.phase !== 'done');
 
   async function pick() {
     const [file] = await files.pick();
@@ -53,7 +55,8 @@ export function BackupPanel() {
         {saving.progress && <Progress label="Saving the backup" {...saving.progress} />}
         {checking.progress && <Progress label="Checking the backup" {...checking.progress} />}
         {restoring.progress && <Progress label="Restoring the backup" {...restoring.progress} />}
-        {!(saving.progress ?? checking.progress ?? restoring.progress) && (
+        {isRescuing && <Text tone="muted">You can save or restore one once the rescue has finished.</Text>}
+        {!isRescuing && !(saving.progress ?? checking.progress ?? restoring.progress) && (
           <Row wrap>
             <Button
               kind="filled"
