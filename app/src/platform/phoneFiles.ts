@@ -3,6 +3,7 @@ import { once } from 'es-toolkit';
 import type * as DocumentPicker from 'expo-document-picker';
 import type * as FileSystem from 'expo-file-system';
 import type * as Sharing from 'expo-sharing';
+import { AppState, Platform } from 'react-native';
 import type BlobUtil from 'react-native-blob-util';
 import type { Files } from './ports/platform';
 
@@ -14,6 +15,17 @@ interface Libraries {
   sharing: Pick<typeof Sharing, 'shareAsync'>;
   blobUtil: Pick<typeof BlobUtil, 'fs'>;
 }
+
+/** Asked to share with no screen, Android's library fails, and then refuses every share until the process ends. */
+const untilInView = () =>
+  new Promise<void>((resolve) => {
+    if (AppState.currentState === 'active') return resolve();
+    const watch = AppState.addEventListener('change', (state) => {
+      if (state !== 'active') return;
+      watch.remove();
+      resolve();
+    });
+  });
 
 export function phoneFiles({ picker, fileSystem, sharing, blobUtil: { fs } }: Libraries): Files {
   const pickedCopies = `${fs.dirs.CacheDir}/DocumentPicker`;
@@ -59,7 +71,10 @@ export function phoneFiles({ picker, fileSystem, sharing, blobUtil: { fs } }: Li
       } finally {
         await stream.close();
       }
-      await sharing.shareAsync(`file://${folder}/${encodeURIComponent(fileName)}`, { mimeType });
+      await untilInView();
+      // Told the type, an iPhone would add its usual ending: ".log.txt".
+      const type = Platform.OS === 'ios' ? {} : { mimeType };
+      await sharing.shareAsync(`file://${folder}/${encodeURIComponent(fileName)}`, type);
     },
 
     async clearCopies() {
