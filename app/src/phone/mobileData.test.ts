@@ -6,9 +6,15 @@ const LOGGERS = { ipAddress: '192.168.4.2', subnet: '255.255.255.0' };
 
 /** As Android ranks networks: Wi-Fi is the default if it reaches the internet, or if the user chose to stay on it. */
 function android(wifi) {
-  let [isBound, onChange] = [false, null];
+  let [isHeld, isBound, onChange] = [false, false, null];
   const isWifiDefault = () => Boolean(wifi?.hasInternet || wifi?.staysConnected);
-  keepInternetReachable({
+  // A socket stays on the network that it was made on.
+  const networkNow = () => (isWifiDefault() && !(isHeld && isBound) ? 'Wi-Fi' : 'mobile data');
+  const callers = {
+    fetch: () => settle().then(networkNow),
+    openSocket: () => Object.assign(new EventTarget(), { goesBy: networkNow() }),
+  };
+  const libraries = {
     network: {
       addNetworkStateListener: (listener) => (onChange = listener),
       getNetworkStateAsync: async () =>
@@ -17,11 +23,13 @@ function android(wifi) {
           : { type: 'CELLULAR', isInternetReachable: true },
     },
     joinedWifi: async () => wifi,
-    mobileData: { prefer: (isPreferred) => (isBound = isPreferred) },
-  });
+    mobileData: { hold: (isOn) => (isHeld = isOn), prefer: (isPreferred) => (isBound = isHeld && isPreferred) },
+  };
   return {
+    ...keepInternetReachable(libraries, callers),
+    isMobileDataUp: () => isHeld,
     join: (next) => onChange((wifi = next)),
-    uplinksGoBy: () => settle().then(() => (isWifiDefault() && !isBound ? 'Wi-Fi' : 'mobile data')),
+    uplinksGoBy: () => settle().then(networkNow),
   };
 }
 
@@ -40,3 +48,20 @@ test.each([
 ])('%s is still used', async (_name, wifi) => {
   expect(await android(wifi).uplinksGoBy()).toBe('Wi-Fi');
 });
+
+test.each(['open', 'close'])(
+  'a server on the logger’s Wi-Fi is dialled over it, and after its %s Podium is dialled over mobile data',
+  async (outcome) => {
+    const phone = android({ ...LOGGERS, staysConnected: true });
+    await settle();
+    expect(phone.openSocket('wss://pit.test/api/uplink').goesBy).toBe('mobile data');
+    const socket = phone.openSocket('ws://192.168.4.3:8080/api/uplink');
+    expect([socket.goesBy, phone.isMobileDataUp()]).toEqual(['Wi-Fi', true]);
+    socket.dispatchEvent(new Event(outcome));
+    expect(await phone.uplinksGoBy()).toBe('mobile data');
+
+    socket.dispatchEvent(new Event('close'));
+    expect(await phone.fetch('http://192.168.4.3/api/teams')).toBe('Wi-Fi');
+    expect(await phone.fetch('https://192.168.4.pit.test/tracks')).toBe('mobile data');
+  },
+);

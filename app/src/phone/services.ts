@@ -15,9 +15,10 @@ const PODIUM_ADDRESS = 'telemetry.podium.live:8080';
 export function phoneServices(): ReturnType<typeof deviceServices> & Pick<CockpitPorts, 'locate' | 'openPodium'> {
   // Only Android has it.
   const mobileData = requireOptionalNativeModule<MobileData>('MobileData');
-  if (mobileData) keepInternetReachable({ network, joinedWifi, mobileData });
+  const callers = { fetch, openSocket: (url: string) => new WebSocket(url) };
   return {
     ...deviceServices({ battery, network, heat: requireOptionalNativeModule<Heat>('PhoneHeat') }),
+    ...(mobileData && keepInternetReachable({ network, joinedWifi, mobileData }, callers)),
     locate: phoneLocator(location),
     // Not bound to Wi-Fi, which may be the logger's and lead nowhere.
     openPodium: (listener, signal) => tcpPipe(TcpSocket).open(PODIUM_ADDRESS, listener, signal),

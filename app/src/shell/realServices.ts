@@ -13,5 +13,6 @@ export const realServices = (): Services => ({
 
   ...logsServices(),
   ...analysisServices(),
+  // Last, as on Android it has a `fetch` of its own.
   ...phoneServices(),
 });

@@ -31,7 +31,7 @@ export function spellAddress({ host, port }: Address, usual: Address) {
 /** The phone's own address on the Wi-Fi that it has joined. */
 export type JoinedWifi = () => Promise<{ ipAddress?: string | null; subnet?: string | null } | null>;
 
-const networkOf = (host: string) => host.slice(0, host.lastIndexOf('.'));
+export const networkOf = (host: string) => host.slice(0, host.lastIndexOf('.'));
 
 /** A device's own network holds 256 addresses. Some home routers have a logger's address, but in a wider one. */
 export async function isOnNetworkOf(host: string, joinedWifi: JoinedWifi) {
