@@ -84,7 +84,12 @@ describe('native projects', () => {
   });
 
   test('Android declares each permission once, as Google Play demands, and location for every version', () => {
-    const declared = read('android/app/src/main/AndroidManifest.xml').match(/<uses-permission[^>]*>/g);
+    const ours = read('android/app/src/main/AndroidManifest.xml').match(/<uses-permission[^>]*>/g);
+    // Gradle fetches RxAndroidBle for ble-plx, and merges in each element that has no match by tag and name.
+    const fromRxAndroidBle = ['COARSE', 'FINE']
+      .map((kind) => `<uses-permission-sdk-23 android:name="android.permission.ACCESS_${kind}_LOCATION"`)
+      .filter((theirs) => !ours.some((element) => element.startsWith(theirs)));
+    const declared = [...ours, ...fromRxAndroidBle].filter((element) => !element.includes('tools:node="remove"'));
     const names = declared.map((element) => /android:name="(.*?)"/.exec(element)[1]);
     expect(names).toEqual([...new Set(names)]);
     expect(declared.filter((element) => /LOCATION.*maxSdkVersion/.test(element))).toEqual([]);
@@ -115,6 +120,17 @@ describe('native projects', () => {
     });
     const modes = /UIBackgroundModes<\/key>\s*<array>(.*?)<\/array>/s.exec(plist)[1].match(/[\w-]+(?=<\/string>)/g);
     expect(modes).toEqual(expect.arrayContaining(['audio', 'bluetooth-central', 'location']));
+  });
+
+  test('iOS starts our code when it launches the app with no window, by a call that Expo declares', () => {
+    const labelsIn = (swift, start) =>
+      new RegExp(`${start}recreateRootView\\(([^)]*)`).exec(swift)?.[1].match(/\b[a-z]\w*:/g);
+    const delegate = read('ios/*/AppDelegate.swift');
+    const factory = readFileSync(at('node_modules/expo/ios/Expo/ExpoReactNativeFactory.swift'), 'utf8');
+    expect(delegate).toMatch(/let factory = ExpoReactNativeFactory.*self\.window == nil.*return super\.application/s);
+    expect(labelsIn(delegate, 'factory.')).toEqual([...labelsIn(factory, 'public func ')]);
+    const [, component] = /moduleName: "(\w+)"/.exec(delegate);
+    expect(readFileSync(at('app/src/shell/start.tsx'), 'utf8')).toContain(`registerComponent('${component}'`);
   });
 
   test('classic Bluetooth is linked on Android and left out on iOS', async () => {

@@ -1,14 +1,14 @@
 const { withAndroidManifest } = require('expo/config-plugins');
 
-const SINCE_ANDROID_6 = 'uses-permission-sdk-23';
-
 /**
- * ble-plx's plugin declares location again, up to Android 11 only, and Google Play refuses a permission with two limits.
- * Plugins change the manifest last to first, so this is listed before that one.
+ * Google Play refuses a permission that is declared twice. ble-plx's plugin declares location again, and so does
+ * RxAndroidBle, which Gradle merges in. Plugins change the manifest last to first, so this is listed before ble-plx's.
  */
 module.exports = (config) =>
   withAndroidManifest(config, (changed) => {
-    const { manifest } = changed.modResults;
-    manifest[SINCE_ANDROID_6] = manifest[SINCE_ANDROID_6].filter(({ $ }) => !$['android:name'].endsWith('_LOCATION'));
+    for (const permission of changed.modResults.manifest['uses-permission-sdk-23']) {
+      const name = permission.$['android:name'];
+      if (name.endsWith('_LOCATION')) permission.$ = { 'android:name': name, 'tools:node': 'remove' };
+    }
     return changed;
   });
