@@ -10,7 +10,7 @@ import { bleTransport } from '../app/src/links/adapters/ble.ts';
 import { wifiTransport } from '../app/src/links/adapters/wifi.ts';
 import { simulatedIphoneRadio } from '../dev/app/radios/bleRadio.ts';
 import { simulatedTransports } from '../dev/app/radios/simulatedTransports.ts';
-import { simulatedDatagrams, simulatedTcpSockets } from '../dev/app/radios/wifiRadio.ts';
+import { simulatedDatagrams, simulatedJoinedWifi, simulatedTcpSockets } from '../dev/app/radios/wifiRadio.ts';
 import { testClock } from './support/testClock.ts';
 import { paddockOf } from './support/testPaddock.ts';
 
@@ -110,6 +110,17 @@ describe('a phone that hears no beacon', () => {
     const { state } = await searchBy('wifi', simulatedTransports(paddock, clock).wifi, clock);
     await clock.advance(3000);
     expect(state.get()).toMatchObject({ phase: 'connected', device: { address: '192.168.4.1' } });
+  });
+
+  test('keeps the logger’s own name if one beacon does get through', async () => {
+    const { clock, paddock } = deaf();
+    const beacon = new TextEncoder().encode('{"beacon":{"name":"RaceCapture/Track","port":7223}}');
+    const on = (event, hear) => event === 'message' && clock.after(500, () => hear(beacon, { address: '192.168.4.1' }));
+    const datagrams = { createSocket: () => ({ on, bind() {}, close() {} }) };
+    const transport = wifiTransport(simulatedTcpSockets(paddock), datagrams, simulatedJoinedWifi(paddock), clock);
+    const { state } = await searchBy('wifi', transport, clock);
+    await clock.advance(3000);
+    expect(state.get()).toMatchObject({ phase: 'connected', device: { name: 'RaceCapture/Track' } });
   });
 
   test.each([

@@ -11,7 +11,8 @@ const LOOK_AGAIN_MS = 2000;
 /** Loggers come first, and otherwise rows stay where they appeared, so that none moves under a finger. */
 function withSighting(sightings: Sighting[], sighting: Sighting) {
   const others = sightings.filter(({ address }) => address !== sighting.address);
-  const isNews = !sightings.some((seen) => seen.address === sighting.address && (seen.isWanted || !sighting.isWanted));
+  const seen = sightings.find(({ address }) => address === sighting.address);
+  const isNews = !seen || (sighting.isWanted && !seen.isWanted) || (seen.isGuess && !sighting.isGuess);
   return isNews ? sortBy([...others, sighting], [({ isWanted }) => !isWanted]) : sightings;
 }
 

@@ -41,6 +41,8 @@ export interface Sighting {
   name: string;
   /** Its name, beacon or USB id says that it is the kind of device that was asked for. */
   isWanted: boolean;
+  /** It was not heard, and the name is not its own. */
+  isGuess?: boolean;
 }
 
 /** A transport that also finds devices. */

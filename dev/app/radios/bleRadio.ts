@@ -100,14 +100,13 @@ export function simulatedIphoneRadio(paddock: Paddock, clock: Clock): BleRadio {
       const request = Symbol();
       requests.set(id, request);
       while (requests.get(id) === request) {
-        if (await isOn(id)) return radio.connectToDevice(id);
+        if ((await isOn(id)) && requests.delete(id)) return radio.connectToDevice(id);
         await pause(clock, ADVERTISE_EVERY_MS);
       }
       throw new Error('Operation was cancelled');
     },
-    cancelDeviceConnection(id) {
-      requests.delete(id);
-      return radio.cancelDeviceConnection(id);
-    },
+    // Withdrawing a request works, but rejects.
+    cancelDeviceConnection: (id) =>
+      requests.delete(id) ? Promise.reject(new Error('Operation was cancelled')) : radio.cancelDeviceConnection(id),
   };
 }

@@ -44,10 +44,13 @@ export function wifiTransport(
     async scan(onSighting, signal, { wifi }) {
       if (!wifi) return;
       const { usualAddress, usualName, beacon } = wifi;
+      let isHeard = false;
       // An iPhone hears no broadcast without Apple's leave, and many Android phones filter them out.
       async function offerUsualAddress() {
         const isThere = usualName && (await isOnNetworkOf(usualAddress.host, joinedWifi).catch(noop));
-        if (isThere && !signal.aborted) onSighting({ address: usualAddress.host, name: usualName, isWanted: true });
+        if (isThere && !isHeard && !signal.aborted) {
+          onSighting({ address: usualAddress.host, name: usualName, isWanted: true, isGuess: true });
+        }
         return isThere;
       }
       const isOffered = await offerUsualAddress();
@@ -55,6 +58,7 @@ export function wifiTransport(
       const stopOffering = clock.every(CHECK_NETWORK_EVERY_MS, offerUsualAddress);
       await scanOf(beacon.port)(({ bytes, sender }) => {
         const device = beacon.read(bytes, sender);
+        isHeard ||= device?.address === usualAddress.host;
         if (device) onSighting({ ...device, isWanted: true });
       }, signal)
         .catch((error) => isOffered || Promise.reject(error))
