@@ -13,26 +13,35 @@ import { GaugeView } from './gauges/GaugeView';
 
 afterEach(() => jest.clearAllTimers());
 
-test('after five seconds of 100 Hz arrive at once, the next frame has the newest value, and all are stored', async () => {
+const DIAL = savedScreens.screens[1].gauges[0];
+const needle = () => getAnimatedStyle(screen.getByTestId('needle')).transform[0].rotate;
+
+async function carWith(...gauges) {
   const car = await testCar({ clock: clockOf(globalThis) });
-  const channels = [channel('OilPress', 'psi', 0)];
   const store = createStore();
   mirrorPreferences(store, car.preferences);
   mirror(store, { measuredChannels: car.readings.measured, channels: car.readings.all });
   await render(
     <Provider store={store}>
       <Instruments readings={car.readings} raised={[]}>
-        <GaugeView gauge={savedScreens.screens[1].gauges[0]} width={180} height={180} />
+        {gauges.map((gauge) => (
+          <GaugeView key={gauge.channel} gauge={gauge} width={180} height={180} />
+        ))}
       </Instruments>
     </Provider>,
   );
+  return car;
+}
+
+test('after five seconds of 100 Hz arrive at once, the next frame has the newest value, and all are stored', async () => {
+  const car = await carWith(DIAL);
+  const channels = [channel('OilPress', 'psi', 0)];
   car.recorder.begin();
   const [steady, burst] = [Array(100).fill(50), [...range(499).map((index) => index % 90), 100]];
   for (const psi of steady) {
     await act(() => car.send(channels, [psi]));
     await wait(10);
   }
-  const needle = () => getAnimatedStyle(screen.getByTestId('needle')).transform[0].rotate;
   expect(needle()).toBe('0deg');
 
   for (const psi of burst) car.send(channels, [psi]);
@@ -44,6 +53,31 @@ test('after five seconds of 100 Hz arrive at once, the next frame has the newest
   await car.recorder.flush();
   const [stored] = await car.sessions.traces(car.recorder.state.get().session.id, ['OilPress']);
   expect([...stored.values]).toEqual([...steady, ...burst]);
+});
+
+test('while frames run late the gear shows on the next, and the last needle and digits follow', async () => {
+  const slowFrames = jest
+    .spyOn(globalThis, 'requestAnimationFrame')
+    .mockImplementation((draw) => setTimeout(() => draw(performance.now()), 70));
+  const car = await carWith(DIAL, { ...DIAL, type: 'gear', channel: 'Gear', units: '' });
+  const channels = [channel('OilPress', 'psi', 0), channel('Gear', '', 0)];
+  const angles = new Set();
+  for (const psi of range(1, 101)) {
+    await act(() => car.send(channels, [psi, -(psi % 2)]));
+    await wait(70);
+    expect(screen.getByText(psi % 2 ? 'R' : 'N')).toBeOnTheScreen();
+    if (psi > 50) angles.add(needle());
+  }
+  // 50 frames in 3.5 s.
+  expect(angles.size).toBeGreaterThanOrEqual(5 * 3.5);
+  expect(angles.size).toBeLessThan(25);
+
+  await wait(300);
+  expect(needle()).toBe('125deg');
+  expect(screen.getByText('6.9')).toBeOnTheScreen();
+  await wait(3000);
+  expect(screen.getAllByText('—')).toHaveLength(2);
+  slowFrames.mockRestore();
 });
 
 test('every type of gauge draws, and so does its editor', async () => {

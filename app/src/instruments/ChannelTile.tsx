@@ -10,7 +10,15 @@ export function ChannelTile({ name, children, ...tile }: TileProps & { name: str
   const { label } = meter;
   return (
     <TileRoom height={size?.height}>
-      <Tile role="group" aria-label={label} label={label} alarm={useAlarmOn([name])} onLayout={onLayout} {...tile}>
+      <Tile
+        role="group"
+        aria-label={label}
+        label={label}
+        alarm={useAlarmOn([name])}
+        width={size?.width}
+        onLayout={onLayout}
+        {...tile}
+      >
         {size && <DigitalFace meter={meter} size={size} />}
         {children}
       </Tile>

@@ -5,9 +5,9 @@ import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { Path } from 'react-native-svg';
 import { useTheme } from '../ui/theme';
-import { useEveryFrame } from './drawing';
 import { degreesAt, HALF_SWEEP_DEG, INNER, reachOf, ringOf, tipOf, type DialProps } from './ring';
 import { RingDrawing } from './RingDrawing';
+import { useMoving } from './useMoving';
 
 export type SweepProps = Omit<DialProps, 'centre'>;
 
@@ -30,11 +30,12 @@ export function DialSweep({ meter, radius }: SweepProps) {
 function LitHalf({ meter: { read, fractionOf }, radius, half }: SweepProps & { half: 0 | 1 }) {
   const reach = reachOf(radius);
   const { perHalf, pitchDeg, path } = ringOf(radius);
-  const lit = useEveryFrame(
+  const lit = useMoving(
     useCallback(
       () => Math.round(clamp((fractionOf(read()) || 0) * 2 - half, 0, 1) * perHalf),
       [fractionOf, read, half, perHalf],
     ),
+    'needles',
   );
   const turn = useAnimatedStyle(() => ({ transform: [{ rotate: `${(lit.get() - perHalf) * pitchDeg}deg` }] }));
   return (
@@ -51,7 +52,10 @@ function LitHalf({ meter: { read, fractionOf }, radius, half }: SweepProps & { h
 function Needle({ meter: { read, fractionOf }, radius }: SweepProps) {
   const reach = reachOf(radius);
   const { width, height, fromCentre } = tipOf(radius);
-  const deg = useEveryFrame(useCallback(() => round(degreesAt(fractionOf(read())), 1), [fractionOf, read]));
+  const deg = useMoving(
+    useCallback(() => round(degreesAt(fractionOf(read())), 1), [fractionOf, read]),
+    'needles',
+  );
   const turn = useAnimatedStyle(() => ({
     opacity: Number.isNaN(deg.get()) ? 0 : 1,
     transform: [{ rotate: `${deg.get() || 0}deg` }, { translateY: -fromCentre }],

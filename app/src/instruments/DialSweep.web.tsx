@@ -8,7 +8,12 @@ import { degreesAt, HALF_SWEEP_DEG, reachOf, ringOf, tipOf } from './ring';
 function painterOf(radius: number, litColour: string, needleColour: string): Paint {
   const { perHalf, path } = ringOf(radius);
   const { width, height, fromCentre } = tipOf(radius);
-  const litPath = memoize((count: number) => new Path2D(path(0, count)));
+  const litPath = memoize((count: number): Path2D => {
+    if (count === 0) return new Path2D();
+    const lit = new Path2D(path(count - 1, count));
+    lit.addPath(litPath(count - 1));
+    return lit;
+  });
   return (pen, fraction) => {
     pen.translate(reachOf(radius), reachOf(radius));
     pen.fillStyle = litColour;
@@ -26,5 +31,5 @@ export function DialSweep({ meter: { read, fractionOf }, radius }: SweepProps) {
   const points = Math.round((tipOf(radius).fromCentre * HALF_SWEEP_DEG * Math.PI) / 90);
   const fraction = useCallback(() => Math.round(fractionOf(read()) * points) / points, [fractionOf, read, points]);
   const paint = useMemo(() => painterOf(radius, accent, text), [radius, accent, text]);
-  return <Painted width={side} height={side} read={fraction} paint={paint} />;
+  return <Painted width={side} height={side} read={fraction} paint={paint} part="needles" />;
 }

@@ -1,9 +1,10 @@
 import type { RaisedAlarm } from '@rtd/core/alarms/alarm';
 import type { Rule } from '@rtd/core/alarms/rule';
-import { createListeners, type Subscribe } from '@rtd/core/base/listeners';
 import type { Readings } from '@rtd/core/channels/readings';
 import type { Peaks } from '@rtd/core/dash/peaks';
+import { createTurns, type Turns } from '@rtd/core/dash/turns';
 import { useEffect, useMemo, useState, type ReactNode } from 'react';
+import type { SharedValue } from 'react-native-reanimated';
 import { carriedContext } from '../state/carried';
 import { usePreference } from '../state/preferences';
 import { lookPreference, ThemeContext } from '../ui/theme';
@@ -23,28 +24,29 @@ interface InstrumentsProps extends Sources {
   children: ReactNode;
 }
 
-export const SourcesContext = carriedContext<(Sources & { onFrame: Subscribe<number> }) | null>(null);
+/** Where views are to go in this frame. */
+export type Moves = Map<SharedValue<number>, number>;
+
+export const SourcesContext = carriedContext<(Sources & { turns: Turns; moves: Moves }) | null>(null);
 export const RaisedContext = carriedContext<readonly RaisedAlarm[]>([]);
 
 /** Feeds the gauges inside it from one animation-frame loop. They draw the latest values, and skip any in between. */
 export function Instruments({ readings, rules, peaks, hidesTimes, raised, restMs = 0, children }: InstrumentsProps) {
   const [look] = usePreference(lookPreference);
-  const [frames] = useState(() => createListeners<number>());
+  const [turns] = useState(createTurns);
+  const [moves] = useState((): Moves => new Map());
 
   useEffect(() => {
-    let drawnMs = -Infinity;
     let request = requestAnimationFrame(function draw(nowMs) {
       request = requestAnimationFrame(draw);
-      if (nowMs - drawnMs < restMs) return;
-      drawnMs = nowMs;
-      frames.emit(nowMs);
+      turns.take(nowMs, restMs);
     });
     return () => cancelAnimationFrame(request);
-  }, [frames, restMs]);
+  }, [turns, restMs]);
 
   const sources = useMemo(
-    () => ({ readings, rules, peaks, hidesTimes, onFrame: frames.subscribe }),
-    [readings, rules, peaks, hidesTimes, frames],
+    () => ({ readings, rules, peaks, hidesTimes, turns, moves }),
+    [readings, rules, peaks, hidesTimes, turns, moves],
   );
   return (
     <SourcesContext value={sources}>

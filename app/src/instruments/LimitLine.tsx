@@ -17,6 +17,7 @@ export function LimitLine({ meter: { read, fractionOf, rule }, box }: { meter: M
     <View style={[styles.placed, box, { backgroundColor: theme.line }]}>
       <LitStrip
         {...{ width, height, shortBy }}
+        part="bars"
         shapes={[{ path: `M0,0H${width}V${height}H0Z`, colour: theme.accent }]}
       />
       {SIDES.flatMap((side) =>

@@ -2,7 +2,7 @@ import { useMemo } from 'react';
 import type { LitStripProps } from './LitStrip';
 import { Painted, type Paint } from './Painted';
 
-export function LitStrip({ width, height, shapes, shortBy, slidesIn }: LitStripProps) {
+export function LitStrip({ width, height, shapes, shortBy, part, slidesIn }: LitStripProps) {
   const paint = useMemo((): Paint => {
     const paths = shapes.map(({ path }) => new Path2D(path));
     return (pen, short) => {
@@ -14,5 +14,5 @@ export function LitStrip({ width, height, shapes, shortBy, slidesIn }: LitStripP
       if (!slidesIn) pen.clearRect(width - short, 0, short, height);
     };
   }, [width, height, shapes, slidesIn]);
-  return <Painted width={width} height={height} read={shortBy} paint={paint} />;
+  return <Painted width={width} height={height} read={shortBy} paint={paint} part={part} />;
 }

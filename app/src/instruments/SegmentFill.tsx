@@ -1,4 +1,5 @@
 import type { Box } from '@rtd/core/dash/grid';
+import type { Part } from '@rtd/core/dash/pace';
 import { segmentRow } from '@rtd/core/dash/shapes';
 import { useCallback } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -13,16 +14,18 @@ interface SegmentFillProps {
   gap: number;
   /** From 0 to 1, or NaN. Must be stable. */
   read(): number;
+  part: Part;
   tone: Tone;
   unlit: Tone;
   growsLeft?: boolean;
 }
 
 /** Slanted segments that light up, a whole one at a time. */
-export function SegmentFill({ box, count, gap, read, tone, unlit, growsLeft }: SegmentFillProps) {
+export function SegmentFill({ box, count, gap, read, part, tone, unlit, growsLeft }: SegmentFillProps) {
   const theme = useTheme();
   const { width, height } = box;
   const { path, pitch, lean } = segmentRow(width, height, count, gap);
+  const segments = path(0, count);
   const shortBy = useCallback(() => (count - Math.round((read() || 0) * count)) * pitch, [read, count, pitch]);
   const layer = (d: string, colour: Tone) => (
     <Svg width={width} height={height} style={styles.layer}>
@@ -31,8 +34,8 @@ export function SegmentFill({ box, count, gap, read, tone, unlit, growsLeft }: S
   );
   return (
     <View style={[styles.window, box, growsLeft && styles.turned]}>
-      {layer(path(0, count), unlit)}
-      <LitStrip {...{ width, height, shortBy }} shapes={[{ path: path(0, count), colour: theme[tone] }]} slidesIn />
+      {layer(segments, unlit)}
+      <LitStrip {...{ width, height, shortBy, part }} shapes={[{ path: segments, colour: theme[tone] }]} slidesIn />
       {layer(`M-1,-1H${lean - gap / 3}L-1,${height}Z`, 'surface')}
     </View>
   );

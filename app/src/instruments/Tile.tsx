@@ -9,7 +9,6 @@ import { Row, Stack } from '../ui/stacks';
 import { Text, type TextProps } from '../ui/Text';
 import { ThemeContext, useTheme } from '../ui/theme';
 import { fonts, RADIUS, space } from '../ui/tokens';
-import { useSize } from '../ui/useSize';
 import { tileThemesOf } from './palettes';
 
 const LETTER_WIDTH = 7.6;
@@ -50,6 +49,8 @@ export interface TileProps extends ViewProps {
   /** At the top right. An alarm takes its place. */
   aside?: ReactNode;
   alarm?: Pick<Alarm, 'level' | 'side'>;
+  /** Where it is known. `style` sets it. */
+  width?: number;
   /** The colours of a warning or alarm, without its words. */
   level?: Level;
   /** No ground of its own, until there is an alarm. */
@@ -57,19 +58,19 @@ export interface TileProps extends ViewProps {
 }
 
 /** The ground and label of a gauge. A warning or alarm recolours everything inside it. */
-export function Tile({ label, aside, alarm, level = alarm?.level, isBare, style, children, ...view }: TileProps) {
+export function Tile(props: TileProps) {
+  const { label, aside, alarm, width = Infinity, level = alarm?.level, isBare, style, children, ...view } = props;
   const outside = useTheme();
   const { zoom, side, edge, line } = useTileMetrics();
   const look = level ?? (isBare ? 'bare' : undefined);
   const theme = look ? tileThemesOf(outside)[look] : outside;
-  const [header, onHeaderLayout] = useSize();
-  const hasRoomForSide = !header || header.width >= ((label?.length ?? 0) * LETTER_WIDTH + ALARM_WIDTH) * zoom;
+  const hasRoomForSide = width - 2 * side >= ((label?.length ?? 0) * LETTER_WIDTH + ALARM_WIDTH) * zoom;
   const ground = { backgroundColor: theme.surface, paddingHorizontal: side, paddingVertical: edge };
   return (
     <ThemeContext value={theme}>
       <View {...view} style={[styles.tile, look !== 'bare' && styles.rounded, ground, style]}>
         {line > 0 && (label || alarm) ? (
-          <Row gap="xs" style={[styles.header, { height: line }]} onLayout={onHeaderLayout}>
+          <Row gap="xs" style={[styles.header, { height: line }]}>
             <Caption kind="label" fill>
               {label}
             </Caption>

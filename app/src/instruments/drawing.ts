@@ -1,57 +1,48 @@
-import type { Subscribe } from '@rtd/core/base/listeners';
 import type { Watched } from '@rtd/core/base/watched';
-import { isEqual } from 'es-toolkit';
-import { use, useCallback, useLayoutEffect, useMemo, useSyncExternalStore } from 'react';
-import { useSharedValue } from 'react-native-reanimated';
+import type { Part } from '@rtd/core/dash/pace';
+import type { Turns } from '@rtd/core/dash/turns';
+import { use, useLayoutEffect, useMemo, useState, useSyncExternalStore } from 'react';
+import { shallowEqual } from 'react-redux';
 import { SourcesContext } from './Instruments';
 
-/** Digits that change faster cannot be read. */
-const DIGITS_HOLD_MS = 100;
-
-/** Beats are counted from the same zero everywhere, so all digits change in one frame and share one layout. */
-function held<T>(read: () => T, onFrame: Subscribe<number>, holdMs: number): Watched<T> {
+function held<T>(read: () => T, turns: Turns, part: Part): Watched<T> {
   let shown = read();
-  let readAtBeat: number | undefined;
   return {
     get: () => shown,
     subscribe: (notify) =>
-      onFrame((nowMs) => {
-        const beat = Math.floor(nowMs / holdMs);
-        if (beat === readAtBeat) return;
-        readAtBeat = beat;
+      turns.onTurn(part, () => {
         const next = read();
-        if (!isEqual(next, shown)) notify((shown = next));
+        if (!shallowEqual(next, shown)) notify((shown = next));
       }),
   };
 }
 
-/** For digits: renders again when the result changes, ten times a second at most. `read` must be stable. */
-export function useHeld<T>(read: () => T, holdMs = DIGITS_HOLD_MS): T {
-  const { onFrame } = use(SourcesContext)!;
-  const { subscribe, get } = useMemo(() => held(read, onFrame, holdMs), [read, onFrame, holdMs]);
+/** For digits: renders again when the result has changed at that part's turn. `read` must be stable. */
+export function useHeld<T>(read: () => T, part: Part = 'digits'): T {
+  const { turns } = use(SourcesContext)!;
+  const { subscribe, get } = useMemo(() => held(read, turns, part), [read, turns, part]);
   return useSyncExternalStore(subscribe, get);
 }
 
-/** Calls `draw` now, and on each screen frame in which the result has changed. Both must be stable. */
-export function useDrawn(read: () => number, draw: (value: number) => void) {
-  const { onFrame } = use(SourcesContext)!;
+/** Calls `draw` now, and at each of that part's turns at which the result has changed. Both must be stable. */
+export function useDrawn<T>(read: () => T, draw: (value: T) => void, part: Part) {
+  const { turns } = use(SourcesContext)!;
   useLayoutEffect(() => {
-    let drawn: number | undefined;
-    function drawIfChanged() {
+    let drawn = read();
+    draw(drawn);
+    return turns.onTurn(part, () => {
       const next = read();
       if (!Object.is(next, drawn)) draw((drawn = next));
-    }
-    drawIfChanged();
-    return onFrame(drawIfChanged);
-  }, [onFrame, read, draw]);
+    });
+  }, [turns, part, read, draw]);
 }
 
-/** For needles and lights: follows every screen frame without rendering. `read` must be stable. */
-export function useEveryFrame(read: () => number) {
-  const shared = useSharedValue(read());
-  useDrawn(
-    read,
-    useCallback((value) => shared.set(value), [shared]),
-  );
-  return shared;
+/** A gauge's box. While frames run late, it keeps the one before until its turn comes. */
+export function useBoxInTurn<T>(wanted: T): T {
+  const { turns } = use(SourcesContext)!;
+  const [box, setBox] = useState(wanted);
+  useLayoutEffect(() => {
+    if (!shallowEqual(box, wanted)) return turns.askToResize(() => setBox(wanted));
+  }, [turns, box, wanted]);
+  return box;
 }

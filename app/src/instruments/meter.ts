@@ -1,3 +1,4 @@
+import { lruMemoize } from '@reduxjs/toolkit';
 import { ruleFor } from '@rtd/core/alarms/fitting';
 import type { Rule } from '@rtd/core/alarms/rule';
 import type { Channel } from '@rtd/core/channels/channel';
@@ -46,12 +47,14 @@ export function useMeter(name: string, gauge?: Gauge): Meter {
   return useMemo(() => {
     const channel = heard ?? unheardChannel(name, gauge?.units);
     const { min, max, redline } = gauge ?? { ...rangeOf(channel, choice), redline: null };
-    const display = displayOf(channel, choice);
+    const exact = displayOf(channel, choice);
+    const display = gauge?.isRounded ? inWholeNumbers(exact) : exact;
     const isHidden = hidesTimes && isLapTiming(channel);
     return {
       channel,
       label: gauge?.label || channelLabel(channel),
-      display: gauge?.isRounded ? inWholeNumbers(display) : display,
+      // A lap time is slow to spell, and is asked for at every turn.
+      display: display.isTime ? { ...display, format: lruMemoize(display.format) } : display,
       rule: ruleFor(rules ?? [], channel, channels),
       min,
       max,

@@ -24,7 +24,10 @@ export function onCircle(radius: number, deg: number) {
 
 /** A piece of a ring around (0, 0). */
 export function arcPath(inner: number, outer: number, fromDeg: number, toDeg: number): string {
-  const at = (radius: number, deg: number) => point(onCircle(radius, deg).x, onCircle(radius, deg).y);
+  function at(radius: number, deg: number) {
+    const { x, y } = onCircle(radius, deg);
+    return point(x, y);
+  }
   const isLong = toDeg - fromDeg > 180 ? 1 : 0;
   return (
     `M${at(outer, fromDeg)}A${point(outer, outer)} 0 ${isLong} 1 ${at(outer, toDeg)}` +

@@ -51,6 +51,7 @@ const LiveGauge = memo(function LiveGauge(props: GaugeViewProps & FittedGauge & 
       label={label}
       aside={Aside && !hidesAside && <Aside {...face} />}
       alarm={alarm}
+      width={size.width}
       isBare={isBare}
       style={[size, styles.untouched]}
     >

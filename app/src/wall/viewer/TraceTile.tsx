@@ -5,6 +5,7 @@ import { Figure } from '../../instruments/Figure';
 import { Caption, Tile } from '../../instruments/Tile';
 import { useLive, useLiveEvery } from '../../state/live';
 import { Row, Stack } from '../../ui/stacks';
+import { useSize } from '../../ui/useSize';
 import type { CarPanelProps } from './context';
 import { Sparkline } from './Sparkline';
 import { useReadout } from './useReadout';
@@ -28,10 +29,20 @@ export function TraceTile({ car, channel, minutes, isDetailed, style }: TraceTil
     () => car.history.trace(channel, nowMs, minutes * 60_000, isDetailed ? 120 : 30),
     [car, channel, nowMs, minutes, isDetailed],
   );
+  const [size, onLayout] = useSize();
   const label = channelLabel(channel);
   const aside = isDetailed ? `${display.format(trace.min)} to ${display.format(trace.max)}` : display.units;
   return (
-    <Tile role="group" aria-label={label} label={label} alarm={alarm} aside={<Caption>{aside}</Caption>} style={style}>
+    <Tile
+      role="group"
+      aria-label={label}
+      label={label}
+      alarm={alarm}
+      aside={<Caption>{aside}</Caption>}
+      width={size?.width}
+      onLayout={onLayout}
+      style={style}
+    >
       <Row align="stretch" gap="xs" fill>
         <Stack justify="flex-end" style={{ flex: isDetailed ? 0.45 : 1.2 }}>
           <Figure size={32} text={text} after={isDetailed ? display.units : ''} />

@@ -33,6 +33,7 @@ function Face({ meter, size }: FaceProps) {
         count={Math.max(1, Math.round(width / Math.max(7, height * 0.55)))}
         gap={2 * zoom}
         read={readFraction}
+        part="bars"
         tone="accent"
         unlit="line"
       />

@@ -39,7 +39,7 @@ function WithBar({ meter, size }: Omit<FaceProps, 'gauge'>) {
   const top = Math.round(digitsTop + digitsHeight + 0.45 * height);
   const gap = 4 * zoom;
   const half = (width + height * LEAN) / 2 - gap;
-  const fill = { count: SEGMENTS_A_SIDE, gap, unlit: 'raised' } as const;
+  const fill = { count: SEGMENTS_A_SIDE, gap, part: 'needles', unlit: 'raised' } as const;
   const centreLine = {
     left: (size.width - 3 * zoom) / 2,
     top: top - overhang,

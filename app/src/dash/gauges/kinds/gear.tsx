@@ -1,16 +1,18 @@
 import { formatNumber } from '@rtd/core/channels/numbers';
 import { onMeaning } from '@rtd/core/dash/bindings';
 import type { Box } from '@rtd/core/dash/grid';
+import { useCallback } from 'react';
 import { Digits } from '../../../instruments/Digits';
 import { useHeld } from '../../../instruments/drawing';
 import type { Meter } from '../../../instruments/meter';
 import { useTileMetrics } from '../../../instruments/Tile';
 import type { FaceProps, GaugeKind } from './kind';
 
-const AT_ONCE_MS = 1;
-
-export function GearDigit({ meter, box }: { meter: Meter; box: Box }) {
-  const gear = Math.round(useHeld(meter.read, AT_ONCE_MS));
+export function GearDigit({ meter: { read }, box }: { meter: Meter; box: Box }) {
+  const gear = useHeld(
+    useCallback(() => Math.round(read()), [read]),
+    'lights',
+  );
   return <Digits text={gear === 0 ? 'N' : gear < 0 ? 'R' : formatNumber(gear, 0)} widest="N" box={box} />;
 }
 

@@ -7,8 +7,9 @@ import { View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import Svg, { Circle, G, Path } from 'react-native-svg';
 import { ChannelSelect } from '../../../channels/ChannelSelect';
-import { useEveryFrame, useHeld } from '../../../instruments/drawing';
+import { useHeld } from '../../../instruments/drawing';
 import { Caption, Remark, useTileMetrics } from '../../../instruments/Tile';
+import { useMoving } from '../../../instruments/useMoving';
 import { useCockpit } from '../../../state/contexts';
 import { useTheme } from '../../../ui/theme';
 import type { FaceProps, GaugeKind, OptionsProps } from './kind';
@@ -26,11 +27,12 @@ function useG(gauge: Gauge) {
 /** How far out the dot is along one axis. It stops at the outer ring. */
 function useOffset(gauge: Gauge, direction: 0 | 1, fullG: number, radius: number) {
   const read = useG(gauge);
-  return useEveryFrame(
+  return useMoving(
     useCallback(
       () => Math.round((read(direction) / Math.max(fullG, Math.hypot(read(0), read(1)))) * radius),
       [read, direction, fullG, radius],
     ),
+    'bars',
   );
 }
 

@@ -47,7 +47,7 @@ function Face({ meter: { read, min, max, fractionOf }, size }: FaceProps) {
             <Path key={shape.colour} d={shape.path} fill={mix(theme.bg, shape.colour, 0.17)} />
           ))}
         </Svg>
-        <LitStrip {...{ width, height, shapes, shortBy }} />
+        <LitStrip {...{ width, height, shapes, shortBy }} part="lights" />
       </View>
     </View>
   );

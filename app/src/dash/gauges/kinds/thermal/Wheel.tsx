@@ -17,7 +17,6 @@ import { RADIUS } from '../../../../ui/tokens';
 import type { FaceProps } from '../kind';
 import { zoneColours } from './heat';
 
-const HEAT_HOLD_MS = 300;
 /** Three digits at the smallest size. */
 const NUMBER_WIDTH = 25;
 
@@ -59,7 +58,7 @@ function Zones({ gauge, corner, meter: { channel, display, fractionOf }, size }:
       const read = (name: string) => convert(readings.value(name), readings.channel(name)?.units ?? '', channel.units);
       return zonesAcross(gauge, corner).map((name) => Math.round(display.toShown(read(name))));
     }, [gauge, corner, readings, channel, display]),
-    HEAT_HOLD_MS,
+    'heat',
   );
   const zones = shown.length ? shown : [NaN];
   const coloursOf = (degrees: number) => zoneColours(fractionOf(display.fromShown(degrees)), theme);
