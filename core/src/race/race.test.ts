@@ -1,8 +1,10 @@
+import { clamp } from 'es-toolkit';
 import { expect, test } from 'vitest';
-import { lineAt } from '../timing/testing/drives.ts';
+import { lineAt, ovalDrive } from '../timing/testing/drives.ts';
 import { lengthMs, sessionStops } from './stops/stop.ts';
 import { driveOval, inLap, lap, OVAL, slowLap, withPitLines } from './testing/oval.ts';
 import { raceCar, simulatedRace } from './testing/raceCar.ts';
+import { learnedLanes } from './tracker/pitLane.ts';
 
 const listOf = (car) =>
   car
@@ -63,6 +65,31 @@ test.for([
     expect([listOf(car).map(([confirmed]) => confirmed), car.state().driver]).toEqual([[false, false], 'Jo']);
   },
 );
+
+test.for([
+  ['known', 'opposite', withPitLines(), 20],
+  ['known', 'in front of', withPitLines(), -15],
+  ['not yet known', 'opposite', OVAL, 20],
+])('with the pit lane %s, an escape road %s it changes no driver and teaches no lane', async ([, , track, y]) => {
+  // prettier-ignore
+  const escape = [[-480, 0, 50], [-300, 0, 12], [-270, y, 8], [-220, y, 8, 45], [-190, 0, 8], [0, 0, 40]];
+  const car = await driveOval([lap(), lap(), [...lap().slice(0, -1), ...escape], lap()], {
+    track,
+    drivers: ['Jo', 'Kim'],
+  });
+  expect([listOf(car).map(([confirmed]) => confirmed), car.state().driver]).toEqual([[false], 'Jo']);
+  expect(await car.documents.of(learnedLanes).all()).toEqual([]);
+});
+
+test('drift that sets in at pit entry, under a red flag, changes no driver and teaches no lane', async () => {
+  const laps = [lap(), lap(), inLap([45], { y: 0 }), lap(), lap()];
+  const slowMs = ovalDrive(laps, { halfStraightM: 1200, hz: 5 }).find(({ mps }) => mps < 11).tMs;
+  // A degree of latitude is 111 km, so this is 18 m towards the pits.
+  const distort = (row) => ({ ...row, lat: row.lat - 1.62e-4 * clamp((row.tMs - slowMs) / 6000, 0, 1) });
+  const car = await driveOval(laps, { distort, drivers: ['Jo', 'Kim'] });
+  expect([listOf(car).map(([confirmed]) => confirmed), car.state().driver]).toEqual([[false], 'Jo']);
+  expect(await car.documents.of(learnedLanes).all()).toEqual([]);
+});
 
 test.for(['running', 'stored'])('halts in a %s session are dropped once it is timed on a course', async (kind) => {
   const car = await driveOval([lap(), slowLap(25, 60)], { track: OVAL });

@@ -87,7 +87,7 @@ export class StopFinder {
 
   /** The stop under way goes on as the crew corrected it, and is let go once they have ended or removed it. */
   private overrule({ stop, said, seen }: EditedStop) {
-    if (seen?.endMs !== null) return;
+    if (!seen || (seen.endMs !== null && !said.isRemoved)) return;
     if (said.isRemoved || stop.endMs !== null) this.tracker.dismiss(seen.id);
     else this.tracker.resume({ ...stop, id: seen.id });
   }

@@ -15,12 +15,15 @@ const FAST_WITHIN_MINIMUM_FOR_MS = 10_000;
 /** How far the car drives on the circuit before a visit is over. */
 const REJOINED_AFTER_M = { atSpeed: 30, slowly: 150, beforeExit: 400 };
 const PADDOCK_M = 30;
+/** No box or paddock lies further beyond pit exit, so a car that still seems to be aside has drifted there. */
+const GONE_AFTER_M = 800;
 
 /** Whether the car is racing again. Pit exit alone does not say so. */
 export function isOver(visit: Visit, now: Moment, { minStopS }: PitRules, passage: Passage | undefined) {
   const { proof, startMs, end, progress, detour } = visit;
   const isYetToComeIn = proof === 'hand' && !hasSlowed(progress) && !end;
   if (isYetToComeIn) return false;
+  if (end?.by === 'pitExit' && now.fix && now.fix.odometerM - end.odometerM > GONE_AFTER_M) return true;
 
   const fastMs = now.tMs - slowUntilMs(progress, now.tMs);
   const isAtSpeed = fastMs >= FAST_FOR_MS;
@@ -37,8 +40,8 @@ export function isOver(visit: Visit, now: Moment, { minStopS }: PitRules, passag
 }
 
 /** The clock of a confirmed stop stops at the line. */
-export const endedAtPitExit = (visit: Visit, atMs: number): Visit =>
-  atMs > visit.startMs ? { ...movedOff(visit, atMs), end: { by: 'pitExit', atMs }, unseenEnd: null } : visit;
+export const endedAtPitExit = (visit: Visit, { tMs: atMs, odometerM }: Fix): Visit =>
+  atMs > visit.startMs ? { ...movedOff(visit, atMs), end: { by: 'pitExit', atMs, odometerM }, unseenEnd: null } : visit;
 
 /** The gate to the paddock may lie beyond pit exit, and a halt in there takes the end back. */
 export function haltedAgain(visit: Visit, halt: Fix | undefined, evidence: Evidence): Visit {

@@ -3,6 +3,7 @@ import { drivenOver } from '../../timing/laps/gate.ts';
 import type { PitRules } from '../rules.ts';
 import type { Sighting } from '../stops/stop.ts';
 import { corrected, resumed, startedByHand } from './byHand.ts';
+import { Departure } from './departure.ts';
 import { placed } from './detour.ts';
 import { Approach } from './drift.ts';
 import { endedAtPitExit, endedByDrivingOn, endedByParking, haltedAgain, isOnItsWayOut, isOver } from './ending.ts';
@@ -19,6 +20,7 @@ import {
   hasStoodLongEnough,
   isBeyondDoubt,
   isDisproved,
+  wasEscapeRoad,
 } from './proof.ts';
 import { FASTEST_LANE_MPS, RecentDrive } from './recentDrive.ts';
 import { hasBecomeStop, isSlow, mayBeCorner, outlastsSilence, slowSpellBetween, wasTooShort } from './slowSpell.ts';
@@ -50,6 +52,7 @@ export class PitTracker {
   private hasGoneOut = false;
   private passage?: Passage;
   private visit?: Visit;
+  private departure?: Departure;
 
   constructor(rules: PitRules, listener: PitListener) {
     this.rules = rules;
@@ -70,6 +73,8 @@ export class PitTracker {
   takeFix(fix: Fix) {
     const before = this.speedometer.latest;
     const now = this.recall(fix);
+    this.departure?.add(fix);
+    if (this.departure?.isLongEnough) this.settleLastStop();
     this.step(before ?? now, now);
   }
 
@@ -115,13 +120,14 @@ export class PitTracker {
   /** Says no more of this stop, unless it is unconfirmed and the car goes on into the pits. */
   dismiss(id: string) {
     if (this.visit?.id === id) this.visit = { ...this.visit, isDismissed: true };
+    if (this.departure?.stop.id === id) this.departure = undefined;
   }
 
   /** The drive is over. */
   finish(nowMs: number) {
-    if (!this.visit) return;
-    if (isOnItsWayOut(this.visit)) this.driveOn(this.visit, nowMs);
-    else this.close(endedByParking(this.visit, nowMs));
+    if (this.visit && isOnItsWayOut(this.visit)) this.driveOn(this.visit, nowMs);
+    else if (this.visit) this.close(endedByParking(this.visit, nowMs));
+    this.settleLastStop();
   }
 
   /** Waiting to go out is no stop. */
@@ -144,7 +150,7 @@ export class PitTracker {
     const exit = drivenOver(lane.exit, from, to, PIT_LINE_REACH_M);
     if (!exit) return;
     const visit = this.withdrawIfDisproved(this.visit, exit);
-    this.visit = visit.proof ? endedAtPitExit(visit, exit.tMs) : visit;
+    this.visit = visit.proof ? endedAtPitExit(visit, exit) : visit;
     this.passage = undefined;
   }
 
@@ -199,6 +205,7 @@ export class PitTracker {
 
   /** Gives what is left of the visit, which may still become an unconfirmed stop. */
   private withdrawIfDisproved(visit: Visit, at: Fix | undefined): Visit {
+    if (at && wasEscapeRoad(visit, at, this.evidence)) return { ...visit, proof: null };
     if (!at || !isDisproved(visit, this.passage, at)) return visit;
     this.list.withdraw(visit);
     return { ...visit, kind: 'slowSpell', proof: null };
@@ -216,14 +223,26 @@ export class PitTracker {
     if (!isListed(visit) || visit.end.by === 'parking') return;
 
     const path = trailOf(this.drive.between(visit.startMs, visit.end.atMs));
-    if (visit.proof === 'halt') this.learnLane(visit, path);
-    else if (mayBeCorner(visit) && this.venue.laps.length === 0) this.list.notePossibleCorner(visit.id, path);
+    if (mayBeCorner(visit) && this.venue.laps.length === 0) this.list.notePossibleCorner(visit.id, path);
+    if (!visit.proof || visit.proof === 'hand') return;
+    this.settleLastStop();
+    this.departure = new Departure(visit, path);
+  }
+
+  /** A stop teaches the pit lane only once the drive away from it has borne it out. */
+  private settleLastStop() {
+    const { departure, circuit } = this;
+    this.departure = undefined;
+    if (!departure || !circuit) return;
+    const { stop, path } = departure;
+    if (departure.showsDrift(circuit.line)) this.list.show({ ...stop, proof: null });
+    else if (stop.proof === 'halt') this.learnLane(stop, path, circuit);
   }
 
   /** A lane that has been learned is learned again only from a stop that did not end at its exit. */
-  private learnLane(stop: EndedVisit, path: readonly Fix[]) {
-    const { venue, circuit } = this;
-    if (!circuit || accuracyOf(stop) !== 'exact' || (venue.learned && stop.end.by === 'pitExit')) return;
+  private learnLane(stop: EndedVisit, path: readonly Fix[], circuit: Circuit) {
+    const { venue } = this;
+    if (accuracyOf(stop) !== 'exact' || (venue.learned && stop.end.by === 'pitExit')) return;
     const lane = laneDriven(path);
     if (!lane) return;
     const learned = { ...lane, trackId: circuit.track.id, stopId: stop.id };

@@ -1,7 +1,7 @@
 /** What confirms a stop: a drive down the pit lane, or a halt in the pits. The crew's word is in byHand.ts. */
 import { clamp } from 'es-toolkit';
 import { newId } from '../../base/ids.ts';
-import type { Fix } from '../../timing/fixes/fix.ts';
+import { trailOf, type Fix } from '../../timing/fixes/fix.ts';
 import { stepM } from '../../tracks/geo.ts';
 import { withAllowance } from './allowance.ts';
 import type { Evidence } from './evidence.ts';
@@ -24,6 +24,8 @@ const LANE_DRIVE_M = 60;
 const LANE_DRIVE_MS = 6000;
 const SLIDING_FROM_MPS = 50 / 3.6;
 const LONGEST_ESCAPE_ROAD_M = 200;
+/** A way through the pits is longer than this much of their lane, or of a lap where the lane is not known. */
+const SHORTEST_WAY_THROUGH = { ofLane: 0.6, ofLap: 0.05 };
 const PADDOCK_WITHIN_M = 100;
 /** A way aside that begins further out than a slip road did not begin on the circuit. */
 const SLIP_ROAD_WITHIN_M = 60;
@@ -42,6 +44,22 @@ export function confirmedByLane(visit: Visit | undefined, { lane, entry, asideM,
 export function isDisproved({ proof }: Visit, passage: Passage | undefined, at: Fix) {
   if (proof !== 'lane' || !passage) return false;
   return passage.asideM < DRIVE_THROUGH_SHARE * (at.odometerM - passage.entry.odometerM);
+}
+
+/** Asked as the car leaves: it was seen all the way, and was off the circuit too briefly to have gone through the pits. */
+export function wasEscapeRoad(
+  { proof, startMs, isStartSeen, unseenEnd }: Visit,
+  at: Fix,
+  { circuit, drive }: Evidence,
+) {
+  if (proof !== 'halt' || !circuit || !isStartSeen || unseenEnd) return false;
+  const { track, line, lane } = circuit;
+  const path = trailOf(drive.between(startMs, at.tMs));
+  const aside = path.filter((fix) => line(fix).awayM >= ON_CIRCUIT_M);
+  if (aside.length === 0 || path.some(({ follows }) => follows !== 'fix')) return false;
+  const { ofLane, ofLap } = SHORTEST_WAY_THROUGH;
+  const throughM = lane ? ofLane * lane.spanM : ofLap * (track.lengthM ?? 0);
+  return aside[aside.length - 1].odometerM - aside[0].odometerM < Math.min(throughM, LONGEST_ESCAPE_ROAD_M);
 }
 
 export const hasStoodLongEnough = (sinceMs: number, nowMs: number) => nowMs - sinceMs >= SHORTEST_HALT_MS;

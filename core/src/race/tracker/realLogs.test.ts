@@ -1,5 +1,5 @@
 import { diskFile } from '@rtd/cli/diskFile';
-import { clamp, memoize, minBy, range, sumBy } from 'es-toolkit';
+import { clamp, memoize, minBy, range, sumBy, uniqBy, windowed } from 'es-toolkit';
 import { readFileSync } from 'node:fs';
 import { describe, expect, test } from 'vitest';
 import { hasReferenceData, referencePath } from '../../../../test/support/referenceData.ts';
@@ -8,6 +8,7 @@ import { forEachSample } from '../../channels/sample.ts';
 import { deriveAgain } from '../../engine/finishedDrive.ts';
 import { sessionEntriesOf } from '../../engine/sessionEntries.ts';
 import { importTexts } from '../../logs/testing/logs.ts';
+import { fixBetween } from '../../timing/fixes/fix.ts';
 import { gpsBlocks, readFixes } from '../../timing/fixes/fixReader.ts';
 import { bearingDeg, moved, stepM } from '../../tracks/geo.ts';
 import { pitRulesSchema } from '../rules.ts';
@@ -83,18 +84,36 @@ describe.skipIf(!hasReferenceData)('real logs', () => {
       const fixes = await readFixes(imported.sessions, imported.session.id);
       const { track } = imported.timedTrack;
 
-      /** Tells whether a stop was confirmed on this drive, if only for a moment. */
-      function confirms(drive) {
-        let isConfirmed = false;
-        const onStop = ({ confirmed }) => (isConfirmed ||= confirmed);
-        const tracker = new PitTracker(pitRulesSchema.parse({}), { onStop, onWithdrawn() {} });
+      /** All that is said of stops on this drive, in order. */
+      function saidOn(drive) {
+        const said = [];
+        const listener = { onStop: (stop) => said.push(stop), onWithdrawn: (id) => said.push({ id }) };
+        const tracker = new PitTracker(pitRulesSchema.parse({}), listener);
         const before = typicalLaps(imported.laps.filter(({ endMs }) => endMs <= drive[0].tMs));
         tracker.setVenue({ track, laps: before.map((lap) => fixes.ofLap(lap)) });
         for (const fix of drive) tracker.takeFix(fix);
-        return isConfirmed;
+        return said;
       }
+      const confirms = (drive) => saidOn(drive).some(({ confirmed }) => confirmed);
+      const makesStop = (drive) => stopsMade(uniqBy(saidOn(drive).reverse(), ({ id }) => id)).length > 0;
       const between = (fromS, toS) => fixes.ofLap({ startMs: 1000 * fromS, endMs: 1000 * toS });
-      return { track, laps: imported.laps, between, confirms };
+
+      /** Laps at a quarter of the speed, each with a halt of 30 s on the start/finish line. */
+      const yellows = typicalLaps(imported.laps, 12)
+        .slice(3)
+        .map(({ startMs, endMs }) => {
+          const lap = between(startMs / 1000 + 20, endMs / 1000 + 170);
+          const halt = minBy(lap, (fix) => stepM(fix, track.startFinish));
+          const slowed = (fix, waitedS, speedMps = fix.speedMps / 4) => ({
+            ...fix,
+            speedMps,
+            tMs: startMs + 4 * (fix.tMs - startMs) + 1000 * waitedS,
+          });
+          return lap.flatMap((fix) =>
+            fix === halt ? range(30).map((second) => slowed(fix, second, 0)) : slowed(fix, fix.tMs > halt.tMs ? 30 : 0),
+          );
+        });
+      return { track, yellows, between, confirms, makesStop };
     });
     const shifted = (fix, headingDeg, metres) => ({ ...fix, ...moved(fix, headingDeg, metres) });
     const COMPASS = range(0, 360, 45);
@@ -112,21 +131,28 @@ describe.skipIf(!hasReferenceData)('real logs', () => {
     });
 
     test.for([10, 15, 25])('%i m of drift make no stop of a yellow flag that halts beside the pits', async (driftM) => {
-      const { track, laps, between, confirms } = await race();
-      for (const { startMs, endMs } of typicalLaps(laps, 12).slice(3)) {
-        const lap = between(startMs / 1000 + 20, endMs / 1000 + 30);
-        const halt = minBy(lap, (fix) => stepM(fix, track.startFinish));
-        const slowed = (fix, waitedS, speedMps = fix.speedMps / 4) => ({
-          ...fix,
-          speedMps,
-          tMs: startMs + 4 * (fix.tMs - startMs) + 1000 * waitedS,
-        });
-        const yellow = lap.flatMap((fix) =>
-          fix === halt ? range(30).map((second) => slowed(fix, second, 0)) : slowed(fix, fix.tMs > halt.tMs ? 30 : 0),
-        );
+      const { yellows, confirms } = await race();
+      for (const yellow of yellows) {
         expect(COMPASS.filter((toDeg) => confirms(yellow.map((fix) => shifted(fix, toDeg, driftM))))).toEqual([]);
       }
     });
+
+    test.for([10, 15, 25])(
+      '%i m of drift that set in at pit entry leave no stop to change the driver',
+      async (driftM) => {
+        const { track, yellows, makesStop } = await race();
+        const atOneHertz = (drive) =>
+          windowed(drive, 2).flatMap(([from, to]) =>
+            from.speedMps && to.speedMps ? [0.25, 0.5, 0.75, 1].map((share) => fixBetween(from, to, share, share)) : to,
+          );
+        for (const yellow of yellows.map(atOneHertz)) {
+          const entryM = minBy(yellow, (fix) => stepM(fix, track.pitEntry)).odometerM;
+          const drifting = (toDeg) =>
+            yellow.map((fix) => shifted(fix, toDeg, clamp((fix.odometerM - entryM) / 3, 0, driftM)));
+          expect(COMPASS.filter((toDeg) => makesStop(drifting(toDeg)))).toEqual([]);
+        }
+      },
+    );
 
     test('a real stop is still confirmed through 10 m of drift, unless that puts it on the circuit', async () => {
       const { track, between, confirms } = await race();

@@ -31,10 +31,7 @@ export type Visit = Readonly<{
 /** What confirmed a stop: a drive down the pit lane, a halt in the pits, or the crew. */
 export type Proof = 'lane' | 'halt' | 'hand';
 
-export interface End {
-  by: 'pitExit' | 'drivingOn' | 'parking';
-  atMs: number;
-}
+export type End = { by: 'pitExit'; atMs: number; odometerM: number } | { by: 'drivingOn' | 'parking'; atMs: number };
 
 export interface UnseenEnd {
   atMs: number;
