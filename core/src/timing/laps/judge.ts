@@ -81,7 +81,8 @@ function tagPitLane(laps: Lap[]) {
   const fastest = sortBy(onTrack.length > 0 ? onTrack : crossings, ['speedMps']);
   const racing = fastest.slice(Math.floor(fastest.length / 2));
   const usualMps = median(racing.map(({ speedMps }) => speedMps));
-  const usualOffsetM = median(racing.map(({ offsetM }) => offsetM));
+  // One other crossing may have been on the far side of the road, so it takes two to outvote the line's middle.
+  const usualOffsetM = crossings.length > 2 ? median(racing.map(({ offsetM }) => offsetM)) : 0;
 
   function isInPitLane({ offsetM, speedMps, doubtMs }: Crossing) {
     const asideM = Math.abs(offsetM - usualOffsetM);
@@ -90,17 +91,14 @@ function tagPitLane(laps: Lap[]) {
   }
 
   for (const lap of laps) {
-    const isFromRest = lap === laps[0] && lap.entry && lap.entry.speedMps < 0.5 * usualMps;
-    const seemsOut = isFromRest || (lap.entry && isInPitLane(lap.entry));
-    if (seemsOut && !(laps.length === 1 && mayBeFlying(lap, usualMps))) tag(lap, 'out');
+    if ((lap === laps[0] && isFromRest(lap, usualMps)) || (lap.entry && isInPitLane(lap.entry))) tag(lap, 'out');
     if (lap.exit && isInPitLane(lap.exit)) tag(lap, 'in');
   }
 }
 
-/** One other crossing, on a phone's GPS, shows neither the usual place nor the usual speed. The lap's own pace has a say. */
-function mayBeFlying({ entry, distanceM, timeMs }: Lap, otherMps: number) {
-  const usualMps = mean([otherMps, (1000 * distanceM) / timeMs]);
-  return entry?.isCoarse && Math.abs(entry.offsetM) <= SURE_WITHIN_M && entry.speedMps >= 0.5 * usualMps;
+/** A lap that is gentle all the way round also begins gently, so its own pace has a say. */
+function isFromRest({ entry, distanceM, timeMs }: Lap, usualMps: number) {
+  return entry !== undefined && entry.speedMps < 0.5 * mean([usualMps, (1000 * distanceM) / timeMs]);
 }
 
 function tagPitVisits(laps: Lap[], visits: readonly PitVisit[]) {

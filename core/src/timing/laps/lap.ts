@@ -10,8 +10,6 @@ const crossingSchema = z.object({
   speedMps: z.number(),
   /** How wrong the moment may be, where it fell in a gap between fixes. Otherwise 0. */
   doubtMs: z.number(),
-  /** Fixes came about once a second, as from a phone, whose positions are metres out. */
-  isCoarse: z.literal(true).optional(),
 });
 
 export type Crossing = z.infer<typeof crossingSchema>;

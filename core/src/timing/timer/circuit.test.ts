@@ -56,6 +56,19 @@ describe('crossings wide of the line', () => {
     expect(tagsOf(await lapsOn(ovalDrive([inLap(-38, 16), outLap(-38, 16)])))).toEqual(['in', 'out']);
   });
 
+  test.for([1, 10])('a lone lap is judged by where it began, at %i Hz as at any rate', async (hz) => {
+    const [measured] = await lapsOn(ovalDrive([60], { hz }));
+    function tagsFrom(offsetM, speedMps) {
+      const [entry, exit] = [
+        { ...measured.entry, offsetM, speedMps },
+        { ...measured.exit, offsetM: -4, speedMps: 30 },
+      ];
+      return judgeLaps([{ ...measured, entry, exit }])[0].tags;
+    }
+    // Slowly on the other side of the road, as slowly beside the road, and from rest.
+    expect([tagsFrom(5, 14), tagsFrom(11, 14), tagsFrom(0, 6)]).toEqual([[], ['out'], ['out']]);
+  });
+
   test('nothing counts beyond 60 m', async () => {
     const countAt = async (y) => (await lapsOn(ovalDrive([40, 40, inLap(y, 16), outLap(y, 16), 40]))).length;
     expect([await countAt(-59), await countAt(-61)]).toEqual([5, 4]);

@@ -9,7 +9,6 @@ import type { Crossing } from '../laps/lap.ts';
 
 /** A receiver that has just leapt may leap back. */
 const SHAKY_AFTER_JUMP_MS = 10_000;
-const COARSE_FROM_MS = 750;
 
 /** The car went over the start/finish line, or past its end. */
 export interface LinePass {
@@ -51,7 +50,6 @@ export function watchStartFinish({ startFinish, outline }: Track) {
     // The straight line across a gap says only that the line was crossed at some time in it.
     const doubtMs = hasLeapt ? SHAKY_AFTER_JUMP_MS : to.follows === 'gap' ? to.tMs - from.tMs : 0;
     const trust = isShaky ? 'shaky' : isWide ? 'wide' : 'sure';
-    const isCoarse = to.follows === 'fix' && to.tMs - from.tMs >= COARSE_FROM_MS;
-    return { at, crossing: { ...crossingAt(at, offsetM, doubtMs), ...(isCoarse && { isCoarse }) }, direction, trust };
+    return { at, crossing: crossingAt(at, offsetM, doubtMs), direction, trust };
   };
 }
