@@ -160,7 +160,12 @@ export function constantOf(term: Term): number {
 function strayPart(first: jsep.Expression | undefined, text: string) {
   if (!first) return new FormulaError('Expected a formula', 0);
   const at = (first as Node).end ?? 0;
-  return new FormulaError(/^,\d/.test(text.slice(at)) ? 'Use a point for decimals' : 'Expected an operator', at);
+  const digits = /^,(\d+)/.exec(text.slice(at))?.[1];
+  if (!digits) return new FormulaError('Expected an operator', at);
+  return new FormulaError(
+    `Use a point for decimals${digits.length === 3 ? ', and nothing between thousands,' : ''}`,
+    at,
+  );
 }
 
 /** The parser keeps no positions, so a name is found again among the formula's words. */

@@ -116,6 +116,7 @@ describe('a bad formula', () => {
     ['(A + 1', 'Unclosed ( at character 7.'],
     ['A 2', 'Expected an operator at character 3.'],
     ['A * 1,5', 'Use a point for decimals at character 6.'],
+    ['A > 6,500', 'Use a point for decimals, and nothing between thousands, at character 6.'],
     ['abs(A) + b', 'Unknown channel "b" at character 10.'],
     ['1 + constructor(A)', 'Unknown function "constructor" at character 5.'],
     ['A.constructor', 'Put a name with spaces or signs in "quotes" at character 2.'],
