@@ -39,7 +39,7 @@ export interface LiveAlarms {
 
 interface Needs extends AlarmLogNeeds {
   readings: Readings;
-  feed: Pick<Feed, 'state' | 'nowMs' | 'markMs' | 'mayStepBack'>;
+  feed: Pick<Feed, 'state' | 'markMs' | 'mayStepBack'>;
   preferences: Preferences;
   speech?: Speech;
 }

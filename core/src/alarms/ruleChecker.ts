@@ -13,7 +13,7 @@ import { watchLevel, type LevelWatch } from './ruleWatch.ts';
 
 interface Needs {
   readings: Readings;
-  feed: Pick<Feed, 'state' | 'nowMs'>;
+  feed: Pick<Feed, 'state'>;
   preferences: Preferences;
 }
 
@@ -64,7 +64,7 @@ export function createRuleChecker({ readings, feed, preferences }: Needs, onChan
           },
       );
       for (const entry of before) {
-        if (!entries.includes(entry)) entry.levels.forEach((level) => level.end(feed.nowMs()));
+        if (!entries.includes(entry)) entry.levels.forEach((level) => level.end());
       }
       watchingIn = perChannelList(fit);
     },

@@ -49,8 +49,8 @@ export function watchLevel(level: Level, onChange: (alarm: Alarm) => void) {
       if (!isUp(latch)) end(atMs);
       else if (side) follow(check, side);
     },
-    /** For when the rule is changed or removed. */
-    end,
+    /** For when the rule is changed or removed. The alarm ends at its last reading. */
+    end: () => end(heardMs),
   };
 }
 

@@ -32,7 +32,7 @@ export function offerDebriefs({ feed, timing }: Needs, offer: (lap: SessionLap |
     const { sessionId, laps } = timing.state.get();
     if (haltedMs === undefined || nowMs - haltedMs < PARKED_FOR_MS || !sessionId || laps.length < 2) return;
     const best = bestLap(laps.filter((lap) => lap.endMs > offeredUpToMs && isClean(lap)));
-    offeredUpToMs = nowMs;
+    offeredUpToMs = laps[laps.length - 1].endMs;
     if (best) offer({ ...best, sessionId });
   });
 }

@@ -20,7 +20,7 @@ interface Needs {
   sessions: SampleReader;
   readings: Readings;
   speech?: Speech;
-  feed: Pick<Feed, 'nowMs' | 'guessed'>;
+  feed: Pick<Feed, 'nowMs' | 'mayStepBack' | 'guessed'>;
   facts: Watched<RaceFacts>;
 }
 
@@ -35,7 +35,7 @@ export function createRaceBoard({ faults, sessions, readings, speech, feed, fact
   let fuelSensors: string | undefined;
   const fuelLog = () => fuelLogOf(facts.get().drive?.session);
   let shownMs = feed.nowMs();
-  let assessedMs = shownMs;
+  let [assessedMs, calledMs] = [shownMs, shownMs];
 
   function assess() {
     assessedMs = feed.nowMs();
@@ -49,14 +49,18 @@ export function createRaceBoard({ faults, sessions, readings, speech, feed, fact
     if (nowMs - shownMs < CLOCKS_EVERY_MS) return;
     if (nowMs - assessedMs >= OUTLOOK_EVERY_MS) assess();
     publishClocks(readings, state.get(), nowMs);
-    const due = callsOf(state.get()).findLast(({ atMs }) => shownMs < atMs && atMs <= nowMs);
-    if (due) speech?.say(due.words);
     shownMs = nowMs;
+    // A clock that the date has put ahead is soon put right, but a call cannot be taken back.
+    if (feed.mayStepBack()) return;
+    const due = callsOf(state.get()).findLast(({ atMs }) => calledMs < atMs && atMs <= nowMs);
+    if (due) speech?.say(due.words);
+    calledMs = nowMs;
   }
 
   /** The present steps back where a source shows the date to have been ahead. */
   function followClock() {
     shownMs = Math.min(shownMs, feed.nowMs());
+    calledMs = Math.min(calledMs, shownMs);
     assess();
   }
 

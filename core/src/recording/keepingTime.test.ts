@@ -1,6 +1,8 @@
 import { chunk } from 'es-toolkit';
 import { describe, expect, test } from 'vitest';
+import { sessionAlarms } from '../alarms/alarm.ts';
 import { blankRule, rulesPreference } from '../alarms/rule.ts';
+import { offerDebriefs } from '../analysis/offer.ts';
 import { loadResults } from '../engine/storedRecord.ts';
 import { PIT_CHANNELS } from '../race/channels.ts';
 import { lengthMs } from '../race/stops/stop.ts';
@@ -221,6 +223,49 @@ test.for([
   expect(await car.documents.of(sessionGaps, car.sessionId()).all()).toMatchObject([
     { fromMs: 5100, toMs: 20 * MINUTE + 10_100 },
   ]);
+});
+
+describe('on waking to a date that is an hour ahead, until the logger is heard', () => {
+  async function woken(track) {
+    track.sleep(12_000, HOUR);
+    await track.car.clock.advance(2000);
+    expect(track.car.feed.nowMs()).toBeGreaterThan(HOUR);
+  }
+
+  test('the driver is not told to leave the pits', async () => {
+    const track = await onTrack({ rules: { targetStopS: 60 } });
+    await track.drive(20, at(100));
+    await track.drive(10, at(0));
+    await woken(track);
+    await track.drive(50, at(0));
+    expect(track.car.spoken).toEqual(['Thirty seconds', 'Ten seconds', 'Leave now']);
+  });
+
+  test('an alarm whose rule is removed does not gain that hour', async () => {
+    const track = await onTrack();
+    const { preferences, documents } = track.car;
+    const speed = CHANNELS.find(({ name }) => name === 'Speed');
+    await preferences.set(rulesPreference, [{ ...blankRule(speed), high: { warn: null, alarm: 10 } }]);
+    await track.drive(5, at(100));
+    await woken(track);
+    await preferences.set(rulesPreference, []);
+    await track.drive(5, at(100));
+    const [{ endMs }] = await documents.of(sessionAlarms, track.car.sessionId()).all();
+    expect(endMs).toBeLessThanOrEqual(10_000);
+  });
+
+  test('the offer of a debrief does not use up the laps of the hour to come', async () => {
+    const track = await onTrack();
+    const offered = [];
+    offerDebriefs(track.car, (lap) => lap && offered.push(lap.number));
+    await track.drive(55, lapping);
+    const parked = () => ({ ...lapping(55_000), mps: 0 });
+    await track.drive(4, parked);
+    await woken(track);
+    await track.drive(45, (trueMs) => lapping(trueMs - 18_000));
+    await track.drive(15, () => ({ ...lapping(100_000), mps: 0 }));
+    expect(offered).toHaveLength(2);
+  });
 });
 
 test('a phone that dozes between bursts of frames times its laps, and casts no doubt on them later', async () => {
