@@ -94,6 +94,14 @@ export const defineCarList: typeof defineList = (...parts) => ownedBy('car', def
 export const defineDeviceSetting: typeof definePreference = (...parts) => ownedBy('device', definePreference(...parts));
 export const defineDeviceList: typeof defineList = (...parts) => ownedBy('device', defineList(...parts));
 
+const SHARING_SWITCHES = ['streamingEnabled', 'pitWallEnabled', 'analyticsOptIn'] as const;
+export const isSharingSwitch = (kind: unknown, id: unknown) =>
+  kind === VALUES && SHARING_SWITCHES.some((key) => key === id);
+
+/** Once it is off, no rescue turns it on again. */
+export const defineSharingSwitch = (key: (typeof SHARING_SWITCHES)[number]) =>
+  defineDeviceSetting(key, z.boolean(), false);
+
 export interface Preferences {
   /** From memory, and the same object until it changes. */
   get<T>(preference: Preference<T>): T;

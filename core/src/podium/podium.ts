@@ -4,7 +4,12 @@ import type { Faults } from '../base/faults.ts';
 import { createListeners } from '../base/listeners.ts';
 import type { Secrets } from '../base/ports.ts';
 import { watched } from '../base/watched.ts';
-import { defineDeviceSetting, definePreference, type Preferences } from '../database/preferences.ts';
+import {
+  defineDeviceSetting,
+  definePreference,
+  defineSharingSwitch,
+  type Preferences,
+} from '../database/preferences.ts';
 import type { UplinkPhase } from '../links/uplinkPhase.ts';
 import type { Connection } from '../logger/connection.ts';
 import type { Inbox } from '../messages/inbox.ts';
@@ -14,7 +19,7 @@ import { createModemCheck } from './modem.ts';
 import type { OpenPodium } from './podiumLink.ts';
 import { createPodiumSender } from './podiumSender.ts';
 
-export const podiumOnPreference = defineDeviceSetting('streamingEnabled', z.boolean(), false);
+export const podiumOnPreference = defineSharingSwitch('streamingEnabled');
 export const podiumRatePreference = definePreference('streamingRateHz', z.int().min(1).max(10), 10);
 export const podiumWarnedPreference = defineDeviceSetting('streamingWarned', z.boolean(), false);
 

@@ -1,11 +1,11 @@
 import { noop } from 'es-toolkit';
 import { z } from 'zod';
-import { defineDeviceSetting, type Preferences } from '../database/preferences.ts';
+import { defineSharingSwitch, type Preferences } from '../database/preferences.ts';
 import { LINK_KINDS } from '../links/transport.ts';
 import type { Connection } from '../logger/connection.ts';
 import { serverUrlOf, type ServerPorts } from '../ourServer/address.ts';
 
-export const analyticsPreference = defineDeviceSetting('analyticsOptIn', z.boolean(), false);
+export const analyticsPreference = defineSharingSwitch('analyticsOptIn');
 
 /** All that the app ever says about its use, and all that the server accepts. */
 export const usageEventSchema = z.discriminatedUnion('name', [

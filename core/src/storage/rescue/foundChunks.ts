@@ -29,7 +29,8 @@ export async function findChunks(files: readonly DatabaseFiles[], beforeRead: ()
       const [{ place }, [id, , , endRow, channelList, bytes]] = [found, found.values];
       const extent = extentOf(bytes);
       if (!extent || !id || !isId(id)) return;
-      if (file === files[0]) inNewest.add(id);
+      // One that no page lists may be all that is left of a deleted session.
+      if (file === files[0] && found.isListed) inNewest.add(id);
       if (!bySession.has(id)) bySession.set(id, []);
       const numbers = { endRow: Number(endRow), channelList: Number(channelList), sizeBytes: place.cell.payloadBytes };
       bySession.get(id)!.push({ ...extent, ...numbers, pages, place });

@@ -5,6 +5,7 @@ import { entrySchema, type Entry } from '../../database/entry.ts';
 import { extentOf } from '../../sessions/packing/blockCodec.ts';
 import { soundSession } from '../../sessions/store/sessionRows.ts';
 import type { DatabaseFiles } from '../disk.ts';
+import { withoutOldCopies } from './oldCopies.ts';
 import { PLACEHOLDER_JSON } from './outcome.ts';
 import { openPages, type Pages } from './pages.ts';
 import { findRows, type Found, type FoundRow, type Shape } from './rows.ts';
@@ -28,16 +29,17 @@ export async function findRecords(pages: Pages) {
 
   const byKind = groupBy(sortBy(rows, [({ isListed }) => Number(!isListed)]), kindOf);
   const all = (kind: ReturnType<typeof kindOf>) => (byKind[kind] ?? []).filter(({ values }) => isId(values[0]));
-  const { entries, damagedOwners } = entriesIn(all('entries'));
+  const isIndexWhole = 'documentKeys' in byKind && ownersAtHolesIn('documentKeys').length === 0;
+  const believed = withoutOldCopies(all, isIndexWhole);
+  const { entries, damagedOwners } = entriesIn(believed.entries);
   return {
-    sessions: sessionsIn(all('sessions')),
-    channelLists: channelListsIn(all('channel_lists')),
-    tail: tailIn(all('tail_chunks')),
-    documents: documentsIn(all('documents'), all('documentKeys')),
+    sessions: sessionsIn(believed.sessions),
+    channelLists: channelListsIn(believed.channelLists),
+    tail: tailIn(believed.tail),
+    documents: documentsIn(believed.documents, believed.keys),
     entries,
     // With their index damaged too, there is no telling whose documents are lost.
-    anyMayLackDocuments:
-      ownersAtHolesIn('documents').length > 0 && (ownersAtHolesIn('documentKeys').length > 0 || !byKind.documentKeys),
+    anyMayLackDocuments: ownersAtHolesIn('documents').length > 0 && !isIndexWhole,
     // These two have no index at all, but an owner's rows lie together.
     mayLackEntries: new Set([...ownersAtHolesIn('entries'), ...damagedOwners]),
     mayLackTail: new Set([
@@ -116,12 +118,10 @@ function entriesIn(rows: FoundRow[]) {
 
 /** In the order stored, with a placeholder for each that is known to be lost. */
 function documentsIn(rows: FoundRow[], keyRows: FoundRow[]) {
-  const keys = keyRows
-    .filter(({ isListed }) => isListed)
-    .map(({ values: [collection, sessionId, id, rowid] }) => ({
-      key: [sessionId, collection, id],
-      rowid: Number(rowid),
-    }));
+  const keys = keyRows.map(({ values: [collection, sessionId, id, rowid] }) => ({
+    key: [sessionId, collection, id],
+    rowid: Number(rowid),
+  }));
   const indexed = new Map(keys.map(({ key, rowid }) => [key.join(), rowid]));
   let order = 0;
   const found = rows.map(({ values, place: { cell }, isListed }) => {

@@ -1,9 +1,8 @@
 import { noop, pick } from 'es-toolkit';
-import { z } from 'zod';
 import { createListeners } from '../../base/listeners.ts';
 import type { Secrets } from '../../base/ports.ts';
 import { watched } from '../../base/watched.ts';
-import { defineDeviceSetting } from '../../database/preferences.ts';
+import { defineSharingSwitch } from '../../database/preferences.ts';
 import type { UplinkPhase } from '../../links/uplinkPhase.ts';
 import type { ApiPorts } from '../../ourServer/api.ts';
 import type { OutgoingSample } from '../../privacy/positionRule.ts';
@@ -13,7 +12,7 @@ import { owedSessions } from './debts.ts';
 import { loadMembership, type Membership } from './membership.ts';
 import { startWallSender, type SenderNeeds } from './wallSender.ts';
 
-const wallOnPreference = defineDeviceSetting('pitWallEnabled', z.boolean(), false);
+const wallOnPreference = defineSharingSwitch('pitWallEnabled');
 
 export interface WallUplinkState {
   phase: UplinkPhase;
