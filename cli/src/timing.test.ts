@@ -1,3 +1,4 @@
+import { atOnce } from '@rtd/core/base/steps';
 import { readFixes } from '@rtd/core/timing/fixes/fixReader';
 import { findCourse } from '@rtd/core/timing/survey/findCourse';
 import { bearingDeg } from '@rtd/core/tracks/geo';
@@ -88,7 +89,7 @@ describe.skipIf(!hasReferenceData)('real logs', () => {
       return { lat: onward[0].lat, lon: onward[0].lon, headingDeg: bearingDeg(onward[0], onward.at(-1)) };
     }
     expect(laps).toEqual([]);
-    const proposed = await openLogs(files, findCourse(fixes.trail()));
+    const proposed = await openLogs(files, atOnce(findCourse(atOnce(fixes.trail()))));
     expect(proposed.laps.map(({ startMs }) => startMs / 1000)).toEqual([
       expect.closeTo(212.1, 0),
       expect.closeTo(331.6, 0),

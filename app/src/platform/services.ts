@@ -1,4 +1,3 @@
-import { clockOf } from '@rtd/core/base/clock';
 import { reloadAppAsync } from 'expo';
 import * as picker from 'expo-document-picker';
 import * as fileSystem from 'expo-file-system';
@@ -7,6 +6,7 @@ import * as sharing from 'expo-sharing';
 import * as Speech from 'expo-speech';
 import * as sqlite from 'expo-sqlite';
 import blobUtil from 'react-native-blob-util';
+import { appClock } from './appClock';
 import { expoSpeech } from './expoSpeech';
 import { phoneDisk } from './phoneDisk';
 import { phoneFiles } from './phoneFiles';
@@ -16,7 +16,7 @@ import type { PlatformServices } from './ports/platform';
 const KEYCHAIN = { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY };
 
 export const platformServices = (): PlatformServices => ({
-  clock: clockOf(globalThis),
+  clock: appClock(),
   fetch: (url, init) => fetch(url, init),
   files: phoneFiles({ picker, fileSystem, sharing, blobUtil }),
   speech: expoSpeech(Speech),

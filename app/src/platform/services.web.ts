@@ -1,7 +1,7 @@
-import { clockOf } from '@rtd/core/base/clock';
 import { memorySecrets } from '@rtd/core/base/memorySecrets';
 import * as Speech from 'expo-speech';
 import * as sqlite from 'expo-sqlite';
+import { appClock } from './appClock';
 import { browserDisk } from './browserDisk';
 import { browserFiles } from './browserFiles';
 import { expoSpeech } from './expoSpeech';
@@ -9,7 +9,7 @@ import { claimOnlyTab } from './onlyTab';
 import type { PlatformServices } from './ports/platform';
 
 export const platformServices = (): PlatformServices => ({
-  clock: clockOf(globalThis),
+  clock: appClock(),
   fetch: (url, init) => fetch(url, init),
   homeUrl: location.origin,
   files: browserFiles,

@@ -1,4 +1,5 @@
 import { UserError } from '@rtd/core/base/errors';
+import { atOnce } from '@rtd/core/base/steps';
 import { gpsColumnsOf } from '@rtd/core/channels/gps';
 import { formatDelta, formatLapTime } from '@rtd/core/channels/numbers';
 import { forEachSample } from '@rtd/core/channels/sample';
@@ -53,6 +54,6 @@ async function knownBeforehand({ sessions, tracks, session, timedTrack }: Opened
   if (!hasPositions) throw new UserError(`${session.fileName} has no GPS positions, so it has no delta.`);
   const isInFile = timedTrack?.source === 'file' || timedTrack?.source === 'chosen';
   const set = lines ?? (isInFile ? pick(timedTrack.track, ['startFinish', 'finish', 'clockStart']) : undefined);
-  const candidates = set ? [] : await tracks.near((await readFixes(sessions, session.id)).trail());
+  const candidates = set ? [] : await tracks.near(atOnce((await readFixes(sessions, session.id)).trail()));
   return { entries: sessionEntriesOf(choosingLines(set)), around: { candidates } };
 }

@@ -1,8 +1,9 @@
-import { clamp, range } from 'es-toolkit';
+import { chunk, clamp, range } from 'es-toolkit';
 import { UserError } from '../base/errors.ts';
+import type { Steps } from '../base/steps.ts';
 import type { SampleReader } from '../sessions/session.ts';
-import { createMatcher } from '../timing/delta/matcher.ts';
-import { referenceLapOf } from '../timing/delta/referenceLap.ts';
+import { createMatcher, type Match } from '../timing/delta/matcher.ts';
+import { referenceLapOf, type ReferenceLap } from '../timing/delta/referenceLap.ts';
 import type { Fix } from '../timing/fixes/fix.ts';
 import { readLapFixes } from '../timing/fixes/fixReader.ts';
 import { gateOf } from '../timing/laps/gate.ts';
@@ -13,6 +14,7 @@ import { seriesOf, valueAt, type Series } from './series.ts';
 import { isSameStretch, type SessionLap } from './stretch.ts';
 
 const FEWEST_FIXES = 8;
+const MATCHES_PER_STEP = 25;
 /** A pit lane may cross the line far to one side of the circuit. */
 const SAME_LINE_M = { along: 20, across: 80 };
 const DIRECTION_CHECKS = 25;
@@ -46,15 +48,16 @@ export async function readDrivenLap(reader: SampleReader, lap: SessionLap): Prom
 export const lengthOf = ({ distance }: AlignedLap) => distance.y[distance.y.length - 1];
 
 /** Throws a UserError, with the reason, where the two are not laps of one layout. */
-export function alignLap(driven: DrivenLap, reference: DrivenLap): AlignedLap {
+export function* alignLap(driven: DrivenLap, reference: DrivenLap): Steps<AlignedLap> {
   const { lap, fixes } = driven;
   const withoutGps = [driven, reference].find((each) => each.fixes.length === 0);
   if (withoutGps) throw new UserError(`Lap ${withoutGps.lap.number} has no GPS positions to line it up by.`);
   refuseOtherLayout(driven, reference);
+  yield;
   const path = referenceLapOf(reference.fixes);
   const matches = isSameStretch(lap, reference.lap)
     ? fixes.map(({ odometerM }) => ({ distanceM: odometerM - fixes[0].odometerM, isLost: false }))
-    : fixes.map(createMatcher(path));
+    : yield* matchesOf(fixes, path);
 
   const [elapsedMs, alongM, placed] = [[0], [0], [fixes[0]]];
   for (let index = 1; index < fixes.length; index++) {
@@ -77,6 +80,16 @@ export function alignLap(driven: DrivenLap, reference: DrivenLap): AlignedLap {
     speed: along(({ speedMps }) => speedMps),
     odometer: along(({ odometerM }) => odometerM * scale),
   };
+}
+
+function* matchesOf(fixes: Fix[], path: ReferenceLap): Steps<Match[]> {
+  const match = createMatcher(path);
+  const matches: Match[] = [];
+  for (const some of chunk(fixes, MATCHES_PER_STEP)) {
+    yield;
+    matches.push(...some.map(match));
+  }
+  return matches;
 }
 
 function refuseOtherLayout({ lap, fixes }: DrivenLap, reference: DrivenLap) {

@@ -1,4 +1,7 @@
 import { isEqual, minBy, range } from 'es-toolkit';
+import type { Job } from '../base/errors.ts';
+import { awaitFreshTurn, inSteps, type Pacing } from '../base/giveWay.ts';
+import { mapInSteps } from '../base/steps.ts';
 import { isCalled, type Channel } from '../channels/channel.ts';
 import { findChannel } from '../channels/findChannel.ts';
 import { quantityOf } from '../channels/meanings.ts';
@@ -46,12 +49,17 @@ export async function compareLaps(
   picks: SessionLap[],
   laps: readonly SessionLap[],
   known?: readonly CornerMap[],
+  pacing?: Pacing,
 ): Promise<Comparison> {
   const driven = await Promise.all(picks.map((lap) => readDrivenLap(reader, lap)));
   if (driven.some(({ fixes }) => fixes.length === 0)) return { stretches: picks, aligned: [], corners: [], lines: [] };
   const slot = Math.min(1, driven.length - 1);
-  const aligned = driven.map((lap) => alignLap(lap, driven[slot]));
-  const cornerMap = cornerMapOf(await modelLap(reader, driven[slot], driven, laps), known);
+  const alongReference = (lap: DrivenLap) => alignLap(lap, driven[slot]);
+  const aligned = await inSteps(mapInSteps(driven, alongReference), pacing);
+  const model = await modelLap(reader, driven[slot], driven, laps);
+  if (pacing) await awaitFreshTurn(pacing);
+  const cornerMap = cornerMapOf(model, known);
+  if (pacing) await awaitFreshTurn(pacing);
   const lines = driven.map(({ fixes }) => drivenLineOf(fixes, ({ trueMs }) => trueMs - fixes[0].trueMs));
   return { stretches: picks, aligned, corners: cornersOn(aligned[slot], cornerMap), cornerMap, lines };
 }
@@ -64,7 +72,7 @@ async function modelLap(reader: SampleReader, reference: DrivenLap, read: Driven
   return model.fixes.length ? model : reference;
 }
 
-export async function wholeSession(reader: SampleReader, whole: Stretch): Promise<Comparison> {
+export async function wholeSession(reader: SampleReader, whole: Stretch, job?: Job): Promise<Comparison> {
   const stepMs = whole.timeMs / MOST_MAPPED_FIXES;
   const [tMs, lat, lon] = range(3).map(() => new Float64Array(MOST_MAPPED_FIXES + 1));
   let count = 0;
@@ -74,7 +82,8 @@ export async function wholeSession(reader: SampleReader, whole: Stretch): Promis
     [tMs[count], lat[count], lon[count]] = [elapsedMs, fix.lat, fix.lon];
     count++;
   });
-  for await (const block of gpsBlocks(reader, whole.sessionId, { toMs: whole.endMs })) add(block);
+  for await (const block of gpsBlocks(reader, whole.sessionId, { fromMs: whole.startMs, toMs: whole.endMs }, job))
+    add(block);
   const lines = count > 1 ? [lineThrough(tMs.subarray(0, count), { lat, lon })] : [];
   return { stretches: [whole], aligned: [], corners: [], lines };
 }

@@ -1,4 +1,5 @@
 import type { Alarm } from '../alarms/alarm.ts';
+import { throwIfCancelled } from '../base/errors.ts';
 import type { SampleReader } from '../sessions/session.ts';
 import { lapWord, type Lap } from '../timing/laps/lap.ts';
 import { inPieces } from './longStretch.ts';
@@ -42,9 +43,11 @@ export async function readHealth(
   sessionId: string,
   { fromMs, toMs }: HealthRow,
   names: string[],
+  signal?: AbortSignal,
 ) {
   const summaries = new Map(names.map((name) => [name, createSummary()]));
   for await (const pieces of inPieces(reader, sessionId, names, { fromMs, toMs })) {
+    throwIfCancelled(signal);
     for (const piece of pieces) summaries.get(piece.channel.name)!.add(brokenAtGaps(piece));
   }
   return new Map([...summaries].map(([name, { figures }]) => [name, figures()]));

@@ -1,7 +1,8 @@
 import { chunk, isEqual, sumBy } from 'es-toolkit';
 import { DateTime } from 'luxon';
-import { throwIfCancelled, type Job } from '../base/errors.ts';
+import type { Job } from '../base/errors.ts';
 import type { OutputFile } from '../base/files.ts';
+import { paced } from '../base/giveWay.ts';
 import type { Channel } from '../channels/channel.ts';
 import { isCached, selectDocumentRows, type DocumentRow } from '../database/documents.ts';
 import { GARAGE } from '../database/entries.ts';
@@ -20,11 +21,11 @@ export function backupOf(storage: Storage, job: Job = {}): OutputFile {
   return {
     name: `race-telemetry-${DateTime.fromMillis(storage.clock.utcMs()).toISODate()}.rtdbackup`,
     mimeType: 'application/octet-stream',
-    content: packParts(partsOf(storage, job)),
+    content: packParts(paced(partsOf(storage, job), { ...job, clock: storage.clock })),
   };
 }
 
-async function* partsOf({ database, entries, sessions }: Storage, { signal, onProgress }: Job): AsyncIterable<Part> {
+async function* partsOf({ database, entries, sessions }: Storage, { onProgress }: Job): AsyncIterable<Part> {
   const documentsOf = (sessionId: string) => selectDocumentRows(database, sessionId);
   const inParts = (all: DocumentRow[]) => chunk(all, ROWS_PER_PART).map((rows): Part => ({ kind: 'documents', rows }));
   async function* entriesOf(owner: string): AsyncIterable<Part> {
@@ -50,7 +51,6 @@ async function* partsOf({ database, entries, sessions }: Storage, { signal, onPr
       if (!isEqual(channels, block.channels)) yield { kind: 'channels', channels: [...(channels = block.channels)] };
       yield { kind: 'samples', bytes: block.bytes };
       onProgress?.((doneMs + block.tMs[block.tMs.length - 1] - session.startMs) / totalMs);
-      throwIfCancelled(signal);
     }
     // Reading the samples may have found damage.
     yield* inParts((await documentsOf(id)).filter(isGap));

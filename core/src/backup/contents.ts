@@ -1,5 +1,6 @@
-import { throwIfCancelled, type Job } from '../base/errors.ts';
+import type { Job } from '../base/errors.ts';
 import { MB, type InputFile } from '../base/files.ts';
+import { paced } from '../base/giveWay.ts';
 import type { DocumentRow } from '../database/documents.ts';
 import { GARAGE } from '../database/entries.ts';
 import { entering, type Entry } from '../database/entry.ts';
@@ -31,7 +32,7 @@ interface Adapter {
 
 /** A backup of any version. Its sessions must be read in turn, and before its garage. */
 export async function openBackup(file: InputFile, storage: Storage, job: Job) {
-  const parts = unpackParts(withProgress(file, job), file.name);
+  const parts = paced(unpackParts(withProgress(file, job), file.name), { ...job, clock: storage.clock });
   const head = await readSection(parts, file.name).rest();
   const adapter = head.version === 1 ? upgrading(head, storage.carId, file.name) : await matchingCars(head, storage);
 
@@ -112,10 +113,9 @@ function upgrading(head: SectionRows, carId: string, fileName: string): Adapter 
   };
 }
 
-async function* withProgress(file: InputFile, { signal, onProgress }: Job) {
+async function* withProgress(file: InputFile, { onProgress }: Job) {
   let readBytes = 0;
   for await (const piece of file.read(PIECE_BYTES)) {
-    throwIfCancelled(signal);
     yield piece;
     onProgress?.((readBytes += piece.length) / file.sizeBytes);
   }

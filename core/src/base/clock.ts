@@ -6,6 +6,8 @@ export interface Clock {
   utcMs(): number;
   after(delayMs: number, action: () => void): Stop;
   every(periodMs: number, action: () => void): Stop;
+  /** Once all that is waiting for the thread has had it. */
+  inNextTurn(action: () => void): void;
 }
 
 interface Timers<Id> {
@@ -30,8 +32,8 @@ export function clockOf<Id>(host: Timers<Id>): Clock {
       const id = host.setInterval(action, periodMs);
       return () => host.clearInterval(id);
     },
+    inNextTurn: (action) => host.setTimeout(action, 0),
   };
 }
 
-/** With 0, lets drawing and the link have a turn in the middle of long work. */
 export const pause = (clock: Clock, ms: number) => new Promise<void>((resolve) => clock.after(ms, resolve));

@@ -1,6 +1,8 @@
-import { differenceBy, uniq } from 'es-toolkit';
+import { chunk, differenceBy, uniq } from 'es-toolkit';
 import { z } from 'zod';
+import type { Clock } from '../base/clock.ts';
 import type { Faults } from '../base/faults.ts';
+import { giveWay } from '../base/giveWay.ts';
 import { createListeners, type Subscribe } from '../base/listeners.ts';
 import type { Database, Sql } from './database.ts';
 import { itemsOf, jsonOf, type ItemKind, type Shelf } from './shelf.ts';
@@ -60,7 +62,10 @@ export async function sessionsHolding(sql: Sql, { name }: Collection<unknown>) {
   return (await sql.all<{ id: string }>(query, name)).map(({ id }) => id);
 }
 
-export function createDocuments(database: Database, faults: Faults): Documents {
+/** A long race has thousands of laps, and each is checked on its way in or out. */
+const ITEMS_PER_STEP = 100;
+
+export function createDocuments(database: Database, faults: Faults, clock: Clock): Documents {
   const changes = createListeners<{ collection: string; sessionId: string }>();
 
   function of<T>(collection: Collection<T>, sessionId = '', within = database): Shelf<T> {
@@ -68,10 +73,24 @@ export function createDocuments(database: Database, faults: Faults): Documents {
     const shelf = 'documents WHERE collection = ? AND session_id = ?';
     async function select(clause: string, ...values: string[]) {
       const query = `SELECT json FROM ${shelf} ${clause}`;
-      return itemsOf(collection, await within.all<{ json: string }>(query, name, sessionId, ...values), faults);
+      const rows = await within.all<{ json: string }>(query, name, sessionId, ...values);
+      const items: T[] = [];
+      for (const some of chunk(rows, ITEMS_PER_STEP)) {
+        if (items.length > 0) await giveWay({ clock });
+        items.push(...itemsOf(collection, some, faults));
+      }
+      return items;
     }
     const rowOf = (item: T) => ({ collection: name, id: idOf(item), json: jsonOf(collection, item) });
-    const upsert = (sql: Sql, items: readonly T[]) => putDocumentRows(sql, sessionId, items.map(rowOf));
+    function upsert(on: Database, items: readonly T[]) {
+      if (items.length <= ITEMS_PER_STEP) return putDocumentRows(on, sessionId, items.map(rowOf));
+      return on.transaction(async (sql) => {
+        for (const some of chunk(items, ITEMS_PER_STEP)) {
+          await giveWay({ clock });
+          await putDocumentRows(sql, sessionId, some.map(rowOf));
+        }
+      });
+    }
     async function change(write: () => Promise<void>) {
       await write();
       within.afterCommit(() => changes.emit({ collection: name, sessionId }));

@@ -32,6 +32,8 @@ export interface EngineStart {
   /** After a restart, it carries on from these. */
   settled?: MeasuredLaps;
   seen?: SeenSoFar;
+  /** Asked between the steps of its work. What is left then waits for the next `work` or `take`. */
+  mustPause?(): boolean;
 }
 
 /**
@@ -46,47 +48,59 @@ export function createEngine({ session, entries, around = { candidates: [] }, hi
   const stops = new StopFinder(entries, start.seen);
   stops.lanes = start.lanes ?? [];
   const paths = createLapPaths(session.id, fixes, history);
-  const predict = createPredictor();
+  const predict = createPredictor(start.mustPause);
   const watchGps = createGpsWatch();
   let has3dFix = false;
   let judged: SessionRecord | undefined;
 
   // Most samples change nothing, so each of these is worked out again only when something that it is given has changed.
   const judge = memoizeLast((..._changing: unknown[]) => {
-    const found = { timedTrack: laps.timedTrack, laps: laps.laps, sightings: stops.sightings };
+    const found = { timedTrack: laps.found.timedTrack, laps: laps.found.laps, sightings: stops.sightings };
     const measured = doubtingGuesses(found, start.guessed?.() ?? []);
     return (judged = { entries, results: judgeSession(measured, entries, judged?.results) });
   });
   const showVenue = memoizeLast((track: Track | undefined, driven: readonly Lap[], ..._changing: unknown[]) => {
     const typical = typicalLaps(driven);
     const lines = paths.racingLine(typical);
-    typical.forEach((lap, index) => laps.recall(lap, lines[index]));
+    typical.forEach((lap, index) => laps.found.recall(lap, lines[index]));
     stops.setVenue(track, lines, typical.at(-1)?.direction === 'reverse');
   });
   const describe = memoizeLast(({ results }: SessionRecord, isArmed?: boolean, ..._changing: unknown[]) => {
     const driver = results.changes.at(-1)?.driver ?? null;
-    return timingStateOf({ ...results, session, driver, isArmed, openLap: laps.timer?.underWay() }, history);
+    return timingStateOf({ ...results, session, driver, isArmed, openLap: laps.found.timer?.underWay() }, history);
   });
 
-  const record = (): SessionRecord => judge(laps.laps, stops.sightings, entries, start.guessed?.());
+  const record = (): SessionRecord => judge(laps.found.laps, stops.sightings, entries, start.guessed?.());
 
   function timing() {
-    const openLap = laps.timer?.underWay();
-    return describe(record(), laps.timer?.isArmed(), openLap, openLap?.splitsMs.length, history?.version.get());
+    const openLap = laps.found.timer?.underWay();
+    return describe(record(), laps.found.timer?.isArmed(), openLap, openLap?.splitsMs.length, history?.version.get());
   }
 
   /** Tells whether it has got through everything. */
-  function work(mostFixes = Infinity) {
-    if (!movement.giveLaps(laps, mostFixes)) return false;
-    showVenue(laps.timedTrack?.track, record().results.laps, stops.lanes, history?.version.get());
-    if (!movement.giveStops(stops, mostFixes)) return false;
+  function step() {
+    laps.stepSurvey();
+    if (laps.isSurveying || !movement.giveLaps(laps)) return false;
+    showVenue(laps.found.timedTrack?.track, record().results.laps, stops.lanes, history?.version.get());
+    if (!movement.giveStops(stops)) return false;
     if (history) fixes.forgetBefore(laps.needsFixesFromMs);
     return true;
   }
 
+  function work() {
+    while (!step()) if (start.mustPause?.()) return;
+  }
+
+  function surveyAgain() {
+    laps.consider(trackOptions());
+    while (laps.isSurveying && !start.mustPause?.()) laps.stepSurvey();
+  }
+
   return {
     add: movement.add,
+    step,
     work,
+    fractionDone: movement.fractionRead,
     /** Adds one sample, and works through it. */
     take(sample: Sample) {
       movement.take(sample);
@@ -94,17 +108,20 @@ export function createEngine({ session, entries, around = { candidates: [] }, hi
       work();
     },
     tick: (nowMs: number) => stops.tick(nowMs),
-    finish: (endMs: number) => stops.finish(endMs),
+    finish(endMs: number) {
+      while (!step());
+      stops.finish(endMs);
+    },
 
     setEntries(next: SessionEntries) {
       const isTrackChanged = next.chosenTrack !== entries.chosenTrack;
       entries = next;
       stops.follow(entries);
-      if (isTrackChanged) laps.consider(trackOptions());
+      if (isTrackChanged) surveyAgain();
     },
     setTracksAround(next: TrackOptions) {
       around = next;
-      laps.consider(trackOptions());
+      surveyAgain();
     },
     setLanes: (lanes: readonly LearnedLane[]) => void (stops.lanes = lanes),
     /** Before any work, takes the track that a look at the whole drive has found. */
@@ -114,7 +131,7 @@ export function createEngine({ session, entries, around = { candidates: [] }, hi
     timing,
     /** As of the last sample taken. */
     prediction() {
-      const prediction = predict(fixes, laps.timer?.underWay(), paths.reference(timing().reference));
+      const prediction = predict(fixes, laps.found.timer?.underWay(), paths.reference(timing().reference));
       return has3dFix ? prediction : NO_PREDICTION;
     },
     fixes,

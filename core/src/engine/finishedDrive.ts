@@ -1,5 +1,5 @@
 import { UserError, type Job } from '../base/errors.ts';
-import { startTurn } from '../base/giveWay.ts';
+import { awaitFreshTurn, giveWay, inSteps, stageOf } from '../base/giveWay.ts';
 import { learnedLanes } from '../race/tracker/pitLane.ts';
 import { guessedSpells } from '../sessions/gaps.ts';
 import type { Session } from '../sessions/session.ts';
@@ -13,7 +13,8 @@ import type { Results } from './results.ts';
 import type { SessionEntries } from './sessionEntries.ts';
 import { findTracksAround } from './tracksAround.ts';
 
-export const FIXES_AT_A_TIME = 500;
+/** Of going through a stored session again. The rest is finding its laps and stops. */
+const READING_SHARE = 0.6;
 
 export class NoPositions extends UserError {
   constructor() {
@@ -31,19 +32,22 @@ export async function workThrough(
   storage: Storage,
   { id, endMs }: Pick<Session, 'id' | 'endMs'>,
   engine: Engine,
-  { asTimed, signal }: Options = {},
+  { asTimed, ...job }: Options = {},
 ): Promise<Results> {
   const { clock, documents } = storage;
   const { fixes } = engine;
-  const giveWay = startTurn({ clock, signal });
+  const pacing = { ...job, clock };
   const [[hints], [chosen]] = [await documents.of(sessionHints, id).all(), engine.record().entries.chosenTrack];
-  const kept = asTimed && keepingTrack(asTimed, fixes);
+  const kept = asTimed && (await inSteps(keepingTrack(asTimed, fixes), pacing));
   const tracksAround = (places: readonly LatLon[]) => findTracksAround(storage, places, id);
-  engine.settle(kept ?? (await surveyWholeDrive(fixes, { tracksAround, hints, chosen, giveWay })));
+  engine.settle(kept ?? (await surveyWholeDrive(fixes, { tracksAround, hints, chosen }, pacing)));
   engine.setLanes(await documents.of(learnedLanes).all());
-  while (!engine.work(FIXES_AT_A_TIME)) await giveWay();
+  do await giveWay(pacing, engine.fractionDone());
+  while (!engine.step());
   engine.finish(endMs);
-  return engine.record().results;
+  const { results } = engine.record();
+  await awaitFreshTurn(pacing, 1);
+  return results;
 }
 
 /** Puts a stored session's samples through the engine again. */
@@ -51,7 +55,8 @@ export async function deriveAgain(storage: Storage, session: Session, entries: S
   const guessed = await storage.documents.of(guessedSpells, session.id).all();
   const engine = createEngine({ session, entries, guessed: () => guessed });
   const span = { fromMs: session.startMs, toMs: session.endMs };
-  for await (const block of gpsBlocks(storage.sessions, session.id, span, options)) engine.add(block);
+  const reading = stageOf(options, 0, READING_SHARE);
+  for await (const block of gpsBlocks(storage.sessions, session.id, span, reading)) engine.add(block);
   if (engine.fixes.length === 0 && !options.asTimed) throw new NoPositions();
-  return workThrough(storage, session, engine, options);
+  return workThrough(storage, session, engine, stageOf(options, READING_SHARE, 1));
 }

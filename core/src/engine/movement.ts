@@ -1,7 +1,8 @@
-import type { Fix } from '../timing/fixes/fix.ts';
+import { FIXES_PER_STEP, type Fix } from '../timing/fixes/fix.ts';
 import { GAP_AFTER_MS } from '../timing/fixes/fixChecks.ts';
 import { FixLog } from '../timing/fixes/fixLog.ts';
 import { createFixReader } from '../timing/fixes/fixReader.ts';
+import type { LapFinder } from '../timing/survey/lapFinder.ts';
 
 interface StopTaker {
   takeFix(fix: Fix): void;
@@ -31,30 +32,35 @@ export function createMovement() {
     speeds.cells[speeds.count++] = speedMps;
   }
 
+  /** Tells whether that was all. Without GPS, there may be a day of them. */
   function giveSpeeds(stops: StopTaker, beforeMs: number) {
-    for (const { cells } = speeds; speeds.read < speeds.count && cells[speeds.read] < beforeMs; speeds.read += 2) {
+    const { cells } = speeds;
+    for (let left = FIXES_PER_STEP; speeds.read < speeds.count && cells[speeds.read] < beforeMs; speeds.read += 2) {
+      if (left-- === 0) return false;
       stops.takeSpeed(cells[speeds.read], cells[speeds.read + 1]);
     }
+    return true;
   }
 
   return {
     ...createFixReader(onFix, onSpeed),
     fixes,
+    fractionRead: () => 1 - (unread.byLaps + unread.byStops) / (2 * fixes.length || 1),
 
-    /** Each hands over up to this many fixes, and tells whether that was all. */
-    giveLaps(laps: { take(fix: Fix): void }, mostFixes: number) {
-      for (let left = mostFixes; left > 0 && unread.byLaps > 0; left--)
-        laps.take(fixes.at(fixes.length - unread.byLaps--));
+    /** Each hands over a step's worth, and tells whether that was all. */
+    giveLaps(laps: Pick<LapFinder, 'take'>) {
+      for (let left = FIXES_PER_STEP; left > 0 && unread.byLaps > 0; left--) {
+        if (!laps.take(fixes.at(fixes.length - unread.byLaps--))) return false;
+      }
       return unread.byLaps === 0;
     },
-    giveStops(stops: StopTaker, mostFixes: number) {
-      for (let left = mostFixes; left > 0 && unread.byStops > 0; left--) {
-        const fix = fixes.at(fixes.length - unread.byStops--);
-        giveSpeeds(stops, fix.tMs);
+    giveStops(stops: StopTaker) {
+      for (let left = FIXES_PER_STEP; left > 0 && unread.byStops > 0; left--, unread.byStops--) {
+        const fix = fixes.at(fixes.length - unread.byStops);
+        if (!giveSpeeds(stops, fix.tMs)) return false;
         stops.takeFix(fix);
       }
-      if (unread.byStops > 0) return false;
-      giveSpeeds(stops, Infinity);
+      if (unread.byStops > 0 || !giveSpeeds(stops, Infinity)) return false;
       speeds.count = speeds.read = speeds.sinceFix = 0;
       return true;
     },

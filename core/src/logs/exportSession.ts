@@ -1,15 +1,14 @@
-import { range, sumBy } from 'es-toolkit';
+import { sumBy } from 'es-toolkit';
 import { DateTime } from 'luxon';
-import type { Job } from '../base/errors.ts';
 import { MB, type OutputFile } from '../base/files.ts';
-import { paced, type Pacing } from '../base/giveWay.ts';
-import { columnFor, sliceBlock } from '../channels/blocks.ts';
+import { giveWay, type Pacing } from '../base/giveWay.ts';
+import { columnFor } from '../channels/blocks.ts';
 import type { Channel } from '../channels/channel.ts';
 import { flippedChannel, withFlips } from '../channels/corrections.ts';
 import type { SampleBlock, Span } from '../channels/sample.ts';
+import { partsOf } from '../sessions/packing/packedBlock.ts';
 import type { SampleReader, Session } from '../sessions/session.ts';
 import type { Lap } from '../timing/laps/lap.ts';
-import { mapRows } from './format.ts';
 import { MOST_FILE_MB } from './limits.ts';
 import { gpxWriter } from './writers/gpx.ts';
 import { lapTableWriter } from './writers/lapTable.ts';
@@ -43,7 +42,7 @@ interface ExportChoice {
 
 /** Kept on each side of a chosen lap, so that its crossings of the line are in the file. */
 const LAP_MARGIN_MS = 3000;
-const CELLS_PER_SLICE = 20_000;
+const WRITTEN_IN_A_STEP = { cells: 8000, rows: 250 };
 
 /**
  * One file, or several where one would be too large to import. Samples are read only as each file's content is, so a
@@ -52,7 +51,7 @@ const CELLS_PER_SLICE = 20_000;
 export async function* exportSession(
   exportable: Exportable,
   { kind, lapNumbers, mostBytes = MOST_FILE_MB * MB }: ExportChoice,
-  job: Job & Pacing,
+  job: Pacing,
 ): AsyncIterable<OutputFile> {
   const { reader, session, title, timedTrack } = exportable;
   const { ending, mimeType, write } = EXPORT_FORMATS[kind];
@@ -68,7 +67,7 @@ export async function* exportSession(
     .trim();
   const name = `${safeTitle} ${date}${lapNumbers?.length === 1 ? ` lap ${lapNumbers[0]}` : ''}${ending}`.trim();
   const zeroUtcMs = session.startedUtcMs - session.startMs;
-  const text = write({ title, channels, blocks, laps, isWhole: !lapNumbers, timedTrack, zeroUtcMs });
+  const text = write({ title, channels, blocks, laps, isWhole: !lapNumbers, timedTrack, zeroUtcMs, pacing: job });
   let count = 0;
   for await (const content of inParts(text, mostBytes)) yield { name: partName(name, ++count), mimeType, content };
 }
@@ -90,11 +89,8 @@ async function* blocksWithin(
   { reader, session }: Exportable,
   spans: Required<Span>[],
   channels: Channel[],
-  job: Job & Pacing,
+  job: Pacing,
 ) {
-  const rowsEach = Math.ceil(CELLS_PER_SLICE / (channels.length + 1));
-  const slicesOf = (block: SampleBlock) =>
-    range(0, block.tMs.length, rowsEach).map((from) => sliceBlock(block, from, from + rowsEach));
   function withEveryChannel(block: SampleBlock): SampleBlock {
     const absent = new Float64Array(block.tMs.length).fill(NaN);
     const unflipped = withFlips(block);
@@ -104,9 +100,11 @@ async function* blocksWithin(
   const totalMs = sumBy(spans, ({ fromMs, toMs }) => toMs - fromMs) || 1;
   let doneMs = 0;
   for (const span of spans) {
-    for await (const slice of paced(mapRows(reader.blocks(session.id, span), withEveryChannel), slicesOf, job)) {
-      job.onProgress?.((doneMs + slice.tMs[0] - span.fromMs) / totalMs);
-      yield slice;
+    for await (const block of reader.blocks(session.id, span)) {
+      for (const part of partsOf(withEveryChannel(block), WRITTEN_IN_A_STEP)) {
+        await giveWay(job, (doneMs + part.tMs[0] - span.fromMs) / totalMs);
+        yield part;
+      }
     }
     doneMs += span.toMs - span.fromMs;
   }

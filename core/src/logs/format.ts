@@ -66,6 +66,6 @@ export function withoutColumns(isDropped: (column: number) => boolean) {
   });
 }
 
-export async function* mapRows<T>(source: AsyncIterable<T>, change: (rows: T) => T) {
+export async function* mapRows<From, To>(source: AsyncIterable<From>, change: (rows: From) => To) {
   for await (const rows of source) yield change(rows);
 }

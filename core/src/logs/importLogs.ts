@@ -2,7 +2,7 @@ import { sumBy } from 'es-toolkit';
 import { z } from 'zod';
 import { throwIfCancelled, type Job } from '../base/errors.ts';
 import { refuseOversize, type InputFile } from '../base/files.ts';
-import { pacedFile } from '../base/giveWay.ts';
+import { giveWay, pacedFile, stageOf } from '../base/giveWay.ts';
 import type { Channel } from '../channels/channel.ts';
 import { correctionsPreference, createCorrector } from '../channels/corrections.ts';
 import type { SampleBlock } from '../channels/sample.ts';
@@ -15,6 +15,7 @@ import { sessionEntriesOf } from '../engine/sessionEntries.ts';
 import { NO_RESULTS, saveResults } from '../engine/storedRecord.ts';
 import { enteringRules, todaysRules, type SessionRules } from '../race/sessionRules.ts';
 import { sessionGaps } from '../sessions/gaps.ts';
+import { partsOf } from '../sessions/packing/packedBlock.ts';
 import type { Session } from '../sessions/session.ts';
 import type { Storage } from '../storage/storage.ts';
 import { choosingLines } from '../timing/laps/edits.ts';
@@ -43,7 +44,8 @@ const importedFiles = defineCollection(
 );
 
 /** The rest is timing the laps. */
-const READING_SHARE = 0.95;
+const READING_SHARE = 0.85;
+const TIMED_IN_A_STEP = { cells: Infinity, rows: 2000 };
 
 /** The session that already holds this file, whatever the file is called now. */
 export async function findImported({ documents, sessions }: Storage, file: InputFile): Promise<Session | undefined> {
@@ -92,7 +94,7 @@ async function fillSession(storage: Storage, started: Session, given: readonly I
 
   const said = openingEntries(todaysRules(preferences), options.lines ?? joined.chosenLines);
   engine.setEntries(sessionEntriesOf(said));
-  const results = await workThrough(storage, (await sessions.get(id))!, engine, options);
+  const results = await workThrough(storage, (await sessions.get(id))!, engine, stageOf(options, READING_SHARE, 1));
   await database.transaction(async (within) => {
     await entries.change(id, said, within);
     await saveResults(storage, within, id, { results, stored: NO_RESULTS });
@@ -119,17 +121,21 @@ async function storeSamples(
   files: readonly InputFile[],
   { signal, onProgress, onBlock }: Job & { onBlock(block: SampleBlock): void },
 ) {
+  const pacing = { clock, signal };
   const totalBytes = sumBy(files, ({ sizeBytes }) => sizeBytes);
   // Counting starts with the first block, after the looks ahead that tell each file's format and date.
   let readBytes = NaN;
   const logs: Log[] = [];
   const onBytes = (count: number) => (readBytes += count);
-  for (const file of files) logs.push(await openLog(pacedFile(file, { clock, signal }, onBytes)));
+  for (const file of files) logs.push(await openLog(pacedFile(file, pacing, onBytes), pacing));
 
   const joined = await joinLogs(logs, async (block) => {
     readBytes ||= 0;
     onProgress?.((READING_SHARE * readBytes) / totalBytes);
-    onBlock(block);
+    for (const part of partsOf(block, TIMED_IN_A_STEP)) {
+      await giveWay(pacing);
+      onBlock(part);
+    }
     await sessions.append(id, block);
     discardBlock(block);
   });

@@ -1,5 +1,6 @@
 import { Cancelled, UserError } from '../base/errors.ts';
 import { refuseOversize, type InputFile } from '../base/files.ts';
+import { awaitFreshTurn, type Pacing } from '../base/giveWay.ts';
 import type { SampleBlock } from '../channels/sample.ts';
 import { LOG_FORMATS } from './catalogue.ts';
 import { chosenLinesIn, isLineColumn, type ChosenLines } from './chosenLines.ts';
@@ -26,10 +27,11 @@ export interface Log {
 }
 
 /** Tells the format by content. Refuses with a UserError that names the file and the cause. */
-export async function openLog(file: InputFile): Promise<Log> {
+export async function openLog(file: InputFile, pacing?: Pacing): Promise<Log> {
   refuseOversize(file, MOST_FILE_MB);
   try {
     const head = await readHead(file);
+    if (pacing) await awaitFreshTurn(pacing);
     const { format, read } = recognise(head);
     const unmended = (notes = blankNotes()) => onOneClock(read(file.read(), notes), notes);
     const first = await firstBlock(unmended);

@@ -1,6 +1,5 @@
 import { memoize } from 'es-toolkit';
 import { z } from 'zod';
-import { startTurn } from '../base/giveWay.ts';
 import { createTurns } from '../base/turns.ts';
 import { forEachSample } from '../channels/sample.ts';
 import { defineCache } from '../database/documents.ts';
@@ -27,17 +26,17 @@ export const mathCheckpoints = defineCache('mathCheckpoints', checkpointSchema, 
 export interface Checkpoints {
   get(sessionId: string, atMs: number): Promise<Checkpoint | undefined>;
   /** Runs one session's work at a time, so that twenty laps asked for at once share one pass through it. */
-  make(sessionId: string, work: (giveWay?: () => Promise<void>) => Promise<Checkpoint[]>): Promise<void>;
+  make(sessionId: string, work: () => Promise<Checkpoint[]>): Promise<void>;
 }
 
-export function storedCheckpoints(storage: Pick<Storage, 'clock' | 'documents' | 'faults'>): Checkpoints {
-  const { clock, documents, faults } = storage;
+export function storedCheckpoints(storage: Pick<Storage, 'documents' | 'faults'>): Checkpoints {
+  const { documents, faults } = storage;
   const turnsOf = memoize((_sessionId: string) => createTurns());
   return {
     get: (sessionId, atMs) => documents.of(mathCheckpoints, sessionId).get(String(atMs)),
     make: (sessionId, work) =>
       turnsOf(sessionId)(async () => {
-        const [shelf, made] = [documents.of(mathCheckpoints, sessionId), await work(startTurn({ clock }))];
+        const [shelf, made] = [documents.of(mathCheckpoints, sessionId), await work()];
         if (made.length > 0) await shelf.put(...made).catch(faults.in('saving totals'));
       }),
   };
@@ -83,14 +82,13 @@ export async function checkpointBefore({ source, checkpoints, sessionId, steps }
   const kept = await keptAt(wantedMs);
   if (kept) return kept;
   const evaluator = createEvaluator(steps);
-  await checkpoints.make(sessionId, async (giveWay) => {
+  await checkpoints.make(sessionId, async () => {
     const [start, made] = [await latestKept(), [] as Checkpoint[]];
     if (start) evaluator.recall(start.memory);
     let reachedMs = start?.atMs ?? -Infinity;
     if (reachedMs === wantedMs) return made;
     const span = { fromMs: start?.atMs, toMs: wantedMs + CHECKPOINT_EVERY_MS };
     for await (const block of source.blocks(sessionId, span, inputNamesOf(steps))) {
-      await giveWay?.();
       // Only a later sample shows that a minute of a running session is whole.
       forEachSample(block, (sample) => {
         const atMs = Math.min(minuteOf(sample.tMs), wantedMs);

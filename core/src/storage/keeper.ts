@@ -3,7 +3,7 @@ import { pause, type Clock } from '../base/clock.ts';
 import type { Job } from '../base/errors.ts';
 import { createFaults } from '../base/faults.ts';
 import type { OutputFile } from '../base/files.ts';
-import { startTurn } from '../base/giveWay.ts';
+import { giveWay } from '../base/giveWay.ts';
 import type { Database } from '../database/database.ts';
 import type { Preferences } from '../database/preferences.ts';
 import { cars, FIRST_CARS_NAME } from '../garage/cars.ts';
@@ -121,7 +121,7 @@ export async function startOnDisk<App>({ disk, clock }: { disk: Disk; clock: Clo
     /** The latest, as it was left. */
     async damagedFile({ signal, onProgress }: Job = {}): Promise<OutputFile> {
       const [, damaged] = await listDatabases(disk);
-      const pages = await openPages(damaged, startTurn({ clock, signal }));
+      const pages = await openPages(damaged, () => giveWay({ clock, signal }));
       async function* content() {
         for (let page = 1; page <= pages.count; page++) {
           yield pages.read(page);

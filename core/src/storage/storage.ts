@@ -20,7 +20,7 @@ interface Ground {
 /** Everything that the app keeps. */
 export async function storageOn(ground: Ground) {
   const { clock, faults, database } = ground;
-  const documents = createDocuments(database, faults);
+  const documents = createDocuments(database, faults, clock);
   const entries = createEntries(database, clock, faults);
   const carId = await firstCarId(entries, faults);
   const preferences = await loadPreferences({ entries, carId });

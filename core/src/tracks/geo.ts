@@ -12,6 +12,20 @@ export interface Point {
   y: number;
 }
 
+/**
+ * Millions are made and dropped, but some are kept. V8 may see only those of a literal survive, and then put all the
+ * rest with long-lived objects, where they pile up. It draws no such conclusion about a class.
+ */
+class PlanePoint implements Point {
+  x: number;
+  y: number;
+
+  constructor(x: number, y: number) {
+    this.x = x;
+    this.y = y;
+  }
+}
+
 export const RAD_PER_DEG = Math.PI / 180;
 const M_PER_DEG = 6_371_000 * RAD_PER_DEG;
 
@@ -22,10 +36,8 @@ export const wrapDeg = (degrees: number) => degrees - 360 * Math.round(degrees /
 export function planeAt(origin: LatLon) {
   const mPerDegLon = M_PER_DEG * Math.cos(origin.lat * RAD_PER_DEG);
   return {
-    toPoint: ({ lat, lon }: LatLon): Point => ({
-      x: wrapDeg(lon - origin.lon) * mPerDegLon,
-      y: (lat - origin.lat) * M_PER_DEG,
-    }),
+    toPoint: ({ lat, lon }: LatLon): Point =>
+      new PlanePoint(wrapDeg(lon - origin.lon) * mPerDegLon, (lat - origin.lat) * M_PER_DEG),
     toLatLon: ({ x, y }: Point): LatLon => ({
       lat: origin.lat + y / M_PER_DEG,
       lon: wrapDeg(origin.lon + x / mPerDegLon),

@@ -14,7 +14,7 @@ import { createRecordParser } from './trackFile.ts';
 
 const SONOMA = listed('us-sonoma-raceway-with-7a');
 
-const update = (library, source) => updateLibrary(library, source, clockOf(globalThis));
+const update = (library, source) => updateLibrary(library, source, { clock: clockOf(globalThis) });
 
 async function phone() {
   const car = await testCar();

@@ -1,6 +1,6 @@
-import { clamp } from 'es-toolkit';
+import { clamp, minBy, range } from 'es-toolkit';
 import sortedIndex from 'es-toolkit/compat/sortedIndex';
-import { bearingDeg, planeAt, type LatLon } from './geo.ts';
+import { bearingDeg, planeAt, type LatLon, type Point } from './geo.ts';
 import type { Line } from './track.ts';
 
 /** Headings are taken over this much to each side, which evens out GPS noise and the corners of an outline. */
@@ -14,6 +14,35 @@ export interface Nearest {
   share: number;
 }
 
+/** More than any error in the arithmetic. */
+const ROUNDING_M = 0.001;
+const STRIDE = 16;
+
+function metresApart(one: Point, other: Point) {
+  const east = one.x - other.x;
+  const north = one.y - other.y;
+  return Math.sqrt(east * east + north * north);
+}
+
+/** On the step from this point of a path to the next, if there is one. */
+function nearestOnStep({ x, y }: Point, points: readonly Point[], index: number) {
+  const { x: fromX, y: fromY } = points[index];
+  const to = points[index + 1] ?? points[index];
+  const dx = to.x - fromX;
+  const dy = to.y - fromY;
+  const reach = ((x - fromX) * dx + (y - fromY) * dy) / (dx * dx + dy * dy || 1);
+  const share = reach < 0 ? 0 : reach > 1 ? 1 : reach;
+  const missX = fromX + share * dx - x;
+  const missY = fromY + share * dy - y;
+  return { squared: missX * missX + missY * missY, index, share };
+}
+
+type OnStep = ReturnType<typeof nearestOnStep>;
+
+/** Of two as near, the earlier. */
+const nearerOf = (one: OnStep, other: OnStep) =>
+  other.squared < one.squared || (other.squared === one.squared && other.index < one.index) ? other : one;
+
 /** An outline or a driven path, measured along its length. It needs at least one point. */
 export function routeOf(places: readonly LatLon[]) {
   const plane = planeAt(places[0]);
@@ -25,26 +54,39 @@ export function routeOf(places: readonly LatLon[]) {
   }
   const lengthM = alongM[alongM.length - 1];
 
-  const nearest = (place: LatLon) => nearestBetween(place, 0, lengthM);
+  const landmarks = range(0, points.length - 1, Math.ceil(Math.sqrt(points.length)));
 
-  function nearestBetween(place: LatLon, fromM: number, toM: number): Nearest {
-    const { x, y } = plane.toPoint(place);
-    const first = fromM > 0 ? sortedIndex(alongM, fromM) - 1 : 0;
-    let best = { squared: (points[first].x - x) ** 2 + (points[first].y - y) ** 2, index: first, share: 0 };
-    for (let index = first; index < points.length - 1 && alongM[index] <= toM; index++) {
-      const from = points[index];
-      const dx = points[index + 1].x - from.x;
-      const dy = points[index + 1].y - from.y;
-      const reach = ((x - from.x) * dx + (y - from.y) * dy) / (dx * dx + dy * dy || 1);
-      const share = reach < 0 ? 0 : reach > 1 ? 1 : reach;
-      const missX = from.x + share * dx - x;
-      const missY = from.y + share * dy - y;
-      const squared = missX * missX + missY * missY;
-      if (squared < best.squared) best = { squared, index, share };
+  function nearest(place: LatLon): Nearest {
+    const point = plane.toPoint(place);
+    const guess = minBy(landmarks, (index) => metresApart(point, points[index]));
+    return nearestBetween(place, 0, points.length - 1, guess);
+  }
+
+  /** Between these two points of the route. A good guess at the point before the answer only makes it quicker. */
+  function nearestBetween(place: LatLon, first: number, last: number, guess = first): Nearest {
+    const point = plane.toPoint(place);
+    let best = nearestOnStep(point, points, guess);
+    let awayM = Math.sqrt(best.squared);
+    // No path comes nearer faster than it runs, so each end of the search can leap by what it has to make up.
+    for (let index = first; index < guess;) {
+      const hopelessToM = alongM[index] + metresApart(point, points[index]) - awayM - ROUNDING_M;
+      if (alongM[guess] < hopelessToM) break;
+      if (alongM[index + 1] < hopelessToM) {
+        while (index + STRIDE < guess && alongM[index + STRIDE] < hopelessToM) index += STRIDE;
+        while (alongM[index + 1] < hopelessToM) index++;
+      } else awayM = Math.sqrt((best = nearerOf(best, nearestOnStep(point, points, index++))).squared);
     }
-    const { squared, index, share } = best;
+    for (let index = last; index > guess + 1;) {
+      const hopelessFromM = alongM[index] - metresApart(point, points[index]) + awayM + ROUNDING_M;
+      if (alongM[guess + 1] > hopelessFromM) break;
+      if (alongM[index - 1] > hopelessFromM) {
+        while (index - STRIDE > guess && alongM[index - STRIDE] > hopelessFromM) index -= STRIDE;
+        while (alongM[index - 1] > hopelessFromM) index--;
+      } else awayM = Math.sqrt((best = nearerOf(best, nearestOnStep(point, points, --index))).squared);
+    }
+    const { index, share } = best;
     const stepM = share && share * (alongM[index + 1] - alongM[index]);
-    return { alongM: alongM[index] + stepM, awayM: Math.sqrt(squared), index, share };
+    return { alongM: alongM[index] + stepM, awayM, index, share };
   }
 
   function placeAt(metres: number): LatLon {

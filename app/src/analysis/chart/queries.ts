@@ -9,6 +9,7 @@ import type { SampleReader } from '@rtd/core/sessions/session';
 import { keepPreviousData } from '@tanstack/react-query';
 import { usePreference } from '../../state/preferences';
 import { useStored, writesToSession } from '../../state/stored';
+import { useStoredJob } from '../../state/storedJob';
 import { useScene } from './scene';
 
 /** Samples never change, and are too many to compare with those of the last result. */
@@ -28,13 +29,13 @@ export function useSessionChannels(reader: SampleReader, sessionId: string) {
 export function useComparison(reader: SampleReader, whole: Stretch, picks: SessionLap[], laps: readonly SessionLap[]) {
   const [cornerMaps, setCornerMaps] = usePreference(cornerMapsPreference, 'suggest');
   const renamed = cornerMaps.flatMap(({ bends }) => bends.filter(({ name }) => name));
-  return useStored({
+  return useStoredJob({
     ...OF_SAMPLES,
     queryKey: ['comparison', picks.length ? picks : whole, renamed],
     placeholderData: keepPreviousData,
-    async read() {
-      if (picks.length === 0) return wholeSession(reader, whole);
-      const comparison = await compareLaps(reader, picks, laps, cornerMaps);
+    async read(pacing) {
+      if (picks.length === 0) return wholeSession(reader, whole, pacing);
+      const comparison = await compareLaps(reader, picks, laps, cornerMaps, pacing);
       const { cornerMap } = comparison;
       const isNew = cornerMap && !cornerMaps.includes(cornerMap) && laps.some(({ isBest }) => isBest);
       if (isNew) void setCornerMaps(withCornerMap(cornerMaps, cornerMap));
@@ -51,7 +52,7 @@ export function useDebrief(reader: SampleReader, comparison: Comparison, bestPas
     lap.excluded,
     lap.tags,
   ]);
-  return useStored({
+  return useStoredJob({
     ...OF_SAMPLES,
     queryKey: [
       'debrief',
@@ -59,7 +60,7 @@ export function useDebrief(reader: SampleReader, comparison: Comparison, bestPas
       comparison.cornerMap,
       rivals,
     ],
-    read: (_storage, { signal }) => debriefOf(reader, comparison, bestPassesAmong, signal),
+    read: (pacing) => debriefOf(reader, comparison, bestPassesAmong, pacing),
     enabled: comparison.stretches.length > 1,
   });
 }

@@ -2,11 +2,11 @@ import type { Comparison } from '@rtd/core/analysis/comparison';
 import { costliestOf, type CornerLoss, type Debrief } from '@rtd/core/analysis/debrief/debrief';
 import { describeGap } from '@rtd/core/analysis/debrief/reasons';
 import { nameOf } from '@rtd/core/analysis/stretch';
-import type { UseQueryResult } from '@tanstack/react-query';
 import { upperFirst } from 'es-toolkit';
 import { useState } from 'react';
+import type { useStoredJob } from '../../state/storedJob';
 import { Button } from '../../ui/Button';
-import { Loading } from '../../ui/EmptyState';
+import { Waiting } from '../../ui/Loaded';
 import { Panel } from '../../ui/Panel';
 import { Row, Stack } from '../../ui/stacks';
 import { Text } from '../../ui/Text';
@@ -19,7 +19,7 @@ import { CornersSheet } from './CornersSheet';
 const USUAL_HEIGHT = 164;
 
 interface DebriefPanelProps {
-  query: UseQueryResult<Debrief>;
+  query: ReturnType<typeof useStoredJob<Debrief>>;
   comparison: Comparison;
   usesBestPasses: boolean;
   openNumber?: number;
@@ -35,7 +35,7 @@ export function DebriefPanel({ query, comparison, usesBestPasses, openNumber, on
   if (!query.data || !comparison.cornerMap) {
     return (
       <Panel style={{ minHeight: USUAL_HEIGHT }}>
-        <Loading label="Comparing corners" />
+        <Waiting label="Comparing corners" progress={query.progress} />
       </Panel>
     );
   }

@@ -146,7 +146,7 @@ function Figures({ sessionId, row, channels }: { sessionId: string; row: HealthR
   const names = channels.map(({ name }) => name);
   const { data } = useStored({
     queryKey: ['health', sessionId, row.fromMs, row.toMs, names, math],
-    read: () => readHealth(reader, sessionId, row, names),
+    read: (_storage, { signal }) => readHealth(reader, sessionId, row, names, signal),
   });
   function cell(channel: Channel, figure: (typeof FIGURES)[number]) {
     const side = { min: 'low', mean: null, max: 'high' }[figure];

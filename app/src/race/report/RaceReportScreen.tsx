@@ -37,7 +37,7 @@ export function RaceReportScreen() {
 function Report({ session, laps }: { session: Session; laps: Lap[] }) {
   const { files } = useServices();
   const units = useUnits();
-  const query = useRaceReport(session);
+  const { query, progress } = useRaceReport(session);
   const isWide = useWindowClass().size === 'wide';
   const Columns = isWide ? Row : Stack;
 
@@ -57,7 +57,7 @@ function Report({ session, laps }: { session: Session; laps: Lap[] }) {
       }
     >
       <MistimedNotice sessionId={session.id} />
-      <Loaded query={query} what="the race">
+      <Loaded query={query} progress={progress} what="the race">
         {({ report, events, endMs }) => (
           <>
             <Totals report={report} />

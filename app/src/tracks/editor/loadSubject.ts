@@ -1,4 +1,5 @@
 import { UserError } from '@rtd/core/base/errors';
+import { inSteps } from '@rtd/core/base/giveWay';
 import type { Cockpit } from '@rtd/core/cockpit/cockpit';
 import { isStanding } from '@rtd/core/timing/fixes/fix';
 import { readFixes } from '@rtd/core/timing/fixes/fixReader';
@@ -36,9 +37,9 @@ export async function loadSubject(cockpit: Cockpit, { sessionId, trackId }: Rout
   if (sessionId && !session) throw new UserError('That session is no longer here.');
   const laps = (stored ?? live).laps.slice(0, MOST_LAPS + 1);
   const toMs = laps.at(MOST_LAPS)?.startMs ?? session?.endMs ?? 0;
-  const trail = session
-    ? (await readFixes(cockpit.sessions, session.id, { fromMs: toMs - MOST_PATH_MS, toMs })).trail()
-    : [];
+  const fixes = session && (await readFixes(cockpit.sessions, session.id, { fromMs: toMs - MOST_PATH_MS, toMs }));
+  const pacing = { clock: cockpit.clock };
+  const trail = fixes ? await inSteps(fixes.trail(), pacing) : [];
   const path = trail.filter((fix, index) => !isStanding(fix) || (trail[index + 1] && !isStanding(trail[index + 1])));
   const utcMs = session?.startedUtcMs ?? cockpit.clock.utcMs();
   const draft = timed && trackId !== 'new' ? draftOf(timed) : BLANK_DRAFT;
@@ -46,7 +47,7 @@ export async function loadSubject(cockpit: Cockpit, { sessionId, trackId }: Rout
   // Cones are often laid out beside a known circuit, which is then detected but never lapped.
   const isUntimed =
     draft === BLANK_DRAFT || (laps.length === 0 && (foundBy === 'detected' || foundBy === 'recognised'));
-  const course = isUntimed && findCourse(trail);
+  const course = isUntimed && (await inSteps(findCourse(trail), pacing));
   if (!course) return { draft, path, utcMs };
   const onSite = dropWhile(path, (fix) => stepM(fix, course.startFinish) > ARRIVED_WITHIN_M);
   return { draft: { ...BLANK_DRAFT, ...course }, path: onSite, utcMs };

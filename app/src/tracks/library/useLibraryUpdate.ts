@@ -6,6 +6,7 @@ import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { z } from 'zod';
 import { useCockpit } from '../../state/contexts';
 import { useToasts } from '../../state/toasts';
+import { useJob } from '../../ui/useJob';
 
 export const libraryCheckedPreference = defineDeviceSetting('libraryCheckedUtcMs', z.number(), 0);
 
@@ -16,9 +17,11 @@ export function useLibraryUpdate() {
   const { toast } = useToasts();
   const cockpit = useCockpit();
   const queries = useQueryClient();
+  const { progress, run } = useJob();
   const { mutate, isPending } = useMutation({
     scope: { id: 'trackLibrary' },
-    mutationFn: () => updateLibrary(cockpit.tracks, serverLibrarySource(cockpit), cockpit.clock),
+    mutationFn: () =>
+      run((job) => updateLibrary(cockpit.tracks, serverLibrarySource(cockpit), { ...job, clock: cockpit.clock })),
     async onSuccess({ isNew, trackCount }) {
       toast(`The track library ${isNew ? 'was updated' : 'is up to date'}: ${countOf(trackCount, 'layout')}.`);
       await cockpit.preferences.set(libraryCheckedPreference, cockpit.clock.utcMs());
@@ -26,5 +29,5 @@ export function useLibraryUpdate() {
     },
     onError: (error) => toast(`The track library is unchanged. ${messageOf(error)}`, { tone: 'bad' }),
   });
-  return { update: () => mutate(), isUpdating: isPending };
+  return { update: () => mutate(), isUpdating: isPending, progress };
 }

@@ -6,6 +6,7 @@ import { Button } from '../../ui/Button';
 import { ListRow } from '../../ui/ListRow';
 import { Loaded } from '../../ui/Loaded';
 import { Panel } from '../../ui/Panel';
+import { Progress } from '../../ui/Progress';
 import { Screen } from '../../ui/Screen';
 import { Text } from '../../ui/Text';
 import { LIBRARY_QUERY, useLibraryUpdate } from '../library/useLibraryUpdate';
@@ -15,7 +16,7 @@ import { TilesPanel } from './TilesPanel';
 export function TracksSettings() {
   const { edition } = useCockpit().tracks;
   const query = useStored({ queryKey: LIBRARY_QUERY, read: edition, structuralSharing: false });
-  const { update, isUpdating } = useLibraryUpdate();
+  const { update, isUpdating, progress } = useLibraryUpdate();
   return (
     <Screen title="Tracks and maps" narrow>
       <Panel title="Track library">
@@ -28,6 +29,7 @@ export function TracksSettings() {
             />
           )}
         </Loaded>
+        {progress && <Progress label="Updating the library" {...progress} />}
         <Text kind="small">{LIBRARY_CREDIT}</Text>
       </Panel>
       <OwnTracksPanel />

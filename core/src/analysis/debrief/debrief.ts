@@ -1,5 +1,6 @@
 import { sortBy, sumBy, uniq } from 'es-toolkit';
-import { throwIfCancelled, UserError } from '../../base/errors.ts';
+import { UserError } from '../../base/errors.ts';
+import { inSteps, type Pacing } from '../../base/giveWay.ts';
 import type { SampleReader } from '../../sessions/session.ts';
 import { courseOf, isClean } from '../../timing/laps/lap.ts';
 import { alignLap, elapsedAt, readDrivenLap, type AlignedLap } from '../alignment.ts';
@@ -37,7 +38,7 @@ export async function debriefOf(
   reader: SampleReader,
   { aligned: [lap, reference = lap], corners, cornerMap }: Comparison,
   bestPassesAmong?: readonly SessionLap[],
-  signal?: AbortSignal,
+  pacing?: Pacing,
 ): Promise<Debrief> {
   if (!cornerMap) throw new UserError('These laps have no GPS positions, so their corners cannot be found.');
   if (!bestPassesAmong)
@@ -48,9 +49,9 @@ export async function debriefOf(
       corners.map(() => reference),
     );
   // Measured along the lap itself, the result is the same whichever lap is drawn beside it.
-  const own = alignLap(lap, lap);
+  const own = await inSteps(alignLap(lap, lap), pacing);
   const ownCorners = cornersOn(own, cornerMap);
-  return lossesOf(reader, own, ownCorners, await bestPassesOf(reader, own, ownCorners, bestPassesAmong, signal));
+  return lossesOf(reader, own, ownCorners, await bestPassesOf(reader, own, ownCorners, bestPassesAmong, pacing));
 }
 
 async function bestPassesOf(
@@ -58,16 +59,17 @@ async function bestPassesOf(
   own: AlignedLap,
   corners: Corner[],
   laps: readonly SessionLap[],
-  signal?: AbortSignal,
+  pacing?: Pacing,
 ) {
   const isRival = (lap: SessionLap) =>
     isClean(lap) && lap.cones === 0 && lap.driver === own.lap.driver && courseOf(lap) === courseOf(own.lap);
   let holders = corners.map(() => own);
-  for (const lap of sortBy(laps.filter(isRival), ['timeMs']).slice(0, MOST_RIVALS)) {
-    throwIfCancelled(signal);
+  const rivals = sortBy(laps.filter(isRival), ['timeMs']).slice(0, MOST_RIVALS);
+  for (const [done, lap] of rivals.entries()) {
+    pacing?.onProgress?.(done / rivals.length);
     const driven = await readDrivenLap(reader, lap);
     if (driven.fixes.length === 0) continue;
-    const rival = alignLap(driven, own);
+    const rival = await inSteps(alignLap(driven, own), pacing);
     const { wanders, resolves } = resolutionOf(own, rival, corners);
     holders = corners.map((corner, index) => {
       const timeOf = (contender: AlignedLap) => timeThrough(contender, corner.startM, corner.endM);

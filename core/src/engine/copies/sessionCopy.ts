@@ -60,8 +60,12 @@ export const resultsIn = (record: CopiedRecord) => ({
 });
 
 /** Only the recorder adds to the end of a running session. */
-export async function* samplesLacking({ sessions }: Storage, ours: Session, samples: AsyncIterable<PackedBlock>) {
-  for await (const run of runsLacking(sessions.asSent.packed(ours.id), runsOf(samples))) {
+export async function* samplesLacking(
+  { clock, sessions }: Storage,
+  ours: Session,
+  samples: AsyncIterable<PackedBlock>,
+) {
+  for await (const run of runsLacking(sessions.asSent.packed(ours.id), runsOf(samples), { clock })) {
     if (ours.status !== 'recording' || run.toMs < ours.endMs) yield run;
   }
 }

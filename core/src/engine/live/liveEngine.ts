@@ -1,6 +1,7 @@
 import { compact, difference, isEqual, pickBy } from 'es-toolkit';
 import type { Job } from '../../base/errors.ts';
 import { createListeners } from '../../base/listeners.ts';
+import { atOnce } from '../../base/steps.ts';
 import type { Sample } from '../../channels/sample.ts';
 import { entering } from '../../database/entry.ts';
 import { seatedDriver, seatedDriverPreference } from '../../garage/drivers.ts';
@@ -34,6 +35,8 @@ interface Needs {
 }
 
 const SAVE_AGAIN_AFTER_MS = 5000;
+/** A quarter of an hour at 10 Hz. */
+const MOST_TRAILED_FIXES = 9000;
 
 /** Finds the track, and runs the engine on the session being recorded. */
 export async function createLiveEngine({ storage, feed, recorder, locate }: Needs) {
@@ -43,10 +46,11 @@ export async function createLiveEngine({ storage, feed, recorder, locate }: Need
   const shown = createLiveState({ preferences, history, finder });
   const finishedLaps = createListeners<FinishedLap>(faults.in('announcing a lap'));
   const trackChoices = createListeners(faults.in('following a choice of track'));
-  const sessionNeeds = { storage, history, feed, recorder, onChange: keepUp };
+  const sessionNeeds = { storage, history, feed, recorder, onChange: keepUp, onPause: carryOnSoon };
   let lanes: readonly LearnedLane[] = await documents.of(learnedLanes).all();
   let live: LiveSession | undefined;
   let lastSave: { record?: SessionRecord; atMs: number } = { atMs: 0 };
+  let willCarryOn = false;
   const running = () => (live?.isRunning() ? live : undefined);
   const lookAgain = () => void finder.look().catch(faults.in('finding the track'));
 
@@ -147,13 +151,29 @@ export async function createLiveEngine({ storage, feed, recorder, locate }: Need
     trackChoices.emit();
   }
 
-  function take(sample: Sample) {
+  function advance(work: (session: LiveSession) => void) {
     const before = shown.timing.get();
-    running()?.take(sample);
+    const session = running();
+    if (session) work(session);
     keepUp();
     const { laps } = shown.timing.get();
     if (laps.length > before.laps.length) finishedLaps.emit({ lap: laps[laps.length - 1], against: before.reference });
+  }
+
+  function take(sample: Sample) {
+    advance((session) => session.take(sample));
     whereabouts.take(sample, running()?.engine());
+  }
+
+  function carryOnSoon() {
+    if (willCarryOn) return;
+    willCarryOn = true;
+    new Promise<void>(clock.inNextTurn)
+      .then(() => {
+        willCarryOn = false;
+        advance((session) => session.engine().work());
+      })
+      .catch(faults.in('finding the track'));
   }
 
   const interrupted = recorder.state.get().session;
@@ -197,7 +217,10 @@ export async function createLiveEngine({ storage, feed, recorder, locate }: Need
       /** Where the car, or else the phone, was last. */
       place: finder.place,
       /** The path driven lately, for a track that has no outline yet. */
-      trail: () => live?.engine().fixes.trail() ?? [],
+      trail() {
+        const fixes = live?.engine().fixes;
+        return fixes ? atOnce(fixes.trail(Math.max(0, fixes.length - MOST_TRAILED_FIXES))) : [];
+      },
       chooseTrack,
       onTrackChosen: trackChoices.subscribe,
     },

@@ -1,6 +1,6 @@
 import { differenceBy, isEqual, unionBy, unionWith } from 'es-toolkit';
 import type { Job } from '../../base/errors.ts';
-import { startTurn } from '../../base/giveWay.ts';
+import { giveWay, isTurnOver } from '../../base/giveWay.ts';
 import { createTurns } from '../../base/turns.ts';
 import type { Sample } from '../../channels/sample.ts';
 import type { EntryChange } from '../../database/entry.ts';
@@ -18,7 +18,6 @@ import { isOwnTrack, type Track } from '../../tracks/track.ts';
 import { choosingTrack, keepingDrivers, type Correction } from '../editing/corrections.ts';
 import type { Search } from '../editing/storedSession.ts';
 import { createEngine, type EngineStart } from '../engine.ts';
-import { FIXES_AT_A_TIME } from '../finishedDrive.ts';
 import { undoing, withChanges, type SessionEntries } from '../sessionEntries.ts';
 import { NO_RESULTS, type StoredResults } from '../storedRecord.ts';
 import { createRecordWriter } from './recordWriter.ts';
@@ -31,6 +30,8 @@ export interface LiveSessionNeeds {
   recorder: Pick<Recorder, 'flush'>;
   /** Called after any change that no sample or tick brought about. */
   onChange(): void;
+  /** The engine has put down work for want of time. */
+  onPause(): void;
 }
 
 interface Start extends Pick<EngineStart, 'lanes'> {
@@ -47,7 +48,7 @@ const tracksIn = ({ candidates, unlisted = [] }: TrackOptions) => [...candidates
 export function openLiveSession(needs: LiveSessionNeeds, { session, around, entries, lanes, past }: Start) {
   const { storage, history, feed, recorder, onChange } = needs;
   const seen = past && { sightings: past.results.sightings, untilMs: past.untilMs };
-  const given = { session, history, guessed: feed.guessed.get };
+  const given = { session, history, guessed: feed.guessed.get, mustPause };
   const firstEngine = createEngine({ ...given, entries, around, lanes, settled: past?.results, seen });
   let engine = firstEngine;
   let endMs: number | undefined;
@@ -60,6 +61,12 @@ export function openLiveSession(needs: LiveSessionNeeds, { session, around, entr
     created: recorder.flush(),
     resultsNow: () => engine.record().results,
   });
+
+  function mustPause() {
+    const isOver = isTurnOver(storage.clock);
+    if (isOver) needs.onPause();
+    return isOver;
+  }
 
   /** Shows at once, and is stored with the next save. */
   function enter(changes: readonly EntryChange[]) {
@@ -77,12 +84,19 @@ export function openLiveSession(needs: LiveSessionNeeds, { session, around, entr
       const span = { fromMs: start.settled?.laps.at(-1)?.endMs ?? session.startMs, toMs };
       const changed = withChanges(engine.record().entries, changes);
       const next = createEngine({ ...start, ...given, around, entries: changed, lanes: engine.lanes() });
-      for await (const block of gpsBlocks(storage.sessions, session.id, span, job)) {
-        const giveWay = startTurn({ clock: storage.clock, signal: job.signal });
-        next.add(block);
-        while (!next.work(FIXES_AT_A_TIME)) await giveWay();
+      const pacing = { ...job, clock: storage.clock };
+      async function workThrough() {
+        do await giveWay(pacing);
+        while (!next.step());
       }
-      for (const sample of missed) if (sample.tMs > toMs) next.take(sample);
+      for await (const block of gpsBlocks(storage.sessions, session.id, span, job)) {
+        next.add(block);
+        await workThrough();
+      }
+      for (const sample of missed) {
+        if (sample.tMs > toMs) next.take(sample);
+        await workThrough();
+      }
       next.setEntries(withChanges(engine.record().entries, changes));
       next.setTracksAround(around);
       next.setLanes(engine.lanes());

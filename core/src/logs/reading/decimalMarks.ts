@@ -22,15 +22,18 @@ function countsThousands({ name, units = '', max }: Column, twoWay: string[], un
 
 /** For each mark, the cells of a column that show it to start decimals, and those that show it to group thousands. */
 function evidenceIn(column: Column, cells: string[]) {
-  const marked = cells.filter((cell) => /[.,]/.test(cell) && MARKS.some((mark) => suitsMark(cell, mark)));
+  const withMarks = cells.filter((cell) => cell.includes('.') || cell.includes(','));
+  const suiting = (mark: DecimalMark) => new Set(withMarks.filter((cell) => suitsMark(cell, mark)));
+  const suited = { '.': suiting('.'), ',': suiting(',') };
+  const marked = withMarks.filter((cell) => suited['.'].has(cell) || suited[','].has(cell));
   const ungroupedDigits = Math.max(...cells.map((cell) => /^-?(\d+)$/.exec(cell)?.[1].length ?? 0));
   const areThousands =
-    marked.every((cell) => MARKS.every((mark) => suitsMark(cell, mark))) &&
+    marked.every((cell) => MARKS.every((mark) => suited[mark].has(cell))) &&
     countsThousands(column, marked, ungroupedDigits);
   function usesOf(mark: DecimalMark) {
     const having = marked.filter((cell) => cell.includes(mark));
-    const thousands = having.filter((cell) => areThousands || !suitsMark(cell, mark));
-    const decimals = having.filter((cell) => !suitsMark(cell, OTHER[mark]));
+    const thousands = having.filter((cell) => areThousands || !suited[mark].has(cell));
+    const decimals = having.filter((cell) => !suited[OTHER[mark]].has(cell));
     // A lone 12.345.678 is two torn numbers run together.
     const isHabit = ungroupedDigits <= 3 && (areThousands || thousands.length > Math.max(1, having.length / 2));
     return { having, decimals, thousands: isHabit ? thousands : [] };

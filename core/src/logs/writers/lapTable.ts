@@ -1,8 +1,10 @@
 import { range } from 'es-toolkit';
 import { UserError } from '../../base/errors.ts';
+import { paced } from '../../base/giveWay.ts';
 import { textCell } from '../../base/spreadsheetText.ts';
 import { formatLapTime } from '../../channels/numbers.ts';
 import type { Lap } from '../../timing/laps/lap.ts';
+import { mapRows } from '../format.ts';
 import { utf8 } from './textBytes.ts';
 import type { ExportFormat } from './writer.ts';
 
@@ -13,14 +15,10 @@ const notesOn = ({ isBest, tags, excluded, didNotFinish }: Lap) =>
 
 const lineOf = (cells: unknown[]) => utf8(`${cells.join()}\n`);
 
-async function* linesOf(rows: unknown[][]) {
-  yield* rows.map(lineOf);
-}
-
 export const lapTableWriter: ExportFormat = {
   ending: ' laps.csv',
   mimeType: 'text/csv',
-  write({ laps, zeroUtcMs }) {
+  write({ laps, zeroUtcMs, pacing }) {
     if (laps.length === 0) throw new UserError('This session has no laps.');
     const sectors = range(Math.max(...laps.map(({ sectorMs }) => sectorMs.length)));
     const header = [
@@ -34,7 +32,7 @@ export const lapTableWriter: ExportFormat = {
       'Notes',
       ...(laps[0].courseName ? ['Course'] : []),
     ];
-    const rows = laps.map((lap) => [
+    const cellsOf = (lap: Lap) => [
       lap.number,
       formatLapTime(lap.timeMs),
       seconds(lap.timeMs),
@@ -44,7 +42,7 @@ export const lapTableWriter: ExportFormat = {
       new Date(zeroUtcMs + lap.startMs).toISOString(),
       notesOn(lap),
       ...(lap.courseName ? [textCell(lap.courseName)] : []),
-    ]);
-    return { opening: () => lineOf(header), rows: linesOf(rows) };
+    ];
+    return { opening: () => lineOf(header), rows: mapRows(paced(laps, pacing), (lap) => lineOf(cellsOf(lap))) };
   },
 };

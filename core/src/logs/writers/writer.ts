@@ -1,3 +1,4 @@
+import type { Pacing } from '../../base/giveWay.ts';
 import type { Channel } from '../../channels/channel.ts';
 import type { SampleBlock } from '../../channels/sample.ts';
 import type { Lap } from '../../timing/laps/lap.ts';
@@ -14,6 +15,8 @@ export interface ExportSource {
   laps: readonly Lap[];
   isWhole: boolean;
   timedTrack?: TimedTrack | null;
+  /** For whatever is not made from `blocks`, which give way by themselves. */
+  pacing: Pacing;
 }
 
 /** A file may be ended after any piece of its rows, and another begun. */

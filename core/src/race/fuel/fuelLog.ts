@@ -1,7 +1,9 @@
+import type { Job } from '../../base/errors.ts';
 import { perChannelList, type Channel } from '../../channels/channel.ts';
 import { indexOfMeaning, quantityOf } from '../../channels/meanings.ts';
-import { forEachSample, type Sample } from '../../channels/sample.ts';
+import { forEachSample, type Sample, type Span } from '../../channels/sample.ts';
 import { converter } from '../../channels/units.ts';
+import { blocksAsJob } from '../../sessions/blocksAsJob.ts';
 import type { SampleReader } from '../../sessions/session.ts';
 
 const STEP_MS = 2000;
@@ -67,12 +69,13 @@ export function createFuelLog(startMs: number) {
       }
     },
 
-    async read(reader: SampleReader, sessionId: string) {
+    async read(reader: SampleReader, sessionId: string, span?: Span, job?: Job) {
       const channels = await reader.channels(sessionId);
       const { level, flow } = columnsOf(channels);
       const names = [level, flow].flatMap((column) => channels[column]?.name ?? []);
       if (names.length === 0) return;
-      for await (const block of reader.blocks(sessionId, {}, names)) forEachSample(block, log.take);
+      for await (const block of blocksAsJob(reader.blocks(sessionId, {}, names), span, job))
+        forEachSample(block, log.take);
     },
   };
   return log;

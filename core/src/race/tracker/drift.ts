@@ -1,4 +1,3 @@
-import { meanBy, minBy } from 'es-toolkit';
 import { memoizeLast } from '../../base/memoizeLast.ts';
 import type { Fix } from '../../timing/fixes/fix.ts';
 import { planeAt, type LatLon, type Point } from '../../tracks/geo.ts';
@@ -21,17 +20,23 @@ function correctionOf(drive: readonly Fix[], line: RacingLine): ((place: LatLon)
   if (drive.length < FEWEST_FIXES) return undefined;
   const { toPoint, toLatLon } = planeAt(drive[0]);
 
-  function trial(x: number, y: number) {
+  /** It is given up as soon as it cannot fit better than `toBeatM`. */
+  function trial(x: number, y: number, toBeatM = Infinity) {
     const shifted = (from: Point) => toLatLon({ x: from.x + x, y: from.y + y });
     const correct = (place: LatLon) => shifted(toPoint(place));
     const sizeM = Math.hypot(x, y);
-    return { x, y, sizeM, correct, misfitM: meanBy(drive, (fix) => line(correct(fix)).awayM) + LEAST_GAIN_M * sizeM };
+    let misfitM = LEAST_GAIN_M * sizeM;
+    for (const fix of drive) if (misfitM < toBeatM) misfitM += line(correct(fix)).awayM / drive.length;
+    return { x, y, sizeM, correct, misfitM };
   }
 
-  function improved(best: ReturnType<typeof trial>, stepM: number): typeof best {
-    const trials = WAYS.map(({ x, y }) => trial(best.x + stepM * x, best.y + stepM * y));
-    const next = minBy(trials, ({ misfitM }) => misfitM)!;
-    return next.misfitM < best.misfitM ? improved(next, stepM) : best;
+  function improved(from: ReturnType<typeof trial>, stepM: number): typeof from {
+    let best = from;
+    for (const { x, y } of WAYS) {
+      const next = trial(from.x + stepM * x, from.y + stepM * y, best.misfitM);
+      if (next.misfitM < best.misfitM) best = next;
+    }
+    return best === from ? best : improved(best, stepM);
   }
 
   const rough = improved(trial(0, 0), LEAST_DRIFT_M);

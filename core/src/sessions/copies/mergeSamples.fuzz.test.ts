@@ -45,7 +45,8 @@ async function recordCopy(sessions, moments, which) {
 
 test('two copies with any holes, cut into chunks anywhere, both come to hold all that either had', async () => {
   const { sessions } = await openStorage(nodeSqlite(), testClock());
-  const lacking = (to, from) => runsLacking(sessions.asSent.packed(to), runsOf(sessions.asSent.packed(from)));
+  const lacking = (to, from) =>
+    runsLacking(sessions.asSent.packed(to), runsOf(sessions.asSent.packed(from)), { clock: testClock() });
   await fc.assert(
     fc.asyncProperty(fc.array(moment, { minLength: 6, maxLength: 16 }), async (moments) => {
       const ids = [await recordCopy(sessions, moments, 0), await recordCopy(sessions, moments, 1)];

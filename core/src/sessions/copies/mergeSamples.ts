@@ -1,28 +1,35 @@
 import { isEqual, sortBy } from 'es-toolkit';
+import { inSteps, type Pacing } from '../../base/giveWay.ts';
+import { mapInSteps, type Steps } from '../../base/steps.ts';
 import { joinBlocks, sliceBlock } from '../../channels/blocks.ts';
 import type { SampleBlock } from '../../channels/sample.ts';
-import { packInChunks, spanOf, unpack, type PackedBlock } from '../packing/packedBlock.ts';
+import { packInChunks, spanOf, unpackInSteps, type PackedBlock } from '../packing/packedBlock.ts';
 import { isUnnamed } from '../store/mending.ts';
 import type { BlockRun } from './runs.ts';
 
 // Two copies of a session's samples merge by one rule: each millisecond is taken from the copy that holds more in it.
 // Values whose channel has lost its name to damage do not count.
 
-function heldByMoment(blocks: readonly SampleBlock[]) {
+const ROWS_PER_STEP = 128;
+
+const unpackAll = (blocks: PackedBlock[]) => mapInSteps(blocks, unpackInSteps);
+
+function* heldByMoment(blocks: readonly SampleBlock[]): Steps<Map<number, number>> {
   const held = new Map<number, number>();
   for (const { channels, tMs, columns } of blocks) {
     const named = columns.filter((_, index) => !isUnnamed(channels[index], index));
-    tMs.forEach((momentMs, row) => {
+    for (let row = 0; row < tMs.length; row++) {
       const cells = named.reduce((count, column) => (Number.isNaN(column[row]) ? count : count + 1), 1);
-      held.set(momentMs, (held.get(momentMs) ?? 0) + cells);
-    });
+      held.set(tMs[row], (held.get(tMs[row]) ?? 0) + cells);
+      if (row % ROWS_PER_STEP === 0) yield;
+    }
   }
   return held;
 }
 
-function momentsLacking(ours: readonly SampleBlock[], theirs: readonly SampleBlock[]) {
-  const held = heldByMoment(ours);
-  return new Set([...heldByMoment(theirs)].flatMap(([atMs, cells]) => (cells > (held.get(atMs) ?? 0) ? atMs : [])));
+function* momentsLacking(ours: readonly SampleBlock[], theirs: readonly SampleBlock[]): Steps<Set<number>> {
+  const [held, offered] = [yield* heldByMoment(ours), yield* heldByMoment(theirs)];
+  return new Set([...offered].flatMap(([atMs, cells]) => (cells > (held.get(atMs) ?? 0) ? atMs : [])));
 }
 
 /** A block ends with its checksum. */
@@ -33,13 +40,13 @@ const fingerprintOf = (block: PackedBlock) => [
   ...block.bytes.subarray(-4),
 ];
 
-function lacksSome(ours: PackedBlock[], theirs: PackedBlock[]) {
+function* lacksSome(ours: PackedBlock[], theirs: PackedBlock[]): Steps<boolean> {
   if (isEqual(ours.map(fingerprintOf), theirs.map(fingerprintOf))) return false;
-  return ours.length === 0 || momentsLacking(ours.map(unpack), theirs.map(unpack)).size > 0;
+  return ours.length === 0 || (yield* momentsLacking(yield* unpackAll(ours), yield* unpackAll(theirs))).size > 0;
 }
 
 /** Those of their runs that hold anything that our blocks do not. */
-export async function* runsLacking(ours: AsyncIterable<PackedBlock>, theirs: AsyncIterable<BlockRun>) {
+export async function* runsLacking(ours: AsyncIterable<PackedBlock>, theirs: AsyncIterable<BlockRun>, pacing: Pacing) {
   const unread = ours[Symbol.asyncIterator]();
   let next = await unread.next();
   let beside: PackedBlock[] = [];
@@ -49,27 +56,28 @@ export async function* runsLacking(ours: AsyncIterable<PackedBlock>, theirs: Asy
     for (; !next.done && next.value.tMs[0] <= run.toMs; next = await unread.next()) {
       if (reachesRun(next.value)) beside.push(next.value);
     }
-    if (lacksSome(beside, run.blocks)) yield run;
+    if (await inSteps(lacksSome(beside, run.blocks), pacing)) yield run;
   }
 }
 
 /** Takes a run of theirs, and all our blocks that touch its time. */
-export function mergeBlocks(ourBlocks: PackedBlock[], theirBlocks: PackedBlock[]): PackedBlock[] {
+export function* mergeBlocks(ourBlocks: PackedBlock[], theirBlocks: PackedBlock[]): Steps<PackedBlock[]> {
   if (ourBlocks.length === 0) return theirBlocks;
-  const [ours, theirs] = [ourBlocks.map(unpack), theirBlocks.map(unpack)];
-  const lacking = momentsLacking(ours, theirs);
+  const [ours, theirs] = [yield* unpackAll(ourBlocks), yield* unpackAll(theirBlocks)];
+  const lacking = yield* momentsLacking(ours, theirs);
+  yield;
   const rowsOf = (block: SampleBlock) => Array.from(block.tMs, (tMs, row) => ({ block, row, tMs }));
   const rows = [
     ...ours.flatMap(rowsOf).filter(({ tMs }) => !lacking.has(tMs)),
     ...theirs.flatMap(rowsOf).filter(({ tMs }) => lacking.has(tMs)),
   ];
+  yield;
   const slices = groupNeighbours(
     sortBy(rows, ['tMs']),
     (one, next) => one.block === next.block && one.row + 1 === next.row,
   ).map((group) => sliceBlock(group[0].block, group[0].row, group[0].row + group.length));
-  return groupNeighbours(slices, (one, next) => isEqual(one.channels, next.channels))
-    .map(joinBlocks)
-    .flatMap(packInChunks);
+  const merged = groupNeighbours(slices, (one, next) => isEqual(one.channels, next.channels)).map(joinBlocks);
+  return (yield* mapInSteps(merged, packInChunks)).flat();
 }
 
 function groupNeighbours<T>(items: readonly T[], belongTogether: (one: T, next: T) => boolean) {

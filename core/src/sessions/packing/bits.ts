@@ -19,9 +19,15 @@ export class BitWriter {
   private view = new DataView(this.bytes.buffer);
   private at = 0;
 
-  restart() {
-    this.bytes.fill(0, 0, (this.at >>> 3) + 8);
-    this.at = 0;
+  get bitCount() {
+    return this.at;
+  }
+
+  /** Takes back all but this many bits. */
+  rewind(bitCount = 0) {
+    this.bytes[bitCount >>> 3] &= (1 << (bitCount & 7)) - 1;
+    this.bytes.fill(0, (bitCount >>> 3) + 1, (this.at >>> 3) + 8);
+    this.at = bitCount;
     return this;
   }
 
@@ -52,19 +58,40 @@ export class BitWriter {
   }
 
   /** Rice codes: the high part of each value in unary, then its `lowBits` as they are. */
-  rice(values: Float64Array, from: number, to: number, lowBits: number) {
+  rice(values: readonly number[], count: number, lowBits: number) {
+    for (let index = 0; (index = this.riceUntilEscape(values, index, count, lowBits)) < count; index++) {
+      this.at += ESCAPE_ZEROS;
+      this.whole(values[index]);
+    }
+  }
+
+  /** Gathers 32 bits at a time, since a call for each value is most of an interpreter's work. Gives where it stopped. */
+  private riceUntilEscape(values: readonly number[], from: number, count: number, lowBits: number) {
+    let index = from;
+    let byte = this.at >>> 3;
+    let filled = this.at & 7;
+    let word = this.bytes[byte];
+    let value;
     const escapeFrom = ESCAPE_ZEROS << lowBits;
     const lowMask = (1 << lowBits) - 1;
-    for (let index = from; index < to; index++) {
-      const value = values[index];
-      if (value < escapeFrom) {
-        this.at += value >>> lowBits;
-        this.field(((value & lowMask) << 1) | 1, lowBits + 1);
-      } else {
-        this.at += ESCAPE_ZEROS;
-        this.whole(value);
+    const width = lowBits + 1;
+    const fitsBelow = 32 - width;
+    for (; index < count && escapeFrom > (value = values[index]); index++) {
+      filled = (value >> lowBits) + filled;
+      value = ((value & lowMask) << 1) | 1;
+      if (filled < fitsBelow) {
+        word = (value << filled) | word;
+        filled = width + filled;
+        continue;
       }
+      this.view.setInt32(byte, word, true);
+      byte += filled >> 3;
+      word = this.bytes[byte] | (value << (filled & 7));
+      filled = width + (filled & 7);
     }
+    this.view.setInt32(byte, word, true);
+    this.at = 8 * byte + filled;
+    return index;
   }
 
   double(value: number) {

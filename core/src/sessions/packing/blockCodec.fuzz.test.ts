@@ -42,6 +42,16 @@ test('any block comes back exactly, whole or one channel at a time', () => {
   );
 });
 
+test('one odd value among plain ones comes back exactly, wherever it is', () => {
+  return fc.assert(
+    fc.property(fc.oneof(...kindsOfValue, fc.maxSafeInteger()), fc.nat(299), fc.nat(9), (odd, at, slope) => {
+      const rows = Array.from({ length: 300 }, (_, row) => row);
+      const block = blockOf(rows, rows.map((row) => (slope * row) / 10).with(at, odd), rows);
+      expect(decodeBlock(encodeBlock(block), block.channels)).toEqual(block);
+    }),
+  );
+});
+
 test('no digit is lost, whatever precision the channel declares', () => {
   const block = blockOf([0, 1, 2], [0, 1429743708106, 1429743708146], [3735928559, 0, -1], [1, 1.5, -122.46170812]);
   expect(decodeBlock(encodeBlock(block), block.channels)).toEqual(block);

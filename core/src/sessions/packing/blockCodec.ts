@@ -1,6 +1,7 @@
 import CRC32 from 'crc-32';
 import { attempt } from 'es-toolkit';
 import { UserError } from '../../base/errors.ts';
+import { atOnce, type Steps } from '../../base/steps.ts';
 import { channelsNamed } from '../../channels/blocks.ts';
 import type { Channel } from '../../channels/channel.ts';
 import type { SampleBlock } from '../../channels/sample.ts';
@@ -23,8 +24,8 @@ interface Pattern {
 const EVERY_ROW = 1;
 
 const checksumOf = (bytes: Uint8Array) => CRC32.buf(bytes);
-/** One for all blocks, which spares a long import much garbage. */
-const writer = new BitWriter();
+/** Used again, which spares a long import much garbage. */
+const idleWriters: BitWriter[] = [];
 const bitsToCount = (count: number) => 32 - Math.clz32(count - 1);
 
 function patternOf(rows: Int32Array, blockMs: Float64Array): Pattern {
@@ -41,35 +42,43 @@ function givenPatterns(tMs: Float64Array): Pattern[] {
 }
 
 /** Keeps every value exactly, and times to the whole millisecond. The channel list itself is not in the bytes. */
-export function encodeBlock({ tMs: givenMs, columns }: SampleBlock): Uint8Array {
+export const encodeBlock = (block: SampleBlock) => atOnce(encodeInSteps(block));
+
+export function* encodeInSteps({ tMs: givenMs, columns }: SampleBlock): Steps<Uint8Array> {
   if (givenMs.length * (columns.length + 1) > MOST_BLOCK_CELLS) throw new RangeError('Too many samples for one block.');
   const tMs = givenMs.map(Math.round);
   const patterns = givenPatterns(tMs);
   const scratchRows = new Int32Array(tMs.length);
-  const patternIndexes = columns.map((column) =>
-    column.includes(NaN) ? findPattern(rowsWithValues(column, scratchRows), patterns, tMs) : EVERY_ROW,
-  );
+  const patternIndexes: number[] = [];
+  for (const column of columns) {
+    const hasBlanks = column.includes(NaN);
+    patternIndexes.push(hasBlanks ? findPattern(rowsWithValues(column, scratchRows), patterns, tMs) : EVERY_ROW);
+    if (hasBlanks) yield;
+  }
 
-  const bits = writer.restart();
+  const bits = idleWriters.pop()?.rewind() ?? new BitWriter();
   bits.field(VERSION, 8);
   for (const count of [tMs.length, columns.length, patterns.length - 2]) bits.whole(count);
-  if (tMs.length > 0) writeSeries(bits, tMs.slice());
+  if (tMs.length > 0) writeSeries(bits, tMs);
   for (const { rows } of patterns.slice(2)) {
     bits.whole(rows.length);
     writeSeries(bits, new Float64Array(rows));
+    yield;
   }
 
   const scratch = new Float64Array(tMs.length);
-  columns.forEach((column, index) => {
+  for (let index = 0; index < columns.length; index++) {
     const { rows, tMs: valueMs } = patterns[patternIndexes[index]];
     function write() {
       bits.field(patternIndexes[index], bitsToCount(patterns.length));
-      if (rows.length > 0) writeSeries(bits, gather(column, rows, scratch), valueMs);
+      if (rows.length > 0) writeSeries(bits, gather(columns[index], rows, scratch), valueMs);
     }
     bits.reserve(0);
     if (tMs.length < SKIPPABLE_FROM_ROWS) write();
     else bits.section(write);
-  });
+    yield;
+  }
+  idleWriters.push(bits);
   return bits.finish(checksumOf);
 }
 
@@ -100,7 +109,13 @@ export function extentOf(bytes: unknown) {
 }
 
 /** `channels` are those it was packed with. With `names`, only those of them are unpacked, in that order. */
-export function decodeBlock(bytes: Uint8Array, channels: readonly Channel[], names?: readonly string[]): SampleBlock {
+export const decodeBlock = (...block: Parameters<typeof decodeInSteps>) => atOnce(decodeInSteps(...block));
+
+export function* decodeInSteps(
+  bytes: Uint8Array,
+  channels: readonly Channel[],
+  names?: readonly string[],
+): Steps<SampleBlock> {
   const { bits, rowCount, patternCount, tMs } = readHead(bytes, channels);
   const patterns = givenPatterns(tMs);
   while (patterns.length < patternCount + 2) {
@@ -109,6 +124,7 @@ export function decodeBlock(bytes: Uint8Array, channels: readonly Channel[], nam
     const rows = readRising(bits, count, 1);
     if (rows[0] < 0 || rows[count - 1] >= rowCount) throw new DamagedBlock();
     patterns.push(patternOf(new Int32Array(rows), tMs));
+    yield;
   }
 
   const wanted = names ? channelsNamed(channels, names) : channels;
@@ -121,13 +137,15 @@ export function decodeBlock(bytes: Uint8Array, channels: readonly Channel[], nam
     }
     if (rowCount < SKIPPABLE_FROM_ROWS) read();
     else bits.section(!names || wanted.includes(channel) ? read : undefined);
+    if (columns.has(channel)) yield;
   }
   return { channels: wanted, tMs, columns: wanted.map((channel) => columns.get(channel)!) };
 }
 
 function rowsWithValues(column: Float64Array, scratch: Int32Array) {
   let count = 0;
-  for (let row = 0; row < column.length; row++) if (!Number.isNaN(column[row])) scratch[count++] = row;
+  const lowest = -Infinity;
+  for (let row = 0, end = column.length; row < end; row++) if (lowest <= column[row]) scratch[count++] = row;
   return scratch.subarray(0, count);
 }
 
@@ -139,13 +157,13 @@ function findPattern(rows: Int32Array, patterns: Pattern[], tMs: Float64Array) {
 
 function areSame(some: Int32Array, others: Int32Array) {
   if (some.length !== others.length) return false;
-  for (let index = 0; index < some.length; index++) if (some[index] !== others[index]) return false;
+  for (let index = some.length - 1; index >= 0; index--) if (some[index] !== others[index]) return false;
   return true;
 }
 
 function gather(column: Float64Array, rows: Int32Array, scratch: Float64Array) {
-  if (rows.length === column.length) scratch.set(column);
-  else for (let index = 0; index < rows.length; index++) scratch[index] = column[rows[index]];
+  if (rows.length === column.length) return column;
+  for (let index = 0, end = rows.length; index < end; index++) scratch[index] = column[rows[index]];
   return scratch.subarray(0, rows.length);
 }
 

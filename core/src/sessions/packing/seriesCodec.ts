@@ -17,39 +17,72 @@ const CLOCKED = 2;
 /** Every value is the first. */
 const CONSTANT = 3;
 
-/** Packs `values` without loss, using them up as scratch space. `tMs` has their times, as whole numbers. */
+/** Misses that add up to less cannot take a group far beyond the values at its ends. */
+const MODEST_TOTAL = 2 ** 30;
+/** Of one group. It begins empty, not as numbers: an interpreter then keeps small ones unboxed, even after a large one. */
+const foldedMisses = Array.from<number>({ length: GROUP_SIZE });
+
+/** A long series is judged by a spread of its values. The stride is prime, so that it follows no pattern of rates. */
+const strideOf = ({ length }: Float64Array) => (length > 256 ? 13 : 1);
+
+/** Packs `values` without loss. `tMs` has their times, as whole numbers. */
 export function writeSeries(bits: BitWriter, values: Float64Array, tMs?: Float64Array) {
   bits.reserve(10 * values.length);
-  const decimals = decimalsOf(values);
-  bits.field(decimals, 4);
-  if (decimals === AS_DOUBLES) return values.forEach((value) => bits.double(value));
+  const start = bits.bitCount;
+  // A few values nearly always tell the decimals of all.
+  if (writeWithDecimals(bits, values, decimalsOf(values, Math.ceil(Math.sqrt(values.length))), tMs)) return;
+  if (writeWithDecimals(bits.rewind(start), values, decimalsOf(values, 1), tMs)) return;
+  bits.rewind(start).field(AS_DOUBLES, 4);
+  values.forEach((value) => bits.double(value));
+}
 
-  const isConstant = scaleUp(values, POWERS_OF_TEN[decimals]);
-  const guess = isConstant ? CONSTANT : bestGuess(values, tMs);
-  bits.field(guess, 2);
-  bits.whole(values[0] < 0 ? -2 * values[0] - 1 : 2 * values[0]);
-  if (isConstant) return;
-
-  let last = values[0];
+/** Tells whether they held every value. One loop scales, checks and guesses, as each costs an interpreter dearly. */
+function writeWithDecimals(bits: BitWriter, values: Float64Array, decimals: number, tMs?: Float64Array) {
+  if (decimals === AS_DOUBLES) return false;
+  let value, whole, miss, count, total, hits;
+  const scale = POWERS_OF_TEN[decimals];
+  const { round } = Math;
+  let last = round(values[0] * scale);
   let step = 0;
-  for (let from = 1; from < values.length; from += GROUP_SIZE) {
-    const to = Math.min(from + GROUP_SIZE, values.length);
-    let total = 0;
-    let misses = 0;
-    for (let index = from; index < to; index++) {
-      const value = values[index];
-      const miss = value - last - (guess === CLOCKED ? tMs![index] - tMs![index - 1] : step);
-      if (guess === SLOPING) step = value - last;
-      last = value;
-      total += values[index] = miss < 0 ? -2 * miss - 1 : 2 * miss;
-      if (miss !== 0) misses++;
+  let index = 1;
+  const folded = foldedMisses;
+  const guess = isConstant(values) ? CONSTANT : bestGuess(values, scale, tMs);
+  const isSteady = guess === STEADY;
+  bits.field(decimals, 4);
+  bits.field(guess, 2);
+  bits.whole(last < 0 ? -2 * last - 1 : 2 * last);
+  if (guess === CONSTANT) return true;
+
+  while (index < values.length) {
+    const size = Math.min(GROUP_SIZE, values.length - index);
+    for (count = total = hits = 0; count < size; count++) {
+      value = values[index + count];
+      whole = round(value * scale);
+      if (value !== whole / scale) return false;
+      miss = whole - last;
+      if (!isSteady) {
+        miss -= guess === SLOPING ? step : tMs![index + count] - tMs![index + count - 1];
+        step = whole - last;
+      }
+      last = whole;
+      if (!miss) hits++;
+      total += folded[count] = miss < 0 ? miss * -2 - 1 : miss * 2;
     }
-    // A few jumps among equal values are cheaper as escapes than as a wide code for all.
-    const typical = misses * 8 <= to - from ? 0 : Math.min(total / (to - from), 2 ** (WIDEST_FIELD - 1));
-    const lowBits = 31 - Math.clz32(typical | 1);
-    bits.field(misses === 0 ? 0 : lowBits + 1, 5);
-    if (misses > 0) bits.rice(values, from, to, lowBits);
+    index += size;
+    const mayBeTooLarge = !(total < MODEST_TOTAL) || Math.abs(last) > LARGEST_SCALED;
+    if (mayBeTooLarge && !fitsScale(values.subarray(index - size, index), scale)) return false;
+    writeGroup(bits, size, size - hits, total);
   }
+  return true;
+}
+
+function writeGroup(bits: BitWriter, size: number, misses: number, total: number) {
+  if (misses === 0) return bits.field(0, 5);
+  // A few jumps among equal values are cheaper as escapes than as a wide code for all.
+  const typical = misses * 8 <= size ? 0 : Math.min(total / size, 2 ** (WIDEST_FIELD - 1));
+  const lowBits = 31 - Math.clz32(typical | 1);
+  bits.field(lowBits + 1, 5);
+  bits.rice(foldedMisses, size, lowBits);
 }
 
 export function readSeries(bits: BitReader, count: number, tMs?: Float64Array): Float64Array {
@@ -80,16 +113,16 @@ export function readSeries(bits: BitReader, count: number, tMs?: Float64Array): 
 
 const signed = (folded: number) => (folded & 1 ? -(folded + 1) / 2 : folded / 2);
 
-/** The fewest decimals that hold every value exactly. */
-function decimalsOf(values: Float64Array) {
+/** The fewest decimals that hold exactly the values at this stride. */
+function decimalsOf(values: Float64Array, stride: number) {
   let decimals = 0;
   let scale = 1;
   let largest = 0;
-  for (let index = 0, last = 0; index < values.length; index++) {
+  for (let index = 0, last = 0; index < values.length; index += stride) {
     const value = values[index];
     if (value === last) continue;
     last = value;
-    while (Math.floor(value * scale + 0.5) / scale !== value) {
+    while (Math.round(value * scale) / scale !== value) {
       if (++decimals === AS_DOUBLES) return AS_DOUBLES;
       scale = POWERS_OF_TEN[decimals];
     }
@@ -98,27 +131,28 @@ function decimalsOf(values: Float64Array) {
   return largest * scale <= LARGEST_SCALED ? decimals : AS_DOUBLES;
 }
 
-/** Tells whether the values are all the same. */
-function scaleUp(values: Float64Array, scale: number) {
+const fitsScale = (values: Float64Array, scale: number) =>
+  values.every((value) => Math.abs(value) * scale <= LARGEST_SCALED);
+
+function isConstant(values: Float64Array) {
   const first = values[0];
-  let isConstant = true;
-  for (let index = 0; index < values.length; index++) {
-    if (values[index] !== first) isConstant = false;
-    values[index] = Math.floor(values[index] * scale + 0.5);
-  }
-  return isConstant;
+  for (let index = values.length - 1; index > 0; index--) if (first !== values[index]) return false;
+  return true;
 }
 
-/** Tries each guess on a spread of the values. The stride is prime, so that it follows no pattern of rates. */
-function bestGuess(values: Float64Array, tMs?: Float64Array) {
-  const stride = values.length > 256 ? 13 : 1;
-  const spareBits = [0, 0, tMs ? 0 : -Infinity];
-  const spareIn = (miss: number) => Math.clz32(Math.min(Math.abs(miss), 2 ** 31));
-  for (let index = 1; index < values.length; index += stride) {
-    const change = values[index] - values[index - 1];
-    spareBits[STEADY] += spareIn(change);
-    spareBits[SLOPING] += spareIn(index > 1 ? change - values[index - 1] + values[index - 2] : change);
-    if (tMs) spareBits[CLOCKED] += spareIn(change - tMs[index] + tMs[index - 1]);
+function bestGuess(values: Float64Array, scale: number, tMs?: Float64Array) {
+  let steady = 0;
+  let sloping = 0;
+  let clocked = tMs ? 0 : -1;
+  const { round } = Math;
+  for (let index = 1, stride = strideOf(values), count = values.length; index < count; index += stride) {
+    const before = values[index - 1];
+    const change = round((values[index] - before) * scale);
+    steady += spareBitsIn(change);
+    sloping += spareBitsIn(index > 1 ? change - round((before - values[index - 2]) * scale) : change);
+    if (tMs) clocked += spareBitsIn(change - round(tMs[index] - tMs[index - 1]));
   }
-  return spareBits.indexOf(Math.max(...spareBits));
+  return steady >= sloping && steady >= clocked ? STEADY : sloping >= clocked ? SLOPING : CLOCKED;
 }
+
+const spareBitsIn = (miss: number) => (miss === (miss | 0) ? Math.clz32(miss < 0 ? -miss : miss) : 0);

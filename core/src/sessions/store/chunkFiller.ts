@@ -1,4 +1,5 @@
 import { chunk, compact, partition } from 'es-toolkit';
+import { inSteps, type Pacing } from '../../base/giveWay.ts';
 import type { Database, Sql, SqlValue } from '../../database/database.ts';
 import { mergeBlocks } from '../copies/mergeSamples.ts';
 import type { BlockRun } from '../copies/runs.ts';
@@ -21,7 +22,7 @@ type StoredChunk = Place & { rowid: number; endRow: number };
 type Chunk = StoredChunk | (Place & { block: PackedBlock });
 
 /** Merges the runs into a session that has no tail. It must be called in a transaction. */
-export async function fillChunks(sql: Database, sessionId: string, runs: readonly BlockRun[]) {
+export async function fillChunks(sql: Database, sessionId: string, runs: readonly BlockRun[], pacing: Pacing) {
   const lists = await openChannelLists(sql, sessionId);
   const { rowsBefore, stored } = await chunksFrom(sql, sessionId, runs[0].fromMs);
 
@@ -37,7 +38,7 @@ export async function fillChunks(sql: Database, sessionId: string, runs: readonl
     const [met, after] = partition(rest, ({ fromMs }) => fromMs <= run.toMs);
     const ours: (PackedBlock | undefined)[] = [];
     for (const each of met) ours.push(await takeOut(each));
-    const merged = mergeBlocks(compact(ours), run.blocks).map((block) => ({
+    const merged = (await inSteps(mergeBlocks(compact(ours), run.blocks), pacing)).map((block) => ({
       ...spanOf(block),
       rows: block.tMs.length,
       block,

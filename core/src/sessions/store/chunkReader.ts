@@ -1,5 +1,7 @@
 import { memoize } from 'es-toolkit';
+import type { Clock } from '../../base/clock.ts';
 import type { Faults } from '../../base/faults.ts';
+import { giveWay, inSteps, type Pacing } from '../../base/giveWay.ts';
 import { channelsNamed, mergeChannelLists, sliceBlock, tracesOf } from '../../channels/blocks.ts';
 import { channelSchema, type Channel } from '../../channels/channel.ts';
 import type { SampleBlock, Span } from '../../channels/sample.ts';
@@ -7,8 +9,8 @@ import type { Database } from '../../database/database.ts';
 import type { Documents } from '../../database/documents.ts';
 import { sessionGaps } from '../gaps.ts';
 import { DamagedBlock } from '../packing/bits.ts';
-import { decodeBlock } from '../packing/blockCodec.ts';
-import { checkedBlock, pack, unpack } from '../packing/packedBlock.ts';
+import { decodeInSteps } from '../packing/blockCodec.ts';
+import { checkedBlock, partsOf, slicePacked } from '../packing/packedBlock.ts';
 import type { SessionStore } from '../session.ts';
 import { mendChannelList, parsedOrNot } from './mending.ts';
 
@@ -22,12 +24,15 @@ export interface ChunkRow {
 }
 
 export interface ChunkNeeds {
+  clock: Clock;
   database: Database;
   documents: Documents;
   faults: Faults;
 }
 
 const CHUNKS_PER_QUERY = 16;
+/** Reading gives way before each block, so whatever is done with one is a step. */
+const LARGEST_BLOCK = { cells: 16_384, rows: 1024 };
 const MOST_CHANNEL_LISTS = 100_000;
 
 export const channelListSchema = channelSchema.array();
@@ -42,11 +47,12 @@ const NEXT_CHUNKS = `
   ORDER BY to_ms, end_row LIMIT ${CHUNKS_PER_QUERY}`;
 
 /** A chunk's `channel_list` is an index into these. */
-export async function readChannelLists(database: Database, sessionId: string): Promise<Channel[][]> {
+export async function readChannelLists(database: Database, sessionId: string, pacing?: Pacing): Promise<Channel[][]> {
   const query = `SELECT channel_list AS number, json FROM channel_lists
     WHERE session_id = ? AND channel_list BETWEEN 0 AND ${MOST_CHANNEL_LISTS}`;
   const lists: Channel[][] = [];
   for (const { number, json } of await database.all<{ number: number; json: string }>(query, sessionId)) {
+    if (pacing) await giveWay(pacing);
     lists[number] = parsedOrNot(channelListSchema, json) ?? (await mendChannelList(database, sessionId, number, json));
   }
   return Array.from(lists, (list = []) => list);
@@ -58,9 +64,9 @@ export async function countRows(database: Database, sessionId: string) {
   return (await database.all<{ count: number }>(query, sessionId))[0].count;
 }
 
-export function ifSound<T>({ bytes }: ChunkRow, open: (bytes: Uint8Array) => T) {
+export async function ifSound<T>({ bytes }: ChunkRow, open: (bytes: Uint8Array) => T) {
   try {
-    return ArrayBuffer.isView(bytes) ? open(bytes) : undefined;
+    return ArrayBuffer.isView(bytes) ? await open(bytes) : undefined;
   } catch (error) {
     if (error instanceof DamagedBlock) return undefined;
     throw error;
@@ -74,7 +80,7 @@ export async function unlessDamaged<T>(
   chunk: ChunkRow,
   open: (bytes: Uint8Array) => T,
 ) {
-  const opened = ifSound(chunk, open);
+  const opened = await ifSound(chunk, open);
   if (opened) return opened;
   const { from_ms: fromMs, to_ms: toMs } = chunk;
   const gaps = documents.of(sessionGaps, sessionId);
@@ -85,8 +91,9 @@ export async function unlessDamaged<T>(
 }
 
 export function createChunkReader(needs: ChunkNeeds): SessionStore['asSent'] {
-  const { database } = needs;
-  const channels = async (sessionId: string) => mergeChannelLists(await readChannelLists(database, sessionId));
+  const { clock, database } = needs;
+  const pacing = { clock };
+  const channels = async (sessionId: string) => mergeChannelLists(await readChannelLists(database, sessionId, pacing));
 
   async function* chunksWithin(sessionId: string, fromMs: number, toMs: number) {
     const untilMs = Math.min(toMs, Number.MAX_SAFE_INTEGER);
@@ -103,12 +110,13 @@ export function createChunkReader(needs: ChunkNeeds): SessionStore['asSent'] {
   async function* rowsWithin<Block extends Pick<SampleBlock, 'tMs'>>(
     sessionId: string,
     { fromMs = -Infinity, toMs = Infinity }: Span,
-    open: (bytes: Uint8Array, list: Channel[]) => Block,
+    open: (bytes: Uint8Array, list: Channel[]) => Block | Promise<Block>,
   ) {
     let lists: Channel[][] = [];
     let given = { endRow: 0, toMs: fromMs };
     for await (const chunk of chunksWithin(sessionId, fromMs, toMs)) {
-      if (chunk.channel_list >= lists.length) lists = await readChannelLists(database, sessionId);
+      await giveWay(pacing);
+      if (chunk.channel_list >= lists.length) lists = await readChannelLists(database, sessionId, pacing);
       const list = lists[chunk.channel_list] ?? [];
       const block = await unlessDamaged(needs, sessionId, chunk, (bytes) => open(bytes, list));
       if (!block) continue;
@@ -125,14 +133,18 @@ export function createChunkReader(needs: ChunkNeeds): SessionStore['asSent'] {
 
   async function* blocks(sessionId: string, span: Span = {}, names?: readonly string[]) {
     const askedOf = memoize((list: Channel[]) => (names ? channelsNamed(list, names) : list));
-    const found = rowsWithin(sessionId, span, (bytes, list) => decodeBlock(bytes, list, names));
-    for await (const { block, list, from, to } of found)
-      yield { ...sliceBlock(block, from, to), channels: askedOf(list) };
+    const found = rowsWithin(sessionId, span, (bytes, list) => inSteps(decodeInSteps(bytes, list, names), pacing));
+    for await (const { block, list, from, to } of found) {
+      for (const part of partsOf(sliceBlock(block, from, to), LARGEST_BLOCK)) {
+        await giveWay(pacing);
+        yield { ...part, channels: askedOf(list) };
+      }
+    }
   }
 
   async function* packed(sessionId: string, span: Span = {}) {
     for await (const { block, from, to } of rowsWithin(sessionId, span, checkedBlock))
-      yield to - from === block.tMs.length ? block : pack(sliceBlock(unpack(block), from, to));
+      yield to - from === block.tMs.length ? block : await inSteps(slicePacked(block, from, to), pacing);
   }
 
   return {

@@ -1,5 +1,5 @@
 import { sumBy } from 'es-toolkit';
-import type { Clock } from '../../base/clock.ts';
+import { inSteps } from '../../base/giveWay.ts';
 import { joinBlocks } from '../../channels/blocks.ts';
 import type { SampleBlock } from '../../channels/sample.ts';
 import { decodeBlock } from '../packing/blockCodec.ts';
@@ -16,7 +16,7 @@ const FOLD_AT_PIECES = 128;
  * Adds samples to one session, one call at a time. A small block goes to the tail, a table with no index, so that
  * making it durable writes a single page. What is held here changes only after a write succeeds.
  */
-export async function openChunkWriter(needs: ChunkNeeds & { clock: Clock }, sessionId: string) {
+export async function openChunkWriter(needs: ChunkNeeds, sessionId: string) {
   const { database, clock } = needs;
   const lists = await openChannelLists(database, sessionId);
 
@@ -50,7 +50,8 @@ export async function openChunkWriter(needs: ChunkNeeds & { clock: Clock }, sess
     const whole = joinBlocks(added ? [...tail, added] : tail);
     const rows = whole.tMs.length;
     let row = endRow + (added?.tMs.length ?? 0) - rows;
-    const chunks = packInChunks(whole).map((block) => valuesOf(block, (row += block.tMs.length)));
+    const packed = await inSteps(packInChunks(whole), { clock });
+    const chunks = packed.map((block) => valuesOf(block, (row += block.tMs.length)));
     await database.transaction(async (sql) => {
       for (const chunk of chunks) await sql.run('INSERT INTO chunks VALUES (?, ?, ?, ?, ?, ?)', ...chunk);
       if (tail.length > 0) await sql.run('DELETE FROM tail_chunks WHERE session_id = ?', sessionId);

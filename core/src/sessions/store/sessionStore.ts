@@ -1,5 +1,4 @@
 import { memoize } from 'es-toolkit';
-import type { Clock } from '../../base/clock.ts';
 import { UserError } from '../../base/errors.ts';
 import { newId } from '../../base/ids.ts';
 import { createListeners } from '../../base/listeners.ts';
@@ -24,7 +23,6 @@ const CHUNKS_PER_DELETE = 200;
 
 interface Needs extends ChunkNeeds {
   makingRoom: MakingRoom;
-  clock: Clock;
   entries: Entries;
   preferences: Preferences;
   /** The car of a new session that names none. */
@@ -99,7 +97,7 @@ export async function openSessionStore(needs: Needs): Promise<SessionStore> {
       turnsOf(id)(async () => {
         await closeWriter(id);
         await database.transaction(async (within) => {
-          await fillChunks(within, id, runs);
+          await fillChunks(within, id, runs, { clock });
           await dropCaches(within, id);
           await extendSession(within, id, runs[runs.length - 1].toMs);
         });

@@ -1,7 +1,7 @@
 import { clamp, range, round, upperFirst } from 'es-toolkit';
 import { UserError, type Job } from '../../base/errors.ts';
 import { readText, type InputFile } from '../../base/files.ts';
-import { startTurn, type Pacing } from '../../base/giveWay.ts';
+import { giveWay, type Pacing } from '../../base/giveWay.ts';
 import { cutTo, ENVELOPE_KEYS, numberProblem } from '../fields.ts';
 import { UNITS_BYTES } from '../sections/channel.ts';
 import {
@@ -184,12 +184,11 @@ export function* readDbcInSteps(text: string, onProgress?: Job['onProgress']): I
 }
 
 /** Gives way as it goes, since a maker's whole database takes seconds. */
-export async function readDbc(file: InputFile, pacing: Pacing & Job): Promise<DbcSignal[]> {
+export async function readDbc(file: InputFile, pacing: Pacing): Promise<DbcSignal[]> {
   const found: DbcSignal[] = [];
-  const giveWay = startTurn(pacing);
   for (const signals of readDbcInSteps(await readText(file, MOST_MB), pacing.onProgress)) {
     found.push(...signals);
-    await giveWay();
+    await giveWay(pacing);
   }
   return found;
 }

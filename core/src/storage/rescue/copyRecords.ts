@@ -1,6 +1,6 @@
 import { chunk, clamp, compact, groupBy, maxBy, omitBy, uniq } from 'es-toolkit';
 import type { Clock } from '../../base/clock.ts';
-import { startTurn } from '../../base/giveWay.ts';
+import { giveWay } from '../../base/giveWay.ts';
 import type { Database, Sql, SqlValue } from '../../database/database.ts';
 import { putDocumentRows } from '../../database/documents.ts';
 import { DEVICE, GARAGE } from '../../database/entries.ts';
@@ -25,8 +25,7 @@ const ROWS_AT_ONCE = 200;
  * that each session awaits its samples. Rows go into the tables of their own version, and are upgraded there.
  */
 export async function copyRecords(damaged: DatabaseFiles, empty: Database, clock: Clock) {
-  const giveWay = startTurn({ clock });
-  const pages = await openPages(damaged, giveWay);
+  const pages = await openPages(damaged, () => giveWay({ clock }));
   const found = await findRecords(pages);
   const version = versionOf(found, await statedVersion(pages));
   const sessions = sessionsOf(found);
@@ -43,7 +42,7 @@ export async function copyRecords(damaged: DatabaseFiles, empty: Database, clock
       [version > BEFORE_ENTRIES ? 'channel_lists' : 'layouts']: found.channelLists.map(Object.values),
     };
     for (const [table, rows] of Object.entries(tables)) {
-      for (const some of chunk(rows, ROWS_AT_ONCE)) await insertRows(sql, table, some).then(giveWay);
+      for (const some of chunk(rows, ROWS_AT_ONCE)) await insertRows(sql, table, some).then(() => giveWay({ clock }));
     }
     for (const { sessionId, fromMs, toMs, endRow, channelList, bytes, writtenUtcMs, isListed } of found.tail) {
       if (!isListed && toMs < (byId.get(sessionId)?.foldedToMs ?? Infinity)) continue;

@@ -3,7 +3,7 @@ import { pause, type Clock } from '../../base/clock.ts';
 import { throwIfCancelled, UserError } from '../../base/errors.ts';
 import type { Faults } from '../../base/faults.ts';
 import { MB } from '../../base/files.ts';
-import { startTurn } from '../../base/giveWay.ts';
+import { giveWay } from '../../base/giveWay.ts';
 import { watched } from '../../base/watched.ts';
 import type { Database } from '../../database/database.ts';
 import { createDocuments } from '../../database/documents.ts';
@@ -62,7 +62,7 @@ const sizeOf = (chunks: readonly FoundChunk[] = []) => sumBy(chunks, ({ sizeByte
 /** The slow half of a rescue, which runs beside the dash and carries on after a restart: samples, and then results. */
 export function createRescuer({ disk, database, clock, faults }: Ports) {
   const state = watched<RescueState | null>(null);
-  const shelfOn = (on: Database) => createDocuments(on, faults).of(rescueOutcomes, DEVICE);
+  const shelfOn = (on: Database) => createDocuments(on, faults, clock).of(rescueOutcomes, DEVICE);
   const damagedFiles = async () => (await listDatabases(disk)).slice(1);
   let outcomes = new Map<string, Outcome>();
   let job = new AbortController();
@@ -89,7 +89,6 @@ export function createRescuer({ disk, database, clock, faults }: Ports) {
   }
 
   async function rescue({ storage, deriveResults }: RescueNeeds, signal: AbortSignal) {
-    const giveWay = startTurn({ clock, signal });
     const awaited = state.get()!.awaited as Set<string>;
     function show(progress: RescueProgress) {
       throwIfCancelled(signal);
@@ -126,7 +125,7 @@ export function createRescuer({ disk, database, clock, faults }: Ports) {
       let pagesRead = 0;
       return findChunks(files, async () => {
         if (++pagesRead % 256 === 0) show({ phase: 'running', fraction: Math.min(1, pagesRead / pageCount) / 3 });
-        await giveWay();
+        await giveWay({ clock, signal });
       });
     }
 

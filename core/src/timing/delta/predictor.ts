@@ -11,6 +11,7 @@ export type Prediction = typeof NO_PREDICTION;
 const HALTED_AFTER_MS = 2000;
 /** Longer than a spin: the lap is no longer one to compare. */
 const SPOILED_AFTER_MS = 10_000;
+const FIXES_BETWEEN_PAUSES = 20;
 
 interface Following {
   lap: OpenLap;
@@ -21,8 +22,11 @@ interface Following {
   stoodMs: number;
 }
 
-/** The delta at the latest fix. Given another reference in mid-lap, it matches the lap again from its start. */
-export function createPredictor() {
+/**
+ * The delta at the latest fix. Given another reference in mid-lap, it matches the lap again from its start, and gives
+ * none while it has had to pause in that.
+ */
+export function createPredictor(mustPause?: () => boolean) {
   let following: Following | undefined;
   let prediction = NO_PREDICTION;
 
@@ -41,6 +45,7 @@ export function createPredictor() {
       const isRacing = !hasStopped && deltaMs <= reference.timeMs;
       prediction = isRacing ? { deltaMs, predictedMs: reference.timeMs + deltaMs } : NO_PREDICTION;
       following.latest = fix;
+      if (index % FIXES_BETWEEN_PAUSES === 0 && index < fixes.length - 1 && mustPause?.()) return NO_PREDICTION;
     }
     return prediction;
   };

@@ -15,6 +15,8 @@ export interface Fix extends LatLon {
 
 export const STANDING_BELOW_MPS = 5 / 3.6;
 const TRAIL_STEP_M = 5;
+/** Long work can be put down after this many. */
+export const FIXES_PER_STEP = 250;
 
 export const isStanding = (fix: Fix) => fix.speedMps < STANDING_BELOW_MPS;
 

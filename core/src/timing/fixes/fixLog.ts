@@ -1,8 +1,30 @@
-import { extendTrail, fixBetween, type Fix } from './fix.ts';
+import type { Steps } from '../../base/steps.ts';
+import { extendTrail, fixBetween, FIXES_PER_STEP, type Fix } from './fix.ts';
 
 const FIELDS = 7;
 const PAGE_FIXES = 2048;
 const FOLLOWS: Fix['follows'][] = ['fix', 'gap', 'jump'];
+
+/** A class for the same reason as `PlanePoint`. */
+class LoggedFix implements Fix {
+  tMs: number;
+  trueMs: number;
+  lat: number;
+  lon: number;
+  speedMps: number;
+  odometerM: number;
+  follows: Fix['follows'];
+
+  constructor(page: Float64Array, at: number) {
+    this.tMs = page[at];
+    this.trueMs = page[at + 1];
+    this.lat = page[at + 2];
+    this.lon = page[at + 3];
+    this.speedMps = page[at + 4];
+    this.odometerM = page[at + 5];
+    this.follows = FOLLOWS[page[at + 6]];
+  }
+}
 
 /** Fixes in time order, packed so that a day of them is a few tens of megabytes. */
 export class FixLog {
@@ -23,17 +45,7 @@ export class FixLog {
   }
 
   at(index: number): Fix {
-    const page = this.pages[Math.floor(index / PAGE_FIXES)];
-    const at = (index % PAGE_FIXES) * FIELDS;
-    return {
-      tMs: page[at],
-      trueMs: page[at + 1],
-      lat: page[at + 2],
-      lon: page[at + 3],
-      speedMps: page[at + 4],
-      odometerM: page[at + 5],
-      follows: FOLLOWS[page[at + 6]],
-    };
+    return new LoggedFix(this.pages[Math.floor(index / PAGE_FIXES)], (index % PAGE_FIXES) * FIELDS);
   }
 
   /** The first and last are interpolated onto the lines, where the log reaches past them. */
@@ -43,24 +55,18 @@ export class FixLog {
     return [...this.around(first, startMs), ...inside.filter(({ tMs }) => tMs < endMs), ...this.around(end, endMs)];
   }
 
-  /** The drive as consecutive trails of this length. */
-  *trails(lengthM: number): Generator<Fix[], void> {
-    let trail: Fix[] = [];
+  /** The drive from this fix on, for this far at most. */
+  *trail(first = 0, lengthM = Infinity): Steps<Fix[]> {
+    const trail: Fix[] = [];
     let previous: Fix | undefined;
-    for (let index = 0; index < this.length; index++) {
+    for (let index = first; index < this.length; index++) {
       const fix = this.at(index);
       extendTrail(trail, previous, fix);
       previous = fix;
-      if (fix.odometerM - trail[0].odometerM < lengthM) continue;
-      yield trail;
-      trail = [fix];
+      if (fix.odometerM - trail[0].odometerM >= lengthM) break;
+      if (index % FIXES_PER_STEP === 0) yield;
     }
-    yield previous && previous !== trail.at(-1) ? [...trail, previous] : trail;
-  }
-
-  trail(): Fix[] {
-    const [whole] = this.trails(Infinity);
-    return whole;
+    return previous && previous !== trail.at(-1) ? [...trail, previous] : trail;
   }
 
   reachesBackTo(tMs: number) {

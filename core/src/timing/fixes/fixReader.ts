@@ -1,9 +1,10 @@
 import { hhmmssToMs } from '../../base/dates.ts';
-import { throwIfCancelled, type Job } from '../../base/errors.ts';
+import type { Job } from '../../base/errors.ts';
 import { perChannelList, type Channel } from '../../channels/channel.ts';
 import { gpsColumnsOf } from '../../channels/gps.ts';
 import { indexOfMeaning } from '../../channels/meanings.ts';
 import type { Sample, SampleBlock, Span } from '../../channels/sample.ts';
+import { blocksAsJob } from '../../sessions/blocksAsJob.ts';
 import type { SampleReader } from '../../sessions/session.ts';
 import type { Fix } from './fix.ts';
 import { FASTEST_MPS, GAP_AFTER_MS } from './fixChecks.ts';
@@ -17,43 +18,54 @@ function columnsOf(channels: readonly Channel[]) {
   return { ...gpsColumnsOf(channels), time: utc >= 0 ? utc : time, toGpsMs: utc >= 0 ? Number : hhmmssToMs };
 }
 
+type Columns = ReturnType<typeof columnsOf>;
+
 /** Finds the fixes and speeds among samples, which come one by one or in blocks. */
 export function createFixReader(onFix: (fix: Fix) => void, onSpeed?: (tMs: number, speedMps: number) => void) {
   const columnsIn = perChannelList(columnsOf);
   const clean = createFixCleaner();
   const held = { speedMps: NaN, speedMs: -Infinity, quality: NaN };
 
-  function hold(tMs: number, speedMps: number, quality: number) {
-    if (speedMps >= 0 && speedMps <= FASTEST_MPS) [held.speedMps, held.speedMs] = [speedMps, tMs];
+  /** Each is as it was logged, or NaN. */
+  function takeRow(at: Columns, tMs: number, lat: number, lon: number, speed: number, quality: number, time: number) {
+    const speedMps = at.toMps(speed);
+    if (speedMps >= 0 && speedMps <= FASTEST_MPS) {
+      held.speedMps = speedMps;
+      held.speedMs = tMs;
+    }
     if (quality >= 0) held.quality = quality;
-  }
-
-  function takePosition(tMs: number, lat: number, lon: number, gpsMs: number) {
-    if (held.quality === 0) return;
-    const fix = clean({ tMs, lat, lon, speedMps: tMs - held.speedMs <= GAP_AFTER_MS ? held.speedMps : NaN, gpsMs });
-    if (fix) onFix(fix);
+    if (Number.isFinite(lat) && held.quality !== 0) {
+      const heldMps = tMs - held.speedMs <= GAP_AFTER_MS ? held.speedMps : NaN;
+      const fix = clean({ tMs, lat, lon, speedMps: heldMps, gpsMs: at.toGpsMs(time) });
+      if (fix) onFix(fix);
+    }
+    if (speedMps >= 0) onSpeed?.(tMs, speedMps);
   }
 
   return {
     take({ tMs, channels, values }: Sample) {
       const at = columnsIn(channels);
-      const [lat, speedMps] = [values[at.latitude], at.toMps(values[at.speed])];
-      hold(tMs, speedMps, values[at.quality]);
-      if (Number.isFinite(lat)) takePosition(tMs, lat, values[at.longitude], at.toGpsMs(values[at.time]));
-      if (speedMps >= 0) onSpeed?.(tMs, speedMps);
+      takeRow(
+        at,
+        tMs,
+        values[at.latitude],
+        values[at.longitude],
+        values[at.speed],
+        values[at.quality],
+        values[at.time],
+      );
     },
     add({ tMs, channels, columns }: SampleBlock) {
       const at = columnsIn(channels);
+      const absent = new Float64Array(tMs.length).fill(NaN);
       const [lat, lon, speed, quality, time] = [at.latitude, at.longitude, at.speed, at.quality, at.time].map(
-        (column): Float64Array | undefined => columns[column],
+        (column) => columns[column] ?? absent,
       );
-      for (let row = 0; row < tMs.length; row++) {
-        const speedMps = speed ? at.toMps(speed[row]) : NaN;
-        hold(tMs[row], speedMps, quality ? quality[row] : NaN);
-        if (lat && lon && Number.isFinite(lat[row])) {
-          takePosition(tMs[row], lat[row], lon[row], time ? at.toGpsMs(time[row]) : NaN);
+      for (let row = 0, count = tMs.length, lowest = -Infinity; row < count; row++) {
+        // Most rows have only faster channels.
+        if (lowest < lat[row] || lowest < speed[row] || lowest < quality[row]) {
+          takeRow(at, tMs[row], lat[row], lon[row], speed[row], quality[row], time[row]);
         }
-        if (speedMps >= 0) onSpeed?.(tMs[row], speedMps);
       }
     },
   };
@@ -64,12 +76,7 @@ export async function* gpsBlocks(reader: SampleReader, sessionId: string, span: 
   const channels = await reader.channels(sessionId);
   const at = columnsOf(channels);
   const names = [at.latitude, at.longitude, at.speed, at.quality, at.time].flatMap((one) => channels[one]?.name ?? []);
-  const { fromMs = 0, toMs = Infinity } = span;
-  for await (const block of reader.blocks(sessionId, span, names)) {
-    throwIfCancelled(job.signal);
-    yield block;
-    job.onProgress?.((block.tMs[0] - fromMs) / (toMs - fromMs) || 0);
-  }
+  yield* blocksAsJob(reader.blocks(sessionId, span, names), span, job);
 }
 
 export async function readFixes(reader: SampleReader, sessionId: string, span?: Span, job?: Job) {

@@ -57,23 +57,38 @@ export function gainsOn(own: LapPath, other: LapPath): Parting[] {
 /** For each fix, the nearest place on the other lap that is about as far round. */
 function placesBeside(own: LapPath, { route }: LapPath) {
   const slipM = SLIP.metres + SLIP.ofLap * route.lengthM;
+  const { alongM } = route;
+  const end = alongM.length - 1;
+  let [first, last, guess] = [0, 0, 0];
+  let aheadM = 0;
   return own.trail.map((fix, index) => {
     const dueM = (own.route.alongM[index] * route.lengthM) / own.route.lengthM;
-    return route.nearestBetween(fix, dueM - slipM, dueM + slipM);
+    for (const fromM = dueM - slipM; alongM[first + 1] < fromM;) first++;
+    for (const toM = dueM + slipM; last < end && alongM[last] <= toM;) last++;
+    if (guess < first) guess = first;
+    for (const likelyM = dueM + aheadM; guess + 1 < last && alongM[guess + 1] < likelyM;) guess++;
+    const nearest = route.nearestBetween(fix, first, last, guess);
+    aheadM = nearest.alongM - dueM;
+    return nearest;
   });
 }
 
 /** Each is the fix before and the fix after. One that reaches the line is left out, as that is how a pit lane runs. */
 function spellsApart(awayM: number[]) {
   const togetherM = TOGETHER_M + quantile(awayM, 0.5);
-  const together = [...awayM.keys()].filter((index) => awayM[index] <= togetherM);
-  return together.flatMap((to, index) => (to - together[index - 1] > 1 ? [[together[index - 1], to]] : []));
+  const spells: [from: number, to: number][] = [];
+  for (let to = 0, from = Infinity; to < awayM.length; to++) {
+    if (awayM[to] > togetherM) continue;
+    if (to - from > 1) spells.push([from, to]);
+    from = to;
+  }
+  return spells;
 }
 
 /** A receiver's worst is taken to be twice what it keeps within for nine tenths of the lap. */
 const gpsErrorM = (awayM: number[]) => 2 * quantile(awayM, 0.9);
 
 const quantile = (values: number[], share: number) =>
-  Float64Array.from(values).sort()[Math.floor(share * values.length)];
+  new Float64Array(values).sort()[Math.floor(share * values.length)];
 
 const lastedMs = (way: Fix[]) => way[way.length - 1].trueMs - way[0].trueMs;

@@ -1,3 +1,4 @@
+import { once } from 'es-toolkit';
 import { routeOf } from '../../tracks/route.ts';
 import type { Track } from '../../tracks/track.ts';
 import type { Fix } from '../fixes/fix.ts';
@@ -9,11 +10,14 @@ const NEIGHBOURS = 5;
 /** Against one other lap, it may be that one which left the road. */
 const FEWEST_WITNESSES = 2;
 
-interface Watched extends LapPath {
+interface Watched {
   lap: MeasuredLap;
-  /** By the other lap's number. */
-  gains: Map<number, Parting[]>;
+  path: LapPath;
+  /** By the other lap's number. Each is worked out when it is first needed. */
+  gains: Map<number, () => Parting[]>;
 }
+
+const gainsOnceNeeded = (own: LapPath, other: LapPath) => once(() => gainsOn(own, other));
 
 /** Holds each lap against those around it. It has a short cut where it gained on most of them at one place. */
 export function createShortCutWatch(tracks: readonly Track[]) {
@@ -23,11 +27,11 @@ export function createShortCutWatch(tracks: readonly Track[]) {
   return function add(lap: MeasuredLap, trail: readonly Fix[]): Map<number, boolean> {
     recent = recent.filter((each) => each.lap.number !== lap.number);
     if (lap.hasGap || lap.didNotFinish) return new Map();
-    const added: Watched = { ...lapPathOf(trail), lap, gains: new Map() };
+    const added: Watched = { lap, path: lapPathOf(trail), gains: new Map() };
     const neighbours = recent.filter((each) => isSameCourse(each.lap, lap));
     for (const other of neighbours) {
-      added.gains.set(other.lap.number, gainsOn(added, other));
-      other.gains.set(lap.number, gainsOn(other, added));
+      added.gains.set(other.lap.number, gainsOnceNeeded(added.path, other.path));
+      other.gains.set(lap.number, gainsOnceNeeded(other.path, added.path));
     }
     recent = [...recent.filter((each) => each !== neighbours.at(-NEIGHBOURS)), added];
     const track = tracks.find(({ id }) => id === lap.trackId);
@@ -39,7 +43,12 @@ const overlaps = ({ own: one }: Parting, { own: other }: Parting) =>
   one[0].tMs < other.at(-1)!.tMs && other[0].tMs < one.at(-1)!.tMs;
 
 function hasShortCut({ gains }: Watched, track?: Track) {
-  const onEach = [...gains.values()];
+  const onEach: Parting[][] = [];
+  for (const gainsOnOther of gains.values()) {
+    onEach.push(gainsOnOther());
+    // Half the laps are enough to clear it.
+    if (2 * onEach.filter(({ length }) => length === 0).length >= gains.size) return false;
+  }
   return onEach.flat().some((gain) => {
     const witnesses = onEach.filter((partings) => partings.some((parting) => overlaps(parting, gain))).length;
     return 2 * witnesses > onEach.length && (witnesses >= FEWEST_WITNESSES || mapAgrees(gain, track));

@@ -1,8 +1,9 @@
 import { round, sortBy, sumBy } from 'es-toolkit';
+import { mapInSteps, type Steps } from '../../base/steps.ts';
 import { bearingDeg, isSameWay, roundedPlace, stepM, type LatLon } from '../../tracks/geo.ts';
 import { misfitM, routeOf, type Route } from '../../tracks/route.ts';
 import { isLearnedTrack, type Line, type Track } from '../../tracks/track.ts';
-import { isStanding, type Fix } from '../fixes/fix.ts';
+import { FIXES_PER_STEP, isStanding, type Fix } from '../fixes/fix.ts';
 import { gateOf, SURE_WITHIN_M, WIDEST_M } from '../laps/gate.ts';
 import { AT_THE_BEAM_M, ON_THE_LINE_M } from '../timer/courseWatch.ts';
 import { createLapTimer } from '../timer/lapTimer.ts';
@@ -27,14 +28,14 @@ export interface Fit {
 }
 
 /** Tries a track on the path driven so far. Runs that fit one of `rivals` better are not its own. */
-export function fitTrack(given: Track, trail: readonly Fix[], rivals: readonly Track[] = []): Fit {
-  const others = rivals.map((rival) => withHeadings(rival, trail));
-  const aimed = withClockStart(withHeadings(given, trail), trail, others);
-  let laps = lapsOn(aimed, trail, others);
+export function* fitTrack(given: Track, trail: readonly Fix[], rivals: readonly Track[] = []): Steps<Fit> {
+  const others = yield* mapInSteps(rivals, (rival) => withHeadings(rival, trail));
+  const aimed = yield* withClockStart(yield* withHeadings(given, trail), trail, others);
+  let laps = yield* lapsOn(aimed, trail, others);
   if (laps.length < 3 && !aimed.finish && aimed.lengthM === null && passes(trail, aimed.startFinish)) {
     // Crossings wide of the line count only where the length of a lap is known.
-    const loop = findLoop(trail.filter((fix) => !isStanding(fix)));
-    if (loop) laps = lapsOn({ ...aimed, lengthM: loop.lengthM }, trail);
+    const loop = yield* findLoop(trail.filter((fix) => !isStanding(fix)));
+    if (loop) laps = yield* lapsOn({ ...aimed, lengthM: loop.lengthM }, trail);
   }
   const timed = {
     lapCount: laps.length,
@@ -46,6 +47,7 @@ export function fitTrack(given: Track, trail: readonly Fix[], rivals: readonly T
 
   const driven = routeOf(typical.lap.direction === 'forward' ? typical.trail : [...typical.trail].reverse());
   const misfit = aimed.outline.length > 1 ? misfitM(driven, routeOf(aimed.outline)) : undefined;
+  yield;
   const isMapped = misfit !== undefined && misfit <= SAME_LAYOUT_M;
   return {
     track: withSectors(isMapped ? aimed : withOutline(aimed, driven)),
@@ -57,18 +59,21 @@ export function fitTrack(given: Track, trail: readonly Fix[], rivals: readonly T
 
 export const passes = (path: readonly LatLon[], place: LatLon) => path.some((each) => stepM(place, each) <= WIDEST_M);
 
-function lapsOn(track: Track, trail: readonly Fix[], otherCourses: Track[] = []) {
+function* lapsOn(track: Track, trail: readonly Fix[], otherCourses: Track[] = []): Steps<DrivenLap[]> {
   const laps: DrivenLap[] = [];
   const timer = createLapTimer({ track, otherCourses }, { onLap: (driven) => (laps[driven.lap.number - 1] = driven) });
-  for (const fix of trail) timer.take(fix);
+  for (let index = 0; index < trail.length; index++) {
+    if (index % FIXES_PER_STEP === 0) yield;
+    timer.take(trail[index]);
+  }
   return laps.filter(({ lap }) => lap.trackId === track.id && !lap.didNotFinish);
 }
 
 /** A course that does not say how its clock starts takes the way that suits more of its runs, or else the first. */
-export function withClockStart(track: Track, trail: readonly Fix[], otherCourses: Track[]): Track {
+export function* withClockStart(track: Track, trail: readonly Fix[], otherCourses: Track[]): Steps<Track> {
   if (!track.finish || track.clockStart) return track;
   const { beyondM } = gateOf(track.startFinish);
-  const runs = lapsOn({ ...track, clockStart: 'launch' }, trail, otherCourses);
+  const runs = yield* lapsOn({ ...track, clockStart: 'launch' }, trail, otherCourses);
   const runUpsM = runs.map(({ lap, trail: [start] }) => (lap.isStartInDoubt ? Infinity : -beyondM(start)));
   if (runs.length === 0) return track;
   const forLaunch = sumBy(runUpsM, (metres) => (metres < AT_THE_BEAM_M ? 1 : metres > 2 * ON_THE_LINE_M ? -1 : 0));
@@ -89,10 +94,11 @@ function typicalOf(laps: DrivenLap[]): DrivenLap | undefined {
 }
 
 /** The direction of the fastest pass close by, since the paddock and the pit lane may be near too. */
-function aim(line: Line, trail: readonly Fix[]): Line {
+function* aim(line: Line, trail: readonly Fix[]): Steps<Line> {
   if (line.headingDeg !== undefined) return line;
   let best = { cost: Infinity, line };
   for (let index = 1; index < trail.length - 1; index++) {
+    if (index % FIXES_PER_STEP === 0) yield;
     const fix = trail[index];
     if (stepM(line, fix) > WIDEST_M || isStanding(fix) || fix.follows !== 'fix' || trail[index + 1].follows !== 'fix')
       continue;
@@ -104,11 +110,11 @@ function aim(line: Line, trail: readonly Fix[]): Line {
   return best.line;
 }
 
-function withHeadings(track: Track, trail: readonly Fix[]): Track {
+function* withHeadings(track: Track, trail: readonly Fix[]): Steps<Track> {
   const aimed = {
     ...track,
-    startFinish: aim(track.startFinish, trail),
-    ...(track.finish && { finish: aim(track.finish, trail) }),
+    startFinish: yield* aim(track.startFinish, trail),
+    ...(track.finish && { finish: yield* aim(track.finish, trail) }),
   };
   if (track.outline.length < 2) return aimed;
 

@@ -1,12 +1,11 @@
-import { isEqual, omit, uniq } from 'es-toolkit';
-import { coursesOf, type TimedTrack } from '../../tracks/timedTrack.ts';
-import { extendTrail, trailOf, type Fix } from '../fixes/fix.ts';
+import { isEqual, uniq } from 'es-toolkit';
+import type { Steps } from '../../base/steps.ts';
+import type { TimedTrack } from '../../tracks/timedTrack.ts';
+import { extendTrail, FIXES_PER_STEP, type Fix } from '../fixes/fix.ts';
 import type { FixLog } from '../fixes/fixLog.ts';
 import type { MeasuredLap } from '../laps/lap.ts';
-import { createShortCutWatch } from '../laps/shortCuts.ts';
-import { createLapTimer } from '../timer/lapTimer.ts';
-import type { DrivenLap, LapTimer } from '../timer/openLap.ts';
-import { survey, type TrackOptions } from './survey.ts';
+import { LapsOnTrack } from './lapsOnTrack.ts';
+import { survey, surveyAt, type TrackOptions } from './survey.ts';
 
 /** After this many laps the layout is beyond doubt, and the fixes need not be kept for timing them again. */
 export const SETTLED_AFTER_LAPS = 5;
@@ -23,88 +22,76 @@ export interface MeasuredLaps {
  * Runs the lap timer over a drive. It keeps surveying the path until the track is settled, and times the drive again
  * from the start whenever that changes its mind.
  */
-export class LapFinder implements MeasuredLaps {
-  timedTrack: TimedTrack | null = null;
-  /** A new array whenever it or the track changes. */
-  laps: readonly MeasuredLap[] = [];
-  timer?: LapTimer;
+export class LapFinder {
+  /** Replaced only once the drive has been timed on another track up to the latest fix. */
+  found: LapsOnTrack;
   latestFix?: Fix;
 
   private readonly fixes: FixLog;
   /** Undefined once the track is settled. */
-  private search?: { options: TrackOptions; trail: Fix[]; surveyAtM: number };
-  private findShortCuts = createShortCutWatch([]);
-  /** How many laps were timed before a restart, and those of them whose paths have been recalled. */
-  private past = { count: 0, recalled: new Set<number>() };
+  private search?: { options: TrackOptions; trail: Fix[]; surveyAtM: number; survey?: Steps };
 
   /** `fixes` holds each fix before it is taken. Given a settled track, it carries on from the end of its last lap. */
   constructor(fixes: FixLog, start: TrackOptions | MeasuredLaps) {
     this.fixes = fixes;
     if ('laps' in start) {
-      this.timeOn(start.timedTrack, start.laps);
+      this.found = new LapsOnTrack(start.timedTrack, start.laps);
     } else {
       this.search = { options: start, trail: [], surveyAtM: 0 };
-      this.timeOn(survey([], start), []);
+      this.found = new LapsOnTrack(surveyAt(undefined, start));
     }
   }
 
-  take(fix: Fix) {
-    const { laps: lapsBefore, latestFix: previous, search } = this;
-    this.timer?.take(fix);
-    this.latestFix = fix;
-    if (!search) return;
-    extendTrail(search.trail, previous, fix);
-    if (this.laps !== lapsBefore || fix.odometerM >= search.surveyAtM) this.consider(search.options);
-    if (this.laps.length >= SETTLED_AFTER_LAPS) this.search = undefined;
+  /** No fix may be taken until `stepSurvey` has seen it through. */
+  get isSurveying() {
+    return this.search?.survey !== undefined;
   }
 
-  /** Surveys the path again. Has no effect once the track is settled. */
+  stepSurvey() {
+    const { search } = this;
+    if (!search?.survey?.next().done) return;
+    this.search = this.found.laps.length < SETTLED_AFTER_LAPS ? { ...search, survey: undefined } : undefined;
+  }
+
+  /** Tells whether that was light work, with no lap ended and no survey due. */
+  take(fix: Fix) {
+    const { found, latestFix: previous, search } = this;
+    const lapsBefore = found.laps;
+    found.timer?.take(fix);
+    this.latestFix = fix;
+    if (!search) return found.laps === lapsBefore;
+    extendTrail(search.trail, previous, fix);
+    if (found.laps !== lapsBefore || fix.odometerM >= search.surveyAtM) this.consider(search.options);
+    return !this.isSurveying;
+  }
+
+  /** Begins to survey the path again. Has no effect once the track is settled. */
   consider(options: TrackOptions) {
     if (!this.search) return;
     const drivenM = this.latestFix?.odometerM ?? 0;
-    const hasLaps = this.laps.length > 0;
+    const hasLaps = this.found.laps.length > 0;
     const trail = this.search.trail.filter((fix) => hasLaps || drivenM - fix.odometerM < LONGEST_SEARCH_M);
     // A survey costs more as the trail grows, so it comes less often. Each lap brings one too.
     const trailM = drivenM - (trail[0]?.odometerM ?? 0);
-    this.search = { options, trail, surveyAtM: drivenM + SURVEY_EVERY_M + trailM / (hasLaps ? 1 : 20) };
-    const timedTrack = survey(this.latestFix ? uniq([...trail, this.latestFix]) : [], options);
-    if (!isEqual(timedTrack, this.timedTrack)) this.timeOn(timedTrack, []);
-  }
-
-  /** Takes the path of a lap that was timed before a restart, to hold later laps against. */
-  recall(lap: MeasuredLap, fixes: readonly Fix[]) {
-    const { count, recalled } = this.past;
-    const trail = lap.number <= count && !recalled.has(lap.number) ? trailOf(fixes) : [];
-    if (trail.length < 2) return;
-    recalled.add(lap.number);
-    this.markShortCuts({ lap, trail });
+    const surveyAtM = drivenM + SURVEY_EVERY_M + trailM / (hasLaps ? 1 : 20);
+    this.search = { options, trail, surveyAtM, survey: this.surveyAndTimeAgain(trail, options) };
   }
 
   /** Earlier fixes will not be timed again. The last lap counts as needed, since it may become the reference. */
   get needsFixesFromMs() {
-    return (this.search ? this.search.trail[0]?.tMs : this.laps.at(-1)?.startMs) ?? -Infinity;
+    return (this.search ? this.search.trail[0]?.tMs : this.found.laps.at(-1)?.startMs) ?? -Infinity;
   }
 
-  private timeOn(timedTrack: TimedTrack | null, past: readonly MeasuredLap[]) {
-    this.timedTrack = timedTrack;
-    this.laps = [...past];
-    this.past = { count: past.length, recalled: new Set() };
-    this.findShortCuts = createShortCutWatch(coursesOf(timedTrack));
-    const onLap = (driven: DrivenLap) => {
-      this.laps = [...this.laps.slice(0, driven.lap.number - 1), driven.lap];
-      this.markShortCuts(driven);
-    };
-    this.timer = timedTrack ? createLapTimer(timedTrack, { onLap, after: past.at(-1) }) : undefined;
-    const takenCount = this.latestFix ? this.fixes.indexAfter(this.latestFix.tMs) : 0;
-    for (let index = 0; index < takenCount; index++) this.timer?.take(this.fixes.at(index));
-  }
-
-  private markShortCuts({ lap, trail }: DrivenLap) {
-    for (const [number, hasShortCut] of this.findShortCuts(lap, trail)) {
-      const before = this.laps[number - 1];
-      if (number <= this.past.count || hasShortCut === Boolean(before.hasShortCut)) continue;
-      const marked = hasShortCut ? { ...before, hasShortCut } : omit(before, ['hasShortCut']);
-      this.laps = this.laps.map((each) => (each === before ? marked : each));
+  private *surveyAndTimeAgain(trail: readonly Fix[], options: TrackOptions): Steps {
+    const { fixes, latestFix } = this;
+    const timedTrack = yield* survey(latestFix ? uniq([...trail, latestFix]) : [], options);
+    if (isEqual(timedTrack, this.found.timedTrack)) return;
+    const next = new LapsOnTrack(timedTrack);
+    const takenCount = latestFix ? fixes.indexAfter(latestFix.tMs) : 0;
+    for (let index = 0; index < takenCount; index++) {
+      if (index % FIXES_PER_STEP === 0) yield;
+      next.timer?.take(fixes.at(index));
     }
+    this.found = next;
   }
 }

@@ -1,7 +1,8 @@
+import type { Steps } from '../../base/steps.ts';
 import { bearingDeg, planeAt, wrapDeg } from '../../tracks/geo.ts';
 import { routeOf } from '../../tracks/route.ts';
 import type { Line } from '../../tracks/track.ts';
-import { isStanding, type Fix } from '../fixes/fix.ts';
+import { FIXES_PER_STEP, isStanding, type Fix } from '../fixes/fix.ts';
 
 const CELL_M = 40;
 const CELLS_PER_COLUMN = 20_000;
@@ -21,7 +22,7 @@ export interface Loop {
 }
 
 /** Where a trail first comes round onto itself without having stopped. */
-export function findLoop(trail: readonly Fix[]): Loop | undefined {
+export function* findLoop(trail: readonly Fix[]): Steps<Loop | undefined> {
   if (trail.length < 3) return undefined;
   const { toPoint } = planeAt(trail[trail.length - 1]);
   const headingAt = (index: number) => bearingDeg(trail[index - 1], trail[index + 1]);
@@ -55,6 +56,7 @@ export function findLoop(trail: readonly Fix[]): Loop | undefined {
       };
     }
     cells.set(cell, [...(cells.get(cell) ?? []).slice(-MOST_IN_A_CELL), index]);
+    if (index % FIXES_PER_STEP === 0) yield;
   }
   return undefined;
 }

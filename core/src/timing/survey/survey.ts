@@ -1,4 +1,5 @@
 import { compact, maxBy, minBy, sortBy, uniqBy, without } from 'es-toolkit';
+import { atOnce, mapInSteps, type Steps } from '../../base/steps.ts';
 import { isSameLine, type TimedCourse } from '../../sessions/timedCourse.ts';
 import { stepM, type LatLon } from '../../tracks/geo.ts';
 import { routeOf, strayM } from '../../tracks/route.ts';
@@ -31,38 +32,46 @@ export interface TrackOptions {
 }
 
 /** Settles the track, layout and direction from the path driven so far, be it one fix or a whole race. */
-export function survey(trail: readonly Fix[], options: TrackOptions): TimedTrack | null {
+export function* survey(trail: readonly Fix[], options: TrackOptions): Steps<TimedTrack | null> {
   const { candidates, unlisted = [], chosen, stated } = options;
   const fit = (track: Track, rivals?: Track[]) => fitTrack(startedAsBefore(track, options), trail, rivals);
-  const fitPassed = (tracks: readonly Track[]) =>
-    tracks.filter((track) => passes(trail, track.startFinish)).map((track) => fit(track));
-  function timedOn(fitted: Track, source: TimedTrack['source']): TimedTrack {
+  function* fitPassed(tracks: readonly Track[]): Steps<Fit[]> {
+    const fits: Fit[] = [];
+    for (const track of tracks) {
+      if (passes(trail, track.startFinish)) fits.push(yield* fit(track));
+      yield;
+    }
+    return fits;
+  }
+  function* timedOn(fitted: Track, source: TimedTrack['source']): Steps<TimedTrack> {
     const courses = sideBySide(fitted, options);
-    const [track = fitted, ...otherCourses] = courses.map((course) => fit(course, without(courses, course)).track);
+    const fits = yield* mapInSteps(courses, (course) => fit(course, without(courses, course)));
+    const [track = fitted, ...otherCourses] = fits.map((each) => each.track);
     return { track, source: source === 'chosen' && isLearnedTrack(track) ? 'learned' : source, otherCourses };
   }
-  if (chosen) return timedOn(fit(chosen).track, 'chosen');
+  if (chosen) return yield* timedOn((yield* fit(chosen)).track, 'chosen');
 
-  const lapped = bestLapped(fitPassed(candidates), options);
+  const lapped = bestLapped(yield* fitPassed(candidates), options);
   const isListed = lapped && (lapped.misfitM ?? 0) <= SAME_LAYOUT_M;
-  const filed = stated && (!isListed || stated.finish) ? ifLapped(fit(stated)) : undefined;
-  if (filed?.track.finish) return timedOn(filed.track, 'file');
-  if (isListed) return timedOn(lapped.track, 'detected');
+  const filed = stated && (!isListed || stated.finish) ? ifLapped(yield* fit(stated)) : undefined;
+  if (filed?.track.finish) return yield* timedOn(filed.track, 'file');
+  if (isListed) return yield* timedOn(lapped.track, 'detected');
 
-  const learned = filed || lapped ? undefined : learnLoop(trail);
-  const tried = fitPassed(unlisted).filter(ifLapped);
+  const learned = filed || lapped ? undefined : yield* learnLoop(trail);
+  const tried = (yield* fitPassed(unlisted)).filter(ifLapped);
   const mostM = (filed ?? lapped ?? learned)?.timedM ?? 0;
   const recognised = tried.find((each) => isSameLayout(each) && each.timedM > mostM / 3);
-  if (recognised) return timedOn(recognised.track, 'recognised');
-  if (filed) return timedOn(filed.track, 'file');
-  if (lapped) return timedOn(lapped.track, 'detected');
+  if (recognised) return yield* timedOn(recognised.track, 'recognised');
+  if (filed) return yield* timedOn(filed.track, 'file');
+  if (lapped) return yield* timedOn(lapped.track, 'detected');
 
   const untried = unlisted.filter(({ id }) => !tried.some(({ track }) => track.id === id));
   const likely = likeliest(trail, [...candidates, ...untried], options);
   // Out of the pits, the path closes its loop before the line has been crossed twice.
   const isLineDue = likely && learned?.lapCount === 1 && passes(learned.track.outline, likely.startFinish);
-  if (learned && !isLineDue) return timedOn(learned.track, 'learned');
-  return likely ? timedOn(fit(likely).track, untried.includes(likely) ? 'recognised' : 'detected') : null;
+  if (learned && !isLineDue) return yield* timedOn(learned.track, 'learned');
+  if (!likely) return null;
+  return yield* timedOn((yield* fit(likely)).track, untried.includes(likely) ? 'recognised' : 'detected');
 }
 
 const ifLapped = (fit: Fit) => (fit.timedM > 0 ? fit : undefined);
@@ -88,7 +97,7 @@ function sideBySide({ id, startFinish, finish }: Track, { candidates, chosen }: 
 
 /** The track to expect before the car has moved. */
 export const surveyAt = (place: LatLon | undefined, options: TrackOptions) =>
-  survey(place ? [{ ...place, tMs: 0, trueMs: 0, speedMps: 0, odometerM: 0, follows: 'fix' }] : [], options);
+  atOnce(survey(place ? [{ ...place, tMs: 0, trueMs: 0, speedMps: 0, odometerM: 0, follows: 'fix' }] : [], options));
 
 /** In metres of misfit. A user's own track wins unless it plainly does not fit. */
 const handicap = (track: Track, { favouriteId, unlisted }: TrackOptions) =>
@@ -118,12 +127,12 @@ function likeliest(trail: readonly Fix[], tracks: Track[], options: TrackOptions
 }
 
 /** The loop that most was driven on: a warm-up area may come before the course. */
-function learnLoop(trail: readonly Fix[]) {
+function* learnLoop(trail: readonly Fix[]): Steps<Fit | undefined> {
   const fits: Fit[] = [];
   for (let rest = trail; fits.length < MOST_LOOPS;) {
-    const loop = findLoop(rest);
+    const loop = yield* findLoop(rest);
     if (!loop) break;
-    const fit = fitTrack({ ...bareTrack('loop', { startFinish: loop.line }), lengthM: loop.lengthM }, trail);
+    const fit = yield* fitTrack({ ...bareTrack('loop', { startFinish: loop.line }), lengthM: loop.lengthM }, trail);
     fits.push(fit);
     rest = rest.filter(({ tMs }) => tMs > fit.untilMs);
   }

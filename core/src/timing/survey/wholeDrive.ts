@@ -1,5 +1,7 @@
 import { minBy, pick, sumBy, without } from 'es-toolkit';
 import { z } from 'zod';
+import { awaitFreshTurn, inSteps, type Pacing } from '../../base/giveWay.ts';
+import { mapInSteps, type Steps } from '../../base/steps.ts';
 import { defineCollection } from '../../database/documents.ts';
 import { bearingDeg, stepM, type LatLon } from '../../tracks/geo.ts';
 import { coursesOf, type TimedTrack } from '../../tracks/timedTrack.ts';
@@ -31,8 +33,6 @@ interface Options {
   hints?: TimingHints;
   /** Overrides detection. */
   chosen?: Track;
-  /** Awaited every so often, so that a long session does not hold up the dash. It may throw to cancel. */
-  giveWay?(): unknown;
 }
 
 /** A long session is surveyed a stretch at a time. One holds two whole laps of the longest circuit. */
@@ -46,36 +46,42 @@ const FIRST_FIX_WITHIN_MS = 500;
  */
 export async function surveyWholeDrive(
   fixes: FixLog,
-  { tracksAround, hints = {}, chosen, giveWay }: Options,
+  { tracksAround, hints = {}, chosen }: Options,
+  pacing: Pacing,
 ): Promise<MeasuredLaps> {
   const stated = statedLines(fixes, hints);
   const given = { chosen, stated: stated && bareTrack('file', stated) };
-  let best = { timedTrack: survey([], { ...given, candidates: [] }), timedM: -1 };
-  for (const trail of fixes.trails(STRETCH_M)) {
-    await giveWay?.();
-    const found = surveyStretch(trail, { ...(await tracksAround(trail)), ...given });
+  let best = { timedTrack: surveyAt(undefined, { ...given, candidates: [] }), timedM: -1 };
+  let first = 0;
+  do {
+    const trail = await inSteps(fixes.trail(first, STRETCH_M), pacing);
+    await awaitFreshTurn(pacing);
+    const found = await inSteps(surveyStretch(trail, { ...(await tracksAround(trail)), ...given }), pacing);
     if (found && found.timedM > best.timedM) best = found;
-    if (best.timedM > STRETCH_M / 2) break;
-  }
+    first = fixes.indexAfter(trail.at(-1)?.tMs ?? Infinity) - 1;
+  } while (best.timedM <= STRETCH_M / 2 && first < fixes.length - 1);
   return { timedTrack: best.timedTrack, laps: hasPath(fixes) ? [] : statedLaps(hints) };
 }
 
-function surveyStretch(trail: Fix[], options: TrackOptions): { timedTrack: TimedTrack; timedM: number } | undefined {
-  const found = survey(trail, options);
+function* surveyStretch(
+  trail: Fix[],
+  options: TrackOptions,
+): Steps<{ timedTrack: TimedTrack; timedM: number } | undefined> {
+  const found = yield* survey(trail, options);
   if (!found) return undefined;
-  const { timedM } = fitTrack(found.track, trail);
+  const { timedM } = yield* fitTrack(found.track, trail);
   // Cones are moved, so an earlier session's track that was never lapped says nothing of this one.
-  if (found.source === 'recognised' && timedM === 0) return surveyStretch(trail, { ...options, unlisted: [] });
-  return { timedTrack: atVenue(found, trail, options.candidates), timedM };
+  if (found.source === 'recognised' && timedM === 0) return yield* surveyStretch(trail, { ...options, unlisted: [] });
+  return { timedTrack: yield* atVenue(found, trail, options.candidates), timedM };
 }
 
 /** For timing a drive again on the same lines. An earlier version left a course's way of starting unsettled. */
-export function keepingTrack({ timedTrack, laps }: MeasuredLaps, fixes: FixLog): MeasuredLaps {
+export function* keepingTrack({ timedTrack, laps }: MeasuredLaps, fixes: FixLog): Steps<MeasuredLaps> {
   const courses = coursesOf(timedTrack);
-  const [track, ...otherCourses] = courses.map((course): Track => {
+  const [track, ...otherCourses] = yield* mapInSteps(courses, function* (course): Steps<Track> {
     if (!course.finish || course.clockStart) return course;
     if (timedTrack?.source === 'file') return { ...course, clockStart: 'beam' };
-    return withClockStart(course, fixes.trail(), without(courses, course));
+    return yield* withClockStart(course, yield* fixes.trail(), without(courses, course));
   });
   return { timedTrack: timedTrack && { ...timedTrack, track, otherCourses }, laps: hasPath(fixes) ? [] : laps };
 }
@@ -83,9 +89,9 @@ export function keepingTrack({ timedTrack, laps }: MeasuredLaps, fixes: FixLog):
 const hasPath = (fixes: FixLog) => fixes.length > 0 && fixes.at(fixes.length - 1).odometerM > 0;
 
 /** A line that is not the library's does not change where the car was. */
-function atVenue(timed: TimedTrack, trail: Fix[], candidates: readonly Track[]): TimedTrack {
+function* atVenue(timed: TimedTrack, trail: Fix[], candidates: readonly Track[]): Steps<TimedTrack> {
   if (!isBareTrack(timed.track) || candidates.length === 0) return timed;
-  const detected = survey(trail, { candidates });
+  const detected = yield* survey(trail, { candidates });
   const layout = detected?.source === 'detected' ? detected.track : undefined;
   const venue = layout ?? surveyAt(timed.track.startFinish, { candidates })?.track;
   if (!venue) return timed;

@@ -1,5 +1,6 @@
 import { simulate } from '../../../../dev/src/simulate.mjs';
 import { channel } from '../../../../test/support/testCar.ts';
+import { clockOf } from '../../base/clock.ts';
 import { blockOf } from '../../channels/sample.ts';
 import { createEngine } from '../../engine/engine.ts';
 import { sessionEntriesOf } from '../../engine/sessionEntries.ts';
@@ -86,11 +87,12 @@ export function lapsOf({ outline }, count, { mps = 35, ...options } = {}) {
   });
 }
 
-const engineFor = (lines, candidates) =>
+const engineFor = (lines, candidates, mustPause) =>
   createEngine({
     session: { id: 'drive', startMs: 0, startedUtcMs: 0 },
     entries: sessionEntriesOf(choosingLines(lines)),
     around: { candidates },
+    mustPause,
   });
 
 /** As a finished drive. */
@@ -99,20 +101,24 @@ export async function timeRows(rows, { candidates = [], tracks, channels, lines,
   engine.add(blockOf(samplesOf(rows, channels)));
   const [chosen = options.chosen] = engine.record().entries.chosenTrack;
   engine.settle(
-    await surveyWholeDrive(engine.fixes, {
-      tracksAround: async (places) => ({ candidates: (await tracks?.near(places)) ?? candidates }),
-      hints,
-      ...options,
-      chosen,
-    }),
+    await surveyWholeDrive(
+      engine.fixes,
+      {
+        tracksAround: async (places) => ({ candidates: (await tracks?.near(places)) ?? candidates }),
+        hints,
+        ...options,
+        chosen,
+      },
+      { clock: clockOf(globalThis) },
+    ),
   );
   engine.work();
   return engine.record().results;
 }
 
 /** What the dash showed at each row. */
-export function replayRows(rows, lines, candidates = []) {
-  const engine = engineFor(lines, candidates);
+export function replayRows(rows, lines, candidates = [], mustPause = undefined) {
+  const engine = engineFor(lines, candidates, mustPause);
   const shown = samplesOf(rows).map((sample) => {
     engine.take(sample);
     return { lap: engine.timing().currentLap?.number ?? 0, ...engine.prediction() };

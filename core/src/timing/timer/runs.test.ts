@@ -1,4 +1,5 @@
 import { expect, test } from 'vitest';
+import { atOnce } from '../../base/steps.ts';
 import { bareTrack } from '../../tracks/track.ts';
 import { judgeLaps } from '../laps/judge.ts';
 import { findCourse } from '../survey/findCourse.ts';
@@ -89,7 +90,7 @@ test('a stall just past the beam counts against the run', async () => {
 });
 
 test('a start and finish are proposed from a first run, but not from laps or a stroll', async () => {
-  const courseIn = (rows) => findCourse(replayRows(rows).engine.fixes.trail());
+  const courseIn = (rows) => atOnce(findCourse(atOnce(replayRows(rows).engine.fixes.trail())));
   const lines = courseIn(autocrossDay([15]));
   expect(lines.startFinish).toEqual(lineAt(0, 0, 0));
   expect(FIELD.toPoint(lines.finish)).toEqual({ x: expect.closeTo(120, 0), y: expect.closeTo(25, -1.1) });
@@ -116,7 +117,7 @@ test('a start and finish are proposed from a first run, but not from laps or a s
 
   expect(courseIn(ovalDrive([40, 40]))).toBeUndefined();
   expect(courseIn(autocrossDay([5]))).toBeUndefined();
-  expect(findCourse([])).toBeUndefined();
+  expect(atOnce(findCourse([]))).toBeUndefined();
 });
 
 test('four runs on mirrored courses with starts 6 m apart are filed by the path driven', async () => {

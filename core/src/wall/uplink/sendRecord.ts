@@ -1,4 +1,6 @@
 import { chunk, difference, differenceBy } from 'es-toolkit';
+import type { Clock } from '../../base/clock.ts';
+import { giveWay } from '../../base/giveWay.ts';
 import type { Documents } from '../../database/documents.ts';
 import type { Entries } from '../../database/entries.ts';
 import { newerEntries, type Entry } from '../../database/entry.ts';
@@ -27,6 +29,7 @@ export const WALL_ENTRY_KINDS = Object.values(ENGINE_ENTRIES).map(({ name }) => 
 const PIECE_LENGTH = 15_000;
 
 interface Needs {
+  clock: Clock;
   link: CarLink;
   documents: Documents;
   entries: Entries;
@@ -53,16 +56,16 @@ export async function compareRecord(needs: Needs, session: SessionOnWire) {
 }
 
 /** Of each list, the newest first. */
-async function pagesOf({ documents, positionRule }: Needs, sessionId: string): Promise<Page[]> {
-  const lists = PAGED_NAMES.map(async (name) =>
-    chunk(
-      await positionRule.forResults(sessionId, await documents.of<unknown>(PAGED[name], sessionId).all()),
-      PAGE_ITEMS,
-    )
-      .slice(0, MOST_PAGES)
-      .map((items, index) => ({ name, index, items, digest: digestOf(items) }))
-      .reverse(),
-  );
+async function pagesOf({ clock, documents, positionRule }: Needs, sessionId: string): Promise<Page[]> {
+  const lists = PAGED_NAMES.map(async (name) => {
+    const all = await positionRule.forResults(sessionId, await documents.of<unknown>(PAGED[name], sessionId).all());
+    const pages: Page[] = [];
+    for (const items of chunk(all, PAGE_ITEMS).slice(0, MOST_PAGES)) {
+      await giveWay({ clock });
+      pages.unshift({ name, index: pages.length, items, digest: digestOf(items) });
+    }
+    return pages;
+  });
   return (await Promise.all(lists)).flat();
 }
 
