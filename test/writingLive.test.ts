@@ -80,6 +80,26 @@ describe('while a mapping is removed', () => {
     expect(car.readings.value('Coolant')).toBe(90);
   });
 
+  test.each([
+    ['removes one', entries.toSpliced(1, 1)],
+    ['removes one that is off', entries.slice(1)],
+    ['swaps two', entries.with(1, entries[2]).with(2, entries[1])],
+  ])('a laptop that %s does not get past an idle Bluetooth link', async (_, left) => {
+    const { emulator, clock, frames, readings } = await connected('bluetooth', {
+      source: { ...wiredTo({ sense: () => senses }), setUp },
+    });
+    await clock.advance(10_000);
+    for (const message of mappingsWrite(...left)) {
+      await clock.advance(47);
+      fromLaptop(emulator, message);
+    }
+    await clock.advance(8000);
+    for (const name of ['OilTemp', 'Coolant', 'OilPress', 'Gear']) {
+      expect(uniq(frames.flatMap((frame) => byName(frame)[name] ?? [])), name).toEqual([TRUTH[name]]);
+    }
+    expect(readings.value('Coolant')).toBe(90);
+  });
+
   test('a name that stays damaged does not cost its channel', async () => {
     const { emulator, clock, readings } = await connected('wifi', {
       source: { ...wiredTo({ sense: () => senses }), setUp },

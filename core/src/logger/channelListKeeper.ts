@@ -1,6 +1,7 @@
 import type { Clock } from '../base/clock.ts';
 import { perChannelList, type Channel } from '../channels/channel.ts';
 import type { Frame } from '../sources/source.ts';
+import { watchBeat } from './beat.ts';
 import type { Requester } from './client.ts';
 import type { LinkCounts } from './counts.ts';
 import { rateLeaders } from './frame.ts';
@@ -14,6 +15,8 @@ const WRITES_OVER_MS = 100;
 const MOST_ASKS_IN_VAIN = 3;
 const ASK_AGAIN_AFTER_MS = 30_000;
 const LONGEST_BACKLOG = 3000;
+/** Each costs a few seconds of CAN values, so a logger that stumbles by itself is soon no longer believed. */
+const MOST_BEAT_SIGNS_IN_VAIN = 10;
 
 const isListWrite = ({ name }: Message) => name === 'setCanChanCfg' || name === 'setObd2Cfg';
 /** Over Bluetooth, a write wipes the samples that were waiting, and leaves only their masks. */
@@ -43,10 +46,16 @@ export function createChannelListKeeper(needs: Needs) {
   let askAtMs = Infinity;
   /** Since the backlog began. Another client's write may have been to anything. */
   let hasListBeenWritten = false;
+  let beat: ReturnType<typeof watchBeat> | undefined;
+  let beatSigns = 0;
 
   // Once channels have shifted along, those of one rate no longer come together. That is asked about once for a list.
   function passOn(frame: Frame) {
     const { channels, values } = frame;
+    if (beat?.take(frame) && ++beatSigns <= MOST_BEAT_SIGNS_IN_VAIN) {
+      guard.doubtTheBus();
+      askAfterAnothersWrite();
+    }
     const isWithLeader = (leader: number, index: number) =>
       Number.isNaN(values[leader]) === Number.isNaN(values[index]);
     if (outOfStep.length === 0 && (askedAbout === channels || leadersOf(channels).every(isWithLeader)))
@@ -74,7 +83,7 @@ export function createChannelListKeeper(needs: Needs) {
       guard.confirmList();
       return endBacklog('read');
     }
-    asksMs = [];
+    [asksMs, beatSigns] = [[], 0];
     // Even the logger's own list has to be borne out by its frames.
     reader.suspectChange();
     endBacklog('drop');
@@ -93,6 +102,7 @@ export function createChannelListKeeper(needs: Needs) {
   function askAfterWrites(reply: Message) {
     hasListBeenWritten ||= isListWrite(reply);
     lastTick = NaN;
+    beat?.startAgain();
     backlog ??= [];
     askAtMs = clock.monotonicMs() + WRITES_OVER_MS;
   }
@@ -139,6 +149,8 @@ export function createChannelListKeeper(needs: Needs) {
       backlog ??= [];
       await request('getMeta');
     },
+    /** For a link on which `t` counts frames, and so does not restart at a write. */
+    followTheBeat: () => void (beat = watchBeat()),
     isHoldingFrames: () => Boolean(backlog?.length),
   };
 }

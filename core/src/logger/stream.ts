@@ -16,7 +16,7 @@ const STATUS_EVERY_MS = 1000;
 const STATUS_WHILE_SLOWED_ONE_IN = 10;
 const STATUS_TRIES = 3;
 const RESTART_STREAM_EVERY_MS = 2000;
-/** A renamed channel leaves no sign in the frames of classic Bluetooth. */
+/** A write that lands on the beat may leave no sign in the frames of classic Bluetooth. */
 const LIST_EVERY_MS = 60_000;
 
 export interface StreamListener {
@@ -118,6 +118,7 @@ export async function startStream({ client, link, logger, clock, counts, listene
 
   await channelList.start();
   const streamsUnasked = (await askForSamples()) === undefined;
+  if (streamsUnasked) channelList.followTheBeat();
   const stops = [
     clock.every(CHECK_EVERY_MS, watch),
     pollStatus(client, clock, pace.isSlowed, listener.onStatus),
