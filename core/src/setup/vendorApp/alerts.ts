@@ -1,7 +1,8 @@
-import { compact, difference, partition, sortBy, uniq } from 'es-toolkit';
+import { clamp, compact, difference, partition, sortBy, uniq } from 'es-toolkit';
 import { blankRule, isBlank, ruleProblems, SIDES, type Rule, type Side } from '../../alarms/rule.ts';
 import type { Channel } from '../../channels/channel.ts';
 import { meaningOf } from '../../channels/meanings.ts';
+import { listed } from '../fields.ts';
 import type { VendorAlert } from './prefs.ts';
 
 const LONGEST_DELAY_S = 600;
@@ -19,7 +20,8 @@ function bandOf(alert: VendorAlert) {
     isRed: colours.some(([red, green]) => red > 0.6 && green < 0.4),
     /** Green, blue or white: it marks what is normal. */
     isCalm: colours.every(([red, , blue]) => red < 0.6 || blue > 0.6),
-    delaysS: [alert.activate_sec, alert.deactivate_sec],
+    /** Their app waits until more than this has passed, so a negative delay is none. */
+    delaysS: [alert.activate_sec, alert.deactivate_sec].map((delayS) => clamp(delayS, 0, LONGEST_DELAY_S)),
   };
 }
 
@@ -50,8 +52,8 @@ function justShortOf(limit: number, side: Side, { min, max }: Channel) {
 export interface BroughtAlerts {
   channel: Channel;
   rule?: Rule;
-  /** A limit lies outside the channel's range, so it was probably meant in other units. */
-  isOutOfRange: boolean;
+  /** Its channel has gone, or a limit lies outside its range and so was probably meant in other units. */
+  isDoubtful: boolean;
   /** From the colours of an engine speed, which as an alarm would sound at every shift. */
   shiftLights?: { min: number; max: number };
   /** What changes on the way, or cannot come. */
@@ -71,7 +73,7 @@ function ruleFrom(bands: Band[], channel: Channel) {
     return steps.filter(({ limit }) => limit === alarm?.limit || limit === warn?.limit);
   });
   const [raiseAfterMs, clearAfterMs] = [0, 1].map(
-    (which) => 1000 * Math.min(LONGEST_DELAY_S, ...taken.map(({ band }) => Math.abs(band.delaysS[which]))),
+    (which) => 1000 * Math.min(...taken.map(({ band }) => band.delaysS[which])),
   );
   if (isBlank(rule) || Object.keys(ruleProblems(rule)).length > 0) return { taken: [] };
   return { rule: { ...rule, raiseAfterMs, clearAfterMs: clearAfterMs || rule.clearAfterMs }, taken };
@@ -84,7 +86,7 @@ function shiftLightsFrom(bands: Band[], channel: Channel) {
   return max > 0 ? { shiftLights: { min, max }, lit } : { lit: [] };
 }
 
-export function bringAlerts(channel: Channel, alerts: (VendorAlert | null)[]): BroughtAlerts {
+export function bringAlerts(channel: Channel, alerts: (VendorAlert | null)[], isGone: boolean): BroughtAlerts {
   const { min, max, units } = channel;
   const used = compact(alerts).filter((alert) => alert.alert_actions.length > 0);
   const enabled = used.filter((alert) => alert.enabled).map(bandOf);
@@ -96,7 +98,9 @@ export function bringAlerts(channel: Channel, alerts: (VendorAlert | null)[]): B
   const isOutOfRange = min < max && taken.some(({ limit }) => limit < min || limit > max);
 
   const come = [...taken, ...lit].map(({ band }) => band);
+  const delaysS = uniq(taken.map(({ band }) => band.delaysS[0])).sort((one, other) => one - other);
   const notes = compact([
+    isGone && rule && 'The logger no longer had this channel when the file was saved.',
     isOutOfRange && `Check its units: the channel runs from ${min} to ${`${max} ${units}`.trim()}.`,
     (alerts.includes(null) || bands.length < enabled.length) && 'An alert could not be read.',
     enabled.length < used.length && 'An alert that was switched off is left out.',
@@ -108,7 +112,7 @@ export function bringAlerts(channel: Channel, alerts: (VendorAlert | null)[]): B
       ({ popup }) => popup?.message && `The banner names the channel, in place of "${popup.message.slice(0, 40)}".`,
     ),
     come.some(({ lightsShiftX }) => lightsShiftX) && 'This app does not light a ShiftX.',
-    taken.some(({ band }) => Math.min(...band.delaysS) < 0) && 'Its negative delays are taken as that many seconds.',
+    delaysS.length > 1 && `A channel has one delay, so the shortest of ${listed(delaysS.map(String))} s is taken.`,
   ]);
-  return { channel, rule, isOutOfRange, shiftLights, notes: uniq(notes) };
+  return { channel, rule, isDoubtful: isGone || isOutOfRange, shiftLights, notes: uniq(notes) };
 }

@@ -1,5 +1,5 @@
-import { uniqBy } from 'es-toolkit';
-import type { Channel } from '../../channels/channel.ts';
+import { uniq, uniqBy } from 'es-toolkit';
+import { isSameName, type Channel } from '../../channels/channel.ts';
 import type { UnitChoice } from '../../channels/display.ts';
 import { unheardChannel } from '../../dash/gauge.ts';
 import { sentChannelsOf } from '../channelList.ts';
@@ -19,10 +19,22 @@ const GPS_SPEED = sentChannelsOf({ gpsCfg: { speed: 1 } });
 export function belongingsIn({ setup, appPrefs }: RcpFile, heard: readonly Channel[], choice: UnitChoice): Belongings {
   const prefs = vendorPrefsIn(appPrefs);
   // Their numbers are in whatever units the logger had when the file was saved.
-  const channels = uniqBy([...sentChannelsOf(setup), ...heard, ...GPS_SPEED], ({ name }) => name);
-  const channelNamed = (wanted: string) => channels.find(({ name }) => name === wanted) ?? unheardChannel(wanted);
-  const alerts = prefs.alerts
-    .map(({ channel, alerts: own }) => bringAlerts(channelNamed(channel), own))
+  const { lastChannels } = prefs;
+  const channels = uniqBy(
+    [...(lastChannels ?? []), ...sentChannelsOf(setup), ...heard, ...GPS_SPEED],
+    ({ name }) => name,
+  );
+  const find = (wanted: string) =>
+    channels.find(({ name }) => name === wanted) ?? channels.find(({ name }) => isSameName(name, wanted));
+  const channelNamed = (wanted: string) => find(wanted) ?? unheardChannel(wanted);
+  const isGone = (wanted: string) => lastChannels !== undefined && !find(wanted);
+  // Alerts stay in a file under each spelling that their channel has had.
+  const names = prefs.alerts.map(({ channel }) => channelNamed(channel).name);
+  const alerts = uniq(names)
+    .map((name) => {
+      const own = prefs.alerts.flatMap((each, at) => (names[at] === name ? each.alerts : []));
+      return bringAlerts(channelNamed(name), own, isGone(name));
+    })
     .filter(({ rule, shiftLights, notes }) => rule || shiftLights || notes.length > 0);
   return {
     alerts,

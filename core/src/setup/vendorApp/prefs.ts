@@ -1,7 +1,9 @@
+import { attempt } from 'es-toolkit';
 import { z } from 'zod';
 import { MOST_RULES } from '../../alarms/rule.ts';
 import { MOST_SCREENS } from '../../dash/screens.ts';
-import { objectIn, type Json } from '../json.ts';
+import { parseChannelList } from '../../logger/frame.ts';
+import { objectIn, objectsIn, valueAt, type Json } from '../json.ts';
 
 const MOST_ITEMS = 200;
 
@@ -53,11 +55,25 @@ const alertsSchema = z.object({ alert_rules: listOf(alertSchema) });
 export type VendorGauge = z.infer<typeof gaugeSchema>;
 export type VendorAlert = z.infer<typeof alertSchema>;
 
+/** The bar that runs under every screen has no places of its own. Here it is one more screen. */
+function barIn(prefs: Json | undefined): [string, Json][] {
+  const gauges = objectsIn(valueAt(prefs, ['dashboard_bar', 'gauges', 'gauges'])).map((gauge, at, { length }) => ({
+    ...gauge,
+    ...{ center_x: 0.5, size_hint_x: 1, center_y: 1 - (at + 0.5) / length, size_hint_y: 1 / length },
+  }));
+  return gauges.length ? [['Bottom bar', { gauges }]] : [];
+}
+
 /** The `app_prefs` of a file saved by the vendor's app. Its format is known only from such files. */
 export function vendorPrefsIn(prefs: Json | undefined) {
   const entriesOf = (key: string, most: number) => Object.entries(objectIn(objectIn(prefs)[key])).slice(0, most);
+  const general = objectIn(valueAt(prefs, ['general_prefs', 'dashboard_preferences']));
+  const bar = general.bottom_gauge_bar_enabled === '0' ? [] : barIn(prefs);
+  const [, lastList] = attempt(() => JSON.parse(String(general.last_channel_meta)));
   return {
-    dashes: entriesOf('dashboard', MOST_SCREENS).map(([key, dash]) => {
+    /** Only newer files have them. */
+    lastChannels: parseChannelList(lastList),
+    dashes: [...entriesOf('dashboard', MOST_SCREENS - bar.length), ...bar].map(([key, dash]) => {
       const { dash_name: name = '', gauges = [] } = dashSchema.safeParse(dash).data ?? {};
       return { name: name.trim() || key.trim() || 'Screen', gauges };
     }),

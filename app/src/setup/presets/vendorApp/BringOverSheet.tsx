@@ -40,7 +40,7 @@ export function BringOverSheet({ dashes, alerts, onClose }: Belongings & { onClo
   const ownRuleOn = ({ channel }: BroughtAlerts) => ruleFor(ownRules, channel, channels);
   const [unticked, setUnticked] = useState<unknown[]>(() => [
     ...dashes.filter(isOnDash),
-    ...alerts.filter(({ isOutOfRange }) => isOutOfRange),
+    ...alerts.filter(({ isDoubtful }) => isDoubtful),
   ]);
 
   const screens = dashes.flatMap((each) => (unticked.includes(each) ? [] : each.screens));
