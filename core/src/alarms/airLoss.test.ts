@@ -3,7 +3,7 @@ import { range } from 'es-toolkit';
 import { describe, expect, test } from 'vitest';
 import { inTheGarage } from '../setup/testing/garage.ts';
 import { watchAirLoss } from './airLoss.ts';
-import { airLossRules } from './liveTyres.ts';
+import { airLossRules, tyrePressureNames } from './liveTyres.ts';
 
 describe('the worst loss of air, in per cent', () => {
   const ramp = (s, fromS, toS, from, to) => from + (to - from) * Math.min(1, Math.max(0, (s - fromS) / (toS - fromS)));
@@ -58,4 +58,13 @@ test('a puncture is said by its corner, and nothing before it', async () => {
     await clock.advance(seconds * 1000);
     expect(raised()).toEqual(expected);
   }
+});
+
+test('a tyre stays watched when its channel is renamed, unless for another corner', () => {
+  const channels = [
+    { name: 'Vorne', otherNames: ['TPressLF'] },
+    { name: 'Second', otherNames: ['Sensor2'] },
+    { name: 'TPressRR', otherNames: ['TPressLR'] },
+  ];
+  expect(tyrePressureNames(channels, { FR: 'Sensor2' })).toEqual(['Vorne', 'Second', undefined, 'TPressRR']);
 });

@@ -1,9 +1,9 @@
 import { z } from 'zod';
-import { perChannelList, type Channel } from '../channels/channel.ts';
+import { isCalled, perChannelList, type Channel } from '../channels/channel.ts';
 import type { Readings } from '../channels/readings.ts';
 import type { Sample } from '../channels/sample.ts';
 import { convert } from '../channels/units.ts';
-import { CORNER_NAMES, CORNERS, sensorsAt } from '../channels/wheels.ts';
+import { CORNER_NAMES, cornerNamedBy, CORNERS, sensorsAt } from '../channels/wheels.ts';
 import { defineCarSetting, type Preferences } from '../database/preferences.ts';
 import type { Feed } from '../sources/feed.ts';
 import { watchAirLoss } from './airLoss.ts';
@@ -15,12 +15,19 @@ const pickedSchema = z.partialRecord(z.enum(CORNERS), z.string());
 
 export const tyrePressuresPreference = defineCarSetting('tpmsCorners', pickedSchema, {});
 
-/** For each corner, its channel's name. That follows from the names until the user picks another. */
-export function tyrePressureNames(channels: readonly Pick<Channel, 'name'>[], picked: z.infer<typeof pickedSchema>) {
-  return CORNERS.map(
-    (corner) =>
-      channels.find(({ name }) => name === picked[corner])?.name ?? sensorsAt(channels, corner)('pressures').at(0),
-  );
+/** For each corner, its channel's name. That follows from the names, or former names, until the user picks another. */
+export function tyrePressureNames(
+  channels: readonly Pick<Channel, 'name' | 'otherNames'>[],
+  picked: z.infer<typeof pickedSchema>,
+) {
+  const formerly = channels.flatMap(({ otherNames = [] }) => otherNames.map((name) => ({ name })));
+  return CORNERS.map((corner) => {
+    const presentOf = (wanted = '') =>
+      channels.find(({ name }) => name === wanted) ??
+      channels.find((channel) => isCalled(channel, wanted) && (cornerNamedBy(channel.name) ?? corner) === corner);
+    const named = [channels, formerly].flatMap((some) => sensorsAt(some, corner)('pressures'));
+    return [picked[corner], ...named].map(presentOf).find(Boolean)?.name;
+  });
 }
 
 const LOSS_CHANNELS = CORNERS.map((corner): Channel => {
