@@ -39,8 +39,8 @@ function useUnpluggedNames() {
   const { readings } = useCockpit();
   const { held } = useOpenSetup();
   const signOf = (name: string) => (readings.channel(name)?.isFlipped ? -1 : 1);
-  const names = useLive(({ latest }) =>
-    sensorsAtZeroVolts(held, (name) => (latest[name] ?? NaN) * signOf(name)).join('\n'),
+  const names = useLive(({ latest, setup }) =>
+    sensorsAtZeroVolts(held, (name) => (latest[name] ?? NaN) * signOf(name), setup.silent).join('\n'),
   );
   return compact(names.split('\n'));
 }

@@ -47,6 +47,16 @@ test('a sensor is called unplugged only at the reading that 0 V would give', () 
   expect(named({})).toEqual([]);
 });
 
+test('a pedal that rests at the foot of its table is proved by pressing it', () => {
+  const map = { raw: [0.6, 4.5, 4.5, 4.5, 4.5], scal: [0, 250, 250, 250, 250] };
+  const input = (nm, scalMod) => ({ nm, sr: 25, prec: 0, scalMod, scaling: 25, offset: -12.5, map });
+  const analogCfg = { ...[input('Brake', 2), input('OilPress', 2), input('TPS', 1), input('Battery', 0)] };
+  const named = (silent) => sensorsAtZeroVolts({ analogCfg }, (name) => (name === 'TPS' ? -12.5 : 0), silent);
+  expect(named(null)).toEqual(['Brake', 'OilPress', 'TPS']);
+  expect(named(['Brake'])).toEqual(['Brake', 'OilPress', 'TPS']);
+  expect(named([])).toEqual(['OilPress', 'TPS']);
+});
+
 test('a Track model is not faulted for having no card', () => {
   const checks = preRaceChecks({ ...READY, modelCode: 'RCT', status: { logging: { status: 3 } } });
   expect(checks.find(({ subject }) => subject === 'Card').verdict).toBe('aside');

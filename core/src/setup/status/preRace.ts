@@ -72,7 +72,8 @@ function channels({ feed, held, zeroNames, unpluggedNames = [] }: Situation): Fi
   if (!feed.isFresh) return ['attention', 'The logger sends no values.'];
   const silent = silentMappings(held, zeroNames).map(({ entry }) => nameOf(entry));
   const findings = compact([
-    unpluggedNames.length && `Reading as if unplugged, at 0 V: ${listed(unpluggedNames)}.`,
+    unpluggedNames.length &&
+      `Reading as if unplugged, at 0 V: ${listed(unpluggedNames)}. Some read so at rest: run the engine and press each pedal.`,
     silent.length && `Nothing but 0 from ${silent.length > 4 ? countOf(silent.length, 'channel') : listed(silent)}.`,
   ]);
   if (findings.length > 0) return ['attention', findings.join(' ')];
