@@ -67,10 +67,9 @@ const writing =
   ({ setup: saved, appPrefs }: RcpFile, { secrets, 'dry-run': isDryRun = false, ...options }: Options): Task =>
   async (logger, link) => {
     const exact = options.factors ? finerFactorsIn(await readRcp(await diskFile(options.factors))) : [];
-    const held = withExactFactors(await link.read(), exact);
-    const { config, notes, onceHeld, missingPasswords } = adopt(
+    const { config, held, notes, onceHeld, missingPasswords } = adopt(
       saved,
-      held,
+      withExactFactors(await link.read(), exact),
       { ...logger, unitId: unitIdOf(logger) },
       exact,
     );

@@ -1,13 +1,24 @@
+import { wiredTo } from '@rtd/dev/emulator/sources/wired';
 import * as fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { fileOf } from '../logs/testing/logs.ts';
+import { BLANK_MAPPING } from './can/mapping.ts';
 import { readRcp } from './files/rcp.ts';
 import { leavesOf, withValue } from './json.ts';
 import { unconfirmedIn } from './review.ts';
+import { mappingSection } from './sections/can.ts';
 import { sectionOf } from './sections/index.ts';
 import { snapshotCollection } from './steps/archive.ts';
 import { anyRequests } from './testing/anyState.ts';
-import { afterPowerCycle, fromLaptop, inTheGarage, MODELS, onTheBench, settingsOf } from './testing/garage.ts';
+import {
+  afterPowerCycle,
+  fromLaptop,
+  inTheGarage,
+  mappingsWrite,
+  MODELS,
+  onTheBench,
+  settingsOf,
+} from './testing/garage.ts';
 
 const numRuns = fc.readConfigureGlobal().numRuns > 100 ? 300 : 6;
 
@@ -89,4 +100,45 @@ test("whatever one logger holds goes, as the vendor's app would save it, onto an
     expect((await afterPowerCycle(ours.emulator)).sdLogCtrlCfg.start.gt).toBe(saved.sdLogCtrlCfg.start.gt);
   });
   await fc.assert(property, { numRuns: 5 * numRuns, endOnFailure: true });
+});
+
+test('an edit and a restore move no factor that is known, and by at most 0.5% one that is not asked about', async () => {
+  const factor = fc
+    .tuple(fc.integer({ min: 1, max: 999 }), fc.constantFrom(2 ** 10, 2 ** 16, 2 ** 26, -1e5))
+    .map(([steps, per]) => steps / per);
+  // A divider that prints as 0 cannot be told from none.
+  const div = factor.filter((value) => Math.abs(value) > 0.00001);
+  const mappings = fc.array(fc.record({ mult: factor, div, offset: fc.nat(1) }), { minLength: 1 });
+  const property = fc.asyncProperty(fc.noBias(mappings), fc.boolean(), async (drawn, hasOwnFile) => {
+    const chans = drawn.map((entry, at) => ({ ...BLANK_MAPPING, ...entry, nm: `Signal${at}` }));
+    const { attach } = wiredTo({ sense: () => ({ batteryVolts: 13 }) });
+    let firmware;
+    const first = await inTheGarage({ source: { attach: (logger) => attach((firmware = logger)) } });
+    const inMemory = () =>
+      firmware.settings.canChan.slots.slice(0, chans.length).flatMap(({ mult, div }) => [mult, div]);
+    fromLaptop(first.emulator, ...mappingsWrite(...chans));
+    const original = inMemory();
+    await first.setup.readAgain();
+    const backup = (await first.documents.of(snapshotCollection).all()).at(-1);
+    if (hasOwnFile) {
+      await first.setup.load({ canChanCfg: { chans } });
+      first.setup.confirmFactors(...unconfirmedIn(first.opened().review));
+      await first.setup.write();
+    }
+
+    const { setup, opened, stop } = await first.restartApp();
+    setup.set(mappingSection, [['chans', 0, 'sr'], 25]);
+    const asked = opened().review[0].problems.map(
+      ({ partPath, fieldPath }) => 2 * partPath[1] + (fieldPath[0] === 'div'),
+    );
+    setup.confirmFactors(...unconfirmedIn(opened().review));
+    for (const step of [setup.write, () => setup.loadSnapshot(backup.id).then(setup.write)]) {
+      await step();
+      const shifts = inMemory().map((now, at) => (asked.includes(at) ? 0 : Math.abs(now / original[at] - 1)));
+      if (hasOwnFile) expect(inMemory()).toEqual(original);
+      else expect(Math.max(...shifts)).toBeLessThan(0.00503);
+    }
+    await stop();
+  });
+  await fc.assert(property, { numRuns: 4 * numRuns, endOnFailure: true });
 });

@@ -1,11 +1,12 @@
 import { describe, expect, test } from 'vitest';
 import { fileOf } from '../logs/testing/logs.ts';
 import { BLANK_MAPPING } from './can/mapping.ts';
+import { STANDARD_PIDS } from './can/pids.ts';
 import { describeFailure } from './failure.ts';
 import { stillBlank } from './files/passwords.ts';
 import { readRcp } from './files/rcp.ts';
 import { describeChange } from './review.ts';
-import { mappingSection } from './sections/can.ts';
+import { mappingSection, obd2Section } from './sections/can.ts';
 import { gpsSection } from './sections/gps.ts';
 import { analogSection } from './sections/inputs.ts';
 import { lapSection } from './sections/laps.ts';
@@ -189,6 +190,23 @@ describe('an edit', () => {
     const offered = [mapping('GearPos', 1, inBits), mapping('Gear', 1, { ...inBits, bus: 1 })];
     expect(setup.addEntries(mappingSection, offered)).toEqual(['Gear']);
     expect(opened().draft.canChanCfg.chans).toMatchObject([{ nm: 'Gear' }, { nm: 'Gear2', bus: 1 }]);
+  });
+
+  test('adds no PID that the car is asked for already, whatever ID its answers have', async () => {
+    const { setup } = await inTheGarage();
+    const [{ metric: rpm }] = STANDARD_PIDS;
+    setup.addEntries(obd2Section, [{ ...rpm, nm: 'Revs', id: 0x18daf110 }]);
+    expect(setup.addEntries(obd2Section, [rpm])).toEqual(['Revs']);
+  });
+
+  test('that puts a mapping on a bus with no bit rate gets a hint', async () => {
+    const { setup, opened, emulator } = await inTheGarage();
+    fromLaptop(emulator, { setCanCfg: { baud: [500_000, 0] } });
+    await setup.readAgain();
+    setup.addEntries(mappingSection, [mapping('Gear', 1)]);
+    expect(opened().review[0].warnings).toEqual([]);
+    setup.addEntries(mappingSection, [mapping('TPressLF', 2, { bus: 1 })]);
+    expect(opened().review[0].warnings).toMatchObject([{ title: 'CAN 2 has no bit rate.' }]);
   });
 
   test('to the lap rate takes along the lap channels of newer firmware', async () => {

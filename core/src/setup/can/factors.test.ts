@@ -73,3 +73,19 @@ test('a file that was read from the logger proves nothing', async () => {
   const { setup, opened } = await withGearEdited();
   expect(() => setup.recoverFactors(opened().held)).toThrow(/none of these factors/);
 });
+
+test("a file's factor that changes nothing is still remembered, and one that is typed is written", async () => {
+  const first = await inTheGarage();
+  fromLaptop(first.emulator, ...mappingsWrite(GEAR, LOAD));
+  await first.setup.load({ canChanCfg: { chans: [GEAR, LOAD] } });
+  expect(first.opened().review).toEqual([]);
+
+  const { setup, emulator } = await first.restartApp();
+  const lastSent = () => writesTo(emulator).findLast(({ line }) => line.includes('Load')).line;
+  setup.set(mappingSection, [['chans', 0, 'sr'], 25]);
+  await setup.write();
+  expect(lastSent()).toContain('"mult":0.00390625,');
+  setup.set(mappingSection, [['chans', 1, 'mult'], 0.003908]);
+  await setup.write();
+  expect(lastSent()).toContain('"mult":0.003908,');
+});

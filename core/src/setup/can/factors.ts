@@ -3,6 +3,7 @@ import { z } from 'zod';
 import { sameFloat } from '../fields.ts';
 import { objectIn, objectsIn, valueAt, type Json, type JsonObject } from '../json.ts';
 import type { LoggerConfig } from '../section.ts';
+import { nameOf } from '../sections/channel.ts';
 import { FORMULA_DECIMALS, signalOf } from './mapping.ts';
 
 const LISTS = Object.entries({ obd2Cfg: 'pids', canChanCfg: 'chans' });
@@ -14,7 +15,13 @@ const ROUNDING = 0.5 * 10 ** -FORMULA_DECIMALS;
 const TOLERANCE = 0.005;
 
 /** The logger prints five decimals of a factor, but holds and uses them all. This is one that we know in full. */
-export const exactFactorSchema = z.object({ signal: z.string(), term: z.enum(TERMS), value: z.number() });
+export const exactFactorSchema = z.object({
+  signal: z.string(),
+  /** Tells apart the mappings that read one signal. */
+  name: z.string().optional(),
+  term: z.enum(TERMS),
+  value: z.number(),
+});
 
 export type ExactFactor = z.infer<typeof exactFactorSchema>;
 
@@ -30,16 +37,20 @@ export const mayBeRounded = (term: string | number, value: Json | undefined): va
 /** The most that a reading grows by, as a share, if the printed factor replaces the true one. */
 export const worstShiftOf = (printed: number) => ROUNDING / (Math.abs(printed) - ROUNDING);
 
-/** Factors that print alike still differ where it would show in the reading. */
+/** A factor that is known in full differs from any other, though they print alike. */
 export const sameFactor = (one: Json, other: Json) =>
-  sameFloat(one, other, FORMULA_DECIMALS) && Math.abs(Number(one) - Number(other)) <= Math.abs(Number(one)) * TOLERANCE;
+  [one, other].some((value) => Number.isFinite(value) && isFiner(Number(value)))
+    ? Math.fround(Number(one)) === Math.fround(Number(other))
+    : sameFloat(one, other, FORMULA_DECIMALS);
 
 /** Those that the logger's own printing would leave in doubt. */
 const factorsOf = (entry: JsonObject): ExactFactor[] =>
   TERMS.flatMap((term) => {
     const value = entry[term];
     const isWorthKeeping = typeof value === 'number' && (isFiner(value) || mayBeRounded(term, value));
-    return isWorthKeeping && Number.isFinite(value) ? { signal: signalOf(entry), term, value } : [];
+    return isWorthKeeping && Number.isFinite(value)
+      ? { signal: signalOf(entry), name: nameOf(entry), term, value }
+      : [];
   });
 
 export const factorsIn = (config: LoggerConfig) =>
@@ -47,6 +58,10 @@ export const factorsIn = (config: LoggerConfig) =>
 
 /** A file's other factors may have been read from a logger, and so prove nothing. */
 export const finerFactorsIn = (config: LoggerConfig) => factorsIn(config).filter(({ value }) => isFiner(value));
+
+/** Those so near their printed form that a logger which prints it is taken to hold them. */
+export const nearFactorsIn = (config: LoggerConfig) =>
+  finerFactorsIn(config).filter(({ term, value }) => !mayBeRounded(term, round(value, FORMULA_DECIMALS)));
 
 /** The newest first. */
 export const withFactors = (known: ExactFactor[], learnt: ExactFactor[]) =>
@@ -58,7 +73,8 @@ export function exactFactor(known: readonly ExactFactor[], entry: JsonObject, te
   const signal = signalOf(entry);
   const isIt = (factor: ExactFactor) =>
     factor.signal === signal && factor.term === term && sameFloat(factor.value, printed, FORMULA_DECIMALS);
-  return known.find(isIt)?.value;
+  const alike = known.filter(isIt);
+  return (alike.find(({ name }) => name === entry.nm) ?? alike.at(0))?.value;
 }
 
 function sharpened(

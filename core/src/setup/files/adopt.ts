@@ -1,6 +1,6 @@
 import { isEqual, mapValues, omit, partition, uniq } from 'es-toolkit';
 import type { LoggerIdentity } from '../../logger/identity.ts';
-import { finerFactorsIn, withExactFactors, type ExactFactor } from '../can/factors.ts';
+import { finerFactorsIn, nearFactorsIn, withExactFactors, type ExactFactor } from '../can/factors.ts';
 import { channelsIn } from '../channelList.ts';
 import { listed } from '../fields.ts';
 import { isObject, leavesOf, overlay, valueAt, type Json, type JsonObject, type Path } from '../json.ts';
@@ -10,7 +10,7 @@ import { sectionOf, SECTIONS } from '../sections/index.ts';
 import { layOverSection } from './layOver.ts';
 import { mended, type Provenance } from './mend.ts';
 import { modernised } from './olderFiles.ts';
-import { withinLimits } from './otherModels.ts';
+import { withinLimits, withoutFiller } from './otherModels.ts';
 import { passwordsLeftOutOf, stillBlank } from './passwords.ts';
 import { withoutQuirks } from './quirks.ts';
 import { sourceOf, type SavedSetup } from './rcp.ts';
@@ -19,6 +19,8 @@ type Logger = Pick<LoggerIdentity, 'model' | 'firmware' | 'capabilities'> & { un
 
 interface Adopted {
   config: LoggerConfig;
+  /** What the logger holds, with the factors that the file gives in full. */
+  held: LoggerConfig;
   /** What was changed or left out on the way. */
   notes: string[];
   /** Sections and fields that this logger does not know. They are never sent, but go back into a saved file. */
@@ -89,8 +91,10 @@ export function adopt(
   const marks = saved.ver?.onceHeld;
   const isVouchedFor = Array.isArray(marks);
   const onceHeld = isVouchedFor ? marks.filter((mark) => typeof mark === 'number') : [];
+  const move = { from: source.capabilities, to: capabilities, isTyped, note };
   // That another logger had no streaming key is no reason to erase this one's.
-  const setup = modernised(isSameUnit ? saved : withoutSecrets(saved, (secret) => secret === ''), {
+  const brought = isSameUnit ? saved : withoutSecrets(withoutFiller(saved, move), (secret) => secret === '');
+  const setup = modernised(brought, {
     firmware: source.firmware,
     held,
     isTyped: provenance === 'typed',
@@ -106,12 +110,7 @@ export function adopt(
   for (const section of present) {
     const own = held[section.key];
     const target = { held: own, capabilities, note };
-    const fitted = withinLimits(section, setup[section.key], {
-      from: source.capabilities,
-      to: capabilities,
-      isTyped,
-      note,
-    });
+    const fitted = withinLimits(section, setup[section.key], move);
     const given = withoutQuirks(section, fitted, { ...target, isVouchedFor });
     const laid = layOverSection(
       section,
@@ -134,6 +133,7 @@ export function adopt(
   return {
     // A file that was read from a logger has its factors rounded.
     config: withExactFactors(config, [...finerFactorsIn(held), ...factors]),
+    held: withExactFactors(held, nearFactorsIn(config)),
     ...{ notes: uniq(notes), unknown, onceHeld },
     missingPasswords: stillBlank(passwordsLeftOutOf(saved), config).map(({ place }) => place),
   };

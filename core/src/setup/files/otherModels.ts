@@ -1,12 +1,13 @@
 import { omit, partition } from 'es-toolkit';
 import { countOf } from '../../channels/numbers.ts';
-import type { Capabilities } from '../../logger/identity.ts';
+import { hasFlag, type Capabilities } from '../../logger/identity.ts';
 import { channelsIn } from '../channelList.ts';
 import { listed } from '../fields.ts';
-import { objectIn, withValue, type JsonObject } from '../json.ts';
-import { entryListOf, type Section } from '../section.ts';
+import { objectIn, valueAt, withValue, type JsonObject } from '../json.ts';
+import { entryListOf, type LoggerConfig, type Section } from '../section.ts';
 import { nameOf, ratesUpTo } from '../sections/channel.ts';
 import { gpsSection } from '../sections/gps.ts';
+import { SECTIONS } from '../sections/index.ts';
 import { analogSection } from '../sections/inputs.ts';
 
 interface Move {
@@ -15,6 +16,29 @@ interface Move {
   /** A list that is too long even for the file's own logger was typed so, and stays for the checks to name. */
   isTyped: boolean;
   note(text: string): void;
+}
+
+/** What only some models have. */
+const EQUIPMENT = [
+  ...SECTIONS.flatMap(({ flag, title, key }) => (flag ? { flag, title, path: [key] } : [])),
+  { flag: 'can_term', title: 'CAN termination', path: ['canCfg', 'term'] },
+  { flag: 'bt', title: 'Bluetooth', path: ['connCfg', 'btCfg'] },
+  { flag: 'cell', title: 'Cellular', path: ['connCfg', 'cellCfg'] },
+];
+
+/** Older firmware has these features, and does not say so. */
+const LATER_FLAGS = ['sd', 'camctl'];
+
+/** The vendor's app saves settings even for what its logger lacks, such as a GPS with every channel off. */
+export function withoutFiller(saved: LoggerConfig, { from, to, note }: Move): LoggerConfig {
+  const isLacking = (flag: string) => !hasFlag(from, flag) && !(LATER_FLAGS.includes(flag) && hasFlag(to, flag));
+  const filler = EQUIPMENT.filter(({ flag, path }) => isLacking(flag) && valueAt(saved, path));
+  const kept = filler.filter(({ flag }) => hasFlag(to, flag)).map(({ title }) => title);
+  if (kept.length) note(`Kept as they are, since the file's logger has none: ${listed(kept)}.`);
+  return filler.reduce(
+    (rest, { path: [key, part] }) => (part ? { ...rest, [key]: omit(rest[key] ?? {}, [part]) } : omit(rest, [key])),
+    saved,
+  );
 }
 
 /** The supply is always the last analog input, however many a model has. */

@@ -110,6 +110,44 @@ for (const [whose, fileOf, isAtHand] of [
   });
 }
 
+describe("the vendor's app fills in what a model lacks", () => {
+  const fileFrom = (name, flags) => ({
+    ver: { ...ver(17), name },
+    capabilities: { flags: flags.split(' ') },
+    gpsCfg: { sr: 10, pos: 0, speed: 0, alt: 0, sats: 0, qual: 0, dop: 0 },
+    imuCfg: { 0: { ...channel('Unknown', '', 0, 0), alpha: 0 } },
+    trackDb: { size: 0, tracks: [] },
+    canCfg: { baud: [250_000, 250_000], term: [0, 0] },
+    connCfg: { btCfg: { btEn: 0 }, cellCfg: { cellEn: 0, apnHost: 'unused' }, telCfg: { bgStream: 0 } },
+  });
+
+  test("and that turns off none of another model's GPS, tracks, termination or radios", async () => {
+    const { write, emulator } = await onTheBench();
+    await write({
+      trackDb: { tracks: [{ id: 5, type: 0, sf: [45, 7], sec: [] }] },
+      canCfg: { term: [1, 1] },
+      connCfg: { cellCfg: { cellEn: 1 } },
+    });
+    const expected = edited(await settingsOf(emulator), ({ canCfg, connCfg }) => {
+      [canCfg.baud, connCfg.telCfg.bgStream] = [[250_000, 250_000], 0];
+    });
+    expect(await write(fileFrom('SMALL', 'adc can telemstream'))).toEqual([
+      "Kept as they are, since the file's logger has none: Motion sensor, GPS, Track list, CAN termination, Bluetooth and Cellular.",
+    ]);
+    expect(await afterPowerCycle(emulator)).toEqual(expected);
+  });
+
+  test('but logging comes from firmware that has no flag for it', async () => {
+    const { after } = await written({ ...fileFrom('RCP_MK2', 'adc can'), sdLogCtrlCfg: { start: { thresh: 33 } } });
+    expect(after.sdLogCtrlCfg.start.thresh).toBe(33);
+  });
+
+  test('and a logger of the same model is not told that anything was left out', async () => {
+    const file = fileFrom('PC_MK1', 'adc can can_term cell tracks telemstream');
+    expect((await written(file, { model: 'podium-connect' })).notes).toEqual([]);
+  });
+});
+
 const JUNK_TRACK = { id: -1, type: 255, st: [3735928559, 400], fin: [0, 0], sec: [] };
 const WIDE_PID = { ...BLANK_PID, nm: 'Knock', mode: 0x23, pid: 0x40012345 };
 

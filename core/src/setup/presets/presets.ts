@@ -4,6 +4,7 @@ import { UserError } from '../../base/errors.ts';
 import type { InputFile } from '../../base/files.ts';
 import { defineEntries } from '../../database/entry.ts';
 import { signalOf } from '../can/mapping.ts';
+import { BLANK_PID } from '../can/pids.ts';
 import { cutTo } from '../fields.ts';
 import { layOverSection } from '../files/layOver.ts';
 import { readJsonFile } from '../files/rcp.ts';
@@ -38,8 +39,10 @@ export const withSensor = (inputs: JsonObject, index: string, sensor: JsonObject
 
 /** Gives a function that tells under which name, if any, the list already reads an entry's signal. */
 export function mappedAs(entries: JsonObject[]) {
-  const names = new Map(entries.map((entry) => [signalOf(entry), nameOf(entry)]));
-  return (entry: JsonObject) => names.get(signalOf(entry));
+  // A standard PID means the same on whichever bus and ID the car answers.
+  const keyOf = (entry: JsonObject) => signalOf(entry.mode === BLANK_PID.mode ? omit(entry, ['bus', 'id']) : entry);
+  const names = new Map(entries.map((entry) => [keyOf(entry), nameOf(entry)]));
+  return (entry: JsonObject) => names.get(keyOf(entry));
 }
 
 /** Adds to a list in this logger's shape, numbering any name that the list already has. */

@@ -172,7 +172,7 @@ function withWideNumbers(entry: JsonObject, spell: (value: Json) => Json): JsonO
   return mapValues(entry, (value, key) => (WIDE_KEYS.includes(String(key)) ? spell(value) : value));
 }
 
-function defineMappingList({ switchLabel, origin, sourceFields, ...section }: MappingList) {
+function defineMappingList({ switchLabel, origin, sourceFields, ...section }: MappingList): Section {
   const { key } = section.list;
 
   // One keystroke leaves the other 99 entries as they were. An entry belongs to one logger, so it is key enough.
@@ -199,6 +199,15 @@ function defineMappingList({ switchLabel, origin, sourceFields, ...section }: Ma
       ...value,
       [key]: objectsIn(value[key]).map((entry) => withWideNumbers(withRoundedRange(entry), unsigned)),
     }),
+    warnings: (wanted, _, { capabilities, config }) =>
+      range(capabilities.channels.can).map(
+        (bus) =>
+          valueAt(config, [busSection.key, 'baud', bus]) === 0 &&
+          activeMappings({ [section.key]: wanted }).some(({ entry }) => entry.bus === bus) && {
+            title: `${busName(bus)} has no bit rate.`,
+            detail: 'It runs at 100 kbit/s until one is set on the CAN bus page.',
+          },
+      ),
     edit(value, path, to) {
       if (path[2] !== 'filtId') return withValue(value, path, to);
       const entryPath = path.slice(0, 2);

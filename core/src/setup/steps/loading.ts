@@ -1,5 +1,6 @@
 import { union } from 'es-toolkit';
 import { UserError } from '../../base/errors.ts';
+import { finerFactorsIn, withFactors } from '../can/factors.ts';
 import { marksIn } from '../checks.ts';
 import { adopt } from '../files/adopt.ts';
 import { passwordsLostBy } from '../files/passwords.ts';
@@ -25,6 +26,7 @@ export function createLoading(needs: StepNeeds, readIfConnected: () => Promise<v
         {
           ...opened,
           ...told,
+          factors: withFactors(opened.factors, finerFactorsIn(told.held)),
           onceHeld: union(opened.onceHeld, onceHeld),
           missingPasswords: union(opened.missingPasswords, missingPasswords),
         },

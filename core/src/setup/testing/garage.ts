@@ -42,8 +42,7 @@ async function plugInto(emulator, kind = 'usb') {
   const held = await link.read();
 
   async function write(rcpCfg) {
-    const now = await link.read();
-    const { config, notes, onceHeld } = adopt(await readRcp(rcpFile(rcpCfg)), now, logger);
+    const { config, held: now, notes, onceHeld } = adopt(await readRcp(rcpFile(rcpCfg)), await link.read(), logger);
     await carryOut(planWrite(logger, now, config, { onceHeld, factors: [] }), link);
     return notes;
   }
