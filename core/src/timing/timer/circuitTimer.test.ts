@@ -18,9 +18,9 @@ const SECTORS_M = [130, LAP_M / 2 + 50 - 130, LAP_M / 2 - 50];
 
 const timesFor = (distancesM) => distancesM.map((metres) => expect.closeTo((1000 * metres) / MPS, -1));
 
-function timed(path, { hz = 10, isHeard = () => true } = {}) {
+function timed(path, { hz = 10, isHeard = () => true, track = OVAL } = {}) {
   const laps = [];
-  const timer = createCircuitTimer(OVAL, { onLap: ({ lap }) => (laps[lap.number - 1] = lap) });
+  const timer = createCircuitTimer(track, { onLap: ({ lap }) => (laps[lap.number - 1] = lap) });
   const clean = createFixCleaner();
   const waypoints = path.map(([x, y]) => [x, y, MPS]);
   for (const row of driveThrough(waypoints, { hz }).filter(isHeard)) {
@@ -93,4 +93,13 @@ describe('a car that comes back over the line', () => {
     expect([timesMs, underWay.course.direction]).toEqual([[], 'forward']);
     expect(timed([...TURN, ...LAP, [60, 0]]).timesMs).toEqual(timesFor([LAP_M + 124]));
   });
+});
+
+test('on a track of unknown length, a lap with a gap does not swallow the laps after it', () => {
+  const isHeard = ({ tMs }) => tMs < 20_000 || tMs > 30_000;
+  const { timesMs } = timed([[-101, 0], ...LAP, ...LAP, ...LAP, [60, 0]], {
+    isHeard,
+    track: bareTrack('line', OVAL_LINES),
+  });
+  expect(timesMs).toEqual(timesFor([LAP_M, LAP_M, LAP_M]));
 });

@@ -7,6 +7,8 @@ import type { LinePass } from './startFinish.ts';
 
 const MOST_OF_A_LAP = 0.75;
 const OVERRULED_WITHIN_LAPS = 0.5;
+/** On a track of unknown length. No circuit is shorter. */
+const OVERRULED_WITHIN_M = 200;
 /** A position that slips back just after the line crosses it again within this. */
 const LONGEST_SLIP_MS = 10_000;
 /** The opposite straight can pass within the line's width too, but further from its middle. */
@@ -54,11 +56,13 @@ export function rulingOn(pass: LinePass, lapping: Lapping, track: Track): Ruling
 }
 
 function onSameWay(pass: LinePass, { lap, start }: Lapping, track: Track): Ruling {
-  // Until the length of a lap is known, the line is never due, and it is never too late to overrule a start.
+  // Until the length of a lap is known, the line is never due.
   const lapsDriven = track.lengthM === null ? 0 : lap.drivenM(pass.at) / track.lengthM;
   if (pass.trust !== 'sure') return lapsDriven >= MOST_OF_A_LAP ? { kind: 'endsLap', lap } : { kind: 'nothing' };
 
-  if (start.trust === 'doubtful' && lapsDriven < OVERRULED_WITHIN_LAPS) {
+  const isSoon =
+    track.lengthM === null ? lap.drivenM(pass.at) < OVERRULED_WITHIN_M : lapsDriven < OVERRULED_WITHIN_LAPS;
+  if (start.trust === 'doubtful' && isSoon) {
     return start.ended ? { kind: 'endsLapBefore', lap: start.ended } : { kind: 'restartsLap' };
   }
   const isSlip = pass.at.tMs - lap.start.tMs < Math.min(quickestLapMs(track), LONGEST_SLIP_MS);
