@@ -62,6 +62,30 @@ test('a setting is saved when the typing ends, and a refused one saves nothing',
     await button(page, 'Cancel').click();
     await expect(page.getByRole('dialog')).toContainText('8:00:00');
   });
+
+  await test.step('so do a reload and the browser’s Back', async () => {
+    const asked = page.waitForEvent('dialog', { timeout: 10_000 }).then((dialog) => dialog.dismiss());
+    await Promise.all([asked, page.evaluate(() => location.reload())]);
+    await page.evaluate(() => history.back());
+    await button(page, 'Cancel').click();
+    await expect(field(page, 'Race length')).toHaveValue('8 h');
+    await expect(page).toHaveURL(/\/race$/);
+    await page.evaluate(() => history.back());
+    await button(page, 'Discard').click();
+    await expect(page.getByRole('dialog')).toBeHidden();
+  });
+
+  await test.step('a form that has not been sent is as it was left', async () => {
+    const forms = { 'Pit wall': 'Team name', 'Drivers and fuel': 'New driver' };
+    for (const [title, label] of Object.entries(forms)) {
+      await openSettingsPage(page, title);
+      await field(page, label).fill(`My ${label}`);
+    }
+    for (const [title, label] of Object.entries(forms)) {
+      await openSettingsPage(page, title);
+      await expect(field(page, label)).toHaveValue(`My ${label}`);
+    }
+  });
 });
 
 test('in Setup, “9,000” is nine thousand, and a double tap removes one mapping', async ({ openApp, page }) => {

@@ -2,13 +2,14 @@ import { messageOf } from '@rtd/core/base/errors';
 import { tidyAddress, USUAL_ADDRESS } from '@rtd/core/logger/address';
 import { useState } from 'react';
 import { useCockpit } from '../state/contexts';
+import { useUnsent } from '../state/shared';
 import { Button } from '../ui/Button';
 import { Row } from '../ui/stacks';
 import { TextField } from '../ui/TextField';
 
 export function AddressForm() {
   const { connection } = useCockpit();
-  const [typed, setTyped] = useState(USUAL_ADDRESS);
+  const [typed, setTyped] = useUnsent('loggerAddress', USUAL_ADDRESS);
   const [error, setError] = useState<string>();
 
   function connect() {

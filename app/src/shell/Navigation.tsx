@@ -4,12 +4,13 @@ import {
   getStateFromPath,
   NavigationContainer,
   useIsFocused,
+  useNavigation,
   type LinkingOptions,
   type NavigationState,
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { findKey } from 'es-toolkit';
-import type { ReactNode } from 'react';
+import { useCallback, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useDispatch } from 'react-redux';
 import { AnalysisScreen } from '../analysis/AnalysisScreen';
@@ -18,6 +19,7 @@ import { inView, useRouter, type RouteList, type TabName } from '../navigation/r
 import { SetupScreen } from '../setup/SetupScreen';
 import { TrackScreen } from '../timing/tab/TrackScreen';
 import { Fenced } from '../ui/Fenced';
+import { HoldScreenContext, type HoldScreen } from '../ui/layers';
 import { BackContext } from '../ui/Screen';
 import { useTheme } from '../ui/theme';
 import { FEATURES } from './features';
@@ -84,9 +86,20 @@ const onTopOfTabs = ({ children }: { children: ReactNode }) => <OnTopOfTabs>{chi
 
 function OnTopOfTabs({ children }: { children: ReactNode }) {
   const { goBack } = useRouter();
+  const navigation = useNavigation();
+  const hold = useCallback<HoldScreen>(
+    (onTry) =>
+      navigation.addListener('beforeRemove', (event) => {
+        event.preventDefault();
+        onTry(() => navigation.dispatch(event.data.action));
+      }),
+    [navigation],
+  );
   return (
     <BackContext value={goBack}>
-      <Fenced>{children}</Fenced>
+      <HoldScreenContext value={hold}>
+        <Fenced>{children}</Fenced>
+      </HoldScreenContext>
     </BackContext>
   );
 }

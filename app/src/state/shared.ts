@@ -1,7 +1,7 @@
 import type { UnknownAction } from '@reduxjs/toolkit';
 import { useEffect } from 'react';
 import { useDispatch } from 'react-redux';
-import { changed, type LiveState } from './live';
+import { changed, useLive, type LiveState } from './live';
 
 /** State that several screens share, kept in the store: `useLive(it.get)` and `dispatch(it.set(value))`. */
 export interface Shared<T> {
@@ -15,6 +15,13 @@ export function defineShared<T>(name: string, initial: T): Shared<T> {
     get: (state) => (key in state ? (state[key] as T) : initial),
     set: (value) => changed({ [key]: value }),
   };
+}
+
+/** `useState` for what has been typed into a page and not yet sent. It is still there on coming back. */
+export function useUnsent<T>(name: string, initial: T) {
+  const dispatch = useDispatch();
+  const unsent = defineShared(`unsent/${name}`, initial);
+  return [useLive(unsent.get), (value: T) => void dispatch(unsent.set(value))] as const;
 }
 
 export function useTrueWhileMounted(shared: Shared<boolean>) {

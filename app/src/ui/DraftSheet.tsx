@@ -1,7 +1,6 @@
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
+import { AskingSheet } from './AskingSheet';
 import { Button } from './Button';
-import { Confirm } from './Confirm';
-import { Sheet } from './Sheet';
 
 interface DraftSheetProps {
   title: string;
@@ -20,16 +19,15 @@ interface DraftSheetProps {
 
 /** A form in a sheet, which asks before it drops changes. */
 export function DraftSheet(props: DraftSheetProps) {
-  const { isChanged, canSave, saveLabel = 'Save', actions, onSave, onClose, children, ...sheet } = props;
-  const [isAsking, setAsking] = useState(false);
+  const { canSave, saveLabel = 'Save', actions, onSave, onClose, children, ...sheet } = props;
   async function save() {
     await onSave();
     onClose();
   }
   return (
-    <Sheet
+    <AskingSheet
       {...sheet}
-      onClose={isChanged ? () => setAsking(true) : onClose}
+      onClose={onClose}
       footer={
         <>
           {actions}
@@ -38,16 +36,6 @@ export function DraftSheet(props: DraftSheetProps) {
       }
     >
       {children}
-      {isAsking && (
-        <Confirm
-          title="Discard your changes?"
-          detail="They have not been saved."
-          action="Discard"
-          danger
-          onConfirm={onClose}
-          onClose={() => setAsking(false)}
-        />
-      )}
-    </Sheet>
+    </AskingSheet>
   );
 }

@@ -6,6 +6,12 @@ import { carriedContext } from '../state/carried';
 /** Alarms must show over everything, so whichever layer is on top draws the banners. */
 export const BannersContext = carriedContext<ReactNode>(null);
 
+/** Keeps a screen from being left, until the function that it gives is called. `onTry` gets a way to leave after all. */
+export type HoldScreen = (onTry: (leave: () => void) => void) => () => void;
+
+/** Null on a tab, which keeps its sheets when it is left. */
+export const HoldScreenContext = carriedContext<HoldScreen | null>(null);
+
 export interface Sheets {
   /** A new id opens on top of the others. */
   show(id: string, sheet: ReactNode): void;

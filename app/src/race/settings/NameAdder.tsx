@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useUnsent } from '../../state/shared';
 import { Button } from '../../ui/Button';
 import { Field } from '../../ui/Field';
 import { Row } from '../../ui/stacks';
@@ -13,7 +13,7 @@ interface NameAdderProps {
 }
 
 export function NameAdder({ label, action, refuse, onAdd }: NameAdderProps) {
-  const [typed, setTyped] = useState('');
+  const [typed, setTyped] = useUnsent(label, '');
   const name = typed.trim();
   const error = name ? refuse(name) : undefined;
   function add() {

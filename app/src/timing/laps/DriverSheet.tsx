@@ -2,10 +2,10 @@ import Check from 'lucide-react-native/icons/check';
 import { useState } from 'react';
 import { useLive } from '../../state/live';
 import { useToasts } from '../../state/toasts';
+import { AskingSheet } from '../../ui/AskingSheet';
 import { Button } from '../../ui/Button';
 import { Icon } from '../../ui/Icon';
 import { ListRow } from '../../ui/ListRow';
-import { Sheet } from '../../ui/Sheet';
 import { Row, Stack } from '../../ui/stacks';
 import { TextField } from '../../ui/TextField';
 
@@ -27,7 +27,12 @@ export function DriverSheet({ title, driver, onChange, onClose }: DriverSheetPro
   const newName = names.find((name) => name.toLowerCase() === typed.trim().toLowerCase()) ?? typed.trim();
   const add = () => newName && choose(newName);
   return (
-    <Sheet title={title} subtitle="Each driver has their own best and reference." onClose={onClose}>
+    <AskingSheet
+      title={title}
+      subtitle="Each driver has their own best and reference."
+      isChanged={newName !== ''}
+      onClose={onClose}
+    >
       <Row align="flex-end">
         <TextField label="New driver" maxLength={30} value={typed} onChange={setTyped} onSubmitEditing={add} fill />
         <Button label="Add" disabled={!newName} onPress={add} />
@@ -44,6 +49,6 @@ export function DriverSheet({ title, driver, onChange, onClose }: DriverSheetPro
           />
         ))}
       </Stack>
-    </Sheet>
+    </AskingSheet>
   );
 }

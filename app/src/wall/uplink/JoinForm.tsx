@@ -6,6 +6,7 @@ import { useState, type ComponentProps } from 'react';
 import type { z } from 'zod';
 import { useCockpit } from '../../state/contexts';
 import { usePreference } from '../../state/preferences';
+import { useUnsent } from '../../state/shared';
 import { Button } from '../../ui/Button';
 import { Notice } from '../../ui/Notice';
 import { Panel } from '../../ui/Panel';
@@ -18,17 +19,14 @@ const TEAMS = [
   { value: false, label: 'Existing team' },
 ];
 
+const BLANK = { isNewTeam: true, address: '', teamName: '', crewLink: '', carNumber: '', joinCode: '' };
+const NOTHING_TYPED: Partial<typeof BLANK> = {};
+
 export function JoinForm() {
   const cockpit = useCockpit();
   const knownUrl = serverUrlOf(cockpit);
-  const [form, setForm] = useState({
-    isNewTeam: true,
-    address: knownUrl ?? '',
-    teamName: '',
-    crewLink: '',
-    carNumber: '',
-    joinCode: '',
-  });
+  const [typed, setTyped] = useUnsent('joinForm', NOTHING_TYPED);
+  const form = { ...BLANK, address: knownUrl ?? '', ...typed };
   const [wasTakenOff, setTakenOff] = usePreference(takenOffWallPreference);
   const [wasTried, setTried] = useState(false);
   const { isNewTeam } = form;
@@ -37,6 +35,7 @@ export function JoinForm() {
   const joining = useMutation({
     async mutationFn({ serverUrl, join }: z.output<typeof joinForm>) {
       await cockpit.wall.join(serverUrl, join);
+      setTyped(NOTHING_TYPED);
       await setTakenOff(false);
       if (!knownUrl) await cockpit.preferences.set(serverAddressPreference, serverUrl);
     },
@@ -56,7 +55,7 @@ export function JoinForm() {
       key={name}
       {...props}
       value={form[name]}
-      onChange={(text) => setForm({ ...form, [name]: text })}
+      onChange={(text) => setTyped({ ...typed, [name]: text })}
       error={wasTried ? error?.issues.find(({ path }) => path[0] === name)?.message : undefined}
       onSubmitEditing={submit}
     />
@@ -76,7 +75,7 @@ export function JoinForm() {
         hideLabel
         options={TEAMS}
         value={isNewTeam}
-        onChange={(is) => setForm({ ...form, isNewTeam: is })}
+        onChange={(is) => setTyped({ ...typed, isNewTeam: is })}
       />
       {isNewTeam
         ? [

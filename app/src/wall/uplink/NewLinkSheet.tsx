@@ -1,8 +1,8 @@
 import { LINK_DAYS, LONGEST_LINK_NAME, type LinkRequest, type LinkRole } from '@rtd/core/wall/wire/team';
 import { useState } from 'react';
+import { AskingSheet } from '../../ui/AskingSheet';
 import { Button } from '../../ui/Button';
 import { Segmented, type Option } from '../../ui/Segmented';
-import { Sheet } from '../../ui/Sheet';
 import { TextField } from '../../ui/TextField';
 import { LINK_ROLES } from '../team/linkWords';
 
@@ -27,9 +27,10 @@ export function NewLinkSheet({ onMake, onClose }: NewLinkSheetProps) {
   const [days, setDays] = useState(LINK_DAYS);
   const make = () => onMake(role, { name: name.trim() || undefined, days });
   return (
-    <Sheet
+    <AskingSheet
       title="New link"
       subtitle="It is shown once, and can be revoked by itself"
+      isChanged={name !== ''}
       onClose={onClose}
       footer={<Button kind="filled" label="Make the link" onPress={make} />}
     >
@@ -42,6 +43,6 @@ export function NewLinkSheet({ onMake, onClose }: NewLinkSheetProps) {
       />
       <Segmented label="Kind" help={`${LINK_ROLES[role].detail}.`} options={ROLES} value={role} onChange={setRole} />
       <Segmented label="Lasts" help="It never ends in mid-race." options={LIVES} value={days} onChange={setDays} />
-    </Sheet>
+    </AskingSheet>
   );
 }

@@ -1,0 +1,2 @@
+/** A phone has no page to reload or leave. */
+export const askBeforeUnload = () => () => {};
