@@ -30,7 +30,11 @@ export function BackupPanel() {
   const { toast } = useToasts();
   const [saving, checking, restoring] = [useJob(), useJob(), useJob()];
   const [restore, setRestore] = useState<Restore>();
-  const isRescuing = useLive(({ rescue }) => rescue !== null && rescue.phase !== 'done');
+  const awaited = useLive(({ storage, rescue }) =>
+    storage.phase === 'absent'
+      ? 'the app can open its storage'
+      : rescue && rescue.phase !== 'done' && 'the rescue has finished',
+  );
 
   async function pick() {
     const [file] = await files.pick();
@@ -55,8 +59,8 @@ export function BackupPanel() {
         {saving.progress && <Progress label="Saving the backup" {...saving.progress} />}
         {checking.progress && <Progress label="Checking the backup" {...checking.progress} />}
         {restoring.progress && <Progress label="Restoring the backup" {...restoring.progress} />}
-        {isRescuing && <Text tone="muted">You can save or restore one once the rescue has finished.</Text>}
-        {!isRescuing && !(saving.progress ?? checking.progress ?? restoring.progress) && (
+        {awaited && <Text tone="muted">You can save or restore one once {awaited}.</Text>}
+        {!awaited && !(saving.progress ?? checking.progress ?? restoring.progress) && (
           <Row wrap>
             <Button
               kind="filled"

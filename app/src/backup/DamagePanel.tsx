@@ -22,12 +22,20 @@ const LOSSES_AT_A_TIME = 20;
 
 /** Absent unless stored data has been found damaged. */
 export function DamagePanel() {
+  const neededBytes = useLive(({ storage }) => (storage.phase === 'open' ? storage.repairNeedsBytes : null));
+  return (
+    <>
+      {neededBytes !== null && <Notice tone="warn" {...awaitingRepair(neededBytes)} />}
+      <RescuePanel />
+    </>
+  );
+}
+
+function RescuePanel() {
   const { keeper } = useCockpit();
   const { files } = useServices();
-  const neededBytes = useLive(({ storage }) => (storage.phase === 'open' ? storage.repairNeedsBytes : null));
   const rescue = useLive((state) => state.rescue);
   const saving = useJob();
-  if (neededBytes !== null) return <Notice tone="warn" {...awaitingRepair(neededBytes)} />;
   if (!rescue) return null;
   const { title, detail } = describeRescue(rescue);
   return (

@@ -4,6 +4,7 @@ import { ListRow } from '../ui/ListRow';
 import { useTheme } from '../ui/theme';
 import { space } from '../ui/tokens';
 import { MODELS, type Model } from './models';
+import { WhyAgain } from './WhyAgain';
 import { WizardStep } from './WizardStep';
 
 export function ModelStep({ onPick, onSkip }: { onPick(model: Model): void; onSkip(): unknown }) {
@@ -15,6 +16,7 @@ export function ModelStep({ onPick, onSkip }: { onPick(model: Model): void; onSk
       detail="Live gauges, a predicted lap time and every session recorded, a minute from now."
       actions={<Button fill kind="plain" label="I only want to look at logs" onPress={onSkip} />}
     >
+      <WhyAgain />
       {MODELS.map((model) => (
         <ListRow
           key={model.name}
