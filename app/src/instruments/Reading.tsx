@@ -4,6 +4,7 @@ import { use, useCallback, useMemo } from 'react';
 import { Digits, emsOf, type DigitsProps } from './Digits';
 import { useHeld } from './drawing';
 import { SourcesContext } from './Instruments';
+import { LiveText } from './LiveText';
 import type { Meter } from './meter';
 
 /** A channel's value as text, with the colour that a lap time or delta has earned. */
@@ -34,11 +35,7 @@ export function Reading({ meter, ...digits }: { meter: Meter } & Omit<DigitsProp
   const widest = useMemo(() => widestOf(meter), [meter]);
   return (
     <Digits widest={widest} {...useReading(meter, digits.isItalic ? identity : shapeOf)} {...digits}>
-      <BareReading meter={meter} />
+      <LiveText read={useCallback(() => meter.display.format(meter.read()), [meter])} />
     </Digits>
   );
-}
-
-function BareReading({ meter: { read, display } }: { meter: Meter }) {
-  return useHeld(useCallback(() => display.format(read()), [read, display]));
 }
