@@ -4,6 +4,7 @@ import type { Job } from '../base/errors.ts';
 import type { OutputFile } from '../base/files.ts';
 import { paced } from '../base/giveWay.ts';
 import type { Channel } from '../channels/channel.ts';
+import { requireStorage } from '../database/database.ts';
 import { isCached, selectDocumentRows, type DocumentRow } from '../database/documents.ts';
 import { GARAGE } from '../database/entries.ts';
 import { cars } from '../garage/cars.ts';
@@ -32,6 +33,7 @@ async function* partsOf({ database, entries, sessions }: Storage, { onProgress }
     for (const rows of chunk(await entries.all(owner), ROWS_PER_PART)) yield { kind: 'entries', owner, rows };
   }
 
+  await requireStorage(database);
   yield* inParts((await documentsOf('')).filter(travels));
   yield* entriesOf(GARAGE);
   for (const { id } of await entries.of(cars).all()) yield* entriesOf(id);

@@ -1,5 +1,6 @@
 import { throwIfCancelled, type Job } from '../base/errors.ts';
 import type { InputFile } from '../base/files.ts';
+import { requireStorage } from '../database/database.ts';
 import { gainFrom, type SessionGain } from '../engine/copies/sessionCopy.ts';
 import { createEditor, type Editor } from '../engine/editing/editor.ts';
 import type { Storage } from '../storage/storage.ts';
@@ -10,6 +11,7 @@ import { mergeGarage, planGarage } from './garage/merge.ts';
 
 /** Reads and checks the whole file, and changes nothing. */
 export async function previewRestore(file: InputFile, storage: Storage, job: Job = {}): Promise<Changes[]> {
+  await requireStorage(storage.database);
   const backup = await openBackup(file, storage, job);
   const sessions: SessionGain[] = [];
   for await (const copy of backup.sessions) {

@@ -44,6 +44,9 @@ export function takingTurns(sql: Sql): Database {
   };
 }
 
+/** Without storage every read finds nothing. For work to which that would mean that nothing is stored. */
+export const requireStorage = (database: Database) => database.transaction(async () => {});
+
 /** For long work, which waiting for the disk at each commit would slow. A kill still loses nothing of a recording. */
 export async function inBulk<T>(database: Database, work: () => Promise<T>) {
   try {
