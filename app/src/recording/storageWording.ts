@@ -16,7 +16,10 @@ export function describeRescue(rescue: RescueState) {
     return { title: 'Rescuing damaged data', detail: `${toCome} You can drive meanwhile.` };
   if (rescue.phase === 'stalled') {
     return rescue.problem === 'full'
-      ? { title: 'The rescue needs more room', detail: `${toCome} It carries on once you free some on this device.` }
+      ? {
+          title: 'The rescue needs more room',
+          detail: `${toCome} Free some on this device, or delete sessions that you do not need.`,
+        }
       : {
           title: 'The rescue is held up',
           detail: `${toCome} This device’s storage is not working. The app keeps trying.`,

@@ -1,6 +1,7 @@
 import { nodeSqlite } from '@rtd/cli/nodeSqlite';
 import { once, range } from 'es-toolkit';
 import { expect, test } from 'vitest';
+import { testClock } from '../../../../test/support/testClock.ts';
 import { oilBlock } from '../../backup/testing/phones.ts';
 import { podiumOnPreference } from '../../podium/podium.ts';
 import { encodeBlock } from '../../sessions/packing/blockCodec.ts';
@@ -10,10 +11,12 @@ import { bareTrack } from '../../tracks/track.ts';
 import { configure, migrate, PAGE_BYTES } from '../migrate.ts';
 import { MIGRATIONS } from '../migrations/index.ts';
 import { FIRST_FILE, testDisk } from '../testing/disks.ts';
-import { carOn, heldBy } from '../testing/season.ts';
+import { carOn, heldBy, recordSeason } from '../testing/season.ts';
 
 const SECTOR = 4096;
 const KEPT = range(1, 12).map((number) => `session${number}`);
+const season = once(() => recordSeason(testDisk()));
+const aDayLater = async () => testClock((await season()).utcMs + 86_400_000);
 
 /**
  * The first release left a table's first rows in its root page once they had outgrown it. Here each table has, and only
@@ -76,4 +79,28 @@ test('where the switch for Podium is lost, an old copy of it does not turn it on
   const car = await carOn(testDisk({ [FIRST_FILE]: bytes }));
   expect((await car.rescued()).losses).toContainEqual(expect.objectContaining({ id: '' }));
   expect(car.preferences.get(podiumOnPreference)).toBe(false);
+});
+
+test('a session that was deleted just before the damage is neither brought back nor counted', async () => {
+  const before = await carOn(testDisk({ [FIRST_FILE]: (await season()).bytes }), await aDayLater());
+  await before.sessions.remove((await before.sessions.list())[1].id);
+  await before.database.exec('PRAGMA wal_checkpoint(TRUNCATE)');
+  const car = await carOn(testDisk({ [FIRST_FILE]: before.disk.files()[FIRST_FILE].fill(0, 0, SECTOR) }));
+  expect((await car.rescued()).sessionCount).toBe(2);
+  expect(await heldBy(car)).toEqual(await heldBy(before));
+});
+
+test('a rescue that lacks room for every session goes on once those that are not wanted are deleted', async () => {
+  const { bytes, held, blobs } = await season();
+  const [wanted, ...unwanted] = Object.keys(held).reverse();
+  const disk = testDisk({ [FIRST_FILE]: Buffer.from(bytes).fill(0, 0, SECTOR) });
+  const itsBytes = Buffer.concat(blobs.filter(({ id }) => id === wanted).map((blob) => blob.bytes)).length;
+  await disk.limitTo(undefined, 1.1 * itsBytes);
+  const car = await carOn(disk, await aDayLater());
+  expect(await car.rescued()).toMatchObject({ phase: 'stalled', problem: 'full' });
+
+  for (const id of unwanted) await car.sessions.remove(id).then(() => car.sessions.purge(id));
+  await car.clock.advance(11_000);
+  expect(await car.rescued()).toMatchObject({ phase: 'done', sessionCount: 1, losses: [] });
+  expect(await heldBy(car)).toEqual({ [wanted]: held[wanted] });
 });

@@ -57,6 +57,9 @@ interface Ports {
   faults: Faults;
 }
 
+const sessionIds = async (on: Database, condition = 'true') =>
+  new Set((await on.all<{ id: string }>(`SELECT id FROM sessions WHERE ${condition}`)).map(({ id }) => id));
+
 const sizeOf = (chunks: readonly FoundChunk[] = []) => sumBy(chunks, ({ sizeBytes }) => sizeBytes);
 
 /** The slow half of a rescue, which runs beside the dash and carries on after a restart: samples, and then results. */
@@ -78,11 +81,13 @@ export function createRescuer({ disk, database, clock, faults }: Ports) {
     const damagedBytes = sumBy(await damagedFiles(), ({ main }) => main.sizeBytes);
     const garage = outcomes.get(GARAGE);
     if (!garage && damagedBytes === 0) return state.set(null);
+    const undeleted = await sessionIds(on, 'NOT is_removed');
+    const told = [...outcomes.values()].filter(({ id }) => id === GARAGE || undeleted.has(id));
     state.set({
       ...(garage?.awaits ? { phase: 'running', fraction: 0 } : { phase: 'done' }),
       awaited: new Set(garage?.awaits ? awaiting('samples').map(({ id }) => id) : []),
-      sessionCount: Math.max(0, outcomes.size - 1),
-      losses: [...outcomes.values()].filter(describeLosses),
+      sessionCount: Math.max(0, told.length - 1),
+      losses: told.filter(describeLosses),
       damagedBytes,
       wasSeen: garage?.wasSeen ?? !garage,
     });
@@ -136,10 +141,18 @@ export function createRescuer({ disk, database, clock, faults }: Ports) {
         return { id, awaits: 'samples', lost: ['date'], missingMs: 0, isRebuilt: true };
       });
 
-    async function copy(id: string, chunks: FoundChunk[], bytesLeft: number, onCopied: (bytes: number) => void) {
-      const neededBytes = Math.min(bytesLeft, sizeOf(chunks) + LEFT_FREE_BYTES);
-      if (chunks.length > 0 && id !== wantedId && (await disk.freeBytes()) < neededBytes)
-        throw new StorageError('full');
+    const bytesIn = (ids: Iterable<string>) => sumBy([...ids], (id) => sizeOf(bySession.get(id)));
+
+    /** Sessions that have been deleted meanwhile need none. */
+    async function lacksRoomFor(id: string) {
+      const [bytes, freeBytes] = [bytesIn([id]), await disk.freeBytes()];
+      if (bytes === 0 || freeBytes >= bytes + LEFT_FREE_BYTES) return false;
+      const stored = await sessionIds(database);
+      return stored.has(id) && freeBytes < bytesIn([...awaited].filter((each) => stored.has(each)));
+    }
+
+    async function copy(id: string, chunks: FoundChunk[], onCopied: (bytes: number) => void) {
+      if (id !== wantedId && (await lacksRoomFor(id))) throw new StorageError('full');
       for (let queue = chunks; queue.length > 0; onCopied(sizeOf(chunks) - sizeOf(queue))) {
         const some = queue;
         queue = await write((within) => copySome(within, id, some));
@@ -164,7 +177,7 @@ export function createRescuer({ disk, database, clock, faults }: Ports) {
     }
 
     const listed = sortBy(await persistently(storage.sessions.list), [({ status }) => Number(status !== 'recording')]);
-    const totalBytes = sumBy([...awaited], (id) => sizeOf(bySession.get(id)));
+    const totalBytes = bytesIn(awaited);
     let doneBytes = 0;
     const showCopied = (bytes: number) =>
       show({ phase: 'running', fraction: (1 + (2 * (doneBytes + bytes)) / (totalBytes || 1)) / 3 });
@@ -175,8 +188,8 @@ export function createRescuer({ disk, database, clock, faults }: Ports) {
       while (awaited.has(next)) {
         await persistently(async () => {
           const id = wantedId && awaited.has(wantedId) ? wantedId : next;
-          await copy(id, bySession.get(id) ?? [], totalBytes - doneBytes, showCopied);
-          doneBytes += sizeOf(bySession.get(id));
+          await copy(id, bySession.get(id) ?? [], showCopied);
+          doneBytes += bytesIn([id]);
           awaited.delete(id);
           showCopied(0);
         });
