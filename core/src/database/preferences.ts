@@ -1,6 +1,7 @@
 import { attempt, differenceBy, isEqual, pick, sortBy } from 'es-toolkit';
 import { z } from 'zod';
 import { createListeners, type Subscribe } from '../base/listeners.ts';
+import type { MakingRoom } from './database.ts';
 import { DEVICE, GARAGE, type Entries } from './entries.ts';
 import { entryKey, type Entry, type EntryChange } from './entry.ts';
 
@@ -98,7 +99,7 @@ const SHARING_SWITCHES = ['streamingEnabled', 'pitWallEnabled', 'analyticsOptIn'
 export const isSharingSwitch = (kind: unknown, id: unknown) =>
   kind === VALUES && SHARING_SWITCHES.some((key) => key === id);
 
-/** Once it is off, no rescue turns it on again. */
+/** Once it is off, neither a full disk nor a rescue turns it on again. */
 export const defineSharingSwitch = (key: (typeof SHARING_SWITCHES)[number]) =>
   defineDeviceSetting(key, z.boolean(), false);
 
@@ -115,8 +116,14 @@ export interface Preferences {
   onChange: Subscribe<string>;
 }
 
+interface Store {
+  entries: Entries;
+  carId: string;
+  makingRoom: MakingRoom;
+}
+
 /** The garage's settings, this car's and this device's. Without a store, as on the pit wall, they last until the page closes. */
-export async function loadPreferences(store?: { entries: Entries; carId: string }): Promise<Preferences> {
+export async function loadPreferences(store?: Store): Promise<Preferences> {
   const open = async (id = '') => ({
     id,
     held: new Map<string, EntryChange>((await store?.entries.all(id))?.map((entry) => [entryKey(entry), entry])),
@@ -140,7 +147,8 @@ export async function loadPreferences(store?: { entries: Entries; carId: string 
     }
     inUse.set(preference.key, { preference, value });
     listeners.emit(preference.key);
-    await save(owners[preference.owner]);
+    const keep = () => save(owners[preference.owner]);
+    await (store && isSharingSwitch(VALUES, preference.key) ? store.makingRoom(keep) : keep());
   }
 
   async function save({ id, unsaved }: typeof owners.car, lost: EntryChange[] = []) {

@@ -9,7 +9,7 @@ const onSmallDisk = (folder, commands) =>
     encoding: 'utf8',
   });
 
-test('on a disk without one free byte, the app starts after a kill, deletes, records again and deletes all', ({
+test('on a disk without one free byte, the app stops sharing, starts after a kill, deletes, records and deletes all', ({
   skip,
 }) => {
   const folder = testDisk().pathOf('');
@@ -17,6 +17,7 @@ test('on a disk without one free byte, the app starts after a kill, deletes, rec
   const { stdout, stderr } = onSmallDisk(folder, '"$NODE" "$APP" "$DISK" fill; "$NODE" "$APP" "$DISK"');
   expect(stdout.trim().split('\n').map(JSON.parse), stderr).toEqual([
     { problem: 'full', freeBytes: 0 },
+    { isSharing: false },
     { listed: 2, left: 0, resumed: true, files: ['photos', 'reserve.db'] },
   ]);
 });

@@ -23,7 +23,7 @@ export async function storageOn(ground: Ground) {
   const documents = createDocuments(database, faults, clock);
   const entries = createEntries(database, clock, faults);
   const carId = await firstCarId(entries, faults);
-  const preferences = await loadPreferences({ entries, carId });
+  const preferences = await loadPreferences({ entries, carId, makingRoom: ground.makingRoom });
   const sessions = await openSessionStore({ ...ground, documents, entries, preferences, carId });
   const tracks = openTrackLibrary({ documents, entries });
   return { clock, faults, database, documents, entries, carId, preferences, sessions, tracks };
