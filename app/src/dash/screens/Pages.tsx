@@ -1,10 +1,13 @@
+import type { Box } from '@rtd/core/dash/grid';
 import type { DashScreen } from '@rtd/core/dash/screens';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Flag from 'lucide-react-native/icons/flag';
 import Gauge from 'lucide-react-native/icons/gauge';
 import Pencil from 'lucide-react-native/icons/pencil';
+import { memo } from 'react';
 import { Platform, Pressable, StyleSheet, View, type GestureResponderEvent } from 'react-native';
+import { useBoxInTurn } from '../../instruments/drawing';
 import { useRouter } from '../../navigation/routes';
 import { useCockpit } from '../../state/contexts';
 import { Button, IconButton } from '../../ui/Button';
@@ -42,9 +45,7 @@ const holding = (action: () => void) => (event: GestureResponderEvent) => {
 
 export function Pages({ screens, screen, hasUnsavedEdit, onEdit }: PagesProps) {
   const { openScreen } = useRouter();
-  const { turnPage, peaks } = useCockpit().dash;
-  const [boxes, onLayout] = useLegibleBoxes(screen.gauges);
-  const takeTap = useTakeTap();
+  const { turnPage } = useCockpit().dash;
   const onHold = onEdit && holding(onEdit);
   useArrowKeys(turnPage);
   const swipe = ({ dx, dy }: Offset) => Math.abs(dx) > Math.max(SWIPE_FROM, Math.abs(dy)) && turnPage(dx < 0 ? 1 : -1);
@@ -61,31 +62,7 @@ export function Pages({ screens, screen, hasUnsavedEdit, onEdit }: PagesProps) {
         </PageTabs>
       )}
       <DragArea onDrop={swipe} style={styles.page}>
-        <View role="region" aria-label={`${screen.title} screen`} onLayout={onLayout} style={styles.grid}>
-          {boxes.map((box, index) => {
-            const gauge = screen.gauges[index];
-            return (
-              box && (
-                <Pressable
-                  key={gauge.id}
-                  role="group"
-                  aria-label={gaugeName(gauge)}
-                  accessibilityHint="Press to reset its peak. Hold to edit the dash."
-                  onPress={onEdit && ((event) => takeTap(event) && peaks.reset(gauge.channel))}
-                  onLongPress={onHold}
-                  style={[styles.cell, box]}
-                >
-                  <GaugeView gauge={gauge} width={box.width} height={box.height} />
-                </Pressable>
-              )
-            );
-          })}
-          {screen.gauges.length === 0 && (
-            <EmptyState icon={Gauge} title="No gauges here yet">
-              {onEdit && <Button kind="filled" label="Add gauges" onPress={onEdit} />}
-            </EmptyState>
-          )}
-        </View>
+        <Grid screen={screen} onEdit={onEdit} />
         {screens.length > 1 && (
           <>
             <Touch
@@ -107,6 +84,50 @@ export function Pages({ screens, screen, hasUnsavedEdit, onEdit }: PagesProps) {
     </>
   );
 }
+
+function Grid({ screen, onEdit }: Pick<PagesProps, 'screen' | 'onEdit'>) {
+  const [boxes, onLayout] = useLegibleBoxes(screen.gauges);
+  return (
+    <View role="region" aria-label={`${screen.title} screen`} onLayout={onLayout} style={styles.grid}>
+      {boxes.map((box, index) => {
+        const gauge = screen.gauges[index];
+        return <Cell key={`${screen.id} ${gauge.id}`} {...{ gauge, box, onEdit }} />;
+      })}
+      {screen.gauges.length === 0 && (
+        <EmptyState icon={Gauge} title="No gauges here yet">
+          {onEdit && <Button kind="filled" label="Add gauges" onPress={onEdit} />}
+        </EmptyState>
+      )}
+    </View>
+  );
+}
+
+interface CellProps extends Pick<PagesProps, 'onEdit'> {
+  gauge: DashScreen['gauges'][number];
+  box?: Box;
+}
+
+function Cell(props: CellProps) {
+  const box = useBoxInTurn(props.box);
+  return box && <PlacedGauge {...props} box={box} />;
+}
+
+const PlacedGauge = memo(function PlacedGauge({ gauge, box, onEdit }: CellProps & { box: Box }) {
+  const { peaks } = useCockpit().dash;
+  const takeTap = useTakeTap();
+  return (
+    <Pressable
+      role="group"
+      aria-label={gaugeName(gauge)}
+      accessibilityHint="Press to reset its peak. Hold to edit the dash."
+      onPress={onEdit && ((event) => takeTap(event) && peaks.reset(gauge.channel))}
+      onLongPress={onEdit && holding(onEdit)}
+      style={[styles.cell, box]}
+    >
+      <GaugeView gauge={gauge} width={box.width} height={box.height} />
+    </Pressable>
+  );
+});
 
 function PageMarks({ screens, screen }: PagesProps) {
   const theme = useTheme();
