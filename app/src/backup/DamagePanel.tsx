@@ -1,12 +1,14 @@
 import { dayOf, timeOfDay, titleOf } from '@rtd/core/analysis/sessionList';
 import { GARAGE } from '@rtd/core/database/entries';
-import { describeLosses, type Outcome } from '@rtd/core/storage/rescue/outcome';
+import { sessionGaps } from '@rtd/core/sessions/gaps';
+import type { Session } from '@rtd/core/sessions/session';
+import { describeLosses, describeLossesNow, type Outcome } from '@rtd/core/storage/rescue/outcome';
 import Save from 'lucide-react-native/icons/save';
 import { useState } from 'react';
 import { awaitingRepair, describeRescue, inMegabytes } from '../recording/storageWording';
 import { useCockpit, useServices } from '../state/contexts';
 import { useLive } from '../state/live';
-import { allSessions, useStored } from '../state/stored';
+import { allSessions, documentsOf, useStored } from '../state/stored';
 import { Button } from '../ui/Button';
 import { ConfirmButton } from '../ui/ConfirmButton';
 import { ListRow } from '../ui/ListRow';
@@ -82,24 +84,31 @@ function RescuePanel() {
 
 function Losses({ losses }: { losses: readonly Outcome[] }) {
   const [shown, setShown] = useState(LOSSES_AT_A_TIME);
-  const byId = new Map(losses.map((outcome) => [outcome.id, describeLosses(outcome)]));
+  const byId = new Map(losses.map((outcome) => [outcome.id, outcome]));
+  const ofGarage = byId.get(GARAGE);
   const affected = useStored({ ...allSessions, select: (sessions) => sessions.filter(({ id }) => byId.has(id)) });
   return (
     <Loaded query={affected} what="sessions">
       {(sessions) => (
         <Stack gap="xs">
-          {byId.has(GARAGE) && <ListRow title="Settings" detail={byId.get(GARAGE)} />}
+          {ofGarage && <ListRow title="Settings" detail={describeLosses(ofGarage)} />}
           {sessions.slice(0, shown).map((session) => (
-            <ListRow
-              key={session.id}
-              title={`${titleOf(session)} · ${dayOf(session)} ${timeOfDay(session)}`}
-              detail={byId.get(session.id)}
-            />
+            <SessionLosses key={session.id} session={session} outcome={byId.get(session.id)!} />
           ))}
           {sessions.length > shown && <Button label="Show more" onPress={() => setShown(shown + LOSSES_AT_A_TIME)} />}
           <Text>If you have a backup, restore it to fill in what is missing.</Text>
         </Stack>
       )}
     </Loaded>
+  );
+}
+
+function SessionLosses({ session, outcome }: { session: Session; outcome: Outcome }) {
+  const { data: gaps } = useStored(documentsOf(sessionGaps, session.id));
+  return (
+    <ListRow
+      title={`${titleOf(session)} · ${dayOf(session)} ${timeOfDay(session)}`}
+      detail={gaps ? describeLossesNow(outcome, gaps) : describeLosses(outcome)}
+    />
   );
 }

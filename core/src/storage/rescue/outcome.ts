@@ -1,4 +1,4 @@
-import { compact, sumBy } from 'es-toolkit';
+import { compact, sumBy, without } from 'es-toolkit';
 import { z } from 'zod';
 import { defineCollection } from '../../database/documents.ts';
 import { GARAGE } from '../../database/entries.ts';
@@ -57,4 +57,12 @@ export function describeLosses({ id, lost, missingMs }: Pick<Outcome, 'id' | 'lo
   const missing = missingMs > 0 && !lost.includes('allSamples');
   const words = lost.map((loss) => (id === GARAGE ? GARAGE_LOSSES : SESSION_LOSSES)[loss]);
   return compact([missing && `${inWords(missingMs)} of its samples is lost.`, ...words]).join(' ');
+}
+
+/** Takes the gaps that the session has now. */
+export function describeLossesNow(outcome: Outcome, gaps: readonly Gap[]) {
+  const missingMs = damagedMs(gaps);
+  if (missingMs >= outcome.missingMs) return describeLosses(outcome);
+  const rest = describeLosses({ ...outcome, missingMs, lost: without(outcome.lost, 'allSamples') });
+  return `A backup has filled in ${inWords(outcome.missingMs - missingMs)} of its samples. ${rest}`.trim();
 }

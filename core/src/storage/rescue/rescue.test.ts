@@ -11,7 +11,7 @@ import { deleteAll } from '../deleteAll.ts';
 import { openDatabase } from '../migrate.ts';
 import { FIRST_FILE, testDisk } from '../testing/disks.ts';
 import { carOn, CHANNELS, heldBy, HOT, recordSeason, SEASON } from '../testing/season.ts';
-import { describeLosses } from './outcome.ts';
+import { describeLosses, describeLossesNow } from './outcome.ts';
 import { SHAPES } from './rows.ts';
 
 const PAGE = 32_768;
@@ -175,8 +175,12 @@ test('a backup fills in the samples, names and settings that a rescue could not 
   expect((await car.rescued()).losses.map(describeLosses).join()).toMatch(
     /Check your alarms.* s of its samples is lost/,
   );
+  const short = car.keeper.rescue.get().losses.find(({ missingMs }) => missingMs > 0);
+  const toldNow = async () => describeLossesNow(short, (await heldBy(car))[short.id].damaged);
+  expect(await toldNow()).toBe(describeLosses(short));
   await restoreBackup(fileOf(backup), car);
   expect(await heldBy(car)).toEqual((await season()).held);
+  expect(await toldNow()).toMatch(/^A backup has filled in \d(?!.* is lost)/);
   expect(car.preferences.get(rulesPreference)).toMatchObject([{ high: HOT.high }]);
 });
 
