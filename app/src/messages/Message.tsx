@@ -52,23 +52,28 @@ function Message({
   const fontSize = use(ZoomContext) * (text.length <= 28 ? 36 : text.length <= 44 ? 28 : 22);
   return (
     <Stack role="alert" style={[themed.card, isOneLine && styles.oneLine, style]}>
-      <Stack gap={0} style={styles.words}>
+      <Stack gap={0} style={styles.shares}>
         <Row>
           <Icon glyph={MessageSquare} tone="accent" size={16} />
-          <Text kind="label" tone="accent" fill={!isOneLine}>
+          <Text kind="label" tone="accent" fill={!isOneLine} allowFontScaling={false}>
             {SENDERS[source]}
           </Text>
-          <Text kind="small" aria-hidden>
+          <Text kind="small" aria-hidden allowFontScaling={false}>
             {age} ago
           </Text>
         </Row>
-        <Text kind="value" allowFontScaling={false} style={{ fontSize, lineHeight: fontSize * 1.2 }}>
+        <Text kind="value" style={{ fontSize, lineHeight: fontSize * 1.2 }}>
           {text}
         </Text>
       </Stack>
       <Row>
         {answers.map((answer) => (
-          <Touch key={answer} glove onPress={() => inbox.answer(id, answer)} style={themed.answer}>
+          <Touch
+            key={answer}
+            glove
+            onPress={() => inbox.answer(id, answer)}
+            style={[themed.answer, !isOneLine && styles.shares]}
+          >
             <Text kind="title" allowFontScaling={false}>
               {answer}
             </Text>
@@ -82,7 +87,7 @@ function Message({
 const styles = StyleSheet.create({
   banner: { marginHorizontal: space.m, marginBottom: space.xs },
   oneLine: { flexDirection: 'row', alignItems: 'center', paddingVertical: space.xs, paddingRight: space.xs },
-  words: { flexGrow: 1, flexShrink: 1 },
+  shares: { flexGrow: 1, flexShrink: 1 },
 });
 
 const useThemed = themedStyles((theme) => ({
@@ -94,8 +99,6 @@ const useThemed = themedStyles((theme) => ({
     backgroundColor: theme.surface,
   },
   answer: {
-    flexGrow: 1,
-    flexShrink: 1,
     width: 112,
     height: touch.glove,
     alignItems: 'center',
