@@ -86,7 +86,8 @@ export function drivingColoursOf(name: ThemeName, colourBlind: boolean): Colours
 export const space = { xs: 4, s: 8, m: 12, l: 16, xl: 24, xxl: 32 };
 export const RADIUS = 8;
 export const SLANT_DEG = 13;
-export const touch = { finger: 48, glove: 64 };
+/** `least` is for a bar that runs the width of a screen that is short of height. */
+export const touch = { least: 44, finger: 48, glove: 64 };
 
 export const fonts = {
   regular: 'TitilliumWeb_400Regular',

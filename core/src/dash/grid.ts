@@ -1,4 +1,4 @@
-import { range, sum } from 'es-toolkit';
+import { partition, range, sum } from 'es-toolkit';
 import type { Gauge } from './screens.ts';
 
 export interface Box {
@@ -35,6 +35,13 @@ function cellsOf(gauges: readonly Sized[], columns: number) {
   });
 }
 
+type Cell = ReturnType<typeof cellsOf>[number];
+
+function rowWeightsOf(cells: Cell[]) {
+  const rowCount = Math.max(0, ...cells.map(({ row, rows }) => row + rows));
+  return range(rowCount).map((at) => (cells.some(({ row, isStrip }) => isStrip && row === at) ? STRIP_SHARE : 1));
+}
+
 /** Where tracks of the given weights start and how long a run of them is, in whole pixels. */
 function tracks(weights: number[], length: number, gap: number) {
   const unit = (length - gap * (weights.length - 1)) / sum(weights);
@@ -43,12 +50,24 @@ function tracks(weights: number[], length: number, gap: number) {
 }
 
 /** A box for each gauge. Each takes the first free place that fits it, and the rows share the page, so none scrolls. */
-export function placeOnGrid(gauges: readonly Sized[], { width, height, columns, gap }: Page): Box[] {
-  const cells = cellsOf(gauges, columns);
-  const rowCount = Math.max(0, ...cells.map(({ row, rows }) => row + rows));
-  const weights = range(rowCount).map((at) =>
-    cells.some(({ row, isStrip }) => isStrip && row === at) ? STRIP_SHARE : 1,
-  );
+export function placeOnGrid(gauges: readonly Sized[], page: Page): Box[] {
+  const cells = cellsOf(gauges, page.columns);
+  return boxesOf(cells, rowWeightsOf(cells), page);
+}
+
+/** The same with no row or strip lower than `lowest`, so the last may lie below the page. */
+export function placeForFingers(gauges: readonly Sized[], page: Page, lowest: number): Box[] {
+  const cells = cellsOf(gauges, page.columns);
+  const weights = rowWeightsOf(cells);
+  const gaps = page.gap * (weights.length - 1);
+  const [strips, rows] = partition(weights, (weight) => weight === STRIP_SHARE);
+  const stripHeight = Math.max(lowest, ((page.height - gaps) * STRIP_SHARE) / sum(weights));
+  const rowHeight = Math.max(lowest, (page.height - gaps - strips.length * stripHeight) / rows.length);
+  const heights = weights.map((weight) => (weight === STRIP_SHARE ? stripHeight : rowHeight));
+  return boxesOf(cells, heights, { ...page, height: sum(heights) + gaps });
+}
+
+function boxesOf(cells: Cell[], weights: number[], { width, height, columns, gap }: Page): Box[] {
   const across = tracks(Array<number>(columns).fill(1), width, gap);
   const down = tracks(weights, height, gap);
   return cells.map(({ row, column, span, rows }) => {

@@ -3,16 +3,16 @@ import { leftOf } from '@rtd/core/analysis/chart/thinning';
 import { displayOf } from '@rtd/core/channels/display';
 import { formatLapTime, formatNumber } from '@rtd/core/channels/numbers';
 import { clockStep, roundStep, ticksOf } from '@rtd/core/channels/scale';
-import { clamp } from 'es-toolkit';
+import { clamp, minBy } from 'es-toolkit';
 import { Fragment } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type GestureResponderEvent } from 'react-native';
 import Svg, { Polygon } from 'react-native-svg';
 import { ChartText, GUTTER, slantedBox } from '../../charts/marks';
 import { useUnits } from '../../state/preferences';
 import { Slant } from '../../ui/Chip';
 import { Text } from '../../ui/Text';
 import { useTheme } from '../../ui/theme';
-import { fonts, space } from '../../ui/tokens';
+import { fonts, space, touch } from '../../ui/tokens';
 import { Touch } from '../../ui/Touch';
 import { useAcross, useCursor, useScene } from './scene';
 
@@ -32,13 +32,20 @@ function useCornerBoxes(width: number) {
   });
 }
 
-/** Names the corners along the top. A tap zooms to one. */
+/** Names the corners along the top. They are narrower than a finger, so a tap zooms to the nearest. */
 export function CornerRibbon({ width }: { width: number }) {
   const theme = useTheme();
   const { openCorner } = useScene();
   const boxes = useCornerBoxes(width);
+
+  function openNearest({ nativeEvent }: GestureResponderEvent) {
+    const x = nativeEvent.locationX - GUTTER;
+    const nearest = minBy(boxes, ({ left, right }) => Math.max(left - x, x - right));
+    if (nearest) openCorner(nearest.corner);
+  }
+
   return (
-    <View style={styles.ruler}>
+    <View style={styles.ribbon} onStartShouldSetResponder={() => true} onResponderRelease={openNearest}>
       <Svg aria-hidden width={GUTTER + width + space.s} height={HEIGHT}>
         {boxes.map(({ corner: { number, bend }, left, right, isCostly }) => (
           <Fragment key={number}>
@@ -63,7 +70,6 @@ export function CornerRibbon({ width }: { width: number }) {
         <Touch
           key={corner.number}
           aria-label={`Zoom to ${corner.name}`}
-          hitSlop={{ top: space.s, bottom: space.s }}
           onPress={() => openCorner(corner)}
           style={[styles.upright, { left: GUTTER + left, width: right - left }]}
         />
@@ -136,6 +142,7 @@ export function AxisRuler({ width }: { width: number }) {
 
 const styles = StyleSheet.create({
   ruler: { height: HEIGHT },
+  ribbon: { height: touch.least, justifyContent: 'center', pointerEvents: 'box-only' },
   upright: { position: 'absolute', top: 0, bottom: 0 },
   chip: { position: 'absolute', ...CHIP, top: space.xs, left: GUTTER - CHIP.width / 2, justifyContent: 'center' },
 });

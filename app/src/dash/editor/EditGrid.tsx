@@ -2,7 +2,7 @@ import { nearestBox } from '@rtd/core/dash/grid';
 import type { Gauge } from '@rtd/core/dash/screens';
 import X from 'lucide-react-native/icons/x';
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { Icon } from '../../ui/Icon';
 import { Text } from '../../ui/Text';
 import { themedStyles } from '../../ui/theme';
@@ -29,7 +29,7 @@ interface EditGridProps {
 
 export function EditGrid({ gauges, onEdit, onRemove, onMove }: EditGridProps) {
   const styles = useStyles();
-  const [boxes, onLayout] = useBoxes(gauges);
+  const { boxes, height: gridHeight, scrolls, onLayout } = useBoxes(gauges);
   const [drag, setDrag] = useState<Offset & { index: number }>();
   const [focusedId, setFocusedId] = useState<string>();
   const hasKeys = useWindowClass().size === 'wide';
@@ -51,42 +51,49 @@ export function EditGrid({ gauges, onEdit, onRemove, onMove }: EditGridProps) {
   return (
     <View style={styles.page}>
       <View role="group" aria-label="Gauges" onLayout={onLayout} style={styles.grid}>
-        {boxes.map((box, index) => {
-          const gauge = gauges[index];
-          return (
-            <View key={gauge.id} style={[styles.cell, box, drag?.index === index && lifted]}>
-              <DragArea
-                onMove={(offset) => setDrag({ index, ...offset })}
-                onDrop={(offset) => move(index, targetOf(index, offset))}
-                // In a browser the gauge would otherwise look pressed all the way.
-                onMoveShouldSetResponderCapture={() => drag?.index === index}
-              >
-                <Touch
-                  aria-label={`Edit ${gaugeName(gauge)}`}
-                  onPress={() => onEdit(gauge)}
-                  onFocus={() => setFocusedId(gauge.id)}
-                  onBlur={() => setFocusedId(undefined)}
-                  accessibilityActions={MOVES}
-                  onAccessibilityAction={({ nativeEvent }) => move(index, index + Number(nativeEvent.actionName))}
+        <ScrollView alwaysBounceVertical={false} scrollEnabled={!drag} contentContainerStyle={{ height: gridHeight }}>
+          {boxes.map((box, index) => {
+            const gauge = gauges[index];
+            return (
+              <View key={gauge.id} style={[styles.cell, box, drag?.index === index && lifted]}>
+                <DragArea
+                  isInScroll={scrolls}
+                  onMove={(offset) => setDrag({ index, ...offset })}
+                  onDrop={(offset) => move(index, targetOf(index, offset))}
+                  // In a browser the gauge would otherwise look pressed all the way.
+                  onMoveShouldSetResponderCapture={() => drag?.index === index}
                 >
-                  <GaugeView gauge={gauge} width={box.width} height={box.height} hidesAside />
-                  <View style={[StyleSheet.absoluteFill, styles.outline]} />
-                </Touch>
-                <Touch aria-label={`Remove ${gaugeName(gauge)}`} onPress={() => onRemove(gauge)} style={styles.remove}>
-                  <View style={styles.cross}>
-                    <Icon glyph={X} size={space.l} />
-                  </View>
-                </Touch>
-              </DragArea>
-            </View>
-          );
-        })}
-        {drag && <View style={[styles.target, boxes[targetOf(drag.index, drag)]]} />}
+                  <Touch
+                    aria-label={`Edit ${gaugeName(gauge)}`}
+                    onPress={() => onEdit(gauge)}
+                    onFocus={() => setFocusedId(gauge.id)}
+                    onBlur={() => setFocusedId(undefined)}
+                    accessibilityActions={MOVES}
+                    onAccessibilityAction={({ nativeEvent }) => move(index, index + Number(nativeEvent.actionName))}
+                  >
+                    <GaugeView gauge={gauge} width={box.width} height={box.height} hidesAside />
+                    <View style={[StyleSheet.absoluteFill, styles.outline]} />
+                  </Touch>
+                  <Touch
+                    aria-label={`Remove ${gaugeName(gauge)}`}
+                    onPress={() => onRemove(gauge)}
+                    style={styles.remove}
+                  >
+                    <View style={styles.cross}>
+                      <Icon glyph={X} size={space.l} />
+                    </View>
+                  </Touch>
+                </DragArea>
+              </View>
+            );
+          })}
+          {drag && <View style={[styles.target, boxes[targetOf(drag.index, drag)]]} />}
+        </ScrollView>
       </View>
       <Text kind="small" align="center" numberOfLines={1}>
         {gauges.length === 0
           ? 'No gauges yet. Add one with +.'
-          : `Tap a gauge to change it. Drag it${hasKeys ? ', or use the arrow keys,' : ''} to move it.`}
+          : `Tap a gauge to change it. ${scrolls ? 'Hold' : 'Drag'} it${hasKeys ? ', or use the arrow keys,' : ''} to move it.`}
       </Text>
     </View>
   );

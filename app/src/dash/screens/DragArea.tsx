@@ -8,15 +8,18 @@ export interface Offset {
 }
 
 interface DragAreaProps extends ViewProps {
+  /** A drag then begins with a hold, and any other scrolls. */
+  isInScroll?: boolean;
   onMove?(offset: Offset): void;
   onDrop(offset: Offset): void;
 }
 
 /** Less than this is a shaky press. */
 const DRAG_FROM = 12;
+const HOLD_MS = 300;
 
 /** Takes over a press on anything inside it, by finger or mouse, once that turns into a drag. */
-export function DragArea({ onMove, onDrop, ...view }: DragAreaProps) {
+export function DragArea({ isInScroll, onMove, onDrop, ...view }: DragAreaProps) {
   // A pan's own translation leaves out the move that began it, which is most of a quick flick.
   const pressed = useRef({ absoluteX: 0, absoluteY: 0 });
   const offsetOf = ({ absoluteX, absoluteY }: typeof pressed.current) => ({
@@ -26,6 +29,7 @@ export function DragArea({ onMove, onDrop, ...view }: DragAreaProps) {
   const pan = usePanGesture({
     disableReanimated: true,
     minDistance: DRAG_FROM,
+    activateAfterLongPress: isInScroll ? HOLD_MS : 0,
     onBegin: (event) => (pressed.current = event),
     onUpdate: (event) => onMove?.(offsetOf(event)),
     onDeactivate(event) {
@@ -34,7 +38,7 @@ export function DragArea({ onMove, onDrop, ...view }: DragAreaProps) {
     },
   });
   return (
-    <GestureDetector gesture={pan} touchAction="pinch-zoom">
+    <GestureDetector gesture={pan} touchAction={isInScroll ? 'pan-y' : 'pinch-zoom'}>
       <View collapsable={false} {...view} />
     </GestureDetector>
   );

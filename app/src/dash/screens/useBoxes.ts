@@ -1,12 +1,12 @@
 import { watchedBy } from '@rtd/core/dash/gauge';
-import { placeOnGrid } from '@rtd/core/dash/grid';
+import { placeForFingers } from '@rtd/core/dash/grid';
 import { COLUMNS, type Gauge } from '@rtd/core/dash/screens';
 import { placeWhatFits } from '@rtd/core/dash/shedding';
 import { use, useMemo } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { RaisedContext } from '../../instruments/Instruments';
 import { LOWEST_TILE, ZoomContext } from '../../instruments/Tile';
-import { space } from '../../ui/tokens';
+import { space, touch } from '../../ui/tokens';
 import { useSize } from '../../ui/useSize';
 import { GAUGE_KINDS } from '../gauges/catalogue';
 
@@ -18,10 +18,12 @@ function usePage() {
   return [useMemo(() => size && { ...size, columns, gap: space.s }, [size, columns]), onLayout] as const;
 }
 
-/** Where each gauge goes. */
+/** Where each gauge goes in the editor, which scrolls if they do not fit. */
 export function useBoxes(gauges: readonly Gauge[]) {
   const [page, onLayout] = usePage();
-  return [useMemo(() => (page ? placeOnGrid(gauges, page) : []), [gauges, page]), onLayout] as const;
+  const boxes = useMemo(() => (page ? placeForFingers(gauges, page, touch.finger) : []), [gauges, page]);
+  const height = Math.max(0, ...boxes.map((box) => box.top + box.height));
+  return { boxes, height, scrolls: height > Math.ceil(page?.height ?? 0), onLayout };
 }
 
 /** The same for a driver, who is better served by fewer gauges than by smaller digits. */
