@@ -56,7 +56,7 @@ function PitCells() {
   const style = { flex: cells.length, flexDirection: 'row' } as const;
   if (isLocked) return <View style={style}>{cells}</View>;
   return (
-    <Touch onPress={() => openScreen('Race')} style={style}>
+    <Touch onPress={() => openScreen('Race')} hitSlop={{ top: space.m }} style={style}>
       {cells}
     </Touch>
   );

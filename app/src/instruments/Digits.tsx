@@ -9,7 +9,7 @@ import { fonts, type Tone } from '../ui/tokens';
 /** Titillium Web, in ems. `middle` is from the top of the line to the middle of a digit. */
 const FONT = { line: 1.52, digitHeight: 0.67, middle: 0.798 };
 
-const widthOfLetter = (letter: string) => (/[\d+−]/.test(letter) ? 0.56 : /[.:\s]/.test(letter) ? 0.27 : 0.66);
+const widthOfLetter = (letter: string) => (/[\d+−]/.test(letter) ? 0.56 : /[.:\s]/.test(letter) ? 0.27 : 0.7);
 
 export function emsOf(text: string, isItalic = false) {
   return sumBy([...text], (letter) => widthOfLetter(letter) + (isItalic && /[.:]/.test(letter) ? 0.2 : 0));

@@ -30,7 +30,7 @@ export function Figure({ text, before = '', after = '', tone, size = 50 }: Figur
   return (
     <Row align="baseline" gap="xs" onLayout={onLayout} style={styles.figure}>
       {before ? (
-        <Text kind="strong" tone="muted">
+        <Text kind="strong" tone="muted" allowFontScaling={false}>
           {before}
         </Text>
       ) : null}
@@ -38,7 +38,7 @@ export function Figure({ text, before = '', after = '', tone, size = 50 }: Figur
         {text}
       </Text>
       {after ? (
-        <Text kind="strong" tone="muted" numberOfLines={1}>
+        <Text kind="strong" tone="muted" numberOfLines={1} allowFontScaling={false}>
           {after}
         </Text>
       ) : null}

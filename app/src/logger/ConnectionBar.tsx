@@ -14,8 +14,8 @@ import { useWindowClass } from '../ui/useWindowClass';
 import { useConnectionSheet } from './ConnectionSheet';
 import { LinkStatus } from './LinkStatus';
 
-/** In less room, the maker's name gives way to the model's. */
-const FULL_NAME_DP = 170;
+/** As badges take the room, the track's name goes, then the status takes two lines, then the maker's name goes. */
+const LEAST_ROOM = { track: 360, oneLine: 260, fullName: 170 };
 
 /** `badges` are the other features', and take two lines where one is too short. `children` are the controls. */
 export function ConnectionBar({ badges, children }: { badges?: ReactNode; children: ReactNode }) {
@@ -25,6 +25,7 @@ export function ConnectionBar({ badges, children }: { badges?: ReactNode; childr
   const track = useLive((state) => state.timing.track);
   const [room, onLayout] = useSize();
   const isOneLine = size !== 'compact' || isShort;
+  const width = room?.width ?? Infinity;
   return (
     <Row role="banner" gap={isOneLine ? 'l' : 's'} style={[styles.bar, isShort && styles.low]}>
       <Touch
@@ -33,8 +34,8 @@ export function ConnectionBar({ badges, children }: { badges?: ReactNode; childr
         onLayout={onLayout}
         style={styles.status}
       >
-        <LinkStatus isOneLine={isOneLine} isCramped={room !== null && room.width < FULL_NAME_DP} />
-        {isOneLine && track && (
+        <LinkStatus isOneLine={isOneLine && width >= LEAST_ROOM.oneLine} isCramped={width < LEAST_ROOM.fullName} />
+        {isOneLine && width >= LEAST_ROOM.track && track && (
           <Text kind="small" align="center" numberOfLines={1} allowFontScaling={false} style={styles.track}>
             {trackTitle(track)}
           </Text>
@@ -67,7 +68,7 @@ function GpsBadge({ showsSatellites }: { showsSatellites: boolean }) {
 
 const styles = StyleSheet.create({
   bar: { paddingHorizontal: space.m, minHeight: touch.finger + space.xs },
-  low: { minHeight: 34 },
+  low: { minHeight: touch.least },
   status: {
     flex: 1,
     minWidth: 108,

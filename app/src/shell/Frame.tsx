@@ -12,7 +12,7 @@ import { IconButton } from '../ui/Button';
 import { Fenced } from '../ui/Fenced';
 import { BannersContext, useHasOpenSheet } from '../ui/layers';
 import { Toasts } from '../ui/Toasts';
-import { space } from '../ui/tokens';
+import { space, touch } from '../ui/tokens';
 import { Touch } from '../ui/Touch';
 import { useWindowClass } from '../ui/useWindowClass';
 import { FEATURES } from './features';
@@ -45,7 +45,7 @@ export function Frame({ children }: { children: ReactNode }) {
         <View style={styles.fill}>
           <ConnectionBar badges={<FromFeatures slot="Badge" />}>
             {isDriving && (
-              <Touch onPress={isLocked ? unlock : lock} hitSlop={space.s} style={styles.lock}>
+              <Touch onPress={isLocked ? unlock : lock} style={styles.lock}>
                 <Badge
                   icon={isLocked ? Lock : LockOpen}
                   tone="muted"
@@ -76,6 +76,6 @@ export function Frame({ children }: { children: ReactNode }) {
 const styles = StyleSheet.create({
   frame: { flex: 1, flexDirection: 'row' },
   fill: { flex: 1 },
-  lock: { alignSelf: 'stretch', alignItems: 'center', justifyContent: 'center', minWidth: space.xxl },
+  lock: { alignSelf: 'stretch', alignItems: 'center', justifyContent: 'center', minWidth: touch.least },
   cog: { marginHorizontal: -space.s },
 });

@@ -42,7 +42,13 @@ export function Button({ label, kind = 'outlined', icon, glove, busy, fill, disa
   return (
     <Touch {...props} glove={glove} disabled={disabled || busy} style={[styles.button, look, style]}>
       {busy ? <ActivityIndicator aria-hidden color={theme[ink]} /> : icon && <Icon glyph={icon} tone={ink} />}
-      <Text kind={glove ? 'heading' : 'strong'} tone={ink} align="center" style={styles.label}>
+      <Text
+        kind={glove ? 'heading' : 'strong'}
+        tone={ink}
+        align="center"
+        allowFontScaling={!glove}
+        style={styles.label}
+      >
         {label}
       </Text>
     </Touch>

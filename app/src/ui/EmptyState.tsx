@@ -1,7 +1,7 @@
 import { messageOf } from '@rtd/core/base/errors';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactNode } from 'react';
-import { ActivityIndicator, StyleSheet } from 'react-native';
+import { ActivityIndicator, ScrollView, StyleSheet } from 'react-native';
 import { Button } from './Button';
 import { Slant } from './Chip';
 import { Icon, type Glyph } from './Icon';
@@ -21,7 +21,12 @@ interface EmptyStateProps {
 
 export function EmptyState({ icon, tone = 'accent', title, detail, children }: EmptyStateProps) {
   return (
-    <Stack style={styles.centre}>
+    <ScrollView
+      nestedScrollEnabled
+      alwaysBounceVertical={false}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={[styles.centre, { gap: space.s }]}
+    >
       <Stack style={styles.badge}>
         <Slant colour={useTheme().raised} />
         <Icon glyph={icon} tone={tone} size={32} />
@@ -37,7 +42,7 @@ export function EmptyState({ icon, tone = 'accent', title, detail, children }: E
       <Row wrap justify="center" style={styles.actions}>
         {children}
       </Row>
-    </Stack>
+    </ScrollView>
   );
 }
 

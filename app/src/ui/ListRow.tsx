@@ -1,5 +1,6 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { Icon, type Glyph } from './Icon';
 import { Row, Stack } from './stacks';
 import { Text } from './Text';
@@ -18,9 +19,9 @@ interface ListRowProps extends TouchProps {
 
 export function ListRow({ title, detail, icon, tone, trailing, style, ...press }: ListRowProps) {
   const row = (
-    <Row gap="m" style={{ minHeight: touch.finger, paddingVertical: space.s }}>
+    <Row gap="m" wrap justify="flex-end" style={styles.row}>
       {icon && <Icon glyph={icon} tone={tone ?? 'accent'} size={22} />}
-      <Stack gap={0} fill>
+      <Stack gap={0} style={styles.words}>
         <Text kind="strong" tone={tone}>
           {title}
         </Text>
@@ -37,3 +38,9 @@ export function ListRow({ title, detail, icon, tone, trailing, style, ...press }
     <Stack style={style}>{row}</Stack>
   );
 }
+
+const styles = StyleSheet.create({
+  row: { minHeight: touch.finger, paddingVertical: space.s, alignContent: 'center', rowGap: space.xs },
+  /** What trails goes underneath rather than leave them less. */
+  words: { flexGrow: 1, flexBasis: 88 },
+});

@@ -1,7 +1,7 @@
 import { clamp } from 'es-toolkit';
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import { use, type ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { carriedContext } from '../state/carried';
 import { IconButton } from './Button';
 import { Row, Stack } from './stacks';
@@ -31,7 +31,7 @@ interface ScreenProps {
 const TITLE = { largest: 24, smallest: 16, letterEm: 0.52 };
 
 /** A long title is set smaller, and then on two lines, before any of it is cut. */
-function fitted(title: string, width = Infinity) {
+function fitted(title: string, width: number) {
   const fontSize = clamp(Math.floor(width / title.length / TITLE.letterEm), TITLE.smallest, TITLE.largest);
   return {
     numberOfLines: fontSize > TITLE.smallest ? 1 : 2,
@@ -42,10 +42,11 @@ function fitted(title: string, width = Infinity) {
 export function Screen({ title, subtitle, chip, actions, footer, scroll = true, narrow, children }: ScreenProps) {
   const goBack = use(BackContext);
   const { isShort } = useWindowClass();
+  const { fontScale } = useWindowDimensions();
   const [room, onLayout] = useSize();
   const column = [styles.column, narrow && styles.narrow];
   const note = subtitle ? (
-    <Text kind="small" numberOfLines={isShort ? 1 : 2} style={styles.shrinks}>
+    <Text kind="small" numberOfLines={isShort ? 1 : 2} style={isShort && styles.beside}>
       {subtitle}
     </Text>
   ) : null;
@@ -56,8 +57,8 @@ export function Screen({ title, subtitle, chip, actions, footer, scroll = true, 
           <IconButton label="Back" icon={ArrowLeft} tone="text" repeats onPress={goBack} style={styles.back} />
         )}
         <Stack gap={0} fill onLayout={onLayout}>
-          <Row>
-            <Text kind="title" role="heading" {...fitted(title, room?.width)}>
+          <Row wrap style={styles.titles}>
+            <Text kind="title" role="heading" {...fitted(title, (room?.width ?? Infinity) / fontScale)}>
               {title}
             </Text>
             {chip}
@@ -94,7 +95,8 @@ const styles = StyleSheet.create({
   header: { minHeight: touch.finger, marginBottom: space.xs },
   roomy: { marginBottom: space.s },
   back: { marginHorizontal: -space.s },
-  shrinks: { flexShrink: 1 },
+  titles: { rowGap: 0 },
+  beside: { flexGrow: 1, flexShrink: 1, flexBasis: 140 },
   content: { flexGrow: 1, gap: space.s, paddingBottom: space.m },
   fills: { flex: 1 },
   footer: { paddingVertical: space.s },

@@ -25,5 +25,12 @@ export interface TextProps extends NativeProps {
 
 export function Text({ kind = 'body', tone, align, fill, style, ...props }: TextProps) {
   const color = useTheme()[tone ?? (kind === 'label' || kind === 'small' ? 'muted' : 'text')];
-  return <NativeText {...props} style={[kinds[kind], { color, textAlign: align }, fill && { flex: 1 }, style]} />;
+  // A value is larger already than the system's large text.
+  return (
+    <NativeText
+      allowFontScaling={kind === 'value' ? false : undefined}
+      {...props}
+      style={[kinds[kind], { color, textAlign: align }, fill && { flex: 1 }, style]}
+    />
+  );
 }

@@ -74,6 +74,7 @@ export function WizardStep({ step, onBack, title, detail, actions, children }: W
             tabIndex={0}
             automaticallyAdjustKeyboardInsets
             keyboardShouldPersistTaps="handled"
+            style={isSplit && styles.hugs}
             contentContainerStyle={styles.content}
           >
             {!isSplit && heading}
@@ -112,6 +113,7 @@ const styles = StyleSheet.create({
   page: { flex: 1, width: '100%', maxWidth: 560, padding: space.l },
   split: { flexDirection: 'row', alignItems: 'center', gap: 2 * space.xl, maxWidth: 1000 },
   body: { flex: 1, maxHeight: '100%' },
+  hugs: { flexGrow: 0 },
   content: { gap: space.xl },
   mark: { width: 40, height: 40, borderRadius: RADIUS },
   light: { flex: 1, height: 18 },

@@ -14,7 +14,6 @@ import { Text } from '../../ui/Text';
 import { themedStyles, useTheme } from '../../ui/theme';
 import { RADIUS, space, touch } from '../../ui/tokens';
 import { Touch } from '../../ui/Touch';
-import { useWindowClass } from '../../ui/useWindowClass';
 import { useSlotTones } from '../chart/slots';
 import { LapPickSheet, SLOT_NAMES, type OtherSessions } from './LapPickSheet';
 
@@ -22,23 +21,24 @@ interface LapPickersProps {
   picks: Picks;
   laps: readonly SessionLap[];
   otherSessions?: OtherSessions;
+  /** Each takes two lines, so that they share one row. */
+  isCompact: boolean;
   onPick(picks: Picks): Promise<void>;
 }
 
 /** The key to the laps' colours, and the way to change them. */
 export function LapPickers(props: LapPickersProps) {
-  const { picks, laps, otherSessions } = props;
+  const { picks, laps, otherSessions, isCompact } = props;
   const [openSlot, setOpenSlot] = useState<number>();
   const tones = useSlotTones();
   const styles = useStyles();
-  const isCompact = useWindowClass().size === 'compact';
   const reference = picks.laps[1];
   const sessionOf = ({ sessionId }: SessionLap) =>
     sessionId !== laps[0].sessionId && otherSessions?.options.find(({ value }) => value === sessionId)?.when;
   return (
     <Row wrap>
       {picks.laps.length === 0 && (
-        <Picker slot={0} label="Whole session" onPress={() => setOpenSlot(0)}>
+        <Picker slot={0} isCompact={isCompact} label="Whole session" onPress={() => setOpenSlot(0)}>
           <Text kind="strong">Whole session</Text>
           {isCompact && <Text kind="small">Tap to choose a lap</Text>}
         </Picker>
@@ -52,6 +52,7 @@ export function LapPickers(props: LapPickersProps) {
           <Picker
             key={slot}
             slot={slot}
+            isCompact={isCompact}
             label={compact([name, note, time, gap]).join(' ')}
             onPress={() => setOpenSlot(slot)}
           >
@@ -84,18 +85,19 @@ export function LapPickers(props: LapPickersProps) {
 
 function Picker({
   slot,
+  isCompact,
   label,
   onPress,
   children,
 }: {
   slot: number;
+  isCompact: boolean;
   label: string;
   onPress(): void;
   children: ReactNode;
 }) {
   const styles = useStyles();
   const backgroundColor = useTheme()[useSlotTones()[slot]];
-  const isCompact = useWindowClass().size === 'compact';
   return (
     <Touch
       aria-label={`${SLOT_NAMES[slot]}: ${label}`}

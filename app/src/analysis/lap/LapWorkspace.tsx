@@ -8,13 +8,10 @@ import type { SampleReader, Session } from '@rtd/core/sessions/session';
 import type { Lap } from '@rtd/core/timing/laps/lap';
 import { useMemo, useState, type ReactNode } from 'react';
 import { usePreference } from '../../state/preferences';
-import { Chip } from '../../ui/Chip';
 import { Loaded } from '../../ui/Loaded';
-import { Screen } from '../../ui/Screen';
-import { useWindowClass } from '../../ui/useWindowClass';
 import { useSessionChannels, useComparison } from '../chart/queries';
+import { LapFrame } from './LapFrame';
 import { LapPanels } from './LapPanels';
-import { LapPickers } from './LapPickers';
 import type { OtherSessions } from './LapPickSheet';
 import type { Focus } from './useSceneOf';
 
@@ -73,23 +70,12 @@ export function LapWorkspace(props: LapWorkspaceProps) {
     setPicks(next);
   }
 
-  const pickers = laps.length > 0 && <LapPickers {...{ picks, laps, otherSessions }} onPick={pick} />;
-  const { size, isShort } = useWindowClass();
-  const hasRoom = (size === 'wide' || isShort) && picks.laps.length <= 2;
   return (
-    <Screen
-      {...{ title, subtitle: isShort ? undefined : subtitle }}
-      chip={size !== 'compact' && !isShort && <Chip label="Beta" />}
-      scroll={false}
-      actions={
-        <>
-          {hasRoom && pickers}
-          {actions}
-        </>
-      }
+    <LapFrame
+      {...{ title, subtitle, actions }}
+      picking={{ picks, laps, otherSessions, onPick: pick }}
+      remark={comparison.data && props.remark?.(comparison.data.lines.length > 0)}
     >
-      {!hasRoom && pickers}
-      {comparison.data && props.remark?.(comparison.data.lines.length > 0)}
       <Loaded query={channels} what="channels">
         {(all) => (
           <Loaded query={comparison} what="the laps">
@@ -107,6 +93,6 @@ export function LapWorkspace(props: LapWorkspaceProps) {
           </Loaded>
         )}
       </Loaded>
-    </Screen>
+    </LapFrame>
   );
 }

@@ -36,7 +36,7 @@ const EMPTY = { x: new Float64Array(), y: new Float64Array() };
 /** Histogram, scatter and g-g. */
 export function Spreads() {
   return (
-    <ScrollView tabIndex={0} contentContainerStyle={styles.all}>
+    <ScrollView nestedScrollEnabled tabIndex={0} contentContainerStyle={styles.all}>
       <ScatterPanel />
       <GripPanel />
       <HistogramPanel />

@@ -54,14 +54,14 @@ export function NarrowArrangement({ pane, tabs, debrief, video }: ArrangementPro
       </Row>
       {pane === 'Charts' && <Spreads />}
       {pane === 'Debrief' && (
-        <ScrollView contentContainerStyle={styles.page}>
+        <ScrollView nestedScrollEnabled contentContainerStyle={[styles.page, styles.debrief]}>
           {debrief}
           {!isShort && <MapPanel style={styles.tall} />}
         </ScrollView>
       )}
       {pane === 'Traces' && <TracesWithMap />}
       {pane === 'Video' && (
-        <ScrollView contentContainerStyle={styles.page}>
+        <ScrollView nestedScrollEnabled contentContainerStyle={styles.page}>
           <Stack style={isShort && styles.sideways}>
             <View style={isShort ? styles.fill : styles.video}>{video}</View>
             <MapPanel style={isShort ? styles.besideVideo : styles.smallMap} />
@@ -81,7 +81,7 @@ function TracesWithMap() {
   const { isShort } = useWindowClass();
   const isSmall = useWindowDimensions().height < SHORTEST_FOR_BOTH && !isShort;
   return isSmall ? (
-    <ScrollView contentContainerStyle={styles.page}>
+    <ScrollView nestedScrollEnabled contentContainerStyle={styles.page}>
       <View style={styles.tall}>
         <Traces />
       </View>
@@ -107,9 +107,10 @@ const styles = StyleSheet.create({
   tools: { marginVertical: -space.xs, rowGap: 0 },
   underHeader: { marginTop: 0 },
   page: { flexGrow: 1, gap: space.s },
+  debrief: { paddingTop: space.m },
   sideways: { flexDirection: 'row' },
   tall: { flexGrow: 1, height: 360 },
   video: { minHeight: 340 },
   smallMap: { height: 170 },
-  besideVideo: { width: 240, minHeight: 240 },
+  besideVideo: { width: '33%', minHeight: 240 },
 });

@@ -72,10 +72,20 @@ export function MapPanel({ style }: { style: StyleProp<ViewStyle> }) {
 
 function Legend({ colours, low, high }: Colouring) {
   const { width, height } = SWATCH;
+  const length = colours.length * width + 2;
   return (
     <Row gap="xs" style={[styles.legend, { backgroundColor: useTheme().surface }]}>
-      <Text kind="small">{low}</Text>
-      <Svg aria-hidden width={colours.length * width + 2} height={height}>
+      <Text kind="small" allowFontScaling={false} style={styles.end}>
+        {low}
+      </Text>
+      <Svg
+        aria-hidden
+        width={length}
+        height={height}
+        viewBox={`0 0 ${length} ${height}`}
+        preserveAspectRatio="none"
+        style={styles.scale}
+      >
         {colours.map((colour, index) => (
           <Polygon
             key={index}
@@ -84,7 +94,9 @@ function Legend({ colours, low, high }: Colouring) {
           />
         ))}
       </Svg>
-      <Text kind="small">{high}</Text>
+      <Text kind="small" allowFontScaling={false} style={styles.end}>
+        {high}
+      </Text>
     </Row>
   );
 }
@@ -95,10 +107,13 @@ const styles = StyleSheet.create({
     position: 'absolute',
     left: 0,
     bottom: 0,
+    maxWidth: '100%',
     paddingHorizontal: space.m,
     paddingVertical: space.xs,
     borderTopRightRadius: RADIUS,
   },
+  end: { flexShrink: 0 },
+  scale: { flexShrink: 1 },
   choice: { position: 'absolute', right: space.s, justifyContent: 'center', minHeight: touch.finger },
   chosen: { paddingHorizontal: space.s, paddingVertical: 6, borderRadius: RADIUS },
 });

@@ -21,7 +21,7 @@ export function Gauges() {
   const { data } = useOverlays(
     MEANINGS.flatMap((meaning) => channelThatMeans(channels, meaning) ?? []).slice(0, MOST_GAUGES),
   );
-  return <Row gap="m">{data && <LoadedGauges {...data} />}</Row>;
+  return <Row wrap>{data && <LoadedGauges {...data} />}</Row>;
 }
 
 function LoadedGauges(loaded: Overlaid) {
@@ -38,11 +38,11 @@ function Gauge({ signal, exact }: { signal: Signal; exact: Signal }) {
   const value = useAtCursor(useScene().playhead, (elapsedMs) => valueAt(exact, elapsedMs));
   const label = channelLabel(signal.channel);
   return (
-    <Stack role="group" aria-label={`${label} gauge`} gap={0} fill>
-      <Text kind="small" numberOfLines={1}>
+    <Stack role="group" aria-label={`${label} gauge`} gap={0} style={{ flexGrow: 1, flexBasis: 76 }}>
+      <Text kind="small" numberOfLines={1} allowFontScaling={false}>
         <Text kind="label">{label}</Text> {units.toLowerCase() === label.toLowerCase() ? '' : units}
       </Text>
-      <Text kind="title" numberOfLines={1}>
+      <Text kind="title" numberOfLines={1} allowFontScaling={false}>
         {format(value)}
       </Text>
       <SegmentBar fraction={(value - from) / (to - from)} height={8} />

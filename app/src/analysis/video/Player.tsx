@@ -94,7 +94,7 @@ function Marking({ player, lap, onMark }: { player: VideoPlayer; lap?: number; o
       <Text kind="small" style={styles.advice}>
         Pause the video where {lap ? `the car crosses the line to start lap ${lap}` : 'the session begins'}.
       </Text>
-      <Row>
+      <Row wrap justify="flex-end" style={styles.steps}>
         <IconButton label="One frame back" icon={ChevronLeft} tone="text" repeats onPress={() => step(-1)} />
         <IconButton label="One frame on" icon={ChevronRight} tone="text" repeats onPress={() => step(1)} />
         <Button kind="filled" icon={Flag} label={`${lap ? `Lap ${lap}` : 'It'} starts here`} onPress={onMark} />
@@ -106,5 +106,6 @@ function Marking({ player, lap, onMark }: { player: VideoPlayer; lap?: number; o
 const styles = StyleSheet.create({
   screen: { flex: 1, minHeight: 100 },
   picture: { position: 'absolute', width: '100%', height: '100%' },
-  advice: { flexGrow: 1, flexBasis: 260 },
+  steps: { maxWidth: '100%' },
+  advice: { flexGrow: 1, flexBasis: 260, maxWidth: '100%' },
 });

@@ -1,3 +1,4 @@
+import { clamp } from 'es-toolkit';
 import { useState } from 'react';
 import { useCockpit } from '../../state/contexts';
 import { useLive } from '../../state/live';
@@ -8,6 +9,7 @@ import { Text } from '../../ui/Text';
 import { themedStyles } from '../../ui/theme';
 import { RADIUS, space, touch } from '../../ui/tokens';
 import { Touch } from '../../ui/Touch';
+import { useSize } from '../../ui/useSize';
 
 const MOST_BUTTONS = 5;
 const LONG_NAME = 9;
@@ -28,10 +30,13 @@ export function DriverButtons({ first, chosen, role, fill }: DriverButtonsProps)
   const drivers = useLive(({ race }) => race.drivers);
   const [isChoosing, setChoosing] = useState(false);
   const from = Math.max(0, drivers.indexOf(first ?? ''));
-  const hasOthers = drivers.length < 2 || drivers.length > MOST_BUTTONS;
-  const shown = [...drivers.slice(from), ...drivers.slice(0, from)].slice(0, MOST_BUTTONS - Number(hasOthers));
+  const [room, onLayout] = useSize();
+  const most = clamp(Math.floor(((room?.width ?? Infinity) + space.s) / (touch.glove + space.s)), 2, MOST_BUTTONS);
+  const hasOthers = drivers.length < 2 || drivers.length > most;
+  const shown = [...drivers.slice(from), ...drivers.slice(0, from)].slice(0, most - Number(hasOthers));
+  if (chosen && drivers.includes(chosen) && !shown.includes(chosen)) shown[shown.length - 1] = chosen;
   return (
-    <Row role="group" aria-label="Driver" fill={fill}>
+    <Row role="group" aria-label="Driver" fill={fill} onLayout={onLayout}>
       {shown.map((name) => (
         <Touch
           key={name}

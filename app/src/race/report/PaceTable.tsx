@@ -92,5 +92,5 @@ const styles = StyleSheet.create({
   name: { minHeight: touch.finger - space.s },
   cells: { flex: 3.4 },
   cell: { flex: 1, alignItems: 'flex-end' },
-  card: { width: '33.3%', paddingBottom: space.s },
+  card: { minWidth: '33.3%', paddingBottom: space.s },
 });

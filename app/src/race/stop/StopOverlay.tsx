@@ -20,7 +20,10 @@ import { useRunningStop, type RunningStopProps } from './useRunningStop';
 const VITALS: Meaning[] = ['coolant', 'oilPressure', 'oilTemp', 'battery'];
 const MOST_VITALS = 3;
 const TABLET_FROM = 560;
-/** On a lower screen, a message takes the buttons' room until it is answered, and a speed of 0 is left out. */
+/**
+ * On a lower screen, a message takes the buttons' room until it is answered, and a speed of 0 is left out. On a narrower
+ * one on its side, it takes the vitals' too.
+ */
 const ROOM_FOR_ALL_FROM = 600;
 
 /** A confirmed stop takes over the dash, and no other screen. */
@@ -72,7 +75,7 @@ function StopScreen({ stop, session }: RunningStopProps) {
             ) : (
               (isRolling || isWide || !isLow) && <LaneSpeed style={{ flex: isRolling ? 7 : 3 }} />
             )}
-            {vitals.length > 0 && (
+            {vitals.length > 0 && !(hasMessage && isWide && size.width < ROOM_FOR_ALL_FROM) && (
               <Across align="stretch" style={isWide ? { width: '20%' } : { height: Math.max(56, size.height / 8) }}>
                 {vitals.map((name) => (
                   <ChannelTile key={name} name={name} style={{ flex: 1 }} />

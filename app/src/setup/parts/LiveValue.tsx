@@ -5,6 +5,9 @@ import { SegmentBar } from '../../ui/SegmentBar';
 import { Row } from '../../ui/stacks';
 import { Text } from '../../ui/Text';
 
+/** Any more, and a long value leaves its name no room. */
+const MOST_ENLARGED = 1.1;
+
 /** As the logger sends it, not in the app's display units: this is where its scaling is checked. */
 export function LiveValue({ name, kind = 'heading' }: { name: string; kind?: 'heading' | 'value' }) {
   const { readings } = useCockpit();
@@ -12,10 +15,14 @@ export function LiveValue({ name, kind = 'heading' }: { name: string; kind?: 'he
   const digits = useLive(({ latest }) => formatNumber(latest[name] ?? NaN, readings.channel(name)?.precision ?? 0));
   return (
     <Row gap="xs" align="baseline">
-      <Text kind={kind} tone={isFresh ? 'text' : 'muted'}>
+      <Text kind={kind} tone={isFresh ? 'text' : 'muted'} maxFontSizeMultiplier={MOST_ENLARGED}>
         {digits}
       </Text>
-      {isFresh && <Text kind="small">{readings.channel(name)?.units}</Text>}
+      {isFresh && (
+        <Text kind="small" maxFontSizeMultiplier={MOST_ENLARGED}>
+          {readings.channel(name)?.units}
+        </Text>
+      )}
     </Row>
   );
 }

@@ -105,7 +105,7 @@ function Split({ ms, rank }: { ms: number; rank: Rank }) {
   const ground = rank === 'overall' ? theme.best : rank === 'driver' && mix(theme.surface, theme.good, 0.14);
   return (
     <View style={columns.sector}>
-      <View style={columns.inset}>
+      <View style={[columns.inset, styles.mayReachLeft]}>
         {ground && <Slant colour={ground} />}
         <Text tone={rank === 'overall' ? 'bg' : RANK_TONES[rank]} style={[styles.split, ground && styles.bold]}>
           {formatSplit(ms, ms < 600_000 ? 2 : 0)}
@@ -120,6 +120,7 @@ const styles = StyleSheet.create({
   number: { minWidth: 32, paddingHorizontal: space.xs },
   bold: { fontFamily: fonts.bold },
   struck: { textDecorationLine: 'line-through' },
+  mayReachLeft: { marginLeft: -space.s },
   split: { fontSize: 14 },
   notes: { paddingLeft: space.m, fontSize: 12, lineHeight: 16 },
 });

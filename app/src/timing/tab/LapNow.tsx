@@ -46,7 +46,7 @@ function Figure({ label, value, ...text }: TextProps & { label: string; value: s
       <Text kind="label" align={text.align}>
         {label}
       </Text>
-      <Text kind="value" numberOfLines={1} allowFontScaling={false} {...text}>
+      <Text kind="value" numberOfLines={1} {...text}>
         {value}
       </Text>
     </Stack>

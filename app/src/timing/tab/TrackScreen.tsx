@@ -93,7 +93,7 @@ export function TrackScreen() {
 
 const styles = StyleSheet.create({
   grows: { flexGrow: 1 },
-  sideBySide: { flexDirection: 'row' },
-  mapBeside: { flex: 5 },
-  lapsBeside: { flex: 4, minWidth: 372 },
+  sideBySide: { flexDirection: 'row', flexWrap: 'wrap', alignContent: 'stretch' },
+  mapBeside: { flexGrow: 3, flexBasis: 200 },
+  lapsBeside: { flexGrow: 1, flexBasis: 372 },
 });

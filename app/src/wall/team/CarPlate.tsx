@@ -14,13 +14,7 @@ export function CarPlate({ number, isLit = true }: { number: string; isLit?: boo
       style={{ minWidth: 68, height: 44, paddingHorizontal: space.l, justifyContent: 'center' }}
     >
       <Slant colour={isLit ? theme.accent : theme.line} />
-      <Text
-        kind="value"
-        tone={isLit ? 'bg' : 'text'}
-        align="center"
-        allowFontScaling={false}
-        style={{ fontFamily: fonts.boldItalic }}
-      >
+      <Text kind="value" tone={isLit ? 'bg' : 'text'} align="center" style={{ fontFamily: fonts.boldItalic }}>
         {number}
       </Text>
     </View>
