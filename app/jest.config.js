@@ -17,7 +17,8 @@ const SOURCE = '\\.[jt]sx?$';
 
 function transformFor(platform) {
   const [babel, options] = require(`jest-expo/${platform}/jest-preset`).transform[SOURCE];
-  const transformer = [babel, { ...options, plugins: [require.resolve('./src/testing/importAsRequire')] }];
+  const plugins = ['importAsRequire', 'layout/markSheets'].map((name) => require.resolve(`./src/testing/${name}`));
+  const transformer = [babel, { ...options, plugins }];
   return { [SOURCE]: transformer, '\\.mjs$': transformer };
 }
 

@@ -12,8 +12,13 @@ NativeModules.ReactNativeBlobUtil = {
   fetchBlobForm() {},
 };
 
-jest.mock(
-  'react-native-safe-area-context',
-  () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
-);
+jest.mock('react-native-safe-area-context', () => {
+  const library = jest.requireActual('react-native-safe-area-context/jest/mock').default;
+  const { useWindowDimensions } = jest.requireActual('react-native');
+  /** A test gives the insets with its window. */
+  function SafeAreaProvider({ children }) {
+    return library.SafeAreaProvider({ children, initialMetrics: { insets: useWindowDimensions().insets } });
+  }
+  return { ...library, SafeAreaProvider };
+});
 jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'));

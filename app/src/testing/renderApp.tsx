@@ -21,8 +21,8 @@ export async function press(name: string | RegExp, role = 'button') {
 }
 
 /** A fresh install with the simulated car nearby, on Jest's clock. Each link that this platform has is simulated. */
-export async function renderApp(change = (services) => services) {
-  const emulator = createEmulator({ clock: real.clock, batchMs: 200 });
+export async function renderApp(change = (services) => services, car = {}) {
+  const emulator = createEmulator({ clock: real.clock, batchMs: 200, ...car });
   const radios = simulatedTransports(paddockOf({ emulator }), real.clock);
   const services = change({
     ...real,
@@ -38,5 +38,5 @@ export async function renderApp(change = (services) => services) {
   await wait(100);
   const { error, cockpit } = await app.launched;
   if (error) throw error;
-  return { emulator, cockpit };
+  return { ...app, emulator, cockpit };
 }

@@ -1,0 +1,38 @@
+/** @jest-environment ./src/testing/layout/environment.js */
+import { Dimensions } from 'react-native';
+import { unvisited } from './testing/layout/coverage';
+import { inspect } from './testing/layout/inspect';
+import { WINDOWS } from './testing/layout/phones';
+import { tourAnalysis } from './testing/tour/analysis';
+import { tourBanners, tourDash } from './testing/tour/dash';
+import { tourFirstRun } from './testing/tour/firstRun';
+import { tourRace } from './testing/tour/race';
+import { tourSettings } from './testing/tour/settings';
+import { tourSetup } from './testing/tour/setup';
+import { tourWall } from './testing/tour/wall';
+
+beforeEach(() => Dimensions.set({ window: WINDOWS[0] }));
+afterEach(() => jest.clearAllTimers());
+
+test.each([
+  ['the first run', tourFirstRun],
+  ['the dash', tourDash],
+  ['banners', tourBanners],
+  ['a race', tourRace],
+  ['the pit wall', tourWall],
+  ['Analysis', tourAnalysis],
+  ['Setup', tourSetup],
+  ['Settings', tourSettings],
+])(
+  'a small phone has room for %s',
+  async (_name, tour) => {
+    const faults = [];
+    await tour(async (scene) => faults.push(...(await inspect(scene))));
+    expect(faults).toEqual([]);
+  },
+  600_000,
+);
+
+test('those tours leave out no route, Setup page, sheet, banner or badge', () => {
+  expect(unvisited()).toEqual([]);
+});

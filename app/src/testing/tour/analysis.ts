@@ -1,0 +1,80 @@
+import { IMPERFECT_LAPS, ovalLog } from '@rtd/core/analysis/testing/ovalLog';
+import { act } from '@testing-library/react-native';
+import { createVideoPlayer } from 'expo-video';
+import { fileOf, pause, peek, startApp, tap, type } from './steps';
+
+const UNTIMED = '"Interval"|"ms"|0|0|1,"RPM"|""|0|8000|10\n0,900\n100,1000\n200,1100\n300,1200\n';
+
+export async function tourAnalysis(look) {
+  let video = 'GX010042 Saturday qualifying.MP4';
+  const videos = { picks: 'file', pick: async () => [{ name: video, uri: `file:///${video}` }], canReach: () => true };
+  const { openTab, back, offer } = await startApp({ services: () => ({ videos }) });
+  await openTab('Analysis');
+
+  const [log, untimed] = [
+    fileOf('Saturday qualifying, second run.log', ovalLog(IMPERFECT_LAPS)),
+    fileOf('dyno.log', UNTIMED),
+  ];
+  offer(log, untimed);
+  await tap('Import');
+  await look('Import two files');
+  const readable = Promise.withResolvers();
+  log.read = fileOf(log.name, ovalLog(IMPERFECT_LAPS), readable.promise).read;
+  await tap('Keep separate');
+  await look('Importing');
+  readable.resolve();
+  await pause(2000);
+  await look('Import summary');
+  await tap('Done');
+  offer(log);
+  await peek(look, 'Already imported', 'Import');
+
+  await tap(/^dyno/);
+  await pause(500);
+  await look('Untimed session');
+  await peek(look, 'Car health', 'Car health');
+  await back();
+
+  await tap(/^Saturday/);
+  await pause(500);
+  await tap(/^Edit ./);
+  await type('Name', 'Saturday qualifying on the new front tyres');
+  await type('Notes', 'Dry, 22 °C. Two clicks softer at the rear, and 26 psi cold all round.');
+  await look('Session details');
+  await tap('Export');
+  await look('Export');
+  await peek(look, 'Export of laps', 'Chosen laps', 'radio');
+  await look('Session');
+  await peek(look, 'All corners', 'All corners');
+
+  await tap(/^Lap 2,/);
+  await pause(500);
+  await look('Lap: debrief');
+  await peek(look, 'Choice of lap', /^Reference lap/);
+  await tap('Charts', 'radio');
+  await look('Lap: charts');
+  await tap('Traces', 'radio');
+  await look('Lap: traces');
+  await tap('Channels');
+  await look('Choice of channels');
+  await tap('New math channel');
+  await type('Name', 'Smoothed speed');
+  await type('Formula', 'smooth(Speed, 0.3)');
+  await pause();
+  await look('Math channel');
+  await tap('Save');
+
+  await tap('Video', 'radio');
+  await look('Lap: no video');
+  const listening = jest.spyOn(Object.getPrototypeOf(createVideoPlayer(null)), 'addListener');
+  await tap('Choose the video');
+  await act(() => listening.mock.contexts.at(-1).emit('statusChange', { status: 'readyToPlay' }));
+  await look('Lap: lining up a video');
+  await tap(/starts here/);
+  await look('Lap: video');
+  video = 'GX020042.MP4';
+  await peek(look, 'Another video', 'Choose another video');
+
+  await openTab('Analysis');
+  await look('Sessions');
+}

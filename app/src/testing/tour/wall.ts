@@ -1,0 +1,85 @@
+import { act, render, screen } from '@testing-library/react-native';
+import { createElement } from 'react';
+import { Linking } from 'react-native';
+import { App } from '../../shell/App';
+import { launch } from '../../shell/launch';
+import { wait } from '../renderApp';
+import { raceToTheStop } from './race';
+import { LONG_MESSAGE, pause, peek, tap, type } from './steps';
+
+const { outside } = globalThis;
+const MOST_TRIES = 2000;
+const requests = new Set();
+
+/** Real, and so off the test's clock. */
+const network = () => ({
+  openSocket: (url) => new outside.WebSocket(url),
+  fetch(url, { method, headers, body }) {
+    const request = outside.fetch(url, { method, headers, body });
+    requests.add(request);
+    return request.finally(() => requests.delete(request));
+  },
+});
+
+/** Lets both clocks run until the server's answer has come. */
+async function untilShown(text) {
+  for (let tries = 0; screen.queryAllByText(text).length === 0; tries++) {
+    if (tries > MOST_TRIES) throw new Error(`${text} never came from the server.`);
+    await act(() => Promise.allSettled([...requests, outside.sleep(20)]));
+    await wait(100);
+  }
+  await pause();
+}
+
+export async function tourWall(look) {
+  const { testServer, JOIN_CODE } = outside.loadServer();
+  const server = await testServer();
+  try {
+    const car = await raceToTheStop(network);
+    await car.driveOn(120_000);
+    await car.open('PitWallSettings');
+    await type('Server address', server.url);
+    await type('Team name', 'Late Apex Endurance Racing Collective');
+    await type('Car number', '142');
+    await type('Join code', JOIN_CODE);
+    await untilShown('Show crew link');
+    await tap('Show crew link');
+    await untilShown(/\/wall#/);
+    const link = screen.getByText(/\/wall#/).props.children;
+    await look('Crew link');
+    await tap('Close');
+    await look('Team');
+    await peek(look, 'New link', 'New link');
+    await peek(look, 'Delete the team', 'Delete the team’s data');
+    await car.open('YourData');
+    await peek(look, 'Delete all with a team', 'Delete all');
+
+    await screen.unmount();
+    await watch(look, car, link);
+  } finally {
+    await screen.unmount();
+    await server.stop();
+  }
+}
+
+/** The car's cockpit goes on sending with no screen. */
+async function watch(look, { services, emulator }, link) {
+  Object.assign(window, { addEventListener() {}, removeEventListener() {} });
+  Linking.getInitialURL.mockResolvedValueOnce(link);
+  await render(createElement(App, launch(services)));
+  await untilShown('Ideal');
+  await type('Message', LONG_MESSAGE);
+  await untilShown('Displayed');
+  await look('Wall');
+  await peek(look, 'Wall: correction', 'Correct driver, fuel');
+  await peek(look, 'Wall: settings', 'Settings');
+  await tap(/Coolant/);
+  await look('Wall: traces');
+  await tap('Analysis');
+  await untilShown('All corners');
+  await look('Wall: analysis');
+  await tap('Back');
+  emulator.override('Coolant', 125);
+  await untilShown(/began/);
+  await look('Wall with an alarm');
+}
