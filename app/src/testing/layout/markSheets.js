@@ -1,7 +1,7 @@
 const { relative } = require('node:path');
 
 /** The components that take content of their own. Confirm and ChoiceSheet count once each, as a use of Sheet. */
-const SHEETS = ['Sheet', 'DraftSheet'];
+const SHEETS = ['Sheet', 'AskingSheet', 'DraftSheet'];
 const SOURCE = `${__dirname}/../..`;
 
 /** A Babel plugin. It tells each sheet where it is written, so that the layout test knows which it has seen. */
