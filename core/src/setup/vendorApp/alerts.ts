@@ -44,9 +44,11 @@ function bandsOn(side: Side, bands: Band[], { min, max }: Channel) {
 }
 
 /** Their limits count as reached, and ours as passed. That matters to a switch, a gear, or the end of a scale. */
-function justShortOf(limit: number, side: Side, { min, max }: Channel) {
+function justShortOf(limit: number, side: Side, { min, max, precision }: Channel) {
   const isStep = (Number.isInteger(limit) && Math.abs(limit) <= 9) || (min < max && (limit === min || limit === max));
-  return isStep ? limit + (side === 'high' ? -0.001 : 0.001) : limit;
+  // A channel that is not known has no range, and only a guess for its precision.
+  const margin = min < max ? 0.5 * 10 ** -precision : 0.001;
+  return isStep ? limit + (side === 'high' ? -margin : margin) : limit;
 }
 
 export interface BroughtAlerts {

@@ -4,6 +4,7 @@ import { expect, test } from 'vitest';
 import { hasReferenceData, referencePath } from '../../../../test/support/referenceData.ts';
 import { channel } from '../../../../test/support/testCar.ts';
 import { sideBreached } from '../../alarms/rule.ts';
+import { describeRule } from '../../alarms/wording.ts';
 import { UNIT_SYSTEMS } from '../../channels/display.ts';
 import { fileOf } from '../../logs/testing/logs.ts';
 import { readWholeRcp } from '../files/rcp.ts';
@@ -109,7 +110,7 @@ test("the channels that the vendor's app last heard give the units that the setu
       general_prefs: { dashboard_preferences: { last_channel_meta } },
       alerts: { Speed: over(35), diffTemp: over(250), OilTemp: over(13) },
     },
-    [channel('Speed', 'kph')],
+    [channel('Speed', 'kph'), channel('OilTemp', 'C')],
     { gpsCfg: { sr: 10, speed: 1 } },
   );
   expect(alerts).toMatchObject([
@@ -133,6 +134,20 @@ test('the bar under the screens comes too, unless it was switched off', () => {
 test('an alert on a switch is raised by the switch', () => {
   const { rule } = alertsOn('LowWater', [vendorAlert(1, '>=', 0, [popup('')])]);
   expect([0, 1].map((value) => sideBreached(rule, 'alarm', value))).toEqual([undefined, 'high']);
+});
+
+test('and its limit does not read as one that a switch never passes', () => {
+  const lamp = channel('OilLight', '', 0, { max: 1 });
+  const { rule } = alertsOn('OilLight', [vendorAlert(1, '>=', 0, [popup('')])], [lamp]);
+  expect(describeRule(rule, lamp, UNIT_SYSTEMS.metric)).toBe('Alarm above 0.5');
+});
+
+test('whole psi do not become whole bar', () => {
+  const gauges = [vendorGauge('Digital', 'OilPress', [0, 0, 1, 1], { precision: 0 })];
+  const file = { setup: {}, appPrefs: { dashboard: { one: { gauges } } } };
+  const isRoundedIn = (choice) =>
+    belongingsIn(file, [channel('OilPress', 'PSI')], choice).dashes[0].screens[0].gauges[0].isRounded;
+  expect([UNIT_SYSTEMS.imperial, UNIT_SYSTEMS.metric].map(isRoundedIn)).toEqual([true, false]);
 });
 
 test('a crowded screen is split, and each gauge that cannot come as it is gets a note', () => {

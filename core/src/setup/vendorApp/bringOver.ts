@@ -20,14 +20,13 @@ export function belongingsIn({ setup, appPrefs }: RcpFile, heard: readonly Chann
   const prefs = vendorPrefsIn(appPrefs);
   // Their numbers are in whatever units the logger had when the file was saved.
   const { lastChannels } = prefs;
-  const channels = uniqBy(
-    [...(lastChannels ?? []), ...sentChannelsOf(setup), ...heard, ...GPS_SPEED],
-    ({ name }) => name,
-  );
-  const find = (wanted: string) =>
-    channels.find(({ name }) => name === wanted) ?? channels.find(({ name }) => isSameName(name, wanted));
-  const channelNamed = (wanted: string) => find(wanted) ?? unheardChannel(wanted);
-  const isGone = (wanted: string) => lastChannels !== undefined && !find(wanted);
+  const inFile = [...(lastChannels ?? []), ...sentChannelsOf(setup)];
+  const channels = uniqBy([...inFile, ...heard, ...GPS_SPEED], ({ name }) => name);
+  const channelNamed = (wanted: string) =>
+    channels.find(({ name }) => name === wanted) ??
+    channels.find(({ name }) => isSameName(name, wanted)) ??
+    unheardChannel(wanted);
+  const isGone = (wanted: string) => lastChannels !== undefined && !inFile.some(({ name }) => isSameName(name, wanted));
   // Alerts stay in a file under each spelling that their channel has had.
   const names = prefs.alerts.map(({ channel }) => channelNamed(channel).name);
   const alerts = uniq(names)

@@ -1,7 +1,7 @@
 import { chunk, compact, sortBy, uniq } from 'es-toolkit';
 import { newId } from '../../base/ids.ts';
 import type { Channel } from '../../channels/channel.ts';
-import type { UnitChoice } from '../../channels/display.ts';
+import { displayOf, type UnitChoice } from '../../channels/display.ts';
 import { meaningOf } from '../../channels/meanings.ts';
 import { ggCircleOn, onChannel, onMeaning, thermalOn } from '../../dash/bindings.ts';
 import { newGauge, type Binding } from '../../dash/gauge.ts';
@@ -39,10 +39,11 @@ export interface Car {
 function onOwnChannel({ kind, override }: VendorGauge, channel: Channel, { alerts, choice }: Car): Binding {
   const usual = onChannel(channel, choice);
   const { min_value: min = usual.min, max_value: max = usual.max, precision } = override ?? {};
+  const isWhole = precision === 0 && displayOf({ ...channel, shownPrecision: 0 }, choice).precision === 0;
   const binding = {
     ...usual,
     ...(min < max && { min, max }),
-    isRounded: precision === undefined ? meaningOf(channel) === 'speed' : precision === 0,
+    isRounded: precision === undefined ? meaningOf(channel) === 'speed' : isWhole,
   };
   if (/bar/i.test(kind)) return { ...binding, type: 'bar' };
   if (!/analog/i.test(kind)) return meaningOf(channel) === 'gear' ? { ...binding, type: 'gear' } : binding;
