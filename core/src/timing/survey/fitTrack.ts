@@ -40,7 +40,7 @@ export function* fitTrack(given: Track, trail: readonly Fix[], rivals: readonly 
   const timed = {
     lapCount: laps.length,
     timedM: sumBy(laps, ({ lap }) => lap.distanceM),
-    untilMs: laps.at(-1)?.lap.endMs ?? Infinity,
+    untilMs: laps.at(-1)?.lap.endMs ?? -Infinity,
   };
   const typical = typicalOf(laps);
   if (!typical) return { track: withSectors(aimed), ...timed };

@@ -50,7 +50,11 @@ export class LapFinder {
   stepSurvey() {
     const { search } = this;
     if (!search?.survey?.next().done) return;
-    this.search = this.found.laps.length < SETTLED_AFTER_LAPS ? { ...search, survey: undefined } : undefined;
+    const [drivenM, lapCount] = [this.latestFix?.odometerM ?? 0, this.found.laps.length];
+    // A survey costs more as the trail grows, so it comes less often. Each lap brings one too.
+    const trailM = drivenM - (search.trail[0]?.odometerM ?? 0);
+    const surveyAtM = drivenM + SURVEY_EVERY_M + trailM / (lapCount > 0 ? 1 : 20);
+    this.search = lapCount < SETTLED_AFTER_LAPS ? { ...search, surveyAtM, survey: undefined } : undefined;
   }
 
   /** Tells whether that was light work, with no lap ended and no survey due. */
@@ -71,10 +75,7 @@ export class LapFinder {
     const drivenM = this.latestFix?.odometerM ?? 0;
     const hasLaps = this.found.laps.length > 0;
     const trail = this.search.trail.filter((fix) => hasLaps || drivenM - fix.odometerM < LONGEST_SEARCH_M);
-    // A survey costs more as the trail grows, so it comes less often. Each lap brings one too.
-    const trailM = drivenM - (trail[0]?.odometerM ?? 0);
-    const surveyAtM = drivenM + SURVEY_EVERY_M + trailM / (hasLaps ? 1 : 20);
-    this.search = { options, trail, surveyAtM, survey: this.surveyAndTimeAgain(trail, options) };
+    this.search = { ...this.search, options, trail, survey: this.surveyAndTimeAgain(trail, options) };
   }
 
   /** Earlier fixes will not be timed again. The last lap counts as needed, since it may become the reference. */

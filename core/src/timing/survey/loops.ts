@@ -19,6 +19,7 @@ const SLOWEST_LAP_MPS = 20 / 3.6;
 export interface Loop {
   line: Required<Line>;
   lengthM: number;
+  closedMs: number;
 }
 
 /** Where a trail first comes round onto itself without having stopped. */
@@ -28,6 +29,8 @@ export function* findLoop(trail: readonly Fix[]): Steps<Loop | undefined> {
   const headingAt = (index: number) => bearingDeg(trail[index - 1], trail[index + 1]);
   const cells = new Map<number, number[]>();
   let retracingFromM: number | undefined;
+  /** The first fix since the last gap or leap. What lies before it says nothing of the road here. */
+  let unbrokenFrom = 0;
 
   function isRetracing(index: number, earlier: number) {
     const fix = trail[index];
@@ -42,6 +45,7 @@ export function* findLoop(trail: readonly Fix[]): Steps<Loop | undefined> {
 
   for (let index = 1; index < trail.length - 1; index++) {
     const fix = trail[index];
+    if (fix.follows !== 'fix') unbrokenFrom = index;
     if (isStanding(fix) || fix.follows !== 'fix') cells.clear();
     const { x, y } = toPoint(fix);
     const cell = Math.floor(x / CELL_M) * CELLS_PER_COLUMN + Math.floor(y / CELL_M);
@@ -49,10 +53,11 @@ export function* findLoop(trail: readonly Fix[]): Steps<Loop | undefined> {
     for (const step of NEIGHBOURS) earlier ??= cells.get(cell + step)?.find((other) => isRetracing(index, other));
     retracingFromM = earlier === undefined ? undefined : (retracingFromM ?? fix.odometerM);
     if (earlier !== undefined && fix.odometerM - retracingFromM! >= RETRACED_M) {
-      const { lat, lon, odometerM } = trail[earlier - 1];
+      const { lat, lon, odometerM } = trail[Math.max(unbrokenFrom, earlier - 1)];
       return {
-        line: { lat, lon, headingDeg: headingAt(Math.max(1, earlier - 1)) },
+        line: { lat, lon, headingDeg: headingAt(Math.max(unbrokenFrom + 1, earlier - 1)) },
         lengthM: trail[index - 1].odometerM - odometerM,
+        closedMs: fix.tMs,
       };
     }
     cells.set(cell, [...(cells.get(cell) ?? []).slice(-MOST_IN_A_CELL), index]);

@@ -134,7 +134,8 @@ function* learnLoop(trail: readonly Fix[]): Steps<Fit | undefined> {
     if (!loop) break;
     const fit = yield* fitTrack({ ...bareTrack('loop', { startFinish: loop.line }), lengthM: loop.lengthM }, trail);
     fits.push(fit);
-    rest = rest.filter(({ tMs }) => tMs > fit.untilMs);
+    const untilMs = Math.max(loop.closedMs, fit.untilMs);
+    rest = rest.filter(({ tMs }) => tMs > untilMs);
   }
   return maxBy(
     fits.filter(({ timedM }) => timedM > 0),
