@@ -1,4 +1,5 @@
 import { createLiveAlarms } from '../alarms/liveAlarms.ts';
+import { awaitFreshTurn } from '../base/giveWay.ts';
 import type { Stop } from '../base/listeners.ts';
 import type { Speech } from '../base/ports.ts';
 import { watched, type Watched } from '../base/watched.ts';
@@ -59,6 +60,7 @@ export async function startCockpit(
   });
   const setup = createSetup({ clock, faults, documents, secrets, connection });
   const inbox = createInbox({ clock, speech });
+  await awaitFreshTurn({ clock });
   const uplinks = await startUplinks(storage, ports, {
     connection,
     inbox,

@@ -76,7 +76,7 @@ export function createDocuments(database: Database, faults: Faults, clock: Clock
       const rows = await within.all<{ json: string }>(query, name, sessionId, ...values);
       const items: T[] = [];
       for (const some of chunk(rows, ITEMS_PER_STEP)) {
-        if (items.length > 0) await giveWay({ clock });
+        if (rows.length > ITEMS_PER_STEP) await giveWay({ clock });
         items.push(...itemsOf(collection, some, faults));
       }
       return items;

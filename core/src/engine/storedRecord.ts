@@ -1,4 +1,5 @@
 import { difference, differenceBy } from 'es-toolkit';
+import { awaitFreshTurn } from '../base/giveWay.ts';
 import type { Database } from '../database/database.ts';
 import type { Collection } from '../database/documents.ts';
 import { StopFinder } from '../race/stopFinder.ts';
@@ -29,7 +30,7 @@ export async function loadResults(
 }
 
 export async function loadRecord(
-  storage: Pick<Storage, 'documents' | 'entries' | 'sessions'>,
+  storage: Pick<Storage, 'clock' | 'documents' | 'entries' | 'sessions'>,
   sessionId: string,
 ): Promise<SessionRecord & { stored: StoredResults }> {
   const [stored, rows] = await Promise.all([loadResults(storage, sessionId), storage.entries.all(sessionId)]);
@@ -37,7 +38,9 @@ export async function loadRecord(
   const session = stored.sightings.some(({ endMs }) => endMs === null) && (await storage.sessions.get(sessionId));
   const sightings =
     session && session.status === 'complete' ? endedAt(session.endMs, stored, entries) : stored.sightings;
-  return { entries, results: judgeSession({ ...stored, sightings }, entries, stored), stored };
+  const results = judgeSession({ ...stored, sightings }, entries, stored);
+  await awaitFreshTurn({ clock: storage.clock });
+  return { entries, results, stored };
 }
 
 /** A session that was killed or copied in mid-stop never told its engine that it was over. */

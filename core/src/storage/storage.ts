@@ -25,7 +25,7 @@ export async function storageOn(ground: Ground) {
   const carId = await firstCarId(entries, faults);
   const preferences = await loadPreferences({ entries, carId, makingRoom: ground.makingRoom });
   const sessions = await openSessionStore({ ...ground, documents, entries, preferences, carId });
-  const tracks = openTrackLibrary({ documents, entries });
+  const tracks = openTrackLibrary({ clock, documents, entries });
   return { clock, faults, database, documents, entries, carId, preferences, sessions, tracks };
 }
 

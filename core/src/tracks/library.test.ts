@@ -66,7 +66,9 @@ test('a newer library replaces the bundled one, survives a restart and leaves th
       fakeLibrarySource(({ version }) => ({ version: version + 1, tracks: [renamed] })),
     ),
   ).toEqual({ isNew: true, trackCount: 1 });
-  expect(await openTrackLibrary({ documents, entries }).near([SONOMA.startFinish])).toEqual([own, renamed]);
+  expect(await openTrackLibrary({ clock: clockOf(globalThis), documents, entries }).near([SONOMA.startFinish])).toEqual(
+    [own, renamed],
+  );
 });
 
 test('a failed or invalid update keeps the stored version, and says why', async () => {

@@ -1,5 +1,7 @@
-import { uniqBy } from 'es-toolkit';
+import { chunk, uniqBy } from 'es-toolkit';
 import { z } from 'zod';
+import type { Clock } from '../base/clock.ts';
+import { giveWay } from '../base/giveWay.ts';
 import { defineCollection, type Documents } from '../database/documents.ts';
 import type { Entries } from '../database/entries.ts';
 import { defineEntries } from '../database/entry.ts';
@@ -14,13 +16,16 @@ export const ownTracks = defineEntries('ownTracks', trackSchema, ({ id }) => id)
 const slotSchema = z.enum(['A', 'B']);
 type Slot = z.infer<typeof slotSchema>;
 
+/** Its tracks are too many to check in one turn: see `soundTracks`. */
 export const downloadedIndex = defineCollection(
   'libraryIndex',
-  trackLibrarySchema.extend({ slot: slotSchema }),
+  trackLibrarySchema.extend({ slot: slotSchema, tracks: z.array(z.unknown()).min(1) }),
   () => 'index',
 );
 const outlineSchema = trackSchema.pick({ id: true, outline: true });
 const downloadedOutlines = (slot: Slot) => defineCollection(`libraryOutlines${slot}`, outlineSchema, ({ id }) => id);
+
+export const TRACKS_PER_STEP = 25;
 
 type Venue = Pick<Track, 'startFinish' | 'finish' | 'lengthM'>;
 
@@ -34,13 +39,30 @@ export function nearAnyOf(places: readonly LatLon[]) {
   return (track: Venue) => apart.some((place) => isAtVenue(track, place));
 }
 
+/** Undefined if any is damaged. */
+async function soundTracks(stored: unknown[], clock: Clock) {
+  const tracks: Track[] = [];
+  for (const some of chunk(stored, TRACKS_PER_STEP)) {
+    await giveWay({ clock });
+    tracks.push(...some.flatMap((track) => trackSchema.safeParse(track).data ?? []));
+  }
+  return tracks.length === stored.length ? tracks : undefined;
+}
+
+interface Needs {
+  clock: Clock;
+  documents: Documents;
+  entries: Entries;
+}
+
 /** The bundled library or a newer download, and the user's own tracks. Nothing is read until it is asked for. */
-export function openTrackLibrary({ documents, entries }: { documents: Documents; entries: Entries }) {
+export function openTrackLibrary({ clock, documents, entries }: Needs) {
   let loading: ReturnType<typeof load> | undefined;
 
   async function load(): Promise<LibraryEdition & { slot?: Slot }> {
     const [bundled, [downloaded]] = await Promise.all([bundledIndex(), documents.of(downloadedIndex).all()]);
-    return downloaded?.version > bundled.version ? downloaded : bundled;
+    const tracks = downloaded?.version > bundled.version && (await soundTracks(downloaded.tracks, clock));
+    return tracks ? { ...downloaded, tracks } : bundled;
   }
 
   const edition = () =>

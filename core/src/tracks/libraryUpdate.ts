@@ -6,7 +6,7 @@ import { MB } from '../base/files.ts';
 import { awaitFreshTurn, giveWay, type Pacing } from '../base/giveWay.ts';
 import type { Preferences } from '../database/preferences.ts';
 import { serverUrlOf, type ServerPorts } from '../ourServer/address.ts';
-import type { TrackLibrary } from './library.ts';
+import { TRACKS_PER_STEP, type TrackLibrary } from './library.ts';
 import { MOST_LIBRARY_TRACKS, trackLibrarySchema } from './track.ts';
 import { createRecordParser, MOST_TRACK_FILE_MB } from './trackFile.ts';
 
@@ -47,7 +47,7 @@ const editionSchema = trackLibrarySchema.extend({ tracks: z.array(z.unknown()).m
 /** A few at a time, so that the dash and the recording keep running. */
 async function* checked(records: unknown[], pacing: Pacing) {
   const parse = createRecordParser();
-  for (const some of chunk([...records.entries()], 25)) {
+  for (const some of chunk([...records.entries()], TRACKS_PER_STEP)) {
     await giveWay(pacing, some[0][0] / records.length);
     yield some.map(([index, record]) => parse(record, index));
   }
