@@ -1,4 +1,4 @@
-import { compareLaps } from '@rtd/core/analysis/comparison';
+import { type Comparison, compareLaps } from '@rtd/core/analysis/comparison';
 import { firstChoice, usualPicks, withLap, type Picks } from '@rtd/core/analysis/picks';
 import { wholeOf } from '@rtd/core/analysis/stretch';
 import { mathChannelsPreference } from '@rtd/core/math/mathChannel';
@@ -7,6 +7,7 @@ import type { Checkpoints } from '@rtd/core/math/totals';
 import type { SampleReader, Session } from '@rtd/core/sessions/session';
 import type { Lap } from '@rtd/core/timing/laps/lap';
 import { useMemo, useState, type ReactNode } from 'react';
+import { useServices } from '../../state/contexts';
 import { usePreference } from '../../state/preferences';
 import { Loaded } from '../../ui/Loaded';
 import { useSessionChannels, useComparison } from '../chart/queries';
@@ -49,6 +50,7 @@ export function LapWorkspace(props: LapWorkspaceProps) {
     initialCorner,
     otherSessions,
   } = props;
+  const { clock } = useServices();
   const [math] = usePreference(mathChannelsPreference);
   const reader = useMemo(() => withMath(recorded, () => math, checkpoints), [recorded, math, checkpoints]);
   const laps = useMemo(() => props.laps.map((lap) => ({ ...lap, sessionId: session.id })), [props.laps, session.id]);
@@ -66,7 +68,7 @@ export function LapWorkspace(props: LapWorkspaceProps) {
 
   /** Laps of another layout reject here, which tells the user why and leaves the view as it was. */
   async function pick(next: Picks) {
-    if (next.laps.length > 1) await compareLaps(reader, next.laps, laps);
+    if (next.laps.length > 1) await compareLaps(reader, next.laps, laps, undefined, { clock });
     setPicks(next);
   }
 
@@ -78,7 +80,7 @@ export function LapWorkspace(props: LapWorkspaceProps) {
     >
       <Loaded query={channels} what="channels">
         {(all) => (
-          <Loaded query={comparison} what="the laps">
+          <Loaded<Comparison> query={comparison} progress={comparison.progress} what="the laps">
             {(loaded) => (
               <LapPanels
                 {...{ reader, recorded, picks, laps }}
