@@ -24,8 +24,8 @@ async function carWith(...gauges) {
   await render(
     <Provider store={store}>
       <Instruments readings={car.readings} raised={[]}>
-        {gauges.map((gauge) => (
-          <GaugeView key={gauge.channel} gauge={gauge} width={180} height={180} />
+        {gauges.map(({ height = 180, ...gauge }) => (
+          <GaugeView key={gauge.channel} gauge={gauge} width={180} height={height} />
         ))}
       </Instruments>
     </Provider>,
@@ -78,6 +78,21 @@ test('while frames run late the gear shows on the next, and the last needle and 
   await wait(3000);
   expect(screen.getAllByText('—')).toHaveLength(2);
   slowFrames.mockRestore();
+});
+
+test('a rev counter with nothing in its middle shows the revs where its dial does not fit', async () => {
+  const car = await carWith({
+    ...DIAL,
+    type: 'tacho',
+    channel: 'RPM',
+    units: '',
+    secondChannel: null,
+    max: 8000,
+    height: 80,
+  });
+  await act(() => car.send([channel('RPM', '', 0)], [3655]));
+  await wait(300);
+  expect(screen.getByText('3655')).toBeOnTheScreen();
 });
 
 test('every type of gauge draws, and so does its editor', async () => {

@@ -42,7 +42,7 @@ const DIAL_FROM_RADIUS = 56;
 /** The revs as a number, beside the gear if that would be in the middle. */
 function Flat({ gauge: { secondChannel }, meter, size }: FaceProps) {
   const { zoom, side } = useTileMetrics();
-  const second = useMeter(secondChannel ?? '');
+  const second = useMeter(secondChannel ?? meter.channel.name);
   const hasGear = Boolean(channelThatMeans([second.channel], 'gear'));
   const width = hasGear ? Math.max(size.width / 2, legibleWidthOf(meter) * zoom) : size.width - 2 * side;
   const left = size.width - side - width;
