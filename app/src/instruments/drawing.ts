@@ -1,4 +1,4 @@
-import type { Watched } from '@rtd/core/base/watched';
+import { watched, type Watched } from '@rtd/core/base/watched';
 import type { Part } from '@rtd/core/dash/pace';
 import type { Turns } from '@rtd/core/dash/turns';
 import { use, useLayoutEffect, useMemo, useState, useSyncExternalStore } from 'react';
@@ -40,9 +40,11 @@ export function useDrawn<T>(read: () => T, draw: (value: T) => void, part: Part)
 /** A gauge's box. While frames run late, it keeps the one before until its turn comes. */
 export function useBoxInTurn<T>(wanted: T): T {
   const { turns } = use(SourcesContext)!;
-  const [box, setBox] = useState(wanted);
+  // Unlike state, a store renders within the frame that changes it, and so shares that frame's layout.
+  const [{ subscribe, get, set }] = useState(() => watched(wanted));
+  const box = useSyncExternalStore(subscribe, get);
   useLayoutEffect(() => {
-    if (!shallowEqual(box, wanted)) return turns.askToResize(() => setBox(wanted));
-  }, [turns, box, wanted]);
+    if (!shallowEqual(box, wanted)) return turns.askToResize(() => set(wanted));
+  }, [turns, box, wanted, set]);
   return box;
 }
