@@ -6,6 +6,7 @@ import { wizardDonePreference } from '../../navigation/firstRun';
 import { useLive } from '../../state/live';
 import { defineShared } from '../../state/shared';
 import { Button } from '../../ui/Button';
+import { useHasOpenSheet } from '../../ui/layers';
 import { Row } from '../../ui/stacks';
 import { Text } from '../../ui/Text';
 import { useTheme } from '../../ui/theme';
@@ -32,7 +33,8 @@ export function LibraryOffer() {
   const { surface } = useTheme();
   const { update } = useLibraryUpdate();
   const dispatch = useDispatch();
-  if (!useLive(isOffered.get)) return null;
+  const hasOpenSheet = useHasOpenSheet();
+  if (!useLive(isOffered.get) || hasOpenSheet) return null;
 
   const withdraw = () => dispatch(isOffered.set(false));
   function accept() {
