@@ -91,3 +91,10 @@ test('a formula that was saved with a channel called PI still reads that channel
   const saved = draft({ formula: 'PI * 2', inputUnits: [{ name: 'PI', units: '' }] });
   expect(planMath([saved], [channel('PI')]).map(namesRead)).toEqual([['PI']]);
 });
+
+test('a comma that may part thousands or two values is asked about', () => {
+  expect(problemsOf({ formula: 'max(Speed, 6,500)' }).formula).toMatch(/6500 or 6, 500.* character 13/);
+  for (const formula of ['max(Speed, 6500)', 'max(Speed, 6, 500)', 'if(Speed>6,50,1)']) {
+    expect(problemsOf({ formula })).toEqual({});
+  }
+});

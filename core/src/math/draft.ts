@@ -35,6 +35,7 @@ export function checkDraft(
   const { problems } = checked;
   try {
     Object.assign(checked, fit(named, others, [...recorded, ...readElsewhere(saved, recorded)], choice));
+    askAboutThousands(draft.formula);
   } catch (error) {
     if (!(error instanceof UserError)) throw error;
     problems.formula = error.message;
@@ -49,6 +50,13 @@ export function checkDraft(
   if (rivals.some(hasItsName)) problems.name = 'Another channel has this name.';
   if (others.length >= MOST_MATH_CHANNELS) problems.name = `There is room for ${MOST_MATH_CHANNELS} math channels.`;
   return Object.keys(problems).length ? checked : { ...checked, ready: parsed.data };
+}
+
+/** `max(RPM, 6,500)` is a sound formula, and is 6500 to most who type it. One that is stored stays as it is. */
+function askAboutThousands(formula: string) {
+  for (const { 1: before, 2: after, index } of formula.matchAll(/"[^"]*"|\.\d+|\b([1-9]\d{0,2}),(\d{3})\b/g)) {
+    if (before) throw new FormulaError(`Write ${before}${after} or ${before}, ${after}`, index + before.length);
+  }
 }
 
 function withName(draft: MathChannel, saved: readonly MathChannel[]): MathChannel {
