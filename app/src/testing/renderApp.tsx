@@ -1,4 +1,5 @@
 import { nodeSqlite } from '@rtd/cli/nodeSqlite';
+import { clockOf } from '@rtd/core/base/clock';
 import { memorySecrets } from '@rtd/core/base/memorySecrets';
 import { createEmulator } from '@rtd/dev/emulator/emulator';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
@@ -10,7 +11,8 @@ import { App } from '../shell/App';
 import { launch } from '../shell/launch';
 import { realServices } from '../shell/realServices';
 
-const real = realServices();
+// React's scheduler does not follow Jest's timers.
+const real = { ...realServices(), clock: clockOf(globalThis) };
 Dimensions.set({ window: { width: 390, height: 844, scale: 3, fontScale: 1 } });
 
 export const wait = (ms: number) => act(() => jest.advanceTimersByTimeAsync(ms));
