@@ -93,8 +93,8 @@ test('a formula that was saved with a channel called PI still reads that channel
 });
 
 test('a comma that may part thousands or two values is asked about', () => {
-  expect(problemsOf({ formula: 'max(Speed, 6,500)' }).formula).toMatch(/6500 or 6, 500.* character 13/);
-  for (const formula of ['max(Speed, 6500)', 'max(Speed, 6, 500)', 'if(Speed>6,50,1)']) {
+  expect(problemsOf({ formula: 'if(Speed > 6,500, 1)' }).formula).toMatch(/6500 or 6, 500.* character 13/);
+  for (const formula of ['max(Speed, 6500)', 'if(Speed > 6, 500, 1)', 'if(Speed>6,50,1)']) {
     expect(problemsOf({ formula })).toEqual({});
   }
 });

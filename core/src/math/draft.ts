@@ -34,8 +34,8 @@ export function checkDraft(
   const checked: Checked = { problems: {}, inputUnits: [] };
   const { problems } = checked;
   try {
-    Object.assign(checked, fit(named, others, [...recorded, ...readElsewhere(saved, recorded)], choice));
     askAboutThousands(draft.formula);
+    Object.assign(checked, fit(named, others, [...recorded, ...readElsewhere(saved, recorded)], choice));
   } catch (error) {
     if (!(error instanceof UserError)) throw error;
     problems.formula = error.message;
@@ -52,7 +52,7 @@ export function checkDraft(
   return Object.keys(problems).length ? checked : { ...checked, ready: parsed.data };
 }
 
-/** `max(RPM, 6,500)` is a sound formula, and is 6500 to most who type it. One that is stored stays as it is. */
+/** `if(RPM > 6,500, 1)` is a sound formula, but most who type it mean 6500. One that is stored stays as it is. */
 function askAboutThousands(formula: string) {
   for (const { 1: before, 2: after, index } of formula.matchAll(/"[^"]*"|\.\d+|\b([1-9]\d{0,2}),(\d{3})\b/g)) {
     if (before) throw new FormulaError(`Write ${before}${after} or ${before}, ${after}`, index + before.length);
