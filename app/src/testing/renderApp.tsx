@@ -11,7 +11,7 @@ import { App } from '../shell/App';
 import { launch } from '../shell/launch';
 import { realServices } from '../shell/realServices';
 
-// React's scheduler does not follow Jest's timers.
+// The testing library renews Jest's timers as it loads, which leaves React's scheduler holding dead ones.
 const real = { ...realServices(), clock: clockOf(globalThis) };
 Dimensions.set({ window: { width: 390, height: 844, scale: 3, fontScale: 1 } });
 
