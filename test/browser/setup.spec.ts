@@ -89,8 +89,38 @@ test('an owner sets up tyre sensors, loads their file and brings its screens ove
   await expect(named('button', /^Rear right/)).toContainText(/\d\.\d+(psi|bar)TPressRR/);
   await expect(named('switch', 'Alarm for a tyre that is losing air')).toBeChecked();
   await page.goto(new URL('/', page.url()).href);
-  await expect(page.getByText(/^(Tyres|Main|Timer)$/).first()).toBeVisible();
+  await expect(named('region', 'Main screen')).toBeVisible();
 });
+
+test('the wizard brings an owner’s screens over', async ({ startRig, page }) => {
+  const press = (name) => page.getByRole('button', { name }).click();
+  await page.goto((await startRig()).url);
+  for (const name of [/Newer model/, 'Next', 'Later']) await press(name);
+  const [chooser] = await Promise.all([page.waitForEvent('filechooser'), press('Choose an .rcp file')]);
+  await chooser.setFiles({ name: 'car.rcp', mimeType: 'text/plain', buffer: Buffer.from(JSON.stringify(VENDOR_FILE)) });
+  await press(/^Add \d screens/);
+  await press('Open the dashboard');
+  await expect(page.getByRole('region', { name: 'Main screen' }).getByRole('group', { name: 'Coolant' })).toContainText(
+    /\d\d/,
+  );
+});
+
+for (const model of ['pro-mk2-2.23', 'podium-connect'] as const) {
+  test(`every tab opens on a ${model}, and changes nothing`, async ({ openApp, page }) => {
+    await page.setViewportSize(VIEWPORTS.laptop);
+    const { emulator } = await openApp({ model });
+    await openSetup(page);
+    const tabs = page.getByRole('navigation', { name: 'Setup sections' }).getByRole('button');
+    await expect.poll(() => tabs.count()).toBeGreaterThan(8);
+    for (const tab of await tabs.all()) {
+      await tab.click();
+      const [name] = (await tab.innerText()).split('\n');
+      await expect(page.getByRole('region', { name, exact: true })).not.toBeEmpty();
+      await expect(page.getByRole('main')).not.toContainText(/This screen failed|Could not|undefined|NaN/);
+    }
+    expect(writesTo(emulator)).toEqual([]);
+  });
+}
 
 test.describe('on a laptop', () => {
   test.use({ viewport: VIEWPORTS.laptop });
