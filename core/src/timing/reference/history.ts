@@ -25,6 +25,7 @@ export interface History {
   version: Watched<number>;
   /** From any session but this one. */
   earlierLaps(search: ReferenceSearch, sessionId: string | undefined): EarlierLaps | undefined;
+  /** Handed over once, since a lap can be a megabyte. */
   fixesOf(sessionId: string, lap: { startMs: number; endMs: number }): Fix[] | undefined;
   /** A session has changed, or the choice of reference. */
   forgetEarlierLaps(): void;
@@ -70,8 +71,12 @@ export function createHistory(needs: Needs): History {
       const question = [course, search.driverId, sessionId];
       return answerTo(searches, question, () => findEarlier(search, sessionId));
     },
-    fixesOf: (sessionId, lap) =>
-      answerTo(lapFixes, [sessionId, lap.startMs, lap.endMs], () => readLapFixes(sessions, sessionId, lap)),
+    fixesOf(sessionId, lap) {
+      const question = [sessionId, lap.startMs, lap.endMs];
+      const fixes = answerTo(lapFixes, question, () => readLapFixes(sessions, sessionId, lap));
+      if (fixes) lapFixes.delete(JSON.stringify(question));
+      return fixes;
+    },
     forgetEarlierLaps() {
       searches.clear();
       announce();
