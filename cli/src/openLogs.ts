@@ -1,4 +1,4 @@
-import { clockOf } from '@rtd/core/base/clock';
+import { nodeClock } from './nodeClock.ts';
 import { UserError } from '@rtd/core/base/errors';
 import { importLogs } from '@rtd/core/logs/importLogs';
 import { openStorage } from '@rtd/core/storage/storage';
@@ -11,7 +11,7 @@ export async function openLogs(paths: readonly string[], lines?: Lines) {
   if (paths.length === 0) throw new UserError('Name a log file to read.');
   const files = await Promise.all(paths.map(diskFile));
   // With no name, SQLite spills a large database into a file that it removes itself.
-  const storage = await openStorage(nodeSqlite(''), clockOf(globalThis));
+  const storage = await openStorage(nodeSqlite(''), nodeClock());
   return { ...storage, ...(await importLogs(storage, files, { lines })) };
 }
 

@@ -1,5 +1,5 @@
 import { restoreBackup } from '@rtd/core/backup/restore';
-import { clockOf } from '@rtd/core/base/clock';
+import { nodeClock } from './nodeClock.ts';
 import { messageOf, UserError } from '@rtd/core/base/errors';
 import { createEditor } from '@rtd/core/engine/editing/editor';
 import { deriveLostResults } from '@rtd/core/engine/editing/lostResults';
@@ -29,7 +29,7 @@ export async function readStored<T>(path: string, read: (stored: Stored) => Prom
   const file = await diskFile(path);
   try {
     if (await isDatabase(path)) return await read(await openCopyOfDatabase(path));
-    const storage = await openStorage(nodeSqlite(''), clockOf(globalThis));
+    const storage = await openStorage(nodeSqlite(''), nodeClock());
     await restoreBackup(file, storage);
     return await read({ storage, losses: null });
   } catch (error) {
@@ -58,7 +58,7 @@ async function openCopyOfDatabase(path: string): Promise<Stored> {
   sql.close();
   if (ours && ours.length < 2) throw new UserError(`${path} is a database, but not this app's.`);
 
-  const stored = await readAllThatIsLeft(nodeDisk(folder), clockOf(globalThis), (storage, sessionId) =>
+  const stored = await readAllThatIsLeft(nodeDisk(folder), nodeClock(), (storage, sessionId) =>
     deriveLostResults(storage, createEditor(storage), sessionId),
   );
   if (stored.losses && (await stored.storage.sessions.list()).length === 0) {

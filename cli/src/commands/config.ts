@@ -1,4 +1,4 @@
-import { clockOf } from '@rtd/core/base/clock';
+import { nodeClock } from '../nodeClock.ts';
 import { messageOf, UserError } from '@rtd/core/base/errors';
 import { countOf } from '@rtd/core/channels/numbers';
 import { openClient } from '@rtd/core/logger/client';
@@ -115,7 +115,7 @@ export async function run(args: string[]) {
     task = writing(await readWholeRcp(await diskFile(file)), values);
   else throw new UserError('Use "config read HOST:PORT --out FILE" or "config write HOST:PORT FILE".');
 
-  const client = await openClient({ transport: tcpTransport, address, clock: clockOf(globalThis) });
+  const client = await openClient({ transport: tcpTransport, address, clock: nodeClock() });
   try {
     const logger = await identify(client);
     const { model, firmware } = logger;
