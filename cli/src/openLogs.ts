@@ -1,9 +1,9 @@
-import { nodeClock } from './nodeClock.ts';
 import { UserError } from '@rtd/core/base/errors';
 import { importLogs } from '@rtd/core/logs/importLogs';
 import { openStorage } from '@rtd/core/storage/storage';
 import type { Lines } from '@rtd/core/tracks/track';
 import { diskFile } from './diskFile.ts';
+import { nodeClock } from './nodeClock.ts';
 import { nodeSqlite } from './nodeSqlite.ts';
 
 /** Imports the files just as the app does, as one timed session, into storage that lasts for this command. */

@@ -1,5 +1,4 @@
 import { restoreBackup } from '@rtd/core/backup/restore';
-import { nodeClock } from './nodeClock.ts';
 import { messageOf, UserError } from '@rtd/core/base/errors';
 import { createEditor } from '@rtd/core/engine/editing/editor';
 import { deriveLostResults } from '@rtd/core/engine/editing/lostResults';
@@ -13,6 +12,7 @@ import { chmod, copyFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { diskFile, removeOnExit } from './diskFile.ts';
+import { nodeClock } from './nodeClock.ts';
 import { fileOnDisk, nodeDisk } from './nodeDisk.ts';
 import { nodeSqlite } from './nodeSqlite.ts';
 

@@ -1,4 +1,3 @@
-import { nodeClock } from '../nodeClock.ts';
 import { messageOf, UserError } from '@rtd/core/base/errors';
 import { countOf } from '@rtd/core/channels/numbers';
 import { openClient } from '@rtd/core/logger/client';
@@ -25,6 +24,7 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { parseArgs } from 'node:util';
 import { checkTarget, diskFile, writeWhole } from '../diskFile.ts';
+import { nodeClock } from '../nodeClock.ts';
 import { tcpTransport } from '../tcpTransport.ts';
 import { report } from '../terminal.ts';
 

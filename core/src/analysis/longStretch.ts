@@ -12,8 +12,9 @@ import type { Signal, Stretch } from './stretch.ts';
 const MOST_POINTS = 150_000;
 const USUAL_RATE_HZ = 50;
 const PIECE_MS = 5 * 60_000;
-/** Long enough to tell a slow channel's period from a gap. */
+/** Enough to tell a channel's period from a gap: this long, or this many samples of each. */
 const SHORTEST_PIECE_MS = 45_000;
+const FEWEST_IN_PIECE = 100;
 const BUCKETS = 32_768;
 /** Buckets in view that still leave one to each pixel. */
 const FEWEST_IN_VIEW = 2048;
@@ -42,8 +43,10 @@ async function* recordedPieces(reader: SampleReader, sessionId: string, channels
     channels.map(({ name }) => name),
   )) {
     blocks.push(block);
-    if (block.tMs[block.tMs.length - 1] - blocks[0].tMs[0] < SHORTEST_PIECE_MS) continue;
-    yield await tracesOf(blocks, channels);
+    const alone = blocks.length === 1 ? await tracesOf(blocks, channels) : undefined;
+    const isDense = alone?.every(({ tMs }) => tMs.length >= FEWEST_IN_PIECE);
+    if (!isDense && block.tMs[block.tMs.length - 1] - blocks[0].tMs[0] < SHORTEST_PIECE_MS) continue;
+    yield alone ?? (await tracesOf(blocks, channels));
     blocks = [];
   }
   yield await tracesOf(blocks, channels);
