@@ -1,9 +1,11 @@
 import { chunk, clamp, range } from 'es-toolkit';
 import { UserError } from '../base/errors.ts';
 import type { Steps } from '../base/steps.ts';
+import type { Range } from '../channels/scale.ts';
 import type { SampleReader } from '../sessions/session.ts';
 import { createMatcher, type Match } from '../timing/delta/matcher.ts';
 import { referenceLapOf, type ReferenceLap } from '../timing/delta/referenceLap.ts';
+import { doubtfulStretches } from '../timing/fixes/doubt.ts';
 import type { Fix } from '../timing/fixes/fix.ts';
 import { readLapFixes } from '../timing/fixes/fixReader.ts';
 import { gateOf } from '../timing/laps/gate.ts';
@@ -38,6 +40,12 @@ export interface AlignedLap extends DrivenLap {
   speed: Series;
   /** Metres driven, going by speed, against metres along the reference. */
   odometer: Series;
+  /** One standard deviation of its position, in metres, against metres along the reference. */
+  doubt: Series;
+  /** One standard deviation of `speed`, against the same. */
+  speedDoubt: Series;
+  /** Metres along the reference in which the receiver had strayed or was out. */
+  doubtful: Range[];
 }
 
 export async function readDrivenLap(reader: SampleReader, lap: SessionLap): Promise<DrivenLap> {
@@ -79,6 +87,11 @@ export function* alignLap(driven: DrivenLap, reference: DrivenLap): Steps<Aligne
     elapsed: { x: distance.y, y: distance.x },
     speed: along(({ speedMps }) => speedMps),
     odometer: along(({ odometerM }) => odometerM * scale),
+    doubt: along(({ doubtM }) => doubtM),
+    speedDoubt: along(({ speedDoubtMps }) => speedDoubtMps),
+    doubtful: doubtfulStretches(fixes, ({ trueMs }) =>
+      valueAt(distance, clamp(trueMs - fixes[0].trueMs, 0, lap.timeMs)),
+    ),
   };
 }
 

@@ -11,12 +11,23 @@ export interface Fix extends LatLon {
   odometerM: number;
   /** What lies between the fix before and this one: nothing, missing fixes, or a move that no car could make. */
   follows: 'fix' | 'gap' | 'jump';
+  /** One standard deviation of the position in any direction: its source's accuracy, and more where it has strayed. */
+  doubtM: number;
+  /** One standard deviation of the speed. */
+  speedDoubtMps: number;
+  /** How far the receiver had strayed, going by the car's own sensors. The other fields have that taken out. */
+  strayM: number;
 }
 
 export const STANDING_BELOW_MPS = 5 / 3.6;
 const TRAIL_STEP_M = 5;
 /** Long work can be put down after this many. */
 export const FIXES_PER_STEP = 250;
+
+export function standingAt({ lat, lon }: LatLon): Fix {
+  const still = { tMs: 0, trueMs: 0, lat, lon, speedMps: 0, odometerM: 0 };
+  return { ...still, follows: 'fix', doubtM: 0, speedDoubtMps: 0, strayM: 0 };
+}
 
 export const isStanding = (fix: Fix) => fix.speedMps < STANDING_BELOW_MPS;
 
@@ -36,6 +47,9 @@ export function fixBetween(from: Fix, to: Fix, distanceShare: number, share = ti
     speedMps: from.speedMps + share * (to.speedMps - from.speedMps),
     odometerM: from.odometerM + distanceShare * (to.odometerM - from.odometerM),
     follows: to.follows,
+    doubtM: Math.max(from.doubtM, to.doubtM),
+    speedDoubtMps: Math.max(from.speedDoubtMps, to.speedDoubtMps),
+    strayM: from.strayM + share * (to.strayM - from.strayM),
   };
 }
 

@@ -2,6 +2,7 @@ import { isPlace, stepM } from '../../tracks/geo.ts';
 import { STANDING_BELOW_MPS, type Fix } from './fix.ts';
 import { createSpeedCheck, createStepCheck, type GpsRow } from './fixChecks.ts';
 import { createGpsClock } from './gpsClock.ts';
+import { usualAccuracy } from './receiver.ts';
 
 /** A shorter step is lost in the rounding of positions. */
 const CLEAR_STEP_M = 1.6;
@@ -19,11 +20,26 @@ export function createFixCleaner() {
   let last: { row: GpsRow; fix: Fix } | undefined;
   let previousRowMs = NaN;
   let mayBeLate = false;
+  let fixPeriodMs = 0;
 
   function accept(row: GpsRow, lateMs: number, speedMps: number, follows: Fix['follows']): Fix {
     const tMs = row.tMs - lateMs;
     const trueMs = Math.max(tMs + driftAt(tMs, row.gpsMs), last ? last.fix.trueMs + 1 : -Infinity);
-    const fix = { tMs, trueMs, lat: row.lat, lon: row.lon, speedMps, odometerM: 0, follows };
+    if (last && follows === 'fix')
+      fixPeriodMs = fixPeriodMs ? 0.8 * fixPeriodMs + 0.2 * (tMs - last.fix.tMs) : tMs - last.fix.tMs;
+    const { positionM: doubtM, speedMps: speedDoubtMps } = usualAccuracy(fixPeriodMs);
+    const fix = {
+      tMs,
+      trueMs,
+      lat: row.lat,
+      lon: row.lon,
+      speedMps,
+      odometerM: 0,
+      follows,
+      doubtM,
+      speedDoubtMps,
+      strayM: 0,
+    };
     if (last) fix.odometerM = last.fix.odometerM + drivenM(last.fix, fix);
     last = { row, fix };
     mayBeLate = lateMs > 0;

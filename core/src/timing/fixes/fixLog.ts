@@ -1,7 +1,7 @@
 import type { Steps } from '../../base/steps.ts';
 import { extendTrail, fixBetween, FIXES_PER_STEP, type Fix } from './fix.ts';
 
-const FIELDS = 7;
+const FIELDS = 10;
 const PAGE_FIXES = 2048;
 const FOLLOWS: Fix['follows'][] = ['fix', 'gap', 'jump'];
 
@@ -14,6 +14,9 @@ class LoggedFix implements Fix {
   speedMps: number;
   odometerM: number;
   follows: Fix['follows'];
+  doubtM: number;
+  speedDoubtMps: number;
+  strayM: number;
 
   constructor(page: Float64Array, at: number) {
     this.tMs = page[at];
@@ -23,6 +26,9 @@ class LoggedFix implements Fix {
     this.speedMps = page[at + 4];
     this.odometerM = page[at + 5];
     this.follows = FOLLOWS[page[at + 6]];
+    this.doubtM = page[at + 7];
+    this.speedDoubtMps = page[at + 8];
+    this.strayM = page[at + 9];
   }
 }
 
@@ -42,6 +48,9 @@ export class FixLog {
     page[at + 4] = fix.speedMps;
     page[at + 5] = fix.odometerM;
     page[at + 6] = FOLLOWS.indexOf(fix.follows);
+    page[at + 7] = fix.doubtM;
+    page[at + 8] = fix.speedDoubtMps;
+    page[at + 9] = fix.strayM;
   }
 
   at(index: number): Fix {

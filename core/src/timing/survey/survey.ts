@@ -5,7 +5,7 @@ import { stepM, type LatLon } from '../../tracks/geo.ts';
 import { routeOf, strayM } from '../../tracks/route.ts';
 import type { TimedTrack } from '../../tracks/timedTrack.ts';
 import { bareTrack, isLearnedTrack, isOwnTrack, type Track } from '../../tracks/track.ts';
-import type { Fix } from '../fixes/fix.ts';
+import { standingAt, type Fix } from '../fixes/fix.ts';
 import { fitTrack, passes, SAME_LAYOUT_M, type Fit } from './fitTrack.ts';
 import { findLoop } from './loops.ts';
 
@@ -97,7 +97,7 @@ function sideBySide({ id, startFinish, finish }: Track, { candidates, chosen }: 
 
 /** The track to expect before the car has moved. */
 export const surveyAt = (place: LatLon | undefined, options: TrackOptions) =>
-  atOnce(survey(place ? [{ ...place, tMs: 0, trueMs: 0, speedMps: 0, odometerM: 0, follows: 'fix' }] : [], options));
+  atOnce(survey(place ? [standingAt(place)] : [], options));
 
 /** In metres of misfit. A user's own track wins unless it plainly does not fit. */
 const handicap = (track: Track, { favouriteId, unlisted }: TrackOptions) =>
