@@ -1,4 +1,4 @@
-import { difference, differenceBy } from 'es-toolkit';
+import { difference, differenceBy, uniqBy } from 'es-toolkit';
 import { awaitFreshTurn } from '../base/giveWay.ts';
 import type { Database } from '../database/database.ts';
 import type { Collection } from '../database/documents.ts';
@@ -53,10 +53,12 @@ function endedAt(endMs: number, { sightings }: StoredResults, entries: SessionEn
 /** What the list of sessions shows. */
 export function summaryOf({ timedTrack, laps }: TimedSession) {
   const scored = laps.map((lap) => ({ ...lap, timeMs: scoredMs(lap), isClean: isClean(lap) }));
+  const named = laps.flatMap(({ driverId: id, driver: name }) => (id && name ? { id, name } : []));
   return {
     trackId: timedTrack?.track.id ?? null,
     trackName: timedTrack && trackTitle(timedTrack.track),
     lapCount: laps.length,
+    drivers: uniqBy(named, ({ id }) => id),
     courses: timedCoursesOf(timedTrack, scored),
   };
 }

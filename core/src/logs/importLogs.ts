@@ -104,7 +104,7 @@ async function fillSession(storage: Storage, started: Session, given: readonly I
   throwIfCancelled(options.signal);
   await documents.of(importedFiles).put(...files.map(({ fingerprint }) => ({ fingerprint, sessionId: id })));
   const fileName = files.length > 1 ? `${files[0].name} and ${files.length - 1} more` : files[0].name;
-  await sessions.update(id, { status: 'complete', fileName, startedUtcMs });
+  await sessions.update(id, { status: 'complete', fileName, startedUtcMs, hasDate: startedUtcMs !== undefined });
   const [session, channels] = [(await sessions.get(id))!, await sessions.channels(id)];
   return { ...results, session, channels, files, copies, gaps };
 }

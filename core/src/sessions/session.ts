@@ -3,7 +3,9 @@ import type { Subscribe } from '../base/listeners.ts';
 import type { Channel } from '../channels/channel.ts';
 import type { SampleBlock, Span, Trace } from '../channels/sample.ts';
 import type { Database } from '../database/database.ts';
+import { driverSchema } from '../garage/drivers.ts';
 import type { BlockRun } from './copies/runs.ts';
+import { conditionsSchema, whoseSchema } from './details.ts';
 import type { PackedBlock } from './packing/packedBlock.ts';
 import { timedCourseSchema } from './timedCourse.ts';
 
@@ -19,10 +21,16 @@ export const sessionSchema = z.object({
   /** The user's own; blank until given. */
   name: z.string().default(''),
   notes: z.string().default(''),
+  /** Its channels are read as this car's are, also where it is someone else's. */
   carId: z.string().default(''),
+  /** What someone else drove, in words. */
+  theirCar: z.string().default(''),
+  conditions: conditionsSchema.default('dry'),
+  whose: whoseSchema.default('unclaimed'),
   fileName: z.string().nullable().default(null),
-  /** The date of the first sample. */
+  /** The date of the first sample, or of the import if the file states none: ask `dateOf`. */
   startedUtcMs: z.number(),
+  hasDate: z.boolean().optional(),
   /** When samples were last written. */
   updatedUtcMs: z.number(),
   /** The first and last sample, on the session clock. */
@@ -32,6 +40,8 @@ export const sessionSchema = z.object({
   trackId: z.string().nullable().default(null),
   trackName: z.string().nullable().default(null),
   lapCount: z.number().default(0),
+  /** Those who are named on a lap, in the order in which they first drove. */
+  drivers: z.array(driverSchema).default([]),
   courses: z.array(timedCourseSchema).default([]),
   timingVersion: z.number().default(1),
 });

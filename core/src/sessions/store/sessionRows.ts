@@ -1,7 +1,6 @@
 import { omit, orderBy } from 'es-toolkit';
-import { z } from 'zod';
 import type { Sql, SqlValue } from '../../database/database.ts';
-import { DETAILS, DETAILS_KIND } from '../details.ts';
+import { DETAILS, DETAILS_KIND, detailsFrom } from '../details.ts';
 import { sessionSchema, type Session } from '../session.ts';
 import { mendSession, parsedOrNot } from './mending.ts';
 
@@ -16,8 +15,6 @@ interface SessionRow {
 const DETAILS_AS_JSON = `
   SELECT json_group_object(entries.id, json(entries.json)) FROM entries
   WHERE owner = sessions.id AND kind = '${DETAILS_KIND}' AND json_valid(entries.json)`;
-
-const detailsSchema = z.object(Object.fromEntries(DETAILS.map((field) => [field, z.string().catch('')])));
 
 const rowSchema = sessionSchema.omit({ id: true });
 
@@ -36,9 +33,10 @@ export async function selectSessions(sql: Sql, condition: string, ...values: Sql
   );
   const sessions: Session[] = [];
   for (const { id, json, details, tail_ms: endMs, tail_utc_ms: updatedUtcMs } of rows) {
+    const row = soundSession(json) ?? (await mendSession(sql, id, json));
     sessions.push({
-      ...(soundSession(json) ?? (await mendSession(sql, id, json))),
-      ...detailsSchema.parse(JSON.parse(details)),
+      ...row,
+      ...detailsFrom(JSON.parse(details), row.source),
       id,
       ...(endMs !== null && updatedUtcMs !== null && { endMs, updatedUtcMs }),
     });

@@ -9,7 +9,7 @@ import { dropCaches } from '../../database/documents.ts';
 import type { Entries } from '../../database/entries.ts';
 import type { Preferences } from '../../database/preferences.ts';
 import { withCorrections } from '../correctedReader.ts';
-import { detailChanges, DETAILS_KIND } from '../details.ts';
+import { detailChanges, DETAILS_KIND, detailsFrom } from '../details.ts';
 import { sessionSchema, TIMING_VERSION, type SessionStore } from '../session.ts';
 import { fillChunks } from './chunkFiller.ts';
 import { countRows, createChunkReader, type ChunkNeeds } from './chunkReader.ts';
@@ -62,17 +62,18 @@ export async function openSessionStore(needs: Needs): Promise<SessionStore> {
     get: async (id) => (await selectSessions(database, 'id = ?', id))[0],
     rowCount: (id) => countRows(database, id),
     async create(fields) {
+      const said = { carId, ...fields };
       const session = sessionSchema.parse({
         id: newId(),
-        carId,
         timingVersion: TIMING_VERSION,
         endMs: fields.startMs,
         updatedUtcMs: clock.utcMs(),
         ...fields,
+        ...detailsFrom(said, fields.source),
       });
       await database.transaction(async (within) => {
         await insertSession(within, session);
-        await entries.change(session.id, detailChanges(session), within);
+        await entries.change(session.id, detailChanges(said), within);
         if (session.status !== 'importing') within.afterCommit(() => changes.emit(session.id));
       });
       return session;

@@ -2,6 +2,7 @@ import type { Clock } from '../../base/clock.ts';
 import type { Faults } from '../../base/faults.ts';
 import { watched, type Watched } from '../../base/watched.ts';
 import type { Preferences } from '../../database/preferences.ts';
+import { dateOf } from '../../sessions/dating.ts';
 import type { Session } from '../../sessions/session.ts';
 import type { Fix } from '../fixes/fix.ts';
 import { readLapFixes } from '../fixes/fixReader.ts';
@@ -57,8 +58,10 @@ export function createHistory(needs: Needs): History {
   async function findEarlier(search: ReferenceSearch, exceptId: string | undefined): Promise<EarlierLaps> {
     const [scope, pin] = [preferences.get(referenceScopePreference), preferences.get(pinnedLapPreference)];
     const midnightMs = new Date(clock.utcMs()).setHours(0, 0, 0, 0);
-    const isInScope = ({ id, startedUtcMs, startMs, endMs }: Session) =>
-      id !== exceptId && (scope === 'allTime' || (scope === 'day' && startedUtcMs + endMs - startMs >= midnightMs));
+    const isToday = (session: Session) =>
+      (dateOf(session) ?? -Infinity) + session.endMs - session.startMs >= midnightMs;
+    const isInScope = (session: Session) =>
+      session.id !== exceptId && (scope === 'allTime' || (scope === 'day' && isToday(session)));
     const pinned = pin ? await findPinnedLap(needs, search, pin) : undefined;
     return pinned ? { pinned } : { best: await findBestLap(needs, search, (await sessions.list()).filter(isInScope)) };
   }
