@@ -3,10 +3,10 @@ import { existsSync } from 'node:fs';
 import { parseArgs } from 'node:util';
 import { startBackend } from './backend.ts';
 import { EMULATOR_ARGUMENTS, emulatorOptionsOf, exitWith, portOf } from './commandLine.ts';
-import { createEmulator } from './emulator/emulator.ts';
 import { wifiLogger } from './front/bridge.ts';
 import { startFront } from './front/front.ts';
 import { freePort, startMetro } from './front/metro.ts';
+import { fitOut } from './standIns/fitOut.ts';
 
 /** A browser keeps its data by address, so each run tries for the same one. */
 const USUAL_PORT = 8090;
@@ -19,21 +19,30 @@ function loggerAt(address: string) {
 
 async function main() {
   const { values } = parseArgs({
-    options: { ...EMULATOR_ARGUMENTS, logger: { type: 'string' }, port: { type: 'string' } },
+    options: {
+      ...EMULATOR_ARGUMENTS,
+      sources: { type: 'string' },
+      logger: { type: 'string' },
+      port: { type: 'string' },
+    },
   });
   const { logger: address, port: typedPort, ...forEmulator } = values;
   const [misplaced] = Object.keys(forEmulator);
   if (address !== undefined && misplaced)
     throw new UserError(`--${misplaced} is for the emulator, which --logger replaces.`);
   const port = typedPort === undefined ? await freePort(USUAL_PORT) : portOf(typedPort);
-  const logger = address === undefined ? createEmulator(await emulatorOptionsOf(forEmulator)) : loggerAt(address);
+  const { loggers, standIns } =
+    address === undefined
+      ? fitOut((values.sources ?? 'logger').split(','), await emulatorOptionsOf(forEmulator))
+      : { loggers: [loggerAt(address)], standIns: [] };
 
   if (existsSync('.env')) process.loadEnvFile();
   for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) process.on(signal, () => process.exit());
   console.log('Bundling the app. Its address will follow.');
   const [app, { serverUrl, podiumUrl }] = await Promise.all([startMetro(exitWith), startBackend()]);
-  const { url } = await startFront({ app, loggers: [logger], serverUrl, podiumUrl, port });
-  console.log(`\n${logger.name} is waiting. Open ${url}\n`);
+  const { url } = await startFront({ app, loggers, standIns, serverUrl, podiumUrl, port });
+  const names = [...loggers, ...standIns].map(({ name }) => name);
+  console.log(`\n${new Intl.ListFormat('en').format(names)} ${names.length > 1 ? 'are' : 'is'} waiting. Open ${url}\n`);
 }
 
 await main().catch(exitWith);

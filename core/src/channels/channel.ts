@@ -16,7 +16,7 @@ export const channelSchema = z.object({
   rateHz: z.number().min(0),
   /** Marks one of our own values, in ms, that is shown as a time. */
   shownAs: z.enum(['lapTime', 'delta', 'clock']).optional(),
-  /** The id of the source that sent it. Absent for the session's first source. */
+  /** The id of the source that sent it. Absent for a logger's and a log's: see `sourceOf`. */
   source: z.string().optional(),
 });
 
@@ -40,6 +40,13 @@ interface Corrected {
 export type Channel = z.infer<typeof channelSchema> & Corrected;
 
 export const isMath = ({ recipe }: Channel) => recipe !== undefined;
+
+export const sourceOf = ({ source = 'logger' }: Pick<Channel, 'source'>) => source;
+export const sourceFieldFor = (sourceId: string) => (sourceId === 'logger' ? undefined : sourceId);
+
+/** Without what the merge adds where another source had the name first. */
+export const sentNameOf = (channel: Pick<Channel, 'name' | 'source'>) =>
+  channel.name.replaceAll(` (${sourceOf(channel)})`, '');
 
 export const isSameName = (a: string, b: string) => a.toLowerCase() === b.toLowerCase();
 

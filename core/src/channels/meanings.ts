@@ -1,6 +1,6 @@
 import { minBy, sortBy } from 'es-toolkit';
 import { z } from 'zod';
-import type { Channel } from './channel.ts';
+import { sentNameOf, type Channel } from './channel.ts';
 import { KNOWN_MEANINGS, MEANINGS, VAGUE_NAMES, type Meaning } from './knownMeanings.ts';
 import { unitOf, type Quantity, type Unit } from './units.ts';
 
@@ -46,7 +46,7 @@ const suits = (meaning: Meaning, { quantity }: Unit) =>
   quantity === 'voltage' || KNOWN_MEANINGS[meaning].quantities.includes(quantity);
 
 function guess(name: string, { units = '', sentUnits, source }: Described): Claim | undefined {
-  const ownName = source ? name.replaceAll(` (${source})`, '') : name;
+  const ownName = sentNameOf({ name, source });
   const plain = plainName(ownName.replace(SOURCE, '').split('*')[0]);
   const [claim, unit] = [CLAIMS.get(plain), unitOf(units)];
   const unitsDecide = VAGUE_NAMES.has(plain) || sentUnits !== undefined;

@@ -19,9 +19,11 @@ import { createInbox } from '../messages/inbox.ts';
 import { UNKNOWN_HEALTH } from '../phone/health.ts';
 import { createRaceBoard } from '../race/raceBoard.ts';
 import type { RaceState } from '../race/raceStatus.ts';
+import { nameChannelsBetweenSessions } from '../recording/channelNames.ts';
 import { findInterrupted } from '../recording/interrupted.ts';
 import { createRecorder } from '../recording/recorder.ts';
 import { createSetup } from '../setup/setup.ts';
+import { createCarSources } from '../sources/carSources.ts';
 import { createFeed } from '../sources/feed.ts';
 import type { Storage } from '../storage/storage.ts';
 import { createTimingBoard } from '../timing/timingBoard.ts';
@@ -45,7 +47,8 @@ export async function startCockpit(
   const older = await findOlderSessions(storage);
 
   const readings = createReadings(clock);
-  const feed = createFeed({ clock, faults, preferences, readings, sources: [loggerSource(connection)] }, interrupted);
+  const sources = createCarSources(storage, [loggerSource(connection)]);
+  const feed = createFeed({ clock, faults, preferences, readings, sources: sources.all }, interrupted);
   const recorder = createRecorder({ clock, faults, documents, preferences, sessions, feed }, interrupted?.session);
   const math = createLiveMath({ clock, faults, documents, preferences, sessions, readings, feed, recorder });
   const engine = await createLiveEngine({ storage, feed, recorder, locate });
@@ -90,14 +93,15 @@ export async function startCockpit(
 
   handOverTrack({ clock, faults, readings, connection, timing });
   retryQuicklyThroughStops(connection, race.state);
-  connection.start();
+  nameChannelsBetweenSessions({ preferences, feed, recorder });
+  sources.start();
   const editor = createEditor(storage, engine.onDash);
   editor.finishMerges().catch(faults.in('finishing a merge'));
   const stopUpdating = bringUpToDate(older, { faults, sessions, editor, recorder });
 
   async function stop() {
     stopUpdating();
-    await connection.stop();
+    await sources.stop();
     stopFollowing();
     await Promise.all(
       [feed, uplinks, recorder, math, engine, timingBoard, raceBoard, setup].map((part) => part.stop()),
@@ -106,7 +110,7 @@ export async function startCockpit(
 
   /** Each has a `state` that screens can show. */
   const parts = {
-    ...{ connection, feed, recorder, timing, race, alarms, setup },
+    ...{ connection, sources, feed, recorder, timing, race, alarms, setup },
     podium: uplinks.podium,
     wall: uplinks.wall,
     message: inbox,

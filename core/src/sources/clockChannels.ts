@@ -4,7 +4,7 @@ import type { Clocks, Frame } from './source.ts';
 
 /**
  * Reads a source's clocks from its channels: `Interval` counts from power-on, and `Utc` is 0 until the first fix.
- * `source` is as its channels have it, so none for the first source and for a frame that is not yet merged.
+ * `source` is as its channels have it, so none for the logger and for a frame that is not yet merged.
  */
 export function createClockReader(source?: string) {
   const columnsIn = perChannelList((channels) => {

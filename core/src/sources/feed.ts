@@ -2,9 +2,9 @@ import type { Clock } from '../base/clock.ts';
 import type { Faults } from '../base/faults.ts';
 import { createListeners, type Subscribe } from '../base/listeners.ts';
 import { watched, type Watched } from '../base/watched.ts';
-import type { Channel } from '../channels/channel.ts';
+import { sourceFieldFor, type Channel } from '../channels/channel.ts';
 import { createGpsWatch, type GpsQuality } from '../channels/gps.ts';
-import { createLiveCorrections } from '../channels/liveCorrections.ts';
+import { createLiveCorrections, heardChannelsPreference } from '../channels/liveCorrections.ts';
 import { STALE_AFTER_MS, type Readings } from '../channels/readings.ts';
 import type { Sample } from '../channels/sample.ts';
 import type { Preferences } from '../database/preferences.ts';
@@ -49,6 +49,8 @@ export interface Feed {
   guessed: Watched<readonly GuessedSpell[]>;
   /** For each source, the frames left out because the others had gone past their time. */
   framesTooLate: readonly number[];
+  /** Between sessions: lists only these sources' channels, and gives each name to the best source that has it. */
+  nameAfresh(sourceIds: readonly string[]): void;
   /** Hands on the samples that were waiting for another source, and ends the ticks. */
   stop(): void;
 }
@@ -58,7 +60,7 @@ interface Needs {
   faults: Faults;
   preferences: Preferences;
   readings: Readings;
-  /** The best first. */
+  /** All that could speak, the best first. One that the car lacks is silent, and costs nothing. */
   sources: readonly Source[];
 }
 
@@ -72,8 +74,8 @@ export interface Resumed {
 }
 
 function leftOffAt({ session, lastSamples, guessed }: Resumed, sources: readonly Source[]): LeftOff {
-  const frames = sources.map(({ id }, rank) => {
-    const clocksOf = createClockReader(rank > 0 ? id : undefined);
+  const frames = sources.map(({ id }) => {
+    const clocksOf = createClockReader(sourceFieldFor(id));
     return lastSamples
       .map((sample) => ({ ...clocksOf(sample), ageMs: session.endMs - sample.tMs }))
       .findLast(({ clockMs, gpsMs }) => (clockMs ?? gpsMs) !== undefined);
@@ -153,6 +155,7 @@ export function createFeed({ clock, faults, preferences, readings, sources }: Ne
     onTick: ticks.subscribe,
     ...{ nowMs, mayStepBack, markMs, guessed },
     framesTooLate: merge.framesTooLate,
+    nameAfresh: (sourceIds) => merge.nameAfresh(sourceIds, preferences.get(heardChannelsPreference)),
     stop() {
       stopTicks();
       merge.flush();

@@ -29,7 +29,7 @@ interface Joining {
 /** Merges frames as they arrive. It has no timer: each call gives `nowMs`, on the phone's monotonic clock. */
 export function createLiveMerge({ originMs, startedMs, onSample, onGap, ...options }: Options) {
   const sourceCount = options.sourceIds.length;
-  const isAlone = sourceCount === 1 && !options.earlierChannels?.some(({ source }) => source);
+  const heardRanks = new Set<number>();
   const clock = createSessionClock(sourceCount, originMs, startedMs);
   const waiting = createWaiting(sourceCount);
   const merge = createMerge({ ...options, onSample: handOn });
@@ -83,7 +83,10 @@ export function createLiveMerge({ originMs, startedMs, onSample, onGap, ...optio
       const { tMs, restarted, isProvisional } = clock.place(rank, frame, nowMs);
       if (restarted) restartedMs = tMs;
       // With nothing to merge, a frame is neither queued nor copied.
-      if (isAlone) return handOn({ tMs, channels: frame.channels, values: frame.values });
+      if (heardRanks.add(rank).size === 1) {
+        waiting.expect(rank, frame, tMs, awakeMs);
+        return merge.pass(rank, { tMs, channels: frame.channels, values: frame.values });
+      }
 
       passTime(nowMs);
       if (isProvisional && !joining.has(rank)) joining.set(rank, { sinceMs: awakeMs, frames: [] });
@@ -102,6 +105,8 @@ export function createLiveMerge({ originMs, startedMs, onSample, onGap, ...optio
       passTime(nowMs);
       release(nowMs);
     },
+
+    nameAfresh: merge.nameAfresh,
 
     /** Hands on everything that is waiting. */
     flush() {

@@ -10,6 +10,11 @@ export interface MergeOptions {
   onSample(sample: Sample): void;
 }
 
+interface Part {
+  rank: number;
+  sample: Sample;
+}
+
 /**
  * Makes one run of samples, in order and under one channel list, from those of several sources that are already on the
  * session clock. Those of the same millisecond become one sample.
@@ -19,12 +24,18 @@ export function createMerge({ sourceIds, earlierChannels = [], onSample }: Merge
   const sources = sourceIds.map((_, rank) => ({ rank, queue: [] as Sample[], lastMs: -Infinity }));
   let releasedMs = -Infinity;
 
-  function handOn(parts: { rank: number; sample: Sample }[]) {
+  function spread(parts: Part[]) {
+    const values = new Float64Array(list.channels().length).fill(NaN);
+    for (const { rank, sample } of parts) values.set(sample.values, list.firstColumnOf(rank));
+    return values;
+  }
+
+  function handOn(parts: Part[]) {
     for (const { rank, sample } of parts) list.take(rank, sample.channels);
     const channels = list.channels();
-    const values = new Float64Array(channels.length).fill(NaN);
-    for (const { rank, sample } of parts) values.set(sample.values, list.firstColumnOf(rank));
-    releasedMs = parts[0].sample.tMs;
+    const [{ sample: first }] = parts;
+    const values = first.values.length === channels.length ? first.values : spread(parts);
+    releasedMs = first.tMs;
     onSample({ tMs: releasedMs, channels, values });
   }
 
@@ -38,6 +49,13 @@ export function createMerge({ sourceIds, earlierChannels = [], onSample }: Merge
   return {
     /** The first moment at which this source can still add a sample. */
     earliestMs,
+    nameAfresh: list.nameAfresh,
+
+    /** For a source that is alone, with nothing waiting. */
+    pass(rank: number, sample: Sample) {
+      sources[rank].lastMs = sample.tMs;
+      handOn([{ rank, sample }]);
+    },
 
     add(rank: number, sample: Sample) {
       if (sample.tMs < earliestMs(rank)) throw new RangeError('Samples must be merged in time order.');

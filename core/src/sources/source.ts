@@ -1,6 +1,7 @@
 import type { Subscribe } from '../base/listeners.ts';
 import type { Watched } from '../base/watched.ts';
 import type { Channel } from '../channels/channel.ts';
+import type { SourceKind } from './kinds.ts';
 
 /** One moment, on the clocks that a source has. */
 export interface Clocks {
@@ -20,10 +21,15 @@ export interface Frame extends Clocks {
   lagMs?: number;
 }
 
+export type Battery = { percent: number; isCharging: boolean } | { volts: number };
+
 export interface SourceState {
   phase: 'searching' | 'connecting' | 'connected' | 'disconnected';
   /** It says that it is logging, so a session records even at rest. */
   isLogging: boolean;
+  battery?: Battery | null;
+  /** What its owner should do, in a sentence or two, while it gives less than it could. */
+  advice?: string | null;
 }
 
 /** Something in the car that gives frames. */
@@ -33,4 +39,14 @@ export interface Source {
   state: Watched<SourceState>;
   /** In the order in which they were measured. */
   onFrame: Subscribe<Frame>;
+}
+
+/** A source that runs only while the car has it. */
+export interface CarSource extends Source {
+  id: SourceKind;
+  start(): void;
+  /** Safe to call at any time. It may be started again. */
+  stop(): Promise<void>;
+  /** The packets that were no use, since the app started. */
+  passedOver?(): number;
 }

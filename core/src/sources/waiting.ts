@@ -42,16 +42,24 @@ export function createWaiting(sourceCount: number) {
     }
   }
 
+  function expect(rank: number, { channels, clockMs, lagMs }: Frame, tMs: number, awakeMs: number) {
+    const source = sources[rank];
+    if (clockMs === undefined) {
+      source.expected = lagMs ? { kind: 'lagging', lagMs, heardMs: awakeMs } : NOTHING;
+    } else {
+      const stepMs = Math.min(source.periodOf(channels), tMs - source.lastMs);
+      source.expected = { kind: 'after', clearMs: tMs + Math.max(0, stepMs - UNEVEN_MS) };
+    }
+    source.lastMs = tMs;
+  }
+
   return {
-    heard(rank: number, { channels, clockMs, lagMs }: Frame, tMs: number, awakeMs: number) {
-      const source = sources[rank];
-      if (clockMs === undefined) {
-        source.expected = lagMs ? { kind: 'lagging', lagMs, heardMs: awakeMs } : NOTHING;
-      } else {
-        const stepMs = Math.min(source.periodOf(channels), tMs - source.lastMs);
-        source.expected = { kind: 'after', clearMs: tMs + Math.max(0, stepMs - UNEVEN_MS) };
-      }
-      source.lastMs = tMs;
+    /** Notes when the source's next frame is due. */
+    expect,
+
+    /** The same, for a frame that may have to wait. */
+    heard(rank: number, frame: Frame, tMs: number, awakeMs: number) {
+      expect(rank, frame, tMs, awakeMs);
       recent.push({ tMs, heardMs: awakeMs });
     },
 

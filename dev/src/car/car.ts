@@ -1,3 +1,4 @@
+import { createListeners, type Subscribe } from '@rtd/core/base/listeners';
 import { range } from 'es-toolkit';
 import type { Senses } from '../emulator/sensing/senses.ts';
 import type { Settings } from '../emulator/settings/factory.ts';
@@ -62,8 +63,22 @@ function runAllAt(rateHz: number, { analog, imu, timer, gps, lap, canChan, obd2 
   }
 }
 
+/** The truth, with no sensor's error. Both objects change at the next step, so copy what is to be kept. */
+export interface CarNow {
+  driver: Readonly<Driver>;
+  state: Readonly<CarState>;
+}
+
+export interface SimulatedCar extends Source {
+  truth: Truth;
+  /** Time never goes back. */
+  driveTo(driveMs: number): void;
+  /** Every 20 ms of the drive, whoever moves it on. */
+  onStep: Subscribe<CarNow>;
+}
+
 /** A car that waits in its pit box until a client streams, then laps for ever. The same options give the same drive. */
-export function simulatedCar(options: CarOptions = {}): Source & { truth: Truth } {
+export function simulatedCar(options: CarOptions = {}): SimulatedCar {
   const { track = libraryTrack('us-sonoma-raceway-with-7a'), pitLimitKph = 35, puncture, fill } = options;
   // Leaves room for the several curves that one seed draws.
   const seed = (options.seed ?? 1) * 16;
@@ -71,15 +86,23 @@ export function simulatedCar(options: CarOptions = {}): Source & { truth: Truth 
   const driver = new Driver(courseOf(track), { seed, stops, pitLimitMps: pitLimitKph / 3.6 });
   const car = warmCar();
 
+  const steps = createListeners<CarNow>();
+  const now = { driver, state: car };
+
+  function driveTo(driveMs: number) {
+    while (driver.timeMs + STEP_MS <= driveMs) {
+      driver.step();
+      if (puncture && driver.timeMs > puncture.fromS * 1000) {
+        car.tyres[puncture.wheel].lostPsi += (puncture.psiPerMin * STEP_MS) / 60_000;
+      }
+      stepMechanics(car, driver);
+      steps.emit(now);
+    }
+  }
+
   const { attach } = wiredTo({
     sense(driveMs) {
-      while (driver.timeMs + STEP_MS <= driveMs) {
-        driver.step();
-        if (puncture && driver.timeMs > puncture.fromS * 1000) {
-          car.tyres[puncture.wheel].lostPsi += (puncture.psiPerMin * STEP_MS) / 60_000;
-        }
-        stepMechanics(car, driver);
-      }
+      driveTo(driveMs);
       return sensesOf(car, driver, seed);
     },
     scriptChannels: (configuredCount) =>
@@ -91,6 +114,8 @@ export function simulatedCar(options: CarOptions = {}): Source & { truth: Truth 
   return {
     attach,
     truth: driver.truth,
+    driveTo,
+    onStep: steps.subscribe,
     setUp(settings, model) {
       wireUp(settings, model);
       if (fill) runAllAt(fill.rateHz, settings);

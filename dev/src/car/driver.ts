@@ -1,3 +1,4 @@
+import { RAD_PER_DEG } from '@rtd/core/tracks/geo';
 import { clamp } from 'es-toolkit';
 import { round, type Course } from './course.ts';
 import { mix, noise } from './noise.ts';
@@ -75,6 +76,13 @@ export class Driver {
     this.#options = options;
     this.#limitsMps = speedLimits(course);
     this.#atM = course.pitLane.boxM;
+  }
+
+  /** Clockwise from north. */
+  get headingDeg() {
+    const [behind, ahead] = [this.#atM - 1, this.#atM + 1].map((atM) => this.#course.placeAt(atM, this.#leftAt(atM)));
+    const east = (ahead.lon - behind.lon) * Math.cos(ahead.lat * RAD_PER_DEG);
+    return (Math.atan2(east, ahead.lat - behind.lat) / RAD_PER_DEG + 360) % 360;
   }
 
   get place() {

@@ -22,6 +22,8 @@ export interface EmulatorOptions {
   factorySettings?: boolean;
   /** Emulated seconds for each second of the clock. */
   speed?: number;
+  /** In place of `clock` and `speed`, where other devices share the car. */
+  time?: WorldTime;
   switchedOff?: boolean;
   serial?: string;
   firmware?: string;
@@ -59,7 +61,7 @@ class Unit {
       receiveBufferBytes: options.receiveBufferBytes,
       pieceBytes: options.pieceBytes,
       commands: commandsOf(model),
-      time: new WorldTime(options.clock ?? clockOf(globalThis), options.speed ?? 1),
+      time: options.time ?? new WorldTime(options.clock ?? clockOf(globalThis), options.speed ?? 1),
       restart: () => this.powerCycle(),
       onRequest: (request) => {
         if (this.requests.push(request) > REQUESTS_KEPT) this.requests.shift();
@@ -123,6 +125,11 @@ class Unit {
     this.#running = undefined;
     running?.stopSending();
     for (const port of running?.logger.ports ?? []) port.drop();
+  }
+
+  /** Takes the samples that are due. Nothing else may move the car on before it has. */
+  catchUp() {
+    this.#running?.logger.catchUp();
   }
 
   powerCycle() {

@@ -9,7 +9,7 @@ import { Logging } from './sensing/logging.ts';
 import { NO_FIX, ON_THE_BENCH } from './sensing/senses.ts';
 import type { ChannelSettings, Flash, Settings } from './settings/factory.ts';
 import type { Row, Sampler, Source } from './sources/source.ts';
-import type { WorldTime } from './time.ts';
+import { LONGEST_BATCH_MS, type WorldTime } from './time.ts';
 import { denseFrame, lineOf, sparseFrame } from './wire/print.ts';
 import { tokenise } from './wire/tokens.ts';
 
@@ -18,8 +18,6 @@ export const MAX_CHANNELS = 320;
 
 const BLUETOOTH_PERIOD_MS = 20;
 const DEBUG_BYTES = 1024;
-/** On a computer that slept, or cannot keep up, emulated time slips instead of piling up frames. */
-const LONGEST_BATCH_MS = 600_000;
 
 /** The unit itself: all that outlasts a loss of power. */
 export interface Device {

@@ -1,5 +1,8 @@
 import type { Clock } from '@rtd/core/base/clock';
 
+/** On a computer that slept, or cannot keep up, emulated time slips instead of piling up frames. */
+export const LONGEST_BATCH_MS = 600_000;
+
 /** The emulated world's time, in whole milliseconds since the emulator was made, at any multiple of the clock's. */
 export class WorldTime {
   readonly clock: Clock;

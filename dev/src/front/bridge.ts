@@ -3,6 +3,7 @@ import type { FastifyInstance } from 'fastify';
 import { connect } from 'node:net';
 import type { Emulator } from '../emulator/emulator.ts';
 import type { LinkKind } from '../emulator/port.ts';
+import type { StandIn } from '../standIns/standIn.ts';
 
 /** What the bridge needs of an emulator, or of a real logger on Wi-Fi. */
 type BridgedLogger = Pick<Emulator, 'name' | 'isOn' | 'connect'>;
@@ -10,26 +11,33 @@ type BridgedLogger = Pick<Emulator, 'name' | 'isOn' | 'connect'>;
 export interface BridgeOptions {
   /** Read afresh for each request. A logger's id is its place here: `logger-1`, `logger-2`… */
   loggers: BridgedLogger[];
+  /** The car's other devices. Each one's id is its kind. */
+  standIns?: StandIn[];
   /** How the emulators behave behind the bridge. */
   link?: LinkKind;
 }
 
-/** Lets a browser, which has no raw sockets, reach the loggers: a WebSocket carries each link's bytes. */
-export async function bridge(server: FastifyInstance, { loggers, link = 'ble' }: BridgeOptions) {
+/** Lets a browser, which has no raw sockets, reach the devices: a WebSocket carries each link's bytes. */
+export async function bridge(server: FastifyInstance, { loggers, standIns = [], link = 'ble' }: BridgeOptions) {
   const switchedOn = () =>
-    loggers.flatMap((logger, index) => (logger.isOn ? { id: `logger-${index + 1}`, logger } : []));
-  const find = (id: string) => switchedOn().find((each) => each.id === id)?.logger;
+    [
+      ...loggers.map((device, index) => ({ id: `logger-${index + 1}`, device })),
+      ...standIns.map((device) => ({ id: device.kind, device })),
+    ].filter(({ device }) => device.isOn);
+  const find = (id: string) => switchedOn().find((each) => each.id === id)?.device;
 
   // Registered here and not at the root, where it would also take over the proxied WebSockets.
   await server.register(websocket, { errorHandler: (_, socket) => socket.close() });
-  server.get('/dev/devices', () => switchedOn().map(({ id, logger }) => ({ id, name: logger.name })));
+  server.get('/dev/devices', () =>
+    switchedOn().flatMap(({ id, device }) => (id === 'phone' ? [] : { id, name: device.name })),
+  );
   server.get<{ Params: { id: string } }>(
     '/dev/link/:id',
     {
       websocket: true,
       async preValidation({ headers, params }, reply) {
         if (!headers.origin) return reply.code(403).send('Only the app may open a link.');
-        if (!find(params.id)) return reply.code(404).send('No such logger is switched on.');
+        if (!find(params.id)) return reply.code(404).send('No such device is switched on.');
       },
     },
     (socket, { params }) => {

@@ -43,12 +43,12 @@ function serveApp(server: FastifyInstance, app: FrontOptions['app']) {
 }
 
 /** One loopback origin for the app, the loggers, our server and the vendor's stand-in. */
-export async function startFront({ app, loggers, link, serverUrl, podiumUrl, port = 0 }: FrontOptions) {
+export async function startFront({ app, loggers, standIns, link, serverUrl, podiumUrl, port = 0 }: FrontOptions) {
   const server = Fastify({ forceCloseConnections: true });
   // Node leaves the socket of a refused upgrade open.
   server.addHook('onResponse', async ({ headers, socket }) => headers.upgrade && socket.destroy());
   refuseOtherSites(server);
-  server.register(bridge, { loggers, link });
+  server.register(bridge, { loggers, standIns, link });
   if (serverUrl) for (const path of SERVER_PATHS) forward(server, path, new URL(path, serverUrl));
   if (podiumUrl) forward(server, '/dev/podium', new URL(podiumUrl));
   serveApp(server, app);

@@ -1,16 +1,21 @@
+import { keyBy } from 'es-toolkit';
 import { createEmulator, type Emulator, type EmulatorOptions } from '../emulator/emulator.ts';
+import { fitOut } from '../standIns/fitOut.ts';
 import { DEV_EXPORT_DIR } from './expo.ts';
 import { startFront, type FrontOptions } from './front.ts';
 
-export type RigOptions = EmulatorOptions & Pick<FrontOptions, 'link' | 'serverUrl' | 'podiumUrl'>;
+export type RigOptions = EmulatorOptions &
+  Pick<FrontOptions, 'link' | 'serverUrl' | 'podiumUrl'> & { sources?: string[] };
 
 /** An emulator and the exported dev app on a free port, for browser tests and benchmarks. Run `exportDevApp` first. */
-export async function startRig({ link, serverUrl, podiumUrl, ...options }: RigOptions = {}) {
-  const loggers = [createEmulator(options)];
-  const front = await startFront({ app: { exportDir: DEV_EXPORT_DIR }, loggers, link, serverUrl, podiumUrl });
+export async function startRig({ link, serverUrl, podiumUrl, sources = ['logger'], ...options }: RigOptions = {}) {
+  const { loggers, standIns, setSpeed, stop } = fitOut(sources, options);
+  const front = await startFront({ app: { exportDir: DEV_EXPORT_DIR }, loggers, standIns, link, serverUrl, podiumUrl });
   return {
     url: front.url,
     emulator: loggers[0],
+    standIns: keyBy(standIns, ({ kind }) => kind),
+    setSpeed,
     /** Another logger nearby, with a serial number of its own. */
     addEmulator(another: EmulatorOptions = {}): Emulator {
       const emulator = createEmulator({
@@ -21,6 +26,7 @@ export async function startRig({ link, serverUrl, podiumUrl, ...options }: RigOp
       return emulator;
     },
     async stop() {
+      stop();
       for (const logger of loggers) logger.stop();
       await front.close();
     },

@@ -1,0 +1,103 @@
+import { isEqual, round } from 'es-toolkit';
+import type { Clock } from '../base/clock.ts';
+import type { Faults } from '../base/faults.ts';
+import type { Stop } from '../base/listeners.ts';
+import { watched, type Watched } from '../base/watched.ts';
+import type { Preferences } from '../database/preferences.ts';
+import { carSourcesPreference, SOURCE_KINDS, type SourceKind } from './kinds.ts';
+import type { Battery, CarSource, SourceState } from './source.ts';
+
+const COUNT_EVERY_MS = 2000;
+
+/** What is shown of one source. */
+export interface SourceStatus {
+  kind: SourceKind;
+  phase: SourceState['phase'];
+  /** Frames a second, as they have lately come. */
+  rateHz: number | null;
+  battery: Battery | null;
+  advice: string | null;
+  passedOver: number;
+}
+
+interface Needs {
+  clock: Clock;
+  faults: Faults;
+  preferences: Preferences;
+}
+
+/** From the last frame of one count to the last of the next, so that a slow source's rate does not flicker. */
+function createRateMeter(clock: Clock, source: CarSource) {
+  let frames = 0;
+  let fromMs: number | undefined;
+  let lastMs = 0;
+  source.onFrame(() => {
+    lastMs = clock.monotonicMs();
+    if (fromMs === undefined) fromMs = lastMs;
+    else frames++;
+  });
+  return function measure() {
+    const rateHz = fromMs !== undefined && lastMs > fromMs ? (1000 * frames) / (lastMs - fromMs) : null;
+    [frames, fromMs] = [0, clock.monotonicMs() - lastMs < COUNT_EVERY_MS && fromMs !== undefined ? lastMs : undefined];
+    return rateHz && round(rateHz, rateHz < 0.95 ? 1 : 0);
+  };
+}
+
+/** Runs those of the device's sources that the car has, and follows the car's list as it changes. */
+export function createCarSources({ clock, faults, preferences }: Needs, offered: readonly (CarSource | undefined)[]) {
+  const all = SOURCE_KINDS.flatMap((kind) => offered.find((source) => source?.id === kind) ?? []);
+  const slots = all.map((source) => ({
+    source,
+    isRunning: false,
+    measure: createRateMeter(clock, source),
+    rateHz: null as number | null,
+  }));
+  const state = watched<readonly SourceStatus[]>([]);
+  const stops: Stop[] = [];
+
+  function show() {
+    const running = slots.filter(({ isRunning }) => isRunning);
+    const statuses = running.map(({ source, rateHz }): SourceStatus => {
+      const { phase, battery = null, advice = null } = source.state.get();
+      const passedOver = source.passedOver?.() ?? 0;
+      return { kind: source.id, phase, rateHz: phase === 'connected' ? rateHz : null, battery, advice, passedOver };
+    });
+    if (!isEqual(statuses, state.get())) state.set(statuses);
+  }
+
+  function followList() {
+    for (const slot of slots) {
+      if (slot.isRunning === preferences.get(carSourcesPreference).includes(slot.source.id)) continue;
+      slot.isRunning = !slot.isRunning;
+      if (slot.isRunning) slot.source.start();
+      else slot.source.stop().catch(faults.in('stopping a source'));
+    }
+    show();
+  }
+
+  function count() {
+    for (const slot of slots) slot.rateHz = slot.measure();
+    show();
+  }
+
+  return {
+    /** Every source that this device could run, the best first. */
+    all,
+    /** Those that the car has, the best first. */
+    state: state as Watched<readonly SourceStatus[]>,
+    start() {
+      stops.push(
+        ...all.map((source) => source.state.subscribe(show)),
+        preferences.onChange((key) => key === carSourcesPreference.key && followList()),
+        clock.every(COUNT_EVERY_MS, count),
+      );
+      followList();
+    },
+    async stop() {
+      for (const stop of stops.splice(0)) stop();
+      await Promise.all(all.map((source) => source.stop()));
+    },
+  };
+}
+
+export type CarSources = ReturnType<typeof createCarSources>;

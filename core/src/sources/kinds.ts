@@ -1,0 +1,31 @@
+import { z } from 'zod';
+import { defineCarSetting, type Preferences } from '../database/preferences.ts';
+
+/** The best first. A car has at most one of each, and the word is its id. */
+export const SOURCE_KINDS = ['logger', 'racebox', 'nmea', 'phone', 'elm327'] as const;
+export type SourceKind = (typeof SOURCE_KINDS)[number];
+
+interface Entry {
+  /** What a racer calls it. */
+  name: string;
+  givesPosition: boolean;
+}
+
+export const SOURCE_CATALOGUE: Record<SourceKind, Entry> = {
+  logger: { name: 'Logger', givesPosition: true },
+  racebox: { name: 'RaceBox', givesPosition: true },
+  nmea: { name: 'GPS receiver', givesPosition: true },
+  phone: { name: 'Phone', givesPosition: true },
+  elm327: { name: 'OBD-II dongle', givesPosition: false },
+};
+
+/** What is in the car. One from before there was a choice has a logger. */
+export const carSourcesPreference = defineCarSetting('sources', z.array(z.enum(SOURCE_KINDS)), ['logger']);
+
+export function setInCar(preferences: Preferences, kind: SourceKind, isIn: boolean) {
+  const before = preferences.get(carSourcesPreference);
+  return preferences.set(
+    carSourcesPreference,
+    SOURCE_KINDS.filter((each) => (each === kind ? isIn : before.includes(each))),
+  );
+}
