@@ -1,4 +1,5 @@
 import { sumBy } from 'es-toolkit';
+import { createLineSplitter } from '../base/textLines.ts';
 import type { LinkCounts } from './counts.ts';
 
 /** A whole configuration in one reply, with full lists and script, is about a fifth of this. */
@@ -49,34 +50,20 @@ export function createLineReader(
   onMessage: (message: Message, whole: Record<string, unknown>) => void,
   counts: Pick<LinkCounts, 'bytes' | 'unreadableLines'> = { bytes: 0, unreadableLines: 0 },
 ) {
-  const decoder = new TextDecoder();
-  let line = '';
-
-  function extend(text: string) {
-    if (line.length <= LONGEST_LINE_CHARS) line += text;
-  }
-
-  function endLine() {
+  const lines = createLineSplitter(LONGEST_LINE_CHARS, (line) => {
     const whole = parseLine(line);
     const [name] = Object.keys(whole);
-    if (!name && line.trim()) counts.unreadableLines++;
-    line = '';
     if (name) onMessage({ name, body: whole[name] }, whole);
-  }
+    else if (line.trim()) counts.unreadableLines++;
+  });
 
   return {
     take(bytes: Uint8Array) {
       counts.bytes += bytes.length;
-      const parts = decoder.decode(bytes, { stream: true }).split('\n');
-      const unfinished = parts.pop()!;
-      for (const part of parts) {
-        extend(part);
-        endLine();
-      }
-      extend(unfinished);
+      lines.take(bytes);
     },
     /** For a capture whose last line has no end. */
-    endLine,
-    isReceiving: (name: string) => line.includes(`{"${name}":`),
+    endLine: lines.endLine,
+    isReceiving: (name: string) => lines.unfinished().includes(`{"${name}":`),
   };
 }
