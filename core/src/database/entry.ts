@@ -24,11 +24,18 @@ export interface EntryChange extends Omit<Entry, 'revision'> {
 
 export interface EntryKind<T> extends ItemKind<T> {
   keptIn: 'entries';
+  mayLeaveTeam?: true;
 }
 
 export function defineEntries<T>(name: string, schema: z.ZodType<T>, idOf: (item: T) => string): EntryKind<T> {
   return { keptIn: 'entries', name, schema, idOf };
 }
+
+/** Of a session's entries, only these go to someone outside the team unasked. `sharing/outsiders.ts` lists them. */
+export const defineOpenEntries: typeof defineEntries = (...parts) => ({
+  ...defineEntries(...parts),
+  mayLeaveTeam: true,
+});
 
 export const entering = <T>(kind: EntryKind<T>, item: NoInfer<T>): EntryChange => ({
   kind: kind.name,

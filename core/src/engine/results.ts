@@ -38,7 +38,10 @@ export function judgeSession(
   const { timedTrack, sightings } = measured;
   const edited = editedStops(sightings, entries.stopEdits);
   const stops = listStops(edited, measured, entries.rules);
-  const changes = listDriverChanges(edited, entries.driverChanges, entries.rules);
+  const seated = measured.laps.flatMap(({ halfwayMs: atMs, inWhole: { driver } = {} }) =>
+    driver === undefined ? [] : { atMs, driver },
+  );
+  const changes = listDriverChanges(edited, [...seated, ...entries.driverChanges], entries.rules);
   const laps = judgeLaps(measured.laps, {
     tracks: coursesOf(timedTrack),
     changes,

@@ -1,6 +1,6 @@
 import { sortBy } from 'es-toolkit';
 import { z } from 'zod';
-import { defineEntries } from '../database/entry.ts';
+import { defineOpenEntries } from '../database/entry.ts';
 import type { DriverChange } from '../timing/laps/edits.ts';
 import type { Lap } from '../timing/laps/lap.ts';
 import { raceClockSchema, type RaceClock } from './raceStatus.ts';
@@ -13,8 +13,8 @@ const dipSchema = z.object({ atMs: z.number(), litres: litresSchema });
 export type Dip = z.infer<typeof dipSchema>;
 
 /** Per session. */
-export const fuelDips = defineEntries('fuelDips', dipSchema, ({ atMs }) => String(atMs));
-export const raceClock = defineEntries('raceClock', raceClockSchema, () => 'race');
+export const fuelDips = defineOpenEntries('fuelDips', dipSchema, ({ atMs }) => String(atMs));
+export const raceClock = defineOpenEntries('raceClock', raceClockSchema, () => 'race');
 
 /** What stints and fuel are worked out from. Lists are in time order. */
 export interface RaceEvents {

@@ -1,6 +1,6 @@
 import { sortBy } from 'es-toolkit';
 import { z } from 'zod';
-import { defineEntries, entering, fieldByField } from '../database/entry.ts';
+import { defineOpenEntries, entering, fieldByField } from '../database/entry.ts';
 import type { Preferences } from '../database/preferences.ts';
 import { driverOrder, driverSchema } from '../garage/drivers.ts';
 import { conePenaltyPreference } from '../timing/preferences.ts';
@@ -21,7 +21,7 @@ const ruleChangeSchema = sessionRulesSchema.partial().extend({ atMs: z.number() 
 /** One field, from this moment on. Those that a session starts with are at 0. */
 export type RuleChange = z.infer<typeof ruleChangeSchema>;
 
-export const ruleChanges = defineEntries(
+export const ruleChanges = defineOpenEntries(
   'rules',
   ruleChangeSchema,
   ({ atMs, ...field }) => `${atMs} ${Object.keys(field)}`,

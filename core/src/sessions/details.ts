@@ -24,9 +24,10 @@ export const DETAILS_KIND = 'details';
 export type Details = Required<z.infer<typeof detailsSchema>>;
 
 /** From the entries' values by their ids. What nobody has said, or what is damaged, takes its usual value. */
-export function detailsFrom(said: unknown, source: 'live' | 'imported'): Details {
-  const { whose = source === 'live' ? 'own' : 'unclaimed', ...others } = detailsSchema.parse(said);
-  return { ...others, whose };
+export function detailsFrom(said: unknown, { source, guestCar }: { source: string; guestCar?: string }): Details {
+  const usual = guestCar !== undefined ? 'someoneElses' : source === 'live' ? 'own' : 'unclaimed';
+  const { whose = usual, theirCar, ...others } = detailsSchema.parse(said);
+  return { ...others, theirCar: theirCar || (guestCar ?? ''), whose: source === 'simulated' ? 'someoneElses' : whose };
 }
 
 /** A blank is a deletion. */

@@ -4,7 +4,7 @@ import { defineCollection } from '../database/documents.ts';
 const gapSchema = z.object({
   fromMs: z.number(),
   toMs: z.number(),
-  cause: z.enum(['link', 'loggerRestart', 'appRestart', 'storage', 'damaged', 'betweenFiles']),
+  cause: z.enum(['link', 'loggerRestart', 'appRestart', 'storage', 'damaged', 'betweenFiles', 'leftOut']),
 });
 
 /** A stretch of a session with no samples. */
@@ -19,7 +19,11 @@ export const GAP_CAUSES: Record<Gap['cause'], string> = {
   storage: 'Storage full',
   damaged: 'Stored data damaged',
   betweenFiles: 'Between files',
+  leftOut: 'Not shared',
 };
+
+/** Only a session that came as chosen laps has such gaps. They reach to the ends of the whole one. */
+export const isLeftOut = ({ cause }: Gap) => cause === 'leftOut';
 
 const guessedSpellSchema = gapSchema.omit({ cause: true });
 

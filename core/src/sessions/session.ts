@@ -15,7 +15,10 @@ export const TIMING_VERSION = 2;
 /** A stored format: new fields need defaults. */
 export const sessionSchema = z.object({
   id: z.string(),
-  source: z.enum(['live', 'imported']),
+  /** The sample is `simulated`: it is never the user's own, and never goes to the team. */
+  source: z.enum(['live', 'imported', 'simulated']),
+  /** It came in a session file, from a car of this name that was not in the garage. True only of this device. */
+  guestCar: z.string().optional(),
   /** A session left `recording` by a crash is taken up again. One left `importing` is removed. */
   status: z.enum(['recording', 'importing', 'complete']),
   /** The user's own; blank until given. */

@@ -1,6 +1,6 @@
 import { groupBy, maxBy, partition, pull, sortBy } from 'es-toolkit';
 import { z } from 'zod';
-import { defineEntries } from '../../database/entry.ts';
+import { defineOpenEntries } from '../../database/entry.ts';
 import { driverSchema } from '../../garage/drivers.ts';
 import { lengthMs, overlapMs, refuellingSchema, stationaryMs, type Sighting } from './stop.ts';
 
@@ -35,12 +35,12 @@ const stopEditSchema = crewsWordSchema.extend({ of: outlineSchema.extend({ id: z
 export type StopEdit = z.infer<typeof stopEditSchema>;
 
 /** Per session. */
-export const stopEdits = defineEntries(
+export const stopEdits = defineOpenEntries(
   'stopEdits',
   stopEditSchema,
   ({ of, ...field }) => `${of.id} ${Object.keys(field)}`,
 );
-export const handStarts = defineEntries('handStarts', z.object({ atMs: z.number() }), ({ atMs }) => String(atMs));
+export const handStarts = defineOpenEntries('handStarts', z.object({ atMs: z.number() }), ({ atMs }) => String(atMs));
 
 export interface EditedStop {
   /** With the crew's times and standing. */

@@ -53,8 +53,11 @@ export type PitStop = z.infer<typeof stopSchema>;
 export const sessionSightings = defineCollection('sightings', sightingSchema, ({ id }) => id);
 export const sessionStops = defineCollection('pitStops', stopSchema, ({ id }) => id);
 
-export const lapNumberAt = (laps: readonly MeasuredLap[], atMs: number) =>
-  laps.filter(({ endMs }) => endMs <= atMs).length + 1;
+/** Laps may have been left out, so it goes by their numbers. */
+export function lapNumberAt(laps: readonly MeasuredLap[], atMs: number) {
+  const [ended, next] = [laps.findLast(({ endMs }) => endMs <= atMs), laps.find(({ endMs }) => endMs > atMs)];
+  return Math.max((ended?.number ?? 0) + 1, next ? next.number - Number(atMs < next.startMs) : 0);
+}
 
 export const stopsMade = (stops: readonly PitStop[]) =>
   stops.filter((stop): stop is PitStop & { endMs: number } => stop.confirmed && stop.endMs !== null);

@@ -36,7 +36,7 @@ export async function selectSessions(sql: Sql, condition: string, ...values: Sql
     const row = soundSession(json) ?? (await mendSession(sql, id, json));
     sessions.push({
       ...row,
-      ...detailsFrom(JSON.parse(details), row.source),
+      ...detailsFrom(JSON.parse(details), row),
       id,
       ...(endMs !== null && updatedUtcMs !== null && { endMs, updatedUtcMs }),
     });

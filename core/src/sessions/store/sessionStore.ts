@@ -69,7 +69,7 @@ export async function openSessionStore(needs: Needs): Promise<SessionStore> {
         endMs: fields.startMs,
         updatedUtcMs: clock.utcMs(),
         ...fields,
-        ...detailsFrom(said, fields.source),
+        ...detailsFrom(said, fields),
       });
       await database.transaction(async (within) => {
         await insertSession(within, session);

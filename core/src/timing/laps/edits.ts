@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { defineEntries, entering } from '../../database/entry.ts';
+import { defineOpenEntries, entering } from '../../database/entry.ts';
 import { driverSchema } from '../../garage/drivers.ts';
 import { bareTrack, trackSchema, type Lines } from '../../tracks/track.ts';
 
@@ -18,7 +18,7 @@ const lapEditSchema = z.object({
 /** One field of the lap that holds this moment. */
 export type LapEdit = z.infer<typeof lapEditSchema>;
 
-export const lapEdits = defineEntries(
+export const lapEdits = defineOpenEntries(
   'lapEdits',
   lapEditSchema,
   ({ atMs, ...field }) => `${atMs} ${Object.keys(field)}`,
@@ -29,10 +29,10 @@ const driverChangeSchema = z.object({ atMs: z.number(), driver: driverSchema.nul
 /** Who drove from this moment until the next change. */
 export type DriverChange = z.infer<typeof driverChangeSchema>;
 
-export const driverChanges = defineEntries('driverChanges', driverChangeSchema, ({ atMs }) => String(atMs));
+export const driverChanges = defineOpenEntries('driverChanges', driverChangeSchema, ({ atMs }) => String(atMs));
 
 /** The track whose lines were chosen for the session. Without one, it is detected. */
-export const chosenTrack = defineEntries('chosenTrack', trackSchema, () => 'track');
+export const chosenTrack = defineOpenEntries('chosenTrack', trackSchema, () => 'track');
 
 export const choosingLines = (lines: Lines | undefined) =>
   lines ? [entering(chosenTrack, bareTrack('line', lines))] : [];

@@ -35,6 +35,7 @@ export function judgeLaps(measured: readonly MeasuredLap[], judging: Judging = {
     tagPitVisits(course, judging.pitVisits ?? []);
     tagDoubtful(course, track);
     tagInvalid(course);
+    course.forEach(tagAsInWhole);
     markBest(course);
   }
   return laps;
@@ -139,6 +140,11 @@ function tagInvalid(laps: Lap[]) {
     lap.valid = !(lap.timeMs < bestMs / 2);
     if (!lap.valid) tag(lap, 'invalid');
   }
+}
+
+function tagAsInWhole(lap: Lap) {
+  const tags = lap.inWhole?.tags;
+  if (tags) Object.assign(lap, { tags: [...tags], valid: !tags.includes('invalid') });
 }
 
 /** A lap that began in a gap is estimated after all, if its doubt is all that makes it the fastest. */

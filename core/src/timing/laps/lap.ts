@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { driverSchema } from '../../garage/drivers.ts';
 import { directionSchema } from '../../tracks/direction.ts';
 
 const LAP_TAGS = ['out', 'in', 'cut', 'estimated', 'invalid'] as const;
@@ -41,6 +42,11 @@ const measuredLapSchema = z.object({
   isStartInDoubt: z.literal(true).optional(),
   /** It gained time by leaving the path of the laps around it. */
   hasShortCut: z.literal(true).optional(),
+  /** Of a lap that was shared without the rest of its session: what only the rest could tell of it. */
+  inWhole: z
+    .object({ driver: driverSchema.nullable(), tags: z.array(z.enum(LAP_TAGS)) })
+    .partial()
+    .optional(),
 });
 
 /** What the samples say of one lap. */
