@@ -1,6 +1,5 @@
 import type { Job } from '../base/errors.ts';
-import { MB, type InputFile } from '../base/files.ts';
-import { paced } from '../base/giveWay.ts';
+import type { InputFile } from '../base/files.ts';
 import type { DocumentRow } from '../database/documents.ts';
 import { GARAGE } from '../database/entries.ts';
 import { entering, type Entry } from '../database/entry.ts';
@@ -12,11 +11,8 @@ import type { Session } from '../sessions/session.ts';
 import type { Storage } from '../storage/storage.ts';
 import { settingsIn, upgradeGarage } from '../storage/version1/garage.ts';
 import { upgradeSession } from '../storage/version1/session.ts';
-import { damagedBackup, unpackParts } from './parts.ts';
-import { readSection, type SectionRows } from './sections.ts';
-
-/** Checking a piece is so quick that a browser would spend most of its time fetching small ones. */
-const PIECE_BYTES = 4 * MB;
+import { BACKUP, damagedFile } from './parts.ts';
+import { openSections, type SectionRows } from './sections.ts';
 
 /** All that belongs to no session. */
 export interface GarageCopy {
@@ -32,20 +28,12 @@ interface Adapter {
 
 /** A backup of any version. Its sessions must be read in turn, and before its garage. */
 export async function openBackup(file: InputFile, storage: Storage, job: Job) {
-  const parts = paced(unpackParts(withProgress(file, job), file.name), { ...job, clock: storage.clock });
-  const head = await readSection(parts, file.name).rest();
+  const { head, sections } = await openSections(file, BACKUP, { ...job, clock: storage.clock });
   const adapter = head.version === 1 ? upgrading(head, storage.carId, file.name) : await matchingCars(head, storage);
 
   async function* sessions(): AsyncIterable<SessionCopy> {
-    try {
-      for (let next = head.nextSession; next;) {
-        const [session, section] = [next, readSection(parts, file.name)];
-        const record = async () => adapter.session(session, await section.rest());
-        yield { id: session.id, samples: section.samples(), record };
-        next = (await section.rest()).nextSession;
-      }
-    } finally {
-      await parts.return();
+    for await (const { session, samples, rest } of sections) {
+      yield { id: session.id, samples: samples(), record: async () => adapter.session(session, await rest()) };
     }
   }
 
@@ -90,7 +78,7 @@ function upgrading(head: SectionRows, carId: string, fileName: string): Adapter 
     try {
       return upgrade();
     } catch {
-      throw damagedBackup(fileName);
+      throw damagedFile(fileName);
     }
   }
 
@@ -111,12 +99,4 @@ function upgrading(head: SectionRows, carId: string, fileName: string): Adapter 
       return { session, ...unlessMisshapen(upgrade) };
     },
   };
-}
-
-async function* withProgress(file: InputFile, { onProgress }: Job) {
-  let readBytes = 0;
-  for await (const piece of file.read(PIECE_BYTES)) {
-    yield piece;
-    onProgress?.((readBytes += piece.length) / file.sizeBytes);
-  }
 }

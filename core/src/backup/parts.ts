@@ -9,9 +9,15 @@ import { entrySchema } from '../database/entry.ts';
 import { sessionSchema } from '../sessions/session.ts';
 import { decodeWithin, valuesIn } from './messagePack.ts';
 
-// A permanent format, described in docs/reference/backup.md.
-const MARK = 'Race Telemetry Dashboard backup';
-const VERSION = 2;
+// Permanent formats, described in docs/reference/backup.md. They differ only in how they begin, and in what they hold.
+export interface FileKind {
+  mark: string;
+  version: number;
+  noun: string;
+}
+
+export const BACKUP: FileKind = { mark: 'Race Telemetry Dashboard backup', version: 2, noun: 'backup' };
+
 /** A list of 1,000 channels has some 20,000 values. */
 const PART_LIMITS = { values: 100_000, bytes: 64 * MB };
 const SEAL_LIMITS = { ...PART_LIMITS, values: 3 };
@@ -45,14 +51,13 @@ const partSchema = z.discriminatedUnion('kind', [
 ]);
 export type Part = z.infer<typeof partSchema>;
 
-export const damagedBackup = (fileName: string) => new UserError(`${fileName} is damaged or cut short.`);
+export const damagedFile = (fileName: string) => new UserError(`${fileName} is damaged or cut short.`);
 
-const headerSchema = z.tuple([z.literal(MARK), z.number()]);
 const sealedSchema = z.tuple([z.number(), z.instanceof(Uint8Array)]);
 
 /** Each checksum runs on from the one before, so a missing part shows as well as a changed one. */
-export async function* packParts(parts: AsyncIterable<Part>): AsyncIterable<Uint8Array> {
-  yield encode([MARK, VERSION]);
+export async function* packParts(parts: AsyncIterable<Part>, kind: FileKind): AsyncIterable<Uint8Array> {
+  yield encode([kind.mark, kind.version]);
   let checksum = 0;
   for await (const part of parts) {
     const bytes = encode(part, { ignoreUndefined: true });
@@ -62,14 +67,15 @@ export async function* packParts(parts: AsyncIterable<Part>): AsyncIterable<Uint
 }
 
 /** Each part with the file's version. Throws unless it reaches the `end` part, which is the last that it gives. */
-export async function* unpackParts(pieces: AsyncIterable<Uint8Array>, fileName: string) {
+export async function* unpackParts(pieces: AsyncIterable<Uint8Array>, fileName: string, kind: FileKind) {
+  const headerSchema = z.tuple([z.literal(kind.mark), z.number().min(1)]);
   let version: number | undefined;
   let checksum = 0;
   try {
     for await (const value of valuesIn(pieces, SEAL_LIMITS)) {
       if (version === undefined) {
         [, version] = headerSchema.parse(value);
-        if (version > VERSION)
+        if (version > kind.version)
           throw new UserError(`${fileName} is from a newer version of the app. Update this one first.`);
         continue;
       }
@@ -83,5 +89,7 @@ export async function* unpackParts(pieces: AsyncIterable<Uint8Array>, fileName: 
   } catch (error) {
     if (!(error instanceof DecodeError || error instanceof z.ZodError)) throw error;
   }
-  throw version === undefined ? new UserError(`${fileName} is not a backup from this app.`) : damagedBackup(fileName);
+  throw version === undefined
+    ? new UserError(`${fileName} is not a ${kind.noun} from this app.`)
+    : damagedFile(fileName);
 }

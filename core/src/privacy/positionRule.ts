@@ -26,7 +26,7 @@ const LOAD_AGAIN_AFTER_MS = 5000;
 export type OutgoingSample = Sample & { lacksPosition: boolean };
 
 /** The one rule: position leaves the phone only at a track. Whatever sends samples, results or entries asks it first. */
-export function createPositionRule(storage: Storage, recorder: Pick<Recorder, 'state'>) {
+export function createPositionRule(storage: Storage, recorder?: Pick<Recorder, 'state'>) {
   const { clock, faults, documents, preferences, sessions } = storage;
   const grounds = createGrounds(storage);
   const inTurn = createTurns();
@@ -68,7 +68,7 @@ export function createPositionRule(storage: Storage, recorder: Pick<Recorder, 's
 
   grounds.onChange(changes.emit);
   const stopLearning = documents.onChange(({ collection, sessionId }) => {
-    if (collection !== sessionLaps.name || sessionId !== recorder.state.get().session?.id) return;
+    if (collection !== sessionLaps.name || sessionId !== recorder?.state.get().session?.id) return;
     inTurn(() => learnFromLaps(sessionId)).catch(faults.in('finding whether a lap was raced'));
   });
 
@@ -85,7 +85,7 @@ export function createPositionRule(storage: Storage, recorder: Pick<Recorder, 's
 
   function noteWhereabouts(car: Whereabouts) {
     if (car !== 'unknown') awayMs = car === 'away' ? clock.monotonicMs() : -Infinity;
-    const { session } = recorder.state.get();
+    const session = recorder?.state.get().session;
     if (car !== 'atTrack' || !session || sessionsAtTracks.has(session.id)) return;
     sessionsAtTracks.add(session.id);
     changes.emit();

@@ -2,11 +2,12 @@ import { minBy, pick } from 'es-toolkit';
 import { documentsLacking } from '../../database/documents.ts';
 import { mergeGaps } from '../../sessions/copies/mergeGaps.ts';
 import { batchesOf, runsOf } from '../../sessions/copies/runs.ts';
-import { sessionGaps } from '../../sessions/gaps.ts';
+import { isLeftOut, sessionGaps } from '../../sessions/gaps.ts';
 import type { Session } from '../../sessions/session.ts';
 import type { Storage } from '../../storage/storage.ts';
+import { joinChosenLaps } from '../chosenLaps.ts';
 import { sessionEntriesOf } from '../sessionEntries.ts';
-import { RESULT_COLLECTIONS } from '../storedRecord.ts';
+import { loadResults, RESULT_COLLECTIONS } from '../storedRecord.ts';
 import { itemsIn, outdatedResults, resultsIn, type CopiedRecord, type RecordNews } from './sessionCopy.ts';
 
 export interface Filling extends CopiedRecord {
@@ -28,23 +29,25 @@ export async function fillSession(
   await documents.of(outdatedResults, id).put(true);
   for await (const batch of batchesOf(runsOf(sessions.asSent.packed(theirs.spareId)))) await sessions.fill(id, batch);
 
-  const isLater = !isRunning && theirs.session.endMs > ours.endMs;
+  const [ourGaps, theirGaps] = [await documents.of(sessionGaps, id).all(), itemsIn(theirs, sessionGaps)];
+  const [wasChosenLaps, isChosenLaps] = [ourGaps.some(isLeftOut), theirGaps.some(isLeftOut)];
+  const lacksRows = theirs.rowCount < (await sessions.rowCount(id));
+  const isFuller = !isRunning && !isChosenLaps && (wasChosenLaps || !lacksRows || theirs.session.endMs > ours.endMs);
   const first = minBy([ours, theirs.session], ({ startMs }) => startMs);
   const mergedApart = [...RESULT_COLLECTIONS, sessionGaps].map(({ name }) => name);
   const noticed = theirs.documents.filter(({ collection }) => !mergedApart.includes(collection));
   await database.transaction(async (within) => {
     const gaps = documents.of(sessionGaps, id, within);
     const held = { ...ours, gaps: await gaps.all(), ...(isRunning && { endMs: Infinity }) };
-    await gaps.replaceAll(mergeGaps(held, { ...theirs.session, gaps: itemsIn(theirs, sessionGaps) }));
+    await gaps.replaceAll(mergeGaps(held, { ...theirs.session, gaps: theirGaps }));
     if (isRunning) return;
-    await documents.putRows(id, isLater ? noticed : await documentsLacking(within, id, noticed), within);
+    await documents.putRows(id, isFuller ? noticed : await documentsLacking(within, id, noticed), within);
     const timingVersion = Math.min(ours.timingVersion, theirs.session.timingVersion);
     await sessions.update(id, { ...pick(first, ['startMs', 'startedUtcMs']), timingVersion }, within);
   });
 
-  if (!isLater) return { isOutdated: true };
-  return {
-    theirs: { measured: resultsIn(theirs), madeFrom: sessionEntriesOf(theirs.entries) },
-    isOutdated: theirs.rowCount < (await sessions.rowCount(id)),
-  };
+  const madeFrom = sessionEntriesOf(theirs.entries);
+  if (isFuller) return { theirs: { measured: resultsIn(theirs), madeFrom }, isOutdated: lacksRows };
+  const joined = wasChosenLaps && isChosenLaps && joinChosenLaps(await loadResults(storage, id), resultsIn(theirs));
+  return joined ? { theirs: { measured: joined, madeFrom } } : { isOutdated: true };
 }

@@ -10,9 +10,9 @@ interface Copy {
 type Lack = Omit<Gap, 'cause'> & Partial<Gap>;
 
 const lacksOf = ({ startMs, endMs, gaps }: Copy): Lack[] => [
-  { fromMs: -Infinity, toMs: startMs },
+  { fromMs: -Infinity, toMs: gaps.reduce((firstMs, { fromMs }) => Math.min(firstMs, fromMs), startMs) },
   ...gaps,
-  { fromMs: endMs, toMs: Infinity },
+  { fromMs: gaps.reduce((lastMs, { toMs }) => Math.max(lastMs, toMs), endMs), toMs: Infinity },
 ];
 
 /** The time that both copies lack. */
