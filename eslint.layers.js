@@ -16,6 +16,7 @@ const LAYERS = {
     'recording',
     'timing',
     'race',
+    'outings',
     'engine',
     'math',
     'alarms',

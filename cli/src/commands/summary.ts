@@ -21,7 +21,7 @@ export async function run(args: string[]) {
 }
 
 async function summarise(opened: OpenedLogs) {
-  const { session, files, copies, gaps, timedTrack, laps, stops } = opened;
+  const { session, files, copies, gaps, timedTrack, laps, stops, outings } = opened;
   return {
     format: uniq(files.map(({ format }) => format.id)).join('+'),
     rows: sumBy(files, ({ rows }) => rows),
@@ -36,6 +36,7 @@ async function summarise(opened: OpenedLogs) {
     laps: laps.map((lap) =>
       pick(lap, ['number', 'startMs', 'endMs', 'timeMs', 'sectorMs', 'valid', 'isBest', 'tags', 'courseName']),
     ),
+    outings: outings.map((outing) => pick(outing, ['startMs', 'endMs', 'distanceM', 'engineMs'])),
     pitStops: stops.map((stop) =>
       pick(stop, ['startMs', 'endMs', 'confirmed', 'stationaryMs', 'lapNumber', 'accuracy']),
     ),
@@ -77,6 +78,15 @@ function forPeople(summary: Awaited<ReturnType<typeof summarise>>) {
         formatLapTime(timeMs),
         sectorMs.map((ms) => formatSplit(ms)).join('  '),
         compact([isBest ? 'best' : tags.join(' '), courseName]).join(', '),
+      ]),
+    ),
+    ...table(
+      ['Outing', 'From', 'To', 'km'],
+      summary.outings.map(({ startMs, endMs, distanceM }, index) => [
+        `${index + 1}`,
+        formatClock(startMs),
+        formatClock(endMs),
+        formatNumber(distanceM / 1000, 1),
       ]),
     ),
     ...table(

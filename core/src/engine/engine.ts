@@ -1,6 +1,9 @@
 import { memoizeLast } from '../base/memoizeLast.ts';
 import { createGpsWatch } from '../channels/gps.ts';
-import type { Sample } from '../channels/sample.ts';
+import type { Sample, SampleBlock } from '../channels/sample.ts';
+import { withRestingLaps, holdsRest } from '../outings/divide.ts';
+import type { Leg } from '../outings/leg.ts';
+import { createLegMeter } from '../outings/legMeter.ts';
 import { StopFinder, type SeenSoFar } from '../race/stopFinder.ts';
 import type { LearnedLane } from '../race/tracker/pitLane.ts';
 import { typicalLaps } from '../race/tracker/racingLine.ts';
@@ -31,7 +34,7 @@ export interface EngineStart {
   guessed?(): readonly GuessedSpell[];
   /** After a restart, it carries on from these. */
   settled?: MeasuredLaps;
-  seen?: SeenSoFar;
+  seen?: SeenSoFar & { legs: readonly Leg[] };
   /** Asked between the steps of its work. What is left then waits for the next `work` or `take`. */
   mustPause?(): boolean;
 }
@@ -44,7 +47,8 @@ export function createEngine({ session, entries, around = { candidates: [] }, hi
   const movement = createMovement();
   const { fixes } = movement;
   const trackOptions = () => ({ ...around, chosen: entries.chosenTrack[0] });
-  let laps = new LapFinder(fixes, start.settled ?? trackOptions());
+  let laps = new LapFinder(fixes, start.settled ? withRestingLaps(start.settled) : trackOptions());
+  const legs = createLegMeter(start.seen?.legs);
   const stops = new StopFinder(entries, start.seen);
   stops.lanes = start.lanes ?? [];
   const paths = createLapPaths(session.id, fixes, history);
@@ -55,22 +59,31 @@ export function createEngine({ session, entries, around = { candidates: [] }, hi
 
   // Most samples change nothing, so each of these is worked out again only when something that it is given has changed.
   const judge = memoizeLast((..._changing: unknown[]) => {
-    const found = { timedTrack: laps.found.timedTrack, laps: laps.found.laps, sightings: stops.sightings };
-    const measured = doubtingGuesses(found, start.guessed?.() ?? []);
+    const { timedTrack } = laps.found;
+    const found = { timedTrack, laps: laps.found.laps, sightings: stops.sightings, legs: legs.legs(timedTrack?.track) };
+    const measured = doubtingGuesses({ ...found, restingLaps: [] }, start.guessed?.() ?? []);
     return (judged = { entries, results: judgeSession(measured, entries, judged?.results) });
   });
   const showVenue = memoizeLast((track: Track | undefined, driven: readonly Lap[], ..._changing: unknown[]) => {
     const typical = typicalLaps(driven);
     const lines = paths.racingLine(typical);
-    typical.forEach((lap, index) => laps.found.recall(lap, lines[index]));
+    typical.forEach(({ endMs }, index) => {
+      laps.found.recall(
+        laps.found.laps.findLast((lap) => lap.endMs === endMs)!,
+        lines[index],
+      );
+    });
     stops.setVenue(track, lines, typical.at(-1)?.direction === 'reverse');
   });
   const describe = memoizeLast(({ results }: SessionRecord, isArmed?: boolean, ..._changing: unknown[]) => {
     const driver = results.changes.at(-1)?.driver ?? null;
-    return timingStateOf({ ...results, session, driver, isArmed, openLap: laps.found.timer?.underWay() }, history);
+    const underWay = laps.found.timer?.underWay();
+    const openLap = underWay && holdsRest({ startMs: underWay.start.tMs }, results.outings) ? undefined : underWay;
+    return timingStateOf({ ...results, session, driver, isArmed, openLap }, history);
   });
 
-  const record = (): SessionRecord => judge(laps.found.laps, stops.sightings, entries, start.guessed?.());
+  const record = (): SessionRecord =>
+    judge(laps.found.laps, stops.sightings, entries, start.guessed?.(), legs.version());
 
   function timing() {
     const openLap = laps.found.timer?.underWay();
@@ -97,20 +110,28 @@ export function createEngine({ session, entries, around = { candidates: [] }, hi
   }
 
   return {
-    add: movement.add,
+    add(block: SampleBlock) {
+      movement.add(block);
+      legs.add(block);
+    },
     step,
     work,
     fractionDone: movement.fractionRead,
     /** Adds one sample, and works through it. */
     take(sample: Sample) {
       movement.take(sample);
+      legs.take(sample);
       has3dFix = watchGps(sample).quality === '3d';
       work();
     },
-    tick: (nowMs: number) => stops.tick(nowMs),
+    tick(nowMs: number) {
+      stops.tick(nowMs);
+      legs.tick(nowMs);
+    },
     finish(endMs: number) {
       while (!step());
       stops.finish(endMs);
+      legs.finish(endMs);
     },
 
     setEntries(next: SessionEntries) {

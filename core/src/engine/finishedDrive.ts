@@ -1,5 +1,7 @@
 import { UserError, type Job } from '../base/errors.ts';
 import { awaitFreshTurn, giveWay, inSteps, stageOf } from '../base/giveWay.ts';
+import { withRestingLaps } from '../outings/divide.ts';
+import { glancedChannels } from '../outings/glances.ts';
 import { learnedLanes } from '../race/tracker/pitLane.ts';
 import { guessedSpells } from '../sessions/gaps.ts';
 import type { Session } from '../sessions/session.ts';
@@ -38,7 +40,7 @@ export async function workThrough(
   const { fixes } = engine;
   const pacing = { ...job, clock };
   const [[hints], [chosen]] = [await documents.of(sessionHints, id).all(), engine.record().entries.chosenTrack];
-  const kept = asTimed && (await inSteps(keepingTrack(asTimed, fixes), pacing));
+  const kept = asTimed && (await inSteps(keepingTrack(withRestingLaps(asTimed), fixes), pacing));
   const tracksAround = (places: readonly LatLon[]) => findTracksAround(storage, places, id);
   engine.settle(kept ?? (await surveyWholeDrive(fixes, { tracksAround, hints, chosen }, pacing)));
   engine.setLanes(await documents.of(learnedLanes).all());
@@ -56,7 +58,7 @@ export async function deriveAgain(storage: Storage, session: Session, entries: S
   const engine = createEngine({ session, entries, guessed: () => guessed });
   const span = { fromMs: session.startMs, toMs: session.endMs };
   const reading = stageOf(options, 0, READING_SHARE);
-  for await (const block of gpsBlocks(storage.sessions, session.id, span, reading)) engine.add(block);
+  for await (const block of gpsBlocks(storage.sessions, session.id, span, reading, glancedChannels)) engine.add(block);
   if (engine.fixes.length === 0 && !options.asTimed) throw new NoPositions();
   return workThrough(storage, session, engine, stageOf(options, READING_SHARE, 1));
 }

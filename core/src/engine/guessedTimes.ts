@@ -2,10 +2,11 @@ import { isGuessed, type GuessedSpell } from '../sessions/gaps.ts';
 import type { Measured } from './results.ts';
 
 /** Marks each lap and stop that the phone's date had a part in timing. */
-export function doubtingGuesses({ timedTrack, laps, sightings }: Measured, spells: readonly GuessedSpell[]): Measured {
-  if (spells.length === 0) return { timedTrack, laps, sightings };
+export function doubtingGuesses(measured: Measured, spells: readonly GuessedSpell[]): Measured {
+  if (spells.length === 0) return measured;
+  const { laps, sightings } = measured;
   return {
-    timedTrack,
+    ...measured,
     laps: laps.map((lap) => (isGuessed(lap, spells) ? { ...lap, hasGap: true } : lap)),
     sightings: sightings.map((seen) => (isGuessed(seen, spells) ? { ...seen, accuracy: 'about' } : seen)),
   };

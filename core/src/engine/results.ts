@@ -1,11 +1,14 @@
-import { isEqual } from 'es-toolkit';
+import { isEqual, partition } from 'es-toolkit';
+import { withRestingLaps, divideIntoOutings, holdsRest, numberedInTurn } from '../outings/divide.ts';
+import type { Leg } from '../outings/leg.ts';
+import type { Outing } from '../outings/outing.ts';
 import { listDriverChanges, listStops } from '../race/judgeStops.ts';
 import { rulesAt } from '../race/sessionRules.ts';
 import { editedStops } from '../race/stops/edits.ts';
 import { stopsMade, type PitStop, type Sighting } from '../race/stops/stop.ts';
 import type { DriverChange } from '../timing/laps/edits.ts';
 import { judgeLaps } from '../timing/laps/judge.ts';
-import type { Lap } from '../timing/laps/lap.ts';
+import type { Lap, MeasuredLap } from '../timing/laps/lap.ts';
 import type { TimedSession } from '../timing/laps/stored.ts';
 import type { MeasuredLaps } from '../timing/survey/lapFinder.ts';
 import { coursesOf } from '../tracks/timedTrack.ts';
@@ -14,11 +17,14 @@ import type { SessionEntries } from './sessionEntries.ts';
 /** What the samples show. */
 export interface Measured extends MeasuredLaps {
   sightings: readonly Sighting[];
+  legs: readonly Leg[];
+  /** Any that an earlier judgement took out of `laps`. */
+  restingLaps: readonly MeasuredLap[];
 }
 
 /** What is derived from a session's samples and entries. It can be judged again without the samples. */
-export interface Results extends TimedSession {
-  sightings: readonly Sighting[];
+export interface Results extends TimedSession, Omit<Measured, 'laps'> {
+  outings: readonly Outing[];
   stops: readonly PitStop[];
   changes: readonly DriverChange[];
 }
@@ -33,16 +39,20 @@ export interface SessionRecord {
 export function judgeSession(
   measured: Measured,
   entries: SessionEntries,
-  before?: Pick<Results, 'laps' | 'stops'>,
+  before?: Pick<Results, 'laps' | 'stops' | 'outings'>,
 ): Results {
-  const { timedTrack, sightings } = measured;
+  const { timedTrack, sightings, legs = [] } = measured;
   const edited = editedStops(sightings, entries.stopEdits);
-  const stops = listStops(edited, measured, entries.rules);
+  const timed = withRestingLaps(measured).laps;
+  const stopsAmong = (laps: readonly MeasuredLap[]) => listStops(edited, { timedTrack, laps }, entries.rules);
+  const outings = divideIntoOutings(legs, { ...entries, laps: timed, stops: stopsAmong([]) });
+  const [restingLaps, driven] = partition(timed, (lap) => holdsRest(lap, outings));
+  const stops = stopsAmong(driven);
   const seated = measured.laps.flatMap(({ halfwayMs: atMs, inWhole: { driver } = {} }) =>
     driver === undefined ? [] : { atMs, driver },
   );
   const changes = listDriverChanges(edited, [...seated, ...entries.driverChanges], entries.rules);
-  const laps = judgeLaps(measured.laps, {
+  const laps = judgeLaps(restingLaps.length > 0 ? numberedInTurn(driven) : driven, {
     tracks: coursesOf(timedTrack),
     changes,
     edits: entries.lapEdits,
@@ -52,7 +62,10 @@ export function judgeSession(
   return {
     timedTrack,
     sightings,
+    legs,
+    restingLaps,
     changes,
+    outings: keepingUnchanged(outings, before?.outings, isEqual),
     laps: keepingUnchanged(laps, before?.laps, isSameLap),
     stops: keepingUnchanged(stops, before?.stops, isEqual),
   };
@@ -66,6 +79,7 @@ function keepingUnchanged<T>(items: T[], before: readonly T[] = [], isSame: (one
 }
 
 const VERDICTS = [
+  'number',
   'isBest',
   'courseName',
   'hasShortCut',

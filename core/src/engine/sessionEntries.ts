@@ -1,6 +1,7 @@
 import { groupBy, mapValues, sortBy } from 'es-toolkit';
 import { entering, type EntryChange, type EntryKind } from '../database/entry.ts';
 import { itemsOf } from '../database/shelf.ts';
+import { raceChoice } from '../outings/outing.ts';
 import { fuelDips, raceClock } from '../race/events.ts';
 import { ruleChanges } from '../race/sessionRules.ts';
 import { handStarts, stopEdits } from '../race/stops/edits.ts';
@@ -16,6 +17,7 @@ export const ENGINE_ENTRIES = {
   handStarts,
   raceClock,
   fuelDips,
+  raceChoice,
 };
 
 type Name = keyof typeof ENGINE_ENTRIES;

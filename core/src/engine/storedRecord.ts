@@ -1,11 +1,14 @@
-import { difference, differenceBy, uniqBy } from 'es-toolkit';
+import { difference, differenceBy, uniqBy, pick, sumBy } from 'es-toolkit';
 import { awaitFreshTurn } from '../base/giveWay.ts';
 import type { Database } from '../database/database.ts';
 import type { Collection } from '../database/documents.ts';
+import { sessionLegs } from '../outings/leg.ts';
+import { sessionOutings, sessionRestingLaps } from '../outings/outing.ts';
 import { StopFinder } from '../race/stopFinder.ts';
 import { sessionSightings, sessionStops } from '../race/stops/stop.ts';
 import { timedCoursesOf } from '../sessions/timedCourse.ts';
 import type { Storage } from '../storage/storage.ts';
+import { pacesOf } from '../timing/laps/consistency.ts';
 import { isClean, scoredMs } from '../timing/laps/lap.ts';
 import { loadTiming, sessionLaps, sessionTrack, type TimedSession } from '../timing/laps/stored.ts';
 import { trackTitle } from '../tracks/track.ts';
@@ -15,18 +18,29 @@ import { sessionEntriesOf, type SessionEntries } from './sessionEntries.ts';
 /** Changes of driver are not stored: the laps show them. */
 export type StoredResults = Omit<Results, 'changes'>;
 
-export const RESULT_COLLECTIONS: Collection<unknown>[] = [sessionTrack, sessionLaps, sessionSightings, sessionStops];
+export const RESULT_COLLECTIONS: Collection<unknown>[] = [
+  sessionTrack,
+  sessionLaps,
+  sessionSightings,
+  sessionStops,
+  sessionLegs,
+  sessionOutings,
+  sessionRestingLaps,
+];
 
 export async function loadResults(
   { documents }: Pick<Storage, 'documents'>,
   sessionId: string,
 ): Promise<StoredResults> {
-  const [timed, sightings, stops] = await Promise.all([
+  const [timed, sightings, stops, legs, outings, restingLaps] = await Promise.all([
     loadTiming(documents, sessionId),
     documents.of(sessionSightings, sessionId).all(),
     documents.of(sessionStops, sessionId).all(),
+    documents.of(sessionLegs, sessionId).all(),
+    documents.of(sessionOutings, sessionId).all(),
+    documents.of(sessionRestingLaps, sessionId).all(),
   ]);
-  return { ...timed, sightings, stops };
+  return { ...timed, sightings, stops, legs, outings, restingLaps };
 }
 
 export async function loadRecord(
@@ -50,8 +64,8 @@ function endedAt(endMs: number, { sightings }: StoredResults, entries: SessionEn
   return finder.sightings;
 }
 
-/** What the list of sessions shows. */
-export function summaryOf({ timedTrack, laps }: TimedSession) {
+/** What the list of sessions and the season show. */
+export function summaryOf({ timedTrack, laps, legs, outings }: TimedSession & Pick<Results, 'legs' | 'outings'>) {
   const scored = laps.map((lap) => ({ ...lap, timeMs: scoredMs(lap), isClean: isClean(lap) }));
   const named = laps.flatMap(({ driverId: id, driver: name }) => (id && name ? { id, name } : []));
   return {
@@ -60,10 +74,24 @@ export function summaryOf({ timedTrack, laps }: TimedSession) {
     lapCount: laps.length,
     drivers: uniqBy(named, ({ id }) => id),
     courses: timedCoursesOf(timedTrack, scored),
+    paces: pacesOf(laps),
+    outings: outings.map((outing) => pick(outing, ['startMs', 'endMs', 'distanceM', 'engineMs'])),
+    distanceM: sumBy(legs, ({ distanceM }) => distanceM),
+    engineMs: sumBy(legs, ({ engineMs }) => engineMs),
   };
 }
 
-export const NO_RESULTS: StoredResults = { timedTrack: null, laps: [], sightings: [], stops: [] };
+export const NO_RESULTS: StoredResults = {
+  timedTrack: null,
+  laps: [],
+  sightings: [],
+  stops: [],
+  legs: [],
+  outings: [],
+  restingLaps: [],
+};
+
+const SUMMED_UP = ['timedTrack', 'laps', 'legs', 'outings'] as const;
 
 /** Writes only what differs from `stored`, which is what is on disk. Part of a transaction that stores the entries too. */
 export async function saveResults(
@@ -82,7 +110,10 @@ export async function saveResults(
 
   await update(sessionSightings, results.sightings, stored.sightings);
   await update(sessionStops, results.stops, stored.stops);
-  if (results.timedTrack === stored.timedTrack && results.laps === stored.laps) return;
+  await update(sessionLegs, results.legs, stored.legs);
+  await update(sessionOutings, results.outings, stored.outings);
+  await update(sessionRestingLaps, results.restingLaps, stored.restingLaps);
+  if (SUMMED_UP.every((part) => results[part] === stored[part])) return;
   await update(sessionTrack, trackOf(results), trackOf(stored));
   await update(sessionLaps, results.laps, stored.laps);
   await sessions.update(sessionId, summaryOf(results), within);

@@ -6,11 +6,12 @@ import type { Database } from '../database/database.ts';
 import { driverSchema } from '../garage/drivers.ts';
 import type { BlockRun } from './copies/runs.ts';
 import { conditionsSchema, whoseSchema } from './details.ts';
+import { figuresSchema } from './figures.ts';
 import type { PackedBlock } from './packing/packedBlock.ts';
 import { timedCourseSchema } from './timedCourse.ts';
 
-/** Raised whenever the same samples would give other laps, so that stored sessions are timed again. */
-export const TIMING_VERSION = 2;
+/** Raised whenever the same samples would give other laps or outings, so that stored sessions are timed again. */
+export const TIMING_VERSION = 3;
 
 /** A stored format: new fields need defaults. */
 export const sessionSchema = z.object({
@@ -46,6 +47,7 @@ export const sessionSchema = z.object({
   /** Those who are named on a lap, in the order in which they first drove. */
   drivers: z.array(driverSchema).default([]),
   courses: z.array(timedCourseSchema).default([]),
+  ...figuresSchema.shape,
   timingVersion: z.number().default(1),
 });
 

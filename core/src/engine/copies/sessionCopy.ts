@@ -2,6 +2,8 @@ import { z } from 'zod';
 import { defineCollection, type Collection, type DocumentRow } from '../../database/documents.ts';
 import { entryKey, newerEntries, type Entry } from '../../database/entry.ts';
 import { itemsOf } from '../../database/shelf.ts';
+import { sessionLegs } from '../../outings/leg.ts';
+import { sessionOutings, sessionRestingLaps } from '../../outings/outing.ts';
 import { sessionSightings } from '../../race/stops/stop.ts';
 import { runsLacking } from '../../sessions/copies/mergeSamples.ts';
 import { runsOf } from '../../sessions/copies/runs.ts';
@@ -57,6 +59,9 @@ export const resultsIn = (record: CopiedRecord) => ({
   timedTrack: itemsIn(record, sessionTrack).at(0) ?? null,
   laps: itemsIn(record, sessionLaps),
   sightings: itemsIn(record, sessionSightings),
+  legs: itemsIn(record, sessionLegs),
+  outings: itemsIn(record, sessionOutings),
+  restingLaps: itemsIn(record, sessionRestingLaps),
 });
 
 /** Only the recorder adds to the end of a running session. */

@@ -2,7 +2,9 @@ import type { Job } from '../../base/errors.ts';
 import { createListeners } from '../../base/listeners.ts';
 import { createTurns } from '../../base/turns.ts';
 import { sessionsHolding } from '../../database/documents.ts';
+import { entering } from '../../database/entry.ts';
 import { driverNamed, rememberDriver } from '../../garage/drivers.ts';
+import { raceChoice } from '../../outings/outing.ts';
 import type { Stint } from '../../race/raceStatus.ts';
 import { todaysRules } from '../../race/sessionRules.ts';
 import type { CrewsWord } from '../../race/stops/edits.ts';
@@ -85,6 +87,11 @@ export function createEditor(storage: Storage, onDash?: (sessionId: string) => E
       const [driver, session] = [driverOf(name) ?? null, await sessions.get(sessionId)];
       await correct(sessionId, namingDriverAt(Math.max(stint.startMs, session?.startMs ?? 0), driver));
       await rememberDriver(preferences, driver);
+    },
+
+    /** A race is one outing, however long its stops. */
+    async callRace(sessionId: string, isRace: boolean) {
+      await correct(sessionId, () => [entering(raceChoice, { isRace })]);
     },
 
     /** Finds its laps and stops again on this track, or with null on the one detected. */

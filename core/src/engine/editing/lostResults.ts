@@ -1,11 +1,10 @@
-import { sortBy } from 'es-toolkit';
+import { sortBy, without } from 'es-toolkit';
 import { UserError } from '../../base/errors.ts';
 import { selectDocumentRows, type Collection } from '../../database/documents.ts';
-import { sessionSightings, sessionStops } from '../../race/stops/stop.ts';
 import { sessionGaps } from '../../sessions/gaps.ts';
 import { PLACEHOLDER_JSON } from '../../storage/rescue/outcome.ts';
 import type { Storage } from '../../storage/storage.ts';
-import { sessionLaps } from '../../timing/laps/stored.ts';
+import { sessionTrack } from '../../timing/laps/stored.ts';
 import { loadRecord, NO_RESULTS, RESULT_COLLECTIONS, saveResults } from '../storedRecord.ts';
 import type { Editor } from './editor.ts';
 
@@ -23,7 +22,7 @@ export async function deriveLostResults(storage: Storage, editor: Editor, sessio
     await editor.retime(sessionId, entries.chosenTrack[0] ?? null);
     // Those that were missing have been stored last.
     await database.transaction(async (within) => {
-      for (const collection of [sessionLaps, sessionSightings, sessionStops] as Collection<{ startMs: number }>[]) {
+      for (const collection of without(RESULT_COLLECTIONS, sessionTrack) as Collection<{ startMs: number }>[]) {
         const shelf = documents.of(collection, sessionId, within);
         await shelf.replaceAll(sortBy(await shelf.all(), ['startMs']));
       }

@@ -28,7 +28,7 @@ async function upToDate(
   }
   if (!search && !isOutdated) return measured;
   const found = await derive(measured);
-  return search || findsAgain(found.laps, measured.laps) ? found : measured;
+  return search || findsAgain(found, measured) ? found : measured;
 }
 
 /** A stored session's entries and results change together, or not at all. */

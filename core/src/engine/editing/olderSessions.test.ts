@@ -1,6 +1,7 @@
 import { expect, test } from 'vitest';
 import { restoreBackup } from '../../backup/restore.ts';
 import { backupFile } from '../../backup/testing/phones.ts';
+import { TIMING_VERSION } from '../../sessions/session.ts';
 import { sessionLaps } from '../../timing/laps/stored.ts';
 import { OVAL_LINES, ovalDrive } from '../../timing/testing/drives.ts';
 import { timedCar } from '../../timing/testing/timedCar.ts';
@@ -49,7 +50,7 @@ test('it keeps its laps where its samples are gone', async () => {
   await older.sql.run('DELETE FROM chunks WHERE to_ms = (SELECT max(to_ms) FROM chunks)');
   await timedCar(older);
   await older.clock.advance(1000);
-  expect(await older.sessions.get(older.id)).toMatchObject({ lapCount: 3, timingVersion: 2 });
+  expect(await older.sessions.get(older.id)).toMatchObject({ lapCount: 3, timingVersion: TIMING_VERSION });
 });
 
 test('one that is restored needs no restart to be listed and timed again', async () => {

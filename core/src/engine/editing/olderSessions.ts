@@ -3,20 +3,19 @@ import type { Stop } from '../../base/listeners.ts';
 import type { Recorder } from '../../recording/recorder.ts';
 import { TIMING_VERSION, type Session } from '../../sessions/session.ts';
 import type { Storage } from '../../storage/storage.ts';
-import { loadTiming } from '../../timing/laps/stored.ts';
-import { summaryOf } from '../storedRecord.ts';
+import { loadResults, summaryOf } from '../storedRecord.ts';
 import type { Editor } from './editor.ts';
 
 const listOlder = async (sessions: Storage['sessions']) =>
-  (await sessions.list()).filter(({ timingVersion, lapCount }) => timingVersion < TIMING_VERSION && lapCount > 0);
+  (await sessions.list()).filter(({ timingVersion }) => timingVersion < TIMING_VERSION);
 
 /** Gives the sessions that an earlier version timed, having first listed their courses if that version did not. */
 export async function findOlderSessions({ database, documents, sessions, faults }: Storage): Promise<Session[]> {
   const older = await listOlder(sessions);
   try {
     const summaries = new Map<string, Partial<Session>>();
-    for (const { id, courses } of older) {
-      if (courses.length === 0) summaries.set(id, summaryOf(await loadTiming(documents, id)));
+    for (const { id, courses, lapCount } of older) {
+      if (lapCount > 0 && courses.length === 0) summaries.set(id, summaryOf(await loadResults({ documents }, id)));
     }
     await database.transaction(async (within) => {
       for (const [id, { courses }] of summaries) await sessions.update(id, { courses }, within);

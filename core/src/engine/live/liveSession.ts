@@ -4,6 +4,7 @@ import { giveWay, isTurnOver } from '../../base/giveWay.ts';
 import { createTurns } from '../../base/turns.ts';
 import type { Sample } from '../../channels/sample.ts';
 import type { EntryChange } from '../../database/entry.ts';
+import { glancedChannels } from '../../outings/glances.ts';
 import type { Recorder } from '../../recording/recorder.ts';
 import type { SessionStart } from '../../sessions/session.ts';
 import type { Feed } from '../../sources/feed.ts';
@@ -47,7 +48,7 @@ const tracksIn = ({ candidates, unlisted = [] }: TrackOptions) => [...candidates
 /** The session on the dash: its engine, and its copy on disk. It stays after it has ended, until the next begins. */
 export function openLiveSession(needs: LiveSessionNeeds, { session, around, entries, lanes, past }: Start) {
   const { storage, history, feed, recorder, onChange } = needs;
-  const seen = past && { sightings: past.results.sightings, untilMs: past.untilMs };
+  const seen = past && { sightings: past.results.sightings, legs: past.results.legs, untilMs: past.untilMs };
   const given = { session, history, guessed: feed.guessed.get, mustPause };
   const firstEngine = createEngine({ ...given, entries, around, lanes, settled: past?.results, seen });
   let engine = firstEngine;
@@ -89,7 +90,7 @@ export function openLiveSession(needs: LiveSessionNeeds, { session, around, entr
         do await giveWay(pacing);
         while (!next.step());
       }
-      for await (const block of gpsBlocks(storage.sessions, session.id, span, job)) {
+      for await (const block of gpsBlocks(storage.sessions, session.id, span, job, glancedChannels)) {
         next.add(block);
         await workThrough();
       }

@@ -37,29 +37,35 @@ async function importRecording({ file, format }) {
 }
 
 describe.skipIf(!hasReferenceData)('real logs', () => {
-  test.for(withHalts)('in $file, each mid-race visit and nothing else is one confirmed stop', async (recording) => {
-    const imported = await importRecording(recording);
-    const { session, timedTrack, laps } = imported;
-    const unmapped = timedTrack && {
-      ...timedTrack,
-      track: { ...timedTrack.track, pitEntry: undefined, pitExit: undefined },
-    };
-    async function stopsOn(track, rules) {
-      const entries = sessionEntriesOf(enteringRules(0, { pit: pitRulesSchema.parse(rules) }));
-      return (await deriveAgain(imported, session, entries, { asTimed: { timedTrack: track, laps } })).stops;
-    }
-    const visits = recording.pitVisits.filter(({ kind }) => kind === 'mid');
+  test.for(withHalts)(
+    'in $file, each mid-race visit and nothing else is one confirmed stop, in one outing',
+    async (recording) => {
+      const imported = await importRecording(recording);
+      const { session, timedTrack, laps } = imported;
+      const unmapped = timedTrack && {
+        ...timedTrack,
+        track: { ...timedTrack.track, pitEntry: undefined, pitExit: undefined },
+      };
+      async function stopsOn(track, rules) {
+        const entries = sessionEntriesOf(enteringRules(0, { pit: pitRulesSchema.parse(rules) }));
+        return (await deriveAgain(imported, session, entries, { asTimed: { timedTrack: track, laps } })).stops;
+      }
+      expect(imported).toMatchObject({ outings: { length: 1 }, restingLaps: [] });
+      const visits = recording.pitVisits.filter(({ kind }) => kind === 'mid');
 
-    for (const stops of [imported.stops, await stopsOn(timedTrack, { minStopS: 300 }), await stopsOn(unmapped, {})]) {
-      const confirmed = stops.filter((stop) => stop.confirmed);
-      expect(confirmed).toHaveLength(visits.length);
-      visits.forEach(({ startS, endS, stationaryS }, index) => {
-        const visit = { startMs: 1000 * startS, endMs: 1000 * endS };
-        expect(overlapMs(confirmed[index], visit) / 1000).toBeGreaterThan(endS - startS - 10);
-        expect(confirmed[index].stationaryMs / 1000).toBeGreaterThan(sumBy(stationaryS, ([from, to]) => to - from) - 1);
-      });
-    }
-  });
+      for (const stops of [imported.stops, await stopsOn(timedTrack, { minStopS: 300 }), await stopsOn(unmapped, {})]) {
+        const confirmed = stops.filter((stop) => stop.confirmed);
+        expect(confirmed).toHaveLength(visits.length);
+        visits.forEach(({ startS, endS, stationaryS }, index) => {
+          const visit = { startMs: 1000 * startS, endMs: 1000 * endS };
+          expect(overlapMs(confirmed[index], visit) / 1000).toBeGreaterThan(endS - startS - 10);
+          expect(confirmed[index].stationaryMs / 1000).toBeGreaterThan(
+            sumBy(stationaryS, ([from, to]) => to - from) - 1,
+          );
+        });
+      }
+    },
+  );
 
   test('real laps at half speed, as under a yellow flag, confirm no stop even for a moment', async () => {
     const { sessions, session, timedTrack, laps } = await importRecording({ file: 'racecapture/rc_adj.log' });

@@ -1,3 +1,4 @@
+import { union } from 'es-toolkit';
 import { hhmmssToMs } from '../../base/dates.ts';
 import type { Job } from '../../base/errors.ts';
 import { perChannelList, type Channel } from '../../channels/channel.ts';
@@ -71,12 +72,18 @@ export function createFixReader(onFix: (fix: Fix) => void, onSpeed?: (tMs: numbe
   };
 }
 
-/** A session's samples with only the channels that the engine reads. */
-export async function* gpsBlocks(reader: SampleReader, sessionId: string, span: Span = {}, job: Job = {}) {
+/** A session's samples with only the channels that fixes are made from, and any others that are picked. */
+export async function* gpsBlocks(
+  reader: SampleReader,
+  sessionId: string,
+  span: Span = {},
+  job: Job = {},
+  pickOthers?: (channels: readonly Channel[]) => string[],
+) {
   const channels = await reader.channels(sessionId);
   const at = columnsOf(channels);
   const names = [at.latitude, at.longitude, at.speed, at.quality, at.time].flatMap((one) => channels[one]?.name ?? []);
-  yield* blocksAsJob(reader.blocks(sessionId, span, names), span, job);
+  yield* blocksAsJob(reader.blocks(sessionId, span, union(names, pickOthers?.(channels) ?? [])), span, job);
 }
 
 export async function readFixes(reader: SampleReader, sessionId: string, span?: Span, job?: Job) {

@@ -1,6 +1,7 @@
-import { mean } from 'es-toolkit';
+import { groupBy, mapValues, mean } from 'es-toolkit';
+import type { DriversPace } from '../../sessions/figures.ts';
 import { comparableLaps } from './bests.ts';
-import type { Lap } from './lap.ts';
+import { courseOf, type Lap } from './lap.ts';
 
 /** A slower lap met traffic or a flag, and says nothing about the driver. */
 const STEADY_WITHIN = 1.07;
@@ -14,4 +15,12 @@ export function consistencyOf(laps: readonly Lap[]) {
   if (timesMs.length < FEWEST_LAPS) return undefined;
   const meanMs = mean(timesMs);
   return { count: timesMs.length, meanMs, deviationMs: Math.sqrt(mean(timesMs.map((ms) => (ms - meanMs) ** 2))) };
+}
+
+/** For each driver and course with enough such laps. */
+export function pacesOf(laps: readonly Lap[]): DriversPace[] {
+  return Object.values(groupBy(laps, (lap) => `${courseOf(lap)} ${JSON.stringify(lap.driverId)}`)).flatMap((driven) => {
+    const [{ trackId, direction, driverId }, steady] = [driven[0], consistencyOf(driven)];
+    return steady ? { trackId, direction, driverId, ...mapValues(steady, Math.round) } : [];
+  });
 }

@@ -15,7 +15,7 @@ const crossingSchema = z.object({
 
 export type Crossing = z.infer<typeof crossingSchema>;
 
-const measuredLapSchema = z.object({
+export const measuredLapSchema = z.object({
   /** From 1. What comes before the first crossing is no lap. */
   number: z.number().int(),
   /** On the session clock. */
