@@ -22,7 +22,7 @@ async function printed(...args) {
 
 test('a lap is explained against the best, costliest corner first', async () => {
   expect(await printed(...OVAL, '--lap', '1')).toMatch(
-    /against lap 2\s+Costliest corners\s+Turn 2 +\+1\.00 s +Full throttle \d+ m later/,
+    /against lap 2\s+Costliest corners\s+Turn B +\+1\.00 s +Full throttle \d+ m later/,
   );
 });
 

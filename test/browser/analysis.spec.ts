@@ -25,7 +25,7 @@ for (const size of ['upright', 'laptop']) {
 
     const first = page.getByRole('region', { name: 'Debrief' }).getByRole('button', { name: /^Turn/ }).first();
     await expect(first).toContainText(/vs lap \d.*\+0\.\d\d.*(earlier|slower|later)/);
-    const [, turn, against] = /(Turn \d+)\s+vs lap (\d)/.exec(await first.innerText());
+    const [, turn, against] = /(Turn [A-Z])\s+vs lap (\d)/.exec(await first.innerText());
     await first.click();
     await expect(button(page, new RegExp(`^Reference lap: Lap ${against}`))).toBeVisible();
     await expect(button(page, 'Show all')).toBeEnabled();
@@ -86,8 +86,12 @@ test('sessions are named, found, compared, and deleted with undo', async ({ open
 
   await button(page, /^Lap 1,/).click();
   await button(page, 'All corners').click();
-  await page.getByRole('textbox', { name: 'Name of turn 1' }).fill('Paddock');
-  await button(page, 'Done').click();
+  await button(page, 'Name the corners').click();
+  await page.getByRole('textbox', { name: 'Name of turn A' }).fill('Paddock');
+  await page.getByRole('textbox', { name: 'Number of turn A' }).fill('1-2');
+  await page.getByRole('switch', { name: 'Number them in order' }).click();
+  await button(page, 'Save').click();
+  await expect(button(page, 'Zoom to Turn 3')).toBeVisible();
   await expect(button(page, 'Zoom to Paddock')).toBeVisible();
 
   await button(page, /^Reference lap/).click();

@@ -19,7 +19,7 @@ test('a log is imported and debriefed, and its costliest corner opens in the tra
   await wait(2000);
   await press('Open session');
   await wait(500);
-  await press(/^Turn \d.*slower at the apex/);
+  await press(/^Turn [AB].*slower at the apex/);
   await wait(500);
 
   const layout = { width: 366, height: 300 };

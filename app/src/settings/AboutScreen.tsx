@@ -1,3 +1,4 @@
+import { CORNERS_CREDIT, CORNERS_LICENCE } from '@rtd/core/tracks/cornersCredit';
 import { LIBRARY_CREDIT } from '@rtd/core/tracks/track';
 import Constants from 'expo-constants';
 import { Image } from 'react-native';
@@ -29,6 +30,10 @@ export function AboutScreen() {
       </Panel>
       <Panel title="Track data">
         <Text selectable>{LIBRARY_CREDIT}</Text>
+        <Text selectable>{CORNERS_CREDIT}</Text>
+        <Text kind="small" selectable>
+          {CORNERS_LICENCE.replace(/([^\n]{60,})\n(?!\n)/g, '$1 ')}
+        </Text>
       </Panel>
       <Panel title="Type, icons and maps">
         <Text>

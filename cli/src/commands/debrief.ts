@@ -57,13 +57,14 @@ function lapNumbered(text: string, laps: SessionLap[]) {
 }
 
 function printCorners(debrief: Debrief, findingOf: (loss: CornerLoss) => string) {
+  const width = Math.max(...debrief.losses.map(({ corner }) => corner.name.length));
   for (const [title, losses] of Object.entries({
     'Costliest corners': costliestOf(debrief),
     'All corners': debrief.losses,
   })) {
     if (losses.length > 0) console.log(`\n${title}`);
     for (const loss of losses) {
-      console.log(`  ${loss.corner.name.padEnd(8)} ${formatDelta(loss.lostMs).padStart(7)} s  ${findingOf(loss)}`);
+      console.log(`  ${loss.corner.name.padEnd(width)} ${formatDelta(loss.lostMs).padStart(7)} s  ${findingOf(loss)}`);
     }
   }
 }

@@ -8,7 +8,8 @@ import { quantityOf } from '../channels/meanings.ts';
 import type { SampleReader } from '../sessions/session.ts';
 import { createFixReader, gpsBlocks } from '../timing/fixes/fixReader.ts';
 import { courseOf, isClean, scoredMs, type Lap } from '../timing/laps/lap.ts';
-
+import { circuitCornersOn, type CircuitCorner } from '../tracks/circuitCorners.ts';
+import { routeOf } from '../tracks/route.ts';
 import { alignLap, readDrivenLap, type AlignedLap, type DrivenLap } from './alignment.ts';
 import { drivenLineOf, lineThrough, type DrivenLine } from './chart/drivenLine.ts';
 import { cornersOn, cornerMapOf, type Corner, type CornerMap } from './debrief/corners.ts';
@@ -26,6 +27,7 @@ export interface Comparison {
   aligned: AlignedLap[];
   corners: Corner[];
   cornerMap?: CornerMap;
+  circuitCorners?: CircuitCorner[];
   /** Empty without GPS. */
   lines: DrivenLine[];
 }
@@ -59,9 +61,11 @@ export async function compareLaps(
   const model = await modelLap(reader, driven[slot], driven, laps);
   if (pacing) await awaitFreshTurn(pacing);
   const cornerMap = cornerMapOf(model, known);
+  const circuitCorners = await circuitCornersOn(model.lap.trackId, routeOf(model.fixes));
   if (pacing) await awaitFreshTurn(pacing);
   const lines = driven.map(({ fixes }) => drivenLineOf(fixes, ({ trueMs }) => trueMs - fixes[0].trueMs));
-  return { stretches: picks, aligned, corners: cornersOn(aligned[slot], cornerMap), cornerMap, lines };
+  const corners = cornersOn(aligned[slot], cornerMap, circuitCorners);
+  return { stretches: picks, aligned, corners, cornerMap, circuitCorners, lines };
 }
 
 async function modelLap(reader: SampleReader, reference: DrivenLap, read: DrivenLap[], laps: readonly SessionLap[]) {

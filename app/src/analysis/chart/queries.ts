@@ -1,5 +1,5 @@
 import { compareLaps, readOverlays, wholeSession, type Comparison } from '@rtd/core/analysis/comparison';
-import { cornerMapsPreference, withCornerMap } from '@rtd/core/analysis/debrief/corners';
+import { cornerMapsPreference, isNamed, withCornerMap } from '@rtd/core/analysis/debrief/corners';
 import { debriefOf } from '@rtd/core/analysis/debrief/debrief';
 import { readGrip } from '@rtd/core/analysis/grip';
 import type { SessionLap, Stretch } from '@rtd/core/analysis/stretch';
@@ -28,7 +28,7 @@ export function useSessionChannels(reader: SampleReader, sessionId: string) {
 /** The picked laps, or with none, the whole session. A layout met for the first time is remembered. */
 export function useComparison(reader: SampleReader, whole: Stretch, picks: SessionLap[], laps: readonly SessionLap[]) {
   const [cornerMaps, setCornerMaps] = usePreference(cornerMapsPreference, 'suggest');
-  const renamed = cornerMaps.flatMap(({ bends }) => bends.filter(({ name }) => name));
+  const renamed = cornerMaps.flatMap(({ bends }) => bends.filter(isNamed));
   return useStoredJob({
     ...OF_SAMPLES,
     queryKey: ['comparison', picks.length ? picks : whole, renamed],

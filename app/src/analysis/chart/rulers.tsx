@@ -28,7 +28,7 @@ function useCornerBoxes(width: number) {
   return comparison.corners.flatMap((corner) => {
     const { from, to } = cornerOnAxis(corner, comparison, axis);
     const [left, right] = [from, to].map((place) => clamp(leftOf(place, { across, width }), 0, width));
-    return right - left > 4 ? { corner, left, right, isCostly: costliest.includes(corner.number) } : [];
+    return right - left > 4 ? { corner, left, right, isCostly: costliest.includes(corner.ordinal) } : [];
   });
 }
 
@@ -47,8 +47,8 @@ export function CornerRibbon({ width }: { width: number }) {
   return (
     <View style={styles.ribbon} onStartShouldSetResponder={() => true} onResponderRelease={openNearest}>
       <Svg aria-hidden width={GUTTER + width + space.s} height={HEIGHT}>
-        {boxes.map(({ corner: { number, bend }, left, right, isCostly }) => (
-          <Fragment key={number}>
+        {boxes.map(({ corner: { ordinal, name, shortName, mark }, left, right, isCostly }) => (
+          <Fragment key={ordinal}>
             <Polygon
               points={slantedBox(GUTTER + left + 1, GUTTER + right - 1, CHIP.top, CHIP.height)}
               fill={isCostly ? theme.text : theme.raised}
@@ -59,8 +59,8 @@ export function CornerRibbon({ width }: { width: number }) {
               fontFamily={fonts.bold}
               fill={isCostly ? theme.bg : theme.muted}
             >
-              {[bend.name, `T${number}`, `${number}`].find(
-                (name) => name && name.length * LETTER_WIDTH + 4 < right - left,
+              {[name, shortName, mark, mark.replace(/^(\D{3}).+/, '$1')].find(
+                (words) => words.length * LETTER_WIDTH + 4 < right - left,
               )}
             </ChartText>
           </Fragment>
@@ -68,7 +68,7 @@ export function CornerRibbon({ width }: { width: number }) {
       </Svg>
       {boxes.map(({ corner, left, right }) => (
         <Touch
-          key={corner.number}
+          key={corner.ordinal}
           aria-label={`Zoom to ${corner.name}`}
           onPress={() => openCorner(corner)}
           style={[styles.upright, { left: GUTTER + left, width: right - left }]}
@@ -85,7 +85,7 @@ export function CornerShades({ width }: { width: number }) {
     ({ corner, left, right, isCostly }) =>
       isCostly && (
         <View
-          key={corner.number}
+          key={corner.ordinal}
           style={[
             styles.upright,
             { left: GUTTER + left + 1, width: right - left - 2, backgroundColor, opacity: 0.045 },

@@ -20,7 +20,7 @@ export interface Scene {
   axis: Axis;
   viewport: Viewport;
   playhead: Playhead;
-  /** The numbers of the corners that the debrief lists. */
+  /** The ordinals of the corners that the debrief lists. */
   costliest: number[];
   openCorner(corner: Corner): void;
 }

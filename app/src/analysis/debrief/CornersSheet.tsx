@@ -1,66 +1,45 @@
-import { cornerMapsPreference, withCornerMap, type CornerMap } from '@rtd/core/analysis/debrief/corners';
+import type { DrivenLap } from '@rtd/core/analysis/alignment';
+import type { CornerMap } from '@rtd/core/analysis/debrief/corners';
 import type { CornerLoss, Debrief } from '@rtd/core/analysis/debrief/debrief';
 import { describeFinding } from '@rtd/core/analysis/debrief/reasons';
 import { nameOf } from '@rtd/core/analysis/stretch';
 import { formatDelta } from '@rtd/core/channels/numbers';
-import { isEqual } from 'es-toolkit';
 import { useState } from 'react';
-import { View } from 'react-native';
-import { usePreference, useUnits } from '../../state/preferences';
+import { useUnits } from '../../state/preferences';
 import { Button } from '../../ui/Button';
 import { Sheet } from '../../ui/Sheet';
 import { Row, Stack } from '../../ui/stacks';
 import { Text } from '../../ui/Text';
-import { TextField } from '../../ui/TextField';
-
-const LONGEST_NAME = 24;
+import { NamesSheet } from './NamesSheet';
 
 interface CornersSheetProps {
   debrief: Debrief;
   cornerMap: CornerMap;
+  driven: DrivenLap;
   subtitle: string;
   namesLaps: boolean;
   onClose(): void;
 }
 
-/** Every corner's share of the gap, and the place to rename them. Names are kept however the sheet is closed. */
-export function CornersSheet({ debrief: { losses }, cornerMap, subtitle, namesLaps, onClose }: CornersSheetProps) {
-  const [cornerMaps, setCornerMaps] = usePreference(cornerMapsPreference);
-  const [names, setNames] = useState(cornerMap.bends.map(({ name }) => name));
-
-  function close() {
-    const bends = cornerMap.bends.map((bend, index) => ({ ...bend, name: names[index].trim() }));
-    if (!isEqual(bends, cornerMap.bends)) void setCornerMaps(withCornerMap(cornerMaps, { ...cornerMap, bends }));
-    onClose();
-  }
-
+/** Every corner's share of the gap. */
+export function CornersSheet({ debrief: { losses }, subtitle, namesLaps, onClose, ...layout }: CornersSheetProps) {
+  const [isNaming, setNaming] = useState(false);
+  if (isNaming) return <NamesSheet {...layout} corners={losses.map(({ corner }) => corner)} onClose={onClose} />;
   return (
     <Sheet
       title="All corners"
       subtitle={subtitle}
-      onClose={close}
-      footer={<Button kind="filled" label="Done" onPress={close} />}
+      onClose={onClose}
+      footer={<Button label="Name the corners" onPress={() => setNaming(true)} />}
     >
-      <Text kind="small">Type over a name to change it for every session on this layout.</Text>
-      {losses.map((loss) => {
-        const { number, bend } = loss.corner;
-        const at = cornerMap.bends.findIndex((each) => isEqual(each, bend));
-        return (
-          <Row key={number} gap="m">
-            <View style={{ width: 124 }}>
-              <TextField
-                label={`Name of turn ${number}`}
-                hideLabel
-                placeholder={`Turn ${number}`}
-                maxLength={LONGEST_NAME}
-                value={names[at]}
-                onChange={(typed) => setNames(names.map((name, index) => (index === at ? typed : name)))}
-              />
-            </View>
-            <Verdict loss={loss} namesLap={namesLaps} />
-          </Row>
-        );
-      })}
+      {losses.map((loss) => (
+        <Row key={loss.corner.ordinal} gap="m">
+          <Text kind="strong" style={{ width: '38%' }}>
+            {loss.corner.name}
+          </Text>
+          <Verdict loss={loss} namesLap={namesLaps} />
+        </Row>
+      ))}
     </Sheet>
   );
 }

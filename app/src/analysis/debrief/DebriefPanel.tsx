@@ -22,12 +22,12 @@ interface DebriefPanelProps {
   query: ReturnType<typeof useStoredJob<Debrief>>;
   comparison: Comparison;
   usesBestPasses: boolean;
-  openNumber?: number;
+  openOrdinal?: number;
   onOpen(loss: CornerLoss): unknown;
 }
 
 /** The corners that cost the chosen lap most. */
-export function DebriefPanel({ query, comparison, usesBestPasses, openNumber, onOpen }: DebriefPanelProps) {
+export function DebriefPanel({ query, comparison, usesBestPasses, openOrdinal, onOpen }: DebriefPanelProps) {
   const isCompact = useWindowClass().size === 'compact';
   const [showsAll, setShowsAll] = useState(false);
   if (!query.isEnabled) return <Remark>Add a second lap to see where the time went.</Remark>;
@@ -62,10 +62,10 @@ export function DebriefPanel({ query, comparison, usesBestPasses, openNumber, on
       <Row wrap={isCompact} align="stretch">
         {costliest.map((loss) => (
           <CornerCard
-            key={loss.corner.number}
+            key={loss.corner.ordinal}
             loss={loss}
             namesLap={usesBestPasses}
-            isOpen={loss.corner.number === openNumber}
+            isOpen={loss.corner.ordinal === openOrdinal}
             onPress={() => onOpen(loss)}
           />
         ))}
@@ -75,6 +75,7 @@ export function DebriefPanel({ query, comparison, usesBestPasses, openNumber, on
         <CornersSheet
           debrief={query.data}
           cornerMap={comparison.cornerMap}
+          driven={comparison.aligned[0]}
           subtitle={`${upperFirst(nameOf(lap))}: ${describeGap(query.data.gapMs, [], against)}`}
           namesLaps={usesBestPasses}
           onClose={() => setShowsAll(false)}

@@ -39,8 +39,8 @@ export function LapPanels({ laps, picks, isCurrent, initialCorner, video, onPick
 
   const [focus, setFocus] = useState(initialCorner);
   const openCorner = useCallback(
-    ({ number }: Focus) => {
-      setFocus({ number });
+    ({ ordinal }: Focus) => {
+      setFocus({ ordinal });
       setPane((shown) => (shown === 'Video' ? shown : 'Traces'));
     },
     [setFocus, setPane],
@@ -72,7 +72,7 @@ export function LapPanels({ laps, picks, isCurrent, initialCorner, video, onPick
           picks.laps.length > 0 && (
             <DebriefPanel
               {...{ query, comparison, usesBestPasses }}
-              openNumber={isZoomed ? focus?.number : undefined}
+              openOrdinal={isZoomed ? focus?.ordinal : undefined}
               onOpen={openLoss}
             />
           )

@@ -36,7 +36,7 @@ export function LapScreen() {
           actions={<ExportButton session={session} />}
           initialLap={Number(lap)}
           initialReference={Number(against)}
-          initialCorner={corner ? { number: Number(corner) } : undefined}
+          initialCorner={corner ? { ordinal: Number(corner) } : undefined}
           video={<VideoPanel />}
           remark={() => <MistimedNotice sessionId={sessionId} />}
         />

@@ -10,11 +10,11 @@ import type { Scene } from '../chart/scene';
 
 /** A request to zoom to a corner. Each new object is acted on once. */
 export interface Focus {
-  number: number;
+  ordinal: number;
 }
 
-function zoomToCorner({ comparison, axis, viewport, playhead }: Scene, { number }: Focus) {
-  const corner = comparison.corners[number - 1];
+function zoomToCorner({ comparison, axis, viewport, playhead }: Scene, { ordinal }: Focus) {
+  const corner = comparison.corners[ordinal - 1];
   if (!corner) return;
   const { from, to } = cornerOnAxis(corner, comparison, axis);
   viewport.show(padded({ from: from / axis.length, to: to / axis.length }));
@@ -32,7 +32,7 @@ export function useSceneOf(
   const [viewport] = useState(createViewport);
   const [playhead] = useState(createPlayhead);
   const scene = useMemo(() => {
-    const costliest = debrief ? costliestOf(debrief).map(({ corner }) => corner.number) : [];
+    const costliest = debrief ? costliestOf(debrief).map(({ corner }) => corner.ordinal) : [];
     const axis = axisOf(comparison, kind);
     return { reader, recorded, comparison, channels, axis, viewport, playhead, costliest, openCorner };
   }, [reader, recorded, comparison, channels, kind, viewport, playhead, debrief, openCorner]);

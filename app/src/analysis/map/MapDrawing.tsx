@@ -1,9 +1,6 @@
 import { elapsedAt } from '@rtd/core/analysis/alignment';
 import { colouredPieces, placeOn, placesDuring } from '@rtd/core/analysis/chart/drivenLine';
 import { sizeOf } from '@rtd/core/channels/scale';
-import { isRun } from '@rtd/core/timing/laps/lap';
-import { routeOf } from '@rtd/core/tracks/route';
-import { bareTrack } from '@rtd/core/tracks/track';
 import { debounce } from 'es-toolkit';
 import { useEffect, useMemo, useState } from 'react';
 import { CarMarker, TrackOutline } from '../../tracks/outline/TrackOutline';
@@ -11,8 +8,8 @@ import { useTheme } from '../../ui/theme';
 import { onAxis, useCursor, useScene } from '../chart/scene';
 import { useSlotTones } from '../chart/slots';
 import type { Colouring } from './colouring';
+import { OUTLINE_POINTS, trackAlong } from './trackAlong';
 
-const OUTLINE_POINTS = 600;
 const FOCUS = { points: 60, aroundMs: 500, settlesInMs: 120 };
 
 /** The driven lines, with each lap's car at the cursor. */
@@ -24,11 +21,7 @@ export function MapDrawing({ colouring }: { colouring?: Colouring }) {
   const track = useMemo(() => {
     const [{ timeMs }] = comparison.stretches;
     const places = placesDuring(comparison.lines[0], { from: 0, to: timeMs }, OUTLINE_POINTS);
-    const route = routeOf(places);
-    const [chosen] = comparison.aligned;
-    const finish = chosen && isRun(chosen.lap) ? route.lineAt(route.lengthM) : undefined;
-    const bare = bareTrack('line', { startFinish: route.lineAt(0), finish });
-    return { ...bare, name: 'the driven line', outline: chosen ? places : [] };
+    return trackAlong(places, comparison.aligned[0]?.lap);
   }, [comparison]);
 
   const focus = useFocus();
@@ -43,10 +36,10 @@ export function MapDrawing({ colouring }: { colouring?: Colouring }) {
     return isClose ? [...chosen, ...thin] : [...thin, ...chosen];
   }, [comparison, colouring, theme, tones, isClose]);
 
-  const labels = comparison.corners.map(({ number, bend }) => ({
+  const labels = comparison.corners.map(({ ordinal, mark, bend }) => ({
     place: bend,
-    text: String(number),
-    strong: costliest.includes(number),
+    text: mark,
+    strong: costliest.includes(ordinal),
   }));
   return (
     <TrackOutline track={track} lines={lines} labels={labels} focus={focus}>

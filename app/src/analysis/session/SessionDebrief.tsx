@@ -26,7 +26,7 @@ function Findings({ comparison, picks, laps }: { comparison: Comparison; picks: 
   return (
     <DebriefPanel
       {...{ query, comparison, usesBestPasses }}
-      onOpen={({ corner, against }) => openLap(sessionId, number, { corner: corner.number, against: against.number })}
+      onOpen={({ corner, against }) => openLap(sessionId, number, { corner: corner.ordinal, against: against.number })}
     />
   );
 }

@@ -45,7 +45,9 @@ export async function tourAnalysis(look) {
   await look('Export');
   await peek(look, 'Export of laps', 'Chosen laps', 'radio');
   await look('Session');
-  await peek(look, 'All corners', 'All corners');
+  await tap('All corners');
+  await look('All corners');
+  await peek(look, 'Naming the corners', 'Name the corners');
 
   await tap(/^Lap 2,/);
   await pause(500);

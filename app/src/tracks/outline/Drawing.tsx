@@ -11,6 +11,7 @@ import {
 import type { LatLon } from '@rtd/core/tracks/geo';
 import { routeOf } from '@rtd/core/tracks/route';
 import { at, clamp, compact, groupBy, range } from 'es-toolkit';
+import truncate from 'es-toolkit/compat/truncate';
 import { memo } from 'react';
 import Svg, { Circle, G, Path, Rect, Text } from 'react-native-svg';
 import { RANK_TONES } from '../../ui/rankTones';
@@ -41,6 +42,7 @@ export interface DrawingProps {
 
 const SECTOR_NAMES_FROM = 180;
 const PIT_NAMES_FROM = 420;
+const LABEL = { radius: 11, letterWidth: 6.5 };
 
 function ownLabels({ pitEntry, pitExit }: TrackDraft, sectors: LatLon[][], smallest: number) {
   const middleFirst = (shape: LatLon[]) => at(routeOf(shape).spread(11), [5, 4, 6, 3, 7]);
@@ -92,11 +94,25 @@ export const Drawing = memo(function Drawing({
           </G>
         );
       })}
-      {shown.map(({ places, text, strong }, index) => {
-        const { x, y } = projection.toScreen(besideOutline(track.outline, places, (1.7 * road + 10) / projection.perM));
+      {shown.map(({ places, text: whole, strong }, index) => {
+        const text = truncate(whole, { length: smallest >= PIT_NAMES_FROM ? 20 : 10, omission: '…' });
+        const half = Math.max(LABEL.radius, (text.length * LABEL.letterWidth) / 2 + 4);
+        const beside = projection.toScreen(besideOutline(track.outline, places, (1.7 * road + 10) / projection.perM));
+        // A long name grows away from the road.
+        const lean = clamp((beside.x - projection.toScreen(places[0]).x) / LABEL.radius, -1, 1);
+        const [x, y] = [beside.x + lean * (half - LABEL.radius), beside.y];
         return (
           <G key={index}>
-            {strong && <Circle cx={x} cy={y} r={11} fill={theme.text} />}
+            {strong && (
+              <Rect
+                x={x - half}
+                y={y - LABEL.radius}
+                width={2 * half}
+                height={2 * LABEL.radius}
+                rx={LABEL.radius}
+                fill={theme.text}
+              />
+            )}
             <Text
               x={x}
               y={y + 4}

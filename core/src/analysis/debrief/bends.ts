@@ -23,6 +23,7 @@ export const bendSchema = z.object({
   lengthM: z.number(),
   /** The user's own; blank until given. */
   name: z.string(),
+  number: z.string().optional(),
 });
 
 /** A corner as a place on the ground, which any lap of the layout passes. */

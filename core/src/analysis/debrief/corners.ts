@@ -2,22 +2,23 @@ import { clamp, sortBy } from 'es-toolkit';
 import { z } from 'zod';
 import { defineList } from '../../database/preferences.ts';
 import type { Fix } from '../../timing/fixes/fix.ts';
+import { isSameLength, ON_LAYOUT_M, type CircuitCorner, type CornerName } from '../../tracks/circuitCorners.ts';
+import type { LatLon } from '../../tracks/geo.ts';
 import { routeOf } from '../../tracks/route.ts';
 import { lengthOf, type AlignedLap, type DrivenLap } from '../alignment.ts';
 import { cut, highestOf, type Series } from '../series.ts';
 import { bendSchema, findBends, type Bend } from './bends.ts';
+import { circuitNamesOf, letterAt, namingOf, type Naming } from './names.ts';
 
 /** A corner's stretch of track opens this long before the reference lap brakes for it. */
 const BEFORE_BRAKING_S = 1;
 const STILL_AT_TOP_MPS = 0.5;
-const ON_LAYOUT_M = 25;
-const SAME_LENGTH = 0.04;
 
 const cornerMapSchema = z.object({ lengthM: z.number(), bends: z.array(bendSchema) });
 
 export type CornerMap = z.infer<typeof cornerMapSchema>;
 
-/** A layout's bends are found once and kept, so that Turn 6 is the same place in every session. */
+/** A layout's bends are found once and kept, so that Turn F is the same place in every session. */
 export const cornerMapsPreference = defineList(
   'cornerLayouts',
   z.array(cornerMapSchema),
@@ -25,10 +26,12 @@ export const cornerMapsPreference = defineList(
 );
 
 /** A bend with its braking zone and the straight after it, in metres along a reference lap. */
-export interface Corner {
+export interface Corner extends Naming {
   bend: Bend;
-  number: number;
-  name: string;
+  /** Its place in the lap, from 1. It is never shown, as it is not the circuit's number. */
+  ordinal: number;
+  circuitName: CornerName;
+  letter: string;
   startM: number;
   /** Where the turning begins and ends. */
   entryM: number;
@@ -36,14 +39,15 @@ export interface Corner {
   endM: number;
 }
 
+export const isNamed = ({ name, number }: Bend) => Boolean(name || number);
+
 /** The known corner map that this lap follows, or else a new one from its shape. Of two devices' maps, one with names. */
 export function cornerMapOf({ lap, fixes }: DrivenLap, known: readonly CornerMap[] = []): CornerMap {
   const { nearest } = routeOf(fixes);
   const isPassed = (bend: Bend) => nearest(bend).awayM < ON_LAYOUT_M;
-  const isFollowed = ({ lengthM, bends }: CornerMap) =>
-    Math.abs(lengthM / lap.distanceM - 1) < SAME_LENGTH && bends.every(isPassed);
+  const isFollowed = ({ lengthM, bends }: CornerMap) => isSameLength(lengthM, lap.distanceM) && bends.every(isPassed);
   const followed = known.filter(isFollowed);
-  const named = followed.find(({ bends }) => bends.some(({ name }) => name));
+  const named = followed.find(({ bends }) => bends.some(isNamed));
   return named ?? followed.at(0) ?? { lengthM: lap.distanceM, bends: bendsOrWhole(fixes) };
 }
 
@@ -62,13 +66,14 @@ function beforeSlowing(speed: Series): number {
 }
 
 /** In track order, each starting where the last ended, from line to line. */
-export function cornersOn(reference: AlignedLap, { bends }: CornerMap): Corner[] {
+export function cornersOn(reference: AlignedLap, { bends }: CornerMap, listed: readonly CircuitCorner[]): Corner[] {
   const lengthM = lengthOf(reference);
   const { nearest } = routeOf(reference.fixes);
-  const placed = bends.map((bend) => {
-    const middleM = reference.distance.y[nearest(bend).index];
+  const alongM = (place: LatLon) => reference.distance.y[nearest(place).index];
+  const placed = bends.map((bend, index) => {
+    const middleM = alongM(bend);
     const [entryM, exitM] = [-0.5, 0.5].map((side) => clamp(middleM + side * bend.lengthM, 0, lengthM));
-    return { bend, middleM, entryM, exitM };
+    return { bend, letter: letterAt(index), middleM, entryM, exitM };
   });
   const ordered = sortBy(placed, ['middleM']);
   const starts = ordered.map(({ middleM, entryM }, index) => {
@@ -78,10 +83,16 @@ export function cornersOn(reference: AlignedLap, { bends }: CornerMap): Corner[]
     const openM = Math.min(Math.max(approachM, before.exitM), entryM);
     return clamp(openM, before.middleM, middleM);
   });
-  return ordered.map(({ bend, entryM, exitM }, index) => {
-    const [number, startM, endM] = [index + 1, starts[index], starts[index + 1] ?? lengthM];
-    const name = bend.name || `Turn ${number}`;
-    return { bend, number, name, startM, entryM: Math.max(entryM, startM), exitM: Math.min(exitM, endM), endM };
+  const circuitNames = circuitNamesOf(
+    ordered,
+    listed.map((corner) => ({ ...corner, alongM: alongM(corner) })),
+  );
+  return ordered.map(({ bend, letter, entryM, exitM }, index) => {
+    const [startM, endM, circuitName] = [starts[index], starts[index + 1] ?? lengthM, circuitNames[index]];
+    return {
+      ...{ bend, ordinal: index + 1, circuitName, letter, ...namingOf(bend, circuitName, letter) },
+      ...{ startM, entryM: Math.max(entryM, startM), exitM: Math.min(exitM, endM), endM },
+    };
   });
 }
 

@@ -28,7 +28,7 @@ describe('where the time went', () => {
     for (const before of [100, 380, 700, 950]) expect(deltaAt(before)).toBeCloseTo(0, 1);
     for (const after of [1070, 1250, 1500]) expect(deltaAt(after)).toBeCloseTo(0.5, 1);
     expect(costliestOf(debrief).map(({ corner, lostMs }) => [corner.name, lostMs / 1000])).toEqual([
-      ['Turn 2', expect.closeTo(0.5, 1)],
+      ['Turn B', expect.closeTo(0.5, 1)],
     ]);
   });
 

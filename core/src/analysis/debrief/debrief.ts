@@ -36,7 +36,7 @@ export interface Debrief {
 /** The chosen lap against its reference or, given its session's laps, against its driver's best pass at each corner. */
 export async function debriefOf(
   reader: SampleReader,
-  { aligned: [lap, reference = lap], corners, cornerMap }: Comparison,
+  { aligned: [lap, reference = lap], corners, cornerMap, circuitCorners = [] }: Comparison,
   bestPassesAmong?: readonly SessionLap[],
   pacing?: Pacing,
 ): Promise<Debrief> {
@@ -50,7 +50,7 @@ export async function debriefOf(
     );
   // Measured along the lap itself, the result is the same whichever lap is drawn beside it.
   const own = await inSteps(alignLap(lap, lap), pacing);
-  const ownCorners = cornersOn(own, cornerMap);
+  const ownCorners = cornersOn(own, cornerMap, circuitCorners);
   return lossesOf(reader, own, ownCorners, await bestPassesOf(reader, own, ownCorners, bestPassesAmong, pacing));
 }
 
