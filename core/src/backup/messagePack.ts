@@ -1,5 +1,5 @@
 import { decode, DecodeError } from '@msgpack/msgpack';
-import { sumBy } from 'es-toolkit';
+import { joinBytes } from '../base/files.ts';
 
 // The library limits the length of each value, but neither how many there are nor how deep they nest. So each is
 // measured before it is decoded.
@@ -66,21 +66,11 @@ export async function* valuesIn(pieces: AsyncIterable<Uint8Array>, limits: Limit
   for await (const piece of pieces) {
     waiting.push(piece);
     if ((lackingBytes -= piece.length) > 0) continue;
-    let bytes = joined(waiting);
+    let bytes = joinBytes(waiting);
     let length;
     for (; (length = lengthOfFirst(bytes, limits)) <= bytes.length; bytes = bytes.subarray(length)) {
       yield decode(bytes.subarray(0, length));
     }
     [waiting, lackingBytes] = [[bytes], length - bytes.length];
   }
-}
-
-function joined(pieces: readonly Uint8Array[]) {
-  const whole = new Uint8Array(sumBy(pieces, ({ length }) => length));
-  let at = 0;
-  for (const piece of pieces) {
-    whole.set(piece, at);
-    at += piece.length;
-  }
-  return whole;
 }

@@ -1,3 +1,4 @@
+import { sumBy } from 'es-toolkit';
 import { UserError } from './errors.ts';
 
 /** A file that the user picked. */
@@ -28,6 +29,24 @@ export async function readText(file: InputFile, limitMb: number): Promise<string
   for await (const piece of file.read()) text += decoder.decode(piece, { stream: true });
   return text + decoder.decode();
 }
+
+export function joinBytes(pieces: readonly Uint8Array[]) {
+  const whole = new Uint8Array(sumBy(pieces, ({ length }) => length));
+  let at = 0;
+  for (const piece of pieces) {
+    whole.set(piece, at);
+    at += piece.length;
+  }
+  return whole;
+}
+
+export const fileInMemory = (name: string, bytes: Uint8Array): InputFile => ({
+  name,
+  sizeBytes: bytes.length,
+  async *read() {
+    yield bytes;
+  },
+});
 
 export function textFile(name: string, mimeType: string, text: string): OutputFile {
   return { name, mimeType, content: [new TextEncoder().encode(text)] };

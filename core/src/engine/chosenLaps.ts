@@ -14,7 +14,7 @@ export const touchesAny = (spans: readonly Required<Span>[], spell: { startMs: n
 const withOthers = (known: readonly Sighting[], others: readonly Sighting[]) =>
   sortBy([...known, ...others.filter((other) => !known.some((each) => overlapMs(each, other)))], ['startMs']);
 
-/** What a new search has found, less whatever spans a hole. Laps keep the numbers that they had in the whole session. */
+/** What a new search has found, less whatever spans a hole, as outings do. Laps keep their numbers in the whole session. */
 export function besideHoles(found: Measured, holes: readonly Required<Span>[], before: Measured): Measured {
   const laps: MeasuredLap[] = [];
   for (const lap of found.laps.filter((each) => !touchesAny(holes, each))) {
@@ -29,7 +29,7 @@ export function besideHoles(found: Measured, holes: readonly Required<Span>[], b
   }
   const partlyShown = before.sightings.filter((each) => touchesAny(holes, each));
   const shown = found.sightings.filter((each) => !touchesAny(holes, each));
-  return { ...found, laps, sightings: withOthers(partlyShown, shown) };
+  return { ...found, legs: [], restingLaps: [], laps, sightings: withOthers(partlyShown, shown) };
 }
 
 /** Two choices of one session's laps as one, unless they were timed differently. */

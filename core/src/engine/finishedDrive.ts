@@ -3,16 +3,18 @@ import { awaitFreshTurn, giveWay, inSteps, stageOf } from '../base/giveWay.ts';
 import { withRestingLaps } from '../outings/divide.ts';
 import { glancedChannels } from '../outings/glances.ts';
 import { learnedLanes } from '../race/tracker/pitLane.ts';
-import { guessedSpells } from '../sessions/gaps.ts';
+import { guessedSpells, isLeftOut, sessionGaps } from '../sessions/gaps.ts';
 import type { Session } from '../sessions/session.ts';
 import type { Storage } from '../storage/storage.ts';
 import { gpsBlocks } from '../timing/fixes/fixReader.ts';
 import type { MeasuredLaps } from '../timing/survey/lapFinder.ts';
 import { keepingTrack, sessionHints, surveyWholeDrive } from '../timing/survey/wholeDrive.ts';
 import type { LatLon } from '../tracks/geo.ts';
+import { besideHoles } from './chosenLaps.ts';
 import { createEngine, type Engine } from './engine.ts';
-import type { Results } from './results.ts';
+import { judgeSession, type Results } from './results.ts';
 import type { SessionEntries } from './sessionEntries.ts';
+import { loadResults } from './storedRecord.ts';
 import { findTracksAround } from './tracksAround.ts';
 
 /** Of going through a stored session again. The rest is finding its laps and stops. */
@@ -60,5 +62,8 @@ export async function deriveAgain(storage: Storage, session: Session, entries: S
   const reading = stageOf(options, 0, READING_SHARE);
   for await (const block of gpsBlocks(storage.sessions, session.id, span, reading, glancedChannels)) engine.add(block);
   if (engine.fixes.length === 0 && !options.asTimed) throw new NoPositions();
-  return workThrough(storage, session, engine, stageOf(options, READING_SHARE, 1));
+  const found = await workThrough(storage, session, engine, stageOf(options, READING_SHARE, 1));
+  const holes = (await storage.documents.of(sessionGaps, session.id).all()).filter(isLeftOut);
+  if (holes.length === 0) return found;
+  return judgeSession(besideHoles(found, holes, await loadResults(storage, session.id)), entries);
 }

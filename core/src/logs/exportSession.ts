@@ -60,22 +60,30 @@ export async function* exportSession(
   const channels = (await reader.channels(session.id)).map(withSignAsSent);
   const blocks = blocksWithin(exportable, spans, channels, job);
 
-  const date = DateTime.fromMillis(session.startedUtcMs, { locale: 'en' }).toFormat('yyyy-MM-dd HHmm');
-  const safeTitle = title
-    .replace(/[\0-\x1f/\\:*?"<>|·. ]+/g, ' ')
-    .slice(0, 80)
-    .trim();
-  const name = `${safeTitle} ${date}${lapNumbers?.length === 1 ? ` lap ${lapNumbers[0]}` : ''}${ending}`.trim();
+  const name = exportName(exportable, ending, lapNumbers);
   const zeroUtcMs = session.startedUtcMs - session.startMs;
   const text = write({ title, channels, blocks, laps, isWhole: !lapNumbers, timedTrack, zeroUtcMs, pacing: job });
   let count = 0;
   for await (const content of inParts(text, mostBytes)) yield { name: partName(name, ++count), mimeType, content };
 }
 
+export function exportName(
+  { title, session }: Pick<Exportable, 'title' | 'session'>,
+  ending: string,
+  lapNumbers?: readonly number[],
+) {
+  const date = DateTime.fromMillis(session.startedUtcMs, { locale: 'en' }).toFormat('yyyy-MM-dd HHmm');
+  const safeTitle = title
+    .replace(/[\0-\x1f/\\:*?"<>|·. ]+/g, ' ')
+    .slice(0, 80)
+    .trim();
+  return `${safeTitle} ${date}${lapNumbers?.length === 1 ? ` lap ${lapNumbers[0]}` : ''}${ending}`.trim();
+}
+
 /** A file that is imported again gets the car's corrections again, so a sign flipped here would be flipped twice. */
 const withSignAsSent = (channel: Channel) => (channel.isFlipped ? flippedChannel(channel) : channel);
 
-function spansOf(laps: readonly Lap[]) {
+export function spansOf(laps: readonly Lap[]) {
   const spans: Required<Span>[] = [];
   for (const { startMs, endMs } of laps) {
     const [last, fromMs, toMs] = [spans.at(-1), Math.floor(startMs - LAP_MARGIN_MS), Math.ceil(endMs + LAP_MARGIN_MS)];

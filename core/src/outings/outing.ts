@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { defineCollection } from '../database/documents.ts';
-import { defineEntries } from '../database/entry.ts';
+import { defineOpenEntries } from '../database/entry.ts';
 import { measuredLapSchema, type MeasuredLap } from '../timing/laps/lap.ts';
 import { legSchema } from './leg.ts';
 
@@ -22,7 +22,7 @@ export const sessionOutings = defineCollection('outings', outingSchema, ({ numbe
 export const sessionRestingLaps = defineCollection('restingLaps', measuredLapSchema, ({ startMs }) => String(startMs));
 
 /** Per session: the user's word on whether it was a race, and so one outing. Without it, the samples decide. */
-export const raceChoice = defineEntries('raceChoice', z.object({ isRace: z.boolean() }), () => 'isRace');
+export const raceChoice = defineOpenEntries('raceChoice', z.object({ isRace: z.boolean() }), () => 'isRace');
 
 type Spell = Pick<Outing, 'startMs' | 'endMs'>;
 

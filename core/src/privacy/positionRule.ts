@@ -69,11 +69,13 @@ export function createPositionRule(storage: Storage, recorder?: Pick<Recorder, '
   grounds.onChange(changes.emit);
   const stopLearning = documents.onChange(({ collection, sessionId }) => {
     if (collection !== sessionLaps.name || sessionId !== recorder?.state.get().session?.id) return;
-    inTurn(() => learnFromLaps(sessionId)).catch(faults.in('finding whether a lap was raced'));
+    learnFrom(sessionId).catch(faults.in('finding whether a lap was raced'));
   });
 
+  const learnFrom = (sessionId: string) => inTurn(() => learnFromLaps(sessionId));
+
   async function* forStored(sessionId: string, span: Required<Span>, wanted: Wanted = 'everything') {
-    await inTurn(() => learnFromLaps(sessionId));
+    await learnFrom(sessionId);
     yield* filterStored({ sessions, grounds }, sessionId, span, wanted);
   }
 
@@ -106,6 +108,8 @@ export function createPositionRule(storage: Storage, recorder?: Pick<Recorder, '
       for (const column of heldBack) values[column] = NaN;
       return { tMs, channels, values, lacksPosition: heldBack.length > 0 };
     },
+    /** For whatever sends a stored session's results before its samples. */
+    learnFrom,
     forStored,
     forResults,
     forEntries: (entries: readonly Entry[]) => filterEntries(entries, grounds),
