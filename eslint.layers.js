@@ -22,6 +22,7 @@ const LAYERS = {
     'alarms',
     'analysis',
     'logs',
+    'official',
     'messages',
     'phone',
     'privacy',

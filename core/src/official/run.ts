@@ -1,0 +1,67 @@
+import type { Flag, Heartbeat } from './records.ts';
+
+/** What the timekeeper calls a run: one practice, qualifying session or race. It is plain data, and survives JSON. */
+export interface Run {
+  /** Unknown until the feed says, which a late start may not hear for minutes. */
+  id?: number;
+  name: string;
+  trackName: string;
+  classes: { id: number; name: string }[];
+  heartbeat?: Heartbeat;
+  /** Each change, on the official clock. While the feed was down, the flag is "none". */
+  flags: { flag: Flag; fromMs: number }[];
+  entrants: Entrant[];
+}
+
+export interface Entrant {
+  reg: string;
+  number: string;
+  name: string;
+  classId?: number;
+  /** Absent if the timekeeper has not listed the car, or has removed it. Penalties can make `laps` negative. */
+  standing?: { position: number; laps?: number; totalMs?: number };
+  best?: { position: number; lap?: number; timeMs?: number };
+  /** In time order. */
+  passings: Passing[];
+  /** It has been in the pit lane since its last passing. Only a feed with pit loops can say. */
+  hasPitted?: boolean;
+}
+
+/** A car at the timing line, and the lap that ended there. */
+export interface Passing {
+  atMs: number;
+  /** The official count and position as they stood then. */
+  laps?: number;
+  position?: number;
+  /** Unknown for the first passing, and after laps that the feed missed. */
+  lapMs?: number;
+  /** "slowed" is a lap under a flag. A stop that straddles the line makes two laps of "stop". */
+  kind: 'green' | 'slowed' | 'stop' | 'unknown';
+  /** Over the car's green pace. */
+  lostMs?: number;
+  /** A stop that the pit loops saw. */
+  isByLoops?: boolean;
+}
+
+export const emptyRun = (): Run => ({ name: '', trackName: '', classes: [], flags: [], entrants: [] });
+
+export const classNameOf = ({ classes }: Run, { classId }: Entrant) => classes.find(({ id }) => id === classId)?.name;
+
+/** How many of the passings came at or before this moment. */
+export function countUpTo(passings: readonly Passing[], atMs: number) {
+  return passings.findLastIndex((passing) => passing.atMs <= atMs) + 1;
+}
+
+/** Every flag that flew in that time. Before the feed began, it was "none". */
+export function flagsBetween({ flags }: Pick<Run, 'flags'>, fromMs: number, toMs: number): Flag[] {
+  const first = flags.findLast((change) => change.fromMs <= fromMs)?.flag ?? 'none';
+  return [first, ...flags.filter((change) => change.fromMs > fromMs && change.fromMs < toMs).map(({ flag }) => flag)];
+}
+
+/** Whether the flag is known to have let cars race for all of that time. */
+export const wasGreen = (...span: Parameters<typeof flagsBetween>) =>
+  flagsBetween(...span).every((flag) => flag === 'green' || flag === 'finish');
+
+/** Such a run is ranked by best lap. Only its name tells. */
+export const isPractice = ({ name }: Run) =>
+  /practi[cs]e|quali|warm.?up|hpde|time (trial|attack)|\btest(?! race)/i.test(name);
