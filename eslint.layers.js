@@ -5,11 +5,11 @@ const LAYERS = {
   'core/src': [
     'base',
     'database',
+    'garage',
     'channels',
     'links',
     'ourServer',
     'tracks',
-    'garage',
     'sessions',
     'storage',
     'sources',

@@ -57,7 +57,7 @@ async function expectTwoSessions({ sessions, documents }) {
  */
 async function expectCorrectedRace(storage) {
   const [session] = await storage.sessions.list();
-  expect(session).toMatchObject({ name: 'Club 20', notes: 'Soft pedal\nfrom lap 6', carId: storage.carId });
+  expect(session).toMatchObject({ name: 'Club 20', notes: 'Soft pedal\nfrom lap 6', carId: storage.garage.carId() });
   for (const isTimedAgain of [false, true]) {
     if (isTimedAgain) await createEditor(storage).retime(session.id, (await storage.entries.of(ownTracks).all())[0]);
     const { entries, results } = await loadRecord(storage, session.id);

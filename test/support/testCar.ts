@@ -19,13 +19,14 @@ export const channel = (name, units = '', precision = 2, more = {}) => ({
 
 /** A connected logger that says only what the test makes it say. */
 function playedLogger() {
-  const [frames, pushes] = [createListeners(), createListeners()];
+  const [frames, pushes, meetings] = [createListeners(), createListeners(), createListeners()];
   const [toLogger, quickRetries] = [[], { holds: 0 }];
   const connection = {
     state: watched({ phase: 'connected', isLogging: false, logger: null }),
     status: watched(null),
     onFrame: frames.subscribe,
     onPush: pushes.subscribe,
+    onMet: meetings.subscribe,
     send: async (name, body) => void toLogger.push({ [name]: body }),
     request: async () => ({}),
     holdQuickRetries: () => (quickRetries.holds++, () => quickRetries.holds--),
@@ -33,7 +34,7 @@ function playedLogger() {
     async stop() {},
   };
   const send = (channels, values) => frames.emit({ channels, values: Float64Array.from(values) });
-  return { connection, send, pushFromLogger: pushes.emit, toLogger, quickRetries };
+  return { connection, send, pushFromLogger: pushes.emit, meet: meetings.emit, toLogger, quickRetries };
 }
 
 /** The real cockpit, on frames that the test sends. Pass `sql` or `disk`, and `clock`, again to restart the app. */

@@ -9,14 +9,14 @@ import { Text } from '../ui/Text';
 import { DeleteAllSheet } from './DeleteAllSheet';
 
 export function DeleteAllPanel() {
-  const { keeper, secrets, stop } = useCockpit();
+  const { keeper, garage, secrets, stop } = useCockpit();
   const { files, restart } = useServices();
   const [step, setStep] = useState<'idle' | 'asking' | 'deleting'>('idle');
 
   async function deleteEverything() {
     setStep('deleting');
     try {
-      await deleteAll({ keeper, secrets, stop, clearCopies: files.clearCopies });
+      await deleteAll({ keeper, garage, secrets, stop, clearCopies: files.clearCopies });
     } catch (error) {
       setStep('idle');
       throw error;

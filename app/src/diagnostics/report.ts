@@ -1,10 +1,10 @@
-import { SECRET_NAMES } from '@rtd/core/base/ports';
+import { secretNames } from '@rtd/core/base/ports';
 import type { Cockpit } from '@rtd/core/cockpit/cockpit';
 import { LINK_KINDS } from '@rtd/core/links/transport';
 import { attempt, compact, pick } from 'es-toolkit';
 import { scrub } from './scrub';
 
-type Needs = Pick<Cockpit, 'clock' | 'connection' | 'faults' | 'readings' | 'secrets' | 'transports'>;
+type Needs = Pick<Cockpit, 'clock' | 'connection' | 'faults' | 'garage' | 'readings' | 'secrets' | 'transports'>;
 
 /** A secret may be JSON that holds several. */
 function textsIn(secret: string) {
@@ -20,7 +20,9 @@ export async function diagnosticsOf(cockpit: Needs, versions: Record<string, str
   const { clock, connection, faults, readings, transports } = cockpit;
   const { logger, characteristics = [] } = connection.lastMet;
   const { phase, problem, device } = connection.state.get();
-  const stored = compact(await Promise.all(SECRET_NAMES.map((name) => cockpit.secrets.get(name))));
+  const stored = compact(
+    await Promise.all(secretNames(cockpit.garage.slots()).map((name) => cockpit.secrets.get(name))),
+  );
   const secrets = compact([...stored.flatMap(textsIn), logger?.serial, device?.address]);
   return {
     madeAt: spellTime(clock.utcMs()),

@@ -7,7 +7,7 @@ import { toastsIn } from './toasts';
 /** Preferences are held in memory and take effect at once, so screens read them as live state. */
 export function mirrorPreferences(store: Store, preferences: Preferences) {
   const copy = () => store.dispatch(changed({ preferences: { ...preferences } }));
-  preferences.onChange(copy);
+  preferences.onAnyChange(copy);
   copy();
 }
 

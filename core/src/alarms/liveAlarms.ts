@@ -115,6 +115,11 @@ export function createLiveAlarms(needs: Needs): LiveAlarms {
   const followRules = () => checker.setRules(preferences.get(rulesPreference));
   followRules();
   preferences.onChange(followRules);
+  // Nothing that was raised in one car is true of the next, even under the very same rule.
+  preferences.carId.subscribe(() => {
+    checker.setRules([]);
+    stuck.forget();
+  });
 
   function take(sample: Sample) {
     stuck.take(sample);

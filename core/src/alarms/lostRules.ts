@@ -14,12 +14,21 @@ interface Needs {
 
 /** Gives the channels whose rules could not follow a change on the logger, even one made while the app was closed. */
 export function onRulesLost({ readings, preferences }: Needs, tell: (unwatched: Channel[]) => void): Stop {
-  const heard = preferences.get(heardChannelsPreference).map((channel) => ({ ...channel, precision: 0, rateHz: 0 }));
-  let before = correctChannels(heard, preferences.get(correctionsPreference));
-  return readings.measured.subscribe((now) => {
-    const [had, has] = [before, now].map((channels) => fitRules(preferences.get(rulesPreference), channels));
-    const unwatched = had.flatMap(({ channel }, index) => (channel && !has[index].channel ? channel : []));
-    before = now;
-    if (unwatched.length > 0) tell(unwatched);
-  });
+  function lastHeard() {
+    const heard = preferences.get(heardChannelsPreference).map((channel) => ({ ...channel, precision: 0, rateHz: 0 }));
+    return correctChannels(heard, preferences.get(correctionsPreference));
+  }
+
+  let before = lastHeard();
+  const subscriptions = [
+    preferences.carId.subscribe(() => (before = lastHeard())),
+    readings.measured.subscribe((now) => {
+      if (now.length === 0) return;
+      const [had, has] = [before, now].map((channels) => fitRules(preferences.get(rulesPreference), channels));
+      const unwatched = had.flatMap(({ channel }, index) => (channel && !has[index].channel ? channel : []));
+      before = now;
+      if (unwatched.length > 0) tell(unwatched);
+    }),
+  ];
+  return () => subscriptions.forEach((unsubscribe) => unsubscribe());
 }

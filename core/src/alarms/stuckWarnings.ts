@@ -13,7 +13,7 @@ const warningOf = ({ channel, value, sinceMs }: StuckSensor): Alarm => ({
 
 /** Warns of each stuck sensor, and takes its value off the gauges. `onChange` gets a warning as it begins and ends. */
 export function createStuckWarnings(readings: Readings, onChange: (alarm: Alarm) => void) {
-  const sensors = watchSensors();
+  let sensors = watchSensors();
   let open: Alarm[] = [];
   let judgedMs = -Infinity;
 
@@ -30,5 +30,11 @@ export function createStuckWarnings(readings: Readings, onChange: (alarm: Alarm)
     for (const alarm of open) if (!before.includes(alarm)) onChange(alarm);
   }
 
-  return { take, current: () => open };
+  function forget() {
+    const before = open;
+    [sensors, open] = [watchSensors(), []];
+    for (const alarm of before) onChange({ ...alarm, endMs: judgedMs });
+  }
+
+  return { take, forget, current: () => open };
 }

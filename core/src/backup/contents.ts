@@ -29,7 +29,8 @@ interface Adapter {
 /** A backup of any version. Its sessions must be read in turn, and before its garage. */
 export async function openBackup(file: InputFile, storage: Storage, job: Job) {
   const { head, sections } = await openSections(file, BACKUP, { ...job, clock: storage.clock });
-  const adapter = head.version === 1 ? upgrading(head, storage.carId, file.name) : await matchingCars(head, storage);
+  const adapter =
+    head.version === 1 ? upgrading(head, storage.garage.carId(), file.name) : await matchingCars(head, storage);
 
   async function* sessions(): AsyncIterable<SessionCopy> {
     for await (const { session, samples, rest } of sections) {
@@ -41,7 +42,8 @@ export async function openBackup(file: InputFile, storage: Storage, job: Job) {
 }
 
 /** Each install makes a first car of its own. Where it and the backup have one car each, they are the same car. */
-async function matchingCars({ entriesOf, documents }: SectionRows, { entries, carId }: Storage): Promise<Adapter> {
+async function matchingCars({ entriesOf, documents }: SectionRows, { entries, garage }: Storage): Promise<Adapter> {
+  const carId = garage.carId();
   const carEntries = entriesOf(GARAGE).filter(({ kind }) => kind === cars.name);
   const [theirs, ours] = [itemsOf(cars, carEntries), await entries.of(cars).all()];
   const same = theirs.length === 1 && ours.length === 1 ? theirs[0] : undefined;

@@ -6,8 +6,17 @@ export interface Secrets {
   set(name: SecretName, value: string | null): Promise<void>;
 }
 
-export const SECRET_NAMES = ['deviceKey', 'pitWallTeam', 'loggerPasswords'] as const;
-export type SecretName = (typeof SECRET_NAMES)[number];
+const SECRET_NAMES = ['deviceKey', 'loggerPasswords'] as const;
+
+/** Tells apart what this device keeps for each car: nothing for the first that it ran, then `.1`, `.2`. */
+export type CarSlot = '' | `.${number}`;
+
+export type SecretName = (typeof SECRET_NAMES)[number] | `pitWallTeam${CarSlot}`;
+
+export const secretNames = (slots: readonly CarSlot[]): SecretName[] => [
+  ...SECRET_NAMES,
+  ...slots.map((slot) => `pitWallTeam${slot}` as const),
+];
 
 export interface Speech {
   /** Urgent words cut off whatever is being said; others wait their turn. */

@@ -1,7 +1,8 @@
 import { isEqual, partition } from 'es-toolkit';
 import type { Faults } from '../base/faults.ts';
 import { defineCarSetting, type Preferences } from '../database/preferences.ts';
-import { perChannelList } from './channel.ts';
+import { unplacedLoggerPreference } from '../garage/loggers.ts';
+import { perChannelList, type Channel } from './channel.ts';
 import { correctionsPreference, createCorrector, withCorrection } from './corrections.ts';
 import { heardChannelSchema, renamesBetween } from './renames.ts';
 import type { Sample } from './sample.ts';
@@ -14,7 +15,7 @@ export function createLiveCorrections({ preferences, faults }: { preferences: Pr
   let corrections = preferences.get(correctionsPreference);
   let corrector = createCorrector(corrections);
 
-  const noticeRenames = perChannelList((channels) => {
+  function compareWithHeard(channels: readonly Channel[]) {
     const now = heardChannelsPreference.schema.parse(channels);
     const sources = new Set(now.map(({ source }) => source));
     const [before, silent] = partition(preferences.get(heardChannelsPreference), ({ source }) => sources.has(source));
@@ -25,10 +26,14 @@ export function createLiveCorrections({ preferences, faults }: { preferences: Pr
       renames.length > 0 && preferences.suggest(correctionsPreference, renames.reduce(withCorrection, known)),
       preferences.set(heardChannelsPreference, [...now, ...silent]),
     ]).catch(faults.in('remembering the channels'));
-  });
+  }
+
+  let noticeRenames = perChannelList(compareWithHeard);
+  preferences.carId.subscribe(() => (noticeRenames = perChannelList(compareWithHeard)));
 
   return function correct(sent: Sample): Sample {
-    noticeRenames(sent.channels);
+    // Another car's logger would seem to have renamed this car's channels.
+    if (!preferences.get(unplacedLoggerPreference)) noticeRenames(sent.channels);
     const latest = preferences.get(correctionsPreference);
     if (latest !== corrections) [corrections, corrector] = [latest, createCorrector(latest)];
     return corrector.sample(sent);

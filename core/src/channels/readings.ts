@@ -20,6 +20,8 @@ export interface Readings {
   isStuck(name: string): boolean;
   setStuck(names: readonly string[]): void;
   take(sample: Sample): void;
+  /** Of all that was measured, until the next sample. */
+  forget(): void;
   /** Sets one of our own values, which holds until the next call. NaN lists the channel with no value. */
   publish(channel: Channel, value: number): void;
   withdraw(name: string): void;
@@ -75,6 +77,11 @@ export function createReadings(clock: Clock): Readings {
         slots[index].heardMs = nowMs;
       }
       measured.set(channels);
+    },
+    forget() {
+      slotsFor([]);
+      stuck = [];
+      measured.set([]);
     },
     publish(channel, value) {
       const slot = computedSlots.get(channel.name);

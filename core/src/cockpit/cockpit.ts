@@ -11,6 +11,7 @@ import { noteRecordings } from '../engine/editing/timedWith.ts';
 import { createCrew } from '../engine/live/crew.ts';
 import { createLiveEngine } from '../engine/live/liveEngine.ts';
 import type { Locate } from '../engine/live/whereabouts.ts';
+import { carWithId } from '../garage/cars.ts';
 import { createConnection, type Connection, type ConnectionPorts } from '../logger/connection.ts';
 import { loggerSource } from '../logger/loggerSource.ts';
 import { handOverTrack } from '../logger/trackHandover.ts';
@@ -27,6 +28,7 @@ import { createCarSources } from '../sources/carSources.ts';
 import { createFeed } from '../sources/feed.ts';
 import type { Storage } from '../storage/storage.ts';
 import { createTimingBoard } from '../timing/timingBoard.ts';
+import { createCarChoice } from './carChoice.ts';
 import { followInOrder } from './sampleOrder.ts';
 import { startUplinks, type UplinkPorts } from './uplinks.ts';
 
@@ -44,6 +46,9 @@ export async function startCockpit(
   const { clock, faults, documents, preferences, sessions } = storage;
   const { secrets, speech, locate } = ports;
   const interrupted = await findInterrupted(storage);
+  // Its session is taken up in its own car, even if the choice of that was never stored.
+  const interruptedCar = interrupted && carWithId(storage.garage.state.get().all, interrupted.session.carId);
+  if (interruptedCar) storage.garage.turnTo(interruptedCar);
   const older = await findOlderSessions(storage);
 
   const readings = createReadings(clock);
@@ -96,11 +101,13 @@ export async function startCockpit(
   nameChannelsBetweenSessions({ preferences, feed, recorder });
   sources.start();
   const editor = createEditor(storage, engine.onDash);
+  const carChoice = createCarChoice(storage, { connection, feed, recorder, editor });
   editor.finishMerges().catch(faults.in('finishing a merge'));
   const stopUpdating = bringUpToDate(older, { faults, sessions, editor, recorder });
 
   async function stop() {
     stopUpdating();
+    carChoice.stop();
     await sources.stop();
     stopFollowing();
     await Promise.all(
@@ -111,6 +118,7 @@ export async function startCockpit(
   /** Each has a `state` that screens can show. */
   const parts = {
     ...{ connection, sources, feed, recorder, timing, race, alarms, setup },
+    carChoice,
     podium: uplinks.podium,
     wall: uplinks.wall,
     message: inbox,

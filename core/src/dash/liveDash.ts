@@ -85,6 +85,7 @@ export function createLiveDash(needs: Needs) {
   }
 
   callLaps(needs);
+  preferences.carId.subscribe(() => peaks.reset());
   readings.measured.subscribe(fitWaitingScreens);
   preferences.onChange((key) => key === screensPreference.key && fitWaitingScreens());
   connection.onPush(({ name, body }) => name === 'button' && pressSchema.safeParse(body).success && turnPage(1));

@@ -6,6 +6,7 @@ import type { Readings } from '../channels/readings.ts';
 import type { Sample } from '../channels/sample.ts';
 import { convert } from '../channels/units.ts';
 import { defineCarSetting, type Preferences } from '../database/preferences.ts';
+import { unplacedLoggerPreference } from '../garage/loggers.ts';
 import type { SessionEvent } from '../recording/recorder.ts';
 import type { Gauge } from './screens.ts';
 
@@ -49,12 +50,15 @@ export function createLiveGrip({ faults, preferences, readings }: Needs) {
     search = keyOf(axes) === keyOf(search.axes) ? { ...search, stated: statedMounting(axes) } : startOn(axes);
   });
 
+  preferences.carId.subscribe(() => followChannels([]));
+
   function judge(nowMs: number) {
     judgedMs = nowMs;
     const [before, finding] = [search.finding, search.finder.finding()];
     if (finding.phase === 'tooEarly') return;
     search.finding = finding;
     if (finding.phase === before.phase && nowMs - search.savedMs < SAVE_EVERY_MS) return;
+    if (preferences.get(unplacedLoggerPreference)) return;
     search.savedMs = nowMs;
     const kept = finding.phase === 'found' ? { axes: keyOf(search.axes), mounting: finding.mounting } : null;
     preferences.set(mountingPreference, kept).catch(faults.in('remembering the mounting'));

@@ -16,7 +16,8 @@ const YEAR_MS = 365 * 86_400_000;
 async function device(yearsOut = 0, sql = nodeSqlite()) {
   const storage = await openStorage(sql, testClock(Date.UTC(2027, 4) + yearsOut * YEAR_MS));
   const pull = async (other) => storage.entries.merge('race', await other.entries.all('race'));
-  const pullCar = async (other) => storage.entries.merge(storage.carId, await other.entries.all(other.carId));
+  const pullCar = async (other) =>
+    storage.entries.merge(storage.garage.carId(), await other.entries.all(other.garage.carId()));
   return { ...storage, sql, pull, pullCar, shelf: storage.entries.of(tyres, 'race') };
 }
 
@@ -77,7 +78,7 @@ test('a list merges item by item, and one that has outgrown its limit that way c
   const [car, laptop] = [await device(), await device(1)];
   await car.preferences.set(sets, setsOf('wet', 'old', 'spare'));
   await laptop.preferences.set(sets, setsOf('soft', 'hard'));
-  await car.entries.merge(car.carId, await laptop.entries.all(laptop.carId));
+  await car.entries.merge(car.garage.carId(), await laptop.entries.all(laptop.garage.carId()));
 
   const { preferences } = await device(0, car.sql);
   const merged = preferences.get(sets);
@@ -144,9 +145,9 @@ test('a merge is announced only for what it changed, and an edit that is still b
   const tank = defineCarSetting('tank', z.number(), 0);
   const [car, laptop] = [await device(), await device(1)];
   await Promise.all([laptop.preferences.set(tank, 60), laptop.preferences.set(pressures, frontLeft(27))]);
-  const [theirs, told] = [await laptop.entries.all(laptop.carId), []];
+  const [theirs, told] = [await laptop.entries.all(laptop.garage.carId()), []];
   expect(car.preferences.get(pressures)).toEqual([]);
-  const both = [car.entries.merge(car.carId, theirs), car.preferences.set(tank, 45)];
+  const both = [car.entries.merge(car.garage.carId(), theirs), car.preferences.set(tank, 45)];
   car.preferences.onChange((key) => told.push(key));
   await Promise.all(both);
   expect(told).toEqual(['pressures']);
@@ -157,7 +158,8 @@ test("no merge reaches a device's own settings", async () => {
   const sharing = defineDeviceSetting('sharing', z.boolean(), false);
   const [car, laptop] = [await device(), await device()];
   await car.preferences.set(sharing, true);
-  for (const owner of [DEVICE, '', laptop.carId]) await laptop.entries.merge(owner, await car.entries.all(DEVICE));
+  for (const owner of [DEVICE, '', laptop.garage.carId()])
+    await laptop.entries.merge(owner, await car.entries.all(DEVICE));
   expect((await device(0, car.sql)).preferences.get(sharing)).toBe(true);
   expect((await device(0, laptop.sql)).preferences.get(sharing)).toBe(false);
 });

@@ -1,6 +1,8 @@
-import { attempt, differenceBy, isEqual, pick, sortBy } from 'es-toolkit';
+import { attempt, differenceBy, isEqual, noop, pick, sortBy } from 'es-toolkit';
 import { z } from 'zod';
 import { createListeners, type Subscribe } from '../base/listeners.ts';
+import type { CarSlot } from '../base/ports.ts';
+import { watched, type Watched } from '../base/watched.ts';
 import type { MakingRoom } from './database.ts';
 import { DEVICE, GARAGE, type Entries } from './entries.ts';
 import { entryKey, type Entry, type EntryChange } from './entry.ts';
@@ -97,23 +99,38 @@ export const defineDeviceList: typeof defineList = (...parts) => ownedBy('device
 
 const SHARING_SWITCHES = ['streamingEnabled', 'pitWallEnabled', 'analyticsOptIn'] as const;
 export const isSharingSwitch = (kind: unknown, id: unknown) =>
-  kind === VALUES && SHARING_SWITCHES.some((key) => key === id);
+  kind === VALUES && SHARING_SWITCHES.some((key) => key === String(id).split('.')[0]);
 
 /** Once it is off, neither a full disk nor a rescue turns it on again. */
-export const defineSharingSwitch = (key: (typeof SHARING_SWITCHES)[number]) =>
+export const defineSharingSwitch = (key: `${(typeof SHARING_SWITCHES)[number]}${CarSlot}`) =>
   defineDeviceSetting(key, z.boolean(), false);
 
-export interface Preferences {
+/** The garage's settings, this device's and one car's. */
+export interface Settings {
   /** From memory, and the same object until it changes. */
   get<T>(preference: Preference<T>): T;
   /** Takes effect at once. Rejects if it could not be stored, and is then stored with the next that can be. */
   set<T>(preference: Preference<T>, value: T): Promise<void>;
   /** The same, for what the app made by itself. In a merge that gives way to whatever a person made. */
   suggest<T>(preference: Preference<T>, value: T): Promise<void>;
+}
+
+/** The settings, with those of whichever car is current. */
+export interface Preferences extends Settings {
+  /** Its followers hear of another car before any hears of that car's settings. */
+  carId: Watched<string>;
+  /** The settings with this car's, whether or not it is current. */
+  ofCar(carId: string): Promise<Settings>;
+  /** For the garage, once `ofCar` has read that car. */
+  turnTo(carId: string): void;
+  /** Lets go of an owner whose entries have been erased. */
+  forget(ownerId: string): void;
   /** Stores whatever is held here and not there: after damage, or a time without storage. */
   storeAgain(): Promise<void>;
-  /** Gives the key, also when another copy's entries change it. */
+  /** Gives the key, also when another copy's entries or a change of car change it. */
   onChange: Subscribe<string>;
+  /** The same, and for the cars that are not current too. */
+  onAnyChange: Subscribe<string>;
 }
 
 interface Store {
@@ -122,17 +139,12 @@ interface Store {
   makingRoom: MakingRoom;
 }
 
-/** The garage's settings, this car's and this device's. Without a store, as on the pit wall, they last until the page closes. */
-export async function loadPreferences(store?: Store): Promise<Preferences> {
-  const open = async (id = '') => ({
-    id,
-    held: new Map<string, EntryChange>((await store?.entries.all(id))?.map((entry) => [entryKey(entry), entry])),
-    unsaved: new Set<EntryChange>(),
-  });
-  const owners = { garage: await open(GARAGE), car: await open(store?.carId), device: await open(DEVICE) };
+/** One owner's entries, in memory. */
+async function openOwner(id: string, store: Store | undefined, announce: (key: string) => void) {
+  const held = new Map<string, EntryChange>((await store?.entries.all(id))?.map((entry) => [entryKey(entry), entry]));
+  const unsaved = new Set<EntryChange>();
   const inUse = new Map<string, { preference: Preference<unknown>; value: unknown }>();
-  const listeners = createListeners<string>();
-  const read = <T>(preference: Preference<T>) => preference.read([...owners[preference.owner].held.values()]);
+  const read = <T>(preference: Preference<T>) => preference.read([...held.values()]);
 
   function get<T>(preference: Preference<T>) {
     if (!inUse.has(preference.key)) inUse.set(preference.key, { preference, value: read(preference) });
@@ -140,48 +152,100 @@ export async function loadPreferences(store?: Store): Promise<Preferences> {
   }
 
   async function change<T>(preference: Preference<T>, value: T, isSuggested: boolean) {
-    const { held, unsaved } = owners[preference.owner];
     for (const each of preference.changesFor(value, get(preference)).map((made) => ({ ...made, isSuggested }))) {
       held.set(entryKey(each), each);
       unsaved.add(each);
     }
     inUse.set(preference.key, { preference, value });
-    listeners.emit(preference.key);
-    const keep = () => save(owners[preference.owner]);
-    await (store && isSharingSwitch(VALUES, preference.key) ? store.makingRoom(keep) : keep());
+    announce(preference.key);
+    await (store && isSharingSwitch(VALUES, preference.key) ? store.makingRoom(() => save()) : save());
   }
 
-  async function save({ id, unsaved }: typeof owners.car, lost: EntryChange[] = []) {
+  async function save(lost: EntryChange[] = []) {
     const saving = [...lost, ...unsaved];
     await store?.entries.change(id, saving);
     for (const each of saving) unsaved.delete(each);
   }
 
-  async function storeAgain() {
-    for (const owner of Object.values(owners)) {
-      await save(owner, differenceBy([...owner.held.values()], (await store?.entries.all(owner.id)) ?? [], entryKey));
+  function takeIn(taken: readonly Entry[]) {
+    // What is yet to be saved will be given a later revision.
+    const pending = [...unsaved].map(entryKey);
+    for (const entry of taken) if (!pending.includes(entryKey(entry))) held.set(entryKey(entry), entry);
+    const changed = [...inUse.values()].filter(({ preference, value }) => !isEqual(value, read(preference)));
+    for (const each of changed) each.value = read(each.preference);
+    for (const { preference } of changed) announce(preference.key);
+  }
+
+  return {
+    ...{ id, get, change, takeIn },
+    inUse: () => [...inUse.values()].map(({ preference }) => preference),
+    storeAgain: async () => save(differenceBy([...held.values()], (await store?.entries.all(id)) ?? [], entryKey)),
+  };
+}
+
+type Owner = Awaited<ReturnType<typeof openOwner>>;
+
+/** Without a store, as on the pit wall, they last until the page closes. */
+export async function loadPreferences(store?: Store): Promise<Preferences> {
+  const carId = watched(store?.carId ?? 'car');
+  const [changes, anyChanges] = [createListeners<string>(), createListeners<string>()];
+  const opening = new Map<string, Promise<Owner>>();
+  const owners = new Map<string, Owner>();
+
+  async function read(id: string) {
+    function announce(key: string) {
+      if ([GARAGE, DEVICE, carId.get()].includes(id)) changes.emit(key);
+      anyChanges.emit(key);
+    }
+    try {
+      return owners.set(id, await openOwner(id, store, announce)).get(id)!;
+    } finally {
+      opening.delete(id);
     }
   }
 
-  function takeIn({ owner: id, taken }: { owner: string; taken: readonly Entry[] }) {
-    const owner = Object.values(owners).find((each) => each.id === id);
-    if (!owner) return;
-    // What is yet to be saved will be given a later revision.
-    const pending = [...owner.unsaved].map(entryKey);
-    for (const entry of taken) if (!pending.includes(entryKey(entry))) owner.held.set(entryKey(entry), entry);
-    const changed = [...inUse.values()].filter(
-      ({ preference, value }) => owners[preference.owner] === owner && !isEqual(value, read(preference)),
-    );
-    for (const each of changed) each.value = read(each.preference);
-    for (const { preference } of changed) listeners.emit(preference.key);
+  async function open(id: string) {
+    if (!owners.has(id) && !opening.has(id)) opening.set(id, read(id));
+    return owners.get(id) ?? opening.get(id)!;
   }
 
-  store?.entries.onMerge(takeIn);
+  const shared = { garage: await open(GARAGE), device: await open(DEVICE) };
+  let car = await open(carId.get());
+
+  function settingsWith(carOwner: () => Owner): Settings {
+    const ownerOf = ({ owner }: Preference<unknown>) => (owner === 'car' ? carOwner() : shared[owner]);
+    return {
+      get: (preference) => ownerOf(preference).get(preference),
+      set: (preference, value) => ownerOf(preference).change(preference, value, false),
+      suggest: (preference, value) => ownerOf(preference).change(preference, value, true),
+    };
+  }
+
+  function turnTo(id: string) {
+    if (id === car.id) return;
+    const followed = car.inUse();
+    car = owners.get(id)!;
+    // Reading one puts it in use, so that a merge will tell of it.
+    followed.forEach(car.get);
+    carId.set(id);
+    for (const { key } of followed) [changes, anyChanges].forEach(({ emit }) => emit(key));
+  }
+
+  store?.entries.onMerge(({ owner: id, taken }) => {
+    owners.get(id)?.takeIn(taken);
+    // It may have been read just before the merge.
+    opening.get(id)?.then((owner) => owner.takeIn(taken), noop);
+  });
   return {
-    get,
-    storeAgain,
-    set: (preference, value) => change(preference, value, false),
-    suggest: (preference, value) => change(preference, value, true),
-    onChange: listeners.subscribe,
+    ...settingsWith(() => car),
+    carId,
+    ofCar: (id) => open(id).then((owner) => settingsWith(() => owner)),
+    turnTo,
+    forget: (id) => void owners.delete(id),
+    async storeAgain() {
+      for (const owner of owners.values()) await owner.storeAgain();
+    },
+    onChange: changes.subscribe,
+    onAnyChange: anyChanges.subscribe,
   };
 }

@@ -1,6 +1,6 @@
 import { compact, uniq, uniqBy } from 'es-toolkit';
 import { z } from 'zod';
-import { defineCarSetting, defineList, type Preferences } from '../database/preferences.ts';
+import { defineCarSetting, defineList, type Settings } from '../database/preferences.ts';
 
 export const driverSchema = z.object({ id: z.string(), name: z.string() });
 
@@ -19,26 +19,26 @@ export const seatedDriverPreference = defineCarSetting('seatedDriver', z.string(
 const tidied = (name: string) => name.normalize().trim().replace(/\s+/g, ' ');
 const folded = (name: string) => tidied(name).toLowerCase();
 
-const driverWithId = (preferences: Preferences, id: string | null) =>
+const driverWithId = (preferences: Settings, id: string | null) =>
   preferences.get(driversPreference).find((driver) => driver.id === id);
 
 /** "ana" is Ana. A newcomer's id comes from their name, so that two devices that meet them apart agree on who it is. */
-export function driverNamed(preferences: Preferences, name: string): Driver {
+export function driverNamed(preferences: Settings, name: string): Driver {
   const known = preferences.get(driversPreference).find((driver) => folded(driver.name) === folded(name));
   return known ?? { id: folded(name), name: tidied(name) };
 }
 
-export const driverOrder = (preferences: Preferences): Driver[] =>
+export const driverOrder = (preferences: Settings): Driver[] =>
   compact(preferences.get(driverOrderPreference).map((id) => driverWithId(preferences, id)));
 
 /** Somebody who has been taken off the order gives up the seat to the first on it. */
 export const unlessDeleted = (driver: Driver | null, order: readonly Driver[]) =>
   !driver || order.some(({ id }) => id === driver.id) ? driver : (order[0] ?? null);
 
-export const seatedDriver = (preferences: Preferences): Driver | null =>
+export const seatedDriver = (preferences: Settings): Driver | null =>
   unlessDeleted(driverWithId(preferences, preferences.get(seatedDriverPreference)) ?? null, driverOrder(preferences));
 
-export async function setDriverOrder(preferences: Preferences, names: readonly string[]) {
+export async function setDriverOrder(preferences: Settings, names: readonly string[]) {
   const order = driverOrder(preferences);
   // Somebody who is put on the list afresh is spelled as typed, which is how a slip in a name is put right.
   const drivers = names
@@ -52,8 +52,14 @@ export async function setDriverOrder(preferences: Preferences, names: readonly s
 }
 
 /** Puts a newcomer at the end of the order, so that they can be picked next time. */
-export async function rememberDriver(preferences: Preferences, driver: Driver | null | undefined) {
+export async function rememberDriver(preferences: Settings, driver: Driver | null | undefined) {
   const order = driverOrder(preferences);
   if (!driver || order.some(({ id }) => id === driver.id)) return;
   await setDriverOrder(preferences, [...order.map(({ name }) => name), driver.name]);
+}
+
+/** Makes somebody's name known to the garage, without putting them in any car's driving order. */
+export async function knowDriver(preferences: Settings, driver: Driver | null) {
+  if (driver && !driverWithId(preferences, driver.id))
+    await preferences.set(driversPreference, [...preferences.get(driversPreference), driver]);
 }

@@ -1,15 +1,19 @@
-import type { Clock } from '../base/clock.ts';
 import { throwIfCancelled } from '../base/errors.ts';
 import type { Faults } from '../base/faults.ts';
 import { createListeners, type Stop, type Subscribe } from '../base/listeners.ts';
 import { watched, type Watched } from '../base/watched.ts';
-import type { Preferences } from '../database/preferences.ts';
 import { LinkError, problemOf, type LinkProblem } from '../links/problems.ts';
 import type { LinkKind, Transports } from '../links/transport.ts';
 import type { Frame, SourceState } from '../sources/source.ts';
 import type { LoggerClient } from './client.ts';
 import { zeroCounts, type LinkCounts } from './counts.ts';
-import { createKnownLoggers, isSameDevice, searchLinkPreference, type Device } from './devices.ts';
+import {
+  createKnownLoggers,
+  isSameDevice,
+  searchLinkPreference,
+  type Device,
+  type KnownLoggerNeeds,
+} from './devices.ts';
 import type { LoggerIdentity } from './identity.ts';
 import { meet, type LastMet } from './meet.ts';
 import { createRetrySchedule, findOnlyLogger } from './search.ts';
@@ -41,12 +45,14 @@ export interface Connection extends Pick<LoggerClient, 'request' | 'send'>, Stre
   status: Watched<LoggerStatus | null>;
   onFrame: Subscribe<Frame>;
   onPush: Subscribe<Push>;
+  /** A logger has said who it is, and has yet to give a frame. */
+  onMet: Subscribe<LoggerIdentity>;
   /** Since the app started. */
   counts: Readonly<LinkCounts>;
   lastMet: Readonly<LastMet>;
   /** Keeps tries 5 s apart until it is stopped, as through a pit stop with the power off. */
   holdQuickRetries(): Stop;
-  /** Looks for the last logger used or, with none, for the only one nearby. */
+  /** Looks for the current car's last logger or, if none at all is known, for the only one nearby. */
   start(): void;
   /** Keeps trying the device that the user picked, and remembers it once it answers. */
   connect(device: Device): void;
@@ -55,10 +61,8 @@ export interface Connection extends Pick<LoggerClient, 'request' | 'send'>, Stre
   stop(): Promise<void>;
 }
 
-interface Needs extends ConnectionPorts {
-  clock: Clock;
+interface Needs extends ConnectionPorts, KnownLoggerNeeds {
   faults: Faults;
-  preferences: Preferences;
 }
 
 const IDLE: ConnectionState = {
@@ -77,8 +81,9 @@ export function createConnection(needs: Needs): Connection {
   const status = watched<LoggerStatus | null>(null);
   const frames = createListeners<Frame>(faults.in('handling a frame'));
   const pushes = createListeners<Push>(faults.in('handling a message from the logger'));
+  const meetings = createListeners<LoggerIdentity>(faults.in('meeting a logger'));
   const counts = zeroCounts();
-  const known = createKnownLoggers({ preferences, clock });
+  const known = createKnownLoggers(needs);
   const retries = createRetrySchedule(clock);
   let connected: (LoggerClient & Stream) | undefined;
   let lastDataMs: number | null = null;
@@ -108,12 +113,15 @@ export function createConnection(needs: Needs): Connection {
       lastMet,
       device,
       known: known.find(device),
+      isExpected: known.isExpected,
       isPicked,
       signal,
       onWaiting: () => searchOn('unreachable'),
     });
     try {
+      throwIfCancelled(signal);
       state.patch({ phase: 'connecting', device, problem: null });
+      meetings.emit(logger);
       const stream = await startStream({ client, link: device.link, logger, clock, counts, listener });
       throwIfCancelled(signal);
       connected = { ...client, ...stream };
@@ -171,9 +179,10 @@ export function createConnection(needs: Needs): Connection {
   }
 
   function start() {
-    const [last, link] = [known.all().find((each) => transports[each.link]), preferences.get(searchLinkPreference)];
+    const reachable = known.all().filter((each) => transports[each.link]);
+    const [last, link] = [reachable.find(known.isInThisCar), preferences.get(searchLinkPreference)];
     if (last?.autoConnect) seek(last.link, last);
-    if (!last && link && transports[link]) seek(link, null);
+    if (reachable.length === 0 && link && transports[link]) seek(link, null);
   }
 
   function client() {
@@ -187,6 +196,7 @@ export function createConnection(needs: Needs): Connection {
     counts,
     onFrame: frames.subscribe,
     onPush: pushes.subscribe,
+    onMet: meetings.subscribe,
     request: async (...request) => client().request(...request),
     send: async (name, body) => client().send(name, body),
     withoutSamples: async (work) => client().withoutSamples(work),

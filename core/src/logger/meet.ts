@@ -21,6 +21,7 @@ interface Meeting {
   lastMet: LastMet;
   device: Device;
   known: KnownLogger | undefined;
+  isExpected(known: KnownLogger, fingerprint: number): boolean;
   /** The user has just asked for this device. */
   isPicked: boolean;
   /** Also closes the link, later. */
@@ -36,6 +37,7 @@ export async function meet({
   lastMet,
   device,
   known,
+  isExpected,
   isPicked,
   signal,
   onWaiting,
@@ -61,7 +63,7 @@ export async function meet({
   try {
     const logger = (lastMet.logger = await identify(client));
     // Every logger has the same address on its own network.
-    const isStranger = device.link === 'wifi' && known && known.fingerprint !== fingerprintOf(logger);
+    const isStranger = device.link === 'wifi' && known && !isExpected(known, fingerprintOf(logger));
     if (isStranger && !isPicked) throw new LinkError('otherLogger');
     return { client, logger };
   } catch (error) {

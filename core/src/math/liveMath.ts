@@ -7,7 +7,7 @@ import type { Feed } from '../sources/feed.ts';
 import type { Storage } from '../storage/storage.ts';
 import { createEvaluator } from './evaluator.ts';
 import { mathChannelsPreference } from './mathChannel.ts';
-import { withMath } from './mathReader.ts';
+import { storedMath, withMath } from './mathReader.ts';
 import { holdsTotal, inputNamesOf, planMath, recordedInputsOf, type Step } from './plan.ts';
 import { CHECKPOINT_EVERY_MS, storedCheckpoints } from './totals.ts';
 
@@ -23,9 +23,8 @@ type Totals = { phase: 'whole' } | { phase: 'reading'; since: Sample[] } | { pha
 /** Puts math channels on gauges and in alarms. `reader` gives stored sessions with theirs. */
 export function createLiveMath(needs: Needs) {
   const { faults, feed, recorder, readings, sessions, preferences } = needs;
-  const definitions = () => preferences.get(mathChannelsPreference);
   const checkpoints = storedCheckpoints(needs);
-  const reader = withMath(sessions, definitions, checkpoints);
+  const reader = withMath(sessions, storedMath(sessions), checkpoints);
   let channelList: readonly Channel[] = [];
   let steps: Step[] = [];
   let sensors: string[][] = [];
@@ -63,7 +62,7 @@ export function createLiveMath(needs: Needs) {
 
   function replan() {
     for (const { channel } of steps) readings.withdraw(channel.name);
-    steps = planMath(definitions(), channelList);
+    steps = planMath(preferences.get(mathChannelsPreference), channelList);
     sensors = steps.map((step) => recordedInputsOf([step]).map(({ name }) => name));
     [evaluator, totals] = [createEvaluator(steps), { phase: 'whole' }];
     const { session } = recorder.state.get();

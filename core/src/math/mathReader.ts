@@ -1,9 +1,9 @@
 import { union } from 'es-toolkit';
 import { perChannelList } from '../channels/channel.ts';
 import { forEachSample, type SampleBlock, type Span, type Trace } from '../channels/sample.ts';
-import type { SampleReader } from '../sessions/session.ts';
+import type { SampleReader, SessionStore } from '../sessions/session.ts';
 import { createEvaluator, type Evaluator } from './evaluator.ts';
-import type { MathChannel } from './mathChannel.ts';
+import { mathChannelsPreference, type MathChannel } from './mathChannel.ts';
 import { holdsTotal, inputNamesOf, planMath, type Step } from './plan.ts';
 import { checkpointBefore, passingCheckpoints, type Checkpoints } from './totals.ts';
 
@@ -19,16 +19,25 @@ export interface MathReader extends SampleReader {
   startFor(sessionId: string, steps: readonly Step[], fromMs?: number): Promise<Start>;
 }
 
+export type MathOf = (sessionId: string) => readonly MathChannel[] | Promise<readonly MathChannel[]>;
+
+/** Each session's own car's. */
+export const storedMath =
+  (sessions: SessionStore): MathOf =>
+  async (sessionId) =>
+    (await sessions.settingsOf(sessionId)).get(mathChannelsPreference);
+
 /** Reads sessions as if their math channels had been recorded. In a math channel's trace, NaN marks a gap. */
 export function withMath(
   source: SampleReader,
-  definitions: () => readonly MathChannel[],
+  definitionsOf: MathOf,
   checkpoints: Checkpoints = passingCheckpoints(),
 ): MathReader {
   async function stepsOf(sessionId: string, names?: readonly string[]) {
     const isWanted = ({ name }: { name: string }) => names?.includes(name) ?? true;
-    if (!definitions().some(isWanted)) return [];
-    return planMath(definitions(), await source.channels(sessionId)).filter(({ channel }) => isWanted(channel));
+    const definitions = await definitionsOf(sessionId);
+    if (!definitions.some(isWanted)) return [];
+    return planMath(definitions, await source.channels(sessionId)).filter(({ channel }) => isWanted(channel));
   }
 
   async function startFor(sessionId: string, steps: readonly Step[], wantedMs = -Infinity): Promise<Start> {
@@ -47,7 +56,7 @@ export function withMath(
 
     async channels(sessionId) {
       const recorded = await source.channels(sessionId);
-      return [...recorded, ...planMath(definitions(), recorded).map(({ channel }) => channel)];
+      return [...recorded, ...planMath(await definitionsOf(sessionId), recorded).map(({ channel }) => channel)];
     },
 
     async *blocks(sessionId, span, names) {

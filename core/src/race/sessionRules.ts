@@ -1,7 +1,7 @@
 import { sortBy } from 'es-toolkit';
 import { z } from 'zod';
 import { defineOpenEntries, entering, fieldByField } from '../database/entry.ts';
-import type { Preferences } from '../database/preferences.ts';
+import type { Settings } from '../database/preferences.ts';
 import { driverOrder, driverSchema } from '../garage/drivers.ts';
 import { conePenaltyPreference } from '../timing/preferences.ts';
 import { pitRulesPreference, racePreference } from './rules.ts';
@@ -41,7 +41,7 @@ export const rulesAt = (changes: readonly RuleChange[], whenMs = Infinity): Sess
     USUAL_RULES,
   );
 
-export const todaysRules = (preferences: Preferences): SessionRules => ({
+export const todaysRules = (preferences: Settings): SessionRules => ({
   pit: preferences.get(pitRulesPreference),
   race: preferences.get(racePreference),
   conePenaltyS: preferences.get(conePenaltyPreference),

@@ -6,6 +6,7 @@ import { watched, type Watched } from '../base/watched.ts';
 import type { Sample } from '../channels/sample.ts';
 import type { Documents } from '../database/documents.ts';
 import type { Preferences } from '../database/preferences.ts';
+import { todaysConditions } from '../sessions/conditions.ts';
 import type { Gap } from '../sessions/gaps.ts';
 import type { Session, SessionStart, SessionStore } from '../sessions/session.ts';
 import type { Feed } from '../sources/feed.ts';
@@ -38,7 +39,7 @@ export interface Recorder {
   tick(nowMs: number): void;
   begin(): void;
   /** After an end by hand, nothing starts by itself until the car has parked. */
-  end(reason?: 'byHand' | 'rest' | 'otherTrack'): Promise<void>;
+  end(reason?: 'byHand' | 'rest' | 'otherTrack' | 'otherCar' | 'otherConditions'): Promise<void>;
   /** The running session will not end for rest before this moment on the session clock. Null lifts that. */
   keepUntil(untilMs: number | null): Promise<void>;
   /** Resolves once the store has been given every sample so far. */
@@ -76,7 +77,11 @@ export function createRecorder(needs: Needs, interrupted?: Session): Recorder {
 
   function open({ id, startMs, startedUtcMs }: SessionStart) {
     const session = { id, startMs, startedUtcMs };
-    writer = createSessionWriter({ ...needs, onOutcome }, { ...session, source: 'live', status: 'recording' });
+    const details = { carId: preferences.carId.get(), conditions: todaysConditions(needs) };
+    writer = createSessionWriter(
+      { ...needs, onOutcome },
+      { ...session, ...details, source: 'live', status: 'recording' },
+    );
     leadIn.forEach(writer.add);
     writer.markGuessed(feed.guessed.get());
     void writer.flush();
@@ -95,6 +100,7 @@ export function createRecorder(needs: Needs, interrupted?: Session): Recorder {
   }
 
   async function end(reason = 'byHand') {
+    if (reason === 'otherCar') [leadIn, waitsForRest] = [[], false];
     const [ending, { session }] = [writer, state.get()];
     if (!ending || !session) return;
     writer = interruptedAtMs = undefined;

@@ -37,3 +37,5 @@ export const detailChanges = (fields: Partial<Details>): EntryChange[] =>
     id,
     json: fields[id] ? JSON.stringify(fields[id]) : null,
   }));
+
+export const namesCar = ({ kind, id }: EntryChange) => kind === DETAILS_KIND && (id === 'carId' || id === 'whose');

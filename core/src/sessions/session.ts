@@ -3,6 +3,7 @@ import type { Subscribe } from '../base/listeners.ts';
 import type { Channel } from '../channels/channel.ts';
 import type { SampleBlock, Span, Trace } from '../channels/sample.ts';
 import type { Database } from '../database/database.ts';
+import type { Settings } from '../database/preferences.ts';
 import { driverSchema } from '../garage/drivers.ts';
 import type { BlockRun } from './copies/runs.ts';
 import { conditionsSchema, whoseSchema } from './details.ts';
@@ -68,13 +69,15 @@ export interface SampleReader {
   traces(sessionId: string, names: readonly string[], span?: Span): Promise<Trace[]>;
 }
 
-/** It reads channels as the car corrects them. */
+/** It reads each session's channels as its own car corrects them. */
 export interface SessionStore extends SampleReader {
   /** For whatever copies a session. */
   asSent: SampleReader & { packed(sessionId: string, span?: Span): AsyncIterable<PackedBlock> };
   /** Newest first, without those being imported or deleted. */
   list(): Promise<Session[]>;
   get(sessionId: string): Promise<Session | undefined>;
+  /** With its own car's, whichever is current. */
+  settingsOf(sessionId: string): Promise<Settings>;
   /** How many samples it has. */
   rowCount(sessionId: string): Promise<number>;
   /** One that is `importing` stays hidden. */
@@ -96,4 +99,6 @@ export interface SessionStore extends SampleReader {
   storeAgain(): Promise<void>;
   /** Gives the id of a session that was created, updated or removed. Appending is no such change. */
   onChange: Subscribe<string>;
+  /** Gives the id of one that may now be read with another car's settings. */
+  onMoved: Subscribe<string>;
 }

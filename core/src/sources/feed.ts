@@ -51,6 +51,8 @@ export interface Feed {
   framesTooLate: readonly number[];
   /** Between sessions: lists only these sources' channels, and gives each name to the best source that has it. */
   nameAfresh(sourceIds: readonly string[]): void;
+  /** Before a change of car: hands on what is waiting, and lists no source's channels until it speaks again. */
+  forgetChannels(): void;
   /** Hands on the samples that were waiting for another source, and ends the ticks. */
   stop(): void;
 }
@@ -156,6 +158,11 @@ export function createFeed({ clock, faults, preferences, readings, sources }: Ne
     ...{ nowMs, mayStepBack, markMs, guessed },
     framesTooLate: merge.framesTooLate,
     nameAfresh: (sourceIds) => merge.nameAfresh(sourceIds, preferences.get(heardChannelsPreference)),
+    forgetChannels() {
+      merge.flush();
+      merge.nameAfresh([], []);
+      readings.forget();
+    },
     stop() {
       stopTicks();
       merge.flush();

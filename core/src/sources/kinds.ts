@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { defineCarSetting, type Preferences } from '../database/preferences.ts';
+import { defineCarSetting, type Settings } from '../database/preferences.ts';
 
 /** The best first. A car has at most one of each, and the word is its id. */
 export const SOURCE_KINDS = ['logger', 'racebox', 'nmea', 'phone', 'elm327'] as const;
@@ -22,7 +22,7 @@ export const SOURCE_CATALOGUE: Record<SourceKind, Entry> = {
 /** What is in the car. One from before there was a choice has a logger. */
 export const carSourcesPreference = defineCarSetting('sources', z.array(z.enum(SOURCE_KINDS)), ['logger']);
 
-export function setInCar(preferences: Preferences, kind: SourceKind, isIn: boolean) {
+export function setInCar(preferences: Settings, kind: SourceKind, isIn: boolean) {
   const before = preferences.get(carSourcesPreference);
   return preferences.set(
     carSourcesPreference,

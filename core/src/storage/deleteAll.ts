@@ -1,9 +1,11 @@
 import { UserError } from '../base/errors.ts';
-import { SECRET_NAMES, type Secrets } from '../base/ports.ts';
+import { secretNames, type Secrets } from '../base/ports.ts';
+import type { Garage } from '../garage/garage.ts';
 import type { Keeper } from './keeper.ts';
 
 interface Needs {
   keeper: Keeper;
+  garage: Pick<Garage, 'slots'>;
   secrets: Secrets;
   /** The cockpit's. */
   stop(): Promise<unknown>;
@@ -12,8 +14,8 @@ interface Needs {
 }
 
 /** If it rejects, the cockpit is still running. Otherwise it has stopped, and the app must restart. */
-export async function deleteAll({ keeper, secrets, stop, clearCopies }: Needs) {
-  const forgetKeys = () => Promise.all(SECRET_NAMES.map((name) => secrets.set(name, null)));
+export async function deleteAll({ keeper, garage, secrets, stop, clearCopies }: Needs) {
+  const forgetKeys = () => Promise.all(secretNames(garage.slots()).map((name) => secrets.set(name, null)));
   try {
     await clearCopies?.();
     await forgetKeys();

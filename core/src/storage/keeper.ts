@@ -82,13 +82,13 @@ export async function startOnDisk<App>({ disk, clock }: { disk: Disk; clock: Clo
   }
 
   /** With data on disk the app must restart to take up its settings. With none, it can simply begin to keep them. */
-  async function awaitFirstDatabase({ entries, preferences, carId }: Storage) {
+  async function awaitFirstDatabase({ entries, preferences, garage }: Storage) {
     const hasData = (await listDatabases(disk)).some(
       ({ main, log }) => main.sizeBytes + (log?.sizeBytes ?? 0) > PAGE_BYTES,
     );
     if (hasData) return;
     while (sound.state.get().phase === 'absent') await pause(clock, RETRY_AFTER_MS).then(sound.open);
-    await entries.of(cars).replaceAll([{ id: carId, name: FIRST_CARS_NAME }]);
+    await entries.of(cars).replaceAll([{ id: garage.carId(), name: FIRST_CARS_NAME }]);
     await preferences.storeAgain();
   }
 

@@ -4,7 +4,7 @@ import type { Database, MakingRoom, Sql } from '../database/database.ts';
 import { createDocuments } from '../database/documents.ts';
 import { createEntries } from '../database/entries.ts';
 import { loadPreferences } from '../database/preferences.ts';
-import { firstCarId } from '../garage/cars.ts';
+import { openGarage, startingCarId } from '../garage/garage.ts';
 import { openSessionStore } from '../sessions/store/sessionStore.ts';
 import { openTrackLibrary } from '../tracks/library.ts';
 import { openDatabase } from './migrate.ts';
@@ -22,11 +22,12 @@ export async function storageOn(ground: Ground) {
   const { clock, faults, database } = ground;
   const documents = createDocuments(database, faults, clock);
   const entries = createEntries(database, clock, faults);
-  const carId = await firstCarId(entries, faults);
+  const carId = await startingCarId(entries, faults);
   const preferences = await loadPreferences({ entries, carId, makingRoom: ground.makingRoom });
-  const sessions = await openSessionStore({ ...ground, documents, entries, preferences, carId });
+  const garage = await openGarage({ entries, preferences, faults });
+  const sessions = await openSessionStore({ ...ground, documents, entries, preferences, garage });
   const tracks = openTrackLibrary({ clock, documents, entries });
-  return { clock, faults, database, documents, entries, carId, preferences, sessions, tracks };
+  return { clock, faults, database, documents, entries, garage, preferences, sessions, tracks };
 }
 
 export type Storage = Awaited<ReturnType<typeof storageOn>>;

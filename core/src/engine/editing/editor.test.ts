@@ -122,6 +122,8 @@ test('corrections made apart on two devices all stand, on both, once they have s
     expect(await device.drivers()).toBe('Guest Jo Ana Ana Sam Sam');
     expect(await device.stopsS()).toEqual([60, 50]);
     expect(await device.stored()).toMatchObject({ laps: { 0: { cones: 3 } }, stops: { 0: { fuel: { addedL: 12 } } } });
-    expect(await device.sessions.list()).toMatchObject([{ name: 'Club 10', notes: 'Long pedal', carId: device.carId }]);
+    expect(await device.sessions.list()).toMatchObject([
+      { name: 'Club 10', notes: 'Long pedal', carId: device.garage.carId() },
+    ]);
   }
 });

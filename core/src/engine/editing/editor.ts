@@ -3,7 +3,7 @@ import { createListeners } from '../../base/listeners.ts';
 import { createTurns } from '../../base/turns.ts';
 import { sessionsHolding } from '../../database/documents.ts';
 import { entering } from '../../database/entry.ts';
-import { driverNamed, rememberDriver } from '../../garage/drivers.ts';
+import { driverNamed, rememberDriver, type Driver } from '../../garage/drivers.ts';
 import { raceChoice } from '../../outings/outing.ts';
 import type { Stint } from '../../race/raceStatus.ts';
 import { todaysRules } from '../../race/sessionRules.ts';
@@ -49,7 +49,15 @@ export function createEditor(storage: Storage, onDash?: (sessionId: string) => E
     return live ? mergeOnDash(storage, sessionId, news, live) : inTurn(() => mergeIntoStored(storage, sessionId, news));
   }
 
+  /** A newcomer joins the driving order of the session's own car, and somebody else's driver joins none. */
+  async function remember(sessionId: string, driver: Driver | null | undefined) {
+    if (driver && (await sessions.get(sessionId))?.whose !== 'someoneElses')
+      await rememberDriver(await sessions.settingsOf(sessionId), driver);
+  }
+
   return {
+    correct,
+
     /** The one way in for sessions from elsewhere. It gives what each has gained. */
     takeInCopies: (copies: AsyncIterable<SessionCopy>, onRead?: Intake['onRead']) =>
       oneIntakeAtATime(() => takeInCopies({ storage, mergeRecord, onRead }, copies)).finally(intakes.emit),
@@ -64,14 +72,14 @@ export function createEditor(storage: Storage, onDash?: (sessionId: string) => E
     async editLap(sessionId: string, lap: Lap, fields: LapCorrection) {
       const driver = driverOf(fields.driver);
       await correct(sessionId, editingLap(lap, { ...fields, driver }));
-      await rememberDriver(preferences, driver);
+      await remember(sessionId, driver);
     },
 
     /** `name` is who drove on from it. */
     async correctStop(sessionId: string, stop: PitStop, fields: StopCorrection, name?: string | null) {
       const goesOut = driverOf(name);
       await correct(sessionId, correctingStop(stop, { ...fields, goesOut }));
-      await rememberDriver(preferences, goesOut);
+      await remember(sessionId, goesOut);
     },
 
     /** Gives the way to undo it. A pit lane that was learned from the stop goes with it. */
@@ -86,7 +94,7 @@ export function createEditor(storage: Storage, onDash?: (sessionId: string) => E
     async nameStint(sessionId: string, stint: Stint, name: string | null) {
       const [driver, session] = [driverOf(name) ?? null, await sessions.get(sessionId)];
       await correct(sessionId, namingDriverAt(Math.max(stint.startMs, session?.startMs ?? 0), driver));
-      await rememberDriver(preferences, driver);
+      await remember(sessionId, driver);
     },
 
     /** A race is one outing, however long its stops. */
@@ -108,7 +116,10 @@ export function createEditor(storage: Storage, onDash?: (sessionId: string) => E
 
     /** Searches it with today's pit rules. What the crew entered stays. */
     async findStopsAgain(sessionId: string, job?: Job) {
-      await correct(sessionId, takingPitRules(todaysRules(preferences)), { ...job, of: 'stops' });
+      await correct(sessionId, takingPitRules(todaysRules(await sessions.settingsOf(sessionId))), {
+        ...job,
+        of: 'stops',
+      });
     },
   };
 }

@@ -16,14 +16,14 @@ const TIMING: Meaning[] = ['latitude', 'longitude', 'speed', 'gpsQuality', 'utc'
 /** Per session: the channels that its laps and stops were made from. Absent where no correction touched those. */
 export const timedWith = defineCollection('timedWith', z.string(), () => 'channels');
 
-type Needs = Pick<Storage, 'documents' | 'preferences' | 'sessions' | 'faults'>;
+type Needs = Pick<Storage, 'documents' | 'sessions' | 'faults'>;
 
-const todaysBasis = ({ preferences }: Needs, sent: readonly Channel[]) =>
-  basisOf(correctChannels(sent, preferences.get(correctionsPreference)), TIMING);
+const todaysBasis = async ({ sessions }: Needs, sessionId: string, sent: readonly Channel[]) =>
+  basisOf(correctChannels(sent, (await sessions.settingsOf(sessionId)).get(correctionsPreference)), TIMING);
 
 /** Notes that a new session with these channels is timed under today's corrections. */
 export async function noteTimedWith(needs: Needs, sessionId: string, sent: readonly Channel[]) {
-  const basis = todaysBasis(needs, sent);
+  const basis = await todaysBasis(needs, sessionId, sent);
   if (basis !== basisOf(sent, TIMING)) await needs.documents.of(timedWith, sessionId).put(basis);
 }
 
@@ -43,7 +43,7 @@ export function noteRecordings(needs: Needs) {
 export async function isMistimed(needs: Needs, sessionId: string) {
   const sent = await needs.sessions.asSent.channels(sessionId);
   const [basis = basisOf(sent, TIMING)] = await needs.documents.of(timedWith, sessionId).all();
-  return basis !== todaysBasis(needs, sent);
+  return basis !== (await todaysBasis(needs, sessionId, sent));
 }
 
 async function hasFix({ sessions }: Needs, sessionId: string) {
@@ -65,7 +65,7 @@ export async function timeAgain(needs: Needs & { editor: Editor }, { signal, onP
     if (await isMistimed(needs, id)) mistimed.push(id);
   }
   for (const [done, id] of mistimed.entries()) {
-    const basis = todaysBasis(needs, await sessions.asSent.channels(id));
+    const basis = await todaysBasis(needs, id, await sessions.asSent.channels(id));
     await editor.searchAgain(id, {
       of: (await hasFix(needs, id)) ? 'everything' : 'stops',
       signal,

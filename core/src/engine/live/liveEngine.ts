@@ -196,6 +196,10 @@ export async function createLiveEngine({ storage, feed, recorder, locate }: Need
       live?.consider(around).catch(faults.in('finding the track'));
       keepUp();
     }),
+    preferences.carId.subscribe(() => {
+      putAway();
+      history.forgetEarlierLaps();
+    }),
     preferences.onChange((key) => {
       if (key === pinnedLapPreference.key || key === referenceScopePreference.key) history.forgetEarlierLaps();
       followRules();

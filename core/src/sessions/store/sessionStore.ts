@@ -8,13 +8,16 @@ import type { Database, MakingRoom } from '../../database/database.ts';
 import { dropCaches } from '../../database/documents.ts';
 import type { Entries } from '../../database/entries.ts';
 import type { Preferences } from '../../database/preferences.ts';
+import { carWithId } from '../../garage/cars.ts';
+import type { Garage } from '../../garage/garage.ts';
 import { withCorrections } from '../correctedReader.ts';
-import { detailChanges, DETAILS_KIND, detailsFrom } from '../details.ts';
+import { detailChanges, DETAILS_KIND, detailsFrom, namesCar } from '../details.ts';
 import { sessionSchema, TIMING_VERSION, type SessionStore } from '../session.ts';
 import { fillChunks } from './chunkFiller.ts';
 import { countRows, createChunkReader, type ChunkNeeds } from './chunkReader.ts';
 import { openChunkWriter, type ChunkWriter } from './chunkWriter.ts';
 import { completeSessions, extendSession, insertSession, patchSession, selectSessions } from './sessionRows.ts';
+import { settingsOf } from './sessionSettings.ts';
 
 const IS_IMPORTING = `(iif(json_valid(json), json ->> 'status', NULL) IS 'importing')`;
 const IS_OUT_OF_SIGHT = `is_removed OR ${IS_IMPORTING}`;
@@ -25,13 +28,13 @@ interface Needs extends ChunkNeeds {
   makingRoom: MakingRoom;
   entries: Entries;
   preferences: Preferences;
-  /** The car of a new session that names none. */
-  carId: string;
+  garage: Garage;
 }
 
 export async function openSessionStore(needs: Needs): Promise<SessionStore> {
-  const { database, makingRoom, entries, preferences, clock, faults, carId } = needs;
+  const { database, makingRoom, entries, preferences, clock, faults, garage } = needs;
   const changes = createListeners<string>(faults.in('following a session'));
+  const moves = createListeners<string>(faults.in('following a session'));
   const writers = new Map<string, ChunkWriter>();
   const [turnsOf, betweenPurges] = [memoize((_sessionId: string) => createTurns()), createTurns()];
   const asSent = createChunkReader(needs);
@@ -55,14 +58,22 @@ export async function openSessionStore(needs: Needs): Promise<SessionStore> {
     await (await writerOf(id)).foldTail().finally(() => writers.delete(id));
   }
 
+  /** A car goes by its id on this device. A session that has lost its car's goes to the first. */
+  async function select(condition: string, ...values: string[]) {
+    const found = await selectSessions(database, condition, ...values);
+    const { all } = await garage.settled();
+    return found.map((each) => ({ ...each, carId: carWithId(all, each.carId)?.id ?? (each.carId || all[0].id) }));
+  }
+
   const store: SessionStore = {
-    ...withCorrections(asSent, () => preferences.get(correctionsPreference)),
+    ...withCorrections(asSent, async (id) => (await store.settingsOf(id)).get(correctionsPreference)),
     asSent,
-    list: () => selectSessions(database, `NOT ${IS_IMPORTING}`),
-    get: async (id) => (await selectSessions(database, 'id = ?', id))[0],
+    list: () => select(`NOT ${IS_IMPORTING}`),
+    get: async (id) => (await select('id = ?', id))[0],
+    settingsOf: async (id) => settingsOf(await store.get(id), preferences, garage.state.get().all),
     rowCount: (id) => countRows(database, id),
     async create(fields) {
-      const said = { carId, ...fields };
+      const said = { carId: garage.carId(), ...fields };
       const session = sessionSchema.parse({
         id: newId(),
         timingVersion: TIMING_VERSION,
@@ -91,6 +102,7 @@ export async function openSessionStore(needs: Needs): Promise<SessionStore> {
         await patchSession(within, id, fields);
         await entries.change(id, detailChanges(fields), within);
         within.afterCommit(() => changes.emit(id));
+        if (detailChanges(fields).some(namesCar)) within.afterCommit(() => moves.emit(id));
       });
     },
     append: (id, block) => turnsOf(id)(async () => (await writerOf(id)).append(block)),
@@ -118,15 +130,20 @@ export async function openSessionStore(needs: Needs): Promise<SessionStore> {
         await turnsOf(id)(async () => {
           await makingRoom((on) => deleteRest(on, id));
           writers.delete(id);
+          preferences.forget(id);
         });
       }),
     async storeAgain() {
       for (const id of [...writers.keys()]) await turnsOf(id)(() => writers.get(id)?.storeAgain());
     },
     onChange: changes.subscribe,
+    onMoved: moves.subscribe,
   };
 
-  entries.onMerge(({ owner, taken }) => taken.some(({ kind }) => kind === DETAILS_KIND) && changes.emit(owner));
+  entries.onMerge(({ owner, taken }) => {
+    if (taken.some(({ kind }) => kind === DETAILS_KIND)) changes.emit(owner);
+    if (taken.some(namesCar)) moves.emit(owner);
+  });
 
   const leftovers = await database.all<{ id: string }>(`SELECT id FROM sessions WHERE ${IS_OUT_OF_SIGHT}`);
   for (const { id } of leftovers) await store.purge(id).catch(faults.in('deleting a session'));

@@ -43,5 +43,6 @@ export function openDebts(documents: Documents, carId: string) {
       });
     },
     writeOff: (sessionId: string) => inTurn(() => owed.remove(sessionId)),
+    writeOffAll: () => inTurn(async () => owed.replaceAll((await owed.all()).filter((debt) => debt.carId !== carId))),
   };
 }

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { UserError } from '../../base/errors.ts';
 import type { Faults } from '../../base/faults.ts';
-import type { Secrets } from '../../base/ports.ts';
+import type { CarSlot, Secrets } from '../../base/ports.ts';
 import { watched } from '../../base/watched.ts';
 import { apiOf, type ApiPorts } from '../../ourServer/api.ts';
 import { askForLink } from '../links.ts';
@@ -23,17 +23,17 @@ const membershipSchema = joinedSchema.extend({
 
 export type Membership = z.infer<typeof membershipSchema>;
 
-/** This phone's place in a team, kept with the secrets. */
-export async function loadMembership(needs: ApiPorts & { secrets: Secrets; faults: Faults }) {
-  const stored = await needs.secrets
-    .get('pitWallTeam')
-    .then((json) => membershipSchema.nullable().parse(JSON.parse(json ?? 'null')))
+/** One car's place in a team, kept with this phone's secrets. It has none until it is `loaded`. */
+export function openMembership(needs: ApiPorts & { secrets: Secrets; faults: Faults }, slot: CarSlot) {
+  const current = watched<Membership | null>(null);
+  const loaded = needs.secrets
+    .get(`pitWallTeam${slot}`)
+    .then((json) => current.set(membershipSchema.nullable().parse(JSON.parse(json ?? 'null'))))
     .catch(needs.faults.in('reading the team'));
-  const current = watched(stored ?? null);
 
   async function keep(membership: Membership | null) {
     current.set(membership);
-    await needs.secrets.set('pitWallTeam', membership && JSON.stringify(membership));
+    await needs.secrets.set(`pitWallTeam${slot}`, membership && JSON.stringify(membership));
   }
 
   function member() {
@@ -46,6 +46,7 @@ export async function loadMembership(needs: ApiPorts & { secrets: Secrets; fault
 
   return {
     current,
+    loaded,
     forget: () => keep(null),
 
     async join(serverUrl: string, request: Join) {

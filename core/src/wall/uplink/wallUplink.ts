@@ -3,16 +3,15 @@ import { createListeners } from '../../base/listeners.ts';
 import type { Secrets } from '../../base/ports.ts';
 import { watched } from '../../base/watched.ts';
 import { defineSharingSwitch } from '../../database/preferences.ts';
+import type { Garage } from '../../garage/garage.ts';
 import type { UplinkPhase } from '../../links/uplinkPhase.ts';
 import type { ApiPorts } from '../../ourServer/api.ts';
 import type { OutgoingSample } from '../../privacy/positionRule.ts';
-import type { Join } from '../wire/team.ts';
+import type { Join, Link, LinkRequest, LinkRole } from '../wire/team.ts';
 import type { CrewOrderNeeds } from './crewOrders.ts';
-import { owedSessions } from './debts.ts';
-import { loadMembership, type Membership } from './membership.ts';
+import { openDebts } from './debts.ts';
+import { openMembership, type Membership } from './membership.ts';
 import { startWallSender, type SenderNeeds } from './wallSender.ts';
-
-const wallOnPreference = defineSharingSwitch('pitWallEnabled');
 
 export interface WallUplinkState {
   phase: UplinkPhase;
@@ -23,18 +22,19 @@ export interface WallUplinkState {
   isPositionHeldBack: boolean;
 }
 
-export type WallUplinkNeeds = SenderNeeds & Omit<CrewOrderNeeds, 'inbox'> & ApiPorts & { secrets: Secrets };
+export type WallUplinkNeeds = SenderNeeds &
+  Omit<CrewOrderNeeds, 'inbox'> &
+  ApiPorts & { secrets: Secrets; garage: Pick<Garage, 'slot'> };
 
 const teamOf = (membership: Membership | null) =>
   membership && pick(membership, ['teamName', 'carNumber', 'serverUrl']);
 
-/** The car's side of the pit wall: its team, its links, and the sender while it is switched on. */
+/** The current car's side of the pit wall: its team, its links, and the sender while it is switched on. */
 export async function createWallUplink(needs: WallUplinkNeeds & CrewOrderNeeds & { onStarted(): void }) {
   const { preferences, documents, faults } = needs;
-  const membership = await loadMembership(needs);
   const state = watched<WallUplinkState>({
     phase: 'off',
-    team: teamOf(membership.current.get()),
+    team: null,
     problem: null,
     isFull: false,
     isPositionHeldBack: false,
@@ -43,7 +43,23 @@ export async function createWallUplink(needs: WallUplinkNeeds & CrewOrderNeeds &
   let sender: ReturnType<typeof startWallSender> | undefined;
   let isLeaving = false;
 
-  membership.current.subscribe((current) => state.patch({ team: teamOf(current) }));
+  const showTeam = () => state.patch({ team: teamOf(car.membership.current.get()) });
+
+  /** Each car has a team and a switch of its own. */
+  function openCar() {
+    const slot = needs.garage.slot();
+    const membership = openMembership(needs, slot);
+    membership.current.subscribe(showTeam);
+    return { membership, onPreference: defineSharingSwitch(`pitWallEnabled${slot}`) };
+  }
+
+  let car = openCar();
+  await car.membership.loaded;
+  preferences.carId.subscribe(() => {
+    stop();
+    car = openCar();
+    showTeam();
+  });
 
   function stop() {
     sender?.stop();
@@ -52,12 +68,12 @@ export async function createWallUplink(needs: WallUplinkNeeds & CrewOrderNeeds &
 
   function onRevoked() {
     stop();
-    membership.forget().catch(faults.in('leaving the team'));
+    car.membership.forget().catch(faults.in('leaving the team'));
     if (!isLeaving) removals.emit();
   }
 
   function step() {
-    const member = preferences.get(wallOnPreference) && membership.current.get();
+    const member = preferences.get(car.onPreference) && car.membership.current.get();
     if (member) (sender ??= startWallSender({ ...needs, onRevoked }, member)).step();
     else stop();
     const phase = sender ? (sender.isLive() ? 'live' : 'buffering') : 'off';
@@ -66,17 +82,18 @@ export async function createWallUplink(needs: WallUplinkNeeds & CrewOrderNeeds &
   }
 
   /** What has not been sent when it is switched off stays on the phone. */
-  async function setOn(isOn: boolean) {
-    await preferences.set(wallOnPreference, isOn);
-    if (!isOn) await documents.of(owedSessions).replaceAll([]);
+  async function setOn(isOn: boolean, { onPreference } = car, member = car.membership.current.get()) {
+    await preferences.set(onPreference, isOn);
+    if (!isOn && member) await openDebts(documents, member.carId).writeOffAll();
   }
 
   async function leaveAfter(farewell: () => Promise<unknown>) {
+    const [leaving, member] = [car, car.membership.current.get()];
     isLeaving = true;
     await farewell().finally(() => (isLeaving = false));
-    await membership.forget();
+    await leaving.membership.forget();
     // With no team nothing is sent, so a full disk must not make the leaving seem to have failed.
-    await setOn(false).catch(faults.in('leaving the team'));
+    await setOn(false, leaving, member).catch(faults.in('leaving the team'));
   }
 
   return {
@@ -89,15 +106,20 @@ export async function createWallUplink(needs: WallUplinkNeeds & CrewOrderNeeds &
     /** The team took this phone off its pit wall. */
     onRemoved: removals.subscribe,
 
-    setOn,
+    setOn: (isOn: boolean) => setOn(isOn),
     async join(serverUrl: string, request: Join) {
-      await membership.join(serverUrl, request);
+      const joining = car;
+      await joining.membership.join(serverUrl, request);
       stop();
-      await setOn(true);
+      await setOn(true, joining);
     },
-    ...pick(membership, ['linkFor', 'newLink', 'links', 'revokeLink', 'revokeLinks']),
+    linkFor: (role: LinkRole) => car.membership.linkFor(role),
+    newLink: (role: LinkRole, request: LinkRequest) => car.membership.newLink(role, request),
+    links: () => car.membership.links(),
+    revokeLink: (link: Link) => car.membership.revokeLink(link),
+    revokeLinks: (role: LinkRole) => car.membership.revokeLinks(role),
     /** Works without signal too: a token that is forgotten here is known nowhere. */
-    leave: () => leaveAfter(() => membership.revokeOwnToken().catch(noop)),
-    deleteTeam: () => leaveAfter(membership.deleteTeam),
+    leave: () => leaveAfter(() => car.membership.revokeOwnToken().catch(noop)),
+    deleteTeam: () => leaveAfter(car.membership.deleteTeam),
   };
 }
