@@ -118,7 +118,7 @@ function advance(filter: Kalman, reference: ReferenceLap, from: Fix, to: Fix) {
   filter.combine(ALONG, [1, 0, turn, -seconds, 0, 0, 0, 0]);
   filter.state[ALONG] += metres;
   filter.addNoise(ALONG, ACCELERATION_VARIANCE * seconds ** 4);
-  fadeErrors(filter, metres, seconds);
+  fadeErrors(filter, metres, to.receiver === from.receiver ? seconds : Infinity);
 
   // A receiver that is far out has poor speed too, so more and more of the miss is put down to distance.
   const unusualM = Math.hypot(filter.state[DRIFT_X], filter.state[DRIFT_Y]) - FAR_OUT_M;

@@ -11,6 +11,8 @@ export interface Fix extends LatLon {
   odometerM: number;
   /** What lies between the fix before and this one: nothing, missing fixes, or a move that no car could make. */
   follows: 'fix' | 'gap' | 'jump';
+  /** Goes up each time that position starts to come from another source, whose errors are its own. */
+  receiver: number;
   /** One standard deviation of the position in any direction: its source's accuracy, and more where it has strayed. */
   doubtM: number;
   /** One standard deviation of the speed. */
@@ -26,7 +28,7 @@ export const FIXES_PER_STEP = 250;
 
 export function standingAt({ lat, lon }: LatLon): Fix {
   const still = { tMs: 0, trueMs: 0, lat, lon, speedMps: 0, odometerM: 0 };
-  return { ...still, follows: 'fix', doubtM: 0, speedDoubtMps: 0, strayM: 0 };
+  return { ...still, follows: 'fix', receiver: 0, doubtM: 0, speedDoubtMps: 0, strayM: 0 };
 }
 
 export const isStanding = (fix: Fix) => fix.speedMps < STANDING_BELOW_MPS;
@@ -47,6 +49,7 @@ export function fixBetween(from: Fix, to: Fix, distanceShare: number, share = ti
     speedMps: from.speedMps + share * (to.speedMps - from.speedMps),
     odometerM: from.odometerM + distanceShare * (to.odometerM - from.odometerM),
     follows: to.follows,
+    receiver: to.receiver,
     doubtM: Math.max(from.doubtM, to.doubtM),
     speedDoubtMps: Math.max(from.speedDoubtMps, to.speedDoubtMps),
     strayM: from.strayM + share * (to.strayM - from.strayM),

@@ -8,6 +8,10 @@ export interface GpsRow {
   lon: number;
   speedMps: number;
   gpsMs: number;
+  /** As in a fix. */
+  receiver?: number;
+  /** As its source states it. */
+  accuracyM?: number;
 }
 
 /** Longer than a 1 Hz receiver takes to miss a fix. */
@@ -59,9 +63,8 @@ const SPEED_BASELINE_MS = 500;
 const DISTRUST_AFTER = 6;
 
 /** The speed channel, unless it is missing or keeps disagreeing with the ground covered: stuck, or in other units. */
-export function createSpeedCheck() {
+export function createSpeedCheck(groundMps = 0) {
   let anchor: GpsRow | undefined;
-  let groundMps = 0;
   let doubts = 0;
   return function speedOf(row: GpsRow, isAfterBreak = false): number {
     if (!anchor || isAfterBreak) anchor = row;

@@ -2,7 +2,7 @@ import { isPlace, stepM } from '../../tracks/geo.ts';
 import { STANDING_BELOW_MPS, type Fix } from './fix.ts';
 import { createSpeedCheck, createStepCheck, type GpsRow } from './fixChecks.ts';
 import { createGpsClock } from './gpsClock.ts';
-import { usualAccuracy } from './receiver.ts';
+import { Receiver } from './receiver.ts';
 
 /** A shorter step is lost in the rounding of positions. */
 const CLEAR_STEP_M = 1.6;
@@ -14,30 +14,38 @@ const HALTED_AFTER_MS = 1500;
 
 /** Turns rows into fixes. It never looks ahead. */
 export function createFixCleaner() {
-  const driftAt = createGpsClock();
-  const speedOf = createSpeedCheck();
   const judgeStep = createStepCheck();
+  let driftAt = createGpsClock();
+  let speedOf = createSpeedCheck();
+  let accuracy = new Receiver();
   let last: { row: GpsRow; fix: Fix } | undefined;
   let previousRowMs = NaN;
   let mayBeLate = false;
-  let fixPeriodMs = 0;
+
+  /** What was learned of the last receiver says nothing of this one. */
+  function meetReceiver({ tMs, trueMs, speedMps }: Fix) {
+    driftAt = createGpsClock(trueMs - tMs);
+    speedOf = createSpeedCheck(speedMps);
+    accuracy = new Receiver();
+    mayBeLate = false;
+  }
 
   function accept(row: GpsRow, lateMs: number, speedMps: number, follows: Fix['follows']): Fix {
+    const { lat, lon, receiver = 0, accuracyM = NaN } = row;
     const tMs = row.tMs - lateMs;
     const trueMs = Math.max(tMs + driftAt(tMs, row.gpsMs), last ? last.fix.trueMs + 1 : -Infinity);
-    if (last && follows === 'fix')
-      fixPeriodMs = fixPeriodMs ? 0.8 * fixPeriodMs + 0.2 * (tMs - last.fix.tMs) : tMs - last.fix.tMs;
-    const { positionM: doubtM, speedMps: speedDoubtMps } = usualAccuracy(fixPeriodMs);
+    accuracy.takeFix(last?.fix.receiver === receiver ? tMs - last.fix.tMs : NaN, accuracyM);
     const fix = {
       tMs,
       trueMs,
-      lat: row.lat,
-      lon: row.lon,
+      lat,
+      lon,
       speedMps,
       odometerM: 0,
       follows,
-      doubtM,
-      speedDoubtMps,
+      receiver,
+      doubtM: accuracy.positionM,
+      speedDoubtMps: accuracy.speedMps,
       strayM: 0,
     };
     if (last) fix.odometerM = last.fix.odometerM + drivenM(last.fix, fix);
@@ -62,6 +70,7 @@ export function createFixCleaner() {
 
     const follows = judgeStep(last.fix, row);
     if (!follows) return undefined;
+    if (row.receiver !== last.row.receiver) meetReceiver(last.fix);
     const lateMs = mayBeLate && sinceMs <= LATEST_MS && isNextFix(last.row, row, periodMs) ? periodMs : 0;
     return accept(row, lateMs, speedOf(row, follows !== 'fix'), follows);
   };

@@ -1,7 +1,7 @@
 import type { Steps } from '../../base/steps.ts';
 import { extendTrail, fixBetween, FIXES_PER_STEP, type Fix } from './fix.ts';
 
-const FIELDS = 10;
+const FIELDS = 11;
 const PAGE_FIXES = 2048;
 const FOLLOWS: Fix['follows'][] = ['fix', 'gap', 'jump'];
 
@@ -17,6 +17,7 @@ class LoggedFix implements Fix {
   doubtM: number;
   speedDoubtMps: number;
   strayM: number;
+  receiver: number;
 
   constructor(page: Float64Array, at: number) {
     this.tMs = page[at];
@@ -29,6 +30,7 @@ class LoggedFix implements Fix {
     this.doubtM = page[at + 7];
     this.speedDoubtMps = page[at + 8];
     this.strayM = page[at + 9];
+    this.receiver = page[at + 10];
   }
 }
 
@@ -51,6 +53,7 @@ export class FixLog {
     page[at + 7] = fix.doubtM;
     page[at + 8] = fix.speedDoubtMps;
     page[at + 9] = fix.strayM;
+    page[at + 10] = fix.receiver;
   }
 
   at(index: number): Fix {

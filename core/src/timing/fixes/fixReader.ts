@@ -26,6 +26,7 @@ export function createFixReader(onFix: (fix: Fix) => void, onSpeed?: (tMs: numbe
   const columnsIn = perChannelList(columnsOf);
   const clean = createFixCleaner();
   const held = { speedMps: NaN, speedMs: -Infinity, quality: NaN };
+  let [receiver, accuracyM] = [0, NaN];
 
   /** Each is as it was logged, or NaN. */
   function takeRow(at: Columns, tMs: number, lat: number, lon: number, speed: number, quality: number, time: number) {
@@ -37,13 +38,20 @@ export function createFixReader(onFix: (fix: Fix) => void, onSpeed?: (tMs: numbe
     if (quality >= 0) held.quality = quality;
     if (Number.isFinite(lat) && held.quality !== 0) {
       const heldMps = tMs - held.speedMs <= GAP_AFTER_MS ? held.speedMps : NaN;
-      const fix = clean({ tMs, lat, lon, speedMps: heldMps, gpsMs: at.toGpsMs(time) });
+      const fix = clean({ tMs, lat, lon, speedMps: heldMps, gpsMs: at.toGpsMs(time), receiver, accuracyM });
       if (fix) onFix(fix);
     }
     if (speedMps >= 0) onSpeed?.(tMs, speedMps);
   }
 
   return {
+    /** The rows that follow have their position from another source. */
+    changeReceiver() {
+      Object.assign(held, { speedMs: -Infinity, quality: NaN });
+      [receiver, accuracyM] = [receiver + 1, NaN];
+    },
+    /** The radius that the source gives for the rows that follow. Without one, its rate tells how good it is. */
+    stateAccuracy: (metres: number) => void (accuracyM = metres),
     take({ tMs, channels, values }: Sample) {
       const at = columnsIn(channels);
       takeRow(

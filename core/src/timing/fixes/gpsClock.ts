@@ -12,8 +12,7 @@ const LEAST_DRIFT_MS = 15;
  * How far the logger's clock has fallen behind GPS time. It stays at 0 until the drift stands clear of the time
  * stamps' own jitter, so that jitter alone never changes a lap time.
  */
-export function createGpsClock() {
-  let driftMs = 0;
+export function createGpsClock(driftMs = 0) {
   let last = { tMs: -Infinity, gpsMs: NaN };
   let spell = startSpell(0);
 
