@@ -35,7 +35,7 @@ const LAYERS = {
     'backup',
     'cockpit',
   ],
-  'core/src/timing': ['fixes', 'laps', 'timer', 'survey', 'delta', 'reference'],
+  'core/src/timing': ['fixes', 'motion', 'laps', 'timer', 'survey', 'delta', 'reference'],
   'core/src/race': ['stops', 'tracker', 'fuel'],
   'core/src/engine': ['copies', 'editing', 'live'],
   'app/src': [

@@ -27,7 +27,7 @@ class PlanePoint implements Point {
 }
 
 export const RAD_PER_DEG = Math.PI / 180;
-const M_PER_DEG = 6_371_000 * RAD_PER_DEG;
+export const M_PER_DEG = 6_371_000 * RAD_PER_DEG;
 
 /** Into −180 to 180. */
 export const wrapDeg = (degrees: number) => degrees - 360 * Math.round(degrees / 360);

@@ -22,7 +22,10 @@ function columnsOf(channels: readonly Channel[]) {
 type Columns = ReturnType<typeof columnsOf>;
 
 /** Finds the fixes and speeds among samples, which come one by one or in blocks. */
-export function createFixReader(onFix: (fix: Fix) => void, onSpeed?: (tMs: number, speedMps: number) => void) {
+export function createFixReader(
+  onFix: (fix: Fix, rowMs: number) => void,
+  onSpeed?: (tMs: number, speedMps: number) => void,
+) {
   const columnsIn = perChannelList(columnsOf);
   const clean = createFixCleaner();
   const held = { speedMps: NaN, speedMs: -Infinity, quality: NaN };
@@ -39,7 +42,7 @@ export function createFixReader(onFix: (fix: Fix) => void, onSpeed?: (tMs: numbe
     if (Number.isFinite(lat) && held.quality !== 0) {
       const heldMps = tMs - held.speedMs <= GAP_AFTER_MS ? held.speedMps : NaN;
       const fix = clean({ tMs, lat, lon, speedMps: heldMps, gpsMs: at.toGpsMs(time), receiver, accuracyM });
-      if (fix) onFix(fix);
+      if (fix) onFix(fix, tMs);
     }
     if (speedMps >= 0) onSpeed?.(tMs, speedMps);
   }
