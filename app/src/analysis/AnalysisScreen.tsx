@@ -6,6 +6,7 @@ import { Chip } from '../ui/Chip';
 import { EmptyState } from '../ui/EmptyState';
 import { Loaded } from '../ui/Loaded';
 import { Screen } from '../ui/Screen';
+import { useWindowClass } from '../ui/useWindowClass';
 import { SessionList } from './list/SessionList';
 
 export function AnalysisScreen() {
@@ -16,7 +17,7 @@ export function AnalysisScreen() {
       chip={<Chip label="Beta" />}
       actions={query.data?.length !== 0 && <ImportButton />}
       scroll={false}
-      narrow
+      narrow={useWindowClass().size !== 'wide'}
     >
       <Loaded query={query} what="sessions">
         {(sessions) =>

@@ -1,17 +1,22 @@
 import { compact, deburr, groupBy, without } from 'es-toolkit';
 import { DateTime } from 'luxon';
 import { countOf } from '../channels/numbers.ts';
+import { isUndated } from '../sessions/dating.ts';
+import { bestRival } from '../sessions/rivals.ts';
 import type { Session } from '../sessions/session.ts';
-import { bestMsOn, isTimedAlike } from '../sessions/timedCourse.ts';
+import { bestMsOn } from '../sessions/timedCourse.ts';
 import { courseOf, lapWord, type Lap } from '../timing/laps/lap.ts';
 
-const startOf = ({ startedUtcMs }: Session) => DateTime.fromMillis(startedUtcMs);
+const startAs = (format: string, undated: string) => (session: Session) =>
+  isUndated(session) ? undated : DateTime.fromMillis(session.startedUtcMs).toFormat(format);
 
-export const dayOf = (session: Session) => startOf(session).toFormat('ccc d LLL yyyy');
+export const dayOf = startAs('ccc d LLL yyyy', 'Undated');
 
-export const timeOfDay = (session: Session) => startOf(session).toFormat('HH:mm');
+export const timeOfDay = startAs('HH:mm', '');
 
-export const shortWhen = (session: Session) => startOf(session).toFormat('d LLL HH:mm');
+export const shortWhen = startAs('d LLL HH:mm', 'Undated');
+
+export const trackNameOf = ({ trackName }: Session) => trackName ?? 'No track';
 
 export const titleOf = ({ name, trackName, fileName }: Session) => name || trackName || fileName || 'Session';
 
@@ -30,11 +35,11 @@ export function describeSession(session: Session, laps: readonly Lap[] = []): st
 }
 
 /** One group for each day at a track, in the order given. Every word searched for must be somewhere in a session. */
-export function groupSessions(sessions: readonly Session[], search: string) {
+export function groupSessions<T extends Session>(sessions: readonly T[], search: string) {
   const plain = (text: string) => deburr(text).toLowerCase();
   const words = plain(search).split(/\s+/);
   const found = sessions
-    .map((session) => ({ session, day: dayOf(session), track: session.trackName ?? 'No track' }))
+    .map((session) => ({ session, day: dayOf(session), track: trackNameOf(session) }))
     .filter(({ session: { name, notes, fileName }, day, track }) => {
       const text = plain([name, notes, fileName, day, track].join(' '));
       return words.every((word) => text.includes(word));
@@ -45,14 +50,16 @@ export function groupSessions(sessions: readonly Session[], search: string) {
   });
 }
 
-/** A session's best on each of its courses, and whether any of these sessions was faster there. */
-export function listedBests({ courses }: Session, among: readonly Session[] = []) {
-  const rivals = [...courses, ...among.flatMap((other) => other.courses)];
-  return courses.flatMap((course) => {
-    const timeMs = bestMsOn(course);
-    if (timeMs === undefined) return [];
-    const needsName = course.name && rivals.some(({ name }) => name && name !== course.name);
-    const isFastest = !rivals.some((rival) => isTimedAlike(rival, course) && (bestMsOn(rival) ?? Infinity) < timeMs);
+/** A session's best on each of its courses, and whether it is the user's own and has no faster rival among these. */
+export function listedBests(session: Session, among: readonly Session[] = []) {
+  const names = [session, ...among].flatMap(({ courses }) => courses.map(({ name }) => name));
+  return session.courses.flatMap((course) => {
+    const best = course.bests.find(({ timeMs }) => timeMs === bestMsOn(course));
+    if (!best) return [];
+    const { timeMs, driverId } = best;
+    const needsName = course.name && names.some((name) => name && name !== course.name);
+    const rivalMs = bestRival({ session, course, driverId }, among)?.timeMs ?? Infinity;
+    const isFastest = session.whose === 'own' && timeMs <= rivalMs;
     return [{ key: courseOf(course), label: needsName ? course.name : 'Best', timeMs, isFastest }];
   });
 }

@@ -3,7 +3,7 @@ import { awaitFreshTurn } from '../base/giveWay.ts';
 import type { Database } from '../database/database.ts';
 import type { Collection } from '../database/documents.ts';
 import { sessionLegs } from '../outings/leg.ts';
-import { sessionOutings, sessionRestingLaps } from '../outings/outing.ts';
+import { lapsOfOuting, sessionOutings, sessionRestingLaps } from '../outings/outing.ts';
 import { StopFinder } from '../race/stopFinder.ts';
 import { sessionSightings, sessionStops } from '../race/stops/stop.ts';
 import { timedCoursesOf } from '../sessions/timedCourse.ts';
@@ -75,7 +75,10 @@ export function summaryOf({ timedTrack, laps, legs, outings }: TimedSession & Pi
     drivers: uniqBy(named, ({ id }) => id),
     courses: timedCoursesOf(timedTrack, scored),
     paces: pacesOf(laps),
-    outings: outings.map((outing) => pick(outing, ['startMs', 'endMs', 'distanceM', 'engineMs'])),
+    outings: outings.map((outing) => ({
+      ...pick(outing, ['startMs', 'endMs', 'distanceM', 'engineMs']),
+      lapCount: lapsOfOuting(outing, laps).length,
+    })),
     distanceM: sumBy(legs, ({ distanceM }) => distanceM),
     engineMs: sumBy(legs, ({ engineMs }) => engineMs),
   };

@@ -21,5 +21,7 @@ export type Wear = z.infer<typeof wearSchema>;
 /** What the engine keeps in a session's row, so that a season is read from rows alone. A stored format. */
 export const figuresSchema = wearSchema.extend({
   paces: z.array(paceSchema).default([]),
-  outings: z.array(wearSchema.extend({ startMs: z.number(), endMs: z.number() })).default([]),
+  outings: z
+    .array(wearSchema.extend({ startMs: z.number(), endMs: z.number(), lapCount: z.number().default(0) }))
+    .default([]),
 });

@@ -1,109 +1,86 @@
-import { groupSessions, listedBests, timeOfDay } from '@rtd/core/analysis/sessionList';
-import { countOf, formatLapTime } from '@rtd/core/channels/numbers';
+import { groupSessions } from '@rtd/core/analysis/sessionList';
+import { choicesFor, filterSessions } from '@rtd/core/season/filters';
 import type { Session } from '@rtd/core/sessions/session';
-import { compact } from 'es-toolkit';
+import ListFilter from 'lucide-react-native/icons/list-filter';
 import Search from 'lucide-react-native/icons/search';
 import { useDeferredValue, useMemo, useState } from 'react';
-import { SectionList } from 'react-native';
+import { SectionList, StyleSheet } from 'react-native';
 import { RecordButton } from '../../recording/RecordButton';
-import { useHidesTimes, useSessionRoutes } from '../../sessions/useSession';
-import { Button } from '../../ui/Button';
+import { useFilter, useKnown } from '../../season/useFilter';
+import { Button, IconButton } from '../../ui/Button';
 import { EmptyState } from '../../ui/EmptyState';
 import { Row, Stack } from '../../ui/stacks';
 import { Text } from '../../ui/Text';
 import { TextField } from '../../ui/TextField';
-import { themedStyles } from '../../ui/theme';
-import { RADIUS, space } from '../../ui/tokens';
-import { Touch } from '../../ui/Touch';
-import { SessionMenu } from '../session/SessionMenu';
+import { space } from '../../ui/tokens';
+import { useWindowClass } from '../../ui/useWindowClass';
+import { FilterPanel, FilterSheet, FiltersInUse } from './Filters';
+import { SessionRow } from './SessionRow';
 
 export function SessionList({ sessions }: { sessions: Session[] }) {
-  const styles = useStyles();
+  const isWide = useWindowClass().size === 'wide';
+  const known = useKnown(sessions);
+  const { filter, setFilter } = useFilter();
   const [search, setSearch] = useState('');
+  const [isFiltering, setFiltering] = useState(false);
   const wanted = useDeferredValue(search);
-  const groups = useMemo(() => groupSessions(sessions, wanted), [sessions, wanted]);
-  return (
-    <>
-      <Row>
-        <TextField
-          label="Search sessions"
-          hideLabel
-          fill
-          placeholder="Search"
-          icon={Search}
-          value={search}
-          onChange={setSearch}
-        />
-        <RecordButton />
-      </Row>
-      <SectionList
-        sections={groups}
-        stickySectionHeadersEnabled={false}
-        keyboardShouldPersistTaps="handled"
-        initialNumToRender={20}
-        renderSectionHeader={({ section }) => (
-          <Row role="heading" aria-level={2} align="baseline" style={styles.heading}>
-            <Text kind="heading" numberOfLines={1} fill>
-              {section.track}
-            </Text>
-            <Text kind="label">{section.day}</Text>
-          </Row>
-        )}
-        renderItem={({ item, section }) => <SessionRow session={item} group={section.data} />}
-        ListEmptyComponent={
-          <EmptyState
-            icon={Search}
-            title="Nothing matches"
-            detail="Search looks at names, notes, tracks, files and dates."
-          >
-            <Button label="Clear the search" onPress={() => setSearch('')} />
-          </EmptyState>
-        }
-      />
-    </>
-  );
-}
+  const left = useMemo(() => filterSessions(sessions, filter, known), [sessions, filter, known]);
+  const choices = useMemo(() => choicesFor(sessions, filter, known), [sessions, filter, known]);
+  const groups = useMemo(() => groupSessions(left, wanted), [left, wanted]);
 
-function SessionRow({ session, group }: { session: Session; group: readonly Session[] }) {
-  const { openSession } = useSessionRoutes();
-  const styles = useStyles();
-  const hidesTimes = useHidesTimes(session);
-  const { id, name, fileName, notes, status, lapCount, startMs, endMs } = session;
-  const length = status === 'recording' ? 'Recording' : `${Math.max(1, Math.round((endMs - startMs) / 60_000))} min`;
+  function showAll() {
+    setSearch('');
+    setFilter({});
+  }
   return (
-    <Row gap={0} style={styles.card}>
-      <Touch onPress={() => openSession(id)} style={styles.open}>
-        <Stack gap={0} fill>
-          <Text kind="strong" numberOfLines={1}>
-            {name || fileName || 'Recorded session'}
-          </Text>
-          <Text kind="small" tone={status === 'recording' ? 'bad' : 'muted'} numberOfLines={1}>
-            {compact([timeOfDay(session), length, lapCount > 0 && countOf(lapCount, 'lap'), notes]).join(' · ')}
-          </Text>
-        </Stack>
-        <Stack gap="xs" style={styles.bests}>
-          {!hidesTimes &&
-            listedBests(session, group).map(({ key, label, timeMs, isFastest }) => (
-              <Stack key={key} gap={0}>
-                <Text kind="heading" align="right" tone={isFastest ? 'best' : 'text'} style={styles.best}>
-                  {formatLapTime(timeMs)}
-                </Text>
-                <Text kind="label" align="right" numberOfLines={1}>
-                  {label}
-                </Text>
-              </Stack>
-            ))}
-        </Stack>
-      </Touch>
-      <SessionMenu session={session} />
+    <Row fill gap="m" align="stretch">
+      {isWide && choices.length > 0 && <FilterPanel choices={choices} count={left.length} />}
+      <Stack fill>
+        <Row>
+          <TextField
+            label="Search sessions"
+            hideLabel
+            fill
+            placeholder="Search"
+            icon={Search}
+            value={search}
+            onChange={setSearch}
+          />
+          {!isWide && choices.length > 0 && (
+            <IconButton label="Filter" icon={ListFilter} tone="accent" onPress={() => setFiltering(true)} />
+          )}
+          <RecordButton />
+        </Row>
+        <SectionList
+          sections={groups}
+          extraData={known}
+          stickySectionHeadersEnabled={false}
+          keyboardShouldPersistTaps="handled"
+          initialNumToRender={20}
+          ListHeaderComponent={FiltersInUse}
+          renderSectionHeader={({ section }) => (
+            <Row role="heading" aria-level={2} align="baseline" style={styles.heading}>
+              <Text kind="heading" numberOfLines={1} fill>
+                {section.track}
+              </Text>
+              <Text kind="label">{section.day}</Text>
+            </Row>
+          )}
+          renderItem={({ item, section }) => <SessionRow session={item} group={section.data} known={known} />}
+          ListEmptyComponent={
+            <EmptyState
+              icon={Search}
+              title="Nothing matches"
+              detail="Search looks at names, notes, tracks, files and dates."
+            >
+              <Button label="Show all sessions" onPress={showAll} />
+            </EmptyState>
+          }
+        />
+      </Stack>
+      {isFiltering && <FilterSheet choices={choices} count={left.length} onClose={() => setFiltering(false)} />}
     </Row>
   );
 }
 
-const useStyles = themedStyles((theme) => ({
-  heading: { paddingTop: space.m, paddingBottom: space.s },
-  card: { marginBottom: space.s, borderRadius: RADIUS, backgroundColor: theme.surface },
-  open: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: space.m, padding: space.m, paddingRight: space.xs },
-  bests: { maxWidth: '45%' },
-  best: { fontSize: 21 },
-}));
+const styles = StyleSheet.create({ heading: { paddingTop: space.m, paddingBottom: space.s } });
