@@ -13,6 +13,7 @@ const LAYERS = {
     'sessions',
     'storage',
     'sources',
+    'devices',
     'recording',
     'timing',
     'race',
@@ -38,6 +39,7 @@ const LAYERS = {
     'cockpit',
   ],
   'core/src/timing': ['fixes', 'motion', 'laps', 'timer', 'survey', 'delta', 'reference'],
+  'core/src/devices': ['linked', 'racebox', 'nmea', 'elm327'],
   'core/src/race': ['stops', 'tracker', 'fuel'],
   'core/src/engine': ['copies', 'editing', 'live'],
   'app/src': [

@@ -16,6 +16,19 @@ test('a capture gives a line for each frame, with what was skipped kept apart', 
   expect(decode(CAPTURE).stdout).toBe('RPM 6400, TPS 87.5\nTPS 0\n');
 });
 
+test('a dongle’s capture gives a line for each reply, and its errors as advice', () => {
+  const capture = '7E804410C1AF8\r7E903410D64\r\r>NO DATA\r\r>';
+  expect(decode(capture, '--from', 'elm327', '--json')).toMatchObject({
+    status: 0,
+    stdout: '{"RPM":1726}\n{"Speed":100}\n',
+    stderr: expect.stringContaining('Turn the ignition on'),
+  });
+  expect(decode(capture, '--from', 'racebox')).toMatchObject({
+    status: 1,
+    stderr: expect.stringMatching('unreadable'),
+  });
+});
+
 test.each([
   ['', /^The capture is empty\.\n$/],
   ['\x00\x01 noise', /^.*only unreadable data\.\n$/],

@@ -1,7 +1,7 @@
 import type { Paddock } from './radios/paddock';
 import { webSocketPipe } from './webSocketPipe';
 
-/** The loggers behind the bridge of `npm run dev`. */
+/** The devices behind the bridge of `npm run dev`. */
 export const bridgedPaddock: Paddock = {
   devices: () =>
     fetch('/dev/devices')

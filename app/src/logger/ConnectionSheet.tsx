@@ -1,5 +1,6 @@
+import { isSameDevice } from '@rtd/core/links/device';
 import { LINK_KINDS } from '@rtd/core/links/transport';
-import { isSameDevice, knownLoggersPreference } from '@rtd/core/logger/devices';
+import { knownLoggersPreference } from '@rtd/core/logger/devices';
 import { isFirmwareBefore, MINIMUM_FIRMWARE } from '@rtd/core/logger/identity';
 import { useState } from 'react';
 import { useDispatch } from 'react-redux';

@@ -1,5 +1,6 @@
+import { isSameDevice } from '@rtd/core/links/device';
 import type { LinkKind } from '@rtd/core/links/transport';
-import { isSameDevice, knownLoggersPreference } from '@rtd/core/logger/devices';
+import { knownLoggersPreference } from '@rtd/core/logger/devices';
 import { WANTED_LOGGER } from '@rtd/core/logger/wantedLogger';
 import { useCockpit, useServices } from '../state/contexts';
 import { usePreference } from '../state/preferences';

@@ -1,4 +1,5 @@
-import { isSameDevice, type Device, type KnownLogger } from '@rtd/core/logger/devices';
+import { isSameDevice, type Device } from '@rtd/core/links/device';
+import type { KnownLogger } from '@rtd/core/logger/devices';
 import { capitalize, compact } from 'es-toolkit';
 import { DateTime } from 'luxon';
 import { useCockpit } from '../state/contexts';

@@ -32,6 +32,10 @@ export const ADVICE: Record<LinkProblem, Advice> = {
     detail: 'A browser reaches only a device that you choose. For Bluetooth LE it asks again each time the page loads.',
   },
   notALogger: { title: 'Not a logger', detail: 'That device did not answer as a RaceCapture. Pick another.' },
+  unrecognised: {
+    title: 'Not recognised',
+    detail: 'It did not answer as it should. Close any other app that uses it, or pick another device.',
+  },
   otherLogger: {
     title: 'A different logger',
     detail: 'Another logger answers at this address. Join your own logger’s Wi-Fi, or tap Connect to use this one.',

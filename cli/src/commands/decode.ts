@@ -1,45 +1,97 @@
 import { UserError } from '@rtd/core/base/errors';
+import { isDeviceKind, PROTOCOLS } from '@rtd/core/devices/devices';
+import { DEVICE_KINDS, zeroPackets, type Decoded } from '@rtd/core/devices/linked/protocol';
 import { createCaptureReader } from '@rtd/core/logger/capture';
-import type { Frame } from '@rtd/core/sources/source';
+import { compact } from 'es-toolkit';
 import { parseArgs } from 'node:util';
 import { oneLine, print } from '../terminal.ts';
 
-export const usage = "decode [--json] < CAPTURE\n  The frames in a capture of the logger's bytes, a line each.";
+const KINDS = ['logger', ...DEVICE_KINDS];
 
-const presentIn = ({ channels, values }: Frame) =>
-  channels.map((channel, index) => ({ ...channel, value: values[index] })).filter(({ value }) => !Number.isNaN(value));
+export const usage = `decode [--from ${KINDS.join('|')}] [--detail] [--json] < CAPTURE
+  The frames in a capture of a device's bytes, a line each.`;
 
-const asJson = (frame: Frame) =>
-  JSON.stringify(Object.fromEntries(presentIn(frame).map(({ name, value }) => [name, value])));
+const presentIn = ({ frame }: Decoded) =>
+  (frame?.channels ?? [])
+    .map((channel, index) => ({ ...channel, value: frame!.values[index] }))
+    .filter(({ value }) => !Number.isNaN(value));
 
-const asText = (frame: Frame) =>
+const asJson = (decoded: Decoded) =>
+  JSON.stringify({
+    ...Object.fromEntries(presentIn(decoded).map(({ name, value }) => [name, value])),
+    ...decoded.detail,
+  });
+
+const asText = (decoded: Decoded) =>
   oneLine(
-    presentIn(frame)
-      .map(({ name, value, units }) => `${name} ${value} ${units}`.trim())
-      .join(', '),
+    [
+      ...presentIn(decoded).map(({ name, value, units }) => `${name} ${value} ${units}`.trim()),
+      ...Object.entries(decoded.detail ?? {}).map(([name, value]) => `${name} ${value}`),
+    ].join(', ') || 'No values',
   );
 
-export async function run(args: string[]) {
-  const { values } = parseArgs({ args, options: { json: { type: 'boolean' } } });
-  if (process.stdin.isTTY) throw new UserError('Give decode a capture on standard input: decode < CAPTURE');
+interface Reader {
+  take(bytes: Uint8Array): void;
+  /** Hands on the last frames, and then throws, or gives what should be said beside them. */
+  end(): (string | false)[];
+}
 
+const nothingIn = (unreadable: number) =>
+  new UserError(unreadable ? 'The capture holds only unreadable data.' : 'The capture is empty.');
+
+function loggerReader(onDecoded: (decoded: Decoded) => void): Reader {
+  const capture = createCaptureReader((frame) => onDecoded({ frame }));
+  return {
+    take: capture.take,
+    end() {
+      const { frames, messages, unreadableLines, unmatchedFrames } = capture.end();
+      if (messages === 0) throw nothingIn(unreadableLines);
+      if (frames === 0 && unmatchedFrames > 0) {
+        throw new UserError(
+          'The capture has no channel list that fits its frames. It must include the reply to getMeta.',
+        );
+      }
+      return [
+        unreadableLines + unmatchedFrames > 0 &&
+          `Skipped unreadable lines: ${unreadableLines}. Frames that fit no channel list: ${unmatchedFrames}.`,
+      ];
+    },
+  };
+}
+
+function readerFor(kind: string, onDecoded: (decoded: Decoded) => void): Reader {
+  if (kind === 'logger') return loggerReader(onDecoded);
+  if (!isDeviceKind(kind)) throw new UserError(`--from must be one of ${KINDS.join(', ')}, not "${kind}".`);
+  const [counts, advised] = [zeroPackets(), new Set<string>()];
+  const capture = PROTOCOLS[kind].decode({ counts, report: ({ advice }) => advice && advised.add(advice) }, onDecoded);
+  return {
+    take: capture.take,
+    end() {
+      capture.end();
+      if (counts.sound === 0) throw nothingIn(counts.passedOver);
+      return [...advised, counts.passedOver > 0 && `Packets passed over: ${counts.passedOver}.`];
+    },
+  };
+}
+
+export async function run(args: string[]) {
+  const { values } = parseArgs({
+    args,
+    options: { from: { type: 'string', default: 'logger' }, detail: { type: 'boolean' }, json: { type: 'boolean' } },
+  });
   const spell = values.json ? asJson : asText;
   const lines: string[] = [];
-  const capture = createCaptureReader((frame) => lines.push(spell(frame)));
+  const reader = readerFor(values.from, ({ frame, detail }) => {
+    if (values.detail) lines.push(spell({ frame, detail }));
+    else if (frame) lines.push(spell({ frame }));
+  });
+  if (process.stdin.isTTY) throw new UserError('Give decode a capture on standard input: decode < CAPTURE');
+
   for await (const bytes of process.stdin) {
-    capture.take(bytes);
+    reader.take(bytes);
     await print(lines.splice(0));
   }
-  const { frames, messages, unreadableLines, unmatchedFrames } = capture.end();
+  const remarks = compact(reader.end());
   await print(lines.splice(0));
-
-  if (messages === 0) {
-    throw new UserError(unreadableLines ? 'The capture holds only unreadable data.' : 'The capture is empty.');
-  }
-  if (frames === 0 && unmatchedFrames > 0) {
-    throw new UserError('The capture has no channel list that fits its frames. It must include the reply to getMeta.');
-  }
-  if (unreadableLines + unmatchedFrames > 0) {
-    console.error(`Skipped unreadable lines: ${unreadableLines}. Frames that fit no channel list: ${unmatchedFrames}.`);
-  }
+  for (const remark of remarks) console.error(remark);
 }

@@ -5,6 +5,7 @@ import type { Speech } from '../base/ports.ts';
 import { watched, type Watched } from '../base/watched.ts';
 import { createReadings } from '../channels/readings.ts';
 import { createLiveDash } from '../dash/liveDash.ts';
+import { createDevices } from '../devices/devices.ts';
 import { createEditor } from '../engine/editing/editor.ts';
 import { bringUpToDate, findOlderSessions } from '../engine/editing/olderSessions.ts';
 import { noteRecordings } from '../engine/editing/timedWith.ts';
@@ -53,7 +54,8 @@ export async function startCockpit(
   const older = await findOlderSessions(storage);
 
   const readings = createReadings(clock);
-  const sources = createCarSources(storage, [loggerSource(connection)]);
+  const devices = createDevices({ clock, faults, preferences, transports: ports.transports });
+  const sources = createCarSources(storage, [loggerSource(connection), ...Object.values(devices)]);
   const feed = createFeed({ clock, faults, preferences, readings, sources: sources.all }, interrupted);
   const recorder = createRecorder({ clock, faults, documents, preferences, sessions, feed }, interrupted?.session);
   const math = createLiveMath({ clock, faults, documents, preferences, sessions, readings, feed, recorder });
@@ -98,7 +100,7 @@ export async function startCockpit(
   const stopFollowing = followInOrder({ faults, feed, recorder }, followers);
 
   handOverTrack({ clock, faults, readings, connection, timing });
-  retryQuicklyThroughStops(connection, race.state);
+  for (const link of [connection, ...Object.values(devices)]) retryQuicklyThroughStops(link, race.state);
   nameChannelsBetweenSessions({ preferences, feed, recorder });
   sources.start();
   const editor = createEditor(storage, engine.onDash);
@@ -132,6 +134,7 @@ export async function startCockpit(
     ...storage,
     ...parts,
     parts,
+    devices,
     readings,
     math,
     dash,
@@ -144,11 +147,11 @@ export async function startCockpit(
 export type Cockpit = Awaited<ReturnType<typeof startCockpit>>;
 
 /** The kill switch is off through a pit stop, and the dash must be back as soon as the car is. */
-function retryQuicklyThroughStops(connection: Connection, race: Watched<RaceState>) {
+function retryQuicklyThroughStops(link: Pick<Connection, 'holdQuickRetries'>, race: Watched<RaceState>) {
   let release: Stop | undefined;
   function follow({ stop }: RaceState) {
     if (!stop) release?.();
-    release = stop ? (release ?? connection.holdQuickRetries()) : undefined;
+    release = stop ? (release ?? link.holdQuickRetries()) : undefined;
   }
   follow(race.get());
   race.subscribe(follow);

@@ -8,6 +8,14 @@ import type { WantedOverBle } from './wanted.ts';
 export const NORDIC_UART = '6e400001-b5a3-f393-e0a9-e50e24dcca9e';
 export const wholeUuid = (short: string) => `0000${short}-0000-1000-8000-00805f9b34fb`;
 
+/** Those of common modules. */
+export const SERIAL_SERVICES = [
+  NORDIC_UART,
+  ...['ffe0', 'fff0', 'abf0'].map(wholeUuid),
+  '49535343-fe7d-4ae5-8fa9-9fafd205e455',
+  '2456e1b9-26e2-8f83-e744-f34f01e9d701',
+];
+
 const STANDARD_SERVICE = /^000018..-0000-1000-8000-00805f9b34fb$/;
 /** How the firmware loaders of Nordic, Zephyr, TI, Silicon Labs, Dialog, Cypress and ST begin. A write can erase a device. */
 const FIRMWARE_UPDATE_SERVICE =

@@ -1,12 +1,21 @@
 import { attemptAsync, noop } from 'es-toolkit';
+import type { Clock } from '../base/clock.ts';
 import { Cancelled } from '../base/errors.ts';
 import { LinkError } from './problems.ts';
-import { onAbort } from './signals.ts';
-import type { Link, LinkListener } from './transport.ts';
+import { onAbort, within } from './signals.ts';
+import type { Link, LinkListener, Transport } from './transport.ts';
 
 export const CONNECT_WITHIN_MS = 5000;
 /** Time enough to answer a pairing question. */
 export const OPEN_WITHIN_MS = 30_000;
+
+/** Limits an opening, unless the transport waits for its device. */
+export const inTimeToOpen = <T>(
+  { waitsForDevice }: Transport,
+  clock: Clock,
+  signal: AbortSignal,
+  open: (signal: AbortSignal) => Promise<T>,
+) => (waitsForDevice ? open(signal) : within(clock, OPEN_WITHIN_MS, signal, open));
 
 /** What an adapter tells of its device. */
 export interface Wiring extends Omit<LinkListener, 'onClosed'> {

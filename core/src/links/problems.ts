@@ -8,6 +8,7 @@ const MESSAGES = {
   notChosen: 'The device has not been chosen on this page.',
   unreachable: 'The device cannot be reached.',
   notALogger: 'That device is not a logger.',
+  unrecognised: 'That device is not of the kind that was asked for.',
   otherLogger: 'A different logger answered.',
   silent: 'The logger did not answer.',
   lost: 'The logger is not connected.',

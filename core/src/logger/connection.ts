@@ -2,21 +2,18 @@ import { throwIfCancelled } from '../base/errors.ts';
 import type { Faults } from '../base/faults.ts';
 import { createListeners, type Stop, type Subscribe } from '../base/listeners.ts';
 import { watched, type Watched } from '../base/watched.ts';
+import { isSameDevice, type Device } from '../links/device.ts';
+import { createOneTask } from '../links/oneTask.ts';
 import { LinkError, problemOf, type LinkProblem } from '../links/problems.ts';
+import { createRetrySchedule } from '../links/retries.ts';
 import type { LinkKind, Transports } from '../links/transport.ts';
 import type { Frame, SourceState } from '../sources/source.ts';
 import type { LoggerClient } from './client.ts';
 import { zeroCounts, type LinkCounts } from './counts.ts';
-import {
-  createKnownLoggers,
-  isSameDevice,
-  searchLinkPreference,
-  type Device,
-  type KnownLoggerNeeds,
-} from './devices.ts';
+import { createKnownLoggers, searchLinkPreference, type KnownLoggerNeeds } from './devices.ts';
 import type { LoggerIdentity } from './identity.ts';
 import { meet, type LastMet } from './meet.ts';
-import { createRetrySchedule, findOnlyLogger } from './search.ts';
+import { findOnlyLogger } from './search.ts';
 import type { LoggerStatus, Push } from './status.ts';
 import { startStream, type Stream, type StreamListener } from './stream.ts';
 import { hasLoggerName } from './wantedLogger.ts';
@@ -88,7 +85,7 @@ export function createConnection(needs: Needs): Connection {
   let connected: (LoggerClient & Stream) | undefined;
   let lastDataMs: number | null = null;
   const lastMet: LastMet = {};
-  let task = { controller: new AbortController(), done: Promise.resolve() };
+  const instead = createOneTask(faults.in('connecting'));
 
   const listener: StreamListener = {
     onFrame(frame) {
@@ -161,17 +158,11 @@ export function createConnection(needs: Needs): Connection {
     }
   }
 
-  /** The old task lets go of its link before the new one starts. */
-  function switchTo(first: Partial<ConnectionState>, work?: (signal: AbortSignal) => Promise<void>) {
-    task.controller.abort();
-    const controller = new AbortController();
-    const done = task.done.then(() => {
+  const switchTo = (first: Partial<ConnectionState>, work?: (signal: AbortSignal) => Promise<void>) =>
+    instead(async (signal) => {
       state.set({ ...IDLE, ...first });
-      return work?.(controller.signal);
+      await work?.(signal);
     });
-    task = { controller, done: done.catch(faults.in('connecting')) };
-    return task.done;
-  }
 
   function seek(link: LinkKind, device: Device | null, isPicked = false) {
     const phase = isPicked ? 'connecting' : 'searching';

@@ -5,10 +5,9 @@ import { defineDeviceList, defineDeviceSetting, type Preferences } from '../data
 import { MOST_CARS } from '../garage/cars.ts';
 import type { Garage } from '../garage/garage.ts';
 import { carOfLogger } from '../garage/loggers.ts';
+import { deviceSchema, isSameDevice, type Device } from '../links/device.ts';
 import { LINK_KINDS } from '../links/transport.ts';
 import type { LoggerIdentity } from './identity.ts';
-
-const deviceSchema = z.object({ link: z.enum(LINK_KINDS), address: z.string(), name: z.string() });
 
 const knownLoggerSchema = deviceSchema.extend({
   model: z.string(),
@@ -21,7 +20,6 @@ const knownLoggerSchema = deviceSchema.extend({
   route: z.string().optional(),
 });
 
-export type Device = z.infer<typeof deviceSchema>;
 export type KnownLogger = z.infer<typeof knownLoggerSchema>;
 
 /** The last one used comes first. */
@@ -33,9 +31,6 @@ export const knownLoggersPreference = defineDeviceList(
 
 /** Where to look while no logger is remembered. Null until the user has said, so that nothing asks for a permission. */
 export const searchLinkPreference = defineDeviceSetting('searchLink', z.enum(LINK_KINDS).nullable(), null);
-
-export const isSameDevice = (one: Device, other: Device | null) =>
-  one.link === other?.link && one.address === other.address;
 
 /** Tells loggers apart without keeping a serial number. */
 export const fingerprintOf = ({ serial }: Pick<LoggerIdentity, 'serial'>) => crc32.str(serial) >>> 0;

@@ -1,11 +1,12 @@
 import type { Clock } from '../base/clock.ts';
-import { OPEN_WITHIN_MS } from '../links/openLink.ts';
+import type { Device } from '../links/device.ts';
+import { inTimeToOpen } from '../links/openLink.ts';
 import { LinkError } from '../links/problems.ts';
-import { onAbort, within } from '../links/signals.ts';
+import { onAbort } from '../links/signals.ts';
 import type { GattCharacteristic, Transports } from '../links/transport.ts';
 import { openClient } from './client.ts';
 import type { LinkCounts } from './counts.ts';
-import { fingerprintOf, type Device, type KnownLogger } from './devices.ts';
+import { fingerprintOf, type KnownLogger } from './devices.ts';
 import { identify, type LoggerIdentity } from './identity.ts';
 
 /** What was last learnt of a device, even one that has gone or never answered. */
@@ -54,7 +55,7 @@ export async function meet({
       onCharacteristics: (characteristics) => (lastMet.characteristics = characteristics),
       onWaiting,
     });
-  const client = await (transport.waitsForDevice ? open(signal) : within(clock, OPEN_WITHIN_MS, signal, open));
+  const client = await inTimeToOpen(transport, clock, signal, open);
   void client.closed.then(onAbort(signal, client.close));
 
   const bytesBefore = counts.bytes;

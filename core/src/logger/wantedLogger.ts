@@ -1,15 +1,7 @@
-import { NORDIC_UART, wholeUuid } from '../links/gatt.ts';
+import { SERIAL_SERVICES } from '../links/gatt.ts';
 import type { Wanted } from '../links/wanted.ts';
 import { LOGGER_ON_WIFI } from './address.ts';
 import { createLineReader, encodeMessage } from './lines.ts';
-
-/** The maker does not publish its BLE service. These are the serial ones of common modules. */
-const SERIAL_SERVICES = [
-  NORDIC_UART,
-  ...['ffe0', 'fff0', 'abf0'].map(wholeUuid),
-  '49535343-fe7d-4ae5-8fa9-9fafd205e455',
-  '2456e1b9-26e2-8f83-e744-f34f01e9d701',
-];
 
 export const hasLoggerName = (name: string) => /race\s?capture|podium\s?connect|^RC[PT](\b|_)/i.test(name);
 
@@ -22,7 +14,7 @@ function createRecogniser() {
   };
 }
 
-/** How a RaceCapture shows itself on each link. */
+/** How a RaceCapture shows itself on each link. The maker does not publish its BLE service. */
 export const WANTED_LOGGER: Wanted = {
   isItsName: hasLoggerName,
   ble: { services: SERIAL_SERVICES, greeting: encodeMessage('getVer', null), createRecogniser },

@@ -5,18 +5,17 @@ import type { Stop } from '../base/listeners.ts';
 import { watched, type Watched } from '../base/watched.ts';
 import type { Preferences } from '../database/preferences.ts';
 import { carSourcesPreference, SOURCE_KINDS, type SourceKind } from './kinds.ts';
-import type { Battery, CarSource, SourceState } from './source.ts';
+import type { CarSource, SourceState } from './source.ts';
 
 const COUNT_EVERY_MS = 2000;
 
 /** What is shown of one source. */
-export interface SourceStatus {
+export interface SourceStatus extends Required<
+  Pick<SourceState, 'phase' | 'device' | 'problem' | 'battery' | 'advice'>
+> {
   kind: SourceKind;
-  phase: SourceState['phase'];
   /** Frames a second, as they have lately come. */
   rateHz: number | null;
-  battery: Battery | null;
-  advice: string | null;
   passedOver: number;
 }
 
@@ -58,9 +57,10 @@ export function createCarSources({ clock, faults, preferences }: Needs, offered:
   function show() {
     const running = slots.filter(({ isRunning }) => isRunning);
     const statuses = running.map(({ source, rateHz }): SourceStatus => {
-      const { phase, battery = null, advice = null } = source.state.get();
+      const { phase, device = null, problem = null, battery = null, advice = null } = source.state.get();
       const passedOver = source.passedOver?.() ?? 0;
-      return { kind: source.id, phase, rateHz: phase === 'connected' ? rateHz : null, battery, advice, passedOver };
+      const shown = { phase, device, problem, battery, advice, passedOver };
+      return { ...shown, kind: source.id, rateHz: phase === 'connected' ? rateHz : null };
     });
     if (!isEqual(statuses, state.get())) state.set(statuses);
   }

@@ -1,6 +1,8 @@
 import type { Subscribe } from '../base/listeners.ts';
 import type { Watched } from '../base/watched.ts';
 import type { Channel } from '../channels/channel.ts';
+import type { Device } from '../links/device.ts';
+import type { LinkProblem } from '../links/problems.ts';
 import type { SourceKind } from './kinds.ts';
 
 /** One moment, on the clocks that a source has. */
@@ -27,6 +29,9 @@ export interface SourceState {
   phase: 'searching' | 'connecting' | 'connected' | 'disconnected';
   /** It says that it is logging, so a session records even at rest. */
   isLogging: boolean;
+  /** Of a source that has a link: the one that is connected or looked for, and why the last try failed. */
+  device?: Device | null;
+  problem?: LinkProblem | null;
   battery?: Battery | null;
   /** What its owner should do, in a sentence or two, while it gives less than it could. */
   advice?: string | null;

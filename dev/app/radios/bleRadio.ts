@@ -1,6 +1,7 @@
 import type { BleRadio } from '@rtd/app/src/links/adapters/ble';
 import { pause, type Clock } from '@rtd/core/base/clock';
 import { createListeners } from '@rtd/core/base/listeners';
+import { NORDIC_UART, wholeUuid } from '@rtd/core/links/gatt';
 import type { Link } from '@rtd/core/links/transport';
 import { fromByteArray, toByteArray } from 'base64-js';
 import type { Characteristic, Device, Service, State } from 'react-native-ble-plx';
@@ -9,19 +10,34 @@ import { hearDevices, type Paddock } from './paddock';
 const MTU = 185;
 const PIECE_BYTES = MTU - 3;
 const madeUp = (number: number) => `51a1000${number}-7223-4c0d-9a5e-0123456789ab`;
-const [TO_LOGGER, FROM_LOGGER] = [madeUp(2), madeUp(3)];
 
-/** A battery, a firmware loader, and a serial service that the app has never heard of. */
-const SERVICES: Record<string, Partial<Characteristic>[]> = {
-  '0000180f-0000-1000-8000-00805f9b34fb': [{ uuid: '00002a19-0000-1000-8000-00805f9b34fb', isNotifiable: true }],
-  '0000fe59-0000-1000-8000-00805f9b34fb': [
-    { uuid: '8ec90003-f315-4f60-9fb8-838830daea50', isIndicatable: true, isWritableWithResponse: true },
-  ],
-  [madeUp(1)]: [
-    { uuid: TO_LOGGER, isWritableWithoutResponse: true },
-    { uuid: FROM_LOGGER, isNotifiable: true },
-  ],
+interface SerialService {
+  service: string;
+  from: string;
+  to?: string;
+}
+
+const nordic = (number: number) => NORDIC_UART.replace('0001', `000${number}`);
+/** The app has never heard of it. */
+const LOGGERS_SERVICE: SerialService = { service: madeUp(1), to: madeUp(2), from: madeUp(3) };
+const SERVICES_BY_ID: Record<string, SerialService | undefined> = {
+  racebox: { service: NORDIC_UART, to: nordic(2), from: nordic(3) },
+  nmea: { service: wholeUuid('1819'), from: wholeUuid('2a67') },
+  elm327: { service: wholeUuid('fff0'), from: wholeUuid('fff1'), to: wholeUuid('fff2') },
 };
+const serialOf = (id: string) => SERVICES_BY_ID[id] ?? LOGGERS_SERVICE;
+
+/** A battery, a firmware loader, and the device's own. */
+function servicesOf(id: string): Record<string, Partial<Characteristic>[]> {
+  const { service, from, to } = serialOf(id);
+  return {
+    [wholeUuid('180f')]: [{ uuid: wholeUuid('2a19'), isNotifiable: true }],
+    [wholeUuid('fe59')]: [
+      { uuid: '8ec90003-f315-4f60-9fb8-838830daea50', isIndicatable: true, isWritableWithResponse: true },
+    ],
+    [service]: [...(to ? [{ uuid: to, isWritableWithoutResponse: true }] : []), { uuid: from, isNotifiable: true }],
+  };
+}
 
 /** Stands in for react-native-ble-plx's manager. */
 export function simulatedBleRadio(paddock: Paddock): BleRadio {
@@ -69,18 +85,19 @@ export function simulatedBleRadio(paddock: Paddock): BleRadio {
     }),
     requestConnectionPriorityForDevice: connected,
     discoverAllServicesAndCharacteristicsForDevice: connected,
-    servicesForDevice: async () => Object.keys(SERVICES).map((uuid) => ({ uuid }) as Service),
-    characteristicsForDevice: async (_id, serviceUUID) =>
-      SERVICES[serviceUUID].map((each) => ({ serviceUUID, isIndicatable: false, ...each }) as Characteristic),
+    servicesForDevice: async (id) => Object.keys(servicesOf(id)).map((uuid) => ({ uuid }) as Service),
+    characteristicsForDevice: async (id, serviceUUID) =>
+      servicesOf(id)[serviceUUID].map((each) => ({ serviceUUID, isIndicatable: false, ...each }) as Characteristic),
     monitorCharacteristicForDevice: (id, _service, uuid, listener) => ({
       remove: notifications.subscribe(
-        (heard) => heard.id === id && uuid === FROM_LOGGER && listener(null, { value: heard.value } as Characteristic),
+        (heard) =>
+          heard.id === id && uuid === serialOf(id).from && listener(null, { value: heard.value } as Characteristic),
       ),
     }),
     writeCharacteristicWithResponseForDevice: () => Promise.reject(new Error('Write not permitted')),
     async writeCharacteristicWithoutResponseForDevice(id, _service, uuid, value) {
       const piece = toByteArray(value);
-      if (uuid !== TO_LOGGER || piece.length > PIECE_BYTES) throw new Error('Write not permitted');
+      if (uuid !== serialOf(id).to || piece.length > PIECE_BYTES) throw new Error('Write not permitted');
       await (await linkTo(id)).write(piece);
       return { uuid } as Characteristic;
     },

@@ -5,7 +5,7 @@ import { toByteArray } from 'base64-js';
 import type { BluetoothDevice, BluetoothDeviceEvent, BluetoothDeviceReadEvent } from 'react-native-bluetooth-classic';
 import type { Paddock } from './paddock';
 
-/** Stands in for react-native-bluetooth-classic, with every logger already paired. */
+/** Stands in for react-native-bluetooth-classic, with every device already paired but a RaceBox, which has only BLE. */
 export function simulatedClassicRadio(paddock: Paddock): ClassicRadio {
   const links = new Map<string, Link>();
   const reads = createListeners<BluetoothDeviceReadEvent>();
@@ -18,7 +18,9 @@ export function simulatedClassicRadio(paddock: Paddock): ClassicRadio {
   return {
     isBluetoothEnabled: async () => true,
     getBondedDevices: async () =>
-      (await paddock.devices()).map(({ id, name }) => ({ address: id, name }) as BluetoothDevice),
+      (await paddock.devices())
+        .filter(({ id }) => id !== 'racebox')
+        .map(({ id, name }) => ({ address: id, name }) as BluetoothDevice),
     async connectToDevice(address) {
       const device = { address } as BluetoothDevice;
       const event = { device } as unknown as BluetoothDeviceEvent;

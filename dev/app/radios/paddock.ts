@@ -1,6 +1,6 @@
 import type { Link } from '@rtd/core/links/transport';
 
-/** The loggers that the simulated radios can reach. */
+/** The devices that the simulated radios can reach. */
 export interface Paddock {
   /** The phone has joined the first logger's own Wi-Fi and, like many, hears no beacon. */
   isOnLoggersNetwork?: boolean;
@@ -11,7 +11,7 @@ export interface Paddock {
 
 const ANNOUNCE_EVERY_MS = 1000;
 
-/** Each logger makes itself known at once, and then every second. */
+/** Each device makes itself known at once, and then every second. */
 export function hearDevices(paddock: Paddock, onDevice: (device: { id: string; name: string }) => void) {
   let isListening = true;
   const announce = async () => (await paddock.devices()).forEach((device) => isListening && onDevice(device));

@@ -1,5 +1,6 @@
 import type { TcpSockets } from '@rtd/app/src/links/adapters/tcpPipe';
 import type { Datagrams } from '@rtd/app/src/links/adapters/wifi';
+import { isDeviceKind, PROTOCOLS } from '@rtd/core/devices/devices';
 import type { JoinedWifi } from '@rtd/core/links/address';
 import { LOGGER_PORT, USUAL_ADDRESS } from '@rtd/core/logger/address';
 import { hearDevices, type Paddock } from './paddock';
@@ -15,11 +16,13 @@ function createEvents() {
 }
 
 const hostOf = ({ id }: { id: string }) => `${id.toLowerCase().replace(/\W/g, '-')}.test`;
+const usualHostOf = ({ id }: { id: string }) =>
+  isDeviceKind(id) ? PROTOCOLS[id].wanted.wifi?.usualAddress.host : USUAL_ADDRESS;
 
-/** Stands in for react-native-tcp-socket. No address is ever dialled: the usual one means the first logger. */
+/** Stands in for react-native-tcp-socket. No address is ever dialled: a usual one means the first device of its kind. */
 export function simulatedTcpSockets(paddock: Paddock): TcpSockets {
   async function idAt(host?: string) {
-    const found = (await paddock.devices()).find((device) => host === USUAL_ADDRESS || host === hostOf(device));
+    const found = (await paddock.devices()).find((device) => host === usualHostOf(device) || host === hostOf(device));
     if (!found) throw new Error('No route to host');
     return found.id;
   }
@@ -60,7 +63,7 @@ export function simulatedDatagrams(paddock: Paddock): Datagrams {
     createSocket() {
       const { on, emit } = createEvents();
       const close = hearDevices(paddock, (device) => {
-        if (paddock.isOnLoggersNetwork) return;
+        if (paddock.isOnLoggersNetwork || isDeviceKind(device.id)) return;
         const beacon = { name: device.name, port: LOGGER_PORT, ip: [hostOf(device)] };
         emit('message', new TextEncoder().encode(JSON.stringify({ beacon })), { address: hostOf(device) });
       });

@@ -49,7 +49,7 @@ const FRAMES = [POWERTRAIN, TYRES].flatMap((signals, bus) =>
 );
 
 /** What the ECU answers in mode 1, as SAE J1979 scales it. */
-const PIDS: Record<number, [bytes: number, raw: (car: CarState, speedMps: number) => number]> = {
+export const PIDS: Record<number, [bytes: number, raw: (car: CarState, speedMps: number) => number]> = {
   0x04: [1, (car) => 40 + car.throttlePct * 2.1],
   0x05: [1, (car) => car.coolantC + 40],
   0x0b: [1, (car) => 30 + car.throttlePct * 0.7],

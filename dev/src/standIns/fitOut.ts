@@ -2,11 +2,19 @@ import { UserError } from '@rtd/core/base/errors';
 import { uniqBy } from 'es-toolkit';
 import { simulatedCar, type SimulatedCar } from '../car/car.ts';
 import { createEmulator, type EmulatorOptions } from '../emulator/emulator.ts';
+import { dongleStandIn, SLOW_CLONE } from './dongle.ts';
+import { nmeaStandIn } from './nmeaReceiver.ts';
+import { raceBoxStandIn } from './raceBox.ts';
 import type { StandIn } from './standIn.ts';
 import { createWorld, type World } from './world.ts';
 
 /** By the names that `--sources` takes, besides `logger`. */
-const STAND_INS: Record<string, (world: World) => StandIn> = {};
+const STAND_INS: Record<string, (world: World) => StandIn> = {
+  racebox: raceBoxStandIn,
+  nmea: nmeaStandIn,
+  elm327: dongleStandIn,
+  'elm327-clone': (world) => dongleStandIn(world, SLOW_CLONE),
+};
 
 /** Puts the named devices in one car. */
 export function fitOut(names: readonly string[], options: EmulatorOptions = {}) {

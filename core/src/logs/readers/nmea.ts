@@ -1,7 +1,7 @@
-import { DAY_MS, hhmmssToMs, parseDate, unwrapping } from '../../base/dates.ts';
+import { DAY_MS, unwrapping } from '../../base/dates.ts';
+import { midnightOf, parseSentence, type Figure, type FixSentence } from '../../devices/nmea/sentences.ts';
 import { POWERS_OF_TEN } from '../../sessions/packing/seriesCodec.ts';
 import { noteSkipped, type LogFormat, type LogNotes } from '../format.ts';
-import { parseNumber, type Reading } from '../reading/cells.ts';
 import { wholeLines } from '../reading/lines.ts';
 import { RowBuffer, type Column } from '../reading/rowBuffer.ts';
 
@@ -17,72 +17,43 @@ const RMC_COLUMNS: Column[] = [
   { name: 'Heading', units: 'deg' },
 ];
 
-const NO_QUALITY = [undefined, undefined, undefined];
 const FIX_SENTENCE = /\$[A-Z]{2}(RMC|GGA),/;
 const BARE_SENTENCE = /^\s*\$[^$*]*(\*\w\w)?\s*$/;
 
-interface Fix {
-  clockMs: number;
-  line: number;
-  lat: Reading;
-  lon: Reading;
-  /** From GGA: satellites, HDOP and altitude. From RMC: speed and heading. */
-  more: (Reading | undefined)[];
-}
-
-/** Whether the text is exactly one sentence, with a true checksum. */
-function isSound(sentence: string) {
-  const star = sentence.length - 3;
-  if (sentence[0] !== '$' || sentence.includes('$', 1) || sentence[star] !== '*') return false;
-  let checksum = 0;
-  for (let at = 1; at < star; at++) checksum ^= sentence.charCodeAt(at);
-  return checksum === 16 * parseInt(sentence[star + 1], 16) + parseInt(sentence[star + 2], 16);
-}
-
-/** From ddmm.mmmm and a hemisphere. Two more decimals keep all that the minutes held. */
-function degreesOf(cell = '', side = ''): Reading | undefined {
-  const minutes = parseNumber(cell);
-  if (!minutes || !/^[NSEW]$/.test(side)) return undefined;
-  const decimals = Math.min(minutes.decimals + 2, 12);
-  const degrees = Math.floor(minutes.value / 100) + (minutes.value % 100) / 60;
-  const value = Math.round(degrees * POWERS_OF_TEN[decimals]) / POWERS_OF_TEN[decimals];
-  return { value: side === 'S' || side === 'W' ? -value : value, decimals };
+function rounded({ value, decimals }: Figure): Figure {
+  const size = Math.round(Math.abs(value) * POWERS_OF_TEN[decimals]) / POWERS_OF_TEN[decimals];
+  return { value: value < 0 ? -size : size, decimals };
 }
 
 /** A row for each fix of the leading kind. A GGA of the same moment, before or after an RMC, joins its row. */
 function createSentenceReader(hasRmc: boolean, notes: LogNotes) {
   const rows = new RowBuffer(hasRmc ? [...COLUMNS, ...RMC_COLUMNS] : COLUMNS);
   const unwrap = unwrapping(DAY_MS);
-  let gga: Fix | undefined;
-  let waiting: Fix | undefined;
+  let gga: FixSentence | undefined;
+  let waiting: { fix: FixSentence; line: number } | undefined;
 
   function endRow() {
     if (!waiting) return;
-    const quality = gga?.clockMs === waiting.clockMs ? gga.more : NO_QUALITY;
-    const { lat, lon, more } = waiting;
-    rows.write([lat, lon, quality[0], quality[1], quality[2], more[0], more[1]]);
-    rows.keep(unwrap(waiting.clockMs), waiting.line);
+    const { clockMs, lat, lon, knots, courseDeg } = waiting.fix;
+    const quality = gga?.clockMs === clockMs ? gga : undefined;
+    const row = [rounded(lat), rounded(lon), quality?.satellites, quality?.hdop, quality?.altitudeM];
+    rows.write(hasRmc ? [...row, knots, courseDeg] : row);
+    rows.keep(unwrap(clockMs), waiting.line);
     waiting = undefined;
   }
 
   function take(text: string, line: number) {
     if (!text || text.startsWith('#')) return;
-    if (!isSound(text)) return noteSkipped(notes, line, 'a broken sentence, or a wrong checksum');
-    const isRmc = text.startsWith('RMC,', 3);
-    if (!isRmc && !text.startsWith('GGA,', 3)) return;
-    const fields = text.slice(0, -3).split(',', 10);
-    if (!(isRmc ? fields[2] === 'A' : Number(fields[6]) > 0)) return;
+    const fix = parseSentence(text);
+    if (fix.type === 'broken') return noteSkipped(notes, line, 'a broken sentence, or a wrong checksum');
+    if (fix.type === 'incomplete') return noteSkipped(notes, line, 'no time or no position');
+    if (fix.type !== 'RMC' && fix.type !== 'GGA') return;
 
-    const at = isRmc ? 3 : 2;
-    const [lat, lon] = [degreesOf(fields[at], fields[at + 1]), degreesOf(fields[at + 2], fields[at + 3])];
-    if (!lat || !lon || !/^\d{6}(\.\d*)?$/.test(fields[1])) return noteSkipped(notes, line, 'no time or no position');
-    const more = fields.slice(7, isRmc ? 9 : 10).map((field) => (field ? parseNumber(field) : undefined));
-    const fix = { clockMs: hhmmssToMs(Number(fields[1])), line, lat, lon, more };
-
+    const isRmc = fix.type === 'RMC';
     const leads = isRmc === hasRmc;
-    if (leads || waiting?.clockMs !== fix.clockMs) endRow();
-    if (leads) waiting = fix;
-    if (isRmc) notes.zeroUtcMs ??= parseDate((fields[9] ?? '').replace(/\d\d/g, '$& '));
+    if (leads || waiting?.fix.clockMs !== fix.clockMs) endRow();
+    if (leads) waiting = { fix, line };
+    if (isRmc) notes.zeroUtcMs ??= midnightOf(fix.date);
     else gga = fix;
   }
 
