@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { formatMeasure, type UnitChoice } from '../channels/display.ts';
 import { formatNumber, NO_VALUE } from '../channels/numbers.ts';
 import { convert } from '../channels/units.ts';
-import { CORNERS, type Corner } from '../channels/wheels.ts';
+import type { Corner } from '../channels/wheels.ts';
 import { defineCarList, definePreference } from '../database/preferences.ts';
 
 export const LONGEST_TEXT = 40;
