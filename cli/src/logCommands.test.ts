@@ -38,6 +38,21 @@ test('convert writes a file that summary reads for people', () => {
   expect(cli('summary run.vbo').stdout).toMatch(/3 laps\nvbo: .*1300 rows kept/);
 });
 
+test('every command reads a session file, under any name, as it read the log', () => {
+  expect(cli('convert run.log --to session --out run.bin').status).toBe(0);
+  const ofBoth = (command) => ['run.log', 'run.bin'].map((file) => cli(command.replaceAll('FILE', file)).stdout);
+  const [logged, filed] = ofBoth('summary FILE --json').map((json) => JSON.parse(json));
+  expect(filed).toEqual({ ...logged, format: 'session', skippedRows: 0, firstSkipped: [] });
+  for (const [ofLog, ofFile] of ['delta FILE --json', 'debrief FILE --lap 2 --json'].map(ofBoth))
+    expect([ofFile.length > 0, ofFile]).toEqual([true, ofLog]);
+  ofBoth('convert FILE --to racecapture --out FILE.again');
+  expect(readFileSync(inFolder('run.bin.again'), 'utf8')).toBe(readFileSync(inFolder('run.log.again'), 'utf8'));
+  expect(JSON.parse(cli('sessions run.bin --json').stdout)).toMatchObject([{ rows: 1300, laps: { length: 3 } }]);
+
+  writeFileSync(inFolder('cut.bin'), readFileSync(inFolder('run.bin')).subarray(0, -9));
+  expect(cli('summary cut.bin')).toMatchObject({ status: 1, stderr: 'cut.bin is damaged or cut short.\n' });
+}, 60_000);
+
 test('convert never overwrites its input, even by another name', () => {
   linkSync(inFolder('run.log'), inFolder('same.csv'));
   expect(cli('convert run.log --to csv --out same.csv')).toMatchObject({

@@ -1,5 +1,6 @@
 import { UserError } from '@rtd/core/base/errors';
 import { importLogs } from '@rtd/core/logs/importLogs';
+import { isSessionFile } from '@rtd/core/sharing/file/format';
 import { openStorage } from '@rtd/core/storage/storage';
 import type { Lines } from '@rtd/core/tracks/track';
 import { diskFile } from './diskFile.ts';
@@ -12,6 +13,12 @@ export async function openLogs(paths: readonly string[], lines?: Lines) {
   const files = await Promise.all(paths.map(diskFile));
   // With no name, SQLite spills a large database into a file that it removes itself.
   const storage = await openStorage(nodeSqlite(''), nodeClock());
+  const areSessions = await Promise.all(files.map(isSessionFile));
+  if (areSessions.includes(true)) {
+    if (areSessions.includes(false)) throw new UserError('A session file cannot be joined to a log.');
+    const { openSessionFiles } = await import('./openSessionFiles.ts');
+    return { ...storage, ...(await openSessionFiles(storage, files, lines)) };
+  }
   return { ...storage, ...(await importLogs(storage, files, { lines })) };
 }
 

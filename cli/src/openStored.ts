@@ -2,6 +2,8 @@ import { restoreBackup } from '@rtd/core/backup/restore';
 import { messageOf, UserError } from '@rtd/core/base/errors';
 import { createEditor } from '@rtd/core/engine/editing/editor';
 import { deriveLostResults } from '@rtd/core/engine/editing/lostResults';
+import { isSessionFile } from '@rtd/core/sharing/file/format';
+import { openSessionFile } from '@rtd/core/sharing/file/openFile';
 import { databaseName } from '@rtd/core/storage/disk';
 import { readAllThatIsLeft } from '@rtd/core/storage/readAllThatIsLeft';
 import { holdsOurRows } from '@rtd/core/storage/rescue/foundRecords';
@@ -24,13 +26,13 @@ export interface Stored {
   losses: readonly Outcome[] | null;
 }
 
-/** Reads a backup, or the app's database, of any version. It works on a copy, which lasts for this command. */
+/** Reads a backup, a session file or the app's database, of any version. It works on a copy, which lasts for this command. */
 export async function readStored<T>(path: string, read: (stored: Stored) => Promise<T>): Promise<T> {
   const file = await diskFile(path);
   try {
     if (await isDatabase(path)) return await read(await openCopyOfDatabase(path));
     const storage = await openStorage(nodeSqlite(''), nodeClock());
-    await restoreBackup(file, storage);
+    await ((await isSessionFile(file)) ? openSessionFile(storage, file) : restoreBackup(file, storage));
     return await read({ storage, losses: null });
   } catch (error) {
     throw error instanceof UserError ? error : new UserError(`${path} cannot be read: ${messageOf(error)}.`);

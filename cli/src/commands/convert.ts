@@ -2,6 +2,7 @@ import { UserError } from '@rtd/core/base/errors';
 import { countOf } from '@rtd/core/channels/numbers';
 import { EXPORT_FORMATS, exportSession, type ExportKind } from '@rtd/core/logs/exportSession';
 import { partName } from '@rtd/core/logs/writers/parts';
+import { sessionFileOf } from '@rtd/core/sharing/file/writeFile';
 import { sumBy } from 'es-toolkit';
 import { parseArgs } from 'node:util';
 import { checkTarget, writeWhole } from '../diskFile.ts';
@@ -9,7 +10,7 @@ import { LINE_OPTIONS, LINE_USAGE, linesOf } from '../lineOptions.ts';
 import { openLogs } from '../openLogs.ts';
 import { report } from '../terminal.ts';
 
-const KINDS = Object.keys(EXPORT_FORMATS) as ExportKind[];
+const KINDS = [...(Object.keys(EXPORT_FORMATS) as ExportKind[]), 'session' as const];
 
 export const usage = `convert FILE… --to ${KINDS.join('|')} --out PATH ${LINE_USAGE} [--json]`;
 
@@ -29,7 +30,11 @@ export async function run(args: string[]) {
   const { sessions, session, files } = opened;
   const title = session.trackName ?? files[0].name;
   const parts: string[] = [];
-  for await (const { content } of exportSession({ ...opened, reader: sessions, title }, { kind }, opened)) {
+  const written =
+    kind === 'session'
+      ? [sessionFileOf(opened, session, { audience: 'team' })]
+      : exportSession({ ...opened, reader: sessions, title }, { kind }, opened);
+  for await (const { content } of written) {
     const path = partName(out, parts.length + 1);
     await checkTarget(path, positionals);
     await writeWhole(path, content);

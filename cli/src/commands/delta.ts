@@ -7,7 +7,7 @@ import { createEngine } from '@rtd/core/engine/engine';
 import { sessionEntriesOf } from '@rtd/core/engine/sessionEntries';
 import { gpsBlocks, readFixes } from '@rtd/core/timing/fixes/fixReader';
 import { choosingLines } from '@rtd/core/timing/laps/edits';
-import type { Lines } from '@rtd/core/tracks/track';
+import { isOwnTrack, type Lines } from '@rtd/core/tracks/track';
 import { pick } from 'es-toolkit';
 import { once } from 'node:events';
 import { parseArgs } from 'node:util';
@@ -42,18 +42,20 @@ export async function run(args: string[]) {
     forEachSample(block, (sample) => {
       engine.take(sample);
       if (Number.isNaN(sample.values[latitude] + sample.values[longitude])) return;
-      text += `${spell({ tMs: sample.tMs, lap: engine.timing().currentLap?.number ?? 0, ...engine.prediction() })}\n`;
+      text += `${spell({ tMs: sample.tMs - opened.session.startMs, lap: engine.timing().currentLap?.number ?? 0, ...engine.prediction() })}\n`;
     });
     if (!process.stdout.write(text)) await once(process.stdout, 'drain');
   }
 }
 
-/** What the dash would have had as the drive began: the library, and any line that was set. */
-async function knownBeforehand({ sessions, tracks, session, timedTrack }: OpenedLogs, lines?: Lines) {
+/** What the dash would have had as the drive began: the library, an own track, and any line that was set. */
+async function knownBeforehand({ sessions, tracks, session, files, timedTrack }: OpenedLogs, lines?: Lines) {
   const hasPositions = gpsColumnsOf(await sessions.channels(session.id)).latitude >= 0;
-  if (!hasPositions) throw new UserError(`${session.fileName} has no GPS positions, so it has no delta.`);
+  if (!hasPositions)
+    throw new UserError(`${session.fileName ?? files[0].name} has no GPS positions, so it has no delta.`);
   const isInFile = timedTrack?.source === 'file' || timedTrack?.source === 'chosen';
   const set = lines ?? (isInFile ? pick(timedTrack.track, ['startFinish', 'finish', 'clockStart']) : undefined);
   const candidates = set ? [] : await tracks.near(atOnce((await readFixes(sessions, session.id)).trail()));
-  return { entries: sessionEntriesOf(choosingLines(set)), around: { candidates } };
+  const own = timedTrack && !set && isOwnTrack(timedTrack.track) ? [timedTrack.track] : [];
+  return { entries: sessionEntriesOf(choosingLines(set)), around: { candidates: [...own, ...candidates] } };
 }

@@ -14,7 +14,7 @@ export const touchesAny = (spans: readonly Required<Span>[], spell: { startMs: n
 const withOthers = (known: readonly Sighting[], others: readonly Sighting[]) =>
   sortBy([...known, ...others.filter((other) => !known.some((each) => overlapMs(each, other)))], ['startMs']);
 
-/** What a new search has found, less whatever spans a hole, as outings do. Laps keep their numbers in the whole session. */
+/** What a new search has found, less whatever spans a hole. Laps keep their numbers in the whole session. */
 export function besideHoles(found: Measured, holes: readonly Required<Span>[], before: Measured): Measured {
   const laps: MeasuredLap[] = [];
   for (const lap of found.laps.filter((each) => !touchesAny(holes, each))) {
@@ -29,17 +29,27 @@ export function besideHoles(found: Measured, holes: readonly Required<Span>[], b
   }
   const partlyShown = before.sightings.filter((each) => touchesAny(holes, each));
   const shown = found.sightings.filter((each) => !touchesAny(holes, each));
-  return { ...found, legs: [], restingLaps: [], laps, sightings: withOthers(partlyShown, shown) };
+  return { ...found, legs: before.legs, restingLaps: [], laps, sightings: withOthers(partlyShown, shown) };
 }
+
+const inOrder = <T extends { startMs: number }>(...lists: (readonly T[])[]) =>
+  sortBy(
+    uniqBy(lists.flat(), ({ startMs }) => startMs),
+    ['startMs'],
+  );
 
 /** Two choices of one session's laps as one, unless they were timed differently. */
 export function joinChosenLaps(ours: Measured, theirs: Measured): Measured | undefined {
-  const laps = sortBy(
-    uniqBy([...theirs.laps, ...ours.laps], ({ startMs }) => startMs),
-    ['startMs'],
-  );
+  const laps = inOrder(theirs.laps, ours.laps);
   const follows = (lap: MeasuredLap, before: MeasuredLap) => lap.number > before.number && lap.startMs >= before.endMs;
   const isAlike =
     isEqual(ours.timedTrack, theirs.timedTrack) && laps.slice(1).every((lap, at) => follows(lap, laps[at]));
-  return isAlike ? { ...theirs, laps, sightings: withOthers(theirs.sightings, ours.sightings) } : undefined;
+  return isAlike
+    ? {
+        ...theirs,
+        laps,
+        legs: inOrder(theirs.legs, ours.legs),
+        sightings: withOthers(theirs.sightings, ours.sightings),
+      }
+    : undefined;
 }

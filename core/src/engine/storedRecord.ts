@@ -1,4 +1,4 @@
-import { difference, differenceBy, uniqBy, pick, sumBy } from 'es-toolkit';
+import { difference, uniqBy, pick, sumBy } from 'es-toolkit';
 import { awaitFreshTurn } from '../base/giveWay.ts';
 import type { Database } from '../database/database.ts';
 import type { Collection } from '../database/documents.ts';
@@ -106,7 +106,9 @@ export async function saveResults(
   async function update<T>(collection: Collection<T>, now: readonly T[], before: readonly T[]) {
     const shelf = documents.of(collection, sessionId, within);
     const changed = difference(now, before);
-    if (differenceBy(before, now, collection.idOf).length > 0) await shelf.replaceAll(now);
+    // They are read in the order first stored, so only those at the end can be added.
+    const hasMoved = (item: T, at: number) => at >= now.length || collection.idOf(item) !== collection.idOf(now[at]);
+    if (before.some(hasMoved)) await shelf.replaceAll(now);
     else if (changed.length > 0) await shelf.put(...changed);
   }
   const trackOf = ({ timedTrack }: StoredResults) => (timedTrack ? [timedTrack] : []);

@@ -1,5 +1,5 @@
 import { RAD_PER_DEG } from '@rtd/core/tracks/geo';
-import { clamp } from 'es-toolkit';
+import { clamp, range } from 'es-toolkit';
 import { round, type Course } from './course.ts';
 import { mix, noise } from './noise.ts';
 
@@ -15,7 +15,16 @@ export interface Truth {
   pitStops: { entryMs: number; haltMs?: number; leaveMs?: number; exitMs?: number }[];
 }
 
+/** Each is by the distance from the line at the start of the drive. */
+export interface Style {
+  /** The share of the highest possible speed that is used. */
+  commitment(atM: number): number;
+  /** Braking is over this many metres too soon or, if negative, the throttle opens this many too late. */
+  cautionM(atM: number): number;
+}
+
 interface DriverOptions {
+  style?: Style;
   seed: number;
   pitLimitMps: number;
   stops: Iterator<PlannedStop, void>;
@@ -29,6 +38,7 @@ const BRAKING_MPS2 = 9.5;
 const PIT_BRAKING_MPS2 = 5;
 const TOP_SPEED_MPS = 62;
 const FIRST_WAIT_MS = 3000;
+const CAUTION_STEPS = 30;
 
 /** Acceleration at full throttle: limited by traction, then by power. */
 export const fullThrottleMps2 = (speedMps: number) => Math.min(5, 115 / speedMps);
@@ -118,8 +128,8 @@ export class Driver {
     this.#visit &&= this.#nextPhase(this.#visit);
   }
 
-  #along(byStation: number[]) {
-    const station = this.#atM / this.#course.stationM;
+  #along(byStation: number[], aheadM = 0) {
+    const station = (this.#atM + aheadM) / this.#course.stationM;
     const index = Math.floor(station);
     return mix(round(byStation, index), round(byStation, index + 1), station - index);
   }
@@ -129,7 +139,14 @@ export class Driver {
 
   /** The driver's commitment varies from corner to corner, and more slowly over a stint. */
   #racingMps() {
-    const { seed } = this.#options;
+    const { seed, style } = this.#options;
+    if (style) {
+      const cautionM = style.cautionM(this.#atM);
+      const heeded = range(CAUTION_STEPS + 1).map((step) =>
+        this.#along(this.#limitsMps, (cautionM * step) / CAUTION_STEPS),
+      );
+      return Math.min(...heeded) * style.commitment(this.#atM);
+    }
     const commitment = 0.96 + 0.025 * noise(seed + 2, this.#atM / 350) + 0.015 * noise(seed + 3, this.#atM / 9000);
     return this.#along(this.#limitsMps) * commitment;
   }

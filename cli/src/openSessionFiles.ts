@@ -1,0 +1,36 @@
+import { UserError } from '@rtd/core/base/errors';
+import type { InputFile } from '@rtd/core/base/files';
+import { createEditor } from '@rtd/core/engine/editing/editor';
+import { loadRecord } from '@rtd/core/engine/storedRecord';
+import type { Imported } from '@rtd/core/logs/importLogs';
+import { sessionGaps } from '@rtd/core/sessions/gaps';
+import { openSessionFile } from '@rtd/core/sharing/file/openFile';
+import type { Storage } from '@rtd/core/storage/storage';
+import { bareTrack, type Lines } from '@rtd/core/tracks/track';
+
+const FORMAT = { id: 'session', name: 'Session file', open: () => undefined };
+
+/** Copies of one session merge, as in the app. It is timed again only on lines that are given. */
+export async function openSessionFiles(
+  storage: Storage,
+  given: readonly InputFile[],
+  lines?: Lines,
+): Promise<Imported> {
+  const { documents, sessions } = storage;
+  const opened = await Array.fromAsync(given, (file) => openSessionFile(storage, file));
+  const { id } = opened[0].session;
+  if (opened.some(({ session }) => session.id !== id))
+    throw new UserError('These files hold different sessions. Name one.');
+  if (lines) await createEditor(storage).retime(id, bareTrack('line', lines));
+  const nothingSkipped = { skippedRows: 0, firstSkipped: [], textColumns: [] };
+  return {
+    ...(await loadRecord(storage, id)).results,
+    session: (await sessions.get(id))!,
+    channels: await sessions.channels(id),
+    files: [
+      { name: given[0].name, format: FORMAT, fingerprint: id, rows: await sessions.rowCount(id), ...nothingSkipped },
+    ],
+    copies: [],
+    gaps: await documents.of(sessionGaps, id).all(),
+  };
+}
