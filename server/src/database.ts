@@ -51,16 +51,17 @@ export async function openDatabase({ databaseUrl, schema = 'public' }: DatabaseA
     .on('connect', (client) => client.on('error', noop));
 }
 
-export async function inTransaction(database: Database, work: (transaction: Queries) => Promise<void>) {
+export async function inTransaction<T>(database: Database, work: (transaction: Queries) => Promise<T>) {
   const client = await database.connect();
   try {
     await client.query('BEGIN');
-    await work(client);
+    const result = await work(client);
     await client.query('COMMIT');
+    client.release();
+    return result;
   } catch (error) {
     // Ending the connection undoes the work, even where the connection is what failed.
     client.release(true);
     throw error;
   }
-  client.release();
 }

@@ -17,6 +17,9 @@ export const LIMITS = {
 
   carsPerTeam: 20,
   linksPerTeam: 500,
+  devicesPerTeam: 100,
+  /** One for each car of the pit wall or the library, and two more. */
+  shelvesPerTeam: 200,
   sessionsPerTeam: 10_000,
   bytesPerTeam: 5e9,
   /** Older ones are deleted. */

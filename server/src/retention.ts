@@ -1,3 +1,4 @@
+import { DELETED_DAYS } from '@rtd/core/wall/wire/listing';
 import type { Database } from './database.ts';
 import type { Limits } from './limits.ts';
 import { IS_GOOD } from './wall/access.ts';
@@ -12,6 +13,7 @@ export async function deleteExpired(database: Database, retentionDays: number, {
        LATERAL (SELECT id FROM orders WHERE car_id = cars.id ORDER BY sent_at DESC OFFSET $1) AS old)`,
     [ordersPerCar],
   );
+  await database.query(`DELETE FROM sessions WHERE deleted_at < ${EXPIRED}`, [DELETED_DAYS]);
   for (const statement of [
     `DELETE FROM sessions WHERE updated_at < ${EXPIRED}`,
     `DELETE FROM orders WHERE sent_at < ${EXPIRED}`,

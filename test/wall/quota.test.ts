@@ -55,15 +55,15 @@ test.each([
     'entries',
     (index) => ({
       type: 'entries',
-      session: SESSION,
-      entries: [{ kind: 'k', id: `${index}`, json: `[${noise(index)}]`, revision: 1 }],
+      owner: SESSION,
+      entries: [{ kind: 'fuelDips', id: `${index}`, json: `[${noise(index)}]`, revision: 1 }],
     }),
   ],
   [
     'channel lists',
     (index) => ({ type: 'backfill', session: SESSION, channels: [{ ...RUN.channels[0], name: `${noise(index)}` }] }),
   ],
-  ['empty sessions', (index) => ({ type: 'entries', session: sessionNumber(index), entries: [] })],
+  ['empty sessions', (index) => ({ type: 'entries', owner: sessionNumber(index), entries: [] })],
 ])('%s count against the quota too', async (_, messageFor) => {
   const server = await unhurriedServer({ bytesPerTeam: QUOTA_BYTES, sessionsPerTeam: 20 });
   const car = await bareSocket(server, '/api/uplink', (await newTeam(server)).car);

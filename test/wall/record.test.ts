@@ -2,18 +2,27 @@ import { sessionVideo } from '@rtd/core/analysis/video';
 import { judgeSession } from '@rtd/core/engine/results';
 import { sessionEntriesOf } from '@rtd/core/engine/sessionEntries';
 import { ovalDrive } from '@rtd/core/timing/testing/drives';
-import { dialServer } from '@rtd/core/wall/uplink/carLink';
-import { exchangeEntries } from '@rtd/core/wall/uplink/sendRecord';
+import { exchangeEntries } from '@rtd/core/wall/uplink/exchangeEntries';
+import { dialServer } from '@rtd/core/wall/uplink/serverLink';
 import { recordOf } from '@rtd/core/wall/viewer/archive';
-import { digestedEntry, MOST_ENTRIES } from '@rtd/core/wall/wire/record';
+import { MOST_ENTRIES } from '@rtd/core/wall/wire/record';
 import { CLOSE_CODES } from '@rtd/core/wall/wire/socket';
-import { summaryOf } from '@rtd/core/wall/wire/summary';
 import { noop, range } from 'es-toolkit';
 import * as fc from 'fast-check';
 import { expect, onTestFinished, test } from 'vitest';
 import { testClock } from '../support/testClock.ts';
 import { JOIN_CODE } from '../support/testServer.ts';
-import { bareSocket, BATCH, join, newTeam, request, RUN, samplesAt, SESSION } from './testing/bareClient.ts';
+import {
+  bareSocket,
+  BATCH,
+  join,
+  libraryTokenOf,
+  newTeam,
+  request,
+  RUN,
+  samplesAt,
+  SESSION,
+} from './testing/bareClient.ts';
 import { AT_5_HZ, driveRows, unhurriedServer } from './testing/gpsCar.ts';
 import { tappedSockets } from './testing/tappedSockets.ts';
 import { expectServerToMatch, joinedCar, passOf, rowsOf, serverFor, wallOf, wallOn } from './testing/team.ts';
@@ -46,9 +55,9 @@ async function deviceOn({ url }, token) {
   onTestFinished(link.close);
   await promise;
   async function exchange(session, ours) {
-    const summaries = { pages: summaryOf([]), entries: summaryOf(ours.map(digestedEntry)) };
-    const { entries } = await link.ask({ type: 'compare', sessionId: session.id, ...summaries });
-    return exchangeEntries(link, session, ours, entries);
+    const taken = [];
+    await exchangeEntries(link, session, { ours, takeIn: async (newer) => taken.push(...newer) });
+    return taken;
   }
   return { exchange, traffic };
 }
@@ -196,14 +205,16 @@ test('a link reads only the kinds of entry that the pit wall needs', async () =>
   const server = await serverFor();
   const team = await newTeam(server);
   const notes = { kind: 'details', id: 'notes', json: '"Softer dampers"', revision: 1 };
-  await (await deviceOn(server, team.car)).exchange(SESSION, [notes, dip(5, 40, 1)]);
+  await (await deviceOn(server, team.car)).exchange(SESSION, [dip(5, 40, 1)]);
+  await (await deviceOn(server, await libraryTokenOf(server, team))).exchange(SESSION, [notes]);
+  expect(await server.query('SELECT FROM entries')).toHaveLength(2);
   expect((await request(server, team.crew, `GET /api/sessions/${SESSION.id}/entries`)).body).toEqual([dip(5, 40, 1)]);
 });
 
 test('entries past a session’s count or size are declined whole, and the car stays on the wall', async () => {
   const server = await serverFor({ limits: { entriesPerSession: 2, entryBytesPerSession: 100 } });
   const car = await bareSocket(server, '/api/uplink', (await newTeam(server)).car);
-  const send = (...entries) => car.ask({ type: 'entries', session: SESSION, entries });
+  const send = (...entries) => car.ask({ type: 'entries', owner: SESSION, entries });
   const sized = (length) => ({ ...dip(1, 0, 9), json: '1'.repeat(length) });
   expect(await send(dip(1, 10, 1))).toBe('done');
   expect([await send(dip(2, 10, 1), dip(3, 10, 1)), await send(sized(101))]).toEqual(['declined', 'declined']);

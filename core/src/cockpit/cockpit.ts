@@ -71,6 +71,7 @@ export async function startCockpit(
   });
   const setup = createSetup({ clock, faults, documents, secrets, connection });
   const inbox = createInbox({ clock, speech });
+  const editor = createEditor(storage, engine.onDash);
   await awaitFreshTurn({ clock });
   const uplinks = await startUplinks(storage, ports, {
     connection,
@@ -81,6 +82,7 @@ export async function startCockpit(
     timing,
     race,
     alarms,
+    editor,
   });
 
   // Each reads what those before it have made of the same sample: an alarm may watch a math channel or the fuel range,
@@ -103,7 +105,6 @@ export async function startCockpit(
   for (const link of [connection, ...Object.values(devices)]) retryQuicklyThroughStops(link, race.state);
   nameChannelsBetweenSessions({ preferences, feed, recorder });
   sources.start();
-  const editor = createEditor(storage, engine.onDash);
   const carChoice = createCarChoice(storage, { connection, feed, recorder, editor });
   editor.finishMerges().catch(faults.in('finishing a merge'));
   const stopUpdating = bringUpToDate(older, { faults, sessions, editor, recorder });

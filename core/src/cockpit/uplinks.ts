@@ -2,6 +2,7 @@ import type { LiveAlarms } from '../alarms/liveAlarms.ts';
 import type { Subscribe } from '../base/listeners.ts';
 import type { Secrets } from '../base/ports.ts';
 import type { Sample } from '../channels/sample.ts';
+import type { Editor } from '../engine/editing/editor.ts';
 import type { Connection } from '../logger/connection.ts';
 import { receiveAlert, takeUpAlert, type AlertReply } from '../messages/alerts.ts';
 import type { Inbox } from '../messages/inbox.ts';
@@ -24,6 +25,7 @@ interface Needs extends Pick<WallUplinkNeeds, 'readings' | 'feed' | 'recorder' |
   connection: Connection;
   alarms: LiveAlarms;
   inbox: Inbox;
+  editor: Editor;
 }
 
 /** Everything that leaves the car, and the messages that come back: Podium, our own pit wall and usage counts. */

@@ -88,6 +88,13 @@ export function defineList<T>(key: string, schema: z.ZodType<T[]>, idOf: (item: 
   return { key, schema, initial: [], owner: 'garage', read, changesFor };
 }
 
+/** A setting's value, where other entries are things: a car, a driver, an item of a list. */
+export const isSingleValue = ({ kind }: EntryChange) => kind === VALUES;
+
+/** Whether it is one of the entries that the setting is kept in. */
+export const isEntryOf = ({ key }: Preference<unknown>, { kind, id }: EntryChange) =>
+  kind === key || ((kind === VALUES || kind === LIST_ORDERS) && id.split(' ')[0] === key);
+
 const ownedBy = <T>(owner: Preference<T>['owner'], preference: Preference<T>) => ({ ...preference, owner });
 
 export const defineCarSetting: typeof definePreference = (...parts) => ownedBy('car', definePreference(...parts));
@@ -97,7 +104,7 @@ export const defineCarList: typeof defineList = (...parts) => ownedBy('car', def
 export const defineDeviceSetting: typeof definePreference = (...parts) => ownedBy('device', definePreference(...parts));
 export const defineDeviceList: typeof defineList = (...parts) => ownedBy('device', defineList(...parts));
 
-const SHARING_SWITCHES = ['streamingEnabled', 'pitWallEnabled', 'analyticsOptIn'] as const;
+const SHARING_SWITCHES = ['streamingEnabled', 'pitWallEnabled', 'teamLibraryEnabled', 'analyticsOptIn'] as const;
 export const isSharingSwitch = (kind: unknown, id: unknown) =>
   kind === VALUES && SHARING_SWITCHES.some((key) => key === String(id).split('.')[0]);
 

@@ -1,17 +1,18 @@
 import { mergeChannelLists } from '@rtd/core/channels/blocks';
-import { WALL_ENTRY_KINDS } from '@rtd/core/wall/uplink/sendRecord';
 import { batchOnWire, type StoredBatches } from '@rtd/core/wall/wire/batch';
-import type { ArchivedSession, Run } from '@rtd/core/wall/wire/downlink';
+import type { Run } from '@rtd/core/wall/wire/downlink';
 import { sessionIdSchema } from '@rtd/core/wall/wire/record';
 import type { Role } from '@rtd/core/wall/wire/team';
+import { WALL_ENTRY_KINDS } from '@rtd/core/wall/wire/wallEntries';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
 import { z } from 'zod';
 import { Refusal } from '../refusal.ts';
 import { requireBearer } from './access.ts';
+import { sessionsOnWall } from './changes.ts';
 import type { Wall } from './context.ts';
 import { entryShelf } from './entryShelf.ts';
 import { rosterTopic } from './relay.ts';
-import { sessionShelf, THE_SESSION, type SessionKey } from './sessionShelf.ts';
+import { sessionShelf, takeOffWall, THE_SESSION, type SessionKey } from './sessionShelf.ts';
 
 const wholeOr = (fallback: number) => z.coerce.number().int().default(fallback);
 const sessionParams = z.object({ sessionId: sessionIdSchema });
@@ -25,26 +26,20 @@ export function serveArchive(app: FastifyInstance, wall: Wall) {
   async function requireSession(request: FastifyRequest, roles: Role[] = ['crew', 'viewer']): Promise<SessionKey> {
     const { teamId } = await requireBearer(wall, request, ...roles);
     const key = { teamId, ...sessionParams.parse(request.params) };
-    if (!(await sessionShelf(database, key).exists())) throw new Refusal(404, 'The team has no such session.');
+    if (!(await sessionShelf(database, key).isOnWall())) throw new Refusal(404, 'The team has no such session.');
     return key;
   }
   const shelfFor = async (request: FastifyRequest) => sessionShelf(database, await requireSession(request));
 
   app.get('/api/sessions', async (request) => {
     const { teamId } = await requireBearer(wall, request, 'crew', 'viewer');
-    const { rows } = await database.query<ArchivedSession>(
-      `SELECT id, car_id AS "carId", started_utc_ms AS "startedUtcMs", start_ms::float8 AS "startMs",
-         greatest(upper(held) - 1, start_ms)::float8 AS "endMs", last_edit::float8 AS "lastEdit"
-       FROM sessions WHERE team_id = $1 AND last_edit > $2 ORDER BY started_utc_ms DESC`,
-      [teamId, listQuery.parse(request.query).editedAfter],
-    );
-    return rows;
+    return sessionsOnWall(database, teamId, listQuery.parse(request.query).editedAfter);
   });
 
   app.get('/api/sessions/:sessionId/pages', async (request) => (await shelfFor(request)).pages());
 
   app.get('/api/sessions/:sessionId/entries', async (request) =>
-    entryShelf(wall, await requireSession(request)).ofKinds(WALL_ENTRY_KINDS),
+    entryShelf(wall, await requireSession(request), WALL_ENTRY_KINDS).all(),
   );
 
   app.get('/api/sessions/:sessionId/channels', async (request) => {
@@ -65,7 +60,7 @@ export function serveArchive(app: FastifyInstance, wall: Wall) {
     );
     if (cars.some(({ run }) => run?.sessionId === sessionId))
       throw new Refusal(409, 'The car is still on the wall with that session. Delete an earlier one.');
-    await database.query(`DELETE FROM sessions WHERE ${THE_SESSION}`, [teamId, sessionId]);
+    await takeOffWall(database, THE_SESSION, [teamId, sessionId]);
     await wall.relay.publish(rosterTopic(teamId), null);
     return {};
   });

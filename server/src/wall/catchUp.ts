@@ -2,9 +2,9 @@ import type { Stop } from '@rtd/core/base/listeners';
 import type { Span } from '@rtd/core/channels/sample';
 import { batchOnWire } from '@rtd/core/wall/wire/batch';
 import { TRACED_MS, type CatchUp, type WallEvent } from '@rtd/core/wall/wire/downlink';
-import { digestedPage } from '@rtd/core/wall/wire/record';
+import { digestedPage, PAGES_AT_A_TIME } from '@rtd/core/wall/wire/record';
+import type { Spans } from '@rtd/core/wall/wire/spans';
 import { differenceFrom } from '@rtd/core/wall/wire/summary';
-import type { Spans } from '@rtd/core/wall/wire/uplink';
 import { chunk, noop } from 'es-toolkit';
 import { Refusal } from '../refusal.ts';
 import type { Wall } from './context.ts';
@@ -14,7 +14,6 @@ import { fillTopic } from './relay.ts';
 import { sessionShelf } from './sessionShelf.ts';
 
 // One piece is under way at a time, so on a weak signal the present waits for no more than this.
-const PIECE_PAGES = 30;
 const PIECE_BYTES = 50_000;
 
 /** Reads an event in turn with the live ones, and resolves with its size once the wall has it. */
@@ -46,7 +45,8 @@ export function createCatchUp({ database, relay, limits }: Wall, guest: Guest, d
 
   async function sendPages({ sessionId, summary }: CatchUp['pages'][number]) {
     const shelf = shelfOf(sessionId);
-    for (const heads of chunk(differenceFrom(summary, await shelf.pageHeads(), digestedPage).held, PIECE_PAGES)) {
+    const all = (await shelf.isOnWall()) ? await shelf.pageHeads() : [];
+    for (const heads of chunk(differenceFrom(summary, all, digestedPage).held, PAGES_AT_A_TIME)) {
       await send(async () => ({ type: 'pages', sessionId, pages: await shelf.pagesAt(heads) }));
     }
     await pace.waitForTurn();
@@ -54,6 +54,7 @@ export function createCatchUp({ database, relay, limits }: Wall, guest: Guest, d
 
   async function sendTraces(sessionId: string, { fromMs = -Infinity, toMs = Infinity }: Span, except: Spans = []) {
     const shelf = shelfOf(sessionId);
+    if (!(await shelf.isOnWall())) return;
     const endMs = await shelf.endMs();
     let nextMs: number | null = Math.max(fromMs, endMs - TRACED_MS);
     while (nextMs !== null && nextMs <= toMs && sessionId === tracedId) {

@@ -1,58 +1,109 @@
 import { entryKey, newerEntries, type Entry } from '@rtd/core/database/entry';
+import { itemsOf } from '@rtd/core/database/shelf';
+import { SHELVES, teamDeletions } from '@rtd/core/wall/wire/listing';
 import { digestedEntry } from '@rtd/core/wall/wire/record';
 import type { Digested } from '@rtd/core/wall/wire/summary';
 import { Declined } from '@rtd/core/wall/wire/uplink';
-import { inTransaction } from '../database.ts';
+import { inTransaction, type Queries } from '../database.ts';
 import type { Wall } from './context.ts';
-import { OF_SESSION, queriesOn, THE_SESSION, type SessionKey } from './sessionShelf.ts';
+import { editTopic } from './relay.ts';
+import { queriesOn, type SessionKey } from './sessionShelf.ts';
 
-const SELECT = `SELECT kind, id, json, revision::float8 FROM entries WHERE ${OF_SESSION}`;
+/** Whose entries: a session's, those of a car on the pit wall, or those on one of the library's shelves. */
+export type EntryOwner = SessionKey | { teamId: string; carId: string } | { teamId: string; shelf: string };
 
-/** One session's entries. The server does not look inside them, so it also keeps the kinds of a newer app. */
-export function entryShelf({ database, limits }: Wall, key: SessionKey) {
-  const query = queriesOn(database, key);
+const OF_SESSIONS = { table: 'entries', column: 'session_id', owners: 'sessions', onEdit: 'updated_at = now()' };
+const OF_SHELVES = {
+  table: 'shelf_entries',
+  column: 'shelf_id',
+  owners: 'shelves',
+  onEdit:
+    'stored_bytes = (SELECT sum(bytes_of(shelf_entries)) FROM shelf_entries WHERE team_id = $1 AND shelf_id = $2)',
+};
+
+/** One owner's entries, or only those of some kinds. The server also keeps the kinds of a newer app. */
+export function entryShelf(
+  { database, relay, limits }: Wall,
+  owner: EntryOwner,
+  kinds: readonly string[] | null = null,
+) {
+  const { teamId } = owner;
+  const { table, column, owners, onEdit } = 'sessionId' in owner ? OF_SESSIONS : OF_SHELVES;
+  const ownerId = 'sessionId' in owner ? owner.sessionId : 'carId' in owner ? owner.carId : owner.shelf;
+  const on = (queries: Queries) => queriesOn(queries, { teamId, sessionId: ownerId });
+  const OWN = `FROM ${table} WHERE team_id = $1 AND ${column} = $2`;
+  const IN_REACH = `${OWN} AND coalesce(kind = ANY($3), true)`;
+  const SELECT = 'SELECT kind, id, json, revision::float8';
+
+  async function openShelf(transaction: Queries) {
+    const opened = await on(transaction)(
+      `INSERT INTO shelves (team_id, id, car_id) SELECT $1, $2, $3
+       WHERE (SELECT count(*) FROM shelves WHERE team_id = $1 AND id <> $2) < $4
+       ON CONFLICT (team_id, id) DO UPDATE SET id = excluded.id RETURNING id`,
+      ['carId' in owner ? owner.carId : null, limits.shelvesPerTeam],
+    );
+    if (opened.length === 0) throw new Declined('The team has as many cars as the server keeps.');
+  }
+
+  /** Gives the car on the pit wall that the change concerns, if any. */
+  async function store(transaction: Queries, theirs: readonly Entry[]) {
+    const within = on(transaction);
+    // A team's merges take turns, so that none overwrites a newer entry.
+    await transaction.query('SELECT FROM teams WHERE id = $1 FOR NO KEY UPDATE', [teamId]);
+    const ours = await within<Entry>(
+      `${SELECT} ${OWN} AND (kind, id) IN (SELECT * FROM unnest($3::text[], $4::text[]))`,
+      [theirs.map(({ kind }) => kind), theirs.map(({ id }) => id)],
+    );
+    const newer = newerEntries(ours, theirs).map((entry) => ({ ...entry, digest: digestedEntry(entry).digest }));
+    if (newer.length === 0) return null;
+
+    if (!('sessionId' in owner)) await openShelf(transaction);
+    await within(
+      `INSERT INTO ${table} SELECT $1, $2, kind, id, json, revision, digest
+       FROM json_populate_recordset(NULL::entries, $3) ON CONFLICT (team_id, ${column}, kind, id)
+       DO UPDATE SET json = excluded.json, revision = excluded.revision, digest = excluded.digest`,
+      [JSON.stringify(newer)],
+    );
+    const [{ isOver }] = await within<{ isOver: boolean }>(
+      `SELECT count(*) > $3 OR sum(octet_length(json)) > $4 AS "isOver" ${OWN}`,
+      [limits.entriesPerSession, limits.entryBytesPerSession],
+    );
+    if (isOver) throw new Declined('It has as many edits as the server keeps.');
+    if ('shelf' in owner && owner.shelf === SHELVES.deletions) await applyDeletions(transaction, teamId, newer);
+
+    const [{ carId }] = await within<{ carId: string | null }>(
+      `UPDATE ${owners} SET last_edit = next_edit($1), ${onEdit} WHERE team_id = $1 AND id = $2
+       RETURNING car_id AS "carId"`,
+    );
+    return carId;
+  }
 
   return {
-    ofKinds: (kinds: readonly string[]) => query<Entry>(`${SELECT} AND kind = ANY($3)`, [kinds]),
-    withDigests: (digests: readonly number[]) => query<Entry>(`${SELECT} AND digest = ANY($3)`, [digests]),
+    all: () => on(database)<Entry>(`${SELECT} ${IN_REACH}`, [kinds]),
+    withDigests: (digests: readonly number[]) =>
+      on(database)<Entry>(`${SELECT} ${IN_REACH} AND digest = ANY($4)`, [kinds, digests]),
 
     async digests(): Promise<Digested[]> {
-      const rows = await query<Entry & { digest: number }>(`SELECT kind, id, digest FROM entries WHERE ${OF_SESSION}`);
+      const rows = await on(database)<Entry & { digest: number }>(`SELECT kind, id, digest ${IN_REACH}`, [kinds]);
       return rows.map((row) => ({ key: entryKey(row), digest: row.digest }));
     },
 
-    /** Takes in another copy's entries, all or none. */
-    merge: (theirs: readonly Entry[]) =>
-      inTransaction(database, async (transaction) => {
-        const within = queriesOn(transaction, key);
-        // A team's merges take turns, so that none overwrites a newer entry, and `last_edit` rises in the order of commits.
-        await transaction.query('SELECT FROM teams WHERE id = $1 FOR NO KEY UPDATE', [key.teamId]);
-        const ours = await within<Entry>(`${SELECT} AND (kind, id) IN (SELECT * FROM unnest($3::text[], $4::text[]))`, [
-          theirs.map(({ kind }) => kind),
-          theirs.map(({ id }) => id),
-        ]);
-        const newer = newerEntries(ours, theirs).map((entry) => ({ ...entry, digest: digestedEntry(entry).digest }));
-        if (newer.length === 0) return;
-
-        await within(
-          `INSERT INTO entries SELECT $1, $2, kind, id, json, revision, digest
-           FROM json_populate_recordset(NULL::entries, $3) ON CONFLICT (team_id, session_id, kind, id)
-           DO UPDATE SET json = excluded.json, revision = excluded.revision, digest = excluded.digest`,
-          [JSON.stringify(newer)],
-        );
-        const [{ isOver }] = await within<{ isOver: boolean }>(
-          `SELECT count(*) > $3 OR sum(octet_length(json)) > $4 AS "isOver" FROM entries WHERE ${OF_SESSION}`,
-          [limits.entriesPerSession, limits.entryBytesPerSession],
-        );
-        if (isOver) throw new Declined('This session has as many edits as the server keeps.');
-
-        // It keeps up with the date, so that no number comes a second time after the server is restored from a backup.
-        await within(
-          `WITH team AS (
-             UPDATE teams SET last_edit = greatest(last_edit + 1, extract(epoch FROM now()) * 1000)
-             WHERE id = $1 RETURNING last_edit)
-           UPDATE sessions SET last_edit = team.last_edit, updated_at = now() FROM team WHERE ${THE_SESSION}`,
-        );
-      }),
+    /** Takes in another copy's entries, all or none. Their car hears of it, unless it is the one that sent them. */
+    async merge(theirs: readonly Entry[], sentByCarId: string | null = null) {
+      const offered = theirs.filter(({ kind }) => kinds?.includes(kind) ?? true);
+      const carId = await inTransaction(database, (transaction) => store(transaction, offered));
+      if (carId && carId !== sentByCarId) await relay.publish(editTopic(carId), null);
+    },
   };
+}
+
+/** The one kind of entry that the server reads, since it must hide the session and in the end free its space. */
+async function applyDeletions(transaction: Queries, teamId: string, entries: readonly Entry[]) {
+  for (const entry of entries.filter(({ kind }) => kind === teamDeletions.name)) {
+    const deletion = itemsOf(teamDeletions, [entry]).at(0);
+    const change = deletion?.isErased
+      ? 'DELETE FROM sessions'
+      : `UPDATE sessions SET updated_at = now(), deleted_at = ${deletion ? 'now()' : 'NULL'}`;
+    await transaction.query(`${change} WHERE team_id = $1 AND id = $2`, [teamId, entry.id]);
+  }
 }

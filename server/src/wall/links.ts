@@ -3,7 +3,7 @@ import { LINK_DAYS, linkRequestSchema, linkRoleSchema, type Link, type MadeLink 
 import type { FastifyInstance } from 'fastify';
 import { z } from 'zod';
 import { Refusal } from '../refusal.ts';
-import { hashOf, IS_GOOD, newToken, requireBearer } from './access.ts';
+import { hashOf, IS_GOOD, newToken, requireBearer, utcMsOf } from './access.ts';
 import type { Wall } from './context.ts';
 
 /** A link lasts this long after the team last raced, which covers a night's break, a repair or a dead signal. */
@@ -12,9 +12,8 @@ const AFTER_RACING = '1 day';
 const LONGEST_DELAY = '7 days';
 const PUT_OFF_IN_STEPS_OF_MS = 60_000;
 
-const utcMsOf = (column: string) => `round(extract(epoch FROM ${column}) * 1000)::float8`;
 const LINK = `id, role, name, ${utcMsOf('made_at')} AS "madeUtcMs", ${utcMsOf('ends_at')} AS "endsUtcMs"`;
-const OF_TEAM = `team_id = $1 AND role <> 'car' AND ${IS_GOOD}`;
+const OF_TEAM = `team_id = $1 AND role IN ('crew', 'viewer') AND ${IS_GOOD}`;
 
 const linkParams = z.object({ role: linkRoleSchema, id: z.uuid().optional() });
 

@@ -3,9 +3,8 @@ import { orderSchema, type Receipt, type SentOrder } from '@rtd/core/wall/wire/o
 import type { FastifyInstance } from 'fastify';
 import { perMinute } from '../limits.ts';
 import { Refusal } from '../refusal.ts';
-import { requireBearer, type Access } from './access.ts';
+import { idParams, requireBearer, type Access } from './access.ts';
 import type { Wall } from './context.ts';
-import { idParams } from './teams.ts';
 
 const SHOWN_PER_CAR = 30;
 const AGE_MS = '(extract(epoch FROM now() - sent_at) * 1000)::float8';

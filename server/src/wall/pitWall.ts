@@ -2,10 +2,11 @@ import websocket from '@fastify/websocket';
 import type { FastifyInstance } from 'fastify';
 import { perMinute } from '../limits.ts';
 import { serveArchive } from './archive.ts';
-import { serveCar } from './carSocket.ts';
 import type { Wall } from './context.ts';
 import { createGate } from './gate.ts';
+import { manageLibrary } from './library.ts';
 import { manageLinks } from './links.ts';
+import { serveMember } from './memberSocket.ts';
 import { takeOrders } from './orders.ts';
 import { createRelay } from './relay.ts';
 import { manageTeams } from './teams.ts';
@@ -22,10 +23,11 @@ export async function servePitWall(app: FastifyInstance, needs: Omit<Wall, 'rela
 
   // Counted apart from other requests, so that no amount of those can keep a paddock's cars and walls out.
   const dialling = { websocket: true, ...perMinute(wall.limits.dialsPerMinute) } as const;
-  app.get('/api/uplink', dialling, gate.admit(['car'], serveCar));
+  app.get('/api/uplink', dialling, gate.admit(['car', 'device'], serveMember));
   app.get('/api/wall', dialling, gate.admit(['crew', 'viewer'], serveViewer));
   manageTeams(app, wall);
   manageLinks(app, wall);
+  manageLibrary(app, wall);
   takeOrders(app, wall);
   serveArchive(app, wall);
 }

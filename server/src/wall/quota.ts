@@ -1,8 +1,11 @@
 import { Declined } from '@rtd/core/wall/wire/uplink';
+import type { Access } from './access.ts';
 import type { Wall } from './context.ts';
 
 /** Samples stop at this share of the quota. The rest keeps laps, stops and edits coming to the wall. */
 const FULL_FROM = 0.95;
+/** The library's stop sooner, so that a season's old sessions cannot leave a race without room. */
+const LIBRARY_FULL_FROM = 0.9;
 const ROW_BYTES = 200;
 /** A car can pass the quota by this much. */
 const MEASURE_EVERY_BYTES = 1_000_000;
@@ -14,24 +17,32 @@ export class NoRoom extends Declined {
   }
 }
 
-async function shareUsed({ database, limits }: Wall, teamId: string): Promise<number> {
-  const { rows } = await database.query(
-    `SELECT count(*)::float8 AS sessions,
-       coalesce(sum(stored_bytes + pg_column_size(held) + pg_column_size(without_position)), 0)::float8 AS bytes
+export async function spaceUsed({ database }: Wall, teamId: string) {
+  const { rows } = await database.query<{ sessions: number; bytes: number }>(
+    `SELECT count(*)::float8 AS sessions, (
+       coalesce(sum(stored_bytes + pg_column_size(held) + pg_column_size(without_position)), 0)
+       + coalesce(sum(pg_column_size(card)), 0)
+       + (SELECT coalesce(sum(stored_bytes), 0) FROM shelves WHERE team_id = $1))::float8 AS bytes
      FROM sessions WHERE team_id = $1`,
     [teamId],
   );
-  return Math.max(rows[0].bytes / limits.bytesPerTeam, rows[0].sessions / limits.sessionsPerTeam);
+  return rows[0];
+}
+
+async function shareUsed(wall: Wall, teamId: string) {
+  const { sessions, bytes } = await spaceUsed(wall, teamId);
+  return Math.max(bytes / wall.limits.bytesPerTeam, sessions / wall.limits.sessionsPerTeam);
 }
 
 export const isTeamFull = async (wall: Wall, teamId: string) => (await shareUsed(wall, teamId)) >= FULL_FROM;
 
-/** Holds one car's socket to its team's quota, without adding it all up for each message. */
-export async function watchQuota(wall: Wall, teamId: string, onChange: (isFull: boolean) => Promise<void>) {
+/** Holds one socket to its team's quota, without adding it all up for each message. */
+export async function watchQuota(wall: Wall, { teamId, carId }: Access, onChange: (isFull: boolean) => Promise<void>) {
+  const ceilings = { samples: carId ? FULL_FROM : LIBRARY_FULL_FROM, record: 1 };
   const stepBytes = Math.min(MEASURE_EVERY_BYTES, wall.limits.bytesPerTeam / 100);
   const measured = async () => ({ share: await shareUsed(wall, teamId), atMs: performance.now(), bytesSince: 0 });
   let used = await measured();
-  const isFull = () => used.share >= FULL_FROM;
+  const isFull = () => used.share >= ceilings.samples;
 
   async function measure() {
     const wasFull = isFull();
@@ -44,7 +55,7 @@ export async function watchQuota(wall: Wall, teamId: string, onChange: (isFull: 
     /** Throws NoRoom. */
     async claim(what: 'samples' | 'record', bytes: number) {
       if (used.bytesSince >= stepBytes) await measure();
-      if (used.share >= (what === 'samples' ? FULL_FROM : 1)) throw new NoRoom();
+      if (used.share >= ceilings[what]) throw new NoRoom();
       used.bytesSince += ROW_BYTES + bytes;
     },
     /** Notices room that was made, or that the team's other cars have taken. */

@@ -81,3 +81,9 @@ export const fillTopic = (teamId: string, sessionId: string) => `fill:${teamId}:
 
 /** Announces that a team's list of cars or sessions has changed. */
 export const rosterTopic = (teamId: string) => `roster:${teamId}`;
+
+/** Announces that somebody else has changed the entries of a car, or of one of its sessions. */
+export const editTopic = (carId: string) => `edit:${carId}`;
+
+/** The database itself announces any change to a team's sessions or shelves here. */
+export const libraryTopic = (teamId: string) => `library:${teamId}`;

@@ -1,8 +1,10 @@
 import type { Channel } from '@rtd/core/channels/channel';
 import type { Span } from '@rtd/core/channels/sample';
 import type { Batch, StoredBatches } from '@rtd/core/wall/wire/batch';
-import type { Page, PageHead } from '@rtd/core/wall/wire/record';
-import type { Holdings, SessionOnWire, Spans } from '@rtd/core/wall/wire/uplink';
+import { SHELVES, type Card } from '@rtd/core/wall/wire/listing';
+import { isWallPage, PAGED_NAMES, type AnyPage, type AnyPageHead, type Page } from '@rtd/core/wall/wire/record';
+import type { Holdings, Spans } from '@rtd/core/wall/wire/spans';
+import { Declined, type SessionOnWire } from '@rtd/core/wall/wire/uplink';
 import { uniq } from 'es-toolkit';
 import { hash } from 'node:crypto';
 import type { QueryResultRow } from 'pg';
@@ -20,6 +22,8 @@ export interface SessionKey {
 
 export const THE_SESSION = 'team_id = $1 AND id = $2';
 export const OF_SESSION = 'team_id = $1 AND session_id = $2';
+/** Of a row of `sessions`. No link reaches any other. */
+export const IS_ON_WALL = 'car_id IS NOT NULL AND deleted_at IS NULL';
 
 const SPAN = `multirange(int8range($3, $4, '[]'))`;
 const spansIn = (column: string) =>
@@ -34,20 +38,53 @@ export const queriesOn =
 export const channelListIdOf = (channels: Channel[]) =>
   hash('sha256', JSON.stringify(channels), 'base64url').slice(0, 12);
 
+/** Deletes these sessions, but leaves the library those that it has: no link may change that. */
+export async function takeOffWall(database: Queries, condition: string, values: unknown[]) {
+  await database.query(`DELETE FROM sessions WHERE ${condition} AND NOT in_library`, values);
+  await database.query(`UPDATE sessions SET car_id = NULL WHERE ${condition}`, values);
+}
+
 /** One session's samples and pages. */
 export function sessionShelf(database: Queries, key: SessionKey) {
   const query = queriesOn(database, key);
+  const is = async (condition: string) =>
+    (await query(`SELECT FROM sessions WHERE ${THE_SESSION} AND ${condition}`)).length > 0;
+  /** Makes a change that the library's lists show, unless it has been made. */
+  const announce = async (change: string, unlessMade: string, values: unknown[] = []) =>
+    void (await query(
+      `UPDATE sessions SET ${change}, last_edit = next_edit($1) WHERE ${THE_SESSION} AND NOT (${unlessMade})`,
+      values,
+    ));
+  const everyPageHead = () =>
+    query<AnyPageHead>(`SELECT name, index, digest FROM pages WHERE ${OF_SESSION} ORDER BY index`);
 
   return {
-    exists: async () => (await query(`SELECT FROM sessions WHERE ${THE_SESSION}`)).length > 0,
+    exists: () => is('true'),
+    hasCar: () => is('car_id IS NOT NULL'),
+    isOnWall: () => is(IS_ON_WALL),
 
-    async open({ startMs, startedUtcMs }: SessionOnWire, carId: string) {
-      await query(
-        `INSERT INTO sessions (team_id, id, car_id, start_ms, started_utc_ms) VALUES ($1, $2, $3, $4, $5)
-         ON CONFLICT DO NOTHING`,
+    /**
+     * Puts it on the pit wall under this car, or with none in the library. A car brings one of the library's to the wall
+     * only if it has that very session, and the library takes none again that has been deleted for the team.
+     */
+    async open({ startMs, startedUtcMs }: SessionOnWire, carId: string | null) {
+      if (await is(carId ? 'car_id IS NOT NULL' : 'in_library')) return;
+      const opened = await query(
+        `INSERT INTO sessions (team_id, id, car_id, in_library, start_ms, started_utc_ms, last_edit)
+         SELECT $1, $2, $3, $3::uuid IS NULL, $4, $5, next_edit($1) WHERE $3 IS NOT NULL OR NOT EXISTS (
+           SELECT FROM shelf_entries WHERE ${THE_SESSION} AND shelf_id = '${SHELVES.deletions}' AND json IS NOT NULL)
+         ON CONFLICT (team_id, id) DO UPDATE SET car_id = coalesce(sessions.car_id, $3),
+           in_library = sessions.in_library OR excluded.in_library, last_edit = excluded.last_edit
+         WHERE excluded.in_library OR sessions.car_id IS NOT NULL OR sessions.started_utc_ms = $5 RETURNING id`,
         [carId, startMs, startedUtcMs],
       );
+      if (opened.length === 0) throw new Declined('The team has deleted that session, or has another under its id.');
     },
+
+    putCard: (card: Card) =>
+      announce('card = $3::text::json', 'card::text IS NOT DISTINCT FROM $3', [JSON.stringify(card)]),
+    noteWhole: () => announce('is_whole = true', 'is_whole'),
+    announceGrowth: () => announce('listed_bytes = stored_bytes', 'listed_bytes = stored_bytes'),
 
     /** For a phone that joins again under another number in mid-session. */
     async moveTo(carId: string) {
@@ -91,11 +128,13 @@ export function sessionShelf(database: Queries, key: SessionKey) {
       );
     },
 
-    async notePositionWhole({ fromMs, toMs }: Required<Span>) {
-      await query(`UPDATE sessions SET without_position = without_position - ${SPAN} WHERE ${THE_SESSION}`, [
-        fromMs,
-        toMs,
-      ]);
+    async notePosition({ fromMs, toMs }: Required<Span>, lacksSome: boolean) {
+      await query(
+        `UPDATE sessions SET positions_added = positions_added + 1, last_edit = next_edit($1),
+           without_position = CASE WHEN $5 THEN without_position ELSE without_position - ${SPAN} END
+         WHERE ${THE_SESSION}`,
+        [fromMs, toMs, lacksSome],
+      );
     },
 
     /** The first of those that overlap the span. */
@@ -134,7 +173,7 @@ export function sessionShelf(database: Queries, key: SessionKey) {
       return Number(session?.endMs ?? 0);
     },
 
-    async putPage({ name, index, digest, items }: Page) {
+    async putPage({ name, index, digest, items }: AnyPage) {
       await query(
         `INSERT INTO pages VALUES ($1, $2, $3, $4, $5, $6)
          ON CONFLICT (team_id, session_id, name, index) DO UPDATE SET digest = excluded.digest, items = excluded.items`,
@@ -142,14 +181,17 @@ export function sessionShelf(database: Queries, key: SessionKey) {
       );
     },
 
-    pages: () => query<Page>(`SELECT name, index, digest, items FROM pages WHERE ${OF_SESSION}`),
-    pagesAt: (heads: readonly PageHead[]) =>
-      query<Page>(
+    /** These two give the pit wall's pages. The library has more. */
+    pages: () =>
+      query<Page>(`SELECT name, index, digest, items FROM pages WHERE ${OF_SESSION} AND name = ANY($3)`, [PAGED_NAMES]),
+    pageHeads: async () => (await everyPageHead()).filter(isWallPage),
+    everyPageHead,
+    pagesAt: <Head extends AnyPageHead>(heads: readonly Head[]) =>
+      query<Head & AnyPage>(
         `SELECT name, index, digest, items FROM pages JOIN unnest($3::text[], $4::int[]) AS wanted (name, index)
          USING (name, index) WHERE ${OF_SESSION}`,
         [heads.map(({ name }) => name), heads.map(({ index }) => index)],
       ),
-    pageHeads: () => query<PageHead>(`SELECT name, index, digest FROM pages WHERE ${OF_SESSION} ORDER BY index`),
   };
 }
 

@@ -1,13 +1,12 @@
 import { joinSchema, type Join, type Joined } from '@rtd/core/wall/wire/team';
 import type { FastifyInstance } from 'fastify';
-import { z } from 'zod';
 import { perMinute } from '../limits.ts';
 import { Refusal } from '../refusal.ts';
-import { hashOf, newToken, requireBearer, requireToken } from './access.ts';
+import { hashOf, idParams, newToken, requireBearer, requireToken } from './access.ts';
 import type { Wall } from './context.ts';
+import { requireOpener } from './library.ts';
 import { rosterTopic } from './relay.ts';
-
-export const idParams = z.object({ id: z.uuid() });
+import { takeOffWall } from './sessionShelf.ts';
 
 export function manageTeams(app: FastifyInstance, wall: Wall) {
   const { database, relay, limits } = wall;
@@ -23,14 +22,16 @@ export function manageTeams(app: FastifyInstance, wall: Wall) {
   });
 
   app.delete('/api/team', async (request) => {
-    const { teamId } = await requireBearer(wall, request, 'car');
-    await database.query('DELETE FROM teams WHERE id = $1', [teamId]);
+    const car = await requireBearer(wall, request, 'car');
+    await requireOpener(database, car);
+    await database.query('DELETE FROM teams WHERE id = $1', [car.teamId]);
     return {};
   });
 
   app.delete('/api/cars/:id', async (request) => {
     const { id } = idParams.parse(request.params);
     const { teamId } = await requireBearer(wall, request, 'car', 'crew');
+    await takeOffWall(database, 'team_id = $1 AND car_id = $2', [teamId, id]);
     await database.query('DELETE FROM cars WHERE team_id = $1 AND id = $2', [teamId, id]);
     await relay.publish(rosterTopic(teamId), null);
     return {};

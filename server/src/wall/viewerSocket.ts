@@ -10,6 +10,7 @@ import type { Guest } from './gate.ts';
 import { recentOrders } from './orders.ts';
 import { isTeamFull } from './quota.ts';
 import { rosterTopic } from './relay.ts';
+import { IS_ON_WALL } from './sessionShelf.ts';
 
 const PULSE = JSON.stringify({ type: 'pulse' } satisfies WallEvent);
 
@@ -63,7 +64,8 @@ async function snapshotFor(wall: Wall, { teamId, role }: Guest): Promise<WallEve
   const teams = await wall.database.query('SELECT name FROM teams WHERE id = $1', [teamId]);
   const cars = await wall.database.query<CarOnWire>(
     `SELECT id, number, run, report, (extract(epoch FROM now() - reported_at) * 1000)::float8 AS "reportAgeMs",
-       (SELECT id FROM sessions WHERE car_id = cars.id ORDER BY started_utc_ms DESC LIMIT 1) AS "latestSessionId"
+       (SELECT id FROM sessions WHERE car_id = cars.id AND ${IS_ON_WALL} ORDER BY started_utc_ms DESC LIMIT 1)
+         AS "latestSessionId"
      FROM cars WHERE team_id = $1 ORDER BY joined_at`,
     [teamId],
   );

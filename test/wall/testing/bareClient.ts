@@ -30,6 +30,9 @@ export async function newTeam(server) {
   return { carId, car, crew: await link('crew'), viewer: await link('viewer') };
 }
 
+export const libraryTokenOf = async (server, team) =>
+  (await request(server, team.car, 'POST /api/library/devices', { name: 'Laptop' })).body.token;
+
 /** A socket with none of the app's manners. `next` gives the type of the next message, or the code it closed with. */
 export async function bareSocket({ url }, path, token) {
   const socket = new WebSocket(url + path);

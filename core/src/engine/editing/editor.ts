@@ -63,6 +63,9 @@ export function createEditor(storage: Storage, onDash?: (sessionId: string) => E
       oneIntakeAtATime(() => takeInCopies({ storage, mergeRecord, onRead }, copies)).finally(intakes.emit),
     onCopiesTakenIn: intakes.subscribe,
 
+    /** Takes in what others have entered for a session, whether it is running or has ended. Its results follow. */
+    mergeEntries: (sessionId: string, entries: RecordNews['entries']) => mergeRecord(sessionId, { entries }),
+
     /** Those that a kill cut short. */
     async finishMerges() {
       for (const sessionId of await sessionsHolding(storage.database, outdatedResults))

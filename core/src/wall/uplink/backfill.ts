@@ -1,4 +1,4 @@
-import { range, remove } from 'es-toolkit';
+import { remove } from 'es-toolkit';
 import { blockWithin, joinBlocks, sliceBlock } from '../../channels/blocks.ts';
 import type { Channel } from '../../channels/channel.ts';
 import type { SampleBlock, Span } from '../../channels/sample.ts';
@@ -6,8 +6,9 @@ import { tellsPosition } from '../../privacy/positionChannels.ts';
 import type { PositionRule } from '../../privacy/positionRule.ts';
 import type { Wanted } from '../../privacy/storedFilter.ts';
 import { encodeBlock } from '../../sessions/packing/blockCodec.ts';
-import type { SessionOnWire, Spans } from '../wire/uplink.ts';
-import type { CarLink } from './carLink.ts';
+import { inBoth, notIn, type Holdings } from '../wire/spans.ts';
+import type { SessionOnWire } from '../wire/uplink.ts';
+import type { Asking } from './serverLink.ts';
 
 /**
  * About 15 kB. One is sent at a time, so on a weak signal the present waits for no more than that. A piece of position
@@ -16,40 +17,30 @@ import type { CarLink } from './carLink.ts';
 const PIECE_CELLS: Record<Wanted, number> = { everything: 30_000, position: 3000 };
 
 interface Needs {
-  link: CarLink;
+  link: Asking;
   positionRule: PositionRule;
 }
 
 /**
- * Makes the server's samples of a session equal the phone's, as far as `untilMs`. It goes by what the server says that it
- * holds, so it needs no memory of what was sent, and also repairs a server that was restored from a backup.
+ * Gives the server those samples of a session that it lacks and our copy holds. It goes by what the server says that it
+ * has, so it needs no memory of what was sent, and also repairs a server that was restored from a backup.
  *
  * Position that was held back after `reviewedMs` is sent too, if it has since become free to leave.
  */
-export async function backfill(needs: Needs, session: SessionOnWire, untilMs: number, reviewedMs = -Infinity) {
-  for (;;) {
-    const { spans, withoutPosition } = await needs.link.ask({ type: 'holdings', sessionId: session.id });
-    const missing = within(between(spans), session.startMs, untilMs);
-    for (const span of missing.reverse()) await fill(needs, session, span);
-    if (missing.length > 0) continue;
-    for (const span of within(withoutPosition, reviewedMs + 1, untilMs).reverse())
-      await addPosition(needs, session.id, span);
-    return;
+export async function backfill(needs: Needs, session: SessionOnWire, ours: Holdings, reviewedMs = -Infinity) {
+  const ask = () => needs.link.ask({ type: 'holdings', sessionId: session.id });
+  let theirs = await ask();
+  for (; notIn(ours.spans, theirs.spans).length > 0; theirs = await ask()) {
+    for (const [fromMs, toMs] of notIn(ours.spans, theirs.spans).reverse())
+      await fill(needs, session, { fromMs, toMs }, ours);
   }
+  const unreviewed = inBoth(notIn(ours.spans, ours.withoutPosition), [[reviewedMs + 1, Infinity]]);
+  for (const [fromMs, toMs] of inBoth(unreviewed, theirs.withoutPosition).reverse())
+    await addPosition(needs, session.id, { fromMs, toMs });
+  return { lackedPosition: theirs.withoutPosition.length > 0 };
 }
 
-const between = (spans: Spans): Spans =>
-  range(spans.length + 1).map((index) => [
-    (spans[index - 1]?.[1] ?? -Infinity) + 1,
-    (spans[index]?.[0] ?? Infinity) - 1,
-  ]);
-
-const within = (spans: Spans, startMs: number, endMs: number) =>
-  spans
-    .map(([fromMs, toMs]) => ({ fromMs: Math.max(fromMs, startMs), toMs: Math.min(toMs, endMs) }))
-    .filter(({ fromMs, toMs }) => fromMs <= toMs);
-
-async function fill(needs: Needs, session: SessionOnWire, span: Required<Span>) {
+async function fill(needs: Needs, session: SessionOnWire, span: Required<Span>, { withoutPosition }: Holdings) {
   const { link } = needs;
   let nextMs = span.fromMs;
   let named: readonly Channel[] | undefined;
@@ -61,7 +52,8 @@ async function fill(needs: Needs, session: SessionOnWire, span: Required<Span>) 
 
   for await (const { block, ...piece } of piecesOf(needs, session.id, span, 'everything')) {
     await name(block.channels);
-    await link.ask({ type: 'fill', ...piece }, encodeBlock(block));
+    const lacksPosition = piece.lacksPosition || inBoth([[piece.fromMs, piece.toMs]], withoutPosition).length > 0;
+    await link.ask({ type: 'fill', ...piece, lacksPosition }, encodeBlock(block));
     nextMs = piece.toMs + 1;
   }
   if (nextMs > span.toMs) return;

@@ -6,7 +6,7 @@ import type { Recorder } from '../../recording/recorder.ts';
 import { encodeBlock } from '../../sessions/packing/blockCodec.ts';
 import type { SessionStart } from '../../sessions/session.ts';
 import type { Feed } from '../../sources/feed.ts';
-import type { CarLink } from './carLink.ts';
+import type { ServerLink } from './serverLink.ts';
 
 /** Longer batches pack smaller, and reach the pit later. */
 const BATCH_MS = 550;
@@ -17,7 +17,7 @@ interface Needs {
   clock: Clock;
   feed: Pick<Feed, 'nowMs'>;
   recorder: Pick<Recorder, 'state'>;
-  link(): CarLink | undefined;
+  link(): ServerLink | undefined;
   deltaMs(): number;
   /** Samples before `settledMs` may have gone unsent, or without their position, and are left to the back-fill. */
   onBreak(): void;
@@ -28,7 +28,7 @@ export function createBatcher(needs: Needs) {
   const { clock, feed, recorder } = needs;
   let waiting: OutgoingSample[] = [];
   let session: SessionStart | null = null;
-  let run: { link: CarLink; session: SessionStart | null; channels: readonly Channel[] } | undefined;
+  let run: { link: ServerLink; session: SessionStart | null; channels: readonly Channel[] } | undefined;
   let settledMs = feed.nowMs() - 1;
   let lackedPosition = false;
   let [begunMs, heardMs] = [NaN, NaN];

@@ -2,7 +2,7 @@ import { noop } from 'es-toolkit';
 import type { Faults } from '../../base/faults.ts';
 import { MESSAGE_LIFE_MS, type Inbox } from '../../messages/inbox.ts';
 import type { Receipt, SentOrder } from '../wire/orders.ts';
-import type { CarLink } from './carLink.ts';
+import type { ServerLink } from './serverLink.ts';
 
 const IDS_KEPT = 200;
 
@@ -42,7 +42,7 @@ export function createCrewOrders({ faults, inbox, race }: CrewOrderNeeds) {
         onAnswer: (answer) => receipts.push({ id, answer }),
       });
     },
-    step(link: CarLink) {
+    step(link: ServerLink) {
       if (isSending || receipts.length === 0) return;
       isSending = true;
       void link

@@ -15,7 +15,14 @@ export type Debt = z.infer<typeof debtSchema>;
 export const owedSessions = defineCollection('pitWallOwed', debtSchema, ({ sessionId }) => sessionId);
 
 /** Per session: the team's cars under which it was sent whole. */
-const sentUnder = defineCollection('pitWallSent', z.object({ carId: z.string() }), ({ carId }) => carId);
+export const sentUnder = defineCollection('pitWallSent', z.object({ carId: z.string() }), ({ carId }) => carId);
+
+/** How far each of the team's cars that this phone has been has read the server's changes. */
+const editsSeen = defineCollection(
+  'pitWallSeen',
+  z.object({ carId: z.string(), lastEdit: z.int() }),
+  ({ carId }) => carId,
+);
 
 /** What one of the team's cars owes the server. It outlasts a restart. */
 export function openDebts(documents: Documents, carId: string) {
@@ -42,6 +49,8 @@ export function openDebts(documents: Documents, carId: string) {
         if (!edited.has(sessionId)) await owed.remove(sessionId);
       });
     },
+    lastEditSeen: async () => (await documents.of(editsSeen).get(carId))?.lastEdit ?? 0,
+    noteSeen: (lastEdit: number) => documents.of(editsSeen).put({ carId, lastEdit }),
     writeOff: (sessionId: string) => inTurn(() => owed.remove(sessionId)),
     writeOffAll: () => inTurn(async () => owed.replaceAll((await owed.all()).filter((debt) => debt.carId !== carId))),
   };

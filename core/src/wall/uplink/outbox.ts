@@ -2,52 +2,82 @@ import { pick } from 'es-toolkit';
 import type { Clock } from '../../base/clock.ts';
 import type { Faults } from '../../base/faults.ts';
 import type { Documents } from '../../database/documents.ts';
-import type { Entries } from '../../database/entries.ts';
-import type { PositionRule } from '../../privacy/positionRule.ts';
+import type { Entry } from '../../database/entry.ts';
+import type { Editor } from '../../engine/editing/editor.ts';
 import type { Recorder } from '../../recording/recorder.ts';
 import type { SessionStore } from '../../sessions/session.ts';
 import { PAGED } from '../wire/record.ts';
-import { Declined, type SessionOnWire } from '../wire/uplink.ts';
+import type { Holdings } from '../wire/spans.ts';
+import type { SessionOnWire } from '../wire/uplink.ts';
+import { WALL_ENTRY_KINDS } from '../wire/wallEntries.ts';
 import { backfill } from './backfill.ts';
-import type { CarLink } from './carLink.ts';
 import { openDebts, type Debt } from './debts.ts';
-import { createErrand } from './errand.ts';
-import { compareRecord, WALL_ENTRY_KINDS } from './sendRecord.ts';
+import { createErrand, tryEach } from './errand.ts';
+import { exchangeEntries, fitToSend } from './exchangeEntries.ts';
+import { sendPages, wallPagesOf } from './sendPages.ts';
+import type { ServerLink } from './serverLink.ts';
+import { createWallSettings, type SettingsNeeds } from './wallSettings.ts';
 
 const PAGED_COLLECTIONS = Object.values(PAGED).map(({ name }) => name);
 
-export interface OutboxNeeds {
+export interface OutboxNeeds extends SettingsNeeds {
   clock: Clock;
   faults: Faults;
   recorder: Pick<Recorder, 'state' | 'flush'>;
   sessions: SessionStore;
   documents: Documents;
-  entries: Entries;
-  positionRule: PositionRule;
+  editor: Pick<Editor, 'mergeEntries'>;
 }
 
-/** Sends what is stored. A new lap has an errand of its own, so that it never waits for a long back-fill. */
+const forWall = (entries: readonly Entry[]) => entries.filter(({ kind }) => WALL_ENTRY_KINDS.includes(kind));
+
+/**
+ * Sends what is stored, and takes in what others have entered. A new lap and the team's edits have errands of their own,
+ * so that they never wait for a long back-fill.
+ */
 export function createOutbox(needs: OutboxNeeds, carId: string) {
   const { faults, recorder, sessions, documents, entries, positionRule } = needs;
   const debts = openDebts(documents, carId);
-  const [runningRecord, owed] = [createErrand(needs), createErrand(needs)];
+  const settings = createWallSettings(needs);
+  const errand = () => createErrand(needs, 'back-filling the pit wall');
+  const errands = [errand(), errand(), errand(), errand()];
+  const [news, carSettings, runningRecord, owed] = errands;
   const onFault = faults.in('noting what the pit wall lacks');
-  const lookAgain = () => [runningRecord, owed].forEach(({ wake }) => wake());
+  const lookAgain = () => errands.forEach(({ wake }) => wake());
   /** For each session, how far its held-back position has been looked at since the tracks last changed. */
   let reviewedMs = new Map<string, number>();
 
-  async function sendSamples(link: CarLink, session: SessionOnWire, untilMs: number) {
+  async function sendSamples(link: ServerLink, session: SessionOnWire, untilMs: number) {
     const reviewed = reviewedMs;
-    await backfill({ link, positionRule }, session, untilMs, reviewed.get(session.id));
+    const ours: Holdings = { spans: [[session.startMs, untilMs]], withoutPosition: [] };
+    await backfill({ link, positionRule }, session, ours, reviewed.get(session.id));
     reviewed.set(session.id, untilMs);
   }
 
-  async function sendRunningRecord(link: CarLink) {
-    const { session } = recorder.state.get();
-    if (session) await (await compareRecord({ ...needs, link }, session)).send();
+  const sendResults = async (link: ServerLink, session: SessionOnWire) =>
+    sendPages(link, session, await wallPagesOf(needs, session.id));
+
+  const tradeEntries = async (link: ServerLink, session: SessionOnWire, wasSent = false) =>
+    exchangeEntries(link, session, {
+      ours: await fitToSend(positionRule, forWall(await entries.all(session.id))),
+      takeIn: (newer) => needs.editor.mergeEntries(session.id, forWall(newer)),
+      wasSent,
+    });
+
+  async function readNews(link: ServerLink) {
+    const changes = await link.ask({ type: 'changes', editedAfter: await debts.lastEditSeen() });
+    for (const { id } of changes.sessions) await oweRecord(id);
+    if (changes.shelves.length > 0) carSettings.wake();
+    await debts.noteSeen(changes.lastEdit);
+    if (changes.hasMore) news.wake();
   }
 
-  async function send(link: CarLink, { sessionId, of }: Debt, settledMs: number) {
+  async function sendRunningRecord(link: ServerLink) {
+    const { session } = recorder.state.get();
+    if (session) await tryEach([() => sendResults(link, session), () => tradeEntries(link, session)]);
+  }
+
+  async function send(link: ServerLink, { sessionId, of }: Debt, settledMs: number) {
     const stored = await sessions.get(sessionId);
     const isRunning = sessionId === recorder.state.get().session?.id || stored?.status === 'recording';
     if (!stored) return isRunning ? undefined : debts.writeOff(sessionId);
@@ -55,13 +85,16 @@ export function createOutbox(needs: OutboxNeeds, carId: string) {
     const session = pick(stored, ['id', 'startMs', 'startedUtcMs']);
     if (isRunning) return sendSamples(link, session, Math.min(stored.endMs, settledMs));
     await debts.pay(sessionId, async () => {
-      const record = await compareRecord({ ...needs, link }, session);
-      if (of === 'edits' && !record.isOnServer) return;
-      await tryEach([record.send, () => sendSamples(link, session, stored.endMs)]);
+      let isWanted = true;
+      await tryEach([
+        async () => (isWanted = await tradeEntries(link, session, of === 'edits')),
+        async () => isWanted && sendResults(link, session),
+        async () => isWanted && sendSamples(link, session, stored.endMs),
+      ]);
     });
   }
 
-  async function sendOwed(link: CarLink, settledMs: number) {
+  async function sendOwed(link: ServerLink, settledMs: number) {
     await recorder.flush();
     await tryEach((await debts.list()).map((debt) => () => send(link, debt, settledMs)));
   }
@@ -72,11 +105,12 @@ export function createOutbox(needs: OutboxNeeds, carId: string) {
     owed.wake();
   }
 
-  function onRecordChange(sessionId: string) {
+  async function oweRecord(sessionId: string) {
     if (sessionId === recorder.state.get().session?.id) return runningRecord.wake();
-    debts.oweEdits(sessionId).catch(onFault);
     owed.wake();
+    await debts.oweEdits(sessionId);
   }
+  const onRecordChange = (sessionId: string) => void oweRecord(sessionId).catch(onFault);
 
   const subscriptions = [
     recorder.state.subscribe(oweRunningSession),
@@ -89,30 +123,26 @@ export function createOutbox(needs: OutboxNeeds, carId: string) {
       ({ collection, sessionId }) => PAGED_COLLECTIONS.includes(collection) && onRecordChange(sessionId),
     ),
     entries.onChange(({ kind, owner }) => WALL_ENTRY_KINDS.includes(kind) && onRecordChange(owner)),
+    settings.onChange(carSettings.wake),
   ];
   oweRunningSession();
 
   return {
     samplesMissed: owed.wake,
+    teamEdited: news.wake,
     lookAgain,
     roomWasMade() {
-      for (const errand of [runningRecord, owed]) errand.endPause();
+      for (const { endPause } of errands) endPause();
       lookAgain();
     },
-    step(link: CarLink, settledMs: number) {
+    step(link: ServerLink, settledMs: number) {
       runningRecord.runIfDue(() => sendRunningRecord(link));
+      news.runIfDue(() => readNews(link));
+      carSettings.runIfDue(() => settings.trade(link));
       owed.runIfDue(() => sendOwed(link, settledMs));
     },
-    isIdle: () => runningRecord.isIdle() && owed.isIdle(),
+    isIdle: () => errands.every(({ isIdle }) => isIdle()),
+    isSending: () => errands.some(({ isRunning }) => isRunning()),
     stop: () => subscriptions.forEach((unsubscribe) => unsubscribe()),
   };
-}
-
-/** A step that the server declines holds up none of the others. */
-async function tryEach(steps: (() => Promise<void>)[]) {
-  const declined: Declined[] = [];
-  for (const step of steps) {
-    await step().catch((error) => (error instanceof Declined ? declined.push(error) : Promise.reject(error)));
-  }
-  if (declined.length > 0) throw declined[0];
 }

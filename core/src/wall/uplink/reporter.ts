@@ -18,7 +18,7 @@ import type { LatLon } from '../../tracks/geo.ts';
 import { trackTitle } from '../../tracks/track.ts';
 import { PULSE_MS } from '../wire/socket.ts';
 import type { CarStatus } from '../wire/status.ts';
-import type { CarLink } from './carLink.ts';
+import type { ServerLink } from './serverLink.ts';
 
 const CHECK_EVERY_MS = 200;
 const PAST_ALARMS = 5;
@@ -48,7 +48,7 @@ function asManyAsFit(corrections: readonly Correction[], heard: readonly { name:
 /** Tells the pit of each change in the car's state. A new link is told everything. */
 export function createReporter(needs: ReporterNeeds) {
   const { clock, feed, preferences, readings, positionRule, timing, alarms, race, phoneHealth } = needs;
-  let told: { link: CarLink; status: CarStatus; atMs: number } | undefined;
+  let told: { link: ServerLink; status: CarStatus; atMs: number } | undefined;
   const correctionsToTell = memoizeLast(asManyAsFit);
   let checkedMs = -Infinity;
   let sampledMs: number | undefined;
@@ -94,7 +94,7 @@ export function createReporter(needs: ReporterNeeds) {
 
   return {
     noteSample: () => void (sampledMs = clock.monotonicMs()),
-    step(link: CarLink | undefined) {
+    step(link: ServerLink | undefined) {
       const atMs = clock.monotonicMs();
       const before = told?.link === link ? told : undefined;
       const isNewLink = link && !before;

@@ -3,11 +3,11 @@ import type { OutgoingSample } from '../../privacy/positionRule.ts';
 import { TIMING_CHANNELS } from '../../timing/channels.ts';
 import { CLOSE_CODES, type Closure, type OpenSocket } from '../wire/socket.ts';
 import { createBatcher } from './batcher.ts';
-import { dialServer, type CarLink } from './carLink.ts';
 import { createCrewOrders, type CrewOrderNeeds } from './crewOrders.ts';
 import type { Membership } from './membership.ts';
 import { createOutbox, type OutboxNeeds } from './outbox.ts';
 import { createReporter, type ReporterNeeds } from './reporter.ts';
+import { dialServer, type ServerLink } from './serverLink.ts';
 
 const RETRY = { firstMs: 500, longestMs: 5000 };
 
@@ -22,8 +22,8 @@ interface Listener {
 export function startWallSender(needs: SenderNeeds & CrewOrderNeeds & Listener, membership: Membership) {
   const { clock, readings } = needs;
   const credentials = { serverUrl: membership.serverUrl, token: membership.carToken };
-  let link: CarLink | undefined;
-  let welcomed: CarLink | undefined;
+  let link: ServerLink | undefined;
+  let welcomed: ServerLink | undefined;
   let hasStarted = false;
   let problem: string | null = null;
   let isFull = false;
@@ -55,6 +55,11 @@ export function startWallSender(needs: SenderNeeds & CrewOrderNeeds & Listener, 
     isFull = isFullNow;
   }
 
+  function onEdited() {
+    outbox.teamEdited();
+    step();
+  }
+
   function onClose({ code, reason }: Closure = {}) {
     link?.close();
     link = welcomed = undefined;
@@ -66,7 +71,7 @@ export function startWallSender(needs: SenderNeeds & CrewOrderNeeds & Listener, 
   function step() {
     if (link?.isDead()) onClose();
     if (!link && redial.isDue())
-      link = dialServer(needs, credentials, { onWelcome, onQuota, onOrder: orders.take, onClose });
+      link = dialServer(needs, credentials, { onWelcome, onQuota, onEdited, onOrder: orders.take, onClose });
     reporter.step(welcomed);
     batcher.step();
     if (!welcomed) return;
@@ -87,6 +92,8 @@ export function startWallSender(needs: SenderNeeds & CrewOrderNeeds & Listener, 
     isLive: () => welcomed?.isCongested() === false,
     /** The server holds everything but the batch that is still being gathered. */
     isCaughtUp: () => Boolean(welcomed?.isIdle()) && outbox.isIdle(),
+    /** Something is on its way to the server, and other traffic would slow it. */
+    isBusy: () => welcomed !== undefined && (!welcomed.isIdle() || outbox.isSending()),
     /** What the server said when it last hung up. */
     problem: () => problem,
     isFull: () => isFull,

@@ -103,6 +103,7 @@ export async function createWallUplink(needs: WallUplinkNeeds & CrewOrderNeeds &
     take: (sample: OutgoingSample) => sender?.take(sample),
     networkChanged: (isOnline: boolean) => sender?.networkChanged(isOnline),
     isCaughtUp: () => sender?.isCaughtUp() ?? false,
+    isBusy: () => sender?.isBusy() ?? false,
     /** The team took this phone off its pit wall. */
     onRemoved: removals.subscribe,
 

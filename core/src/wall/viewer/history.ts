@@ -1,7 +1,7 @@
 import type { Channel } from '../../channels/channel.ts';
 import type { SampleBlock, Span } from '../../channels/sample.ts';
 import { MOST_TRACED_SPANS, TRACED_MS } from '../wire/downlink.ts';
-import type { Spans } from '../wire/uplink.ts';
+import type { Spans } from '../wire/spans.ts';
 
 const BUCKET_MS = 500;
 const BUCKETS = TRACED_MS / BUCKET_MS;

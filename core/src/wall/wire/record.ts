@@ -29,8 +29,11 @@ export type PagedRecord = { [Name in PagedName]: (typeof PAGED)[Name] extends Co
 export const PAGE_ITEMS = 4;
 export const MOST_PAGES = 2500;
 
+/** Begins the name of a page of any other collection. Only the team's library has those. */
+export const OTHER_PAGES = 'documents:';
+
 export const pageSchema = z.object({
-  name: z.enum(PAGED_NAMES),
+  name: z.union([z.enum(PAGED_NAMES), z.templateLiteral([OTHER_PAGES, z.string().regex(/^\w{1,60}$/)])]),
   index: z.int().min(0).lt(MOST_PAGES),
   /** None marks a page that is gone. */
   items: z.array(z.unknown()).max(PAGE_ITEMS),
@@ -38,10 +41,18 @@ export const pageSchema = z.object({
   digest: z.int32(),
 });
 
-export type Page = z.infer<typeof pageSchema>;
+export type AnyPage = z.infer<typeof pageSchema>;
+export type AnyPageHead = Omit<AnyPage, 'items'>;
+export type Page = AnyPage & { name: PagedName };
 export type PageHead = Omit<Page, 'items'>;
 
-export const digestedPage = ({ name, index, digest }: PageHead): Digested => ({ key: `${name} ${index}`, digest });
+export const isWallPage = <Each extends AnyPageHead>(page: Each): page is Each & { name: PagedName } =>
+  !page.name.startsWith(OTHER_PAGES);
+
+/** In one answer. */
+export const PAGES_AT_A_TIME = 30;
+
+export const digestedPage = ({ name, index, digest }: AnyPageHead): Digested => ({ key: `${name} ${index}`, digest });
 
 export const MOST_ENTRIES = 5000;
 /** In one message. */

@@ -1,5 +1,5 @@
 /** The first message on either kind of socket is `{version, token}`, which keeps the token out of the address. */
-export const PROTOCOL_VERSION = 2;
+export const PROTOCOL_VERSION = 3;
 
 export const CLOSE_CODES = {
   /** The server is stopping or has lost its database. Nothing is wrong with the client. */

@@ -12,7 +12,8 @@ export const lineOfText = (longest: number, ifBlank: string) =>
 /** Crew can watch and send. Viewers can only watch. */
 export const linkRoleSchema = z.enum(['crew', 'viewer']);
 export type LinkRole = z.infer<typeof linkRoleSchema>;
-export type Role = LinkRole | 'car';
+/** A device is in the team's library, and an invitation lets one in. */
+export type Role = LinkRole | 'car' | 'device' | 'invitation';
 
 export const tokenSchema = z.string().regex(/^[\w-]{32}$/);
 

@@ -3,11 +3,22 @@ import { z } from 'zod';
 import { UserError } from '../../base/errors.ts';
 import { channelSchema } from '../../channels/channel.ts';
 import type { Entry } from '../../database/entry.ts';
+import type { StoredBatches } from './batch.ts';
+import { cardSchema, shelfNameSchema, type Changes, type ListedSession } from './listing.ts';
 import { receiptSchema, type SentOrder } from './orders.ts';
-import { ENTRIES_AT_A_TIME, entryOnWireSchema, pageSchema, sessionIdSchema, type PageHead } from './record.ts';
+import {
+  ENTRIES_AT_A_TIME,
+  entryOnWireSchema,
+  PAGES_AT_A_TIME,
+  pageSchema,
+  sessionIdSchema,
+  type AnyPage,
+  type AnyPageHead,
+} from './record.ts';
+import type { Holdings } from './spans.ts';
 import { summarySchema, type Difference } from './summary.ts';
 
-const MOST_CHANNELS = 1000;
+export const MOST_CHANNELS = 1000;
 
 export const momentSchema = z.int().min(-1e13).max(1e13);
 const channelListSchema = z.array(channelSchema).max(MOST_CHANNELS);
@@ -23,6 +34,10 @@ const sessionSchema = z.object({
 });
 
 export type SessionOnWire = z.infer<typeof sessionSchema>;
+
+/** Whose entries: a session's, or those on a shelf. */
+const ownerSchema = z.union([sessionSchema, shelfNameSchema]);
+export type OwnerOnWire = z.infer<typeof ownerSchema>;
 
 const messageSchema = z.discriminatedUnion('type', [
   /** Names the batches that follow, which cover every moment from `fromMs`. Without a session none is stored. */
@@ -46,18 +61,21 @@ const messageSchema = z.discriminatedUnion('type', [
   /** What was taken out of a span's samples, now that it is free to leave. */
   pieceSchema.extend({ type: z.literal('position'), sessionId: sessionIdSchema, channels: channelListSchema }),
   z.object({ type: z.literal('holdings'), sessionId: sessionIdSchema }),
-  z.object({ type: z.literal('compare'), sessionId: sessionIdSchema, pages: summarySchema, entries: summarySchema }),
+  z.object({ type: z.literal('comparePages'), sessionId: sessionIdSchema, summary: summarySchema }),
   z.object({ type: z.literal('page'), session: sessionSchema, page: pageSchema }),
+  z.object({ type: z.literal('compareEntries'), owner: ownerSchema, summary: summarySchema }),
   z.object({
     type: z.literal('entries'),
-    session: sessionSchema,
+    owner: ownerSchema,
     entries: z.array(entryOnWireSchema).max(ENTRIES_AT_A_TIME),
   }),
   z.object({
     type: z.literal('fetchEntries'),
-    sessionId: sessionIdSchema,
+    owner: ownerSchema,
     digests: z.array(z.int32()).max(ENTRIES_AT_A_TIME),
   }),
+  /** The server then says `edited` once, at the next change. */
+  z.object({ type: z.literal('changes'), editedAfter: z.int() }),
   z.object({
     type: z.literal('status'),
     nowMs: momentSchema,
@@ -66,30 +84,33 @@ const messageSchema = z.discriminatedUnion('type', [
     changes: z.record(z.string(), z.unknown()),
   }),
   receiptSchema.extend({ type: z.literal('receipt') }),
+
+  // Only a device of the team's library may send these.
+  z.object({ type: z.literal('card'), session: sessionSchema, card: cardSchema }),
+  z.object({ type: z.literal('sentWhole'), sessionId: sessionIdSchema }),
+  z.object({ type: z.literal('lastEdits') }),
+  z.object({
+    type: z.literal('fetchPages'),
+    sessionId: sessionIdSchema,
+    heads: z.array(pageSchema.omit({ items: true })).max(PAGES_AT_A_TIME),
+  }),
+  z.object({ type: z.literal('fetchSamples'), sessionId: sessionIdSchema, fromMs: momentSchema, toMs: momentSchema }),
 ]);
 
-/** From a car to the server, which answers each in turn. */
+/** From a car, or a device of the team's library, to the server, which answers each in turn. */
 export type UplinkMessage = z.infer<typeof messageSchema>;
-
-/** In order. Both ends are included. */
-export type Spans = [fromMs: number, toMs: number][];
-
-export interface Holdings {
-  spans: Spans;
-  withoutPosition: Spans;
-}
-
-/** How the server's copy of a session differs from the summaries. Of its entries it gives the digests. */
-export interface Comparison {
-  isKnown: boolean;
-  pages: Difference<PageHead>;
-  entries: Difference<number>;
-}
 
 interface Replies {
   holdings: Holdings;
-  compare: Comparison;
+  comparePages: Difference<AnyPageHead>;
+  /** Of its entries the server gives the digests. */
+  compareEntries: Difference<number> & { isKnown: boolean };
   fetchEntries: Entry[];
+  /** A car is given only the `id` and `lastEdit` of a session. */
+  changes: Changes<ListedSession>;
+  lastEdits: [sessionId: string, lastEdit: number][];
+  fetchPages: AnyPage[];
+  fetchSamples: StoredBatches;
 }
 
 export type ReplyTo<Message extends UplinkMessage> = Message['type'] extends keyof Replies
@@ -99,10 +120,12 @@ export type ReplyTo<Message extends UplinkMessage> = Message['type'] extends key
 /** The server has not stored a message, since it is past a limit. The socket stays open. */
 export class Declined extends UserError {}
 
-export type ToCar =
+export type ToMember =
   | { type: 'welcome'; isFull: boolean }
   /** Whether the team's space on the server is full. */
   | { type: 'quota'; isFull: boolean }
+  /** Somebody has changed something since `changes` was last asked. */
+  | { type: 'edited' }
   | { type: 'done'; reply?: unknown }
   | { type: 'declined'; reason: string }
   | { type: 'order'; sent: SentOrder };

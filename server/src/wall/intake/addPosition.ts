@@ -1,7 +1,7 @@
 import type { SampleBlock, Span } from '@rtd/core/channels/sample';
 import { decodeBlock, encodeBlock, MOST_BLOCK_CELLS } from '@rtd/core/sessions/packing/blockCodec';
 import { Declined } from '@rtd/core/wall/wire/uplink';
-import type { SessionShelf } from './sessionShelf.ts';
+import type { SessionShelf } from '../sessionShelf.ts';
 
 const MOST_CELLS = 4 * MOST_BLOCK_CELLS;
 

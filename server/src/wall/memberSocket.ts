@@ -1,35 +1,39 @@
-import { Declined, unpackUplink, type ToCar } from '@rtd/core/wall/wire/uplink';
+import { Declined, unpackUplink, type ToMember } from '@rtd/core/wall/wire/uplink';
 import { Refusal } from '../refusal.ts';
 import type { Wall } from './context.ts';
 import type { Guest } from './gate.ts';
-import { createIntake } from './intake.ts';
+import { createIntake } from './intake/intake.ts';
 import { waitingOrders } from './orders.ts';
 import { createPace } from './pace.ts';
 import { watchQuota } from './quota.ts';
+import { editTopic, libraryTopic } from './relay.ts';
 
-const done = (reply: unknown): ToCar => ({ type: 'done', reply });
+const done = (reply: unknown): ToMember => ({ type: 'done', reply });
 
-function declined(error: unknown): ToCar {
+function declined(error: unknown): ToMember {
   if (error instanceof Declined) return { type: 'declined', reason: error.message };
   throw error;
 }
 
-/** Answers a car's messages in turn, each once it is stored. After any failure the car dials again and fills the gap. */
-export async function serveCar(wall: Wall, guest: Guest) {
-  const { socket, teamId, follow, fail } = guest;
-  const carId = guest.carId!;
+/**
+ * Answers the messages of a car, or of a device of the team's library, in turn: each once it is stored. After any
+ * failure it dials again and fills the gap.
+ */
+export async function serveMember(wall: Wall, guest: Guest) {
+  const { socket, teamId, carId, follow, fail } = guest;
   const pace = createPace(wall.limits.carMessagesPerSecond, wall.limits.carBytesPerSecond);
-  const tellWalls = (isFull: boolean) => wall.relay.publish(teamId, { type: 'quota', isFull });
-  const quota = await watchQuota(wall, teamId, async (isFull) => {
+  const tellWalls = async (isFull: boolean) => carId && wall.relay.publish(teamId, { type: 'quota', isFull });
+  const quota = await watchQuota(wall, guest, async (isFull) => {
     send({ type: 'quota', isFull });
     await tellWalls(isFull);
   });
   await tellWalls(quota.isFull());
-  const take = createIntake(wall, { ...guest, carId }, quota, pace.charge);
+  const take = createIntake(wall, guest, quota, pace.charge);
   let turn = Promise.resolve();
   let waiting = 0;
+  let awaitsEdit = false;
 
-  function send(message: ToCar) {
+  function send(message: ToMember) {
     const json = JSON.stringify(message);
     pace.charge(json.length);
     socket.send(json);
@@ -40,6 +44,7 @@ export async function serveCar(wall: Wall, guest: Guest) {
     await pace.waitForTurn();
     if (socket.readyState !== socket.OPEN) return;
     const { message, payload } = unpackUplink(bytes);
+    if (message.type === 'changes') awaitsEdit = true;
     const outcome = await take(message, payload).then(done, declined);
     waiting--;
     send(outcome);
@@ -49,7 +54,12 @@ export async function serveCar(wall: Wall, guest: Guest) {
     if (++waiting > wall.limits.carMessagesWaiting) return fail(new Refusal(429, 'The car is sending too fast.'));
     turn = turn.then(() => answer(bytes)).catch(fail);
   });
+  follow(carId ? editTopic(carId) : libraryTopic(teamId), () => {
+    if (awaitsEdit) send({ type: 'edited' });
+    awaitsEdit = false;
+  });
   send({ type: 'welcome', isFull: quota.isFull() });
+  if (!carId) return;
   follow(carId, (json) => socket.send(json));
   for (const sent of await waitingOrders(wall, carId)) send({ type: 'order', sent });
 }

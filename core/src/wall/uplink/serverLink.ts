@@ -4,12 +4,12 @@ import { Cancelled } from '../../base/errors.ts';
 import type { Channel } from '../../channels/channel.ts';
 import type { SentOrder } from '../wire/orders.ts';
 import { DEAD_AFTER_MS, dial, type Closure, type OpenSocket, type Credentials } from '../wire/socket.ts';
-import { Declined, packUplink, type ReplyTo, type ToCar, type UplinkMessage } from '../wire/uplink.ts';
+import { Declined, packUplink, type ReplyTo, type ToMember, type UplinkMessage } from '../wire/uplink.ts';
 
 /** With this many messages unanswered, more of the present would only queue up and arrive old. */
 const CONGESTED_FROM = 8;
 
-export interface CarLink {
+export interface ServerLink {
   /** Resolves once the server has stored it. Rejects with Declined, or with Cancelled if the link ends first. */
   ask<Message extends UplinkMessage>(message: Message, payload?: Uint8Array): Promise<ReplyTo<Message>>;
   tell(message: UplinkMessage, payload?: Uint8Array): void;
@@ -24,10 +24,14 @@ export interface CarLink {
   close(): void;
 }
 
+/** All that it takes to send or fetch what is stored. */
+export type Asking = Pick<ServerLink, 'ask' | 'unlessNamed'>;
+
 interface Listener {
   onWelcome(): void;
   onQuota?(isFull: boolean): void;
-  onOrder(sent: SentOrder): void;
+  onEdited?(): void;
+  onOrder?(sent: SentOrder): void;
   /** Not called after `close`. */
   onClose(closure: Closure): void;
 }
@@ -36,7 +40,7 @@ export function dialServer(
   ports: { clock: Clock; openSocket: OpenSocket },
   credentials: Credentials,
   listener: Listener,
-): CarLink {
+): ServerLink {
   const { clock, openSocket } = ports;
   const unanswered: { askedMs: number; resolve(reply: unknown): void; reject(error: Error): void }[] = [];
   let phase: 'dialling' | 'open' | 'closed' = 'dialling';
@@ -45,12 +49,13 @@ export function dialServer(
   let lastAnswered = { askedMs: waitingSinceMs, tookMs: 0 };
   const since = (thenMs: number) => clock.monotonicMs() - thenMs;
 
-  const socket = dial<ToCar>(openSocket, credentials, '/api/uplink', {
+  const socket = dial<ToMember>(openSocket, credentials, '/api/uplink', {
     onMessage(message) {
       if (message.type === 'order') {
         // It left the server after the last answer did, but may since have lain in a stalled link or a sleeping phone.
-        return listener.onOrder({ ...message.sent, ageMs: message.sent.ageMs + since(lastAnswered.askedMs) });
+        return listener.onOrder?.({ ...message.sent, ageMs: message.sent.ageMs + since(lastAnswered.askedMs) });
       }
+      if (message.type === 'edited') return listener.onEdited?.();
       if (message.type === 'quota') return listener.onQuota?.(message.isFull);
       waitingSinceMs = clock.monotonicMs();
       if (message.type === 'welcome') {
@@ -66,7 +71,7 @@ export function dialServer(
     onClose: listener.onClose,
   });
 
-  const ask: CarLink['ask'] = (message, payload) =>
+  const ask: ServerLink['ask'] = (message, payload) =>
     new Promise((resolve, reject) => {
       if (phase !== 'open') throw new Cancelled();
       socket.send(packUplink(message, payload));
