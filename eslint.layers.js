@@ -29,6 +29,7 @@ const LAYERS = {
     'messages',
     'phone',
     'privacy',
+    'thisPhone',
     'wall',
     'logger',
     'dash',

@@ -74,8 +74,10 @@ describe('native projects', () => {
       expect.arrayContaining([
         ...['BLUETOOTH', 'BLUETOOTH_ADMIN', 'BLUETOOTH_SCAN', 'BLUETOOTH_CONNECT', 'ACCESS_FINE_LOCATION', 'INTERNET'],
         ...['FOREGROUND_SERVICE', 'FOREGROUND_SERVICE_CONNECTED_DEVICE', 'POST_NOTIFICATIONS', 'WAKE_LOCK'],
+        ...['FOREGROUND_SERVICE_LOCATION', 'HIGH_SAMPLING_RATE_SENSORS'],
       ]),
     );
+    expect(manifest).toMatch(/ACTIVITY_RECOGNITION"[^>]*tools:node="remove"/);
     expect(manifest).toMatch(/BLUETOOTH_SCAN"[^>]*neverForLocation/);
     expect(manifest).toMatch(/RNBackgroundActionsTask"[^>]*foregroundServiceType="connectedDevice"/);
     expect(manifest).toMatch(/geo\.API_KEY"[^>]*"key-from-the-environment"/);
@@ -101,13 +103,13 @@ describe('native projects', () => {
     );
   });
 
-  test('Android links our module for mobile data, and builds the patched speech from source', async () => {
+  test('Android links our module for mobile data, and builds the patched speech and sensors from source', async () => {
     const { modules, configuration } = JSON.parse(
       await run('app', ['expo-modules-autolinking', 'resolve', '--json', '-p', 'android']),
     );
     const projects = modules.flatMap((module) => module.projects).map(({ name }) => name);
     expect(projects).toEqual(expect.arrayContaining(['mobile-data', 'expo-speech']));
-    expect(configuration.buildFromSource).toEqual(['expo-speech']);
+    expect(configuration.buildFromSource).toEqual(['expo-sensors', 'expo-speech']);
   });
 
   test('iOS explains each permission in our own words, and has its background modes', () => {

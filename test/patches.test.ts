@@ -19,6 +19,11 @@ test('Android’s voice outlives the activity', () => {
   expect(patched('expo-speech', 'SpeechModule.kt').match(/\w+(?= \{\s*\S+shutdown\(\))/g)).toEqual(['OnDestroy']);
 });
 
+test('Android’s motion sensors go on with the screen off', () => {
+  const events = patched('expo-sensors', 'SensorProxy.kt').match(/On\w+(?= \{)/g);
+  expect(events).toEqual(['OnStartObserving', 'OnStopObserving', 'OnDestroy']);
+});
+
 test('listening to a classic Bluetooth link that has gone throws nothing', () => {
   const source = patched('react-native-bluetooth-classic', 'RNBluetoothClassicModule.java');
   expect(/void addListener.*?DEVICE_READ == event(.*?)onDataReceived/s.exec(source)[1]).not.toContain('throw');

@@ -1,9 +1,16 @@
 import { realServices } from '@rtd/app/src/shell/realServices';
 import { start } from '@rtd/app/src/shell/start';
+import { AppState } from 'react-native';
 import { bridgedPaddock } from './bridgedPaddock';
 import { podiumStandIn } from './podiumStandIn';
 import { simulatedTransports } from './radios/simulatedTransports';
+import { simulatedPhone, simulatedSensorLibraries } from './simulatedPhone';
 
 const services = realServices();
 
-start({ ...services, ...podiumStandIn(), transports: simulatedTransports(bridgedPaddock, services.clock) });
+start({
+  ...services,
+  ...podiumStandIn(),
+  ...simulatedPhone(simulatedSensorLibraries(bridgedPaddock, services.clock, AppState)),
+  transports: simulatedTransports(bridgedPaddock, services.clock),
+});

@@ -33,6 +33,8 @@ interface Corrected {
   /** Names missing from its list that the car knows to share its meaning, or not to, whatever they suggest. */
   alike?: readonly string[];
   unlike?: readonly string[];
+  /** Of one that stands for several sources' channels: see `choice/`. */
+  chosenFrom?: readonly Channel[];
   /** Of a math channel: it changes with anything that changes its values. */
   recipe?: number;
 }

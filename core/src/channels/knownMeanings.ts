@@ -35,6 +35,7 @@ export const KNOWN_MEANINGS = {
      groundspeed corrspeed vehiclespeed wheelspeed`,
   ),
   gpsQuality: known('number', 'gpsqual'),
+  gpsAccuracy: known('length', 'gpsaccuracy', 'm'),
   satellites: known('number', 'gpssats satellites sats gpsnsat gpssatsused lockedsatellites', 'sats # count'),
   lapCount: known('number', 'lapcount'),
   currentLap: known('number', 'currentlap lapnumber lap lapindex'),

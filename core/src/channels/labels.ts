@@ -11,6 +11,7 @@ export const MEANING_TITLES: Record<Meaning, string> = {
   heading: 'Heading',
   speed: 'Speed',
   gpsQuality: 'GPS quality',
+  gpsAccuracy: 'GPS accuracy',
   satellites: 'Satellites',
   lapCount: 'Laps done',
   currentLap: 'Current lap',

@@ -1,7 +1,8 @@
-import { minBy, sortBy } from 'es-toolkit';
+import { groupBy, minBy, sortBy } from 'es-toolkit';
 import { z } from 'zod';
-import { sentNameOf, type Channel } from './channel.ts';
+import { sentNameOf, sourceOf, type Channel } from './channel.ts';
 import { KNOWN_MEANINGS, MEANINGS, VAGUE_NAMES, type Meaning } from './knownMeanings.ts';
+import { sourceNumberOf } from './sourceKinds.ts';
 import { unitOf, type Quantity, type Unit } from './units.ts';
 
 export type { Meaning };
@@ -19,6 +20,7 @@ interface Claim {
 }
 
 const CORRECTED_RANK = 0;
+const CHOSEN_RANK = 0.5;
 const NAMED_SOURCE_RANK = 100;
 
 const CLAIMS = new Map<string, Claim>(
@@ -58,14 +60,18 @@ const claimOf = oncePer((channel: Described): Claim | undefined => {
   const { name, meaning, otherNames = [] } = channel;
   if (meaning !== undefined) return meaning ? { meaning, rank: CORRECTED_RANK } : undefined;
   const byOtherNames = otherNames.flatMap((other) => guess(other, channel) ?? []);
-  return guess(name, channel) ?? minBy(byOtherNames, ({ rank }) => rank);
+  const claim = guess(name, channel) ?? minBy(byOtherNames, ({ rank }) => rank);
+  return claim && channel.chosenFrom ? { ...claim, rank: CHOSEN_RANK } : claim;
 });
 
 export const meaningOf = (channel: Described) => claimOf(channel)?.meaning;
 export const rankInMeaning = (channel: Described) => claimOf(channel)?.rank ?? Infinity;
 
 const indexesOf = oncePer((channels: readonly Described[]) => {
-  const bestLast = sortBy([...channels.entries()], [([, channel]) => rankInMeaning(channel)]).reverse();
+  const bestLast = sortBy(
+    [...channels.entries()],
+    [([, channel]) => rankInMeaning(channel), ([, channel]) => sourceNumberOf(sourceOf(channel))],
+  ).reverse();
   return new Map(bestLast.map(([index, channel]) => [meaningOf(channel), index]));
 });
 
@@ -77,9 +83,10 @@ export function channelThatMeans<T extends Described>(channels: readonly T[], me
   return channels[indexOfMeaning(channels, meaning)];
 }
 
-/** Which channels speak for these meanings, and how. What was worked out from them holds while this stays the same. */
+/** Which channels of each source speak for these meanings, and how. Results hold while this stays the same. */
 export function basisOf(channels: readonly Channel[], meanings: readonly Meaning[]): string {
-  const read = meanings.map((meaning) => channelThatMeans(channels, meaning));
+  const bySource = sortBy(Object.values(groupBy(channels, sourceOf)), [([first]) => sourceNumberOf(sourceOf(first))]);
+  const read = bySource.flatMap((own) => meanings.map((meaning) => channelThatMeans(own, meaning)));
   return JSON.stringify(read.map((channel) => channel && [channel.name, channel.units, Boolean(channel.isFlipped)]));
 }
 

@@ -20,10 +20,14 @@ export interface Readings {
   isStuck(name: string): boolean;
   setStuck(names: readonly string[]): void;
   take(sample: Sample): void;
+  /** Shows a sample ahead of its turn. Those that come before it will not take its values back. */
+  preview(sample: Sample): void;
   /** Of all that was measured, until the next sample. */
   forget(): void;
   /** Sets one of our own values, which holds until the next call. NaN lists the channel with no value. */
   publish(channel: Channel, value: number): void;
+  /** The same for one that moves between samples. */
+  publishMoving(channel: Channel, read: () => number): void;
   withdraw(name: string): void;
 }
 
@@ -31,6 +35,9 @@ interface Slot {
   channel: Channel;
   value: number;
   heardMs: number;
+  /** On the session clock. */
+  previewedMs?: number;
+  read?(): number;
 }
 
 export function createReadings(clock: Clock): Readings {
@@ -57,6 +64,30 @@ export function createReadings(clock: Clock): Readings {
     return slots;
   });
 
+  function take({ tMs, channels, values }: Sample, previewedMs?: number) {
+    const slots = slotsFor(channels);
+    const nowMs = clock.monotonicMs();
+    for (let index = 0; index < slots.length; index++) {
+      const slot = slots[index];
+      if (Number.isNaN(values[index]) || tMs < slot.previewedMs!) continue;
+      slot.value = values[index];
+      slot.heardMs = nowMs;
+      if (previewedMs !== undefined) slot.previewedMs = previewedMs;
+    }
+    measured.set(channels);
+  }
+
+  function publish(channel: Channel, value: number, read?: () => number) {
+    const slot = computedSlots.get(channel.name);
+    if (slot?.channel === channel) {
+      slot.value = value;
+      slot.read = read;
+    } else {
+      computedSlots.set(channel.name, { channel, value, heardMs: Infinity, read });
+      listComputed();
+    }
+  }
+
   return {
     measured,
     computed,
@@ -64,34 +95,20 @@ export function createReadings(clock: Clock): Readings {
     channel: (name) => slotOf(name)?.channel,
     value(name) {
       const slot = slotOf(name);
+      if (slot?.read) return slot.read();
       return slot && clock.monotonicMs() - slot.heardMs <= STALE_AFTER_MS && !stuck.includes(name) ? slot.value : NaN;
     },
     isStuck: (name) => stuck.includes(name),
     setStuck: (names) => void (stuck = names),
-    take({ channels, values }) {
-      const slots = slotsFor(channels);
-      const nowMs = clock.monotonicMs();
-      for (let index = 0; index < slots.length; index++) {
-        if (Number.isNaN(values[index])) continue;
-        slots[index].value = values[index];
-        slots[index].heardMs = nowMs;
-      }
-      measured.set(channels);
-    },
+    take: (sample) => take(sample),
+    preview: (sample) => take(sample, sample.tMs),
     forget() {
       slotsFor([]);
       stuck = [];
       measured.set([]);
     },
-    publish(channel, value) {
-      const slot = computedSlots.get(channel.name);
-      if (slot?.channel === channel) {
-        slot.value = value;
-      } else {
-        computedSlots.set(channel.name, { channel, value, heardMs: Infinity });
-        listComputed();
-      }
-    },
+    publish: (channel, value) => publish(channel, value),
+    publishMoving: (channel, read) => publish(channel, NaN, read),
     withdraw(name) {
       if (computedSlots.delete(name)) listComputed();
     },

@@ -10,6 +10,8 @@ export interface Sample {
   values: Float64Array;
   /** Set where corrections have been laid over it. */
   sent?: Sample;
+  /** Set where one position and speed have been chosen: the same, corrected, with each source's own. */
+  apart?: Sample;
 }
 
 /** What is recorded and streamed. */

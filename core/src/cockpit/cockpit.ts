@@ -29,6 +29,10 @@ import { handOverNextSheet } from '../setupSheet/handOver.ts';
 import { createCarSources } from '../sources/carSources.ts';
 import { createFeed } from '../sources/feed.ts';
 import type { Storage } from '../storage/storage.ts';
+import { keepingOffTrack } from '../thisPhone/offTrack.ts';
+import { createPhoneSource, type PhoneSource } from '../thisPhone/phoneSource.ts';
+import { phoneStateOf } from '../thisPhone/phoneState.ts';
+import type { PhoneSensors } from '../thisPhone/sensors.ts';
 import { createTimingBoard } from '../timing/timingBoard.ts';
 import { createCarChoice } from './carChoice.ts';
 import { followInOrder } from './sampleOrder.ts';
@@ -37,6 +41,7 @@ import { startUplinks, type UplinkPorts } from './uplinks.ts';
 export interface CockpitPorts extends ConnectionPorts, UplinkPorts {
   speech?: Speech;
   locate?: Locate;
+  phoneSensors?: PhoneSensors;
 }
 
 /** Everything that runs in the car, with no screen. */
@@ -46,7 +51,7 @@ export async function startCockpit(
   connection = createConnection({ ...storage, transports: ports.transports }),
 ) {
   const { clock, faults, documents, preferences, sessions } = storage;
-  const { secrets, speech, locate } = ports;
+  const { secrets, speech, locate, phoneSensors: sensors } = ports;
   const interrupted = await findInterrupted(storage);
   // Its session is taken up in its own car, even if the choice of that was never stored.
   const interruptedCar = interrupted && carWithId(storage.garage.state.get().all, interrupted.session.carId);
@@ -55,7 +60,9 @@ export async function startCockpit(
 
   const readings = createReadings(clock);
   const devices = createDevices({ clock, faults, preferences, transports: ports.transports });
-  const sources = createCarSources(storage, [loggerSource(connection), ...Object.values(devices)]);
+  const thisPhone: PhoneSource | undefined =
+    sensors && createPhoneSource(storage, { sensors, locate, car: () => ({ feed, recorder, timing }) });
+  const sources = createCarSources(storage, [loggerSource(connection), ...Object.values(devices), thisPhone]);
   const feed = createFeed({ clock, faults, preferences, readings, sources: sources.all }, interrupted);
   const recorder = createRecorder({ clock, faults, documents, preferences, sessions, feed }, interrupted?.session);
   const math = createLiveMath({ clock, faults, documents, preferences, sessions, readings, feed, recorder });
@@ -85,21 +92,22 @@ export async function startCockpit(
     editor,
   });
 
+  const onTrack = keepingOffTrack(thisPhone, sources);
   // Each reads what those before it have made of the same sample: an alarm may watch a math channel or the fuel range,
   // and the pit wall is told of the delta and the alarms.
   const followers = [
     math,
-    engine,
+    onTrack(engine),
     timingBoard,
     raceBoard,
     alarms,
     dash.peaks,
     dash.grip,
     setup,
-    uplinks,
+    onTrack(uplinks),
     noteRecordings(storage),
   ];
-  const stopFollowing = followInOrder({ faults, feed, recorder }, followers);
+  const stopFollowing = followInOrder({ faults, feed, recorder: onTrack(recorder) }, followers);
 
   handOverTrack({ clock, faults, readings, connection, timing });
   for (const link of [connection, ...Object.values(devices)]) retryQuicklyThroughStops(link, race.state);
@@ -128,6 +136,7 @@ export async function startCockpit(
     podium: uplinks.podium,
     wall: uplinks.wall,
     message: inbox,
+    phoneGps: { state: thisPhone?.state ?? watched(phoneStateOf('off')) },
     phoneHealth: { state: ports.phoneHealth ?? watched(UNKNOWN_HEALTH) },
   };
   return {
@@ -136,6 +145,7 @@ export async function startCockpit(
     ...parts,
     parts,
     devices,
+    thisPhone,
     readings,
     math,
     dash,

@@ -28,6 +28,7 @@ export function followInOrder({ faults, feed, recorder }: Needs, followers: read
 
   const subscriptions = [
     feed.onGap(recorder.markGap),
+    feed.onLateSample(recorder.takeLate),
     feed.onSample(inOrder('handling a sample', [recorder.take, ...followers.map(({ take }) => take)])),
     feed.onTick(inOrder('keeping time', [recorder.tick, ...followers.map(({ tick }) => tick)])),
     recorder.onSession(

@@ -1,6 +1,7 @@
 import { round } from 'es-toolkit';
 import { asciiJson } from '../base/asciiJson.ts';
 import { perChannelList, type Channel } from '../channels/channel.ts';
+import { createChooser } from '../channels/choice/chooser.ts';
 import { indexOfMeaning } from '../channels/meanings.ts';
 import type { Sample } from '../channels/sample.ts';
 
@@ -24,10 +25,16 @@ export function createFramer(rateHz: number, utcMs: () => number) {
     const channelList = listOf([...CLOCKS, ...others.map((index) => channels[index])], rateHz);
     return { interval, utc, others, channelList, unsent: new Float64Array(others.length).fill(NaN) };
   });
+  const chooser = createChooser();
+  /** Less the session clock. Another source's samples lack these, and must not make them leap. */
+  const ahead = { intervalMs: 0, utcMs: NaN };
   let lastPeriod = -Infinity;
 
-  return function frameOf({ tMs, channels, values }: Sample): PodiumFrame | undefined {
+  return function frameOf(outgoing: Sample): PodiumFrame | undefined {
+    const { tMs, channels, values } = chooser.sample(outgoing);
     const { interval, utc, others, channelList, unsent } = columnsIn(channels);
+    if (values[interval] >= 0) ahead.intervalMs = values[interval] - tMs;
+    if (values[utc] > 0) ahead.utcMs = values[utc] - tMs;
     others.forEach((index, place) => {
       if (Number.isFinite(values[index])) unsent[place] = values[index];
     });
@@ -36,8 +43,8 @@ export function createFramer(rateHz: number, utcMs: () => number) {
     lastPeriod = period;
 
     const row = [
-      values[interval] >= 0 ? values[interval] : tMs,
-      values[utc] > 0 ? values[utc] : utcMs(),
+      tMs + ahead.intervalMs,
+      tMs + ahead.utcMs || utcMs(),
       ...others.map((index, place) => round(unsent[place], channels[index].precision)),
     ];
     unsent.fill(NaN);

@@ -12,6 +12,7 @@ import { isBareTrack, lineSchema, type Track } from '../tracks/track.ts';
 /** Takes in the pits, the paddock and the run-off. */
 const BESIDE_TRACK_M = 300;
 const PATH_STEP_M = 100;
+const NEAR_M = 2000;
 
 /** The paths of laps that were raced where no track was known. */
 const racedPaths = defineCollection('racedPaths', z.object({ path: z.array(lineSchema).min(1) }), ({ path }) =>
@@ -34,6 +35,14 @@ function discsOf({ outline, startFinish, finish, sectors, pitEntry, pitExit }: T
     : discsAt(lines, DETECTED_WITHIN_M);
 }
 
+const isIn = (disc: Disc, place: LatLon) => stepM(disc, place) <= disc.radiusM;
+
+/** Gives a test for being at this one track. */
+export function groundOf(track: Track) {
+  const discs = discsOf(track);
+  return (place: LatLon) => discs.some((disc) => isIn(disc, place));
+}
+
 /** About a kilometre across, which is well within what `tracks.near` finds. */
 const cellOf = ({ lat, lon }: LatLon) => Math.round(lat * 100) * 1e5 + Math.round(lon * 100);
 
@@ -49,7 +58,7 @@ export function createGrounds({ documents, entries, tracks }: Pick<Storage, 'doc
     const known = (await tracks.near([place])).filter((track) => !isBareTrack(track));
     const raced = await documents.of(racedPaths).all();
     const all = [...known.flatMap(discsOf), ...raced.flatMap(({ path }) => discsAt(path, BESIDE_TRACK_M))];
-    return all.filter((disc) => stepM(disc, place) <= disc.radiusM + 2000);
+    return all.filter((disc) => stepM(disc, place) <= disc.radiusM + NEAR_M);
   }
 
   function loadCell(place: LatLon) {
@@ -71,7 +80,7 @@ export function createGrounds({ documents, entries, tracks }: Pick<Storage, 'doc
 
   /** `unknown` until the place has been loaded. */
   function whereIs(place: LatLon): Whereabouts {
-    const holds = (disc: Disc) => stepM(disc, place) <= disc.radiusM;
+    const holds = (disc: Disc) => isIn(disc, place);
     const discs = cells.get(cellOf(place))?.discs;
     lastDiscs = discs ?? lastDiscs;
     lastHit = lastHit && holds(lastHit) ? lastHit : lastDiscs.find(holds);
@@ -94,6 +103,8 @@ export function createGrounds({ documents, entries, tracks }: Pick<Storage, 'doc
     load,
     isAskedFor: (place: LatLon) => cells.has(cellOf(place)),
     whereIs,
+    /** Within about two kilometres of such ground. False until the place has been loaded. */
+    isNear: (place: LatLon) => Boolean(cells.get(cellOf(place))?.discs?.length),
     hold,
     addRacedPath: (path: readonly LatLon[]) => documents.of(racedPaths).put({ path: spread(path).map(roundedPlace) }),
     onChange: changes.subscribe,

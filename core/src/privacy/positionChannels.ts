@@ -1,5 +1,5 @@
-import { sortBy } from 'es-toolkit';
-import type { Channel } from '../channels/channel.ts';
+import { groupBy, sortBy } from 'es-toolkit';
+import { sentNameOf, sourceOf, type Channel } from '../channels/channel.ts';
 import { meaningOf, plainName, rankInMeaning, type Meaning } from '../channels/meanings.ts';
 import { unitOf } from '../channels/units.ts';
 
@@ -21,8 +21,8 @@ const meaningsOf = (channel: Channel) => [
   meaningOf({ ...channel, meaning: undefined, units: channel.sentUnits ?? channel.units, sentUnits: undefined }),
 ];
 
-const isNamedLike = (pattern: RegExp, { name, otherNames = [] }: Channel) =>
-  [name, ...otherNames].some((each) => pattern.test(plainName(each)));
+const isNamedLike = (pattern: RegExp, { name, source, otherNames = [] }: Channel) =>
+  [name, ...otherNames].some((each) => pattern.test(plainName(sentNameOf({ name: each, source }))));
 
 function axisOf(channel: Channel) {
   const axes: Axis[] = ['latitude', 'longitude'];
@@ -43,16 +43,21 @@ export const tellsPosition = (channel: Channel) =>
   isNamedLike(TELLING_NAMES, channel) ||
   mayBeCoordinate(channel);
 
-/** The columns of each receiver's latitude and longitude, and the others that tell of position. */
-export function positionColumnsOf(channels: readonly Channel[]) {
-  const telling = [...channels.keys()].filter((column) => tellsPosition(channels[column]));
+function pairsAmong(columns: number[], channels: readonly Channel[]) {
   const bestFirst = sortBy(
-    telling.map((column) => ({ column, axis: axisOf(channels[column]), rank: rankInMeaning(channels[column]) })),
+    columns.map((column) => ({ column, axis: axisOf(channels[column]), rank: rankInMeaning(channels[column]) })),
     ['rank'],
   );
   const columnsOf = (wanted: Axis) => bestFirst.filter(({ axis }) => axis === wanted).map(({ column }) => column);
   const [lats, lons] = [columnsOf('latitude'), columnsOf('longitude')];
-  const receivers = lats.slice(0, lons.length).map((lat, index) => ({ lat, lon: lons[index] }));
+  return lats.slice(0, lons.length).map((lat, index) => ({ lat, lon: lons[index] }));
+}
+
+/** The columns of each receiver's latitude and longitude, and the others that tell of position. */
+export function positionColumnsOf(channels: readonly Channel[]) {
+  const telling = [...channels.keys()].filter((column) => tellsPosition(channels[column]));
+  const bySource = Object.values(groupBy(telling, (column) => sourceOf(channels[column])));
+  const receivers = bySource.flatMap((columns) => pairsAmong(columns, channels));
   const others = telling.filter((column) => !receivers.some(({ lat, lon }) => column === lat || column === lon));
   return { receivers, others };
 }

@@ -101,7 +101,7 @@ export function createPositionRule(storage: Storage, recorder?: Pick<Recorder, '
   return {
     /** Takes every sample of the feed. */
     forLive(sample: Sample): OutgoingSample {
-      const { car, heldBack } = ruleNow(sample);
+      const { car, heldBack } = ruleNow(sample.apart ?? sample);
       noteWhereabouts(car);
       const { tMs, channels, values: sent } = asSent(sample);
       const values = heldBack.length > 0 ? sent.slice() : sent;

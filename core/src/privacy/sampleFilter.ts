@@ -1,4 +1,5 @@
 import { perChannelList } from '../channels/channel.ts';
+import { createChooser } from '../channels/choice/chooser.ts';
 import { createGpsWatch } from '../channels/gps.ts';
 import { STALE_AFTER_MS } from '../channels/readings.ts';
 import type { Sample } from '../channels/sample.ts';
@@ -13,11 +14,12 @@ export interface Ruling {
 }
 
 /**
- * Rules on a drive's samples, as corrected and in order. Each receiver is judged by its own position, since one may have
+ * Rules on a drive's samples, as corrected, with every source's position, and in order.
+ * Each receiver is judged by its own position, since one may have
  * frozen at the track while another is driven home. Where the place is not known, position stays.
  */
 export function createSampleFilter(whereIs: (place: LatLon) => Whereabouts) {
-  const watchGps = createGpsWatch();
+  const [chooser, watchGps] = [createChooser(), createGpsWatch()];
   const columnsIn = perChannelList((channels) => {
     const { receivers, others } = positionColumnsOf(channels);
     return { others, receivers: receivers.map((columns) => ({ columns, follow: followReceiver(whereIs) })) };
@@ -33,7 +35,7 @@ export function createSampleFilter(whereIs: (place: LatLon) => Whereabouts) {
       return where;
     });
     const [isAtTrack, isAway] = [found.includes('atTrack'), found.includes('away')];
-    if (watchGps(sample).quality === 'none' || !isAtTrack || isAway) heldBack.push(...others);
+    if (watchGps(chooser.sample(sample)).quality === 'none' || !isAtTrack || isAway) heldBack.push(...others);
     return {
       car: isAtTrack ? 'atTrack' : isAway ? 'away' : 'unknown',
       // A zero, as from a receiver with no fix, tells nothing.

@@ -1,8 +1,8 @@
 import { pick } from 'es-toolkit';
 import { blockWithin } from '../channels/blocks.ts';
 import { perChannelList } from '../channels/channel.ts';
+import { channelsApart, offersIn } from '../channels/choice/layout.ts';
 import { withFlips } from '../channels/corrections.ts';
-import { gpsColumnsOf } from '../channels/gps.ts';
 import { STALE_AFTER_MS } from '../channels/readings.ts';
 import { forEachSample, type SampleBlock, type Span } from '../channels/sample.ts';
 import type { SessionStore } from '../sessions/session.ts';
@@ -26,15 +26,15 @@ export async function* filterStored(
   span: Required<Span>,
   wanted: Wanted,
 ): AsyncIterable<OutgoingBlock> {
-  const all = await sessions.channels(sessionId);
+  const all = channelsApart(await sessions.channels(sessionId));
   const correct = perChannelList((channels) =>
     channels.map((sent) => {
       const corrected = all.find(({ name }) => name === sent.name) ?? sent;
       return { ...sent, ...pick(corrected, ['meaning', 'isFlipped', 'otherNames']) };
     }),
   );
-  const { speed, quality } = gpsColumnsOf(all);
-  const needed = all.filter((channel, column) => tellsPosition(channel) || column === speed || column === quality);
+  const judgedBy = offersIn(all).flatMap(({ channels }) => [channels.speed, channels.gpsQuality]);
+  const needed = all.filter((channel) => tellsPosition(channel) || judgedBy.includes(channel));
   const names = wanted === 'position' ? needed.map(({ name }) => name) : undefined;
 
   const places: LatLon[] = [];

@@ -26,13 +26,16 @@ export interface RecorderState {
 
 export type SessionEvent =
   /** `leadIn` is the first seconds of the session, which the feed has already handed out. */
-  { type: 'started'; session: SessionStart; leadIn: readonly Sample[] } | { type: 'ended'; session: SessionStart };
+  | { type: 'started'; session: SessionStart; leadIn: readonly Sample[]; isByHand?: true }
+  | { type: 'ended'; session: SessionStart };
 
 export interface Recorder {
   state: Watched<RecorderState>;
   onSession: Subscribe<SessionEvent>;
   /** Every sample of the feed. It may start a session, so the parts that follow sessions take the sample after this. */
   take(sample: Sample): void;
+  /** One that belongs before the latest. Writing waits for these. */
+  takeLate(sample: Sample): void;
   /** Just before the sample that ends the gap. */
   markGap(gap: Gap): void;
   /** Writes what is waiting, and ends a session that has rested for long enough. */
@@ -51,7 +54,7 @@ export interface Recorder {
 interface Needs {
   clock: Clock;
   faults: Faults;
-  feed: Pick<Feed, 'state' | 'markMs' | 'mayStepBack' | 'guessed'>;
+  feed: Pick<Feed, 'state' | 'markMs' | 'mayStepBack' | 'guessed' | 'settledMs'>;
   sessions: SessionStore;
   documents: Documents;
   preferences: Preferences;
@@ -89,13 +92,13 @@ export function createRecorder(needs: Needs, interrupted?: Session): Recorder {
     return session;
   }
 
-  function begin(nowMs: number) {
+  function begin(nowMs: number, isByHand?: true) {
     if (writer) return;
     leadIn = leadIn.filter(({ tMs }) => nowMs - tMs <= LEAD_IN_MS);
     const startMs = leadIn[0]?.tMs ?? nowMs;
     activeMs = nowMs;
     const session = open({ id: newId(), startMs, startedUtcMs: clock.utcMs() - (nowMs - startMs) });
-    events.emit({ type: 'started', session, leadIn });
+    events.emit({ type: 'started', session, leadIn, isByHand });
     leadIn = [];
   }
 
@@ -120,7 +123,7 @@ export function createRecorder(needs: Needs, interrupted?: Session): Recorder {
   function beginByHand() {
     const nowMs = feed.markMs();
     endIfRested(nowMs);
-    begin(nowMs);
+    begin(nowMs, true);
   }
 
   // Samples drive this as well as ticks, since a phone may stop timers in the background.
@@ -128,7 +131,7 @@ export function createRecorder(needs: Needs, interrupted?: Session): Recorder {
     if (!writer || writer.isWriting()) return;
     if (clock.monotonicMs() - writtenMs < (state.get().isBlocked ? RETRY_MS : WRITE_EVERY_MS)) return;
     writtenMs = clock.monotonicMs();
-    void writer.flush();
+    void writer.flush(feed.settledMs());
   }
 
   function tick(nowMs: number) {
@@ -173,6 +176,7 @@ export function createRecorder(needs: Needs, interrupted?: Session): Recorder {
     state,
     onSession: events.subscribe,
     take,
+    takeLate: (sample) => writer?.insert(sample),
     markGap,
     tick,
     begin: beginByHand,

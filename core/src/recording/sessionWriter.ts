@@ -21,12 +21,14 @@ export function createSessionWriter(needs: Needs, session: NewSession & { id: st
   let phase: 'open' | 'ended' | 'closed' = 'open';
   let exists = false;
   let waiting: Sample[] = [];
+  /** Nothing can be put before this any more. */
+  let givenMs = -Infinity;
   let mostWaitingMs = MOST_WAITING_MS;
   const gaps: Gap[] = [];
   const guessed: { latest?: readonly GuessedSpell[]; stored?: readonly GuessedSpell[] } = {};
   let writing: Promise<void> | undefined;
 
-  async function write() {
+  async function write(untilMs: number) {
     const isLast = phase === 'ended';
     const isDeleted = isLast && exists && !(await sessions.get(session.id));
     if (isDeleted) phase = 'closed';
@@ -36,7 +38,9 @@ export function createSessionWriter(needs: Needs, session: NewSession & { id: st
     const { latest } = guessed;
     if (latest && latest !== guessed.stored) await documents.of(guessedSpells, session.id).replaceAll(latest);
     guessed.stored = latest;
-    for (const block of blocksOf(waiting)) {
+    const due = waiting.filter(({ tMs }) => tMs <= untilMs);
+    givenMs = Math.max(givenMs, due.at(-1)?.tMs ?? -Infinity);
+    for (const block of blocksOf(due)) {
       await sessions.append(session.id, block);
       waiting = waiting.slice(block.tMs.length);
     }
@@ -61,8 +65,8 @@ export function createSessionWriter(needs: Needs, session: NewSession & { id: st
     onOutcome(error);
   }
 
-  function flush() {
-    return (writing ??= write()
+  function flush(untilMs = Infinity) {
+    return (writing ??= write(untilMs)
       .then(() => onOutcome(), onFailure)
       .finally(() => (writing = undefined)));
   }
@@ -77,13 +81,20 @@ export function createSessionWriter(needs: Needs, session: NewSession & { id: st
   }
 
   return {
-    add: (sample: Sample) => void waiting.push(asSent(sample)),
+    add(sample: Sample) {
+      if (givenMs === -Infinity) givenMs = sample.tMs;
+      waiting.push(asSent(sample));
+    },
+    insert(sample: Sample) {
+      const place = waiting.findLastIndex(({ tMs }) => tMs <= sample.tMs) + 1;
+      if (givenMs > -Infinity && sample.tMs >= givenMs) waiting.splice(place, 0, sample);
+    },
     markGap: (gap: Gap) => void gaps.push(gap),
     markGuessed(spells: readonly GuessedSpell[]) {
       guessed.latest = spells.filter(({ toMs }) => toMs > session.startMs);
     },
     isWriting: () => writing !== undefined,
-    /** Starts a write unless one is under way. Never rejects. */
+    /** Starts a write of the samples up to that moment, unless one is under way. Never rejects. */
     flush,
     /** Resolves once the store has been offered everything added so far. */
     drain,

@@ -1,8 +1,8 @@
 import { union } from 'es-toolkit';
-import { channelsNamed, tracesOf } from '../channels/blocks.ts';
 import { perChannelList } from '../channels/channel.ts';
 import { correctChannels, createCorrector, type Correction } from '../channels/corrections.ts';
 import type { SampleBlock } from '../channels/sample.ts';
+import { choosingAmongSources } from './choosingReader.ts';
 import type { SampleReader } from './session.ts';
 
 /** Cuts blocks down to these names. A channel that was renamed in mid-session answers to either name throughout. */
@@ -24,12 +24,12 @@ function createPicker(names: readonly string[]) {
   };
 }
 
-/** Reads sessions as their car corrects them. Whatever copies a session must read from `sent` instead. */
+/** Reads sessions as their car corrects them, with one position. Whatever copies a session must read from `sent` instead. */
 export function withCorrections(
   sent: SampleReader,
   correctionsOf: (sessionId: string) => readonly Correction[] | Promise<readonly Correction[]>,
 ): SampleReader {
-  const reader: SampleReader = {
+  return choosingAmongSources({
     channels: async (sessionId) => [...correctChannels(await sent.channels(sessionId), await correctionsOf(sessionId))],
 
     async *blocks(sessionId, span, names) {
@@ -39,9 +39,5 @@ export function withCorrections(
       const [correct, pick] = [createCorrector(corrections).block, names && createPicker(names)];
       for await (const block of sent.blocks(sessionId, span, needed)) yield pick?.(correct(block)) ?? correct(block);
     },
-
-    traces: async (sessionId, names, span) =>
-      tracesOf(reader.blocks(sessionId, span, names), channelsNamed(await reader.channels(sessionId), names)),
-  };
-  return reader;
+  });
 }

@@ -38,6 +38,7 @@ export function createChannelList(sourceIds: readonly string[], earlier: readonl
 
   return {
     channels: () => channels,
+    holds: (rank: number, own: readonly Channel[]) => parts[rank].own === own,
     firstColumnOf: (rank: number) => parts[rank].firstColumn,
 
     take(rank: number, own: readonly Channel[]) {

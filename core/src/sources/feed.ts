@@ -3,20 +3,24 @@ import type { Faults } from '../base/faults.ts';
 import { createListeners, type Subscribe } from '../base/listeners.ts';
 import { watched, type Watched } from '../base/watched.ts';
 import { sourceFieldFor, type Channel } from '../channels/channel.ts';
+import { createChooser } from '../channels/choice/chooser.ts';
 import { createGpsWatch, type GpsQuality } from '../channels/gps.ts';
 import { createLiveCorrections, heardChannelsPreference } from '../channels/liveCorrections.ts';
 import { STALE_AFTER_MS, type Readings } from '../channels/readings.ts';
 import type { Sample } from '../channels/sample.ts';
+import { sourceNumbered, type SourceKind } from '../channels/sourceKinds.ts';
 import type { Preferences } from '../database/preferences.ts';
 import type { Gap, GuessedSpell } from '../sessions/gaps.ts';
 import type { Session } from '../sessions/session.ts';
 import { createClockReader } from './clockChannels.ts';
+import { createLags } from './lags.ts';
 import { createLiveMerge } from './liveMerge.ts';
 import type { Source } from './source.ts';
 import { createTimekeeper, type LeftOff } from './timekeeper.ts';
+import type { Habits } from './waiting.ts';
 
-const MOVING_ABOVE_MPS = 15 / 3.6;
-const PARKED_BELOW_MPS = 5 / 3.6;
+export const MOVING_ABOVE_MPS = 15 / 3.6;
+export const PARKED_BELOW_MPS = 5 / 3.6;
 const PARKED_AFTER_MS = 2000;
 const TICK_MS = 200;
 
@@ -27,14 +31,20 @@ export interface FeedState {
   /** A source says that it is logging. */
   isLogging: boolean;
   gps: GpsQuality;
+  /** Whose position is in use. */
+  gpsSource: SourceKind | null;
   satellites: number | null;
 }
 
 /** The sources' frames as samples on the session clock. */
 export interface Feed {
   state: Watched<FeedState>;
-  /** Every sample, as the car corrects it. `readings` and `state` already hold it, and it may be kept. */
+  /** Every sample, corrected and with one position. `readings` and `state` already hold it, and it may be kept. */
   onSample: Subscribe<Sample>;
+  /** A spare receiver's fix, as sent, that came after later samples had been handed on. It is only for the record. */
+  onLateSample: Subscribe<Sample>;
+  /** No such fix is expected up to this moment. */
+  settledMs(): number;
   /** Just before the sample that ends the gap. */
   onGap: Subscribe<Gap>;
   /** Gives `nowMs` five times a second, whether or not any source is alive. */
@@ -49,6 +59,8 @@ export interface Feed {
   guessed: Watched<readonly GuessedSpell[]>;
   /** For each source, the frames left out because the others had gone past their time. */
   framesTooLate: readonly number[];
+  /** How far a source was found to trail the best receiver, beyond what it states. That is taken out. */
+  measuredLagMs(sourceId: string): number | undefined;
   /** Between sessions: lists only these sources' channels, and gives each name to the best source that has it. */
   nameAfresh(sourceIds: readonly string[]): void;
   /** Before a change of car: hands on what is waiting, and lists no source's channels until it speaks again. */
@@ -85,21 +97,37 @@ function leftOffAt({ session, lastSamples, guessed }: Resumed, sources: readonly
   return { utcMs: session.updatedUtcMs, frames, guessed };
 }
 
-const SILENT = { isFresh: false, isMoving: false, gps: 'none', satellites: null } as const;
+const SILENT = { isFresh: false, isMoving: false, gps: 'none', gpsSource: null, satellites: null } as const;
 
-export function createFeed({ clock, faults, preferences, readings, sources }: Needs, resumed?: Resumed): Feed {
+/** A device's lesser sensors are merged as one more source of the same name. */
+const withExtras = (devices: readonly Source[]): (Source & Habits)[] => [
+  ...devices,
+  ...devices.flatMap(({ id, state, onExtraFrame: onFrame }) => (onFrame ? { id, state, onFrame, isExtra: true } : [])),
+];
+
+export function createFeed(needs: Needs, resumed?: Resumed): Feed {
+  const { clock, faults, preferences, readings } = needs;
+  const sources = withExtras(needs.sources);
+  const sourceIds = sources.map(({ id }) => id);
   const state = watched<FeedState>({ ...SILENT, isLogging: false });
   const samples = createListeners<Sample>(faults.in('handling a sample'));
+  const lateSamples = createListeners<Sample>(faults.in('handling a sample'));
   const gaps = createListeners<Gap>(faults.in('handling a gap'));
   const ticks = createListeners<number>(faults.in('keeping time'));
   const correct = createLiveCorrections({ preferences, faults });
   const watchGps = createGpsWatch();
+  const chooser = createChooser();
+  const lags = createLags(needs, sourceIds);
   const merge = createLiveMerge({
-    sourceIds: sources.map(({ id }) => id),
+    sourceIds,
+    habits: sources,
+    spareUntilMs: (rank) => chooser.spareUntilMs(sourceIds[rank]),
     earlierChannels: resumed?.channels,
     originMs: resumed?.session.endMs ?? 0,
     startedMs: clock.monotonicMs(),
     onSample: handOn,
+    onEarly: preview,
+    onLate: lateSamples.emit,
     onGap: gaps.emit,
   });
   const keeper = createTimekeeper(clock, merge, resumed && leftOffAt(resumed, sources));
@@ -109,21 +137,32 @@ export function createFeed({ clock, faults, preferences, readings, sources }: Ne
 
   function note(sample: Sample) {
     const { tMs } = sample;
-    lastMs = tMs;
+    lastMs = Math.max(lastMs, tMs);
     readings.take(sample);
     const gps = watchGps(sample);
     const was = state.get();
     if (gps.speedMps > (was.isMoving ? PARKED_BELOW_MPS : MOVING_ABOVE_MPS)) rollingMs = tMs;
     const isMoving = tMs - rollingMs < PARKED_AFTER_MS;
     const satellites = Number.isNaN(gps.satellites) ? null : gps.satellites;
-    if (was.isFresh && was.isMoving === isMoving && was.gps === gps.quality && was.satellites === satellites) return;
-    state.set({ ...was, isFresh: true, isMoving, gps: gps.quality, satellites });
+    const gpsSource = gps.quality === 'none' ? null : (sourceNumbered(gps.source) ?? null);
+    const isSameGps = was.gps === gps.quality && was.gpsSource === gpsSource && was.satellites === satellites;
+    if (was.isFresh && was.isMoving === isMoving && isSameGps) return;
+    state.set({ ...was, isFresh: true, isMoving, gps: gps.quality, gpsSource, satellites });
+  }
+
+  function preview(sent: Sample) {
+    lastMs = Math.max(lastMs, sent.tMs);
+    try {
+      readings.preview(chooser.preview(correct(sent)));
+    } catch (error) {
+      faults.in('handling a sample')(error);
+    }
   }
 
   function handOn(sent: Sample) {
     let sample = sent;
     try {
-      sample = correct(sent);
+      sample = chooser.sample(correct(sent));
       note(sample);
     } catch (error) {
       faults.in('handling a sample')(error);
@@ -135,7 +174,7 @@ export function createFeed({ clock, faults, preferences, readings, sources }: Ne
   noteLogging();
   sources.forEach((source, rank) => {
     source.onFrame((frame) => {
-      if (!frame.values.every(Number.isNaN)) keeper.take(rank, frame);
+      if (!frame.values.every(Number.isNaN)) keeper.take(rank, source.isExtra ? frame : lags.take(rank, frame));
     });
     source.state.subscribe(({ phase }) => {
       if (phase !== 'connected') keeper.linkDropped(rank);
@@ -153,11 +192,14 @@ export function createFeed({ clock, faults, preferences, readings, sources }: Ne
   return {
     state,
     onSample: samples.subscribe,
+    onLateSample: lateSamples.subscribe,
+    settledMs: merge.settledMs,
     onGap: gaps.subscribe,
     onTick: ticks.subscribe,
     ...{ nowMs, mayStepBack, markMs, guessed },
     framesTooLate: merge.framesTooLate,
-    nameAfresh: (sourceIds) => merge.nameAfresh(sourceIds, preferences.get(heardChannelsPreference)),
+    measuredLagMs: lags.measuredMs,
+    nameAfresh: (ids) => merge.nameAfresh(ids, preferences.get(heardChannelsPreference)),
     forgetChannels() {
       merge.flush();
       merge.nameAfresh([], []);

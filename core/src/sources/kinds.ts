@@ -1,9 +1,8 @@
 import { z } from 'zod';
+import { SOURCE_KINDS, type SourceKind } from '../channels/sourceKinds.ts';
 import { defineCarSetting, type Settings } from '../database/preferences.ts';
 
-/** The best first. A car has at most one of each, and the word is its id. */
-export const SOURCE_KINDS = ['logger', 'racebox', 'nmea', 'phone', 'elm327'] as const;
-export type SourceKind = (typeof SOURCE_KINDS)[number];
+export { SOURCE_KINDS, type SourceKind };
 
 interface Entry {
   /** What a racer calls it. */

@@ -3,7 +3,7 @@ import type { Gap } from '../sessions/gaps.ts';
 import { createMerge, type MergeOptions } from './merge.ts';
 import { createSessionClock } from './sessionClock.ts';
 import type { Frame } from './source.ts';
-import { createWaiting, LONGEST_WAIT_MS } from './waiting.ts';
+import { createWaiting, LONGEST_WAIT_MS, type Habits } from './waiting.ts';
 
 const SHORTEST_GAP_MS = 1500;
 /** A new clock's frames are kept back for this long, since the first may be the oldest of a burst. */
@@ -19,6 +19,13 @@ interface Options extends MergeOptions {
   startedMs: number;
   /** Just before the sample that ends a stretch in which no source gave any. */
   onGap(gap: Gap): void;
+  habits?: readonly Habits[];
+  /** Up to this moment, a better source does this one's work. Handing on a sample may move it on. */
+  spareUntilMs?(rank: number): number;
+  /** A frame that has to wait, as it arrives. It is handed on in its turn as well. */
+  onEarly?(sample: Sample): void;
+  /** A spare's frame that the others have passed. It is not handed on. */
+  onLate?(sample: Sample): void;
 }
 
 interface Joining {
@@ -27,11 +34,12 @@ interface Joining {
 }
 
 /** Merges frames as they arrive. It has no timer: each call gives `nowMs`, on the phone's monotonic clock. */
-export function createLiveMerge({ originMs, startedMs, onSample, onGap, ...options }: Options) {
+export function createLiveMerge({ originMs, startedMs, onSample, onGap, onEarly, onLate, ...options }: Options) {
+  const { habits = options.sourceIds.map(() => ({})), spareUntilMs = () => -Infinity } = options;
   const sourceCount = options.sourceIds.length;
   const heardRanks = new Set<number>();
   const clock = createSessionClock(sourceCount, originMs, startedMs);
-  const waiting = createWaiting(sourceCount);
+  const waiting = createWaiting(habits, spareUntilMs);
   const merge = createMerge({ ...options, onSample: handOn });
   const joining = new Map<number, Joining>();
   const framesTooLate = options.sourceIds.map(() => 0);
@@ -56,8 +64,10 @@ export function createLiveMerge({ originMs, startedMs, onSample, onGap, ...optio
   function add(rank: number, frame: Frame, ownMs: number) {
     const tMs = Math.max(ownMs, merge.earliestMs(rank));
     const isTooLate = frame.clockMs !== undefined && tMs - ownMs > MOST_MOVED_MS;
-    if (isTooLate) framesTooLate[rank]++;
-    else merge.add(rank, { tMs, channels: frame.channels, values: frame.values });
+    const { channels, values } = frame;
+    if (!isTooLate) merge.add(rank, { tMs, channels, values });
+    else if (waiting.wasSpare(rank, ownMs)) onLate?.(merge.widen(rank, { tMs: ownMs, channels, values }));
+    else framesTooLate[rank]++;
     waiting.heard(rank, frame, isTooLate ? ownMs : tMs, awakeMs);
   }
 
@@ -75,7 +85,11 @@ export function createLiveMerge({ originMs, startedMs, onSample, onGap, ...optio
     }
     const presentMs = clock.presentMs(nowMs);
     waiting.giveUpOnLate(presentMs, awakeMs);
-    merge.release(Math.min(joinsAtMs - 1, waiting.clearMs(presentMs, awakeMs)));
+    let beforeMs: number | undefined;
+    do {
+      beforeMs = lastMs;
+      merge.release(Math.min(joinsAtMs - 1, waiting.clearMs(presentMs, awakeMs)));
+    } while (lastMs !== beforeMs);
   }
 
   return {
@@ -94,6 +108,8 @@ export function createLiveMerge({ originMs, startedMs, onSample, onGap, ...optio
       if (joiner) joiner.frames.push({ frame, tMs });
       else add(rank, frame, tMs);
       release(nowMs);
+      const early = onEarly && merge.latestWaiting(rank);
+      if (early) onEarly(early);
     },
 
     linkDropped(rank: number) {
@@ -107,6 +123,7 @@ export function createLiveMerge({ originMs, startedMs, onSample, onGap, ...optio
     },
 
     nameAfresh: merge.nameAfresh,
+    settledMs: waiting.settledMs,
 
     /** Hands on everything that is waiting. */
     flush() {

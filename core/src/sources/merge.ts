@@ -30,13 +30,16 @@ export function createMerge({ sourceIds, earlierChannels = [], onSample }: Merge
     return values;
   }
 
-  function handOn(parts: Part[]) {
+  function join(parts: Part[]): Sample {
     for (const { rank, sample } of parts) list.take(rank, sample.channels);
     const channels = list.channels();
     const [{ sample: first }] = parts;
-    const values = first.values.length === channels.length ? first.values : spread(parts);
-    releasedMs = first.tMs;
-    onSample({ tMs: releasedMs, channels, values });
+    return { tMs: first.tMs, channels, values: first.values.length === channels.length ? first.values : spread(parts) };
+  }
+
+  function handOn(parts: Part[]) {
+    releasedMs = parts[0].sample.tMs;
+    onSample(join(parts));
   }
 
   function earliestMs(rank: number) {
@@ -50,6 +53,15 @@ export function createMerge({ sourceIds, earlierChannels = [], onSample }: Merge
     /** The first moment at which this source can still add a sample. */
     earliestMs,
     nameAfresh: list.nameAfresh,
+
+    /** One source's sample under the whole channel list, outside the run. */
+    widen: (rank: number, sample: Sample) => join([{ rank, sample }]),
+
+    /** The same of its latest, if that is waiting and brings no new channels. */
+    latestWaiting(rank: number) {
+      const sample = sources[rank].queue.at(-1);
+      return sample && list.holds(rank, sample.channels) ? join([{ rank, sample }]) : undefined;
+    },
 
     /** For a source that is alone, with nothing waiting. */
     pass(rank: number, sample: Sample) {

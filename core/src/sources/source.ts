@@ -44,6 +44,10 @@ export interface Source {
   state: Watched<SourceState>;
   /** In the order in which they were measured. */
   onFrame: Subscribe<Frame>;
+  /** From lesser sensors that have a clock of their own. These frames wait for as long as any other source needs. */
+  onExtraFrame?: Subscribe<Frame>;
+  /** For a receiver whose fixes come late: how long others wait for one. They do so only while no better one serves. */
+  awaitedMs?: number;
 }
 
 /** A source that runs only while the car has it. */

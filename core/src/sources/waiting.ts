@@ -1,15 +1,15 @@
 import { perChannelList, type Channel } from '../channels/channel.ts';
 import { STALE_AFTER_MS } from '../channels/readings.ts';
-import type { Frame } from './source.ts';
+import type { Frame, Source } from './source.ts';
 
-/** No frame waits longer for another source. */
+/** No frame waits longer for another source, unless that says so. */
 export const LONGEST_WAIT_MS = 1000;
 /** A source's next frame may be measured this much sooner than its rate says. */
 const UNEVEN_MS = 50;
 
 type Expected =
   | { kind: 'nothing' }
-  | { kind: 'after'; clearMs: number }
+  | { kind: 'after'; clearMs: number; dueMs: number }
   /** With no clock, its next frame will be placed `lagMs` before it comes. */
   | { kind: 'lagging'; lagMs: number; heardMs: number };
 
@@ -20,15 +20,41 @@ function periodOf(channels: readonly Channel[]) {
   return fastestHz > 0 ? 1000 / fastestHz : 0;
 }
 
-/** Tells how far the merge may go without passing a frame that is still on its way. `awakeMs` times the waits. */
-export function createWaiting(sourceCount: number) {
-  const sources = Array.from({ length: sourceCount }, () => ({
+export interface Habits extends Pick<Source, 'awaitedMs'> {
+  /** Its frames may wait for ever. */
+  isExtra?: boolean;
+}
+
+/** Tells the latest moment of the frames that were heard at least this long ago. */
+function createOverdue(afterMs: number) {
+  const recent: { tMs: number; heardMs: number }[] = [];
+  let overdueMs = -Infinity;
+  return {
+    note: (tMs: number, heardMs: number) => void recent.push({ tMs, heardMs }),
+    asOf(awakeMs: number) {
+      for (; recent.length > 0 && awakeMs - recent[0].heardMs >= afterMs; recent.shift()) {
+        overdueMs = Math.max(overdueMs, recent[0].tMs);
+      }
+      return overdueMs;
+    },
+  };
+}
+
+/**
+ * Tells how far the merge may go without passing a frame that is still on its way. `awakeMs` times the waits. Up to
+ * `spareUntilMs`, nothing needs a source's frames.
+ */
+export function createWaiting(habits: readonly Habits[], spareUntilMs: (rank: number) => number) {
+  const overdue = new Map(habits.map(({ awaitedMs = LONGEST_WAIT_MS }) => [awaitedMs, createOverdue(awaitedMs)]));
+  const sources = habits.map(({ awaitedMs, isExtra }, rank) => ({
+    rank,
+    isExtra,
+    isLate: awaitedMs !== undefined,
+    overdue: overdue.get(awaitedMs ?? LONGEST_WAIT_MS)!,
     expected: NOTHING,
     lastMs: -Infinity,
     periodOf: perChannelList(periodOf),
   }));
-  const recent: { tMs: number; heardMs: number }[] = [];
-  let overdueMs = -Infinity;
 
   /** The source has nothing more to give up to this moment. */
   function clearOf({ expected, lastMs }: (typeof sources)[number], presentMs: number, awakeMs: number) {
@@ -47,8 +73,10 @@ export function createWaiting(sourceCount: number) {
     if (clockMs === undefined) {
       source.expected = lagMs ? { kind: 'lagging', lagMs, heardMs: awakeMs } : NOTHING;
     } else {
-      const stepMs = Math.min(source.periodOf(channels), tMs - source.lastMs);
-      source.expected = { kind: 'after', clearMs: tMs + Math.max(0, stepMs - UNEVEN_MS) };
+      const periodMs = source.periodOf(channels);
+      const stepMs = Math.min(periodMs, tMs - source.lastMs);
+      const dueMs = source.isLate || periodMs === 0 ? Infinity : awakeMs + periodMs;
+      source.expected = { kind: 'after', clearMs: tMs + Math.max(0, stepMs - UNEVEN_MS), dueMs };
     }
     source.lastMs = tMs;
   }
@@ -60,7 +88,7 @@ export function createWaiting(sourceCount: number) {
     /** The same, for a frame that may have to wait. */
     heard(rank: number, frame: Frame, tMs: number, awakeMs: number) {
       expect(rank, frame, tMs, awakeMs);
-      recent.push({ tMs, heardMs: awakeMs });
+      if (!sources[rank].isExtra) overdue.forEach(({ note }) => note(tMs, awakeMs));
     },
 
     /** The source is not waited for until it is heard again. */
@@ -68,17 +96,30 @@ export function createWaiting(sourceCount: number) {
       sources[rank].expected = NOTHING;
     },
 
-    /** Gives up on each source that is behind a frame that has waited for long enough. */
+    /** Gives up on each source that has long been due, or is behind a frame that has waited for long enough. */
     giveUpOnLate(presentMs: number, awakeMs: number) {
-      for (; recent.length > 0 && awakeMs - recent[0].heardMs >= LONGEST_WAIT_MS; recent.shift()) {
-        overdueMs = Math.max(overdueMs, recent[0].tMs);
-      }
       for (const source of sources) {
-        if (clearOf(source, presentMs, awakeMs) < overdueMs) source.expected = NOTHING;
+        const isSilent = source.expected.kind === 'after' && awakeMs - source.expected.dueMs > LONGEST_WAIT_MS;
+        if (clearOf(source, presentMs, awakeMs) < source.overdue.asOf(awakeMs) || isSilent) source.expected = NOTHING;
       }
     },
 
-    clearMs: (presentMs: number, awakeMs: number) =>
-      Math.min(...sources.map((source) => clearOf(source, presentMs, awakeMs))),
+    clearMs(presentMs: number, awakeMs: number) {
+      let clearMs = Infinity;
+      for (const source of sources) {
+        const ownMs = clearOf(source, presentMs, awakeMs);
+        clearMs = Math.min(clearMs, source.isLate ? Math.max(ownMs, spareUntilMs(source.rank)) : ownMs);
+      }
+      return clearMs;
+    },
+
+    /** Nothing waited for this source's frame of that moment. */
+    wasSpare: (rank: number, tMs: number) => sources[rank].isLate && tMs <= spareUntilMs(rank),
+
+    /** Not even a spare has more to give up to this moment. */
+    settledMs: () =>
+      Math.min(
+        ...sources.map(({ isLate, expected }) => (isLate && expected.kind === 'after' ? expected.clearMs : Infinity)),
+      ),
   };
 }

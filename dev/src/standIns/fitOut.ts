@@ -4,12 +4,14 @@ import { simulatedCar, type SimulatedCar } from '../car/car.ts';
 import { createEmulator, type EmulatorOptions } from '../emulator/emulator.ts';
 import { dongleStandIn, SLOW_CLONE } from './dongle.ts';
 import { nmeaStandIn } from './nmeaReceiver.ts';
+import { phoneStandIn } from './phone.ts';
 import { raceBoxStandIn } from './raceBox.ts';
 import type { StandIn } from './standIn.ts';
 import { createWorld, type World } from './world.ts';
 
 /** By the names that `--sources` takes, besides `logger`. */
 const STAND_INS: Record<string, (world: World) => StandIn> = {
+  phone: phoneStandIn,
   racebox: raceBoxStandIn,
   nmea: nmeaStandIn,
   elm327: dongleStandIn,

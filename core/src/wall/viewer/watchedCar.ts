@@ -2,6 +2,8 @@ import { isEqual } from 'es-toolkit';
 import type { Clock } from '../../base/clock.ts';
 import { watched } from '../../base/watched.ts';
 import type { Channel } from '../../channels/channel.ts';
+import { createChooser } from '../../channels/choice/chooser.ts';
+import { withChoice } from '../../channels/choice/layout.ts';
 import { correctChannels, createCorrector, type Correction } from '../../channels/corrections.ts';
 import { createReadings, STALE_AFTER_MS } from '../../channels/readings.ts';
 import { forEachSample } from '../../channels/sample.ts';
@@ -37,6 +39,7 @@ export function watchCar(clock: Clock, { id, number }: CarOnWire) {
   const history = createHistory();
   let run: Run | null = null;
   let corrector = createCorrector([]);
+  let chooser = createChooser();
   const pages = new Map<string, Page>();
   let unasked = { pages: true, traces: true };
   let deltaMs = NaN;
@@ -60,8 +63,9 @@ export function watchCar(clock: Clock, { id, number }: CarOnWire) {
   }
 
   function takeTraces({ batches, channelLists }: Extract<WallEvent, { type: 'traces' }>) {
+    const { block: choose } = createChooser();
     for (const batch of batches) {
-      history.take(corrector.block(decodeBatch(batch, channelLists[batch.channelListId])));
+      history.take(choose(corrector.block(decodeBatch(batch, channelLists[batch.channelListId]))));
       history.noteSpan(batch);
     }
   }
@@ -72,7 +76,7 @@ export function watchCar(clock: Clock, { id, number }: CarOnWire) {
   }
 
   function listChannels(corrections = state.get().corrections) {
-    state.patch({ corrections, ...(run && { channels: correctChannels(run.channels, corrections) }) });
+    state.patch({ corrections, ...(run && { channels: withChoice(correctChannels(run.channels, corrections)) }) });
   }
 
   function takeCorrections(corrections: readonly Correction[]) {
@@ -94,8 +98,12 @@ export function watchCar(clock: Clock, { id, number }: CarOnWire) {
 
   function takeBatch(batch: Extract<WallEvent, { type: 'batch' }>) {
     if (batch.channelListId !== run?.channelListId) return;
-    const block = corrector.block(decodeBatch(batch, run.channels));
-    if (block.tMs[0] < lastSampleMs) forgetTraces();
+    const apart = corrector.block(decodeBatch(batch, run.channels));
+    if (apart.tMs[0] < lastSampleMs) {
+      forgetTraces();
+      chooser = createChooser();
+    }
+    const block = chooser.block(apart);
     lastSampleMs = block.tMs[block.tMs.length - 1];
     at.word = clock.monotonicMs();
     at.sample = at.word - 1000 * batch.lateS;
