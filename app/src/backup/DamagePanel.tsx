@@ -43,7 +43,10 @@ function RescuePanel() {
   return (
     <Panel title={title} gap="m">
       <Text>{detail}</Text>
-      {rescue.phase === 'running' && <Progress label="Rescuing sessions" fraction={rescue.fraction} />}
+      {rescue.phase === 'running' && (
+        <Progress label="Rescuing sessions" fraction={rescue.fraction} onCancel={keeper.pauseRescue} />
+      )}
+      {rescue.phase === 'paused' && <Button kind="filled" label="Carry on now" onPress={keeper.carryOnRescue} />}
       {rescue.phase === 'done' && rescue.losses.length > 0 && <Losses losses={rescue.losses} />}
       {rescue.damagedBytes > 0 && (
         <Text tone="muted">

@@ -64,7 +64,11 @@ export function StorageBanner() {
       </Banner>
     );
   }
-  if (rescue && !(rescue.phase === 'done' ? rescue.wasSeen : seen.includes(rescue.phase))) {
+  if (
+    rescue &&
+    rescue.phase !== 'paused' &&
+    !(rescue.phase === 'done' ? rescue.wasSeen : seen.includes(rescue.phase))
+  ) {
     const dismiss = () => (rescue.phase === 'done' ? keeper.markRescueSeen() : markSeen(rescue.phase));
     function showDetails() {
       openScreen('YourData');

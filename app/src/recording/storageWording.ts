@@ -14,6 +14,8 @@ export function describeRescue(rescue: RescueState) {
   const toCome = `${countOf(rescue.awaited.size, 'session')} to go.`;
   if (rescue.phase === 'running')
     return { title: 'Rescuing damaged data', detail: `${toCome} You can drive meanwhile.` };
+  if (rescue.phase === 'paused')
+    return { title: 'The rescue is stopped', detail: `${toCome} It carries on when the app next starts.` };
   if (rescue.phase === 'stalled') {
     return rescue.problem === 'full'
       ? {

@@ -117,6 +117,8 @@ export async function startOnDisk<App>({ disk, clock }: { disk: Disk; clock: Clo
     /** Settles once the checks that follow a start are over. */
     checked: lookAfter().catch(faults.in('checking the database')),
     markRescueSeen: rescuer.markSeen,
+    pauseRescue: rescuer.pause,
+    carryOnRescue: rescuer.carryOn,
     removeDamagedFiles: () => rescuer.removeDamagedFiles(needs!).catch(throwPlainly),
     /** The latest, as it was left. */
     async damagedFile({ signal, onProgress }: Job = {}): Promise<OutputFile> {

@@ -10,6 +10,7 @@ import { countOf, NO_VALUE } from '@rtd/core/channels/numbers';
 import { mathChannelsPreference } from '@rtd/core/math/mathChannel';
 import type { Session } from '@rtd/core/sessions/session';
 import type { Lap } from '@rtd/core/timing/laps/lap';
+import { useIsFetching } from '@tanstack/react-query';
 import { groupBy, maxBy } from 'es-toolkit';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
@@ -25,6 +26,7 @@ import { documentsOf, useStored } from '../../state/stored';
 import { Button, IconButton } from '../../ui/Button';
 import { Icon } from '../../ui/Icon';
 import { Panel } from '../../ui/Panel';
+import { Progress } from '../../ui/Progress';
 import { Divider, Row } from '../../ui/stacks';
 import { Text } from '../../ui/Text';
 import { Toggle } from '../../ui/Toggle';
@@ -62,6 +64,7 @@ export function HealthPanel({ session, laps }: { session: Session; laps: readonl
           onChange={(only) => setView({ first: 0, onlyAlarms: only })}
         />
       )}
+      <Reading sessionId={session.id} rowCount={page.length} />
       <ScrollView horizontal tabIndex={0} contentContainerStyle={styles.table}>
         <Headings sessionId={session.id} channels={choice.chosen} />
         {page.map((row) => (
@@ -84,6 +87,12 @@ export function HealthPanel({ session, laps }: { session: Session; laps: readonl
       {isChoosing && <ChannelsSheet choice={choice} sessionId={session.id} onClose={() => setChoosing(false)} />}
     </Panel>
   );
+}
+
+/** Leaving the page cancels it. */
+function Reading({ sessionId, rowCount }: { sessionId: string; rowCount: number }) {
+  const unread = useIsFetching({ queryKey: ['health', sessionId] });
+  return unread > 0 && <Progress label="Reading the laps" fraction={Math.max(0, 1 - unread / rowCount)} />;
 }
 
 function columnOf(channel: Channel) {

@@ -212,6 +212,28 @@ test('a rescue that runs out of room says so, hands out no half session, and car
   expect(await heldBy(car)).toEqual((await season()).held);
 });
 
+test('a rescue that is cancelled saves only the session being recorded, until it is told to carry on', async () => {
+  const disk = await withoutSchema();
+  await disk.limitTo(16);
+  const car = await carOn(disk);
+  await car.rescued();
+  car.keeper.pauseRescue();
+  await disk.limitTo();
+  await car.clock.advance(60_000);
+  const { phase, awaited } = await car.rescued();
+  expect([phase, awaited.has(await idOf('Practice')), awaited.has(await idOf('Race'))]).toEqual([
+    'paused',
+    true,
+    false,
+  ]);
+  await expect(backupBytes(car)).rejects.toThrow(/still being rescued/);
+
+  car.keeper.carryOnRescue();
+  await car.clock.advance(1);
+  expect((await car.rescued()).losses).toEqual([]);
+  expect(await heldBy(car)).toEqual((await season()).held);
+});
+
 test('letting go of the damaged file before its end tells which sessions that cost', async () => {
   const disk = await withoutSchema();
   await disk.limitTo(undefined, 1000);

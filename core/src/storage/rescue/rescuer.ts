@@ -23,7 +23,10 @@ export const RETRY_AFTER_MS = 10_000;
 const LEFT_FREE_BYTES = 200 * MB;
 
 export type RescueProgress =
-  { phase: 'running'; fraction: number } | { phase: 'stalled'; problem: StorageProblem } | { phase: 'done' };
+  | { phase: 'running'; fraction: number }
+  | { phase: 'stalled'; problem: StorageProblem }
+  | { phase: 'paused' }
+  | { phase: 'done' };
 
 export type RescueState = RescueProgress & {
   /** Sessions whose samples are not here yet. */
@@ -70,6 +73,8 @@ export function createRescuer({ disk, database, clock, faults }: Ports) {
   let outcomes = new Map<string, Outcome>();
   let job = new AbortController();
   let wantedId: string | undefined;
+  let isPaused = false;
+  let wake = () => {};
   const awaiting = (what: Outcome['awaits']) =>
     [...outcomes.values()].filter(({ id, awaits }) => id !== GARAGE && awaits === what);
 
@@ -124,12 +129,21 @@ export function createRescuer({ disk, database, clock, faults }: Ports) {
       }
     }
 
+    /** A session that is being recorded is rescued first, come what may. */
+    async function advanceTo(fraction: number) {
+      if (isPaused && !beingRecorded.some(({ id }) => awaited.has(id))) {
+        show({ phase: 'paused' });
+        await new Promise<void>((resolve) => (wake = resolve));
+      }
+      show({ phase: 'running', fraction });
+    }
+
     async function search() {
       const files = await damagedFiles();
       const pageCount = sumBy(files, ({ main }) => main.sizeBytes) / PAGE_BYTES;
       let pagesRead = 0;
       return findChunks(files, async () => {
-        if (++pagesRead % 256 === 0) show({ phase: 'running', fraction: Math.min(1, pagesRead / pageCount) / 3 });
+        if (++pagesRead % 256 === 0) await advanceTo(Math.min(1, pagesRead / pageCount) / 3);
         await giveWay({ clock, signal });
       });
     }
@@ -151,9 +165,9 @@ export function createRescuer({ disk, database, clock, faults }: Ports) {
       return stored.has(id) && freeBytes < bytesIn([...awaited].filter((each) => stored.has(each)));
     }
 
-    async function copy(id: string, chunks: FoundChunk[], onCopied: (bytes: number) => void) {
+    async function copy(id: string, chunks: FoundChunk[], onCopied: (bytes: number) => Promise<void>) {
       if (id !== wantedId && (await lacksRoomFor(id))) throw new StorageError('full');
-      for (let queue = chunks; queue.length > 0; onCopied(sizeOf(chunks) - sizeOf(queue))) {
+      for (let queue = chunks; queue.length > 0; await onCopied(sizeOf(chunks) - sizeOf(queue))) {
         const some = queue;
         queue = await write((within) => copySome(within, id, some));
       }
@@ -168,6 +182,7 @@ export function createRescuer({ disk, database, clock, faults }: Ports) {
 
     for (const part of [storage.preferences, storage.sessions])
       await part.storeAgain().catch(faults.in('rescuing from memory'));
+    const beingRecorded = (await persistently(storage.sessions.list)).filter(({ status }) => status === 'recording');
     const { bySession, inNewest } = await persistently(search);
     for (const id of inNewest) {
       const findRow = () => database.all('SELECT 1 FROM sessions WHERE id = ?', id);
@@ -179,8 +194,7 @@ export function createRescuer({ disk, database, clock, faults }: Ports) {
     const listed = sortBy(await persistently(storage.sessions.list), [({ status }) => Number(status !== 'recording')]);
     const totalBytes = bytesIn(awaited);
     let doneBytes = 0;
-    const showCopied = (bytes: number) =>
-      show({ phase: 'running', fraction: (1 + (2 * (doneBytes + bytes)) / (totalBytes || 1)) / 3 });
+    const showCopied = (bytes: number) => advanceTo((1 + (2 * (doneBytes + bytes)) / (totalBytes || 1)) / 3);
     for (const next of union(
       listed.map(({ id }) => id),
       [...awaited],
@@ -191,7 +205,7 @@ export function createRescuer({ disk, database, clock, faults }: Ports) {
           await copy(id, bySession.get(id) ?? [], showCopied);
           doneBytes += bytesIn([id]);
           awaited.delete(id);
-          showCopied(0);
+          await showCopied(0);
         });
       }
     }
@@ -232,12 +246,18 @@ export function createRescuer({ disk, database, clock, faults }: Ports) {
       job.abort();
       state.set(null);
     },
+    /** Until `carryOn`, or the next start of the app. */
+    pause: () => void (isPaused = true),
+    carryOn() {
+      isPaused = false;
+      wake();
+    },
     /** Puts the session first in line, and resolves once its samples are here. */
     waitFor: (id: string) =>
       new Promise<void>((resolve, reject) => {
         wantedId = id;
         function follow(now: RescueState | null) {
-          if (now?.awaited.has(id) && now.phase !== 'stalled') return;
+          if (now?.awaited.has(id) && now.phase === 'running') return;
           stop();
           if (!now?.awaited.has(id)) resolve();
           else reject(new StillBeingRescued());
