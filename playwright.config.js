@@ -15,5 +15,12 @@ export default defineConfig({
   // These only bound a failure. No test passes or fails on speed.
   timeout: 180_000,
   expect: { timeout: 30_000 },
-  use: { launchOptions, viewport: VIEWPORTS.upright, actionTimeout: 30_000, screenshot: 'only-on-failure' },
+  // With no region, a new install starts in metric units.
+  use: {
+    launchOptions,
+    locale: 'en',
+    viewport: VIEWPORTS.upright,
+    actionTimeout: 30_000,
+    screenshot: 'only-on-failure',
+  },
 });

@@ -20,7 +20,7 @@ const source = simulatedCar({ pitStops: [{ afterLap: 4, stopS: 75 }] });
 const { url, emulator, stop } = await startRig({ source, speed: 0, serverUrl: server.url, podiumUrl: podium.url });
 const browser = await chromium.launch(launchOptions);
 try {
-  const car = await browser.newPage({ deviceScaleFactor: 2 });
+  const car = await browser.newPage({ deviceScaleFactor: 2, locale: 'en' });
   await car.goto(url);
   await shootWizard(car);
   const crewLink = await startPitWall(car);
@@ -30,7 +30,7 @@ try {
   await shootPitStop(car);
   await driveUntil(emulator, () => emulator.driveMs > DRIVE_MS);
   await shootDash(car);
-  const wall = await browser.newPage();
+  const wall = await browser.newPage({ locale: 'en' });
   await wall.goto(crewLink);
   await shootPitWall(wall, car);
   await wall.close();

@@ -21,6 +21,7 @@ import { Select } from '../ui/Select';
 import { Text } from '../ui/Text';
 import { ChannelSearch } from './ChannelSearch';
 import { CorrectionSheet } from './CorrectionSheet';
+import { InSessionsCar } from './InSessionsCar';
 import { useSentChannels } from './useSentChannels';
 
 export function ChannelsScreen() {
@@ -51,7 +52,9 @@ function Sources({ sessions }: { sessions: Session[] }) {
   return (
     <>
       <Select label="Channels of" options={options} value={value} onChange={setPicked} />
-      <ChannelList sessionId={value} />
+      <InSessionsCar sessionId={value}>
+        <ChannelList sessionId={value} />
+      </InSessionsCar>
     </>
   );
 }

@@ -12,10 +12,13 @@ import { MEANING_TITLES } from '@rtd/core/channels/labels';
 import { meaningOf, type Meaning } from '@rtd/core/channels/meanings';
 import { countOf } from '@rtd/core/channels/numbers';
 import { timeAgain } from '@rtd/core/engine/editing/timedWith';
+import { ownCarOf } from '@rtd/core/sessions/cars';
 import { isEqual, sortBy } from 'es-toolkit';
 import { useState } from 'react';
 import { useCockpit } from '../state/contexts';
-import { usePreference } from '../state/preferences';
+import { useLive } from '../state/live';
+import { usePreference, useSettings } from '../state/preferences';
+import { allSessions, useStored } from '../state/stored';
 import { useToasts } from '../state/toasts';
 import { Button } from '../ui/Button';
 import { DraftSheet } from '../ui/DraftSheet';
@@ -27,6 +30,7 @@ import { Text } from '../ui/Text';
 import { Toggle } from '../ui/Toggle';
 import { useJob } from '../ui/useJob';
 import { CorrectedReading } from './CorrectedReading';
+import { InSessionsCar } from './InSessionsCar';
 import { useSentChannels } from './useSentChannels';
 
 const KNOWN = sortBy(
@@ -51,7 +55,12 @@ export function CorrectionSheet(props: CorrectionSheetProps) {
   const { name, sessionId, onClose } = props;
   const query = useSentChannels(sessionId);
   const channel = query.data?.find((each) => each.name === name);
-  if (channel) return <Form {...props} asSent={channel} sent={query.data!} />;
+  if (channel)
+    return (
+      <InSessionsCar sessionId={sessionId}>
+        <Form {...props} asSent={channel} sent={query.data!} />
+      </InSessionsCar>
+    );
   return (
     <Sheet title={name} onClose={onClose}>
       <Loaded query={query} what="the channel">
@@ -61,11 +70,21 @@ export function CorrectionSheet(props: CorrectionSheetProps) {
   );
 }
 
+function useReach(sessionId?: string) {
+  const { car: current, all } = useLive((state) => state.carChoice);
+  const session = useStored({ ...allSessions, enabled: Boolean(sessionId) }).data?.find(({ id }) => id === sessionId);
+  const car = session ? ownCarOf(session, all) : current;
+  if (!car) return 'in this session only, as it is of none of your cars';
+  return `on the dash, on the pit wall and in every session${all.length > 1 ? ` of ${car.name}` : ''}`;
+}
+
 function Form({ name, sessionId, asSent, sent, onClose }: CorrectionSheetProps & { asSent: Channel; sent: Channel[] }) {
   const cockpit = useCockpit();
+  const settings = useSettings();
   const { toast, toastFailure } = useToasts();
   const { progress, run } = useJob();
   const [saved] = usePreference(correctionsPreference);
+  const reach = useReach(sessionId);
   const [initial] = useState(() => correctionFor(saved, asSent));
   const [draft, setDraft] = useState(initial);
   const change = (fields: Partial<Correction>) => setDraft({ ...draft, ...fields });
@@ -73,7 +92,7 @@ function Form({ name, sessionId, asSent, sent, onClose }: CorrectionSheetProps &
   const [meaning, guessed] = [meaningOf(channel), correctedMeaningOf({ ...draft, meaning: undefined })];
 
   async function save() {
-    await cockpit.preferences.set(correctionsPreference, withCorrection(saved, draft));
+    await settings.set(correctionsPreference, withCorrection(saved, draft));
     const count = await run((job) => timeAgain(cockpit, job)).catch(toastFailure);
     if (count) toast(`${countOf(count, 'session')} timed again.`);
   }
@@ -118,9 +137,7 @@ function Form({ name, sessionId, asSent, sent, onClose }: CorrectionSheetProps &
         value={Boolean(draft.isFlipped)}
         onChange={(isFlipped) => change({ isFlipped })}
       />
-      <Text kind="small">
-        {`This holds for ${name} on the dash, on the pit wall and in every session. No recording is changed.`}
-      </Text>
+      <Text kind="small">{`This holds for ${name} ${reach}. No recording is changed.`}</Text>
     </DraftSheet>
   );
 }

@@ -1,5 +1,6 @@
 import { wholeOf } from '@rtd/core/analysis/stretch';
 import { mathChannelsPreference, type MathChannel } from '@rtd/core/math/mathChannel';
+import { ownCarOf } from '@rtd/core/sessions/cars';
 import Plus from 'lucide-react-native/icons/plus';
 import SquareFunction from 'lucide-react-native/icons/square-function';
 import { useState } from 'react';
@@ -18,7 +19,8 @@ export function MathScreen() {
   const { sessions } = useCockpit();
   const [saved] = usePreference(mathChannelsPreference);
   const live = useLive((state) => state.measuredChannels);
-  const latest = useStored(allSessions).data?.[0];
+  const { car, all } = useLive((state) => state.carChoice);
+  const latest = useStored(allSessions).data?.find((session) => (ownCarOf(session, all) ?? car) === car);
   const stretch = latest && wholeOf(latest);
   const [open, setOpen] = useState<{ editing?: MathChannel }>();
   const add = <Button kind="filled" label="New math channel" icon={Plus} onPress={() => setOpen({})} />;

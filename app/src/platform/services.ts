@@ -1,6 +1,7 @@
 import { reloadAppAsync } from 'expo';
 import * as picker from 'expo-document-picker';
 import * as fileSystem from 'expo-file-system';
+import { getLocales } from 'expo-localization';
 import * as SecureStore from 'expo-secure-store';
 import * as sharing from 'expo-sharing';
 import * as Speech from 'expo-speech';
@@ -17,6 +18,7 @@ const KEYCHAIN = { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVIC
 
 export const platformServices = (): PlatformServices => ({
   clock: appClock(),
+  locale: getLocales()[0],
   fetch: (url, init) => fetch(url, init),
   files: phoneFiles({ picker, fileSystem, sharing, blobUtil }),
   speech: expoSpeech(Speech),

@@ -1,4 +1,5 @@
 import { memorySecrets } from '@rtd/core/base/memorySecrets';
+import { getLocales } from 'expo-localization';
 import * as Speech from 'expo-speech';
 import * as sqlite from 'expo-sqlite';
 import { appClock } from './appClock';
@@ -10,6 +11,7 @@ import type { PlatformServices } from './ports/platform';
 
 export const platformServices = (): PlatformServices => ({
   clock: appClock(),
+  locale: getLocales()[0],
   fetch: (url, init) => fetch(url, init),
   homeUrl: location.origin,
   files: browserFiles,

@@ -3,7 +3,8 @@ import type { Session } from '@rtd/core/sessions/session';
 import SearchX from 'lucide-react-native/icons/search-x';
 import type { ReactNode } from 'react';
 import { useRouter } from '../navigation/routes';
-import { useStored, writesToSession } from '../state/stored';
+import { SettingsContext } from '../state/preferences';
+import { settingsOf, useStored, writesToSession } from '../state/stored';
 import { Button } from '../ui/Button';
 import { EmptyState } from '../ui/EmptyState';
 import { Loaded } from '../ui/Loaded';
@@ -27,10 +28,16 @@ export function WithSession({ id, children }: WithSessionProps) {
   });
   const laps = useLaps(id);
   const hidesTimes = useHidesTimes(session.data);
-  if (session.data && laps.data) return children(session.data, hidesTimes ? NO_LAPS : laps.data);
+  const settings = useStored(settingsOf(id));
+  if (session.data && laps.data && settings.data)
+    return (
+      <SettingsContext value={settings.data}>
+        {children(session.data, hidesTimes ? NO_LAPS : laps.data)}
+      </SettingsContext>
+    );
   return (
     <Screen title="Session">
-      <Loaded<unknown> query={session.data ? laps : session} what="the session">
+      <Loaded<unknown> query={[session, laps].find(({ data }) => !data) ?? settings} what="the session">
         {() => (
           <EmptyState icon={SearchX} title="No such session" detail="It was deleted, or is on another device.">
             <Button label="All sessions" onPress={() => openTab('Analysis')} />

@@ -1,4 +1,5 @@
 import { pause } from '@rtd/core/base/clock';
+import { suggestLocalUnits } from '@rtd/core/channels/localUnits';
 import { startOnDevice, type DeviceCockpit } from '@rtd/core/cockpit/startOnDevice';
 import { loadPreferences } from '@rtd/core/database/preferences';
 import { createPitWall, type PitWall } from '@rtd/core/wall/viewer/pitWall';
@@ -7,6 +8,7 @@ import type { QueryClient } from '@tanstack/react-query';
 import { noop, once } from 'es-toolkit';
 import { Linking } from 'react-native';
 import { followMotion } from '../navigation/driveLock';
+import { wizardDonePreference } from '../navigation/firstRun';
 import { createRouter, type Router } from '../navigation/routes';
 import type { Services } from '../platform/ports/services';
 import { createStore, type Store } from '../state/live';
@@ -65,7 +67,9 @@ async function run(base: Base) {
 
 /** A pit wall opens no database, so it works in any number of tabs and over plain HTTP. */
 async function runPitWall({ services, store }: Base, url: string): Promise<Launch> {
-  mirrorPreferences(store, await loadPreferences());
+  const preferences = await loadPreferences();
+  await suggestLocalUnits(preferences, services.locale);
+  mirrorPreferences(store, preferences);
   const credentials = parseWallLink(url);
   if (!credentials) return { phase: 'wall', wall: null };
   const wall = createPitWall(services, credentials);
@@ -80,6 +84,8 @@ async function runInCar({ services, store, queries, router, stops }: Base): Prom
   // Delete all stops it first, and a second stop would save again what that has erased.
   cockpit.stop = once(cockpit.stop);
   stops.push(cockpit.stop);
+  if (!cockpit.preferences.get(wizardDonePreference))
+    suggestLocalUnits(cockpit.preferences, services.locale).catch(cockpit.faults.in('saving the units'));
   mirrorPreferences(store, cockpit.preferences);
   mirrorCockpit(store, cockpit);
   followWrites(queries, cockpit);

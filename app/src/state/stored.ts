@@ -1,6 +1,8 @@
 import { correctionsPreference } from '@rtd/core/channels/corrections';
 import type { Collection } from '@rtd/core/database/documents';
 import type { EntryKind } from '@rtd/core/database/entry';
+import type { Settings } from '@rtd/core/database/preferences';
+import { cars } from '@rtd/core/garage/cars';
 import type { Session } from '@rtd/core/sessions/session';
 import type { Storage } from '@rtd/core/storage/storage';
 import {
@@ -50,7 +52,8 @@ export const followCorrection = (client: QueryClient) => readAgain(client, ({ me
 
 export function followWrites(client: QueryClient, { sessions, documents, entries, preferences }: Storage) {
   const refresh = (write: Write) => readAgain(client, ({ meta }) => meta?.follows?.(write) ?? false);
-  preferences.onChange((key) => key === correctionsPreference.key && followCorrection(client));
+  preferences.onAnyChange((key) => key === correctionsPreference.key && followCorrection(client));
+  sessions.onMoved(() => followCorrection(client));
   sessions.onChange((owner) => refresh({ to: 'session', owner }));
   documents.onChange(({ collection, sessionId }) => refresh({ to: 'shelf', kind: collection, owner: sessionId }));
   entries.onChange((change) => refresh({ to: 'shelf', ...change }));
@@ -80,6 +83,13 @@ export const allSessions: Stored<Session[]> = {
   read: ({ sessions }) => sessions.list(),
   follows: ({ to }) => to === 'session',
 };
+
+export const settingsOf = (sessionId: string): Stored<Settings> => ({
+  queryKey: ['settings', sessionId],
+  read: ({ sessions }) => sessions.settingsOf(sessionId),
+  follows: writesToShelf(cars),
+  structuralSharing: false,
+});
 
 export const documentsOf = <T>(collection: Collection<T>, owner = ''): Stored<T[]> => ({
   queryKey: ['documents', collection.name, owner],

@@ -30,6 +30,7 @@ export async function renderApp(change = (services) => services, car = {}) {
     ...real,
     transports: pickBy(radios, (_radio, link) => real.transports[link]),
     background: undefined,
+    locale: { regionCode: 'DE' },
     secrets: memorySecrets(),
     disk: { journal: 'rollback', open: async () => nodeSqlite(), list: async () => [], freeBytes: async () => 1e10 },
     askForLocation: async () => false,

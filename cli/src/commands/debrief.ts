@@ -5,6 +5,7 @@ import type { SessionLap } from '@rtd/core/analysis/stretch';
 import { UserError } from '@rtd/core/base/errors';
 import { UNIT_SYSTEMS } from '@rtd/core/channels/display';
 import { countOf, formatDelta, formatLapTime } from '@rtd/core/channels/numbers';
+import { isDriversBest } from '@rtd/core/timing/laps/bests';
 import { parseArgs } from 'node:util';
 import { LINE_OPTIONS, LINE_USAGE, linesOf } from '../lineOptions.ts';
 import { openLogs } from '../openLogs.ts';
@@ -28,7 +29,7 @@ export async function run(args: string[]) {
   const lap = lapNumbered(values.lap, laps);
   const reference = values.against === undefined ? usualReference(lap, laps) : lapNumbered(values.against, laps);
   if (!reference) throw new UserError(`There is no other lap to compare lap ${lap.number} with.`);
-  const usesBestPasses = lap.isBest && values.against === undefined;
+  const usesBestPasses = isDriversBest(lap, laps) && values.against === undefined;
   const comparison = await compareLaps(sessions, [lap, reference], laps);
   const debrief = await debriefOf(sessions, comparison, usesBestPasses ? laps : undefined);
 

@@ -1,6 +1,7 @@
 import { UserError } from '@rtd/core/base/errors';
 import { countOf, formatLapTime } from '@rtd/core/channels/numbers';
-import { cars } from '@rtd/core/garage/cars';
+import { carNameOf } from '@rtd/core/sessions/cars';
+import { isoDateOf } from '@rtd/core/sessions/dating';
 import { sessionGaps } from '@rtd/core/sessions/gaps';
 import { damagedMs, describeLosses } from '@rtd/core/storage/rescue/outcome';
 import type { Storage } from '@rtd/core/storage/storage';
@@ -27,24 +28,21 @@ async function countReadableRows({ sessions }: Storage, sessionId: string) {
 }
 
 async function listSessions({ storage, losses }: Stored) {
-  const { sessions, documents, entries } = storage;
+  const { sessions, documents, garage } = storage;
   if (losses) console.error('The database is damaged. This is what could be read.');
-  const garage = await entries.of(cars).all();
-  return Array.fromAsync(await sessions.list(), async ({ id, name, notes, carId, trackName, startedUtcMs }) => ({
-    id,
-    name,
-    notes,
-    car: garage.find((car) => car.id === carId)?.name ?? null,
-    track: trackName,
-    startedUtc: new Date(startedUtcMs).toISOString(),
-    rows: await countReadableRows(storage, id),
+  return Array.fromAsync(await sessions.list(), async (session) => ({
+    ...pick(session, ['id', 'name', 'notes', 'whose', 'conditions']),
+    car: carNameOf(session, garage.state.get().all) || null,
+    track: session.trackName,
+    startedUtc: isoDateOf(session),
+    rows: await countReadableRows(storage, session.id),
     lost:
       describeLosses({
-        id,
-        lost: losses?.find((outcome) => outcome.id === id)?.lost ?? [],
-        missingMs: damagedMs(await documents.of(sessionGaps, id).all()),
+        id: session.id,
+        lost: losses?.find(({ id }) => id === session.id)?.lost ?? [],
+        missingMs: damagedMs(await documents.of(sessionGaps, session.id).all()),
       }) || null,
-    laps: (await documents.of(sessionLaps, id).all()).map((lap) =>
+    laps: (await documents.of(sessionLaps, session.id).all()).map((lap) =>
       pick(lap, ['number', 'timeMs', 'isBest', 'driver', 'courseName']),
     ),
   }));

@@ -1,5 +1,6 @@
 import { columnFor } from '@rtd/core/channels/blocks';
 import { countOf, formatClock, formatLapTime, formatNumber, formatSplit } from '@rtd/core/channels/numbers';
+import { isoDateOf } from '@rtd/core/sessions/dating';
 import { namedTrack } from '@rtd/core/tracks/timedTrack';
 import { trackTitle } from '@rtd/core/tracks/track';
 import { compact, pick, sumBy, uniq } from 'es-toolkit';
@@ -29,12 +30,24 @@ async function summarise(opened: OpenedLogs) {
     firstSkipped: files.flatMap(({ name, firstSkipped }) => firstSkipped.map((row) => ({ file: name, ...row }))),
     textColumns: uniq(files.flatMap(({ textColumns }) => textColumns)),
     copies,
+    startedUtc: isoDateOf(session),
     durationMs: session.endMs,
     gaps,
     track: namedTrack(timedTrack),
     channels: await valuesSeen(opened),
     laps: laps.map((lap) =>
-      pick(lap, ['number', 'startMs', 'endMs', 'timeMs', 'sectorMs', 'valid', 'isBest', 'tags', 'courseName']),
+      pick(lap, [
+        'number',
+        'startMs',
+        'endMs',
+        'timeMs',
+        'sectorMs',
+        'valid',
+        'isBest',
+        'driver',
+        'tags',
+        'courseName',
+      ]),
     ),
     outings: outings.map((outing) => pick(outing, ['startMs', 'endMs', 'distanceM', 'engineMs'])),
     pitStops: stops.map((stop) =>
@@ -67,17 +80,18 @@ function forPeople(summary: Awaited<ReturnType<typeof summarise>>) {
   const { format, rows, skippedRows, firstSkipped, textColumns, durationMs, track, channels, laps, pitStops } = summary;
   return [
     `${track ? trackTitle(track) : 'No listed track'}, ${formatClock(durationMs)}, ${countOf(laps.length, 'lap')}`,
+    summary.startedUtc ? `Started ${summary.startedUtc}` : 'Undated',
     `${format}: ${countOf(channels.length, 'channel')}, ${countOf(rows, 'row')} kept, ${countOf(skippedRows, 'row')} skipped`,
     ...firstSkipped.map(({ file, line, reason }) => `  ${file}, line ${line}: ${reason}`),
     ...summary.copies.map((name) => `  ${name} is a copy of another file, and is left out`),
     ...textColumns.map((name) => `  ${name} holds text, and is left out`),
     ...table(
       ['Lap', 'Time', 'Sectors', 'Notes'],
-      laps.map(({ number, timeMs, sectorMs, isBest, tags, courseName }) => [
+      laps.map(({ number, timeMs, sectorMs, isBest, driver, tags, courseName }) => [
         `${number}`,
         formatLapTime(timeMs),
         sectorMs.map((ms) => formatSplit(ms)).join('  '),
-        compact([isBest ? 'best' : tags.join(' '), courseName]).join(', '),
+        compact([isBest ? 'best' : tags.join(' '), courseName, driver]).join(', '),
       ]),
     ),
     ...table(

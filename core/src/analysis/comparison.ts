@@ -5,6 +5,7 @@ import { mapInSteps } from '../base/steps.ts';
 import { isCalled, type Channel } from '../channels/channel.ts';
 import { findChannel } from '../channels/findChannel.ts';
 import { quantityOf } from '../channels/meanings.ts';
+import { rivalLaps } from '../sessions/rivals.ts';
 import type { SampleReader } from '../sessions/session.ts';
 import { createFixReader, gpsBlocks } from '../timing/fixes/fixReader.ts';
 import { courseOf, isClean, scoredMs, type Lap } from '../timing/laps/lap.ts';
@@ -38,9 +39,9 @@ export interface Overlay {
   signals: (Signal | null)[];
 }
 
-/** The lap to hold this one against: the best of the others, or failing a clean one, the fastest that finished. */
+/** The lap to hold this one against: the best of its driver's others, or failing a clean one, the fastest that finished. */
 export function usualReference<T extends Lap>(lap: Lap, laps: readonly T[]): T | undefined {
-  const others = laps.filter((other) => other.number !== lap.number && courseOf(other) === courseOf(lap));
+  const others = rivalLaps(lap, laps).filter((other) => other.number !== lap.number);
   const finished = others.filter(({ valid, didNotFinish }) => valid && !didNotFinish);
   return minBy(finished.filter(isClean), scoredMs) ?? minBy(finished, scoredMs);
 }

@@ -1,4 +1,5 @@
 import { compact } from 'es-toolkit';
+import { isDriversBest } from '../timing/laps/bests.ts';
 import { courseOf } from '../timing/laps/lap.ts';
 import { usualReference } from './comparison.ts';
 import { isSameStretch, type SessionLap } from './stretch.ts';
@@ -15,10 +16,14 @@ export interface Picks {
 
 export const WHOLE_SESSION: Picks = { laps: [], usesBestPasses: false, keepsReference: false };
 
-/** A lap against the best, or the best against the best passes. */
+/** A lap against its driver's best, or that best against their best passes. */
 export function usualPicks(lap: SessionLap | undefined, laps: readonly SessionLap[]): Picks {
   if (!lap) return WHOLE_SESSION;
-  return { laps: compact([lap, usualReference(lap, laps)]), usesBestPasses: lap.isBest, keepsReference: false };
+  return {
+    laps: compact([lap, usualReference(lap, laps)]),
+    usesBestPasses: isDriversBest(lap, laps),
+    keepsReference: false,
+  };
 }
 
 /** Puts a lap in a slot. One that already has another changes places. */

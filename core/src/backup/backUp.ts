@@ -6,7 +6,7 @@ import { paced } from '../base/giveWay.ts';
 import { requireStorage } from '../database/database.ts';
 import { selectDocumentRows } from '../database/documents.ts';
 import { GARAGE } from '../database/entries.ts';
-import { cars } from '../garage/cars.ts';
+import { carsIn } from '../garage/cars.ts';
 import type { Storage } from '../storage/storage.ts';
 import { travels } from './garage/merge.ts';
 import { BACKUP, packParts, type Part } from './parts.ts';
@@ -26,7 +26,7 @@ async function* partsOf(storage: Storage, { onProgress }: Job): AsyncIterable<Pa
   await requireStorage(database);
   yield* documentParts((await selectDocumentRows(database, '')).filter(travels));
   yield* entryParts(GARAGE, await entries.all(GARAGE));
-  for (const { id } of await entries.of(cars).all()) yield* entryParts(id, await entries.all(id));
+  for (const { id } of carsIn(await entries.all(GARAGE))) yield* entryParts(id, await entries.all(id));
   const all = await sessions.list();
   const totalMs = sumBy(all, ({ startMs, endMs }) => endMs - startMs) || 1;
   let doneMs = 0;

@@ -1,7 +1,7 @@
 import { UserError } from '../base/errors.ts';
 import type { Stop } from '../base/listeners.ts';
-import { describeSession } from '../engine/editing/describeSession.ts';
 import type { Editor } from '../engine/editing/editor.ts';
+import { relabelSession } from '../engine/editing/relabel.ts';
 import { carWithId, type ListedCar } from '../garage/cars.ts';
 import { carOfLogger, placeLogger, unplacedLoggerPreference } from '../garage/loggers.ts';
 import type { Connection } from '../logger/connection.ts';
@@ -130,7 +130,7 @@ export function createCarChoice(storage: Storage, { connection, feed, recorder, 
       if (!asked) return;
       // The question stays until the last has moved, so that a failure can be answered again.
       for (const id of asked.sessionIds) {
-        if (await sessions.get(id)) await describeSession({ ...storage, editor }, id, { carId: car.id });
+        if (await sessions.get(id)) await relabelSession({ ...storage, editor }, id, { carId: car.id });
       }
       await stopAsking();
     },

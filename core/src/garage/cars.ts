@@ -1,5 +1,6 @@
 import { sortBy } from 'es-toolkit';
 import { z } from 'zod';
+import { DEVICE, GARAGE } from '../database/entries.ts';
 import { defineEntries, isUntouched, type Entry } from '../database/entry.ts';
 import { itemsOf } from '../database/shelf.ts';
 
@@ -37,7 +38,10 @@ export interface ListedCar extends Car {
 export function carsIn(entries: readonly Entry[]): ListedCar[] {
   const ofKind = ({ name }: { name: string }) => entries.filter(({ kind, json }) => kind === name && json !== null);
   const pairs = itemsOf(sameCars, ofKind(sameCars));
-  return sortBy(ofKind(cars), ['revision', 'id']).map((entry) => {
+  return sortBy(
+    ofKind(cars).filter(({ id }) => id !== GARAGE && id !== DEVICE),
+    ['revision', 'id'],
+  ).map((entry) => {
     const ids = new Set([entry.id]);
     for (const id of ids) for (const pair of pairs) if (pair.includes(id)) pair.forEach((each) => ids.add(each));
     const [car = { name: FIRST_CARS_NAME }] = itemsOf(cars, [entry]);

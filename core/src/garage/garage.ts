@@ -110,6 +110,8 @@ export async function openGarage({ entries, preferences, faults }: Needs) {
     state: state as Watched<GarageState>,
     carId: preferences.carId.get,
     settingsOf: ({ id }: ListedCar) => settings.get(id)!,
+    /** The one that this device began with. What is from before there were cars belongs to it. */
+    firstCarId: () => preferences.get(carsHerePreference).used.at(0) ?? preferences.carId.get(),
     /** The state, once it has followed whatever has been stored so far. */
     settled: () => inTurn(async () => state.get()),
     /** Ends the names of the current car's own secrets and sharing switches. */

@@ -6,6 +6,7 @@ import { columnFor } from '../channels/blocks.ts';
 import type { Channel } from '../channels/channel.ts';
 import { flippedChannel, withFlips } from '../channels/corrections.ts';
 import type { SampleBlock, Span } from '../channels/sample.ts';
+import { dateOf, isUndated } from '../sessions/dating.ts';
 import { partsOf } from '../sessions/packing/packedBlock.ts';
 import type { SampleReader, Session } from '../sessions/session.ts';
 import type { Lap } from '../timing/laps/lap.ts';
@@ -29,7 +30,7 @@ export type ExportKind = keyof typeof EXPORT_FORMATS;
 
 export interface Exportable extends Pick<ExportSource, 'title' | 'laps' | 'timedTrack'> {
   reader: SampleReader;
-  session: Pick<Session, 'id' | 'startMs' | 'endMs' | 'startedUtcMs'>;
+  session: Pick<Session, 'id' | 'startMs' | 'endMs' | 'startedUtcMs'> & Partial<Session>;
 }
 
 interface ExportChoice {
@@ -61,7 +62,7 @@ export async function* exportSession(
   const blocks = blocksWithin(exportable, spans, channels, job);
 
   const name = exportName(exportable, ending, lapNumbers);
-  const zeroUtcMs = session.startedUtcMs - session.startMs;
+  const zeroUtcMs = isUndated(session) ? null : session.startedUtcMs - session.startMs;
   const text = write({ title, channels, blocks, laps, isWhole: !lapNumbers, timedTrack, zeroUtcMs, pacing: job });
   let count = 0;
   for await (const content of inParts(text, mostBytes)) yield { name: partName(name, ++count), mimeType, content };
@@ -72,7 +73,8 @@ export function exportName(
   ending: string,
   lapNumbers?: readonly number[],
 ) {
-  const date = DateTime.fromMillis(session.startedUtcMs, { locale: 'en' }).toFormat('yyyy-MM-dd HHmm');
+  const utcMs = dateOf(session);
+  const date = utcMs === null ? 'undated' : DateTime.fromMillis(utcMs, { locale: 'en' }).toFormat('yyyy-MM-dd HHmm');
   const safeTitle = title
     .replace(/[\0-\x1f/\\:*?"<>|·. ]+/g, ' ')
     .slice(0, 80)

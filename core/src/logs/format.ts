@@ -39,6 +39,8 @@ export interface LogNotes {
   zeroUtcMs?: number;
   /** Beacons, on the file's own clock. */
   crossingsMs: number[];
+  /** Names, as the file gives them. */
+  entrant?: { driver?: string; car?: string };
   startFinish?: Line;
   finish?: Line;
   /** Counted from the first row. */

@@ -7,18 +7,20 @@ import type { Channel } from '../channels/channel.ts';
 import { correctionsPreference, createCorrector } from '../channels/corrections.ts';
 import type { SampleBlock } from '../channels/sample.ts';
 import { defineCollection } from '../database/documents.ts';
+import { entering } from '../database/entry.ts';
 import { noteTimedWith } from '../engine/editing/timedWith.ts';
 import { createEngine } from '../engine/engine.ts';
 import { workThrough } from '../engine/finishedDrive.ts';
 import type { Results } from '../engine/results.ts';
 import { sessionEntriesOf } from '../engine/sessionEntries.ts';
 import { NO_RESULTS, saveResults } from '../engine/storedRecord.ts';
+import { driverNamed, type Driver } from '../garage/drivers.ts';
 import { enteringRules, todaysRules, type SessionRules } from '../race/sessionRules.ts';
 import { sessionGaps } from '../sessions/gaps.ts';
 import { partsOf } from '../sessions/packing/packedBlock.ts';
 import type { Session } from '../sessions/session.ts';
 import type { Storage } from '../storage/storage.ts';
-import { choosingLines } from '../timing/laps/edits.ts';
+import { choosingLines, driverChanges } from '../timing/laps/edits.ts';
 import { sessionHints } from '../timing/survey/wholeDrive.ts';
 import type { Lines } from '../tracks/track.ts';
 import { joinLogs, type Joined } from './joinLogs.ts';
@@ -92,7 +94,8 @@ async function fillSession(storage: Storage, started: Session, given: readonly I
   await documents.of(sessionHints, id).put(hints);
   await noteTimedWith(storage, id, await sessions.asSent.channels(id));
 
-  const said = openingEntries(todaysRules(preferences), options.lines ?? joined.chosenLines);
+  const driver = joined.driver ? driverNamed(preferences, joined.driver) : undefined;
+  const said = openingEntries(todaysRules(preferences), options.lines ?? joined.chosenLines, driver);
   engine.setEntries(sessionEntriesOf(said));
   const results = await workThrough(storage, (await sessions.get(id))!, engine, stageOf(options, READING_SHARE, 1));
   await database.transaction(async (within) => {
@@ -104,15 +107,25 @@ async function fillSession(storage: Storage, started: Session, given: readonly I
   throwIfCancelled(options.signal);
   await documents.of(importedFiles).put(...files.map(({ fingerprint }) => ({ fingerprint, sessionId: id })));
   const fileName = files.length > 1 ? `${files[0].name} and ${files.length - 1} more` : files[0].name;
-  await sessions.update(id, { status: 'complete', fileName, startedUtcMs, hasDate: startedUtcMs !== undefined });
+  await sessions.update(id, {
+    status: 'complete',
+    fileName,
+    startedUtcMs,
+    hasDate: startedUtcMs !== undefined,
+    theirCar: joined.car,
+  });
   const [session, channels] = [(await sessions.get(id))!, await sessions.channels(id)];
   return { ...results, session, channels, files, copies, gaps };
 }
 
-/** A log's stops are found even with the dash's pit timer off. Nothing is known of its targets or its drivers. */
-function openingEntries(today: SessionRules, lines: Lines | undefined) {
+/** A log's stops are found even with the dash's pit timer off. Nothing is known of its targets or driving order. */
+function openingEntries(today: SessionRules, lines: Lines | undefined, driver: Driver | undefined) {
   const rules = { ...today, pit: { ...today.pit, enabled: true, targetStopS: null }, driverOrder: undefined };
-  return [...enteringRules(0, rules), ...choosingLines(lines)];
+  return [
+    ...enteringRules(0, rules),
+    ...choosingLines(lines),
+    ...(driver ? [entering(driverChanges, { atMs: 0, driver })] : []),
+  ];
 }
 
 async function storeSamples(

@@ -27,6 +27,9 @@ export interface Joined {
   hints: TimingHints & { laps: StatedLap[]; crossingsMs: number[] };
   /** Undefined where no file has a date. */
   startedUtcMs?: number;
+  /** The first that any file names. */
+  driver?: string;
+  car?: string;
 }
 
 /** A receiver's first dates may be wrong, so one counts only if it agrees with the last of its block. */
@@ -155,6 +158,8 @@ export async function joinLogs(logs: readonly Log[], onBlock: (block: SampleBloc
     gaps.push(...notes.restarts.map((gap) => ({ ...gap, fromMs: gap.fromMs + offsetMs, toMs: gap.toMs + offsetMs })));
     hints.startFinish ??= notes.startFinish;
     hints.finish ??= notes.finish;
+    joined.driver ??= notes.entrant?.driver;
+    joined.car ??= notes.entrant?.car;
     joined.startedUtcMs ??= startedUtcMs && startedUtcMs - offsetMs;
     end = {
       atMs: offsetMs + durationMs,

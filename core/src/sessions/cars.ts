@@ -1,4 +1,6 @@
+import { compact } from 'es-toolkit';
 import { carWithId, type ListedCar } from '../garage/cars.ts';
+import { CONDITION_NAMES, WHOSE_NAMES } from './details.ts';
 import type { Session } from './session.ts';
 
 type Driven = Pick<Session, 'carId' | 'theirCar' | 'whose'>;
@@ -10,3 +12,15 @@ export const ownCarOf = ({ carId, whose }: Omit<Driven, 'theirCar'>, all: readon
 /** Blank where nobody has said. */
 export const carNameOf = (session: Driven, all: readonly ListedCar[]) =>
   ownCarOf(session, all)?.name ?? session.theirCar;
+
+/** "Ana, Ben · Miata · Wet", leaving out what goes without saying: the only car, a driver with no name, and dry. */
+export function entrantOf(session: Session, all: readonly ListedCar[]) {
+  const { drivers, whose, conditions } = session;
+  const isOnlyCar = all.length === 1 && ownCarOf(session, all);
+  return compact([
+    whose !== 'own' && WHOSE_NAMES[whose],
+    drivers.map(({ name }) => name).join(', '),
+    !isOnlyCar && carNameOf(session, all),
+    conditions !== 'dry' && CONDITION_NAMES[conditions],
+  ]).join(' · ');
+}

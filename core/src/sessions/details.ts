@@ -8,6 +8,13 @@ export type Conditions = z.infer<typeof conditionsSchema>;
 export const whoseSchema = z.enum(['own', 'someoneElses', 'unclaimed']);
 export type Whose = z.infer<typeof whoseSchema>;
 
+export const CONDITION_NAMES: Record<Conditions, string> = { dry: 'Dry', wet: 'Wet' };
+export const WHOSE_NAMES: Record<Whose, string> = {
+  own: 'Mine',
+  someoneElses: 'Someone else’s',
+  unclaimed: 'Unclaimed',
+};
+
 const detailsSchema = z.object({
   name: z.string().catch(''),
   notes: z.string().catch(''),

@@ -10,6 +10,9 @@ export interface Attempt {
   driverId: string | null;
 }
 
+const isSameDriver = (one: Pick<Attempt, 'driverId'>, other: Pick<Attempt, 'driverId'>) =>
+  one.driverId === other.driverId;
+
 /**
  * The one rule for which laps may share a best or an automatic reference: the same driver on a course that is timed alike,
  * and either one session, or two of the user's own in the same car and conditions.
@@ -18,7 +21,7 @@ export function areRivals(one: Attempt, other: Attempt) {
   const [ours, theirs] = [one.session, other.session];
   const areBothOwn = ours.whose === 'own' && theirs.whose === 'own';
   return (
-    one.driverId === other.driverId &&
+    isSameDriver(one, other) &&
     (ours.id === theirs.id || (areBothOwn && ours.carId === theirs.carId && ours.conditions === theirs.conditions)) &&
     isTimedAlike(one.course, other.course)
   );
@@ -40,3 +43,9 @@ export const bestRival = (attempt: Attempt, among: readonly Session[]) =>
     among.flatMap(bestsOf).filter((best) => areRivals(best, attempt)),
     ({ timeMs }) => timeMs,
   );
+
+type DrivenLap = Pick<TimedCourse, 'trackId' | 'direction'> & Pick<Attempt, 'driverId'>;
+
+/** What the rule comes to within one session, whose laps all have its car and conditions. */
+export const rivalLaps = <Lap extends DrivenLap>(like: DrivenLap, laps: readonly Lap[]) =>
+  laps.filter((lap) => isSameDriver(lap, like) && lap.trackId === like.trackId && lap.direction === like.direction);

@@ -26,9 +26,9 @@ export const sessionSchema = z.object({
   /** The user's own; blank until given. */
   name: z.string().default(''),
   notes: z.string().default(''),
-  /** Its channels are read as this car's are, also where it is someone else's. */
+  /** It counts for nothing while the session is someone else's: ask `ownCarOf`. */
   carId: z.string().default(''),
-  /** What someone else drove, in words. */
+  /** What someone else drove, or what its file says was driven. */
   theirCar: z.string().default(''),
   conditions: conditionsSchema.default('dry'),
   whose: whoseSchema.default('unclaimed'),

@@ -2,6 +2,7 @@ import { sum } from 'es-toolkit';
 import type { Watched } from '../base/watched.ts';
 import type { Readings } from '../channels/readings.ts';
 import type { Sample } from '../channels/sample.ts';
+import { rivalLaps } from '../sessions/rivals.ts';
 import type { Feed } from '../sources/feed.ts';
 import { TIMING_CHANNELS as CHANNELS } from './channels.ts';
 import type { Prediction } from './delta/predictor.ts';
@@ -23,12 +24,14 @@ export function createTimingBoard({ readings: { publish }, feed, timing }: Needs
     for (const channel of RUNNING_CLOCKS) publish(channel, NaN);
   }
 
-  function publishResults({ laps, currentLap, reference }: TimingState) {
-    const [best, last] = [bestLap(laps, currentLap ?? undefined), laps.at(-1)];
+  function publishResults({ laps, currentLap, driverId, reference }: TimingState) {
+    const last = laps.at(-1);
+    const driven = last ? rivalLaps({ ...(currentLap ?? last), driverId }, laps) : [];
+    const best = bestLap(driven);
     publish(CHANNELS.best, best ? scoredMs(best) : NaN);
     publish(CHANNELS.last, last && !last.didNotFinish ? scoredMs(last) : NaN);
     publish(CHANNELS.reference, reference?.timeMs ?? NaN);
-    publish(CHANNELS.theoreticalBest, theoreticalBest(laps, currentLap ?? undefined)?.timeMs ?? NaN);
+    publish(CHANNELS.theoreticalBest, theoreticalBest(driven)?.timeMs ?? NaN);
     publish(CHANNELS.lapNumber, currentLap?.number ?? laps.length);
     publish(CHANNELS.sector, currentLap ? currentLap.sectorMs.length + 1 : NaN);
     if (!currentLap) blankClocks();

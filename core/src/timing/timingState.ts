@@ -18,7 +18,7 @@ export type LapUnderWay = Pick<Lap, 'number' | 'startMs' | 'trackId' | 'directio
 /** The lap that the delta is measured against. */
 export type ReferenceInfo = Pick<Lap, 'number' | 'startMs' | 'endMs' | 'timeMs' | 'sectorMs' | 'driver'> & {
   sessionId: string;
-  utcMs: number;
+  utcMs: number | null;
   isPinned: boolean;
 };
 
@@ -35,6 +35,7 @@ export interface TimingState {
   /** Standing at the start of a point-to-point course. */
   isArmed: boolean;
   driver: string | null;
+  driverId: string | null;
   reference: ReferenceInfo | null;
 }
 
@@ -64,6 +65,7 @@ export function timingStateOf(drive: Drive, history?: History): TimingState {
     currentLap: currentLap ?? null,
     isArmed,
     driver: driver?.name ?? null,
+    driverId: driver?.id ?? null,
     reference:
       timedTrack &&
       referenceFor({ course: timedCourseOf(timedTrack, course), driverId: driver?.id ?? null }, drive, history),

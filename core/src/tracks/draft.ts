@@ -19,8 +19,8 @@ export const BLANK_DRAFT: TrackDraft = { id: '', name: '', lengthM: null, sector
 const SNAP_WITHIN_M = 80;
 
 /** For a track that the user does not name. */
-export const datedName = (kind: TrackKind, utcMs: number) =>
-  `${kind === 'course' ? 'Course' : 'My track'}, ${DateTime.fromMillis(utcMs).toFormat('d LLL')}`;
+export const datedName = (kind: TrackKind, utcMs: number | null) =>
+  (kind === 'course' ? 'Course' : 'My track') + (utcMs === null ? '' : DateTime.fromMillis(utcMs).toFormat(', d LLL'));
 
 /** The lines that the draft has or can be given next. */
 export function lineKeysOf({ sectors }: TrackDraft, kind: TrackKind): LineKey[] {

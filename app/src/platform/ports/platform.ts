@@ -1,6 +1,7 @@
 import type { Clock } from '@rtd/core/base/clock';
 import type { InputFile, OutputFile } from '@rtd/core/base/files';
 import type { Secrets, Speech } from '@rtd/core/base/ports';
+import type { Locale } from '@rtd/core/channels/localUnits';
 import type { ServerPorts } from '@rtd/core/ourServer/address';
 import type { Disk } from '@rtd/core/storage/disk';
 
@@ -16,6 +17,7 @@ export interface Files {
 /** What a phone or a browser gives every feature. */
 export interface PlatformServices extends ServerPorts {
   clock: Clock;
+  locale: Locale;
   files: Files;
   secrets: Secrets;
   speech?: Speech;

@@ -1,4 +1,5 @@
 import { formatDelta, formatLapTime, formatSplit } from '@rtd/core/channels/numbers';
+import { rivalLaps } from '@rtd/core/sessions/rivals';
 import { bestLap, theoreticalBest } from '@rtd/core/timing/laps/bests';
 import { lapWord, scoredMs, type Lap } from '@rtd/core/timing/laps/lap';
 import { cumulativeMs, standingsOf } from '@rtd/core/timing/laps/standings';
@@ -80,12 +81,19 @@ export function LapTable({ laps, splits, newestFirst, dense, hideTimes = false, 
   );
 }
 
+/** Of the driver who has the fastest lap. */
 function IdealRow({ laps, isCumulative }: { laps: readonly Lap[]; isCumulative: boolean }) {
-  const [ideal, best] = useMemo(() => [theoreticalBest(laps), bestLap(laps)] as const, [laps]);
+  const [ideal, best] = useMemo(() => {
+    const fastest = bestLap(laps);
+    return [fastest && theoreticalBest(rivalLaps(fastest, laps)), fastest] as const;
+  }, [laps]);
   if (!ideal || !best) return null;
   const eachMs = ideal.sectors.map(({ timeMs }) => timeMs);
   const sources = ideal.sectors.map(({ lapNumber }) => lapNumber);
   const word = lapWord(best).toLowerCase();
+  const whose = compact([best.courseName, laps.some(({ driverId }) => driverId !== best.driverId) && best.driver]).join(
+    ', ',
+  );
   const label = `Theoretical best ${formatLapTime(ideal.timeMs)}, from ${word}s ${sources.join(', ')}`;
   return (
     <>
@@ -93,7 +101,7 @@ function IdealRow({ laps, isCumulative }: { laps: readonly Lap[]; isCumulative: 
       <Row
         role="group"
         accessible
-        aria-label={compact([label, best.courseName]).join(', ')}
+        aria-label={compact([label, whose]).join(', ')}
         gap={0}
         align="baseline"
         style={[columns.row, styles.edge]}
@@ -114,9 +122,9 @@ function IdealRow({ laps, isCumulative }: { laps: readonly Lap[]; isCumulative: 
             </Text>
           </View>
         ))}
-        {best.courseName && (
+        {whose !== '' && (
           <Text kind="small" numberOfLines={1} style={styles.course}>
-            {best.courseName}
+            {whose}
           </Text>
         )}
       </Row>

@@ -15,6 +15,9 @@ const SCOPES = [
   { value: 'allTime', label: 'All time' },
 ] as const;
 
+const whenOf = (utcMs: number | null) =>
+  utcMs === null ? 'Undated' : DateTime.fromMillis(utcMs).toFormat('d LLL yyyy, HH:mm');
+
 export function ReferenceChoice() {
   const reference = useLive(({ timing }) => timing.reference);
   const word = useLive(({ timing }) => lapWordOn(timing.track).toLowerCase());
@@ -28,7 +31,7 @@ export function ReferenceChoice() {
     <>
       <Segmented
         label="Measure the delta against the best of"
-        help="For this layout, direction and driver."
+        help="For this layout, direction, car and driver, and dry or wet."
         options={SCOPES}
         value={scope}
         onChange={setScope}
@@ -38,9 +41,7 @@ export function ReferenceChoice() {
           title={compact([`In use: ${word} ${reference.number}`, !hideTimes && formatLapTime(reference.timeMs)]).join(
             ', ',
           )}
-          detail={compact([reference.driver, DateTime.fromMillis(reference.utcMs).toFormat('d LLL yyyy, HH:mm')]).join(
-            ' · ',
-          )}
+          detail={compact([reference.driver, whenOf(reference.utcMs)]).join(' · ')}
         />
       )}
       <ListRow

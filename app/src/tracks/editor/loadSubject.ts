@@ -1,6 +1,7 @@
 import { UserError } from '@rtd/core/base/errors';
 import { inSteps } from '@rtd/core/base/giveWay';
 import type { Cockpit } from '@rtd/core/cockpit/cockpit';
+import { dateOf } from '@rtd/core/sessions/dating';
 import { isStanding } from '@rtd/core/timing/fixes/fix';
 import { readFixes } from '@rtd/core/timing/fixes/fixReader';
 import { loadTiming } from '@rtd/core/timing/laps/stored';
@@ -16,7 +17,7 @@ export interface Subject {
   /** Where the car went, to place lines on. */
   path: LatLon[];
   /** When that was. */
-  utcMs: number;
+  utcMs: number | null;
 }
 
 /** Enough of a long race to show every part of the track. */
@@ -41,7 +42,7 @@ export async function loadSubject(cockpit: Cockpit, { sessionId, trackId }: Rout
   const pacing = { clock: cockpit.clock };
   const trail = fixes ? await inSteps(fixes.trail(), pacing) : [];
   const path = trail.filter((fix, index) => !isStanding(fix) || (trail[index + 1] && !isStanding(trail[index + 1])));
-  const utcMs = session?.startedUtcMs ?? cockpit.clock.utcMs();
+  const utcMs = session ? dateOf(session) : cockpit.clock.utcMs();
   const draft = timed && trackId !== 'new' ? draftOf(timed) : BLANK_DRAFT;
   const foundBy = stored?.timedTrack?.source;
   // Cones are often laid out beside a known circuit, which is then detected but never lapped.

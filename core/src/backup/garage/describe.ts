@@ -1,7 +1,9 @@
 import { attempt, compact, differenceBy, sortBy, uniqBy } from 'es-toolkit';
 import { z } from 'zod';
 import { countOf } from '../../channels/numbers.ts';
-import { entryKey, isUntouched, type Entry } from '../../database/entry.ts';
+import { GARAGE } from '../../database/entries.ts';
+import { entryKey, isUntouched, newerEntries, type Entry } from '../../database/entry.ts';
+import { carsIn, carWithId, type Car } from '../../garage/cars.ts';
 import { snapshotCollection } from '../../setup/steps/archive.ts';
 import type { Change, Fate } from '../changes.ts';
 import type { GaragePlan, Meeting } from './merge.ts';
@@ -31,6 +33,7 @@ const SETTING_NAMES = new Map([
   ['speakAlarms', 'Spoken alarms'],
   ['lapCalls', 'Spoken lap times'],
   ['hideTimes', 'Hidden times'],
+  ['loggerCars', 'Each logger’s car'],
   ['cornerLayouts', 'Corner names'],
 ]);
 
@@ -47,12 +50,14 @@ const MEASURED = ['heardChannels', 'mounting'];
 const isWorthTelling = (entry: Entry) =>
   SUBJECTS.has(entry.kind) || !(isUntouched(entry) || entry.kind === 'listOrders' || MEASURED.includes(entry.id));
 
-function changesIn({ ours, theirs, taken }: Meeting): Change[] {
+const removesCar = (entry: Entry) => carsIn([entry]).some(({ isRemoved }) => isRemoved);
+
+function changesIn({ ours, theirs, taken }: Meeting, car?: Car): Change[] {
   const held = new Map(ours.map((entry) => [entryKey(entry), entry]));
   const differs = (entry: Entry) => entry.json !== (held.get(entryKey(entry))?.json ?? null);
   const telling = (entry: Entry, fate: Fate) => ({
     subject: SUBJECTS.get(entry.kind) ?? SETTINGS,
-    name: nameOf(entry),
+    name: car ? `${nameOf(entry)} (${car.name})` : nameOf(entry),
     fate,
   });
 
@@ -61,6 +66,7 @@ function changesIn({ ours, theirs, taken }: Meeting): Change[] {
     .filter(isWorthTelling)
     .map((entry) => {
       const before = held.get(entryKey(entry));
+      if (removesCar(entry) && before?.json) return telling(entry, 'removed');
       if (!SUBJECTS.has(entry.kind) || (entry.json && before?.json)) return telling(entry, 'updated');
       return before?.json ? telling(before, 'removed') : telling(entry, 'added');
     });
@@ -80,7 +86,10 @@ function withReplacements(changes: Change[]) {
 
 export function garageChanges({ meetings, documents }: GaragePlan): Change[] {
   const subjects = [...SUBJECTS.values(), SETTINGS];
-  const changes = uniqBy(withReplacements(meetings.flatMap(changesIn)), (change) => JSON.stringify(change));
+  const garage = meetings.filter(({ owner }) => owner === GARAGE).flatMap(({ ours, taken }) => [...ours, ...taken]);
+  const all = carsIn(newerEntries([], garage));
+  const told = meetings.flatMap((each) => changesIn(each, all.length > 1 ? carWithId(all, each.owner) : undefined));
+  const changes = uniqBy(withReplacements(told), (change) => JSON.stringify(change));
   const snapshots = documents.filter(({ collection }) => collection === snapshotCollection.name).length;
   return compact([
     ...sortBy(changes, [({ subject }) => subjects.indexOf(subject), ({ name }) => name === OTHER_SETTINGS, 'name']),

@@ -30,7 +30,7 @@ export async function planGarage(storage: Storage, copy: GarageCopy, gains: Sess
   const meetings: Meeting[] = [];
   for (const [owner, theirs] of copy.entriesByOwner) {
     const ours = await storage.entries.all(owner);
-    const offered = [...theirs, ...(await settleTwins(storage, ours, theirs))];
+    const offered = [...theirs, ...(await settleTwins(storage, owner, ours, theirs))];
     meetings.push({ owner, ours, theirs, taken: newerEntries(ours, [...offered, ...joinedOrders(ours, offered)]) });
   }
   // A forgotten pit lane leaves no marker, so one comes only with a session at its track.

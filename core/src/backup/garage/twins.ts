@@ -9,6 +9,7 @@ import { isAsReadyMade, isSameScreen } from '../../dash/readyMade.ts';
 import { screensPreference, type DashScreen } from '../../dash/screens.ts';
 import { entryKey, isUntouched, RANKS, type Entry } from '../../database/entry.ts';
 import type { Preference } from '../../database/preferences.ts';
+import { carWithId } from '../../garage/cars.ts';
 import { mathChannelsPreference } from '../../math/mathChannel.ts';
 import type { Storage } from '../../storage/storage.ts';
 
@@ -26,8 +27,8 @@ export const workIn = (entries: readonly Entry[], list: string) =>
   entries.filter((entry) => entry.kind === list && !isUntouched(entry)).length;
 
 /** The entries that leave one of each such pair, or tell the two apart. Either device comes to the same ones. */
-export async function settleTwins(storage: Storage, ours: Entry[], theirs: Entry[]): Promise<Entry[]> {
-  const channels = await lastChannels(storage);
+export async function settleTwins(storage: Storage, owner: string, ours: Entry[], theirs: Entry[]): Promise<Entry[]> {
+  const channels = await lastChannels(storage, owner);
   const choices = [storage.preferences.get(unitsPreference), ...Object.values(UNIT_SYSTEMS)];
 
   /** Each item that only we know with each that only they know, the older first. */
@@ -79,9 +80,12 @@ function areAlike(one: DashScreen, other: DashScreen) {
 }
 
 /** What the car last sent to this device. Version 1 kept that only with a session. */
-async function lastChannels({ preferences, sessions }: Storage): Promise<readonly Channel[]> {
+async function lastChannels({ garage, sessions }: Storage, carId: string): Promise<readonly Channel[]> {
+  const car = carWithId(garage.state.get().all, carId);
+  if (!car) return [];
+  const preferences = garage.settingsOf(car);
   const heard = preferences.get(heardChannelsPreference).map((channel) => ({ ...channel, precision: 0, rateHz: 0 }));
   if (heard.length > 0) return correctChannels(heard, preferences.get(correctionsPreference));
-  const driven = (await sessions.list()).find(({ source }) => source === 'live');
+  const driven = (await sessions.list()).find((session) => session.source === 'live' && session.carId === car.id);
   return driven ? sessions.channels(driven.id) : [];
 }

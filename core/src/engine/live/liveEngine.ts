@@ -8,6 +8,8 @@ import { seatedDriver, seatedDriverPreference } from '../../garage/drivers.ts';
 import { enteringRules, rulesAt, todaysRules } from '../../race/sessionRules.ts';
 import { learnedLanes, type LearnedLane } from '../../race/tracker/pitLane.ts';
 import type { Recorder, SessionEvent } from '../../recording/recorder.ts';
+import { wetPreference } from '../../sessions/conditions.ts';
+import { DETAILS_KIND } from '../../sessions/details.ts';
 import type { SessionStart } from '../../sessions/session.ts';
 import type { Feed } from '../../sources/feed.ts';
 import type { Storage } from '../../storage/storage.ts';
@@ -34,6 +36,7 @@ interface Needs {
   locate?: Locate;
 }
 
+const CHOOSE_THE_REFERENCE = [pinnedLapPreference.key, referenceScopePreference.key, wetPreference.key];
 const SAVE_AGAIN_AFTER_MS = 5000;
 /** A quarter of an hour at 10 Hz. */
 const MOST_TRAILED_FIXES = 9000;
@@ -201,12 +204,13 @@ export async function createLiveEngine({ storage, feed, recorder, locate }: Need
       history.forgetEarlierLaps();
     }),
     preferences.onChange((key) => {
-      if (key === pinnedLapPreference.key || key === referenceScopePreference.key) history.forgetEarlierLaps();
+      if (CHOOSE_THE_REFERENCE.includes(key)) history.forgetEarlierLaps();
       followRules();
       keepUp();
     }),
     sessions.onChange((id) => void followSession(id).catch(faults.in('following a session'))),
     entries.onChange(({ kind }) => kind === ownTracks.name && lookAgain()),
+    entries.onChange(({ kind }) => kind === DETAILS_KIND && history.forgetEarlierLaps()),
     documents.onChange(
       ({ collection }) => collection === learnedLanes.name && followLanes().catch(faults.in('reading pit lanes')),
     ),

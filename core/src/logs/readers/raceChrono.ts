@@ -1,5 +1,6 @@
 import { parseDate } from '../../base/dates.ts';
 import type { LogFormat } from '../format.ts';
+import { entrantIn } from '../reading/entrant.ts';
 import type { Column } from '../reading/rowBuffer.ts';
 import { columnsOf, findSheet, sheetReader } from '../reading/sheet.ts';
 
@@ -27,6 +28,7 @@ export const raceChrono: LogFormat = {
     return (pieces, notes) => {
       // Version 1 counts seconds from midnight. Later versions have a date in every row, which then wins.
       notes.zeroUtcMs = parseDate(sheet.stated('Created')[0] ?? '');
+      notes.entrant = entrantIn((key) => sheet.stated(key)[0]);
       return read(pieces, notes);
     };
   },

@@ -2,6 +2,7 @@ import { plainName } from '../../channels/meanings.ts';
 import { isPlace } from '../../tracks/geo.ts';
 import type { Line } from '../../tracks/track.ts';
 import { mapRows, type LogFormat, type Rows } from '../format.ts';
+import { entrantInComments } from '../reading/entrant.ts';
 import { columnsOf, findSheet, sheetReader } from '../reading/sheet.ts';
 
 const FROM_GPS = /^(latitude|longitude|altitude\d?|speed\d?|heading|accuracy)$/;
@@ -40,6 +41,7 @@ export const trackAddict: LogFormat = {
     return (pieces, notes) => {
       notes.startFinish = start ?? end;
       notes.finish = start && end;
+      notes.entrant = entrantInComments(head.lines.slice(0, sheet.headerLines));
       return mapRows(read(pieces, notes), withoutRepeatedFixes);
     };
   },

@@ -10,6 +10,7 @@ import { mapRows, type LogFormat, type Rows } from '../format.ts';
 import { refuseTooManyChannels } from '../limits.ts';
 import { splitCells } from '../reading/cells.ts';
 import { isBlankOrComment, readDelimited, type Table } from '../reading/delimited.ts';
+import { entrantInComments } from '../reading/entrant.ts';
 import type { Column } from '../reading/rowBuffer.ts';
 import { syntaxBelow } from '../reading/tableReader.ts';
 
@@ -129,6 +130,7 @@ export const vbo: LogFormat = {
 
     return (pieces, notes) => {
       const unwrap = unwrapping(DAY_MS);
+      notes.entrant = entrantInComments(section(lines, 'comments'));
       let firstFix: LatLon | undefined;
       return mapRows(mapRows(readDelimited(table, pieces, notes), inDegrees(lat, lon)), (rows) => {
         const tMs = rows.tMs.map((hhmmss) => unwrap(hhmmssToMs(hhmmss)));

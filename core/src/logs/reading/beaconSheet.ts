@@ -1,6 +1,7 @@
 import { parseMoment, utcOf } from '../../base/dates.ts';
 import type { ReadRows } from '../format.ts';
 import { parseNumber } from './cells.ts';
+import { entrantIn } from './entrant.ts';
 import { columnsOf, sheetReader, type Sheet } from './sheet.ts';
 
 /** Seconds in the preamble, in one cell or one to a cell, as milliseconds. */
@@ -19,6 +20,7 @@ export function beaconSheetReader(sheet: Sheet, keys: { date: string; time: stri
   return (pieces, notes) => {
     notes.zeroUtcMs = started && utcOf(started);
     notes.crossingsMs = beaconsMs;
+    notes.entrant = entrantIn((key) => sheet.stated(key)[0]);
     return read(pieces, notes);
   };
 }

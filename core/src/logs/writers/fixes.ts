@@ -15,7 +15,7 @@ const SHORTEST_BEARING_M = 2;
 
 /** NaN stands for what the session has not told yet. */
 export interface ExportFix extends LatLon {
-  /** By the clock that laps are timed on. */
+  /** By the clock that laps are timed on. Without a date it counts from 1970, as a receiver that has none does. */
   utcMs: number;
   speedKmh: number;
   headingDeg: number;
@@ -76,7 +76,7 @@ export async function* writeFixes(
         {
           lat: place.lat,
           lon: place.lon,
-          utcMs: Math.round(zeroUtcMs + tMs[row]),
+          utcMs: Math.round((zeroUtcMs ?? 0) + tMs[row]),
           speedKmh,
           headingDeg: ((latest[heading] ?? headingDeg) + 360) % 360,
           altitudeM: toMetres(latest[altitude] ?? NaN),

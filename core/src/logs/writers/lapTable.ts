@@ -39,7 +39,7 @@ export const lapTableWriter: ExportFormat = {
       ...sectors.map((index) => seconds(lap.sectorMs[index])),
       seconds(lap.penaltyMs),
       textCell(lap.driver ?? ''),
-      new Date(zeroUtcMs + lap.startMs).toISOString(),
+      zeroUtcMs === null ? '' : new Date(zeroUtcMs + lap.startMs).toISOString(),
       notesOn(lap),
       ...(lap.courseName ? [textCell(lap.courseName)] : []),
     ];

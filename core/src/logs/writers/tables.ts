@@ -41,7 +41,10 @@ function lapColumns(laps: readonly Lap[]): Added[] {
 /** Other makers keep the date and the laps outside their rows. They go into the columns that the logger would write. */
 function dateAndLaps({ channels, laps, zeroUtcMs }: ExportSource): Added[] {
   if (indexOfMeaning(channels, 'interval') >= 0) return [];
-  const columns = [added('Utc', 'ms', 0, (tMs) => zeroUtcMs + tMs), ...(laps.length > 0 ? lapColumns(laps) : [])];
+  const columns = [
+    added('Utc', 'ms', 0, (tMs) => (zeroUtcMs === null ? 0 : zeroUtcMs + tMs)),
+    ...(laps.length > 0 ? lapColumns(laps) : []),
+  ];
   return columns.filter(({ channel }) => !isTaken(channels, channel.name));
 }
 

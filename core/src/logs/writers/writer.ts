@@ -11,7 +11,7 @@ export interface ExportSource {
   /** Each has exactly `channels`. */
   blocks: AsyncIterable<SampleBlock>;
   /** The date at 0 on the session clock. */
-  zeroUtcMs: number;
+  zeroUtcMs: number | null;
   laps: readonly Lap[];
   isWhole: boolean;
   timedTrack?: TimedTrack | null;

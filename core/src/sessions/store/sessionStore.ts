@@ -62,7 +62,10 @@ export async function openSessionStore(needs: Needs): Promise<SessionStore> {
   async function select(condition: string, ...values: string[]) {
     const found = await selectSessions(database, condition, ...values);
     const { all } = await garage.settled();
-    return found.map((each) => ({ ...each, carId: carWithId(all, each.carId)?.id ?? (each.carId || all[0].id) }));
+    return found.map((each) => ({
+      ...each,
+      carId: carWithId(all, each.carId)?.id ?? (each.carId || garage.firstCarId()),
+    }));
   }
 
   const store: SessionStore = {

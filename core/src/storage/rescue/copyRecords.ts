@@ -1,4 +1,4 @@
-import { chunk, clamp, compact, groupBy, maxBy, omitBy, uniq } from 'es-toolkit';
+import { chunk, clamp, compact, difference, groupBy, maxBy, omitBy, uniq } from 'es-toolkit';
 import type { Clock } from '../../base/clock.ts';
 import { giveWay } from '../../base/giveWay.ts';
 import type { Database, Sql, SqlValue } from '../../database/database.ts';
@@ -30,7 +30,7 @@ export async function copyRecords(damaged: DatabaseFiles, empty: Database, clock
   const version = versionOf(found, await statedVersion(pages));
   const sessions = sessionsOf(found);
   const byId = new Map(sessions.map((session) => [session.id, session]));
-  const entries = version > BEFORE_ENTRIES ? [...found.entries, ...lostCarOf(found)] : [];
+  const entries = version > BEFORE_ENTRIES ? [...found.entries, ...lostCarsOf(found, byId)] : [];
 
   await empty.transaction(async (sql) => {
     await migrate(sql, 0, MIGRATIONS.slice(0, version));
@@ -117,12 +117,16 @@ function sessionsOf({ sessions, channelLists, tail }: FoundRecords) {
 const ownsSettings = ({ owner, kind }: FoundRecords['entries'][0]) =>
   owner !== GARAGE && owner !== DEVICE && (kind === 'preferences' || kind === 'listOrders');
 
-/** Without the car itself, all of its screens and alarms would be out of reach. */
-function lostCarOf({ entries }: FoundRecords) {
-  const named = entries.findLast(({ id, json }) => id === 'carId' && json)?.json;
-  const id: unknown = entries.find(ownsSettings)?.owner ?? JSON.parse(named ?? 'null');
-  if (typeof id !== 'string' || entries.some(({ kind, json }) => kind === cars.name && json)) return [];
-  return [{ owner: GARAGE, kind: cars.name, id, json: jsonOf(cars, { id, name: FIRST_CARS_NAME }), revision: 0 }];
+/** Without a car itself, all of its screens and alarms would be out of reach. */
+function lostCarsOf({ entries }: FoundRecords, sessions: ReadonlyMap<string, unknown>) {
+  const listed = entries.flatMap(({ kind, id, json }) => (kind === cars.name && json ? id : []));
+  const owners = uniq(entries.filter(ownsSettings).map(({ owner }) => owner)).filter((id) => !sessions.has(id));
+  const named: unknown = JSON.parse(entries.findLast(({ id, json }) => id === 'carId' && json)?.json ?? 'null');
+  if (listed.length + owners.length === 0 && typeof named === 'string') owners.push(named);
+  return difference(owners, listed).map((id, index) => {
+    const name = listed.length + index === 0 ? FIRST_CARS_NAME : `Car ${listed.length + index + 1}`;
+    return { owner: GARAGE, kind: cars.name, id, json: jsonOf(cars, { id, name }), revision: 0 };
+  });
 }
 
 function outcomesOf(found: FoundRecords, sessions: ReturnType<typeof sessionsOf>, version: number): Outcome[] {

@@ -1,4 +1,5 @@
 import { minBy, sumBy } from 'es-toolkit';
+import { rivalLaps } from '../../sessions/rivals.ts';
 import { isClean, isSameCourse, scoredMs, type Lap, type OnCourse } from './lap.ts';
 
 /** The clean laps of one course and direction: by default, those of the latest lap. */
@@ -8,6 +9,9 @@ export function comparableLaps(laps: readonly Lap[], like: OnCourse | undefined 
 
 export const bestLap = (laps: readonly Lap[], like?: OnCourse): Lap | undefined =>
   minBy(comparableLaps(laps, like), scoredMs);
+
+export const isDriversBest = (lap: Lap, laps: readonly Lap[]) =>
+  lap.isBest || bestLap(rivalLaps(lap, laps))?.number === lap.number;
 
 /** The lap to hold this one against: the best by another driver, or else the best of the rest. */
 export function rivalOf(lap: Lap, laps: readonly Lap[]): Lap | undefined {

@@ -2,6 +2,7 @@ import type { Clock } from '../../base/clock.ts';
 import type { Faults } from '../../base/faults.ts';
 import { watched, type Watched } from '../../base/watched.ts';
 import type { Preferences } from '../../database/preferences.ts';
+import { lastMidnightMs, todaysConditions } from '../../sessions/conditions.ts';
 import { dateOf } from '../../sessions/dating.ts';
 import type { Session } from '../../sessions/session.ts';
 import type { Fix } from '../fixes/fix.ts';
@@ -57,13 +58,18 @@ export function createHistory(needs: Needs): History {
 
   async function findEarlier(search: ReferenceSearch, exceptId: string | undefined): Promise<EarlierLaps> {
     const [scope, pin] = [preferences.get(referenceScopePreference), preferences.get(pinnedLapPreference)];
-    const midnightMs = new Date(clock.utcMs()).setHours(0, 0, 0, 0);
+    const midnightMs = lastMidnightMs(clock);
     const isToday = (session: Session) =>
       (dateOf(session) ?? -Infinity) + session.endMs - session.startMs >= midnightMs;
     const isInScope = (session: Session) =>
       session.id !== exceptId && (scope === 'allTime' || (scope === 'day' && isToday(session)));
     const pinned = pin ? await findPinnedLap(needs, search, pin) : undefined;
-    return pinned ? { pinned } : { best: await findBestLap(needs, search, (await sessions.list()).filter(isInScope)) };
+    if (pinned) return { pinned };
+    const all = await sessions.list();
+    // Until a session is on disk, it is what the next recording will be.
+    const next = { id: '', carId: preferences.carId.get(), conditions: todaysConditions(needs), whose: 'own' as const };
+    const session = all.find(({ id }) => id === exceptId) ?? next;
+    return { best: await findBestLap(needs, { ...search, session }, all.filter(isInScope)) };
   }
 
   return {

@@ -1,5 +1,6 @@
-import { minBy } from 'es-toolkit';
 import type { Documents } from '../../database/documents.ts';
+import { isUndated } from '../../sessions/dating.ts';
+import { bestRival, rivalLaps, type Attempt } from '../../sessions/rivals.ts';
 import type { Session, SessionStart, SessionStore } from '../../sessions/session.ts';
 import { isTimedAlike, type TimedCourse } from '../../sessions/timedCourse.ts';
 import { bestLap } from '../laps/bests.ts';
@@ -19,7 +20,8 @@ export interface ReferenceSearch {
 export interface FoundLap {
   lap: Lap;
   sessionId: string;
-  utcMs: number;
+  /** Null if its file had no date. */
+  utcMs: number | null;
 }
 
 export const foundIn = (session: SessionStart, lap: Lap): FoundLap => ({
@@ -28,27 +30,26 @@ export const foundIn = (session: SessionStart, lap: Lap): FoundLap => ({
   utcMs: session.startedUtcMs + lap.startMs - session.startMs,
 });
 
-/** The driver's best among these laps. */
-export function bestLapFor({ course, driverId }: ReferenceSearch, laps: readonly Lap[]) {
-  const driven = laps.filter((lap) => lap.driverId === driverId);
-  return bestLap(driven, course);
-}
+const foundStored = (session: Session, lap: Lap): FoundLap => ({
+  ...foundIn(session, lap),
+  ...(isUndated(session) && { utcMs: null }),
+});
+
+/** The driver's best among these laps of one session. */
+export const bestLapFor = ({ course, driverId }: ReferenceSearch, laps: readonly Lap[]) =>
+  bestLap(rivalLaps({ ...course, driverId }, laps));
 
 /** What that session called this course, if it timed it alike. */
 const courseIn = ({ courses }: Session, course: TimedCourse) => courses.find((then) => isTimedAlike(then, course));
 
-/** The driver's best among these sessions. Each states its bests, so only the one that holds it is read. */
-export async function findBestLap({ documents }: TimingStorage, search: ReferenceSearch, among: Session[]) {
-  const stated = among.flatMap((session) => {
-    const course = courseIn(session, search.course);
-    const best = course?.bests.find(({ driverId }) => driverId === search.driverId);
-    return course && best ? [{ ...best, session, course }] : [];
-  });
-  const best = minBy(stated, ({ timeMs }) => timeMs);
+/** Each session states its bests, so only the one that holds the lap is read. */
+export async function findBestLap({ documents }: TimingStorage, attempt: Attempt, among: Session[]) {
+  const best = bestRival(attempt, among);
   const lap = best && bestLapFor(best, await documents.of(sessionLaps, best.session.id).all());
-  return lap && foundIn(best.session, lap);
+  return lap && foundStored(best.session, lap);
 }
 
+/** Anyone's, in any car and weather. */
 export async function findPinnedLap(
   { documents, sessions }: TimingStorage,
   search: ReferenceSearch,
@@ -59,5 +60,5 @@ export async function findPinnedLap(
   if (!course) return undefined;
   const laps = await documents.of(sessionLaps, session.id).all();
   const lap = laps.find((each) => holdsMoment(each, pin.atMs) && isSameCourse(each, course));
-  return lap && foundIn(session, lap);
+  return lap && foundStored(session, lap);
 }

@@ -1,7 +1,9 @@
 import { formatDelta } from '@rtd/core/channels/numbers';
 import { PIT_CHANNELS } from '@rtd/core/race/channels';
+import { rivalLaps } from '@rtd/core/sessions/rivals';
 import { TIMING_CHANNELS } from '@rtd/core/timing/channels';
-import { courseOf, scoredMs } from '@rtd/core/timing/laps/lap';
+import { bestLap } from '@rtd/core/timing/laps/bests';
+import { scoredMs } from '@rtd/core/timing/laps/lap';
 import { gapTone } from '@rtd/core/timing/timeChannels';
 import { DigitalFace } from '../../../instruments/DigitalFace';
 import { Caption } from '../../../instruments/Tile';
@@ -17,10 +19,11 @@ const WITHOUT_PEAKS = new Set(
 function Aside(props: FaceProps) {
   const { name } = props.meter.channel;
   const laps = useLive((state) => state.timing.laps);
+  const driverId = useLive((state) => state.timing.driverId);
   if (!WITHOUT_PEAKS.has(name)) return <Peak {...props} />;
-  const last = laps.at(-1);
-  const best = last && laps.find((lap) => lap.isBest && courseOf(lap) === courseOf(last));
-  if (best && name === TIMING_CHANNELS.best.name) return <Caption size={13}>{`Lap ${best.number}`}</Caption>;
+  const [last, showsBest] = [laps.at(-1), name === TIMING_CHANNELS.best.name];
+  const best = last && bestLap(rivalLaps(showsBest ? { ...last, driverId } : last, laps));
+  if (best && showsBest) return <Caption size={13}>{`Lap ${best.number}`}</Caption>;
   if (!best || name !== TIMING_CHANNELS.last.name) return null;
   const gapMs = scoredMs(last) - scoredMs(best);
   return (

@@ -55,15 +55,15 @@ const changingTank =
         : [],
     );
 
-export interface Description extends Partial<Pick<Details, 'whose' | 'carId' | 'theirCar' | 'conditions'>> {
+export interface Relabelling extends Partial<Pick<Details, 'whose' | 'carId' | 'theirCar' | 'conditions'>> {
   drivers?: readonly Renaming[];
 }
 
 /** Says whose a session is, with its car, drivers and conditions. Where its new car reads it otherwise, it is timed again. */
-export async function describeSession(
+export async function relabelSession(
   needs: Storage & { editor: Editor },
   sessionId: string,
-  { drivers = [], ...details }: Description,
+  { drivers = [], ...details }: Relabelling,
   job: Job = {},
 ) {
   const { editor, preferences, sessions } = needs;
