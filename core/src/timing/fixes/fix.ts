@@ -11,7 +11,7 @@ export interface Fix extends LatLon {
   odometerM: number;
   /** What lies between the fix before and this one: nothing, missing fixes, or a move that no car could make. */
   follows: 'fix' | 'gap' | 'jump';
-  /** Goes up each time that position starts to come from another source, whose errors are its own. */
+  /** The number of the source that gave it: see `sourceNumberOf`. Each has errors of its own. */
   receiver: number;
   /** One standard deviation of the position in any direction: its source's accuracy, and more where it has strayed. */
   doubtM: number;

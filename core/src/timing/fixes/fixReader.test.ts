@@ -1,7 +1,11 @@
 import { range, uniq } from 'es-toolkit';
 import { expect, test } from 'vitest';
+import { channel } from '../../sources/testing/arrivals.ts';
 import { CHANNELS, FIELD, valuesOf } from '../testing/drives.ts';
 import { createFixReader } from './fixReader.ts';
+
+const [LOGGER, PHONE] = [1, 4];
+const WITH_SOURCE = [...CHANNELS, channel('GPSSource'), channel('GPSAccuracy', 'm')];
 
 /** Due east at 30 m/s: 20 s from a 10 Hz logger, and then 20 s from a 1 Hz phone whose date is 400 ms out. */
 function handedOver({ statedM, lastQuality = 2 } = {}) {
@@ -9,13 +13,15 @@ function handedOver({ statedM, lastQuality = 2 } = {}) {
   const reader = createFixReader((fix) => fixes.push(fix));
   function take(tMs, more) {
     const row = { tMs, ...FIELD.toLatLon({ x: 0.03 * tMs, y: 0 }), mps: 30, ...more };
-    reader.take({ tMs, channels: CHANNELS, values: valuesOf(row) });
+    reader.take({ tMs, channels: WITH_SOURCE, values: Float64Array.of(...valuesOf(row), row.source, row.statedM) });
   }
-  for (const tMs of range(0, 20_000, 100)) take(tMs, { quality: tMs < 19_900 ? 2 : lastQuality });
-  reader.changeReceiver();
-  if (statedM) reader.stateAccuracy(statedM);
-  for (const tMs of range(20_000, 40_000, 1000)) take(tMs, { utcMs: 1.7e12 + tMs + 400, quality: NaN });
-  return { logger: fixes.filter(({ receiver }) => receiver === 0), phone: fixes.filter(({ receiver }) => receiver) };
+  for (const tMs of range(0, 20_000, 100)) take(tMs, { source: LOGGER, quality: tMs < 19_900 ? 2 : lastQuality });
+  for (const tMs of range(20_000, 40_000, 1000))
+    take(tMs, { source: PHONE, statedM, utcMs: 1.7e12 + tMs + 400, quality: NaN });
+  return {
+    logger: fixes.filter(({ receiver }) => receiver === LOGGER),
+    phone: fixes.filter(({ receiver }) => receiver === PHONE),
+  };
 }
 
 const doubtsOf = (fixes) => uniq(fixes.map(({ doubtM }) => doubtM));

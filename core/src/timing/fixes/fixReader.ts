@@ -21,6 +21,16 @@ function columnsOf(channels: readonly Channel[]) {
 
 type Columns = ReturnType<typeof columnsOf>;
 
+const fixColumnsOf = (at: Columns) => [
+  at.latitude,
+  at.longitude,
+  at.speed,
+  at.quality,
+  at.time,
+  at.source,
+  at.accuracy,
+];
+
 /** Finds the fixes and speeds among samples, which come one by one or in blocks. */
 export function createFixReader(
   onFix: (fix: Fix, rowMs: number) => void,
@@ -30,6 +40,14 @@ export function createFixReader(
   const clean = createFixCleaner();
   const held = { speedMps: NaN, speedMs: -Infinity, quality: NaN };
   let [receiver, accuracyM] = [0, NaN];
+
+  /** Comes before a row with a position. Without a stated accuracy, the source's rate tells how good it is. */
+  function takeSource(at: Columns, source: number, statedM: number) {
+    if (receiver > 0 && (source || at.onlySource) !== receiver)
+      Object.assign(held, { speedMs: -Infinity, quality: NaN });
+    receiver = source || at.onlySource;
+    accuracyM = statedM;
+  }
 
   /** Each is as it was logged, or NaN. */
   function takeRow(at: Columns, tMs: number, lat: number, lon: number, speed: number, quality: number, time: number) {
@@ -48,15 +66,9 @@ export function createFixReader(
   }
 
   return {
-    /** The rows that follow have their position from another source. */
-    changeReceiver() {
-      Object.assign(held, { speedMs: -Infinity, quality: NaN });
-      [receiver, accuracyM] = [receiver + 1, NaN];
-    },
-    /** The radius that the source gives for the rows that follow. Without one, its rate tells how good it is. */
-    stateAccuracy: (metres: number) => void (accuracyM = metres),
     take({ tMs, channels, values }: Sample) {
       const at = columnsIn(channels);
+      if (values[at.latitude]) takeSource(at, values[at.source], values[at.accuracy]);
       takeRow(
         at,
         tMs,
@@ -70,12 +82,13 @@ export function createFixReader(
     add({ tMs, channels, columns }: SampleBlock) {
       const at = columnsIn(channels);
       const absent = new Float64Array(tMs.length).fill(NaN);
-      const [lat, lon, speed, quality, time] = [at.latitude, at.longitude, at.speed, at.quality, at.time].map(
+      const [lat, lon, speed, quality, time, source, accuracy] = fixColumnsOf(at).map(
         (column) => columns[column] ?? absent,
       );
       for (let row = 0, count = tMs.length, lowest = -Infinity; row < count; row++) {
         // Most rows have only faster channels.
         if (lowest < lat[row] || lowest < speed[row] || lowest < quality[row]) {
+          if (lat[row]) takeSource(at, source[row], accuracy[row]);
           takeRow(at, tMs[row], lat[row], lon[row], speed[row], quality[row], time[row]);
         }
       }
@@ -93,7 +106,7 @@ export async function* gpsBlocks(
 ) {
   const channels = await reader.channels(sessionId);
   const at = columnsOf(channels);
-  const names = [at.latitude, at.longitude, at.speed, at.quality, at.time].flatMap((one) => channels[one]?.name ?? []);
+  const names = fixColumnsOf(at).flatMap((one) => channels[one]?.name ?? []);
   yield* blocksAsJob(reader.blocks(sessionId, span, union(names, pickOthers?.(channels) ?? [])), span, job);
 }
 

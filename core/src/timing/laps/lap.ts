@@ -1,4 +1,6 @@
 import { z } from 'zod';
+import { formatLapTime } from '../../channels/numbers.ts';
+import { SOURCE_KINDS } from '../../channels/sourceKinds.ts';
 import { driverSchema } from '../../garage/drivers.ts';
 import { directionSchema } from '../../tracks/direction.ts';
 
@@ -42,6 +44,10 @@ export const measuredLapSchema = z.object({
   isStartInDoubt: z.literal(true).optional(),
   /** It gained time by leaving the path of the laps around it. */
   hasShortCut: z.literal(true).optional(),
+  /** The sources whose fixes it holds, in the order in which they came in. Absent for a logger or a log alone. */
+  timedBy: z.array(z.enum(SOURCE_KINDS)).optional().catch(undefined),
+  /** One of its ends was timed by a phone, or by fixes as far apart as a phone's, so it is good to a tenth or so. */
+  isInTenths: z.literal(true).optional(),
   /** Of a lap that was shared without the rest of its session: what only the rest could tell of it. */
   inWhole: z
     .object({ driver: driverSchema.nullable(), tags: z.array(z.enum(LAP_TAGS)) })
@@ -79,6 +85,15 @@ export const isRun = (lap: Lap) => !lap.entry && lap.distanceM > 0;
 export const lapWord = (lap: Lap | undefined) => (lap && isRun(lap) ? 'Run' : 'Lap');
 
 export const scoredMs = (lap: Lap) => lap.timeMs + lap.penaltyMs;
+
+export type Precise = Pick<Lap, 'isInTenths'>;
+
+/** How many decimals a time has that was worked out from these laps. */
+export const decimalsOf = (laps: readonly (Precise | null | undefined)[], most = 3) =>
+  laps.some((lap) => lap?.isInTenths) ? Math.min(most, 1) : most;
+
+/** One of a lap's times, with no more digits than it has. */
+export const formatTimeOf = (lap: Precise, ms: number, most = 3) => formatLapTime(ms, decimalsOf([lap], most));
 
 export type OnCourse = Pick<Lap, 'trackId' | 'direction'>;
 

@@ -5,6 +5,7 @@ import type { Track } from '../../tracks/track.ts';
 import { extendTrail, fixBetween, isStanding, type Fix } from '../fixes/fix.ts';
 import { gateOf, SURE_WITHIN_M, type Gate } from '../laps/gate.ts';
 import type { Crossing, MeasuredLap } from '../laps/lap.ts';
+import { isPhones, isRoughStep, timedByIn } from '../laps/timedBy.ts';
 
 /** No short cut worth taking fits in a gap shorter than this. */
 export const HARMLESS_GAP_MS = 5000;
@@ -74,6 +75,8 @@ export class OpenLap {
   isStartInDoubt = false;
   private hasGuessedSplit = false;
   private unseenMs = 0;
+  private isFirstStepRough?: boolean;
+  private isLastStepRough = false;
 
   constructor(course: Course, start: Fix, entry?: Crossing) {
     this.course = course;
@@ -101,6 +104,8 @@ export class OpenLap {
 
   advance(from: Fix, to: Fix) {
     extendTrail(this.trail, from, to);
+    this.isLastStepRough = isRoughStep(from, to);
+    this.isFirstStepRough ??= this.isLastStepRough || isPhones(this.start);
     if (to.follows !== 'fix') {
       this.unseenMs += to.tMs - from.tMs;
       // The fix that ended one gap may have been a stale one, if another gap follows.
@@ -143,6 +148,8 @@ export class OpenLap {
       ...(entry && exit && { entry, exit }),
       didNotFinish: false,
       ...(this.isStartInDoubt && { isStartInDoubt: true }),
+      ...timedByIn(trail),
+      ...((this.isFirstStepRough || this.isLastStepRough) && { isInTenths: true }),
     };
     return { lap, trail };
   }
