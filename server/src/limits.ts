@@ -8,6 +8,9 @@ export const LIMITS = {
   joinsPerMinute: 20,
   eventsPerMinute: 60,
   ordersPerMinute: 60,
+  /** Making a link to laps, and opening one. */
+  sharesPerMinute: 30,
+  visitsPerMinute: 120,
 
   sockets: 5000,
   socketsPerAddress: 500,
@@ -17,6 +20,7 @@ export const LIMITS = {
 
   carsPerTeam: 20,
   linksPerTeam: 500,
+  sharesPerTeam: 500,
   devicesPerTeam: 100,
   /** One for each car of the pit wall or the library, and two more. */
   shelvesPerTeam: 200,

@@ -16,6 +16,7 @@ export async function deleteExpired(database: Database, retentionDays: number, {
   await database.query(`DELETE FROM sessions WHERE deleted_at < ${EXPIRED}`, [DELETED_DAYS]);
   for (const statement of [
     `DELETE FROM sessions WHERE updated_at < ${EXPIRED}`,
+    `DELETE FROM shares WHERE made_at < ${EXPIRED}`,
     `DELETE FROM orders WHERE sent_at < ${EXPIRED}`,
     `DELETE FROM events WHERE day < ${EXPIRED}`,
     `UPDATE cars SET run = NULL, report = NULL, reported_at = NULL WHERE reported_at < ${EXPIRED}`,

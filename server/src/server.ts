@@ -9,6 +9,7 @@ import { serveHealth } from './health.ts';
 import { LIMITS, type Limits } from './limits.ts';
 import { answerFailure } from './refusal.ts';
 import { deleteExpired } from './retention.ts';
+import { serveShares } from './shares/shares.ts';
 import { serveTracks } from './tracks.ts';
 import { servePitWall } from './wall/pitWall.ts';
 import { serveWebBuild } from './web.ts';
@@ -57,6 +58,7 @@ export async function startServer(options: ServerOptions) {
   serveTracks(app, database);
   countEvents(app, database, limits);
   await servePitWall(app, { database, limits, joinCode });
+  serveShares(app, { database, limits, retentionDays });
   if (webRoot) await serveWebBuild(app, webRoot);
 
   const sweep = () => deleteExpired(database, retentionDays, limits).catch((error) => app.log.error(messageOf(error)));

@@ -24,7 +24,9 @@ export const IS_GOOD = 'coalesce(ends_at > now(), true)';
 
 export const utcMsOf = (column: string) => `round(extract(epoch FROM ${column}) * 1000)::float8`;
 
-async function findAccess({ database }: Wall, token: string): Promise<Access | undefined> {
+type Tokens = Pick<Wall, 'database'>;
+
+async function findAccess({ database }: Tokens, token: string): Promise<Access | undefined> {
   const { rows } = await database.query(
     `SELECT id AS "tokenId", team_id AS "teamId", role, car_id AS "carId" FROM tokens WHERE hash = $1 AND ${IS_GOOD}`,
     [hashOf(token)],
@@ -32,12 +34,14 @@ async function findAccess({ database }: Wall, token: string): Promise<Access | u
   return rows[0];
 }
 
-export async function requireToken(wall: Wall, token: string, roles: readonly Role[]): Promise<Access> {
+export async function requireToken(wall: Tokens, token: string, roles: readonly Role[]): Promise<Access> {
   const access = await findAccess(wall, token);
   if (!access) throw new Refusal(401, 'This link has been revoked, or has ended. Ask the team for a new one.');
   if (!roles.includes(access.role)) throw new Refusal(403, `This ${access.role} link does not allow that.`);
   return access;
 }
 
-export const requireBearer = (wall: Wall, { headers }: FastifyRequest, ...roles: Role[]) =>
-  requireToken(wall, headers.authorization?.replace(/^Bearer /, '') ?? '', roles);
+export const bearerOf = ({ headers }: FastifyRequest) => headers.authorization?.replace(/^Bearer /, '') ?? '';
+
+export const requireBearer = (wall: Tokens, request: FastifyRequest, ...roles: Role[]) =>
+  requireToken(wall, bearerOf(request), roles);

@@ -1,4 +1,5 @@
 import { Declined } from '@rtd/core/wall/wire/uplink';
+import type { Queries } from '../database.ts';
 import type { Access } from './access.ts';
 import type { Wall } from './context.ts';
 
@@ -17,11 +18,14 @@ export class NoRoom extends Declined {
   }
 }
 
-export async function spaceUsed({ database }: Wall, teamId: string) {
+type Space = Pick<Wall, 'limits'> & { database: Queries };
+
+export async function spaceUsed({ database }: Space, teamId: string) {
   const { rows } = await database.query<{ sessions: number; bytes: number }>(
     `SELECT count(*)::float8 AS sessions, (
        coalesce(sum(stored_bytes + pg_column_size(held) + pg_column_size(without_position)), 0)
        + coalesce(sum(pg_column_size(card)), 0)
+       + (SELECT coalesce(sum(length(file)), 0) FROM shares WHERE team_id = $1)
        + (SELECT coalesce(sum(stored_bytes), 0) FROM shelves WHERE team_id = $1))::float8 AS bytes
      FROM sessions WHERE team_id = $1`,
     [teamId],
@@ -29,12 +33,16 @@ export async function spaceUsed({ database }: Wall, teamId: string) {
   return rows[0];
 }
 
-async function shareUsed(wall: Wall, teamId: string) {
+async function shareUsed(wall: Space, teamId: string) {
   const { sessions, bytes } = await spaceUsed(wall, teamId);
   return Math.max(bytes / wall.limits.bytesPerTeam, sessions / wall.limits.sessionsPerTeam);
 }
 
 export const isTeamFull = async (wall: Wall, teamId: string) => (await shareUsed(wall, teamId)) >= FULL_FROM;
+
+/** For a link to laps, which must leave a race as much room as the library does. */
+export const hasRoomFor = async (space: Space, teamId: string, bytes: number) =>
+  (await shareUsed(space, teamId)) + bytes / space.limits.bytesPerTeam < LIBRARY_FULL_FROM;
 
 /** Holds one socket to its team's quota, without adding it all up for each message. */
 export async function watchQuota(wall: Wall, { teamId, carId }: Access, onChange: (isFull: boolean) => Promise<void>) {

@@ -60,7 +60,7 @@ export interface Card {
 }
 
 /** An outing has a card if it has one of these. */
-export const bestOfOuting = (outing: Outing, laps: readonly Lap[]) =>
+export const bestOfOuting = (outing: Pick<Outing, 'startMs' | 'endMs'>, laps: readonly Lap[]) =>
   minBy(lapsOfOuting(outing, laps).filter(isClean), scoredMs);
 
 export async function cardOf(storage: Storage, session: Session, { of, number }: CardSubject): Promise<Card> {

@@ -5,6 +5,7 @@ import type { InputFile } from '../../base/files.ts';
 /** A permanent format, described in docs/reference/sharing.md. */
 export const SESSION_FILE: FileKind = { mark: 'Race Telemetry Dashboard session', version: 1, noun: 'session file' };
 export const SESSION_FILE_ENDING = '.rtdsession';
+export const SESSION_FILE_TYPE = 'application/octet-stream';
 
 /** By how it begins, or else by its name, so that one whose first bytes are damaged is not taken for a log. */
 export async function isSessionFile(file: InputFile) {

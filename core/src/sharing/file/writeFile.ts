@@ -14,7 +14,7 @@ import type { Session } from '../../sessions/session.ts';
 import type { Storage } from '../../storage/storage.ts';
 import { isSheetField, withCarried } from './carried.ts';
 import { cutToLaps } from './cutToLaps.ts';
-import { SESSION_FILE, SESSION_FILE_ENDING } from './format.ts';
+import { SESSION_FILE, SESSION_FILE_ENDING, SESSION_FILE_TYPE } from './format.ts';
 import { withoutPositionsAway, withoutPrivateParts, type Extras } from './outsiders.ts';
 
 export interface FileChoice {
@@ -29,7 +29,7 @@ export function sessionFileOf(storage: Storage, session: Session, choice: FileCh
   const pacing = { ...job, clock: storage.clock };
   return {
     name: exportName({ title: titleOf(session), session }, SESSION_FILE_ENDING, choice.lapNumbers),
-    mimeType: 'application/octet-stream',
+    mimeType: SESSION_FILE_TYPE,
     content: packParts(paced(partsOf(storage, session.id, choice, pacing), pacing), SESSION_FILE),
   };
 }
