@@ -22,7 +22,12 @@ export async function run(args: string[]) {
 }
 
 async function summarise(opened: OpenedLogs) {
-  const { session, files, copies, gaps, timedTrack, laps, stops, outings } = opened;
+  const { session, files, copies, timedTrack } = opened;
+  // A recording's clock does not begin at 0.
+  const sinceStart = (atMs: number) => atMs - session.startMs;
+  const fromStart = <T extends { startMs: number; endMs: number | null }>(all: readonly T[]) =>
+    all.map((each) => ({ ...each, startMs: sinceStart(each.startMs), endMs: sinceStart(each.endMs ?? NaN) }));
+  const [laps, stops, outings] = [fromStart(opened.laps), fromStart(opened.stops), fromStart(opened.outings)];
   return {
     format: uniq(files.map(({ format }) => format.id)).join('+'),
     rows: sumBy(files, ({ rows }) => rows),
@@ -31,8 +36,8 @@ async function summarise(opened: OpenedLogs) {
     textColumns: uniq(files.flatMap(({ textColumns }) => textColumns)),
     copies,
     startedUtc: isoDateOf(session),
-    durationMs: session.endMs,
-    gaps,
+    durationMs: sinceStart(session.endMs),
+    gaps: opened.gaps.map((gap) => ({ ...gap, fromMs: sinceStart(gap.fromMs), toMs: sinceStart(gap.toMs) })),
     track: namedTrack(timedTrack),
     channels: await valuesSeen(opened),
     laps: laps.map((lap) =>
@@ -108,7 +113,7 @@ function forPeople(summary: Awaited<ReturnType<typeof summarise>>) {
       pitStops.map(({ startMs, endMs, confirmed, accuracy }) => [
         (confirmed ? 'confirmed' : 'unconfirmed') + (accuracy === 'exact' ? '' : ', partly unseen'),
         formatClock(startMs),
-        formatClock(endMs ?? NaN),
+        formatClock(endMs),
       ]),
     ),
     ...table(

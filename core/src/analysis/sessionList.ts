@@ -18,7 +18,8 @@ export const shortWhen = startAs('d LLL HH:mm', 'Undated');
 
 export const trackNameOf = ({ trackName }: Session) => trackName ?? 'No track';
 
-export const titleOf = ({ name, trackName, fileName }: Session) => name || trackName || fileName || 'Session';
+export const titleOf = ({ name, trackName, fileName, source }: Session) =>
+  `${name || trackName || fileName || 'Session'}${source === 'simulated' ? ' (simulated)' : ''}`;
 
 /** "Wed 22 Apr 2015 · 7 laps · sonoma.log", without whatever the title already says. */
 export function describeSession(session: Session, laps: readonly Lap[] = []): string {
