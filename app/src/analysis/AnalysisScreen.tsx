@@ -1,6 +1,7 @@
 import ChartLine from 'lucide-react-native/icons/chart-line';
 import { ImportButton } from '../logs/ImportButton';
 import { RecordButton } from '../recording/RecordButton';
+import { SampleButton } from '../sharing/SampleButton';
 import { allSessions, useStored } from '../state/stored';
 import { Chip } from '../ui/Chip';
 import { EmptyState } from '../ui/EmptyState';
@@ -31,6 +32,7 @@ export function AnalysisScreen() {
             >
               <ImportButton kind="filled" />
               <RecordButton />
+              <SampleButton />
             </EmptyState>
           )
         }

@@ -1,7 +1,7 @@
 import { formatClock, formatNumber } from '@rtd/core/channels/numbers';
-import { GAP_CAUSES, guessedSpells, isGuessed, sessionGaps } from '@rtd/core/sessions/gaps';
+import { GAP_CAUSES, guessedSpells, isGuessed, isLeftOut, sessionGaps } from '@rtd/core/sessions/gaps';
 import type { Session } from '@rtd/core/sessions/session';
-import { sortBy } from 'es-toolkit';
+import { partition, sortBy } from 'es-toolkit';
 import { useState } from 'react';
 import { documentsOf, useStored } from '../../state/stored';
 import { Button } from '../../ui/Button';
@@ -13,12 +13,16 @@ const PAGE = 20;
 
 /** Absent where the recording is whole. */
 export function GapsPanel({ session }: { session: Session }) {
-  const gaps = sortBy(useStored(documentsOf(sessionGaps, session.id)).data ?? [], ['fromMs']);
+  const stored = useStored(documentsOf(sessionGaps, session.id)).data ?? [];
+  const [leftOut, gaps] = partition(sortBy(stored, ['fromMs']), isLeftOut);
   const guessed = useStored(documentsOf(guessedSpells, session.id)).data ?? [];
   const [shown, setShown] = useState(PAGE);
-  if (gaps.length === 0) return null;
+  if (stored.length === 0) return null;
   return (
     <Panel title="Gaps in the recording">
+      {leftOut.length > 0 && (
+        <Text tone="muted">Only these laps were shared. A file of the whole session adds the rest.</Text>
+      )}
       {gaps.slice(0, shown).map(({ fromMs, toMs, cause }) => (
         <Row key={fromMs} gap="m">
           <Text kind="strong" tone="warn" fill>

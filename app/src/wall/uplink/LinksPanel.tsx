@@ -5,6 +5,7 @@ import { compact } from 'es-toolkit';
 import Plus from 'lucide-react-native/icons/plus';
 import QrCode from 'lucide-react-native/icons/qr-code';
 import { useState } from 'react';
+import { spellEnd, spellMaking } from '../../sharing/link/linkDates';
 import { useCockpit } from '../../state/contexts';
 import { useToasts } from '../../state/toasts';
 import { Button } from '../../ui/Button';
@@ -16,7 +17,7 @@ import { Panel } from '../../ui/Panel';
 import { Row } from '../../ui/stacks';
 import { Text } from '../../ui/Text';
 import { LinkSheet } from '../team/LinkSheet';
-import { LINK_ROLES, spellEnd, spellMaking, titleOf } from '../team/linkWords';
+import { LINK_ROLES, titleOf } from '../team/linkWords';
 import { NewLinkSheet } from './NewLinkSheet';
 
 type Open =

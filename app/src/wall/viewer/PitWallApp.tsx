@@ -4,28 +4,18 @@ import { activateKeepAwakeAsync } from 'expo-keep-awake';
 import Link2Off from 'lucide-react-native/icons/link-2-off';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { useEffect } from 'react';
-import { SafeAreaView } from 'react-native-safe-area-context';
-import { useServices } from '../../state/contexts';
 import { useLive } from '../../state/live';
 import { EmptyState, Loading } from '../../ui/EmptyState';
-import { useHasOpenSheet } from '../../ui/layers';
-import { Toasts } from '../../ui/Toasts';
+import { LinkPage } from '../../ui/LinkPage';
 import { WallContext } from './context';
 import { Wall } from './Wall';
 
 /** What a crew or viewer link opens. It stores nothing, and has no cockpit. A link that is not whole gives no wall. */
 export function PitWallApp({ wall }: { wall: PitWall | null }) {
-  const hasOpenSheet = useHasOpenSheet();
-  const { restart } = useServices();
-  useEffect(() => {
-    // A browser allows this only over HTTPS.
-    activateKeepAwakeAsync().catch(noop);
-    // A new link differs only after the #, so pasting it into this tab loads nothing by itself.
-    window.addEventListener('hashchange', restart);
-    return () => window.removeEventListener('hashchange', restart);
-  }, [restart]);
+  // A browser allows this only over HTTPS.
+  useEffect(() => void activateKeepAwakeAsync().catch(noop), []);
   return (
-    <SafeAreaView style={{ flex: 1 }}>
+    <LinkPage>
       {wall ? (
         <WallContext value={wall}>
           <Connected />
@@ -38,8 +28,7 @@ export function PitWallApp({ wall }: { wall: PitWall | null }) {
           detail="Ask the team to send it again, or scan its QR code."
         />
       )}
-      {!hasOpenSheet && <Toasts edge="bottom" />}
-    </SafeAreaView>
+    </LinkPage>
   );
 }
 
