@@ -38,6 +38,7 @@ const LAYERS = {
     'setup',
     'backup',
     'sharing',
+    'team',
     'cockpit',
   ],
   'core/src/timing': ['fixes', 'motion', 'laps', 'timer', 'survey', 'delta', 'reference'],

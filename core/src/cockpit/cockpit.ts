@@ -135,6 +135,7 @@ export async function startCockpit(
     carChoice,
     podium: uplinks.podium,
     wall: uplinks.wall,
+    teamLibrary: uplinks.teamLibrary,
     message: inbox,
     phoneGps: { state: thisPhone?.state ?? watched(phoneStateOf('off')) },
     phoneHealth: { state: ports.phoneHealth ?? watched(UNKNOWN_HEALTH) },

@@ -11,6 +11,7 @@ import type { ServerPorts } from '../ourServer/address.ts';
 import { createPodium, type PodiumNeeds } from '../podium/podium.ts';
 import { createPositionRule } from '../privacy/positionRule.ts';
 import type { Storage } from '../storage/storage.ts';
+import { createTeamLibrary } from '../team/teamLibrary.ts';
 import { reportConnections, reportUsage } from '../usage/usage.ts';
 import { createWallUplink, type WallUplinkNeeds } from '../wall/uplink/wallUplink.ts';
 
@@ -28,7 +29,7 @@ interface Needs extends Pick<WallUplinkNeeds, 'readings' | 'feed' | 'recorder' |
   editor: Editor;
 }
 
-/** Everything that leaves the car, and the messages that come back: Podium, our own pit wall and usage counts. */
+/** Everything that leaves the car, and the messages that come back: Podium, our pit wall, the team and usage counts. */
 export async function startUplinks(storage: Storage, ports: UplinkPorts, { connection, inbox, ...reported }: Needs) {
   const { clock, faults, preferences } = storage;
   const { secrets, openPodium, fetch, homeUrl } = ports;
@@ -47,7 +48,8 @@ export async function startUplinks(storage: Storage, ports: UplinkPorts, { conne
     onStarted,
   });
   const wall = await createWallUplink({ ...storage, ...ports, ...reported, inbox, positionRule, onStarted });
-  const uplinks = [podium, wall];
+  const teamLibrary = await createTeamLibrary({ ...storage, ...ports, editor: reported.editor, positionRule, wall });
+  const uplinks = [podium, wall, teamLibrary];
   const replyToLogger: AlertReply = (command, body) =>
     void connection.send(command, body).catch(faults.in('answering an alert'));
 
@@ -59,7 +61,7 @@ export async function startUplinks(storage: Storage, ports: UplinkPorts, { conne
   // Samples drive them as well as ticks, since a phone may stop timers in the background.
   function take(sample: Sample) {
     const outgoing = positionRule.forLive(sample);
-    for (const uplink of uplinks) uplink.take(outgoing);
+    for (const uplink of [podium, wall]) uplink.take(outgoing);
     tick();
   }
 
@@ -82,5 +84,5 @@ export async function startUplinks(storage: Storage, ports: UplinkPorts, { conne
     for (const unsubscribe of subscriptions) unsubscribe?.();
     for (const uplink of uplinks) uplink.stop();
   }
-  return { podium, wall, take, tick, stop };
+  return { podium, wall, teamLibrary, take, tick, stop };
 }

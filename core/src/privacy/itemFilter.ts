@@ -3,8 +3,8 @@ import type { Entry } from '../database/entry.ts';
 import type { LatLon } from '../tracks/geo.ts';
 import type { Grounds } from './grounds.ts';
 
-/** As in the id of an unlisted track, which each of its laps repeats. */
-const PLACE_IN_TEXT = /(-?\d{1,2}\.\d{3,}), ?(-?\d{1,3}\.\d{3,})/;
+/** As in the id of an unlisted track, which each of its laps repeats. Two sector times in a note have fewer decimals. */
+const PLACE_IN_TEXT = /(-?\d{1,2}\.\d{4,}), ?(-?\d{1,3}\.\d{4,})/;
 
 function placesIn(value: unknown, found: LatLon[] = []): LatLon[] {
   if (typeof value === 'string') {

@@ -119,6 +119,8 @@ export function createPositionRule(storage: Storage, recorder?: Pick<Recorder, '
     tellingNames: (channels: readonly Channel[]) => tellingNames(channels, preferences.get(mathChannelsPreference)),
     /** Something that was held back may now be free to leave. */
     onChange: changes.subscribe,
+    /** The same, of sessions that have ended. */
+    onGroundsChange: grounds.onChange,
     stop: () => [stopLearning, grounds.stop].forEach((stop) => stop()),
   };
 }

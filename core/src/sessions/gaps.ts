@@ -4,7 +4,7 @@ import { defineCollection } from '../database/documents.ts';
 const gapSchema = z.object({
   fromMs: z.number(),
   toMs: z.number(),
-  cause: z.enum(['link', 'loggerRestart', 'appRestart', 'storage', 'damaged', 'betweenFiles', 'leftOut']),
+  cause: z.enum(['link', 'loggerRestart', 'appRestart', 'storage', 'damaged', 'betweenFiles', 'leftOut', 'unsent']),
 });
 
 /** A stretch of a session with no samples. */
@@ -20,10 +20,14 @@ export const GAP_CAUSES: Record<Gap['cause'], string> = {
   damaged: 'Stored data damaged',
   betweenFiles: 'Between files',
   leftOut: 'Not shared',
+  unsent: 'Not yet sent to the team',
 };
 
 /** Only a session that came as chosen laps has such gaps. They reach to the ends of the whole one. */
 export const isLeftOut = ({ cause }: Gap) => cause === 'leftOut';
+
+/** Samples were taken in it, and another copy may have them. */
+export const isHeldElsewhere = ({ cause }: Gap) => cause === 'damaged' || cause === 'leftOut' || cause === 'unsent';
 
 const guessedSpellSchema = gapSchema.omit({ cause: true });
 

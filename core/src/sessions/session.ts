@@ -91,6 +91,8 @@ export interface SessionStore extends SampleReader {
   fill(sessionId: string, runs: readonly BlockRun[]): Promise<void>;
   /** Hides the session at once. `restore` brings it back until `purge`, which also runs at start-up. */
   remove(sessionId: string): Promise<void>;
+  /** The same, but only `purge` erases it. */
+  setAside(sessionId: string): Promise<void>;
   /** Tells whether there was one to bring back. */
   restore(sessionId: string): Promise<boolean>;
   /** Erases a session that is removed or hidden. One that has come back stays. */

@@ -15,18 +15,18 @@ export async function serverFor(options) {
 
 /**
  * A car whose signal the test can cut. `silent` loses everything without telling either end, and
- * `stalled` holds back what the server says.
+ * `stalled` holds back what the server says. `delayOf` may give a way to do that for one socket.
  */
-export async function carWithSignal({ signal = 'good', ...phone } = {}) {
+export async function carWithSignal({ signal = 'good', delayOf = undefined, ...phone } = {}) {
   const [heldBack, tapped] = [[], tappedSockets()];
   function openSocket(url) {
     const ours = { send() {}, close() {} };
     if (signal !== 'good') return ours;
+    const delay = delayOf?.() ?? ((deliver) => (signal === 'stalled' ? heldBack.push(deliver) : deliver()));
     const socket = Object.assign(tapped.openSocket(url), {
       onopen: () => ours.onopen?.(),
       onclose: (event) => ours.onclose?.(event),
-      onmessage: (event) =>
-        signal === 'stalled' ? heldBack.push(() => ours.onmessage?.(event)) : ours.onmessage?.(event),
+      onmessage: (event) => delay(() => ours.onmessage?.(event)),
     });
     return Object.assign(ours, {
       send: (data) => signal !== 'silent' && socket.send(data),

@@ -10,10 +10,16 @@ import { keepingDrivers } from './corrections.ts';
 import { findsAgain } from './measureAgain.ts';
 import type { EditableSession, Search } from './storedSession.ts';
 
+/** The entries that laps and stops are searched for under. The others only judge what was found. */
+export const searchedUnder = ({ chosenTrack, rules, handStarts }: SessionEntries) => [
+  chosenTrack,
+  rules.filter(({ pit }) => pit),
+  handStarts,
+];
+
 function searchCalledFor(before: SessionEntries, after: SessionEntries): Search['of'] | undefined {
-  const findingStops = ({ rules, handStarts }: SessionEntries) => [rules.filter(({ pit }) => pit), handStarts];
   if (!isEqual(before.chosenTrack, after.chosenTrack)) return 'everything';
-  return isEqual(findingStops(before), findingStops(after)) ? undefined : 'stops';
+  return isEqual(searchedUnder(before), searchedUnder(after)) ? undefined : 'stops';
 }
 
 /** `derive` stays on the track of the results that it is given. */

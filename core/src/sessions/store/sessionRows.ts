@@ -4,6 +4,9 @@ import { DETAILS, DETAILS_KIND, detailsFrom } from '../details.ts';
 import { sessionSchema, type Session } from '../session.ts';
 import { mendSession, parsedOrNot } from './mending.ts';
 
+/** The values of `is_removed`. */
+export const [KEPT, REMOVED, ASIDE] = [0, 1, 2];
+
 interface SessionRow {
   id: string;
   json: string;

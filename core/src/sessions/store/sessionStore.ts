@@ -16,7 +16,16 @@ import { sessionSchema, TIMING_VERSION, type SessionStore } from '../session.ts'
 import { fillChunks } from './chunkFiller.ts';
 import { countRows, createChunkReader, type ChunkNeeds } from './chunkReader.ts';
 import { openChunkWriter, type ChunkWriter } from './chunkWriter.ts';
-import { completeSessions, extendSession, insertSession, patchSession, selectSessions } from './sessionRows.ts';
+import {
+  ASIDE,
+  KEPT,
+  REMOVED,
+  completeSessions,
+  extendSession,
+  insertSession,
+  patchSession,
+  selectSessions,
+} from './sessionRows.ts';
 import { settingsOf } from './sessionSettings.ts';
 
 const IS_IMPORTING = `(iif(json_valid(json), json ->> 'status', NULL) IS 'importing')`;
@@ -40,9 +49,9 @@ export async function openSessionStore(needs: Needs): Promise<SessionStore> {
   const asSent = createChunkReader(needs);
 
   /** Tells whether the session met the condition. */
-  async function setRemoved(id: string, isRemoved: boolean, condition: string) {
+  async function setRemoved(id: string, to: number, condition: string) {
     const update = `UPDATE sessions SET is_removed = ? WHERE id = ? AND (${condition}) RETURNING id`;
-    return (await makingRoom((on) => on.all(update, Number(isRemoved), id))).length > 0;
+    return (await makingRoom((on) => on.all(update, to, id))).length > 0;
   }
 
   async function writerOf(id: string) {
@@ -119,16 +128,19 @@ export async function openSessionStore(needs: Needs): Promise<SessionStore> {
         });
       }),
     async remove(id) {
-      if (await setRemoved(id, true, 'NOT is_removed')) changes.emit(id);
+      if (await setRemoved(id, REMOVED, 'NOT is_removed')) changes.emit(id);
+    },
+    async setAside(id) {
+      if (await setRemoved(id, ASIDE, 'NOT is_removed')) changes.emit(id);
     },
     async restore(id) {
-      const isBack = await betweenPurges(() => setRemoved(id, false, 'is_removed'));
+      const isBack = await betweenPurges(() => setRemoved(id, KEPT, 'is_removed'));
       if (isBack) changes.emit(id);
       return isBack;
     },
     purge: (id) =>
       betweenPurges(async () => {
-        if (!(await setRemoved(id, true, IS_OUT_OF_SIGHT))) return;
+        if (!(await setRemoved(id, REMOVED, IS_OUT_OF_SIGHT))) return;
         await makingRoom((on) => deleteChunks(on, id));
         await turnsOf(id)(async () => {
           await makingRoom((on) => deleteRest(on, id));
@@ -148,7 +160,9 @@ export async function openSessionStore(needs: Needs): Promise<SessionStore> {
     if (taken.some(namesCar)) moves.emit(owner);
   });
 
-  const leftovers = await database.all<{ id: string }>(`SELECT id FROM sessions WHERE ${IS_OUT_OF_SIGHT}`);
+  const leftovers = await database.all<{ id: string }>(
+    `SELECT id FROM sessions WHERE (${IS_OUT_OF_SIGHT}) AND is_removed IS NOT ${ASIDE}`,
+  );
   for (const { id } of leftovers) await store.purge(id).catch(faults.in('deleting a session'));
   return store;
 }

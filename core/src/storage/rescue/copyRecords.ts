@@ -8,6 +8,7 @@ import { itemsOf, jsonOf } from '../../database/shelf.ts';
 import { cars, FIRST_CARS_NAME } from '../../garage/cars.ts';
 import { sessionSchema } from '../../sessions/session.ts';
 import { fieldsLeft, sessionFrom } from '../../sessions/store/mending.ts';
+import { KEPT } from '../../sessions/store/sessionRows.ts';
 import { HAS_BAD_JSON } from '../checks.ts';
 import type { DatabaseFiles } from '../disk.ts';
 import { migrate } from '../migrate.ts';
@@ -38,7 +39,7 @@ export async function copyRecords(damaged: DatabaseFiles, empty: Database, clock
     const tables = {
       entries: entries.map(({ owner, kind, id, json, revision }) => [owner, kind, id, json, revision]),
       documents: found.documents.map(({ sessionId, collection, id, json }) => [sessionId, collection, id, json]),
-      sessions: sessions.map(({ id, isRemoved, json }) => [id, Number(isRemoved), json]),
+      sessions: sessions.map(({ id, removal, json }) => [id, removal, json]),
       [version > BEFORE_ENTRIES ? 'channel_lists' : 'layouts']: found.channelLists.map(Object.values),
     };
     for (const [table, rows] of Object.entries(tables)) {
@@ -84,14 +85,14 @@ function sessionsOf({ sessions, channelLists, tail }: FoundRecords) {
   const ids = uniq([
     ...sessions.filter(({ isListed }) => isListed).map(({ id }) => id),
     ...[...channelLists, ...tail].map(({ sessionId }) => sessionId),
-    ...sessions.filter(({ isRemoved }) => !isRemoved).map(({ id }) => id),
+    ...sessions.filter(({ removal }) => removal === KEPT).map(({ id }) => id),
   ]);
   return compact(ids).map((id) => {
-    const { json = '', sound, isRemoved = false, isListed } = rows.get(id) ?? {};
+    const { json = '', sound, removal = KEPT, isListed } = rows.get(id) ?? {};
     // An old copy of a row must not have a finished import swept away.
     if (sound) {
       const kept = isListed ? json : json.replace('"status":"importing"', '"status":"complete"');
-      return { id, isRemoved, json: kept, status: sound.status, foldedToMs: sound.endMs, lapCount: sound.lapCount };
+      return { id, removal, json: kept, status: sound.status, foldedToMs: sound.endMs, lapCount: sound.lapCount };
     }
     const last = maxBy(
       tail.filter(({ sessionId }) => sessionId === id),
@@ -105,7 +106,7 @@ function sessionsOf({ sessions, channelLists, tail }: FoundRecords) {
     const rebuiltFrom = fieldsLeft(sessionSchema, json);
     return {
       id,
-      isRemoved,
+      removal,
       json: JSON.stringify(omitBy(made, (value, field) => field === 'id' || value === '')),
       status: made.status,
       foldedToMs: -Infinity,

@@ -3,7 +3,7 @@ import type { SqlValue } from '../../database/database.ts';
 import type { DocumentRow } from '../../database/documents.ts';
 import { entrySchema, type Entry } from '../../database/entry.ts';
 import { extentOf } from '../../sessions/packing/blockCodec.ts';
-import { soundSession } from '../../sessions/store/sessionRows.ts';
+import { ASIDE, KEPT, REMOVED, soundSession } from '../../sessions/store/sessionRows.ts';
 import type { DatabaseFiles } from '../disk.ts';
 import { withoutOldCopies } from './oldCopies.ts';
 import { PLACEHOLDER_JSON } from './outcome.ts';
@@ -72,9 +72,9 @@ function kindOf({ kind, values }: FoundRow) {
 }
 
 function sessionsIn(rows: FoundRow[]) {
-  const sessions = rows.map(({ values: [id, isRemoved, json], isListed }) => ({
+  const sessions = rows.map(({ values: [id, removal, json], isListed }) => ({
     ...{ id: `${id}`, json: `${json}`, isListed, sound: soundSession(json) },
-    isRemoved: isRemoved === 1,
+    removal: [REMOVED, ASIDE].find((value) => value === removal) ?? KEPT,
   }));
   const best = orderBy(
     sessions,

@@ -47,6 +47,7 @@ export function openMembership(needs: ApiPorts & { secrets: Secrets; faults: Fau
   return {
     current,
     loaded,
+    credentials,
     forget: () => keep(null),
 
     async join(serverUrl: string, request: Join) {

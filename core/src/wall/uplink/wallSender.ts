@@ -1,15 +1,14 @@
-import { createRedial } from '../../links/redial.ts';
 import type { OutgoingSample } from '../../privacy/positionRule.ts';
 import { TIMING_CHANNELS } from '../../timing/channels.ts';
-import { CLOSE_CODES, type Closure, type OpenSocket } from '../wire/socket.ts';
+import type { OpenSocket } from '../wire/socket.ts';
 import { createBatcher } from './batcher.ts';
 import { createCrewOrders, type CrewOrderNeeds } from './crewOrders.ts';
+import { keepLinked } from './keepLinked.ts';
 import type { Membership } from './membership.ts';
 import { createOutbox, type OutboxNeeds } from './outbox.ts';
 import { createReporter, type ReporterNeeds } from './reporter.ts';
-import { dialServer, type ServerLink } from './serverLink.ts';
 
-const RETRY = { firstMs: 500, longestMs: 5000 };
+const REDIAL_WITHIN_MS = 5000;
 
 export type SenderNeeds = ReporterNeeds & OutboxNeeds & { openSocket: OpenSocket };
 
@@ -20,63 +19,43 @@ interface Listener {
 
 /** Keeps our server up to date with one car: first its state and the present, then whatever is missing. */
 export function startWallSender(needs: SenderNeeds & CrewOrderNeeds & Listener, membership: Membership) {
-  const { clock, readings } = needs;
-  const credentials = { serverUrl: membership.serverUrl, token: membership.carToken };
-  let link: ServerLink | undefined;
-  let welcomed: ServerLink | undefined;
+  const { readings } = needs;
   let hasStarted = false;
-  let problem: string | null = null;
-  let isFull = false;
 
-  const redial = createRedial(clock, RETRY);
   const reporter = createReporter(needs);
   const orders = createCrewOrders(needs);
   const outbox = createOutbox(needs, membership.carId);
+  const credentials = { serverUrl: membership.serverUrl, token: membership.carToken };
+  const server = keepLinked(needs, credentials, REDIAL_WITHIN_MS, {
+    onWelcome() {
+      if (!hasStarted) needs.onStarted();
+      hasStarted = true;
+      outbox.lookAgain();
+      step();
+    },
+    onEdited() {
+      outbox.teamEdited();
+      step();
+    },
+    onOrder: orders.take,
+    onRoom: outbox.roomWasMade,
+    onRevoked: needs.onRevoked,
+  });
   const batcher = createBatcher({
     ...needs,
-    link: () => welcomed,
+    link: server.link,
     deltaMs: () => readings.value(TIMING_CHANNELS.delta.name),
     onBreak: outbox.samplesMissed,
   });
 
-  function onWelcome() {
-    welcomed = link;
-    if (!hasStarted) needs.onStarted();
-    hasStarted = true;
-    // A server that keeps refusing what we send is not dialled any faster for having let us in.
-    if (!problem) redial.reset();
-    problem = null;
-    outbox.lookAgain();
-    step();
-  }
-
-  function onQuota(isFullNow: boolean) {
-    if (isFull && !isFullNow) outbox.roomWasMade();
-    isFull = isFullNow;
-  }
-
-  function onEdited() {
-    outbox.teamEdited();
-    step();
-  }
-
-  function onClose({ code, reason }: Closure = {}) {
-    link?.close();
-    link = welcomed = undefined;
-    problem = (code !== undefined && code >= CLOSE_CODES.badMessage && reason) || null;
-    redial.failed();
-    if (code === CLOSE_CODES.revoked) needs.onRevoked();
-  }
-
   function step() {
-    if (link?.isDead()) onClose();
-    if (!link && redial.isDue())
-      link = dialServer(needs, credentials, { onWelcome, onQuota, onEdited, onOrder: orders.take, onClose });
-    reporter.step(welcomed);
+    server.step();
+    const link = server.link();
+    reporter.step(link);
     batcher.step();
-    if (!welcomed) return;
-    orders.step(welcomed);
-    outbox.step(welcomed, batcher.settledMs());
+    if (!link) return;
+    orders.step(link);
+    outbox.step(link, batcher.settledMs());
   }
 
   return {
@@ -85,21 +64,17 @@ export function startWallSender(needs: SenderNeeds & CrewOrderNeeds & Listener, 
       reporter.noteSample();
       batcher.take(sample);
     },
-    networkChanged(isOnline: boolean) {
-      if (!isOnline || !welcomed) onClose();
-      if (isOnline) redial.reset();
-    },
-    isLive: () => welcomed?.isCongested() === false,
+    networkChanged: server.networkChanged,
+    isLive: () => server.link()?.isCongested() === false,
     /** The server holds everything but the batch that is still being gathered. */
-    isCaughtUp: () => Boolean(welcomed?.isIdle()) && outbox.isIdle(),
+    isCaughtUp: () => Boolean(server.link()?.isIdle()) && outbox.isIdle(),
     /** Something is on its way to the server, and other traffic would slow it. */
-    isBusy: () => welcomed !== undefined && (!welcomed.isIdle() || outbox.isSending()),
-    /** What the server said when it last hung up. */
-    problem: () => problem,
-    isFull: () => isFull,
+    isBusy: () => server.link()?.isIdle() === false || outbox.isSending(),
+    problem: server.problem,
+    isFull: server.isFull,
     stop() {
       outbox.stop();
-      link?.close();
+      server.hangUp();
     },
   };
 }

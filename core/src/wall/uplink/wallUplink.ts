@@ -114,6 +114,8 @@ export async function createWallUplink(needs: WallUplinkNeeds & CrewOrderNeeds &
       stop();
       await setOn(true, joining);
     },
+    /** For opening the team's library. */
+    credentials: () => car.membership.credentials(),
     linkFor: (role: LinkRole) => car.membership.linkFor(role),
     newLink: (role: LinkRole, request: LinkRequest) => car.membership.newLink(role, request),
     links: () => car.membership.links(),
@@ -124,3 +126,5 @@ export async function createWallUplink(needs: WallUplinkNeeds & CrewOrderNeeds &
     deleteTeam: () => leaveAfter(car.membership.deleteTeam),
   };
 }
+
+export type WallUplink = Awaited<ReturnType<typeof createWallUplink>>;
