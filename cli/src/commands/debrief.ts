@@ -41,7 +41,8 @@ export async function run(args: string[]) {
     const corners = debrief.losses.map((loss) => {
       const { corner, lostMs, against } = loss;
       const [startM, endM] = [corner.startM, corner.endM].map(Math.round);
-      return { name: corner.name, startM, endM, lostMs, finding: findingOf(loss), againstLap: against.number };
+      const isSure = loss.finding.kind === 'measured';
+      return { name: corner.name, startM, endM, lostMs, finding: findingOf(loss), isSure, againstLap: against.number };
     });
     console.log(JSON.stringify({ lap: lap.number, gapMs: debrief.gapMs, corners }));
   } else {

@@ -40,7 +40,7 @@ export function CornerCard({ loss, namesLap, isOpen, onPress }: CornerCardProps)
       </Text>
       <Divider />
       <Stack gap={0} style={styles.speeds}>
-        <Speeds label="Apex" ownMps={own.slowestMps} otherMps={other.slowestMps} />
+        <Speeds label="Apex" ownMps={own.apexMps} otherMps={other.apexMps} />
         <Speeds label="Exit" ownMps={own.exitMps} otherMps={other.exitMps} />
       </Stack>
     </Touch>

@@ -49,12 +49,12 @@ function Verdict({ loss: { lostMs, finding, against }, namesLap }: { loss: Corne
   if (namesLap && lostMs === 0)
     return (
       <Text kind="strong" tone="best" fill>
-        Your best through here
+        Nothing better to copy
       </Text>
     );
   return (
     <Stack gap={0} fill>
-      <Text kind="heading" tone={finding.kind === 'level' ? 'muted' : lostMs > 0 ? 'bad' : 'good'}>
+      <Text kind="heading" tone={['level', 'passing'].includes(finding.kind) ? 'muted' : lostMs > 0 ? 'bad' : 'good'}>
         {formatDelta(lostMs)} <Text kind="small">s{namesLap && `, best on ${nameOf(against)}`}</Text>
       </Text>
       <Text kind="small">{describeFinding(finding, units)}</Text>

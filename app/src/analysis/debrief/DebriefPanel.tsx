@@ -70,7 +70,7 @@ export function DebriefPanel({ query, comparison, usesBestPasses, openOrdinal, o
           />
         ))}
       </Row>
-      {costliest.length === 0 && <Remark>No corner lost more time than the GPS can resolve.</Remark>}
+      {costliest.length === 0 && <Remark>No corner lost time for a reason that the data is sure of.</Remark>}
       {showsAll && (
         <CornersSheet
           debrief={query.data}

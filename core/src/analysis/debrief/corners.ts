@@ -6,12 +6,14 @@ import { isSameLength, ON_LAYOUT_M, type CircuitCorner, type CornerName } from '
 import type { LatLon } from '../../tracks/geo.ts';
 import { routeOf } from '../../tracks/route.ts';
 import { lengthOf, type AlignedLap, type DrivenLap } from '../alignment.ts';
-import { cut, highestOf, type Series } from '../series.ts';
+import { cut, highestOf, valueAt, type Series } from '../series.ts';
+import { apexOf, steadied, type Apex } from './apex.ts';
 import { bendSchema, findBends, type Bend } from './bends.ts';
 import { circuitNamesOf, letterAt, namingOf, type Naming } from './names.ts';
 
 /** A corner's stretch of track opens this long before the reference lap brakes for it. */
 const BEFORE_BRAKING_S = 1;
+const WAY_IN_BEFORE_APEX_S = 2;
 const STILL_AT_TOP_MPS = 0.5;
 
 const cornerMapSchema = z.object({ lengthM: z.number(), bends: z.array(bendSchema) });
@@ -26,13 +28,15 @@ export const cornerMapsPreference = defineList(
 );
 
 /** A bend with its braking zone and the straight after it, in metres along a reference lap. */
-export interface Corner extends Naming {
+export interface Corner extends Naming, Apex {
   bend: Bend;
   /** Its place in the lap, from 1. It is never shown, as it is not the circuit's number. */
   ordinal: number;
   circuitName: CornerName;
   letter: string;
   startM: number;
+  /** Part of the way from the top speed to the apex. */
+  wayInM: number;
   /** Where the turning begins and ends. */
   entryM: number;
   exitM: number;
@@ -87,11 +91,15 @@ export function cornersOn(reference: AlignedLap, { bends }: CornerMap, listed: r
     ordered,
     listed.map((corner) => ({ ...corner, alongM: alongM(corner) })),
   );
+  const speed = steadied(reference.speed);
   return ordered.map(({ bend, letter, entryM, exitM }, index) => {
     const [startM, endM, circuitName] = [starts[index], starts[index + 1] ?? lengthM, circuitNames[index]];
+    const turning = { startM, entryM: Math.max(entryM, startM), exitM: Math.min(exitM, endM) };
+    const apex = apexOf(speed, turning);
+    const wayInM = Math.max((startM + apex.apexM) / 2, apex.apexM - WAY_IN_BEFORE_APEX_S * valueAt(speed, apex.apexM));
     return {
       ...{ bend, ordinal: index + 1, circuitName, letter, ...namingOf(bend, circuitName, letter) },
-      ...{ startM, entryM: Math.max(entryM, startM), exitM: Math.min(exitM, endM), endM },
+      ...{ ...turning, ...apex, wayInM, endM },
     };
   });
 }

@@ -2,18 +2,16 @@ import { sortBy, sumBy, uniq } from 'es-toolkit';
 import { UserError } from '../../base/errors.ts';
 import { inSteps, type Pacing } from '../../base/giveWay.ts';
 import type { SampleReader } from '../../sessions/session.ts';
-import { courseOf, isClean } from '../../timing/laps/lap.ts';
-import { alignLap, elapsedAt, readDrivenLap, type AlignedLap } from '../alignment.ts';
+import { alignLap, elapsedAt, type AlignedLap } from '../alignment.ts';
 import type { Comparison } from '../comparison.ts';
 import type { SessionLap } from '../stretch.ts';
+import { bestPassesOf } from './bestPasses.ts';
 import { cornersOn, type Corner } from './corners.ts';
-import { isSeenThrough, passOf, timeThrough, type CornerPass } from './pass.ts';
-import { readPedals, type Pedals } from './pedals.ts';
+import { passesAlike, type CornerPass } from './pass.ts';
+import { readPedals } from './pedals.ts';
 import { findingFor, type Finding } from './reasons.ts';
 import { resolutionOf } from './resolution.ts';
 
-/** The best pass through a corner is looked for in this many of the driver's fastest laps. */
-const MOST_RIVALS = 50;
 const COSTLIEST = 3;
 
 export interface CornerLoss {
@@ -41,79 +39,39 @@ export async function debriefOf(
   pacing?: Pacing,
 ): Promise<Debrief> {
   if (!cornerMap) throw new UserError('These laps have no GPS positions, so their corners cannot be found.');
-  if (!bestPassesAmong)
-    return lossesOf(
-      reader,
-      lap,
-      corners,
-      corners.map(() => reference),
-    );
+  if (!bestPassesAmong) return lossesOf(reader, lap, corners, { rivals: corners.map(() => reference), tried: 1 });
   // Measured along the lap itself, the result is the same whichever lap is drawn beside it.
   const own = await inSteps(alignLap(lap, lap), pacing);
   const ownCorners = cornersOn(own, cornerMap, circuitCorners);
   return lossesOf(reader, own, ownCorners, await bestPassesOf(reader, own, ownCorners, bestPassesAmong, pacing));
 }
 
-async function bestPassesOf(
-  reader: SampleReader,
-  own: AlignedLap,
-  corners: Corner[],
-  laps: readonly SessionLap[],
-  pacing?: Pacing,
-) {
-  const isRival = (lap: SessionLap) =>
-    isClean(lap) && lap.cones === 0 && lap.driver === own.lap.driver && courseOf(lap) === courseOf(own.lap);
-  let holders = corners.map(() => own);
-  const rivals = sortBy(laps.filter(isRival), ['timeMs']).slice(0, MOST_RIVALS);
-  for (const [done, lap] of rivals.entries()) {
-    pacing?.onProgress?.(done / rivals.length);
-    const driven = await readDrivenLap(reader, lap);
-    if (driven.fixes.length === 0) continue;
-    const rival = await inSteps(alignLap(driven, own), pacing);
-    const { wanders, resolves } = resolutionOf(own, rival, corners);
-    holders = corners.map((corner, index) => {
-      const timeOf = (contender: AlignedLap) => timeThrough(contender, corner.startM, corner.endM);
-      const isSound = isSeenThrough(rival, corner) && (!wanders || resolves(timeOf(own) - timeOf(rival), corner));
-      return isSound && timeOf(rival) < timeOf(holders[index]) ? rival : holders[index];
-    });
-  }
-  return holders;
-}
+/** A lap for each corner. The more that were `tried`, the likelier it is that noise alone favoured one. */
+type Against = { rivals: AlignedLap[]; tried: number };
 
-async function lossesOf(reader: SampleReader, lap: AlignedLap, corners: Corner[], rivals: AlignedLap[]) {
-  const pedals = new Map<AlignedLap, Pedals>();
-  for (const each of uniq([lap, ...rivals])) {
-    if (each.lap.didNotFinish)
-      throw new UserError(`Run ${each.lap.number} did not finish, so there is no gap to explain.`);
-    pedals.set(each, await readPedals(reader, each));
-  }
-  const losses = corners.map((corner, index) => {
-    const rival = rivals[index];
-    // A braking point from a pedal comes sooner than one from speed, so both laps are measured the same way.
-    const hasBrakes = pedals.get(lap)?.brake && pedals.get(rival)?.brake;
-    const [own, other] = [lap, rival].map((each) => {
-      const { brake, throttle } = pedals.get(each)!;
-      return passOf(each, { brake: hasBrakes && brake, throttle }, corner, corners[index - 1]);
-    });
+async function lossesOf(reader: SampleReader, lap: AlignedLap, corners: Corner[], { rivals, tried }: Against) {
+  const unfinished = [lap, ...rivals].find((each) => each.lap.didNotFinish);
+  if (unfinished) throw new UserError(`Run ${unfinished.lap.number} did not finish, so there is no gap to explain.`);
+  const pedals = await readPedals(reader, lap);
+  const losses: CornerLoss[] = [];
+  for (const rival of uniq(rivals)) {
+    const passes = passesAlike([lap, rival], [pedals, await readPedals(reader, rival)], corners);
+    const resolution = resolutionOf(lap, rival, corners, tried);
     // Rounding the delta, not each loss, keeps the sum exact.
     const behindMs = (atM: number) => Math.round(elapsedAt(lap, atM)) - Math.round(elapsedAt(rival, atM));
-    const lostMs = behindMs(corner.endM) - behindMs(corner.startM);
-    const finding = findingFor({
-      corner,
-      lap,
-      rival,
-      own,
-      other,
-      lostMs,
-      resolution: resolutionOf(lap, rival, corners),
+    corners.forEach((corner, index) => {
+      if (rivals[index] !== rival) return;
+      const [own, other] = passes.map((all) => all[index]);
+      const lostMs = behindMs(corner.endM) - behindMs(corner.startM);
+      const finding = findingFor({ corner, lap, rival, own, other, lostMs, resolution });
+      losses[index] = { corner, own, other, against: rival.lap, lostMs, finding };
     });
-    return { corner, own, other, against: rival.lap, lostMs, finding };
-  });
+  }
   return { gapMs: sumBy(losses, ({ lostMs }) => lostMs), losses };
 }
 
-/** Up to three, the worst first, and none that could be GPS error. */
+/** Up to three, the worst first, and only those that can say what happened. */
 export function costliestOf({ losses }: Debrief): CornerLoss[] {
-  const real = losses.filter(({ lostMs, finding }) => lostMs > 0 && finding.kind !== 'level');
+  const real = losses.filter(({ lostMs, finding }) => lostMs > 0 && ['measured', 'unseen'].includes(finding.kind));
   return sortBy(real, [({ lostMs }) => -lostMs]).slice(0, COSTLIEST);
 }

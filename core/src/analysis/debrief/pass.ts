@@ -1,26 +1,37 @@
 import { elapsedAt, type AlignedLap } from '../alignment.ts';
-import { countBelow, cut, highestOf, lowestOf, valueAt, type Series } from '../series.ts';
+import { countBelow, cut, highestOf, valueAt, type Series } from '../series.ts';
+import { around, bottomOf, steadied } from './apex.ts';
 import type { Corner } from './corners.ts';
-import type { Pedals } from './pedals.ts';
+import { brakingFromMs, fullThrottleFromMs, type Pedals } from './pedals.ts';
 
-const BRAKE = { on: 0.1, firm: 0.2 };
-const THROTTLE = { lifted: 0.7, full: 0.9 };
 /** With no pedal, braking is a loss of speed at least this large and this sudden. */
-const BRAKING = { dropMps: 3, mps2: 2 };
+export const BRAKING = { dropMps: 3, mps2: 2 };
 const LONGEST_BLIND_MS = 2500;
+/** A lap is slowest within this long of where the reference was. */
+const NEAR_APEX_S = 2;
 
 /** How one lap took one corner. Places are in metres along the reference, and NaN where the thing was not done. */
 export interface CornerPass {
   arrivalMps: number;
   brakeM: number;
-  slowestM: number;
-  slowestMps: number;
+  wayInMps: number;
+  apexM: number;
+  apexMps: number;
   fullThrottleM: number;
   exitMps: number;
+  /** At the end of the straight after it. */
+  leavingMps: number;
+  /** Going by speed, from the start of the corner's stretch to its end. */
+  drivenM: number;
+  timeMs: number;
 }
 
 export const timeThrough = (aligned: AlignedLap, fromM: number, toM: number) =>
   elapsedAt(aligned, toM) - elapsedAt(aligned, fromM);
+
+/** The most that moving a pedal's point can be worth: so many metres at the apex's speed, in place of the straight's. */
+export const worthMs = (metres: number, apexMps: number, straightMps: number) =>
+  1000 * metres * (1 / apexMps - 1 / straightMps);
 
 /** False where the car left the reference's path, or its GPS dropped out. */
 export function isSeenThrough({ elapsed: { x, y } }: AlignedLap, { startM, endM }: Corner): boolean {
@@ -28,58 +39,53 @@ export function isSeenThrough({ elapsed: { x, y } }: AlignedLap, { startM, endM 
   return timesMs.every((atMs, index) => index === 0 || atMs - timesMs[index - 1] <= LONGEST_BLIND_MS);
 }
 
-export function passOf(
-  { speed }: AlignedLap,
-  { brake, throttle }: Pedals,
-  corner: Corner,
-  before?: Corner,
-): CornerPass {
-  const slowest = lowestOf(cut(speed, { from: corner.entryM, to: corner.exitM }));
-  const approach = { from: before ? (before.entryM + before.exitM) / 2 : 0, to: slowest.x };
-  return {
-    arrivalMps: valueAt(speed, corner.startM),
-    brakeM: brake ? brakeOnset(cut(brake, approach), corner.startM) : slowingOnset(cut(speed, approach)),
-    slowestM: slowest.x,
-    slowestMps: slowest.y,
-    fullThrottleM: throttle
-      ? fullThrottleOnset(cut(throttle, { from: corner.startM, to: corner.endM }), slowest.x)
-      : NaN,
-    exitMps: valueAt(speed, corner.exitM),
-  };
+/** One for each corner. */
+export function passesOf(
+  aligned: AlignedLap,
+  { brake, fullThrottle }: Pedals,
+  corners: readonly Corner[],
+): CornerPass[] {
+  const speed = steadied(aligned.speed);
+  const placeAt = (atMs: number) => valueAt(aligned.distance, atMs);
+  return corners.map(({ taken, startM, wayInM, entryM, apexM, exitM, endM }, index) => {
+    const apex =
+      taken === 'slow'
+        ? bottomOf(cut(speed, around(speed, apexM, NEAR_APEX_S, entryM, exitM)))
+        : { atM: apexM, mps: valueAt(speed, apexM) };
+    const [startMs, apexMs, exitMs, endMs] = [startM, apex.atM, exitM, endM].map((atM) => elapsedAt(aligned, atM));
+    return {
+      arrivalMps: valueAt(speed, startM),
+      brakeM: brake
+        ? placeAt(brakingFromMs(brake, { from: startMs, to: apexMs }))
+        : slowingFromM(cut(aligned.speed, { from: corners[index - 1]?.apexM ?? 0, to: apex.atM })),
+      wayInMps: valueAt(speed, wayInM),
+      apexM: apex.atM,
+      apexMps: apex.mps,
+      fullThrottleM: placeAt(fullThrottleFromMs(fullThrottle ?? [], { from: startMs, to: endMs }, exitMs)),
+      exitMps: valueAt(speed, exitM),
+      leavingMps: valueAt(speed, endM),
+      drivenM: valueAt(aligned.odometer, endM) - valueAt(aligned.odometer, startM),
+      timeMs: endMs - startMs,
+    };
+  });
 }
 
-/** Going back from a point, where the series was last on the other side of the level. */
-function crossingBefore({ x, y }: Series, index: number, level: number): number {
-  let at = index;
-  while (at > 0 && y[at - 1] >= level === y[index] >= level) at--;
-  return at <= 0 ? NaN : x[at - 1] + ((x[at] - x[at - 1]) * (level - y[at - 1])) / (y[at] - y[at - 1]);
-}
-
-function brakeOnset(brake: Series, startM: number) {
-  const first = countBelow(brake.x, startM);
-  const hardest = highestOf({ x: brake.x.subarray(first), y: brake.y.subarray(first) });
-  return hardest.y >= BRAKE.firm ? crossingBefore(brake, first + hardest.index, BRAKE.on) : NaN;
+/** A braking point from a pedal comes sooner than one from speed, so laps that are compared must be measured alike. */
+export function passesAlike(laps: readonly AlignedLap[], pedals: readonly Pedals[], corners: readonly Corner[]) {
+  const haveBrakes = pedals.every(({ brake }) => brake);
+  return laps.map((lap, at) => passesOf(lap, haveBrakes ? pedals[at] : { ...pedals[at], brake: undefined }, corners));
 }
 
 /** The top of a speed trace is too flat to place, so the slope after it is carried back up to the top speed. */
-function slowingOnset(speed: Series) {
+function slowingFromM(speed: Series) {
+  const { x, y } = speed;
   const top = highestOf(speed);
   const [earlyM, lateM] = [BRAKING.dropMps / 3, BRAKING.dropMps].map((dropMps) => {
-    const level = top.y - dropMps;
-    return crossingBefore(
-      speed,
-      speed.y.findIndex((mps, index) => index > top.index && mps < level),
-      level,
-    );
+    // The last time, since a gear change or a lift also loses a little speed.
+    const at = y.findLastIndex((mps) => mps >= top.y - dropMps);
+    return x[at] + ((x[at + 1] - x[at]) * (y[at] - top.y + dropMps)) / (y[at] - y[at + 1]);
   });
   const mps2 = ((2 / 3) * BRAKING.dropMps * top.y) / (lateM - earlyM);
-  const wasSlowingAlready = earlyM - speed.x[0] < lateM - earlyM;
+  const wasSlowingAlready = earlyM - x[0] < lateM - earlyM;
   return mps2 >= BRAKING.mps2 && !wasSlowingAlready ? earlyM - (lateM - earlyM) / 2 : NaN;
-}
-
-/** Looks from the slowest point on, since a blip for a downshift is not going back to power. */
-function fullThrottleOnset(throttle: Series, slowestM: number) {
-  const full = throttle.y.findIndex((travel, index) => throttle.x[index] >= slowestM && travel >= THROTTLE.full);
-  const hasLifted = throttle.y.subarray(0, full).some((travel) => travel < THROTTLE.lifted);
-  return hasLifted ? crossingBefore(throttle, full, THROTTLE.full) : NaN;
 }
