@@ -33,6 +33,7 @@ const LAYERS = {
     'wall',
     'logger',
     'dash',
+    'coach',
     'podium',
     'usage',
     'setup',

@@ -4,21 +4,17 @@ import { groupBy, minBy, sumBy, zipObject } from 'es-toolkit';
 import { mkdtempSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
-import { afterAll, expect, test, vi } from 'vitest';
+import { afterAll, expect, test } from 'vitest';
 import { hasReferenceData, referencePath } from '../../test/support/referenceData.ts';
 import { run } from './commands/debrief.ts';
+import { printedBy } from './testing/printedBy.ts';
 
 const folder = mkdtempSync(path.join(tmpdir(), 'debrief-'));
 const OVAL = [path.join(folder, 'oval.log'), '--line=45.1,-122.3,90'];
 writeFileSync(OVAL[0], ovalLog([[{}, { powerLateM: 40 }], [{ apexMps: 19 }]]));
 afterAll(() => rmSync(folder, { recursive: true }));
 
-async function printed(...args) {
-  const lines = [];
-  const log = vi.spyOn(console, 'log').mockImplementation((line) => lines.push(line));
-  await run(args).finally(() => log.mockRestore());
-  return lines.join('\n');
-}
+const printed = printedBy(run);
 
 test('a lap is explained against the best, costliest corner first', async () => {
   expect(await printed(...OVAL, '--lap', '1')).toMatch(

@@ -59,17 +59,33 @@ export async function compareLaps(
   const slot = Math.min(1, driven.length - 1);
   const alongReference = (lap: DrivenLap) => alignLap(lap, driven[slot]);
   const aligned = await inSteps(mapInSteps(driven, alongReference), pacing);
-  const model = await modelLap(reader, driven[slot], driven, laps);
-  if (pacing) await awaitFreshTurn(pacing);
-  const cornerMap = cornerMapOf(model, known);
-  const circuitCorners = await circuitCornersOn(model.lap.trackId, routeOf(model.fixes));
-  if (pacing) await awaitFreshTurn(pacing);
-  const lines = driven.map(({ fixes }) => drivenLineOf(fixes, ({ trueMs }) => trueMs - fixes[0].trueMs));
+  const { cornerMap, circuitCorners } = await layoutOf(
+    await shapingLap(reader, driven[slot], driven, laps),
+    known,
+    pacing,
+  );
   const corners = cornersOn(aligned[slot], cornerMap, circuitCorners);
-  return { stretches: picks, aligned, corners, cornerMap, circuitCorners, lines };
+  return { stretches: picks, aligned, corners, cornerMap, circuitCorners, lines: driven.map(lineOfLap) };
 }
 
-async function modelLap(reader: SampleReader, reference: DrivenLap, read: DrivenLap[], laps: readonly SessionLap[]) {
+export const lineOfLap = ({ fixes }: DrivenLap) => drivenLineOf(fixes, ({ trueMs }) => trueMs - fixes[0].trueMs);
+
+export async function layoutOf(driven: DrivenLap, known?: readonly CornerMap[], pacing?: Pacing) {
+  if (pacing) await awaitFreshTurn(pacing);
+  const cornerMap = cornerMapOf(driven, known);
+  if (pacing) await awaitFreshTurn(pacing);
+  const circuitCorners = await circuitCornersOn(driven.lap.trackId, routeOf(driven.fixes));
+  if (pacing) await awaitFreshTurn(pacing);
+  return { cornerMap, circuitCorners };
+}
+
+/** The lap whose shape gives the corners. */
+export async function shapingLap(
+  reader: SampleReader,
+  reference: DrivenLap,
+  read: DrivenLap[],
+  laps: readonly SessionLap[],
+) {
   const own = read.find(({ lap }) => lap.sessionId === laps[0]?.sessionId);
   const best = own && laps.find((lap) => lap.isBest && courseOf(lap) === courseOf(own.lap));
   if (!best) return reference;

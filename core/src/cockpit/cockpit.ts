@@ -2,8 +2,10 @@ import { createLiveAlarms } from '../alarms/liveAlarms.ts';
 import { awaitFreshTurn } from '../base/giveWay.ts';
 import type { Stop } from '../base/listeners.ts';
 import type { Speech } from '../base/ports.ts';
+import { voiceOf } from '../base/voice.ts';
 import { watched, type Watched } from '../base/watched.ts';
 import { createReadings } from '../channels/readings.ts';
+import { createLiveCues } from '../coach/liveCues.ts';
 import { createLiveDash } from '../dash/liveDash.ts';
 import { createDevices } from '../devices/devices.ts';
 import { createEditor } from '../engine/editing/editor.ts';
@@ -51,7 +53,7 @@ export async function startCockpit(
   connection = createConnection({ ...storage, transports: ports.transports }),
 ) {
   const { clock, faults, documents, preferences, sessions } = storage;
-  const { secrets, speech, locate, phoneSensors: sensors } = ports;
+  const { secrets, locate, phoneSensors: sensors } = ports;
   const interrupted = await findInterrupted(storage);
   // Its session is taken up in its own car, even if the choice of that was never stored.
   const interruptedCar = interrupted && carWithId(storage.garage.state.get().all, interrupted.session.carId);
@@ -64,6 +66,7 @@ export async function startCockpit(
     sensors && createPhoneSource(storage, { sensors, locate, car: () => ({ feed, recorder, timing }) });
   const sources = createCarSources(storage, [loggerSource(connection), ...Object.values(devices), thisPhone]);
   const feed = createFeed({ clock, faults, preferences, readings, sources: sources.all }, interrupted);
+  const speech = ports.speech && voiceOf(ports.speech, feed.nowMs);
   const recorder = createRecorder({ clock, faults, documents, preferences, sessions, feed }, interrupted?.session);
   const math = createLiveMath({ clock, faults, documents, preferences, sessions, readings, feed, recorder });
   const engine = await createLiveEngine({ storage, feed, recorder, locate });
@@ -78,6 +81,10 @@ export async function startCockpit(
   });
   const setup = createSetup({ clock, faults, documents, secrets, connection });
   const inbox = createInbox({ clock, speech });
+  const cues = createLiveCues({
+    ...{ clock, preferences, timing, race, alarms, inbox, voice: speech },
+    latestFix: () => engine.running()?.engine().latestFix(),
+  });
   const editor = createEditor(storage, engine.onDash);
   await awaitFreshTurn({ clock });
   const uplinks = await startUplinks(storage, ports, {
@@ -101,6 +108,7 @@ export async function startCockpit(
     timingBoard,
     raceBoard,
     alarms,
+    cues,
     dash.peaks,
     dash.grip,
     setup,

@@ -34,8 +34,8 @@ export function around(speed: Series, atM: number, seconds: number, fromM = 0, t
 }
 
 /** The bottom of a speed trace is too flat to place, so this is its middle. */
-export function bottomOf(speed: Series) {
-  const { index, y: mps } = lowestOf(speed);
+export function bottomOf(speed: Series, index = lowestOf(speed).index) {
+  const mps = speed.y[index];
   let [first, last] = [index, index];
   while (speed.y[first - 1] < mps + STILL_AT_BOTTOM_MPS) first--;
   while (speed.y[last + 1] < mps + STILL_AT_BOTTOM_MPS) last++;
@@ -50,7 +50,8 @@ export function apexOf(speed: Series, { startM, entryM, exitM }: Turning): Apex 
     highestOf(cut(speed, { from: startM, to: x[at] })).y - y[at] >= SLOWS_BY_MPS;
   const deepest = minBy(range(countBelow(x, entryM), countBelow(x, exitM)).filter(isDip), (at) => y[at]);
   if (deepest !== undefined) {
-    return { taken: 'slow', apexM: bottomOf(cut(speed, around(speed, x[deepest], 2, entryM, exitM))).atM };
+    const turning = cut(speed, { from: entryM, to: exitM });
+    return { taken: 'slow', apexM: bottomOf(turning, countBelow(turning.x, x[deepest])).atM };
   }
   const isSlowing = valueAt(speed, entryM) - valueAt(speed, exitM) >= SLOWS_BY_MPS;
   return { taken: isSlowing ? 'slowing' : 'flat', apexM: (entryM + exitM) / 2 };

@@ -35,6 +35,7 @@ const SETTING_NAMES = new Map([
   ['hideTimes', 'Hidden times'],
   ['loggerCars', 'Each logger’s car'],
   ['cornerLayouts', 'Corner names'],
+  ['coachCues', 'Spoken tips'],
 ]);
 
 const nameSchema = z.union(['title', 'name', 'channel'].map((field) => z.object({ [field]: z.string() })));
