@@ -1,4 +1,4 @@
-import { noop } from 'es-toolkit';
+import { noop, pick } from 'es-toolkit';
 import { UserError } from '../base/errors.ts';
 import { createListeners } from '../base/listeners.ts';
 import type { Secrets } from '../base/ports.ts';
@@ -110,6 +110,8 @@ export async function createTeamLibrary(needs: Needs) {
     /** Gives the name of a team that has removed this device. */
     onRemoved: removals.subscribe,
     setOn: (isOn: boolean) => preferences.set(libraryOnPreference, isOn),
+    /** For what else a member may ask of each team's server. */
+    credentials: () => memberships.all().map((each) => pick(each, ['teamName', 'serverUrl', 'token'])),
 
     /** Which team an invitation is to. Nothing of ours is sent, and it is not used up. */
     teamNameOf: async (invitation: Credentials) =>

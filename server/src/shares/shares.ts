@@ -23,7 +23,7 @@ const LISTED = `id, title, length(file) AS "sizeBytes", ${utcMsOf('made_at')} AS
 /** Links to laps. Each is a session file of its own, and its token is good for nothing but fetching that. */
 export function serveShares(app: FastifyInstance, needs: Needs) {
   const { database, limits, retentionDays } = needs;
-  const teamOf = async (request: FastifyRequest) => (await requireBearer(needs, request, 'car')).teamId;
+  const teamOf = async (request: FastifyRequest) => (await requireBearer(needs, request, 'car', 'device')).teamId;
 
   const upload = {
     ...perMinute(limits.sharesPerMinute),

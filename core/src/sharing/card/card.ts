@@ -8,7 +8,7 @@ import { formatLapTime, formatSplit } from '../../channels/numbers.ts';
 import { loadResults } from '../../engine/storedRecord.ts';
 import { exportName } from '../../logs/exportSession.ts';
 import { lapsOfOuting, type Outing } from '../../outings/outing.ts';
-import { carNameOf, ownCarOf } from '../../sessions/cars.ts';
+import { carNameOf } from '../../sessions/cars.ts';
 import { dateOf } from '../../sessions/dating.ts';
 import { areRivals, bestsOf } from '../../sessions/rivals.ts';
 import type { Session } from '../../sessions/session.ts';
@@ -17,7 +17,7 @@ import type { Storage } from '../../storage/storage.ts';
 import type { Fix } from '../../timing/fixes/fix.ts';
 import { readLapFixes } from '../../timing/fixes/fixReader.ts';
 import { consistencyOf } from '../../timing/laps/consistency.ts';
-import { isClean, isSameCourse, lapWord, scoredMs, type Lap } from '../../timing/laps/lap.ts';
+import { decimalsOf, formatTimeOf, isClean, isSameCourse, lapWord, scoredMs, type Lap } from '../../timing/laps/lap.ts';
 import { namedTrack, type TimedTrack } from '../../tracks/timedTrack.ts';
 import { holdsPlaceAway } from '../file/outsiders.ts';
 
@@ -75,7 +75,6 @@ export async function cardOf(storage: Storage, session: Session, { of, number }:
   const units = preferences.get(unitsPreference);
   const subject = outing ? `outing ${number}` : nameOf(lap);
   const [track, startedUtcMs] = [namedTrack(timedTrack), dateOf(session)];
-  const { all: cars } = garage.state.get();
   const fastest = maxBy(fixes, ({ speedMps }) => speedMps);
   return {
     fileName: exportName({ title: titleOf(session), session }, ` ${subject}.png`),
@@ -89,7 +88,7 @@ export async function cardOf(storage: Storage, session: Session, { of, number }:
     isSimulated: session.source === 'simulated',
     ...{ lap, laps, fixes },
     caption: outing ? `Best ${lapWord(lap).toLowerCase()}` : `${lapWord(lap)} time`,
-    time: lap.didNotFinish ? 'DNF' : formatLapTime(scoredMs(lap)),
+    time: lap.didNotFinish ? 'DNF' : formatTimeOf(lap, scoredMs(lap)),
     honour: honourOf(lap, session, timedTrack, await sessions.list()),
     isAwayFromTrack: await holdsPlaceAway(storage, session.id, fixes),
     figures:
@@ -98,7 +97,7 @@ export async function cardOf(storage: Storage, session: Session, { of, number }:
         : [...sectorsOf(lap), ...(fastest ? speedsOf(lap, fastest, units) : [])].slice(0, MOST_SECTORS_SHOWN + 1),
     credits: compact([
       uniq(compact([lap, ...(laps ?? [])].map(({ driver }) => driver))).join(', '),
-      ownCarOf(session, cars)?.isNamed !== false && carNameOf(session, cars),
+      carNameOf(session, garage.state.get().all),
       session.conditions === 'wet' && 'Wet',
     ]),
   };
@@ -124,10 +123,10 @@ function measure(label: string, value: number, units: string, precision: number,
   return { label, value: display.format(value), units: display.units };
 }
 
-const sectorsOf = ({ sectorMs }: Lap): CardFigure[] =>
+const sectorsOf = ({ sectorMs, ...lap }: Lap): CardFigure[] =>
   sectorMs.length > MOST_SECTORS_SHOWN
     ? []
-    : sectorMs.map((ms, at) => ({ label: `Sector ${at + 1}`, value: formatSplit(ms) }));
+    : sectorMs.map((ms, at) => ({ label: `Sector ${at + 1}`, value: formatSplit(ms, decimalsOf([lap], 2)) }));
 
 const speedsOf = ({ distanceM, timeMs }: Lap, fastest: Fix, choice: UnitChoice) => [
   measure('Top speed', 3.6 * fastest.speedMps, 'km/h', 0, choice),
@@ -136,11 +135,11 @@ const speedsOf = ({ distanceM, timeMs }: Lap, fastest: Fix, choice: UnitChoice) 
 ];
 
 function figuresOfOuting(outing: Outing, laps: readonly Lap[], choice: UnitChoice): CardFigure[] {
-  const steady = consistencyOf(laps);
+  const [steady, decimals] = [consistencyOf(laps), decimalsOf(laps, 2)];
   return compact([
     { label: `${lapWord(laps[0])}s`, value: `${laps.length}` },
-    steady && { label: 'Pace', value: formatLapTime(steady.meanMs, 2) },
-    steady && { label: 'Consistency', value: `±${formatSplit(steady.deviationMs)}`, units: 's' },
+    steady && { label: 'Pace', value: formatLapTime(steady.meanMs, decimals) },
+    steady && { label: 'Consistency', value: `±${formatSplit(steady.deviationMs, decimals)}`, units: 's' },
     measure('Distance', outing.distanceM / 1000, 'km', 1, choice),
   ]);
 }
