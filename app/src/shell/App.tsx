@@ -12,6 +12,7 @@ import { Provider } from 'react-redux';
 import { FeaturesContext } from '../navigation/feature';
 import { RouterContext } from '../navigation/routes';
 import { OpenInAnotherTab } from '../platform/onlyTab';
+import { LapLinkPage } from '../sharedLaps/LapLinkPage';
 import { CockpitContext, ServicesContext, useServices } from '../state/contexts';
 import { EmptyState, Failure, Loading } from '../ui/EmptyState';
 import { DrawingFaultContext, Fenced } from '../ui/Fenced';
@@ -35,7 +36,7 @@ export function App({ services, store, queries, router, launched }: Launching) {
         <ServicesContext value={services}>
           <Provider store={store}>
             <QueryClientProvider client={queries}>
-              <RouterContext value={router}>{(hasFonts || fontError) && <Launched launch={launch} />}</RouterContext>
+              <RouterContext value={router}>{(hasFonts || fontError) && <Launched launch={launch} onLaunch={setLaunch} />}</RouterContext>
             </QueryClientProvider>
           </Provider>
         </ServicesContext>
@@ -44,7 +45,7 @@ export function App({ services, store, queries, router, launched }: Launching) {
   );
 }
 
-function Launched({ launch }: { launch: Launch }) {
+function Launched({ launch, onLaunch }: { launch: Launch; onLaunch(next: Launch): void }) {
   const { restart } = useServices();
   if (launch.phase === 'starting') return <Loading label="Starting" />;
   if (launch.phase === 'failed') {
@@ -54,7 +55,11 @@ function Launched({ launch }: { launch: Launch }) {
       <Failure title="Your data could not be opened" error={launch.error} onRetry={restart} />
     );
   }
-  return <Themed>{launch.phase === 'wall' ? <PitWallApp wall={launch.wall} /> : <InCar {...launch} />}</Themed>;
+  return (<Themed>
+{launch.phase === 'car' && <InCar {...launch} />}
+{launch.phase === 'wall' && <PitWallApp wall={launch.wall} />}
+{launch.phase === 'lapLink' && <LapLinkPage url={launch.url} enterApp={() => launch.enterApp().then(onLaunch)} />}
+</Themed>);
 }
 
 function InCar({ cockpit }: Extract<Launch, { phase: 'car' }>) {

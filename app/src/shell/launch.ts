@@ -20,6 +20,7 @@ import { mirrorPitWall } from '../wall/viewer/wallState';
 import { FEATURES } from './features';
 
 const PIT_WALL_LINK = /^https?:\/\/[^/]+\/wall\b/;
+const LAP_LINK = /^https?:\/\/[^/]+\/laps\b/;
 /** A restart may be the way out of storage that hangs. */
 const STOP_WITHIN_MS = 3000;
 
@@ -27,7 +28,8 @@ export type Launch =
   | { phase: 'starting' }
   | { phase: 'failed'; error: unknown }
   | { phase: 'car'; cockpit: DeviceCockpit }
-  | { phase: 'wall'; wall: PitWall | null };
+  | { phase: 'wall'; wall: PitWall | null }
+  | { phase: 'lapLink'; url: string; enterApp(): Promise<Launch> };
 
 /** All the state of one run of the app. */
 interface Base {
@@ -62,14 +64,32 @@ export function launch(services: Services): Launching {
 
 async function run(base: Base) {
   const url = await Linking.getInitialURL();
+  if (url && LAP_LINK.test(url)) return runLapLink(base, url);
   return url && PIT_WALL_LINK.test(url) ? runPitWall(base, url) : runInCar(base);
 }
 
-/** A pit wall opens no database, so it works in any number of tabs and over plain HTTP. */
-async function runPitWall({ services, store }: Base, url: string): Promise<Launch> {
+/** What a link opens has no database, so it works in any number of tabs and over plain HTTP. */
+async function holdPreferences({ services, store }: Base) {
   const preferences = await loadPreferences();
   await suggestLocalUnits(preferences, services.locale);
   mirrorPreferences(store, preferences);
+}
+
+async function runLapLink(base: Base, url: string): Promise<Launch> {
+  await holdPreferences(base);
+  /** They came to look at laps, so they are not asked for a logger. */
+  async function enterApp() {
+    const inCar = await runInCar(base);
+    const { preferences, faults } = inCar.cockpit;
+    await preferences.set(wizardDonePreference, true).catch(faults.in('skipping the wizard'));
+    return inCar;
+  }
+  return { phase: 'lapLink', url, enterApp: once(enterApp) };
+}
+
+async function runPitWall(base: Base, url: string): Promise<Launch> {
+  const { services, store } = base;
+  await holdPreferences(base);
   const credentials = parseWallLink(url);
   if (!credentials) return { phase: 'wall', wall: null };
   const wall = createPitWall(services, credentials);
@@ -78,7 +98,7 @@ async function runPitWall({ services, store }: Base, url: string): Promise<Launc
   return { phase: 'wall', wall };
 }
 
-async function runInCar({ services, store, queries, router, stops }: Base): Promise<Launch> {
+async function runInCar({ services, store, queries, router, stops }: Base): Promise<Launch & { phase: 'car' }> {
   await services.claimDisk?.();
   const cockpit = await startOnDevice(services);
   // Delete all stops it first, and a second stop would save again what that has erased.

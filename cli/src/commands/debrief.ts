@@ -1,4 +1,5 @@
 import { compareLaps, usualReference } from '@rtd/core/analysis/comparison';
+import { cornerMapsPreference } from '@rtd/core/analysis/debrief/corners';
 import { costliestOf, debriefOf, type CornerLoss, type Debrief } from '@rtd/core/analysis/debrief/debrief';
 import { describeFinding } from '@rtd/core/analysis/debrief/reasons';
 import type { SessionLap } from '@rtd/core/analysis/stretch';
@@ -30,7 +31,8 @@ export async function run(args: string[]) {
   const reference = values.against === undefined ? usualReference(lap, laps) : lapNumbered(values.against, laps);
   if (!reference) throw new UserError(`There is no other lap to compare lap ${lap.number} with.`);
   const usesBestPasses = isDriversBest(lap, laps) && values.against === undefined;
-  const comparison = await compareLaps(sessions, [lap, reference], laps);
+  const cornerMaps = cornerMapsPreference.read(await log.entries.all(session.id));
+  const comparison = await compareLaps(sessions, [lap, reference], laps, cornerMaps);
   const debrief = await debriefOf(sessions, comparison, usesBestPasses ? laps : undefined);
 
   function findingOf({ finding, against }: CornerLoss) {

@@ -1,4 +1,5 @@
 import { sumBy } from 'es-toolkit';
+import { withItsCorners } from '../analysis/brought.ts';
 import { cornerMapsPreference, withCornerMap } from '../analysis/debrief/corners.ts';
 import { isSameStretch, type SessionLap } from '../analysis/stretch.ts';
 import { inSteps, type Pacing } from '../base/giveWay.ts';
@@ -34,8 +35,9 @@ export async function coach(
   pacing?: Pacing,
   laterLaps: SessionLap[] = [],
 ): Promise<Coaching> {
-  const { sessions: reader, documents, entries, preferences, faults } = storage;
+  const { sessions: reader, documents, entries, faults } = storage;
   const [{ sessionId }] = practice.laps;
+  const preferences = withItsCorners(storage.preferences, await entries.all(sessionId));
   const [choice] = await entries.of(modelChoice, sessionId).all();
   const chosen = choice && (await readModel(storage, choice, practice));
   const others = practice.laps.filter((lap) => !chosen?.laps.some((each) => isSameStretch(each, lap)));

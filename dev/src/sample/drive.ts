@@ -9,16 +9,16 @@ import { APEXES, SAMPLE_PARK } from './circuit.ts';
 const SEED = 32;
 const ROW_EVERY_MS = 100;
 const STOPS = [
-  { afterLap: 6, stopS: 480 },
-  { afterLap: 13, stopS: Infinity },
+  { afterLap: 8, stopS: 480 },
+  { afterLap: 16, stopS: Infinity },
 ];
 const PARKED_MS = 20_000;
 const REACH_M = 170;
 
 /** What a coach should find. Laps count from the first crossing of the line, the one with the rest included. */
-export const HABITS = [
-  { corner: 'Hairpin', cautionM: 16, butOnLaps: [4, 9, 12] },
-  { corner: 'Last corner', cautionM: -22, butOnLaps: [2, 8, 11] },
+const HABITS = [
+  { corner: 'Hairpin', cautionM: 16, butOnLaps: [4, 7, 11, 14] },
+  { corner: 'Last corner', cautionM: -22, butOnLaps: [3, 6, 12, 15] },
 ];
 
 const COLUMNS: [

@@ -1,6 +1,7 @@
 import type { Pacing } from '../../base/giveWay.ts';
 import { unitsPreference } from '../../channels/display.ts';
 import type { Storage } from '../../storage/storage.ts';
+import { withItsCorners } from '../brought.ts';
 import { compareLaps, usualReference } from '../comparison.ts';
 import { cornerMapsPreference } from '../debrief/corners.ts';
 import { costliestOf, debriefOf } from '../debrief/debrief.ts';
@@ -18,7 +19,7 @@ export interface ThingToTry {
 
 /** The best first, and none where the laps show nothing. This alone of a card reads samples. */
 export async function whatToTry(
-  { sessions, preferences }: Pick<Storage, 'sessions' | 'preferences'>,
+  { sessions, entries, preferences }: Pick<Storage, 'sessions' | 'entries' | 'preferences'>,
   { best, laps }: OutingCard,
   pacing?: Pacing,
 ): Promise<ThingToTry[]> {
@@ -28,7 +29,7 @@ export async function whatToTry(
     sessions,
     [best, reference],
     laps,
-    preferences.get(cornerMapsPreference),
+    withItsCorners(preferences, await entries.all(best.sessionId)).get(cornerMapsPreference),
     pacing,
   );
   if (!comparison.cornerMap) return [];
