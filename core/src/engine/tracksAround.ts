@@ -1,10 +1,11 @@
-import { uniqBy, uniqWith } from 'es-toolkit';
+import { unionBy, uniqBy, uniqWith } from 'es-toolkit';
 import { isTimedAlike } from '../sessions/timedCourse.ts';
 import type { Storage } from '../storage/storage.ts';
 import { sessionTrack } from '../timing/laps/stored.ts';
 import type { TrackOptions } from '../timing/survey/survey.ts';
 import type { LatLon } from '../tracks/geo.ts';
 import { nearAnyOf } from '../tracks/library.ts';
+import { isOwnTrack } from '../tracks/track.ts';
 
 /** A site may have had another cone course at each of a hundred events. Only the latest are tried again. */
 const MOST_UNLISTED = 8;
@@ -16,9 +17,17 @@ export async function findTracksAround(
   sessionId?: string,
 ): Promise<TrackOptions> {
   if (places.length === 0) return { candidates: [] };
-  const candidates = await tracks.near(places);
+  const all = await sessions.list();
+  // A guest was timed on a track that this device may not have.
+  const guest = all.find(({ id, guestCar }) => id === sessionId && guestCar !== undefined);
+  const brought = guest ? await documents.of(sessionTrack, guest.id).all() : [];
+  const candidates = unionBy(
+    await tracks.near(places),
+    brought.map(({ track }) => track).filter(isOwnTrack),
+    ({ id }) => id,
+  );
   const isNear = nearAnyOf(places);
-  const driven = (await sessions.list())
+  const driven = all
     .filter(({ id, status }) => id !== sessionId && status === 'complete')
     .flatMap(({ id, courses }) => courses.map((course) => ({ ...course, sessionId: id })))
     .filter(({ start, finish, lengthM = null }) => start && isNear({ startFinish: start, finish, lengthM }));

@@ -95,6 +95,12 @@ test('it brings its car’s meanings, math channels and corner names, and change
   }
 });
 
+test('its own track is found again on a device that does not have it', async () => {
+  const phone = await phoneWith(whole);
+  await createEditor(phone).retime(id, null);
+  expect([(await phone.sessions.get(id)).trackName, await lapsOn(phone)]).toEqual(['Home Oval', await lapsOn(car)]);
+});
+
 test('a friend’s session is never the time to beat', async () => {
   const { sessions, garage } = await phoneWith(whole);
   const [theirs] = await sessions.list();
