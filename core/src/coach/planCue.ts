@@ -16,7 +16,7 @@ import { lostThrough, type Study } from './study.ts';
 import { usualMsThrough } from './traffic.ts';
 
 /** Words may wait this long for a gear change or for other words, and need at least the time between two fixes. */
-const WAITS_S = { most: 2.5, praise: 0.5, least: 0.2 };
+const WAITS_S = { most: 2, praise: 0.5, least: 0.2 };
 /** Said earlier, a cue would be forgotten or taken for another corner's. */
 const MOST_LULLS_BACK = 3;
 

@@ -162,9 +162,7 @@ function* measure({ aligned, pedals }: ReadLap, study: Omit<Study, 'groups'>): S
   const passingM = { x, y: shownMs.map((ms, at) => (Math.abs(ms - behindMs[at]) * usualSpeed.y[at]) / 1000) };
   const strayM = GROSS_STRAY * straysFromM(Math.SQRT2 * errors.placeM);
   const unlessStrayed = (atM: number, reading = atM) =>
-    highestOf(cut(passingM, around(usualSpeed, atM, NEAR_STRAY_S))).y < straysFromM(Math.SQRT2 * errors.placeM)
-      ? reading
-      : NaN;
+    highestOf(cut(passingM, around(usualSpeed, atM, NEAR_STRAY_S))).y < strayM ? reading : NaN;
   const passes = passesOf(aligned, { ...pedals, brake: hasBrakePedal ? (pedals.brake ?? []) : undefined }, corners);
   return {
     lap: aligned.lap,
