@@ -2,13 +2,12 @@ import { nodeSqlite } from '@rtd/cli/nodeSqlite';
 import { createListeners } from '@rtd/core/base/listeners';
 import { memorySecrets } from '@rtd/core/base/memorySecrets';
 import { startCockpit } from '@rtd/core/cockpit/cockpit';
-import { searchLinkPreference } from '@rtd/core/logger/devices';
 import { carSourcesPreference } from '@rtd/core/sources/kinds';
 import { openStorage } from '@rtd/core/storage/storage';
 import { keyBy } from 'es-toolkit';
 import { simulatedTransports } from '../../dev/app/radios/simulatedTransports.ts';
 import { simulatedPhone, simulatedSensorLibraries } from '../../dev/app/simulatedPhone.ts';
-import { fitOut } from '../../dev/src/standIns/fitOut.ts';
+import { createWorld } from '../../dev/src/standIns/world.ts';
 import { testClock } from './testClock.ts';
 import { paddockOf } from './testPaddock.ts';
 
@@ -23,20 +22,28 @@ export function appInView() {
   return app;
 }
 
-/** The real cockpit and adapters in the simulated car, with the stand-ins that `--sources` would name. */
-export async function fittedCar(names, { clock = testClock(), ports = {}, ...options } = {}) {
-  const { loggers, standIns: others } = fitOut(names, { clock, ...options });
-  const standIns = { ...keyBy(others, ({ kind }) => kind), ...(loggers[0] && { logger: loggers[0] }) };
-  const [paddock, app] = [paddockOf(standIns), appInView()];
-  const storage = await openStorage(nodeSqlite(), clock);
-  await storage.tracks.list();
-  await storage.preferences.set(searchLinkPreference, 'ble');
+/**
+ * The real cockpit and adapters in the simulated car. Each of `devices` is `'logger'`, or makes a stand-in. Pass an
+ * earlier one as `after` to restart the app in the same car.
+ */
+export async function fittedCar(devices, { car, after, ports = {} } = {}) {
+  const { clock = testClock(), sql = nodeSqlite(), world = createWorld({ clock, car }) } = after ?? {};
+  const fit = (make) => (make === 'logger' ? Object.assign(world.addLogger(), { kind: make }) : make(world));
+  const standIns = after?.standIns ?? keyBy(devices.map(fit), ({ kind }) => kind);
+  const paddock = paddockOf(standIns);
+  const libraries = after?.libraries ?? simulatedSensorLibraries(paddock, clock, appInView());
+  const storage = await openStorage(sql, clock);
+  // A test's clock does not wait for a file.
+  await storage.tracks.near([{ lat: 38.16, lon: -122.45 }]);
   await storage.preferences.set(carSourcesPreference, Object.keys(standIns));
+  const transports = simulatedTransports(paddock, clock);
   const cockpit = await startCockpit(storage, {
-    transports: simulatedTransports(paddock, clock),
-    secrets: memorySecrets(),
-    ...simulatedPhone(simulatedSensorLibraries(paddock, clock, app)),
+    ...{ transports, secrets: memorySecrets() },
+    ...simulatedPhone(libraries),
     ...ports,
   });
-  return { ...cockpit, clock, standIns, app };
+  for (const { kind, name } of Object.values(standIns)) {
+    ({ ...cockpit.devices, logger: cockpit.connection })[kind]?.connect({ link: 'ble', address: kind, name });
+  }
+  return { ...cockpit, clock, sql, world, standIns, libraries };
 }

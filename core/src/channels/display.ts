@@ -67,7 +67,7 @@ const LOGGER_TIMES = /^(Lap|Pred|Sector|Split|Elapsed|Session)Time$|^BestLap$/i;
 export type Shown = Pick<Channel, 'units' | 'precision'> & Partial<Channel>;
 
 export function displayOf(channel: Shown, choice: UnitChoice): Display {
-  if (channel.shownAs) return timeDisplay(1, 2, TIME_FORMATS[channel.shownAs]);
+  if (channel.shownAs) return timeDisplay(1, channel.shownPrecision ?? 2, TIME_FORMATS[channel.shownAs]);
   if (LOGGER_TIMES.test(channel.name ?? '') && !/^m?s$/.test(channel.units)) {
     return timeDisplay(60_000, 3, formatLapTime);
   }

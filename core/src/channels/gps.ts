@@ -17,6 +17,9 @@ const FROZEN_AFTER_MS = 2500;
 /** Slower than this, a 32-bit position may rightly stay the same for seconds. */
 export const CLEARLY_MOVING_MPS = 2;
 
+const numberOf = (channel: Pick<Channel, 'source'>) => sourceNumberOf(sourceOf(channel));
+const isSlow = ({ rateHz }: Channel) => rateHz > 0 && rateHz < 2;
+
 /** Where a channel list has its GPS channels: −1 for those it lacks. */
 export function gpsColumnsOf(channels: readonly Channel[]) {
   const speed = indexOfMeaning(channels, 'speed');
@@ -31,7 +34,8 @@ export function gpsColumnsOf(channels: readonly Channel[]) {
     accuracy: indexOfMeaning(channels, 'gpsAccuracy'),
     source: channels.findIndex(({ name }) => name === GPS_SOURCE.name),
     /** The source's number, where no column says. */
-    onlySource: sourceNumberOf(sourceOf(channels[latitude] ?? {})),
+    onlySource: numberOf(channels[latitude] ?? {}),
+    slowSources: (latitude < 0 ? [] : (channels[latitude].chosenFrom ?? [channels[latitude]])).filter(isSlow).map(numberOf),
   };
 }
 
@@ -47,7 +51,7 @@ export function createGpsWatch() {
     positionMs: -Infinity,
     speedMs: -Infinity,
   };
-  const gps = { quality: 'none' as GpsQuality, satellites: NaN, speedMps: NaN, source: NaN };
+  const gps = { quality: 'none' as GpsQuality, satellites: NaN, speedMps: NaN, source: NaN, isSlow: false };
 
   /** Gives the same object each time. `speedMps` is NaN when missing or frozen. */
   return function take({ tMs, channels, values }: Sample): Readonly<typeof gps> {
@@ -62,6 +66,7 @@ export function createGpsWatch() {
       const source = values[at.source] || at.onlySource;
       if (source !== gps.source && gps.source > 0) gps.satellites = NaN;
       gps.source = source;
+      gps.isSlow = at.slowSources.includes(source);
     }
     if (values[at.satellites] >= 0) gps.satellites = values[at.satellites];
     const hasPlace = tMs - last.positionMs <= SILENT_AFTER_MS && (last.lat !== 0 || last.lon !== 0);

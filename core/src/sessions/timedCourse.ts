@@ -21,7 +21,7 @@ export const timedCourseSchema = z.object({
   clockStart: clockStartSchema.optional(),
   lengthM: z.number().optional(),
   /** Each driver's fastest clean lap, penalties counted. */
-  bests: z.array(z.object({ driverId: z.string().nullable(), timeMs: z.number() })),
+  bests: z.array(z.object({ driverId: z.string().nullable(), timeMs: z.number(), isInTenths: z.literal(true).optional() })),
 });
 
 /** One way round one track, as a session timed it. It holds all that is needed to tell which times may be compared. */
@@ -54,7 +54,7 @@ export function timedCoursesOf(timed: TimedTrack | null, laps: readonly LapResul
     const clean = onCourse.filter(({ isClean }) => isClean);
     const bests = Object.values(groupBy(clean, ({ driverId }) => JSON.stringify(driverId)))
       .map((driven) => minBy(driven, ({ timeMs }) => timeMs)!)
-      .map(({ driverId, timeMs }) => ({ driverId, timeMs }));
+      .map(({ driverId, timeMs, isInTenths }) => ({ driverId, timeMs, ...(isInTenths && { isInTenths }) }));
     return { ...timedCourseOf(timed, onCourse[0]), bests };
   });
 }

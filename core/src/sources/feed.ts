@@ -33,6 +33,8 @@ export interface FeedState {
   gps: GpsQuality;
   /** Whose position is in use. */
   gpsSource: SourceKind | null;
+  /** It gives a fix a second, as a phone does. */
+  isGpsSlow: boolean;
   satellites: number | null;
 }
 
@@ -109,7 +111,7 @@ export function createFeed(needs: Needs, resumed?: Resumed): Feed {
   const { clock, faults, preferences, readings } = needs;
   const sources = withExtras(needs.sources);
   const sourceIds = sources.map(({ id }) => id);
-  const state = watched<FeedState>({ ...SILENT, isLogging: false });
+  const state = watched<FeedState>({ ...SILENT, isGpsSlow: false, isLogging: false });
   const samples = createListeners<Sample>(faults.in('handling a sample'));
   const lateSamples = createListeners<Sample>(faults.in('handling a sample'));
   const gaps = createListeners<Gap>(faults.in('handling a gap'));
@@ -146,8 +148,8 @@ export function createFeed(needs: Needs, resumed?: Resumed): Feed {
     const satellites = Number.isNaN(gps.satellites) ? null : gps.satellites;
     const gpsSource = gps.quality === 'none' ? null : (sourceNumbered(gps.source) ?? null);
     const isSameGps = was.gps === gps.quality && was.gpsSource === gpsSource && was.satellites === satellites;
-    if (was.isFresh && was.isMoving === isMoving && isSameGps) return;
-    state.set({ ...was, isFresh: true, isMoving, gps: gps.quality, gpsSource, satellites });
+    if (was.isFresh && was.isMoving === isMoving && isSameGps && was.isGpsSlow === gps.isSlow) return;
+    state.set({ ...was, isFresh: true, isMoving, gps: gps.quality, gpsSource, isGpsSlow: gps.isSlow, satellites });
   }
 
   function preview(sent: Sample) {

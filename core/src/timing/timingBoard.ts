@@ -1,37 +1,51 @@
-import { sum } from 'es-toolkit';
+import { mapValues, sum } from 'es-toolkit';
+import { memoizeLast } from '../base/memoizeLast.ts';
 import type { Watched } from '../base/watched.ts';
 import type { Readings } from '../channels/readings.ts';
 import type { Sample } from '../channels/sample.ts';
 import { rivalLaps } from '../sessions/rivals.ts';
-import type { Feed } from '../sources/feed.ts';
+import type { Feed, FeedState } from '../sources/feed.ts';
+import { createGlide, createStopwatch } from './betweenFixes.ts';
 import { TIMING_CHANNELS as CHANNELS } from './channels.ts';
 import type { Prediction } from './delta/predictor.ts';
 import { bestLap, theoreticalBest } from './laps/bests.ts';
-import { scoredMs } from './laps/lap.ts';
+import { isInTenths, scoredMs, type Precise } from './laps/lap.ts';
 import type { TimingState } from './timingState.ts';
 
 interface Needs {
   readings: Readings;
-  feed: Pick<Feed, 'state'>;
+  feed: Pick<Feed, 'state' | 'nowMs'>;
   timing: { state: Watched<TimingState>; prediction(): Prediction };
 }
 
-const RUNNING_CLOCKS = [CHANNELS.lapTime, CHANNELS.sectorTime, CHANNELS.delta, CHANNELS.predicted];
+const RUNNING_CLOCKS = ['lapTime', 'sectorTime', 'delta', 'predicted'] as const;
+const IN_TENTHS = mapValues(CHANNELS, (channel) => ({ ...channel, shownPrecision: 1 }));
+const channelsFor = (laps: readonly (Precise | null | undefined)[]) => (isInTenths(laps) ? IN_TENTHS : CHANNELS);
+
+/** The delta is no finer than the fixes of this lap, or of the reference. */
+export const isDeltaInTenths = ({ isGpsSlow }: FeedState, { reference }: TimingState) =>
+  isGpsSlow || isInTenths([reference]);
 
 /** Puts the lap timing on gauges and in alarms. */
-export function createTimingBoard({ readings: { publish }, feed, timing }: Needs) {
+export function createTimingBoard({ readings: { publish, publishMoving }, feed, timing }: Needs) {
+  const running = () => (isDeltaInTenths(feed.state.get(), timing.state.get()) ? IN_TENTHS : CHANNELS);
+  const betweenFixes = memoizeLast((startMs: number, _isSlow: boolean) => ({
+    lapMs: createStopwatch(startMs, feed.nowMs),
+    delta: createGlide(feed.nowMs),
+  }));
+
   function blankClocks() {
-    for (const channel of RUNNING_CLOCKS) publish(channel, NaN);
+    for (const key of RUNNING_CLOCKS) publish(running()[key], NaN);
   }
 
   function publishResults({ laps, currentLap, driverId, reference }: TimingState) {
     const last = laps.at(-1);
     const driven = last ? rivalLaps({ ...(currentLap ?? last), driverId }, laps) : [];
     const best = bestLap(driven);
-    publish(CHANNELS.best, best ? scoredMs(best) : NaN);
-    publish(CHANNELS.last, last && !last.didNotFinish ? scoredMs(last) : NaN);
-    publish(CHANNELS.reference, reference?.timeMs ?? NaN);
-    publish(CHANNELS.theoreticalBest, theoreticalBest(driven)?.timeMs ?? NaN);
+    publish(channelsFor([best]).best, best ? scoredMs(best) : NaN);
+    publish(channelsFor([last]).last, last && !last.didNotFinish ? scoredMs(last) : NaN);
+    publish(channelsFor([reference]).reference, reference?.timeMs ?? NaN);
+    publish(channelsFor(driven).theoreticalBest, theoreticalBest(driven)?.timeMs ?? NaN);
     publish(CHANNELS.lapNumber, currentLap?.number ?? laps.length);
     publish(CHANNELS.sector, currentLap ? currentLap.sectorMs.length + 1 : NaN);
     if (!currentLap) blankClocks();
@@ -41,11 +55,20 @@ export function createTimingBoard({ readings: { publish }, feed, timing }: Needs
     const { currentLap } = timing.state.get();
     if (!currentLap) return;
     const { deltaMs, predictedMs } = timing.prediction();
-    const lapMs = tMs - currentLap.startMs;
-    publish(CHANNELS.lapTime, lapMs);
-    publish(CHANNELS.sectorTime, Math.max(0, lapMs - sum(currentLap.sectorMs)));
-    publish(CHANNELS.delta, deltaMs);
-    publish(CHANNELS.predicted, predictedMs);
+    const [channels, { isGpsSlow }, splitMs] = [running(), feed.state.get(), sum(currentLap.sectorMs)];
+    const { lapMs, delta } = betweenFixes(currentLap.startMs, isGpsSlow);
+    if (isGpsSlow) {
+      delta.towards(deltaMs);
+      publishMoving(channels.lapTime, lapMs);
+      publishMoving(channels.sectorTime, () => Math.max(0, lapMs() - splitMs));
+      publishMoving(channels.delta, delta.read);
+      publishMoving(channels.predicted, () => predictedMs - deltaMs + delta.read());
+    } else {
+      publish(channels.lapTime, tMs - currentLap.startMs);
+      publish(channels.sectorTime, Math.max(0, tMs - currentLap.startMs - splitMs));
+      publish(channels.delta, deltaMs);
+      publish(channels.predicted, predictedMs);
+    }
   }
 
   function tick() {

@@ -16,7 +16,7 @@ export type LapUnderWay = Pick<Lap, 'number' | 'startMs' | 'trackId' | 'directio
 };
 
 /** The lap that the delta is measured against. */
-export type ReferenceInfo = Pick<Lap, 'number' | 'startMs' | 'endMs' | 'timeMs' | 'sectorMs' | 'driver'> & {
+export type ReferenceInfo = Pick<Lap, 'number' | 'startMs' | 'endMs' | 'timeMs' | 'sectorMs' | 'driver' | 'isInTenths'> & {
   sessionId: string;
   utcMs: number | null;
   isPinned: boolean;
@@ -80,7 +80,7 @@ function referenceFor(search: ReferenceSearch, { session, laps }: Drive, history
   const found = earlier?.pinned ?? minBy(bests, ({ lap }) => scoredMs(lap));
   if (!found) return null;
   return {
-    ...pick(found.lap, ['number', 'startMs', 'endMs', 'timeMs', 'sectorMs', 'driver']),
+    ...pick(found.lap, ['number', 'startMs', 'endMs', 'timeMs', 'sectorMs', 'driver', 'isInTenths']),
     ...pick(found, ['sessionId', 'utcMs']),
     isPinned: found === earlier?.pinned,
   };

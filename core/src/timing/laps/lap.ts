@@ -88,9 +88,12 @@ export const scoredMs = (lap: Lap) => lap.timeMs + lap.penaltyMs;
 
 export type Precise = Pick<Lap, 'isInTenths'>;
 
+type Among = readonly (Precise | null | undefined)[];
+
+export const isInTenths = (laps: Among) => laps.some((lap) => lap?.isInTenths);
+
 /** How many decimals a time has that was worked out from these laps. */
-export const decimalsOf = (laps: readonly (Precise | null | undefined)[], most = 3) =>
-  laps.some((lap) => lap?.isInTenths) ? Math.min(most, 1) : most;
+export const decimalsOf = (laps: Among, most = 3) => (isInTenths(laps) ? Math.min(most, 1) : most);
 
 /** One of a lap's times, with no more digits than it has. */
 export const formatTimeOf = (lap: Precise, ms: number, most = 3) => formatLapTime(ms, decimalsOf([lap], most));

@@ -13,6 +13,7 @@ import { UNKNOWN_HEALTH, type PhoneHealth } from '../../phone/health.ts';
 import type { PositionRule } from '../../privacy/positionRule.ts';
 import type { RaceState } from '../../race/raceStatus.ts';
 import type { Feed } from '../../sources/feed.ts';
+import { isDeltaInTenths } from '../../timing/timingBoard.ts';
 import type { TimingState } from '../../timing/timingState.ts';
 import type { LatLon } from '../../tracks/geo.ts';
 import { trackTitle } from '../../tracks/track.ts';
@@ -69,7 +70,7 @@ export function createReporter(needs: ReporterNeeds) {
   }
 
   function statusNow(): CarStatus {
-    const { gps, isMoving, isFresh } = feed.state.get();
+    const { gps, gpsSource, isMoving, isFresh } = feed.state.get();
     const { track, driver, currentLap, reference } = timing.state.get();
     // A track is detected from a kilometre away, where its name would tell where the car is.
     const place = timing.place();
@@ -77,6 +78,8 @@ export function createReporter(needs: ReporterNeeds) {
     return {
       ...omit(race.state.get(), ['stops']),
       gps,
+      gpsSource,
+      isDeltaInTenths: isDeltaInTenths(feed.state.get(), timing.state.get()),
       isMoving,
       isLoggerHeard: isFresh,
       isPositionHeldBack: positionRule.isHoldingBack(),

@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { raisedAlarmSchema } from '../../alarms/alarm.ts';
 import { correctionsPreference } from '../../channels/corrections.ts';
 import { unitsPreference } from '../../channels/display.ts';
+import { SOURCE_KINDS } from '../../channels/sourceKinds.ts';
 import { phoneHealthSchema } from '../../phone/health.ts';
 import { raceStatusSchema } from '../../race/raceStatus.ts';
 
@@ -10,6 +11,8 @@ const sectorsSchema = z.array(z.number()).max(50);
 /** The car's present state. Each field is sent when it changes. Older apps send it too: new fields need defaults. */
 export const carStatusSchema = raceStatusSchema.extend({
   gps: z.enum(['none', '2d', '3d']),
+  gpsSource: z.enum(SOURCE_KINDS).nullable().default(null),
+  isDeltaInTenths: z.boolean().default(false),
   isMoving: z.boolean(),
   isLoggerHeard: z.boolean(),
   isPositionHeldBack: z.boolean().default(false),
