@@ -35,7 +35,9 @@ export function gpsColumnsOf(channels: readonly Channel[]) {
     source: channels.findIndex(({ name }) => name === GPS_SOURCE.name),
     /** The source's number, where no column says. */
     onlySource: numberOf(channels[latitude] ?? {}),
-    slowSources: (latitude < 0 ? [] : (channels[latitude].chosenFrom ?? [channels[latitude]])).filter(isSlow).map(numberOf),
+    slowSources: (latitude < 0 ? [] : (channels[latitude].chosenFrom ?? [channels[latitude]]))
+      .filter(isSlow)
+      .map(numberOf),
   };
 }
 

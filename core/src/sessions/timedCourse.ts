@@ -21,7 +21,9 @@ export const timedCourseSchema = z.object({
   clockStart: clockStartSchema.optional(),
   lengthM: z.number().optional(),
   /** Each driver's fastest clean lap, penalties counted. */
-  bests: z.array(z.object({ driverId: z.string().nullable(), timeMs: z.number(), isInTenths: z.literal(true).optional() })),
+  bests: z.array(
+    z.object({ driverId: z.string().nullable(), timeMs: z.number(), isInTenths: z.literal(true).optional() }),
+  ),
 });
 
 /** One way round one track, as a session timed it. It holds all that is needed to tell which times may be compared. */

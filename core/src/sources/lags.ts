@@ -6,12 +6,13 @@ import { gpsColumnsOf } from '../channels/gps.ts';
 import { defineCarSetting, type Preferences } from '../database/preferences.ts';
 import { isPlace, planeAt, type Plane } from '../tracks/geo.ts';
 import { createClockOffset } from './clockOffset.ts';
+import { createDriftMeter } from './drift.ts';
 import { createLagMeter, createTrail, type Reading } from './lagMeter.ts';
 import { createOwnClock } from './ownClock.ts';
 import type { Frame } from './source.ts';
 
 /** Of each source that has no clock, so that it is taken out from the first moment of the next drive. */
-const knownLagsPreference = defineCarSetting('sourceLags', z.record(z.string(), z.number().min(-1500).max(2000)), {});
+const knownLagsPreference = defineCarSetting('sourceLags', z.record(z.string(), z.number().min(-3000).max(3000)), {});
 
 const WORTH_SAVING_MS = 20;
 const SLOWEST_COMPARED_MPS = 5;
@@ -46,6 +47,8 @@ const follow = (id: string) => ({
   columnsOf: perChannelList(gpsColumnsOf),
   trails: { place: createTrail(), speed: createTrail() },
   meters: { place: createLagMeter({ byWheels: false }), speed: createLagMeter({ byWheels: true }) },
+  drift: createDriftMeter(),
+  isSlow: false,
   last: { lat: NaN, lon: NaN },
   /** Its stamps less its satellite time. */
   afterSatellitesMs: NaN,
@@ -77,13 +80,16 @@ export function createLags({ clock, faults, preferences }: Needs, sourceIds: rea
   }
 
   function takeFix(source: Followed, place: Reading, speedMps: number, reference: Followed | undefined) {
-    if (reference && sources.indexOf(reference) < sources.indexOf(source)) {
+    const isSpare = reference && sources.indexOf(reference) < sources.indexOf(source);
+    if (isSpare) {
       if (speedMps >= SLOWEST_COMPARED_MPS) source.meters.place.take(place, reference.trails.place);
       const bySatellitesMs = source.afterSatellitesMs - reference.afterSatellitesMs + reference.lagMs;
       const isLikely = Math.abs(bySatellitesMs) <= MOST_SATELLITE_LAG_MS;
       source.lagMs = source.meters.place.lagMs() ?? (isLikely ? bySatellitesMs : source.lagMs);
     }
     const tMs = place.tMs - source.lagMs;
+    const isInLine = isSpare && !reference.isSlow && source.meters.place.lagMs() !== undefined;
+    if (source.isSlow) source.drift.take({ ...place, tMs }, isInLine ? reference.trails.place : undefined);
     source.trails.place.add({ ...place, tMs });
     if (speedMps >= 0) source.trails.speed.add({ tMs, x: speedMps, y: 0 });
   }
@@ -97,6 +103,7 @@ export function createLags({ clock, faults, preferences }: Needs, sourceIds: rea
     if (!isPlace(lat, lon) || values[at.quality] === 0 || (lat === source.last.lat && lon === source.last.lon)) return;
 
     source.last = { lat, lon };
+    source.isSlow = at.slowSources.length > 0;
     const surpriseMs = tMs - (gpsMs ?? NaN) - source.afterSatellitesMs;
     if (Math.abs(surpriseMs) <= MOST_SATELLITE_LAG_MS) source.afterSatellitesMs += SATELLITE_WEIGHT * surpriseMs;
     else if (gpsMs !== undefined) source.afterSatellitesMs = tMs - gpsMs;
@@ -110,7 +117,8 @@ export function createLags({ clock, faults, preferences }: Needs, sourceIds: rea
       if (heard.add(rank).size === 1) return frame;
       const source = sources[rank];
       measure(source, frame);
-      return source.lagMs === 0 ? frame : { ...frame, lagMs: (frame.lagMs ?? 0) + source.lagMs };
+      const noted = plane ? source.drift.noteIn(frame, plane) : frame;
+      return source.lagMs === 0 ? noted : { ...noted, lagMs: (frame.lagMs ?? 0) + source.lagMs };
     },
     /** Beyond what its frames state. Undefined until the car has been driven enough to measure it. */
     measuredMs(id: string) {

@@ -3,16 +3,17 @@ import { clamp } from 'es-toolkit';
 /** A fix a second, so the next comes as this one has been reached. */
 const GLIDE_MS = 1000;
 
-/** Moves evenly to each new delta, in place of a step every second. It appears and goes at once. */
+/** Follows the delta, but spreads a step over the next second where asked. It appears and goes at once. */
 export function createGlide(nowMs: () => number) {
-  const glide = { from: NaN, to: NaN, startMs: 0 };
-  const read = () => glide.from + (glide.to - glide.from) * clamp((nowMs() - glide.startMs) / GLIDE_MS, 0, 1);
+  const step = { leftMs: 0, atMs: 0 };
+  let latestMs = NaN;
+  const read = () => latestMs + (step.leftMs && step.leftMs * clamp(1 - (nowMs() - step.atMs) / GLIDE_MS, 0, 1));
   return {
     read,
-    towards(to: number) {
-      if (Object.is(to, glide.to)) return;
-      const shown = read();
-      Object.assign(glide, { from: Number.isNaN(shown) ? to : shown, to, startMs: nowMs() });
+    follow(deltaMs: number, isSpread: boolean) {
+      if (Object.is(deltaMs, latestMs)) return;
+      if (isSpread) Object.assign(step, { leftMs: read() - deltaMs || 0, atMs: nowMs() });
+      latestMs = deltaMs;
     },
   };
 }

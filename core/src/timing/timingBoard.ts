@@ -19,6 +19,8 @@ interface Needs {
 }
 
 const RUNNING_CLOCKS = ['lapTime', 'sectorTime', 'delta', 'predicted'] as const;
+/** A new source's first fixes correct what the last one had wrong. */
+const SETTLING_MS = 1000;
 const IN_TENTHS = mapValues(CHANNELS, (channel) => ({ ...channel, shownPrecision: 1 }));
 const channelsFor = (laps: readonly (Precise | null | undefined)[]) => (isInTenths(laps) ? IN_TENTHS : CHANNELS);
 
@@ -29,10 +31,11 @@ export const isDeltaInTenths = ({ isGpsSlow }: FeedState, { reference }: TimingS
 /** Puts the lap timing on gauges and in alarms. */
 export function createTimingBoard({ readings: { publish, publishMoving }, feed, timing }: Needs) {
   const running = () => (isDeltaInTenths(feed.state.get(), timing.state.get()) ? IN_TENTHS : CHANNELS);
-  const betweenFixes = memoizeLast((startMs: number, _isSlow: boolean) => ({
-    lapMs: createStopwatch(startMs, feed.nowMs),
+  const betweenFixes = memoizeLast((startMs: number) => ({
+    stopwatch: createStopwatch(startMs, feed.nowMs),
     delta: createGlide(feed.nowMs),
   }));
+  let inUse = { source: feed.state.get().gpsSource, sinceMs: -Infinity };
 
   function blankClocks() {
     for (const key of RUNNING_CLOCKS) publish(running()[key], NaN);
@@ -55,20 +58,15 @@ export function createTimingBoard({ readings: { publish, publishMoving }, feed, 
     const { currentLap } = timing.state.get();
     if (!currentLap) return;
     const { deltaMs, predictedMs } = timing.prediction();
-    const [channels, { isGpsSlow }, splitMs] = [running(), feed.state.get(), sum(currentLap.sectorMs)];
-    const { lapMs, delta } = betweenFixes(currentLap.startMs, isGpsSlow);
-    if (isGpsSlow) {
-      delta.towards(deltaMs);
-      publishMoving(channels.lapTime, lapMs);
-      publishMoving(channels.sectorTime, () => Math.max(0, lapMs() - splitMs));
-      publishMoving(channels.delta, delta.read);
-      publishMoving(channels.predicted, () => predictedMs - deltaMs + delta.read());
-    } else {
-      publish(channels.lapTime, tMs - currentLap.startMs);
-      publish(channels.sectorTime, Math.max(0, tMs - currentLap.startMs - splitMs));
-      publish(channels.delta, deltaMs);
-      publish(channels.predicted, predictedMs);
-    }
+    const [channels, { gpsSource, isGpsSlow }, splitMs] = [running(), feed.state.get(), sum(currentLap.sectorMs)];
+    if (gpsSource && gpsSource !== inUse.source) inUse = { source: gpsSource, sinceMs: inUse.source ? tMs : -Infinity };
+    const { stopwatch, delta } = betweenFixes(currentLap.startMs);
+    const lapMs = isGpsSlow ? stopwatch : () => tMs - currentLap.startMs;
+    delta.follow(deltaMs, isGpsSlow || tMs - inUse.sinceMs < SETTLING_MS);
+    publishMoving(channels.lapTime, lapMs);
+    publishMoving(channels.sectorTime, () => Math.max(0, lapMs() - splitMs));
+    publishMoving(channels.delta, delta.read);
+    publishMoving(channels.predicted, () => predictedMs + (delta.read() - deltaMs));
   }
 
   function tick() {

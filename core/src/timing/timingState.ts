@@ -16,7 +16,10 @@ export type LapUnderWay = Pick<Lap, 'number' | 'startMs' | 'trackId' | 'directio
 };
 
 /** The lap that the delta is measured against. */
-export type ReferenceInfo = Pick<Lap, 'number' | 'startMs' | 'endMs' | 'timeMs' | 'sectorMs' | 'driver' | 'isInTenths'> & {
+export type ReferenceInfo = Pick<
+  Lap,
+  'number' | 'startMs' | 'endMs' | 'timeMs' | 'sectorMs' | 'driver' | 'isInTenths'
+> & {
   sessionId: string;
   utcMs: number | null;
   isPinned: boolean;

@@ -25,7 +25,7 @@ export function createChooser(settled?: readonly Channel[]) {
   const referee = createReferee();
 
   function wire({ id, hasPosition, channels: own }: Offer, channels: readonly Channel[], chosen: readonly Channel[]) {
-    const columnOf = (meaning: ChosenMeaning) => channels.indexOf(own[meaning]!);
+    const columnOf = (key: keyof typeof own) => channels.indexOf(own[key]!);
     const movesOf = (meanings: ChosenMeaning[]) =>
       meanings.flatMap((meaning): Move | [] => {
         const [from, to] = [columnOf(meaning), columnOfChosen(chosen, meaning)];
@@ -37,6 +37,7 @@ export function createChooser(settled?: readonly Channel[]) {
     return {
       contender: referee.enter(id, sourceNumberOf(id), { hasPosition, rateHz: own.latitude?.rateHz ?? 0 }),
       ...{ lat: columnOf('latitude'), lon: columnOf('longitude') },
+      ...{ latDrift: columnOf('latDrift'), lonDrift: columnOf('lonDrift') },
       ...{ speed: columnOf('speed'), quality: columnOf('gpsQuality'), mpsPerUnit: own.speed ? mpsIn(own.speed) : NaN },
       moves: { position: movesOf(WITH_POSITION), speed: movesOf(['speed']), reception: movesOf(OF_RECEPTION) },
     };
@@ -51,7 +52,8 @@ export function createChooser(settled?: readonly Channel[]) {
       channels: [...chosen, ...others.map(({ channel }) => channel)],
       kept: others.map(({ column }) => column),
       wirings: wirings.sort((one, other) => byMerit(one.contender, other.contender)),
-      ...{ lat: columnOfChosen(chosen, 'latitude'), quality: columnOfChosen(chosen, 'gpsQuality') },
+      ...{ lat: columnOfChosen(chosen, 'latitude'), lon: columnOfChosen(chosen, 'longitude') },
+      quality: columnOfChosen(chosen, 'gpsQuality'),
     };
   });
   type Plan = ReturnType<typeof planFor>;
@@ -70,8 +72,12 @@ export function createChooser(settled?: readonly Channel[]) {
     const searcher = leader ?? referee.searcher(tMs);
     const make = ({ from, to, convert }: Move) => (into[to] = convert(read(from)));
     into.fill(NaN, 0, plan.count);
-    for (const { contender, moves } of plan.wirings) {
-      if (contender === leader) moves.position.forEach(make);
+    for (const { contender, moves, latDrift, lonDrift } of plan.wirings) {
+      if (contender === leader) {
+        moves.position.forEach(make);
+        into[plan.lat] -= read(latDrift) / 1e6 || 0;
+        into[plan.lon] -= read(lonDrift) / 1e6 || 0;
+      }
       if (contender === speedometer) moves.speed.forEach(make);
       if (contender === searcher) moves.reception.forEach(make);
     }

@@ -1,4 +1,4 @@
-import { groupBy, sortBy, uniqBy } from 'es-toolkit';
+import { groupBy, mapValues, pickBy, sortBy, uniqBy } from 'es-toolkit';
 import { sentNameOf, sourceOf, type Channel } from '../channel.ts';
 import { GPS_SOURCE } from '../gps.ts';
 import { channelThatMeans, meaningOf, type Meaning } from '../meanings.ts';
@@ -12,11 +12,16 @@ const CHOSEN = [
 
 export type ChosenMeaning = (typeof CHOSEN)[number];
 
+const drift = (name: string): Channel => ({ name, units: 'µdeg', min: 0, max: 0, precision: 0, rateHz: 1 });
+
+/** Recorded beside a spare receiver's fix: how far it was known to lie from the better one. That is taken out. */
+export const GPS_DRIFTS = { latDrift: drift('GPSDriftN'), lonDrift: drift('GPSDriftE') };
+
 /** One source's channel for each of those. One with no position offers only its speed. */
 export interface Offer {
   id: string;
   hasPosition: boolean;
-  channels: Partial<Record<ChosenMeaning, Channel>>;
+  channels: Partial<Record<ChosenMeaning | keyof typeof GPS_DRIFTS, Channel>>;
 }
 
 /** Those with a position first, and otherwise in the sources' order. */
@@ -25,7 +30,8 @@ export function offersIn(channels: readonly Channel[]): Offer[] {
     const hasPosition = Boolean(channelThatMeans(own, 'latitude') && channelThatMeans(own, 'longitude'));
     const found = CHOSEN.filter((meaning) => (hasPosition || meaning === 'speed') && channelThatMeans(own, meaning));
     const offered = Object.fromEntries(found.map((meaning) => [meaning, channelThatMeans(own, meaning)]));
-    return found.length > 0 ? { id, hasPosition, channels: offered } : [];
+    const drifts = mapValues(GPS_DRIFTS, ({ name }) => own.find((channel) => sentNameOf(channel) === name));
+    return found.length > 0 ? { id, hasPosition, channels: { ...offered, ...pickBy(drifts, Boolean) } } : [];
   });
   return sortBy(offers, [({ hasPosition }) => !hasPosition, ({ id }) => sourceNumberOf(id)]);
 }
@@ -37,7 +43,7 @@ export function offersIn(channels: readonly Channel[]): Offer[] {
 export function chosenChannelsFor(channels: readonly Channel[]): Channel[] {
   const offers = offersIn(channels);
   const [best] = offers;
-  const isPlain = (channel: Channel) => channel.name === sentNameOf(channel);
+  const isPlain = (channel: Channel) => channel.name === sentNameOf(channel) && channel !== best.channels.latDrift;
   if (!best?.hasPosition || (offers.length === 1 && Object.values(best.channels).every(isPlain))) return [];
 
   const chosen = CHOSEN.flatMap((meaning) => {
