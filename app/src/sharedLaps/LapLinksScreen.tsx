@@ -23,8 +23,16 @@ export function LapLinksScreen() {
   const teams = useLapLinks();
   return (
     <Screen title="Links to laps" narrow>
-{teams.map(({ key, name, links }) => (<Panel key={key} title={`Links of ${name}`}><LinkList teamKey={key} links={links} /></Panel>))}
-{teams.length === 0 && <Panel title="Your links"><Text tone="muted">{NEEDS_TEAM}</Text></Panel>}
+      {teams.map(({ key, name, links }) => (
+        <Panel key={key} title={`Links of ${name}`}>
+          <LinkList teamKey={key} links={links} />
+        </Panel>
+      ))}
+      {teams.length === 0 && (
+        <Panel title="Your links">
+          <Text tone="muted">{NEEDS_TEAM}</Text>
+        </Panel>
+      )}
       <OpenLinkPanel />
     </Screen>
   );

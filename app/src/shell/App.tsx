@@ -36,7 +36,9 @@ export function App({ services, store, queries, router, launched }: Launching) {
         <ServicesContext value={services}>
           <Provider store={store}>
             <QueryClientProvider client={queries}>
-              <RouterContext value={router}>{(hasFonts || fontError) && <Launched launch={launch} onLaunch={setLaunch} />}</RouterContext>
+              <RouterContext value={router}>
+                {(hasFonts || fontError) && <Launched launch={launch} onLaunch={setLaunch} />}
+              </RouterContext>
             </QueryClientProvider>
           </Provider>
         </ServicesContext>
@@ -55,11 +57,13 @@ function Launched({ launch, onLaunch }: { launch: Launch; onLaunch(next: Launch)
       <Failure title="Your data could not be opened" error={launch.error} onRetry={restart} />
     );
   }
-  return (<Themed>
-{launch.phase === 'car' && <InCar {...launch} />}
-{launch.phase === 'wall' && <PitWallApp wall={launch.wall} />}
-{launch.phase === 'lapLink' && <LapLinkPage url={launch.url} enterApp={() => launch.enterApp().then(onLaunch)} />}
-</Themed>);
+  return (
+    <Themed>
+      {launch.phase === 'car' && <InCar {...launch} />}
+      {launch.phase === 'wall' && <PitWallApp wall={launch.wall} />}
+      {launch.phase === 'lapLink' && <LapLinkPage url={launch.url} enterApp={() => launch.enterApp().then(onLaunch)} />}
+    </Themed>
+  );
 }
 
 function InCar({ cockpit }: Extract<Launch, { phase: 'car' }>) {

@@ -107,7 +107,9 @@ export function PictureSheet({ session, laps, lapNumbers, outing, onClose }: Sha
                   height: scale * full.height,
                   borderRadius: RADIUS,
                   overflow: 'hidden',
- outlineWidth: 1, outlineStyle: 'solid', outlineColor: INK.line,
+                  outlineWidth: 1,
+                  outlineStyle: 'solid',
+                  outlineColor: INK.line,
                 }}
               >
                 <View style={{ ...full, position: 'absolute', transformOrigin: 'top left', transform: [{ scale }] }}>

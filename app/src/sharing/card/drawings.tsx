@@ -34,7 +34,10 @@ function largestFit(places: readonly LatLon[], { width, height }: Box) {
     const [[left, right], [top, bottom]] = (['x', 'y'] as const).map((axis) =>
       [Math.min, Math.max].map((pick) => pick(...points.map((point) => point[axis]))),
     );
-    const perM = Math.min((width - 2 * MAP_MARGIN) / (right - left + 1), (height - 2 * MAP_MARGIN) / (bottom - top + 1));
+    const perM = Math.min(
+      (width - 2 * MAP_MARGIN) / (right - left + 1),
+      (height - 2 * MAP_MARGIN) / (bottom - top + 1),
+    );
     function toScreen(place: LatLon) {
       const { x, y } = turned(plane.toPoint(place));
       return { x: (width + perM * (2 * x - left - right)) / 2, y: (height + perM * (2 * y - top - bottom)) / 2 };

@@ -64,7 +64,14 @@ function NewLink({ session, laps, lapNumbers, teams, onClose }: Sharing & { team
     >
       <LapChoices laps={laps} chosen={chosen} onChange={setChosen}>
         <Stack gap="m">
-          {teams.length > 1 && <Select label="Kept by" options={teams.map(({ key, name }) => ({ value: key, label: name }))} value={teamKey} onChange={setTeamKey} />}
+          {teams.length > 1 && (
+            <Select
+              label="Kept by"
+              options={teams.map(({ key, name }) => ({ value: key, label: name }))}
+              value={teamKey}
+              onChange={setTeamKey}
+            />
+          )}
           <ExtrasChoice session={session} value={extras} onChange={setExtras} />
           <Text kind="label" tone={chosen.length > 0 ? 'muted' : 'bad'}>
             {chosen.length > 0 ? `${chosen.length} chosen` : NO_LAP_CHOSEN}

@@ -11,8 +11,15 @@ export function useLapLinks() {
   const cockpit = useCockpit();
   const onWall = useLive(({ wall }) => wall.team);
   const hasLibrary = useLive(({ teamLibrary }) => teamLibrary.teams.length) > 0;
-  const members = compact([onWall && { ...onWall, ...cockpit.wall.credentials() }, ...(hasLibrary ? cockpit.teamLibrary.credentials() : [])]);
-  const teams = members.map((member) => ({ key: `${member.serverUrl} ${member.teamName}`, name: member.teamName, links: lapLinksOf(cockpit, member) }));
+  const members = compact([
+    onWall && { ...onWall, ...cockpit.wall.credentials() },
+    ...(hasLibrary ? cockpit.teamLibrary.credentials() : []),
+  ]);
+  const teams = members.map((member) => ({
+    key: `${member.serverUrl} ${member.teamName}`,
+    name: member.teamName,
+    links: lapLinksOf(cockpit, member),
+  }));
   return uniqBy(teams, ({ key }) => key);
 }
 

@@ -22,8 +22,22 @@ const EXTENTS = [
   { value: true, label: 'Chosen laps' },
 ];
 
-export function ExtentChoice({ chosen, ...choice }: { chosen: readonly number[]; value: boolean; onChange(isByLap: boolean): void }) {
-  return <Segmented label="Include" options={EXTENTS} error={choice.value && chosen.length === 0 ? NO_LAP_CHOSEN : undefined} {...choice} />;
+export function ExtentChoice({
+  chosen,
+  ...choice
+}: {
+  chosen: readonly number[];
+  value: boolean;
+  onChange(isByLap: boolean): void;
+}) {
+  return (
+    <Segmented
+      label="Include"
+      options={EXTENTS}
+      error={choice.value && chosen.length === 0 ? NO_LAP_CHOSEN : undefined}
+      {...choice}
+    />
+  );
 }
 
 interface LapChoicesProps {
@@ -43,7 +57,11 @@ export function LapChoices({ laps, chosen, onChange, children }: LapChoicesProps
       extraData={chosen}
       keyExtractor={({ number }) => `${number}`}
       renderItem={({ item }) => (
-        <LapChoice lap={item} isChosen={chosen.includes(item.number)} onPress={() => onChange(xor(chosen, [item.number]))} />
+        <LapChoice
+          lap={item}
+          isChosen={chosen.includes(item.number)}
+          onPress={() => onChange(xor(chosen, [item.number]))}
+        />
       )}
     />
   );
