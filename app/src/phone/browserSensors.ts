@@ -3,9 +3,7 @@ import { fixOf, watchView, type AppStates } from './sensing';
 
 const ADVICE: PhoneSensors['advice'] = {
   refused:
-    'Allow Location for this site, from the icon beside its address. It needs an address that starts with https.',
-  approximate: 'Allow the browser precise location, in the device’s settings.',
-  switchedOff: 'Turn on location for the browser, in the device’s settings.',
+    'Location is not allowed. Allow it for this site, from the icon beside the address. That must start with https.',
 };
 
 const OBSTACLES = { granted: null, prompt: 'unasked', denied: 'refused' } as const;

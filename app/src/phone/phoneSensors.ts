@@ -27,16 +27,15 @@ const OPTIONS: Location.LocationTaskOptions = {
 
 const ADVICE: Record<'ios' | 'android', PhoneSensors['advice']> = {
   ios: {
-    refused: 'In the app’s settings, set Location to While Using the App.',
-    approximate:
-      'Approximate location cannot time laps. In the app’s settings, open Location and turn on Precise Location.',
-    switchedOff: 'In Settings, open Privacy & Security and turn on Location Services.',
+    refused: 'Location is not allowed. In the app’s settings, set Location to While Using the App.',
+    approximate: 'Location is only approximate. In the app’s settings, open Location and turn on Precise Location.',
+    switchedOff: 'Location is off. In Settings, open Privacy & Security and turn on Location Services.',
   },
   android: {
-    refused: 'In the app’s settings, open Permissions and allow Location while using the app.',
+    refused: 'Location is not allowed. In the app’s settings, open Permissions and allow Location while using the app.',
     approximate:
-      'Approximate location cannot time laps. In the app’s settings, open Permissions, then Location, and turn on Use precise location.',
-    switchedOff: 'Turn on Location in the phone’s settings.',
+      'Location is only approximate. In the app’s permissions, open Location and turn on Use precise location.',
+    switchedOff: 'Location is off. Turn it on in the phone’s settings.',
   },
 };
 

@@ -1,4 +1,4 @@
-import { perChannelList } from '../channels/channel.ts';
+import { perChannelList, sourceOf } from '../channels/channel.ts';
 import { createChooser } from '../channels/choice/chooser.ts';
 import { createGpsWatch } from '../channels/gps.ts';
 import { STALE_AFTER_MS } from '../channels/readings.ts';
@@ -22,7 +22,12 @@ export function createSampleFilter(whereIs: (place: LatLon) => Whereabouts) {
   const [chooser, watchGps] = [createChooser(), createGpsWatch()];
   const columnsIn = perChannelList((channels) => {
     const { receivers, others } = positionColumnsOf(channels);
-    return { others, receivers: receivers.map((columns) => ({ columns, follow: followReceiver(whereIs) })) };
+    const ownReceiversOf = (column: number) =>
+      [...receivers.keys()].filter((at) => sourceOf(channels[receivers[at].lat]) === sourceOf(channels[column]));
+    return {
+      others: others.map((column) => ({ column, own: ownReceiversOf(column) })),
+      receivers: receivers.map((columns) => ({ columns, follow: followReceiver(whereIs) })),
+    };
   });
 
   return function rule(sample: Sample): Ruling {
@@ -35,7 +40,10 @@ export function createSampleFilter(whereIs: (place: LatLon) => Whereabouts) {
       return where;
     });
     const [isAtTrack, isAway] = [found.includes('atTrack'), found.includes('away')];
-    if (watchGps(chooser.sample(sample)).quality === 'none' || !isAtTrack || isAway) heldBack.push(...others);
+    const mayGo = watchGps(chooser.sample(sample)).quality !== 'none' && isAtTrack && !isAway;
+    for (const { column, own } of others) {
+      if (!mayGo || (own.length > 0 && !own.some((at) => found[at] === 'atTrack'))) heldBack.push(column);
+    }
     return {
       car: isAtTrack ? 'atTrack' : isAway ? 'away' : 'unknown',
       // A zero, as from a receiver with no fix, tells nothing.

@@ -19,7 +19,7 @@ export function createGpsSwitch(sensors: PhoneSensors, faults: Faults, onFix: (f
   }
 
   function onRefusal(error: unknown) {
-    if (sensors.isInView.get()) faults.in('starting the phone’s GPS')(error);
+    if (sensors.isInView.get() && power.get() !== 'wouldNotStart') faults.in('starting the phone’s GPS')(error);
     power.set('wouldNotStart');
   }
 

@@ -11,6 +11,7 @@ import { driveThrough, FIELD, OVAL_LINES, ovalLap } from '../timing/testing/driv
 import '../timing/testing/timedCar.ts';
 import { ownTracks } from '../tracks/library.ts';
 import { bareTrack } from '../tracks/track.ts';
+import { playedSensors } from './testing/playedSensors.ts';
 
 const OVAL = {
   ...bareTrack('line', OVAL_LINES),
@@ -27,16 +28,7 @@ const RPM = [channel('RPM')];
 
 async function phoneInCar({ isKnown = true, kinds = ['phone'], obstacle = null, ...kept } = {}) {
   const { sql = nodeSqlite(), clock = testClock() } = kept;
-  const system = { obstacle, questions: 0, onFix: null, onMotion: null, place: null };
-  const phoneSensors = {
-    obstacle: async () => system.obstacle,
-    advice: { refused: 'Allow it.', approximate: 'Make it precise.' },
-    askForLocation: async () => void system.questions++,
-    startGps: async (onFix) => void (system.onFix = onFix),
-    stopGps: async () => void (system.onFix = null),
-    watchMotion: (onMotion) => ((system.onMotion = onMotion), () => (system.onMotion = null)),
-    isInView: watched(true),
-  };
+  const { system, phoneSensors } = playedSensors(obstacle);
   const car = await testCar({ sql, clock }, { phoneSensors, locate: async () => system.place });
   if (isKnown) await car.entries.of(ownTracks).put(OVAL);
   await car.preferences.set(restMinutesPreference, 10);

@@ -24,6 +24,7 @@ const MOTION_AFTER_FIX_MS = 3000;
 /** Fixes come up to a second late, and later with the screen off. */
 const FIX_AWAITED_MS = 2500;
 const CHECK_EVERY_MS = 1000;
+const TRY_AGAIN_MS = 5000;
 const GLANCE_EVERY_MS = 30_000;
 const WAKES_AT = { g: 0.15, metres: 150 };
 
@@ -63,7 +64,7 @@ export function createPhoneSource(storage: Storage, { sensors, locate, car }: Ne
   let stopMotion: Stop | undefined;
   const subscriptions: Stop[] = [];
   /** On the monotonic clock. */
-  const last = { active: 0, fix: -Infinity, roughFix: -Infinity, glance: 0 };
+  const last = { active: 0, fix: -Infinity, roughFix: -Infinity, glance: 0, try: 0 };
 
   const since = (event: keyof typeof last) => clock.monotonicMs() - last[event];
   const note = (event: keyof typeof last) => void (last[event] = clock.monotonicMs());
@@ -88,12 +89,18 @@ export function createPhoneSource(storage: Storage, { sensors, locate, car }: Ne
     state.patch(phoneStateOf(doing(), sensors.advice));
   }
 
+  /** Also notices a change in what is allowed, which the quick settings or a browser make without a word. */
+  function turnOn() {
+    note('try');
+    return gps.turnOn();
+  }
+
   function wake() {
     if (mode !== 'awake') frameOf = createFixFramer(clock);
     mode = 'awake';
     note('active');
     show();
-    return gps.turnOn();
+    return turnOn();
   }
 
   const wakeUnlessOff = async () => (mode === 'off' ? undefined : wake());
@@ -167,6 +174,8 @@ export function createPhoneSource(storage: Storage, { sensors, locate, car }: Ne
     } else if (gps.power.get() === 'on' && hasRested && !isMoving && !(isWelcome() && isRecording())) {
       manners.startAfresh();
       void sleep('resting');
+    } else if (mode === 'awake' && sensors.isInView.get() && Math.min(since('fix'), since('try')) >= TRY_AGAIN_MS) {
+      void turnOn();
     }
     show();
   }

@@ -8,12 +8,13 @@ export interface PhoneState extends SourceState {
   doing: Doing;
 }
 
+/** The first sentence of each is its title. */
 const ADVICE: Partial<Record<Doing, string>> = {
-  unasked: 'Allow location, so that the phone can time your laps.',
-  wouldNotStart: 'Its GPS can start only while the app is in view.',
-  tooRough: 'Its position is too rough to time laps. Give it a clear view of the sky, and allow precise location.',
-  away: 'Its GPS records by itself only at a known track, and elsewhere when you ask.',
-  resting: 'Its GPS is off after a long rest, to spare the battery.',
+  unasked: 'Allow location. The phone times your laps from it.',
+  wouldNotStart: 'GPS did not start. It can start only while the app is in view.',
+  tooRough: 'Position is too rough. Give the phone a clear view of the sky, and allow precise location.',
+  away: 'Not at a known track. Here the phone records only if you ask.',
+  resting: 'GPS is resting. It turns off after a long rest, to spare the battery.',
 };
 
 const PHASES: Partial<Record<Doing, SourceState['phase']>> = {

@@ -29,7 +29,7 @@ export type LocationObstacle = 'unasked' | 'refused' | 'approximate' | 'switched
 export interface PhoneSensors {
   obstacle(): Promise<LocationObstacle | null>;
   /** What to change, in this system's words. */
-  advice: Record<Exclude<LocationObstacle, 'unasked'>, string>;
+  advice: Partial<Record<LocationObstacle, string>>;
   /** Shows the system's question, if it will still ask. */
   askForLocation(): Promise<unknown>;
   /** It goes on with the screen off, but a phone lets it start only while the app is in view. */

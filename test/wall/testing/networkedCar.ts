@@ -20,9 +20,24 @@ export const loggerWith = (...flags) =>
   identityOf({ ver: { name: 'RCP_MK3', major: 2, minor: 19, bugfix: 0, serial: 'SN1' }, capabilities: { flags } });
 
 /** A test car on a network that the test plays. */
-export async function networkedCar({ sql, clock, secrets = memorySecrets(), openSocket, openPodium } = {}) {
+export async function networkedCar({
+  sql,
+  clock,
+  secrets = memorySecrets(),
+  openSocket,
+  openPodium,
+  phoneSensors,
+} = {}) {
   const [network, phoneHealth] = [createListeners(), watched(UNKNOWN_HEALTH)];
-  const ports = { secrets, fetch, openSocket, openPodium, phoneHealth, onNetworkChange: network.subscribe };
+  const ports = {
+    secrets,
+    fetch,
+    openSocket,
+    openPodium,
+    phoneSensors,
+    phoneHealth,
+    onNetworkChange: network.subscribe,
+  };
   const car = await testCar({ sql, clock }, ports);
 
   function kill() {

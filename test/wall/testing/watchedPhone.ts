@@ -7,7 +7,7 @@ import { unhurriedServer } from './gpsCar.ts';
 import { carWithSignal } from './team.ts';
 
 /** A car on the pit wall and on Podium. `toWall` and `toPodium` give every sample that left it, as `{name: value}`. */
-export async function watchedPhone() {
+export async function watchedPhone(ports = {}) {
   const lines = [];
   const openPodium = async (listener) => ({
     async write(bytes) {
@@ -17,7 +17,7 @@ export async function watchedPhone() {
     },
     async close() {},
   });
-  const [server, car] = [await unhurriedServer(), await carWithSignal({ openPodium })];
+  const [server, car] = [await unhurriedServer(), await carWithSignal({ ...ports, openPodium })];
   await car.wall.join(server.url, { joinCode: JOIN_CODE, carNumber: '42', team: { name: 'Late Apex' } });
   await car.podium.setKey('KEY');
   await car.preferences.set(podiumOnPreference, true);

@@ -4,6 +4,7 @@ import type { UplinkPhase } from '../../links/uplinkPhase.ts';
 import type { LoggerStatus } from '../../logger/status.ts';
 import type { PodiumState } from '../../podium/podium.ts';
 import type { FeedState } from '../../sources/feed.ts';
+import { SOURCE_CATALOGUE } from '../../sources/kinds.ts';
 import { trackTitle, type Track } from '../../tracks/track.ts';
 import { listed } from '../fields.ts';
 import type { LoggerConfig } from '../section.ts';
@@ -43,6 +44,10 @@ export const silentMappings = (config: LoggerConfig, zeroNames: string[] | null)
 
 function gps({ feed, held }: Situation): Finding {
   const satellites = feed.satellites ? `, ${countOf(feed.satellites, 'satellite')}` : '';
+  if (feed.gpsSource && feed.gpsSource !== 'logger') {
+    const finding = `Position comes from another source: ${SOURCE_CATALOGUE[feed.gpsSource].name}.`;
+    return held.gpsCfg ? ['attention', `${finding} Check the logger's antenna and GPS rate.`] : ['ready', finding];
+  }
   if (feed.gps === '3d') return ['ready', `3D fix${satellites}.`];
   if (!held.gpsCfg && feed.gps === 'none') {
     return [
