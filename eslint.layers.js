@@ -60,6 +60,7 @@ const LAYERS = {
     'ourServer',
     'tracks',
     'sessions',
+    'garage',
     'background',
     'logger',
     'recording',

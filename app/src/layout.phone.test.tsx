@@ -6,6 +6,7 @@ import { WINDOWS } from './testing/layout/phones';
 import { tourAnalysis } from './testing/tour/analysis';
 import { tourBanners, tourDash } from './testing/tour/dash';
 import { tourFirstRun } from './testing/tour/firstRun';
+import { tourGarage } from './testing/tour/garage';
 import { tourRace } from './testing/tour/race';
 import { tourSettings } from './testing/tour/settings';
 import { tourSetup } from './testing/tour/setup';
@@ -21,6 +22,7 @@ test.each([
   ['a race', tourRace],
   ['the pit wall', tourWall],
   ['Analysis', tourAnalysis],
+  ['the garage', tourGarage],
   ['Setup', tourSetup],
   ['Settings', tourSettings],
 ])(

@@ -6,8 +6,8 @@ import { SessionScreen } from './session/SessionScreen';
 declare module '../navigation/routes' {
   interface Routes {
     Session: { sessionId: string };
-    /** Lap 0 is the whole session. */
-    Lap: { sessionId: string; lap: string; corner?: string; against?: string };
+    /** Lap 0 is the whole session. `againstIn` is the session of `against`, where that is another. */
+    Lap: { sessionId: string; lap: string; corner?: string; against?: string; againstIn?: string };
   }
 }
 

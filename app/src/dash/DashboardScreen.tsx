@@ -23,12 +23,14 @@ const PHONE_WIDTH = 480;
 export function DashboardScreen() {
   const { width, height } = useWindowDimensions();
   const [hasBottomBar] = usePreference(bottomBarPreference);
+  // An undo must not bring one car's screens to another.
+  const carId = useLive(({ carChoice }) => carChoice.car.id);
   if (!useIsFocused()) return null;
   return (
     <ZoomContext value={clamp(Math.min(width, height) / PHONE_WIDTH, 1, 1.5)}>
       <CarInstruments>
         <KeepAwake />
-        <Dash />
+        <Dash key={carId} />
         <PitBar>{hasBottomBar && <BottomBar />}</PitBar>
       </CarInstruments>
     </ZoomContext>

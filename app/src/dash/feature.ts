@@ -1,6 +1,7 @@
 import Gauge from 'lucide-react-native/icons/gauge';
 import type { Feature } from '../navigation/feature';
 import { DashSettingsScreen } from './DashSettingsScreen';
+import { openGaugeEdit } from './editor/useGaugeDraft';
 
 declare module '../navigation/routes' {
   interface Routes {
@@ -9,6 +10,9 @@ declare module '../navigation/routes' {
 }
 
 export const dashFeature: Feature = {
+  onStart({ preferences }, { dispatch }) {
+    preferences.carId.subscribe(() => dispatch(openGaugeEdit.set(null)));
+  },
   screens: [
     {
       name: 'DashSettings',

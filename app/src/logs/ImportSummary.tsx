@@ -1,15 +1,24 @@
 import { listedBests } from '@rtd/core/analysis/sessionList';
 import { countOf, formatClock, formatLapTime, NO_VALUE } from '@rtd/core/channels/numbers';
+import { relabelSession } from '@rtd/core/engine/editing/relabel';
+import type { Claim } from '@rtd/core/logs/claim';
 import type { Imported } from '@rtd/core/logs/importLogs';
+import type { Session } from '@rtd/core/sessions/session';
 import { groupBy, sumBy, uniq } from 'es-toolkit';
+import { useState } from 'react';
+import { WhoseFields } from '../garage/WhoseFields';
+import { useCockpit } from '../state/contexts';
+import { useToasts } from '../state/toasts';
 import { Button } from '../ui/Button';
 import { Chip } from '../ui/Chip';
 import { Notice } from '../ui/Notice';
 import { Panel } from '../ui/Panel';
+import { Progress } from '../ui/Progress';
 import { Sheet } from '../ui/Sheet';
 import { Divider, Row, Stack } from '../ui/stacks';
 import { Text } from '../ui/Text';
 import type { Tone } from '../ui/tokens';
+import { useJob } from '../ui/useJob';
 import { useImport } from './importFlow';
 import { READABLE_FORMATS } from './wording';
 
@@ -26,19 +35,39 @@ function howTimed({ timedTrack, laps }: Imported) {
   return timedTrack ? TIMED_AT[timedTrack.source] : 'With no GPS, the laps are the file’s own.';
 }
 
-export function ImportSummary({ imported, failures }: { imported: Imported[]; failures: string[] }) {
+interface ImportSummaryProps {
+  imported: Imported[];
+  claims: Claim[];
+  failures: string[];
+}
+
+/** It asks whose the laps are. Either button gives the answer on show, and closing it untouched gives none. */
+export function ImportSummary({ imported, claims: offered, failures }: ImportSummaryProps) {
+  const cockpit = useCockpit();
+  const { toastFailure } = useToasts();
   const { closeImport, openImported } = useImport();
+  const { progress, run } = useJob();
+  const [claims, setClaims] = useState(offered);
   const only = imported.length === 1 ? imported[0] : undefined;
+
+  async function answer() {
+    for (const { sessions, labels } of claims)
+      for (const { id } of sessions) await run((job) => relabelSession(cockpit, id, labels, job)).catch(toastFailure);
+  }
+  const done = () => answer().then(closeImport);
+  const open = (session: Session) => answer().then(() => openImported(session));
+
   return (
     <Sheet
       title={
         only ? 'Session imported' : imported.length > 0 ? `${imported.length} sessions imported` : 'Nothing imported'
       }
-      onClose={closeImport}
+      pinned={progress && progress.fraction > 0 && <Progress label="Timing it again" {...progress} />}
+      onClose={claims === offered ? closeImport : done}
       footer={
         <>
-          <Button label="Done" fill={!only} onPress={closeImport} />
-          {only && <Button label="Open session" kind="filled" fill onPress={() => openImported(only.session)} />}
+          <Button label="Done" fill={!only} onPress={done} />
+          {only && <Button label="Open session" kind="filled" fill onPress={() => open(only.session)} />}
         </>
       }
     >
@@ -46,15 +75,23 @@ export function ImportSummary({ imported, failures }: { imported: Imported[]; fa
         <Notice key={index} tone="bad" title="Not imported" detail={failure} />
       ))}
       {failures.length > 0 && <Text kind="small">The app reads {READABLE_FORMATS}</Text>}
+      {claims.map(({ sessions, labels }, index) => (
+        <Stack key={sessions[0].id}>
+          {claims.length > 1 && <Text kind="heading">{sessions.map(({ fileName }) => fileName).join(', ')}</Text>}
+          <WhoseFields
+            value={labels}
+            onChange={(next) => setClaims(claims.map((each, at) => (at === index ? { sessions, labels: next } : each)))}
+          />
+        </Stack>
+      ))}
       {imported.map((each) => (
-        <SessionCard key={each.session.id} imported={each} hasOwnButton={!only} />
+        <SessionCard key={each.session.id} imported={each} onOpen={only ? undefined : open} />
       ))}
     </Sheet>
   );
 }
 
-function SessionCard({ imported, hasOwnButton }: { imported: Imported; hasOwnButton: boolean }) {
-  const { openImported } = useImport();
+function SessionCard({ imported, onOpen }: { imported: Imported; onOpen?(session: Session): unknown }) {
   const { session, files, laps, channels } = imported;
   const bests = listedBests(session);
   return (
@@ -84,12 +121,8 @@ function SessionCard({ imported, hasOwnButton }: { imported: Imported; hasOwnBut
       </Text>
       <Divider />
       <LeftOut {...imported} />
-      {hasOwnButton && (
-        <Button
-          label="Open session"
-          aria-label={`Open session ${session.fileName}`}
-          onPress={() => openImported(session)}
-        />
+      {onOpen && (
+        <Button label="Open session" aria-label={`Open session ${session.fileName}`} onPress={() => onOpen(session)} />
       )}
     </Panel>
   );

@@ -1,6 +1,7 @@
 import { Cancelled, messageOf, UserError } from '@rtd/core/base/errors';
 import type { InputFile } from '@rtd/core/base/files';
 import type { Cockpit } from '@rtd/core/cockpit/cockpit';
+import { claimsFor, type Claim } from '@rtd/core/logs/claim';
 import type { Imported } from '@rtd/core/logs/importLogs';
 import type { Session } from '@rtd/core/sessions/session';
 import { reportUsage } from '@rtd/core/usage/usage';
@@ -18,7 +19,7 @@ type ImportFlow =
   | { phase: 'idle' }
   | { phase: 'asking'; offered: Offered[] }
   | { phase: 'running'; label: string; fraction: number; onCancel(): void }
-  | { phase: 'done'; imported: Imported[]; failures: string[] };
+  | { phase: 'done'; imported: Imported[]; claims: Claim[]; failures: string[] };
 
 /** Kept outside any screen, so that an import goes on wherever the user goes. */
 export const importFlow = defineShared<ImportFlow>('importFlow', { phase: 'idle' });
@@ -61,8 +62,9 @@ async function runImport(cockpit: Cockpit, { dispatch }: Store, groups: InputFil
       failures.push(messageOf(error));
     }
   }
+  const claims = (await claimsFor(cockpit, imported).catch(cockpit.faults.in('guessing whose laps'))) ?? [];
   const hasNews = imported.length + failures.length > 0;
-  dispatch(importFlow.set(hasNews ? { phase: 'done', imported, failures } : { phase: 'idle' }));
+  dispatch(importFlow.set(hasNews ? { phase: 'done', imported, claims, failures } : { phase: 'idle' }));
   for (const { laps } of imported) reportUsage(cockpit, { name: 'session_imported', laps: laps.length });
 }
 

@@ -4,7 +4,7 @@ import SearchX from 'lucide-react-native/icons/search-x';
 import type { ReactNode } from 'react';
 import { useRouter } from '../navigation/routes';
 import { SettingsContext } from '../state/preferences';
-import { settingsOf, useStored, writesToSession } from '../state/stored';
+import { sessionWithId, settingsOf, useStored } from '../state/stored';
 import { Button } from '../ui/Button';
 import { EmptyState } from '../ui/EmptyState';
 import { Loaded } from '../ui/Loaded';
@@ -21,11 +21,7 @@ const NO_LAPS: SessionLap[] = [];
 
 export function WithSession({ id, children }: WithSessionProps) {
   const { openTab } = useRouter();
-  const session = useStored({
-    queryKey: ['session', id],
-    follows: writesToSession(id),
-    read: async ({ sessions }) => (await sessions.get(id)) ?? null,
-  });
+  const session = useStored(sessionWithId(id));
   const laps = useLaps(id);
   const hidesTimes = useHidesTimes(session.data);
   const settings = useStored(settingsOf(id));

@@ -5,6 +5,7 @@ import { backupFeature } from '../backup/feature';
 import { channelsFeature } from '../channels/feature';
 import { dashFeature } from '../dash/feature';
 import { diagnosticsFeature } from '../diagnostics/feature';
+import { garageFeature } from '../garage/feature';
 import { loggerFeature } from '../logger/feature';
 import { logsFeature } from '../logs/feature';
 import { mathFeature } from '../math/feature';
@@ -24,6 +25,7 @@ import { wallFeature } from '../wall/feature';
 /** Banners, badges and Settings rows appear in this order; later overlays lie on top. */
 export const FEATURES: readonly Feature[] = [
   alarmsFeature,
+  garageFeature,
   dashFeature,
   timingFeature,
   tracksFeature,

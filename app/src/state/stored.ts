@@ -84,6 +84,12 @@ export const allSessions: Stored<Session[]> = {
   follows: ({ to }) => to === 'session',
 };
 
+export const sessionWithId = (id: string): Stored<Session | null> => ({
+  queryKey: ['session', id],
+  read: async ({ sessions }) => (await sessions.get(id)) ?? null,
+  follows: writesToSession(id),
+});
+
 export const settingsOf = (sessionId: string): Stored<Settings> => ({
   queryKey: ['settings', sessionId],
   read: ({ sessions }) => sessions.settingsOf(sessionId),

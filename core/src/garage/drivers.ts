@@ -8,6 +8,7 @@ export const driverSchema = z.object({ id: z.string(), name: z.string() });
 export type Driver = z.infer<typeof driverSchema>;
 
 export const MOST_DRIVERS = 20;
+export const LONGEST_DRIVER_NAME = 30;
 
 /** Everybody who has been named. */
 export const driversPreference = defineList('drivers', z.array(driverSchema), ({ id }) => id);

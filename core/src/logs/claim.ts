@@ -1,18 +1,18 @@
 import { groupBy } from 'es-toolkit';
 import { heardChannelsPreference } from '../channels/liveCorrections.ts';
+import type { Labels } from '../engine/editing/relabel.ts';
 import { carWithId, isCalled, type ListedCar } from '../garage/cars.ts';
 import { driversPreference, seatedDriver } from '../garage/drivers.ts';
 import { lastMidnightMs, todaysConditions } from '../sessions/conditions.ts';
 import { dateOf } from '../sessions/dating.ts';
-import type { Details } from '../sessions/details.ts';
 import type { Session } from '../sessions/session.ts';
 import type { Storage } from '../storage/storage.ts';
 import type { Imported } from './importLogs.ts';
 
 /** The likeliest answer to "whose laps are these?", for sessions whose files say the same. Nothing counts until it is given. */
-export interface Claim extends Pick<Details, 'whose' | 'carId' | 'theirCar' | 'conditions'> {
+export interface Claim {
   sessions: Session[];
-  drivers: { driverId: string | null; name: string }[];
+  labels: Labels;
 }
 
 type Stated = Pick<Imported, 'session' | 'channels' | 'changes'>;
@@ -44,11 +44,11 @@ function claimFor(storage: Storage, alike: Stated[], earlier: readonly Session[]
   const isStranger = driver && !named && known.length > 0 && !known.some(({ id }) => id === driver.id);
   const whose = precedent?.whose ?? (isStranger ? 'someoneElses' : 'own');
   const likeliest = driver ?? (whose === 'own' ? seatedDriver(garage.settingsOf(car)) : null);
+  const conditions = (dateOf(session) ?? 0) >= lastMidnightMs(clock) ? todaysConditions(storage) : 'dry';
+  const drivers = [{ driverId: driver?.id ?? null, name: likeliest?.name ?? '' }];
   return {
-    ...{ whose, theirCar, carId: car.id },
     sessions: alike.map((each) => each.session),
-    conditions: (dateOf(session) ?? 0) >= lastMidnightMs(clock) ? todaysConditions(storage) : 'dry',
-    drivers: [{ driverId: driver?.id ?? null, name: likeliest?.name ?? '' }],
+    labels: { whose, theirCar, carId: car.id, conditions, drivers },
   };
 }
 

@@ -9,18 +9,18 @@ type Driven = Pick<Session, 'carId' | 'theirCar' | 'whose'>;
 export const ownCarOf = ({ carId, whose }: Omit<Driven, 'theirCar'>, all: readonly ListedCar[]) =>
   whose === 'someoneElses' ? undefined : carWithId(all, carId);
 
-/** Blank where nobody has said. */
+/** Until it is claimed, its file's word stands. Blank where nobody has said. */
 export const carNameOf = (session: Driven, all: readonly ListedCar[]) =>
-  ownCarOf(session, all)?.name ?? session.theirCar;
+  (session.whose === 'unclaimed' && session.theirCar) || (ownCarOf(session, all)?.name ?? session.theirCar);
 
 /** "Ana, Ben · Miata · Wet", leaving out what goes without saying: the only car, a driver with no name, and dry. */
 export function entrantOf(session: Session, all: readonly ListedCar[]) {
   const { drivers, whose, conditions } = session;
   const isOnlyCar = all.length === 1 && ownCarOf(session, all);
   return compact([
-    whose !== 'own' && WHOSE_NAMES[whose],
     drivers.map(({ name }) => name).join(', '),
     !isOnlyCar && carNameOf(session, all),
     conditions !== 'dry' && CONDITION_NAMES[conditions],
+    whose !== 'own' && WHOSE_NAMES[whose],
   ]).join(' · ');
 }

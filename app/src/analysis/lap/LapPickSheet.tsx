@@ -1,24 +1,26 @@
 import { WHOLE_SESSION, withLap, withoutSlot, type Picks } from '@rtd/core/analysis/picks';
 import { isSameStretch, type SessionLap } from '@rtd/core/analysis/stretch';
+import type { MathOf } from '@rtd/core/math/mathReader';
 import { useState } from 'react';
 import { useStored } from '../../state/stored';
 import { LapTable } from '../../timing/laps/LapTable';
 import { Button } from '../../ui/Button';
 import { Loaded } from '../../ui/Loaded';
-import type { Option } from '../../ui/Segmented';
-import { Select } from '../../ui/Select';
 import { Sheet } from '../../ui/Sheet';
 import { Stack } from '../../ui/stacks';
 import { useTheme } from '../../ui/theme';
 import { space } from '../../ui/tokens';
 import { useSlotTones } from '../chart/slots';
 import { OtherLineNotice } from './OtherLineNotice';
+import { SessionStrip, type SessionOption } from './SessionStrip';
 
 export const SLOT_NAMES = ['Chosen lap', 'Reference lap', 'Third lap', 'Fourth lap'];
 
 /** Sessions whose laps can be overlaid, the open one included. */
 export interface OtherSessions {
-  options: (Option<string> & { when: string })[];
+  options: SessionOption[];
+  /** Without, each has the math channels of the open session. */
+  mathOf?: MathOf;
   lapsOf(sessionId: string): Promise<SessionLap[]>;
 }
 
@@ -58,7 +60,7 @@ export function LapPickSheet({ slot, picks, laps, otherSessions, onPick, onClose
   return (
     <Sheet title={SLOT_NAMES[slot]} scroll={false} footer={footer} onClose={onClose}>
       {slot > 0 && otherSessions && otherSessions.options.length > 1 && (
-        <Select label="Session" options={otherSessions.options} value={sessionId} onChange={setSessionId} />
+        <SessionStrip options={otherSessions.options} value={sessionId} onChange={setSessionId} />
       )}
       {sessionId !== ownId && <OtherLineNotice ownId={ownId} otherId={sessionId} />}
       {sessionId === ownId ? (

@@ -33,8 +33,14 @@ export function LapPickers(props: LapPickersProps) {
   const tones = useSlotTones();
   const styles = useStyles();
   const reference = picks.laps[1];
-  const sessionOf = ({ sessionId }: SessionLap) =>
-    sessionId !== laps[0].sessionId && otherSessions?.options.find(({ value }) => value === sessionId)?.when;
+
+  /** What tells a lap from the chosen one: its driver, or else its session. */
+  function originOf({ sessionId, driver }: SessionLap) {
+    if (driver && picks.laps.some((other) => other.driver !== driver)) return driver;
+    const other = sessionId !== laps[0].sessionId && otherSessions?.options.find(({ value }) => value === sessionId);
+    return other && (other.who || other.when);
+  }
+
   return (
     <Row wrap>
       {picks.laps.length === 0 && (
@@ -46,7 +52,7 @@ export function LapPickers(props: LapPickersProps) {
       {picks.laps.map((lap, slot) => {
         const gapMs = slot === 1 ? NaN : lap.timeMs - reference?.timeMs;
         const [name, time] = [upperFirst(nameOf(lap)), formatLapTime(lap.timeMs)];
-        const note = sessionOf(lap) || (slot === 1 && 'Reference');
+        const note = originOf(lap) || (slot === 1 && 'Reference');
         const gap = !Number.isNaN(gapMs) && formatDelta(gapMs);
         return (
           <Picker

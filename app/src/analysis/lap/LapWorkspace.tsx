@@ -1,6 +1,6 @@
 import { type Comparison, compareLaps } from '@rtd/core/analysis/comparison';
 import { firstChoice, usualPicks, withLap, type Picks } from '@rtd/core/analysis/picks';
-import { wholeOf } from '@rtd/core/analysis/stretch';
+import { wholeOf, type SessionLap } from '@rtd/core/analysis/stretch';
 import { mathChannelsPreference } from '@rtd/core/math/mathChannel';
 import { withMath } from '@rtd/core/math/mathReader';
 import type { Checkpoints } from '@rtd/core/math/totals';
@@ -28,7 +28,8 @@ interface LapWorkspaceProps {
   actions?: ReactNode;
   /** The best by default. A number that is no lap opens the whole session. */
   initialLap?: number;
-  initialReference?: number;
+  /** One of these laps by its number, or any other session's. */
+  initialReference?: number | SessionLap;
   /** Opens on this corner of the usual debrief, and `initialReference` is only drawn beside. */
   initialCorner?: Focus;
   otherSessions?: OtherSessions;
@@ -52,14 +53,19 @@ export function LapWorkspace(props: LapWorkspaceProps) {
   } = props;
   const { clock } = useServices();
   const [math] = usePreference(mathChannelsPreference);
-  const reader = useMemo(() => withMath(recorded, () => math, checkpoints), [recorded, math, checkpoints]);
+  const mathOf = otherSessions?.mathOf;
+  const reader = useMemo(
+    () => withMath(recorded, (id) => (id !== session.id && mathOf ? mathOf(id) : math), checkpoints),
+    [recorded, math, mathOf, session.id, checkpoints],
+  );
   const laps = useMemo(() => props.laps.map((lap) => ({ ...lap, sessionId: session.id })), [props.laps, session.id]);
   // A session that is still recording holds still while it is looked at.
   const [whole] = useState(() => wholeOf(session));
   const [picks, setPicks] = useState(() => {
     const numbered = (wanted?: number) => laps.find(({ number }) => number === wanted);
     const usual = usualPicks(initialLap === undefined ? firstChoice(laps) : numbered(initialLap), laps);
-    const beside = numbered(props.initialReference);
+    const beside =
+      typeof props.initialReference === 'object' ? props.initialReference : numbered(props.initialReference);
     const picked = beside ? withLap(usual, 1, beside, laps) : usual;
     return initialCorner ? { ...usual, laps: picked.laps } : picked;
   });

@@ -2,14 +2,33 @@ import { countOf, formatDelta, formatLapTime, formatNumber, NO_VALUE } from '@rt
 import { bestLap, theoreticalBest } from '@rtd/core/timing/laps/bests';
 import { consistencyOf } from '@rtd/core/timing/laps/consistency';
 import { courseOf, isClean, lapWord, scoredMs, type Lap } from '@rtd/core/timing/laps/lap';
-import { groupBy, uniq } from 'es-toolkit';
+import { groupBy, uniq, uniqBy } from 'es-toolkit';
+import { useState } from 'react';
 import { Panel } from '../../ui/Panel';
+import { Segmented } from '../../ui/Segmented';
 import { Row, Stack } from '../../ui/stacks';
 import { Text } from '../../ui/Text';
 import type { Tone } from '../../ui/tokens';
 
-/** Each course or direction has its own. */
+/** One driver's at a time, beginning with whoever has the fastest lap. */
 export function Headlines({ laps }: { laps: readonly Lap[] }) {
+  const [picked, setPicked] = useState<string | null>();
+  const options = uniqBy(laps, ({ driverId }) => driverId).map(({ driverId, driver }) => ({
+    value: driverId,
+    label: driver ?? 'Not named',
+  }));
+  if (options.length <= 1) return <ByCourse laps={laps} />;
+  const { driverId } = laps.find((lap) => lap.driverId === picked) ?? bestLap(laps) ?? laps[0];
+  return (
+    <>
+      <Segmented label="Driver" hideLabel options={options} value={driverId} onChange={setPicked} />
+      <ByCourse laps={laps.filter((lap) => lap.driverId === driverId)} />
+    </>
+  );
+}
+
+/** Each course or direction has its own. */
+function ByCourse({ laps }: { laps: readonly Lap[] }) {
   return Object.entries(groupBy(laps, courseOf)).map(([course, onCourse]) => {
     const [{ courseName }] = onCourse;
     return courseName ? (

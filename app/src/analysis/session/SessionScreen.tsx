@@ -4,6 +4,7 @@ import type { Session } from '@rtd/core/sessions/session';
 import ChartLine from 'lucide-react-native/icons/chart-line';
 import Flag from 'lucide-react-native/icons/flag';
 import MapPin from 'lucide-react-native/icons/map-pin';
+import { WhosePanel } from '../../garage/WhosePanel';
 import { ExportButton } from '../../logs/SessionExport';
 import { useParams, useRouter } from '../../navigation/routes';
 import { MistimedNotice } from '../../sessions/MistimedNotice';
@@ -60,6 +61,7 @@ function TimedSession({ session, laps }: { session: Session; laps: SessionLap[] 
   return (
     <>
       <MistimedNotice sessionId={sessionId} />
+      <WhosePanel session={session} />
       <Headlines laps={laps} />
       {laps.length > 1 && <SessionDebrief session={session} laps={laps} />}
       <Columns align="stretch">

@@ -1,6 +1,7 @@
 import { sessionStops } from '@rtd/core/race/stops/stop';
 import type { Session } from '@rtd/core/sessions/session';
 import { useState, type ReactNode } from 'react';
+import { WhoseButton } from '../../garage/WhosePanel';
 import { useRouter } from '../../navigation/routes';
 import { MistimedNotice } from '../../sessions/MistimedNotice';
 import { useHidesTimes } from '../../sessions/useSession';
@@ -60,6 +61,7 @@ function WhyUntimed({ session, hasPositions }: { session: Session; hasPositions:
         <Button kind="filled" label="Set start and finish" onPress={() => openScreen('TrackEditor', { sessionId })} />
       )}
       <Button kind="plain" label="Car health" onPress={() => setShowsHealth(true)} />
+      <WhoseButton session={session} />
       {hasStops && <Button kind="plain" label="Race report" onPress={() => openScreen('RaceReport', { sessionId })} />}
       {showsHealth && (
         <Sheet title="Whole session" wide onClose={() => setShowsHealth(false)}>

@@ -68,6 +68,7 @@ export async function tourRace(look) {
   await look('Track');
   await peek(look, 'Reference', /^(Against|Reference)/);
   await peek(look, 'Driver', new RegExp(`^(${DRIVERS.join('|')})$`));
+  await peek(look, 'Wet since when', 'Wet track', 'switch');
   await peek(look, 'Lap sheet', /^Lap 2,/);
   await peek(look, 'Track picker', 'Change track');
   await tap('Edit lines');

@@ -1,3 +1,4 @@
+import { LONGEST_DRIVER_NAME } from '@rtd/core/garage/drivers';
 import Check from 'lucide-react-native/icons/check';
 import { useState } from 'react';
 import { useLive } from '../../state/live';
@@ -34,7 +35,14 @@ export function DriverSheet({ title, driver, onChange, onClose }: DriverSheetPro
       onClose={onClose}
     >
       <Row align="flex-end">
-        <TextField label="New driver" maxLength={30} value={typed} onChange={setTyped} onSubmitEditing={add} fill />
+        <TextField
+          label="New driver"
+          maxLength={LONGEST_DRIVER_NAME}
+          value={typed}
+          onChange={setTyped}
+          onSubmitEditing={add}
+          fill
+        />
         <Button label="Add" disabled={!newName} onPress={add} />
       </Row>
       <Stack role="radiogroup" aria-label="Driver" gap={0}>

@@ -135,6 +135,6 @@ function IdealRow({ laps, isCumulative }: { laps: readonly Lap[]; isCumulative: 
 const styles = StyleSheet.create({
   fills: { flex: 1 },
   table: { flex: 1, flexDirection: 'column' },
-  course: { position: 'absolute', left: space.s, bottom: space.s, maxWidth: WIDTHS.lap + WIDTHS.time + WIDTHS.gap },
+  course: { position: 'absolute', left: space.s, bottom: 2, maxWidth: WIDTHS.lap + WIDTHS.time + WIDTHS.gap },
   edge: { paddingVertical: space.s },
 });

@@ -7,6 +7,7 @@ import Target from 'lucide-react-native/icons/target';
 import User from 'lucide-react-native/icons/user';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { WetButton } from '../../garage/WetButton';
 import { useCockpit } from '../../state/contexts';
 import { useLive } from '../../state/live';
 import { usePreference } from '../../state/preferences';
@@ -45,15 +46,17 @@ export function LapsPanel() {
           onPress={() => setSheet('reference')}
         />
         <Button kind="plain" label={driver ?? 'Driver'} icon={User} onPress={() => setSheet('driver')} />
-        <IconButton
-          role="switch"
-          aria-checked={isCumulative}
-          label="Cumulative splits"
-          tone={isCumulative ? 'accent' : 'muted'}
-          icon={Sigma}
-          onPress={() => setCumulative(!isCumulative)}
-          style={styles.last}
-        />
+        <Row gap={0} style={styles.last}>
+          <WetButton />
+          <IconButton
+            role="switch"
+            aria-checked={isCumulative}
+            label="Cumulative splits"
+            tone={isCumulative ? 'accent' : 'muted'}
+            icon={Sigma}
+            onPress={() => setCumulative(!isCumulative)}
+          />
+        </Row>
       </Row>
       <Divider />
       <View style={styles.table}>

@@ -1,4 +1,4 @@
-import { isEqual, pick, uniqBy } from 'es-toolkit';
+import { differenceWith, isEqual, pick, pickBy, uniqBy } from 'es-toolkit';
 import { UserError, type Job } from '../../base/errors.ts';
 import { entering } from '../../database/entry.ts';
 import { driverNamed, knowDriver, type Driver } from '../../garage/drivers.ts';
@@ -7,21 +7,34 @@ import { ruleChanges } from '../../race/sessionRules.ts';
 import type { Details } from '../../sessions/details.ts';
 import type { Storage } from '../../storage/storage.ts';
 import { lapEdits } from '../../timing/laps/edits.ts';
-import type { Results } from '../results.ts';
+import { loadRecord } from '../storedRecord.ts';
 import { namingDriverAt, type Correction } from './corrections.ts';
 import type { Editor } from './editor.ts';
 import { timeAgain } from './timedWith.ts';
 
-/** In the order in which they first drove. Null is one whose name is not known. */
-export function driversIn({ laps, changes }: Pick<Results, 'laps' | 'changes'>): (Driver | null)[] {
-  const ofLaps = laps.map(({ driverId: id, driver: name }) => (id && name ? { id, name } : null));
-  return ofLaps.length > 0 ? uniqBy(ofLaps, (driver) => driver?.id) : [changes.at(0)?.driver ?? null];
+/** Whose a session is, with its car, drivers and conditions. */
+export interface Labels extends Pick<Details, 'whose' | 'carId' | 'theirCar' | 'conditions'> {
+  /** `name` goes wherever the driver with that id drove. Null is one whose name is not known, and so is a blank. */
+  drivers: { driverId: string | null; name: string }[];
 }
 
-/** Puts `name` wherever the driver with that id drove. Null is one whose name is not known, and so is a blank. */
-export interface Renaming {
-  driverId: string | null;
-  name: string;
+async function existing({ sessions }: Storage, sessionId: string) {
+  const session = await sessions.get(sessionId);
+  if (!session) throw new UserError('That session has been deleted.');
+  return session;
+}
+
+/** Its drivers are in the order in which they first drove. */
+export async function labelsOf(storage: Storage, sessionId: string): Promise<Labels> {
+  const session = await existing(storage, sessionId);
+  const { laps, changes } = (await loadRecord(storage, sessionId)).results;
+  const seated = changes.at(0)?.driver;
+  const driven = laps.length > 0 ? laps : [{ driverId: seated?.id ?? null, driver: seated?.name }];
+  const drivers = driven.map(({ driverId, driver }) => ({ driverId, name: driver ?? '' }));
+  return {
+    ...pick(session, ['whose', 'carId', 'theirCar', 'conditions']),
+    drivers: uniqBy(drivers, ({ driverId }) => driverId),
+  };
 }
 
 /** All at once, so that two can change places. */
@@ -55,37 +68,35 @@ const changingTank =
         : [],
     );
 
-export interface Relabelling extends Partial<Pick<Details, 'whose' | 'carId' | 'theirCar' | 'conditions'>> {
-  drivers?: readonly Renaming[];
-}
-
-/** Says whose a session is, with its car, drivers and conditions. Where its new car reads it otherwise, it is timed again. */
+/** Enters only what differs. Where its new car reads its speed or position otherwise, the session is timed again. */
 export async function relabelSession(
   needs: Storage & { editor: Editor },
   sessionId: string,
-  { drivers = [], ...details }: Relabelling,
+  labels: Partial<Labels>,
   job: Job = {},
 ) {
   const { editor, preferences, sessions } = needs;
-  const before = await sessions.get(sessionId);
-  if (!before) throw new UserError('That session has been deleted.');
-  const after = { ...before, ...details };
+  const [{ status, startMs }, before] = [await existing(needs, sessionId), await labelsOf(needs, sessionId)];
+  const { drivers, ...after } = { ...before, ...labels };
   const [wasTheirs, isTheirs] = [before, after].map(({ whose }) => whose === 'someoneElses');
   const changesCar = after.carId !== before.carId || isTheirs !== wasTheirs;
-  if (changesCar && before.status === 'recording') throw new UserError('End the session before changing its car.');
+  if (changesCar && status === 'recording') throw new UserError('End the session before changing its car.');
 
   const raceSettings = async (isUnknown: boolean) =>
     isUnknown ? racePreference.initial : (await sessions.settingsOf(sessionId)).get(racePreference);
   const left = await raceSettings(wasTheirs);
-  await sessions.update(sessionId, details);
+  await sessions.update(
+    sessionId,
+    pickBy({ ...after, theirCar: after.theirCar.trim() }, (value, field) => value !== before[field]),
+  );
 
-  if (drivers.length > 0) {
-    const renamed = new Map(
-      drivers.map(({ driverId, name }) => [driverId, name.trim() ? driverNamed(preferences, name) : null]),
-    );
-    await editor.correct(sessionId, renamingDrivers(renamed, before.startMs));
-    if (!isTheirs) for (const driver of renamed.values()) await knowDriver(preferences, driver);
-  }
+  const driverOf = ({ name }: { name: string }) => (name.trim() ? driverNamed(preferences, name) : null);
+  const renamed = new Map(
+    differenceWith(drivers, before.drivers, isEqual).map((each) => [each.driverId, driverOf(each)]),
+  );
+  if (renamed.size > 0) await editor.correct(sessionId, renamingDrivers(renamed, startMs));
+  if (after.whose === 'own') for (const each of drivers) await knowDriver(preferences, driverOf(each));
+
   if (!changesCar) return;
   await editor.correct(sessionId, changingTank(left, await raceSettings(isTheirs)));
   await timeAgain(needs, job, [sessionId]);

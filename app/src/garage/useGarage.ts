@@ -1,0 +1,3 @@
+import { useLive } from '../state/live';
+
+export const useGarage = () => useLive((state) => state.carChoice);

@@ -1,0 +1,22 @@
+import { expect, test } from 'vitest';
+import { loadPreferences } from '../database/preferences.ts';
+import { UNIT_SYSTEMS, unitsPreference } from './display.ts';
+import { suggestLocalUnits, unitsFor } from './localUnits.ts';
+
+test.for([
+  [{ regionCode: 'US' }, 'imperial psi °F'],
+  [{ regionCode: 'GB' }, 'imperial psi °C'],
+  [{ regionCode: 'AU' }, 'metric psi °C'],
+  [{ regionCode: 'DE' }, 'metric bar °C'],
+  [{ regionCode: null }, 'metric bar °C'],
+  [{ regionCode: 'US', measurementSystem: 'metric', temperatureUnit: 'fahrenheit' }, 'metric bar °F'],
+])('%o starts in %s', ([locale, units]) => {
+  expect(Object.values(unitsFor(locale)).join(' ')).toBe(units);
+});
+
+test('units that were chosen stay', async () => {
+  const preferences = await loadPreferences();
+  await preferences.set(unitsPreference, { ...UNIT_SYSTEMS.metric, pressure: 'kPa' });
+  await suggestLocalUnits(preferences, { regionCode: 'US' });
+  expect(preferences.get(unitsPreference).pressure).toBe('kPa');
+});
