@@ -7,6 +7,7 @@ import { tourAnalysis } from './testing/tour/analysis';
 import { tourBanners, tourDash } from './testing/tour/dash';
 import { tourFirstRun } from './testing/tour/firstRun';
 import { tourGarage } from './testing/tour/garage';
+import { tourLogbook, tourParking } from './testing/tour/logbook';
 import { tourRace } from './testing/tour/race';
 import { tourSettings } from './testing/tour/settings';
 import { tourSetup } from './testing/tour/setup';
@@ -23,6 +24,8 @@ test.each([
   ['the pit wall', tourWall],
   ['Analysis', tourAnalysis],
   ['the garage', tourGarage],
+  ['the logbook', tourLogbook],
+  ['the card on parking', tourParking],
   ['Setup', tourSetup],
   ['Settings', tourSettings],
 ])(

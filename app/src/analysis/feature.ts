@@ -1,5 +1,4 @@
 import type { Feature } from '../navigation/feature';
-import { DebriefOffer, startOffering } from './debrief/DebriefOffer';
 import { LapScreen } from './lap/LapScreen';
 import { SessionScreen } from './session/SessionScreen';
 
@@ -16,6 +15,4 @@ export const analysisFeature: Feature = {
     { name: 'Session', path: 'analysis/:sessionId', title: 'Session', component: SessionScreen },
     { name: 'Lap', path: 'analysis/:sessionId/lap/:lap', title: 'Lap', component: LapScreen },
   ],
-  Banner: DebriefOffer,
-  onStart: startOffering,
 };

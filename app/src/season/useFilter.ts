@@ -9,8 +9,7 @@ import { useDispatch } from 'react-redux';
 import { useRouter } from '../navigation/routes';
 import { useLive } from '../state/live';
 import { defineShared } from '../state/shared';
-import { useStored } from '../state/stored';
-import { useCars } from './useCars';
+import { useStored, type Stored } from '../state/stored';
 
 const listFilter = defineShared<Filter>('sessionFilter', {});
 
@@ -26,11 +25,15 @@ export function useFilter() {
   return { filter: useLive(listFilter.get), setFilter, listSessions };
 }
 
+/** What a sheet says also depends on the sessions before it. */
+export const writesToSheets: Stored<unknown>['follows'] = (write) =>
+  write.to === 'session' || write.kind === sheetEntries.name;
+
 export function useTyresRun(sessions: readonly Session[]) {
   const { data: said } = useStored({
     queryKey: ['tyreSetsSaid'],
     read: (storage) => readField(storage, 'tyreSet'),
-    follows: (write) => write.to === 'session' || write.kind === sheetEntries.name,
+    follows: writesToSheets,
     staleTime: Infinity,
   });
   return useMemo(() => (said ? tyresRun(sessions, said) : undefined), [sessions, said]);
@@ -38,7 +41,7 @@ export function useTyresRun(sessions: readonly Session[]) {
 
 export function useKnown(sessions: readonly Session[]): Known {
   const tyres = useTyresRun(sessions);
-  const all = useCars().all;
+  const all = useLive(({ carChoice }) => carChoice.all);
   return useMemo(
     () => ({
       tyres: tyres ?? new Map(),

@@ -12,11 +12,14 @@ import { mathFeature } from '../math/feature';
 import { messagesFeature } from '../messages/feature';
 import type { Feature } from '../navigation/feature';
 import { ourServerFeature } from '../ourServer/feature';
+import { outingsFeature } from '../outings/feature';
 import { podiumFeature } from '../podium/feature';
 import { raceFeature } from '../race/feature';
 import { recordingFeature } from '../recording/feature';
+import { seasonFeature } from '../season/feature';
 import { settingsFeature } from '../settings/feature';
 import { setupFeature } from '../setup/feature';
+import { setupSheetFeature } from '../setupSheet/feature';
 import { timingFeature } from '../timing/feature';
 import { tracksFeature } from '../tracks/feature';
 import { uplinksFeature } from '../uplinks/feature';
@@ -30,6 +33,9 @@ export const FEATURES: readonly Feature[] = [
   timingFeature,
   tracksFeature,
   raceFeature,
+  outingsFeature,
+  setupSheetFeature,
+  seasonFeature,
   channelsFeature,
   mathFeature,
   loggerFeature,

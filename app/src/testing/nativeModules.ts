@@ -22,3 +22,5 @@ jest.mock('react-native-safe-area-context', () => {
   return { ...library, SafeAreaProvider };
 });
 jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'));
+// The one sensor that Expo's preset leaves out.
+jest.mock('expo-sensors/build/ExpoLightSensor', () => ({}));

@@ -12,9 +12,14 @@ const startAs = (format: string, undated: string) => (session: Session) =>
 
 export const dayOf = startAs('ccc d LLL yyyy', 'Undated');
 
+export const shortDayOf = startAs('d LLL', 'Undated');
+
 export const timeOfDay = startAs('HH:mm', '');
 
 export const shortWhen = startAs('d LLL HH:mm', 'Undated');
+
+export const minutesOf = ({ startMs, endMs }: Pick<Session, 'startMs' | 'endMs'>) =>
+  `${Math.max(1, Math.round((endMs - startMs) / 60_000))} min`;
 
 export const trackNameOf = ({ trackName }: Session) => trackName ?? 'No track';
 

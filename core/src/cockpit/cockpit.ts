@@ -27,7 +27,7 @@ import { nameChannelsBetweenSessions } from '../recording/channelNames.ts';
 import { findInterrupted } from '../recording/interrupted.ts';
 import { createRecorder } from '../recording/recorder.ts';
 import { createSetup } from '../setup/setup.ts';
-import { handOverNextSheet } from '../setupSheet/handOver.ts';
+import { keepSetupSheets } from '../setupSheet/keeping.ts';
 import { createCarSources } from '../sources/carSources.ts';
 import { createFeed } from '../sources/feed.ts';
 import type { Storage } from '../storage/storage.ts';
@@ -124,10 +124,10 @@ export async function startCockpit(
   const carChoice = createCarChoice(storage, { connection, feed, recorder, editor });
   editor.finishMerges().catch(faults.in('finishing a merge'));
   const stopUpdating = bringUpToDate(older, { faults, sessions, editor, recorder });
-  const stopHandingOver = handOverNextSheet(storage, recorder);
+  const stopKeepingSheets = keepSetupSheets(storage, recorder);
 
   async function stop() {
-    stopHandingOver();
+    stopKeepingSheets();
     stopUpdating();
     carChoice.stop();
     await sources.stop();

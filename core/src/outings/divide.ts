@@ -1,4 +1,4 @@
-import { sortBy, sumBy } from 'es-toolkit';
+import { sortBy, sumBy, windowed } from 'es-toolkit';
 import type { RaceClock } from '../race/raceStatus.ts';
 import { rulesAt, type RuleChange } from '../race/sessionRules.ts';
 import { isDuring, type PitStop } from '../race/stops/stop.ts';
@@ -77,6 +77,13 @@ export function divideIntoOutings(legs: readonly Leg[], evidence: Evidence): Out
     hotKpa: out.find(({ hotKpa }) => Object.keys(hotKpa).length > 0)?.hotKpa ?? {},
   }));
 }
+
+/** It holds a stop that would have been a rest, had it not seemed to be a race. */
+export const hasLongStandstill = ({ startMs, endMs }: Pick<Outing, 'startMs' | 'endMs'>, legs: readonly Leg[]) =>
+  windowed(
+    legs.filter((leg) => startMs <= leg.startMs && leg.endMs <= endMs),
+    2,
+  ).some(([before, after]) => !before.endsOnCircuit && after.startMs - before.endMs >= REST_MS);
 
 /** A lap that is under way has no end. */
 export const holdsRest = (lap: { startMs: number; endMs?: number }, outings: readonly Outing[]) =>

@@ -1,7 +1,8 @@
 import { z } from 'zod';
 import { defineCollection } from '../database/documents.ts';
 import { defineOpenEntries } from '../database/entry.ts';
-import { measuredLapSchema, type MeasuredLap } from '../timing/laps/lap.ts';
+import { bestLap } from '../timing/laps/bests.ts';
+import { isClean, measuredLapSchema, type Lap, type MeasuredLap } from '../timing/laps/lap.ts';
 import { legSchema } from './leg.ts';
 
 /** A stored format: new fields need defaults. */
@@ -28,6 +29,10 @@ type Spell = Pick<Outing, 'startMs' | 'endMs'>;
 
 export const lapsOfOuting = <T extends MeasuredLap>({ startMs, endMs }: Spell, laps: readonly T[]) =>
   laps.filter(({ halfwayMs }) => startMs <= halfwayMs && halfwayMs <= endMs);
+
+/** On the course that it drove last. */
+export const bestOfOuting = (outing: Spell, laps: readonly Lap[]) =>
+  bestLap(lapsOfOuting(outing, laps).filter(isClean));
 
 /** The one that holds this moment, or else the nearest. For a lap, ask with its `halfwayMs`. */
 export function outingAt<T extends Spell>(outings: readonly T[], atMs: number): T | undefined {

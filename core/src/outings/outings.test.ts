@@ -5,16 +5,8 @@ import { pitRulesPreference } from '../race/rules.ts';
 import { sessionLaps } from '../timing/laps/stored.ts';
 import { secondsOf } from '../timing/testing/drives.ts';
 import { lapsOfOuting, outingAt } from './outing.ts';
-import {
-  importRows,
-  lap,
-  LAP_M,
-  paddockLap,
-  rowsOf,
-  switchedOffAtRest,
-  trackDay,
-  trackDayCar,
-} from './testing/trackDay.ts';
+import { lap, LAP_M, paddockLap, rowsOf, switchedOffAtRest, trackDay } from './testing/trackDay.ts';
+import { importRows, trackDayCar } from './testing/trackDayCar.ts';
 
 const DAY = [
   [64, 63, 62],

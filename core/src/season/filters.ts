@@ -1,6 +1,7 @@
 import { compact, uniq } from 'es-toolkit';
 import { trackNameOf } from '../analysis/sessionList.ts';
 import { isUndated } from '../sessions/dating.ts';
+import { CONDITION_NAMES, WHOSE_NAMES } from '../sessions/details.ts';
 import type { Session } from '../sessions/session.ts';
 import type { TyresRun } from './tyreSets.ts';
 
@@ -12,17 +13,15 @@ export interface Known {
   tyres: TyresRun;
 }
 
-export const WHOSE = { own: 'Ours', someoneElses: 'Someone else’s', unclaimed: 'Not claimed' };
-
 /** Each gives the names under which a session is found. */
 const FACETS: Record<Facet, (session: Session, known: Known) => string[]> = {
   Track: (session) => [trackNameOf(session)],
   Car: (session, { carNameOf }) => compact([carNameOf(session)]),
   Driver: ({ drivers }) => drivers.map(({ name }) => name),
   Tyres: ({ id }, { tyres }) => compact(tyres.get(id) ?? []),
-  Conditions: ({ conditions }) => [conditions === 'wet' ? 'Wet' : 'Dry'],
+  Conditions: ({ conditions }) => [CONDITION_NAMES[conditions]],
   Year: (session) => [isUndated(session) ? 'Undated' : String(new Date(session.startedUtcMs).getFullYear())],
-  Whose: ({ whose }) => [WHOSE[whose]],
+  Whose: ({ whose }) => [WHOSE_NAMES[whose]],
 };
 
 const FACET_NAMES = Object.keys(FACETS) as Facet[];

@@ -1,6 +1,9 @@
-import { groupBy, minBy } from 'es-toolkit';
-import { trackNameOf } from '../analysis/sessionList.ts';
+import { compact, groupBy, minBy } from 'es-toolkit';
+import { dayOf, trackNameOf } from '../analysis/sessionList.ts';
+import type { ListedCar } from '../garage/cars.ts';
+import { carNameOf } from '../sessions/cars.ts';
 import { isUndated } from '../sessions/dating.ts';
+import { CONDITION_NAMES } from '../sessions/details.ts';
 import type { DriversPace } from '../sessions/figures.ts';
 import { areRivals, bestsOf, type SessionBest } from '../sessions/rivals.ts';
 import type { Session } from '../sessions/session.ts';
@@ -54,3 +57,18 @@ export const overTime = ({ bests }: Progress, most: number) =>
     .slice(0, most)
     .reverse()
     .map(visitOf);
+
+/** What tells it from the others at its track: "Ana · Miata · Wet". Two on different lines differ by their first day. */
+export function describeProgress(progress: Progress, track: TrackSeason, cars: readonly ListedCar[]) {
+  const hasCourses = track.progress.some(({ bests }) => bests[0].course.name !== progress.bests[0].course.name);
+  const wordsFor = ({ bests: [{ session, course, driverId }] }: Progress) =>
+    compact([
+      session.drivers.find(({ id }) => id === driverId)?.name,
+      cars.length > 1 && carNameOf(session, cars),
+      CONDITION_NAMES[session.conditions],
+      hasCourses && course.name,
+    ]).join(' · ');
+  const words = wordsFor(progress);
+  const hasNamesake = track.progress.some((other) => other !== progress && wordsFor(other) === words);
+  return hasNamesake ? `${words} · as timed on ${dayOf(progress.bests[progress.bests.length - 1].session)}` : words;
+}

@@ -9,7 +9,7 @@ import { totalWear } from './wear.ts';
 
 export const MOST_EARLIER_CYCLES = 999;
 
-const tyreSetSchema = z.object({
+export const tyreSetSchema = z.object({
   name: z.string().min(1).max(LONGEST_TEXT),
   /** Those that no session shows. */
   earlierCycles: z.int().min(0).max(MOST_EARLIER_CYCLES).default(0),

@@ -1,6 +1,6 @@
 import { CORNERS, type Corner } from '../channels/wheels.ts';
 import { pressureField, TYRE_KPA } from './fields.ts';
-import { numberIn, type SetupSheet } from './sheet.ts';
+import { numberIn, type Said, type SetupSheet } from './sheet.ts';
 
 const ATMOSPHERE_KPA = 101.325;
 
@@ -25,3 +25,22 @@ export function suggestColdKpa(measured: SetupSheet, aimed = measured) {
   }
   return suggested;
 }
+
+/** A little over half a psi, which is as well as a gauge is read. */
+const ON_TARGET_KPA = 3.5;
+const SCALE_KPA = 35;
+
+/** `fraction` places the hot pressure on a scale that has the target in its middle. */
+export function againstTarget(sheet: SetupSheet, wheel: Corner) {
+  const [hotKpa, targetKpa] = [
+    numberIn(sheet, pressureField('hot', wheel)),
+    numberIn(sheet, pressureField('target', wheel)),
+  ];
+  if (hotKpa === undefined || targetKpa === undefined) return undefined;
+  const byKpa = Math.abs(hotKpa - targetKpa);
+  const side = byKpa <= ON_TARGET_KPA ? 'on' : hotKpa > targetKpa ? 'over' : 'under';
+  return { side, byKpa, fraction: (1 + (hotKpa - targetKpa) / SCALE_KPA) / 2 } as const;
+}
+
+export const asColdPressures = (suggested: Partial<Record<Corner, number>>): Said[] =>
+  Object.entries(suggested).map(([wheel, value]) => ({ field: pressureField('cold', wheel as Corner), value }));

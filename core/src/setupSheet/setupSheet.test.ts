@@ -66,7 +66,18 @@ test('a correction reaches later sessions, and deleting its session takes nothin
   expect(await valuesOf(book, third, 'tyreSet')).toEqual(['New']);
   await enter(book, third, 1, { fuel: 25 });
   await book.sessions.remove(second.id);
+  await enter(book, third, 1, { fuel: 30 });
   expect(await valuesOf(book, third, 'tyreSet')).toEqual(['New']);
+});
+
+test('a session that is moved to another car takes what was entered on it, and nothing that was carried', async () => {
+  const book = await logbook();
+  const [first, second] = [await book.addDay(1, [[60]]), await book.addDay(2, [[60]])];
+  await enter(book, first, 1, { tyreSet: 'A' });
+  await enter(book, second, 1, { fuel: 5 });
+  await book.sessions.update(second.id, { carId: await book.garage.add('Kart') });
+  await book.clock.advance(100);
+  expect(await sheetsOf(book, second)).toEqual([{ fuel: { value: 5, source: 'entered' } }]);
 });
 
 test('what changed is told in the user’s units, with like wheels together', async () => {

@@ -1,6 +1,6 @@
 import { groupBy, mapValues } from 'es-toolkit';
 import { UserError } from '../base/errors.ts';
-import { entering } from '../database/entry.ts';
+import { deleting, entering } from '../database/entry.ts';
 import { itemsOf } from '../database/shelf.ts';
 import { historyOfCar, sessionsBefore, utcMsAt } from '../outings/history.ts';
 import { outingAt, sessionOutings } from '../outings/outing.ts';
@@ -84,7 +84,10 @@ export async function enterOnSheet(needs: Needs, sessionId: string, atMs: number
   if (!outing) throw new UserError('That session has no outing.');
   const [held, [{ startMs: firstMs }]] = [entriesByOuting(session, entries), session.outings];
   const copies = [...carriedTo(utcMsAt(session, firstMs), before)]
-    .filter(([field]) => !held[0].some((entry) => entry.field === field && entry.carriedFromUtcMs === undefined))
+    .filter(
+      ([field, { utcMs }]) =>
+        !held[0].some((entry) => entry.field === field && (entry.carriedFromUtcMs ?? Infinity) > utcMs),
+    )
     .map(([field, { value, utcMs }]) => ({
       ...entering(sheetEntries, { field, value, atMs: firstMs, carriedFromUtcMs: utcMs }),
       isSuggested: true,
@@ -97,4 +100,21 @@ export async function enterOnSheet(needs: Needs, sessionId: string, atMs: number
     }),
   );
   await needs.entries.change(sessionId, [...copies, ...entered]);
+}
+
+/** Once a session has changed car or owner, what was carried into it from another's is not true of it. */
+export async function dropCarriedCopies({ entries, sessions }: Needs, sessionId: string) {
+  const copies = (await entries.of(sheetEntries, sessionId).all()).filter(
+    (each) => each.carriedFromUtcMs !== undefined,
+  );
+  const moved = copies.length > 0 && (await sessions.get(sessionId));
+  if (!moved) return;
+  const foreignUtcMs = (await sessions.list())
+    .filter(({ carId, whose }) => carId !== moved.carId || whose !== moved.whose)
+    .flatMap((other) => other.outings.map(({ startMs }) => utcMsAt(other, startMs)));
+  const untrue = copies.filter(({ carriedFromUtcMs }) => foreignUtcMs.includes(carriedFromUtcMs!));
+  await entries.change(
+    sessionId,
+    untrue.map((copy) => deleting(sheetEntries, copy)),
+  );
 }

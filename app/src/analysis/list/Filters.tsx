@@ -8,7 +8,6 @@ import { Panel } from '../../ui/Panel';
 import { Select } from '../../ui/Select';
 import { Sheet } from '../../ui/Sheet';
 import { Text } from '../../ui/Text';
-import { space } from '../../ui/tokens';
 
 interface FiltersProps {
   choices: ReturnType<typeof choicesFor>;
@@ -65,23 +64,18 @@ export function FilterPanel({ choices, count }: FiltersProps) {
 export function FiltersInUse() {
   const { filter, setFilter } = useFilter();
   const facets = (Object.keys(filter) as Facet[]).filter((facet) => filter[facet] !== undefined);
-  if (facets.length === 0) return null;
-  return (
-    <ScrollView horizontal style={styles.strip} contentContainerStyle={{ gap: space.s }}>
-      {facets.map((facet) => (
-        <Button
-          key={facet}
-          icon={X}
-          label={filter[facet]!}
-          aria-label={`Stop filtering by ${filter[facet]}`}
-          onPress={() => setFilter({ ...filter, [facet]: undefined })}
-        />
-      ))}
-    </ScrollView>
-  );
+  return facets.map((facet) => (
+    <Button
+      key={facet}
+      kind="plain"
+      icon={X}
+      label={filter[facet]!}
+      aria-label={`Stop filtering by ${filter[facet]}`}
+      onPress={() => setFilter({ ...filter, [facet]: undefined })}
+    />
+  ));
 }
 
 const styles = StyleSheet.create({
   side: { flexGrow: 0, width: 232 },
-  strip: { flexGrow: 0, flexShrink: 0 },
 });

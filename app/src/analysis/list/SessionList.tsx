@@ -3,11 +3,13 @@ import { choicesFor, filterSessions } from '@rtd/core/season/filters';
 import type { Session } from '@rtd/core/sessions/session';
 import ListFilter from 'lucide-react-native/icons/list-filter';
 import Search from 'lucide-react-native/icons/search';
+import Trophy from 'lucide-react-native/icons/trophy';
 import { useDeferredValue, useMemo, useState } from 'react';
 import { SectionList, StyleSheet } from 'react-native';
+import { useRouter } from '../../navigation/routes';
 import { RecordButton } from '../../recording/RecordButton';
 import { useFilter, useKnown } from '../../season/useFilter';
-import { Button, IconButton } from '../../ui/Button';
+import { Button } from '../../ui/Button';
 import { EmptyState } from '../../ui/EmptyState';
 import { Row, Stack } from '../../ui/stacks';
 import { Text } from '../../ui/Text';
@@ -18,6 +20,7 @@ import { FilterPanel, FilterSheet, FiltersInUse } from './Filters';
 import { SessionRow } from './SessionRow';
 
 export function SessionList({ sessions }: { sessions: Session[] }) {
+  const { openScreen } = useRouter();
   const isWide = useWindowClass().size === 'wide';
   const known = useKnown(sessions);
   const { filter, setFilter } = useFilter();
@@ -46,9 +49,6 @@ export function SessionList({ sessions }: { sessions: Session[] }) {
             value={search}
             onChange={setSearch}
           />
-          {!isWide && choices.length > 0 && (
-            <IconButton label="Filter" icon={ListFilter} tone="accent" onPress={() => setFiltering(true)} />
-          )}
           <RecordButton />
         </Row>
         <SectionList
@@ -57,7 +57,15 @@ export function SessionList({ sessions }: { sessions: Session[] }) {
           stickySectionHeadersEnabled={false}
           keyboardShouldPersistTaps="handled"
           initialNumToRender={20}
-          ListHeaderComponent={FiltersInUse}
+          ListHeaderComponent={
+            <Row wrap>
+              <Button label="Season" icon={Trophy} onPress={() => openScreen('Season')} />
+              {!isWide && choices.length > 0 && (
+                <Button label="Filter" icon={ListFilter} onPress={() => setFiltering(true)} />
+              )}
+              <FiltersInUse />
+            </Row>
+          }
           renderSectionHeader={({ section }) => (
             <Row role="heading" aria-level={2} align="baseline" style={styles.heading}>
               <Text kind="heading" numberOfLines={1} fill>

@@ -1,7 +1,8 @@
-import { listedBests, timeOfDay } from '@rtd/core/analysis/sessionList';
+import { listedBests, minutesOf, timeOfDay } from '@rtd/core/analysis/sessionList';
 import { formatMeasure } from '@rtd/core/channels/display';
 import { countOf, formatLapTime, formatNumber, NO_VALUE } from '@rtd/core/channels/numbers';
-import { WHOSE, type Known } from '@rtd/core/season/filters';
+import type { Known } from '@rtd/core/season/filters';
+import { CONDITION_NAMES, WHOSE_NAMES } from '@rtd/core/sessions/details';
 import type { Session } from '@rtd/core/sessions/session';
 import { compact, maxBy, uniq } from 'es-toolkit';
 import { useHidesTimes, useSessionRoutes } from '../../sessions/useSession';
@@ -26,17 +27,17 @@ export function SessionRow({ session, group, known }: SessionRowProps) {
   const styles = useStyles();
   const hidesTimes = useHidesTimes(session);
   const isWide = useWindowClass().size === 'wide';
-  const { id, name, fileName, notes, status, source, whose, conditions, outings, lapCount, startMs, endMs } = session;
+  const { id, name, fileName, notes, status, source, whose, conditions, outings, lapCount } = session;
   const facts = [
     timeOfDay(session),
-    status === 'recording' ? 'Recording' : `${Math.max(1, Math.round((endMs - startMs) / 60_000))} min`,
+    status === 'recording' ? 'Recording' : minutesOf(session),
     outings.length > 1 && countOf(outings.length, 'outing'),
     lapCount > 0 && countOf(lapCount, 'lap'),
     notes,
   ];
   const marks = compact([
-    source === 'simulated' ? 'Simulated' : whose !== 'own' && WHOSE[whose],
-    conditions === 'wet' && 'Wet',
+    source === 'simulated' ? 'Simulated' : whose !== 'own' && WHOSE_NAMES[whose],
+    conditions !== 'dry' && CONDITION_NAMES[conditions],
   ]);
   return (
     <Row gap={0} style={styles.card}>

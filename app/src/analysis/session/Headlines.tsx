@@ -1,14 +1,13 @@
-import { countOf, formatDelta, formatLapTime, formatNumber, NO_VALUE } from '@rtd/core/channels/numbers';
+import { countOf, formatDelta, formatLapTime, formatNumber } from '@rtd/core/channels/numbers';
 import { bestLap, theoreticalBest } from '@rtd/core/timing/laps/bests';
 import { consistencyOf } from '@rtd/core/timing/laps/consistency';
 import { courseOf, isClean, lapWord, scoredMs, type Lap } from '@rtd/core/timing/laps/lap';
 import { groupBy, uniq, uniqBy } from 'es-toolkit';
 import { useState } from 'react';
-import { Panel } from '../../ui/Panel';
+import { Headline } from '../../ui/Headline';
 import { Segmented } from '../../ui/Segmented';
 import { Row, Stack } from '../../ui/stacks';
 import { Text } from '../../ui/Text';
-import type { Tone } from '../../ui/tokens';
 
 /** One driver's at a time, beginning with whoever has the fastest lap. */
 export function Headlines({ laps }: { laps: readonly Lap[] }) {
@@ -77,17 +76,5 @@ function Figures({ laps }: { laps: readonly Lap[] }) {
         note={pace ? 'Around the average' : paceNote}
       />
     </Row>
-  );
-}
-
-function Headline({ label, value, note, tone }: { label: string; value?: string; note: string; tone?: Tone }) {
-  return (
-    <Panel role="group" aria-label={label} gap={0} style={{ flexGrow: 1, flexBasis: 140 }}>
-      <Text kind="label">{label}</Text>
-      <Text kind="value" tone={value ? tone : 'muted'}>
-        {value ?? NO_VALUE}
-      </Text>
-      <Text kind="small">{note}</Text>
-    </Panel>
   );
 }

@@ -206,6 +206,6 @@ const styles = StyleSheet.create({
   table: { flexGrow: 1, flexDirection: 'column' },
   row: { paddingVertical: 6 },
   heading: { minHeight: touch.finger, justifyContent: 'flex-end' },
-  lap: { width: 64 },
+  lap: { width: 76 },
   raised: { paddingBottom: 6 },
 });

@@ -4,15 +4,12 @@ import { useState } from 'react';
 import { View } from 'react-native';
 import { useSessionRoutes } from '../../sessions/useSession';
 import { LapSheet } from '../../timing/laps/LapSheet';
-import { LapTable, SPLIT_VIEWS, type SplitView } from '../../timing/laps/LapTable';
+import { heightOfTable, LapTable, SPLIT_VIEWS, type SplitView } from '../../timing/laps/LapTable';
 import { Button } from '../../ui/Button';
 import { Panel } from '../../ui/Panel';
 import { Segmented } from '../../ui/Segmented';
 import { Text } from '../../ui/Text';
-import { space, touch } from '../../ui/tokens';
-
-const ROWS_IN_VIEW = 8.5;
-const HEAD_AND_FOOT = 90;
+import { space } from '../../ui/tokens';
 
 export function LapsPanel({ laps, fill }: { laps: SessionLap[]; fill: boolean }) {
   const { openLap } = useSessionRoutes();
@@ -28,7 +25,7 @@ export function LapsPanel({ laps, fill }: { laps: SessionLap[]; fill: boolean })
       )}
     </>
   );
-  const height = Math.min(laps.length, ROWS_IN_VIEW) * touch.finger + HEAD_AND_FOOT;
+  const height = heightOfTable(laps);
   return (
     <Panel title={`${lapWord(laps[0])}s`} aside={tools} gap={0} fill={fill} style={{ paddingVertical: space.xs }}>
       {isEditing && <Text tone="accent">Tap one to exclude it, pin it, or set its driver or cones.</Text>}

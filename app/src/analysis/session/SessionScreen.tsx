@@ -7,6 +7,7 @@ import MapPin from 'lucide-react-native/icons/map-pin';
 import { WhosePanel } from '../../garage/WhosePanel';
 import { ExportButton } from '../../logs/SessionExport';
 import { useParams, useRouter } from '../../navigation/routes';
+import { OutingsPanel } from '../../outings/OutingsPanel';
 import { MistimedNotice } from '../../sessions/MistimedNotice';
 import { useSessionRoutes, WHOLE } from '../../sessions/useSession';
 import { WithSession } from '../../sessions/WithSession';
@@ -63,11 +64,13 @@ function TimedSession({ session, laps }: { session: Session; laps: SessionLap[] 
       <MistimedNotice sessionId={sessionId} />
       <WhosePanel session={session} />
       <Headlines laps={laps} />
+      {session.outings.length > 1 && <OutingsPanel session={session} laps={laps} />}
       {laps.length > 1 && <SessionDebrief session={session} laps={laps} />}
       <Columns align="stretch">
         <LapsPanel laps={laps} fill={isWide} />
         <Stack fill={isWide}>
           {laps.length > 1 && <LapTimeChart laps={laps} />}
+          {session.outings.length === 1 && <OutingsPanel session={session} laps={laps} />}
           <Panel gap={0}>
             <ListRow
               icon={ChartLine}

@@ -62,6 +62,9 @@ function WhyUntimed({ session, hasPositions }: { session: Session; hasPositions:
       )}
       <Button kind="plain" label="Car health" onPress={() => setShowsHealth(true)} />
       <WhoseButton session={session} />
+      {session.outings.length > 0 && (
+        <Button kind="plain" label="Outings" onPress={() => openScreen('Outing', { sessionId, outing: '1' })} />
+      )}
       {hasStops && <Button kind="plain" label="Race report" onPress={() => openScreen('RaceReport', { sessionId })} />}
       {showsHealth && (
         <Sheet title="Whole session" wide onClose={() => setShowsHealth(false)}>

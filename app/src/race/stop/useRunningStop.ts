@@ -4,7 +4,7 @@ import type { SessionStart } from '@rtd/core/sessions/session';
 import { useCallback } from 'react';
 import { useHeld } from '../../instruments/drawing';
 import { useCockpit } from '../../state/contexts';
-import { useLive } from '../../state/live';
+import { useLive, type LiveState } from '../../state/live';
 import { defineShared, useTrueWhileMounted } from '../../state/shared';
 
 /** With no target and no race clock, a car that stands this long has parked. */
@@ -19,6 +19,9 @@ export const chooseStopScreen = ({ id }: PitStop, isOpen: boolean) => choice.set
 /** Keeps the stop screen away while the caller is mounted. */
 export const useNoStopScreen = () => useTrueWhileMounted(isHeldOff);
 
+export const hasParked = ({ race, latest }: LiveState) =>
+  !race.race && !race.stop?.targetMs && (latest[PIT_CHANNELS.stationary.name] ?? 0) > PARKED_AFTER_MS;
+
 export interface RunningStopProps {
   stop: PitStop;
   session: SessionStart;
@@ -27,13 +30,10 @@ export interface RunningStopProps {
 export function useRunningStop(): (RunningStopProps & { takesOver: boolean }) | undefined {
   const stop = useLive(({ race }) => runningStop(race.stops));
   const session = useLive(({ recorder }) => recorder.session);
-  const hasParked = useLive(
-    ({ race, latest }) =>
-      !race.race && !race.stop?.targetMs && (latest[PIT_CHANNELS.stationary.name] ?? 0) > PARKED_AFTER_MS,
-  );
+  const isParked = useLive(hasParked);
   const [{ stopId, isOpen }, isBusy] = [useLive(choice.get), useLive(isHeldOff.get)];
   if (!stop || !session) return undefined;
-  return { stop, session, takesOver: stop.confirmed && !isBusy && (stopId === stop.id ? isOpen : !hasParked) };
+  return { stop, session, takesOver: stop.confirmed && !isBusy && (stopId === stop.id ? isOpen : !isParked) };
 }
 
 /** For use inside `Instruments`. `leaveInMs` is NaN without a target. `isLit` flashes once the target is reached. */

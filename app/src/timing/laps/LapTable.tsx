@@ -18,6 +18,13 @@ export const SPLIT_VIEWS = [
 
 export type SplitView = (typeof SPLIT_VIEWS)[number]['value'];
 
+const ROWS_IN_VIEW = 8.5;
+const HEAD_AND_FOOT = 90;
+
+/** For one on a page that scrolls. */
+export const heightOfTable = (laps: readonly Lap[]) =>
+  Math.min(laps.length, ROWS_IN_VIEW) * touch.finger + HEAD_AND_FOOT;
+
 interface LapTableProps {
   laps: readonly Lap[];
   splits?: SplitView;

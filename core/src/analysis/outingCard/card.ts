@@ -1,12 +1,11 @@
 import { minBy, sortBy, uniqBy } from 'es-toolkit';
 import { asCorrected, sessionAlarms, type Alarm } from '../../alarms/alarm.ts';
 import { sessionsBefore } from '../../outings/history.ts';
-import { lapsOfOuting, outingAt, sessionOutings, type Outing } from '../../outings/outing.ts';
+import { bestOfOuting, lapsOfOuting, outingAt, sessionOutings, type Outing } from '../../outings/outing.ts';
 import { isUndated } from '../../sessions/dating.ts';
 import { areRivals, bestRival, type Attempt } from '../../sessions/rivals.ts';
 import type { Session } from '../../sessions/session.ts';
 import type { Storage } from '../../storage/storage.ts';
-import { bestLap } from '../../timing/laps/bests.ts';
 import { isClean, isSameCourse, scoredMs, type Lap } from '../../timing/laps/lap.ts';
 import { sessionLaps } from '../../timing/laps/stored.ts';
 import type { SessionLap } from '../stretch.ts';
@@ -33,7 +32,7 @@ function attemptOf(session: Session, lap: Lap): Attempt | undefined {
   return course && { session, course, driverId: lap.driverId };
 }
 
-function rivalLaps(attempt: Attempt, session: Session, laps: readonly Lap[]) {
+function cleanRivalsIn(attempt: Attempt, session: Session, laps: readonly Lap[]) {
   return laps.filter((lap) => {
     const other = attemptOf(session, lap);
     return other && isClean(lap) && areRivals(attempt, other);
@@ -49,10 +48,10 @@ function lastOutingWith(session: Session, laps: readonly Lap[]): OutingCard['las
 async function standingOf({ documents }: Needs, best: Lap, session: Session, earlier: Lap[], all: Session[]) {
   const attempt = attemptOf(session, best);
   if (!attempt) return {};
-  const [today, before] = [rivalLaps(attempt, session, earlier), sessionsBefore(session, all)];
+  const [today, before] = [cleanRivalsIn(attempt, session, earlier), sessionsBefore(session, all)];
   const lastTime = today.length === 0 && before.findLast((other) => bestRival(attempt, [other]));
   const last = lastTime
-    ? lastOutingWith(lastTime, rivalLaps(attempt, lastTime, await documents.of(sessionLaps, lastTime.id).all()))
+    ? lastOutingWith(lastTime, cleanRivalsIn(attempt, lastTime, await documents.of(sessionLaps, lastTime.id).all()))
     : lastOutingWith(session, today);
 
   // Whatever has no date may have come first.
@@ -79,7 +78,7 @@ export async function readOutingCard(needs: Needs, sessionId: string, number: nu
 
   const driven = (await documents.of(sessionLaps, sessionId).all()).map((lap) => ({ ...lap, sessionId }));
   const laps = lapsOfOuting(outing, driven);
-  const fastest = bestLap(laps.filter(isClean));
+  const fastest = bestOfOuting(outing, laps);
   const best = fastest && { ...fastest, sessionId };
   const earlierLaps = driven.filter(({ halfwayMs }) => halfwayMs < outing.startMs);
   const lastSessions = sessionsBefore(session, all)

@@ -1,9 +1,4 @@
-import { channel } from '../../../../test/support/testCar.ts';
-import { importWith } from '../../logs/testing/logs.ts';
-import { CHANNELS as GPS, OVAL_LINES, ovalDrive, ovalLap, valuesOf } from '../../timing/testing/drives.ts';
-import { timedCar } from '../../timing/testing/timedCar.ts';
-import { ownTracks } from '../../tracks/library.ts';
-import { bareTrack } from '../../tracks/track.ts';
+import { ovalDrive, ovalLap } from '../../timing/testing/drives.ts';
 
 const SHAPE = { halfStraightM: 500 };
 /** Two straights of 1,000 m, and two half circles of 80 m radius. */
@@ -47,23 +42,4 @@ export function logOf(rows, { sensors = [], utcMs = Date.UTC(2026, 5, 21, 12) } 
     ...sensors.map(([, , value]) => value(row).toFixed(2)),
   ]);
   return [columns.map(([name, units]) => `"${name}"|"${units}"|0|0|2`), ...lines].join('\n');
-}
-
-export const importRows = (rows, { storage = undefined, ...log } = {}) =>
-  importWith({ storage, lines: OVAL_LINES }, logOf(rows, log));
-
-/** Pass an earlier one to restart the app on its storage. */
-export async function trackDayCar(earlier = {}) {
-  const car = await timedCar(earlier);
-  await car.entries.of(ownTracks).put({ ...bareTrack('line', OVAL_LINES), id: 'own:oval' });
-
-  /** In real time, silences included. */
-  async function drive(rows, sensors = []) {
-    const channels = [...GPS, ...sensors.map(([name, units]) => channel(name, units))];
-    for (const [index, row] of rows.entries()) {
-      car.send(channels, [...valuesOf(row), ...sensors.map(([, , value]) => value(row))]);
-      await car.clock.advance((rows[index + 1]?.tMs ?? row.tMs + 500) - row.tMs);
-    }
-  }
-  return { ...car, drive };
 }

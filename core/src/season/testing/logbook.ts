@@ -1,4 +1,5 @@
-import { importRows, rowsOf, switchedOffAtRest, trackDay, trackDayCar } from '../../outings/testing/trackDay.ts';
+import { rowsOf, switchedOffAtRest, trackDay } from '../../outings/testing/trackDay.ts';
+import { importRows, trackDayCar } from '../../outings/testing/trackDayCar.ts';
 
 export const dayUtcMs = (day) => Date.UTC(2020, 5, day, 12);
 

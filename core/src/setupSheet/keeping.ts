@@ -6,10 +6,10 @@ import { sessionOutings } from '../outings/outing.ts';
 import type { Recorder } from '../recording/recorder.ts';
 import type { Storage } from '../storage/storage.ts';
 import { nextSheetPreference } from './sheet.ts';
-import { enterOnSheet } from './store.ts';
+import { dropCarriedCopies, enterOnSheet } from './store.ts';
 
-/** As the car goes out, what was set for its next outing becomes that outing's sheet. */
-export function handOverNextSheet(storage: Storage, recorder: Pick<Recorder, 'state'>): Stop {
+/** As the car goes out, what was set for its next outing becomes that outing's sheet. No sheet carries into another car. */
+export function keepSetupSheets(storage: Storage, recorder: Pick<Recorder, 'state'>): Stop {
   const { documents, faults, preferences, sessions } = storage;
   const inTurn = createTurns();
   let handed = { sessionId: '', startMs: 0 };
@@ -26,8 +26,14 @@ export function handOverNextSheet(storage: Storage, recorder: Pick<Recorder, 'st
     await preferences.set(nextSheetPreference, difference(preferences.get(nextSheetPreference), said));
   }
 
-  return documents.onChange(({ collection, sessionId }) => {
-    if (collection !== sessionOutings.name || sessionId !== recorder.state.get().session?.id) return;
-    inTurn(() => follow(sessionId)).catch(faults.in('starting a setup sheet'));
-  });
+  const subscriptions = [
+    documents.onChange(({ collection, sessionId }) => {
+      if (collection !== sessionOutings.name || sessionId !== recorder.state.get().session?.id) return;
+      inTurn(() => follow(sessionId)).catch(faults.in('starting a setup sheet'));
+    }),
+    sessions.onMoved(
+      (id) => void inTurn(() => dropCarriedCopies(storage, id)).catch(faults.in('moving a setup sheet')),
+    ),
+  ];
+  return () => subscriptions.forEach((unsubscribe) => unsubscribe());
 }

@@ -1,0 +1,133 @@
+import { dayOf } from '@rtd/core/analysis/sessionList';
+import { countOf, formatDelta, formatLapTime, formatNumber } from '@rtd/core/channels/numbers';
+import { describeProgress, overTime, visitOf, type Progress, type TrackSeason } from '@rtd/core/season/tracks';
+import { compact } from 'es-toolkit';
+import { useState } from 'react';
+import { useSessionRoutes } from '../sessions/useSession';
+import { useLive } from '../state/live';
+import { Button } from '../ui/Button';
+import { Headline } from '../ui/Headline';
+import { ListRow } from '../ui/ListRow';
+import { Panel } from '../ui/Panel';
+import { Select } from '../ui/Select';
+import { Row } from '../ui/stacks';
+import { Text } from '../ui/Text';
+import { FirstFew } from './FirstFew';
+import { ProgressCharts } from './ProgressCharts';
+import { useFilter } from './useFilter';
+
+const MOST_CHARTED = 40;
+const MOST_LISTED = 5;
+
+const useAllCars = () => useLive(({ carChoice }) => carChoice.all);
+
+interface TrackListProps {
+  tracks: TrackSeason[];
+  chosen?: TrackSeason;
+  onChoose(track: TrackSeason): void;
+}
+
+/** Each with the personal best of whoever drove there last. */
+export function TrackList({ tracks, chosen, onChoose }: TrackListProps) {
+  const cars = useAllCars();
+  return (
+    <Panel role="group" aria-label="Personal bests" title="Personal bests" gap={0}>
+      {tracks.length === 0 && <Text tone="muted">Your first clean lap will show here.</Text>}
+      <FirstFew items={tracks} noun="track">
+        {(track) => {
+          const [latest, ...others] = track.progress;
+          const facts = [
+            dayOf(latest.personalBest.session),
+            describeProgress(latest, track, cars),
+            others.length > 0 && `${others.length} more`,
+          ];
+          return (
+            <ListRow
+              key={track.name}
+              title={track.name}
+              tone={track === chosen ? 'accent' : undefined}
+              detail={compact(facts).join(' · ')}
+              trailing={
+                <Text kind="heading" tone="best">
+                  {formatLapTime(latest.personalBest.timeMs)}
+                </Text>
+              }
+              onPress={() => onChoose(track)}
+            />
+          );
+        }}
+      </FirstFew>
+    </Panel>
+  );
+}
+
+export function TrackDetail({ track }: { track: TrackSeason }) {
+  const cars = useAllCars();
+  const { listSessions } = useFilter();
+  const [index, setIndex] = useState(0);
+  const progress = track.progress[index] ?? track.progress[0];
+  const { personalBest, bests } = progress;
+  const visits = overTime(progress, MOST_CHARTED);
+  const [first, last] = [visits[0], visits[visits.length - 1]];
+  const options = track.progress.map((each, value) => ({
+    value,
+    label: describeProgress(each, track, cars),
+    detail: `${formatLapTime(each.personalBest.timeMs)} · ${countOf(each.bests.length, 'session')}`,
+  }));
+  return (
+    <>
+      {options.length > 1 && (
+        <Select label="Whose laps" hideLabel options={options} value={index} onChange={setIndex} />
+      )}
+      <Row wrap align="stretch">
+        <Headline
+          label="Personal best"
+          tone="best"
+          value={formatLapTime(personalBest.timeMs)}
+          note={dayOf(personalBest.session)}
+        />
+        {visits.length > 1 ? (
+          <Headline
+            label="Progress"
+            tone={last.timeMs < first.timeMs ? 'good' : 'text'}
+            value={`${formatDelta(last.timeMs - first.timeMs)} s`}
+            note={`since ${dayOf(first.session)}`}
+          />
+        ) : (
+          <Headline label="Progress" note="Needs two dated sessions" />
+        )}
+      </Row>
+      {visits.length > 1 && <ProgressCharts visits={visits} personalBestMs={personalBest.timeMs} />}
+      <Panel
+        title="Latest sessions"
+        gap={0}
+        aside={<Button kind="plain" label="All here" onPress={() => listSessions({ Track: track.name })} />}
+      >
+        {[...new Set([...bests.slice(0, MOST_LISTED), personalBest])].map((best) => (
+          <VisitRow key={best.session.id} best={best} progress={progress} />
+        ))}
+      </Panel>
+    </>
+  );
+}
+
+function VisitRow({ best, progress }: { best: Progress['personalBest']; progress: Progress }) {
+  const { openSession } = useSessionRoutes();
+  const { session, timeMs, pace } = visitOf(best);
+  return (
+    <ListRow
+      title={dayOf(session)}
+      detail={
+        pace
+          ? `Average ${formatLapTime(pace.meanMs, 2)} ±${formatNumber(pace.deviationMs / 1000, 2)} over ${countOf(pace.count, 'lap')}`
+          : 'Too few laps for an average'
+      }
+      trailing={
+        <Text kind="heading" tone={best === progress.personalBest ? 'best' : 'text'}>
+          {formatLapTime(timeMs)}
+        </Text>
+      }
+      onPress={() => openSession(session.id)}
+    />
+  );
+}

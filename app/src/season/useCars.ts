@@ -1,3 +1,0 @@
-import { useLive } from '../state/live';
-
-export const useCars = () => useLive(({ carChoice }) => carChoice);
