@@ -4,6 +4,7 @@ import { heardChannelsPreference } from '@rtd/core/channels/liveCorrections';
 import { addCar } from '@rtd/core/cockpit/addCar';
 import { screensPreference } from '@rtd/core/dash/screens';
 import { unplacedLoggerPreference } from '@rtd/core/garage/loggers';
+import { fingerprintOf } from '@rtd/core/logger/devices';
 import { mathChannelsPreference } from '@rtd/core/math/mathChannel';
 import { racePreference } from '@rtd/core/race/rules';
 import { carSourcesPreference } from '@rtd/core/sources/kinds';
@@ -140,6 +141,7 @@ test('a logger borrowed from the other car in mid-race leaves the race whole', a
   await phone.race.setRaceClock({ startMs: phone.feed.nowMs(), endMs: phone.feed.nowMs() + 3_600_000 });
   await phone.connect('bmw');
   expect([phone.current(), await phone.sessions.list()]).toMatchObject(['Miata', [{ status: 'recording' }]]);
+  await expect(phone.carChoice.placeLogger(fingerprintOf({ serial: 'BMW' }), phone.ids.bmw)).rejects.toThrow('race');
 });
 
 test('choosing a car waits for a standstill, looks only for that car’s logger, and outlasts a restart', async () => {
@@ -185,4 +187,25 @@ test('a removed car is offered no more, but its sessions are still read with its
   const [{ id }] = await phone.sessions.list();
   expect(phone.garage.state.get().cars).toMatchObject([{ name: 'BMW' }]);
   expect((await phone.math.reader.traces(id, ['Made']))[0].values[0]).toBe(111);
+});
+
+test('two cars’ loggers at one Wi-Fi address are each joined only for their own car', async () => {
+  const clock = testClock();
+  const [miata, bmw] = ['MIATA', 'BMW'].map((serial) =>
+    createEmulator({ clock, serial, source: scripted([{ name: 'RPM', units: '', value: () => 900 }]) }),
+  );
+  const loggers = { nearest: miata };
+  const phone = await phoneIn(paddockOf(loggers, 'wifi'), { clock, link: 'wifi' });
+  await clock.advance(5000);
+  const [miataId, bmwId] = [phone.garage.carId(), await addCar(phone, 'BMW')];
+  loggers.nearest = bmw;
+  phone.connection.connect(phone.state().device);
+  await clock.advance(1000);
+  await phone.carChoice.placeLogger(phone.preferences.get(unplacedLoggerPreference).fingerprint, bmwId);
+
+  await Promise.all([phone.carChoice.choose(miataId), clock.advance(1000)]);
+  expect([phone.garage.carId(), phone.state().problem]).toEqual([miataId, 'otherLogger']);
+  loggers.nearest = miata;
+  await clock.advance(6000);
+  expect(phone.state().logger.serial).toBe('MIATA');
 });

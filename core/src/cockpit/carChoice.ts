@@ -126,6 +126,7 @@ export function createCarChoice(storage: Storage, { connection, feed, recorder, 
       const asked = unplaced()?.fingerprint === fingerprint ? unplaced() : null;
       const turns = car.id !== garage.carId() && Boolean(asked || (logger && fingerprintOf(logger) === fingerprint));
       if (turns) refuseWhileMoving();
+      if (turns && isRacing()) throw new UserError('That would cut the race in two. Say so after the flag.');
       await Promise.all([turns && turnWithLogger(car), placeLogger(preferences, fingerprint, car.id, 'set')]);
       if (!asked) return;
       // The question stays until the last has moved, so that a failure can be answered again.
@@ -148,5 +149,3 @@ export function createCarChoice(storage: Storage, { connection, feed, recorder, 
     stop: () => subscriptions.forEach((unsubscribe) => unsubscribe()),
   };
 }
-
-export type CarChoice = ReturnType<typeof createCarChoice>;

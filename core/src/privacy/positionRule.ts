@@ -5,6 +5,7 @@ import type { Channel } from '../channels/channel.ts';
 import { STALE_AFTER_MS } from '../channels/readings.ts';
 import { asSent, type Sample, type Span } from '../channels/sample.ts';
 import type { Entry } from '../database/entry.ts';
+import type { Settings } from '../database/preferences.ts';
 import { mathChannelsPreference, type MathChannel } from '../math/mathChannel.ts';
 import { planMath, recordedInputsOf } from '../math/plan.ts';
 import type { Recorder } from '../recording/recorder.ts';
@@ -115,8 +116,9 @@ export function createPositionRule(storage: Storage, recorder?: Pick<Recorder, '
     forEntries: (entries: readonly Entry[]) => filterEntries(entries, grounds),
     isHoldingBack: () => clock.monotonicMs() - awayMs <= STALE_AFTER_MS,
     isAtTrack: (place: LatLon) => whereIsNow(place) === 'atTrack',
-    /** Those of these channels that tell of position, and the math channels that read one. */
-    tellingNames: (channels: readonly Channel[]) => tellingNames(channels, preferences.get(mathChannelsPreference)),
+    /** Those of these channels that tell of position, and that car's math channels that read one. */
+    tellingNames: (channels: readonly Channel[], car: Settings = preferences) =>
+      tellingNames(channels, car.get(mathChannelsPreference)),
     /** Something that was held back may now be free to leave. */
     onChange: changes.subscribe,
     /** The same, of sessions that have ended. */

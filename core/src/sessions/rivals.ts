@@ -47,5 +47,8 @@ export const bestRival = (attempt: Attempt, among: readonly Session[]) =>
 type DrivenLap = Pick<TimedCourse, 'trackId' | 'direction'> & Pick<Attempt, 'driverId'>;
 
 /** What the rule comes to within one session, whose laps all have its car and conditions. */
+export const isDrivenAlike = (one: DrivenLap, other: DrivenLap) =>
+  isSameDriver(one, other) && one.trackId === other.trackId && one.direction === other.direction;
+
 export const rivalLaps = <Lap extends DrivenLap>(like: DrivenLap, laps: readonly Lap[]) =>
-  laps.filter((lap) => isSameDriver(lap, like) && lap.trackId === like.trackId && lap.direction === like.direction);
+  laps.filter((lap) => isDrivenAlike(lap, like));

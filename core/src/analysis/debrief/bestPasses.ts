@@ -1,7 +1,8 @@
 import { orderBy, sortBy } from 'es-toolkit';
 import { giveWay, inSteps, type Pacing } from '../../base/giveWay.ts';
+import { isDrivenAlike } from '../../sessions/rivals.ts';
 import type { SampleReader } from '../../sessions/session.ts';
-import { courseOf, isClean } from '../../timing/laps/lap.ts';
+import { isClean } from '../../timing/laps/lap.ts';
 import { alignLap, readDrivenLap, type AlignedLap } from '../alignment.ts';
 import { isSameStretch, type SessionLap } from '../stretch.ts';
 import type { Corner } from './corners.ts';
@@ -25,8 +26,7 @@ export async function bestPassesOf(
   laps: readonly SessionLap[],
   pacing?: Pacing,
 ) {
-  const isRival = (lap: SessionLap) =>
-    isClean(lap) && lap.cones === 0 && lap.driver === own.lap.driver && courseOf(lap) === courseOf(own.lap);
+  const isRival = (lap: SessionLap) => isClean(lap) && lap.cones === 0 && isDrivenAlike(lap, own.lap);
   const others = laps.filter((lap) => isRival(lap) && !isSameStretch(lap, own.lap));
   const rivals = sortBy(others, ['timeMs']).slice(0, MOST_RIVALS);
   const rank = rivals.length + 1 >= ENOUGH_TO_REPEAT ? 1 : 0;

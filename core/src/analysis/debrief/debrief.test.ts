@@ -113,17 +113,20 @@ describe('the best lap', () => {
     ]);
   });
 
-  test.each([{ tags: ['cut'] }, { tags: ['in'] }, { excluded: true }, { cones: 1 }, { driver: 'Sam' }])(
-    'takes no pass from a lap with %o',
-    async (flaw) => {
-      const { laps, debrief } = await opened(LOG);
-      const among = laps.with(3, { ...laps[3], ...flaw });
-      expect(summaryOf(await debrief(laps[0], laps[1], among))).toEqual([
-        [2, 0.3],
-        [3, 0.3],
-      ]);
-    },
-  );
+  test.each([
+    { tags: ['cut'] },
+    { tags: ['in'] },
+    { excluded: true },
+    { cones: 1 },
+    { driver: 'Sam', driverId: 'sam' },
+  ])('takes no pass from a lap with %o', async (flaw) => {
+    const { laps, debrief } = await opened(LOG);
+    const among = laps.with(3, { ...laps[3], ...flaw });
+    expect(summaryOf(await debrief(laps[0], laps[1], among))).toEqual([
+      [2, 0.3],
+      [3, 0.3],
+    ]);
+  });
 });
 
 describe('on simulated drives', () => {

@@ -18,7 +18,7 @@ export async function findOlderSessions({ database, documents, sessions, faults 
       if (lapCount > 0 && courses.length === 0) summaries.set(id, summaryOf(await loadResults({ documents }, id)));
     }
     await database.transaction(async (within) => {
-      for (const [id, { courses }] of summaries) await sessions.update(id, { courses }, within);
+      for (const [id, { courses, drivers }] of summaries) await sessions.update(id, { courses, drivers }, within);
     });
   } catch (error) {
     faults.in('listing older bests')(error);

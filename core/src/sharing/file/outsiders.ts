@@ -72,7 +72,7 @@ export async function withoutPositionsAway(whole: Outgoing, needs: Needs): Promi
   const { rule, sessions } = needs;
   const { id } = whole.session;
   await rule.learnFrom(id);
-  const telling = rule.tellingNames(await sessions.channels(id));
+  const telling = rule.tellingNames(await sessions.channels(id), await sessions.settingsOf(id));
   const alarms = itemsIn(whole, sessionAlarms).filter(({ channel }) => !telling.includes(channel.name));
   const documents = [];
   for (const collection of OPEN_DOCUMENTS) {
