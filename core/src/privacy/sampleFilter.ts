@@ -14,9 +14,8 @@ export interface Ruling {
 }
 
 /**
- * Rules on a drive's samples, as corrected, with every source's position, and in order.
- * Each receiver is judged by its own position, since one may have
- * frozen at the track while another is driven home. Where the place is not known, position stays.
+ * Rules on a drive's samples in order, as corrected but before one position is chosen. Each receiver is judged by its
+ * own, since one may have frozen at the track while another is driven home. Where the place is unknown, position stays.
  */
 export function createSampleFilter(whereIs: (place: LatLon) => Whereabouts) {
   const [chooser, watchGps] = [createChooser(), createGpsWatch()];

@@ -14,7 +14,7 @@ import { keptOpenPreference, restEndsMs } from './rest.ts';
 import { createSessionWriter, RETRY_MS, type SessionWriter } from './sessionWriter.ts';
 
 const LEAD_IN_MS = 10_000;
-/** Also the most that a kill can lose. */
+/** Also the most that a kill can lose, besides what waits for a late source. */
 const WRITE_EVERY_MS = 400;
 
 export interface RecorderState {

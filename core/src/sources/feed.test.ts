@@ -13,11 +13,13 @@ import { channel } from './testing/arrivals.ts';
 
 function handFed(id, channels, clock) {
   const frames = createListeners();
+  const sendAt = (clockMs, values) => frames.emit({ channels, values: Float64Array.from(values), clockMs });
   return {
     id,
+    sendAt,
     state: watched({ phase: 'connected', isLogging: false }),
     onFrame: frames.subscribe,
-    send: (...values) => frames.emit({ channels, values: Float64Array.from(values), clockMs: clock.monotonicMs() }),
+    send: (...values) => sendAt(clock.monotonicMs(), values),
   };
 }
 
@@ -30,6 +32,7 @@ async function carWithTwoSources({ sql = nodeSqlite(), clock = testClock() } = {
   const feed = createFeed({ ...needs, sources: [receiver, ecu] }, interrupted);
   const recorder = createRecorder({ ...needs, feed }, interrupted?.session);
   feed.onSample(recorder.take);
+  feed.onLateSample(recorder.takeLate);
   feed.onTick(recorder.tick);
 
   /** Each sends ten frames a second, in turn. */
@@ -65,6 +68,18 @@ test('a minute of two sources is stored whole, in a chunk or two', async () => {
   expect([...rpm.values]).toEqual(range(6000, 6600));
   expect([speed.channel.source, rpm.channel.source]).toEqual(['receiver', 'ecu']);
   expect((await car.database.all('SELECT to_ms FROM chunks')).length).toBeOneOf([1, 2]);
+});
+
+test('what a source measured while its link stalled for three seconds is stored at its true time', async () => {
+  const car = await carWithTwoSources();
+  await car.drive(2);
+  const [{ send }, backlog] = [car.ecu, []];
+  car.ecu.send = (...values) => backlog.push([car.clock.monotonicMs(), values]);
+  await car.drive(3);
+  for (const [clockMs, values] of backlog) car.ecu.sendAt(clockMs, values);
+  car.ecu.send = send;
+  await car.drive(2);
+  expect([...(await car.stored('RPM'))[0].tMs]).toEqual(range(50, 7000, 100));
 });
 
 test('after a restart each source records under the names that it had, whichever speaks first', async () => {

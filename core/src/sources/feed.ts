@@ -43,9 +43,9 @@ export interface Feed {
   state: Watched<FeedState>;
   /** Every sample, corrected and with one position. `readings` and `state` already hold it, and it may be kept. */
   onSample: Subscribe<Sample>;
-  /** A spare receiver's fix, as sent, that came after later samples had been handed on. It is only for the record. */
+  /** A frame that came after later samples had been handed on, as sent. It is only for the record. */
   onLateSample: Subscribe<Sample>;
-  /** No such fix is expected up to this moment. */
+  /** No such frame is expected up to this moment. */
   settledMs(): number;
   /** Just before the sample that ends the gap. */
   onGap: Subscribe<Gap>;
@@ -118,8 +118,8 @@ export function createFeed(needs: Needs, resumed?: Resumed): Feed {
   const ticks = createListeners<number>(faults.in('keeping time'));
   const correct = createLiveCorrections({ preferences, faults });
   const watchGps = createGpsWatch();
-  const chooser = createChooser();
-  const lags = createLags(needs, sourceIds);
+  let chooser = createChooser();
+  let lags = createLags(needs, sourceIds);
   const merge = createLiveMerge({
     sourceIds,
     habits: sources,
@@ -200,12 +200,13 @@ export function createFeed(needs: Needs, resumed?: Resumed): Feed {
     onTick: ticks.subscribe,
     ...{ nowMs, mayStepBack, markMs, guessed },
     framesTooLate: merge.framesTooLate,
-    measuredLagMs: lags.measuredMs,
+    measuredLagMs: (id) => lags.measuredMs(id),
     nameAfresh: (ids) => merge.nameAfresh(ids, preferences.get(heardChannelsPreference)),
     forgetChannels() {
       merge.flush();
       merge.nameAfresh([], []);
       readings.forget();
+      [chooser, lags] = [createChooser(), createLags(needs, sourceIds)];
     },
     stop() {
       stopTicks();

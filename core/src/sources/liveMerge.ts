@@ -10,6 +10,8 @@ const SHORTEST_GAP_MS = 1500;
 const JOINING_MS = 200;
 /** A frame that has just missed its place is moved by this much at most. */
 const MOST_MOVED_MS = 20;
+/** A stall that is any longer is taken to have lost its frames. */
+const LONGEST_UNSETTLED_MS = 5000;
 /** After the app has been frozen, what each source sent meanwhile must get its turn before any is given up on. */
 const LONGEST_COUNTED_PAUSE_MS = LONGEST_WAIT_MS / 2;
 
@@ -24,7 +26,7 @@ interface Options extends MergeOptions {
   spareUntilMs?(rank: number): number;
   /** A frame that has to wait, as it arrives. It is handed on in its turn as well. */
   onEarly?(sample: Sample): void;
-  /** A spare's frame that the others have passed. It is not handed on. */
+  /** A frame that the others have passed. It is not handed on. */
   onLate?(sample: Sample): void;
 }
 
@@ -65,9 +67,9 @@ export function createLiveMerge({ originMs, startedMs, onSample, onGap, onEarly,
     const tMs = Math.max(ownMs, merge.earliestMs(rank));
     const isTooLate = frame.clockMs !== undefined && tMs - ownMs > MOST_MOVED_MS;
     const { channels, values } = frame;
-    if (!isTooLate) merge.add(rank, { tMs, channels, values });
-    else if (waiting.wasSpare(rank, ownMs)) onLate?.(merge.widen(rank, { tMs: ownMs, channels, values }));
-    else framesTooLate[rank]++;
+    if (isTooLate) onLate?.(merge.widen(rank, { tMs: ownMs, channels, values }));
+    else merge.add(rank, { tMs, channels, values });
+    if (isTooLate && !waiting.wasSpare(rank, ownMs)) framesTooLate[rank]++;
     waiting.heard(rank, frame, isTooLate ? ownMs : tMs, awakeMs);
   }
 
@@ -123,7 +125,7 @@ export function createLiveMerge({ originMs, startedMs, onSample, onGap, onEarly,
     },
 
     nameAfresh: merge.nameAfresh,
-    settledMs: waiting.settledMs,
+    settledMs: () => Math.max(waiting.settledMs(), (lastMs ?? originMs) - LONGEST_UNSETTLED_MS),
 
     /** Hands on everything that is waiting. */
     flush() {

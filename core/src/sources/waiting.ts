@@ -53,6 +53,8 @@ export function createWaiting(habits: readonly Habits[], spareUntilMs: (rank: nu
     overdue: overdue.get(awaitedMs ?? LONGEST_WAIT_MS)!,
     expected: NOTHING,
     lastMs: -Infinity,
+    /** Its next frame comes after this, whether or not that is still waited for. */
+    settledMs: Infinity,
     periodOf: perChannelList(periodOf),
   }));
 
@@ -79,6 +81,7 @@ export function createWaiting(habits: readonly Habits[], spareUntilMs: (rank: nu
       source.expected = { kind: 'after', clearMs: tMs + Math.max(0, stepMs - UNEVEN_MS), dueMs };
     }
     source.lastMs = tMs;
+    source.settledMs = source.expected.kind === 'after' && !source.isExtra ? source.expected.clearMs : Infinity;
   }
 
   return {
@@ -93,7 +96,7 @@ export function createWaiting(habits: readonly Habits[], spareUntilMs: (rank: nu
 
     /** The source is not waited for until it is heard again. */
     giveUpOn(rank: number) {
-      sources[rank].expected = NOTHING;
+      Object.assign(sources[rank], { expected: NOTHING, settledMs: Infinity });
     },
 
     /** Gives up on each source that has long been due, or is behind a frame that has waited for long enough. */
@@ -116,10 +119,7 @@ export function createWaiting(habits: readonly Habits[], spareUntilMs: (rank: nu
     /** Nothing waited for this source's frame of that moment. */
     wasSpare: (rank: number, tMs: number) => sources[rank].isLate && tMs <= spareUntilMs(rank),
 
-    /** Not even a spare has more to give up to this moment. */
-    settledMs: () =>
-      Math.min(
-        ...sources.map(({ isLate, expected }) => (isLate && expected.kind === 'after' ? expected.clearMs : Infinity)),
-      ),
+    /** Not even a spare, or a link that has stalled, has more to give up to this moment. */
+    settledMs: () => Math.min(...sources.map(({ settledMs }) => settledMs)),
   };
 }

@@ -3,7 +3,6 @@ import { range } from 'es-toolkit';
 import { expect, test } from 'vitest';
 import { testCar } from '../../../test/support/testCar.ts';
 import { testClock } from '../../../test/support/testClock.ts';
-import { watched } from '../base/watched.ts';
 import { restMinutesPreference } from '../recording/rest.ts';
 import { carSourcesPreference } from '../sources/kinds.ts';
 import { channel } from '../sources/testing/arrivals.ts';
