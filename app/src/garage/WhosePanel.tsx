@@ -1,11 +1,11 @@
 import { bestToCompare } from '@rtd/core/analysis/otherBests';
 import { dayOf } from '@rtd/core/analysis/sessionList';
-import { formatLapTime } from '@rtd/core/channels/numbers';
 import { relabelSession } from '@rtd/core/engine/editing/relabel';
 import { carNameOf, entrantOf } from '@rtd/core/sessions/cars';
 import { CONDITION_NAMES, WHOSE_NAMES, type Whose } from '@rtd/core/sessions/details';
 import type { SessionBest } from '@rtd/core/sessions/rivals';
 import type { Session } from '@rtd/core/sessions/session';
+import { formatTimeOf } from '@rtd/core/timing/laps/lap';
 import { bestLapFor } from '@rtd/core/timing/reference/storedReference';
 import { compact } from 'es-toolkit';
 import CarFront from 'lucide-react-native/icons/car-front';
@@ -95,7 +95,7 @@ function Comparison({ session }: { session: Session }) {
       icon={GitCompareArrows}
       title={session.whose === 'own' ? 'Compare with the personal best' : 'Compare my best with it'}
       detail={compact([
-        formatLapTime(other.timeMs),
+        formatTimeOf(other, other.timeMs),
         entrantOf({ ...other.session, drivers }, all),
         dayOf(other.session),
       ]).join(' · ')}

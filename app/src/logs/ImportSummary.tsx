@@ -1,9 +1,10 @@
 import { listedBests } from '@rtd/core/analysis/sessionList';
-import { countOf, formatClock, formatLapTime, NO_VALUE } from '@rtd/core/channels/numbers';
+import { countOf, formatClock, NO_VALUE } from '@rtd/core/channels/numbers';
 import { relabelSession } from '@rtd/core/engine/editing/relabel';
 import type { Claim } from '@rtd/core/logs/claim';
 import type { Imported } from '@rtd/core/logs/importLogs';
 import type { Session } from '@rtd/core/sessions/session';
+import { formatTimeOf } from '@rtd/core/timing/laps/lap';
 import { groupBy, sumBy, uniq } from 'es-toolkit';
 import { useState } from 'react';
 import { WhoseFields } from '../garage/WhoseFields';
@@ -106,8 +107,8 @@ function SessionCard({ imported, onOpen }: { imported: Imported; onOpen?(session
       <Row wrap justify="space-between" gap="m">
         <Figure label="Timed" value={countOf(laps.length, 'lap')} />
         {bests.length === 0 && <Figure label="Best" value={NO_VALUE} tone="muted" />}
-        {bests.map(({ key, label, timeMs }) => (
-          <Figure key={key} label={label} value={formatLapTime(timeMs)} tone="best" />
+        {bests.map(({ key, label, timeMs, isInTenths }) => (
+          <Figure key={key} label={label} value={formatTimeOf({ isInTenths }, timeMs)} tone="best" />
         ))}
         <Figure label="Length" value={formatClock(session.endMs)} />
       </Row>

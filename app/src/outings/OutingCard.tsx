@@ -5,7 +5,7 @@ import { shortDayOf } from '@rtd/core/analysis/sessionList';
 import { formatDelta, formatLapTime, formatNumber, NO_VALUE } from '@rtd/core/channels/numbers';
 import { rivalLaps } from '@rtd/core/sessions/rivals';
 import { consistencyOf } from '@rtd/core/timing/laps/consistency';
-import { lapWord, scoredMs } from '@rtd/core/timing/laps/lap';
+import { decimalsOf, formatTimeOf, lapWord, scoredMs } from '@rtd/core/timing/laps/lap';
 import { clamp } from 'es-toolkit';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
@@ -75,7 +75,8 @@ function BestLap({ card: { session, laps, best, last, beatenMs }, fill }: { card
   const [room, onLayout] = useSize();
   const { isShort } = useWindowClass();
   const word = lapWord(laps[0]);
-  const time = best ? formatLapTime(scoredMs(best)) : NO_VALUE;
+  const decimals = decimalsOf([best], 2);
+  const time = best ? formatTimeOf(best, scoredMs(best)) : NO_VALUE;
   const fontSize = clamp(
     Math.floor((room?.width ?? 0) / time.length / DIGITS.widthEm),
     DIGITS.smallest,
@@ -103,7 +104,7 @@ function BestLap({ card: { session, laps, best, last, beatenMs }, fill }: { card
         {last && (
           <Stack gap={0} align="center">
             <Text kind="value" tone={gainMs < 0 ? 'good' : gainMs > 0 ? 'bad' : 'text'} style={styles.delta}>
-              {formatDelta(gainMs)}
+              {formatDelta(gainMs, decimals)}
             </Text>
             <Text kind="small">on {lastName}</Text>
           </Stack>
@@ -111,14 +112,14 @@ function BestLap({ card: { session, laps, best, last, beatenMs }, fill }: { card
         {best && beatenMs !== undefined && beatenMs !== last?.timeMs && (
           <Stack gap={0} align="center">
             <Text kind="value" tone="best" style={styles.delta}>
-              {formatDelta(scoredMs(best) - beatenMs)}
+              {formatDelta(scoredMs(best) - beatenMs, decimals)}
             </Text>
             <Text kind="small">on the old best</Text>
           </Stack>
         )}
         {pace && (
           <Stack gap={0} align="center">
-            <Text kind="value">±{formatNumber(pace.deviationMs / 1000, 2)}</Text>
+            <Text kind="value">±{formatNumber(pace.deviationMs / 1000, decimals)}</Text>
             <Text kind="small">around {formatLapTime(pace.meanMs, 1)}</Text>
           </Stack>
         )}

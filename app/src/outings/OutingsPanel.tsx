@@ -1,11 +1,11 @@
 import { describeOuting } from '@rtd/core/analysis/outingCard/wording';
-import { formatLapTime, NO_VALUE } from '@rtd/core/channels/numbers';
+import { NO_VALUE } from '@rtd/core/channels/numbers';
 import { hasLongStandstill } from '@rtd/core/outings/divide';
 import { sessionLegs } from '@rtd/core/outings/leg';
 import { bestOfOuting, raceChoice } from '@rtd/core/outings/outing';
 import type { Session } from '@rtd/core/sessions/session';
 import { describeChanges } from '@rtd/core/setupSheet/changes';
-import { scoredMs, type Lap } from '@rtd/core/timing/laps/lap';
+import { formatTimeOf, scoredMs, type Lap } from '@rtd/core/timing/laps/lap';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import { StyleSheet } from 'react-native';
 import { useRouter } from '../navigation/routes';
@@ -59,7 +59,7 @@ export function OutingsPanel({ session, laps }: { session: Session; laps: readon
                 ) : null}
               </Stack>
               <Text kind="heading" tone={best?.isBest ? 'best' : best ? 'text' : 'muted'}>
-                {best ? formatLapTime(scoredMs(best)) : NO_VALUE}
+                {best ? formatTimeOf(best, scoredMs(best)) : NO_VALUE}
               </Text>
             </Touch>
             <IconButton

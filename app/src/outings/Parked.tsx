@@ -2,13 +2,12 @@ import { offerDebriefs } from '@rtd/core/analysis/offer';
 import type { OutingCard as Card } from '@rtd/core/analysis/outingCard/card';
 import { describeOuting } from '@rtd/core/analysis/outingCard/wording';
 import type { SessionLap } from '@rtd/core/analysis/stretch';
-import { formatLapTime } from '@rtd/core/channels/numbers';
 import type { Cockpit } from '@rtd/core/cockpit/cockpit';
 import { sessionsOfCar } from '@rtd/core/outings/history';
 import { sessionLegs } from '@rtd/core/outings/leg';
 import { outingAt, sessionOutings } from '@rtd/core/outings/outing';
 import { describeLife } from '@rtd/core/season/wear';
-import { isClean, isRun } from '@rtd/core/timing/laps/lap';
+import { formatTimeOf, isClean, isRun } from '@rtd/core/timing/laps/lap';
 import { hideTimesPreference } from '@rtd/core/timing/preferences';
 import Minimize from 'lucide-react-native/icons/minimize-2';
 import X from 'lucide-react-native/icons/x';
@@ -94,7 +93,7 @@ export function DebriefOffer() {
   return (
     <Row role="status" gap={0} style={styles.offer}>
       <Text kind="strong" fill>
-        {isRun(lap) ? 'Run' : 'Best this time out was lap'} {lap.number}: {formatLapTime(lap.timeMs)}
+        {isRun(lap) ? 'Run' : 'Best this time out was lap'} {lap.number}: {formatTimeOf(lap, lap.timeMs)}
       </Text>
       <Button kind="plain" label="Debrief" onPress={() => debrief(lap)} />
       <IconButton label="Not now" icon={X} onPress={withdraw} />

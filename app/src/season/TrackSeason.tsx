@@ -1,6 +1,7 @@
 import { dayOf } from '@rtd/core/analysis/sessionList';
 import { countOf, formatDelta, formatLapTime, formatNumber } from '@rtd/core/channels/numbers';
 import { describeProgress, overTime, visitOf, type Progress, type TrackSeason } from '@rtd/core/season/tracks';
+import { decimalsOf, formatTimeOf } from '@rtd/core/timing/laps/lap';
 import { compact } from 'es-toolkit';
 import { useState } from 'react';
 import { useSessionRoutes } from '../sessions/useSession';
@@ -15,6 +16,8 @@ import { Text } from '../ui/Text';
 import { FirstFew } from './FirstFew';
 import { ProgressCharts } from './ProgressCharts';
 import { useFilter } from './useFilter';
+
+const timeOf = (best: Progress['personalBest']) => formatTimeOf(best, best.timeMs);
 
 const MOST_CHARTED = 40;
 const MOST_LISTED = 5;
@@ -49,7 +52,7 @@ export function TrackList({ tracks, chosen, onChoose }: TrackListProps) {
               detail={compact(facts).join(' · ')}
               trailing={
                 <Text kind="heading" tone="best">
-                  {formatLapTime(latest.personalBest.timeMs)}
+                  {timeOf(latest.personalBest)}
                 </Text>
               }
               onPress={() => onChoose(track)}
@@ -72,7 +75,7 @@ export function TrackDetail({ track }: { track: TrackSeason }) {
   const options = track.progress.map((each, value) => ({
     value,
     label: describeProgress(each, track, cars),
-    detail: `${formatLapTime(each.personalBest.timeMs)} · ${countOf(each.bests.length, 'session')}`,
+    detail: `${timeOf(each.personalBest)} · ${countOf(each.bests.length, 'session')}`,
   }));
   return (
     <>
@@ -80,17 +83,12 @@ export function TrackDetail({ track }: { track: TrackSeason }) {
         <Select label="Whose laps" hideLabel options={options} value={index} onChange={setIndex} />
       )}
       <Row wrap align="stretch">
-        <Headline
-          label="Personal best"
-          tone="best"
-          value={formatLapTime(personalBest.timeMs)}
-          note={dayOf(personalBest.session)}
-        />
+        <Headline label="Personal best" tone="best" value={timeOf(personalBest)} note={dayOf(personalBest.session)} />
         {visits.length > 1 ? (
           <Headline
             label="Progress"
             tone={last.timeMs < first.timeMs ? 'good' : 'text'}
-            value={`${formatDelta(last.timeMs - first.timeMs)} s`}
+            value={`${formatDelta(last.timeMs - first.timeMs, decimalsOf([first, last], 2))} s`}
             note={`since ${dayOf(first.session)}`}
           />
         ) : (
@@ -113,18 +111,18 @@ export function TrackDetail({ track }: { track: TrackSeason }) {
 
 function VisitRow({ best, progress }: { best: Progress['personalBest']; progress: Progress }) {
   const { openSession } = useSessionRoutes();
-  const { session, timeMs, pace } = visitOf(best);
+  const { session, pace } = visitOf(best);
   return (
     <ListRow
       title={dayOf(session)}
       detail={
         pace
-          ? `Average ${formatLapTime(pace.meanMs, 2)} ±${formatNumber(pace.deviationMs / 1000, 2)} over ${countOf(pace.count, 'lap')}`
+          ? `Average ${formatLapTime(pace.meanMs, decimalsOf([best], 2))} ±${formatNumber(pace.deviationMs / 1000, decimalsOf([best], 2))} over ${countOf(pace.count, 'lap')}`
           : 'Too few laps for an average'
       }
       trailing={
         <Text kind="heading" tone={best === progress.personalBest ? 'best' : 'text'}>
-          {formatLapTime(timeMs)}
+          {timeOf(best)}
         </Text>
       }
       onPress={() => openSession(session.id)}

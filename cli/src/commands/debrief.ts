@@ -5,8 +5,9 @@ import { describeFinding } from '@rtd/core/analysis/debrief/reasons';
 import type { SessionLap } from '@rtd/core/analysis/stretch';
 import { UserError } from '@rtd/core/base/errors';
 import { UNIT_SYSTEMS } from '@rtd/core/channels/display';
-import { countOf, formatDelta, formatLapTime } from '@rtd/core/channels/numbers';
+import { countOf, formatDelta } from '@rtd/core/channels/numbers';
 import { isDriversBest } from '@rtd/core/timing/laps/bests';
+import { decimalsOf, formatTimeOf } from '@rtd/core/timing/laps/lap';
 import { parseArgs } from 'node:util';
 import { LINE_OPTIONS, LINE_USAGE, linesOf } from '../lineOptions.ts';
 import { openLogs } from '../openLogs.ts';
@@ -49,7 +50,9 @@ export async function run(args: string[]) {
     console.log(JSON.stringify({ lap: lap.number, gapMs: debrief.gapMs, corners }));
   } else {
     const against = usesBestPasses ? 'the best pass through each corner' : `lap ${reference.number}`;
-    console.log(`Lap ${lap.number}, ${formatLapTime(lap.timeMs)}: ${formatDelta(debrief.gapMs)} s against ${against}`);
+    console.log(
+      `Lap ${lap.number}, ${formatTimeOf(lap, lap.timeMs)}: ${formatDelta(debrief.gapMs, decimalsOf([lap], 2))} s against ${against}`,
+    );
     printCorners(debrief, findingOf);
   }
 }

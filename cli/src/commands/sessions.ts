@@ -1,10 +1,11 @@
 import { UserError } from '@rtd/core/base/errors';
-import { countOf, formatLapTime } from '@rtd/core/channels/numbers';
+import { countOf } from '@rtd/core/channels/numbers';
 import { carNameOf } from '@rtd/core/sessions/cars';
 import { isoDateOf } from '@rtd/core/sessions/dating';
 import { sessionGaps } from '@rtd/core/sessions/gaps';
 import { damagedMs, describeLosses } from '@rtd/core/storage/rescue/outcome';
 import type { Storage } from '@rtd/core/storage/storage';
+import { formatTimeOf } from '@rtd/core/timing/laps/lap';
 import { sessionLaps } from '@rtd/core/timing/laps/stored';
 import { compact, pick } from 'es-toolkit';
 import { parseArgs } from 'node:util';
@@ -43,7 +44,7 @@ async function listSessions({ storage, losses }: Stored) {
         missingMs: damagedMs(await documents.of(sessionGaps, session.id).all()),
       }) || null,
     laps: (await documents.of(sessionLaps, session.id).all()).map((lap) =>
-      pick(lap, ['number', 'timeMs', 'isBest', 'driver', 'courseName']),
+      pick(lap, ['number', 'timeMs', 'isBest', 'driver', 'courseName', 'isInTenths']),
     ),
   }));
 }
@@ -64,9 +65,9 @@ function forPeople({
     ...compact([notes, lost]),
     ...table(
       ['Lap', 'Time', 'Driver', 'Notes'],
-      laps.map(({ number, timeMs, driver, isBest, courseName }) => [
+      laps.map(({ number, timeMs, driver, isBest, courseName, ...lap }) => [
         `${number}`,
-        formatLapTime(timeMs),
+        formatTimeOf(lap, timeMs),
         driver ?? '',
         compact([isBest && 'best', courseName]).join(', '),
       ]),

@@ -1,6 +1,7 @@
 import { columnFor } from '@rtd/core/channels/blocks';
-import { countOf, formatClock, formatLapTime, formatNumber, formatSplit } from '@rtd/core/channels/numbers';
+import { countOf, formatClock, formatNumber, formatSplit } from '@rtd/core/channels/numbers';
 import { isoDateOf } from '@rtd/core/sessions/dating';
+import { decimalsOf, formatTimeOf } from '@rtd/core/timing/laps/lap';
 import { namedTrack } from '@rtd/core/tracks/timedTrack';
 import { trackTitle } from '@rtd/core/tracks/track';
 import { compact, pick, sumBy, uniq } from 'es-toolkit';
@@ -52,6 +53,8 @@ async function summarise(opened: OpenedLogs) {
         'driver',
         'tags',
         'courseName',
+        'timedBy',
+        'isInTenths',
       ]),
     ),
     outings: outings.map((outing) => pick(outing, ['startMs', 'endMs', 'distanceM', 'engineMs'])),
@@ -92,10 +95,10 @@ function forPeople(summary: Awaited<ReturnType<typeof summarise>>) {
     ...textColumns.map((name) => `  ${name} holds text, and is left out`),
     ...table(
       ['Lap', 'Time', 'Sectors', 'Notes'],
-      laps.map(({ number, timeMs, sectorMs, isBest, driver, tags, courseName }) => [
+      laps.map(({ number, timeMs, sectorMs, isBest, driver, tags, courseName, ...lap }) => [
         `${number}`,
-        formatLapTime(timeMs),
-        sectorMs.map((ms) => formatSplit(ms)).join('  '),
+        formatTimeOf(lap, timeMs),
+        sectorMs.map((ms) => formatSplit(ms, decimalsOf([lap], 2))).join('  '),
         compact([isBest ? 'best' : tags.join(' '), courseName, driver]).join(', '),
       ]),
     ),

@@ -62,10 +62,10 @@ export function listedBests(session: Session, among: readonly Session[] = []) {
   return session.courses.flatMap((course) => {
     const best = course.bests.find(({ timeMs }) => timeMs === bestMsOn(course));
     if (!best) return [];
-    const { timeMs, driverId } = best;
+    const { timeMs, driverId, isInTenths } = best;
     const needsName = course.name && names.some((name) => name && name !== course.name);
     const rivalMs = bestRival({ session, course, driverId }, among)?.timeMs ?? Infinity;
     const isFastest = session.whose === 'own' && timeMs <= rivalMs;
-    return [{ key: courseOf(course), label: needsName ? course.name : 'Best', timeMs, isFastest }];
+    return [{ key: courseOf(course), label: needsName ? course.name : 'Best', timeMs, isInTenths, isFastest }];
   });
 }

@@ -1,7 +1,7 @@
 import { mean, minBy, sum, sumBy, uniq } from 'es-toolkit';
 import { comparableLaps } from '../timing/laps/bests.ts';
 import { consistencyOf } from '../timing/laps/consistency.ts';
-import { isClean, type Lap } from '../timing/laps/lap.ts';
+import { decimalsOf, isClean, type Lap } from '../timing/laps/lap.ts';
 import { raceEventsOf, type RaceRecord } from './events.ts';
 import { byFlow, byLevel } from './fuel/consumption.ts';
 import { NO_SENSORS, type FuelLog } from './fuel/fuelLog.ts';
@@ -25,6 +25,7 @@ function paceOn(laps: readonly Lap[]) {
     bestMs: minBy(clean, ({ timeMs }) => timeMs)?.timeMs ?? NaN,
     meanMs: steady?.meanMs ?? mean(clean.map(({ timeMs }) => timeMs)),
     deviationMs: steady?.deviationMs ?? NaN,
+    decimals: decimalsOf(clean, 2),
   };
 }
 

@@ -31,6 +31,7 @@ export function areRivals(one: Attempt, other: Attempt) {
 export interface SessionBest extends Attempt {
   session: Session;
   timeMs: number;
+  isInTenths?: true;
 }
 
 /** From the session's row alone. */

@@ -1,7 +1,8 @@
 import { MOST_COMPARED } from '@rtd/core/analysis/comparison';
 import type { Picks } from '@rtd/core/analysis/picks';
 import { nameOf, type SessionLap } from '@rtd/core/analysis/stretch';
-import { formatDelta, formatLapTime } from '@rtd/core/channels/numbers';
+import { formatDelta } from '@rtd/core/channels/numbers';
+import { decimalsOf, formatTimeOf } from '@rtd/core/timing/laps/lap';
 import { compact, upperFirst } from 'es-toolkit';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import Plus from 'lucide-react-native/icons/plus';
@@ -51,9 +52,9 @@ export function LapPickers(props: LapPickersProps) {
       )}
       {picks.laps.map((lap, slot) => {
         const gapMs = slot === 1 ? NaN : lap.timeMs - reference?.timeMs;
-        const [name, time] = [upperFirst(nameOf(lap)), formatLapTime(lap.timeMs)];
+        const [name, time] = [upperFirst(nameOf(lap)), formatTimeOf(lap, lap.timeMs)];
         const note = originOf(lap) || (slot === 1 && 'Reference');
-        const gap = !Number.isNaN(gapMs) && formatDelta(gapMs);
+        const gap = !Number.isNaN(gapMs) && formatDelta(gapMs, decimalsOf([lap, reference], 2));
         return (
           <Picker
             key={slot}

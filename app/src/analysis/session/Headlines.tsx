@@ -1,7 +1,7 @@
 import { countOf, formatDelta, formatLapTime, formatNumber } from '@rtd/core/channels/numbers';
 import { bestLap, theoreticalBest } from '@rtd/core/timing/laps/bests';
 import { consistencyOf } from '@rtd/core/timing/laps/consistency';
-import { courseOf, isClean, lapWord, scoredMs, type Lap } from '@rtd/core/timing/laps/lap';
+import { decimalsOf, formatTimeOf, courseOf, isClean, lapWord, scoredMs, type Lap } from '@rtd/core/timing/laps/lap';
 import { groupBy, uniq, uniqBy } from 'es-toolkit';
 import { useState } from 'react';
 import { Headline } from '../../ui/Headline';
@@ -61,18 +61,22 @@ function Figures({ laps }: { laps: readonly Lap[] }) {
       <Headline
         label={`Best ${word}`}
         tone="best"
-        value={best && formatLapTime(scoredMs(best))}
+        value={best && formatTimeOf(best, scoredMs(best))}
         note={best ? `${lapWord(best)} ${best.number}` : `No clean ${word}`}
       />
       <Headline
         label="Theoretical best"
-        value={ideal && formatLapTime(ideal.timeMs)}
-        note={ideal && best ? `${formatDelta(ideal.timeMs - scoredMs(best))}, ${idealNote}` : whyNoIdeal(laps, word)}
+        value={ideal && formatLapTime(ideal.timeMs, decimalsOf(laps))}
+        note={
+          ideal && best
+            ? `${formatDelta(ideal.timeMs - scoredMs(best), decimalsOf(laps, 2))}, ${idealNote}`
+            : whyNoIdeal(laps, word)
+        }
       />
-      <Headline label="Average" value={pace && formatLapTime(pace.meanMs)} note={paceNote} />
+      <Headline label="Average" value={pace && formatLapTime(pace.meanMs, decimalsOf(laps))} note={paceNote} />
       <Headline
         label="Consistency"
-        value={pace && `±${formatNumber(pace.deviationMs / 1000, 2)} s`}
+        value={pace && `±${formatNumber(pace.deviationMs / 1000, decimalsOf(laps, 2))} s`}
         note={pace ? 'Around the average' : paceNote}
       />
     </Row>

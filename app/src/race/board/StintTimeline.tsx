@@ -1,11 +1,11 @@
-import { countOf, formatClock, formatLapTime } from '@rtd/core/channels/numbers';
+import { countOf, formatClock } from '@rtd/core/channels/numbers';
 import { raceLaps, raceStops, type RaceSpan } from '@rtd/core/race/greenToFlag';
 import type { Stint } from '@rtd/core/race/raceStatus';
 import { lapsIn } from '@rtd/core/race/stints';
 import { withSign } from '@rtd/core/race/stops/accuracy';
 import { lengthMs, type PitStop } from '@rtd/core/race/stops/stop';
 import { bestLap } from '@rtd/core/timing/laps/bests';
-import type { Lap } from '@rtd/core/timing/laps/lap';
+import { formatTimeOf, type Lap } from '@rtd/core/timing/laps/lap';
 import { clamp, compact, range } from 'es-toolkit';
 import { memo, useMemo } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
@@ -141,7 +141,7 @@ const Block = memo(function Block({ stint, laps, look, left, width }: BlockProps
   const name = stint.driver ?? `Stint ${stint.number}`;
   const facts = compact([
     driven.length && countOf(driven.length, 'lap'),
-    best && `best ${formatLapTime(best.timeMs, 2)}`,
+    best && `best ${formatTimeOf(best, best.timeMs, 2)}`,
   ]).join(' · ');
   const isNarrow = width < 76;
   const shortName = stint.driver ? (name.length <= (width - LEAN) / 10 ? name : [...name][0]) : stint.number;

@@ -29,9 +29,9 @@ export function PaceTable({ title, rows }: { title: string; rows: PaceRow[] }) {
     formatClock(row.drivenMs),
     `${row.laps}`,
     formatFuel(row.fuelPerLapL, units, 2),
-    formatLapTime(row.bestMs, 2),
-    formatLapTime(row.meanMs, 2),
-    Number.isNaN(row.deviationMs) ? NO_VALUE : `±${formatNumber(row.deviationMs / 1000, 2)} s`,
+    formatLapTime(row.bestMs, row.decimals),
+    formatLapTime(row.meanMs, row.decimals),
+    Number.isNaN(row.deviationMs) ? NO_VALUE : `±${formatNumber(row.deviationMs / 1000, row.decimals)} s`,
   ];
   const headings = isTable && (
     <Row aria-hidden gap={0} style={styles.cells}>

@@ -1,5 +1,4 @@
-import { formatLapTime } from '@rtd/core/channels/numbers';
-import { lapWord, scoredMs, type Lap } from '@rtd/core/timing/laps/lap';
+import { formatTimeOf, lapWord, scoredMs, type Lap } from '@rtd/core/timing/laps/lap';
 import { xor } from 'es-toolkit';
 import Square from 'lucide-react-native/icons/square';
 import SquareCheck from 'lucide-react-native/icons/square-check';
@@ -79,7 +78,7 @@ function LapChoice({ lap, isChosen, onPress }: { lap: Lap; isChosen: boolean; on
           {[lap.isBest && 'Best', lapNotes(lap)].filter(Boolean).join(' · ')}
         </Text>
         <Text kind="heading" tone={lap.isBest ? 'best' : 'text'}>
-          {lap.didNotFinish ? 'DNF' : formatLapTime(scoredMs(lap))}
+          {lap.didNotFinish ? 'DNF' : formatTimeOf(lap, scoredMs(lap))}
         </Text>
       </Row>
     </Touch>

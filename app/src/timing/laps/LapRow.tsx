@@ -1,5 +1,5 @@
-import { formatDelta, formatLapTime, formatSplit, NO_VALUE } from '@rtd/core/channels/numbers';
-import { lapWord, scoredMs, type Lap } from '@rtd/core/timing/laps/lap';
+import { formatDelta, formatSplit, NO_VALUE } from '@rtd/core/channels/numbers';
+import { decimalsOf, formatTimeOf, lapWord, scoredMs, type Lap } from '@rtd/core/timing/laps/lap';
 import { cumulativeMs, type Rank, type Standing } from '@rtd/core/timing/laps/standings';
 import { compact, range } from 'es-toolkit';
 import { StyleSheet, View } from 'react-native';
@@ -46,11 +46,12 @@ export function LapRow({ lap, standing, sectorCount, height, isCumulative, hideT
     ? NO_VALUE
     : lap.didNotFinish
       ? 'DNF'
-      : formatLapTime(scoredMs(lap), lap.timeMs < 600_000 ? 3 : 1);
-  const gap = hideTimes ? '' : isBest ? 'Best' : formatDelta(standing.gapMs, standing.gapMs < 100_000 ? 2 : 0);
+      : formatTimeOf(lap, scoredMs(lap), lap.timeMs < 600_000 ? 3 : 1);
+  const decimals = decimalsOf([lap], 2);
+  const gap = hideTimes ? '' : isBest ? 'Best' : formatDelta(standing.gapMs, standing.gapMs < 100_000 ? decimals : 0);
   const splitsMs = isCumulative ? cumulativeMs(lap.sectorMs) : lap.sectorMs;
   const notes = lapNotes(lap);
-  const splitWords = splitsMs.slice(0, sectorCount).map((ms) => formatSplit(ms));
+  const splitWords = splitsMs.slice(0, sectorCount).map((ms) => formatSplit(ms, decimals));
   const look = [
     columns.row,
     styles.rule,
@@ -78,7 +79,12 @@ export function LapRow({ lap, standing, sectorCount, height, isCumulative, hideT
           {gap}
         </Text>
         {range(sectorCount).map((sector) => (
-          <Split key={sector} ms={splitsMs[sector] ?? NaN} rank={standing.sectors[sector] ?? 'slow'} />
+          <Split
+            key={sector}
+            ms={splitsMs[sector] ?? NaN}
+            decimals={decimals}
+            rank={standing.sectors[sector] ?? 'slow'}
+          />
         ))}
       </Row>
       {notes ? (
@@ -100,7 +106,7 @@ export function LapRow({ lap, standing, sectorCount, height, isCumulative, hideT
   );
 }
 
-function Split({ ms, rank }: { ms: number; rank: Rank }) {
+function Split({ ms, decimals, rank }: { ms: number; decimals: number; rank: Rank }) {
   const theme = useTheme();
   const ground = rank === 'overall' ? theme.best : rank === 'driver' && mix(theme.surface, theme.good, 0.14);
   return (
@@ -108,7 +114,7 @@ function Split({ ms, rank }: { ms: number; rank: Rank }) {
       <View style={[columns.inset, styles.mayReachLeft]}>
         {ground && <Slant colour={ground} />}
         <Text tone={rank === 'overall' ? 'bg' : RANK_TONES[rank]} style={[styles.split, ground && styles.bold]}>
-          {formatSplit(ms, ms < 600_000 ? 2 : 0)}
+          {formatSplit(ms, ms < 600_000 ? decimals : 0)}
         </Text>
       </View>
     </View>

@@ -1,10 +1,10 @@
 import { nameOf } from '@rtd/core/analysis/stretch';
-import { formatLapTime } from '@rtd/core/channels/numbers';
 import type { LapCorrection } from '@rtd/core/engine/editing/editor';
 import { rivalOf } from '@rtd/core/timing/laps/bests';
 import { MOST_CONES } from '@rtd/core/timing/laps/edits';
-import { holdsMoment, isRun, scoredMs, type Lap } from '@rtd/core/timing/laps/lap';
+import { formatTimeOf, holdsMoment, isRun, scoredMs, type Lap } from '@rtd/core/timing/laps/lap';
 import { sessionLaps } from '@rtd/core/timing/laps/stored';
+import { timedByInWords } from '@rtd/core/timing/laps/timedBy';
 import { pinnedLapPreference } from '@rtd/core/timing/preferences';
 import { capitalize, compact } from 'es-toolkit';
 import Minus from 'lucide-react-native/icons/minus';
@@ -49,6 +49,7 @@ export function LapSheet({ sessionId, lap: opened, hideTimes, onClose }: LapShee
   // Counted here, since a second tap may come before the first is stored.
   const [cones, setCones] = useState(opened.cones);
   const name = capitalize(nameOf(lap));
+  const timedBy = timedByInWords(lap);
   const rival = hideTimes ? undefined : rivalOf(lap, laps);
   const edit = (change: LapCorrection) => editor.editLap(sessionId, lap, change);
 
@@ -86,7 +87,7 @@ export function LapSheet({ sessionId, lap: opened, hideTimes, onClose }: LapShee
   return (
     <Sheet
       title={name}
-      subtitle={compact([!hideTimes && formatLapTime(scoredMs(lap)), lapNotes(lap)]).join(' · ')}
+      subtitle={compact([!hideTimes && formatTimeOf(lap, scoredMs(lap)), lapNotes(lap)]).join(' · ')}
       onClose={onClose}
       footer={
         rival && (
@@ -95,6 +96,7 @@ export function LapSheet({ sessionId, lap: opened, hideTimes, onClose }: LapShee
       }
     >
       <Stack gap={0}>
+        {timedBy ? <ListRow title="Timed by" detail={timedBy} /> : null}
         <ListRow title="Driver" detail={lap.driver ?? 'Not named'} onPress={() => setNaming(true)} />
         <ListRow
           title="Cones"

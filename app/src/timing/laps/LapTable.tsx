@@ -1,7 +1,7 @@
 import { formatDelta, formatLapTime, formatSplit } from '@rtd/core/channels/numbers';
 import { rivalLaps } from '@rtd/core/sessions/rivals';
 import { bestLap, theoreticalBest } from '@rtd/core/timing/laps/bests';
-import { lapWord, scoredMs, type Lap } from '@rtd/core/timing/laps/lap';
+import { decimalsOf, lapWord, scoredMs, type Lap } from '@rtd/core/timing/laps/lap';
 import { cumulativeMs, standingsOf } from '@rtd/core/timing/laps/standings';
 import { compact, range } from 'es-toolkit';
 import { useMemo } from 'react';
@@ -97,11 +97,12 @@ function IdealRow({ laps, isCumulative }: { laps: readonly Lap[]; isCumulative: 
   if (!ideal || !best) return null;
   const eachMs = ideal.sectors.map(({ timeMs }) => timeMs);
   const sources = ideal.sectors.map(({ lapNumber }) => lapNumber);
+  const from = laps.filter(({ number }) => sources.includes(number));
   const word = lapWord(best).toLowerCase();
   const whose = compact([best.courseName, laps.some(({ driverId }) => driverId !== best.driverId) && best.driver]).join(
     ', ',
   );
-  const label = `Theoretical best ${formatLapTime(ideal.timeMs)}, from ${word}s ${sources.join(', ')}`;
+  const label = `Theoretical best ${formatLapTime(ideal.timeMs, decimalsOf(from))}, from ${word}s ${sources.join(', ')}`;
   return (
     <>
       <Divider />
@@ -117,15 +118,15 @@ function IdealRow({ laps, isCumulative }: { laps: readonly Lap[]; isCumulative: 
           Ideal
         </Text>
         <Text kind="strong" style={columns.time}>
-          {formatLapTime(ideal.timeMs)}
+          {formatLapTime(ideal.timeMs, decimalsOf(from))}
         </Text>
         <Text tone={ideal.timeMs < scoredMs(best) ? 'good' : 'muted'} style={columns.gap}>
-          {formatDelta(ideal.timeMs - scoredMs(best))}
+          {formatDelta(ideal.timeMs - scoredMs(best), decimalsOf(from, 2))}
         </Text>
         {(isCumulative ? cumulativeMs(eachMs) : eachMs).map((ms, sector) => (
           <View key={sector} style={columns.sector}>
             <Text kind="small" align="right" style={columns.inset}>
-              {`${formatSplit(ms)}\n${word}\u00a0${sources[sector]}`}
+              {`${formatSplit(ms, decimalsOf(from, 2))}\n${word}\u00a0${sources[sector]}`}
             </Text>
           </View>
         ))}

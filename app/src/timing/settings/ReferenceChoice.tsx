@@ -1,4 +1,4 @@
-import { formatLapTime } from '@rtd/core/channels/numbers';
+import { formatTimeOf } from '@rtd/core/timing/laps/lap';
 import { hideTimesPreference, pinnedLapPreference, referenceScopePreference } from '@rtd/core/timing/preferences';
 import { lapWordOn } from '@rtd/core/tracks/track';
 import { compact } from 'es-toolkit';
@@ -38,9 +38,10 @@ export function ReferenceChoice() {
       />
       {reference && (
         <ListRow
-          title={compact([`In use: ${word} ${reference.number}`, !hideTimes && formatLapTime(reference.timeMs)]).join(
-            ', ',
-          )}
+          title={compact([
+            `In use: ${word} ${reference.number}`,
+            !hideTimes && formatTimeOf(reference, reference.timeMs),
+          ]).join(', ')}
           detail={compact([reference.driver, whenOf(reference.utcMs)]).join(' · ')}
         />
       )}

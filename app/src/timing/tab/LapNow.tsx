@@ -1,6 +1,7 @@
 import { formatDelta, formatLapTime } from '@rtd/core/channels/numbers';
 import { TIMING_CHANNELS } from '@rtd/core/timing/channels';
 import { hideTimesPreference } from '@rtd/core/timing/preferences';
+import { isDeltaInTenths } from '@rtd/core/timing/timingBoard';
 import { lapWordOn } from '@rtd/core/tracks/track';
 import { StyleSheet } from 'react-native';
 import { useLive } from '../../state/live';
@@ -21,6 +22,7 @@ export function LapNow() {
     useTimingValue('predicted'),
     useTimingValue('delta'),
   ];
+  const decimals = useLive(({ feed, timing }) => (isDeltaInTenths(feed, timing) ? 1 : 2));
   const [hideTimes] = usePreference(hideTimesPreference);
   if (hideTimes) return null;
   const name = `${lapWordOn(track)} ${currentLap?.number ?? 'time'}`;
@@ -33,8 +35,14 @@ export function LapNow() {
           value={isArmed ? 'Armed' : formatLapTime(lapMs, lapMs < 600_000 ? 1 : 0)}
           tone={isArmed ? 'good' : lapMs >= 0 ? 'text' : 'muted'}
         />
-        <Figure label="Predicted" value={formatLapTime(predictedMs, 2)} tone={deltaTone} align="center" />
-        <Figure label="Delta" value={formatDelta(deltaMs)} tone={deltaTone} align="right" style={styles.delta} />
+        <Figure label="Predicted" value={formatLapTime(predictedMs, decimals)} tone={deltaTone} align="center" />
+        <Figure
+          label="Delta"
+          value={formatDelta(deltaMs, decimals)}
+          tone={deltaTone}
+          align="right"
+          style={styles.delta}
+        />
       </Row>
     </Panel>
   );

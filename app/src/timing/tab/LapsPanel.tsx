@@ -1,5 +1,4 @@
-import { formatLapTime } from '@rtd/core/channels/numbers';
-import type { Lap } from '@rtd/core/timing/laps/lap';
+import { formatTimeOf, type Lap } from '@rtd/core/timing/laps/lap';
 import { hideTimesPreference } from '@rtd/core/timing/preferences';
 import Pin from 'lucide-react-native/icons/pin';
 import Sigma from 'lucide-react-native/icons/sigma';
@@ -35,7 +34,7 @@ export function LapsPanel() {
   const [isCumulative, setCumulative] = useState(false);
   const [sheet, setSheet] = useState<'driver' | 'reference' | Lap>();
   const close = () => setSheet(undefined);
-  const against = reference && !hideTimes ? `Against ${formatLapTime(reference.timeMs, 2)}` : 'Reference';
+  const against = reference && !hideTimes ? `Against ${formatTimeOf(reference, reference.timeMs, 2)}` : 'Reference';
   return (
     <Panel gap={0} style={{ flexGrow: 1, padding: 0, overflow: 'hidden' }}>
       <Row gap={0} wrap style={styles.actions}>

@@ -1,5 +1,5 @@
 import { describeAlarm } from '@rtd/core/alarms/wording';
-import { formatLapTime } from '@rtd/core/channels/numbers';
+import { formatTimeOf } from '@rtd/core/timing/laps/lap';
 import type { WatchedCar } from '@rtd/core/wall/viewer/watchedCar';
 import { compact } from 'es-toolkit';
 import { ScrollView, StyleSheet } from 'react-native';
@@ -45,7 +45,7 @@ function CarSummary({ car, isChosen, onPress }: { car: WatchedCar; isChosen: boo
         <Text kind="strong">
           {compact([
             status?.driver,
-            last ? `Lap ${last.number} · ${formatLapTime(last.timeMs, 2)}` : 'No laps yet',
+            last ? `Lap ${last.number} · ${formatTimeOf(last, last.timeMs, 2)}` : 'No laps yet',
           ]).join(' · ')}
         </Text>
         <Row gap="xs">

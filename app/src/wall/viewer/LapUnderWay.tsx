@@ -15,13 +15,14 @@ import { ofCar, stateOf } from './wallState';
 const DELTA_BOX = { left: 0, top: 1, width: 132, height: 34 };
 
 export function LapUnderWay({ car }: CarPanelProps) {
-  const { lap, reference } = useLive(stateOf(car)).status ?? {};
+  const { lap, reference, isDeltaInTenths } = useLive(stateOf(car)).status ?? {};
+  const decimals = isDeltaInTenths ? 1 : 2;
   const deltaMs = useLive(ofCar(car, ({ deltaMs }) => deltaMs));
   const lapMs = useLive(ofCar(car, ({ isFresh, nowMs }) => (lap && isFresh ? Math.max(0, nowMs - lap.startMs) : NaN)));
   const predictedMs = (reference?.timeMs ?? NaN) + deltaMs;
   const hasPrediction = Number.isFinite(predictedMs);
   const against =
-    reference && `${reference.driver ? `${reference.driver}’s ` : ''}${formatLapTime(reference.timeMs, 2)}`;
+    reference && `${reference.driver ? `${reference.driver}’s ` : ''}${formatLapTime(reference.timeMs, decimals)}`;
   return (
     <FigurePanel
       title={lap ? `Lap ${lap.number}${hasPrediction ? ' · Predicted' : ''}` : 'No lap under way'}
@@ -30,12 +31,12 @@ export function LapUnderWay({ car }: CarPanelProps) {
     >
       <Row>
         <Stack fill>
-          <Figure text={hasPrediction ? formatLapTime(predictedMs, 2) : formatClock(lapMs)} />
+          <Figure text={hasPrediction ? formatLapTime(predictedMs, decimals) : formatClock(lapMs)} />
         </Stack>
         {hasPrediction && (
           <View style={DELTA_BOX}>
             <Digits
-              text={formatDelta(deltaMs)}
+              text={formatDelta(deltaMs, decimals)}
               box={DELTA_BOX}
               align="right"
               isItalic

@@ -2,13 +2,12 @@ import { range } from 'es-toolkit';
 import { UserError } from '../../base/errors.ts';
 import { paced } from '../../base/giveWay.ts';
 import { textCell } from '../../base/spreadsheetText.ts';
-import { formatLapTime } from '../../channels/numbers.ts';
-import type { Lap } from '../../timing/laps/lap.ts';
+import { decimalsOf, formatTimeOf, type Lap } from '../../timing/laps/lap.ts';
 import { mapRows } from '../format.ts';
 import { utf8 } from './textBytes.ts';
 import type { ExportFormat } from './writer.ts';
 
-const seconds = (ms?: number) => (ms === undefined ? '' : (ms / 1000).toFixed(3));
+const seconds = (ms?: number, decimals = 3) => (ms === undefined ? '' : (ms / 1000).toFixed(decimals));
 
 const notesOn = ({ isBest, tags, excluded, didNotFinish }: Lap) =>
   [isBest && 'best', ...tags, excluded && 'excluded', didNotFinish && 'DNF'].filter(Boolean).join(' ');
@@ -34,9 +33,9 @@ export const lapTableWriter: ExportFormat = {
     ];
     const cellsOf = (lap: Lap) => [
       lap.number,
-      formatLapTime(lap.timeMs),
-      seconds(lap.timeMs),
-      ...sectors.map((index) => seconds(lap.sectorMs[index])),
+      formatTimeOf(lap, lap.timeMs),
+      seconds(lap.timeMs, decimalsOf([lap])),
+      ...sectors.map((index) => seconds(lap.sectorMs[index], decimalsOf([lap]))),
       seconds(lap.penaltyMs),
       textCell(lap.driver ?? ''),
       zeroUtcMs === null ? '' : new Date(zeroUtcMs + lap.startMs).toISOString(),

@@ -18,6 +18,8 @@ export function timedByIn(fixes: readonly Fix[]): Pick<MeasuredLap, 'timedBy'> {
   return timedBy.some((kind) => kind !== 'logger') ? { timedBy } : {};
 }
 
-/** "Logger + Phone". Undefined for a logger or a log alone. */
-export const timedByInWords = ({ timedBy }: Pick<MeasuredLap, 'timedBy'>) =>
-  timedBy?.map((kind) => SOURCE_CATALOGUE[kind].name).join(' + ');
+/** "Logger + Phone, to about a tenth". Blank where a logger or a log timed it finely. */
+export function timedByInWords({ timedBy = [], isInTenths }: MeasuredLap) {
+  const names = timedBy.map((kind) => SOURCE_CATALOGUE[kind].name).join(' + ');
+  return isInTenths ? `${names || 'Slow GPS'}, to about a tenth` : names;
+}

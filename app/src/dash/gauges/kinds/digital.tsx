@@ -3,7 +3,7 @@ import { PIT_CHANNELS } from '@rtd/core/race/channels';
 import { rivalLaps } from '@rtd/core/sessions/rivals';
 import { TIMING_CHANNELS } from '@rtd/core/timing/channels';
 import { bestLap } from '@rtd/core/timing/laps/bests';
-import { scoredMs } from '@rtd/core/timing/laps/lap';
+import { decimalsOf, scoredMs } from '@rtd/core/timing/laps/lap';
 import { gapTone } from '@rtd/core/timing/timeChannels';
 import { DigitalFace } from '../../../instruments/DigitalFace';
 import { Caption } from '../../../instruments/Tile';
@@ -28,7 +28,7 @@ function Aside(props: FaceProps) {
   const gapMs = scoredMs(last) - scoredMs(best);
   return (
     <Caption size={14} tone={last === best ? 'best' : gapTone(gapMs)}>
-      {last === best ? 'Best' : formatDelta(gapMs)}
+      {last === best ? 'Best' : formatDelta(gapMs, decimalsOf([last, best], 2))}
     </Caption>
   );
 }
