@@ -33,6 +33,16 @@ test('summary gives programs the rows, the values seen and the laps', () => {
   expect(summary.laps).toMatchObject([1, 2, 3].map((number) => ({ number, timeMs: 40_000, valid: true })));
 });
 
+test('summary gives the date and the driver that a file states, and null where it states none', () => {
+  cli('convert run.log --to vbo --out run.vbo');
+  const vbo = readFileSync(inFolder('run.vbo'), 'utf8');
+  writeFileSync(inFolder('ana.vbo'), vbo.replace(/^File created.*/, '').replace('[comments]', '$&\r\nDriver : Ana'));
+  expect(['run.log', 'ana.vbo'].map((name) => JSON.parse(cli(`summary ${name} --json`).stdout))).toMatchObject([
+    { startedUtc: '2026-06-21T12:00:00.000Z', laps: Array(3).fill({ driver: null }) },
+    { startedUtc: null, laps: Array(3).fill({ driver: 'Ana' }) },
+  ]);
+});
+
 test('convert writes a file that summary reads for people', () => {
   expect(cli('convert run.log --to vbo --out run.vbo').stdout).toContain('1 row skipped');
   expect(cli('summary run.vbo').stdout).toMatch(/3 laps\nvbo: .*1300 rows kept/);

@@ -88,8 +88,8 @@ function forPeople(summary: Awaited<ReturnType<typeof summarise>>) {
   const { format, rows, skippedRows, firstSkipped, textColumns, durationMs, track, channels, laps, pitStops } = summary;
   return [
     `${track ? trackTitle(track) : 'No listed track'}, ${formatClock(durationMs)}, ${countOf(laps.length, 'lap')}`,
-    summary.startedUtc ? `Started ${summary.startedUtc}` : 'Undated',
     `${format}: ${countOf(channels.length, 'channel')}, ${countOf(rows, 'row')} kept, ${countOf(skippedRows, 'row')} skipped`,
+    summary.startedUtc ? `Started ${summary.startedUtc}` : 'Undated',
     ...firstSkipped.map(({ file, line, reason }) => `  ${file}, line ${line}: ${reason}`),
     ...summary.copies.map((name) => `  ${name} is a copy of another file, and is left out`),
     ...textColumns.map((name) => `  ${name} holds text, and is left out`),
