@@ -1,4 +1,6 @@
+import { rulesPreference } from '@rtd/core/alarms/rule';
 import { addCar } from '@rtd/core/cockpit/addCar';
+import { screensPreference } from '@rtd/core/dash/screens';
 import { pairingsPreference } from '@rtd/core/devices/linked/pairings';
 import { openLink } from '@rtd/core/links/openLink';
 import { nmeaSentence } from '@rtd/core/logs/testing/samples';
@@ -192,3 +194,36 @@ test.each([GOOD_DONGLE, SLOW_CLONE])(
     expect([car.readings.measured.get() === channels, car.paddock.tries]).toEqual([true, ['elm327']]);
   },
 );
+
+test('a ready-made screen follows the sources as they join and leave, until somebody changes it', async () => {
+  const car = await carWith([raceBoxStandIn, nmeaStandIn, dongle(SLOW_CLONE)]);
+  const { preferences, dash } = car;
+  const shown = (screen = 0) => preferences.get(screensPreference)[screen].gauges.map(({ channel }) => channel);
+  expect(dash.readyMade('tyres').screens).toEqual([]);
+  await dash.add(dash.readyMade('race'));
+  expect([shown().includes('RPM'), shown().includes('OilPress')]).toEqual([true, false]);
+
+  await car.clock.advance(1000);
+  const withGpsAlone = shown();
+  expect([withGpsAlone[0], withGpsAlone.includes('RPM'), dash.readyMade('engine').screens]).toEqual([
+    'Speed',
+    false,
+    [],
+  ]);
+  const [edited] = dash.readyMade('race').screens;
+  await dash.add({ screens: [{ ...edited, gauges: edited.gauges.slice(1) }], rules: [] });
+
+  await car.clock.advance(9000);
+  expect(shown()).toEqual(expect.arrayContaining(['RPM', 'Coolant', 'OilTemp']));
+  expect(shown(1)).toEqual(withGpsAlone.slice(1));
+  expect(preferences.get(rulesPreference).map(({ channel }) => channel)).toContain('Coolant');
+
+  await car.stop();
+  car.standIns.elm327.stop();
+  const nextDay = await phoneIn(car.paddock, car);
+  const shownThen = () => nextDay.preferences.get(screensPreference)[0].gauges.map(({ channel }) => channel);
+  await car.clock.advance(2000);
+  expect(shownThen()).toContain('RPM');
+  await nextDay.preferences.set(carSourcesPreference, ['racebox', 'nmea']);
+  expect(shownThen()).toEqual(withGpsAlone);
+});

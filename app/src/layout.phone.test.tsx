@@ -11,6 +11,7 @@ import { tourLogbook, tourParking } from './testing/tour/logbook';
 import { tourRace } from './testing/tour/race';
 import { tourSettings } from './testing/tour/settings';
 import { tourSetup } from './testing/tour/setup';
+import { tourSources } from './testing/tour/sources';
 import { tourWall } from './testing/tour/wall';
 
 beforeEach(() => Dimensions.set({ window: WINDOWS[0] }));
@@ -18,6 +19,7 @@ afterEach(() => jest.clearAllTimers());
 
 test.each([
   ['the first run', tourFirstRun],
+  ['other sources', tourSources],
   ['the dash', tourDash],
   ['banners', tourBanners],
   ['a race', tourRace],

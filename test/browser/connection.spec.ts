@@ -36,7 +36,7 @@ test('with two loggers nearby it asks, warns of old firmware, remembers and forg
   const { url, addEmulator } = await startRig({ source: parked() });
   addEmulator({ model: 'track-mk2', firmware: '2.16.0', source: parked() });
   await page.goto(url);
-  await page.getByRole('heading', { name: /Which logger/ }).waitFor();
+  await page.getByRole('heading', { name: /What is in your car/ }).waitFor();
   await expectAccessible(page);
   await finishWizard(page);
 

@@ -59,7 +59,7 @@ export function AlarmsScreen() {
           )),
         )}
         <ChannelSelect label="Add a rule for" value={null} onChange={setEdited} />
-        {!isHeard && <Text kind="small">Connect the logger to see its channels and suggested rules.</Text>}
+        {!isHeard && <Text kind="small">The car’s channels and suggested rules appear once it sends data.</Text>}
       </Panel>
       {suggested.length > 0 && (
         <Panel title="Suggested for this car">

@@ -1,14 +1,14 @@
-import { searchLinkPreference } from '@rtd/core/logger/devices';
 import { Platform } from 'react-native';
 import { useServices } from '../state/contexts';
 import { useLive } from '../state/live';
-import { usePreference } from '../state/preferences';
+import { hasNoSource } from '../state/sources';
 import { Button } from '../ui/Button';
 import { Panel } from '../ui/Panel';
 import { Screen } from '../ui/Screen';
 import { Steps } from '../ui/Steps';
 import { Text } from '../ui/Text';
 import { BackgroundWarning } from './BackgroundWarning';
+import { frailestLinkOf } from './links';
 
 const POWER = 'Keep it on a charger and out of the sun.';
 
@@ -33,11 +33,11 @@ const { how, steps } = Platform.select({
 
 export function BackgroundScreen() {
   const { systemSettings } = useServices();
-  const [searchLink] = usePreference(searchLinkPreference);
-  const link = useLive((state) => state.connection.device?.link) ?? searchLink;
+  const hasSource = !useLive(hasNoSource);
+  const link = useLive(({ sources, preferences }) => frailestLinkOf(sources, preferences));
   return (
     <Screen title="In the background" narrow>
-      {link && <BackgroundWarning link={link} />}
+      {hasSource && <BackgroundWarning link={link} />}
       <Panel title="With the app out of view">
         <Text>{how}</Text>
       </Panel>

@@ -9,7 +9,7 @@ import { warningFor } from './warnings';
 const CHECK_EVERY_MS = 2000;
 
 /** Says what would stop this link once the app is out of view, if anything. */
-export function BackgroundWarning({ link }: { link: LinkKind }) {
+export function BackgroundWarning({ link }: { link: LinkKind | null }) {
   const { background, systemSettings } = useServices();
   const { data: warning } = useQuery({
     queryKey: ['backgroundWarning', link],

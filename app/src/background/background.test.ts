@@ -1,7 +1,9 @@
+import { watched } from '@rtd/core/base/watched';
 import { createEmulator } from '@rtd/dev/emulator/emulator';
 import { scripted } from '@rtd/dev/emulator/sources/scripted';
 import { noop } from 'es-toolkit';
 import { expect, test } from 'vitest';
+import { testCar } from '../../../test/support/testCar';
 import { testClock } from '../../../test/support/testClock';
 import { paddockOf, phoneIn } from '../../../test/support/testPaddock';
 import { androidBackground } from './androidBackground';
@@ -78,4 +80,22 @@ test('whatever would stop a link out of view is warned of', async () => {
   expect(await titleFor('wifi', iPhone(false))).toMatch('Wi-Fi stops');
   expect(await titleFor('classic', androidPhone())).toMatch('Battery saving');
   expect([await titleFor('wifi', iPhone(true)), await titleFor('ble', iPhone(false))]).toEqual([undefined, undefined]);
+});
+
+test('any source keeps the app running, by its frailest link, but a dongle in a parked car does not for ever', async () => {
+  const car = await testCar();
+  const sources = { state: watched([]) };
+  let activity;
+  const background = { keepRunning: async (next) => (activity = next) };
+  keepCockpitRunning({ ...car, sources }, background, { currentState: 'background', addEventListener: noop });
+  const anHourWith = (...statuses) => (
+    sources.state.set(statuses),
+    car.clock.advance(60 * MINUTE_MS).then(() => activity)
+  );
+  const raceBox = { kind: 'racebox', phase: 'connected', device: { link: 'ble' } };
+  const parked = { kind: 'elm327', phase: 'connected', device: { link: 'wifi' }, advice: 'Turn the ignition on.' };
+
+  expect(await anHourWith({ kind: 'phone', phase: 'connected' })).toMatchObject({ link: null });
+  expect(await anHourWith(raceBox, parked)).toMatchObject({ link: 'wifi' });
+  expect(await anHourWith({ ...raceBox, phase: 'searching' }, parked)).toBeNull();
 });

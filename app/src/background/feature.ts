@@ -1,10 +1,10 @@
-import type { LinkKind } from '@rtd/core/links/transport';
 import { once } from 'es-toolkit';
 import BatteryCharging from 'lucide-react-native/icons/battery-charging';
 import { AppState } from 'react-native';
 import type { Feature } from '../navigation/feature';
 import { BackgroundScreen } from './BackgroundScreen';
 import { keepCockpitRunning } from './keepCockpitRunning';
+import { frailestLinkOf } from './links';
 import { warningFor } from './warnings';
 
 declare module '../navigation/routes' {
@@ -27,11 +27,11 @@ export const backgroundFeature: Feature = {
     if (!background) return;
     keepCockpitRunning(cockpit, background, AppState);
 
-    async function warn(link: LinkKind) {
-      const warning = await warningFor(link, background);
+    async function warn() {
+      const warning = await warningFor(frailestLinkOf(cockpit.sources.state.get(), cockpit.preferences), background);
       if (warning) toast(warning.title, { action: { label: 'Fix', onPress: () => openScreen('Background') } });
     }
-    const warnBeforeTheDrive = once((link: LinkKind) => warn(link).catch(cockpit.faults.in('checking the phone')));
-    cockpit.connection.state.subscribe(({ logger, device }) => logger && device && warnBeforeTheDrive(device.link));
+    const warnBeforeTheDrive = once(() => warn().catch(cockpit.faults.in('checking the phone')));
+    cockpit.sources.state.subscribe((all) => all.some(({ phase }) => phase === 'connected') && warnBeforeTheDrive());
   },
 };

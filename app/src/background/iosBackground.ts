@@ -19,7 +19,7 @@ interface Libraries {
 
 /** BLE data wakes the app by itself. Wi-Fi has no such mode, so it rides on location updates. */
 export function iosBackground({ location, tasks }: Libraries): Background {
-  // The positions are of no use: the logger's are better.
+  // The positions are too rough to be of use.
   tasks.defineTask(TASK, async () => {});
   const mayLocate = async () => (await location.getForegroundPermissionsAsync()).granted;
   return {

@@ -1,17 +1,26 @@
 import type { Cockpit } from '@rtd/core/cockpit/cockpit';
-import { searchLinkPreference } from '@rtd/core/logger/devices';
+import type { SourceKind } from '@rtd/core/sources/kinds';
 import { isEqual } from 'es-toolkit';
 import type { AppState } from 'react-native';
 import type { Activity, Background } from '../platform/ports/background';
+import { frailestLinkOf } from './links';
 
 /** Long enough to wait on the grid, and short enough to spare the battery at home. */
 const SEARCH_UNSEEN_MS = 30 * 60_000;
 
-type Needs = Pick<Cockpit, 'clock' | 'faults' | 'preferences' | 'connection' | 'recorder' | 'feed'>;
+const AWAITED: Record<SourceKind, string> = {
+  logger: 'the logger',
+  racebox: 'the RaceBox',
+  nmea: 'the GPS receiver',
+  phone: 'satellites',
+  elm327: 'the dongle',
+};
 
-/** Keeps the app awake while it is connected, while a session is open, and for a while as it looks for the logger. */
+type Needs = Pick<Cockpit, 'clock' | 'faults' | 'preferences' | 'sources' | 'recorder' | 'feed'>;
+
+/** Keeps the app awake while any source is giving, while a session is open, and for a while as it looks for one. */
 export function keepCockpitRunning(
-  { clock, faults, preferences, connection, recorder, feed }: Needs,
+  { clock, faults, preferences, sources, recorder, feed }: Needs,
   background: Background,
   app: Pick<typeof AppState, 'currentState' | 'addEventListener'>,
 ) {
@@ -20,12 +29,15 @@ export function keepCockpitRunning(
   let changes = Promise.resolve();
 
   function activityNow(): Activity | null {
-    const { phase, device } = connection.state.get();
+    const atWork = sources.state.get().filter(({ phase }) => phase !== 'disconnected');
+    const connected = atWork.filter(({ phase }) => phase === 'connected');
     const isRecording = recorder.state.get().session !== null;
-    const link = device?.link ?? preferences.get(searchLinkPreference);
-    if (phase === 'connected' || isRecording || app.currentState === 'active') wantedMs = clock.monotonicMs();
-    if (!link || phase === 'disconnected' || clock.monotonicMs() - wantedMs > SEARCH_UNSEEN_MS) return null;
-    if (phase !== 'connected') return { link, words: 'Looking for the logger' };
+    // A dongle in a parked car stays connected all night, and only asks for the ignition.
+    const isGiving = connected.some(({ advice }) => !advice);
+    if (isGiving || isRecording || app.currentState === 'active') wantedMs = clock.monotonicMs();
+    if (atWork.length === 0 || clock.monotonicMs() - wantedMs > SEARCH_UNSEEN_MS) return null;
+    const link = frailestLinkOf(atWork, preferences);
+    if (connected.length === 0) return { link, words: `Looking for ${AWAITED[atWork[0].kind]}` };
     return { link, words: isRecording ? 'Recording' : 'Connected, and ready to record' };
   }
 
@@ -36,7 +48,7 @@ export function keepCockpitRunning(
     changes = changes.then(() => background.keepRunning(activity)).catch(faults.in('running in the background'));
   }
 
-  connection.state.subscribe(update);
+  sources.state.subscribe(update);
   feed.onTick(update);
   // A start that was refused out of view, or for want of a permission, gets another chance.
   app.addEventListener('change', (state) => {

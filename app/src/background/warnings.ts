@@ -17,8 +17,8 @@ const BATTERY_LIMITED = {
   detail: 'In the app’s settings, open Battery and choose Unrestricted.',
 };
 
-export async function warningFor(link: LinkKind, background?: Background) {
+export async function warningFor(link: LinkKind | null, background?: Background) {
   if (!background) return IN_BROWSER;
-  if (!(await background.carries(link))) return WIFI_STOPS;
+  if (link && !(await background.carries(link))) return WIFI_STOPS;
   return (await background.isBatteryLimited?.()) ? BATTERY_LIMITED : null;
 }

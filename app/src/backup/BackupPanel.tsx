@@ -54,7 +54,7 @@ export function BackupPanel() {
       <Panel title="Backup" gap="m">
         <Text>
           One file with every session, screen, track, snapshot and setting, to keep or to move to a new phone. Keys,
-          passwords, paired loggers and sharing settings are left out.
+          passwords, paired devices and sharing settings are left out.
         </Text>
         {saving.progress && <Progress label="Saving the backup" {...saving.progress} />}
         {checking.progress && <Progress label="Checking the backup" {...checking.progress} />}

@@ -26,7 +26,7 @@ export function DeleteAllPanel() {
 
   return (
     <Panel title="Start afresh" gap="m">
-      <Text>Removes everything that the app holds on this device. Your logger is not touched.</Text>
+      <Text>Removes everything that the app holds on this device. Nothing in the car is touched.</Text>
       <Row>
         <Button
           kind="danger"

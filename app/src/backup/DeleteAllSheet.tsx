@@ -37,7 +37,7 @@ export function DeleteAllSheet({ onConfirm, onClose }: { onConfirm(): Promise<vo
         </>
       }
     >
-      <Text>Every session, screen, track, logger snapshot, setting and key on this device will be gone for good.</Text>
+      <Text>Every session, screen, track, Setup snapshot, setting and key on this device will be gone for good.</Text>
       {team && (
         <Toggle
           label="Delete the team’s data too"

@@ -38,7 +38,7 @@ function Sources({ sessions }: { sessions: Session[] }) {
   const [heard] = usePreference(heardChannelsPreference);
   const [picked, setPicked] = useState<string>();
   const options = [
-    ...(heard.length > 0 ? [{ value: undefined, label: 'The logger' }] : []),
+    ...(heard.length > 0 ? [{ value: undefined, label: 'The car' }] : []),
     ...sessions.map((session) => ({
       value: session.id,
       label: `${titleOf(session)}, ${shortWhen(session)}`,
@@ -46,7 +46,13 @@ function Sources({ sessions }: { sessions: Session[] }) {
     })),
   ];
   if (options.length === 0) {
-    return <EmptyState icon={Tags} title="No channels yet" detail="Connect the logger, or import a log in Analysis." />;
+    return (
+      <EmptyState
+        icon={Tags}
+        title="No channels yet"
+        detail="Connect what is in the car, or import a log in Analysis."
+      />
+    );
   }
   const { value } = options.find((option) => option.value === picked) ?? options[0];
   return (

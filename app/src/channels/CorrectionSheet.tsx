@@ -64,7 +64,7 @@ export function CorrectionSheet(props: CorrectionSheetProps) {
   return (
     <Sheet title={name} onClose={onClose}>
       <Loaded query={query} what="the channel">
-        {() => <Text tone="muted">The logger no longer sends this channel.</Text>}
+        {() => <Text tone="muted">The car no longer sends this channel.</Text>}
       </Loaded>
     </Sheet>
   );

@@ -15,7 +15,7 @@ export function Welcome() {
   return (
     <Screen
       title="Pick your dash"
-      subtitle={isHeard ? 'Each is fitted to your car. Add more later.' : 'It fits itself once the logger connects.'}
+      subtitle={isHeard ? 'Each is fitted to your car. Add more later.' : 'It fits itself once the car sends data.'}
       actions={!isCompact && fromChannels}
     >
       {isCompact && fromChannels}

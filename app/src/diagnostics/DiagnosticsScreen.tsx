@@ -1,12 +1,15 @@
 import { textFile } from '@rtd/core/base/files';
+import { SOURCE_CATALOGUE } from '@rtd/core/sources/kinds';
 import { useQuery } from '@tanstack/react-query';
 import { capitalize, lowerCase, uniq } from 'es-toolkit';
 import Constants from 'expo-constants';
 import Share from 'lucide-react-native/icons/share';
 import { DateTime } from 'luxon';
 import { Platform } from 'react-native';
-import { LINKS } from '../logger/links';
+import { LINKS } from '../pairing/links';
 import { useCockpit, useServices } from '../state/contexts';
+import { useLive } from '../state/live';
+import { hasLogger } from '../state/sources';
 import { Button } from '../ui/Button';
 import { ListRow } from '../ui/ListRow';
 import { Loaded } from '../ui/Loaded';
@@ -43,23 +46,42 @@ export function DiagnosticsScreen() {
   );
 }
 
-function Report({ versions, logger, link, counts, channels, bleCharacteristics, recentErrors }: Diagnostics) {
+function Report({ versions, logger, link, sources, counts, channels, bleCharacteristics, recentErrors }: Diagnostics) {
   const services = uniq(bleCharacteristics.map(({ service }) => service));
+  const showsLogger = useLive(hasLogger);
   return (
     <>
-      <Facts
-        title="Logger"
-        facts={{
-          model: logger?.model ?? 'None has answered yet',
-          firmware: logger?.firmware,
-          channels: logger ? channels.length : undefined,
-          features: logger?.capabilities.flags.join(' '),
-        }}
-      />
-      <Facts
-        title="Link"
-        facts={{ state: capitalize(link.phase), kind: link.kind && LINKS[link.kind].name, ...counts }}
-      />
+      {showsLogger && (
+        <>
+          <Facts
+            title="Logger"
+            facts={{
+              model: logger?.model ?? 'None has answered yet',
+              firmware: logger?.firmware,
+              channels: logger ? channels.length : undefined,
+              features: logger?.capabilities.flags.join(' '),
+            }}
+          />
+          <Facts
+            title="Link"
+            facts={{ state: capitalize(link.phase), kind: link.kind && LINKS[link.kind].name, ...counts }}
+          />
+        </>
+      )}
+      {sources
+        .filter(({ kind }) => kind !== 'logger')
+        .map(({ kind, phase, link: over, rateHz, passedOver }) => (
+          <Facts
+            key={kind}
+            title={SOURCE_CATALOGUE[kind].name}
+            facts={{
+              state: capitalize(phase),
+              link: over && LINKS[over].name,
+              rate: rateHz && `${rateHz} Hz`,
+              passedOver,
+            }}
+          />
+        ))}
       {services.length > 0 && (
         <Panel title="Bluetooth LE services">
           <Text selectable>{services.join('\n')}</Text>

@@ -4,7 +4,10 @@ import { LINK_KINDS } from '@rtd/core/links/transport';
 import { attempt, compact, pick } from 'es-toolkit';
 import { scrub } from './scrub';
 
-type Needs = Pick<Cockpit, 'clock' | 'connection' | 'faults' | 'garage' | 'readings' | 'secrets' | 'transports'>;
+type Needs = Pick<
+  Cockpit,
+  'clock' | 'connection' | 'faults' | 'garage' | 'readings' | 'secrets' | 'sources' | 'transports'
+>;
 
 /** A secret may be JSON that holds several. */
 function textsIn(secret: string) {
@@ -23,12 +26,16 @@ export async function diagnosticsOf(cockpit: Needs, versions: Record<string, str
   const stored = compact(
     await Promise.all(secretNames(cockpit.garage.slots()).map((name) => cockpit.secrets.get(name))),
   );
-  const secrets = compact([...stored.flatMap(textsIn), logger?.serial, device?.address]);
+  const sources = cockpit.sources.state.get();
+  // A RaceBox's name ends in its serial.
+  const ofDevices = sources.flatMap((each) => [each.device?.address, each.kind === 'racebox' && each.device?.name]);
+  const secrets = compact([...stored.flatMap(textsIn), logger?.serial, ...ofDevices]);
   return {
     madeAt: spellTime(clock.utcMs()),
     versions,
     logger: logger ? pick(logger, ['model', 'modelCode', 'firmware', 'capabilities']) : null,
     link: { kind: device?.link ?? null, phase, problem, offered: LINK_KINDS.filter((kind) => transports[kind]) },
+    sources: sources.map(({ device: own, ...status }) => ({ ...status, link: own?.link ?? null })),
     counts: { ...connection.counts },
     bleCharacteristics: characteristics,
     channels: readings.measured.get(),

@@ -1,7 +1,9 @@
 import { isSameDevice, type Device } from '@rtd/core/links/device';
 import type { KnownLogger } from '@rtd/core/logger/devices';
-import { capitalize, compact } from 'es-toolkit';
+import { compact } from 'es-toolkit';
 import { DateTime } from 'luxon';
+import { LINKS } from '../pairing/links';
+import { lookOf } from '../pairing/StatusLine';
 import { useCockpit } from '../state/contexts';
 import { useLive } from '../state/live';
 import { Button } from '../ui/Button';
@@ -10,17 +12,17 @@ import { ListRow } from '../ui/ListRow';
 import { Panel } from '../ui/Panel';
 import { Row } from '../ui/stacks';
 import { Toggle } from '../ui/Toggle';
-import { LINKS } from './links';
-import { PHASE_TONES } from './LinkStatus';
 
 /** Without `known`, it is a device that is being tried for the first time. */
 export function LoggerCard({ device, known }: { device: Device; known?: KnownLogger }) {
   const { connection } = useCockpit();
   const phase = useLive((state) => (isSameDevice(device, state.connection.device) ? state.connection.phase : null));
+  const rateHz = useLive(({ sources }) => sources.find(({ kind }) => kind === 'logger')?.rateHz);
   const lastUsed = known && !phase && DateTime.fromMillis(known.lastConnectedUtcMs).toFormat('d LLL yyyy, HH:mm');
   const facts = [
     known && known.model !== device.name && device.name,
     LINKS[device.link].name,
+    phase && rateHz && `${rateHz}\u00A0Hz`,
     known && `Firmware\u00A0${known.firmware}`,
     lastUsed && `Last used ${lastUsed}`,
   ];
@@ -30,7 +32,7 @@ export function LoggerCard({ device, known }: { device: Device; known?: KnownLog
         icon={LINKS[device.link].icon}
         title={known?.model ?? device.name}
         detail={compact(facts).join(' · ')}
-        trailing={phase && <Chip label={capitalize(phase)} tone={PHASE_TONES[phase]} />}
+        trailing={phase && <Chip {...lookOf(phase)} />}
       />
       {known && phase && (
         <Toggle

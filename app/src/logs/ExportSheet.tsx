@@ -28,7 +28,7 @@ const KINDS: Option<ExportKind>[] = [
   {
     value: 'racecapture',
     label: 'RaceCapture',
-    detail: `Every sample, in the logger’s own CSV. ${NO_EDITS}`,
+    detail: `Every sample, in RaceCapture’s own CSV. ${NO_EDITS}`,
   },
   {
     value: 'csv',

@@ -46,7 +46,7 @@ function JoinOrNot({ offered }: { offered: Offered[] }) {
   return (
     <Sheet
       title={`Import ${offered.length} files`}
-      subtitle="Join the files of one run, such as an export’s parts or those split by a logger restart. They are put in time order."
+      subtitle="Join the files of one run, such as an export’s parts or those split by a restart. They are put in time order."
       onClose={closeImport}
       footer={
         <>

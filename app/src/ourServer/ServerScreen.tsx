@@ -29,7 +29,7 @@ export function ServerScreen() {
         />
         <Toggle
           label="Share analytics"
-          help="Tells this server when a logger connects (link and model), a log is imported (laps) or a stream starts. Never a place, name or serial number."
+          help="Tells this server when a RaceCapture connects (link and model), a log is imported (laps) or a stream starts. Never a place, name or serial number."
           value={isOptedIn}
           onChange={setOptedIn}
         />

@@ -1,3 +1,4 @@
+import { PROTOCOLS } from '@rtd/core/devices/devices';
 import { isOnNetworkOf, networkOf, type JoinedWifi } from '@rtd/core/links/address';
 import { USUAL_ADDRESS } from '@rtd/core/logger/address';
 import type { ServerPorts } from '@rtd/core/ourServer/address';
@@ -21,13 +22,19 @@ interface Callers extends Pick<ServerPorts, 'fetch'> {
   openSocket(url: string): WebSocket;
 }
 
-function isOnLoggersNetwork(url: string) {
+/** Of a logger, a receiver and a dongle, each on a network of its own. */
+const DEVICE_HOSTS = [
+  USUAL_ADDRESS,
+  ...Object.values(PROTOCOLS).flatMap(({ wanted }) => wanted.wifi?.usualAddress.host ?? []),
+];
+
+function isOnDevicesNetwork(url: string) {
   const [, host = ''] = /^\w+:\/\/([\d.]+)(?:[:/]|$)/.exec(url) ?? [];
-  return networkOf(host) === networkOf(USUAL_ADDRESS);
+  return DEVICE_HOSTS.map(networkOf).includes(networkOf(host));
 }
 
 /**
- * Told to stay on the logger's Wi-Fi, Android makes it the default network, though it leads nowhere. The callers that
+ * Told to stay on a device's Wi-Fi, Android makes it the default network, though it leads nowhere. The callers that
  * this gives back still reach a server on that Wi-Fi.
  */
 export function keepInternetReachable({ network, joinedWifi, mobileData }: Libraries, callers: Callers): Callers {
@@ -36,8 +43,8 @@ export function keepInternetReachable({ network, joinedWifi, mobileData }: Libra
 
   async function route() {
     const { type, isInternetReachable } = await network.getNetworkStateAsync();
-    const isLoggers = await isOnNetworkOf(USUAL_ADDRESS, joinedWifi);
-    mobileData.hold(isLoggers && type === 'WIFI' && !isInternetReachable);
+    const isDevices = (await Promise.all(DEVICE_HOSTS.map((host) => isOnNetworkOf(host, joinedWifi)))).includes(true);
+    mobileData.hold(isDevices && type === 'WIFI' && !isInternetReachable);
     steer();
   }
   const reroute = () => void route().catch(noop);
@@ -46,7 +53,7 @@ export function keepInternetReachable({ network, joinedWifi, mobileData }: Libra
 
   /** A socket stays on the network that it was made on, so mobile data need stand aside only for the dialling. */
   function startDialling(url: string) {
-    if (!isOnLoggersNetwork(url)) return noop;
+    if (!isOnDevicesNetwork(url)) return noop;
     localDials++;
     steer();
     return once(() => {

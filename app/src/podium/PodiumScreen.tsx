@@ -55,7 +55,7 @@ export function PodiumScreen() {
   return (
     <Screen
       title="Podium"
-      subtitle="Live streaming to the logger maker’s service"
+      subtitle="Live streaming to the service of RaceCapture’s maker"
       chip={<UplinkChip phase={phase} />}
       narrow
     >

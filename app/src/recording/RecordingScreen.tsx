@@ -6,6 +6,7 @@ import { DateTime } from 'luxon';
 import { useServices } from '../state/contexts';
 import { useLive } from '../state/live';
 import { usePreference } from '../state/preferences';
+import { hasLogger } from '../state/sources';
 import { ListRow } from '../ui/ListRow';
 import { Notice } from '../ui/Notice';
 import { Panel } from '../ui/Panel';
@@ -24,6 +25,7 @@ const RESTS = [
 export function RecordingScreen() {
   const [restMinutes, setRestMinutes] = usePreference(restMinutesPreference);
   const session = useLive((state) => state.recorder.session);
+  const orLogs = useLive(hasLogger) ? ' or the logger logs' : '';
   const room = useSpace();
   const isKept = useQuery({ queryKey: ['keepData'], queryFn: useServices().askToKeepData ?? skipToken }).data;
   return (
@@ -32,7 +34,7 @@ export function RecordingScreen() {
         <ListRow
           icon={CircleDot}
           title={session ? `Recording since ${DateTime.fromMillis(session.startedUtcMs).toFormat('HH:mm')}` : 'Ready'}
-          detail="A session starts by itself when the car moves or the logger logs, with the ten seconds before."
+          detail={`A session starts by itself when the car moves${orLogs}, with the ten seconds before.`}
           trailing={<RecordButton />}
         />
         <Segmented

@@ -2,9 +2,10 @@ import { useIsFocused } from '@react-navigation/native';
 import { countChanges } from '@rtd/core/setup/review';
 import Unplug from 'lucide-react-native/icons/unplug';
 import { useEffect, type ReactNode } from 'react';
-import { useConnectionSheet } from '../logger/ConnectionSheet';
+import { useConnectionSheet } from '../sources/ConnectionSheet';
 import { useCockpit } from '../state/contexts';
 import { useLive } from '../state/live';
+import { hasLogger } from '../state/sources';
 import { useToasts } from '../state/toasts';
 import { Button } from '../ui/Button';
 import { Chip } from '../ui/Chip';
@@ -76,7 +77,19 @@ function NothingOpen() {
   const { setup } = useCockpit();
   const { reading, readError } = useLive((state) => state.setup);
   const { pickFile, sheet } = useBringOver();
-  if (!useIsConnected()) {
+  const isConnected = useIsConnected();
+  if (!useLive(hasLogger)) {
+    return (
+      <EmptyState
+        icon={Unplug}
+        title="Setup is for a RaceCapture logger"
+        detail="It changes the settings inside one. This car has none, and nothing else needs setting up here."
+      >
+        <Button label="Change what is in the car" onPress={openConnectionSheet} />
+      </EmptyState>
+    );
+  }
+  if (!isConnected) {
     return (
       <EmptyState
         icon={Unplug}

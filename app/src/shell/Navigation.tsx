@@ -12,11 +12,12 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { findKey } from 'es-toolkit';
 import { useCallback, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { useDispatch } from 'react-redux';
 import { AnalysisScreen } from '../analysis/AnalysisScreen';
 import { DashboardScreen } from '../dash/DashboardScreen';
-import { inView, useRouter, type RouteList, type TabName } from '../navigation/routes';
+import { inView, isDashInView, useRouter, type RouteList, type TabName } from '../navigation/routes';
 import { SetupScreen } from '../setup/SetupScreen';
+import { useLiveStore } from '../state/live';
+import { hasNoSource } from '../state/sources';
 import { TrackScreen } from '../timing/tab/TrackScreen';
 import { Fenced } from '../ui/Fenced';
 import { HoldScreenContext, type HoldScreen } from '../ui/layers';
@@ -58,16 +59,22 @@ function viewOf({ routes: [tabs, ...above] }: NavigationState) {
 
 export function Navigation() {
   const background = useTheme().bg;
-  const { container } = useRouter();
-  const dispatch = useDispatch();
+  const { container, openTab } = useRouter();
+  const { dispatch, getState } = useLiveStore();
   const noteView = () => dispatch(inView.set(viewOf(container.getRootState()!)));
+
+  function begin() {
+    noteView();
+    if (isDashInView(getState()) && hasNoSource(getState())) openTab('Analysis');
+  }
+
   return (
     <NavigationContainer
       ref={container}
       linking={linking}
       theme={{ ...DarkTheme, colors: { ...DarkTheme.colors, background } }}
       documentTitle={{ formatter: (options, route) => `${options?.title ?? route?.name} · Race Telemetry Dashboard` }}
-      onReady={noteView}
+      onReady={begin}
       onStateChange={noteView}
     >
       <Frame>

@@ -6,7 +6,6 @@ import { channelsFeature } from '../channels/feature';
 import { dashFeature } from '../dash/feature';
 import { diagnosticsFeature } from '../diagnostics/feature';
 import { garageFeature } from '../garage/feature';
-import { loggerFeature } from '../logger/feature';
 import { logsFeature } from '../logs/feature';
 import { mathFeature } from '../math/feature';
 import { messagesFeature } from '../messages/feature';
@@ -20,6 +19,7 @@ import { seasonFeature } from '../season/feature';
 import { settingsFeature } from '../settings/feature';
 import { setupFeature } from '../setup/feature';
 import { setupSheetFeature } from '../setupSheet/feature';
+import { sourcesFeature } from '../sources/feature';
 import { timingFeature } from '../timing/feature';
 import { tracksFeature } from '../tracks/feature';
 import { uplinksFeature } from '../uplinks/feature';
@@ -38,7 +38,7 @@ export const FEATURES: readonly Feature[] = [
   seasonFeature,
   channelsFeature,
   mathFeature,
-  loggerFeature,
+  sourcesFeature,
   wallFeature,
   podiumFeature,
   ourServerFeature,

@@ -16,7 +16,7 @@ export function LibraryStep({ onNext, ...page }: StepProps) {
     <WizardStep
       {...page}
       title="Update the track library?"
-      detail="The app knows the circuit from the logger’s GPS, and starts timing at the line."
+      detail="The app knows the circuit by GPS, and starts timing at the line."
       actions={
         <>
           <Button fill label="Later" onPress={onNext} />

@@ -1,12 +1,16 @@
 import type { LinkKind } from '@rtd/core/links/transport';
+import type { SourceKind } from '@rtd/core/sources/kinds';
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import Bell from 'lucide-react-native/icons/bell';
 import Bluetooth from 'lucide-react-native/icons/bluetooth';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import { BackgroundWarning } from '../background/BackgroundWarning';
-import { ProblemNotice } from '../logger/ProblemNotice';
+import { frailestLinkOf } from '../background/links';
+import { ProblemNotice } from '../pairing/ProblemNotice';
 import { BringOverPanel } from '../setup/presets/vendorApp/BringOverPanel';
 import { useServices } from '../state/contexts';
+import { useLive } from '../state/live';
+import { useSourceKinds } from '../state/sources';
 import { useToasts } from '../state/toasts';
 import { Button } from '../ui/Button';
 import { Chip } from '../ui/Chip';
@@ -15,10 +19,19 @@ import { ListRow } from '../ui/ListRow';
 import { Panel } from '../ui/Panel';
 import { WizardStep, type StepProps } from './WizardStep';
 
-export function PermissionsStep({ link, onNext, ...page }: StepProps & { link: LinkKind | undefined }) {
+interface PermissionsStepProps extends StepProps {
+  kind: SourceKind;
+  /** Any other device was picked from a list, which has asked for its link already. */
+  loggerLink: LinkKind | undefined;
+}
+
+export function PermissionsStep({ kind, loggerLink, onNext, ...page }: PermissionsStepProps) {
   const { toastFailure } = useToasts();
   const { transports, askForLocation, background } = useServices();
-  const askForBluetooth = link && transports[link]?.askPermission;
+  const askForBluetooth = loggerLink && transports[loggerLink]?.askPermission;
+  const pickedLink = useLive(({ sources, preferences }) => frailestLinkOf(sources, preferences));
+  const link = pickedLink === 'wifi' ? pickedLink : (loggerLink ?? pickedLink);
+  const usesPhone = useSourceKinds().includes('phone');
   const bluetooth = useMutation({ mutationFn: askForBluetooth });
   const location = useMutation({ mutationFn: askForLocation });
   const notifications = useMutation({ mutationFn: background?.askToNotify });
@@ -50,7 +63,7 @@ export function PermissionsStep({ link, onNext, ...page }: StepProps & { link: L
         <PermissionRow
           icon={MapPin}
           title="Location"
-          detail="Optional. Finds your track sooner. Without it, the logger’s GPS does the job."
+          detail={usesPhone ? 'Needed for this phone to time laps.' : 'Optional. Finds your track sooner.'}
           question={location}
         />
         {background?.askToNotify && (
@@ -62,8 +75,12 @@ export function PermissionsStep({ link, onNext, ...page }: StepProps & { link: L
           />
         )}
       </Panel>
-      {bluetooth.data === false ? <ProblemNotice problem="denied" /> : link && <BackgroundWarning link={link} />}
-      <BringOverPanel />
+      {bluetooth.data === false ? (
+        <ProblemNotice problem="denied" noun="logger" />
+      ) : (
+        link && <BackgroundWarning link={link} />
+      )}
+      {kind === 'logger' && <BringOverPanel />}
     </WizardStep>
   );
 }

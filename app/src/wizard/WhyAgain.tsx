@@ -7,7 +7,7 @@ export function WhyAgain() {
   const storage = useLive((state) => state.storage);
   const rescue = useLive((state) => state.rescue);
   if (storage.phase === 'absent') {
-    const detail = `${storage.reason} Nothing was deleted. Pick your logger to use the dash meanwhile.`;
+    const detail = `${storage.reason} Nothing was deleted. Pick what is in the car to use the dash meanwhile.`;
     return <Notice tone="bad" title="Running without storage" detail={detail} />;
   }
   return rescue && <Notice tone="warn" {...describeRescue(rescue)} />;

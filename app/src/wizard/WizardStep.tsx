@@ -24,13 +24,15 @@ export interface StepProps {
 }
 
 interface WizardStepProps extends Omit<StepProps, 'onNext'> {
+  /** The way that was picked needs no more steps. */
+  isLast?: boolean;
   title: string;
   detail: string;
   actions: ReactNode;
   children: ReactNode;
 }
 
-export function WizardStep({ step, onBack, title, detail, actions, children }: WizardStepProps) {
+export function WizardStep({ step, isLast, onBack, title, detail, actions, children }: WizardStepProps) {
   const { size, isShort } = useWindowClass();
   const isSplit = isShort || size === 'wide';
   const hasOpenSheet = useHasOpenSheet();
@@ -52,10 +54,10 @@ export function WizardStep({ step, onBack, title, detail, actions, children }: W
           Race Telemetry Dashboard
         </Text>
         <Text kind="label">
-          {step} / {STEPS}
+          {step} / {isLast ? step : STEPS}
         </Text>
       </Row>
-      <Lights step={step} />
+      <Lights step={isLast ? STEPS : step} />
       <Stack>
         <Text role="heading" style={[styles.title, size === 'wide' && !isShort && styles.hero]}>
           {title}

@@ -19,7 +19,7 @@ export const MODELS: Model[] = [
   { name: 'RaceCapture/Track MK2', ...WITH_BLUETOOTH },
   { name: 'RaceCapture/Track', detail: 'Wi-Fi or USB', links: ['wifi', 'serial'] },
   { name: 'PodiumConnect', detail: 'Wi-Fi or USB', links: ['wifi', 'serial'] },
-  { name: 'Newer model', detail: 'Bluetooth LE (BLE), Wi-Fi or USB', links: ['ble', 'wifi', 'serial'] },
+  { name: 'Newer model (BLE)', detail: 'Bluetooth LE, Wi-Fi or USB', links: ['ble', 'wifi', 'serial'] },
 ];
 
 const POWER_ON = 'Switch the logger on.';

@@ -1,6 +1,6 @@
 import { sortBy } from 'es-toolkit';
 import { axesOf } from '../analysis/mounting.ts';
-import type { Channel } from '../channels/channel.ts';
+import { sentNameOf, type Channel } from '../channels/channel.ts';
 import type { UnitChoice } from '../channels/display.ts';
 import { channelThatMeans, meaningOf, type Meaning } from '../channels/meanings.ts';
 import { TIMING_CHANNELS } from '../timing/channels.ts';
@@ -71,19 +71,18 @@ const WANTED_FIRST: (Meaning | undefined)[] = [
   'brake',
 ];
 const LOGGERS_OWN =
-  /^(accel[xyz]|gsum.*|yaw|pitch|roll|gps.*|latitude|longitude|altitude|distance|lapcount|currentlap|sector)$/i;
+  /^(accel[xyz]|gsum.*|yaw|pitch|roll|gps.*|latitude|longitude|altitude|heading|distance|lapcount|currentlap|sector)$/i;
 
 function rankOf(channel: Channel) {
   const place = WANTED_FIRST.indexOf(meaningOf(channel));
   if (place >= 0) return place;
-  return WANTED_FIRST.length + Number(isLapTiming(channel) || LOGGERS_OWN.test(channel.name));
+  return WANTED_FIRST.length + Number(isLapTiming(channel) || LOGGERS_OWN.test(sentNameOf(channel)));
 }
 
-/** What a driver watches, then the car's other sensors, then the logger's own. Its two clocks are left out. */
+/** What a driver watches, then the car's other sensors, then the logger's own. Each source's clocks are left out. */
 export function enabledOf(channels: readonly Channel[]): Channel[] {
-  const clocks = [channelThatMeans(channels, 'interval'), channelThatMeans(channels, 'utc')];
   return sortBy(
-    channels.filter((channel) => !clocks.includes(channel)),
+    channels.filter((channel) => meaningOf(channel) !== 'interval' && meaningOf(channel) !== 'utc'),
     [rankOf],
   );
 }

@@ -60,12 +60,16 @@ function endurance({ on, onMeanings }: Workshop) {
   return besideTall([on(delta, { type: 'delta' })], small.slice(0, 8));
 }
 
-const engine = ({ onMeanings }: Workshop) =>
-  besideTall(onMeanings('round', 'rpm', 'oilPressure'), [
+function engine({ onMeanings }: Workshop) {
+  const speeds = onMeanings('digital', 'speed');
+  const gauges = besideTall(onMeanings('round', 'rpm', 'oilPressure'), [
     ...onMeanings('bar', 'coolant', 'oilTemp', 'fuelLevel', 'throttle'),
-    ...onMeanings('digital', 'speed', 'battery', 'fuelPressure'),
+    ...speeds,
+    ...onMeanings('digital', 'battery', 'fuelPressure'),
     ...onMeanings('gear', 'gear'),
   ]);
+  return gauges.length > speeds.length ? gauges : [];
+}
 
 function tyres({ car, enabled, on }: Workshop) {
   const thermals = (['tyres', 'brakes'] as const).flatMap((subject) => ifFound('thermal', thermalOn(subject, ...car)));
@@ -106,24 +110,40 @@ const READY_MADE = {
 
 export type ReadyMadeId = keyof typeof READY_MADE;
 export const isReadyMadeId = (id: string): id is ReadyMadeId => Object.hasOwn(READY_MADE, id);
+const READY_MADE_IDS = Object.keys(READY_MADE).filter(isReadyMadeId);
 
-/** Gives a ready-made screen its shape until a logger has been heard, and units to limits that are typed meanwhile. */
-function typicalChannels({ system, temperature, pressure }: UnitChoice) {
+const TYPICAL_NAMES: Record<string, string[] | undefined> = {
+  racebox: ['Speed', 'Latitude', 'AccelX', 'AccelY'],
+  nmea: ['Speed', 'Latitude'],
+  phone: ['Speed', 'Latitude', 'AccelX', 'AccelY'],
+  elm327: ['RPM', 'Speed', 'TPS', 'FuelLevel', 'Battery', 'Coolant'],
+};
+
+/** Gives a ready-made screen its shape until the car has been heard, and units to limits that are typed meanwhile. */
+function typicalChannels({ system, temperature, pressure }: UnitChoice, sources: readonly string[]) {
   const inUnits = (units: string, ...names: string[]) => names.map((name) => unheardChannel(name, units));
-  return [
+  const ofLogger = [
     { ...unheardChannel('RPM'), max: 8000 },
     ...inUnits(system === 'metric' ? 'km/h' : 'mph', 'Speed'),
     ...inUnits('', 'Gear', 'TPS', 'Brake', 'FuelLevel', 'Battery', 'AccelX', 'AccelY', 'Latitude'),
     ...inUnits(pressure, 'OilPress'),
     ...inUnits(temperature, 'Coolant', 'OilTemp', ...CORNERS.map((corner) => `TireTmp${corner}`)),
   ];
+  return ofLogger.filter(({ name }) => sources.some((source) => TYPICAL_NAMES[source]?.includes(name) ?? true));
 }
 
-/** Empty where the channels give it nothing to show. */
-export function readyMadeScreens(id: ReadyMadeId, channels: readonly Channel[], choice: UnitChoice): DashScreen[] {
+/** Empty where the channels give it nothing to show. With no channels yet, it is shaped for the car's kinds of source. */
+export function readyMadeScreens(
+  id: ReadyMadeId,
+  channels: readonly Channel[],
+  choice: UnitChoice,
+  sources: readonly string[] = [],
+): DashScreen[] {
   const { title, pages } = READY_MADE[id];
   if (channels.length === 0) {
-    return [{ id: newId(), title, gauges: pages(workshop(typicalChannels(choice), choice))[0], fitLater: id }];
+    const shapedFor = sources.length > 0 && !sources.includes('logger') ? [...sources] : undefined;
+    const [gauges] = pages(workshop(typicalChannels(choice, shapedFor ?? ['logger']), choice));
+    return gauges.length > 0 ? [{ id: newId(), title, gauges, fitLater: id, ...(shapedFor && { shapedFor }) }] : [];
   }
   const filled = pages(workshop(channels, choice)).filter((gauges) => gauges.length);
   return filled.map((gauges, index) => ({
@@ -143,7 +163,17 @@ export const isSameScreen = (one: DashScreen, other: DashScreen) => isEqual(with
 
 /** It is just what the app would make for these channels, or for none. */
 export const isAsReadyMade = (screen: DashScreen, channels: readonly Channel[], choice: UnitChoice) =>
-  Object.keys(READY_MADE)
-    .filter(isReadyMadeId)
-    .flatMap((id) => readyMadeScreens(id, screen.fitLater ? [] : channels, choice))
-    .some((made) => isSameScreen(made, screen));
+  READY_MADE_IDS.flatMap((id) => readyMadeScreens(id, screen.fitLater ? [] : channels, choice, screen.shapedFor)).some(
+    (made) => isSameScreen(made, screen),
+  );
+
+/** A ready-made screen that nobody has changed, made again for other channels. Undefined for any other screen. */
+export function remade(screen: DashScreen, before: readonly Channel[], now: readonly Channel[], choice: UnitChoice) {
+  for (const id of READY_MADE_IDS.filter((each) => screen.title.startsWith(READY_MADE[each].title))) {
+    const [were, are] = [readyMadeScreens(id, before, choice), readyMadeScreens(id, now, choice)];
+    const page = were.findIndex((made) => isSameScreen(made, screen));
+    if (page < 0 || are.length === 0) continue;
+    const pages = are.slice(page, page === were.length - 1 ? undefined : page + 1);
+    return { id, screens: pages.map((made, index) => (index === 0 ? { ...made, id: screen.id } : made)) };
+  }
+}

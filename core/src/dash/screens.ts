@@ -48,8 +48,10 @@ const screenSchema = z.object({
   title: titleSchema,
   /** Each takes the first free place that fits it. */
   gauges: z.array(gaugeSchema).max(MOST_GAUGES),
-  /** A ready-made screen chosen before any logger was heard, to be fitted to the first one. */
+  /** A ready-made screen chosen before the car was heard, to be fitted when it is. */
   fitLater: z.string().optional(),
+  /** The kinds of source that gave it its shape meanwhile. Absent for a logger. */
+  shapedFor: z.array(z.string()).optional(),
 });
 
 export type Gauge = z.infer<typeof gaugeSchema>;

@@ -39,16 +39,16 @@ function pairsOf(gauges: readonly Gauge[], others: readonly Gauge[], channelOf =
 }
 
 /**
- * A ready-made screen that was chosen before any logger was heard, made again for the car's channels.
+ * A ready-made screen that was chosen before the car was heard, made again for the car's channels.
  * What the user has changed meanwhile is kept. Any other screen stays as it is.
  */
 export function fitWaitingScreen(
-  { fitLater = '', ...screen }: DashScreen,
+  { fitLater = '', shapedFor, ...screen }: DashScreen,
   channels: readonly Channel[],
   choice: UnitChoice,
 ): DashScreen[] {
   if (!isReadyMadeId(fitLater)) return [screen];
-  const [{ gauges: typical }] = readyMadeScreens(fitLater, [], choice);
+  const typical = readyMadeScreens(fitLater, [], choice, shapedFor).at(0)?.gauges ?? [];
   const [first, ...more] = readyMadeScreens(fitLater, channels, choice);
   if (!first) return [screen];
 

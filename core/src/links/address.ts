@@ -28,6 +28,9 @@ export function spellAddress({ host, port }: Address, usual: Address) {
   return (host.includes(':') ? `[${host}]` : host) + (port === usual.port ? '' : `:${port}`);
 }
 
+/** One spelling for each address, so that a device that is both typed and heard is one device. */
+export const tidyAddress = (typed: string, usual: Address) => spellAddress(parseAddress(typed, usual), usual);
+
 /** The phone's own address on the Wi-Fi that it has joined. */
 export type JoinedWifi = () => Promise<{ ipAddress?: string | null; subnet?: string | null } | null>;
 

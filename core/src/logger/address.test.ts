@@ -1,5 +1,6 @@
 import { expect, test } from 'vitest';
-import { readBeacon, tidyAddress } from './address.ts';
+import { tidyAddress } from '../links/address.ts';
+import { LOGGER_ON_WIFI, readBeacon } from './address.ts';
 
 test.each([
   [' 10.1.2.3 ', '10.1.2.3'],
@@ -10,11 +11,11 @@ test.each([
   ['Logger.local:65535', 'logger.local:65535'],
   ['[::1]:9000', '[::1]:9000'],
 ])('%j means %s', (typed, address) => {
-  expect(tidyAddress(typed)).toBe(address);
+  expect(tidyAddress(typed, LOGGER_ON_WIFI.usualAddress)).toBe(address);
 });
 
 test.each(['', '10.1.2', '10.1.2.256', '10.1.2.3:0', '10.1.2.3:65536', 'my logger'])('%j is refused', (typed) => {
-  expect(() => tidyAddress(typed)).toThrow('is not an address');
+  expect(() => tidyAddress(typed, LOGGER_ON_WIFI.usualAddress)).toThrow('is not an address');
 });
 
 test('a beacon with a stray comma still gives its sender’s address', () => {

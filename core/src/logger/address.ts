@@ -1,4 +1,4 @@
-import { parseAddress, spellAddress, type Address } from '../links/address.ts';
+import { spellAddress, type Address } from '../links/address.ts';
 
 /** For TCP, and for the UDP beacon. */
 export const LOGGER_PORT = 7223;
@@ -6,9 +6,6 @@ export const LOGGER_PORT = 7223;
 export const USUAL_ADDRESS = '192.168.4.1';
 
 const usualAddress: Address = { host: USUAL_ADDRESS, port: LOGGER_PORT };
-
-/** One spelling for each address, so that a logger that is both typed and heard is one device. */
-export const tidyAddress = (typed: string) => spellAddress(parseAddress(typed, usualAddress), usualAddress);
 
 /** A beacon's own list of addresses can be broken JSON, so the sender's is used. */
 export function readBeacon(datagram: Uint8Array, host: string) {

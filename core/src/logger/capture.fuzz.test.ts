@@ -1,8 +1,8 @@
 import * as fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { UserError } from '../base/errors.ts';
-import { parseAddress } from '../links/address.ts';
-import { LOGGER_ON_WIFI, readBeacon, tidyAddress } from './address.ts';
+import { parseAddress, tidyAddress } from '../links/address.ts';
+import { LOGGER_ON_WIFI, readBeacon } from './address.ts';
 import { identityOf } from './identity.ts';
 import { pushOf, saysLogging } from './status.ts';
 import { line, listOf, numbered, readCapture, sparse } from './testing/wire.ts';
@@ -71,7 +71,7 @@ test('any typed address is refused plainly, or keeps its meaning when tidied', a
   const typed = fc.oneof(fc.string(), fc.ipV4(), fc.stringMatching(/^[\d.:a[\]/ ]{1,20}$/));
   await fc.assert(
     fc.property(typed, (text) => {
-      const tidy = resultOrUserError(() => tidyAddress(text));
+      const tidy = resultOrUserError(() => tidyAddress(text, LOGGER_ON_WIFI.usualAddress));
       if (tidy) expect(parseAddress(tidy, usualAddress)).toEqual(parseAddress(text, usualAddress));
     }),
   );

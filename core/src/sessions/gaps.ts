@@ -14,7 +14,7 @@ export const sessionGaps = defineCollection('gaps', gapSchema, ({ fromMs }) => S
 
 export const GAP_CAUSES: Record<Gap['cause'], string> = {
   link: 'Link dropped',
-  loggerRestart: 'Logger restarted',
+  loggerRestart: 'Device restarted',
   appRestart: 'App restarted',
   storage: 'Storage full',
   damaged: 'Stored data damaged',

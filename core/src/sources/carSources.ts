@@ -3,11 +3,13 @@ import type { Clock } from '../base/clock.ts';
 import type { Faults } from '../base/faults.ts';
 import type { Stop } from '../base/listeners.ts';
 import { watched, type Watched } from '../base/watched.ts';
+import { STALE_AFTER_MS } from '../channels/readings.ts';
 import type { Preferences } from '../database/preferences.ts';
 import { carSourcesPreference, SOURCE_KINDS, type SourceKind } from './kinds.ts';
 import type { CarSource, SourceState } from './source.ts';
 
 const COUNT_EVERY_MS = 2000;
+const COUNTS_KEPT = 4;
 
 /** What is shown of one source. */
 export interface SourceStatus extends Required<
@@ -25,20 +27,21 @@ interface Needs {
   preferences: Preferences;
 }
 
-/** From the last frame of one count to the last of the next, so that a slow source's rate does not flicker. */
+/** Between the last frames of counts that are some way apart, so that a slow source's rate does not flicker. */
 function createRateMeter(clock: Clock, source: CarSource) {
-  let frames = 0;
-  let fromMs: number | undefined;
-  let lastMs = 0;
+  const last = { frames: 0, atMs: -Infinity };
+  let marks: (typeof last)[] = [];
   source.onFrame(() => {
-    lastMs = clock.monotonicMs();
-    if (fromMs === undefined) fromMs = lastMs;
-    else frames++;
+    last.frames++;
+    last.atMs = clock.monotonicMs();
+    if (marks.length === 0) marks.push({ ...last });
   });
   return function measure() {
-    const rateHz = fromMs !== undefined && lastMs > fromMs ? (1000 * frames) / (lastMs - fromMs) : null;
-    [frames, fromMs] = [0, clock.monotonicMs() - lastMs < COUNT_EVERY_MS && fromMs !== undefined ? lastMs : undefined];
-    return rateHz && round(rateHz, rateHz < 0.95 ? 1 : 0);
+    marks = clock.monotonicMs() - last.atMs > STALE_AFTER_MS ? [] : [...marks, { ...last }].slice(-COUNTS_KEPT);
+    const from = marks.at(0);
+    const rateHz =
+      from && last.atMs > from.atMs ? (1000 * (last.frames - from.frames)) / (last.atMs - from.atMs) : null;
+    return rateHz && round(rateHz, rateHz < 0.75 ? 1 : 0);
   };
 }
 

@@ -1,9 +1,12 @@
 import { countOf } from '@rtd/core/channels/numbers';
+import { channelsOfCar } from '@rtd/core/dash/carChannels';
 import { usualAlarmsPreference } from '@rtd/core/dash/liveDash';
 import { readyMadeScreens, type ReadyMadeId } from '@rtd/core/dash/readyMade';
+import { carSourcesPreference } from '@rtd/core/sources/kinds';
 import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import Plus from 'lucide-react-native/icons/plus';
 import { useMemo } from 'react';
+import { useCockpit } from '../../state/contexts';
 import { useLive } from '../../state/live';
 import { usePreference, useUnits } from '../../state/preferences';
 import { Button } from '../../ui/Button';
@@ -63,10 +66,17 @@ function Card({
   onAdd,
 }: (typeof CHOICES)[number] & { width: number; onAdd(id: ReadyMadeId): unknown }) {
   const styles = useStyles();
-  const channels = useLive((state) => state.measuredChannels);
+  const { preferences } = useCockpit();
+  const measured = useLive((state) => state.measuredChannels);
+  const [sources] = usePreference(carSourcesPreference);
   const choice = useUnits();
-  const screens = useMemo(() => readyMadeScreens(id, channels, choice), [id, channels, choice]);
-  const note = screens.length > 1 ? `${detail}: ${countOf(screens.length, 'screen')}` : detail;
+  const screens = useMemo(
+    () => readyMadeScreens(id, measured.length > 0 ? channelsOfCar(preferences, measured) : [], choice, sources),
+    [id, preferences, measured, choice, sources],
+  );
+  const lacksEngine = id === 'race' && !screens[0].gauges.some(({ type }) => type === 'shift');
+  const about = lacksEngine ? 'Speed, delta and lap times' : detail;
+  const note = screens.length > 1 ? `${about}: ${countOf(screens.length, 'screen')}` : about;
   return (
     <Touch
       aria-label={name}
@@ -77,7 +87,7 @@ function Card({
       <ScreenPreview gauges={screens[0]?.gauges ?? []} width={width - 2 * space.s - 2} />
       <ListRow
         title={name}
-        detail={screens.length ? note : 'The logger sends no channels for it'}
+        detail={screens.length ? note : 'Nothing in the car sends its channels'}
         trailing={<Icon glyph={Plus} tone="accent" />}
         style={styles.caption}
       />

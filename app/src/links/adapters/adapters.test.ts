@@ -201,7 +201,7 @@ describe('a device that is no logger', () => {
     const transport = webSerialTransport({ getPorts: async () => ports });
     expect(await seenBy(transport, WANTED_LOGGER, 3)).toEqual({ 'USB port 1': true, 'Bluetooth port 1': false });
     await expect(open(transport, 'USB port 1')).rejects.toThrow('16d0 at 115200');
-    await expect(open(transport, 'USB port 1', RECEIVER)).rejects.toThrow('1546 at 4800');
+    await expect(open(transport, 'USB 1546 port 1', RECEIVER)).rejects.toThrow('1546 at 4800');
   });
 });
 

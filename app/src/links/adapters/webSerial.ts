@@ -3,13 +3,13 @@ import { openLink } from '@rtd/core/links/openLink';
 import { LinkError } from '@rtd/core/links/problems';
 import type { SearchingTransport, Sighting } from '@rtd/core/links/transport';
 import type { Wanted } from '@rtd/core/links/wanted';
-import { omit, partition } from 'es-toolkit';
+import { groupBy, omit, partition } from 'es-toolkit';
 import { nullIfDismissed } from './chooser';
 
 const SERIAL_PROFILE = { bluetoothServiceClassId: '00001101-0000-1000-8000-00805f9b34fb' };
 const BUFFER_BYTES = 1 << 16;
 
-/** A browser gives a port no name or number, so its place among those of its kind has to do. */
+/** A browser gives a port no name or number, so its place among those of its maker has to do. */
 function sightingsOf(ports: SerialPort[], wanted: Wanted): (Sighting & { port: SerialPort })[] {
   const usb = wanted.serial?.usb;
   const [wired, paired] = partition(ports, (port) => port.getInfo().usbVendorId !== undefined);
@@ -21,7 +21,9 @@ function sightingsOf(ports: SerialPort[], wanted: Wanted): (Sighting & { port: S
     isWanted,
   });
   return [
-    ...likely.map(numbered('USB', usb?.name ?? 'USB device', usb !== undefined)),
+    ...Object.entries(groupBy(likely, (port) => port.getInfo().usbVendorId!.toString(16))).flatMap(([maker, own]) =>
+      own.map(usb ? numbered('USB', usb.name, true) : numbered(`USB ${maker}`, 'USB device', false)),
+    ),
     ...paired.map(numbered('Bluetooth', 'Paired device', false)),
   ];
 }

@@ -1,7 +1,8 @@
 import type { LinkKind } from '@rtd/core/links/transport';
 
 export interface Activity {
-  link: LinkKind;
+  /** The hardest to keep. Null where the phone is the only source. */
+  link: LinkKind | null;
   /** For a notification. */
   words: string;
 }

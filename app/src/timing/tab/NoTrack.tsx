@@ -18,7 +18,7 @@ export function NoTrack({ onChooseTrack, onSave }: { onChooseTrack(): void; onSa
       <EmptyState
         icon={Satellite}
         title="Waiting for a position"
-        detail="The track is found by itself once the logger has a GPS fix, or the phone knows where it is."
+        detail="The track is found by itself once there is a GPS fix, or the phone knows where it is."
       >
         {choose}
       </EmptyState>

@@ -37,7 +37,7 @@ export function LinePanel({ lineKey, kind, line, road, offersHere, onChange }: L
 
   async function placeHere() {
     const place = feed.state.get().gps === 'none' ? await locate?.() : timing.place();
-    if (!place) throw new UserError('There is no position. Connect the logger, or allow this app to use location.');
+    if (!place) throw new UserError('There is no position. Wait for a GPS fix, or allow this app to use location.');
     onChange(roundedPlace(place));
   }
 

@@ -58,7 +58,7 @@ export function PhoneBadge({ car }: CarPanelProps) {
 function whereIs({ state: { status }, isPhoneHeard }: CarNow): { label: string; tone: Tone } {
   if (!status || !isPhoneHeard) return { label: 'No signal', tone: 'warn' };
   if (status.stop?.confirmed) return { label: 'In the pits', tone: 'accent' };
-  if (!status.isLoggerHeard) return { label: 'Logger off', tone: 'warn' };
+  if (!status.isLoggerHeard) return { label: 'No data', tone: 'warn' };
   if (status.isPositionHeldBack) return { label: 'Position private', tone: 'muted' };
   return status.isMoving ? { label: 'On track', tone: 'good' } : { label: 'Parked', tone: 'muted' };
 }

@@ -69,7 +69,7 @@ export function Traces({ car }: CarPanelProps) {
           <EmptyState
             icon={Activity}
             title="No channels"
-            detail={wanted ? 'Nothing matches.' : 'They appear when the logger is on.'}
+            detail={wanted ? 'Nothing matches.' : 'They appear when the car sends data.'}
           />
         }
       />

@@ -101,8 +101,9 @@ export function createLinkedSource(kind: DeviceKind, protocol: Protocol, needs: 
         if (!signal.aborted) faults.in(`connecting to ${kind}`)(error);
       }
       if (signal.aborted) return;
+      const isOnlyOff = problem === 'unreachable' || (problem === 'silent' && pairing.baudRate === paired()?.baudRate);
       if (pairing !== tried) retries.restart();
-      else if (problem !== 'unreachable') pairing = withNextBaudRate(pairing);
+      else if (!isOnlyOff) pairing = withNextBaudRate(pairing);
       // Someone's watch or headset is not probed over and over.
       const isStranger = !isSameDevice(pairing, paired() ?? null) && !protocol.wanted.isItsName?.(pairing.name);
       if (problem === 'unrecognised' && isStranger) return state.set({ ...IDLE, problem });

@@ -3,54 +3,26 @@ import { LINK_KINDS } from '@rtd/core/links/transport';
 import { knownLoggersPreference } from '@rtd/core/logger/devices';
 import { isFirmwareBefore, MINIMUM_FIRMWARE } from '@rtd/core/logger/identity';
 import { useState } from 'react';
-import { useDispatch } from 'react-redux';
-import { BackgroundWarning } from '../background/BackgroundWarning';
+import { DeviceList } from '../pairing/DeviceList';
+import { NoLinkNotice } from '../pairing/NoLinkNotice';
+import { ProblemNotice } from '../pairing/ProblemNotice';
 import { useCockpit } from '../state/contexts';
 import { useLive } from '../state/live';
 import { usePreference } from '../state/preferences';
-import { defineShared } from '../state/shared';
+import { useSourceKinds } from '../state/sources';
 import { Button } from '../ui/Button';
 import { Notice } from '../ui/Notice';
-import { Sheet } from '../ui/Sheet';
-import { Divider, Stack } from '../ui/stacks';
-import { Steps } from '../ui/Steps';
+import { Stack } from '../ui/stacks';
 import { Text } from '../ui/Text';
-import { DeviceList } from './DeviceList';
 import { LoggerCard } from './LoggerCard';
-import { NoLinkNotice } from './NoLinkNotice';
-import { ProblemNotice } from './ProblemNotice';
+import { useSoughtLogger } from './useSoughtLogger';
 
-const TIPS = [
-  'Toggle Bluetooth (or Wi-Fi) off and on again.',
-  'Restart the logger, and give it ten seconds.',
-  'Close any other app that uses the logger. Bluetooth serves one at a time.',
-  'Restart this device.',
-];
-
-export const isConnectionSheetOpen = defineShared('isConnectionSheetOpen', false);
-
-export function useConnectionSheet() {
-  const dispatch = useDispatch();
-  return { openConnectionSheet: () => dispatch(isConnectionSheetOpen.set(true)) };
-}
-
-export function ConnectionSheet() {
-  const dispatch = useDispatch();
-  return (
-    useLive(isConnectionSheetOpen.get) && (
-      <Sheet title="Connection" onClose={() => dispatch(isConnectionSheetOpen.set(false))}>
-        <ConnectionDetails />
-      </Sheet>
-    )
-  );
-}
-
-export function ConnectionDetails() {
+export function LoggerDetails() {
   const { device, logger, problem, slowedToHz } = useLive((state) => state.connection);
   const [known] = usePreference(knownLoggersPreference);
   return (
     <>
-      {problem && <ProblemNotice problem={problem} />}
+      {problem && <ProblemNotice problem={problem} noun="logger" />}
       {slowedToHz !== null && (
         <Notice
           tone="warn"
@@ -70,29 +42,26 @@ export function ConnectionDetails() {
         <LoggerCard key={each.link + each.address} device={each} known={each} />
       ))}
       <Losses />
-      <Devices isConnected={logger !== null} />
-      {device && <BackgroundWarning link={device.link} />}
-      <Divider />
-      <Text kind="label" role="heading" aria-level={3}>
-        If it will not connect
-      </Text>
-      <Steps steps={TIPS} />
+      <Devices isConnected={logger !== null} isKnown={known.length > 0} />
     </>
   );
 }
 
-function Devices({ isConnected }: { isConnected: boolean }) {
+function Devices({ isConnected, isKnown }: { isConnected: boolean; isKnown: boolean }) {
+  const sought = useSoughtLogger();
+  const sharesSheet = useSourceKinds().length > 1 && isKnown;
   const { transports } = useCockpit();
   const isRecording = useLive((state) => state.recorder.session !== null);
   // A scan shares the radio with the link, and can cost samples.
-  const [looks, setLooks] = useState(!(isConnected && isRecording));
+  const [looks, setLooks] = useState(!(isConnected && isRecording) && !sharesSheet);
   const links = LINK_KINDS.filter((link) => transports[link]);
-  if (links.length === 0) return <NoLinkNotice />;
-  if (isConnected && !looks) return <Button label="Show paired and nearby devices" onPress={() => setLooks(true)} />;
+  if (links.length === 0) return <NoLinkNotice noun={sought.noun} />;
+  if ((isConnected || sharesSheet) && !looks)
+    return <Button label="Show paired and nearby devices" onPress={() => setLooks(true)} />;
   return (
     <Stack gap="l">
       {links.map((link) => (
-        <DeviceList key={link} link={link} />
+        <DeviceList key={link} link={link} sought={sought} />
       ))}
     </Stack>
   );

@@ -1,21 +1,23 @@
 import { messageOf } from '@rtd/core/base/errors';
-import { tidyAddress, USUAL_ADDRESS } from '@rtd/core/logger/address';
+import { tidyAddress } from '@rtd/core/links/address';
+import { upperFirst } from 'es-toolkit';
 import { useState } from 'react';
-import { useCockpit } from '../state/contexts';
 import { useUnsent } from '../state/shared';
 import { Button } from '../ui/Button';
 import { Row } from '../ui/stacks';
 import { TextField } from '../ui/TextField';
+import type { Sought } from './sought';
 
-export function AddressForm() {
-  const { connection } = useCockpit();
-  const [typed, setTyped] = useUnsent('loggerAddress', USUAL_ADDRESS);
+export function AddressForm({ sought }: { sought: Sought }) {
+  const { noun } = sought;
+  const usual = sought.wanted.wifi!.usualAddress;
+  const [typed, setTyped] = useUnsent(`${noun}Address`, usual.host);
   const [error, setError] = useState<string>();
 
   function connect() {
     try {
-      const address = tidyAddress(typed);
-      connection.connect({ link: 'wifi', address, name: address });
+      const address = tidyAddress(typed, usual);
+      sought.connect({ link: 'wifi', address, name: address });
       setError(undefined);
     } catch (failure) {
       setError(messageOf(failure));
@@ -25,8 +27,8 @@ export function AddressForm() {
   return (
     <Row align="flex-start">
       <TextField
-        label="Logger’s address"
-        help={`On its own network, a logger’s address is ${USUAL_ADDRESS}.`}
+        label={`${upperFirst(noun)}’s address`}
+        help={`On its own network, a ${noun}’s address is usually ${usual.host}.`}
         hideLabel
         fill
         value={typed}

@@ -1,8 +1,8 @@
 import { once } from 'es-toolkit';
 import Bluetooth from 'lucide-react-native/icons/bluetooth';
 import type { Feature } from '../navigation/feature';
+import { ConnectionScreen } from './ConnectionScreen';
 import { ConnectionSheet, isConnectionSheetOpen } from './ConnectionSheet';
-import { LoggerScreen } from './LoggerScreen';
 
 declare module '../navigation/routes' {
   interface Routes {
@@ -10,14 +10,14 @@ declare module '../navigation/routes' {
   }
 }
 
-export const loggerFeature: Feature = {
+export const sourcesFeature: Feature = {
   screens: [
     {
       name: 'Connection',
       path: 'settings/connection',
       title: 'Connection',
-      component: LoggerScreen,
-      inSettings: { group: 'This device', icon: Bluetooth, detail: 'Choose or forget a logger' },
+      component: ConnectionScreen,
+      inSettings: { group: 'This device', icon: Bluetooth, detail: 'What is in the car, and how it is doing' },
     },
   ],
   Overlay: ConnectionSheet,

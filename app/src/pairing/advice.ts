@@ -8,16 +8,17 @@ interface Advice {
   settings?: keyof ConnectionServices['systemSettings'];
 }
 
-const OUT_OF_REACH: Advice = {
-  title: 'No answer from the logger',
-  detail: 'Check that it has power and is in range. The app keeps trying by itself.',
-};
+const OUT_OF_REACH = ['unreachable', 'silent', 'lost'] as const;
+type Pressing = Exclude<LinkProblem, (typeof OUT_OF_REACH)[number]>;
 
-export const ADVICE: Record<LinkProblem, Advice> = {
+/** A device that is merely switched off needs no attention. */
+export const needsTheUser = (problem: LinkProblem | null): problem is Pressing =>
+  problem !== null && OUT_OF_REACH.every((each) => each !== problem);
+
+const pressing = (noun: string): Record<Pressing, Advice> => ({
   denied: {
     title: 'Bluetooth is not allowed',
-    detail:
-      'Without it the app cannot reach your logger, so there are no gauges, laps or recording. Allow Bluetooth in the app’s settings. Android calls it Nearby devices, or Location before Android 12.',
+    detail: `Without it the app cannot reach your ${noun}, so none of its values is shown or recorded. Allow Bluetooth in the app’s settings. Android calls it Nearby devices, or Location before Android 12.`,
     settings: 'app',
   },
   off: { title: 'Bluetooth is off', detail: 'Turn it on, and the app connects by itself.', settings: 'bluetooth' },
@@ -28,13 +29,13 @@ export const ADVICE: Record<LinkProblem, Advice> = {
   },
   several: { title: 'Choose your logger', detail: 'More than one is nearby. The app remembers the one you pick.' },
   notChosen: {
-    title: 'Choose your logger',
+    title: `Choose your ${noun}`,
     detail: 'A browser reaches only a device that you choose. For Bluetooth LE it asks again each time the page loads.',
   },
   notALogger: { title: 'Not a logger', detail: 'That device did not answer as a RaceCapture. Pick another.' },
   unrecognised: {
-    title: 'Not recognised',
-    detail: 'It did not answer as it should. Close any other app that uses it, or pick another device.',
+    title: `No ${noun} answered`,
+    detail: `The device did not speak as a ${noun}. Close any other app that uses it, or pick another.`,
   },
   otherLogger: {
     title: 'A different logger',
@@ -42,7 +43,7 @@ export const ADVICE: Record<LinkProblem, Advice> = {
   },
   unreadable: {
     title: 'Unreadable data',
-    detail: 'The link works, but what arrives is garbled. Restart the logger, and check its wireless module’s cable.',
+    detail: `The link works, but what arrives is garbled. Restart the ${noun}, and check ${noun === 'logger' ? 'its wireless module’s cable' : 'what it is set to send'}.`,
   },
   mismatch: {
     title: 'Restart the logger',
@@ -52,11 +53,12 @@ export const ADVICE: Record<LinkProblem, Advice> = {
     title: 'No samples',
     detail: 'The logger answers but sends no values. Check in Setup that channels are on, or restart it.',
   },
-  unreachable: OUT_OF_REACH,
-  silent: OUT_OF_REACH,
-  lost: OUT_OF_REACH,
-};
+});
 
-/** A logger that is merely switched off needs no attention. */
-export const needsTheUser = (problem: LinkProblem | null): problem is LinkProblem =>
-  problem !== null && ADVICE[problem] !== OUT_OF_REACH;
+export const adviceOn = (problem: LinkProblem, noun: string): Advice =>
+  needsTheUser(problem)
+    ? pressing(noun)[problem]
+    : {
+        title: `No answer from the ${noun}`,
+        detail: 'Check that it has power and is in range. The app keeps trying by itself.',
+      };

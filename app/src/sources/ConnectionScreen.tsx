@@ -2,7 +2,7 @@ import { Panel } from '../ui/Panel';
 import { Screen } from '../ui/Screen';
 import { ConnectionDetails } from './ConnectionSheet';
 
-export function LoggerScreen() {
+export function ConnectionScreen() {
   return (
     <Screen title="Connection" narrow>
       <Panel gap="m">

@@ -11,17 +11,33 @@ interface LinkWords {
   /** Heads the list of its devices. */
   heading: string;
   /** While that list is empty. */
-  none: string;
+  none(noun: string): string;
 }
 
 export const LINKS: Record<LinkKind, LinkWords> = {
-  ble: { name: 'Bluetooth LE', icon: BluetoothSearching, heading: 'Nearby · Bluetooth LE', none: 'Nothing found yet.' },
+  ble: {
+    name: 'Bluetooth LE',
+    icon: BluetoothSearching,
+    heading: 'Nearby · Bluetooth LE',
+    none: () => 'Nothing found yet.',
+  },
   classic: {
     name: 'Classic Bluetooth',
     icon: Bluetooth,
     heading: 'Paired · Classic Bluetooth',
-    none: 'Pair the logger in the system’s Bluetooth settings first. Its PIN is 1234.',
+    none: (noun) =>
+      `Pair the ${noun} in the system’s Bluetooth settings first. Its PIN is ${noun === 'logger' ? '1234' : 'usually 1234 or 0000'}.`,
   },
-  wifi: { name: 'Wi-Fi', icon: Wifi, heading: 'Wi-Fi', none: 'Join the logger’s network, or give its address.' },
-  serial: { name: 'USB', icon: Usb, heading: 'USB and serial ports', none: 'Plug the logger in, then choose it.' },
+  wifi: {
+    name: 'Wi-Fi',
+    icon: Wifi,
+    heading: 'Wi-Fi',
+    none: (noun) => `Join the ${noun}’s network, and give its address.`,
+  },
+  serial: {
+    name: 'USB',
+    icon: Usb,
+    heading: 'USB and serial ports',
+    none: (noun) => `Plug the ${noun} in, then choose it.`,
+  },
 };

@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { useDriveLock } from '../navigation/driveLock';
 import { useLive } from '../state/live';
+import { hasNoSource } from '../state/sources';
 import { Badge } from '../ui/Badge';
 import { Row } from '../ui/stacks';
 import { Text } from '../ui/Text';
@@ -12,7 +13,7 @@ import { Touch } from '../ui/Touch';
 import { useSize } from '../ui/useSize';
 import { useWindowClass } from '../ui/useWindowClass';
 import { useConnectionSheet } from './ConnectionSheet';
-import { LinkStatus } from './LinkStatus';
+import { SourcesStatus } from './SourcesStatus';
 
 /** As badges take the room, the track's name goes, then the status takes two lines, then the maker's name goes. */
 const LEAST_ROOM = { track: 360, oneLine: 260, fullName: 170 };
@@ -29,12 +30,12 @@ export function ConnectionBar({ badges, children }: { badges?: ReactNode; childr
   return (
     <Row role="banner" gap={isOneLine ? 'l' : 's'} style={[styles.bar, isShort && styles.low]}>
       <Touch
-        accessibilityHint={isLocked ? 'Unlocks the dash' : 'Opens the list of loggers'}
+        accessibilityHint={isLocked ? 'Unlocks the dash' : 'Opens the list of sources'}
         onPress={isLocked ? unlock : openConnectionSheet}
         onLayout={onLayout}
         style={styles.status}
       >
-        <LinkStatus isOneLine={isOneLine && width >= LEAST_ROOM.oneLine} isCramped={width < LEAST_ROOM.fullName} />
+        <SourcesStatus isOneLine={isOneLine && width >= LEAST_ROOM.oneLine} isCramped={width < LEAST_ROOM.fullName} />
         {isOneLine && width >= LEAST_ROOM.track && track && (
           <Text kind="small" align="center" numberOfLines={1} allowFontScaling={false} style={styles.track}>
             {trackTitle(track)}
@@ -52,6 +53,7 @@ export function ConnectionBar({ badges, children }: { badges?: ReactNode; childr
 
 function GpsBadge({ showsSatellites }: { showsSatellites: boolean }) {
   const { gps, satellites, isFresh } = useLive((state) => state.feed);
+  if (useLive(hasNoSource)) return null;
   // Without samples, nothing is known of the fix.
   if (!isFresh) return <Badge icon={Satellite} tone="muted" label="" spoken="GPS: no data" />;
   if (gps === 'none') return <Badge icon={Satellite} tone="muted" label="No fix" spoken="GPS: no fix" />;

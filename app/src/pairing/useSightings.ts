@@ -1,14 +1,14 @@
 import { problemOf, type LinkProblem } from '@rtd/core/links/problems';
 import { untilAborted, within } from '@rtd/core/links/signals';
 import type { SearchingTransport, Sighting } from '@rtd/core/links/transport';
-import { WANTED_LOGGER } from '@rtd/core/logger/wantedLogger';
+import type { Wanted } from '@rtd/core/links/wanted';
 import { sortBy } from 'es-toolkit';
 import { useEffect, useState } from 'react';
 import { useServices } from '../state/contexts';
 
 const LOOK_AGAIN_MS = 2000;
 
-/** Loggers come first, and otherwise rows stay where they appeared, so that none moves under a finger. */
+/** Those of the wanted kind come first, and otherwise rows stay where they appeared, so that none moves under a finger. */
 function withSighting(sightings: Sighting[], sighting: Sighting) {
   const others = sightings.filter(({ address }) => address !== sighting.address);
   const seen = sightings.find(({ address }) => address === sighting.address);
@@ -17,7 +17,7 @@ function withSighting(sightings: Sighting[], sighting: Sighting) {
 }
 
 /** Looks for devices for as long as it is mounted. */
-export function useSightings(transport: SearchingTransport) {
+export function useSightings(transport: SearchingTransport, wanted: Wanted) {
   const { clock } = useServices();
   const [sightings, setSightings] = useState<Sighting[]>([]);
   const [problem, setProblem] = useState<LinkProblem | null>(null);
@@ -28,11 +28,7 @@ export function useSightings(transport: SearchingTransport) {
     async function keepLooking() {
       while (!signal.aborted) {
         const stopTimer = clock.after(LOOK_AGAIN_MS / 4, () => setProblem(null));
-        const scan = transport.scan(
-          (sighting) => setSightings((seen) => withSighting(seen, sighting)),
-          signal,
-          WANTED_LOGGER,
-        );
+        const scan = transport.scan((sighting) => setSightings((seen) => withSighting(seen, sighting)), signal, wanted);
         setProblem(await scan.then(() => null, problemOf));
         stopTimer();
         await within(clock, LOOK_AGAIN_MS, signal, untilAborted);
@@ -40,7 +36,7 @@ export function useSightings(transport: SearchingTransport) {
     }
     void keepLooking();
     return () => controller.abort();
-  }, [transport, clock]);
+  }, [transport, wanted, clock]);
 
   return { sightings, problem };
 }
