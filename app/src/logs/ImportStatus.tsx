@@ -7,6 +7,7 @@ import { DropTarget } from './DropTarget';
 import { importFlow } from './importFlow';
 import { ImportQuestion } from './ImportQuestion';
 import { ImportSummary } from './ImportSummary';
+import { OpenedFiles } from './OpenedFiles';
 
 /** While the dash is locked for driving, an import goes on unseen, and its summary waits. */
 function useShownFlow() {
@@ -30,6 +31,7 @@ export function ImportOverlay() {
     <>
       <DropTarget />
       {flow?.phase === 'asking' && <ImportQuestion offered={flow.offered} />}
+      {flow?.phase === 'opened' && <OpenedFiles {...flow} />}
       {flow?.phase === 'done' && <ImportSummary {...flow} />}
     </>
   );

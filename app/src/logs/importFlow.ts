@@ -1,10 +1,14 @@
-import { Cancelled, messageOf, UserError } from '@rtd/core/base/errors';
+import { Cancelled, messageOf, UserError, type Job } from '@rtd/core/base/errors';
 import type { InputFile } from '@rtd/core/base/files';
 import type { Cockpit } from '@rtd/core/cockpit/cockpit';
+import type { SessionGain } from '@rtd/core/engine/copies/sessionCopy';
 import { claimsFor, type Claim } from '@rtd/core/logs/claim';
 import type { Imported } from '@rtd/core/logs/importLogs';
 import type { Session } from '@rtd/core/sessions/session';
+import { isSessionFile } from '@rtd/core/sharing/file/format';
+import { openSessionFile } from '@rtd/core/sharing/file/openFile';
 import { reportUsage } from '@rtd/core/usage/usage';
+import { chunk, difference, filterAsync } from 'es-toolkit';
 import { useSessionRoutes } from '../sessions/useSession';
 import { useCockpit } from '../state/contexts';
 import { useLiveStore, type Store } from '../state/live';
@@ -19,6 +23,8 @@ type ImportFlow =
   | { phase: 'idle' }
   | { phase: 'asking'; offered: Offered[] }
   | { phase: 'running'; label: string; fraction: number; onCancel(): void }
+  /** `logs` were picked with the session files, and have yet to be imported. */
+  | { phase: 'opened'; opened: SessionGain[]; failures: string[]; logs: InputFile[] }
   | { phase: 'done'; imported: Imported[]; claims: Claim[]; failures: string[] };
 
 /** Kept outside any screen, so that an import goes on wherever the user goes. */
@@ -26,23 +32,33 @@ export const importFlow = defineShared<ImportFlow>('importFlow', { phase: 'idle'
 
 const loadImporter = () => import('@rtd/core/logs/importLogs');
 
-/** One new file starts at once. Several, or one seen before, raise a question first. */
+function refuseWhileRunning({ getState }: Store) {
+  if (importFlow.get(getState()).phase === 'running')
+    throw new UserError('Wait for this import to finish, or cancel it.');
+}
+
+/** Session files go first. Of logs, one new one starts at once. Several, or one seen before, raise a question. */
 async function offerFiles(cockpit: Cockpit, store: Store, files: InputFile[]) {
   if (files.length === 0) return;
+  const sessionFiles = await filterAsync(files, isSessionFile);
+  if (sessionFiles.length > 0) return openSessionFiles(cockpit, store, sessionFiles, difference(files, sessionFiles));
   const { findImported } = await loadImporter();
   const offered: Offered[] = [];
   for (const file of files) offered.push({ file, importedAs: await findImported(cockpit, file) });
-  if (importFlow.get(store.getState()).phase === 'running')
-    throw new UserError('Wait for this import to finish, or cancel it.');
+  refuseWhileRunning(store);
   if (files.length > 1 || offered[0].importedAs) store.dispatch(importFlow.set({ phase: 'asking', offered }));
   else await runImport(cockpit, store, [files]);
 }
 
 /** Makes one session of each group of files. One that fails does not stop the rest. */
-async function runImport(cockpit: Cockpit, { dispatch }: Store, groups: InputFile[][]) {
+async function inTurn<Made>(
+  { dispatch }: Store,
+  groups: InputFile[][],
+  make: (files: InputFile[], job: Job) => Promise<Made>,
+) {
   const controller = new AbortController();
   const onCancel = () => controller.abort();
-  const imported: Imported[] = [];
+  const made: Made[] = [];
   const failures: string[] = [];
   for (const [index, files] of groups.entries()) {
     const label = files.length > 1 ? `Joining ${files.length} files` : `Importing ${files[0].name}`;
@@ -54,17 +70,31 @@ async function runImport(cockpit: Cockpit, { dispatch }: Store, groups: InputFil
     }
     onProgress(0);
     try {
-      const { importLogs } = await loadImporter();
-
-      imported.push(await importLogs(cockpit, files, { signal: controller.signal, onProgress }));
+      made.push(await make(files, { signal: controller.signal, onProgress }));
     } catch (error) {
       if (error instanceof Cancelled) break;
       failures.push(messageOf(error));
     }
   }
+  return { made, failures };
+}
+
+async function openSessionFiles(cockpit: Cockpit, store: Store, files: InputFile[], logs: InputFile[]) {
+  refuseWhileRunning(store);
+  const { made: opened, failures } = await inTurn(store, chunk(files, 1), ([file], job) =>
+    openSessionFile(cockpit, file, job),
+  );
+  const hasNews = opened.length + failures.length > 0;
+  store.dispatch(importFlow.set(hasNews ? { phase: 'opened', opened, failures, logs } : { phase: 'idle' }));
+}
+
+async function runImport(cockpit: Cockpit, store: Store, groups: InputFile[][]) {
+  const { made: imported, failures } = await inTurn(store, groups, async (files, job) =>
+    (await loadImporter()).importLogs(cockpit, files, job),
+  );
   const claims = (await claimsFor(cockpit, imported).catch(cockpit.faults.in('guessing whose laps'))) ?? [];
   const hasNews = imported.length + failures.length > 0;
-  dispatch(importFlow.set(hasNews ? { phase: 'done', imported, claims, failures } : { phase: 'idle' }));
+  store.dispatch(importFlow.set(hasNews ? { phase: 'done', imported, claims, failures } : { phase: 'idle' }));
   for (const { laps } of imported) reportUsage(cockpit, { name: 'session_imported', laps: laps.length });
 }
 

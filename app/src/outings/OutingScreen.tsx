@@ -5,11 +5,13 @@ import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import { useParams, useRouter } from '../navigation/routes';
 import { NoSuchOuting, OutingSteps } from '../sessions/OutingSteps';
 import { WithSession } from '../sessions/WithSession';
+import { ShareButton } from '../sharing/ShareButton';
 import { useUnits } from '../state/preferences';
 import { ListRow } from '../ui/ListRow';
 import { Loaded } from '../ui/Loaded';
 import { Panel } from '../ui/Panel';
 import { Screen } from '../ui/Screen';
+import { Row } from '../ui/stacks';
 import { OutingCard, OutingLaps, useOutingCard } from './OutingCard';
 import { useChanges } from './OutingsPanel';
 
@@ -23,7 +25,12 @@ export function OutingScreen() {
         <Screen
           title={`Outing ${outing}`}
           subtitle={session.outings[number - 1] && `${titleOf(session)} · ${describeOuting(session, number, units)}`}
-          actions={<OutingSteps screen="Outing" session={session} number={number} />}
+          actions={
+            <Row gap={0}>
+              <ShareButton session={session} outing={number} />
+              <OutingSteps screen="Outing" session={session} number={number} />
+            </Row>
+          }
         >
           <Loaded query={query} what="the outing">
             {(card) => (card ? <Details card={card} /> : <NoSuchOuting sessionId={sessionId} />)}

@@ -8,7 +8,6 @@ import FolderDown from 'lucide-react-native/icons/folder-down';
 import { useState } from 'react';
 import { useDispatch } from 'react-redux';
 import { useServices } from '../state/contexts';
-import { useToasts } from '../state/toasts';
 import { Button } from '../ui/Button';
 import { LinkPage } from '../ui/LinkPage';
 import { ListRow } from '../ui/ListRow';
@@ -37,13 +36,11 @@ export function LapLinkPage(props: LapLinkPageProps) {
 function KeepButton({ url, enterApp, visit: { file, session } }: LapLinkPageProps & { visit: Visit }) {
   const dispatch = useDispatch();
   const { files } = useServices();
-  const { toast } = useToasts();
   const [isAsking, setAsking] = useState(false);
 
   async function enter(isToBeKept: boolean) {
     dispatch(visitedLink.set({ url, isToBeKept }));
     await enterApp();
-    if (!isToBeKept) toast('Tap + and choose one of your sessions.');
   }
   async function save() {
     const name = exportName({ title: titleOf(session), session }, SESSION_FILE_ENDING);

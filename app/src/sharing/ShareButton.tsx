@@ -11,6 +11,7 @@ import { Button, IconButton } from '../ui/Button';
 import { ListRow } from '../ui/ListRow';
 import { Sheet } from '../ui/Sheet';
 import { Stack } from '../ui/stacks';
+import { space } from '../ui/tokens';
 import { useWindowClass } from '../ui/useWindowClass';
 import { PictureSheet } from './card/PictureSheet';
 import { FileSheet } from './file/FileSheet';
@@ -76,7 +77,11 @@ export function ShareButton(shared: Shared) {
   const button = { label: 'Share', icon: Share2, onPress: () => setOpen(true) };
   return (
     <>
-      {useWindowClass().size === 'wide' ? <Button {...button} /> : <IconButton tone="text" {...button} />}
+      {useWindowClass().size === 'wide' ? (
+        <Button {...button} style={{ marginRight: space.s }} />
+      ) : (
+        <IconButton tone="text" {...button} />
+      )}
       {isOpen && <ShareSheet {...shared} onClose={() => setOpen(false)} />}
     </>
   );

@@ -20,6 +20,7 @@ import { settingsFeature } from '../settings/feature';
 import { setupFeature } from '../setup/feature';
 import { setupSheetFeature } from '../setupSheet/feature';
 import { sourcesFeature } from '../sources/feature';
+import { sharedLapsFeature } from '../sharedLaps/feature';
 import { timingFeature } from '../timing/feature';
 import { tracksFeature } from '../tracks/feature';
 import { uplinksFeature } from '../uplinks/feature';
@@ -40,6 +41,7 @@ export const FEATURES: readonly Feature[] = [
   mathFeature,
   sourcesFeature,
   wallFeature,
+  sharedLapsFeature,
   podiumFeature,
   ourServerFeature,
   uplinksFeature,

@@ -1,3 +1,5 @@
+import { withItsCorners } from '@rtd/core/analysis/brought';
+import { cornerMapsPreference } from '@rtd/core/analysis/debrief/corners';
 import { correctionsPreference } from '@rtd/core/channels/corrections';
 import type { Collection } from '@rtd/core/database/documents';
 import type { EntryKind } from '@rtd/core/database/entry';
@@ -92,8 +94,9 @@ export const sessionWithId = (id: string): Stored<Session | null> => ({
 
 export const settingsOf = (sessionId: string): Stored<Settings> => ({
   queryKey: ['settings', sessionId],
-  read: ({ sessions }) => sessions.settingsOf(sessionId),
-  follows: writesToShelf(cars),
+  read: async ({ sessions, entries }) =>
+    withItsCorners(await sessions.settingsOf(sessionId), await entries.all(sessionId)),
+  follows: (write) => writesToShelf(cars)(write) || writesToShelf({ name: cornerMapsPreference.key }, sessionId)(write),
   structuralSharing: false,
 });
 

@@ -1,7 +1,8 @@
 import { WHOLE_SESSION, withLap, withoutSlot, type Picks } from '@rtd/core/analysis/picks';
 import { isSameStretch, type SessionLap } from '@rtd/core/analysis/stretch';
 import type { MathOf } from '@rtd/core/math/mathReader';
-import { useState } from 'react';
+import { use, useState } from 'react';
+import { CockpitContext } from '../../state/contexts';
 import { useStored } from '../../state/stored';
 import { LapTable } from '../../timing/laps/LapTable';
 import { Button } from '../../ui/Button';
@@ -35,6 +36,7 @@ interface LapPickSheetProps {
 
 export function LapPickSheet({ slot, picks, laps, otherSessions, onPick, onClose }: LapPickSheetProps) {
   const ownId = laps[0].sessionId;
+  const isStored = use(CockpitContext) !== null;
   const [sessionId, setSessionId] = useState(picks.laps[slot]?.sessionId ?? ownId);
   const others = useStored({
     queryKey: ['otherLaps', sessionId],
@@ -62,7 +64,7 @@ export function LapPickSheet({ slot, picks, laps, otherSessions, onPick, onClose
       {slot > 0 && otherSessions && otherSessions.options.length > 1 && (
         <SessionStrip options={otherSessions.options} value={sessionId} onChange={setSessionId} />
       )}
-      {sessionId !== ownId && <OtherLineNotice ownId={ownId} otherId={sessionId} />}
+      {sessionId !== ownId && isStored && <OtherLineNotice ownId={ownId} otherId={sessionId} />}
       {sessionId === ownId ? (
         table(laps)
       ) : (

@@ -1,25 +1,17 @@
-import { sessionsToOffer } from '@rtd/core/analysis/otherBests';
-import { describeSession, listedBests, shortWhen, titleOf } from '@rtd/core/analysis/sessionList';
-import { formatLapTime } from '@rtd/core/channels/numbers';
+import { describeSession, titleOf } from '@rtd/core/analysis/sessionList';
 import { timedWith } from '@rtd/core/engine/editing/timedWith';
-import { storedMath } from '@rtd/core/math/mathReader';
-import { entrantOf } from '@rtd/core/sessions/cars';
-import { hideTimesPreference } from '@rtd/core/timing/preferences';
-import { compact, union } from 'es-toolkit';
-import { useMemo } from 'react';
-import { useGarage } from '../../garage/useGarage';
 import { ExportButton } from '../../logs/SessionExport';
 import { useParams } from '../../navigation/routes';
 import { MistimedNotice } from '../../sessions/MistimedNotice';
-import { readLaps, useLaps } from '../../sessions/useSession';
+import { useLaps } from '../../sessions/useSession';
 import { WithSession } from '../../sessions/WithSession';
+import { ShareButton } from '../../sharing/ShareButton';
 import { useCockpit } from '../../state/contexts';
-import { usePreference } from '../../state/preferences';
-import { allSessions, documentsOf, useStored } from '../../state/stored';
+import { documentsOf, useStored } from '../../state/stored';
+import { Row } from '../../ui/stacks';
 import { VideoPanel } from '../video/VideoPanel';
-import type { OtherSessions } from './LapPickSheet';
 import { LapWorkspace } from './LapWorkspace';
-import type { SessionOption } from './SessionStrip';
+import { useOtherSessions } from './useOtherSessions';
 
 export function LapScreen() {
   const { sessionId, lap, corner, against, againstIn = sessionId } = useParams<'Lap'>();
@@ -39,7 +31,12 @@ export function LapScreen() {
           checkpoints={math.checkpoints}
           title={titleOf(session)}
           subtitle={describeSession(session, laps)}
-          actions={<ExportButton session={session} />}
+          actions={(lapNumbers) => (
+            <Row gap={0}>
+              <ShareButton {...{ session, lapNumbers }} />
+              <ExportButton session={session} />
+            </Row>
+          )}
           initialLap={Number(lap)}
           initialReference={
             laps.length > 0 ? references.data?.find(({ number }) => number === Number(against)) : undefined
@@ -51,34 +48,4 @@ export function LapScreen() {
       )}
     </WithSession>
   );
-}
-
-const MOST_IN_STRIP = 12;
-
-/** Those at the same track first. The rest are offered too, since one layout can be filed under two names. */
-function useOtherSessions(sessionId: string): OtherSessions {
-  const { documents, sessions } = useCockpit();
-  const [hidesTimes] = usePreference(hideTimesPreference);
-  const [all, cars] = [useStored(allSessions).data, useGarage().all];
-  const mathOf = useMemo(() => storedMath(sessions), [sessions]);
-  return useMemo(() => {
-    const timed = (all ?? []).filter(({ lapCount, status }) => lapCount > 0 && !(hidesTimes && status === 'recording'));
-    const open = timed.find(({ id }) => id === sessionId);
-    const offered = open ? sessionsToOffer(open, timed) : [];
-    const options = union(offered, timed).map((session, place): SessionOption => {
-      const [when, entrant] = [shortWhen(session), entrantOf(session, cars)];
-      const who = session === open ? 'This session' : open && entrant !== entrantOf(open, cars) ? entrant : '';
-      const bestMs = listedBests(session).at(-1)?.timeMs;
-      return {
-        ...{ value: session.id, when, who },
-        label: `${titleOf(session)}, ${when}`,
-        detail: compact([entrant, describeSession(session)]).join(' · '),
-        caption:
-          place < Math.min(offered.length, MOST_IN_STRIP)
-            ? compact([bestMs && formatLapTime(bestMs), who && when]).join(' · ')
-            : undefined,
-      };
-    });
-    return { options, mathOf, lapsOf: (id) => readLaps(documents, id) };
-  }, [all, cars, sessionId, hidesTimes, documents, mathOf]);
 }

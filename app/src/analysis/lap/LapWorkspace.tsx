@@ -25,7 +25,8 @@ interface LapWorkspaceProps {
   laps: readonly Lap[];
   title?: string;
   subtitle?: string;
-  actions?: ReactNode;
+  /** A function is given the numbers of this session's laps that are in view. */
+  actions?: ReactNode | ((lapNumbers: number[]) => ReactNode);
   /** The best by default. A number that is no lap opens the whole session. */
   initialLap?: number;
   /** One of these laps by its number, or any other session's. */
@@ -72,6 +73,8 @@ export function LapWorkspace(props: LapWorkspaceProps) {
   const comparison = useComparison(reader, whole, picks.laps, laps);
   const channels = useSessionChannels(reader, picks.laps[0]?.sessionId ?? session.id);
 
+  const inView = picks.laps.flatMap(({ sessionId, number }) => (sessionId === session.id ? number : []));
+
   /** Laps of another layout reject here, which tells the user why and leaves the view as it was. */
   async function pick(next: Picks) {
     if (next.laps.length > 1) await compareLaps(reader, next.laps, laps, undefined, { clock });
@@ -80,7 +83,8 @@ export function LapWorkspace(props: LapWorkspaceProps) {
 
   return (
     <LapFrame
-      {...{ title, subtitle, actions }}
+      {...{ title, subtitle }}
+      actions={typeof actions === 'function' ? actions(inView) : actions}
       picking={{ picks, laps, otherSessions, onPick: pick }}
       remark={comparison.data && props.remark?.(comparison.data.lines.length > 0)}
     >

@@ -1,6 +1,7 @@
 import { memoize, uniq } from 'es-toolkit';
 import type { InputFile } from '../../base/files.ts';
 import { inSteps, type Pacing } from '../../base/giveWay.ts';
+import { newId } from '../../base/ids.ts';
 import { blockWithin, channelsNamed, mergeChannelLists, tracesOf } from '../../channels/blocks.ts';
 import type { Channel } from '../../channels/channel.ts';
 import { correctionsPreference } from '../../channels/corrections.ts';
@@ -13,7 +14,7 @@ import type { SampleReader } from '../../sessions/session.ts';
 import { detailsIn } from '../file/openFile.ts';
 import { readSessionFile } from '../file/readFile.ts';
 
-/** A small session file, to be looked at without storing anything. */
+/** A small session file, to be looked at without storing anything. It gets a new id, as this very session may be stored too. */
 export async function visitFile(file: InputFile, pacing: Pacing) {
   const { samples, record: readRecord, carName, carried } = await readSessionFile(file, pacing);
   const blocks: PackedBlock[] = [];
@@ -23,7 +24,13 @@ export async function visitFile(file: InputFile, pacing: Pacing) {
   const corrections = correctionsPreference.read(carried);
   return {
     ...{ file, laps, timedTrack, carried },
-    session: { ...record.session, ...detailsIn(record), whose: 'someoneElses' as const, theirCar: carName },
+    session: {
+      ...record.session,
+      ...detailsIn(record),
+      id: newId(),
+      whose: 'someoneElses' as const,
+      theirCar: carName,
+    },
     reader: withCorrections(readerOf(blocks, { clock: pacing.clock }), () => corrections),
   };
 }
