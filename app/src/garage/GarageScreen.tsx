@@ -4,6 +4,8 @@ import type { Session } from '@rtd/core/sessions/session';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
 import { useCockpit } from '../state/contexts';
+import { useLive } from '../state/live';
+import { hasLogger } from '../state/sources';
 import { allSessions, useStored } from '../state/stored';
 import { Button } from '../ui/Button';
 import { ListRow } from '../ui/ListRow';
@@ -35,14 +37,15 @@ function Cars({ sessions }: { sessions: Session[] }) {
   const { cars, all } = useGarage();
   const countFor = ({ id }: ListedCar) => sessions.filter(({ whose, carId }) => whose === 'own' && carId === id).length;
   const removed = all.filter((car) => !cars.includes(car) && sessions.some(({ carId }) => carId === car.id));
+  const ownsLogger = useLive(hasLogger);
   return (
     <>
       {cars.map((car) => (
         <CarPanel key={car.id} car={car} sessionCount={countFor(car)} />
       ))}
       <Text kind="small">
-        Each car has its own screens, alarms, math channels, channel meanings, tank, devices and team. Connecting a
-        logger picks its car.
+        Each car has its own screens, alarms, math channels, channel meanings, tank, devices and team.
+        {ownsLogger && ' Connecting a logger picks its car.'}
       </Text>
       {cars.length > 1 && <LoggersPanel />}
       <UnclaimedPanel sessions={sessions.filter(({ whose }) => whose === 'unclaimed')} />
