@@ -5,8 +5,9 @@ import { formatDelta, formatLapTime } from '@rtd/core/channels/numbers';
 import { forEachSample } from '@rtd/core/channels/sample';
 import { createEngine } from '@rtd/core/engine/engine';
 import { sessionEntriesOf } from '@rtd/core/engine/sessionEntries';
-import { gpsBlocks, readFixes } from '@rtd/core/timing/fixes/fixReader';
+import { readFixes } from '@rtd/core/timing/fixes/fixReader';
 import { choosingLines } from '@rtd/core/timing/laps/edits';
+import { motionBlocks } from '@rtd/core/timing/motion/sensedFixes';
 import { isOwnTrack, type Lines } from '@rtd/core/tracks/track';
 import { pick } from 'es-toolkit';
 import { once } from 'node:events';
@@ -36,7 +37,7 @@ export async function run(args: string[]) {
   const spell = values.json ? asJson : asText;
 
   if (!values.json) console.log(inColumns('Time', 'Lap', 'Delta', 'Predicted'));
-  for await (const block of gpsBlocks(opened.sessions, opened.session.id)) {
+  for await (const block of motionBlocks(opened.sessions, opened.session.id)) {
     const { latitude, longitude } = gpsColumnsOf(block.channels);
     let text = '';
     forEachSample(block, (sample) => {

@@ -1,5 +1,6 @@
 import { chunk, clamp, range } from 'es-toolkit';
 import { UserError } from '../base/errors.ts';
+import type { Pacing } from '../base/giveWay.ts';
 import type { Steps } from '../base/steps.ts';
 import type { Range } from '../channels/scale.ts';
 import type { SampleReader } from '../sessions/session.ts';
@@ -7,9 +8,9 @@ import { createMatcher, type Match } from '../timing/delta/matcher.ts';
 import { referenceLapOf, type ReferenceLap } from '../timing/delta/referenceLap.ts';
 import { doubtfulStretches } from '../timing/fixes/doubt.ts';
 import type { Fix } from '../timing/fixes/fix.ts';
-import { readLapFixes } from '../timing/fixes/fixReader.ts';
 import { gateOf } from '../timing/laps/gate.ts';
 import { courseOf, isClean } from '../timing/laps/lap.ts';
+import { readLapMotion } from '../timing/motion/hindsight.ts';
 import { distanceM, isSameWay } from '../tracks/geo.ts';
 import { misfitM, routeOf, type Route } from '../tracks/route.ts';
 import { seriesOf, valueAt, type Series } from './series.ts';
@@ -48,8 +49,8 @@ export interface AlignedLap extends DrivenLap {
   doubtful: Range[];
 }
 
-export async function readDrivenLap(reader: SampleReader, lap: SessionLap): Promise<DrivenLap> {
-  const fixes = lap.distanceM > 0 ? await readLapFixes(reader, lap.sessionId, lap) : [];
+export async function readDrivenLap(reader: SampleReader, lap: SessionLap, pacing?: Pacing): Promise<DrivenLap> {
+  const fixes = lap.distanceM > 0 ? await readLapMotion(reader, lap.sessionId, lap, pacing) : [];
   return { lap, fixes: fixes.length >= FEWEST_FIXES ? fixes : [] };
 }
 

@@ -54,13 +54,13 @@ export async function compareLaps(
   known?: readonly CornerMap[],
   pacing?: Pacing,
 ): Promise<Comparison> {
-  const driven = await Promise.all(picks.map((lap) => readDrivenLap(reader, lap)));
+  const driven = await Promise.all(picks.map((lap) => readDrivenLap(reader, lap, pacing)));
   if (driven.some(({ fixes }) => fixes.length === 0)) return { stretches: picks, aligned: [], corners: [], lines: [] };
   const slot = Math.min(1, driven.length - 1);
   const alongReference = (lap: DrivenLap) => alignLap(lap, driven[slot]);
   const aligned = await inSteps(mapInSteps(driven, alongReference), pacing);
   const { cornerMap, circuitCorners } = await layoutOf(
-    await shapingLap(reader, driven[slot], driven, laps),
+    await shapingLap(reader, driven[slot], driven, laps, pacing),
     known,
     pacing,
   );
@@ -85,11 +85,12 @@ export async function shapingLap(
   reference: DrivenLap,
   read: DrivenLap[],
   laps: readonly SessionLap[],
+  pacing?: Pacing,
 ) {
   const own = read.find(({ lap }) => lap.sessionId === laps[0]?.sessionId);
   const best = own && laps.find((lap) => lap.isBest && courseOf(lap) === courseOf(own.lap));
   if (!best) return reference;
-  const model = read.find(({ lap }) => isSameStretch(lap, best)) ?? (await readDrivenLap(reader, best));
+  const model = read.find(({ lap }) => isSameStretch(lap, best)) ?? (await readDrivenLap(reader, best, pacing));
   return model.fixes.length ? model : reference;
 }
 

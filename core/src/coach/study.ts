@@ -80,13 +80,14 @@ export async function studyLaps(needs: StudyNeeds, ...groups: SessionLap[][]): P
   const best = await readDrivenLap(
     reader,
     minBy(groups[0], ({ timeMs }) => timeMs)!,
+    pacing,
   );
   if (best.fixes.length === 0)
     throw new UserError('These laps have no GPS positions, so their corners cannot be found.');
   const reference = await inSteps(alignLap(best, best), pacing);
   const read = new Map<SessionLap, ReadLap>();
   for (const [done, lap] of groups.flat().entries()) {
-    const driven = await readDrivenLap(reader, lap);
+    const driven = await readDrivenLap(reader, lap, pacing);
     if (driven.fixes.length === 0) continue;
     const aligned = await inSteps(alignLap(driven, best), pacing);
     const pedals = await readPedals(reader, aligned);
@@ -95,7 +96,7 @@ export async function studyLaps(needs: StudyNeeds, ...groups: SessionLap[][]): P
     read.set(lap, { aligned: { ...aligned, fixes: [] }, pedals, errorM: errorBetween(aligned, reference) });
   }
   const { cornerMap, circuitCorners } = await layoutOf(
-    await shapingLap(reader, best, [best], sessionLaps),
+    await shapingLap(reader, best, [best], sessionLaps, pacing),
     cornerMaps,
     pacing,
   );
@@ -120,7 +121,7 @@ export async function compareInStudy(
   pacing?: Pacing,
 ): Promise<Comparison> {
   const { reference, corners, cornerMap } = study;
-  const driven = await Promise.all(laps.map((lap) => readDrivenLap(reader, lap)));
+  const driven = await Promise.all(laps.map((lap) => readDrivenLap(reader, lap, pacing)));
   const aligned = await inSteps(
     mapInSteps(driven, (lap) => alignLap(lap, reference)),
     pacing,

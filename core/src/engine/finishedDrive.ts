@@ -6,7 +6,7 @@ import { learnedLanes } from '../race/tracker/pitLane.ts';
 import { guessedSpells, isLeftOut, sessionGaps } from '../sessions/gaps.ts';
 import type { Session } from '../sessions/session.ts';
 import type { Storage } from '../storage/storage.ts';
-import { gpsBlocks } from '../timing/fixes/fixReader.ts';
+import { motionBlocks } from '../timing/motion/sensedFixes.ts';
 import type { MeasuredLaps } from '../timing/survey/lapFinder.ts';
 import { keepingTrack, sessionHints, surveyWholeDrive } from '../timing/survey/wholeDrive.ts';
 import type { LatLon } from '../tracks/geo.ts';
@@ -60,7 +60,8 @@ export async function deriveAgain(storage: Storage, session: Session, entries: S
   const engine = createEngine({ session, entries, guessed: () => guessed });
   const span = { fromMs: session.startMs, toMs: session.endMs };
   const reading = stageOf(options, 0, READING_SHARE);
-  for await (const block of gpsBlocks(storage.sessions, session.id, span, reading, glancedChannels)) engine.add(block);
+  for await (const block of motionBlocks(storage.sessions, session.id, span, reading, glancedChannels))
+    engine.add(block);
   if (engine.fixes.length === 0 && !options.asTimed) throw new NoPositions();
   const found = await workThrough(storage, session, engine, stageOf(options, READING_SHARE, 1));
   const holes = (await storage.documents.of(sessionGaps, session.id).all()).filter(isLeftOut);

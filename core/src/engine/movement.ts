@@ -1,7 +1,7 @@
 import { FIXES_PER_STEP, type Fix } from '../timing/fixes/fix.ts';
 import { GAP_AFTER_MS } from '../timing/fixes/fixChecks.ts';
 import { FixLog } from '../timing/fixes/fixLog.ts';
-import { createFixReader } from '../timing/fixes/fixReader.ts';
+import { createMotionReader } from '../timing/motion/motionReader.ts';
 import type { LapFinder } from '../timing/survey/lapFinder.ts';
 
 interface StopTaker {
@@ -17,6 +17,7 @@ export function createMovement() {
   /** Moments and speeds in turn. Those from `sinceFix` on are dropped if the next fix is on time. */
   const speeds = { cells: [] as number[], count: 0, read: 0, sinceFix: 0 };
   let fixMs = -Infinity;
+  let isRevised = false;
 
   function onFix(fix: Fix) {
     if (fix.tMs - fixMs <= GAP_AFTER_MS) speeds.count = speeds.sinceFix;
@@ -32,6 +33,11 @@ export function createMovement() {
     speeds.cells[speeds.count++] = speedMps;
   }
 
+  function onRevised(revised: Fix[]) {
+    fixes.revise(revised);
+    isRevised = true;
+  }
+
   /** Tells whether that was all. Without GPS, there may be a day of them. */
   function giveSpeeds(stops: StopTaker, beforeMs: number) {
     const { cells } = speeds;
@@ -43,12 +49,16 @@ export function createMovement() {
   }
 
   return {
-    ...createFixReader(onFix, onSpeed),
+    ...createMotionReader({ onFix, onSpeed, onRevised }),
     fixes,
     fractionRead: () => 1 - (unread.byLaps + unread.byStops) / (2 * fixes.length || 1),
 
     /** Each hands over a step's worth, and tells whether that was all. */
-    giveLaps(laps: Pick<LapFinder, 'take'>) {
+    giveLaps(laps: Pick<LapFinder, 'take' | 'timeAgain'>) {
+      if (isRevised) {
+        laps.timeAgain();
+        return (isRevised = false);
+      }
       for (let left = FIXES_PER_STEP; left > 0 && unread.byLaps > 0; left--) {
         if (!laps.take(fixes.at(fixes.length - unread.byLaps--))) return false;
       }

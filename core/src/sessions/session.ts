@@ -12,7 +12,7 @@ import type { PackedBlock } from './packing/packedBlock.ts';
 import { timedCourseSchema } from './timedCourse.ts';
 
 /** Raised whenever the same samples would give other laps or outings, so that stored sessions are timed again. */
-export const TIMING_VERSION = 3;
+export const TIMING_VERSION = 4;
 
 /** A stored format: new fields need defaults. */
 export const sessionSchema = z.object({

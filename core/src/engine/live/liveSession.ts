@@ -9,7 +9,7 @@ import type { Recorder } from '../../recording/recorder.ts';
 import type { SessionStart } from '../../sessions/session.ts';
 import type { Feed } from '../../sources/feed.ts';
 import type { Storage } from '../../storage/storage.ts';
-import { gpsBlocks } from '../../timing/fixes/fixReader.ts';
+import { motionBlocks } from '../../timing/motion/sensedFixes.ts';
 import type { History } from '../../timing/reference/history.ts';
 import { passes } from '../../timing/survey/fitTrack.ts';
 import { SETTLED_AFTER_LAPS } from '../../timing/survey/lapFinder.ts';
@@ -90,7 +90,7 @@ export function openLiveSession(needs: LiveSessionNeeds, { session, around, entr
         do await giveWay(pacing);
         while (!next.step());
       }
-      for await (const block of gpsBlocks(storage.sessions, session.id, span, job, glancedChannels)) {
+      for await (const block of motionBlocks(storage.sessions, session.id, span, job, glancedChannels)) {
         next.add(block);
         await workThrough();
       }

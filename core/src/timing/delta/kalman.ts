@@ -1,3 +1,9 @@
+function turn(cells: Float64Array, one: number, other: number, cos: number, sin: number) {
+  const first = cells[one];
+  cells[one] = cos * first + sin * cells[other];
+  cells[other] = cos * cells[other] - sin * first;
+}
+
 /** A small Kalman filter, changed one state at a time so that it needs no matrix products. */
 export class Kalman {
   readonly state: Float64Array;
@@ -25,6 +31,16 @@ export class Kalman {
       covariance[other * size + index] *= kept;
     }
     this.addNoise(index, deviation * deviation * (1 - kept * kept));
+  }
+
+  /** Turns two states about each other, as a pendulum's height and speed turn. */
+  swing(one: number, other: number, angle: number) {
+    const { size, covariance } = this;
+    const cos = Math.cos(angle);
+    const sin = Math.sin(angle);
+    turn(this.state, one, other, cos, sin);
+    for (let at = 0; at < size; at++) turn(covariance, one * size + at, other * size + at, cos, sin);
+    for (let at = 0; at < size; at++) turn(covariance, at * size + one, at * size + other, cos, sin);
   }
 
   /** Replaces a state with a weighted sum of them all. */
@@ -58,13 +74,14 @@ export class Kalman {
   /** Leaves the sum's covariance with each state in `scratch`. */
   varianceOf(weights: readonly number[]) {
     const { size, covariance, scratch } = this;
-    let variance = 0;
+    for (let column = 0; column < size; column++) scratch[column] = 0;
     for (let row = 0; row < size; row++) {
-      let sum = 0;
-      for (let column = 0; column < size; column++) sum += covariance[row * size + column] * weights[column];
-      scratch[row] = sum;
-      variance += weights[row] * sum;
+      const weight = weights[row];
+      if (weight !== 0)
+        for (let column = 0; column < size; column++) scratch[column] += weight * covariance[row * size + column];
     }
+    let variance = 0;
+    for (let row = 0; row < size; row++) variance += weights[row] * scratch[row];
     return variance;
   }
 }

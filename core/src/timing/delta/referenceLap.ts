@@ -1,5 +1,6 @@
-import { clamp } from 'es-toolkit';
+import { clamp, range } from 'es-toolkit';
 import { planeAt, type Plane, type Point } from '../../tracks/geo.ts';
+import { accuracyOf } from '../fixes/doubt.ts';
 import { timeShare, type Fix } from '../fixes/fix.ts';
 
 const STATION_M = 2;
@@ -18,6 +19,10 @@ export interface ReferenceLap {
   y: Float64Array;
   /** Radians anticlockwise from east, without wrapping. */
   heading: Float64Array;
+  /** As in its fixes. */
+  accuracyM: Float64Array;
+  speedDoubtMps: Float64Array;
+  strayM: Float64Array;
 }
 
 /** Takes a lap's fixes from line to line: at least two. */
@@ -27,7 +32,7 @@ export function referenceLapOf(fixes: readonly Fix[]): ReferenceLap {
   const points = fixes.map(plane.toPoint);
   const lengthM = last.odometerM - first.odometerM;
   const steps = Math.max(1, Math.round(lengthM / STATION_M));
-  const [elapsedMs, x, y] = [0, 0, 0].map(() => new Float64Array(steps + 1));
+  const [elapsedMs, x, y, accuracyM, speedDoubtMps, strayM] = range(6).map(() => new Float64Array(steps + 1));
 
   /** A cubic through the fixes, since at 1 Hz a straight line between them cuts every corner by metres. */
   function curve(axis: keyof Point, index: number, share: number) {
@@ -49,9 +54,13 @@ export function referenceLapOf(fixes: readonly Fix[]): ReferenceLap {
     elapsedMs[station] = from.trueMs + timeShare(from, to, share) * (to.trueMs - from.trueMs) - first.trueMs;
     x[station] = curve('x', index, share);
     y[station] = curve('y', index, share);
+    accuracyM[station] = accuracyOf(to);
+    speedDoubtMps[station] = to.speedDoubtMps;
+    strayM[station] = to.strayM;
   }
   const stepM = lengthM / steps || 1;
-  return { timeMs: last.trueMs - first.trueMs, lengthM, stepM, plane, elapsedMs, x, y, heading: headingsOf(x, y) };
+  const path = { plane, elapsedMs, x, y, heading: headingsOf(x, y) };
+  return { timeMs: last.trueMs - first.trueMs, lengthM, stepM, ...path, accuracyM, speedDoubtMps, strayM };
 }
 
 function headingsOf(x: Float64Array, y: Float64Array) {
@@ -62,6 +71,9 @@ function headingsOf(x: Float64Array, y: Float64Array) {
     return (heading += turn - 2 * Math.PI * Math.round(turn / (2 * Math.PI)));
   });
 }
+
+export const stationAt = ({ stepM, x }: ReferenceLap, distanceM: number) =>
+  clamp(Math.round(distanceM / stepM), 0, x.length - 1);
 
 /** One of a reference's columns at any distance. Past either end it runs on in a straight line. */
 export function valueAlong({ stepM }: ReferenceLap, column: Float64Array, distanceM: number): number {
@@ -75,4 +87,14 @@ export function slopeAlong(reference: ReferenceLap, column: Float64Array, distan
   return (
     (valueAlong(reference, column, distanceM + spanM) - valueAlong(reference, column, distanceM - spanM)) / (2 * spanM)
   );
+}
+
+/** Where the reference was this long before it got to a distance. */
+export function earlierBy(reference: ReferenceLap, distanceM: number, ms: number): number {
+  const { elapsedMs, stepM } = reference;
+  const atMs = valueAlong(reference, elapsedMs, distanceM) - ms;
+  let station = Math.min(stationAt(reference, distanceM), elapsedMs.length - 2);
+  while (station > 0 && elapsedMs[station] > atMs) station--;
+  while (station < elapsedMs.length - 2 && elapsedMs[station + 1] < atMs) station++;
+  return stepM * (station + (atMs - elapsedMs[station]) / (elapsedMs[station + 1] - elapsedMs[station]));
 }

@@ -50,7 +50,7 @@ export function fixBetween(from: Fix, to: Fix, distanceShare: number, share = ti
     odometerM: from.odometerM + distanceShare * (to.odometerM - from.odometerM),
     follows: to.follows,
     receiver: to.receiver,
-    doubtM: Math.max(from.doubtM, to.doubtM),
+    doubtM: from.doubtM + share * (to.doubtM - from.doubtM),
     speedDoubtMps: Math.max(from.speedDoubtMps, to.speedDoubtMps),
     strayM: from.strayM + share * (to.strayM - from.strayM),
   };

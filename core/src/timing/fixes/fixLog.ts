@@ -1,4 +1,5 @@
 import type { Steps } from '../../base/steps.ts';
+import { markWithHindsight } from './doubt.ts';
 import { extendTrail, fixBetween, FIXES_PER_STEP, type Fix } from './fix.ts';
 
 const FIELDS = 11;
@@ -34,6 +35,20 @@ class LoggedFix implements Fix {
   }
 }
 
+function write(page: Float64Array, at: number, fix: Fix) {
+  page[at] = fix.tMs;
+  page[at + 1] = fix.trueMs;
+  page[at + 2] = fix.lat;
+  page[at + 3] = fix.lon;
+  page[at + 4] = fix.speedMps;
+  page[at + 5] = fix.odometerM;
+  page[at + 6] = FOLLOWS.indexOf(fix.follows);
+  page[at + 7] = fix.doubtM;
+  page[at + 8] = fix.speedDoubtMps;
+  page[at + 9] = fix.strayM;
+  page[at + 10] = fix.receiver;
+}
+
 /** Fixes in time order, packed so that a day of them is a few tens of megabytes. */
 export class FixLog {
   length = 0;
@@ -42,18 +57,22 @@ export class FixLog {
   push(fix: Fix) {
     const at = (this.length++ % PAGE_FIXES) * FIELDS;
     if (at === 0) this.pages.push(new Float64Array(PAGE_FIXES * FIELDS));
-    const page = this.pages[this.pages.length - 1];
-    page[at] = fix.tMs;
-    page[at + 1] = fix.trueMs;
-    page[at + 2] = fix.lat;
-    page[at + 3] = fix.lon;
-    page[at + 4] = fix.speedMps;
-    page[at + 5] = fix.odometerM;
-    page[at + 6] = FOLLOWS.indexOf(fix.follows);
-    page[at + 7] = fix.doubtM;
-    page[at + 8] = fix.speedDoubtMps;
-    page[at + 9] = fix.strayM;
-    page[at + 10] = fix.receiver;
+    write(this.pages[this.pages.length - 1], at, fix);
+  }
+
+  /** Puts a run of fixes in the place of those with the same times. The odometer stays as it was at both ends. */
+  revise(fixes: readonly Fix[]) {
+    const first = this.indexAfter(fixes[0].tMs) - 1;
+    if (first < 0) return;
+    const [fromM, toM] = [0, fixes.length - 1].map(
+      (index) => this.at(first + index).odometerM - fixes[index].odometerM,
+    );
+    const lengthM = fixes[fixes.length - 1].odometerM - fixes[0].odometerM;
+    fixes.forEach((fix, index) => {
+      const odometerM = fix.odometerM + fromM + ((toM - fromM) * (fix.odometerM - fixes[0].odometerM)) / lengthM;
+      const at = first + index;
+      write(this.pages[Math.floor(at / PAGE_FIXES)], (at % PAGE_FIXES) * FIELDS, { ...fix, odometerM });
+    });
   }
 
   at(index: number): Fix {
@@ -64,7 +83,13 @@ export class FixLog {
   ofLap({ startMs, endMs }: { startMs: number; endMs: number }): Fix[] {
     const [first, end] = [this.indexAfter(startMs), this.indexAfter(endMs)];
     const inside = Array.from({ length: end - first }, (_, index) => this.at(first + index));
-    return [...this.around(first, startMs), ...inside.filter(({ tMs }) => tMs < endMs), ...this.around(end, endMs)];
+    const fixes = [
+      ...this.around(first, startMs),
+      ...inside.filter(({ tMs }) => tMs < endMs),
+      ...this.around(end, endMs),
+    ];
+    markWithHindsight(fixes);
+    return fixes;
   }
 
   /** The drive from this fix on, for this far at most. */

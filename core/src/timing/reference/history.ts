@@ -6,7 +6,7 @@ import { lastMidnightMs, todaysConditions } from '../../sessions/conditions.ts';
 import { dateOf } from '../../sessions/dating.ts';
 import type { Session } from '../../sessions/session.ts';
 import type { Fix } from '../fixes/fix.ts';
-import { readLapFixes } from '../fixes/fixReader.ts';
+import { readLapMotion } from '../motion/hindsight.ts';
 import { pinnedLapPreference, referenceScopePreference } from '../preferences.ts';
 import {
   findBestLap,
@@ -82,7 +82,7 @@ export function createHistory(needs: Needs): History {
     },
     fixesOf(sessionId, lap) {
       const question = [sessionId, lap.startMs, lap.endMs];
-      const fixes = answerTo(lapFixes, question, () => readLapFixes(sessions, sessionId, lap));
+      const fixes = answerTo(lapFixes, question, () => readLapMotion(sessions, sessionId, lap, { clock }));
       if (fixes) lapFixes.delete(JSON.stringify(question));
       return fixes;
     },

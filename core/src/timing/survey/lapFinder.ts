@@ -30,6 +30,7 @@ export class LapFinder {
   private readonly fixes: FixLog;
   /** Undefined once the track is settled. */
   private search?: { options: TrackOptions; trail: Fix[]; surveyAtM: number; survey?: Steps };
+  private isOutdated = false;
 
   /** `fixes` holds each fix before it is taken. Given a settled track, it carries on from the end of its last lap. */
   constructor(fixes: FixLog, start: TrackOptions | MeasuredLaps) {
@@ -78,6 +79,13 @@ export class LapFinder {
     this.search = { ...this.search, options, trail, survey: this.surveyAndTimeAgain(trail, options) };
   }
 
+  /** Fixes that it has taken have been revised. Has no effect once the track is settled. */
+  timeAgain() {
+    if (!this.search) return;
+    this.isOutdated = true;
+    this.consider(this.search.options);
+  }
+
   /** Earlier fixes will not be timed again. The last lap counts as needed, since it may become the reference. */
   get needsFixesFromMs() {
     return (this.search ? this.search.trail[0]?.tMs : this.found.laps.at(-1)?.startMs) ?? -Infinity;
@@ -86,7 +94,7 @@ export class LapFinder {
   private *surveyAndTimeAgain(trail: readonly Fix[], options: TrackOptions): Steps {
     const { fixes, latestFix } = this;
     const timedTrack = yield* survey(latestFix ? uniq([...trail, latestFix]) : [], options);
-    if (isEqual(timedTrack, this.found.timedTrack)) return;
+    if (!this.isOutdated && isEqual(timedTrack, this.found.timedTrack)) return;
     const next = new LapsOnTrack(timedTrack);
     const takenCount = latestFix ? fixes.indexAfter(latestFix.tMs) : 0;
     for (let index = 0; index < takenCount; index++) {
@@ -94,5 +102,6 @@ export class LapFinder {
       next.timer?.take(fixes.at(index));
     }
     this.found = next;
+    this.isOutdated = false;
   }
 }

@@ -1,0 +1,78 @@
+import type { Gear, Gearing } from './gearing.ts';
+import { readingAt, type SensorLog } from './sensorLog.ts';
+
+/** A shaft and GPS may be out of step by this much, and by this share of the lead between them. */
+const SLACK = { seconds: 0.02, ofLead: 0.1 };
+/** A shaft that changes this much more than the car may be between two gears. */
+const JUMP = { mps: 0.4, mps2: 5 };
+/** It takes this long, and so can hide between slow fixes. */
+const SHIFT_S = 0.7;
+/** Tyres grow, wear and get changed. */
+const RESIZE_OVER_S = 40;
+
+export interface Expected {
+  trendMps: number;
+  reachMps: number;
+  likelyMps: number;
+  accelerationMps2: number;
+}
+
+/** The car's speed by the most exact shaft that is turning. */
+export class Driveline {
+  /** NaN where none is. */
+  mps = NaN;
+  /** Of its usual difference from GPS speed. */
+  variance = 1;
+  isShifting = false;
+  private gearings: readonly Gearing[] = [];
+  private shaft = -1;
+  private turns = NaN;
+  private sinceJumpS = 0;
+  private gear?: Gear;
+  private size = 1;
+
+  learn(gearings: readonly Gearing[]) {
+    [this.gearings, this.gear, this.size] = [gearings, undefined, 1];
+  }
+
+  /** Keeps its gear while it turns smoothly and within reach of its trend. Otherwise takes the one nearest to the likeliest speed. */
+  take(log: SensorLog, row: number, seconds: number, { trendMps, reachMps, likelyMps, accelerationMps2 }: Expected) {
+    const { gearings } = this;
+    this.mps = NaN;
+    for (let index = 0; index < gearings.length; index++) {
+      const { shaft, gears, leadMs, earlyS, slipS2pm } = gearings[index];
+      const turns = this.size * readingAt(log.shafts[shaft], log.placeBefore(row, leadMs));
+      if (!(turns > 0)) continue;
+      const highMps = accelerationMps2 * (earlyS + slipS2pm * trendMps);
+      const slackMps = accelerationMps2 * (SLACK.seconds + SLACK.ofLead * (leadMs / 1000 + Math.abs(earlyS)));
+      const held = shaft === this.shaft ? this.gear : undefined;
+      const jumpMps = held ? (turns - this.turns) * held.mps - accelerationMps2 * seconds : 0;
+      const hasJumped = seconds > SHIFT_S || Math.abs(jumpMps) > JUMP.mps + JUMP.mps2 * seconds;
+      this.sinceJumpS = hasJumped ? 0 : this.sinceJumpS + seconds;
+      const isHeld = held && this.sinceJumpS > SHIFT_S && Math.abs(turns * held.mps - highMps - trendMps) < reachMps;
+      const gear = isHeld ? held : nearestOf(gears, (likelyMps + highMps) / turns);
+      this.isShifting = hasJumped || (this.gear !== undefined && gear !== this.gear);
+      this.shaft = shaft;
+      this.turns = turns;
+      this.gear = gear;
+      this.mps = turns * gear.mps - highMps;
+      this.variance = gear.spreadMps * gear.spreadMps + slackMps * slackMps;
+      return;
+    }
+  }
+
+  resizeTo(gpsMps: number, seconds: number) {
+    this.size *= 1 + ((1 - this.mps / gpsMps) * seconds) / RESIZE_OVER_S;
+  }
+}
+
+function nearestOf(gears: readonly Gear[], mps: number) {
+  let nearest = gears[0];
+  for (let index = 0, least = Infinity; index < gears.length; index++) {
+    const off = gears[index].mps - mps;
+    if (off * off >= least) continue;
+    nearest = gears[index];
+    least = off * off;
+  }
+  return nearest;
+}
