@@ -1,25 +1,16 @@
-import { formatLapTime } from '@rtd/core/channels/numbers';
 import type { Exportable, ExportKind } from '@rtd/core/logs/exportSession';
 import { MOST_FILE_MB } from '@rtd/core/logs/limits';
-import { lapWord, scoredMs, type Lap } from '@rtd/core/timing/laps/lap';
-import { xor } from 'es-toolkit';
 import Share from 'lucide-react-native/icons/share';
-import Square from 'lucide-react-native/icons/square';
-import SquareCheck from 'lucide-react-native/icons/square-check';
 import { useState } from 'react';
-import { FlatList } from 'react-native';
 import { useServices } from '../state/contexts';
 import { useToasts } from '../state/toasts';
-import { lapNotes } from '../timing/laps/lapNotes';
+import { bestLapNumbers, ExtentChoice, LapChoices } from '../timing/laps/LapChoices';
 import { Button } from '../ui/Button';
-import { Icon } from '../ui/Icon';
 import { Progress } from '../ui/Progress';
 import { Segmented, type Option } from '../ui/Segmented';
 import { Sheet } from '../ui/Sheet';
-import { Row, Stack } from '../ui/stacks';
+import { Stack } from '../ui/stacks';
 import { Text } from '../ui/Text';
-import { touch } from '../ui/tokens';
-import { Touch } from '../ui/Touch';
 import { useJob } from '../ui/useJob';
 
 const NO_EDITS = 'Importing it brings back no name, notes, drivers, cones, exclusions or stop edits.';
@@ -53,20 +44,21 @@ const KINDS: Option<ExportKind>[] = [
   },
 ];
 
-const EXTENTS = [
-  { value: false, label: 'Whole session' },
-  { value: true, label: 'Chosen laps' },
-];
+interface ExportSheetProps extends Exportable {
+  /** Where the session is stored here. */
+  onSessionFile?(): void;
+  onClose(): void;
+}
 
 /** Needs no cockpit, so the pit wall shows it too. */
-export function ExportSheet({ onClose, ...exportable }: Exportable & { onClose(): void }) {
+export function ExportSheet({ onSessionFile, onClose, ...exportable }: ExportSheetProps) {
   const { title, laps } = exportable;
   const { clock, files } = useServices();
   const { toast } = useToasts();
   const { progress, run } = useJob();
   const [kind, setKind] = useState<ExportKind>('racecapture');
   const [isByLap, setByLap] = useState(false);
-  const [chosen, setChosen] = useState(() => laps.filter(({ isBest }) => isBest).map(({ number }) => number));
+  const [chosen, setChosen] = useState(() => bestLapNumbers(laps));
 
   async function save() {
     await run(async (job) => {
@@ -94,15 +86,8 @@ export function ExportSheet({ onClose, ...exportable }: Exportable & { onClose()
         value={kind}
         onChange={setKind}
       />
-      {laps.length > 0 && (
-        <Segmented
-          label="Include"
-          options={EXTENTS}
-          error={isByLap && chosen.length === 0 ? 'Choose at least one lap.' : undefined}
-          value={isByLap}
-          onChange={setByLap}
-        />
-      )}
+      {onSessionFile && !isByLap && <Button label="Make a session file instead" onPress={onSessionFile} />}
+      {laps.length > 0 && <ExtentChoice chosen={chosen} value={isByLap} onChange={setByLap} />}
       {kind !== 'laps' && !isByLap && (
         <Text kind="small">Over {MOST_FILE_MB} MB it comes in parts, which import as one session.</Text>
       )}
@@ -120,41 +105,12 @@ export function ExportSheet({ onClose, ...exportable }: Exportable & { onClose()
   return (
     <Sheet title="Export" subtitle={title} onClose={close} scroll={!isByLap} footer={footer}>
       {isByLap ? (
-        <FlatList
-          ListHeaderComponent={choices}
-          data={laps}
-          extraData={chosen}
-          keyExtractor={({ number }) => `${number}`}
-          renderItem={({ item }) => (
-            <LapChoice
-              lap={item}
-              isChosen={chosen.includes(item.number)}
-              onPress={() => setChosen(xor(chosen, [item.number]))}
-            />
-          )}
-        />
+        <LapChoices laps={laps} chosen={chosen} onChange={setChosen}>
+          {choices}
+        </LapChoices>
       ) : (
         choices
       )}
     </Sheet>
-  );
-}
-
-function LapChoice({ lap, isChosen, onPress }: { lap: Lap; isChosen: boolean; onPress(): void }) {
-  return (
-    <Touch role="checkbox" aria-checked={isChosen} onPress={onPress}>
-      <Row gap="m" style={{ minHeight: touch.finger }}>
-        <Icon glyph={isChosen ? SquareCheck : Square} tone={isChosen ? 'accent' : 'outline'} size={22} />
-        <Text kind="strong">
-          {lapWord(lap)} {lap.number}
-        </Text>
-        <Text kind="small" numberOfLines={1} fill>
-          {[lap.isBest && 'Best', lapNotes(lap)].filter(Boolean).join(' · ')}
-        </Text>
-        <Text kind="heading" tone={lap.isBest ? 'best' : 'text'}>
-          {lap.didNotFinish ? 'DNF' : formatLapTime(scoredMs(lap))}
-        </Text>
-      </Row>
-    </Touch>
   );
 }

@@ -1,11 +1,13 @@
 import { titleOf } from '@rtd/core/analysis/sessionList';
 import type { Session } from '@rtd/core/sessions/session';
 import { sessionTrack } from '@rtd/core/timing/laps/stored';
-import Share from 'lucide-react-native/icons/share';
+import FileOutput from 'lucide-react-native/icons/file-output';
 import { useState } from 'react';
 import { useHidesTimes, useLaps } from '../sessions/useSession';
+import { FileSheet } from '../sharing/file/FileSheet';
 import { useCockpit } from '../state/contexts';
 import { documentsOf, useStored } from '../state/stored';
+import { bestLapNumbers } from '../timing/laps/LapChoices';
 import { Button, IconButton } from '../ui/Button';
 import { useWindowClass } from '../ui/useWindowClass';
 import { ExportSheet } from './ExportSheet';
@@ -13,22 +15,23 @@ import { ExportSheet } from './ExportSheet';
 export function SessionExport({ session, onClose }: { session: Session; onClose(): void }) {
   const { reader } = useCockpit().math;
   const timedTrack = useStored(documentsOf(sessionTrack, session.id)).data?.[0];
-  const { data: laps } = useLaps(session.id);
-  const hidesTimes = useHidesTimes(session);
+  const { data: timed } = useLaps(session.id);
+  const laps = useHidesTimes(session) ? [] : timed;
+  const [wantsFile, setWantsFile] = useState(false);
+  if (!laps) return null;
+  if (wantsFile) return <FileSheet {...{ session, laps, onClose }} lapNumbers={bestLapNumbers(laps)} />;
   return (
-    laps && (
-      <ExportSheet
-        {...{ reader, session, timedTrack, onClose }}
-        laps={hidesTimes ? [] : laps}
-        title={titleOf(session)}
-      />
-    )
+    <ExportSheet
+      {...{ reader, session, timedTrack, laps, onClose }}
+      title={titleOf(session)}
+      onSessionFile={() => setWantsFile(true)}
+    />
   );
 }
 
 export function ExportButton({ session }: { session: Session }) {
   const [isOpen, setOpen] = useState(false);
-  const button = { label: 'Export', icon: Share, onPress: () => setOpen(true) };
+  const button = { label: 'Export', icon: FileOutput, onPress: () => setOpen(true) };
   return (
     <>
       {useWindowClass().size === 'wide' ? <Button {...button} /> : <IconButton tone="text" {...button} />}

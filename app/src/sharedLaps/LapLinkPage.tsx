@@ -13,6 +13,7 @@ import { LinkPage } from '../ui/LinkPage';
 import { ListRow } from '../ui/ListRow';
 import { Sheet } from '../ui/Sheet';
 import { Stack } from '../ui/stacks';
+import { space } from '../ui/tokens';
 import { VisitedLaps } from './VisitedLaps';
 import { visitedLink, WithVisit } from './WithVisit';
 
@@ -26,9 +27,11 @@ interface LapLinkPageProps {
 export function LapLinkPage(props: LapLinkPageProps) {
   return (
     <LinkPage>
-      <WithVisit url={props.url}>
-        {(visit) => <VisitedLaps visit={visit} actions={<KeepButton {...props} visit={visit} />} />}
-      </WithVisit>
+      <Stack fill style={{ paddingTop: space.s }}>
+        <WithVisit url={props.url}>
+          {(visit) => <VisitedLaps visit={visit} actions={<KeepButton {...props} visit={visit} />} />}
+        </WithVisit>
+      </Stack>
     </LinkPage>
   );
 }

@@ -35,10 +35,11 @@ const TAB_PATHS = { Dashboard: '', Track: 'track', Analysis: 'analysis', Setup: 
 
 const linking: LinkingOptions<RouteList> = {
   prefixes: ['racetelemetry://'],
-  // A screen opened by its address lies on the tab that the address starts with.
+  // A screen opened by its address lies on the tab that the address starts with. A link's laps lie on Analysis.
   getStateFromPath(path, config) {
     const state = getStateFromPath(path, config);
-    const tab = findKey(TAB_PATHS, (start) => start === /\w+/.exec(path)?.[0]);
+    const first = /\w+/.exec(path)?.[0];
+    const tab = first === 'laps' ? 'Analysis' : findKey(TAB_PATHS, (start) => start === first);
     if (!tab || !state?.routes[1]) return state;
     return { index: 1, routes: [{ name: 'Tabs', state: { routes: [{ name: tab }] } }, state.routes[1]] };
   },

@@ -13,7 +13,7 @@ import { readStored, type Stored } from '../openStored.ts';
 import { report, table } from '../terminal.ts';
 
 export const usage =
-  "sessions FILE [--json]\n  The sessions in a backup, or in the app's database. The file is left unchanged.";
+  "sessions FILE [--json]\n  The sessions in a backup, a session file or the app's database. The file is left unchanged.";
 
 export async function run(args: string[]) {
   const { values, positionals } = parseArgs({ args, allowPositionals: true, options: { json: { type: 'boolean' } } });

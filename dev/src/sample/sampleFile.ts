@@ -41,10 +41,9 @@ async function nameCorners({ documents, preferences, sessions }: Storage) {
 /** The simulated drive, put through the app's own import and written as any session file is. */
 export async function sampleFile() {
   const storage = await openStorage(nodeSqlite(), nodeClock());
-  const { entries, garage, sessions } = storage;
-  await garage.rename(garage.state.get().car, 'Simulated car');
+  const { entries, sessions } = storage;
   await importAsSample(storage);
-  await sessions.update(ID, { name: 'Sample session', notes: NOTES });
+  await sessions.update(ID, { name: 'Sample session', theirCar: 'Simulated car', notes: NOTES });
   await entries.of(driverChanges, ID).put({ atMs: 0, driver: { id: 'sam sample', name: 'Sam Sample' } });
   await createEditor(storage).retime(ID, SAMPLE_PARK);
   await nameCorners(storage);
