@@ -3,7 +3,7 @@ import { Dimensions } from 'react-native';
 import { unvisited } from './testing/layout/coverage';
 import { inspect } from './testing/layout/inspect';
 import { WINDOWS } from './testing/layout/phones';
-import { tourAnalysis } from './testing/tour/analysis';
+import { tourAnalysis, tourCoach } from './testing/tour/analysis';
 import { tourBanners, tourDash } from './testing/tour/dash';
 import { tourFirstRun } from './testing/tour/firstRun';
 import { tourGarage } from './testing/tour/garage';
@@ -28,6 +28,7 @@ test.each([
   ['the garage', tourGarage],
   ['the logbook', tourLogbook],
   ['the card on parking', tourParking],
+  ['the coach', tourCoach],
   ['Setup', tourSetup],
   ['Settings', tourSettings],
 ])(

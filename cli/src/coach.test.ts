@@ -1,5 +1,5 @@
 import { ovalLog } from '@rtd/core/analysis/testing/ovalLog';
-import { withHabit } from '@rtd/core/coach/testing/coached';
+import { withHabit } from '@rtd/core/coach/testing/habits';
 import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';

@@ -1,4 +1,5 @@
 import { alarmsFeature } from '../alarms/feature';
+import { coachFeature } from '../analysis/coach/feature';
 import { analysisFeature } from '../analysis/feature';
 import { backgroundFeature } from '../background/feature';
 import { backupFeature } from '../backup/feature';
@@ -49,6 +50,7 @@ export const FEATURES: readonly Feature[] = [
   recordingFeature,
   backgroundFeature,
   analysisFeature,
+  coachFeature,
   logsFeature,
   setupFeature,
   diagnosticsFeature,

@@ -8,6 +8,9 @@ const SHOW_PROGRESS_AFTER_MS = 300;
 /** Each draws the screen again. */
 const STEPS = 20;
 
+/** Samples never change, and are too many to compare with those of the last result. */
+export const OF_SAMPLES = { staleTime: Infinity, structuralSharing: false } as const;
+
 interface StoredJob<T> extends Omit<Stored<T>, 'read'> {
   read(pacing: Pacing): Promise<T>;
 }

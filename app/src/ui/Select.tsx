@@ -2,7 +2,7 @@ import Check from 'lucide-react-native/icons/check';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import Search from 'lucide-react-native/icons/search';
 import { useState } from 'react';
-import { Field } from './Field';
+import { Field, type FieldProps } from './Field';
 import { Icon } from './Icon';
 import { ListRow } from './ListRow';
 import type { ChoiceProps } from './Segmented';
@@ -16,21 +16,36 @@ const SEARCH_FROM = 12;
 
 /** One of many choices, picked from a sheet. */
 export function Select<T>(props: ChoiceProps<T> & { placeholder?: string; fill?: boolean }) {
-  const { label, options, value, disabled, placeholder = 'Choose' } = props;
+  const { options, value, placeholder = 'Choose' } = props;
   const [isOpen, setOpen] = useState(false);
   const chosen = options.find((option) => option.value === value);
-  const shown = chosen?.label ?? placeholder;
   return (
-    <Field {...props}>
-      <Touch aria-label={`${label}: ${shown}`} disabled={disabled} onPress={() => setOpen(true)}>
+    <>
+      <SelectBox {...props} shown={chosen?.label ?? placeholder} isBlank={!chosen} onPress={() => setOpen(true)} />
+      {isOpen && <ChoiceSheet {...props} onClose={() => setOpen(false)} />}
+    </>
+  );
+}
+
+interface SelectBoxProps extends FieldProps {
+  shown: string;
+  isBlank?: boolean;
+  disabled?: boolean;
+  onPress(): void;
+}
+
+/** The closed face of a choice, for one that has a sheet of its own. */
+export function SelectBox({ shown, isBlank, disabled, onPress, ...field }: SelectBoxProps) {
+  return (
+    <Field {...field}>
+      <Touch aria-label={`${field.label}: ${shown}`} disabled={disabled} onPress={onPress}>
         <Row style={useControlStyles().box}>
-          <Text kind="strong" tone={chosen ? 'text' : 'muted'} numberOfLines={1} fill>
+          <Text kind="strong" tone={isBlank ? 'muted' : 'text'} numberOfLines={1} fill>
             {shown}
           </Text>
           <Icon glyph={ChevronDown} tone="muted" />
         </Row>
       </Touch>
-      {isOpen && <ChoiceSheet {...props} onClose={() => setOpen(false)} />}
     </Field>
   );
 }

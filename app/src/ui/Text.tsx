@@ -34,3 +34,6 @@ export function Text({ kind = 'body', tone, align, fill, style, ...props }: Text
     />
   );
 }
+
+/** Keeps each number on one line with its units. */
+export const unbroken = (words: string) => words.replace(/(\d) /g, '$1\u00a0');

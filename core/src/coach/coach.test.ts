@@ -13,7 +13,8 @@ import { modelChoice } from './model.ts';
 import { readPractices } from './practice.ts';
 import { chanceOfT } from './statistics.ts';
 import { MEASURES, sortedBy } from './table.ts';
-import { coached, coachLast, IDENTICAL_LAPS, withHabit } from './testing/coached.ts';
+import { coached, coachLast } from './testing/coached.ts';
+import { IDENTICAL_LAPS, withHabit } from './testing/habits.ts';
 import { describeAction, whyNoTips } from './wording.ts';
 
 const EARLY = [{}, { brakesEarlyM: 20 }];

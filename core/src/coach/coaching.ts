@@ -5,7 +5,7 @@ import { isSameStretch, type SessionLap } from '../analysis/stretch.ts';
 import { inSteps, type Pacing } from '../base/giveWay.ts';
 import type { Storage } from '../storage/storage.ts';
 import { FEWEST, findHabits, type Tip } from './habits.ts';
-import { modelChoice, readModel, type Model } from './model.ts';
+import { readModel, type Model } from './model.ts';
 import { readTellingLaps, type Practice } from './practice.ts';
 import { studyLaps, type Study } from './study.ts';
 import { sift, type SiftedLap } from './traffic.ts';
@@ -38,8 +38,7 @@ export async function coach(
   const { sessions: reader, documents, entries, faults } = storage;
   const [{ sessionId }] = practice.laps;
   const preferences = withItsCorners(storage.preferences, await entries.all(sessionId));
-  const [choice] = await entries.of(modelChoice, sessionId).all();
-  const chosen = choice && (await readModel(storage, choice, practice));
+  const chosen = await readModel(storage, practice);
   const others = practice.laps.filter((lap) => !chosen?.laps.some((each) => isSameStretch(each, lap)));
   const [ownLaps, model] = others.length > 0 ? [others, chosen] : [practice.laps];
 

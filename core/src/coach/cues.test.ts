@@ -8,7 +8,8 @@ import '../timing/testing/timedCar.ts';
 import { bareTrack } from '../tracks/track.ts';
 import { cuesPreference } from './cue.ts';
 import { planCue } from './planCue.ts';
-import { coached, IDENTICAL_LAPS, withHabit } from './testing/coached.ts';
+import { coached } from './testing/coached.ts';
+import { IDENTICAL_LAPS, withHabit } from './testing/habits.ts';
 
 const EARLY = [{}, { brakesEarlyM: 20 }];
 const CALL = 'Turn B. Brake later.';

@@ -1,5 +1,6 @@
 /** Whether the tips from a driver's last time out worked this time. */
 import { meanBy, takeRight } from 'es-toolkit';
+import { sessionNameOf } from '../analysis/sessionName.ts';
 import type { Pacing } from '../base/giveWay.ts';
 import { sessionsBefore } from '../outings/history.ts';
 import { areRivals, bestsOf } from '../sessions/rivals.ts';
@@ -7,7 +8,6 @@ import type { Session } from '../sessions/session.ts';
 import { isSameCourse } from '../timing/laps/lap.ts';
 import { coach, type Coaching, type CoachStorage } from './coaching.ts';
 import { FEWEST, type Tip } from './habits.ts';
-import { sessionNameOf } from './model.ts';
 import { isDrivenAlike, MOST_LAPS, readPractices, type Practice } from './practice.ts';
 import { chanceOfShift } from './statistics.ts';
 import { lostThrough } from './study.ts';

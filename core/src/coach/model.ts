@@ -1,9 +1,8 @@
 import { sortBy } from 'es-toolkit';
 import { z } from 'zod';
-import { shortWhen, titleOf } from '../analysis/sessionList.ts';
+import { sessionNameOf } from '../analysis/sessionName.ts';
 import { nameOf, type SessionLap } from '../analysis/stretch.ts';
 import { defineEntries } from '../database/entry.ts';
-import type { Session } from '../sessions/session.ts';
 import type { Storage } from '../storage/storage.ts';
 import { holdsMoment } from '../timing/laps/lap.ts';
 import { isDrivenAlike, MOST_LAPS, readTellingLaps, type Practice } from './practice.ts';
@@ -30,14 +29,14 @@ export interface Model {
   sessionName?: string;
 }
 
-export const sessionNameOf = (session: Session) => `${titleOf(session)}, ${shortWhen(session)}`;
-
-/** None where the choice has been deleted since, or is the practice's own driver. */
+/** None where nothing is chosen, or it has been deleted since, or is the practice's own driver. */
 export async function readModel(
-  { documents, sessions }: Pick<Storage, 'documents' | 'sessions'>,
-  { sessionId, atMs, takes }: ModelChoice,
+  { documents, entries, sessions }: Pick<Storage, 'documents' | 'entries' | 'sessions'>,
   { ownLaps: [own] }: Practice,
 ): Promise<Model | undefined> {
+  const [choice] = await entries.of(modelChoice, own.sessionId).all();
+  if (!choice) return undefined;
+  const { sessionId, atMs, takes } = choice;
   const session = await sessions.get(sessionId);
   const all = session ? await readTellingLaps(documents, sessionId) : [];
   const chosen = all.find((lap) => holdsMoment(lap, atMs));

@@ -23,6 +23,9 @@ const MOST_LULLS_BACK = 3;
 export const cueIdOf = ({ corner: { bend } }: Tip, { practice: { laps } }: Coaching) =>
   `${bend.lat.toFixed(5)},${bend.lon.toFixed(5)} ${laps[0].direction} ${laps[0].driverId ?? ''}`;
 
+export const isCueFor = ({ id, action }: Cue, tip: Tip, coaching: Coaching) =>
+  id === cueIdOf(tip, coaching) && action === ACTIONS[tip.action].cue;
+
 /** None where no straight before the corner is long enough. */
 export function planCue(
   tip: Tip,

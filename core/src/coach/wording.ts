@@ -1,4 +1,5 @@
 import { upperFirst } from 'es-toolkit';
+import { nameOf, type SessionLap } from '../analysis/stretch.ts';
 import { displayOf, type UnitChoice } from '../channels/display.ts';
 import { countOf, formatNumber } from '../channels/numbers.ts';
 import { lapWord, type Lap } from '../timing/laps/lap.ts';
@@ -29,6 +30,12 @@ function listLaps(laps: readonly Lap[]) {
 }
 
 export const describeModel = ({ name, sessionName }: Model) => (sessionName ? `${name} (${sessionName})` : name);
+
+/** "Lap 4", with its driver or session where that is the model's. */
+export function describeLap(lap: SessionLap, { model }: Coaching): string {
+  const origin = model?.laps.includes(lap) && (model.sessionName ?? lap.driver);
+  return `${upperFirst(nameOf(lap))}${origin ? ` (${origin})` : ''}`;
+}
 
 /** "brake about 10 m later" */
 export function describeAction({ action, amount }: Tip, choice: UnitChoice): string {

@@ -1,3 +1,4 @@
+import { elapsedAt } from '@rtd/core/analysis/alignment';
 import { scaleOf, type Strip } from '@rtd/core/analysis/chart/strips';
 import { areaOf, leftOf, outlineOf, topOf } from '@rtd/core/analysis/chart/thinning';
 import { valueAt } from '@rtd/core/analysis/series';
@@ -12,12 +13,14 @@ import { Text } from '../../ui/Text';
 import { useTheme } from '../../ui/theme';
 import { space, type Tone } from '../../ui/tokens';
 import { useSize } from '../../ui/useSize';
+import { PointShape } from './points';
 import { onAxis, useAcross, useCursor, useViewport, useScene } from './scene';
 import { useSlotTones } from './slots';
 
 const HEADER = 24;
 const FOOT = 6;
 const DOT = 9;
+const POINT_INSET = 7;
 const DIGIT_WIDTH = 8.4;
 
 interface StripProps {
@@ -91,13 +94,22 @@ function useLineTone({ isDelta, lines }: Strip) {
 const Lines = memo(function Lines({ strip, width, height, up, window }: StripProps & { window: Range }) {
   const theme = useTheme();
   const toneOf = useLineTone(strip);
-  const frame = { across: onAxis(window, useScene().axis), up, width, height };
+  const { axis, comparison, opened } = useScene();
+  const frame = { across: onAxis(window, axis), up, width, height };
   const [chosen] = strip.lines;
   const lines = strip.lines.map((line, slot) => {
     if (!line) return null;
     const weight = slot === 0 ? 2 : 1;
     const colour = theme[toneOf(slot, line.y[line.y.length - 1])];
     return <Outlined key={slot} outline={outlineOf(line, frame, weight)} colour={colour} weight={weight} />;
+  });
+  const points = (opened?.points ?? []).map(({ kind, slot, atM }) => {
+    const line = strip.marks.includes(kind) && strip.lines[slot];
+    const place = axis.kind === 'distance' ? atM : elapsedAt(comparison.aligned[slot], atM);
+    const value = line ? valueAt(line, place) : NaN;
+    if (Number.isNaN(value)) return null;
+    const [x, y] = [leftOf(place, frame), clamp(topOf(value, frame), POINT_INSET, height - POINT_INSET)];
+    return <PointShape key={`${kind} ${slot}`} {...{ kind, x, y }} colour={theme[toneOf(slot, value)]} />;
   });
   return (
     <Svg width={width} height={height}>
@@ -108,6 +120,7 @@ const Lines = memo(function Lines({ strip, width, height, up, window }: StripPro
         </>
       )}
       {lines.reverse()}
+      {points.reverse()}
     </Svg>
   );
 });

@@ -6,7 +6,7 @@ import type { Range } from '@rtd/core/channels/scale';
 import { keepPreviousData } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { useStored } from '../../state/stored';
-import { OF_SAMPLES } from './queries';
+import { OF_SAMPLES } from '../../state/storedJob';
 import { useAtCursor, useScene, useViewport } from './scene';
 
 // A long session is drawn from an outline. What is zoomed into, and what lies at the cursor, is read as it is needed.

@@ -1,6 +1,7 @@
 import { compareLaps, readOverlays, wholeSession, type Comparison } from '@rtd/core/analysis/comparison';
-import { cornerMapsPreference, isNamed, withCornerMap } from '@rtd/core/analysis/debrief/corners';
+import { cornerMapsPreference, namedBendsIn, withCornerMap } from '@rtd/core/analysis/debrief/corners';
 import { debriefOf } from '@rtd/core/analysis/debrief/debrief';
+import { readPoints } from '@rtd/core/analysis/debrief/points';
 import { readGrip } from '@rtd/core/analysis/grip';
 import type { SessionLap, Stretch } from '@rtd/core/analysis/stretch';
 import type { Channel } from '@rtd/core/channels/channel';
@@ -9,11 +10,8 @@ import type { SampleReader } from '@rtd/core/sessions/session';
 import { keepPreviousData } from '@tanstack/react-query';
 import { usePreference } from '../../state/preferences';
 import { useStored, writesToSession } from '../../state/stored';
-import { useStoredJob } from '../../state/storedJob';
+import { OF_SAMPLES, useStoredJob } from '../../state/storedJob';
 import { useScene } from './scene';
-
-/** Samples never change, and are too many to compare with those of the last result. */
-export const OF_SAMPLES = { staleTime: Infinity, structuralSharing: false } as const;
 
 export function useSessionChannels(reader: SampleReader, sessionId: string) {
   const [math] = usePreference(mathChannelsPreference);
@@ -28,7 +26,7 @@ export function useSessionChannels(reader: SampleReader, sessionId: string) {
 /** The picked laps, or with none, the whole session. A layout met for the first time is remembered. */
 export function useComparison(reader: SampleReader, whole: Stretch, picks: SessionLap[], laps: readonly SessionLap[]) {
   const [cornerMaps, setCornerMaps] = usePreference(cornerMapsPreference, 'suggest');
-  const renamed = cornerMaps.flatMap(({ bends }) => bends.filter(isNamed));
+  const renamed = namedBendsIn(cornerMaps);
   return useStoredJob({
     ...OF_SAMPLES,
     queryKey: ['comparison', picks.length ? picks : whole, renamed],
@@ -64,6 +62,15 @@ export function useDebrief(reader: SampleReader, comparison: Comparison, bestPas
     enabled: comparison.stretches.length > 1,
   });
 }
+
+/** Each corner's brake, apex and throttle points, on every lap compared. */
+export const usePoints = (reader: SampleReader, comparison: Comparison, enabled: boolean) =>
+  useStored({
+    ...OF_SAMPLES,
+    queryKey: ['points', comparison.stretches, comparison.cornerMap?.lengthM],
+    read: () => readPoints(reader, comparison),
+    enabled,
+  });
 
 /** These channels of every lap compared. While others load, it gives the last ones, with their own comparison. */
 export function useOverlays(wanted: Channel[]) {

@@ -2,6 +2,7 @@ import type { Axis } from '@rtd/core/analysis/chart/strips';
 import type { Playhead, Viewport } from '@rtd/core/analysis/chart/viewport';
 import type { Comparison } from '@rtd/core/analysis/comparison';
 import type { Corner } from '@rtd/core/analysis/debrief/corners';
+import type { PassPoint } from '@rtd/core/analysis/debrief/points';
 import type { Channel } from '@rtd/core/channels/channel';
 import type { Range } from '@rtd/core/channels/scale';
 import type { SampleReader } from '@rtd/core/sessions/session';
@@ -22,6 +23,8 @@ export interface Scene {
   playhead: Playhead;
   /** The ordinals of the corners that the debrief lists. */
   costliest: number[];
+  /** The corner that is zoomed to, from whose start the delta counts. */
+  opened?: { corner: Corner; points: PassPoint[] };
   openCorner(corner: Corner): void;
 }
 

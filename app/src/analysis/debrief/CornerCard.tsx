@@ -5,7 +5,7 @@ import { displayOf } from '@rtd/core/channels/display';
 import { formatDelta } from '@rtd/core/channels/numbers';
 import { useUnits } from '../../state/preferences';
 import { Divider, Row, Stack } from '../../ui/stacks';
-import { Text } from '../../ui/Text';
+import { Text, unbroken } from '../../ui/Text';
 import { themedStyles } from '../../ui/theme';
 import { RADIUS, space } from '../../ui/tokens';
 import { Touch } from '../../ui/Touch';
@@ -36,7 +36,7 @@ export function CornerCard({ loss, namesLap, isOpen, onPress }: CornerCardProps)
         <Text kind="small">s</Text>
       </Row>
       <Text kind="strong" style={styles.finding}>
-        {describeFinding(finding, useUnits()).replace(/(\d) /g, '$1\u00a0')}
+        {unbroken(describeFinding(finding, useUnits()))}
       </Text>
       <Divider />
       <Stack gap={0} style={styles.speeds}>

@@ -1,19 +1,20 @@
 import type { Comparison } from '@rtd/core/analysis/comparison';
 import { costliestOf, type CornerLoss, type Debrief } from '@rtd/core/analysis/debrief/debrief';
 import { describeGap } from '@rtd/core/analysis/debrief/reasons';
+import { sessionNameOf } from '@rtd/core/analysis/sessionName';
 import { nameOf } from '@rtd/core/analysis/stretch';
-import { upperFirst } from 'es-toolkit';
+import { lowerFirst, upperFirst } from 'es-toolkit';
 import { useState } from 'react';
+import { useStored, writesToSession } from '../../state/stored';
 import type { useStoredJob } from '../../state/storedJob';
-import { Button } from '../../ui/Button';
 import { Waiting } from '../../ui/Loaded';
 import { Panel } from '../../ui/Panel';
+import { Remark } from '../../ui/Remark';
 import { Row, Stack } from '../../ui/stacks';
-import { Text } from '../../ui/Text';
-import { space } from '../../ui/tokens';
 import { useWindowClass } from '../../ui/useWindowClass';
 import { CornerCard } from './CornerCard';
 import { CornersSheet } from './CornersSheet';
+import { SectionHeading } from './SectionHeading';
 
 /** Keeps what is beside it still while the next debrief is worked out. */
 const USUAL_HEIGHT = 164;
@@ -30,6 +31,7 @@ interface DebriefPanelProps {
 export function DebriefPanel({ query, comparison, usesBestPasses, openOrdinal, onOpen }: DebriefPanelProps) {
   const isCompact = useWindowClass().size === 'compact';
   const [showsAll, setShowsAll] = useState(false);
+  const otherSession = useOtherSessionName(comparison);
   if (!query.isEnabled) return <Remark>Add a second lap to see where the time went.</Remark>;
   if (query.isError) return <Remark>{query.error.message}</Remark>;
   if (!query.data || !comparison.cornerMap) {
@@ -42,23 +44,19 @@ export function DebriefPanel({ query, comparison, usesBestPasses, openOrdinal, o
 
   const costliest = costliestOf(query.data);
   const [{ lap }, reference] = comparison.aligned;
-  const against = usesBestPasses ? 'your best corners' : nameOf(reference.lap);
+  const { gapMs } = query.data;
+  const against = `${nameOf(reference.lap)}${otherSession ? ` (${otherSession})` : ''}`;
+  // Best passes from many laps add up to no lap that anyone drove, so their sum is not given.
+  const note = (listed: CornerLoss[]) =>
+    usesBestPasses ? 'Against your best corners' : describeGap(gapMs, listed, against);
   return (
     <Stack role="region" aria-label="Debrief" gap="xs">
-      <Row>
-        <Row wrap fill justify="space-between" style={{ rowGap: 0 }}>
-          <Text kind="label" tone="text" role="heading" aria-level={2}>
-            Where {nameOf(lap)} lost time
-          </Text>
-          <Text kind="small">{describeGap(query.data.gapMs, costliest, against)}</Text>
-        </Row>
-        <Button
-          kind="plain"
-          label="All corners"
-          onPress={() => setShowsAll(true)}
-          style={{ marginVertical: -space.m }}
-        />
-      </Row>
+      <SectionHeading
+        title={`Where ${nameOf(lap)} lost time`}
+        note={note(costliest)}
+        action="All corners"
+        onPress={() => setShowsAll(true)}
+      />
       <Row wrap={isCompact} align="stretch">
         {costliest.map((loss) => (
           <CornerCard
@@ -76,7 +74,7 @@ export function DebriefPanel({ query, comparison, usesBestPasses, openOrdinal, o
           debrief={query.data}
           cornerMap={comparison.cornerMap}
           driven={comparison.aligned[0]}
-          subtitle={`${upperFirst(nameOf(lap))}: ${describeGap(query.data.gapMs, [], against)}`}
+          subtitle={`${upperFirst(nameOf(lap))}: ${lowerFirst(note([]))}`}
           namesLaps={usesBestPasses}
           onClose={() => setShowsAll(false)}
         />
@@ -85,10 +83,13 @@ export function DebriefPanel({ query, comparison, usesBestPasses, openOrdinal, o
   );
 }
 
-function Remark({ children }: { children: string }) {
-  return (
-    <Panel>
-      <Text tone="muted">{children}</Text>
-    </Panel>
-  );
+/** The reference lap's, where that is not the chosen lap's too. */
+function useOtherSessionName({ stretches: [own, other = own] }: Comparison) {
+  const { data } = useStored({
+    queryKey: ['sessionName', other.sessionId],
+    follows: writesToSession(other.sessionId),
+    read: ({ sessions }) => sessions.get(other.sessionId).then((session) => (session ? sessionNameOf(session) : '')),
+    enabled: own.sessionId !== other.sessionId,
+  });
+  return own.sessionId === other.sessionId ? undefined : data;
 }

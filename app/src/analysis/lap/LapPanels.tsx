@@ -6,7 +6,7 @@ import { useCallback, useState, type ReactNode } from 'react';
 import { Segmented } from '../../ui/Segmented';
 import { useWindowClass } from '../../ui/useWindowClass';
 import { useDebrief } from '../chart/queries';
-import { SceneContext, useViewport, type Scene } from '../chart/scene';
+import { SceneContext, type Scene } from '../chart/scene';
 import { DebriefPanel } from '../debrief/DebriefPanel';
 import { NarrowArrangement, WideArrangement, type Pane } from './arrangements';
 import { PickedLapTable } from './LapPickSheet';
@@ -52,7 +52,6 @@ export function LapPanels({ laps, picks, isCurrent, initialCorner, video, onPick
 
   const query = useDebrief(reader, comparison, usesBestPasses ? laps : undefined);
   const scene = useSceneOf({ ...given, openCorner }, query.data, isCurrent ? focus : undefined);
-  const isZoomed = useViewport(scene.viewport, scene.viewport.isZoomed);
   usePlayback(scene);
 
   const options = panes.map((value) => ({ value, label: value }));
@@ -72,7 +71,7 @@ export function LapPanels({ laps, picks, isCurrent, initialCorner, video, onPick
           picks.laps.length > 0 && (
             <DebriefPanel
               {...{ query, comparison, usesBestPasses }}
-              openOrdinal={isZoomed ? focus?.ordinal : undefined}
+              openOrdinal={scene.opened?.corner.ordinal}
               onOpen={openLoss}
             />
           )

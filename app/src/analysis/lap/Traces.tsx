@@ -1,6 +1,7 @@
 import { stripsOf } from '@rtd/core/analysis/chart/strips';
 import { axisPreference, stripChannels, stripChannelsWithoutFix } from '@rtd/core/analysis/choices';
 import type { Comparison, Overlay } from '@rtd/core/analysis/comparison';
+import type { Channel } from '@rtd/core/channels/channel';
 import { channelThatMeans } from '@rtd/core/channels/meanings';
 import { upperFirst } from 'es-toolkit';
 import ListPlus from 'lucide-react-native/icons/list-plus';
@@ -40,11 +41,12 @@ function useStripChoice() {
   return useChannelChoice(lacksFix ? stripChannelsWithoutFix : stripChannels, channels);
 }
 
-export function Traces() {
-  const { chosen } = useStripChoice();
+export const Traces = () => <TracesOf channels={useStripChoice().chosen} />;
+
+export function TracesOf({ channels }: { channels: Channel[] }) {
   return (
     <Panel fill gap={0} style={{ padding: 0, overflow: 'hidden' }}>
-      <Loaded query={useOutlines(chosen)} what="traces">
+      <Loaded query={useOutlines(channels)} what="traces">
         {(loaded) => <LoadedTraces {...loaded} />}
       </Loaded>
     </Panel>
@@ -52,9 +54,16 @@ export function Traces() {
 }
 
 function useStrips(comparison: Comparison, overlays: Overlay[] | undefined) {
-  const { kind } = useScene().axis;
+  const {
+    axis: { kind },
+    opened,
+  } = useScene();
+  const zeroM = opened?.corner.startM;
   const units = useUnits();
-  return useMemo(() => overlays && stripsOf(comparison, overlays, kind, units), [comparison, overlays, kind, units]);
+  return useMemo(
+    () => overlays && stripsOf(comparison, overlays, kind, units, zeroM),
+    [comparison, overlays, kind, units, zeroM],
+  );
 }
 
 function LoadedTraces(loaded: Overlaid) {

@@ -17,7 +17,8 @@ type ArrangementProps = { pane: Pane } & Record<'tabs' | 'table' | 'debrief' | '
 
 /** Every panel at once. */
 export function WideArrangement({ pane, tabs, table, debrief, video }: ArrangementProps) {
-  const hasMap = useScene().comparison.lines.length > 0;
+  const { comparison, opened } = useScene();
+  const hasMap = comparison.lines.length > 0;
   return (
     <Row fill align="stretch">
       {(table || hasMap || pane === 'Video') && (
@@ -27,7 +28,7 @@ export function WideArrangement({ pane, tabs, table, debrief, video }: Arrangeme
           ) : (
             table && <Panel style={styles.table}>{table}</Panel>
           )}
-          <MapPanel style={styles.fill} />
+          <MapPanel style={opened && pane !== 'Video' ? styles.largest : styles.fill} />
         </Stack>
       )}
       <Stack fill>
@@ -78,6 +79,7 @@ export function NarrowArrangement({ pane, tabs, debrief, video }: ArrangementPro
 
 /** On a small phone the traces come first, and the map is scrolled to. */
 function TracesWithMap() {
+  const { opened } = useScene();
   const { isShort } = useWindowClass();
   const isSmall = useWindowDimensions().height < SHORTEST_FOR_BOTH && !isShort;
   return isSmall ? (
@@ -85,11 +87,11 @@ function TracesWithMap() {
       <View style={styles.tall}>
         <Traces />
       </View>
-      <MapPanel style={styles.smallMap} />
+      <MapPanel style={opened ? styles.tall : styles.smallMap} />
     </ScrollView>
   ) : (
     <Stack fill style={isShort && styles.sideways}>
-      <MapPanel style={styles.fill} />
+      <MapPanel style={opened ? styles.besideCorner : styles.fill} />
       <View style={styles.largest}>
         <Traces />
       </View>
@@ -99,6 +101,7 @@ function TracesWithMap() {
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
+  besideCorner: { flex: 1.4 },
   larger: { flex: 1.7 },
   largest: { flex: 2.2 },
   side: { width: '35%', minWidth: 356, maxWidth: 480 },

@@ -3,10 +3,11 @@ import { axisOf, cornerOnAxis } from '@rtd/core/analysis/chart/strips';
 import { createPlayhead, createViewport } from '@rtd/core/analysis/chart/viewport';
 import { axisPreference } from '@rtd/core/analysis/choices';
 import { costliestOf, type Debrief } from '@rtd/core/analysis/debrief/debrief';
-import { padded } from '@rtd/core/channels/scale';
+import { padded, sizeOf } from '@rtd/core/channels/scale';
 import { useEffect, useMemo, useRef, useState } from 'react';
 import { usePreference } from '../../state/preferences';
-import type { Scene } from '../chart/scene';
+import { usePoints } from '../chart/queries';
+import { onAxis, useViewport, type Scene } from '../chart/scene';
 
 /** A request to zoom to a corner. Each new object is acted on once. */
 export interface Focus {
@@ -31,11 +32,19 @@ export function useSceneOf(
   const [kind] = usePreference(axisPreference);
   const [viewport] = useState(createViewport);
   const [playhead] = useState(createPlayhead);
+  const axis = useMemo(() => axisOf(comparison, kind), [comparison, kind]);
+  const corner = useViewport(viewport, (part) => {
+    const focused = focus && comparison.corners.at(focus.ordinal - 1);
+    if (!focused || sizeOf(part) >= 1) return undefined;
+    const [inView, { from, to }] = [onAxis(part, axis), cornerOnAxis(focused, comparison, axis)];
+    return from < inView.to && inView.from < to ? focused : undefined;
+  });
+  const points = usePoints(reader, comparison, corner !== undefined).data;
   const scene = useMemo(() => {
     const costliest = debrief ? costliestOf(debrief).map(({ corner }) => corner.ordinal) : [];
-    const axis = axisOf(comparison, kind);
-    return { reader, recorded, comparison, channels, axis, viewport, playhead, costliest, openCorner };
-  }, [reader, recorded, comparison, channels, kind, viewport, playhead, debrief, openCorner]);
+    const opened = corner && { corner, points: points?.[corner.ordinal - 1] ?? [] };
+    return { reader, recorded, comparison, channels, axis, viewport, playhead, costliest, opened, openCorner };
+  }, [reader, recorded, comparison, channels, axis, viewport, playhead, debrief, corner, points, openCorner]);
 
   const shown = useRef<Focus>(undefined);
   useEffect(() => {

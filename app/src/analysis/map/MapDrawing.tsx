@@ -1,10 +1,13 @@
 import { elapsedAt } from '@rtd/core/analysis/alignment';
 import { colouredPieces, placeOn, placesDuring } from '@rtd/core/analysis/chart/drivenLine';
 import { sizeOf } from '@rtd/core/channels/scale';
+import { isPlace } from '@rtd/core/tracks/geo';
 import { debounce } from 'es-toolkit';
-import { useEffect, useMemo, useState } from 'react';
+import { Fragment, use, useEffect, useMemo, useState } from 'react';
+import { PinContext } from '../../tracks/outline/pin';
 import { CarMarker, TrackOutline } from '../../tracks/outline/TrackOutline';
 import { useTheme } from '../../ui/theme';
+import { PointIcon } from '../chart/points';
 import { onAxis, useCursor, useScene } from '../chart/scene';
 import { useSlotTones } from '../chart/slots';
 import type { Colouring } from './colouring';
@@ -44,6 +47,7 @@ export function MapDrawing({ colouring }: { colouring?: Colouring }) {
   return (
     <TrackOutline track={track} lines={lines} labels={labels} focus={focus}>
       <Cars />
+      <Points />
     </TrackOutline>
   );
 }
@@ -71,4 +75,15 @@ function Cars() {
     return <CarMarker key={slot} place={placeOn(line, elapsedMs)} colour={theme[tones[slot]]} />;
   });
   return cars.reverse();
+}
+
+function Points() {
+  const [theme, tones, pin] = [useTheme(), useSlotTones(), use(PinContext)];
+  const { comparison, opened } = useScene();
+  const points = (opened?.points ?? []).map(({ kind, slot, atM }) => {
+    const place = placeOn(comparison.lines[slot], elapsedAt(comparison.aligned[slot], atM));
+    const icon = <PointIcon kind={kind} colour={theme[tones[slot]]} />;
+    return isPlace(place.lat, place.lon) && <Fragment key={`${kind} ${slot}`}>{pin(place, icon)}</Fragment>;
+  });
+  return points.reverse();
 }

@@ -1,4 +1,5 @@
 import { mapChannel } from '@rtd/core/analysis/choices';
+import { POINT_KINDS } from '@rtd/core/analysis/debrief/points';
 import { channelLabel } from '@rtd/core/channels/labels';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { useMemo, useState } from 'react';
@@ -15,6 +16,7 @@ import { useTheme } from '../../ui/theme';
 import { RADIUS, space, touch } from '../../ui/tokens';
 import { Touch } from '../../ui/Touch';
 import { useChannelChoice } from '../chart/ChannelChoice';
+import { PointsKey } from '../chart/points';
 import { useOverlays } from '../chart/queries';
 import { useScene } from '../chart/scene';
 import { byChannel, byTimeLost, type Colouring } from './colouring';
@@ -25,7 +27,7 @@ const SWATCH = { width: 5, height: 9 };
 
 /** Absent without GPS. */
 export function MapPanel({ style }: { style: StyleProp<ViewStyle> }) {
-  const { comparison, channels } = useScene();
+  const { comparison, channels, opened } = useScene();
   const hasGps = comparison.lines.length > 0;
   const theme = useTheme();
   const units = useUnits();
@@ -45,6 +47,12 @@ export function MapPanel({ style }: { style: StyleProp<ViewStyle> }) {
   return (
     <Panel style={[styles.panel, style]}>
       <MapDrawing colouring={colouring} />
+      {opened && (
+        <PointsKey
+          kinds={POINT_KINDS.filter((kind) => opened.points.some((point) => point.kind === kind))}
+          style={[styles.key, { backgroundColor: theme.surface }]}
+        />
+      )}
       {colouring && <Legend {...colouring} />}
       <Touch aria-label={`Colour the map by: ${label}`} onPress={() => setChoosing(true)} style={styles.choice}>
         <Row gap="xs" style={[styles.chosen, { backgroundColor: theme.raised }]}>
@@ -111,6 +119,15 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.m,
     paddingVertical: space.xs,
     borderTopRightRadius: RADIUS,
+  },
+  key: {
+    position: 'absolute',
+    left: 0,
+    top: 0,
+    maxWidth: '66%',
+    rowGap: 0,
+    padding: space.s,
+    borderBottomRightRadius: RADIUS,
   },
   end: { flexShrink: 0 },
   scale: { flexShrink: 1 },

@@ -1,4 +1,5 @@
 import { IMPERFECT_LAPS, ovalLog } from '@rtd/core/analysis/testing/ovalLog';
+import { withHabit } from '@rtd/core/coach/testing/habits';
 import { act } from '@testing-library/react-native';
 import { createVideoPlayer } from 'expo-video';
 import { fileOf, pause, peek, startApp, tap, type } from './steps';
@@ -79,4 +80,26 @@ export async function tourAnalysis(look) {
 
   await openTab('Analysis');
   await look('Sessions');
+}
+
+export async function tourCoach(look) {
+  const { open, openTab, back, offer } = await startApp();
+  await openTab('Analysis');
+  offer(fileOf('Sunday.log', ovalLog(withHabit([{ powerLateM: 20 }, { brakesEarlyM: 24 }], 6))));
+  await tap('Import');
+  await pause(2000);
+  await tap('Open session');
+  await pause(1000);
+  await tap('Say it in the car', 'switch');
+  await look('Session with tips');
+  await tap('Coach');
+  await pause(300);
+  await look('Coach');
+  await peek(look, 'Coach against', /^Against/);
+  await tap(/^Turn A.*(Brake|Get to)/);
+  await pause(500);
+  await look('Corner');
+  await back();
+  await open('SpokenTips');
+  await look('A spoken tip');
 }

@@ -4,9 +4,10 @@ import { channelLabel } from '../../channels/labels.ts';
 import { meaningOf } from '../../channels/meanings.ts';
 import { formatDelta } from '../../channels/numbers.ts';
 import { padded, roundStep, sizeOf, type Range } from '../../channels/scale.ts';
-import { byDistance, deltaOf, elapsedAt, lengthOf } from '../alignment.ts';
+import { byDistance, deltaOf, elapsedAt, lengthOf, type AlignedLap } from '../alignment.ts';
 import type { Comparison, Overlay } from '../comparison.ts';
 import type { Corner } from '../debrief/corners.ts';
+import { POINT_KINDS, type PointKind } from '../debrief/points.ts';
 import { valueAt, type Series } from '../series.ts';
 import { shownLike } from '../stretch.ts';
 import { extentWithin, pyramidOf, type Pyramid } from './thinning.ts';
@@ -26,6 +27,8 @@ export interface Strip {
   label: string;
   units: string;
   isDelta: boolean;
+  /** The points of an opened corner that belong on its lines. */
+  marks: PointKind[];
   /** Its share of any spare height. */
   weight: number;
   /** The scale never covers less than this, or noise would fill the strip. */
@@ -57,8 +60,14 @@ export function cornerOnAxis({ startM, endM }: Corner, { aligned: [chosen] }: Co
 export const shownSeriesOf = ({ channel, signals }: Overlay, choice: UnitChoice) =>
   signals.map((signal) => signal && shownLike(channel, signal, choice));
 
-/** The time delta first, where there is a reference, then a strip for each channel. */
-export function stripsOf(comparison: Comparison, overlays: Overlay[], kind: AxisKind, choice: UnitChoice): Strip[] {
+/** The time delta first, where there is a reference, then a strip for each channel. The delta counts from `zeroM`. */
+export function stripsOf(
+  comparison: Comparison,
+  overlays: Overlay[],
+  kind: AxisKind,
+  choice: UnitChoice,
+  zeroM = 0,
+): Strip[] {
   const { aligned } = comparison;
   const isByDistance = axisOf(comparison, kind).kind === 'distance';
   const linesOf = (all: (Series | null)[]) =>
@@ -71,6 +80,7 @@ export function stripsOf(comparison: Comparison, overlays: Overlay[], kind: Axis
       label: channelLabel(overlay.channel),
       units,
       isDelta: false,
+      marks: POINT_KINDS.filter((point) => [point, 'speed'].includes(meaningOf(overlay.channel) ?? '')),
       weight: meaningOf(overlay.channel) === 'speed' ? 2.5 : 1,
       smallestRange: 4 * 10 ** -precision,
       lines,
@@ -80,12 +90,17 @@ export function stripsOf(comparison: Comparison, overlays: Overlay[], kind: Axis
   const reference = aligned[1];
   if (!reference) return strips;
 
-  const inSeconds = ({ x, y }: Series) => ({ x, y: y.map((ms) => ms / 1000) });
-  const lines = linesOf(aligned.map((lap) => (lap === reference ? null : inSeconds(deltaOf(lap, reference)))));
+  function secondsBehind(lap: AlignedLap) {
+    const { x, y } = deltaOf(lap, reference);
+    const zeroMs = elapsedAt(lap, zeroM) - elapsedAt(reference, zeroM);
+    return { x, y: y.map((ms) => (ms - zeroMs) / 1000) };
+  }
+  const lines = linesOf(aligned.map((lap) => (lap === reference ? null : secondsBehind(lap))));
   return [
     {
       label: 'Delta',
-      units: 's',
+      units: zeroM ? 's, from entry' : 's',
+      marks: [],
       isDelta: true,
       weight: 1,
       smallestRange: 0.3,

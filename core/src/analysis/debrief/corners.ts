@@ -45,6 +45,9 @@ export interface Corner extends Naming, Apex {
 
 export const isNamed = ({ name, number }: Bend) => Boolean(name || number);
 
+export const namedBendsIn = (cornerMaps: readonly CornerMap[]) =>
+  cornerMaps.flatMap(({ bends }) => bends.filter(isNamed));
+
 /** The known corner map that this lap follows, or else a new one from its shape. Of two devices' maps, one with names. */
 export function cornerMapOf({ lap, fixes }: DrivenLap, known: readonly CornerMap[] = []): CornerMap {
   const { nearest } = routeOf(fixes);

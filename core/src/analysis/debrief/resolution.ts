@@ -79,7 +79,7 @@ export function resolutionOf(lap: AlignedLap, rival: AlignedLap, corners: Corner
   return {
     leastMs,
     sureMs,
-    lineM: wanders ? Infinity : 4 * errorM,
+    lineM: wanders ? Infinity : LINES_DIFFER_M + 3 * errorM,
     placeM: (atM: number) =>
       hasStrayed(atM)
         ? Infinity
