@@ -10,7 +10,10 @@ export async function shootAnalysis(car: Page) {
   for (const step of ['End session', 'End it']) await button(car, step).click();
   await tab(car, 'Analysis').click();
   await button(car, /^Recorded session/).click();
-  await car.getByRole('region', { name: 'Debrief' }).waitFor();
+  await car
+    .getByText(/You did on laps|no habit that|from chance/)
+    .first()
+    .waitFor();
   await shoot(car, 'analysis-session', 'laptop');
 
   await button(car, /^Lap 3,/).click();
