@@ -3,9 +3,10 @@ import { z } from 'zod';
 import { sessionNameOf } from '../analysis/sessionName.ts';
 import { nameOf, type SessionLap } from '../analysis/stretch.ts';
 import { defineEntries } from '../database/entry.ts';
+import { isDrivenAlike } from '../sessions/rivals.ts';
 import type { Storage } from '../storage/storage.ts';
 import { holdsMoment } from '../timing/laps/lap.ts';
-import { isDrivenAlike, MOST_LAPS, readTellingLaps, type Practice } from './practice.ts';
+import { MOST_LAPS, readTellingLaps, type Practice } from './practice.ts';
 
 const modelChoiceSchema = z.object({
   sessionId: z.string(),

@@ -5,7 +5,8 @@ import type { Documents } from '../database/documents.ts';
 import { outingAt, sessionOutings } from '../outings/outing.ts';
 import { wasUnderFlag } from '../race/flags.ts';
 import { sessionStops } from '../race/stops/stop.ts';
-import { courseOf, isClean, isSameCourse, type Lap } from '../timing/laps/lap.ts';
+import { isDrivenAlike } from '../sessions/rivals.ts';
+import { courseOf, isClean, type Lap } from '../timing/laps/lap.ts';
 import { sessionLaps } from '../timing/laps/stored.ts';
 
 /** What a driver did longer ago is no longer their habit. */
@@ -21,8 +22,6 @@ export interface Practice {
   /** With those of the outings before, where its own are too few to show a habit. */
   laps: SessionLap[];
 }
-
-export const isDrivenAlike = (one: Lap, other: Lap) => one.driverId === other.driverId && isSameCourse(one, other);
 
 /** The laps that show how someone drives: clean, with positions, and neither under a flag nor over a cone. */
 export async function readTellingLaps(documents: Documents, sessionId: string): Promise<SessionLap[]> {

@@ -111,10 +111,10 @@ function IdealRow({ laps, isCumulative }: { laps: readonly Lap[]; isCumulative: 
         accessible
         aria-label={compact([label, whose]).join(', ')}
         gap={0}
-        align="baseline"
+        align="flex-start"
         style={[columns.row, styles.edge]}
       >
-        <Text kind="label" style={columns.lap}>
+        <Text kind="label" style={[columns.lap, styles.besideTime]}>
           Ideal
         </Text>
         <Text kind="strong" style={columns.time}>
@@ -143,6 +143,7 @@ function IdealRow({ laps, isCumulative }: { laps: readonly Lap[]; isCumulative: 
 const styles = StyleSheet.create({
   fills: { flex: 1 },
   table: { flex: 1, flexDirection: 'column' },
-  course: { position: 'absolute', left: space.s, bottom: 2, maxWidth: WIDTHS.lap + WIDTHS.time + WIDTHS.gap },
+  course: { position: 'absolute', left: space.s, bottom: space.xs, maxWidth: WIDTHS.lap + WIDTHS.time + WIDTHS.gap },
+  besideTime: { paddingTop: 3 },
   edge: { paddingVertical: space.s },
 });
