@@ -2,7 +2,7 @@ import { messageOf } from '@rtd/core/base/errors';
 import { startServer } from '@rtd/server/server';
 import { startPodiumStandIn } from './podium/standIn.ts';
 
-const DEV_JOIN_CODE = 'paddock-pass';
+export const DEV_JOIN_CODE = 'paddock-pass';
 
 interface Options {
   /** Keeps development's tables apart from any others in the database. */
@@ -17,7 +17,6 @@ export async function startBackend({ schema = 'rtd_dev', say = console.log }: Op
   const server = await startServer({ databaseUrl, schema, joinCode: DEV_JOIN_CODE }).catch(
     (error) => void say(`Running without the pit wall and track updates. ${messageOf(error)}`),
   );
-  if (server) say(`Pit wall join code: ${DEV_JOIN_CODE}`);
 
   return {
     serverUrl: server?.url,

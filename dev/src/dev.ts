@@ -1,7 +1,8 @@
 import { UserError } from '@rtd/core/base/errors';
+import { joinLink } from '@rtd/core/wall/wire/team';
 import { existsSync } from 'node:fs';
 import { parseArgs } from 'node:util';
-import { startBackend } from './backend.ts';
+import { DEV_JOIN_CODE, startBackend } from './backend.ts';
 import { EMULATOR_ARGUMENTS, emulatorOptionsOf, exitWith, portOf } from './commandLine.ts';
 import { wifiLogger } from './front/bridge.ts';
 import { startFront } from './front/front.ts';
@@ -41,6 +42,7 @@ async function main() {
   console.log('Bundling the app. Its address will follow.');
   const [app, { serverUrl, podiumUrl }] = await Promise.all([startMetro(exitWith), startBackend()]);
   const { url } = await startFront({ app, loggers, standIns, serverUrl, podiumUrl, port });
+  if (serverUrl) console.log(`Pit wall join link: ${joinLink(url, DEV_JOIN_CODE)}`);
   const names = [...loggers, ...standIns].map(({ name }) => name);
   console.log(`\n${new Intl.ListFormat('en').format(names)} ${names.length > 1 ? 'are' : 'is'} waiting. Open ${url}\n`);
 }

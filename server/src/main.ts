@@ -1,4 +1,5 @@
 import { messageOf } from '@rtd/core/base/errors';
+import { invitationLink } from '@rtd/core/wall/wire/library';
 import { existsSync } from 'node:fs';
 import { readFile } from 'node:fs/promises';
 import { fileURLToPath } from 'node:url';
@@ -7,6 +8,7 @@ import { openDatabase } from './database.ts';
 import { startServer } from './server.ts';
 import { settingsFrom } from './settings.ts';
 import { loadLibrary } from './tracks.ts';
+import { inviteAsKeeper } from './wall/library.ts';
 
 async function serve() {
   const webBuild = fileURLToPath(new URL('../../app/dist', import.meta.url));
@@ -27,9 +29,17 @@ async function loadTracks(file: string) {
   console.log(`Loaded version ${version}, with ${tracks.length} layouts.`);
 }
 
+/** For a team that has lost every device of its library. */
+async function inviteTo(team: string) {
+  const database = await openDatabase(settingsFrom(process.env));
+  const token = await inviteAsKeeper(database, team).finally(() => database.end());
+  console.log(`Put this after the server's address. It works once, within a day:\n${invitationLink('', token)}`);
+}
+
 try {
-  const { 'load-tracks': file } = parseArgs({ options: { 'load-tracks': { type: 'string' } } }).values;
-  await (file ? loadTracks(file) : serve());
+  const options = { 'load-tracks': { type: 'string' }, 'library-link': { type: 'string' } } as const;
+  const { 'load-tracks': file, 'library-link': team } = parseArgs({ options }).values;
+  await (file ? loadTracks(file) : team ? inviteTo(team) : serve());
 } catch (error) {
   console.error(messageOf(error));
   process.exit(1);

@@ -1,4 +1,5 @@
 import type { Page } from '@playwright/test';
+import { joinLink } from '@rtd/core/wall/wire/team';
 import { JOIN_CODE, testServer } from '../support/testServer.ts';
 import { test as base, expect, VIEWPORTS } from './rig.ts';
 import { button, openSettingsPage } from './steps.ts';
@@ -32,7 +33,7 @@ export async function startTeam(car: Page, name: string, number: string) {
   await openSettingsPage(car, 'Pit wall');
   await car.getByLabel('Team name').fill(name);
   await car.getByLabel('Car number').fill(number);
-  await car.getByLabel('Join code').fill(JOIN_CODE);
+  await car.getByLabel('Join link').fill(joinLink(new URL(car.url()).origin, JOIN_CODE));
   await button(car, 'Start the pit wall').click();
 }
 

@@ -3,6 +3,7 @@ import { ImportButton } from '../logs/ImportButton';
 import { RecordButton } from '../recording/RecordButton';
 import { SampleButton } from '../sharing/SampleButton';
 import { allSessions, useStored } from '../state/stored';
+import { useWithTeamSessions } from '../team/sessions/useTeamSessions';
 import { Chip } from '../ui/Chip';
 import { EmptyState } from '../ui/EmptyState';
 import { Loaded } from '../ui/Loaded';
@@ -12,18 +13,19 @@ import { SessionList } from './list/SessionList';
 
 export function AnalysisScreen() {
   const query = useStored(allSessions);
+  const { sessions, remote } = useWithTeamSessions(query.data);
   return (
     <Screen
       title="Analysis"
       chip={<Chip label="Beta" />}
-      actions={query.data?.length !== 0 && <ImportButton />}
+      actions={(!query.data || sessions.length > 0) && <ImportButton />}
       scroll={false}
       narrow={useWindowClass().size !== 'wide'}
     >
       <Loaded query={query} what="sessions">
-        {(sessions) =>
+        {() =>
           sessions.length > 0 ? (
-            <SessionList sessions={sessions} />
+            <SessionList sessions={sessions} remote={remote} />
           ) : (
             <EmptyState
               icon={ChartLine}

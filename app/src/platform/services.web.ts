@@ -1,10 +1,10 @@
-import { memorySecrets } from '@rtd/core/base/memorySecrets';
 import { getLocales } from 'expo-localization';
 import * as Speech from 'expo-speech';
 import * as sqlite from 'expo-sqlite';
 import { appClock } from './appClock';
 import { browserDisk } from './browserDisk';
 import { browserFiles } from './browserFiles';
+import { browserSecrets } from './browserSecrets';
 import { expoSpeech } from './expoSpeech';
 import { claimOnlyTab } from './onlyTab';
 import type { PlatformServices } from './ports/platform';
@@ -16,7 +16,7 @@ export const platformServices = (): PlatformServices => ({
   homeUrl: location.origin,
   files: browserFiles,
   speech: 'speechSynthesis' in window ? expoSpeech(Speech) : undefined,
-  secrets: memorySecrets(),
+  secrets: browserSecrets(),
   disk: browserDisk(sqlite),
   claimDisk: claimOnlyTab,
   askToKeepData: async () => navigator.storage.persist(),

@@ -22,7 +22,7 @@ export function UplinkBadge() {
     WORST_FIRST.find((each) => each === podium.phase || each === wall.phase),
   )!;
   const isPositionHeldBack = useLive(({ podium, wall }) => podium.isPositionHeldBack || wall.isPositionHeldBack);
-  const isFull = useLive(({ wall }) => wall.isFull);
+  const isFull = useLive(({ wall, teamLibrary }) => [wall, ...teamLibrary.teams].some((each) => each.isFull));
   const hasNoKey = useLive(({ podium }) => podium.obstacle === 'noKey');
   const keyProblem = useIsKeyRefused() ? 'Key refused' : hasNoKey && 'No key';
   return (

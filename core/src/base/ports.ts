@@ -1,4 +1,4 @@
-/** Keys and tokens. A phone keeps them in its keychain; a browser only in memory, until the page closes. */
+/** Keys and tokens. A phone keeps them in its keychain; a browser only in memory, but for its place in a library. */
 export interface Secrets {
   survivesRestart: boolean;
   get(name: SecretName): Promise<string | null>;

@@ -10,7 +10,7 @@ export type TeamSession =
   | { standing: 'expired' }
   | { standing: 'deleted'; session: Session }
   /** `isWhole`: no more of it is to come. `lacksSome`: our copy has less than the server's. */
-  | { standing: 'held'; session: Session; bytes: number; isWhole: boolean; lacksSome: boolean };
+  | { standing: 'held'; session: Session; bytes: number; hasSamples: boolean; isWhole: boolean; lacksSome: boolean };
 
 export interface TeamState {
   key: string;
@@ -37,5 +37,6 @@ export function standingOf(note: Note): TeamSession | undefined {
   if (note.owesSamples && !listed?.isWhole) return { standing: 'waiting' };
   // With neither, its sender has only just begun.
   if (!listed?.card && !listed?.carNumber) return undefined;
-  return { standing: 'held', session: sessionOf(listed), bytes: listed.bytes, isWhole: listed.isWhole, lacksSome };
+  const { bytes, heldMs, isWhole } = listed;
+  return { standing: 'held', session: sessionOf(listed), bytes, hasSamples: heldMs > 0, isWhole, lacksSome };
 }

@@ -1,5 +1,6 @@
 import { expect, test } from 'vitest';
 import { joinForm, serverAddressSchema } from './joinForm.ts';
+import { joinLink, parseJoinLink } from './wire/team.ts';
 
 test.each([
   [' pit.example.com/ ', 'https://pit.example.com'],
@@ -19,7 +20,7 @@ test('a pasted crew link names the server and the team, and half of one is refus
   const form = {
     isNewTeam: false,
     carNumber: ' 7 ',
-    joinCode: 'code',
+    joinLink: 'https://pit.example.com/join#code',
     crewLink: ` https://pit.example.com/wall#${token}\n`,
   };
   expect(joinForm.parse(form)).toEqual({
@@ -28,5 +29,24 @@ test('a pasted crew link names the server and the team, and half of one is refus
   });
   expect(joinForm.safeParse({ ...form, crewLink: form.crewLink.slice(0, -5) }).error.issues).toMatchObject([
     { path: ['crewLink'], message: 'Paste the whole crew link.' },
+  ]);
+});
+
+test.each([
+  [joinLink('https://pit.example.com', 'green flag #1 & 50%'), 'https://pit.example.com', 'green flag #1 & 50%'],
+  [' http://192.168.1.20:3000/join/?from=chat#100%-paddock\n', 'http://192.168.1.20:3000', '100%-paddock'],
+])('the join link %s names its server and code', (link, serverUrl, joinCode) => {
+  expect(parseJoinLink(link)).toEqual({ serverUrl, joinCode });
+});
+
+test.each(['https://pit.example.com/join#', 'https://pit.example.com@other.example/join#code', 'javascript:/join#code'])(
+  '%s is no join link',
+  (link) => expect(parseJoinLink(link)).toBeUndefined(),
+);
+
+test('a crew’s token never goes to another server than its own', () => {
+  const links = { joinLink: 'https://one.example/join#code', crewLink: `https://two.example/wall#${'a'.repeat(32)}` };
+  expect(joinForm.safeParse({ isNewTeam: false, carNumber: '7', ...links }).error.issues).toMatchObject([
+    { path: ['crewLink'], message: expect.stringContaining('another server') },
   ]);
 });

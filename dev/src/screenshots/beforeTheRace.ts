@@ -1,3 +1,4 @@
+import { joinLink } from '@rtd/core/wall/wire/team';
 import type { Page } from '@playwright/test';
 import { button, openSettingsPage, tab } from '../../../test/browser/steps.ts';
 import { finishWizard } from '../../../test/browser/wizardSteps.ts';
@@ -15,7 +16,7 @@ export async function startPitWall(car: Page) {
   await openSettingsPage(car, 'Pit wall');
   await car.getByLabel('Team name').fill('Late Apex Racing');
   await car.getByLabel('Car number').fill('42');
-  await car.getByLabel('Join code').fill(JOIN_CODE);
+  await car.getByLabel('Join link').fill(joinLink(new URL(car.url()).origin, JOIN_CODE));
   await button(car, 'Start the pit wall').click();
   await button(car, 'Show crew link').click();
   const link = await car.getByText(/\/wall#/).innerText();

@@ -36,7 +36,7 @@ async function findAccess({ database }: Tokens, token: string): Promise<Access |
 
 export async function requireToken(wall: Tokens, token: string, roles: readonly Role[]): Promise<Access> {
   const access = await findAccess(wall, token);
-  if (!access) throw new Refusal(401, 'This link has been revoked, or has ended. Ask the team for a new one.');
+  if (!access) throw new Refusal(401, 'This link has been revoked or used, or has ended. Ask the team for a new one.');
   if (!roles.includes(access.role)) throw new Refusal(403, `This ${access.role} link does not allow that.`);
   return access;
 }

@@ -1,3 +1,4 @@
+import { UserError } from '@rtd/core/base/errors';
 import {
   deviceRequestSchema,
   INVITATION_HOURS,
@@ -70,7 +71,7 @@ export function manageLibrary(app: FastifyInstance, wall: Wall) {
 }
 
 /** Gives the token of a link that lets one device in. */
-export async function invite(database: Queries, teamId: string) {
+async function invite(database: Queries, teamId: string) {
   const token = newToken();
   await database.query(
     `INSERT INTO tokens (team_id, role, hash, made_at, ends_at)
@@ -78,6 +79,19 @@ export async function invite(database: Queries, teamId: string) {
     [teamId, hashOf(token), INVITATION_HOURS],
   );
   return token;
+}
+
+/** The team is given by its name, or by its id where two share a name. */
+export async function inviteAsKeeper(database: Queries, team: string) {
+  const { rows } = await database.query<{ id: string; cars: string | null }>(
+    `SELECT id, (SELECT string_agg(number, ', ') FROM cars WHERE team_id = teams.id) AS cars
+     FROM teams WHERE name = $1 OR id::text = $1`,
+    [team],
+  );
+  if (rows.length === 0) throw new UserError(`No team is called "${team}".`);
+  const choices = rows.map(({ id, cars }) => `${id} (cars: ${cars ?? 'none'})`).join('; ');
+  if (rows.length > 1) throw new UserError(`Several teams have that name. Give one of these ids: ${choices}.`);
+  return invite(database, rows[0].id);
 }
 
 async function spendInvitation(transaction: Queries, { tokenId }: Access) {

@@ -6,6 +6,8 @@ import { useState } from 'react';
 import { SessionExport } from '../../logs/SessionExport';
 import { useCockpit } from '../../state/contexts';
 import { useToasts } from '../../state/toasts';
+import { TeamStanding } from '../../team/sessions/TeamStanding';
+import { useIsWithTeam } from '../../team/sessions/useTeamSessions';
 import { Button, IconButton } from '../../ui/Button';
 import { Sheet } from '../../ui/Sheet';
 import { TextField } from '../../ui/TextField';
@@ -46,9 +48,11 @@ function DetailsSheet({
 }: SessionMenuProps & { onExport(): void; onClose(): void }) {
   const { toast, toastFailure } = useToasts();
   const { sessions, recorder, clock, faults } = useCockpit();
-  const [name, setName] = useState(session.name);
-  const [notes, setNotes] = useState(session.notes);
-  const save = () => sessions.update(session.id, { name: name.trim(), notes: notes.trim() });
+  const isWithTeam = useIsWithTeam(session.id);
+  // Only what is typed is saved, so that an edit which arrives from the team meanwhile stands.
+  const [name, setName] = useState<string>();
+  const [notes, setNotes] = useState<string>();
+  const save = () => sessions.update(session.id, { name: name?.trim(), notes: notes?.trim() });
   const keep = () => save().catch(toastFailure);
   const done = () => save().then(onClose, toastFailure);
 
@@ -64,12 +68,12 @@ function DetailsSheet({
       spare();
       return sessions.restore(session.id);
     }
-    toast(`${titleOf(session)} deleted.`, { action: { label: 'Undo', onPress: undo } });
+    toast(`${titleOf(session)} deleted${isWithTeam ? ' here. The team keeps it' : ''}.`, { action: { label: 'Undo', onPress: undo } });
   }
 
   const footer = (
     <>
-      <Button kind="danger" label={session.status === 'recording' ? 'End and delete' : 'Delete'} onPress={remove} />
+      <Button kind="danger" label={session.status === 'recording' ? 'End and delete' : isWithTeam ? 'Delete here' : 'Delete'} onPress={remove} />
       <Button label="Export" icon={Share} onPress={() => save().then(onExport)} />
       <Button kind="filled" label="Done" onPress={done} />
     </>
@@ -80,7 +84,7 @@ function DetailsSheet({
         label="Name"
         placeholder={titleOf({ ...session, name: '' })}
         maxLength={LONGEST.name}
-        value={name}
+        value={name ?? session.name}
         onType={setName}
         onChange={keep}
       />
@@ -92,10 +96,11 @@ function DetailsSheet({
         textAlignVertical="top"
         maxLength={LONGEST.notes}
         style={{ minHeight: 120 }}
-        value={notes}
+        value={notes ?? session.notes}
         onType={setNotes}
         onChange={keep}
       />
+      <TeamStanding session={session} onDeleting={() => save().then(onClose).then(onDeleted)} />
     </Sheet>
   );
 }

@@ -2,6 +2,7 @@ import type { WallUplinkState } from '@rtd/core/wall/uplink/wallUplink';
 import { useCockpit } from '../../state/contexts';
 import { useLive } from '../../state/live';
 import { useToasts } from '../../state/toasts';
+import { spellServer } from '../../team/links/serverWords';
 import { ConfirmButton } from '../../ui/ConfirmButton';
 import { Notice } from '../../ui/Notice';
 import { Panel } from '../../ui/Panel';
@@ -14,8 +15,6 @@ import { UplinkChip } from '../../uplinks/UplinkBadge';
 import { CarPlate } from '../team/CarPlate';
 import { JoinForm } from './JoinForm';
 import { LinksPanel } from './LinksPanel';
-
-const UNENCRYPTED = /^http:\/\/(?!(localhost|127\.0\.0\.1)(:|$))/;
 
 const HELP = {
   off: 'Would send channels, laps and alarms, and all of the running session. Position goes only at a track.',
@@ -43,7 +42,7 @@ function Team({ teamName, carNumber, serverUrl }: NonNullable<WallUplinkState['t
           <CarPlate number={carNumber} />
           <Stack gap={0} fill>
             <Text kind="heading">{teamName}</Text>
-            <Text kind="small">{UNENCRYPTED.test(serverUrl) ? `${serverUrl} · not encrypted` : serverUrl}</Text>
+            <Text kind="small">{spellServer(serverUrl)}</Text>
           </Stack>
         </Row>
         <Toggle
@@ -79,7 +78,7 @@ function Team({ teamName, carNumber, serverUrl }: NonNullable<WallUplinkState['t
         <ConfirmButton
           label="Delete the team’s data"
           title="Delete the team’s data?"
-          detail="Every car, session, message and link of this team is deleted from the server, for good. Sessions on this phone stay."
+          detail="Every car, session, message and link of this team is deleted from the server for good, and so is its library. Sessions on its devices stay."
           action="Delete from the server"
           onConfirm={() => wall.deleteTeam().then(() => toast('The team’s data is deleted.'))}
         />

@@ -90,6 +90,18 @@ test('a session that was deleted just before the damage is neither brought back 
   expect(await heldBy(car)).toEqual(await heldBy(before));
 });
 
+test('a session that is set aside stays so through a rescue, and comes back whole', async () => {
+  const { bytes, held } = await season();
+  const before = await carOn(testDisk({ [FIRST_FILE]: bytes }), await aDayLater());
+  const [, { id }] = await before.sessions.list();
+  await before.sessions.setAside(id);
+  await before.database.exec('PRAGMA wal_checkpoint(TRUNCATE)');
+  const car = await carOn(testDisk({ [FIRST_FILE]: before.disk.files()[FIRST_FILE].fill(0, 0, SECTOR) }));
+  expect(await car.rescued()).toMatchObject({ phase: 'done', sessionCount: 2 });
+  expect(await car.sessions.restore(id)).toBe(true);
+  expect(await heldBy(car)).toEqual(held);
+});
+
 test('a rescue that lacks room for every session goes on once those that are not wanted are deleted', async () => {
   const { bytes, held, blobs } = await season();
   const [wanted, ...unwanted] = Object.keys(held).reverse();

@@ -1,3 +1,4 @@
+import { attempt } from 'es-toolkit';
 import { z } from 'zod';
 
 /** One line of a user's text. */
@@ -66,4 +67,14 @@ export const wallLink = (serverUrl: string, token: string) => `${serverUrl}/wall
 export function parseWallLink(link: string) {
   const [, serverUrl, token] = /^(https?:\/\/[^#?]+)\/wall\b[^#]*#([\w-]{32})$/.exec(link.trim()) ?? [];
   return token ? { serverUrl, token } : undefined;
+}
+
+/** All that a phone needs to start a team. The server's keeper hands it out. */
+export const joinLink = (serverUrl: string, joinCode: string) => `${serverUrl}/join#${encodeURIComponent(joinCode)}`;
+
+export function parseJoinLink(link: string) {
+  const [, serverUrl, code] = /^(https?:\/\/[\w.:[\]/-]+?)\/join\/?(?:\?[^#]*)?#(.+)$/.exec(link.trim()) ?? [];
+  // The keeper may have typed a code with a percent sign straight into the address bar.
+  const { data: joinCode } = joinSchema.shape.joinCode.safeParse(code && (attempt(() => decodeURIComponent(code))[1] ?? code));
+  return joinCode ? { serverUrl, joinCode } : undefined;
 }
