@@ -78,6 +78,7 @@ const LAYERS = {
     'setupSheet',
     'coach',
     'outings',
+    'team',
     'analysis',
     'sharedLaps',
     'setup',

@@ -12,6 +12,7 @@ import { tourRace } from './testing/tour/race';
 import { tourSettings } from './testing/tour/settings';
 import { tourSetup } from './testing/tour/setup';
 import { tourSources } from './testing/tour/sources';
+import { tourTeam } from './testing/tour/team';
 import { tourWall } from './testing/tour/wall';
 
 beforeEach(() => Dimensions.set({ window: WINDOWS[0] }));
@@ -24,6 +25,7 @@ test.each([
   ['banners', tourBanners],
   ['a race', tourRace],
   ['the pit wall', tourWall],
+  ['the team’s library', tourTeam],
   ['Analysis', tourAnalysis],
   ['the garage', tourGarage],
   ['the logbook', tourLogbook],

@@ -1,6 +1,7 @@
 import { parseInvitation } from '@rtd/core/wall/wire/library';
 import { CLOSE_CODES } from '@rtd/core/wall/wire/socket';
 import { summaryOf } from '@rtd/core/wall/wire/summary';
+import { inviteAsKeeper } from '@rtd/server/wall/library';
 import { expect, test } from 'vitest';
 import { bareSocket, join, request } from '../wall/testing/bareClient.ts';
 import { until } from '../wall/testing/networkedCar.ts';
@@ -39,6 +40,21 @@ test('a device stays in through a restart until the team removes it, and then ke
   await until(async () => !stateOf(laptop) && !(await laptop.secrets.get('teamLibraries')));
   expect(await laptop.sessions.list()).toMatchObject([{ id }]);
   expect((await admit(server, wayBack)).status).toBe(401);
+});
+
+test('the keeper can let a team back in, and deleting the team leaves nothing of its library', async () => {
+  const { server, phone, laptop } = await phoneAndLaptop();
+  await storeSession(phone);
+  await sync(phone, laptop);
+  const database = { query: async (...query) => ({ rows: await server.query(...query) }) };
+  await expect(inviteAsKeeper(database, 'Nobody')).rejects.toThrow('No team is called');
+  expect((await admit(server, await inviteAsKeeper(database, 'Late Apex'))).status).toBe(200);
+
+  await phone.wall.deleteTeam();
+  await until(() => !stateOf(laptop) && !stateOf(phone));
+  for (const table of ['tokens', 'sessions', 'batches', 'entries', 'shelves', 'shelf_entries'])
+    expect(await server.query(`SELECT FROM ${table}`), table).toEqual([]);
+  expect(await phone.sessions.list()).toHaveLength(1);
 });
 
 test('a pit wall link gains nothing of the library, not even by putting a car on the wall', async () => {

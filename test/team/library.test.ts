@@ -10,6 +10,7 @@ import { importLogs } from '@rtd/core/logs/importLogs';
 import { mathChannelsPreference } from '@rtd/core/math/mathChannel';
 import { serverAddressPreference } from '@rtd/core/ourServer/address';
 import { sessionGaps } from '@rtd/core/sessions/gaps';
+import { carSourcesPreference } from '@rtd/core/sources/kinds';
 import { driveThrough, OVAL_LINES, ovalDrive } from '@rtd/core/timing/testing/drives';
 import { ownTracks } from '@rtd/core/tracks/library';
 import { bareTrack } from '@rtd/core/tracks/track';
@@ -54,6 +55,7 @@ test('an imported race opens on the laptop as it is on the phone, with its car a
   await phone.sessions.update(id, { notes: 'Sectors 31.245, 28.113' });
   await phone.preferences.set(mathChannelsPreference, mathChannelsPreference.schema.parse([formula]));
   await phone.preferences.set(correctionsPreference, [{ name: 'AccelX', units: 'G', isFlipped: true }]);
+  await phone.preferences.set(carSourcesPreference, ['logger', 'phone']);
   for (const owner of [GARAGE, carId, id]) await phone.entries.of(dampers, owner).put({ carId, clicks: 3 });
   await sync(phone, laptop);
 
@@ -68,6 +70,7 @@ test('an imported race opens on the laptop as it is on the phone, with its car a
   expect(laptop.preferences.get(driversPreference)).toEqual([{ id: 'kim', name: 'Kim' }]);
   for (const owner of [GARAGE, carId, id]) expect(await laptop.entries.of(dampers, owner).all()).toHaveLength(1);
   expect(laptop.garage.state.get().cars.map((car) => car.id)).toEqual([carId]);
+  expect(laptop.preferences.get(carSourcesPreference)).toEqual([]);
 
   await laptop.editor.editLap(id, laps[1], { cones: 2 });
   await phone.sessions.update(id, { name: 'Sunday' });

@@ -10,7 +10,7 @@ import { set } from 'es-toolkit/compat';
 import * as fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { testClock } from '../support/testClock.ts';
-import { bareSocket, BATCH, newTeam, RUN, samplesAt, SESSION } from './testing/bareClient.ts';
+import { bareSocket, BATCH, libraryTokenOf, newTeam, RUN, samplesAt, SESSION } from './testing/bareClient.ts';
 import { rowsOf, serverFor, wallOn } from './testing/team.ts';
 
 const STATUS = {
@@ -37,6 +37,12 @@ const MESSAGES = [
   { type: 'page', session: SESSION, page: { digest: 1, name: 'track', index: 0, items: [TRACK] } },
   { type: 'status', nowMs: 1, sampleAgeMs: 1, changes: STATUS },
   { type: 'receipt', id: '00000000-0000-4000-8000-000000000000', answer: 'OK' },
+  { type: 'card', session: SESSION, card: { fields: { trackName: 'Sonoma' }, searchedUnder: 1 } },
+  { type: 'entries', owner: 'deletions', entries: [{ kind: 'teamDeletions', id: 'other', json: '{}', revision: 1 }] },
+  { type: 'sentWhole', sessionId: SESSION.id },
+  { type: 'lastEdits' },
+  { type: 'fetchPages', sessionId: SESSION.id, heads: [{ name: 'documents:alarms', index: 0, digest: 1 }] },
+  { type: 'fetchSamples', sessionId: SESSION.id, fromMs: 0, toMs: 5000 },
 ];
 
 const oddValues = fc.oneof(
@@ -67,18 +73,22 @@ test('any bytes unpack to a message or a clear error', async () => {
   );
 });
 
-test('the server stores a car’s message or refuses it as bad, and all that it stores can be read in order', async () => {
+test('the server stores a car’s or device’s message or refuses it as bad, and all that it stores can be read in order', async () => {
   const logged = [];
   const limits = { requestsPerMinute: Number.MAX_SAFE_INTEGER, carMessagesPerSecond: Infinity };
   const server = await serverFor({ limits, log: { write: (line) => logged.push(line) } });
   const team = await newTeam(server);
   await fc.assert(
-    fc.asyncProperty(anyMessage, async (bytes) => {
-      const car = await bareSocket(server, '/api/uplink', team.car);
-      for (const opening of [RUN, BACKFILL]) await car.ask(opening);
-      expect(['done', CLOSE_CODES.badMessage]).toContain(await car.send(bytes));
-      car.socket.close();
-    }),
+    fc.asyncProperty(
+      anyMessage,
+      fc.constantFrom(team.car, await libraryTokenOf(server, team)),
+      async (bytes, token) => {
+        const car = await bareSocket(server, '/api/uplink', token);
+        for (const opening of [RUN, BACKFILL]) await car.ask(opening);
+        expect(['done', CLOSE_CODES.badMessage]).toContain(await car.send(bytes));
+        car.socket.close();
+      },
+    ),
   );
   const { archive } = await wallOn({ serverUrl: server.url, token: team.viewer });
   for (const { id } of await archive.sessions()) {

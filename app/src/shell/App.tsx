@@ -14,6 +14,7 @@ import { RouterContext } from '../navigation/routes';
 import { OpenInAnotherTab } from '../platform/onlyTab';
 import { LapLinkPage } from '../sharedLaps/LapLinkPage';
 import { CockpitContext, ServicesContext, useServices } from '../state/contexts';
+import { JoinPage } from '../team/links/JoinPage';
 import { EmptyState, Failure, Loading } from '../ui/EmptyState';
 import { DrawingFaultContext, Fenced } from '../ui/Fenced';
 import { THEMES } from '../ui/tokens';
@@ -62,6 +63,7 @@ function Launched({ launch, onLaunch }: { launch: Launch; onLaunch(next: Launch)
       {launch.phase === 'car' && <InCar {...launch} />}
       {launch.phase === 'wall' && <PitWallApp wall={launch.wall} />}
       {launch.phase === 'lapLink' && <LapLinkPage url={launch.url} enterApp={() => launch.enterApp().then(onLaunch)} />}
+      {launch.phase === 'joinLink' && <JoinPage url={launch.url} enterApp={() => launch.enterApp().then(onLaunch)} />}
     </Themed>
   );
 }

@@ -22,6 +22,7 @@ import { setupFeature } from '../setup/feature';
 import { setupSheetFeature } from '../setupSheet/feature';
 import { sourcesFeature } from '../sources/feature';
 import { sharedLapsFeature } from '../sharedLaps/feature';
+import { teamFeature } from '../team/feature';
 import { timingFeature } from '../timing/feature';
 import { tracksFeature } from '../tracks/feature';
 import { uplinksFeature } from '../uplinks/feature';
@@ -43,6 +44,7 @@ export const FEATURES: readonly Feature[] = [
   sourcesFeature,
   wallFeature,
   sharedLapsFeature,
+  teamFeature,
   podiumFeature,
   ourServerFeature,
   uplinksFeature,

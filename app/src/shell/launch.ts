@@ -3,7 +3,7 @@ import { suggestLocalUnits } from '@rtd/core/channels/localUnits';
 import { startOnDevice, type DeviceCockpit } from '@rtd/core/cockpit/startOnDevice';
 import { loadPreferences } from '@rtd/core/database/preferences';
 import { createPitWall, type PitWall } from '@rtd/core/wall/viewer/pitWall';
-import { parseWallLink } from '@rtd/core/wall/wire/team';
+import { parseJoinLink, parseWallLink } from '@rtd/core/wall/wire/team';
 import type { QueryClient } from '@tanstack/react-query';
 import { noop, once } from 'es-toolkit';
 import { Linking } from 'react-native';
@@ -16,11 +16,13 @@ import { mirrorCockpit } from '../state/mirrorCockpit';
 import { mirrorPreferences } from '../state/preferences';
 import { createQueryClient, followWrites } from '../state/stored';
 import { toastsIn } from '../state/toasts';
+import { opening } from '../team/links/openedLink';
 import { mirrorPitWall } from '../wall/viewer/wallState';
 import { FEATURES } from './features';
 
 const PIT_WALL_LINK = /^https?:\/\/[^/]+\/wall\b/;
 const LAP_LINK = /^https?:\/\/[^/]+\/laps\b/;
+const JOIN_LINK = /^https?:\/\/[^/]+\/(join|team)\b/;
 /** A restart may be the way out of storage that hangs. */
 const STOP_WITHIN_MS = 3000;
 
@@ -29,7 +31,7 @@ export type Launch =
   | { phase: 'failed'; error: unknown }
   | { phase: 'car'; cockpit: DeviceCockpit }
   | { phase: 'wall'; wall: PitWall | null }
-  | { phase: 'lapLink'; url: string; enterApp(): Promise<Launch> };
+  | { phase: 'lapLink' | 'joinLink'; url: string; enterApp(): Promise<Launch> };
 
 /** All the state of one run of the app. */
 interface Base {
@@ -65,6 +67,7 @@ export function launch(services: Services): Launching {
 async function run(base: Base) {
   const url = await Linking.getInitialURL();
   if (url && LAP_LINK.test(url)) return runLapLink(base, url);
+  if (url && JOIN_LINK.test(url)) return runJoinLink(base, url);
   return url && PIT_WALL_LINK.test(url) ? runPitWall(base, url) : runInCar(base);
 }
 
@@ -75,16 +78,23 @@ async function holdPreferences({ services, store }: Base) {
   mirrorPreferences(store, preferences);
 }
 
+/** They came to look at laps, so they are not asked for a logger. */
+async function runWithoutWizard(base: Base) {
+  const inCar = await runInCar(base);
+  const { preferences, faults } = inCar.cockpit;
+  await preferences.set(wizardDonePreference, true).catch(faults.in('skipping the wizard'));
+  return inCar;
+}
+
 async function runLapLink(base: Base, url: string): Promise<Launch> {
   await holdPreferences(base);
-  /** They came to look at laps, so they are not asked for a logger. */
-  async function enterApp() {
-    const inCar = await runInCar(base);
-    const { preferences, faults } = inCar.cockpit;
-    await preferences.set(wizardDonePreference, true).catch(faults.in('skipping the wizard'));
-    return inCar;
-  }
-  return { phase: 'lapLink', url, enterApp: once(enterApp) };
+  return { phase: 'lapLink', url, enterApp: once(() => runWithoutWizard(base)) };
+}
+
+async function runJoinLink(base: Base, url: string): Promise<Launch> {
+  await holdPreferences(base);
+  base.store.dispatch(opening(url));
+  return { phase: 'joinLink', url, enterApp: once(() => (parseJoinLink(url) ? runInCar : runWithoutWizard)(base)) };
 }
 
 async function runPitWall(base: Base, url: string): Promise<Launch> {

@@ -12,7 +12,11 @@ export function TeamSheets() {
   return (
     <>
       {invitation && (
-        <InvitationSheet key={invitation.token} invitation={invitation} onClose={() => dispatch(openedInvitation.set(''))} />
+        <InvitationSheet
+          key={invitation.token}
+          invitation={invitation}
+          onClose={() => dispatch(openedInvitation.set(''))}
+        />
       )}
       {wanted && <FetchSheet key={wanted.session.id} {...wanted} onClose={() => dispatch(sessionToFetch.set(null))} />}
     </>

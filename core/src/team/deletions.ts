@@ -33,7 +33,7 @@ export function createDeletions({ clock, documents, sessions }: Storage, team: T
   }
 
   /** Each marker is carried out once, so that a session which is brought back from a file stays. */
-  async function obey(id: string) {
+  async function obey(id: string, isOurs = false) {
     const note = ledger.get(id);
     const obeyed = note.marker && digestedEntry(note.marker).digest;
     if (obeyed === note.obeyed) return;
@@ -44,7 +44,7 @@ export function createDeletions({ clock, documents, sessions }: Storage, team: T
       return team.onRestored(id);
     }
     if (session && session.status !== 'complete') return;
-    if (session && team.belongs(session)) {
+    if (session && (isOurs || team.belongs(session))) {
       await ledger.patch({ id, aside: session });
       await sessions.setAside(id);
     }
@@ -57,7 +57,7 @@ export function createDeletions({ clock, documents, sessions }: Storage, team: T
     const { id } = change;
     await ledger.patch({ id, marker: revised(change, ledger.get(id).marker ?? undefined, clock.utcMs()) });
     team.onMarked();
-    await obey(id);
+    await obey(id, true);
   }
 
   const markers = () => compact(ledger.all().map(({ marker }) => marker));
@@ -76,7 +76,6 @@ export function createDeletions({ clock, documents, sessions }: Storage, team: T
     remove: (sessionId: string) =>
       inTurn(async () => {
         if ((await sessions.get(sessionId))?.status === 'recording') throw new UserError('End the session first.');
-        await ledger.patch({ id: sessionId, isChosen: true });
         await mark(entering(teamDeletions, { sessionId, isErased: false }));
       }),
     restore: (sessionId: string) => inTurn(() => mark(deleting(teamDeletions, { sessionId, isErased: false }))),

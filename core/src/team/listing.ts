@@ -20,6 +20,10 @@ export function sessionOf({ id, card, carNumber, details, startedUtcMs, startMs,
   return { ...fields, ...detailsFrom(said, fields) };
 }
 
+/** Otherwise its first sender has only just begun. */
+export const hasArrived = (listed: ListedSession | null): listed is ListedSession =>
+  Boolean(listed?.card || listed?.carNumber || listed?.heldMs);
+
 interface Listener {
   onListed(sessionId: string): void;
   onGone(sessionId: string): Promise<void>;

@@ -13,6 +13,7 @@ import { lengthMsOf, type Holdings } from '../wall/wire/spans.ts';
 import { digestOf } from '../wall/wire/summary.ts';
 import { guarded } from './chores.ts';
 import { deletionOf, hasExpired, UNCOMPARED, type Ledger } from './ledger.ts';
+import { hasArrived } from './listing.ts';
 import { allPagesOf, cardOf, holdingsOf, onWire, readStamps, type CopyNeeds, type Fetched } from './ourCopy.ts';
 import type { SharedGarage } from './sharedGarage.ts';
 
@@ -83,7 +84,7 @@ export function createSessionSync(needs: CopyNeeds, { ledger, sharedGarage, isFu
   /** A copy that lacks samples or positions may have worse results than the server's, so it leaves those alone. */
   async function speaksFor(session: Session, ours: Holdings | Fetched) {
     const { listed, lacksSome } = ledger.get(session.id);
-    if (!listed?.card && !listed?.carNumber) return true;
+    if (!hasArrived(listed)) return true;
     if (isFetched(ours)) return listed.isWhole && !lacksSome && ours.withoutPosition.length === 0;
     return !lacksSome && !(await documents.of(sessionGaps, session.id).all()).some(isLeftOut);
   }
@@ -155,8 +156,10 @@ export function createSessionSync(needs: CopyNeeds, { ledger, sharedGarage, isFu
     async tradeRecord(link: Asking, id: string) {
       await sendLeftovers(link, id);
       const [session, { listed }] = [await sessions.get(id), ledger.get(id)];
-      const isComparable = listed !== null && session?.status === 'complete';
-      await ledger.patch({ id, lacksSome: isComparable && lacksSomeOf(listed, await holdingsOf(needs, session)) });
+      const ours = listed && session?.status === 'complete' && (await holdingsOf(needs, session));
+      // A copy may have been fetched before signing out, or by the device whose backup it came in.
+      if (ours)
+        await ledger.patch({ id, lacksSome: lacksSomeOf(listed, ours), ...(isFetched(ours) && { isChosen: true }) });
       await whileWanted(link, id, tradeRecord);
     },
 

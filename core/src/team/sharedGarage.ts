@@ -3,8 +3,9 @@ import { z } from 'zod';
 import { mergeGarage, planGarage } from '../backup/garage/merge.ts';
 import { DEVICE, GARAGE } from '../database/entries.ts';
 import type { Entry } from '../database/entry.ts';
-import { defineDeviceSetting, isSingleValue, type Preferences } from '../database/preferences.ts';
+import { defineDeviceSetting, isEntryOf, isSingleValue, type Preferences } from '../database/preferences.ts';
 import { cars, carsIn, carWithId, sameCars, type ListedCar } from '../garage/cars.ts';
+import { carSourcesPreference } from '../sources/kinds.ts';
 import { exchangeEntries, fitToSend } from '../wall/uplink/exchangeEntries.ts';
 import type { Asking } from '../wall/uplink/serverLink.ts';
 import { shelfNameSchema, SHELVES } from '../wall/wire/listing.ts';
@@ -36,6 +37,8 @@ export function teamCarsOf(preferences: Preferences, teamKey: string) {
 }
 
 const isCar = ({ kind }: Entry) => kind === cars.name;
+/** Each device has its own way to hear a car, and no other may switch its GPS on or its logger off. */
+const withoutSources = (all: readonly Entry[]) => all.filter((entry) => !isEntryOf(carSourcesPreference, entry));
 const canNameCar = (id: string) => id !== DEVICE && shelfNameSchema.safeParse(SHELVES.car(id)).success;
 
 function underId(entry: Entry, id: string): Entry {
@@ -94,6 +97,7 @@ export function createSharedGarage(needs: CopyNeeds, teamKey: string, ledger: Le
     const { shared, onServer } = teamCars.get();
     const theirIds = theirCars.map(({ id }) => id);
     await teamCars.patch({ shared: union(shared, added), onServer: union(onServer, theirIds) });
+    for (const id of added) await (await needs.preferences.ofCar(id)).suggest(carSourcesPreference, []);
     await takeIn(GARAGE, [...things, ...taken]);
   }
 
@@ -118,8 +122,8 @@ export function createSharedGarage(needs: CopyNeeds, teamKey: string, ledger: Le
 
     async tradeCar(link: Asking, { shelf, carId }: { shelf: string; carId: string }) {
       if (!(await carsNow()).some(({ id }) => id === carId)) return;
-      const ours = await fitToSend(positionRule, await entries.all(carId));
-      await exchangeEntries(link, shelf, { ours, takeIn: (_newer, held) => takeIn(carId, held) });
+      const ours = await fitToSend(positionRule, withoutSources(await entries.all(carId)));
+      await exchangeEntries(link, shelf, { ours, takeIn: (_newer, held) => takeIn(carId, withoutSources(held)) });
     },
   };
 }

@@ -1,15 +1,12 @@
-import { noop, pick } from 'es-toolkit';
+import { noop, pick, union } from 'es-toolkit';
 import { UserError } from '../base/errors.ts';
 import { createListeners } from '../base/listeners.ts';
 import type { Secrets } from '../base/ports.ts';
 import { createTurns } from '../base/turns.ts';
 import { watched } from '../base/watched.ts';
-import { heardChannelsPreference } from '../channels/liveCorrections.ts';
 import { requireStorage } from '../database/database.ts';
 import { defineSharingSwitch } from '../database/preferences.ts';
-import { cars } from '../garage/cars.ts';
 import { apiOf, type ApiPorts } from '../ourServer/api.ts';
-import { ownCarOf } from '../sessions/cars.ts';
 import type { WallUplink } from '../wall/uplink/wallUplink.ts';
 import { invitationLink, type LibraryRoster } from '../wall/wire/library.ts';
 import type { Credentials, OpenSocket } from '../wall/wire/socket.ts';
@@ -18,6 +15,7 @@ import type { CopyNeeds } from './ourCopy.ts';
 import { teamCarsOf } from './sharedGarage.ts';
 import type { TeamState } from './teamState.ts';
 import { startTeamSync, type TeamSync } from './teamSync.ts';
+import { dropUnusedCar } from './unusedCar.ts';
 
 const libraryOnPreference = defineSharingSwitch('teamLibraryEnabled');
 
@@ -39,7 +37,7 @@ const isSame = (one: TeamState, other?: TeamState) =>
 
 /** The teams' libraries that this device is in. */
 export async function createTeamLibrary(needs: Needs) {
-  const { entries, faults, garage, preferences, sessions, wall } = needs;
+  const { faults, preferences, wall } = needs;
   const memberships = await openMemberships(needs);
   const state = watched<{ teams: readonly TeamState[] }>({ teams: [] });
   const syncs = new Map<string, TeamSync>();
@@ -57,14 +55,9 @@ export async function createTeamLibrary(needs: Needs) {
     if (teams.length !== before.length || !teams.every((team, at) => isSame(team, before[at]))) state.set({ teams });
   }
 
-  /** A laptop's own first car has never been used, and would only make its user choose between two. */
-  async function dropUnusedCar() {
-    const { car, cars: offered } = await garage.settled();
-    const shared = memberships.all().flatMap(({ key }) => teamCarsOf(preferences, key).get().shared);
-    const isUsed = car.isNamed || wall.state.get().team || preferences.get(heardChannelsPreference).length > 0;
-    if (isUsed || shared.includes(car.id) || !offered.some(({ id }) => shared.includes(id))) return;
-    if ((await sessions.list()).some((session) => ownCarOf(session, [car]))) return;
-    await entries.of(cars).put({ ...car, isRemoved: true });
+  async function onGarageTraded() {
+    const sharedIds = memberships.all().flatMap(({ key }) => teamCarsOf(preferences, key).get().shared);
+    if (!wall.state.get().team) await dropUnusedCar(needs, sharedIds);
   }
 
   async function start(membership: LibraryMembership) {
@@ -74,7 +67,7 @@ export async function createTeamLibrary(needs: Needs) {
       {
         ...needs,
         afterLiveData: () => (wall.isBusy() ? new Promise((carryOn) => waitingForWall.push(carryOn)) : undefined),
-        onGarageTraded: dropUnusedCar,
+        onGarageTraded,
         onRevoked() {
           leave(key).catch(faults.in('leaving the team’s library'));
           removals.emit(teamName);
@@ -123,7 +116,8 @@ export async function createTeamLibrary(needs: Needs) {
         await requireStorage(needs.database);
         const membership = await memberships.ask(pass, deviceName);
         await memberships.keep(membership);
-        await teamCarsOf(preferences, membership.key).patch({ shared: carIds });
+        const teamCars = teamCarsOf(preferences, membership.key);
+        await teamCars.patch({ shared: union(teamCars.get().shared, carIds) });
         await preferences.set(libraryOnPreference, true);
         await start(membership);
         return membership.key;

@@ -1,6 +1,6 @@
 import type { Session } from '../sessions/session.ts';
 import { deletionOf, hasExpired, type Note } from './ledger.ts';
-import { sessionOf } from './listing.ts';
+import { hasArrived, sessionOf } from './listing.ts';
 
 /** Where a session stands with one team. */
 export type TeamSession =
@@ -35,8 +35,7 @@ export function standingOf(note: Note): TeamSession | undefined {
   }
   if (hasExpired(note)) return { standing: 'expired' };
   if (note.owesSamples && !listed?.isWhole) return { standing: 'waiting' };
-  // With neither, its sender has only just begun.
-  if (!listed?.card && !listed?.carNumber) return undefined;
+  if (!hasArrived(listed)) return undefined;
   const { bytes, heldMs, isWhole } = listed;
   return { standing: 'held', session: sessionOf(listed), bytes, hasSamples: heldMs > 0, isWhole, lacksSome };
 }

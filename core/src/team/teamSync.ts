@@ -1,7 +1,9 @@
 import { memoize, noop } from 'es-toolkit';
+import { ZodError } from 'zod';
 import { Cancelled, throwIfCancelled, UserError, type Job } from '../base/errors.ts';
 import { createTurns } from '../base/turns.ts';
 import { GARAGE } from '../database/entries.ts';
+import { tryEach } from '../wall/uplink/errand.ts';
 import { keepLinked } from '../wall/uplink/keepLinked.ts';
 import type { Asking } from '../wall/uplink/serverLink.ts';
 import { SHELVES } from '../wall/wire/listing.ts';
@@ -83,8 +85,8 @@ export async function startTeamSync(needs: SyncNeeds, membership: LibraryMembers
   const comparedCars = new Set<string>();
   function tradeGarage() {
     async function work(link: Asking) {
-      await sharedGarage.tradeGarage(link);
       tradeCars('new', ({ shelf }) => !comparedCars.has(shelf));
+      await sharedGarage.tradeGarage(link);
       await needs.onGarageTraded();
     }
     edits.add({ name: 'garage', rank: RANKS.garage, work });
@@ -92,10 +94,8 @@ export async function startTeamSync(needs: SyncNeeds, membership: LibraryMembers
 
   function tradeCars(name: string, isMeant: (car: { shelf: string; carId: string }) => boolean) {
     async function work(link: Asking) {
-      for (const car of (await sharedGarage.carShelves()).filter(isMeant)) {
-        await sharedGarage.tradeCar(link, car);
-        comparedCars.add(car.shelf);
-      }
+      const meant = (await sharedGarage.carShelves()).filter(isMeant);
+      await tryEach(meant.map((car) => () => sharedGarage.tradeCar(link, car).then(() => comparedCars.add(car.shelf))));
     }
     edits.add({ name: `cars ${name}`, rank: RANKS.car, work });
   }
@@ -125,7 +125,6 @@ export async function startTeamSync(needs: SyncNeeds, membership: LibraryMembers
   async function fetchOn(link: Asking, id: string, job: Job) {
     const note = ledger.get(id);
     if (!note.listed || deletionOf(note)) throw new UserError('The team no longer has that session.');
-    await ledger.patch({ id, isChosen: true });
     const wasHere = Boolean(await sessions.get(id));
     await fetchSession(needs, link, note.listed, job);
     await ledger.patch({ id, lacksSome: false, ...(!wasHere && { wasWhole: true }) });
@@ -212,6 +211,9 @@ export async function startTeamSync(needs: SyncNeeds, membership: LibraryMembers
     }),
 
     actions: {
+      /** Whether what is entered in it goes to the team. */
+      isKeptUp: sync.belongs,
+
       async shareCars(carIds: string[]) {
         await teamCars.patch({ shared: carIds });
         lookAtAll();
@@ -230,7 +232,9 @@ export async function startTeamSync(needs: SyncNeeds, membership: LibraryMembers
         fetchTurnsOf(id)(async () => {
           const link = politeLink();
           if (!link) throw new UserError(`There is no link to ${teamName}’s server. Check your signal.`);
+          await ledger.patch({ id, isChosen: true });
           await fetchOn(cancellable(link, job), id, job).catch((error) => {
+            if (error instanceof ZodError) throw new UserError('The server’s copy is damaged, or is from a newer app.');
             if (!(error instanceof Cancelled) || job.signal?.aborted) throw error;
             throw new UserError('The link to the server was lost. What has come so far is kept.');
           });
@@ -249,7 +253,8 @@ export async function startTeamSync(needs: SyncNeeds, membership: LibraryMembers
     /** Once stopped. Every session that is here stays. */
     async forget() {
       await deletions.bringAllBack();
-      for (const { id, isChosen } of ledger.all()) if (isChosen) await dropPartFetched(needs, id);
+      for (const { id, isChosen, lacksSome } of ledger.all())
+        if (isChosen || lacksSome) await dropPartFetched(needs, id);
       await Promise.all([ledger.erase(), teamCars.forget()]);
     },
   };

@@ -39,10 +39,11 @@ test.each([
   expect(parseJoinLink(link)).toEqual({ serverUrl, joinCode });
 });
 
-test.each(['https://pit.example.com/join#', 'https://pit.example.com@other.example/join#code', 'javascript:/join#code'])(
-  '%s is no join link',
-  (link) => expect(parseJoinLink(link)).toBeUndefined(),
-);
+test.each([
+  'https://pit.example.com/join#',
+  'https://pit.example.com@other.example/join#code',
+  'javascript:/join#code',
+])('%s is no join link', (link) => expect(parseJoinLink(link)).toBeUndefined());
 
 test('a crew’s token never goes to another server than its own', () => {
   const links = { joinLink: 'https://one.example/join#code', crewLink: `https://two.example/wall#${'a'.repeat(32)}` };

@@ -1,5 +1,5 @@
-import { joinLink } from '@rtd/core/wall/wire/team';
 import type { Page } from '@playwright/test';
+import { joinLink } from '@rtd/core/wall/wire/team';
 import { button, openSettingsPage, tab } from '../../../test/browser/steps.ts';
 import { finishWizard } from '../../../test/browser/wizardSteps.ts';
 import { JOIN_CODE } from '../../../test/support/testServer.ts';

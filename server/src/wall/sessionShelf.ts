@@ -22,8 +22,9 @@ export interface SessionKey {
 
 export const THE_SESSION = 'team_id = $1 AND id = $2';
 export const OF_SESSION = 'team_id = $1 AND session_id = $2';
-/** Of a row of `sessions`. No link reaches any other. */
-export const IS_ON_WALL = 'car_id IS NOT NULL AND deleted_at IS NULL';
+/** Of a row of `sessions`. No link reaches any other. One that is deleted for the team stays while it is being driven. */
+export const IS_ON_WALL = `car_id IS NOT NULL
+  AND (deleted_at IS NULL OR updated_at > greatest(deleted_at, now() - interval '1 minute'))`;
 
 const SPAN = `multirange(int8range($3, $4, '[]'))`;
 const spansIn = (column: string) =>

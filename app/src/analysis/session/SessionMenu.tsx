@@ -68,12 +68,18 @@ function DetailsSheet({
       spare();
       return sessions.restore(session.id);
     }
-    toast(`${titleOf(session)} deleted${isWithTeam ? ' here. The team keeps it' : ''}.`, { action: { label: 'Undo', onPress: undo } });
+    toast(`${titleOf(session)} deleted${isWithTeam ? ' here. The team keeps it' : ''}.`, {
+      action: { label: 'Undo', onPress: undo },
+    });
   }
 
   const footer = (
     <>
-      <Button kind="danger" label={session.status === 'recording' ? 'End and delete' : isWithTeam ? 'Delete here' : 'Delete'} onPress={remove} />
+      <Button
+        kind="danger"
+        label={session.status === 'recording' ? 'End and delete' : isWithTeam ? 'Delete here' : 'Delete'}
+        onPress={remove}
+      />
       <Button label="Export" icon={Share} onPress={() => save().then(onExport)} />
       <Button kind="filled" label="Done" onPress={done} />
     </>

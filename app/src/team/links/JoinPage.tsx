@@ -29,10 +29,13 @@ export function JoinPage({ url, enterApp }: { url: string; enterApp(): Promise<v
   const [page, isJoinLink] = [pageFor(url), Boolean(parseJoinLink(url))];
   const { title, detail } = WORDS[isJoinLink ? 'wall' : 'library'];
 
-  /** The link's secret leaves the address bar and the history. */
+  /** The link's secret leaves the address bar, unless the app is open in another tab and a reload must find it. */
   function stayInBrowser() {
     window.history.replaceState(null, '', `/${page}`);
-    return enterApp();
+    return enterApp().catch((error) => {
+      window.history.replaceState(null, '', url);
+      throw error;
+    });
   }
 
   return (
@@ -53,7 +56,10 @@ export function JoinPage({ url, enterApp }: { url: string; enterApp(): Promise<v
           </Panel>
           {isJoinLink && (
             <Panel title="For another phone">
-              <LinkCode url={url} note="Anyone who has this can start a team on this server. It shows no team’s data." />
+              <LinkCode
+                url={url}
+                note="Anyone who has this can start a team on this server. It shows no team’s data."
+              />
             </Panel>
           )}
         </Screen>

@@ -50,7 +50,9 @@ export function JoinSheet({ pass, teamName, onClose }: JoinSheetProps) {
   const { car, cars } = useLive(({ carChoice }) => carChoice);
   const onWall = useLive(({ wall }) => wall.team);
   const carNumber = onWall?.teamName === teamName && onWall.serverUrl === pass.serverUrl && onWall.carNumber;
-  const [name, setName] = useState(useWindowClass().size === 'wide' ? 'Laptop' : carNumber ? `Phone in ${carNumber}` : 'Phone');
+  const [name, setName] = useState(
+    useWindowClass().size === 'wide' ? 'Laptop' : carNumber ? `Phone in ${carNumber}` : 'Phone',
+  );
   const [carIds, setCarIds] = useState(carNumber ? [car.id] : []);
   const countFor = useSessionCounts();
   const offered = cars.filter((each) => each.isNamed || countFor(each) > 0 || (each.id === car.id && onWall));

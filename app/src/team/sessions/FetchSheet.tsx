@@ -49,7 +49,9 @@ export function FetchSheet({ teamKey, session, bytes, onClose }: RemoteSession &
           <Button label="Try again" onPress={() => start()} />
         </Notice>
       )}
-      <Text kind="small">It then stays on this device, and opens without signal. If you stop, it carries on next time.</Text>
+      <Text kind="small">
+        It then stays on this device, and opens without signal. If you stop, it carries on next time.
+      </Text>
     </Sheet>
   );
 }

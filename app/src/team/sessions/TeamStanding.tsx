@@ -10,6 +10,7 @@ const STANDINGS = {
   none: 'Only on this device',
   waiting: 'Waiting to be sent',
   held: 'In the team’s library',
+  apart: 'The team has a copy, but what you enter stays here',
   expired: 'The server no longer keeps it',
   deleted: 'Deleted for the team',
 };
@@ -21,11 +22,12 @@ export function TeamStanding({ session, onDeleting }: { session: Session; onDele
   if (!maySync(session) || session.status !== 'complete') return null;
 
   return teams.map(({ key, teamName, sessions }) => {
-    const standing = sessions.get(session.id)?.standing ?? 'none';
+    const listed = sessions.get(session.id)?.standing ?? 'none';
+    const standing = listed === 'held' && !teamLibrary.team(key).isKeptUp(session) ? 'apart' : listed;
     const send = <Button label="Send to the team" onPress={() => teamLibrary.team(key).send(session.id)} />;
     const remove = <DeleteForTeam teamKey={key} session={session} onDeleting={onDeleting} />;
     const restore = <Button label="Restore" onPress={() => teamLibrary.team(key).restore(session.id)} />;
-    const deeds = { none: send, expired: send, waiting: remove, held: remove, deleted: restore };
+    const deeds = { none: send, apart: send, expired: send, waiting: remove, held: remove, deleted: restore };
     return <ListRow key={key} title={teamName} detail={STANDINGS[standing]} trailing={deeds[standing]} />;
   });
 }

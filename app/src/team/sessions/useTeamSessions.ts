@@ -9,6 +9,7 @@ export interface RemoteSession {
   teamKey: string;
   session: Session;
   bytes: number;
+  hasSamples: boolean;
 }
 
 const NONE: Session[] = [];

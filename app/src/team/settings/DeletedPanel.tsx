@@ -31,7 +31,12 @@ export function DeletedPanel({ team: { key, sessions } }: { team: TeamState }) {
                 aria-label={`Restore ${titleOf(session)}`}
                 onPress={() => teamLibrary.team(key).restore(session.id)}
               />
-              <Button kind="plain" label="Erase" aria-label={`Erase ${titleOf(session)}`} onPress={() => setErasing(session)} />
+              <Button
+                kind="plain"
+                label="Erase"
+                aria-label={`Erase ${titleOf(session)}`}
+                onPress={() => setErasing(session)}
+              />
             </Row>
           }
         />

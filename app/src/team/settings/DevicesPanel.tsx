@@ -50,7 +50,12 @@ export function DevicesPanel({ team: { key, deviceId } }: { team: TeamState }) {
           }
           trailing={
             device.id !== deviceId && (
-              <Button kind="plain" label="Remove" aria-label={`Remove ${device.name}`} onPress={() => setRemoving(device)} />
+              <Button
+                kind="plain"
+                label="Remove"
+                aria-label={`Remove ${device.name}`}
+                onPress={() => setRemoving(device)}
+              />
             )
           }
         />
@@ -95,7 +100,10 @@ function InviteSheet({ teamKey, onClose }: { teamKey: string; onClose(): void })
     >
       <Loaded query={query} what="the link">
         {(url) => (
-          <LinkCode url={url} note={`Open it on the laptop or phone. It works once, within ${INVITATION_HOURS} hours.`} />
+          <LinkCode
+            url={url}
+            note={`Open it on the laptop or phone. It works once, within ${INVITATION_HOURS} hours.`}
+          />
         )}
       </Loaded>
     </Sheet>

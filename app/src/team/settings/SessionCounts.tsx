@@ -30,7 +30,9 @@ export function SessionCounts({ team }: { team: TeamState }) {
     <>
       <ListRow
         title={`${countOf(held.length, 'session')} in the library`}
-        detail={absent.length > 0 ? `${absent.length} not on this device. Analysis fetches each as you open it.` : undefined}
+        detail={
+          absent.length > 0 ? `${absent.length} not on this device. Analysis fetches each as you open it.` : undefined
+        }
         trailing={absent.length > 0 && !progress && <Button label="Fetch all" onPress={fetchAll} />}
       />
       {progress && <Progress label="Fetching" {...progress} />}

@@ -45,7 +45,9 @@ export function TeamPanels({ team }: { team: TeamState }) {
           detail="Nothing is lost: new sessions wait on their devices, and go once there is room. Delete old sessions for the team and erase them below, or ask whoever runs the server for more."
         />
       ) : (
-        problem && <Notice tone="warn" title="Not everything has synced" detail={`${problem} It is tried again by itself.`} />
+        problem && (
+          <Notice tone="warn" title="Not everything has synced" detail={`${problem} It is tried again by itself.`} />
+        )
       )}
       <DevicesPanel team={team} />
       <DeletedPanel team={team} />
@@ -53,7 +55,7 @@ export function TeamPanels({ team }: { team: TeamState }) {
         <ConfirmButton
           label="Sign out"
           title={`Sign out of ${teamName}?`}
-          detail="This device stops syncing, and what it has not yet sent stays here. It keeps the sessions that it has, and so does the team. Coming back takes a new link."
+          detail="This device stops syncing, and what it has not yet sent stays here. It keeps the sessions that it has, and so does the team. Coming back takes a link from another of its devices, or from whoever runs the server."
           action="Sign out of the library"
           onConfirm={() => teamLibrary.team(key).signOut()}
         />

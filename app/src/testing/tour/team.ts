@@ -1,3 +1,4 @@
+import { joinLink } from '@rtd/core/wall/wire/team';
 import { act, render, screen } from '@testing-library/react-native';
 import { createElement } from 'react';
 import { Linking } from 'react-native';
@@ -5,17 +6,41 @@ import { App } from '../../shell/App';
 import { launch } from '../../shell/launch';
 import { appLinkTo } from '../../team/links/openedLink';
 import { untilShown } from './server';
-import { pause, peek, tap } from './steps';
+import { pause, peek, startApp, tap, type } from './steps';
 
 /** As the phone's browser does when Open in the app is tapped. */
-export async function handOverLink(link) {
+async function handOverLink(link) {
   const listeners = Linking.addEventListener.mock.calls.map(([, listener]) => listener);
   await act(() => listeners.forEach((listener) => listener({ url: appLinkTo(link) })));
   await pause(300);
 }
 
-/** For a car that is on its team's wall, and has a session that has ended. */
-export async function tourLibrary(look, { cockpit, services, open, openTab }) {
+export async function tourTeam(look) {
+  const { testServer, JOIN_CODE } = globalThis.outside.loadServer();
+  const server = await testServer();
+  const link = joinLink(server.url, JOIN_CODE);
+  try {
+    const car = await startApp({ services: network });
+    car.driveOff();
+    await pause(15_000);
+    await act(() => car.cockpit.recorder.end());
+    car.emulator.override('Speed', 0);
+    await handOverLink(link);
+    await type('Team name', 'Late Apex Endurance Racing Collective');
+    await look('Joining by a link');
+    await type('Car number', '142');
+    await untilShown('Show crew link');
+    await tap('Send to the pit wall', 'switch');
+    await tourLibrary(look, car);
+    await screen.unmount();
+    await tourJoinPage(look, car, link);
+  } finally {
+    await screen.unmount();
+    await server.stop();
+  }
+}
+
+async function tourLibrary(look, { cockpit, services, open, openTab }) {
   await open('TeamLibrary');
   await tap('Open the team’s library');
   await look('Agreeing to a library');
@@ -40,7 +65,7 @@ export async function tourLibrary(look, { cockpit, services, open, openTab }) {
   await tap('Close');
 
   await openTab('Analysis');
-  await peek(look, 'A session of the team', /^Edit Sonoma/);
+  await peek(look, 'A session of the team', /^Edit /);
   const [{ id }] = await cockpit.sessions.list();
   await act(() => cockpit.sessions.remove(id));
   await untilShown('In the team’s library');
@@ -57,7 +82,7 @@ export async function tourLibrary(look, { cockpit, services, open, openTab }) {
   await look('Deleted for the team');
 }
 
-export async function tourJoinPage(look, { services }, link) {
+async function tourJoinPage(look, { services }, link) {
   Object.assign(window, { addEventListener() {}, removeEventListener() {} });
   Linking.getInitialURL.mockResolvedValueOnce(link);
   await render(createElement(App, launch(services)));

@@ -1,35 +1,14 @@
-import { act, render, screen } from '@testing-library/react-native';
+import { joinLink } from '@rtd/core/wall/wire/team';
+import { render, screen } from '@testing-library/react-native';
 import { createElement } from 'react';
 import { Linking } from 'react-native';
 import { App } from '../../shell/App';
 import { launch } from '../../shell/launch';
-import { wait } from '../renderApp';
 import { raceToTheStop } from './race';
-import { LONG_MESSAGE, pause, peek, tap, type } from './steps';
+import { network, untilShown } from './server';
+import { LONG_MESSAGE, peek, tap, type } from './steps';
 
 const { outside } = globalThis;
-const MOST_TRIES = 2000;
-const requests = new Set();
-
-/** Real, and so off the test's clock. */
-const network = () => ({
-  openSocket: (url) => new outside.WebSocket(url),
-  fetch(url, { method, headers, body }) {
-    const request = outside.fetch(url, { method, headers, body });
-    requests.add(request);
-    return request.finally(() => requests.delete(request));
-  },
-});
-
-/** Lets both clocks run until the server's answer has come. */
-async function untilShown(text) {
-  for (let tries = 0; screen.queryAllByText(text).length === 0; tries++) {
-    if (tries > MOST_TRIES) throw new Error(`${text} never came from the server.`);
-    await act(() => Promise.allSettled([...requests, outside.sleep(20)]));
-    await wait(100);
-  }
-  await pause();
-}
 
 export async function tourWall(look) {
   const { testServer, JOIN_CODE } = outside.loadServer();
@@ -38,10 +17,9 @@ export async function tourWall(look) {
     const car = await raceToTheStop(network);
     await car.driveOn(120_000);
     await car.open('PitWallSettings');
-    await type('Server address', server.url);
+    await type('Join link', joinLink(server.url, JOIN_CODE));
     await type('Team name', 'Late Apex Endurance Racing Collective');
     await type('Car number', '142');
-    await type('Join code', JOIN_CODE);
     await untilShown('Show crew link');
     await tap('Show crew link');
     await untilShown(/\/wall#/);

@@ -62,7 +62,9 @@ export function JoinForm() {
       key={name}
       {...props}
       value={form[name]}
-      onChange={(text) => name === 'joinLink' ? dispatch(openedJoinLink.set(text)) : setTyped({ ...typed, [name]: text })}
+      onChange={(text) =>
+        name === 'joinLink' ? dispatch(openedJoinLink.set(text)) : setTyped({ ...typed, [name]: text })
+      }
       error={wasTried ? error?.issues.find(({ path }) => path[0] === name)?.message : undefined}
       onSubmitEditing={submit}
     />

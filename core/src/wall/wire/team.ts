@@ -75,6 +75,8 @@ export const joinLink = (serverUrl: string, joinCode: string) => `${serverUrl}/j
 export function parseJoinLink(link: string) {
   const [, serverUrl, code] = /^(https?:\/\/[\w.:[\]/-]+?)\/join\/?(?:\?[^#]*)?#(.+)$/.exec(link.trim()) ?? [];
   // The keeper may have typed a code with a percent sign straight into the address bar.
-  const { data: joinCode } = joinSchema.shape.joinCode.safeParse(code && (attempt(() => decodeURIComponent(code))[1] ?? code));
+  const { data: joinCode } = joinSchema.shape.joinCode.safeParse(
+    code && (attempt(() => decodeURIComponent(code))[1] ?? code),
+  );
   return joinCode ? { serverUrl, joinCode } : undefined;
 }
