@@ -9,6 +9,7 @@ import { SectionList, StyleSheet } from 'react-native';
 import { useRouter } from '../../navigation/routes';
 import { RecordButton } from '../../recording/RecordButton';
 import { useFilter, useKnown } from '../../season/useFilter';
+import type { RemoteSession } from '../../team/sessions/useTeamSessions';
 import { Button } from '../../ui/Button';
 import { EmptyState } from '../../ui/EmptyState';
 import { Row, Stack } from '../../ui/stacks';
@@ -19,7 +20,13 @@ import { useWindowClass } from '../../ui/useWindowClass';
 import { FilterPanel, FilterSheet, FiltersInUse } from './Filters';
 import { SessionRow } from './SessionRow';
 
-export function SessionList({ sessions }: { sessions: Session[] }) {
+interface SessionListProps {
+  sessions: Session[];
+  /** Those of them that are only in a team's library, by id. */
+  remote: ReadonlyMap<string, RemoteSession>;
+}
+
+export function SessionList({ sessions, remote }: SessionListProps) {
   const { openScreen } = useRouter();
   const isWide = useWindowClass().size === 'wide';
   const known = useKnown(sessions);
@@ -74,7 +81,9 @@ export function SessionList({ sessions }: { sessions: Session[] }) {
               <Text kind="label">{section.day}</Text>
             </Row>
           )}
-          renderItem={({ item, section }) => <SessionRow session={item} group={section.data} known={known} />}
+          renderItem={({ item, section }) => (
+            <SessionRow session={item} group={section.data} known={known} remote={remote.get(item.id)} />
+          )}
           ListEmptyComponent={
             <EmptyState
               icon={Search}

@@ -7,6 +7,9 @@ import type { Session } from '@rtd/core/sessions/session';
 import { compact, maxBy, uniq } from 'es-toolkit';
 import { useHidesTimes, useSessionRoutes } from '../../sessions/useSession';
 import { useUnits } from '../../state/preferences';
+import { useFetchAndOpen } from '../../team/sessions/FetchSheet';
+import { RemoteMenu } from '../../team/sessions/RemoteMenu';
+import type { RemoteSession } from '../../team/sessions/useTeamSessions';
 import { Row, Stack } from '../../ui/stacks';
 import { Text } from '../../ui/Text';
 import { themedStyles } from '../../ui/theme';
@@ -20,9 +23,12 @@ interface SessionRowProps {
   /** That day's at that track. */
   group: readonly Session[];
   known: Known;
+  /** If it is not on this device. */
+  remote?: RemoteSession;
 }
 
-export function SessionRow({ session, group, known }: SessionRowProps) {
+export function SessionRow({ session, group, known, remote }: SessionRowProps) {
+  const fetchAndOpen = useFetchAndOpen();
   const { openSession } = useSessionRoutes();
   const styles = useStyles();
   const hidesTimes = useHidesTimes(session);
@@ -36,12 +42,13 @@ export function SessionRow({ session, group, known }: SessionRowProps) {
     notes,
   ];
   const marks = compact([
+    remote && (remote.hasSamples ? 'In the team’s library' : 'Still on its way from the team'),
     source === 'simulated' ? 'Simulated' : whose !== 'own' && WHOSE_NAMES[whose],
     conditions !== 'dry' && CONDITION_NAMES[conditions],
   ]);
   return (
     <Row gap={0} style={styles.card}>
-      <Touch onPress={() => openSession(id)} style={styles.open}>
+      <Touch onPress={() => (remote ? fetchAndOpen(remote) : openSession(id))} style={styles.open}>
         <Stack gap={0} style={styles.title}>
           <Text kind="strong" numberOfLines={1}>
             {name || fileName || 'Recorded session'}
@@ -70,7 +77,7 @@ export function SessionRow({ session, group, known }: SessionRowProps) {
             ))}
         </Stack>
       </Touch>
-      <SessionMenu session={session} />
+      {remote ? <RemoteMenu remote={remote} /> : <SessionMenu session={session} />}
     </Row>
   );
 }

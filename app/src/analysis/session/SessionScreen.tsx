@@ -11,6 +11,7 @@ import { OutingsPanel } from '../../outings/OutingsPanel';
 import { MistimedNotice } from '../../sessions/MistimedNotice';
 import { useSessionRoutes, WHOLE } from '../../sessions/useSession';
 import { WithSession } from '../../sessions/WithSession';
+import { MoreNotice } from '../../team/sessions/MoreNotice';
 import { ListRow } from '../../ui/ListRow';
 import { Panel } from '../../ui/Panel';
 import { Screen } from '../../ui/Screen';
@@ -62,6 +63,7 @@ function TimedSession({ session, laps }: { session: Session; laps: SessionLap[] 
   return (
     <>
       <MistimedNotice sessionId={sessionId} />
+      <MoreNotice sessionId={sessionId} />
       <WhosePanel session={session} />
       <Headlines laps={laps} />
       {session.outings.length > 1 && <OutingsPanel session={session} laps={laps} />}

@@ -7,6 +7,7 @@ import { MistimedNotice } from '../../sessions/MistimedNotice';
 import { useHidesTimes } from '../../sessions/useSession';
 import { useCockpit } from '../../state/contexts';
 import { documentsOf, useStored } from '../../state/stored';
+import { MoreNotice } from '../../team/sessions/MoreNotice';
 import { Button } from '../../ui/Button';
 import { Sheet } from '../../ui/Sheet';
 import { Row } from '../../ui/stacks';
@@ -37,6 +38,7 @@ export function UntimedSession({ session, ...heading }: UntimedSessionProps) {
       remark={(hasPositions) => (
         <>
           <MistimedNotice sessionId={session.id} />
+          <MoreNotice sessionId={session.id} />
           <WhyUntimed session={session} hasPositions={hasPositions} />
         </>
       )}

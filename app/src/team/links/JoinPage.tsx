@@ -7,8 +7,9 @@ import { LinkCode } from '../../ui/LinkCode';
 import { LinkPage } from '../../ui/LinkPage';
 import { Panel } from '../../ui/Panel';
 import { Screen } from '../../ui/Screen';
-import { Row } from '../../ui/stacks';
+import { Row, Stack } from '../../ui/stacks';
 import { Text } from '../../ui/Text';
+import { space } from '../../ui/tokens';
 import { useWindowClass } from '../../ui/useWindowClass';
 import { appLinkTo, pageFor } from './openedLink';
 
@@ -41,28 +42,30 @@ export function JoinPage({ url, enterApp }: { url: string; enterApp(): Promise<v
   return (
     <LinkPage>
       {page ? (
-        <Screen title={title} subtitle="Race Telemetry Dashboard" narrow>
-          <Panel gap="m">
-            <Text>{detail}</Text>
-            <Row wrap>
-              <Button
-                kind={isLaptop ? 'outlined' : 'filled'}
-                label="Open in the app"
-                fill
-                onPress={() => Linking.openURL(appLinkTo(url))}
-              />
-              <Button kind={isLaptop ? 'filled' : 'outlined'} label="Use this browser" fill onPress={stayInBrowser} />
-            </Row>
-          </Panel>
-          {isJoinLink && (
-            <Panel title="For another phone">
-              <LinkCode
-                url={url}
-                note="Anyone who has this can start a team on this server. It shows no team’s data."
-              />
+        <Stack fill style={{ paddingTop: space.xl }}>
+          <Screen title={title} subtitle="Race Telemetry Dashboard" narrow>
+            <Panel gap="m">
+              <Text>{detail}</Text>
+              <Row wrap>
+                <Button
+                  kind={isLaptop ? 'outlined' : 'filled'}
+                  label="Open in the app"
+                  fill
+                  onPress={() => Linking.openURL(appLinkTo(url))}
+                />
+                <Button kind={isLaptop ? 'filled' : 'outlined'} label="Use this browser" fill onPress={stayInBrowser} />
+              </Row>
             </Panel>
-          )}
-        </Screen>
+            {isJoinLink && (
+              <Panel title="For another phone">
+                <LinkCode
+                  url={url}
+                  note="Anyone who has this can start a team on this server. It shows no team’s data."
+                />
+              </Panel>
+            )}
+          </Screen>
+        </Stack>
       ) : (
         <EmptyState
           icon={Link2Off}

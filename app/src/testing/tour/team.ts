@@ -34,8 +34,8 @@ export async function tourTeam(look) {
     await tourLibrary(look, car);
     await screen.unmount();
     await tourJoinPage(look, car, link);
-  } finally {
     await screen.unmount();
+  } finally {
     await server.stop();
   }
 }
