@@ -5,7 +5,7 @@ import { Linking } from 'react-native';
 import { App } from '../../shell/App';
 import { launch } from '../../shell/launch';
 import { appLinkTo } from '../../team/links/openedLink';
-import { untilShown } from './server';
+import { network, untilShown } from './server';
 import { pause, peek, startApp, tap, type } from './steps';
 
 /** As the phone's browser does when Open in the app is tapped. */
