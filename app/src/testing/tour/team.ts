@@ -5,7 +5,7 @@ import { Linking } from 'react-native';
 import { App } from '../../shell/App';
 import { launch } from '../../shell/launch';
 import { appLinkTo } from '../../team/links/openedLink';
-import { network, untilShown } from './server';
+import { network, untilShown, whileStalled } from './server';
 import { pause, peek, startApp, tap, type } from './steps';
 
 /** As the phone's browser does when Open in the app is tapped. */
@@ -72,9 +72,11 @@ async function tourLibrary(look, { cockpit, services, open, openTab }) {
   await look('The team’s sessions');
   await tap(/^More for/);
   await look('A session that is only in the library');
-  await tap('Fetch and open');
-  await look('Fetching');
-  await tap('Cancel');
+  await whileStalled(async () => {
+    await tap('Fetch and open');
+    await look('Fetching');
+    await tap('Cancel');
+  });
   await tap(/^More for/);
   await tap('Delete for the team');
   await tap('Delete everywhere');
