@@ -40,7 +40,15 @@ export async function tourGarage(look) {
   await pause(500);
   await look('Unclaimed session');
   await tap('Someone else’s');
-  await peek(look, 'Car, drivers and conditions', /^No driver or car named/);
+  await tap(/^No driver or car named/);
+  await type('Their car', 'Porsche 911 GT3 Cup');
+  await look('Someone else’s car and driver');
+  await tap('Mine', 'radio');
+  await look('Car, drivers and conditions');
+  await tap('Add as a car');
+  await peek(look, 'Choice of car', 'Car: Porsche 911 GT3 Cup');
+  await tap('Close');
+  await tap('Discard');
   await tap(/^Compare my best/);
   await pause(500);
   await peek(look, 'Choice of anyone’s lap', /^Reference lap/);
