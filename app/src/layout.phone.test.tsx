@@ -11,6 +11,7 @@ import { tourLogbook, tourParking } from './testing/tour/logbook';
 import { tourRace } from './testing/tour/race';
 import { tourSettings } from './testing/tour/settings';
 import { tourSetup } from './testing/tour/setup';
+import { tourSharing } from './testing/tour/sharing';
 import { tourSources } from './testing/tour/sources';
 import { tourTeam } from './testing/tour/team';
 import { tourWall } from './testing/tour/wall';
@@ -31,6 +32,7 @@ test.each([
   ['the logbook', tourLogbook],
   ['the card on parking', tourParking],
   ['the coach', tourCoach],
+  ['sharing', tourSharing],
   ['Setup', tourSetup],
   ['Settings', tourSettings],
 ])(

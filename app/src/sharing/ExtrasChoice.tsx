@@ -15,10 +15,11 @@ interface ExtrasChoiceProps {
 }
 
 /** What someone outside the team gets only if it is switched on. Notes and sheets are offered where there are any. */
-export function ExtrasChoice({ session: { id, notes }, value, onChange }: ExtrasChoiceProps) {
+export function ExtrasChoice({ session: { id, notes, lapCount }, value, onChange }: ExtrasChoiceProps) {
   const hasSheets = Boolean(useStored(entriesOf(sheetEntries, id)).data?.length);
   const { data: areLapsAway } = useStored({
     queryKey: ['lapsAway', id],
+    enabled: lapCount > 0,
     follows: writesToShelf(sessionTrack, id),
     read: async (storage) => holdsPlaceAway(storage, id, await storage.documents.of(sessionTrack, id).all()),
   });

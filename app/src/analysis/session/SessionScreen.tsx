@@ -11,6 +11,7 @@ import { OutingsPanel } from '../../outings/OutingsPanel';
 import { MistimedNotice } from '../../sessions/MistimedNotice';
 import { useSessionRoutes, WHOLE } from '../../sessions/useSession';
 import { WithSession } from '../../sessions/WithSession';
+import { ShareButton } from '../../sharing/ShareButton';
 import { MoreNotice } from '../../team/sessions/MoreNotice';
 import { ListRow } from '../../ui/ListRow';
 import { Panel } from '../../ui/Panel';
@@ -38,6 +39,7 @@ export function SessionScreen() {
           subtitle: describeSession(session, laps),
           actions: (
             <Row gap={0}>
+              <ShareButton session={session} />
               <ExportButton session={session} />
               <SessionMenu session={session} onDeleted={() => openTab('Analysis')} />
             </Row>
