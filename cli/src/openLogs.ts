@@ -7,12 +7,18 @@ import { diskFile } from './diskFile.ts';
 import { nodeClock } from './nodeClock.ts';
 import { nodeSqlite } from './nodeSqlite.ts';
 
+export async function filesAt(paths: readonly string[]) {
+  if (paths.length === 0) throw new UserError('Name a log file to read.');
+  return Promise.all(paths.map(diskFile));
+}
+
+/** With no name, SQLite spills a large database into a file that it removes itself. */
+export const scratchStorage = () => openStorage(nodeSqlite(''), nodeClock());
+
 /** Imports the files just as the app does, as one timed session, into storage that lasts for this command. */
 export async function openLogs(paths: readonly string[], lines?: Lines) {
-  if (paths.length === 0) throw new UserError('Name a log file to read.');
-  const files = await Promise.all(paths.map(diskFile));
-  // With no name, SQLite spills a large database into a file that it removes itself.
-  const storage = await openStorage(nodeSqlite(''), nodeClock());
+  const files = await filesAt(paths);
+  const storage = await scratchStorage();
   const areSessions = await Promise.all(files.map(isSessionFile));
   if (areSessions.includes(true)) {
     if (areSessions.includes(false)) throw new UserError('A session file cannot be joined to a log.');

@@ -14,7 +14,7 @@ import { readLapMotion } from '../timing/motion/hindsight.ts';
 import { distanceM, isSameWay } from '../tracks/geo.ts';
 import { misfitM, routeOf, type Route } from '../tracks/route.ts';
 import { seriesOf, valueAt, type Series } from './series.ts';
-import { isSameStretch, type SessionLap } from './stretch.ts';
+import { elapsedIn, isSameStretch, type SessionLap } from './stretch.ts';
 
 const FEWEST_FIXES = 8;
 const MATCHES_PER_STEP = 25;
@@ -80,6 +80,7 @@ export function* alignLap(driven: DrivenLap, reference: DrivenLap): Steps<Aligne
   }
   const distance = seriesOf(elapsedMs, alongM);
   const along = (read: (fix: Fix) => number) => ({ x: distance.y, y: Float64Array.from(placed, read) });
+  const placeAt = (tMs: number) => valueAt(distance, clamp(elapsedIn(lap, tMs), 0, lap.timeMs));
   // Another logger's speed may read a percent or two differently.
   const scale = lap.sessionId === reference.lap.sessionId ? 1 : reference.lap.distanceM / lap.distanceM;
   return {
@@ -90,9 +91,7 @@ export function* alignLap(driven: DrivenLap, reference: DrivenLap): Steps<Aligne
     odometer: along(({ odometerM }) => odometerM * scale),
     doubt: along(({ doubtM }) => doubtM),
     speedDoubt: along(({ speedDoubtMps }) => speedDoubtMps),
-    doubtful: doubtfulStretches(fixes, ({ trueMs }) =>
-      valueAt(distance, clamp(trueMs - fixes[0].trueMs, 0, lap.timeMs)),
-    ),
+    doubtful: doubtfulStretches(fixes).map(({ from, to }) => ({ from: placeAt(from), to: placeAt(to) })),
   };
 }
 

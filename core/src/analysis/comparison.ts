@@ -5,10 +5,15 @@ import { mapInSteps } from '../base/steps.ts';
 import { isCalled, type Channel } from '../channels/channel.ts';
 import { findChannel } from '../channels/findChannel.ts';
 import { quantityOf } from '../channels/meanings.ts';
+import type { Range } from '../channels/scale.ts';
 import { rivalLaps } from '../sessions/rivals.ts';
 import type { SampleReader } from '../sessions/session.ts';
+import { createDoubtList } from '../timing/fixes/doubt.ts';
+import type { Fix } from '../timing/fixes/fix.ts';
 import { createFixReader, gpsBlocks } from '../timing/fixes/fixReader.ts';
 import { courseOf, isClean, scoredMs, type Lap } from '../timing/laps/lap.ts';
+import { createMotionReader } from '../timing/motion/motionReader.ts';
+import { motionBlocks } from '../timing/motion/sensedFixes.ts';
 import { circuitCornersOn, type CircuitCorner } from '../tracks/circuitCorners.ts';
 import { routeOf } from '../tracks/route.ts';
 import { alignLap, readDrivenLap, type AlignedLap, type DrivenLap } from './alignment.ts';
@@ -20,6 +25,8 @@ import { elapsedIn, isSameStretch, readSignals, type SessionLap, type Signal, ty
 
 export const MOST_COMPARED = 4;
 const MOST_MAPPED_FIXES = 100_000;
+/** A longer session would take too long to open with the car's sensors, so only its gaps are marked. */
+const LONGEST_SENSED_MS = 2 * 3_600_000;
 
 /** Laps side by side, or a whole session alone. Each list runs: the chosen lap, its reference, any others. */
 export interface Comparison {
@@ -31,6 +38,8 @@ export interface Comparison {
   circuitCorners?: CircuitCorner[];
   /** Empty without GPS. */
   lines: DrivenLine[];
+  /** Of a whole session: the times into it in which GPS had strayed or was out. Aligned laps have their own. */
+  doubtfulMs?: Range[];
 }
 
 /** One channel of every stretch compared. */
@@ -98,16 +107,26 @@ export async function wholeSession(reader: SampleReader, whole: Stretch, job?: J
   const stepMs = whole.timeMs / MOST_MAPPED_FIXES;
   const [tMs, lat, lon] = range(3).map(() => new Float64Array(MOST_MAPPED_FIXES + 1));
   let count = 0;
-  const { add } = createFixReader((fix) => {
+  const doubts = createDoubtList();
+  function onFix(fix: Fix) {
+    doubts.take(fix);
     const elapsedMs = elapsedIn(whole, fix.tMs);
     if (elapsedMs - tMs[count - 1] < stepMs) return;
     [tMs[count], lat[count], lon[count]] = [elapsedMs, fix.lat, fix.lon];
     count++;
-  });
-  for await (const block of gpsBlocks(reader, whole.sessionId, { fromMs: whole.startMs, toMs: whole.endMs }, job))
+  }
+  const [{ add }, blocks] =
+    whole.timeMs > LONGEST_SENSED_MS
+      ? [createFixReader(onFix), gpsBlocks]
+      : [createMotionReader({ onFix }), motionBlocks];
+  for await (const block of blocks(reader, whole.sessionId, { fromMs: whole.startMs, toMs: whole.endMs }, job))
     add(block);
   const lines = count > 1 ? [lineThrough(tMs.subarray(0, count), { lat, lon })] : [];
-  return { stretches: [whole], aligned: [], corners: [], lines };
+  const doubtfulMs = doubts.stretches.map(({ from, to }) => ({
+    from: elapsedIn(whole, from),
+    to: elapsedIn(whole, to),
+  }));
+  return { stretches: [whole], aligned: [], corners: [], lines, doubtfulMs };
 }
 
 const overlayOf = (signal: Signal): Overlay => ({ channel: signal.channel, signals: [signal] });

@@ -58,13 +58,18 @@ export function createGpsWatch() {
   /** Gives the same object each time. `speedMps` is NaN when missing or frozen. */
   return function take({ tMs, channels, values }: Sample): Readonly<typeof gps> {
     const at = columnsOf(channels);
-    if (values[at.speed] >= 0) [last.speedMps, last.speedMs] = [at.toMps(values[at.speed]), tMs];
+    if (values[at.speed] >= 0) {
+      last.speedMps = at.toMps(values[at.speed]);
+      last.speedMs = tMs;
+    }
     if (values[at.quality] >= 0) last.quality = values[at.quality];
     const lat = values[at.latitude];
     const lon = values[at.longitude];
     if (Number.isFinite(lat) && Number.isFinite(lon)) {
       if (lat !== last.lat || lon !== last.lon || !(last.speedMps > CLEARLY_MOVING_MPS)) last.movedMs = tMs;
-      Object.assign(last, { lat, lon, positionMs: tMs });
+      last.lat = lat;
+      last.lon = lon;
+      last.positionMs = tMs;
       const source = values[at.source] || at.onlySource;
       if (source !== gps.source && gps.source > 0) gps.satellites = NaN;
       gps.source = source;

@@ -122,7 +122,8 @@ export function createEngine({ session, entries, around = { candidates: [] }, hi
       movement.take(sample);
       legs.take(sample);
       has3dFix = watchGps(sample).quality === '3d';
-      work();
+      // Most samples have only faster channels.
+      if (laps.isSurveying || movement.hasNews()) work();
     },
     tick(nowMs: number) {
       stops.tick(nowMs);

@@ -51,6 +51,7 @@ export function createMovement() {
   return {
     ...createMotionReader({ onFix, onSpeed, onRevised }),
     fixes,
+    hasNews: () => isRevised || unread.byStops > 0 || speeds.count > 0,
     fractionRead: () => 1 - (unread.byLaps + unread.byStops) / (2 * fixes.length || 1),
 
     /** Each hands over a step's worth, and tells whether that was all. */

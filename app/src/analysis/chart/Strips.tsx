@@ -5,6 +5,7 @@ import { GestureDetector } from 'react-native-gesture-handler';
 import { GUTTER } from '../../charts/marks';
 import { space } from '../../ui/tokens';
 import { useSize } from '../../ui/useSize';
+import { DoubtKey, DoubtShades } from './Doubts';
 import { KEYS_HELP, useChartGestures, useMouseAndKeys } from './input';
 import { AxisRuler, CornerRibbon, CornerShades, CursorLine } from './rulers';
 import { useScene } from './scene';
@@ -27,6 +28,7 @@ export function Strips({ strips, atCursor }: { strips: Strip[]; atCursor: Strip[
         {size && (
           <View>
             <CornerShades width={width} />
+            <DoubtShades width={width} height={sumBy(strips, heightOf)} />
             <CursorLine width={width} />
             {strips.map((strip, index) => (
               <StripView key={index} strip={strip} atCursor={atCursor[index]} width={width} height={heightOf(strip)} />
@@ -36,6 +38,7 @@ export function Strips({ strips, atCursor }: { strips: Strip[]; atCursor: Strip[
         )}
       </ScrollView>
       <AxisRuler width={width} />
+      <DoubtKey />
     </>
   );
 }

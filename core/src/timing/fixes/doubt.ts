@@ -33,16 +33,25 @@ export function markWithHindsight(fixes: readonly Fix[]) {
 
 export const hasStrayed = (fix: Fix) => fix.strayM >= STRAYED_FROM_M;
 
-/** Where the receiver had strayed or was out, on whatever axis `placeOf` gives. */
-export function doubtfulStretches(fixes: readonly Fix[], placeOf: (fix: Fix, index: number) => number): Range[] {
+/** Takes fixes in turn, and lists the times on the session clock in which the receiver had strayed or was out. */
+export function createDoubtList() {
   const stretches: Range[] = [];
-  let untilMs = -Infinity;
-  fixes.forEach((fix, index) => {
-    if (index === 0 || (fix.follows === 'fix' && !hasStrayed(fix))) return;
-    const before = fixes[index - 1];
-    const from = before.tMs - untilMs < SAME_STRETCH_MS ? stretches.pop()!.from : placeOf(before, index - 1);
-    stretches.push({ from, to: placeOf(fix, index) });
-    untilMs = fix.tMs;
-  });
+  let beforeMs: number | undefined;
+
+  function take(fix: Fix) {
+    if (beforeMs !== undefined && (fix.follows !== 'fix' || hasStrayed(fix))) {
+      const last = stretches.at(-1);
+      if (last && beforeMs - last.to < SAME_STRETCH_MS) last.to = fix.tMs;
+      else stretches.push({ from: beforeMs, to: fix.tMs });
+    }
+    beforeMs = fix.tMs;
+  }
+
+  return { stretches, take };
+}
+
+export function doubtfulStretches(fixes: readonly Fix[]): Range[] {
+  const { stretches, take } = createDoubtList();
+  fixes.forEach(take);
   return stretches;
 }

@@ -42,7 +42,7 @@ function write(page: Float64Array, at: number, fix: Fix) {
   page[at + 3] = fix.lon;
   page[at + 4] = fix.speedMps;
   page[at + 5] = fix.odometerM;
-  page[at + 6] = FOLLOWS.indexOf(fix.follows);
+  page[at + 6] = fix.follows === 'fix' ? 0 : FOLLOWS.indexOf(fix.follows);
   page[at + 7] = fix.doubtM;
   page[at + 8] = fix.speedDoubtMps;
   page[at + 9] = fix.strayM;

@@ -31,6 +31,9 @@ const fixColumnsOf = (at: Columns) => [
   at.accuracy,
 ];
 
+export const fixNamesOf = (channels: readonly Channel[]) =>
+  fixColumnsOf(columnsOf(channels)).flatMap((column) => channels[column]?.name ?? []);
+
 /** Finds the fixes and speeds among samples, which come one by one or in blocks. */
 export function createFixReader(
   onFix: (fix: Fix, rowMs: number) => void,
@@ -105,8 +108,7 @@ export async function* gpsBlocks(
   pickOthers?: (channels: readonly Channel[]) => string[],
 ) {
   const channels = await reader.channels(sessionId);
-  const at = columnsOf(channels);
-  const names = fixColumnsOf(at).flatMap((one) => channels[one]?.name ?? []);
+  const names = fixNamesOf(channels);
   yield* blocksAsJob(reader.blocks(sessionId, span, union(names, pickOthers?.(channels) ?? [])), span, job);
 }
 

@@ -1,5 +1,3 @@
-import { median } from 'es-toolkit';
-
 const COMPARE_EVERY_MS = 900;
 const COMPARISONS_KEPT = 5;
 /** More than this at once is a receiver setting its date, or a restart: not drift. */
@@ -15,6 +13,7 @@ const LEAST_DRIFT_MS = 15;
 export function createGpsClock(driftMs = 0) {
   let last = { tMs: -Infinity, gpsMs: NaN };
   let spell = startSpell(0);
+  const sorted = new Float64Array(COMPARISONS_KEPT);
 
   function startSpell(sinceMs: number) {
     return { sinceMs, offsets: [] as number[], baseMs: NaN, steps: 0, steppedMs: 0, isDrifting: false };
@@ -26,12 +25,15 @@ export function createGpsClock(driftMs = 0) {
     // What the clock lost in a gap belongs to the gap, and not to the lap after it.
     if (tMs - last.tMs > COMPARISONS_KEPT * COMPARE_EVERY_MS) spell.offsets.fill(offsetMs);
     last = { tMs, gpsMs };
-    if (stepMs <= LARGEST_STEP_MS) [spell.steps, spell.steppedMs] = [spell.steps + 1, spell.steppedMs + stepMs];
-    else spell = startSpell(tMs);
+    if (stepMs <= LARGEST_STEP_MS) {
+      spell.steps++;
+      spell.steppedMs += stepMs;
+    } else spell = startSpell(tMs);
 
-    spell.offsets = [...spell.offsets, offsetMs].slice(-COMPARISONS_KEPT);
+    if (spell.offsets.push(offsetMs) > COMPARISONS_KEPT) spell.offsets.shift();
     if (spell.offsets.length < COMPARISONS_KEPT) return;
-    const usualMs = median(spell.offsets);
+    sorted.set(spell.offsets);
+    const usualMs = sorted.sort()[COMPARISONS_KEPT >> 1];
     if (Number.isNaN(spell.baseMs)) spell.baseMs = usualMs - driftMs;
     const allowedMs = LEAST_DRIFT_MS + (4 * spell.steppedMs) / spell.steps + HEALTHY_DRIFT * (tMs - spell.sinceMs);
     spell.isDrifting ||= Math.abs(usualMs - spell.baseMs - driftMs) > allowedMs;

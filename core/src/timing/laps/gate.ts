@@ -1,5 +1,5 @@
 import type { Direction } from '../../tracks/direction.ts';
-import { planeAt, RAD_PER_DEG, type LatLon } from '../../tracks/geo.ts';
+import { M_PER_DEG, planeAt, RAD_PER_DEG, type LatLon } from '../../tracks/geo.ts';
 import type { Line } from '../../tracks/track.ts';
 import { fixBetween, type Fix } from '../fixes/fix.ts';
 
@@ -30,6 +30,7 @@ const OUT_OF_REACH: Gate = { beyondM: () => -Infinity, offsetM: () => Infinity, 
 export function gateOf(line: Line): Gate {
   if (line.headingDeg === undefined) return OUT_OF_REACH;
   const { toPoint } = planeAt(line);
+  const [southmost, northmost] = [-1, 1].map((side) => line.lat + (side * WIDEST_M) / M_PER_DEG);
   const heading = line.headingDeg * RAD_PER_DEG;
   const [east, north] = [Math.sin(heading), Math.cos(heading)];
 
@@ -44,6 +45,7 @@ export function gateOf(line: Line): Gate {
   }
 
   function crossing(from: LatLon, to: LatLon): GateCrossing | undefined {
+    if (from.lat > northmost ? to.lat > northmost : from.lat < southmost && to.lat < southmost) return undefined;
     const before = beyondM(from);
     const after = beyondM(to);
     if (before < 0 === after < 0) return undefined;

@@ -1,10 +1,13 @@
 import type { Steps } from '../../base/steps.ts';
-import { findLeadMs, fitSum, misfitOf, sortedOf, spreadOf } from './fitting.ts';
+import { findLeadMs, fitSum, middleOf, misfitOf, sortedOf, spreadOf } from './fitting.ts';
 import type { Moments } from './moments.ts';
 import { readingAt, type SensorLog } from './sensorLog.ts';
 
 /** Of the car's changes of speed or course, how much may be left unexplained. */
-const MOST_UNEXPLAINED = 0.75;
+const MOST_UNEXPLAINED = 0.6;
+const BUSIEST_SHARE = 0.2;
+/** A fit that is more timid than this has found mostly noise. */
+const LEAST_SCALE = 0.4;
 const HALF_A_MISFIT_MPS = 1;
 /** An axis that was alive for less of the drive is left out. */
 const LEAST_ALIVE = 0.8;
@@ -19,6 +22,17 @@ export interface Accelerometer {
   /** A motorcycle leans, and so feels none. */
   left?: Weights;
   leadMs: number;
+}
+
+/** Judged where most was felt, since a fast circuit is mostly straights, on which there is little to explain. */
+function explains(misses: Float64Array, target: Float64Array) {
+  const felt = target.map((value, moment) => value - misses[moment]);
+  const middle = middleOf(felt);
+  const sizes = felt.map((value) => Math.abs(value - middle));
+  const sorted = sortedOf(sizes);
+  const least = sorted[Math.floor((1 - BUSIEST_SHARE) * sorted.length)];
+  const whenBusy = (values: Float64Array) => spreadOf(values.filter((_, moment) => sizes[moment] >= least));
+  return whenBusy(misses) < MOST_UNEXPLAINED * whenBusy(sizes);
 }
 
 /** With it comes what each moment's gain of speed by GPS had over the accelerometer's. */
@@ -40,8 +54,6 @@ export function* learnAccelerometer(
     return fitSum([seconds, ...felt], target, rounds);
   }
 
-  const explains = (misses: Float64Array, target: Float64Array) =>
-    spreadOf(misses) < MOST_UNEXPLAINED * spreadOf(target);
   const leadMs = yield* findLeadMs(
     (atMs) => misfitOf(fitTo(gainsMps, atMs, 1).misses, HALF_A_MISFIT_MPS),
     known?.leadMs,
@@ -57,6 +69,7 @@ export function* learnAccelerometer(
     3,
   );
   const [scale, offset] = turned.weights;
+  if (scale < LEAST_SCALE) return undefined;
   yield;
   const turns = turnsMps();
   const sideways = fitTo(turns, leadMs, 3);

@@ -1,12 +1,14 @@
 import { clamp, sortBy } from 'es-toolkit';
 import type { Steps } from '../../base/steps.ts';
 import { learnAccelerometer, type Accelerometer } from './accelerometer.ts';
-import { fitSum, spreadOf } from './fitting.ts';
+import { fitSum, sortedOf, spreadOf } from './fitting.ts';
 import { learnGearing, type Gearing } from './gearing.ts';
 import { momentsOf } from './moments.ts';
 import type { SensorLog } from './sensorLog.ts';
 
 const FEWEST_MOMENTS = 30;
+/** At one speed, anything steady would pass for a wheel. */
+const LEAST_RANGE_MPS = 4;
 /** With no third opinion, this much of the variance between GPS and a shaft is put down to GPS. */
 const UNKNOWN_SHARE = 0.4;
 const SHOWN_IN_A_SECOND = 0.85;
@@ -24,7 +26,8 @@ export interface Car {
 /** Undefined where no sensor can be trusted. Gears that the log does not show stay as they were `known`. */
 export function* learnCar(log: SensorLog, known?: Car): Steps<Car | undefined> {
   const moments = momentsOf(log);
-  if (moments.count < FEWEST_MOMENTS) return known;
+  const speeds = sortedOf(moments.mps.at);
+  if (speeds.length < FEWEST_MOMENTS || speeds[speeds.length - 1] - speeds[0] < LEAST_RANGE_MPS) return known;
   const felt = yield* learnAccelerometer(log, moments, known?.accelerometer);
   const found: { gearing: Gearing; missesMps?: Float64Array }[] = [];
   for (const shaft of log.shafts.keys()) {

@@ -16,13 +16,13 @@ const LEFT_BY_BLEND = 0.2;
 /** A change of mind moves the car by no more of each step than this, so that it never runs backwards. */
 const MOST_OF_STEP = 0.5;
 /** An accelerometer that is at odds with GPS for more of the time than this is itself at fault. */
-const AT_ODDS = { share: 0.4, overS: 20 };
+const AT_ODDS = { share: 0.35, untilShare: 0.03, overS: 20 };
 
 /** How the car really moved, a fix at a time and never looking ahead. Until it has learned a car, that is GPS alone. */
 export class Estimate {
   private known?: { log: SensorLog; car: Car };
   private readonly felt = new Felt();
-  private readonly vote = new SpeedVote();
+  readonly vote = new SpeedVote();
   private readonly reckoning = new Reckoning();
   private readonly added = new AddedDistance();
   private readonly step: Step = { seconds: 0, eastM: 0, northM: 0, drivenM: 0, leftMps: 0 };
@@ -33,6 +33,7 @@ export class Estimate {
   private strayM = 0;
   private backM = 0;
   private atOdds = 0;
+  private isFeltTrusted = true;
 
   /** With the same log, it carries on from that log's last row. */
   learn(log: SensorLog, car: Car | undefined) {
@@ -68,7 +69,7 @@ export class Estimate {
     const fix = this.copyOf(raw);
     fix.speedMps = vote.soundMps;
     fix.speedDoubtMps *= Math.sqrt(1 - (1 - LEFT_BY_BLEND) * vote.blend);
-    const strayM = Math.max(this.doubt(fix, seconds), vote.blame > 0 ? this.overrule(fix) : 0);
+    const strayM = Math.max(this.doubt(fix, known.car, seconds), vote.blame > 0 ? this.overrule(fix) : 0);
     this.strayM = strayM > 0 ? Math.max(this.strayM, strayM) : 0;
     markStray(fix, this.strayM);
     if (vote.blame > 0 || this.backM !== 0) this.moveBack(fix);
@@ -85,11 +86,12 @@ export class Estimate {
   }
 
   /** One word against another moves nothing: the accelerometer alone only casts doubt. Gives the stray that it suspects. */
-  private doubt(fix: Fix, seconds: number) {
+  private doubt(fix: Fix, car: Car, seconds: number) {
     const { unfeltMps, blame } = this.vote;
     const strayM = Math.max(this.reckoning.asideM, SPEED_ERROR_LASTS_S * unfeltMps);
     this.atOdds += (((strayM > 0 && blame === 0 ? 1 : 0) - this.atOdds) * seconds) / AT_ODDS.overS;
-    if (this.atOdds > AT_ODDS.share) return 0;
+    this.isFeltTrusted = this.atOdds < (this.isFeltTrusted ? AT_ODDS.share : AT_ODDS.untilShare);
+    if (!this.isFeltTrusted || (car.gearings.length > 0 && !this.vote.isReputable)) return 0;
     fix.speedDoubtMps += unfeltMps;
     return strayM;
   }
@@ -116,8 +118,18 @@ export class Estimate {
   }
 
   private copyOf(raw: Fix) {
-    const fix = Object.assign(this.fix, raw);
-    fix.odometerM += this.added.totalM;
+    const { fix } = this;
+    fix.tMs = raw.tMs;
+    fix.trueMs = raw.trueMs;
+    fix.lat = raw.lat;
+    fix.lon = raw.lon;
+    fix.speedMps = raw.speedMps;
+    fix.odometerM = raw.odometerM + this.added.totalM;
+    fix.follows = raw.follows;
+    fix.receiver = raw.receiver;
+    fix.doubtM = raw.doubtM;
+    fix.speedDoubtMps = raw.speedDoubtMps;
+    fix.strayM = 0;
     return fix;
   }
 }

@@ -93,14 +93,12 @@ function fitGears(
   if (gearAt.filter((gear) => gear >= 0).length < LEAST_IN_ANY_GEAR * sortedOf(ratios).length) return undefined;
   const inGear = (values: Float64Array, gear: number) => values.filter((_, moment) => gearAt[moment] === gear);
   const accelerations = each((moment) => gainsMps[moment] / seconds[moment]);
-  const inputs = [accelerations, each((moment) => accelerations[moment] * mps.at[moment]), mps.at];
   const sizes = peaks.map(({ ratio }) => Math.exp(-ratio));
-  const { weights, misses } = fitSum(
-    inputs,
-    each((moment) => turns[moment] * sizes[gearAt[moment]] - mps.at[moment]),
-    3,
-  );
-  const [earlyS, slipS2pm, allHigh] = weights;
+  const highsMps = each((moment) => turns[moment] * sizes[gearAt[moment]] - mps.at[moment]);
+  const slipping = fitSum([mps.at, accelerations, each((at) => accelerations[at] * mps.at[at])], highsMps, 3);
+  // No tyre slips against its load, so a fit that says so has mistaken a lag for slip.
+  const { weights, misses } = slipping.weights[2] >= 0 ? slipping : fitSum([mps.at, accelerations], highsMps, 3);
+  const [allHigh, earlyS, slipS2pm = 0] = weights;
   const shares = misses.map((miss, moment) => miss / mps.at[moment]);
   const highs = peaks.map((_, gear) => middleOf(inGear(shares, gear)));
   const left = misses.map((miss, moment) => miss - highs[gearAt[moment]] * mps.at[moment]);

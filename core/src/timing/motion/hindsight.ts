@@ -7,12 +7,15 @@ import { learnCar, type Car } from './car.ts';
 import { Estimate } from './estimate.ts';
 import { createSensedFixReader, motionBlocks } from './sensedFixes.ts';
 import type { SensorLog } from './sensorLog.ts';
+import type { SpeedVote } from './speedVote.ts';
 
 /** A lap alone may be too short to learn a car from. */
 const AROUND_LAP_MS = 45_000;
 
 /** A receiver's fix, and its row in a log of the sensors or −1. */
 export type SensedFix = { fix: Fix; row: number };
+
+type Hearing = { fix: Fix } & Pick<SpeedVote, 'blame' | 'soundMps' | 'ownMps'>;
 
 type LapSpan = { startMs: number; endMs: number };
 
@@ -24,12 +27,24 @@ export function* estimateAgain(
   sensed: readonly SensedFix[],
 ): Steps<Fix[]> {
   const fixes: Fix[] = [];
+  let heard: Hearing[] = [];
   estimate.learn(log, car);
   for (const { fix, row } of sensed) {
     if (fixes.length % FIXES_PER_STEP === 0) yield;
-    fixes.push({ ...estimate.take(fix, row) });
+    const estimated = { ...estimate.take(fix, row) };
+    fixes.push(estimated);
+    const { phase, blame, soundMps, ownMps } = estimate.vote;
+    if (!car || row < 0 || phase === 'conceded') heard = [];
+    else if (phase === 'disputed') heard.push({ fix: estimated, blame, soundMps, ownMps });
+    else if (phase === 'agreed' && heard.length > 0) settle(heard.splice(0));
   }
   return fixes;
+}
+
+/** The evidence of a whole dispute holds from its start. */
+function settle(dispute: readonly Hearing[]) {
+  const blame = Math.max(...dispute.map((hearing) => hearing.blame));
+  for (const { fix, soundMps, ownMps } of dispute) fix.speedMps = soundMps + blame * (ownMps - soundMps);
 }
 
 function* estimateLap(logs: Map<SensorLog, SensedFix[]>, lap: LapSpan): Steps<Fix[]> {

@@ -14,7 +14,7 @@ interface Rules {
 export class MissWatch {
   /** One standard deviation. It follows the median, so that wild misses hardly move it. */
   usual: number;
-  /** The largest miss of the upset under way, or 0. */
+  /** The most by which a miss has been too large in the upset under way, or 0. */
   peak = 0;
   private readonly rules: Rules;
   private quietS = 0;
@@ -36,10 +36,10 @@ export class MissWatch {
   }
 
   watch(miss: number, seconds: number) {
-    const size = miss < 0 ? -miss : miss;
-    if (size > this.rules.deviations * this.usual) {
+    const excess = (miss < 0 ? -miss : miss) - this.rules.deviations * this.usual;
+    if (excess > 0) {
       this.quietS = 0;
-      if (size > this.peak) this.peak = size;
+      if (excess > this.peak) this.peak = excess;
     } else if (this.peak > 0 && (this.quietS += seconds) >= this.rules.quietS) this.peak = 0;
   }
 }

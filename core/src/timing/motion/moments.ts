@@ -1,7 +1,7 @@
 import { bearingDeg, RAD_PER_DEG, wrapDeg } from '../../tracks/geo.ts';
 import { LONGEST_STEP_MS, readingAt, type SensorLog } from './sensorLog.ts';
 
-const MOST_MOMENTS = 400;
+const MOST_MOMENTS = 300;
 const LEAST_APART_MS = 200;
 const LEAST_REACH_MS = 450;
 

@@ -5,6 +5,8 @@ const STEER_OVER_S = { unfelt: 0.3, watching: 1, sound: 1.5, inTrouble: 10 };
 /** An accelerometer that usually misses by more is steered by for less. */
 const GOOD_MISS_M = 0.3;
 const CATCH_UP_OVER_S = 1;
+/** A course that follows GPS sees only a little of a stray. A swerve that barely shows cannot have been a large one. */
+const STRAY_FOR_EACH_SWERVE = 8;
 const HALVED_AT_RAD = 0.6;
 const LOST_BEYOND_M = 20;
 
@@ -82,7 +84,7 @@ export class Reckoning {
 
   /** 0 unless GPS has swerved. */
   get asideM() {
-    return this.swerves.peak > 0 ? Math.abs(this.own.leftM) : 0;
+    return Math.min(Math.abs(this.own.leftM), STRAY_FOR_EACH_SWERVE * this.swerves.peak);
   }
 
   start() {

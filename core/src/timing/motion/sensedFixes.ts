@@ -16,6 +16,7 @@ const SLOWEST_MPS = 4;
 export function createSensedFixReader(
   onFix: (fix: Fix, log: SensorLog, row: number) => void,
   onSpeed?: (tMs: number, speedMps: number) => void,
+  pickSensors = sensorsOf,
 ) {
   let sensors = sensorsOf([]);
   let names: string[] = [];
@@ -28,8 +29,9 @@ export function createSensedFixReader(
 
   const followChannels = perChannelList((channels) => {
     const before = names;
-    [sensors, names] = [sensorsOf(channels), sensorNamesOf(channels)];
+    sensors = pickSensors(channels);
     columns = [...sensors.axes, ...sensors.shafts];
+    names = columns.map((column) => channels[column].name);
     if (!isEqual(names, before)) log = new SensorLog(sensors);
   });
 

@@ -115,13 +115,23 @@ export class SpeedVote {
     misses.learn(isInGear ? ownMissMps : gpsMissMps, seconds);
     misses.watch(gpsMissMps, seconds);
 
+    // Where GPS and the shaft have left the trend together, the accelerometer is wrong, and no verdict can rest on it.
+    if (
+      mode === FELT &&
+      !isInGear &&
+      this.blame === 0 &&
+      misses.peak > 0 &&
+      (driveline.mps - gpsMps) ** 2 < driveline.variance
+    )
+      this.reputation -= seconds;
     this.dispute(gpsMps, seconds);
     this.weigh(gpsMissMps / misses.usual, ownMissMps / misses.usual, seconds);
     this.blame = this.judge(gpsMps, ownMissMps / misses.usual);
     if (this.hasLost) this.concede();
     this.ownMps = isInGear && this.phase !== 'conceded' ? driveline.mps : own.mps;
-    const isSuspect = this.phase === 'disputed' && this.evidence > EVIDENCE.sure;
-    const unfeltMps = isSuspect ? Math.abs(gpsMps - own.mps) : isInGear ? 0 : misses.peak;
+    const enough = this.agreedS === 0 && this.isVouchedFor ? 0 : EVIDENCE.sure;
+    const isSuspect = this.phase === 'disputed' && this.evidence > enough;
+    const unfeltMps = isSuspect ? Math.abs(gpsMps - own.mps) : isInGear ? 0 : 2 * misses.peak;
     this.unfeltMps = mode === FELT && this.blame === 0 ? unfeltMps : 0;
     this.blendIn(gpsMps, seconds);
   }
@@ -178,8 +188,12 @@ export class SpeedVote {
     return Math.min(this.outOfGearS > 0 ? blame : 1, (evidence - EVIDENCE.from) / (EVIDENCE.sure - EVIDENCE.from));
   }
 
+  get isReputable() {
+    return this.reputation > REPUTATION.least;
+  }
+
   private get isVouchedFor() {
-    return this.vouchedS > VOUCHED_AFTER_S && this.reputation > REPUTATION.least;
+    return this.vouchedS > VOUCHED_AFTER_S && this.isReputable;
   }
 
   private get hasLost() {
@@ -204,7 +218,7 @@ export class SpeedVote {
     const { driveline } = this;
     const isSound =
       this.outOfGearS === 0 && this.isVouchedFor && this.evidence > -EVIDENCE.from && this.phase === 'agreed';
-    this.blend = isSound ? Math.min(BLEND.most, this.gpsVariance / driveline.variance) : 0;
+    this.blend = isSound && !driveline.isShifting ? Math.min(BLEND.most, this.gpsVariance / driveline.variance) : 0;
     if (isSound) driveline.resizeTo(gpsMps, seconds);
     const wantedMps = this.blend * (this.ownMps - gpsMps);
     this.blendedMps += (wantedMps - this.blendedMps) * (seconds < BLEND.overS ? seconds / BLEND.overS : 1);

@@ -1,0 +1,82 @@
+import type { InputFile } from '@rtd/core/base/files';
+import { perChannelList } from '@rtd/core/channels/channel';
+import { indexOfMeaning } from '@rtd/core/channels/meanings';
+import type { SampleBlock } from '@rtd/core/channels/sample';
+import { joinLogs } from '@rtd/core/logs/joinLogs';
+import { openLog, type Log } from '@rtd/core/logs/openLog';
+import { discardBlock } from '@rtd/core/logs/reading/rowBuffer';
+import { isSessionFile } from '@rtd/core/sharing/file/format';
+import type { Storage } from '@rtd/core/storage/storage';
+import { FixLog } from '@rtd/core/timing/fixes/fixLog';
+import { createFixReader, fixNamesOf, readFixes } from '@rtd/core/timing/fixes/fixReader';
+import { motionBlocks } from '@rtd/core/timing/motion/sensedFixes';
+import { sensorNamesOf } from '@rtd/core/timing/motion/sensors';
+import { surveyWholeDrive } from '@rtd/core/timing/survey/wholeDrive';
+import type { LatLon } from '@rtd/core/tracks/geo';
+import type { TimedTrack } from '@rtd/core/tracks/timedTrack';
+import { isOwnTrack, type Lines, type Track } from '@rtd/core/tracks/track';
+import { pick } from 'es-toolkit';
+import { filesAt, openLogs, scratchStorage } from './openLogs.ts';
+
+/** A drive to be replayed, and what could have been known of it beforehand. */
+export interface Drive extends Pick<Storage, 'tracks'> {
+  /** With only the channels that tell how the car moved. */
+  blocks: AsyncIterable<SampleBlock> | SampleBlock[];
+  name: string;
+  startMs: number;
+  hasPositions: boolean;
+  /** What a session file brought. */
+  ownTracks: Track[];
+  fixes: FixLog;
+  /** Those given, or else the file's own where no listed track fits. */
+  lines?: Lines;
+}
+
+const linesInFile = (timed: TimedTrack | null) =>
+  timed?.source === 'file' || timed?.source === 'chosen'
+    ? pick(timed.track, ['startFinish', 'finish', 'clockStart'])
+    : undefined;
+
+/** A replay times the drive itself, so a log is not stored or timed first. */
+export async function openDrive(paths: readonly string[], lines?: Lines): Promise<Drive> {
+  const files = await filesAt(paths);
+  if (!(await Promise.all(files.map(isSessionFile))).includes(true)) return readLogs(files, lines);
+  const { tracks, sessions, session, timedTrack } = await openLogs(paths, lines);
+  return {
+    name: session.fileName ?? files[0].name,
+    startMs: session.startMs,
+    tracks,
+    ownTracks: timedTrack && isOwnTrack(timedTrack.track) ? [timedTrack.track] : [],
+    blocks: motionBlocks(sessions, session.id),
+    hasPositions: indexOfMeaning(await sessions.channels(session.id), 'latitude') >= 0,
+    fixes: await readFixes(sessions, session.id),
+    lines: lines ?? linesInFile(timedTrack),
+  };
+}
+
+async function readLogs(files: readonly InputFile[], given?: Lines): Promise<Drive> {
+  const { tracks, clock } = await scratchStorage();
+  const logs: Log[] = [];
+  for (const file of files) logs.push(await openLog(file));
+  const keptOf = perChannelList((all) => {
+    const names = [...fixNamesOf(all), ...sensorNamesOf(all)];
+    return all.filter(({ name }) => names.includes(name));
+  });
+  const [fixes, blocks] = [new FixLog(), [] as SampleBlock[]];
+  const reader = createFixReader((fix) => fixes.push(fix));
+  const { hints } = await joinLogs(logs, async (block) => {
+    const channels = keptOf(block.channels);
+    const columns = channels.map((channel) => block.columns[block.channels.indexOf(channel)].slice());
+    blocks.push({ channels, tMs: block.tMs.slice(), columns });
+    reader.add(block);
+    discardBlock(block);
+  });
+
+  const tracksAround = async (places: readonly LatLon[]) => ({ candidates: await tracks.near(places) });
+  const lines =
+    given ??
+    logs.find((log) => log.chosenLines)?.chosenLines ??
+    linesInFile((await surveyWholeDrive(fixes, { tracksAround, hints }, { clock })).timedTrack);
+  const hasPositions = blocks.some(({ channels }) => indexOfMeaning(channels, 'latitude') >= 0);
+  return { name: files[0].name, startMs: 0, tracks, ownTracks: [], blocks, hasPositions, fixes, lines };
+}
