@@ -1,9 +1,9 @@
 import { difference, differenceBy, intersectionBy, uniqBy } from 'es-toolkit';
-import { cornerMapsPreference } from './debrief/corners.ts';
 import { memoizeLast } from '../base/memoizeLast.ts';
 import type { Entry } from '../database/entry.ts';
 import type { Preference, Settings } from '../database/preferences.ts';
 import { mathChannelsPreference } from '../math/mathChannel.ts';
+import { cornerMapsPreference } from './debrief/corners.ts';
 
 /** Puts what a session has brought at the head of one of our lists. An item is stored only once it has been edited. */
 const bringing =

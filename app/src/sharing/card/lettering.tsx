@@ -29,7 +29,7 @@ const emsOf = (text: string, spacing: number) =>
   sumBy([...text], (letter) => spacing + (LETTER_EMS.find(([letters]) => letters.test(letter))?.[1] ?? 1.1));
 
 /** Text that is too long is set smaller, and only then cut. */
-export function fitted(text: string, size: number, room: number, spacing = 0) {
+function fitted(text: string, size: number, room: number, spacing = 0) {
   const fontSize = Math.max(0.6 * size, Math.min(size, Math.floor(room / emsOf(text, spacing))));
   if (fontSize * emsOf(text, spacing) <= room) return { text, fontSize };
   const letters = [...text];

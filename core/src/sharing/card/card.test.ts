@@ -2,7 +2,8 @@ import { expect, test } from 'vitest';
 import { UNIT_SYSTEMS, unitsPreference } from '../../channels/display.ts';
 import { createEditor } from '../../engine/editing/editor.ts';
 import { circleLog, importWith } from '../../logs/testing/logs.ts';
-import { importRows, rowsOf, trackDay } from '../../outings/testing/trackDay.ts';
+import { rowsOf, trackDay } from '../../outings/testing/trackDay.ts';
+import { importRows } from '../../outings/testing/trackDayCar.ts';
 import { cardOf } from './card.ts';
 
 async function ownDay(outings, options = {}, details = {}) {

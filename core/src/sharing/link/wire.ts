@@ -2,11 +2,10 @@ import { z } from 'zod';
 import { MB } from '../../base/files.ts';
 import { lineOfText } from '../../wall/wire/team.ts';
 
-/** A lap of 100 channels at 50 Hz takes about half a megabyte. */
 export const MOST_LINK_MB = 10;
 export const TOO_LARGE = `A link holds ${MOST_LINK_MB} MB at most. Choose fewer laps, or send a session file.`;
 export const MOST_BASE64_LENGTH = 4 * Math.ceil((MOST_LINK_MB * MB) / 3);
-export const LONGEST_LINK_TITLE = 200;
+const LONGEST_LINK_TITLE = 200;
 
 /** `file` is a session file. */
 export const lapLinkRequestSchema = z.object({
