@@ -34,6 +34,9 @@ test('a session that is deleted here stays with the team, with what was entered 
 test('deleting for the team takes it from every list, and any device can undo that, even once the server has erased it', async () => {
   let { server, phone, laptop, id } = await sessionOnBoth();
   const rows = await rowsOf(phone.sessions, id);
+  // Opening it again just after deleting it here leaves it the original.
+  await phone.sessions.remove(id);
+  await teamOf(phone).fetch(id);
   await teamOf(laptop).deleteForTeam(id);
   await sync(laptop, phone);
   phone = await restarted(phone);

@@ -233,6 +233,8 @@ export async function startTeamSync(needs: SyncNeeds, membership: LibraryMembers
           const link = politeLink();
           if (!link) throw new UserError(`There is no link to ${teamName}’s server. Check your signal.`);
           await ledger.patch({ id, isChosen: true });
+          // An original that was deleted a moment ago is still there, and must not pass for a fetched copy.
+          if (!ledger.get(id).aside) await sessions.restore(id);
           await fetchOn(cancellable(link, job), id, job).catch((error) => {
             if (error instanceof ZodError) throw new UserError('The server’s copy is damaged, or is from a newer app.');
             if (!(error instanceof Cancelled) || job.signal?.aborted) throw error;

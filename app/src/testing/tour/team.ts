@@ -67,7 +67,7 @@ async function tourLibrary(look, { cockpit, services, open, openTab }) {
   await openTab('Analysis');
   await peek(look, 'A session of the team', /^Edit /);
   const [{ id }] = await cockpit.sessions.list();
-  await act(() => cockpit.sessions.remove(id));
+  await act(() => cockpit.sessions.remove(id).then(() => cockpit.sessions.purge(id)));
   await untilShown('In the team’s library');
   await look('The team’s sessions');
   await tap(/^More for/);
