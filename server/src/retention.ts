@@ -1,6 +1,7 @@
 import { DELETED_DAYS } from '@rtd/core/wall/wire/listing';
 import type { Database } from './database.ts';
 import type { Limits } from './limits.ts';
+import { forgetOldMeetings } from './official/meetingShelf.ts';
 import { IS_GOOD } from './wall/access.ts';
 
 const EXPIRED = 'now() - make_interval(days => $1)';
@@ -14,6 +15,7 @@ export async function deleteExpired(database: Database, retentionDays: number, {
     [ordersPerCar],
   );
   await database.query(`DELETE FROM sessions WHERE deleted_at < ${EXPIRED}`, [DELETED_DAYS]);
+  await forgetOldMeetings(database, retentionDays);
   for (const statement of [
     `DELETE FROM sessions WHERE updated_at < ${EXPIRED}`,
     `DELETE FROM shares WHERE made_at < ${EXPIRED}`,

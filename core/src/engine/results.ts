@@ -2,6 +2,7 @@ import { isEqual, partition } from 'es-toolkit';
 import { withRestingLaps, divideIntoOutings, holdsRest, numberedInTurn } from '../outings/divide.ts';
 import type { Leg } from '../outings/leg.ts';
 import type { Outing } from '../outings/outing.ts';
+import { cautionsOf, flagSpellsOf, isFlaggedLap } from '../race/flags.ts';
 import { listDriverChanges, listStops } from '../race/judgeStops.ts';
 import { rulesAt } from '../race/sessionRules.ts';
 import { editedStops } from '../race/stops/edits.ts';
@@ -52,11 +53,13 @@ export function judgeSession(
     driver === undefined ? [] : { atMs, driver },
   );
   const changes = listDriverChanges(edited, [...seated, ...entries.driverChanges], entries.rules);
+  const cautions = cautionsOf(flagSpellsOf(entries.flagChanges));
   const laps = judgeLaps(restingLaps.length > 0 ? numberedInTurn(driven) : driven, {
     tracks: coursesOf(timedTrack),
     changes,
     edits: entries.lapEdits,
     pitVisits: stopsMade(stops),
+    isFlagged: (lap) => isFlaggedLap(lap, cautions),
     conePenaltyMs: 1000 * rulesAt(entries.rules).conePenaltyS,
   });
   return {

@@ -3,6 +3,8 @@ import { entering, type EntryChange, type EntryKind } from '../database/entry.ts
 import { itemsOf } from '../database/shelf.ts';
 import { raceChoice } from '../outings/outing.ts';
 import { fuelDips, raceClock } from '../race/events.ts';
+import { flagChanges } from '../race/flags.ts';
+import { officialLaps } from '../race/officialLaps.ts';
 import { ruleChanges } from '../race/sessionRules.ts';
 import { handStarts, stopEdits } from '../race/stops/edits.ts';
 import { chosenTrack, driverChanges, lapEdits } from '../timing/laps/edits.ts';
@@ -18,6 +20,8 @@ export const ENGINE_ENTRIES = {
   raceClock,
   fuelDips,
   raceChoice,
+  flagChanges,
+  officialLaps,
 };
 
 type Name = keyof typeof ENGINE_ENTRIES;

@@ -1,14 +1,12 @@
 import { createLineSplitter } from '../base/textLines.ts';
 import { splitCells } from '../logs/reading/cells.ts';
+import { FLAGS, type Flag } from '../race/flags.ts';
 
 export const LONGEST_RECORD_CHARS = 1000;
-const LONGEST_NAME_CHARS = 80;
+export const LONGEST_NAME_CHARS = 80;
 /** The protocol's spellings of "no value". */
 const NO_LAPS = 9999;
 const NO_TIME_MS = 3_599_999;
-
-export const FLAGS = ['none', 'green', 'yellow', 'red', 'finish'] as const;
-export type Flag = (typeof FLAGS)[number];
 
 export interface Heartbeat {
   flag: Flag;
@@ -20,7 +18,7 @@ export interface Heartbeat {
 
 /** One line of an RMonitor feed. `reg` is the timekeeper's key for a car, and may differ from its number. */
 export type FeedRecord =
-  | ({ kind: 'heartbeat' } & Heartbeat)
+  | ({ kind: 'heartbeat'; dayMs: number } & Heartbeat)
   | { kind: 'run'; id: number; name: string }
   | { kind: 'reset' }
   | { kind: 'track'; name: string }
@@ -32,6 +30,8 @@ export type FeedRecord =
   | { kind: 'correction'; reg: string; laps?: number; totalMs?: number }
   | { kind: 'pitLoop'; number: string }
   | { kind: 'other' };
+
+export type Beat = Extract<FeedRecord, { kind: 'heartbeat' }>;
 
 const OTHER: FeedRecord = { kind: 'other' };
 /** At the pit entry, and where the line crosses the lane. */
@@ -70,9 +70,10 @@ const entrant = (reg: string, number: string, classId: string, ...names: string[
 
 /** A reader's parameters are the fields that its record must have. Any more are ignored. */
 const READERS: Record<string, (...fields: string[]) => FeedRecord> = {
-  $F: (lapsToGo, timeToGo, _timeOfDay, raceTime, flag) => ({
+  $F: (lapsToGo, timeToGo, timeOfDay, raceTime, flag) => ({
     kind: 'heartbeat',
     flag: FLAGS.find((known) => known === flag.toLowerCase()) ?? 'none',
+    dayMs: timeOfDay === '' ? 0 : clockIn(timeOfDay),
     raceMs: clockIn(raceTime),
     timeToGoMs: timeIn(timeToGo),
     lapsToGo: countIn(lapsToGo),
@@ -117,6 +118,8 @@ export function parseRecord(line: string): FeedRecord | undefined {
   const record = read(...fields);
   return Object.values(record).includes(NaN) || ('reg' in record && !record.reg) ? undefined : record;
 }
+
+export const recordsIn = (text: string) => text.split('\n').flatMap((line) => parseRecord(line) ?? []);
 
 /** Some feeds list everything again every few seconds, so nearly all their lines have been read before. */
 const MOST_REMEMBERED_LINES = 10_000;

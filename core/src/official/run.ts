@@ -1,4 +1,12 @@
-import type { Flag, Heartbeat } from './records.ts';
+import { sumBy } from 'es-toolkit';
+import type { Flag } from '../race/flags.ts';
+import type { Heartbeat } from './records.ts';
+
+export const MOST_FLAGS = 2000;
+/** A day's race of 200 cars has about 130,000. */
+export const MOST_RUN_PASSINGS = 200_000;
+/** With no heartbeat for this long, a flag may have come and gone. */
+export const OUTAGE_MS = 30_000;
 
 /** What the timekeeper calls a run: one practice, qualifying session or race. It is plain data, and survives JSON. */
 export interface Run {
@@ -11,6 +19,8 @@ export interface Run {
   /** Each change, on the official clock. While the feed was down, the flag is "none". */
   flags: { flag: Flag; fromMs: number }[];
   entrants: Entrant[];
+  /** Where the official clock stood on a live feed's timeline: as it began, and after each halt. */
+  marks?: { raceMs: number; atMs: number }[];
 }
 
 export interface Entrant {
@@ -30,9 +40,10 @@ export interface Entrant {
 /** A car at the timing line, and the lap that ended there. */
 export interface Passing {
   atMs: number;
-  /** The official count and position as they stood then. */
+  /** The official count and positions as they stood then. */
   laps?: number;
   position?: number;
+  classPosition?: number;
   /** Unknown for the first passing, and after laps that the feed missed. */
   lapMs?: number;
   /** "slowed" is a lap under a flag. A stop that straddles the line makes two laps of "stop". */
@@ -50,6 +61,20 @@ export const classNameOf = ({ classes }: Run, { classId }: Entrant) => classes.f
 /** How many of the passings came at or before this moment. */
 export function countUpTo(passings: readonly Passing[], atMs: number) {
   return passings.findLastIndex((passing) => passing.atMs <= atMs) + 1;
+}
+
+export const countPassings = ({ entrants }: Run) => sumBy(entrants, ({ passings }) => passings.length);
+
+/** Adds what a heartbeat says to a list of changes. `beforeMs` is the moment of the heartbeat before it. */
+export function noteFlag(flags: Run['flags'], flag: Flag, nowMs: number, beforeMs: number | undefined) {
+  function wave(waved: Flag, atMs: number) {
+    if (waved === (flags.at(-1)?.flag ?? 'none')) return;
+    if (flags.push({ flag: waved, fromMs: atMs }) > MOST_FLAGS) flags.shift();
+    // A clock that is set back takes the flags before it along.
+    for (const change of flags) change.fromMs = Math.min(change.fromMs, atMs);
+  }
+  if (beforeMs !== undefined && (flag === 'none' || nowMs - beforeMs > OUTAGE_MS)) wave('none', beforeMs);
+  if (flag !== 'none') wave(flag, nowMs);
 }
 
 /** Every flag that flew in that time. Before the feed began, it was "none". */

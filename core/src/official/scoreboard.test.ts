@@ -20,6 +20,7 @@ const A_LAPS = [
 test('times may be negative, pass a day, or stand for no value', () => {
   expect(parseRecord('$F,9999,"00:00:00","08:59:12","00:00:-47","      "')).toEqual({
     kind: 'heartbeat',
+    dayMs: ((8 * 60 + 59) * 60 + 12) * 1000,
     flag: 'none',
     raceMs: -47_000,
   });

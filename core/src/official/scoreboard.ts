@@ -60,7 +60,7 @@ export function createScoreboard(scores: Scores = { runs: [emptyRun()] }) {
   function restartRun() {
     const { id, name, heartbeat } = current();
     startRun();
-    takeRecord(Object.assign(current(), { id, name }), { kind: 'heartbeat', ...heartbeat! });
+    takeRecord(Object.assign(current(), { id, name }), { kind: 'heartbeat', dayMs: 0, ...heartbeat! });
   }
 
   /** Tells whether the record was news. Those that are not can be left out, with the same result. */

@@ -1,16 +1,13 @@
 import type { FeedRecord, Heartbeat } from './records.ts';
-import { countUpTo, type Entrant, type Passing, type Run } from './run.ts';
+import { countPassings, countUpTo, MOST_RUN_PASSINGS, noteFlag, type Entrant, type Passing, type Run } from './run.ts';
 import { judgeLap } from './stops.ts';
 
 /** Past these, a run takes no more. The largest real fields have about 200 cars, and a day of karting 3,000 laps. */
 export const MOST_ENTRANTS = 500;
 const MOST_PASSINGS = 5000;
 const MOST_CLASSES = 200;
-const MOST_FLAGS = 2000;
 /** A passing that is stated again may differ by a few tenths. No lap is this short. */
 const SAME_PASSING_MS = 5000;
-/** With no heartbeat for this long, a flag may have come and gone. */
-const OUTAGE_MS = 30_000;
 
 export type RunRecord = Exclude<FeedRecord, { kind: 'run' | 'reset' | 'other' }>;
 type Of<Kind> = Extract<FeedRecord, { kind: Kind }>;
@@ -56,16 +53,7 @@ function takeOfEntrant(run: Run, entrant: Entrant, record: Extract<RunRecord, { 
 }
 
 function takeHeartbeat(run: Run, { flag, raceMs, timeToGoMs, lapsToGo }: Heartbeat) {
-  const { heartbeat: before, flags } = run;
-  function wave(waved: Heartbeat['flag'], atMs: number) {
-    const last = flags.at(-1);
-    if (waved === (last?.flag ?? 'none') || flags.length >= MOST_FLAGS) return;
-    flags.push({ flag: waved, fromMs: atMs });
-    // A clock that is set back takes the flags before it along.
-    for (const change of flags) change.fromMs = Math.min(change.fromMs, atMs);
-  }
-  if (before && (flag === 'none' || raceMs - before.raceMs > OUTAGE_MS)) wave('none', before.raceMs);
-  if (flag !== 'none') wave(flag, raceMs);
+  noteFlag(run.flags, flag, raceMs, run.heartbeat?.raceMs);
   run.heartbeat = { flag, raceMs, timeToGoMs, lapsToGo };
   return true;
 }
@@ -90,28 +78,48 @@ function takeStanding(run: Run, entrant: Entrant, { position, laps, totalMs }: N
   return true;
 }
 
+/** Takes only the lap from a record that has been overtaken by later ones. */
+export function takeMissedPassing(run: Run, record: FeedRecord) {
+  if ((record.kind !== 'passing' && record.kind !== 'standing') || record.totalMs === undefined) return;
+  const entrant = run.entrants.find(({ reg }) => reg === record.reg);
+  if (!entrant) return;
+  if (record.kind === 'passing') notePassing(run, entrant, record.totalMs, record.lapMs);
+  else if (findPassing(entrant, record.totalMs)) notePassing(run, entrant, record.totalMs, undefined, record);
+}
+
 function findPassing({ passings }: Entrant, atMs: number) {
   const nearest: Passing | undefined = passings[countUpTo(passings, atMs + SAME_PASSING_MS) - 1];
   return nearest && nearest.atMs > atMs - SAME_PASSING_MS ? nearest : undefined;
 }
 
 /** A lap's time and its number come in two records, in either order, and either may be missing. */
-function notePassing(run: Run, entrant: Entrant, atMs: number, statedLapMs?: number) {
-  const { passings, standing } = entrant;
+function notePassing(run: Run, entrant: Entrant, atMs: number, statedLapMs?: number, standing = entrant.standing) {
+  const { passings } = entrant;
   const known = findPassing(entrant, atMs);
-  if (!known && passings.length >= MOST_PASSINGS) return false;
+  if (!known && (passings.length >= MOST_PASSINGS || countPassings(run) >= MOST_RUN_PASSINGS)) return false;
   const passing = known ?? addPassing(entrant, atMs);
   const index = passings.lastIndexOf(passing);
 
   const isListed = standing?.totalMs !== undefined && Math.abs(standing.totalMs - atMs) < SAME_PASSING_MS;
   const laps = isListed ? (standing.laps ?? 0) : passing.laps;
   const position = passing.position ?? (isListed ? standing.position : undefined);
+  const classPosition =
+    passing.position === undefined && standing === entrant.standing
+      ? classPositionAt(run, entrant, position)
+      : passing.classPosition;
   const before: Passing | undefined = passings[index - 1];
   const isNextLap = before?.laps !== undefined && laps === before.laps + 1;
   const lapMs = statedLapMs ?? passing.lapMs ?? (isNextLap ? atMs - before.atMs : undefined);
-  const isNews = assign(passing, { atMs, lapMs, laps, position }) || !known;
+  const isNews = assign(passing, { atMs, lapMs, laps, position, classPosition }) || !known;
   if (isNews) Object.assign(passing, judgeLap(run, entrant, index));
   return isNews;
+}
+
+/** A car that has just been passed may still be listed in the same position. */
+function classPositionAt({ entrants }: Run, { classId }: Entrant, position: number | undefined) {
+  if (classId === undefined || position === undefined) return undefined;
+  const isAhead = ({ standing }: Entrant) => standing !== undefined && standing.position < position;
+  return 1 + entrants.filter((other) => other.classId === classId && isAhead(other)).length;
 }
 
 function addPassing(entrant: Entrant, atMs: number) {

@@ -46,7 +46,7 @@ export function assessRace(
 
   const { laps, events } = drive;
   const sessionStartMs = drive.session.startMs;
-  const { stops, race } = events;
+  const { stops, flags, race } = events;
   const pace = paceOf(laps, stops);
   const log = settings.usesFuelSensors ? sensed : NO_SENSORS;
   const { fuel, rangeMs, fullTankMs } = fuelOutlook({ sessionStartMs, nowMs, laps, events, log, pace, settings });
@@ -74,7 +74,7 @@ export function assessRace(
       plan: [],
       nextStop: strategy.nextStop && { ...strategy.nextStop, opens: null },
     }),
-    ...{ stops, race, finishMs, stints, fuel },
+    ...{ stops, flags, race, finishMs, stints, fuel },
     isClockGuessed: race !== null && isGuessed(race, guessed),
     stop: stop
       ? {

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import type { FlagSpell } from './flags.ts';
 import { racePreference } from './rules.ts';
 import { stopSchema, type PitStop } from './stops/stop.ts';
 
@@ -83,6 +84,7 @@ export type RaceStatus = z.infer<typeof raceStatusSchema>;
 export interface RaceState extends RaceStatus {
   /** Those of the session being recorded, the running one last. */
   stops: readonly PitStop[];
+  flags: readonly FlagSpell[];
 }
 
-export const NO_RACE: RaceState = { ...raceStatusSchema.parse({}), stops: [] };
+export const NO_RACE: RaceState = { ...raceStatusSchema.parse({}), stops: [], flags: [] };

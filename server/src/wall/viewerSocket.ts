@@ -4,6 +4,7 @@ import { catchUpSchema, type CarOnWire, type WallEvent } from '@rtd/core/wall/wi
 import { PULSE_MS } from '@rtd/core/wall/wire/socket';
 import { linkRoleSchema } from '@rtd/core/wall/wire/team';
 import { attempt } from 'es-toolkit';
+import { meetingShelf } from '../official/meetingShelf.ts';
 import { createCatchUp } from './catchUp.ts';
 import type { Wall } from './context.ts';
 import type { Guest } from './gate.ts';
@@ -76,5 +77,6 @@ async function snapshotFor(wall: Wall, { teamId, role }: Guest): Promise<WallEve
     cars: cars.rows,
     orders: await recentOrders(wall, teamId),
     isFull: await isTeamFull(wall, teamId),
+    official: await meetingShelf(wall.database, teamId).latest(),
   };
 }

@@ -8,6 +8,7 @@ const TAG_NAMES: Record<LapTag, string> = {
   cut: 'Cut',
   estimated: 'Estimated',
   invalid: 'Invalid',
+  flag: 'Under a flag',
 };
 
 /** "Jo · In lap" */

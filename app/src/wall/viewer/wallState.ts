@@ -1,12 +1,14 @@
 import type { Clock } from '@rtd/core/base/clock';
+import type { OfficialState } from '@rtd/core/official/follower';
 import type { PitWall, WallState } from '@rtd/core/wall/viewer/pitWall';
 import type { WatchedCar } from '@rtd/core/wall/viewer/watchedCar';
-import { changed, type LiveState, type Store } from '../../state/live';
+import { changed, mirror, type LiveState, type Store } from '../../state/live';
 import { latestOf } from '../../state/mirrorCockpit';
 
 declare module '../../state/live' {
   interface LiveState {
-    /** These two are absent in the car. */
+    /** These are absent in the car. */
+    officialTiming: OfficialState;
     pitWall: WallState;
     watchedCars: Record<string, CarNow>;
   }
@@ -39,6 +41,7 @@ export function mirrorPitWall(store: Store, wall: PitWall, clock: Clock) {
     const watchedCars = Object.fromEntries(cars.map((car) => [car.id, carNow(car)]));
     store.dispatch(changed({ pitWall, watchedCars, monotonicMs: clock.monotonicMs() }));
   }
+  mirror(store, { officialTiming: wall.official.state });
   wall.state.subscribe(copy);
   clock.every(TICK_MS, copy);
   copy();

@@ -117,8 +117,10 @@ const holds = (spans: Spans, atMs: number) => spans.some(({ fromMs, toMs }) => f
 
 /** False of what was said of another part of the session. */
 function bearsOn(spans: Spans, entry: Entry) {
-  const { lapEdits, driverChanges, fuelDips, handStarts, stopEdits } = sessionEntriesOf([entry]);
+  const { lapEdits, driverChanges, fuelDips, handStarts, stopEdits, flagChanges } = sessionEntriesOf([entry]);
+  // Each lap carries its own tags, and a flag without its end would fly for ever.
   return (
+    flagChanges.length === 0 &&
     [...lapEdits, ...driverChanges, ...fuelDips, ...handStarts].every(({ atMs }) => holds(spans, atMs)) &&
     stopEdits.every(({ of }) => touchesAny(spans, of))
   );

@@ -14,6 +14,8 @@ interface Judging {
   changes?: readonly DriverChange[];
   edits?: readonly LapEdit[];
   pitVisits?: readonly PitVisit[];
+  /** A yellow or a red flag flew during it. */
+  isFlagged?(lap: MeasuredLap): boolean;
   conePenaltyMs?: number;
 }
 
@@ -35,6 +37,7 @@ export function judgeLaps(measured: readonly MeasuredLap[], judging: Judging = {
     tagPitVisits(course, judging.pitVisits ?? []);
     tagDoubtful(course, track);
     tagInvalid(course);
+    for (const lap of course) if (judging.isFlagged?.(lap)) tag(lap, 'flag');
     course.forEach(tagAsInWhole);
     markBest(course);
   }

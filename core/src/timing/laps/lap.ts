@@ -4,7 +4,7 @@ import { SOURCE_KINDS } from '../../channels/sourceKinds.ts';
 import { driverSchema } from '../../garage/drivers.ts';
 import { directionSchema } from '../../tracks/direction.ts';
 
-const LAP_TAGS = ['out', 'in', 'cut', 'estimated', 'invalid'] as const;
+const LAP_TAGS = ['out', 'in', 'cut', 'estimated', 'invalid', 'flag'] as const;
 export type LapTag = (typeof LAP_TAGS)[number];
 
 const crossingSchema = z.object({

@@ -76,7 +76,7 @@ export function createReporter(needs: ReporterNeeds) {
     const place = timing.place();
     const isNamed = track && (!place || positionRule.isAtTrack(place));
     return {
-      ...omit(race.state.get(), ['stops']),
+      ...omit(race.state.get(), ['stops', 'flags']),
       gps,
       gpsSource,
       isDeltaInTenths: isDeltaInTenths(feed.state.get(), timing.state.get()),

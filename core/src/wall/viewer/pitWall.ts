@@ -8,6 +8,7 @@ import type { Order, SentOrder } from '../wire/orders.ts';
 import { CLOSE_CODES, DEAD_AFTER_MS, dial, type Closure, type OpenSocket, type Credentials } from '../wire/socket.ts';
 import { wallLink, type LinkRole } from '../wire/team.ts';
 import { archiveOf } from './archive.ts';
+import { watchOfficialTiming } from './official.ts';
 import { watchCar, type WatchedCar } from './watchedCar.ts';
 
 const RETRY = { firstMs: 500, longestMs: 5000 };
@@ -32,6 +33,7 @@ export function createPitWall(ports: ApiPorts & { openSocket: OpenSocket }, cred
   const state = watched<WallState>({ phase: 'connecting', problem: null, team: null, orders: [] });
   const call = apiOf(ports, credentials);
   const archive = archiveOf(call);
+  const official = watchOfficialTiming(clock, call);
   const redial = createRedial(clock, RETRY);
   let socket: ReturnType<typeof dial> | undefined;
   let heardMs = 0;
@@ -66,15 +68,18 @@ export function createPitWall(ports: ApiPorts & { openSocket: OpenSocket }, cred
     heardMs = clock.monotonicMs();
     take(event);
     catchUp();
+    official.step();
   }
 
   function take(event: WallEvent) {
     const { team, orders } = state.get();
     if (event.type === 'order') return state.patch({ orders: withOrders([event.sent], orders) });
     if (event.type === 'quota') return state.patch({ team: team && { ...team, isFull: event.isFull } });
+    if (event.type === 'official') return official.hear(event);
     if (event.type !== 'snapshot') return team?.cars.forEach((car) => car.take(event));
 
     redial.reset();
+    official.meet(event.official);
     const cars = event.cars.map((listed) => {
       const car = team?.cars.find(({ id }) => id === listed.id) ?? watchCar(clock, listed);
       car.takeSnapshot(listed);
@@ -91,6 +96,7 @@ export function createPitWall(ports: ApiPorts & { openSocket: OpenSocket }, cred
 
   function step() {
     if (clock.monotonicMs() - heardMs > DEAD_AFTER_MS) onClose();
+    if (socket) official.step();
     if (socket || !redial.isDue() || state.get().phase === 'revoked') return;
     heardMs = clock.monotonicMs();
     socket = dial(ports.openSocket, credentials, '/api/wall', { onMessage, onClose });
@@ -99,6 +105,7 @@ export function createPitWall(ports: ApiPorts & { openSocket: OpenSocket }, cred
   return {
     state,
     archive,
+    official,
     /** Gives the way to stop. */
     connect() {
       const stopSteps = clock.every(STEP_MS, step);

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import type { Channel } from '../../channels/channel.ts';
+import type { Announcement, Latest } from '../../official/follower.ts';
 import type { BatchOnWire, StoredBatches } from './batch.ts';
 import type { SentOrder } from './orders.ts';
 import { sessionIdSchema, type Page } from './record.ts';
@@ -35,7 +36,15 @@ export interface CarOnWire {
 
 /** From the server to a pit wall. A snapshot comes first, and again whenever the team's cars change. */
 export type WallEvent =
-  | { type: 'snapshot'; role: LinkRole; teamName: string; cars: CarOnWire[]; orders: SentOrder[]; isFull: boolean }
+  | {
+      type: 'snapshot';
+      role: LinkRole;
+      teamName: string;
+      cars: CarOnWire[];
+      orders: SentOrder[];
+      isFull: boolean;
+      official: Latest;
+    }
   | { type: 'run'; carId: string; run: Run }
   | ({ type: 'batch'; carId: string; deltaMs: number | null; lateS: number } & BatchOnWire)
   | { type: 'report'; carId: string; report: Report }
@@ -43,6 +52,7 @@ export type WallEvent =
   | ({ type: 'traces'; sessionId: string } & Omit<StoredBatches, 'nextMs'>)
   | { type: 'quota'; isFull: boolean }
   | { type: 'order'; sent: SentOrder }
+  | ({ type: 'official' } & Announcement)
   | { type: 'pulse' };
 
 /** How far back a wall's traces reach. */
