@@ -1,5 +1,5 @@
+import type { Box } from '@rtd/core/base/boxes';
 import { NO_VALUE } from '@rtd/core/channels/numbers';
-import type { Box } from '@rtd/core/dash/grid';
 import { sumBy } from 'es-toolkit';
 import { useEffect, useState, type ReactNode } from 'react';
 import { Platform, StyleSheet, Text } from 'react-native';

@@ -1,5 +1,5 @@
 import { LEVELS, SIDES } from '@rtd/core/alarms/rule';
-import type { Box } from '@rtd/core/dash/grid';
+import type { Box } from '@rtd/core/base/boxes';
 import { useCallback } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from '../ui/theme';

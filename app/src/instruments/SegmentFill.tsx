@@ -1,4 +1,4 @@
-import type { Box } from '@rtd/core/dash/grid';
+import type { Box } from '@rtd/core/base/boxes';
 import type { Part } from '@rtd/core/dash/pace';
 import { segmentRow } from '@rtd/core/dash/shapes';
 import { useCallback } from 'react';

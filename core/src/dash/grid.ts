@@ -1,12 +1,6 @@
 import { partition, range, sum } from 'es-toolkit';
+import type { Box } from '../base/boxes.ts';
 import type { Gauge } from './screens.ts';
-
-export interface Box {
-  left: number;
-  top: number;
-  width: number;
-  height: number;
-}
 
 export interface Page {
   width: number;
@@ -74,12 +68,4 @@ function boxesOf(cells: Cell[], weights: number[], { width, height, columns, gap
     const [[left, width], [top, height]] = [across(column, span), down(row, rows)];
     return { left, top, width, height };
   });
-}
-
-/** The index of the box that holds the point, or else lies nearest to it. */
-export function nearestBox(boxes: readonly Box[], x: number, y: number): number {
-  const distances = boxes.map(({ left, top, width, height }) =>
-    Math.hypot(Math.max(left - x, 0, x - left - width), Math.max(top - y, 0, y - top - height)),
-  );
-  return distances.indexOf(Math.min(...distances));
 }

@@ -1,5 +1,6 @@
 import { sortBy } from 'es-toolkit';
-import { placeOnGrid, STRIP_SHARE, type Box, type Page, type Sized } from './grid.ts';
+import type { Box } from '../base/boxes.ts';
+import { placeOnGrid, STRIP_SHARE, type Page, type Sized } from './grid.ts';
 
 interface CrampedPage extends Page {
   /** In a lower row, digits could not be read at speed. */

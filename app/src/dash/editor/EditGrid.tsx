@@ -1,8 +1,9 @@
-import { nearestBox } from '@rtd/core/dash/grid';
+import { nearestBox } from '@rtd/core/base/boxes';
 import type { Gauge } from '@rtd/core/dash/screens';
 import X from 'lucide-react-native/icons/x';
 import { useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
+import { DragArea, type Offset } from '../../ui/DragArea';
 import { Icon } from '../../ui/Icon';
 import { Text } from '../../ui/Text';
 import { themedStyles } from '../../ui/theme';
@@ -10,7 +11,6 @@ import { RADIUS, space, touch } from '../../ui/tokens';
 import { Touch } from '../../ui/Touch';
 import { useWindowClass } from '../../ui/useWindowClass';
 import { GaugeView, gaugeName } from '../gauges/GaugeView';
-import { DragArea, type Offset } from '../screens/DragArea';
 import { useArrowKeys } from '../screens/useArrowKeys';
 import { useBoxes } from '../screens/useBoxes';
 

@@ -1,6 +1,6 @@
+import type { Box } from '@rtd/core/base/boxes';
 import { formatNumber } from '@rtd/core/channels/numbers';
 import { onMeaning } from '@rtd/core/dash/bindings';
-import type { Box } from '@rtd/core/dash/grid';
 import { useCallback } from 'react';
 import { Digits } from '../../../instruments/Digits';
 import { useHeld } from '../../../instruments/drawing';
