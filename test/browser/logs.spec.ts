@@ -19,7 +19,7 @@ test('acceptance 8: a CSV with 3 laps and 2 malformed rows shows 3 laps and "2 r
   await expect(
     page
       .getByRole('main')
-      .getByText(/3 laps ·/)
+      .getByText(/3 laps · heat\.csv/)
       .filter({ visible: true }),
   ).toBeVisible();
 
