@@ -40,10 +40,12 @@ export function* learnCar(log: SensorLog, known?: Car): Steps<Car | undefined> {
   const { gearing, missesMps } = shafts[0] ?? {};
   // A shaft's slow errors hardly show in a second's gain of speed, while most of the receiver's do.
   const apartMps = missesMps ? Math.min(gearing.spreadMps, spreadOf(missesMps) / SHOWN_IN_A_SECOND) : 0;
+  const share = missesMps && felt ? sharedPart(missesMps, felt.missesMps) : UNKNOWN_SHARE;
   return {
     accelerometer: felt?.accelerometer,
     gearings: shafts.map((shaft) => shaft.gearing),
-    gpsSpreadMps: apartMps * Math.sqrt(missesMps && felt ? sharedPart(missesMps, felt.missesMps) : UNKNOWN_SHARE),
+    // A shaft that is read as seldom as a slow dongle's may have no misses to go by.
+    gpsSpreadMps: apartMps * Math.sqrt(share) || 0,
   };
 }
 
