@@ -1,5 +1,4 @@
 import { nodeSqlite } from '@rtd/cli/nodeSqlite';
-import { createListeners } from '@rtd/core/base/listeners';
 import { memorySecrets } from '@rtd/core/base/memorySecrets';
 import { startCockpit } from '@rtd/core/cockpit/cockpit';
 import { carSourcesPreference } from '@rtd/core/sources/kinds';
@@ -11,28 +10,17 @@ import { createWorld } from '../../dev/src/standIns/world.ts';
 import { testClock } from './testClock.ts';
 import { paddockOf } from './testPaddock.ts';
 
-/** React Native's AppState. */
-export function appInView() {
-  const changes = createListeners();
-  const app = {
-    currentState: 'active',
-    addEventListener: (_event, listener) => ({ remove: changes.subscribe(listener) }),
-    goTo: (state) => changes.emit((app.currentState = state)),
-  };
-  return app;
-}
+const IN_VIEW = { currentState: 'active', addEventListener: () => ({ remove() {} }) };
 
-/**
- * The real cockpit and adapters in the simulated car. Each of `devices` is `'logger'`, or makes a stand-in. Pass an
- * earlier one as `after` to restart the app in the same car.
- */
-export async function fittedCar(devices, { car, after, ports = {} } = {}) {
-  const { clock = testClock(), sql = nodeSqlite(), world = createWorld({ clock, car }) } = after ?? {};
+/** The real cockpit and adapters in the simulated car. Each of `devices` is `'logger'`, or makes a stand-in. */
+export async function fittedCar(devices, { car, speed } = {}) {
+  const clock = testClock();
+  const world = createWorld({ clock, car, speed });
   const fit = (make) => (make === 'logger' ? Object.assign(world.addLogger(), { kind: make }) : make(world));
-  const standIns = after?.standIns ?? keyBy(devices.map(fit), ({ kind }) => kind);
+  const standIns = keyBy(devices.map(fit), ({ kind }) => kind);
   const paddock = paddockOf(standIns);
-  const libraries = after?.libraries ?? simulatedSensorLibraries(paddock, clock, appInView());
-  const storage = await openStorage(sql, clock);
+  const libraries = simulatedSensorLibraries(paddock, clock, IN_VIEW);
+  const storage = await openStorage(nodeSqlite(), clock);
   // A test's clock does not wait for a file.
   await storage.tracks.near([{ lat: 38.16, lon: -122.45 }]);
   await storage.preferences.set(carSourcesPreference, Object.keys(standIns));
@@ -40,10 +28,9 @@ export async function fittedCar(devices, { car, after, ports = {} } = {}) {
   const cockpit = await startCockpit(storage, {
     ...{ transports, secrets: memorySecrets() },
     ...simulatedPhone(libraries),
-    ...ports,
   });
   for (const { kind, name } of Object.values(standIns)) {
     ({ ...cockpit.devices, logger: cockpit.connection })[kind]?.connect({ link: 'ble', address: kind, name });
   }
-  return { ...cockpit, clock, sql, world, standIns, libraries };
+  return { ...cockpit, clock, standIns };
 }

@@ -52,7 +52,7 @@ export function createFollower() {
     else if (Math.abs(leastLateMs - lateBeforeMs) <= STEADY_WITHIN_MS) startFrom(tMs + owedMs + leastLateMs);
   }
 
-  function follow(stepMs: number, presentMs: number) {
+  function follow(stepMs: number, presentMs: number, isExact = false) {
     const slewMs = clamp(owedMs, -stepMs * MOST_SLEW, stepMs * MOST_SLEW);
     owedMs -= slewMs;
     tMs += stepMs + slewMs;
@@ -64,7 +64,7 @@ export function createFollower() {
     lastPresentMs = presentMs;
 
     if (phase === 'provisional') return tMs;
-    if (lateMs < -ADRIFT_MS || (stepMs > LONG_STEP_MS && lateMs > ADRIFT_MS)) return guess(presentMs);
+    if (lateMs < -ADRIFT_MS || ((isExact || stepMs > LONG_STEP_MS) && lateMs > ADRIFT_MS)) return guess(presentMs);
     if (round.lengthMs >= ROUND_MS && round.frames >= ROUND_FRAMES) endRound();
     return tMs;
   }
@@ -82,7 +82,7 @@ export function createFollower() {
     startFrom,
     /** Places the first frame of a clock at the present. It and those after it are provisional until `settle`. */
     guess,
-    /** Places a frame that its own clock puts `stepMs` after the last. */
+    /** Places a frame that its own clock puts `stepMs` after the last. An exact present is its own moment. */
     follow,
     /** Sets the clock by the least delayed of the provisional frames, and gives what to add to each one's time. */
     settle,

@@ -44,6 +44,7 @@ export function createTrail() {
   return {
     lastMs: () => readings.at(-1)?.tMs ?? -Infinity,
     add(reading: Reading) {
+      if (reading.tMs < readings[0]?.tMs) readings.length = 0;
       if (reading.tMs <= (readings.at(-1)?.tMs ?? -Infinity)) return;
       readings.push(reading);
       while (reading.tMs - readings[0].tMs > keptMs) readings.shift();
@@ -128,7 +129,8 @@ export function createLagMeter({ byWheels }: { byWheels: boolean }) {
     lagMs: () => lagMs,
     /** Takes a reading of a car that is moving. It is compared once the reference has gone far enough past it. */
     take(own: Reading, reference: Trail) {
-      if (own.tMs - takenMs < COMPARE_EVERY_MS) return;
+      if (Math.abs(own.tMs - takenMs) < COMPARE_EVERY_MS) return;
+      if (own.tMs < takenMs) waiting.length = compared.length = 0;
       takenMs = own.tMs;
       waiting.push(own);
       while (waiting[0]?.tMs - LAGS_MS[0] <= reference.lastMs()) {

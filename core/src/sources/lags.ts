@@ -5,11 +5,10 @@ import { perChannelList } from '../channels/channel.ts';
 import { gpsColumnsOf } from '../channels/gps.ts';
 import { defineCarSetting, type Preferences } from '../database/preferences.ts';
 import { isPlace, planeAt, type Plane } from '../tracks/geo.ts';
-import { createClockOffset } from './clockOffset.ts';
 import { createDriftMeter } from './drift.ts';
 import { createLagMeter, createTrail, type Reading } from './lagMeter.ts';
-import { createOwnClock } from './ownClock.ts';
 import type { Frame } from './source.ts';
+import { createTimeline } from './timeline.ts';
 
 /** Of each source that has no clock, so that it is taken out from the first moment of the next drive. */
 const knownLagsPreference = defineCarSetting('sourceLags', z.record(z.string(), z.number().min(-3000).max(3000)), {});
@@ -17,10 +16,6 @@ const knownLagsPreference = defineCarSetting('sourceLags', z.record(z.string(), 
 const WORTH_SAVING_MS = 20;
 const SLOWEST_COMPARED_MPS = 5;
 const SILENT_AFTER_MS = 3000;
-/** Of each frame's satellite time, which a logger stamps unevenly. */
-const SATELLITE_WEIGHT = 0.05;
-/** A source that is further from another's satellite time has it wrong, as a receiver does before it knows the leap seconds. */
-const MOST_SATELLITE_LAG_MS = 900;
 
 interface Needs {
   clock: Clock;
@@ -28,41 +23,27 @@ interface Needs {
   preferences: Preferences;
 }
 
-/** When a source's frames seem to have been measured, on the phone's monotonic clock, if its promptest had no delay. */
-function createStamper() {
-  const [own, offset] = [createOwnClock(), createClockOffset(0)];
-  return function stampOf({ clockMs, lagMs = 0 }: Frame, nowMs: number) {
-    const measuredMs = nowMs - lagMs;
-    if (clockMs === undefined) return measuredMs;
-    const step = own.stepTo(clockMs, measuredMs);
-    if (typeof step === 'number') offset.take(clockMs - measuredMs, step, measuredMs);
-    else offset.set(clockMs - measuredMs);
-    return clockMs - offset.ms();
-  };
-}
-
 const follow = (id: string) => ({
   id,
-  stampOf: createStamper(),
   columnsOf: perChannelList(gpsColumnsOf),
   trails: { place: createTrail(), speed: createTrail() },
   meters: { place: createLagMeter({ byWheels: false }), speed: createLagMeter({ byWheels: true }) },
   drift: createDriftMeter(),
   isSlow: false,
   last: { lat: NaN, lon: NaN },
-  /** Its stamps less its satellite time. */
-  afterSatellitesMs: NaN,
+  isBySatellite: false,
   lagMs: 0,
 });
 
 type Followed = ReturnType<typeof follow>;
 
 /**
- * Finds the delay that all of a source's frames have, which their arrival cannot show. It is held against the best
- * receiver that has a fix: at first by satellite time, and then by how its position or speed trails that receiver's.
+ * Finds the delay that all of a source's frames have, which no clock can show. It is held against the best
+ * receiver that has a fix, by how its position or speed trails that receiver's.
  */
 export function createLags({ clock, faults, preferences }: Needs, sourceIds: readonly string[]) {
   const sources = sourceIds.map(follow);
+  const onTimeline = createTimeline(sourceIds.length);
   const heard = new Set<number>();
   let plane: Plane | undefined;
 
@@ -83,9 +64,7 @@ export function createLags({ clock, faults, preferences }: Needs, sourceIds: rea
     const isSpare = reference && sources.indexOf(reference) < sources.indexOf(source);
     if (isSpare) {
       if (speedMps >= SLOWEST_COMPARED_MPS) source.meters.place.take(place, reference.trails.place);
-      const bySatellitesMs = source.afterSatellitesMs - reference.afterSatellitesMs + reference.lagMs;
-      const isLikely = Math.abs(bySatellitesMs) <= MOST_SATELLITE_LAG_MS;
-      source.lagMs = source.meters.place.lagMs() ?? (isLikely ? bySatellitesMs : source.lagMs);
+      source.lagMs = source.meters.place.lagMs() ?? source.lagMs;
     }
     const tMs = place.tMs - source.lagMs;
     const isInLine = isSpare && !reference.isSlow && source.meters.place.lagMs() !== undefined;
@@ -94,19 +73,15 @@ export function createLags({ clock, faults, preferences }: Needs, sourceIds: rea
     if (speedMps >= 0) source.trails.speed.add({ tMs, x: speedMps, y: 0 });
   }
 
-  function measure(source: Followed, frame: Frame) {
-    const [nowMs, at, { values, gpsMs }] = [clock.monotonicMs(), source.columnsOf(frame.channels), frame];
-    const tMs = source.stampOf(frame, nowMs);
+  function measure(source: Followed, { channels, values }: Frame, tMs: number) {
+    const at = source.columnsOf(channels);
     const [lat, lon, speedMps] = [values[at.latitude], values[at.longitude], at.toMps(values[at.speed])];
-    const reference = sources.find(({ trails }) => nowMs - trails.place.lastMs() <= SILENT_AFTER_MS);
+    const reference = sources.find(({ trails }) => Math.abs(tMs - trails.place.lastMs()) <= SILENT_AFTER_MS);
     if (at.latitude < 0) return takeSpeed(source, { tMs, x: speedMps, y: 0 }, reference);
     if (!isPlace(lat, lon) || values[at.quality] === 0 || (lat === source.last.lat && lon === source.last.lon)) return;
 
     source.last = { lat, lon };
     source.isSlow = at.slowSources.length > 0;
-    const surpriseMs = tMs - (gpsMs ?? NaN) - source.afterSatellitesMs;
-    if (Math.abs(surpriseMs) <= MOST_SATELLITE_LAG_MS) source.afterSatellitesMs += SATELLITE_WEIGHT * surpriseMs;
-    else if (gpsMs !== undefined) source.afterSatellitesMs = tMs - gpsMs;
     const { x, y } = (plane ??= planeAt(source.last)).toPoint(source.last);
     takeFix(source, { tMs, x, y }, speedMps, reference);
   }
@@ -115,10 +90,18 @@ export function createLags({ clock, faults, preferences }: Needs, sourceIds: rea
     /** Takes each frame as it arrives, and gives it with all the lag that it is known to have. */
     take(rank: number, frame: Frame): Frame {
       if (heard.add(rank).size === 1) return frame;
+      const { tMs, isBySatellite } = onTimeline(rank, frame, clock.monotonicMs());
+      // What was measured from the one kind of time does not hold for the other.
+      if (frame.clockMs !== undefined && isBySatellite !== sources[rank].isBySatellite) {
+        sources[rank] = { ...follow(sourceIds[rank]), isBySatellite };
+      }
       const source = sources[rank];
-      measure(source, frame);
-      const noted = plane ? source.drift.noteIn(frame, plane) : frame;
-      return source.lagMs === 0 ? noted : { ...noted, lagMs: (frame.lagMs ?? 0) + source.lagMs };
+      measure(source, frame, tMs);
+      return {
+        ...(plane ? source.drift.noteIn(frame, plane) : frame),
+        lagMs: (frame.lagMs ?? 0) + source.lagMs,
+        satelliteMs: isBySatellite ? tMs - source.lagMs : undefined,
+      };
     },
     /** Beyond what its frames state. Undefined until the car has been driven enough to measure it. */
     measuredMs(id: string) {

@@ -33,6 +33,8 @@ export function createSessionClock(sourceCount: number, originMs: number, starte
   let leader: Clocked | undefined;
   /** The leader's last frame. */
   const led = { tMs: originMs, measuredMs: startedMs };
+  /** Its last that had satellite time. */
+  const bySatellite = { tMs: NaN, satelliteMs: NaN };
   const offset = createClockOffset(originMs - startedMs);
 
   function lead(step: Step, measuredMs: number) {
@@ -48,22 +50,26 @@ export function createSessionClock(sourceCount: number, originMs: number, starte
     return led.tMs;
   }
 
-  function follow({ follower, keepsTime, measuredMs }: Clocked, step: Step) {
-    const presentMs = measuredMs + offset.ms();
+  function follow({ follower, keepsTime, measuredMs }: Clocked, step: Step, satelliteMs?: number) {
+    const isExact = satelliteMs !== undefined && led.tMs - bySatellite.tMs <= STALE_AFTER_MS;
+    const presentMs = isExact ? bySatellite.tMs + (satelliteMs - bySatellite.satelliteMs) : measuredMs + offset.ms();
     if (!keepsTime) return follower.startFrom(presentMs);
     if (step === 'lacking') return follower.follow(0, presentMs);
-    return typeof step === 'number' ? follower.follow(step, presentMs) : follower.guess(presentMs);
+    return typeof step === 'number' ? follower.follow(step, presentMs, isExact) : follower.guess(presentMs);
   }
 
   function shouldTakeOver({ rank, follower, measuredMs }: Clocked, from: Clocked, tMs: number) {
     if (follower.phase() === 'provisional') return false;
     if (follower.phase() === 'steady' && rank < from.rank) return true;
+    const isHeir = (other: Clocked) =>
+      other !== from && other.keepsTime && measuredMs - other.measuredMs <= STALE_AFTER_MS;
+    if (sources.slice(0, rank).some(isHeir)) return false;
     const isSilent = measuredMs - led.measuredMs > STALE_AFTER_MS;
     const isBehind = led.measuredMs + offset.ms() - led.tMs > LONGEST_WAIT_MS;
     return (!from.keepsTime || isSilent || isBehind) && tMs >= led.tMs;
   }
 
-  function place(rank: number, { clockMs, lagMs = 0 }: Frame, nowMs: number): Placement {
+  function place(rank: number, { clockMs, satelliteMs, lagMs = 0 }: Frame, nowMs: number): Placement {
     const source = sources[rank];
     const measuredMs = (source.measuredMs = Math.max(source.measuredMs, nowMs - lagMs));
     const step = source.own.stepTo(clockMs, measuredMs);
@@ -71,15 +77,15 @@ export function createSessionClock(sourceCount: number, originMs: number, starte
     const restarted = step === 'restarted';
 
     leader ??= source;
-    if (source === leader) return { tMs: Math.round(lead(step, measuredMs)), restarted, isProvisional: false };
-
-    const tMs = follow(source, step);
-    if (shouldTakeOver(source, leader, tMs)) {
+    const tMs = source === leader ? lead(step, measuredMs) : follow(source, step, satelliteMs);
+    if (source !== leader && shouldTakeOver(source, leader, tMs)) {
       leader.follower.startFrom(led.tMs);
       leader = source;
       Object.assign(led, { tMs, measuredMs });
     }
-    return { tMs: Math.round(tMs), restarted, isProvisional: source.follower.phase() === 'provisional' };
+    if (source === leader && satelliteMs !== undefined) Object.assign(bySatellite, { tMs, satelliteMs });
+    const isProvisional = source !== leader && source.follower.phase() === 'provisional';
+    return { tMs: Math.round(tMs), restarted, isProvisional };
   }
 
   return {

@@ -21,6 +21,8 @@ export interface Frame extends Clocks {
   values: Float64Array;
   /** How long before its arrival it is known to have been measured. */
   lagMs?: number;
+  /** Set by `lags.ts` where the sources agree on satellite time: when it was measured. Arrival then plays no part. */
+  satelliteMs?: number;
 }
 
 export type Battery = { percent: number; isCharging: boolean } | { volts: number };

@@ -62,6 +62,8 @@ export function createFixFramer(clock: Clock) {
   let agesMs: number[] = [];
   /** What the stamps have gained from changes of the phone's date. */
   let setByMs = 0;
+  /** No fix is taken after it arrives, so the stamps cannot be by the date. */
+  let wasEarly = false;
 
   return function frameOf(fix: PhoneFix): Frame | undefined {
     const [before, now] = [last, { stampMs: fix.stampMs, monotonicMs: clock.monotonicMs(), utcMs: clock.utcMs() }];
@@ -80,11 +82,13 @@ export function createFixFramer(clock: Clock) {
     }
     agesMs = [...agesMs, ageMs].slice(-AGES_KEPT);
     const leastMs = Math.min(...agesMs);
+    wasEarly ||= ageMs < -LEAST_DATE_CHANGE_MS;
     const { lat, lon, speedMps, headingDeg, altitudeM, accuracyM } = fix;
     return {
       channels: GPS_CHANNELS,
       values: valuesFor(GPS_CHANNELS, [lat, lon, speedMps && speedMps * 3.6, headingDeg, altitudeM, accuracyM]),
       clockMs: now.stampMs - setByMs,
+      gpsMs: wasEarly || (agesMs.length === AGES_KEPT && leastMs > MOST_PROMPT_LAG_MS) ? now.stampMs : undefined,
       lagMs: isByDate(leastMs) ? ageMs : ageMs - leastMs + USUAL_PROMPT_LAG_MS,
     };
   };
