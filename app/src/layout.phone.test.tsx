@@ -8,6 +8,7 @@ import { tourBanners, tourDash } from './testing/tour/dash';
 import { tourFirstRun } from './testing/tour/firstRun';
 import { tourGarage } from './testing/tour/garage';
 import { tourLogbook, tourParking } from './testing/tour/logbook';
+import { tourPhone } from './testing/tour/phone';
 import { tourRace } from './testing/tour/race';
 import { tourSettings } from './testing/tour/settings';
 import { tourSetup } from './testing/tour/setup';
@@ -22,6 +23,7 @@ afterEach(() => jest.clearAllTimers());
 test.each([
   ['the first run', tourFirstRun],
   ['other sources', tourSources],
+  ['the phone’s own GPS', tourPhone],
   ['the dash', tourDash],
   ['banners', tourBanners],
   ['a race', tourRace],

@@ -26,3 +26,29 @@ test('our server serves the production build, in which a log imports and opens',
     await server.stop();
   }
 });
+
+test('the production build says how to allow location, and then records from the browser’s', async ({
+  page,
+  context,
+}) => {
+  const server = await testServer({ webRoot });
+  try {
+    await context.grantPermissions([]);
+    await page.goto(server.url);
+    await button(page, /^Just this phone/).click();
+    await button(page, 'Start the lap timer').click();
+    await expect(page.getByText('Allow it for this site')).toBeVisible();
+
+    let latitude = 45.1;
+    const moveOn = () => context.setGeolocation({ latitude: (latitude += 0.0002), longitude: -122.3, accuracy: 4 });
+    await moveOn();
+    await context.grantPermissions(['geolocation']);
+    await button(page, 'Record here').click();
+    await expect(async () => {
+      await moveOn();
+      await expect(page.getByRole('img', { name: 'Recording' })).toBeVisible({ timeout: 700 });
+    }).toPass({ intervals: [0], timeout: 30_000 });
+  } finally {
+    await server.stop();
+  }
+});

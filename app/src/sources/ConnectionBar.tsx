@@ -1,3 +1,4 @@
+import { sourceInUse } from '@rtd/core/sources/inUse';
 import { trackTitle } from '@rtd/core/tracks/track';
 import Satellite from 'lucide-react-native/icons/satellite';
 import type { ReactNode } from 'react';
@@ -52,18 +53,23 @@ export function ConnectionBar({ badges, children }: { badges?: ReactNode; childr
 }
 
 function GpsBadge({ showsSatellites }: { showsSatellites: boolean }) {
-  const { gps, satellites, isFresh } = useLive((state) => state.feed);
+  const { gps, gpsSource, satellites, isFresh } = useLive((state) => state.feed);
+  const inUse = sourceInUse(
+    gpsSource,
+    useLive((state) => state.measuredChannels),
+  );
   if (useLive(hasNoSource)) return null;
   // Without samples, nothing is known of the fix.
   if (!isFresh) return <Badge icon={Satellite} tone="muted" label="" spoken="GPS: no data" />;
   if (gps === 'none') return <Badge icon={Satellite} tone="muted" label="No fix" spoken="GPS: no fix" />;
   const fix = gps.toUpperCase();
+  const label = gps === '3d' && inUse ? inUse.name : fix;
   return (
     <Badge
       icon={Satellite}
-      tone={gps === '3d' ? 'good' : 'warn'}
-      label={showsSatellites && satellites ? `${fix} · ${satellites}` : fix}
-      spoken={`GPS: ${fix} fix${satellites ? `, ${satellites} satellites` : ''}`}
+      tone={gps === '3d' && !inUse?.isCovering ? 'good' : 'warn'}
+      label={showsSatellites && satellites ? `${label} · ${satellites}` : label}
+      spoken={`GPS: ${fix} fix${satellites ? `, ${satellites} satellites` : ''}${inUse ? `, ${inUse.name}` : ''}`}
     />
   );
 }

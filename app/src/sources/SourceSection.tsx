@@ -6,6 +6,7 @@ import { useLive } from '../state/live';
 import { Stack } from '../ui/stacks';
 import { Text } from '../ui/Text';
 import { DeviceDetails } from './DeviceDetails';
+import { PhoneAction } from './PhoneAction';
 import { SourceCard } from './SourceCard';
 import { SOURCE_WORDS } from './words';
 
@@ -36,6 +37,8 @@ function Details({ kind }: { kind: SourceKind }) {
   return (
     <SourceCard
       status={{ ...status, battery: batteryPct === null ? null : { percent: Math.round(batteryPct), isCharging } }}
-    />
+    >
+      <PhoneAction />
+    </SourceCard>
   );
 }

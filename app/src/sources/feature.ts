@@ -3,6 +3,7 @@ import Bluetooth from 'lucide-react-native/icons/bluetooth';
 import type { Feature } from '../navigation/feature';
 import { ConnectionScreen } from './ConnectionScreen';
 import { ConnectionSheet, isConnectionSheetOpen } from './ConnectionSheet';
+import { PhoneBanner } from './PhoneBanner';
 
 declare module '../navigation/routes' {
   interface Routes {
@@ -20,6 +21,7 @@ export const sourcesFeature: Feature = {
       inSettings: { group: 'This device', icon: Bluetooth, detail: 'What is in the car, and how it is doing' },
     },
   ],
+  Banner: PhoneBanner,
   Overlay: ConnectionSheet,
   onStart({ connection }, { dispatch }) {
     const askWhich = once(() => dispatch(isConnectionSheetOpen.set(true)));

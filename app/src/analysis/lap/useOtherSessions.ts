@@ -1,9 +1,9 @@
 import { sessionsToOffer } from '@rtd/core/analysis/otherBests';
 import { describeSession, listedBests, shortWhen, titleOf } from '@rtd/core/analysis/sessionList';
-import { formatLapTime } from '@rtd/core/channels/numbers';
 import { storedMath } from '@rtd/core/math/mathReader';
 import { entrantOf } from '@rtd/core/sessions/cars';
 import type { Session } from '@rtd/core/sessions/session';
+import { formatTimeOf } from '@rtd/core/timing/laps/lap';
 import { hideTimesPreference } from '@rtd/core/timing/preferences';
 import { compact, union } from 'es-toolkit';
 import { useMemo } from 'react';
@@ -30,14 +30,14 @@ export function useOtherSessions(sessionId: string, unstored?: Session): OtherSe
     const options = union(offered, timed).map((session, place): SessionOption => {
       const [when, entrant] = [shortWhen(session), entrantOf(session, cars)];
       const who = session === open ? 'This session' : open && entrant !== entrantOf(open, cars) ? entrant : '';
-      const bestMs = listedBests(session).at(-1)?.timeMs;
+      const best = listedBests(session).at(-1);
       return {
         ...{ value: session.id, when, who },
         label: `${titleOf(session)}, ${when}`,
         detail: compact([entrant, describeSession(session)]).join(' · '),
         caption:
           place < Math.min(offered.length, MOST_IN_STRIP)
-            ? compact([bestMs && formatLapTime(bestMs), who && when]).join(' · ')
+            ? compact([best && formatTimeOf(best, best.timeMs), who && when]).join(' · ')
             : undefined,
       };
     });

@@ -3,7 +3,9 @@ import { formatMeasure } from '@rtd/core/channels/display';
 import { countOf, formatLapTime, formatNumber, NO_VALUE } from '@rtd/core/channels/numbers';
 import type { Known } from '@rtd/core/season/filters';
 import { CONDITION_NAMES, WHOSE_NAMES } from '@rtd/core/sessions/details';
+import { bestsOf } from '@rtd/core/sessions/rivals';
 import type { Session } from '@rtd/core/sessions/session';
+import { decimalsOf, formatTimeOf } from '@rtd/core/timing/laps/lap';
 import { compact, maxBy, uniq } from 'es-toolkit';
 import { useHidesTimes, useSessionRoutes } from '../../sessions/useSession';
 import { useUnits } from '../../state/preferences';
@@ -65,10 +67,10 @@ export function SessionRow({ session, group, known, remote }: SessionRowProps) {
         {isWide && <Columns {...{ session, known, hidesTimes }} />}
         <Stack gap="xs" style={isWide ? styles.bestsColumn : styles.bests}>
           {!hidesTimes &&
-            listedBests(session, group).map(({ key, label, timeMs, isFastest }) => (
+            listedBests(session, group).map(({ key, label, timeMs, isInTenths, isFastest }) => (
               <Stack key={key} gap={0}>
                 <Text kind="heading" align="right" tone={isFastest ? 'best' : 'text'} style={styles.best}>
-                  {formatLapTime(timeMs)}
+                  {formatTimeOf({ isInTenths }, timeMs)}
                 </Text>
                 <Text kind="label" align="right" numberOfLines={1}>
                   {label}
@@ -86,6 +88,7 @@ function Columns({ session, known, hidesTimes }: Omit<SessionRowProps, 'group'> 
   const units = useUnits();
   const { id, drivers, paces, distanceM } = session;
   const pace = hidesTimes ? undefined : maxBy(paces, ({ count }) => count);
+  const decimals = decimalsOf(bestsOf(session), 2);
   const pacer = drivers.length > 1 && drivers.find((driver) => driver.id === pace?.driverId)?.name;
   return (
     <>
@@ -95,7 +98,9 @@ function Columns({ session, known, hidesTimes }: Omit<SessionRowProps, 'group'> 
         note={uniq(compact(known.tyres.get(id) ?? [])).join(', ')}
       />
       <Column
-        value={pace ? `${formatLapTime(pace.meanMs, 2)} ±${formatNumber(pace.deviationMs / 1000, 2)}` : ''}
+        value={
+          pace ? `${formatLapTime(pace.meanMs, decimals)} ±${formatNumber(pace.deviationMs / 1000, decimals)}` : ''
+        }
         note={pace ? compact(['Pace', pacer]).join(' of ') : ''}
       />
     </>

@@ -48,7 +48,11 @@ export function LapRow({ lap, standing, sectorCount, height, isCumulative, hideT
       ? 'DNF'
       : formatTimeOf(lap, scoredMs(lap), lap.timeMs < 600_000 ? 3 : 1);
   const decimals = decimalsOf([lap], 2);
-  const gap = hideTimes ? '' : isBest ? 'Best' : formatDelta(standing.gapMs, standing.gapMs < 100_000 ? decimals : 0);
+  const gap = hideTimes
+    ? ''
+    : isBest
+      ? 'Best'
+      : formatDelta(standing.gapMs, standing.gapMs < 100_000 ? standing.gapDecimals : 0);
   const splitsMs = isCumulative ? cumulativeMs(lap.sectorMs) : lap.sectorMs;
   const notes = lapNotes(lap);
   const splitWords = splitsMs.slice(0, sectorCount).map((ms) => formatSplit(ms, decimals));

@@ -1,6 +1,7 @@
 import { formatAge } from '@rtd/core/channels/age';
 import { channelThatMeans } from '@rtd/core/channels/meanings';
 import { isBatteryLow } from '@rtd/core/phone/health';
+import { sourceInUse } from '@rtd/core/sources/inUse';
 import { isEqual } from 'es-toolkit';
 import BatteryCharging from 'lucide-react-native/icons/battery-charging';
 import BatteryMedium from 'lucide-react-native/icons/battery-medium';
@@ -33,15 +34,23 @@ export function AgeBadge({ car }: CarPanelProps) {
 
 function fixOf({ state: { status, channels }, latest, isFresh }: CarNow) {
   const satellites = latest[channelThatMeans(channels, 'satellites')?.name ?? ''];
-  return status && isFresh ? { quality: status.gps, satellites } : null;
+  return status && isFresh ? { quality: status.gps, satellites, inUse: sourceInUse(status.gpsSource, channels) } : null;
 }
 
 export function GpsBadge({ car }: CarPanelProps) {
   const fix = useLive(ofCar(car, fixOf), isEqual);
   if (!fix) return null;
-  const { quality, satellites } = fix;
-  const label = quality === 'none' ? 'No fix' : quality.toUpperCase() + (satellites ? ` · ${satellites}` : '');
-  return <Badge icon={Satellite} tone={quality === '3d' ? 'good' : 'warn'} label={label} spoken={`GPS: ${label}`} />;
+  const { quality, satellites, inUse } = fix;
+  const name = quality === '3d' && inUse ? inUse.name : quality.toUpperCase();
+  const label = quality === 'none' ? 'No fix' : name + (satellites ? ` · ${satellites}` : '');
+  return (
+    <Badge
+      icon={Satellite}
+      tone={quality === '3d' && !inUse?.isCovering ? 'good' : 'warn'}
+      label={label}
+      spoken={`GPS: ${label}`}
+    />
+  );
 }
 
 export function PhoneBadge({ car }: CarPanelProps) {

@@ -1,3 +1,4 @@
+import { decimalsOf } from '@rtd/core/timing/laps/lap';
 import { groupBy, mapValues } from 'es-toolkit';
 import { bestLap, theoreticalBest } from './bests.ts';
 import { courseOf, isClean, scoredMs, type Lap, type OnCourse } from './lap.ts';
@@ -27,14 +28,20 @@ export function standingsOf(laps: readonly Lap[]) {
   }
 
   /** `gapMs` is NaN where there is nothing to compare. */
-  function of(lap: Lap): { gapMs: number; rank: Rank; sectors: Rank[] } {
+  function of(lap: Lap): { gapMs: number; gapDecimals: number; rank: Rank; sectors: Rank[] } {
     const best = overall[courseOf(lap)].lap;
     const bestMs = best ? scoredMs(best) : NaN;
     const gapMs = lap.didNotFinish ? NaN : scoredMs(lap) - bestMs;
-    if (!isClean(lap)) return { gapMs, rank: 'slow', sectors: lap.sectorMs.map(() => 'slow') };
+    const gapDecimals = decimalsOf([lap, best], 2);
+    if (!isClean(lap)) return { gapMs, gapDecimals, rank: 'slow', sectors: lap.sectorMs.map(() => 'slow') };
     const pace = scoredMs(lap) > SLOW_ABOVE * bestMs ? 'slow' : 'plain';
     const rank = lap === best ? 'overall' : lap === drivers[driverKey(lap)].lap ? 'driver' : pace;
-    return { gapMs, rank, sectors: sectorRanks(lap).map((each) => (each === 'plain' || lap.cones ? pace : each)) };
+    return {
+      gapMs,
+      gapDecimals,
+      rank,
+      sectors: sectorRanks(lap).map((each) => (each === 'plain' || lap.cones ? pace : each)),
+    };
   }
 
   return { of, sectorRanks };
