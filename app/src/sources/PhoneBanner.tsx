@@ -8,6 +8,7 @@ import { defineShared } from '../state/shared';
 import { Button } from '../ui/Button';
 import { Notice } from '../ui/Notice';
 import { space } from '../ui/tokens';
+import { useWindowClass } from '../ui/useWindowClass';
 import { isConnectionSheetOpen } from './ConnectionSheet';
 import { PhoneAction } from './PhoneAction';
 import { partsOf } from './words';
@@ -29,10 +30,12 @@ function isWorthSaying(state: LiveState) {
 export function PhoneBanner() {
   const { doing, advice } = useLive((state) => state.phoneGps);
   const dispatch = useDispatch();
+  const { isShort } = useWindowClass();
   if (!useLive(isWorthSaying) || !advice) return null;
+  const { title, detail } = partsOf(advice);
   return (
     <View style={{ paddingHorizontal: space.m, paddingBottom: space.s }}>
-      <Notice tone={isStandingBy(doing) ? 'accent' : 'warn'} {...partsOf(advice)}>
+      <Notice tone={isStandingBy(doing) ? 'accent' : 'warn'} title={title} detail={isShort ? undefined : detail}>
         <PhoneAction />
         <Button label="OK" onPress={() => dispatch(seenAdvice.set(doing))} />
       </Notice>
