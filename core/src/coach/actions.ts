@@ -50,6 +50,14 @@ export const ACTIONS = {
     advice: 'get to full throttle about # sooner',
     cue: 'Throttle sooner',
   },
+  stayFlat: {
+    measure: 'liftM',
+    units: 'm',
+    sign: -1,
+    explains: ({ usual, more, wayIn }) => wayIn <= 0.4 && usual.liftM + more.liftM === 0,
+    advice: 'hold full throttle on the way out, without the lift of about #',
+    cue: 'No lift',
+  },
   brakeEarlier: {
     measure: 'brakeM',
     units: 'm',

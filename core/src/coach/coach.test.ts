@@ -37,6 +37,17 @@ describe('a habit', () => {
     expect((await coached(ovalLog(withHabit([{}, style])))).advice).toEqual([`Turn B: ${words}`]);
   });
 
+  test('of lifting on the way out is told as that, and not as a late throttle', async () => {
+    // The car is back on the power for 2.5 s, and then off it for 50 m.
+    const lifts = ({ half, alongM }) => half % 2 === 1 && ![7, 11].includes(half) && alongM > 385 && alongM < 485;
+    const columns = {
+      '"Speed"|"m/s"': ({ mps }) => mps.toFixed(2),
+      '"TPS"|"%"': (row) => (lifts(row) && row.alongM > 435 ? 20 : row.alongM > 385 ? 100 : row.throttle),
+    };
+    const { advice } = await coached(ovalLog(withHabit([{}, { powerLateM: 28 }]), { columns }));
+    expect(advice).toEqual([expect.stringMatching(/^Turn B: hold full throttle .* lift of about 50 m\./)]);
+  });
+
   test('in each corner gives the costlier first, and one potential', async () => {
     const { tips, potentialMs } = await coached(ovalLog(withHabit([{ brakesEarlyM: 12 }, { powerLateM: 28 }])));
     expect(tips.map(({ corner }) => corner.name)).toEqual(['Turn B', 'Turn A']);

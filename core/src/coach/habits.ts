@@ -7,7 +7,7 @@ import type { SessionLap } from '../analysis/stretch.ts';
 import type { Steps } from '../base/steps.ts';
 import type { Range } from '../channels/scale.ts';
 import { ACTIONS, type ActionName, type Contrast } from './actions.ts';
-import { chanceOfGap, middleOf } from './statistics.ts';
+import { chanceOfGap, chanceOfTrend, middleOf } from './statistics.ts';
 import type { Study } from './study.ts';
 import { HABIT_SHARE, usualMsThrough, type SiftedLap } from './traffic.ts';
 import { gainOver, trialOf, type Attempt, type Trial } from './trial.ts';
@@ -108,9 +108,15 @@ function prove(trial: Trial, split: Split): Proof[] {
   const leastMs = Math.max(LEAST_GAIN_MS, deviations * errorMs);
   if (gainMs < leastMs || amount < Math.max(least, 3 * ofGroups * error)) return [];
 
-  // They go together more closely than the driver's own scatter would have them.
+  // They go together more closely than the driver's own scatter would have them, as two groups or along one line.
   const chance = Math.max(chanceOfGap(usualMs, modelMs, errorMs), chanceOfGap(modelDone, usualDone, error));
-  if (chance > CHANCE_OF_ANY / study.corners.length) return [];
+  const trend = isPicked
+    ? chanceOfTrend(
+        [...usualDone, ...modelDone],
+        [...usualMs, ...modelMs].map((ms) => -ms),
+      )
+    : 1;
+  if (Math.min(chance, trend) > CHANCE_OF_ANY / study.corners.length) return [];
 
   // It is this corner's doing, and not that of tyres or a track that were better all round the lap.
   const throughMs = usualMsThrough(study, span);

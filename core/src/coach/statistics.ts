@@ -50,3 +50,11 @@ export function chanceOfShift(higher: readonly number[], lower: readonly number[
   const doubt = Math.max(Math.sqrt(sum(squares) / degrees), error) * Math.sqrt(1 / higher.length + 1 / lower.length);
   return chanceOfT((mean(higher) - mean(lower)) / doubt, degrees);
 }
+
+/** The chance that two figures of the same passes would rise together this closely, if neither had to do with the other. */
+export function chanceOfTrend(ones: readonly number[], others: readonly number[]): number {
+  const [x, y] = [ones, others].map((values) => values.map((value) => value - mean(values)));
+  const correlation = sum(x.map((value, at) => value * y[at])) / (Math.hypot(...x) * Math.hypot(...y)) || 0;
+  const degrees = x.length - 2;
+  return chanceOfT(correlation * Math.sqrt(degrees / Math.max(1 - correlation ** 2, Number.EPSILON)), degrees);
+}

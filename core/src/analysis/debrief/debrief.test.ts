@@ -94,6 +94,50 @@ describe('where the time went', () => {
   });
 });
 
+describe('pedal points are those that were held', () => {
+  const during = (fromM, toM, { half, alongM }) => half === 2 && fromM < alongM && alongM < toM;
+
+  test('a dab of the brake and a stab of the throttle move neither, and nor does a gear change', async () => {
+    const columns = {
+      '"Speed"|"m/s"': ({ mps }) => mps.toFixed(2),
+      '"Brake"|"bar"': (row) => (during(195, 205, row) ? 70 : row.brake),
+      '"TPS"|"%"': (row) => (during(400, 415, row) ? 100 : during(500, 512, row) ? 0 : row.throttle),
+    };
+    const [{ own, other }] = (await lapAgainstUsual([], { columns })).losses;
+    expect(Math.abs(own.brakeM - other.brakeM)).toBeLessThan(4);
+    expect(Math.abs(own.fullThrottleM - other.fullThrottleM)).toBeLessThan(2);
+  });
+});
+
+describe.skipIf(!hasReferenceData)('on real logs', () => {
+  const real = (file) => opened(readFileSync(referencePath(`logs/${file}`), 'latin1'), { lines: null });
+  const lossAt = ({ losses }, share) => losses.find(({ corner }) => corner.endM > share * losses.at(-1).corner.endM);
+
+  test('the best lap at The Ridge is blamed neither for a stray of its receiver nor for another lap’s stab', async () => {
+    const { laps, debrief } = await real('racecapture/rc_adj.log');
+    const [HAIRPIN, LONG_LEFT] = [0.845, 0.25];
+    for (const found of [await debrief(laps[32], laps[30], laps), await debrief(laps[32], laps[30])]) {
+      expect(costliestOf(found)).not.toContain(lossAt(found, HAIRPIN));
+    }
+    const { own, other } = lossAt(await debrief(laps[32], laps[5]), LONG_LEFT);
+    expect(Math.abs(own.fullThrottleM - other.fullThrottleM)).toBeLessThan(35);
+  });
+
+  test('Sonoma’s first bend, taken while slowing for the second, has its apex in its middle', async () => {
+    const { laps, debrief } = await real('racecapture/sonoma.log');
+    const [{ corner, own }] = (await debrief(laps[0], laps[1])).losses;
+    expect((own.apexM - corner.entryM) / (corner.exitM - corner.entryM)).toBeCloseTo(0.5, 1);
+    expect(own.apexMps - own.exitMps).toBeGreaterThan(3);
+  });
+
+  test('each of a kart’s costliest corners has a reason', async () => {
+    const { laps, debrief } = await real('nmea/orlando-kart-25hz-raw.nmea');
+    const told = (await Promise.all([0, 1, 3].map((at) => debrief(laps[at], laps[7])))).flatMap(costliestOf);
+    expect(told.length).toBeGreaterThan(0);
+    for (const loss of told) expect(wordsOf(loss)).toMatch(/\d/);
+  });
+});
+
 describe('the best lap', () => {
   const slow = (metres) => ({ powerLateM: metres });
   const LOG = ovalLog([

@@ -1,11 +1,12 @@
+import { sumBy } from 'es-toolkit';
 import { elapsedAt, type AlignedLap } from '../alignment.ts';
 import { countBelow, cut, highestOf, valueAt, type Series } from '../series.ts';
 import { around, bottomOf, steadied } from './apex.ts';
 import type { Corner } from './corners.ts';
-import { brakingFromMs, fullThrottleFromMs, type Pedals } from './pedals.ts';
+import { brakingFromMs, fullThrottleFromMs, liftsIn, type Pedals } from './pedals.ts';
 
 /** With no pedal, braking is a loss of speed at least this large and this sudden. */
-export const BRAKING = { dropMps: 3, mps2: 2 };
+const BRAKING = { dropMps: 3, mps2: 2 };
 const LONGEST_BLIND_MS = 2500;
 /** A lap is slowest within this long of where the reference was. */
 const NEAR_APEX_S = 2;
@@ -18,6 +19,8 @@ export interface CornerPass {
   apexM: number;
   apexMps: number;
   fullThrottleM: number;
+  /** For how far it came off full throttle again, short of the next corner. */
+  liftM: number;
   exitMps: number;
   /** At the end of the straight after it. */
   leavingMps: number;
@@ -53,6 +56,7 @@ export function passesOf(
         ? bottomOf(cut(speed, around(speed, apexM, NEAR_APEX_S, entryM, exitM)))
         : { atM: apexM, mps: valueAt(speed, apexM) };
     const [startMs, apexMs, exitMs, endMs] = [startM, apex.atM, exitM, endM].map((atM) => elapsedAt(aligned, atM));
+    const lifts = fullThrottle && liftsIn(fullThrottle, { from: taken === 'flat' ? startMs : apexMs, to: endMs });
     return {
       arrivalMps: valueAt(speed, startM),
       brakeM: brake
@@ -61,7 +65,8 @@ export function passesOf(
       wayInMps: valueAt(speed, wayInM),
       apexM: apex.atM,
       apexMps: apex.mps,
-      fullThrottleM: placeAt(fullThrottleFromMs(fullThrottle ?? [], { from: startMs, to: endMs }, exitMs)),
+      fullThrottleM: placeAt(fullThrottleFromMs(fullThrottle ?? [], { from: startMs, to: endMs }, apexMs, exitMs)),
+      liftM: lifts ? sumBy(lifts, ({ from, to }) => placeAt(to) - placeAt(from)) : NaN,
       exitMps: valueAt(speed, exitM),
       leavingMps: valueAt(speed, endM),
       drivenM: valueAt(aligned.odometer, endM) - valueAt(aligned.odometer, startM),

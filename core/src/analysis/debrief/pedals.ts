@@ -10,8 +10,15 @@ const CLEAR_CHANGE_MPS2 = 0.7;
 const LEAST_EFFECT = 0.1;
 /** This share of the readings at each end may be spikes, and says nothing of a pedal's travel. */
 const SPIKES = 0.005;
-export const BRAKE = { on: 0.1, firm: 0.2, heldMs: 400, easedMs: 300 };
-const THROTTLE = { full: 0.85, heldMs: 1000, gearChangeMs: 800, liftsBeforeExitMs: 500 };
+const BRAKE = { on: 0.1, firm: 0.2, heldMs: 400, easedMs: 300 };
+const THROTTLE = {
+  full: 0.85,
+  heldMs: 1000,
+  committedMs: 2000,
+  gearChangeMs: 800,
+  liftMs: 1300,
+  liftsBeforeExitMs: 500,
+};
 
 /** A time for which a pedal was down, in milliseconds into the lap. */
 interface Press extends Range {
@@ -44,11 +51,22 @@ export function brakingFromMs(presses: Press[], { from, to }: Range): number {
   return maxBy(within, (press) => press.travel * sizeOf(press))?.from || NaN;
 }
 
-/** When the full throttle began that carried the car out of a bend, if that was in this time. */
-export function fullThrottleFromMs(presses: Press[], { from, to }: Range, exitMs: number): number {
-  const press = presses.find((each) => each.to >= exitMs - THROTTLE.liftsBeforeExitMs);
+/** When the full throttle began that was long held or carried the car out of a bend, if that was in this time. */
+export function fullThrottleFromMs(presses: Press[], { from, to }: Range, apexMs: number, exitMs: number): number {
+  const press = presses.find(
+    (each) =>
+      each.to >= exitMs - THROTTLE.liftsBeforeExitMs ||
+      (each.from > from && each.to > apexMs && sizeOf(each) >= THROTTLE.committedMs),
+  );
   return press && press.from > from && press.from < to ? press.from : NaN;
 }
+
+/** The breaks in full throttle that lie within this time, and are too long for a gear change. */
+export const liftsIn = (presses: Press[], { from, to }: Range): Range[] =>
+  presses
+    .slice(1)
+    .map((press, before) => ({ from: presses[before].to, to: press.from }))
+    .filter((lift) => lift.from > from && lift.to < to && sizeOf(lift) >= THROTTLE.liftMs);
 
 /** An unplugged sensor still logs noise, so a pedal counts only if the car's speed answers it. */
 function travelOf(pedal: Series | null, aligned: AlignedLap, effect: 1 | -1): Series | undefined {

@@ -51,7 +51,12 @@ export function ovalLog(laps, { radiusM = 50, columns = COLUMNS } = {}) {
     drivenM += now.mps * 0.002;
     if (tMs % 100) continue;
     const { lat, lon } = placeOnOval(half, alongM, radiusM);
-    rows.push([tMs, lat.toFixed(7), lon.toFixed(7), ...Object.values(columns).map((read) => read({ ...now, tMs }))]);
+    rows.push([
+      tMs,
+      lat.toFixed(7),
+      lon.toFixed(7),
+      ...Object.values(columns).map((read) => read({ ...now, tMs, alongM, half })),
+    ]);
   }
   return rows.join('\n');
 }
