@@ -16,6 +16,10 @@ const MOST_TIPS = 3;
 export const FEWEST = { usual: 3, model: 2 };
 /** A driver can do nothing with less. */
 export const LEAST_GAIN_MS = 80;
+/** Every driver varies. Where the passes fall into no two kinds, that is a habit only if it costs this much. */
+const LEAST_BY_DEGREES_MS = 150;
+/** The more passes, the more ways to part them, and the likelier that one looks good by luck. Set on shuffled real laps. */
+const PASSES_A_SPLIT = 7;
 const CHANCE_OF_ANY = 0.05;
 /** The quicker and the slower part of mere noise lie this many standard deviations apart. */
 const SPLIT_DEVIATIONS = 1.4;
@@ -43,6 +47,8 @@ interface Proof {
   tip: Tip;
   /** Of the action and the time going together this closely by luck. */
   chance: number;
+  /** The same, for just this parting of the passes. */
+  asGroups: number;
 }
 
 interface Split {
@@ -81,7 +87,7 @@ function* bestProof(trial: Trial, own: SiftedLap[], model?: SiftedLap[]): Steps<
     yield;
     proofs.push(...prove(trial, split).filter(({ tip }) => tip.usualLaps.length >= fewestUsual));
   }
-  return sortBy(proofs, ['chance']).slice(0, 1);
+  return sortBy(proofs, ['asGroups']).slice(0, 1);
 }
 
 /** Every way to part the passes into the quickest, or those that did most of the action, and the rest. */
@@ -109,14 +115,11 @@ function prove(trial: Trial, split: Split): Proof[] {
   if (gainMs < leastMs || amount < Math.max(least, 3 * ofGroups * error)) return [];
 
   // They go together more closely than the driver's own scatter would have them, as two groups or along one line.
-  const chance = Math.max(chanceOfGap(usualMs, modelMs, errorMs), chanceOfGap(modelDone, usualDone, error));
-  const trend = isPicked
-    ? chanceOfTrend(
-        [...usualDone, ...modelDone],
-        [...usualMs, ...modelMs].map((ms) => -ms),
-      )
-    : 1;
-  if (Math.min(chance, trend) > CHANCE_OF_ANY / study.corners.length) return [];
+  const asGroups = Math.max(chanceOfGap(usualMs, modelMs, errorMs), chanceOfGap(modelDone, usualDone, error));
+  const savedMs = [...usualMs, ...modelMs].map((ms) => -ms);
+  const byDegrees = isPicked && gainMs >= LEAST_BY_DEGREES_MS ? chanceOfTrend([...usualDone, ...modelDone], savedMs) : 1;
+  const chance = Math.min(asGroups * (isPicked ? Math.max(1, savedMs.length / PASSES_A_SPLIT) ** 2 : 1), byDegrees);
+  if (chance > CHANCE_OF_ANY / study.corners.length) return [];
 
   // It is this corner's doing, and not that of tyres or a track that were better all round the lap.
   const throughMs = usualMsThrough(study, span);
@@ -138,7 +141,7 @@ function prove(trial: Trial, split: Split): Proof[] {
 
   const [usualLaps, modelLaps] = [typicalLaps(usual, -1), typicalLaps(model, 1)];
   if (modelLaps.length < Math.min(FEWEST.model, model.length)) return [];
-  return [{ chance, tip: { corner, action: name, amount, lostMs: Math.round(lostMs), span, usualLaps, modelLaps } }];
+  return [{ chance, asGroups, tip: { corner, action: name, amount, lostMs: Math.round(lostMs), span, usualLaps, modelLaps } }];
 
   /** Those that are on their group's side of halfway, in both the action and the time. */
   function typicalLaps(attempts: Attempt[], side: 1 | -1) {

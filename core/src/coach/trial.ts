@@ -12,6 +12,8 @@ import type { SiftedLap } from './traffic.ts';
 const MATCHED_SHARE = 0.5;
 /** Less cannot be asked of a driver. */
 const LEAST = { m: 3, 'm/s': 0.5 };
+/** However many laps agree, the difference must show between any two of them. */
+const USUAL_DEVIATIONS = 2;
 /** An error in position passes for a longer line and for the time that it took, so a line must differ by far more. */
 const LINE_DEVIATIONS = 5;
 
@@ -33,6 +35,7 @@ export function trialOf(study: Study, corner: Corner, name: ActionName) {
   const { own, linked } = study.reaches[at];
   const span = { from: own.from, to: (action.isForNext ? linked : own).to };
   const betweenFixesM = periodS * valueAt(study.usualSpeed, corner.startM);
+  const error = action.units === 'm' ? Math.hypot(placeM, betweenFixesM / 3) : speedMps;
   const isClear = ({ counts }: SiftedLap) =>
     study.corners.every(({ startM }, index) => counts[index] || index < at || startM >= span.to);
 
@@ -48,8 +51,8 @@ export function trialOf(study: Study, corner: Corner, name: ActionName) {
   return {
     ...{ study, corner, name, action, span, isClear, attemptsOf },
     errorMs: MATCHED_SHARE * placeM * msPerMetre(study.usualSpeed, span),
-    error: action.units === 'm' ? Math.hypot(placeM, betweenFixesM / 3) : speedMps,
-    least: Math.max(LEAST[action.units], action.measure === 'drivenM' ? LINE_DEVIATIONS * placeM : 0),
+    error,
+    least: Math.max(LEAST[action.units], error * (action.measure === 'drivenM' ? LINE_DEVIATIONS : USUAL_DEVIATIONS)),
   };
 }
 
