@@ -117,7 +117,8 @@ function prove(trial: Trial, split: Split): Proof[] {
   // They go together more closely than the driver's own scatter would have them, as two groups or along one line.
   const asGroups = Math.max(chanceOfGap(usualMs, modelMs, errorMs), chanceOfGap(modelDone, usualDone, error));
   const savedMs = [...usualMs, ...modelMs].map((ms) => -ms);
-  const byDegrees = isPicked && gainMs >= LEAST_BY_DEGREES_MS ? chanceOfTrend([...usualDone, ...modelDone], savedMs) : 1;
+  const byDegrees =
+    isPicked && gainMs >= LEAST_BY_DEGREES_MS ? chanceOfTrend([...usualDone, ...modelDone], savedMs) : 1;
   const chance = Math.min(asGroups * (isPicked ? Math.max(1, savedMs.length / PASSES_A_SPLIT) ** 2 : 1), byDegrees);
   if (chance > CHANCE_OF_ANY / study.corners.length) return [];
 
@@ -141,7 +142,9 @@ function prove(trial: Trial, split: Split): Proof[] {
 
   const [usualLaps, modelLaps] = [typicalLaps(usual, -1), typicalLaps(model, 1)];
   if (modelLaps.length < Math.min(FEWEST.model, model.length)) return [];
-  return [{ chance, asGroups, tip: { corner, action: name, amount, lostMs: Math.round(lostMs), span, usualLaps, modelLaps } }];
+  return [
+    { chance, asGroups, tip: { corner, action: name, amount, lostMs: Math.round(lostMs), span, usualLaps, modelLaps } },
+  ];
 
   /** Those that are on their group's side of halfway, in both the action and the time. */
   function typicalLaps(attempts: Attempt[], side: 1 | -1) {

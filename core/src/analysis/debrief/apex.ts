@@ -42,12 +42,17 @@ export function bottomOf(speed: Series, index = lowestOf(speed).index) {
   return { atM: (speed.x[first] + speed.x[last]) / 2, mps };
 }
 
+/** From here the car slows further, without having picked up again. */
+const isPause = (after: Series) =>
+  after.y[0] - after.y[after.y.length - 1] >= SLOWS_BY_MPS && highestOf(after).y - after.y[0] < SLOWS_BY_MPS;
+
 export function apexOf(speed: Series, { startM, entryM, exitM }: Turning): Apex {
   const { x, y } = speed;
   const isDip = (at: number) =>
     y[at] <= Math.min(y[at - 1], y[at + 1]) &&
     y[at] <= lowestOf(cut(speed, around(speed, x[at], LOWEST_WITHIN_S))).y &&
-    highestOf(cut(speed, { from: startM, to: x[at] })).y - y[at] >= SLOWS_BY_MPS;
+    highestOf(cut(speed, { from: startM, to: x[at] })).y - y[at] >= SLOWS_BY_MPS &&
+    !isPause(cut(speed, { from: x[at], to: exitM }));
   const deepest = minBy(range(countBelow(x, entryM), countBelow(x, exitM)).filter(isDip), (at) => y[at]);
   if (deepest !== undefined) {
     const turning = cut(speed, { from: entryM, to: exitM });

@@ -158,7 +158,9 @@ describe('the best lap', () => {
   });
 
   test('with five laps or more, copies only what was done twice', async () => {
-    const { laps, debrief } = await opened(ovalLog([[slow(20), slow(20)], ...[0, 8, 30, 40].map((m) => [slow(m), slow(60)]), [slow(70), {}]]));
+    const { laps, debrief } = await opened(
+      ovalLog([[slow(20), slow(20)], ...[0, 8, 30, 40].map((m) => [slow(m), slow(60)]), [slow(70), {}]]),
+    );
     expect(summaryOf(await debrief(laps[0], laps[1], laps))).toEqual([
       [3, 0.3],
       [1, 0],
