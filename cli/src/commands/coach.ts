@@ -8,7 +8,8 @@ import { readPractices, readTellingLaps } from '@rtd/core/coach/practice';
 import * as words from '@rtd/core/coach/wording';
 import { parseArgs } from 'node:util';
 import { LINE_OPTIONS, LINE_USAGE, linesOf } from '../lineOptions.ts';
-import { openLogs, type OpenedLogs } from '../openLogs.ts';
+import { openDriving } from '../openDriving.ts';
+import type { OpenedLogs } from '../openLogs.ts';
 import { oneLine } from '../terminal.ts';
 
 export const usage = `coach FILE… [--outing N] [--driver NAME] [--against LAP|NAME] [--imperial] [--json] ${LINE_USAGE}`;
@@ -27,7 +28,7 @@ const numbersOf = (laps: readonly { number: number }[]) => laps.map(({ number })
 
 export async function run(args: string[]) {
   const { values, positionals } = parseArgs({ args, options: OPTIONS, allowPositionals: true });
-  const log = await openLogs(positionals, linesOf(values));
+  const log = await openDriving(positionals, linesOf(values));
   const practice = await practiceIn(log, values);
   if (values.against !== undefined) await holdAgainst(log, values.against);
   const [coaching, last] = [await coach(log, practice), await followUp(log, practice)];

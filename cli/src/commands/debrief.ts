@@ -10,7 +10,7 @@ import { isDriversBest } from '@rtd/core/timing/laps/bests';
 import { decimalsOf, formatTimeOf } from '@rtd/core/timing/laps/lap';
 import { parseArgs } from 'node:util';
 import { LINE_OPTIONS, LINE_USAGE, linesOf } from '../lineOptions.ts';
-import { openLogs } from '../openLogs.ts';
+import { openDriving } from '../openDriving.ts';
 
 export const usage = `debrief FILE --lap N [--against M] [--imperial] [--json] ${LINE_USAGE}`;
 
@@ -25,7 +25,7 @@ const OPTIONS = {
 export async function run(args: string[]) {
   const { values, positionals } = parseArgs({ args, options: OPTIONS, allowPositionals: true });
   if (positionals.length === 0 || values.lap === undefined) throw new UserError(`Name a file and a lap: ${usage}`);
-  const { sessions, session, ...log } = await openLogs(positionals, linesOf(values));
+  const { sessions, session, ...log } = await openDriving(positionals, linesOf(values));
   const laps = log.laps.map((each) => ({ ...each, sessionId: session.id }));
 
   const lap = lapNumbered(values.lap, laps);

@@ -9,7 +9,7 @@ import type { SampleReader } from './session.ts';
 /** Enough for a part of a session to get the choice that the whole has. */
 const RUN_UP_MS = 10_000;
 
-function createPicker(names: readonly string[]) {
+export function createPicker(names: readonly string[]) {
   const picksIn = perChannelList((all) => {
     const channels = channelsNamed(all, names);
     return { channels, picks: channels.map((channel) => all.indexOf(channel)) };

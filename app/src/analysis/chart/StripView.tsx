@@ -100,7 +100,13 @@ const Lines = memo(function Lines({ strip, width, height, up, window }: StripPro
   const lines = strip.lines.map((line, slot) => {
     if (!line) return null;
     const weight = slot === 0 ? 2 : 1;
-    const colour = theme[toneOf(slot, line.y[line.y.length - 1])];
+    const colour =
+      theme[
+        toneOf(
+          slot,
+          opened ? valueAt(line, Math.min(frame.across.to, line.x[line.x.length - 1])) : line.y[line.y.length - 1],
+        )
+      ];
     return <Outlined key={slot} outline={outlineOf(line, frame, weight)} colour={colour} weight={weight} />;
   });
   const points = (opened?.points ?? []).map(({ kind, slot, atM }) => {

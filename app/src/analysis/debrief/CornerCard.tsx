@@ -25,7 +25,7 @@ export function CornerCard({ loss, namesLap, isOpen, onPress }: CornerCardProps)
     <Touch onPress={onPress} style={[styles.card, isOpen && styles.open]}>
       <Row gap="xs" align="baseline">
         <Text kind="heading" numberOfLines={1} style={styles.name}>
-          {corner.name}
+          {corner.shortName}
         </Text>
         <Text kind="small" fill numberOfLines={1}>
           {namesLap && ` vs ${nameOf(against)}`}

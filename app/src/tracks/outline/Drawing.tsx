@@ -10,7 +10,7 @@ import {
 } from '@rtd/core/tracks/drawing';
 import type { LatLon } from '@rtd/core/tracks/geo';
 import { routeOf } from '@rtd/core/tracks/route';
-import { at, clamp, compact, groupBy, range } from 'es-toolkit';
+import { at, clamp, compact, groupBy, inRange, range } from 'es-toolkit';
 import truncate from 'es-toolkit/compat/truncate';
 import { memo } from 'react';
 import Svg, { Circle, G, Path, Rect, Text } from 'react-native-svg';
@@ -98,9 +98,10 @@ export const Drawing = memo(function Drawing({
         const text = truncate(whole, { length: smallest >= PIT_NAMES_FROM ? 20 : 10, omission: '…' });
         const half = Math.max(LABEL.radius, (text.length * LABEL.letterWidth) / 2 + 4);
         const beside = projection.toScreen(besideOutline(track.outline, places, (1.7 * road + 10) / projection.perM));
-        // A long name grows away from the road.
+        // A long name grows away from the road, but not off the map.
         const lean = clamp((beside.x - projection.toScreen(places[0]).x) / LABEL.radius, -1, 1);
-        const [x, y] = [beside.x + lean * (half - LABEL.radius), beside.y];
+        const grownX = beside.x + lean * (half - LABEL.radius);
+        const [x, y] = [inRange(beside.x, size.width) ? clamp(grownX, half, size.width - half) : grownX, beside.y];
         return (
           <G key={index}>
             {strong && (

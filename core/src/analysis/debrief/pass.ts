@@ -1,6 +1,6 @@
-import { sumBy } from 'es-toolkit';
+import { inRange, sumBy } from 'es-toolkit';
 import { elapsedAt, type AlignedLap } from '../alignment.ts';
-import { countBelow, cut, highestOf, valueAt, type Series } from '../series.ts';
+import { countBelow, cut, highestOf, lowestOf, valueAt, type Series } from '../series.ts';
 import { around, bottomOf, steadied } from './apex.ts';
 import type { Corner } from './corners.ts';
 import { brakingFromMs, fullThrottleFromMs, liftsIn, type Pedals } from './pedals.ts';
@@ -51,10 +51,9 @@ export function passesOf(
   const speed = steadied(aligned.speed);
   const placeAt = (atMs: number) => valueAt(aligned.distance, atMs);
   return corners.map(({ taken, startM, wayInM, entryM, apexM, exitM, endM }, index) => {
-    const apex =
-      taken === 'slow'
-        ? bottomOf(cut(speed, around(speed, apexM, NEAR_APEX_S, entryM, exitM)))
-        : { atM: apexM, mps: valueAt(speed, apexM) };
+    const near = cut(speed, around(speed, apexM, NEAR_APEX_S, entryM, exitM));
+    const hasDip = taken === 'slow' && inRange(lowestOf(near).index, 1, near.x.length - 1);
+    const apex = hasDip ? bottomOf(near) : { atM: apexM, mps: valueAt(speed, apexM) };
     const [startMs, apexMs, exitMs, endMs] = [startM, apex.atM, exitM, endM].map((atM) => elapsedAt(aligned, atM));
     const lifts = fullThrottle && liftsIn(fullThrottle, { from: taken === 'flat' ? startMs : apexMs, to: endMs });
     return {

@@ -1,40 +1,45 @@
-import { blockWithin, channelsNamed, sliceBlock } from '@rtd/core/channels/blocks';
+import { blockWithin, sliceBlock } from '@rtd/core/channels/blocks';
 import { perChannelList, type Channel } from '@rtd/core/channels/channel';
 import { channelThatMeans } from '@rtd/core/channels/meanings';
 import type { SampleBlock, Span } from '@rtd/core/channels/sample';
-import { choosingAmongSources } from '@rtd/core/sessions/choosingReader';
+import { importLogs } from '@rtd/core/logs/importLogs';
+import { choosingAmongSources, createPicker } from '@rtd/core/sessions/choosingReader';
+import { isSessionFile } from '@rtd/core/sharing/file/format';
 import type { Storage } from '@rtd/core/storage/storage';
 import { fixNamesOf } from '@rtd/core/timing/fixes/fixReader';
 import { sensorNamesOf } from '@rtd/core/timing/motion/sensors';
-import { union } from 'es-toolkit';
+import type { Lines } from '@rtd/core/tracks/track';
+import { identity, uniq } from 'es-toolkit';
+import { filesAt, openLogs, scratchStorage, type OpenedLogs } from './openLogs.ts';
 
 const pedalNamesOf = (channels: readonly Channel[]) =>
   (['brake', 'throttle'] as const).flatMap((meaning) => channelThatMeans(channels, meaning)?.name ?? []);
 
-/** Narrows blocks to some of their channels, sharing their memory. */
-function narrowingTo(namesOf: (channels: readonly Channel[]) => readonly string[]) {
-  const keptOf = perChannelList((channels) => channelsNamed(channels, namesOf(channels)));
-  return ({ channels, tMs, columns }: SampleBlock): SampleBlock => {
-    const kept = keptOf(channels);
-    return { channels: kept, tMs, columns: kept.map((channel) => columns[channels.indexOf(channel)]) };
-  };
+/** `openLogs`, for a command that reads only how the car moved and what the pedals did. */
+export async function openDriving(paths: readonly string[], lines?: Lines): Promise<OpenedLogs> {
+  const files = await filesAt(paths);
+  if ((await Promise.all(files.map(isSessionFile))).includes(true)) return openLogs(paths, lines);
+  const storage = holdingDriving(await scratchStorage());
+  return { ...storage, ...(await importLogs(storage, files, { lines })) };
 }
 
-/** For one imported session of which only the driving will be read. That is held in memory, as packing is a quarter of an import. */
-export function holdingDriving(storage: Storage): Storage {
+/** Keeps those channels of one session in memory and drops the rest, as packing them is a quarter of an import. */
+function holdingDriving(storage: Storage): Storage {
   const { sessions } = storage;
   const held: SampleBlock[] = [];
-  const driving = narrowingTo((all) => union(union(fixNamesOf(all), sensorNamesOf(all)), pedalNamesOf(all)));
+  const pickerFor = perChannelList((all) =>
+    createPicker(uniq([fixNamesOf, sensorNamesOf, pedalNamesOf].flatMap((namesOf) => namesOf(all)))),
+  );
 
   function append(sessionId: string, block: SampleBlock) {
-    const { channels, tMs, columns } = driving(block);
+    const { channels, tMs, columns } = pickerFor(block.channels)(block);
     held.push({ channels, tMs: tMs.slice(), columns: columns.map((column) => column.slice()) });
     // The last row tells the store the session's channels and its end.
     return sessions.append(sessionId, sliceBlock(block, -1));
   }
 
   async function* blocks(_sessionId: string, span: Span = {}, names?: readonly string[]) {
-    const asked = narrowingTo((all) => names ?? all.map(({ name }) => name));
+    const asked = names ? createPicker(names) : identity;
     for (const block of held) {
       const isBeyond = block.tMs[0] > (span.toMs ?? Infinity) || block.tMs.at(-1)! < (span.fromMs ?? -Infinity);
       if (!isBeyond) yield blockWithin(asked(block), span);
