@@ -86,7 +86,7 @@ const LIMITS = { low: { warn: null, alarm: null }, high: { warn: 100, alarm: 110
 test.each(
   Object.entries({
     'it was not asked for': { cue: null },
-    'it is for another driver': { cue: { ...CUE, driver: 'Sam' } },
+    'it is for another driver': { cue: { ...CUE, driverId: 'sam' } },
     'it is for another layout': { cue: { ...CUE, trackId: 'us-road-america' } },
     'it is for the wet': { cue: { ...CUE, conditions: 'wet' } },
     'times are hidden': { meanwhile: justBefore((car) => car.preferences.set(hideTimesPreference, true)) },

@@ -38,10 +38,10 @@ export function createLiveCues({ clock, preferences, voice, latestFix, timing, r
   let previous: Fix | undefined;
 
   function isForNow(cue: Cue) {
-    const { track, driver } = timing.state.get();
+    const { track, driverId } = timing.state.get();
     // An unlisted track has no lasting id, so there the cue's own lines must tell.
     const isHere = track?.id === cue.trackId || isBareTrack({ id: cue.trackId });
-    return isHere && driver === cue.driver;
+    return isHere && driverId === cue.driverId;
   }
 
   const mustBeQuiet = (cue: Cue, nowMs: number) =>
