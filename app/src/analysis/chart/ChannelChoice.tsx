@@ -45,14 +45,16 @@ export function useChannelChoice(choice: ChannelChoice, channels: Channel[]) {
   };
 }
 
-const channelOption = (channel: Channel, units: UnitChoice) => ({
+export const channelOption = (channel: Channel, units: UnitChoice) => ({
   value: channel,
   label: labelOf(channel.name),
   detail: displayOf(channel, units).units,
 });
 
 interface ChannelsSheetProps {
-  choice: ReturnType<typeof useChannelChoice>;
+  choice: { channels: Channel[]; chosen: Channel[]; choose(picked: Channel[]): unknown };
+  /** Without, the last one cannot be taken off. */
+  mayBeEmpty?: boolean;
   /** Whose channels they are. */
   sessionId: string;
   /** Another button for the footer. */
@@ -63,6 +65,7 @@ interface ChannelsSheetProps {
 export function ChannelsSheet({
   choice: { channels, chosen, choose },
   sessionId,
+  mayBeEmpty,
   action,
   onClose,
 }: ChannelsSheetProps) {
@@ -102,7 +105,7 @@ export function ChannelsSheet({
                 aria-label={label}
                 aria-checked={isChosen}
                 title={label}
-                disabled={isChosen && chosen.length === 1}
+                disabled={isChosen && chosen.length === 1 && !mayBeEmpty}
                 onPress={() => choose(xor(chosen, [item]))}
                 trailing={
                   <Row gap="m">

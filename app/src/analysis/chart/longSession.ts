@@ -13,11 +13,11 @@ import { useAtCursor, useScene, useViewport } from './scene';
 
 /** Like `useOverlays`, for drawing as lines. */
 export function useOutlines(wanted: Channel[]) {
-  const { reader, comparison } = useScene();
+  const { reader, readerKey, comparison } = useScene();
   const { stretches } = comparison;
   return useStored({
     ...OF_SAMPLES,
-    queryKey: ['outlines', stretches, wanted],
+    queryKey: ['outlines', readerKey, stretches, wanted],
     read: async (_storage, { signal }) => ({
       comparison,
       overlays: await (isLong(stretches[0], wanted)
@@ -36,11 +36,11 @@ export interface Overlaid {
 const channelsIn = (overlays: Overlay[]) => overlays.map(({ channel }) => channel);
 
 function usePart(whole: Stretch, wanted: Channel[], { from, to }: Partial<Range>) {
-  const { reader } = useScene();
+  const { reader, readerKey } = useScene();
   const part = from === undefined || to === undefined ? undefined : { from, to };
   const { data } = useStored({
     ...OF_SAMPLES,
-    queryKey: ['part', whole, wanted, part],
+    queryKey: ['part', readerKey, whole, wanted, part],
     read: (_storage, { signal }) => readOutlines(reader, whole, wanted, { part, signal }),
     enabled: Boolean(part),
     placeholderData: keepPreviousData,

@@ -74,10 +74,10 @@ export const usePoints = (reader: SampleReader, comparison: Comparison, enabled:
 
 /** These channels of every lap compared. While others load, it gives the last ones, with their own comparison. */
 export function useOverlays(wanted: Channel[]) {
-  const { reader, comparison } = useScene();
+  const { reader, readerKey, comparison } = useScene();
   return useStored({
     ...OF_SAMPLES,
-    queryKey: ['overlays', comparison.stretches, wanted],
+    queryKey: ['overlays', readerKey, comparison.stretches, wanted],
     read: async (_storage, { signal }) => ({
       comparison,
       overlays: await readOverlays(reader, comparison.stretches, wanted, signal),
@@ -88,11 +88,11 @@ export function useOverlays(wanted: Channel[]) {
 
 /** Each compared lap's lateral and longitudinal g, where they are known. */
 export function useGrip() {
-  const { reader, comparison, channels } = useScene();
+  const { reader, readerKey, comparison, channels } = useScene();
   const { stretches, aligned } = comparison;
   return useStored({
     ...OF_SAMPLES,
-    queryKey: ['grip', stretches, channels],
+    queryKey: ['grip', readerKey, stretches, channels],
     read: () => Promise.all(stretches.map((stretch, slot) => readGrip(reader, stretch, aligned[slot]?.fixes))),
     placeholderData: keepPreviousData,
   });

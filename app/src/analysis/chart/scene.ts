@@ -3,18 +3,23 @@ import type { Playhead, Viewport } from '@rtd/core/analysis/chart/viewport';
 import type { Comparison } from '@rtd/core/analysis/comparison';
 import type { Corner } from '@rtd/core/analysis/debrief/corners';
 import type { PassPoint } from '@rtd/core/analysis/debrief/points';
+import type { Watched } from '@rtd/core/base/watched';
 import type { Channel } from '@rtd/core/channels/channel';
 import type { Range } from '@rtd/core/channels/scale';
 import type { SampleReader } from '@rtd/core/sessions/session';
-import { identity } from 'es-toolkit';
-import { use, useSyncExternalStore } from 'react';
+import { debounce, identity } from 'es-toolkit';
+import { use, useEffect, useState, useSyncExternalStore } from 'react';
 import { carriedContext } from '../../state/carried';
+
+const RESTS_AFTER_MS = 150;
 
 /** What every panel of the lap view shares. */
 export interface Scene {
   /** With math channels, and without. */
   reader: SampleReader;
   recorded: SampleReader;
+  /** In the key of whatever is read through `reader`. A panel that is given a reader of its own is given its own key. */
+  readerKey?: string;
   comparison: Comparison;
   /** Those of the chosen lap's session. */
   channels: Channel[];
@@ -52,6 +57,25 @@ export const useIsPlaying = ({ isPlaying }: Playhead) => useSyncExternalStore(is
 export function useAcross(): Range {
   const { viewport, axis } = useScene();
   return onAxis(useViewport(viewport, identity), axis);
+}
+
+/** The part in view, as fractions of the axis, once it has come to rest. For what is too slow to follow every frame. */
+export function useRestingWindow(): Range {
+  return useResting(useScene().viewport.window);
+}
+
+export function useResting<T>(moving: Watched<T>): T {
+  const [resting, setResting] = useState(moving.get);
+  useEffect(() => {
+    const settle = debounce(() => setResting(moving.get()), RESTS_AFTER_MS);
+    const unsubscribe = moving.subscribe(settle);
+    settle();
+    return () => {
+      unsubscribe();
+      settle.cancel();
+    };
+  }, [moving]);
+  return resting;
 }
 
 /** The cursor's place on the axis. */

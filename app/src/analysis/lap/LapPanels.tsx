@@ -8,8 +8,8 @@ import { useWindowClass } from '../../ui/useWindowClass';
 import { useDebrief } from '../chart/queries';
 import { SceneContext, type Scene } from '../chart/scene';
 import { DebriefPanel } from '../debrief/DebriefPanel';
+import { PickedLapTable } from '../workbook/PickedLapTable';
 import { NarrowArrangement, WideArrangement, type Pane } from './arrangements';
-import { PickedLapTable } from './LapPickSheet';
 import { usePlayback } from './usePlayback';
 import { useSceneOf, type Focus } from './useSceneOf';
 

@@ -1,17 +1,15 @@
 import { WHOLE_SESSION, withLap, withoutSlot, type Picks } from '@rtd/core/analysis/picks';
-import { isSameStretch, type SessionLap } from '@rtd/core/analysis/stretch';
+import { type SessionLap } from '@rtd/core/analysis/stretch';
 import type { MathOf } from '@rtd/core/math/mathReader';
 import { use, useState } from 'react';
 import { CockpitContext } from '../../state/contexts';
 import { useStored } from '../../state/stored';
-import { LapTable } from '../../timing/laps/LapTable';
 import { Button } from '../../ui/Button';
 import { Loaded } from '../../ui/Loaded';
 import { Sheet } from '../../ui/Sheet';
 import { Stack } from '../../ui/stacks';
-import { useTheme } from '../../ui/theme';
 import { space } from '../../ui/tokens';
-import { useSlotTones } from '../chart/slots';
+import { PickedLapTable } from '../workbook/PickedLapTable';
 import { OtherLineNotice } from './OtherLineNotice';
 import { SessionStrip, type SessionOption } from './SessionStrip';
 
@@ -73,27 +71,5 @@ export function LapPickSheet({ slot, picks, laps, otherSessions, onPick, onClose
         </Loaded>
       )}
     </Sheet>
-  );
-}
-
-interface PickedLapTableProps {
-  laps: readonly SessionLap[];
-  picks: Picks;
-  dense?: boolean;
-  onPress(lap: SessionLap): unknown;
-}
-
-/** One session's laps, with those being compared in their colours. */
-export function PickedLapTable({ laps, picks, dense, onPress }: PickedLapTableProps) {
-  const theme = useTheme();
-  const tones = useSlotTones();
-  const sessionId = laps[0]?.sessionId;
-  return (
-    <LapTable
-      laps={laps}
-      dense={dense}
-      colourOf={(lap) => theme[tones[picks.laps.findIndex((pick) => isSameStretch(pick, { ...lap, sessionId }))]]}
-      onPress={(lap) => onPress({ ...lap, sessionId })}
-    />
   );
 }

@@ -57,6 +57,10 @@ export function cornerOnAxis({ startM, endM }: Corner, { aligned: [chosen] }: Co
   return { from: placeOf(elapsedAt(chosen, startM)), to: placeOf(elapsedAt(chosen, endM)) };
 }
 
+/** How far into one of the laps compared a place on the axis lies. */
+export const elapsedOn = ({ aligned }: Comparison, { kind }: Pick<Axis, 'kind'>, slot: number, place: number) =>
+  kind === 'time' ? place : elapsedAt(aligned[slot], Math.max(0, place));
+
 export const shownSeriesOf = ({ channel, signals }: Overlay, choice: UnitChoice) =>
   signals.map((signal) => signal && shownLike(channel, signal, choice));
 
