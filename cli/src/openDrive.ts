@@ -1,8 +1,9 @@
-import type { InputFile } from '@rtd/core/base/files';
+import { refuseOversize, type InputFile } from '@rtd/core/base/files';
 import { perChannelList } from '@rtd/core/channels/channel';
 import { indexOfMeaning } from '@rtd/core/channels/meanings';
 import type { SampleBlock } from '@rtd/core/channels/sample';
 import { joinLogs } from '@rtd/core/logs/joinLogs';
+import { MOST_FILE_MB } from '@rtd/core/logs/limits';
 import { openLog, type Log } from '@rtd/core/logs/openLog';
 import { discardBlock } from '@rtd/core/logs/reading/rowBuffer';
 import { isSessionFile } from '@rtd/core/sharing/file/format';
@@ -16,7 +17,7 @@ import type { LatLon } from '@rtd/core/tracks/geo';
 import type { TimedTrack } from '@rtd/core/tracks/timedTrack';
 import { isOwnTrack, type Lines, type Track } from '@rtd/core/tracks/track';
 import { pick } from 'es-toolkit';
-import { filesAt, openLogs, scratchStorage } from './openLogs.ts';
+import { filesAt, scratchStorage } from './inputs.ts';
 
 /** A drive to be replayed, and what could have been known of it beforehand. */
 export interface Drive extends Pick<Storage, 'tracks'> {
@@ -41,6 +42,7 @@ const linesInFile = (timed: TimedTrack | null) =>
 export async function openDrive(paths: readonly string[], lines?: Lines): Promise<Drive> {
   const files = await filesAt(paths);
   if (!(await Promise.all(files.map(isSessionFile))).includes(true)) return readLogs(files, lines);
+  const { openLogs } = await import('./openLogs.ts');
   const { tracks, sessions, session, timedTrack } = await openLogs(paths, lines);
   return {
     name: session.fileName ?? files[0].name,
@@ -57,6 +59,7 @@ export async function openDrive(paths: readonly string[], lines?: Lines): Promis
 async function readLogs(files: readonly InputFile[], given?: Lines): Promise<Drive> {
   const { tracks, clock } = await scratchStorage();
   const logs: Log[] = [];
+  for (const file of files) refuseOversize(file, MOST_FILE_MB);
   for (const file of files) logs.push(await openLog(file));
   const keptOf = perChannelList((all) => {
     const names = [...fixNamesOf(all), ...sensorNamesOf(all)];

@@ -1,19 +1,8 @@
 import { UserError } from '@rtd/core/base/errors';
 import { importLogs } from '@rtd/core/logs/importLogs';
 import { isSessionFile } from '@rtd/core/sharing/file/format';
-import { openStorage } from '@rtd/core/storage/storage';
 import type { Lines } from '@rtd/core/tracks/track';
-import { diskFile } from './diskFile.ts';
-import { nodeClock } from './nodeClock.ts';
-import { nodeSqlite } from './nodeSqlite.ts';
-
-export async function filesAt(paths: readonly string[]) {
-  if (paths.length === 0) throw new UserError('Name a log file to read.');
-  return Promise.all(paths.map(diskFile));
-}
-
-/** With no name, SQLite spills a large database into a file that it removes itself. */
-export const scratchStorage = () => openStorage(nodeSqlite(''), nodeClock());
+import { filesAt, scratchStorage } from './inputs.ts';
 
 /** Imports the files just as the app does, as one timed session, into storage that lasts for this command. */
 export async function openLogs(paths: readonly string[], lines?: Lines) {

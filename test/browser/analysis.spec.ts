@@ -271,3 +271,18 @@ test('parking offers the debrief of the running session, whose laps hide with al
   await button(page, 'Undo').click();
   await expect(button(page, /^Recorded session/)).toContainText('Best');
 });
+
+test('the traces say where a receiver strayed', async ({ openApp, page }) => {
+  await page.setViewportSize(VIEWPORTS.laptop);
+  await openApp({ switchedOff: true });
+  await importAndOpen(page, typedFile('strays.log', simulate({ laps: 2, excursions: 4, sensors: true }).csv));
+  await button(page, /^Lap 1, /).click();
+  await expect(page.getByText('GPS strayed or was out')).toBeVisible();
+  const { x, y, width } = await traces(page).boundingBox();
+  const said = new Set();
+  for (const step of range(1, 40)) {
+    await page.mouse.move(x + (width * step) / 40, y + 50);
+    said.add(await page.getByText(/^GPS (strayed|in doubt)/).innerText());
+  }
+  expect([...said]).toEqual(expect.arrayContaining(['GPS in doubt here: lap 1', 'GPS in doubt here: lap 2']));
+});

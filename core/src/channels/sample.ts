@@ -63,10 +63,11 @@ export function blocksOf(samples: readonly Sample[]): SampleBlock[] {
 
 /** Hands over the same object each time: copy whatever you keep. */
 export function forEachSample({ channels, tMs, columns }: SampleBlock, visit: (sample: Sample) => void) {
-  const sample: Sample = { tMs: 0, channels, values: new Float64Array(channels.length) };
+  const values = new Float64Array(channels.length);
+  const sample: Sample = { tMs: 0, channels, values };
   for (let row = 0; row < tMs.length; row++) {
     sample.tMs = tMs[row];
-    for (let column = 0; column < columns.length; column++) sample.values[column] = columns[column][row];
+    for (let column = 0; column < columns.length; column++) values[column] = columns[column][row];
     visit(sample);
   }
 }

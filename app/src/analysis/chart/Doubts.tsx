@@ -9,6 +9,7 @@ import { GUTTER } from '../../charts/marks';
 import { Row } from '../../ui/stacks';
 import { Text } from '../../ui/Text';
 import { useTheme } from '../../ui/theme';
+import { space } from '../../ui/tokens';
 import { useAcross, useAtCursor, useScene } from './scene';
 import { useSlotTones } from './slots';
 
@@ -35,7 +36,7 @@ export function DoubtShades({ width, height }: { width: number; height: number }
         const [size, y, colour] = [Math.max(1, right - left), BAR_EVERY * (slot + 0.5), theme[tones[slot]]];
         return (
           <Fragment key={index}>
-            <Rect x={left} width={size} height={height} fill={colour} fillOpacity={0.09} />
+            <Rect x={left} width={size} height={height} fill={colour} fillOpacity={0.07} />
             <Line x1={left} x2={left + size} y1={y} y2={y} stroke={colour} {...BAR} />
           </Fragment>
         );
@@ -77,6 +78,6 @@ export function DoubtKey() {
 
 const styles = StyleSheet.create({
   shades: { position: 'absolute', left: GUTTER, top: 0 },
-  key: { height: 18, paddingLeft: GUTTER },
+  key: { height: 18, marginTop: -space.xs, marginBottom: space.xs, paddingLeft: GUTTER },
   words: { flexShrink: 1 },
 });

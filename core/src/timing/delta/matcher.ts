@@ -1,6 +1,6 @@
 import { clamp, range } from 'es-toolkit';
 import type { Point } from '../../tracks/geo.ts';
-import { accuracyOf, hasStrayed } from '../fixes/doubt.ts';
+import { accuracyOf, hasStrayed, STRAYED_FROM_M } from '../fixes/doubt.ts';
 import type { Fix } from '../fixes/fix.ts';
 import { LOGGER_ACCURACY } from '../fixes/receiver.ts';
 import { Kalman } from './kalman.ts';
@@ -51,6 +51,8 @@ const HAND_OVER_MS = 1000;
  * two laps instead of taking it for time gained.
  */
 export function createMatcher(reference: ReferenceLap): (fix: Fix) => Match {
+  // A receiver that has strayed once may have put any of the reference out by as much.
+  const lostBeyondM = LOST_BEYOND_M + reference.strayM.reduce((worstM, each) => Math.max(worstM, each));
   let filter: Kalman | undefined;
   let previous: Fix | undefined;
   let strayM = 0;
@@ -77,8 +79,8 @@ export function createMatcher(reference: ReferenceLap): (fix: Fix) => Match {
     if (
       !filter ||
       !miss ||
-      Math.hypot(miss.aheadM, miss.leftM) > LOST_BEYOND_M ||
-      Math.cos(course.heading - miss.heading) < -0.7
+      miss.aheadM ** 2 + miss.leftM ** 2 > lostBeyondM ** 2 ||
+      (Math.cos(course.heading - miss.heading) < -0.7 && strayM < STRAYED_FROM_M)
     ) {
       filter = undefined;
       trustedFromM = fix.odometerM + FOUND_AFTER_M;
@@ -140,7 +142,7 @@ function advance(filter: Kalman, reference: ReferenceLap, from: Fix, to: Fix) {
   fadeErrors(filter, reference, to, metres, to.receiver === from.receiver ? seconds : Infinity);
 
   // A receiver that is far out has poor speed too, so more and more of the miss is put down to distance.
-  const unusualM = Math.hypot(filter.state[DRIFT_X], filter.state[DRIFT_Y]) - FAR_OUT_M;
+  const unusualM = Math.sqrt(filter.state[DRIFT_X] ** 2 + filter.state[DRIFT_Y] ** 2) - FAR_OUT_M;
   if (unusualM > 0) filter.addNoise(ALONG, (unusualM * unusualM * seconds) / 500);
 }
 
@@ -174,6 +176,8 @@ function observe(filter: Kalman, weights: readonly number[], value: number, vari
 
 function distanceOf({ state }: Kalman, reference: ReferenceLap, point: Point) {
   const filteredM = earlierBy(reference, state[ALONG], state[START] * slopeAlong(reference, reference.elapsedMs, 0));
+  if (reference.timeMs - valueAlong(reference, reference.elapsedMs, state[ALONG] + LOST_BEYOND_M) > HAND_OVER_MS)
+    return filteredM;
   const plainM = state[ALONG] + missAt(reference, state[ALONG], point).aheadM;
   const leftMs = reference.timeMs - valueAlong(reference, reference.elapsedMs, plainM);
   return filteredM + clamp(1.25 * (1 - leftMs / HAND_OVER_MS), 0, 1) * (plainM - filteredM);

@@ -2,7 +2,7 @@ import type { Range } from '../../channels/scale.ts';
 import type { Fix } from './fix.ts';
 
 /** A smaller stray is lost in the receiver's usual error. */
-const STRAYED_FROM_M = 2.5;
+export const STRAYED_FROM_M = 2.5;
 /** Doubtful stretches that lie closer than this are one. */
 const SAME_STRETCH_MS = 1000;
 /** Of a stray, about this much is left in the estimate. */

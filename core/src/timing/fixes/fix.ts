@@ -17,7 +17,7 @@ export interface Fix extends LatLon {
   doubtM: number;
   /** One standard deviation of the speed. */
   speedDoubtMps: number;
-  /** How far the receiver had strayed, going by the car's own sensors. The other fields have that taken out. */
+  /** How far the receiver had strayed, going by the car's own sensors. As much as is sure has been taken out. */
   strayM: number;
 }
 

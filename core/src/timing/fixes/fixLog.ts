@@ -1,3 +1,4 @@
+import { range } from 'es-toolkit';
 import type { Steps } from '../../base/steps.ts';
 import { markWithHindsight } from './doubt.ts';
 import { extendTrail, fixBetween, FIXES_PER_STEP, type Fix } from './fix.ts';
@@ -82,7 +83,7 @@ export class FixLog {
   /** The first and last are interpolated onto the lines, where the log reaches past them. */
   ofLap({ startMs, endMs }: { startMs: number; endMs: number }): Fix[] {
     const [first, end] = [this.indexAfter(startMs), this.indexAfter(endMs)];
-    const inside = Array.from({ length: end - first }, (_, index) => this.at(first + index));
+    const inside = range(first, end).map((index) => this.at(index));
     const fixes = [
       ...this.around(first, startMs),
       ...inside.filter(({ tMs }) => tMs < endMs),

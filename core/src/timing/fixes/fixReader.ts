@@ -71,6 +71,7 @@ export function createFixReader(
   return {
     take({ tMs, channels, values }: Sample) {
       const at = columnsIn(channels);
+      if (!(values[at.latitude] > -Infinity || values[at.speed] > -Infinity || values[at.quality] > -Infinity)) return;
       if (values[at.latitude]) takeSource(at, values[at.source], values[at.accuracy]);
       takeRow(
         at,

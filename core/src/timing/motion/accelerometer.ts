@@ -8,6 +8,8 @@ const MOST_UNEXPLAINED = 0.6;
 const BUSIEST_SHARE = 0.2;
 /** A fit that is more timid than this has found mostly noise. */
 const LEAST_SCALE = 0.4;
+/** More is a blow to the sensor. */
+const HARDEST_MPS2 = 60;
 const HALF_A_MISFIT_MPS = 1;
 /** An axis that was alive for less of the drive is left out. */
 const LEAST_ALIVE = 0.8;
@@ -101,7 +103,8 @@ export class Felt {
       forwardMps += forward[index + 1] * gained;
       if (left) leftMps += left[index + 1] * gained;
     }
-    this.forwardMps = forwardMps;
-    this.leftMps = leftMps;
+    const mostMps = HARDEST_MPS2 * seconds;
+    this.forwardMps = Math.abs(forwardMps) < mostMps ? forwardMps : NaN;
+    this.leftMps = Math.abs(leftMps) < mostMps ? leftMps : NaN;
   }
 }

@@ -1,7 +1,7 @@
 import { clamp } from 'es-toolkit';
 import { M_PER_DEG, RAD_PER_DEG, wrapDeg } from '../../tracks/geo.ts';
 import { markStray } from '../fixes/doubt.ts';
-import { standingAt, type Fix } from '../fixes/fix.ts';
+import { STANDING_BELOW_MPS, standingAt, type Fix } from '../fixes/fix.ts';
 import { Felt } from './accelerometer.ts';
 import type { Car } from './car.ts';
 import { AddedDistance } from './odometer.ts';
@@ -20,9 +20,9 @@ const AT_ODDS = { share: 0.35, untilShare: 0.03, overS: 20 };
 
 /** How the car really moved, a fix at a time and never looking ahead. Until it has learned a car, that is GPS alone. */
 export class Estimate {
+  readonly vote = new SpeedVote();
   private known?: { log: SensorLog; car: Car };
   private readonly felt = new Felt();
-  readonly vote = new SpeedVote();
   private readonly reckoning = new Reckoning();
   private readonly added = new AddedDistance();
   private readonly step: Step = { seconds: 0, eastM: 0, northM: 0, drivenM: 0, leftMps: 0 };
@@ -61,7 +61,7 @@ export class Estimate {
     step.seconds = seconds;
     step.eastM = wrapDeg(raw.lon - last.lon) * this.mPerDegLon;
     step.northM = (raw.lat - last.lat) * M_PER_DEG;
-    step.drivenM = ((beforeMps + vote.ownMps) / 2) * seconds;
+    step.drivenM = Math.max(STANDING_BELOW_MPS, (beforeMps + vote.ownMps) / 2) * seconds;
     step.leftMps = felt.leftMps;
     reckoning.take(step, vote.phase === 'disputed');
     if (vote.phase === 'conceded') reckoning.catchUp();
@@ -100,7 +100,7 @@ export class Estimate {
   private overrule(fix: Fix) {
     const { soundMps, ownMps, blame, driveline } = this.vote;
     const offMps = ownMps - soundMps;
-    fix.speedMps += blame * offMps;
+    fix.speedMps = Math.max(0, soundMps + blame * offMps);
     fix.speedDoubtMps = Math.sqrt(driveline.variance + blame * (1 - blame) * offMps * offMps);
     return blame * Math.max(Math.abs(this.reckoning.aheadM), SPEED_ERROR_LASTS_S * Math.abs(offMps));
   }

@@ -166,6 +166,16 @@ describe('never worse than GPS alone', () => {
     expectNoWorse(faulty);
   });
 
+  test('with torn rows, in which sensors read anything', () => {
+    const wild = [1e300, -1e300, Infinity, 0, 9e5, -32_768, 40];
+    const torn = (column, shift) => column.map((value, row) => ((row + shift) % 397 ? value : wild[row % wild.length]));
+    expectNoWorse(({ RPM, AccelX, AccelY }) => ({
+      RPM: torn(RPM, 1),
+      AccelX: torn(AccelX, 100),
+      AccelY: torn(AccelY, 200),
+    }));
+  });
+
   test('at 1 Hz, where a shift can hide between two fixes', () => {
     const phone = sensedDrive({ seed: 23, laps: 8, hz: 1, driftM: 2.5, wobbleM: 1, speedMps: 0.4 });
     expect(Math.max(...Object.values(sharesWith(phone, allOf(phone.car))))).toBeLessThan(1.05);

@@ -40,7 +40,7 @@ class Course {
 
   /** Gives how far to the left GPS then lies. */
   advance({ seconds, eastM, northM, drivenM, leftMps }: Step) {
-    if (this.heading !== this.heading) {
+    if (Number.isNaN(this.heading)) {
       this.heading = Math.atan2(northM, eastM);
       return (this.aheadM = this.leftM = this.driftMps2 = 0);
     }
@@ -99,7 +99,7 @@ export class Reckoning {
 
   take(step: Step, isSpeedDisputed: boolean) {
     const { gps, own, swerves } = this;
-    const isFelt = step.leftMps === step.leftMps;
+    const isFelt = !Number.isNaN(step.leftMps);
     const missM = gps.advance(step);
     if (!(missM < LOST_BEYOND_M && -missM < LOST_BEYOND_M)) return this.start();
     gps.steer(step, isFelt ? STEER_OVER_S.watching : STEER_OVER_S.unfelt);

@@ -5,6 +5,8 @@ import type { Sensors } from './sensors.ts';
 export const LONGEST_STEP_MS = 1500;
 /** On a moving car, a sensor that has read exactly the same for this long is dead, or too slow to go by. */
 const STUCK_AFTER_MS = 350;
+/** No sensor reads as much, in any unit. */
+const ABSURD = 1e6;
 
 /** What one sensor has read since the last fix. */
 class Reading {
@@ -63,7 +65,7 @@ export class SensorLog {
     let { total, count, latest } = reading;
     for (let at = first; at < end; at++) {
       const value = values[at];
-      if (value - value !== 0) continue;
+      if (!(value < ABSURD && value > -ABSURD)) continue;
       total += latest = value;
       count++;
     }

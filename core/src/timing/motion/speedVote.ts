@@ -6,7 +6,7 @@ import type { SensorLog } from './sensorLog.ts';
 /** How long a trend remembers, and how long it can be carried on with no gear, with an accelerometer and without. */
 const FELT = { memoryS: 1.2, coastS: 2 };
 const UNFELT = { memoryS: 0.2, coastS: 0.5 };
-/** A shaft is in no gear when it is further than this from its trend. Gears lie at least twice the share apart. */
+/** A shaft is in no gear when it is further than this from its trend. */
 const GEAR_REACH = { deviations: 5, mps: 0.7, share: 0.08 };
 /** GPS and the shaft are in dispute once they are this far apart, and until they have agreed for this long. */
 const DISPUTE = { deviations: 3, endsAfterS: 1.2, undecidedS: 2.5, longestS: 20, furthestM: 30 };
@@ -18,12 +18,17 @@ const EVIDENCE = { mostFromGps: 12, mostFromShaft: 16, eachSecond: 2, from: 1, s
 const FORGOTTEN_OVER_S = { agreeing: 0.4, inDispute: 2 };
 /** A shaft has a say once it has agreed with a calm receiver for this long. */
 const VOUCHED_AFTER_S = 0.8;
+/** It must also have kept with GPS for this share of the recent drive. */
+const REPUTATION = { least: 0.6, overS: 15 };
 /** With no accelerometer, a shaft that is only late needs time to show that. */
 const WAIT_S = { speedingUp: 0.4, slowing: 1.2 };
 const STEADY_WITHIN_DEVIATIONS = 3;
-/** It must also have kept with GPS for this share of the recent drive. */
-const REPUTATION = { least: 0.6, overS: 15 };
 const LONGEST_SHIFT_S = 0.8;
+/** A stray upsets the trend of GPS for this long after it. */
+const FORGOTTEN_STRAY_S = 6;
+const BORNE_OUT_AFTER_S = 1;
+/** Of the usual miss. */
+const GOOD_ACCELEROMETER_MPS = 0.45;
 /** While they agree, the shaft takes out some of the receiver's slow error. Its own noise is quick, and is left out. */
 const BLEND = { most: 0.8, overS: 0.3 };
 
@@ -73,6 +78,8 @@ export class SpeedVote {
   private blendedMps = 0;
   private disputedS = 0;
   private agreedS = Infinity;
+  private togetherS = 0;
+  private borneOutS = 0;
   private vouchedS = 0;
   private reputation = 1;
   private isFarApart = false;
@@ -96,7 +103,7 @@ export class SpeedVote {
   take(log: SensorLog, row: number, seconds: number, feltMps: number) {
     const { gps, own, driveline, misses, expected } = this;
     const gpsMps = log.gpsMps[row];
-    const mode = feltMps === feltMps ? FELT : UNFELT;
+    const mode = Number.isNaN(feltMps) ? UNFELT : FELT;
     if (mode !== this.mode) gps.driftMps2 = own.driftMps2 = 0;
     this.mode = mode;
     const gainMps = feltMps || 0;
@@ -115,24 +122,13 @@ export class SpeedVote {
     misses.learn(isInGear ? ownMissMps : gpsMissMps, seconds);
     misses.watch(gpsMissMps, seconds);
 
-    // Where GPS and the shaft have left the trend together, the accelerometer is wrong, and no verdict can rest on it.
-    if (
-      mode === FELT &&
-      !isInGear &&
-      this.blame === 0 &&
-      misses.peak > 0 &&
-      (driveline.mps - gpsMps) ** 2 < driveline.variance
-    )
-      this.reputation -= seconds;
     this.dispute(gpsMps, seconds);
+    this.keepScore(gpsMps, seconds);
     this.weigh(gpsMissMps / misses.usual, ownMissMps / misses.usual, seconds);
     this.blame = this.judge(gpsMps, ownMissMps / misses.usual);
-    if (this.hasLost) this.concede();
+    if (this.hasLost || this.isInWrongGear(gpsMps)) this.concede();
     this.ownMps = isInGear && this.phase !== 'conceded' ? driveline.mps : own.mps;
-    const enough = this.agreedS === 0 && this.isVouchedFor ? 0 : EVIDENCE.sure;
-    const isSuspect = this.phase === 'disputed' && this.evidence > enough;
-    const unfeltMps = isSuspect ? Math.abs(gpsMps - own.mps) : isInGear ? 0 : 2 * misses.peak;
-    this.unfeltMps = mode === FELT && this.blame === 0 ? unfeltMps : 0;
+    this.unfeltMps = mode === FELT && this.blame === 0 ? this.suspicionOf(gpsMps) : 0;
     this.blendIn(gpsMps, seconds);
   }
 
@@ -158,12 +154,30 @@ export class SpeedVote {
     this.openness = leftS > 0 ? Math.min(1, (2 * leftS) / DISPUTE.endsAfterS) : 0;
   }
 
+  private keepScore(gpsMps: number, seconds: number) {
+    const { driveline, blame, outOfGearS } = this;
+    if (driveline.isShifting || outOfGearS > 0) this.borneOutS = 0;
+    else if (this.phase === 'agreed') this.borneOutS += seconds;
+    const isSound = outOfGearS === 0 && (this.phase === 'agreed' || blame > 0);
+    this.reputation += (((isSound ? 1 : 0) - this.reputation) * seconds) / REPUTATION.overS;
+    this.togetherS = Math.abs(driveline.mps - gpsMps) < GEAR_REACH.share * gpsMps ? this.togetherS + seconds : 0;
+    // Where GPS and the shaft have left the trend together, the accelerometer is wrong, and no verdict can rest on it.
+    const isFeltWrong =
+      this.mode === FELT && outOfGearS > 0 && this.misses.peak > 0 && this.togetherS > FORGOTTEN_STRAY_S;
+    if (isFeltWrong) this.reputation = Math.max(0, this.reputation - seconds);
+  }
+
+  private suspicionOf(gpsMps: number) {
+    const enough = this.agreedS === 0 && this.isVouchedFor ? 0 : EVIDENCE.sure;
+    if (this.phase === 'disputed' && this.evidence > enough) return Math.abs(gpsMps - this.own.mps);
+    // A trend takes up about half of an error.
+    return this.outOfGearS > 0 ? 2 * this.misses.peak : 0;
+  }
+
   /** Both misses are in deviations. */
   private weigh(gpsMiss: number, ownMiss: number, seconds: number) {
     const isDisputed = this.phase === 'disputed';
     this.evidence /= 1 + seconds / (isDisputed ? FORGOTTEN_OVER_S.inDispute : FORGOTTEN_OVER_S.agreeing);
-    const isSound = this.outOfGearS === 0 && (!isDisputed || this.blame > 0);
-    this.reputation += (((isSound ? 1 : 0) - this.reputation) * seconds) / REPUTATION.overS;
     if (this.outOfGearS > 0) return;
     const againstGps = Math.min(gpsMiss * gpsMiss, EVIDENCE.mostFromGps);
     const againstShaft = Math.min(ownMiss * ownMiss, EVIDENCE.mostFromShaft);
@@ -203,6 +217,13 @@ export class SpeedVote {
     return (
       outOfGearS > LONGEST_SHIFT_S || disputedS > DISPUTE.undecidedS || (disputedS > 0 && this.evidence < EVIDENCE.lost)
     );
+  }
+
+  /** Only a good accelerometer can vouch for a new gear that GPS has not yet borne out. */
+  private isInWrongGear(gpsMps: number) {
+    if (!this.isFarApart || this.borneOutS > BORNE_OUT_AFTER_S) return false;
+    const isSure = this.mode === FELT && this.misses.usual < GOOD_ACCELEROMETER_MPS;
+    return !isSure && this.driveline.hasOtherGearAt(gpsMps, this.toleranceMps);
   }
 
   private concede() {
