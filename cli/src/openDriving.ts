@@ -10,7 +10,8 @@ import { fixNamesOf } from '@rtd/core/timing/fixes/fixReader';
 import { sensorNamesOf } from '@rtd/core/timing/motion/sensors';
 import type { Lines } from '@rtd/core/tracks/track';
 import { identity, uniq } from 'es-toolkit';
-import { filesAt, openLogs, scratchStorage, type OpenedLogs } from './openLogs.ts';
+import { filesAt, scratchStorage } from './inputs.ts';
+import { openLogs, type OpenedLogs } from './openLogs.ts';
 
 const pedalNamesOf = (channels: readonly Channel[]) =>
   (['brake', 'throttle'] as const).flatMap((meaning) => channelThatMeans(channels, meaning)?.name ?? []);
