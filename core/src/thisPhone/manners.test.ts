@@ -73,6 +73,14 @@ test('it records by itself from the track’s gate to the gate, and its GPS is o
   expect([car.doing(), car.isGpsOn(), car.system.onMotion]).toEqual(['away', false, null]);
 });
 
+test('a fix from home, which the phone had kept, does not turn it off at the track', async () => {
+  const car = await phoneInCar();
+  car.system.onFix({ ...FIELD.toLatLon({ x: 0, y: -50_000 }), stampMs: car.clock.utcMs() - 3_600_000, accuracyM: 90 });
+  car.phoneSensors.isInView.set(false);
+  await car.drive([[0, 0, 1, 3]]);
+  expect(car.doing()).toBe('giving');
+});
+
 test('a logger that goes on logging all the way home does not take the phone’s position with it', async () => {
   const car = await phoneInCar({ kinds: ['logger', 'phone'] });
   car.connection.state.patch({ isLogging: true });

@@ -86,7 +86,7 @@ export function createPhoneSource(storage: Storage, { sensors, locate, car }: Ne
     const needsMotion = mode === 'resting' ? sensors.isInView.get() : doing() === 'giving';
     if (!needsMotion) stopMotion?.();
     stopMotion = needsMotion ? (stopMotion ?? sensors.watchMotion?.(takeMotion)) : undefined;
-    state.patch(phoneStateOf(doing(), sensors.advice));
+    state.patch(phoneStateOf(doing(), gps.power.get() === 'on', sensors.advice));
   }
 
   /** Also notices a change in what is allowed, which the quick settings or a browser make without a word. */
@@ -113,20 +113,21 @@ export function createPhoneSource(storage: Storage, { sensors, locate, car }: Ne
     return gps.turnOff();
   }
 
-  function judge(fix: PhoneFix) {
+  /** A fix that the phone had kept may be from the other end of the journey, so that one turns nothing off. */
+  function judge(fix: PhoneFix, isNew: boolean) {
     const timed = isRecording() ? car().timing.state.get().track : null;
     const standing = manners.standingAt(fix, (fix.speedMps ?? 0) < PARKED_BELOW_MPS, timed);
     here = standing ?? here;
-    if (standing === 'elsewhere') void sleep('elsewhere');
+    if (standing === 'elsewhere' && isNew) void sleep('elsewhere');
     return standing;
   }
 
   function weigh(fix: PhoneFix, frame: Frame | undefined) {
-    const roughM = fix.accuracyM ?? 0;
+    const [roughM, isNew] = [fix.accuracyM ?? 0, frame !== undefined];
     if (roughM > ROUGHEST_M.toTime) {
       note('roughFix');
-      if (roughM <= ROUGHEST_M.toRuleOut && since('fix') > FIX_LOST_AFTER_MS && !grounds.isNear(fix)) judge(fix);
-    } else if (frame && judge(fix) === 'welcome') {
+      if (roughM <= ROUGHEST_M.toRuleOut && since('fix') > FIX_LOST_AFTER_MS && !grounds.isNear(fix)) judge(fix, isNew);
+    } else if (judge(fix, isNew) === 'welcome' && frame) {
       note('fix');
       show();
       fixFrames.emit(frame);

@@ -17,13 +17,8 @@ const ADVICE: Partial<Record<Doing, string>> = {
   resting: 'GPS is resting. It turns off after a long rest, to spare the battery.',
 };
 
-const PHASES: Partial<Record<Doing, SourceState['phase']>> = {
-  giving: 'connected',
-  searching: 'searching',
-  tooRough: 'searching',
-};
-
-export function phoneStateOf(doing: Doing, ofSystem?: PhoneSensors['advice']): PhoneState {
+export function phoneStateOf(doing: Doing, isGpsOn = false, ofSystem?: PhoneSensors['advice']): PhoneState {
   const advice = { ...ADVICE, ...ofSystem }[doing] ?? null;
-  return { doing, phase: PHASES[doing] ?? 'disconnected', isLogging: false, advice };
+  const phase = doing === 'giving' ? 'connected' : isGpsOn ? 'searching' : 'disconnected';
+  return { doing, phase, isLogging: false, advice };
 }
