@@ -44,7 +44,7 @@ test('a lap, an alarm, a stop and an answered message cross between car and wall
 
   const text = '<b>Any smoke</b>?';
   await wall.getByRole('textbox', { name: 'Message' }).fill(text);
-  for (const step of ['Traces', 'Back']) await button(wall, step).click();
+  for (const step of ['Trends', 'Back']) await button(wall, step).click();
   await expect(wall.getByRole('textbox', { name: 'Message' })).toHaveValue(text);
   await wall.getByRole('textbox', { name: 'Message' }).press('Enter');
   await expect(group(wall, text)).toContainText(/Sent.*Displayed/);

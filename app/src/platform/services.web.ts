@@ -20,5 +20,9 @@ export const platformServices = (): PlatformServices => ({
   disk: browserDisk(sqlite),
   claimDisk: claimOnlyTab,
   askToKeepData: async () => navigator.storage.persist(),
+  pageStorage: {
+    getItem: (key) => localStorage.getItem(key),
+    setItem: (key, value) => localStorage.setItem(key, value),
+  },
   restart: () => location.reload(),
 });

@@ -1,6 +1,7 @@
 import { pause } from '@rtd/core/base/clock';
 import { suggestLocalUnits } from '@rtd/core/channels/localUnits';
 import { startOnDevice, type DeviceCockpit } from '@rtd/core/cockpit/startOnDevice';
+import { loadPagePreferences, type PageStorage } from '@rtd/core/database/pagePreferences';
 import { loadPreferences } from '@rtd/core/database/preferences';
 import { createPitWall, type PitWall } from '@rtd/core/wall/viewer/pitWall';
 import { parseJoinLink, parseWallLink } from '@rtd/core/wall/wire/team';
@@ -72,8 +73,8 @@ async function run(base: Base) {
 }
 
 /** What a link opens has no database, so it works in any number of tabs and over plain HTTP. */
-async function holdPreferences({ services, store }: Base) {
-  const preferences = await loadPreferences();
+async function holdPreferences({ services, store }: Base, kept?: PageStorage) {
+  const preferences = await (kept ? loadPagePreferences(kept, 'pitWall') : loadPreferences());
   await suggestLocalUnits(preferences, services.locale);
   mirrorPreferences(store, preferences);
 }
@@ -99,7 +100,7 @@ async function runJoinLink(base: Base, url: string): Promise<Launch> {
 
 async function runPitWall(base: Base, url: string): Promise<Launch> {
   const { services, store } = base;
-  await holdPreferences(base);
+  await holdPreferences(base, services.pageStorage);
   const credentials = parseWallLink(url);
   if (!credentials) return { phase: 'wall', wall: null };
   const wall = createPitWall(services, credentials);

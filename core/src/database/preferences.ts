@@ -3,7 +3,6 @@ import { z } from 'zod';
 import { createListeners, type Subscribe } from '../base/listeners.ts';
 import type { CarSlot } from '../base/ports.ts';
 import { watched, type Watched } from '../base/watched.ts';
-import type { MakingRoom } from './database.ts';
 import { DEVICE, GARAGE, type Entries } from './entries.ts';
 import { entryKey, type Entry, type EntryChange } from './entry.ts';
 
@@ -141,9 +140,9 @@ export interface Preferences extends Settings {
 }
 
 interface Store {
-  entries: Entries;
+  entries: Pick<Entries, 'change' | 'onMerge'> & { all(owner: string): Promise<EntryChange[]> };
   carId: string;
-  makingRoom: MakingRoom;
+  makingRoom(save: () => Promise<void>): Promise<void>;
 }
 
 /** One owner's entries, in memory. */
@@ -192,7 +191,7 @@ async function openOwner(id: string, store: Store | undefined, announce: (key: s
 
 type Owner = Awaited<ReturnType<typeof openOwner>>;
 
-/** Without a store, as on the pit wall, they last until the page closes. */
+/** Without a store, they last until the page closes. */
 export async function loadPreferences(store?: Store): Promise<Preferences> {
   const carId = watched(store?.carId ?? 'car');
   const [changes, anyChanges] = [createListeners<string>(), createListeners<string>()];

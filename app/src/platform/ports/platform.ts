@@ -2,6 +2,7 @@ import type { Clock } from '@rtd/core/base/clock';
 import type { InputFile, OutputFile } from '@rtd/core/base/files';
 import type { Secrets, Speech } from '@rtd/core/base/ports';
 import type { Locale } from '@rtd/core/channels/localUnits';
+import type { PageStorage } from '@rtd/core/database/pagePreferences';
 import type { ServerPorts } from '@rtd/core/ourServer/address';
 import type { Disk } from '@rtd/core/storage/disk';
 
@@ -26,5 +27,7 @@ export interface PlatformServices extends ServerPorts {
   claimDisk?(): Promise<void>;
   /** Browsers only: asks that our data be spared when space runs low, and tells whether it will be. */
   askToKeepData?(): Promise<boolean>;
+  /** Browsers only: where a pit wall keeps its viewer's choices. */
+  pageStorage?: PageStorage;
   restart(): void;
 }

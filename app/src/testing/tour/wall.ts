@@ -42,17 +42,25 @@ export async function tourWall(look) {
 
 /** The car's cockpit goes on sending with no screen. */
 async function watch(look, { services, emulator }, link) {
-  Object.assign(window, { addEventListener() {}, removeEventListener() {} });
+  const history = { pushState() {}, replaceState() {}, back() {} };
+  Object.assign(window, { addEventListener() {}, removeEventListener() {}, history });
   Linking.getInitialURL.mockResolvedValueOnce(link);
   await render(createElement(App, launch(services)));
+  await untilShown('Late Apex Endurance Racing Collective');
+  // Panels are drawn once their room is known.
+  await look('Wall as it opens');
   await untilShown('Ideal');
   await type('Message', LONG_MESSAGE);
   await untilShown('Displayed');
   await look('Wall');
   await peek(look, 'Wall: correction', 'Correct driver, fuel');
   await peek(look, 'Wall: settings', 'Settings');
+  await tap('Arrange panels');
+  await tap('Remove Track');
+  await look('Wall: arranging');
+  for (const step of ['Reset', 'Reset the board', 'Done']) await tap(step);
   await tap(/Coolant/);
-  await look('Wall: traces');
+  await look('Wall: trends');
   await tap('Analysis');
   await untilShown('All corners');
   await look('Wall: analysis');

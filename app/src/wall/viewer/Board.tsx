@@ -1,98 +1,80 @@
+import { arrangedPreference, presetPreference, READY_MADE, type Preset } from '@rtd/core/wall/viewer/boards';
 import type { WatchedCar } from '@rtd/core/wall/viewer/watchedCar';
-import { ScrollView, StyleSheet } from 'react-native';
-import { FuelTile } from '../../race/board/FuelTile';
-import { NextStopTile } from '../../race/board/NextStopTile';
+import { StyleSheet } from 'react-native';
+import { ArrangeBar } from '../../panels/ArrangeBar';
+import { Panels } from '../../panels/Panels';
 import { RaceClocks } from '../../race/board/RaceClocks';
-import { StintTile } from '../../race/board/StintTile';
+import { usePreference } from '../../state/preferences';
+import { ConfirmButton } from '../../ui/ConfirmButton';
+import { Segmented, type Option } from '../../ui/Segmented';
 import { Row, Stack } from '../../ui/stacks';
 import { space } from '../../ui/tokens';
 import { useWindowClass } from '../../ui/useWindowClass';
+import { WALL_PANELS } from './catalogue';
 import type { Team } from './context';
-import { LapsPanel } from './LapsPanel';
-import { LapUnderWay } from './LapUnderWay';
-import { MapPanel } from './MapPanel';
-import { MessagesPanel } from './MessagesPanel';
-import { RacePart, Stints } from './Race';
-import { Vitals } from './Vitals';
+import { RacePart } from './Race';
+import type { Page } from './usePlace';
+
+const PRESETS: Option<Preset>[] = [
+  { value: 'crewChief', label: 'Crew chief' },
+  { value: 'engineer', label: 'Engineer' },
+  { value: 'phone', label: 'Phone' },
+];
 
 interface BoardProps {
   team: Team;
-  car: WatchedCar;
-  onLap(lap: number): void;
-  onTraces(): void;
+  /** One, or two side by side. */
+  cars: readonly WatchedCar[];
+  maximised?: { car: WatchedCar; id: string };
+  isArranging: boolean;
+  onArranged(): void;
+  open(page: Page, carId?: string): void;
 }
 
-/** The live page: everything at once on a laptop, two columns on a tablet, one on a phone. */
-export function Board({ team, car, onLap, onTraces }: BoardProps) {
-  const { size } = useWindowClass();
-  const lap = <LapUnderWay car={car} />;
-  const stop = <RacePart as={NextStopTile} car={car} />;
-  const stintAndFuel = (
-    <Row align="stretch">
-      <RacePart as={StintTile} car={car} style={styles.half} />
-      <RacePart as={FuelTile} car={car} style={styles.half} />
-    </Row>
-  );
-  const map = <MapPanel car={car} cars={team.cars} style={styles.map} />;
-  const vitals = <Vitals car={car} onPress={onTraces} />;
-  const laps = <LapsPanel car={car} onLap={onLap} style={styles.laps} />;
-  const messages = <MessagesPanel car={car} canSend={team.role === 'crew'} fills={size !== 'compact'} />;
+/** The live page: the panels that this viewer has chosen. */
+export function Board({ team, cars, maximised, isArranging, onArranged, open }: BoardProps) {
+  const { size, isShort } = useWindowClass();
+  const [chosen, choose] = usePreference(presetPreference);
+  const name = cars.length > 1 ? 'pair' : (chosen ?? (size === 'compact' || isShort ? 'phone' : 'crewChief'));
+  const [arranged, setArranged] = usePreference(arrangedPreference(name));
+  const panels = { catalogue: WALL_PANELS, layout: arranged ?? READY_MADE[name], onChange: setArranged };
 
   return (
-    <ScrollView tabIndex={0} keyboardShouldPersistTaps="handled" contentContainerStyle={styles.board}>
-      {size === 'compact' && <RacePart as={RaceClocks} car={car} style={styles.clocks} />}
-      {size === 'wide' && (
-        <Row align="stretch" style={styles.grows}>
-          <Stack style={{ flex: 10 }}>
-            {lap}
-            {map}
-            {vitals}
-          </Stack>
-          <Stack style={{ flex: 12 }}>
-            {stintAndFuel}
-            {laps}
-          </Stack>
-          <Stack style={{ flex: 8, minWidth: 300 }}>
-            {stop}
-            {messages}
-          </Stack>
-        </Row>
+    <Stack fill style={styles.board}>
+      {isArranging && !maximised && (
+        <ArrangeBar {...panels} onDone={onArranged}>
+          {name !== 'pair' && <Segmented label="Board" hideLabel options={PRESETS} value={name} onChange={choose} />}
+          {arranged && (
+            <ConfirmButton
+              label="Reset"
+              title="Reset this board?"
+              detail="It goes back to its ready-made panels. Your other boards stay as they are."
+              action="Reset the board"
+              onConfirm={() => setArranged(null)}
+            />
+          )}
+        </ArrangeBar>
       )}
-      {size === 'medium' && (
-        <Row align="stretch" style={styles.grows}>
-          <Stack fill>
-            {lap}
-            {stintAndFuel}
-            {vitals}
-            {map}
+      {size === 'compact' && !isArranging && <RacePart as={RaceClocks} car={cars[0]} style={styles.clocks} />}
+      <Row align="stretch" gap="l" fill>
+        {(maximised ? [maximised.car] : cars).map((car) => (
+          <Stack key={car.id} fill>
+            <Panels
+              {...panels}
+              subject={{ team, car, open: (page) => open(page, car.id) }}
+              isArranging={isArranging}
+              maximisedId={maximised?.id}
+              onMaximise={(id) => open(id ? { name: 'panel', id } : { name: 'board' }, car.id)}
+              onPhone="stacked"
+            />
           </Stack>
-          <Stack fill>
-            {stop}
-            {messages}
-          </Stack>
-        </Row>
-      )}
-      {size === 'compact' && (
-        <>
-          {lap}
-          {stintAndFuel}
-          {stop}
-          {vitals}
-          {messages}
-          {map}
-        </>
-      )}
-      {size !== 'wide' && laps}
-      <Stints car={car} />
-    </ScrollView>
+        ))}
+      </Row>
+    </Stack>
   );
 }
 
 const styles = StyleSheet.create({
-  board: { flexGrow: 1, gap: space.s, paddingHorizontal: space.m, paddingBottom: space.m },
-  half: { flex: 1 },
+  board: { paddingHorizontal: space.m, paddingBottom: space.s },
   clocks: { justifyContent: 'center' },
-  grows: { flexGrow: 1 },
-  map: { flexGrow: 1, height: 240 },
-  laps: { flexGrow: 1, height: 380 },
 });

@@ -1,6 +1,7 @@
 import type { WatchedCar } from '@rtd/core/wall/viewer/watchedCar';
 import Activity from 'lucide-react-native/icons/activity';
 import ChartLine from 'lucide-react-native/icons/chart-line';
+import LayoutDashboard from 'lucide-react-native/icons/layout-dashboard';
 import Link from 'lucide-react-native/icons/link';
 import Settings from 'lucide-react-native/icons/settings';
 import { useState } from 'react';
@@ -24,13 +25,14 @@ import { stateOf } from './wallState';
 interface HeaderProps {
   team: Team;
   car: WatchedCar;
-  onTraces(): void;
+  onArrange(): void;
+  onTrends(): void;
   onReview(): void;
 }
 
 const LARGE_CLOCKS_FROM = 1200;
 
-export function Header({ team, car, onTraces, onReview }: HeaderProps) {
+export function Header({ team, car, onArrange, onTrends, onReview }: HeaderProps) {
   const { viewerLink } = useWall();
   const { status } = useLive(stateOf(car));
   const [{ size }, { width }] = [useWindowClass(), useWindowDimensions()];
@@ -49,7 +51,12 @@ export function Header({ team, car, onTraces, onReview }: HeaderProps) {
   const clocks = (
     <RacePart as={isOneRow && width < LARGE_CLOCKS_FROM ? StackedClocks : RaceClocks} car={car} style={styles.clocks} />
   );
-  const settings = <IconButton label="Settings" icon={Settings} onPress={() => setSheet('settings')} />;
+  const settings = (
+    <>
+      <IconButton label="Arrange panels" icon={LayoutDashboard} onPress={onArrange} />
+      <IconButton label="Settings" icon={Settings} onPress={() => setSheet('settings')} />
+    </>
+  );
   return (
     <Stack role="banner" gap={0} style={styles.header}>
       <Row gap="m">
@@ -74,7 +81,7 @@ export function Header({ team, car, onTraces, onReview }: HeaderProps) {
         {isOneRow && clocks}
         {isOneRow && badges}
         <Row gap={0} style={styles.buttons}>
-          {!isCompact && <IconButton label="Traces" icon={Activity} tone="text" onPress={onTraces} />}
+          <IconButton label="Trends" icon={Activity} tone="text" onPress={onTrends} />
           <IconButton label="Analysis" icon={ChartLine} tone="text" onPress={onReview} />
           <IconButton label="Share link" icon={Link} tone="text" onPress={() => setSheet('share')} />
           {!isCompact && settings}

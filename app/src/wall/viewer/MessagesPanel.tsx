@@ -9,18 +9,13 @@ import { Composer } from './Composer';
 import type { CarPanelProps } from './context';
 import { OrderCard } from './OrderCard';
 
-export function MessagesPanel({ car, canSend, fills }: CarPanelProps & { canSend: boolean; fills: boolean }) {
+export function MessagesPanel({ car, canSend }: CarPanelProps & { canSend: boolean }) {
   const orders = useLive(({ pitWall }) => pitWall.orders).filter(({ carId }) => carId === car.id);
   const concerns = useConcerns(car);
   const [past, present] = partition(concerns, ({ level }) => level === 'past');
   return (
     <Panel role="region" aria-label="Messages and alarms" title="Messages and alarms" style={styles.grows}>
-      <ScrollView
-        tabIndex={0}
-        nestedScrollEnabled
-        style={fills ? styles.filling : styles.capped}
-        contentContainerStyle={styles.list}
-      >
+      <ScrollView tabIndex={0} nestedScrollEnabled style={styles.filling} contentContainerStyle={styles.list}>
         {present.map((concern) => (
           <ConcernCard key={concern.title} {...concern} />
         ))}
@@ -39,7 +34,6 @@ export function MessagesPanel({ car, canSend, fills }: CarPanelProps & { canSend
 
 const styles = StyleSheet.create({
   grows: { flexGrow: 1 },
-  filling: { flexGrow: 1, height: 120 },
-  capped: { maxHeight: 220 },
+  filling: { flexGrow: 1, height: 150 },
   list: { gap: space.s },
 });

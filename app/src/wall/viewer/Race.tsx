@@ -12,11 +12,11 @@ export function RacePart({ as: Part, car, style }: CarPanelProps & { as: Compone
   return <Part status={status ?? NO_RACE} nowMs={useLive(clockOfCar(car))} style={style} />;
 }
 
-export function Stints({ car }: CarPanelProps) {
+export function Stints({ car, style }: CarPanelProps) {
   const { status, record } = useLive(stateOf(car));
   const nowMs = useLiveEvery(1000, clockOfCar(car));
   if (!status || Number.isNaN(nowMs)) return null;
   // On a poor link the record arrives long after the status has said that a stop is over.
   const stops = record.stops.filter(({ endMs }) => endMs !== null || status.stop);
-  return <StintTimeline {...status} stops={stops} laps={record.laps} nowMs={nowMs} isLive />;
+  return <StintTimeline {...status} stops={stops} laps={record.laps} nowMs={nowMs} isLive style={style} />;
 }

@@ -34,7 +34,7 @@ export function Traces({ car }: CarPanelProps) {
     ({ name }, index) => !clocks.includes(index) && `${name} ${labelOf(name)}`.toLowerCase().includes(wanted),
   );
   return (
-    <Screen title="Traces" scroll={false}>
+    <Screen title="Trends" scroll={false}>
       <Row>
         <TextField
           label="Find a channel"

@@ -16,13 +16,12 @@ import type { Team } from './context';
 import { Header } from './Header';
 import { Review } from './Review';
 import { Traces } from './Traces';
+import { usePlace } from './usePlace';
 import { stateOf } from './wallState';
 
-type Page = { name: 'board' | 'traces' } | { name: 'review'; lap?: number };
-
 export function Wall({ team }: { team: Team }) {
-  const [carId, setCarId] = useState<string>();
-  const [page, setPage] = useState<Page>({ name: 'board' });
+  const { page, carId, showCars, open } = usePlace();
+  const [isArranging, setArranging] = useState(false);
   const isWide = useWindowClass().size === 'wide';
   const car = team.cars.find(({ id }) => id === carId) ?? team.cars[0];
   if (!car) {
@@ -40,23 +39,29 @@ export function Wall({ team }: { team: Team }) {
       <Header
         team={team}
         car={car}
-        onTraces={() => setPage({ name: 'traces' })}
-        onReview={() => setPage({ name: 'review' })}
+        onArrange={() => {
+          setArranging(page.name !== 'board' || !isArranging);
+          open({ name: 'board' });
+        }}
+        onTrends={() => open({ name: 'trends' })}
+        onReview={() => open({ name: 'review' })}
       />
-      {team.cars.length > 1 && <CarStrip cars={team.cars} chosen={car} onChoose={setCarId} />}
+      {team.cars.length > 1 && <CarStrip cars={team.cars} chosen={car} onChoose={(carId) => showCars({ carId })} />}
       <Stack key={car.id} role="main" gap={0} fill>
         {!(isWide && page.name === 'board') && <AlarmStrip car={car} />}
-        <BackContext value={() => setPage({ name: 'board' })}>
+        <BackContext value={() => open({ name: 'board' })}>
           <Fenced key={page.name}>
-            {page.name === 'board' && (
+            {(page.name === 'board' || page.name === 'panel') && (
               <Board
                 team={team}
-                car={car}
-                onTraces={() => setPage({ name: 'traces' })}
-                onLap={(lap) => setPage({ name: 'review', lap })}
+                cars={[car]}
+                maximised={page.name === 'panel' ? { car, id: page.id } : undefined}
+                isArranging={isArranging}
+                onArranged={() => setArranging(false)}
+                open={open}
               />
             )}
-            {page.name === 'traces' && <Traces car={car} />}
+            {page.name === 'trends' && <Traces car={car} />}
             {page.name === 'review' && <Review car={car} lap={page.lap} />}
           </Fenced>
         </BackContext>
@@ -68,7 +73,7 @@ export function Wall({ team }: { team: Team }) {
 /** A wall starts in the units that the driver sees, so that both mean the same by a number. */
 function UnitsOf({ car }: { car: WatchedCar }) {
   const units = useLive(stateOf(car)).status?.units;
-  const [, setUnits] = usePreference(unitsPreference);
+  const [, setUnits] = usePreference(unitsPreference, 'suggest');
   const isSet = useRef(false);
   useEffect(() => {
     if (!units || isSet.current) return;

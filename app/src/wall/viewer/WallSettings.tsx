@@ -10,7 +10,7 @@ import { useWall } from './context';
 export function WallSettings({ car, isCrew, onClose }: { car: WatchedCar; isCrew: boolean; onClose(): void }) {
   const { cutOffPhone, deleteCar } = useWall();
   return (
-    <Sheet title="Settings" subtitle="They last until this page closes" onClose={onClose}>
+    <Sheet title="Settings" subtitle="Units start as the driver’s. This browser keeps the rest" onClose={onClose}>
       <LookPanel />
       <UnitsPanel />
       {isCrew && (

@@ -1,20 +1,29 @@
 import { formatClock, formatDelta, formatLapTime } from '@rtd/core/channels/numbers';
 import { clamp, sum } from 'es-toolkit';
 import { View } from 'react-native';
-import { Digits } from '../../instruments/Digits';
-import { Figure, FigurePanel } from '../../instruments/Figure';
-import { useLive } from '../../state/live';
-import { Slant } from '../../ui/Chip';
-import { RANK_TONES } from '../../ui/rankTones';
-import { Row, Stack } from '../../ui/stacks';
-import { useTheme } from '../../ui/theme';
-import type { CarPanelProps } from './context';
-import { useSectorRanks } from './useSectorRanks';
-import { ofCar, stateOf } from './wallState';
+import { Digits } from '../../../instruments/Digits';
+import { Figure, FigurePanel } from '../../../instruments/Figure';
+import { useLive } from '../../../state/live';
+import { Slant } from '../../../ui/Chip';
+import { RANK_TONES } from '../../../ui/rankTones';
+import { Row, Stack } from '../../../ui/stacks';
+import { useTheme } from '../../../ui/theme';
+import type { CarPanelProps } from '../context';
+import { useSectorRanks } from '../useSectorRanks';
+import { ofCar, stateOf } from '../wallState';
+import { GROWS, type WallPanel } from './kind';
+
+export const lap: WallPanel = {
+  title: 'Lap under way',
+  detail: 'Its predicted time, delta and sectors',
+  span: { columns: 8, rows: 4 },
+  least: { width: 300, height: 128 },
+  View: ({ subject: { car } }) => <LapUnderWay car={car} />,
+};
 
 const DELTA_BOX = { left: 0, top: 1, width: 132, height: 34 };
 
-export function LapUnderWay({ car }: CarPanelProps) {
+function LapUnderWay({ car }: CarPanelProps) {
   const { lap, reference, isDeltaInTenths } = useLive(stateOf(car)).status ?? {};
   const decimals = isDeltaInTenths ? 1 : 2;
   const deltaMs = useLive(ofCar(car, ({ deltaMs }) => deltaMs));
@@ -28,6 +37,7 @@ export function LapUnderWay({ car }: CarPanelProps) {
       title={lap ? `Lap ${lap.number}${hasPrediction ? ' · Predicted' : ''}` : 'No lap under way'}
       note={against ? `against ${against}` : undefined}
       footer={<Sectors car={car} lapMs={lapMs} />}
+      style={GROWS}
     >
       <Row>
         <Stack fill>

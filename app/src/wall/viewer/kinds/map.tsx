@@ -5,27 +5,36 @@ import type { WatchedCar } from '@rtd/core/wall/viewer/watchedCar';
 import type { CarStatus } from '@rtd/core/wall/wire/status';
 import { isEqual } from 'es-toolkit';
 import { useState } from 'react';
-import { Figure } from '../../instruments/Figure';
-import { useLive } from '../../state/live';
-import { CarMarker, TrackOutline } from '../../tracks/outline/TrackOutline';
-import { Panel } from '../../ui/Panel';
-import { Divider, Row, Stack } from '../../ui/stacks';
-import { Text } from '../../ui/Text';
-import { useTheme } from '../../ui/theme';
-import type { Tone } from '../../ui/tokens';
-import type { CarPanelProps } from './context';
-import { useReadout } from './useReadout';
-import { useSectorRanks } from './useSectorRanks';
-import { ofCar, stateOf } from './wallState';
+import { Figure } from '../../../instruments/Figure';
+import { useLive } from '../../../state/live';
+import { CarMarker, TrackOutline } from '../../../tracks/outline/TrackOutline';
+import { Panel } from '../../../ui/Panel';
+import { Divider, Row, Stack } from '../../../ui/stacks';
+import { Text } from '../../../ui/Text';
+import { useTheme } from '../../../ui/theme';
+import type { Tone } from '../../../ui/tokens';
+import { useReadout } from '../useReadout';
+import { useSectorRanks } from '../useSectorRanks';
+import { ofCar, stateOf } from '../wallState';
+import { GROWS, type OnShow, type WallPanel } from './kind';
 
-export function MapPanel({ car, cars, style }: CarPanelProps & { cars: readonly WatchedCar[] }) {
+export const map: WallPanel = {
+  title: 'Track',
+  detail: 'Where the team’s cars are, with speed, revs and gear',
+  span: { columns: 8, rows: 9 },
+  least: { width: 260, height: 200 },
+  fills: true,
+  View: ({ subject }) => <Track {...subject} />,
+};
+
+function Track({ car, team: { cars } }: OnShow) {
   const { status, channels, record } = useLive(stateOf(car));
   const sectorRanks = useSectorRanks(car);
   const track = record.track[0]?.track;
   const driving = (['speed', 'rpm', 'gear'] as const).flatMap((meaning) => channelThatMeans(channels, meaning) ?? []);
   const [title, detail] = whyNoMap(status);
   return (
-    <Panel title="Track" gap="xs" style={style}>
+    <Panel title="Track" gap="xs" style={GROWS}>
       {track ? (
         <TrackOutline track={track} sectorRanks={sectorRanks}>
           {cars.map((other) => other !== car && <Marker key={other.id} car={other} tone="muted" />)}

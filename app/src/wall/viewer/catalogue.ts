@@ -1,0 +1,19 @@
+import type { WallPanel } from './kinds/kind';
+import { lap } from './kinds/lap';
+import { laps } from './kinds/laps';
+import { map } from './kinds/map';
+import { messages } from './kinds/messages';
+import { nextStop, stintAndFuel, stints } from './kinds/race';
+import { vitals } from './kinds/vitals';
+
+/** In the order that they are offered. The keys are stored in viewers' layouts, so they never change. */
+export const WALL_PANELS = new Map<string, WallPanel>([
+  ['lap', lap],
+  ['laps', laps],
+  ['map', map],
+  ['vitals', vitals],
+  ['messages', messages],
+  ['stintAndFuel', stintAndFuel],
+  ['nextStop', nextStop],
+  ['stints', stints],
+]);
