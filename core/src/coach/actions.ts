@@ -19,6 +19,8 @@ export interface Action {
   sign: 1 | -1;
   /** It gives up time here to gain more in the next corner. */
   isForNext?: true;
+  /** It is done only where the measure is zero. */
+  isAllOrNothing?: true;
   /** Whether it can have been the cause, going by where the time came and by how much it could be worth. */
   explains(contrast: Contrast): boolean;
   /** # is the amount. */
@@ -54,6 +56,7 @@ export const ACTIONS = {
     measure: 'liftM',
     units: 'm',
     sign: -1,
+    isAllOrNothing: true,
     explains: ({ usual, more, wayIn }) => wayIn <= 0.4 && usual.liftM + more.liftM === 0,
     advice: 'hold full throttle on the way out, without the lift of about #',
     cue: 'No lift',

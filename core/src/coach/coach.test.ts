@@ -48,6 +48,18 @@ describe('a habit', () => {
     expect(advice).toEqual([expect.stringMatching(/^Turn B: hold full throttle .* lift of about 50 m\./)]);
   });
 
+  test('of lifting names no lap as its model that only lifted for less', async () => {
+    // Laps 4 and 6 do not lift, lap 2 lifts for 45 m, and the rest for 110 m.
+    const liftM = (half) => (half % 2 === 0 || [7, 11].includes(half) ? 0 : half === 3 ? 45 : 110);
+    const columns = {
+      '"Speed"|"m/s"': ({ mps }) => mps.toFixed(2),
+      '"TPS"|"%"': ({ half, alongM, throttle }) =>
+        alongM <= 385 ? throttle : alongM > 435 && alongM < 435 + liftM(half) ? 20 : 100,
+    };
+    const { advice } = await coached(ovalLog(withHabit([{}, { powerLateM: 28 }], 8, [2, 4, 6]), { columns }));
+    expect(advice).toEqual([expect.stringMatching(/hold full throttle .* You did on laps 4 and 6,/)]);
+  });
+
   test('in each corner gives the costlier first, and one potential', async () => {
     const { tips, potentialMs } = await coached(ovalLog(withHabit([{ brakesEarlyM: 12 }, { powerLateM: 28 }])));
     expect(tips.map(({ corner }) => corner.name)).toEqual(['Turn B', 'Turn A']);

@@ -140,7 +140,8 @@ function prove(trial: Trial, split: Split): Proof[] {
   const lostMs = gainMs - (paidMs > 2 * ofGroups * errorMs ? paidMs : 0);
   if (lostMs < Math.max(leastMs, gainMs / 2) || paidBeforeMs > leastMs) return [];
 
-  const [usualLaps, modelLaps] = [typicalLaps(usual, -1), typicalLaps(model, 1)];
+  const asAdvised = model.filter(({ done }) => !action.isAllOrNothing || done === 0);
+  const [usualLaps, modelLaps] = [typicalLaps(usual, -1), typicalLaps(asAdvised, 1)];
   if (modelLaps.length < Math.min(FEWEST.model, model.length)) return [];
   return [
     { chance, asGroups, tip: { corner, action: name, amount, lostMs: Math.round(lostMs), span, usualLaps, modelLaps } },
