@@ -1,4 +1,5 @@
-import { cuesPreference, wordsOf } from '@rtd/core/coach/cue';
+import { cornerMapsPreference } from '@rtd/core/analysis/debrief/corners';
+import { canBeSaid, cornerOf, cuesPreference, wordsOf, type Cue } from '@rtd/core/coach/cue';
 import { compact } from 'es-toolkit';
 import Speech from 'lucide-react-native/icons/speech';
 import Trash from 'lucide-react-native/icons/trash';
@@ -15,7 +16,6 @@ import { Row } from '../ui/stacks';
 import { Text } from '../ui/Text';
 
 export function SpokenTipsScreen() {
-  const { speech } = useCockpit();
   const { openTab } = useRouter();
   const [cues, setCues] = usePreference(cuesPreference);
   return (
@@ -32,27 +32,7 @@ export function SpokenTipsScreen() {
         <>
           <Panel gap={0}>
             {cues.map((cue) => (
-              <ListRow
-                key={cue.id}
-                title={`${cue.cornerName}: ${cue.action.toLowerCase()}`}
-                detail={compact([cue.trackName, cue.driver, `in the ${cue.conditions}`]).join(', ')}
-                trailing={
-                  <Row gap={0}>
-                    {speech && (
-                      <IconButton
-                        label={`Hear ${cue.cornerName}`}
-                        icon={Volume}
-                        onPress={() => speech.say(wordsOf(cue))}
-                      />
-                    )}
-                    <IconButton
-                      label={`Remove ${cue.cornerName}`}
-                      icon={Trash}
-                      onPress={() => setCues(cues.filter((other) => other !== cue))}
-                    />
-                  </Row>
-                }
-              />
+              <CueRow key={cue.id} cue={cue} onRemove={() => setCues(cues.filter((other) => other !== cue))} />
             ))}
           </Panel>
           <Text tone="muted">
@@ -62,5 +42,28 @@ export function SpokenTipsScreen() {
         </>
       )}
     </Screen>
+  );
+}
+
+function CueRow({ cue, onRemove }: { cue: Cue; onRemove(): void }) {
+  const { speech } = useCockpit();
+  const corner = cornerOf(cue, usePreference(cornerMapsPreference)[0]);
+  return (
+    <ListRow
+      title={`${corner.name}: ${cue.action.toLowerCase()}`}
+      detail={
+        canBeSaid(cue, corner)
+          ? compact([cue.trackName, cue.driver, `in the ${cue.conditions}`]).join(', ')
+          : 'Its new name is too long to say in time. Turn it on again under its tip.'
+      }
+      trailing={
+        <Row gap={0}>
+          {speech && (
+            <IconButton label={`Hear ${corner.name}`} icon={Volume} onPress={() => speech.say(wordsOf(cue, corner))} />
+          )}
+          <IconButton label={`Remove ${corner.name}`} icon={Trash} onPress={onRemove} />
+        </Row>
+      }
+    />
   );
 }

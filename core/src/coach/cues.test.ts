@@ -1,13 +1,16 @@
 import { sumBy } from 'es-toolkit';
 import { expect, test } from 'vitest';
 import { channel, testCar } from '../../../test/support/testCar.ts';
+import { cornerMapsPreference } from '../analysis/debrief/corners.ts';
 import { ovalLog } from '../analysis/testing/ovalLog.ts';
+import { entering } from '../database/entry.ts';
+import { flagChanges } from '../race/flags.ts';
 import { hideTimesPreference } from '../timing/preferences.ts';
 import { OVAL_LINES, simulated } from '../timing/testing/drives.ts';
 import '../timing/testing/timedCar.ts';
 import { bareTrack } from '../tracks/track.ts';
 import { cuesPreference } from './cue.ts';
-import { planCue } from './planCue.ts';
+import { isCueFor, planCue } from './planCue.ts';
 import { coached } from './testing/coached.ts';
 import { IDENTICAL_LAPS, withHabit } from './testing/habits.ts';
 
@@ -21,7 +24,8 @@ async function cueFrom(log, options) {
   return planCue(coaching.tips[0], coaching, coaching.session);
 }
 
-const CUE = await cueFrom(ovalLog(withHabit(EARLY)));
+const COACHING = await coached(ovalLog(withHabit(EARLY)));
+const CUE = planCue(COACHING.tips[0], COACHING, COACHING.session);
 
 /** Plays a log to the real cockpit in real time. `meanwhile` is called before each row. */
 async function drive(log, { cue = CUE, lines = OVAL_LINES, meanwhile } = {}) {
@@ -96,6 +100,12 @@ test.each(
         car.message.receive({ source: 'wall', text: 'Box', expiresInMs: 60_000, onDisplayed() {} }),
       ),
     },
+    'the crew has called a yellow': {
+      meanwhile: justBefore(async ({ sessions, editor }) => {
+        const [{ id }] = await sessions.list();
+        await editor.correct(id, (_record, atMs) => [entering(flagChanges, { atMs, flag: 'yellow', by: 'crew' })]);
+      }),
+    },
     'other words would make it late': {
       meanwhile: justBefore(({ alarms }) => {
         const warning = { ...LIMITS, high: { warn: 100, alarm: null }, isSpoken: true };
@@ -106,6 +116,22 @@ test.each(
   }),
 )('a cue is not said when %s', async (_reason, options) => {
   expect(callsIn(await drive(LAP, options))).toBe(0);
+});
+
+test('a cue calls its corner by the number that it has been given since', async () => {
+  const { cornerMap } = COACHING.study;
+  const numbered = { ...cornerMap, bends: cornerMap.bends.map((bend, at) => ({ ...bend, number: `${at + 7}` })) };
+  const { words } = await drive(LAP, {
+    meanwhile: justBefore((car) => car.preferences.set(cornerMapsPreference, [numbered])),
+  });
+  expect(words.at(-1)).toBe('Turn 8. Brake later.');
+});
+
+test('a cue is off once its corner’s name is too long to say in time', () => {
+  const [tip] = COACHING.tips;
+  const tight = { ...CUE, before: { ...CUE.before, lengthM: 2.5 * CUE.before.topMps } };
+  const isOnAs = (shortName) => isCueFor(tight, { ...tip, corner: { ...tip.corner, shortName } }, COACHING);
+  expect(['Turn B', 'The one past the old barn'].map(isOnAs)).toEqual([true, false]);
 });
 
 test('a cue is not said just after a slow spell on the circuit, and is again a lap later', async () => {

@@ -1,4 +1,6 @@
 import type { AlarmsState } from '../alarms/liveAlarms.ts';
+import { cornerMapsPreference, type CornerMap } from '../analysis/debrief/corners.ts';
+import type { Naming } from '../analysis/debrief/names.ts';
 import type { Clock } from '../base/clock.ts';
 import { memoizeLast } from '../base/memoizeLast.ts';
 import type { Voice } from '../base/voice.ts';
@@ -15,7 +17,7 @@ import { hideTimesPreference } from '../timing/preferences.ts';
 import type { TimingState } from '../timing/timingState.ts';
 import { isBareTrack, type Line } from '../tracks/track.ts';
 import { createBrakingWatch } from './brakingWatch.ts';
-import { cuesPreference, metresToSay, PRAISE, wordsOf, type Cue, type Lull } from './cue.ts';
+import { cornerOf, cuesPreference, metresToSay, PRAISE, wordsOf, type Cue, type Lull } from './cue.ts';
 
 /** A car that is slower than this is warming up, cooling down, in the wet or behind something. */
 const ON_THE_PACE = 0.85;
@@ -33,7 +35,9 @@ interface Needs {
 
 /** Says the chosen tips before their corners, and a word after one that went better. Everything else comes first. */
 export function createLiveCues({ clock, preferences, voice, latestFix, timing, race, alarms, inbox }: Needs) {
-  const followersOf = memoizeLast((cues: readonly Cue[]) => cues.map((cue) => ({ cue, step: followCue(cue) })));
+  const followersOf = memoizeLast((cues: readonly Cue[], cornerMaps: readonly CornerMap[]) =>
+    cues.map((cue) => ({ cue, step: followCue(cue, cornerOf(cue, cornerMaps)) })),
+  );
   const braking = createBrakingWatch();
   let previous: Fix | undefined;
 
@@ -55,7 +59,7 @@ export function createLiveCues({ clock, preferences, voice, latestFix, timing, r
     (cue.hasBrakePedal && braking.isPedalDown());
 
   function take(sample: Sample) {
-    const followers = followersOf(preferences.get(cuesPreference));
+    const followers = followersOf(preferences.get(cuesPreference), preferences.get(cornerMapsPreference));
     if (!voice || followers.length === 0) return;
     braking.take(sample);
     const [from, to] = [previous, latestFix()];
@@ -108,7 +112,7 @@ function watchLull({ line, lengthM, usualMps, topMps }: Lull) {
 }
 
 /** Gives whatever is to be said at each step. */
-function followCue(cue: Cue) {
+function followCue(cue: Cue, corner: Naming) {
   const { start, finish, betterUnderMs, usualM } = cue.test;
   const [starting, finishing] = [start, finish].map(watchLine);
   const [mayCall, mayPraise] = [watchLull(cue.before), cue.after && watchLull(cue.after)];
@@ -126,6 +130,7 @@ function followCue(cue: Cue) {
       began = undefined;
     }
     if (mayPraise?.(step, PRAISE) && wasBetter) return PRAISE;
-    return mayCall(step, wordsOf(cue, wasBetter)) ? wordsOf(cue, wasBetter) : undefined;
+    const words = wordsOf(cue, corner, wasBetter);
+    return mayCall(step, words) ? words : undefined;
   };
 }

@@ -1,5 +1,5 @@
 /** Finds the places on a lap where a tip can be said, and answered. */
-import { medianBy, range } from 'es-toolkit';
+import { medianBy, pick, range } from 'es-toolkit';
 import { lengthOf } from '../analysis/alignment.ts';
 import type { Corner } from '../analysis/debrief/corners.ts';
 import { cut, highestOf, valueAt } from '../analysis/series.ts';
@@ -10,21 +10,21 @@ import { isRun } from '../timing/laps/lap.ts';
 import { routeOf } from '../tracks/route.ts';
 import { ACTIONS, type Action } from './actions.ts';
 import type { Coaching } from './coaching.ts';
-import { metresToSay, PRAISE, wordsOf, type Cue, type Lull } from './cue.ts';
+import { canBeSaid, LEAST_WAIT_S, metresToSay, PRAISE, wordsOf, type Cue, type Lull } from './cue.ts';
 import { LEAST_GAIN_MS, type Tip } from './habits.ts';
 import { lostThrough, type Study } from './study.ts';
 import { usualMsThrough } from './traffic.ts';
 
-/** Words may wait this long for a gear change or for other words, and need at least the time between two fixes. */
-const WAITS_S = { most: 2, praise: 0.5, least: 0.2 };
+/** Words may wait this long for a gear change or for other words. */
+const WAITS_S = { most: 2, praise: 0.5 };
 /** Said earlier, a cue would be forgotten or taken for another corner's. */
 const MOST_LULLS_BACK = 3;
 
 export const cueIdOf = ({ corner: { bend } }: Tip, { practice: { laps } }: Coaching) =>
   `${bend.lat.toFixed(5)},${bend.lon.toFixed(5)} ${laps[0].direction} ${laps[0].driverId ?? ''}`;
 
-export const isCueFor = ({ id, action }: Cue, tip: Tip, coaching: Coaching) =>
-  id === cueIdOf(tip, coaching) && action === ACTIONS[tip.action].cue;
+export const isCueFor = (cue: Cue, tip: Tip, coaching: Coaching) =>
+  cue.id === cueIdOf(tip, coaching) && cue.action === ACTIONS[tip.action].cue && canBeSaid(cue, tip.corner);
 
 /** None where no straight before the corner is long enough. */
 export function planCue(
@@ -37,7 +37,7 @@ export function planCue(
   const { cue: action, isForNext }: Action = ACTIONS[tip.action];
   const { lineAt, lullOver, topOver } = groundOf(study);
   const fits = (words: string, lull: Range) =>
-    sizeOf(lull) >= metresToSay(words, topOver(lull)) + Math.max(WAITS_S.least, study.errors.periodS) * topOver(lull);
+    sizeOf(lull) >= metresToSay(words, topOver(lull)) + Math.max(LEAST_WAIT_S, study.errors.periodS) * topOver(lull);
   const lastPart = (words: string, lull: Range, waitS: number) => ({
     from: Math.max(
       lull.from,
@@ -49,12 +49,11 @@ export function planCue(
   const lulls = lullsOf(coaching);
   const dueM = corner.taken === 'flat' ? corner.entryM : slowingFor(corner, coaching).from;
   const approaches = lulls.filter(({ from }) => from <= dueM).map(({ from, to }) => ({ from, to: Math.min(to, dueM) }));
-  const named = `${corner.shortName.replace('–', ' to ')}. `;
   const call = approaches
     .slice(-MOST_LULLS_BACK)
     .reverse()
-    .flatMap((lull, back) => (back ? [named] : [named, '']).map((opening) => ({ lull, opening, action })))
-    .find((each) => fits(wordsOf(each), each.lull));
+    .flatMap((lull, back) => (back ? [true] : [true, false]).map((saysName) => ({ lull, saysName, action })))
+    .find((each) => fits(wordsOf(each, corner), each.lull));
   if (!call) return undefined;
 
   const lastApexM = isForNext
@@ -66,9 +65,10 @@ export function planCue(
   const [{ trackId, driverId, driver }] = coaching.practice.laps;
   return {
     ...{ id: cueIdOf(tip, coaching), trackId, trackName: session.trackName ?? '', driverId, driver },
-    ...{ conditions: session.conditions, cornerName: corner.name, action, opening: call.opening },
+    ...{ conditions: session.conditions, action, saysName: call.saysName },
+    corner: { ...pick(corner.bend, ['lat', 'lon']), ...pick(corner, ['letter', 'circuitName']) },
     hasBrakePedal: study.hasBrakePedal,
-    before: lullOver(lastPart(wordsOf(call), call.lull, WAITS_S.most)),
+    before: lullOver(lastPart(wordsOf(call, corner), call.lull, WAITS_S.most)),
     test: { start: lineAt(timed.from), finish: lineAt(timed.to), ...markToBeat(tip, coaching, timed) },
     after: way && lullOver({ from: Math.max(way.from, timed.to), to: way.to }),
   };
