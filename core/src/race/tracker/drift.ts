@@ -11,6 +11,8 @@ const FEWEST_FIXES = 10;
 const SLIP_ROAD_M = 100;
 /** Another line round the circuit looks like less. */
 const LEAST_DRIFT_M = 4;
+/** Further off than this, the car is somewhere else. */
+const MOST_DRIFT_M = 100;
 /** A metre of drift must bring the drive this much nearer the line, on average, to be believed. */
 const LEAST_GAIN_M = 0.2;
 const WAYS = [-1, 0, 1].flatMap((x) => [-1, 0, 1].flatMap((y) => (x || y ? { x, y } : [])));
@@ -34,7 +36,7 @@ function correctionOf(drive: readonly Fix[], line: RacingLine): ((place: LatLon)
     let best = from;
     for (const { x, y } of WAYS) {
       const next = trial(from.x + stepM * x, from.y + stepM * y, best.misfitM);
-      if (next.misfitM < best.misfitM) best = next;
+      if (next.misfitM < best.misfitM && next.sizeM <= MOST_DRIFT_M) best = next;
     }
     return best === from ? best : improved(best, stepM);
   }
