@@ -46,7 +46,7 @@ const LAYERS = {
   ],
   'core/src/timing': ['fixes', 'motion', 'laps', 'timer', 'survey', 'delta', 'reference'],
   'core/src/devices': ['linked', 'racebox', 'nmea', 'elm327'],
-  'core/src/race': ['stops', 'tracker', 'fuel'],
+  'core/src/race': ['stops', 'tracker', 'fuel', 'plan'],
   'core/src/sharing': ['file', 'link', 'card', 'sample'],
   'core/src/engine': ['copies', 'editing', 'live'],
   'app/src': [
@@ -96,7 +96,7 @@ const LAYERS = {
   ],
   'app/src/analysis': ['chart', 'map', 'video', 'debrief', 'workbook', 'lap', 'coach', 'session', 'list'],
   'app/src/dash': ['gauges', 'screens', 'editor'],
-  'app/src/race': ['terms', 'board', 'crew', 'stop', 'report', 'settings'],
+  'app/src/race': ['terms', 'board', 'crew', 'plan', 'stop', 'report', 'settings'],
   'app/src/setup': ['opened', 'review', 'notices', 'form', 'parts', 'can', 'presets', 'pages'],
   'app/src/timing': ['laps', 'settings', 'tab'],
   'app/src/tracks': ['outline', 'map', 'library', 'editor', 'settings'],

@@ -8,6 +8,8 @@ export const LIMITS = {
   joinsPerMinute: 20,
   eventsPerMinute: 60,
   ordersPerMinute: 60,
+  raceEditsPerMinute: 240,
+  raceEditBytes: 32_768,
   /** Making a link to laps, and opening one. */
   sharesPerMinute: 30,
   visitsPerMinute: 120,
@@ -28,6 +30,7 @@ export const LIMITS = {
   bytesPerTeam: 5e9,
   /** Older ones are deleted. */
   ordersPerCar: 1000,
+  raceEditsPerCar: 1000,
   entriesPerSession: MOST_ENTRIES,
   entryBytesPerSession: 4_000_000,
 

@@ -1,4 +1,5 @@
 import { UserError } from '@rtd/core/base/errors';
+import { Declined } from '@rtd/core/wall/wire/uplink';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import { ZodError } from 'zod';
 
@@ -13,6 +14,7 @@ export class Refusal extends UserError {
 /** Every failure is `{message}`, in words for the user. Our own faults go to the log, without the request. */
 export function answerFailure(error: FastifyError, request: FastifyRequest, reply: FastifyReply) {
   if (error instanceof ZodError) return reply.code(400).send({ message: error.issues[0].message });
+  if (error instanceof Declined) return reply.code(409).send({ message: error.message });
   const { statusCode = 500, message, stack } = error;
   if (statusCode < 500) return reply.code(statusCode).send({ message });
   request.log.error(stack);

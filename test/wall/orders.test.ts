@@ -1,14 +1,16 @@
 import { expect, test } from 'vitest';
 import { until } from './testing/networkedCar.ts';
-import { carWithSignal, joinedCar, serverFor, wallOf } from './testing/team.ts';
+import { carWithSignal, joinedCar, raceOn, serverFor, wallOf } from './testing/team.ts';
 
 test('"ana" from the wall is Ana, in the car, on the list and in the stints', async () => {
   const car = await joinedCar(await serverFor());
   const wall = await wallOf(car);
   await car.race.setDriverOrder(['Jo', 'Ana']);
   await car.driveLive(1000);
-  await wall.send(wall.car.id, { kind: 'driver', name: ' ana ' });
-  await until(() => (car.wall.step(), wall.state.get().orders[0]?.isDisplayed));
+  const race = await raceOn(wall);
+  await race.crew.setDriver(' ana ');
+  await race.takenBy(car);
+  await wall.clock.advance(1000);
   await car.driveLive(1000);
   await until(() => wall.car.state.get().status.driver);
   expect(wall.car.state.get().status).toMatchObject({

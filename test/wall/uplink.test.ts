@@ -12,6 +12,7 @@ import {
   joinedCar,
   passOf,
   rowsOf,
+  raceOn,
   serverFor,
   wallOf,
   wallOn,
@@ -296,9 +297,11 @@ test('the crew corrects driver and fuel, and sees the car take them', async () =
   const car = await joinedCar(await serverFor());
   const wall = await wallOf(car);
   await car.driveLive(1000);
-  await wall.send(wall.car.id, { kind: 'driver', name: 'Kim' });
-  await wall.send(wall.car.id, { kind: 'fuel', litres: 35 });
-  await until(() => (car.wall.step(), wall.state.get().orders.filter(({ isDisplayed }) => isDisplayed).length === 2));
+  const race = await raceOn(wall);
+  await race.crew.setDriver('Kim');
+  await race.crew.setFuel(35);
+  await race.takenBy(car);
+  await wall.clock.advance(1000);
   await car.driveLive(1000);
   car.phoneHealth.patch({ isHot: true });
   await car.driveLive(1000);

@@ -2,6 +2,7 @@ import Flag from 'lucide-react-native/icons/flag';
 import TimerReset from 'lucide-react-native/icons/timer-reset';
 import type { Feature } from '../navigation/feature';
 import { RaceScreen } from './crew/RaceScreen';
+import { PlanScreen } from './plan/PlanScreen';
 import { RaceReportScreen } from './report/RaceReportScreen';
 import { PitRulesScreen } from './settings/PitRulesScreen';
 import { RaceSettingsScreen } from './settings/RaceSettingsScreen';
@@ -10,6 +11,7 @@ import { StopOverlay } from './stop/StopOverlay';
 declare module '../navigation/routes' {
   interface Routes {
     Race: undefined;
+    RacePlan: undefined;
     RaceReport: { sessionId: string };
     PitRules: undefined;
     RaceSettings: undefined;
@@ -19,6 +21,7 @@ declare module '../navigation/routes' {
 export const raceFeature: Feature = {
   screens: [
     { name: 'Race', path: 'race', title: 'Race', component: RaceScreen },
+    { name: 'RacePlan', path: 'race/plan', title: 'Plan', component: PlanScreen },
     { name: 'RaceReport', path: 'analysis/:sessionId/race', title: 'Race report', component: RaceReportScreen },
     {
       name: 'PitRules',

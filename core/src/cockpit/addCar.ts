@@ -7,6 +7,7 @@ import { screensPreference } from '../dash/screens.ts';
 import type { Preference } from '../database/preferences.ts';
 import { driverOrderPreference, seatedDriverPreference } from '../garage/drivers.ts';
 import { mathChannelsPreference } from '../math/mathChannel.ts';
+import { planRulesPreference } from '../race/plan/wishes.ts';
 import { racePreference } from '../race/rules.ts';
 import { carSourcesPreference, type SourceKind } from '../sources/kinds.ts';
 import type { Storage } from '../storage/storage.ts';
@@ -20,6 +21,7 @@ const COPIED: Preference<unknown>[] = [
   mathChannelsPreference,
   correctionsPreference,
   racePreference,
+  planRulesPreference,
   driverOrderPreference,
   seatedDriverPreference,
 ];

@@ -12,6 +12,7 @@ import { createEditor } from '../engine/editing/editor.ts';
 import { bringUpToDate, findOlderSessions } from '../engine/editing/olderSessions.ts';
 import { noteRecordings } from '../engine/editing/timedWith.ts';
 import { createCrew } from '../engine/live/crew.ts';
+import { followRace } from '../engine/live/followRace.ts';
 import { createLiveEngine } from '../engine/live/liveEngine.ts';
 import type { Locate } from '../engine/live/whereabouts.ts';
 import { carWithId } from '../garage/cars.ts';
@@ -73,7 +74,9 @@ export async function startCockpit(
   const { timing } = engine;
   const timingBoard = createTimingBoard({ readings, feed, timing });
   const raceBoard = createRaceBoard({ faults, sessions, readings, feed, speech, facts: engine.raceFacts });
-  const race = { state: raceBoard.state, ...createCrew({ preferences, feed, recorder, engine }) };
+  const crew = createCrew({ preferences, motion: feed.state.get, begin: recorder.begin, running: engine.running });
+  const race = { state: raceBoard.state, ...crew };
+  followRace({ faults, recorder, engine }, race.state);
   const alarms = createLiveAlarms({ faults, documents, preferences, sessions, readings, feed, recorder, speech });
   const dash = createLiveDash({
     ...{ faults, documents, preferences, readings, connection, recorder, timing, alarms, speech },

@@ -94,6 +94,16 @@ export const isSingleValue = ({ kind }: EntryChange) => kind === VALUES;
 export const isEntryOf = ({ key }: Preference<unknown>, { kind, id }: EntryChange) =>
   kind === key || ((kind === VALUES || kind === LIST_ORDERS) && id.split(' ')[0] === key);
 
+/** Whether the setting can be read with this entry of its own. One field that cannot would cost it all the others. */
+export function isReadable({ key, schema, initial }: Preference<unknown>, entry: EntryChange) {
+  const value = valueIn(entry);
+  if (entry.json === null) return true;
+  if (entry.kind === LIST_ORDERS) return z.array(z.string()).safeParse(value).success;
+  if (entry.kind === key) return schema.safeParse([value]).success;
+  return schema.safeParse(entry.id === key ? value : value instanceof Object && { ...(initial as object), ...value })
+    .success;
+}
+
 const ownedBy = <T>(owner: Preference<T>['owner'], preference: Preference<T>) => ({ ...preference, owner });
 
 export const defineCarSetting: typeof definePreference = (...parts) => ownedBy('car', definePreference(...parts));

@@ -9,9 +9,19 @@ import { isDuring, lapNumberAt, type PitStop } from './stops/stop.ts';
 
 /** A driver alone makes no stop where the samples show none. */
 const isListed = ({ said, seen }: EditedStop) =>
-  !said.isRemoved && (seen || without(Object.keys(said), 'goesOut', 'proposed').length > 0);
+  !said.isRemoved && (seen || without(Object.keys(said), 'goesOut', 'proposed', 'countdown').length > 0);
 
 /** A stop keeps the target that held as it ended. */
+function countdownOf({ stop, said }: EditedStop, rules: readonly RuleChange[]) {
+  const ruledMs = 1000 * (rulesAt(rules, stop.endMs ?? Infinity).pit.targetStopS ?? 0);
+  const held = stop.endMs === null && said.countdown;
+  if (!held) return { targetMs: ruledMs || null };
+  return {
+    targetMs: Math.max(ruledMs, held.dueMs - stop.startMs),
+    allowanceMs: stop.allowanceMs && Math.min(stop.allowanceMs, held.allowanceMs ?? Infinity),
+  };
+}
+
 export function listStops(
   edited: readonly EditedStop[],
   { timedTrack, laps }: MeasuredLaps,
@@ -21,7 +31,7 @@ export function listStops(
     ...stop,
     lapNumber: lapNumberAt(laps, stop.startMs),
     isByHand: (said.startMs ?? said.endMs ?? said.confirmed) !== undefined,
-    targetMs: 1000 * (rulesAt(rules, stop.endMs ?? Infinity).pit.targetStopS ?? 0) || null,
+    ...countdownOf({ stop, said }, rules),
     isDriverChosen: said.goesOut !== undefined,
     fuel: said.fuel ?? null,
   }));

@@ -7,7 +7,7 @@ import { perChannelList } from '../channels/channel.ts';
 import { basisOf } from '../channels/meanings.ts';
 import type { Readings } from '../channels/readings.ts';
 import type { Sample } from '../channels/sample.ts';
-import type { SampleReader, SessionStart } from '../sessions/session.ts';
+import type { SampleReader } from '../sessions/session.ts';
 import type { Feed } from '../sources/feed.ts';
 import { assessRace, type RaceFacts } from './assess.ts';
 import { callsOf } from './calls.ts';
@@ -30,7 +30,8 @@ const OUTLOOK_EVERY_MS = 10_000;
 /** Shows and speaks the pit timer, stints, race clock and fuel of the session being recorded. */
 export function createRaceBoard({ faults, sessions, readings, speech, feed, facts }: Needs) {
   const state = watched(NO_RACE);
-  const newFuelLogs = () => memoizeLast((session: SessionStart | undefined) => createFuelLog(session?.startMs ?? 0));
+  const newFuelLogs = () =>
+    memoizeLast((session: { startMs: number } | undefined) => createFuelLog(session?.startMs ?? 0));
   let fuelLogOf = newFuelLogs();
   let fuelSensors: string | undefined;
   const fuelLog = () => fuelLogOf(facts.get().drive?.session);

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import type { FlagSpell } from './flags.ts';
+import { basisSchema } from './plan/basis.ts';
 import { racePreference } from './rules.ts';
 import { stopSchema, type PitStop } from './stops/stop.ts';
 
@@ -25,6 +26,8 @@ const fuelSchema = z.object({
   litres: unknownOr(z.number()),
   /** `litres` comes from a level sensor, not from counting. */
   isMeasured: z.boolean().default(false),
+  /** So does `perLapL`. */
+  isUseSensed: z.boolean().default(false),
   tankL: unknownOr(z.number()),
   perLapL: unknownOr(z.number()),
   lapsLeft: unknownOr(rangeSchema),
@@ -41,13 +44,15 @@ const nextStopSchema = z.object({
   /** Coming in earlier costs an extra stop. Null without a race clock. */
   opens: windowEdgeSchema.nullable(),
   closes: windowEdgeSchema,
-  reason: z.enum(['fuel', 'stint']),
+  reason: z.enum(['fuel', 'stint', 'plan']),
 });
 
 export type NextStop = z.infer<typeof nextStopSchema>;
 
 /** Moments are on the session clock. Older apps send it to the pit wall too: new fields need defaults. */
 export const raceStatusSchema = z.object({
+  /** The one being recorded. */
+  session: unknownOr(z.object({ id: z.string(), startMs: z.number() })),
   /** The stop that is running. `targetMs` is a length of time, `leaveAtMs` a moment. */
   stop: unknownOr(
     z.object({
@@ -75,8 +80,12 @@ export const raceStatusSchema = z.object({
   /** Null without enough data, or where `stopsToGo` is 0. */
   nextStop: unknownOr(nextStopSchema),
   stopsToGo: unknownOr(z.number()),
-  /** The stints still to come, if each runs as long as it can. */
+  /** The stints still to come. */
   plan: z.array(stintSchema).default([]),
+  /** The plan cannot keep to the drivers' times or the stint limit. */
+  breaksRule: z.boolean().default(false),
+  /** Null with no session, or no race to plan. */
+  basis: unknownOr(basisSchema),
 });
 
 export type RaceStatus = z.infer<typeof raceStatusSchema>;

@@ -1,4 +1,4 @@
-import { sortBy } from 'es-toolkit';
+import { isEqual, pickBy, sortBy } from 'es-toolkit';
 import { z } from 'zod';
 import { defineOpenEntries, entering, fieldByField } from '../database/entry.ts';
 import type { Settings } from '../database/preferences.ts';
@@ -50,3 +50,12 @@ export const todaysRules = (preferences: Settings): SessionRules => ({
 
 export const enteringRules = (atMs: number, rules: Partial<SessionRules>) =>
   fieldByField(rules).map((field) => entering(ruleChanges, { atMs, ...field }));
+
+/** What brings a session's rules into line with the settings, from the present on. */
+export function followingRules(changes: readonly RuleChange[], settings: Settings, markMs: () => number) {
+  const held = rulesAt(changes);
+  const changed = pickBy(todaysRules(settings), (value, field) => !isEqual(value, held[field]));
+  if (Object.keys(changed).length === 0) return [];
+  // A pit wall knows the car's clock only to a second or so, and the later word must be the one that stands.
+  return enteringRules(Math.max(markMs(), ...changes.map(({ atMs }) => atMs)), changed);
+}

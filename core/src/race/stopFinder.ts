@@ -92,13 +92,24 @@ export class StopFinder {
     else this.tracker.resume({ ...stop, id: seen.id });
   }
 
+  /** A crew that cannot hear the car may start a stop that it has already found. */
+  private startByHand(atMs: number) {
+    const under = editedStops(this.sightings, this.entries.stopEdits).find(
+      ({ stop, said, seen }) =>
+        seen?.endMs === null && !said.isRemoved && stop.startMs < atMs && atMs < (stop.endMs ?? Infinity),
+    );
+    if (under?.stop.confirmed) return;
+    if (under) this.sightings = this.sightings.map((seen) => (seen === under.seen ? { ...seen, endMs: atMs } : seen));
+    this.tracker.start(atMs);
+  }
+
   /** Applies the entries up to this moment, and tells whether it is yet to be searched. */
   private reach(nowMs: number) {
     if (nowMs >= this.nextEntryMs) {
       const { rules, handStarts } = this.entries;
       this.tracker.rules = rulesAt(rules, nowMs).pit;
       for (const { atMs } of sortBy(handStarts, ['atMs'])) {
-        if (this.startedUntilMs < atMs && atMs <= nowMs) this.tracker.start((this.startedUntilMs = atMs));
+        if (this.startedUntilMs < atMs && atMs <= nowMs) this.startByHand((this.startedUntilMs = atMs));
       }
       this.nextEntryMs = Math.min(...[...rules, ...handStarts].flatMap(({ atMs }) => (atMs > nowMs ? atMs : [])));
     }

@@ -1,22 +1,27 @@
 import { expect, test } from 'vitest';
 import { strategyOf } from './strategy.ts';
 
-const [JO, KIM] = ['Jo', 'Kim'].map((name) => ({ id: name, name }));
+const DRIVERS = ['Jo', 'Kim'].map((name) => ({ name, drivenMs: 0, leastMs: 0, mostMs: Infinity }));
 const minutes = (count) => count * 60_000;
 
 /** An hour into the race, half way round lap 31. Laps take 2 minutes, stops 5, and a tank lasts 100. */
 const planFor = (raceMin, more) =>
-  strategyOf({
-    nowMs: minutes(60),
-    pace: { lapMs: minutes(2), lapsAt: () => 30.5 },
-    race: raceMin && { startMs: 0, endMs: minutes(raceMin) },
-    left: { fuelMs: minutes(40), stintMs: minutes(60) },
-    fresh: { fuelMs: minutes(100), stintMs: minutes(120) },
-    stopMs: minutes(5),
-    stint: { number: 1, driver: JO },
-    drivers: [JO, KIM],
-    ...more,
-  });
+  strategyOf(
+    {
+      fromMs: minutes(60),
+      seat: { number: 1, driver: 'Jo', goneMs: minutes(60), isOpen: false },
+      fuelMs: minutes(40),
+      tankMs: minutes(100),
+      lastLapMs: 0,
+      limitMs: minutes(120),
+      stopMs: minutes(5),
+      drivers: DRIVERS,
+      wishes: [],
+      ...more,
+    },
+    raceMin && minutes(raceMin),
+    { lapMs: minutes(2), lapsAt: () => 30.5 },
+  );
 
 test('the window opens once the remaining tanks reach the flag, and closes with the fuel', () => {
   // Two stops and two tanks cover 210 minutes, so the first may come at 90 minutes: 15 laps on.
@@ -32,12 +37,12 @@ test('the window opens once the remaining tanks reach the flag, and closes with 
 });
 
 test('the stint limit closes the window when it comes first', () => {
-  const { nextStop } = planFor(300, { left: { fuelMs: minutes(40), stintMs: minutes(10) } });
+  const { nextStop } = planFor(300, { limitMs: minutes(70) });
   expect(nextStop).toMatchObject({ closes: { lap: 35 }, reason: 'stint' });
 });
 
 test('without a race clock or the size of the tank, no stops are counted', () => {
   const unplanned = { stopsToGo: null, plan: [], nextStop: { opens: null, closes: { lap: 50 } } };
   expect(planFor(null)).toMatchObject(unplanned);
-  expect(planFor(300, { fresh: { fuelMs: Infinity, stintMs: minutes(120) } })).toMatchObject(unplanned);
+  expect(planFor(300, { tankMs: Infinity })).toMatchObject(unplanned);
 });

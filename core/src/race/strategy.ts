@@ -1,70 +1,58 @@
-import { range } from 'es-toolkit';
-import type { Driver } from '../garage/drivers.ts';
 import type { Pace } from './pace.ts';
-import type { RaceClock, RaceStatus, Stint } from './raceStatus.ts';
-import { driverAfter } from './stints.ts';
+import { hasLimits } from './plan/basis.ts';
+import { limitLeftMs, type Situation } from './plan/brief.ts';
+import { isBrokenRule, planOf } from './plan/plan.ts';
+import type { NextStop, RaceStatus } from './raceStatus.ts';
 
-/** Lengths of driving time. Infinity where there is no such limit, or none is known. */
-interface Reach {
-  fuelMs: number;
-  stintMs: number;
+const ALIKE_MS = 1000;
+
+interface Strategy extends Pick<RaceStatus, 'nextStop' | 'stopsToGo' | 'plan' | 'breaksRule'> {
+  /** Who drives on from the stop that is running, or else from the next. Undefined without a plan. */
+  goesOut?: string | null;
 }
 
-export interface Situation {
-  nowMs: number;
-  pace: Pace;
-  race: RaceClock | null;
-  /** From now, and from leaving the pits with a full tank and a fresh driver. */
-  left: Reach;
-  fresh: Reach;
-  stopMs: number;
-  stint: { number: number; driver: Driver | null };
-  drivers: readonly Driver[];
+const NO_STRATEGY: Strategy = { nextStop: null, stopsToGo: null, plan: [], breaksRule: false };
+
+function reasonFor(situation: Situation, closesMs: number): NextStop['reason'] {
+  const closesIn = (ms: number) => situation.fromMs + ms < closesMs + ALIKE_MS;
+  if (closesIn(limitLeftMs(situation, 0))) return 'stint';
+  return closesIn(situation.fuelMs) ? 'fuel' : 'plan';
 }
 
-/** More than this comes from a slip in the settings. */
-const MOST_STOPS = 200;
+/** The plan as the dash and the board show it. Without `flagMs`, there is only the last lap on which to come in. */
+export function strategyOf(situation: Situation, flagMs: number | null, pace: Pace): Strategy {
+  const { fromMs, fuelMs, tankMs, seat } = situation;
+  if (!hasLimits(situation)) return NO_STRATEGY;
+  if (flagMs !== null && flagMs <= fromMs) return { ...NO_STRATEGY, stopsToGo: 0 };
 
-/** The fewest stops that reach the flag, and the laps between which the next one keeps to that. */
-export function strategyOf(situation: Situation): Pick<RaceStatus, 'nextStop' | 'stopsToGo' | 'plan'> {
-  const { nowMs, pace, race, left, fresh, stopMs } = situation;
-  const closesMs = nowMs + Math.max(0, Math.min(left.fuelMs, left.stintMs));
-  const cycleMs = stopMs + Math.min(fresh.fuelMs, fresh.stintMs);
-  const shortMs = (race?.endMs ?? NaN) - closesMs;
-  if (closesMs === Infinity) return { nextStop: null, stopsToGo: null, plan: [] };
-  if (shortMs <= 0) return { nextStop: null, stopsToGo: 0, plan: [] };
+  const found = flagMs === null ? undefined : planOf({ ...situation, flagMs });
+  const isTankUnknown = fuelMs < Infinity && tankMs === Infinity;
+  const plan = found && (found.stops === 0 || !isTankUnknown) ? found : undefined;
 
-  const count = Math.ceil(shortMs / cycleMs);
-  const isTankUnknown = left.fuelMs < Infinity && fresh.fuelMs === Infinity;
-  const isPlanned = race !== null && count >= 1 && count <= MOST_STOPS && !isTankUnknown;
-
-  const lapsNow = pace.lapsAt(nowMs);
+  const lapsNow = pace.lapsAt(fromMs);
   const edgeAt = (atMs: number, toWhole: (laps: number) => number) => ({
     atMs: Math.round(atMs),
-    lap: Math.max(Math.floor(lapsNow) + 1, toWhole(lapsNow + (atMs - nowMs) / pace.lapMs)),
+    lap: Math.max(Math.floor(lapsNow) + 1, toWhole(lapsNow + (atMs - fromMs) / pace.lapMs)),
   });
+  const closesMs = plan?.window.closesMs ?? fromMs + Math.min(fuelMs, limitLeftMs(situation, 0));
   const closes = edgeAt(closesMs, Math.floor);
-  const earliest = isPlanned ? edgeAt(race.endMs - count * cycleMs, Math.ceil) : null;
+  const earliest = plan ? edgeAt(plan.window.opensMs, Math.ceil) : null;
   const opens = earliest && { ...earliest, lap: Math.min(earliest.lap, closes.lap) };
-  return {
-    nextStop: pace.lapMs > 0 ? { opens, closes, reason: left.fuelMs < left.stintMs ? 'fuel' : 'stint' } : null,
-    stopsToGo: isPlanned ? count : null,
-    plan: isPlanned
-      ? plannedStints(
-          situation,
-          range(count).map((index) => closesMs + index * cycleMs),
-          race.endMs,
-        )
-      : [],
-  };
-}
+  const hasStop = pace.lapMs > 0 && closesMs < Infinity && plan?.stops !== 0;
+  const nextStop = hasStop ? { opens, closes, reason: reasonFor(situation, closesMs) } : null;
+  if (!plan) return { ...NO_STRATEGY, nextStop };
 
-function plannedStints({ stint, drivers, stopMs }: Situation, stopsAtMs: number[], flagMs: number): Stint[] {
-  let { driver } = stint;
-  return stopsAtMs.map((atMs, index) => ({
-    number: stint.number + index + 1,
-    driver: (driver = driverAfter(drivers, driver))?.name ?? null,
-    startMs: Math.round(Math.min(atMs + stopMs, flagMs)),
-    endMs: Math.round(stopsAtMs[index + 1] ?? flagMs),
-  }));
+  const [first, ...toCome] = plan.stints;
+  return {
+    nextStop,
+    stopsToGo: plan.stops,
+    plan: toCome.map(({ number, driver, startMs, endMs }) => ({
+      number,
+      driver,
+      startMs: Math.round(startMs),
+      endMs: Math.round(endMs),
+    })),
+    breaksRule: plan.problems.some(isBrokenRule),
+    goesOut: seat.isOpen || first.fuelStopsMs.length > 0 ? first.driver : toCome.at(0)?.driver,
+  };
 }

@@ -10,6 +10,7 @@ import { Refusal } from '../refusal.ts';
 import type { Wall } from './context.ts';
 import type { Guest } from './gate.ts';
 import { createPace } from './pace.ts';
+import { raceNewsFor } from './race/raceEdits.ts';
 import { fillTopic } from './relay.ts';
 import { sessionShelf } from './sessionShelf.ts';
 
@@ -20,7 +21,8 @@ const PIECE_BYTES = 50_000;
 export type Deliver = (read: () => Promise<WallEvent>) => Promise<number>;
 
 /** Sends a wall what it says that it lacks, and each later back-fill of the traces that it shows. */
-export function createCatchUp({ database, relay, limits }: Wall, guest: Guest, deliver: Deliver) {
+export function createCatchUp(wall: Wall, guest: Guest, deliver: Deliver) {
+  const { database, relay, limits } = wall;
   const { socket, teamId, fail } = guest;
   const shelfOf = (sessionId: string) => sessionShelf(database, { teamId, sessionId });
   const pace = createPace(limits.viewerAsksPerSecond, limits.viewerBytesPerSecond);
@@ -85,10 +87,13 @@ export function createCatchUp({ database, relay, limits }: Wall, guest: Guest, d
     });
   }
 
-  return function take({ pages, traces }: CatchUp) {
+  return function take({ pages, races = [], traces }: CatchUp) {
     if (traces) trace(traces.sessionId);
     queue(async () => {
       for (const held of pages) await sendPages(held);
+      for (const held of races) {
+        await send(async () => ({ type: 'race', carId: held.carId, ...(await raceNewsFor(wall, teamId, held)) }));
+      }
       if (traces) await sendTraces(traces.sessionId, {}, traces.spans);
     });
   };

@@ -1,4 +1,4 @@
-import { entryKey, newerEntries, type Entry } from '@rtd/core/database/entry';
+import { entryKey, newerEntries, type Entry, type EntryChange } from '@rtd/core/database/entry';
 import { itemsOf } from '@rtd/core/database/shelf';
 import { SHELVES, teamDeletions } from '@rtd/core/wall/wire/listing';
 import { digestedEntry } from '@rtd/core/wall/wire/record';
@@ -6,6 +6,7 @@ import type { Digested } from '@rtd/core/wall/wire/summary';
 import { Declined } from '@rtd/core/wall/wire/uplink';
 import { inTransaction, type Queries } from '../database.ts';
 import type { Wall } from './context.ts';
+import { logEdit } from './race/editLog.ts';
 import { editTopic } from './relay.ts';
 import { queriesOn, type SessionKey } from './sessionShelf.ts';
 
@@ -45,8 +46,8 @@ export function entryShelf(
     if (opened.length === 0) throw new Declined('The team has as many cars as the server keeps.');
   }
 
-  /** Gives the car on the pit wall that the change concerns, if any. */
-  async function store(transaction: Queries, theirs: readonly Entry[]) {
+  /** `decide` is given the entries that theirs would replace. `carId` is the car on the wall that it concerns, if any. */
+  async function store(transaction: Queries, theirs: readonly EntryChange[], decide: (ours: Entry[]) => Entry[]) {
     const within = on(transaction);
     // A team's merges take turns, so that none overwrites a newer entry.
     await transaction.query('SELECT FROM teams WHERE id = $1 FOR NO KEY UPDATE', [teamId]);
@@ -54,15 +55,15 @@ export function entryShelf(
       `${SELECT} ${OWN} AND (kind, id) IN (SELECT * FROM unnest($3::text[], $4::text[]))`,
       [theirs.map(({ kind }) => kind), theirs.map(({ id }) => id)],
     );
-    const newer = newerEntries(ours, theirs).map((entry) => ({ ...entry, digest: digestedEntry(entry).digest }));
-    if (newer.length === 0) return null;
+    const newer = decide(ours);
+    if (newer.length === 0) return undefined;
 
     if (!('sessionId' in owner)) await openShelf(transaction);
     await within(
       `INSERT INTO ${table} SELECT $1, $2, kind, id, json, revision, digest
        FROM json_populate_recordset(NULL::entries, $3) ON CONFLICT (team_id, ${column}, kind, id)
        DO UPDATE SET json = excluded.json, revision = excluded.revision, digest = excluded.digest`,
-      [JSON.stringify(newer)],
+      [JSON.stringify(newer.map((entry) => ({ ...entry, digest: digestedEntry(entry).digest })))],
     );
     const [{ isOver }] = await within<{ isOver: boolean }>(
       `SELECT count(*) > $3 OR sum(octet_length(json)) > $4 AS "isOver" ${OWN}`,
@@ -71,14 +72,28 @@ export function entryShelf(
     if (isOver) throw new Declined('It has as many edits as the server keeps.');
     if ('shelf' in owner && owner.shelf === SHELVES.deletions) await applyDeletions(transaction, teamId, newer);
 
-    const [{ carId }] = await within<{ carId: string | null }>(
+    const [{ carId, number }] = await within<{ carId: string | null; number: number }>(
       `UPDATE ${owners} SET last_edit = next_edit($1), ${onEdit} WHERE team_id = $1 AND id = $2
-       RETURNING car_id AS "carId"`,
+       RETURNING car_id AS "carId", last_edit::float8 AS number`,
     );
-    return carId;
+    const before = new Map(ours.map((entry) => [entryKey(entry), entry.json]));
+    const changes = newer.map(({ kind, id, json }) => ({
+      kind,
+      id,
+      json,
+      before: before.get(entryKey({ kind, id })) ?? null,
+    }));
+    return { carId, number, newer, changes };
+  }
+
+  async function announce(carId: string, sentByCarId: string | null = null) {
+    if (carId !== sentByCarId) await relay.publish(editTopic(carId), null);
+    await relay.publish(teamId, { type: 'raceEdited', carId });
   }
 
   return {
+    store,
+    announce,
     all: () => on(database)<Entry>(`${SELECT} ${IN_REACH}`, [kinds]),
     withDigests: (digests: readonly number[]) =>
       on(database)<Entry>(`${SELECT} ${IN_REACH} AND digest = ANY($4)`, [kinds, digests]),
@@ -91,8 +106,21 @@ export function entryShelf(
     /** Takes in another copy's entries, all or none. Their car hears of it, unless it is the one that sent them. */
     async merge(theirs: readonly Entry[], sentByCarId: string | null = null) {
       const offered = theirs.filter(({ kind }) => kinds?.includes(kind) ?? true);
-      const carId = await inTransaction(database, (transaction) => store(transaction, offered));
-      if (carId && carId !== sentByCarId) await relay.publish(editTopic(carId), null);
+      const carId = await inTransaction(database, async (transaction) => {
+        const stored = await store(transaction, offered, (ours) => newerEntries(ours, offered));
+        if (!stored?.carId) return undefined;
+        const { carId, number, changes } = stored;
+        const changed = 'sessionId' in owner ? { sessionId: ownerId, entries: changes } : { settings: changes };
+        await logEdit(transaction, {
+          teamId,
+          carId,
+          number,
+          author: { role: sentByCarId ? 'car' : 'device' },
+          ...changed,
+        });
+        return carId;
+      });
+      if (carId) await announce(carId, sentByCarId);
     },
   };
 }

@@ -8,6 +8,7 @@ import { manageLibrary } from './library.ts';
 import { manageLinks } from './links.ts';
 import { serveMember } from './memberSocket.ts';
 import { takeOrders } from './orders.ts';
+import { takeRaceEdits } from './race/raceEdits.ts';
 import { createRelay } from './relay.ts';
 import { manageTeams } from './teams.ts';
 import { serveViewer } from './viewerSocket.ts';
@@ -29,5 +30,6 @@ export async function servePitWall(app: FastifyInstance, needs: Omit<Wall, 'rela
   manageLinks(app, wall);
   manageLibrary(app, wall);
   takeOrders(app, wall);
+  takeRaceEdits(app, wall);
   serveArchive(app, wall);
 }

@@ -78,6 +78,14 @@ export async function wallOn(pass) {
 
 export const wallOf = async (car, role = 'crew') => wallOn(await passOf(car, role));
 
+/** The first car's race, as a wall that shows it has it. */
+export async function raceOn({ car }) {
+  const view = () => car.state.get().race;
+  car.race.follow();
+  await until(() => view().isLoaded);
+  return { ...car.race, view, takenBy: (phone) => until(() => (phone.wall.step(), view().waiting === 0)) };
+}
+
 export async function rowsOf(reader, sessionId, span) {
   const rows = [];
   for await (const block of reader.blocks(sessionId, span)) {

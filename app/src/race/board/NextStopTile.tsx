@@ -9,7 +9,7 @@ import { Text } from '../../ui/Text';
 import { formatRange, NOT_ENOUGH_DATA } from '../terms/wording';
 import type { RaceTileProps } from './tile';
 
-const REASONS = { fuel: 'For fuel', stint: 'Stint limit' };
+const REASONS = { fuel: 'For fuel', stint: 'Stint limit', plan: 'As planned' };
 
 function whenOf({ opens, closes }: NextStop, nowMs: number) {
   if (opens && opens.atMs > nowMs) return `opens in ${Math.ceil((opens.atMs - nowMs) / 60_000)} min`;
@@ -19,21 +19,25 @@ function whenOf({ opens, closes }: NextStop, nowMs: number) {
 
 /** The window for the next stop, or the stop that is running. */
 export function NextStopTile({ status, nowMs, style }: RaceTileProps) {
-  const { stop, nextStop, stopsToGo, nextDriver, drivers, finishMs } = status;
+  const { stop, nextStop, stopsToGo, nextDriver, drivers, finishMs, breaksRule } = status;
   if (stop) return <RunningStopTile {...{ stop, nowMs, style }} />;
 
   const facts = compact([
-    nextStop && REASONS[nextStop.reason],
+    breaksRule ? 'The plan breaks a rule' : nextStop && REASONS[nextStop.reason],
     stopsToGo && `${countOf(stopsToGo, 'stop')} to go`,
     nextStop && nextDriver && drivers.length > 1 && `${nextDriver} is next`,
   ]);
   const noStop = finishMs === null ? 'No stop is needed to reach the flag' : 'The race is over';
-  const footer = stopsToGo === 0 || finishMs !== null ? noStop : facts.join(' · ') || NOT_ENOUGH_DATA;
+  const footer = (stopsToGo === 0 && !breaksRule) || finishMs !== null ? noStop : facts.join(' · ') || NOT_ENOUGH_DATA;
   return (
     <FigurePanel
       title="Next stop"
       note={nextStop ? whenOf(nextStop, nowMs) : ''}
-      footer={<Text kind="small">{footer}</Text>}
+      footer={
+        <Text kind="small" tone={breaksRule ? 'warn' : undefined}>
+          {footer}
+        </Text>
+      }
       style={style}
     >
       {nextStop ? (

@@ -1,8 +1,5 @@
 import { clamp } from 'es-toolkit';
 import { useState } from 'react';
-import { useCockpit } from '../../state/contexts';
-import { useLive } from '../../state/live';
-import { DriverSheet } from '../../timing/laps/DriverSheet';
 import { Button } from '../../ui/Button';
 import { Row } from '../../ui/stacks';
 import { Text } from '../../ui/Text';
@@ -10,6 +7,8 @@ import { themedStyles } from '../../ui/theme';
 import { RADIUS, space, touch } from '../../ui/tokens';
 import { Touch } from '../../ui/Touch';
 import { useSize } from '../../ui/useSize';
+import { useDesk, useRace } from '../terms/desk';
+import { ChooseDriver } from './ChooseDriver';
 
 const MOST_BUTTONS = 5;
 const LONG_NAME = 9;
@@ -26,8 +25,8 @@ interface DriverButtonsProps {
 /** One gloved tap says who drives. */
 export function DriverButtons({ first, chosen, role, fill }: DriverButtonsProps) {
   const styles = useStyles();
-  const { setDriver } = useCockpit().race;
-  const drivers = useLive(({ race }) => race.drivers);
+  const { setDriver } = useDesk().crew;
+  const drivers = useRace((race) => race.drivers);
   const [isChoosing, setChoosing] = useState(false);
   const from = Math.max(0, drivers.indexOf(first ?? ''));
   const [room, onLayout] = useSize();
@@ -71,7 +70,7 @@ export function DriverButtons({ first, chosen, role, fill }: DriverButtonsProps)
         />
       )}
       {isChoosing && (
-        <DriverSheet title="Driver" driver={chosen} onChange={setDriver} onClose={() => setChoosing(false)} />
+        <ChooseDriver title="Driver" driver={chosen} onChange={setDriver} onClose={() => setChoosing(false)} />
       )}
     </Row>
   );

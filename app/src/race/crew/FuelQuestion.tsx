@@ -1,16 +1,15 @@
 import type { SessionStart } from '@rtd/core/sessions/session';
-import { useCockpit } from '../../state/contexts';
-import { useLive } from '../../state/live';
 import { Button } from '../../ui/Button';
 import { Notice } from '../../ui/Notice';
+import { useDesk, useRace } from '../terms/desk';
 import { fuelQuestionOn } from '../terms/wording';
 import { useEditStop } from './StopSheet';
 
 /** Nothing, unless the fuel range waits for the crew's word on a stop. */
-export function FuelQuestion({ session }: { session: SessionStart }) {
-  const { correctStop } = useCockpit().editor;
+export function FuelQuestion({ session }: { session: Pick<SessionStart, 'id' | 'startMs'> }) {
+  const { correctStop } = useDesk().editor;
   const edit = useEditStop(session);
-  const stop = useLive(({ race }) => race.stops.find(({ id }) => id === race.fuel.question?.stopId));
+  const stop = useRace((race) => race.stops.find(({ id }) => id === race.fuel.question?.stopId));
   if (!stop) return null;
   const say = (addedL: number | null, isFull: boolean) => correctStop(session.id, stop, { fuel: { addedL, isFull } });
   return (

@@ -1,15 +1,14 @@
 import { litresSchema } from '@rtd/core/race/stops/stop';
 import { useState } from 'react';
 import { MeasureField } from '../../channels/MeasureField';
-import { useCockpit } from '../../state/contexts';
-import { useLive } from '../../state/live';
 import { Button } from '../../ui/Button';
 import { DraftSheet } from '../../ui/DraftSheet';
+import { useDesk, useRace } from '../terms/desk';
 import { LITRES } from '../terms/measures';
 
 export function FuelSheet({ onClose }: { onClose(): void }) {
-  const { setFuel } = useCockpit().race;
-  const tankL = useLive(({ race }) => race.fuel.tankL);
+  const { setFuel } = useDesk().crew;
+  const tankL = useRace((race) => race.fuel.tankL);
   const [litres, setLitres] = useState<number | null>(null);
   const { data, error } = litresSchema.max(tankL ?? Infinity, 'That is more than the tank holds.').safeParse(litres);
   return (

@@ -2,28 +2,30 @@ import { formatClock } from '@rtd/core/channels/numbers';
 import { minutesSchema, racePreference } from '@rtd/core/race/rules';
 import { parseClock } from '@rtd/core/race/stops/stopForm';
 import { useState } from 'react';
-import { useCockpit } from '../../state/contexts';
 import { useLive } from '../../state/live';
 import { usePreference } from '../../state/preferences';
 import { ConfirmButton } from '../../ui/ConfirmButton';
 import { DraftSheet } from '../../ui/DraftSheet';
 import { NumberField, TextField } from '../../ui/TextField';
+import { useDesk, useRace } from '../terms/desk';
 
 export function RaceClockSheet({ onClose }: { onClose(): void }) {
-  const { race, feed } = useCockpit();
-  const raceClock = useLive((state) => state.race.race);
+  const desk = useDesk();
+  const raceClock = useRace(({ race }) => race);
   const [settings, setSettings] = usePreference(racePreference);
   const presentMin = raceClock ? (raceClock.endMs - raceClock.startMs) / 60_000 : settings.lengthMin;
   const [lengthMin, setLength] = useState(presentMin);
   const [gone, setGone] = useState('');
-  const nowMs = useLive(({ sessionMs }) => sessionMs);
+  const nowMs = useLive(desk.clock);
   const length = minutesSchema.safeParse(lengthMin);
   const goneError = gone.trim() && !(parseClock(gone) >= 0) ? 'Enter a time such as 12:30.' : undefined;
 
   async function start() {
-    const startMs = gone.trim() ? feed.nowMs() - parseClock(gone) : (raceClock?.startMs ?? feed.nowMs());
-    await race.setRaceClock({ startMs, endMs: startMs + 60_000 * (length.data ?? 0) });
-    await setSettings({ ...settings, lengthMin });
+    const startMs = gone.trim() ? desk.nowMs() - parseClock(gone) : (raceClock?.startMs ?? desk.nowMs());
+    await Promise.all([
+      desk.crew.setRaceClock({ startMs, endMs: startMs + 60_000 * (length.data ?? 0) }),
+      setSettings({ ...settings, lengthMin }),
+    ]);
   }
 
   const clearButton = (
@@ -32,7 +34,7 @@ export function RaceClockSheet({ onClose }: { onClose(): void }) {
       title="Clear the race clock?"
       detail="Stops, stints and laps are kept."
       action="Clear the clock"
-      onConfirm={() => race.setRaceClock(null).then(onClose)}
+      onConfirm={() => desk.crew.setRaceClock(null).then(onClose)}
     />
   );
   return (

@@ -3,17 +3,12 @@ import { drivenMs } from '@rtd/core/race/stints';
 import { hideTimesPreference } from '@rtd/core/timing/preferences';
 import { uniq } from 'es-toolkit';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
-import Flag from 'lucide-react-native/icons/flag';
-import Fuel from 'lucide-react-native/icons/fuel';
+import ListOrdered from 'lucide-react-native/icons/list-ordered';
 import TimerReset from 'lucide-react-native/icons/timer-reset';
 import Users from 'lucide-react-native/icons/users';
-import { useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { useRouter } from '../../navigation/routes';
-import { useCockpit } from '../../state/contexts';
 import { useLive, useLiveEvery } from '../../state/live';
 import { usePreference } from '../../state/preferences';
-import { Button } from '../../ui/Button';
 import { ListRow } from '../../ui/ListRow';
 import { Panel } from '../../ui/Panel';
 import { Screen } from '../../ui/Screen';
@@ -25,57 +20,67 @@ import { NextStopTile } from '../board/NextStopTile';
 import { RaceClocks } from '../board/RaceClocks';
 import { StintTile } from '../board/StintTile';
 import { StintTimeline } from '../board/StintTimeline';
+import { useDesk } from '../terms/desk';
 import { driverName } from '../terms/wording';
 import { DriverButtons } from './DriverButtons';
 import { FuelQuestion } from './FuelQuestion';
-import { FuelSheet } from './FuelSheet';
-import { RaceClockSheet } from './RaceClockSheet';
+import { RaceActions } from './RaceActions';
 import { StopList } from './StopList';
 
-/** The crew's page in the car. */
+/** The crew's page, in the car or on the pit wall. */
 export function RaceScreen() {
-  const { openScreen } = useRouter();
-  const session = useLive(({ recorder }) => recorder.session);
-  const lastSessionId = useLive(({ timing }) => timing.sessionId);
-  const { stops, stints, race, finishMs } = useLive((state) => state.race);
-  const driver = useLive(({ timing }) => timing.driver);
+  const desk = useDesk();
+  const { session, stops, stints, race, finishMs, breaksRule } = useLive(desk.race);
+  const [lastSessionId, driver] = [useLive(desk.sessionId), useLive(desk.driver)];
+  const canEdit = desk.role !== 'viewer';
   const isRoomy = useWindowClass().size !== 'compact';
   const Columns = isRoomy ? Row : Stack;
   return (
     <Screen title="Race" actions={<Clocks />}>
-      {session && <FuelQuestion session={session} />}
+      {session && canEdit && <FuelQuestion session={session} />}
       <Board />
-      <Actions />
+      {canEdit && <RaceActions />}
       <Columns align={isRoomy ? 'flex-start' : 'stretch'}>
         <Panel title="In the car" fill={isRoomy}>
-          <DriverButtons chosen={driver} role="Driving" />
+          {canEdit && <DriverButtons chosen={driver} role="Driving" />}
           <DriverTotals />
         </Panel>
         {session && (
           <Stack fill={isRoomy}>
-            <StopList session={session} stops={stops} stints={stints} span={{ race, finishMs }} />
+            <StopList session={session} stops={stops} stints={stints} span={{ race, finishMs }} isReadOnly={!canEdit} />
           </Stack>
         )}
       </Columns>
       <Panel gap={0}>
         <ListRow
-          icon={Users}
-          title="Drivers and fuel"
-          detail="Driving order, stint limit and tank"
-          onPress={() => openScreen('RaceSettings')}
+          icon={ListOrdered}
+          title="Plan"
+          tone={breaksRule ? 'warn' : undefined}
+          detail={breaksRule ? 'It cannot keep every rule' : 'Stints to the flag, and the fuel to save'}
+          onPress={() => desk.open('RacePlan')}
         />
-        <ListRow
-          icon={TimerReset}
-          title="Pit timer"
-          detail="Required stop time, speed limit and saved rules"
-          onPress={() => openScreen('PitRules')}
-        />
+        {canEdit && (
+          <>
+            <ListRow
+              icon={Users}
+              title="Drivers and fuel"
+              detail="Driving order, stint limit and tank"
+              onPress={() => desk.open('RaceSettings')}
+            />
+            <ListRow
+              icon={TimerReset}
+              title="Pit timer"
+              detail="Required stop time and speed limit"
+              onPress={() => desk.open('PitRules')}
+            />
+          </>
+        )}
         {lastSessionId && (
           <ListRow
             icon={ClipboardList}
             title="Race report"
             detail="Each driver’s pace, time in the pits and fuel"
-            onPress={() => openScreen('RaceReport', { sessionId: lastSessionId })}
+            onPress={() => desk.open('RaceReport')}
           />
         )}
       </Panel>
@@ -83,16 +88,16 @@ export function RaceScreen() {
   );
 }
 
-const useNow = () => ({
-  status: useLive(({ race }) => race),
-  nowMs: useLiveEvery(500, ({ sessionMs }) => sessionMs),
-});
+function useNow() {
+  const { race, clock } = useDesk();
+  return { status: useLive(race), nowMs: useLiveEvery(500, clock) };
+}
 
 const Clocks = () => <RaceClocks {...useNow()} />;
 
 function Board() {
   const { status, nowMs } = useNow();
-  const laps = useLive(({ timing }) => timing.laps);
+  const laps = useLive(useDesk().laps);
   const [hidesTimes] = usePreference(hideTimesPreference);
   return (
     <>
@@ -103,39 +108,6 @@ function Board() {
       </Row>
       <StintTimeline {...status} laps={hidesTimes ? [] : laps} nowMs={nowMs} isLive />
     </>
-  );
-}
-
-function Actions() {
-  const { openTab } = useRouter();
-  const { startStop, endStop } = useCockpit().race;
-  const { stop, race } = useLive(({ race }) => race);
-  const [sheet, setSheet] = useState<'clock' | 'fuel'>();
-  const close = () => setSheet(undefined);
-  function start() {
-    startStop();
-    openTab('Dashboard');
-  }
-  return (
-    <Row wrap>
-      <Button
-        glove
-        fill
-        icon={TimerReset}
-        label={stop ? 'End stop' : 'Start a stop'}
-        onPress={stop ? endStop : start}
-      />
-      <Button glove fill icon={Fuel} label="Set fuel" onPress={() => setSheet('fuel')} />
-      <Button
-        glove
-        fill
-        icon={Flag}
-        label={race ? 'Race clock' : 'Start the race clock'}
-        onPress={() => setSheet('clock')}
-      />
-      {sheet === 'clock' && <RaceClockSheet onClose={close} />}
-      {sheet === 'fuel' && <FuelSheet onClose={close} />}
-    </Row>
   );
 }
 

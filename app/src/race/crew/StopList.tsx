@@ -9,13 +9,13 @@ import Check from 'lucide-react-native/icons/check';
 import Plus from 'lucide-react-native/icons/plus';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
-import { useCockpit } from '../../state/contexts';
 import { useUnits } from '../../state/preferences';
 import { Button, IconButton } from '../../ui/Button';
 import { ListRow } from '../../ui/ListRow';
 import { Panel } from '../../ui/Panel';
 import { Row } from '../../ui/stacks';
 import { Text } from '../../ui/Text';
+import { useDesk } from '../terms/desk';
 import { formatFuel } from '../terms/wording';
 import { useEditStop } from './StopSheet';
 import { useStopActions } from './useStopActions';
@@ -28,6 +28,7 @@ interface StopListProps {
   stops: readonly PitStop[];
   stints: readonly Stint[];
   span: RaceSpan;
+  isReadOnly?: boolean;
 }
 
 const lengthOf = (stop: PitStop) =>
@@ -44,8 +45,8 @@ function whatHappened(stop: PitStop) {
 }
 
 /** The latest first. */
-export function StopList({ session, stops, stints, span }: StopListProps) {
-  const { feed } = useCockpit();
+export function StopList({ session, stops, stints, span, isReadOnly }: StopListProps) {
+  const { nowMs } = useDesk();
   const units = useUnits();
   const edit = useEditStop(session);
   const { confirm, remove } = useStopActions(session.id);
@@ -64,11 +65,16 @@ export function StopList({ session, stops, stints, span }: StopListProps) {
   }
 
   const rowOf = (stop: PitStop) => (
-    <ListRow key={stop.id} title={titleOf(stop)} detail={detailOf(stop)} onPress={() => edit(stop)} />
+    <ListRow
+      key={stop.id}
+      title={titleOf(stop)}
+      detail={detailOf(stop)}
+      onPress={isReadOnly ? undefined : () => edit(stop)}
+    />
   );
 
   function add() {
-    const endMs = session.endMs ?? feed.nowMs();
+    const endMs = session.endMs ?? nowMs();
     const times = { startMs: Math.max(session.startMs, endMs - NEW_STOP_MS), endMs, stationaryMs: 0 };
     return edit(stopSchema.parse({ id: newId(), lapNumber: 1, confirmed: true, isByHand: true, ...times }));
   }
@@ -80,7 +86,15 @@ export function StopList({ session, stops, stints, span }: StopListProps) {
         {inRace.length === 0 && (
           <ListRow title="None yet" tone="muted" detail="A halt in the pits is timed by itself." />
         )}
-        <Button kind="plain" label="Add a missed stop" icon={Plus} onPress={add} style={{ alignSelf: 'flex-start' }} />
+        {!isReadOnly && (
+          <Button
+            kind="plain"
+            label="Add a missed stop"
+            icon={Plus}
+            onPress={add}
+            style={{ alignSelf: 'flex-start' }}
+          />
+        )}
       </Panel>
       {outsideRace.length > 0 && (
         <Panel role="group" aria-label="Outside the race" title="Outside the race" gap={0}>
@@ -97,15 +111,17 @@ export function StopList({ session, stops, stints, span }: StopListProps) {
               title={titleOf(stop)}
               detail={whatHappened(stop)}
               trailing={
-                <Row gap={0}>
-                  <IconButton
-                    label={`Confirm ${titleOf(stop)}`}
-                    icon={Check}
-                    tone="good"
-                    onPress={() => confirm(stop)}
-                  />
-                  <IconButton label={`Remove ${titleOf(stop)}`} icon={Trash} onPress={() => remove(stop)} />
-                </Row>
+                !isReadOnly && (
+                  <Row gap={0}>
+                    <IconButton
+                      label={`Confirm ${titleOf(stop)}`}
+                      icon={Check}
+                      tone="good"
+                      onPress={() => confirm(stop)}
+                    />
+                    <IconButton label={`Remove ${titleOf(stop)}`} icon={Trash} onPress={() => remove(stop)} />
+                  </Row>
+                )
               }
             />
           ))}

@@ -1,4 +1,3 @@
-import { loadRecord } from '@rtd/core/engine/storedRecord';
 import { raceEventsOf, type RaceEvents } from '@rtd/core/race/events';
 import { driverBefore } from '@rtd/core/race/stints';
 import { lapNumberAt, type PitStop } from '@rtd/core/race/stops/stop';
@@ -9,23 +8,25 @@ import User from 'lucide-react-native/icons/user';
 import { useState } from 'react';
 import { useDispatch } from 'react-redux';
 import { MeasureField } from '../../channels/MeasureField';
-import { useCockpit } from '../../state/contexts';
 import { useLive } from '../../state/live';
 import { defineShared } from '../../state/shared';
-import { DriverSheet } from '../../timing/laps/DriverSheet';
 import { Button } from '../../ui/Button';
 import { DraftSheet } from '../../ui/DraftSheet';
 import { ListRow } from '../../ui/ListRow';
 import { Divider, Row } from '../../ui/stacks';
 import { TextField } from '../../ui/TextField';
 import { Toggle } from '../../ui/Toggle';
+import { DeskContext, useDesk, type RaceDesk } from '../terms/desk';
 import { LITRES, MILLISECONDS } from '../terms/measures';
 import { driverName } from '../terms/wording';
+import { ChooseDriver } from './ChooseDriver';
 import { useStopActions } from './useStopActions';
 
 interface Subject extends RaceEvents {
   session: { id: string; startMs: number; endMs: number };
   stop: PitStop;
+  /** A pit wall has several cars. */
+  desk: RaceDesk;
   laps: readonly Lap[];
 }
 
@@ -33,16 +34,17 @@ const edited = defineShared<Subject | null>('editedStop', null);
 
 /** A session without an end is the one being recorded. */
 export function useEditStop(session: { id: string; startMs: number; endMs?: number }) {
-  const cockpit = useCockpit();
+  const desk = useDesk();
   const dispatch = useDispatch();
   return async (stop: PitStop) => {
-    const record = await loadRecord(cockpit, session.id);
+    const record = await desk.recordOf(session.id);
     dispatch(
       edited.set({
         ...raceEventsOf(record),
         laps: record.results.laps,
         stop,
-        session: { ...session, endMs: session.endMs ?? cockpit.feed.nowMs() },
+        desk,
+        session: { ...session, endMs: session.endMs ?? desk.nowMs() },
       }),
     );
   };
@@ -51,12 +53,18 @@ export function useEditStop(session: { id: string; startMs: number; endMs?: numb
 /** It stays open, with what has been typed, when the car leaves and the stop screen goes. */
 export function StopSheet() {
   const subject = useLive(edited.get);
-  return subject && <StopFields key={subject.stop.id} {...subject} />;
+  return (
+    subject && (
+      <DeskContext value={subject.desk}>
+        <StopFields key={subject.stop.id} {...subject} />
+      </DeskContext>
+    )
+  );
 }
 
 function StopFields(subject: Subject) {
   const { session, stop, stops, laps } = subject;
-  const { correctStop } = useCockpit().editor;
+  const { correctStop } = useDesk().editor;
   const { remove } = useStopActions(session.id);
   const dispatch = useDispatch();
   const close = () => dispatch(edited.set(null));
@@ -116,7 +124,7 @@ function StopFields(subject: Subject) {
         </>
       )}
       {isChoosing && (
-        <DriverSheet
+        <ChooseDriver
           title="Driver going out"
           driver={wentOut}
           onChange={async (name) => setDriver(name)}

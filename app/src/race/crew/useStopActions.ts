@@ -1,10 +1,10 @@
 import type { PitStop } from '@rtd/core/race/stops/stop';
-import { useCockpit } from '../../state/contexts';
 import { useToasts } from '../../state/toasts';
+import { useDesk } from '../terms/desk';
 
 export function useStopActions(sessionId: string) {
   const { toast } = useToasts();
-  const { editor } = useCockpit();
+  const { editor } = useDesk();
   return {
     confirm: (stop: PitStop) => editor.correctStop(sessionId, stop, { confirmed: true }),
     async remove(stop: PitStop) {

@@ -1,5 +1,4 @@
 import { loadRecord } from '@rtd/core/engine/storedRecord';
-import { raceEventsOf } from '@rtd/core/race/events';
 import { createFuelLog } from '@rtd/core/race/fuel/fuelLog';
 import { raceReport } from '@rtd/core/race/report';
 import type { Session } from '@rtd/core/sessions/session';
@@ -34,7 +33,7 @@ export function useRaceReport({ id, startMs, endMs: storedEndMs, status }: Sessi
       const log = fuel.data ?? (await fuel.refetch({ cancelRefetch: false, throwOnError: true })).data!;
       const record = await loadRecord(storage, id);
       const endMs = status === 'recording' ? feed.nowMs() : storedEndMs;
-      return { events: raceEventsOf(record), endMs, report: raceReport({ startMs, endMs }, record, log) };
+      return { record, endMs, report: raceReport({ startMs, endMs }, record, log) };
     },
   });
   return { query, progress: fuel.progress };

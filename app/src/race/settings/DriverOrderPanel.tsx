@@ -3,7 +3,6 @@ import { without } from 'es-toolkit';
 import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import Trash from 'lucide-react-native/icons/trash';
-import { useCockpit } from '../../state/contexts';
 import { useLive } from '../../state/live';
 import { useToasts } from '../../state/toasts';
 import { IconButton } from '../../ui/Button';
@@ -11,14 +10,16 @@ import { ListRow } from '../../ui/ListRow';
 import { Panel } from '../../ui/Panel';
 import { Row } from '../../ui/stacks';
 import { Text } from '../../ui/Text';
+import { useDesk, useRace } from '../terms/desk';
 import { NameAdder } from './NameAdder';
 
 export function DriverOrderPanel() {
   const { toastFailure } = useToasts();
-  const { setDriver, setDriverOrder } = useCockpit().race;
-  const names = useLive(({ race }) => race.drivers);
+  const desk = useDesk();
+  const { setDriver, setDriverOrder } = desk.crew;
+  const names = useRace((race) => race.drivers);
   const setNames = (next: string[]) => setDriverOrder(next).catch(toastFailure);
-  const driver = useLive(({ timing }) => timing.driver);
+  const driver = useLive(desk.driver);
 
   function move(name: string, to: number) {
     const others = without(names, name);

@@ -7,12 +7,14 @@ import { Text } from '../../ui/Text';
 import { NumberField } from '../../ui/TextField';
 import { Toggle } from '../../ui/Toggle';
 import { useSettingsForm } from '../../ui/useSettingsForm';
+import { useDesk } from '../terms/desk';
 import { SPEED } from '../terms/measures';
 import { PitLanePanel } from './PitLanePanel';
 import { RuleSetsPanel } from './RuleSetsPanel';
 
 export function PitRulesScreen() {
   const field = useSettingsForm(pitRulesPreference);
+  const isInCar = useDesk().role === 'car';
   return (
     <Screen title="Pit timer" narrow>
       <Panel title="Timed stops" gap="m">
@@ -50,8 +52,8 @@ export function PitRulesScreen() {
           {...field('driverChangeS')}
         />
       </Panel>
-      <PitLanePanel />
-      <RuleSetsPanel />
+      {isInCar && <PitLanePanel />}
+      {isInCar && <RuleSetsPanel />}
     </Screen>
   );
 }

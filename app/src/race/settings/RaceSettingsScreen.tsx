@@ -1,7 +1,8 @@
+import { planRulesPreference } from '@rtd/core/race/plan/wishes';
 import { racePreference } from '@rtd/core/race/rules';
 import Flag from 'lucide-react-native/icons/flag';
+import ListOrdered from 'lucide-react-native/icons/list-ordered';
 import { MeasureField } from '../../channels/MeasureField';
-import { useRouter } from '../../navigation/routes';
 import { ListRow } from '../../ui/ListRow';
 import { Panel } from '../../ui/Panel';
 import { Screen } from '../../ui/Screen';
@@ -9,11 +10,13 @@ import { Row } from '../../ui/stacks';
 import { NumberField } from '../../ui/TextField';
 import { Toggle } from '../../ui/Toggle';
 import { useSettingsForm } from '../../ui/useSettingsForm';
+import { useDesk } from '../terms/desk';
 import { LITRES, LITRES_A_LAP } from '../terms/measures';
 import { DriverOrderPanel } from './DriverOrderPanel';
 
 export function RaceSettingsScreen() {
-  const { openScreen } = useRouter();
+  const { open } = useDesk();
+  const planField = useSettingsForm(planRulesPreference);
   const field = useSettingsForm(racePreference);
   return (
     <Screen title="Drivers and fuel" narrow>
@@ -28,6 +31,30 @@ export function RaceSettingsScreen() {
             fill
             {...field('stintWarningMin')}
           />
+        </Row>
+      </Panel>
+      <Panel title="For the plan">
+        <Row align="flex-start">
+          <NumberField
+            label="Planned length"
+            unit="min"
+            placeholder="None"
+            help="Of the race, until its clock starts."
+            fill
+            {...field('lengthMin')}
+          />
+          <NumberField
+            label="Expected lap"
+            unit="s"
+            placeholder="None"
+            help="It stands until one has been timed."
+            fill
+            {...planField('lapS')}
+          />
+        </Row>
+        <Row align="flex-start">
+          <NumberField label="Least per driver" unit="min" placeholder="None" fill {...planField('leastMin')} />
+          <NumberField label="Most per driver" unit="min" placeholder="None" fill {...planField('mostMin')} />
         </Row>
       </Panel>
       <Panel title="Fuel">
@@ -51,12 +78,18 @@ export function RaceSettingsScreen() {
           {...field('usesFuelSensors')}
         />
       </Panel>
-      <Panel>
+      <Panel gap={0}>
+        <ListRow
+          icon={ListOrdered}
+          title="Plan"
+          detail="Stints to the flag, and the fuel to save"
+          onPress={() => open('RacePlan')}
+        />
         <ListRow
           icon={Flag}
           title="Race"
           detail="Start the race clock, and follow stints, fuel and stops"
-          onPress={() => openScreen('Race')}
+          onPress={() => open('Race')}
         />
       </Panel>
     </Screen>

@@ -18,6 +18,7 @@ export async function raceToTheStop(services) {
   for (const name of DRIVERS) await type('New driver', name);
   await type('Stint limit', '45');
   await type('Tank size', '60');
+  await type('Expected use per lap', '1');
   app.driveOff();
   await open('Race');
   await tap('Start the race clock');
@@ -36,6 +37,17 @@ export async function raceToTheStop(services) {
   }
   await driveUntil((driveMs, stop) => driveMs > stop?.haltMs + 25_000);
   return { ...app, driveOn: (sinceHaltMs) => driveUntil((driveMs, stop) => driveMs > stop.haltMs + sinceHaltMs) };
+}
+
+async function tourPlan(look) {
+  await tap(/^Plan/);
+  await look('Plan');
+  await peek(look, 'Planned stint', /^3\. /);
+  await tap(/^Jo.*so far/);
+  await look('A driver’s time');
+  await type('At least', '200');
+  await tap('Save');
+  await look('Plan that breaks a rule');
 }
 
 export async function tourRace(look) {
@@ -58,6 +70,8 @@ export async function tourRace(look) {
   await peek(look, 'Fuel level', 'Set fuel');
   await peek(look, 'Race clock', 'Race clock');
   await peek(look, 'Stop', /^Lap \d · /);
+  await tourPlan(look);
+  await back();
   for (const name of ['PitRules', 'RaceSettings', 'TimingSettings']) {
     await back();
     await open(name);

@@ -52,6 +52,7 @@ async function watch(look, { services, emulator }, link) {
   await untilShown('Ideal');
   await type('Message', LONG_MESSAGE);
   await untilShown('Displayed');
+  await peek(look, 'Wall: ready-made messages', 'Edit the ready-made messages');
   await look('Wall');
   await peek(look, 'Wall: correction', 'Correct driver, fuel');
   await peek(look, 'Wall: settings', 'Settings');

@@ -13,13 +13,15 @@ import { TextField } from '../../ui/TextField';
 interface DriverSheetProps {
   title: string;
   driver: string | null;
+  /** That of the current car, unless given. */
+  order?: readonly string[];
   onChange(driver: string | null): Promise<unknown>;
   onClose(): void;
 }
 
-export function DriverSheet({ title, driver, onChange, onClose }: DriverSheetProps) {
+export function DriverSheet({ title, driver, order, onChange, onClose }: DriverSheetProps) {
   const { toastFailure } = useToasts();
-  const names = useLive(({ race }) => race.drivers);
+  const names = useLive(({ race }) => order ?? race.drivers);
   const [typed, setTyped] = useState('');
   function choose(name: string | null) {
     onClose();

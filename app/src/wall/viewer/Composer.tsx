@@ -1,9 +1,10 @@
-import { LONGEST_MESSAGE } from '@rtd/core/wall/wire/orders';
+import { cannedPreference, LONGEST_MESSAGE } from '@rtd/core/wall/wire/orders';
 import { useMutation } from '@tanstack/react-query';
 import { noop } from 'es-toolkit';
 import Pencil from 'lucide-react-native/icons/pencil';
 import SendHorizontal from 'lucide-react-native/icons/send-horizontal';
 import { useState } from 'react';
+import { StyleSheet } from 'react-native';
 import { useLive, useLiveStore } from '../../state/live';
 import { defineShared } from '../../state/shared';
 import { Button, IconButton } from '../../ui/Button';
@@ -12,13 +13,14 @@ import { Text } from '../../ui/Text';
 import { TextField } from '../../ui/TextField';
 import { useTheme } from '../../ui/theme';
 import { RADIUS, space } from '../../ui/tokens';
+import { CannedSheet } from './CannedSheet';
 import { useWall, type CarPanelProps } from './context';
 import { CorrectionSheet } from './CorrectionSheet';
+import { useFollowRace } from './race/useFollowRace';
+import { ofCar } from './wallState';
 
-const CANNED = [
-  ['Pit now', 'Pit next lap', 'Fuel OK?'],
-  ['Yellow flag', 'Save fuel', 'Push'],
-];
+/** Three of these share a row. */
+const SHORT_MESSAGE = 12;
 
 /** By car. It outlasts a look at the traces, or a turn of the tablet. */
 const unsent = defineShared<Record<string, string | undefined>>('unsentMessages', {});
@@ -26,7 +28,12 @@ const unsent = defineShared<Record<string, string | undefined>>('unsentMessages'
 export function Composer({ car }: CarPanelProps) {
   const wall = useWall();
   const { accent } = useTheme();
+  const [isEditing, setEditing] = useState(false);
   const [isCorrecting, setCorrecting] = useState(false);
+  useFollowRace(car);
+  const canned = useLive(
+    ofCar(car, ({ state }) => (state.race.version > 0 ? car.race.settings.get(cannedPreference) : undefined)),
+  );
   const store = useLiveStore();
   const typed = useLive(unsent.get)[car.id] ?? '';
   const setTyped = (text: string) => store.dispatch(unsent.set({ ...unsent.get(store.getState()), [car.id]: text }));
@@ -45,24 +52,23 @@ export function Composer({ car }: CarPanelProps) {
         </Text>
         <Button
           kind="plain"
-          label="Driver, fuel"
-          aria-label="Correct driver, fuel"
+          label="Edit"
+          aria-label="Edit the ready-made messages"
+          disabled={!canned}
           icon={Pencil}
-          onPress={() => setCorrecting(true)}
+          onPress={() => setEditing(true)}
         />
       </Row>
-      {CANNED.map((texts) => (
-        <Row key={texts[0]} align="stretch">
-          {texts.map((text) => (
-            <Button
-              key={text}
-              label={text}
-              onPress={() => send(text)}
-              style={{ flex: 1, flexGrow: 1, paddingHorizontal: 0 }}
-            />
-          ))}
-        </Row>
-      ))}
+      <Row wrap align="stretch">
+        {canned?.map((text) => (
+          <Button
+            key={text}
+            label={text}
+            onPress={() => send(text)}
+            style={[styles.canned, text.length > SHORT_MESSAGE && styles.long]}
+          />
+        ))}
+      </Row>
       <Row align="flex-start">
         <TextField
           label="Message"
@@ -84,7 +90,14 @@ export function Composer({ car }: CarPanelProps) {
           style={{ backgroundColor: accent, borderRadius: RADIUS }}
         />
       </Row>
+      <Button kind="plain" label="Correct driver, fuel" onPress={() => setCorrecting(true)} />
       {isCorrecting && <CorrectionSheet car={car} onClose={() => setCorrecting(false)} />}
+      {isEditing && <CannedSheet car={car} onClose={() => setEditing(false)} />}
     </Stack>
   );
 }
+
+const styles = StyleSheet.create({
+  canned: { flexGrow: 1, flexBasis: '30%', paddingHorizontal: 0 },
+  long: { flexBasis: '60%', paddingHorizontal: space.s },
+});

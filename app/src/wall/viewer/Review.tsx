@@ -1,13 +1,10 @@
-import { formatClock } from '@rtd/core/channels/numbers';
 import { recordOf } from '@rtd/core/wall/viewer/archive';
-import type { ArchivedSession } from '@rtd/core/wall/wire/downlink';
 import { useQuery } from '@tanstack/react-query';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import ChartLine from 'lucide-react-native/icons/chart-line';
 import Download from 'lucide-react-native/icons/download';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import Trash from 'lucide-react-native/icons/trash';
-import { DateTime } from 'luxon';
 import { useState } from 'react';
 import { LapWorkspace } from '../../analysis/lap/LapWorkspace';
 import { ExportSheet } from '../../logs/ExportSheet';
@@ -20,10 +17,8 @@ import { Screen } from '../../ui/Screen';
 import { ChoiceSheet } from '../../ui/Select';
 import { Row } from '../../ui/stacks';
 import { useWall, type CarPanelProps } from './context';
+import { sessionTitle } from './sessionTitle';
 import { useCorrectedReader } from './useCorrectedReader';
-
-const titleOf = ({ startedUtcMs, startMs, endMs }: ArchivedSession) =>
-  `${DateTime.fromMillis(startedUtcMs).toFormat('ccc d LLL yyyy, HH:mm')} · ${formatClock(endMs - startMs)}`;
 
 /** The Analysis screens, over the server's copy of a session. They hold still while the race goes on. */
 export function Review({ car, lap }: CarPanelProps & { lap?: number }) {
@@ -67,7 +62,7 @@ export function Review({ car, lap }: CarPanelProps & { lap?: number }) {
       <LapWorkspace
         key={data.session.id}
         title="Analysis"
-        subtitle={titleOf(data.session)}
+        subtitle={sessionTitle(data.session)}
         actions={actions}
         reader={reader}
         session={data.session}
@@ -77,7 +72,7 @@ export function Review({ car, lap }: CarPanelProps & { lap?: number }) {
       {sheet === 'sessions' && (
         <ChoiceSheet
           label="Sessions"
-          options={data.sessions.map((session) => ({ value: session.id, label: titleOf(session) }))}
+          options={data.sessions.map((session) => ({ value: session.id, label: sessionTitle(session) }))}
           value={data.session.id}
           onChange={setChosenId}
           onClose={close}
@@ -86,7 +81,7 @@ export function Review({ car, lap }: CarPanelProps & { lap?: number }) {
       {sheet === 'delete' && (
         <Confirm
           title="Delete this session?"
-          detail={`${titleOf(data.session)} is deleted from the server for good, which makes room for more. The copy on the car’s phone stays.`}
+          detail={`${sessionTitle(data.session)} is deleted from the server for good, which makes room for more. The copy on the car’s phone stays.`}
           action="Delete from the server"
           danger
           onConfirm={() => archive.deleteSession(data.session.id).then(() => query.refetch())}

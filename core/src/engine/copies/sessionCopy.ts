@@ -39,6 +39,8 @@ export interface SessionGain {
 
 /** What a copy means for a session's entries and results, once its samples are in. */
 export interface RecordNews {
+  /** Its entries were made a moment ago, by somebody who could see the car's present. */
+  isPrompt?: boolean;
   entries: readonly Entry[];
   /** The copy's results, where it goes on for longer than ours did. */
   theirs?: { measured: Measured; madeFrom: SessionEntries };

@@ -4,7 +4,7 @@ import type { Driver } from '../../garage/drivers.ts';
 import { enteringRules, ruleChanges, rulesAt, type SessionRules } from '../../race/sessionRules.ts';
 import { driverBefore } from '../../race/stints.ts';
 import { editedStops, stopEdits, type CrewsWord } from '../../race/stops/edits.ts';
-import { isDuring, overlapMs, type PitStop, type Sighting } from '../../race/stops/stop.ts';
+import { isDuring, overlapMs, runningStop, type PitStop, type Sighting } from '../../race/stops/stop.ts';
 import { chosenTrack, driverChanges, lapEdits, type LapEdit } from '../../timing/laps/edits.ts';
 import { holdsMoment, type Lap } from '../../timing/laps/lap.ts';
 import type { Track } from '../../tracks/track.ts';
@@ -57,6 +57,9 @@ export const correctingStop =
     const said: CrewsWord = known
       ? pickBy(fields, (value, field) => !isEqual(value, known[field as keyof PitStop]))
       : { ...pick(shown, ['startMs', 'stationaryMs', 'confirmed']), endMs: shown.endMs ?? nowMs, ...fields };
+    const isRetimed = (said.startMs ?? said.endMs ?? said.isRemoved) !== undefined;
+    if (isRetimed && stop.endMs === null && record.entries.stopEdits.some(({ countdown }) => countdown))
+      said.countdown = null;
     if (goesOut === undefined) return saying(stop, said, nowMs);
     const cameIn = driverBefore(record.results.changes, Math.min(stop.startMs, said.startMs ?? Infinity));
     const isSame = goesOut === 'sameDriver' || goesOut?.id === cameIn?.id;
@@ -65,6 +68,13 @@ export const correctingStop =
       ...saying(stop, { ...said, goesOut: isSame ? 'sameDriver' : goesOut }, nowMs),
     ];
   };
+
+/** Goes with entries that come late. Whoever made them could not see this countdown, so they may only lengthen it. */
+export const holdingCountdown: Correction = ({ results }, nowMs) => {
+  const stop = runningStop(results.stops);
+  if (!stop?.confirmed || stop.targetMs === null || stop.startMs + stop.targetMs <= nowMs) return [];
+  return saying(stop, { countdown: { dueMs: stop.startMs + stop.targetMs, allowanceMs: stop.allowanceMs } }, nowMs);
+};
 
 /** Renames whoever was in the car at this moment, back to when they got in. */
 export const namingDriverAt =

@@ -3,11 +3,9 @@ import { createListeners } from '../../base/listeners.ts';
 import { createTurns } from '../../base/turns.ts';
 import { sessionsHolding } from '../../database/documents.ts';
 import { entering } from '../../database/entry.ts';
-import { driverNamed, rememberDriver, type Driver } from '../../garage/drivers.ts';
+import { rememberDriver, type Driver } from '../../garage/drivers.ts';
 import { raceChoice } from '../../outings/outing.ts';
-import type { Stint } from '../../race/raceStatus.ts';
 import { todaysRules } from '../../race/sessionRules.ts';
-import type { CrewsWord } from '../../race/stops/edits.ts';
 import type { PitStop } from '../../race/stops/stop.ts';
 import { learnedLanes } from '../../race/tracker/pitLane.ts';
 import type { Storage } from '../../storage/storage.ts';
@@ -16,29 +14,21 @@ import type { Lap } from '../../timing/laps/lap.ts';
 import type { Track } from '../../tracks/track.ts';
 import { outdatedResults, type RecordNews, type SessionCopy } from '../copies/sessionCopy.ts';
 import { takeInCopies, type Intake } from '../copies/takeIn.ts';
-import {
-  choosingTrack,
-  correctingStop,
-  editingLap,
-  namingDriverAt,
-  takingPitRules,
-  type Correction,
-} from './corrections.ts';
+import { choosingTrack, editingLap, takingPitRules, type Correction } from './corrections.ts';
 import { measureAgain } from './measureAgain.ts';
 import { mergeIntoStored, mergeOnDash } from './mergeRecord.ts';
+import { driverCalled, stopEditor } from './stopEditor.ts';
 import { storedSession, type EditableSession, type Search } from './storedSession.ts';
 
 /** Drivers are given by name, and null is one whose name is not known. */
 export type LapCorrection = Omit<LapEdit, 'atMs' | 'driver'> & { driver?: string | null };
-export type StopCorrection = Omit<CrewsWord, 'goesOut' | 'isRemoved'>;
 
 /** Corrects any session, and needs only the storage. A session that is on the dash is corrected there. */
 export function createEditor(storage: Storage, onDash?: (sessionId: string) => EditableSession | undefined) {
   const { documents, preferences, sessions, tracks } = storage;
   const [inTurn, oneIntakeAtATime] = [createTurns(), createTurns()];
   const intakes = createListeners();
-  const driverOf = (name?: string | null) =>
-    name ? driverNamed(preferences, name) : name === undefined ? undefined : null;
+  const driverOf = (name?: string | null) => driverCalled(preferences, name);
 
   const correct = (sessionId: string, correction: Correction, search?: Search) =>
     onDash?.(sessionId)?.correct(correction, search) ??
@@ -55,6 +45,13 @@ export function createEditor(storage: Storage, onDash?: (sessionId: string) => E
       await rememberDriver(await sessions.settingsOf(sessionId), driver);
   }
 
+  const stops = stopEditor({
+    preferences,
+    correct,
+    remember,
+    startOf: async (id) => (await sessions.get(id))?.startMs ?? 0,
+  });
+
   return {
     correct,
 
@@ -64,7 +61,8 @@ export function createEditor(storage: Storage, onDash?: (sessionId: string) => E
     onCopiesTakenIn: intakes.subscribe,
 
     /** Takes in what others have entered for a session, whether it is running or has ended. Its results follow. */
-    mergeEntries: (sessionId: string, entries: RecordNews['entries']) => mergeRecord(sessionId, { entries }),
+    mergeEntries: (sessionId: string, entries: RecordNews['entries'], isPrompt = false) =>
+      mergeRecord(sessionId, { entries, isPrompt }),
 
     /** Those that a kill cut short. */
     async finishMerges() {
@@ -78,27 +76,18 @@ export function createEditor(storage: Storage, onDash?: (sessionId: string) => E
       await remember(sessionId, driver);
     },
 
-    /** `name` is who drove on from it. */
-    async correctStop(sessionId: string, stop: PitStop, fields: StopCorrection, name?: string | null) {
-      const goesOut = driverOf(name);
-      await correct(sessionId, correctingStop(stop, { ...fields, goesOut }));
-      await remember(sessionId, goesOut);
-    },
+    correctStop: stops.correctStop,
 
     /** Gives the way to undo it. A pit lane that was learned from the stop goes with it. */
     async removeStop(sessionId: string, stop: PitStop) {
-      const undo = await correct(sessionId, correctingStop(stop, { isRemoved: true }));
+      const undo = await stops.removeStop(sessionId, stop);
       const lanes = documents.of(learnedLanes);
       const lane = (await lanes.all()).find(({ stopId }) => stopId === stop.id);
       if (lane) await lanes.remove(lane.trackId);
-      return () => Promise.all([correct(sessionId, () => undo), lane && lanes.put(lane)]);
+      return () => Promise.all([undo(), lane && lanes.put(lane)]);
     },
 
-    async nameStint(sessionId: string, stint: Stint, name: string | null) {
-      const [driver, session] = [driverOf(name) ?? null, await sessions.get(sessionId)];
-      await correct(sessionId, namingDriverAt(Math.max(stint.startMs, session?.startMs ?? 0), driver));
-      await remember(sessionId, driver);
-    },
+    nameStint: stops.nameStint,
 
     /** A race is one outing, however long its stops. */
     async callRace(sessionId: string, isRace: boolean) {

@@ -1,4 +1,4 @@
-import { isEqual } from 'es-toolkit';
+import { isEqual, omit, sortBy } from 'es-toolkit';
 import { newerEntries } from '../../database/entry.ts';
 import type { Storage } from '../../storage/storage.ts';
 import { outdatedResults, type RecordNews } from '../copies/sessionCopy.ts';
@@ -6,14 +6,22 @@ import { deriveAgain, NoPositions } from '../finishedDrive.ts';
 import { judgeSession, type Measured } from '../results.ts';
 import { ENGINE_ENTRIES, withChanges, type SessionEntries } from '../sessionEntries.ts';
 import { loadRecord, saveResults } from '../storedRecord.ts';
-import { keepingDrivers } from './corrections.ts';
+import { holdingCountdown, keepingDrivers } from './corrections.ts';
 import { findsAgain } from './measureAgain.ts';
 import type { EditableSession, Search } from './storedSession.ts';
+
+const TIME_A_STOP = [ENGINE_ENTRIES.rules, ENGINE_ENTRIES.stopEdits, ENGINE_ENTRIES.handStarts].map(({ name }) => name);
+
+/** Each change in what finds stops. A new target is none, so it need not wait for a race to be searched again. */
+const trackersRules = (rules: SessionEntries['rules']) =>
+  sortBy(rules, ['atMs'])
+    .flatMap(({ atMs, pit }) => (pit ? { atMs, pit: omit(pit, ['targetStopS', 'driverChangeS']) } : []))
+    .filter(({ pit }, index, all) => !isEqual(pit, all[index - 1]?.pit));
 
 /** The entries that laps and stops are searched for under. The others only judge what was found. */
 export const searchedUnder = ({ chosenTrack, rules, handStarts }: SessionEntries) => [
   chosenTrack,
-  rules.filter(({ pit }) => pit),
+  trackersRules(rules),
   handStarts,
 ];
 
@@ -65,7 +73,8 @@ export async function mergeOnDash(storage: Storage, sessionId: string, news: Rec
   await storage.entries.merge(sessionId, newer);
   const forEngine = newer.filter(({ kind }) => Object.hasOwn(ENGINE_ENTRIES, kind));
   const of = searchCalledFor(entries, withChanges(entries, forEngine));
+  const mayShorten = !news.isPrompt && forEngine.some(({ kind }) => TIME_A_STOP.includes(kind));
   // They are stored already, so entering them again leaves their revisions as they are.
-  await live.correct(() => forEngine, of && { of });
+  await live.correct((...now) => [...forEngine, ...(mayShorten ? holdingCountdown(...now) : [])], of && { of });
   await storage.documents.of(outdatedResults, sessionId).replaceAll([]);
 }

@@ -1,25 +1,23 @@
 import { UserError } from '../../base/errors.ts';
-import { deleting, entering } from '../../database/entry.ts';
-import type { Preferences } from '../../database/preferences.ts';
+import { deleting, entering, type EntryChange } from '../../database/entry.ts';
+import type { Settings } from '../../database/preferences.ts';
 import { driverNamed, rememberDriver, seatedDriverPreference, setDriverOrder } from '../../garage/drivers.ts';
 import { fuelDips, raceClock } from '../../race/events.ts';
 import type { RaceClock } from '../../race/raceStatus.ts';
 import { handStarts } from '../../race/stops/edits.ts';
 import { litresSchema, runningStop } from '../../race/stops/stop.ts';
-import type { Recorder } from '../../recording/recorder.ts';
-import type { Feed } from '../../sources/feed.ts';
 import { correctingStop, type Correction } from '../editing/corrections.ts';
-import type { LiveEngine } from './liveEngine.ts';
 import { seating, takingTheStart, unseatingDeleted } from './seating.ts';
 
 interface Needs {
-  preferences: Preferences;
-  feed: Pick<Feed, 'state'>;
-  recorder: Pick<Recorder, 'begin' | 'keepUntil'>;
-  engine: Pick<LiveEngine, 'running'>;
+  preferences: Settings;
+  motion(): { isFresh: boolean; isMoving: boolean };
+  /** Begins a session, unless one is running. */
+  begin(): void;
+  running(): { session: { startMs: number }; correct(correction: Correction): Promise<EntryChange[]> } | undefined;
 }
 
-const settingClock =
+export const settingClock =
   (race: RaceClock | null): Correction =>
   (record, nowMs) => {
     const before = record.entries.raceClock;
@@ -28,11 +26,11 @@ const settingClock =
   };
 
 /** What the crew says of the present. The past is corrected with the editor. */
-export function createCrew({ preferences, feed, recorder, engine }: Needs) {
+export function createCrew({ preferences, motion, begin, running }: Needs) {
   /** A race, a stop or a fuel level needs a session to belong to. */
   async function enter(correction: Correction) {
-    recorder.begin();
-    await engine.running()!.correct(correction);
+    begin();
+    await running()!.correct(correction);
   }
 
   return {
@@ -40,7 +38,7 @@ export function createCrew({ preferences, feed, recorder, engine }: Needs) {
 
     /** Gives the way to undo it. */
     async endStop() {
-      const live = engine.running();
+      const live = running();
       const undo = await live?.correct((record, nowMs) => {
         const stop = runningStop(record.results.stops);
         return stop ? correctingStop(stop, { endMs: nowMs })(record, nowMs) : [];
@@ -50,8 +48,8 @@ export function createCrew({ preferences, feed, recorder, engine }: Needs) {
 
     /** Who is in the car. */
     async setDriver(name: string | null) {
-      const [driver, live] = [name ? driverNamed(preferences, name) : null, engine.running()];
-      const { isFresh, isMoving } = feed.state.get();
+      const [driver, live] = [name ? driverNamed(preferences, name) : null, running()];
+      const { isFresh, isMoving } = motion();
       await Promise.all([
         rememberDriver(preferences, driver),
         live?.correct(seating(driver, live.session.startMs, isFresh && !isMoving)) ??
@@ -60,10 +58,7 @@ export function createCrew({ preferences, feed, recorder, engine }: Needs) {
     },
 
     async setDriverOrder(names: readonly string[]) {
-      await Promise.all([
-        setDriverOrder(preferences, names),
-        engine.running()?.correct(unseatingDeleted(feed.state.get().isMoving)),
-      ]);
+      await Promise.all([setDriverOrder(preferences, names), running()?.correct(unseatingDeleted(motion().isMoving))]);
     },
 
     /** What the tank holds now. */
@@ -73,9 +68,8 @@ export function createCrew({ preferences, feed, recorder, engine }: Needs) {
       await enter((_record, atMs) => [entering(fuelDips, { atMs, litres })]);
     },
 
-    /** While it is set, the session lasts until the flag, however long the car rests. */
-    async setRaceClock(race: RaceClock | null) {
-      await Promise.all([enter(settingClock(race)), recorder.keepUntil(race?.endMs ?? null)]);
-    },
+    setRaceClock: (race: RaceClock | null) => enter(settingClock(race)),
   };
 }
+
+export type Crew = ReturnType<typeof createCrew>;

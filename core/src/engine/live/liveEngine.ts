@@ -1,11 +1,11 @@
-import { compact, difference, isEqual, pickBy } from 'es-toolkit';
+import { compact, difference } from 'es-toolkit';
 import type { Job } from '../../base/errors.ts';
 import { createListeners } from '../../base/listeners.ts';
 import { atOnce } from '../../base/steps.ts';
 import type { Sample } from '../../channels/sample.ts';
 import { entering } from '../../database/entry.ts';
 import { seatedDriver, seatedDriverPreference } from '../../garage/drivers.ts';
-import { enteringRules, rulesAt, todaysRules } from '../../race/sessionRules.ts';
+import { enteringRules, followingRules, todaysRules } from '../../race/sessionRules.ts';
 import { learnedLanes, type LearnedLane } from '../../race/tracker/pitLane.ts';
 import type { Recorder, SessionEvent } from '../../recording/recorder.ts';
 import { wetPreference } from '../../sessions/conditions.ts';
@@ -114,10 +114,7 @@ export async function createLiveEngine({ storage, feed, recorder, locate }: Need
 
   function followRules() {
     const session = running();
-    if (!session) return;
-    const held = rulesAt(session.engine().record().entries.rules);
-    const changed = pickBy(todaysRules(preferences), (value, field) => !isEqual(value, held[field]));
-    if (Object.keys(changed).length > 0) session.enter(enteringRules(feed.markMs(), changed));
+    session?.enter(followingRules(session.engine().record().entries.rules, preferences, feed.markMs));
   }
 
   async function followLanes() {

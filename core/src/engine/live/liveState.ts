@@ -5,6 +5,7 @@ import type { Preferences } from '../../database/preferences.ts';
 import { seatedDriver, type Driver } from '../../garage/drivers.ts';
 import type { RaceFacts } from '../../race/assess.ts';
 import { raceEventsOf } from '../../race/events.ts';
+import { PLAN_SETTINGS, planSettingsOf, type PlanSettings } from '../../race/plan/wishes.ts';
 import { rulesAt, todaysRules } from '../../race/sessionRules.ts';
 import type { SessionStart } from '../../sessions/session.ts';
 import type { TimedSession } from '../../timing/laps/stored.ts';
@@ -27,7 +28,9 @@ const kept = <T>(before: T, after: T) => (isEqual(before, after) ? before : afte
 /** What the dash is told: of the running session, or between sessions of the last one or the track that is expected. */
 export function createLiveState({ preferences, history, finder }: Needs) {
   const timing = watched(timingStateOf({ ...NO_RESULTS, driver: null }));
-  const raceFacts = watched<RaceFacts>({ rules: todaysRules(preferences), driver: null });
+  const planOf = memoizeLast((..._settings: unknown[]) => planSettingsOf(preferences));
+  const planNow = () => planOf(...PLAN_SETTINGS.map((setting) => preferences.get(setting)));
+  const raceFacts = watched<RaceFacts>({ rules: todaysRules(preferences), plan: planNow(), driver: null });
 
   const showTiming = memoizeLast((next: TimingState) => {
     const { currentLap, reference } = timing.get();
@@ -38,7 +41,8 @@ export function createLiveState({ preferences, history, finder }: Needs) {
     });
   });
 
-  const factsOf = memoizeLast((session: SessionStart, record: SessionRecord): RaceFacts => ({
+  const factsOf = memoizeLast((session: SessionStart, record: SessionRecord, plan: PlanSettings): RaceFacts => ({
+    plan,
     rules: rulesAt(record.entries.rules),
     driver: record.results.changes.at(-1)?.driver ?? null,
     drive: { session, laps: record.results.laps, events: raceEventsOf(record) },
@@ -58,12 +62,12 @@ export function createLiveState({ preferences, history, finder }: Needs) {
   function show(live: LiveSession | undefined) {
     if (live?.isRunning()) {
       showTiming(live.engine().timing());
-      raceFacts.set(factsOf(live.session, live.engine().record()));
+      raceFacts.set(factsOf(live.session, live.engine().record(), planNow()));
     } else {
       const driver = seatedDriver(preferences);
       const timed = live?.engine().record().results ?? expectedAt(finder.options.get());
       showTiming(atRest(live?.session, timed, driver, history.version.get()));
-      raceFacts.set(kept(raceFacts.get(), { rules: todaysRules(preferences), driver }));
+      raceFacts.set(kept(raceFacts.get(), { rules: todaysRules(preferences), plan: planNow(), driver }));
     }
   }
 

@@ -3,6 +3,7 @@ import { entering } from '../../database/entry.ts';
 import { unlessDeleted, type Driver } from '../../garage/drivers.ts';
 import type { RaceClock } from '../../race/raceStatus.ts';
 import { rulesAt } from '../../race/sessionRules.ts';
+import { driverBefore } from '../../race/stints.ts';
 import { isDuring } from '../../race/stops/stop.ts';
 import { driverChanges } from '../../timing/laps/edits.ts';
 import { correctingStop, namingDriverAt, type Correction } from '../editing/corrections.ts';
@@ -61,4 +62,17 @@ export const takingTheStart =
     return relief.seatedMs < startMs
       ? [entering(driverChanges, { atMs: startMs, driver: relief.driver })]
       : namingDriverAt(relief.seatedMs, relief.driver)(record, nowMs);
+  };
+
+/** Where the driving order has proposed one driver at a stop, and the plan had another going out. */
+export const proposingAsPlanned =
+  (stopId: string, name: string | null): Correction =>
+  (record, nowMs) => {
+    const { stops, changes } = record.results;
+    const stop = stops.find(({ id }) => id === stopId);
+    const planned = rulesAt(record.entries.rules).driverOrder.find((driver) => driver.name === name);
+    const proposed = changes.find(({ atMs }) => atMs === stop?.startMs)?.driver;
+    if (!stop || stop.isDriverChosen || !planned || !proposed || proposed.id === planned.id) return [];
+    const staysIn = driverBefore(changes, stop.startMs)?.id === planned.id;
+    return correctingStop(stop, { proposed: staysIn ? 'sameDriver' : planned })(record, nowMs);
   };

@@ -1,5 +1,6 @@
 import { round } from 'es-toolkit';
 import type { FuelOutlook } from '../raceStatus.ts';
+import type { RaceSettings } from '../rules.ts';
 import { byFlow, byLevel, byPlan, type Consumption } from './consumption.ts';
 import { tankOf, usualLapMs, type FuelFacts, type Tank } from './facts.ts';
 import { fuelLeft, unaccountedStop } from './fuelLeft.ts';
@@ -23,7 +24,8 @@ interface Range {
 /** What is in the tank and how far it goes. */
 export function fuelOutlook(facts: FuelFacts): Outlook {
   const tank = tankOf(facts);
-  const use = consumptionOf(facts, tank);
+  const sensedUse = bySensors(facts, tank);
+  const use = sensedUse ?? (tank.unit === 'litres' ? byCrew(facts) : undefined);
   const counted = fuelLeft(facts, tank, use?.perLap);
   const stop = unaccountedStop(facts, counted);
   const left = stop ? undefined : counted;
@@ -35,6 +37,7 @@ export function fuelOutlook(facts: FuelFacts): Outlook {
     fuel: {
       litres: left && tank.unit === 'litres' ? round(left.amount, 1) : null,
       isMeasured: left?.by === 'sensor',
+      isUseSensed: sensedUse !== undefined,
       tankL: facts.settings.tankL,
       perLapL: use && tank.unit === 'litres' ? round(use.perLap, 2) : null,
       lapsLeft: lapsLeft ? roundedDown(lapsLeft) : null,
@@ -46,11 +49,16 @@ export function fuelOutlook(facts: FuelFacts): Outlook {
   };
 }
 
-/** From the best source that can say. Only the level sensor can in percent. */
-function consumptionOf(facts: FuelFacts, tank: Tank): Consumption | undefined {
-  const { log, laps, settings } = facts;
-  if (tank.unit === 'percent') return byLevel(log, laps, tank.size);
-  return byFlow(log, laps) ?? byLevel(log, laps, tank.size) ?? byLedger(facts) ?? byPlan(settings.plannedPerLapL);
+/** Only the level sensor can say in percent. */
+const bySensors = ({ log, laps }: FuelFacts, tank: Tank) =>
+  (tank.unit === 'litres' ? byFlow(log, laps) : undefined) ?? byLevel(log, laps, tank.size);
+
+const byCrew = (facts: FuelFacts) => byLedger(facts) ?? byPlan(facts.settings.plannedPerLapL);
+
+/** The cautious driving time on a full tank, by the crew's own figures alone. */
+export function plannedTankMs({ tankL, plannedPerLapL }: RaceSettings, lapMs: number | null) {
+  const use = byPlan(plannedPerLapL);
+  return use && tankL && lapMs ? Math.floor(lapsOn(tankL, { unit: 'litres', size: tankL }, use).low) * lapMs : null;
 }
 
 /** With every doubt against the car, and with every doubt in its favour. */

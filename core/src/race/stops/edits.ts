@@ -1,4 +1,4 @@
-import { groupBy, maxBy, partition, pull, sortBy } from 'es-toolkit';
+import { groupBy, maxBy, omit, partition, pull, sortBy } from 'es-toolkit';
 import { z } from 'zod';
 import { defineOpenEntries } from '../../database/entry.ts';
 import { driverSchema } from '../../garage/drivers.ts';
@@ -23,6 +23,8 @@ const crewsWordSchema = outlineSchema
     isRemoved: z.boolean(),
     /** They have given a length that was in doubt. */
     accuracy: z.literal('exact'),
+    /** Not their word either: the countdown that was running as a late entry came, which that must not shorten. */
+    countdown: z.object({ dueMs: z.number(), allowanceMs: z.number().nullable() }).nullable(),
   })
   .partial();
 
@@ -112,7 +114,8 @@ function editedStopOf({ accounts, seen }: { accounts: Account[]; seen?: Sighting
   // Later edits are made under the stop's id, so the account that gives it has the last word.
   const inOrder = sortBy(accounts, [({ stop }) => stop.id]);
   const { stop } = inOrder[inOrder.length - 1];
-  const said: CrewsWord = Object.assign({}, ...inOrder.map((account) => account.said));
+  const all: CrewsWord = Object.assign({}, ...inOrder.map((account) => account.said));
+  const said: CrewsWord = all.countdown && seen?.endMs === null ? omit(all, ['endMs', 'isRemoved']) : all;
   if (!seen) return { stop: corrected(stop, said), said };
   // A search may doubt a halt, but not one at which the crew saw to the fuel or the driver.
   const isVouchedFor = accounts

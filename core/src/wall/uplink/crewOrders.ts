@@ -1,5 +1,4 @@
 import { noop } from 'es-toolkit';
-import type { Faults } from '../../base/faults.ts';
 import { MESSAGE_LIFE_MS, type Inbox } from '../../messages/inbox.ts';
 import type { Receipt, SentOrder } from '../wire/orders.ts';
 import type { ServerLink } from './serverLink.ts';
@@ -7,13 +6,11 @@ import type { ServerLink } from './serverLink.ts';
 const IDS_KEPT = 200;
 
 export interface CrewOrderNeeds {
-  faults: Faults;
   inbox: Inbox;
-  race: { setDriver(name: string): Promise<unknown>; setFuel(litres: number): Promise<unknown> };
 }
 
-/** Carries out each of the crew's orders once, and keeps its receipts until the server has them. */
-export function createCrewOrders({ faults, inbox, race }: CrewOrderNeeds) {
+/** Shows each of the crew's messages once, and keeps its receipts until the server has them. */
+export function createCrewOrders({ inbox }: CrewOrderNeeds) {
   const receipts: Receipt[] = [];
   let seen: string[] = [];
   let isSending = false;
@@ -28,17 +25,12 @@ export function createCrewOrders({ faults, inbox, race }: CrewOrderNeeds) {
     take({ id, order, ageMs }: SentOrder) {
       if (seen.includes(id)) return;
       seen = [...seen, id].slice(-IDS_KEPT);
-      const onDisplayed = () => void receipts.push({ id, answer: null });
-      if (order.kind !== 'message') {
-        const correcting = order.kind === 'driver' ? race.setDriver(order.name) : race.setFuel(order.litres);
-        return void correcting.then(onDisplayed, faults.in('making a correction'));
-      }
       inbox.receive({
         source: 'wall',
         text: order.text,
         sendersId: id,
         expiresInMs: MESSAGE_LIFE_MS - ageMs,
-        onDisplayed,
+        onDisplayed: () => void receipts.push({ id, answer: null }),
         onAnswer: (answer) => receipts.push({ id, answer }),
       });
     },

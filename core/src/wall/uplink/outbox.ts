@@ -1,9 +1,13 @@
 import { pick } from 'es-toolkit';
 import type { Clock } from '../../base/clock.ts';
 import type { Faults } from '../../base/faults.ts';
+import { createTurns } from '../../base/turns.ts';
 import type { Documents } from '../../database/documents.ts';
 import type { Entry } from '../../database/entry.ts';
+import { isEntryOf } from '../../database/preferences.ts';
+import { holdingCountdown } from '../../engine/editing/corrections.ts';
 import type { Editor } from '../../engine/editing/editor.ts';
+import { pitRulesPreference } from '../../race/rules.ts';
 import type { Recorder } from '../../recording/recorder.ts';
 import type { SessionStore } from '../../sessions/session.ts';
 import { PAGED } from '../wire/record.ts';
@@ -15,19 +19,22 @@ import { openDebts, type Debt } from './debts.ts';
 import { createErrand, tryEach } from './errand.ts';
 import { exchangeEntries, fitToSend } from './exchangeEntries.ts';
 import { sendPages, wallPagesOf } from './sendPages.ts';
+import { followServerDate } from './serverDate.ts';
 import type { ServerLink } from './serverLink.ts';
+import { takeEarlyWord, type EarlyWordNeeds } from './takeEarlyWord.ts';
 import { createWallSettings, type SettingsNeeds } from './wallSettings.ts';
 
 const PAGED_COLLECTIONS = Object.values(PAGED).map(({ name }) => name);
 
-export interface OutboxNeeds extends SettingsNeeds {
-  clock: Clock;
-  faults: Faults;
-  recorder: Pick<Recorder, 'state' | 'flush'>;
-  sessions: SessionStore;
-  documents: Documents;
-  editor: Pick<Editor, 'mergeEntries'>;
-}
+export type OutboxNeeds = SettingsNeeds &
+  EarlyWordNeeds & {
+    clock: Clock;
+    faults: Faults;
+    recorder: Pick<Recorder, 'state' | 'flush'>;
+    sessions: SessionStore;
+    documents: Documents;
+    editor: Pick<Editor, 'mergeEntries'>;
+  };
 
 const forWall = (entries: readonly Entry[]) => entries.filter(({ kind }) => WALL_ENTRY_KINDS.includes(kind));
 
@@ -36,9 +43,12 @@ const forWall = (entries: readonly Entry[]) => entries.filter(({ kind }) => WALL
  * so that they never wait for a long back-fill.
  */
 export function createOutbox(needs: OutboxNeeds, carId: string) {
-  const { faults, recorder, sessions, documents, entries, positionRule } = needs;
+  const { faults, recorder, sessions, documents, entries, positionRule, editor } = needs;
   const debts = openDebts(documents, carId);
   const settings = createWallSettings(needs);
+  const [sessionsInTurn, settingsInTurn] = [createTurns(), createTurns()];
+  const date = followServerDate(needs.clock);
+  const earlyWord = createErrand(needs, 'taking the crew’s word');
   const errand = () => createErrand(needs, 'back-filling the pit wall');
   const errands = [errand(), errand(), errand(), errand()];
   const [news, carSettings, runningRecord, owed] = errands;
@@ -57,17 +67,49 @@ export function createOutbox(needs: OutboxNeeds, carId: string) {
   const sendResults = async (link: ServerLink, session: SessionOnWire) =>
     sendPages(link, session, await wallPagesOf(needs, session.id));
 
-  const tradeEntries = async (link: ServerLink, session: SessionOnWire, wasSent = false) =>
-    exchangeEntries(link, session, {
-      ours: await fitToSend(positionRule, forWall(await entries.all(session.id))),
-      takeIn: (newer) => needs.editor.mergeEntries(session.id, forWall(newer)),
-      wasSent,
-    });
+  const tradeEntries = (link: ServerLink, session: SessionOnWire, wasSent = false) =>
+    sessionsInTurn(async () =>
+      exchangeEntries(link, session, {
+        ours: await fitToSend(positionRule, forWall(await entries.all(session.id))),
+        takeIn: async (newer) => editor.mergeEntries(session.id, forWall(newer), await date.arePrompt(link, newer)),
+        wasSent,
+      }),
+    );
 
+  const tradeSettings = (link: ServerLink) =>
+    settingsInTurn(() =>
+      settings.trade(link, async (newer) => {
+        const isLate = !(await date.arePrompt(
+          link,
+          newer.filter((entry) => isEntryOf(pitRulesPreference, entry)),
+        ));
+        const { session } = recorder.state.get();
+        if (session && isLate) await editor.correct(session.id, holdingCountdown);
+      }),
+    );
+
+  async function takeEditsOf(link: ServerLink, sessionId: string) {
+    const { session: running } = recorder.state.get();
+    if (running?.id === sessionId) return tradeEntries(link, running);
+    const isOurs = (await debts.list()).some((debt) => debt.sessionId === sessionId);
+    const stored = isOurs && (await sessions.get(sessionId));
+    return stored && tradeEntries(link, pick(stored, ['id', 'startMs', 'startedUtcMs']), true);
+  }
+
+  /** Sessions come before settings, since a session's entries say from when a changed rule holds. */
   async function readNews(link: ServerLink) {
     const changes = await link.ask({ type: 'changes', editedAfter: await debts.lastEditSeen() });
-    for (const { id } of changes.sessions) await oweRecord(id);
-    if (changes.shelves.length > 0) carSettings.wake();
+    for (const { id } of changes.sessions) if (id !== recorder.state.get().session?.id) await oweRecord(id);
+    const trades = [
+      ...changes.sessions.map(
+        ({ id }) =>
+          () =>
+            takeEditsOf(link, id),
+      ),
+      ...changes.shelves.map(() => () => tradeSettings(link)),
+    ];
+    await tryEach(trades);
+    if (trades.length > 0) await link.ask({ type: 'editsTaken', lastEdit: changes.lastEdit });
     await debts.noteSeen(changes.lastEdit);
     if (changes.hasMore) news.wake();
   }
@@ -124,6 +166,8 @@ export function createOutbox(needs: OutboxNeeds, carId: string) {
     ),
     entries.onChange(({ kind, owner }) => WALL_ENTRY_KINDS.includes(kind) && onRecordChange(owner)),
     settings.onChange(carSettings.wake),
+    settings.onChange(earlyWord.wake),
+    recorder.state.subscribe(earlyWord.wake),
   ];
   oweRunningSession();
 
@@ -135,13 +179,15 @@ export function createOutbox(needs: OutboxNeeds, carId: string) {
       for (const { endPause } of errands) endPause();
       lookAgain();
     },
+    /** What the car has already been told needs no link. */
+    stepAlone: () => earlyWord.runIfDue(() => takeEarlyWord(needs, date.utcMs())),
     step(link: ServerLink, settledMs: number) {
       runningRecord.runIfDue(() => sendRunningRecord(link));
       news.runIfDue(() => readNews(link));
-      carSettings.runIfDue(() => settings.trade(link));
+      carSettings.runIfDue(() => tradeSettings(link));
       owed.runIfDue(() => sendOwed(link, settledMs));
     },
-    isIdle: () => errands.every(({ isIdle }) => isIdle()),
+    isIdle: () => [...errands, earlyWord].every(({ isIdle }) => isIdle()),
     isSending: () => errands.some(({ isRunning }) => isRunning()),
     stop: () => subscriptions.forEach((unsubscribe) => unsubscribe()),
   };

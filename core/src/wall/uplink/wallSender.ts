@@ -53,6 +53,7 @@ export function startWallSender(needs: SenderNeeds & CrewOrderNeeds & Listener, 
     const link = server.link();
     reporter.step(link);
     batcher.step();
+    outbox.stepAlone();
     if (!link) return;
     orders.step(link);
     outbox.step(link, batcher.settledMs());

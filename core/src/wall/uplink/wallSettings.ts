@@ -38,7 +38,12 @@ export function createWallSettings({ entries, positionRule, garage }: SettingsNe
   }
 
   return {
-    trade: async (link: Asking) => void (await exchangeEntries(link, SHELVES.wall, { ours: await ours(), takeIn })),
+    async trade(link: Asking, beforeTakingIn: (newer: Entry[]) => Promise<void>) {
+      await exchangeEntries(link, SHELVES.wall, {
+        ours: await ours(),
+        takeIn: (newer) => beforeTakingIn(newer).then(() => takeIn(newer)),
+      });
+    },
     onChange: (listener: () => void) => entries.onChange(({ owner }) => [GARAGE, carId].includes(owner) && listener()),
   };
 }

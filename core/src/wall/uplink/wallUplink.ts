@@ -22,9 +22,7 @@ export interface WallUplinkState {
   isPositionHeldBack: boolean;
 }
 
-export type WallUplinkNeeds = SenderNeeds &
-  Omit<CrewOrderNeeds, 'inbox'> &
-  ApiPorts & { secrets: Secrets; garage: Pick<Garage, 'slot'> };
+export type WallUplinkNeeds = SenderNeeds & ApiPorts & { secrets: Secrets; garage: Pick<Garage, 'slot'> };
 
 const teamOf = (membership: Membership | null) =>
   membership && pick(membership, ['teamName', 'carNumber', 'serverUrl']);

@@ -35,6 +35,9 @@ export function createPitWall(ports: ApiPorts & { openSocket: OpenSocket }, cred
   const archive = archiveOf(call);
   const official = watchOfficialTiming(clock, call);
   const redial = createRedial(clock, RETRY);
+  /** Goes into the log with each change to a race. */
+  const crewName = watched('');
+  const racePorts = { clock, call, crewName: crewName.get, catchUp };
   let socket: ReturnType<typeof dial> | undefined;
   let heardMs = 0;
   let tracedCarId: string | undefined;
@@ -60,8 +63,10 @@ export function createPitWall(ports: ApiPorts & { openSocket: OpenSocket }, cred
     const { phase, team } = state.get();
     if (phase !== 'open' || !team) return;
     const pages = team.cars.flatMap((car) => car.pagesToCatchUp());
+    const races = team.cars.flatMap((car) => car.race.sync.toCatchUp());
     const traces = team.cars.find(({ id }) => id === tracedCarId)?.tracesToCatchUp();
-    if (pages.length > 0 || traces) socket?.send(JSON.stringify({ pages, traces } satisfies CatchUp));
+    if (pages.length + races.length > 0 || traces)
+      socket?.send(JSON.stringify({ pages, traces, ...(races.length > 0 && { races }) } satisfies CatchUp));
   }
 
   function onMessage(event: WallEvent) {
@@ -81,7 +86,7 @@ export function createPitWall(ports: ApiPorts & { openSocket: OpenSocket }, cred
     redial.reset();
     official.meet(event.official);
     const cars = event.cars.map((listed) => {
-      const car = team?.cars.find(({ id }) => id === listed.id) ?? watchCar(clock, listed);
+      const car = team?.cars.find(({ id }) => id === listed.id) ?? watchCar(racePorts, listed);
       car.takeSnapshot(listed);
       return car;
     });
@@ -105,6 +110,7 @@ export function createPitWall(ports: ApiPorts & { openSocket: OpenSocket }, cred
   return {
     state,
     archive,
+    crewName,
     official,
     /** Gives the way to stop. */
     connect() {

@@ -1,5 +1,4 @@
-import { isEqual } from 'es-toolkit';
-import type { Clock } from '../../base/clock.ts';
+import { isEqual, omit } from 'es-toolkit';
 import { watched } from '../../base/watched.ts';
 import type { Channel } from '../../channels/channel.ts';
 import { createChooser } from '../../channels/choice/chooser.ts';
@@ -9,6 +8,7 @@ import { createReadings, STALE_AFTER_MS } from '../../channels/readings.ts';
 import { forEachSample } from '../../channels/sample.ts';
 import { withCorrections } from '../../sessions/correctedReader.ts';
 import type { SampleReader } from '../../sessions/session.ts';
+import { createWallRace, NO_RACE_ON_WALL, type RaceOnWall, type RacePorts } from '../race/wallRace.ts';
 import { decodeBatch } from '../wire/batch.ts';
 import type { CarOnWire, CatchUp, Report, Run, WallEvent } from '../wire/downlink.ts';
 import { digestedPage, type Page, type PagedRecord } from '../wire/record.ts';
@@ -19,7 +19,7 @@ import { recordOf, withDefaults } from './archive.ts';
 import { createHistory } from './history.ts';
 
 export interface CarState {
-  /** As last reported, however long ago. */
+  /** As last reported, however long ago, with the race as the team has changed it since. */
   status: CarStatus | null;
   /** As the car corrects them, like every value. */
   channels: readonly Channel[];
@@ -28,16 +28,26 @@ export interface CarState {
   /** The session that is running, or else the last. */
   sessionId: string | null;
   record: PagedRecord;
+  race: RaceOnWall;
 }
 
-const UNHEARD: CarState = { status: null, channels: [], corrections: [], sessionId: null, record: recordOf([]) };
+const UNHEARD: CarState = {
+  status: null,
+  channels: [],
+  corrections: [],
+  sessionId: null,
+  record: recordOf([]),
+  race: NO_RACE_ON_WALL,
+};
 
 /** One car as a pit wall knows it. */
-export function watchCar(clock: Clock, { id, number }: CarOnWire) {
+export function watchCar(ports: RacePorts, { id, number }: CarOnWire) {
+  const { clock } = ports;
   const state = watched(UNHEARD);
   const readings = createReadings(clock);
   const history = createHistory();
   let run: Run | null = null;
+  let report: Report | null = null;
   let corrector = createCorrector([]);
   let chooser = createChooser();
   const pages = new Map<string, Page>();
@@ -49,17 +59,35 @@ export function watchCar(clock: Clock, { id, number }: CarOnWire) {
 
   const since = (thenMs: number) => clock.monotonicMs() - thenMs;
   const isFresh = () => since(at.sample) <= STALE_AFTER_MS;
+  const isPhoneHeard = () => since(at.word) <= PULSE_MS + STALE_AFTER_MS;
+  const nowMs = () => since(at.sessionZero);
+  const race = createWallRace(ports, {
+    id,
+    report: () => report,
+    held: state.get,
+    nowMs,
+    isHeard: isPhoneHeard,
+    onChange: showRace,
+  });
+
+  function showRace() {
+    const shown = race.view();
+    const status = report && { ...report.status, ...omit(shown.state, ['stops', 'flags']), driver: shown.driver };
+    state.patch({ race: shown, status });
+  }
 
   function openSession(sessionId: string | null) {
     unasked = { pages: true, traces: true };
     if (sessionId === state.get().sessionId) return;
     pages.clear();
     state.patch({ sessionId, record: UNHEARD.record });
+    race.sync.turnTo(sessionId);
   }
 
   function takePages(changed: readonly Page[]) {
     for (const page of changed) pages.set(digestedPage(page).key, withDefaults(page));
     state.patch({ record: recordOf(pages.values()) });
+    showRace();
   }
 
   function takeTraces({ batches, channelLists }: Extract<WallEvent, { type: 'traces' }>) {
@@ -86,14 +114,17 @@ export function watchCar(clock: Clock, { id, number }: CarOnWire) {
     listChannels(corrections);
   }
 
-  function takeReport({ status, nowMs, sampleAgeMs }: Report, ageMs: number) {
+  function takeReport(heard: Report, ageMs: number) {
+    const { status, sampleAgeMs } = (report = heard);
     at.word = clock.monotonicMs() - ageMs;
-    if (!isFresh()) at.sessionZero = at.word - nowMs;
+    if (!isFresh()) at.sessionZero = at.word - heard.nowMs;
     // Samples that the phone has, and we have not, do not make what we show any younger.
     if (Number.isNaN(at.sample)) at.sample = at.word - (sampleAgeMs ?? NaN);
     takeCorrections(status.corrections);
     readings.setStuck(status.alarms.flatMap(({ side, channel }) => (side === 'stuck' ? channel.name : [])));
-    state.patch({ status });
+    // One that was begun by hand may have no samples to name it.
+    if (status.session && status.session.id !== state.get().sessionId) openSession(status.session.id);
+    showRace();
   }
 
   function takeBatch(batch: Extract<WallEvent, { type: 'batch' }>) {
@@ -131,6 +162,10 @@ export function watchCar(clock: Clock, { id, number }: CarOnWire) {
         return takePages(event.pages);
       case 'traces':
         return takeTraces(event);
+      case 'raceEdited':
+        return race.sync.miss();
+      case 'race':
+        return race.sync.take(event);
     }
   }
 
@@ -140,16 +175,18 @@ export function watchCar(clock: Clock, { id, number }: CarOnWire) {
     state,
     readings,
     history,
+    race,
     /** Reads the car's sessions on the server as the car itself does. */
     corrected: (archived: SampleReader) => withCorrections(archived, () => state.get().corrections),
     take,
     takeSnapshot(car: CarOnWire) {
       run = car.run;
+      race.sync.startAgain();
       listChannels();
       // One that an older server stored lacks the fields that have been added since.
       const status = carStatusSchema.safeParse(car.report?.status).data;
       if (car.report && status) takeReport({ ...car.report, status }, car.reportAgeMs ?? 0);
-      openSession(run?.sessionId ?? car.latestSessionId);
+      openSession(status?.session?.id ?? run?.sessionId ?? car.latestSessionId);
     },
     /** These two say what the wall holds, once for each time that it may have missed something. */
     pagesToCatchUp(): CatchUp['pages'] {
@@ -164,10 +201,10 @@ export function watchCar(clock: Clock, { id, number }: CarOnWire) {
     },
     missTraces: () => void (unasked.traces = true),
     /** The car's session clock. NaN until it has been heard, like the age. */
-    nowMs: () => since(at.sessionZero),
+    nowMs,
     sampleAgeMs: () => since(at.sample),
     isFresh,
-    isPhoneHeard: () => since(at.word) <= PULSE_MS + STALE_AFTER_MS,
+    isPhoneHeard,
     deltaMs: () => (isFresh() ? deltaMs : NaN),
   };
 }

@@ -3,6 +3,7 @@ import type { Channel } from '../../channels/channel.ts';
 import type { Announcement, Latest } from '../../official/follower.ts';
 import type { BatchOnWire, StoredBatches } from './batch.ts';
 import type { SentOrder } from './orders.ts';
+import { raceHeldSchema, type RaceNews } from './raceEdits.ts';
 import { sessionIdSchema, type Page } from './record.ts';
 import type { CarStatus } from './status.ts';
 import { summarySchema } from './summary.ts';
@@ -50,6 +51,8 @@ export type WallEvent =
   | { type: 'report'; carId: string; report: Report }
   | { type: 'pages'; sessionId: string; pages: Page[] }
   | ({ type: 'traces'; sessionId: string } & Omit<StoredBatches, 'nextMs'>)
+  | { type: 'raceEdited'; carId: string }
+  | ({ type: 'race'; carId: string } & RaceNews)
   | { type: 'quota'; isFull: boolean }
   | { type: 'order'; sent: SentOrder }
   | ({ type: 'official' } & Announcement)
@@ -62,6 +65,8 @@ export const MOST_TRACED_SPANS = 500;
 /** All that a wall says on its socket: what it holds, so that the server sends the rest. */
 export const catchUpSchema = z.object({
   pages: z.array(z.object({ sessionId: sessionIdSchema, summary: summarySchema })).max(100),
+  /** Of the cars that have been shown. */
+  races: z.array(raceHeldSchema).max(100).optional(),
   /** Of the car on show. The server keeps them whole until the wall names another session. */
   traces: z
     .object({

@@ -76,6 +76,9 @@ const messageSchema = z.discriminatedUnion('type', [
   }),
   /** The server then says `edited` once, at the next change. */
   z.object({ type: z.literal('changes'), editedAfter: z.int() }),
+  /** A car has taken in the team's changes, up to this one. */
+  z.object({ type: z.literal('editsTaken'), lastEdit: z.int() }),
+  z.object({ type: z.literal('date') }),
   z.object({
     type: z.literal('status'),
     nowMs: momentSchema,
@@ -108,6 +111,8 @@ interface Replies {
   fetchEntries: Entry[];
   /** A car is given only the `id` and `lastEdit` of a session. */
   changes: Changes<ListedSession>;
+  /** The server's, now and as this socket opened. It dates the crew's edits. */
+  date: { utcMs: number; linkedUtcMs: number };
   lastEdits: [sessionId: string, lastEdit: number][];
   fetchPages: AnyPage[];
   fetchSamples: StoredBatches;

@@ -8,6 +8,8 @@ import type { Access } from '../access.ts';
 import { keepLinksThroughRaces } from '../links.ts';
 import { noteReceipt } from '../orders.ts';
 import { NoRoom } from '../quota.ts';
+import { noteEditsTaken } from '../race/editLog.ts';
+import { dateOf } from '../race/raceEdits.ts';
 import { checked, NO_CHANNELS, type Desk, type Handlers } from './desk.ts';
 
 /** The present, which only a car sends. */
@@ -15,6 +17,7 @@ export function liveHandlers(desk: Desk, car: Access & { carId: string }): Handl
   const { wall, quota, publish, withinLimit } = desk;
   const { carId } = car;
   const keepLinks = keepLinksThroughRaces(wall, car.teamId);
+  const linkedMs = performance.now();
   let status: CarStatus | undefined;
   let run: Run | undefined;
   let unshelved: { session: SessionOnWire; channels: Channel[] } | undefined;
@@ -65,6 +68,14 @@ export function liveHandlers(desk: Desk, car: Access & { carId: string }): Handl
     },
 
     receipt: (receipt) => noteReceipt(wall, car, receipt),
+
+    editsTaken: ({ lastEdit }) => noteEditsTaken(wall, car.teamId, carId, lastEdit),
+
+    async date() {
+      const linkedForMs = performance.now() - linkedMs;
+      const utcMs = await dateOf(wall.database);
+      return { utcMs, linkedUtcMs: Math.round(utcMs - linkedForMs) };
+    },
   };
 }
 
