@@ -67,13 +67,13 @@ test('a lap, an alarm, a stop and an answered message cross between car and wall
     await expect(wall.getByText('Answer: OK')).toHaveCount(1);
   });
 
-  await button(wall, 'Correct driver, fuel').click();
+  await button(wall, 'Race').click();
   await button(wall, 'Name the driver').click();
   await wall.getByLabel('New driver').fill('Kim');
   await button(wall, 'Add').click();
   await expect(wall.getByRole('status', { name: 'Changes' })).toHaveText('The car has every change');
   await expect(car.getByRole('radio', { name: 'Kim' })).toBeChecked();
-  await button(wall, 'Close').click();
+  await button(wall, 'Back').click();
   await expect(wall.getByRole('banner')).toContainText('Kim');
   await expect(wall.getByText('Answer: OK')).toHaveCount(1);
   expect((await new AxeBuilder({ page: wall }).analyze()).violations).toEqual([]);

@@ -1,20 +1,18 @@
-import { isBrokenRule, type Plan } from '@rtd/core/race/plan/plan';
-import { partition } from 'es-toolkit';
 import ListOrdered from 'lucide-react-native/icons/list-ordered';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import { Button, IconButton } from '../../ui/Button';
 import { EmptyState } from '../../ui/EmptyState';
-import { Notice } from '../../ui/Notice';
 import { Screen } from '../../ui/Screen';
 import { Row, Stack } from '../../ui/stacks';
 import { useWindowClass } from '../../ui/useWindowClass';
 import { FuelQuestion } from '../crew/FuelQuestion';
 import { useDesk, useRace } from '../terms/desk';
 import { DriverTimes } from './DriverTimes';
+import { PlanProblems } from './PlanProblems';
 import { Questions, type FromWall } from './Questions';
 import { StintList } from './StintList';
 import { usePlanning } from './usePlanning';
-import { formatMinutes, NO_PLAN, wordsFor } from './wording';
+import { formatMinutes, NO_PLAN } from './wording';
 
 export function PlanScreen({ field, flag, isUnheard }: FromWall) {
   const { role, open } = useDesk();
@@ -32,7 +30,7 @@ export function PlanScreen({ field, flag, isUnheard }: FromWall) {
       {session && role !== 'viewer' && <FuelQuestion session={session} />}
       {'plan' in planning ? (
         <>
-          <Problems plan={planning.plan} />
+          <PlanProblems plan={planning.plan} />
           <Columns align={isRoomy ? 'flex-start' : 'stretch'}>
             <Stack fill={isRoomy}>
               <StintList planned={planning} />
@@ -55,15 +53,5 @@ export function PlanScreen({ field, flag, isUnheard }: FromWall) {
         </EmptyState>
       )}
     </Screen>
-  );
-}
-
-function Problems({ plan }: { plan: Plan }) {
-  const [rules, wishes] = partition(plan.problems, isBrokenRule).map((problems) => problems.map(wordsFor).join(' '));
-  return (
-    <>
-      {rules ? <Notice tone="bad" title="No plan was found that keeps every rule" detail={rules} /> : null}
-      {wishes ? <Notice tone="warn" title="Not all as you fixed it" detail={wishes} /> : null}
-    </>
   );
 }

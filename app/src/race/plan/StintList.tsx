@@ -5,6 +5,7 @@ import { stintWishesPreference, withWish } from '@rtd/core/race/plan/wishes';
 import { compact } from 'es-toolkit';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
+import type { StyleProp, ViewStyle } from 'react-native';
 import { usePreference } from '../../state/preferences';
 import { useToasts } from '../../state/toasts';
 import { Button } from '../../ui/Button';
@@ -27,7 +28,7 @@ function detailOf(planned: Planned, stint: PlannedStint) {
   return [...stint.fuelStopsMs.map((atMs) => `Fuel ${when(atMs)}`), end].join(' · ');
 }
 
-export function StintList({ planned }: { planned: Planned }) {
+export function StintList({ planned, style }: { planned: Planned; style?: StyleProp<ViewStyle> }) {
   const { toast } = useToasts();
   const canEdit = useDesk().role !== 'viewer';
   const [wishes, setWishes] = usePreference(stintWishesPreference);
@@ -58,6 +59,7 @@ export function StintList({ planned }: { planned: Planned }) {
       aria-label="Stints to the flag"
       title="Stints to the flag"
       gap={0}
+      style={style}
       aside={<Text kind="small">{countOf(plan.stops, 'stop')}</Text>}
     >
       {plan.stints.map((stint) => (

@@ -54,7 +54,7 @@ async function watch(look, { services, emulator }, link) {
   await untilShown('Displayed');
   await peek(look, 'Wall: ready-made messages', 'Edit the ready-made messages');
   await look('Wall');
-  await peek(look, 'Wall: correction', 'Correct driver, fuel');
+  await runTheRace(look);
   await peek(look, 'Wall: settings', 'Settings');
   await tap('Arrange panels');
   await tap('Remove Track');
@@ -69,4 +69,21 @@ async function watch(look, { services, emulator }, link) {
   emulator.override('Coolant', 125);
   await untilShown(/began/);
   await look('Wall with an alarm');
+}
+
+async function runTheRace(look) {
+  await tap('Race');
+  await look('Wall: race');
+  for (const [row, shown] of [
+    [/^Plan/, 'Drivers at the flag'],
+    [/^Race report/, /^Average and consistency/],
+    ['Changes', /Stint limit: 45 min/],
+  ]) {
+    await tap(row);
+    await untilShown(shown);
+    await look(`Wall: ${row.source?.slice(1) ?? row}`);
+    await tap('Back');
+  }
+  await tap('Back');
+  await look('Wall, back from the race');
 }

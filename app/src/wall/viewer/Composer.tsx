@@ -15,7 +15,6 @@ import { useTheme } from '../../ui/theme';
 import { RADIUS, space } from '../../ui/tokens';
 import { CannedSheet } from './CannedSheet';
 import { useWall, type CarPanelProps } from './context';
-import { CorrectionSheet } from './CorrectionSheet';
 import { useFollowRace } from './race/useFollowRace';
 import { ofCar } from './wallState';
 
@@ -29,7 +28,6 @@ export function Composer({ car }: CarPanelProps) {
   const wall = useWall();
   const { accent } = useTheme();
   const [isEditing, setEditing] = useState(false);
-  const [isCorrecting, setCorrecting] = useState(false);
   useFollowRace(car);
   const canned = useLive(
     ofCar(car, ({ state }) => (state.race.version > 0 ? car.race.settings.get(cannedPreference) : undefined)),
@@ -90,8 +88,6 @@ export function Composer({ car }: CarPanelProps) {
           style={{ backgroundColor: accent, borderRadius: RADIUS }}
         />
       </Row>
-      <Button kind="plain" label="Correct driver, fuel" onPress={() => setCorrecting(true)} />
-      {isCorrecting && <CorrectionSheet car={car} onClose={() => setCorrecting(false)} />}
       {isEditing && <CannedSheet car={car} onClose={() => setEditing(false)} />}
     </Stack>
   );

@@ -1,6 +1,7 @@
 import type { WatchedCar } from '@rtd/core/wall/viewer/watchedCar';
 import Activity from 'lucide-react-native/icons/activity';
 import ChartLine from 'lucide-react-native/icons/chart-line';
+import Flag from 'lucide-react-native/icons/flag';
 import LayoutDashboard from 'lucide-react-native/icons/layout-dashboard';
 import Link from 'lucide-react-native/icons/link';
 import Settings from 'lucide-react-native/icons/settings';
@@ -26,13 +27,14 @@ interface HeaderProps {
   team: Team;
   car: WatchedCar;
   onArrange(): void;
+  onRace(): void;
   onTrends(): void;
   onReview(): void;
 }
 
 const LARGE_CLOCKS_FROM = 1200;
 
-export function Header({ team, car, onArrange, onTrends, onReview }: HeaderProps) {
+export function Header({ team, car, onArrange, onRace, onTrends, onReview }: HeaderProps) {
   const { viewerLink } = useWall();
   const { status } = useLive(stateOf(car));
   const [{ size }, { width }] = [useWindowClass(), useWindowDimensions()];
@@ -53,6 +55,7 @@ export function Header({ team, car, onArrange, onTrends, onReview }: HeaderProps
   );
   const settings = (
     <>
+      <IconButton label="Share link" icon={Link} onPress={() => setSheet('share')} />
       <IconButton label="Arrange panels" icon={LayoutDashboard} onPress={onArrange} />
       <IconButton label="Settings" icon={Settings} onPress={() => setSheet('settings')} />
     </>
@@ -81,9 +84,9 @@ export function Header({ team, car, onArrange, onTrends, onReview }: HeaderProps
         {isOneRow && clocks}
         {isOneRow && badges}
         <Row gap={0} style={styles.buttons}>
+          <IconButton label="Race" icon={Flag} tone="text" onPress={onRace} />
           <IconButton label="Trends" icon={Activity} tone="text" onPress={onTrends} />
           <IconButton label="Analysis" icon={ChartLine} tone="text" onPress={onReview} />
-          <IconButton label="Share link" icon={Link} tone="text" onPress={() => setSheet('share')} />
           {!isCompact && settings}
         </Row>
       </Row>

@@ -14,6 +14,7 @@ import { Board } from './Board';
 import { CarStrip } from './CarStrip';
 import type { Team } from './context';
 import { Header } from './Header';
+import { RacePages } from './race/RacePages';
 import { Review } from './Review';
 import { Traces } from './Traces';
 import { usePlace } from './usePlace';
@@ -43,6 +44,7 @@ export function Wall({ team }: { team: Team }) {
           setArranging(page.name !== 'board' || !isArranging);
           open({ name: 'board' });
         }}
+        onRace={() => open({ name: 'race', part: 'Race' })}
         onTrends={() => open({ name: 'trends' })}
         onReview={() => open({ name: 'review' })}
       />
@@ -60,6 +62,9 @@ export function Wall({ team }: { team: Team }) {
                 onArranged={() => setArranging(false)}
                 open={open}
               />
+            )}
+            {page.name === 'race' && (
+              <RacePages car={car} page={page.part} open={(part) => open({ name: 'race', part }, car.id)} />
             )}
             {page.name === 'trends' && <Traces car={car} />}
             {page.name === 'review' && <Review car={car} lap={page.lap} />}

@@ -1,3 +1,4 @@
+import { plan, raceControls, strategy } from './kinds/crew';
 import type { WallPanel } from './kinds/kind';
 import { lap } from './kinds/lap';
 import { laps } from './kinds/laps';
@@ -15,5 +16,8 @@ export const WALL_PANELS = new Map<string, WallPanel>([
   ['messages', messages],
   ['stintAndFuel', stintAndFuel],
   ['nextStop', nextStop],
+  ['strategy', strategy],
+  ['plan', plan],
+  ['raceControls', raceControls],
   ['stints', stints],
 ]);

@@ -1,8 +1,10 @@
 import { useEffect, useState } from 'react';
 import { z } from 'zod';
+import { RACE_PAGES } from '../../race/terms/desk';
 
 const pageSchema = z.discriminatedUnion('name', [
   z.object({ name: z.enum(['board', 'trends']) }),
+  z.object({ name: z.literal('race'), part: z.enum([...RACE_PAGES, 'Changes']) }),
   /** One panel of a car's board, maximised. */
   z.object({ name: z.literal('panel'), id: z.string() }),
   z.object({ name: z.literal('review'), lap: z.number().optional() }),

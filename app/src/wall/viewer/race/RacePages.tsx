@@ -4,20 +4,20 @@ import { RaceScreen } from '../../../race/crew/RaceScreen';
 import { PlanScreen } from '../../../race/plan/PlanScreen';
 import { PitRulesScreen } from '../../../race/settings/PitRulesScreen';
 import { RaceSettingsScreen } from '../../../race/settings/RaceSettingsScreen';
-import type { RacePage } from '../../../race/terms/desk';
 import { useLive } from '../../../state/live';
 import { Button } from '../../../ui/Button';
 import { BackContext } from '../../../ui/Screen';
 import { Row } from '../../../ui/stacks';
 import { space } from '../../../ui/tokens';
 import type { CarPanelProps } from '../context';
+import type { Page } from '../usePlace';
 import { CarsRace } from './CarsRace';
 import { ChangeLog } from './ChangeLog';
 import { Delivery } from './Delivery';
 import { useFromWall } from './useFromWall';
 import { WallReport } from './WallReport';
 
-type WallRacePage = RacePage | 'Changes';
+type WallRacePage = Extract<Page, { name: 'race' }>['part'];
 
 const FOR_VIEWERS: WallRacePage[] = ['Race', 'RacePlan', 'RaceReport'];
 
