@@ -172,3 +172,17 @@ test('on the road, a dongle beside the phone fills the gauges and starts no sess
   expect([car.feed.state.get().isMoving, car.readings.value('RPM') > 0]).toEqual([true, true]);
   expect(await car.sessions.list()).toEqual([]);
 });
+
+test('nor does it while the phone is in a pocket and cannot tell where it is, unless Record is tapped', async () => {
+  const app = { currentState: 'background', addEventListener: () => ({ remove() {} }) };
+  const car = await fittedCar([phoneStandIn, dongleStandIn], { app });
+  await car.clock.advance(20_000);
+  expect([car.thisPhone.state.get().doing, car.feed.state.get().isMoving]).toEqual(['wouldNotStart', true]);
+  expect(await car.sessions.list()).toEqual([]);
+
+  car.recorder.begin();
+  await car.clock.advance(3000);
+  await car.recorder.flush();
+  const [{ values }] = await car.sessions.traces(car.recorder.state.get().session.id, ['RPM']);
+  expect(values.length).toBeGreaterThan(10);
+});

@@ -13,13 +13,13 @@ import { paddockOf } from './testPaddock.ts';
 const IN_VIEW = { currentState: 'active', addEventListener: () => ({ remove() {} }) };
 
 /** The real cockpit and adapters in the simulated car. Each of `devices` is `'logger'`, or makes a stand-in. */
-export async function fittedCar(devices, { car, speed } = {}) {
+export async function fittedCar(devices, { car, speed, app = IN_VIEW } = {}) {
   const clock = testClock();
   const world = createWorld({ clock, car, speed });
   const fit = (make) => (make === 'logger' ? Object.assign(world.addLogger(), { kind: make }) : make(world));
   const standIns = keyBy(devices.map(fit), ({ kind }) => kind);
   const paddock = paddockOf(standIns);
-  const libraries = simulatedSensorLibraries(paddock, clock, IN_VIEW);
+  const libraries = simulatedSensorLibraries(paddock, clock, app);
   const storage = await openStorage(nodeSqlite(), clock);
   // A test's clock does not wait for a file.
   await storage.tracks.near([{ lat: 38.16, lon: -122.45 }]);

@@ -102,7 +102,7 @@ export async function startCockpit(
     editor,
   });
 
-  const onTrack = keepingOffTrack(thisPhone, sources);
+  const onTrack = keepingOffTrack(thisPhone, sources, recorder);
   // Each reads what those before it have made of the same sample: an alarm may watch a math channel or the fuel range,
   // and the pit wall is told of the delta and the alarms.
   const followers = [

@@ -40,6 +40,16 @@ test('a first fix that the phone had kept from an hour ago is left out', () => {
   expect(framed({ stampOut: (ms) => (ms === 0 ? -3_600_000 : 0) })).toMatchObject({ count: 19, stepsMs: [1000] });
 });
 
+test('a fix that the next one has overtaken is left out, and does not set the clock back', () => {
+  let nowMs = 0;
+  const frameOf = createFixFramer({ monotonicMs: () => nowMs, utcMs: () => nowMs });
+  const frames = [0, 1000, 3000, 2000, 4000].flatMap((stampMs) => {
+    nowMs = Math.max(nowMs + 50, stampMs + 400);
+    return frameOf({ ...FIX, stampMs }) ?? [];
+  });
+  expect(frames.map(({ clockMs }) => clockMs)).toEqual([0, 1000, 3000, 4000]);
+});
+
 test('without a speed, the ground covered gives one, unless the move is within the fix’s own error', () => {
   const speedAfter = (metres, accuracyM) =>
     withSpeed({ ...FIX, lat: 45 + metres / 111_195, speedMps: null, accuracyM, stampMs: 1000 }, { ...FIX, stampMs: 0 })

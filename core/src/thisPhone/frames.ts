@@ -55,8 +55,13 @@ const MOST_PROMPT_LAG_MS = 1500;
 const USUAL_PROMPT_LAG_MS = 300;
 const AGES_KEPT = 30;
 const LEAST_DATE_CHANGE_MS = 200;
+/** Android hands each fix over as a job of its own, and keeps no order among jobs. */
+const MOST_OVERTAKEN_MS = 10_000;
 
-/** Makes frames of one run of fixes, on the clock of their stamps. Gives none for a repeat, or one kept from earlier. */
+/**
+ * Makes frames of one run of fixes, on the clock of their stamps. Gives none for a repeat, one that has been overtaken,
+ * or one kept from earlier.
+ */
 export function createFixFramer(clock: Clock) {
   let last: { stampMs: number; monotonicMs: number; utcMs: number } | undefined;
   let agesMs: number[] = [];
@@ -67,13 +72,15 @@ export function createFixFramer(clock: Clock) {
 
   return function frameOf(fix: PhoneFix): Frame | undefined {
     const [before, now] = [last, { stampMs: fix.stampMs, monotonicMs: clock.monotonicMs(), utcMs: clock.utcMs() }];
-    if (now.stampMs === before?.stampMs) return undefined;
+    const changeMs = before ? now.utcMs - before.utcMs - (now.monotonicMs - before.monotonicMs) : 0;
+    const backMs = before ? before.stampMs - now.stampMs : -Infinity;
+    const isOvertaken = backMs > 0 && backMs <= MOST_OVERTAKEN_MS && changeMs > -LEAST_DATE_CHANGE_MS;
+    if (backMs === 0 || isOvertaken) return undefined;
     last = now;
     const isByDate = (ageMs: number) => ageMs >= 0 && ageMs <= MOST_PROMPT_LAG_MS;
     const ageMs = now.utcMs - now.stampMs;
     if (!before && !isByDate(ageMs)) return undefined;
 
-    const changeMs = before ? now.utcMs - before.utcMs - (now.monotonicMs - before.monotonicMs) : 0;
     if (before && Math.abs(changeMs) >= LEAST_DATE_CHANGE_MS) {
       const wasAwake = now.monotonicMs - before.monotonicMs <= 2 * MOST_PROMPT_LAG_MS;
       const hasAgeChanged = Math.abs(ageMs - (before.utcMs - before.stampMs)) > Math.abs(changeMs) / 2;
