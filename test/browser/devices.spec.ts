@@ -1,4 +1,5 @@
 import { simulatedCar } from '@rtd/dev/car/car';
+import { libraryTrack } from '@rtd/dev/car/libraryTrack';
 import { linkFrom, startTeam, test } from './pitWallSteps.ts';
 import { expect, expectAccessible } from './rig.ts';
 import { button, group, tab } from './steps.ts';
@@ -9,7 +10,10 @@ test('a RaceBox and a dongle give a dash, laps, a debrief and a pit wall', async
   server,
   otherBrowser,
 }) => {
-  const source = simulatedCar({ pitStops: [{ afterLap: 3, stopS: 3600 }] });
+  const source = simulatedCar({
+    track: libraryTrack('gb-brands-hatch-indy'),
+    pitStops: [{ afterLap: 3, stopS: 3600 }],
+  });
   const { url, standIns, setSpeed } = await startRig({ sources: ['racebox', 'elm327'], source, serverUrl: server.url });
   await page.goto(url);
   await button(page, /^RaceBox/).click();
@@ -37,7 +41,7 @@ test('a RaceBox and a dongle give a dash, laps, a debrief and a pit wall', async
   await expect(wall.getByRole('banner')).toContainText('In the pits', { timeout: 120_000 });
   await expect(tab(page, 'Analysis')).toBeVisible();
   setSpeed(1);
-  await expect(wall.getByRole('img', { name: /^Map of Sonoma/ })).toContainText('42');
+  await expect(wall.getByRole('img', { name: /^Map of Brands Hatch/ })).toContainText('42');
 
   await tab(page, 'Analysis').click();
   await button(page, /^Recorded session/).click();

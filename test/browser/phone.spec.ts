@@ -1,4 +1,5 @@
 import { simulatedCar } from '@rtd/dev/car/car';
+import { libraryTrack } from '@rtd/dev/car/libraryTrack';
 import { linkFrom, startTeam, test } from './pitWallSteps.ts';
 import { expect } from './rig.ts';
 import { button, group, tab } from './steps.ts';
@@ -9,7 +10,10 @@ test('just a phone is two taps from a lap timer, and gives laps, a debrief and a
   server,
   otherBrowser,
 }) => {
-  const source = simulatedCar({ pitStops: [{ afterLap: 4, stopS: 3600 }] });
+  const source = simulatedCar({
+    track: libraryTrack('gb-brands-hatch-indy'),
+    pitStops: [{ afterLap: 4, stopS: 3600 }],
+  });
   const { url, setSpeed } = await startRig({ sources: ['phone'], source, serverUrl: server.url });
   await page.goto(url);
   await button(page, /^Just this phone/).click();
@@ -25,7 +29,7 @@ test('just a phone is two taps from a lap timer, and gives laps, a debrief and a
   await expect(wall.getByRole('banner')).toContainText('In the pits', { timeout: 120_000 });
   await expect(group(page, 'Stationary')).toContainText(/0:[1-5]\d|[1-9]:\d\d/);
   setSpeed(1);
-  await expect(wall.getByRole('img', { name: /^Map of Sonoma/ })).toContainText('42');
+  await expect(wall.getByRole('img', { name: /^Map of Brands Hatch/ })).toContainText('42');
 
   await tab(page, 'Analysis').click();
   await button(page, /^Recorded session/).click();
