@@ -77,6 +77,8 @@ test('a car that was matched once is still one car, both ways, after a rename an
 test('a car stays removed whichever backup is restored, and keeps its settings', async () => {
   const [phone, laptop] = [await phoneWith(MIATA, BMW), await newPhone()];
   await copy(phone, laptop);
+  // A device goes on offering its current car, and two cars made in one millisecond have no order.
+  laptop.garage.turnTo((await laptop.garage.settled()).cars[1]);
   await phone.garage.remove(phone.garage.state.get().cars[0]);
   await copy(laptop, phone);
   expect(await copy(phone, laptop)).toEqual([{ subject: 'Cars', names: { removed: ['BMW'] } }]);
