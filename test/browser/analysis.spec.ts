@@ -68,7 +68,6 @@ for (const size of ['upright', 'laptop']) {
     expect(readFileSync(await (await saving).path(), 'utf8').split('\n')[0]).toContain('"Half speed"');
 
     await page.reload();
-    await choose(page, 'Traces');
     await expect(group(page, 'Half speed at the cursor')).toBeAttached();
 
     await openSettingsPage(page, 'Math channels');
@@ -216,7 +215,7 @@ test.describe('with a touch screen', () => {
     await video.evaluate((element) => (element.currentTime = 5));
     await button(page, 'Lap 1 starts here').click();
 
-    await choose(page, 'Time');
+    await button(page, 'By distance. Change to time').click();
     await traces(page).click({ position: { x: width / 10, y: 60 } });
     const cursorS = async () => Number((await group(page, 'Cursor').innerText()).slice(2));
     await expect.poll(async () => (await videoS()) - (await cursorS())).toBeCloseTo(5, 1);
@@ -227,7 +226,6 @@ test.describe('with a touch screen', () => {
     await expect(group(page, 'Speed gauge')).toContainText(/\d\d\.\d\d/);
 
     await page.reload();
-    await choose(page, 'Video');
     await expect(page.getByText('Where is the video?')).toBeVisible();
     const renamed = { name: 'renamed.webm', mimeType: 'video/webm', buffer: readFileSync(FILM) };
     await pickFile(page, 'Choose the video', { ...renamed, name: 'holiday.webm' });

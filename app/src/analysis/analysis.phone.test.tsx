@@ -33,7 +33,10 @@ test('a log is imported and debriefed, and its costliest corner opens in the tra
   await wait(500);
   expect(screen.getByLabelText('Cursor').props.style).not.toEqual(before);
 
-  for (const view of ['Charts', 'Video']) await press(view, 'radio');
+  for (const sheet of ['Engine', 'Chassis', 'Video']) {
+    await press(/^Sheet: /);
+    await press(sheet, 'radio');
+  }
   await wait(100);
   expect(screen.getByText('No video')).toBeOnTheScreen();
   expect(cockpit.faults.recent.get()).toEqual([]);

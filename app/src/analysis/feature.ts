@@ -1,12 +1,13 @@
+import type { Address } from '@rtd/core/workbook/address';
 import type { Feature } from '../navigation/feature';
 import { LapScreen } from './lap/LapScreen';
 import { SessionScreen } from './session/SessionScreen';
 
 declare module '../navigation/routes' {
   interface Routes {
-    Session: { sessionId: string };
-    /** Lap 0 is the whole session. `againstIn` is the session of `against`, where that is another. */
-    Lap: { sessionId: string; lap: string; corner?: string; against?: string; againstIn?: string };
+    /** One with no laps is a workbook too. */
+    Session: Address & { sessionId: string };
+    Lap: Address & { sessionId: string; lap: string };
   }
 }
 

@@ -7,6 +7,7 @@ import type { SessionBest } from '@rtd/core/sessions/rivals';
 import type { Session } from '@rtd/core/sessions/session';
 import { formatTimeOf } from '@rtd/core/timing/laps/lap';
 import { bestLapFor } from '@rtd/core/timing/reference/storedReference';
+import { lapInAddress } from '@rtd/core/workbook/address';
 import { compact } from 'es-toolkit';
 import CarFront from 'lucide-react-native/icons/car-front';
 import CloudRain from 'lucide-react-native/icons/cloud-rain';
@@ -83,10 +84,13 @@ function Comparison({ session }: { session: Session }) {
   const other = chosen.session.id === session.id ? reference : chosen;
 
   async function open() {
-    const numberOf = async (best: SessionBest) =>
-      String(bestLapFor(best, await readLaps(cockpit.documents, best.session.id))?.number);
-    const [lap, against] = [await numberOf(chosen), await numberOf(reference)];
-    openScreen('Lap', { sessionId: chosen.session.id, lap, against, againstIn: reference.session.id });
+    async function nameOf(best: SessionBest) {
+      const sessionId = best.session.id;
+      const number = bestLapFor(best, await readLaps(cockpit.documents, sessionId))?.number;
+      return lapInAddress({ number, sessionId }, chosen.session.id);
+    }
+    const [lap, against] = [await nameOf(chosen), await nameOf(reference)];
+    openScreen('Lap', { sessionId: chosen.session.id, lap, against });
   }
 
   const drivers = other.session.drivers.filter(({ id }) => id === other.driverId);

@@ -16,7 +16,7 @@ interface PanelFrameProps {
 /** A panel's surface, with its title and controls in a bar. */
 export function PanelFrame({ title, aside, controls, children }: PanelFrameProps) {
   return (
-    <Panel role="region" aria-label={title} gap={0} style={styles.frame}>
+    <Panel role="region" aria-label={title} gap={0} style={[styles.frame, { paddingTop: 0 }]}>
       <Row gap={0} style={styles.bar}>
         <Text kind="label" role="heading" aria-level={2} numberOfLines={1} fill>
           {title}
@@ -30,6 +30,6 @@ export function PanelFrame({ title, aside, controls, children }: PanelFrameProps
 }
 
 const styles = StyleSheet.create({
-  frame: { flexGrow: 1, flexShrink: 1, paddingTop: 0 },
+  frame: { flexGrow: 1, flexShrink: 1 },
   bar: { minHeight: touch.least, marginRight: -space.m },
 });

@@ -1,11 +1,12 @@
 import { removePanel, setPanelOptions, type Layout } from '@rtd/core/panels/layout';
 import LayoutDashboard from 'lucide-react-native/icons/layout-dashboard';
+import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { EmptyState } from '../ui/EmptyState';
 import { Segmented } from '../ui/Segmented';
-import { Stack } from '../ui/stacks';
+import { Row, Stack } from '../ui/stacks';
 import { useSize } from '../ui/useSize';
-import { useWindowClass } from '../ui/useWindowClass';
+import { useWindowClass, type WindowClass } from '../ui/useWindowClass';
 import { AddPanel } from './ArrangeBar';
 import { titleOf, type Catalogue } from './kind';
 import { PanelGrid } from './PanelGrid';
@@ -22,14 +23,19 @@ interface PanelsProps<Subject> {
   maximisedId?: string;
   onMaximise(id: string | undefined): void;
   onPhone: 'stacked' | 'oneAtATime';
+  /** In the row that chooses which panel is shown. */
+  beforeTabs?: ReactNode;
+  afterTabs?: ReactNode;
 }
+
+export const showsOneAtATime = ({ size, isShort }: WindowClass) => size === 'compact' || isShort;
 
 /** A page of panels. It fills its parent. */
 export function Panels<Subject>(props: PanelsProps<Subject>) {
   const { catalogue, subject, layout, onChange, isArranging, maximisedId, onMaximise, onPhone } = props;
   const [size, onLayout] = useSize();
   const window = useWindowClass();
-  const hasTabs = onPhone === 'oneAtATime' && !isArranging && (window.size === 'compact' || window.isShort);
+  const hasTabs = onPhone === 'oneAtATime' && !isArranging && showsOneAtATime(window);
 
   const titles = layout.map((placed) => titleOf(catalogue, placed, subject));
   const panels = layout.map((placed, index): ShownPanel<Subject> => {
@@ -50,16 +56,20 @@ export function Panels<Subject>(props: PanelsProps<Subject>) {
 
   return (
     <Stack gap={0} fill onLayout={onLayout}>
-      {hasTabs && alone && (
-        <ScrollView horizontal showsHorizontalScrollIndicator={false} style={styles.tabs}>
-          <Segmented
-            label="Panel"
-            hideLabel
-            options={panels.map(({ placed, title }) => ({ value: placed.id, label: title }))}
-            value={alone.placed.id}
-            onChange={onMaximise}
-          />
-        </ScrollView>
+      {hasTabs && (
+        <Row gap={0}>
+          {props.beforeTabs}
+          <ScrollView horizontal showsHorizontalScrollIndicator={false}>
+            <Segmented
+              label="Panel"
+              hideLabel
+              options={panels.map(({ placed, title }) => ({ value: placed.id, label: title }))}
+              value={alone?.placed.id}
+              onChange={onMaximise}
+            />
+          </ScrollView>
+          {props.afterTabs}
+        </Row>
       )}
       {alone ? (
         <Alone key={alone.placed.id} panel={alone} />
@@ -90,4 +100,4 @@ function Alone<Subject>({ panel }: { panel: ShownPanel<Subject> }) {
   );
 }
 
-const styles = StyleSheet.create({ tabs: { flexGrow: 0, flexShrink: 0 }, grows: { flexGrow: 1 } });
+const styles = StyleSheet.create({ grows: { flexGrow: 1 } });

@@ -17,7 +17,7 @@ export function useSessionRoutes() {
       openScreen('Lap', {
         sessionId,
         lap: String(lap),
-        ...(at && { corner: String(at.corner), against: String(at.against) }),
+        ...(at && { corner: String(at.corner), beside: String(at.against) }),
       }),
   };
 }

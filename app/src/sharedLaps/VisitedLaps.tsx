@@ -3,6 +3,7 @@ import { dayOf, titleOf } from '@rtd/core/analysis/sessionList';
 import type { SessionLap } from '@rtd/core/analysis/stretch';
 import type { SampleReader } from '@rtd/core/sessions/session';
 import type { Visit } from '@rtd/core/sharing/link/visit';
+import { lapInAddress } from '@rtd/core/workbook/address';
 import { compact, without } from 'es-toolkit';
 import { useMemo, useState, type ReactNode } from 'react';
 import type { OtherSessions } from '../analysis/lap/LapPickSheet';
@@ -46,7 +47,7 @@ export function VisitedLaps({ visit, actions, own }: VisitedLapsProps) {
           {...{ reader, session, laps, title, actions }}
           subtitle={without(compact(facts), title).join(' · ')}
           otherSessions={own?.sessions}
-          initialReference={own?.best}
+          initially={{ against: own?.best && lapInAddress(own.best, session.id) }}
           remark={() =>
             remarks.map((words) => (
               <Text key={words} kind="small" numberOfLines={2}>

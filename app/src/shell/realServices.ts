@@ -1,3 +1,4 @@
+import { nationalMapTile } from '@rtd/core/tracks/aerial';
 import { analysisServices } from '../analysis/services';
 import { backgroundServices } from '../background/services';
 import { connectionServices } from '../links/services';
@@ -13,6 +14,7 @@ export const realServices = (): Services => ({
 
   ...logsServices(),
   ...analysisServices(),
+  aerialTile: nationalMapTile,
   // Last, as on Android it has a `fetch` of its own.
   ...phoneServices(),
 });

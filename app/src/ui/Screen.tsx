@@ -25,6 +25,8 @@ interface ScreenProps {
   scroll?: boolean;
   /** Keeps forms and prose to a readable width. */
   narrow?: boolean;
+  /** The content has the title's room too, and shows its own way back to it. */
+  isBare?: boolean;
   children?: ReactNode;
 }
 
@@ -39,7 +41,17 @@ function fitted(title: string, width: number) {
   };
 }
 
-export function Screen({ title, subtitle, chip, actions, footer, scroll = true, narrow, children }: ScreenProps) {
+export function Screen({
+  title,
+  subtitle,
+  chip,
+  actions,
+  footer,
+  scroll = true,
+  narrow,
+  isBare,
+  children,
+}: ScreenProps) {
   const goBack = use(BackContext);
   const { isShort } = useWindowClass();
   const { fontScale } = useWindowDimensions();
@@ -52,7 +64,7 @@ export function Screen({ title, subtitle, chip, actions, footer, scroll = true, 
   ) : null;
   return (
     <Stack gap={0} fill>
-      <Row style={[column, styles.header, !isShort && styles.roomy]}>
+      <Row style={[column, styles.header, !isShort && styles.roomy, isBare && styles.gone]}>
         {goBack && (
           <IconButton label="Back" icon={ArrowLeft} tone="text" repeats onPress={goBack} style={styles.back} />
         )}
@@ -93,6 +105,7 @@ const styles = StyleSheet.create({
   column: { width: '100%', alignSelf: 'center', paddingHorizontal: space.m },
   narrow: { maxWidth: 720 },
   header: { minHeight: touch.finger, marginBottom: space.xs },
+  gone: { display: 'none' },
   roomy: { marginBottom: space.s },
   back: { marginHorizontal: -space.s },
   titles: { rowGap: 0 },

@@ -13,6 +13,13 @@ const dark = {
   best: '#CB86FF',
   alarm: '#D40F28',
   onAlarm: '#FFFFFF',
+  // These six mean nothing, and only tell a chart's lines apart.
+  orange: '#FF8F45',
+  lime: '#B4E34B',
+  pink: '#FF85C2',
+  indigo: '#8A9BFF',
+  teal: '#2CC9AE',
+  sand: '#D2B48C',
 };
 
 export type Colours = typeof dark;
@@ -33,6 +40,12 @@ const daylight: Colours = {
   best: '#7020C0',
   alarm: '#C00A20',
   onAlarm: '#FFFFFF',
+  orange: '#AD4300',
+  lime: '#4A6B00',
+  pink: '#B01C72',
+  indigo: '#3A45CC',
+  teal: '#006B62',
+  sand: '#735C44',
 };
 
 const night: Colours = {
@@ -50,6 +63,12 @@ const night: Colours = {
   best: '#A273D0',
   alarm: '#700A14',
   onAlarm: '#E0CFC0',
+  orange: '#C9733A',
+  lime: '#86A63C',
+  pink: '#C56C9A',
+  indigo: '#7883CF',
+  teal: '#2F9C89',
+  sand: '#A08A6C',
 };
 
 export const THEMES = { dark, daylight, night };

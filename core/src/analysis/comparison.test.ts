@@ -2,7 +2,7 @@ import { describe, expect, test } from 'vitest';
 import { channel } from '../../../test/support/testCar.ts';
 import { UNIT_SYSTEMS } from '../channels/display.ts';
 import { lineAt } from '../timing/testing/drives.ts';
-import { axisOf, stripsOf } from './chart/strips.ts';
+import { axisOf, plottedOf } from './chart/strips.ts';
 import { chosenChannels, rememberedAfter, stripChannels } from './choices.ts';
 import { readOverlays, wholeSession } from './comparison.ts';
 import { readGrip } from './grip.ts';
@@ -14,7 +14,7 @@ import { ovalLog, SIDEWAYS } from './testing/ovalLog.ts';
 
 async function stripsFor(reader, comparison, name) {
   const wanted = (await reader.channels(comparison.stretches[0].sessionId)).filter((each) => each.name === name);
-  return stripsOf(
+  return plottedOf(
     comparison,
     await readOverlays(reader, comparison.stretches, wanted),
     'distance',

@@ -23,7 +23,7 @@ import { isLong, outlining, readReduced, sampling, type Reduction } from './long
 import { spliced } from './series.ts';
 import { elapsedIn, isSameStretch, readSignals, type SessionLap, type Signal, type Stretch } from './stretch.ts';
 
-export const MOST_COMPARED = 4;
+export const MOST_COMPARED = 10;
 const MOST_MAPPED_FIXES = 100_000;
 /** A longer session would take too long to open with the car's sensors, so only its gaps are marked. */
 const LONGEST_SENSED_MS = 2 * 3_600_000;

@@ -1,7 +1,7 @@
-import { compact } from 'es-toolkit';
+import { compact, sortBy } from 'es-toolkit';
 import { isDriversBest } from '../timing/laps/bests.ts';
-import { courseOf } from '../timing/laps/lap.ts';
-import { usualReference } from './comparison.ts';
+import { courseOf, isClean, scoredMs } from '../timing/laps/lap.ts';
+import { MOST_COMPARED, usualReference } from './comparison.ts';
 import { isSameStretch, type SessionLap } from './stretch.ts';
 
 /** What the user has asked to compare. */
@@ -40,6 +40,14 @@ export function withLap(picks: Picks, slot: number, lap: SessionLap, laps: reado
   if (next.some((other) => !other)) return picks;
   next[slot] = lap;
   return slot > 1 ? { ...picks, laps: next } : { laps: next, usesBestPasses: false, keepsReference: true };
+}
+
+/** Fills the slots that are left with the fastest of these laps that are clean, and on the chosen lap's course. */
+export function withFastest(picks: Picks, laps: readonly SessionLap[]): Picks {
+  const [chosen] = picks.laps;
+  const fitting = laps.filter((lap) => lap.sessionId !== chosen.sessionId || courseOf(lap) === courseOf(chosen));
+  const fresh = fitting.filter((lap) => isClean(lap) && !picks.laps.some((each) => isSameStretch(each, lap)));
+  return { ...picks, laps: [...picks.laps, ...sortBy(fresh, [scoredMs])].slice(0, MOST_COMPARED) };
 }
 
 export const withoutSlot = (picks: Picks, slot: number): Picks => ({

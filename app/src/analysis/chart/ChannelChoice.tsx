@@ -17,7 +17,7 @@ import { Icon } from '../../ui/Icon';
 import { ListRow } from '../../ui/ListRow';
 import { Sheet } from '../../ui/Sheet';
 import { Row } from '../../ui/stacks';
-import { Text } from '../../ui/Text';
+import { Text, type TextProps } from '../../ui/Text';
 
 /** A remembered choice among a session's channels. */
 export function useChannelChoice(choice: ChannelChoice, channels: Channel[]) {
@@ -50,6 +50,16 @@ export const channelOption = (channel: Channel, units: UnitChoice) => ({
   label: labelOf(channel.name),
   detail: displayOf(channel, units).units,
 });
+
+/** Tells of a panel's channels that the session lacks. They stay in its options. */
+export function MissingChannels({ names, style }: { names: readonly string[]; style?: TextProps['style'] }) {
+  if (names.length === 0) return null;
+  return (
+    <Text kind="small" tone="warn" numberOfLines={2} style={style}>
+      Not in this session: {names.map(labelOf).join(', ')}
+    </Text>
+  );
+}
 
 interface ChannelsSheetProps {
   choice: { channels: Channel[]; chosen: Channel[]; choose(picked: Channel[]): unknown };

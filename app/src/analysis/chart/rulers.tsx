@@ -14,7 +14,7 @@ import { Text } from '../../ui/Text';
 import { useTheme } from '../../ui/theme';
 import { fonts, space, touch } from '../../ui/tokens';
 import { Touch } from '../../ui/Touch';
-import { useAcross, useCursor, useScene } from './scene';
+import { useAcross, useAtCursor, useCursor, useScene, useSecondCursor } from './scene';
 
 const HEIGHT = 32;
 const CHIP = { top: 8, height: 20, width: 76 };
@@ -101,6 +101,23 @@ export function CursorLine({ width }: { width: number }) {
   return translateX >= 0 && translateX <= width && <View style={[styles.upright, line]} />;
 }
 
+/** A line where it is, and a shade from there to the cursor. */
+export function SecondCursor({ width }: { width: number }) {
+  const { axis } = useScene();
+  const backgroundColor = useTheme().warn;
+  const [secondMs, cursor, frame] = [useSecondCursor(), useCursor(), { across: useAcross(), width }];
+  if (secondMs === undefined) return null;
+  const at = leftOf(axis.placeOf(secondMs), frame);
+  const ends = [at, leftOf(cursor, frame)].map((left) => clamp(left, 0, width));
+  const shade = { left: GUTTER + Math.min(...ends), width: Math.abs(ends[1] - ends[0]), opacity: 0.06 };
+  return (
+    <>
+      <View style={[styles.upright, shade, { backgroundColor }]} />
+      {at === ends[0] && <View style={[styles.upright, { left: GUTTER + at - 0.5, width: 1, backgroundColor }]} />}
+    </>
+  );
+}
+
 /** Metres or feet, as the debrief speaks in, or else the lap's clock. */
 function useAxisWording() {
   const { toShown, units } = displayOf({ units: 'm', precision: 0 }, useUnits());
@@ -111,13 +128,34 @@ function useAxisWording() {
     : { toShown: (ms: number) => ms / 1000, format: onClock, stepOf: clockStep, cursorDecimals: 2 };
 }
 
+/** Where the cursor is, in words. */
+export function useCursorPlace() {
+  const { toShown, format, cursorDecimals } = useAxisWording();
+  return format(toShown(useCursor()), cursorDecimals);
+}
+
+/** How far apart the cursors are, in words. Undefined without a second. */
+function useCursorGap() {
+  const { axis, playhead } = useScene();
+  const { toShown, format } = useAxisWording();
+  const secondMs = useSecondCursor();
+  return useAtCursor(playhead, (cursorMs) => {
+    if (secondMs === undefined) return undefined;
+    const seconds = `${formatNumber(Math.abs(cursorMs - secondMs) / 1000, 2)} s`;
+    const apart = Math.abs(axis.placeOf(cursorMs) - axis.placeOf(secondMs));
+    return axis.kind === 'distance' ? `${format(toShown(apart), 0)}, ${seconds}` : seconds;
+  });
+}
+
 export function AxisRuler({ width }: { width: number }) {
-  const { toShown, format, stepOf, cursorDecimals } = useAxisWording();
+  const { toShown, format, stepOf } = useAxisWording();
   const { from, to } = useAcross();
   const frame = { across: { from: toShown(from), to: toShown(to) }, width };
   const cursor = toShown(useCursor());
   const chipLeft = clamp(leftOf(cursor, frame), 0, width + space.s - CHIP.width / 2);
   const { values, decimals } = ticksOf(frame.across, width / TICK_EVERY_PX, stepOf);
+  const gap = useCursorGap();
+  const { text, surface } = useTheme();
   const isClear = (left: number) => Math.abs(left - chipLeft) > CHIP.width * 0.8 && left < width - space.s;
   return (
     <View style={styles.ruler}>
@@ -130,10 +168,20 @@ export function AxisRuler({ width }: { width: number }) {
             </ChartText>
           ))}
       </Svg>
+      {gap && (
+        <Text
+          kind="small"
+          tone="warn"
+          allowFontScaling={false}
+          style={[styles.gap, chipLeft < width / 2 && styles.atRight, { backgroundColor: surface }]}
+        >
+          {gap} apart
+        </Text>
+      )}
       <View role="group" aria-label="Cursor" style={[styles.chip, { transform: [{ translateX: chipLeft }] }]}>
-        <Slant colour={useTheme().text} />
+        <Slant colour={text} />
         <Text kind="small" tone="bg" align="center" allowFontScaling={false} style={{ fontFamily: fonts.bold }}>
-          {format(cursor, cursorDecimals)}
+          {useCursorPlace()}
         </Text>
       </View>
     </View>
@@ -142,6 +190,8 @@ export function AxisRuler({ width }: { width: number }) {
 
 const styles = StyleSheet.create({
   ruler: { height: HEIGHT },
+  gap: { position: 'absolute', top: space.xs, paddingHorizontal: space.m },
+  atRight: { right: 0 },
   ribbon: { height: touch.least, justifyContent: 'center', pointerEvents: 'box-only' },
   upright: { position: 'absolute', top: 0, bottom: 0 },
   chip: { position: 'absolute', ...CHIP, top: space.xs, left: GUTTER - CHIP.width / 2, justifyContent: 'center' },

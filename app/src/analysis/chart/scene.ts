@@ -53,6 +53,12 @@ export function useAtCursor<T>({ elapsedMs }: Playhead, select: (elapsedMs: numb
 
 export const useIsPlaying = ({ isPlaying }: Playhead) => useSyncExternalStore(isPlaying.subscribe, isPlaying.get);
 
+/** The second cursor, as the time into the chosen lap. */
+export function useSecondCursor() {
+  const { secondMs } = useScene().playhead;
+  return useSyncExternalStore(secondMs.subscribe, secondMs.get);
+}
+
 /** The part of the axis in view. */
 export function useAcross(): Range {
   const { viewport, axis } = useScene();

@@ -10,20 +10,23 @@ import { channelThatMeans } from '@rtd/core/channels/meanings';
 import { padded } from '@rtd/core/channels/scale';
 import type { Coaching } from '@rtd/core/coach/coaching';
 import { compareInStudy } from '@rtd/core/coach/study';
-import { useMemo } from 'react';
-import { View } from 'react-native';
+import type { MapColours } from '@rtd/core/workbook/mapOptions';
+import { compact } from 'es-toolkit';
+import { useMemo, useState } from 'react';
 import { useCoachRoutes } from '../../coach/routes';
 import { useCockpit } from '../../state/contexts';
 import { OF_SAMPLES, useStoredJob } from '../../state/storedJob';
 import { Loaded } from '../../ui/Loaded';
+import { Panel } from '../../ui/Panel';
 import { Stack } from '../../ui/stacks';
 import { useWindowClass } from '../../ui/useWindowClass';
 import { SceneContext } from '../chart/scene';
-import { TracesOf } from '../lap/Traces';
-import { MapPanel } from '../map/MapPanel';
+import { Traces } from '../chart/Traces';
+import { DrivenMap } from '../map/DrivenMap';
 
 const DRAWN = ['speed', 'throttle', 'brake'] as const;
 const HEIGHT = { stacked: 780, beside: 520, short: 350 };
+const EDGE_TO_EDGE = { padding: 0, overflow: 'hidden' } as const;
 
 interface CornerPictureProps {
   coaching: Coaching;
@@ -80,12 +83,19 @@ function Panels({
       opened: { corner, points: pointsOf(passes) },
     };
   }, [reader, comparison, channels, coaching, corner, drawn, toM]);
+  const plans = useMemo(
+    () => compact(DRAWN.map((meaning) => channelThatMeans(channels, meaning))).map((each) => ({ channels: [each] })),
+    [channels],
+  );
+  const [colours, setColours] = useState<MapColours>({ colouredBy: 'channel', channel: '' });
   return (
     <SceneContext value={{ ...scene, openCorner: (other) => openCorner(coaching.practice, other) }}>
-      <View style={{ flex: 1.3 }}>
-        <TracesOf channels={DRAWN.flatMap((meaning) => channelThatMeans(channels, meaning) ?? [])} />
-      </View>
-      <MapPanel style={{ flex: 1 }} />
+      <Panel gap={0} style={[EDGE_TO_EDGE, { flex: 1.3 }]}>
+        <Traces plans={plans} />
+      </Panel>
+      <Panel fill gap={0} style={EDGE_TO_EDGE}>
+        <DrivenMap colours={colours} onColours={setColours} />
+      </Panel>
     </SceneContext>
   );
 }

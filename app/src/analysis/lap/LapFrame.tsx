@@ -17,21 +17,23 @@ interface LapFrameProps {
   actions?: ReactNode;
   picking: Omit<ComponentProps<typeof LapPickers>, 'isCompact'>;
   remark?: ReactNode;
+  /** The panels have it all. */
+  isBare: boolean;
   children: ReactNode;
 }
 
 /** The title and the chosen laps, around the panels. */
-export function LapFrame({ title, subtitle, actions, picking, remark, children }: LapFrameProps) {
+export function LapFrame({ title, subtitle, actions, picking, remark, isBare, children }: LapFrameProps) {
   const { size, isShort } = useWindowClass();
   const { fontScale } = useWindowDimensions();
   const [room, onLayout] = useSize();
-  const isCramped = isShort && (room?.width ?? Infinity) < ONE_ROW_FROM * fontScale;
+  const isCramped = isShort && (picking.picks.laps.length > 2 || (room?.width ?? Infinity) < ONE_ROW_FROM * fontScale);
   const hasRoom = (size === 'wide' || isShort) && !isCramped && picking.picks.laps.length <= 2;
   const pickers = picking.laps.length > 0 && <LapPickers {...picking} isCompact={size === 'compact' || isCramped} />;
   return (
     <Stack fill onLayout={onLayout}>
       <Screen
-        {...{ title, subtitle: isShort ? undefined : subtitle }}
+        {...{ title, isBare, subtitle: isShort ? undefined : subtitle }}
         chip={size !== 'compact' && !isShort && <Chip label="Beta" />}
         scroll={false}
         actions={
@@ -42,8 +44,8 @@ export function LapFrame({ title, subtitle, actions, picking, remark, children }
         }
       >
         <ScrollView alwaysBounceVertical={false} contentContainerStyle={[styles.body, !isCramped && styles.fitted]}>
-          {!hasRoom && pickers}
-          {remark}
+          {!hasRoom && !isBare && pickers}
+          {!isBare && remark}
           <Stack fill={!isCramped} style={isCramped && styles.scrolledTo}>
             {children}
           </Stack>

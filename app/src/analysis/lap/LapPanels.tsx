@@ -1,82 +1,72 @@
 import type { CornerLoss } from '@rtd/core/analysis/debrief/debrief';
-import { withLap, type Picks } from '@rtd/core/analysis/picks';
-import type { SessionLap } from '@rtd/core/analysis/stretch';
-import { compact } from 'es-toolkit';
-import { useCallback, useState, type ReactNode } from 'react';
-import { Segmented } from '../../ui/Segmented';
+import { WHOLE_SESSION, withLap } from '@rtd/core/analysis/picks';
+import { isSameStretch } from '@rtd/core/analysis/stretch';
+import { useState } from 'react';
 import { useWindowClass } from '../../ui/useWindowClass';
 import { useDebrief } from '../chart/queries';
 import { SceneContext, type Scene } from '../chart/scene';
 import { DebriefPanel } from '../debrief/DebriefPanel';
-import { PickedLapTable } from '../workbook/PickedLapTable';
-import { NarrowArrangement, WideArrangement, type Pane } from './arrangements';
+import type { OpenSession } from '../workbook/kind';
+import type { Sheets, Whereabouts } from '../workbook/useSheets';
+import { Workbook } from '../workbook/Workbook';
 import { usePlayback } from './usePlayback';
-import { useSceneOf, type Focus } from './useSceneOf';
+import { useSceneOf } from './useSceneOf';
 
-interface LapPanelsProps extends Pick<Scene, 'reader' | 'recorded' | 'comparison' | 'channels'> {
-  laps: readonly SessionLap[];
-  picks: Picks;
+interface LapPanelsProps
+  extends
+    Pick<Scene, 'reader' | 'recorded' | 'comparison' | 'channels'>,
+    Pick<OpenSession, 'whole' | 'laps' | 'picks' | 'video' | 'onPick'> {
   /** False while the comparison is still that of the last picks. */
   isCurrent: boolean;
-  initialCorner?: Focus;
-  video?: ReactNode;
-  onPick(picks: Picks): Promise<void>;
+  sheets: Sheets;
+  whereabouts: Whereabouts;
 }
 
-export function LapPanels({ laps, picks, isCurrent, initialCorner, video, onPick, ...given }: LapPanelsProps) {
+/** Gives a workbook the laps that were read, with one cursor and zoom. */
+export function LapPanels({ whole, laps, picks, video, onPick, sheets, ...given }: LapPanelsProps) {
   const { reader, comparison } = given;
   const { usesBestPasses } = picks;
-  const { size, isShort } = useWindowClass();
-  const isWide = size === 'wide' && !isShort;
-  const panes = compact<Pane | null>([
-    !isWide && comparison.cornerMap ? 'Debrief' : null,
-    'Traces',
-    'Charts',
-    video ? 'Video' : null,
-  ]);
-  const [wanted, setPane] = useState<Pane>(initialCorner || picks.laps.length < 2 ? 'Traces' : 'Debrief');
-  const pane = panes.includes(wanted) ? wanted : 'Traces';
-
-  const [focus, setFocus] = useState(initialCorner);
-  const openCorner = useCallback(
-    ({ ordinal }: Focus) => {
-      setFocus({ ordinal });
-      setPane((shown) => (shown === 'Video' ? shown : 'Traces'));
-    },
-    [setFocus, setPane],
-  );
-  async function openLoss({ corner, against }: CornerLoss) {
-    if (usesBestPasses) await onPick({ ...picks, laps: withLap(picks, 1, against, laps).laps });
-    openCorner(corner);
-  }
-
+  const { isOneAtATime, isMaximised } = sheets;
+  const { isShort } = useWindowClass();
   const query = useDebrief(reader, comparison, usesBestPasses ? laps : undefined);
-  const scene = useSceneOf({ ...given, openCorner }, query.data, isCurrent ? focus : undefined);
+  const { scene, goToMoment } = useSceneOf({ ...given, debrief: query.data });
   usePlayback(scene);
 
-  const options = panes.map((value) => ({ value, label: value }));
-  const Arrangement = isWide ? WideArrangement : NarrowArrangement;
+  const tracesId = sheets.sheet.layout.find(({ kind }) => kind === 'traces')?.id;
+  // A phone opens on the debrief, unless it came for a corner or there is nothing to compare.
+  const [skipsDebrief] = useState(given.whereabouts.address.corner !== undefined || picks.laps.length < 2);
+  const aloneId =
+    sheets.panel?.id ??
+    (isOneAtATime && skipsDebrief && sheets.sheet.layout[0]?.kind === 'debrief' ? tracesId : undefined);
+  const isAlone = isOneAtATime || isMaximised;
+  const showTraces = () => isAlone && tracesId && sheets.showPanel(tracesId);
+
+  async function openLoss({ corner, against }: CornerLoss) {
+    if (usesBestPasses) await onPick({ ...picks, laps: withLap(picks, 1, against, laps).laps });
+    scene.openCorner(corner);
+    showTraces();
+  }
+
+  async function goTo(tMs: number) {
+    const lap = laps.find(({ startMs, endMs }) => startMs <= tMs && tMs < endMs);
+    if (!lap) await onPick(WHOLE_SESSION);
+    else if (!isSameStretch(lap, picks.laps[0])) await onPick(withLap(picks, 0, lap, laps));
+    goToMoment(tMs);
+    showTraces();
+  }
+
+  const debrief = picks.laps.length > 0 && (
+    <DebriefPanel
+      {...{ query, comparison, usesBestPasses }}
+      openOrdinal={scene.opened?.corner.ordinal}
+      onOpen={openLoss}
+    />
+  );
+  const needsTools = isAlone && !isShort;
+  const subject = { whole, laps, picks, onPick, goTo, isAlone, isMaximised, needsTools, debrief, video };
   return (
     <SceneContext value={scene}>
-      <Arrangement
-        pane={pane}
-        video={video}
-        tabs={<Segmented label="View" hideLabel options={options} value={pane} onChange={setPane} />}
-        table={
-          laps.length > 0 && (
-            <PickedLapTable laps={laps} picks={picks} dense onPress={(lap) => onPick(withLap(picks, 0, lap, laps))} />
-          )
-        }
-        debrief={
-          picks.laps.length > 0 && (
-            <DebriefPanel
-              {...{ query, comparison, usesBestPasses }}
-              openOrdinal={scene.opened?.corner.ordinal}
-              onOpen={openLoss}
-            />
-          )
-        }
-      />
+      <Workbook {...{ sheets, subject, aloneId }} />
     </SceneContext>
   );
 }

@@ -7,7 +7,7 @@ import { compact, upperFirst } from 'es-toolkit';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { IconButton } from '../../ui/Button';
 import { Icon } from '../../ui/Icon';
 import { Row } from '../../ui/stacks';
@@ -17,6 +17,10 @@ import { RADIUS, space, touch } from '../../ui/tokens';
 import { Touch } from '../../ui/Touch';
 import { useSlotTones } from '../chart/slots';
 import { LapPickSheet, SLOT_NAMES, type OtherSessions } from './LapPickSheet';
+
+/** More take two lines each, in one row that scrolls. */
+const MOST_IN_FULL = 4;
+const FIXED_WIDTH = 116;
 
 interface LapPickersProps {
   picks: Picks;
@@ -42,8 +46,9 @@ export function LapPickers(props: LapPickersProps) {
     return other && (other.who || other.when);
   }
 
-  return (
-    <Row wrap>
+  const isMany = picks.laps.length > MOST_IN_FULL;
+  const row = (
+    <Row wrap={!isMany}>
       {picks.laps.length === 0 && (
         <Picker slot={0} isCompact={isCompact} label="Whole session" onPress={() => setOpenSlot(0)}>
           <Text kind="strong">Whole session</Text>
@@ -59,11 +64,12 @@ export function LapPickers(props: LapPickersProps) {
           <Picker
             key={slot}
             slot={slot}
-            isCompact={isCompact}
+            isCompact={isCompact || isMany}
+            isFixed={isMany}
             label={compact([name, note, time, gap]).join(' ')}
             onPress={() => setOpenSlot(slot)}
           >
-            <Text kind="strong" tone={tones[slot]} numberOfLines={1} style={isCompact && styles.ownLine}>
+            <Text kind="strong" tone={tones[slot]} numberOfLines={1} style={(isCompact || isMany) && styles.ownLine}>
               {name}
               {note && <Text kind="small">{`\u2002${note}`}</Text>}
             </Text>
@@ -88,28 +94,43 @@ export function LapPickers(props: LapPickersProps) {
       {openSlot !== undefined && <LapPickSheet {...props} slot={openSlot} onClose={() => setOpenSlot(undefined)} />}
     </Row>
   );
+  return isMany ? (
+    <ScrollView horizontal style={styles.many}>
+      {row}
+    </ScrollView>
+  ) : (
+    row
+  );
 }
 
 function Picker({
   slot,
   isCompact,
+  isFixed,
   label,
   onPress,
   children,
 }: {
   slot: number;
   isCompact: boolean;
+  isFixed?: boolean;
   label: string;
   onPress(): void;
   children: ReactNode;
 }) {
   const styles = useStyles();
+  const { fontScale } = useWindowDimensions();
   const backgroundColor = useTheme()[useSlotTones()[slot]];
   return (
     <Touch
       aria-label={`${SLOT_NAMES[slot]}: ${label}`}
       onPress={onPress}
-      style={[styles.edged, styles.picker, isCompact && styles.compact]}
+      style={[
+        styles.edged,
+        styles.picker,
+        isCompact && styles.compact,
+        isFixed && { flexBasis: 'auto', width: FIXED_WIDTH * fontScale },
+      ]}
     >
       {!isCompact && <View style={{ width: 16, height: slot ? 1.5 : 3, backgroundColor }} />}
       {children}
@@ -135,5 +156,6 @@ const useStyles = themedStyles((theme) => ({
     flexWrap: 'wrap',
     alignContent: 'center',
   },
+  many: { flexGrow: 0, flexShrink: 0 },
   ownLine: { width: '100%', lineHeight: 18 },
 }));

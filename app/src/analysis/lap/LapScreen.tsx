@@ -3,7 +3,6 @@ import { timedWith } from '@rtd/core/engine/editing/timedWith';
 import { ExportButton } from '../../logs/SessionExport';
 import { useParams } from '../../navigation/routes';
 import { MistimedNotice } from '../../sessions/MistimedNotice';
-import { useLaps } from '../../sessions/useSession';
 import { WithSession } from '../../sessions/WithSession';
 import { ShareButton } from '../../sharing/ShareButton';
 import { useCockpit } from '../../state/contexts';
@@ -12,21 +11,22 @@ import { Row } from '../../ui/stacks';
 import { VideoPanel } from '../video/VideoPanel';
 import { LapWorkspace } from './LapWorkspace';
 import { useOtherSessions } from './useOtherSessions';
+import { useWhereabouts } from './useWhereabouts';
 
 export function LapScreen() {
-  const { sessionId, lap, corner, against, againstIn = sessionId } = useParams<'Lap'>();
+  const { sessionId } = useParams<'Lap'>();
+  const whereabouts = useWhereabouts();
   const { sessions, math } = useCockpit();
   const otherSessions = useOtherSessions(sessionId);
   // The laps that were picked are gone once a correction has had the session timed again.
   const timing = useStored(documentsOf(timedWith, sessionId));
-  const references = useLaps(againstIn);
-  if (timing.isPending || references.isPending) return null;
+  if (timing.isPending) return null;
   return (
     <WithSession id={sessionId}>
       {(session, laps) => (
         <LapWorkspace
-          key={[sessionId, lap, against, againstIn, corner, laps.length > 0, timing.data].join()}
-          {...{ session, laps, otherSessions }}
+          key={[sessionId, laps.length > 0, timing.data].join()}
+          {...{ session, laps, otherSessions, whereabouts }}
           reader={sessions}
           checkpoints={math.checkpoints}
           title={titleOf(session)}
@@ -37,11 +37,6 @@ export function LapScreen() {
               <ExportButton session={session} />
             </Row>
           )}
-          initialLap={Number(lap)}
-          initialReference={
-            laps.length > 0 ? references.data?.find(({ number }) => number === Number(against)) : undefined
-          }
-          initialCorner={corner ? { ordinal: Number(corner) } : undefined}
           video={<VideoPanel />}
           remark={() => <MistimedNotice sessionId={sessionId} />}
         />

@@ -1,20 +1,23 @@
 import { type Comparison, compareLaps } from '@rtd/core/analysis/comparison';
-import { firstChoice, usualPicks, withLap, type Picks } from '@rtd/core/analysis/picks';
+import type { Picks } from '@rtd/core/analysis/picks';
 import { wholeOf, type SessionLap } from '@rtd/core/analysis/stretch';
 import { mathChannelsPreference } from '@rtd/core/math/mathChannel';
 import { withMath } from '@rtd/core/math/mathReader';
 import type { Checkpoints } from '@rtd/core/math/totals';
 import type { SampleReader, Session } from '@rtd/core/sessions/session';
 import type { Lap } from '@rtd/core/timing/laps/lap';
+import { addressOf, type Address } from '@rtd/core/workbook/address';
 import { useMemo, useState, type ReactNode } from 'react';
 import { useServices } from '../../state/contexts';
 import { usePreference } from '../../state/preferences';
 import { Loaded } from '../../ui/Loaded';
+import { Text } from '../../ui/Text';
 import { useSessionChannels, useComparison } from '../chart/queries';
+import { useSheets, type Whereabouts } from '../workbook/useSheets';
 import { LapFrame } from './LapFrame';
 import { LapPanels } from './LapPanels';
 import type { OtherSessions } from './LapPickSheet';
-import type { Focus } from './useSceneOf';
+import { usePicks } from './usePicks';
 
 interface LapWorkspaceProps {
   /** Recorded samples. Math channels are added here. */
@@ -27,12 +30,9 @@ interface LapWorkspaceProps {
   subtitle?: string;
   /** A function is given the numbers of this session's laps that are in view. */
   actions?: ReactNode | ((lapNumbers: number[]) => ReactNode);
-  /** The best by default. A number that is no lap opens the whole session. */
-  initialLap?: number;
-  /** One of these laps by its number, or any other session's. */
-  initialReference?: number | SessionLap;
-  /** Opens on this corner of the usual debrief, and `initialReference` is only drawn beside. */
-  initialCorner?: Focus;
+  /** Without, it keeps its own address, which starts as `initially`. */
+  whereabouts?: Whereabouts;
+  initially?: Address;
   otherSessions?: OtherSessions;
   video?: ReactNode;
   /** Goes above the panels. */
@@ -40,18 +40,26 @@ interface LapWorkspaceProps {
 }
 
 /** The lap view. It needs no cockpit, database or navigation, so the pit wall shows it too. */
-export function LapWorkspace(props: LapWorkspaceProps) {
-  const {
-    reader: recorded,
-    checkpoints,
-    session,
-    title = 'Laps',
-    subtitle,
-    actions,
-    initialLap,
-    initialCorner,
-    otherSessions,
-  } = props;
+export function LapWorkspace({ whereabouts: given, initially = {}, ...props }: LapWorkspaceProps) {
+  const [own, setOwn] = useState(initially);
+  const whereabouts = given ?? { address: own, change: (parts) => setOwn((was) => ({ ...was, ...parts })) };
+  const sessionId = props.session.id;
+  const laps = useMemo(() => props.laps.map((lap) => ({ ...lap, sessionId })), [props.laps, sessionId]);
+  const picked = usePicks(whereabouts.address, laps, props.otherSessions);
+  return picked && <PickedLaps {...props} {...{ whereabouts, laps }} picks={picked.picks} lost={picked.lost} />;
+}
+
+interface PickedLapsProps extends LapWorkspaceProps {
+  whereabouts: Whereabouts;
+  laps: SessionLap[];
+  picks: Picks;
+  /** How many of the laps in the address were not found. */
+  lost: number;
+}
+
+function PickedLaps(props: PickedLapsProps) {
+  const { reader: recorded, checkpoints, session, title = 'Laps', subtitle, actions, otherSessions } = props;
+  const { whereabouts, laps, picks, lost, video } = props;
   const { clock } = useServices();
   const [math] = usePreference(mathChannelsPreference);
   const mathOf = otherSessions?.mathOf;
@@ -59,26 +67,23 @@ export function LapWorkspace(props: LapWorkspaceProps) {
     () => withMath(recorded, (id) => (id !== session.id && mathOf ? mathOf(id) : math), checkpoints),
     [recorded, math, mathOf, session.id, checkpoints],
   );
-  const laps = useMemo(() => props.laps.map((lap) => ({ ...lap, sessionId: session.id })), [props.laps, session.id]);
   // A session that is still recording holds still while it is looked at.
   const [whole] = useState(() => wholeOf(session));
-  const [picks, setPicks] = useState(() => {
-    const numbered = (wanted?: number) => laps.find(({ number }) => number === wanted);
-    const usual = usualPicks(initialLap === undefined ? firstChoice(laps) : numbered(initialLap), laps);
-    const beside =
-      typeof props.initialReference === 'object' ? props.initialReference : numbered(props.initialReference);
-    const picked = beside ? withLap(usual, 1, beside, laps) : usual;
-    return initialCorner ? { ...usual, laps: picked.laps } : picked;
-  });
   const comparison = useComparison(reader, whole, picks.laps, laps);
   const channels = useSessionChannels(reader, picks.laps[0]?.sessionId ?? session.id);
+  const sheets = useSheets(whereabouts, {
+    channels: channels.data,
+    comparison: comparison.data,
+    hasLaps: laps.length > 0,
+    hasVideo: Boolean(video),
+  });
 
   const inView = picks.laps.flatMap(({ sessionId, number }) => (sessionId === session.id ? number : []));
 
   /** Laps of another layout reject here, which tells the user why and leaves the view as it was. */
   async function pick(next: Picks) {
     if (next.laps.length > 1) await compareLaps(reader, next.laps, laps, undefined, { clock });
-    setPicks(next);
+    whereabouts.change(addressOf(next, laps), 'step');
   }
 
   return (
@@ -86,19 +91,27 @@ export function LapWorkspace(props: LapWorkspaceProps) {
       {...{ title, subtitle }}
       actions={typeof actions === 'function' ? actions(inView) : actions}
       picking={{ picks, laps, otherSessions, onPick: pick }}
-      remark={comparison.data && props.remark?.(comparison.data.lines.length > 0)}
+      isBare={sheets.isMaximised}
+      remark={
+        <>
+          {comparison.data && props.remark?.(comparison.data.lines.length > 0)}
+          {lost > 0 && (
+            <Text kind="small" tone="warn">
+              {lost > 1 ? `${lost} laps that this address names are` : 'A lap that this address names is'} not here.
+            </Text>
+          )}
+        </>
+      }
     >
       <Loaded query={channels} what="channels">
         {(all) => (
           <Loaded<Comparison> query={comparison} progress={comparison.progress} what="the laps">
             {(loaded) => (
               <LapPanels
-                {...{ reader, recorded, picks, laps }}
+                {...{ reader, recorded, whole, picks, laps, video, sheets, whereabouts }}
                 channels={all}
                 comparison={loaded}
                 isCurrent={!comparison.isPlaceholderData}
-                initialCorner={initialCorner}
-                video={props.video}
                 onPick={pick}
               />
             )}

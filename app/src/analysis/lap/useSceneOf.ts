@@ -3,54 +3,96 @@ import { axisOf, cornerOnAxis } from '@rtd/core/analysis/chart/strips';
 import { createPlayhead, createViewport } from '@rtd/core/analysis/chart/viewport';
 import { axisPreference } from '@rtd/core/analysis/choices';
 import { costliestOf, type Debrief } from '@rtd/core/analysis/debrief/debrief';
+import { elapsedIn } from '@rtd/core/analysis/stretch';
 import { padded, sizeOf } from '@rtd/core/channels/scale';
-import { useEffect, useMemo, useRef, useState } from 'react';
+import { windowAt, zoomOf, type Address } from '@rtd/core/workbook/address';
+import { useCallback, useEffect, useEffectEvent, useMemo, useRef, useState } from 'react';
 import { usePreference } from '../../state/preferences';
 import { usePoints } from '../chart/queries';
-import { onAxis, useViewport, type Scene } from '../chart/scene';
+import { onAxis, useResting, useViewport, type Scene } from '../chart/scene';
+import type { Whereabouts } from '../workbook/useSheets';
 
-/** A request to zoom to a corner. Each new object is acted on once. */
-export interface Focus {
-  ordinal: number;
-}
+/** A request to open a corner, or go to a moment of the session's clock. Each new object is acted on once. */
+type Focus = { ordinal: number; zooms: boolean } | { ordinal?: undefined; tMs: number };
 
-function zoomToCorner({ comparison, axis, viewport, playhead }: Scene, { ordinal }: Focus) {
-  const corner = comparison.corners[ordinal - 1];
+const focusAt = ({ corner, zoom }: Address) =>
+  Number(corner) >= 1 ? { ordinal: Number(corner), zooms: !zoom } : undefined;
+
+function actOn({ comparison, axis, viewport, playhead }: Scene, focus: Focus) {
+  if (focus.ordinal === undefined) {
+    playhead.seek(elapsedIn(comparison.stretches[0], focus.tMs));
+    return viewport.reveal(axis.placeOf(playhead.elapsedMs.get()) / axis.length);
+  }
+  const corner = comparison.corners[focus.ordinal - 1];
   if (!corner) return;
   const { from, to } = cornerOnAxis(corner, comparison, axis);
-  viewport.show(padded({ from: from / axis.length, to: to / axis.length }));
+  if (focus.zooms) viewport.show(padded({ from: from / axis.length, to: to / axis.length }));
   playhead.seek(elapsedAt(comparison.aligned[0], (corner.entryM + corner.exitM) / 2));
 }
 
-type Given = Pick<Scene, 'reader' | 'recorded' | 'comparison' | 'channels' | 'openCorner'>;
+interface Given extends Pick<Scene, 'reader' | 'recorded' | 'comparison' | 'channels'> {
+  debrief?: Debrief;
+  /** False while the comparison is still that of the last picks. */
+  isCurrent: boolean;
+  whereabouts: Whereabouts;
+}
 
-export function useSceneOf(
-  { reader, recorded, comparison, channels, openCorner }: Given,
-  debrief?: Debrief,
-  focus?: Focus,
-): Scene {
+/** What the panels share, and a way to go to a moment once the lap that holds it has been read. */
+export function useSceneOf({ reader, recorded, comparison, channels, debrief, isCurrent, whereabouts }: Given) {
   const [kind] = usePreference(axisPreference);
-  const [viewport] = useState(createViewport);
+  const [viewport] = useState(() => createViewport(windowAt(whereabouts.address.zoom)));
   const [playhead] = useState(createPlayhead);
+  const [focus, setFocus] = useState<Focus | undefined>(() => focusAt(whereabouts.address));
+  const openCorner = useCallback(({ ordinal }: { ordinal: number }) => setFocus({ ordinal, zooms: true }), []);
   const axis = useMemo(() => axisOf(comparison, kind), [comparison, kind]);
   const corner = useViewport(viewport, (part) => {
-    const focused = focus && comparison.corners.at(focus.ordinal - 1);
+    const focused = focus?.ordinal && comparison.corners[focus.ordinal - 1];
     if (!focused || sizeOf(part) >= 1) return undefined;
     const [inView, { from, to }] = [onAxis(part, axis), cornerOnAxis(focused, comparison, axis)];
     return from < inView.to && inView.from < to ? focused : undefined;
   });
   const points = usePoints(reader, comparison, corner !== undefined).data;
-  const scene = useMemo(() => {
-    const costliest = debrief ? costliestOf(debrief).map(({ corner }) => corner.ordinal) : [];
+  const costliest = useMemo(() => (debrief ? costliestOf(debrief).map(({ corner }) => corner.ordinal) : []), [debrief]);
+  const scene = useMemo((): Scene => {
     const opened = corner && { corner, points: points?.[corner.ordinal - 1] ?? [] };
     return { reader, recorded, comparison, channels, axis, viewport, playhead, costliest, opened, openCorner };
-  }, [reader, recorded, comparison, channels, axis, viewport, playhead, debrief, corner, points, openCorner]);
+  }, [reader, recorded, comparison, channels, axis, viewport, playhead, costliest, corner, points, openCorner]);
 
   const shown = useRef<Focus>(undefined);
   useEffect(() => {
-    if (!focus || focus === shown.current) return;
+    if (!focus || !isCurrent || focus === shown.current) return;
     shown.current = focus;
-    zoomToCorner(scene, focus);
-  }, [scene, focus]);
-  return scene;
+    actOn(scene, focus);
+  }, [scene, focus, isCurrent]);
+
+  useZoomInAddress(scene, whereabouts, setFocus);
+  return { scene, goToMoment: (tMs: number) => setFocus({ tMs }) };
+}
+
+/** Writes the zoom and the opened corner once they are at rest, and follows an address that changes them. */
+function useZoomInAddress(
+  { viewport, opened }: Scene,
+  { address, change }: Whereabouts,
+  onFocus: (focus?: Focus) => void,
+) {
+  const { zoom, corner } = address;
+  const agreed = useRef({ zoom, corner });
+  const resting = useResting(viewport.window);
+
+  const write = useEffectEvent(() => {
+    agreed.current = { zoom: zoomOf(viewport.window.get()), corner: opened && String(opened.corner.ordinal) };
+    if (agreed.current.zoom !== zoom || agreed.current.corner !== corner) change(agreed.current);
+  });
+  const written = useRef(resting);
+  useEffect(() => {
+    if (resting !== written.current) write();
+    written.current = resting;
+  }, [resting]);
+
+  useEffect(() => {
+    if (agreed.current.zoom === zoom && agreed.current.corner === corner) return;
+    agreed.current = { zoom, corner };
+    viewport.show(windowAt(zoom));
+    onFocus(focusAt({ zoom, corner }));
+  }, [zoom, corner, viewport, onFocus]);
 }

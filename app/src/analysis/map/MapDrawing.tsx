@@ -1,22 +1,31 @@
 import { elapsedAt } from '@rtd/core/analysis/alignment';
 import { colouredPieces, placeOn, placesDuring } from '@rtd/core/analysis/chart/drivenLine';
+import type { PassPoint } from '@rtd/core/analysis/debrief/points';
 import { sizeOf } from '@rtd/core/channels/scale';
 import { isPlace } from '@rtd/core/tracks/geo';
-import { debounce } from 'es-toolkit';
-import { Fragment, use, useEffect, useMemo, useState } from 'react';
+import { Fragment, use, useMemo } from 'react';
 import { PinContext } from '../../tracks/outline/pin';
 import { CarMarker, TrackOutline } from '../../tracks/outline/TrackOutline';
 import { useTheme } from '../../ui/theme';
 import { PointIcon } from '../chart/points';
-import { onAxis, useCursor, useScene } from '../chart/scene';
+import { onAxis, useCursor, useRestingWindow, useScene } from '../chart/scene';
 import { useSlotTones } from '../chart/slots';
+import { AerialTiles, type Aerial } from './aerial';
 import type { Colouring } from './colouring';
+import { ScaleBar } from './ScaleBar';
 import { OUTLINE_POINTS, trackAlong } from './trackAlong';
 
-const FOCUS = { points: 60, aroundMs: 500, settlesInMs: 120 };
+const FOCUS = { points: 60, aroundMs: 500 };
+
+interface MapDrawingProps {
+  /** Without, the chosen lap has its own colour. */
+  colouring?: Colouring;
+  points: PassPoint[];
+  aerial?: Aerial;
+}
 
 /** The driven lines, with each lap's car at the cursor. */
-export function MapDrawing({ colouring }: { colouring?: Colouring }) {
+export function MapDrawing({ colouring, points, aerial }: MapDrawingProps) {
   const theme = useTheme();
   const tones = useSlotTones();
   const { comparison, costliest } = useScene();
@@ -29,34 +38,45 @@ export function MapDrawing({ colouring }: { colouring?: Colouring }) {
 
   const focus = useFocus();
   const isClose = focus !== undefined;
+  const isThin = aerial !== undefined || !colouring;
   const lines = useMemo(() => {
     const [own, ...others] = comparison.lines;
-    const chosen = colouring ? colouredPieces(own, colouring.colourAt) : [];
+    const chosen = colouredPieces(own, colouring?.colourAt ?? (() => theme[tones[0]])).map((piece) =>
+      isThin ? { ...piece, width: 3 } : piece,
+    );
     const thin = others
       .flatMap((line, index) => colouredPieces(line, () => theme[tones[index + 1]]))
       .map((piece) => ({ ...piece, width: 1.5 }));
     // From afar the lines coincide, and would only hide the colours.
     return isClose ? [...chosen, ...thin] : [...thin, ...chosen];
-  }, [comparison, colouring, theme, tones, isClose]);
+  }, [comparison, colouring, theme, tones, isClose, isThin]);
 
-  const labels = comparison.corners.map(({ ordinal, mark, bend }) => ({
-    place: bend,
-    text: mark,
-    strong: costliest.includes(ordinal),
-  }));
+  const labels = useMemo(
+    () =>
+      comparison.corners.map(({ ordinal, mark, bend }) => ({
+        place: bend,
+        text: mark,
+        strong: costliest.includes(ordinal),
+      })),
+    [comparison, costliest],
+  );
   return (
-    <TrackOutline track={track} lines={lines} labels={labels} focus={focus}>
+    <TrackOutline
+      {...{ track, lines, labels, focus }}
+      hidesRoad={aerial !== undefined}
+      ground={(view) => aerial && <AerialTiles {...view} aerial={aerial} />}
+      overlay={(view) => <ScaleBar perM={view.projection.perM} />}
+    >
+      <Points points={points} />
       <Cars />
-      <Points />
     </TrackOutline>
   );
 }
 
 /** The ground that the strips show, once they have come to rest. */
 function useFocus() {
-  const { viewport, axis, comparison } = useScene();
-  const [window, setWindow] = useState(viewport.window.get);
-  useEffect(() => viewport.window.subscribe(debounce(setWindow, FOCUS.settlesInMs)), [viewport]);
+  const { axis, comparison } = useScene();
+  const window = useRestingWindow();
   return useMemo(() => {
     const { from, to } = onAxis(window, axis);
     const during = { from: axis.elapsedOf(from) - FOCUS.aroundMs, to: axis.elapsedOf(to) + FOCUS.aroundMs };
@@ -77,13 +97,13 @@ function Cars() {
   return cars.reverse();
 }
 
-function Points() {
+function Points({ points }: { points: PassPoint[] }) {
   const [theme, tones, pin] = [useTheme(), useSlotTones(), use(PinContext)];
-  const { comparison, opened } = useScene();
-  const points = (opened?.points ?? []).map(({ kind, slot, atM }) => {
+  const { comparison } = useScene();
+  const pins = points.map(({ kind, slot, atM }, index) => {
     const place = placeOn(comparison.lines[slot], elapsedAt(comparison.aligned[slot], atM));
     const icon = <PointIcon kind={kind} colour={theme[tones[slot]]} />;
-    return isPlace(place.lat, place.lon) && <Fragment key={`${kind} ${slot}`}>{pin(place, icon)}</Fragment>;
+    return isPlace(place.lat, place.lon) && <Fragment key={index}>{pin(place, icon)}</Fragment>;
   });
-  return points.reverse();
+  return pins.reverse();
 }

@@ -13,9 +13,12 @@ import { Sheet } from '../../ui/Sheet';
 import { Row } from '../../ui/stacks';
 import { Text } from '../../ui/Text';
 import { LapWorkspace } from '../lap/LapWorkspace';
+import { useWhereabouts } from '../lap/useWhereabouts';
 import { VideoPanel } from '../video/VideoPanel';
 import { GapsPanel } from './GapsPanel';
 import { HealthPanel } from './HealthPanel';
+
+const NO_LAPS: never[] = [];
 
 interface UntimedSessionProps {
   session: Session;
@@ -33,7 +36,8 @@ export function UntimedSession({ session, ...heading }: UntimedSessionProps) {
       reader={sessions}
       checkpoints={math.checkpoints}
       session={session}
-      laps={[]}
+      laps={NO_LAPS}
+      whereabouts={useWhereabouts()}
       video={<VideoPanel />}
       remark={(hasPositions) => (
         <>

@@ -2,19 +2,8 @@ import { labelOf } from '@rtd/core/channels/labels';
 import { channelsFor } from '@rtd/core/workbook/panelOptions';
 import { useUnits } from '../../state/preferences';
 import { Select } from '../../ui/Select';
-import { Text, type TextProps } from '../../ui/Text';
 import { channelOption } from '../chart/ChannelChoice';
 import { useScene } from '../chart/scene';
-
-/** Tells of a panel's channels that the session lacks. They stay in its options. */
-export function MissingChannels({ names, style }: { names: readonly string[]; style?: TextProps['style'] }) {
-  if (names.length === 0) return null;
-  return (
-    <Text kind="small" tone="warn" numberOfLines={2} style={style}>
-      Not in this session: {names.map(labelOf).join(', ')}
-    </Text>
-  );
-}
 
 interface ChannelSelectProps {
   label: string;

@@ -8,6 +8,7 @@ import { Button } from '../../ui/Button';
 import { Sheet } from '../../ui/Sheet';
 import { TextField } from '../../ui/TextField';
 import { useSavingField } from '../../ui/useSettingsForm';
+import { LapKey } from './LapKey';
 
 /** What a workbook is about. The laps' data, the cursor and the zoom come from `useScene`. */
 export interface OpenSession {
@@ -21,6 +22,10 @@ export interface OpenSession {
   goTo(tMs: number): Promise<void>;
   /** One panel has the page to itself, as on a phone. */
   isAlone: boolean;
+  /** It is so in a wide window, where it has covered the title and the laps. */
+  isMaximised: boolean;
+  /** No other button in view plays or zooms. */
+  needsTools: boolean;
   /** Each is absent where there can be none. */
   debrief?: ReactNode;
   video?: ReactNode;
@@ -71,6 +76,17 @@ export function defineWorkbookPanel<Options extends CommonOptions>({
     ...kind,
     titleOf,
     OptionsSheet,
-    View: (props) => <View {...props} title={titleOf(props.options)} />,
+    View: ({ controls, ...props }) => (
+      <View
+        {...props}
+        title={titleOf(props.options)}
+        controls={
+          <>
+            {props.subject.isMaximised && <LapKey laps={props.subject.picks.laps} />}
+            {controls}
+          </>
+        }
+      />
+    ),
   };
 }

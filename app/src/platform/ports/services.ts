@@ -1,4 +1,5 @@
 import type { CockpitPorts } from '@rtd/core/cockpit/cockpit';
+import type { AerialServices } from './aerial';
 import type { BackgroundServices } from './background';
 import type { ConnectionServices } from './connection';
 import type { DropServices } from './fileDrops';
@@ -9,6 +10,7 @@ import type { VideoServices } from './videoFiles';
 export type Services = CockpitPorts &
   PlatformServices &
   ConnectionServices &
+  AerialServices &
   BackgroundServices &
   DropServices &
   VideoServices;

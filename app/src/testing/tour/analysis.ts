@@ -6,6 +6,12 @@ import { fileOf, pause, peek, startApp, tap, type } from './steps';
 
 const UNTIMED = '"Interval"|"ms"|0|0|1,"RPM"|""|0|8000|10\n0,900\n100,1000\n200,1100\n300,1200\n';
 
+async function openSheet(name) {
+  await tap(/^Sheet: /);
+  await tap(name, 'radio');
+  await pause(300);
+}
+
 export async function tourAnalysis(look) {
   let video = 'GX010042 Saturday qualifying.MP4';
   const videos = { picks: 'file', pick: async () => [{ name: video, uri: `file:///${video}` }], canReach: () => true };
@@ -54,10 +60,23 @@ export async function tourAnalysis(look) {
   await pause(500);
   await look('Lap: debrief');
   await peek(look, 'Choice of lap', /^Reference lap/);
-  await tap('Charts', 'radio');
-  await look('Lap: charts');
+  await tap('Map', 'radio');
+  await look('Lap: map');
+  await tap(/^Sheet: /);
+  await look('Sheets');
+  await peek(look, 'Keys', 'Keys');
+  await openSheet('Chassis');
+  await tap('Add a second cursor');
+  await look('Lap: second cursor');
+  await tap('Remove the second cursor');
+  for (const panel of ['g-g', 'Values']) {
+    await tap(panel, 'radio');
+    await look(`Lap: ${panel}`);
+  }
+  await openSheet('Driver');
   await tap('Traces', 'radio');
   await look('Lap: traces');
+  await peek(look, 'Options of the traces', 'Options for Traces');
   await tap('Channels');
   await look('Choice of channels');
   await tap('New math channel');
@@ -67,7 +86,7 @@ export async function tourAnalysis(look) {
   await look('Math channel');
   await tap('Save');
 
-  await tap('Video', 'radio');
+  await openSheet('Video');
   await look('Lap: no video');
   const listening = jest.spyOn(Object.getPrototypeOf(createVideoPlayer(null)), 'addListener');
   await tap('Choose the video');

@@ -36,6 +36,8 @@ export interface DrawingProps {
   lines?: readonly { places: readonly LatLon[]; colour: string; width?: number }[];
   /** Put beside the road. By default, the names of the sectors. */
   labels?: readonly Label[];
+  /** Where the real one can be seen beneath. */
+  hidesRoad?: boolean;
   size: Size;
   projection: Projection;
 }
@@ -61,6 +63,7 @@ export const Drawing = memo(function Drawing({
   sectorRanks = [],
   lines = [],
   labels,
+  hidesRoad,
   size,
   projection,
 }: DrawingProps) {
@@ -72,8 +75,8 @@ export const Drawing = memo(function Drawing({
   return (
     <Svg {...size}>
       <G fill="none" strokeLinejoin="round" strokeLinecap="round">
-        <Path d={svgPathOf(track.outline, projection)} stroke={theme.bg} strokeWidth={road * 2.4} />
-        {sectors.map((shape, index) => {
+        {!hidesRoad && <Path d={svgPathOf(track.outline, projection)} stroke={theme.bg} strokeWidth={road * 2.4} />}
+        {(hidesRoad ? [] : sectors).map((shape, index) => {
           const stroke = sectorRanks[index] ? theme[RANK_TONES[sectorRanks[index]]] : theme.outline;
           return <Path key={index} d={svgPathOf(shape, projection)} stroke={stroke} strokeWidth={road} />;
         })}
@@ -104,14 +107,14 @@ export const Drawing = memo(function Drawing({
         const [x, y] = [inRange(beside.x, size.width) ? clamp(grownX, half, size.width - half) : grownX, beside.y];
         return (
           <G key={index}>
-            {strong && (
+            {(strong || hidesRoad) && (
               <Rect
                 x={x - half}
                 y={y - LABEL.radius}
                 width={2 * half}
                 height={2 * LABEL.radius}
                 rx={LABEL.radius}
-                fill={theme.text}
+                fill={strong ? theme.text : theme.surface}
               />
             )}
             <Text

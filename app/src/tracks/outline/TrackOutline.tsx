@@ -8,9 +8,15 @@ import { useTakeTap } from '../../ui/taps';
 import { Text } from '../../ui/Text';
 import { useTheme } from '../../ui/theme';
 import { fonts } from '../../ui/tokens';
-import { useSize } from '../../ui/useSize';
+import { useSize, type Size } from '../../ui/useSize';
 import { Drawing, type DrawingProps } from './Drawing';
 import { PinContext, type Pin } from './pin';
+
+/** The ground that a map shows, and how large. */
+export interface MapView {
+  size: Size;
+  projection: ReturnType<typeof fitToBox>;
+}
 
 export interface TrackOutlineProps extends Omit<DrawingProps, 'projection' | 'size'> {
   /** Shows only this part. */
@@ -20,8 +26,11 @@ export interface TrackOutlineProps extends Omit<DrawingProps, 'projection' | 'si
   children?: ReactNode;
 }
 
+/** Drawn beneath the track, and above everything. */
+type Layers = Partial<Record<'ground' | 'overlay', (view: MapView) => ReactNode>>;
+
 /** A track as a plain vector drawing, north up. It fills its parent. */
-export function TrackOutline({ focus, onPick, ...layers }: TrackOutlineProps) {
+export function TrackOutline({ focus, onPick, ground, overlay, ...layers }: TrackOutlineProps & Layers) {
   const { track, lines, labels } = layers;
   const takeTap = useTakeTap();
   const [size, onLayout] = useSize();
@@ -44,7 +53,13 @@ export function TrackOutline({ focus, onPick, ...layers }: TrackOutlineProps) {
         if (projection && takeTap(event)) onPick?.(projection.toPlace({ x, y }));
       }}
     >
-      {size && projection && <TrackLayers {...layers} size={size} projection={projection} />}
+      {size && projection && (
+        <>
+          {ground?.({ size, projection })}
+          <TrackLayers {...layers} size={size} projection={projection} />
+          {overlay?.({ size, projection })}
+        </>
+      )}
       {track.sources && track.outline.length > 0 && (
         <Text kind="small" allowFontScaling={false} style={styles.credit}>
           {OUTLINE_CREDIT}

@@ -67,7 +67,7 @@ export function Review({ car, lap }: CarPanelProps & { lap?: number }) {
         reader={reader}
         session={data.session}
         laps={data.laps}
-        initialLap={chosenId ? undefined : lap}
+        initially={{ lap: chosenId ? undefined : lap?.toString() }}
       />
       {sheet === 'sessions' && (
         <ChoiceSheet

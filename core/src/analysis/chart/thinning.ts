@@ -96,7 +96,7 @@ export const pathPoint = (x: number, y: number) => `${Math.round(x * PATH_UNITS)
 export function outlineOf(pyramid: Pyramid, frame: Frame, weight: 1 | 2): Outline {
   const first = Math.max(0, countBelow(pyramid.x, frame.across.from) - 1);
   const end = countBelow(pyramid.x, frame.across.to) + 1;
-  if (end - first > frame.width) return { path: bandOf(pyramid, frame, weight), isBand: true };
+  if (end - first > frame.width) return { path: bandOf([pyramid], frame, weight), isBand: true };
   return {
     path: lineOf({ x: pyramid.x.subarray(first, end), y: pyramid.y.subarray(first, end) }, frame),
     isBand: false,
@@ -120,10 +120,19 @@ export function lineOf({ x, y }: Series, frame: Frame): string {
   return path;
 }
 
-/** Filling is far cheaper than stroking a zigzag, and a band of columns this wide looks just like a stroke. */
-function bandOf(pyramid: Pyramid, frame: Frame, weight: number): string {
+/**
+ * Path data, to be filled, that holds all of the lines. For one line, filling is far cheaper than stroking a zigzag, and
+ * a band of columns as wide as its weight looks just like a stroke.
+ */
+export function bandOf(lines: readonly Pyramid[], frame: Frame, weight: number): string {
   const count = Math.round(frame.width / weight);
-  const { lows, highs } = columnsOf(pyramid, frame.across, count);
+  const [{ lows, highs } = emptyLevel(count), ...others] = lines.map((line) => columnsOf(line, frame.across, count));
+  for (const other of others) {
+    for (let column = 0; column < count; column++) {
+      lows[column] = Math.min(lows[column], other.lows[column]);
+      highs[column] = Math.max(highs[column], other.highs[column]);
+    }
+  }
   let path = '';
   let upper = '';
   let lower = '';

@@ -7,8 +7,8 @@ const NARROWEST = 1 / 50_000;
 const WHOLE: Range = { from: 0, to: 1 };
 
 /** The part of the axis in view, as fractions of it, so that a zoom outlasts a change of laps. */
-export function createViewport() {
-  const window = watched(WHOLE);
+export function createViewport(initial = WHOLE) {
+  const window = watched(initial);
   const size = () => sizeOf(window.get());
   /** `across` runs from 0 at the chart's left edge to 1 at its right. */
   const fractionAt = (across: number) => window.get().from + across * size();
@@ -52,6 +52,8 @@ export function createPlayhead() {
   const seeks = createListeners<number>();
   return {
     elapsedMs,
+    /** The second cursor, if it has been put down. */
+    secondMs: watched<number | undefined>(undefined),
     isPlaying: watched(false),
     /** A jump by the user, as against playback moving on. */
     seek(toMs: number) {

@@ -1,9 +1,8 @@
 import { withLap } from '@rtd/core/analysis/picks';
 import { commonOptions } from '@rtd/core/workbook/panelOptions';
 import { PanelFrame } from '../../../panels/PanelFrame';
-import { Stack } from '../../../ui/stacks';
 import { Text } from '../../../ui/Text';
-import { space } from '../../../ui/tokens';
+import { EdgeToEdge } from '../EdgeToEdge';
 import { defineWorkbookPanel } from '../kind';
 import { PickedLapTable } from '../PickedLapTable';
 
@@ -13,12 +12,17 @@ export const lapsPanel = defineWorkbookPanel({
   span: { columns: 8, rows: 12 },
   least: { width: 260, height: 200 },
   options: commonOptions,
-  View: ({ subject: { laps, picks, onPick }, title, controls }) => (
+  View: ({ subject: { laps, picks, onPick, isAlone }, title, controls }) => (
     <PanelFrame title={title} controls={controls}>
       {laps.length > 0 ? (
-        <Stack fill style={{ marginHorizontal: -space.m, marginBottom: -space.m }}>
-          <PickedLapTable laps={laps} picks={picks} onPress={(lap) => onPick(withLap(picks, 0, lap, laps))} />
-        </Stack>
+        <EdgeToEdge>
+          <PickedLapTable
+            laps={laps}
+            picks={picks}
+            dense={!isAlone}
+            onPress={(lap) => onPick(withLap(picks, 0, lap, laps))}
+          />
+        </EdgeToEdge>
       ) : (
         <Text tone="muted">This session has no laps.</Text>
       )}

@@ -1,0 +1,129 @@
+import { elapsedAt } from '@rtd/core/analysis/alignment';
+import { isDelta, type Strip } from '@rtd/core/analysis/chart/strips';
+import { areaOf, bandOf, leftOf, outlineOf, topOf, type Frame } from '@rtd/core/analysis/chart/thinning';
+import { valueAt } from '@rtd/core/analysis/series';
+import { sizeOf, type Range } from '@rtd/core/channels/scale';
+import { clamp, compact, identity, range } from 'es-toolkit';
+import { memo, useDeferredValue } from 'react';
+import { Platform, StyleSheet, View } from 'react-native';
+import Svg, { G } from 'react-native-svg';
+import { Filled, Outlined } from '../../charts/marks';
+import { mix } from '../../ui/colour';
+import { useTheme } from '../../ui/theme';
+import { useLineTone } from './lineTones';
+import { PointShape } from './points';
+import { useScene, useViewport } from './scene';
+
+const TILE_WIDTH = 192;
+/** Each tile is drawn this much too wide and clipped, so that no seam shows. */
+const OVERLAP = 6;
+const POINT_INSET = 7;
+/** The laps that keep a line of their own beside a band. */
+const BESIDE_BAND = 2;
+
+export interface Plot {
+  strip: Strip;
+  /** Of the area that the lines are drawn in. */
+  width: number;
+  height: number;
+  up: Range;
+  hasBand: boolean;
+}
+
+/**
+ * The lines are drawn in tiles, which a pan only slides, so that it draws no more than what comes into view. A zoom
+ * stretches them until they have been drawn again.
+ */
+export function PannedLines({ width, ...plot }: Plot) {
+  const { viewport, axis } = useScene();
+  const window = useViewport(viewport, identity<Range>);
+  const drawn = useDeferredValue(window);
+  // A pan changes the size in its last digits.
+  const size = Number(sizeOf(drawn).toPrecision(9));
+  const tileAt = (fraction: number) => Math.floor((fraction * width) / size / TILE_WIDTH);
+  const [first, last] = [Math.max(0, tileAt(drawn.from) - 1), Math.min(tileAt(1), tileAt(drawn.to) + 1)];
+  const scaleX = Number((size / sizeOf(window)).toFixed(4));
+  const slid = (tile: number) => tile * TILE_WIDTH * scaleX - Math.round((window.from * width) / sizeOf(window));
+  const leftEdge =
+    scaleX === 1 ? slid : (tile: number) => leftOf((tile * TILE_WIDTH * size) / width, { across: window, width });
+  return (
+    <View aria-hidden style={[styles.plot, { width, height: plot.height }]}>
+      {range(first, last + 1).map((tile) => (
+        <View
+          key={tile}
+          testID="lines"
+          style={[styles.tile, { transform: [{ translateX: leftEdge(tile) }, { scaleX }] }]}
+        >
+          <Tile {...plot} tile={tile} perPixel={(size * axis.length) / width} />
+        </View>
+      ))}
+    </View>
+  );
+}
+
+type TileProps = Omit<Plot, 'width'> & { tile: number; perPixel: number };
+
+const Tile = memo(function Tile({ strip, height, up, hasBand, tile, perPixel }: TileProps) {
+  const theme = useTheme();
+  const toneOf = useLineTone(strip);
+  const { axis, comparison, opened } = useScene();
+  const width = TILE_WIDTH + 2 * OVERLAP;
+  const from = (tile * TILE_WIDTH - OVERLAP) * perPixel;
+  const frame: Frame = { across: { from, to: from + width * perPixel }, up, width, height };
+  const isShared = strip.plotted.length > 1;
+  const isBanded = hasBand && strip.plotted[0].lines.length > BESIDE_BAND;
+  const placeOf = (slot: number, atM: number) =>
+    axis.kind === 'distance' ? atM : elapsedAt(comparison.aligned[slot], atM);
+  const [chosen] = strip.plotted[0].lines;
+  const endM = opened ? placeOf(0, opened.corner.endM) : Infinity;
+  const atEnd = chosen ? valueAt(chosen, Math.min(endM, chosen.x[chosen.x.length - 1])) : NaN;
+
+  const bands = strip.plotted.map(({ lines }, index) => {
+    const colour = isShared ? theme[toneOf(index, 0, NaN)] : theme.muted;
+    return isBanded && <Filled key={index} path={bandOf(compact(lines), frame, 2)} colour={colour} opacity={0.3} />;
+  });
+  const lines = strip.plotted.flatMap((plotted, index) =>
+    plotted.lines.slice(0, isBanded ? BESIDE_BAND : undefined).map((line, slot) => {
+      if (!line) return null;
+      const [weight, colour] = [slot === 0 ? 2 : 1, theme[toneOf(index, slot, atEnd)]] as const;
+      const shade = isShared && slot > 0 ? mix(theme.surface, colour, 0.55) : colour;
+      return (
+        <Outlined key={`${index} ${slot}`} outline={outlineOf(line, frame, weight)} colour={shade} weight={weight} />
+      );
+    }),
+  );
+  const points = (opened?.points ?? []).map(({ kind, slot, atM }) => {
+    const index = strip.plotted.findIndex(({ marks }) => marks.includes(kind));
+    const [line, place] = [strip.plotted[index]?.lines[slot], placeOf(slot, atM)];
+    const value = line && !(isBanded && slot >= BESIDE_BAND) ? valueAt(line, place) : NaN;
+    if (Number.isNaN(value)) return null;
+    const [x, y] = [leftOf(place, frame), clamp(topOf(value, frame), POINT_INSET, height - POINT_INSET)];
+    return <PointShape key={`${kind} ${slot}`} {...{ kind, x, y }} colour={theme[toneOf(index, slot, value)]} />;
+  });
+  return (
+    <Svg width={TILE_WIDTH} height={height}>
+      <G transform={`translate(${-OVERLAP} 0)`}>
+        {bands}
+        {isDelta(strip) && chosen && (
+          <>
+            <Filled path={areaOf(chosen, frame, 1)} colour={theme.bad} opacity={0.18} />
+            <Filled path={areaOf(chosen, frame, -1)} colour={theme.good} opacity={0.18} />
+          </>
+        )}
+        {lines.reverse()}
+        {points.reverse()}
+      </G>
+    </Svg>
+  );
+});
+
+const styles = StyleSheet.create({
+  plot: { overflow: 'hidden' },
+  tile: {
+    position: 'absolute',
+    width: TILE_WIDTH,
+    transformOrigin: 'left',
+    // A browser then keeps the picture, where it would paint it again for every frame.
+    ...Platform.select({ web: { willChange: 'transform' } }),
+  },
+});

@@ -1,0 +1,6 @@
+import type { Tile } from '@rtd/core/tracks/aerial';
+
+export interface AerialServices {
+  /** The address of a picture of that ground. */
+  aerialTile?(tile: Tile): string;
+}
