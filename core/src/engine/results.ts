@@ -52,7 +52,11 @@ export function judgeSession(
   const seated = measured.laps.flatMap(({ halfwayMs: atMs, inWhole: { driver } = {} }) =>
     driver === undefined ? [] : { atMs, driver },
   );
-  const changes = listDriverChanges(edited, [...seated, ...entries.driverChanges], entries.rules);
+  // A rest is no race's stop, so nobody takes over there unless that has been said.
+  const handovers = edited.filter(
+    ({ stop, said }) => said.goesOut !== undefined || said.proposed !== undefined || !holdsRest(stop, outings),
+  );
+  const changes = listDriverChanges(handovers, [...seated, ...entries.driverChanges], entries.rules);
   const cautions = cautionsOf(flagSpellsOf(entries.flagChanges));
   const laps = judgeLaps(restingLaps.length > 0 ? numberedInTurn(driven) : driven, {
     tracks: coursesOf(timedTrack),

@@ -48,11 +48,12 @@ describe.skipIf(!hasReferenceData)('real logs', () => {
     expect(gaps.map(({ fromMs, toMs }) => Math.round((toMs - fromMs) / 1000))).toEqual([17, 17, 13, 65]);
   });
 
-  test('no lap of a day’s racing on 1 Hz GPS is cut', async () => {
+  test('a day’s racing on 1 Hz GPS stays whole, and no lap of it is cut', async () => {
     const rows = readFileSync(referencePath('logs/gps-csv/thunderhill-endurance.csv'), 'utf8');
-    const { laps } = await importTexts(`Clock,Time,Counter,Latitude,Longitude,Speed (mph),Heading\n${rows}`);
+    const { laps, outings } = await importTexts(`Clock,Time,Counter,Latitude,Longitude,Speed (mph),Heading\n${rows}`);
     expect(laps.length).toBeGreaterThanOrEqual(59);
     expect(laps.filter(({ tags }) => tags.includes('cut'))).toEqual([]);
+    expect(outings).toHaveLength(1);
   });
 
   test('Goodwood’s one lap after its out lap is its best', async () => {

@@ -14,6 +14,8 @@ export const REST_MS = 6 * 60_000;
 const LONG_REST_MS = 30 * 60_000;
 /** Practice does not keep a car out for this long, nor is it ended by so short a halt. */
 const RACE_STINT = { leastMs: 45 * 60_000, longestHaltMs: 2 * 60_000 };
+/** Nor does it drive a car for this long without a rest. */
+const RACE_DRIVEN_MS = 90 * 60_000;
 /** A move about the paddock is short, or else slow and not long. */
 const PADDOCK = { fastestMps: 50 / 3.6, shortM: 200, longM: 1000 };
 
@@ -32,7 +34,8 @@ const wentOut = ({ startMs, endMs, distanceM, topMps }: Leg, laps: readonly Meas
   distanceM >= (topMps > PADDOCK.fastestMps ? PADDOCK.shortM : PADDOCK.longM) ||
   laps.some(({ halfwayMs }) => startMs <= halfwayMs && halfwayMs <= endMs);
 
-function hasRaceStint(legs: readonly Leg[]) {
+function seemsToRace(legs: readonly Leg[]) {
+  if (sumBy(legs, ({ startMs, endMs }) => endMs - startMs) >= RACE_DRIVEN_MS) return true;
   let sinceMs = legs[0].startMs;
   return legs.some(({ startMs, endMs }, index) => {
     if (index > 0 && startMs - legs[index - 1].endMs > RACE_STINT.longestHaltMs) sinceMs = startMs;
@@ -49,7 +52,7 @@ function hasRested({ all, out }: Grouped, untilMs: number, { stops, rules, raceC
 
   const { targetStopS, minStopS } = rulesAt(rules, last.endMs).pit;
   const isRequiredStop = stoodMs < 1000 * Math.max(targetStopS ?? 0, minStopS) + REST_MS / 2;
-  if (!choice && (isRequiredStop || hasRaceStint(out))) return false;
+  if (!choice && (isRequiredStop || seemsToRace(out))) return false;
   const isInPits = stops.some((stop) => stop.confirmed && isDuring(stop, last.endMs + REST_MS / 2));
   return isInPits || all.some((leg) => leg.endMs >= last.endMs && !leg.endsOnCircuit);
 }
@@ -85,11 +88,11 @@ export const hasLongStandstill = ({ startMs, endMs }: Pick<Outing, 'startMs' | '
     2,
   ).some(([before, after]) => !before.endsOnCircuit && after.startMs - before.endMs >= REST_MS);
 
-/** A lap that is under way has no end. */
-export const holdsRest = (lap: { startMs: number; endMs?: number }, outings: readonly Outing[]) =>
+/** Of a lap or a stop. One that is under way has no end. */
+export const holdsRest = (spell: { startMs: number; endMs?: number | null }, outings: readonly Outing[]) =>
   outings.some(({ endMs, endsInRest }) => {
     const restingMs = endMs + REST_MS / 2;
-    return endsInRest && lap.startMs < restingMs && restingMs < (lap.endMs ?? Infinity);
+    return endsInRest && spell.startMs < restingMs && restingMs < (spell.endMs ?? Infinity);
   });
 
 export const numberedInTurn = (laps: readonly MeasuredLap[]) =>

@@ -42,6 +42,22 @@ describe.for(LOGGERS)('three outings, with the logger %s in the paddock', ([, ro
   });
 });
 
+test('a rest in the pits proposes no driver, unless it proves to be a race’s stop', async () => {
+  const box = [
+    [-300, -30, 10],
+    [-200, -30, 6, 600],
+  ];
+  const inLap = paddockLap(600).flatMap((point) => (point[3] ? box : [point]));
+  const car = await trackDayCar();
+  await car.race.setDriverOrder(['Ana', 'Ben']);
+  await car.race.setDriver('Ana');
+  await car.drive(switchedOffAtRest(rowsOf([...DAY[0].map(lap), inLap, ...DAY[1].map(lap)])));
+  const drivers = async () => (await stored(car)).laps.map(({ driver }) => driver).join(' ');
+  expect(await drivers()).toBe('Ana Ana Ana Ana Ana');
+  await car.editor.callRace(car.state().sessionId, true);
+  expect(await drivers()).toBe('Ana Ana Ana Ana Ben Ben');
+});
+
 test('the lap clock does not run on the way out from a rest', async () => {
   const car = await trackDayCar();
   await car.drive(ROWS.slice(0, ROWS.findIndex(({ mps }) => mps === 0) + 2 * 605));
@@ -96,6 +112,12 @@ describe('a race stays whole', () => {
 
   test('through a long repair, once a stint has lasted longer than practice does', async () => {
     const { outings } = await importRows(rowsOf(trackDay([Array(50).fill(60), [60], [60]], 900), { hz: 1 }));
+    expect(outings).toHaveLength(1);
+  });
+
+  test('through a long repair after short stints, once the car has driven for longer than any practice', async () => {
+    const stints = trackDay(Array(4).fill(Array(23).fill(60)), 310);
+    const { outings } = await importRows(rowsOf([...stints, paddockLap(900), lap(60)], { hz: 1 }));
     expect(outings).toHaveLength(1);
   });
 

@@ -50,7 +50,7 @@ function NewLink({ session, laps, lapNumbers, teams, onClose }: Sharing & { team
       <Sheet title="Link" subtitle={made.title} footer={<Handovers link={made.url} />} onClose={onClose}>
         <LinkCode
           url={made.url}
-          note={`It opens for anyone who has it, and is shown only now. ${spellEnd(made)}. Revoke it in Settings, under Links to laps.`}
+          note={`It opens for anyone who has it, and is shown only now. ${spellEnd(made)}. Deleting the session does not end it: revoke it in Settings, under Links to laps.`}
         />
       </Sheet>
     );
