@@ -37,6 +37,7 @@ export function UnitsPanel() {
         />
       </Row>
       <Text kind="small">
+        {units.system === 'imperial' && 'Fuel is in US gallons, of 3.79 litres. '}
         Only what you see changes. Recordings keep their own units, and limits keep their meaning.
       </Text>
     </Panel>
