@@ -41,7 +41,7 @@ export function Header({ team, car, onArrange, onRace, onTrends, onReview }: Hea
   const isCompact = size === 'compact';
   const isOneRow = size === 'wide';
   const [sheet, setSheet] = useState<'share' | 'settings'>();
-  const close = () => setSheet(undefined);
+  const [close, share] = [() => setSheet(undefined), () => setSheet('share')];
 
   const badges = (
     <Row gap={isCompact ? 's' : 'm'} wrap style={styles.shrinks}>
@@ -55,7 +55,7 @@ export function Header({ team, car, onArrange, onRace, onTrends, onReview }: Hea
   );
   const settings = (
     <>
-      <IconButton label="Share link" icon={Link} onPress={() => setSheet('share')} />
+      {isOneRow && <IconButton label="Share link" icon={Link} onPress={share} />}
       <IconButton label="Arrange panels" icon={LayoutDashboard} onPress={onArrange} />
       <IconButton label="Settings" icon={Settings} onPress={() => setSheet('settings')} />
     </>
@@ -99,7 +99,7 @@ export function Header({ team, car, onArrange, onRace, onTrends, onReview }: Hea
         </Row>
       )}
       {sheet === 'share' && <LinkSheet role="viewer" getLink={viewerLink} onClose={close} />}
-      {sheet === 'settings' && <WallSettings car={car} isCrew={team.role === 'crew'} onClose={close} />}
+      {sheet === 'settings' && <WallSettings car={car} isCrew={team.role === 'crew'} onShare={share} onClose={close} />}
     </Stack>
   );
 }

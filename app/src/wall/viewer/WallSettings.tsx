@@ -1,18 +1,28 @@
 import type { WatchedCar } from '@rtd/core/wall/viewer/watchedCar';
+import Link from 'lucide-react-native/icons/link';
 import { LookPanel } from '../../settings/LookPanel';
 import { UnitsPanel } from '../../settings/UnitsPanel';
+import { Button } from '../../ui/Button';
 import { ConfirmButton } from '../../ui/ConfirmButton';
 import { Panel } from '../../ui/Panel';
 import { Sheet } from '../../ui/Sheet';
 import { Row } from '../../ui/stacks';
 import { useWall } from './context';
 
-export function WallSettings({ car, isCrew, onClose }: { car: WatchedCar; isCrew: boolean; onClose(): void }) {
+interface WallSettingsProps {
+  car: WatchedCar;
+  isCrew: boolean;
+  onShare(): void;
+  onClose(): void;
+}
+
+export function WallSettings({ car, isCrew, onShare, onClose }: WallSettingsProps) {
   const { cutOffPhone, deleteCar } = useWall();
   return (
     <Sheet title="Settings" subtitle="Units start as the driver’s. This browser keeps the rest" onClose={onClose}>
       <LookPanel />
       <UnitsPanel />
+      <Button label="Share a viewer link" icon={Link} onPress={onShare} />
       {isCrew && (
         <Panel title={`Car ${car.number}`}>
           <Row wrap>
