@@ -115,6 +115,8 @@ test('the wall counts the fuel down while the car is out of reach', async () => 
   await hear();
   car.setSignal('none');
   await passOnWall(HOUR_MS / 6);
+  await until(() => race.view().isLoaded && race.view().waiting === 0);
+  expect(race.view().state.fuel.litres).toBeCloseTo(55, 0);
   await race.crew.setDriver('Jo');
   expect(race.view().state.fuel.litres).toBeCloseTo(55, 0);
 });

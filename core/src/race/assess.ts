@@ -4,6 +4,7 @@ import { isGuessed, type GuessedSpell } from '../sessions/gaps.ts';
 import type { SessionStart } from '../sessions/session.ts';
 import type { Lap } from '../timing/laps/lap.ts';
 import type { RaceEvents } from './events.ts';
+import type { Consumption } from './fuel/consumption.ts';
 import { NO_SENSORS, type FuelLog } from './fuel/fuelLog.ts';
 import { fuelOutlook } from './fuel/outlook.ts';
 import { finishOf, raceStops } from './greenToFlag.ts';
@@ -29,6 +30,7 @@ interface Present {
   guessed: readonly GuessedSpell[];
   /** On a pit wall: the car is taken to be lapping as usual. */
   isUnheard?: boolean;
+  reportedUse?: Consumption;
 }
 
 /** Stops that run this far over the required time were repairs. */
@@ -46,7 +48,7 @@ function usualStopMs(madeMs: number[], targetMs: number) {
 export function assessRace(
   { rules, plan, driver, drive }: RaceFacts,
   sensed: FuelLog,
-  { nowMs, guessed, isUnheard }: Present,
+  { nowMs, guessed, isUnheard, reportedUse }: Present,
 ): RaceState {
   const { race: settings, driverOrder: drivers } = rules;
   const stintLimitMs = settings.stintLimitMin && settings.stintLimitMin * 60_000;
@@ -66,7 +68,16 @@ export function assessRace(
   const unheardFromMs = isUnheard ? (race?.startMs ?? sessionStartMs) : undefined;
   const pace = paceOf(laps, stops, { expectedLapMs: plan.lapMs, unheardFromMs });
   const log = settings.usesFuelSensors ? sensed : NO_SENSORS;
-  const { fuel, rangeMs, fullTankMs } = fuelOutlook({ sessionStartMs, nowMs, laps, events, log, pace, settings });
+  const { fuel, rangeMs, fullTankMs } = fuelOutlook({
+    sessionStartMs,
+    nowMs,
+    laps,
+    events,
+    log,
+    pace,
+    settings,
+    reportedUse,
+  });
   const finishMs = finishOf(events, laps, nowMs);
   const stints = stintsOf({ startMs: sessionStartMs, endMs: null }, events, finishMs);
 

@@ -26,8 +26,8 @@ const fuelSchema = z.object({
   litres: unknownOr(z.number()),
   /** `litres` comes from a level sensor, not from counting. */
   isMeasured: z.boolean().default(false),
-  /** So does `perLapL`. */
-  isUseSensed: z.boolean().default(false),
+  /** A lap's use in litres, where sensors give it, so that a pit wall can count on without them. */
+  sensedUse: z.object({ perLap: z.number(), doubt: z.number() }).nullable().default(null),
   tankL: unknownOr(z.number()),
   perLapL: unknownOr(z.number()),
   lapsLeft: unknownOr(rangeSchema),

@@ -34,9 +34,10 @@ export function RaceScreen() {
   const [lastSessionId, driver] = [useLive(desk.sessionId), useLive(desk.driver)];
   const canEdit = desk.role !== 'viewer';
   const isRoomy = useWindowClass().size !== 'compact';
+  const isUnderClocks = isRoomy && desk.role !== 'car';
   const Columns = isRoomy ? Row : Stack;
   return (
-    <Screen title="Race" actions={<Clocks />}>
+    <Screen title="Race" actions={!isUnderClocks && <Clocks />}>
       {session && canEdit && <FuelQuestion session={session} />}
       <Board />
       {canEdit && <RaceActions />}

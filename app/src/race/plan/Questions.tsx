@@ -49,7 +49,9 @@ export function Questions({ planning, field, flag: official, isUnheard, style, c
 
   const saving = useMemo(
     () =>
-      'plan' in planning ? whatToSave(planning, cost, car.perLapL, units) : unknown('', NO_PLAN[planning.phase].title),
+      'plan' in planning
+        ? whatToSave(planning, cost, car.perLapL, units)
+        : unknown(NO_PLAN[planning.phase].detail, NO_PLAN[planning.phase].title),
     [planning, cost, car, units],
   );
 

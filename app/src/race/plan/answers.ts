@@ -81,7 +81,7 @@ export function whatToSave(
       `The last stop is for ${formatMinutes(lastRunMs)} of racing.`,
       cost.lossMs > 0 &&
         lapsToGo >= 1 &&
-        `It pays if laps get under ${formatNumber(cost.lossMs / lapsToGo / 1000, 1)} s slower.`,
+        `It pays if it costs under ${formatNumber(cost.lossMs / lapsToGo / 1000, 1)} s a lap.`,
     ),
   };
 }

@@ -2,6 +2,7 @@ import type { Lap } from '../../timing/laps/lap.ts';
 import type { RaceEvents } from '../events.ts';
 import type { Pace } from '../pace.ts';
 import type { RaceSettings } from '../rules.ts';
+import type { Consumption } from './consumption.ts';
 import type { FuelLog } from './fuelLog.ts';
 
 /** What fuel is worked out from. */
@@ -13,6 +14,8 @@ export interface FuelFacts {
   settings: RaceSettings;
   sessionStartMs: number;
   nowMs: number;
+  /** On a pit wall: what the car last made of its sensors. */
+  reportedUse?: Consumption;
 }
 
 /** Every amount is in its unit. A sensor that reads in percent gives laps and minutes even without the tank's size. */

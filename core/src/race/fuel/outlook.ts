@@ -1,4 +1,4 @@
-import { round } from 'es-toolkit';
+import { mapValues, round } from 'es-toolkit';
 import type { FuelOutlook } from '../raceStatus.ts';
 import type { RaceSettings } from '../rules.ts';
 import { byFlow, byLevel, byPlan, type Consumption } from './consumption.ts';
@@ -24,7 +24,7 @@ interface Range {
 /** What is in the tank and how far it goes. */
 export function fuelOutlook(facts: FuelFacts): Outlook {
   const tank = tankOf(facts);
-  const sensedUse = bySensors(facts, tank);
+  const sensedUse = bySensors(facts, tank) ?? facts.reportedUse;
   const use = sensedUse ?? (tank.unit === 'litres' ? byCrew(facts) : undefined);
   const counted = fuelLeft(facts, tank, use?.perLap);
   const stop = unaccountedStop(facts, counted);
@@ -37,7 +37,7 @@ export function fuelOutlook(facts: FuelFacts): Outlook {
     fuel: {
       litres: left && tank.unit === 'litres' ? round(left.amount, 1) : null,
       isMeasured: left?.by === 'sensor',
-      isUseSensed: sensedUse !== undefined,
+      sensedUse: sensedUse && tank.unit === 'litres' ? mapValues(sensedUse, (litres) => round(litres, 4)) : null,
       tankL: facts.settings.tankL,
       perLapL: use && tank.unit === 'litres' ? round(use.perLap, 2) : null,
       lapsLeft: lapsLeft ? roundedDown(lapsLeft) : null,

@@ -1,4 +1,4 @@
-/** What the car will make of the team's entries, worked out on the wall while the car has yet to hear of them. */
+/** What the car will make of the team's entries, worked out on the wall while the car has yet to hear of them, or is not heard. */
 import { compact } from 'es-toolkit';
 import { entering, type EntryChange } from '../../database/entry.ts';
 import type { Settings } from '../../database/preferences.ts';
@@ -49,7 +49,7 @@ interface Known {
 }
 
 /** Longer than any wait between reports. */
-const UNHEARD_AFTER_MS = 15_000;
+export const UNHEARD_AFTER_MS = 15_000;
 
 export function foresee({
   report,
@@ -76,7 +76,7 @@ export function foresee({
   const events = raceEventsOf({ entries, results });
   const driver = results.changes.at(-1)?.driver ?? null;
 
-  // The wall has no fuel sensors, so what the car last made of them stands in: its level as a dip, its use as expected.
+  // The wall has no fuel sensors, so what the car last made of them stands in: its level as a dip, and its use.
   const stopMs = events.stops.findLast(({ confirmed }) => confirmed)?.startMs ?? -Infinity;
   const isOverruled = events.dips.some(({ atMs }) => atMs > Math.min(stopMs, report?.nowMs ?? Infinity));
   const level =
@@ -84,7 +84,7 @@ export function foresee({
       ? [{ atMs: report.nowMs, litres: sensed.litres }]
       : [];
   const rules = todaysRules(settings);
-  const plannedPerLapL = (sensed?.isUseSensed && sensed.perLapL) || rules.race.plannedPerLapL;
+  const reportedUse = (rules.race.usesFuelSensors && sensed?.sensedUse) || undefined;
 
   const drive = {
     session: session ?? { id: '', startMs },
@@ -94,13 +94,13 @@ export function foresee({
   const isUnheard = nowMs - (report?.nowMs ?? -Infinity) > UNHEARD_AFTER_MS && Boolean(isMoving || events.race);
   const state = assessRace(
     {
-      rules: { ...rules, race: { ...rules.race, plannedPerLapL } },
+      rules,
       plan: planSettingsOf(settings),
       driver,
       drive: session || clock || fuel ? drive : undefined,
     },
     NO_SENSORS,
-    { nowMs, guessed: [], isUnheard },
+    { nowMs, guessed: [], isUnheard, reportedUse },
   );
   return { ...state, session, isClockGuessed: report?.status.isClockGuessed ?? false, driver: driver?.name ?? null };
 }

@@ -7,16 +7,17 @@ import type { Report } from '../wire/downlink.ts';
 import { earlyWordPreference } from '../wire/earlyWord.ts';
 import type { LoggedEdit } from '../wire/raceEdits.ts';
 import type { PagedRecord } from '../wire/record.ts';
-import { foresee, recordOnWall } from './foresee.ts';
+import { foresee, recordOnWall, UNHEARD_AFTER_MS } from './foresee.ts';
 import { createTeamEntries, type TeamEntriesState } from './teamEntries.ts';
 import { createWallCrew } from './wallCrew.ts';
 
 /** A car reports what it has made of an edit within this long of taking it in. */
 const REPORTED_WITHIN_MS = 1000;
+const RECKON_EVERY_MS = 5000;
 const NO_PAGES: PagedRecord = { laps: [], track: [], stops: [], sightings: [], gaps: [] };
 
 export interface RaceOnWall extends Omit<TeamEntriesState, 'entries'> {
-  /** As the car last reported it or, while it lacks some of the team's edits, as it will stand with them. */
+  /** As the car last reported it or, while it lacks some of the team's edits or is not heard, as the wall reckons it. */
   state: RaceState;
   driver: string | null;
 }
@@ -54,6 +55,7 @@ export function createWallRace({ clock, call, crewName, catchUp }: RacePorts, ca
   const team = createTeamEntries(clock, call, car.id, crewName);
   let isFollowed = false;
   let lead: 'none' | 'ahead' | 'settling' = 'none';
+  let reckonedMs = -Infinity;
 
   const recordOf = memoizeLast(recordOnWall);
   const record = () => recordOf(car.held().record, team.state.get().entries, lead !== 'none');
@@ -84,13 +86,21 @@ export function createWallRace({ clock, call, crewName, catchUp }: RacePorts, ca
     if (isFollowed) catchUp();
   });
 
+  /** For a car that fell silent while racing: the moment up to which it is taken to have lapped on. */
+  function lappedOnUntilMs() {
+    const report = car.report();
+    const untilMs = Math.min(nowMs(), report?.status.race?.endMs ?? -Infinity);
+    return report && untilMs - report.nowMs > UNHEARD_AFTER_MS ? untilMs : undefined;
+  }
+
   function view(): RaceOnWall {
     const [{ entries: _entries, ...edits }, report, { settings }] = [team.state.get(), car.report(), acts];
     if (!edits.isLoaded)
       return { ...edits, state: { ...NO_RACE, ...report?.status }, driver: report?.status.driver ?? null };
     const hasEarlyWord = Object.values(settings.get(earlyWordPreference)).some(Boolean);
     const running = session() ? record() : recordOnWall(NO_PAGES, [], false);
-    if (report && lead === 'none' && !hasEarlyWord) {
+    const [isAhead, untilMs] = [lead !== 'none' || hasEarlyWord, lappedOnUntilMs()];
+    if (report && !isAhead && untilMs === undefined) {
       const { stops, flags } = raceEventsOf(running);
       // On a poor link the record arrives long after the status has said that a stop is over.
       const known = stops.filter(({ endMs }) => endMs !== null || report.status.stop);
@@ -100,7 +110,7 @@ export function createWallRace({ clock, call, crewName, catchUp }: RacePorts, ca
       report,
       record: running,
       settings,
-      nowMs: nowMs(),
+      nowMs: isAhead ? nowMs() : (untilMs ?? nowMs()),
       serverUtcMs: team.serverUtcMs(),
     });
     return { ...edits, state, driver };
@@ -116,6 +126,12 @@ export function createWallRace({ clock, call, crewName, catchUp }: RacePorts, ca
     follow() {
       isFollowed = true;
       catchUp();
+    },
+    /** With no reports coming, fuel and the plan are moved on by the wall's own clock. */
+    step() {
+      if (!isFollowed || lappedOnUntilMs() === undefined || clock.monotonicMs() - reckonedMs < RECKON_EVERY_MS) return;
+      reckonedMs = clock.monotonicMs();
+      car.onChange();
     },
     sync: { ...team, toCatchUp: () => (isFollowed ? team.toCatchUp() : []) },
   };

@@ -100,6 +100,7 @@ export function createPitWall(ports: ApiPorts & { openSocket: OpenSocket }, cred
   }
 
   function step() {
+    for (const car of state.get().team?.cars ?? []) car.race.step();
     if (clock.monotonicMs() - heardMs > DEAD_AFTER_MS) onClose();
     if (socket) official.step();
     if (socket || !redial.isDue() || state.get().phase === 'revoked') return;
