@@ -43,7 +43,7 @@ export function ConnectionBar({ badges, children }: { badges?: ReactNode; childr
           </Text>
         )}
       </Touch>
-      <Row wrap justify="flex-end" gap={isOneLine ? 'l' : 's'} style={{ flexShrink: 1, rowGap: 0 }}>
+      <Row wrap justify="flex-end" gap={0} style={{ flexShrink: 1, columnGap: isOneLine ? space.l : space.s }}>
         {badges}
         <GpsBadge showsSatellites={isOneLine} />
       </Row>

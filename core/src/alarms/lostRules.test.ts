@@ -1,5 +1,6 @@
 import { expect, test } from 'vitest';
 import { testCar } from '../../../test/support/testCar.ts';
+import { heardChannelsPreference } from '../channels/liveCorrections.ts';
 import { channelsOf } from '../channels/testing/channelsOf.ts';
 import { onRulesLost } from './lostRules.ts';
 import { blankRule, rulesPreference } from './rule.ts';
@@ -23,4 +24,14 @@ test.each([
     for (const value of [2, 3]) car.send(channelsOf(after), [value]);
     expect(told).toEqual(expected);
   }
+});
+
+test('a dongle that has yet to speak has lost no alarm', async () => {
+  const car = await testCar();
+  await car.preferences.set(rulesPreference, [{ ...blankRule(BEFORE[0]), high: { warn: null, alarm: 110 } }]);
+  await car.preferences.set(heardChannelsPreference, [{ ...BEFORE[0], source: 'elm327' }]);
+  const told = [];
+  onRulesLost(car, (channels) => told.push(...channels.map(({ name }) => name)));
+  for (const value of [2, 3]) car.send(channelsOf('Speed[kph,0,250]'), [value]);
+  expect([car.readings.value('Speed'), told]).toEqual([3, []]);
 });

@@ -1,5 +1,5 @@
 import type { Stop } from '../base/listeners.ts';
-import type { Channel } from '../channels/channel.ts';
+import { sourceOf, type Channel } from '../channels/channel.ts';
 import { correctChannels, correctionsPreference } from '../channels/corrections.ts';
 import { heardChannelsPreference } from '../channels/liveCorrections.ts';
 import type { Readings } from '../channels/readings.ts';
@@ -22,8 +22,11 @@ export function onRulesLost({ readings, preferences }: Needs, tell: (unwatched: 
   let before = lastHeard();
   const subscriptions = [
     preferences.carId.subscribe(() => (before = lastHeard())),
-    readings.measured.subscribe((now) => {
-      if (now.length === 0) return;
+    readings.measured.subscribe((listed) => {
+      if (listed.length === 0) return;
+      // A dongle speaks only once the ignition is on, and has lost nothing until then.
+      const speaking = new Set(listed.map(sourceOf));
+      const now = [...listed, ...before.filter((channel) => !speaking.has(sourceOf(channel)))];
       const [had, has] = [before, now].map((channels) => fitRules(preferences.get(rulesPreference), channels));
       const unwatched = had.flatMap(({ channel }, index) => (channel && !has[index].channel ? channel : []));
       before = now;
