@@ -53,6 +53,17 @@ describe('in the car', () => {
     ]);
   });
 
+  test('a dead sensor is noticed over a link that keeps dropping, and a drop does not bring it back', async () => {
+    const { drive, raised, spoken, readings, clock } = await racing();
+    for (let drops = 0; drops < 4; drops++) {
+      await drive(15, { OilPress: 47 });
+      await clock.advance(5000);
+    }
+    await drive(1, { OilPress: 47 });
+    expect([raised(), readings.value('OilPress')]).toEqual([['OilPress stuck'], NaN]);
+    expect(spoken).toHaveLength(1);
+  });
+
   test('a rev counter that dies at 0 does not switch off the oil alarm', async () => {
     const { drive, raised, preferences } = await racing();
     const when = { channel: 'RPM', units: 'rpm', is: 'above', value: 2000 };
@@ -101,6 +112,7 @@ test.each([
   ['a sensor at the top of its range', { ...OIL, max: 100 }, (s) => (s < 60 ? wave(s, 50, 15) : 100)],
   ['cold oil on its relief valve for a minute', OIL, (s) => (s > 60 && s < 120 ? 80 : wave(s, 50, 15))],
   ['a channel that is no longer sent', OIL, (s) => (s < 60 ? wave(s, 50, 15) : NaN)],
+  ['a channel that is sent now and then', OIL, (s) => (s < 60 ? wave(s, 50, 15) : s < 110 || s > 111 ? NaN : 48)],
   ['a dead engine on a tow rope', RPM, () => 0, (s) => wave(s, 25, 20)],
   ['a GPS that rests just off zero while the engine is warmed', RPM, (s) => wave(s, 3000, 1500), () => 0.4],
 ])('%s is not stuck', (_, ...drive) => {

@@ -14,6 +14,8 @@ const DOUBTFUL = { swings: 16, ms: 60_000 };
 const LIVELY_STEPS = 5;
 /** An oil pressure in whole bars may rightly hold for a lap. */
 const COARSEST_KPA = 15;
+/** A shorter silence is a link that dropped. In a longer one, the sensor may have been mended. */
+const FORGOTTEN_AFTER_MS = 60_000;
 
 const QUICK: (Quantity | undefined)[] = ['pressure', 'speed', 'revs'];
 /** These may hold for minutes, and are doubted only once they have stopped together with two quick ones. */
@@ -41,6 +43,7 @@ type Swings = ReturnType<typeof createSwings>;
 const newHistory = () => ({
   value: NaN,
   heardMs: -Infinity,
+  heardSwing: 0,
   /** When it took that value, in time and in its witness's swings. */
   sinceMs: NaN,
   sinceSwing: 0,
@@ -61,9 +64,13 @@ interface Sensor {
 }
 
 function hear({ history, witness: { count } }: Sensor, tMs: number, value: number) {
-  const wasSilent = tMs - history.heardMs > STALE_AFTER_MS;
+  const silentMs = tMs - history.heardMs;
+  const wasSilent = silentMs > STALE_AFTER_MS;
+  // It may have moved in swings that went unheard.
+  if (wasSilent) history.sinceSwing += count - history.heardSwing;
   history.heardMs = tMs;
-  if (value === history.value && !wasSilent) return;
+  history.heardSwing = count;
+  if (value === history.value && silentMs <= FORGOTTEN_AFTER_MS) return;
   const { swing } = history;
   if (swing.number !== count) {
     const passedUnmoved = wasSilent ? 0 : Math.min(count - swing.number - 1, SURE.swings);
