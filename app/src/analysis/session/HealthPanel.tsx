@@ -3,6 +3,7 @@ import { describeAlarm } from '@rtd/core/alarms/wording';
 import { healthChannels } from '@rtd/core/analysis/choices';
 import { healthRowsOf, readHealth, type HealthRow } from '@rtd/core/analysis/health';
 import { wholeOf } from '@rtd/core/analysis/stretch';
+import { messageOf } from '@rtd/core/base/errors';
 import { isMath, type Channel } from '@rtd/core/channels/channel';
 import { displayOf } from '@rtd/core/channels/display';
 import { channelLabel } from '@rtd/core/channels/labels';
@@ -153,7 +154,7 @@ function Figures({ sessionId, row, channels }: { sessionId: string; row: HealthR
   const units = useUnits();
   const [math] = usePreference(mathChannelsPreference);
   const names = channels.map(({ name }) => name);
-  const { data } = useStored({
+  const { data, error, refetch } = useStored({
     queryKey: ['health', sessionId, row.fromMs, row.toMs, names, math],
     read: (_storage, { signal }) => readHealth(reader, sessionId, row, names, signal),
   });
@@ -181,6 +182,12 @@ function Figures({ sessionId, row, channels }: { sessionId: string; row: HealthR
           </Row>
         ))}
       </Row>
+      {error && (
+        <Row style={styles.raised}>
+          <Text kind="small" tone="warn">{`Could not be read. ${messageOf(error)}`}</Text>
+          <Button kind="plain" label="Try again" onPress={() => refetch()} />
+        </Row>
+      )}
       {Object.entries(groupBy(row.alarms, (alarm) => describeAlarm(alarm, units).title)).map(([title, alike]) => (
         <Raised key={title} title={title} alarms={alike} />
       ))}

@@ -15,7 +15,7 @@ async function openSheet(name) {
 export async function tourAnalysis(look) {
   let video = 'GX010042 Saturday qualifying.MP4';
   const videos = { picks: 'file', pick: async () => [{ name: video, uri: `file:///${video}` }], canReach: () => true };
-  const { openTab, back, offer } = await startApp({ services: () => ({ videos }) });
+  const { openTab, back, offer, cockpit } = await startApp({ services: () => ({ videos }) });
   await openTab('Analysis');
 
   const [log, untimed] = [
@@ -39,7 +39,12 @@ export async function tourAnalysis(look) {
   await tap(/^dyno/);
   await pause(500);
   await look('Untimed session');
-  await peek(look, 'Car health', 'Car health');
+  const reading = jest.spyOn(cockpit.math.reader, 'traces').mockRejectedValue(new Error('The disk is busy.'));
+  await tap('Car health');
+  await pause();
+  await look('Car health, unread');
+  reading.mockRestore();
+  await peek(look, 'Car health', 'Try again');
   await back();
 
   await tap(/^Saturday/);
