@@ -1,3 +1,4 @@
+import { screensText } from '@rtd/core/dash/screensFile';
 import { scripted } from '@rtd/dev/emulator/sources/scripted';
 import { range } from 'es-toolkit';
 import { readFileSync } from 'node:fs';
@@ -292,4 +293,51 @@ test('gauges and screens are edited by mouse and keyboard, undone, and moved as 
   await button(page, 'Export screens').click();
   const { screens } = JSON.parse(readFileSync(await (await downloading).path(), 'utf8'));
   expect(screens.map(({ title, gauges }) => `${title} ${gauges.length}`)).toEqual(['Race 5', 'Mine 4']);
+});
+
+test.describe('with a touch screen', () => {
+  test.use({ hasTouch: true, isMobile: true, viewport: { width: 360, height: 480 } });
+
+  test('in an editor that scrolls, a held gauge is dragged up and down, and a swipe scrolls', async ({
+    openApp,
+    page,
+  }) => {
+    await openApp({ switchedOff: true });
+    await openSettingsPage(page, 'Dash');
+    const speed = { type: 'digital', channel: 'Speed', units: 'kph', min: 0, max: 250 };
+    const gauges = [...'ABCDEFGHIJKLMNOP'].map((label) => ({ ...speed, id: label, label }));
+    await importScreens(page, screensText({ screens: [{ id: 'tall', title: 'Tall', gauges }], rules: [] }));
+    await button(page, 'Dismiss').click();
+    await tab(page, 'Dashboard').click();
+    await button(page, 'Edit the dash').click();
+    await expect(page.getByText(/Hold it to move it/)).toBeVisible();
+
+    const screen = await page.context().newCDPSession(page);
+    const topOf = async (label) => (await button(page, `Edit ${label}`).boundingBox()).y;
+    const touch = (type, y) =>
+      screen.send('Input.dispatchTouchEvent', { type, touchPoints: y ? [{ x: 60, y: y + 20 }] : [] });
+    async function slide(from, to, holdMs) {
+      const [fromY, toY] = [await topOf(from), await topOf(to)];
+      const moveTo = (step) => touch('touchMove', fromY + ((toY - fromY) * step) / 8);
+      const landing = touch('touchStart', fromY);
+      // A swipe does not wait to land, or a slow machine would turn it into a hold.
+      if (holdMs) await landing.then(() => page.evaluate((ms) => new Promise((held) => setTimeout(held, ms)), holdMs));
+      await Promise.all([landing, moveTo(2)]);
+      for (const step of range(3, 9)) await moveTo(step);
+      await touch('touchEnd');
+    }
+    const edits = page.getByRole('button', { name: /^Edit .$/ });
+    const order = async () => (await labelsOf(edits)).map((label) => label.at(-1)).join('');
+
+    await slide('A', 'E', 400);
+    await expect.poll(order).toBe('BCDEAFGHIJKLMNOP');
+    await slide('G', 'B', 1000);
+    await expect.poll(order).toBe('GBCDEAFHIJKLMNOP');
+
+    const before = await topOf('G');
+    await slide('F', 'C', 0);
+    await expect.poll(() => topOf('G')).toBeLessThan(before);
+    expect(await order()).toBe('GBCDEAFHIJKLMNOP');
+    await expect(page.getByRole('dialog')).toBeHidden();
+  });
 });
