@@ -27,7 +27,9 @@ test('just a phone is two taps from a lap timer, and gives laps, a debrief and a
   setSpeed(40);
   await expect(group(page, /^Lap time/i)).toContainText(/\d:\d\d\.\d$/, { timeout: 60_000 });
   await expect(wall.getByRole('banner')).toContainText('In the pits', { timeout: 120_000 });
-  await expect(group(page, 'Stationary')).toContainText(/0:[1-5]\d|[1-9]:\d\d/);
+  // The stop's screen, or the strip that it has folded to.
+  const pitClock = group(page, 'Stationary').or(page.getByRole('timer', { name: 'Pit time' }));
+  await expect(pitClock.first()).toContainText(/0:[1-5]\d|[1-9]:\d\d/);
   setSpeed(1);
   await expect(wall.getByRole('img', { name: /^Map of Brands Hatch/ })).toContainText('42');
 
