@@ -71,6 +71,7 @@ const LAYERS = {
     'recording',
     'timing',
     'messages',
+    'official',
     'race',
     'math',
     'alarms',
@@ -100,7 +101,7 @@ const LAYERS = {
   'app/src/setup': ['opened', 'review', 'notices', 'form', 'parts', 'can', 'presets', 'pages'],
   'app/src/timing': ['laps', 'settings', 'tab'],
   'app/src/tracks': ['outline', 'map', 'library', 'editor', 'settings'],
-  'app/src/wall': ['team', 'uplink', 'viewer'],
+  'app/src/wall': ['team', 'relay', 'uplink', 'viewer'],
 };
 
 function zonesOf([root, folders]) {

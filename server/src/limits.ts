@@ -10,6 +10,7 @@ export const LIMITS = {
   ordersPerMinute: 60,
   raceEditsPerMinute: 240,
   raceEditBytes: 32_768,
+  entrantChoicesPerMinute: 120,
   /** Making a link to laps, and opening one. */
   sharesPerMinute: 30,
   visitsPerMinute: 120,
@@ -41,6 +42,10 @@ export const LIMITS = {
   carMessagesPerSecond: 200,
   carBytesPerSecond: 4_000_000,
   carMessagesWaiting: 32,
+
+  /** Likewise a relay of official timing. Eight hours of a race take about 4 MB. */
+  relayOffersPerSecond: 20,
+  relayBytesPerSecond: 200_000,
 
   /** Likewise a viewer that is catching up. */
   viewerAsksPerSecond: 50,

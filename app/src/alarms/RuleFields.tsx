@@ -1,5 +1,6 @@
 import { hasLimits, isBlank, NO_LIMITS, SIDES, type Rule, type RuleProblems, type Side } from '@rtd/core/alarms/rule';
 import type { Channel } from '@rtd/core/channels/channel';
+import { FLAG_WORDS } from '@rtd/core/channels/numbers';
 import { unheardChannel } from '@rtd/core/dash/gauge';
 import { upperFirst } from 'es-toolkit';
 import { useState } from 'react';
@@ -21,6 +22,8 @@ const COMPARISONS = [
   { value: 'above', label: 'Above' },
   { value: 'below', label: 'Below' },
 ] as const;
+
+const FLAG_HELP = `${FLAG_WORDS.map((word, value) => `${word} is ${value}`).join(', ')}. So a limit of 1 catches both cautions.`;
 
 interface RuleFieldsProps {
   channel: Channel;
@@ -55,7 +58,13 @@ export function RuleFields(props: RuleFieldsProps) {
 
   return (
     <>
-      <Segmented label="Warn when" options={WATCHES} value={watch} onChange={changeWatch} />
+      <Segmented
+        label="Warn when"
+        options={WATCHES}
+        value={watch}
+        onChange={changeWatch}
+        help={channel.shownAs === 'flag' ? FLAG_HELP : undefined}
+      />
       {(watch === 'both' ? SIDES : [watch]).map((side, index) => (
         <Row key={index} align="flex-start">
           {limit(side, 'warn', 'warning')}

@@ -4,6 +4,7 @@ import { bottomBarPreference } from '@rtd/core/dash/screens';
 import type { Preference } from '@rtd/core/database/preferences';
 import { hideTimesPreference } from '@rtd/core/timing/preferences';
 import Volume2 from 'lucide-react-native/icons/volume-2';
+import { OfficialCalls } from '../official/OfficialCalls';
 import { useCockpit } from '../state/contexts';
 import { usePreference } from '../state/preferences';
 import { Button } from '../ui/Button';
@@ -51,6 +52,7 @@ export function DashSettingsScreen() {
               help="An alarm cuts off anything else being said."
             />
             <Segmented label="Spoken lap times" options={LAP_CALLS} value={lapCalls} onChange={setLapCalls} />
+            <OfficialCalls />
             <Button label="Hear an example" icon={Volume2} onPress={() => speech.say(lapCall(106_800, -400))} />
           </>
         ) : (

@@ -1,18 +1,23 @@
+import { flagOfValue } from '@rtd/core/race/officialChannels';
 import { timeTone } from '@rtd/core/timing/timeChannels';
 import { identity, maxBy } from 'es-toolkit';
 import { use, useCallback, useMemo } from 'react';
+import { FLAG_TONES } from '../ui/flagTones';
 import { Digits, emsOf, type DigitsProps } from './Digits';
 import { useHeld } from './drawing';
 import { SourcesContext } from './Instruments';
 import { LiveText } from './LiveText';
 import type { Meter } from './meter';
 
-/** A channel's value as text, with the colour that a lap time or delta has earned. */
+/** A channel's value as text, with the colour that a lap time, delta or flag has earned. */
 export function useReading({ read, display, channel }: Meter, respell: (text: string) => string = identity) {
   const { readings } = use(SourcesContext)!;
   return useHeld(
     useCallback(
-      () => ({ text: respell(display.format(read())), tone: timeTone(channel.name, readings) }),
+      () => ({
+        text: respell(display.format(read())),
+        tone: channel.shownAs === 'flag' ? FLAG_TONES[flagOfValue(read())] : timeTone(channel.name, readings),
+      }),
       [read, display, channel, readings, respell],
     ),
   );

@@ -72,7 +72,11 @@ export function createRuleChecker({ readings, feed, preferences }: Needs, onChan
       for (const watching of watchingIn(readings.all.get())) {
         const { channel, rule, isTiming, levels } = watching;
         const value = newValue(channel, sample);
-        if (!Number.isFinite(value)) continue;
+        if (!Number.isFinite(value)) {
+          // A silent sensor is no proof that the engine has recovered, but an old flag must never stay up.
+          if (channel.shownAs === 'flag') levels.forEach((level) => level.end());
+          continue;
+        }
         const applies = !(isTiming && preferences.get(hideTimesPreference)) && holds(watching);
         const check = { atMs, value, channel, rule, applies };
         for (const level of levels) level.take(check);

@@ -27,7 +27,9 @@ export function watchLevel(level: Level, onChange: (alarm: Alarm) => void) {
   }
 
   function follow(check: Check, side: Side) {
-    if (alarm?.side === side && alarm.channel.name === check.channel.name) {
+    // A yellow after a red is another flag, and no lesser reading of the same.
+    const isOtherFlag = check.channel.shownAs === 'flag' && alarm?.worst !== check.value;
+    if (alarm?.side === side && alarm.channel.name === check.channel.name && !isOtherFlag) {
       const value = convert(check.value, check.channel.units, alarm.channel.units);
       alarm.worst = worseOf(side, alarm.worst, value);
     } else {
@@ -50,7 +52,10 @@ export function watchLevel(level: Level, onChange: (alarm: Alarm) => void) {
       else if (side) follow(check, side);
     },
     /** For when the rule is changed or removed. The alarm ends at its last reading. */
-    end: () => end(heardMs),
+    end() {
+      end(heardMs);
+      latch = QUIET;
+    },
   };
 }
 

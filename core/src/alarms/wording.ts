@@ -2,6 +2,7 @@ import { partition, upperFirst } from 'es-toolkit';
 import type { Channel } from '../channels/channel.ts';
 import { displayOf, type Shown, type UnitChoice } from '../channels/display.ts';
 import { channelLabel, labelOf } from '../channels/labels.ts';
+import { formatFlag } from '../channels/numbers.ts';
 import type { Alarm } from './alarm.ts';
 import { LEVELS, SIDES, type Condition, type Rule } from './rule.ts';
 
@@ -23,7 +24,8 @@ function conditionText(when: Condition | null, choice: UnitChoice) {
   return ` while ${labelOf(name)} is ${when.is} ${limit}`;
 }
 
-const titleOf = ({ channel, side }: Pick<Alarm, 'channel' | 'side'>) => `${channelLabel(channel)} ${side}`;
+const titleOf = ({ channel, side, worst }: Alarm) =>
+  channel.shownAs === 'flag' ? `${formatFlag(worst)} flag` : `${channelLabel(channel)} ${side}`;
 
 /** A dead bus would take a whole straight to list. */
 export function spokenTitlesOf(alarms: readonly Alarm[]): string[] {
@@ -32,9 +34,11 @@ export function spokenTitlesOf(alarms: readonly Alarm[]): string[] {
 }
 
 /** "Oil pressure low", and "Below 15 psi while RPM is above 2000". */
-export function describeAlarm({ channel, side, limit, when }: Alarm, choice: UnitChoice) {
+export function describeAlarm(alarm: Alarm, choice: UnitChoice) {
+  const { channel, side, limit, when } = alarm;
+  if (channel.shownAs === 'flag') return { title: titleOf(alarm), detail: 'Watch the marshals’ flags' };
   return {
-    title: titleOf({ channel, side }),
+    title: titleOf(alarm),
     detail: `${upperFirst(PAST[side])} ${limitText(limit, channel, choice)}${conditionText(when, choice)}`,
   };
 }

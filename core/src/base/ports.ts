@@ -6,7 +6,7 @@ export interface Secrets {
   set(name: SecretName, value: string | null): Promise<void>;
 }
 
-const SECRET_NAMES = ['deviceKey', 'loggerPasswords', 'teamLibraries'] as const;
+const SECRET_NAMES = ['deviceKey', 'loggerPasswords', 'teamLibraries', 'relayLink'] as const;
 
 /** Tells apart what this device keeps for each car: nothing for the first that it ran, then `.1`, `.2`. */
 export type CarSlot = '' | `.${number}`;

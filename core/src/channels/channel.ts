@@ -14,8 +14,8 @@ export const channelSchema = z.object({
   /** Fewer decimals for the screen, where a file's last digits are arithmetic and not measurement. */
   shownPrecision: z.number().int().min(0).max(15).optional(),
   rateHz: z.number().min(0),
-  /** Marks one of our own values, in ms, that is shown as a time. */
-  shownAs: z.enum(['lapTime', 'delta', 'clock']).optional(),
+  /** Marks one of our own values, in ms, that is shown as a time, or one that is shown as a flag's name. */
+  shownAs: z.enum(['lapTime', 'delta', 'clock', 'flag']).optional(),
   /** The id of the source that sent it. Absent for a logger's and a log's: see `sourceOf`. */
   source: z.string().optional(),
 });

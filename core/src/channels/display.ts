@@ -1,8 +1,9 @@
+import { identity } from 'es-toolkit';
 import { z } from 'zod';
 import { definePreference } from '../database/preferences.ts';
 import type { Channel } from './channel.ts';
 import { believedUnitsOf } from './meanings.ts';
-import { formatClock, formatDelta, formatLapTime, formatNumber } from './numbers.ts';
+import { formatClock, formatDelta, formatFlag, formatLapTime, formatNumber } from './numbers.ts';
 import { converter, differenceIn, isDifference, rateOf, shownLabelOf, unitOf, type Quantity } from './units.ts';
 
 const unitChoiceSchema = z.object({
@@ -64,9 +65,20 @@ const TIME_FORMATS = { lapTime: formatLapTime, delta: formatDelta, clock: format
 /** The logger gives these in minutes, whatever their label says. */
 const LOGGER_TIMES = /^(Lap|Pred|Sector|Split|Elapsed|Session)Time$|^BestLap$/i;
 
+const FLAG_DISPLAY: Display = {
+  units: '',
+  exactUnits: '',
+  precision: 0,
+  isTime: false,
+  toShown: identity,
+  fromShown: identity,
+  format: formatFlag,
+};
+
 export type Shown = Pick<Channel, 'units' | 'precision'> & Partial<Channel>;
 
 export function displayOf(channel: Shown, choice: UnitChoice): Display {
+  if (channel.shownAs === 'flag') return FLAG_DISPLAY;
   if (channel.shownAs) return timeDisplay(1, channel.shownPrecision ?? 2, TIME_FORMATS[channel.shownAs]);
   if (LOGGER_TIMES.test(channel.name ?? '') && !/^m?s$/.test(channel.units)) {
     return timeDisplay(60_000, 3, formatLapTime);

@@ -33,6 +33,11 @@ export function formatClock(ms: number): string {
   return Number.isFinite(ms) ? (ms <= -1000 ? MINUS : '') + digitsOf(Math.abs(ms), '') : NO_VALUE;
 }
 
+/** By a flag channel's value, which rises with the need for care. */
+export const FLAG_WORDS = ['Finish', 'Green', 'Yellow', 'Red'];
+
+export const formatFlag = (value: number) => FLAG_WORDS[Math.floor(value)] ?? NO_VALUE;
+
 function digitsOf(ms: number, fraction: string) {
   return Duration.fromMillis(ms, { locale: 'en' }).toFormat((ms < 3_600_000 ? 'm:ss' : 'h:mm:ss') + fraction);
 }

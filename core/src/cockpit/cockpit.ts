@@ -21,6 +21,7 @@ import { loggerSource } from '../logger/loggerSource.ts';
 import { handOverTrack } from '../logger/trackHandover.ts';
 import { createLiveMath } from '../math/liveMath.ts';
 import { createInbox } from '../messages/inbox.ts';
+import { createOfficialInCar } from '../official/inCar.ts';
 import { UNKNOWN_HEALTH } from '../phone/health.ts';
 import { createRaceBoard } from '../race/raceBoard.ts';
 import type { RaceState } from '../race/raceStatus.ts';
@@ -37,6 +38,7 @@ import { createPhoneSource, type PhoneSource } from '../thisPhone/phoneSource.ts
 import { phoneStateOf } from '../thisPhone/phoneState.ts';
 import type { PhoneSensors } from '../thisPhone/sensors.ts';
 import { createTimingBoard } from '../timing/timingBoard.ts';
+import { createPhoneRelay } from '../wall/relay/phoneRelay.ts';
 import { createCarChoice } from './carChoice.ts';
 import { followInOrder } from './sampleOrder.ts';
 import { startUplinks, type UplinkPorts } from './uplinks.ts';
@@ -78,6 +80,8 @@ export async function startCockpit(
   const race = { state: raceBoard.state, ...crew };
   followRace({ faults, recorder, engine }, race.state);
   const alarms = createLiveAlarms({ faults, documents, preferences, sessions, readings, feed, recorder, speech });
+  const official = createOfficialInCar({ clock, faults, preferences, readings, speech, feed, engine, alarms });
+  const relay = createPhoneRelay({ ...ports, clock, faults, preferences });
   const dash = createLiveDash({
     ...{ faults, documents, preferences, readings, connection, recorder, timing, alarms, speech },
     reader: math.reader,
@@ -98,6 +102,7 @@ export async function startCockpit(
     recorder,
     timing,
     race,
+    official,
     alarms,
     editor,
   });
@@ -110,6 +115,7 @@ export async function startCockpit(
     onTrack(engine),
     timingBoard,
     raceBoard,
+    official,
     alarms,
     cues,
     dash.peaks,
@@ -133,6 +139,7 @@ export async function startCockpit(
     stopKeepingSheets();
     stopUpdating();
     carChoice.stop();
+    relay.stop();
     await sources.stop();
     stopFollowing();
     await Promise.all(
@@ -144,6 +151,8 @@ export async function startCockpit(
   const parts = {
     ...{ connection, sources, feed, recorder, timing, race, alarms, setup },
     carChoice,
+    official,
+    relay,
     podium: uplinks.podium,
     wall: uplinks.wall,
     teamLibrary: uplinks.teamLibrary,

@@ -22,7 +22,7 @@ export interface UplinkPorts
   onNetworkChange?: Subscribe<boolean>;
 }
 
-interface Needs extends Pick<WallUplinkNeeds, 'readings' | 'feed' | 'recorder' | 'timing' | 'race'> {
+interface Needs extends Pick<WallUplinkNeeds, 'readings' | 'feed' | 'recorder' | 'timing' | 'race' | 'official'> {
   connection: Connection;
   alarms: LiveAlarms;
   inbox: Inbox;

@@ -4,6 +4,7 @@ import type { Channel } from '../channels/channel.ts';
 import type { UnitChoice } from '../channels/display.ts';
 import type { Meaning } from '../channels/meanings.ts';
 import { CORNERS } from '../channels/wheels.ts';
+import { OFFICIAL_CHANNELS } from '../race/officialChannels.ts';
 import { PIT_CHANNELS } from '../race/channels.ts';
 import { TIMING_CHANNELS } from '../timing/channels.ts';
 import { besideTall, inGrid, inRows } from './arrange.ts';
@@ -60,6 +61,14 @@ function endurance({ on, onMeanings }: Workshop) {
   return besideTall([on(delta, { type: 'delta' })], small.slice(0, 8));
 }
 
+function position({ on }: Workshop) {
+  const { classPosition, flag, ahead, behind, age } = OFFICIAL_CHANNELS;
+  return [
+    ...[classPosition, flag, ahead, behind].map((channel) => on(channel, { span: 2, rows: 2 })),
+    ...[delta, last, PIT_CHANNELS.lapsLeft, age].map((channel) => on(channel)),
+  ];
+}
+
 function engine({ onMeanings }: Workshop) {
   const speeds = onMeanings('digital', 'speed');
   const gauges = besideTall(onMeanings('round', 'rpm', 'oilPressure'), [
@@ -101,6 +110,7 @@ const READY_MADE = {
   race: { title: 'Race', pages: (shop) => [race(shop)] },
   timer: { title: 'Timer', pages: (shop) => [timer(shop)] },
   endurance: { title: 'Endurance', pages: (shop) => [endurance(shop)] },
+  position: { title: 'Position', pages: (shop) => [position(shop)] },
   engine: { title: 'Engine', pages: (shop) => [engine(shop)] },
   tyres: { title: 'Tyres', pages: (shop) => [tyres(shop)] },
   driver: { title: 'Driver', pages: (shop) => [driver(shop)] },

@@ -3,13 +3,16 @@ import { isCalled, isSameName, type Channel } from '../channels/channel.ts';
 import { displayOf, type UnitChoice } from '../channels/display.ts';
 import { formerNamesAfter } from '../channels/renames.ts';
 import { unitOf } from '../channels/units.ts';
+import { OFFICIAL_CHANNELS } from '../race/officialChannels.ts';
 import { PIT_CHANNELS } from '../race/channels.ts';
 import { TIMING_CHANNELS } from '../timing/channels.ts';
 import { FormulaError } from './formula.ts';
 import { mathChannelSchema, MOST_MATH_CHANNELS, type MathChannel } from './mathChannel.ts';
 import { asInput, createPlanner, findInput, planMath, type Step } from './plan.ts';
 
-const APP_CHANNELS = [...Object.values(TIMING_CHANNELS), ...Object.values(PIT_CHANNELS)];
+const APP_CHANNELS = [TIMING_CHANNELS, PIT_CHANNELS, OFFICIAL_CHANNELS].flatMap((channels): Channel[] =>
+  Object.values(channels),
+);
 
 interface Checked {
   problems: Partial<Record<keyof MathChannel, string>>;

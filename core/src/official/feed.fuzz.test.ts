@@ -1,9 +1,14 @@
 import * as fc from 'fast-check';
 import { expect, test } from 'vitest';
+import { fieldOf, rivalryOf } from './field.ts';
+import { runOnShow, takeNews } from './meeting.ts';
+import { outlooksOf } from './outlook.ts';
 import { createRecordReader } from './records.ts';
 import { predictRejoin } from './rejoin.ts';
 import { createScoreboard } from './scoreboard.ts';
 import { follow, laps, raceOf } from './testing/feeds.ts';
+import { meetingOf } from './testing/relays.ts';
+import { createTeller } from './word.ts';
 
 const RACE = raceOf({ a: [...laps(3, 20), 90, 20], b: laps(8, 21) }).filter(
   (line, index) => !line.startsWith('$F') || index % 9 === 0,
@@ -64,6 +69,22 @@ test('the records that were no news can be left out', async () => {
         Buffer.from(`${lines.join('\n')}\n`),
       );
       expect(follow(news).scores).toEqual(scoreboard.scores);
+    }),
+  );
+});
+
+test('a meeting that is stored at any line goes on alike, and a wall and a car can be told of it', async () => {
+  const stored = (value) => JSON.parse(JSON.stringify(value));
+  await fc.assert(
+    fc.asyncProperty(feed, fc.nat(RACE.length), async (lines, at) => {
+      const meeting = meetingOf(lines.slice(at), stored(meetingOf(lines.slice(0, at))));
+      expect(stored(meeting)).toEqual(stored(meetingOf(lines)));
+
+      takeNews(meeting, { kind: 'missed', text: lines.join('\n') });
+      const run = runOnShow(meeting);
+      const rivalries = fieldOf(run).map(({ entrant }) => rivalryOf(run, outlooksOf(run), entrant, run.entrants[0]));
+      const shown = [rivalries, createTeller({ id: 'ours', number: 'b' })(meeting, 0)];
+      JSON.stringify(shown, (key, value) => (expect(value, key).not.toBeNaN(), value));
     }),
   );
 });

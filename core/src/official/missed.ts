@@ -2,7 +2,7 @@
 import type { Flag } from '../race/flags.ts';
 import type { Beat, FeedRecord } from './records.ts';
 import { countUpTo, MOST_FLAGS, OUTAGE_MS, type Run } from './run.ts';
-import { judgeLap } from './stops.ts';
+import { judgeLap, PACE_LAPS } from './stops.ts';
 import { takeMissedPassing } from './takeRecord.ts';
 import { msAfter, onTimeline, SAME_MOMENT_MS, type Timeline } from './timeline.ts';
 
@@ -60,7 +60,8 @@ export function fillIn(timeline: Timeline, runs: readonly Run[], records: readon
     closeUp(run.flags, toMs);
     for (const entrant of run.entrants) {
       const { passings } = entrant;
-      for (let index = countUpTo(passings, fromMs); index < passings.length; index++) {
+      const end = Math.min(passings.length, countUpTo(passings, toMs) + PACE_LAPS);
+      for (let index = countUpTo(passings, fromMs); index < end; index++) {
         Object.assign(passings[index], judgeLap(run, entrant, index));
       }
     }

@@ -1,4 +1,5 @@
 import { sumBy } from 'es-toolkit';
+import { sortedLastIndexBy } from 'es-toolkit/compat';
 import type { Flag } from '../race/flags.ts';
 import type { Heartbeat } from './records.ts';
 
@@ -21,6 +22,8 @@ export interface Run {
   entrants: Entrant[];
   /** Where the official clock stood on a live feed's timeline: as it began, and after each halt. */
   marks?: { raceMs: number; atMs: number }[];
+  /** On that timeline. It tells the run from others of the same number. */
+  firstHeardMs?: number;
 }
 
 export interface Entrant {
@@ -60,7 +63,7 @@ export const classNameOf = ({ classes }: Run, { classId }: Entrant) => classes.f
 
 /** How many of the passings came at or before this moment. */
 export function countUpTo(passings: readonly Passing[], atMs: number) {
-  return passings.findLastIndex((passing) => passing.atMs <= atMs) + 1;
+  return sortedLastIndexBy<Pick<Passing, 'atMs'>>(passings, { atMs }, (passing) => passing.atMs);
 }
 
 export const countPassings = ({ entrants }: Run) => sumBy(entrants, ({ passings }) => passings.length);

@@ -1,5 +1,5 @@
 import { orderBy } from 'es-toolkit';
-import { classNameOf, countUpTo, type Entrant, type Run } from './run.ts';
+import { classNameOf, countUpTo, isPractice, type Entrant, type Passing, type Run } from './run.ts';
 
 export interface Standing {
   entrant: Entrant;
@@ -34,4 +34,21 @@ export function gapBetween(ahead: Entrant, behind: Entrant, passing = behind.pas
   const theirs = passing && ahead.passings[countUpTo(ahead.passings, passing.atMs) - 1];
   if (theirs?.laps === undefined || passing?.laps === undefined || theirs.laps < passing.laps) return undefined;
   return { laps: theirs.laps - passing.laps, ms: passing.atMs - theirs.atMs };
+}
+
+export const rankingOf = (run: Run) => standingsOf(run, isPractice(run) ? 'bestLap' : 'race');
+
+/** How long before this passing the other car had done as many laps. Negative if it did so later. */
+export function timeBehind({ passings }: Entrant, { laps, atMs }: Passing) {
+  const theirs = laps === undefined ? undefined : passings.findLast((passing) => passing.laps === laps);
+  return theirs && atMs - theirs.atMs;
+}
+
+/** As a time, however many laps that is: at the line in a race, and between best laps in a practice. */
+export function marginBetween(run: Run, ahead: Entrant, behind: Entrant): { ms: number; atMs?: number } | undefined {
+  const passing = behind.passings.at(-1);
+  const margin = isPractice(run)
+    ? { ms: (behind.best?.timeMs ?? NaN) - (ahead.best?.timeMs ?? NaN) }
+    : { ms: (passing && timeBehind(ahead, passing)) ?? NaN, atMs: passing?.atMs };
+  return margin.ms >= 0 ? margin : undefined;
 }

@@ -7,11 +7,11 @@ const STOP_LOSES_MS = 45_000;
 const PASSED_BY_SHARE = 0.25;
 const HEARTBEAT_MS = 1000;
 const FIRST_LAP_MS = 600_000;
-const PACE_LAPS = 10;
+export const PACE_LAPS = 10;
 const PACE_OVER_BEST = 1.03;
 
 /** The median of its last green laps, among its first `before` passings. */
-function greenPaceMs({ passings }: Entrant, lapCount: number, before = passings.length) {
+export function greenPaceMs({ passings }: Entrant, lapCount: number, before = passings.length) {
   const lapsMs: number[] = [];
   for (let index = before - 1; index >= 0 && lapsMs.length < lapCount; index--) {
     const { kind, lapMs } = passings[index];

@@ -44,6 +44,7 @@ export function advance(timeline: Timeline, run: Run, { dayMs, raceMs, flag }: B
 }
 
 function mark(run: Run, raceMs: number, atMs: number) {
+  run.firstHeardMs ??= atMs;
   const marks = (run.marks ??= []);
   const last = marks.at(-1);
   if (last && Math.abs(atMs - raceMs - (last.atMs - last.raceMs)) < SAME_MOMENT_MS) return;

@@ -14,6 +14,14 @@ const FLAG_DOUBT_MS = 3000;
 export const FLAGS = ['none', 'green', 'yellow', 'red', 'finish'] as const;
 export type Flag = (typeof FLAGS)[number];
 
+export const FLAG_NAMES: Record<Flag, string> = {
+  none: 'No flag',
+  green: 'Green flag',
+  yellow: 'Yellow flag',
+  red: 'Red flag',
+  finish: 'Chequered flag',
+};
+
 export const isCaution = (flag: Flag) => flag === 'yellow' || flag === 'red';
 
 const flagChangeSchema = z.object({

@@ -3,17 +3,21 @@ import { comparableLaps } from '../timing/laps/bests.ts';
 import { consistencyOf } from '../timing/laps/consistency.ts';
 import { decimalsOf, isClean, type Lap } from '../timing/laps/lap.ts';
 import { raceEventsOf, type RaceRecord } from './events.ts';
+import { isFlaggedLap, type FlagSpell } from './flags.ts';
 import { byFlow, byLevel } from './fuel/consumption.ts';
 import { NO_SENSORS, type FuelLog } from './fuel/fuelLog.ts';
-import { finishOf, raceLaps, raceStops } from './greenToFlag.ts';
+import { finishOf, raceLaps, raceStops, type RaceSpan } from './greenToFlag.ts';
+import { checkLaps, longestRunOf, type OfficialLap } from './officialLaps.ts';
 import type { Stint } from './raceStatus.ts';
 import { rulesAt } from './sessionRules.ts';
 import { drivenMs, lapsIn, stintsOf } from './stints.ts';
 import { accuracyOfSum } from './stops/accuracy.ts';
-import { isDuring, lengthMs, stopsMade, type PitStop } from './stops/stop.ts';
+import { isDuring, lengthMs, overlapMs, stopsMade, type PitStop } from './stops/stop.ts';
 
 /** A logger that ran for longer before the first lap had nobody in the car. */
 const LONGEST_WAIT_MS = 30 * 60_000;
+/** The timekeeper's line may be some way from ours. */
+const OFFICIAL_DOUBT_MS = 15_000;
 
 /** On the clean laps of the course driven last. NaN where there are too few to say. */
 function paceOn(laps: readonly Lap[]) {
@@ -37,8 +41,24 @@ function refilledL(stint: Stint, stops: readonly PitStop[]) {
   return isBrimToBrim ? sumBy(fills, (fill) => fill?.addedL ?? NaN) : NaN;
 }
 
+/** Each is cut to the race, and counts our laps under it. */
+const flagsWithin = (whole: { startMs: number; endMs: number }, flags: readonly FlagSpell[], laps: readonly Lap[]) =>
+  flags
+    .filter((spell) => overlapMs(spell, whole) > 0)
+    .map((spell) => ({
+      ...spell,
+      startMs: Math.max(spell.startMs, whole.startMs),
+      endMs: Math.min(spell.endMs ?? Infinity, whole.endMs),
+      laps: laps.filter((lap) => isFlaggedLap(lap, [spell])).length,
+    }));
+
+const isOfRace = ({ atMs }: OfficialLap, { race, finishMs }: RaceSpan) =>
+  atMs >= (race?.startMs ?? -Infinity) - OFFICIAL_DOUBT_MS && atMs <= (finishMs ?? Infinity) + OFFICIAL_DOUBT_MS;
+
+type ReportedRecord = RaceRecord & { entries: { officialLaps: readonly OfficialLap[] } };
+
 /** Of the race alone, under the rules that the session ran under. */
-export function raceReport(session: { startMs: number; endMs: number }, record: RaceRecord, sensed: FuelLog) {
+export function raceReport(session: { startMs: number; endMs: number }, record: ReportedRecord, sensed: FuelLog) {
   const events = raceEventsOf(record);
   const isOver = events.race !== null && session.endMs >= events.race.endMs;
   const span = { race: events.race, finishMs: isOver ? finishOf(events, record.results.laps, Infinity) : null };
@@ -62,8 +82,16 @@ export function raceReport(session: { startMs: number; endMs: number }, record: 
     };
   });
   const addedL = stops.flatMap(({ fuel }) => fuel?.addedL ?? []);
+  const whole = { startMs: span.race?.startMs ?? startMs, endMs: span.finishMs ?? session.endMs };
+  const officialLaps = longestRunOf(record.entries.officialLaps.filter((lap) => isOfRace(lap, span)));
   return {
     span,
+    official: {
+      ...whole,
+      flags: flagsWithin(whole, events.flags, laps),
+      laps: officialLaps,
+      check: checkLaps(officialLaps, laps),
+    },
     stints,
     drivers,
     stops,

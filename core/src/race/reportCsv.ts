@@ -1,6 +1,7 @@
 import { textCell } from '../base/spreadsheetText.ts';
 import { displayOf, type UnitChoice } from '../channels/display.ts';
 import { PIT_CHANNELS } from './channels.ts';
+import { FLAG_NAMES, isCaution } from './flags.ts';
 import type { RaceReport } from './report.ts';
 import { ACCURACY_WORDS } from './stops/accuracy.ts';
 import { lengthMs, type Accuracy } from './stops/stop.ts';
@@ -24,9 +25,10 @@ const NUMBERS = [
   ['addedL', 'Fuel added', 'fuel'],
 ] as const;
 
-/** One table, with a row for each stint, stop and driver. Times count from the start of the session. */
+/** One table, with a row for each stint, stop, driver and caution. Times count from the start of the session. */
 export function reportCsv(report: RaceReport, sessionStartMs: number, units: UnitChoice): string {
   const { stints, stops, drivers, pitAccuracy } = report;
+  const cautions = report.official.flags.filter(({ flag }) => isCaution(flag));
   const fuel = displayOf(PIT_CHANNELS.fuelPerLap, units);
   const formats = {
     '': { suffix: '', spell: String },
@@ -41,6 +43,7 @@ export function reportCsv(report: RaceReport, sessionStartMs: number, units: Uni
     ...stints.map((stint) => ({ kind: 'Stint', ...stint, ...timesOf(stint) })),
     ...stops.map((stop, index) => ({ kind: 'Stop', number: index + 1, ...stop, ...timesOf(stop), ...stop.fuel })),
     ...drivers.map((driver) => ({ kind: 'Driver', ...driver })),
+    ...cautions.map((spell) => ({ kind: FLAG_NAMES[spell.flag], laps: spell.laps, ...timesOf(spell) })),
   ];
   const header = ['Kind', 'Driver', ...NUMBERS.map(([, title, format]) => title + formats[format].suffix)];
   const rows = lines.map((line) => [

@@ -1,4 +1,5 @@
 import { Declined, unpackUplink, type ToMember } from '@rtd/core/wall/wire/uplink';
+import { tellCar } from '../official/official.ts';
 import { Refusal } from '../refusal.ts';
 import type { Wall } from './context.ts';
 import type { Guest } from './gate.ts';
@@ -28,7 +29,8 @@ export async function serveMember(wall: Wall, guest: Guest) {
     await tellWalls(isFull);
   });
   await tellWalls(quota.isFull());
-  const take = createIntake(wall, guest, quota, pace.charge);
+  const official = carId ? await tellCar(wall, guest, carId, () => send({ type: 'official' })) : undefined;
+  const take = createIntake(wall, guest, quota, pace.charge, official?.handlers);
   let turn = Promise.resolve();
   let waiting = 0;
   let awaitsEdit = false;
@@ -62,4 +64,5 @@ export async function serveMember(wall: Wall, guest: Guest) {
   if (!carId) return;
   follow(carId, (json) => socket.send(json));
   for (const sent of await waitingOrders(wall, carId)) send({ type: 'order', sent });
+  await official?.begin();
 }

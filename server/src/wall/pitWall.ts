@@ -1,6 +1,8 @@
 import websocket from '@fastify/websocket';
 import type { FastifyInstance } from 'fastify';
 import { perMinute } from '../limits.ts';
+import { createMeetings } from '../official/meetings.ts';
+import { serveOfficialTiming, serveRelay } from '../official/official.ts';
 import { serveArchive } from './archive.ts';
 import type { Wall } from './context.ts';
 import { createGate } from './gate.ts';
@@ -13,8 +15,9 @@ import { createRelay } from './relay.ts';
 import { manageTeams } from './teams.ts';
 import { serveViewer } from './viewerSocket.ts';
 
-export async function servePitWall(app: FastifyInstance, needs: Omit<Wall, 'relay' | 'log'>) {
-  const wall = { ...needs, log: app.log, relay: createRelay(needs.database) };
+export async function servePitWall(app: FastifyInstance, needs: Omit<Wall, 'relay' | 'meetingOf' | 'log'>) {
+  const relay = createRelay(needs.database);
+  const wall = { ...needs, log: app.log, relay, meetingOf: createMeetings(needs.database, relay) };
   const gate = createGate(wall);
   await app.register(websocket, {
     options: { maxPayload: wall.limits.messageBytes },
@@ -26,10 +29,12 @@ export async function servePitWall(app: FastifyInstance, needs: Omit<Wall, 'rela
   const dialling = { websocket: true, ...perMinute(wall.limits.dialsPerMinute) } as const;
   app.get('/api/uplink', dialling, gate.admit(['car', 'device'], serveMember));
   app.get('/api/wall', dialling, gate.admit(['crew', 'viewer'], serveViewer));
+  app.get('/api/relay', dialling, gate.admit(['crew'], serveRelay));
   manageTeams(app, wall);
   manageLinks(app, wall);
   manageLibrary(app, wall);
   takeOrders(app, wall);
   takeRaceEdits(app, wall);
   serveArchive(app, wall);
+  serveOfficialTiming(app, wall);
 }

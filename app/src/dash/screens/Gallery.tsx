@@ -22,6 +22,7 @@ const CHOICES = [
   { id: 'race', name: 'Race dash', detail: 'Shift lights, gear, delta and the vitals' },
   { id: 'timer', name: 'Full-screen timer', detail: 'The delta, as large as it goes' },
   { id: 'endurance', name: 'Endurance', detail: 'Stint, race clock and fuel range' },
+  { id: 'position', name: 'Position and flag', detail: 'From official timing, through your pit wall' },
   { id: 'engine', name: 'Engine', detail: 'Pressures, temperatures and fuel' },
   { id: 'tyres', name: 'Tyres', detail: 'Heat across each tyre, and pressures' },
   { id: 'driver', name: 'Map and g-force', detail: 'Where you are, and the grip in use' },
@@ -31,10 +32,12 @@ const CHOICES = [
 /** The ready-made screens, each previewed with this car's live data. One tap adds it. */
 export function Gallery({ onAdd }: { onAdd(id: ReadyMadeId): unknown }) {
   const [bringsAlarms, setBringsAlarms] = usePreference(usualAlarmsPreference);
+  const hasWall = useLive(({ wall }) => wall.team !== null);
+  const choices = CHOICES.filter(({ id }) => id !== 'position' || hasWall);
   return (
     <>
       <ScreenPreviews>
-        {(width) => CHOICES.map((choice) => <Card key={choice.id} {...choice} width={width} onAdd={onAdd} />)}
+        {(width) => choices.map((choice) => <Card key={choice.id} {...choice} width={width} onAdd={onAdd} />)}
       </ScreenPreviews>
       <Toggle
         label="Add the usual alarms too"

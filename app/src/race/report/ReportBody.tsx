@@ -18,6 +18,7 @@ import { ChooseDriver } from '../crew/ChooseDriver';
 import { StopList } from '../crew/StopList';
 import { useDesk } from '../terms/desk';
 import { driverName } from '../terms/wording';
+import { FlagsAndPositions } from './FlagsAndPositions';
 import { PaceTable } from './PaceTable';
 import { Totals } from './Totals';
 
@@ -40,6 +41,7 @@ export function ReportBody(props: ReportBodyProps) {
     <>
       <Totals report={report} />
       <StintTimeline {...report.span} stops={stops} stints={report.stints} laps={laps} nowMs={session.endMs} />
+      <FlagsAndPositions {...report.official} />
       <Columns align={isWide ? 'flex-start' : 'stretch'}>
         <Stack style={isWide && { flex: 2 }}>
           <Pace {...props} />

@@ -4,7 +4,7 @@ import { createScoreboard } from '../scoreboard.ts';
 
 export const clock = (seconds: number) => new Date(seconds * 1000).toISOString().slice(11, 23);
 export const heartbeat = (seconds: number, flag = 'Green ') =>
-  `$F,9999,"00:00:00","12:00:00","${clock(seconds).slice(0, 8)}","${flag}"`;
+  `$F,9999,"00:00:00","${clock(43_200 + seconds).slice(0, 8)}","${clock(seconds).slice(0, 8)}","${flag}"`;
 
 export function follow(lines: readonly string[], scoreboard = createScoreboard()) {
   createRecordReader(scoreboard.take).take(new TextEncoder().encode(`${lines.join('\r\n')}\r\n`));

@@ -1,5 +1,6 @@
 /** What the crew's entries say of fuel: their dips, and what they put in at each stop. */
 import { isNotNil, sortBy, sum, sumBy, windowed } from 'es-toolkit';
+import type { Lap } from '../../timing/laps/lap.ts';
 import { stopsMade, type PitStop } from '../stops/stop.ts';
 import type { Consumption } from './consumption.ts';
 import type { FuelFacts } from './facts.ts';
@@ -9,8 +10,10 @@ const FUELLING_MS = 10_000;
 /** Two, counted roughly. */
 const FEWEST_LAPS = 1.8;
 const SPELLS_AVERAGED = 3;
-/** Laps under yellow count too, and use less. */
+/** Slow laps that no flag is known for count in full, and use less. */
 const LEAST_DOUBT = 0.05;
+/** What a lap under a flag uses, as a share of a racing lap's. A tank cannot tell the two apart. */
+const UNDER_FLAG = { share: 0.5, doubt: 0.25 };
 /** No two fills reach quite the same level. */
 const FILL_DOUBT_L = 0.5;
 
@@ -78,13 +81,17 @@ function usedBetween(from: KnownLevel, to: KnownLevel, facts: FuelFacts): number
 /** Over the latest spells from one known level to the next in which every litre is accounted for. */
 export function byLedger(facts: FuelFacts): Consumption | undefined {
   const spells = windowed(knownLevels(facts), 2).flatMap(([from, to]) => {
-    const laps = facts.pace.lapsAt(to.atMs) - facts.pace.lapsAt(from.atMs);
+    const isWithin = ({ halfwayMs }: Lap) => from.atMs < halfwayMs && halfwayMs <= to.atMs;
+    const flagged = facts.laps.filter((lap) => isWithin(lap) && lap.tags.includes('flag')).length;
+    const laps = facts.pace.lapsAt(to.atMs) - facts.pace.lapsAt(from.atMs) - (1 - UNDER_FLAG.share) * flagged;
     const usedL = usedBetween(from, to, facts);
-    return laps >= FEWEST_LAPS && usedL !== null && usedL > 2 * FILL_DOUBT_L ? { laps, usedL } : [];
+    return laps >= FEWEST_LAPS && usedL !== null && usedL > 2 * FILL_DOUBT_L ? { laps, flagged, usedL } : [];
   });
   if (spells.length === 0) return undefined;
-  const latest = spells.slice(-SPELLS_AVERAGED);
+  const green = spells.filter(({ flagged }) => flagged === 0);
+  const latest = (green.length > 0 ? green : spells).slice(-SPELLS_AVERAGED);
   const laps = sumBy(latest, (spell) => spell.laps);
   const perLap = sumBy(latest, ({ usedL }) => usedL) / laps;
-  return { perLap, doubt: LEAST_DOUBT * perLap + FILL_DOUBT_L / laps };
+  const flagsDoubtL = UNDER_FLAG.doubt * perLap * sumBy(latest, ({ flagged }) => flagged);
+  return { perLap, doubt: LEAST_DOUBT * perLap + (FILL_DOUBT_L + flagsDoubtL) / laps };
 }

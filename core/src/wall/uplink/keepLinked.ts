@@ -7,6 +7,7 @@ import { dialServer, type ServerLink } from './serverLink.ts';
 interface Listener {
   onWelcome(): void;
   onEdited(): void;
+  onOfficialNews?(): void;
   onOrder?(sent: SentOrder): void;
   /** The team's space on the server was full, and no longer is. */
   onRoom(): void;

@@ -17,6 +17,8 @@ export interface ServerLink {
   unlessNamed(channels: readonly Channel[]): Channel[] | undefined;
   /** About how long a message sent now will take. */
   lagMs(): number;
+  /** When the last message that has been answered was sent, on the monotonic clock. */
+  answeredMs(): number;
   isCongested(): boolean;
   isIdle(): boolean;
   /** The server has owed an answer for too long. */
@@ -31,6 +33,7 @@ interface Listener {
   onWelcome(): void;
   onQuota?(isFull: boolean): void;
   onEdited?(): void;
+  onOfficialNews?(): void;
   onOrder?(sent: SentOrder): void;
   /** Not called after `close`. */
   onClose(closure: Closure): void;
@@ -56,6 +59,7 @@ export function dialServer(
         return listener.onOrder?.({ ...message.sent, ageMs: message.sent.ageMs + since(lastAnswered.askedMs) });
       }
       if (message.type === 'edited') return listener.onEdited?.();
+      if (message.type === 'official') return listener.onOfficialNews?.();
       if (message.type === 'quota') return listener.onQuota?.(message.isFull);
       waitingSinceMs = clock.monotonicMs();
       if (message.type === 'welcome') {
@@ -85,6 +89,7 @@ export function dialServer(
     tell: (message, payload) => void ask(message, payload).catch(noop),
     unlessNamed: (channels) => (isEqual(channels, named) ? undefined : (named = [...channels])),
     lagMs: () => Math.max(lastAnswered.tookMs, ...unanswered.map(({ askedMs }) => since(askedMs))),
+    answeredMs: () => lastAnswered.askedMs,
     isCongested: () => unanswered.length >= CONGESTED_FROM,
     isIdle,
     isDead: () => !isIdle() && since(waitingSinceMs) > DEAD_AFTER_MS,

@@ -5,12 +5,13 @@ import { createBatcher } from './batcher.ts';
 import { createCrewOrders, type CrewOrderNeeds } from './crewOrders.ts';
 import { keepLinked } from './keepLinked.ts';
 import type { Membership } from './membership.ts';
+import { askForOfficialWord, type OfficialWordNeeds } from './officialWord.ts';
 import { createOutbox, type OutboxNeeds } from './outbox.ts';
 import { createReporter, type ReporterNeeds } from './reporter.ts';
 
 const REDIAL_WITHIN_MS = 5000;
 
-export type SenderNeeds = ReporterNeeds & OutboxNeeds & { openSocket: OpenSocket };
+export type SenderNeeds = ReporterNeeds & OutboxNeeds & OfficialWordNeeds & { openSocket: OpenSocket };
 
 interface Listener {
   onStarted(): void;
@@ -24,6 +25,7 @@ export function startWallSender(needs: SenderNeeds & CrewOrderNeeds & Listener, 
 
   const reporter = createReporter(needs);
   const orders = createCrewOrders(needs);
+  const officialWord = askForOfficialWord(needs);
   const outbox = createOutbox(needs, membership.carId);
   const credentials = { serverUrl: membership.serverUrl, token: membership.carToken };
   const server = keepLinked(needs, credentials, REDIAL_WITHIN_MS, {
@@ -35,6 +37,10 @@ export function startWallSender(needs: SenderNeeds & CrewOrderNeeds & Listener, 
     },
     onEdited() {
       outbox.teamEdited();
+      step();
+    },
+    onOfficialNews() {
+      officialWord.noteNews();
       step();
     },
     onOrder: orders.take,
@@ -56,6 +62,7 @@ export function startWallSender(needs: SenderNeeds & CrewOrderNeeds & Listener, 
     outbox.stepAlone();
     if (!link) return;
     orders.step(link);
+    officialWord.step(link);
     outbox.step(link, batcher.settledMs());
   }
 
@@ -68,7 +75,7 @@ export function startWallSender(needs: SenderNeeds & CrewOrderNeeds & Listener, 
     networkChanged: server.networkChanged,
     isLive: () => server.link()?.isCongested() === false,
     /** The server holds everything but the batch that is still being gathered. */
-    isCaughtUp: () => Boolean(server.link()?.isIdle()) && outbox.isIdle(),
+    isCaughtUp: () => Boolean(server.link()?.isIdle()) && outbox.isIdle() && officialWord.isIdle(),
     /** Something is on its way to the server, and other traffic would slow it. */
     isBusy: () => server.link()?.isIdle() === false || outbox.isSending(),
     problem: server.problem,

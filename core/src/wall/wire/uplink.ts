@@ -3,6 +3,7 @@ import { z } from 'zod';
 import { UserError } from '../../base/errors.ts';
 import { channelSchema } from '../../channels/channel.ts';
 import type { Entry } from '../../database/entry.ts';
+import type { Word } from '../../official/word.ts';
 import type { StoredBatches } from './batch.ts';
 import { cardSchema, shelfNameSchema, type Changes, type ListedSession } from './listing.ts';
 import { receiptSchema, type SentOrder } from './orders.ts';
@@ -87,6 +88,8 @@ const messageSchema = z.discriminatedUnion('type', [
     changes: z.record(z.string(), z.unknown()),
   }),
   receiptSchema.extend({ type: z.literal('receipt') }),
+  /** The server then says `official` once, at the next news. */
+  z.object({ type: z.literal('official') }),
 
   // Only a device of the team's library may send these.
   z.object({ type: z.literal('card'), session: sessionSchema, card: cardSchema }),
@@ -113,6 +116,7 @@ interface Replies {
   changes: Changes<ListedSession>;
   /** The server's, now and as this socket opened. It dates the crew's edits. */
   date: { utcMs: number; linkedUtcMs: number };
+  official: Word;
   lastEdits: [sessionId: string, lastEdit: number][];
   fetchPages: AnyPage[];
   fetchSamples: StoredBatches;
@@ -131,6 +135,7 @@ export type ToMember =
   | { type: 'quota'; isFull: boolean }
   /** Somebody has changed something since `changes` was last asked. */
   | { type: 'edited' }
+  | { type: 'official' }
   | { type: 'done'; reply?: unknown }
   | { type: 'declined'; reason: string }
   | { type: 'order'; sent: SentOrder };

@@ -9,10 +9,17 @@ import { liveHandlers } from './live.ts';
 import { recordHandlers } from './record.ts';
 
 /** Checks, stores and relays what a car, or a device of the team's library, sends on one socket. */
-export function createIntake(wall: Wall, member: Access, quota: Quota, charge: (bytes: number) => void) {
+export function createIntake(
+  wall: Wall,
+  member: Access,
+  quota: Quota,
+  charge: (bytes: number) => void,
+  more?: Handlers,
+) {
   const desk = createDesk(wall, member, quota, charge);
   const { carId } = member;
   const handlers: Handlers = {
+    ...more,
     ...recordHandlers(desk),
     ...(carId ? liveHandlers(desk, { ...member, carId }) : libraryHandlers(desk)),
   };

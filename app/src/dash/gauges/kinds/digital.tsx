@@ -7,6 +7,7 @@ import { decimalsOf, scoredMs } from '@rtd/core/timing/laps/lap';
 import { gapTone } from '@rtd/core/timing/timeChannels';
 import { DigitalFace } from '../../../instruments/DigitalFace';
 import { Caption } from '../../../instruments/Tile';
+import { isOfficial, OfficialAge } from '../../../official/OfficialAge';
 import { useLive } from '../../../state/live';
 import type { FaceProps, GaugeKind } from './kind';
 import { Peak } from './Peak';
@@ -20,6 +21,7 @@ function Aside(props: FaceProps) {
   const { name } = props.meter.channel;
   const laps = useLive((state) => state.timing.laps);
   const driverId = useLive((state) => state.timing.driverId);
+  if (isOfficial(name)) return <OfficialAge name={name} />;
   if (!WITHOUT_PEAKS.has(name)) return <Peak {...props} />;
   const [last, showsBest] = [laps.at(-1), name === TIMING_CHANNELS.best.name];
   const best = last && bestLap(rivalLaps(showsBest ? { ...last, driverId } : last, laps));
