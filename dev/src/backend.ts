@@ -20,6 +20,7 @@ export async function startBackend({ schema = 'rtd_dev', say = console.log }: Op
 
   return {
     serverUrl: server?.url,
+    database: { databaseUrl, schema },
     podiumUrl: podium.url,
     stop: async () => void (await Promise.all([podium.stop(), server?.stop()])),
   };

@@ -15,6 +15,8 @@ function createEvents() {
   };
 }
 
+const TIMING_HOST = 'timing.test';
+
 const hostOf = ({ id }: { id: string }) => `${id.toLowerCase().replace(/\W/g, '-')}.test`;
 const usualHostOf = ({ id }: { id: string }) =>
   isDeviceKind(id) ? PROTOCOLS[id].wanted.wifi?.usualAddress.host : USUAL_ADDRESS;
@@ -22,6 +24,7 @@ const usualHostOf = ({ id }: { id: string }) =>
 /** Stands in for react-native-tcp-socket. No address is ever dialled: a usual one means the first device of its kind. */
 export function simulatedTcpSockets(paddock: Paddock): TcpSockets {
   async function idAt(host?: string) {
+    if (host === TIMING_HOST) return 'timing';
     const found = (await paddock.devices()).find((device) => host === usualHostOf(device) || host === hostOf(device));
     if (!found) throw new Error('No route to host');
     return found.id;

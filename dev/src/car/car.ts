@@ -75,6 +75,10 @@ export interface SimulatedCar extends Source {
   driveTo(driveMs: number): void;
   /** Every 20 ms of the drive, whoever moves it on. */
   onStep: Subscribe<CarNow>;
+  /** Keeps it below this speed, as a yellow flag does. */
+  holdTo(mps: number): void;
+  /** A flying lap, when it is so held. */
+  lapMsAt(mps: number): number;
 }
 
 /** A car that waits in its pit box until a client streams, then laps for ever. The same options give the same drive. */
@@ -116,6 +120,14 @@ export function simulatedCar(options: CarOptions = {}): SimulatedCar {
     truth: driver.truth,
     driveTo,
     onStep: steps.subscribe,
+    holdTo: (mps) => void (driver.heldToMps = mps),
+    lapMsAt(mps) {
+      const twin = new Driver(courseOf(track), { seed, stops: [].values(), pitLimitMps: pitLimitKph / 3.6 });
+      twin.heldToMps = mps;
+      const { crossingsMs } = twin.truth;
+      while (crossingsMs.length < 3) twin.step();
+      return crossingsMs[2] - crossingsMs[1];
+    },
     setUp(settings, model) {
       wireUp(settings, model);
       if (fill) runAllAt(fill.rateHz, settings);

@@ -75,6 +75,8 @@ export class Driver {
   timeMs = 0;
   speedMps = 0;
   accelMps2 = 0;
+  /** As under a yellow flag. */
+  heldToMps = Infinity;
   readonly #course: Course;
   readonly #options: DriverOptions;
   readonly #limitsMps: number[];
@@ -116,7 +118,8 @@ export class Driver {
     const { speedMps } = this;
     const { lapM, stretchAt } = this.#course;
     const mostMps2 = fullThrottleMps2(speedMps) * spareGrip(speedMps, this.curvature) - dragMps2(speedMps);
-    const wantedMps = Math.min(this.#racingMps(), this.#pitMps());
+    const flaggedMps = Math.max(this.heldToMps, speedMps - PIT_BRAKING_MPS2 * STEP_S);
+    const wantedMps = Math.min(this.#racingMps(), this.#pitMps(), flaggedMps);
     this.accelMps2 = clamp((wantedMps - speedMps) / STEP_S, -GRIP_MPS2, mostMps2);
     this.speedMps = Math.max(0, speedMps + this.accelMps2 * STEP_S);
 

@@ -3,6 +3,7 @@ import type { FastifyInstance } from 'fastify';
 import { connect } from 'node:net';
 import type { Emulator } from '../emulator/emulator.ts';
 import type { LinkKind } from '../emulator/port.ts';
+import { LOOPBACK } from '../emulator/tcp.ts';
 import type { StandIn } from '../standIns/standIn.ts';
 
 /** What the bridge needs of an emulator, or of a real logger on Wi-Fi. */
@@ -13,23 +14,26 @@ export interface BridgeOptions {
   loggers: BridgedLogger[];
   /** The car's other devices. Each one's id is its kind. */
   standIns?: StandIn[];
+  /** A timing feed on this loopback port. `standDown` is called when a relay other than ours dials the server. */
+  timing?: { port: number; standDown?(): void };
   /** How the emulators behave behind the bridge. */
   link?: LinkKind;
 }
 
 /** Lets a browser, which has no raw sockets, reach the devices: a WebSocket carries each link's bytes. */
-export async function bridge(server: FastifyInstance, { loggers, standIns = [], link = 'ble' }: BridgeOptions) {
+export async function bridge(server: FastifyInstance, { loggers, standIns = [], timing, link = 'ble' }: BridgeOptions) {
   const switchedOn = () =>
     [
       ...loggers.map((device, index) => ({ id: `logger-${index + 1}`, device })),
       ...standIns.map((device) => ({ id: device.kind, device })),
+      ...(timing ? [{ id: 'timing', device: wifiLogger(LOOPBACK, timing.port) }] : []),
     ].filter(({ device }) => device.isOn);
   const find = (id: string) => switchedOn().find((each) => each.id === id)?.device;
 
   // Registered here and not at the root, where it would also take over the proxied WebSockets.
   await server.register(websocket, { errorHandler: (_, socket) => socket.close() });
   server.get('/dev/devices', () =>
-    switchedOn().flatMap(({ id, device }) => (id === 'phone' ? [] : { id, name: device.name })),
+    switchedOn().flatMap(({ id, device }) => (id === 'phone' || id === 'timing' ? [] : { id, name: device.name })),
   );
   server.get<{ Params: { id: string } }>(
     '/dev/link/:id',

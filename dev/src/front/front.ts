@@ -43,12 +43,22 @@ function serveApp(server: FastifyInstance, app: FrontOptions['app']) {
 }
 
 /** One loopback origin for the app, the loggers, our server and the vendor's stand-in. */
-export async function startFront({ app, loggers, standIns, link, serverUrl, podiumUrl, port = 0 }: FrontOptions) {
+export async function startFront({
+  app,
+  loggers,
+  standIns,
+  timing,
+  link,
+  serverUrl,
+  podiumUrl,
+  port = 0,
+}: FrontOptions) {
   const server = Fastify({ forceCloseConnections: true });
   // Node leaves the socket of a refused upgrade open.
   server.addHook('onResponse', async ({ headers, socket }) => headers.upgrade && socket.destroy());
   refuseOtherSites(server);
-  server.register(bridge, { loggers, standIns, link });
+  server.addHook('onRequest', async ({ url }) => void (url === '/api/relay' && timing?.standDown?.()));
+  server.register(bridge, { loggers, standIns, timing, link });
   if (serverUrl) for (const path of SERVER_PATHS) forward(server, path, new URL(path, serverUrl));
   if (podiumUrl) forward(server, '/dev/podium', new URL(podiumUrl));
   serveApp(server, app);

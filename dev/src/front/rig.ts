@@ -5,12 +5,27 @@ import { DEV_EXPORT_DIR } from './expo.ts';
 import { startFront, type FrontOptions } from './front.ts';
 
 export type RigOptions = EmulatorOptions &
-  Pick<FrontOptions, 'link' | 'serverUrl' | 'podiumUrl'> & { sources?: string[] };
+  Pick<FrontOptions, 'link' | 'timing' | 'serverUrl' | 'podiumUrl'> & { sources?: string[] };
 
 /** An emulator and the exported dev app on a free port, for browser tests and benchmarks. Run `exportDevApp` first. */
-export async function startRig({ link, serverUrl, podiumUrl, sources = ['logger'], ...options }: RigOptions = {}) {
+export async function startRig({
+  link,
+  timing,
+  serverUrl,
+  podiumUrl,
+  sources = ['logger'],
+  ...options
+}: RigOptions = {}) {
   const { loggers, standIns, setSpeed, stop } = fitOut(sources, options);
-  const front = await startFront({ app: { exportDir: DEV_EXPORT_DIR }, loggers, standIns, link, serverUrl, podiumUrl });
+  const front = await startFront({
+    app: { exportDir: DEV_EXPORT_DIR },
+    loggers,
+    standIns,
+    link,
+    timing,
+    serverUrl,
+    podiumUrl,
+  });
   return {
     url: front.url,
     emulator: loggers[0],
