@@ -5,6 +5,7 @@ import { cautionsOf } from '@rtd/core/race/flags';
 import { NO_SENSORS } from '@rtd/core/race/fuel/fuelLog';
 import { flagOfValue } from '@rtd/core/race/officialChannels';
 import { raceReport } from '@rtd/core/race/report';
+import { flagFor, setFlagByHand } from '@rtd/core/wall/viewer/officialForCar';
 import { simulatedCar } from '@rtd/dev/car/car';
 import { simulatedField } from '@rtd/dev/field/field';
 import { expect, test } from 'vitest';
@@ -13,7 +14,7 @@ import { until } from './testing/networkedCar.ts';
 import { joinedCar, passOf, wallOf } from './testing/team.ts';
 import { trackWith } from './testing/track.ts';
 
-const flagOn = (car) => flagOfValue(car.readings.value('Flag'));
+const flagOn = (car) => flagOfValue(car.readings.value('Race flag'));
 
 /** The real cockpit in the simulated car, in the simulated field, through the real relay and server. */
 async function startRace() {
@@ -51,7 +52,7 @@ test('the driver gets place, gaps and flag, and a yellow that ended out of signa
   const { car, source, field, drive, sessionMsOf } = await startRace();
   await car.preferences.set(positionCallsPreference, 'laps');
   await car.preferences.set(rulesPreference, [
-    { ...blankRule({ name: 'Flag', units: '' }), high: { warn: 1, alarm: null } },
+    { ...blankRule({ name: 'Race flag', units: '' }), high: { warn: 1, alarm: null } },
   ]);
   car.setSignal('none');
   await drive(290, false);
@@ -107,3 +108,32 @@ test('the driver gets place, gaps and flag, and a yellow that ended out of signa
   });
   expect(car.faults.recent.get()).toEqual([]);
 }, 120_000);
+
+test('with no feed, the crew’s flag reaches the dash, and goes blank while the car cannot hear the crew', async () => {
+  const car = await joinedCar(await unhurriedServer());
+  await car.driveLive(8000);
+  const wall = await wallOf(car);
+  wall.car.race.follow();
+  await until(() => wall.car.state.get().race.isLoaded);
+  const onWall = () => flagFor(wall.official.state.get(), wall.car, wall.clock.monotonicMs());
+  expect(onWall()).toBeNull();
+
+  await setFlagByHand([wall.car], 'yellow');
+  await until(() => (car.wall.step(), car.race.state.get().flags.length > 0));
+  await car.driveLive(3000);
+  expect([flagOn(car), car.spoken.at(-1)]).toEqual(['yellow', 'Yellow flag.']);
+
+  car.setSignal('none');
+  await car.drive(6000);
+  expect(flagOn(car)).toBe('none');
+  expect(onWall()).toEqual({ flag: 'yellow', by: 'crew' });
+  await Promise.all([car.drive(5000), wall.clock.advance(14_000)]);
+  await setFlagByHand([wall.car], 'green');
+  await car.drive(20_000);
+
+  car.setSignal('good');
+  await car.driveLive(5000);
+  expect(flagOn(car)).toBe('green');
+  const [yellow] = cautionsOf(car.race.state.get().flags);
+  expect((yellow.endMs - yellow.startMs) / 1000).toBeCloseTo(17, -0.5);
+});

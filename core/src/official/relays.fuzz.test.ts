@@ -9,10 +9,10 @@ const RACE = [...raceOf({ a: [...laps(3, 20), 90, 20], b: laps(8, 21) }, { flagA
 const SPELL_S = 6;
 const link = fc.array(fc.constantFrom('good', 'good', 'down', 'losesAnswers'), { minLength: 30, maxLength: 30 });
 
-test('however the links of two relays come and go, the server ends with each passing and flag once', () => {
+test('however the links of two relays come and go, the server ends with each passing and flag once', async () => {
   const whole = meetingOf(RACE);
-  fc.assert(
-    fc.property(link, link, (...links) => {
+  await fc.assert(
+    fc.asyncProperty(link, link, async (...links) => {
       const { meeting, addRelay, play } = paddock();
       const relays = ['laptop', 'phone'].map(addRelay);
       play(RACE, (line, second) => {

@@ -13,7 +13,8 @@ const channel = (name: string, units = '', precision = 0, max = 99): Channel => 
 
 /** What official timing publishes to `readings`, NaN while unknown. */
 export const OFFICIAL_CHANNELS = {
-  flag: { ...channel('Flag', '', 0, FLAG_WORDS.length - 1), shownAs: 'flag' },
+  // A logger may have a channel called Flag.
+  flag: { ...channel('Race flag', '', 0, FLAG_WORDS.length - 1), shownAs: 'flag' },
   classPosition: channel('Class position'),
   position: channel('Overall position'),
   ahead: channel('Gap ahead', 's', 1),

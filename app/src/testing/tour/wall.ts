@@ -4,6 +4,7 @@ import { createElement } from 'react';
 import { Linking } from 'react-native';
 import { App } from '../../shell/App';
 import { launch } from '../../shell/launch';
+import { startTheRelay, tourOfficialTiming, withTimingFeed } from './official';
 import { raceToTheStop } from './race';
 import { network, untilShown } from './server';
 import { LONG_MESSAGE, peek, tap, type } from './steps';
@@ -14,7 +15,7 @@ export async function tourWall(look) {
   const { testServer, JOIN_CODE } = outside.loadServer();
   const server = await testServer();
   try {
-    const car = await raceToTheStop(network);
+    const car = await raceToTheStop(({ transports }) => ({ ...network(), transports: withTimingFeed(transports) }));
     await car.driveOn(120_000);
     await car.open('PitWallSettings');
     await type('Join link', joinLink(server.url, JOIN_CODE));
@@ -31,6 +32,7 @@ export async function tourWall(look) {
     await peek(look, 'Delete the team', 'Delete the team’s data');
     await car.open('YourData');
     await peek(look, 'Delete all with a team', 'Delete all');
+    await startTheRelay(look, car, link);
 
     await screen.unmount();
     await watch(look, car, link);
@@ -54,6 +56,7 @@ async function watch(look, { services, emulator }, link) {
   await untilShown('Displayed');
   await peek(look, 'Wall: ready-made messages', 'Edit the ready-made messages');
   await look('Wall');
+  await tourOfficialTiming(look);
   await runTheRace(look);
   await peek(look, 'Wall: settings', 'Settings');
   await tap('Arrange panels');

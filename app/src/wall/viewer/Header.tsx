@@ -19,6 +19,7 @@ import { CarPlate } from '../team/CarPlate';
 import { LinkSheet } from '../team/LinkSheet';
 import { AgeBadge, GpsBadge, PhoneBadge, WhereChip } from './CarBadges';
 import { useWall, type Team } from './context';
+import { FlagChip } from './official/marks';
 import { RacePart } from './Race';
 import { WallSettings } from './WallSettings';
 import { stateOf } from './wallState';
@@ -45,7 +46,8 @@ export function Header({ team, car, onArrange, onRace, onTrends, onReview }: Hea
 
   const badges = (
     <Row gap={isCompact ? 's' : 'm'} wrap style={styles.shrinks}>
-      {isCompact ? <WhereChip car={car} /> : <GpsBadge car={car} />}
+      {isCompact && <WhereChip car={car} />}
+      <FlagChip car={car} otherwise={!isCompact && <GpsBadge car={car} />} />
       <PhoneBadge car={car} />
       <AgeBadge car={car} />
     </Row>

@@ -4,6 +4,7 @@ import { lap } from './kinds/lap';
 import { laps } from './kinds/laps';
 import { map } from './kinds/map';
 import { messages } from './kinds/messages';
+import { flag, rivals, standings } from './kinds/official';
 import { nextStop, stintAndFuel, stints } from './kinds/race';
 import { vitals } from './kinds/vitals';
 
@@ -20,4 +21,7 @@ export const WALL_PANELS = new Map<string, WallPanel>([
   ['plan', plan],
   ['raceControls', raceControls],
   ['stints', stints],
+  ['standings', standings],
+  ['rivals', rivals],
+  ['flag', flag],
 ]);

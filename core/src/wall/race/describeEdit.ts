@@ -143,7 +143,8 @@ function ofEntries(changes: LoggedChange[], { units, laps }: Setting) {
     }),
     ...each(driverChanges, ({ driver }) => `Driver: ${nameOf(driver)}`),
     ...each(fuelDips, ({ litres }) => `Fuel in the tank: ${formatMeasure(litres, 'L', 1, units)}`),
-    ...each(flagChanges, ({ flag }) => `Flag: ${flag === 'finish' ? 'chequered' : flag}`),
+    // One with a key is the car's own note.
+    ...each(flagChanges, ({ flag, key }) => (key ? undefined : `Flag: ${flag === 'finish' ? 'chequered' : flag}`)),
   ];
 }
 
