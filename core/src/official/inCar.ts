@@ -49,11 +49,11 @@ export function createOfficialInCar({ clock, faults, preferences, readings, spee
   /** `beatMs`, like the server's moments, is on the monotonic clock. */
   let last: (Heard & Pick<Word, 'flag' | 'place'> & { beatMs: number }) | undefined;
   let server = { firstMs: -Infinity, lastMs: -Infinity };
-  let ended: { live: LiveSession; endMs: number } | undefined;
-  let lastRunning: LiveSession | undefined;
+  let ended: { id: string; endMs: number } | undefined;
   let shownMs = -Infinity;
 
   const since = (thenMs = -Infinity) => clock.monotonicMs() - thenMs;
+  const onDash = () => engine.running() ?? (ended && engine.onDash(ended.id));
   const isFeedHeard = () => since(last?.beatMs) <= FLAG_STALE_MS;
   // A link that is just back has yet to bring what the crew said meanwhile.
   const isCrewHeard = () => since(server.lastMs) <= FLAG_STALE_MS && server.lastMs - server.firstMs >= CREW_CHECK_MS;
@@ -65,7 +65,7 @@ export function createOfficialInCar({ clock, faults, preferences, readings, spee
   }
 
   const keep = memoizeLast((live: LiveSession, isFeedHeard: boolean, isCrewHeard: boolean, ..._changing: unknown[]) => {
-    const endMs = live === ended?.live ? ended.endMs : feed.nowMs();
+    const endMs = ended?.endMs ?? feed.nowMs();
     const situation = { startMs: live.session.startMs, endMs, heard: last, isFeedHeard, isCrewHeard };
     const changes = changesToKeep(live.engine().record().entries, situation);
     if (changes.length > 0) live.correct(() => changes).catch(faults.in('keeping official timing'));
@@ -73,12 +73,10 @@ export function createOfficialInCar({ clock, faults, preferences, readings, spee
 
   function show() {
     shownMs = clock.monotonicMs();
-    const running = engine.running();
-    lastRunning = running ?? lastRunning;
-    const live = running ?? (ended && engine.onDash(ended.live.session.id));
+    const live = onDash();
     if (live && !feed.mayStepBack()) {
       const { flagChanges } = live.engine().record().entries;
-      keep(live, isFeedHeard(), isCrewHeard() || !running, history.flags, history.laps, last?.number, flagChanges);
+      keep(live, isFeedHeard(), isCrewHeard(), history.flags, history.laps, last?.number, flagChanges);
     }
 
     const [flag, ageMs] = [flagNow(), last ? since(last.beatMs) : NaN];
@@ -96,7 +94,7 @@ export function createOfficialInCar({ clock, faults, preferences, readings, spee
       );
     }
     state.patch({ ahead: place?.ahead?.number ?? null, behind: place?.behind?.number ?? null });
-    if (!running || alarms.state.get().raised.some(isSounding)) return;
+    if (!engine.running() || alarms.state.get().raised.some(isSounding)) return;
     for (const words of callsFor(flag, isFeedHeard() ? place : null)) speech?.say(words);
   }
 
@@ -109,8 +107,8 @@ export function createOfficialInCar({ clock, faults, preferences, readings, spee
     state: state as Watched<Neighbours>,
     take: tick,
     tick,
-    onSession({ type }: SessionEvent) {
-      ended = type !== 'started' && lastRunning ? { live: lastRunning, endMs: feed.nowMs() } : undefined;
+    onSession({ type, session }: SessionEvent) {
+      ended = type === 'ended' ? { id: session.id, endMs: feed.nowMs() } : undefined;
     },
 
     /** Its age counts from `askedMs`, so that no delay on the way can make it seem younger than it is. */
@@ -129,8 +127,7 @@ export function createOfficialInCar({ clock, faults, preferences, readings, spee
       server = { firstMs: askedMs - server.lastMs > FLAG_STALE_MS ? askedMs : server.firstMs, lastMs: askedMs };
     },
     heedsCrew: () =>
-      engine
-        .running()
+      onDash()
         ?.engine()
         .record()
         .entries.flagChanges.some(({ by }) => by === 'crew') ?? false,
