@@ -61,7 +61,7 @@ test('a lap, an alarm, a stop and an answered message cross between car and wall
     await doubleTap(button(wall, 'Pit now'));
     await button(wall, 'Save fuel').click();
     await expect(group(wall, 'Save fuel')).toBeVisible();
-    await expect(group(wall, 'Pit now')).toHaveCount(1);
+    await expect(group(wall, /^Pit now/)).toHaveCount(1);
     await doubleTap(button(car, 'OK'), 600);
     await expect(group(wall, 'Save fuel')).toContainText('Displayed');
     await expect(wall.getByText('Answer: OK')).toHaveCount(1);
