@@ -1,5 +1,6 @@
 /** @jest-environment ./src/testing/layout/environment.js */
 import { render } from '@testing-library/react-native';
+import X from 'lucide-react-native/icons/x';
 import { Pressable, ScrollView, Text, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { fonts } from '../../ui/tokens';
@@ -144,6 +145,39 @@ const CASES = [
     ),
     -20,
     0,
+  ],
+  [
+    /runs into An icon/,
+    (marginLeft) => (
+      <Box flexDirection="row">
+        <Digits />
+        <X style={{ marginLeft }} />
+      </Box>
+    ),
+    -12,
+    0,
+  ],
+  [
+    /An icon.* runs into An icon/,
+    (marginLeft) => (
+      <Box flexDirection="row">
+        <X />
+        <X style={{ marginLeft }} />
+      </Box>
+    ),
+    -12,
+    0,
+  ],
+  [
+    /An icon.* sticks out/,
+    (width) => (
+      <Box width={width} flexDirection="row" backgroundColor="red">
+        <Box width={40} />
+        <X />
+      </Box>
+    ),
+    50,
+    64,
   ],
   [/target of only 43 × 44/, (width) => <Pressable onPress={() => {}} style={{ width, height: 44 }} />, 43, 44],
   [

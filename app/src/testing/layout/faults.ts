@@ -8,6 +8,8 @@ const SLACK = 1;
 const LONGEST_WORD = 20;
 const FEWEST_LETTERS = 6;
 const SAME_WITHIN = 2;
+/** Lucide draws on a grid of this size, and leaves its edge blank. */
+const ICON_GRID = { size: 24, edge: 2 };
 
 const widthOf = ({ left, right }) => right - left;
 const heightOf = ({ top, bottom }) => bottom - top;
@@ -22,6 +24,8 @@ const overhang = (inner, outer) =>
   Math.max(outer.left - inner.left, inner.right - outer.right, outer.top - inner.top, inner.bottom - outer.bottom);
 
 const isWords = (box) => box.type === 'Text' && spell(box.letters).trim() !== '';
+const isIcon = ({ isDrawing, props }) => isDrawing && props.vbWidth === ICON_GRID.size;
+const isRead = (box) => isWords(box) || isIcon(box);
 const pointerEventsOf = ({ props, style }) => style.pointerEvents ?? props.pointerEvents;
 /** Fields and controls. A gauge on the dash is a group, not a control, and is as large as its screen makes it. */
 const isTarget = (box) =>
@@ -33,7 +37,7 @@ const isPainted = ({ style }) =>
   (style.borderWidth > 0 && style.borderColor !== 'transparent');
 
 /** From the top of the first line's capitals to the last baseline. */
-function inkOf({ text: { lines }, place: { left, top, zoom } }) {
+function lettersInk({ text: { lines }, place: { left, top, zoom } }) {
   return {
     left: left + zoom * Math.min(...lines.map(({ x }) => x)),
     right: left + zoom * Math.max(...lines.map(({ x, width }) => x + width)),
@@ -41,6 +45,13 @@ function inkOf({ text: { lines }, place: { left, top, zoom } }) {
     bottom: top + zoom * lines.at(-1).y,
   };
 }
+
+function iconInk({ place }) {
+  const edge = (widthOf(place) * ICON_GRID.edge) / ICON_GRID.size;
+  return { left: place.left + edge, top: place.top + edge, right: place.right - edge, bottom: place.bottom - edge };
+}
+
+const inkOf = (box) => (isWords(box) ? lettersInk(box) : isIcon(box) ? iconInk(box) : box.place);
 
 function noRoomForText({ letters, text: { lines, splitWords, isCut, height, room } }) {
   const split = splitWords.find((word) => word.length <= LONGEST_WORD);
@@ -59,7 +70,7 @@ function reachOf({ scrolls, place, children: [content] }) {
 
 /** Content must lie in every card and clipping view around it, as far out as a scroll that reaches it. */
 function outOfReach(box, safeArea) {
-  const rect = isWords(box) ? inkOf(box) : box.place;
+  const rect = inkOf(box);
   const by = (outer) => Math.round(overhang(rect, outer));
   let isPlaced = box.style.position === 'absolute';
   for (const outer of around(box)) {
@@ -109,11 +120,11 @@ function squeezed({ scrolls, props, layout, children, place }) {
   return isSqueezed && `is squeezed to ${sizeOf(place)}`;
 }
 
-/** Text must not run into other text or under a panel. Only what floats on its own ground, like a toast, may cover it. */
+/** Text and icons must not run into each other or under a panel. Only what floats on its own ground may cover them. */
 function collisions(boxes) {
   const drawn = boxes
-    .filter((box) => isWords(box) || isPainted(box))
-    .map((box) => ({ box, outers: around(box), hasWords: isWords(box), rect: isWords(box) ? inkOf(box) : box.place }));
+    .filter((box) => isRead(box) || isPainted(box))
+    .map((box) => ({ box, outers: around(box), rect: inkOf(box) }));
   const seenBeside = ({ rect, outers }, other) =>
     outers
       .filter((outer) => (outer.style.overflow ?? 'visible') !== 'visible' && !other.outers.includes(outer))
@@ -129,7 +140,7 @@ function collisions(boxes) {
       meet(upper.rect, lower.rect) &&
       meet(seenBeside(upper, lower), seenBeside(lower, upper)) &&
       !floatsOver(upper, lower);
-    const upper = lower.hasWords && drawn.slice(index + 1).find(covers);
+    const upper = isRead(lower.box) && drawn.slice(index + 1).find(covers);
     return upper ? { box: lower.box, problem: `runs into ${nameOf(upper.box)}` } : [];
   });
 }
@@ -154,7 +165,7 @@ function nameOf(box) {
   const owners = [];
   for (let fiber = box.host?.unstable_fiber; fiber; fiber = fiber._debugOwner) owners.push(fiber.type?.name);
   const ours = uniq(compact(owners)).filter((name) => !PLUMBING.test(name));
-  return `${label ? `“${label}”` : 'A view'} (${ours.slice(0, 2).join(' in ')})`;
+  return `${label ? `“${label}”` : isIcon(box) ? 'An icon' : 'A view'} (${ours.slice(0, 2).join(' in ')})`;
 }
 
 const isSheet = ({ props }) => props.role === 'dialog';
@@ -169,7 +180,7 @@ export function faultsOf(phone, web, { width, height, insets }) {
     const [hasWords, isPressed] = [isWords(box), isTarget(box)];
     const problems = [
       hasWords && noRoomForText(box),
-      (hasWords || box.scrolls || (isPressed && isPainted(box))) && outOfReach(box, safeArea),
+      (isRead(box) || box.scrolls || (isPressed && isPainted(box))) && outOfReach(box, safeArea),
       isPressed && smallTarget(box, safeArea),
       squeezed(box),
     ];
