@@ -1,4 +1,4 @@
-import { UNIT_SYSTEMS, unitsPreference } from '@rtd/core/channels/display';
+import { fuelUnitOf, UNIT_SYSTEMS, unitsPreference } from '@rtd/core/channels/display';
 import { usePreference } from '../state/preferences';
 import { Panel } from '../ui/Panel';
 import { Segmented } from '../ui/Segmented';
@@ -11,6 +11,10 @@ const SYSTEMS = [
 ] as const;
 const PRESSURES = (['bar', 'kPa', 'psi'] as const).map((value) => ({ value, label: value }));
 const TEMPERATURES = (['°C', '°F'] as const).map((value) => ({ value, label: value }));
+const FUELS = [
+  { value: 'L', label: 'Litres' },
+  { value: 'gal', label: 'US gallons' },
+] as const;
 
 export function UnitsPanel() {
   const [units, setUnits] = usePreference(unitsPreference);
@@ -35,9 +39,14 @@ export function UnitsPanel() {
           value={units.temperature}
           onChange={(temperature) => setUnits({ ...units, temperature })}
         />
+        <Segmented
+          label="Fuel"
+          options={FUELS}
+          value={fuelUnitOf(units)}
+          onChange={(fuel) => setUnits({ ...units, fuel })}
+        />
       </Row>
       <Text kind="small">
-        {units.system === 'imperial' && 'Fuel is in US gallons, of 3.79 litres. '}
         Only what you see changes. Recordings keep their own units, and limits keep their meaning.
       </Text>
     </Panel>

@@ -10,6 +10,8 @@ const unitChoiceSchema = z.object({
   system: z.enum(['metric', 'imperial']),
   pressure: z.enum(['bar', 'kPa', 'psi']),
   temperature: z.enum(['°C', '°F']),
+  /** Where it is not the system's own. */
+  fuel: z.enum(['L', 'gal']).optional(),
 });
 
 export type UnitChoice = z.infer<typeof unitChoiceSchema>;
@@ -37,13 +39,22 @@ const SHOWN_IN: Partial<Record<Quantity, Record<UnitChoice['system'], string>>> 
   power: { metric: 'kW', imperial: 'hp' },
 };
 
+export const fuelUnitOf = ({ system, fuel }: UnitChoice) => fuel ?? (system === 'metric' ? 'L' : 'gal');
+
+const FUEL_QUANTITIES: readonly Quantity[] = ['volume', 'flow', 'consumption', 'economy'];
+
+function systemFor(quantity: Quantity, choice: UnitChoice) {
+  if (!FUEL_QUANTITIES.includes(quantity)) return choice.system;
+  return fuelUnitOf(choice) === 'L' ? 'metric' : 'imperial';
+}
+
 function chosenFor(label: string, choice: UnitChoice): string {
   const [unit, rate] = [unitOf(label), rateOf(label)];
   if (!unit) return rate ? `${chosenFor(rate.amount, choice)}/${rate.per}` : label;
   const { quantity } = unit;
   if (quantity === 'pressure' || quantity === 'temperature') return choice[quantity];
   if (quantity === 'temperatureDifference') return differenceIn(choice.temperature);
-  return quantity === 'time' ? unit.label : (SHOWN_IN[quantity]?.[choice.system] ?? label);
+  return quantity === 'time' ? unit.label : (SHOWN_IN[quantity]?.[systemFor(quantity, choice)] ?? label);
 }
 
 /** How one channel reads on screen. Stored values are never converted. */

@@ -22,7 +22,12 @@ export function unitsFor({ regionCode, measurementSystem, temperatureUnit }: Loc
   const system = measurementSystem ?? (isIn(REGIONS.us) ? 'us' : isIn(REGIONS.uk) ? 'uk' : 'metric');
   const usual = system === 'metric' ? UNIT_SYSTEMS.metric : UNIT_SYSTEMS.imperial;
   const isFahrenheit = temperatureUnit ? temperatureUnit === 'fahrenheit' : system === 'us';
-  return { ...usual, temperature: isFahrenheit ? '°F' : '°C', ...(isIn(PSI_REGIONS) && { pressure: 'psi' }) };
+  return {
+    ...usual,
+    temperature: isFahrenheit ? '°F' : '°C',
+    ...(isIn(PSI_REGIONS) && { pressure: 'psi' }),
+    ...(system === 'uk' && { fuel: 'L' }),
+  };
 }
 
 /** For a new install. Units that were ever stored stay. */
