@@ -48,7 +48,9 @@ export function judgeSession(
   const stopsAmong = (laps: readonly MeasuredLap[]) => listStops(edited, { timedTrack, laps }, entries.rules);
   const outings = divideIntoOutings(legs, { ...entries, laps: timed, stops: stopsAmong([]) });
   const [restingLaps, driven] = partition(timed, (lap) => holdsRest(lap, outings));
-  const stops = stopsAmong(driven);
+  const stops = stopsAmong(driven).map((stop): PitStop =>
+    holdsRest(stop, outings) ? { ...stop, isRest: true } : stop,
+  );
   const seated = measured.laps.flatMap(({ halfwayMs: atMs, inWhole: { driver } = {} }) =>
     driver === undefined ? [] : { atMs, driver },
   );

@@ -1,7 +1,9 @@
 import { range, sumBy } from 'es-toolkit';
 import { describe, expect, test } from 'vitest';
 import { loadResults } from '../engine/storedRecord.ts';
+import { raceStops } from '../race/greenToFlag.ts';
 import { pitRulesPreference } from '../race/rules.ts';
+import { stopsMade } from '../race/stops/stop.ts';
 import { sessionLaps } from '../timing/laps/stored.ts';
 import { secondsOf } from '../timing/testing/drives.ts';
 import { lapsOfOuting, outingAt } from './outing.ts';
@@ -42,7 +44,7 @@ describe.for(LOGGERS)('three outings, with the logger %s in the paddock', ([, ro
   });
 });
 
-test('a rest in the pits proposes no driver, unless it proves to be a race’s stop', async () => {
+test('a rest in the pits is no stop and proposes no driver, unless it proves to be a race’s stop', async () => {
   const box = [
     [-300, -30, 10],
     [-200, -30, 6, 600],
@@ -54,7 +56,10 @@ test('a rest in the pits proposes no driver, unless it proves to be a race’s s
   await car.drive(switchedOffAtRest(rowsOf([...DAY[0].map(lap), inLap, ...DAY[1].map(lap)])));
   const drivers = async () => (await stored(car)).laps.map(({ driver }) => driver).join(' ');
   expect(await drivers()).toBe('Ana Ana Ana Ana Ana');
+  const counted = () => stopsMade(raceStops(car.race.state.get().stops, car.race.state.get())).length;
+  expect(counted()).toBe(0);
   await car.editor.callRace(car.state().sessionId, true);
+  expect(counted()).toBe(1);
   expect(await drivers()).toBe('Ana Ana Ana Ana Ben Ben');
 });
 

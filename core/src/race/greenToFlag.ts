@@ -20,8 +20,8 @@ export function finishOf({ race, stops }: RaceEvents, laps: readonly Lap[], nowM
   return stops.find((stop) => stop.confirmed && isDuring(stop, race.endMs))?.startMs ?? race.endMs;
 }
 
-export const isRaceStop = ({ startMs, endMs }: PitStop, { race, finishMs }: RaceSpan) =>
-  startMs >= (race?.startMs ?? -Infinity) && (endMs ?? Infinity) <= (finishMs ?? Infinity);
+export const isRaceStop = ({ startMs, endMs, isRest }: PitStop, { race, finishMs }: RaceSpan) =>
+  !isRest && startMs >= (race?.startMs ?? -Infinity) && (endMs ?? Infinity) <= (finishMs ?? Infinity);
 
 export const raceStops = (stops: readonly PitStop[], span: RaceSpan) => stops.filter((stop) => isRaceStop(stop, span));
 

@@ -70,7 +70,11 @@ export function raceReport(session: { startMs: number; endMs: number }, record: 
   const stints = stintsOf({ ...session, startMs }, events, span.finishMs).map((stint) => {
     const driven = lapsIn(stint, laps);
     const measured = byFlow(log, driven) ?? byLevel(log, driven, tankL);
-    return { ...stint, ...paceOn(driven), fuelPerLapL: measured?.perLap ?? refilledL(stint, stops) / driven.length };
+    return {
+      ...stint,
+      ...paceOn(driven),
+      fuelPerLapL: measured?.perLap ?? refilledL(stint, stopsMade(events.stops)) / driven.length,
+    };
   });
   const drivers = uniq([...stints, ...laps].map(({ driver }) => driver)).map((driver) => {
     const fuelled = stints.filter((stint) => stint.driver === driver && Number.isFinite(stint.fuelPerLapL));

@@ -98,7 +98,7 @@ export function StopList({ session, stops, stints, span, isReadOnly }: StopListP
       </Panel>
       {outsideRace.length > 0 && (
         <Panel role="group" aria-label="Outside the race" title="Outside the race" gap={0}>
-          <Text kind="small">Before the start or after the flag, so not counted.</Text>
+          <Text kind="small">Before the start, after the flag or between outings, so not counted.</Text>
           {outsideRace.map(rowOf)}
         </Panel>
       )}

@@ -44,6 +44,8 @@ export const stopSchema = sightingSchema.extend({
   /** The crew said who drives on, so nobody is proposed. */
   isDriverChosen: z.boolean().default(false),
   fuel: refuellingSchema.nullable().default(null),
+  /** It lies between two outings. */
+  isRest: z.literal(true).optional(),
 });
 
 /** A sighting with the crew's edits applied, or a stop that the crew added. */
