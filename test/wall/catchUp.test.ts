@@ -107,7 +107,7 @@ test('a wall that names another team’s session gets nothing of it', async () =
   const heard = [];
   wall.socket.on('message', (json) => heard.push(JSON.parse(json)));
   const pagesOf = (sessionId) => ({ sessionId, summary: Array(32).fill(0) });
-  wall.socket.send(JSON.stringify({ pages: [pagesOf('theirs')], traces: { sessionId: 'theirs', spans: [] } }));
+  wall.socket.send(JSON.stringify({ pages: [pagesOf('theirs')], traces: [{ sessionId: 'theirs', spans: [] }] }));
   wall.socket.send(JSON.stringify({ pages: [pagesOf('ours')] }));
   await until(() => heard.some(({ sessionId }) => sessionId === 'ours'));
   expect(JSON.stringify(heard)).not.toContain('theirs');

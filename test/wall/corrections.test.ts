@@ -1,4 +1,5 @@
 import { correctionsPreference } from '@rtd/core/channels/corrections';
+import { asCarsRead } from '@rtd/core/wall/viewer/review';
 import { range } from 'es-toolkit';
 import { expect, test } from 'vitest';
 import { until } from './testing/networkedCar.ts';
@@ -24,7 +25,7 @@ test('the wall shows what the car shows from the moment of a correction: values,
 
   const late = await wallOf(car, 'viewer');
   const [{ id }] = await late.archive.sessions();
-  const [{ channel, values }] = await late.car.corrected(late.archive.reader).traces(id, ['OilPress']);
+  const [{ channel, values }] = await asCarsRead(late.archive, () => late.car).traces(id, ['OilPress']);
   expect([oilOn(late).units, channel.units, new Set(values)]).toEqual(['kPa', 'kPa', new Set([-58, -41])]);
 });
 

@@ -358,5 +358,5 @@ test('the status has no field for a place, and no alarm on position or on a form
 
   expect(car.alarms.state.get().raised).toHaveLength(3);
   await until(() => wall.car.state.get().status.alarms.length > 0);
-  expect(car.traffic.text()).not.toMatch(/45\.1|122\.3/);
+  expect(car.traffic.text()).not.toMatch(/45\.1|122\.3|West/);
 });

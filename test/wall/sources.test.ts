@@ -2,6 +2,7 @@ import { carSourcesPreference } from '@rtd/core/sources/kinds';
 import { playedSensors } from '@rtd/core/thisPhone/testing/playedSensors';
 import { driveThrough, lapsOf } from '@rtd/core/timing/testing/drives';
 import { stepM } from '@rtd/core/tracks/geo';
+import { asCarsRead } from '@rtd/core/wall/viewer/review';
 import { chunk } from 'es-toolkit';
 import { expect, test } from 'vitest';
 import { AT_5_HZ, GPS_LOGGER, listed } from './testing/gpsCar.ts';
@@ -51,7 +52,7 @@ test('when the logger dies, the wall and Podium go on with the phone’s positio
 
   await car.recorder.flush();
   const read = (reader) => reader.traces(car.recorder.state.get().session.id, ['Latitude', 'Speed']);
-  const [onWall, onPhone] = [await read(wall.car.corrected(wall.archive.reader)), await read(car.sessions)];
+  const [onWall, onPhone] = [await read(asCarsRead(wall.archive, () => wall.car)), await read(car.sessions)];
   expect([onPhone[0].tMs.length, onWall]).toEqual([59, onPhone]);
 });
 

@@ -10,11 +10,11 @@ import { useDriveLock } from '../navigation/driveLock';
 import { PitBar } from '../race/PitBar';
 import { useLive } from '../state/live';
 import { usePreference } from '../state/preferences';
+import { KeepAwake } from '../ui/KeepAwake';
 import { BottomBar } from './BottomBar';
 import { EditMode } from './editor/EditMode';
 import { openGaugeEdit } from './editor/useGaugeDraft';
 import { useFitted } from './gauges/useFitted';
-import { KeepAwake } from './KeepAwake';
 import { Pages } from './screens/Pages';
 import { Welcome } from './Welcome';
 

@@ -1,3 +1,4 @@
+import { once } from 'es-toolkit';
 import { getLocales } from 'expo-localization';
 import * as Speech from 'expo-speech';
 import * as sqlite from 'expo-sqlite';
@@ -5,6 +6,7 @@ import { appClock } from './appClock';
 import { browserDisk } from './browserDisk';
 import { browserFiles } from './browserFiles';
 import { browserSecrets } from './browserSecrets';
+import { browserSiren } from './browserSiren';
 import { expoSpeech } from './expoSpeech';
 import { claimOnlyTab } from './onlyTab';
 import type { PlatformServices } from './ports/platform';
@@ -24,5 +26,6 @@ export const platformServices = (): PlatformServices => ({
     getItem: (key) => localStorage.getItem(key),
     setItem: (key, value) => localStorage.setItem(key, value),
   },
+  openSiren: once(browserSiren),
   restart: () => location.reload(),
 });

@@ -104,7 +104,7 @@ async function runPitWall(base: Base, url: string): Promise<Launch> {
   const credentials = parseWallLink(url);
   if (!credentials) return { phase: 'wall', wall: null };
   const wall = createPitWall(services, credentials);
-  mirrorPitWall(store, wall, services.clock);
+  mirrorPitWall(store, wall, services);
   wall.connect();
   return { phase: 'wall', wall };
 }

@@ -1,11 +1,11 @@
 import type { Stop } from '@rtd/core/base/listeners';
 import type { Span } from '@rtd/core/channels/sample';
 import { batchOnWire } from '@rtd/core/wall/wire/batch';
-import { TRACED_MS, type CatchUp, type WallEvent } from '@rtd/core/wall/wire/downlink';
+import { TRACED_MS, TREND, type CatchUp, type WallEvent } from '@rtd/core/wall/wire/downlink';
 import { digestedPage, PAGES_AT_A_TIME } from '@rtd/core/wall/wire/record';
 import type { Spans } from '@rtd/core/wall/wire/spans';
 import { differenceFrom } from '@rtd/core/wall/wire/summary';
-import { chunk, noop } from 'es-toolkit';
+import { chunk } from 'es-toolkit';
 import { Refusal } from '../refusal.ts';
 import type { Wall } from './context.ts';
 import type { Guest } from './gate.ts';
@@ -13,9 +13,12 @@ import { createPace } from './pace.ts';
 import { raceNewsFor } from './race/raceEdits.ts';
 import { fillTopic } from './relay.ts';
 import { sessionShelf } from './sessionShelf.ts';
+import { trendsOf } from './trends.ts';
 
 // One piece is under way at a time, so on a weak signal the present waits for no more than this.
 const PIECE_BYTES = 50_000;
+
+type Traces = NonNullable<CatchUp['traces']>;
 
 /** Reads an event in turn with the live ones, and resolves with its size once the wall has it. */
 export type Deliver = (read: () => Promise<WallEvent>) => Promise<number>;
@@ -28,9 +31,9 @@ export function createCatchUp(wall: Wall, guest: Guest, deliver: Deliver) {
   const pace = createPace(limits.viewerAsksPerSecond, limits.viewerBytesPerSecond);
   let turn = Promise.resolve();
   let waiting = 0;
-  let tracedId: string | undefined;
-  let stopTracing: Stop = noop;
-  socket.once('close', () => stopTracing());
+  let untrended: Traces | undefined;
+  const traced = new Map<string, Stop>();
+  socket.once('close', () => traceOnly([]));
 
   function queue(work: () => Promise<void>) {
     if (++waiting > limits.viewerAsksWaiting) return fail(new Refusal(429, 'This page is asking too fast.'));
@@ -59,10 +62,10 @@ export function createCatchUp(wall: Wall, guest: Guest, deliver: Deliver) {
     if (!(await shelf.isOnWall())) return;
     const endMs = await shelf.endMs();
     let nextMs: number | null = Math.max(fromMs, endMs - TRACED_MS);
-    while (nextMs !== null && nextMs <= toMs && sessionId === tracedId) {
+    while (nextMs !== null && nextMs <= toMs && traced.has(sessionId)) {
       const stored = await shelf.batches(
         { fromMs: nextMs, toMs: Math.min(toMs, endMs) },
-        { except, mostBytes: PIECE_BYTES },
+        { except, mostBytes: PIECE_BYTES, withMath: true },
       );
       const [batches, { channelLists }] = [stored.batches.map(batchOnWire), stored];
       if (batches.length > 0) await send(async () => ({ type: 'traces', sessionId, channelLists, batches }));
@@ -70,16 +73,42 @@ export function createCatchUp(wall: Wall, guest: Guest, deliver: Deliver) {
     }
   }
 
+  /** They are given up where the wall turns away. */
+  async function sendTrends(sessionId: string, { fromMs = -Infinity, toMs = Infinity }: Span, except: Spans = []) {
+    const shelf = shelfOf(sessionId);
+    if (!(await shelf.isOnWall())) return;
+    const endMs = await shelf.endMs();
+    const span = { fromMs: Math.max(fromMs, endMs - TREND.longestMs), toMs: Math.min(toMs, endMs - TRACED_MS) };
+    for await (const piece of trendsOf(wall, { teamId, sessionId }, span, except)) {
+      if (!traced.has(sessionId)) return;
+      await send(async () => ({ type: 'trends', sessionId, ...piece }));
+    }
+  }
+
+  /** A whole race takes a while, so it goes beside whatever else the wall asks for. Only its latest word is acted on. */
+  async function followWithTrends(traces: Traces) {
+    const isUnderWay = untrended !== undefined;
+    untrended = [...traces];
+    if (isUnderWay) return;
+    for (let next; (next = untrended.shift());) await sendTrends(next.sessionId, {}, next.spans).catch(fail);
+    untrended = undefined;
+  }
+
+  function traceOnly(sessionIds: string[]) {
+    for (const stop of traced.values()) stop();
+    traced.clear();
+    for (const sessionId of new Set(sessionIds)) traced.set(sessionId, trace(sessionId));
+  }
+
   function trace(sessionId: string) {
     let unsent: Required<Span> | undefined;
-    function sendUnsent() {
+    async function sendUnsent() {
       const span = unsent!;
       unsent = undefined;
-      return sendTraces(sessionId, span);
+      await sendTraces(sessionId, span);
+      await sendTrends(sessionId, span);
     }
-    stopTracing();
-    tracedId = sessionId;
-    stopTracing = relay.subscribe(fillTopic(teamId, sessionId), (json) => {
+    return relay.subscribe(fillTopic(teamId, sessionId), (json) => {
       const filled: Required<Span> = JSON.parse(json);
       const { fromMs, toMs } = unsent ?? filled;
       if (!unsent) queue(sendUnsent);
@@ -88,13 +117,14 @@ export function createCatchUp(wall: Wall, guest: Guest, deliver: Deliver) {
   }
 
   return function take({ pages, races = [], traces }: CatchUp) {
-    if (traces) trace(traces.sessionId);
+    if (traces) traceOnly(traces.map(({ sessionId }) => sessionId));
     queue(async () => {
       for (const held of pages) await sendPages(held);
       for (const held of races) {
         await send(async () => ({ type: 'race', carId: held.carId, ...(await raceNewsFor(wall, teamId, held)) }));
       }
-      if (traces) await sendTraces(traces.sessionId, {}, traces.spans);
+      for (const { sessionId, spans } of traces ?? []) await sendTraces(sessionId, {}, spans);
+      if (traces) void followWithTrends(traces);
     });
   };
 }

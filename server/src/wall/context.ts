@@ -9,6 +9,8 @@ export interface Wall {
   database: Database;
   relay: Relay;
   meetingOf: Meetings;
+  /** One piece of a trend is worked out at a time, whoever asks. */
+  inThinningTurn<T>(work: () => Promise<T>): Promise<T>;
   limits: Limits;
   joinCode?: string;
   log: FastifyBaseLogger;

@@ -1,8 +1,10 @@
 import websocket from '@fastify/websocket';
+import { createTurns } from '@rtd/core/base/turns';
 import type { FastifyInstance } from 'fastify';
 import { perMinute } from '../limits.ts';
 import { createMeetings } from '../official/meetings.ts';
 import { serveOfficialTiming, serveRelay } from '../official/official.ts';
+import { takeAcknowledgements } from './acknowledgements.ts';
 import { serveArchive } from './archive.ts';
 import type { Wall } from './context.ts';
 import { createGate } from './gate.ts';
@@ -15,9 +17,18 @@ import { createRelay } from './relay.ts';
 import { manageTeams } from './teams.ts';
 import { serveViewer } from './viewerSocket.ts';
 
-export async function servePitWall(app: FastifyInstance, needs: Omit<Wall, 'relay' | 'meetingOf' | 'log'>) {
+export async function servePitWall(
+  app: FastifyInstance,
+  needs: Omit<Wall, 'relay' | 'meetingOf' | 'inThinningTurn' | 'log'>,
+) {
   const relay = createRelay(needs.database);
-  const wall = { ...needs, log: app.log, relay, meetingOf: createMeetings(needs.database, relay) };
+  const wall = {
+    ...needs,
+    log: app.log,
+    relay,
+    meetingOf: createMeetings(needs.database, relay),
+    inThinningTurn: createTurns(),
+  };
   const gate = createGate(wall);
   await app.register(websocket, {
     options: { maxPayload: wall.limits.messageBytes },
@@ -31,6 +42,7 @@ export async function servePitWall(app: FastifyInstance, needs: Omit<Wall, 'rela
   app.get('/api/wall', dialling, gate.admit(['crew', 'viewer'], serveViewer));
   app.get('/api/relay', dialling, gate.admit(['crew'], serveRelay));
   manageTeams(app, wall);
+  takeAcknowledgements(app, wall);
   manageLinks(app, wall);
   manageLibrary(app, wall);
   takeOrders(app, wall);

@@ -9,6 +9,10 @@ import type { Database } from '../database.ts';
 
 /** NOTIFY takes under 8,000 bytes. A longer event goes in parts, which one statement keeps together and in order. */
 const PART = /.{1,7800}/gs;
+const PUBLISH = {
+  name: 'publish',
+  text: 'SELECT pg_notify(current_schema, payload) FROM unnest($1::text[]) AS payload',
+};
 const CHECK = { text: 'SELECT', query_timeout: 10_000 };
 
 /** Carries events to the sockets of every server process. A topic is a team, a car, a roster, a session or a token's hash. */
@@ -16,6 +20,19 @@ export function createRelay(database: Database) {
   const topics = new EventEmitter().setMaxListeners(0);
   const lost = createListeners();
   let listening: Promise<Stop> | undefined;
+  let gathering: { payloads: string[]; sent: Promise<unknown> } | undefined;
+  let lastSent: Promise<unknown> = Promise.resolve();
+
+  /** Commits that notify take turns in PostgreSQL, so all that comes while one is under way goes in the next. */
+  function gather() {
+    const payloads: string[] = [];
+    const sent = lastSent.then(() => {
+      gathering = undefined;
+      return database.query({ ...PUBLISH, values: [payloads] });
+    });
+    lastSent = sent.catch(noop);
+    return { payloads, sent };
+  }
 
   async function listen(): Promise<Stop> {
     const client = await database.connect();
@@ -30,7 +47,7 @@ export function createRelay(database: Database) {
     client.on('error', end).on('notification', ({ payload = '' }) => {
       const [topic, partsLeft] = payload.split(' ', 2);
       json += payload.slice(`${topic} ${partsLeft} `.length);
-      if (partsLeft !== '0') return;
+      if (parseInt(partsLeft) > 0) return;
       topics.emit(topic, json);
       json = '';
     });
@@ -62,11 +79,10 @@ export function createRelay(database: Database) {
     async publish(topic: string, event: WallEvent | Span | null) {
       const json = asciiJson(event);
       const parts = json.match(PART)!;
-      await database.query({
-        name: 'publish',
-        text: 'SELECT pg_notify(current_schema, payload) FROM unnest($1::text[]) AS payload',
-        values: [parts.map((part, index) => `${topic} ${parts.length - 1 - index} ${part}`)],
-      });
+      const { payloads, sent } = (gathering ??= gather());
+      // Each is numbered, since a statement's equal payloads are delivered only once.
+      parts.forEach((part, index) => payloads.push(`${topic} ${parts.length - 1 - index}#${payloads.length} ${part}`));
+      await sent;
       return json.length;
     },
 

@@ -39,6 +39,10 @@ export const queriesOn =
 export const channelListIdOf = (channels: Channel[]) =>
   hash('sha256', JSON.stringify(channels), 'base64url').slice(0, 12);
 
+/** Marks a list of math channels, which are no part of what was recorded. */
+const MATH = 'math:';
+export const mathListIdOf = (channels: Channel[]) => MATH + channelListIdOf(channels);
+
 /** Deletes these sessions, but leaves the library those that it has: no link may change that. */
 export async function takeOffWall(database: Queries, condition: string, values: unknown[]) {
   await database.query(`DELETE FROM sessions WHERE ${condition} AND NOT in_library`, values);
@@ -92,17 +96,18 @@ export function sessionShelf(database: Queries, key: SessionKey) {
       await query(`UPDATE sessions SET car_id = $3 WHERE ${THE_SESSION} AND car_id <> $3`, [carId]);
     },
 
-    async addChannelList(channels: Channel[]) {
+    async addChannelList(channels: Channel[], id = channelListIdOf(channels)) {
       await query('INSERT INTO channel_lists VALUES ($1, $2, $3, $4) ON CONFLICT DO NOTHING', [
-        channelListIdOf(channels),
+        id,
         JSON.stringify(channels),
       ]);
     },
 
-    /** In the order that they came. */
+    /** In the order that they came. Without ids, those of what was recorded. */
     channelLists: (ids: string[] | null = null) =>
       query<{ id: string; channels: Channel[] }>(
-        `SELECT id, channels FROM channel_lists WHERE ${OF_SESSION} AND coalesce(id = ANY($3), true) ORDER BY ordinal`,
+        `SELECT id, channels FROM channel_lists WHERE ${OF_SESSION} 
+         AND coalesce(id = ANY($3), id NOT LIKE '${MATH}%') ORDER BY ordinal`,
         [ids],
       ),
 
@@ -110,14 +115,15 @@ export function sessionShelf(database: Queries, key: SessionKey) {
      * Claims the span and stores its samples in one statement, or does neither if any of the span is already held.
      * So no sample is stored twice, however sockets and processes race. The car sends what is then still missing.
      */
-    async addBatch({ fromMs, toMs, channelListId, data }: Batch, lacksPosition: boolean) {
+    async addBatch({ fromMs, toMs, channelListId, data, math }: Batch, lacksPosition: boolean) {
       await query(
         `WITH claimed AS (
            UPDATE sessions SET held = held + ${SPAN}, updated_at = now(),
              without_position = CASE WHEN $7 THEN without_position + ${SPAN} ELSE without_position END
            WHERE ${THE_SESSION} AND NOT held && ${SPAN} RETURNING team_id, id)
-         INSERT INTO batches SELECT team_id, id, $3, $4, $5, $6 FROM claimed WHERE length($6::bytea) > 0`,
-        [fromMs, toMs, channelListId, data, lacksPosition],
+         INSERT INTO batches SELECT team_id, id, $3, $4, $5, $6, $8, decode($9, 'base64') FROM claimed
+         WHERE length($6::bytea) > 0`,
+        [fromMs, toMs, channelListId, data, lacksPosition, math?.channelListId, math?.data],
       );
     },
 
@@ -141,18 +147,24 @@ export function sessionShelf(database: Queries, key: SessionKey) {
     /** The first of those that overlap the span. */
     async batches(
       { fromMs, toMs }: Required<Span>,
-      { except = [] as Spans, mostBytes = BYTES_AT_A_TIME } = {},
+      { except = [] as Spans, mostBytes = BYTES_AT_A_TIME, withMath = false } = {},
     ): Promise<StoredBatches<Batch>> {
-      const batches = await query<Batch>(
-        `SELECT from_ms::float8 AS "fromMs", to_ms::float8 AS "toMs", channel_list_id AS "channelListId", data FROM (
-           SELECT *, sum(length(data)) OVER (ORDER BY from_ms) - length(data) AS bytes_before FROM batches
+      const rows = await query<Batch & { mathListId: string; mathData: Buffer | null }>(
+        `SELECT from_ms::float8 AS "fromMs", to_ms::float8 AS "toMs", channel_list_id AS "channelListId", data,
+           math_list_id AS "mathListId", CASE WHEN $7 THEN math END AS "mathData" FROM (
+           SELECT *, sum(bytes) OVER (ORDER BY from_ms) - bytes AS bytes_before
+           FROM batches, LATERAL (SELECT length(data) + coalesce(length(math), 0) AS bytes) AS size
            WHERE ${OF_SESSION} AND from_ms <= $4 AND to_ms >= $3 AND NOT int8range(from_ms, to_ms, '[]') <@ $5::int8multirange
              AND from_ms >= coalesce((SELECT max(from_ms) FROM batches WHERE ${OF_SESSION} AND from_ms <= $3), $3)
            ORDER BY from_ms LIMIT $6::int / ${LEAST_BATCH_BYTES}
          ) AS first WHERE bytes_before < $6 ORDER BY from_ms`,
-        [fromMs, toMs, `{${except.map((span) => `[${span}]`)}}`, mostBytes],
+        [fromMs, toMs, `{${except.map((span) => `[${span}]`)}}`, mostBytes, withMath],
       );
-      const lists = await this.channelLists(uniq(batches.map(({ channelListId }) => channelListId)));
+      const batches = rows.map(({ mathListId, mathData, ...batch }): Batch => {
+        return mathData ? { ...batch, math: { channelListId: mathListId, data: mathData.toString('base64') } } : batch;
+      });
+      const ids = batches.flatMap(({ channelListId, math }) => [channelListId, math?.channelListId ?? channelListId]);
+      const lists = await this.channelLists(uniq(ids));
       const lastMs = batches.at(-1)?.toMs ?? toMs;
       return {
         channelLists: Object.fromEntries(lists.map(({ id, channels }) => [id, channels])),

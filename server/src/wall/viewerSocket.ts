@@ -1,5 +1,6 @@
 import type { WebSocket } from '@fastify/websocket';
 import { Cancelled, UserError } from '@rtd/core/base/errors';
+import { createTurns } from '@rtd/core/base/turns';
 import { catchUpSchema, type CarOnWire, type WallEvent } from '@rtd/core/wall/wire/downlink';
 import { PULSE_MS } from '@rtd/core/wall/wire/socket';
 import { linkRoleSchema } from '@rtd/core/wall/wire/team';
@@ -34,13 +35,16 @@ export async function serveViewer(wall: Wall, guest: Guest) {
   const pulses = setInterval(() => (socket.readyState === socket.OPEN ? send(PULSE) : clearInterval(pulses)), PULSE_MS);
   pulses.unref();
 
-  const catchUp = createCatchUp(wall, guest, async (read) => {
-    let json = '';
-    inTurn(async () => (json = JSON.stringify(await read())));
-    await turn;
-    await arrival(socket);
-    return json.length;
-  });
+  const oneAtATime = createTurns();
+  const catchUp = createCatchUp(wall, guest, (read) =>
+    oneAtATime(async () => {
+      let json = '';
+      inTurn(async () => (json = JSON.stringify(await read())));
+      await turn;
+      await arrival(socket);
+      return json.length;
+    }),
+  );
   socket.on('message', (bytes) => {
     const { data } = catchUpSchema.safeParse(attempt(() => JSON.parse(String(bytes)))[1]);
     if (data) catchUp(data);
@@ -64,7 +68,8 @@ function arrival(socket: WebSocket) {
 async function snapshotFor(wall: Wall, { teamId, role }: Guest): Promise<WallEvent> {
   const teams = await wall.database.query('SELECT name FROM teams WHERE id = $1', [teamId]);
   const cars = await wall.database.query<CarOnWire>(
-    `SELECT id, number, run, report, (extract(epoch FROM now() - reported_at) * 1000)::float8 AS "reportAgeMs",
+    `SELECT id, number, run, report, acknowledged,
+       (extract(epoch FROM now() - reported_at) * 1000)::float8 AS "reportAgeMs",
        (SELECT id FROM sessions WHERE car_id = cars.id AND ${IS_ON_WALL} ORDER BY started_utc_ms DESC LIMIT 1)
          AS "latestSessionId"
      FROM cars WHERE team_id = $1 ORDER BY joined_at`,

@@ -5,6 +5,7 @@ import type { Locale } from '@rtd/core/channels/localUnits';
 import type { PageStorage } from '@rtd/core/database/pagePreferences';
 import type { ServerPorts } from '@rtd/core/ourServer/address';
 import type { Disk } from '@rtd/core/storage/disk';
+import type { Siren } from './siren';
 
 export interface Files {
   /** Empty if the user backs out. */
@@ -29,5 +30,7 @@ export interface PlatformServices extends ServerPorts {
   askToKeepData?(): Promise<boolean>;
   /** Browsers only: where a pit wall keeps its viewer's choices. */
   pageStorage?: PageStorage;
+  /** Browsers only: for a pit wall's alarms. */
+  openSiren?(): Siren;
   restart(): void;
 }

@@ -61,6 +61,10 @@ async function watch(look, { services, emulator }, link) {
   await peek(look, 'Wall: settings', 'Settings');
   await tap('Arrange panels');
   await tap('Remove Track');
+  await tap('Add a panel');
+  await tap(/^One channel/, 'radio');
+  await look('Wall: a new panel');
+  await peek(look, 'Wall: one channel', 'Options for One channel');
   await look('Wall: arranging');
   for (const step of ['Reset', 'Reset the board', 'Done']) await tap(step);
   await tap(/Coolant/);
@@ -76,6 +80,7 @@ async function watch(look, { services, emulator }, link) {
 
 async function runTheRace(look) {
   await tap('Race');
+  await untilShown(/^Race report/);
   await look('Wall: race');
   for (const [row, shown] of [
     [/^Plan/, 'Drivers at the flag'],

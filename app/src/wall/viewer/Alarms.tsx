@@ -22,11 +22,11 @@ interface Concern {
   detail: string;
 }
 
-/** All that the crew should worry about, the most pressing first. */
+/** All that the crew should worry about, the most pressing first. An alarm that still sounds has its own banner. */
 export const useConcerns = (car: WatchedCar) => useLive((state) => concernsOf(state, car), isEqual);
 
 function concernsOf({ pitWall, watchedCars, preferences }: LiveState, car: WatchedCar): Concern[] {
-  const { state, nowMs, isPhoneHeard } = watchedCars[car.id];
+  const { state, nowMs, isPhoneHeard, sounding } = watchedCars[car.id];
   const units = preferences.get(unitsPreference);
   const warning = (title: string, detail: string): Concern => ({ level: 'warn', title, detail });
 
@@ -42,10 +42,11 @@ function concernsOf({ pitWall, watchedCars, preferences }: LiveState, car: Watch
   }
 
   const { status } = state;
+  const isSettled = ({ id }: RaisedAlarm) => !sounding.some((alarm) => alarm.id === id);
   const isLost = pitWall.phase === 'lost';
   return compact([
     isLost && warning('This page has lost the server', pitWall.problem ?? 'It keeps trying, and catches up by itself.'),
-    ...(status?.alarms.map(ofAlarm) ?? []),
+    ...(status?.alarms.filter(isSettled).map(ofAlarm) ?? []),
     !isLost && !isPhoneHeard && warning('No signal from the car', 'What its phone records meanwhile fills in later.'),
     status?.phone.isHot && warning('The car’s phone is hot', 'Its dash draws less often. Recording goes on.'),
     status &&
@@ -56,7 +57,7 @@ function concernsOf({ pitWall, watchedCars, preferences }: LiveState, car: Watch
         'The team’s space on the server is full',
         'Live values go on. New samples wait on the car’s phone until the crew deletes old sessions in Analysis.',
       ),
-    ...(status?.pastAlarms.map(ofAlarm) ?? []),
+    ...(status?.pastAlarms.filter(isSettled).map(ofAlarm) ?? []),
   ]);
 }
 
@@ -83,11 +84,11 @@ export function ConcernCard({ level, title, detail }: Concern) {
 }
 
 /** Keeps the most pressing concern in view wherever the list of them may not be. */
-export function AlarmStrip({ car }: CarPanelProps) {
+export function AlarmStrip({ car, style = styles.strip }: CarPanelProps) {
   const [first] = useConcerns(car);
   if (!first || first.level === 'past') return null;
   return (
-    <View style={styles.strip}>
+    <View style={style}>
       <ConcernCard {...first} />
     </View>
   );

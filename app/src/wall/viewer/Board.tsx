@@ -1,3 +1,4 @@
+import { GRID } from '@rtd/core/panels/layout';
 import { arrangedPreference, presetPreference, READY_MADE, type Preset } from '@rtd/core/wall/viewer/boards';
 import type { WatchedCar } from '@rtd/core/wall/viewer/watchedCar';
 import { StyleSheet } from 'react-native';
@@ -10,6 +11,8 @@ import { Segmented, type Option } from '../../ui/Segmented';
 import { Row, Stack } from '../../ui/stacks';
 import { space } from '../../ui/tokens';
 import { useWindowClass } from '../../ui/useWindowClass';
+import { AlarmStrip } from './Alarms';
+import { CarHead } from './CarHead';
 import { WALL_PANELS } from './catalogue';
 import type { Team } from './context';
 import { RacePart } from './Race';
@@ -38,6 +41,9 @@ export function Board({ team, cars, maximised, isArranging, onArranged, open }: 
   const name = cars.length > 1 ? 'pair' : (chosen ?? (size === 'compact' || isShort ? 'phone' : 'crewChief'));
   const [arranged, setArranged] = usePreference(arrangedPreference(name));
   const panels = { catalogue: WALL_PANELS, layout: arranged ?? READY_MADE[name], onChange: setArranged };
+  const otherThan = (car: WatchedCar) => cars.find((other) => other !== car);
+  const listsAlarms =
+    size === 'wide' && !maximised && panels.layout.some(({ kind, row }) => kind === 'messages' && row < GRID.rows / 2);
 
   return (
     <Stack fill style={styles.board}>
@@ -58,10 +64,23 @@ export function Board({ team, cars, maximised, isArranging, onArranged, open }: 
       {size === 'compact' && !isArranging && <RacePart as={RaceClocks} car={cars[0]} style={styles.clocks} />}
       <Row align="stretch" gap="l" fill>
         {(maximised ? [maximised.car] : cars).map((car) => (
-          <Stack key={car.id} fill>
+          <Stack key={car.id} role="group" aria-label={`Car ${car.number}`} fill>
+            {otherThan(car) && (
+              <CarHead
+                car={car}
+                other={otherThan(car)!}
+                onOverlay={() => open({ name: 'review', againstCarId: otherThan(car)!.id }, car.id)}
+              />
+            )}
+            {!listsAlarms && <AlarmStrip car={car} style={null} />}
             <Panels
               {...panels}
-              subject={{ team, car, open: (page) => open(page, car.id) }}
+              subject={{
+                team,
+                car,
+                open: (page) =>
+                  open(page.name === 'review' ? { againstCarId: otherThan(car)?.id, ...page } : page, car.id),
+              }}
               isArranging={isArranging}
               maximisedId={maximised?.id}
               onMaximise={(id) => open(id ? { name: 'panel', id } : { name: 'board' }, car.id)}

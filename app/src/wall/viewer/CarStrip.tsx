@@ -2,10 +2,15 @@ import { describeAlarm } from '@rtd/core/alarms/wording';
 import { formatTimeOf } from '@rtd/core/timing/laps/lap';
 import type { WatchedCar } from '@rtd/core/wall/viewer/watchedCar';
 import { compact } from 'es-toolkit';
+import Columns2 from 'lucide-react-native/icons/columns-2';
+import Square from 'lucide-react-native/icons/square';
+import { useState } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { useLive } from '../../state/live';
 import { useUnits } from '../../state/preferences';
+import { Button } from '../../ui/Button';
 import { Chip } from '../../ui/Chip';
+import { ChoiceSheet } from '../../ui/Select';
 import { Row, Stack } from '../../ui/stacks';
 import { Text } from '../../ui/Text';
 import { useTheme } from '../../ui/theme';
@@ -18,17 +23,51 @@ import { stateOf } from './wallState';
 interface CarStripProps {
   cars: readonly WatchedCar[];
   chosen: WatchedCar;
+  beside?: WatchedCar;
   onChoose(carId: string): void;
+  /** Absent where the window has no room for two. */
+  onBeside?(carId: string | undefined): void;
 }
 
 /** Every car of the team at a glance, so that trouble in one shows while another is being watched. */
-export function CarStrip({ cars, chosen, onChoose }: CarStripProps) {
+export function CarStrip({ cars, chosen, beside, onChoose, onBeside }: CarStripProps) {
+  const [isChoosing, setChoosing] = useState(false);
+  const others = cars.filter((car) => car !== chosen);
+  function togglePair() {
+    if (beside || others.length === 1) onBeside?.(beside ? undefined : others[0].id);
+    else setChoosing(true);
+  }
   return (
-    <ScrollView horizontal role="radiogroup" aria-label="Car" style={styles.strip} contentContainerStyle={styles.cars}>
-      {cars.map((car) => (
-        <CarSummary key={car.id} car={car} isChosen={car === chosen} onPress={() => onChoose(car.id)} />
-      ))}
-    </ScrollView>
+    <Row align="flex-start" gap={0}>
+      <ScrollView
+        horizontal
+        role="radiogroup"
+        aria-label="Car"
+        style={styles.strip}
+        contentContainerStyle={styles.cars}
+      >
+        {cars.map((car) => (
+          <CarSummary key={car.id} car={car} isChosen={car === chosen} onPress={() => onChoose(car.id)} />
+        ))}
+      </ScrollView>
+      {onBeside && (
+        <Button
+          label={beside ? 'One car' : 'Side by side'}
+          icon={beside ? Square : Columns2}
+          onPress={togglePair}
+          style={styles.pair}
+        />
+      )}
+      {isChoosing && onBeside && (
+        <ChoiceSheet
+          label={`Beside car ${chosen.number}`}
+          options={others.map(({ id, number }) => ({ value: id, label: `Car ${number}` }))}
+          value=""
+          onChange={onBeside}
+          onClose={() => setChoosing(false)}
+        />
+      )}
+    </Row>
   );
 }
 
@@ -60,7 +99,8 @@ function CarSummary({ car, isChosen, onPress }: { car: WatchedCar; isChosen: boo
 }
 
 const styles = StyleSheet.create({
-  strip: { flexGrow: 0, flexShrink: 0 },
+  strip: { flex: 1 },
+  pair: { marginTop: space.s, marginRight: space.m },
   cars: { gap: space.s, paddingHorizontal: space.m, paddingBottom: space.s },
   car: {
     flexDirection: 'row',

@@ -1,3 +1,4 @@
+import { alarmSoundPreference } from '@rtd/core/wall/viewer/sounding';
 import type { WatchedCar } from '@rtd/core/wall/viewer/watchedCar';
 import Activity from 'lucide-react-native/icons/activity';
 import ChartLine from 'lucide-react-native/icons/chart-line';
@@ -5,11 +6,14 @@ import Flag from 'lucide-react-native/icons/flag';
 import LayoutDashboard from 'lucide-react-native/icons/layout-dashboard';
 import Link from 'lucide-react-native/icons/link';
 import Settings from 'lucide-react-native/icons/settings';
+import VolumeX from 'lucide-react-native/icons/volume-x';
 import { useState } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { RaceClocks } from '../../race/board/RaceClocks';
 import type { RaceTileProps } from '../../race/board/tile';
 import { useLive } from '../../state/live';
+import { usePreference } from '../../state/preferences';
+import { Badge } from '../../ui/Badge';
 import { IconButton } from '../../ui/Button';
 import { Row, Stack } from '../../ui/stacks';
 import { Text } from '../../ui/Text';
@@ -39,6 +43,7 @@ export function Header({ team, car, onArrange, onRace, onTrends, onReview }: Hea
   const { viewerLink } = useWall();
   const { status } = useLive(stateOf(car));
   const [{ size }, { width }] = [useWindowClass(), useWindowDimensions()];
+  const [isSoundOn] = usePreference(alarmSoundPreference);
   const isCompact = size === 'compact';
   const isOneRow = size === 'wide';
   const [sheet, setSheet] = useState<'share' | 'settings'>();
@@ -48,6 +53,7 @@ export function Header({ team, car, onArrange, onRace, onTrends, onReview }: Hea
     <Row gap={isCompact ? 's' : 'm'} wrap style={styles.shrinks}>
       {isCompact && <WhereChip car={car} />}
       <FlagChip car={car} otherwise={!isCompact && <GpsBadge car={car} />} />
+      {!isSoundOn && <Badge icon={VolumeX} tone="warn" label="" spoken="Alarm sound is off" />}
       <PhoneBadge car={car} />
       <AgeBadge car={car} />
     </Row>

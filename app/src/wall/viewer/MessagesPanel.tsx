@@ -8,10 +8,12 @@ import { ConcernCard, useConcerns } from './Alarms';
 import { Composer } from './Composer';
 import type { CarPanelProps } from './context';
 import { OrderCard } from './OrderCard';
+import { ofCar } from './wallState';
 
 export function MessagesPanel({ car, canSend }: CarPanelProps & { canSend: boolean }) {
   const orders = useLive(({ pitWall }) => pitWall.orders).filter(({ carId }) => carId === car.id);
   const concerns = useConcerns(car);
+  const isSounding = useLive(ofCar(car, ({ sounding }) => sounding.length > 0));
   const [past, present] = partition(concerns, ({ level }) => level === 'past');
   return (
     <Panel role="region" aria-label="Messages and alarms" title="Messages and alarms" style={styles.grows}>
@@ -25,7 +27,7 @@ export function MessagesPanel({ car, canSend }: CarPanelProps & { canSend: boole
         {past.map((concern, index) => (
           <ConcernCard key={index} {...concern} />
         ))}
-        {concerns.length + orders.length === 0 && <Text tone="muted">All quiet.</Text>}
+        {concerns.length + orders.length === 0 && !isSounding && <Text tone="muted">All quiet.</Text>}
       </ScrollView>
       {canSend && <Composer car={car} />}
     </Panel>

@@ -1,23 +1,20 @@
 import type { PitWall } from '@rtd/core/wall/viewer/pitWall';
-import { noop } from 'es-toolkit';
-import { activateKeepAwakeAsync } from 'expo-keep-awake';
 import Link2Off from 'lucide-react-native/icons/link-2-off';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
-import { useEffect } from 'react';
 import { useLive } from '../../state/live';
 import { EmptyState, Loading } from '../../ui/EmptyState';
+import { KeepAwake } from '../../ui/KeepAwake';
 import { LinkPage } from '../../ui/LinkPage';
 import { WallContext } from './context';
 import { Wall } from './Wall';
 
-/** What a crew or viewer link opens. It stores nothing, and has no cockpit. A link that is not whole gives no wall. */
+/** What a crew or viewer link opens. It has no database or cockpit. A link that is not whole gives no wall. */
 export function PitWallApp({ wall }: { wall: PitWall | null }) {
-  // A browser allows this only over HTTPS.
-  useEffect(() => void activateKeepAwakeAsync().catch(noop), []);
   return (
     <LinkPage>
       {wall ? (
         <WallContext value={wall}>
+          <KeepAwake />
           <Connected />
         </WallContext>
       ) : (

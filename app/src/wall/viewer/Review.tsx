@@ -1,4 +1,6 @@
-import { recordOf } from '@rtd/core/wall/viewer/archive';
+import { openReview } from '@rtd/core/wall/viewer/review';
+import type { WatchedCar } from '@rtd/core/wall/viewer/watchedCar';
+import { lapInAddress } from '@rtd/core/workbook/address';
 import { useQuery } from '@tanstack/react-query';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import ChartLine from 'lucide-react-native/icons/chart-line';
@@ -19,26 +21,31 @@ import { Row } from '../../ui/stacks';
 import { useWall, type CarPanelProps } from './context';
 import { sessionTitle } from './sessionTitle';
 import { useCorrectedReader } from './useCorrectedReader';
+import { useTeamSessions } from './useTeamSessions';
+
+interface ReviewProps extends CarPanelProps {
+  cars: readonly WatchedCar[];
+  lap?: number;
+  /** Its best lap is the reference. */
+  against?: WatchedCar;
+}
 
 /** The Analysis screens, over the server's copy of a session. They hold still while the race goes on. */
-export function Review({ car, lap }: CarPanelProps & { lap?: number }) {
+export function Review({ cars, car, lap, against }: ReviewProps) {
   const { archive } = useWall();
-  const reader = useCorrectedReader(car);
   const [chosenId, setChosenId] = useState<string>();
   const [sheet, setSheet] = useState<'sessions' | 'download' | 'delete'>();
   const isCrew = useLive(({ pitWall }) => pitWall.team?.role === 'crew');
   const close = () => setSheet(undefined);
 
   const query = useQuery({
-    queryKey: ['wallReview', car.id, chosenId],
+    queryKey: ['wallReview', car.id, chosenId, against?.id],
     gcTime: 0,
-    async queryFn() {
-      const sessions = (await archive.sessions()).filter(({ carId }) => carId === car.id);
-      const session = sessions.find(({ id }) => id === (chosenId ?? car.state.get().sessionId)) ?? sessions[0];
-      return session ? { sessions, session, ...recordOf(await archive.pages(session.id)) } : null;
-    },
+    queryFn: () => openReview(archive, { car, sessionId: chosenId, against: chosenId ? undefined : against }),
   });
   const { data } = query;
+  const { otherSessions, ownerOf } = useTeamSessions(cars, data?.all, data?.session.id);
+  const reader = useCorrectedReader(car, ownerOf);
   if (!data) {
     return (
       <Screen title="Analysis">
@@ -62,17 +69,23 @@ export function Review({ car, lap }: CarPanelProps & { lap?: number }) {
       <LapWorkspace
         key={data.session.id}
         title="Analysis"
-        subtitle={sessionTitle(data.session)}
+        subtitle={`Car ${car.number} · ${sessionTitle(data.session)}`}
         actions={actions}
         reader={reader}
         session={data.session}
         laps={data.laps}
-        initially={{ lap: chosenId ? undefined : lap?.toString() }}
+        otherSessions={otherSessions}
+        initially={{
+          lap: chosenId ? undefined : lap?.toString(),
+          against: data.reference && lapInAddress(data.reference, data.session.id),
+        }}
       />
       {sheet === 'sessions' && (
         <ChoiceSheet
           label="Sessions"
-          options={data.sessions.map((session) => ({ value: session.id, label: sessionTitle(session) }))}
+          options={data.all
+            .filter(({ carId }) => carId === car.id)
+            .map((session) => ({ value: session.id, label: sessionTitle(session) }))}
           value={data.session.id}
           onChange={setChosenId}
           onClose={close}

@@ -15,7 +15,8 @@ const REDRAW_MS = 1000;
 
 interface TraceTileProps extends CarPanelProps {
   channel: Channel;
-  minutes: number;
+  /** Null for the whole race. */
+  minutes: number | null;
   /** Gives the trace most of the width, and names its lowest and highest value. */
   isDetailed?: boolean;
 }
@@ -25,11 +26,12 @@ export function TraceTile({ car, channel, minutes, isDetailed, style }: TraceTil
   const { display, text } = useReadout(car, channel);
   const alarm = useLive(stateOf(car)).status?.alarms.find((raised) => raised.channel.name === channel.name);
   const nowMs = useLiveEvery(REDRAW_MS, clockOfCar(car));
-  const trace = useMemo(
-    () => car.history.trace(channel, nowMs, minutes * 60_000, isDetailed ? 120 : 30),
-    [car, channel, nowMs, minutes, isDetailed],
-  );
   const [size, onLayout] = useSize();
+  const steps = Math.max(30, Math.round((size?.width ?? 0) / (isDetailed ? 4 : 8)));
+  const trace = useMemo(
+    () => car.history.trace(channel, nowMs, (minutes ?? Infinity) * 60_000, steps),
+    [car, channel, nowMs, minutes, steps],
+  );
   const label = channelLabel(channel);
   const aside = isDetailed ? `${display.format(trace.min)} to ${display.format(trace.max)}` : display.units;
   return (
@@ -44,7 +46,7 @@ export function TraceTile({ car, channel, minutes, isDetailed, style }: TraceTil
       style={style}
     >
       <Row align="stretch" gap="xs" fill>
-        <Stack justify="flex-end" style={{ flex: isDetailed ? 0.45 : 1.2 }}>
+        <Stack justify="flex-end" style={{ flex: isDetailed ? 0.45 : 1.2, maxWidth: 150 }}>
           <Figure size={32} text={text} after={isDetailed ? display.units : ''} />
         </Stack>
         <Sparkline trace={trace} leastRange={10 * 10 ** -channel.precision} />

@@ -1,5 +1,6 @@
+import { formatAge } from '@rtd/core/channels/age';
 import { labelOf } from '@rtd/core/channels/labels';
-import { indexOfMeaning } from '@rtd/core/channels/meanings';
+import { vitalsFirst } from '@rtd/core/wall/viewer/vitalsFirst';
 import Activity from 'lucide-react-native/icons/activity';
 import Search from 'lucide-react-native/icons/search';
 import { useState } from 'react';
@@ -8,43 +9,41 @@ import { useLive } from '../../state/live';
 import { EmptyState } from '../../ui/EmptyState';
 import { Screen } from '../../ui/Screen';
 import { Segmented } from '../../ui/Segmented';
-import { Row } from '../../ui/stacks';
+import { Row, Stack } from '../../ui/stacks';
 import { TextField } from '../../ui/TextField';
 import { space } from '../../ui/tokens';
 import { useWindowClass } from '../../ui/useWindowClass';
 import type { CarPanelProps } from './context';
+import { SPANS } from './spans';
 import { TraceTile } from './TraceTile';
-import { useHistory } from './useHistory';
-import { stateOf } from './wallState';
+import { ofCar, stateOf } from './wallState';
 
-const SPANS = [1, 10].map((minutes) => ({ value: minutes, label: `${minutes} min` }));
 const COLUMNS = { compact: 1, medium: 2, wide: 3 };
 
 /** Every channel, live. */
 export function Traces({ car }: CarPanelProps) {
   const { channels } = useLive(stateOf(car));
   const columns = COLUMNS[useWindowClass().size];
-  const [minutes, setMinutes] = useState(1);
+  const [minutes, setMinutes] = useState<number | null>(null);
   const [search, setSearch] = useState('');
-  useHistory(car);
+  const whole = useLive(ofCar(car, ({ nowMs }) => formatAge(car.history.wholeMs(nowMs))));
 
-  const clocks = [indexOfMeaning(channels, 'interval'), indexOfMeaning(channels, 'utc')];
   const wanted = search.trim().toLowerCase();
-  const found = channels.filter(
-    ({ name }, index) => !clocks.includes(index) && `${name} ${labelOf(name)}`.toLowerCase().includes(wanted),
-  );
+  const found = vitalsFirst(channels).filter(({ name }) => `${name} ${labelOf(name)}`.toLowerCase().includes(wanted));
   return (
-    <Screen title="Trends" scroll={false}>
-      <Row>
-        <TextField
-          label="Find a channel"
-          hideLabel
-          fill
-          placeholder="Find a channel"
-          icon={Search}
-          value={search}
-          onChange={setSearch}
-        />
+    <Screen title="Trends" subtitle={`Car ${car.number}${minutes ? '' : ` · the last ${whole}`}`} scroll={false}>
+      <Row wrap>
+        <Stack style={{ flexGrow: 1, flexBasis: 240 }}>
+          {' '}
+          <TextField
+            label="Find a channel"
+            hideLabel
+            placeholder="Find a channel"
+            icon={Search}
+            value={search}
+            onChange={setSearch}
+          />
+        </Stack>
         <Segmented label="Span" hideLabel options={SPANS} value={minutes} onChange={setMinutes} />
       </Row>
       <FlatList

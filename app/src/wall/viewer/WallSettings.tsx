@@ -8,6 +8,7 @@ import { Panel } from '../../ui/Panel';
 import { Sheet } from '../../ui/Sheet';
 import { Row } from '../../ui/stacks';
 import { useWall } from './context';
+import { WatchPanel } from './WatchPanel';
 
 interface WallSettingsProps {
   car: WatchedCar;
@@ -20,6 +21,7 @@ export function WallSettings({ car, isCrew, onShare, onClose }: WallSettingsProp
   const { cutOffPhone, deleteCar } = useWall();
   return (
     <Sheet title="Settings" subtitle="Units start as the driver’s. This browser keeps the rest" onClose={onClose}>
+      <WatchPanel />
       <LookPanel />
       <UnitsPanel />
       <Button label="Share a viewer link" icon={Link} onPress={onShare} />

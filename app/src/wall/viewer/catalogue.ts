@@ -6,6 +6,7 @@ import { map } from './kinds/map';
 import { messages } from './kinds/messages';
 import { flag, rivals, standings } from './kinds/official';
 import { nextStop, stintAndFuel, stints } from './kinds/race';
+import { trend } from './kinds/trend';
 import { vitals } from './kinds/vitals';
 
 /** In the order that they are offered. The keys are stored in viewers' layouts, so they never change. */
@@ -14,6 +15,7 @@ export const WALL_PANELS = new Map<string, WallPanel>([
   ['laps', laps],
   ['map', map],
   ['vitals', vitals],
+  ['trend', trend],
   ['messages', messages],
   ['stintAndFuel', stintAndFuel],
   ['nextStop', nextStop],

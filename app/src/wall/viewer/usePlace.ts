@@ -7,7 +7,8 @@ const pageSchema = z.discriminatedUnion('name', [
   z.object({ name: z.literal('race'), part: z.enum([...RACE_PAGES, 'Changes']) }),
   /** One panel of a car's board, maximised. */
   z.object({ name: z.literal('panel'), id: z.string() }),
-  z.object({ name: z.literal('review'), lap: z.number().optional() }),
+  /** A lap, and the car whose best is laid over it. */
+  z.object({ name: z.literal('review'), lap: z.number().optional(), againstCarId: z.string().optional() }),
 ]);
 
 const placeSchema = z.object({

@@ -1,7 +1,7 @@
-import type { Clock } from '@rtd/core/base/clock';
 import type { OfficialState } from '@rtd/core/official/follower';
 import type { PitWall, WallState } from '@rtd/core/wall/viewer/pitWall';
 import type { WatchedCar } from '@rtd/core/wall/viewer/watchedCar';
+import type { Services } from '../../platform/ports/services';
 import { changed, mirror, type LiveState, type Store } from '../../state/live';
 import { latestOf } from '../../state/mirrorCockpit';
 
@@ -9,6 +9,7 @@ declare module '../../state/live' {
   interface LiveState {
     /** These are absent in the car. */
     officialTiming: OfficialState;
+    isSoundBlocked?: boolean;
     pitWall: WallState;
     watchedCars: Record<string, CarNow>;
   }
@@ -16,6 +17,7 @@ declare module '../../state/live' {
 
 const carNow = (car: WatchedCar) => ({
   state: car.state.get(),
+  sounding: car.sounding.alarms.get(),
   latest: latestOf(car.readings),
   nowMs: car.nowMs(),
   sampleAgeMs: car.sampleAgeMs(),
@@ -29,19 +31,20 @@ export type CarNow = ReturnType<typeof carNow>;
 const TICK_MS = 200;
 
 /** The team and its cars are copied together, so that no car is listed without its state. */
-export function mirrorPitWall(store: Store, wall: PitWall, clock: Clock) {
+export function mirrorPitWall(store: Store, wall: PitWall, { clock, openSiren }: Services) {
   const followed = new WeakSet<WatchedCar>();
   function copy() {
     const pitWall = wall.state.get();
     const cars = pitWall.team?.cars ?? [];
     for (const car of cars) {
-      if (!followed.has(car)) car.state.subscribe(copy);
+      if (!followed.has(car)) for (const part of [car.state, car.sounding.alarms]) part.subscribe(copy);
       followed.add(car);
     }
     const watchedCars = Object.fromEntries(cars.map((car) => [car.id, carNow(car)]));
     store.dispatch(changed({ pitWall, watchedCars, monotonicMs: clock.monotonicMs() }));
   }
   mirror(store, { officialTiming: wall.official.state });
+  if (openSiren) mirror(store, { isSoundBlocked: openSiren().isBlocked });
   wall.state.subscribe(copy);
   clock.every(TICK_MS, copy);
   copy();

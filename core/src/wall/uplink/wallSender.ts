@@ -7,6 +7,7 @@ import { keepLinked } from './keepLinked.ts';
 import type { Membership } from './membership.ts';
 import { askForOfficialWord, type OfficialWordNeeds } from './officialWord.ts';
 import { createOutbox, type OutboxNeeds } from './outbox.ts';
+import { createOutgoingMath } from './outgoingMath.ts';
 import { createReporter, type ReporterNeeds } from './reporter.ts';
 
 const REDIAL_WITHIN_MS = 5000;
@@ -23,6 +24,7 @@ export function startWallSender(needs: SenderNeeds & CrewOrderNeeds & Listener, 
   const { readings } = needs;
   let hasStarted = false;
 
+  const mathAt = createOutgoingMath(needs);
   const reporter = createReporter(needs);
   const orders = createCrewOrders(needs);
   const officialWord = askForOfficialWord(needs);
@@ -70,7 +72,7 @@ export function startWallSender(needs: SenderNeeds & CrewOrderNeeds & Listener, 
     step,
     take(sample: OutgoingSample) {
       reporter.noteSample();
-      batcher.take(sample);
+      batcher.take(sample, mathAt(sample.tMs));
     },
     networkChanged: server.networkChanged,
     isLive: () => server.link()?.isCongested() === false,

@@ -1,70 +1,70 @@
+import { range } from 'es-toolkit';
 import type { Channel } from '../../channels/channel.ts';
 import type { SampleBlock, Span } from '../../channels/sample.ts';
-import { MOST_TRACED_SPANS, TRACED_MS } from '../wire/downlink.ts';
-import type { Spans } from '../wire/spans.ts';
+import { MOST_TRACED_SPANS, TRACED_MS, TREND } from '../wire/downlink.ts';
+import { inEither, type Spans } from '../wire/spans.ts';
+import { createExtremes, type Extremes } from './extremes.ts';
 
-const BUCKET_MS = 500;
-const BUCKETS = TRACED_MS / BUCKET_MS;
-
-interface Extremes {
-  min: number;
-  max: number;
-}
+const FINE_STEP_MS = 500;
+const SHORTEST_SPAN_MS = 60_000;
 
 export interface RecentTrace extends Extremes {
   /** Equal steps of time. One without a sample is null. */
   steps: (Extremes | null)[];
 }
 
-const keyOf = ({ name, units }: Channel) => `${name}\n${units}`;
-const slotOf = (bucket: number) => ((bucket % BUCKETS) + BUCKETS) % BUCKETS;
+const keyOf = ({ name, units, recipe }: Channel) => `${name}\n${units}\n${recipe}`;
+const createTiers = () => ({
+  fine: createExtremes(FINE_STEP_MS, TRACED_MS),
+  coarse: createExtremes(TREND.stepMs, TREND.longestMs),
+});
 
-/** Each channel's last ten minutes, as extremes so that no spike is lost. Samples may come twice, and in any order. */
+/**
+ * Each channel through the whole race, and its last ten minutes more finely, as extremes so that no spike is lost.
+ * Samples may come twice, and in any order.
+ */
 export function createHistory() {
-  const rings = new Map<string, ((Extremes & { bucket: number }) | undefined)[]>();
+  const tiers = new Map<string, ReturnType<typeof createTiers>>();
   let spans: Spans = [];
+  let firstMs = Infinity;
+
+  function takeInto(names: ('fine' | 'coarse')[], { channels, tMs, columns }: SampleBlock) {
+    if (tMs[0] < firstMs) firstMs = tMs[0];
+    channels.forEach((channel, column) => {
+      const key = keyOf(channel);
+      if (!tiers.has(key)) tiers.set(key, createTiers());
+      for (const name of names) tiers.get(key)![name].take(tMs, columns[column]);
+    });
+  }
+
+  /** How much there is to show at this moment. */
+  const wholeMs = (untilMs: number) => Math.min(Math.max(SHORTEST_SPAN_MS, untilMs - firstMs || 0), TREND.longestMs);
 
   return {
     clear() {
-      rings.clear();
-      spans = [];
+      tiers.clear();
+      [spans, firstMs] = [[], Infinity];
     },
 
     /** The latest of those whose samples have all been taken. */
     spans: () => spans,
-    noteSpan({ fromMs, toMs }: Required<Span>) {
-      const [before, after] = [spans.filter(([, to]) => to < fromMs - 1), spans.filter(([from]) => from > toMs + 1)];
-      const ends = [fromMs, toMs, ...spans.slice(before.length, spans.length - after.length).flat()];
-      const joined: Spans = [...before, [Math.min(...ends), Math.max(...ends)], ...after];
-      spans = joined.slice(-MOST_TRACED_SPANS);
-    },
+    noteSpan: ({ fromMs, toMs }: Required<Span>) =>
+      void (spans = inEither(spans, [[fromMs, toMs]]).slice(-MOST_TRACED_SPANS)),
 
-    take({ channels, tMs, columns }: SampleBlock) {
-      channels.forEach((channel, index) => {
-        const ring = rings.get(keyOf(channel)) ?? Array(BUCKETS).fill(undefined);
-        rings.set(keyOf(channel), ring);
-        columns[index].forEach((value, row) => {
-          if (Number.isNaN(value)) return;
-          const bucket = Math.floor(tMs[row] / BUCKET_MS);
-          const held = ring[slotOf(bucket)];
-          if (!held || held.bucket < bucket) ring[slotOf(bucket)] = { bucket, min: value, max: value };
-          else if (held.bucket === bucket)
-            [held.min, held.max] = [Math.min(held.min, value), Math.max(held.max, value)];
-        });
-      });
-    },
+    take: (block: SampleBlock) => takeInto(['fine', 'coarse'], block),
+    takeThinned: (block: SampleBlock) => takeInto(['coarse'], block),
+    wholeMs,
 
-    trace(channel: Channel, untilMs: number, spanMs: number, mostSteps: number): RecentTrace {
+    /** An infinite span is all that there is. */
+    trace(channel: Channel, untilMs: number, wantedMs: number, mostSteps: number): RecentTrace {
+      const isWhole = wantedMs === Infinity;
+      const spanMs = isWhole ? wholeMs(untilMs) : wantedMs;
+      const tier = (tiers.get(keyOf(channel)) ?? createTiers())[spanMs > TRACED_MS ? 'coarse' : 'fine'];
       // A step outlasts a slow channel's period, or its trace would be dotted with gaps.
-      const perStep = Math.ceil(Math.max(spanMs / mostSteps, 1200 / Math.max(1, channel.rateHz)) / BUCKET_MS);
-      const steps = Array<Extremes | null>(Math.floor(spanMs / BUCKET_MS / perStep)).fill(null);
-      const firstStep = Math.floor(untilMs / BUCKET_MS / perStep) - steps.length + 1;
-      for (const held of rings.get(keyOf(channel)) ?? []) {
-        const step = held ? Math.floor(held.bucket / perStep) - firstStep : -1;
-        if (!held || !(step in steps)) continue;
-        const { min, max } = steps[step] ?? held;
-        steps[step] = { min: Math.min(min, held.min), max: Math.max(max, held.max) };
-      }
+      const perStep = Math.ceil(Math.max(spanMs / mostSteps, 1200 / Math.max(1, channel.rateHz)) / tier.stepMs);
+      const stepAt = (tMs: number) => Math.floor(tMs / tier.stepMs / perStep);
+      const count = isWhole ? stepAt(untilMs) - stepAt(untilMs - spanMs) + 1 : stepAt(spanMs);
+      const steps = range(count || 0).map((step) => tier.over((stepAt(untilMs) - count + 1 + step) * perStep, perStep));
       const ends = steps.flatMap((step) => (step ? [step.min, step.max] : []));
       return { steps, min: Math.min(...ends), max: Math.max(...ends) };
     },

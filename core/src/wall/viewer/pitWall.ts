@@ -1,9 +1,9 @@
-import { orderBy, uniqBy } from 'es-toolkit';
+import { chunk, orderBy, uniqBy } from 'es-toolkit';
 import { watched } from '../../base/watched.ts';
 import { createRedial } from '../../links/redial.ts';
 import { apiOf, type ApiPorts } from '../../ourServer/api.ts';
 import { askForLink } from '../links.ts';
-import type { CatchUp, WallEvent } from '../wire/downlink.ts';
+import { ACKNOWLEDGED_AT_A_TIME, type CatchUp, type WallEvent } from '../wire/downlink.ts';
 import type { Order, SentOrder } from '../wire/orders.ts';
 import { CLOSE_CODES, DEAD_AFTER_MS, dial, type Closure, type OpenSocket, type Credentials } from '../wire/socket.ts';
 import { wallLink, type LinkRole } from '../wire/team.ts';
@@ -40,7 +40,7 @@ export function createPitWall(ports: ApiPorts & { openSocket: OpenSocket }, cred
   const racePorts = { clock, call, crewName: crewName.get, catchUp };
   let socket: ReturnType<typeof dial> | undefined;
   let heardMs = 0;
-  let tracedCarId: string | undefined;
+  let traced: readonly WatchedCar[] = [];
   let viewerToken: string | undefined;
 
   function onClose({ code, reason }: Closure = {}) {
@@ -64,7 +64,7 @@ export function createPitWall(ports: ApiPorts & { openSocket: OpenSocket }, cred
     if (phase !== 'open' || !team) return;
     const pages = team.cars.flatMap((car) => car.pagesToCatchUp());
     const races = team.cars.flatMap((car) => car.race.sync.toCatchUp());
-    const traces = team.cars.find(({ id }) => id === tracedCarId)?.tracesToCatchUp();
+    const traces = traced.some((car) => car.lacksTraces()) ? traced.flatMap((car) => car.tracesToCatchUp()) : undefined;
     if (pages.length + races.length > 0 || traces)
       socket?.send(JSON.stringify({ pages, traces, ...(races.length > 0 && { races }) } satisfies CatchUp));
   }
@@ -122,12 +122,19 @@ export function createPitWall(ports: ApiPorts & { openSocket: OpenSocket }, cred
         onClose();
       };
     },
-    /** The car whose last ten minutes are kept whole. The others have only what came live. */
-    trace(car: WatchedCar) {
-      if (car.id === tracedCarId) return;
-      tracedCarId = car.id;
-      car.missTraces();
+    /** The one or two cars whose traces are kept whole. The others have only what came live. */
+    trace(...cars: WatchedCar[]) {
+      for (const car of cars) if (!traced.includes(car)) car.missTraces();
+      traced = cars;
       catchUp();
+    },
+    /** Silences what is sounding for a car: here at once, and with a crew link on every wall of the team. */
+    async acknowledge(car: WatchedCar) {
+      const ids = car.sounding.alarms.get().map(({ id }) => id);
+      car.sounding.settle(ids);
+      if (state.get().team?.role !== 'crew') return;
+      for (const alarmIds of chunk(ids, ACKNOWLEDGED_AT_A_TIME))
+        await call('POST', `cars/${car.id}/acknowledgements`, { alarmIds });
     },
     send: (carId: string, order: Order) => call<SentOrder>('POST', `cars/${carId}/orders`, order),
     cutOffPhone: (carId: string) => call('DELETE', `cars/${carId}/token`),

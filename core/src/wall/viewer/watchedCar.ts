@@ -1,15 +1,13 @@
 import { isEqual, omit } from 'es-toolkit';
 import { watched } from '../../base/watched.ts';
-import type { Channel } from '../../channels/channel.ts';
+import { isMath, type Channel } from '../../channels/channel.ts';
 import { createChooser } from '../../channels/choice/chooser.ts';
 import { withChoice } from '../../channels/choice/layout.ts';
 import { correctChannels, createCorrector, type Correction } from '../../channels/corrections.ts';
 import { createReadings, STALE_AFTER_MS } from '../../channels/readings.ts';
 import { forEachSample } from '../../channels/sample.ts';
-import { withCorrections } from '../../sessions/correctedReader.ts';
-import type { SampleReader } from '../../sessions/session.ts';
 import { createWallRace, NO_RACE_ON_WALL, type RaceOnWall, type RacePorts } from '../race/wallRace.ts';
-import { decodeBatch } from '../wire/batch.ts';
+import { decodeBatch, type BatchOnWire } from '../wire/batch.ts';
 import type { CarOnWire, CatchUp, Report, Run, WallEvent } from '../wire/downlink.ts';
 import { digestedPage, type Page, type PagedRecord } from '../wire/record.ts';
 import { PULSE_MS } from '../wire/socket.ts';
@@ -17,6 +15,7 @@ import { carStatusSchema, type CarStatus } from '../wire/status.ts';
 import { summaryOf } from '../wire/summary.ts';
 import { recordOf, withDefaults } from './archive.ts';
 import { createHistory } from './history.ts';
+import { createSounding } from './sounding.ts';
 
 export interface CarState {
   /** As last reported, however long ago, with the race as the team has changed it since. */
@@ -51,6 +50,8 @@ export function watchCar(ports: RacePorts, { id, number }: CarOnWire) {
   let corrector = createCorrector([]);
   let chooser = createChooser();
   const pages = new Map<string, Page>();
+  const sounding = createSounding();
+  let mathValues: number[] = [];
   let unasked = { pages: true, traces: true };
   let deltaMs = NaN;
   let lastSampleMs = -Infinity;
@@ -80,6 +81,7 @@ export function watchCar(ports: RacePorts, { id, number }: CarOnWire) {
     unasked = { pages: true, traces: true };
     if (sessionId === state.get().sessionId) return;
     pages.clear();
+    history.clear();
     state.patch({ sessionId, record: UNHEARD.record });
     race.sync.turnTo(sessionId);
   }
@@ -94,8 +96,32 @@ export function watchCar(ports: RacePorts, { id, number }: CarOnWire) {
     const { block: choose } = createChooser();
     for (const batch of batches) {
       history.take(choose(corrector.block(decodeBatch(batch, channelLists[batch.channelListId]))));
+      if (batch.math) history.take(decodeBatch(batch.math, channelLists[batch.math.channelListId]));
       history.noteSpan(batch);
     }
+  }
+
+  function takeTrends({ batches, channelLists, spans }: Extract<WallEvent, { type: 'trends' }>) {
+    for (const batch of batches) {
+      const block = decodeBatch(batch, channelLists[batch.channelListId]);
+      history.takeThinned(block.channels.some(isMath) ? block : createChooser().block(corrector.block(block)));
+    }
+    for (const [fromMs, toMs] of spans) history.noteSpan({ fromMs, toMs });
+  }
+
+  function listMath(math: readonly Channel[]) {
+    for (const { name } of readings.computed.get()) readings.withdraw(name);
+    math.forEach((channel, column) =>
+      readings.publishMoving(channel, () => (isFresh() ? (mathValues[column] ?? NaN) : NaN)),
+    );
+    mathValues = [];
+    return math;
+  }
+
+  function takeMath({ math }: BatchOnWire) {
+    const block = run?.math && math?.channelListId === run.math.channelListId && decodeBatch(math, run.math.channels);
+    mathValues = block ? block.columns.map((values) => values[values.length - 1]) : [];
+    if (block) history.take(block);
   }
 
   function forgetTraces() {
@@ -104,7 +130,9 @@ export function watchCar(ports: RacePorts, { id, number }: CarOnWire) {
   }
 
   function listChannels(corrections = state.get().corrections) {
-    state.patch({ corrections, ...(run && { channels: withChoice(correctChannels(run.channels, corrections)) }) });
+    const measured = run && withChoice(correctChannels(run.channels, corrections));
+    const math = listMath(run?.math?.channels ?? []);
+    state.patch({ corrections, ...(measured && { channels: [...measured, ...math] }) });
   }
 
   function takeCorrections(corrections: readonly Correction[]) {
@@ -121,6 +149,7 @@ export function watchCar(ports: RacePorts, { id, number }: CarOnWire) {
     // Samples that the phone has, and we have not, do not make what we show any younger.
     if (Number.isNaN(at.sample)) at.sample = at.word - (sampleAgeMs ?? NaN);
     takeCorrections(status.corrections);
+    sounding.hear(heard, ageMs);
     readings.setStuck(status.alarms.flatMap(({ side, channel }) => (side === 'stuck' ? channel.name : [])));
     // One that was begun by hand may have no samples to name it.
     if (status.session && status.session.id !== state.get().sessionId) openSession(status.session.id);
@@ -143,6 +172,7 @@ export function watchCar(ports: RacePorts, { id, number }: CarOnWire) {
     history.take(block);
     history.noteSpan(batch);
     forEachSample(block, readings.take);
+    takeMath(batch);
   }
 
   /** Ignores what concerns another car. */
@@ -154,6 +184,10 @@ export function watchCar(ports: RacePorts, { id, number }: CarOnWire) {
         run = event.run;
         listChannels();
         return run.sessionId && run.sessionId !== state.get().sessionId ? openSession(run.sessionId) : undefined;
+      case 'trends':
+        return takeTrends(event);
+      case 'acknowledged':
+        return sounding.settle(event.alarmIds);
       case 'batch':
         return takeBatch(event);
       case 'report':
@@ -174,12 +208,13 @@ export function watchCar(ports: RacePorts, { id, number }: CarOnWire) {
     number,
     state,
     readings,
+    sounding,
+    formulas: () => run?.math?.formulas ?? [],
     history,
     race,
-    /** Reads the car's sessions on the server as the car itself does. */
-    corrected: (archived: SampleReader) => withCorrections(archived, () => state.get().corrections),
     take,
     takeSnapshot(car: CarOnWire) {
+      sounding.settle(car.acknowledged);
       run = car.run;
       race.sync.startAgain();
       listChannels();
@@ -194,11 +229,12 @@ export function watchCar(ports: RacePorts, { id, number }: CarOnWire) {
       unasked.pages = false;
       return sessionId && isDue ? [{ sessionId, summary: summaryOf([...pages.values()].map(digestedPage)) }] : [];
     },
-    tracesToCatchUp(): CatchUp['traces'] {
-      if (!run?.sessionId || !unasked.traces) return undefined;
+    tracesToCatchUp(): NonNullable<CatchUp['traces']> {
+      if (!run?.sessionId) return [];
       unasked.traces = false;
-      return { sessionId: run.sessionId, spans: history.spans() };
+      return [{ sessionId: run.sessionId, spans: history.spans() }];
     },
+    lacksTraces: () => unasked.traces && Boolean(run?.sessionId),
     missTraces: () => void (unasked.traces = true),
     /** The car's session clock. NaN until it has been heard, like the age. */
     nowMs,

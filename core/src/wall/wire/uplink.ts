@@ -3,6 +3,7 @@ import { z } from 'zod';
 import { UserError } from '../../base/errors.ts';
 import { channelSchema } from '../../channels/channel.ts';
 import type { Entry } from '../../database/entry.ts';
+import { MOST_MATH_CHANNELS, mathChannelSchema } from '../../math/mathChannel.ts';
 import type { Word } from '../../official/word.ts';
 import type { StoredBatches } from './batch.ts';
 import { cardSchema, shelfNameSchema, type Changes, type ListedSession } from './listing.ts';
@@ -34,6 +35,13 @@ const sessionSchema = z.object({
   startedUtcMs: z.number().min(0).max(1e14),
 });
 
+/** A car's math channels, and the formulas by which a wall adds them to stored laps. */
+const mathSchema = z.object({
+  channels: z.array(channelSchema.extend({ recipe: z.number().optional() })).max(MOST_MATH_CHANNELS),
+  formulas: z.array(mathChannelSchema).max(MOST_MATH_CHANNELS),
+});
+
+export type MathOnWire = z.infer<typeof mathSchema>;
 export type SessionOnWire = z.infer<typeof sessionSchema>;
 
 /** Whose entries: a session's, or those on a shelf. */
@@ -46,6 +54,7 @@ const messageSchema = z.discriminatedUnion('type', [
     type: z.literal('run'),
     session: sessionSchema.nullable(),
     channels: channelsSchema,
+    math: mathSchema.optional(),
     fromMs: momentSchema,
   }),
   /** `lateS` is how old the car expects its last sample to be on arrival. */
@@ -54,6 +63,7 @@ const messageSchema = z.discriminatedUnion('type', [
     deltaMs: z.number().nullable(),
     lateS: z.int().min(0).default(0),
     lacksPosition: lacksPositionSchema,
+    math: z.base64().optional(),
   }),
   /** Names the fills that follow. */
   z.object({ type: z.literal('backfill'), session: sessionSchema, channels: channelsSchema }),
@@ -145,14 +155,15 @@ const LINE_END = 10;
 /** Batches are most of what is sent, so they go without field names. One that is on time and whole has only its delta. */
 function shortened(message: UplinkMessage) {
   if (message.type !== 'batch') return message;
-  const { deltaMs, lateS, lacksPosition } = message;
+  const { deltaMs, lateS, lacksPosition, math } = message;
+  if (math) return [deltaMs, lateS ?? 0, lacksPosition ?? false, math];
   return lacksPosition ? [deltaMs, lateS, lacksPosition] : lateS ? [deltaMs, lateS] : deltaMs;
 }
 
 function inFull(head: unknown) {
   if (head instanceof Object && !Array.isArray(head)) return head;
-  const [deltaMs, lateS, lacksPosition] = [head].flat();
-  return { type: 'batch', deltaMs, lateS, lacksPosition };
+  const [deltaMs, lateS, lacksPosition, math] = [head].flat();
+  return { type: 'batch', deltaMs, lateS, lacksPosition, math };
 }
 
 /** A line of JSON, then a payload of encoded samples. */

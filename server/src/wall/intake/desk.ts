@@ -11,6 +11,7 @@ import type { Quota } from '../quota.ts';
 import { channelListIdOf, sessionShelf } from '../sessionShelf.ts';
 
 export const NO_CHANNELS = 'Samples came before their channel list.';
+export const OUTSIDE_SPAN = 'Samples lie outside their span.';
 
 export type Handlers = {
   [Message in UplinkMessage as Message['type']]?: (message: Message, payload: Uint8Array) => Promise<ReplyTo<Message>>;
@@ -55,7 +56,7 @@ export function createDesk(wall: Wall, { teamId, carId }: Access, quota: Quota, 
     },
 
     async store(sessionId: string, batch: Batch, lacksPosition: boolean) {
-      await quota.claim('samples', batch.data.length);
+      await quota.claim('samples', batch.data.length + (batch.math?.data.length ?? 0));
       await shelfOf(sessionId).addBatch(batch, lacksPosition);
     },
   };

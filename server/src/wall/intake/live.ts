@@ -1,6 +1,6 @@
 import { UserError } from '@rtd/core/base/errors';
 import type { Channel } from '@rtd/core/channels/channel';
-import { batchOnWire } from '@rtd/core/wall/wire/batch';
+import { batchOnWire, type Batch } from '@rtd/core/wall/wire/batch';
 import type { Run } from '@rtd/core/wall/wire/downlink';
 import { carStatusSchema, type CarStatus } from '@rtd/core/wall/wire/status';
 import { momentSchema, type SessionOnWire } from '@rtd/core/wall/wire/uplink';
@@ -10,7 +10,8 @@ import { noteReceipt } from '../orders.ts';
 import { NoRoom } from '../quota.ts';
 import { noteEditsTaken } from '../race/editLog.ts';
 import { dateOf } from '../race/raceEdits.ts';
-import { checked, NO_CHANNELS, type Desk, type Handlers } from './desk.ts';
+import { mathListIdOf } from '../sessionShelf.ts';
+import { checked, NO_CHANNELS, OUTSIDE_SPAN, type Desk, type Handlers } from './desk.ts';
 
 /** The present, which only a car sends. */
 export function liveHandlers(desk: Desk, car: Access & { carId: string }): Handlers {
@@ -29,13 +30,15 @@ export function liveHandlers(desk: Desk, car: Access & { carId: string }): Handl
     const shelf = await desk.open(unshelved.session, unshelved.channels);
     await shelf.moveTo(carId);
     await shelf.addChannelList(unshelved.channels);
+    if (run?.math) await shelf.addChannelList(run.math.channels, run.math.channelListId);
     unshelved = undefined;
   }
 
   return {
-    async run({ session, channels, fromMs }) {
+    async run({ session, channels, math, fromMs }) {
       nextMs = fromMs;
       run = { sessionId: session?.id ?? null, ...desk.name(channels) };
+      if (math) run.math = { ...math, channelListId: mathListIdOf(math.channels) };
       const json = withinLimit(run);
       unshelved = session ? { session, channels: run.channels } : undefined;
       await shelveRun().catch(passOverNoRoom);
@@ -43,10 +46,20 @@ export function liveHandlers(desk: Desk, car: Access & { carId: string }): Handl
       await publish({ type: 'run', carId, run });
     },
 
-    async batch({ deltaMs, lateS, lacksPosition }, data) {
+    async batch({ deltaMs, lateS, lacksPosition, math }, data) {
       if (!run) throw new UserError(NO_CHANNELS);
       const { sessionId, channelListId, channels } = run;
-      const batch = { fromMs: nextMs, toMs: desk.unpack(data, channels, nextMs).tMs.at(-1)!, channelListId, data };
+      const batch: Batch = {
+        fromMs: nextMs,
+        toMs: desk.unpack(data, channels, nextMs).tMs.at(-1)!,
+        channelListId,
+        data,
+      };
+      if (math && run.math) {
+        const bytes = Buffer.from(math, 'base64');
+        if (desk.unpack(bytes, run.math.channels, nextMs).tMs.at(-1)! > batch.toMs) throw new UserError(OUTSIDE_SPAN);
+        batch.math = { channelListId: run.math.channelListId, data: math };
+      }
       nextMs = checked(momentSchema, batch.toMs) + 1;
       await publish({ type: 'batch', carId, deltaMs, lateS, ...batchOnWire(batch) });
       if (!sessionId) return;

@@ -11,9 +11,8 @@ import { changesFor } from '../changes.ts';
 import { entryShelf, type EntryOwner } from '../entryShelf.ts';
 import { fillTopic } from '../relay.ts';
 import { addPosition } from './addPosition.ts';
-import { bytesOf, checked, NO_CHANNELS, type Desk, type Handlers } from './desk.ts';
+import { bytesOf, checked, NO_CHANNELS, OUTSIDE_SPAN, type Desk, type Handlers } from './desk.ts';
 
-const OUTSIDE_SPAN = 'Samples lie outside their span.';
 /** What reading one counts for in the socket's rate. */
 const BYTES_FOR_A_DIGEST = 50;
 

@@ -15,7 +15,7 @@ export const stintAndFuel: WallPanel = {
   title: 'Stint and fuel',
   detail: 'The driver’s time in the car, and the laps left in the tank',
   span: { columns: 9, rows: 4 },
-  least: { width: 330, height: 128 },
+  least: { width: 300, height: 128 },
   View: ({ subject: { car } }) => (
     <Row align="stretch" style={GROWS}>
       <RacePart as={StintTile} car={car} style={HALF} />

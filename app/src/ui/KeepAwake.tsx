@@ -12,6 +12,6 @@ export function KeepAwake() {
     );
     return () => watch.remove();
   }, []);
-  useKeepAwake(`dash ${returns}`, { suppressDeactivateWarnings: true });
+  useKeepAwake(`screen ${returns}`, { suppressDeactivateWarnings: true });
   return null;
 }
