@@ -38,6 +38,13 @@ for (const size of ['upright', 'laptop']) {
     ]);
     expect(corner.width / chart.width).toBeGreaterThan(0.8);
 
+    if (hasReferenceData && size === 'laptop') {
+      await expect(page.getByTestId('aerial')).toHaveCount(0);
+      await page.getByRole('switch', { name: 'Aerial imagery' }).click();
+      await expect(page.getByTestId('aerial').first()).toBeAttached();
+      await expect(page.getByText('Imagery: USDA, USGS The National Map')).toBeVisible();
+    }
+
     await button(page, 'Overlay another lap').click();
     await page
       .getByRole('dialog')

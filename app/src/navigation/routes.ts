@@ -1,8 +1,14 @@
-import { createNavigationContainerRef, useRoute, type NavigatorScreenParams } from '@react-navigation/native';
+import {
+  createNavigationContainerRef,
+  StackActions,
+  useRoute,
+  type NavigatorScreenParams,
+} from '@react-navigation/native';
 import { use } from 'react';
 import { carriedContext } from '../state/carried';
 import type { LiveState } from '../state/live';
 import { defineShared } from '../state/shared';
+import { hasSteps } from './steps';
 
 export type TabName = 'Dashboard' | 'Track' | 'Analysis' | 'Setup';
 
@@ -35,7 +41,9 @@ export function createRouter() {
     container,
     openScreen,
     openTab: (screen: TabName) => openScreen('Tabs', { screen }),
-    goBack: () => container.goBack(),
+    /** Leaves the screen, whatever steps were taken on it. */
+    goBack: () =>
+      hasSteps(container.getRootState()?.routes.at(-1)) ? container.dispatch(StackActions.pop()) : container.goBack(),
   };
 }
 

@@ -15,6 +15,7 @@ import { View } from 'react-native';
 import { AnalysisScreen } from '../analysis/AnalysisScreen';
 import { DashboardScreen } from '../dash/DashboardScreen';
 import { inView, isDashInView, useRouter, type RouteList, type TabName } from '../navigation/routes';
+import { withSteps } from '../navigation/steps';
 import { SetupScreen } from '../setup/SetupScreen';
 import { useLiveStore } from '../state/live';
 import { hasNoSource } from '../state/sources';
@@ -79,7 +80,7 @@ export function Navigation() {
       onStateChange={noteView}
     >
       <Frame>
-        <Stack.Navigator screenOptions={{ headerShown: false }}>
+        <Stack.Navigator UNSTABLE_router={withSteps} screenOptions={{ headerShown: false }}>
           <Stack.Screen name="Tabs" component={Tabs} />
           {SCREENS.map(({ name, title, component }) => (
             <Stack.Screen key={name} name={name} component={component} options={{ title }} layout={onTopOfTabs} />

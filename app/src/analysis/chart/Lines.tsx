@@ -4,7 +4,7 @@ import { areaOf, bandOf, leftOf, outlineOf, topOf, type Frame } from '@rtd/core/
 import { valueAt } from '@rtd/core/analysis/series';
 import { sizeOf, type Range } from '@rtd/core/channels/scale';
 import { clamp, compact, identity, range } from 'es-toolkit';
-import { memo, useDeferredValue } from 'react';
+import { memo, useDeferredValue, useState } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import Svg, { G } from 'react-native-svg';
 import { Filled, Outlined } from '../../charts/marks';
@@ -17,6 +17,7 @@ import { useScene, useViewport } from './scene';
 const TILE_WIDTH = 192;
 /** Each tile is drawn this much too wide and clipped, so that no seam shows. */
 const OVERLAP = 6;
+const GOLDEN_SHARE = 0.618;
 const POINT_INSET = 7;
 /** The laps that keep a line of their own beside a band. */
 const BESIDE_BAND = 2;
@@ -34,32 +35,39 @@ export interface Plot {
  * The lines are drawn in tiles, which a pan only slides, so that it draws no more than what comes into view. A zoom
  * stretches them until they have been drawn again.
  */
-export function PannedLines({ width, ...plot }: Plot) {
+export function PannedLines({ width, order, ...plot }: Plot & { order: number }) {
   const { viewport, axis } = useScene();
   const window = useViewport(viewport, identity<Range>);
-  const drawn = useDeferredValue(window);
   // A pan changes the size in its last digits.
-  const size = Number(sizeOf(drawn).toPrecision(9));
-  const tileAt = (fraction: number) => Math.floor((fraction * width) / size / TILE_WIDTH);
-  const [first, last] = [Math.max(0, tileAt(drawn.from) - 1), Math.min(tileAt(1), tileAt(drawn.to) + 1)];
-  const scaleX = Number((size / sizeOf(window)).toFixed(4));
-  const slid = (tile: number) => tile * TILE_WIDTH * scaleX - Math.round((window.from * width) / sizeOf(window));
-  const leftEdge =
-    scaleX === 1 ? slid : (tile: number) => leftOf((tile * TILE_WIDTH * size) / width, { across: window, width });
+  const wantedSize = Number(sizeOf(window).toPrecision(9));
+  const size = useDeferredValue(wantedSize);
+  const tileSize = (TILE_WIDTH * size) / width;
+
+  // Each strip looks ahead by another amount, so that they do not all draw a tile in the same frame.
+  const ahead = (order * GOLDEN_SHARE) % 1;
+  const tileAt = (fraction: number, beyond: number) => Math.floor(clamp(fraction / tileSize + beyond, 0, 1 / tileSize));
+  const wanted = { first: tileAt(window.from, -ahead), last: tileAt(window.to, ahead) };
+  const [held, hold] = useState(wanted);
+  const { first, last } = size === wantedSize ? wanted : held;
+  if (first !== held.first || last !== held.last) hold({ first, last });
+
+  const translateX = Math.round(leftOf(first * tileSize, { across: window, width }));
   return (
     <View aria-hidden style={[styles.plot, { width, height: plot.height }]}>
-      {range(first, last + 1).map((tile) => (
-        <View
-          key={tile}
-          testID="lines"
-          style={[styles.tile, { transform: [{ translateX: leftEdge(tile) }, { scaleX }] }]}
-        >
-          <Tile {...plot} tile={tile} perPixel={(size * axis.length) / width} />
-        </View>
-      ))}
+      <View testID="lines" style={[styles.layer, { transform: [{ translateX }, { scaleX: size / wantedSize }] }]}>
+        <Tiles {...plot} {...{ first, last }} perPixel={(size * axis.length) / width} />
+      </View>
     </View>
   );
 }
+
+const Tiles = memo(function Tiles({ first, last, ...plot }: Omit<TileProps, 'tile'> & { first: number; last: number }) {
+  return range(first, last + 1).map((tile) => (
+    <View key={tile} style={[styles.layer, { transform: [{ translateX: (tile - first) * TILE_WIDTH }] }]}>
+      <Tile {...plot} tile={tile} />
+    </View>
+  ));
+});
 
 type TileProps = Omit<Plot, 'width'> & { tile: number; perPixel: number };
 
@@ -119,7 +127,7 @@ const Tile = memo(function Tile({ strip, height, up, hasBand, tile, perPixel }: 
 
 const styles = StyleSheet.create({
   plot: { overflow: 'hidden' },
-  tile: {
+  layer: {
     position: 'absolute',
     width: TILE_WIDTH,
     transformOrigin: 'left',

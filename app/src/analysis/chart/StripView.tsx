@@ -35,9 +35,11 @@ function useScale(strip: Strip): Range {
 interface StripViewProps extends Omit<Plot, 'up'> {
   /** The strip that values are read from, since the one drawn may be only an outline. */
   atCursor: Strip;
+  /** Its place among the strips. */
+  order: number;
 }
 
-export const StripView = memo(function StripView({ atCursor, height: outerHeight, ...given }: StripViewProps) {
+export const StripView = memo(function StripView({ atCursor, order, height: outerHeight, ...given }: StripViewProps) {
   const theme = useTheme();
   const [title, onTitleLayout] = useSize();
   const { strip, width } = given;
@@ -52,7 +54,7 @@ export const StripView = memo(function StripView({ atCursor, height: outerHeight
       </Svg>
       <View style={[styles.rule, { backgroundColor: theme.bg }]} />
       <View style={styles.plot}>
-        <PannedLines {...plot} />
+        <PannedLines {...plot} order={order} />
       </View>
       {others.length > 0 ? (
         <SharedReadout strip={atCursor} units={uniq(strip.plotted.map((each) => each.units)).join(', ')} />

@@ -45,7 +45,7 @@ export function Strips({ strips, atCursor, hasBand }: StripsProps) {
               <StripView
                 key={index}
                 {...{ strip, width, hasBand }}
-                atCursor={atCursor[index]}
+                atCursor={atCursor[index]} order={index}
                 height={heightOf(strip)}
               />
             ))}

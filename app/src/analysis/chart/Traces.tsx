@@ -4,6 +4,7 @@ import { uniq } from 'es-toolkit';
 import { useMemo } from 'react';
 import { useUnits } from '../../state/preferences';
 import { Loaded } from '../../ui/Loaded';
+import { Stack } from '../../ui/stacks';
 import { useDetailed, useExactAtCursor, useOutlines, type Overlaid } from './longSession';
 import { useScene } from './scene';
 import { Strips } from './Strips';
@@ -17,10 +18,13 @@ interface TracesProps {
 /** Reads the channels and draws them. It fills its parent. */
 export function Traces(props: TracesProps) {
   const wanted = uniq(props.plans.flatMap(({ channels }) => channels));
+  const query = useOutlines(wanted);
+  // The last ones stay, dimmed, until the next have been read.
   return (
-    <Loaded query={useOutlines(wanted)} what="traces">
+    <Stack fill gap={0} aria-busy={query.isPlaceholderData} style={query.isPlaceholderData && { opacity: 0.5 }}>
+    <Loaded query={query} what="traces">
       {(loaded) => <LoadedTraces {...props} loaded={loaded} />}
-    </Loaded>
+    </Loaded></Stack>
   );
 }
 

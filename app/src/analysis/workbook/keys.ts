@@ -59,10 +59,13 @@ export const WORKBOOK_KEYS: Shortcut<Keyed>[] = [
   { shown: '?', does: 'List the keys', keys: { '?': ({ listKeys }) => listKeys() } },
 ];
 
-/** A field has every key, and a control its Space. */
+/** A field or a dialog has every key, a control its Space, and whatever scrolls sideways its arrows. */
 function isTaken({ key, target }: KeyboardEvent) {
-  const isIn = (selector: string) => target instanceof Element && target.closest(selector) !== null;
-  return isIn('input, textarea, video') || (key === ' ' && isIn('button, [role=radio], [role=switch], [role=tab]'));
+  if (!(target instanceof Element)) return false;
+  if (target.closest('input, textarea, video, [role=dialog]')) return true;
+  if (key === ' ') return target.closest('button, [role=radio], [role=switch], [role=tab]') !== null;
+  const scrolls = getComputedStyle(target).overflowX === 'auto' && target.scrollWidth > target.clientWidth;
+  return scrolls && key.startsWith('Arrow');
 }
 
 /** A ref for the workbook's view. In a browser the keys work wherever the focus is, while that is what is on show. */
