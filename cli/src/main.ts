@@ -1,6 +1,6 @@
 import { messageOf, UserError } from '@rtd/core/base/errors';
 import { readdirSync } from 'node:fs';
-import { enableCompileCache } from 'node:module';
+import { createRequire, enableCompileCache } from 'node:module';
 import { oneLine } from './terminal.ts';
 
 /** Each file in commands/ is one, named after it. Only the one asked for is loaded. */
@@ -10,7 +10,8 @@ export interface Command {
 }
 
 const names = readdirSync(new URL('commands', import.meta.url)).flatMap((file) => /^(\w+)\.ts$/.exec(file)?.[1] ?? []);
-const load = (name: string): Promise<Command> => import(`./commands/${name}.ts`);
+// Node loads a graph of modules a quarter faster when it need not wait between them.
+const load = (name: string): Command => createRequire(import.meta.url)(`./commands/${name}.ts`);
 const [name = 'help', ...args] = process.argv.slice(2);
 
 enableCompileCache();
@@ -18,10 +19,10 @@ enableCompileCache();
 process.stdout.on('error', (error: NodeJS.ErrnoException) => process.exit(error.code === 'EPIPE' ? 0 : 1));
 
 try {
-  if (['help', '--help', '-h'].includes(name)) for (const each of names) console.log((await load(each)).usage);
+  if (['help', '--help', '-h'].includes(name)) for (const each of names) console.log(load(each).usage);
   else if (!names.includes(name)) throw new UserError(`Unknown command "${name}". Try ${names.join(', ')}.`);
-  else if (args.includes('--help')) console.log((await load(name)).usage);
-  else await (await load(name)).run(args);
+  else if (args.includes('--help')) console.log(load(name).usage);
+  else await load(name).run(args);
 } catch (error) {
   console.error(oneLine(messageOf(error)));
   process.exitCode = 1;

@@ -9,6 +9,9 @@ import { columnNamed } from '../reading/sheet.ts';
 import { TextBytes, utf8 } from './textBytes.ts';
 import type { ExportFormat, ExportSource } from './writer.ts';
 
+const LINE_END = 10;
+const COMMA = 44;
+
 /** A column that the session does not hold, worked out from each row's time. Times come in order. */
 interface Added {
   channel: Channel;
@@ -62,12 +65,12 @@ const isTaken = (channels: readonly Channel[], wanted: string) =>
 
 /** Each column is one of the block's own, by its index, or an added one. */
 function rowsOf({ channels, tMs, columns: own }: SampleBlock, columns: readonly (number | Added)[], out: TextBytes) {
+  const values = columns.map((column) => (typeof column === 'number' ? own[column] : tMs.map(column.valueAt)));
+  const decimals = columns.map((column) => (typeof column === 'number' ? channels[column] : column.channel).precision);
   for (let row = 0; row < tMs.length; row++) {
-    for (let index = 0; index < columns.length; index++) {
-      const column = columns[index];
-      if (typeof column === 'number') out.number(own[column][row], channels[column].precision);
-      else out.number(column.valueAt(tMs[row]), column.channel.precision);
-      out.text(index === columns.length - 1 ? '\n' : ',');
+    for (let index = 0; index < values.length; index++) {
+      out.number(values[index][row], decimals[index]);
+      out.letter(index === values.length - 1 ? LINE_END : COMMA);
     }
   }
   return out.take();

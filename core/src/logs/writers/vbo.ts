@@ -10,6 +10,7 @@ import type { ExportFormat, ExportSource } from './writer.ts';
 
 /** Readers take fewer than four satellites for no fix, so a position without a count is given this many. */
 const UNCOUNTED_SATELLITES = 8;
+const SPACE = 32;
 
 const signed = (minutes: number) => (minutes < 0 ? '' : '+') + minutes.toFixed(6);
 
@@ -78,7 +79,7 @@ export const vboWriter: ExportFormat = {
       writeStandardCells(fix, out);
       // The format has no empty cell, so a channel holds its last value.
       for (const { index, precision } of extras) {
-        out.text(' ');
+        out.letter(SPACE);
         out.number(Number.isFinite(fix.latest[index]) ? fix.latest[index] : 0, precision);
       }
       out.text('\r\n');
