@@ -1,4 +1,4 @@
-import { once } from 'es-toolkit';
+import { identity, once } from 'es-toolkit';
 import { textCell } from '../../base/spreadsheetText.ts';
 import type { Channel } from '../../channels/channel.ts';
 import { indexOfMeaning } from '../../channels/meanings.ts';
@@ -24,20 +24,21 @@ const added = (name: string, units: string, precision: number, valueAt: Added['v
 });
 
 function lapColumns(laps: readonly Lap[]): Added[] {
-  let count = 0;
-  function finishedBy(tMs: number) {
-    while (count < laps.length && laps[count].endMs <= tMs) count++;
-    return count;
+  /** Each column goes through the times by itself, so each keeps its own count. */
+  function byLapsFinished(valueOf: (count: number, tMs: number) => number) {
+    let count = 0;
+    return (tMs: number) => {
+      while (count < laps.length && laps[count].endMs <= tMs) count++;
+      return valueOf(count, tMs);
+    };
   }
+  const lapMinutes = (count: number) => (laps[count - 1]?.timeMs ?? 0) / 60_000;
+  const elapsedMinutes = (count: number, tMs: number) =>
+    Math.max(0, tMs - (laps[count - 1]?.endMs ?? laps[0].startMs)) / 60_000;
   return [
-    added('LapCount', '', 0, finishedBy),
-    added('LapTime', 'Min', 5, (tMs) => (laps[finishedBy(tMs) - 1]?.timeMs ?? 0) / 60_000),
-    added(
-      'ElapsedTime',
-      'Min',
-      5,
-      (tMs) => Math.max(0, tMs - (laps[finishedBy(tMs) - 1]?.endMs ?? laps[0].startMs)) / 60_000,
-    ),
+    added('LapCount', '', 0, byLapsFinished(identity)),
+    added('LapTime', 'Min', 5, byLapsFinished(lapMinutes)),
+    added('ElapsedTime', 'Min', 5, byLapsFinished(elapsedMinutes)),
   ];
 }
 
