@@ -3,6 +3,7 @@ import { formatNumber } from '@rtd/core/channels/numbers';
 import { ticksOf } from '@rtd/core/channels/scale';
 import { clamp } from 'es-toolkit';
 import { Fragment } from 'react';
+import { Platform } from 'react-native';
 import { Line, Path, Text, type TextProps } from 'react-native-svg';
 import { mix } from '../ui/colour';
 import { useTheme } from '../ui/theme';
@@ -10,6 +11,9 @@ import { fonts, SLANT_DEG, space } from '../ui/tokens';
 
 /** Room at a chart's left for the numbers of its scale. */
 export const GUTTER = 46;
+
+/** For a view that changes on every frame. A browser then keeps its picture apart, and paints nothing else again. */
+export const OWN_LAYER: object | undefined = Platform.select({ web: { willChange: 'transform' } });
 
 const IN_PIXELS = `scale(${1 / PATH_UNITS})`;
 const LEVEL_EVERY_PX = 22;

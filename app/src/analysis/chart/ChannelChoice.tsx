@@ -22,7 +22,6 @@ import { Text, type TextProps } from '../../ui/Text';
 /** A remembered choice among a session's channels. */
 export function useChannelChoice(choice: ChannelChoice, channels: Channel[]) {
   const [remembered, remember] = usePreference(choice);
-  const units = useUnits();
   const chosen = chosenChannels(channels, remembered, choice);
   const choose = (picked: Channel[]) =>
     remember(
@@ -32,17 +31,7 @@ export function useChannelChoice(choice: ChannelChoice, channels: Channel[]) {
         remembered,
       ),
     );
-  return {
-    channels,
-    chosen,
-    choose,
-    /** For a Select or a ChoiceSheet of one channel. */
-    single: {
-      options: channels.map((channel) => channelOption(channel, units)),
-      value: chosen[0],
-      onChange: (channel: Channel) => remember([channel.name]),
-    },
-  };
+  return { channels, chosen, choose };
 }
 
 export const channelOption = (channel: Channel, units: UnitChoice) => ({

@@ -10,12 +10,16 @@ import { Row } from '../../ui/stacks';
 import { Text } from '../../ui/Text';
 import { useTheme } from '../../ui/theme';
 import { space } from '../../ui/tokens';
+import { HEADER } from './readouts';
 import { useAcross, useAtCursor, useScene } from './scene';
 import { useSlotTones } from './slots';
 
 const BAR = { strokeWidth: 3, strokeDasharray: '3 2' };
 const BAR_EVERY = 4;
 const SAMPLE_WIDTH = 18;
+
+/** The first strip's values lie between the second bar and the third. */
+const topOfBar = (slot: number) => BAR_EVERY * (slot + 0.5) + (slot < 2 ? 0 : HEADER - 2 * BAR_EVERY);
 
 function useDoubts() {
   const { comparison, axis } = useScene();
@@ -33,7 +37,7 @@ export function DoubtShades({ width, height }: { width: number; height: number }
     <Svg aria-hidden width={width} height={height} style={styles.shades}>
       {inView.map(({ slot, from, to }, index) => {
         const [left, right] = [from, to].map((place) => clamp(leftOf(place, { across, width }), 0, width));
-        const [size, y, colour] = [Math.max(1, right - left), BAR_EVERY * (slot + 0.5), theme[tones[slot]]];
+        const [size, y, colour] = [Math.max(1, right - left), topOfBar(slot), theme[tones[slot]]];
         return (
           <Fragment key={index}>
             <Rect x={left} width={size} height={height} fill={colour} fillOpacity={0.07} />

@@ -5,9 +5,9 @@ import { valueAt } from '@rtd/core/analysis/series';
 import { sizeOf, type Range } from '@rtd/core/channels/scale';
 import { clamp, compact, identity, range } from 'es-toolkit';
 import { memo, useDeferredValue, useState } from 'react';
-import { Platform, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Svg, { G } from 'react-native-svg';
-import { Filled, Outlined } from '../../charts/marks';
+import { Filled, Outlined, OWN_LAYER } from '../../charts/marks';
 import { mix } from '../../ui/colour';
 import { useTheme } from '../../ui/theme';
 import { useLineTone } from './lineTones';
@@ -131,7 +131,6 @@ const styles = StyleSheet.create({
     position: 'absolute',
     width: TILE_WIDTH,
     transformOrigin: 'left',
-    // A browser then keeps the picture, where it would paint it again for every frame.
-    ...Platform.select({ web: { willChange: 'transform' } }),
+    ...OWN_LAYER,
   },
 });

@@ -24,10 +24,11 @@ function useScale(strip: Strip): Range {
   const whole = useMemo(() => scaleOf(strip, { from: 0, to: axis.length }), [strip, axis]);
   const [outgrown, setOutgrown] = useState<Range>();
   const spills = useViewport(viewport, (part) => {
+    if (outgrown === fitted || (fitted.from <= whole.from && fitted.to >= whole.to)) return false;
     const { from, to } = extentOfStrip(strip, onAxis(part, axis));
     return (from < fitted.from && whole.from < fitted.from) || (to > fitted.to && whole.to > fitted.to);
   });
-  if (spills && outgrown !== fitted) setOutgrown(fitted);
+  if (spills) setOutgrown(fitted);
   const { from, to } = outgrown === fitted ? whole : fitted;
   return useMemo(() => ({ from, to }), [from, to]);
 }

@@ -1,5 +1,5 @@
 import type { Strip } from '@rtd/core/analysis/chart/strips';
-import { leftOf, topOf } from '@rtd/core/analysis/chart/thinning';
+import { topOf } from '@rtd/core/analysis/chart/thinning';
 import { valueAt } from '@rtd/core/analysis/series';
 import { NO_VALUE } from '@rtd/core/channels/numbers';
 import { clamp, sumBy } from 'es-toolkit';
@@ -13,7 +13,7 @@ import { space } from '../../ui/tokens';
 import { useBetween, BETWEEN_NAMES } from './between';
 import type { Plot } from './Lines';
 import { useLineTone } from './lineTones';
-import { useAcross, useCursor } from './scene';
+import { useCursor, useLeftOf } from './scene';
 
 export const HEADER = 24;
 const DOT = 9;
@@ -63,7 +63,7 @@ interface FollowingCursorProps extends Record<'place' | 'width' | 'height' | 'le
 /** Apart from the values, so that a pan moves them without writing them again. */
 function FollowingCursor({ label, texts, dot, place, width, height, leftmost, rightmost }: FollowingCursorProps) {
   const borderColor = useTheme().surface;
-  const left = leftOf(place, { across: useAcross(), width });
+  const left = useLeftOf(place, width);
   const translateX = clamp(GUTTER + left + space.s, leftmost, Math.max(leftmost, rightmost));
   return (
     <>

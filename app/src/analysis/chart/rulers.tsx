@@ -4,17 +4,17 @@ import { displayOf } from '@rtd/core/channels/display';
 import { formatLapTime, formatNumber } from '@rtd/core/channels/numbers';
 import { clockStep, roundStep, ticksOf } from '@rtd/core/channels/scale';
 import { clamp, minBy } from 'es-toolkit';
-import { Fragment } from 'react';
+import { Fragment, memo } from 'react';
 import { StyleSheet, View, type GestureResponderEvent } from 'react-native';
 import Svg, { Polygon } from 'react-native-svg';
-import { ChartText, GUTTER, slantedBox } from '../../charts/marks';
+import { ChartText, GUTTER, OWN_LAYER, slantedBox } from '../../charts/marks';
 import { useUnits } from '../../state/preferences';
 import { Slant } from '../../ui/Chip';
 import { Text } from '../../ui/Text';
 import { useTheme } from '../../ui/theme';
 import { fonts, space, touch } from '../../ui/tokens';
 import { Touch } from '../../ui/Touch';
-import { useAcross, useAtCursor, useCursor, useScene, useSecondCursor } from './scene';
+import { useAcross, useAtCursor, useCursor, useLeftOf, useScene, useSecondCursor } from './scene';
 
 const HEIGHT = 32;
 const CHIP = { top: 8, height: 20, width: 76 };
@@ -96,7 +96,7 @@ export function CornerShades({ width }: { width: number }) {
 }
 
 export function CursorLine({ width }: { width: number }) {
-  const translateX = leftOf(useCursor(), { across: useAcross(), width });
+  const translateX = useLeftOf(useCursor(), width);
   const line = { left: GUTTER - 0.5, width: 1, backgroundColor: useTheme().muted, transform: [{ translateX }] };
   return translateX >= 0 && translateX <= width && <View style={[styles.upright, line]} />;
 }
@@ -105,10 +105,10 @@ export function CursorLine({ width }: { width: number }) {
 export function SecondCursor({ width }: { width: number }) {
   const { axis } = useScene();
   const backgroundColor = useTheme().warn;
-  const [secondMs, cursor, frame] = [useSecondCursor(), useCursor(), { across: useAcross(), width }];
+  const secondMs = useSecondCursor();
+  const [at, cursorAt] = [useLeftOf(axis.placeOf(secondMs ?? 0), width), useLeftOf(useCursor(), width)];
   if (secondMs === undefined) return null;
-  const at = leftOf(axis.placeOf(secondMs), frame);
-  const ends = [at, leftOf(cursor, frame)].map((left) => clamp(left, 0, width));
+  const ends = [at, cursorAt].map((left) => clamp(left, 0, width));
   const shade = { left: GUTTER + Math.min(...ends), width: Math.abs(ends[1] - ends[0]), opacity: 0.06 };
   return (
     <>
@@ -147,6 +147,14 @@ function useCursorGap() {
   });
 }
 
+const Tick = memo(function Tick({ left, words }: { left: number; words: string }) {
+  return (
+    <ChartText x={TICK_EVERY_PX + left} y={space.xs + CHIP.height / 2}>
+      {words}
+    </ChartText>
+  );
+});
+
 export function AxisRuler({ width }: { width: number }) {
   const { toShown, format, stepOf } = useAxisWording();
   const { from, to } = useAcross();
@@ -154,20 +162,22 @@ export function AxisRuler({ width }: { width: number }) {
   const cursor = toShown(useCursor());
   const chipLeft = clamp(leftOf(cursor, frame), 0, width + space.s - CHIP.width / 2);
   const { values, decimals } = ticksOf(frame.across, width / TICK_EVERY_PX, stepOf);
+  // The numbers keep their places among themselves, so that a pan only slides them.
+  const firstLeft = leftOf(values[0] ?? 0, frame);
   const gap = useCursorGap();
   const { text, surface } = useTheme();
   const isClear = (left: number) => Math.abs(left - chipLeft) > CHIP.width * 0.8 && left < width - space.s;
   return (
     <View style={styles.ruler}>
-      <Svg aria-hidden width={GUTTER + width + space.l} height={HEIGHT}>
-        {values
-          .filter((value) => isClear(leftOf(value, frame)))
-          .map((value) => (
-            <ChartText key={value} x={GUTTER + leftOf(value, frame)} y={space.xs + CHIP.height / 2}>
-              {format(value, decimals)}
-            </ChartText>
-          ))}
-      </Svg>
+      <View aria-hidden style={[styles.ticks, { transform: [{ translateX: Math.round(firstLeft) }] }]}>
+        <Svg width={width + 2 * TICK_EVERY_PX} height={HEIGHT}>
+          {values
+            .filter((value) => isClear(leftOf(value, frame)))
+            .map((value) => (
+              <Tick key={value} left={Math.round(leftOf(value, frame) - firstLeft)} words={format(value, decimals)} />
+            ))}
+        </Svg>
+      </View>
       {gap && (
         <Text
           kind="small"
@@ -189,10 +199,11 @@ export function AxisRuler({ width }: { width: number }) {
 }
 
 const styles = StyleSheet.create({
-  ruler: { height: HEIGHT },
+  ruler: { height: HEIGHT, overflow: 'hidden' },
+  ticks: { position: 'absolute', left: GUTTER - TICK_EVERY_PX, ...OWN_LAYER },
   gap: { position: 'absolute', top: space.xs, paddingHorizontal: space.m },
   atRight: { right: 0 },
-  ribbon: { height: touch.least, justifyContent: 'center', pointerEvents: 'box-only' },
+  ribbon: { height: touch.least, justifyContent: 'center', pointerEvents: 'box-only', ...OWN_LAYER },
   upright: { position: 'absolute', top: 0, bottom: 0 },
   chip: { position: 'absolute', ...CHIP, top: space.xs, left: GUTTER - CHIP.width / 2, justifyContent: 'center' },
 });

@@ -1,4 +1,5 @@
 import type { Axis } from '@rtd/core/analysis/chart/strips';
+import { leftOf } from '@rtd/core/analysis/chart/thinning';
 import type { Playhead, Viewport } from '@rtd/core/analysis/chart/viewport';
 import type { Comparison } from '@rtd/core/analysis/comparison';
 import type { Corner } from '@rtd/core/analysis/debrief/corners';
@@ -7,7 +8,7 @@ import type { Watched } from '@rtd/core/base/watched';
 import type { Channel } from '@rtd/core/channels/channel';
 import type { Range } from '@rtd/core/channels/scale';
 import type { SampleReader } from '@rtd/core/sessions/session';
-import { debounce, identity } from 'es-toolkit';
+import { clamp, debounce, identity } from 'es-toolkit';
 import { use, useEffect, useState, useSyncExternalStore } from 'react';
 import { carriedContext } from '../../state/carried';
 
@@ -63,6 +64,12 @@ export function useSecondCursor() {
 export function useAcross(): Range {
   const { viewport, axis } = useScene();
   return onAxis(useViewport(viewport, identity), axis);
+}
+
+/** Where a place on the axis is, in pixels from the chart's left. Out of view, it is a pixel beyond the edge. */
+export function useLeftOf(place: number, width: number): number {
+  const { viewport, axis } = useScene();
+  return useViewport(viewport, (part) => clamp(leftOf(place, { across: onAxis(part, axis), width }), -1, width + 1));
 }
 
 /** The part in view, as fractions of the axis, once it has come to rest. For what is too slow to follow every frame. */
