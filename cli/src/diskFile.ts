@@ -1,7 +1,7 @@
 import { UserError } from '@rtd/core/base/errors';
 import type { InputFile, OutputFile } from '@rtd/core/base/files';
 import { constants, createReadStream, rmSync } from 'node:fs';
-import { access, rename, stat, writeFile } from 'node:fs/promises';
+import { access, open, rename, stat, writeFile } from 'node:fs/promises';
 import { basename, dirname, join } from 'node:path';
 import { getSystemErrorMessage } from 'node:util';
 
@@ -18,7 +18,14 @@ export async function diskFile(path: string): Promise<InputFile> {
   return {
     name: basename(path),
     sizeBytes: stats.size,
-    read: (pieceBytes = PIECE_BYTES) => createReadStream(path, { highWaterMark: pieceBytes }),
+    async *read(pieceBytes = PIECE_BYTES) {
+      yield* createReadStream(path, { highWaterMark: pieceBytes });
+    },
+    async readAt(at, length) {
+      const handle = await open(path);
+      const { buffer, bytesRead } = await handle.read(new Uint8Array(length), 0, length, at).finally(() => handle.close());
+      return buffer.subarray(0, bytesRead);
+    },
   };
 }
 

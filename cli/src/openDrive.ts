@@ -1,9 +1,9 @@
-import { refuseOversize, type InputFile } from '@rtd/core/base/files';
+import type { InputFile } from '@rtd/core/base/files';
 import { perChannelList } from '@rtd/core/channels/channel';
 import { indexOfMeaning } from '@rtd/core/channels/meanings';
 import type { SampleBlock } from '@rtd/core/channels/sample';
 import { joinLogs } from '@rtd/core/logs/joinLogs';
-import { MOST_FILE_MB } from '@rtd/core/logs/limits';
+import { refuseOversizeLog } from '@rtd/core/logs/oversize';
 import { openLog, type Log } from '@rtd/core/logs/openLog';
 import { discardBlock } from '@rtd/core/logs/reading/rowBuffer';
 import { isSessionFile } from '@rtd/core/sharing/file/format';
@@ -59,7 +59,7 @@ export async function openDrive(paths: readonly string[], lines?: Lines): Promis
 async function readLogs(files: readonly InputFile[], given?: Lines): Promise<Drive> {
   const { tracks, clock } = await scratchStorage();
   const logs: Log[] = [];
-  for (const file of files) refuseOversize(file, MOST_FILE_MB);
+  for (const file of files) await refuseOversizeLog(file);
   for (const file of files) logs.push(await openLog(file));
   const keptOf = perChannelList((all) => {
     const names = [...fixNamesOf(all), ...sensorNamesOf(all)];

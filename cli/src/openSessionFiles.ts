@@ -22,7 +22,7 @@ export async function openSessionFiles(
   if (opened.some(({ session }) => session.id !== id))
     throw new UserError('These files hold different sessions. Name one.');
   if (lines) await createEditor(storage).retime(id, bareTrack('line', lines));
-  const nothingSkipped = { skippedRows: 0, firstSkipped: [], textColumns: [] };
+  const nothingSkipped = { skippedRows: 0, firstSkipped: [], textColumns: [], remarks: [] };
   return {
     ...(await loadRecord(storage, id)).results,
     session: (await sessions.get(id))!,

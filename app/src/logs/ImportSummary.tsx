@@ -161,6 +161,13 @@ function LeftOut({ files, copies }: Imported) {
         </Text>
       ))}
       {unlisted > 0 && <Text kind="small">And {unlisted} more.</Text>}
+      {files.flatMap(({ name, remarks }, index) =>
+        remarks.map((remark) => (
+          <Text key={index + remark} kind="small" tone="warn">
+            {files.length > 1 ? `${name}: ${remark}` : remark}
+          </Text>
+        )),
+      )}
       {copies.length > 0 && <Text kind="small">Copies of another file are left out: {copies.join(', ')}.</Text>}
       {textColumns.length > 0 && <Text kind="small">Columns of text are left out: {textColumns.join(', ')}.</Text>}
     </Stack>

@@ -4,6 +4,7 @@ import type { Cockpit } from '@rtd/core/cockpit/cockpit';
 import type { SessionGain } from '@rtd/core/engine/copies/sessionCopy';
 import { claimsFor, type Claim } from '@rtd/core/logs/claim';
 import type { Imported } from '@rtd/core/logs/importLogs';
+import { withCompanions } from '@rtd/core/logs/companions';
 import type { Session } from '@rtd/core/sessions/session';
 import { isSessionFile } from '@rtd/core/sharing/file/format';
 import { openSessionFile } from '@rtd/core/sharing/file/openFile';
@@ -44,10 +45,10 @@ async function offerFiles(cockpit: Cockpit, store: Store, files: InputFile[]) {
   if (sessionFiles.length > 0) return openSessionFiles(cockpit, store, sessionFiles, difference(files, sessionFiles));
   const { findImported } = await loadImporter();
   const offered: Offered[] = [];
-  for (const file of files) offered.push({ file, importedAs: await findImported(cockpit, file) });
+  for (const file of withCompanions(files)) offered.push({ file, importedAs: await findImported(cockpit, file) });
   refuseWhileRunning(store);
-  if (files.length > 1 || offered[0].importedAs) store.dispatch(importFlow.set({ phase: 'asking', offered }));
-  else await runImport(cockpit, store, [files]);
+  if (offered.length > 1 || offered[0].importedAs) store.dispatch(importFlow.set({ phase: 'asking', offered }));
+  else await runImport(cockpit, store, [[offered[0].file]]);
 }
 
 /** Makes one session of each group of files. One that fails does not stop the rest. */

@@ -6,14 +6,14 @@ const PIECE_BYTES = 512 * 1024;
 const DOWNLOAD_STARTS_WITHIN_MS = 60_000;
 
 export function inputFileOf(file: File): InputFile {
+  const readAt = async (at: number, length: number) => new Uint8Array(await file.slice(at, at + length).arrayBuffer());
   return {
     name: file.name,
     sizeBytes: file.size,
     async *read(pieceBytes = PIECE_BYTES) {
-      for (let at = 0; at < file.size; at += pieceBytes) {
-        yield new Uint8Array(await file.slice(at, at + pieceBytes).arrayBuffer());
-      }
+      for (let at = 0; at < file.size; at += pieceBytes) yield await readAt(at, pieceBytes);
     },
+    readAt,
   };
 }
 

@@ -47,6 +47,16 @@ export function phoneFiles({ picker, fileSystem, sharing, blobUtil: { fs } }: Li
     }
   }
 
+  async function readAt(uri: string, at: number, length: number) {
+    const handle = new fileSystem.File(uri).open(fileSystem.FileMode.ReadOnly);
+    try {
+      handle.offset = at;
+      return await handle.readBytes(length);
+    } finally {
+      handle.close();
+    }
+  }
+
   return {
     async pick({ multiple } = {}) {
       await clearOldCopies();
@@ -55,6 +65,7 @@ export function phoneFiles({ picker, fileSystem, sharing, blobUtil: { fs } }: Li
         name,
         sizeBytes: new fileSystem.File(uri).size,
         read: () => read(uri),
+        readAt: (at, length) => readAt(uri, at, length),
       }));
     },
 

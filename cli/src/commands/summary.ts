@@ -35,6 +35,7 @@ async function summarise(opened: OpenedLogs) {
     skippedRows: sumBy(files, ({ skippedRows }) => skippedRows),
     firstSkipped: files.flatMap(({ name, firstSkipped }) => firstSkipped.map((row) => ({ file: name, ...row }))),
     textColumns: uniq(files.flatMap(({ textColumns }) => textColumns)),
+    remarks: files.flatMap(({ name, remarks }) => remarks.map((remark) => `${name}: ${remark}`)),
     copies,
     startedUtc: isoDateOf(session),
     durationMs: sinceStart(session.endMs),
@@ -92,6 +93,7 @@ function forPeople(summary: Awaited<ReturnType<typeof summarise>>) {
     summary.startedUtc ? `Started ${summary.startedUtc}` : 'Undated',
     ...firstSkipped.map(({ file, line, reason }) => `  ${file}, line ${line}: ${reason}`),
     ...summary.copies.map((name) => `  ${name} is a copy of another file, and is left out`),
+    ...summary.remarks.map((remark) => `  ${remark}`),
     ...textColumns.map((name) => `  ${name} holds text, and is left out`),
     ...table(
       ['Lap', 'Time', 'Sectors', 'Notes'],

@@ -7,6 +7,10 @@ export interface InputFile {
   sizeBytes: number;
   /** From the start, each time it is called. Pieces are cut anywhere, so their size is only a wish. */
   read(pieceBytes?: number): AsyncIterable<Uint8Array>;
+  /** Fewer bytes only where the file ends. */
+  readAt(at: number, length: number): Promise<Uint8Array>;
+  /** A second file that belongs to it: see `withCompanions`. */
+  companion?: InputFile;
 }
 
 export interface OutputFile {
@@ -46,6 +50,7 @@ export const fileInMemory = (name: string, bytes: Uint8Array): InputFile => ({
   async *read() {
     yield bytes;
   },
+  readAt: async (at, length) => bytes.subarray(at, at + length),
 });
 
 export function textFile(name: string, mimeType: string, text: string): OutputFile {

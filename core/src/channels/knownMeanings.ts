@@ -41,7 +41,7 @@ export const KNOWN_MEANINGS = {
   currentLap: known('number', 'currentlap lapnumber lap lapindex'),
   lapTime: known('time', 'laptime'),
 
-  rpm: known('revs', 'rpm enginerpm enginespeed ecurpm', 'rpm'),
+  rpm: known('revs', 'rpm enginerpm enginespeed ecurpm rpms', 'rpm'),
   gear: known('number', 'gear gearposition ecugear', 'gear #'),
   throttle: known(
     ['share', 'angle', 'travel'],
@@ -57,7 +57,7 @@ export const KNOWN_MEANINGS = {
   longitudinalG: known(
     'acceleration',
     `accelx longitudinalacc longacccalc longacc gpslonacc gforcelong gforcex longitudinalacceleration longaccel
-     eculongitudinalaccel inlineacc lonacc longitudinalg linealg longg glong`,
+     eculongitudinalaccel inlineacc lonacc longitudinalg linealg longg glong glon`,
     'g',
   ),
   lateralG: known(
@@ -72,12 +72,12 @@ export const KNOWN_MEANINGS = {
     'temperature',
     'coolant enginetemp coolanttemp enginecoolanttemp watertemp ect coolanttemperature watertemperature',
   ),
-  oilTemp: known('temperature', 'oiltemp oiltemperature engineoiltemp'),
+  oilTemp: known('temperature', 'oiltemp oiltemperature engineoiltemp engineoiltemperature engoiltemp'),
   intakeTemp: known('temperature', 'iat intaketemp intakeairtemp intakeairtemperature inletairtemp'),
   exhaustTemp: known('temperature', 'egt exhausttemp exhaustgastemp exhausttemperature'),
   gearboxTemp: known('temperature', 'gearboxtemp transtemp transmissiontemp'),
   ambientTemp: known('temperature', 'ambienttemp ambienttemperature ambientairtemp'),
-  oilPressure: known('pressure', 'oilpress oilpressure engineoilpressure'),
+  oilPressure: known('pressure', 'oilpress oilpressure engineoilpressure engoilpres'),
   manifoldPressure: known('pressure', 'map manifoldpressure intakemanifoldpressure manifoldpres'),
   engineLoad: known('share', 'engineload'),
   torque: known(['share', 'torque'], 'torque torquepct enginetorque'),

@@ -33,6 +33,8 @@ export interface LogNotes {
   firstSkipped: SkippedRow[];
   /** Columns of words, which no channel can hold. */
   textColumns: string[];
+  /** Whole sentences on what the file lacks, or what was left out of it. */
+  remarks: string[];
   /** The first row's time on the file's own clock. */
   originMs: number;
   /** The date at which the file's own clock read zero. */
@@ -50,7 +52,7 @@ export interface LogNotes {
 const SKIPPED_ROWS_LISTED = 10;
 
 export function blankNotes(): LogNotes {
-  return { skippedRows: 0, firstSkipped: [], textColumns: [], originMs: NaN, crossingsMs: [], restarts: [] };
+  return { skippedRows: 0, firstSkipped: [], textColumns: [], remarks: [], originMs: NaN, crossingsMs: [], restarts: [] };
 }
 
 export function noteSkipped(notes: LogNotes, line: number, reason: string) {

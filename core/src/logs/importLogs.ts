@@ -1,7 +1,7 @@
 import { sumBy } from 'es-toolkit';
 import { z } from 'zod';
 import { throwIfCancelled, type Job } from '../base/errors.ts';
-import { refuseOversize, type InputFile } from '../base/files.ts';
+import type { InputFile } from '../base/files.ts';
 import { giveWay, pacedFile, stageOf } from '../base/giveWay.ts';
 import type { Channel } from '../channels/channel.ts';
 import { correctionsPreference, createCorrector } from '../channels/corrections.ts';
@@ -24,7 +24,7 @@ import { choosingLines, driverChanges } from '../timing/laps/edits.ts';
 import { sessionHints } from '../timing/survey/wholeDrive.ts';
 import type { Lines } from '../tracks/track.ts';
 import { joinLogs, type Joined } from './joinLogs.ts';
-import { MOST_FILE_MB } from './limits.ts';
+import { refuseOversizeLog } from './oversize.ts';
 import { openLog, type Log } from './openLog.ts';
 import { readHead } from './reading/head.ts';
 import { discardBlock } from './reading/rowBuffer.ts';
@@ -62,7 +62,7 @@ export async function importLogs(
   options: ImportOptions = {},
 ): Promise<Imported> {
   const { clock, database, faults, sessions } = storage;
-  for (const file of files) refuseOversize(file, MOST_FILE_MB);
+  for (const file of files) await refuseOversizeLog(file);
   const started = await sessions.create({
     source: 'imported',
     status: 'importing',
@@ -140,7 +140,7 @@ async function storeSamples(
   let readBytes = NaN;
   const logs: Log[] = [];
   const onBytes = (count: number) => (readBytes += count);
-  for (const file of files) logs.push(await openLog(pacedFile(file, pacing, onBytes), pacing));
+  for (const file of files) logs.push(await openLog(pacedFile(file, pacing, onBytes), pacing, onBytes));
 
   const joined = await joinLogs(logs, async (block) => {
     readBytes ||= 0;

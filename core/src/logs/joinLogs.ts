@@ -4,14 +4,14 @@ import { indexOfMeaning } from '../channels/meanings.ts';
 import type { SampleBlock } from '../channels/sample.ts';
 import type { Gap } from '../sessions/gaps.ts';
 import type { TimingHints } from '../timing/survey/wholeDrive.ts';
-import { blankNotes, type LogFormat, type LogNotes } from './format.ts';
+import { blankNotes, type LogNotes } from './format.ts';
 import { createLapColumns, lapsBetween, type StatedLap } from './lapColumns.ts';
 import type { Log } from './openLog.ts';
 import { pauseBetween } from './reading/timeline.ts';
 
-interface FileReport extends Pick<LogNotes, 'skippedRows' | 'firstSkipped' | 'textColumns'> {
+interface FileReport extends Pick<LogNotes, 'skippedRows' | 'firstSkipped' | 'textColumns' | 'remarks'> {
   name: string;
-  format: LogFormat;
+  format: Log['format'];
   fingerprint: string;
   /** Those kept. */
   rows: number;
@@ -144,7 +144,7 @@ export async function joinLogs(logs: readonly Log[], onBlock: (block: SampleBloc
     }
     const { notes, rows, durationMs, startedUtcMs } = await readLog(log, offsetMs, recordings.at(-1)!, onBlock);
 
-    const { skippedRows, firstSkipped, textColumns } = notes;
+    const { skippedRows, firstSkipped, textColumns, remarks } = notes;
     const { file, format, fingerprint } = log;
     files.push({
       name: file.name,
@@ -154,6 +154,7 @@ export async function joinLogs(logs: readonly Log[], onBlock: (block: SampleBloc
       skippedRows,
       firstSkipped: sortBy(firstSkipped, ['line']),
       textColumns,
+      remarks,
     });
     gaps.push(...notes.restarts.map((gap) => ({ ...gap, fromMs: gap.fromMs + offsetMs, toMs: gap.toMs + offsetMs })));
     hints.startFinish ??= notes.startFinish;

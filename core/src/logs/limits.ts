@@ -8,6 +8,12 @@ export const MOST_LINE_BYTES = 100_000;
 export const HEAD_BYTES = 256_000;
 export const MOST_PREAMBLE_LINES = 2500;
 export const DEEPEST_XML = 32;
+/** Laps or gaps that one file may list. */
+export const MOST_MARKERS = 10_000;
+/** Of a native log, in memory at once. Each takes 16 bytes. */
+export const MOST_HELD_SAMPLES = 2_000_000;
+/** Rows × channels of a native log, where one fast channel makes rows for all. */
+export const MOST_CELLS = 2e9;
 /** A longer jump in time is a clock being set, not a pause. */
 export const LONGEST_PAUSE_MS = 7 * 86_400_000;
 /** Stands for a break whose length no clock tells. */

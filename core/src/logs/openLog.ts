@@ -1,11 +1,12 @@
 import { Cancelled, UserError } from '../base/errors.ts';
-import { refuseOversize, type InputFile } from '../base/files.ts';
+import type { InputFile } from '../base/files.ts';
 import { awaitFreshTurn, type Pacing } from '../base/giveWay.ts';
 import type { SampleBlock } from '../channels/sample.ts';
 import { LOG_FORMATS } from './catalogue.ts';
 import { chosenLinesIn, isLineColumn, type ChosenLines } from './chosenLines.ts';
 import { blankNotes, mapRows, withoutColumns, type LogFormat, type LogNotes } from './format.ts';
-import { MOST_FILE_MB } from './limits.ts';
+import { refuseOversizeLog } from './oversize.ts';
+import { openNative } from './native/openNative.ts';
 import { readHead, type Head } from './reading/head.ts';
 import { planMending } from './reading/mending.ts';
 import { findingPrecision } from './reading/precision.ts';
@@ -15,7 +16,7 @@ import { onOneClock } from './reading/timeline.ts';
 /** A file of a known format that has at least one row. */
 export interface Log {
   file: InputFile;
-  format: LogFormat;
+  format: Omit<LogFormat, 'open'>;
   fingerprint: string;
   /** In our own export of a session whose lines an import would not find. */
   chosenLines?: ChosenLines;
@@ -27,12 +28,12 @@ export interface Log {
 }
 
 /** Tells the format by content. Refuses with a UserError that names the file and the cause. */
-export async function openLog(file: InputFile, pacing?: Pacing): Promise<Log> {
-  refuseOversize(file, MOST_FILE_MB);
+export async function openLog(file: InputFile, pacing?: Pacing, onBytes?: (count: number) => void): Promise<Log> {
+  await refuseOversizeLog(file);
   try {
     const head = await readHead(file);
     if (pacing) await awaitFreshTurn(pacing);
-    const { format, read } = recognise(head);
+    const { format, read } = (await openNative(file, pacing, onBytes)) ?? recognise(head);
     const unmended = (notes = blankNotes()) => onOneClock(read(file.read(), notes), notes);
     const first = await firstBlock(unmended);
     const isLine = first.channels.map(isLineColumn);

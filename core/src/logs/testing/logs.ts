@@ -16,6 +16,7 @@ export function fileOf(content: string | Uint8Array, name = 'test.log', pieceByt
     async *read() {
       for (let at = 0; at < bytes.length; at += pieceBytes) yield bytes.subarray(at, at + pieceBytes);
     },
+    readAt: async (at, length) => bytes.subarray(at, at + length),
   };
 }
 

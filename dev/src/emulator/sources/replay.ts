@@ -1,9 +1,8 @@
-import type { InputFile } from '@rtd/core/base/files';
+import { fileInMemory, type InputFile } from '@rtd/core/base/files';
 import type { Channel } from '@rtd/core/channels/channel';
 import { indexOfMeaning } from '@rtd/core/channels/meanings';
 import type { SampleBlock } from '@rtd/core/channels/sample';
 import { openLog } from '@rtd/core/logs/openLog';
-import { Readable } from 'node:stream';
 import type { Logger } from '../logger.ts';
 import { asSent, type Sampler, type Source } from './source.ts';
 
@@ -11,11 +10,6 @@ import { asSent, type Sampler, type Source } from './source.ts';
 const LEAD_IN_MS = 100;
 const MOST_DECIMALS = 9;
 const IN_EVERY_ROW = ['Interval', 'Utc', 'ElapsedTime'];
-
-function fileOf(text: string): InputFile {
-  const bytes = Buffer.from(text);
-  return { name: 'The log', sizeBytes: bytes.length, read: () => Readable.from([bytes]) };
-}
 
 /** Every channel of any part of the log, as last described. */
 function channelsIn(blocks: SampleBlock[]): Channel[] {
@@ -65,7 +59,7 @@ function replayInto(logger: Logger, blocks: SampleBlock[], channels: Channel[]):
  * Rows that come faster than a stream's rate are thinned, but never one with a position.
  */
 export async function replay(log: InputFile | string): Promise<Source & { durationMs: number }> {
-  const opened = await openLog(typeof log === 'string' ? fileOf(log) : log);
+  const opened = await openLog(typeof log === 'string' ? fileInMemory('The log', Buffer.from(log)) : log);
   const blocks = await Array.fromAsync(opened.blocks());
   const channels = channelsIn(blocks);
   return {
