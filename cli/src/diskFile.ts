@@ -23,7 +23,9 @@ export async function diskFile(path: string): Promise<InputFile> {
     },
     async readAt(at, length) {
       const handle = await open(path);
-      const { buffer, bytesRead } = await handle.read(new Uint8Array(length), 0, length, at).finally(() => handle.close());
+      const { buffer, bytesRead } = await handle
+        .read(new Uint8Array(length), 0, length, at)
+        .finally(() => handle.close());
       return buffer.subarray(0, bytesRead);
     },
   };

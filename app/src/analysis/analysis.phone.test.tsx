@@ -9,7 +9,16 @@ test('a log is imported and debriefed, and its costliest corner opens in the tra
   async function* read() {
     yield bytes;
   }
-  const files = { pick: async () => [{ name: 'oval.log', sizeBytes: bytes.length, read }] };
+  const files = {
+    pick: async () => [
+      {
+        name: 'oval.log',
+        sizeBytes: bytes.length,
+        read,
+        readAt: async (at, length) => bytes.subarray(at, at + length),
+      },
+    ],
+  };
   const { cockpit, emulator } = await renderApp((services) => ({ ...services, files }));
   // A moving car would hide the tabs.
   emulator.override('Speed', 0);

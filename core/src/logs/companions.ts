@@ -1,7 +1,8 @@
 import type { InputFile } from '../base/files.ts';
 
 /** The name of the file that goes with this one: a MoTeC log keeps its laps in an .ldx. */
-export const companionNameOf = (name: string) => (/\.ld$/i.test(name) ? name + (name.endsWith('D') ? 'X' : 'x') : undefined);
+export const companionNameOf = (name: string) =>
+  /\.ld$/i.test(name) ? name + (name.endsWith('D') ? 'X' : 'x') : undefined;
 
 /** Takes each companion out of the list, and gives it to its log. Of several with one name, each takes the next. */
 export function withCompanions(files: readonly InputFile[]): InputFile[] {

@@ -52,7 +52,15 @@ export interface LogNotes {
 const SKIPPED_ROWS_LISTED = 10;
 
 export function blankNotes(): LogNotes {
-  return { skippedRows: 0, firstSkipped: [], textColumns: [], remarks: [], originMs: NaN, crossingsMs: [], restarts: [] };
+  return {
+    skippedRows: 0,
+    firstSkipped: [],
+    textColumns: [],
+    remarks: [],
+    originMs: NaN,
+    crossingsMs: [],
+    restarts: [],
+  };
 }
 
 export function noteSkipped(notes: LogNotes, line: number, reason: string) {

@@ -24,8 +24,8 @@ import { choosingLines, driverChanges } from '../timing/laps/edits.ts';
 import { sessionHints } from '../timing/survey/wholeDrive.ts';
 import type { Lines } from '../tracks/track.ts';
 import { joinLogs, type Joined } from './joinLogs.ts';
-import { refuseOversizeLog } from './oversize.ts';
 import { openLog, type Log } from './openLog.ts';
+import { refuseOversizeLog } from './oversize.ts';
 import { readHead } from './reading/head.ts';
 import { discardBlock } from './reading/rowBuffer.ts';
 

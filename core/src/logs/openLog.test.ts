@@ -125,9 +125,9 @@ test.for([
 describe('limits', () => {
   test('200 MB opens, and a byte more is refused unread', async () => {
     await openLog({ ...fileOf(SAMPLES.racecapture), sizeBytes: 200_000_000 });
-    await expect(openLog({ readAt: fileOf('Time,RPM').readAt, name: 'big.log', sizeBytes: 200_000_001 })).rejects.toThrow(
-      'big.log is over the limit of 200 MB.',
-    );
+    await expect(
+      openLog({ readAt: fileOf('Time,RPM').readAt, name: 'big.log', sizeBytes: 200_000_001 }),
+    ).rejects.toThrow('big.log is over the limit of 200 MB.');
   });
 
   test('1,000 channels are read, and 1,001 refused', async () => {

@@ -6,4 +6,3 @@ import { isMp4 } from './native/gopro/mp4.ts';
 export async function refuseOversizeLog(file: InputFile) {
   if (file.sizeBytes > MOST_FILE_MB * MB && !isMp4(await file.readAt(0, 8))) refuseOversize(file, MOST_FILE_MB);
 }
-

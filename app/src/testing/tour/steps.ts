@@ -35,7 +35,7 @@ export function fileOf(name, content, isReadable) {
     await isReadable;
     yield bytes;
   }
-  return { name, sizeBytes: bytes.length, read };
+  return { name, sizeBytes: bytes.length, read, readAt: async (at, length) => bytes.subarray(at, at + length) };
 }
 
 /** The app past its wizard and connected. `offer` gives the files that the picker will next come back with. */

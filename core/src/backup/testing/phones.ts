@@ -46,6 +46,7 @@ export const fileOf = (bytes, pieceBytes = 97) => ({
   async *read() {
     for (let at = 0; at < bytes.length; at += pieceBytes) yield new Uint8Array(bytes.subarray(at, at + pieceBytes));
   },
+  readAt: async (at, length) => new Uint8Array(bytes.subarray(at, at + length)),
 });
 
 export const backupFile = async (phone) => fileOf(await backupBytes(phone), 4099);

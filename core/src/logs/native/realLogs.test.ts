@@ -14,7 +14,8 @@ const EXPECTED = hasReferenceData ? JSON.parse(readFileSync(pathOf('expected.jso
 const named = (pattern) => Object.keys(EXPECTED).filter((name) => pattern.test(name));
 const lowest = (values) => values.reduce((a, b) => Math.min(a, b), Infinity);
 const highest = (values) => values.reduce((a, b) => Math.max(a, b), -Infinity);
-const expectNear = (value, wanted, within, what = '') => expect(Math.abs(value - wanted), what).toBeLessThanOrEqual(within);
+const expectNear = (value, wanted, within, what = '') =>
+  expect(Math.abs(value - wanted), what).toBeLessThanOrEqual(within);
 
 async function imported(name) {
   const all = await importTexts(await diskFile(pathOf(name)));
@@ -58,7 +59,9 @@ describe.skipIf(!hasReferenceData)('real native logs', () => {
 
     const { firstPositionWithFix, maxSpeedMps, notIndependent, recordsWithFixZero } = expected.gps;
     expect(['GPS Latitude', 'GPS Longitude'].map((each) => traceOf(each).values[0])).toEqual(firstPositionWithFix);
-    expect(traceOf('GPS Speed').values).toHaveLength(notIndependent.keptAfterTimeRepairBeforeFixFilter - recordsWithFixZero);
+    expect(traceOf('GPS Speed').values).toHaveLength(
+      notIndependent.keptAfterTimeRepairBeforeFixFilter - recordsWithFixZero,
+    );
     expectNear(highest(traceOf('GPS Speed').values) / 3.6, maxSpeedMps, 0.003);
     expect([hints.startFinish.lat, hints.startFinish.lon]).toEqual(expected.startFinish);
     const crossingsS = expected.lapEndsS.filter((endS) => endS < expected.durationS - 1);
@@ -125,9 +128,16 @@ describe.skipIf(!hasReferenceData)('real native logs', () => {
     const { ACCL, GPS9, GPS5 } = EXPECTED['gopro-hero11-gps9.gpmf'].streams;
     const bytes = new Uint8Array(readFileSync(pathOf('gopro-hero11-gps9.gpmf')));
     const seconds = itemsIn(bytes).map(({ data }, index) =>
-      telemetryIn(bytes.subarray(data.byteOffset - 8, data.byteOffset + data.length), 1000 * index, 1000 * index + 1000),
+      telemetryIn(
+        bytes.subarray(data.byteOffset - 8, data.byteOffset + data.length),
+        1000 * index,
+        1000 * index + 1000,
+      ),
     );
-    const [fixes, accelerations] = [seconds.flatMap((each) => each.fixes), seconds.flatMap((each) => each.accelerations)];
+    const [fixes, accelerations] = [
+      seconds.flatMap((each) => each.fixes),
+      seconds.flatMap((each) => each.accelerations),
+    ];
     expect([fixes.length, accelerations.length]).toEqual([GPS9.samples, ACCL.samples]);
     expect(fixes[0]).toMatchObject({ lat: GPS9.first[0], lon: GPS9.first[1], utcMs: Date.parse(GPS5.firstUtc) + 1 });
     expect(fixes.at(-1).utcMs - fixes[0].utcMs).toBe(10_900);

@@ -18,9 +18,30 @@ export interface AimChannel {
 export const DEFINITION_BYTES = 73;
 
 const UNITS: Record<number, string | undefined> = {
-  1: '%', 3: 'g', 4: 'deg', 5: 'deg/s', 8: 'm', 9: 'Hz', 10: 'kg/s', 12: 'mm', 14: 'bar', 15: 'rpm', 16: 'km/h',
-  17: '°C', 18: 'ms', 19: 'Nm', 20: 'km/h', 21: 'mV', 22: 'L', 24: 'L/s', 27: 'A', 28: '%', 30: 'lambda', 31: 'gear',
-  33: '%', 43: 'kg',
+  1: '%',
+  3: 'g',
+  4: 'deg',
+  5: 'deg/s',
+  8: 'm',
+  9: 'Hz',
+  10: 'kg/s',
+  12: 'mm',
+  14: 'bar',
+  15: 'rpm',
+  16: 'km/h',
+  17: '°C',
+  18: 'ms',
+  19: 'Nm',
+  20: 'km/h',
+  21: 'mV',
+  22: 'L',
+  24: 'L/s',
+  27: 'A',
+  28: '%',
+  30: 'lambda',
+  31: 'gear',
+  33: '%',
+  43: 'kg',
 };
 /** Stored as millivolts. */
 const VOLTS = 0x95;

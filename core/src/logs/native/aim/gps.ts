@@ -38,7 +38,12 @@ export class AimGps {
     if (view.getUint8(at + 14) === 0) return;
     const satelliteMs = GPS_ZERO_MS + view.getUint16(at + 12, true) * 7 * DAY_MS + view.getUint32(at + 4, true);
     const atMs = this.unwrapped(view.getInt32(at, true), satelliteMs);
-    this.addPlace(atMs, view.getInt32(at + 16, true) / 100, view.getInt32(at + 20, true) / 100, view.getInt32(at + 24, true) / 100);
+    this.addPlace(
+      atMs,
+      view.getInt32(at + 16, true) / 100,
+      view.getInt32(at + 20, true) / 100,
+      view.getInt32(at + 24, true) / 100,
+    );
     const [x, y, z] = [view.getInt32(at + 32, true), view.getInt32(at + 36, true), view.getInt32(at + 40, true)];
     this.speed.add(atMs, 0.036 * Math.sqrt(x * x + y * y + z * z));
     this.satellites.add(atMs, view.getUint8(at + 51));

@@ -33,7 +33,8 @@ export class AimRecording {
 
   takeGps(tag: string, view: DataView, at: number, length: number) {
     if (length < GPS_RECORD_BYTES || (this.gpsTag ??= tag) !== tag) return;
-    for (let record = at; record + GPS_RECORD_BYTES <= at + length; record += GPS_RECORD_BYTES) this.gps.add(view, record);
+    for (let record = at; record + GPS_RECORD_BYTES <= at + length; record += GPS_RECORD_BYTES)
+      this.gps.add(view, record);
   }
 
   take(tag: string, payload: Uint8Array) {
@@ -56,7 +57,9 @@ export class AimRecording {
     if (started && !this.gps.hasDate) notes.zeroUtcMs = utcOf(started) - fromMs;
     notes.entrant = entrantIn((key) => texts.get({ Driver: 'RCR', Vehicle: 'VEH' }[key] ?? ''));
     notes.startFinish = this.startFinish;
-    notes.crossingsMs = [...this.lapEndsMs.values()].filter((atMs) => atMs < toMs - AT_THE_END_MS).sort((a, b) => a - b);
+    notes.crossingsMs = [...this.lapEndsMs.values()]
+      .filter((atMs) => atMs < toMs - AT_THE_END_MS)
+      .sort((a, b) => a - b);
     if (unread.size > 0) notes.remarks.push(`Left out, as their encoding is unknown: ${[...unread].join(', ')}.`);
   }
 

@@ -51,7 +51,8 @@ export class AimScanner {
     const to = from + length;
     if (bytes[at + 11] !== CLOSE_TAG || length > LONGEST_PAYLOAD) return NO_MESSAGE;
     if (to + 8 > end) return UNFINISHED;
-    if (bytes[to] !== OPEN_TAG || view.getInt32(to + 1, true) !== code || bytes[to + 7] !== CLOSE_TAG) return NO_MESSAGE;
+    if (bytes[to] !== OPEN_TAG || view.getInt32(to + 1, true) !== code || bytes[to + 7] !== CLOSE_TAG)
+      return NO_MESSAGE;
     if (!this.isSound(from, to)) return NO_MESSAGE;
 
     if (this.tags.size > 1000) this.tags.clear();

@@ -41,7 +41,8 @@ async function* contentOf(file: InputFile, onDamage: () => void) {
       const { isDamaged, pieces } = unpack?.(slice) ?? { pieces: [slice] };
       for (const piece of pieces) {
         unpackedBytes += piece.length;
-        if (unpackedBytes > MOST_FILE_MB * MB) throw new UserError(`It unpacks to over the limit of ${MOST_FILE_MB} MB.`);
+        if (unpackedBytes > MOST_FILE_MB * MB)
+          throw new UserError(`It unpacks to over the limit of ${MOST_FILE_MB} MB.`);
         yield* slicesOf(piece, STEP_BYTES);
       }
       if (isDamaged) return onDamage();
@@ -71,7 +72,8 @@ export const aimXrk: NativeFormat = {
     }
     if (scanner.take(new Uint8Array(), true) || isCut) notes.remarks.push(CUT_SHORT);
     yield takeBatch();
-    if (scanner.wastedBytes > NOTABLE_WASTE_BYTES) notes.remarks.push('Parts of the file are damaged, and were left out.');
+    if (scanner.wastedBytes > NOTABLE_WASTE_BYTES)
+      notes.remarks.push('Parts of the file are damaged, and were left out.');
     scanner.recording.fillIn(notes, fromMs, toMs);
   },
 };

@@ -23,7 +23,8 @@ export const goPro: NativeFormat = {
   knows: isMp4,
   async *read(file, notes, pacing) {
     const track = await findTelemetry(file);
-    if (!track) throw new UserError('This video has no GoPro telemetry. Editing removes it: use the camera’s own file.');
+    if (!track)
+      throw new UserError('This video has no GoPro telemetry. Editing removes it: use the camera’s own file.');
     const gps = [
       ...buildersOf('deg', POSITION_DECIMALS, 'Latitude', 'Longitude'),
       ...buildersOf('m', 3, 'Altitude'),

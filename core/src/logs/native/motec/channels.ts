@@ -64,7 +64,9 @@ function channelOf(record: Uint8Array, clockRatio: number, isM1: boolean, fileBy
       name: textAt(record, ...RECORD.name),
       units: /^(undefined|\.+|no)$/.test(units) ? '' : units,
       rateHz: Math.min(rateHz, 1000),
-      ...(isFloat ? { floatDigits: FLOAT_DIGITS[size] } : { precision: Number.isFinite(step) ? decimalsOfStep(step) : 0 }),
+      ...(isFloat
+        ? { floatDigits: FLOAT_DIGITS[size] }
+        : { precision: Number.isFinite(step) ? decimalsOfStep(step) : 0 }),
     },
     rateHz,
     dataAt,
@@ -87,7 +89,10 @@ async function readGaps(file: InputFile, blockAt: number) {
   const view = viewOf(await file.readAt(entriesAt, count <= MOST_MARKERS ? 6 * count : 0));
   const gaps: LdChannel['gaps'] = [];
   for (let at = 0, end = 0; at + 6 <= view.byteLength; at += 6) {
-    const [from, to] = [view.getUint32(at + 2, true), at + 12 <= view.byteLength ? view.getUint32(at + 8, true) : Infinity];
+    const [from, to] = [
+      view.getUint32(at + 2, true),
+      at + 12 <= view.byteLength ? view.getUint32(at + 8, true) : Infinity,
+    ];
     if (view.getUint16(at, true) === 0 && from >= end && to > from) gaps.push({ from, to: (end = to) });
   }
   return gaps;
@@ -113,7 +118,8 @@ export async function readChannels(file: InputFile, header: Uint8Array) {
   let at = viewOf(header).getUint32(HEADER.firstChannel, true);
   while (at > 0 && at + RECORD.bytes <= file.sizeBytes) {
     if (seen.has(at)) throw new UserError('Its list of channels is damaged: it runs in a loop.');
-    if (seen.add(at).size > MOST_CHANNELS) throw new UserError(`It has over ${MOST_CHANNELS} channels, which is the limit.`);
+    if (seen.add(at).size > MOST_CHANNELS)
+      throw new UserError(`It has over ${MOST_CHANNELS} channels, which is the limit.`);
     const record = await file.readAt(at, RECORD.bytes);
     const channel = channelOf(record, clockRatio, isM1, file.sizeBytes);
     const [gapsAt, nameAt] = [RECORD.gaps, RECORD.longName].map((field) => viewOf(record).getUint32(field, true));

@@ -21,7 +21,8 @@ export async function readMarkers(ldx: InputFile) {
   return isLdx ? [...crossingsMs].sort((a, b) => a - b) : undefined;
 }
 
-export const isBeaconChannel = ({ name, rateHz }: Run['stream']) => /^Beacon( \(Internal\))?$/.test(name) && rateHz === 1;
+export const isBeaconChannel = ({ name, rateHz }: Run['stream']) =>
+  /^Beacon( \(Internal\))?$/.test(name) && rateHz === 1;
 
 /** The channel spells each crossing out over several seconds: a negative value, the milliseconds, and then a code. */
 export function createBeaconReader() {

@@ -60,9 +60,12 @@ export const motecLd: NativeFormat = {
     if (tooFast.length > 0) notes.remarks.push(`Kept at 1,000 Hz, which is the most: ${namesOf(tooFast)}.`);
 
     const durationS = Math.max(0, ...channels.map(({ count, rateHz }) => count / rateHz));
-    if (1000 * durationS > LONGEST_PAUSE_MS) throw new UserError('Its list of channels is damaged: one runs for over a week.');
+    if (1000 * durationS > LONGEST_PAUSE_MS)
+      throw new UserError('Its list of channels is damaged: one runs for over a week.');
     const ratesHz = channels.map(({ rateHz }) => rateHz);
-    const batchS = Math.ceil(Math.min(SAMPLES_IN_A_BATCH / sumBy(ratesHz, Number), MOST_IN_A_RUN / Math.max(1, ...ratesHz)));
+    const batchS = Math.ceil(
+      Math.min(SAMPLES_IN_A_BATCH / sumBy(ratesHz, Number), MOST_IN_A_RUN / Math.max(1, ...ratesHz)),
+    );
     const beacons = createBeaconReader();
     const beaconChannel = channels.find(({ stream }) => isBeaconChannel(stream));
     for (let fromS = 0; fromS < durationS; fromS += batchS) {
