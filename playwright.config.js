@@ -8,7 +8,7 @@ export default defineConfig({
   outputDir: '.build/browser-results',
   reporter: 'list',
   fullyParallel: true,
-  workers: process.env.CI ? 2 : 1,
+  workers: process.env.CI ? 3 : 1,
   // A test that needs its second try is listed as flaky, and is to be mended at its cause.
   retries: process.env.CI ? 1 : 0,
   forbidOnly: Boolean(process.env.CI),
