@@ -2,10 +2,10 @@ import type { InputFile } from '@rtd/core/base/files';
 import { perChannelList } from '@rtd/core/channels/channel';
 import { indexOfMeaning } from '@rtd/core/channels/meanings';
 import type { SampleBlock } from '@rtd/core/channels/sample';
-import { joinLogs } from '@rtd/core/logs/joinLogs';
 import { openLog, type Log } from '@rtd/core/logs/openLog';
 import { refuseOversizeLog } from '@rtd/core/logs/oversize';
 import { discardBlock } from '@rtd/core/logs/reading/rowBuffer';
+import { mergeLogs } from '@rtd/core/logs/sameDrive/mergeLogs';
 import { isSessionFile } from '@rtd/core/sharing/file/format';
 import type { Storage } from '@rtd/core/storage/storage';
 import { FixLog } from '@rtd/core/timing/fixes/fixLog';
@@ -41,7 +41,9 @@ const linesInFile = (timed: TimedTrack | null) =>
 /** A replay times the drive itself, so a log is not stored or timed first. */
 export async function openDrive(paths: readonly string[], lines?: Lines): Promise<Drive> {
   const files = await filesAt(paths);
-  if (!(await Promise.all(files.map(isSessionFile))).includes(true)) return readLogs(files, lines);
+  const hasSessionFile = (await Promise.all(files.map(isSessionFile))).includes(true);
+  const unstored = !hasSessionFile && (await readLogs(files, lines));
+  if (unstored) return unstored;
   const { openLogs } = await import('./openLogs.ts');
   const { tracks, sessions, session, timedTrack } = await openLogs(paths, lines);
   return {
@@ -56,7 +58,8 @@ export async function openDrive(paths: readonly string[], lines?: Lines): Promis
   };
 }
 
-async function readLogs(files: readonly InputFile[], given?: Lines): Promise<Drive> {
+/** Undefined for files that run alongside each other, since only the store chooses among sources. */
+async function readLogs(files: readonly InputFile[], given?: Lines): Promise<Drive | undefined> {
   const { tracks, clock } = await scratchStorage();
   const logs: Log[] = [];
   for (const file of files) await refuseOversizeLog(file);
@@ -67,7 +70,7 @@ async function readLogs(files: readonly InputFile[], given?: Lines): Promise<Dri
   });
   const [fixes, blocks] = [new FixLog(), [] as SampleBlock[]];
   const reader = createFixReader((fix) => fixes.push(fix));
-  const { hints } = await joinLogs(logs, async (block) => {
+  const { hints, fits } = await mergeLogs(logs, undefined, async (block) => {
     const channels = keptOf(block.channels);
     const columns = channels.map((channel) => block.columns[block.channels.indexOf(channel)].slice());
     blocks.push({ channels, tMs: block.tMs.slice(), columns });
@@ -75,6 +78,7 @@ async function readLogs(files: readonly InputFile[], given?: Lines): Promise<Dri
     discardBlock(block);
   });
 
+  if (fits.length > 0) return undefined;
   const tracksAround = async (places: readonly LatLon[]) => ({ candidates: await tracks.near(places) });
   const lines =
     given ??

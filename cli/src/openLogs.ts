@@ -1,4 +1,3 @@
-import { UserError } from '@rtd/core/base/errors';
 import { importLogs } from '@rtd/core/logs/importLogs';
 import { isSessionFile } from '@rtd/core/sharing/file/format';
 import type { Lines } from '@rtd/core/tracks/track';
@@ -10,9 +9,9 @@ export async function openLogs(paths: readonly string[], lines?: Lines) {
   const storage = await scratchStorage();
   const areSessions = await Promise.all(files.map(isSessionFile));
   if (areSessions.includes(true)) {
-    if (areSessions.includes(false)) throw new UserError('A session file cannot be joined to a log.');
     const { openSessionFiles } = await import('./openSessionFiles.ts');
-    return { ...storage, ...(await openSessionFiles(storage, files, lines)) };
+    const [copies, logs] = [true, false].map((wanted) => files.filter((_, index) => areSessions[index] === wanted));
+    return { ...storage, ...(await openSessionFiles(storage, copies, logs, lines)) };
   }
   return { ...storage, ...(await importLogs(storage, files, { lines })) };
 }

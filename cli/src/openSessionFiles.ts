@@ -3,6 +3,7 @@ import type { InputFile } from '@rtd/core/base/files';
 import { createEditor } from '@rtd/core/engine/editing/editor';
 import { loadRecord } from '@rtd/core/engine/storedRecord';
 import type { Imported } from '@rtd/core/logs/importLogs';
+import { addToSession, matchSession } from '@rtd/core/logs/sameDrive/addToSession';
 import { sessionGaps } from '@rtd/core/sessions/gaps';
 import { openSessionFile } from '@rtd/core/sharing/file/openFile';
 import type { Storage } from '@rtd/core/storage/storage';
@@ -10,10 +11,11 @@ import { bareTrack, type Lines } from '@rtd/core/tracks/track';
 
 const FORMAT = { id: 'session', name: 'Session file', open: () => undefined };
 
-/** Copies of one session merge, as in the app. It is timed again only on lines that are given. */
+/** Copies of one session merge, and logs of its drive are added, as in the app. */
 export async function openSessionFiles(
   storage: Storage,
   given: readonly InputFile[],
+  logs: readonly InputFile[],
   lines?: Lines,
 ): Promise<Imported> {
   const { documents, sessions } = storage;
@@ -21,7 +23,14 @@ export async function openSessionFiles(
   const { id } = opened[0].session;
   if (opened.some(({ session }) => session.id !== id))
     throw new UserError('These files hold different sessions. Name one.');
-  if (lines) await createEditor(storage).retime(id, bareTrack('line', lines));
+  const editor = createEditor(storage);
+  const fits: Imported['fits'] = [];
+  for (const log of logs) {
+    const match = await matchSession(storage, (await sessions.get(id))!, log);
+    await addToSession({ ...storage, editor }, match);
+    fits.push(match.report);
+  }
+  if (lines) await editor.retime(id, bareTrack('line', lines));
   const nothingSkipped = { skippedRows: 0, firstSkipped: [], textColumns: [], remarks: [] };
   return {
     ...(await loadRecord(storage, id)).results,
@@ -31,6 +40,7 @@ export async function openSessionFiles(
       { name: given[0].name, format: FORMAT, fingerprint: id, rows: await sessions.rowCount(id), ...nothingSkipped },
     ],
     copies: [],
+    fits,
     gaps: await documents.of(sessionGaps, id).all(),
   };
 }

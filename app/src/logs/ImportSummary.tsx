@@ -3,6 +3,7 @@ import { countOf, formatClock, NO_VALUE } from '@rtd/core/channels/numbers';
 import { relabelSession } from '@rtd/core/engine/editing/relabel';
 import type { Claim } from '@rtd/core/logs/claim';
 import type { Imported } from '@rtd/core/logs/importLogs';
+import { fitInWords, followingIn, placedInWords } from '@rtd/core/logs/sameDrive/fitReport';
 import type { Session } from '@rtd/core/sessions/session';
 import { formatTimeOf } from '@rtd/core/timing/laps/lap';
 import { groupBy, sumBy, uniq } from 'es-toolkit';
@@ -120,12 +121,25 @@ function SessionCard({ imported, onOpen }: { imported: Imported; onOpen?(session
         )}
         . {howTimed(imported)}
       </Text>
+      <Placing {...imported} />
       <Divider />
       <LeftOut {...imported} />
       {onOpen && (
         <Button label="Open session" aria-label={`Open session ${session.fileName}`} onPress={() => onOpen(session)} />
       )}
     </Panel>
+  );
+}
+
+function Placing({ files, fits }: Imported) {
+  const following = followingIn({ files, fits });
+  return (
+    <>
+      {fits.map((fit, index) => (
+        <Notice key={index} tone="good" title="Merged as one drive" detail={fitInWords(fit)} />
+      ))}
+      {following.length > 0 && <Text kind="small">{placedInWords(following)}</Text>}
+    </>
   );
 }
 

@@ -1,6 +1,7 @@
 import { UserError } from '@rtd/core/base/errors';
 import { countOf } from '@rtd/core/channels/numbers';
 import { EXPORT_FORMATS, exportSession, type ExportKind } from '@rtd/core/logs/exportSession';
+import { fitInWords } from '@rtd/core/logs/sameDrive/fitReport';
 import { partName } from '@rtd/core/logs/writers/parts';
 import { sessionFileOf } from '@rtd/core/sharing/file/writeFile';
 import { sumBy } from 'es-toolkit';
@@ -27,7 +28,7 @@ export async function run(args: string[]) {
   await checkTarget(out, positionals);
 
   const opened = await openLogs(positionals, linesOf(values));
-  const { sessions, session, files } = opened;
+  const { sessions, session, files, fits } = opened;
   const title = session.trackName ?? files[0].name;
   const parts: string[] = [];
   const written =
@@ -42,7 +43,8 @@ export async function run(args: string[]) {
   }
 
   const [rows, skippedRows] = [sumBy(files, (each) => each.rows), sumBy(files, (each) => each.skippedRows)];
-  await report(values.json, { out, parts, format: kind, rows, skippedRows }, [
+  await report(values.json, { out, parts, format: kind, rows, skippedRows, fits }, [
+    ...fits.map(fitInWords),
     `Wrote ${parts.join(', ')} from ${countOf(rows, 'row')}; ${countOf(skippedRows, 'row')} skipped.`,
   ]);
 }

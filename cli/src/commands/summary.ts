@@ -1,5 +1,6 @@
 import { columnFor } from '@rtd/core/channels/blocks';
 import { countOf, formatClock, formatNumber, formatSplit } from '@rtd/core/channels/numbers';
+import { fitInWords, followingIn, placedInWords } from '@rtd/core/logs/sameDrive/fitReport';
 import { isoDateOf } from '@rtd/core/sessions/dating';
 import { decimalsOf, formatTimeOf } from '@rtd/core/timing/laps/lap';
 import { namedTrack } from '@rtd/core/tracks/timedTrack';
@@ -37,6 +38,8 @@ async function summarise(opened: OpenedLogs) {
     textColumns: uniq(files.flatMap(({ textColumns }) => textColumns)),
     remarks: files.flatMap(({ name, remarks }) => remarks.map((remark) => `${name}: ${remark}`)),
     copies,
+    fits: opened.fits,
+    endToEnd: followingIn(opened),
     startedUtc: isoDateOf(session),
     durationMs: sinceStart(session.endMs),
     gaps: opened.gaps.map((gap) => ({ ...gap, fromMs: sinceStart(gap.fromMs), toMs: sinceStart(gap.toMs) })),
@@ -92,6 +95,8 @@ function forPeople(summary: Awaited<ReturnType<typeof summarise>>) {
     `${format}: ${countOf(channels.length, 'channel')}, ${countOf(rows, 'row')} kept, ${countOf(skippedRows, 'row')} skipped`,
     summary.startedUtc ? `Started ${summary.startedUtc}` : 'Undated',
     ...firstSkipped.map(({ file, line, reason }) => `  ${file}, line ${line}: ${reason}`),
+    ...summary.fits.map((fit) => `  ${fitInWords(fit)}`),
+    ...(summary.endToEnd.length > 0 ? [`  ${placedInWords(summary.endToEnd)}`] : []),
     ...summary.copies.map((name) => `  ${name} is a copy of another file, and is left out`),
     ...summary.remarks.map((remark) => `  ${remark}`),
     ...textColumns.map((name) => `  ${name} holds text, and is left out`),

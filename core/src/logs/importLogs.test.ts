@@ -113,12 +113,12 @@ test('a join that fails on its last file leaves nothing behind', async () => {
   expect(await rowsLeftIn(storage)).toEqual([]);
 });
 
-test('nor does one that fails far into that file, once samples have been stored', async () => {
+test('nor does an import that fails far into its file, once samples have been stored', async () => {
   const storage = await freshStorage();
   const append = vi.spyOn(storage.sessions, 'append');
   const twoLogsInOne =
     circleLog({ laps: 100, startedUtcMs: Date.UTC(2026, 5, 21, 13) }) + circleLog().replace('Speed', 'Oil');
-  const importing = importLogs(storage, [fileOf(circleLog()), fileOf(twoLogsInOne, 'rc_2.log')]);
+  const importing = importLogs(storage, [fileOf(twoLogsInOne)]);
   await expect(importing).rejects.toThrow('starts another log');
   expect(append).toHaveResolved();
   expect(await rowsLeftIn(storage)).toEqual([]);

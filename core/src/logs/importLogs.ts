@@ -1,12 +1,10 @@
 import { sumBy } from 'es-toolkit';
-import { z } from 'zod';
 import { throwIfCancelled, type Job } from '../base/errors.ts';
 import type { InputFile } from '../base/files.ts';
-import { giveWay, pacedFile, stageOf } from '../base/giveWay.ts';
+import { giveWay, pacedFile, stageOf, type Pacing } from '../base/giveWay.ts';
 import type { Channel } from '../channels/channel.ts';
 import { correctionsPreference, createCorrector } from '../channels/corrections.ts';
 import type { SampleBlock } from '../channels/sample.ts';
-import { defineCollection } from '../database/documents.ts';
 import { entering } from '../database/entry.ts';
 import { noteTimedWith } from '../engine/editing/timedWith.ts';
 import { createEngine } from '../engine/engine.ts';
@@ -23,13 +21,15 @@ import type { Storage } from '../storage/storage.ts';
 import { choosingLines, driverChanges } from '../timing/laps/edits.ts';
 import { sessionHints } from '../timing/survey/wholeDrive.ts';
 import type { Lines } from '../tracks/track.ts';
-import { joinLogs, type Joined } from './joinLogs.ts';
+import { importedFiles } from './importedFiles.ts';
+import type { Joined } from './joinLogs.ts';
 import { openLog, type Log } from './openLog.ts';
 import { refuseOversizeLog } from './oversize.ts';
 import { readHead } from './reading/head.ts';
 import { discardBlock } from './reading/rowBuffer.ts';
+import { mergeLogs } from './sameDrive/mergeLogs.ts';
 
-export interface Imported extends Results, Pick<Joined, 'files' | 'copies' | 'gaps'> {
+export interface Imported extends Results, Pick<Joined, 'files' | 'copies' | 'fits' | 'gaps'> {
   session: Session;
   channels: Channel[];
 }
@@ -38,12 +38,6 @@ interface ImportOptions extends Job {
   /** Overrides the detection of the track. */
   lines?: Lines;
 }
-
-const importedFiles = defineCollection(
-  'importedFiles',
-  z.object({ fingerprint: z.string(), sessionId: z.string() }),
-  ({ fingerprint }) => fingerprint,
-);
 
 /** The rest is timing the laps. */
 const READING_SHARE = 0.85;
@@ -84,13 +78,16 @@ export async function importLogs(
 async function fillSession(storage: Storage, started: Session, given: readonly InputFile[], options: ImportOptions) {
   const { database, documents, entries, preferences, sessions } = storage;
   const { id } = started;
+  const pacing = { clock: storage.clock, signal: options.signal };
   const engine = createEngine({ session: started, entries: sessionEntriesOf([]) });
   const corrected = createCorrector(preferences.get(correctionsPreference)).block;
   const joined = await storeSamples(storage, id, given, {
     ...options,
     onBlock: (block) => engine.add(corrected(block)),
   });
-  const { files, copies, gaps, hints, startedUtcMs } = joined;
+  const { files, copies, fits, gaps, hints, startedUtcMs } = joined;
+  // Only the store reads several sources with one position and one speed.
+  if (fits.length > 0) for await (const block of sessions.blocks(id)) await inParts(block, pacing, engine.add);
   await documents.of(sessionHints, id).put(hints);
   await noteTimedWith(storage, id, await sessions.asSent.channels(id));
 
@@ -115,7 +112,7 @@ async function fillSession(storage: Storage, started: Session, given: readonly I
     theirCar: joined.car,
   });
   const [session, channels] = [(await sessions.get(id))!, await sessions.channels(id)];
-  return { ...results, session, channels, files, copies, gaps };
+  return { ...results, session, channels, files, copies, fits, gaps };
 }
 
 /** A log's stops are found even with the dash's pit timer off. Nothing is known of its targets or driving order. */
@@ -126,6 +123,13 @@ function openingEntries(today: SessionRules, lines: Lines | undefined, driver: D
     ...choosingLines(lines),
     ...(driver ? [entering(driverChanges, { atMs: 0, driver })] : []),
   ];
+}
+
+async function inParts(block: SampleBlock, pacing: Pacing, take: (part: SampleBlock) => void) {
+  for (const part of partsOf(block, TIMED_IN_A_STEP)) {
+    await giveWay(pacing);
+    take(part);
+  }
 }
 
 async function storeSamples(
@@ -142,13 +146,10 @@ async function storeSamples(
   const onBytes = (count: number) => (readBytes += count);
   for (const file of files) logs.push(await openLog(pacedFile(file, pacing, onBytes), pacing, onBytes));
 
-  const joined = await joinLogs(logs, async (block) => {
+  const joined = await mergeLogs(logs, pacing, async (block, isMerged) => {
     readBytes ||= 0;
     onProgress?.((READING_SHARE * readBytes) / totalBytes);
-    for (const part of partsOf(block, TIMED_IN_A_STEP)) {
-      await giveWay(pacing);
-      onBlock(part);
-    }
+    if (!isMerged) await inParts(block, pacing, onBlock);
     await sessions.append(id, block);
     discardBlock(block);
   });

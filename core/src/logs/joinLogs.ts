@@ -1,4 +1,4 @@
-import { difference, sortBy, uniqBy } from 'es-toolkit';
+import { sortBy } from 'es-toolkit';
 import { isRealDate } from '../base/dates.ts';
 import { indexOfMeaning } from '../channels/meanings.ts';
 import type { SampleBlock } from '../channels/sample.ts';
@@ -8,6 +8,7 @@ import { blankNotes, type LogNotes } from './format.ts';
 import { createLapColumns, lapsBetween, type StatedLap } from './lapColumns.ts';
 import type { Log } from './openLog.ts';
 import { pauseBetween } from './reading/timeline.ts';
+import type { FitReport } from './sameDrive/fitReport.ts';
 
 interface FileReport extends Pick<LogNotes, 'skippedRows' | 'firstSkipped' | 'textColumns' | 'remarks'> {
   name: string;
@@ -15,6 +16,8 @@ interface FileReport extends Pick<LogNotes, 'skippedRows' | 'firstSkipped' | 'te
   fingerprint: string;
   /** Those kept. */
   rows: number;
+  /** Where its first row lies on the session clock. */
+  offsetMs?: number;
 }
 
 /** What the files held besides samples, on the session clock. */
@@ -23,6 +26,8 @@ export interface Joined {
   files: FileReport[];
   /** The names of files left out for being the same as another. */
   copies: string[];
+  /** Of those that run alongside another. */
+  fits: FitReport[];
   gaps: Gap[];
   hints: TimingHints & { laps: StatedLap[]; crossingsMs: number[] };
   /** Undefined where no file has a date. */
@@ -50,7 +55,7 @@ interface Edge {
   ownMs: number;
 }
 
-async function findStart(log: Log): Promise<Edge> {
+export async function findStart(log: Log): Promise<Edge> {
   const notes = blankNotes();
   for await (const block of log.blocks(notes)) {
     const utcMs = startOf(block, notes);
@@ -95,12 +100,7 @@ interface Recording {
 const delayed = (block: SampleBlock, byMs: number) =>
   byMs === 0 ? block : { ...block, tMs: block.tMs.map((atMs) => atMs + byMs) };
 
-async function readLog(
-  log: Log,
-  offsetMs: number,
-  recording: Recording,
-  onBlock: (block: SampleBlock) => Promise<void>,
-) {
+async function* readLog(log: Log, offsetMs: number, recording: Recording) {
   const notes = blankNotes();
   const intoMs = offsetMs - recording.offsetMs;
   let startedUtcMs: number | undefined;
@@ -110,7 +110,7 @@ async function readLog(
     recording.lapColumns.add(delayed(block, intoMs));
     rows += block.tMs.length;
     durationMs = block.tMs[block.tMs.length - 1];
-    await onBlock(delayed(block, offsetMs));
+    yield delayed(block, offsetMs);
   }
   const beaconsMs = notes.crossingsMs
     .map((atMs) => Math.round(atMs - notes.originMs))
@@ -126,23 +126,35 @@ function addStatedLaps(hints: Joined['hints'], { offsetMs, lapColumns, beaconsMs
   hints.crossingsMs.push(...crossingsMs.map((atMs) => atMs + offsetMs));
 }
 
+export const nothingJoined = (): Joined => ({
+  files: [],
+  copies: [],
+  fits: [],
+  gaps: [],
+  hints: { laps: [], crossingsMs: [] },
+});
+
 /** Reads the logs one after another onto one clock that starts at 0. */
 export async function joinLogs(logs: readonly Log[], onBlock: (block: SampleBlock) => Promise<void>): Promise<Joined> {
-  const distinct = uniqBy(logs, ({ fingerprint }) => fingerprint);
-  const copies = difference(logs, distinct).map(({ file }) => file.name);
-  const joined: Joined = { files: [], copies, gaps: [], hints: { laps: [], crossingsMs: [] } };
+  const joined = nothingJoined();
+  for await (const block of endToEnd(logs, joined)) await onBlock(block);
+  return joined;
+}
+
+/** The same, which fills in `joined` as it goes. */
+export async function* endToEnd(logs: readonly Log[], joined: Joined) {
   const { files, gaps, hints } = joined;
   const recordings: Recording[] = [];
   let end = { atMs: 0, utcMs: NaN, ownMs: NaN };
 
-  for (const { log, ...start } of await inTimeOrder(distinct)) {
+  for (const { log, ...start } of await inTimeOrder(logs)) {
     const stepMs = stepToNextPart(end, start);
     const offsetMs = files.length === 0 ? 0 : end.atMs + (stepMs ?? pauseBetween(end.utcMs, start.utcMs));
     if (stepMs === undefined) {
       if (files.length > 0) gaps.push({ fromMs: end.atMs, toMs: offsetMs, cause: 'betweenFiles' });
       recordings.push({ offsetMs, lapColumns: createLapColumns(log.format.blankMeansNoLap), beaconsMs: [] });
     }
-    const { notes, rows, durationMs, startedUtcMs } = await readLog(log, offsetMs, recordings.at(-1)!, onBlock);
+    const { notes, rows, durationMs, startedUtcMs } = yield* readLog(log, offsetMs, recordings.at(-1)!);
 
     const { skippedRows, firstSkipped, textColumns, remarks } = notes;
     const { file, format, fingerprint } = log;
@@ -151,6 +163,7 @@ export async function joinLogs(logs: readonly Log[], onBlock: (block: SampleBloc
       format,
       fingerprint,
       rows,
+      offsetMs,
       skippedRows,
       firstSkipped: sortBy(firstSkipped, ['line']),
       textColumns,
@@ -169,5 +182,4 @@ export async function joinLogs(logs: readonly Log[], onBlock: (block: SampleBloc
     };
   }
   for (const recording of recordings) addStatedLaps(hints, recording);
-  return joined;
 }

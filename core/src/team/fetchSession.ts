@@ -9,6 +9,7 @@ import type { Entry } from '../database/entry.ts';
 import { jsonOf } from '../database/shelf.ts';
 import type { CopiedRecord } from '../engine/copies/sessionCopy.ts';
 import { NoPositions } from '../engine/finishedDrive.ts';
+import { addedLogs } from '../sessions/addedLogs.ts';
 import { batchesOf, runsOf } from '../sessions/copies/runs.ts';
 import { isLeftOut, sessionGaps } from '../sessions/gaps.ts';
 import { packInChunks } from '../sessions/packing/packedBlock.ts';
@@ -21,11 +22,12 @@ import type { ListedSession } from '../wall/wire/listing.ts';
 import { isWallPage, OTHER_PAGES, PAGED, PAGES_AT_A_TIME, type AnyPage } from '../wall/wire/record.ts';
 import { inEither, lengthMsOf, notIn, type Holdings, type Spans } from '../wall/wire/spans.ts';
 import { summaryOf } from '../wall/wire/summary.ts';
+import { logsToFetch } from './addedSamples.ts';
 import { sessionOf } from './listing.ts';
 import { fetchedPart, goesInOtherPages, holdingsOf, onWire, searchDigestOf } from './ourCopy.ts';
 import type { CopyNeeds, Fetched } from './ourCopy.ts';
 
-const NOTHING: Fetched = { spans: [], withoutPosition: [], positionsAdded: 0 };
+const NOTHING: Fetched = { spans: [], withoutPosition: [], positionsAdded: 0, logCount: 0 };
 const otherItemSchema = z.object({ id: z.string(), item: z.unknown() });
 
 /** Samples wait in a session that is set aside, which outlasts Cancel, a lost link and a restart. */
@@ -33,11 +35,12 @@ const waitingIdOf = (sessionId: string) => `fetching ${sessionId}`;
 
 export const dropPartFetched = ({ sessions }: Storage, sessionId: string) => sessions.purge(waitingIdOf(sessionId));
 
-async function openWaiting(storage: Storage, sessionId: string) {
+/** What came before a file was added to the session is fetched again. */
+async function openWaiting(storage: Storage, sessionId: string, { logCount }: Fetched) {
   const { documents, sessions } = storage;
   const id = waitingIdOf(sessionId);
   const progress = documents.of(fetchedPart, id);
-  const [sofar] = await progress.all();
+  const sofar = (await progress.all()).find((held) => held.logCount === logCount);
   if (!sofar) {
     await dropPartFetched(storage, sessionId);
     await sessions.create({ id, source: 'imported', status: 'importing', startedUtcMs: 0, startMs: 0, carId: '' });
@@ -73,7 +76,7 @@ async function fetchSamples(
   job: Job,
 ) {
   const pacing = { ...job, clock: storage.clock };
-  const { id, progress, sofar } = await openWaiting(storage, sessionId);
+  const { id, progress, sofar } = await openWaiting(storage, sessionId, theirs);
   let spans = settledIn(sofar, theirs);
   for (let rest = notIn(wanted, spans); rest.length > 0; rest = notIn(wanted, spans)) {
     await giveWay(pacing, 1 - lengthMsOf(rest) / lengthMsOf(wanted));
@@ -124,13 +127,22 @@ async function fetchRecord(link: Asking, listed: ListedSession, spans: Spans): P
 export async function fetchSession(needs: CopyNeeds, link: Asking, listed: ListedSession, job: Job) {
   const { database, documents, editor, sessions } = needs;
   const { id } = listed;
-  const theirs = { ...(await link.ask({ type: 'holdings', sessionId: id })), positionsAdded: listed.positionsAdded };
+  const theirs = {
+    ...(await link.ask({ type: 'holdings', sessionId: id })),
+    positionsAdded: listed.positionsAdded,
+    logCount: listed.addedLogs.length,
+  };
   if (theirs.spans.length === 0) throw new UserError('The server has none of its samples. Try again later.');
 
   const here = await sessions.get(id);
   const ours = here ? await holdingsOf(needs, here) : NOTHING;
   const isOriginal = !('positionsAdded' in ours) && !(await documents.of(sessionGaps, id).all()).some(isLeftOut);
-  const wanted = notIn(theirs.spans, settledIn(ours, theirs));
+  const logs = await logsToFetch(needs, listed);
+  const added = inEither(
+    logs.flatMap(({ spans }) => spans),
+    [],
+  );
+  const wanted = notIn(theirs.spans, notIn(settledIn(ours, theirs), added));
   const samples = await fetchSamples(needs, link, id, wanted, theirs, stageOf(job, 0, 0.9));
 
   const record = await fetchRecord(link, listed, theirs.spans);
@@ -144,6 +156,7 @@ export async function fetchSession(needs: CopyNeeds, link: Asking, listed: Liste
   const rows = isOriginal
     ? [...record.documents.filter(isGap), ...(await selectDocumentRows(database, id)).filter((row) => !isGap(row))]
     : [...record.documents, rowOf(fetchedPart, fetched)];
+  rows.push(...logs.map((log) => rowOf(addedLogs, log)));
   const entries = isOriginal ? await needs.entries.all(id) : record.entries;
   await giveWay({ ...job, clock: needs.clock }, 0.95);
 
@@ -152,6 +165,7 @@ export async function fetchSession(needs: CopyNeeds, link: Asking, listed: Liste
   }
   await editor.takeInCopies(copies());
   if (!isOriginal) await documents.of(fetchedPart, id).put(fetched);
+  await documents.of(addedLogs, id).put(...logs);
   await dropPartFetched(needs, id);
   if (!isOriginal) await followEntries(needs, listed, record.entries);
 }

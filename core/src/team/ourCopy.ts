@@ -9,6 +9,7 @@ import type { Editor } from '../engine/editing/editor.ts';
 import { searchedUnder } from '../engine/editing/mergeRecord.ts';
 import { sessionEntriesOf } from '../engine/sessionEntries.ts';
 import type { PositionRule } from '../privacy/positionRule.ts';
+import { addedLogs } from '../sessions/addedLogs.ts';
 import { DETAILS } from '../sessions/details.ts';
 import { isHeldElsewhere, sessionGaps } from '../sessions/gaps.ts';
 import type { Session, SessionStart } from '../sessions/session.ts';
@@ -28,13 +29,20 @@ export type CopyNeeds = Storage & { positionRule: PositionRule; editor: Editor }
 /** Four fit in a message. */
 const LONGEST_DOCUMENT = 200_000;
 
-const fetchedSchema = z.object({ spans: spansSchema, withoutPosition: spansSchema, positionsAdded: z.number() });
+const fetchedSchema = z.object({
+  spans: spansSchema,
+  withoutPosition: spansSchema,
+  positionsAdded: z.number(),
+  logCount: z.number().default(0),
+});
 export type Fetched = z.infer<typeof fetchedSchema>;
 
 /** Per session: what has come from a team's server. An original has none. */
 export const fetchedPart = defineCollection('teamFetched', fetchedSchema, () => 'samples');
 
-const KEPT_APART = [...Object.values(PAGED), fetchedPart, sentUnder, outdatedResults].map(({ name }) => name);
+const KEPT_APART = [...Object.values(PAGED), fetchedPart, addedLogs, sentUnder, outdatedResults].map(
+  ({ name }) => name,
+);
 
 /** Every collection of a session does, but for the pit wall's own pages and what is true only of one device. */
 export const goesInOtherPages = (collection: string) =>

@@ -9,8 +9,9 @@ import { sendPages } from '../wall/uplink/sendPages.ts';
 import type { Asking } from '../wall/uplink/serverLink.ts';
 import type { ListedSession } from '../wall/wire/listing.ts';
 import { digestedEntry, sessionIdSchema } from '../wall/wire/record.ts';
-import { lengthMsOf, type Holdings } from '../wall/wire/spans.ts';
+import { lengthMsOf, notIn, type Holdings } from '../wall/wire/spans.ts';
 import { digestOf } from '../wall/wire/summary.ts';
+import { logsOwed, logsToFetch, sendAddedLogs } from './addedSamples.ts';
 import { guarded } from './chores.ts';
 import { deletionOf, hasExpired, UNCOMPARED, type Ledger } from './ledger.ts';
 import { hasArrived } from './listing.ts';
@@ -123,9 +124,10 @@ export function createSessionSync(needs: CopyNeeds, { ledger, sharedGarage, isFu
     const ours = await holdingsOf(needs, session);
     const keptSome = stamp !== note.stamp && (await speaksFor(session, ours)) && (await sendResults(link, session));
     const lacksOurs = !listed || listed.heldMs < lengthMsOf(ours.spans) || (!listed.isWhole && !isFetched(ours));
+    const lacksLogs = (await logsOwed(needs, id, listed)).length > 0;
     await ledger.patch({
       ...{ id, stamp, seenEdit: listed?.lastEdit ?? null },
-      ...(hasEnded && lacksOurs && { owesSamples: true }),
+      ...(hasEnded && (lacksOurs || lacksLogs) && { owesSamples: true }),
       ...((traded.isHeldBack || keptSome) && { isHeldBack: true }),
     });
   }
@@ -158,8 +160,10 @@ export function createSessionSync(needs: CopyNeeds, { ledger, sharedGarage, isFu
       const [session, { listed }] = [await sessions.get(id), ledger.get(id)];
       const ours = listed && session?.status === 'complete' && (await holdingsOf(needs, session));
       // A copy may have been fetched before signing out, or by the device whose backup it came in.
-      if (ours)
-        await ledger.patch({ id, lacksSome: lacksSomeOf(listed, ours), ...(isFetched(ours) && { isChosen: true }) });
+      if (ours) {
+        const lacksSome = lacksSomeOf(listed, ours) || (await logsToFetch(needs, listed)).length > 0;
+        await ledger.patch({ id, lacksSome, ...(isFetched(ours) && { isChosen: true }) });
+      }
       await whileWanted(link, id, tradeRecord);
     },
 
@@ -167,7 +171,8 @@ export function createSessionSync(needs: CopyNeeds, { ledger, sharedGarage, isFu
       whileWanted(link, id, async (asking, session) => {
         if (isFull() || !ledger.get(id).owesSamples || ledger.get(id).stamp === null) return;
         const ours = await holdingsOf(needs, session);
-        const { lackedPosition } = await backfill({ link: asking, positionRule }, onWire(session), ours);
+        const { lackedPosition, hadBefore } = await backfill({ link: asking, positionRule }, onWire(session), ours);
+        await sendAddedLogs(needs, asking, ledger.get(id).listed, id, notIn(ours.spans, hadBefore));
         await asking.ask({ type: 'sentWhole', sessionId: id });
         await ledger.patch({ id, owesSamples: false, ...(lackedPosition && { isHeldBack: true }) });
       }),

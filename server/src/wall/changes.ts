@@ -14,6 +14,7 @@ const SPAN = `id, started_utc_ms AS "startedUtcMs", start_ms::float8 AS "startMs
   greatest(upper(held) - 1, start_ms)::float8 AS "endMs", last_edit::float8 AS "lastEdit"`;
 const ITS_ENTRIES = 'FROM entries WHERE team_id = $1 AND session_id = sessions.id';
 const LISTED = `${SPAN}, card, is_whole AS "isWhole", positions_added AS "positionsAdded", stored_bytes AS bytes,
+  array(SELECT value FROM jsonb_each(added_logs)) AS "addedLogs",
   (SELECT number FROM cars WHERE id = car_id) AS "carNumber",
   (SELECT coalesce(sum(upper(span) - lower(span)), 0) FROM unnest(held) AS span) AS "heldMs",
   (SELECT coalesce(sum(digest), 0) ${ITS_ENTRIES}) AS "entriesSum",

@@ -1,5 +1,6 @@
 import type { Channel } from '@rtd/core/channels/channel';
 import type { Span } from '@rtd/core/channels/sample';
+import { MOST_ADDED_LOGS, type AddedLog } from '@rtd/core/sessions/addedLogs';
 import type { Batch, StoredBatches } from '@rtd/core/wall/wire/batch';
 import { SHELVES, type Card } from '@rtd/core/wall/wire/listing';
 import { isWallPage, PAGED_NAMES, type AnyPage, type AnyPageHead, type Page } from '@rtd/core/wall/wire/record';
@@ -89,6 +90,12 @@ export function sessionShelf(database: Queries, key: SessionKey) {
     putCard: (card: Card) =>
       announce('card = $3::text::json', 'card::text IS NOT DISTINCT FROM $3', [JSON.stringify(card)]),
     noteWhole: () => announce('is_whole = true', 'is_whole'),
+    noteAdded: (log: AddedLog) =>
+      announce(
+        'added_logs = added_logs || jsonb_build_object($3::text, $4::jsonb)',
+        `added_logs ? $3 OR (SELECT count(*) FROM jsonb_each(added_logs)) >= ${MOST_ADDED_LOGS}`,
+        [log.fingerprint, JSON.stringify(log)],
+      ),
     announceGrowth: () => announce('listed_bytes = stored_bytes', 'listed_bytes = stored_bytes'),
 
     /** For a phone that joins again under another number in mid-session. */
@@ -125,6 +132,30 @@ export function sessionShelf(database: Queries, key: SessionKey) {
          WHERE length($6::bytea) > 0`,
         [fromMs, toMs, channelListId, data, lacksPosition, math?.channelListId, math?.data],
       );
+    },
+
+    /** Whether or not some of it is held. In a transaction, that makes others who write to the session wait. */
+    async claim({ fromMs, toMs }: Required<Span>, lacksPosition: boolean) {
+      const claimed = await query(
+        `UPDATE sessions SET held = held + ${SPAN},
+           without_position = CASE WHEN $5 THEN without_position + (${SPAN} - held) ELSE without_position END
+         WHERE ${THE_SESSION} RETURNING id`,
+        [fromMs, toMs, lacksPosition],
+      );
+      if (claimed.length === 0) throw new Declined('The server no longer has that session.');
+    },
+
+    async removeBatches(startsMs: readonly number[]) {
+      await query(
+        `WITH gone AS (DELETE FROM batches WHERE ${OF_SESSION} AND from_ms = ANY($3) RETURNING bytes_of(batches) AS bytes)
+         UPDATE sessions SET stored_bytes = greatest(0, stored_bytes - (SELECT coalesce(sum(bytes), 0) FROM gone))
+         WHERE ${THE_SESSION}`,
+        [startsMs],
+      );
+    },
+
+    async putBatch({ fromMs, toMs, channelListId, data }: Batch) {
+      await query('INSERT INTO batches VALUES ($1, $2, $3, $4, $5, $6)', [fromMs, toMs, channelListId, data]);
     },
 
     async replaceBatches(batches: readonly Batch[]) {

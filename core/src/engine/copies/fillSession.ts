@@ -1,7 +1,9 @@
 import { minBy, pick } from 'es-toolkit';
 import { documentsLacking } from '../../database/documents.ts';
+import { addedLogs, gapsAfter, logsLacking } from '../../sessions/addedLogs.ts';
 import { mergeGaps } from '../../sessions/copies/mergeGaps.ts';
 import { batchesOf, runsOf } from '../../sessions/copies/runs.ts';
+import { isUndated } from '../../sessions/dating.ts';
 import { isLeftOut, sessionGaps } from '../../sessions/gaps.ts';
 import type { Session } from '../../sessions/session.ts';
 import type { Storage } from '../../storage/storage.ts';
@@ -31,6 +33,10 @@ export async function fillSession(
 
   const [ourGaps, theirGaps] = [await documents.of(sessionGaps, id).all(), itemsIn(theirs, sessionGaps)];
   const [wasChosenLaps, isChosenLaps] = [ourGaps.some(isLeftOut), theirGaps.some(isLeftOut)];
+  const [ourLogs, theirLogs] = [await documents.of(addedLogs, id).all(), itemsIn(theirs, addedLogs)];
+  const [gainsLogs, lacksLogs] = [logsLacking(ourLogs, theirLogs), logsLacking(theirLogs, ourLogs)].map(
+    (logs) => logs.length > 0,
+  );
   const lacksRows = theirs.rowCount < (await sessions.rowCount(id));
   const isFuller = !isRunning && !isChosenLaps && (wasChosenLaps || !lacksRows || theirs.session.endMs > ours.endMs);
   const first = minBy([ours, theirs.session], ({ startMs }) => startMs);
@@ -39,15 +45,17 @@ export async function fillSession(
   await database.transaction(async (within) => {
     const gaps = documents.of(sessionGaps, id, within);
     const held = { ...ours, gaps: await gaps.all(), ...(isRunning && { endMs: Infinity }) };
-    await gaps.replaceAll(mergeGaps(held, { ...theirs.session, gaps: theirGaps }));
+    await gaps.replaceAll(theirLogs.reduce(gapsAfter, mergeGaps(held, { ...theirs.session, gaps: theirGaps })));
     if (isRunning) return;
     await documents.putRows(id, isFuller ? noticed : await documentsLacking(within, id, noticed), within);
     const timingVersion = Math.min(ours.timingVersion, theirs.session.timingVersion);
-    await sessions.update(id, { ...pick(first, ['startMs', 'startedUtcMs']), timingVersion }, within);
+    const rewritten = gainsLogs && { updatedUtcMs: storage.clock.utcMs(), hasDate: !isUndated(ours) };
+    await sessions.update(id, { ...pick(first, ['startMs', 'startedUtcMs']), timingVersion, ...rewritten }, within);
   });
 
   const madeFrom = sessionEntriesOf(theirs.entries);
-  if (isFuller) return { theirs: { measured: resultsIn(theirs), madeFrom }, isOutdated: lacksRows };
+  if (isFuller)
+    return { theirs: { measured: resultsIn(theirs), madeFrom }, isOutdated: lacksRows || gainsLogs || lacksLogs };
   const joined = wasChosenLaps && isChosenLaps && joinChosenLaps(await loadResults(storage, id), resultsIn(theirs));
   return joined ? { theirs: { measured: joined, madeFrom } } : { isOutdated: true };
 }

@@ -1,7 +1,7 @@
 import { isEqual, sortBy } from 'es-toolkit';
 import { inSteps, type Pacing } from '../../base/giveWay.ts';
 import { mapInSteps, type Steps } from '../../base/steps.ts';
-import { joinBlocks, sliceBlock } from '../../channels/blocks.ts';
+import { columnFor, joinBlocks, mergeChannelLists, sliceBlock } from '../../channels/blocks.ts';
 import type { SampleBlock } from '../../channels/sample.ts';
 import { packInChunks, spanOf, unpackInSteps, type PackedBlock } from '../packing/packedBlock.ts';
 import { isUnnamed } from '../store/mending.ts';
@@ -11,6 +11,8 @@ import type { BlockRun } from './runs.ts';
 // Values whose channel has lost its name to damage do not count.
 
 const ROWS_PER_STEP = 128;
+/** For each block. Copies that take more turns than this interleave, as where one has gained a file's samples. */
+const MOST_TURNS = 4;
 
 const unpackAll = (blocks: PackedBlock[]) => mapInSteps(blocks, unpackInSteps);
 
@@ -72,12 +74,28 @@ export function* mergeBlocks(ourBlocks: PackedBlock[], theirBlocks: PackedBlock[
     ...theirs.flatMap(rowsOf).filter(({ tMs }) => lacking.has(tMs)),
   ];
   yield;
-  const slices = groupNeighbours(
-    sortBy(rows, ['tMs']),
-    (one, next) => one.block === next.block && one.row + 1 === next.row,
-  ).map((group) => sliceBlock(group[0].block, group[0].row, group[0].row + group.length));
+  const inOrder = sortBy(rows, ['tMs']);
+  const groups = groupNeighbours(inOrder, (one, next) => one.block === next.block && one.row + 1 === next.row);
+  if (groups.length > MOST_TURNS * (ours.length + theirs.length))
+    return yield* packInChunks(yield* underOneList(inOrder, [...theirs, ...ours]));
+  const slices = groups.map((group) => sliceBlock(group[0].block, group[0].row, group[0].row + group.length));
   const merged = groupNeighbours(slices, (one, next) => isEqual(one.channels, next.channels)).map(joinBlocks);
   return (yield* mapInSteps(merged, packInChunks)).flat();
+}
+
+/** Or each change of channel list would start a chunk. */
+function* underOneList(
+  rows: { block: SampleBlock; row: number; tMs: number }[],
+  blocks: SampleBlock[],
+): Steps<SampleBlock> {
+  const channels = mergeChannelLists(blocks.map((block) => block.channels));
+  const columns: Float64Array[] = [];
+  for (const channel of channels) {
+    const own = new Map(blocks.map((block) => [block, columnFor(block, channel)]));
+    columns.push(Float64Array.from(rows, ({ block, row }) => own.get(block)?.[row] ?? NaN));
+    yield;
+  }
+  return { channels, tMs: Float64Array.from(rows, ({ tMs }) => tMs), columns };
 }
 
 function groupNeighbours<T>(items: readonly T[], belongTogether: (one: T, next: T) => boolean) {

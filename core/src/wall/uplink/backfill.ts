@@ -30,6 +30,7 @@ interface Needs {
 export async function backfill(needs: Needs, session: SessionOnWire, ours: Holdings, reviewedMs = -Infinity) {
   const ask = () => needs.link.ask({ type: 'holdings', sessionId: session.id });
   let theirs = await ask();
+  const hadBefore = theirs.spans;
   for (; notIn(ours.spans, theirs.spans).length > 0; theirs = await ask()) {
     for (const [fromMs, toMs] of notIn(ours.spans, theirs.spans).reverse())
       await fill(needs, session, { fromMs, toMs }, ours);
@@ -37,7 +38,7 @@ export async function backfill(needs: Needs, session: SessionOnWire, ours: Holdi
   const unreviewed = inBoth(notIn(ours.spans, ours.withoutPosition), [[reviewedMs + 1, Infinity]]);
   for (const [fromMs, toMs] of inBoth(unreviewed, theirs.withoutPosition).reverse())
     await addPosition(needs, session.id, { fromMs, toMs });
-  return { lackedPosition: theirs.withoutPosition.length > 0 };
+  return { lackedPosition: theirs.withoutPosition.length > 0, hadBefore };
 }
 
 async function fill(needs: Needs, session: SessionOnWire, span: Required<Span>, { withoutPosition }: Holdings) {
@@ -72,7 +73,12 @@ async function addPosition(needs: Needs, sessionId: string, span: Required<Span>
 }
 
 /** Their spans follow on from each other. */
-async function* piecesOf({ positionRule }: Needs, sessionId: string, span: Required<Span>, wanted: Wanted) {
+export async function* piecesOf(
+  { positionRule }: Pick<Needs, 'positionRule'>,
+  sessionId: string,
+  span: Required<Span>,
+  wanted: Wanted,
+) {
   const heldBackMs: number[] = [];
   async function* blocks() {
     for await (const block of positionRule.forStored(sessionId, span, wanted)) {

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { defineEntries } from '../../database/entry.ts';
+import { addedLogSchema } from '../../sessions/addedLogs.ts';
 
 // How a member of a team learns what has changed. Each change takes the team's next number, its `lastEdit`.
 
@@ -48,6 +49,7 @@ export const listedSessionSchema = z.object({
   heldMs: z.number(),
   /** How often position that was held back has been added. */
   positionsAdded: z.number(),
+  addedLogs: z.array(addedLogSchema).default([]),
   /** Its sender has no more samples to send. */
   isWhole: z.boolean(),
   bytes: z.number(),

@@ -5,6 +5,7 @@ import { channelSchema } from '../../channels/channel.ts';
 import type { Entry } from '../../database/entry.ts';
 import { MOST_MATH_CHANNELS, mathChannelSchema } from '../../math/mathChannel.ts';
 import type { Word } from '../../official/word.ts';
+import { addedLogSchema } from '../../sessions/addedLogs.ts';
 import type { StoredBatches } from './batch.ts';
 import { cardSchema, shelfNameSchema, type Changes, type ListedSession } from './listing.ts';
 import { receiptSchema, type SentOrder } from './orders.ts';
@@ -104,6 +105,9 @@ const messageSchema = z.discriminatedUnion('type', [
   // Only a device of the team's library may send these.
   z.object({ type: z.literal('card'), session: sessionSchema, card: cardSchema }),
   z.object({ type: z.literal('sentWhole'), sessionId: sessionIdSchema }),
+  /** Unlike a `fill`, it merges with what the span holds. */
+  pieceSchema.extend({ type: z.literal('addSamples'), sessionId: sessionIdSchema, channels: channelListSchema }),
+  z.object({ type: z.literal('logAdded'), sessionId: sessionIdSchema, log: addedLogSchema }),
   z.object({ type: z.literal('lastEdits') }),
   z.object({
     type: z.literal('fetchPages'),
