@@ -15,6 +15,7 @@ import type { Feed } from '../sources/feed.ts';
 import { hideTimesPreference } from '../timing/preferences.ts';
 import { createOfficialCalls } from './calls.ts';
 import { FLAG_STALE_MS } from './follower.ts';
+import { createStepWatch } from './inStep.ts';
 import { changesToKeep, type Heard } from './keeping.ts';
 import { historyAfter, NO_HISTORY, type Word } from './word.ts';
 
@@ -45,6 +46,7 @@ export interface Neighbours {
 export function createOfficialInCar({ clock, faults, preferences, readings, speech, feed, engine, alarms }: Needs) {
   const state = watched<Neighbours>({ ahead: null, behind: null });
   const callsFor = createOfficialCalls(preferences);
+  const doubtedFrom = createStepWatch();
   let history = NO_HISTORY;
   /** `beatMs`, like the server's moments, is on the monotonic clock. */
   let last: (Heard & Pick<Word, 'flag' | 'place'> & { beatMs: number }) | undefined;
@@ -76,7 +78,8 @@ export function createOfficialInCar({ clock, faults, preferences, readings, spee
     const live = onDash();
     if (live && !feed.mayStepBack()) {
       const { flagChanges } = live.engine().record().entries;
-      keep(live, isFeedHeard(), isCrewHeard(), history.flags, history.laps, last?.number, flagChanges);
+      const changing = [history.flags, history.laps, last?.number, last?.doubtedFromMs, flagChanges];
+      keep(live, isFeedHeard(), isCrewHeard(), ...changing);
     }
 
     const [flag, ageMs] = [flagNow(), last ? since(last.beatMs) : NaN];
@@ -115,11 +118,11 @@ export function createOfficialInCar({ clock, faults, preferences, readings, spee
     takeWord(word: Word, askedMs: number) {
       history = historyAfter(history, word);
       const beatMs = askedMs - (word.ageMs ?? NaN);
-      const { flag, place, number, atMs } = word;
+      const [{ flag, place, number, atMs }, sessionMs] = [word, feed.nowMs() - since(beatMs)];
       last =
         word.ageMs === null
           ? undefined
-          : { flag, place, number, atMs, history, beatMs, sessionMs: feed.nowMs() - since(beatMs) };
+          : { flag, place, number, atMs, history, beatMs, sessionMs, doubtedFromMs: doubtedFrom(atMs, sessionMs) };
       show();
     },
     /** The server has answered something that was asked at this moment. */

@@ -17,6 +17,8 @@ export interface Heard {
   /** The last heartbeat, on the feed's timeline and on the session's clock. */
   atMs: number;
   sessionMs: number;
+  /** What is held from after this moment of the timeline may have been placed by a word that came late. */
+  doubtedFromMs: number;
 }
 
 export interface Situation {
@@ -31,7 +33,7 @@ export interface Situation {
 
 type Held = Pick<SessionEntries, 'flagChanges' | 'officialLaps'>;
 
-/** Only what differs. An entry keeps the moment that it was first given. */
+/** Only what differs. An entry keeps the moment that it was first given, unless a late word gave it. */
 export const changesToKeep = (held: Held, situation: Situation): EntryChange[] =>
   [...feedFlags(held, situation), ...silenceOf('crew', held, situation), ...laps(held, situation)].map((change) => ({
     ...change,
@@ -66,7 +68,7 @@ function feedFlags(held: Held, situation: Situation) {
   );
   let leastMs = startMs;
   for (const change of wanted) {
-    const known: FlagChange | undefined = heldBy[change.key!];
+    const known = wellPlaced(heldBy[change.key!], change.atMs, heard);
     const atMs = Math.max(leastMs, change.atMs);
     const stands = known && (change.key !== UNHEARD || (known.atMs >= leastMs && atMs - known.atMs < SAME_MOMENT_MS));
     if (!stands) changes.push(entering(flagChanges, { ...change, atMs }));
@@ -85,11 +87,18 @@ function laps(held: Held, { heard, startMs, endMs }: Situation) {
       // A passing that is stated again may move by a few tenths.
       const second = Math.round(lap.atMs / 1000);
       const known = heldBy[second] ?? heldBy[second - 1] ?? heldBy[second + 1];
-      const { key, atMs } = known ?? { key: String(second), atMs: onSession(heard, lap.atMs) };
+      const [key, reckonedMs] = [known?.key ?? String(second), onSession(heard, lap.atMs)];
+      const atMs = wellPlaced(known, reckonedMs, heard)?.atMs ?? reckonedMs;
       const isWithin = atMs >= startMs && atMs <= endMs + SAME_MOMENT_MS;
       return isWithin && !isEqual(known, { ...lap, key, atMs }) ? entering(officialLaps, { ...lap, key, atMs }) : [];
     }),
   ];
+}
+
+function wellPlaced<Entry extends { atMs: number }>(known: Entry | undefined, atMs: number, heard: Heard) {
+  const isDoubted = atMs > onSession(heard, heard.doubtedFromMs);
+  // Words that are in step may still differ by one such margin on either side.
+  return known && isDoubted && Math.abs(known.atMs - atMs) > 2 * SAME_MOMENT_MS ? undefined : known;
 }
 
 const onSession = ({ atMs, sessionMs }: Heard, timelineMs: number) => Math.round(sessionMs + timelineMs - atMs);
