@@ -103,7 +103,7 @@ test('each team sees only its own car, a viewer cannot send, and a revoked link 
   const theirs = await otherBrowser((await startRig(carWith(99))).url);
   await finishWizard(theirs);
   await startTeam(ours, 'Late Apex', '42');
-  await startTeam(theirs, 'Rivals', '7');
+  await startTeam(theirs, 'Night Shift', '7');
 
   const wall = await otherBrowser(await linkFrom(theirs, 'viewer'));
   await expect(group(wall, 'Coolant')).toContainText('99.0');
@@ -113,13 +113,13 @@ test('each team sees only its own car, a viewer cannot send, and a revoked link 
   await button(theirs, 'Revoke').last().click();
   await button(theirs, 'Revoke viewer links').click();
   await expect(wall.locator('body')).toContainText('This link no longer works');
-  await expect(wall.locator('body')).not.toContainText('Rivals');
+  await expect(wall.locator('body')).not.toContainText('Night Shift');
 
   await wall.goto(await linkFrom(theirs, 'viewer'));
   await expect(group(wall, 'Coolant')).toContainText('99.0');
   await wall.goto(await linkFrom(ours, 'viewer'));
   await expect(group(wall, 'Coolant')).toContainText('88.0');
-  await expect(wall.locator('body')).not.toContainText(/Rivals|99\.0/);
+  await expect(wall.locator('body')).not.toContainText(/Night Shift|99\.0/);
 
   await test.step('a phone that is cut off goes on saying why', async () => {
     await wall.goto(await linkFrom(ours, 'crew'));

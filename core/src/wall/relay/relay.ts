@@ -82,7 +82,7 @@ export const TRACK_WORDS: Record<TrackPhase, string> = {
 
 const SERVER_WORDS: Record<ServerPhase, string> = {
   dialling: 'Calling the pit wall.',
-  unreachable: 'The pit wall cannot be reached. The feed is kept until it can.',
+  unreachable: 'The pit wall cannot be reached. The feed is kept until it can, so leave the relay running.',
   live: 'Passing it on to the pit wall.',
   standby: 'Standing by: another relay is passing the feed on.',
   refused: 'This link has been revoked. Ask the team for a new crew link.',

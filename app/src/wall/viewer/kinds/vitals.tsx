@@ -1,4 +1,4 @@
-import { vitalsFirst } from '@rtd/core/wall/viewer/vitalsFirst';
+import { vitalsOf } from '@rtd/core/wall/viewer/vitalsFirst';
 import { chunk, clamp } from 'es-toolkit';
 import { useLive } from '../../../state/live';
 import { Panel } from '../../../ui/Panel';
@@ -26,7 +26,7 @@ const FILL = { flex: 1 };
 function Vitals({ car, open }: OnShow) {
   const { channels } = useLive(stateOf(car));
   const [size, onLayout] = useSize();
-  const shown = vitalsFirst(channels).slice(0, 2 * clamp(Math.floor((size?.height ?? 0) / ROW_HEIGHT), 2, 12));
+  const shown = vitalsOf(channels).slice(0, 2 * clamp(Math.floor((size?.height ?? 0) / ROW_HEIGHT), 2, 12));
   const isDetailed = (size?.width ?? 0) >= DETAILED_FROM_WIDTH;
   return (
     <Stack fill onLayout={onLayout}>
@@ -41,7 +41,7 @@ function Vitals({ car, open }: OnShow) {
       ))}
       {shown.length === 0 && (
         <Panel title="Vitals" style={GROWS}>
-          <Text tone="muted">They appear when the car sends data.</Text>
+          <Text tone="muted">They appear when the car sends a temperature or a pressure.</Text>
         </Panel>
       )}
     </Stack>
