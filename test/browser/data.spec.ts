@@ -94,5 +94,5 @@ test('every screen has an address, Back works, and a second tab waits for the fi
   await second.goto(new URL('/settings/about', url).href);
   await expect(second.getByRole('heading', { name: 'Open in another tab' })).toBeVisible();
   await page.close();
-  await expect(second.getByText(/OpenStreetMap contributors/)).toBeVisible();
+  await expect(second.getByText(/Track data © OpenStreetMap contributors/)).toBeVisible();
 });
