@@ -1,4 +1,5 @@
 const SHIPPED_AS_SOURCE = [
+  'ensure-string',
   '@?react-native',
   '@?expo',
   '@react-navigation',

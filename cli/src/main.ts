@@ -1,7 +1,9 @@
 import { messageOf, UserError } from '@rtd/core/base/errors';
+import { TimeQuestion } from '@rtd/core/logs/reading/timeChoice';
 import { readdirSync } from 'node:fs';
 import { createRequire, enableCompileCache } from 'node:module';
 import { oneLine } from './terminal.ts';
+import { TIME_ADVICE } from './timeOptions.ts';
 
 /** Each file in commands/ is one, named after it. Only the one asked for is loaded. */
 export interface Command {
@@ -24,6 +26,6 @@ try {
   else if (args.includes('--help')) console.log(load(name).usage);
   else await load(name).run(args);
 } catch (error) {
-  console.error(oneLine(messageOf(error)));
+  console.error(oneLine(error instanceof TimeQuestion ? `${error.message} ${TIME_ADVICE}` : messageOf(error)));
   process.exitCode = 1;
 }

@@ -5,6 +5,7 @@ import type { SampleBlock } from '@rtd/core/channels/sample';
 import { openLog, type Log } from '@rtd/core/logs/openLog';
 import { refuseOversizeLog } from '@rtd/core/logs/oversize';
 import { discardBlock } from '@rtd/core/logs/reading/rowBuffer';
+import type { ChooseTime } from '@rtd/core/logs/reading/timeChoice';
 import { mergeLogs } from '@rtd/core/logs/sameDrive/mergeLogs';
 import { isSessionFile } from '@rtd/core/sharing/file/format';
 import type { Storage } from '@rtd/core/storage/storage';
@@ -39,13 +40,13 @@ const linesInFile = (timed: TimedTrack | null) =>
     : undefined;
 
 /** A replay times the drive itself, so a log is not stored or timed first. */
-export async function openDrive(paths: readonly string[], lines?: Lines): Promise<Drive> {
+export async function openDrive(paths: readonly string[], lines?: Lines, chooseTime?: ChooseTime): Promise<Drive> {
   const files = await filesAt(paths);
   const hasSessionFile = (await Promise.all(files.map(isSessionFile))).includes(true);
-  const unstored = !hasSessionFile && (await readLogs(files, lines));
+  const unstored = !hasSessionFile && (await readLogs(files, lines, chooseTime));
   if (unstored) return unstored;
   const { openLogs } = await import('./openLogs.ts');
-  const { tracks, sessions, session, timedTrack } = await openLogs(paths, lines);
+  const { tracks, sessions, session, timedTrack } = await openLogs(paths, lines, chooseTime);
   return {
     name: session.fileName ?? files[0].name,
     startMs: session.startMs,
@@ -59,11 +60,15 @@ export async function openDrive(paths: readonly string[], lines?: Lines): Promis
 }
 
 /** Undefined for files that run alongside each other, since only the store chooses among sources. */
-async function readLogs(files: readonly InputFile[], given?: Lines): Promise<Drive | undefined> {
+async function readLogs(
+  files: readonly InputFile[],
+  given?: Lines,
+  chooseTime?: ChooseTime,
+): Promise<Drive | undefined> {
   const { tracks, clock } = await scratchStorage();
   const logs: Log[] = [];
   for (const file of files) await refuseOversizeLog(file);
-  for (const file of files) logs.push(await openLog(file));
+  for (const file of files) logs.push(await openLog(file, undefined, undefined, chooseTime));
   const keptOf = perChannelList((all) => {
     const names = [...fixNamesOf(all), ...sensorNamesOf(all)];
     return all.filter(({ name }) => names.includes(name));

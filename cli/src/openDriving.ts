@@ -3,6 +3,7 @@ import { perChannelList, type Channel } from '@rtd/core/channels/channel';
 import { channelThatMeans } from '@rtd/core/channels/meanings';
 import type { SampleBlock, Span } from '@rtd/core/channels/sample';
 import { importLogs } from '@rtd/core/logs/importLogs';
+import type { ChooseTime } from '@rtd/core/logs/reading/timeChoice';
 import { choosingAmongSources, createPicker } from '@rtd/core/sessions/choosingReader';
 import { isSessionFile } from '@rtd/core/sharing/file/format';
 import type { Storage } from '@rtd/core/storage/storage';
@@ -17,11 +18,15 @@ const pedalNamesOf = (channels: readonly Channel[]) =>
   (['brake', 'throttle'] as const).flatMap((meaning) => channelThatMeans(channels, meaning)?.name ?? []);
 
 /** `openLogs`, for a command that reads only how the car moved and what the pedals did. */
-export async function openDriving(paths: readonly string[], lines?: Lines): Promise<OpenedLogs> {
+export async function openDriving(
+  paths: readonly string[],
+  lines?: Lines,
+  chooseTime?: ChooseTime,
+): Promise<OpenedLogs> {
   const files = await filesAt(paths);
-  if ((await Promise.all(files.map(isSessionFile))).includes(true)) return openLogs(paths, lines);
+  if ((await Promise.all(files.map(isSessionFile))).includes(true)) return openLogs(paths, lines, chooseTime);
   const storage = holdingDriving(await scratchStorage());
-  return { ...storage, ...(await importLogs(storage, files, { lines })) };
+  return { ...storage, ...(await importLogs(storage, files, { lines, chooseTime })) };
 }
 
 /** Keeps those channels of one session in memory and drops the rest, as packing them is a quarter of an import. */

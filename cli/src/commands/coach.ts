@@ -11,11 +11,13 @@ import { LINE_OPTIONS, LINE_USAGE, linesOf } from '../lineOptions.ts';
 import { openDriving } from '../openDriving.ts';
 import type { OpenedLogs } from '../openLogs.ts';
 import { oneLine } from '../terminal.ts';
+import { TIME_OPTIONS, TIME_USAGE, timeOf } from '../timeOptions.ts';
 
-export const usage = `coach FILE… [--outing N] [--driver NAME] [--against LAP|NAME] [--imperial] [--json] ${LINE_USAGE}`;
+export const usage = `coach FILE… [--outing N] [--driver NAME] [--against LAP|NAME] [--imperial] [--json] ${LINE_USAGE} ${TIME_USAGE}`;
 
 const OPTIONS = {
   ...LINE_OPTIONS,
+  ...TIME_OPTIONS,
   outing: { type: 'string' },
   driver: { type: 'string' },
   against: { type: 'string' },
@@ -28,7 +30,7 @@ const numbersOf = (laps: readonly { number: number }[]) => laps.map(({ number })
 
 export async function run(args: string[]) {
   const { values, positionals } = parseArgs({ args, options: OPTIONS, allowPositionals: true });
-  const log = await openDriving(positionals, linesOf(values));
+  const log = await openDriving(positionals, linesOf(values), timeOf(values));
   const practice = await practiceIn(log, values);
   if (values.against !== undefined) await holdAgainst(log, values.against);
   const [coaching, last] = [await coach(log, practice), await followUp(log, practice)];

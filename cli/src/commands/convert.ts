@@ -10,16 +10,23 @@ import { checkTarget, writeWhole } from '../diskFile.ts';
 import { LINE_OPTIONS, LINE_USAGE, linesOf } from '../lineOptions.ts';
 import { openLogs } from '../openLogs.ts';
 import { report } from '../terminal.ts';
+import { TIME_OPTIONS, TIME_USAGE, timeOf } from '../timeOptions.ts';
 
 const KINDS = [...(Object.keys(EXPORT_FORMATS) as ExportKind[]), 'session' as const];
 
-export const usage = `convert FILE… --to ${KINDS.join('|')} --out PATH ${LINE_USAGE} [--json]`;
+export const usage = `convert FILE… --to ${KINDS.join('|')} --out PATH ${LINE_USAGE} ${TIME_USAGE} [--json]`;
 
 export async function run(args: string[]) {
   const { values, positionals } = parseArgs({
     args,
     allowPositionals: true,
-    options: { ...LINE_OPTIONS, to: { type: 'string' }, out: { type: 'string' }, json: { type: 'boolean' } },
+    options: {
+      ...LINE_OPTIONS,
+      ...TIME_OPTIONS,
+      to: { type: 'string' },
+      out: { type: 'string' },
+      json: { type: 'boolean' },
+    },
   });
   const { out } = values;
   const kind = KINDS.find((known) => known === values.to?.toLowerCase());
@@ -27,7 +34,7 @@ export async function run(args: string[]) {
   if (!out) throw new UserError('--out must name the file to write.');
   await checkTarget(out, positionals);
 
-  const opened = await openLogs(positionals, linesOf(values));
+  const opened = await openLogs(positionals, linesOf(values), timeOf(values));
   const { sessions, session, files, fits } = opened;
   const title = session.trackName ?? files[0].name;
   const parts: string[] = [];

@@ -11,11 +11,13 @@ import { decimalsOf, formatTimeOf } from '@rtd/core/timing/laps/lap';
 import { parseArgs } from 'node:util';
 import { LINE_OPTIONS, LINE_USAGE, linesOf } from '../lineOptions.ts';
 import { openDriving } from '../openDriving.ts';
+import { TIME_OPTIONS, TIME_USAGE, timeOf } from '../timeOptions.ts';
 
-export const usage = `debrief FILE --lap N [--against M] [--imperial] [--json] ${LINE_USAGE}`;
+export const usage = `debrief FILE --lap N [--against M] [--imperial] [--json] ${LINE_USAGE} ${TIME_USAGE}`;
 
 const OPTIONS = {
   ...LINE_OPTIONS,
+  ...TIME_OPTIONS,
   lap: { type: 'string' },
   against: { type: 'string' },
   imperial: { type: 'boolean' },
@@ -25,7 +27,7 @@ const OPTIONS = {
 export async function run(args: string[]) {
   const { values, positionals } = parseArgs({ args, options: OPTIONS, allowPositionals: true });
   if (positionals.length === 0 || values.lap === undefined) throw new UserError(`Name a file and a lap: ${usage}`);
-  const { sessions, session, ...log } = await openDriving(positionals, linesOf(values));
+  const { sessions, session, ...log } = await openDriving(positionals, linesOf(values), timeOf(values));
   const laps = log.laps.map((each) => ({ ...each, sessionId: session.id }));
 
   const lap = lapNumbered(values.lap, laps);

@@ -10,8 +10,9 @@ import { once } from 'node:events';
 import { parseArgs } from 'node:util';
 import { LINE_OPTIONS, LINE_USAGE, linesOf } from '../lineOptions.ts';
 import { openDrive, type Drive } from '../openDrive.ts';
+import { TIME_OPTIONS, TIME_USAGE, timeOf } from '../timeOptions.ts';
 
-export const usage = `delta FILE ${LINE_USAGE} [--json]\n  The delta and predicted lap that the dash showed at each row with a position.`;
+export const usage = `delta FILE ${LINE_USAGE} ${TIME_USAGE} [--json]\n  The delta and predicted lap that the dash showed at each row with a position.`;
 
 type Shown = { tMs: number; lap: number; deltaMs: number; predictedMs: number };
 
@@ -26,9 +27,9 @@ const asText = ({ tMs, lap, deltaMs, predictedMs }: Shown) =>
   inColumns(formatLapTime(tMs, 2), `${lap}`, formatDelta(deltaMs), formatLapTime(predictedMs, 2));
 
 export async function run(args: string[]) {
-  const options = { ...LINE_OPTIONS, json: { type: 'boolean' } } as const;
+  const options = { ...LINE_OPTIONS, ...TIME_OPTIONS, json: { type: 'boolean' } } as const;
   const { values, positionals } = parseArgs({ args, allowPositionals: true, options });
-  const drive = await openDrive(positionals, linesOf(values));
+  const drive = await openDrive(positionals, linesOf(values), timeOf(values));
   if (!drive.hasPositions) throw new UserError(`${drive.name} has no GPS positions, so it has no delta.`);
   const session = { id: 'replay', startMs: drive.startMs, startedUtcMs: 0 };
   const engine = createEngine({ session, ...(await knownBeforehand(drive)) });

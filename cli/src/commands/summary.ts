@@ -10,16 +10,17 @@ import { parseArgs } from 'node:util';
 import { LINE_OPTIONS, LINE_USAGE, linesOf } from '../lineOptions.ts';
 import { openLogs, type OpenedLogs } from '../openLogs.ts';
 import { report, table } from '../terminal.ts';
+import { TIME_OPTIONS, TIME_USAGE, timeOf } from '../timeOptions.ts';
 
-export const usage = `summary FILE… ${LINE_USAGE} [--json]`;
+export const usage = `summary FILE… ${LINE_USAGE} ${TIME_USAGE} [--json]`;
 
 export async function run(args: string[]) {
   const { values, positionals } = parseArgs({
     args,
     allowPositionals: true,
-    options: { ...LINE_OPTIONS, json: { type: 'boolean' } },
+    options: { ...LINE_OPTIONS, ...TIME_OPTIONS, json: { type: 'boolean' } },
   });
-  const summary = await summarise(await openLogs(positionals, linesOf(values)));
+  const summary = await summarise(await openLogs(positionals, linesOf(values), timeOf(values)));
   await report(values.json, summary, forPeople(summary));
 }
 

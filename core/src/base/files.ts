@@ -1,3 +1,4 @@
+import { ensureString } from 'ensure-string';
 import { sumBy } from 'es-toolkit';
 import { UserError } from './errors.ts';
 
@@ -28,10 +29,9 @@ export function refuseOversize(file: InputFile, limitMb: number) {
 /** For small files: screens, tracks, configurations. */
 export async function readText(file: InputFile, limitMb: number): Promise<string> {
   refuseOversize(file, limitMb);
-  const decoder = new TextDecoder();
-  let text = '';
-  for await (const piece of file.read()) text += decoder.decode(piece, { stream: true });
-  return text + decoder.decode();
+  const pieces: Uint8Array[] = [];
+  for await (const piece of file.read()) pieces.push(piece.slice());
+  return ensureString(joinBytes(pieces));
 }
 
 export function joinBytes(pieces: readonly Uint8Array[]) {

@@ -41,7 +41,7 @@ export const KNOWN_MEANINGS = {
   currentLap: known('number', 'currentlap lapnumber lap lapindex'),
   lapTime: known('time', 'laptime'),
 
-  rpm: known('revs', 'rpm enginerpm enginespeed ecurpm rpms', 'rpm'),
+  rpm: known('revs', 'rpm enginerpm enginespeed ecurpm rpms nmot', 'rpm'),
   gear: known('number', 'gear gearposition ecugear', 'gear #'),
   throttle: known(
     ['share', 'angle', 'travel'],

@@ -1,6 +1,7 @@
 import type { LogFormat } from './format.ts';
 import { aim } from './readers/aim.ts';
 import { gpx } from './readers/gpx.ts';
+import { haltech } from './readers/haltech.ts';
 import { motec } from './readers/motec.ts';
 import { nmea } from './readers/nmea.ts';
 import { plainCsv } from './readers/plainCsv.ts';
@@ -16,6 +17,7 @@ export const LOG_FORMATS: readonly LogFormat[] = [
   vbo,
   nmea,
   raceCapture,
+  haltech,
   aim,
   motec,
   raceChrono,

@@ -194,6 +194,6 @@ test('the lap table has a row for each chosen lap', async () => {
 });
 
 test.for(['vbo', 'gpx'])('%s is refused for a session that never had a fix', async (kind) => {
-  const { exportAs } = await importTexts('Time,Latitude,Longitude\n0,0,0\n1,0,0\n');
+  const { exportAs } = await importTexts('Time (s),Latitude,Longitude\n0,0,0\n1,0,0\n');
   await expect(exportAs(kind)).rejects.toThrow('no GPS positions');
 });

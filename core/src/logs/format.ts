@@ -10,6 +10,8 @@ export interface LogFormat {
   name: string;
   /** Its lap column is empty outside laps, where other formats mean "no new value". */
   blankMeansNoLap?: boolean;
+  /** A height with no unit is in feet where the speed is in mph, and otherwise in metres. */
+  heightFollowsSpeed?: boolean;
   /** Undefined if the file is of another format. */
   open(head: Head): ReadRows | undefined;
 }

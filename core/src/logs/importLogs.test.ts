@@ -47,7 +47,7 @@ test.for([
   const rows = seconds
     .flatMap((length, index) => Array(length).fill(firstLap + index))
     .map((lap, row) => `${row},${lap}\n`);
-  expect(timesOf((await importTexts(`Time,Lap\n${rows.join('')}`)).laps)).toEqual(expected);
+  expect(timesOf((await importTexts(`Time (s),Lap\n${rows.join('')}`)).laps)).toEqual(expected);
 });
 
 test('a log at 0,0 opens with no track and no laps', async () => {

@@ -27,6 +27,7 @@ import { openLog, type Log } from './openLog.ts';
 import { refuseOversizeLog } from './oversize.ts';
 import { readHead } from './reading/head.ts';
 import { discardBlock } from './reading/rowBuffer.ts';
+import type { ChooseTime } from './reading/timeChoice.ts';
 import { mergeLogs } from './sameDrive/mergeLogs.ts';
 
 export interface Imported extends Results, Pick<Joined, 'files' | 'copies' | 'fits' | 'gaps'> {
@@ -37,6 +38,7 @@ export interface Imported extends Results, Pick<Joined, 'files' | 'copies' | 'fi
 interface ImportOptions extends Job {
   /** Overrides the detection of the track. */
   lines?: Lines;
+  chooseTime?: ChooseTime;
 }
 
 /** The rest is timing the laps. */
@@ -136,7 +138,7 @@ async function storeSamples(
   { clock, sessions }: Storage,
   id: string,
   files: readonly InputFile[],
-  { signal, onProgress, onBlock }: Job & { onBlock(block: SampleBlock): void },
+  { signal, onProgress, onBlock, chooseTime }: ImportOptions & { onBlock(block: SampleBlock): void },
 ) {
   const pacing = { clock, signal };
   const totalBytes = sumBy(files, ({ sizeBytes }) => sizeBytes);
@@ -144,7 +146,7 @@ async function storeSamples(
   let readBytes = NaN;
   const logs: Log[] = [];
   const onBytes = (count: number) => (readBytes += count);
-  for (const file of files) logs.push(await openLog(pacedFile(file, pacing, onBytes), pacing, onBytes));
+  for (const file of files) logs.push(await openLog(pacedFile(file, pacing, onBytes), pacing, onBytes, chooseTime));
 
   const joined = await mergeLogs(logs, pacing, async (block, isMerged) => {
     readBytes ||= 0;

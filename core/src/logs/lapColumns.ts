@@ -54,7 +54,9 @@ export function createLapColumns(blankMeansNoLap = false) {
       const now = blankMeansNoLap ? counter[row] || 0 : counter[row];
       if (now !== lap && !Number.isNaN(now)) {
         const lateMs = (elapsedMinutes?.[row] ?? 0) * MINUTE_MS;
-        const atMs = Math.round(tMs[row] - (lateMs > 0 && lateMs <= LATEST_STEP_MS ? lateMs : 0));
+        // Where only a run's rows have its number, the last of them is on the finish.
+        const sinceLineMs = blankMeansNoLap && now === 0 ? stepMs : lateMs;
+        const atMs = Math.round(tMs[row] - (sinceLineMs > 0 && sinceLineMs <= LATEST_STEP_MS ? sinceLineMs : 0));
         if (Number.isNaN(lap)) firstLap = now;
         else steps.push({ atMs, from: lap, to: now, unseenMs, isHidden: isAfterHole });
         lap = now;

@@ -66,7 +66,7 @@ test('every spelling of a number reads as JavaScript reads it', () =>
       async (cells) => {
         // Twice, since the first cell of a finer precision takes another path than the rest.
         const twice = [...cells, ...cells];
-        const { values } = await readAll(`Time,Value\n${twice.map((cell, row) => `${row},${cell}\n`).join('')}`);
+        const { values } = await readAll(`Time (s),Value\n${twice.map((cell, row) => `${row},${cell}\n`).join('')}`);
         expect(values.Value).toEqual(twice.map((cell) => Number(cell) + 0));
       },
     ),

@@ -12,6 +12,8 @@ describe.for(['racecapture', 'csv', 'racechrono', 'racebox', 'aim'])('a resaved 
   test.for(
     Object.entries({
       'a byte order mark': (text) => `\ufeff${text}`,
+      'UTF-16': (text) => Buffer.from(`\ufeff${text}`, 'utf16le'),
+      'UTF-16, high byte first': (text) => Buffer.from(`\ufeff${text}`, 'utf16le').swap16(),
       CRLF: (text) => text.replaceAll('\n', '\r\n'),
       'CR alone': (text) => text.replaceAll('\n', '\r'),
       'no last line end': (text) => text.trimEnd(),
@@ -40,14 +42,14 @@ test('a spreadsheet’s empty rows, grouped thousands and column of notes do a R
 });
 
 test.for([
-  ['Time\tLoad\n0\t950\n1\t1,200\n', [950, 1200]],
-  ['Time;RPM\n0;6.151\n1;6.202\n', [6151, 6202]],
-  ['Time,RPM\n0,850.250\n1,851.750\n', [850.25, 851.75]],
+  ['Time (s)\tLoad\n0\t950\n1\t1,200\n', [950, 1200]],
+  ['Time (s);RPM\n0;6.151\n1;6.202\n', [6151, 6202]],
+  ['Time (s),RPM\n0,850.250\n1,851.750\n', [850.25, 851.75]],
   ['Time;Oil\n0,0;3,5\n0,1;3.25\n0,2;3.125\n', [3.25, 3.125]],
   ['Time,Oil\n0.0,1.234.567\n0.1,1.125\n0.2,1.250\n', [1.125, 1.25]],
-  [`Time;Oil\n${'0;0\n'.repeat(300)}1;1,250\n`, [0, 1.25]],
+  [`Time (s);Oil\n${'0;0\n'.repeat(300)}1;1,250\n`, [0, 1.25]],
   ['Time,RPM\n0.0,6100\n0.1,1.250\n', [6100, 1.25]],
-  ['Time,TPS\n0,5%\n1,50.5 %\n', [5, 50.5]],
+  ['Time (s),TPS\n0,5%\n1,50.5 %\n', [5, 50.5]],
 ])('a number that reads two ways is told by its column: case %#', async ([text, lastValues]) => {
   expect(Object.values((await readAll(text)).values)[1].slice(-2)).toEqual(lastValues);
 });
@@ -64,8 +66,9 @@ test.for([
 test.for([
   ['empty', '', /empty/],
   ['binary', Uint8Array.from(range(4000), (at) => (at * 89) % 256), /binary/],
-  ['UTF-16', Buffer.from(`\ufeff${HEADER}`, 'utf16le'), /UTF-16/],
-  ['UTF-16 with plain names', Buffer.from('\ufeffTime\tRPM\r\n0\t900\r\n', 'utf16le'), /UTF-16/],
+  ['binary with words in it', Buffer.from(`${'\x01\x02\x03 data'.repeat(50)}\nTime,RPM\n0.1,900\n0.2,901\n`), /binary/],
+  ['a letter', 'Dear Ann,\nTime, as you know, is short.\nCome at 9, or at 10.\nYours, as ever, Bo\n', /not a log/],
+  ['a list of events', 'Time,Event\n10:00:00,Briefing\n10:30:00,Practice\n', /not a log/],
   ['of mixed points', `${HEADER}12.020,3.5,900\n`, /thousands \("12.020" under Interval\) and decimals \("3.5"/],
   ['header-only', HEADER, /header but no data/],
   ['headerless', '100,3.5,900\n200,3.5,900\n', /no header/],

@@ -4,13 +4,14 @@ import { awaitFreshTurn, type Pacing } from '../base/giveWay.ts';
 import type { SampleBlock } from '../channels/sample.ts';
 import { LOG_FORMATS } from './catalogue.ts';
 import { chosenLinesIn, isLineColumn, type ChosenLines } from './chosenLines.ts';
-import { blankNotes, mapRows, withoutColumns, type LogFormat, type LogNotes } from './format.ts';
+import { blankNotes, mapRows, withoutColumns, type LogFormat, type LogNotes, type ReadRows } from './format.ts';
 import { openNative } from './native/openNative.ts';
 import { refuseOversizeLog } from './oversize.ts';
 import { readHead, type Head } from './reading/head.ts';
 import { planMending } from './reading/mending.ts';
 import { findingPrecision } from './reading/precision.ts';
-import { isUtf16, whyUnreadable } from './reading/refusal.ts';
+import { whyUnreadable } from './reading/refusal.ts';
+import type { ChooseTime } from './reading/timeChoice.ts';
 import { onOneClock } from './reading/timeline.ts';
 
 /** A file of a known format that has at least one row. */
@@ -28,19 +29,24 @@ export interface Log {
 }
 
 /** Tells the format by content. Refuses with a UserError that names the file and the cause. */
-export async function openLog(file: InputFile, pacing?: Pacing, onBytes?: (count: number) => void): Promise<Log> {
+export async function openLog(
+  file: InputFile,
+  pacing?: Pacing,
+  onBytes?: (count: number) => void,
+  chooseTime?: ChooseTime,
+): Promise<Log> {
   await refuseOversizeLog(file);
   try {
-    const head = await readHead(file);
+    const head = await readHead(file, chooseTime);
     if (pacing) await awaitFreshTurn(pacing);
-    const { format, read } = (await openNative(file, pacing, onBytes)) ?? recognise(head);
+    const { format, read }: ReturnType<typeof recognise> = (await openNative(file, pacing, onBytes)) ?? recognise(head);
     const unmended = (notes = blankNotes()) => onOneClock(read(file.read(), notes), notes);
     const first = await firstBlock(unmended);
     const isLine = first.channels.map(isLineColumn);
     const withoutLines = withoutColumns((column) => isLine[column]);
     // A RaceCapture log keeps exactly its own channels, so that our export of a session imports as the same session.
     const isOtherMakers = format.id !== 'racecapture';
-    const startMending = await planMending(first, unmended, isOtherMakers);
+    const startMending = await planMending(first, unmended, isOtherMakers, format.heightFollowsSpeed);
 
     async function* blocks(notes?: LogNotes) {
       try {
@@ -56,8 +62,8 @@ export async function openLog(file: InputFile, pacing?: Pacing, onBytes?: (count
   }
 }
 
-function recognise(head: Head) {
-  for (const format of isUtf16(head.text) ? [] : LOG_FORMATS) {
+function recognise(head: Head): { format: Log['format']; read: ReadRows } {
+  for (const format of LOG_FORMATS) {
     const read = format.open(head);
     if (read) return { format, read };
   }
@@ -75,5 +81,6 @@ async function firstBlock(blocks: (notes: LogNotes) => AsyncIterable<SampleBlock
 
 function naming({ name }: InputFile, error: unknown) {
   const isAboutFile = error instanceof UserError && !(error instanceof Cancelled);
-  return isAboutFile ? new UserError(`${name} cannot be opened. ${error.message}`) : error;
+  if (isAboutFile) error.message = `${name} cannot be opened. ${error.message}`;
+  return error;
 }

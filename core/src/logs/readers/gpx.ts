@@ -114,7 +114,7 @@ export const gpx: LogFormat = {
 
       const decoder = new TextDecoder();
       let unfinished: GpxPoint | undefined;
-      for await (const piece of pieces) {
+      for await (const piece of head.narrowed(pieces)) {
         unfinished = write(decoder.decode(piece, { stream: true }));
         yield* rows.takeFull();
       }

@@ -12,6 +12,7 @@ const UNITS: [name: RegExp, units: string][] = [
 export const raceBox: LogFormat = {
   id: 'racebox',
   name: 'RaceBox',
+  heightFollowsSpeed: true,
   open(head) {
     const isRaceBox = /\bformat\W{1,5}racebox|\brecord\W{1,5}time\W{1,5}latitude\b/i.test(head.text);
     const sheet = isRaceBox ? findSheet(head) : undefined;

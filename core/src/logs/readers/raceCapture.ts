@@ -4,11 +4,12 @@ import { converter } from '../../channels/units.ts';
 import { noteSkipped, type LogFormat } from '../format.ts';
 import { LONGEST_NAME, refuseTooManyChannels } from '../limits.ts';
 import { parseNumber, splitCells, type DecimalMark } from '../reading/cells.ts';
+import { clockIn, isTimeName } from '../reading/clocks.ts';
 import { isBlank, isComment, type Table } from '../reading/delimited.ts';
 import type { Column } from '../reading/rowBuffer.ts';
 import { withoutPadding } from '../reading/sheet.ts';
 import { syntaxBelow, tableReader, type Syntax } from '../reading/tableReader.ts';
-import { findTimeColumn, isTimeName } from '../reading/timeColumn.ts';
+import { findTimeColumn } from '../reading/timeColumn.ts';
 
 const isDescribed = (cell: string) =>
   cell.length <= 3 * LONGEST_NAME && /\|[^|]*\|[\s"]*[-+\d][\d.,e+\-|\s"]*$/i.test(cell);
@@ -31,10 +32,11 @@ function timeOf(columns: Column[], syntax: Syntax): Table['time'] {
   const interval = indexOfMeaning(columns, 'interval');
   if (interval >= 0) return { column: interval, unitMs: converter(columns[interval].units ?? '', 'ms')?.(1) ?? 1 };
   const clocks = columns.map((column) => (/^(time|utc)$/i.test(column.units ?? '') ? { name: '' } : column));
-  if (clocks.some(({ name }) => isTimeName(name))) {
-    const time = findTimeColumn(clocks, syntax);
-    if (time.sampleMs.filter(Number.isFinite).length >= 0.75 * syntax.sample.length) return time;
-  }
+  const { sample } = syntax;
+  const isInMostRows = (column: number) =>
+    clockIn(clocks, column, sample, syntax).ticks.filter(Number.isFinite).length >= 0.75 * sample.length;
+  if (clocks.some(({ name }, column) => isTimeName(name) && isInMostRows(column)))
+    return findTimeColumn(clocks, syntax);
   const rateHz = Math.max(...columns.map((column) => column.rateHz ?? 0));
   if (rateHz < 0.01) throw new UserError('It has no Interval column and no sample rates, so its rows have no time.');
   return { column: -1, unitMs: 1000 / rateHz };
@@ -60,6 +62,7 @@ export const raceCapture: LogFormat = {
       ...syntax,
       columns,
       time: timeOf(columns, syntax),
+      isStrict: true,
       isDeclared: (column) => isDescribed(header[column]),
       isAside(cells, lineNumber) {
         if (isBlank(cells)) return cells.length === 1 || !isAsLogged;

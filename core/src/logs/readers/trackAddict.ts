@@ -3,9 +3,12 @@ import { isPlace } from '../../tracks/geo.ts';
 import type { Line } from '../../tracks/track.ts';
 import { mapRows, type LogFormat, type Rows } from '../format.ts';
 import { entrantInComments } from '../reading/entrant.ts';
+import { withFixesOnTime } from '../reading/lateFixes.ts';
 import { columnsOf, findSheet, sheetReader } from '../reading/sheet.ts';
 
 const FROM_GPS = /^(latitude|longitude|altitude\d?|speed\d?|heading|accuracy)$/;
+const isFromGps = (name: string) => FROM_GPS.test(plainName(name));
+const isDelay = (name: string) => plainName(name) === 'gpsdelay';
 
 /** `# End Point: 50.857952, -0.752617  @ -1.00 deg`, where a negative heading is none. */
 function statedPoint(text: string, which: 'Start' | 'End'): Line | undefined {
@@ -22,7 +25,7 @@ function withoutRepeatedFixes(rows: Rows): Rows {
   const fresh = (column: Float64Array) => column.map((value, row) => (isNew[row] === 0 ? NaN : value));
   return {
     ...rows,
-    columns: rows.columns.map((column, index) => (FROM_GPS.test(names[index]) ? fresh(column) : column)),
+    columns: rows.columns.map((column, index) => (isFromGps(names[index]) ? fresh(column) : column)),
   };
 }
 
@@ -42,7 +45,7 @@ export const trackAddict: LogFormat = {
       notes.startFinish = start ?? end;
       notes.finish = start && end;
       notes.entrant = entrantInComments(head.lines.slice(0, sheet.headerLines));
-      return mapRows(read(pieces, notes), withoutRepeatedFixes);
+      return withFixesOnTime(mapRows(read(pieces, notes), withoutRepeatedFixes), isDelay, isFromGps);
     };
   },
 };

@@ -103,6 +103,9 @@ function inDegrees(lat: number, lon: number) {
   };
 }
 
+/** The top two bits of the count stand for a brake trigger and for DGPS. */
+const withoutFlags = (satellites: number) => satellites % 64;
+
 export const vbo: LogFormat = {
   id: 'vbo',
   name: 'VBO',
@@ -127,6 +130,7 @@ export const vbo: LogFormat = {
       isAside: (cells) => isBlankOrComment(cells) || cells[0] === '[data]',
     };
     const [lat, lon] = [indexOfMeaning(columns, 'latitude'), indexOfMeaning(columns, 'longitude')];
+    const satellites = indexOfMeaning(columns, 'satellites');
 
     return (pieces, notes) => {
       const unwrap = unwrapping(DAY_MS);
@@ -139,7 +143,11 @@ export const vbo: LogFormat = {
           notes.startFinish = statedLine(lines, 'start', firstFix);
           notes.finish = statedLine(lines, 'finish', firstFix);
         }
-        return { ...rows, tMs };
+        return {
+          ...rows,
+          tMs,
+          columns: rows.columns.map((column, index) => (index === satellites ? column.map(withoutFlags) : column)),
+        };
       });
     };
   },

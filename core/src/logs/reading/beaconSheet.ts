@@ -12,10 +12,15 @@ export function statedMs(sheet: Sheet, key: string): number[] {
 }
 
 /** What AiM and MoTeC exports share: a preamble with a local date, one sample rate and the times of lap beacons. */
-export function beaconSheetReader(sheet: Sheet, keys: { date: string; time: string }, beaconsMs: number[]): ReadRows {
+export function beaconSheetReader(
+  sheet: Sheet,
+  keys: { date: string; time: string },
+  beaconsMs: number[],
+  restartsEachLap = false,
+): ReadRows {
   const rateHz = Math.max(0, (statedMs(sheet, 'Sample Rate')[0] ?? 0) / 1000);
   const columns = columnsOf(sheet).map((column) => ({ ...column, rateHz }));
-  const read = sheetReader(sheet, columns);
+  const read = sheetReader(sheet, columns, { restartsEachLap });
   const started = parseMoment(`${sheet.stated(keys.date)[0]} ${sheet.stated(keys.time)[0]}`);
   return (pieces, notes) => {
     notes.zeroUtcMs = started && utcOf(started);

@@ -49,6 +49,8 @@ export interface Reading {
   decimals: number;
 }
 
+export const EMPTY: Reading = { value: NaN, decimals: 0 };
+
 /** Thousands may be grouped. The other decimal mark is taken where the cell can mean nothing else. */
 export function parseNumber(cell: string, mark: DecimalMark = '.'): Reading | undefined {
   if (mark === '.' && PLAIN_NUMBER.test(cell)) {

@@ -1,9 +1,10 @@
+import { ensureString } from 'ensure-string';
 import { countOf } from '../../channels/numbers.ts';
 import { noteSkipped, type LogNotes, type Rows } from '../format.ts';
 import { MOST_LINE_BYTES } from '../limits.ts';
-import { excerpt, splitCells, type Reading } from './cells.ts';
-import type { Head } from './head.ts';
-import { LF, wholeLines } from './lines.ts';
+import { EMPTY, excerpt, splitCells, type Reading } from './cells.ts';
+import { LF, type Head } from './head.ts';
+import { wholeLines } from './lines.ts';
 import { RowBuffer, type Column } from './rowBuffer.ts';
 import { createRowScanner, type RowSyntax } from './rowScanner.ts';
 
@@ -18,6 +19,8 @@ export interface Table extends RowSyntax {
   sample: readonly string[][];
   /** With no column (−1), rows are `unitMs` apart. */
   time: { column: number; unitMs: number };
+  /** Its writer puts nothing but numbers, so that anything else shows the row to be torn. */
+  isStrict?: boolean;
   /** Tells a line that is no row at all, and so is not counted as skipped. */
   isAside(cells: string[], lineNumber: number): boolean;
 }
@@ -35,7 +38,7 @@ export async function* readDelimited(
   const { headerLines, time } = table;
   const rows = new RowBuffer(table.columns);
   const scanRow = createRowScanner(table, rows);
-  const decoder = new TextDecoder();
+  const odd = { count: 0, first: '' };
   let lineNumber = 0;
   let asides = 0;
 
@@ -48,12 +51,17 @@ export async function* readDelimited(
     if (line.length === 0) return void asides++;
     rows.write([]);
     if (line.length > MOST_LINE_BYTES) return noteSkipped(notes, lineNumber, `longer than ${MOST_LINE_BYTES} bytes`);
-    const cells = splitCells(decoder.decode(line), table.separator);
+    const cells = splitCells(ensureString(line), table.separator);
     if (table.isAside(cells, lineNumber)) return void asides++;
     const readings = cells.slice(0, table.columns.length).map(table.readCell);
+    const oddAt = oddCellIn(table, readings, isUnfinished);
+    if (oddAt >= 0) readings[oddAt] = EMPTY;
     const fault =
       faultIn(table, cells, readings) ?? (isUnfinished && isCut(table, cells) && 'the file ends in mid-row');
     if (fault) return noteSkipped(notes, lineNumber, fault);
+    if (oddAt >= 0 && ++odd.count === 1) {
+      odd.first = `${excerpt(cells[oddAt])} under ${table.columns[oddAt].name} on line ${lineNumber}`;
+    }
     rows.write(readings);
     rows.keep(timeMs(), lineNumber);
   }
@@ -76,7 +84,18 @@ export async function* readDelimited(
     readLines(bytes, isUnfinished);
     yield* rows.takeFull();
   }
+  if (odd.count > 0)
+    notes.remarks.push(
+      `${countOf(odd.count, 'cell')} left empty for holding no number: ${odd.first}${odd.count > 1 ? ' is the first' : ''}.`,
+    );
   yield* rows.takeRest();
+}
+
+/** The one cell that holds no number, in a row that is otherwise whole. −1 if there is none, or there are more. */
+function oddCellIn({ time, isStrict }: Table, readings: (Reading | undefined)[], isUnfinished: boolean) {
+  const at = readings.indexOf(undefined);
+  const mayBeCut = isUnfinished && at === readings.length - 1;
+  return isStrict || mayBeCut || at === time.column || readings.lastIndexOf(undefined) !== at ? -1 : at;
 }
 
 /** Any real clock is far inside this range, and whole milliseconds are exact within it. */

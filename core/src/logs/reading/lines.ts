@@ -1,8 +1,5 @@
 import { MOST_LINE_BYTES } from '../limits.ts';
-import type { Head } from './head.ts';
-
-export const LF = 10;
-export const CR = 13;
+import { CR, LF, type Head } from './head.ts';
 
 export interface Lines {
   /** Ends in a line feed. */
@@ -14,7 +11,7 @@ export interface Lines {
 /** Cuts the pieces again at line ends. Of an endless line, only enough is held to show that it is too long. */
 export async function* wholeLines(pieces: AsyncIterable<Uint8Array>, head: Head): AsyncIterable<Lines> {
   let rest: Uint8Array = new Uint8Array(0);
-  for await (const given of pieces) {
+  for await (const given of head.narrowed(pieces)) {
     const piece = head.endsLinesWithCr ? given.map((byte) => (byte === CR ? LF : byte)) : given;
     const [firstEnd, lastEnd] = [piece.indexOf(LF) + 1, piece.lastIndexOf(LF) + 1];
     if (firstEnd === 0) {

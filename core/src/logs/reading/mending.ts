@@ -2,6 +2,7 @@ import { median } from 'es-toolkit';
 import { perChannelList, type Channel } from '../../channels/channel.ts';
 import { indexOfMeaning } from '../../channels/meanings.ts';
 import type { SampleBlock } from '../../channels/sample.ts';
+import { unitOf } from '../../channels/units.ts';
 import { DERIVED_SPEED, findSpeedUnits, speedFromPositions } from './speed.ts';
 
 /** Takes each block of one reading in turn. */
@@ -12,12 +13,19 @@ const ROWS_FOR_RATE = 500;
 const UNSCALED_FROM = 100_000;
 
 /** Works out, from a look at the file, what its header leaves unsaid: sample rates, and speed or its unit. */
-export async function planMending(first: SampleBlock, blocks: () => AsyncIterable<SampleBlock>, mayAddSpeed: boolean) {
-  const [lat, lon, speed] = (['latitude', 'longitude', 'speed'] as const).map((meaning) =>
+export async function planMending(
+  first: SampleBlock,
+  blocks: () => AsyncIterable<SampleBlock>,
+  mayAddSpeed: boolean,
+  heightFollowsSpeed = false,
+) {
+  const [lat, lon, speed, height] = (['latitude', 'longitude', 'speed', 'altitude'] as const).map((meaning) =>
     indexOfMeaning(first.channels, meaning),
   );
   const hasPosition = lat >= 0 && lon >= 0;
   const speedUnits = hasPosition && first.channels[speed]?.units === '' ? await findSpeedUnits(blocks()) : undefined;
+  const speedLabel = heightFollowsSpeed && unitOf(speedUnits ?? first.channels[speed]?.units ?? '')?.label;
+  const heightUnits = speedLabel && (speedLabel === 'mph' ? 'ft' : 'm');
   const addsSpeed = mayAddSpeed && hasPosition && speed < 0;
   const ratesHz = first.channels.map(({ rateHz }, index) => rateHz || rateOf(first.tMs, first.columns[index]));
 
@@ -28,7 +36,7 @@ export async function planMending(first: SampleBlock, blocks: () => AsyncIterabl
       ...channels.map((channel, index) => ({
         ...channel,
         rateHz: ratesHz[index],
-        units: (index === speed && speedUnits) || channel.units,
+        units: (index === speed && speedUnits) || channel.units || (index === height && heightUnits) || '',
       })),
       ...(addsSpeed ? [{ ...DERIVED_SPEED, rateHz: ratesHz[lat] }] : []),
     ]);

@@ -97,10 +97,7 @@ const tidied = (text: string) =>
 function channelOf({ name, units = '', ...stated }: Column, index: number): Channel {
   return {
     name: tidied(name) || `Column ${index + 1}`,
-    // Read as UTF-8, a Latin-1 degree or micro sign arrives as the mark for an unknown letter.
-    units: tidied(units)
-      .replace(/^\ufffds$/, 'µs')
-      .replace(/^\ufffd/, '°'),
+    units: tidied(units),
     min: 0,
     max: 0,
     precision: 0,

@@ -1,19 +1,21 @@
-import { dropRightWhile, maxBy } from 'es-toolkit';
+import { dropRightWhile, maxBy, takeRightWhile } from 'es-toolkit';
 import { parseMoment } from '../../base/dates.ts';
-import { unmistakableUnitOf } from '../../channels/units.ts';
-import type { ReadRows } from '../format.ts';
+import { unitOf, unmistakableUnitOf } from '../../channels/units.ts';
+import { mapRows, type ReadRows } from '../format.ts';
 import { refuseTooManyChannels } from '../limits.ts';
 import { parseNumber } from './cells.ts';
+import { isLapClockName, isTimeName } from './clocks.ts';
 import { isBlank, isBlankOrComment } from './delimited.ts';
 import type { Head } from './head.ts';
+import { acrossLaps, notingLapStarts } from './lapClocks.ts';
 import type { Column } from './rowBuffer.ts';
 import { syntaxBelow, tableReader } from './tableReader.ts';
-import { findTimeColumn, isTimeName } from './timeColumn.ts';
+import { knownTimeColumn } from './timeColumn.ts';
 
 /** Units, sources and the like. */
 const MOST_CAPTION_ROWS = 4;
 
-/** A table whose header names a time column, with whatever stands above and below the names. */
+/** A table under a row of names, with whatever stands above and below the names. */
 export interface Sheet {
   head: Head;
   names: string[];
@@ -25,6 +27,7 @@ export interface Sheet {
 }
 
 const isValue = (cell: string) => Boolean(parseNumber(cell) ?? parseMoment(cell));
+const filledIn = (cells: string[]) => cells.filter(Boolean).length;
 export const withoutPadding = (cells: string[]) => dropRightWhile(cells, (cell) => !cell);
 
 /** Whether most of a row's filled cells start as numbers do. */
@@ -39,7 +42,7 @@ export function columnNamed(cell: string): Column {
   return name?.trim() ? { name: name.trim() + source, units: units.trim() } : { name: cell };
 }
 
-function findHeader(rows: string[][]) {
+function headerNamingTime(rows: string[][]) {
   const namesTime = (cells: string[]) =>
     cells.length > 1 && !looksLikeData(cells) && cells.some((cell) => isTimeName(columnNamed(cell).name));
   const last = rows.filter((cells) => namesTime(cells) && !cells.some(isValue)).at(-1) ?? [];
@@ -53,6 +56,30 @@ function findHeader(rows: string[][]) {
   const headers = rows.filter((cells, at) => namesTime(cells) && !headsTitleBlock(cells, at));
   // A preamble may have a row called Time too, but it is shorter, and holds values.
   return maxBy(headers, (cells) => cells.filter(Boolean).length - 2 * cells.filter(isValue).length);
+}
+
+/** The fullest of the rows of words that stand right above the first run of numbers. */
+function headerAboveData(rows: string[][]) {
+  const filled = rows.filter((cells) => !isBlank(cells));
+  const width =
+    filled.findLast((cells, at) => looksLikeData(cells) && filled[at - 1]?.length === cells.length)?.length ?? 0;
+  const isData = (cells?: string[]) =>
+    !cells || (cells.length === width && looksLikeData(cells) && filledIn(cells) > 1);
+  const first = filled.findIndex((_, at) => [0, 1, 2].every((below) => isData(filled[at + below])));
+  const above = takeRightWhile(
+    filled.slice(0, Math.max(0, first)).slice(-MOST_CAPTION_ROWS),
+    (cells) => cells.length >= width - 1 && !cells.some(isValue),
+  );
+  const header = maxBy(above, filledIn);
+  return header && filledIn(header) > 1 ? header : undefined;
+}
+
+function findHeader(rows: string[][]) {
+  const [named, placed] = [headerNamingTime(rows), headerAboveData(rows)];
+  if (!named || !placed) return named ?? placed;
+  const isOfUnits = named.every((cell) => !isTimeName(cell) || unitOf(cell)) && named.some(unitOf);
+  const isBetter = rows.indexOf(placed) > rows.indexOf(named) ? filledIn(placed) > filledIn(named) : isOfUnits;
+  return isBetter ? placed : named;
 }
 
 export function findSheet(head: Head): Sheet | undefined {
@@ -92,13 +119,23 @@ export function columnsOf({ names, captions: [unitsRow] }: Sheet): Column[] {
   });
 }
 
-export function sheetReader(sheet: Sheet, columns = columnsOf(sheet)): ReadRows {
+export function sheetReader(
+  sheet: Sheet,
+  columns: Column[],
+  { findTime = knownTimeColumn, restartsEachLap = false } = {},
+): ReadRows {
   const syntax = syntaxBelow(sheet.head, sheet.headerLines, columns);
   const header = sheet.names.join();
-  return tableReader({
+  const time = findTime(columns, syntax);
+  const timeName = columns[time.column].name;
+  const read = tableReader({
     ...syntax,
     columns,
-    time: findTimeColumn(columns, syntax),
+    time,
     isAside: (cells) => isBlankOrComment(cells) || withoutPadding(cells).join() === header,
   });
+  return (pieces, notes) => {
+    const running = acrossLaps(notes, restartsEachLap || isLapClockName(timeName));
+    return mapRows(mapRows(read(pieces, notes), running), notingLapStarts(notes, timeName));
+  };
 }

@@ -10,6 +10,7 @@ const JITTER_MS = 1000;
 /** A first or last row this far from all the others has lost or gained a digit. */
 const STRAY_AT_EDGE_MS = 3_600_000;
 const MOST_RESTARTS = 1000;
+export const OUT_OF_ORDER = 'Its rows are not in time order. Sort them by time, oldest first.';
 
 /** Puts rows on a clock of whole milliseconds that starts at zero and never steps back. */
 export async function* onOneClock(source: AsyncIterable<Rows>, notes: LogNotes): AsyncIterable<SampleBlock> {
@@ -48,7 +49,7 @@ class Timeline {
     this.endedUtcMs = utcAt(rows, tMs.length - 1);
     this.steps += tMs.length;
     if (this.stepsBack > 1 + this.steps / 3 || this.notes.restarts.length > MOST_RESTARTS) {
-      throw new UserError('Its rows are not in time order. Sort them by time, oldest first.');
+      throw new UserError(OUT_OF_ORDER);
     }
     const hasStrays = tMs.includes(NaN);
     const kept = (values: Float64Array) => (hasStrays ? values.filter((_, row) => !Number.isNaN(tMs[row])) : values);

@@ -21,11 +21,11 @@ export function fileOf(content: string | Uint8Array, name = 'test.log', pieceByt
 }
 
 /** Everything in a file as plain arrays, with null for an empty cell. */
-export async function readAll(content, pieceBytes?) {
+export async function readAll(content, pieceBytes?, timeChoice?) {
   const blocks = [];
-  const log = await openLog(fileOf(content, 'test.log', pieceBytes));
+  const log = await openLog(fileOf(content, 'test.log', pieceBytes), undefined, undefined, () => timeChoice);
   const { files, ...joined } = await joinLogs([log], async (block) => void blocks.push(block));
-  const { skippedRows, firstSkipped, textColumns } = files[0];
+  const { skippedRows, firstSkipped, textColumns, remarks } = files[0];
   const { channels } = blocks.at(-1);
   const valuesOf = (index) =>
     blocks.flatMap(({ columns }) => [...columns[index]].map((v) => (Number.isNaN(v) ? null : v)));
@@ -35,6 +35,7 @@ export async function readAll(content, pieceBytes?) {
     skippedRows,
     firstSkipped,
     textColumns,
+    remarks,
     channels,
     tMs: blocks.flatMap(({ tMs }) => [...tMs]),
     values: Object.fromEntries(channels.map(({ name }, index) => [name, valuesOf(index)])),

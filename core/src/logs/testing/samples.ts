@@ -96,6 +96,23 @@ Record,Time,Latitude,Longitude,Speed,GForceX,Lap
 2,2026-06-21T12:00:00.100Z,45.500018,-73.25,44.89,0.1,0
 3,2026-06-21T12:00:00.200Z,45.500036,-73.25,45.05,0.1,0
 `,
+  haltech: `%DataLog%
+DataLogVersion : 1.1
+DownloadDateTime : 20260622 09:00:00
+Channel : Vehicle Speed
+Type : Speed
+DisplayMaxMin : 3000,0
+Channel : Coolant Temperature
+Type : Temperature
+Channel : Oil Pressure
+Type : Pressure
+Channel : Status
+Type : Raw
+Log : 20260621 12:00:00
+12:00:00.000,720,3632,5013,7
+12:00:00.100,722,,-2147483647,7
+12:00:00.200,725,3633,1013,7
+`,
   gpx: `<?xml version="1.0"?>
 <gpx version="1.1"><wpt lat="45.5" lon="-73.25"><name>Start</name></wpt><trk><trkseg>
 <trkpt lat="45.5" lon="-73.25"><time>2026-06-21T12:00:00Z</time><extensions><x:speed>20</x:speed></extensions></trkpt>

@@ -6,6 +6,7 @@ import { extendTrail, fixBetween, isStanding, type Fix } from '../fixes/fix.ts';
 import { gateOf, SURE_WITHIN_M, type Gate } from '../laps/gate.ts';
 import type { Crossing, MeasuredLap } from '../laps/lap.ts';
 import { isPhones, isRoughStep, timedByIn } from '../laps/timedBy.ts';
+import { lagMadeUpBy } from './catchUp.ts';
 
 /** No short cut worth taking fits in a gap shorter than this. */
 export const HARMLESS_GAP_MS = 5000;
@@ -108,8 +109,11 @@ export class OpenLap {
     this.isFirstStepRough ??= this.isLastStepRough || isPhones(this.start);
     if (to.follows !== 'fix') {
       this.unseenMs += to.tMs - from.tMs;
+      const laggedFromMs = to.follows === 'jump' ? lagMadeUpBy(this.trail, to) : undefined;
+      const isExplained = to.follows === 'jump' ? laggedFromMs !== undefined : isHarmless(from, to);
       // The fix that ended one gap may have been a stale one, if another gap follows.
-      this.hasGap ||= to.follows === 'jump' || !isHarmless(from, to) || Boolean(this.entry?.doubtMs);
+      this.hasGap ||= !isExplained || Boolean(this.entry?.doubtMs);
+      this.hasGuessedSplit ||= this.splitsMs.some((ms) => this.start.tMs + ms > (laggedFromMs ?? Infinity));
     }
     const nextSplit = this.course.splits[this.splitsMs.length];
     if (!nextSplit) return;
