@@ -31,6 +31,29 @@ test('acceptance 8: a CSV with 3 laps and 2 malformed rows shows 3 laps and "2 r
   expect(table.match(/^\d,0:40\.000/gm)).toEqual(['1,0:40.000', '2,0:40.000', '3,0:40.000']);
 });
 
+test('an unclear time is asked about once for its header, and again on importing again', async ({ page }) => {
+  const logOf = (rpm) => `Time,RPM\n${Array.from({ length: 501 }, (_, row) => `${10 * row},${rpm + row}\n`).join('')}`;
+  const sheet = page.getByRole('dialog');
+  async function answer(unit) {
+    await expect(sheet).toContainText('"Time" has no unit, and could be in seconds or milliseconds.');
+    await sheet.getByRole('button', { name: /^It counts/ }).click();
+    await page.getByRole('radio', { name: unit }).click();
+    await press(sheet, 'Import');
+  }
+  await pickLogs(page, typedFile('first.csv', logOf(900)));
+  await answer(/^Milliseconds/);
+  await expect(sheet).toContainText('Length0:05');
+  await press(sheet, 'Done');
+
+  await pickLogs(page, typedFile('second.csv', logOf(2000)));
+  await expect(sheet).toContainText(/Length0:05.*in milliseconds, as was chosen/);
+  await press(sheet, 'Done');
+  await pickLogs(page, typedFile('second.csv', logOf(2000)));
+  await press(sheet, 'Import again');
+  await answer(/^Hundredths/);
+  await expect(sheet).toContainText('Length0:50');
+});
+
 test('dropped files join into one session, are known again, and an empty one is refused', async ({ page }) => {
   const texts = [circleLog(), circleLog({ startedUtcMs: Date.UTC(2026, 5, 21, 12, 10) })];
   const dataTransfer = await page.evaluateHandle((contents) => {

@@ -20,7 +20,7 @@ export function ImportQuestion({ offered }: { offered: Offered[] }) {
 }
 
 function SeenBefore({ offered, session }: { offered: Offered[]; session: Session }) {
-  const { closeImport, openImported, runImport } = useImport();
+  const { closeImport, openImported, importAgain } = useImport();
   return (
     <Sheet
       title="Already imported"
@@ -28,7 +28,7 @@ function SeenBefore({ offered, session }: { offered: Offered[]; session: Session
       onClose={closeImport}
       footer={
         <>
-          <Button label="Import again" onPress={() => runImport([[offered[0].file]])} />
+          <Button label="Import again" onPress={() => importAgain(offered[0].file)} />
           <Button label="Open session" kind="filled" fill onPress={() => openImported(session)} />
         </>
       }

@@ -3,11 +3,13 @@ import { useLive } from '../state/live';
 import { Panel } from '../ui/Panel';
 import { Progress } from '../ui/Progress';
 import { space } from '../ui/tokens';
+import { timeQuestion } from './askingTime';
 import { DropTarget } from './DropTarget';
 import { importFlow } from './importFlow';
 import { ImportQuestion } from './ImportQuestion';
 import { ImportSummary } from './ImportSummary';
 import { OpenedFiles } from './OpenedFiles';
+import { TimeQuestionSheet } from './TimeQuestionSheet';
 
 /** While the dash is locked for driving, an import goes on unseen, and its summary waits. */
 function useShownFlow() {
@@ -27,9 +29,11 @@ export function ImportBanner() {
 
 export function ImportOverlay() {
   const flow = useShownFlow();
+  const question = useLive(timeQuestion.get);
   return (
     <>
       <DropTarget />
+      {flow && question && <TimeQuestionSheet key={question.table.header} {...question} />}
       {flow?.phase === 'asking' && <ImportQuestion offered={flow.offered} />}
       {flow?.phase === 'opened' && <OpenedFiles {...flow} />}
       {flow?.phase === 'done' && <ImportSummary {...flow} />}

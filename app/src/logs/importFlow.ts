@@ -14,6 +14,7 @@ import { useSessionRoutes } from '../sessions/useSession';
 import { useCockpit } from '../state/contexts';
 import { useLiveStore, type Store } from '../state/live';
 import { defineShared } from '../state/shared';
+import { askingTime } from './askingTime';
 
 export interface Offered {
   file: InputFile;
@@ -89,9 +90,11 @@ async function openSessionFiles(cockpit: Cockpit, store: Store, files: InputFile
   store.dispatch(importFlow.set(hasNews ? { phase: 'opened', opened, failures, logs } : { phase: 'idle' }));
 }
 
-async function runImport(cockpit: Cockpit, store: Store, groups: InputFile[][]) {
-  const { made: imported, failures } = await inTurn(store, groups, async (files, job) =>
-    (await loadImporter()).importLogs(cockpit, files, job),
+async function runImport(cockpit: Cockpit, store: Store, groups: InputFile[][], asksAgain = false) {
+  const { made: imported, failures } = await inTurn(store, groups, (files, job) =>
+    askingTime({ preferences: cockpit.preferences, store, asksAgain }, async (chooseTime) =>
+      (await loadImporter()).importLogs(cockpit, files, { ...job, chooseTime }),
+    ),
   );
   const claims = (await claimsFor(cockpit, imported).catch(cockpit.faults.in('guessing whose laps'))) ?? [];
   const hasNews = imported.length + failures.length > 0;
@@ -107,6 +110,8 @@ export function useImport() {
   return {
     offerFiles: (files: InputFile[]) => offerFiles(cockpit, store, files),
     runImport: (groups: InputFile[][]) => runImport(cockpit, store, groups),
+    /** Also the way to correct what was said of its time. */
+    importAgain: (file: InputFile) => runImport(cockpit, store, [[file]], true),
     closeImport,
     openImported({ id }: Session) {
       closeImport();

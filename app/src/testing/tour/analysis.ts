@@ -35,6 +35,13 @@ export async function tourAnalysis(look) {
   await tap('Done');
   offer(log);
   await peek(look, 'Already imported', 'Import');
+  offer(fileOf('bench.csv', 'Time,Engine speed (rpm),Oil pressure (bar),Coolant (°C)\n0,900,3.5,80\n1,950,3.6,80\n'));
+  await tap('Import');
+  await pause();
+  await look('Unclear time');
+  await tap('Leave out');
+  await pause();
+  await tap('Done');
 
   await tap(/^dyno/);
   await pause(500);
