@@ -79,3 +79,14 @@ test('a convert that fails midway leaves the old file and no other', () => {
   expect(readdirSync(folder).sort()).toEqual(['bench.csv', 'old.gpx', 'run.log']);
   expect(readFileSync(inFolder('old.gpx'), 'utf8')).toBe('as it was');
 });
+
+test('an unclear time is refused with the options that settle it', () => {
+  writeFileSync(inFolder('unclear.csv'), 'RPM,Time\n900,0\n950,1\n920,2\n');
+  expect(cli('summary unclear.csv')).toMatchObject({
+    status: 1,
+    stderr: expect.stringMatching(/^unclear.csv .* seconds or milliseconds\. .*--time-unit s\|ms.*\n$/),
+  });
+  expect(JSON.parse(cli('summary unclear.csv --time-column time --time-unit tenths --json').stdout).durationMs).toBe(
+    200,
+  );
+});

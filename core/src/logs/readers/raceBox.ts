@@ -14,7 +14,9 @@ export const raceBox: LogFormat = {
   name: 'RaceBox',
   heightFollowsSpeed: true,
   open(head) {
-    const isRaceBox = /\bformat\W{1,5}racebox|\brecord\W{1,5}time\W{1,5}latitude\b/i.test(head.text);
+    const isRaceBox = /\bformat\W{1,5}racebox|\brecord\W{1,5}time\W{1,5}latitude\b|\bgforcez\b.{0,200}\brecord\b/i.test(
+      head.text,
+    );
     const sheet = isRaceBox ? findSheet(head) : undefined;
     if (!sheet) return undefined;
     const unitsOf = (name: string) => UNITS.find(([pattern]) => pattern.test(plainName(name)))?.[1];

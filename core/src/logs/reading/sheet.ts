@@ -38,7 +38,8 @@ export function looksLikeData(cells: readonly string[]) {
 
 /** `Speed (mph) *OBD` and `Speed [mph]`. The source stays in the name. */
 export function columnNamed(cell: string): Column {
-  const [, name, units, source = ''] = /^(.*)[([]([^()[\]]*)[)\]]( ?\*.*)?$/.exec(cell) ?? [];
+  const [, name, units, source = ''] =
+    /^(.*)[([]([^()[\]]*)[)\]]( ?\*.*)?$/.exec(cell.replace('（', '(').replace('）', ')')) ?? [];
   return name?.trim() ? { name: name.trim() + source, units: units.trim() } : { name: cell };
 }
 

@@ -4,7 +4,7 @@ import type { Column } from './rowBuffer.ts';
 import type { Syntax } from './tableReader.ts';
 
 const DATE =
-  /\b(?:\d{4}([-/.])\d\d?\1\d\d?|\d\d?([-/.])\d\d?\2\d{4}|\d\d?\/\d\d?\/\d\d|20\d{6}(?=[ T_]\d\d:)|[a-zé]{3,9}\.? \d\d?,? \d{4}|\d\d?\.?[ -][a-zà-ü]{3,9}\.?[ -]\d{4})(?![\d.]\d|\d)/gi;
+  /\b(?:\d{4}([-/.])\d\d?\1\d\d?|\d\d?([-/.])\d\d?\2\d{4}|\d\d?\/\d\d?\/\d\d|20\d{6}(?=[ T_]\d\d:)|[a-zà-ü]{3,9}\.? \d\d? \d{4}|\d\d?\.?[ -][a-zà-ü]{3,9}\.?[ -]\d{4})(?![\d.]\d|\d)/gi;
 const CLOCK = String.raw`\d\d?:\d\d(?::\d\d(?:\.\d+)?)?(?: ?[ap]m\b)?(?: ?(?:z\b|(?:utc|gmt)?[+-]\d\d:?\d\d|utc|gmt))?`;
 const CLOCK_NEXT = new RegExp(String.raw`^(?:T|\W+(?:at |time\W+)?)(${CLOCK})`, 'i');
 const CLOCK_LINE = new RegExp(String.raw`^\W*(?:start|log|session)?\W?time\W+(${CLOCK})`, 'i');
@@ -18,7 +18,9 @@ const STOPWATCH_MS = 60_000;
 type Stated = { date: string; moment?: Moment };
 
 function statedAbove(preamble: readonly string[]): Stated | undefined {
-  const lines = preamble.filter((line) => line.length <= LONGEST_TITLE && !OF_SOMETHING_ELSE.test(line));
+  const lines = preamble
+    .filter((line) => line.length <= LONGEST_TITLE && !OF_SOMETHING_ELSE.test(line))
+    .map((line) => line.replace(/[\s",;]+/g, ' '));
   const clockApart = lines.map((line) => CLOCK_LINE.exec(line)?.[1]).find(Boolean);
   for (const line of lines) {
     const found = [...line.matchAll(DATE)].find(([date]) => isRealDate(parseDate(date)));
