@@ -1,6 +1,7 @@
 import type { Address } from '@rtd/core/workbook/address';
 import type { Feature } from '../navigation/feature';
 import { LapScreen } from './lap/LapScreen';
+import { CarHealthScreen } from './session/CarHealthScreen';
 import { SessionScreen } from './session/SessionScreen';
 
 declare module '../navigation/routes' {
@@ -8,6 +9,7 @@ declare module '../navigation/routes' {
     /** One with no laps is a workbook too. */
     Session: Address & { sessionId: string };
     Lap: Address & { sessionId: string; lap: string };
+    CarHealth: { sessionId: string };
   }
 }
 
@@ -15,5 +17,6 @@ export const analysisFeature: Feature = {
   screens: [
     { name: 'Session', path: 'analysis/:sessionId', title: 'Session', component: SessionScreen },
     { name: 'Lap', path: 'analysis/:sessionId/lap/:lap', title: 'Lap', component: LapScreen },
+    { name: 'CarHealth', path: 'analysis/:sessionId/health', title: 'Car health', component: CarHealthScreen },
   ],
 };

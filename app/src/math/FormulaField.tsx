@@ -1,4 +1,7 @@
 import { spellChannel } from '@rtd/core/math/formula';
+import { LAP_CHANNELS } from '@rtd/core/math/lapChannels';
+import type { Step } from '@rtd/core/math/plan';
+import { union } from 'es-toolkit';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
 import { Button } from '../ui/Button';
@@ -24,7 +27,16 @@ const FUNCTIONS = [
   ['sin(x)', 'In radians. Also cos, tan, atan, atan2 and pi'],
 ].map(([label, detail]) => ({ value: label.replace(/\(.*/, '()'), label, detail }));
 
+/** "Reads Speed in km/h.", where the formula reads anything that has units. */
+export function unitsReadBy(step: Step | undefined) {
+  const readIn = [...(step?.inputs ?? [])].flatMap(([name, { units }]) => (units ? `${name} in ${units}` : []));
+  return readIn.length ? `Reads ${readIn.join(', ')}.` : undefined;
+}
+
 interface FormulaFieldProps {
+  label?: string;
+  /** With it, `onChange` waits until the typing ends. */
+  onType?(formula: string): void;
   value: string;
   onChange(formula: string): void;
   channelNames: string[];
@@ -37,8 +49,11 @@ export function FormulaField({ channelNames, faultAt, ...field }: FormulaFieldPr
   const { value, onChange, error } = field;
   const [caret, setCaret] = useState(Infinity);
   const [inserting, setInserting] = useState<'Channel' | 'Function'>();
-  const options =
-    inserting === 'Function' ? FUNCTIONS : channelNames.map((label) => ({ value: spellChannel(label), label }));
+  const names = union(
+    channelNames,
+    Object.values(LAP_CHANNELS).map(({ name }) => name),
+  );
+  const options = inserting === 'Function' ? FUNCTIONS : names.map((label) => ({ value: spellChannel(label), label }));
   function insert(text: string) {
     onChange(value.slice(0, caret) + text + value.slice(caret));
     setCaret(Math.min(caret, value.length) + text.replace(/\)$/, '').length);

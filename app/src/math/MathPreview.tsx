@@ -1,12 +1,12 @@
 import { outlineOf, pyramidOf } from '@rtd/core/analysis/chart/thinning';
 import { brokenAtGaps } from '@rtd/core/analysis/series';
-import { summaryOf } from '@rtd/core/analysis/spread';
-import type { Stretch } from '@rtd/core/analysis/stretch';
+import { summaryOf } from '@rtd/core/analysis/statistics';
+import type { Recorded } from '@rtd/core/analysis/usualFormulas';
 import { formatClock, formatNumber } from '@rtd/core/channels/numbers';
 import { clockStep, padded } from '@rtd/core/channels/scale';
+import type { LapValues } from '@rtd/core/math/lapChannels';
 import { previewOf } from '@rtd/core/math/mathReader';
 import { holdsTotal, type Step } from '@rtd/core/math/plan';
-import type { SampleReader } from '@rtd/core/sessions/session';
 import { keepPreviousData } from '@tanstack/react-query';
 import { clamp } from 'es-toolkit';
 import { Outlined } from '../charts/marks';
@@ -19,13 +19,12 @@ import { useTheme } from '../ui/theme';
 const LONGEST_MS = 10 * 60_000;
 
 /** Recorded data to try a formula on. */
-export interface PreviewSample {
-  reader: SampleReader;
-  stretch: Stretch;
+export interface PreviewSample extends Recorded {
+  lapValues?: LapValues;
 }
 
-async function tryOut({ reader, stretch: { sessionId, startMs, endMs } }: PreviewSample, step: Step) {
-  const trace = await previewOf(reader, sessionId, step, {
+async function tryOut({ reader, lapValues, stretch: { sessionId, startMs, endMs } }: PreviewSample, step: Step) {
+  const trace = await previewOf({ source: reader, lapValues }, sessionId, step, {
     fromMs: startMs,
     toMs: Math.min(endMs, startMs + LONGEST_MS),
   });

@@ -16,7 +16,7 @@ import { Screen } from '../ui/Screen';
 import { MathSheet } from './MathSheet';
 
 export function MathScreen() {
-  const { sessions } = useCockpit();
+  const { sessions, math } = useCockpit();
   const [saved] = usePreference(mathChannelsPreference);
   const live = useLive((state) => state.measuredChannels);
   const { car, all } = useLive((state) => state.carChoice);
@@ -50,7 +50,7 @@ export function MathScreen() {
         <MathSheet
           {...open}
           live={live}
-          sample={stretch && { reader: sessions, stretch }}
+          sample={stretch && { reader: sessions, lapValues: math.reader.lapValues, stretch }}
           onClose={() => setOpen(undefined)}
         />
       )}

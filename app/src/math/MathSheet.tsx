@@ -1,3 +1,4 @@
+import type { Fitted } from '@rtd/core/analysis/usualFormulas';
 import { newId } from '@rtd/core/base/ids';
 import type { Channel } from '@rtd/core/channels/channel';
 import { checkDraft } from '@rtd/core/math/draft';
@@ -13,8 +14,9 @@ import { Row } from '../ui/stacks';
 import { Text } from '../ui/Text';
 import { NumberField, TextField } from '../ui/TextField';
 import { DegreesChoice } from './DegreesChoice';
-import { FormulaField } from './FormulaField';
+import { FormulaField, unitsReadBy } from './FormulaField';
 import { MathPreview, type PreviewSample } from './MathPreview';
+import { ReadyMadeButton } from './ReadyMadeButton';
 
 interface MathSheetProps {
   editing?: MathChannel;
@@ -39,7 +41,12 @@ export function MathSheet({ editing, sample, live = [], onSaved, onClose }: Math
   const recorded = uniqBy([...(stored.data ?? []), ...live], ({ name }) => name);
   const { problems, faultAt, step, ready } = checkDraft(draft, saved, recorded, useUnits());
   const change = (fields: Partial<MathChannel>) => setDraft({ ...draft, ...fields });
-  const readIn = [...(step?.inputs ?? [])].flatMap(([name, { units }]) => (units ? `${name} in ${units}` : []));
+  const [note, setNote] = useState<string>();
+
+  function takeReadyMade({ note: toCheck, ...fitted }: Fitted) {
+    setDraft({ ...initial, ...fitted });
+    setNote(toCheck);
+  }
 
   async function save() {
     await setSaved(editing ? saved.map((each) => (each.id === editing.id ? ready! : each)) : [...saved, ready!]);
@@ -68,6 +75,8 @@ export function MathSheet({ editing, sample, live = [], onSaved, onClose }: Math
       onSave={save}
       onClose={onClose}
     >
+      {!editing && <ReadyMadeButton channels={recorded} sample={sample} onFitted={takeReadyMade} />}
+      {note && <Text tone="muted">{note}</Text>}
       <TextField
         label="Name"
         value={draft.name}
@@ -78,7 +87,7 @@ export function MathSheet({ editing, sample, live = [], onSaved, onClose }: Math
         value={draft.formula}
         onChange={(formula) => change({ formula })}
         channelNames={uniq([...recorded, ...saved].map(({ name }) => name))}
-        help={readIn.length ? `Reads ${readIn.join(', ')}.` : 'For example: hypot(AccelX, AccelY)'}
+        help={unitsReadBy(step) ?? 'For example: hypot(AccelX, AccelY)'}
         error={draft.formula ? problems.formula : undefined}
         faultAt={faultAt}
       />

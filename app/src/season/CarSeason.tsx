@@ -1,10 +1,11 @@
 import { formatMeasure } from '@rtd/core/channels/display';
 import { countOf } from '@rtd/core/channels/numbers';
-import { sessionsOfCar } from '@rtd/core/outings/history';
+import { historyOfCar, sessionsOfCar } from '@rtd/core/outings/history';
 import { formatHours, totalWear } from '@rtd/core/season/wear';
 import type { Session } from '@rtd/core/sessions/session';
 import { sumBy } from 'es-toolkit';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
+import HeartPulse from 'lucide-react-native/icons/heart-pulse';
 import List from 'lucide-react-native/icons/list';
 import { useMemo, useState } from 'react';
 import { useRouter } from '../navigation/routes';
@@ -27,6 +28,7 @@ export function CarSeason({ sessions }: { sessions: readonly Session[] }) {
   const car = useCar(chosenId);
   const cars = useLive(({ carChoice }) => carChoice.cars);
   const own = useMemo(() => sessionsOfCar(car.id, sessions), [car.id, sessions]);
+  const latest = historyOfCar(car.id, own).at(-1);
   const { distanceM, engineMs } = totalWear(own);
   return (
     <>
@@ -62,6 +64,14 @@ export function CarSeason({ sessions }: { sessions: readonly Session[] }) {
         <TyreSetsPanel car={car} sessions={sessions} />
       </InCar>
       <Panel gap={0}>
+        {latest && (
+          <ListRow
+            icon={HeartPulse}
+            title="Car health"
+            detail="Temperatures and pressures, session by session"
+            onPress={() => openScreen('CarHealth', { sessionId: latest.id })}
+          />
+        )}
         <ListRow
           icon={ClipboardList}
           title="Setup sheet"

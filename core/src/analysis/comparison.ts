@@ -132,7 +132,7 @@ export async function wholeSession(reader: SampleReader, whole: Stretch, job?: J
 const overlayOf = (signal: Signal): Overlay => ({ channel: signal.channel, signals: [signal] });
 
 /** Another source's `GPS_Speed` stands for `Speed`. Its `LatAcc` stands for `AccelY` only on the user's word. */
-function counterpartOf(channel: Channel, among: readonly Channel[], beside: readonly Channel[]) {
+export function counterpartOf(channel: Channel, among: readonly Channel[], beside: readonly Channel[]) {
   const found = findChannel(among, channel, beside)?.channel;
   const mayPointElsewhere = quantityOf(channel) === 'acceleration' && !channel.meaning && !found?.meaning;
   return found && (!mayPointElsewhere || isCalled(found, channel.name)) ? found : undefined;

@@ -2,13 +2,14 @@ import type { Channel } from '../channels/channel.ts';
 import { gpsColumnsOf } from '../channels/gps.ts';
 import { forEachSample } from '../channels/sample.ts';
 import { G_MPS2 } from '../channels/units.ts';
+import { isLimited } from '../math/limit.ts';
 import type { SampleReader } from '../sessions/session.ts';
 import { referenceLapOf, valueAlong } from '../timing/delta/referenceLap.ts';
 import type { Fix } from '../timing/fixes/fix.ts';
 import { readOverlays } from './comparison.ts';
 import { axesOf, createMountingFinder, gAlong, statedMounting, type Direction } from './mounting.ts';
 import { valueAt, type Series } from './series.ts';
-import type { Stretch } from './stretch.ts';
+import { momentIn, type Stretch } from './stretch.ts';
 
 /** Both against milliseconds into the lap. Turning right and speeding up are positive. */
 type Grip = readonly [lateral: Series, longitudinal: Series];
@@ -67,5 +68,9 @@ async function readSensedGrip(reader: SampleReader, stretch: Stretch): Promise<G
 export async function readGrip(reader: SampleReader, stretch: Stretch, fixes?: readonly Fix[]) {
   const sensed = await readSensedGrip(reader, stretch);
   if (sensed) return { source: 'sensor' as const, grip: sensed };
-  return fixes && { source: 'gps' as const, grip: gripOf(fixes) };
+  if (!fixes) return undefined;
+  const [lateral, longitudinal] = gripOf(fixes);
+  const moments = lateral.x.map((elapsedMs) => momentIn(stretch, elapsedMs));
+  const y = isLimited(reader) ? await reader.keepCounted(stretch.sessionId, moments, lateral.y) : lateral.y;
+  return { source: 'gps' as const, grip: [{ x: lateral.x, y }, longitudinal] as Grip };
 }

@@ -3,10 +3,10 @@ import { beforeAll, expect, test } from 'vitest';
 import { channel } from '../../../test/support/testCar.ts';
 import { freshStorage } from '../logs/testing/logs.ts';
 import { readOutlines, readOverlays, withDetail } from './comparison.ts';
-import { readHealth } from './health.ts';
 import { partAtCursor, partInView } from './longStretch.ts';
 import { extentOf, valueAt } from './series.ts';
 import { histogramOf } from './spread.ts';
+import { readFigures, summarised } from './statistics.ts';
 import { wholeOf } from './stretch.ts';
 
 const HOUR_MS = 3_600_000;
@@ -66,8 +66,9 @@ test('its histogram has the true shares, and its scatter only true pairs', async
 
 test('its health is exact, and is never held whole either', async () => {
   mostAtOnce = 0;
-  const health = await readHealth(reader, whole.sessionId, { fromMs: whole.startMs, toMs: whole.endMs }, ['RPM']);
-  expect(health.get('RPM')).toEqual({ min: 3000, mean: expect.closeTo(3300, 1), max: 9000 });
+  const span = { fromMs: whole.startMs, toMs: whole.endMs };
+  const [figures] = await readFigures(reader, whole.sessionId, span, [{ name: 'RPM' }]);
+  expect(summarised(figures)).toEqual({ min: 3000, mean: expect.closeTo(3300, 1), max: 9000 });
   expect(mostAtOnce).toBeLessThan(150_000);
 });
 

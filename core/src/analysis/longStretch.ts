@@ -4,6 +4,7 @@ import { concat, tracesOf } from '../channels/blocks.ts';
 import { isMath, type Channel } from '../channels/channel.ts';
 import type { SampleBlock, Span, Trace } from '../channels/sample.ts';
 import { sizeOf, type Range } from '../channels/scale.ts';
+import { isLimited } from '../math/limit.ts';
 import type { SampleReader } from '../sessions/session.ts';
 import { countBelow, longestStepOf, seriesOf, type Series } from './series.ts';
 import type { Signal, Stretch } from './stretch.ts';
@@ -131,14 +132,15 @@ export async function readReduced(
 ): Promise<Signal[]> {
   const reducers = new Map(channels.map(({ name }) => [name, reducer(part, startMs)]));
   const span = { fromMs: startMs + part.from, toMs: startMs + Math.min(part.to, timeMs) };
-  const all = channels.some(isMath)
-    ? inPieces(reader, sessionId, [...reducers.keys()], span)
-    : recordedPieces(
-        reader,
-        sessionId,
-        uniqBy(channels, ({ name }) => name),
-        span,
-      );
+  const all =
+    channels.some(isMath) || isLimited(reader)
+      ? inPieces(reader, sessionId, [...reducers.keys()], span)
+      : recordedPieces(
+          reader,
+          sessionId,
+          uniqBy(channels, ({ name }) => name),
+          span,
+        );
   for await (const pieces of all) {
     throwIfCancelled(signal);
     for (const piece of pieces) reducers.get(piece.channel.name)!.add(piece);

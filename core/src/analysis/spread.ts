@@ -1,35 +1,27 @@
 import { sum } from 'es-toolkit';
-import { roundStep } from '../channels/scale.ts';
-import { extentOf, type Series } from './series.ts';
+import { roundStep, sizeOf, type Range } from '../channels/scale.ts';
+import { extentOf, usualStep, type Series } from './series.ts';
 
 const MOST_BINS = 24;
 
-/** A value lasts until the next one. The last before a gap lasts as long as the one before it did. */
-function forEachHeld({ x, y }: Series, visit: (value: number, heldMs: number) => void) {
-  let heldMs = 1;
+/** A value lasts until the next one. The last before a gap lasts as long as the one before it did, or the usual step. */
+export function forEachHeld({ x, y }: Series, visit: (value: number, heldMs: number, atMs: number) => void) {
+  let heldMs = usualStep(x) || 1;
   for (let index = 0; index < x.length; index++) {
     if (Number.isNaN(y[index])) continue;
     if (index + 1 < x.length && !Number.isNaN(y[index + 1])) heldMs = x[index + 1] - x[index];
-    visit(y[index], heldMs);
+    visit(y[index], heldMs, x[index]);
   }
 }
 
-/** Takes a series against time in pieces. The mean is weighted by time. No figure is finite where there are no values. */
-export function createSummary() {
-  let [min, max, area, totalMs] = [Infinity, -Infinity, 0, 0];
-  function note(value: number, heldMs: number) {
-    if (value < min) min = value;
-    if (value > max) max = value;
-    area += value * heldMs;
-    totalMs += heldMs;
-  }
-  return { add: (piece: Series) => forEachHeld(piece, note), figures: () => ({ min, mean: area / totalMs, max }) };
-}
-
-export function summaryOf(series: Series) {
-  const summary = createSummary();
-  summary.add(series);
-  return summary.figures();
+/** Round bins that hold the extent, and are never finer than `resolution`. `from` is the lower edge of the first. */
+export function binsFor(extent: Range, resolution: number, mostBins: number) {
+  const binSize = roundStep(Math.max(resolution, sizeOf(extent) / mostBins));
+  // 0.3 / 0.1 falls a hair short of 3.
+  const stepsTo = (value: number) => Math.floor(value / binSize + 1e-9);
+  const first = stepsTo(extent.from);
+  const binOf = (value: number) => stepsTo(value) - first;
+  return { from: first * binSize, binSize, count: binOf(extent.to) + 1, binOf };
 }
 
 export interface Histogram {
@@ -44,15 +36,12 @@ export interface Histogram {
 export function histogramOf(all: readonly Series[], resolution: number): Histogram | undefined {
   const extent = extentOf(...all.map(({ y }) => y));
   if (extent.from > extent.to) return undefined;
-  const binSize = roundStep(Math.max(resolution, (extent.to - extent.from) / MOST_BINS));
-  // 0.3 / 0.1 falls a hair short of 3.
-  const binOf = (value: number) => Math.floor(value / binSize + 1e-9);
-  const first = binOf(extent.from);
+  const { from, binSize, count, binOf } = binsFor(extent, resolution, MOST_BINS);
   const shares = all.map((series) => {
-    const spentMs = new Array<number>(binOf(extent.to) - first + 1).fill(0);
-    forEachHeld(series, (value, heldMs) => (spentMs[binOf(value) - first] += heldMs));
+    const spentMs = new Array<number>(count).fill(0);
+    forEachHeld(series, (value, heldMs) => (spentMs[binOf(value)] += heldMs));
     const totalMs = sum(spentMs) || 1;
     return spentMs.map((ms) => ms / totalMs);
   });
-  return { from: first * binSize, binSize, shares };
+  return { from, binSize, shares };
 }

@@ -38,6 +38,9 @@ export const isSameStretch = (a: Stretch, b: Stretch | undefined) =>
 export const elapsedIn = ({ startMs, endMs, timeMs }: Stretch, tMs: number) =>
   ((tMs - startMs) * timeMs) / (endMs - startMs);
 
+export const momentIn = ({ startMs, endMs, timeMs }: Stretch, elapsedMs: number) =>
+  startMs + (elapsedMs * (endMs - startMs)) / timeMs;
+
 /** One for each name, and null where the session has no such channel. */
 export async function readSignals(reader: SampleReader, stretch: Stretch, names: readonly (string | undefined)[]) {
   const span = { fromMs: stretch.startMs - MARGIN_MS, toMs: stretch.endMs + MARGIN_MS };
@@ -51,12 +54,17 @@ export async function readSignals(reader: SampleReader, stretch: Stretch, names:
   });
 }
 
-/** A signal in the units that `like` is shown in, whatever it was recorded in. */
-export function shownLike(like: Channel, { channel, x, y }: Signal, choice: UnitChoice): Series {
+/** From a channel's own units to those that `like` is shown in. */
+export function toShownLike(like: Channel, channel: Channel, choice: UnitChoice) {
   const { exactUnits, isTime } = displayOf(like, choice);
-  const toShown = (!isTime && converter(channel.units, exactUnits)) || displayOf(channel, choice).toShown;
-  return { x, y: y.map(toShown) };
+  return (!isTime && converter(channel.units, exactUnits)) || displayOf(channel, choice).toShown;
 }
+
+/** A signal in those units, whatever it was recorded in. */
+export const shownLike = (like: Channel, { channel, x, y }: Signal, choice: UnitChoice): Series => ({
+  x,
+  y: y.map(toShownLike(like, channel, choice)),
+});
 
 /** "lap 3", or at a point-to-point course, "run 3". */
 export const nameOf = (lap: Lap) => `${isRun(lap) ? 'run' : 'lap'} ${lap.number}`;

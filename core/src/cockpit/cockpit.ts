@@ -1,4 +1,5 @@
 import { createLiveAlarms } from '../alarms/liveAlarms.ts';
+import { storedLapValues } from '../analysis/lapValues.ts';
 import { awaitFreshTurn } from '../base/giveWay.ts';
 import type { Stop } from '../base/listeners.ts';
 import type { Speech } from '../base/ports.ts';
@@ -37,6 +38,7 @@ import { keepingOffTrack } from '../thisPhone/offTrack.ts';
 import { createPhoneSource, type PhoneSource } from '../thisPhone/phoneSource.ts';
 import { phoneStateOf } from '../thisPhone/phoneState.ts';
 import type { PhoneSensors } from '../thisPhone/sensors.ts';
+import { sessionLaps } from '../timing/laps/stored.ts';
 import { createTimingBoard } from '../timing/timingBoard.ts';
 import { createPhoneRelay } from '../wall/relay/phoneRelay.ts';
 import { createCarChoice } from './carChoice.ts';
@@ -71,9 +73,10 @@ export async function startCockpit(
   const feed = createFeed({ clock, faults, preferences, readings, sources: sources.all }, interrupted);
   const speech = ports.speech && voiceOf(ports.speech, feed.nowMs);
   const recorder = createRecorder({ clock, faults, documents, preferences, sessions, feed }, interrupted?.session);
-  const math = createLiveMath({ clock, faults, documents, preferences, sessions, readings, feed, recorder });
   const engine = await createLiveEngine({ storage, feed, recorder, locate });
   const { timing } = engine;
+  const lapValues = storedLapValues(sessions, (sessionId) => documents.of(sessionLaps, sessionId).all());
+  const math = createLiveMath({ ...storage, readings, feed, recorder, timing, lapValues });
   const timingBoard = createTimingBoard({ readings, feed, timing });
   const raceBoard = createRaceBoard({ faults, sessions, readings, feed, speech, facts: engine.raceFacts });
   const crew = createCrew({ preferences, motion: feed.state.get, begin: recorder.begin, running: engine.running });
@@ -111,8 +114,8 @@ export async function startCockpit(
   // Each reads what those before it have made of the same sample: an alarm may watch a math channel or the fuel range,
   // and the pit wall is told of the delta and the alarms.
   const followers = [
-    math,
     onTrack(engine),
+    math,
     timingBoard,
     raceBoard,
     official,

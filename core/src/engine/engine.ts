@@ -152,6 +152,8 @@ export function createEngine({ session, entries, around = { candidates: [] }, hi
     record,
     timing,
     /** As of the last sample taken. */
+    /** Since the lap under way began. */
+    drivenM: () => laps.found.timer?.underWay()?.drivenM(fixes.at(fixes.length - 1)),
     prediction() {
       const prediction = predict(fixes, laps.found.timer?.underWay(), paths.reference(timing().reference));
       return has3dFix ? prediction : NO_PREDICTION;

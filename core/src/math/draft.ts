@@ -7,8 +7,9 @@ import { PIT_CHANNELS } from '../race/channels.ts';
 import { OFFICIAL_CHANNELS } from '../race/officialChannels.ts';
 import { TIMING_CHANNELS } from '../timing/channels.ts';
 import { FormulaError } from './formula.ts';
+import { LAP_CHANNELS } from './lapChannels.ts';
 import { mathChannelSchema, MOST_MATH_CHANNELS, type MathChannel } from './mathChannel.ts';
-import { asInput, createPlanner, findInput, planMath, type Step } from './plan.ts';
+import { asInput, createPlanner, findInput, lapChannelsBeside, planMath, type Step } from './plan.ts';
 
 const APP_CHANNELS = [TIMING_CHANNELS, PIT_CHANNELS, OFFICIAL_CHANNELS].flatMap((channels): Channel[] =>
   Object.values(channels),
@@ -49,7 +50,7 @@ export function checkDraft(
   for (const { path, message } of parsed.error?.issues ?? []) problems[path[0] as keyof MathChannel] ??= message;
   const hasItsName = ({ name }: { name: string }) => isSameName(name, named.name);
   // An export that is imported again holds the math channel itself, under the name that it already has.
-  const rivals = [...(saved.some(hasItsName) ? [] : recorded), ...others, ...APP_CHANNELS];
+  const rivals = [...(saved.some(hasItsName) ? [] : [...recorded, LAP_CHANNELS.distanceM]), ...others, ...APP_CHANNELS];
   if (rivals.some(hasItsName)) problems.name = 'Another channel has this name.';
   if (others.length >= MOST_MATH_CHANNELS) problems.name = `There is room for ${MOST_MATH_CHANNELS} math channels.`;
   return Object.keys(problems).length ? checked : { ...checked, ready: parsed.data };
@@ -69,7 +70,7 @@ function withName(draft: MathChannel, saved: readonly MathChannel[]): MathChanne
 
 /** A formula written for another car's channels can still be edited. */
 function readElsewhere(saved: readonly MathChannel[], recorded: readonly Channel[]): Channel[] {
-  const atHand = [...recorded, ...saved.map(asInput)];
+  const atHand = [...recorded, ...saved.map(asInput), ...Object.values(LAP_CHANNELS)];
   const inputs = saved
     .flatMap(({ inputUnits }) => inputUnits.filter((input) => !findInput(recorded, input, inputUnits)))
     .filter(({ name }) => !atHand.some((channel) => isCalled(channel, name)));
@@ -85,7 +86,11 @@ function fit(draft: MathChannel, others: MathChannel[], channels: Channel[], cho
     const definition = { ...draft, inputUnits };
     return createPlanner([...others, definition], channels)(definition);
   }
-  const readable = [...channels, ...planMath(others, channels).map(({ channel }) => ({ ...channel, meaning: null }))];
+  const readable = [
+    ...channels,
+    ...lapChannelsBeside([...channels, ...others]),
+    ...planMath(others, channels).map(({ channel }) => ({ ...channel, meaning: null })),
+  ];
   const kept = draft.inputUnits.filter((input) => findInput(readable, input, draft.inputUnits));
   const { inputs } = plan(kept);
   const stillRead = kept.filter(({ name }) => inputs.has(name));

@@ -5,7 +5,8 @@ import { findChannel } from '../channels/findChannel.ts';
 import { STALE_AFTER_MS } from '../channels/readings.ts';
 import type { Sample } from '../channels/sample.ts';
 import { channelsIn, type Term } from './formula.ts';
-import { inWorkingOrder, recordedInputsOf, type Step } from './plan.ts';
+import { LAP_CHANNELS, noLapValue, type LapValue } from './lapChannels.ts';
+import { inWorkingOrder, lapInputsOf, recordedInputsOf, type Step } from './plan.ts';
 
 /** A channel's latest value, NaN for a gap. */
 export interface Slot {
@@ -44,6 +45,9 @@ export function createEvaluator(steps: readonly Step[]) {
       return { slot: slotOf(name), column, convert: found?.toWanted ?? Number };
     }),
   );
+  const ofLap = lapInputsOf(steps).map(({ key, pace }) => {
+    return { key, slot: slotOf(LAP_CHANNELS[key].name), pace: pace && slotOf(pace.name) };
+  });
   const formulas = inWorkingOrder(steps).map((step) => {
     const scope: Scope = { step, slotOf, now, memories: [] };
     const read = compile(step.term, scope);
@@ -55,17 +59,23 @@ export function createEvaluator(steps: readonly Step[]) {
     };
   });
 
-  function take({ tMs, channels, values }: Sample) {
+  function takeOnLap({ tMs, channels, values }: Sample, lapValue: LapValue) {
     now.tMs = tMs;
     for (const { slot, column, convert } of columnsOf(channels)) {
       slot.isNew = column >= 0 && !Number.isNaN(values[column]);
       if (slot.isNew) fill(slot, tMs, convert(values[column]));
+    }
+    for (const { key, slot, pace } of ofLap) {
+      slot.isNew = pace?.isNew ?? true;
+      if (slot.isNew) fill(slot, tMs, lapValue(key, tMs));
     }
     for (const { slot, isDue, read } of formulas) {
       slot.isNew = isDue();
       if (slot.isNew) fill(slot, tMs, read());
     }
   }
+
+  const take = (sample: Sample) => takeOnLap(sample, noLapValue);
 
   const remembering = new Map([
     ...recorded.map(
@@ -92,7 +102,7 @@ export function createEvaluator(steps: readonly Step[]) {
   }
 
   /** `results` has a slot for each step. */
-  return { take, results: steps.map(({ channel }) => slotOf(channel.name)), memory, recall };
+  return { take, takeOnLap, results: steps.map(({ channel }) => slotOf(channel.name)), memory, recall };
 }
 
 export type Evaluator = ReturnType<typeof createEvaluator>;

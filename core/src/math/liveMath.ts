@@ -1,11 +1,16 @@
 import { isEqual } from 'es-toolkit';
+import type { Watched } from '../base/watched.ts';
 import type { Channel } from '../channels/channel.ts';
 import { STALE_AFTER_MS, type Readings } from '../channels/readings.ts';
 import { forEachSample, type Sample } from '../channels/sample.ts';
 import type { Recorder, SessionEvent } from '../recording/recorder.ts';
 import type { Feed } from '../sources/feed.ts';
 import type { Storage } from '../storage/storage.ts';
+import type { Prediction } from '../timing/delta/predictor.ts';
+import { hideTimesPreference } from '../timing/preferences.ts';
+import type { TimingState } from '../timing/timingState.ts';
 import { createEvaluator } from './evaluator.ts';
+import type { LapKey, LapValue, LapValues } from './lapChannels.ts';
 import { mathChannelsPreference } from './mathChannel.ts';
 import { storedMath, withMath } from './mathReader.ts';
 import { holdsTotal, inputNamesOf, planMath, recordedInputsOf, type Step } from './plan.ts';
@@ -15,6 +20,8 @@ interface Needs extends Pick<Storage, 'clock' | 'faults' | 'documents' | 'prefer
   feed: Pick<Feed, 'nowMs'>;
   recorder: Pick<Recorder, 'state' | 'flush'>;
   readings: Readings;
+  timing: { state: Watched<TimingState>; prediction(): Prediction; drivenM(): number };
+  lapValues: LapValues;
 }
 
 /** Totals are shown only while they count from the session's start. `since` came while it was being read. */
@@ -22,15 +29,27 @@ type Totals = { phase: 'whole' } | { phase: 'reading'; since: Sample[] } | { pha
 
 /** Puts math channels on gauges and in alarms. `reader` gives stored sessions with theirs. */
 export function createLiveMath(needs: Needs) {
-  const { faults, feed, recorder, readings, sessions, preferences } = needs;
+  const { faults, feed, recorder, readings, sessions, preferences, timing } = needs;
   const checkpoints = storedCheckpoints(needs);
-  const reader = withMath(sessions, storedMath(sessions), checkpoints);
+  const reader = withMath(sessions, storedMath(sessions), checkpoints, needs.lapValues);
   let channelList: readonly Channel[] = [];
   let steps: Step[] = [];
   let sensors: string[][] = [];
   let evaluator = createEvaluator(steps);
   let totals: Totals = { phase: 'whole' };
   let [takenMs, checkpointMs] = [-Infinity, -Infinity];
+
+  const onLap: Record<LapKey, (lap: NonNullable<TimingState['currentLap']>, tMs: number) => number> = {
+    deltaS: () => (preferences.get(hideTimesPreference) ? NaN : timing.prediction().deltaMs / 1000),
+    timeS: ({ startMs }, tMs) => (preferences.get(hideTimesPreference) ? NaN : (tMs - startMs) / 1000),
+    distanceM: timing.drivenM,
+    number: ({ number }) => number,
+  };
+
+  const lapValue: LapValue = (key, tMs) => {
+    const { currentLap } = timing.state.get();
+    return currentLap ? onLap[key](currentLap, tMs) : NaN;
+  };
 
   function publish(nowMs: number) {
     evaluator.results.forEach(({ tMs, value }, index) => {
@@ -89,7 +108,7 @@ export function createLiveMath(needs: Needs) {
     }
     if (sample.tMs - checkpointMs >= CHECKPOINT_EVERY_MS) keepCheckpoints(sample.tMs);
     if (totals.phase === 'reading') totals.since.push(sample);
-    evaluator.take(sample);
+    evaluator.takeOnLap(sample, lapValue);
     publish(sample.tMs);
   }
 

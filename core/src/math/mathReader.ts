@@ -3,8 +3,9 @@ import { perChannelList } from '../channels/channel.ts';
 import { forEachSample, type SampleBlock, type Span, type Trace } from '../channels/sample.ts';
 import type { SampleReader, SessionStore } from '../sessions/session.ts';
 import { createEvaluator, type Evaluator } from './evaluator.ts';
+import { noLapValue, type LapValue, type LapValues } from './lapChannels.ts';
 import { mathChannelsPreference, type MathChannel } from './mathChannel.ts';
-import { holdsTotal, inputNamesOf, planMath, type Step } from './plan.ts';
+import { holdsTotal, inputNamesOf, lapKeysOf, planMath, type Step } from './plan.ts';
 import { checkpointBefore, passingCheckpoints, type Checkpoints } from './totals.ts';
 
 /** An evaluator, and the first moment of the samples that it must be given. */
@@ -14,7 +15,12 @@ interface Start {
   fromMs?: number;
 }
 
-export interface MathReader extends SampleReader {
+export interface LapAwareReader extends SampleReader {
+  /** Without, formulas that read the lap's channels have no value. */
+  lapValues?: LapValues;
+}
+
+export interface MathReader extends LapAwareReader {
   /** Early enough for a lap read alone to have the values that it has within the whole session. */
   startFor(sessionId: string, steps: readonly Step[], fromMs?: number): Promise<Start>;
 }
@@ -32,6 +38,7 @@ export function withMath(
   source: SampleReader,
   definitionsOf: MathOf,
   checkpoints: Checkpoints = passingCheckpoints(),
+  lapValues?: LapValues,
 ): MathReader {
   async function stepsOf(sessionId: string, names?: readonly string[]) {
     const isWanted = ({ name }: { name: string }) => names?.includes(name) ?? true;
@@ -53,6 +60,7 @@ export function withMath(
 
   return {
     startFor,
+    lapValues,
 
     async channels(sessionId) {
       const recorded = await source.channels(sessionId);
@@ -66,7 +74,7 @@ export function withMath(
       const extend = createExtender(start, names);
       const needed = names && union(names, inputNamesOf(steps) ?? []);
       for await (const block of source.blocks(sessionId, { ...span, fromMs: start.fromMs }, needed)) {
-        const { channels, tMs, columns } = extend(block);
+        const { channels, tMs, columns } = extend(block, await lapValueIn(block, sessionId, steps, lapValues));
         const first = tMs.findIndex((atMs) => atMs >= (span?.fromMs ?? -Infinity));
         if (first >= 0)
           yield { channels, tMs: tMs.subarray(first), columns: columns.map((all) => all.subarray(first)) };
@@ -78,23 +86,28 @@ export function withMath(
       const start = steps.length > 0 && (await startFor(sessionId, steps, span?.fromMs));
       const traces = [
         ...(await source.traces(sessionId, names, span)),
-        ...(start ? await mathTraces(source, sessionId, start, span) : []),
+        ...(start ? await mathTraces({ source, lapValues }, sessionId, start, span) : []),
       ];
       return names.flatMap((name) => traces.find(({ channel }) => channel.name === name) ?? []);
     },
   };
 }
 
-function createExtender({ steps, evaluator: { take, results } }: Start, names?: readonly string[]) {
+function lapValueIn({ tMs }: SampleBlock, sessionId: string, steps: readonly Step[], lapValues?: LapValues) {
+  const keys = lapKeysOf(steps);
+  return keys.length > 0 && lapValues ? lapValues(sessionId, { fromMs: tMs[0], toMs: tMs.at(-1)! }, keys) : noLapValue;
+}
+
+function createExtender({ steps, evaluator: { takeOnLap, results } }: Start, names?: readonly string[]) {
   const columnsIn = perChannelList((recorded) => {
     const kept = recorded.flatMap(({ name }, column) => (!names || names.includes(name) ? column : []));
     return { kept, channels: [...kept.map((column) => recorded[column]), ...steps.map(({ channel }) => channel)] };
   });
-  return (block: SampleBlock): SampleBlock => {
+  return (block: SampleBlock, lapValue: LapValue): SampleBlock => {
     const added = steps.map(() => new Float64Array(block.tMs.length));
     let row = 0;
     forEachSample(block, (sample) => {
-      take(sample);
+      takeOnLap(sample, lapValue);
       results.forEach(({ isNew, value }, index) => (added[index][row] = isNew ? value : NaN));
       row++;
     });
@@ -103,12 +116,18 @@ function createExtender({ steps, evaluator: { take, results } }: Start, names?: 
   };
 }
 
-async function mathTraces(source: SampleReader, sessionId: string, start: Start, span?: Span) {
+interface Recorded {
+  source: SampleReader;
+  lapValues?: LapValues;
+}
+
+async function mathTraces({ source, lapValues }: Recorded, sessionId: string, start: Start, span?: Span) {
   const { steps, evaluator, fromMs } = start;
   const found = steps.map(() => ({ tMs: [] as number[], values: [] as number[] }));
   for await (const block of source.blocks(sessionId, { ...span, fromMs }, inputNamesOf(steps))) {
+    const lapValue = await lapValueIn(block, sessionId, steps, lapValues);
     forEachSample(block, (sample) => {
-      evaluator.take(sample);
+      evaluator.takeOnLap(sample, lapValue);
       if (sample.tMs < (span?.fromMs ?? -Infinity)) return;
       evaluator.results.forEach(({ isNew, value }, index) => {
         if (!isNew) return;
@@ -123,7 +142,7 @@ async function mathTraces(source: SampleReader, sessionId: string, start: Start,
 }
 
 /** A formula that is still being typed, on this span alone: its totals count from the span's start. */
-export async function previewOf(source: SampleReader, sessionId: string, step: Step, span: Required<Span>) {
+export async function previewOf(recorded: Recorded, sessionId: string, step: Step, span: Required<Span>) {
   const start = { steps: [step], evaluator: createEvaluator([step]), fromMs: span.fromMs };
-  return (await mathTraces(source, sessionId, start, span))[0];
+  return (await mathTraces(recorded, sessionId, start, span))[0];
 }

@@ -1,5 +1,5 @@
 import CRC32 from 'crc-32';
-import { uniqBy } from 'es-toolkit';
+import { uniq, uniqBy } from 'es-toolkit';
 import { UserError } from '../base/errors.ts';
 import { isSameName, type Channel } from '../channels/channel.ts';
 import { findChannel, type Wanted } from '../channels/findChannel.ts';
@@ -7,6 +7,7 @@ import { isMislabelled } from '../channels/meanings.ts';
 import { STALE_AFTER_MS } from '../channels/readings.ts';
 import { unitsFor } from '../channels/units.ts';
 import { channelsIn, constantOf, FormulaError, parseFormula, type Term } from './formula.ts';
+import { LAP_CHANNELS, lapKeyOf, paceAmong, type LapKey } from './lapChannels.ts';
 import type { MathChannel } from './mathChannel.ts';
 import { resultUnitsOf } from './resultUnits.ts';
 
@@ -17,6 +18,8 @@ interface Input {
   convert(value: number): number;
   /** Set where the input is itself a math channel. */
   step?: Step;
+  /** Set where it is one of the lap's: which, and the recorded channel whose pace it keeps. */
+  lap?: { key: LapKey; pace?: Channel };
 }
 
 /** A math channel, fitted to the channels of one session or logger. */
@@ -37,6 +40,9 @@ export function findInput<T extends Channel>(channels: readonly T[], input: Want
   return findChannel(channels, input, others);
 }
 
+const NO_TOTALS_OF_LAPS =
+  'A formula with an integral cannot read the lap’s channels, which change when laps are edited.';
+
 const channelOf = ({ name, units, precision, formerNames }: MathChannel, rateHz: number): Channel => ({
   ...{ name, units, precision, rateHz, min: 0, max: 0 },
   ...(formerNames && { otherNames: formerNames }),
@@ -45,8 +51,13 @@ const channelOf = ({ name, units, precision, formerNames }: MathChannel, rateHz:
 /** A formula reads another only by name: by meaning, it could come to read itself. */
 export const asInput = (definition: MathChannel): Channel => ({ ...channelOf(definition, 0), meaning: null });
 
+/** Another channel of the same name takes the place of one of the lap's. */
+export const lapChannelsBeside = (others: readonly { name: string }[]) =>
+  Object.values(LAP_CHANNELS).filter(({ name }) => !others.some((other) => isSameName(other.name, name)));
+
 /** Gives a function that fits one math channel, and throws a FormulaError for an unknown channel or a cycle. */
-export function createPlanner(definitions: readonly MathChannel[], recorded: readonly Channel[]) {
+export function createPlanner(definitions: readonly MathChannel[], measured: readonly Channel[]) {
+  const recorded = [...measured, ...lapChannelsBeside([...measured, ...definitions])];
   const planned = new Map<MathChannel, Step>();
   const ofDefinitions = definitions.map(asInput);
   const channels = [...recorded, ...ofDefinitions];
@@ -66,7 +77,11 @@ export function createPlanner(definitions: readonly MathChannel[], recorded: rea
         if (!found) throw new FormulaError(whyMissing(wanted, among), wanted.at);
         const { channel, toWanted } = found;
         const units = isMislabelled(channel) ? '' : unitsFor(channel.units, wanted.units ?? channel.units);
-        return [wanted.name, { channel, units, convert: toWanted, step }];
+        const key = lapKeyOf(channel);
+        return [
+          wanted.name,
+          { channel, units, convert: toWanted, step, lap: key && { key, pace: paceAmong(measured) } },
+        ];
       }),
     );
   }
@@ -92,11 +107,12 @@ export function createPlanner(definitions: readonly MathChannel[], recorded: rea
     );
     const inputs = inputsOf(definition, term, [...path, definition]);
     const sources = [...inputs.values()];
-    const rateHz = Math.max(1, ...sources.map(({ channel }) => channel.rateHz));
+    const rateHz = Math.max(1, ...sources.map(({ channel, lap }) => (lap?.pace ?? channel).rateHz));
     const memoryMs = memoryOf(term) + Math.max(0, ...sources.map(({ step }) => step?.memoryMs ?? 0));
     const { units, toUnits } = resultUnitsOf(term, definition.units.trim(), (name) => inputs.get(name)!.units);
     const channel = { ...channelOf({ ...definition, units }, rateHz), recipe: recipeOf(definition, inputs) };
     const step = { channel, term, toUnits, inputs, memoryMs };
+    if (holdsTotal(step) && lapKeysOf([step]).length > 0) throw new UserError(NO_TOTALS_OF_LAPS);
     planned.set(definition, step);
     return step;
   }
@@ -138,6 +154,16 @@ export function planMath(definitions: readonly MathChannel[], recorded: readonly
   });
 }
 
+/** Why a formula that stands alone cannot be worked out from these channels, if it cannot. */
+export function planProblem(definition: MathChannel, channels: readonly Channel[]) {
+  try {
+    return void createPlanner([definition], channels)(definition);
+  } catch (error) {
+    if (error instanceof UserError) return error.message;
+    throw error;
+  }
+}
+
 /** These steps and all that they use, each after its inputs. */
 export function inWorkingOrder(steps: readonly Step[], ordered = new Set<Step>()): Step[] {
   for (const step of steps) {
@@ -149,11 +175,19 @@ export function inWorkingOrder(steps: readonly Step[], ordered = new Set<Step>()
   return [...ordered];
 }
 
+const inputsBehind = (steps: readonly Step[]) => inWorkingOrder(steps).flatMap((step) => [...step.inputs.values()]);
+
 /** The recorded channels behind these steps. */
-export function recordedInputsOf(steps: readonly Step[]): Channel[] {
-  const inputs = inWorkingOrder(steps).flatMap((step) => [...step.inputs.values()]);
-  return [...new Set(inputs.filter(({ step }) => !step).map(({ channel }) => channel))];
-}
+export const recordedInputsOf = (steps: readonly Step[]): Channel[] =>
+  uniq(inputsBehind(steps).flatMap(({ channel, step, lap }) => (step ? [] : lap ? (lap.pace ?? []) : channel)));
+
+export const lapInputsOf = (steps: readonly Step[]) =>
+  uniqBy(
+    inputsBehind(steps).flatMap(({ lap }) => lap ?? []),
+    ({ key }) => key,
+  );
+
+export const lapKeysOf = (steps: readonly Step[]) => lapInputsOf(steps).map(({ key }) => key);
 
 /** Undefined, for all of them, where the steps read none: a constant has a value wherever any channel does. */
 export function inputNamesOf(steps: readonly Step[]): string[] | undefined {

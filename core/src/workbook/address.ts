@@ -21,10 +21,12 @@ export interface Address {
   zoom?: string;
   /** The ordinal of the one that is opened. */
   corner?: string;
+  /** Where the cursor begins, on the session's clock. */
+  at?: string;
 }
 
 export const LAP_PARTS = ['lap', 'against', 'beside', 'debrief'] as const;
-export const ADDRESS_PARTS = [...LAP_PARTS, 'sheet', 'panel', 'zoom', 'corner'] as const;
+export const ADDRESS_PARTS = [...LAP_PARTS, 'sheet', 'panel', 'zoom', 'corner', 'at'] as const;
 
 const NONE = 'none';
 const ZOOM_DECIMALS = 6;
@@ -72,6 +74,7 @@ export function addressOf(picks: Picks, laps: readonly SessionLap[]): Address {
   const isUsualDebrief = usesBestPasses === (usual.usesBestPasses && !keepsReference);
   return {
     lap,
+    at: undefined,
     against: keepsReference ? others : undefined,
     beside: keepsReference || isEqual(namesOf(picks), namesOf(usual)) ? undefined : others,
     debrief: isUsualDebrief ? undefined : usesBestPasses ? 'corners' : 'lap',

@@ -2,6 +2,7 @@ import { uniq } from 'es-toolkit';
 import { z } from 'zod';
 import type { Channel } from '../channels/channel.ts';
 import { findChannel } from '../channels/findChannel.ts';
+import { limitSchema } from '../math/limit.ts';
 
 export const LONGEST_NAME = 40;
 
@@ -9,6 +10,7 @@ export const LONGEST_NAME = 40;
 export const commonOptions = z.object({
   /** In place of its kind's. */
   title: z.string().trim().max(LONGEST_NAME).default(''),
+  limit: limitSchema.optional(),
 });
 
 export type CommonOptions = z.infer<typeof commonOptions>;

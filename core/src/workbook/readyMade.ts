@@ -1,7 +1,7 @@
 import { chunk, compact, groupBy, uniq } from 'es-toolkit';
 import { chosenChannels, stripChannels, stripChannelsWithoutFix } from '../analysis/choices.ts';
 import type { Channel } from '../channels/channel.ts';
-import { channelThatMeans, quantityOf, type Meaning } from '../channels/meanings.ts';
+import { channelThatMeans, meaningOf, quantityOf, type Meaning } from '../channels/meanings.ts';
 import type { Quantity } from '../channels/units.ts';
 import { GRID, layoutOf, reorderPanel, type Layout, type PanelOptions } from '../panels/layout.ts';
 import type { WorkSheet } from './sheets.ts';
@@ -64,6 +64,27 @@ function driverLayout(traces: Wanted, map: Wanted | false, { hasLaps, hasDebrief
   return first.reduce((ordered, id) => reorderPanel(ordered, id, 0), layout);
 }
 
+const OF_ENGINE: (Meaning | undefined)[] = [
+  'rpm',
+  'gear',
+  'oilPressure',
+  'fuelPressure',
+  'coolant',
+  'oilTemp',
+  'afr',
+  'lambda',
+  'manifoldPressure',
+  'battery',
+];
+
+/** The id of the ready-made sheet that draws this channel, where that is not the first. */
+export function sheetFor(channel: Channel) {
+  const meaning = meaningOf(channel);
+  if (OF_ENGINE.includes(meaning)) return 'engine';
+  if (/brake/i.test(channel.name) || meaning === 'longitudinalG') return 'brakes';
+  return meaning === 'steering' || meaning === 'lateralG' || quantityOf(channel) === 'travel' ? 'chassis' : undefined;
+}
+
 export function readyMadeSheets(contents: Contents): WorkSheet[] {
   const { channels, hasMap, hasVideo, remembered } = contents;
   const meaning = (wanted: Meaning) => channelThatMeans(channels, wanted);
@@ -109,6 +130,11 @@ export function readyMadeSheets(contents: Contents): WorkSheet[] {
   ]);
   const [across, up] = [nameFor(remembered.across, 'speed'), nameFor(remembered.up, 'rpm')];
   const counted = nameFor(remembered.histogram, 'rpm', 'throttle', 'speed');
+  const [mixture, load, revs] = [
+    nameFor([], 'afr', 'lambda'),
+    nameFor([], 'manifoldPressure', 'engineLoad', 'throttle'),
+    nameFor([], 'rpm'),
+  ];
 
   const layouts = {
     Driver: driverLayout(driver, driverMap, contents),
@@ -117,10 +143,12 @@ export function readyMadeSheets(contents: Contents): WorkSheet[] {
       values(brakes),
     ]),
     Engine: withSide(traces(engine), [
-      Boolean(across && up) && { kind: 'scatter', options: { across, up } },
+      Boolean(across && up) && { kind: 'scatter', options: { across, up, colour: nameFor([], 'throttle') ?? '' } },
+      Boolean(mixture && load && revs) && { kind: 'table', options: { channel: mixture, across: load, down: revs } },
       Boolean(counted) && { kind: 'histogram', options: { channels: [counted] } },
     ]),
     Chassis: withSide(traces(chassis), [{ kind: 'grip' }, values(chassis)]),
+    Report: layoutOf([{ kind: 'report', column: 0, columns: GRID.columns, rows: GRID.rows }]),
     ...(hasVideo && {
       Video: layoutOf(
         compact([

@@ -7,6 +7,7 @@ import type { PassPoint } from '@rtd/core/analysis/debrief/points';
 import type { Watched } from '@rtd/core/base/watched';
 import type { Channel } from '@rtd/core/channels/channel';
 import type { Range } from '@rtd/core/channels/scale';
+import type { LapAwareReader } from '@rtd/core/math/mathReader';
 import type { SampleReader } from '@rtd/core/sessions/session';
 import { clamp, debounce, identity } from 'es-toolkit';
 import { use, useEffect, useState, useSyncExternalStore } from 'react';
@@ -17,7 +18,7 @@ const RESTS_AFTER_MS = 150;
 /** What every panel of the lap view shares. */
 export interface Scene {
   /** With math channels, and without. */
-  reader: SampleReader;
+  reader: LapAwareReader;
   recorded: SampleReader;
   /** In the key of whatever is read through `reader`. A panel that is given a reader of its own is given its own key. */
   readerKey?: string;

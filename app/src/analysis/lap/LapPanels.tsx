@@ -34,7 +34,9 @@ export function LapPanels({ whole, laps, picks, video, onPick, sheets, ...given 
 
   const tracesId = sheets.sheet.layout.find(({ kind }) => kind === 'traces')?.id;
   // A phone opens on the debrief, unless it came for a corner or there is nothing to compare.
-  const [skipsDebrief] = useState(given.whereabouts.address.corner !== undefined || picks.laps.length < 2);
+  const [skipsDebrief] = useState(
+    (given.whereabouts.address.corner ?? given.whereabouts.address.at) !== undefined || picks.laps.length < 2,
+  );
   const aloneId =
     sheets.panel?.id ??
     (isOneAtATime && skipsDebrief && sheets.sheet.layout[0]?.kind === 'debrief' ? tracesId : undefined);
@@ -47,12 +49,13 @@ export function LapPanels({ whole, laps, picks, video, onPick, sheets, ...given 
     showTraces();
   }
 
-  async function goTo(tMs: number) {
+  async function goTo(tMs: number, sheetId?: string) {
     const lap = laps.find(({ startMs, endMs }) => startMs <= tMs && tMs < endMs);
     if (!lap) await onPick(WHOLE_SESSION);
     else if (!isSameStretch(lap, picks.laps[0])) await onPick(withLap(picks, 0, lap, laps));
     goToMoment(tMs);
-    showTraces();
+    if (tracesId) showTraces();
+    else sheets.openTraces(sheetId);
   }
 
   const debrief = picks.laps.length > 0 && (

@@ -1,4 +1,5 @@
 import { type Comparison, compareLaps } from '@rtd/core/analysis/comparison';
+import { storedLapValues } from '@rtd/core/analysis/lapValues';
 import type { Picks } from '@rtd/core/analysis/picks';
 import { wholeOf, type SessionLap } from '@rtd/core/analysis/stretch';
 import { mathChannelsPreference } from '@rtd/core/math/mathChannel';
@@ -63,10 +64,11 @@ function PickedLaps(props: PickedLapsProps) {
   const { clock } = useServices();
   const [math] = usePreference(mathChannelsPreference);
   const mathOf = otherSessions?.mathOf;
-  const reader = useMemo(
-    () => withMath(recorded, (id) => (id !== session.id && mathOf ? mathOf(id) : math), checkpoints),
-    [recorded, math, mathOf, session.id, checkpoints],
-  );
+  const lapsOf = otherSessions?.lapsOf;
+  const reader = useMemo(() => {
+    const lapValues = storedLapValues(recorded, (id) => (id === session.id ? laps : (lapsOf?.(id) ?? [])));
+    return withMath(recorded, (id) => (id !== session.id && mathOf ? mathOf(id) : math), checkpoints, lapValues);
+  }, [recorded, math, mathOf, laps, lapsOf, session.id, checkpoints]);
   // A session that is still recording holds still while it is looked at.
   const [whole] = useState(() => wholeOf(session));
   const comparison = useComparison(reader, whole, picks.laps, laps);

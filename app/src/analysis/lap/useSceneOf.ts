@@ -15,8 +15,10 @@ import type { Whereabouts } from '../workbook/useSheets';
 /** A request to open a corner, or go to a moment of the session's clock. Each new object is acted on once. */
 type Focus = { ordinal: number; zooms: boolean } | { ordinal?: undefined; tMs: number };
 
-const focusAt = ({ corner, zoom }: Address) =>
-  Number(corner) >= 1 ? { ordinal: Number(corner), zooms: !zoom } : undefined;
+function focusAt({ corner, zoom, at }: Address): Focus | undefined {
+  if (Number(corner) >= 1) return { ordinal: Number(corner), zooms: !zoom };
+  return at && Number.isFinite(Number(at)) ? { tMs: Number(at) } : undefined;
+}
 
 function actOn({ comparison, axis, viewport, playhead }: Scene, focus: Focus) {
   if (focus.ordinal === undefined) {

@@ -8,8 +8,6 @@ import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import MapPinOff from 'lucide-react-native/icons/map-pin-off';
 import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Svg, { Polygon } from 'react-native-svg';
-import { slantedBox } from '../../charts/marks';
 import { useUnits } from '../../state/preferences';
 import { EmptyState } from '../../ui/EmptyState';
 import { Icon } from '../../ui/Icon';
@@ -24,14 +22,14 @@ import { PointsKey } from '../chart/points';
 import { useOverlays, usePoints } from '../chart/queries';
 import { useScene } from '../chart/scene';
 import { useAerial } from './aerial';
-import { byChannel, byTimeLost, type Colouring } from './colouring';
+import { byChannel, byTimeLost } from './colouring';
 import { MapDrawing } from './MapDrawing';
+import { Ramp } from './Ramp';
 
 const NOT_CHANNELS = [
   { value: 'delta', label: 'Delta', detail: 'Where time was gained and lost' },
   { value: 'lap', label: 'Lap', detail: 'Each lap’s line in its own colour' },
 ] as const;
-const SWATCH = { width: 5, height: 9 };
 
 interface DrivenMapProps {
   colours: MapColours;
@@ -85,7 +83,7 @@ function MapWithGps({ colours, onColours, showsPoints = false }: DrivenMapProps)
         )}
       </Stack>
       <Stack gap={0} style={[styles.legend, { backgroundColor: theme.surface }]}>
-        {colouring && <Legend {...colouring} />}
+        {colouring && <Ramp {...colouring} style={styles.ramp} />}
         {aerial.note && (
           <Text kind="small" allowFontScaling={false} style={styles.credit}>
             {aerial.note}
@@ -134,37 +132,6 @@ function MapWithGps({ colours, onColours, showsPoints = false }: DrivenMapProps)
   );
 }
 
-function Legend({ colours, low, high }: Colouring) {
-  const { width, height } = SWATCH;
-  const length = colours.length * width + 2;
-  return (
-    <Row gap="xs" style={styles.ramp}>
-      <Text kind="small" allowFontScaling={false} style={styles.end}>
-        {low}
-      </Text>
-      <Svg
-        aria-hidden
-        width={length}
-        height={height}
-        viewBox={`0 0 ${length} ${height}`}
-        preserveAspectRatio="none"
-        style={styles.scale}
-      >
-        {colours.map((colour, index) => (
-          <Polygon
-            key={index}
-            points={slantedBox(index * width + 1.5, (index + 1) * width + 0.5, 0, height)}
-            fill={colour}
-          />
-        ))}
-      </Svg>
-      <Text kind="small" allowFontScaling={false} style={styles.end}>
-        {high}
-      </Text>
-    </Row>
-  );
-}
-
 const styles = StyleSheet.create({
   map: { flex: 1, overflow: 'hidden' },
   legend: {
@@ -184,8 +151,6 @@ const styles = StyleSheet.create({
   note: { rowGap: 0, paddingHorizontal: space.s, paddingVertical: space.xs },
   ramp: { paddingHorizontal: space.m, paddingVertical: space.xs },
   credit: { paddingHorizontal: space.m, fontSize: 12, lineHeight: 16 },
-  end: { flexShrink: 0 },
-  scale: { flexShrink: 1 },
   choices: { position: 'absolute', right: space.s, pointerEvents: 'box-none' },
   choice: { justifyContent: 'center', minHeight: touch.least },
   chosen: { paddingHorizontal: space.s, paddingVertical: 6, borderRadius: RADIUS },

@@ -4,8 +4,9 @@ import { shownSeriesOf } from '@rtd/core/analysis/chart/strips';
 import type { Comparison, Overlay } from '@rtd/core/analysis/comparison';
 import { extentOf, valueAt } from '@rtd/core/analysis/series';
 import { displayOf, type UnitChoice } from '@rtd/core/channels/display';
+import { channelLabel } from '@rtd/core/channels/labels';
 import { formatNumber } from '@rtd/core/channels/numbers';
-import { clamp, range } from 'es-toolkit';
+import { clamp, compact, range } from 'es-toolkit';
 import { heatColour, mix } from '../../ui/colour';
 import type { Theme } from '../../ui/theme';
 
@@ -22,30 +23,44 @@ export interface Colouring {
   high: string;
 }
 
-/** Both functions speak in shades from 0 to 1. */
-function shaded(ramp: (shade: number) => string, shadeAt: (elapsedMs: number) => number) {
-  const colours = range(STEPS + 1).map((step) => ramp(step / STEPS));
-  return { colours, colourAt: (elapsedMs: number) => colours[Math.round(clamp(shadeAt(elapsedMs), 0, 1) * STEPS)] };
+/** One channel as colours, on one scale for every lap compared. */
+export interface Heat extends Omit<Colouring, 'colourAt'> {
+  label: string;
+  /** Which of the colours. NaN where the lap has no value. */
+  stepAt(slot: number, elapsedMs: number): number;
 }
 
-export function byChannel(overlay: Overlay, choice: UnitChoice): Colouring | undefined {
-  const [series] = shownSeriesOf(overlay, choice);
-  if (!series) return undefined;
-  const { from, to } = extentOf(series.y);
+const coloursOf = (ramp: (shade: number) => string) => range(STEPS + 1).map((step) => ramp(step / STEPS));
+const stepOf = (shade: number) => Math.round(clamp(shade, 0, 1) * STEPS);
+
+export function heatOf(overlay: Overlay, choice: UnitChoice): Heat | undefined {
+  const laps = shownSeriesOf(overlay, choice);
+  const { from, to } = extentOf(...compact(laps).map(({ y }) => y));
+  if (from > to) return undefined;
   const { units, precision } = displayOf(overlay.channel, choice);
   const decimals = to - from > 20 ? 0 : precision;
   return {
-    ...shaded(heatColour, (elapsedMs) => (valueAt(series, elapsedMs) - from) / (to - from || 1)),
+    label: channelLabel(overlay.channel),
+    colours: coloursOf(heatColour),
+    stepAt: (slot, elapsedMs) =>
+      laps[slot] ? stepOf((valueAt(laps[slot], elapsedMs) - from) / (to - from || 1)) : NaN,
     low: formatNumber(from, decimals),
     high: `${formatNumber(to, decimals)} ${units}`,
   };
 }
 
+export function byChannel({ channel, signals }: Overlay, choice: UnitChoice): Colouring | undefined {
+  const heat = heatOf({ channel, signals: signals.slice(0, 1) }, choice);
+  return heat && { ...heat, colourAt: (elapsedMs) => heat.colours[heat.stepAt(0, elapsedMs)] };
+}
+
 export function byTimeLost({ aligned: [lap, reference] }: Comparison, theme: Theme): Colouring {
   const trend = trendOf(deltaOf(lap, reference));
   const ramp = (shade: number) => mix(theme.outline, shade < 0.5 ? theme.good : theme.bad, Math.abs(2 * shade - 1));
+  const colours = coloursOf(ramp);
   return {
-    ...shaded(ramp, (elapsedMs) => 0.5 + valueAt(trend, elapsedMs) / (2 * FULL_TREND)),
+    colours,
+    colourAt: (elapsedMs) => colours[stepOf(0.5 + valueAt(trend, elapsedMs) / (2 * FULL_TREND))],
     low: 'Gaining',
     high: 'Losing',
   };

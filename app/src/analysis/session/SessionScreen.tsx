@@ -19,6 +19,7 @@ import { Screen } from '../../ui/Screen';
 import { Row, Stack } from '../../ui/stacks';
 import { Text } from '../../ui/Text';
 import { useWindowClass } from '../../ui/useWindowClass';
+import { Findings } from './Findings';
 import { GapsPanel } from './GapsPanel';
 import { Headlines } from './Headlines';
 import { HealthPanel } from './HealthPanel';
@@ -68,6 +69,7 @@ function TimedSession({ session, laps }: { session: Session; laps: SessionLap[] 
       <MoreNotice sessionId={sessionId} />
       <WhosePanel session={session} />
       <Headlines laps={laps} />
+      <Findings session={session} />
       {session.outings.length > 1 && <OutingsPanel session={session} laps={laps} />}
       {laps.length > 1 && <SessionDebrief session={session} laps={laps} />}
       <Columns align="stretch">

@@ -15,6 +15,7 @@ import { Text } from '../../ui/Text';
 import { LapWorkspace } from '../lap/LapWorkspace';
 import { useWhereabouts } from '../lap/useWhereabouts';
 import { VideoPanel } from '../video/VideoPanel';
+import { Findings } from './Findings';
 import { GapsPanel } from './GapsPanel';
 import { HealthPanel } from './HealthPanel';
 
@@ -74,6 +75,7 @@ function WhyUntimed({ session, hasPositions }: { session: Session; hasPositions:
       {hasStops && <Button kind="plain" label="Race report" onPress={() => openScreen('RaceReport', { sessionId })} />}
       {showsHealth && (
         <Sheet title="Whole session" wide onClose={() => setShowsHealth(false)}>
+          <Findings session={session} />
           <HealthPanel session={session} laps={[]} />
           <GapsPanel session={session} />
         </Sheet>

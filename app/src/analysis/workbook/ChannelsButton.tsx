@@ -1,4 +1,6 @@
+import { rememberedAfter } from '@rtd/core/analysis/choices';
 import type { Channel } from '@rtd/core/channels/channel';
+import { lookUpChannels } from '@rtd/core/workbook/panelOptions';
 import ListPlus from 'lucide-react-native/icons/list-plus';
 import SquareFunction from 'lucide-react-native/icons/square-function';
 import { useState } from 'react';
@@ -19,7 +21,7 @@ interface ChannelsButtonProps {
 
 /** For a panel's bar: picks any of the session's channels, or makes a math channel. */
 export function ChannelsButton({ label = 'Channels', hasRoom, chosen, choose }: ChannelsButtonProps) {
-  const { recorded, comparison, channels } = useScene();
+  const { reader, recorded, comparison, channels } = useScene();
   const [sheet, setSheet] = useState<'channels' | 'math'>();
   const close = () => setSheet(undefined);
   const button = { label, icon: ListPlus, onPress: () => setSheet('channels') };
@@ -41,11 +43,33 @@ export function ChannelsButton({ label = 'Channels', hasRoom, chosen, choose }: 
       )}
       {sheet === 'math' && (
         <MathSheet
-          sample={{ reader: recorded, stretch: comparison.stretches[0] }}
+          sample={{ reader: recorded, lapValues: reader.lapValues, stretch: comparison.stretches[0] }}
           onSaved={(channel) => choose([...chosen, channel])}
           onClose={close}
         />
       )}
     </>
   );
+}
+
+interface ListedChannelsProps {
+  /** The panel's. */
+  title: string;
+  names: readonly string[];
+  onChange(names: string[]): unknown;
+}
+
+/** The same for a panel that stores a list of names. Those that the session lacks stay in it. */
+export function ListedChannelsButton({ title, names, onChange }: ListedChannelsProps) {
+  const { channels } = useScene();
+  const choose = (picked: Channel[]) =>
+    onChange(
+      rememberedAfter(
+        picked.map(({ name }) => name),
+        channels,
+        names,
+      ),
+    );
+  const { found } = lookUpChannels(names, channels);
+  return <ChannelsButton label={`Choose what ${title} lists`} chosen={found} choose={choose} />;
 }

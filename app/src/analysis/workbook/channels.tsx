@@ -25,3 +25,19 @@ export function ChannelSelect({ label, name, onChange }: ChannelSelectProps) {
     />
   );
 }
+
+/** What colours a chart's dots: a channel, or with a blank name, their lap. */
+export function ColourSelect({ name, onChange }: Omit<ChannelSelectProps, 'label'>) {
+  const { channels } = useScene();
+  const units = useUnits();
+  const options = channels.map((channel) => ({ ...channelOption(channel, units), value: channel.name }));
+  return (
+    <Select
+      label="Colour by"
+      options={[{ value: '', label: 'Lap' }, ...options]}
+      value={name ? (channelsFor([name], channels)[0]?.name ?? name) : ''}
+      placeholder={name && `${labelOf(name)} (not in this session)`}
+      onChange={onChange}
+    />
+  );
+}

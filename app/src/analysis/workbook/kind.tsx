@@ -3,12 +3,15 @@ import type { SessionLap, Stretch } from '@rtd/core/analysis/stretch';
 import { commonOptions, LONGEST_NAME, type CommonOptions } from '@rtd/core/workbook/panelOptions';
 import type { ReactNode } from 'react';
 import type { z } from 'zod';
+import { LimitField } from '../../math/LimitField';
 import type { PanelKind, PanelProps } from '../../panels/kind';
 import { Button } from '../../ui/Button';
 import { Sheet } from '../../ui/Sheet';
 import { TextField } from '../../ui/TextField';
 import { useSavingField } from '../../ui/useSettingsForm';
+import { useScene } from '../chart/scene';
 import { LapKey } from './LapKey';
+import { Limited } from './Limited';
 
 /** What a workbook is about. The laps' data, the cursor and the zoom come from `useScene`. */
 export interface OpenSession {
@@ -18,8 +21,11 @@ export interface OpenSession {
   picks: Picks;
   /** Rejects, with the reason, where the laps cannot be compared. */
   onPick(picks: Picks): Promise<void>;
-  /** Puts the cursor on a moment of the session's clock, and chooses the lap that holds it. */
-  goTo(tMs: number): Promise<void>;
+  /**
+   * Puts the cursor on a moment of the session's clock, and chooses the lap that holds it. A sheet without
+   * traces gives way to the one with this id, or to the first.
+   */
+  goTo(tMs: number, sheetId?: string): Promise<void>;
   /** One panel has the page to itself, as on a phone. */
   isAlone: boolean;
   /** It is so in a wide window, where it has covered the title and the laps. */
@@ -42,6 +48,8 @@ interface WorkbookPanel<Options extends CommonOptions> extends Pick<
   options: z.ZodType<Options>;
   /** The pit wall shows it too, so it reads through the scene's reader, and needs no cockpit. */
   View(props: WorkbookViewProps<Options>): ReactNode;
+  /** It shows no channels, so no formula can limit it. */
+  isUnlimited?: boolean;
   /** Its own part of the panel's options. */
   Fields?(props: WorkbookPanelProps<Options>): ReactNode;
 }
@@ -50,12 +58,14 @@ interface WorkbookPanel<Options extends CommonOptions> extends Pick<
 export function defineWorkbookPanel<Options extends CommonOptions>({
   View,
   Fields,
+  isUnlimited,
   ...kind
 }: WorkbookPanel<Options>): PanelKind<OpenSession, Options> {
   const titleOf = ({ title }: Options) => title || kind.title;
 
   function OptionsSheet({ onClose, ...props }: WorkbookPanelProps<Options> & { onClose(): void }) {
     const { options, onOptions } = props;
+    const { channels } = useScene();
     const title = useSavingField(commonOptions.shape.title, options.title, async (typed) =>
       onOptions({ ...options, title: typed }),
     );
@@ -66,6 +76,13 @@ export function defineWorkbookPanel<Options extends CommonOptions>({
         onClose={onClose}
       >
         {Fields && <Fields {...props} />}
+        {!isUnlimited && (
+          <LimitField
+            limit={options.limit}
+            channels={channels}
+            onChange={(limit) => onOptions({ ...options, limit })}
+          />
+        )}
         <TextField label="Title" placeholder={kind.title} maxLength={LONGEST_NAME} {...title} />
       </Sheet>
     );
@@ -76,17 +93,21 @@ export function defineWorkbookPanel<Options extends CommonOptions>({
     ...kind,
     titleOf,
     OptionsSheet,
-    View: ({ controls, ...props }) => (
-      <View
-        {...props}
-        title={titleOf(props.options)}
-        controls={
-          <>
-            {props.subject.isMaximised && <LapKey laps={props.subject.picks.laps} />}
-            {controls}
-          </>
-        }
-      />
-    ),
+    View({ controls, ...props }) {
+      const { limit } = props.options;
+      const view = (
+        <View
+          {...props}
+          title={titleOf(props.options)}
+          controls={
+            <>
+              {props.subject.isMaximised && <LapKey laps={props.subject.picks.laps} />}
+              {controls}
+            </>
+          }
+        />
+      );
+      return limit && !isUnlimited ? <Limited limit={limit}>{view}</Limited> : view;
+    },
   };
 }

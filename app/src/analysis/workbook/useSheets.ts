@@ -14,6 +14,7 @@ import {
   withName,
   withoutSheet,
   type KeptSheet,
+  type WorkSheet,
 } from '@rtd/core/workbook/sheets';
 import { mapValues } from 'es-toolkit';
 import { useMemo } from 'react';
@@ -80,6 +81,13 @@ export function useSheets(
     isMaximised: named !== undefined && !isOneAtATime,
     isKept: kept.some(({ id }) => id === sheet.id),
     open,
+    /** Those of the sheet with this id, or else of the first that has any. */
+    openTraces(id?: string) {
+      const tracesOn = ({ layout }: WorkSheet) => layout.find(({ kind }) => kind === 'traces')?.id;
+      const drawn = all.filter(tracesOn);
+      const next = drawn.find((each) => each.id === id) ?? drawn.at(0);
+      if (next) change({ sheet: next.id, panel: isOneAtATime ? tracesOn(next) : undefined }, 'step');
+    },
     showPanel: (panel: string | undefined) => change({ panel }, isOneAtATime ? undefined : 'step'),
     setLayout: (layout: Layout) => keepWithin(withLayout(kept, sheet, layout)),
     rename: (name: string) => keepWithin(withName(kept, sheet, name)),

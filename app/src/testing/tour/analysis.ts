@@ -64,6 +64,7 @@ export async function tourAnalysis(look) {
   await look('Export');
   await peek(look, 'Export of laps', 'Chosen laps', 'radio');
   await look('Session');
+  await peek(look, 'Options of Car health', 'Options for Car health');
   await tap('All corners');
   await look('All corners');
   await peek(look, 'Naming the corners', 'Name the corners');
@@ -85,6 +86,10 @@ export async function tourAnalysis(look) {
     await tap(panel, 'radio');
     await look(`Lap: ${panel}`);
   }
+  await openSheet('Report');
+  await tap('Trend');
+  await pause(300);
+  await look('Lap: report');
   await openSheet('Driver');
   await tap('Traces', 'radio');
   await look('Lap: traces');

@@ -73,6 +73,10 @@ export async function tourLogbook(look) {
   await tap('Save');
   await peek(look, 'Part', /^Front brake/);
   await look('Season: car');
+  await tap(/^Car health/);
+  await pause(500);
+  await look('Car health by session');
+  await back();
   await tap(/^Its sessions/);
   await look('Filtered sessions');
 }

@@ -2,9 +2,8 @@ import { concat } from '../../channels/blocks.ts';
 import type { Channel } from '../../channels/channel.ts';
 import type { Range } from '../../channels/scale.ts';
 import type { SampleReader } from '../../sessions/session.ts';
-import { readHealth } from '../health.ts';
 import { cut, valueAt, type Series } from '../series.ts';
-import { summaryOf } from '../spread.ts';
+import { readFigures, summarised, summaryOf } from '../statistics.ts';
 import { readSignals, type Stretch } from '../stretch.ts';
 
 /** A channel from one cursor to the other. No figure is finite where it has no values. */
@@ -41,10 +40,10 @@ export async function readBetween(
   const [fromMs, toMs] = [whole.startMs + during.from, whole.startMs + during.to];
   const readAt = (startMs: number) => readSignals(reader, { ...whole, startMs, endMs: startMs + 1, timeMs: 1 }, names);
   const [firsts, lasts] = [await readAt(fromMs), await readAt(toMs)];
-  const figures = await readHealth(reader, whole.sessionId, { label: '', fromMs, toMs, alarms: [] }, names, signal);
-  return names.map((name, index) => ({
+  const figures = await readFigures(reader, whole.sessionId, { fromMs, toMs }, channels, { signal });
+  return names.map((_, index) => ({
     first: firsts[index]?.y[0] ?? NaN,
     last: lasts[index]?.y[0] ?? NaN,
-    ...figures.get(name)!,
+    ...summarised(figures[index]),
   }));
 }

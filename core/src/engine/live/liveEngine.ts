@@ -216,6 +216,8 @@ export async function createLiveEngine({ storage, feed, recorder, locate }: Need
   return {
     timing: {
       state: shown.timing,
+      /** Since the lap under way began. */
+      drivenM: () => running()?.engine().drivenM() ?? NaN,
       prediction: () => running()?.engine().prediction() ?? NO_PREDICTION,
       /** A lap has just been completed, and `state` holds it. Re-timing changes `state` without this. */
       onLap: finishedLaps.subscribe,

@@ -39,7 +39,7 @@ export interface Gearing {
 }
 
 /** The peaks among the logarithms of shaft speed over road speed. Each stands well above both of its sides. */
-function peaksIn(ratios: Float64Array, most: number) {
+export function peaksIn(ratios: Float64Array, most = MOST_GEARS) {
   const sorted = sortedOf(ratios);
   const least = Math.max(LEAST_IN_GEAR.count, LEAST_IN_GEAR.share * ratios.length);
   const peaks: { ratio: number; width: number }[] = [];

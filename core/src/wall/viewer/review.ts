@@ -1,3 +1,4 @@
+import { storedLapValues } from '../../analysis/lapValues.ts';
 import { firstChoice } from '../../analysis/picks.ts';
 import type { SessionLap } from '../../analysis/stretch.ts';
 import { withMath } from '../../math/mathReader.ts';
@@ -13,9 +14,15 @@ interface Wanted {
 }
 
 /** Reads each session on the server as its car does: corrected, and with its math channels. */
-export function asCarsRead({ reader }: Archive, carOf: (sessionId: string) => WatchedCar) {
-  const corrected = withCorrections(reader, (sessionId) => carOf(sessionId).state.get().corrections);
-  return withMath(corrected, (sessionId) => carOf(sessionId).formulas());
+export function asCarsRead(archive: Archive, carOf: (sessionId: string) => WatchedCar) {
+  const corrected = withCorrections(archive.reader, (sessionId) => carOf(sessionId).state.get().corrections);
+  const fetched = new Map<string, SessionLap[]>();
+  const lapValues = storedLapValues(corrected, async (sessionId, untilMs) => {
+    const reachedMs = fetched.get(sessionId)?.at(-1)?.endMs ?? -Infinity;
+    if (reachedMs < untilMs) fetched.set(sessionId, await lapsOnServer(archive, sessionId));
+    return fetched.get(sessionId)!;
+  });
+  return withMath(corrected, (sessionId) => carOf(sessionId).formulas(), undefined, lapValues);
 }
 
 export const lapsOnServer = async (archive: Archive, sessionId: string): Promise<SessionLap[]> =>

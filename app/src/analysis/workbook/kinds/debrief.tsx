@@ -12,6 +12,7 @@ export const debriefPanel = defineWorkbookPanel({
   least: { width: 300 },
   fills: false,
   options: commonOptions,
+  isUnlimited: true,
   View: ({ subject: { debrief, isAlone, isMaximised }, title, controls }) =>
     debrief && !isMaximised ? (
       <Stack gap={0} style={{ flexGrow: 1, paddingTop: isAlone ? space.m : space.xs }}>

@@ -12,6 +12,7 @@ export const lapsPanel = defineWorkbookPanel({
   span: { columns: 8, rows: 12 },
   least: { width: 260, height: 200 },
   options: commonOptions,
+  isUnlimited: true,
   View: ({ subject: { laps, picks, onPick, isAlone }, title, controls }) => (
     <PanelFrame title={title} controls={controls}>
       {laps.length > 0 ? (

@@ -1,5 +1,5 @@
 import type { Plotted } from '@rtd/core/analysis/chart/strips';
-import { chosenChannels, rememberedAfter, stripChannels } from '@rtd/core/analysis/choices';
+import { chosenChannels, stripChannels } from '@rtd/core/analysis/choices';
 import type { Comparison } from '@rtd/core/analysis/comparison';
 import { valueAt } from '@rtd/core/analysis/series';
 import { nameOf, type SessionLap } from '@rtd/core/analysis/stretch';
@@ -22,7 +22,7 @@ import { useCursor, useScene } from '../../chart/scene';
 import { useSlotTones } from '../../chart/slots';
 import { PlayButton } from '../../chart/tools';
 import { usePlotted } from '../../chart/Traces';
-import { ChannelsButton } from '../ChannelsButton';
+import { ListedChannelsButton } from '../ChannelsButton';
 import { defineWorkbookPanel } from '../kind';
 
 const WIDTH = { name: 128, cell: 68 };
@@ -41,19 +41,9 @@ export const valuesPanel = defineWorkbookPanel({
     const tools = (
       <>
         {subject.needsTools && <PlayButton />}
-        <ChannelsButton
-          label={`Choose what ${title} lists`}
-          chosen={found}
-          choose={(picked) =>
-            onOptions({
-              ...options,
-              channels: rememberedAfter(
-                picked.map(({ name }) => name),
-                channels,
-                names,
-              ),
-            })
-          }
+        <ListedChannelsButton
+          {...{ title, names }}
+          onChange={(listed) => onOptions({ ...options, channels: listed })}
         />
       </>
     );

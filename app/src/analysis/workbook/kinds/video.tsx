@@ -11,6 +11,7 @@ export const videoPanel = defineWorkbookPanel({
   span: { columns: 11, rows: 14 },
   least: { width: 300, height: 380 },
   options: commonOptions,
+  isUnlimited: true,
   View: ({ subject: { video, needsTools }, title, controls }) => (
     <PanelFrame title={title} aside={video && needsTools && <PlayButton />} controls={controls}>
       {video ? <EdgeToEdge>{video}</EdgeToEdge> : <Text tone="muted">Only a session on this device has a video.</Text>}
