@@ -19,7 +19,8 @@ function useShownFlow() {
 
 export function ImportBanner() {
   const flow = useShownFlow();
-  if (flow?.phase !== 'running') return null;
+  const isAsking = useLive(timeQuestion.get) !== null;
+  if (flow?.phase !== 'running' || isAsking) return null;
   return (
     <Panel style={{ marginHorizontal: space.m, marginBottom: space.s, paddingVertical: space.s }}>
       <Progress {...flow} />

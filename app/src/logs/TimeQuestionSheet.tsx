@@ -6,7 +6,7 @@ import { Button } from '../ui/Button';
 import { Panel } from '../ui/Panel';
 import { Select } from '../ui/Select';
 import { Sheet } from '../ui/Sheet';
-import { Stack } from '../ui/stacks';
+import { Row, Stack } from '../ui/stacks';
 import { Text } from '../ui/Text';
 import { space } from '../ui/tokens';
 import type { OpenQuestion } from './askingTime';
@@ -31,7 +31,7 @@ export function TimeQuestionSheet({ table, onAnswer }: OpenQuestion) {
   const rateIn = (each: TimeUnit) => rateInWords(step * TIME_UNITS[each].ms);
   return (
     <Sheet
-      title="What is its time?"
+      title="Where is the time?"
       subtitle={fileName}
       onClose={() => onAnswer()}
       footer={
@@ -48,24 +48,28 @@ export function TimeQuestionSheet({ table, onAnswer }: OpenQuestion) {
       }
     >
       <Text>{reason}</Text>
+      <Row align="flex-start" gap="m">
+        <Select
+          label="Time column"
+          fill
+          options={likeliestFirst.map((value) => ({ value, label: names[value] || `Column ${value + 1}` }))}
+          value={column}
+          onChange={setColumn}
+        />
+        <Select<TimeUnit | undefined>
+          label="It counts"
+          fill
+          options={TIME_UNIT_IDS.map((value) => ({
+            value,
+            label: capitalize(TIME_UNITS[value].name),
+            detail: rateIn(value),
+          }))}
+          value={unit}
+          onChange={setUnit}
+          help={unit && rateIn(unit)}
+        />
+      </Row>
       <FirstRows table={table} shown={uniq([column, ...names.keys()]).slice(0, MOST_COLUMNS_SHOWN)} />
-      <Select
-        label="Time column"
-        options={likeliestFirst.map((value) => ({ value, label: names[value] || `Column ${value + 1}` }))}
-        value={column}
-        onChange={setColumn}
-      />
-      <Select<TimeUnit | undefined>
-        label="It counts"
-        options={TIME_UNIT_IDS.map((value) => ({
-          value,
-          label: capitalize(TIME_UNITS[value].name),
-          detail: rateIn(value),
-        }))}
-        value={unit}
-        onChange={setUnit}
-        help={unit && rateIn(unit)}
-      />
       <Text kind="small">Your answer holds for every file with this header.</Text>
     </Sheet>
   );

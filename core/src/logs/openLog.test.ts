@@ -48,6 +48,7 @@ test.for([
   ['Time;Oil\n0,0;3,5\n0,1;3.25\n0,2;3.125\n', [3.25, 3.125]],
   ['Time,Oil\n0.0,1.234.567\n0.1,1.125\n0.2,1.250\n', [1.125, 1.25]],
   [`Time (s);Oil\n${'0;0\n'.repeat(300)}1;1,250\n`, [0, 1.25]],
+  ['Time (s),RPM\n0,2.000E+03\n1,2.040E+03\n', [2000, 2040]],
   ['Time,RPM\n0.0,6100\n0.1,1.250\n', [6100, 1.25]],
   ['Time (s),TPS\n0,5%\n1,50.5 %\n', [5, 50.5]],
 ])('a number that reads two ways is told by its column: case %#', async ([text, lastValues]) => {
