@@ -37,6 +37,12 @@ const KINDS: Option<ExportKind>[] = [
     detail: `Only the path, height and speed, and the start and finish. For maps and overlays. ${NO_EDITS}`,
   },
   {
+    value: 'ld',
+    label: 'MoTeC',
+    detail:
+      'For i2: an .ld with every channel at an even rate, and an .ldx with the laps. Keep the two together. Nobody has yet opened one in i2 itself.',
+  },
+  {
     value: 'laps',
     label: 'Laps',
     detail:
@@ -65,8 +71,10 @@ export function ExportSheet({ onSessionFile, onClose, ...exportable }: ExportShe
       const { exportSession } = await import('@rtd/core/logs/exportSession');
       const lapNumbers = isByLap ? chosen : undefined;
       let count = 0;
-      for await (const file of exportSession(exportable, { kind, lapNumbers }, { ...job, clock }))
-        await files.save(file, { isFurtherPart: count++ > 0 });
+      for await (const file of exportSession(exportable, { kind, lapNumbers }, { ...job, clock })) {
+        await files.save(file, { isFurtherPart: count > 0 });
+        if (!file.isCompanion) count++;
+      }
       if (count > 1) toast(`Exported in ${count} parts. To open them, import them together and join them.`);
     });
     onClose();

@@ -1,5 +1,6 @@
 import { UserError } from '@rtd/core/base/errors';
 import { countOf } from '@rtd/core/channels/numbers';
+import { companionNameOf } from '@rtd/core/logs/companions';
 import { EXPORT_FORMATS, exportSession, type ExportKind } from '@rtd/core/logs/exportSession';
 import { fitInWords } from '@rtd/core/logs/sameDrive/fitReport';
 import { partName } from '@rtd/core/logs/writers/parts';
@@ -38,13 +39,14 @@ export async function run(args: string[]) {
   const { sessions, session, files, fits } = opened;
   const title = session.trackName ?? files[0].name;
   const parts: string[] = [];
+  let count = 0;
   const written =
     kind === 'session'
       ? [sessionFileOf(opened, session, { audience: 'team' })]
       : exportSession({ ...opened, reader: sessions, title }, { kind }, opened);
-  for await (const { content } of written) {
-    const path = partName(out, parts.length + 1);
-    await checkTarget(path, positionals);
+  for await (const { content, ...file } of written) {
+    const path = 'isCompanion' in file ? `${parts.at(-1)!.replace(/\.ld$/i, '')}.ldx` : partName(out, ++count);
+    await checkTarget(path, [...positionals, ...positionals.flatMap((input) => companionNameOf(input) ?? [])]);
     await writeWhole(path, content);
     parts.push(path);
   }

@@ -17,6 +17,7 @@ import { motionBlocks } from '../timing/motion/sensedFixes.ts';
 import { circuitCornersOn, type CircuitCorner } from '../tracks/circuitCorners.ts';
 import { routeOf } from '../tracks/route.ts';
 import { alignLap, readDrivenLap, type AlignedLap, type DrivenLap } from './alignment.ts';
+import { alignBySpeed } from './bySpeed.ts';
 import { drivenLineOf, lineThrough, type DrivenLine } from './chart/drivenLine.ts';
 import { cornersOn, cornerMapOf, type Corner, type CornerMap } from './debrief/corners.ts';
 import { isLong, outlining, readReduced, sampling, type Reduction } from './longStretch.ts';
@@ -31,8 +32,9 @@ const LONGEST_SENSED_MS = 2 * 3_600_000;
 /** Laps side by side, or a whole session alone. Each list runs: the chosen lap, its reference, any others. */
 export interface Comparison {
   stretches: Stretch[];
-  /** These two are empty without laps and GPS. */
+  /** Empty without laps, or with nothing to line them up by. */
   aligned: AlignedLap[];
+  /** Empty without laps and GPS. */
   corners: Corner[];
   cornerMap?: CornerMap;
   circuitCorners?: CircuitCorner[];
@@ -64,8 +66,12 @@ export async function compareLaps(
   pacing?: Pacing,
 ): Promise<Comparison> {
   const driven = await Promise.all(picks.map((lap) => readDrivenLap(reader, lap, pacing)));
-  if (driven.some(({ fixes }) => fixes.length === 0)) return { stretches: picks, aligned: [], corners: [], lines: [] };
   const slot = Math.min(1, driven.length - 1);
+  const withoutGps = driven.filter(({ fixes }) => fixes.length === 0);
+  if (withoutGps.length > 0) {
+    const bySpeed = withoutGps.length === driven.length ? await alignBySpeed(reader, picks, slot) : [];
+    return { stretches: picks, aligned: bySpeed, corners: [], lines: [] };
+  }
   const alongReference = (lap: DrivenLap) => alignLap(lap, driven[slot]);
   const aligned = await inSteps(mapInSteps(driven, alongReference), pacing);
   const { cornerMap, circuitCorners } = await layoutOf(

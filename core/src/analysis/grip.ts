@@ -68,7 +68,7 @@ async function readSensedGrip(reader: SampleReader, stretch: Stretch): Promise<G
 export async function readGrip(reader: SampleReader, stretch: Stretch, fixes?: readonly Fix[]) {
   const sensed = await readSensedGrip(reader, stretch);
   if (sensed) return { source: 'sensor' as const, grip: sensed };
-  if (!fixes) return undefined;
+  if (!fixes?.length) return undefined;
   const [lateral, longitudinal] = gripOf(fixes);
   const moments = lateral.x.map((elapsedMs) => momentIn(stretch, elapsedMs));
   const y = isLimited(reader) ? await reader.keepCounted(stretch.sessionId, moments, lateral.y) : lateral.y;

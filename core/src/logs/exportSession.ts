@@ -13,6 +13,7 @@ import type { Lap } from '../timing/laps/lap.ts';
 import { MOST_FILE_MB } from './limits.ts';
 import { gpxWriter } from './writers/gpx.ts';
 import { lapTableWriter } from './writers/lapTable.ts';
+import { motecFiles } from './writers/motec/ld.ts';
 import { inParts, partName } from './writers/parts.ts';
 import { csvWriter, raceCaptureWriter } from './writers/tables.ts';
 import { vboWriter } from './writers/vbo.ts';
@@ -23,6 +24,7 @@ export const EXPORT_FORMATS = {
   csv: csvWriter,
   vbo: vboWriter,
   gpx: gpxWriter,
+  ld: { ending: '.ld', mimeType: 'application/octet-stream', write: undefined },
   laps: lapTableWriter,
 };
 
@@ -30,6 +32,8 @@ export type ExportKind = keyof typeof EXPORT_FORMATS;
 
 export interface Exportable extends Pick<ExportSource, 'title' | 'laps' | 'timedTrack'> {
   reader: SampleReader;
+  /** Of the user's own car, if it was driven. */
+  carName?: string;
   session: Pick<Session, 'id' | 'startMs' | 'endMs' | 'startedUtcMs'> & Partial<Session>;
 }
 
@@ -53,19 +57,27 @@ export async function* exportSession(
   exportable: Exportable,
   { kind, lapNumbers, mostBytes = MOST_FILE_MB * MB }: ExportChoice,
   job: Pacing,
-): AsyncIterable<OutputFile> {
+): AsyncIterable<OutputFile & { isCompanion?: true }> {
   const { reader, session, title, timedTrack } = exportable;
   const { ending, mimeType, write } = EXPORT_FORMATS[kind];
   const laps = exportable.laps.filter(({ number }) => lapNumbers?.includes(number) ?? true);
   const spans = lapNumbers ? spansOf(laps) : [{ fromMs: session.startMs, toMs: session.endMs }];
   const channels = (await reader.channels(session.id)).map(withSignAsSent);
-  const blocks = blocksWithin(exportable, spans, channels, job);
-
   const name = exportName(exportable, ending, lapNumbers);
   const zeroUtcMs = isUndated(session) ? null : session.startedUtcMs - session.startMs;
-  const text = write({ title, channels, blocks, laps, isWhole: !lapNumbers, timedTrack, zeroUtcMs, pacing: job });
+  const source = { title, channels, laps, timedTrack, zeroUtcMs, pacing: job };
   let count = 0;
-  for await (const content of inParts(text, mostBytes)) yield { name: partName(name, ++count), mimeType, content };
+  if (write) {
+    const text = write({ ...source, blocks: blocksWithin(exportable, spans, channels, job), isWhole: !lapNumbers });
+    for await (const content of inParts(text, mostBytes)) yield { name: partName(name, ++count), mimeType, content };
+    return;
+  }
+  const read = (span: Required<Span>, some: Channel[], stage: Pacing) => blocksWithin(exportable, [span], some, stage);
+  const carName = exportable.carName ?? session.theirCar ?? '';
+  for await (const { ld, ldx } of motecFiles({ ...source, carName, spans, read }, mostBytes)) {
+    yield { name: partName(name, ++count), mimeType, content: ld };
+    yield { name: `${partName(name, count)}x`, mimeType, content: ldx, isCompanion: true };
+  }
 }
 
 export function exportName(

@@ -19,6 +19,7 @@ import { LapFrame } from './LapFrame';
 import { LapPanels } from './LapPanels';
 import type { OtherSessions } from './LapPickSheet';
 import { usePicks } from './usePicks';
+import { WithoutGps } from './WithoutGps';
 
 interface LapWorkspaceProps {
   /** Recorded samples. Math channels are added here. */
@@ -97,6 +98,7 @@ function PickedLaps(props: PickedLapsProps) {
       remark={
         <>
           {comparison.data && props.remark?.(comparison.data.lines.length > 0)}
+          {comparison.data && <WithoutGps {...comparison.data} />}
           {lost > 0 && (
             <Text kind="small" tone="warn">
               {lost > 1 ? `${lost} laps that this address names are` : 'A lap that this address names is'} not here.

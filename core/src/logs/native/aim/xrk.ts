@@ -12,6 +12,8 @@ const READ_BYTES = 512 * 1024;
 const STEP_BYTES = 32 * 1024;
 /** Can unpack to a thousand times as much. */
 const PACKED_STEP_BYTES = 16 * 1024;
+/** A real log unpacks to about three times its size. */
+const MOST_TIMES_PACKED = 100;
 const ZLIB_MARK = 0x78;
 /** Loggers leave fragments of a few bytes as a matter of course. */
 const NOTABLE_WASTE_BYTES = 10_000;
@@ -41,8 +43,8 @@ async function* contentOf(file: InputFile, onDamage: () => void) {
       const { isDamaged, pieces } = unpack?.(slice) ?? { pieces: [slice] };
       for (const piece of pieces) {
         unpackedBytes += piece.length;
-        if (unpackedBytes > MOST_FILE_MB * MB)
-          throw new UserError(`It unpacks to over the limit of ${MOST_FILE_MB} MB.`);
+        if (unpackedBytes > Math.min(MOST_FILE_MB * MB, MOST_TIMES_PACKED * file.sizeBytes))
+          throw new UserError(`It unpacks to over ${MOST_FILE_MB} MB or ${MOST_TIMES_PACKED} times its size, which is the limit.`);
         yield* slicesOf(piece, STEP_BYTES);
       }
       if (isDamaged) return onDamage();
