@@ -1,8 +1,10 @@
 import { titleOf } from '@rtd/core/analysis/sessionList';
+import { carNameOf } from '@rtd/core/sessions/cars';
 import type { Session } from '@rtd/core/sessions/session';
 import { sessionTrack } from '@rtd/core/timing/laps/stored';
 import FileOutput from 'lucide-react-native/icons/file-output';
 import { useState } from 'react';
+import { useGarage } from '../garage/useGarage';
 import { useHidesTimes, useLaps } from '../sessions/useSession';
 import { FileSheet } from '../sharing/file/FileSheet';
 import { useCockpit } from '../state/contexts';
@@ -17,6 +19,7 @@ export function SessionExport({ session, onClose }: { session: Session; onClose(
   const timedTrack = useStored(documentsOf(sessionTrack, session.id)).data?.[0];
   const { data: timed } = useLaps(session.id);
   const laps = useHidesTimes(session) ? [] : timed;
+  const { all } = useGarage();
   const [wantsFile, setWantsFile] = useState(false);
   if (!laps) return null;
   if (wantsFile) return <FileSheet {...{ session, laps, onClose }} lapNumbers={bestLapNumbers(laps)} />;
@@ -24,6 +27,7 @@ export function SessionExport({ session, onClose }: { session: Session; onClose(
     <ExportSheet
       {...{ reader, session, timedTrack, laps, onClose }}
       title={titleOf(session)}
+      carName={carNameOf(session, all)}
       onSessionFile={() => setWantsFile(true)}
     />
   );

@@ -2,8 +2,10 @@ import { DateTime } from 'luxon';
 
 export const DAY_MS = 86_400_000;
 
+const REAL_DATES = { from: Date.UTC(2000, 1), to: Date.UTC(2100, 0) };
+
 /** Loggers give 0, or a date in 1970 or 1980, until their receiver knows better. */
-export const isRealDate = (utcMs: number) => utcMs > Date.UTC(2000, 1) && utcMs < Date.UTC(2100, 0);
+export const isRealDate = (utcMs: number) => utcMs > REAL_DATES.from && utcMs < REAL_DATES.to;
 
 const MOMENT =
   /^(?:(.{6,40}?)[T\s,@_]+)?(?:(\d{1,4}):)?(\d{1,4}):(\d\d)(?:[.,:](\d+))?\s*(?:([ap])\.?m\.?)?\s*(?:(?:utc|gmt)(?=[+-]))?(z|utc|gmt|[+-]\d\d:?(?:\d\d)?)?$/i;

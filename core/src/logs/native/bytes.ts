@@ -1,12 +1,10 @@
-import { strFromU8 } from 'fflate';
-
 export const viewOf = ({ buffer, byteOffset, length }: Uint8Array) => new DataView(buffer, byteOffset, length);
 
 /** Latin-1, up to the first NUL. */
 export function textAt(bytes: Uint8Array, at: number, longest: number) {
-  const field = bytes.subarray(at, at + longest);
-  const end = field.indexOf(0);
-  return strFromU8(end < 0 ? field : field.subarray(0, end), true).trim();
+  let text = '';
+  while (text.length < longest && bytes[at + text.length]) text += String.fromCharCode(bytes[at + text.length]);
+  return text.trim();
 }
 
 /** The significant digits of a float, by its size in bytes. */

@@ -9,7 +9,7 @@ const MOST_DECIMALS = 9;
 /** About a centimetre. */
 export const POSITION_DECIMALS = 7;
 const WITHOUT_EVIDENCE = 4;
-const MOST_KEPT = 512;
+const MOST_KEPT = 256;
 /** At each end, so that a spike or a sensor's "no reading" costs the true values no digits. */
 const UNUSUAL_SHARE = 0.05;
 
@@ -20,14 +20,15 @@ export class Spread {
   private next = 0;
 
   add(values: Float64Array) {
-    for (; this.next < values.length; this.next += this.stride) {
-      const value = values[this.next];
-      if (!value || !Number.isFinite(value) || value === this.kept[this.kept.length - 1]) continue;
-      if (this.kept.push(value) < MOST_KEPT) continue;
+    let { next } = this;
+    for (let last = this.kept.at(-1); next < values.length; next += this.stride) {
+      const value = values[next];
+      if (value === 0 || value === last || !Number.isFinite(value)) continue;
+      if (this.kept.push((last = value)) < MOST_KEPT) continue;
       this.kept = this.kept.filter((_, index) => index % 2 === 0);
       this.stride *= 2;
     }
-    this.next -= values.length;
+    this.next = next - values.length;
   }
 
   /** The digits beyond these are the float's own rounding, or noise, and would triple its size in storage. */

@@ -8,6 +8,7 @@ import { channelOf, DEFINITION_BYTES, nameIn, type AimChannel } from './channels
 import { AimGps, GPS_RECORD_BYTES } from './gps.ts';
 
 const TEXT_TAGS = ['RCR', 'VEH', 'TMD', 'TMT'];
+export const READ_TAGS = ['GPS', 'GPS1', 'CHS', 'GRP', 'LAP', 'TRK', ...TEXT_TAGS];
 /** A lap that ends this near the last sample was ended by the logger stopping, not by the line. */
 const AT_THE_END_MS = 1000;
 
@@ -64,7 +65,7 @@ export class AimRecording {
   }
 
   private defineChannel(definition: Uint8Array) {
-    const index = viewOf(definition).getUint16(0, true);
+    const index = definition[0] + 256 * definition[1];
     const known = this.channels[index];
     if (known) known.run.stream.name = nameIn(definition);
     else this.defined.push((this.channels[index] = channelOf(definition)));

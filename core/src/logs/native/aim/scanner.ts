@@ -1,10 +1,18 @@
+import { strToU8 } from 'fflate';
 import { joinBytes, MB } from '../../../base/files.ts';
-import { textAt, viewOf } from '../bytes.ts';
+import { viewOf } from '../bytes.ts';
 import type { AimChannel } from './channels.ts';
-import { AimRecording } from './recording.ts';
+import { AimRecording, READ_TAGS } from './recording.ts';
 
 const [OPEN_TAG, CLOSE_TAG, HEADER, OPEN, CLOSE, SINGLE, GROUP, MANY, EXPANSION] = [...'<>h()SGMc'].map((letter) =>
   letter.charCodeAt(0),
+);
+
+/** By their four bytes as a number. A short tag is padded with a NUL or a space. */
+const TAGS = new Map(
+  ['CNF', ...READ_TAGS].flatMap((tag) =>
+    ['\0', ' '].map((padding) => [viewOf(strToU8(tag + padding)).getInt32(0, true), tag] as const),
+  ),
 );
 
 /** In place of a message's length. */
@@ -23,53 +31,62 @@ export class AimScanner {
   wastedBytes = 0;
   private bytes: Uint8Array = new Uint8Array();
   private view = viewOf(this.bytes);
-  private tags = new Map<number, string>();
   private lastMs = NaN;
   private strayMs = NaN;
 
   /** Tells whether it ended inside a message. After the last piece, no more is waited for. */
   take(piece: Uint8Array, isLast = false) {
-    this.bytes = joinBytes([this.bytes, piece]);
-    this.view = viewOf(this.bytes);
-    const { length } = this.bytes;
+    const bytes = (this.bytes = joinBytes([this.bytes, piece]));
+    this.view = viewOf(bytes);
+    const { length } = bytes;
     let [at, lastEnd] = [0, 0];
     while (at + SHORTEST_MESSAGE <= length) {
-      const size = this.bytes[at] === OPEN ? this.samplesAt(at) : this.taggedAt(at, length, true);
+      const size = bytes[at] === OPEN ? this.samplesAt(at) : this.taggedAt(at, length, true);
       if (size === UNFINISHED && !isLast) break;
-      if (size > 0) lastEnd = at += size;
-      else [at, this.wastedBytes] = [at + 1, this.wastedBytes + 1];
+      at += size > 0 ? size : 1;
+      if (size > 0) lastEnd = at;
+      else this.wastedBytes++;
     }
-    this.bytes = this.bytes.subarray(at);
+    this.bytes = bytes.subarray(at);
     return lastEnd < length;
   }
 
-  private taggedAt(at: number, end: number, mayNest: boolean): number {
+  private taggedAt(at: number, end: number, isOutermost: boolean): number {
     const { bytes, view } = this;
     if (bytes[at] !== OPEN_TAG || bytes[at + 1] !== HEADER) return NO_MESSAGE;
     if (at + 12 > end) return UNFINISHED;
-    const [code, length, from] = [view.getInt32(at + 2, true), view.getUint32(at + 6, true), at + 12];
+    const code = view.getInt32(at + 2, true);
+    const length = view.getUint32(at + 6, true);
+    const from = at + 12;
     const to = from + length;
     if (bytes[at + 11] !== CLOSE_TAG || length > LONGEST_PAYLOAD) return NO_MESSAGE;
     if (to + 8 > end) return UNFINISHED;
     if (bytes[to] !== OPEN_TAG || view.getInt32(to + 1, true) !== code || bytes[to + 7] !== CLOSE_TAG)
       return NO_MESSAGE;
-    if (!this.isSound(from, to)) return NO_MESSAGE;
+    // The checksum of a configuration covers the messages inside it.
+    if (isOutermost && !this.isSound(from, to)) return NO_MESSAGE;
 
-    if (this.tags.size > 1000) this.tags.clear();
-    if (!this.tags.has(code)) this.tags.set(code, textAt(bytes, at + 2, 4));
-    const tag = this.tags.get(code)!;
+    const tag = TAGS.get(code);
+    if (!tag) return length + 20;
     if (tag === 'GPS' || tag === 'GPS1') this.recording.takeGps(tag, view, from, length);
     else if (tag !== 'CNF') this.recording.take(tag, bytes.subarray(from, to));
-    else if (mayNest) for (let inner = from; inner < to;) inner += Math.max(1, this.taggedAt(inner, to, false));
+    else if (isOutermost) for (let inner = from; inner < to;) inner += Math.max(1, this.taggedAt(inner, to, false));
     return length + 20;
   }
 
   private isSound(from: number, to: number) {
-    const { bytes } = this;
+    const { bytes, view } = this;
     if (this.isHopeless) return false;
     let sum = 0;
-    for (let at = from; at < to; at++) sum += bytes[at];
-    if ((sum & 0xffff) === this.view.getUint16(to + 5, true)) return true;
+    let at = from;
+    // Four bytes at a time, since most of a kart logger's file is tagged messages.
+    for (; at + 4 <= to; at += 4) {
+      const four = view.getInt32(at, true);
+      const pairs = (four & 0xff00ff) + ((four >>> 8) & 0xff00ff);
+      sum += (pairs & 0xffff) + (pairs >>> 16);
+    }
+    for (; at < to; at++) sum += bytes[at];
+    if ((sum & 0xffff) === view.getUint16(to + 5, true)) return true;
     this.wastedBytes += to - from;
     return false;
   }
@@ -104,7 +121,8 @@ export class AimScanner {
 
   private expansionAt(at: number): number {
     const { bytes, view } = this;
-    const [field, kind] = [view.getUint16(at + 3, true), bytes[at + 6]];
+    const field = view.getUint16(at + 3, true);
+    const kind = bytes[at + 6];
     const channel = this.recording.channels[(field & 4095) >> 3];
     if (!channel || bytes[at + 5] !== 0x84) return NO_MESSAGE;
     const isKnown = kind === 6 || ((kind === 8 || kind === 2) && channel.size === 2);
