@@ -1,4 +1,6 @@
+import { range } from 'es-toolkit';
 import { readFileSync } from 'node:fs';
+import { ldFile, ldxFile, numbers } from '../../core/src/logs/native/testing/files.ts';
 import { circleLog } from '../../core/src/logs/testing/logs.ts';
 import { driveThrough, lineAt, ovalLap } from '../../core/src/timing/testing/drives.ts';
 import { expect, test } from './rig.ts';
@@ -140,4 +142,23 @@ test('each direction has its best by name, and a session on another line is brou
   await expect(page.getByText(/another start|Timing the session/)).toBeHidden();
   await page.getByRole('dialog').getByRole('button', { name: 'Lap 1,' }).click();
   await expect(page.getByRole('button', { name: /^Reference lap.*0:4(2\.0|1\.9)/ })).toBeVisible();
+});
+
+test('a MoTeC log and its .ldx give laps with a delta but no GPS, and export as a pair', async ({ page }) => {
+  const speeds = range(1300).map((tick) => numbers.i16(Math.round(1200 + 400 * Math.cos((Math.PI * tick) / 100))));
+  const ld = ldFile([{ name: 'Speed', units: 'km/h', hz: 10, samples: speeds, scale: [0, 1, 1, 1] }]);
+  await pickLogs(page, [typedFile('sim.ld', ld), typedFile('sim.ldx', ldxFile(5, 45, 85.5, 125.5))]);
+  const sheet = page.getByRole('dialog');
+  await expect(sheet).toContainText(/MoTeC LD.*3 laps/);
+  await press(sheet, 'Open session');
+
+  await press(page, 'Export');
+  await sheet.getByRole('radio', { name: 'MoTeC', exact: true }).click();
+  const endings = [];
+  page.on('download', (download) => endings.push(download.suggestedFilename().split('.').at(-1)));
+  await press(sheet, 'Export');
+  await expect.poll(() => endings).toEqual(['ld', 'ldx']);
+
+  await page.getByRole('button', { name: /^Lap 2\b/ }).click();
+  await expect(page.getByText('No GPS: lined up by the distance')).toBeVisible();
 });

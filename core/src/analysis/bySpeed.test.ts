@@ -38,7 +38,16 @@ test('a lap of another length gets no delta', async () => {
 
 test('another session’s lap lines up only if it is slow in the same places', async () => {
   const own = await simulated([QUICK]);
-  const other = await simulated([lapWith(12.5, 16), [[10, 20], [20, 50]]], own);
+  const other = await simulated(
+    [
+      lapWith(12.5, 16),
+      [
+        [10, 20],
+        [20, 50],
+      ],
+    ],
+    own,
+  );
   const against = async (lap) => (await compareLaps(own.sessions, [own.laps[0], lap], own.laps)).aligned.length;
   expect([await against(other.laps[0]), await against(other.laps[1])]).toEqual([2, 0]);
 });

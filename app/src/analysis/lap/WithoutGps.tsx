@@ -8,7 +8,7 @@ export function WithoutGps({ stretches, aligned, lines }: Comparison) {
     <Text kind="small">
       {aligned.length > 0
         ? 'No GPS: lined up by the distance that speed adds up to.'
-        : 'No delta: without GPS, laps line up only if their speeds show the same track and length.'}
+        : 'No delta: a lap without GPS lines up only with others like it, of the same track and length.'}
     </Text>
   );
 }

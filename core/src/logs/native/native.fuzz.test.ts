@@ -7,7 +7,16 @@ import { fileOf, readAll } from '../testing/logs.ts';
 import { readMarkers } from './motec/laps.ts';
 import { aim, LD_RECORDS_AT, ldxFile, numbers, smallLd, videoBytes, xrkFile } from './testing/files.ts';
 
-const TROUBLE = [[0, 0, 0, 0], [255, 255, 255, 255], [255, 255, 255, 127], [127, 255], [0, 128], [1], [0], [0xe2, 6, 0, 0]];
+const TROUBLE = [
+  [0, 0, 0, 0],
+  [255, 255, 255, 255],
+  [255, 255, 255, 127],
+  [127, 255],
+  [0, 128],
+  [1],
+  [0],
+  [0xe2, 6, 0, 0],
+];
 const someBytes = fc.oneof(fc.constantFrom(...TROUBLE), fc.array(fc.nat(255), { maxLength: 6 }));
 const damage = fc.record({
   patches: fc.array(fc.tuple(fc.nat(), someBytes), { maxLength: 5 }),
@@ -35,7 +44,18 @@ function forgedXrk(how) {
     const at = whole.indexOf(`<h${tag}`);
     return aim.tagged(tag, damaged(whole.subarray(at + 12, at + 12 + whole.readUInt32LE(at + 6)), how));
   });
-  const expansion = [8, 2, 6].map((kind) => [40, 99, 0, 4, 0, 0x84, kind, ...(kind === 2 ? [] : numbers.i32(9000)), ...Buffer.alloc(kind === 8 ? 4 : 2), 41]);
+  const expansion = [8, 2, 6].map((kind) => [
+    40,
+    99,
+    0,
+    4,
+    0,
+    0x84,
+    kind,
+    ...(kind === 2 ? [] : numbers.i32(9000)),
+    ...Buffer.alloc(kind === 8 ? 4 : 2),
+    41,
+  ]);
   return Buffer.concat([aim.tagged('CNF', forged), whole, damaged(expansion.flat(), how)]);
 }
 
@@ -54,12 +74,18 @@ test.for(Object.keys(MAKERS))('a damaged %s reads soundly or is refused', async 
   let read = 0;
   await fc.assert(
     fc.asyncProperty(damage, async (how) => {
-      const log = await readAll(await MAKERS[kind](how)).catch((error) => (error instanceof UserError ? null : Promise.reject(error)));
+      const log = await readAll(await MAKERS[kind](how)).catch((error) =>
+        error instanceof UserError ? null : Promise.reject(error),
+      );
       if (!log) return;
       read++;
       const { tMs, channels, values, hints } = log;
       expect(tMs.every((atMs, row) => Number.isSafeInteger(atMs) && atMs >= (tMs[row - 1] ?? 0))).toBe(true);
-      expect(Object.values(values).flat().every((value) => value === null || Number.isFinite(value))).toBe(true);
+      expect(
+        Object.values(values)
+          .flat()
+          .every((value) => value === null || Number.isFinite(value)),
+      ).toBe(true);
       expect(hints.crossingsMs.every(Number.isFinite)).toBe(true);
       channelSchema.array().parse(channels);
     }),

@@ -7,7 +7,17 @@ import { MOST_HELD_SAMPLES } from '../limits.ts';
 import { openLog } from '../openLog.ts';
 import { fileOf, freshStorage, importTexts, importWith, readAll } from '../testing/logs.ts';
 import { readVideoGps } from './gopro/telemetry.ts';
-import { aim, LD_RECORDS_AT, ldFile, ldxFile, numbers, smallLd, videoBytes, videoFile, xrkFile } from './testing/files.ts';
+import {
+  aim,
+  LD_RECORDS_AT,
+  ldFile,
+  ldxFile,
+  numbers,
+  smallLd,
+  videoBytes,
+  videoFile,
+  xrkFile,
+} from './testing/files.ts';
 
 const { u16, i16, f32 } = numbers;
 const NOON_MS = Date.UTC(2026, 5, 21, 12);
@@ -42,14 +52,24 @@ describe('AiM', () => {
   });
 
   test('GPS times whose upper bits are spoilt are put right by satellite time', async () => {
-    const records = [0, 65_536, 65_536, -65_536, 0].map((slipMs, index) => aim.gps(100_000 + 40 * index + slipMs, 40 * index));
+    const records = [0, 65_536, 65_536, -65_536, 0].map((slipMs, index) =>
+      aim.gps(100_000 + 40 * index + slipMs, 40 * index),
+    );
     expect((await readAll(xrkOf([], records))).tMs).toEqual([0, 40, 80, 120, 160]);
+  });
+
+  test('of two receivers only the first is read, whichever speaks first', async () => {
+    const second = (atMs) => aim.tagged('GPS1', aim.gps(atMs, atMs).subarray(12, -8));
+    expect((await readAll(xrkOf([], second(0), aim.gps(10, 10), second(40), aim.gps(50, 50)))).tMs).toEqual([0, 40]);
+    expect((await readAll(xrkOf([], second(0), second(30)))).tMs).toEqual([0, 30]);
   });
 
   test('a log too long to hold is read twice, and a channel that is written late still falls in place', async () => {
     const burst = range(1000).map(u16);
     const seconds = MOST_HELD_SAMPLES / 1000 + 100;
-    const channels = ['Early', 'Late'].map((name, index) => aim.channel(index, name, { encoding: 1, size: 2, periodMs: 1 }));
+    const channels = ['Early', 'Late'].map((name, index) =>
+      aim.channel(index, name, { encoding: 1, size: 2, periodMs: 1 }),
+    );
     const body = Buffer.concat(burst);
     const messages = range(seconds).flatMap((second) => [
       Buffer.concat([Buffer.from('(M'), numbers.i32(1000 * second), u16(0), u16(1000), body, Buffer.from(')')]),

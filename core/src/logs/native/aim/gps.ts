@@ -30,6 +30,10 @@ export class AimGps {
   /** The logger's clock less the satellites', at the last record. */
   private leadMs = NaN;
 
+  get hasFixes() {
+    return this.lat.lastMs > -Infinity;
+  }
+
   get hasDate() {
     return this.utc.lastMs > -Infinity;
   }

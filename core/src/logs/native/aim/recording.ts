@@ -25,17 +25,17 @@ export class AimRecording {
   /** The names of channels whose samples could not be read. */
   readonly unread = new Set<string>();
   private defined: AimChannel[] = [];
-  private gps = new AimGps();
-  /** A logger with two receivers has them metres apart, so only the one that is heard first is read. */
-  private gpsTag?: string;
+  private receivers = { GPS: new AimGps(), GPS1: new AimGps() };
+  /** Two receivers lie metres apart, so only one is read: the second only if the first is absent at the start. */
+  private gps?: AimGps;
   private lapEndsMs = new Map<number, number>();
   private texts = new Map<string, string>();
   private startFinish?: NativeNotes['startFinish'];
 
-  takeGps(tag: string, view: DataView, at: number, length: number) {
-    if (length < GPS_RECORD_BYTES || (this.gpsTag ??= tag) !== tag) return;
-    for (let record = at; record + GPS_RECORD_BYTES <= at + length; record += GPS_RECORD_BYTES)
-      this.gps.add(view, record);
+  takeGps(tag: 'GPS' | 'GPS1', view: DataView, at: number, length: number) {
+    const gps = this.receivers[tag];
+    if (this.gps && this.gps !== gps) return;
+    for (let record = at; record + GPS_RECORD_BYTES <= at + length; record += GPS_RECORD_BYTES) gps.add(view, record);
   }
 
   take(tag: string, payload: Uint8Array) {
@@ -47,7 +47,8 @@ export class AimRecording {
   }
 
   takeRuns() {
-    return [...this.gps.take(), ...this.defined.flatMap(({ run }) => run.take())];
+    this.gps ??= Object.values(this.receivers).find(({ hasFixes }) => hasFixes);
+    return [...(this.gps?.take() ?? []), ...this.defined.flatMap(({ run }) => run.take())];
   }
 
   /** `fromMs` and `toMs` are the times of the first and last sample. */
@@ -55,7 +56,7 @@ export class AimRecording {
     const { texts, unread } = this;
     const [month, day, year] = (texts.get('TMD') ?? '').split('/');
     const started = parseMoment(`${year}-${month}-${day} ${texts.get('TMT')}`);
-    if (started && !this.gps.hasDate) notes.zeroUtcMs = utcOf(started) - fromMs;
+    if (started && !this.gps?.hasDate) notes.zeroUtcMs = utcOf(started) - fromMs;
     notes.entrant = entrantIn((key) => texts.get({ Driver: 'RCR', Vehicle: 'VEH' }[key] ?? ''));
     notes.startFinish = this.startFinish;
     notes.crossingsMs = [...this.lapEndsMs.values()]

@@ -44,7 +44,9 @@ async function* contentOf(file: InputFile, onDamage: () => void) {
       for (const piece of pieces) {
         unpackedBytes += piece.length;
         if (unpackedBytes > Math.min(MOST_FILE_MB * MB, MOST_TIMES_PACKED * file.sizeBytes))
-          throw new UserError(`It unpacks to over ${MOST_FILE_MB} MB or ${MOST_TIMES_PACKED} times its size, which is the limit.`);
+          throw new UserError(
+            `It unpacks to over ${MOST_FILE_MB} MB or ${MOST_TIMES_PACKED} times its size, which is the limit.`,
+          );
         yield* slicesOf(piece, STEP_BYTES);
       }
       if (isDamaged) return onDamage();

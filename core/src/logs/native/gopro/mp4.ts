@@ -64,7 +64,7 @@ export async function findTelemetry(file: InputFile): Promise<TelemetryTrack | u
 
   const movie = await inside(await boxesIn(file, { at: 0, end: file.sizeBytes }), 'moov');
   if (movie.length === 0)
-    throw new UserError('This video has no index, as when the camera lost power. Let the camera repair it.');
+    throw new UserError('This video is cut short, and has no index. Copy it again, or let the camera repair it.');
   for (const track of movie.filter(({ type }) => type === 'trak').slice(0, 16)) {
     const media = await inside(await boxesIn(file, track), 'mdia');
     const tables = await inside(await inside(media, 'minf'), 'stbl');

@@ -15,7 +15,8 @@ export async function readMarkers(ldx: InputFile) {
   const onopentag = (tag: string, { ClassName, Time }: Record<string, string>) => {
     isLdx ||= tag === 'LDXFile';
     const atMs = Math.round(Number(Time) / 1000);
-    if (tag === 'Marker' && ClassName === 'BCN' && atMs >= 0 && atMs < Infinity && crossingsMs.size < MOST_MARKERS) crossingsMs.add(atMs);
+    if (tag === 'Marker' && ClassName === 'BCN' && atMs >= 0 && atMs < Infinity && crossingsMs.size < MOST_MARKERS)
+      crossingsMs.add(atMs);
   };
   new Parser({ onopentag }, { xmlMode: true }).end(await readText(ldx, LARGEST_LDX_MB));
   return isLdx ? [...crossingsMs].sort((a, b) => a - b) : undefined;

@@ -3,6 +3,7 @@ import { parseMoment, utcOf } from '../../../base/dates.ts';
 import { UserError } from '../../../base/errors.ts';
 import type { InputFile } from '../../../base/files.ts';
 import { giveWay } from '../../../base/giveWay.ts';
+import { meaningOf, type Meaning } from '../../../channels/meanings.ts';
 import { LONGEST_PAUSE_MS } from '../../limits.ts';
 import { entrantIn } from '../../reading/entrant.ts';
 import { textAt, viewOf } from '../bytes.ts';
@@ -11,6 +12,7 @@ import { readChannels, type LdChannel } from './channels.ts';
 import { createBeaconReader, isBeaconChannel, readMarkers } from './laps.ts';
 import { HEADER, LD_MARK } from './layout.ts';
 
+const TELL_LAPS: (Meaning | undefined)[] = ['latitude', 'currentLap', 'lapCount'];
 const SAMPLES_IN_A_BATCH = 750_000;
 /** So that one channel's part of a batch is a short step. */
 const MOST_IN_A_RUN = 30_000;
@@ -82,5 +84,8 @@ export const motecLd: NativeFormat = {
     const markersMs = file.companion && (await readMarkers(file.companion));
     if (file.companion && !markersMs) notes.remarks.push(`${file.companion.name} could not be read, and was left out.`);
     notes.crossingsMs = markersMs?.length ? markersMs : beacons.crossingsMs;
+    const tellsLaps = channels.some(({ stream }) => TELL_LAPS.includes(meaningOf(stream)));
+    if (!file.companion && !tellsLaps && notes.crossingsMs.length === 0)
+      notes.remarks.push('It marks no laps. If it came with an .ldx file of the same name, import the two together.');
   },
 };

@@ -5,8 +5,9 @@ import { exportSession } from '../../exportSession.ts';
 import { CIRCLE_LAP_MS, circleLog, fileOf, importTexts } from '../../testing/logs.ts';
 
 const exported = (session, choice = {}) =>
-  Array.fromAsync(exportSession({ ...session, carName: 'Miata' }, { kind: 'ld', ...choice }, session), async ({ name, content }) =>
-    fileOf(Buffer.concat(await Array.fromAsync(content)), name),
+  Array.fromAsync(
+    exportSession({ ...session, carName: 'Miata' }, { kind: 'ld', ...choice }, session),
+    async ({ name, content }) => fileOf(Buffer.concat(await Array.fromAsync(content)), name),
   );
 
 const again = async (session, choice?) => importTexts(...withCompanions(await exported(session, choice)));
@@ -27,7 +28,15 @@ test('an .ld imports again with the same values, units, rates, laps, date and ca
 });
 
 test('the bytes lie where the format has them', async () => {
-  const [ld] = await exported(await importTexts(csvOf(`${INTERVAL},"Water"|"°C"|0|0|2`, [[0, -1.5], [500, 85.2], [1000, 85.3]])));
+  const [ld] = await exported(
+    await importTexts(
+      csvOf(`${INTERVAL},"Water"|"°C"|0|0|2`, [
+        [0, -1.5],
+        [500, 85.2],
+        [1000, 85.3],
+      ]),
+    ),
+  );
   const bytes = Buffer.from(await ld.readAt(0, ld.sizeBytes));
   const record = bytes.subarray(bytes.readUInt32LE(8));
   const shorts = (from, count) => range(count).map((index) => from.readInt16LE(2 * index));
@@ -39,7 +48,12 @@ test('the bytes lie where the format has them', async () => {
 });
 
 const withoutGps = () =>
-  importTexts(csvOf('Time,Lap,Odometer (m)', range(2000).map((tick) => [tick / 10, Math.floor((tick + 350) / 400), 1e9 + tick])));
+  importTexts(
+    csvOf(
+      'Time,Lap,Odometer (m)',
+      range(2000).map((tick) => [tick / 10, Math.floor((tick + 350) / 400), 1e9 + tick]),
+    ),
+  );
 
 test('laps without GPS travel in the .ldx, and a large number loses nothing', async () => {
   const second = await again(await withoutGps());
