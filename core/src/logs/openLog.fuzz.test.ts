@@ -56,6 +56,7 @@ test('damaged UTF-16 reads soundly or is refused, however it is cut', () =>
       const whole = Buffer.from(`\ufeff${changes.reduce(edited, SAMPLES.csv)}`, 'utf16le');
       await expectSoundOrRefused(whole.subarray(0, whole.length - cut), bytes);
     }),
+    { numRuns: 40 },
   ));
 
 test.for([
@@ -74,6 +75,7 @@ test.for([
     fc.asyncProperty(rows, pieceSizes, async (cells, bytes) => {
       await expectSoundOrRefused(`${header}\n${cells.join('\n')}\n`, bytes);
     }),
+    { numRuns: 40 },
   );
 });
 

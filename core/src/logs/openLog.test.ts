@@ -69,6 +69,8 @@ test.for([
   ['binary', Uint8Array.from(range(4000), (at) => (at * 89) % 256), /binary/],
   ['binary with words in it', Buffer.from(`${'\x01\x02\x03 data'.repeat(50)}\nTime,RPM\n0.1,900\n0.2,901\n`), /binary/],
   ['a letter', 'Dear Ann,\nTime, as you know, is short.\nCome at 9, or at 10.\nYours, as ever, Bo\n', /not a log/],
+  ['a table of results', 'Pos,Name,Time\n1,Ann,1:02.5\n2,Bo,1:03.1\n3,Cy,1:03.9\n', /not a log/],
+  ['JSON', '{"a":1,"time":2,"b":3}', /not a log/],
   ['a list of events', 'Time,Event\n10:00:00,Briefing\n10:30:00,Practice\n', /not a log/],
   ['of mixed points', `${HEADER}12.020,3.5,900\n`, /thousands \("12.020" under Interval\) and decimals \("3.5"/],
   ['header-only', HEADER, /header but no data/],

@@ -18,6 +18,11 @@ test.for([
   expect([tesla.session.endMs, tesla.gaps, timesOf(tesla)]).toEqual([105_000, [], near(31_000, 30_000, 32_000)]);
 });
 
+test('an out lap in which the clock stands at zero is skipped, and costs no lap', async () => {
+  const tesla = await imported('tesla-clock-restarts-each-lap.csv', (text) => text.replace(/^0,\d+,/gm, '0,0,'));
+  expect([tesla.files[0].skippedRows, timesOf(tesla)]).toEqual([29, near(31_000, 30_000, 32_000)]);
+});
+
 test('a column that times the lap under way tells where laps begin', async () => {
   const porsche = await imported('porsche-laptime-only.csv');
   expect([porsche.laps[0].startMs, ...timesOf(porsche)]).toEqual(near(6000, 31_000, 30_000));

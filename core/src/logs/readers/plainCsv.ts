@@ -17,6 +17,11 @@ function isLapTable(sheet: Sheet) {
   return numbers.length > 0 && new Set(numbers).size === numbers.length;
 }
 
+function isRanking({ head, headerLines, names }: Sheet) {
+  const rows = head.sheet().rows.slice(headerLines, headerLines + 3);
+  return /^(pos\.?|position|place|rank)$/i.test(names[0]) && rows.every(([place], row) => place === `${row + 1}`);
+}
+
 /** Prose, code and markup have commas too, but not in rows of one length that hold numbers. */
 function holdsNumbers({ head, headerLines, names }: Sheet) {
   const rows = head
@@ -31,7 +36,8 @@ export const plainCsv: LogFormat = {
   id: 'csv',
   name: 'CSV',
   open(head) {
-    const sheet = findSheet(head);
+    const sheet = /^\s*[{<]/.test(head.text) ? undefined : findSheet(head);
+    if (sheet && isRanking(sheet)) throw new UserError('It is a table of results, not a log: it holds no samples.');
     if (sheet && isLapTable(sheet)) throw new UserError('It is a table of laps, not a log: it holds no samples.');
     return sheet && holdsNumbers(sheet)
       ? sheetReader(sheet, columnsOf(sheet), { findTime: findTimeColumn })

@@ -1,6 +1,6 @@
 import { indexOfMeaning } from '../../channels/meanings.ts';
 import { distanceM, isPlace } from '../../tracks/geo.ts';
-import type { LogNotes, Rows } from '../format.ts';
+import { noteSkipped, type LogNotes, type Rows } from '../format.ts';
 import { isLapClockName } from './clocks.ts';
 
 /** A lap's first row, or a beacon, lies this near to the line. */
@@ -13,6 +13,31 @@ const STEPS_TO_TRUST = 3;
 
 const counterIn = ({ channels, columns }: Rows): Float64Array | undefined =>
   columns[indexOfMeaning(channels, 'currentLap')] ?? columns[indexOfMeaning(channels, 'lapCount')];
+
+/** Some clocks stand at zero all through the out lap. Those rows have no time, and are skipped. */
+export async function* fromClockStart(source: AsyncIterable<Rows>, notes: LogNotes) {
+  let isWaiting: boolean | undefined;
+  for await (const rows of source) {
+    const counter = counterIn(rows);
+    const started = isWaiting === false ? 0 : rows.tMs.findIndex((atMs, row) => atMs !== 0 || counter?.[row] !== 0);
+    const waiting = started < 0 ? rows.tMs.length : started;
+    isWaiting ??= waiting > 1 && counter?.[waiting] !== 0;
+    if (!isWaiting) {
+      yield rows;
+      continue;
+    }
+    // The last of them is one step before the line, without which the first lap would have no crossing.
+    const stepMs = rows.tMs[waiting + 1] - rows.tMs[waiting];
+    const from = waiting > 0 && stepMs > 0 ? waiting - 1 : waiting;
+    for (const line of rows.lineNumbers.subarray(0, from)) noteSkipped(notes, line, 'its clock had not started');
+    if (started < 0) continue;
+    isWaiting = false;
+    const tMs = rows.tMs.slice(from);
+    if (from < waiting) tMs[0] = tMs[1] - stepMs;
+    const columns = rows.columns.map((column) => column.subarray(from));
+    yield { ...rows, tMs, lineNumbers: rows.lineNumbers.subarray(from), columns };
+  }
+}
 
 /**
  * Takes each block in turn, and carries on a clock that starts again at each lap. A logger that restarts looks the same

@@ -1,6 +1,6 @@
 import { MOST_LINE_BYTES } from '../limits.ts';
+import { parseNumber } from './cells.ts';
 import type { Head } from './head.ts';
-import { looksLikeData } from './sheet.ts';
 
 /** Why no format knows this file. */
 export function whyUnreadable({ text, isBinary, sheet }: Head): string {
@@ -12,8 +12,9 @@ export function whyUnreadable({ text, isBinary, sheet }: Head): string {
     return `It has a line over the limit of ${MOST_LINE_BYTES} bytes.`;
   }
   const rows = sheet().rows.filter((cells) => cells.filter(Boolean).length > 1);
-  const isHeaderless =
-    rows.length > 0 && looksLikeData(rows[0]) && 2 * rows.filter(looksLikeData).length >= rows.length;
+  const isData = (cells: string[]) =>
+    2 * cells.filter((cell) => parseNumber(cell)).length >= cells.filter(Boolean).length;
+  const isHeaderless = rows.length > 0 && isData(rows[0]) && 2 * rows.filter(isData).length >= rows.length;
   return isHeaderless
     ? 'It has no header line, so its channels cannot be named.'
     : 'It is not a log in a known format.';

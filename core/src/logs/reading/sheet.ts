@@ -7,7 +7,7 @@ import { parseNumber } from './cells.ts';
 import { isLapClockName, isTimeName } from './clocks.ts';
 import { isBlank, isBlankOrComment } from './delimited.ts';
 import type { Head } from './head.ts';
-import { acrossLaps, notingLapStarts } from './lapClocks.ts';
+import { acrossLaps, fromClockStart, notingLapStarts } from './lapClocks.ts';
 import type { Column } from './rowBuffer.ts';
 import { syntaxBelow, tableReader } from './tableReader.ts';
 import { knownTimeColumn } from './timeColumn.ts';
@@ -31,7 +31,7 @@ const filledIn = (cells: string[]) => cells.filter(Boolean).length;
 export const withoutPadding = (cells: string[]) => dropRightWhile(cells, (cell) => !cell);
 
 /** Whether most of a row's filled cells start as numbers do. */
-export function looksLikeData(cells: readonly string[]) {
+function looksLikeData(cells: readonly string[]) {
   const filled = cells.filter(Boolean);
   return filled.length > 0 && 2 * filled.filter((cell) => /^[+-]?[.,]?\d/.test(cell)).length >= filled.length;
 }
@@ -137,6 +137,6 @@ export function sheetReader(
   });
   return (pieces, notes) => {
     const running = acrossLaps(notes, restartsEachLap || isLapClockName(timeName));
-    return mapRows(mapRows(read(pieces, notes), running), notingLapStarts(notes, timeName));
+    return mapRows(mapRows(fromClockStart(read(pieces, notes), notes), running), notingLapStarts(notes, timeName));
   };
 }

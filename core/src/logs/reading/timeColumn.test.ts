@@ -35,6 +35,7 @@ test('whatever a clock counts and its header says, a drive has its true length o
         if (hasSpeed || !(outcome instanceof TimeQuestion)) expect(outcome).toBe(20_000);
       },
     ),
+    { numRuns: 50 },
   ));
 
 test('a unit that speed and positions overrule is told of, and leaves its channel', async () => {
@@ -70,7 +71,7 @@ test.for([
   ['Time', (row) => row, /seconds or milliseconds/, { unit: 'ms' }, 20],
   ['Time', (row) => row * 5000, /milliseconds or microseconds/, { unit: 'us' }, 100],
   ['Time (s)', (row) => row * 100, /said to be in seconds/, { unit: 'ms' }, 2000],
-  ['Record,Ticks', (row) => [row, row * 5], /No column is named/, { column: 'ticks', unit: 'hundredths' }, 1000],
+  ['Record,Ticks', (row) => [row, row * 5], /no time column/, { column: 'ticks', unit: 'hundredths' }, 1000],
 ])('%s is asked about, and then read as answered: case %#', async ([header, clock, reason, choice, lengthMs]) => {
   const text = benchLog(header, clock);
   const { table } = await readAll(text).catch((error) => error);

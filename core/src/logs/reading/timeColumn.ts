@@ -53,7 +53,9 @@ function judgeUnit(
   const seen = pace && USUAL_UNITS.map(msOf).find((unitMs) => fitsPace(unitMs, pace));
   if (claim === 0) {
     const keepsTime = seen && pace.isExact && fitsPace(seen, pace, EXACT_SPREAD);
-    return keepsTime ? { unitMs: seen, isByDrive: true } : { doubt: 'No column is named as its time.' };
+    return keepsTime
+      ? { unitMs: seen, isByDrive: true }
+      : { doubt: 'It has no time column that its name or its values make plain.' };
   }
   // Nothing that counts whole milliseconds is logged with decimals a thousand times a second.
   const usual = USUAL_UNITS.map(msOf).filter(
