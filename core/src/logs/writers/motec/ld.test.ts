@@ -2,7 +2,7 @@ import { range } from 'es-toolkit';
 import { expect, test } from 'vitest';
 import { withCompanions } from '../../companions.ts';
 import { exportSession } from '../../exportSession.ts';
-import { CIRCLE_LAP_MS, circleLog, fileOf, importTexts } from '../../testing/logs.ts';
+import { CIRCLE_LAP_MS, circleLog, fileOf, importTexts, importWith, placeOnCircle } from '../../testing/logs.ts';
 
 const exported = (session, choice = {}) =>
   Array.fromAsync(
@@ -79,4 +79,10 @@ test('a long pause is not filled with made-up samples, and no part is over the l
 test('a session in parts imports as one, with every lap', async () => {
   const second = await again(await importTexts(circleLog()), { mostBytes: 10_000 });
   expect(timesOf(second)).toEqual([CIRCLE_LAP_MS, CIRCLE_LAP_MS, CIRCLE_LAP_MS]);
+});
+
+test('lines that the user chose go along', async () => {
+  const lineAt = (tMs) => placeOnCircle(tMs, { lat: 20, lon: -40 });
+  const first = await importWith({ lines: { startFinish: lineAt(15_000), finish: lineAt(45_000) } }, circleLog());
+  expect(timesOf(await again(first))).toEqual([30_000, 30_000, 30_000]);
 });
