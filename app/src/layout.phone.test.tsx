@@ -4,6 +4,7 @@ import { unvisited } from './testing/layout/coverage';
 import { inspect } from './testing/layout/inspect';
 import { WINDOWS } from './testing/layout/phones';
 import { tourAnalysis, tourCoach } from './testing/tour/analysis';
+import { tourBundles } from './testing/tour/bundles';
 import { tourBanners, tourDash } from './testing/tour/dash';
 import { tourFirstRun } from './testing/tour/firstRun';
 import { tourGarage } from './testing/tour/garage';
@@ -33,6 +34,7 @@ test.each([
   ['the garage', tourGarage],
   ['the logbook', tourLogbook],
   ['the card on parking', tourParking],
+  ['folders and files of one drive', tourBundles],
   ['the coach', tourCoach],
   ['sharing', tourSharing],
   ['Setup', tourSetup],

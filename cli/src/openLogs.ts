@@ -12,7 +12,7 @@ export async function openLogs(paths: readonly string[], lines?: Lines, chooseTi
   if (areSessions.includes(true)) {
     const { openSessionFiles } = await import('./openSessionFiles.ts');
     const [copies, logs] = [true, false].map((wanted) => files.filter((_, index) => areSessions[index] === wanted));
-    return { ...storage, ...(await openSessionFiles(storage, copies, logs, lines)) };
+    return { ...storage, ...(await openSessionFiles(storage, copies, logs, lines, chooseTime)) };
   }
   return { ...storage, ...(await importLogs(storage, files, { lines, chooseTime })) };
 }

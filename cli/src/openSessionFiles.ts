@@ -3,6 +3,7 @@ import type { InputFile } from '@rtd/core/base/files';
 import { createEditor } from '@rtd/core/engine/editing/editor';
 import { loadRecord } from '@rtd/core/engine/storedRecord';
 import type { Imported } from '@rtd/core/logs/importLogs';
+import type { ChooseTime } from '@rtd/core/logs/reading/timeChoice';
 import { addToSession, matchSession } from '@rtd/core/logs/sameDrive/addToSession';
 import { sessionGaps } from '@rtd/core/sessions/gaps';
 import { openSessionFile } from '@rtd/core/sharing/file/openFile';
@@ -17,6 +18,7 @@ export async function openSessionFiles(
   given: readonly InputFile[],
   logs: readonly InputFile[],
   lines?: Lines,
+  chooseTime?: ChooseTime,
 ): Promise<Imported> {
   const { documents, sessions } = storage;
   const opened = await Array.fromAsync(given, (file) => openSessionFile(storage, file));
@@ -26,7 +28,7 @@ export async function openSessionFiles(
   const editor = createEditor(storage);
   const fits: Imported['fits'] = [];
   for (const log of logs) {
-    const match = await matchSession(storage, (await sessions.get(id))!, log);
+    const match = await matchSession(storage, (await sessions.get(id))!, log, { chooseTime });
     await addToSession({ ...storage, editor }, match);
     fits.push(match.report);
   }

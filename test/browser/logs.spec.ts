@@ -1,10 +1,12 @@
 import { range } from 'es-toolkit';
-import { readFileSync } from 'node:fs';
+import { strToU8, zipSync } from 'fflate';
+import { mkdirSync, readFileSync, writeFileSync } from 'node:fs';
+import { ecuLog, loggerLog } from '../../core/src/logs/testing/drive.ts';
 import { ldFile, ldxFile, numbers } from '../../core/src/logs/native/testing/files.ts';
 import { circleLog } from '../../core/src/logs/testing/logs.ts';
 import { driveThrough, lineAt, ovalLap } from '../../core/src/timing/testing/drives.ts';
 import { expect, test } from './rig.ts';
-import { group, pickLogs, typedFile } from './steps.ts';
+import { group, pickFile, pickLogs, typedFile } from './steps.ts';
 
 test.beforeEach(({ openApp }) => openApp({ switchedOff: true }));
 
@@ -161,4 +163,30 @@ test('a MoTeC log and its .ldx give laps with a delta but no GPS, and export as 
 
   await page.getByRole('button', { name: /^Lap 2\b/ }).click();
   await expect(page.getByText('No GPS: lined up by the distance')).toBeVisible();
+});
+
+test('a folder with a zip is imported once, and an ECU’s file is added to its session', async ({ page }, info) => {
+  const folder = info.outputPath('card');
+  mkdirSync(`${folder}/Saturday`, { recursive: true });
+  writeFileSync(`${folder}/Saturday/logs.zip`, zipSync({ 'rc_1.log': strToU8(loggerLog()) }));
+  writeFileSync(`${folder}/copy.log`, loggerLog());
+  writeFileSync(`${folder}/car.jpg`, 'picture');
+  const sheet = page.getByRole('dialog');
+  await page.getByRole('tab', { name: 'Analysis' }).click();
+  await pickFile(page, 'Folder of logs', folder);
+  await expect(sheet).toContainText(/1 new file.*Skipping 1 file/);
+  await press(sheet, 'Import it');
+  await press(sheet, 'Done');
+  await pickFile(page, 'Folder of logs', folder);
+  await expect(sheet).toContainText('Nothing new');
+  await press(sheet, 'Done');
+
+  await page
+    .getByRole('button', { name: /^Edit ./ })
+    .first()
+    .click();
+  await pickFile(page, 'Add a file of this drive', typedFile('ecu.csv', ecuLog()));
+  await expect(sheet).toContainText(/ecu\.csv starts 37\.(29|30)\d s after the session/);
+  await press(sheet, 'Add to session');
+  await expect(sheet).toContainText('1 file added');
 });

@@ -1,5 +1,5 @@
 import ChartLine from 'lucide-react-native/icons/chart-line';
-import { ImportButton } from '../logs/ImportButton';
+import { FolderButton, ImportButton } from '../logs/ImportButton';
 import { RecordButton } from '../recording/RecordButton';
 import { SampleButton } from '../sharing/SampleButton';
 import { allSessions, useStored } from '../state/stored';
@@ -18,7 +18,14 @@ export function AnalysisScreen() {
     <Screen
       title="Analysis"
       chip={<Chip label="Beta" />}
-      actions={(!query.data || sessions.length > 0) && <ImportButton />}
+      actions={
+        (!query.data || sessions.length > 0) && (
+          <>
+            <FolderButton />
+            <ImportButton />
+          </>
+        )
+      }
       scroll={false}
       narrow={useWindowClass().size !== 'wide'}
     >
@@ -33,6 +40,7 @@ export function AnalysisScreen() {
               detail="Every drive records by itself and shows up here. You can also import a log from RaceCapture, VBOX, RaceChrono, AiM, MoTeC and others."
             >
               <ImportButton kind="filled" />
+              <FolderButton isNamed />
               <RecordButton />
               <SampleButton />
             </EmptyState>

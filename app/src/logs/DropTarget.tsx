@@ -15,16 +15,20 @@ export function DropTarget() {
   const { toastFailure } = useToasts();
   const { offerFiles } = useImport();
   const styles = useStyles();
-  const { watchDrops } = useServices();
+  const {
+    watchDrops,
+    files: { watchOpened },
+  } = useServices();
   const { unlock } = useDriveLock();
   const [isHovering, setHovering] = useState(false);
 
-  const onDrop = useEffectEvent((files: InputFile[]) => {
-    // Whoever drops a file is not driving.
+  const onDrop = useEffectEvent((files: Promise<InputFile[]>) => {
+    // Whoever drops or opens a file is not driving.
     unlock();
-    offerFiles(files).catch(toastFailure);
+    files.then(offerFiles).catch(toastFailure);
   });
   useEffect(() => watchDrops?.({ onHover: setHovering, onDrop: (files) => onDrop(files) }), [watchDrops]);
+  useEffect(() => watchOpened?.((files) => onDrop(files)), [watchOpened]);
 
   if (!isHovering) return null;
   return (

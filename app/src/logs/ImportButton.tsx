@@ -1,7 +1,8 @@
 import FileUp from 'lucide-react-native/icons/file-up';
+import FolderUp from 'lucide-react-native/icons/folder-up';
 import { useServices } from '../state/contexts';
 import { useLive } from '../state/live';
-import { Button } from '../ui/Button';
+import { Button, IconButton } from '../ui/Button';
 import { importFlow, useImport } from './importFlow';
 
 export function ImportButton({ kind }: { kind?: 'filled' | 'outlined' }) {
@@ -16,4 +17,12 @@ export function ImportButton({ kind }: { kind?: 'filled' | 'outlined' }) {
       onPress={async () => offerFiles(await files.pick({ multiple: true }))}
     />
   );
+}
+
+export function FolderButton({ isNamed = false }) {
+  const { offerFiles } = useImport();
+  const { pickFolder } = useServices().files;
+  if (!pickFolder) return null;
+  const button = { label: 'Folder of logs', icon: FolderUp, onPress: async () => offerFiles(await pickFolder()) };
+  return isNamed ? <Button {...button} /> : <IconButton tone="text" {...button} />;
 }

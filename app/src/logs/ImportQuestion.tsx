@@ -1,14 +1,19 @@
 import { MB } from '@rtd/core/base/files';
+import { countOf } from '@rtd/core/channels/numbers';
 import type { Session } from '@rtd/core/sessions/session';
 import FileText from 'lucide-react-native/icons/file-text';
 import { useState } from 'react';
 import { Button } from '../ui/Button';
 import { Chip } from '../ui/Chip';
 import { ListRow } from '../ui/ListRow';
+import { Notice } from '../ui/Notice';
 import { Panel } from '../ui/Panel';
 import { Sheet } from '../ui/Sheet';
+import { Text } from '../ui/Text';
 import { Toggle } from '../ui/Toggle';
-import { useImport, type Offered } from './importFlow';
+import { useImport, type Bundle, type Offered } from './importFlow';
+
+const MOST_LISTED = 50;
 
 export function ImportQuestion({ offered }: { offered: Offered[] }) {
   const [{ importedAs }] = offered;
@@ -46,7 +51,7 @@ function JoinOrNot({ offered }: { offered: Offered[] }) {
   return (
     <Sheet
       title={`Import ${offered.length} files`}
-      subtitle="Join the files of one run, such as an export’s parts or those split by a restart. They are put in time order."
+      subtitle="Join the files of one run. Its parts are put in time order, and files that ran at once, such as a logger’s and an ECU’s, are lined up."
       onClose={closeImport}
       footer={
         <>
@@ -59,6 +64,40 @@ function JoinOrNot({ offered }: { offered: Offered[] }) {
         <Toggle label="Leave out those already imported" value={skipsKnown} onChange={setSkipsKnown} />
       )}
       <FileList offered={offered} />
+    </Sheet>
+  );
+}
+
+export function BundleQuestion({ fresh, knownCount, troubles }: Bundle) {
+  const { closeImport, runImport } = useImport();
+  const files = fresh.map(({ file }) => file);
+  const footer =
+    files.length === 0 ? (
+      <Button label="Done" fill onPress={closeImport} />
+    ) : (
+      <>
+        {files.length > 1 && <Button label="Join into one" onPress={() => runImport([files])} />}
+        <Button
+          label={files.length > 1 ? 'Import each' : 'Import it'}
+          kind="filled"
+          fill
+          onPress={() => runImport(files.map((file) => [file]))}
+        />
+      </>
+    );
+  return (
+    <Sheet
+      title={files.length > 0 ? countOf(files.length, 'new file') : 'Nothing new'}
+      subtitle={knownCount > 0 ? `Skipping ${countOf(knownCount, 'file')} that you have already.` : undefined}
+      footer={footer}
+      onClose={closeImport}
+    >
+      {troubles.slice(0, MOST_LISTED).map((trouble, index) => (
+        <Notice key={index} tone="warn" title="Not taken" detail={trouble} />
+      ))}
+      {troubles.length > MOST_LISTED && <Text kind="small">And {troubles.length - MOST_LISTED} more.</Text>}
+      {files.length > 0 && <FileList offered={fresh.slice(0, MOST_LISTED)} />}
+      {files.length > MOST_LISTED && <Text kind="small">And {files.length - MOST_LISTED} more.</Text>}
     </Sheet>
   );
 }

@@ -6,9 +6,10 @@ import { space } from '../ui/tokens';
 import { timeQuestion } from './askingTime';
 import { DropTarget } from './DropTarget';
 import { importFlow } from './importFlow';
-import { ImportQuestion } from './ImportQuestion';
+import { BundleQuestion, ImportQuestion } from './ImportQuestion';
 import { ImportSummary } from './ImportSummary';
 import { OpenedFiles } from './OpenedFiles';
+import { AddedFiles, SameDriveQuestion } from './SameDrive';
 import { TimeQuestionSheet } from './TimeQuestionSheet';
 
 /** While the dash is locked for driving, an import goes on unseen, and its summary waits. */
@@ -36,6 +37,9 @@ export function ImportOverlay() {
       <DropTarget />
       {flow && question && <TimeQuestionSheet key={question.table.header} {...question} />}
       {flow?.phase === 'asking' && <ImportQuestion offered={flow.offered} />}
+      {flow?.phase === 'bundle' && <BundleQuestion {...flow} />}
+      {flow?.phase === 'matched' && <SameDriveQuestion {...flow} />}
+      {flow?.phase === 'added' && <AddedFiles {...flow} />}
       {flow?.phase === 'opened' && <OpenedFiles {...flow} />}
       {flow?.phase === 'done' && <ImportSummary {...flow} />}
     </>

@@ -21,16 +21,17 @@ interface OpenedFilesProps {
   opened: SessionGain[];
   failures: string[];
   logs: InputFile[];
+  isBundle: boolean;
 }
 
-export function OpenedFiles({ opened, failures, logs }: OpenedFilesProps) {
+export function OpenedFiles({ opened, failures, logs, isBundle }: OpenedFilesProps) {
   const { toastFailure } = useToasts();
   const { closeImport, offerFiles, openImported } = useImport();
   const only = opened.length === 1 && logs.length === 0 ? opened[0].session : undefined;
 
   function done() {
     closeImport();
-    offerFiles(logs).catch(toastFailure);
+    offerFiles(logs, isBundle).catch(toastFailure);
   }
   const footer = (
     <>

@@ -23,6 +23,14 @@ export const browserFiles: Files = {
     return (assets ?? []).map(({ file }) => inputFileOf(file!));
   },
 
+  pickFolder: () =>
+    new Promise((resolve) => {
+      const input = Object.assign(document.createElement('input'), { type: 'file', webkitdirectory: true });
+      input.onchange = input.oncancel = () =>
+        resolve(Array.from(input.files ?? [], (file) => ({ ...inputFileOf(file), name: file.webkitRelativePath })));
+      input.click();
+    }),
+
   async save({ name, mimeType, content }) {
     // A browser can move blobs to disk, so a large export does not fill the page's memory.
     const parts: Blob[] = [];

@@ -1,11 +1,11 @@
 import { createListeners } from '@rtd/core/base/listeners';
 import path from 'node:path';
 import { setImmediate as settle } from 'node:timers/promises';
-import { AppState, Platform } from 'react-native';
+import { AppState, Linking, Platform } from 'react-native';
 import { expect, test, vi } from 'vitest';
 import { phoneFiles } from './phoneFiles';
 
-vi.mock('react-native', () => ({ AppState: {}, Platform: {} }));
+vi.mock('react-native', () => ({ AppState: {}, Linking: {}, Platform: {} }));
 
 const USUAL_ENDINGS = { 'text/plain': '.txt', 'text/csv': '.csv' };
 
@@ -65,3 +65,43 @@ test('an export that ends after the app was swiped away is offered when it is op
   await saved;
   expect(shared).toMatchObject([{ name: '1.log' }]);
 });
+
+/** As expo-file-system's source has it: a file that is copied into a folder takes the name that its provider gives. */
+function phoneWithLentFiles(system, lent) {
+  Platform.OS = system;
+  const [links, copies, deleted] = [createListeners(), new Map(), []];
+  Linking.addEventListener = (_event, listener) => ({ remove: links.subscribe(listener) });
+  Linking.getInitialURL = async () => Object.keys(lent)[0];
+  function File(uri) {
+    const copy = async (folder) => copies.set(folder.uri, `${folder.uri}/${encodeURIComponent(lent[uri])}`);
+    return { exists: uri in lent, size: 3, copy, delete: () => deleted.push(uri) };
+  }
+  function Directory(uri) {
+    return { uri, create() {}, list: () => [{ uri: copies.get(uri) }] };
+  }
+  const fs = { dirs: { CacheDir: '/cache' }, exists: async () => false };
+  const { watchOpened } = phoneFiles({ fileSystem: { File, Directory }, blobUtil: { fs } });
+  const opened = [];
+  const watch = () => watchOpened(async (files) => opened.push(...(await files).map(({ name }) => name)));
+  return { watch, opened, deleted, open: (url) => links.emit({ url }) };
+}
+
+test.each([
+  ['android', 'content://mail/attachment/7', 'content://mail/attachment/8', 0],
+  ['ios', 'file:///app/Documents/Inbox/Heat%201.vbo', 'file:///app/Documents/Inbox/Race.rtdsession', 2],
+])(
+  'on %s "Open with" gives the launch’s file once, and later ones, by their true names',
+  async (system, first, second, cleared) => {
+    const { watch, opened, deleted, open } = phoneWithLentFiles(system, {
+      [first]: 'Heat 1.vbo',
+      [second]: 'Race.rtdsession',
+    });
+    watch()();
+    watch();
+    await settle();
+    for (const url of ['racetelemetry://analysis', second]) open(url);
+    await settle();
+    expect(opened).toEqual(['Heat 1.vbo', 'Race.rtdsession']);
+    expect(deleted).toHaveLength(cleared);
+  },
+);

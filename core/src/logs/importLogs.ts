@@ -46,9 +46,13 @@ const READING_SHARE = 0.85;
 const TIMED_IN_A_STEP = { cells: Infinity, rows: 2000 };
 
 /** The session that already holds this file, whatever the file is called now. */
-export async function findImported({ documents, sessions }: Storage, file: InputFile): Promise<Session | undefined> {
-  const known = await documents.of(importedFiles).get((await readHead(file)).fingerprint);
-  return known && sessions.get(known.sessionId);
+export const findImported = async (storage: Storage, file: InputFile) => (await lookUp(storage, file)).importedAs;
+
+/** The same, with what tells copies of a file that is new. */
+export async function lookUp({ documents, sessions }: Storage, file: InputFile) {
+  const { fingerprint } = await readHead(file);
+  const known = await documents.of(importedFiles).get(fingerprint);
+  return { fingerprint, importedAs: known && (await sessions.get(known.sessionId)) };
 }
 
 /** Joins the files into one stored, timed session. If it fails or is cancelled, nothing of it is left. */

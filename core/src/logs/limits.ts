@@ -1,6 +1,9 @@
 import { UserError } from '../base/errors.ts';
 
 export const MOST_FILE_MB = 200;
+/** Of a folder or a zip. */
+export const MOST_BUNDLED_FILES = 5000;
+export const MOST_UNPACKED_MB = 2000;
 export const MOST_CHANNELS = 1000;
 export const LONGEST_NAME = 200;
 export const MOST_LINE_BYTES = 100_000;

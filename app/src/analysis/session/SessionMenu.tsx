@@ -3,6 +3,7 @@ import type { Session } from '@rtd/core/sessions/session';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Share from 'lucide-react-native/icons/share';
 import { useState } from 'react';
+import { AddFileButton } from '../../logs/AddFileButton';
 import { SessionExport } from '../../logs/SessionExport';
 import { useCockpit } from '../../state/contexts';
 import { useToasts } from '../../state/toasts';
@@ -106,6 +107,7 @@ function DetailsSheet({
         onType={setNotes}
         onChange={keep}
       />
+      <AddFileButton session={session} onPicked={done} />
       <TeamStanding session={session} onDeleting={() => save().then(onClose).then(onDeleted)} />
     </Sheet>
   );

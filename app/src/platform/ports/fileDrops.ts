@@ -3,7 +3,7 @@ import type { Stop } from '@rtd/core/base/listeners';
 
 export interface DropListener {
   onHover(isHovering: boolean): void;
-  onDrop(files: InputFile[]): void;
+  onDrop(files: Promise<InputFile[]>): void;
 }
 
 export interface DropServices {

@@ -1,5 +1,6 @@
 import type { Clock } from '@rtd/core/base/clock';
 import type { InputFile, OutputFile } from '@rtd/core/base/files';
+import type { Stop } from '@rtd/core/base/listeners';
 import type { Secrets, Speech } from '@rtd/core/base/ports';
 import type { Locale } from '@rtd/core/channels/localUnits';
 import type { PageStorage } from '@rtd/core/database/pagePreferences';
@@ -10,6 +11,10 @@ import type { Siren } from './siren';
 export interface Files {
   /** Empty if the user backs out. */
   pick(options?: { multiple?: boolean }): Promise<InputFile[]>;
+  /** Every file in it, at any depth, with its path as its name. */
+  pickFolder?(): Promise<InputFile[]>;
+  /** Phones only: files that another app opens with this one, starting with any that launched it. */
+  watchOpened?(listener: (files: Promise<InputFile[]>) => void): Stop;
   /** The share sheet on a phone, a download in a browser. If the content throws, nothing is handed over. */
   save(file: OutputFile, options?: { isFurtherPart: boolean }): Promise<void>;
   /** Phones only: removes the copies that picking and sharing leave in the app's cache. */

@@ -41,7 +41,7 @@ export function fileOf(name, content, isReadable) {
 /** The app past its wizard and connected. `offer` gives the files that the picker will next come back with. */
 export async function startApp({ car, services: change } = {}) {
   let offered = [];
-  const files = { pick: async () => offered, save: async () => {} };
+  const files = { pick: async () => offered, pickFolder: async () => offered, save: async () => {} };
   const app = await renderApp((services) => ({ ...services, files, ...change?.(services) }), car);
   const driveOff = app.emulator.override('Speed', 0);
   for (const step of [/Pro MK3/, 'Next', 'Later', 'Open the dashboard']) await tap(step);

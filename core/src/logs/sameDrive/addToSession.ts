@@ -1,3 +1,4 @@
+import { noop } from 'es-toolkit';
 import { UserError, type Job } from '../../base/errors.ts';
 import type { InputFile } from '../../base/files.ts';
 import { giveWay, inSteps, pacedFile, type Pacing } from '../../base/giveWay.ts';
@@ -17,6 +18,7 @@ import { importedFiles } from '../importedFiles.ts';
 import { findStart } from '../joinLogs.ts';
 import { refuseTooManyChannels } from '../limits.ts';
 import { openLog, type Log } from '../openLog.ts';
+import type { ChooseTime } from '../reading/timeChoice.ts';
 import { findFit, shifting, type Fit } from './fit.ts';
 import type { FitReport } from './fitReport.ts';
 import { asSource, mergeRuns, newSourceId } from './mergeRuns.ts';
@@ -37,15 +39,15 @@ export interface Match {
   report: FitReport;
   fit: Fit;
   outline: Outline;
+  chooseTime?: ChooseTime;
   /** The part of the session's clock that the file may fill. */
   span: Required<Span>;
 }
 
-const openPaced = (file: InputFile, pacing: Pacing) =>
-  openLog(
-    pacedFile(file, pacing, () => {}),
-    pacing,
-  );
+type Reading = Job & { chooseTime?: ChooseTime };
+
+const openPaced = (file: InputFile, { chooseTime, ...pacing }: Pacing & Reading) =>
+  openLog(pacedFile(file, pacing, noop), pacing, noop, chooseTime);
 const endUtcMsOf = ({ startedUtcMs, startMs, endMs }: Session) => startedUtcMs + endMs - startMs;
 
 async function whyClosed({ documents }: Storage, { id, status }: Session) {
@@ -96,7 +98,12 @@ async function matchWith(storage: Storage, session: Session, file: InputFile, lo
 }
 
 /** Lines a file up with this session, or says why it cannot be. Nothing is stored. */
-export async function matchSession(storage: Storage, session: Session, file: InputFile, job: Job = {}): Promise<Match> {
+export async function matchSession(
+  storage: Storage,
+  session: Session,
+  file: InputFile,
+  job: Reading = {},
+): Promise<Match> {
   const pacing = { ...job, clock: storage.clock };
   const closed = await whyClosed(storage, session);
   if (closed) throw new UserError(closed);
@@ -105,7 +112,7 @@ export async function matchSession(storage: Storage, session: Session, file: Inp
   if (isAdded || (await storage.documents.of(importedFiles).get(log.fingerprint))?.sessionId === session.id)
     throw new UserError(`${file.name} is in this session already.`);
   const match = await matchWith(storage, session, file, log, pacing);
-  if (match) return match;
+  if (match) return { ...match, chooseTime: job.chooseTime };
   throw new UserError(
     `${file.name} cannot be lined up with this session. They need the same satellite times and places, or a minute of driving in a channel that both have, such as speed or RPM.`,
   );
@@ -156,7 +163,10 @@ export async function addToSession(storage: Storage & { editor: Editor }, match:
   const [pacing, { id }] = [{ ...job, clock }, match.session];
   const session = await sessions.get(id);
   if (!session) throw new UserError('That session has been deleted.');
-  const [log, channels] = [await openPaced(match.file, pacing), await sessions.asSent.channels(id)];
+  const [log, channels] = [
+    await openPaced(match.file, { ...pacing, chooseTime: match.chooseTime }),
+    await sessions.asSent.channels(id),
+  ];
   const added: AddedLog = { fingerprint: log.fingerprint, spans: spansOf(match) };
   const span = { fromMs: added.spans[0][0], toMs: added.spans[added.spans.length - 1][1] };
   const source = asSource(sourceIdFor(match, log, channels), channels, shifting(match.fit.anchors, match.outline));

@@ -1,8 +1,8 @@
 import { range } from 'es-toolkit';
+import { fileInMemory } from '../../base/files.ts';
 import { sessionGaps } from '../../sessions/gaps.ts';
 import { moved } from '../../tracks/geo.ts';
 import { importLogs } from '../importLogs.ts';
-import { fileOf } from './logs.ts';
 
 // One drive round a circle, whose speed is known at every moment, and the files that devices would write of it.
 
@@ -69,7 +69,9 @@ export function gpxLog({ fromMs = 37_300, toMs = 200_000, seed = 0, behindMs = 0
 
 /** What a phone heard of the drive from 10 s on, with its link down from 100 to 150 s. */
 export async function recordedWithGap(storage, isHeard = (tMs) => tMs <= 100_000 || tMs >= 150_000) {
-  const recorded = await importLogs(storage, [fileOf(loggerLog({ fromMs: 10_000, isHeard }), 'heard.log')]);
+  const recorded = await importLogs(storage, [
+    fileInMemory('heard.log', new TextEncoder().encode(loggerLog({ fromMs: 10_000, isHeard }))),
+  ]);
   await storage.documents.of(sessionGaps, recorded.session.id).put({ fromMs: 90_000, toMs: 140_000, cause: 'link' });
   await storage.sessions.update(recorded.session.id, { source: 'live' });
   return recorded;
