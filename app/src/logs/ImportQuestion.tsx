@@ -93,7 +93,7 @@ export function BundleQuestion({ fresh, knownCount, troubles }: Bundle) {
       onClose={closeImport}
     >
       {troubles.slice(0, MOST_LISTED).map((trouble, index) => (
-        <Notice key={index} tone="warn" title="Not taken" detail={trouble} />
+        <Notice key={index} tone="warn" title="Not all of it was taken" detail={trouble} />
       ))}
       {troubles.length > MOST_LISTED && <Text kind="small">And {troubles.length - MOST_LISTED} more.</Text>}
       {files.length > 0 && <FileList offered={fresh.slice(0, MOST_LISTED)} />}
