@@ -3,8 +3,10 @@ import { backupOf } from '../../backup/backUp.ts';
 import { restoreBackup } from '../../backup/restore.ts';
 import { createEditor } from '../../engine/editing/editor.ts';
 import { loadResults } from '../../engine/storedRecord.ts';
+import { tellsPosition } from '../../privacy/positionChannels.ts';
 import { sessionGaps } from '../../sessions/gaps.ts';
-import { DRIVE_UTC_MS, ecuLog, loggerLog, recordedWithGap } from '../testing/drive.ts';
+import { openLog } from '../openLog.ts';
+import { DRIVE_UTC_MS, ecuLog, gpxLog, loggerLog, recordedWithGap } from '../testing/drive.ts';
 import { fileOf, freshStorage } from '../testing/logs.ts';
 import { addToSession, findMatches, matchSession } from './addToSession.ts';
 import { fitInWords } from './fitReport.ts';
@@ -81,4 +83,33 @@ test('backups from before and after give the filled session, in either order', a
     expect(await other.documents.of(sessionGaps, session.id).all()).toEqual([]);
     expect((await loadResults(other, session.id)).laps).toEqual((await loadResults(phone, session.id)).laps);
   }
+});
+
+test('a logger’s file becomes the best source of a session that only the phone’s GPS recorded', async () => {
+  const storage = await freshStorage();
+  const phone = { ...storage, editor: createEditor(storage) };
+  const startMs = 5000;
+  const { id } = await phone.sessions.create({
+    source: 'live',
+    status: 'recording',
+    startMs,
+    startedUtcMs: DRIVE_UTC_MS,
+  });
+  for await (const { channels, tMs, columns } of (await openLog(fileOf(loggerLog({ stepMs: 1000 })))).blocks()) {
+    const own = channels.slice(2, 5).map((channel) => ({ ...channel, source: 'phone', rateHz: 1 }));
+    await phone.sessions.append(id, {
+      channels: own,
+      tMs: tMs.map((ms) => ms + startMs),
+      columns: columns.slice(2, 5),
+    });
+  }
+  await phone.sessions.update(id, { status: 'complete' });
+  for (const file of [card, fileOf(gpxLog())]) await addToSession(phone, (await findMatches(phone, file))[0]);
+
+  const [latitude, ramp] = await phone.sessions.traces(id, ['Latitude', 'Ramp']);
+  expect(latitude.values.length).toBeGreaterThan(2590);
+  expect(ramp.tMs[ramp.values.indexOf(10)] - startMs).toBeCloseTo(100_000, -2);
+  expect((await loadResults(phone, id)).laps.filter(({ isInTenths }) => !isInTenths).length).toBeGreaterThan(3);
+  const latitudes = (await phone.sessions.asSent.channels(id)).filter(({ name }) => name.startsWith('Latitude'));
+  expect(latitudes.map(tellsPosition)).toEqual([true, true, true]);
 });

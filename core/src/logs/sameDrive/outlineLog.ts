@@ -3,7 +3,7 @@ import type { Log } from '../openLog.ts';
 import { emptySeries, outlineOf, type Outline } from './outline.ts';
 
 /** The others take their date from a clock that somebody set. */
-const DATED_BY_SATELLITES = ['racecapture', 'vbo', 'gpx', 'nmea', 'racebox', 'racechrono', 'gopro'];
+const DATED_BY_SATELLITES = ['racecapture', 'vbo', 'gpx', 'nmea', 'racebox', 'racechrono', 'gopro', 'xrk'];
 
 export async function firstChannelsOf(log: Log) {
   for await (const { channels } of log.blocks()) return channels;

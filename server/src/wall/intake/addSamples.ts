@@ -6,7 +6,6 @@ import { cellsIn, spanOf } from '@rtd/core/sessions/packing/packedBlock';
 import { Declined, MOST_CHANNELS } from '@rtd/core/wall/wire/uplink';
 import { channelListIdOf, type SessionShelf } from '../sessionShelf.ts';
 
-const MOST_CELLS = MOST_BLOCK_CELLS;
 const TOO_MUCH = 'Samples came for too long a stretch at once.';
 
 async function* runOf(blocks: SampleBlock[]) {
@@ -23,14 +22,16 @@ export async function addSamples(
   await shelf.claim(span, lacksPosition);
   const held: SampleBlock[] = [];
   const heldFromMs: number[] = [];
-  let [rows, width] = [block.tMs.length, 0];
+  let [rows, width, heldCells] = [block.tMs.length, 0, 0];
   for (let fromMs: number | null = span.fromMs; fromMs !== null;) {
     const { batches, channelLists, nextMs } = await shelf.batches({ ...span, fromMs });
     for (const batch of batches) {
       const stored = decodeBlock(batch.data, channelLists[batch.channelListId]);
       charge(cellsIn(stored));
-      [rows, width] = [rows + stored.tMs.length, Math.max(width, stored.channels.length)];
-      if (rows * (width + block.channels.length + 1) > MOST_CELLS) throw new Declined(TOO_MUCH);
+      [rows, width] = [rows + blockWithin(stored, span).tMs.length, Math.max(width, stored.channels.length)];
+      heldCells += cellsIn(stored);
+      if (Math.max(heldCells / 4, rows * (width + block.channels.length + 1)) > MOST_BLOCK_CELLS)
+        throw new Declined(TOO_MUCH);
       held.push(stored);
       heldFromMs.push(batch.fromMs);
     }
