@@ -88,7 +88,9 @@ export function BundleQuestion({ fresh, knownCount, troubles }: Bundle) {
   return (
     <Sheet
       title={files.length > 0 ? countOf(files.length, 'new file') : 'Nothing new'}
-      subtitle={knownCount > 0 ? `Skipping ${countOf(knownCount, 'file')} that you have already.` : undefined}
+      subtitle={
+        knownCount > 0 ? `Skipping ${countOf(knownCount, 'file')}: imported before, or there twice.` : undefined
+      }
       footer={footer}
       onClose={closeImport}
     >
