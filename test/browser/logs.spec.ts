@@ -1,8 +1,8 @@
 import { range } from 'es-toolkit';
 import { strToU8, zipSync } from 'fflate';
 import { mkdirSync, readFileSync, writeFileSync } from 'node:fs';
-import { ecuLog, loggerLog } from '../../core/src/logs/testing/drive.ts';
 import { ldFile, ldxFile, numbers } from '../../core/src/logs/native/testing/files.ts';
+import { ecuLog, loggerLog } from '../../core/src/logs/testing/drive.ts';
 import { circleLog } from '../../core/src/logs/testing/logs.ts';
 import { driveThrough, lineAt, ovalLap } from '../../core/src/timing/testing/drives.ts';
 import { expect, test } from './rig.ts';

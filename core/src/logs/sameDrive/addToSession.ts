@@ -90,6 +90,7 @@ async function matchWith(storage: Storage, session: Session, file: InputFile, lo
     spans.map(([from, to]) => Math.min(to, gap.toMs) - Math.max(from, gap.fromMs)),
   );
   const effect = {
+    remarks: outline.remarks,
     leftOutMs: Math.max(0, outline.endMs - outline.startMs - (lastMs - firstMs)),
     filledMs: overlapsMs.reduce((total, ms) => total + Math.max(0, ms), 0),
     longerMs: Math.max(0, lastMs - session.endMs),

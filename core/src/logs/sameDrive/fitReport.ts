@@ -11,7 +11,7 @@ export interface FitReport extends Omit<Fit, 'anchors'> {
   /** For how long both have samples. */
   sharedMs: number;
   /** Of one that joins a stored session: the gaps that it fills, how far it runs on, and how much of it lies outside. */
-  effect?: { filledMs: number; longerMs: number; leftOutMs: number };
+  effect?: { filledMs: number; longerMs: number; leftOutMs: number; remarks: string[] };
 }
 
 export function fitInWords({
@@ -45,10 +45,11 @@ export const placedInWords = (names: readonly string[]) =>
 
 const NOTED_FROM_MS = 1000;
 
-function effectInWords({ filledMs, longerMs, leftOutMs }: NonNullable<FitReport['effect']>) {
+function effectInWords({ filledMs, longerMs, leftOutMs, remarks }: NonNullable<FitReport['effect']>) {
   return [
     filledMs >= NOTED_FROM_MS ? `It fills ${formatClock(filledMs)} of gaps.` : [],
     longerMs >= NOTED_FROM_MS ? `It makes the session ${formatClock(longerMs)} longer.` : [],
     leftOutMs >= NOTED_FROM_MS ? `${formatClock(leftOutMs)} of it lies outside the session, and is left out.` : [],
+    remarks,
   ].flat();
 }

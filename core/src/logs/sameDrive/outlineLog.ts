@@ -10,9 +10,9 @@ export async function firstChannelsOf(log: Log) {
   return [];
 }
 
-export async function outlineLog(log: Log, keys: readonly string[]): Promise<Outline> {
+export async function outlineLog(log: Log, keys: readonly string[]): Promise<Outline & { remarks: string[] }> {
   const notes = blankNotes();
   const outline = await outlineOf(log.blocks(notes), keys, () => (notes.zeroUtcMs ?? NaN) + notes.originMs);
   const satellite = DATED_BY_SATELLITES.includes(log.format.id) ? outline.satellite : emptySeries();
-  return { ...outline, satellite, gaps: notes.restarts };
+  return { ...outline, satellite, gaps: notes.restarts, remarks: notes.remarks };
 }
