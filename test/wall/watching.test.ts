@@ -116,3 +116,16 @@ test('an alarm sounds on every wall, even once it has cleared, until one of the 
   await until(() => soundingOn(other).length === 1);
   expect(soundingOn(other)).toEqual([['low', false]]);
 });
+
+test('the wall knows when a car has no rule that would sound', async () => {
+  const car = await joinedCar(await serverFor());
+  const wall = await wallOf(car);
+  await car.preferences.set(rulesPreference, [{ ...blankRule(OIL), low: { warn: 20, alarm: null } }]);
+  await car.driveLive(1000, { oil: 50 });
+  await until(() => wall.car.state.get().status?.isLoggerHeard);
+  expect(wall.car.state.get().status.canAlarm).toBe(false);
+
+  await car.preferences.set(rulesPreference, [{ ...blankRule(OIL), low: { warn: 20, alarm: 10 } }]);
+  await car.driveLive(1000, { oil: 50 });
+  await until(() => wall.car.state.get().status.canAlarm);
+});

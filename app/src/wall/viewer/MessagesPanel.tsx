@@ -14,6 +14,7 @@ export function MessagesPanel({ car, canSend }: CarPanelProps & { canSend: boole
   const orders = useLive(({ pitWall }) => pitWall.orders).filter(({ carId }) => carId === car.id);
   const concerns = useConcerns(car);
   const isSounding = useLive(ofCar(car, ({ sounding }) => sounding.length > 0));
+  const canAlarm = useLive(ofCar(car, ({ state }) => state.status?.canAlarm ?? true));
   const [past, present] = partition(concerns, ({ level }) => level === 'past');
   return (
     <Panel role="region" aria-label="Messages and alarms" title="Messages and alarms" style={styles.grows}>
@@ -27,7 +28,12 @@ export function MessagesPanel({ car, canSend }: CarPanelProps & { canSend: boole
         {past.map((concern, index) => (
           <ConcernCard key={index} {...concern} />
         ))}
-        {concerns.length + orders.length === 0 && !isSounding && <Text tone="muted">All quiet.</Text>}
+        {!canAlarm && (
+          <Text tone="warn">
+            This car has no alarm limits, so nothing will sound. Add them on its phone, under Settings, Alarms.
+          </Text>
+        )}
+        {canAlarm && concerns.length + orders.length === 0 && !isSounding && <Text tone="muted">All quiet.</Text>}
       </ScrollView>
       {canSend && <Composer car={car} />}
     </Panel>

@@ -1,6 +1,7 @@
 import { differenceBy, isEqual, omit, pick, pickBy, sortBy, takeWhile, uniqBy } from 'es-toolkit';
 import type { RaisedAlarm } from '../../alarms/alarm.ts';
 import type { AlarmsState } from '../../alarms/liveAlarms.ts';
+import { rulesPreference } from '../../alarms/rule.ts';
 import type { Clock } from '../../base/clock.ts';
 import { memoizeLast } from '../../base/memoizeLast.ts';
 import type { Watched } from '../../base/watched.ts';
@@ -90,6 +91,7 @@ export function createReporter(needs: ReporterNeeds) {
       driver,
       lap: currentLap && pick(currentLap, ['number', 'startMs', 'sectorMs']),
       reference: reference && pick(reference, ['timeMs', 'sectorMs', 'driver']),
+      canAlarm: preferences.get(rulesPreference).some(({ low, high }) => low.alarm !== null || high.alarm !== null),
       alarms: raised,
       pastAlarms,
     };

@@ -24,6 +24,8 @@ export const carStatusSchema = raceStatusSchema.extend({
   driver: z.string().nullable(),
   lap: z.object({ number: z.number(), startMs: z.number(), sectorMs: sectorsSchema }).nullable(),
   reference: z.object({ timeMs: z.number(), sectorMs: sectorsSchema, driver: z.string().nullable() }).nullable(),
+  /** Some rule has an alarm limit. Without one, silence says nothing of the car's health. */
+  canAlarm: z.boolean().default(true),
   alarms: z.array(raisedAlarmSchema),
   /** The last few that have cleared, newest first. */
   pastAlarms: z.array(raisedAlarmSchema),
