@@ -26,8 +26,14 @@ const DELTA_BOX = { left: 0, top: 1, width: 132, height: 34 };
 function LapUnderWay({ car }: CarPanelProps) {
   const { lap, reference, isDeltaInTenths } = useLive(stateOf(car)).status ?? {};
   const decimals = isDeltaInTenths ? 1 : 2;
-  const deltaMs = useLive(ofCar(car, ({ deltaMs }) => deltaMs));
-  const lapMs = useLive(ofCar(car, ({ isFresh, nowMs }) => (lap && isFresh ? Math.max(0, nowMs - lap.startMs) : NaN)));
+  const deltaMs = useLive(
+    ofCar(car, ({ deltaMs }) => deltaMs),
+    Object.is,
+  );
+  const lapMs = useLive(
+    ofCar(car, ({ isFresh, nowMs }) => (lap && isFresh ? Math.max(0, nowMs - lap.startMs) : NaN)),
+    Object.is,
+  );
   const predictedMs = (reference?.timeMs ?? NaN) + deltaMs;
   const hasPrediction = Number.isFinite(predictedMs);
   const against =
