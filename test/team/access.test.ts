@@ -97,7 +97,7 @@ test('a pit wall link gains nothing of the library, not even by putting a car on
   });
   for (const sessionId of [stored, raced.id]) {
     const pages = [{ sessionId, summary: summaryOf([]) }];
-    viewer.socket.send(JSON.stringify({ pages, traces: { sessionId, spans: [] } }));
+    viewer.socket.send(JSON.stringify({ pages, traces: [{ sessionId, spans: [] }] }));
     await car.ask({ type: 'holdings', sessionId });
   }
   await until(() => heard.some((json) => json.includes('"traces"')));
