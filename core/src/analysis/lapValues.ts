@@ -1,5 +1,5 @@
 import { clamp } from 'es-toolkit';
-import { atOnce } from '../base/steps.ts';
+import { inSteps, type Pacing } from '../base/giveWay.ts';
 import type { LapKey, LapValues } from '../math/lapChannels.ts';
 import { rivalLaps } from '../sessions/rivals.ts';
 import type { SampleReader } from '../sessions/session.ts';
@@ -38,14 +38,16 @@ function distanceOf({ fixes }: DrivenLap): Series {
 export function storedLapValues(
   reader: SampleReader,
   lapsOf: (sessionId: string, untilMs: number) => readonly Lap[] | Promise<readonly Lap[]>,
+  pacing?: Pacing,
 ): LapValues {
   const [holdDriven, holdDelta] = [holding<DrivenLap>(), holding<Series>()];
-  const driven = (lap: SessionLap) => holdDriven(lap, () => readDrivenLap(reader, lap));
+  const driven = (lap: SessionLap) => holdDriven(lap, () => readDrivenLap(reader, lap, pacing));
 
   async function readDelta(lap: SessionLap, best: SessionLap) {
     const [own, reference] = [await driven(lap), await driven(best)];
     if (own.fixes.length === 0 || reference.fixes.length === 0) return UNKNOWN;
-    return deltaOf(atOnce(alignLap(own, reference)), atOnce(alignLap(reference, reference)));
+    const alongBest = (each: DrivenLap) => inSteps(alignLap(each, reference), pacing);
+    return deltaOf(await alongBest(own), await alongBest(reference));
   }
 
   async function readersOf(lap: SessionLap, all: readonly Lap[], keys: readonly LapKey[]) {

@@ -75,7 +75,7 @@ export async function startCockpit(
   const recorder = createRecorder({ clock, faults, documents, preferences, sessions, feed }, interrupted?.session);
   const engine = await createLiveEngine({ storage, feed, recorder, locate });
   const { timing } = engine;
-  const lapValues = storedLapValues(sessions, (sessionId) => documents.of(sessionLaps, sessionId).all());
+  const lapValues = storedLapValues(sessions, (sessionId) => documents.of(sessionLaps, sessionId).all(), { clock });
   const math = createLiveMath({ ...storage, readings, feed, recorder, timing, lapValues });
   const timingBoard = createTimingBoard({ readings, feed, timing });
   const raceBoard = createRaceBoard({ faults, sessions, readings, feed, speech, facts: engine.raceFacts });

@@ -67,9 +67,9 @@ function PickedLaps(props: PickedLapsProps) {
   const mathOf = otherSessions?.mathOf;
   const lapsOf = otherSessions?.lapsOf;
   const reader = useMemo(() => {
-    const lapValues = storedLapValues(recorded, (id) => (id === session.id ? laps : (lapsOf?.(id) ?? [])));
+    const lapValues = storedLapValues(recorded, (id) => (id === session.id ? laps : (lapsOf?.(id) ?? [])), { clock });
     return withMath(recorded, (id) => (id !== session.id && mathOf ? mathOf(id) : math), checkpoints, lapValues);
-  }, [recorded, math, mathOf, laps, lapsOf, session.id, checkpoints]);
+  }, [recorded, math, mathOf, laps, lapsOf, session.id, checkpoints, clock]);
   // A session that is still recording holds still while it is looked at.
   const [whole] = useState(() => wholeOf(session));
   const comparison = useComparison(reader, whole, picks.laps, laps);
