@@ -82,7 +82,9 @@ test('a session of two hours is drawn whole, and is exact at the cursor', async 
   await traces(page).hover();
   await page.mouse.wheel(0, -2900);
   // Only a line through every sample is stroked: one to each 20 ms of about 1.7 s.
-  const pointsDrawn = async () =>
-    (await page.locator('path[d*="L"][fill="none"]').last().getAttribute('d')).split(' ').length / 2;
+  const pointsDrawn = () =>
+    page
+      .locator('svg:not([viewBox="0 0 24 24"]) path[fill="none"]')
+      .evaluateAll((tiles) => tiles.flatMap((tile) => tile.getAttribute('d').split(' ')).length / 2);
   await expect.poll(pointsDrawn).toBeGreaterThan(80);
 });

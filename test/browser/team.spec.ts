@@ -32,9 +32,10 @@ test('a race recorded in one browser opens in another with its drivers, stops an
 
   await test.step('the car races with no library', async () => {
     await openSettingsPage(car, 'Drivers and fuel');
-    for (const name of ['Ana', 'Ben']) {
+    for (const [index, name] of ['Ana', 'Ben'].entries()) {
       await field(car, 'New driver').fill(name);
       await field(car, 'New driver').press('Enter');
+      await expect(car.getByText(`${index + 1}. ${name}`)).toBeVisible();
     }
     emulator.setSpeed(40);
     const hasLappedAgain = () => emulator.driveMs > source.truth.pitStops[0]?.haltMs + 190_000;
