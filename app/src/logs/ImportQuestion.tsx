@@ -94,12 +94,12 @@ export function BundleQuestion({ fresh, knownCount, troubles }: Bundle) {
       footer={footer}
       onClose={closeImport}
     >
-      {troubles.slice(0, MOST_LISTED).map((trouble, index) => (
-        <Notice key={index} tone="warn" title="Not all of it was taken" detail={trouble} />
-      ))}
-      {troubles.length > MOST_LISTED && <Text kind="small">And {troubles.length - MOST_LISTED} more.</Text>}
       {files.length > 0 && <FileList offered={fresh.slice(0, MOST_LISTED)} />}
       {files.length > MOST_LISTED && <Text kind="small">And {files.length - MOST_LISTED} more.</Text>}
+      {troubles.length > 0 && (
+        <Notice tone="warn" title="Not taken" detail={troubles.slice(0, MOST_LISTED).join('\n\n')} />
+      )}
+      {troubles.length > MOST_LISTED && <Text kind="small">And {troubles.length - MOST_LISTED} more.</Text>}
     </Sheet>
   );
 }

@@ -4,9 +4,9 @@ import { giveWay } from '@rtd/core/base/giveWay';
 import type { Cockpit } from '@rtd/core/cockpit/cockpit';
 import type { SessionGain } from '@rtd/core/engine/copies/sessionCopy';
 import { claimsFor, type Claim } from '@rtd/core/logs/claim';
-import { withCompanions } from '@rtd/core/logs/companions';
 import type { Imported } from '@rtd/core/logs/importLogs';
 import type { Match } from '@rtd/core/logs/sameDrive/addToSession';
+import { rememberedTime } from '@rtd/core/logs/timeAnswers';
 import type { Session } from '@rtd/core/sessions/session';
 import { isSessionFile } from '@rtd/core/sharing/file/format';
 import { openSessionFile } from '@rtd/core/sharing/file/openFile';
@@ -60,6 +60,7 @@ type ImportFlow =
 export const importFlow = defineShared<ImportFlow>('importFlow', { phase: 'idle' });
 
 const loadImporter = () => import('@rtd/core/logs/importLogs');
+const loadOpener = () => import('@rtd/core/logs/openLog');
 const loadBundles = () => import('@rtd/core/logs/bundles/gather');
 const loadSameDrive = () => import('@rtd/core/logs/sameDrive/addToSession');
 
@@ -81,23 +82,25 @@ async function offerFiles(cockpit: Cockpit, store: Store, given: InputFile[], wa
       isBundle,
       troubles,
     });
-  if (isBundle) return offerBundle(cockpit, store, withCompanions(files), troubles);
+  if (isBundle) return offerBundle(cockpit, store, files, troubles);
   const { findImported } = await loadImporter();
   const offered: Offered[] = [];
-  for (const file of withCompanions(files)) offered.push({ file, importedAs: await findImported(cockpit, file) });
+  for (const file of files) offered.push({ file, importedAs: await findImported(cockpit, file) });
   refuseWhileRunning(store);
   if (offered.length > 1 || offered[0].importedAs) store.dispatch(importFlow.set({ phase: 'asking', offered }));
   else await runImport(cockpit, store, [[offered[0].file]]);
 }
 
-/** What a session holds already, and second copies, are skipped. */
+/** What a session holds already, second copies and what is no log are skipped. */
 async function offerBundle(cockpit: Cockpit, store: Store, files: InputFile[], troubles: string[]) {
-  const { lookUp } = await loadImporter();
+  const [{ lookUp }, { refuseNonLog }] = [await loadImporter(), await loadOpener()];
   async function look([file]: InputFile[], job: Job) {
-    await giveWay({ ...job, clock: cockpit.clock });
+    const pacing = { signal: job.signal, clock: cockpit.clock };
+    await giveWay(pacing);
     const found = await lookUp(cockpit, file).catch((error) => {
       throw new UserError(`${file.name} cannot be opened. ${messageOf(error)}`);
     });
+    if (!found.importedAs) await refuseNonLog(file, pacing);
     return { file, ...found };
   }
   const { made, failures, isCancelled } = await inTurn(store, chunk(files, 1), look, 'Checking');
@@ -161,7 +164,9 @@ async function matchesOf(cockpit: Cockpit, files: InputFile[], job: Job) {
   const { findMatches } = await loadSameDrive();
   const matches: Match[] = [];
   for (const file of files) {
-    const own = await findMatches(cockpit, file, job).catch(() => []);
+    const own = await findMatches(cockpit, file, { ...job, chooseTime: rememberedTime(cockpit.preferences) }).catch(
+      () => [],
+    );
     if (own.length === 0) return [];
     matches.push(...own);
   }
@@ -176,19 +181,26 @@ async function runImport(
   { earlier, asksAgain }: { earlier?: Outcome; asksAgain?: boolean } = {},
 ) {
   const held: Pick<Matched, 'matches' | 'groups'> = { matches: [], groups: [] };
+  const leftOut: string[] = [];
   const { made, failures, isCancelled } = await inTurn(store, groups, async (files, job) => {
     const matches = earlier ? [] : await matchesOf(cockpit, files, job);
-    if (matches.length === 0)
-      return askingTime({ preferences: cockpit.preferences, store, asksAgain }, async (chooseTime) =>
-        (await loadImporter()).importLogs(cockpit, files, { ...job, chooseTime }),
-      );
+    if (matches.length === 0) {
+      const { importLogs } = await loadImporter();
+      const asking = {
+        preferences: cockpit.preferences,
+        store,
+        asksAgain,
+        onLeftOut: (why: string) => leftOut.push(why),
+      };
+      return askingTime(asking, files, (kept, chooseTime) => importLogs(cockpit, kept, { ...job, chooseTime }));
+    }
     held.matches.push(...matches);
     held.groups.push(files);
   });
   const imported = compact(made);
   const outcome = {
     imported: [...(earlier?.imported ?? []), ...imported],
-    failures: [...(earlier?.failures ?? []), ...failures],
+    failures: [...(earlier?.failures ?? []), ...leftOut, ...failures],
   };
   if (held.matches.length > 0 && !isCancelled)
     store.dispatch(importFlow.set({ phase: 'matched', ...held, outcome, failures: [] }));
@@ -200,15 +212,11 @@ async function offerToSession(cockpit: Cockpit, store: Store, session: Session, 
   const [{ matchSession }, { gather }] = [await loadSameDrive(), await loadBundles()];
   const { files, troubles } = await gather(given, { clock: cockpit.clock });
   refuseWhileRunning(store);
-  const lineUp = ([file]: InputFile[], job: Job) =>
-    askingTime({ preferences: cockpit.preferences, store }, (chooseTime) =>
+  const lineUp = (one: InputFile[], job: Job) =>
+    askingTime({ preferences: cockpit.preferences, store }, one, ([file], chooseTime) =>
       matchSession(cockpit, session, file, { ...job, chooseTime }),
     );
-  const {
-    made: matches,
-    failures,
-    isCancelled,
-  } = await inTurn(store, chunk(withCompanions(files), 1), lineUp, 'Lining up');
+  const { made: matches, failures, isCancelled } = await inTurn(store, chunk(files, 1), lineUp, 'Lining up');
   const rest = { failures: [...troubles, ...failures], outcome: { imported: [], failures: [] } };
   const groups = matches.map(({ file }) => [file]);
   const next: ImportFlow =

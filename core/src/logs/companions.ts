@@ -8,6 +8,7 @@ export const companionNameOf = (name: string) =>
 export function withCompanions(files: readonly InputFile[]): InputFile[] {
   const taken = new Set<InputFile>();
   const paired = files.map((file) => {
+    if (file.companion) return file;
     const wanted = companionNameOf(file.name)?.toLowerCase();
     const companion = files.find((other) => other.name.toLowerCase() === wanted && !taken.has(other));
     if (companion) taken.add(companion);

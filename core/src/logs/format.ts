@@ -47,6 +47,8 @@ export interface LogNotes {
   entrant?: { driver?: string; car?: string };
   startFinish?: Line;
   finish?: Line;
+  /** Timing lines that rows name, in the order first met. The start and the finish are among them. */
+  traps?: { name: string; line: Line; passes: number }[];
   /** Counted from the first row. */
   restarts: Gap[];
 }

@@ -3,7 +3,18 @@ import { expect, test, vi } from 'vitest';
 import { Cancelled } from '../base/errors.ts';
 import { formatLapTime } from '../channels/numbers.ts';
 import { findImported, importLogs } from './importLogs.ts';
-import { CIRCLE_LAP_MS, circleLog, fileOf, freshStorage, importTexts } from './testing/logs.ts';
+import { ldxFile, smallLd, videoBytes } from './native/testing/files.ts';
+import { refuseNonLog } from './openLog.ts';
+import { ecuLog, loggerLog } from './testing/drive.ts';
+import {
+  CIRCLE_LAP_MS,
+  circleLog,
+  fileOf,
+  freshStorage,
+  importTexts,
+  importWith,
+  placeOnCircle,
+} from './testing/logs.ts';
 
 const logOf = (names, rows) =>
   `${names.map((name) => `"${name}"|""|0|0|1`)}\n${rows.map((cells) => `${cells}\n`).join('')}`;
@@ -144,4 +155,53 @@ test('every value of a log of many blocks is stored, though its precision grows 
   const [{ channel, values }] = await sessions.traces(session.id, ['Oil']);
   expect(values.join()).toBe(oil.filter((value) => value !== '').join());
   expect(channel.precision).toBe(3);
+});
+
+test('a MoTeC log that came alone is new once it brings its .ldx', async () => {
+  const alone = fileOf(smallLd(), 'run.ld');
+  const paired = { ...alone, companion: fileOf(ldxFile(1, 2), 'run.ldx') };
+  const storage = await importTexts(alone);
+  expect(await findImported(storage, paired)).toBeUndefined();
+  const { session } = await importWith({ storage }, paired);
+  for (const file of [paired, alone]) expect((await findImported(storage, file)).id).toBe(session.id);
+});
+
+test('a join shows progress while it lines the files up, and never goes back', async () => {
+  const storage = await freshStorage();
+  const append = vi.spyOn(storage.sessions, 'append');
+  const [all, early] = [[], []];
+  const onProgress = (fraction) =>
+    [all, append.mock.calls.length === 0 ? early : []].map((list) => list.push(fraction));
+  await importWith({ storage, onProgress }, loggerLog(), ecuLog());
+  expect(early.filter((fraction) => fraction > 0 && fraction < 0.3).length).toBeGreaterThan(1);
+  expect(all).toEqual(all.toSorted((a, b) => a - b));
+});
+
+test('a quick look refuses what is no log, and lets an unclear table through to its question', async () => {
+  const refused = [
+    ['Bring fuel, and tyres.', 'not a log'],
+    [ldxFile(1, 2), 'only lap markers'],
+    [await videoBytes({ handler: 'avc1' }), 'no GoPro telemetry'],
+  ];
+  for (const [content, words] of refused) await expect(refuseNonLog(fileOf(content))).rejects.toThrow(words);
+  const unclear = `Time,RPM\n${range(500)
+    .map((row) => `${10 * row},${900 + row}\n`)
+    .join('')}`;
+  for (const content of [unclear, circleLog(), smallLd(), await videoBytes()])
+    await expect(refuseNonLog(fileOf(content))).resolves.toBeUndefined();
+});
+
+test('RaceChrono’s split traps are the sectors, whatever they are called and wherever the log begins', async () => {
+  const traps = { 5000: 'Línea', 13_000: 'Hairpin', 35_000: 'Bridge' };
+  const rows = range(20_000, 170_000, 100).map((tMs) => {
+    const { lat, lon } = placeOnCircle(tMs, { lat: 20, lon: -40 });
+    const lap = Math.floor((tMs - 5000) / CIRCLE_LAP_MS) || '';
+    const trap = tMs === 60_000 ? 'Met once' : (traps[tMs % CIRCLE_LAP_MS] ?? '');
+    return [1782043200 + tMs / 1000, 0, lap, trap, 31.416, lat.toFixed(7), lon.toFixed(7)].join();
+  });
+  const header = 'Time (s),Session fragment #,Lap #,Trap name,Speed (m/s),Latitude (deg),Longitude (deg)';
+  const { laps } = await importTexts([header, ...rows, ''].join('\n'));
+  expect(laps.map(({ sectorMs }) => sectorMs)).toEqual(
+    range(3).map(() => [8000, 22_000, 10_000].map((ms) => expect.closeTo(ms, -2))),
+  );
 });

@@ -21,7 +21,7 @@ import type { Storage } from '../storage/storage.ts';
 import { choosingLines, driverChanges } from '../timing/laps/edits.ts';
 import { sessionHints } from '../timing/survey/wholeDrive.ts';
 import type { Lines } from '../tracks/track.ts';
-import { importedFiles } from './importedFiles.ts';
+import { importedFiles, importedInto } from './importedFiles.ts';
 import type { Joined } from './joinLogs.ts';
 import { openLog, type Log } from './openLog.ts';
 import { refuseOversizeLog } from './oversize.ts';
@@ -43,6 +43,8 @@ interface ImportOptions extends Job {
 
 /** The rest is timing the laps. */
 const READING_SHARE = 0.85;
+/** Of several files, which are first read through to see whether they ran at once. */
+const LINING_UP_SHARE = 0.25;
 const TIMED_IN_A_STEP = { cells: Infinity, rows: 2000 };
 
 /** The session that already holds this file, whatever the file is called now. */
@@ -52,7 +54,8 @@ export const findImported = async (storage: Storage, file: InputFile) => (await 
 export async function lookUp({ documents, sessions }: Storage, file: InputFile) {
   const { fingerprint } = await readHead(file);
   const known = await documents.of(importedFiles).get(fingerprint);
-  return { fingerprint, importedAs: known && (await sessions.get(known.sessionId)) };
+  const bringsItsLaps = file.companion && !known?.hadCompanion;
+  return { fingerprint, importedAs: known && !bringsItsLaps ? await sessions.get(known.sessionId) : undefined };
 }
 
 /** Joins the files into one stored, timed session. If it fails or is cancelled, nothing of it is left. */
@@ -108,7 +111,7 @@ async function fillSession(storage: Storage, started: Session, given: readonly I
   await documents.of(sessionGaps, id).replaceAll(gaps);
 
   throwIfCancelled(options.signal);
-  await documents.of(importedFiles).put(...files.map(({ fingerprint }) => ({ fingerprint, sessionId: id })));
+  await documents.of(importedFiles).put(...joined.logs.map((log) => importedInto(id, log)));
   const fileName = files.length > 1 ? `${files[0].name} and ${files.length - 1} more` : files[0].name;
   await sessions.update(id, {
     status: 'complete',
@@ -146,18 +149,23 @@ async function storeSamples(
 ) {
   const pacing = { clock, signal };
   const totalBytes = sumBy(files, ({ sizeBytes }) => sizeBytes);
-  // Counting starts with the first block, after the looks ahead that tell each file's format and date.
-  let readBytes = NaN;
+  const linedUpAt = files.length > 1 ? LINING_UP_SHARE : 0;
   const logs: Log[] = [];
-  const onBytes = (count: number) => (readBytes += count);
+  // Counting starts again with the first block, after the looks ahead that tell each file's format, date and fit.
+  let [readBytes, isStoring] = [0, false];
+  const shareRead = () => Math.min(1, readBytes / totalBytes);
+  function onBytes(count: number) {
+    readBytes += count;
+    if (!isStoring) onProgress?.(linedUpAt * shareRead());
+  }
   for (const file of files) logs.push(await openLog(pacedFile(file, pacing, onBytes), pacing, onBytes, chooseTime));
 
   const joined = await mergeLogs(logs, pacing, async (block, isMerged) => {
-    readBytes ||= 0;
-    onProgress?.((READING_SHARE * readBytes) / totalBytes);
+    if (!isStoring) [readBytes, isStoring] = [0, true];
+    onProgress?.(linedUpAt + (READING_SHARE - linedUpAt) * shareRead());
     if (!isMerged) await inParts(block, pacing, onBlock);
     await sessions.append(id, block);
     discardBlock(block);
   });
-  return { ...joined, chosenLines: logs.find((log) => log.chosenLines)?.chosenLines };
+  return { ...joined, logs, chosenLines: logs.find((log) => log.chosenLines)?.chosenLines };
 }

@@ -126,6 +126,12 @@ function addStatedLaps(hints: Joined['hints'], { offsetMs, lapColumns, beaconsMs
   hints.crossingsMs.push(...crossingsMs.map((atMs) => atMs + offsetMs));
 }
 
+/** One that few laps passed, as in a pit lane, cannot part a lap. */
+function usualTraps({ traps }: LogNotes) {
+  const mostPasses = Math.max(...(traps ?? []).map(({ passes }) => passes));
+  return traps?.flatMap(({ line, passes }) => (2 * passes >= mostPasses ? line : []));
+}
+
 export const nothingJoined = (): Joined => ({
   files: [],
   copies: [],
@@ -172,6 +178,7 @@ export async function* endToEnd(logs: readonly Log[], joined: Joined) {
     gaps.push(...notes.restarts.map((gap) => ({ ...gap, fromMs: gap.fromMs + offsetMs, toMs: gap.toMs + offsetMs })));
     hints.startFinish ??= notes.startFinish;
     hints.finish ??= notes.finish;
+    hints.traps ??= usualTraps(notes);
     joined.driver ??= notes.entrant?.driver;
     joined.car ??= notes.entrant?.car;
     joined.startedUtcMs ??= startedUtcMs && startedUtcMs - offsetMs;

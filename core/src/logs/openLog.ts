@@ -5,13 +5,13 @@ import type { SampleBlock } from '../channels/sample.ts';
 import { LOG_FORMATS } from './catalogue.ts';
 import { chosenLinesIn, isLineColumn, type ChosenLines } from './chosenLines.ts';
 import { blankNotes, mapRows, withoutColumns, type LogFormat, type LogNotes, type ReadRows } from './format.ts';
-import { openNative } from './native/openNative.ts';
+import { nativeFormatOf, openNative } from './native/openNative.ts';
 import { refuseOversizeLog } from './oversize.ts';
 import { readHead, type Head } from './reading/head.ts';
 import { planMending } from './reading/mending.ts';
 import { findingPrecision } from './reading/precision.ts';
 import { whyUnreadable } from './reading/refusal.ts';
-import type { ChooseTime } from './reading/timeChoice.ts';
+import { TimeQuestion, type ChooseTime } from './reading/timeChoice.ts';
 import { onOneClock } from './reading/timeline.ts';
 
 /** A file of a known format that has at least one row. */
@@ -62,6 +62,22 @@ export async function openLog(
   }
 }
 
+/** Refuses as `openLog` does, but looks no further than the file's start. An unclear table passes. */
+export async function refuseNonLog(file: InputFile, pacing?: Pacing) {
+  await refuseOversizeLog(file);
+  try {
+    const native = await nativeFormatOf(file);
+    if (native) await firstOf(native.read(file, blankNotes(), pacing));
+    else recognise(await readHead(file));
+  } catch (error) {
+    if (!(error instanceof TimeQuestion)) throw naming(file, error);
+  }
+}
+
+async function firstOf<Item>(items: AsyncIterable<Item>) {
+  for await (const item of items) return item;
+}
+
 function recognise(head: Head): { format: Log['format']; read: ReadRows } {
   for (const format of LOG_FORMATS) {
     const read = format.open(head);
@@ -72,7 +88,8 @@ function recognise(head: Head): { format: Log['format']; read: ReadRows } {
 
 async function firstBlock(blocks: (notes: LogNotes) => AsyncIterable<SampleBlock>) {
   const notes = blankNotes();
-  for await (const block of blocks(notes)) return block;
+  const block = await firstOf(blocks(notes));
+  if (block) return block;
   const [first] = notes.firstSkipped;
   throw new UserError(
     first ? `None of its rows can be read (line ${first.line}: ${first.reason}).` : 'It has a header but no data rows.',

@@ -104,3 +104,14 @@ test('a folder gives the files at any depth, and one that holds itself is refuse
   const loop = { name: 'a', list: async () => [loop] };
   await expect(filesIn(loop)).rejects.toThrow(UserError);
 });
+
+test('files gathered again keep their own .ldx, and loose ones find theirs', async () => {
+  const [own, stray] = [strToU8('own'), strToU8('a stray one')];
+  const { files } = await open(zipSync({ 'x/run.ld': own, 'x/run.ldx': own, 'y/run.ldx': stray }));
+  const again = await gather([...files, fileInMemory('b.ldx', stray), fileInMemory('b.ld', own)]);
+  expect(again.files.map(({ name, companion }) => [name, companion?.sizeBytes])).toEqual([
+    ['run.ld', own.length],
+    ['run.ldx', undefined],
+    ['b.ld', stray.length],
+  ]);
+});

@@ -12,7 +12,7 @@ const NEVER_A_LOG =
   /\.(jpe?g|png|gif|heic|webp|pdf|docx?|xlsx?|pptx?|html?|xml|rels|json|md|ini|db|bak|exe|lua|lrv|thm|mov|wav|rtdbackup)$/i;
 
 export interface Gathered {
-  /** Each under its own name, without the folders. */
+  /** Each under its own name, without the folders, and with its companion. */
   files: InputFile[];
   /** A folder or a zip was among what was given. */
   isBundle: boolean;
@@ -62,7 +62,7 @@ export async function gather(given: readonly InputFile[], pacing?: Pacing): Prom
     refuseCrowdedFolder(bundled.length);
   }
   const folders = Object.values(groupBy(sortBy(bundled, [naturally]), folderOf));
-  const files = [...loose, ...folders.flatMap((folder) => withCompanions(folder.map(byOwnName)))];
+  const files = [...withCompanions(loose), ...folders.flatMap((folder) => withCompanions(folder.map(byOwnName)))];
   if (isBundle && files.length + troubles.length === 0) troubles.push('There is no log or session file in it.');
   return { files, isBundle, troubles };
 }

@@ -11,11 +11,15 @@ export const NATIVE_FORMATS = [aimXrk, motecLd, goPro];
 
 const HEAD_BYTES = 2048;
 
-/** Undefined for any other kind of file. `onBytes` is told how much of the file each block stands for. */
-export async function openNative(file: InputFile, pacing?: Pacing, onBytes?: (count: number) => void) {
+export async function nativeFormatOf(file: InputFile) {
   const head = await file.readAt(0, HEAD_BYTES);
   refuseLoneMarkers(head);
-  const format = NATIVE_FORMATS.find(({ knows }) => knows(head));
+  return NATIVE_FORMATS.find(({ knows }) => knows(head));
+}
+
+/** Undefined for any other kind of file. `onBytes` is told how much of the file each block stands for. */
+export async function openNative(file: InputFile, pacing?: Pacing, onBytes?: (count: number) => void) {
+  const format = await nativeFormatOf(file);
   if (!format) return undefined;
   const survey = await surveyFile(format, file, pacing);
   const { columns, wholeBeforeMs, fromMs, toMs } = survey;

@@ -23,6 +23,8 @@ export interface Table extends RowSyntax {
   isStrict?: boolean;
   /** Tells a line that is no row at all, and so is not counted as skipped. */
   isAside(cells: string[], lineNumber: number): boolean;
+  /** A column whose words mark a few rows, and what to note of each. */
+  marks?: { column: number; note(words: string, readings: (Reading | undefined)[], notes: LogNotes): void };
 }
 
 export const isComment = (cells: readonly string[]) => /^#(?!N\/A$|[A-Z/0]+[!?]$)/.test(cells[0]);
@@ -35,9 +37,11 @@ export async function* readDelimited(
   pieces: AsyncIterable<Uint8Array>,
   notes: LogNotes,
 ): AsyncIterable<Rows> {
-  const { headerLines, time } = table;
+  const { headerLines, time, marks } = table;
   const rows = new RowBuffer(table.columns);
-  const scanRow = createRowScanner(table, rows);
+  const unlessMarked: Table['readCell'] = (cell, column) =>
+    cell && column === marks?.column ? undefined : table.readCell(cell, column);
+  const scanRow = createRowScanner(marks ? { ...table, readCell: unlessMarked } : table, rows);
   const odd = { count: 0, first: '' };
   let lineNumber = 0;
   let asides = 0;
@@ -62,6 +66,7 @@ export async function* readDelimited(
     if (oddAt >= 0 && ++odd.count === 1) {
       odd.first = `${excerpt(cells[oddAt])} under ${table.columns[oddAt].name} on line ${lineNumber}`;
     }
+    if (marks && cells[marks.column]) marks.note(cells[marks.column], readings, notes);
     rows.write(readings);
     rows.keep(timeMs(), lineNumber);
   }

@@ -5,7 +5,7 @@ import { mapRows, type ReadRows } from '../format.ts';
 import { refuseTooManyChannels } from '../limits.ts';
 import { parseNumber } from './cells.ts';
 import { isLapClockName, isTimeName } from './clocks.ts';
-import { isBlank, isBlankOrComment } from './delimited.ts';
+import { isBlank, isBlankOrComment, type Table } from './delimited.ts';
 import type { Head } from './head.ts';
 import { acrossLaps, fromClockStart, notingLapStarts } from './lapClocks.ts';
 import type { Column } from './rowBuffer.ts';
@@ -123,7 +123,7 @@ export function columnsOf({ names, captions: [unitsRow] }: Sheet): Column[] {
 export function sheetReader(
   sheet: Sheet,
   columns: Column[],
-  { findTime = knownTimeColumn, restartsEachLap = false } = {},
+  { findTime = knownTimeColumn, restartsEachLap = false, marks = undefined as Table['marks'] } = {},
 ): ReadRows {
   const syntax = syntaxBelow(sheet.head, sheet.headerLines, columns);
   const header = sheet.names.join();
@@ -133,6 +133,7 @@ export function sheetReader(
     ...syntax,
     columns,
     time,
+    marks,
     isAside: (cells) => isBlankOrComment(cells) || withoutPadding(cells).join() === header,
   });
   return (pieces, notes) => {

@@ -36,7 +36,7 @@ export function syntaxBelow(head: Head, headerLines: number, columns: readonly C
 
 export type Syntax = ReturnType<typeof syntaxBelow>;
 
-interface TableOutline extends Syntax, Pick<Table, 'columns' | 'isAside' | 'isStrict'> {
+interface TableOutline extends Syntax, Pick<Table, 'columns' | 'isAside' | 'isStrict' | 'marks'> {
   time: Table['time'] & Partial<TimeColumn>;
   /** Tells a column that its header declares to be a channel, and so holds nothing but numbers. */
   isDeclared?(column: number): boolean;

@@ -14,7 +14,7 @@ import { sessionGaps } from '../../sessions/gaps.ts';
 import { packInChunks } from '../../sessions/packing/packedBlock.ts';
 import type { Session } from '../../sessions/session.ts';
 import type { Storage } from '../../storage/storage.ts';
-import { importedFiles } from '../importedFiles.ts';
+import { importedFiles, importedInto } from '../importedFiles.ts';
 import { findStart } from '../joinLogs.ts';
 import { refuseTooManyChannels } from '../limits.ts';
 import { openLog, type Log } from '../openLog.ts';
@@ -120,7 +120,7 @@ export async function matchSession(
 }
 
 /** The recorded sessions that a dated file is of. One that cannot be read has none, and its import will say why. */
-export async function findMatches(storage: Storage, file: InputFile, job: Job = {}): Promise<Match[]> {
+export async function findMatches(storage: Storage, file: InputFile, job: Reading = {}): Promise<Match[]> {
   const pacing = { ...job, clock: storage.clock };
   const dated = (await storage.sessions.list()).filter((each) => !isUndated(each) && each.source === 'live');
   if (dated.length === 0) return [];
@@ -139,7 +139,7 @@ export async function findMatches(storage: Storage, file: InputFile, job: Job = 
     const isAdded = await storage.documents.of(addedLogs, session.id).get(log.fingerprint);
     const match =
       !isAdded && !(await whyClosed(storage, session)) && (await matchWith(storage, session, file, log, pacing));
-    if (match) matches.push(match);
+    if (match) matches.push({ ...match, chooseTime: job.chooseTime });
   }
   return matches;
 }
@@ -192,6 +192,6 @@ export async function addToSession(storage: Storage & { editor: Editor }, match:
     yield { id, samples: samples(), record };
   }
   const gains = await editor.takeInCopies(copies());
-  await documents.of(importedFiles).put({ fingerprint: log.fingerprint, sessionId: id });
+  await documents.of(importedFiles).put(importedInto(id, log));
   return { gainsSamples: gains.some(({ gainsSamples }) => gainsSamples) };
 }

@@ -124,7 +124,7 @@ function together(better: Placed, other: Placed): Placed {
     ...{ startMs: Math.min(better.startMs, other.startMs), endMs: Math.max(better.endMs, other.endMs) },
     files: [...better.files, ...other.files],
     gaps: mergeGaps(better, other),
-    hints: { ...better.hints, laps, crossingsMs, startFinish, finish },
+    hints: { ...better.hints, laps, crossingsMs, startFinish, finish, traps: better.hints.traps ?? other.hints.traps },
     startedUtcMs: better.startedUtcMs ?? other.startedUtcMs,
     driver: better.driver ?? other.driver,
     car: better.car ?? other.car,

@@ -5,7 +5,15 @@ import { mapInSteps, type Steps } from '../../base/steps.ts';
 import { defineCollection } from '../../database/documents.ts';
 import { bearingDeg, stepM, type LatLon } from '../../tracks/geo.ts';
 import { coursesOf, type TimedTrack } from '../../tracks/timedTrack.ts';
-import { bareTrack, isBareTrack, lineSchema, type Line, type Lines, type Track } from '../../tracks/track.ts';
+import {
+  bareTrack,
+  isBareTrack,
+  lineSchema,
+  MOST_SPLITS,
+  type Line,
+  type Lines,
+  type Track,
+} from '../../tracks/track.ts';
 import type { Fix } from '../fixes/fix.ts';
 import type { FixLog } from '../fixes/fixLog.ts';
 import type { MeasuredLap } from '../laps/lap.ts';
@@ -16,6 +24,8 @@ import { survey, surveyAt, type TrackOptions } from './survey.ts';
 const timingHintsSchema = z.object({
   startFinish: lineSchema.optional().catch(undefined),
   finish: lineSchema.optional().catch(undefined),
+  /** Every line that it timed at, which may include those two. */
+  traps: lineSchema.array().optional().catch(undefined),
   /** Its complete laps, on the session clock. */
   laps: z.object({ startMs: z.number(), endMs: z.number() }).array().optional().catch(undefined),
   /** Every moment at which it says the line was crossed. */
@@ -39,6 +49,7 @@ interface Options {
 const STRETCH_M = 80_000;
 /** A file that was cut at a line has its first fix no later than this. */
 const FIRST_FIX_WITHIN_MS = 500;
+const SAME_LINE_M = 30;
 
 /**
  * Settles the track of a finished drive: the library's where the path matches a listed one, else the line of earlier
@@ -50,7 +61,10 @@ export async function surveyWholeDrive(
   pacing: Pacing,
 ): Promise<MeasuredLaps> {
   const stated = statedLines(fixes, hints);
-  const given = { chosen, stated: stated && bareTrack('file', stated) };
+  const given = {
+    chosen,
+    stated: stated && { ...bareTrack('file', stated), sectors: splitsAmong(hints.traps, stated) },
+  };
   let best = { timedTrack: surveyAt(undefined, { ...given, candidates: [] }), timedM: -1 };
   let first = 0;
   do {
@@ -108,10 +122,15 @@ function statedLines(
     usualPlace(fixes, moments),
   );
   const isChain = laps.some((lap, index) => index > 0 && Math.abs(lap.startMs - laps[index - 1].endMs) < 2000);
-  if (start && end && !isChain && stepM(start, end) > 30)
+  if (start && end && !isChain && stepM(start, end) > SAME_LINE_M)
     return { startFinish: start, finish: end, clockStart: 'beam' };
   const line = usualPlace(fixes, crossingsMs) ?? end;
   return line && { startFinish: line };
+}
+
+function splitsAmong(traps: Line[] = [], { startFinish, finish = startFinish }: Lines) {
+  const isSplit = (trap: Line) => [startFinish, finish].every((line) => stepM(trap, line) > SAME_LINE_M);
+  return traps.filter(isSplit).slice(0, MOST_SPLITS);
 }
 
 /** Where the car was at the most typical of these moments. */
