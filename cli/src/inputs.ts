@@ -3,6 +3,8 @@ import type { InputFile } from '@rtd/core/base/files';
 import { filesIn, type Folder } from '@rtd/core/logs/bundles/folders';
 import { gather } from '@rtd/core/logs/bundles/gather';
 import { companionNameOf } from '@rtd/core/logs/companions';
+import { refuseNonLog } from '@rtd/core/logs/openLog';
+import { isSessionFile } from '@rtd/core/sharing/file/format';
 import { openStorage } from '@rtd/core/storage/storage';
 import { existsSync, statSync } from 'node:fs';
 import { readdir } from 'node:fs/promises';
@@ -18,7 +20,17 @@ export async function filesAt(paths: readonly string[]) {
   const found = await Promise.all(
     named.map((path) => (isFolder(path) ? filesIn(folderAt(path)) : withOwnCompanion(path))),
   );
-  const { files, troubles } = await gather(found.flat());
+  const { files: gathered, isBundle, troubles } = await gather(found.flat());
+  const files: InputFile[] = [];
+  for (const file of gathered) {
+    try {
+      if (isBundle && !(await isSessionFile(file))) await refuseNonLog(file);
+      files.push(file);
+    } catch (error) {
+      if (!(error instanceof UserError)) throw error;
+      troubles.push(error.message);
+    }
+  }
   if (files.length === 0) throw new UserError(troubles.join(' '));
   for (const trouble of troubles) console.error(trouble);
   return files;

@@ -1,5 +1,6 @@
+import { range } from 'es-toolkit';
 import { expect, test } from 'vitest';
-import { DRIVE_UTC_MS, ecuLog, gpxLog, loggerLog } from '../testing/drive.ts';
+import { DRIVE_UTC_MS, ecuLog, gpxLog, loggerLog, placeAt, speedAt } from '../testing/drive.ts';
 import { importTexts } from '../testing/logs.ts';
 import { fitInWords } from './fitReport.ts';
 
@@ -73,4 +74,18 @@ test('laps that are all the same fit in many places, so in none', async () => {
   const speed = (tMs) => 30 + 9 * Math.sin(tMs / 2000);
   const other = ecuLog({ speed, fromMs: 0, toMs: 300_000 }).replace('Mark', 'Interval');
   expect((await importTexts(ecuLog({ speed }), other)).fits).toEqual([]);
+});
+
+test('satellites date the session, though a file on local time leads', async () => {
+  const rows = range(0, 240_000, 50).map((tMs) => {
+    const { lat, lon } = placeAt(tMs);
+    const localTime = new Date(DRIVE_UTC_MS + 9 * 3_600_000 + tMs).toISOString().slice(0, -1);
+    return [localTime, lat.toFixed(7), lon.toFixed(7), speedAt(tMs).toFixed(2), ...range(8)].join();
+  });
+  const merged = await importTexts(
+    ['Time,Latitude,Longitude,Speed (m/s),A,B,C,D,E,F,G,H', ...rows, ''].join('\n'),
+    loggerLog(),
+  );
+  expect(merged.fits).toMatchObject([{ name: 'rc_1.log' }]);
+  expect(Math.abs(merged.session.startedUtcMs - DRIVE_UTC_MS)).toBeLessThan(ONE_SAMPLE_MS);
 });

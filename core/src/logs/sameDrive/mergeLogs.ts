@@ -86,7 +86,10 @@ async function sideBySide(
     ...reportFit(log.file.name, outline, fit.against.outline, fit),
     against: fit.against.log.file.name,
   }));
-  return { ...parts.map(onSessionClock).reduce(together), fits };
+  const placed = parts.map(onSessionClock);
+  const whole = placed.reduce(together);
+  const bySatellites = placed.find((_, at) => runs[at].outlines.some(({ satellite }) => satellite.tMs.length > 0));
+  return { ...whole, startedUtcMs: bySatellites?.startedUtcMs ?? whole.startedUtcMs, fits };
 }
 
 type Placed = Joined & { startMs: number; endMs: number };
