@@ -206,6 +206,8 @@ test.describe('with a touch screen', () => {
     await expect(button(page, 'Show all')).toBeDisabled();
     await touch([0.4, 0.6], [0.1, 0.9]);
     await button(page, 'Show all').click();
+    // A swipe up or down scrolls the strips.
+    await expect(traces(page).locator('> *').last()).toHaveCSS('touch-action', 'pan-y');
 
     await choose(page, 'Video');
     await pickFile(page, 'Choose the video', {

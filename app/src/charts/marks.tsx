@@ -4,7 +4,7 @@ import { ticksOf } from '@rtd/core/channels/scale';
 import { clamp } from 'es-toolkit';
 import { Fragment } from 'react';
 import { Platform } from 'react-native';
-import { Line, Path, Text, type TextProps } from 'react-native-svg';
+import { G, Line, Path, Text, type PathProps, type TextProps } from 'react-native-svg';
 import { mix } from '../ui/colour';
 import { useTheme } from '../ui/theme';
 import { fonts, SLANT_DEG, space } from '../ui/tokens';
@@ -25,28 +25,34 @@ export function ChartText({ y, ...props }: Omit<TextProps, 'y'> & { y: number })
   );
 }
 
-/** These three draw the core's path data. */
-export function Filled({ path, colour, opacity }: { path: string; colour: string; opacity?: number }) {
-  return <Path d={path} transform={IN_PIXELS} fill={colour} fillOpacity={opacity} />;
-}
+/** These three say how to draw the core's path data. */
+export const filled = (d: string, fill: string, fillOpacity?: number): PathProps => ({ d, fill, fillOpacity });
 
-export function Stroked({ path, colour, weight }: { path: string; colour: string; weight: number }) {
+const stroked = (d: string, stroke: string, weight: number): PathProps => ({
+  d,
+  fill: 'none',
+  stroke,
+  strokeWidth: weight * PATH_UNITS,
+  strokeLinecap: 'round',
+  strokeLinejoin: 'round',
+});
+
+export const outlined = ({ path, isBand }: Outline, colour: string, weight: number) =>
+  isBand ? filled(path, colour) : stroked(path, colour, weight);
+
+/** Each over the one before. They share one transform, since a browser goes through every transform on every frame. */
+export function Shapes({ shapes }: { shapes: PathProps[] }) {
   return (
-    <Path
-      d={path}
-      transform={IN_PIXELS}
-      fill="none"
-      stroke={colour}
-      strokeWidth={weight * PATH_UNITS}
-      strokeLinecap="round"
-      strokeLinejoin="round"
-    />
+    <G transform={IN_PIXELS}>
+      {shapes.map((shape, index) => (
+        <Path key={index} {...shape} />
+      ))}
+    </G>
   );
 }
 
-export function Outlined({ outline, colour, weight }: { outline: Outline; colour: string; weight: number }) {
-  const { path, isBand } = outline;
-  return isBand ? <Filled path={path} colour={colour} /> : <Stroked path={path} colour={colour} weight={weight} />;
+export function Stroked({ path, colour, weight }: { path: string; colour: string; weight: number }) {
+  return <Path {...stroked(path, colour, weight)} transform={IN_PIXELS} />;
 }
 
 export type TickFormat = (value: number, decimals: number) => string;

@@ -9,7 +9,7 @@ import { previewOf } from '@rtd/core/math/mathReader';
 import { holdsTotal, type Step } from '@rtd/core/math/plan';
 import { keepPreviousData } from '@tanstack/react-query';
 import { clamp } from 'es-toolkit';
-import { Outlined } from '../charts/marks';
+import { outlined, Shapes } from '../charts/marks';
 import { XyChart } from '../charts/XyChart';
 import { useStored } from '../state/stored';
 import { Loaded } from '../ui/Loaded';
@@ -60,7 +60,7 @@ export function MathPreview({ sample, step }: { sample: PreviewSample; step: Ste
               stepAcross={(atLeast) => clockStep(Math.max(1, atLeast))}
               formatAcross={(seconds) => formatClock(seconds * 1000)}
             >
-              {(frame) => <Outlined outline={outlineOf(line, frame, 2)} colour={accent} weight={2} />}
+              {(frame) => <Shapes shapes={[outlined(outlineOf(line, frame, 2), accent, 2)]} />}
             </XyChart>
           </>
         )

@@ -62,6 +62,8 @@ export function boundsOf(places: readonly LatLon[]): [LatLon, LatLon] {
 
 /** Screen points count from the top left. */
 export interface Projection {
+  width: number;
+  height: number;
   perM: number;
   toScreen(place: LatLon): Point;
 }
@@ -78,6 +80,8 @@ export function fitToBox(
   const perM = Math.max(1e-6, Math.min((width - 2 * margin) / span.x, (height - 2 * margin) / span.y));
   const [left, bottom] = [(width - span.x * perM) / 2, (height + span.y * perM) / 2];
   return {
+    width,
+    height,
     perM,
     toScreen(place: LatLon): Point {
       const { x, y } = plane.toPoint(place);
@@ -88,10 +92,25 @@ export function fitToBox(
 }
 
 const CORNER_M = 20;
+const FINEST_PX = 3;
+
+/** Leaves out points that are too close to tell apart. Out of sight, that is half as far as the box is. */
+function thinned(points: readonly Point[], { width, height }: Projection): Point[] {
+  let kept = points[0];
+  return points.filter((point, index) => {
+    const { x, y } = point;
+    const outside = Math.max(-x, x - width, -y, y - height);
+    const isNear = (x - kept.x) ** 2 + (y - kept.y) ** 2 < Math.max(FINEST_PX, outside / 2) ** 2;
+    if (isNear && index > 0 && index < points.length - 1) return false;
+    kept = point;
+    return true;
+  });
+}
 
 /** With its corners rounded, since an outline is simplified to few points. */
-export function svgPathOf(places: readonly LatLon[], { toScreen, perM }: Projection): string {
-  const points = places.map(toScreen);
+export function svgPathOf(places: readonly LatLon[], projection: Projection): string {
+  const { toScreen, perM } = projection;
+  const points = thinned(places.map(toScreen), projection);
   const spelled = ({ x, y }: Point) => `${x.toFixed(1)} ${y.toFixed(1)}`;
   function towards(from: Point, to: Point) {
     const share = Math.min(0.5, (CORNER_M * perM) / Math.hypot(to.x - from.x, to.y - from.y));

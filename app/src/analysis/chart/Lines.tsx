@@ -7,7 +7,7 @@ import { clamp, compact, identity, range } from 'es-toolkit';
 import { memo, useDeferredValue, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { G } from 'react-native-svg';
-import { Filled, Outlined, OWN_LAYER } from '../../charts/marks';
+import { filled, outlined, OWN_LAYER, Shapes } from '../../charts/marks';
 import { mix } from '../../ui/colour';
 import { useTheme } from '../../ui/theme';
 import { useLineTone } from './lineTones';
@@ -88,16 +88,18 @@ const Tile = memo(function Tile({ strip, height, up, hasBand, tile, perPixel }: 
 
   const bands = strip.plotted.map(({ lines }, index) => {
     const colour = isShared ? theme[toneOf(index, 0, NaN)] : theme.muted;
-    return isBanded && <Filled key={index} path={bandOf(compact(lines), frame, 2)} colour={colour} opacity={0.3} />;
+    return isBanded && filled(bandOf(compact(lines), frame, 2), colour, 0.3);
   });
+  const areas =
+    isDelta(strip) && chosen
+      ? [filled(areaOf(chosen, frame, 1), theme.bad, 0.18), filled(areaOf(chosen, frame, -1), theme.good, 0.18)]
+      : [];
   const lines = strip.plotted.flatMap((plotted, index) =>
     plotted.lines.slice(0, isBanded ? BESIDE_BAND : undefined).map((line, slot) => {
       if (!line) return null;
       const [weight, colour] = [slot === 0 ? 2 : 1, theme[toneOf(index, slot, atEnd)]] as const;
       const shade = isShared && slot > 0 ? mix(theme.surface, colour, 0.55) : colour;
-      return (
-        <Outlined key={`${index} ${slot}`} outline={outlineOf(line, frame, weight)} colour={shade} weight={weight} />
-      );
+      return outlined(outlineOf(line, frame, weight), shade, weight);
     }),
   );
   const points = (opened?.points ?? []).map(({ kind, slot, atM }) => {
@@ -111,14 +113,7 @@ const Tile = memo(function Tile({ strip, height, up, hasBand, tile, perPixel }: 
   return (
     <Svg width={TILE_WIDTH} height={height}>
       <G transform={`translate(${-OVERLAP} 0)`}>
-        {bands}
-        {isDelta(strip) && chosen && (
-          <>
-            <Filled path={areaOf(chosen, frame, 1)} colour={theme.bad} opacity={0.18} />
-            <Filled path={areaOf(chosen, frame, -1)} colour={theme.good} opacity={0.18} />
-          </>
-        )}
-        {lines.reverse()}
+        <Shapes shapes={compact([...bands, ...areas, ...lines.reverse()])} />
         {points.reverse()}
       </G>
     </Svg>

@@ -1,7 +1,7 @@
 import type { Strip } from '@rtd/core/analysis/chart/strips';
 import { sizeOf } from '@rtd/core/channels/scale';
 import { sumBy } from 'es-toolkit';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { Platform, ScrollView, StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { GUTTER } from '../../charts/marks';
 import { useTheme } from '../../ui/theme';
@@ -14,6 +14,8 @@ import { useScene } from './scene';
 import { StripView } from './StripView';
 
 const LOWEST_STRIP = 68;
+/** The usual focus ring would cut through the strips' names. */
+const THIN_RING = Platform.select({ web: { outlineWidth: 1, boxShadow: 'none' } });
 
 interface StripsProps {
   strips: Strip[];
@@ -69,7 +71,7 @@ function Surface({ width }: { width: number }) {
       role="application"
       aria-label={`Traces. ${KEYS_HELP}`}
       tabIndex={0}
-      style={[styles.surface, { width }]}
+      style={[styles.surface, { width }, THIN_RING]}
     >
       {selected && (
         <View
@@ -79,7 +81,7 @@ function Surface({ width }: { width: number }) {
           ]}
         />
       )}
-      <GestureDetector gesture={gesture} touchAction="pan-y">
+      <GestureDetector gesture={gesture}>
         <View collapsable={false} style={styles.fill} />
       </GestureDetector>
     </View>

@@ -19,16 +19,19 @@ const LEAST_DRAG_PX = 6;
 export const KEYS_HELP =
   'Arrow keys move the cursor, and with Shift they pan. Plus and minus zoom, 0 shows all, Space plays.';
 
+/** A swipe up or down is left to the page. The detector takes `touchAction` too, but loses it with each new setup. */
+const IN_SCROLL = { disableReanimated: true, touchAction: 'pan-y' };
+
 /** One finger moves the cursor, and two pinch and pan. */
 export function useChartGestures(width: number) {
   const scene = useScene();
   const tap = useTapGesture({
-    disableReanimated: true,
+    ...IN_SCROLL,
     maxDistance: 8,
     onActivate: ({ x }) => pointAt(scene, x / width),
   });
   const pan = usePanGesture({
-    disableReanimated: true,
+    ...IN_SCROLL,
     averageTouches: true,
     activeOffsetX: [-4, 4],
     onUpdate({ x, changeX, numberOfPointers, pointerType }) {
@@ -38,7 +41,7 @@ export function useChartGestures(width: number) {
     },
   });
   const pinch = usePinchGesture({
-    disableReanimated: true,
+    ...IN_SCROLL,
     onUpdate: ({ scaleChange, focalX }) => scene.viewport.zoom(scaleChange, focalX / width),
   });
   return useSimultaneousGestures(tap, pan, pinch);

@@ -5,7 +5,7 @@ import { NO_VALUE } from '@rtd/core/channels/numbers';
 import { clamp, sumBy } from 'es-toolkit';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { GUTTER } from '../../charts/marks';
+import { GUTTER, OWN_LAYER } from '../../charts/marks';
 import { Row } from '../../ui/stacks';
 import { Text } from '../../ui/Text';
 import { useTheme } from '../../ui/theme';
@@ -136,7 +136,7 @@ export function BetweenCursors({ strip }: { strip: Strip }) {
 }
 
 const styles = StyleSheet.create({
-  readout: { position: 'absolute', height: HEADER },
+  readout: { position: 'absolute', height: HEADER, ...OWN_LAYER },
   key: { position: 'absolute', left: space.m, top: 2, height: HEADER - 5, maxWidth: '95%' },
   shrinks: { flexShrink: 1 },
   whole: { flexShrink: 0 },
@@ -150,5 +150,6 @@ const styles = StyleSheet.create({
     height: DOT,
     borderRadius: DOT,
     borderWidth: 1,
+    ...OWN_LAYER,
   },
 });

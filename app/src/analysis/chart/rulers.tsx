@@ -98,7 +98,7 @@ export function CornerShades({ width }: { width: number }) {
 export function CursorLine({ width }: { width: number }) {
   const translateX = useLeftOf(useCursor(), width);
   const line = { left: GUTTER - 0.5, width: 1, backgroundColor: useTheme().muted, transform: [{ translateX }] };
-  return translateX >= 0 && translateX <= width && <View style={[styles.upright, line]} />;
+  return translateX >= 0 && translateX <= width && <View style={[styles.upright, OWN_LAYER, line]} />;
 }
 
 /** A line where it is, and a shade from there to the cursor. */
@@ -205,5 +205,5 @@ const styles = StyleSheet.create({
   atRight: { right: 0 },
   ribbon: { height: touch.least, justifyContent: 'center', pointerEvents: 'box-only', ...OWN_LAYER },
   upright: { position: 'absolute', top: 0, bottom: 0 },
-  chip: { position: 'absolute', ...CHIP, top: space.xs, left: GUTTER - CHIP.width / 2, justifyContent: 'center' },
+  chip: { position: 'absolute', ...CHIP, top: space.xs, left: GUTTER - CHIP.width / 2, justifyContent: 'center', ...OWN_LAYER },
 });

@@ -9,11 +9,10 @@ import type { Channel } from '@rtd/core/channels/channel';
 import type { Range } from '@rtd/core/channels/scale';
 import type { LapAwareReader } from '@rtd/core/math/mathReader';
 import type { SampleReader } from '@rtd/core/sessions/session';
-import { clamp, debounce, identity } from 'es-toolkit';
+import { clamp, identity } from 'es-toolkit';
 import { use, useEffect, useState, useSyncExternalStore } from 'react';
 import { carriedContext } from '../../state/carried';
-
-const RESTS_AFTER_MS = 150;
+import { onceAtRest } from './atRest';
 
 /** What every panel of the lap view shares. */
 export interface Scene {
@@ -80,15 +79,7 @@ export function useRestingWindow(): Range {
 
 export function useResting<T>(moving: Watched<T>): T {
   const [resting, setResting] = useState(moving.get);
-  useEffect(() => {
-    const settle = debounce(() => setResting(moving.get()), RESTS_AFTER_MS);
-    const unsubscribe = moving.subscribe(settle);
-    settle();
-    return () => {
-      unsubscribe();
-      settle.cancel();
-    };
-  }, [moving]);
+  useEffect(() => onceAtRest(moving, () => setResting(moving.get())), [moving]);
   return resting;
 }
 

@@ -5,7 +5,7 @@ import { valueAt, type Series } from '@rtd/core/analysis/series';
 import { identity } from 'es-toolkit';
 import { useMemo } from 'react';
 import { Circle } from 'react-native-svg';
-import { Filled } from '../../charts/marks';
+import { filled, Shapes } from '../../charts/marks';
 import { useUnits } from '../../state/preferences';
 import { useTheme } from '../../ui/theme';
 import { useAtCursor, useScene } from '../chart/scene';
@@ -27,18 +27,11 @@ export function Dots({ pairs, heat, frame }: { pairs: Pairs; heat?: Heat; frame:
   const tones = useSlotTones();
   const laps = pairs.map((pair, slot) => {
     const paths = pair ? dotsOf(...pair, frame, heat && ((elapsedMs) => heat.stepAt(slot, elapsedMs))) : [];
-    return [...paths].map(([step, path]) => (
-      <Filled
-        key={`${slot} ${step}`}
-        path={path}
-        colour={heat?.colours[step] ?? theme[tones[slot]]}
-        opacity={slot ? 0.45 : 0.85}
-      />
-    ));
+    return [...paths].map(([step, path]) => filled(path, heat?.colours[step] ?? theme[tones[slot]], slot ? 0.45 : 0.85));
   });
   return (
     <>
-      {laps.reverse()}
+      <Shapes shapes={laps.reverse().flat()} />
       {pairs[0] && <AtCursor pair={pairs[0]} frame={frame} />}
     </>
   );

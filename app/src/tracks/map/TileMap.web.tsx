@@ -12,7 +12,8 @@ setWorkerUrl('/maplibre/maplibre-gl-worker.mjs');
 function projectionOf(map: MapLibre): Projection {
   const toScreen = (place: LatLon) => map.project(place);
   const { lat, lng: lon } = map.getCenter();
-  return { toScreen, perM: toScreen(moved({ lat, lon }, 90, 1)).x - toScreen({ lat, lon }).x };
+  const { clientWidth: width, clientHeight: height } = map.getContainer();
+  return { width, height, toScreen, perM: toScreen(moved({ lat, lon }, 90, 1)).x - toScreen({ lat, lon }).x };
 }
 
 /** MapLibre draws the tiles. The track over them is the same drawing as without. */
