@@ -19,7 +19,8 @@ test('a workbook is worked by its keys, and its address outlasts a reload and Ba
     for (const key of keys) await page.keyboard.press(key);
   }
 
-  await press('n');
+  await press('p', 'n', 'n', 'n', 'p');
+  await expect(page.locator('[aria-busy=true]')).toHaveCount(0);
   await expect(button(page, /^Chosen lap: Lap 3/)).toBeVisible();
   await press('Home', 'd', 'End');
   // In km/h: 19 m/s in the slower corner, and 40 on the straights.

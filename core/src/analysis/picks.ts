@@ -42,11 +42,18 @@ export function withLap(picks: Picks, slot: number, lap: SessionLap, laps: reado
   return slot > 1 ? { ...picks, laps: next } : { laps: next, usesBestPasses: false, keepsReference: true };
 }
 
-/** Fills the slots that are left with the fastest of these laps that are clean, and on the chosen lap's course. */
+/** A slower lap held a stop or a spin, and would be all that a band showed. */
+const AT_PACE_WITHIN = 1.2;
+
+/** Fills the slots that are left with the fastest of these laps that are clean, at pace, and on the chosen lap's course. */
 export function withFastest(picks: Picks, laps: readonly SessionLap[]): Picks {
   const [chosen] = picks.laps;
   const fitting = laps.filter((lap) => lap.sessionId !== chosen.sessionId || courseOf(lap) === courseOf(chosen));
-  const fresh = fitting.filter((lap) => isClean(lap) && !picks.laps.some((each) => isSameStretch(each, lap)));
+  const clean = fitting.filter(isClean);
+  const slowestMs = AT_PACE_WITHIN * Math.min(...clean.map(scoredMs));
+  const fresh = clean.filter(
+    (lap) => scoredMs(lap) <= slowestMs && !picks.laps.some((each) => isSameStretch(each, lap)),
+  );
   return { ...picks, laps: [...picks.laps, ...sortBy(fresh, [scoredMs])].slice(0, MOST_COMPARED) };
 }
 

@@ -138,6 +138,11 @@ describe('an address', async () => {
     expect(picksAt(address, laps, others)).toEqual({ picks, lost: 0 });
   });
 
+  test('the fastest laps leave out one that took twice as long', () => {
+    const withStop = laps.map((lap) => (lap.number === 4 ? { ...lap, timeMs: 2 * lap.timeMs } : lap));
+    expect(numbersIn({ picks: withFastest(usual, withStop) })).toEqual([1, 2, 3, 5]);
+  });
+
   test('counts the laps that are gone, and shows the rest', () => {
     const found = picksAt({ lap: '1', against: '9~3~3~1~2-gone' }, laps);
     expect([numbersIn(found), found.lost]).toEqual([[1, 3], 2]);

@@ -47,7 +47,8 @@ export function Strips({ strips, atCursor, hasBand }: StripsProps) {
               <StripView
                 key={index}
                 {...{ strip, width, hasBand }}
-                atCursor={atCursor[index]} order={index}
+                atCursor={atCursor[index]}
+                order={index}
                 height={heightOf(strip)}
               />
             ))}

@@ -20,30 +20,33 @@ export const KEYS_HELP =
   'Arrow keys move the cursor, and with Shift they pan. Plus and minus zoom, 0 shows all, Space plays.';
 
 /** A swipe up or down is left to the page. The detector takes `touchAction` too, but loses it with each new setup. */
-const IN_SCROLL = { disableReanimated: true, touchAction: 'pan-y' };
+const inScroll = <Config>(config: Config): Config => ({ ...config, disableReanimated: true, touchAction: 'pan-y' });
 
 /** One finger moves the cursor, and two pinch and pan. */
 export function useChartGestures(width: number) {
   const scene = useScene();
-  const tap = useTapGesture({
-    ...IN_SCROLL,
-    maxDistance: 8,
-    onActivate: ({ x }) => pointAt(scene, x / width),
-  });
-  const pan = usePanGesture({
-    ...IN_SCROLL,
-    averageTouches: true,
-    activeOffsetX: [-4, 4],
-    onUpdate({ x, changeX, numberOfPointers, pointerType }) {
-      if (pointerType === PointerType.MOUSE && Platform.OS === 'web') return;
-      if (numberOfPointers > 1) scene.viewport.pan(-changeX / width);
-      else pointAt(scene, clamp(x / width, 0, 1));
-    },
-  });
-  const pinch = usePinchGesture({
-    ...IN_SCROLL,
-    onUpdate: ({ scaleChange, focalX }) => scene.viewport.zoom(scaleChange, focalX / width),
-  });
+  const tap = useTapGesture(
+    inScroll({
+      maxDistance: 8,
+      onActivate: ({ x }) => pointAt(scene, x / width),
+    }),
+  );
+  const pan = usePanGesture(
+    inScroll({
+      averageTouches: true,
+      activeOffsetX: [-4, 4],
+      onUpdate({ x, changeX, numberOfPointers, pointerType }) {
+        if (pointerType === PointerType.MOUSE && Platform.OS === 'web') return;
+        if (numberOfPointers > 1) scene.viewport.pan(-changeX / width);
+        else pointAt(scene, clamp(x / width, 0, 1));
+      },
+    }),
+  );
+  const pinch = usePinchGesture(
+    inScroll({
+      onUpdate: ({ scaleChange, focalX }) => scene.viewport.zoom(scaleChange, focalX / width),
+    }),
+  );
   return useSimultaneousGestures(tap, pan, pinch);
 }
 

@@ -4,10 +4,11 @@ import { debriefOf } from '@rtd/core/analysis/debrief/debrief';
 import { readPoints } from '@rtd/core/analysis/debrief/points';
 import { readGrip } from '@rtd/core/analysis/grip';
 import type { SessionLap, Stretch } from '@rtd/core/analysis/stretch';
+import type { Pacing } from '@rtd/core/base/giveWay';
 import type { Channel } from '@rtd/core/channels/channel';
 import { mathChannelsPreference } from '@rtd/core/math/mathChannel';
 import type { SampleReader } from '@rtd/core/sessions/session';
-import { keepPreviousData } from '@tanstack/react-query';
+import { keepPreviousData, useQueryClient } from '@tanstack/react-query';
 import { usePreference } from '../../state/preferences';
 import { useStored, writesToSession } from '../../state/stored';
 import { OF_SAMPLES, useStoredJob } from '../../state/storedJob';
@@ -23,23 +24,36 @@ export function useSessionChannels(reader: SampleReader, sessionId: string) {
   });
 }
 
-/** The picked laps, or with none, the whole session. A layout met for the first time is remembered. */
+/**
+ * The picked laps, or with none, the whole session. A layout met for the first time is remembered. `prepare` reads other
+ * picks before they are shown, and rejects where they cannot be compared.
+ */
 export function useComparison(reader: SampleReader, whole: Stretch, picks: SessionLap[], laps: readonly SessionLap[]) {
+  const client = useQueryClient();
   const [cornerMaps, setCornerMaps] = usePreference(cornerMapsPreference, 'suggest');
-  const renamed = namedBendsIn(cornerMaps);
-  return useStoredJob({
+  const keyOf = (some: SessionLap[]) => ['comparison', some.length ? some : whole, namedBendsIn(cornerMaps)];
+
+  async function read(some: SessionLap[], pacing: Pacing) {
+    if (some.length === 0) return wholeSession(reader, whole, pacing);
+    const comparison = await compareLaps(reader, some, laps, cornerMaps, pacing);
+    const { cornerMap } = comparison;
+    const isNew = cornerMap && !cornerMaps.includes(cornerMap) && laps.some(({ isBest }) => isBest);
+    if (isNew) void setCornerMaps(withCornerMap(cornerMaps, cornerMap));
+    return comparison;
+  }
+
+  async function prepare(some: SessionLap[], pacing: Pacing) {
+    if (some.length < 2 || client.getQueryData(keyOf(some))) return;
+    client.setQueryData(keyOf(some), await read(some, pacing));
+  }
+
+  const query = useStoredJob({
     ...OF_SAMPLES,
-    queryKey: ['comparison', picks.length ? picks : whole, renamed],
+    queryKey: keyOf(picks),
     placeholderData: keepPreviousData,
-    async read(pacing) {
-      if (picks.length === 0) return wholeSession(reader, whole, pacing);
-      const comparison = await compareLaps(reader, picks, laps, cornerMaps, pacing);
-      const { cornerMap } = comparison;
-      const isNew = cornerMap && !cornerMaps.includes(cornerMap) && laps.some(({ isBest }) => isBest);
-      if (isNew) void setCornerMaps(withCornerMap(cornerMaps, cornerMap));
-      return comparison;
-    },
+    read: (pacing) => read(picks, pacing),
   });
+  return [query, prepare] as const;
 }
 
 export function useDebrief(reader: SampleReader, comparison: Comparison, bestPassesAmong?: readonly SessionLap[]) {

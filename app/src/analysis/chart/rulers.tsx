@@ -2,7 +2,7 @@ import { cornerOnAxis } from '@rtd/core/analysis/chart/strips';
 import { leftOf } from '@rtd/core/analysis/chart/thinning';
 import { displayOf } from '@rtd/core/channels/display';
 import { formatLapTime, formatNumber } from '@rtd/core/channels/numbers';
-import { clockStep, roundStep, ticksOf } from '@rtd/core/channels/scale';
+import { clockStep, roundStep, ticksOf, type Range } from '@rtd/core/channels/scale';
 import { clamp, minBy } from 'es-toolkit';
 import { Fragment, memo } from 'react';
 import { StyleSheet, View, type GestureResponderEvent } from 'react-native';
@@ -14,7 +14,16 @@ import { Text } from '../../ui/Text';
 import { useTheme } from '../../ui/theme';
 import { fonts, space, touch } from '../../ui/tokens';
 import { Touch } from '../../ui/Touch';
-import { useAcross, useAtCursor, useCursor, useLeftOf, useScene, useSecondCursor } from './scene';
+import {
+  onAxis,
+  useAcross,
+  useAtCursor,
+  useCursor,
+  useLeftOf,
+  useRestingWindow,
+  useScene,
+  useSecondCursor,
+} from './scene';
 
 const HEIGHT = 32;
 const CHIP = { top: 8, height: 20, width: 76 };
@@ -22,9 +31,8 @@ const TICK_EVERY_PX = 70;
 const LETTER_WIDTH = 7;
 
 /** The corners in view, with their edges in pixels. */
-function useCornerBoxes(width: number) {
+function useCornerBoxes(width: number, across: Range) {
   const { comparison, axis, costliest } = useScene();
-  const across = useAcross();
   return comparison.corners.flatMap((corner) => {
     const { from, to } = cornerOnAxis(corner, comparison, axis);
     const [left, right] = [from, to].map((place) => clamp(leftOf(place, { across, width }), 0, width));
@@ -36,7 +44,7 @@ function useCornerBoxes(width: number) {
 export function CornerRibbon({ width }: { width: number }) {
   const theme = useTheme();
   const { openCorner } = useScene();
-  const boxes = useCornerBoxes(width);
+  const boxes = useCornerBoxes(width, useAcross());
 
   function openNearest({ nativeEvent }: GestureResponderEvent) {
     const x = nativeEvent.locationX - GUTTER;
@@ -66,22 +74,28 @@ export function CornerRibbon({ width }: { width: number }) {
           </Fragment>
         ))}
       </Svg>
-      {boxes.map(({ corner, left, right }) => (
-        <Touch
-          key={corner.ordinal}
-          aria-label={`Zoom to ${corner.name}`}
-          onPress={() => openCorner(corner)}
-          style={[styles.upright, { left: GUTTER + left, width: right - left }]}
-        />
-      ))}
+      <CornerButtons width={width} />
     </View>
   );
 }
 
+/** For keyboards and screen readers. They show nothing, so they need not follow a pan. */
+const CornerButtons = memo(function CornerButtons({ width }: { width: number }) {
+  const { axis, openCorner } = useScene();
+  return useCornerBoxes(width, onAxis(useRestingWindow(), axis)).map(({ corner, left, right }) => (
+    <Touch
+      key={corner.ordinal}
+      aria-label={`Zoom to ${corner.name}`}
+      onPress={() => openCorner(corner)}
+      style={[styles.upright, { left: GUTTER + left, width: right - left }]}
+    />
+  ));
+});
+
 /** Lightens the costliest corners behind the strips. */
 export function CornerShades({ width }: { width: number }) {
   const backgroundColor = useTheme().text;
-  return useCornerBoxes(width).map(
+  return useCornerBoxes(width, useAcross()).map(
     ({ corner, left, right, isCostly }) =>
       isCostly && (
         <View
@@ -205,5 +219,12 @@ const styles = StyleSheet.create({
   atRight: { right: 0 },
   ribbon: { height: touch.least, justifyContent: 'center', pointerEvents: 'box-only', ...OWN_LAYER },
   upright: { position: 'absolute', top: 0, bottom: 0 },
-  chip: { position: 'absolute', ...CHIP, top: space.xs, left: GUTTER - CHIP.width / 2, justifyContent: 'center', ...OWN_LAYER },
+  chip: {
+    position: 'absolute',
+    ...CHIP,
+    top: space.xs,
+    left: GUTTER - CHIP.width / 2,
+    justifyContent: 'center',
+    ...OWN_LAYER,
+  },
 });

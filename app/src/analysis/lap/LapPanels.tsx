@@ -15,7 +15,7 @@ import { useSceneOf } from './useSceneOf';
 interface LapPanelsProps
   extends
     Pick<Scene, 'reader' | 'recorded' | 'comparison' | 'channels'>,
-    Pick<OpenSession, 'whole' | 'laps' | 'picks' | 'video' | 'onPick'> {
+    Pick<OpenSession, 'whole' | 'laps' | 'picks' | 'coming' | 'video' | 'onPick'> {
   /** False while the comparison is still that of the last picks. */
   isCurrent: boolean;
   sheets: Sheets;
@@ -23,7 +23,7 @@ interface LapPanelsProps
 }
 
 /** Gives a workbook the laps that were read, with one cursor and zoom. */
-export function LapPanels({ whole, laps, picks, video, onPick, sheets, ...given }: LapPanelsProps) {
+export function LapPanels({ whole, laps, picks, coming, video, onPick, sheets, ...given }: LapPanelsProps) {
   const { reader, comparison } = given;
   const { usesBestPasses } = picks;
   const { isOneAtATime, isMaximised } = sheets;
@@ -66,10 +66,10 @@ export function LapPanels({ whole, laps, picks, video, onPick, sheets, ...given 
     />
   );
   const needsTools = isAlone && !isShort;
-  const subject = { whole, laps, picks, onPick, goTo, isAlone, isMaximised, needsTools, debrief, video };
+  const subject = { whole, laps, picks, coming, onPick, goTo, isAlone, isMaximised, needsTools, debrief, video };
   return (
     <SceneContext value={scene}>
-      <Workbook {...{ sheets, subject, aloneId }} />
+      <Workbook {...{ sheets, subject, aloneId }} isBehind={!given.isCurrent || coming !== undefined} />
     </SceneContext>
   );
 }

@@ -20,7 +20,7 @@ import { LapPickSheet, SLOT_NAMES, type OtherSessions } from './LapPickSheet';
 
 /** More take two lines each, in one row that scrolls. */
 const MOST_IN_FULL = 4;
-const FIXED_WIDTH = 116;
+const FIXED = { leastWidth: 116, perLetter: 9 };
 
 interface LapPickersProps {
   picks: Picks;
@@ -65,7 +65,7 @@ export function LapPickers(props: LapPickersProps) {
             key={slot}
             slot={slot}
             isCompact={isCompact || isMany}
-            isFixed={isMany}
+            width={isMany ? Math.max(FIXED.leastWidth, FIXED.perLetter * `${time}${gap || ''}`.length) : undefined}
             label={compact([name, note, time, gap]).join(' ')}
             onPress={() => setOpenSlot(slot)}
           >
@@ -106,14 +106,14 @@ export function LapPickers(props: LapPickersProps) {
 function Picker({
   slot,
   isCompact,
-  isFixed,
+  width,
   label,
   onPress,
   children,
 }: {
   slot: number;
   isCompact: boolean;
-  isFixed?: boolean;
+  width?: number;
   label: string;
   onPress(): void;
   children: ReactNode;
@@ -129,7 +129,7 @@ function Picker({
         styles.edged,
         styles.picker,
         isCompact && styles.compact,
-        isFixed && { flexBasis: 'auto', width: FIXED_WIDTH * fontScale },
+        width !== undefined && { flexBasis: 'auto', width: width * fontScale },
       ]}
     >
       {!isCompact && <View style={{ width: 16, height: slot ? 1.5 : 3, backgroundColor }} />}

@@ -1,4 +1,4 @@
-import { type Comparison, compareLaps } from '@rtd/core/analysis/comparison';
+import type { Comparison } from '@rtd/core/analysis/comparison';
 import { storedLapValues } from '@rtd/core/analysis/lapValues';
 import type { Picks } from '@rtd/core/analysis/picks';
 import { wholeOf, type SessionLap } from '@rtd/core/analysis/stretch';
@@ -18,6 +18,7 @@ import { useSheets, type Whereabouts } from '../workbook/useSheets';
 import { LapFrame } from './LapFrame';
 import { LapPanels } from './LapPanels';
 import type { OtherSessions } from './LapPickSheet';
+import { usePicking } from './usePicking';
 import { usePicks } from './usePicks';
 import { WithoutGps } from './WithoutGps';
 
@@ -72,7 +73,7 @@ function PickedLaps(props: PickedLapsProps) {
   }, [recorded, math, mathOf, laps, lapsOf, session.id, checkpoints, clock]);
   // A session that is still recording holds still while it is looked at.
   const [whole] = useState(() => wholeOf(session));
-  const comparison = useComparison(reader, whole, picks.laps, laps);
+  const [comparison, prepare] = useComparison(reader, whole, picks.laps, laps);
   const channels = useSessionChannels(reader, picks.laps[0]?.sessionId ?? session.id);
   const sheets = useSheets(whereabouts, {
     channels: channels.data,
@@ -83,11 +84,7 @@ function PickedLaps(props: PickedLapsProps) {
 
   const inView = picks.laps.flatMap(({ sessionId, number }) => (sessionId === session.id ? number : []));
 
-  /** Laps of another layout reject here, which tells the user why and leaves the view as it was. */
-  async function pick(next: Picks) {
-    if (next.laps.length > 1) await compareLaps(reader, next.laps, laps, undefined, { clock });
-    whereabouts.change(addressOf(next, laps), 'step');
-  }
+  const { pick, coming } = usePicking(prepare, (next) => whereabouts.change(addressOf(next, laps), 'step'));
 
   return (
     <LapFrame
@@ -112,7 +109,7 @@ function PickedLaps(props: PickedLapsProps) {
           <Loaded<Comparison> query={comparison} progress={comparison.progress} what="the laps">
             {(loaded) => (
               <LapPanels
-                {...{ reader, recorded, whole, picks, laps, video, sheets, whereabouts }}
+                {...{ reader, recorded, whole, picks, coming, laps, video, sheets, whereabouts }}
                 channels={all}
                 comparison={loaded}
                 isCurrent={!comparison.isPlaceholderData}

@@ -50,8 +50,9 @@ export function SessionDebrief({ session, laps }: SessionLaps) {
 
 function BestLapDebrief({ session, laps }: SessionLaps) {
   const picks = usualPicks(firstChoice(laps), laps);
+  const [query] = useComparison(useCockpit().sessions, wholeOf(session), picks.laps, laps);
   return (
-    <Loaded query={useComparison(useCockpit().sessions, wholeOf(session), picks.laps, laps)} what="the debrief">
+    <Loaded query={query} what="the debrief">
       {(comparison) => <Findings {...{ comparison, picks, laps }} />}
     </Loaded>
   );

@@ -27,7 +27,9 @@ export function Dots({ pairs, heat, frame }: { pairs: Pairs; heat?: Heat; frame:
   const tones = useSlotTones();
   const laps = pairs.map((pair, slot) => {
     const paths = pair ? dotsOf(...pair, frame, heat && ((elapsedMs) => heat.stepAt(slot, elapsedMs))) : [];
-    return [...paths].map(([step, path]) => filled(path, heat?.colours[step] ?? theme[tones[slot]], slot ? 0.45 : 0.85));
+    return [...paths].map(([step, path]) =>
+      filled(path, heat?.colours[step] ?? theme[tones[slot]], slot ? 0.45 : 0.85),
+    );
   });
   return (
     <>

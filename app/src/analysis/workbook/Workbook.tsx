@@ -28,10 +28,12 @@ interface WorkbookProps {
   subject: OpenSession;
   /** The panel that has the page to itself. */
   aloneId?: string;
+  /** The panels still show other laps than those asked for. */
+  isBehind: boolean;
 }
 
 /** The open sheet's panels, under the way to the other sheets. It fills its parent. */
-export function Workbook({ sheets, subject, aloneId }: WorkbookProps) {
+export function Workbook({ sheets, subject, aloneId, isBehind }: WorkbookProps) {
   const { all, sheet, isOneAtATime, isMaximised } = sheets;
   const scene = useScene();
   const { isShort } = useWindowClass();
@@ -74,7 +76,7 @@ export function Workbook({ sheets, subject, aloneId }: WorkbookProps) {
     />
   );
   return (
-    <View ref={onView} style={styles.workbook}>
+    <View ref={onView} aria-busy={isBehind} style={[styles.workbook, isBehind && styles.behind]}>
       {isArranging ? (
         <View style={styles.arrangeBar}>
           <ArrangeBar {...arranging} onDone={() => setArranging(false)} />
@@ -101,6 +103,7 @@ export function Workbook({ sheets, subject, aloneId }: WorkbookProps) {
 
 const styles = StyleSheet.create({
   workbook: { flex: 1 },
+  behind: { opacity: 0.5 },
   tabs: { marginTop: -space.xs },
   arrangeBar: { marginBottom: space.s },
   sheetButton: { gap: space.xs, paddingLeft: 0 },

@@ -20,9 +20,9 @@ export interface Keyed {
   listKeys(): void;
 }
 
-function stepLap({ subject: { laps, picks, onPick } }: Keyed, by: 1 | -1) {
-  const next = laps[laps.findIndex((lap) => isSameStretch(lap, picks.laps[0])) + by];
-  return next && onPick(withLap(picks, 0, next, laps));
+function stepLap({ subject: { laps, picks, coming = picks, onPick } }: Keyed, by: 1 | -1) {
+  const next = laps[laps.findIndex((lap) => isSameStretch(lap, coming.laps[0])) + by];
+  return next && onPick(withLap(coming, 0, next, laps));
 }
 
 function toggleMaximised({ sheets: { sheet, isMaximised, showPanel } }: Keyed) {

@@ -19,6 +19,8 @@ export interface OpenSession {
   /** All of the session's, picked or not. */
   laps: readonly SessionLap[];
   picks: Picks;
+  /** Those that were asked for, while they are being read. */
+  coming?: Picks;
   /** Rejects, with the reason, where the laps cannot be compared. */
   onPick(picks: Picks): Promise<void>;
   /**
