@@ -109,6 +109,22 @@ describe('ready-made formulas', async () => {
     expect([2000, 6900, 12_000, 18_400].map((atMs) => Number(valueAt(signal, atMs).toFixed(1)))).toEqual(expected);
   });
 
+  test('coasting holds steady while a brake sensor at rest jitters around zero', async () => {
+    const jitter = ({ tMs }) => [0, -1, 0, 1][Math.round(tMs / 100) % 4];
+    const noisy = {
+      ...columns,
+      '"TPS"|"%"': ({ tMs }) => (tMs % 20_000 > 10_000 ? 100 : 0),
+      '"Brake_F"|"psi"': (at) => (at.tMs % 20_000 < 2000 ? 20 : jitter(at)),
+    };
+    const { reader, session } = await opened(ovalLog([[]], { columns: noisy }));
+    const [all, stretch] = [await reader.channels(session.id), wholeOf(session)];
+    const { formula } = await usualFormulas(all)
+      .find(({ name }) => name === 'Coasting')
+      .fit({ reader, stretch }, metric);
+    const offBelow = Number(/Brake_F < (\S+)/.exec(formula)[1]);
+    expect([offBelow > 1, offBelow < 4]).toEqual([true, true]);
+  });
+
   test('say what they need, where a car lacks it', () => {
     const lacking = usualFormulas(channels.filter(({ name }) => name === 'Speed'));
     expect(lacking.map(({ fit, detail }) => !fit && detail.startsWith('Needs'))).toEqual(Array(6).fill(true));

@@ -1,4 +1,4 @@
-import { compact, round } from 'es-toolkit';
+import { compact, groupBy, maxBy, round } from 'es-toolkit';
 import { UserError } from '../base/errors.ts';
 import type { Channel } from '../channels/channel.ts';
 import { formatMeasure, type UnitChoice } from '../channels/display.ts';
@@ -83,15 +83,26 @@ async function fitGear(rpm: Channel, speed: Channel, recorded: Recorded | undefi
   };
 }
 
-/** Pedals rest above zero, and a brake may be in any units, so "off" is a twentieth of the way up from rest. */
+/**
+ * Pedals rest above zero, and a brake may be in any units, so "off" is a twentieth of the way up from rest. A sensor
+ * jitters as far above its rest as below, and "off" must clear that too.
+ */
+function offBelow(readings: Float64Array) {
+  const inOrder = readings.filter(Number.isFinite).sort();
+  const [low, high] = [0.05, 0.999].map((share) => inOrder[Math.floor(share * (inOrder.length - 1))]);
+  const travel = (high > low ? high : inOrder.at(-1)!) - low;
+  const nearRest = [...inOrder.filter((value) => value >= low && value <= low + travel / 10)];
+  const steps = Object.values(groupBy(nearRest, (value) => Math.round((100 * (value - low)) / travel)));
+  const [rest] = maxBy(steps, ({ length }) => length) ?? [low];
+  return rest + Math.max(travel / 20, Math.min(2 * (rest - low), travel / 10));
+}
+
 async function fitCoasting(pedals: Channel[], speed: Channel, recorded: Recorded | undefined) {
   const signals = await signalsOf(recorded, pedals);
   const off = signals.map(({ channel, y }) => {
     const { from, to } = extentOf(y);
     if (!(to > from)) throw new UserError(`${channel.name} never moved in the session.`);
-    const rest = y.filter(Number.isFinite).sort();
-    const [low, high] = [0.05, 0.999].map((share) => rest[Math.floor(share * (rest.length - 1))]);
-    return `${spelled(channel)} < ${Number((low + 0.05 * ((high > low ? high : to) - low)).toPrecision(3))}`;
+    return `${spelled(channel)} < ${Number(offBelow(y).toPrecision(3))}`;
   });
   return {
     formula: [...off, `${spelled(speed)} > ${MOVING_KPH}`].join(' and '),

@@ -77,7 +77,7 @@ export const KNOWN_MEANINGS = {
   exhaustTemp: known('temperature', 'egt exhausttemp exhaustgastemp exhausttemperature'),
   gearboxTemp: known('temperature', 'gearboxtemp transtemp transmissiontemp'),
   ambientTemp: known('temperature', 'ambienttemp ambienttemperature ambientairtemp'),
-  oilPressure: known('pressure', 'oilpress oilpressure engineoilpressure engoilpres'),
+  oilPressure: known('pressure', 'oilpress oilpressure engineoilpressure engoilpres oilpres'),
   manifoldPressure: known('pressure', 'map manifoldpressure intakemanifoldpressure manifoldpres'),
   engineLoad: known('share', 'engineload'),
   torque: known(['share', 'torque'], 'torque torquepct enginetorque'),
@@ -87,8 +87,8 @@ export const KNOWN_MEANINGS = {
   ethanol: known('share', 'ethanol ethanolcontent'),
   fuelLevel: known(['volume', 'share', 'mass'], 'fuellevel fuel'),
   fuelFlow: known('flow', 'fuelrate fuelflow'),
-  fuelPressure: known('pressure', 'fuelpress fuelpressure'),
-  battery: known('voltage', 'battery batteryvolts batteryvoltage ecuvolts', 'v'),
+  fuelPressure: known('pressure', 'fuelpress fuelpressure fuelpressur fuelpres'),
+  battery: known('voltage', 'battery batteryvolts batteryvoltage ecuvolts batterie battvolts vbatt', 'v'),
 };
 
 export type Meaning = keyof typeof KNOWN_MEANINGS;

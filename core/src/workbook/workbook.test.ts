@@ -18,7 +18,7 @@ const WHEELS = { RD_Speed: 'km/h', RUD_Speed: 'km/h', LD_Speed: 'km/h', LUD_Spee
 const HEIGHTS = { Height_RF: 'mm', Height_LF: 'mm', Height_LR: 'mm', Height_RR: 'mm' };
 const FORMULA_CAR = channelsOf({
   ...{ Speed: 'kph', TPS: '%', Brake_F: 'Bar', Brake_R: 'Bar', Steering: 'deg', Altitude: 'm', RPM: '' },
-  ...{ WaterTemp: 'C', OilTemp: 'C', OilPress: 'KPa', ...WHEELS, ...HEIGHTS },
+  ...{ WaterTemp: 'C', OilTemp: 'C', OilPress: 'KPa', FuelPressur: 'Bar', Batterie: 'V', ...WHEELS, ...HEIGHTS },
 });
 const remembered = { strips: [], map: [], histogram: [], across: [], up: [] };
 const TIMED = { channels: FORMULA_CAR, hasLaps: true, hasMap: true, hasDebrief: true, hasVideo: false, remembered };
@@ -32,7 +32,13 @@ describe('ready-made sheets', () => {
     expect(kindsIn(driver)).toEqual(['debrief', 'traces', 'map', 'laps']);
     expect(stripsIn(driver)).toEqual([['Speed'], ['TPS'], ['Brake_F']]);
     expect(stripsIn(brakes)).toEqual([['Speed'], ['Brake_F', 'Brake_R'], Object.keys(WHEELS)]);
-    expect(stripsIn(engine)).toEqual([['RPM'], ['TPS'], ['OilPress'], ['WaterTemp', 'OilTemp']]);
+    expect(stripsIn(engine)).toEqual([
+      ['RPM'],
+      ['TPS'],
+      ['OilPress', 'FuelPressur'],
+      ['WaterTemp', 'OilTemp'],
+      ['Batterie'],
+    ]);
     expect(stripsIn(chassis)).toEqual([['Speed'], ['Steering'], Object.keys(HEIGHTS)]);
   });
 

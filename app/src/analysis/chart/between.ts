@@ -18,7 +18,7 @@ function wordsFor({ format }: Plotted, between?: Between): string[] {
   const [difference, ...rest] = [last - first, min, max, mean].map((value) =>
     Number.isFinite(value) ? format(value) : NO_VALUE,
   );
-  return [last > first ? difference.replace(/^(?=\d)/, '+') : difference, ...rest];
+  return [last > first ? difference.replace(/^(?=[0.:]*[1-9])/, '+') : difference, ...rest];
 }
 
 /** For each, the chosen lap's figures from the earlier cursor to the later. Undefined without a second cursor. */
