@@ -206,8 +206,17 @@ test.describe('with a touch screen', () => {
     await expect(button(page, 'Show all')).toBeDisabled();
     await touch([0.4, 0.6], [0.1, 0.9]);
     await button(page, 'Show all').click();
-    // A swipe up or down scrolls the strips.
-    await expect(traces(page).locator('> *').last()).toHaveCSS('touch-action', 'pan-y');
+
+    // Where the strips do not fit, a swipe up scrolls them.
+    await page.setViewportSize({ ...VIEWPORTS.laptop, height: 560 });
+    const swipe = (type, ...touchPoints) => screen.send('Input.dispatchTouchEvent', { type, touchPoints });
+    await expect(async () => {
+      await swipe('touchStart', { x: x + width / 2, y: y + 80 });
+      for (const down of [60, 40, 20, 0]) await swipe('touchMove', { x: x + width / 2, y: y + down });
+      await swipe('touchEnd');
+      expect((await traces(page).boundingBox()).y).toBeLessThan(y - 20);
+    }).toPass({ timeout: 10_000 });
+    await page.setViewportSize(VIEWPORTS.laptop);
 
     await choose(page, 'Video');
     await pickFile(page, 'Choose the video', {
