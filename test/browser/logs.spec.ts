@@ -44,6 +44,12 @@ test('an unclear time is asked about once for its header, and again on importing
     await page.getByRole('radio', { name: unit }).click();
     await press(sheet, 'Import');
   }
+  await pickLogs(page, [typedFile('first.csv', logOf(900)), typedFile('rc_1.log', circleLog())]);
+  await press(sheet, 'Join into one session');
+  await press(sheet, 'Leave out');
+  await expect(sheet).toContainText(/Session imported.*first\.csv cannot be opened.*3 laps/);
+  await press(sheet, 'Done');
+
   await pickLogs(page, typedFile('first.csv', logOf(900)));
   await answer(/^Milliseconds/);
   await expect(sheet).toContainText('Length0:05');
@@ -171,10 +177,11 @@ test('a folder with a zip is imported once, and an ECU’s file is added to its 
   writeFileSync(`${folder}/Saturday/logs.zip`, zipSync({ 'rc_1.log': strToU8(loggerLog()) }));
   writeFileSync(`${folder}/copy.log`, loggerLog());
   writeFileSync(`${folder}/car.jpg`, 'picture');
+  writeFileSync(`${folder}/notes.txt`, 'Bring fuel, and tyres.');
   const sheet = page.getByRole('dialog');
   await page.getByRole('tab', { name: 'Analysis' }).click();
   await pickFile(page, 'Folder of logs', folder);
-  await expect(sheet).toContainText(/1 new file.*Skipping 1 file/);
+  await expect(sheet).toContainText(/1 new file.*Skipping 1 file.*notes\.txt cannot be opened/);
   await press(sheet, 'Import it');
   await press(sheet, 'Done');
   await pickFile(page, 'Folder of logs', folder);

@@ -1,6 +1,7 @@
 import { MB } from '@rtd/core/base/files';
 import { countOf } from '@rtd/core/channels/numbers';
 import type { Session } from '@rtd/core/sessions/session';
+import { compact } from 'es-toolkit';
 import FileText from 'lucide-react-native/icons/file-text';
 import { useState } from 'react';
 import { Button } from '../ui/Button';
@@ -85,12 +86,14 @@ export function BundleQuestion({ fresh, knownCount, troubles }: Bundle) {
         />
       </>
     );
+  const caveats = compact([
+    knownCount > 0 && `Skipping ${countOf(knownCount, 'file')}: imported before, or there twice.`,
+    files.length > 0 && troubles.length > 0 && 'Not all of it can be taken: see below.',
+  ]);
   return (
     <Sheet
       title={files.length > 0 ? countOf(files.length, 'new file') : 'Nothing new'}
-      subtitle={
-        knownCount > 0 ? `Skipping ${countOf(knownCount, 'file')}: imported before, or there twice.` : undefined
-      }
+      subtitle={caveats.join(' ') || undefined}
       footer={footer}
       onClose={closeImport}
     >
