@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
-import { cornerMapsPreference as corners, withCornerMap } from './debrief/corners.ts';
 import { loadPreferences } from '../database/preferences.ts';
 import { withItsCorners } from './brought.ts';
+import { cornerMapsPreference as corners, withCornerMap } from './debrief/corners.ts';
 
 const layout = (lengthM, name) => ({ lengthM, bends: [{ lat: 1, lon: 2, lengthM: 50, name }] });
 
