@@ -23,7 +23,7 @@ export function Notice({ tone = 'accent', title, detail, children }: NoticeProps
   return (
     <Panel role={tone === 'bad' ? 'alert' : 'status'} style={{ borderWidth: 1, borderColor: useTheme()[tone] }}>
       <Row wrap justify="flex-end">
-        <Row gap="m" align="flex-start" style={{ flexGrow: 1, flexShrink: 1, flexBasis: 220 }}>
+        <Row gap="m" align="flex-start" style={{ flexGrow: 1, flexBasis: 220, maxWidth: '100%' }}>
           <Icon glyph={ICONS[tone]} tone={tone} size={22} />
           <Stack gap={0} fill>
             <Text kind="strong" tone={tone}>
