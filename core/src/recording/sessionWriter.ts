@@ -21,6 +21,9 @@ export function createSessionWriter(needs: Needs, session: NewSession & { id: st
   let phase: 'open' | 'ended' | 'closed' = 'open';
   let exists = false;
   let waiting: Sample[] = [];
+  /** A frame can be late for its own source and yet ahead of the feed. It is held until the feed has passed it. */
+  const ahead: Sample[] = [];
+  let addedMs = -Infinity;
   /** Nothing can be put before this any more. */
   let givenMs = -Infinity;
   let mostWaitingMs = MOST_WAITING_MS;
@@ -83,11 +86,14 @@ export function createSessionWriter(needs: Needs, session: NewSession & { id: st
   return {
     add(sample: Sample) {
       if (givenMs === -Infinity) givenMs = sample.tMs;
+      addedMs = sample.tMs;
+      while (ahead[0]?.tMs <= addedMs) waiting.push(ahead.shift()!);
       waiting.push(asSent(sample));
     },
     insert(sample: Sample) {
-      const place = waiting.findLastIndex(({ tMs }) => tMs <= sample.tMs) + 1;
-      if (givenMs > -Infinity && sample.tMs >= givenMs) waiting.splice(place, 0, sample);
+      if (givenMs === -Infinity || sample.tMs < givenMs) return;
+      const among = sample.tMs > addedMs ? ahead : waiting;
+      among.splice(among.findLastIndex(({ tMs }) => tMs <= sample.tMs) + 1, 0, sample);
     },
     markGap: (gap: Gap) => void gaps.push(gap),
     markGuessed(spells: readonly GuessedSpell[]) {
@@ -101,6 +107,7 @@ export function createSessionWriter(needs: Needs, session: NewSession & { id: st
     /** Marks the session as complete. If the disk refuses, it resolves all the same, and goes on trying. */
     async end() {
       phase = 'ended';
+      waiting.push(...ahead.splice(0));
       await drain();
       void keepTrying();
     },
