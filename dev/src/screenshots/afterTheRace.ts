@@ -38,6 +38,7 @@ export async function shootLogs(car: Page) {
   const log = await readFile(await (await saving).path(), 'utf8');
 
   await pickLogs(car, typedFile('rc_38.log', log));
+  await button(car, 'Keep separate').click();
   await button(car, 'Open session').waitFor();
   await shoot(car, 'logs-import', 'upright');
   await button(car, 'Done').click();
