@@ -10,7 +10,7 @@ import {
 } from '@rtd/core/tracks/drawing';
 import type { LatLon } from '@rtd/core/tracks/geo';
 import { routeOf } from '@rtd/core/tracks/route';
-import { at, clamp, compact, groupBy, inRange, range } from 'es-toolkit';
+import { at, clamp, compact, groupBy, range } from 'es-toolkit';
 import truncate from 'es-toolkit/compat/truncate';
 import { memo } from 'react';
 import Svg, { Circle, G, Path, Rect, Text } from 'react-native-svg';
@@ -104,7 +104,8 @@ export const Drawing = memo(function Drawing({
         // A long name grows away from the road, but not off the map.
         const lean = clamp((beside.x - projection.toScreen(places[0]).x) / LABEL.radius, -1, 1);
         const grownX = beside.x + lean * (half - LABEL.radius);
-        const [x, y] = [inRange(beside.x, size.width) ? clamp(grownX, half, size.width - half) : grownX, beside.y];
+        const isInView = beside.x >= 0 && beside.x < size.width;
+        const [x, y] = [isInView ? clamp(grownX, half, size.width - half) : grownX, beside.y];
         return (
           <G key={index}>
             {(strong || hidesRoad) && (

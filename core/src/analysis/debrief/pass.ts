@@ -1,4 +1,4 @@
-import { inRange, sumBy } from 'es-toolkit';
+import { sumBy } from 'es-toolkit';
 import { elapsedAt, type AlignedLap } from '../alignment.ts';
 import { countBelow, cut, highestOf, lowestOf, valueAt, type Series } from '../series.ts';
 import { around, bottomOf, steadied } from './apex.ts';
@@ -52,7 +52,8 @@ export function passesOf(
   const placeAt = (atMs: number) => valueAt(aligned.distance, atMs);
   return corners.map(({ taken, startM, wayInM, entryM, apexM, exitM, endM }, index) => {
     const near = cut(speed, around(speed, apexM, NEAR_APEX_S, entryM, exitM));
-    const hasDip = taken === 'slow' && inRange(lowestOf(near).index, 1, near.x.length - 1);
+    const slowest = lowestOf(near).index;
+    const hasDip = taken === 'slow' && slowest > 0 && slowest < near.x.length - 1;
     const apex = hasDip ? bottomOf(near) : { atM: apexM, mps: valueAt(speed, apexM) };
     const [startMs, apexMs, exitMs, endMs] = [startM, apex.atM, exitM, endM].map((atM) => elapsedAt(aligned, atM));
     const lifts = fullThrottle && liftsIn(fullThrottle, { from: taken === 'flat' ? startMs : apexMs, to: endMs });
